@@ -1,0 +1,64 @@
+// A time zone with daylight saving time, so that local-day arithmetic is tested on every machine.
+process.env.TZ = 'America/New_York';
+
+const esmPackages = [
+	'react-native',
+	'@react-native',
+	'expo',
+	'@expo',
+	'standard-navigation',
+	'heroui-native',
+	'uniwind',
+	'@shopify/flash-list',
+	'@noble',
+	'@scure',
+	'@exodus',
+	'ensure-string',
+	'd3-',
+	'internmap',
+	'lucide-react-native',
+];
+
+const sharedConfig = {
+	transformIgnorePatterns: [
+		`/node_modules/(?!${esmPackages.join('|')})`,
+		'/node_modules/@react-native/babel-preset/',
+		'/node_modules/react-native-(reanimated|worklets)/plugin/',
+	],
+	moduleNameMapper: {
+		'\\.css$': '<rootDir>/test/setup/empty-module.js',
+		'^@/(.*)$': '<rootDir>/src/$1',
+		'^@test/(.*)$': '<rootDir>/test/$1',
+	},
+};
+
+function createPlatformProject(platform, testMatch) {
+	return {
+		...sharedConfig,
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testMatch,
+		setupFiles: ['<rootDir>/test/setup/native-mocks.js'],
+		transform: { '\\.mjs$': 'babel-jest' },
+	};
+}
+
+const nativeAdapterTests = '<rootDir>/src/adapters/native/**/*.test.{ts,tsx}';
+
+module.exports = {
+	testTimeout: 120_000,
+	workerIdleMemoryLimit: '2GB',
+	projects: [
+		{
+			...sharedConfig,
+			displayName: 'node',
+			testMatch: ['<rootDir>/**/*.test.ts'],
+			testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/native/'],
+		},
+		createPlatformProject('ios', ['<rootDir>/**/*.test.tsx', nativeAdapterTests]),
+		createPlatformProject('android', [
+			'<rootDir>/test/acceptance/*.test.tsx',
+			nativeAdapterTests,
+		]),
+	],
+};
