@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { fieldValuesSchema } from './field';
+import { idSchema, textSchema, timestampSchema } from './primitives';
+import { topicSnapshotSchema } from './topic-snapshot';
+import { validateValues } from './validate-values';
+
+export const sharedEntrySchema = z
+	.object({
+		id: idSchema,
+		/** Orders the updates of one entry. */
+		revision: z.int32().positive(),
+		measuredAt: timestampSchema,
+		/** Lists only the granted fields. */
+		topic: topicSnapshotSchema,
+		values: fieldValuesSchema,
+		note: textSchema.optional(),
+	})
+	.refine(
+		({ topic, values }) => validateValues(topic.fields, values).length === 0,
+		'values must satisfy topic.fields',
+	);
+
+/** The part of an entry that its author granted to one destination. The photo travels beside it. */
+export type SharedEntry = Readonly<z.infer<typeof sharedEntrySchema>>;
