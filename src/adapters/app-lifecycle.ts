@@ -1,0 +1,8 @@
+import type { Unsubscribe } from './unsubscribe';
+
+/** The iOS `inactive` state, which Face ID causes, counts as foreground. */
+export interface AppLifecycle {
+	isForeground(): boolean;
+	/** Calls `listener` only when the value changes. */
+	subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+}

@@ -1,0 +1,12 @@
+export interface PickedDocument {
+	/** A copy in the cache directory, which the caller deletes. */
+	readonly uri: string;
+	readonly name: string;
+}
+
+export interface DocumentPicker {
+	/** Resolves to undefined if the user cancels. */
+	pickDocument(): Promise<PickedDocument | undefined>;
+	/** Copies a file, under its own name, to a directory that the user picks. Overwrites nothing. */
+	saveDocument(fileUri: string): Promise<'saved' | 'cancelled'>;
+}

@@ -1,0 +1,15 @@
+import type { LocaleSettings } from '@/domain/locale-settings';
+
+export interface System {
+	readonly appVersion: string;
+	getLocaleSettings(): LocaleSettings;
+	/** Opens the app's page in the system settings. */
+	openSettings(): Promise<void>;
+	hideSplashScreen(): void;
+	/** Sets the colour behind the root view, which shows during transitions. */
+	setBackgroundColor(color: string): Promise<void>;
+	/** Hides the app's content in the app switcher. On Android this also blocks screenshots. */
+	setAppSwitcherCover(isEnabled: boolean): Promise<void>;
+	/** Keeps the store and photos out of iCloud backups. Android's manifest does the same there. */
+	excludeDirectoriesFromBackup(): Promise<void>;
+}

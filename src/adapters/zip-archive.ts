@@ -1,0 +1,17 @@
+export interface ArchiveItem {
+	/** Relative to the archive's root, with forward slashes. */
+	readonly path: string;
+	readonly uncompressedByteLength: number;
+}
+
+export interface ZipArchive {
+	/** Archives the contents of a directory, without the directory's own name. */
+	createArchive(sourceDirectoryUri: string, archiveUri: string): Promise<void>;
+	/** Lists files, not directories. Rejects if `archiveUri` is not a ZIP file. */
+	listItems(archiveUri: string): Promise<ArchiveItem[]>;
+	extractItems(
+		archiveUri: string,
+		paths: readonly string[],
+		outputDirectoryUri: string,
+	): Promise<void>;
+}
