@@ -1,0 +1,102 @@
+import { convertBetweenUnits } from '@/domain/units/convert-value';
+import { resolveStoredUnit } from '@/domain/units/find-unit';
+import type { Unit } from '@/domain/units/unit-table';
+import type { FieldDef } from '@tare/protocol/field';
+
+import { HOUR, MINUTE, type Quantity, type Reading, SECOND } from './readers/quantity';
+
+/** The meaning of a colon duration with two parts, such as "7:40". */
+export type ColonFormat = 'minutes-seconds' | 'hours-minutes';
+
+/** A number or duration field with its unit resolved. A duration's unit is the second. */
+export interface NumericField {
+	readonly definition: FieldDef;
+	readonly unit: Unit | undefined;
+	readonly colonFormat: ColonFormat;
+}
+
+export interface FittedValue {
+	/** In the field's unit. */
+	readonly value: number;
+	/** The unit of the selected reading. */
+	readonly typedUnit: Unit | undefined;
+	readonly isInRange: boolean;
+}
+
+/** Words in a name or alias that denote a period of hours. */
+const HOUR_SCALE_PATTERN = /\b(?:hours|a?sleep|slept|nap|bed|fast|fast(?:ed|ing)|shift|worked)\b/i;
+
+export function isNumericField({ type }: FieldDef): boolean {
+	return type === 'number' || type === 'duration';
+}
+
+export function createNumericField(definition: FieldDef): NumericField {
+	const { type, name, aliases } = definition;
+	const numberUnit =
+		definition.unit === undefined ? undefined : resolveStoredUnit(definition.unit);
+	const isHourScale =
+		type === 'duration'
+			? HOUR_SCALE_PATTERN.test([name, ...aliases].join(' '))
+			: numberUnit === HOUR;
+	return {
+		definition,
+		unit: type === 'duration' ? SECOND : numberUnit,
+		colonFormat: isHourScale ? 'hours-minutes' : 'minutes-seconds',
+	};
+}
+
+function fitReading({ value, unit }: Reading, field: NumericField): FittedValue | undefined {
+	if (unit && unit.dimension !== field.unit?.dimension) return undefined;
+	const fieldValue = unit && field.unit ? convertBetweenUnits(value, unit, field.unit) : value;
+	if (!Number.isFinite(fieldValue)) return undefined;
+	const { type, min = -Infinity, max = Infinity } = field.definition;
+	if (type === 'duration' && fieldValue < 0) return undefined;
+	return {
+		value: fieldValue,
+		typedUnit: unit,
+		isInRange: fieldValue >= min && fieldValue <= max,
+	};
+}
+
+/** A bare number is a duration only if the field leaves one choice of hours, minutes and seconds. */
+function fitBareDuration(value: number, field: NumericField): FittedValue | undefined {
+	if (value === 0) return fitReading({ value, unit: SECOND }, field);
+	if (field.colonFormat === 'hours-minutes' && value <= 18)
+		return fitReading({ value, unit: HOUR }, field);
+	const fits = [SECOND, MINUTE, HOUR]
+		.map((unit) => fitReading({ value, unit }, field))
+		.filter((fit) => fit?.isInRange);
+	return fits.length === 1 ? fits[0] : undefined;
+}
+
+function rankFit({ isInRange, typedUnit }: FittedValue, field: NumericField): number {
+	return (isInRange ? 2 : 0) + (typedUnit === field.unit ? 1 : 0);
+}
+
+/**
+ * Returns the reading of `quantity` that suits `field` best, or undefined if no unit is convertible.
+ * The field's limits choose between readings, but never reject the only one.
+ */
+export function fitQuantity(
+	{ notation, readings }: Quantity,
+	field: NumericField,
+): FittedValue | undefined {
+	const firstValue = readings[0]?.value ?? NaN;
+	if (notation === 'bare' && field.definition.type === 'duration')
+		return fitBareDuration(firstValue, field);
+	if (notation === 'colon' && field.unit?.symbol.startsWith('min/')) {
+		return fitReading(
+			{ value: convertBetweenUnits(firstValue, SECOND, MINUTE), unit: field.unit },
+			field,
+		);
+	}
+
+	const prefersHours = notation === 'colon' && field.colonFormat === 'hours-minutes';
+	let bestFit: FittedValue | undefined;
+	for (const reading of prefersHours ? [...readings].reverse() : readings) {
+		if (!reading.unit && field.definition.type === 'duration') continue;
+		const fit = fitReading(reading, field);
+		if (fit && (!bestFit || rankFit(fit, field) > rankFit(bestFit, field))) bestFit = fit;
+	}
+	return bestFit;
+}

@@ -1,0 +1,43 @@
+import type { FieldDef } from '@tare/protocol/field';
+
+import { type ColonFormat, createNumericField, fitQuantity } from './numeric-field';
+import type { DecimalSeparator } from './readers/numeral';
+import { readQuantity } from './readers/read-quantity';
+import { createUnitLookup } from './readers/read-unit';
+import { tokenizeText } from './readers/tokenize-text';
+
+export interface NumericParserOptions {
+	/** Decides between US and imperial volumes. */
+	readonly locale: string;
+	readonly decimalSeparator: DecimalSeparator;
+	/** By default the field decides. */
+	readonly colonFormat?: ColonFormat;
+}
+
+/**
+ * Creates a parser of texts that each hold one value of a number or duration field. The parser
+ * returns the value in the field's unit, or undefined if any of the text is unreadable.
+ */
+export function createNumericParser(
+	definition: FieldDef,
+	{ locale, decimalSeparator, colonFormat }: NumericParserOptions,
+): (text: string) => number | undefined {
+	const defaultField = createNumericField(definition);
+	const field = colonFormat ? { ...defaultField, colonFormat } : defaultField;
+	const findUnits = createUnitLookup(field.unit ? [field.unit] : [], locale);
+
+	return (text) => {
+		const tokens = tokenizeText(text.trim());
+		const startIndex = tokens[0]?.text === '+' ? 1 : 0;
+		const quantity = readQuantity(tokens, startIndex, { decimalSeparator, findUnits });
+		if (!quantity) return undefined;
+		// A final separator remains from "18." during typing, or from the abbreviation "6 lb.".
+		const rest = tokens
+			.slice(quantity.nextIndex)
+			.map((token) => token.text)
+			.join('');
+		return ['', '.', ','].includes(rest)
+			? fitQuantity(quantity.value, field)?.value
+			: undefined;
+	};
+}

@@ -1,0 +1,36 @@
+import { createUnitKey, findUnitMeanings, resolveStoredUnit } from './find-unit';
+import type { Unit } from './unit-table';
+
+const SIGNIFICANT_DIGIT_COUNT = 13;
+
+/** Removes binary floating-point error from a computed value: 0.30000000000000004 becomes 0.3. */
+export function removeRoundingError(value: number): number {
+	return Number.isInteger(value) ? value : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+}
+
+/** Converts between two units of one dimension. */
+export function convertBetweenUnits(value: number, fromUnit: Unit, toUnit: Unit): number {
+	if (fromUnit.factor === toUnit.factor) return value;
+	const scaledValue = ((value + fromUnit.offset) * fromUnit.factor) / toUnit.factor;
+	if (fromUnit.offset === toUnit.offset) return removeRoundingError(scaledValue);
+	// An offset cancels leading digits, so the error is absolute instead of relative.
+	return removeRoundingError(Number((scaledValue - toUnit.offset).toFixed(10)));
+}
+
+/**
+ * Converts `value` to a field's stored unit `toUnit`, or returns undefined if the dimensions
+ * differ. `locale` only decides a regional spelling of `fromUnit`, such as "gal".
+ */
+export function convertValue(
+	value: number,
+	fromUnit: string,
+	toUnit: string,
+	locale: string,
+): number | undefined {
+	const targetUnit = resolveStoredUnit(toUnit);
+	const sourceUnit =
+		findUnitMeanings(createUnitKey(fromUnit), locale, [targetUnit])[0] ??
+		resolveStoredUnit(fromUnit);
+	if (sourceUnit.dimension !== targetUnit.dimension) return undefined;
+	return convertBetweenUnits(value, sourceUnit, targetUnit);
+}
