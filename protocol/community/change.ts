@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { receiptSchema, storedEnvelopeSchema } from './envelope';
+import { memberSchema } from './member';
+import { removalSchema, storedRecordSchema } from './records';
+
+export const changeSchema = z.discriminatedUnion('type', [
+	z.object({ type: z.literal('member'), data: memberSchema }),
+	z.object({ type: z.literal('record'), data: storedRecordSchema }),
+	z.object({ type: z.literal('removal'), data: removalSchema }),
+	z.object({ type: z.literal('envelope'), data: storedEnvelopeSchema }),
+	z.object({ type: z.literal('receipt'), data: receiptSchema }),
+]);
+
+/** The current state of one item. Catch-up pages and live events both carry this shape. */
+export type Change = Readonly<z.infer<typeof changeSchema>>;
