@@ -13,11 +13,13 @@ export interface Advertisement {
 
 export interface DiscoveredService extends Advertisement, NearbyAddress {}
 
+export type DiscoveryErrorCode = 'permission-denied' | 'failed';
+
 export interface DiscoveryListener {
-	/** Called again when an advertisement changes. A phone also finds its own. */
+	/** May be called again for the same `instanceName`. A phone also finds its own service. */
 	onFound(service: DiscoveredService): void;
 	onLost(instanceName: string): void;
-	onError(code: 'permission-denied' | 'failed'): void;
+	onError(code: DiscoveryErrorCode): void;
 }
 
 export interface StreamListener {
@@ -32,7 +34,7 @@ export interface ByteStream {
 	setListener(listener: StreamListener): void;
 	/** Resolves once the system has accepted `chunk`. Rejects if the stream is closed. */
 	writeChunk(chunk: Uint8Array): Promise<void>;
-	/** Idempotent. Unsent bytes may be discarded. */
+	/** Idempotent. Chunks whose write has not resolved may be discarded. */
 	close(): void;
 }
 
@@ -41,6 +43,13 @@ export interface Closeable {
 	close(): void;
 }
 
+export interface ServerListener {
+	onConnection(stream: ByteStream): void;
+	/** The server stopped listening by itself. */
+	onError(): void;
+}
+
+/** Closing a server leaves its accepted streams open. */
 export interface StreamServer extends Closeable {
 	readonly port: number;
 }
@@ -48,8 +57,13 @@ export interface StreamServer extends Closeable {
 /** Discovery and byte streams on the local network. Framing and cryptography sit above it. */
 export interface NearbyTransport {
 	/** Listens on a port that the system chooses. */
-	startServer(onConnection: (stream: ByteStream) => void): Promise<StreamServer>;
+	startServer(listener: ServerListener): Promise<StreamServer>;
+	/** Rejects if the connection is refused or times out. */
 	openStream(address: NearbyAddress): Promise<ByteStream>;
-	startAdvertising(advertisement: Advertisement): Promise<Closeable>;
+	/** Resolvers cache records, so replace an advertisement under a new `instanceName`. */
+	startAdvertising(
+		advertisement: Advertisement,
+		onError: (code: DiscoveryErrorCode) => void,
+	): Closeable;
 	startDiscovery(listener: DiscoveryListener): Closeable;
 }
