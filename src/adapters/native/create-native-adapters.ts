@@ -1,0 +1,48 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { Adapters } from '@/adapters/adapters';
+
+import { createNativeAppLifecycle } from './native-app-lifecycle';
+import { createNativeCamera } from './native-camera';
+import { createNativeClipboard } from './native-clipboard';
+import { createNativeConfirm } from './native-confirm';
+import { createNativeCryptography } from './native-cryptography';
+import { NativeDateTimePicker } from './native-date-time-picker';
+import { createNativeDocumentPicker } from './native-document-picker';
+import { createNativeFileSystem } from './native-file-system';
+import { createNativeHaptics } from './native-haptics';
+import { createNativeImages } from './native-images';
+import { createNativeNetwork } from './native-network';
+import { createNativeNotifications } from './native-notifications';
+import { createNativeSecureStorage } from './native-secure-storage';
+import { createNativeSystem } from './native-system';
+import { createNativeTextRecognizer } from './native-text-recognizer';
+import { createNativeZipArchive } from './native-zip-archive';
+import { createNativeNearbyTransport } from './nearby/native-nearby-transport';
+
+/** Names the SQLite file. Changing it orphans every existing journal. */
+const DATABASE_NAME = 'tare';
+
+export function createNativeAdapters(): Adapters {
+	return {
+		appLifecycle: createNativeAppLifecycle(),
+		camera: createNativeCamera(),
+		clipboard: createNativeClipboard(),
+		clock: { getTime: () => Date.now() },
+		confirm: createNativeConfirm(),
+		cryptography: createNativeCryptography(),
+		DateTimePicker: NativeDateTimePicker,
+		documentPicker: createNativeDocumentPicker(),
+		fileSystem: createNativeFileSystem(),
+		haptics: createNativeHaptics(),
+		images: createNativeImages(),
+		keyValueStorage: createAsyncStorage(DATABASE_NAME),
+		nearbyTransport: createNativeNearbyTransport(),
+		network: createNativeNetwork(),
+		notifications: createNativeNotifications(),
+		secureStorage: createNativeSecureStorage(),
+		system: createNativeSystem(),
+		textRecognizer: createNativeTextRecognizer(),
+		zipArchive: createNativeZipArchive(),
+	};
+}

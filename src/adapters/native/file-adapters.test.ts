@@ -1,0 +1,242 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { listContents, unzip, zip } from 'react-native-zip-archive';
+
+import { createCodedError } from '@test/native/create-coded-error';
+import { describeOnPlatform } from '@test/native/describe-on-platform';
+
+import { createNativeDocumentPicker } from './native-document-picker';
+import { createNativeFileSystem } from './native-file-system';
+import { createNativeZipArchive } from './native-zip-archive';
+
+// jest-expo replaces expo-file-system's native module with the library's own in-memory one.
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-document-picker');
+jest.mock('react-native-zip-archive');
+
+const fileSystem = createNativeFileSystem();
+const directoryUri = `${fileSystem.documentDirectoryUri}/test`;
+const fileUri = `${directoryUri}/nested/backup.zip`;
+
+afterEach(async () => {
+	jest.clearAllMocks();
+	await fileSystem.deletePath(directoryUri);
+});
+
+describe('file system', () => {
+	test('gives directory URIs without a trailing slash', () => {
+		expect(fileSystem.documentDirectoryUri).toMatch(/^file:.*[^/]$/);
+		expect(fileSystem.cacheDirectoryUri).toMatch(/^file:.*[^/]$/);
+	});
+
+	test('writes bytes below directories that do not exist yet', async () => {
+		await fileSystem.writeFile(fileUri, Uint8Array.of(1, 2, 3));
+
+		expect(await fileSystem.readBytes(fileUri)).toEqual(Uint8Array.of(1, 2, 3));
+	});
+
+	test('appends text', async () => {
+		await fileSystem.writeFile(fileUri, '93');
+		await fileSystem.appendText(fileUri, ' °C');
+
+		expect(await fileSystem.readText(fileUri)).toBe('93 °C');
+	});
+
+	test('overwrites the target of a copy', async () => {
+		await fileSystem.writeFile(fileUri, 'old');
+		await fileSystem.writeFile(`${directoryUri}/source`, 'new');
+
+		await fileSystem.copyFile(`${directoryUri}/source`, fileUri);
+
+		expect(await fileSystem.readText(fileUri)).toBe('new');
+	});
+
+	test('lists decoded names', async () => {
+		await fileSystem.writeFile(`${directoryUri}/${encodeURIComponent('50% #1.csv')}`, '');
+
+		expect(await fileSystem.listNames(directoryUri)).toEqual(['50% #1.csv']);
+	});
+
+	test('lists nothing in an absent directory', async () => {
+		expect(await fileSystem.listNames(directoryUri)).toEqual([]);
+	});
+
+	test.each([
+		['a file', fileUri],
+		['a directory with its contents', directoryUri],
+	])('deletes %s', async (_description, uri) => {
+		await fileSystem.writeFile(fileUri, 'content');
+
+		await fileSystem.deletePath(uri);
+
+		expect(await fileSystem.getByteLength(fileUri)).toBeUndefined();
+	});
+
+	test('ignores the deletion of an absent path', async () => {
+		await expect(fileSystem.deletePath(fileUri)).resolves.toBeUndefined();
+	});
+
+	test('gives an empty file a length of zero', async () => {
+		await fileSystem.writeFile(fileUri, '');
+
+		expect(await fileSystem.getByteLength(fileUri)).toBe(0);
+	});
+
+	test('rejects when a synchronous native call throws', async () => {
+		await expect(fileSystem.appendText(fileUri, 'text')).rejects.toThrow();
+	});
+});
+
+describe('document picker', () => {
+	const documentPicker = createNativeDocumentPicker();
+	const outputDirectoryUri = `${directoryUri}/output`;
+	const pickDirectory = jest.spyOn(Directory, 'pickDirectoryAsync');
+
+	beforeEach(async () => {
+		await fileSystem.writeFile(fileUri, 'new');
+		const outputDirectory = new Directory(outputDirectoryUri);
+		outputDirectory.create();
+		pickDirectory.mockResolvedValue(outputDirectory);
+		getDocumentAsync.mockResolvedValue({
+			canceled: false,
+			assets: [{ uri: fileUri, name: 'Brews.csv' }],
+		});
+	});
+
+	test('returns the name and content of the picked document', async () => {
+		const document = await documentPicker.pickDocument();
+
+		expect(document.name).toBe('Brews.csv');
+		expect(await fileSystem.readText(document.uri)).toBe('new');
+	});
+
+	test('returns undefined when picking is cancelled', async () => {
+		getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+		expect(await documentPicker.pickDocument()).toBeUndefined();
+	});
+
+	test('saves a document under its own name', async () => {
+		expect(await documentPicker.saveDocument(fileUri)).toBe('saved');
+		expect(await fileSystem.readText(`${outputDirectoryUri}/backup.zip`)).toBe('new');
+	});
+
+	test('reports a cancelled save', async () => {
+		const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+		pickDirectory.mockRejectedValue(createCodedError(code));
+
+		expect(await documentPicker.saveDocument(fileUri)).toBe('cancelled');
+	});
+
+	test('rejects when the copy fails', async () => {
+		await fileSystem.deletePath(outputDirectoryUri);
+
+		await expect(documentPicker.saveDocument(fileUri)).rejects.toThrow();
+	});
+
+	describe('when the name is taken', () => {
+		beforeEach(async () => {
+			await fileSystem.writeFile(`${outputDirectoryUri}/backup.zip`, 'old');
+			if (Platform.OS === 'android') {
+				// The in-memory module's error has no code.
+				jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(
+					createCodedError('ERR_DESTINATION_ALREADY_EXISTS'),
+				);
+			}
+			await documentPicker.saveDocument(fileUri);
+		});
+
+		test('saves under a numbered name', async () => {
+			const names = await fileSystem.listNames(outputDirectoryUri);
+
+			expect(names.sort()).toEqual(['backup (2).zip', 'backup.zip']);
+		});
+
+		test('keeps the existing file', async () => {
+			expect(await fileSystem.readText(`${outputDirectoryUri}/backup.zip`)).toBe('old');
+		});
+
+		test('leaves the source under its original name', async () => {
+			expect(await fileSystem.listNames(`${directoryUri}/nested`)).toEqual(['backup.zip']);
+		});
+	});
+
+	describeOnPlatform('ios', () => {
+		test('leaves no copy outside the cache directory', async () => {
+			const document = await documentPicker.pickDocument();
+
+			expect(document.uri).toContain(fileSystem.cacheDirectoryUri);
+			expect(await fileSystem.getByteLength(fileUri)).toBeUndefined();
+		});
+	});
+
+	describeOnPlatform('android', () => {
+		test('has the library copy a document of any MIME type to the cache directory', async () => {
+			await documentPicker.pickDocument();
+
+			expect(getDocumentAsync).toHaveBeenCalledWith({
+				type: '*/*',
+				copyToCacheDirectory: true,
+			});
+		});
+	});
+});
+
+describe('ZIP archive', () => {
+	const zipArchive = createNativeZipArchive();
+
+	beforeEach(() => {
+		listContents.mockResolvedValue([
+			{ path: 'data.json', size: 9, isDirectory: false },
+			{ path: 'photos/', size: 0, isDirectory: true },
+			{ path: 'photos/a.jpg', size: 20, isDirectory: false },
+			{ path: 'photos/b.jpg', size: 30, isDirectory: false },
+		]);
+	});
+
+	test('passes decoded paths to the library', async () => {
+		await zipArchive.listItems('file:///cache/Tare%20backup.zip');
+
+		expect(listContents).toHaveBeenCalledWith('/cache/Tare backup.zip');
+	});
+
+	test('deletes an existing archive instead of adding to it', async () => {
+		await fileSystem.writeFile(fileUri, 'old');
+
+		await zipArchive.createArchive('file:///source', fileUri);
+
+		expect(await fileSystem.getByteLength(fileUri)).toBeUndefined();
+		expect(zip).toHaveBeenCalledWith('/source', new URL(fileUri).pathname);
+	});
+
+	test('lists files with their sizes, and no directories', async () => {
+		expect(await zipArchive.listItems(fileUri)).toEqual([
+			{ path: 'data.json', uncompressedByteLength: 9 },
+			{ path: 'photos/a.jpg', uncompressedByteLength: 20 },
+			{ path: 'photos/b.jpg', uncompressedByteLength: 30 },
+		]);
+	});
+
+	test('selects single files of a partly requested directory', async () => {
+		await zipArchive.extractItems('file:///a.zip', ['photos/a.jpg'], 'file:///output');
+
+		expect(unzip).toHaveBeenCalledWith('/a.zip', '/output', { entries: ['photos/a.jpg'] });
+	});
+
+	test('selects a fully requested directory by its name', async () => {
+		const paths = ['data.json', 'photos/a.jpg', 'photos/b.jpg'];
+
+		await zipArchive.extractItems('file:///a.zip', paths, 'file:///output');
+
+		expect(unzip).toHaveBeenCalledWith('/a.zip', '/output', {
+			entries: ['data.json', 'photos'],
+		});
+	});
+
+	test('extracts nothing for an empty selection', async () => {
+		await zipArchive.extractItems(fileUri, [], directoryUri);
+
+		expect(unzip).not.toHaveBeenCalled();
+	});
+});
