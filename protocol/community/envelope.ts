@@ -16,7 +16,7 @@ const envelopeHeaderSchema = envelopeReferenceSchema.extend({
 	requestId: idSchema.optional(),
 });
 
-export const envelopeSchema = envelopeHeaderSchema
+const envelopeSchema = envelopeHeaderSchema
 	.extend({
 		/** The nonce, ciphertext and tag in base64. */
 		ciphertext: z.string().regex(/^[A-Za-z0-9+/]+={0,2}$/),
@@ -43,3 +43,7 @@ export type EnvelopeHeader = Readonly<z.infer<typeof envelopeHeaderSchema>>;
 export type Envelope = Readonly<z.infer<typeof envelopeSchema>>;
 export type StoredEnvelope = Readonly<z.infer<typeof storedEnvelopeSchema>>;
 export type Receipt = Readonly<z.infer<typeof receiptSchema>>;
+
+export function createEnvelopeSchema(kind: Envelope['kind']): z.ZodType<Envelope> {
+	return envelopeSchema.safeExtend({ kind: z.literal(kind) });
+}

@@ -56,7 +56,7 @@ export const PAYLOAD_SCHEMA_BY_KIND: { [Kind in RecordKind]: z.ZodType<PayloadBy
 
 const recordKindSchema = z.enum(['topic', 'post', 'reply', 'request']);
 
-export const signedRecordSchema = z.object({
+const signedRecordSchema = z.object({
 	kind: recordKindSchema,
 	authorKey: publicKeySchema,
 	/** JSON text, which is stored and relayed unchanged. */
@@ -81,6 +81,10 @@ export const removalSchema = z.object({
 export type SignedRecord = Readonly<z.infer<typeof signedRecordSchema>>;
 export type StoredRecord = Readonly<z.infer<typeof storedRecordSchema>>;
 export type Removal = Readonly<z.infer<typeof removalSchema>>;
+
+export function createSignedRecordSchema(kind: RecordKind): z.ZodType<SignedRecord> {
+	return signedRecordSchema.extend({ kind: z.literal(kind) });
+}
 
 /**
  * Returns the id under which the community knows a record, in UUID form. It depends on

@@ -1,0 +1,24 @@
+import { Server } from 'socket.io';
+
+import { connectPostgres } from '../db/connect-postgres';
+import type { ServiceContext } from '../services/context';
+import { readSettings } from '../settings';
+import { broadcastChange, type SocketServer } from '../socket/broadcast';
+
+/** Runs one command against the database, and relays its changes to the running instances. */
+export async function runWithContext(
+	command: (context: ServiceContext) => Promise<void>,
+): Promise<void> {
+	const { databaseUrl, community } = readSettings(process.env);
+	const { store, socketAdapter, flushEvents } = await connectPostgres(databaseUrl);
+	// This server listens on no port: it only publishes through the adapter.
+	const io: SocketServer = new Server({ adapter: socketAdapter });
+
+	await command({
+		store,
+		community,
+		getCurrentTime: Date.now,
+		broadcastChange: (change) => broadcastChange(io, change),
+	});
+	await flushEvents();
+}

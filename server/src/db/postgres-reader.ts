@@ -1,0 +1,114 @@
+import {
+	and,
+	type Column,
+	count,
+	desc,
+	eq,
+	gt,
+	inArray,
+	isNull,
+	lt,
+	lte,
+	type SQL,
+	sql,
+	sum,
+} from 'drizzle-orm';
+
+import { type Database, findFirstRow, getFirstRow } from './client';
+import { queryStatistics } from './query-statistics';
+import { checkpoints, envelopes, invitations, media, members, records } from './schema';
+import type { SequenceRange, StoreReader } from '../store/store';
+
+function matchRange(sequence: Column, { after, until }: SequenceRange): SQL | undefined {
+	return and(gt(sequence, after), lte(sequence, until));
+}
+
+export function createPostgresReader(db: Database): StoreReader {
+	return {
+		findLatestCheckpoint: () =>
+			findFirstRow(
+				db.select().from(checkpoints).orderBy(desc(checkpoints.sequence)).limit(1),
+			),
+		findCheckpoint: (sequence) =>
+			findFirstRow(db.select().from(checkpoints).where(eq(checkpoints.sequence, sequence))),
+
+		findInvitation: (digest) =>
+			findFirstRow(db.select().from(invitations).where(eq(invitations.tokenDigest, digest))),
+		listInvitations: () => db.select().from(invitations).orderBy(invitations.createdAt),
+
+		findMember: (publicKey) =>
+			findFirstRow(db.select().from(members).where(eq(members.publicKey, publicKey))),
+		listMembers: () => db.select().from(members).orderBy(members.joinedAt),
+		listChangedMembers: (range) =>
+			db
+				.select()
+				.from(members)
+				.where(matchRange(members.sequence, range))
+				.orderBy(members.sequence)
+				.limit(range.limit),
+
+		findRecord: (id) => findFirstRow(db.select().from(records).where(eq(records.id, id))),
+		listHistory: ({ kind, parentId, before, limit }) =>
+			db
+				.select()
+				.from(records)
+				.where(
+					and(
+						eq(records.kind, kind),
+						isNull(records.removedBy),
+						parentId === undefined ? undefined : eq(records.parentId, parentId),
+						before === undefined ? undefined : lt(records.createdSequence, before),
+					),
+				)
+				.orderBy(desc(records.createdSequence))
+				.limit(limit),
+		listChangedRecords: (kind, range) =>
+			db
+				.select()
+				.from(records)
+				.where(and(eq(records.kind, kind), matchRange(records.sequence, range)))
+				.orderBy(records.sequence)
+				.limit(range.limit),
+		async countReplies(postIds) {
+			const isReply = and(eq(records.kind, 'reply'), isNull(records.removedBy));
+			const rows = await db
+				.select({ postId: sql<string>`${records.parentId}`, replyCount: count() })
+				.from(records)
+				.where(and(isReply, inArray(records.parentId, [...postIds])))
+				.groupBy(records.parentId);
+			return Object.fromEntries(rows.map(({ postId, replyCount }) => [postId, replyCount]));
+		},
+		computeStatistics: (filter) => queryStatistics(db, filter),
+
+		findEnvelope({ senderKey, kind, id }) {
+			const hasKey = and(
+				eq(envelopes.senderKey, senderKey),
+				eq(envelopes.kind, kind),
+				eq(envelopes.id, id),
+			);
+			return findFirstRow(db.select().from(envelopes).where(hasKey));
+		},
+		listInbox: (inboxKey, range) =>
+			db
+				.select()
+				.from(envelopes)
+				.where(and(eq(envelopes.inboxKey, inboxKey), matchRange(envelopes.sequence, range)))
+				.orderBy(envelopes.sequence)
+				.limit(range.limit),
+
+		async findMediaContent(id) {
+			const row = await findFirstRow(db.select().from(media).where(eq(media.id, id)));
+			return row?.content;
+		},
+		listPostMedia: (postId) =>
+			db
+				.select({ id: media.id, digest: media.digest })
+				.from(media)
+				.where(eq(media.postId, postId)),
+		async sumMediaBytes(ownerKey) {
+			const query = db.select({ total: sum(media.byteLength) }).from(media);
+			const { total } = await getFirstRow(query.where(eq(media.ownerKey, ownerKey)));
+			return Number(total ?? 0);
+		},
+	};
+}

@@ -1,0 +1,61 @@
+import { and, eq, isNull, lte, ne, sql } from 'drizzle-orm';
+
+import { type Database, getFirstRow } from './client';
+import {
+	checkpoints,
+	envelopes,
+	invitations,
+	media,
+	members,
+	records,
+	sequenceCounter,
+} from './schema';
+import type { StoreWriter } from '../store/store';
+
+export function createPostgresWriter(db: Database): StoreWriter {
+	return {
+		async allocateSequence() {
+			const { value: sequence } = await getFirstRow(
+				db
+					.update(sequenceCounter)
+					.set({ value: sql`${sequenceCounter.value} + 1` })
+					.returning(),
+			);
+			await db.insert(checkpoints).values({ sequence });
+			return sequence;
+		},
+		async saveInvitation(row) {
+			const target = invitations.id;
+			await db.insert(invitations).values(row).onConflictDoUpdate({ target, set: row });
+		},
+		async saveMember(row) {
+			const target = members.publicKey;
+			await db.insert(members).values(row).onConflictDoUpdate({ target, set: row });
+		},
+		async saveRecord(row) {
+			const target = records.id;
+			await db.insert(records).values(row).onConflictDoUpdate({ target, set: row });
+		},
+		async deleteReplies(postId) {
+			// Tombstones stay, which also lets the partial index serve this query.
+			const isReply = and(eq(records.kind, 'reply'), isNull(records.removedBy));
+			await db.delete(records).where(and(isReply, eq(records.parentId, postId)));
+		},
+		async saveEnvelope(row) {
+			const target = [envelopes.senderKey, envelopes.kind, envelopes.id];
+			await db.insert(envelopes).values(row).onConflictDoUpdate({ target, set: row });
+		},
+		async insertMedia(row) {
+			await db.insert(media).values(row);
+		},
+		async setPostMedia(postId, mediaId) {
+			const isUnused = mediaId === undefined ? undefined : ne(media.id, mediaId);
+			await db.delete(media).where(and(eq(media.postId, postId), isUnused));
+			if (mediaId === undefined) return;
+			await db.update(media).set({ expiresAt: null }).where(eq(media.id, mediaId));
+		},
+		async deleteExpiredMedia(currentTime) {
+			await db.delete(media).where(lte(media.expiresAt, currentTime));
+		},
+	};
+}

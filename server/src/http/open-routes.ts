@@ -1,0 +1,69 @@
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance } from 'fastify';
+
+import { getOriginHost } from '@tare/protocol/community/origin';
+import {
+	type CommunityInfo,
+	joinRequestSchema,
+	mediaParamsSchema,
+	signedChallengeSchema,
+} from '@tare/protocol/community/routes';
+
+import { RefusalError } from '../errors';
+import type { ServiceContext } from '../services/context';
+import { getMediaContent } from '../services/media-service';
+import { joinCommunity } from '../services/member-service';
+import { createChallenge, createSession, redeemChallenge } from '../services/session-service';
+import { MINUTE_MS, SECOND_MS } from '../time';
+
+// Per client address, with room for a whole club joining on one Wi-Fi network.
+const MAX_REQUESTS_PER_MINUTE = 300;
+const MAX_MEDIA_REQUESTS_PER_MINUTE = 1200;
+
+const MEDIA_HEADERS = {
+	'content-type': 'image/jpeg',
+	'content-security-policy': "default-src 'none'; sandbox",
+};
+
+export async function registerOpenRoutes(
+	app: FastifyInstance,
+	context: ServiceContext,
+): Promise<void> {
+	await app.register(rateLimit, {
+		max: MAX_REQUESTS_PER_MINUTE,
+		timeWindow: MINUTE_MS,
+		errorResponseBuilder: (_request, { ttl }) =>
+			new RefusalError('rate-limited', { retryAfterSeconds: Math.ceil(ttl / SECOND_MS) }),
+	});
+
+	app.get('/health', async () => {
+		await context.store.findLatestCheckpoint();
+		return { status: 'ok' };
+	});
+
+	app.get('/info', (): CommunityInfo => {
+		const { origin, name, description, mediaNotice } = context.community;
+		return { name, host: getOriginHost(origin), description, mediaNotice };
+	});
+
+	app.post('/challenges', () => createChallenge(context));
+
+	app.post('/sessions', async ({ body }) => {
+		const signedChallenge = signedChallengeSchema.parse(body);
+		await redeemChallenge(context, signedChallenge);
+		return createSession(context, signedChallenge.publicKey);
+	});
+
+	app.post('/members', async ({ body }) => {
+		const joinRequest = joinRequestSchema.parse(body);
+		await redeemChallenge(context, joinRequest);
+		await joinCommunity(context, joinRequest);
+		return createSession(context, joinRequest.publicKey);
+	});
+
+	const config = { rateLimit: { max: MAX_MEDIA_REQUESTS_PER_MINUTE } };
+	app.get('/media/:id', { config }, async ({ params }, reply) => {
+		const content = await getMediaContent(context, mediaParamsSchema.parse(params).id);
+		return reply.headers(MEDIA_HEADERS).send(content);
+	});
+}

@@ -1,0 +1,81 @@
+import type { Change } from '@tare/protocol/community/change';
+import type { Envelope, EnvelopeReference } from '@tare/protocol/community/envelope';
+import { isWithinRecordLimit, REQUEST_LIFETIME_MS } from '@tare/protocol/community/limits';
+
+import { RefusalError } from '../errors';
+import { requireMember } from './access-service';
+import { commitChange, type ServiceContext } from './context';
+import { requireRecord } from './record-rows';
+import type { EnvelopeRow } from '../store/rows';
+import type { StoreReader } from '../store/store';
+
+export function convertEnvelopeToChange(row: EnvelopeRow): Change {
+	const { kind, id, senderKey, recipientKey, sequence, requestId, ciphertext, receivedAt } = row;
+	const header = { kind, id, senderKey, recipientKey, sequence };
+	if (ciphertext === null) return { type: 'receipt', data: header };
+
+	// An absent requestId is omitted: between instances, MessagePack turns undefined into null.
+	const data = { ...header, ciphertext, receivedAt };
+	return { type: 'envelope', data: requestId === null ? data : { ...data, requestId } };
+}
+
+async function validateRecipient(
+	reader: StoreReader,
+	{ recipientKey, requestId }: Envelope,
+	currentTime: number,
+): Promise<void> {
+	const recipient = await reader.findMember(recipientKey);
+	if (recipient?.status !== 'active') throw new RefusalError('recipient-not-found');
+	if (requestId === undefined) return;
+
+	const request = await requireRecord(reader, 'request', requestId);
+	if (request.authorKey !== recipientKey) throw new RefusalError('request-not-found');
+	if (request.receivedAt + REQUEST_LIFETIME_MS <= currentTime) {
+		throw new RefusalError('request-expired');
+	}
+}
+
+/** Stores `envelope` for its recipient. A repeated id changes nothing, whatever its ciphertext. */
+export async function sendEnvelope(
+	context: ServiceContext,
+	memberKey: string,
+	envelope: Envelope,
+): Promise<void> {
+	if (!isWithinRecordLimit(envelope)) throw new RefusalError('record-too-large');
+	if (envelope.senderKey !== memberKey) throw new RefusalError('not-the-author');
+
+	await commitChange(context, async (transaction) => {
+		await requireMember(transaction, memberKey);
+		if (await transaction.findEnvelope(envelope)) return undefined;
+
+		const receivedAt = context.getCurrentTime();
+		await validateRecipient(transaction, envelope, receivedAt);
+		const row = {
+			...envelope,
+			requestId: envelope.requestId ?? null,
+			inboxKey: envelope.recipientKey,
+			receivedAt,
+			sequence: await transaction.allocateSequence(),
+		};
+		await transaction.saveEnvelope(row);
+		return convertEnvelopeToChange(row);
+	});
+}
+
+export function confirmDelivery(
+	context: ServiceContext,
+	memberKey: string,
+	reference: EnvelopeReference,
+): Promise<void> {
+	return commitChange(context, async (transaction) => {
+		await requireMember(transaction, memberKey);
+		const row = await transaction.findEnvelope(reference);
+		if (row?.recipientKey !== memberKey) throw new RefusalError('record-not-found');
+		if (row.ciphertext === null) return undefined;
+
+		const sequence = await transaction.allocateSequence();
+		const receipt = { ...row, ciphertext: null, inboxKey: row.senderKey, sequence };
+		await transaction.saveEnvelope(receipt);
+		return convertEnvelopeToChange(receipt);
+	});
+}

@@ -1,0 +1,97 @@
+import type { Change } from '@tare/protocol/community/change';
+import type { Member } from '@tare/protocol/community/member';
+import type { JoinRequest } from '@tare/protocol/community/routes';
+
+import { RefusalError, UsageError } from '../errors';
+import { requireMember } from './access-service';
+import { commitChange, type ServiceContext } from './context';
+import { redeemInvitation } from './invitation-service';
+import { requireRecord } from './record-rows';
+import type { StoreTransaction } from '../store/store';
+
+async function saveMemberChange(
+	transaction: StoreTransaction,
+	member: Omit<Member, 'sequence'>,
+): Promise<Change> {
+	const data = { ...member, sequence: await transaction.allocateSequence() };
+	await transaction.saveMember(data);
+	return { type: 'member', data };
+}
+
+/** Joining again as an active member changes nothing and does not use the invitation. */
+export function joinCommunity(
+	context: ServiceContext,
+	request: Pick<JoinRequest, 'publicKey' | 'displayName' | 'invitationToken'>,
+): Promise<void> {
+	const { publicKey, displayName, invitationToken } = request;
+	return commitChange(context, async (transaction) => {
+		const existingMember = await transaction.findMember(publicKey);
+		if (existingMember?.status === 'active') return undefined;
+		if (existingMember?.status === 'removed') throw new RefusalError('member-removed');
+
+		const joinedAt = context.getCurrentTime();
+		await redeemInvitation(transaction, invitationToken, joinedAt);
+		return saveMemberChange(transaction, {
+			publicKey,
+			displayName,
+			status: 'active',
+			topicIds: [],
+			joinedAt,
+		});
+	});
+}
+
+export function renameMember(
+	context: ServiceContext,
+	memberKey: string,
+	displayName: string,
+): Promise<void> {
+	return commitChange(context, async (transaction) => {
+		const member = await requireMember(transaction, memberKey);
+		if (member.displayName === displayName) return undefined;
+		return saveMemberChange(transaction, { ...member, displayName });
+	});
+}
+
+export function joinTopic(
+	context: ServiceContext,
+	memberKey: string,
+	topicId: string,
+): Promise<void> {
+	return commitChange(context, async (transaction) => {
+		const member = await requireMember(transaction, memberKey);
+		await requireRecord(transaction, 'topic', topicId);
+		if (member.topicIds.includes(topicId)) return undefined;
+		const topicIds = [...member.topicIds, topicId];
+		return saveMemberChange(transaction, { ...member, topicIds });
+	});
+}
+
+export function leaveTopic(
+	context: ServiceContext,
+	memberKey: string,
+	topicId: string,
+): Promise<void> {
+	return commitChange(context, async (transaction) => {
+		const member = await requireMember(transaction, memberKey);
+		if (!member.topicIds.includes(topicId)) return undefined;
+		const topicIds = member.topicIds.filter((id) => id !== topicId);
+		return saveMemberChange(transaction, { ...member, topicIds });
+	});
+}
+
+export function leaveCommunity(context: ServiceContext, memberKey: string): Promise<void> {
+	return commitChange(context, async (transaction) => {
+		const member = await requireMember(transaction, memberKey);
+		return saveMemberChange(transaction, { ...member, status: 'left', topicIds: [] });
+	});
+}
+
+/** The organiser's action. A removed key cannot join again. */
+export function removeMember(context: ServiceContext, publicKey: string): Promise<void> {
+	return commitChange(context, async (transaction) => {
+		const member = await transaction.findMember(publicKey);
+		if (!member) throw new UsageError(`No member has key ${publicKey}`);
+		return saveMemberChange(transaction, { ...member, status: 'removed', topicIds: [] });
+	});
+}

@@ -1,0 +1,97 @@
+import type { EnvelopeReference } from '@tare/protocol/community/envelope';
+import type { Member } from '@tare/protocol/community/member';
+import type { RecordKind } from '@tare/protocol/community/records';
+import type { PageQuery, TopicStatistics } from '@tare/protocol/community/routes';
+
+import type {
+	ChallengeRow,
+	Checkpoint,
+	EnvelopeRow,
+	InvitationRow,
+	MediaRow,
+	MediaSummary,
+	RecordRow,
+	SessionRow,
+} from './rows';
+
+/** Selects the first `limit` rows with `after < sequence <= until`, in ascending order. */
+export interface SequenceRange {
+	readonly after: number;
+	readonly until: number;
+	readonly limit: number;
+}
+
+/** Selects unremoved records with `createdSequence < before`, in descending order. */
+export interface HistoryFilter extends PageQuery {
+	readonly kind: RecordKind;
+	readonly parentId?: string;
+}
+
+/** Selects a topic's unremoved posts with `from <= measuredAt <= to`. */
+export interface StatisticsFilter {
+	readonly topicId: string;
+	readonly from: number;
+	readonly to: number;
+}
+
+export interface StoreReader {
+	findLatestCheckpoint(): Promise<Checkpoint | undefined>;
+	findCheckpoint(sequence: number): Promise<Checkpoint | undefined>;
+
+	findInvitation(tokenDigest: string): Promise<InvitationRow | undefined>;
+	listInvitations(): Promise<InvitationRow[]>;
+
+	findMember(publicKey: string): Promise<Member | undefined>;
+	listMembers(): Promise<Member[]>;
+	listChangedMembers(range: SequenceRange): Promise<Member[]>;
+
+	findRecord(id: string): Promise<RecordRow | undefined>;
+	listHistory(filter: HistoryFilter): Promise<RecordRow[]>;
+	listChangedRecords(kind: RecordKind, range: SequenceRange): Promise<RecordRow[]>;
+	countReplies(postIds: readonly string[]): Promise<Record<string, number>>;
+	computeStatistics(filter: StatisticsFilter): Promise<TopicStatistics>;
+
+	findEnvelope(reference: EnvelopeReference): Promise<EnvelopeRow | undefined>;
+	listInbox(inboxKey: string, range: SequenceRange): Promise<EnvelopeRow[]>;
+
+	findMediaContent(id: string): Promise<Buffer | undefined>;
+	listPostMedia(postId: string): Promise<MediaSummary[]>;
+	sumMediaBytes(ownerKey: string): Promise<number>;
+}
+
+/** Each `save` method inserts its row, or replaces the row with the same key. */
+export interface StoreWriter {
+	/** Increments the counter, stores a checkpoint and returns its sequence number. */
+	allocateSequence(): Promise<number>;
+	saveInvitation(invitation: InvitationRow): Promise<void>;
+	saveMember(member: Member): Promise<void>;
+	saveRecord(record: RecordRow): Promise<void>;
+	deleteReplies(postId: string): Promise<void>;
+	saveEnvelope(envelope: EnvelopeRow): Promise<void>;
+	insertMedia(media: MediaRow): Promise<void>;
+	/** Clears the expiry of the post's media `mediaId`, and deletes its other media. */
+	setPostMedia(postId: string, mediaId: string | undefined): Promise<void>;
+	deleteExpiredMedia(currentTime: number): Promise<void>;
+}
+
+export type StoreTransaction = StoreReader & StoreWriter;
+
+/** Short-lived state, which takes no sequence number and so needs no transaction. */
+export interface TransientStore {
+	insertChallenge(challenge: ChallengeRow): Promise<void>;
+	/** Deletes and returns the challenge atomically. */
+	consumeChallenge(challenge: string): Promise<ChallengeRow | undefined>;
+	insertSession(session: SessionRow): Promise<void>;
+	findSession(tokenDigest: string): Promise<SessionRow | undefined>;
+	/** Returns the member's write count, this write included, in the window ending at `expiresAt`. */
+	incrementWriteCount(memberKey: string, expiresAt: number): Promise<number>;
+	/** Deletes the challenges, sessions and write counts with `expiresAt <= currentTime`. */
+	deleteExpiredRows(currentTime: number): Promise<void>;
+}
+
+export interface Store extends StoreReader, TransientStore {
+	/** Transactions run one at a time across all instances, so commit order is sequence order. */
+	runTransaction<Result>(
+		operation: (transaction: StoreTransaction) => Promise<Result>,
+	): Promise<Result>;
+}
