@@ -1,0 +1,12 @@
+import { startCommunityStandIn } from './start-community-stand-in';
+
+const DEFAULT_PORT = 8787;
+
+async function startSampleCommunity(): Promise<void> {
+	const port = Number(process.env.COMMUNITY_PORT ?? DEFAULT_PORT);
+	const standIn = await startCommunityStandIn({ port, hasSampleMembers: true });
+	console.log(`${standIn.invitation.name} is running at ${standIn.url}. Its invitation:`);
+	console.log(standIn.invitationLink);
+}
+
+void startSampleCommunity();

@@ -1,0 +1,98 @@
+/* eslint-disable @typescript-eslint/require-await -- Store is asynchronous; maps are not. */
+import { randomUUID } from 'node:crypto';
+
+import { Mutex } from 'async-mutex';
+
+import { createMemoryReader } from './memory-reader';
+import { deleteRows, getEnvelopeKey, MemoryTables, selectRows } from './memory-tables';
+import type { Checkpoint } from '../../server/src/store/rows';
+import type { Store, StoreWriter, TransientStore } from '../../server/src/store/store';
+
+function createWriter(tables: MemoryTables, pendingCheckpoints: Checkpoint[]): StoreWriter {
+	const { checkpoints, invitations, members, records, envelopes, media } = tables;
+	return {
+		async allocateSequence() {
+			const sequence = checkpoints.length + pendingCheckpoints.length + 1;
+			pendingCheckpoints.push({ sequence, nonce: randomUUID() });
+			return sequence;
+		},
+		async saveInvitation(row) {
+			invitations.set(row.tokenDigest, row);
+		},
+		async saveMember(row) {
+			members.set(row.publicKey, row);
+		},
+		async saveRecord(row) {
+			records.set(row.id, row);
+		},
+		async deleteReplies(postId) {
+			deleteRows(records, (row) => row.parentId === postId && !row.removedBy);
+		},
+		async saveEnvelope(row) {
+			envelopes.set(getEnvelopeKey(row), row);
+		},
+		async insertMedia(row) {
+			media.set(row.id, row);
+		},
+		async setPostMedia(postId, mediaId) {
+			for (const row of selectRows(media, (candidate) => candidate.postId === postId)) {
+				if (row.id === mediaId) media.set(row.id, { ...row, expiresAt: null });
+				else media.delete(row.id);
+			}
+		},
+		async deleteExpiredMedia(currentTime) {
+			deleteRows(media, ({ expiresAt }) => expiresAt !== null && expiresAt <= currentTime);
+		},
+	};
+}
+
+function createTransientStore(tables: MemoryTables): TransientStore {
+	const { challenges, sessions, writeCounts } = tables;
+	return {
+		async insertChallenge(row) {
+			challenges.set(row.challenge, row);
+		},
+		async consumeChallenge(challenge) {
+			const row = challenges.get(challenge);
+			challenges.delete(challenge);
+			return row;
+		},
+		async insertSession(row) {
+			sessions.set(row.tokenDigest, row);
+		},
+		findSession: async (tokenDigest) => sessions.get(tokenDigest),
+		async incrementWriteCount(memberKey, expiresAt) {
+			const key = `${memberKey}/${expiresAt}`;
+			const count = (writeCounts.get(key)?.count ?? 0) + 1;
+			writeCounts.set(key, { count, expiresAt });
+			return count;
+		},
+		async deleteExpiredRows(currentTime) {
+			const isExpired = (row: { readonly expiresAt: number }): boolean =>
+				row.expiresAt <= currentTime;
+			deleteRows(challenges, isExpired);
+			deleteRows(sessions, isExpired);
+			deleteRows(writeCounts, isExpired);
+		},
+	};
+}
+
+/** Has no rollback: every service finishes its checks before its first write. */
+export function createMemoryStore(): Store {
+	const tables = new MemoryTables();
+	const reader = createMemoryReader(tables);
+	const mutex = new Mutex();
+	return {
+		...reader,
+		...createTransientStore(tables),
+		runTransaction: (operation) =>
+			mutex.runExclusive(async () => {
+				const pendingCheckpoints: Checkpoint[] = [];
+				const writer = createWriter(tables, pendingCheckpoints);
+				const result = await operation({ ...reader, ...writer });
+				// Catch-up must not see a checkpoint before the rows that it covers.
+				tables.checkpoints.push(...pendingCheckpoints);
+				return result;
+			}),
+	};
+}
