@@ -28,6 +28,11 @@ const RELEASE_IMPORT_PATTERNS = [
 const SOURCE_IMPORT_PATTERNS = [
 	...RELEASE_IMPORT_PATTERNS,
 	{ regex: '^\\.\\./', message: 'Import another directory through "@/".' },
+	{
+		regex: '^d3-array$',
+		importNames: ['median', 'quantile'],
+		message: 'Hermes can return undefined from these; use quantileSorted.',
+	},
 	{ regex: '^node:', message: 'Hermes has no Node modules.' },
 	{
 		regex: '^(lucide-react-native|heroui-native|date-fns)$',

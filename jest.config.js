@@ -57,7 +57,7 @@ module.exports = {
 		},
 		createPlatformProject('ios', ['<rootDir>/**/*.test.tsx', nativeAdapterTests]),
 		createPlatformProject('android', [
-			'<rootDir>/test/acceptance/*.test.tsx',
+			'<rootDir>/test/{acceptance,native}/*.test.tsx',
 			nativeAdapterTests,
 		]),
 	],

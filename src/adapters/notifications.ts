@@ -34,7 +34,7 @@ export interface Notifications {
 	getPermission(): Promise<NotificationPermission>;
 	requestPermission(): Promise<NotificationPermission>;
 	showAlert(content: NotificationContent): Promise<void>;
-	/** Replaces a scheduled reminder that has the same id. */
+	/** Replaces a reminder with the same id. iOS rejects a `once` trigger in the past. */
 	scheduleReminder(reminder: ScheduledReminder): Promise<void>;
 	getScheduledIds(): Promise<string[]>;
 	cancelReminder(id: string): Promise<void>;
