@@ -100,3 +100,7 @@ export function fitQuantity(
 	}
 	return bestFit;
 }
+
+export function acceptsNegativeValues({ definition, unit }: NumericField): boolean {
+	return definition.min === undefined ? unit?.dimension === 'temperature' : definition.min < 0;
+}

@@ -1,45 +1,28 @@
-import type { FieldDef, FieldValue } from '@tare/protocol/field';
+import type { FieldDef } from '@tare/protocol/field';
 
-import { createNumericField, fitQuantity, isNumericField } from './numeric-field';
-import type { MatchRange, ParsedNote, ParseOptions } from './parse-result';
-import { getDecimalSeparator } from './readers/locale-conventions';
-import { readQuantity } from './readers/read-quantity';
-import { createUnitLookup } from './readers/read-unit';
+import { assignTerms } from './note/assign-terms';
+import { createNoteContext } from './note/note-context';
+import { readTerms } from './note/read-terms';
+import { suggestTime } from './note/suggest-time';
+import type { ParsedNote, ParseOptions } from './parse-result';
 import { tokenizeText } from './readers/tokenize-text';
 
-/** Assigns each quantity in `text` to the first empty field that has a convertible unit. */
+/** Reads the values of the visible `fields` from free text. docs/notations.md lists the notations. */
 export function parseNote(
 	text: string,
 	fields: readonly FieldDef[],
-	{ locale }: ParseOptions,
+	options: ParseOptions,
 ): ParsedNote {
-	const numericFields = fields
-		.filter((field) => !field.isHidden && isNumericField(field))
-		.map(createNumericField);
-	const findUnits = createUnitLookup(
-		numericFields.flatMap(({ unit }) => unit ?? []),
-		locale,
-	);
-	const options = { decimalSeparator: getDecimalSeparator(locale), findUnits };
-	const tokens = tokenizeText(text);
-	const values: Record<string, FieldValue> = {};
-	const matchRanges: MatchRange[] = [];
-	for (let index = 0; index < tokens.length; index += 1) {
-		const quantity = readQuantity(tokens, index, options);
-		if (!quantity || quantity.value.notation === 'bare') continue;
-		for (const field of numericFields) {
-			const fieldId = field.definition.id;
-			const fit = fitQuantity(quantity.value, field);
-			if (!fit || fieldId in values) continue;
-			values[fieldId] = fit.value;
-			matchRanges.push({
-				fieldId,
-				start: tokens[index]?.start ?? 0,
-				end: tokens[quantity.nextIndex - 1]?.end ?? 0,
-			});
-			break;
-		}
-		index = quantity.nextIndex - 1;
-	}
-	return { values, matchRanges };
+	const context = createNoteContext(fields, options);
+	const terms = readTerms(tokenizeText(text), context);
+	const assignments = assignTerms(terms, text, context);
+	return {
+		values: Object.fromEntries(assignments.map(({ fieldId, value }) => [fieldId, value])),
+		matchRanges: assignments.map(({ fieldId, start, end, isConverted }) =>
+			isConverted
+				? { fieldId, start, end, conversionSource: text.slice(start, end) }
+				: { fieldId, start, end },
+		),
+		timeSuggestion: suggestTime(terms, text, options.referenceTime),
+	};
 }

@@ -1,20 +1,73 @@
 import type { RecognizedLine } from '@/domain/recognized-line';
-import type { FieldDef, FieldValues } from '@tare/protocol/field';
+import type { FieldDef, FieldValue, FieldValues } from '@tare/protocol/field';
 
-import { parseNote } from './parse-note';
+import { assignTerms } from './note/assign-terms';
+import { createNoteContext } from './note/note-context';
+import { readTerms } from './note/read-terms';
 import type { ParseOptions } from './parse-result';
+import { tokenizeText } from './readers/tokenize-text';
+import { classifyLines } from './screenshot/classify-lines';
+import { listStatements, type Statement } from './screenshot/list-statements';
+import { removeStatusBar } from './screenshot/remove-status-bar';
 
 export interface ParsedScreenshot {
 	readonly values: FieldValues;
 }
 
+/** A screen's main value is at least this much taller than every other. */
+const MAIN_VALUE_HEIGHT_RATIO = 1.3;
+
+/** Orders statements from the most to the least reliable. */
+function compareStatements(first: Statement, second: Statement): number {
+	const heightRatio = first.frame.height / second.frame.height;
+	const differsInSize = Math.max(heightRatio, 1 / heightRatio) >= MAIN_VALUE_HEIGHT_RATIO;
+	return (
+		Number(second.hasLabel) - Number(first.hasLabel) ||
+		first.unknownWordCount - second.unknownWordCount ||
+		(differsInSize
+			? second.frame.height - first.frame.height
+			: first.frame.top - second.frame.top)
+	);
+}
+
+function isReliable(
+	statement: Statement,
+	statements: readonly Statement[],
+	locale: string,
+): boolean {
+	const isMainValue = statements.every(
+		(other) =>
+			other === statement ||
+			statement.frame.height >= MAIN_VALUE_HEIGHT_RATIO * other.frame.height,
+	);
+	if (statement.hasLabel || isMainValue) return true;
+	// A number with neither label nor unit is typically an axis tick or a time of day.
+	if (/^[\d.,: -]+$/.test(statement.text)) return false;
+	// An unknown English caption names another measurement; in other languages it may be a translation.
+	return statement.unknownWordCount === 0 || !locale.startsWith('en');
+}
+
+/** Reads the values of the visible `fields` from the recognised lines of a screenshot. */
 export function parseScreenshot(
 	lines: readonly RecognizedLine[],
 	fields: readonly FieldDef[],
 	options: ParseOptions,
 ): ParsedScreenshot {
-	const sortedLines = [...lines].sort((first, second) => first.frame.top - second.frame.top);
-	return {
-		values: parseNote(sortedLines.map(({ text }) => text).join('\n'), fields, options).values,
-	};
+	const context = createNoteContext(fields, options);
+	const statements = listStatements(classifyLines(removeStatusBar(lines), context));
+	const reliableStatements = statements.filter((statement) =>
+		isReliable(statement, statements, options.locale),
+	);
+
+	const values: Record<string, FieldValue> = {};
+	for (const { text } of reliableStatements.sort(compareStatements)) {
+		for (const { fieldId, value } of assignTerms(
+			readTerms(tokenizeText(text), context),
+			text,
+			context,
+		)) {
+			values[fieldId] ??= value;
+		}
+	}
+	return { values };
 }

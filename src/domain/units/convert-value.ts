@@ -1,4 +1,4 @@
-import { createUnitKey, findUnitMeanings, resolveStoredUnit } from './find-unit';
+import { createUnitKey, findUnitByKey, resolveStoredUnit } from './find-unit';
 import type { Unit } from './unit-table';
 
 const SIGNIFICANT_DIGIT_COUNT = 13;
@@ -29,8 +29,7 @@ export function convertValue(
 ): number | undefined {
 	const targetUnit = resolveStoredUnit(toUnit);
 	const sourceUnit =
-		findUnitMeanings(createUnitKey(fromUnit), locale, [targetUnit])[0] ??
-		resolveStoredUnit(fromUnit);
+		findUnitByKey(createUnitKey(fromUnit), locale, [targetUnit]) ?? resolveStoredUnit(fromUnit);
 	if (sourceUnit.dimension !== targetUnit.dimension) return undefined;
 	return convertBetweenUnits(value, sourceUnit, targetUnit);
 }

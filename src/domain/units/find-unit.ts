@@ -48,7 +48,12 @@ const REGIONAL_SYMBOL_BY_KEY: ReadonlyMap<string, string> = new Map(
 	),
 );
 
-function findUnitByKey(key: string, locale: string, fieldUnits: readonly Unit[]): Unit | undefined {
+/** A regional spelling ("gal") means the variant in `fieldUnits`, or else that of `locale`. */
+export function findUnitByKey(
+	key: string,
+	locale: string,
+	fieldUnits: readonly Unit[],
+): Unit | undefined {
 	const regionalSymbol = REGIONAL_SYMBOL_BY_KEY.get(key);
 	if (regionalSymbol === undefined) return UNIT_BY_KEY.get(key);
 
@@ -58,14 +63,10 @@ function findUnitByKey(key: string, locale: string, fieldUnits: readonly Unit[])
 	return fieldUnit ?? (IMPERIAL_LOCALE_PATTERN.test(locale) ? ukUnit : usUnit);
 }
 
-/**
- * Returns every table unit that a typed `key` can mean, the usual meaning first. A regional
- * spelling ("gal") means the variant in `fieldUnits` if there is one, else that of `locale`.
- */
+/** Returns every table unit that a typed `key` can mean, the usual meaning first. */
 export function findUnitMeanings(key: string, locale: string, fieldUnits: readonly Unit[]): Unit[] {
 	const usualUnit = findUnitByKey(key, locale, fieldUnits);
-	if (!usualUnit) return [];
-	const units = [usualUnit];
+	const units = usualUnit ? [usualUnit] : [];
 	for (const alternativeKey of ALTERNATIVE_MEANINGS.get(key) ?? []) {
 		const unit = findUnitByKey(alternativeKey, locale, fieldUnits);
 		if (unit) units.push(unit);

@@ -49,7 +49,8 @@ function createScaleReader(scaleWord: string, scale: number, readPart: NumberRea
 	};
 }
 
-const readHundreds = createScaleReader('hundred', 100, readBelowHundred);
+const readDozens = createScaleReader('dozen', 12, readBelowHundred);
+const readHundreds = createScaleReader('hundred', 100, readDozens);
 const readThousands = createScaleReader('thousand', 1000, readHundreds);
 
 /** Also reads the spoken form that omits "hundred": "one twenty-five" is 125. */

@@ -12,6 +12,14 @@ const CLOSING_BRACKETS: ReadonlyMap<string, string> = new Map([
 /** Returns the units that a lookup key can mean, the usual meaning first. */
 export type UnitLookup = (key: string) => readonly Unit[];
 
+/** Returns the short forms of a custom unit: "mmol" for mmol/L, "/km" for min/km, "u" for units. */
+function listShortKeys(key: string): string[] {
+	if (key === 'unit' || key === 'u' || key === 'iu') return ['unit', 'u', 'iu'];
+	const [numerator, denominator] = key.split(' / ');
+	if (numerator === undefined || denominator === undefined) return [];
+	return [numerator, `/ ${denominator}`, numerator + denominator];
+}
+
 /** Creates a lookup over the unit table and the custom units among `fieldUnits`. */
 export function createUnitLookup(fieldUnits: readonly Unit[], locale: string): UnitLookup {
 	const customUnitsByKey = new Map<string, readonly Unit[]>();
@@ -20,10 +28,7 @@ export function createUnitLookup(fieldUnits: readonly Unit[], locale: string): U
 		const key = createUnitKey(unit.symbol);
 		customUnitsByKey.set(key, [unit]);
 
-		// A rate is also typed as one of its halves: "5.4 mmol" for mmol/L, "5:30 /km" for min/km.
-		const [numerator, denominator] = key.split(' / ');
-		if (numerator === undefined || denominator === undefined) continue;
-		for (const shortKey of [numerator, `/ ${denominator}`, numerator + denominator]) {
+		for (const shortKey of listShortKeys(key)) {
 			const isTaken =
 				customUnitsByKey.has(shortKey) || findUnitMeanings(shortKey, locale, []).length > 0;
 			if (!isTaken) customUnitsByKey.set(shortKey, [unit]);

@@ -142,7 +142,7 @@ function appendWord(tokens: Token[], word: string, start: number, source: string
 }
 
 /** Returns the text of the token at `index`, or "" outside the list. */
-export function getText(tokens: readonly Token[], index: number): string {
+export function getText(tokens: readonly Pick<Token, 'text'>[], index: number): string {
 	return index < 0 ? '' : (tokens[index]?.text ?? '');
 }
 

@@ -1,0 +1,58 @@
+import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
+
+import type { Assignments } from './assignments';
+import { listCandidateFields } from './list-candidate-fields';
+import { listRuns } from './list-runs';
+import type { NoteContext } from './note-context';
+import { isBareNumber, type QuantityTerm, type Term } from './term';
+
+/** Returns the next field, or, if its limits exclude the number, a later one whose limits include it. */
+function findFieldForNumber(
+	{ value }: QuantityTerm,
+	fields: readonly NumericField[],
+): NumericField | undefined {
+	return fields.find((field, index) => {
+		const fit = fitQuantity(value, field);
+		return index === 0
+			? (fit?.isInRange ?? true)
+			: fit?.isInRange && field.definition.max !== undefined;
+	});
+}
+
+/** Returns a field for each unassigned value of `run`, or nothing if a bare number fits none. */
+function planRun(
+	run: readonly QuantityTerm[],
+	fields: readonly NumericField[],
+	assignments: Assignments,
+): Map<NumericField, QuantityTerm> {
+	const plan = new Map<NumericField, QuantityTerm>();
+	const isEmpty = (field: NumericField): boolean =>
+		!plan.has(field) && !assignments.hasValue(field.definition);
+	let nextFieldIndex = 0;
+	for (const term of run) {
+		let field = assignments.getField(term);
+		if (!assignments.isConsumed(term)) {
+			field = isBareNumber(term)
+				? findFieldForNumber(term, fields.slice(nextFieldIndex).filter(isEmpty))
+				: listCandidateFields(term.value, fields).find(isEmpty);
+			if (!field) return new Map();
+			plan.set(field, term);
+		}
+		if (field) nextFieldIndex = fields.indexOf(field) + 1;
+	}
+	return plan;
+}
+
+/** Assigns the bare numbers in each run of values by field order. */
+export function assignRuns(
+	terms: readonly Term[],
+	context: NoteContext,
+	assignments: Assignments,
+): void {
+	for (const run of listRuns(terms)) {
+		if (!run.some((term) => isBareNumber(term) && !assignments.isConsumed(term))) continue;
+		planRun(run, context.numericFields, assignments).forEach((term, field) =>
+			assignments.assignQuantity(field, term),
+		);
+	}
+}

@@ -1,0 +1,37 @@
+import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
+
+import type { Assignments } from './assignments';
+import { findFieldByLabel, type NoteContext } from './note-context';
+import type { Term } from './term';
+import { PACE_LABELS, SCORE_LABELS } from './vocabulary';
+
+function isScoredOutOf({ definition, unit }: NumericField, scale: number): boolean {
+	return definition.max === scale && (!unit || SCORE_LABELS.has(unit.symbol));
+}
+
+/** Assigns an unlabelled "8/10" to a field whose maximum is 10, and "5:30/km" to a pace. */
+export function assignScoresAndRates(
+	terms: readonly Term[],
+	context: NoteContext,
+	assignments: Assignments,
+): void {
+	const paceField = findFieldByLabel(context, PACE_LABELS);
+	const scoreField = findFieldByLabel(context, SCORE_LABELS);
+
+	function findScoredField(scale: number): NumericField | undefined {
+		if (scoreField && (scoreField.definition.max ?? scale) === scale) return scoreField;
+		return context.numericFields.find(
+			(field) => isScoredOutOf(field, scale) && !assignments.hasValue(field.definition),
+		);
+	}
+
+	for (const term of terms) {
+		if (term.kind !== 'quantity' || assignments.isConsumed(term)) continue;
+		const { scale, isRate } = term.value;
+		if (scale === undefined && !isRate) continue;
+		const field = scale === undefined ? paceField : findScoredField(scale);
+		if (field && fitQuantity(term.value, field)?.isInRange)
+			assignments.assignQuantity(field, term);
+		else assignments.discardQuantity(term);
+	}
+}

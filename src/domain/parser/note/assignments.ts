@@ -1,0 +1,65 @@
+import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
+import type { TextRange } from '@/domain/parser/parse-result';
+import type { FieldDef, FieldValue } from '@tare/protocol/field';
+
+import type { QuantityTerm, Term } from './term';
+
+export interface Assignment extends TextRange {
+	readonly fieldId: string;
+	readonly value: FieldValue;
+	readonly isConverted: boolean;
+}
+
+/** The values found so far. A field keeps its first value, so earlier stages take precedence. */
+export class Assignments {
+	private readonly assignmentByField = new Map<FieldDef, Assignment>();
+	private readonly fieldByTerm = new Map<Term, NumericField | undefined>();
+
+	hasValue(field: FieldDef): boolean {
+		return this.assignmentByField.has(field);
+	}
+
+	isConsumed(term: Term): boolean {
+		return this.fieldByTerm.has(term);
+	}
+
+	getField(term: Term): NumericField | undefined {
+		return this.fieldByTerm.get(term);
+	}
+
+	assignValue(
+		field: FieldDef,
+		value: FieldValue,
+		{ start, end }: TextRange,
+		isConverted = false,
+	): void {
+		if (this.hasValue(field)) return;
+		this.assignmentByField.set(field, { fieldId: field.id, value, start, end, isConverted });
+	}
+
+	/** Consumes `term` even if `field` has a value, so that a repeat never reaches another field. */
+	assignQuantity(field: NumericField, term: QuantityTerm): void {
+		this.fieldByTerm.set(term, field);
+		const fit = fitQuantity(term.value, field);
+		if (!fit) return;
+		const hasOtherUnit =
+			fit.typedUnit !== undefined && fit.typedUnit.factor !== field.unit?.factor;
+		this.assignValue(
+			field.definition,
+			fit.value,
+			term,
+			hasOtherUnit && field.definition.type === 'number',
+		);
+	}
+
+	/** Consumes a term whose meaning is known, but which no field takes. */
+	discardQuantity(term: QuantityTerm): void {
+		this.fieldByTerm.set(term, undefined);
+	}
+
+	listInTextOrder(): Assignment[] {
+		return [...this.assignmentByField.values()].sort(
+			(first, second) => first.start - second.start,
+		);
+	}
+}

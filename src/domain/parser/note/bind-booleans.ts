@@ -1,0 +1,70 @@
+import { parseBooleanWord } from '@/domain/parser/readers/boolean-words';
+import { getText } from '@/domain/parser/readers/tokenize-text';
+
+import type { Assignments } from './assignments';
+import { isClauseBoundary, type Term } from './term';
+import { CONJUNCTIONS, LABEL_SEPARATORS, NEGATIONS, TRAILING_NEGATIONS } from './vocabulary';
+
+/** In terms: "didn't get to use the belt". */
+const MAX_NEGATION_DISTANCE = 5;
+
+interface Answer {
+	readonly value: boolean;
+	readonly end: number;
+}
+
+/** Reads the answer in "meds: no", "fasted? yes" or "meds skipped". */
+function readAnswer(terms: readonly Term[], labelIndex: number): Answer | undefined {
+	const separator = getText(terms, labelIndex + 1);
+	const hasSeparator = LABEL_SEPARATORS.has(separator) || ['?', 'was', 'is'].includes(separator);
+	const answerIndex = labelIndex + (hasSeparator ? 2 : 1);
+	const answer = terms[answerIndex];
+	if (!answer) return undefined;
+	if (answer.text === '0') return { value: false, end: answer.end };
+
+	const value = TRAILING_NEGATIONS.has(answer.text) ? false : parseBooleanWord(answer.text);
+	if (value === undefined) return undefined;
+	// In "fasted no coffee" the negation belongs to the word after it.
+	const nextTerm = terms[answerIndex + 1];
+	const negatesNextTerm =
+		nextTerm?.kind === 'label'
+			? nextTerm.value.field.type === 'bool' &&
+				parseBooleanWord(getText(terms, answerIndex + 2)) === undefined
+			: nextTerm?.kind === 'word' && answer.text === 'no';
+	return !hasSeparator && NEGATIONS.has(answer.text) && negatesNextTerm
+		? undefined
+		: { value, end: answer.end };
+}
+
+/** Returns the negation before a label. "No milk or sugar" negates both. */
+function findNegation(terms: readonly Term[], labelIndex: number): Term | undefined {
+	for (let index = labelIndex - 1; index >= labelIndex - MAX_NEGATION_DISTANCE; index -= 1) {
+		const term = terms[index];
+		if (!term || isClauseBoundary(term) || CONJUNCTIONS.has(term.text)) return undefined;
+		if (NEGATIONS.has(term.text) || (index === labelIndex - 1 && term.text === 'zero'))
+			return term;
+		const isOtherValue =
+			term.kind === 'quantity' || (term.kind === 'label' && !term.value.isPartial);
+		if (isOtherValue && !['or', '/'].includes(getText(terms, index + 1))) return undefined;
+	}
+	return undefined;
+}
+
+/** Sets each boolean field that the note mentions: true, unless it is negated. */
+export function bindBooleans(terms: readonly Term[], assignments: Assignments): void {
+	terms.forEach((term, index) => {
+		if (term.kind !== 'label' || term.value.field.type !== 'bool') return;
+		const { field, isNegated, isPartial } = term.value;
+		const answer = readAnswer(terms, index);
+		if (answer) {
+			assignments.assignValue(field, answer.value, { start: term.start, end: answer.end });
+			return;
+		}
+		if (isPartial || getText(terms, index + 1) === '?') return;
+		const negation = findNegation(terms, index);
+		assignments.assignValue(field, !isNegated && !negation, {
+			start: (negation ?? term).start,
+			end: term.end,
+		});
+	});
+}

@@ -1,0 +1,145 @@
+import { fitQuantity } from '@/domain/parser/numeric-field';
+import { getText } from '@/domain/parser/readers/tokenize-text';
+
+import type { Assignments } from './assignments';
+import { hasLabelIn, type NoteContext } from './note-context';
+import { isBareNumber, isClauseBoundary, type LabelTerm, type Term, toIgnoredTerm } from './term';
+import { CONJUNCTIONS, FREE_TEXT_LABELS, FUNCTION_WORDS, LABEL_SEPARATORS } from './vocabulary';
+
+/** The longest value that needs no colon after its label, in terms. */
+const MAX_UNMARKED_TERM_COUNT = 5;
+const QUOTED_PATTERN = /^["“'‘](.*)["”'’]$/;
+
+/** Returns whether another field's value starts at `index`. */
+function startsOtherValue(terms: readonly Term[], index: number, context: NoteContext): boolean {
+	const term = terms[index];
+	const nextTerm = terms[index + 1];
+	if (term?.kind === 'label')
+		return nextTerm?.text === ':' || nextTerm?.kind === 'quantity' || nextTerm?.kind === 'date';
+	if (term?.kind !== 'quantity') return false;
+	if (term.value.scale !== undefined) return true;
+	if (!isBareNumber(term))
+		return context.numericFields.some((field) => fitQuantity(term.value, field)?.typedUnit);
+	return nextTerm?.kind === 'label' && !startsOtherValue(terms, index + 1, context);
+}
+
+/** Returns whether the clause that starts at `index` opens with another field's value. */
+function opensWithValue(terms: readonly Term[], index: number, context: NoteContext): boolean {
+	return [index, index + 1].some((termIndex) => {
+		const term = terms[termIndex];
+		const isBoolean =
+			term?.kind === 'label' &&
+			term.value.field.type === 'bool' &&
+			isClauseBoundary(terms[termIndex + 1]);
+		return isBoolean || (termIndex === index && startsOtherValue(terms, index, context));
+	});
+}
+
+/** A name ends with its clause. Free text continues to the end of the line or the next value. */
+function findValueEnd(
+	terms: readonly Term[],
+	startIndex: number,
+	isFreeText: boolean,
+	context: NoteContext,
+): number {
+	for (let index = startIndex; index < terms.length; index += 1) {
+		const text = getText(terms, index);
+		if (text === '\n' || text === '|') return index;
+		if (terms[index]?.kind === 'label' && getText(terms, index + 1) === ':') return index;
+
+		const isInsideWord = text === '.' && terms[index + 1]?.isAttached;
+		const endsClause = isClauseBoundary(terms[index]) && !isInsideWord && !'()'.includes(text);
+		if (endsClause && (!isFreeText || opensWithValue(terms, index + 1, context))) return index;
+		if (!isFreeText && index > startIndex && startsOtherValue(terms, index, context))
+			return index;
+	}
+	return terms.length;
+}
+
+/** Distinguishes "shoes Pegasus 40" from the prose "shoes were soaked". */
+function isName(valueTerms: readonly Term[], opensClause: boolean, note: string): boolean {
+	const [firstTerm] = valueTerms;
+	if (!firstTerm || valueTerms.length > MAX_UNMARKED_TERM_COUNT) return false;
+
+	if (firstTerm.kind !== 'word' || valueTerms.some(({ text }) => FUNCTION_WORDS.has(text)))
+		return false;
+	const initial = note.charAt(firstTerm.start);
+	const isCapitalized = initial !== initial.toLowerCase();
+	return (
+		isCapitalized ||
+		(opensClause && valueTerms.length <= 2 && !/...(?:ing|ed)$/.test(firstTerm.text))
+	);
+}
+
+function findQuotedTerms(
+	terms: readonly Term[],
+	startIndex: number,
+	note: string,
+): readonly Term[] | undefined {
+	const quote = terms[startIndex];
+	const quotation = quote?.text === '"' ? /^.[^"”\n]+["”]/.exec(note.slice(quote.start)) : null;
+	if (!quote || !quotation) return undefined;
+	let endIndex = startIndex;
+	while ((terms[endIndex]?.start ?? Infinity) < quote.start + quotation[0].length) endIndex += 1;
+	return terms.slice(startIndex, endIndex);
+}
+
+function findValueTerms(
+	terms: readonly Term[],
+	labelIndex: number,
+	label: LabelTerm,
+	note: string,
+	context: NoteContext,
+): readonly Term[] {
+	const opensClause = isClauseBoundary(terms[labelIndex - 1]);
+	const quotedTerms = findQuotedTerms(
+		terms,
+		labelIndex + (getText(terms, labelIndex + 1) === ':' ? 2 : 1),
+		note,
+	);
+	if (quotedTerms) return quotedTerms;
+	if (
+		LABEL_SEPARATORS.has(getText(terms, labelIndex + 1)) &&
+		!(getText(terms, labelIndex + 1) === '-' && terms[labelIndex + 2]?.isAttached)
+	) {
+		const opensLine =
+			labelIndex === 0 ? note.includes('\n') : getText(terms, labelIndex - 1) === '\n';
+		const isFreeText = opensLine || hasLabelIn(label.value.field, FREE_TEXT_LABELS);
+		return terms.slice(
+			labelIndex + 2,
+			findValueEnd(terms, labelIndex + 2, isFreeText, context),
+		);
+	}
+	if (label.value.isPartial) return [];
+	const followingTerms = terms.slice(labelIndex + 1, labelIndex + MAX_UNMARKED_TERM_COUNT + 4);
+	const valueTerms = followingTerms.slice(0, findValueEnd(followingTerms, 0, false, context));
+	return isName(valueTerms, opensClause, note) ? valueTerms : [];
+}
+
+/** Assigns labelled text fields, and returns `terms` with their values hidden from later stages. */
+export function extractTextValues(
+	terms: readonly Term[],
+	note: string,
+	context: NoteContext,
+	assignments: Assignments,
+): Term[] {
+	let valueEnd = 0;
+	return terms.map((term, index) => {
+		if (term.start < valueEnd) return toIgnoredTerm(term);
+		if (term.kind !== 'label' || term.value.field.type !== 'text') return term;
+
+		const valueTerms = findValueTerms(terms, index, term, note, context);
+		const start = valueTerms[0]?.start;
+		const end = valueTerms.findLast(
+			({ text }) => !['.', ',', '-', '/', '('].includes(text) && !CONJUNCTIONS.has(text),
+		)?.end;
+		if (start === undefined || end === undefined) return term;
+		valueEnd = end;
+		assignments.assignValue(
+			term.value.field,
+			note.slice(start, end).replace(QUOTED_PATTERN, '$1'),
+			{ start, end },
+		);
+		return toIgnoredTerm(term);
+	});
+}

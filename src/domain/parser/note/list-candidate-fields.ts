@@ -1,0 +1,40 @@
+import {
+	acceptsNegativeValues,
+	fitQuantity,
+	type NumericField,
+} from '@/domain/parser/numeric-field';
+import { HOUR, type Quantity } from '@/domain/parser/readers/quantity';
+
+/** In orders of magnitude: nobody states kilometres in millimetres. */
+const MAX_SCALE_DISTANCE = 4;
+
+/** Returns the orders of magnitude between the typed unit and the field's, if the value is plausible. */
+function measureScaleDistance(quantity: Quantity, field: NumericField): number {
+	const fit = field.unit && fitQuantity(quantity, field);
+	if (!field.unit || !fit?.typedUnit || !fit.isInRange) return Infinity;
+	if (fit.value < 0 && !acceptsNegativeValues(field)) return Infinity;
+	// Days and weeks in prose are intervals between entries: "first run in 3 weeks".
+	if (field.definition.type === 'duration' && fit.typedUnit.factor > HOUR.factor) return Infinity;
+	if (field.definition.type === 'duration' || quantity.notation === 'colon') return 0;
+	return Math.abs(Math.log10(fit.typedUnit.factor / field.unit.factor));
+}
+
+/**
+ * Returns the fields that an unlabelled quantity can belong to, in the topic's order: those within
+ * whose limits it lies and whose unit is closest. Feet go to metres before kilometres.
+ */
+export function listCandidateFields(
+	quantity: Quantity,
+	fields: readonly NumericField[],
+): NumericField[] {
+	let candidates: NumericField[] = [];
+	let minDistance = MAX_SCALE_DISTANCE;
+	for (const field of fields) {
+		const distance = measureScaleDistance(quantity, field);
+		if (distance > minDistance) continue;
+		if (distance < minDistance) candidates = [];
+		minDistance = distance;
+		candidates.push(field);
+	}
+	return candidates;
+}

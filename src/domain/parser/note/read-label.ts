@@ -1,0 +1,142 @@
+import {
+	getText,
+	type ReadResult,
+	type Token,
+	tokenizeText,
+} from '@/domain/parser/readers/tokenize-text';
+import { resolveStoredUnit } from '@/domain/units/find-unit';
+import type { FieldDef } from '@tare/protocol/field';
+
+import { FUNCTION_WORDS, IMPLIED_ALIASES, INDEX_WORDS } from './vocabulary';
+import { isAbbreviation, isWordVariant } from './word-variants';
+
+interface Label {
+	readonly field: FieldDef;
+	readonly words: readonly string[];
+	/** One word of a longer name, such as "waist" of "Waist size". */
+	readonly isPartial: boolean;
+}
+
+/** Labels by the first two characters of their first word. */
+export type LabelIndex = ReadonlyMap<string, readonly Label[]>;
+
+export interface LabelMatch {
+	readonly field: FieldDef;
+	/** The note has only a part or an abbreviation of the label. */
+	readonly isPartial: boolean;
+	/** The word negates a boolean field's label: "unfed", "beltless". */
+	readonly isNegated: boolean;
+}
+
+const PARTIAL_RANK = 1;
+const VARIANT_RANK = 2;
+const EXACT_RANK = 3;
+
+function splitLabel(label: string): string[] {
+	const words = /^[A-Za-z ]+$/.test(label)
+		? label.toLowerCase().split(' ')
+		: tokenizeText(label.replace(/ \(.*\)$|\?$/, '')).map(({ text }) => text);
+	return words.filter((word) => word !== '' && word !== '-');
+}
+
+function listLabels(field: FieldDef): Label[] {
+	const labels: Label[] = [];
+	for (const words of [field.name, ...field.aliases].map(splitLabel)) {
+		labels.push({ field, words, isPartial: false });
+		if (words.length > 1) labels.push({ field, words: [words.join('')], isPartial: false });
+	}
+	const nameWords = labels[0]?.words ?? [];
+	for (const alias of IMPLIED_ALIASES.get(nameWords.join(' ')) ?? []) {
+		labels.push({ field, words: [alias], isPartial: true });
+	}
+	for (const word of nameWords.length > 1 ? nameWords : []) {
+		if (word.length < 3 || FUNCTION_WORDS.has(word) || INDEX_WORDS.has(word) || /\d/.test(word))
+			continue;
+		labels.push({ field, words: [word], isPartial: true });
+	}
+	return labels;
+}
+
+/** "18 g in, 40 g out" names the first two fields, if they have one unit of mass. */
+function listInputOutputLabels([input, output]: readonly FieldDef[]): Label[] {
+	if (input?.unit === undefined || input.unit !== output?.unit) return [];
+	if (resolveStoredUnit(input.unit).dimension !== 'mass') return [];
+	return [
+		{ field: input, words: ['in'], isPartial: true },
+		{ field: output, words: ['out'], isPartial: true },
+	];
+}
+
+export function indexLabels(fields: readonly FieldDef[]): LabelIndex {
+	const labelIndex = new Map<string, Label[]>();
+	for (const label of [...fields.flatMap(listLabels), ...listInputOutputLabels(fields)]) {
+		const key = label.words[0]?.slice(0, 2);
+		if (key === undefined) continue;
+		const labels = labelIndex.get(key) ?? [];
+		labels.push(label);
+		labelIndex.set(key, labels);
+	}
+	return labelIndex;
+}
+
+/** Returns the rank of the least similar word, or 0 if the tokens do not spell `label`. */
+function rankLabel(tokens: readonly Token[], startIndex: number, label: Label): number {
+	let rank = label.isPartial ? PARTIAL_RANK : EXACT_RANK;
+	let index = startIndex;
+	for (const labelWord of label.words) {
+		if (index > startIndex && getText(tokens, index) === '-') index += 1;
+		const word = getText(tokens, index);
+		index += 1;
+		if (word === labelWord) continue;
+		if (word[0] !== labelWord[0] || tokens[index - 1]?.kind !== 'word') return 0;
+		if ((`${word}s` === labelWord && label.words.length > 1) || isWordVariant(word, labelWord))
+			rank = Math.min(rank, VARIANT_RANK);
+		else if (isAbbreviation(word, labelWord))
+			rank = label.words.length > 1 ? VARIANT_RANK : PARTIAL_RANK;
+		else return 0;
+	}
+	return rank;
+}
+
+function findLabelEnd(tokens: readonly Token[], startIndex: number, { words }: Label): number {
+	return words
+		.slice(1)
+		.reduce((index) => index + (getText(tokens, index) === '-' ? 2 : 1), startIndex + 1);
+}
+
+function readNegatedLabel(word: string, labelIndex: LabelIndex): LabelMatch | undefined {
+	if (!word.startsWith('un') && !word.endsWith('less')) return undefined;
+	const root = word.replace(/^un|less$/, '');
+	const label = labelIndex
+		.get(root.slice(0, 2))
+		?.find(({ field, words }) => field.type === 'bool' && isWordVariant(root, words.join('')));
+	return label && { field: label.field, isPartial: label.isPartial, isNegated: true };
+}
+
+/** Reads the longest, then most similar, name or alias. Text that suits two fields equally is no label. */
+export function readLabel(
+	tokens: readonly Token[],
+	index: number,
+	labelIndex: LabelIndex,
+): ReadResult<LabelMatch> | undefined {
+	const word = getText(tokens, index);
+	let best: { label: Label; rank: number; score: number } | undefined;
+	let isAmbiguous = false;
+	for (const label of labelIndex.get(word.slice(0, 2)) ?? []) {
+		const rank = rankLabel(tokens, index, label);
+		if (rank === 0) continue;
+		const score = label.words.length * EXACT_RANK + rank;
+		if (score === best?.score && label.field !== best.label.field) isAmbiguous = true;
+		if (best && score <= best.score) continue;
+		best = { label, rank, score };
+		isAmbiguous = false;
+	}
+	if (!best || isAmbiguous) {
+		const negatedLabel = readNegatedLabel(word, labelIndex);
+		return negatedLabel && { value: negatedLabel, nextIndex: index + 1 };
+	}
+	return {
+		value: { field: best.label.field, isPartial: best.rank === PARTIAL_RANK, isNegated: false },
+		nextIndex: findLabelEnd(tokens, index, best.label),
+	};
+}

@@ -1,0 +1,179 @@
+import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
+import { createBareQuantity, HOUR, type Quantity } from '@/domain/parser/readers/quantity';
+import { readNumber } from '@/domain/parser/readers/read-number';
+import { readQuantity } from '@/domain/parser/readers/read-quantity';
+import {
+	getAttachedText,
+	getText,
+	type ReadResult,
+	type Token,
+} from '@/domain/parser/readers/tokenize-text';
+
+import type { NoteContext } from './note-context';
+import { readLabel } from './read-label';
+import type { NoteQuantity } from './term';
+import { DETERMINERS, FUNCTION_WORDS } from './vocabulary';
+
+const COMMON_SCALES = [5, 10, 100];
+const STAR_SCALE = 5;
+const STAR_SYMBOLS = ['★', '⭐'];
+const STAR_SUFFIXES = [...STAR_SYMBOLS, 'star', 'stars'];
+const FREQUENCY_WORDS: ReadonlyMap<string, number> = new Map([
+	['once', 1],
+	['twice', 2],
+	['thrice', 3],
+]);
+
+/** Reads "★★★★" as 4 out of 5. A single star is decoration. */
+function readStars(tokens: readonly Token[], index: number): ReadResult<NoteQuantity> | undefined {
+	let nextIndex = index;
+	while (STAR_SYMBOLS.includes(getText(tokens, nextIndex))) nextIndex += 1;
+	const starCount = nextIndex - index;
+	return starCount < 2
+		? undefined
+		: { value: { ...createBareQuantity([starCount]), scale: STAR_SCALE }, nextIndex };
+}
+
+/** Reads the "/10", "out of ten" or "stars" after a score. */
+function readScale(
+	tokens: readonly Token[],
+	index: number,
+	context: NoteContext,
+): ReadResult<number> | undefined {
+	const text = getText(tokens, index);
+	if (STAR_SUFFIXES.includes(text) && !readLabel(tokens, index, context.labelIndex)) {
+		return { value: STAR_SCALE, nextIndex: index + 1 };
+	}
+	const isSpelledOut = text === 'out' && getText(tokens, index + 1) === 'of';
+	if (!isSpelledOut && text !== '/') return undefined;
+
+	const scale = readNumber(tokens, index + (isSpelledOut ? 2 : 1), context.decimalSeparator);
+	const value = scale?.value[0];
+	if (!scale || value === undefined) return undefined;
+	const isInList =
+		getAttachedText(tokens, scale.nextIndex) === '/' ||
+		getAttachedText(tokens, index - 2) === '/';
+	const isScale =
+		isSpelledOut ||
+		COMMON_SCALES.includes(value) ||
+		context.numericFields.some(({ definition, unit }) => !unit && definition.max === value);
+	return isScale && !isInList ? { value, nextIndex: scale.nextIndex } : undefined;
+}
+
+/** Returns whether the "in" at `index` is a preposition, as in "3 in the morning" or "5 in 27:30". */
+function isPreposition(tokens: readonly Token[], index: number, context: NoteContext): boolean {
+	if (!context.numericFields.some(({ unit }) => unit?.dimension === 'length')) return true;
+	const nextToken = tokens[index + 1];
+	if (tokens[index]?.isAttached || !nextToken || nextToken.kind === 'symbol') return false;
+
+	const nextQuantity = readQuantity(tokens, index + 1, context);
+	if (nextQuantity) {
+		const hasInchField = context.numericFields.some(({ unit }) => unit?.symbol === 'in');
+		return !hasInchField && nextQuantity.value.readings[0]?.unit?.dimension === 'time';
+	}
+	if (DETERMINERS.has(nextToken.text)) return true;
+	return !FUNCTION_WORDS.has(nextToken.text) && !readLabel(tokens, index + 1, context.labelIndex);
+}
+
+/** Returns whether the unit at `unitIndex` is a field's label instead: "150 hr", "60C" for carbs. */
+function isLabelInsteadOfUnit(
+	tokens: readonly Token[],
+	unitIndex: number,
+	quantity: ReadResult<Quantity>,
+	precedingField: NumericField | undefined,
+	context: NoteContext,
+): boolean {
+	const label = readLabel(tokens, unitIndex, context.labelIndex);
+	const [reading] = quantity.value.readings;
+	if (!label || !reading) return false;
+	if (quantity.value.notation === 'unit' && label.nextIndex !== quantity.nextIndex) {
+		return label.nextIndex > quantity.nextIndex;
+	}
+	if (precedingField && fitQuantity(quantity.value, precedingField)) return false;
+
+	const acceptingFields = context.numericFields.filter((field) =>
+		fitQuantity(quantity.value, field),
+	);
+	if (acceptingFields.length === 0) return true;
+	const hasValueAfter =
+		tokens[label.nextIndex]?.kind === 'number' || getText(tokens, label.nextIndex) === ':';
+	if (precedingField && hasValueAfter && !tokens[unitIndex]?.isAttached && !label.value.isPartial)
+		return true;
+	const isOwnUnit = acceptingFields.some(({ definition }) => definition === label.value.field);
+	return !isOwnUnit && reading.unit === HOUR && reading.value > 24;
+}
+
+/** Returns the index after a denominator such as "/mi", "per day" or "/100m", if there is one. */
+function findRateEnd(
+	tokens: readonly Token[],
+	{ value, nextIndex }: ReadResult<Quantity>,
+	context: NoteContext,
+): number | undefined {
+	const text = getText(tokens, nextIndex);
+	const denominator = tokens[nextIndex + 1];
+	if (text !== 'per' && !(text === '/' && denominator?.isAttached)) return undefined;
+	if (denominator?.kind === 'word') {
+		const isLabel =
+			text === '/' &&
+			context.findUnits(denominator.text).length === 0 &&
+			readLabel(tokens, nextIndex + 1, context.labelIndex);
+		return isLabel ? undefined : nextIndex + 2;
+	}
+	const isPace = value.notation === 'colon' && /^[15]00$/.test(denominator?.text ?? '');
+	const isConsumption = denominator?.text === '100' && getText(tokens, nextIndex + 2) === 'km';
+	return isPace || isConsumption
+		? readQuantity(tokens, nextIndex + 1, context)?.nextIndex
+		: undefined;
+}
+
+/**
+ * Reads a quantity, using the topic's fields to decide whether the word after the number is its
+ * unit. `precedingField` is the field whose label comes directly before `index`.
+ */
+export function readNoteQuantity(
+	tokens: readonly Token[],
+	index: number,
+	precedingField: NumericField | undefined,
+	context: NoteContext,
+): ReadResult<NoteQuantity> | undefined {
+	const frequency = FREQUENCY_WORDS.get(getText(tokens, index));
+	if (frequency !== undefined)
+		return { value: createBareQuantity([frequency]), nextIndex: index + 1 };
+
+	const stars = readStars(tokens, index);
+	if (stars) return stars;
+
+	let quantity = readQuantity(tokens, index, context);
+	if (!quantity) return undefined;
+	const { notation } = quantity.value;
+	const number =
+		notation === 'unit' || notation === 'compound'
+			? readNumber(tokens, index, context.decimalSeparator)
+			: undefined;
+	if (number) {
+		const endsWithIn =
+			getText(tokens, number.nextIndex) === 'in' &&
+			quantity.nextIndex === number.nextIndex + 1;
+		const isBare =
+			(endsWithIn && isPreposition(tokens, number.nextIndex, context)) ||
+			isLabelInsteadOfUnit(tokens, number.nextIndex, quantity, precedingField, context);
+		if (isBare)
+			quantity = { value: createBareQuantity(number.value), nextIndex: number.nextIndex };
+	}
+
+	const scale =
+		quantity.value.notation === 'bare'
+			? readScale(tokens, quantity.nextIndex, context)
+			: undefined;
+	if (
+		scale &&
+		(precedingField?.definition.max === scale.value ||
+			(quantity.value.readings[0]?.value ?? 0) <= scale.value)
+	) {
+		return { value: { ...quantity.value, scale: scale.value }, nextIndex: scale.nextIndex };
+	}
+	const rateEnd = findRateEnd(tokens, quantity, context);
+	return rateEnd === undefined
+		? quantity
+		: { value: { ...quantity.value, isRate: true }, nextIndex: rateEnd };
+}

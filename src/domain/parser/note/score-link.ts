@@ -1,0 +1,157 @@
+import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
+import { getText } from '@/domain/parser/readers/tokenize-text';
+import { createWordSet } from '@/domain/parser/readers/word-set';
+
+import {
+	getTypedNumber,
+	isBareNumber,
+	isContentWord,
+	isPluralNoun,
+	type LabelTerm,
+	type QuantityTerm,
+	type Term,
+} from './term';
+import {
+	CLAUSE_SEPARATORS,
+	CONJUNCTIONS,
+	FUNCTION_WORDS,
+	LINKING_WORDS,
+	NEGATIONS,
+} from './vocabulary';
+
+/** A numeric field's label and a quantity, with no other label or quantity between them. */
+export interface Link {
+	readonly field: NumericField;
+	readonly label: LabelTerm;
+	readonly labelIndex: number;
+	readonly quantity: QuantityTerm;
+	readonly quantityIndex: number;
+}
+
+const MAX_GAP_TERM_COUNT = 5;
+/** Words between a value and the label after it: "30 g of protein", "7 for mood". */
+const PARTITIVE_WORDS = createWordSet('of for on the my in total x de -');
+
+const BASE_SCORE = 20;
+const SEPARATOR_BONUS = 30;
+const IN_RANGE_BONUS = 8;
+const SAME_UNIT_BONUS = 4;
+const GAP_WORD_PENALTY = 2;
+const PARTIAL_LABEL_PENALTY = 6;
+
+/** "Woke at 3" and "watered at 7" state a time of day, unlike "pH at 7". */
+function isHourOfDay(terms: readonly Term[], { label, quantity, quantityIndex }: Link): boolean {
+	const hour = getTypedNumber(quantity);
+	return (
+		getText(terms, quantityIndex - 1) === 'at' &&
+		Number.isInteger(hour) &&
+		hour <= 12 &&
+		/(?:[^e]ed|woke|slept|ran|up)$/.test(label.text)
+	);
+}
+
+/** "Page 212" identifies one item; it is no count for the field "Pages". */
+function isItemNumber({ field: { definition }, label }: Link): boolean {
+	const isSingular = `${label.text}s` === definition.name.toLowerCase();
+	return isSingular && definition.unit === undefined && !definition.aliases.includes(label.text);
+}
+
+function canBindForward(terms: readonly Term[], gap: readonly Term[], link: Link): boolean {
+	const { field, label, labelIndex, quantity, quantityIndex } = link;
+	if (
+		gap.some(
+			({ text }) =>
+				(CLAUSE_SEPARATORS.has(text) && !'()'.includes(text)) ||
+				CONJUNCTIONS.has(text) ||
+				NEGATIONS.has(text),
+		)
+	) {
+		const isAbbreviationDot =
+			gap[0]?.text === '.' &&
+			label.text.length <= 4 &&
+			field.definition.name.length > label.text.length;
+		if (
+			!isAbbreviationDot ||
+			gap.length > 2 ||
+			FUNCTION_WORDS.has(label.text) ||
+			terms[labelIndex - 1]?.kind === 'quantity'
+		)
+			return false;
+	}
+	const words = gap.filter(({ kind }) => kind !== 'symbol');
+	if (FUNCTION_WORDS.has(label.text))
+		return (
+			words.length === 0 &&
+			!(isBareNumber(quantity) && /ed$/.test(getText(terms, labelIndex - 1)))
+		);
+	if (!isBareNumber(quantity) || quantity.value.scale !== undefined) {
+		return !words.some(isContentWord) || !isContentWord(terms[quantityIndex + 1]);
+	}
+	if (isHourOfDay(terms, link) || (gap.length === 0 && isItemNumber(link))) return false;
+
+	// "Watered 3 plants" counts plants, while "weight 80 steps 9000" has two labels.
+	const isCount =
+		isPluralNoun(terms[quantityIndex + 1]) &&
+		terms[quantityIndex + 2]?.kind !== 'quantity' &&
+		getText(terms, quantityIndex + 2) !== ':';
+	if (isCount && (field.unit !== undefined || words.length > 0)) return false;
+	const lastTerm = gap.at(-1);
+	return (
+		!words.some(isContentWord) ||
+		lastTerm?.kind === 'symbol' ||
+		LINKING_WORDS.has(lastTerm?.text ?? '')
+	);
+}
+
+function canBindBackward(
+	terms: readonly Term[],
+	gap: readonly Term[],
+	{ label, quantity, quantityIndex }: Link,
+): boolean {
+	const endsPair =
+		getText(terms, quantityIndex - 1) === '/' &&
+		isBareNumber(terms[quantityIndex - 2]) &&
+		terms[quantityIndex - 3]?.kind !== 'label';
+	if (endsPair && isBareNumber(quantity)) return false;
+	if (gap.length === 0) return true;
+	if (FUNCTION_WORDS.has(label.text) || gap.length > 2) return false;
+	if (gap[0]?.text === '(') return getText(terms, quantityIndex + 3) === ')';
+	// One adjective may intervene: "3 new leaves".
+	return gap.every(
+		(term, index) =>
+			PARTITIVE_WORDS.has(term.text) || (index === gap.length - 1 && isContentWord(term)),
+	);
+}
+
+/** Returns the strength of the evidence that the label names the quantity; 0 if it cannot. */
+export function scoreLink(terms: readonly Term[], link: Link): number {
+	const { field, label, labelIndex, quantity, quantityIndex } = link;
+	if (Math.abs(labelIndex - quantityIndex) > MAX_GAP_TERM_COUNT + 1) return 0;
+	const isForward = labelIndex < quantityIndex;
+	const fit = fitQuantity(quantity.value, field);
+	// A duration's label consumes a bare number whose unit is unknown, so that no other field takes it.
+	if (!fit && !(isForward && isBareNumber(quantity))) return 0;
+	if (quantity.value.scale !== undefined && field.definition.type === 'duration') return 0;
+	if (label.value.isPartial && !fit?.isInRange) return 0;
+
+	const gap = terms.slice(
+		Math.min(labelIndex, quantityIndex) + 1,
+		Math.max(labelIndex, quantityIndex),
+	);
+	if (!(isForward ? canBindForward : canBindBackward)(terms, gap, link)) return 0;
+	if (!fit?.isInRange && gap.some(isContentWord)) return 0;
+
+	let score = BASE_SCORE - GAP_WORD_PENALTY * gap.filter(({ kind }) => kind !== 'symbol').length;
+	if (isForward && gap.some(({ text }) => text === ':' || text === '=')) score += SEPARATOR_BONUS;
+	if (fit?.isInRange) score += IN_RANGE_BONUS;
+	if (
+		fit?.typedUnit &&
+		fit.typedUnit.factor === field.unit?.factor &&
+		field.definition.type === 'number'
+	)
+		score += SAME_UNIT_BONUS;
+	else if (isBareNumber(quantity)) score += SAME_UNIT_BONUS;
+	if (label.value.isPartial) score -= PARTIAL_LABEL_PENALTY;
+	// A tie goes to the usual direction: "dose 18", but "18 in".
+	return isForward === FUNCTION_WORDS.has(label.text) ? score : score + 1;
+}

@@ -1,0 +1,66 @@
+import type { NumericField } from '@/domain/parser/numeric-field';
+import type { TextRange } from '@/domain/parser/parse-result';
+import type { Quantity } from '@/domain/parser/readers/quantity';
+import type { ClockTime } from '@/domain/parser/readers/read-clock-time';
+
+import type { LabelMatch } from './read-label';
+import { CLAUSE_SEPARATORS, FUNCTION_WORDS } from './vocabulary';
+
+export interface NoteQuantity extends Quantity {
+	/** The 10 of "8/10". */
+	readonly scale?: number;
+	/** A denominator follows that no field's unit has: "8:45/mi". */
+	readonly isRate?: boolean;
+}
+
+export interface NoteLabel extends LabelMatch {
+	readonly numericField: NumericField | undefined;
+}
+
+interface BaseTerm<Kind, Value> extends TextRange {
+	readonly kind: Kind;
+	readonly value: Value;
+	/** The token's text, or "" if the term has several tokens. */
+	readonly text: string;
+	/** No whitespace separates the term from the previous one. */
+	readonly isAttached: boolean;
+}
+
+export type QuantityTerm = BaseTerm<'quantity', NoteQuantity>;
+export type LabelTerm = BaseTerm<'label', NoteLabel>;
+
+/** Consecutive tokens with one meaning. An ignored term is a number that measures no field. */
+export type Term =
+	| QuantityTerm
+	| LabelTerm
+	| BaseTerm<'date', Date>
+	| BaseTerm<'clock', ClockTime>
+	| BaseTerm<'word' | 'symbol' | 'ignored', undefined>;
+
+export function toIgnoredTerm({ start, end, isAttached }: Term): Term {
+	return { kind: 'ignored', value: undefined, text: '', start, end, isAttached };
+}
+
+export function isBareNumber(term: Term | undefined): boolean {
+	return term?.kind === 'quantity' && term.value.notation === 'bare';
+}
+
+/** Returns the number of the likeliest reading. */
+export function getTypedNumber({ value }: QuantityTerm): number {
+	return value.readings[0]?.value ?? NaN;
+}
+
+/** Returns whether `term` can name something that no numeric field measures: "eggs", "cadence". */
+export function isContentWord(term: Term | undefined): boolean {
+	if (term?.kind === 'label') return !term.value.numericField;
+	return term?.kind === 'word' && !FUNCTION_WORDS.has(term.text);
+}
+
+export function isPluralNoun(term: Term | undefined): boolean {
+	return term?.kind === 'word' && isContentWord(term) && /[^su]s$/.test(term.text);
+}
+
+/** The start and the end of the note, where `term` is undefined, are boundaries too. */
+export function isClauseBoundary(term: Term | undefined): boolean {
+	return !term || CLAUSE_SEPARATORS.has(term.text);
+}

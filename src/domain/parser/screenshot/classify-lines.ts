@@ -1,0 +1,68 @@
+import type { NoteContext } from '@/domain/parser/note/note-context';
+import { readTerms } from '@/domain/parser/note/read-terms';
+import type { Term } from '@/domain/parser/note/term';
+import { readUnit } from '@/domain/parser/readers/read-unit';
+import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
+import type { RecognizedLine } from '@/domain/recognized-line';
+
+import { getHorizontalGap, getVerticalGap, isSameColumn, isSameRow } from './frame-geometry';
+
+export interface ScreenLine extends RecognizedLine {
+	/** "78.4 kg", "kg", "Weight" or "Weight 78.4 kg". */
+	readonly role: 'value' | 'unit' | 'caption' | 'sentence';
+	readonly terms: readonly Term[];
+}
+
+/** A longer word after a number is a noun, not an unknown unit such as "spm". */
+const MAX_UNKNOWN_UNIT_LENGTH = 4;
+
+function getRole(terms: readonly Term[]): ScreenLine['role'] {
+	const valueIndex = terms.findIndex(({ kind }) =>
+		['quantity', 'clock', 'date', 'ignored'].includes(kind),
+	);
+	if (valueIndex < 0) return 'caption';
+	const hasWords = terms.some(
+		({ kind, text }, index) =>
+			kind === 'label' ||
+			(kind === 'word' && (index < valueIndex || text.length > MAX_UNKNOWN_UNIT_LENGTH)),
+	);
+	return hasWords ? 'sentence' : 'value';
+}
+
+function classifyLine({ text, frame }: RecognizedLine, context: NoteContext): ScreenLine {
+	const tokens = tokenizeText(text);
+	const terms = readTerms(tokens, context);
+	const isUnit =
+		text.startsWith('/') || readUnit(tokens, 0, context.findUnits)?.nextIndex === tokens.length;
+	const isLabel = terms.length === 1 && terms[0]?.kind === 'label';
+	return { text, frame, terms, role: isUnit && !isLabel ? 'unit' : getRole(terms) };
+}
+
+/** Returns the distance to a unit that is to the right of or below `value`, in the value's heights. */
+function measureUnitDistance({ frame: value }: ScreenLine, { frame: unit }: ScreenLine): number {
+	if (isSameRow(value, unit) && unit.left > value.left)
+		return getHorizontalGap(value, unit) / value.height;
+	if (isSameColumn(value, unit) && unit.top > value.top)
+		return getVerticalGap(value, unit) / value.height;
+	return Infinity;
+}
+
+/** Classifies each line, and appends a unit that is a separate line to its number. */
+export function classifyLines(
+	recognizedLines: readonly RecognizedLine[],
+	context: NoteContext,
+): ScreenLine[] {
+	const lines = recognizedLines.map((line) => classifyLine(line, context));
+	const units = lines.filter(({ role }) => role === 'unit');
+	return lines
+		.filter(({ role, terms }) => role !== 'unit' && terms.some(({ kind }) => kind !== 'symbol'))
+		.map((line) => {
+			const lacksUnit = line.role === 'value' && /\d$/.test(line.text);
+			const unit = lacksUnit
+				? units.find((candidate) => measureUnitDistance(line, candidate) < 1)
+				: undefined;
+			return unit
+				? classifyLine({ text: `${line.text} ${unit.text}`, frame: line.frame }, context)
+				: line;
+		});
+}
