@@ -42,7 +42,7 @@ function isReliable(
 	);
 	if (statement.hasLabel || isMainValue) return true;
 	// A number with neither label nor unit is typically an axis tick or a time of day.
-	if (/^[\d.,: -]+$/.test(statement.text)) return false;
+	if (/^[\d., -]+(?::\d\d)?$/.test(statement.text)) return false;
 	// An unknown English caption names another measurement; in other languages it may be a translation.
 	return statement.unknownWordCount === 0 || !locale.startsWith('en');
 }
