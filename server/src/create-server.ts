@@ -1,3 +1,5 @@
+import { clearInterval, setInterval } from 'node:timers';
+
 import type { FastifyInstance } from 'fastify';
 import { Server, type ServerOptions } from 'socket.io';
 

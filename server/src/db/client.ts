@@ -1,7 +1,8 @@
 import path from 'node:path';
 
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Client, Pool, type PoolClient } from 'pg';
 
 import { SECOND_MS } from '../time';
@@ -9,7 +10,8 @@ import { SECOND_MS } from '../time';
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 const MIGRATION_LOCK_ID = 1;
 
-export type Database = NodePgDatabase;
+/** A database or a transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 export function createDatabase(client: Pool | PoolClient | Client): Database {
 	return drizzle({ client, casing: 'snake_case' });

@@ -1,5 +1,5 @@
 import type { Change } from '@tare/protocol/community/change';
-import type { RecordKind, Removal, SignedRecord } from '@tare/protocol/community/records';
+import type { Removal, SignedRecord } from '@tare/protocol/community/records';
 import type { VerifiedRecord } from '@tare/protocol/community/signatures';
 import type { FieldValues } from '@tare/protocol/field';
 
