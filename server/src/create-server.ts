@@ -1,5 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
-
 import type { FastifyInstance } from 'fastify';
 import { Server, type ServerOptions } from 'socket.io';
 
@@ -35,12 +33,16 @@ export interface CommunityServer {
 }
 
 function scheduleCleanup(app: FastifyInstance, context: ServiceContext): void {
-	const timer = setInterval(() => {
+	function runCleanup(): void {
 		deleteExpiredData(context).catch((error: unknown) => {
 			app.log.error({ error: summarizeError(error) }, 'Deleting expired data failed');
 		});
-	}, CLEANUP_INTERVAL_MS).unref();
-	app.addHook('onClose', () => clearInterval(timer));
+	}
+
+	app.server.once('listening', () => {
+		const timer = setInterval(runCleanup, CLEANUP_INTERVAL_MS);
+		app.server.once('close', () => clearInterval(timer));
+	});
 }
 
 export function createServer(options: CommunityServerOptions): CommunityServer {

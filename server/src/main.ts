@@ -25,15 +25,16 @@ function waitForShutdownSignal(): Promise<unknown> {
 
 async function runService(): Promise<void> {
 	const { databaseUrl, community, host, port, trustedProxies } = readSettings(process.env);
-	const { store, socketAdapter, close } = await connectPostgres(databaseUrl);
-	const logStream = process.stderr;
-	const { app, context } = createServer({
+	const { store, relay, close } = await connectPostgres(databaseUrl);
+	const { app, io, context } = createServer({
 		store,
-		socketAdapter,
+		socketAdapter: relay.socketAdapter,
 		community,
 		trustedProxies,
-		logStream,
+		logStream: process.stderr,
 	});
+	// Reconnecting makes each phone authenticate and catch up.
+	relay.onRecovery(() => io.local.disconnectSockets(true));
 
 	const shutdownSignal = waitForShutdownSignal();
 	await app.listen({ host, port }).catch((error: unknown) => {

@@ -10,9 +10,9 @@ export async function runWithContext(
 	command: (context: ServiceContext) => Promise<void>,
 ): Promise<void> {
 	const { databaseUrl, community } = readSettings(process.env);
-	const { store, socketAdapter, flushEvents } = await connectPostgres(databaseUrl);
+	const { store, relay } = await connectPostgres(databaseUrl);
 	// This server listens on no port: it only publishes through the adapter.
-	const io: SocketServer = new Server({ adapter: socketAdapter });
+	const io: SocketServer = new Server({ adapter: relay.socketAdapter });
 
 	await command({
 		store,
@@ -20,5 +20,5 @@ export async function runWithContext(
 		getCurrentTime: Date.now,
 		broadcastChange: (change) => broadcastChange(io, change),
 	});
-	await flushEvents();
+	await relay.flushEvents();
 }

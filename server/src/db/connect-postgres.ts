@@ -1,35 +1,16 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool, PoolClient } from 'pg';
-import type { ServerOptions } from 'socket.io';
-
 import { UsageError } from '../errors';
 import { applyMigrations, createPool } from './client';
+import { createEventRelay, type EventRelay } from './event-relay';
 import { createPostgresStore } from './postgres-store';
 import type { Store } from '../store/store';
 
 const STORE_CONNECTION_COUNT = 10;
-/** One listens and one publishes, so an instance's events are published in order. */
-const ADAPTER_CONNECTION_COUNT = 2;
 
-export interface PostgresConnection {
+interface PostgresConnection {
 	readonly store: Store;
-	readonly socketAdapter: ServerOptions['adapter'];
-	/** Resolves once the events emitted so far have been published to the other instances. */
-	readonly flushEvents: () => Promise<void>;
+	readonly relay: EventRelay;
 	/** Call after closing the Socket.IO server, which releases the listening connection. */
 	readonly close: () => Promise<void>;
-}
-
-/** The adapter never releases a listening client that disconnects, which would exhaust the pool. */
-function releaseDisconnectedClients(pool: Pool): void {
-	const acquiredClients = new Set<PoolClient>();
-	pool.on('acquire', (client) => acquiredClients.add(client));
-	pool.on('release', (_error, client) => acquiredClients.delete(client));
-	pool.on('connect', (client) => {
-		client.once('end', () => {
-			if (acquiredClients.has(client)) client.release(true);
-		});
-	});
 }
 
 function describeFailure(error: unknown): string {
@@ -44,17 +25,13 @@ export async function connectPostgres(databaseUrl: string): Promise<PostgresConn
 		throw new UsageError(`Cannot use the database at DATABASE_URL: ${describeFailure(error)}`);
 	});
 
-	const storePool = createPool(databaseUrl, STORE_CONNECTION_COUNT);
-	const adapterPool = createPool(databaseUrl, ADAPTER_CONNECTION_COUNT);
-	releaseDisconnectedClients(adapterPool);
+	const pool = createPool(databaseUrl, STORE_CONNECTION_COUNT);
+	const relay = createEventRelay(databaseUrl);
 	return {
-		store: createPostgresStore(storePool),
-		socketAdapter: createAdapter(adapterPool),
-		async flushEvents() {
-			await adapterPool.query('select 1');
-		},
+		store: createPostgresStore(pool),
+		relay,
 		async close() {
-			await Promise.all([storePool.end(), adapterPool.end()]);
+			await Promise.all([pool.end(), relay.close()]);
 		},
 	};
 }
