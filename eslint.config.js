@@ -170,7 +170,7 @@ module.exports = defineConfig(
 	},
 	LAYERS.map(createLayerConfig),
 	createImportConfig(['index.ts', 'src/*.{ts,tsx}'], RELEASE_IMPORT_PATTERNS),
-	createImportConfig(['server/**/*.ts'], [...RELEASE_IMPORT_PATTERNS, { regex: '^@/' }]),
+	createImportConfig(['server/src/**/*.ts'], [...RELEASE_IMPORT_PATTERNS, { regex: '^@/' }]),
 	createImportConfig(
 		['protocol/**/*.ts'],
 		[...RELEASE_IMPORT_PATTERNS, PLATFORM_IMPORT_PATTERN, { regex: '^(@/|node:)' }],

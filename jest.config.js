@@ -10,6 +10,7 @@ const esmPackages = [
 	'heroui-native',
 	'uniwind',
 	'@shopify/flash-list',
+	'@gorhom',
 	'@noble',
 	'@scure',
 	'@exodus',

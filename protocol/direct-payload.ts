@@ -1,0 +1,68 @@
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { z } from 'zod';
+
+import { MAX_PHOTO_BYTE_LENGTH } from './limits';
+import { idSchema, textSchema, timestampSchema } from './primitives';
+import { sharedEntrySchema } from './shared-entry';
+
+/** Separates the record from the photo. `JSON.stringify` never emits it. */
+const SEPARATOR_BYTE = 0;
+const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+
+const directRecordSchema = z.discriminatedUnion('kind', [
+	z.object({
+		kind: z.literal('text'),
+		messageId: idSchema,
+		sentAt: timestampSchema,
+		text: textSchema.min(1),
+	}),
+	z.object({
+		kind: z.literal('attachment'),
+		messageId: idSchema,
+		sentAt: timestampSchema,
+		entry: sharedEntrySchema,
+	}),
+	z.object({ kind: z.literal('entry-update'), entry: sharedEntrySchema }),
+]);
+
+/** What one person sends another, inside a Nearby session or a community's encrypted message. */
+export interface DirectPayload {
+	readonly record: z.infer<typeof directRecordSchema>;
+	/** The JPEG photo of `record.entry`. */
+	readonly photo?: Uint8Array;
+}
+
+export function isJpeg(bytes: Uint8Array): boolean {
+	return JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte);
+}
+
+/** Encodes the record as UTF-8 JSON, followed by a zero byte and the photo, if any. */
+export function encodeDirectPayload({
+	record,
+	photo = new Uint8Array(),
+}: DirectPayload): Uint8Array {
+	return concatBytes(utf8ToBytes(JSON.stringify(record)), Uint8Array.of(SEPARATOR_BYTE), photo);
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+	try {
+		return JSON.parse(new TextDecoder().decode(bytes));
+	} catch {
+		return undefined;
+	}
+}
+
+/** Returns undefined unless `bytes` hold a valid record and, at most, a JPEG within the limit. */
+export function decodeDirectPayload(bytes: Uint8Array): DirectPayload | undefined {
+	const separatorIndex = bytes.indexOf(SEPARATOR_BYTE);
+	if (separatorIndex === -1) return undefined;
+
+	const { data: record } = directRecordSchema.safeParse(
+		parseJson(bytes.subarray(0, separatorIndex)),
+	);
+	if (!record) return undefined;
+
+	const photo = bytes.subarray(separatorIndex + 1);
+	if (photo.length === 0) return { record };
+	return photo.length <= MAX_PHOTO_BYTE_LENGTH && isJpeg(photo) ? { record, photo } : undefined;
+}

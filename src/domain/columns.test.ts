@@ -1,0 +1,64 @@
+import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
+import { buildField, buildTopic } from '@test/support/builders';
+
+import { getColumns, getColumnValue, getHeadlineColumns } from './columns';
+import { createFormatter } from './format/formatter';
+import { formatValueText } from './format/value-format';
+
+const GRAMS = { unit: 'g' };
+const KILOMETRES = { unit: 'km' };
+const DURATION = { type: 'duration' };
+
+function findCalculatedColumn(left, operator, right) {
+	const topic = buildTopic({
+		fields: [buildField({ id: 'left', ...left }), buildField({ id: 'right', ...right })],
+		calculatedFields: [
+			{ id: 'result', name: 'Result', leftFieldId: 'left', operator, rightFieldId: 'right' },
+		],
+	});
+	return getColumns(topic).find(({ id }) => id === 'result');
+}
+
+test.each([
+	['2.22', GRAMS, 40, 'divide', GRAMS, 18],
+	['5:16 /km', DURATION, 2590, 'divide', KILOMETRES, 8.2],
+	['12 km/h', KILOMETRES, 6, 'divide', DURATION, 1800],
+	['1.5 g/s', GRAMS, 45, 'divide', DURATION, 30],
+	['480 g', {}, 8, 'multiply', GRAMS, 60],
+	['1:30', DURATION, 120, 'subtract', DURATION, 30],
+])('calculates %s', (expected, leftField, left, operator, rightField, right) => {
+	const column = findCalculatedColumn(leftField, operator, rightField);
+
+	expect(
+		formatValueText(
+			createFormatter(TEST_LOCALE_SETTINGS),
+			column,
+			getColumnValue(column, { left, right }),
+		),
+	).toBe(expected);
+});
+
+test.each([
+	['a missing operand', { left: 40 }],
+	['a zero divisor', { left: 40, right: 0 }],
+])('%s gives no value', (_description, values) => {
+	expect(getColumnValue(findCalculatedColumn(GRAMS, 'divide', GRAMS), values)).toBeUndefined();
+});
+
+test('a sum has no floating-point error', () => {
+	expect(
+		getColumnValue(findCalculatedColumn(GRAMS, 'add', GRAMS), { left: 0.1, right: 0.2 }),
+	).toBe(0.3);
+});
+
+test('a sum of different units has no column', () => {
+	expect(findCalculatedColumn(GRAMS, 'add', { unit: 'kg' })).toBeUndefined();
+});
+
+test('a hidden headline field gives way to the first visible numeric field', () => {
+	const fields = [buildField({ isHidden: true }), buildField({ type: 'text' }), buildField()];
+
+	expect(getHeadlineColumns(buildTopic({ fields, headlineFieldIds: [fields[0].id] }))).toEqual([
+		fields[2],
+	]);
+});

@@ -1,0 +1,48 @@
+import type { FieldValues } from '@tare/protocol/field';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+import type { Grant } from './sharing/grant';
+import type { Visibility } from './topic';
+
+/** The `topicId` of every received entry, so that none counts in one of the user's topics. */
+export const RECEIVED_TOPIC_ID = 'received';
+
+export type EntryOrigin = 'own' | 'nearby' | 'community';
+
+export interface EntrySource {
+	readonly authorName: string;
+	readonly topic: TopicSnapshot;
+	/** Present if the entry arrived through a community, as a post or in a message. */
+	readonly communityId?: string;
+}
+
+/** What the user chooses in the entry editor. */
+export interface EntryInput {
+	readonly id: string;
+	readonly topicId: string;
+	readonly values: FieldValues;
+	readonly rawText?: string;
+	/** A name rather than a URI, because iOS moves the app's directory on each update. */
+	readonly photoFileName?: string;
+	readonly visibility: Visibility;
+	/** Empty unless `visibility` is public. */
+	readonly grants: readonly Grant[];
+	readonly measuredAt: number;
+}
+
+export interface Entry extends EntryInput {
+	readonly origin: EntryOrigin;
+	readonly authorKey: string;
+	/** Starts at 1 and increases with each edit. */
+	readonly revision: number;
+	readonly createdAt: number;
+	readonly updatedAt: number;
+	/** Present unless `origin` is own. */
+	readonly source?: EntrySource;
+}
+
+/** All that remains of a deleted entry. */
+export interface DeletedEntry {
+	readonly id: string;
+	readonly deletedAt: number;
+}

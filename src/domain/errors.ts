@@ -1,0 +1,19 @@
+export class RecordNotFoundError extends Error {
+	override readonly name = 'RecordNotFoundError';
+
+	constructor(collectionName: string, id: string) {
+		super(`${collectionName} has no row with id "${id}"`);
+	}
+}
+
+/** Input that a form should have rejected reached a service. */
+export class ValidationError extends Error {
+	override readonly name = 'ValidationError';
+
+	constructor(
+		parameterName: string,
+		readonly errors: readonly { readonly code: string }[],
+	) {
+		super(`${parameterName} is invalid: ${JSON.stringify(errors)}`);
+	}
+}

@@ -1,0 +1,53 @@
+import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
+import { buildField } from '@test/support/builders';
+
+import { createFormatter } from './formatter';
+import { formatDerivedValue, formatValueText, joinHeadlineValues } from './value-format';
+
+const formatter = createFormatter(TEST_LOCALE_SETTINGS);
+
+test.each([
+	[{ type: 'number', unit: 'g' }, 1234.5678, '1,234.5678 g'],
+	[{ type: 'number' }, 0.1 + 0.2, '0.3'],
+	[{ type: 'number' }, -0, '0'],
+	[{ type: 'duration' }, 27.5, '27.5 s'],
+	[{ type: 'duration' }, 65.3, '1:05.3'],
+	[{ type: 'duration' }, 2590, '43:10'],
+	[{ type: 'duration' }, 4680, '1:18 h'],
+	[{ type: 'duration' }, 4685, '1:18:05'],
+	[{ type: 'bool' }, false, 'No'],
+	[{ type: 'date' }, '2027-01-01', '1 Jan 2027'],
+])('formats %p with %p as %p', (field, value, expected) => {
+	expect(formatValueText(formatter, buildField(field), value)).toBe(expected);
+});
+
+test('uses the separators of the locale', () => {
+	const germanFormatter = createFormatter({ ...TEST_LOCALE_SETTINGS, locale: 'de-DE' });
+
+	expect(formatValueText(germanFormatter, buildField(), 1234.5)).toBe('1.234,5');
+});
+
+test.each([
+	['number', 2.2222, '2.22'],
+	['number', 28.44, '28.4'],
+	['number', 1.0254, '1.025'],
+	['number', 0.03456, '0.0346'],
+	['number', 12345.6, '12,346'],
+	['duration', 119.7, '2:00'],
+	['duration', -75, '-1:15'],
+])('rounds a derived %s of %p to %p', (type, value, expected) => {
+	expect(formatDerivedValue(formatter, buildField({ type }), value).text).toBe(expected);
+});
+
+test.each([
+	[
+		[
+			{ text: '121', unit: 'mmHg' },
+			{ text: '78', unit: 'mmHg' },
+		],
+		{ text: '121/78', unit: 'mmHg' },
+	],
+	[[{ text: '8.2', unit: 'km' }, { text: '43:10' }], { text: '8.2 km · 43:10' }],
+])('joins the headline pair %j', (values, expected) => {
+	expect(joinHeadlineValues(values)).toEqual(expected);
+});

@@ -1,0 +1,93 @@
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Column } from '@/domain/columns';
+import type { FieldValue } from '@tare/protocol/field';
+
+import type { Formatter } from './formatter';
+import { roundDerivedNumber } from './number-format';
+
+/** A value and its unit, kept apart because screens style them differently. */
+export interface FormattedValue {
+	readonly text: string;
+	readonly unit?: string;
+}
+
+function padTwoDigits(value: number, text = String(value)): string {
+	return value < 10 ? `0${text}` : text;
+}
+
+/** Returns "27 s", "43:10", "1:18 h" or "1:18:05"; with `rateUnit`, "5:16 /km". */
+function formatDuration(
+	formatter: Formatter,
+	totalSeconds: number,
+	rateUnit?: string,
+): FormattedValue {
+	const totalMs = Math.round(Math.abs(totalSeconds) * 1000);
+	const hours = Math.floor(totalMs / 3_600_000);
+	const minutes = Math.floor(totalMs / 60_000) % 60;
+	const seconds = (totalMs % 60_000) / 1000;
+	const sign = totalSeconds < 0 ? '-' : '';
+	const secondsText = formatter.formatNumber(seconds);
+
+	if (hours === 0 && minutes === 0)
+		return { text: sign + secondsText, unit: `s${rateUnit ?? ''}` };
+	if (hours === 0)
+		return { text: `${sign}${minutes}:${padTwoDigits(seconds, secondsText)}`, unit: rateUnit };
+
+	const hoursText = `${sign}${hours}:${padTwoDigits(minutes)}`;
+	if (seconds === 0) return { text: hoursText, unit: `h${rateUnit ?? ''}` };
+	return { text: `${hoursText}:${padTwoDigits(seconds, secondsText)}`, unit: rateUnit };
+}
+
+function formatQuantity(formatter: Formatter, column: Column, value: number): FormattedValue {
+	if (column.type === 'duration') return formatDuration(formatter, value, column.unit);
+	return { text: formatter.formatNumber(value), unit: column.unit };
+}
+
+/** Formats a mean, a sum or a difference of the values of `column`, rounded for reading. */
+export function formatDerivedValue(
+	formatter: Formatter,
+	column: Column,
+	value: number,
+): FormattedValue {
+	const isLongDuration = column.type === 'duration' && Math.abs(value) >= 60;
+	return formatQuantity(
+		formatter,
+		column,
+		isLongDuration ? Math.round(value) : roundDerivedNumber(value),
+	);
+}
+
+/** Formats a stored value in full, and a calculated one rounded. */
+export function formatValue(
+	formatter: Formatter,
+	column: Column,
+	value: FieldValue,
+): FormattedValue {
+	if (typeof value === 'boolean') return { text: value ? 'Yes' : 'No' };
+	if (typeof value === 'number') {
+		return column.calculation
+			? formatDerivedValue(formatter, column, value)
+			: formatQuantity(formatter, column, value);
+	}
+	if (column.type !== 'date') return { text: value };
+	return { text: formatter.formatDate(parseISO(value).getTime(), 'dayMonthYear') };
+}
+
+/** Returns, for example, "18 g". */
+export function joinValueAndUnit({ text, unit }: FormattedValue): string {
+	return unit ? `${text} ${unit}` : text;
+}
+
+export function formatValueText(formatter: Formatter, column: Column, value: FieldValue): string {
+	return joinValueAndUnit(formatValue(formatter, column, value));
+}
+
+/** Joins a headline pair as "121/78 mmHg", or as "8.2 km · 43:10" if the units differ. */
+export function joinHeadlineValues([first, second]: readonly FormattedValue[]):
+	FormattedValue | undefined {
+	if (!first || !second) return first;
+	const firstText =
+		first.unit === second.unit ? `${first.text}/` : `${joinValueAndUnit(first)} · `;
+	return { text: firstText + second.text, unit: second.unit };
+}

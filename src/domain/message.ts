@@ -1,0 +1,28 @@
+import type { Person } from './sharing/destination';
+
+export interface Conversation {
+	/** `getDestinationKey(person)`, so a conversation is bound to a key and not to a name. */
+	readonly id: string;
+	readonly person: Person;
+	readonly name: string;
+	/** The `createdAt` of the newest message. */
+	readonly lastMessageAt: number;
+	readonly unreadCount: number;
+}
+
+/** `sent` means that a community service holds the message for its recipient. */
+export type MessageState = 'queued' | 'sent' | 'delivered' | 'failed';
+
+export interface Message {
+	readonly id: string;
+	readonly conversationId: string;
+	readonly direction: 'outgoing' | 'incoming';
+	/** Empty if the message is an attached entry. */
+	readonly text: string;
+	readonly entryId?: string;
+	readonly state: MessageState;
+	/** By the author's clock. */
+	readonly sentAt: number;
+	/** By this phone's clock. It increases strictly within a conversation, and orders it. */
+	readonly createdAt: number;
+}

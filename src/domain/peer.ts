@@ -1,0 +1,10 @@
+/** A phone that the user has paired with. */
+export interface Peer {
+	/** The peer's public key. */
+	readonly id: string;
+	readonly displayName: string;
+	/** Hexadecimal. */
+	readonly pairKey: string;
+	readonly pairedAt: number;
+	readonly lastSeenAt: number;
+}

@@ -1,0 +1,17 @@
+export interface Settings {
+	readonly id: 'settings';
+	readonly theme: 'system' | 'light' | 'dark';
+	readonly isAppLockEnabled: boolean;
+	readonly isNearbyEnabled: boolean;
+	readonly libraryView: 'cards' | 'table' | 'timeline';
+	readonly lastExportAt?: number;
+	readonly backupReminderDismissedAt?: number;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+	id: 'settings',
+	theme: 'system',
+	isAppLockEnabled: false,
+	isNearbyEnabled: false,
+	libraryView: 'cards',
+};

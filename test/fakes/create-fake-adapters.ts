@@ -1,0 +1,53 @@
+import { createElement } from 'react';
+
+import { createFakeAppLifecycle } from './fake-app-lifecycle';
+import { createFakeCamera } from './fake-camera';
+import { createFakeClock } from './fake-clock';
+import { createFakeConfirm } from './fake-confirm';
+import { createFakeCryptography } from './fake-cryptography';
+import { createFakeDocumentPicker } from './fake-document-picker';
+import { createFakeFileSystem } from './fake-file-system';
+import { createFakeImages } from './fake-images';
+import { createFakeKeyValueStorage } from './fake-key-value-storage';
+import { createFakeNearbyNetwork } from './fake-nearby-network';
+import { createFakeNetwork } from './fake-network';
+import { createFakeNotifications } from './fake-notifications';
+import { createFakeSecureStorage } from './fake-secure-storage';
+import { createFakeSystem } from './fake-system';
+import { createFakeZipArchive } from './fake-zip-archive';
+
+/** Pick a value with `fireEvent(screen.getByLabelText(label), 'change', date)`. */
+function FakeDateTimePicker({ accessibilityLabel, valueLabel, onChange }) {
+	return createElement('Text', { accessibilityLabel, onChange }, valueLabel);
+}
+
+/** Returns the adapters of one phone. Phones that share `nearbyNetwork` can find each other. */
+export function createFakeAdapters({
+	nearbyNetwork = createFakeNearbyNetwork(),
+	...overrides
+} = {}) {
+	const fileSystem = createFakeFileSystem();
+	const nearbyTransport = nearbyNetwork.createTransport();
+	return {
+		appLifecycle: createFakeAppLifecycle(),
+		camera: createFakeCamera(fileSystem),
+		clipboard: { readText: jest.fn(async () => '') },
+		clock: createFakeClock(),
+		confirm: createFakeConfirm(),
+		cryptography: createFakeCryptography(),
+		DateTimePicker: FakeDateTimePicker,
+		documentPicker: createFakeDocumentPicker(fileSystem),
+		fileSystem,
+		haptics: { playEffect: jest.fn() },
+		images: createFakeImages(fileSystem),
+		keyValueStorage: createFakeKeyValueStorage(),
+		nearbyTransport,
+		network: createFakeNetwork(nearbyTransport.host),
+		notifications: createFakeNotifications(),
+		secureStorage: createFakeSecureStorage(),
+		system: createFakeSystem(),
+		textRecognizer: { recognizeText: jest.fn(async () => []) },
+		zipArchive: createFakeZipArchive(fileSystem),
+		...overrides,
+	};
+}
