@@ -1,0 +1,27 @@
+import type { EncryptedStorage } from './encrypted-storage';
+import { COLLECTION_NAMES, type CollectionName } from './schema';
+import { MANIFEST_KEY, type PageAddress } from './storage-keys';
+
+/** `newestTimestamp` is the latest `measuredAt` in a page of entries, and 0 in other pages. */
+export type PageSummary = readonly [pageNumber: number, newestTimestamp: number];
+
+/** Lists the pages that make up the database. Writing it commits a change. */
+export interface Manifest {
+	readonly nextPageNumber: number;
+	readonly pages: Readonly<Partial<Record<CollectionName, readonly PageSummary[]>>>;
+}
+
+export const EMPTY_MANIFEST: Manifest = { nextPageNumber: 0, pages: {} };
+
+export async function readManifest(storage: EncryptedStorage): Promise<Manifest> {
+	return (await storage.readJson(MANIFEST_KEY)) as Manifest;
+}
+
+export function listPageAddresses(manifest: Manifest): PageAddress[] {
+	return COLLECTION_NAMES.flatMap((collectionName) =>
+		(manifest.pages[collectionName] ?? []).map(([pageNumber]) => ({
+			collectionName,
+			pageNumber,
+		})),
+	);
+}

@@ -1,0 +1,38 @@
+import { ChangeSet } from './change-set';
+import { Database } from './database';
+import type { EncryptedStorage } from './encrypted-storage';
+import { UnreadableDatabaseError } from './errors';
+import { listPageAddresses, readManifest } from './manifest';
+import { readPageRows } from './page-codec';
+import { findPageAddresses } from './storage-keys';
+
+/** Resolves to undefined for a damaged value. Other errors may be transient, so they propagate. */
+async function skipIfDamaged<Value>(read: Promise<Value>): Promise<Value | undefined> {
+	try {
+		return await read;
+	} catch (error) {
+		if (error instanceof UnreadableDatabaseError) return undefined;
+		throw error;
+	}
+}
+
+/** Reads the rows of every undamaged page. Without a manifest, a row's last written copy wins. */
+export async function readUndamagedRows(storage: EncryptedStorage): Promise<ChangeSet> {
+	const manifest = await skipIfDamaged(readManifest(storage));
+	const addresses = manifest
+		? listPageAddresses(manifest)
+		: findPageAddresses(await storage.getAllKeys());
+	const undamagedRows = new ChangeSet();
+	for (const { collectionName, pageNumber } of addresses) {
+		const rows = await skipIfDamaged(readPageRows(storage, collectionName, pageNumber));
+		undamagedRows.putRows(collectionName, rows ?? []);
+	}
+	return undamagedRows;
+}
+
+/** Makes `rows` the whole content of the database. The old pages stay intact until it commits. */
+export async function rebuildDatabase(storage: EncryptedStorage, rows: ChangeSet): Promise<void> {
+	const lastAddress = findPageAddresses(await storage.getAllKeys()).at(-1);
+	const nextPageNumber = lastAddress ? lastAddress.pageNumber + 1 : 0;
+	await new Database(storage, { nextPageNumber, pages: {} }).commitChanges(rows);
+}

@@ -1,0 +1,62 @@
+import BTree from 'sorted-btree';
+
+import type { Entry } from '@/domain/entry';
+
+function compareNewestFirst(left: Entry, right: Entry): number {
+	const timeDifference = right.measuredAt - left.measuredAt || right.createdAt - left.createdAt;
+	if (timeDifference !== 0 || left.id === right.id) return timeDifference;
+	return left.id < right.id ? -1 : 1;
+}
+
+/** An immutable list of entries, newest first. Changing one entry costs O(log n). */
+export class EntryList {
+	private cachedEntries?: readonly Entry[];
+
+	constructor(
+		private readonly tree = new BTree<Entry, undefined>(undefined, compareNewestFirst),
+	) {}
+
+	get entryCount(): number {
+		return this.tree.size;
+	}
+
+	/** Returns the same array on every call. */
+	getAll(): readonly Entry[] {
+		this.cachedEntries ??= this.tree.keysArray();
+		return this.cachedEntries;
+	}
+
+	getNewest(entryCount: number): Entry[] {
+		return this.takeWhile((_entry, index) => index < entryCount);
+	}
+
+	/** Returns the entries measured at or after `timestamp`. */
+	getSince(timestamp: number): Entry[] {
+		return this.takeWhile((entry) => entry.measuredAt >= timestamp);
+	}
+
+	findNewest(isMatch: (entry: Entry) => boolean): Entry | undefined {
+		for (const entry of this.tree.keys()) {
+			if (isMatch(entry)) return entry;
+		}
+		return undefined;
+	}
+
+	applyChanges(removedEntries: readonly Entry[], addedEntries: readonly Entry[]): EntryList {
+		const tree = this.tree.clone();
+		for (const entry of removedEntries) tree.delete(entry);
+		for (const entry of addedEntries) tree.set(entry, undefined);
+		return new EntryList(tree);
+	}
+
+	private takeWhile(isIncluded: (entry: Entry, index: number) => boolean): Entry[] {
+		const entries: Entry[] = [];
+		for (const entry of this.tree.keys()) {
+			if (!isIncluded(entry, entries.length)) break;
+			entries.push(entry);
+		}
+		return entries;
+	}
+}
+
+export const EMPTY_ENTRY_LIST = new EntryList();

@@ -1,0 +1,144 @@
+import { createDecipheriv, randomBytes } from 'node:crypto';
+
+import { MAX_PAGE_BYTE_LENGTH, MAX_PAGE_ROW_COUNT } from '@/db/page-writer';
+import { createFakeAdapters } from '@test/fakes/create-fake-adapters';
+import { buildEntry, buildTopic } from '@test/support/builders';
+
+import { openJournal, START_UP_ENTRY_COUNT } from './journal';
+
+const topic = buildTopic();
+
+function buildEntries(entryCount, getOverrides = (index) => ({ measuredAt: index })) {
+	return Array.from({ length: entryCount }, (_, index) =>
+		buildEntry(topic, { Dose: index }, getOverrides(index)),
+	);
+}
+
+async function createJournalWith(entries) {
+	const adapters = createFakeAdapters();
+	const journal = await openJournal(adapters);
+	await putEntries(journal, entries);
+	return { adapters, journal };
+}
+
+function putEntries(journal, entries) {
+	return journal.commitTransaction((transaction) => transaction.putRows('entries', entries));
+}
+
+function decryptWithNode(sealedValue, storageKey, key) {
+	const bytes = Buffer.from(sealedValue, 'base64');
+	const decipher = createDecipheriv('aes-256-gcm', key, bytes.subarray(0, 12));
+	decipher.setAAD(Buffer.from(storageKey)).setAuthTag(bytes.subarray(-16));
+	return Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()]).toString();
+}
+
+function decryptStoredValues({ keyValueStorage, secureStorage }) {
+	const key = Buffer.from(secureStorage.secrets.get('database-key'), 'hex');
+	return [...keyValueStorage.values].map(([storageKey, value]) =>
+		decryptWithNode(value, storageKey, key),
+	);
+}
+
+describe('encryption', () => {
+	test('node:crypto decrypts every stored value under the key in secure storage', async () => {
+		const { adapters } = await createJournalWith([
+			buildEntry(topic, {}, { rawText: 'sweeter today' }),
+		]);
+
+		expect(decryptStoredValues(adapters).join()).toContain('sweeter today');
+	});
+
+	test('no stored value decrypts under another key', async () => {
+		const { adapters } = await createJournalWith(buildEntries(1));
+
+		expect(adapters.keyValueStorage.values.size).toBe(2);
+		for (const [storageKey, value] of adapters.keyValueStorage.values) {
+			expect(() => decryptWithNode(value, storageKey, randomBytes(32))).toThrow(
+				'unable to authenticate',
+			);
+		}
+	});
+
+	test('a page stored under the key of another page is rejected', async () => {
+		const { adapters } = await createJournalWith(buildEntries(MAX_PAGE_ROW_COUNT + 1));
+		const { values } = adapters.keyValueStorage;
+		values.set('entries/1', values.get('entries/0'));
+
+		await expect(openJournal(adapters)).rejects.toMatchObject({ reason: 'damaged' });
+	});
+});
+
+describe('writing', () => {
+	test('a save writes one page and the manifest in one call', async () => {
+		const { adapters, journal } = await createJournalWith(buildEntries(1000));
+		const setMany = jest.spyOn(adapters.keyValueStorage, 'setMany');
+
+		await putEntries(journal, buildEntries(1));
+
+		expect(setMany.mock.calls.map(([values]) => Object.keys(values))).toEqual([
+			['entries/4', 'manifest/v1'],
+		]);
+	});
+
+	test('long notes split a page at the byte limit', async () => {
+		const { adapters } = await createJournalWith(
+			buildEntries(200, () => ({ rawText: 'é'.repeat(2000) })),
+		);
+
+		const byteLengths = decryptStoredValues(adapters).map((text) => Buffer.byteLength(text));
+
+		expect(Math.max(...byteLengths)).toBeLessThanOrEqual(MAX_PAGE_BYTE_LENGTH);
+	});
+
+	test('removing a row erases it from storage', async () => {
+		const [entry, otherEntry] = buildEntries(2, (index) => ({ rawText: `note ${index}` }));
+		const { adapters, journal } = await createJournalWith([entry, otherEntry]);
+
+		await journal.commitTransaction((transaction) =>
+			transaction.removeRow('entries', entry.id),
+		);
+
+		expect(decryptStoredValues(adapters).join()).not.toContain(entry.rawText);
+	});
+
+	test('a large change that fails in its last batch leaves no row and no page', async () => {
+		const { adapters, journal } = await createJournalWith([]);
+		let writeCount = 0;
+		adapters.keyValueStorage.shouldFailWrite = () => ++writeCount === 2;
+
+		await expect(putEntries(journal, buildEntries(9000))).rejects.toThrow('simulated');
+
+		const state = await (await openJournal(adapters)).getLoadedState();
+		expect(state.entries.size).toBe(0);
+		expect([...adapters.keyValueStorage.values.keys()]).toEqual(['manifest/v1']);
+	});
+
+	test('a closed journal rejects writes', async () => {
+		const { journal } = await createJournalWith([]);
+
+		await journal.close();
+
+		await expect(putEntries(journal, buildEntries(1))).rejects.toThrow('closed');
+	});
+});
+
+describe('start-up', () => {
+	test('has the newest entries before the full load, also after a late import of old ones', async () => {
+		const recentEntries = buildEntries(1000, (index) => ({ measuredAt: 5000 + index }));
+		const { adapters } = await createJournalWith([...recentEntries, ...buildEntries(1000)]);
+
+		const { entryList } = (await openJournal(adapters)).store.getState();
+
+		expect(entryList.getNewest(START_UP_ENTRY_COUNT)).toEqual(
+			recentEntries.slice(-START_UP_ENTRY_COUNT).reverse(),
+		);
+	});
+
+	test('reads only the newest page', async () => {
+		const { adapters } = await createJournalWith(buildEntries(8 * MAX_PAGE_ROW_COUNT));
+
+		const { entries } = (await openJournal(adapters)).store.getState();
+
+		expect(entries.size).toBe(MAX_PAGE_ROW_COUNT);
+	});
+});

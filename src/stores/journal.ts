@@ -1,0 +1,98 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Adapters } from '@/adapters/adapters';
+import { Database } from '@/db/database';
+import { DatabaseClosedError } from '@/db/errors';
+import { readManifest } from '@/db/manifest';
+import { openStorage } from '@/db/open-storage';
+import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
+
+import { applyChangeSet, createJournalState, type JournalState } from './journal-state';
+import { Transaction } from './transaction';
+
+/** The newest entries that are in the state, without a gap, before the full load completes. */
+export const START_UP_ENTRY_COUNT = 30;
+
+/** Decoding and indexing this many pages fits in about one frame. */
+const LOAD_BATCH_PAGE_COUNT = 2;
+
+type JournalAdapters = Pick<
+	Adapters,
+	'keyValueStorage' | 'secureStorage' | 'cryptography' | 'clock'
+>;
+
+/** The database and its in-memory copy. The copy changes only after a write has succeeded. */
+export interface Journal {
+	readonly store: Pick<StoreApi<JournalState>, 'getState' | 'getInitialState' | 'subscribe'>;
+	/** Starts the full load if necessary, and resolves to the state once it is complete. */
+	getLoadedState(): Promise<JournalState>;
+	/**
+	 * Waits for the full load and for earlier transactions, then commits what `prepareChanges` puts
+	 * and removes. Services call this through `runTransaction`.
+	 */
+	commitTransaction<Result>(
+		prepareChanges: (transaction: Transaction) => Result,
+	): Promise<Result>;
+	/** Waits for the running write, and rejects all later ones. */
+	close(): Promise<void>;
+}
+
+/** Resolves as soon as the first screen can be shown. */
+export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
+	const storage = await openStorage(adapters);
+	const database = new Database(storage, await readManifest(storage));
+	const startUpRows = await database.loadStartUpRows(START_UP_ENTRY_COUNT);
+	const store = createStore(() => applyChangeSet(createJournalState(), startUpRows));
+	const writeMutex = new Mutex();
+	let fullLoad: Promise<void> | undefined;
+	let isClosed = false;
+
+	async function loadRemainingPages(): Promise<void> {
+		const addresses = database.listUnloadedPages();
+		for (let start = 0; start < addresses.length; start += LOAD_BATCH_PAGE_COUNT) {
+			await yieldToEventLoop();
+			if (isClosed) throw new DatabaseClosedError();
+			const loadedRows = await database.loadPages(
+				addresses.slice(start, start + LOAD_BATCH_PAGE_COUNT),
+			);
+			store.setState((state) => applyChangeSet(state, loadedRows));
+		}
+		// A failed clean-up only wastes space until the next start-up.
+		await Promise.allSettled([database.removeUnreferencedPages()]);
+		store.setState({ isFullyLoaded: true });
+	}
+
+	async function getLoadedState(): Promise<JournalState> {
+		fullLoad ??= writeMutex.runExclusive(loadRemainingPages);
+		await fullLoad;
+		return store.getState();
+	}
+
+	async function commitTransaction<Result>(
+		prepareChanges: (transaction: Transaction) => Result,
+	): Promise<Result> {
+		await getLoadedState();
+		return writeMutex.runExclusive(async () => {
+			if (isClosed) throw new DatabaseClosedError();
+			const transaction = new Transaction(
+				store.getState(),
+				adapters.clock.getTime(),
+				adapters.cryptography.createUuid,
+			);
+			const result = prepareChanges(transaction);
+			if (transaction.getChangedNames().length > 0) {
+				await database.commitChanges(transaction);
+				store.setState((state) => applyChangeSet(state, transaction));
+			}
+			return result;
+		});
+	}
+
+	async function closeJournal(): Promise<void> {
+		isClosed = true;
+		await writeMutex.waitForUnlock();
+	}
+
+	return { store, getLoadedState, commitTransaction, close: closeJournal };
+}

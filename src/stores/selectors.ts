@@ -1,0 +1,41 @@
+import type { Entry } from '@/domain/entry';
+import type { Identity } from '@/domain/identity';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+import { EMPTY_ENTRY_LIST, type EntryList } from './entry-list';
+import type { JournalState } from './journal-state';
+
+/** Returns undefined before onboarding. */
+export function findIdentity(state: JournalState): Identity | undefined {
+	return state.identities.values().next().value;
+}
+
+export function getIdentity(state: JournalState): Identity {
+	const identity = findIdentity(state);
+	if (!identity) throw new Error('state.identities is empty: onboarding is not complete');
+	return identity;
+}
+
+export function getSettings(state: JournalState): Settings {
+	return state.settings.get(DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS;
+}
+
+export function getTopicEntryList(state: JournalState, topicId: string): EntryList {
+	return state.entryListByTopicId.get(topicId) ?? EMPTY_ENTRY_LIST;
+}
+
+/** Returns the user's topic for an own entry, and the sender's snapshot for a received one. */
+export function findEntryTopic(
+	{ topics }: Pick<JournalState, 'topics'>,
+	entry: Entry,
+): TopicSnapshot | undefined {
+	return entry.source?.topic ?? topics.get(entry.topicId);
+}
+
+export function getUnreadCount(state: JournalState): number {
+	return [...state.conversations.values()].reduce(
+		(total, { unreadCount }) => total + unreadCount,
+		0,
+	);
+}
