@@ -1,0 +1,105 @@
+import { storePhotoBytes } from '@/services/entry/photo-service';
+import { createIdentity } from '@/services/identity-service';
+import { findIdentity } from '@/stores/selectors';
+import { JPEG_BYTES } from '@test/fakes/fake-images';
+import { buildEntry } from '@test/support/builders';
+import { createTestDevice } from '@test/support/test-device';
+import { waitUntil } from '@test/support/wait-until';
+
+import { deleteAccount } from './app';
+
+let device;
+let topic;
+let storedValues;
+
+beforeEach(async () => {
+	device = await createTestDevice();
+	topic = await device.addTopic();
+	storedValues = device.adapters.keyValueStorage.values;
+	const entries = Array.from({ length: 600 }, (_, index) =>
+		buildEntry(topic, {}, { measuredAt: index }),
+	);
+	await device.putRows('entries', entries);
+});
+
+function damageOldestEntryPage() {
+	storedValues.set(
+		[...storedValues.keys()].find((key) => key.startsWith('entries/')),
+		'AAAA',
+	);
+}
+
+describe.each([
+	['missing-key', () => device.adapters.secureStorage.secrets.delete('database-key')],
+	['newer-version', () => storedValues.set('manifest/v2', 'AAAA')],
+	['damaged', damageOldestEntryPage],
+	[
+		'unavailable',
+		() =>
+			jest
+				.spyOn(device.adapters.keyValueStorage, 'getAllKeys')
+				.mockRejectedValue(new Error('I/O error')),
+	],
+])('a store that is %s', (reason, breakStore) => {
+	test('enters recovery and changes nothing', async () => {
+		await storePhotoBytes(device.adapters, JPEG_BYTES);
+		breakStore();
+		const { secureStorage, fileSystem } = device.adapters;
+		const copyStoredData = () => [
+			[...storedValues],
+			[...secureStorage.secrets],
+			[...fileSystem.files],
+		];
+		const expectedData = copyStoredData();
+
+		await device.restartApp();
+		await waitUntil(() => device.status.phase === 'recovery');
+
+		expect(device.status.reason).toBe(reason);
+		expect(copyStoredData()).toEqual(expectedData);
+	});
+});
+
+test('a reinstallation does not reuse the private key that the keychain kept', async () => {
+	const previousKey = findIdentity(device.state).id;
+	storedValues.clear();
+
+	await device.restartApp();
+	await createIdentity(device.services, 'Runner');
+
+	expect(findIdentity(device.state).id).not.toBe(previousKey);
+});
+
+test('start-up deletes only the photos that no entry or draft refers to', async () => {
+	const [entryPhoto, draftPhoto] = await Promise.all(
+		[1, 2, 3].map(() => storePhotoBytes(device.adapters, JPEG_BYTES)),
+	);
+	await device.addEntry(topic, {}, { photoFileName: entryPhoto });
+	await device.putRows('drafts', [{ id: 'draft', topicId: topic.id, photoFileName: draftPhoto }]);
+
+	await device.restartApp();
+	await waitUntil(() => device.adapters.fileSystem.files.size < 3);
+
+	expect(await device.adapters.fileSystem.listNames('file:///documents/photos')).toEqual([
+		entryPhoto,
+		draftPhoto,
+	]);
+});
+
+test('every start excludes the directories from the system backup', async () => {
+	await device.restartApp();
+
+	expect(device.adapters.system.excludeDirectoriesFromBackup).toHaveBeenCalledTimes(2);
+});
+
+test('the next start completes an interrupted account deletion', async () => {
+	jest.spyOn(device.adapters.keyValueStorage, 'removeMany').mockRejectedValueOnce(
+		new Error('interrupted'),
+	);
+	await deleteAccount(device.app);
+
+	await device.restartApp();
+
+	expect(findIdentity(device.state)).toBeUndefined();
+	expect([...storedValues.keys()]).toEqual(['manifest/v1']);
+});

@@ -1,0 +1,76 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Adapters } from '@/adapters/adapters';
+import { DatabaseClosedError, UnreadableDatabaseError, type UnreadableReason } from '@/db/errors';
+import { createDialogStore, type DialogStore } from '@/stores/dialog-store';
+import { openJournal } from '@/stores/journal';
+
+import { eraseAccount, hasDeletionMarker, writeDeletionMarker } from './erase-account';
+import { type Services, startServices } from './services';
+import { deleteStaleFiles } from './stale-files';
+
+/** `unavailable` means that storage itself failed, so a retry may succeed. */
+export type RecoveryReason = UnreadableReason | 'unavailable';
+
+export type AppStatus =
+	| { readonly phase: 'stopped' }
+	| { readonly phase: 'recovery'; readonly reason: RecoveryReason }
+	| { readonly phase: 'running'; readonly services: Services };
+
+/** One instance of the app. It holds all state, so several can run in one process. */
+export interface App {
+	readonly adapters: Adapters;
+	readonly statusStore: StoreApi<AppStatus>;
+	readonly dialogStore: DialogStore;
+}
+
+export function createApp(adapters: Adapters): App {
+	return {
+		adapters,
+		statusStore: createStore<AppStatus>(() => ({ phase: 'stopped' })),
+		dialogStore: createDialogStore(),
+	};
+}
+
+export async function stopApp({ statusStore }: App): Promise<void> {
+	const status = statusStore.getState();
+	statusStore.setState({ phase: 'stopped' }, true);
+	if (status.phase === 'running') await status.services.stop();
+}
+
+async function enterRecovery(app: App, error: unknown): Promise<void> {
+	await stopApp(app);
+	const reason = error instanceof UnreadableDatabaseError ? error.reason : 'unavailable';
+	app.statusStore.setState({ phase: 'recovery', reason }, true);
+}
+
+async function completeLoad(app: App, services: Services): Promise<void> {
+	// A file that cannot be deleted now is deleted by a later start-up.
+	void Promise.allSettled([deleteStaleFiles(services)]);
+	try {
+		await services.journal.getLoadedState();
+	} catch (error) {
+		if (!(error instanceof DatabaseClosedError)) await enterRecovery(app, error);
+	}
+}
+
+/** Opens the journal, and resolves once the status is `running` or `recovery`. Never rejects. */
+export async function startApp(app: App): Promise<void> {
+	const { adapters, statusStore } = app;
+	try {
+		await adapters.system.excludeDirectoriesFromBackup();
+		if (await hasDeletionMarker(adapters)) await eraseAccount(adapters);
+		const services = startServices({ adapters, journal: await openJournal(adapters) });
+		statusStore.setState({ phase: 'running', services }, true);
+		void completeLoad(app, services);
+	} catch (error) {
+		await enterRecovery(app, error);
+	}
+}
+
+/** Erases all data and restarts at onboarding. After an interruption, the next start completes it. */
+export async function deleteAccount(app: App): Promise<void> {
+	await writeDeletionMarker(app.adapters);
+	await stopApp(app);
+	await startApp(app);
+}

@@ -1,0 +1,25 @@
+import type { Adapters } from '@/adapters/adapters';
+import { deletePhotos, getPhotoDirectoryUri } from '@/services/entry/photo-service';
+import type { ServiceContext } from '@/services/service-context';
+import { getTemporaryRootUri, listChildUris } from '@/services/temporary-files';
+
+/**
+ * Deletes the temporary files and unreferenced photos of earlier runs, after an error-free full
+ * load. Call it at start-up: it lists the files first, so those that this run creates are safe.
+ */
+export async function deleteStaleFiles({ adapters, journal }: ServiceContext): Promise<void> {
+	const [photoFileNames, temporaryUris] = await Promise.all([
+		adapters.fileSystem.listNames(getPhotoDirectoryUri(adapters)),
+		listChildUris(adapters, getTemporaryRootUri(adapters)),
+	]);
+	const { entries, drafts } = await journal.getLoadedState();
+
+	const unreferencedNames = new Set(photoFileNames);
+	for (const rows of [entries.values(), drafts.values()]) {
+		for (const { photoFileName } of rows) {
+			if (photoFileName) unreferencedNames.delete(photoFileName);
+		}
+	}
+	await deletePhotos(adapters, [...unreferencedNames]);
+	await Promise.all(temporaryUris.map((uri) => adapters.fileSystem.deletePath(uri)));
+}

@@ -1,0 +1,72 @@
+import type { Entry, EntryInput } from '@/domain/entry';
+import { ValidationError } from '@/domain/errors';
+import type { Topic } from '@/domain/topic';
+import { validateEntryValues } from '@/domain/validate-entry';
+import { runTransaction } from '@/services/run-transaction';
+import type { ServiceContext } from '@/services/service-context';
+import { cancelEntrySends, putOwnEntry } from '@/services/sharing/entry-sends';
+import { getIdentity } from '@/stores/selectors';
+import type { Transaction } from '@/stores/transaction';
+import { MAX_TEXT_LENGTH, MAX_TIMESTAMP, MIN_TIMESTAMP } from '@tare/protocol/limits';
+
+export interface SaveEntryResult {
+	readonly entry: Entry;
+	readonly isNew: boolean;
+}
+
+function assertValidEntry(input: EntryInput, topic: Topic, savedEntry?: Entry): void {
+	const { values, rawText = '', measuredAt } = input;
+	const errors: { code: string }[] = validateEntryValues(
+		topic.fields,
+		values,
+		savedEntry?.values,
+	);
+	if (rawText.length > MAX_TEXT_LENGTH) errors.push({ code: 'note-too-long' });
+	if (!Number.isInteger(measuredAt) || measuredAt < MIN_TIMESTAMP || measuredAt > MAX_TIMESTAMP) {
+		errors.push({ code: 'invalid-measured-at' });
+	}
+	if (savedEntry && savedEntry.topicId !== input.topicId) errors.push({ code: 'topic-changed' });
+	if (errors.length > 0) throw new ValidationError('entry', errors);
+}
+
+/**
+ * Creates the entry with `input.id`, or updates it, so saving twice makes one entry. The same
+ * transaction removes its draft and queues its sends.
+ */
+export function saveEntry(context: ServiceContext, input: EntryInput): Promise<SaveEntryResult> {
+	return runTransaction(context, (transaction) => {
+		const savedEntry = transaction.findRow('entries', input.id);
+		assertValidEntry(input, transaction.getRow('topics', input.topicId), savedEntry);
+
+		const entry = putOwnEntry(transaction, {
+			id: input.id,
+			topicId: input.topicId,
+			values: input.values,
+			rawText: input.rawText?.trim() ? input.rawText.trim() : undefined,
+			photoFileName: input.photoFileName,
+			visibility: input.visibility,
+			grants: input.grants,
+			measuredAt: input.measuredAt,
+			origin: 'own',
+			authorKey: getIdentity(transaction.state).id,
+			createdAt: savedEntry?.createdAt ?? transaction.currentTime,
+			updatedAt: transaction.currentTime,
+		});
+		transaction.removeMatchingRows('drafts', (draft) => draft.id === input.id);
+		return { entry, isNew: !savedEntry };
+	});
+}
+
+/** Replaces an own or received entry with its id and deletion time, and cancels its queued sends. */
+export function removeEntry(transaction: Transaction, entry: Entry): void {
+	cancelEntrySends(transaction, entry.id, entry.grants);
+	transaction.removeRow('entries', entry.id);
+	transaction.removeRow('drafts', entry.id);
+	transaction.putRow('deletedEntries', { id: entry.id, deletedAt: transaction.currentTime });
+}
+
+export async function deleteEntry(context: ServiceContext, entryId: string): Promise<void> {
+	await runTransaction(context, (transaction) => {
+		removeEntry(transaction, transaction.getRow('entries', entryId));
+	});
+}

@@ -1,0 +1,46 @@
+import type { Message } from '@/domain/message';
+import { getDestinationKey, type Person } from '@/domain/sharing/destination';
+import { enqueueItem } from '@/services/outbox/outbox-items';
+import type { Transaction } from '@/stores/transaction';
+
+/** The other side of a conversation. */
+export interface Correspondent {
+	readonly person: Person;
+	readonly name: string;
+}
+
+/** Adds a message to the end of its conversation, which is created if necessary. */
+export function appendMessage(
+	transaction: Transaction,
+	{ person, name }: Correspondent,
+	message: Omit<Message, 'conversationId' | 'createdAt'>,
+): void {
+	const conversationId = getDestinationKey(person);
+	const { lastMessageAt = 0, unreadCount = 0 } =
+		transaction.findRow('conversations', conversationId) ?? {};
+	const createdAt = Math.max(transaction.currentTime, lastMessageAt + 1);
+	transaction.putRow('messages', { ...message, conversationId, createdAt });
+	transaction.putRow('conversations', {
+		id: conversationId,
+		person,
+		name,
+		lastMessageAt: createdAt,
+		unreadCount: message.direction === 'incoming' ? unreadCount + 1 : unreadCount,
+	});
+}
+
+export function enqueueMessage(
+	transaction: Transaction,
+	recipient: Correspondent,
+	content: Pick<Message, 'text' | 'entryId'>,
+): void {
+	const id = transaction.createUuid();
+	appendMessage(transaction, recipient, {
+		...content,
+		id,
+		direction: 'outgoing',
+		state: 'queued',
+		sentAt: transaction.currentTime,
+	});
+	enqueueItem(transaction, { kind: 'message', recordId: id, destination: recipient.person });
+}

@@ -1,0 +1,25 @@
+import { RecordNotFoundError } from '@/domain/errors';
+import type { OutboxItem } from '@/domain/sharing/outbox-item';
+import type { ServiceContext } from '@/services/service-context';
+import type { DirectPayload } from '@tare/protocol/direct-payload';
+
+import { loadOutgoingEntry } from './outgoing-entry';
+
+/** Builds the payload of a message, or of an entry update, whose destination is a person. */
+export async function buildDirectPayload(
+	context: ServiceContext,
+	{ kind, recordId, destination }: OutboxItem,
+): Promise<DirectPayload> {
+	if (kind === 'entry') {
+		const { sharedEntry, photo } = await loadOutgoingEntry(context, recordId, destination);
+		return { record: { kind: 'entry-update', entry: sharedEntry }, photo };
+	}
+
+	const message = context.journal.store.getState().messages.get(recordId);
+	if (!message) throw new RecordNotFoundError('messages', recordId);
+	const { id: messageId, sentAt, text, entryId } = message;
+	if (!entryId) return { record: { kind: 'text', messageId, sentAt, text } };
+
+	const { sharedEntry, photo } = await loadOutgoingEntry(context, entryId, destination);
+	return { record: { kind: 'attachment', messageId, sentAt, entry: sharedEntry }, photo };
+}

@@ -1,0 +1,150 @@
+import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
+import { storePhotoBytes } from '@/services/entry/photo-service';
+import { cancelMessage } from '@/services/message/message-service';
+import { completeItem } from '@/services/outbox/outbox-items';
+import { runTransaction } from '@/services/run-transaction';
+import { decodeDirectPayload, encodeDirectPayload } from '@tare/protocol/direct-payload';
+import { JPEG_BYTES } from '@test/fakes/fake-images';
+import { buildGrant, buildPeerDestination, buildValues } from '@test/support/builders';
+import { createTestDevice } from '@test/support/test-device';
+
+import { buildDirectPayload } from './build-direct-payload';
+import { receiveDirectPayload } from './receive-direct-payload';
+import { setEntryVisibility, shareEntry } from './sharing-service';
+
+const coach = buildPeerDestination();
+const barista = { person: buildPeerDestination(), name: 'Barista' };
+let device;
+let topic;
+let entry;
+
+beforeEach(async () => {
+	device = await createTestDevice();
+	topic = await device.addTopic();
+	const photoFileName = await storePhotoBytes(device.adapters, JPEG_BYTES);
+	const grants = [buildGrant(topic, coach, { includesNote: false })];
+	entry = await device.addEntry(
+		topic,
+		{ Dose: 18 },
+		{ visibility: 'public', grants, photoFileName },
+	);
+});
+
+/** Completes the only queued item, and returns its payload as the recipient decodes it. */
+async function takeQueuedPayload() {
+	const [item] = device.state.outbox.values();
+	const bytes = encodeDirectPayload(await buildDirectPayload(device.services, item));
+	await runTransaction(device.services, (transaction) =>
+		completeItem(transaction, item, 'delivered'),
+	);
+	return decodeDirectPayload(bytes);
+}
+
+async function takeUpdatePayload(dose) {
+	await saveEntry(device.services, { ...entry, values: buildValues(topic, { Dose: dose }) });
+	return takeQueuedPayload();
+}
+
+describe('sending', () => {
+	test('a private entry cannot be shared', async () => {
+		const { id } = await device.addEntry(topic, { Dose: 18 });
+
+		await expect(shareEntry(device.services, id, [buildGrant(topic, coach)])).rejects.toThrow(
+			'private',
+		);
+	});
+
+	test.each([
+		[
+			'making the entry private',
+			() => setEntryVisibility(device.services, entry.id, 'private'),
+		],
+		['deleting the entry', () => deleteEntry(device.services, entry.id)],
+	])('%s cancels its queued attachment', async (_description, changeEntry) => {
+		await changeEntry();
+
+		expect([device.state.outbox.size, device.state.messages.size]).toEqual([0, 0]);
+	});
+
+	test('making an entry private erases its grants', async () => {
+		await setEntryVisibility(device.services, entry.id, 'private');
+		await setEntryVisibility(device.services, entry.id, 'public');
+
+		expect(device.state.entries.get(entry.id).grants).toEqual([]);
+	});
+
+	test('cancelling an unsent attachment revokes its grant', async () => {
+		const [messageId] = device.state.messages.keys();
+
+		await cancelMessage(device.services, messageId);
+
+		expect(device.state.entries.get(entry.id).grants).toEqual([]);
+	});
+
+	test('an edit outside the grant queues no update', async () => {
+		await takeQueuedPayload();
+
+		await saveEntry(device.services, { ...entry, rawText: 'not granted' });
+
+		expect(device.state.outbox.size).toBe(0);
+	});
+
+	test('no payload is built for an entry made private while its photo is read', async () => {
+		jest.spyOn(device.adapters.fileSystem, 'readBytes').mockImplementation(async () => {
+			await setEntryVisibility(device.services, entry.id, 'private');
+			return JPEG_BYTES;
+		});
+
+		await expect(takeQueuedPayload()).rejects.toThrow('entry.visibility must be "public"');
+	});
+});
+
+describe('receiving', () => {
+	let recipient;
+	let attachment;
+
+	beforeEach(async () => {
+		recipient = await createTestDevice();
+		attachment = await takeQueuedPayload();
+		await receiveDirectPayload(recipient.services, barista, attachment);
+	});
+
+	test('a duplicate adds no message, entry or photo', async () => {
+		await receiveDirectPayload(recipient.services, barista, attachment);
+
+		expect([
+			recipient.state.messages.size,
+			recipient.state.entries.size,
+			recipient.adapters.fileSystem.files.size,
+		]).toEqual([1, 1, 1]);
+	});
+
+	test('an older revision does not replace a newer one', async () => {
+		const olderUpdate = await takeUpdatePayload(19);
+		await receiveDirectPayload(recipient.services, barista, await takeUpdatePayload(20));
+
+		await receiveDirectPayload(recipient.services, barista, olderUpdate);
+
+		expect(recipient.state.entryList.getAll()[0].values).toEqual(
+			buildValues(topic, { Dose: 20 }),
+		);
+	});
+
+	test('an update does not bring back a removed entry', async () => {
+		await deleteEntry(recipient.services, recipient.state.entryList.getAll()[0].id);
+
+		await receiveDirectPayload(recipient.services, barista, await takeUpdatePayload(19));
+
+		expect(recipient.state.entries.size).toBe(0);
+	});
+
+	test('another sender cannot overwrite the entry by reusing its id', async () => {
+		await receiveDirectPayload(
+			recipient.services,
+			{ ...barista, person: buildPeerDestination() },
+			attachment,
+		);
+
+		expect(recipient.state.entries.size).toBe(2);
+	});
+});

@@ -1,0 +1,78 @@
+import type { Entry } from '@/domain/entry';
+import type { Destination } from '@/domain/sharing/destination';
+import { findGrant, type Grant } from '@/domain/sharing/grant';
+import { SharingForbiddenError } from '@/domain/sharing/create-shared-entry';
+import type { Visibility } from '@/domain/topic';
+import { abandonItems } from '@/services/outbox/outbox-items';
+import { runTransaction } from '@/services/run-transaction';
+import type { ServiceContext } from '@/services/service-context';
+import type { Transaction } from '@/stores/transaction';
+
+import { putOwnEntry, revokeGrant } from './entry-sends';
+
+function getOwnEntry(transaction: Transaction, entryId: string): Entry {
+	const entry = transaction.getRow('entries', entryId);
+	if (entry.origin !== 'own') {
+		throw new SharingForbiddenError(
+			`entry "${entryId}" is read-only: its origin is "${entry.origin}"`,
+		);
+	}
+	return entry;
+}
+
+/** Making an entry private erases its grants and cancels its queued sends. */
+export async function setEntryVisibility(
+	context: ServiceContext,
+	entryId: string,
+	visibility: Visibility,
+): Promise<void> {
+	await runTransaction(context, (transaction) => {
+		putOwnEntry(transaction, { ...getOwnEntry(transaction, entryId), visibility });
+	});
+}
+
+/** Adds `grants` to a public entry, replacing those for the same destinations, and queues it. */
+export async function shareEntry(
+	context: ServiceContext,
+	entryId: string,
+	grants: readonly Grant[],
+): Promise<void> {
+	await runTransaction(context, (transaction) => {
+		const entry = getOwnEntry(transaction, entryId);
+		if (entry.visibility !== 'public') {
+			throw new SharingForbiddenError(
+				`entry "${entryId}" cannot be shared while it is private`,
+			);
+		}
+		const otherGrants = entry.grants.filter(
+			({ destination }) => !findGrant(grants, destination),
+		);
+		putOwnEntry(transaction, { ...entry, grants: [...otherGrants, ...grants] });
+	});
+}
+
+export async function stopSharingEntry(
+	context: ServiceContext,
+	entryId: string,
+	destination: Destination,
+): Promise<void> {
+	await runTransaction(context, (transaction) => {
+		revokeGrant(transaction, getOwnEntry(transaction, entryId), destination);
+	});
+}
+
+/** Erases every grant and queued item for the matching destinations, on unpairing or leaving. */
+export function removeDestinations(
+	transaction: Transaction,
+	isMatch: (destination: Destination) => boolean,
+): void {
+	for (const { id, grants } of transaction.state.entryList.getAll()) {
+		const entry = grants.length > 0 ? transaction.findRow('entries', id) : undefined;
+		if (!entry?.grants.some(({ destination }) => isMatch(destination))) continue;
+		putOwnEntry(transaction, {
+			...entry,
+			grants: entry.grants.filter(({ destination }) => !isMatch(destination)),
+		});
+	}
+	abandonItems(transaction, ({ destination }) => isMatch(destination));
+}

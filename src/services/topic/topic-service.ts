@@ -1,0 +1,73 @@
+import { ValidationError } from '@/domain/errors';
+import { findLockedFieldErrors, renewRedefinedFieldIds } from '@/domain/revise-topic';
+import type { Topic, TopicInput } from '@/domain/topic';
+import { validateTopic } from '@/domain/validate-topic';
+import { removeEntry } from '@/services/entry/entry-service';
+import { runTransaction } from '@/services/run-transaction';
+import type { ServiceContext } from '@/services/service-context';
+import { getTopicEntryList } from '@/stores/selectors';
+import type { Transaction } from '@/stores/transaction';
+
+function assertNoErrors(errors: readonly { readonly code: string }[]): void {
+	if (errors.length > 0) throw new ValidationError('topic', errors);
+}
+
+/** Adds a topic as part of a larger change. */
+export function insertTopic(transaction: Transaction, input: TopicInput): Topic {
+	assertNoErrors(validateTopic(input));
+	const { currentTime } = transaction;
+	const topic = {
+		...input,
+		id: transaction.createUuid(),
+		createdAt: currentTime,
+		updatedAt: currentTime,
+	};
+	transaction.putRow('topics', topic);
+	return topic;
+}
+
+export function createTopic(context: ServiceContext, input: TopicInput): Promise<Topic> {
+	return runTransaction(context, (transaction) => insertTopic(transaction, input));
+}
+
+/** Also removes the helpers of each field that the update removes or redefines. */
+export function updateTopic(
+	context: ServiceContext,
+	topicId: string,
+	input: TopicInput,
+): Promise<Topic> {
+	return runTransaction(context, (transaction) => {
+		const savedTopic = transaction.getRow('topics', topicId);
+		assertNoErrors(validateTopic(input));
+		if (getTopicEntryList(transaction.state, topicId).entryCount > 0) {
+			assertNoErrors(findLockedFieldErrors(input.fields, savedTopic.fields));
+		}
+
+		const topic = {
+			...renewRedefinedFieldIds(input, savedTopic.fields, transaction.createUuid),
+			id: topicId,
+			createdAt: savedTopic.createdAt,
+			updatedAt: transaction.currentTime,
+		};
+		const fieldIds = new Set([...topic.fields, ...topic.calculatedFields].map(({ id }) => id));
+		transaction.putRow('topics', topic);
+		transaction.removeMatchingRows(
+			'helpers',
+			(helper) => helper.topicId === topicId && !fieldIds.has(helper.fieldId),
+		);
+		return topic;
+	});
+}
+
+/** Deletes a topic with its entries, drafts, helpers and reminders. */
+export async function deleteTopic(context: ServiceContext, topicId: string): Promise<void> {
+	await runTransaction(context, (transaction) => {
+		for (const entry of getTopicEntryList(transaction.state, topicId).getAll()) {
+			removeEntry(transaction, entry);
+		}
+		for (const name of ['drafts', 'helpers', 'reminders'] as const) {
+			transaction.removeMatchingRows(name, (row) => row.topicId === topicId);
+		}
+		transaction.removeRow('topics', topicId);
+	});
+}
