@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Screen } from '@/components/layout/screen';
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { DisplayNameField } from '@/components/onboarding/display-name-field';
+import { TopicBanner } from '@/components/topic/topic-banner';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { validateName } from '@/domain/validate-topic';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { createIdentity } from '@/services/identity-service';
+
+const BANNER_VALUES = [3, 5, 3, 1.2, 0.8, 3.6, 2.4, 2.4, 5, 4.4, 5.8, 7.8, 9.6, 8.4, 7, 6.8];
+
+/** The height of everything below the banner, which takes the rest of the screen. */
+const FORM_HEIGHT = 610;
+const MIN_BANNER_HEIGHT = 104;
+
+export default function OnboardingScreen(): ReactNode {
+	const services = useServices();
+	const { height: windowHeight } = useWindowDimensions();
+	const [displayName, setDisplayName] = useState('');
+	const [isSubmitted, setIsSubmitted] = useState(false);
+	const startAction = useAsyncAction(
+		() => createIdentity(services, displayName),
+		'Couldn’t start your journal',
+	);
+
+	function handleStart(): void {
+		setIsSubmitted(true);
+		if (!validateName(displayName)) startAction.run();
+	}
+
+	return (
+		<Screen isEdgeToEdge>
+			<ScrollBody
+				banner={
+					<TopicBanner
+						color="orange"
+						values={BANNER_VALUES}
+						height={Math.max(MIN_BANNER_HEIGHT, windowHeight - FORM_HEIGHT)}
+					/>
+				}
+				footer={
+					<>
+						<Button
+							label="Start my journal"
+							isPending={startAction.isPending}
+							onPress={handleStart}
+						/>
+						<Button
+							variant="ghost"
+							label="Try an example post"
+							onPress={() => router.push('/example')}
+						/>
+					</>
+				}
+			>
+				<View className="gap-2 px-1 pt-6">
+					<Text role="heading" variant="pageTitle" className="text-[44px] leading-13">
+						{'Measure anything.\nKeep it yours.'}
+					</Text>
+					<Text tone="muted">
+						Write a note and Tare turns it into numbers. No account, no cloud. It all
+						stays on this phone.
+					</Text>
+				</View>
+				<DisplayNameField
+					value={displayName}
+					isSubmitted={isSubmitted}
+					onChangeText={setDisplayName}
+					onSubmit={handleStart}
+				/>
+			</ScrollBody>
+		</Screen>
+	);
+}

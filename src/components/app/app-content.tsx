@@ -1,0 +1,29 @@
+import { PortalProvider } from '@gorhom/portal';
+import { type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/hooks/use-app';
+import { useAppFonts } from '@/hooks/use-app-fonts';
+import { ServicesContext } from '@/providers/app-context';
+
+import { RootStack } from './root-stack';
+
+/** Shows the routes once the journal is open, and hides the splash screen. */
+export function AppContent(): ReactNode {
+	const { adapters, statusStore } = useApp();
+	const status = useStore(statusStore);
+	const isReady = useAppFonts() && status.phase !== 'stopped';
+
+	useEffect(() => {
+		if (isReady) adapters.system.hideSplashScreen();
+	}, [adapters, isReady]);
+
+	if (!isReady || status.phase !== 'running') return null;
+	return (
+		<ServicesContext value={status.services}>
+			<PortalProvider>
+				<RootStack />
+			</PortalProvider>
+		</ServicesContext>
+	);
+}

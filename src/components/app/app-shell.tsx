@@ -1,0 +1,44 @@
+import { StatusBar } from 'expo-status-bar';
+import { useThemeColor } from 'heroui-native/hooks';
+import { type HeroUINativeConfig, HeroUINativeProvider } from 'heroui-native/provider';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { DialogHost } from '@/components/ui/dialog-host';
+import { useAdapters } from '@/hooks/use-app';
+import { useColorScheme } from '@/hooks/use-color-scheme';
+import { FormatterProvider } from '@/providers/formatter-provider';
+
+const HERO_UI_CONFIG: HeroUINativeConfig = {
+	devInfo: { stylingPrinciples: false },
+	// A separate iOS window would stay visible above the app switcher cover.
+	toast: { disableFullWindowOverlay: true, defaultProps: { placement: 'top' } },
+};
+
+interface AppShellProps {
+	readonly children: ReactNode;
+}
+
+/** Everything that a screen needs whether or not the journal is open. */
+export function AppShell({ children }: AppShellProps): ReactNode {
+	const adapters = useAdapters();
+	const colorScheme = useColorScheme();
+	const backgroundColor = useThemeColor('background');
+
+	useEffect(() => {
+		void adapters.system.setBackgroundColor(backgroundColor);
+	}, [adapters, backgroundColor]);
+
+	return (
+		<GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
+			<StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+			<KeyboardProvider>
+				<HeroUINativeProvider config={HERO_UI_CONFIG}>
+					<FormatterProvider adapters={adapters}>{children}</FormatterProvider>
+					<DialogHost />
+				</HeroUINativeProvider>
+			</KeyboardProvider>
+		</GestureHandlerRootView>
+	);
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { Entry } from '@/domain/entry';
+import { useAdapters } from '@/hooks/use-app';
+import { useJournal } from '@/hooks/use-journal';
+import { getPhotoUri } from '@/services/entry/photo-service';
+import { findEntryTopic } from '@/stores/selectors';
+
+import { getEntryCaption } from './entry-heading';
+import { ReadingCard } from './reading-card';
+
+interface EntryCardProps {
+	readonly entry: Entry;
+	/** The time in a list that is grouped by day, and otherwise the date. */
+	readonly timeText: string;
+	readonly onLongPress?: () => void;
+}
+
+/** A stored entry. Pressing it opens Entry detail. */
+export function EntryCard({ entry, timeText, onLongPress }: EntryCardProps): ReactNode {
+	const adapters = useAdapters();
+	const topic = useJournal((state) => findEntryTopic(state, entry));
+	if (!topic) return null;
+
+	return (
+		<ReadingCard
+			topic={topic}
+			values={entry.values}
+			caption={{ ...getEntryCaption(entry), timeText }}
+			note={entry.rawText}
+			photoUri={entry.photoFileName ? getPhotoUri(adapters, entry.photoFileName) : undefined}
+			onPress={() => router.push(`/entry/${entry.id}`)}
+			onLongPress={onLongPress}
+		/>
+	);
+}

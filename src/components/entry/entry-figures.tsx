@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Figure } from '@/components/ui/figure';
+import { Text, type Tone } from '@/components/ui/text';
+import { isNumericField } from '@/domain/columns';
+import { getSummaryValues } from '@/domain/entry-summary';
+import { formatValue, formatValueText } from '@/domain/format/value-format';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { FieldValues } from '@tare/protocol/field';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+interface EntryFiguresProps {
+	readonly topic: TopicSnapshot;
+	readonly values: FieldValues;
+	readonly tone?: Tone;
+}
+
+/** An entry's summary values, side by side. */
+export function EntryFigures({ topic, values, tone }: EntryFiguresProps): ReactNode {
+	const formatter = useFormatter();
+	const summaryValues = getSummaryValues(topic, values);
+	if (summaryValues.length === 0) return null;
+
+	return (
+		<View className="flex-row flex-wrap items-end gap-y-2">
+			{summaryValues.map(({ column, value }) => (
+				<View key={column.id} className="max-w-full min-w-[33%] pr-3">
+					{isNumericField(column) ? (
+						<Figure value={formatValue(formatter, column, value)} tone={tone} />
+					) : (
+						<Text variant="label" tone={tone} numberOfLines={1} className="pb-1">
+							{formatValueText(formatter, column, value)}
+						</Text>
+					)}
+					<Text
+						variant="caption"
+						tone={tone ?? 'muted'}
+						numberOfLines={1}
+						className="max-w-28"
+					>
+						{column.name}
+					</Text>
+				</View>
+			))}
+		</View>
+	);
+}

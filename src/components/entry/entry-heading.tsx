@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TopicIcon } from '@/components/topic/topic-icon';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { Entry } from '@/domain/entry';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+export interface EntryCaption {
+	readonly icon?: LucideIcon;
+	readonly text: string;
+	/** A time or date after `text`, which is never truncated. */
+	readonly timeText?: string;
+}
+
+/** Names the author of a received entry, or the visibility of an own one. */
+export function getEntryCaption({ origin, source, visibility }: Entry): EntryCaption {
+	if (source) return { icon: origin === 'nearby' ? Wifi : Globe, text: source.authorName };
+	return visibility === 'public'
+		? { icon: UsersRound, text: 'Public' }
+		: { icon: Lock, text: 'Only me' };
+}
+
+interface EntryHeadingProps {
+	readonly topic: TopicSnapshot;
+	readonly caption: EntryCaption;
+}
+
+export function EntryHeading({ topic, caption }: EntryHeadingProps): ReactNode {
+	return (
+		<View className="flex-row items-center gap-2">
+			<TopicIcon topic={topic} size={16} />
+			<Text variant="smallLabel" numberOfLines={1} className="flex-1">
+				{topic.name}
+			</Text>
+			<View className="max-w-[55%] flex-row items-center gap-1">
+				{caption.icon && <Icon icon={caption.icon} size={12} tone="muted" />}
+				<Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+					{caption.text}
+				</Text>
+				{caption.timeText !== undefined && (
+					<Text
+						variant="caption"
+						tone="muted"
+						className="shrink-0"
+					>{`· ${caption.timeText}`}</Text>
+				)}
+			</View>
+		</View>
+	);
+}

@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { EntryCard } from '@/components/entry/entry-card';
+import { SectionTitle } from '@/components/layout/section';
+import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
+import { LoadingMessage } from '@/components/ui/state-message';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+import { useNewestEntries } from '@/hooks/use-newest-entries';
+import { START_UP_ENTRY_COUNT } from '@/stores/journal';
+
+import { createFeedRows, type FeedRow } from './feed-rows';
+
+const PAGE_ENTRY_COUNT = 100;
+
+interface EntryFeedProps {
+	/** Limits the list to one of the user's topics. */
+	readonly topicId?: string;
+	readonly header: ReactElement;
+	/** The bottom safe-area inset, on a screen without the tab bar. */
+	readonly bottomInset?: number;
+}
+
+/** Entries grouped by day, newest first. It reads only as many as the user has scrolled to. */
+export function EntryFeed({ topicId, header, bottomInset = 0 }: EntryFeedProps): ReactNode {
+	const formatter = useFormatter();
+	const currentTime = useCurrentTime();
+	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
+	const [entryLimit, setEntryLimit] = useState(PAGE_ENTRY_COUNT);
+	const entries = useNewestEntries(isFullyLoaded ? entryLimit : START_UP_ENTRY_COUNT, topicId);
+
+	function renderRow({ item: row }: { readonly item: FeedRow }): ReactElement {
+		return row.kind === 'day' ? (
+			<View className="py-2">
+				<SectionTitle title={formatter.formatRelativeDay(row.dayStart, currentTime)} />
+			</View>
+		) : (
+			<View className="pb-3">
+				<EntryCard
+					entry={row.entry}
+					timeText={formatter.formatTime(row.entry.measuredAt)}
+				/>
+			</View>
+		);
+	}
+
+	return (
+		<FlashList
+			data={createFeedRows(entries)}
+			renderItem={renderRow}
+			keyExtractor={(row) => row.key}
+			getItemType={(row) => row.kind}
+			maintainVisibleContentPosition={{ disabled: true }}
+			onEndReached={() => setEntryLimit(entries.length + PAGE_ENTRY_COUNT)}
+			onEndReachedThreshold={3}
+			ListHeaderComponent={header}
+			ListFooterComponent={
+				isFullyLoaded ? null : <LoadingMessage label="Loading older entries…" />
+			}
+			contentContainerStyle={{
+				paddingHorizontal: 16,
+				paddingBottom: ACTION_BUTTON_CLEARANCE + bottomInset,
+			}}
+		/>
+	);
+}

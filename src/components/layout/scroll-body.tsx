@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Keeps a focused input's hint or error visible below it. */
+const FOCUSED_INPUT_MARGIN = 56;
+
+interface ScrollBodyProps {
+	/** Scrolls with the content, without its padding. */
+	readonly banner?: ReactNode;
+	/** The main buttons. They stay at the bottom, above the keyboard. */
+	readonly footer?: ReactNode;
+	readonly children: ReactNode;
+}
+
+/** A screen's scrolling content, which keeps the focused input clear of the keyboard and footer. */
+export function ScrollBody({ banner, footer, children }: ScrollBodyProps): ReactNode {
+	const insets = useSafeAreaInsets();
+	const [footerHeight, setFooterHeight] = useState(0);
+	return (
+		<>
+			<KeyboardAwareScrollView
+				bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+				keyboardShouldPersistTaps="handled"
+				keyboardDismissMode="interactive"
+				style={{ flex: 1 }}
+				contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
+			>
+				{banner}
+				<View className="grow gap-4 px-4 pb-6">{children}</View>
+			</KeyboardAwareScrollView>
+			{Boolean(footer) && (
+				<KeyboardStickyView offset={{ opened: insets.bottom }}>
+					<View className="bg-background" style={{ paddingBottom: insets.bottom }}>
+						<View
+							className="gap-2 px-4 py-2"
+							onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+						>
+							{footer}
+						</View>
+					</View>
+				</KeyboardStickyView>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,72 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import House from 'lucide-react-native/icons/house';
+import Layers from 'lucide-react-native/icons/layers';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Settings from 'lucide-react-native/icons/settings';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CountBadge } from '@/components/ui/count-badge';
+import { Icon } from '@/components/ui/icon';
+import { SlidingIndicator } from '@/components/ui/sliding-indicator';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useJournal } from '@/hooks/use-journal';
+import { getUnreadCount } from '@/stores/selectors';
+
+const TABS = [
+	{ routeName: 'index', label: 'Feed', icon: House },
+	{ routeName: 'topics', label: 'Topics', icon: Layers },
+	{ routeName: 'library', label: 'Library', icon: LibraryBig },
+	{ routeName: 'people', label: 'People', icon: UsersRound },
+	{ routeName: 'settings', label: 'Settings', icon: Settings },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+	const unreadCount = useJournal(getUnreadCount);
+	const selectedIndex = TABS.findIndex(
+		({ routeName }) => routeName === state.routes[state.index]?.name,
+	);
+
+	return (
+		<View
+			className="border-t border-border bg-surface px-2"
+			style={{ paddingBottom: insets.bottom }}
+		>
+			<View role="tablist" className="flex-row">
+				<SlidingIndicator selectedIndex={selectedIndex} itemCount={TABS.length}>
+					<View className="mt-2 h-8 w-14 self-center rounded-full bg-default" />
+				</SlidingIndicator>
+				{TABS.map(({ routeName, label, icon }, index) => {
+					const tone = index === selectedIndex ? 'foreground' : 'muted';
+					const badgeCount = routeName === 'people' ? unreadCount : 0;
+					return (
+						<Touchable
+							key={routeName}
+							role="tab"
+							aria-label={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
+							aria-selected={index === selectedIndex}
+							onPress={() => navigation.navigate(routeName)}
+							className="flex-1 items-center gap-1 pt-2 pb-1"
+						>
+							<View className="h-8 w-14 items-center justify-center">
+								<Icon icon={icon} tone={tone} />
+								<CountBadge count={badgeCount} className="absolute -top-1 left-8" />
+							</View>
+							<Text
+								variant="smallLabel"
+								tone={tone}
+								numberOfLines={1}
+								maxFontSizeMultiplier={1.3}
+								className="text-[11px] leading-4"
+							>
+								{label}
+							</Text>
+						</Touchable>
+					);
+				})}
+			</View>
+		</View>
+	);
+}

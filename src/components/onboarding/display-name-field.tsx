@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { TextField } from '@/components/ui/text-field';
+import { type NameError, validateName } from '@/domain/validate-topic';
+import { MAX_NAME_LENGTH } from '@tare/protocol/limits';
+
+export const NAME_ERROR_MESSAGES: Readonly<Record<NameError, string>> = {
+	'name-missing': 'Enter a name.',
+	'name-too-long': `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+};
+
+interface DisplayNameFieldProps {
+	readonly value: string;
+	/** An empty name is an error only after the user has tried to continue. */
+	readonly isSubmitted: boolean;
+	readonly onChangeText: (value: string) => void;
+	readonly onSubmit: () => void;
+}
+
+export function DisplayNameField({
+	value,
+	isSubmitted,
+	onChangeText,
+	onSubmit,
+}: DisplayNameFieldProps): ReactNode {
+	const error = isSubmitted || value.trim() !== '' ? validateName(value) : undefined;
+	return (
+		<TextField
+			label="Display name"
+			placeholder="What should people call you?"
+			hint="Shown to nearby phones while you have Nearby open, and to communities you join."
+			errorMessage={error && NAME_ERROR_MESSAGES[error]}
+			value={value}
+			onChangeText={onChangeText}
+			onSubmitEditing={onSubmit}
+			autoCapitalize="words"
+			autoCorrect={false}
+			returnKeyType="done"
+		/>
+	);
+}

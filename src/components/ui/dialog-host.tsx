@@ -1,0 +1,50 @@
+import { Dialog } from 'heroui-native/dialog';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/hooks/use-app';
+
+import { Button } from './button';
+
+/** Renders the dialog that `useDialog` requests. */
+export function DialogHost(): ReactNode {
+	const { request, isOpen, closeDialog } = useStore(useApp().dialogStore);
+
+	useEffect(() => {
+		if (isOpen) Keyboard.dismiss();
+	}, [isOpen]);
+
+	if (!request) return null;
+	const { title, description, confirmLabel, cancelLabel = 'Cancel', isDestructive } = request;
+	return (
+		<Dialog isOpen={isOpen} onOpenChange={() => closeDialog(false)}>
+			{/* A separate iOS window would stay visible above the app switcher cover. */}
+			<Dialog.Portal disableFullWindowOverlay>
+				<Dialog.Overlay />
+				<Dialog.Content isSwipeable={false} className="max-h-[85%] gap-5">
+					<ScrollView contentContainerClassName="gap-2" alwaysBounceVertical={false}>
+						<Dialog.Title className="text-xl">{title}</Dialog.Title>
+						<Dialog.Description>{description}</Dialog.Description>
+					</ScrollView>
+					<View className="flex-row flex-wrap justify-end gap-2">
+						{cancelLabel !== null && (
+							<Button
+								isCompact
+								variant="ghost"
+								label={cancelLabel}
+								onPress={() => closeDialog(false)}
+							/>
+						)}
+						<Button
+							isCompact
+							variant={isDestructive ? 'danger' : 'primary'}
+							label={confirmLabel}
+							onPress={() => closeDialog(true)}
+						/>
+					</View>
+				</Dialog.Content>
+			</Dialog.Portal>
+		</Dialog>
+	);
+}

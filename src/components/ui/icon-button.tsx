@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { cn } from 'tailwind-variants';
+
+import { Icon } from './icon';
+import { Touchable } from './touchable';
+
+const VARIANTS = {
+	plain: { className: '', tone: 'muted' },
+	filled: { className: 'bg-default', tone: 'foreground' },
+	primary: { className: 'bg-accent', tone: 'inverse' },
+	overPhoto: { className: 'bg-black/60', tone: 'white' },
+} as const;
+
+interface IconButtonProps {
+	readonly icon: LucideIcon;
+	readonly accessibilityLabel: string;
+	readonly onPress: () => void;
+	readonly variant?: keyof typeof VARIANTS;
+	readonly isDisabled?: boolean;
+}
+
+export function IconButton({
+	icon,
+	accessibilityLabel,
+	onPress,
+	variant = 'plain',
+	isDisabled = false,
+}: IconButtonProps): ReactNode {
+	const { className, tone } = VARIANTS[variant];
+	return (
+		<Touchable
+			aria-label={accessibilityLabel}
+			disabled={isDisabled}
+			onPress={() => onPress()}
+			className={cn(
+				'size-11 items-center justify-center rounded-full',
+				className,
+				isDisabled && 'opacity-40',
+			)}
+		>
+			<Icon icon={icon} size={22} tone={tone} />
+		</Touchable>
+	);
+}

@@ -1,0 +1,154 @@
+import { Switch } from 'heroui-native/switch';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-3';
+
+interface RowContentProps {
+	readonly title: string;
+	readonly description?: string;
+	readonly icon?: LucideIcon;
+	/** An avatar or a topic's icon, in place of `icon`. */
+	readonly leading?: ReactNode;
+	readonly isDestructive?: boolean;
+}
+
+function RowContent({
+	title,
+	description,
+	icon,
+	leading,
+	isDestructive,
+}: RowContentProps): ReactNode {
+	return (
+		<>
+			{icon ? <Icon icon={icon} tone={isDestructive ? 'danger' : 'muted'} /> : leading}
+			<View className="flex-1">
+				<Text variant="label" tone={isDestructive ? 'danger' : 'foreground'}>
+					{title}
+				</Text>
+				{description !== undefined && (
+					<Text variant="small" tone="muted">
+						{description}
+					</Text>
+				)}
+			</View>
+		</>
+	);
+}
+
+interface ListRowProps extends RowContentProps {
+	/** The row's current setting, shown at its end. */
+	readonly valueText?: string;
+	/** A control or badge at the end. It is outside the row's own pressable area. */
+	readonly trailing?: ReactNode;
+	readonly onPress?: () => void;
+	readonly onLongPress?: () => void;
+	/** Defaults to true for a pressable row without `trailing`. */
+	readonly hasChevron?: boolean;
+}
+
+export function ListRow({
+	valueText,
+	trailing,
+	onPress,
+	onLongPress,
+	hasChevron = !trailing,
+	...contentProps
+}: ListRowProps): ReactNode {
+	const content = (
+		<>
+			<RowContent {...contentProps} />
+			{valueText !== undefined && (
+				<Text tone="muted" numberOfLines={1} className="max-w-[45%]">
+					{valueText}
+				</Text>
+			)}
+		</>
+	);
+	return (
+		<View className="flex-row items-center gap-3">
+			{onPress ? (
+				<Touchable
+					onPress={() => onPress()}
+					onLongPress={onLongPress}
+					className={cn(ROW_CLASS_NAME, 'flex-1')}
+				>
+					{content}
+					{hasChevron && <Icon icon={ChevronRight} size={18} tone="muted" />}
+				</Touchable>
+			) : (
+				<View className={cn(ROW_CLASS_NAME, 'flex-1')}>{content}</View>
+			)}
+			{trailing}
+		</View>
+	);
+}
+
+interface SwitchRowProps extends RowContentProps {
+	readonly isOn: boolean;
+	readonly onChange: (isOn: boolean) => void;
+	readonly isDisabled?: boolean;
+}
+
+export function SwitchRow({
+	isOn,
+	onChange,
+	isDisabled,
+	...contentProps
+}: SwitchRowProps): ReactNode {
+	const control = (
+		<Switch
+			aria-label={contentProps.title}
+			isSelected={isOn}
+			onSelectedChange={onChange}
+			isDisabled={isDisabled}
+			hitSlop={12}
+		/>
+	);
+	return <ListRow {...contentProps} trailing={control} />;
+}
+
+interface ChoiceRowProps extends RowContentProps {
+	readonly role: 'radio' | 'checkbox';
+	readonly isSelected: boolean;
+	readonly onPress: () => void;
+	readonly isDisabled?: boolean;
+}
+
+export function ChoiceRow({
+	role,
+	isSelected,
+	onPress,
+	isDisabled = false,
+	...contentProps
+}: ChoiceRowProps): ReactNode {
+	return (
+		<Touchable
+			role={role}
+			aria-checked={isSelected}
+			disabled={isDisabled}
+			onPress={() => onPress()}
+			className={cn(ROW_CLASS_NAME, isDisabled && 'opacity-50')}
+		>
+			<RowContent {...contentProps} />
+			<View
+				className={cn(
+					'size-6 items-center justify-center rounded-full',
+					role === 'checkbox' && 'border border-muted',
+					isSelected && 'border-accent bg-accent',
+				)}
+			>
+				{isSelected && <Icon icon={Check} size={14} tone="inverse" />}
+			</View>
+		</Touchable>
+	);
+}

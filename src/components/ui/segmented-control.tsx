@@ -1,0 +1,67 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './icon';
+import { SlidingIndicator } from './sliding-indicator';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface Segment<Value> {
+	readonly value: Value;
+	readonly label: string;
+	readonly icon?: LucideIcon;
+}
+
+interface SegmentedControlProps<Value> {
+	readonly accessibilityLabel: string;
+	readonly segments: readonly Segment<Value>[];
+	readonly selectedValue: Value;
+	readonly onSelect: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+	accessibilityLabel,
+	segments,
+	selectedValue,
+	onSelect,
+}: SegmentedControlProps<Value>): ReactNode {
+	const selectedIndex = segments.findIndex(({ value }) => value === selectedValue);
+	return (
+		<View
+			role="radiogroup"
+			aria-label={accessibilityLabel}
+			className="flex-row rounded-full bg-default"
+		>
+			{selectedIndex >= 0 && (
+				<SlidingIndicator selectedIndex={selectedIndex} itemCount={segments.length}>
+					<View className="m-[3px] flex-1 rounded-full bg-segment shadow-surface" />
+				</SlidingIndicator>
+			)}
+			{segments.map(({ value, label, icon }, index) => {
+				const tone = index === selectedIndex ? 'foreground' : 'muted';
+				return (
+					<Touchable
+						key={label}
+						role="radio"
+						aria-label={label}
+						aria-checked={index === selectedIndex}
+						onPress={() => onSelect(value)}
+						className="min-h-11 flex-1 flex-row items-center justify-center gap-2 px-1"
+					>
+						{icon && <Icon icon={icon} size={16} tone={tone} />}
+						<Text
+							variant="smallLabel"
+							tone={tone}
+							numberOfLines={1}
+							adjustsFontSizeToFit
+							className="shrink"
+						>
+							{label}
+						</Text>
+					</Touchable>
+				);
+			})}
+		</View>
+	);
+}

@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface StateMessageProps {
+	readonly icon: LucideIcon;
+	readonly title: string;
+	readonly description: string;
+	/** Buttons that offer the next step. */
+	readonly children?: ReactNode;
+}
+
+/** An empty, error, offline or permission-denied state, centred in the available space. */
+export function StateMessage({ icon, title, description, children }: StateMessageProps): ReactNode {
+	return (
+		<View className="grow items-center justify-center px-4 py-8">
+			<View className="size-28 items-center justify-center rounded-full bg-default">
+				<Icon icon={icon} size={48} tone="muted" />
+			</View>
+			<Text role="heading" variant="heading" className="mt-4 text-center">
+				{title}
+			</Text>
+			<Text tone="muted" className="mt-1 max-w-80 text-center">
+				{description}
+			</Text>
+			{children !== undefined && (
+				<View className="mt-6 flex-row flex-wrap justify-center gap-2">{children}</View>
+			)}
+		</View>
+	);
+}
+
+interface LoadingMessageProps {
+	readonly label: string;
+}
+
+export function LoadingMessage({ label }: LoadingMessageProps): ReactNode {
+	return (
+		<View aria-live="polite" className="grow items-center justify-center gap-3 px-4 py-8">
+			<ActivityIndicator aria-hidden colorClassName="accent-muted" />
+			<Text variant="small" tone="muted" className="text-center">
+				{label}
+			</Text>
+		</View>
+	);
+}
