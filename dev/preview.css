@@ -1,0 +1,46 @@
+/* Reanimated does not update the `start` style on web, so the Switch thumb never moves. */
+[role='switch'][aria-checked='true'] .switch__thumb {
+	left: auto !important;
+	right: 2px !important;
+}
+[role='switch'][aria-checked='false'] .switch__thumb {
+	left: 2px !important;
+	right: auto !important;
+}
+
+/* InputOTP hides its TextInput on iOS and Android only. */
+input[autocomplete='one-time-code'] {
+	opacity: 0;
+}
+
+/* HeroUI's colorKit cannot parse color-mix(); outline and ghost buttons read this variable. */
+:root,
+:root * {
+	--color-default-hover: #808080 !important;
+}
+
+/* `box-none` is not a CSS value, so the full-screen Toast container intercepts every click. */
+.pointer-events-box-none {
+	pointer-events: none;
+}
+
+/* react-native-safe-area-context reads the insets from the padding of this hidden element. */
+body > div[style*='safe-area-inset-top'] {
+	padding-top: 47px !important;
+	padding-bottom: 34px !important;
+}
+
+/* A phone's scroll indicators take no width. */
+* {
+	scrollbar-width: none;
+}
+
+/* A phone draws no focus ring around a text input. */
+:where(#root) :where(input, textarea):focus-visible {
+	outline: none;
+}
+
+/* Expo's Fast Refresh badge would cover the tab bar in screenshots. */
+.__expo_fast_refresh {
+	display: none !important;
+}

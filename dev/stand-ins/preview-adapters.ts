@@ -1,0 +1,65 @@
+import './stand-ins.css';
+
+import type { Adapters } from '@/adapters/adapters';
+
+import { type AnswerStore, subscribeToAnswer } from './answers';
+import { createPreviewCamera } from './camera';
+import { createPreviewCryptography } from './cryptography';
+import type { DeviceDatabases } from './databases';
+import { PreviewDateTimePicker } from './date-time-picker';
+import { createPreviewDocumentPicker } from './document-picker';
+import { createPreviewFileSystem } from './file-system';
+import { createPreviewImages } from './images';
+import { createPreviewKeyValueStorage } from './key-value-storage';
+import { createPreviewNearbyTransport } from './nearby/preview-nearby-transport';
+import { createPreviewNetwork } from './network';
+import { createPreviewNotifications, type PreviewNotifications } from './notifications';
+import { createPreviewSecureStorage } from './secure-storage';
+import { createPreviewSystem } from './system';
+import { createPreviewTextRecognizer } from './text-recognizer';
+import { createPreviewZipArchive } from './zip-archive';
+
+export interface PreviewAdapters extends Adapters {
+	readonly notifications: PreviewNotifications;
+}
+
+export function createPreviewAdapters(
+	deviceName: string,
+	databases: DeviceDatabases,
+	answerStore: AnswerStore,
+): PreviewAdapters {
+	const getAnswers = answerStore.getState;
+	const fileSystem = createPreviewFileSystem(databases.files, answerStore);
+
+	return {
+		appLifecycle: {
+			isForeground: () => getAnswers().isForeground,
+			subscribeToForeground: (listener) =>
+				subscribeToAnswer(answerStore, 'isForeground', listener),
+		},
+		camera: createPreviewCamera(fileSystem, answerStore),
+		clipboard: { readText: () => Promise.resolve(getAnswers().clipboardText) },
+		clock: { getTime: () => Date.now() + getAnswers().clockOffsetMs },
+		confirm: {
+			authenticateOwner: () => Promise.resolve(getAnswers().confirmResult),
+			hasScreenLock: () => Promise.resolve(getAnswers().confirmResult !== 'no-screen-lock'),
+		},
+		cryptography: createPreviewCryptography(),
+		DateTimePicker: PreviewDateTimePicker,
+		documentPicker: createPreviewDocumentPicker(fileSystem, answerStore),
+		fileSystem,
+		haptics: { playEffect: () => undefined },
+		images: createPreviewImages(fileSystem, answerStore),
+		keyValueStorage: createPreviewKeyValueStorage(databases.values, answerStore),
+		nearbyTransport: createPreviewNearbyTransport({
+			deviceName,
+			getDiscoveryMode: () => getAnswers().discoveryMode,
+		}),
+		network: createPreviewNetwork(deviceName, answerStore),
+		notifications: createPreviewNotifications(deviceName, answerStore),
+		secureStorage: createPreviewSecureStorage(databases.secrets),
+		system: createPreviewSystem(answerStore),
+		textRecognizer: createPreviewTextRecognizer(fileSystem),
+		zipArchive: createPreviewZipArchive(fileSystem),
+	};
+}
