@@ -1,0 +1,10 @@
+// Must be first: the modules below read the polyfilled globals while they load.
+import '@/install-polyfills';
+
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { createNativeAdapters } from '@/adapters/native/create-native-adapters';
+import { registerApp } from '@/register-app';
+
+void preventAutoHideAsync();
+registerApp(createNativeAdapters());
