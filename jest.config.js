@@ -53,6 +53,7 @@ module.exports = {
 		{
 			...sharedConfig,
 			displayName: 'node',
+			transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
 			testMatch: ['<rootDir>/**/*.test.ts'],
 			testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/native/'],
 		},

@@ -18,3 +18,7 @@ jest.mock('uniwind', () => ({
 	...jest.requireActual('uniwind'),
 	useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => '#808080') : '#808080'),
 }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+	__esModule: true,
+	...require('@gorhom/bottom-sheet/mock'),
+}));

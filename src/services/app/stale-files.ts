@@ -1,4 +1,3 @@
-import type { Adapters } from '@/adapters/adapters';
 import { deletePhotos, getPhotoDirectoryUri } from '@/services/entry/photo-service';
 import type { ServiceContext } from '@/services/service-context';
 import { getTemporaryRootUri, listChildUris } from '@/services/temporary-files';

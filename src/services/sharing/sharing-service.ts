@@ -1,7 +1,7 @@
 import type { Entry } from '@/domain/entry';
+import { SharingForbiddenError } from '@/domain/sharing/create-shared-entry';
 import type { Destination } from '@/domain/sharing/destination';
 import { findGrant, type Grant } from '@/domain/sharing/grant';
-import { SharingForbiddenError } from '@/domain/sharing/create-shared-entry';
 import type { Visibility } from '@/domain/topic';
 import { abandonItems } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
