@@ -44,3 +44,27 @@ body > div[style*='safe-area-inset-top'] {
 .__expo_fast_refresh {
 	display: none !important;
 }
+
+/* A nested Text in another font makes its line taller in a browser, but not on a phone. */
+#root [dir='auto'] > span {
+	line-height: 0;
+}
+
+/* A multiline TextInput grows with its text on a phone. */
+#root textarea {
+	field-sizing: content;
+	resize: none;
+}
+
+/* After a custom entering animation, Reanimated on web pins the element to a wrong position. */
+.dialog__portal div:has(.dialog__content) {
+	position: relative !important;
+	inset: auto !important;
+	width: auto !important;
+	height: auto !important;
+}
+
+/* It also pins a toast's width, which then overflows a resized window. */
+[style*='REA-ENTERING']:has(.toast__root) {
+	width: auto !important;
+}

@@ -4,7 +4,7 @@
 	inset: 0;
 	color: #18181b;
 	font:
-		600 16px/20px system-ui,
+		16px/20px GoogleSansFlex_600SemiBold,
 		sans-serif;
 	pointer-events: none;
 }

@@ -19,7 +19,7 @@
 	background: rgb(118 118 128 / 12%);
 	color: #000;
 	font:
-		17px/34px system-ui,
+		16px/34px GoogleSansFlex_400Regular,
 		sans-serif;
 	white-space: nowrap;
 }

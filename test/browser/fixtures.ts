@@ -34,6 +34,7 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+	// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
 	clockOffsetMs: ({}, provideFixture) => provideFixture(START_TIME - Date.now()),
 	monitor: [
 		async ({ context, baseURL }, provideFixture) => {
