@@ -20,3 +20,9 @@ export interface OutboxItem {
 	/** A failed item stays, to show why, and is not retried unless the user asks. */
 	readonly failure?: OutboxFailure;
 }
+
+/** Returns the state of the record that `item` refers to. A sent record has no item. */
+export function getItemState(item: OutboxItem | undefined): 'queued' | 'failed' | 'sent' {
+	if (!item) return 'sent';
+	return item.failure ? 'failed' : 'queued';
+}

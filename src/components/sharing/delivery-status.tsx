@@ -1,0 +1,59 @@
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { MessageState } from '@/domain/message';
+import type { OutboxFailure } from '@/domain/sharing/outbox-item';
+
+const ICONS = { queued: Clock, sent: Check, delivered: CheckCheck, failed: CircleAlert };
+
+function describeFailure(failure: OutboxFailure | undefined): string {
+	if (!failure) return 'Not sent';
+	switch (failure.code) {
+		case 'expired':
+			return 'Not sent after 7 days';
+		case 'too-large':
+			return 'Too large to send. Share it without the photo.';
+		case 'refused':
+			return `Not sent: ${failure.reason}`;
+	}
+}
+
+interface DeliveryStatusProps {
+	readonly state: MessageState;
+	readonly failure?: OutboxFailure;
+	/** Says what a queued record is waiting for. */
+	readonly queuedText?: string;
+	/** Shown once the record is sent or delivered. */
+	readonly timeText?: string;
+}
+
+/** The state of anything that the user sends. */
+export function DeliveryStatus({
+	state,
+	failure,
+	queuedText = 'Waiting to send',
+	timeText,
+}: DeliveryStatusProps): ReactNode {
+	const tone = state === 'failed' ? 'danger' : 'muted';
+	const timeSuffix = timeText === undefined ? '' : ` · ${timeText}`;
+	const textByState = {
+		queued: queuedText,
+		sent: `Sent${timeSuffix}`,
+		delivered: `Delivered${timeSuffix}`,
+		failed: describeFailure(failure),
+	};
+	return (
+		<View className="max-w-full shrink flex-row items-center gap-1">
+			<Icon icon={ICONS[state]} size={13} tone={tone} />
+			<Text variant="caption" tone={tone} className="shrink">
+				{textByState[state]}
+			</Text>
+		</View>
+	);
+}
