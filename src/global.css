@@ -50,3 +50,11 @@
 		}
 	}
 }
+
+@layer components {
+	/* A banner has the colour of the cards that it appears over. */
+	.toast__root {
+		border-width: 1px;
+		border-color: var(--color-border);
+	}
+}

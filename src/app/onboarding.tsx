@@ -17,11 +17,12 @@ const BANNER_VALUES = [3, 5, 3, 1.2, 0.8, 3.6, 2.4, 2.4, 5, 4.4, 5.8, 7.8, 9.6, 
 
 /** The height of everything below the banner, which takes the rest of the screen. */
 const FORM_HEIGHT = 610;
-const MIN_BANNER_HEIGHT = 104;
+const MIN_BANNER_HEIGHT = 96;
 
 export default function OnboardingScreen(): ReactNode {
 	const services = useServices();
 	const { height: windowHeight } = useWindowDimensions();
+	const isShortScreen = windowHeight < FORM_HEIGHT + MIN_BANNER_HEIGHT;
 	const [displayName, setDisplayName] = useState('');
 	const [isSubmitted, setIsSubmitted] = useState(false);
 	const startAction = useAsyncAction(
@@ -60,7 +61,11 @@ export default function OnboardingScreen(): ReactNode {
 				}
 			>
 				<View className="gap-2 px-1 pt-6">
-					<Text role="heading" variant="pageTitle" className="text-[44px] leading-13">
+					<Text
+						role="heading"
+						variant="pageTitle"
+						className={isShortScreen ? 'text-3xl leading-9' : 'text-[44px] leading-13'}
+					>
 						{'Measure anything.\nKeep it yours.'}
 					</Text>
 					<Text tone="muted">

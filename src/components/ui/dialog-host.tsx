@@ -1,15 +1,18 @@
 import { Dialog } from 'heroui-native/dialog';
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/hooks/use-app';
 
 import { Button } from './button';
 
+const MAX_HEIGHT_FRACTION = 0.85;
+
 /** Renders the dialog that `useDialog` requests. */
 export function DialogHost(): ReactNode {
 	const { request, isOpen, closeDialog } = useStore(useApp().dialogStore);
+	const { height: windowHeight } = useWindowDimensions();
 
 	useEffect(() => {
 		if (isOpen) Keyboard.dismiss();
@@ -22,7 +25,11 @@ export function DialogHost(): ReactNode {
 			{/* A separate iOS window would stay visible above the app switcher cover. */}
 			<Dialog.Portal disableFullWindowOverlay>
 				<Dialog.Overlay />
-				<Dialog.Content isSwipeable={false} className="max-h-[85%] gap-5">
+				<Dialog.Content
+					isSwipeable={false}
+					className="gap-5"
+					style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
+				>
 					<ScrollView contentContainerClassName="gap-2" alwaysBounceVertical={false}>
 						<Dialog.Title className="text-xl">{title}</Dialog.Title>
 						<Dialog.Description>{description}</Dialog.Description>
