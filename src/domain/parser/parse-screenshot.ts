@@ -22,8 +22,9 @@ function compareStatements(first: Statement, second: Statement): number {
 	const heightRatio = first.frame.height / second.frame.height;
 	const differsInSize = Math.max(heightRatio, 1 / heightRatio) >= MAIN_VALUE_HEIGHT_RATIO;
 	return (
-		Number(second.hasLabel) - Number(first.hasLabel) ||
+		Math.sign(second.labelWordCount) - Math.sign(first.labelWordCount) ||
 		first.unknownWordCount - second.unknownWordCount ||
+		second.labelWordCount - first.labelWordCount ||
 		(differsInSize
 			? second.frame.height - first.frame.height
 			: first.frame.top - second.frame.top)
@@ -40,9 +41,9 @@ function isReliable(
 			other === statement ||
 			statement.frame.height >= MAIN_VALUE_HEIGHT_RATIO * other.frame.height,
 	);
-	if (statement.hasLabel || isMainValue) return true;
+	if (statement.labelWordCount > 0 || isMainValue) return true;
 	// A number with neither label nor unit is typically an axis tick or a time of day.
-	if (/^[\d., -]+(?::\d\d)?$/.test(statement.text)) return false;
+	if (/^-?\d+(?:[.,:]\d+)?$/.test(statement.text)) return false;
 	// An unknown English caption names another measurement; in other languages it may be a translation.
 	return statement.unknownWordCount === 0 || !locale.startsWith('en');
 }
@@ -54,7 +55,10 @@ export function parseScreenshot(
 	options: ParseOptions,
 ): ParsedScreenshot {
 	const context = createNoteContext(fields, options);
-	const statements = listStatements(classifyLines(removeStatusBar(lines), context));
+	const statements = listStatements(
+		classifyLines(removeStatusBar(lines), context),
+		options.locale,
+	);
 	const reliableStatements = statements.filter((statement) =>
 		isReliable(statement, statements, options.locale),
 	);

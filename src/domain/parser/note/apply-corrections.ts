@@ -10,6 +10,7 @@ const MAX_GAP_TERM_COUNT = 6;
 /** Returns the index of the quantity that replaces the one at `index`, if there is one. */
 function findReplacementIndex(terms: readonly Term[], index: number): number | undefined {
 	const isLabelledChange =
+		terms[index - 1]?.kind === 'word' &&
 		getText(terms, index - 1) === 'from' &&
 		getText(terms, index + 1) === 'to' &&
 		terms

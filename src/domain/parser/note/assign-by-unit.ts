@@ -74,6 +74,9 @@ export function listUnitQuantities(
 ): UnitQuantity[] {
 	const quantities: UnitQuantity[] = [];
 	const heightField = findFieldByLabel(context, HEIGHT_LABELS);
+	const usesColonLabels = terms.some(
+		({ kind }, index) => kind === 'label' && getText(terms, index + 1) === ':',
+	);
 	let mentionedField: NumericField | undefined;
 	terms.forEach((term, index) => {
 		if (SENTENCE_SEPARATORS.has(term.text)) mentionedField = undefined;
@@ -92,6 +95,14 @@ export function listUnitQuantities(
 			term,
 			getText(terms, index - 1),
 		);
+		// "Fan: 50%" names another measurement, but "Run: 5 km" is the title of the main value.
+		if (
+			usesColonLabels &&
+			getText(terms, index - 1) === ':' &&
+			isContentWord(terms[index - 2])
+		) {
+			candidates = candidates.filter((field) => field === context.numericFields[0]);
+		}
 		if (mentionedField && candidates.includes(mentionedField)) {
 			candidates = [mentionedField];
 			mentionedField = undefined;

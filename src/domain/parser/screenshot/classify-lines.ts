@@ -2,7 +2,7 @@ import type { NoteContext } from '@/domain/parser/note/note-context';
 import { readTerms } from '@/domain/parser/note/read-terms';
 import type { Term } from '@/domain/parser/note/term';
 import { readUnit } from '@/domain/parser/readers/read-unit';
-import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
+import { getText, tokenizeText } from '@/domain/parser/readers/tokenize-text';
 import type { RecognizedLine } from '@/domain/recognized-line';
 
 import { getHorizontalGap, getVerticalGap, isSameColumn, isSameRow } from './frame-geometry';
@@ -16,17 +16,22 @@ export interface ScreenLine extends RecognizedLine {
 /** A longer word after a number is a noun, not an unknown unit such as "spm". */
 const MAX_UNKNOWN_UNIT_LENGTH = 4;
 
+/** The digits of "SpO2" and "Pace /500m" are part of a caption. */
+function isValueTerm(term: Term, index: number, terms: readonly Term[]): boolean {
+	if (term.kind === 'word' || term.kind === 'symbol' || term.kind === 'label') return false;
+	const isNameSuffix = term.isAttached && terms[index - 1]?.kind === 'word';
+	return !isNameSuffix && getText(terms, index - 1) !== '/';
+}
+
 function getRole(terms: readonly Term[]): ScreenLine['role'] {
-	const valueIndex = terms.findIndex(({ kind }) =>
-		['quantity', 'clock', 'date', 'ignored'].includes(kind),
-	);
+	const valueIndex = terms.findIndex(isValueTerm);
 	if (valueIndex < 0) return 'caption';
-	const hasWords = terms.some(
-		({ kind, text }, index) =>
-			kind === 'label' ||
-			(kind === 'word' && (index < valueIndex || text.length > MAX_UNKNOWN_UNIT_LENGTH)),
+	const hasOwnCaption = terms.some(({ kind, text }, index) =>
+		index < valueIndex
+			? kind !== 'symbol'
+			: kind === 'word' && text.length > MAX_UNKNOWN_UNIT_LENGTH,
 	);
-	return hasWords ? 'sentence' : 'value';
+	return hasOwnCaption ? 'sentence' : 'value';
 }
 
 function classifyLine({ text, frame }: RecognizedLine, context: NoteContext): ScreenLine {

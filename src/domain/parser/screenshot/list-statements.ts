@@ -2,6 +2,7 @@ import { isContentWord, type Term } from '@/domain/parser/note/term';
 import { HYPOTHETICAL_WORDS, QUALIFIERS } from '@/domain/parser/note/vocabulary';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 import type { TextFrame } from '@/domain/recognized-line';
+import { findUnit } from '@/domain/units/find-unit';
 
 import type { ScreenLine } from './classify-lines';
 import { pairCaptions } from './pair-captions';
@@ -10,8 +11,9 @@ import { pairCaptions } from './pair-captions';
 export interface Statement {
 	readonly text: string;
 	readonly frame: TextFrame;
-	readonly hasLabel: boolean;
-	/** The caption's words that are no label, such as "Visceral" in "Visceral fat". */
+	/** 0 if the caption names no field. */
+	readonly labelWordCount: number;
+	/** The caption's other words, such as "Visceral" in "Visceral fat". */
 	readonly unknownWordCount: number;
 }
 
@@ -19,41 +21,59 @@ export interface Statement {
 const OTHER_MEASUREMENT_WORDS: ReadonlySet<string> = new Set([
 	...HYPOTHETICAL_WORDS,
 	...QUALIFIERS,
-	...createWordSet(
-		'best record remaining left change loss lost trend week weekly month monthly year lifetime starting ago',
-	),
+	...createWordSet(`
+		best record remaining left change loss lost trend week weekly month monthly year lifetime
+		starting ago
+	`),
 ]);
 const NEUTRAL_WORDS = createWordSet('latest current result measurement todays daily');
+const CAPTION_SUFFIX_PATTERN = /\(([^()]{1,12})\)$| ([^\s()]{1,6})$/;
 
-function listWords(terms: readonly Term[]): Term[] {
-	return terms.filter(({ kind }) => kind === 'word');
+/** Separates the unit of "Weight (lb)" or "Weight lb" from the caption's other terms. */
+function splitCaption(
+	{ text, terms }: ScreenLine,
+	locale: string,
+): { terms: readonly Term[]; unit: string } {
+	const suffix = CAPTION_SUFFIX_PATTERN.exec(text);
+	const unit = suffix?.[1] ?? suffix?.[2] ?? '';
+	// Without brackets, the suffix of "Temp min" is a qualifier.
+	const isUnit = findUnit(unit, locale) && !QUALIFIERS.has(suffix?.[2]?.toLowerCase() ?? '');
+	if (!suffix || !isUnit) return { terms, unit: '' };
+	return { terms: terms.filter(({ start }) => start < suffix.index), unit };
 }
 
-/** Keeps only the caption's label, and moves the unit of "Weight (lb)" behind the number. */
-function joinCaption(caption: ScreenLine, value: ScreenLine): string {
-	const label = caption.terms.findLast(({ kind }) => kind === 'label');
-	const unit = /\d$/.test(value.text) ? /\(([^()]{1,12})\)/.exec(caption.text)?.[1] : undefined;
-	const valueText = unit === undefined ? value.text : `${value.text} ${unit}`;
-	return label ? `${caption.text.slice(label.start, label.end)}: ${valueText}` : valueText;
-}
-
-function createStatement(line: ScreenLine, caption: ScreenLine | undefined): Statement | undefined {
-	const terms = line.role === 'sentence' ? line.terms : (caption?.terms ?? []);
-	const words = listWords(terms);
+function createStatement(
+	line: ScreenLine,
+	caption: ScreenLine | undefined,
+	locale: string,
+): Statement | undefined {
+	const { terms: captionTerms, unit } = caption
+		? splitCaption(caption, locale)
+		: { terms: line.terms, unit: '' };
+	const words = captionTerms.filter(({ kind }) => kind === 'word');
 	if (words.some(({ text }) => OTHER_MEASUREMENT_WORDS.has(text))) return undefined;
+
+	const unknownWordCount = words.filter(
+		(word) => isContentWord(word) && !NEUTRAL_WORDS.has(word.text),
+	).length;
+	const labels = captionTerms.filter((term) => term.kind === 'label');
+	// "Body" alone can stand for "Body fat", but not in "Body water".
+	const partialLabel = unknownWordCount === 0 ? labels.at(-1) : undefined;
+	const label = labels.findLast(({ value }) => !value.isPartial) ?? partialLabel;
+	const labelText = label && (caption ?? line).text.slice(label.start, label.end);
+	const valueText = /\d$/.test(line.text) ? `${line.text} ${unit}`.trim() : line.text;
+	const hasOwnLabel = line.terms.some(({ kind }) => kind === 'label');
 	return {
-		text: caption ? joinCaption(caption, line) : line.text,
+		text: caption && labelText ? `${labelText}: ${valueText}` : valueText,
 		frame: line.frame,
-		hasLabel: terms.some(({ kind }) => kind === 'label'),
-		unknownWordCount: words.filter(
-			(word) => isContentWord(word) && !NEUTRAL_WORDS.has(word.text),
-		).length,
+		labelWordCount: labelText?.split(' ').length ?? Number(hasOwnLabel),
+		unknownWordCount,
 	};
 }
 
-export function listStatements(lines: readonly ScreenLine[]): Statement[] {
+export function listStatements(lines: readonly ScreenLine[], locale: string): Statement[] {
 	const captionByValue = pairCaptions(lines);
 	return lines
-		.filter(({ role }) => role !== 'caption')
-		.flatMap((line) => createStatement(line, captionByValue.get(line)) ?? []);
+		.filter((line) => line.role !== 'caption' || captionByValue.has(line))
+		.flatMap((line) => createStatement(line, captionByValue.get(line), locale) ?? []);
 }

@@ -13,8 +13,8 @@ type Direction = 'left' | 'right' | 'above' | 'below';
 
 /** In multiples of the taller line's height. A caption on the left can be at any distance. */
 const MAX_GAP = 2;
-/** A screen places its captions consistently, so the rarer vertical direction must be much closer. */
-const RARE_DIRECTION_FACTOR = 2;
+/** A screen positions its captions consistently, so a caption on the unusual side must be closer. */
+const UNUSUAL_DIRECTION_FACTOR = 2;
 
 function measureGap(
 	{ frame: value }: ScreenLine,
@@ -22,19 +22,24 @@ function measureGap(
 	direction: Direction,
 ): number {
 	if (direction === 'left' || direction === 'right') {
-		const isOnSide =
-			isSameRow(value, other) && other.left < value.left === (direction === 'left');
-		return isOnSide ? getHorizontalGap(value, other) : Infinity;
+		const side = other.left < value.left ? 'left' : 'right';
+		return side === direction && isSameRow(value, other)
+			? getHorizontalGap(value, other)
+			: Infinity;
 	}
-	const isOnSide =
-		isSameColumn(value, other) && other.top < value.top === (direction === 'above');
-	return isOnSide ? getVerticalGap(value, other) : Infinity;
+	const side = other.top < value.top ? 'above' : 'below';
+	return side === direction && isSameColumn(value, other)
+		? getVerticalGap(value, other)
+		: Infinity;
 }
 
-/** Returns the values whose nearest line in `direction` is a caption. */
-function listPairs(lines: readonly ScreenLine[], direction: Direction): Pair[] {
-	return lines.flatMap((value) => {
-		if (value.role !== 'value') return [];
+/** Returns those of `values` whose nearest line in `direction` is a caption. */
+function listPairs(
+	values: readonly ScreenLine[],
+	lines: readonly ScreenLine[],
+	direction: Direction,
+): Pair[] {
+	return values.flatMap((value) => {
 		let nearest: Pair | undefined;
 		for (const caption of lines) {
 			const gap = caption === value ? Infinity : measureGap(value, caption, direction);
@@ -46,30 +51,51 @@ function listPairs(lines: readonly ScreenLine[], direction: Direction): Pair[] {
 	});
 }
 
-function listVerticalPairs(lines: readonly ScreenLine[]): Pair[] {
-	const pairLists = [listPairs(lines, 'above'), listPairs(lines, 'below')];
-	const maxCount = Math.max(...pairLists.map((pairs) => pairs.length));
-	return pairLists
-		.flatMap((pairs) =>
-			pairs.map((pair) =>
-				pairs.length < maxCount ? { ...pair, gap: pair.gap * RARE_DIRECTION_FACTOR } : pair,
-			),
-		)
-		.sort((first, second) => first.gap - second.gap);
+function isTextOrBooleanLabel({ terms }: ScreenLine): boolean {
+	return terms.every((term) =>
+		term.kind === 'label'
+			? !term.value.numericField && !term.value.isPartial
+			: term.kind === 'symbol',
+	);
 }
 
-/** Returns the caption of each value that has one. A caption describes at most one value. */
+/** Returns every possible pair, the likeliest first. */
+function listCandidatePairs(lines: readonly ScreenLine[]): Pair[] {
+	const values = lines.filter(({ role }) => role === 'value');
+	const abovePairs = listPairs(values, lines, 'above');
+	const belowPairs = listPairs(values, lines, 'below');
+	const maxCount = Math.max(abovePairs.length, belowPairs.length);
+	const verticalPairs = [abovePairs, belowPairs]
+		.flatMap((pairs) => {
+			const factor = pairs.length < maxCount ? UNUSUAL_DIRECTION_FACTOR : 1;
+			return pairs.map((pair) => ({ ...pair, gap: pair.gap * factor }));
+		})
+		.sort((first, second) => first.gap - second.gap);
+
+	// Words are a value only next to the label of a field that holds words.
+	const words = lines.filter(
+		({ role, terms }) => role !== 'value' && terms.some(({ kind }) => kind !== 'label'),
+	);
+	const usualDirection = belowPairs.length > abovePairs.length ? 'below' : 'above';
+	const wordPairs = [
+		...listPairs(words, lines, usualDirection).filter(
+			({ gap, value }) => gap < value.frame.height,
+		),
+		...listPairs(words, lines, 'left'),
+	].filter(({ caption }) => isTextOrBooleanLabel(caption));
+
+	const rowPairs = listPairs(values, lines, 'left');
+	return [...rowPairs, ...verticalPairs, ...wordPairs, ...listPairs(values, lines, 'right')];
+}
+
+/** Returns the caption of each value that has one. A line is in at most one pair. */
 export function pairCaptions(lines: readonly ScreenLine[]): Map<ScreenLine, ScreenLine> {
 	const captionByValue = new Map<ScreenLine, ScreenLine>();
-	const pairedCaptions = new Set<ScreenLine>();
-	for (const { caption, value } of [
-		...listPairs(lines, 'left'),
-		...listVerticalPairs(lines),
-		...listPairs(lines, 'right'),
-	]) {
-		if (captionByValue.has(value) || pairedCaptions.has(caption)) continue;
+	const pairedLines = new Set<ScreenLine>();
+	for (const { caption, value } of listCandidatePairs(lines)) {
+		if (pairedLines.has(value) || pairedLines.has(caption)) continue;
 		captionByValue.set(value, caption);
-		pairedCaptions.add(caption);
+		pairedLines.add(value).add(caption);
 	}
 	return captionByValue;
 }
