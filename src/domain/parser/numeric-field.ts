@@ -23,8 +23,11 @@ export interface FittedValue {
 	readonly isInRange: boolean;
 }
 
+const MIN_CONVERSION_DIGIT_COUNT = 5;
+/** A larger bare number is no count of hours: "slept 45". */
+const MAX_BARE_HOUR_COUNT = 14;
 /** Words in a name or alias that denote a period of hours. */
-const HOUR_SCALE_PATTERN = /\b(?:hours|a?sleep|slept|nap|bed|fast|fast(?:ed|ing)|shift|worked)\b/i;
+const HOUR_SCALE_PATTERN = /\b(?:hours|a?sleep|slept|bed|fast(?:ed|ing)?|shift|worked)\b/i;
 
 export function isNumericField({ type }: FieldDef): boolean {
 	return type === 'number' || type === 'duration';
@@ -45,9 +48,21 @@ export function createNumericField(definition: FieldDef): NumericField {
 	};
 }
 
+/** Keeps at least the precision of `typedValue`: 6 lb is 2.7216 kg, not 2.72155422 kg. */
+function roundConversion(value: number, typedValue: number): number {
+	if (value === typedValue || Number.isInteger(value)) return value;
+	const digitCount = Math.max(
+		MIN_CONVERSION_DIGIT_COUNT,
+		String(typedValue).length,
+		value.toFixed().length + 1,
+	);
+	return Number(value.toPrecision(digitCount));
+}
+
 function fitReading({ value, unit }: Reading, field: NumericField): FittedValue | undefined {
 	if (unit && unit.dimension !== field.unit?.dimension) return undefined;
-	const fieldValue = unit && field.unit ? convertBetweenUnits(value, unit, field.unit) : value;
+	const exactValue = unit && field.unit ? convertBetweenUnits(value, unit, field.unit) : value;
+	const fieldValue = field.unit === SECOND ? exactValue : roundConversion(exactValue, value);
 	if (!Number.isFinite(fieldValue)) return undefined;
 	const { type, min = -Infinity, max = Infinity } = field.definition;
 	if (type === 'duration' && fieldValue < 0) return undefined;
@@ -61,7 +76,7 @@ function fitReading({ value, unit }: Reading, field: NumericField): FittedValue 
 /** A bare number is a duration only if the field leaves one choice of hours, minutes and seconds. */
 function fitBareDuration(value: number, field: NumericField): FittedValue | undefined {
 	if (value === 0) return fitReading({ value, unit: SECOND }, field);
-	if (field.colonFormat === 'hours-minutes' && value <= 18)
+	if (field.colonFormat === 'hours-minutes' && value <= MAX_BARE_HOUR_COUNT)
 		return fitReading({ value, unit: HOUR }, field);
 	const fits = [SECOND, MINUTE, HOUR]
 		.map((unit) => fitReading({ value, unit }, field))

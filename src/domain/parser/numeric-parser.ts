@@ -2,6 +2,7 @@ import type { FieldDef } from '@tare/protocol/field';
 
 import { type ColonFormat, createNumericField, fitQuantity } from './numeric-field';
 import type { DecimalSeparator } from './readers/numeral';
+import type { Quantity } from './readers/quantity';
 import { readQuantity } from './readers/read-quantity';
 import { createUnitLookup } from './readers/read-unit';
 import { tokenizeText } from './readers/tokenize-text';
@@ -12,6 +13,26 @@ export interface NumericParserOptions {
 	readonly decimalSeparator: DecimalSeparator;
 	/** By default the field decides. */
 	readonly colonFormat?: ColonFormat;
+}
+
+/** Drops the readings that contradict the options, so that limits never turn "1,500" into 1.5. */
+function applyFormats(
+	{ notation, readings }: Quantity,
+	colonFormat: ColonFormat | undefined,
+): Quantity {
+	if (notation !== 'colon') {
+		return {
+			notation,
+			readings: readings.filter(
+				({ unit }, index) => index === 0 || unit !== readings[index - 1]?.unit,
+			),
+		};
+	}
+	if (!colonFormat) return { notation, readings };
+	return {
+		notation,
+		readings: colonFormat === 'hours-minutes' ? readings.slice(-1) : readings.slice(0, 1),
+	};
 }
 
 /**
@@ -37,7 +58,7 @@ export function createNumericParser(
 			.map((token) => token.text)
 			.join('');
 		return ['', '.', ','].includes(rest)
-			? fitQuantity(quantity.value, field)?.value
+			? fitQuantity(applyFormats(quantity.value, colonFormat), field)?.value
 			: undefined;
 	};
 }

@@ -1,4 +1,4 @@
-import { createUnitKey, findUnitByKey, resolveStoredUnit } from './find-unit';
+import { findUnit, resolveStoredUnit } from './find-unit';
 import type { Unit } from './unit-table';
 
 const SIGNIFICANT_DIGIT_COUNT = 13;
@@ -28,8 +28,7 @@ export function convertValue(
 	locale: string,
 ): number | undefined {
 	const targetUnit = resolveStoredUnit(toUnit);
-	const sourceUnit =
-		findUnitByKey(createUnitKey(fromUnit), locale, [targetUnit]) ?? resolveStoredUnit(fromUnit);
+	const sourceUnit = findUnit(fromUnit, locale, [targetUnit]) ?? resolveStoredUnit(fromUnit);
 	if (sourceUnit.dimension !== targetUnit.dimension) return undefined;
 	return convertBetweenUnits(value, sourceUnit, targetUnit);
 }

@@ -1,4 +1,10 @@
-import { ALTERNATIVE_MEANINGS, REGIONAL_SPELLINGS, type Unit, UNIT_ROWS } from './unit-table';
+import {
+	ALTERNATIVE_MEANINGS,
+	CASE_SENSITIVE_CUSTOM_SYMBOLS,
+	REGIONAL_SPELLINGS,
+	type Unit,
+	UNIT_ROWS,
+} from './unit-table';
 
 const DEGREE_WORDS = new Set(['deg', 'degs', 'degree', 'degrees', 'grad', 'degres', 'grados']);
 const UNIT_PART_PATTERN = /\p{L}+|[^\s.]/gu;
@@ -49,11 +55,7 @@ const REGIONAL_SYMBOL_BY_KEY: ReadonlyMap<string, string> = new Map(
 );
 
 /** A regional spelling ("gal") means the variant in `fieldUnits`, or else that of `locale`. */
-export function findUnitByKey(
-	key: string,
-	locale: string,
-	fieldUnits: readonly Unit[],
-): Unit | undefined {
+function findUnitByKey(key: string, locale: string, fieldUnits: readonly Unit[]): Unit | undefined {
 	const regionalSymbol = REGIONAL_SYMBOL_BY_KEY.get(key);
 	if (regionalSymbol === undefined) return UNIT_BY_KEY.get(key);
 
@@ -75,8 +77,13 @@ export function findUnitMeanings(key: string, locale: string, fieldUnits: readon
 }
 
 /** Returns the table unit for typed `text`. Gallons, pints and cups are imperial only in the UK. */
-export function findUnit(text: string, locale: string): Unit | undefined {
-	return findUnitByKey(createUnitKey(text), locale, []);
+export function findUnit(
+	text: string,
+	locale: string,
+	fieldUnits: readonly Unit[] = [],
+): Unit | undefined {
+	if (CASE_SENSITIVE_CUSTOM_SYMBOLS.includes(text)) return undefined;
+	return findUnitByKey(createUnitKey(text), locale, fieldUnits);
 }
 
 /**
@@ -84,9 +91,14 @@ export function findUnit(text: string, locale: string): Unit | undefined {
  * the table is a custom unit, which converts only to itself.
  */
 export function resolveStoredUnit(text: string): Unit {
-	const key = createUnitKey(text);
-	const customUnit = { symbol: text, dimension: `custom:${key}`, factor: 1, offset: 0 };
-	return findUnitByKey(key, 'en-US', []) ?? customUnit;
+	return (
+		findUnit(text, 'en-US') ?? {
+			symbol: text,
+			dimension: `custom:${createUnitKey(text)}`,
+			factor: 1,
+			offset: 0,
+		}
+	);
 }
 
 /** Returns the text to store for a typed unit: "gallons" becomes "UK gal" under en-GB. */

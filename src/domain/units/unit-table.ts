@@ -119,18 +119,22 @@ export const UNIT_ROWS: Readonly<Record<string, readonly UnitRow[]>> = {
 export const REGIONAL_SPELLINGS: Readonly<Record<string, readonly string[]>> = {
 	'fl oz': ['fl oz', 'floz', 'fluid ounce', 'fluid oz'],
 	cup: ['cup'],
-	pt: ['pt', 'pint'],
+	pt: ['pint'],
 	qt: ['qt', 'quart'],
 	gal: ['gal', 'gallon'],
 };
 
-/** Further meanings of a spelling. The field that receives the value selects one. */
+/** Symbols that only case distinguishes from a table unit: mM is millimolar, not millimetres. */
+export const CASE_SENSITIVE_CUSTOM_SYMBOLS: readonly string[] = ['M', 'mM', 'mS', 'mWh'];
+
+/** Meanings that a typed spelling has only for a field of their dimension: "pt" can also be points. */
 export const ALTERNATIVE_MEANINGS: ReadonlyMap<string, readonly string[]> = new Map([
 	['m', ['min']],
 	['oz', ['fl oz']],
 	['ounce', ['fl oz']],
 	['pound', ['£']],
 	['p', ['pence']],
+	['pt', ['pint']],
 	['mb', ['hpa']],
 	['nm', ['nmi']],
 	["'", ['min']],

@@ -46,6 +46,7 @@ export function bindDates(
 	context: NoteContext,
 	assignments: Assignments,
 ): void {
+	if (!terms.some(({ kind }) => kind === 'date')) return;
 	const entryDateField = context.fields.find(
 		(field) => field.type === 'date' && hasLabelIn(field, ENTRY_DATE_LABELS),
 	);

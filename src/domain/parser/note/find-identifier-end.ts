@@ -27,11 +27,11 @@ export function findIdentifierEnd(
 ): number | undefined {
 	if (tokens[index]?.kind !== 'number') return undefined;
 
-	// In "week 4 day 2", "day" is no unit.
-	const isBetweenIndexWords =
-		INDEX_WORDS.has(getText(tokens, index - 1)) && INDEX_WORDS.has(getText(tokens, index + 1));
-	if (!isLabelled && (isBetweenIndexWords || getText(tokens, index - 1) === '#'))
-		return index + 1;
+	// "Day" is no unit in "week 4 day 2", and "250" is no digit group in "day 3 250 ml".
+	const isIndex =
+		INDEX_WORDS.has(getText(tokens, index - 1)) &&
+		(INDEX_WORDS.has(getText(tokens, index + 1)) || /^\d{3}$/.test(getText(tokens, index + 1)));
+	if (!isLabelled && (isIndex || getText(tokens, index - 1) === '#')) return index + 1;
 	if (isOrdinal(tokens, index)) return index + 2;
 
 	let endIndex = index + 1;

@@ -8,7 +8,7 @@ import { resolveStoredUnit } from '@/domain/units/find-unit';
 import type { FieldDef } from '@tare/protocol/field';
 
 import { FUNCTION_WORDS, IMPLIED_ALIASES, INDEX_WORDS } from './vocabulary';
-import { isAbbreviation, isWordVariant } from './word-variants';
+import { compareWords } from './word-variants';
 
 interface Label {
 	readonly field: FieldDef;
@@ -31,6 +31,10 @@ export interface LabelMatch {
 const PARTIAL_RANK = 1;
 const VARIANT_RANK = 2;
 const EXACT_RANK = 3;
+
+function getIndexKey(word: string): string {
+	return word.length > 2 ? word.slice(0, 2) : word;
+}
 
 function splitLabel(label: string): string[] {
 	const words = /^[A-Za-z ]+$/.test(label)
@@ -70,8 +74,8 @@ function listInputOutputLabels([input, output]: readonly FieldDef[]): Label[] {
 export function indexLabels(fields: readonly FieldDef[]): LabelIndex {
 	const labelIndex = new Map<string, Label[]>();
 	for (const label of [...fields.flatMap(listLabels), ...listInputOutputLabels(fields)]) {
-		const key = label.words[0]?.slice(0, 2);
-		if (key === undefined) continue;
+		if (label.words[0] === undefined) continue;
+		const key = getIndexKey(label.words[0]);
 		const labels = labelIndex.get(key) ?? [];
 		labels.push(label);
 		labelIndex.set(key, labels);
@@ -88,41 +92,45 @@ function rankLabel(tokens: readonly Token[], startIndex: number, label: Label): 
 		const word = getText(tokens, index);
 		index += 1;
 		if (word === labelWord) continue;
-		if (word[0] !== labelWord[0] || tokens[index - 1]?.kind !== 'word') return 0;
-		if ((`${word}s` === labelWord && label.words.length > 1) || isWordVariant(word, labelWord))
-			rank = Math.min(rank, VARIANT_RANK);
-		else if (isAbbreviation(word, labelWord))
-			rank = label.words.length > 1 ? VARIANT_RANK : PARTIAL_RANK;
-		else return 0;
+		const similarity =
+			tokens[index - 1]?.kind === 'word' ? compareWords(word, labelWord) : 'none';
+		if (similarity === 'none') return 0;
+		const isWeak = similarity === 'abbreviation' && label.words.length === 1;
+		rank = Math.min(rank, isWeak ? PARTIAL_RANK : VARIANT_RANK);
 	}
 	return rank;
 }
 
 function findLabelEnd(tokens: readonly Token[], startIndex: number, { words }: Label): number {
-	return words
-		.slice(1)
-		.reduce((index) => index + (getText(tokens, index) === '-' ? 2 : 1), startIndex + 1);
+	let index = startIndex + 1;
+	for (let wordIndex = 1; wordIndex < words.length; wordIndex += 1) {
+		index += getText(tokens, index) === '-' ? 2 : 1;
+	}
+	return index;
 }
 
 function readNegatedLabel(word: string, labelIndex: LabelIndex): LabelMatch | undefined {
-	if (!word.startsWith('un') && !word.endsWith('less')) return undefined;
+	if (word.length < 'unfed'.length || (!word.startsWith('un') && !word.endsWith('less')))
+		return undefined;
 	const root = word.replace(/^un|less$/, '');
 	const label = labelIndex
-		.get(root.slice(0, 2))
-		?.find(({ field, words }) => field.type === 'bool' && isWordVariant(root, words.join('')));
+		.get(getIndexKey(root))
+		?.find(
+			({ field, words }) =>
+				field.type === 'bool' && compareWords(root, words.join('')) === 'variant',
+		);
 	return label && { field: label.field, isPartial: label.isPartial, isNegated: true };
 }
 
-/** Reads the longest, then most similar, name or alias. Text that suits two fields equally is no label. */
-export function readLabel(
+/** Selects the longest, then the most similar, label. Text that suits two fields equally is no label. */
+function selectLabel(
 	tokens: readonly Token[],
 	index: number,
-	labelIndex: LabelIndex,
+	labels: readonly Label[],
 ): ReadResult<LabelMatch> | undefined {
-	const word = getText(tokens, index);
 	let best: { label: Label; rank: number; score: number } | undefined;
 	let isAmbiguous = false;
-	for (const label of labelIndex.get(word.slice(0, 2)) ?? []) {
+	for (const label of labels) {
 		const rank = rankLabel(tokens, index, label);
 		if (rank === 0) continue;
 		const score = label.words.length * EXACT_RANK + rank;
@@ -131,12 +139,23 @@ export function readLabel(
 		best = { label, rank, score };
 		isAmbiguous = false;
 	}
-	if (!best || isAmbiguous) {
-		const negatedLabel = readNegatedLabel(word, labelIndex);
-		return negatedLabel && { value: negatedLabel, nextIndex: index + 1 };
-	}
+	if (!best || isAmbiguous) return undefined;
 	return {
 		value: { field: best.label.field, isPartial: best.rank === PARTIAL_RANK, isNegated: false },
 		nextIndex: findLabelEnd(tokens, index, best.label),
 	};
+}
+
+/** Reads a field's name or alias. */
+export function readLabel(
+	tokens: readonly Token[],
+	index: number,
+	labelIndex: LabelIndex,
+): ReadResult<LabelMatch> | undefined {
+	const word = getText(tokens, index);
+	const labels = labelIndex.get(getIndexKey(word));
+	const label = labels && selectLabel(tokens, index, labels);
+	if (label) return label;
+	const negatedLabel = readNegatedLabel(word, labelIndex);
+	return negatedLabel && { value: negatedLabel, nextIndex: index + 1 };
 }

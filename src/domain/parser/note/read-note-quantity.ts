@@ -1,13 +1,14 @@
 import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
 import { createBareQuantity, HOUR, type Quantity } from '@/domain/parser/readers/quantity';
 import { readNumber } from '@/domain/parser/readers/read-number';
-import { readQuantity } from '@/domain/parser/readers/read-quantity';
+import { QUANTITY_FIRST_TEXTS, readQuantity } from '@/domain/parser/readers/read-quantity';
 import {
 	getAttachedText,
 	getText,
 	type ReadResult,
 	type Token,
 } from '@/domain/parser/readers/tokenize-text';
+import { createWordSet } from '@/domain/parser/readers/word-set';
 
 import type { NoteContext } from './note-context';
 import { readLabel } from './read-label';
@@ -23,6 +24,19 @@ const FREQUENCY_WORDS: ReadonlyMap<string, number> = new Map([
 	['twice', 2],
 	['thrice', 3],
 ]);
+
+const FIRST_TEXTS = new Set([...QUANTITY_FIRST_TEXTS, ...STAR_SYMBOLS, ...FREQUENCY_WORDS.keys()]);
+const PREFIXES = createWordSet('a - . ,');
+
+/** A fast test that is true wherever `readNoteQuantity` can succeed. */
+export function canStartQuantity(token: Token, nextToken: Token | undefined): boolean {
+	if (token.kind === 'number') return true;
+	if (!FIRST_TEXTS.has(token.text)) return false;
+	if (!PREFIXES.has(token.text) || nextToken?.kind === 'number') return true;
+	return token.kind === 'word'
+		? (nextToken?.text.length ?? 0) > 1
+		: nextToken?.text === '.' && token.text === '-';
+}
 
 /** Reads "★★★★" as 4 out of 5. A single star is decoration. */
 function readStars(tokens: readonly Token[], index: number): ReadResult<NoteQuantity> | undefined {

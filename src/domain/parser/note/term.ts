@@ -2,6 +2,7 @@ import type { NumericField } from '@/domain/parser/numeric-field';
 import type { TextRange } from '@/domain/parser/parse-result';
 import type { Quantity } from '@/domain/parser/readers/quantity';
 import type { ClockTime } from '@/domain/parser/readers/read-clock-time';
+import type { Token } from '@/domain/parser/readers/tokenize-text';
 
 import type { LabelMatch } from './read-label';
 import { CLAUSE_SEPARATORS, FUNCTION_WORDS } from './vocabulary';
@@ -35,7 +36,8 @@ export type Term =
 	| LabelTerm
 	| BaseTerm<'date', Date>
 	| BaseTerm<'clock', ClockTime>
-	| BaseTerm<'word' | 'symbol' | 'ignored', undefined>;
+	| BaseTerm<'ignored', undefined>
+	| Token;
 
 export function toIgnoredTerm({ start, end, isAttached }: Term): Term {
 	return { kind: 'ignored', value: undefined, text: '', start, end, isAttached };

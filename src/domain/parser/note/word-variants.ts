@@ -1,47 +1,48 @@
 import { FUNCTION_WORDS, INDEX_WORDS } from './vocabulary';
 
-const MIN_ABBREVIATION_LENGTH = 3;
+/** How a word of the note relates to a word of a label. */
+export type WordSimilarity = 'variant' | 'abbreviation' | 'none';
+
+const MIN_STEM_LENGTH = 3;
 const MIN_MISSPELLING_LENGTH = 7;
+/** The longest ending that `getStem` changes: "zing" of "fertilizing". */
+const MAX_ENDING_LENGTH = 4;
+const ENDINGS = ['ing', 'ies', 'ied', 'ed', 'es', 'e', 's', 'y'];
 
 /** Returns the stem that "fertilised", "fertilizing" and "fertilizes" share. */
 function getStem(word: string): string {
-	const stem = word
-		.replace(/ie[sd]$/, 'y')
-		.replace(/(?:ing|ed|es|e|s)$/, '')
-		.replace(/iz$/, 'is')
-		.replace(/(.)\1$/, '$1');
-	return stem.length < 3 ? word : stem;
+	const length = word.length - (ENDINGS.find((ending) => word.endsWith(ending))?.length ?? 0);
+	if (length < MIN_STEM_LENGTH) return word;
+	const isDoubled = length > MIN_STEM_LENGTH && word[length - 1] === word[length - 2];
+	const stem = word.slice(0, isDoubled ? length - 1 : length);
+	return stem.endsWith('iz') ? `${stem.slice(0, -1)}s` : stem;
 }
 
-/** Returns whether one insertion, deletion, substitution or transposition separates the words. */
-function isOneEditApart(first: string, second: string): boolean {
-	if (Math.abs(first.length - second.length) > 1) return false;
-	let index = 0;
-	while (index < first.length && first[index] === second[index]) index += 1;
+/** Returns whether one insertion, deletion, substitution or transposition at `index` equates the words. */
+function isOneEditApart(first: string, second: string, index: number): boolean {
+	if (first.length === second.length + 1) return first.endsWith(second.slice(index));
+	if (second.length === first.length + 1) return second.endsWith(first.slice(index));
+	if (first.length !== second.length) return false;
 	const isTransposed = first[index] === second[index + 1] && first[index + 1] === second[index];
-	return (
-		first.slice(index + 1) === second.slice(index + 1) ||
-		first.slice(index + 1) === second.slice(index) ||
-		first.slice(index) === second.slice(index + 1) ||
-		(isTransposed && first.slice(index + 2) === second.slice(index + 2))
-	);
+	return first.endsWith(second.slice(index + (isTransposed ? 2 : 1)));
 }
 
-/** Returns whether `word` is an inflection or a misspelling of `labelWord`. */
-export function isWordVariant(word: string, labelWord: string): boolean {
-	if (FUNCTION_WORDS.has(word) || INDEX_WORDS.has(word)) return false;
-	if (labelWord.length >= MIN_MISSPELLING_LENGTH && isOneEditApart(word, labelWord)) return true;
+/** Recognises inflections ("rested" of "rest"), misspellings and abbreviations ("temp"). */
+export function compareWords(word: string, labelWord: string): WordSimilarity {
+	let prefixLength = 0;
+	while (prefixLength < word.length && word[prefixLength] === labelWord[prefixLength])
+		prefixLength += 1;
+
+	const isMisspelling =
+		labelWord.length >= MIN_MISSPELLING_LENGTH && isOneEditApart(word, labelWord, prefixLength);
+	if (prefixLength < MIN_STEM_LENGTH && !isMisspelling) return 'none';
+	if (FUNCTION_WORDS.has(word) || INDEX_WORDS.has(word)) return 'none';
+
 	// The "rate" of "heart rate" is no form of "rating", although "rated" is.
-	if (labelWord.endsWith('ing') && word.endsWith('e')) return false;
-	return getStem(word) === getStem(labelWord);
-}
-
-/** Returns whether `word` is the start of `labelWord`, as "temp" is of "temperature". */
-export function isAbbreviation(word: string, labelWord: string): boolean {
-	return (
-		word.length >= MIN_ABBREVIATION_LENGTH &&
-		labelWord.startsWith(word) &&
-		!FUNCTION_WORDS.has(word) &&
-		!INDEX_WORDS.has(word)
-	);
+	const isInflection =
+		Math.max(word.length, labelWord.length) - prefixLength <= MAX_ENDING_LENGTH &&
+		!(labelWord.endsWith('ing') && word.endsWith('e')) &&
+		getStem(word) === getStem(labelWord);
+	if (isMisspelling || isInflection) return 'variant';
+	return prefixLength === word.length ? 'abbreviation' : 'none';
 }

@@ -55,3 +55,10 @@ export const DAY_COUNT_BY_PERIOD: ReadonlyMap<string, number> = new Map([
 	['wks', 7],
 	['fortnight', 14],
 ]);
+
+/** The words that a date can start with, apart from the count in "two days ago". */
+export const DATE_FIRST_WORDS: ReadonlySet<string> = new Set([
+	...MONTH_INDEXES.keys(),
+	...WEEKDAY_INDEXES.keys(),
+	...[...DAY_OFFSETS.keys()].flatMap((phrase) => phrase.split(' ', 1)),
+]);

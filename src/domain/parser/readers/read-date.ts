@@ -1,4 +1,4 @@
-import { MONTH_INDEXES, WEEKDAY_INDEXES } from './date-words';
+import { DATE_FIRST_WORDS, MONTH_INDEXES, WEEKDAY_INDEXES } from './date-words';
 import type { DateOrder } from './locale-conventions';
 import { readDayOffset } from './read-day-offset';
 import { getAttachedText, getText, type ReadResult, type Token } from './tokenize-text';
@@ -156,6 +156,14 @@ export function readDate(
 	index: number,
 	options: DateOptions,
 ): ReadResult<Date> | undefined {
+	const token = tokens[index];
+	if (!token) return undefined;
+	const canStartDate =
+		token.kind === 'number' ||
+		DATE_FIRST_WORDS.has(token.text) ||
+		getText(tokens, index + 2) === 'ago';
+	if (!canStartDate) return undefined;
+
 	let dateIndex = index;
 	if (WEEKDAY_INDEXES.has(getText(tokens, index))) {
 		dateIndex += getText(tokens, index + 1) === ',' ? 2 : 1;

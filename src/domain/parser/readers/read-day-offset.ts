@@ -3,11 +3,9 @@ import { readNumberWords } from './read-number-words';
 import { getText, type ReadResult, type Token } from './tokenize-text';
 
 const MAX_PHRASE_WORD_COUNT = 3;
-const PHRASE_FIRST_WORDS = new Set([...DAY_OFFSETS.keys()].map((phrase) => phrase.split(' ')[0]));
 
 function readDayPhrase(tokens: readonly Token[], index: number): ReadResult<number> | undefined {
 	let phrase = getText(tokens, index);
-	if (!PHRASE_FIRST_WORDS.has(phrase)) return undefined;
 	for (let nextIndex = index + 1; nextIndex <= index + MAX_PHRASE_WORD_COUNT; nextIndex += 1) {
 		const value = DAY_OFFSETS.get(phrase);
 		if (value !== undefined) return { value, nextIndex };

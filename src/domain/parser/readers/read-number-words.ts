@@ -12,9 +12,10 @@ const TENS_FROM_TWENTY = indexWords(
 
 type NumberReader = (tokens: readonly Token[], index: number) => ReadResult<number> | undefined;
 
-export function isNumberWord(word: string): boolean {
-	return SMALL_NUMBERS.has(word) || TENS_FROM_TWENTY.has(word);
-}
+export const NUMBER_WORDS: readonly string[] = [
+	...SMALL_NUMBERS.keys(),
+	...TENS_FROM_TWENTY.keys(),
+];
 
 function readBelowHundred(tokens: readonly Token[], index: number): ReadResult<number> | undefined {
 	const smallNumber = SMALL_NUMBERS.get(getText(tokens, index));

@@ -1,5 +1,5 @@
 import { type DecimalSeparator, parseNumeral } from './numeral';
-import { readNumberWords } from './read-number-words';
+import { NUMBER_WORDS, readNumberWords } from './read-number-words';
 import { getAttachedText, getText, type ReadResult, type Token } from './tokenize-text';
 import { createWordSet } from './word-set';
 
@@ -22,6 +22,15 @@ const FRACTION_WORDS: ReadonlyMap<string, number> = new Map([
 /** Other denominators denote a score ("4/5"), a date or a pair of values. */
 const FRACTION_DENOMINATORS = createWordSet('2 3 4 8 16 32');
 const MINUS_WORDS = createWordSet('minus negative moins');
+
+/** The words and symbols that a number can start with. */
+export const NUMBER_FIRST_TEXTS: readonly string[] = [
+	...NUMBER_WORDS,
+	...FRACTION_SYMBOLS.keys(),
+	...FRACTION_WORDS.keys(),
+	...MINUS_WORDS,
+	...createWordSet('a - . ,'),
+];
 
 /** Reads "½", "3/4", "half", "a quarter" or "three quarters". */
 export function readFraction(

@@ -9,7 +9,7 @@ import {
 } from './quantity';
 import { readColonDuration } from './read-colon-duration';
 import { readCompound } from './read-compound';
-import { readNumber } from './read-number';
+import { NUMBER_FIRST_TEXTS, readNumber } from './read-number';
 import { readUnit } from './read-unit';
 import { getText, type ReadResult, type Token } from './tokenize-text';
 import { createWordSet } from './word-set';
@@ -21,6 +21,13 @@ const UNITS_AFTER_ARTICLE = createWordSet(
 	'hour minute mile kilometre kilometer km metre meter foot inch kilo pound ounce litre liter gallon pint quart cup teaspoon tablespoon',
 );
 const KILO_UNITS = ['km', 'kg'].map(resolveStoredUnit);
+
+/** The words and symbols that a quantity can start with. */
+export const QUANTITY_FIRST_TEXTS: readonly string[] = [
+	...NUMBER_FIRST_TEXTS,
+	...CURRENCY_SYMBOLS,
+	...ARTICLES,
+];
 
 function readPrice(
 	tokens: readonly Token[],
@@ -64,6 +71,12 @@ function skipPartitive(tokens: readonly Token[], index: number): number {
 	return ARTICLES.has(getText(tokens, articleIndex)) ? articleIndex + 1 : index;
 }
 
+function isArticleBeforeUnit(tokens: readonly Token[], index: number): boolean {
+	return (
+		ARTICLES.has(getText(tokens, index)) && UNITS_AFTER_ARTICLE.has(getText(tokens, index + 1))
+	);
+}
+
 /** Reads a number with its unit, if it has one: "18", "6 lb", "1h 20m", "27:30" or "£4.50". */
 export function readQuantity(
 	tokens: readonly Token[],
@@ -72,11 +85,11 @@ export function readQuantity(
 ): ReadResult<Quantity> | undefined {
 	const text = getText(tokens, index);
 	if (CURRENCY_SYMBOLS.has(text)) return readPrice(tokens, index, options);
+
 	const colonDuration = readColonDuration(tokens, index, options);
 	if (colonDuration) return colonDuration;
 
-	const isOne = ARTICLES.has(text) && UNITS_AFTER_ARTICLE.has(getText(tokens, index + 1));
-	const number = isOne
+	const number = isArticleBeforeUnit(tokens, index)
 		? { value: [1], nextIndex: index + 1 }
 		: readNumber(tokens, index, options.decimalSeparator);
 	if (!number) return undefined;

@@ -1,5 +1,6 @@
 import { foldText } from '@/domain/units/find-unit';
 
+import { normalizeCharacters } from './normalize-characters';
 import { isNumeral } from './numeral';
 
 export interface Token {
@@ -19,126 +20,146 @@ export interface ReadResult<Value> {
 	readonly nextIndex: number;
 }
 
-// Groups: a numeral; a dotted abbreviation or a word. Anything else is a symbol.
-const TOKEN_PATTERN =
-	/(\d+(?:[.,]\d+|['\u00a0\u202f\u2009]\d{3}(?!\d))*|[²³₀-₉])|((?:[A-Za-z]\.){2,4}|[wW]\/[oO]\b|\p{L}[\p{L}\p{M}]*(?:'(?:[a-z]{1,2}|clock)\b)?)|--?>|=>|\n|[^\s\ufe0f\u200e\u200f\u061c]/gu;
-const NON_ASCII_PATTERN = /[^\n -~]/;
+const LETTER_PATTERN = /\p{L}/u;
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f\u0900-\u0e4e]/;
+/** Whitespace, direction marks and the emoji variation selector. */
+const INVISIBLE_PATTERN = /\s|\u200e|\u200f|\u061c|\ufe0f/;
+/** "O.G.", "a.m." or "w/o". */
+const ABBREVIATION_PATTERN = /^(?:(?:[a-z]\.){2,4}|w\/o\b)/i;
+const CONTRACTION_PATTERN = /^'(?:[a-z]{1,2}|clock)\b/i;
+const DIGIT_GROUP_PATTERN = /^.\d{3}(?!\d)/;
+const MAX_PATTERN_LENGTH = 8;
+const GROUP_SEPARATORS = new Set(["'", '\u00a0', '\u202f', '\u2009']);
+const SCRIPT_DIGITS = '²³₀₁₂₃₄₅₆₇₈₉';
+const SYMBOL_SYNONYMS: ReadonlyMap<string, string> = new Map([
+	['->', '→'],
+	['=>', '→'],
+	['➡', '→'],
+	['×', 'x'],
+	['℃', 'celsius'],
+	['℉', 'fahrenheit'],
+]);
 
-/** Each replacement has the length of its key, so offsets remain valid. */
-const CHARACTER_REPLACEMENTS: Readonly<Record<string, string>> = {
-	'−': '-',
-	'–': '-',
-	'’': "'",
-	'‘': "'",
-	'′': "'",
-	'“': '"',
-	'”': '"',
-	'″': '"',
-	º: '°',
-	'˚': '°',
-	'⁄': '/',
-	'٫': '.',
-	'٬': "'",
-	'：': ':',
-};
-/** The digit zero in Arabic, Persian, Devanagari, Bengali and full-width forms. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
-const SYMBOL_SYNONYMS: Readonly<Record<string, string>> = {
-	'->': '→',
-	'-->': '→',
-	'=>': '→',
-	'➡': '→',
-	'×': 'x',
-	'℃': 'celsius',
-	'℉': 'fahrenheit',
-};
-
-function replaceCharacter(character: string): string {
-	const codePoint = character.charCodeAt(0);
-	const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-	if (zero !== undefined) return String(codePoint - zero);
-	return CHARACTER_REPLACEMENTS[character] ?? character;
+function isDigit(character: string | undefined): boolean {
+	return character !== undefined && character >= '0' && character <= '9';
 }
 
-function normalizeWord(word: string): string {
-	if (/^[A-Za-z]+$/.test(word)) return word.toLowerCase();
-	return foldText(word).replace(/['.]/g, '');
+function isLetter(character: string | undefined): boolean {
+	if (character === undefined) return false;
+	if (character >= 'À' && character <= 'ɏ') return character !== '×' && character !== '÷';
+	if (character > '~')
+		return LETTER_PATTERN.test(character) || COMBINING_MARK_PATTERN.test(character);
+	return (character >= 'a' && character <= 'z') || (character >= 'A' && character <= 'Z');
 }
 
+/** Every `append` function returns the offset after its last token. */
 function appendToken(
 	tokens: Token[],
 	kind: Token['kind'],
 	text: string,
 	start: number,
-	length = text.length,
-): void {
+	end: number,
+): number {
 	const isAttached = tokens.length > 0 && tokens[tokens.length - 1]?.end === start;
-	tokens.push({ kind, text, start, end: start + length, isAttached });
+	tokens.push({ kind, text, start, end, isAttached });
+	return end;
 }
 
 /** Splits digits that are no single numeral: the list "18.5,36,28" or the date "8.1.2027". */
-function appendDigits(tokens: Token[], digits: string, start: number): void {
-	const numeral = digits.length > 4 ? digits.replace(/['\s]/g, '') : digits;
-	if (numeral.length < 5 || isNumeral(numeral)) {
-		const isScriptDigit = numeral > ':';
-		appendToken(
-			tokens,
-			'number',
-			isScriptDigit ? foldText(numeral) : numeral,
-			start,
-			digits.length,
-		);
-		return;
-	}
+function appendDigits(tokens: Token[], digits: string, start: number): number {
+	const end = start + digits.length;
+	if (digits.length < '1.2.3'.length) return appendToken(tokens, 'number', digits, start, end);
+	const numeral = digits.replace(/['\s]/g, '');
+	if (isNumeral(numeral)) return appendToken(tokens, 'number', numeral, start, end);
+
 	const separator = digits.includes(',') ? ',' : '.';
 	let offset = start;
 	for (const part of digits.split(separator)) {
-		if (offset > start) appendToken(tokens, 'symbol', separator, offset - 1);
-		appendDigits(tokens, part, offset);
-		offset += part.length + 1;
+		if (offset > start) offset = appendToken(tokens, 'symbol', separator, offset, offset + 1);
+		offset = appendDigits(tokens, part, offset);
 	}
+	return end;
+}
+
+function continuesNumber(source: string, offset: number): boolean {
+	const character = source[offset] ?? '';
+	if (character === '.' || character === ',') return isDigit(source[offset + 1]);
+	if (!GROUP_SEPARATORS.has(character)) return isDigit(character);
+	return DIGIT_GROUP_PATTERN.test(source.slice(offset, offset + MAX_PATTERN_LENGTH));
+}
+
+function appendNumber(tokens: Token[], source: string, start: number): number {
+	let end = start + 1;
+	while (continuesNumber(source, end)) end += 1;
+	return appendDigits(tokens, source.slice(start, end), start);
+}
+
+function getMatchLength(pattern: RegExp, source: string, offset: number): number {
+	return pattern.exec(source.slice(offset, offset + MAX_PATTERN_LENGTH))?.[0].length ?? 0;
+}
+
+function appendWord(tokens: Token[], source: string, start: number): number {
+	let lettersEnd = start;
+	let isAscii = true;
+	for (; isLetter(source[lettersEnd]); lettersEnd += 1)
+		isAscii &&= (source[lettersEnd] ?? '') <= 'z';
+
+	let end = lettersEnd;
+	const nextCharacter = source[end];
+	if (nextCharacter === "'") {
+		end += getMatchLength(CONTRACTION_PATTERN, source, end);
+	} else if (end === start + 1 && (nextCharacter === '.' || nextCharacter === '/')) {
+		end = Math.max(end, start + getMatchLength(ABBREVIATION_PATTERN, source, start));
+	} else if (
+		end > start + 1 &&
+		source[end - 1] === 'x' &&
+		isDigit(nextCharacter) &&
+		isDigit(source[start - 1])
+	) {
+		// The "x" of "100kgx5" is the next token.
+		end -= 1;
+	}
+	const word = source.slice(start, end);
+	const text =
+		isAscii && end <= lettersEnd ? word.toLowerCase() : foldText(word).replace(/['.]/g, '');
+	return appendToken(tokens, 'word', text, start, end);
+}
+
+function appendSymbol(tokens: Token[], source: string, start: number): number {
+	const character = source[start] ?? '';
+	if (
+		(character > '~' || (character < ' ' && character !== '\n')) &&
+		INVISIBLE_PATTERN.test(character)
+	)
+		return start + 1;
+	if (character > '~' && SCRIPT_DIGITS.includes(character)) {
+		return appendToken(tokens, 'number', foldText(character), start, start + 1);
+	}
+	const isArrow = source[start + 1] === '>' && (character === '-' || character === '=');
+	const isSurrogatePair = character >= '\ud800' && (source.codePointAt(start) ?? 0) > 0xffff;
+	const symbol = isArrow || isSurrogatePair ? source.slice(start, start + 2) : character;
+	return appendToken(
+		tokens,
+		'symbol',
+		SYMBOL_SYNONYMS.get(symbol) ?? symbol,
+		start,
+		start + symbol.length,
+	);
 }
 
 /** Splits `text` into numerals, words and symbols, in linear time. */
 export function tokenizeText(text: string): Token[] {
-	const source = NON_ASCII_PATTERN.test(text)
-		? text.replace(/[^\n -~]/g, replaceCharacter)
-		: text;
+	const source = normalizeCharacters(text);
 	const tokens: Token[] = [];
-	for (const match of source.matchAll(TOKEN_PATTERN)) {
-		const matchText = match[0];
-		const start = match.index;
-		if (match[1] !== undefined) {
-			appendDigits(tokens, matchText, start);
-		} else if (match[2] === undefined) {
-			appendToken(
-				tokens,
-				'symbol',
-				SYMBOL_SYNONYMS[matchText] ?? matchText,
-				start,
-				matchText.length,
-			);
-		} else {
-			appendWord(tokens, matchText, start, source);
-		}
+	let offset = 0;
+	while (offset < source.length) {
+		const character = source[offset];
+		if (character === ' ') offset += 1;
+		else if (isDigit(character)) offset = appendNumber(tokens, source, offset);
+		else if (isLetter(character)) offset = appendWord(tokens, source, offset);
+		else offset = appendSymbol(tokens, source, offset);
 	}
 	return tokens;
-}
-
-/** Splits the multiplication sign from a unit between two digits, as in "100kgx5". */
-function appendWord(tokens: Token[], word: string, start: number, source: string): void {
-	const text = normalizeWord(word);
-	const end = start + word.length;
-	const endsWithSign =
-		text.length > 1 &&
-		text.endsWith('x') &&
-		/^\d\d$/.test(source.charAt(start - 1) + source.charAt(end));
-	if (!endsWithSign) {
-		appendToken(tokens, 'word', text, start, word.length);
-		return;
-	}
-	appendToken(tokens, 'word', text.slice(0, -1), start, word.length - 1);
-	appendToken(tokens, 'word', 'x', end - 1);
 }
 
 /** Returns the text of the token at `index`, or "" outside the list. */

@@ -1,0 +1,83 @@
+import { acceptsNegativeValues } from '@/domain/parser/numeric-field';
+import { readQuantity } from '@/domain/parser/readers/read-quantity';
+import { readUnit } from '@/domain/parser/readers/read-unit';
+import { getText, type Token } from '@/domain/parser/readers/tokenize-text';
+
+import type { NoteContext } from './note-context';
+import type { NoteLabel } from './term';
+import { CLOCK_PREFIXES, DETERMINERS, LABEL_SEPARATORS } from './vocabulary';
+
+export interface Position {
+	readonly tokens: readonly Token[];
+	readonly index: number;
+	/** The label directly before `index`, apart from a separator such as ":". */
+	readonly precedingLabel: NoteLabel | undefined;
+	/** Only symbols and dates precede `index`. */
+	readonly isLeading: boolean;
+}
+
+/** An alias such as "in" or "out" is no label in "in the morning", "in 28 s" or "out of". */
+export function isPrepositionInsteadOfLabel(
+	{ tokens, index }: Position,
+	context: NoteContext,
+): boolean {
+	const word = getText(tokens, index);
+	if (word !== 'in' && word !== 'out') return false;
+	const nextWord = getText(tokens, index + 1);
+	if (DETERMINERS.has(nextWord) || nextWord === 'of') return true;
+	return (
+		word === 'in' &&
+		readQuantity(tokens, index + 1, context)?.value.readings[0]?.unit?.dimension === 'time'
+	);
+}
+
+/** Digits without a four-digit year ("8/10", "10/5/20") are a date only where one is expected. */
+export function isDateExpected(
+	{ tokens, index, precedingLabel, isLeading }: Position,
+	nextIndex: number,
+	context: NoteContext,
+): boolean {
+	const parts = tokens.slice(index, nextIndex);
+	if (parts.some(({ kind, text }) => kind === 'word' || /^(?:\d{4}|0\d)$/.test(text)))
+		return true;
+	if (precedingLabel) return precedingLabel.field.type === 'date';
+	if (['on', 'am', 'le'].includes(getText(tokens, index - 1))) return true;
+	const isScore =
+		parts.length === 3 && context.fields.some(({ max }) => String(max) === parts[2]?.text);
+	const isFraction = readUnit(tokens, nextIndex, context.findUnits) !== undefined;
+	return isLeading && nextIndex < tokens.length && !isScore && !isFraction;
+}
+
+/** Decides whether "7:40" is a time of day instead of a duration. */
+export function isClockTimeExpected(
+	{ tokens, index, precedingLabel, isLeading }: Position,
+	nextIndex: number,
+	context: NoteContext,
+): boolean {
+	if (
+		!context.numericFields.some(
+			({ unit }) => unit?.dimension === 'time' || unit?.symbol.startsWith('min/'),
+		)
+	)
+		return true;
+	if (precedingLabel?.numericField?.unit) return false;
+	if (['/', 'per', 'pace', 'min', 'mins'].includes(getText(tokens, nextIndex))) return false;
+	if (CLOCK_PREFIXES.has(getText(tokens, index - 1))) return true;
+	if (!isLeading || nextIndex !== index + 3) return false;
+	const followsDate = index > 0 && tokens[index - 1]?.kind !== 'symbol';
+	const precedesValues = tokens[nextIndex] !== undefined && getText(tokens, nextIndex) !== ',';
+	return (
+		/^0[1-9]/.test(getText(tokens, index)) ||
+		(followsDate && precedesValues) ||
+		LABEL_SEPARATORS.has(getText(tokens, nextIndex))
+	);
+}
+
+/** The "-" of "dose-18" and "18g-36g" is a hyphen, while that of "temp-1" is a minus sign. */
+export function isHyphen({ tokens, index, precedingLabel }: Position): boolean {
+	const token = tokens[index];
+	if (token?.text !== '-' || !token.isAttached || ':=(~/,;'.includes(getText(tokens, index - 1)))
+		return false;
+	if (getText(tokens, index - 1) === '\n') return false;
+	return !precedingLabel?.numericField || !acceptsNegativeValues(precedingLabel.numericField);
+}
