@@ -13,6 +13,8 @@ export interface NumericField {
 	readonly definition: FieldDef;
 	readonly unit: Unit | undefined;
 	readonly colonFormat: ColonFormat;
+	/** The field is a cost that declares no unit. */
+	readonly acceptsAnyCurrency: boolean;
 }
 
 export interface FittedValue {
@@ -29,22 +31,19 @@ const MAX_BARE_HOUR_COUNT = 14;
 /** Words in a name or alias that denote a period of hours. */
 const HOUR_SCALE_PATTERN = /\b(?:hours|a?sleep|slept|bed|fast(?:ed|ing)?|shift|worked)\b/i;
 
-export function isNumericField({ type }: FieldDef): boolean {
-	return type === 'number' || type === 'duration';
-}
+const COST_PATTERN = /\b(?:cost|price|paid|spent|spend|amount|fee|fare)\b/i;
 
 export function createNumericField(definition: FieldDef): NumericField {
 	const { type, name, aliases } = definition;
 	const numberUnit =
 		definition.unit === undefined ? undefined : resolveStoredUnit(definition.unit);
-	const isHourScale =
-		type === 'duration'
-			? HOUR_SCALE_PATTERN.test([name, ...aliases].join(' '))
-			: numberUnit === HOUR;
+	const labels = [name, ...aliases].join(' ');
+	const isHourScale = type === 'duration' ? HOUR_SCALE_PATTERN.test(labels) : numberUnit === HOUR;
 	return {
 		definition,
 		unit: type === 'duration' ? SECOND : numberUnit,
 		colonFormat: isHourScale ? 'hours-minutes' : 'minutes-seconds',
+		acceptsAnyCurrency: type === 'number' && !numberUnit && COST_PATTERN.test(labels),
 	};
 }
 
@@ -60,7 +59,8 @@ function roundConversion(value: number, typedValue: number): number {
 }
 
 function fitReading({ value, unit }: Reading, field: NumericField): FittedValue | undefined {
-	if (unit && unit.dimension !== field.unit?.dimension) return undefined;
+	const isPrice = field.acceptsAnyCurrency && unit?.dimension.startsWith('currency:');
+	if (unit && unit.dimension !== field.unit?.dimension && !isPrice) return undefined;
 	const exactValue = unit && field.unit ? convertBetweenUnits(value, unit, field.unit) : value;
 	const fieldValue = field.unit === SECOND ? exactValue : roundConversion(exactValue, value);
 	if (!Number.isFinite(fieldValue)) return undefined;

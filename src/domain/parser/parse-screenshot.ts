@@ -2,7 +2,7 @@ import type { RecognizedLine } from '@/domain/recognized-line';
 import type { FieldDef, FieldValue, FieldValues } from '@tare/protocol/field';
 
 import { assignTerms } from './note/assign-terms';
-import { createNoteContext } from './note/note-context';
+import { createNoteContext, type NoteContext } from './note/note-context';
 import { readTerms } from './note/read-terms';
 import type { ParseOptions } from './parse-result';
 import { tokenizeText } from './readers/tokenize-text';
@@ -14,7 +14,7 @@ export interface ParsedScreenshot {
 	readonly values: FieldValues;
 }
 
-/** A screen's main value is at least this much taller than every other. */
+/** A screen's main value is at least this much taller than every other line. */
 const MAIN_VALUE_HEIGHT_RATIO = 1.3;
 
 /** Orders statements from the most to the least reliable. */
@@ -33,19 +33,19 @@ function compareStatements(first: Statement, second: Statement): number {
 
 function isReliable(
 	statement: Statement,
-	statements: readonly Statement[],
-	locale: string,
+	lines: readonly RecognizedLine[],
+	{ isEnglish }: NoteContext,
 ): boolean {
-	const isMainValue = statements.every(
+	const isMainValue = lines.every(
 		(other) =>
-			other === statement ||
+			other.frame === statement.frame ||
 			statement.frame.height >= MAIN_VALUE_HEIGHT_RATIO * other.frame.height,
 	);
 	if (statement.labelWordCount > 0 || isMainValue) return true;
 	// A number with neither label nor unit is typically an axis tick or a time of day.
 	if (/^-?\d+(?:[.,:]\d+)?$/.test(statement.text)) return false;
-	// An unknown English caption names another measurement; in other languages it may be a translation.
-	return statement.unknownWordCount === 0 || !locale.startsWith('en');
+
+	return statement.unknownWordCount === 0 || !isEnglish;
 }
 
 /** Reads the values of the visible `fields` from the recognised lines of a screenshot. */
@@ -60,7 +60,7 @@ export function parseScreenshot(
 		options.locale,
 	);
 	const reliableStatements = statements.filter((statement) =>
-		isReliable(statement, statements, options.locale),
+		isReliable(statement, lines, context),
 	);
 
 	const values: Record<string, FieldValue> = {};

@@ -105,14 +105,14 @@ export const UNIT_ROWS: Readonly<Record<string, readonly UnitRow[]>> = {
 	...PHYSICAL_UNIT_ROWS,
 	percentage: [['%', 'per cent', 1, 'percent, pct, prozent']],
 	angle: [['°', 'degrees', 1]],
-	sterling: [
+	'currency:gbp': [
 		['£', 'pounds sterling', 1, 'GBP, quid'],
 		['pence', 'pence', 0.01],
 	],
-	dollar: [['$', 'dollars', 1, 'USD, buck']],
-	euro: [['€', 'euros', 1, 'EUR']],
-	yen: [['¥', 'yen', 1, 'JPY']],
-	rupee: [['₹', 'rupees', 1, 'INR']],
+	'currency:usd': [['$', 'dollars', 1, 'USD, buck']],
+	'currency:eur': [['€', 'euros', 1, 'EUR']],
+	'currency:jpy': [['¥', 'yen', 1, 'JPY']],
+	'currency:inr': [['₹', 'rupees', 1, 'INR']],
 };
 
 /** Spellings whose size depends on the country, by the symbol's text after "US " or "UK ". */

@@ -3,7 +3,7 @@ import { getText } from '@/domain/parser/readers/tokenize-text';
 
 import type { Assignments } from './assignments';
 import { findFieldByLabel, type NoteContext } from './note-context';
-import { getTypedNumber, isBareNumber, type QuantityTerm, type Term } from './term';
+import { getTypedNumber, isBareNumber, isContentWord, type QuantityTerm, type Term } from './term';
 import { REPETITION_LABELS, SET_LABELS } from './vocabulary';
 
 type Role = 'sets' | 'repetitions' | 'load';
@@ -37,7 +37,7 @@ function listProducts(terms: readonly Term[]): QuantityTerm[][] {
 	return products;
 }
 
-/** Assigns "3x8", "100kg x 5" and "3 sets of 8" in a topic that counts sets or repetitions. */
+/** Assigns "3x8 @ 60", "100kg x 5" and "3 sets of 8" in a topic that counts sets or repetitions. */
 export function assignProducts(
 	terms: readonly Term[],
 	context: NoteContext,
@@ -63,9 +63,14 @@ export function assignProducts(
 		factors.filter(isBareNumber).forEach((term, index) => assignRole(term, roles[index]));
 	}
 	terms.forEach((term, index) => {
-		const followsSets =
-			getText(terms, index - 1) === 'of' && SET_LABELS.has(getText(terms, index - 2));
-		if (term.kind === 'quantity' && isBareNumber(term) && followsSets)
+		if (term.kind !== 'quantity' || !isBareNumber(term)) return;
+		const previousText = getText(terms, index - 1);
+		if (previousText === 'of' && SET_LABELS.has(getText(terms, index - 2)))
 			assignRole(term, 'repetitions');
+
+		const followsProduct =
+			getText(terms, index - (['@', 'at'].includes(previousText) ? 3 : 2)) === 'x';
+		const isLoad = getTypedNumber(term) > MAX_SET_COUNT && !isContentWord(terms[index + 1]);
+		if (followsProduct && isLoad) assignRole(term, 'load');
 	});
 }

@@ -43,6 +43,15 @@ function planRun(
 	return plan;
 }
 
+/** One number after an assigned value ("score 284/300") needs limits or an equal unit as evidence. */
+function isConfirmed(
+	{ definition, unit }: NumericField,
+	previousField: NumericField | undefined,
+): boolean {
+	if (!previousField || definition.max !== undefined) return true;
+	return unit !== undefined && unit.symbol === previousField.unit?.symbol;
+}
+
 /** Assigns the bare numbers in each run of values by field order. */
 export function assignRuns(
 	terms: readonly Term[],
@@ -51,8 +60,12 @@ export function assignRuns(
 ): void {
 	for (const run of listRuns(terms)) {
 		if (!run.some((term) => isBareNumber(term) && !assignments.isConsumed(term))) continue;
-		planRun(run, context.numericFields, assignments).forEach((term, field) =>
-			assignments.assignQuantity(field, term),
-		);
+		const plan = planRun(run, context.numericFields, assignments);
+		plan.forEach((term, field) => {
+			const previousTerm = run[run.indexOf(term) - 1];
+			const previousField = previousTerm && assignments.getField(previousTerm);
+			if (plan.size > 1 || isConfirmed(field, previousField))
+				assignments.assignQuantity(field, term);
+		});
 	}
 }

@@ -1,5 +1,5 @@
 import { applyCorrections } from './apply-corrections';
-import { assignByUnit, assignByUnitAndOrder, listUnitQuantities } from './assign-by-unit';
+import { assignByUnit, assignByUnitAndOrder } from './assign-by-unit';
 import { assignProducts } from './assign-products';
 import { assignRuns } from './assign-runs';
 import { assignScoresAndRates } from './assign-scores-and-rates';
@@ -11,6 +11,7 @@ import { bindLabels } from './bind-labels';
 import { bindZeros } from './bind-zeros';
 import { extractTextValues } from './extract-text-values';
 import { ignoreDistractors } from './ignore-distractors';
+import { listUnitQuantities } from './list-unit-quantities';
 import type { NoteContext } from './note-context';
 import type { Term } from './term';
 
@@ -21,9 +22,8 @@ export function assignTerms(
 	context: NoteContext,
 ): Assignment[] {
 	const assignments = new Assignments();
-	const terms = ignoreDistractors(
-		applyCorrections(extractTextValues(allTerms, note, context, assignments)),
-	);
+	const termsOutsideText = extractTextValues(allTerms, note, context, assignments);
+	const terms = ignoreDistractors(applyCorrections(termsOutsideText), context);
 
 	bindBooleans(terms, assignments);
 	bindDates(terms, context, assignments);

@@ -29,6 +29,7 @@ function readAnswer(terms: readonly Term[], labelIndex: number): Answer | undefi
 	const negatesNextTerm =
 		nextTerm?.kind === 'label'
 			? nextTerm.value.field.type === 'bool' &&
+				!nextTerm.value.isPartial &&
 				parseBooleanWord(getText(terms, answerIndex + 2)) === undefined
 			: nextTerm?.kind === 'word' && answer.text === 'no';
 	return !hasSeparator && NEGATIONS.has(answer.text) && negatesNextTerm

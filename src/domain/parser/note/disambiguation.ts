@@ -10,6 +10,7 @@ import { CLOCK_PREFIXES, DETERMINERS, LABEL_SEPARATORS } from './vocabulary';
 export interface Position {
 	readonly tokens: readonly Token[];
 	readonly index: number;
+	readonly token: Token;
 	/** The label directly before `index`, apart from a separator such as ":". */
 	readonly precedingLabel: NoteLabel | undefined;
 	/** Only symbols and dates precede `index`. */

@@ -1,5 +1,7 @@
 import { getText } from '@/domain/parser/readers/tokenize-text';
 
+import { listCandidateFields } from './list-candidate-fields';
+import { findFieldByLabel, type NoteContext } from './note-context';
 import {
 	isBareNumber,
 	isClauseBoundary,
@@ -18,6 +20,8 @@ import {
 	LABEL_SEPARATORS,
 	LOCATIVE_PREPOSITIONS,
 	QUALIFIERS,
+	REPETITION_LABELS,
+	SET_LABELS,
 } from './vocabulary';
 
 /** Returns the text of a word that is not a label: a topic's own labels override the vocabulary. */
@@ -47,10 +51,12 @@ function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm)
 	);
 }
 
-/** "Down 2 kg", "up from 80", "2 kg lighter", "(was 80)". */
-function isChange(terms: readonly Term[], index: number): boolean {
+/** "Down 2 kg", "up from 80", "2 kg lighter", "(was 80)", "the last 2 km". */
+function isChangeOrPart(terms: readonly Term[], index: number): boolean {
 	const previousWord = getWord(terms, index - 1);
 	if (previousWord === 'from') return CHANGE_PREFIXES.has(getWord(terms, index - 2));
+	if (previousWord === 'first' || previousWord === 'last')
+		return getWord(terms, index - 2) === 'the';
 	if (previousWord === 'was') return isClauseBoundary(terms[index - 2]) && index > 1;
 	if (previousWord === 'than') return !['more', 'less'].includes(getWord(terms, index - 2));
 	if (CHANGE_SUFFIXES.has(getWord(terms, index + 1)))
@@ -88,13 +94,29 @@ function isOtherStatistic(terms: readonly Term[], index: number, term: QuantityT
 	);
 }
 
+/** "4x400m" states no field's value, unless the topic counts sets or has two lengths: "120x80cm". */
+function isRepeatedAmount(terms: readonly Term[], index: number, context: NoteContext): boolean {
+	const signIndex = getText(terms, index - 1) === 'x' ? index - 1 : index + 1;
+	if (getText(terms, signIndex) !== 'x') return false;
+	const amounts = [terms[signIndex - 1], terms[signIndex + 1]].filter(
+		(factor) => !isBareNumber(factor),
+	);
+	const [amount] = amounts;
+	if (amounts.length !== 1 || amount?.kind !== 'quantity') return false;
+	if (findFieldByLabel(context, SET_LABELS) ?? findFieldByLabel(context, REPETITION_LABELS))
+		return false;
+	const candidates = listCandidateFields(amount.value, context.numericFields);
+	return candidates.filter(({ unit }) => unit?.dimension === 'length').length < 2;
+}
+
 /** Returns `terms` without the identifiers, goals, changes and sizes that measure no field. */
-export function ignoreDistractors(terms: readonly Term[]): Term[] {
+export function ignoreDistractors(terms: readonly Term[], context: NoteContext): Term[] {
 	let isHypothetical = false;
 	return terms.map((term, index) => {
 		if (term.kind === 'word' || term.kind === 'symbol') {
 			if (isClauseBoundary(term) || CONJUNCTIONS.has(term.text)) isHypothetical = false;
-			if (HYPOTHETICAL_WORDS.has(term.text)) isHypothetical = true;
+			const isLocation = term.text === 'next' && getText(terms, index + 1) === 'to';
+			if (HYPOTHETICAL_WORDS.has(term.text) && !isLocation) isHypothetical = true;
 			return term;
 		}
 		if (isHypothetical) {
@@ -105,7 +127,8 @@ export function ignoreDistractors(terms: readonly Term[]): Term[] {
 		if (term.kind !== 'quantity') return term;
 		const isDistractor =
 			isIdentifier(terms, index, term) ||
-			isChange(terms, index) ||
+			isChangeOrPart(terms, index) ||
+			isRepeatedAmount(terms, index, context) ||
 			isEquipmentSize(terms, index, term) ||
 			isOtherStatistic(terms, index, term);
 		return isDistractor ? toIgnoredTerm(term) : term;

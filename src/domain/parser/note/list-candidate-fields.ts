@@ -7,16 +7,20 @@ import { HOUR, type Quantity } from '@/domain/parser/readers/quantity';
 
 /** In orders of magnitude: nobody states kilometres in millimetres. */
 const MAX_SCALE_DISTANCE = 4;
+/** A smaller result of a conversion measures something else: "7 mm" is no depth in metres. */
+const MIN_CONVERTED_VALUE = 0.02;
 
 /** Returns the orders of magnitude between the typed unit and the field's, if the value is plausible. */
 function measureScaleDistance(quantity: Quantity, field: NumericField): number {
-	const fit = field.unit && fitQuantity(quantity, field);
-	if (!field.unit || !fit?.typedUnit || !fit.isInRange) return Infinity;
+	const fit = fitQuantity(quantity, field);
+	if (!fit?.typedUnit || !fit.isInRange) return Infinity;
 	if (fit.value < 0 && !acceptsNegativeValues(field)) return Infinity;
 	// Days and weeks in prose are intervals between entries: "first run in 3 weeks".
 	if (field.definition.type === 'duration' && fit.typedUnit.factor > HOUR.factor) return Infinity;
-	if (field.definition.type === 'duration' || quantity.notation === 'colon') return 0;
-	return Math.abs(Math.log10(fit.typedUnit.factor / field.unit.factor));
+	if (!field.unit || field.definition.type === 'duration' || quantity.notation === 'colon')
+		return 0;
+	const distance = Math.abs(Math.log10(fit.typedUnit.factor / field.unit.factor));
+	return distance >= 2 && fit.value < MIN_CONVERTED_VALUE ? Infinity : distance;
 }
 
 /**

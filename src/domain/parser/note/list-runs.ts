@@ -42,6 +42,7 @@ function groupMembers(terms: readonly Term[]): Member[][] {
 function belongsToWordBefore(terms: readonly Term[], [first, second]: readonly Member[]): boolean {
 	if (!first || !isBareNumber(first.term) || second?.joint === 'operator') return false;
 	const wordIndex = first.index - (terms[first.index - 1]?.text === ':' ? 2 : 1);
+	if (terms[first.index + 1]?.text === ':') return true;
 	const hasWordBefore =
 		terms[wordIndex]?.kind === 'word' && !TIME_WORDS.has(terms[wordIndex].text);
 	return (

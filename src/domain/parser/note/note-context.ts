@@ -1,8 +1,5 @@
-import {
-	createNumericField,
-	isNumericField,
-	type NumericField,
-} from '@/domain/parser/numeric-field';
+import { isNumericField } from '@/domain/columns';
+import { createNumericField, type NumericField } from '@/domain/parser/numeric-field';
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import { getDateOrder, getDecimalSeparator } from '@/domain/parser/readers/locale-conventions';
 import type { QuantityOptions } from '@/domain/parser/readers/quantity';
@@ -18,6 +15,8 @@ export interface NoteContext extends QuantityOptions, DateOptions {
 	readonly fields: readonly FieldDef[];
 	readonly numericFields: readonly NumericField[];
 	readonly labelIndex: LabelIndex;
+	/** In other languages an unknown word may be the translation of a label. */
+	readonly isEnglish: boolean;
 }
 
 export function createNoteContext(
@@ -30,6 +29,7 @@ export function createNoteContext(
 		fields,
 		numericFields,
 		labelIndex: indexLabels(fields),
+		isEnglish: locale.startsWith('en'),
 		findUnits: createUnitLookup(
 			numericFields.flatMap(({ unit }) => unit ?? []),
 			locale,

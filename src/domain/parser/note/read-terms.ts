@@ -14,27 +14,23 @@ import { findIdentifierEnd } from './find-identifier-end';
 import type { NoteContext } from './note-context';
 import { readLabel } from './read-label';
 import { canStartQuantity, readNoteQuantity } from './read-note-quantity';
-import type { NoteLabel, Term } from './term';
+import type { NoteLabel, Term, ValueTerm } from './term';
 import { LABEL_SEPARATORS } from './vocabulary';
 
 /** Bounds the work per keystroke. A note with more values is a pasted table, not one entry. */
 const MAX_VALUE_COUNT = 2 * MAX_FIELD_COUNT;
 
-function createTerm<Kind extends Term['kind']>(
+function createTerm<Kind extends Term['kind'], Value>(
 	kind: Kind,
-	{ tokens, index }: Position,
-	{ value, nextIndex }: ReadResult<(Term & { kind: Kind })['value']>,
-): ReadResult<Term> {
-	const firstToken = tokens[index];
-	const term = {
-		kind,
-		value,
-		text: nextIndex === index + 1 ? firstToken?.text : '',
-		start: firstToken?.start,
-		end: tokens[nextIndex - 1]?.end,
-		isAttached: firstToken?.isAttached,
+	{ tokens, index, token }: Position,
+	{ value, nextIndex }: ReadResult<Value>,
+): ReadResult<ValueTerm<Kind, Value>> {
+	const text = nextIndex === index + 1 ? token.text : '';
+	const { end } = tokens[nextIndex - 1] ?? token;
+	return {
+		value: { kind, value, text, start: token.start, end, isAttached: token.isAttached },
+		nextIndex,
 	};
-	return { value: term as Term, nextIndex };
 }
 
 function readLabelTerm(position: Position, context: NoteContext): ReadResult<Term> | undefined {
@@ -76,16 +72,12 @@ function readQuantityTerm(position: Position, context: NoteContext): ReadResult<
 	return quantity && createTerm('quantity', position, quantity);
 }
 
-function readTerm(
-	position: Position,
-	token: Token,
-	context: NoteContext,
-): ReadResult<Term> | undefined {
+function readTerm(position: Position, context: NoteContext): ReadResult<Term> | undefined {
+	const { tokens, index, token } = position;
 	const dateOrLabel =
 		(token.kind === 'symbol' ? undefined : readDateTerm(position, context)) ??
 		readLabelTerm(position, context);
-	if (dateOrLabel || !canStartQuantity(token, position.tokens[position.index + 1]))
-		return dateOrLabel;
+	if (dateOrLabel || !canStartQuantity(token, tokens[index + 1])) return dateOrLabel;
 	return readClockTerm(position, context) ?? readQuantityTerm(position, context);
 }
 
@@ -100,7 +92,7 @@ export function readTerms(tokens: readonly Token[], context: NoteContext): Term[
 	let valueCount = 0;
 	let index = 0;
 	for (let token = tokens[0]; token; token = tokens[index]) {
-		const result = readTerm({ tokens, index, precedingLabel, isLeading }, token, context);
+		const result = readTerm({ tokens, index, token, precedingLabel, isLeading }, context);
 		const term: Term = result?.value ?? token;
 		if (result && term.kind !== 'label') valueCount += 1;
 		if (valueCount > MAX_VALUE_COUNT) break;

@@ -5,6 +5,7 @@ import { createWordSet } from '@/domain/parser/readers/word-set';
 import {
 	getTypedNumber,
 	isBareNumber,
+	isClauseBoundary,
 	isContentWord,
 	isPluralNoun,
 	type LabelTerm,
@@ -50,9 +51,12 @@ function isHourOfDay(terms: readonly Term[], { label, quantity, quantityIndex }:
 	);
 }
 
-/** "Page 212" identifies one item; it is no count for the field "Pages". */
+/** "Page 212" and "hive 3" identify an item, and are no values of "Pages" or "Hive weight". */
 function isItemNumber({ field: { definition }, label }: Link): boolean {
-	const isSingular = `${label.text}s` === definition.name.toLowerCase();
+	const name = definition.name.toLowerCase();
+	if (label.value.isPartial)
+		return name.startsWith(`${label.text} `) && definition.max === undefined;
+	const isSingular = `${label.text}s` === name;
 	return isSingular && definition.unit === undefined && !definition.aliases.includes(label.text);
 }
 
@@ -95,6 +99,13 @@ function canBindForward(terms: readonly Term[], gap: readonly Term[], link: Link
 		terms[quantityIndex + 2]?.kind !== 'quantity' &&
 		getText(terms, quantityIndex + 2) !== ':';
 	if (isCount && (field.unit !== undefined || words.length > 0)) return false;
+	// With limits to check it against, one adjective may intervene: "temp normal 36.8".
+	if (
+		gap.length === 1 &&
+		field.definition.max !== undefined &&
+		isClauseBoundary(terms[quantityIndex + 1])
+	)
+		return true;
 	const lastTerm = gap.at(-1);
 	return (
 		!words.some(isContentWord) ||

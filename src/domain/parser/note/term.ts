@@ -18,7 +18,7 @@ export interface NoteLabel extends LabelMatch {
 	readonly numericField: NumericField | undefined;
 }
 
-interface BaseTerm<Kind, Value> extends TextRange {
+export interface ValueTerm<Kind, Value> extends TextRange {
 	readonly kind: Kind;
 	readonly value: Value;
 	/** The token's text, or "" if the term has several tokens. */
@@ -27,16 +27,16 @@ interface BaseTerm<Kind, Value> extends TextRange {
 	readonly isAttached: boolean;
 }
 
-export type QuantityTerm = BaseTerm<'quantity', NoteQuantity>;
-export type LabelTerm = BaseTerm<'label', NoteLabel>;
+export type QuantityTerm = ValueTerm<'quantity', NoteQuantity>;
+export type LabelTerm = ValueTerm<'label', NoteLabel>;
 
 /** Consecutive tokens with one meaning. An ignored term is a number that measures no field. */
 export type Term =
 	| QuantityTerm
 	| LabelTerm
-	| BaseTerm<'date', Date>
-	| BaseTerm<'clock', ClockTime>
-	| BaseTerm<'ignored', undefined>
+	| ValueTerm<'date', Date>
+	| ValueTerm<'clock', ClockTime>
+	| ValueTerm<'ignored', undefined>
 	| Token;
 
 export function toIgnoredTerm({ start, end, isAttached }: Term): Term {

@@ -32,7 +32,7 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
 	...TIME_WORDS,
 	...createWordSet(`
 		i im ive we he she it they you me them that which there here in out on off into from with
-		without by over under up down along through across during until since while when as if or
+		w/ without by over under up down along through across during until since while when as if or
 		not no be am has have had did do done got get gave took used went came made all both very
 		really quite pretty bit too also already ish times flat overall altogether straight long
 		please ok okay mit im auf fur nach en avec pour dans sur con por
@@ -49,12 +49,12 @@ export const INDEX_WORDS = createWordSet(`
 export const HYPOTHETICAL_WORDS = createWordSet(`
 	goal target aim aiming aimed should will gonna must need needs want wanted hoping hope plan
 	planned planning try next tomorrow due supposed meant expected expecting forecast recommended
-	limit ordered order buy usually normally usual previous previously vs versus instead ziel objectif
+	limit ordered order buy usually normally previous previously vs versus instead ziel objectif
 `);
 
 /** Words before an amount of change: "down 2 kg". */
 export const CHANGE_PREFIXES = createWordSet(
-	'up down lost gained grew grown dropped rose fell by extra another every last first',
+	'up down lost gained grew grown dropped rose fell by extra another every',
 );
 /** Words after an amount of change or an offset: "2 kg lighter", "10 min late". */
 export const CHANGE_SUFFIXES = createWordSet(`
@@ -82,7 +82,7 @@ export const NEGATIONS = createWordSet(`
 `);
 /** Negations that can follow a label: "meds skipped". */
 export const TRAILING_NEGATIONS = createWordSet(
-	'not skipped missed forgotten forgot off free nicht',
+	'not skipped missed forgotten forgot off free gone nicht',
 );
 
 /** Field labels that a notation implies. */
@@ -95,6 +95,10 @@ export const FREE_TEXT_LABELS = createWordSet(
 	'note notes comment comments remark remarks description',
 );
 export const HEIGHT_LABELS = createWordSet('height tall');
+/** Last words of names that state a dimension, not a substance, and so suit an amount of anything. */
+export const DIMENSION_LABELS = createWordSet(
+	'weight load mass volume amount dose distance length height',
+);
 
 /** Aliases that a field has because of its name, unless the topic uses the word itself. */
 export const IMPLIED_ALIASES: ReadonlyMap<string, readonly string[]> = new Map(

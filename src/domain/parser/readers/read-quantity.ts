@@ -95,7 +95,8 @@ export function readQuantity(
 	if (!number) return undefined;
 
 	const isFraction = Math.abs(number.value[0] ?? 0) < 1;
-	const unitIndex = isFraction ? skipPartitive(tokens, number.nextIndex) : number.nextIndex;
+	const suffixIndex = number.nextIndex + (getText(tokens, number.nextIndex) === 'ish' ? 1 : 0);
+	const unitIndex = isFraction ? skipPartitive(tokens, suffixIndex) : suffixIndex;
 	const unit = readUnit(tokens, unitIndex, options.findUnits);
 	if (unit) {
 		const head = {

@@ -24,8 +24,8 @@ const LETTER_PATTERN = /\p{L}/u;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f\u0900-\u0e4e]/;
 /** Whitespace, direction marks and the emoji variation selector. */
 const INVISIBLE_PATTERN = /\s|\u200e|\u200f|\u061c|\ufe0f/;
-/** "O.G.", "a.m." or "w/o". */
-const ABBREVIATION_PATTERN = /^(?:(?:[a-z]\.){2,4}|w\/o\b)/i;
+/** "O.G.", "a.m.", "w/" or "w/o". */
+const ABBREVIATION_PATTERN = /^(?:(?:[a-z]\.){2,4}|w\/o\b|w\/(?= ))/i;
 const CONTRACTION_PATTERN = /^'(?:[a-z]{1,2}|clock)\b/i;
 const DIGIT_GROUP_PATTERN = /^.\d{3}(?!\d)/;
 const MAX_PATTERN_LENGTH = 8;

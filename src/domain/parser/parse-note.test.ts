@@ -1,0 +1,212 @@
+import { array, assert, constantFrom, integer, oneof, property, string } from 'fast-check';
+
+import { validateValue } from '@tare/protocol/validate-values';
+import { buildField } from '@test/support/builders';
+
+import { parseNote } from './parse-note';
+
+function buildFields(overridesByName) {
+	return Object.entries(overridesByName).map(([name, overrides]) =>
+		buildField({ id: name, name, ...overrides }),
+	);
+}
+
+const brewFields = buildFields({
+	dose: { unit: 'g' },
+	yield: { unit: 'g' },
+	time: { type: 'duration' },
+	grind: {},
+	temperature: { unit: '°C', min: 70, max: 100 },
+	rating: { min: 0, max: 10 },
+	bean: { type: 'text' },
+	roasted: { type: 'date' },
+	milk: { type: 'bool' },
+	sugar: { type: 'bool' },
+});
+const liftFields = buildFields({ weight: { unit: 'kg' }, reps: {}, sets: {} });
+const runFields = buildFields({
+	distance: { unit: 'km' },
+	time: { type: 'duration' },
+	pulse: { unit: 'bpm', aliases: ['hr'] },
+	climb: { unit: 'm' },
+});
+
+function parseText(text, fields, locale = 'en-GB') {
+	return parseNote(text, fields, { locale, referenceTime: new Date(2027, 0, 9, 9) });
+}
+
+describe('labels', () => {
+	test.each([
+		['18 g in, 40 g out in 27 s', { dose: 18, yield: 40, time: 27 }],
+		['yield 40 dose 18', { dose: 18, yield: 40 }],
+		['40 yield 18 dose', { dose: 18, yield: 40 }],
+		['yield/dose 40/18', { dose: 18, yield: 40 }],
+		['temp dropped to 91', { temperature: 91 }],
+		['temprature 91', { temperature: 91 }],
+		['rated 7', { rating: 7 }],
+		['grind from 12 to 11', { grind: 11 }],
+		['rating 5, actually 6', { rating: 6 }],
+		['bean: Lot 14, 18g', { bean: 'Lot 14', dose: 18 }],
+		['bean "No. 9" 18g', { bean: 'No. 9', dose: 18 }],
+		['roasted 3 days ago', { roasted: '2027-01-06' }],
+		['roasted 29 Feb', { roasted: '2024-02-29' }],
+		['no milk or sugar', { milk: false, sugar: false }],
+		['milk no sugar', { milk: true, sugar: false }],
+		['sugar-free', { sugar: false }],
+	])('reads "%s"', (text, expected) => {
+		expect(parseText(text, brewFields).values).toEqual(expected);
+	});
+
+	test('passes a labelled out-of-range value on to validation', () => {
+		expect(parseText('temperature 150', brewFields).values).toEqual({ temperature: 150 });
+	});
+
+	test('never fills a hidden field', () => {
+		const fields = buildFields({ dose: { unit: 'g', isHidden: true } });
+		expect(parseText('dose 18 g', fields).values).toEqual({});
+	});
+
+	test('reads a negated count as zero', () => {
+		expect(parseText('no eggs today', buildFields({ eggs: {} })).values).toEqual({ eggs: 0 });
+	});
+});
+
+describe('ambiguous text', () => {
+	test.each([
+		['3x8 @ 60', { sets: 3, reps: 8, weight: 60 }],
+		['100x5', { weight: 100, reps: 5 }],
+		['3 sets of 8', { sets: 3, reps: 8 }],
+	])('reads "%s" whatever the order of the fields', (text, expected) => {
+		expect(parseText(text, liftFields).values).toEqual(expected);
+	});
+
+	test.each([
+		['2 hr', { time: 7200 }],
+		['150 hr', { pulse: 150 }],
+		['10k in 52m', { distance: 10, time: 3120 }],
+		['10k, 520m', { distance: 10, climb: 520 }],
+		['distance 5 in 27:30', { distance: 5, time: 1650 }],
+		['18:30 5k 27:10', { distance: 5, time: 1630 }],
+	])('lets the fields and the context decide "%s"', (text, expected) => {
+		expect(parseText(text, runFields).values).toEqual(expected);
+	});
+
+	test('lets the limits decide a colon duration', () => {
+		const fields = buildFields({ proof: { type: 'duration', min: 3600 } });
+		expect(parseText('proof 7:40', fields).values).toEqual({ proof: 27_600 });
+	});
+
+	test.each([
+		['en-GB', '2026-02-03'],
+		['en-US', '2026-03-02'],
+	])('reads 3/2 under %s as %s', (locale, expected) => {
+		expect(parseText('roasted 3/2', brewFields, locale).values).toEqual({ roasted: expected });
+	});
+
+	test.each([
+		'day 3',
+		'V60',
+		'1:2',
+		'at 7:05',
+		'£4.50',
+		'room was 20°C',
+		'grind 8-10',
+		'aiming for 36g',
+		'2g less',
+		'2x18g',
+		'up at 3 in the morning',
+		'need milk',
+		'bean was stale',
+	])('reads no value from "%s"', (text) => {
+		expect(parseText(text, brewFields).values).toEqual({});
+	});
+
+	test('does not take the amount of an unknown substance for a named one', () => {
+		const fields = buildFields({ energy: { unit: 'kcal' }, protein: { unit: 'g' } });
+		expect(parseText('200g chicken, 330 kcal', fields).values).toEqual({ energy: 330 });
+	});
+
+	test('stops reading after 100 values', () => {
+		const text = `${'day 1, '.repeat(99)}dose 18, yield 40`;
+		expect(parseText(text, brewFields).values).toEqual({ dose: 18 });
+	});
+});
+
+describe('match ranges', () => {
+	test('cover each value in text order', () => {
+		expect(parseText('☕️ yield 40 g, 18g', brewFields).matchRanges).toEqual([
+			{ fieldId: 'yield', start: 9, end: 13 },
+			{ fieldId: 'dose', start: 15, end: 18 },
+		]);
+	});
+
+	test('carry the typed text of a converted value', () => {
+		expect(parseText('about 6 lb', liftFields).matchRanges).toEqual([
+			{ fieldId: 'weight', start: 6, end: 10, conversionSource: '6 lb' },
+		]);
+	});
+});
+
+describe('time suggestion', () => {
+	test.each([
+		['yesterday 7pm', new Date(2027, 0, 8, 19)],
+		['07:45', new Date(2027, 0, 9, 7, 45)],
+		['11pm', new Date(2027, 0, 8, 23)],
+		['yesterday evening at 7:30', new Date(2027, 0, 8, 19, 30)],
+		['last night', new Date(2027, 0, 8, 21)],
+		['5 Jan', new Date(2027, 0, 5, 12)],
+	])('offers a leading "%s"', (prefix, time) => {
+		expect(parseText(`${prefix} 5 km`, runFields).timeSuggestion).toEqual({
+			timestamp: time.getTime(),
+			start: 0,
+			end: prefix.length,
+		});
+	});
+
+	test.each(['5 km at 7pm', 'today 5 km', 'tomorrow 7pm', '27:30 5 km'])(
+		'offers nothing for "%s"',
+		(text) => {
+			expect(parseText(text, runFields).timeSuggestion).toBeUndefined();
+		},
+	);
+});
+
+describe('arbitrary text', () => {
+	const fragments = `dose bean roasted milk in no from to half an g lb h m k x ° £ / : - . , " ' ½ ² ★ jan ago 0 1e999`;
+	const notes = array(
+		oneof(
+			constantFrom(...fragments.split(' '), '\n', '9'.repeat(307), '9'.repeat(320)),
+			constantFrom(' '),
+			integer({ min: 0, max: 99 }).map(String),
+			string({ unit: 'binary', maxLength: 2 }),
+		),
+		{ maxLength: 40, size: 'max' },
+	).map((parts) => parts.join(''));
+	const topics = constantFrom(brewFields, liftFields, runFields);
+	const propertyOptions = { seed: 3, numRuns: 2000 };
+
+	test("yields only finite values of each field's type", () => {
+		assert(
+			property(notes, topics, (text, fields) => {
+				const { values } = parseText(text, fields);
+				const errorCodes = fields.map(
+					(field) => validateValue(field, values[field.id])?.code,
+				);
+				expect(errorCodes).not.toContain('invalid-type');
+			}),
+			propertyOptions,
+		);
+	});
+
+	test('yields only non-empty ranges inside the text', () => {
+		assert(
+			property(notes, topics, (text, fields) => {
+				const { matchRanges } = parseText(text, fields);
+				expect(
+					matchRanges.filter(({ start, end }) => start >= end || end > text.length),
+				).toEqual([]);
+			}),
+			propertyOptions,
+		);
+	});
+});

@@ -1,0 +1,61 @@
+import { buildField } from '@test/support/builders';
+
+import { parseScreenshot } from './parse-screenshot';
+
+const fields = [
+	buildField({ id: 'weight', name: 'Weight', unit: 'kg' }),
+	buildField({ id: 'fat', name: 'Body fat', unit: '%' }),
+	buildField({ id: 'scale', name: 'Scale', type: 'text' }),
+];
+
+function buildLine(text, left, top, height = 50) {
+	return { text, frame: { left, top, width: 200, height } };
+}
+
+function parseLines(...lines) {
+	return parseScreenshot(lines, fields, { locale: 'en-GB', referenceTime: new Date(2027, 0, 9) })
+		.values;
+}
+
+test.each([
+	['above', 500, 440],
+	['below', 500, 560],
+	['left of', 50, 500],
+	['right of', 720, 500],
+])('pairs a value with the label %s it', (_position, left, top) => {
+	expect(parseLines(buildLine('21.3', 500, 500), buildLine('Body fat', left, top))).toEqual({
+		fat: 21.3,
+	});
+});
+
+test('ignores the battery level in the status bar', () => {
+	expect(parseLines(buildLine('87%', 900, 40, 40), buildLine('78 kg', 400, 500))).toEqual({
+		weight: 78,
+	});
+});
+
+test('converts from a unit that is a separate line', () => {
+	expect(parseLines(buildLine('176', 400, 500), buildLine('lb', 610, 500))).toEqual({
+		weight: 79.832,
+	});
+});
+
+test('converts from a unit in the label', () => {
+	expect(parseLines(buildLine('Weight (lb)', 50, 500), buildLine('176', 800, 500))).toEqual({
+		weight: 79.832,
+	});
+});
+
+test.each(['Goal weight', 'Muscle'])('ignores a value captioned "%s"', (caption) => {
+	expect(parseLines(buildLine(caption, 50, 500), buildLine('58 kg', 800, 500))).toEqual({});
+});
+
+test('reads words next to the label of a text field', () => {
+	expect(parseLines(buildLine('Scale', 50, 500), buildLine('Bathroom', 800, 500))).toEqual({
+		scale: 'Bathroom',
+	});
+});
+
+test('returns no values for no lines', () => {
+	expect(parseLines()).toEqual({});
+});
