@@ -37,6 +37,10 @@ export function applyHttpSwitches(app: FastifyInstance, getSwitches: () => Switc
 }
 
 export function applySocketSwitches(io: SocketServer, getSwitches: () => Switches): void {
+	io.engine.use((_request: unknown, _response: unknown, next: (error?: Error) => void) => {
+		next(getSwitches().isOffline ? new Error('isOffline is true') : undefined);
+	});
+
 	io.use((socket, next) => {
 		void waitForDelay(getSwitches()).then(() => {
 			if (getSwitches().isOffline) socket.conn.close(true);

@@ -1,4 +1,7 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
 import { encodeInvitation, type Invitation } from '@tare/protocol/community/invitation';
+import { isLoopbackOrigin } from '@tare/protocol/community/origin';
 
 import { applyHttpSwitches, applySocketSwitches } from './apply-switches';
 import { createMemoryStore } from './memory-store';
@@ -33,6 +36,11 @@ export interface CommunityStandIn {
 	readonly close: () => Promise<void>;
 }
 
+/** The dev routes take no token, so other sites open in the same browser must not reach them. */
+async function refuseRemotePages({ headers }: FastifyRequest, reply: FastifyReply): Promise<void> {
+	if (headers.origin && !isLoopbackOrigin(headers.origin)) await reply.code(403).send();
+}
+
 /** Starts the community service on loopback with an in-memory store. */
 export async function startCommunityStandIn(
 	options: StandInOptions = {},
@@ -56,8 +64,8 @@ export async function startCommunityStandIn(
 
 	applyHttpSwitches(app, () => switches);
 	applySocketSwitches(io, () => switches);
-	app.get('/dev/state', getState);
-	app.put('/dev/switches', ({ body }) => {
+	app.get('/dev/state', { onRequest: refuseRemotePages }, getState);
+	app.put('/dev/switches', { onRequest: refuseRemotePages }, ({ body }) => {
 		setSwitches(switchesSchema.partial().parse(body));
 		return getState();
 	});

@@ -8,9 +8,12 @@ export const originSchema = z
 	.string()
 	.regex(/^https?:\/\/([a-z0-9][a-z0-9.-]{0,252}|\[[0-9a-f:]{2,39}\])(:\d{1,5})?$/);
 
-/** Returns whether `origin` uses HTTPS or names a loopback host. */
+export function isLoopbackOrigin(origin: string): boolean {
+	return /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/.test(origin);
+}
+
 export function isSecureOrigin(origin: string): boolean {
-	return /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$)/.test(origin);
+	return origin.startsWith('https://') || isLoopbackOrigin(origin);
 }
 
 /** Returns the host name of `origin`, with its port if it has one. */

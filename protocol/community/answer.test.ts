@@ -1,0 +1,14 @@
+import { decodeAnswer, encodeAnswer } from './answer';
+
+test('encodes only the date and value of each point', () => {
+	const plaintext = encodeAnswer([{ measuredAt: 1, value: 18.5, note: 'Private' }]);
+
+	expect(Buffer.from(plaintext).toString()).toBe('[{"measuredAt":1,"value":18.5}]');
+});
+
+test.each(['', '{}', '[{"measuredAt":1}]', '[{"measuredAt":1,"value":1e999}]'])(
+	'rejects the plaintext %j',
+	(text) => {
+		expect(decodeAnswer(Buffer.from(text))).toBeUndefined();
+	},
+);

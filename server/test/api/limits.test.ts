@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+
+import { enforceWriteLimit } from '../../src/services/access-service';
+import { MINUTE_MS } from '../../src/time';
+import { buildPost } from '../support/builders';
+import { sendRequest } from '../support/http-client';
+import { startCommunity, startCommunityWithTopic } from '../support/test-community';
+
+test.each([
+	['/posts', 1024 * 1024 + 1, 'record-too-large'],
+	['/media', 5 * 1024 * 1024 + 1, 'media-too-large'],
+])('refuses POST %s of %i bytes before reading its body', async (path, byteLength, code) => {
+	const { url, author } = await startCommunityWithTopic();
+	const headers = {
+		authorization: `Bearer ${author.token}`,
+		'content-type': 'image/jpeg',
+		'content-length': byteLength,
+	};
+	const upload = request(`${url}${path}?entryId=${randomUUID()}`, { method: 'POST', headers });
+
+	upload.flushHeaders();
+	const [response] = await once(upload, 'response');
+
+	expect(await json(response)).toMatchObject({ status: 413, code });
+});
+
+describe('after a member’s 600th write in a minute', () => {
+	let community, author, reader, topicId;
+
+	beforeEach(async () => {
+		community = await startCommunityWithTopic();
+		({ author, reader, topicId } = community);
+		community.advanceClock(MINUTE_MS + 15_000);
+		for (let count = 0; count < 599; count += 1) {
+			await enforceWriteLimit(community.context, author.publicKey);
+		}
+		await author.publishRecord('post', buildPost(topicId));
+	});
+
+	test('answers an HTTP write with 503 and Retry-After', async () => {
+		const url = `${community.url}/topics/${topicId}/membership`;
+
+		const { status, headers } = await sendRequest('PUT', url, { token: author.token });
+
+		expect([status, headers.get('retry-after')]).toEqual([503, '45']);
+	});
+
+	test('answers a socket write with 503', async () => {
+		await expect(author.sendEnvelope(reader)).rejects.toMatchObject({
+			status: 503,
+			code: 'rate-limited',
+			retryAfterSeconds: 45,
+		});
+	});
+
+	test('still accepts reads, and other members’ writes', async () => {
+		await reader.publishRecord('post', buildPost(topicId));
+
+		expect((await author.fetchPosts()).records).toHaveLength(2);
+	});
+
+	test('accepts writes again after Retry-After', async () => {
+		community.advanceClock(45_000);
+
+		await author.publishRecord('post', buildPost(topicId));
+
+		expect((await author.fetchPosts()).records).toHaveLength(2);
+	});
+});
+
+describe('the limit on open routes', () => {
+	function fetchInfo({ url }, forwardedFor) {
+		return sendRequest('GET', `${url}/info`, { headers: { 'x-forwarded-for': forwardedFor } });
+	}
+
+	async function startWithExhaustedLimit(serverOptions) {
+		const community = await startCommunity(serverOptions);
+		// The rate limit plugin reads Date.now, and its window must not end during the test.
+		jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+		for (let count = 0; count < 300; count += 1) await fetchInfo(community, '192.0.2.1');
+		return community;
+	}
+
+	afterEach(() => jest.restoreAllMocks());
+
+	test('answers with 503 and Retry-After', async () => {
+		const { status, headers } = await fetchInfo(await startWithExhaustedLimit(), '192.0.2.1');
+
+		expect([status, headers.get('retry-after')]).toEqual([503, '60']);
+	});
+
+	test('counts each client behind the proxy separately', async () => {
+		const community = await startWithExhaustedLimit();
+
+		expect((await fetchInfo(community, '192.0.2.2')).status).toBe(200);
+	});
+
+	test('ignores an address that the client put before the proxy’s', async () => {
+		const community = await startWithExhaustedLimit();
+
+		expect((await fetchInfo(community, '192.0.2.2, 192.0.2.1')).status).toBe(503);
+	});
+
+	test('ignores X-Forwarded-For from an untrusted peer', async () => {
+		const community = await startWithExhaustedLimit({ trustedProxies: ['192.0.2.100'] });
+
+		expect((await fetchInfo(community, '192.0.2.2')).status).toBe(503);
+	});
+});
