@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Client, Pool, type PoolClient } from 'pg';
@@ -13,7 +13,7 @@ const MIGRATION_LOCK_ID = 1;
 /** A database or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-export function createDatabase(client: Pool | PoolClient | Client): Database {
+export function createDatabase(client: Pool | PoolClient | Client): NodePgDatabase {
 	return drizzle({ client, casing: 'snake_case' });
 }
 

@@ -1,11 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { changeSchema } from '@tare/protocol/community/change';
 import { encryptEnvelope } from '@tare/protocol/community/encryption';
 import { acknowledgementSchema } from '@tare/protocol/community/events';
 import { deriveRecordId } from '@tare/protocol/community/records';
 import { changePageSchema, postPageSchema, sessionSchema } from '@tare/protocol/community/routes';
 import { signChallenge, signRecord } from '@tare/protocol/community/signatures';
-import { changeSchema } from '@tare/protocol/community/change';
 
 import { buildJpeg, buildPost } from './builders';
 import { registerCleanup } from './cleanup';
