@@ -4,7 +4,7 @@ const APPLICATION_ID = 'app.tare.journal';
 
 const BRAND_COLOR = '#B9602C';
 const LIGHT_BACKGROUND_COLOR = '#F5F5F5';
-const DARK_BACKGROUND_COLOR = '#070708';
+const DARK_BACKGROUND_COLOR = '#060607';
 
 const CAMERA_REASON =
 	'Tare uses the camera to take photos for your entries and to scan invitations.';

@@ -1,9 +1,10 @@
 /** Renders assets/images/ from the SVG files in assets/source/. Run it with `npm run icons`. */
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
+
+import playwrightConfig from '../playwright.config';
 
 interface ImageDefinition {
 	readonly name: string;
@@ -62,10 +63,7 @@ function buildHtml({ layers, colors = '', zoom = 1 }: ImageDefinition): string {
 }
 
 async function renderImages(): Promise<void> {
-	const executablePath =
-		process.env.CHROMIUM_PATH ??
-		execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-	const browser = await chromium.launch({ executablePath });
+	const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
 	const page = await browser.newPage();
 	for (const image of IMAGES) {
 		const sideLength = image.sideLength ?? DEFAULT_SIDE_LENGTH;
