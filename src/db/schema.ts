@@ -1,4 +1,8 @@
-import type { Community } from '@/domain/community/community';
+import type { Community, CommunityRow } from '@/domain/community/community';
+import type { CommunityTopic, TopicLink } from '@/domain/community/community-topic';
+import type { DataAnswer, DataRequest, RequestResponse } from '@/domain/community/data-request';
+import type { CommunityMember } from '@/domain/community/member';
+import type { CommunityPost, CommunityReply } from '@/domain/community/post';
 import type { DeletedEntry, Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
 import type { Helper } from '@/domain/helper';
@@ -28,6 +32,16 @@ export interface Rows {
 	messages: Message;
 	outbox: OutboxItem;
 	communities: Community;
+	communityMembers: CommunityMember;
+	/** Each row has the id of the member that the user blocked. */
+	blockedMembers: CommunityRow;
+	communityTopics: CommunityTopic;
+	topicLinks: TopicLink;
+	communityPosts: CommunityPost;
+	communityReplies: CommunityReply;
+	dataRequests: DataRequest;
+	requestResponses: RequestResponse;
+	dataAnswers: DataAnswer;
 }
 
 export type CollectionName = keyof Rows;
@@ -47,6 +61,15 @@ export const LOAD_PHASES: Readonly<Record<CollectionName, 'start-up' | 'backgrou
 	messages: 'background',
 	outbox: 'background',
 	communities: 'start-up',
+	communityMembers: 'background',
+	blockedMembers: 'start-up',
+	communityTopics: 'start-up',
+	topicLinks: 'start-up',
+	communityPosts: 'background',
+	communityReplies: 'background',
+	dataRequests: 'background',
+	requestResponses: 'background',
+	dataAnswers: 'background',
 };
 
 export const COLLECTION_NAMES = Object.keys(LOAD_PHASES) as CollectionName[];

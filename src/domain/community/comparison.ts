@@ -1,0 +1,68 @@
+import { quantileSorted } from 'd3-array';
+
+import { getVisibleFields, isNumericField } from '@/domain/columns';
+import type { Entry } from '@/domain/entry';
+import type { FieldStatistics, TopicStatistics } from '@tare/protocol/community/routes';
+import type { FieldDef } from '@tare/protocol/field';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+import { convertPairedNumber, type FieldPair } from './field-mapping';
+
+export const MIN_POST_COUNT = 5;
+export const MIN_MEMBER_COUNT = 2;
+
+interface OwnStatistics {
+	/** In the community field's unit. */
+	readonly median: number;
+	readonly entryCount: number;
+}
+
+export interface FieldComparison {
+	readonly field: FieldDef;
+	/** Absent if the user has no value in the window. */
+	readonly own?: OwnStatistics;
+	/** Absent if the community has too little data. */
+	readonly community?: FieldStatistics;
+}
+
+function computeOwnStatistics(
+	pair: FieldPair,
+	entries: readonly Entry[],
+): OwnStatistics | undefined {
+	const values = entries
+		.map((entry) => entry.values[pair.localField.id])
+		.filter((value) => typeof value === 'number');
+	const median = quantileSorted(
+		values.sort((left, right) => left - right),
+		0.5,
+	);
+	if (median === undefined) return undefined;
+	return { median: convertPairedNumber(pair, median), entryCount: values.length };
+}
+
+function hasEnoughData({ postCount, memberCount }: FieldStatistics): boolean {
+	return postCount >= MIN_POST_COUNT && memberCount >= MIN_MEMBER_COUNT;
+}
+
+/** Returns one comparison per numeric field of `communityTopic`, with its headline field first. */
+export function compareFields(
+	communityTopic: TopicSnapshot,
+	statistics: TopicStatistics,
+	fieldPairs: readonly FieldPair[],
+	ownEntries: readonly Entry[],
+): FieldComparison[] {
+	const isHeadline = ({ id }: FieldDef): boolean => communityTopic.headlineFieldIds.includes(id);
+	return getVisibleFields(communityTopic)
+		.filter(isNumericField)
+		.sort((left, right) => Number(isHeadline(right)) - Number(isHeadline(left)))
+		.map((field) => {
+			const pair = fieldPairs.find(({ communityField }) => communityField.id === field.id);
+			return {
+				field,
+				own: pair && computeOwnStatistics(pair, ownEntries),
+				community: statistics.fields
+					.filter(hasEnoughData)
+					.find(({ fieldId }) => fieldId === field.id),
+			};
+		});
+}

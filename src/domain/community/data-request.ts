@@ -1,0 +1,94 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Entry } from '@/domain/entry';
+import type { Destination } from '@/domain/sharing/destination';
+import { type AnswerPoint, encodeAnswer } from '@tare/protocol/community/answer';
+import { MAX_ANSWER_POINT_COUNT, REQUEST_LIFETIME_MS } from '@tare/protocol/community/limits';
+import type { PayloadByKind } from '@tare/protocol/community/records';
+
+import type { CommunityRow } from './community';
+import { fitsInEnvelope } from './envelope-size';
+import { convertPairedValue, type FieldPair } from './field-mapping';
+
+export interface DataRequest extends CommunityRow {
+	readonly recordId: string;
+	readonly authorKey: string;
+	readonly payload: PayloadByKind['request'];
+	/** By the service's clock once `isPublished`, and until then by this phone's. */
+	readonly createdAt: number;
+	/** Whether this row came from the service. */
+	readonly isPublished: boolean;
+}
+
+/** What the user did about the data request with the same `id`. */
+export interface RequestResponse extends CommunityRow {
+	/** Absent if the user declined. */
+	readonly answer?: {
+		readonly envelopeId: string;
+		readonly entryIds: readonly string[];
+		/** The entries that were Only me before this answer. */
+		readonly formerlyPrivateEntryIds: readonly string[];
+		readonly fieldPair: FieldPair;
+	};
+}
+
+/** Another member's answer to one of the user's requests. */
+export interface DataAnswer extends CommunityRow {
+	/** The request's record id. */
+	readonly requestId: string;
+	readonly senderKey: string;
+	readonly points: readonly AnswerPoint[];
+}
+
+export type RequestState = 'open' | 'answered' | 'declined' | 'expired';
+export type AnswerError = 'no-values' | 'too-many-values' | 'too-large';
+
+export function getExpiryTime(request: DataRequest): number {
+	return request.createdAt + REQUEST_LIFETIME_MS;
+}
+
+export function getRequestState(
+	request: DataRequest,
+	response: RequestResponse | undefined,
+	currentTime: number,
+): RequestState {
+	if (response) return response.answer ? 'answered' : 'declined';
+	return request.isPublished && currentTime >= getExpiryTime(request) ? 'expired' : 'open';
+}
+
+export function getRequester({ communityId, authorKey, recordId }: DataRequest): Destination {
+	return { kind: 'requester', communityId, publicKey: authorKey, requestId: recordId };
+}
+
+/** Returns the entries that have the requested value, within the request's local calendar days. */
+export function findMatchingEntries(
+	entries: readonly Entry[],
+	{ payload }: DataRequest,
+	{ localField }: FieldPair,
+): Entry[] {
+	const startTime = parseISO(payload.from).getTime();
+	const endTime = endOfDay(parseISO(payload.to)).getTime();
+	return entries.filter(
+		({ measuredAt, values }) =>
+			measuredAt >= startTime && measuredAt <= endTime && values[localField.id] !== undefined,
+	);
+}
+
+export function createAnswerPoints(
+	readings: readonly Pick<Entry, 'measuredAt' | 'values'>[],
+	fieldPair: FieldPair,
+): AnswerPoint[] {
+	return readings.flatMap(({ measuredAt, values }) => {
+		const value = values[fieldPair.localField.id];
+		return value === undefined
+			? []
+			: { measuredAt, value: convertPairedValue(fieldPair, value) };
+	});
+}
+
+export function validateAnswer(points: readonly AnswerPoint[]): AnswerError | undefined {
+	if (points.length === 0) return 'no-values';
+	if (points.length > MAX_ANSWER_POINT_COUNT) return 'too-many-values';
+	return fitsInEnvelope(encodeAnswer(points)) ? undefined : 'too-large';
+}

@@ -1,0 +1,40 @@
+import { group } from 'd3-array';
+
+import { foldText } from '@/domain/units/find-unit';
+import type { Member } from '@tare/protocol/community/member';
+import { computeSafetyNumber } from '@tare/protocol/community/safety-number';
+
+import type { CommunityRow } from './community';
+
+export type CommunityMember = CommunityRow & Member;
+
+/** Returns a name that no other member of the community has. */
+export type MemberNameLookup = (publicKey: string) => string;
+
+/** Catch-up can deliver a record before its author. */
+const UNKNOWN_MEMBER_NAME = 'Member';
+const TAG_SEPARATOR = '·';
+const LONG_TAG_GROUP_COUNT = 4;
+
+function computeTag(publicKey: string, groupCount: number): string {
+	return computeSafetyNumber(publicKey, publicKey).slice(0, groupCount).join(' ');
+}
+
+/** A name that is shared, or that imitates a tagged one, gets digits derived from the key. */
+export function createMemberNameLookup(members: readonly Member[]): MemberNameLookup {
+	const nameByKey = new Map(members.map((member) => [member.publicKey, member.displayName]));
+	const membersByName = group(members, ({ displayName }) =>
+		foldText(displayName).replace(/[\s\p{C}]/gu, ''),
+	);
+
+	for (const [name, namesakes] of membersByName) {
+		if (namesakes.length === 1 && !name.includes(TAG_SEPARATOR)) continue;
+		const shortTags = new Set(namesakes.map(({ publicKey }) => computeTag(publicKey, 1)));
+		const groupCount = shortTags.size === namesakes.length ? 1 : LONG_TAG_GROUP_COUNT;
+		for (const { publicKey, displayName } of namesakes) {
+			const tag = computeTag(publicKey, groupCount);
+			nameByKey.set(publicKey, `${displayName} ${TAG_SEPARATOR} ${tag}`);
+		}
+	}
+	return (publicKey) => nameByKey.get(publicKey) ?? UNKNOWN_MEMBER_NAME;
+}

@@ -1,0 +1,17 @@
+import type { Href } from 'expo-router';
+
+export type CommunitySection = 'posts' | 'topics' | 'compare' | 'requests';
+
+// Ids contain the community's origin, so they travel as query parameters, not as path segments.
+
+export function getCommunityHref(communityId: string, section?: CommunitySection): Href {
+	return { pathname: '/community', params: { communityId, section: section ?? 'posts' } };
+}
+
+export function getMemberHref(memberId: string): Href {
+	return { pathname: '/community/member', params: { memberId } };
+}
+
+export function getRequestHref(requestId: string): Href {
+	return { pathname: '/community/request', params: { requestId } };
+}
