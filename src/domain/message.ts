@@ -26,3 +26,7 @@ export interface Message {
 	/** By this phone's clock. It increases strictly within a conversation, and orders it. */
 	readonly createdAt: number;
 }
+
+export function isUnsent({ state }: Message): boolean {
+	return state === 'queued' || state === 'failed';
+}

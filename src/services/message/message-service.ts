@@ -1,11 +1,10 @@
 import { ValidationError } from '@/domain/errors';
-import type { Message } from '@/domain/message';
-import { getDestinationKey } from '@/domain/sharing/destination';
+import { isUnsent, type Message } from '@/domain/message';
 import { findGrant } from '@/domain/sharing/grant';
 import { enqueueItem } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
-import { revokeUnsentGrant } from '@/services/sharing/entry-sends';
+import { requeueEntrySends, revokeUnsentGrant } from '@/services/sharing/entry-sends';
 import type { Transaction } from '@/stores/transaction';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 
@@ -28,31 +27,40 @@ export async function sendTextMessage(
 /** Queues a failed message again. An attachment needs its entry to be still granted. */
 export async function resendMessage(context: ServiceContext, messageId: string): Promise<void> {
 	await runTransaction(context, (transaction) => {
-		const { conversationId, entryId } = transaction.getRow('messages', messageId);
+		const { conversationId, entryId, state } = transaction.getRow('messages', messageId);
+		if (state !== 'failed') return;
+
 		const { person } = transaction.getRow('conversations', conversationId);
 		if (entryId && !findGrant(transaction.getRow('entries', entryId).grants, person)) {
 			throw new ValidationError('message', [{ code: 'entry-not-granted' }]);
 		}
 		enqueueItem(transaction, { kind: 'message', recordId: messageId, destination: person });
+		if (entryId) requeueEntrySends(transaction, entryId, person);
 	});
 }
 
-function removeMessage(transaction: Transaction, message: Message): void {
-	if (message.entryId && message.direction === 'outgoing') {
-		const { person } = transaction.getRow('conversations', message.conversationId);
-		revokeUnsentGrant(transaction, message.entryId, person);
+function removeMessages(transaction: Transaction, messages: readonly Message[]): void {
+	const messageIds = new Set(messages.map(({ id }) => id));
+	transaction.removeMatchingRows(
+		'outbox',
+		({ kind, recordId }) => kind === 'message' && messageIds.has(recordId),
+	);
+	for (const { id, conversationId, direction, entryId } of messages) {
+		transaction.removeRow('messages', id);
+		if (entryId && direction === 'outgoing') {
+			const { person } = transaction.getRow('conversations', conversationId);
+			revokeUnsentGrant(transaction, entryId, person);
+		}
 	}
-	transaction.removeRow('messages', message.id);
 }
 
-/** Removes a queued or failed message. */
-export async function cancelMessage(context: ServiceContext, messageId: string): Promise<void> {
-	await runTransaction(context, (transaction) => {
-		removeMessage(transaction, transaction.getRow('messages', messageId));
-		transaction.removeMatchingRows(
-			'outbox',
-			({ kind, recordId }) => kind === 'message' && recordId === messageId,
-		);
+/** Removes a queued or failed message. Resolves to false if it has been sent in the meantime. */
+export function cancelMessage(context: ServiceContext, messageId: string): Promise<boolean> {
+	return runTransaction(context, (transaction) => {
+		const message = transaction.getRow('messages', messageId);
+		if (!isUnsent(message)) return false;
+		removeMessages(transaction, [message]);
+		return true;
 	});
 }
 
@@ -73,14 +81,10 @@ export async function deleteConversation(
 	conversationId: string,
 ): Promise<void> {
 	await runTransaction(context, (transaction) => {
-		for (const message of transaction.getRows('messages')) {
-			if (message.conversationId === conversationId) removeMessage(transaction, message);
-		}
-		transaction.removeMatchingRows(
-			'outbox',
-			({ kind, destination }) =>
-				kind === 'message' && getDestinationKey(destination) === conversationId,
-		);
+		const messages = transaction
+			.getRows('messages')
+			.filter((message) => message.conversationId === conversationId);
+		removeMessages(transaction, messages);
 		transaction.removeRow('conversations', conversationId);
 	});
 }

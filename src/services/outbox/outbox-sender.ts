@@ -1,3 +1,5 @@
+import { RecordNotFoundError } from '@/domain/errors';
+import { SharingForbiddenError } from '@/domain/sharing/create-shared-entry';
 import type { OutboxFailure, OutboxItem } from '@/domain/sharing/outbox-item';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
@@ -30,6 +32,7 @@ export function createOutboxSender(context: ServiceContext, route: OutboxRoute):
 	const errorCountByQueueKey = new Map<string, number>();
 	let unsubscribe: (() => void) | undefined;
 	let isSending = false;
+	let resumeCount = 0;
 
 	function getErrorCount(item: OutboxItem): number {
 		return errorCountByQueueKey.get(item.queueKey) ?? 0;
@@ -47,11 +50,24 @@ export function createOutboxSender(context: ServiceContext, route: OutboxRoute):
 		)[0];
 	}
 
+	/** Resolves to undefined if the item's record is gone or no longer granted. */
+	async function attemptSend(item: OutboxItem): Promise<SendResult | undefined> {
+		if (isItemExpired(item, adapters.clock.getTime())) return { code: 'expired' };
+		try {
+			return await route.sendItem(item);
+		} catch (error) {
+			if (error instanceof SharingForbiddenError || error instanceof RecordNotFoundError) {
+				return undefined;
+			}
+			throw error;
+		}
+	}
+
 	async function sendItem(item: OutboxItem): Promise<void> {
-		const isExpired = isItemExpired(item, adapters.clock.getTime());
-		const result: SendResult = isExpired ? { code: 'expired' } : await route.sendItem(item);
+		const result = await attemptSend(item);
 		await runTransaction(context, (transaction) => {
-			if (typeof result === 'string') completeItem(transaction, item, result);
+			if (result === undefined) abandonItems(transaction, ({ id }) => id === item.id);
+			else if (typeof result === 'string') completeItem(transaction, item, result);
 			else failItem(transaction, item, result);
 		});
 		errorCountByQueueKey.delete(item.queueKey);
@@ -62,11 +78,12 @@ export function createOutboxSender(context: ServiceContext, route: OutboxRoute):
 		if (!item) return;
 
 		isSending = true;
+		const initialResumeCount = resumeCount;
 		try {
 			await sendItem(item);
 		} catch (error) {
-			// An item that was cancelled while it was being sent has no payload, which is no failure.
-			if (journal.store.getState().outbox.has(item.id)) {
+			// The error of an earlier connection must not pause the one that has replaced it.
+			if (resumeCount === initialResumeCount) {
 				errorCountByQueueKey.set(item.queueKey, getErrorCount(item) + 1);
 				pauseSender();
 				route.onError(error);
@@ -77,7 +94,9 @@ export function createOutboxSender(context: ServiceContext, route: OutboxRoute):
 	}
 
 	function resumeSender(): void {
-		unsubscribe ??= journal.store.subscribe(() => void sendNextItem());
+		if (unsubscribe) return;
+		resumeCount += 1;
+		unsubscribe = journal.store.subscribe(() => void sendNextItem());
 		void sendNextItem();
 	}
 

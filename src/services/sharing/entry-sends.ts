@@ -1,91 +1,114 @@
 import type { Entry } from '@/domain/entry';
-import { createSharedEntry } from '@/domain/sharing/create-shared-entry';
+import { getAudienceChanges } from '@/domain/sharing/audience-changes';
 import { type Destination, isPerson, isSameDestination } from '@/domain/sharing/destination';
-import { findGrant, type Grant } from '@/domain/sharing/grant';
+import {
+	excludeGrants,
+	findGrant,
+	type Grant,
+	mergeGrants,
+	restrictGrant,
+} from '@/domain/sharing/grant';
+import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { enqueueMessage } from '@/services/message/append-message';
 import { enqueueItem, findItemEntryId } from '@/services/outbox/outbox-items';
 import type { Transaction } from '@/stores/transaction';
 
-/** Removes the unsent posts, updates and attachments of an entry for the destinations of `grants`. */
+/** Returns the unsent posts, updates and attachments of an entry for `destination`. */
+function findEntryItems(
+	transaction: Transaction,
+	entryId: string,
+	destination: Destination,
+): OutboxItem[] {
+	return transaction
+		.getRows('outbox')
+		.filter((item) => findItemEntryId(transaction, item) === entryId)
+		.filter((item) => isSameDestination(item.destination, destination));
+}
+
+/** Removes whatever is unsent of an entry for the destinations of `grants`. */
 export function cancelEntrySends(
 	transaction: Transaction,
 	entryId: string,
 	grants: readonly Grant[],
 ): void {
-	if (grants.length === 0) return;
-	for (const item of transaction.getRows('outbox')) {
-		if (findItemEntryId(transaction, item) !== entryId || !findGrant(grants, item.destination))
-			continue;
-		transaction.removeRow('outbox', item.id);
-		if (item.kind === 'message') transaction.removeRow('messages', item.recordId);
+	for (const { destination } of grants) {
+		for (const item of findEntryItems(transaction, entryId, destination)) {
+			transaction.removeRow('outbox', item.id);
+			if (item.kind === 'message') transaction.removeRow('messages', item.recordId);
+		}
 	}
 }
 
-function hasGrantedContentChanged(
-	transaction: Transaction,
-	savedEntry: Entry,
-	entry: Entry,
-	destination: Destination,
-): boolean {
-	const topic = transaction.getRow('topics', entry.topicId);
-	const savedContent = createSharedEntry(
-		{ ...savedEntry, revision: entry.revision },
-		topic,
-		destination,
-	);
-	return (
-		JSON.stringify(savedContent) !==
-		JSON.stringify(createSharedEntry(entry, topic, destination))
-	);
-}
-
-function enqueueEntrySend(
-	transaction: Transaction,
-	savedEntry: Entry | undefined,
-	entry: Entry,
-	grant: Grant,
-): void {
+/** Queues an attachment for a person, or a post for a community. */
+function enqueueEntry(transaction: Transaction, entryId: string, grant: Grant): void {
 	const { destination, destinationName } = grant;
-	// A data answer is queued as a whole, and gets no updates.
-	if (destination.kind === 'requester') return;
-
-	const isNewGrant = !savedEntry || !findGrant(savedEntry.grants, destination);
-	if (isNewGrant && isPerson(destination)) {
-		enqueueMessage(
-			transaction,
-			{ person: destination, name: destinationName },
-			{ text: '', entryId: entry.id },
-		);
-	} else if (
-		isNewGrant ||
-		hasGrantedContentChanged(transaction, savedEntry, entry, destination)
-	) {
-		enqueueItem(transaction, { kind: 'entry', recordId: entry.id, destination });
+	if (!isPerson(destination)) {
+		enqueueItem(transaction, { kind: 'entry', recordId: entryId, destination });
+		return;
 	}
+	// The new attachment supersedes an unsent attachment or update, failed ones included.
+	cancelEntrySends(transaction, entryId, [grant]);
+	enqueueMessage(
+		transaction,
+		{ person: destination, name: destinationName },
+		{ text: '', entryId },
+	);
+}
+
+function enqueueUpdate(transaction: Transaction, entryId: string, grant: Grant): void {
+	const { destination, sentAt } = grant;
+	// Only the user retries a failed first send, which then carries the current revision.
+	const hasFirstSendFailed =
+		sentAt === undefined &&
+		findEntryItems(transaction, entryId, destination).some(({ failure }) => failure);
+	if (hasFirstSendFailed) return;
+	enqueueItem(transaction, { kind: 'entry', recordId: entryId, destination });
 }
 
 /**
  * Stores the next revision of one of the user's entries and brings the outbox in line with its
  * grants: a new destination gets the entry, an existing one gets an update if its part changed, and
- * a removed one gets nothing more. A private entry keeps no grants.
+ * a removed one gets nothing more. A private entry keeps no grants. The destinations of
+ * `resentGrants` get the entry even if they already have it.
  */
-export function putOwnEntry(transaction: Transaction, content: Omit<Entry, 'revision'>): Entry {
+export function putOwnEntry(
+	transaction: Transaction,
+	content: Omit<Entry, 'revision'>,
+	resentGrants: readonly Grant[] = [],
+): Entry {
 	const savedEntry = transaction.findRow('entries', content.id);
-	const savedGrants = savedEntry?.grants ?? [];
 	const grants = (content.visibility === 'public' ? content.grants : []).map((grant) => ({
-		...grant,
-		sentAt: findGrant(savedGrants, grant.destination)?.sentAt,
+		...restrictGrant(grant, content),
+		sentAt: findGrant(savedEntry?.grants ?? [], grant.destination)?.sentAt,
 	}));
 	const entry = { ...content, grants, revision: (savedEntry?.revision ?? 0) + 1 };
-
 	transaction.putRow('entries', entry);
-	cancelEntrySends(
-		transaction,
-		entry.id,
-		savedGrants.filter(({ destination }) => !findGrant(grants, destination)),
+
+	const topic = transaction.getRow('topics', entry.topicId);
+	const { addedGrants, updatedGrants, removedGrants } = getAudienceChanges(
+		topic,
+		entry,
+		savedEntry,
 	);
-	for (const grant of grants) enqueueEntrySend(transaction, savedEntry, entry, grant);
+	cancelEntrySends(transaction, entry.id, removedGrants);
+	for (const grant of mergeGrants(addedGrants, resentGrants)) {
+		enqueueEntry(transaction, entry.id, grant);
+	}
+	for (const grant of excludeGrants(updatedGrants, resentGrants)) {
+		enqueueUpdate(transaction, entry.id, grant);
+	}
 	return entry;
+}
+
+/** Queues again whatever failed of an entry for `destination`. */
+export function requeueEntrySends(
+	transaction: Transaction,
+	entryId: string,
+	destination: Destination,
+): void {
+	for (const item of findEntryItems(transaction, entryId, destination)) {
+		if (item.failure) enqueueItem(transaction, item);
+	}
 }
 
 /** Stops sending an entry to one destination. */
@@ -100,7 +123,7 @@ export function revokeGrant(
 	putOwnEntry(transaction, { ...entry, grants });
 }
 
-/** Revokes a grant whose first send is cancelled, so that a later edit does not send the entry. */
+/** Revokes a grant whose first send was cancelled, so that a later edit does not send the entry. */
 export function revokeUnsentGrant(
 	transaction: Transaction,
 	entryId: string,
@@ -108,5 +131,10 @@ export function revokeUnsentGrant(
 ): void {
 	const entry = transaction.findRow('entries', entryId);
 	const grant = entry && findGrant(entry.grants, destination);
-	if (grant && grant.sentAt === undefined) revokeGrant(transaction, entry, destination);
+	if (!grant || grant.sentAt !== undefined) return;
+
+	const hasOtherAttachment = findEntryItems(transaction, entryId, destination).some(
+		({ kind }) => kind === 'message',
+	);
+	if (!hasOtherAttachment) revokeGrant(transaction, entry, destination);
 }

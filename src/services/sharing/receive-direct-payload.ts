@@ -26,6 +26,7 @@ function putReceivedEntry(
 	const savedEntry = transaction.findRow('entries', id);
 	if (savedEntry && savedEntry.revision >= sharedEntry.revision) return;
 
+	if (transaction.findRow('deletedEntries', id)) transaction.removeRow('deletedEntries', id);
 	transaction.putRow('entries', {
 		id,
 		topicId: RECEIVED_TOPIC_ID,
@@ -48,6 +49,17 @@ function putReceivedEntry(
 	});
 }
 
+/** An update brings back no entry that the user removed, and adds none that never arrived. */
+function updateReceivedEntry(
+	transaction: Transaction,
+	sender: Correspondent,
+	sharedEntry: SharedEntry,
+	photoFileName?: string,
+): void {
+	if (!transaction.findRow('entries', getLocalId(sender, sharedEntry.id))) return;
+	putReceivedEntry(transaction, sender, sharedEntry, photoFileName);
+}
+
 function putRecord(
 	transaction: Transaction,
 	sender: Correspondent,
@@ -55,15 +67,18 @@ function putRecord(
 	photoFileName?: string,
 ): void {
 	if (record.kind === 'entry-update') {
-		// An update brings back no entry that the user removed, and adds none that never arrived.
-		const isStored =
-			transaction.findRow('entries', getLocalId(sender, record.entry.id)) !== undefined;
-		if (isStored) putReceivedEntry(transaction, sender, record.entry, photoFileName);
+		updateReceivedEntry(transaction, sender, record.entry, photoFileName);
 		return;
 	}
 
 	const id = getLocalId(sender, record.messageId);
-	if (transaction.findRow('messages', id)) return;
+	if (transaction.findRow('messages', id)) {
+		// A payload is built at send time, so a repeated attachment may carry a later revision.
+		if (record.kind === 'attachment') {
+			updateReceivedEntry(transaction, sender, record.entry, photoFileName);
+		}
+		return;
+	}
 
 	const message = {
 		id,

@@ -1,7 +1,7 @@
 import type { Entry } from '@/domain/entry';
 import { SharingForbiddenError } from '@/domain/sharing/create-shared-entry';
 import type { Destination } from '@/domain/sharing/destination';
-import { findGrant, type Grant } from '@/domain/sharing/grant';
+import { type Grant, mergeGrants } from '@/domain/sharing/grant';
 import type { Visibility } from '@/domain/topic';
 import { abandonItems } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
@@ -31,7 +31,10 @@ export async function setEntryVisibility(
 	});
 }
 
-/** Adds `grants` to a public entry, replacing those for the same destinations, and queues it. */
+/**
+ * Adds `grants` to a public entry, replacing those for the same destinations, and queues it for
+ * each. A person who already has the entry gets another attachment.
+ */
 export async function shareEntry(
 	context: ServiceContext,
 	entryId: string,
@@ -44,10 +47,7 @@ export async function shareEntry(
 				`entry "${entryId}" cannot be shared while it is private`,
 			);
 		}
-		const otherGrants = entry.grants.filter(
-			({ destination }) => !findGrant(grants, destination),
-		);
-		putOwnEntry(transaction, { ...entry, grants: [...otherGrants, ...grants] });
+		putOwnEntry(transaction, { ...entry, grants: mergeGrants(entry.grants, grants) }, grants);
 	});
 }
 
