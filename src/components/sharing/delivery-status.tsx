@@ -12,15 +12,15 @@ import type { OutboxFailure } from '@/domain/sharing/outbox-item';
 
 const ICONS = { queued: Clock, sent: Check, delivered: CheckCheck, failed: CircleAlert };
 
-function describeFailure(failure: OutboxFailure | undefined): string {
-	if (!failure) return 'Not sent';
+function describeFailure(failedText: string, failure: OutboxFailure | undefined): string {
+	if (!failure) return failedText;
 	switch (failure.code) {
 		case 'expired':
-			return 'Not sent after 7 days';
+			return `${failedText} after 7 days`;
 		case 'too-large':
-			return 'Too large to send. Share it without the photo.';
+			return `${failedText}: too large. Try it without a photo.`;
 		case 'refused':
-			return `Not sent: ${failure.reason}`;
+			return `${failedText}: ${failure.reason}`;
 	}
 }
 
@@ -29,6 +29,8 @@ interface DeliveryStatusProps {
 	readonly failure?: OutboxFailure;
 	/** Says what a queued record is waiting for. */
 	readonly queuedText?: string;
+	/** Precedes the reason for `failure`. */
+	readonly failedText?: string;
 	/** Shown once the record is sent or delivered. */
 	readonly timeText?: string;
 }
@@ -38,6 +40,7 @@ export function DeliveryStatus({
 	state,
 	failure,
 	queuedText = 'Waiting to send',
+	failedText = 'Not sent',
 	timeText,
 }: DeliveryStatusProps): ReactNode {
 	const tone = state === 'failed' ? 'danger' : 'muted';
@@ -46,7 +49,7 @@ export function DeliveryStatus({
 		queued: queuedText,
 		sent: `Sent${timeSuffix}`,
 		delivered: `Delivered${timeSuffix}`,
-		failed: describeFailure(failure),
+		failed: describeFailure(failedText, failure),
 	};
 	return (
 		<View className="max-w-full shrink flex-row items-center gap-1">

@@ -1,0 +1,123 @@
+import Info from 'lucide-react-native/icons/info';
+import Send from 'lucide-react-native/icons/send';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+
+import { Section } from '@/components/layout/section';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import type { Entry } from '@/domain/entry';
+import { getAudienceChanges } from '@/domain/sharing/audience-changes';
+import type { ShareableEntry } from '@/domain/sharing/create-shared-entry';
+import { getDestinationKey } from '@/domain/sharing/destination';
+import { excludeGrants, type Grant, mergeGrants, restrictGrant } from '@/domain/sharing/grant';
+import type { Topic, Visibility } from '@/domain/topic';
+
+import { DestinationAvatar } from './destination-avatar';
+import { ShareSheet } from './share-sheet';
+import { describeGrant, joinGrantNames, SENT_COPIES_NOTICE } from './sharing-text';
+import { VisibilityControl } from './visibility-control';
+
+interface AudienceSectionProps {
+	readonly topic: Topic;
+	/** The editor's unsaved content. */
+	readonly entry: ShareableEntry;
+	readonly savedEntry?: Entry;
+	readonly onChange: (audience: Pick<Entry, 'visibility' | 'grants'>) => void;
+}
+
+/** The entry editor's visibility and recipients. Nothing is sent until the entry is saved. */
+export function AudienceSection({
+	topic,
+	entry,
+	savedEntry,
+	onChange,
+}: AudienceSectionProps): ReactNode {
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	const { visibility, grants } = entry;
+	const note = entry.rawText?.trim();
+	const content = { ...entry, rawText: note === '' ? undefined : note };
+	const { addedGrants, updatedGrants, removedGrants } = getAudienceChanges(
+		topic,
+		content,
+		savedEntry,
+	);
+
+	function changeVisibility(nextVisibility: Visibility): void {
+		// Switching back to Public before saving undoes the switch to Only me.
+		const savedGrants = savedEntry?.grants ?? [];
+		onChange({
+			visibility: nextVisibility,
+			grants: nextVisibility === 'public' ? savedGrants : [],
+		});
+	}
+
+	function addGrants(previewedGrants: readonly Grant[]): void {
+		setIsSheetOpen(false);
+		onChange({ visibility, grants: mergeGrants(grants, previewedGrants) });
+	}
+
+	function renderGrant(grant: Grant): ReactNode {
+		const { destination, destinationName } = grant;
+		return (
+			<ListRow
+				key={getDestinationKey(destination)}
+				title={destinationName}
+				description={describeGrant(restrictGrant(grant, content))}
+				leading={<DestinationAvatar destination={destination} name={destinationName} />}
+				trailing={
+					<IconButton
+						icon={X}
+						accessibilityLabel={`Remove ${destinationName}`}
+						onPress={() =>
+							onChange({ visibility, grants: excludeGrants(grants, [grant]) })
+						}
+					/>
+				}
+			/>
+		);
+	}
+
+	return (
+		<Section title="Who can see it">
+			<VisibilityControl visibility={visibility} onChange={changeVisibility} />
+			{visibility === 'public' && (
+				<ListGroup>
+					{grants.map(renderGrant)}
+					<ListRow
+						icon={UserRoundPlus}
+						title={grants.length === 0 ? 'Choose who gets it' : 'Add or change'}
+						description={
+							grants.length === 0 ? 'It goes only to those you pick.' : undefined
+						}
+						onPress={() => setIsSheetOpen(true)}
+					/>
+				</ListGroup>
+			)}
+			{addedGrants.length > 0 && (
+				<Notice icon={Send}>{`Saving sends it to ${joinGrantNames(addedGrants)}.`}</Notice>
+			)}
+			{updatedGrants.length > 0 && (
+				<Notice
+					icon={Send}
+				>{`Saving sends the update to ${joinGrantNames(updatedGrants)}.`}</Notice>
+			)}
+			{removedGrants.length > 0 && (
+				<Notice icon={Info}>
+					{`Saving stops sharing with ${joinGrantNames(removedGrants)}. ${SENT_COPIES_NOTICE}`}
+				</Notice>
+			)}
+			<ShareSheet
+				topic={topic}
+				entry={content}
+				confirmLabel="Send when I save"
+				isOpen={isSheetOpen}
+				onClose={() => setIsSheetOpen(false)}
+				onConfirm={addGrants}
+			/>
+		</Section>
+	);
+}

@@ -1,0 +1,22 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+
+interface FindPeopleButtonsProps {
+	readonly onNavigate: (href: Href) => void;
+}
+
+/** The next steps for a user who has nobody to write to or share with. */
+export function FindPeopleButtons({ onNavigate }: FindPeopleButtonsProps): ReactNode {
+	return (
+		<>
+			<Button label="Pair a phone" onPress={() => onNavigate('/people?section=nearby')} />
+			<Button
+				variant="secondary"
+				label="Join a community"
+				onPress={() => onNavigate('/join')}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,110 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import type { Grant } from '@/domain/sharing/grant';
+import { getItemState, type OutboxItem } from '@/domain/sharing/outbox-item';
+import { useUnsentItem } from '@/hooks/sharing/use-unsent-item';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useDialog } from '@/hooks/use-dialog';
+import { useFormatter } from '@/hooks/use-formatter';
+import { resendMessage } from '@/services/message/message-service';
+import { retryItem } from '@/services/outbox/outbox-service';
+import { stopSharingEntry } from '@/services/sharing/sharing-service';
+import type { DialogRequest } from '@/stores/dialog-store';
+
+import { DeliveryStatus } from './delivery-status';
+import { DestinationAvatar } from './destination-avatar';
+import { describeGrant, SENT_COPIES_NOTICE } from './sharing-text';
+import { useQueuedText } from './use-queued-text';
+
+function createStopDialog({ destinationName, sentAt }: Grant): DialogRequest {
+	if (sentAt === undefined) {
+		return {
+			title: `Cancel sending to ${destinationName}?`,
+			description:
+				'Tare stops trying to send it. A copy that is already on its way may still arrive.',
+			confirmLabel: 'Cancel sending',
+			cancelLabel: 'Keep it',
+		};
+	}
+	return {
+		title: `Stop sharing with ${destinationName}?`,
+		description: `Your later changes won’t be sent. ${SENT_COPIES_NOTICE}`,
+		confirmLabel: 'Stop sharing',
+	};
+}
+
+interface GrantRowProps {
+	readonly entryId: string;
+	readonly grant: Grant;
+}
+
+/** One recipient of an entry: what they get, when they got it, and what is still unsent. */
+export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
+	const { destination, destinationName, sentAt } = grant;
+	const services = useServices();
+	const showDialog = useDialog();
+	const formatter = useFormatter();
+	const currentTime = useCurrentTime();
+	const unsentItem = useUnsentItem(entryId, destination);
+	const queuedText = useQueuedText(destination);
+	const isSent = sentAt !== undefined;
+
+	const retryAction = useAsyncAction(
+		({ id, kind, recordId }: OutboxItem) =>
+			kind === 'message' ? resendMessage(services, recordId) : retryItem(services, id),
+		'Couldn’t send it again',
+	);
+	const stopAction = useAsyncAction(async () => {
+		if (await showDialog(createStopDialog(grant)))
+			await stopSharingEntry(services, entryId, destination);
+	}, 'Couldn’t stop sharing');
+
+	return (
+		<View className="flex-row items-start gap-3 py-3">
+			<DestinationAvatar destination={destination} name={destinationName} />
+			<View className="flex-1 items-start gap-0.5">
+				<Text variant="label" className="max-w-full">
+					{destinationName}
+				</Text>
+				<Text variant="small" tone="muted">
+					{describeGrant(grant)}
+				</Text>
+				{isSent && (
+					<DeliveryStatus
+						state={destination.kind === 'peer' ? 'delivered' : 'sent'}
+						timeText={`${formatter.formatRelativeDay(sentAt, currentTime)}, ${formatter.formatTime(sentAt)}`}
+					/>
+				)}
+				{unsentItem && (
+					<DeliveryStatus
+						state={getItemState(unsentItem)}
+						failure={unsentItem.failure}
+						queuedText={isSent ? 'Update waiting to send' : queuedText}
+						failedText={isSent ? 'Update not sent' : undefined}
+					/>
+				)}
+				{unsentItem?.failure && (
+					<Pill
+						icon={RotateCw}
+						label="Send again"
+						accessibilityLabel={`Send again to ${destinationName}`}
+						onPress={() => retryAction.run(unsentItem)}
+					/>
+				)}
+			</View>
+			<IconButton
+				icon={X}
+				accessibilityLabel={`${isSent ? 'Stop sharing with' : 'Cancel sending to'} ${destinationName}`}
+				onPress={stopAction.run}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,112 @@
+import Link from 'lucide-react-native/icons/link';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { SeparatedList } from '@/components/ui/list-group';
+import { SwitchRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { createSharedEntry, type ShareableEntry } from '@/domain/sharing/create-shared-entry';
+import { getDestinationKey } from '@/domain/sharing/destination';
+import { findGrant, type Grant } from '@/domain/sharing/grant';
+import { createGrant, type GrantOptions, type Recipient } from '@/domain/sharing/recipient';
+import type { Topic } from '@/domain/topic';
+
+import { OutgoingEntryCard } from './outgoing-entry-card';
+import { joinNames } from './sharing-text';
+
+export const SHARE_PREVIEW_TITLE = 'What they get';
+
+/** A part that the user has withheld from one of `recipients` starts switched off. */
+function getInitialOptions(entry: ShareableEntry, recipients: readonly Recipient[]): GrantOptions {
+	const grants = recipients.flatMap(
+		({ destination }) => findGrant(entry.grants, destination) ?? [],
+	);
+	return {
+		includesNote: grants.every((grant) => grant.includesNote),
+		includesPhoto: grants.every((grant) => grant.includesPhoto),
+	};
+}
+
+interface SharePreviewProps {
+	readonly topic: Topic;
+	readonly entry: ShareableEntry;
+	readonly recipients: readonly Recipient[];
+	readonly confirmLabel: string;
+	readonly isPending?: boolean;
+	readonly onConfirm: (grants: readonly Grant[]) => void;
+	readonly onBack: () => void;
+}
+
+/** Shows what `recipients` would receive, and produces the grants for exactly that. */
+export function SharePreview({
+	topic,
+	entry,
+	recipients,
+	confirmLabel,
+	isPending,
+	onConfirm,
+	onBack,
+}: SharePreviewProps): ReactNode {
+	const [options, setOptions] = useState(() => getInitialOptions(entry, recipients));
+	const grants = recipients.map((recipient) => createGrant(topic, entry, recipient, options));
+	const grantedEntry: ShareableEntry = { ...entry, visibility: 'public', grants };
+	const people = recipients.filter(({ post }) => !post);
+	// All people receive the same content, so the first represents them.
+	const previewedRecipients = [...people.slice(0, 1), ...recipients.filter(({ post }) => post)];
+
+	function renderRecipientPreview({ destination, name, post }: Recipient): ReactNode {
+		const outgoingEntry = createSharedEntry(grantedEntry, topic, destination);
+		return (
+			<View key={getDestinationKey(destination)} className="gap-2">
+				<Text variant="small" tone="muted">
+					{post
+						? `To everyone in ${name}, in the units of its ${post.topicName} topic`
+						: `To ${joinNames(people.map((person) => person.name))}`}
+				</Text>
+				<OutgoingEntryCard outgoingEntry={outgoingEntry} />
+				{post && outgoingEntry.photoFileName !== undefined && (
+					<Notice icon={Link}>{post.mediaNotice}</Notice>
+				)}
+			</View>
+		);
+	}
+
+	return (
+		<>
+			{previewedRecipients.map(renderRecipientPreview)}
+			<View className="gap-2">
+				<SeparatedList>
+					{entry.rawText !== undefined && (
+						<SwitchRow
+							title="Include the note"
+							isOn={options.includesNote}
+							onChange={(includesNote) => setOptions({ ...options, includesNote })}
+						/>
+					)}
+					{entry.photoFileName !== undefined && (
+						<SwitchRow
+							title="Include the photo"
+							isOn={options.includesPhoto}
+							onChange={(includesPhoto) => setOptions({ ...options, includesPhoto })}
+						/>
+					)}
+				</SeparatedList>
+				{entry.visibility === 'private' && (
+					<Notice icon={LockOpen}>
+						This entry is Only me. Once it’s Public, it goes only to the people you
+						pick.
+					</Notice>
+				)}
+				<Button
+					label={confirmLabel}
+					isPending={isPending}
+					onPress={() => onConfirm(grants)}
+				/>
+				<Button variant="ghost" label="Go back" onPress={onBack} />
+			</View>
+		</>
+	);
+}

@@ -1,0 +1,73 @@
+import { type Href, router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import type { ShareableEntry } from '@/domain/sharing/create-shared-entry';
+import { getDestinationKey } from '@/domain/sharing/destination';
+import type { Grant } from '@/domain/sharing/grant';
+import type { Topic } from '@/domain/topic';
+import { useRecipientOptions } from '@/hooks/sharing/use-recipient-options';
+
+import { RecipientPicker } from './recipient-picker';
+import { SHARE_PREVIEW_TITLE, SharePreview } from './share-preview';
+
+interface ShareSheetProps extends SheetControlProps {
+	readonly topic: Topic;
+	readonly entry: ShareableEntry;
+	readonly confirmLabel: string;
+	readonly isPending?: boolean;
+	/** Receives the grants that the user previewed. The caller closes the sheet. */
+	readonly onConfirm: (grants: readonly Grant[]) => void;
+}
+
+/** Two steps: the user picks recipients, then previews what they get. */
+export function ShareSheet({ isOpen, onClose, ...previewProps }: ShareSheetProps): ReactNode {
+	const options = useRecipientOptions(previewProps.topic);
+	const [selectedKeys, setSelectedKeys] = useState<readonly string[]>([]);
+	const [isPreviewing, setIsPreviewing] = useState(false);
+	const [wasOpen, setWasOpen] = useState(isOpen);
+
+	// Resets on opening rather than on closing, so the content is stable while it animates out.
+	if (isOpen !== wasOpen) setWasOpen(isOpen);
+	if (isOpen && !wasOpen) {
+		setSelectedKeys([]);
+		setIsPreviewing(false);
+	}
+
+	function toggleRecipient(destinationKey: string): void {
+		setSelectedKeys((keys) =>
+			keys.includes(destinationKey)
+				? keys.filter((key) => key !== destinationKey)
+				: [...keys, destinationKey],
+		);
+	}
+
+	function handleNavigate(href: Href): void {
+		onClose();
+		router.push(href);
+	}
+
+	return (
+		<>
+			<Sheet title="Share with" isOpen={isOpen && !isPreviewing} onClose={onClose}>
+				<RecipientPicker
+					options={options}
+					grants={previewProps.entry.grants}
+					selectedKeys={selectedKeys}
+					onToggle={toggleRecipient}
+					onContinue={() => setIsPreviewing(true)}
+					onNavigate={handleNavigate}
+				/>
+			</Sheet>
+			<Sheet title={SHARE_PREVIEW_TITLE} isOpen={isOpen && isPreviewing} onClose={onClose}>
+				<SharePreview
+					{...previewProps}
+					recipients={options.filter(({ destination }) =>
+						selectedKeys.includes(getDestinationKey(destination)),
+					)}
+					onBack={() => setIsPreviewing(false)}
+				/>
+			</Sheet>
+		</>
+	);
+}

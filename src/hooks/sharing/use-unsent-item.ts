@@ -1,0 +1,18 @@
+import { type Destination, isSameDestination } from '@/domain/sharing/destination';
+import type { OutboxItem } from '@/domain/sharing/outbox-item';
+import { useJournal } from '@/hooks/use-journal';
+
+/** Returns the oldest unsent attachment, post, update or answer that takes an entry to `destination`. */
+export function useUnsentItem(entryId: string, destination: Destination): OutboxItem | undefined {
+	const outbox = useJournal((state) => state.outbox);
+	const messages = useJournal((state) => state.messages);
+
+	function carriesEntry({ kind, recordId }: OutboxItem): boolean {
+		if (kind === 'message') return messages.get(recordId)?.entryId === entryId;
+		return kind === 'answer' || (kind === 'entry' && recordId === entryId);
+	}
+
+	return [...outbox.values()]
+		.filter((item) => isSameDestination(item.destination, destination) && carriesEntry(item))
+		.sort((left, right) => left.sequence - right.sequence)[0];
+}
