@@ -1,3 +1,4 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { TOPIC_COLORS, type TopicColor } from '@tare/protocol/topic-appearance';
 
 function selectColor(colorKey: string): TopicColor {
-	const checksum = [...colorKey].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+	const checksum = utf8ToBytes(colorKey).reduce((sum, byte) => sum + byte, 0);
 	return TOPIC_COLORS[checksum % TOPIC_COLORS.length] ?? 'slate';
 }
 

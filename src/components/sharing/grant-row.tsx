@@ -21,19 +21,16 @@ import type { DialogRequest } from '@/stores/dialog-store';
 
 import { DeliveryStatus } from './delivery-status';
 import { DestinationAvatar } from './destination-avatar';
-import { describeGrant, SENT_COPIES_NOTICE } from './sharing-text';
+import {
+	CANCEL_SEND_DIALOG,
+	describeGrant,
+	formatDayAndTime,
+	SENT_COPIES_NOTICE,
+} from './sharing-text';
 import { useQueuedText } from './use-queued-text';
 
 function createStopDialog({ destinationName, sentAt }: Grant): DialogRequest {
-	if (sentAt === undefined) {
-		return {
-			title: `Cancel sending to ${destinationName}?`,
-			description:
-				'Tare stops trying to send it. A copy that is already on its way may still arrive.',
-			confirmLabel: 'Cancel sending',
-			cancelLabel: 'Keep it',
-		};
-	}
+	if (sentAt === undefined) return CANCEL_SEND_DIALOG;
 	return {
 		title: `Stop sharing with ${destinationName}?`,
 		description: `Your later changes won’t be sent. ${SENT_COPIES_NOTICE}`,
@@ -80,7 +77,7 @@ export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
 				{isSent && (
 					<DeliveryStatus
 						state={destination.kind === 'peer' ? 'delivered' : 'sent'}
-						timeText={`${formatter.formatRelativeDay(sentAt, currentTime)}, ${formatter.formatTime(sentAt)}`}
+						timeText={formatDayAndTime(formatter, sentAt, currentTime)}
 					/>
 				)}
 				{unsentItem && (

@@ -20,7 +20,7 @@ export class SharingForbiddenError extends Error {
 }
 
 /** Keeps the names, types and units of `fieldIds`. Limits and aliases stay on the phone. */
-function restrictTopic(topic: TopicSnapshot, fieldIds: readonly string[]): TopicSnapshot {
+export function restrictTopic(topic: TopicSnapshot, fieldIds: readonly string[]): TopicSnapshot {
 	const fields = getVisibleFields(topic)
 		.filter(({ id }) => fieldIds.includes(id))
 		.map(({ id, name, type, unit }) => ({

@@ -1,10 +1,10 @@
 import { ValidationError } from '@/domain/errors';
 import { isUnsent, type Message } from '@/domain/message';
 import { findGrant } from '@/domain/sharing/grant';
-import { enqueueItem } from '@/services/outbox/outbox-items';
+import { enqueueItem, findItemEntryId } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
-import { requeueEntrySends, revokeUnsentGrant } from '@/services/sharing/entry-sends';
+import { requeueEntrySends, revokeGrant } from '@/services/sharing/entry-sends';
 import type { Transaction } from '@/stores/transaction';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 
@@ -39,19 +39,17 @@ export async function resendMessage(context: ServiceContext, messageId: string):
 	});
 }
 
+/** Removing an unsent attachment revokes its grant, so that no later edit sends what it held. */
 function removeMessages(transaction: Transaction, messages: readonly Message[]): void {
 	const messageIds = new Set(messages.map(({ id }) => id));
-	transaction.removeMatchingRows(
-		'outbox',
-		({ kind, recordId }) => kind === 'message' && messageIds.has(recordId),
-	);
-	for (const { id, conversationId, direction, entryId } of messages) {
-		transaction.removeRow('messages', id);
-		if (entryId && direction === 'outgoing') {
-			const { person } = transaction.getRow('conversations', conversationId);
-			revokeUnsentGrant(transaction, entryId, person);
-		}
+	for (const item of transaction.getRows('outbox')) {
+		if (item.kind !== 'message' || !messageIds.has(item.recordId)) continue;
+		const entryId = findItemEntryId(transaction, item);
+		const entry = entryId ? transaction.findRow('entries', entryId) : undefined;
+		if (entry) revokeGrant(transaction, entry, item.destination);
+		transaction.removeRow('outbox', item.id);
 	}
+	for (const messageId of messageIds) transaction.removeRow('messages', messageId);
 }
 
 /** Removes a queued or failed message. Resolves to false if it has been sent in the meantime. */

@@ -5,7 +5,7 @@ import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 
 import { isItemExpired } from './outbox-expiry';
-import { completeItem, failItem } from './outbox-items';
+import { abandonItems, completeItem, failItem } from './outbox-items';
 
 /** `sent`: a community service stored the record. `delivered`: the recipient's phone did. */
 export type SendResult = 'sent' | 'delivered' | OutboxFailure;

@@ -122,19 +122,3 @@ export function revokeGrant(
 	);
 	putOwnEntry(transaction, { ...entry, grants });
 }
-
-/** Revokes a grant whose first send was cancelled, so that a later edit does not send the entry. */
-export function revokeUnsentGrant(
-	transaction: Transaction,
-	entryId: string,
-	destination: Destination,
-): void {
-	const entry = transaction.findRow('entries', entryId);
-	const grant = entry && findGrant(entry.grants, destination);
-	if (!grant || grant.sentAt !== undefined) return;
-
-	const hasOtherAttachment = findEntryItems(transaction, entryId, destination).some(
-		({ kind }) => kind === 'message',
-	);
-	if (!hasOtherAttachment) revokeGrant(transaction, entry, destination);
-}

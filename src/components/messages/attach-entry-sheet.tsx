@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+
+import { SHARE_PREVIEW_TITLE, SharePreview } from '@/components/sharing/share-preview';
+import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import type { Grant } from '@/domain/sharing/grant';
+import type { Contact } from '@/hooks/messages/use-contact';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useJournal } from '@/hooks/use-journal';
+import { setEntryVisibility, shareEntry } from '@/services/sharing/sharing-service';
+
+import { EntryPicker } from './entry-picker';
+
+interface AttachEntrySheetProps extends SheetControlProps {
+	readonly contact: Contact;
+}
+
+/** Two steps: the user picks an entry, then previews what `contact` gets. */
+export function AttachEntrySheet({ contact, isOpen, onClose }: AttachEntrySheetProps): ReactNode {
+	const services = useServices();
+	const [selectedEntryId, setSelectedEntryId] = useState<string>();
+	const [isPreviewing, setIsPreviewing] = useState(false);
+	const entry = useJournal((state) =>
+		selectedEntryId ? state.entries.get(selectedEntryId) : undefined,
+	);
+	const topic = useJournal((state) => entry && state.topics.get(entry.topicId));
+
+	function selectEntry(entryId: string): void {
+		setSelectedEntryId(entryId);
+		setIsPreviewing(true);
+	}
+
+	function closePreview(): void {
+		onClose();
+		setIsPreviewing(false);
+	}
+
+	const sendAction = useAsyncAction(async (entryId: string, grants: readonly Grant[]) => {
+		if (entry?.visibility === 'private') await setEntryVisibility(services, entryId, 'public');
+		await shareEntry(services, entryId, grants);
+		closePreview();
+		services.adapters.haptics.playEffect('success');
+	}, 'Couldn’t share the entry');
+
+	return (
+		<>
+			<Sheet title="Attach an entry" isOpen={isOpen && !isPreviewing} onClose={onClose}>
+				<EntryPicker onSelect={selectEntry} />
+			</Sheet>
+			<Sheet
+				title={SHARE_PREVIEW_TITLE}
+				isOpen={isOpen && isPreviewing}
+				onClose={closePreview}
+			>
+				{entry && topic && (
+					<SharePreview
+						key={entry.id}
+						topic={topic}
+						entry={entry}
+						recipients={[{ destination: contact.person, name: contact.name }]}
+						confirmLabel={
+							entry.visibility === 'private' ? 'Make it Public and send' : 'Send'
+						}
+						isPending={sendAction.isPending}
+						onConfirm={(grants) => sendAction.run(entry.id, grants)}
+						onBack={() => setIsPreviewing(false)}
+					/>
+				)}
+			</Sheet>
+		</>
+	);
+}

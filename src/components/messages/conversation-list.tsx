@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+
+import { FindPeopleButtons } from '@/components/sharing/find-people-buttons';
+import { ListGroup } from '@/components/ui/list-group';
+import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
+import { useConversationSummaries } from '@/hooks/messages/use-messages';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useJournal } from '@/hooks/use-journal';
+
+import { ConversationRow } from './conversation-row';
+
+/** Its parent scrolls, and has the screen's padding. */
+export function ConversationList(): ReactNode {
+	const currentTime = useCurrentTime();
+	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
+	const summaries = useConversationSummaries();
+
+	if (!isFullyLoaded) return <LoadingMessage label="Loading messages…" />;
+	if (summaries.length === 0) {
+		return (
+			<StateMessage
+				icon={MessageCircle}
+				title="No messages yet"
+				description="Write to someone you’ve paired with in Nearby, or to a member of a community."
+			>
+				<FindPeopleButtons onNavigate={(href) => router.navigate(href)} />
+			</StateMessage>
+		);
+	}
+	return (
+		<ListGroup>
+			{summaries.map((summary) => (
+				<ConversationRow
+					key={summary.conversation.id}
+					{...summary}
+					currentTime={currentTime}
+				/>
+			))}
+		</ListGroup>
+	);
+}

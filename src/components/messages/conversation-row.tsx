@@ -1,0 +1,88 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DeliveryStatus } from '@/components/sharing/delivery-status';
+import { CountBadge } from '@/components/ui/count-badge';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { isUnsent, type Message } from '@/domain/message';
+import { useContact } from '@/hooks/messages/use-contact';
+import type { ConversationSummary } from '@/hooks/messages/use-messages';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+import type { JournalState } from '@/stores/journal-state';
+import { findEntryTopic } from '@/stores/selectors';
+
+import { Avatar } from './avatar';
+import { openConversation } from './open-conversation';
+
+function summarizeMessage(state: JournalState, { direction, text, entryId }: Message): string {
+	const prefix = direction === 'outgoing' ? 'You: ' : '';
+	if (entryId === undefined) return prefix + text;
+	const entry = state.entries.get(entryId);
+	const topic = entry && findEntryTopic(state, entry);
+	return prefix + (topic ? `${topic.name} entry` : 'An entry');
+}
+
+interface ConversationRowProps extends ConversationSummary {
+	readonly currentTime: number;
+}
+
+export function ConversationRow({
+	conversation,
+	lastMessage,
+	currentTime,
+}: ConversationRowProps): ReactNode {
+	const { person, unreadCount } = conversation;
+	const { createdAt, state: messageState } = lastMessage;
+	const formatter = useFormatter();
+	const { name = conversation.name, communityName } = useContact(person) ?? {};
+	const summaryText = useJournal((state) => summarizeMessage(state, lastMessage));
+	const timeText = isSameDay(createdAt, currentTime)
+		? formatter.formatTime(createdAt)
+		: formatter.formatRelativeDay(createdAt, currentTime);
+
+	return (
+		<Touchable
+			aria-label={
+				unreadCount > 0
+					? `${name}, ${unreadCount} unread, ${timeText}, ${summaryText}`
+					: undefined
+			}
+			onPress={() => openConversation(person)}
+			className="flex-row items-center gap-3 py-3"
+		>
+			<Avatar name={name} colorKey={person.publicKey} />
+			<View className="flex-1">
+				<View className="flex-row items-center gap-2">
+					<Text variant="label" numberOfLines={1} className="flex-1">
+						{name}
+						{communityName !== undefined && (
+							<Text variant="unit" tone="muted">{` · ${communityName}`}</Text>
+						)}
+					</Text>
+					<Text variant="caption" tone="muted">
+						{timeText}
+					</Text>
+				</View>
+				<View className="flex-row items-center gap-2">
+					<Text
+						variant="small"
+						tone={unreadCount > 0 ? 'foreground' : 'muted'}
+						numberOfLines={1}
+						className="flex-1"
+					>
+						{summaryText}
+					</Text>
+					<CountBadge count={unreadCount} />
+				</View>
+				{isUnsent(lastMessage) && (
+					<View className="pt-0.5">
+						<DeliveryStatus state={messageState} />
+					</View>
+				)}
+			</View>
+		</Touchable>
+	);
+}

@@ -1,0 +1,76 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { TextInput } from '@/components/ui/text-input';
+import type { Contact } from '@/hooks/messages/use-contact';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
+import { sendTextMessage } from '@/services/message/message-service';
+import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
+
+import { AttachEntrySheet } from './attach-entry-sheet';
+
+interface MessageComposerProps {
+	readonly contact: Contact;
+}
+
+export function MessageComposer({ contact }: MessageComposerProps): ReactNode {
+	const services = useServices();
+	const formatter = useFormatter();
+	const [text, setText] = useState('');
+	const [isAttaching, setIsAttaching] = useState(false);
+	const textLength = text.trim().length;
+	const isTooLong = textLength > MAX_TEXT_LENGTH;
+	useDiscardGuard({ hasUnsavedChanges: textLength > 0, title: 'Discard this message?' });
+
+	const sendAction = useAsyncAction(async () => {
+		await sendTextMessage(services, contact, text);
+		setText('');
+		services.adapters.haptics.playEffect('selection');
+	}, 'Couldn’t send the message');
+
+	return (
+		<View className="gap-1 py-2 pr-4 pl-1">
+			{isTooLong && (
+				<Text role="alert" variant="caption" tone="danger" className="pl-16">
+					{`Use ${formatter.formatNumber(MAX_TEXT_LENGTH)} characters or fewer.`}
+				</Text>
+			)}
+			<View className="flex-row items-end">
+				<IconButton
+					icon={Paperclip}
+					accessibilityLabel="Attach an entry"
+					onPress={() => setIsAttaching(true)}
+				/>
+				<View className="mr-2 min-h-11 flex-1 justify-center rounded-[22px] bg-surface shadow-surface">
+					<TextInput
+						multiline
+						aria-label="Message"
+						placeholder="Message"
+						value={text}
+						onChangeText={setText}
+						className="max-h-32 px-4 py-3 font-normal"
+					/>
+				</View>
+				<IconButton
+					variant="primary"
+					icon={ArrowUp}
+					accessibilityLabel="Send message"
+					isDisabled={textLength === 0 || isTooLong}
+					onPress={sendAction.run}
+				/>
+			</View>
+			<AttachEntrySheet
+				contact={contact}
+				isOpen={isAttaching}
+				onClose={() => setIsAttaching(false)}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,61 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+
+import type { Message } from '@/domain/message';
+import type { Contact } from '@/hooks/messages/use-contact';
+import { useCurrentTime } from '@/hooks/use-current-time';
+
+import { MessageItem } from './message-item';
+import { createMessageRows, type MessageRow } from './message-rows';
+
+/** Within this many points of the end, the list follows new messages and the keyboard. */
+const END_THRESHOLD = 80;
+
+interface MessageListProps {
+	readonly contact: Contact;
+	/** Oldest first. */
+	readonly messages: readonly Message[];
+}
+
+/** Opens at the newest message, and stays there until the user scrolls back. */
+export function MessageList({ contact, messages }: MessageListProps): ReactNode {
+	const currentTime = useCurrentTime();
+	const listRef = useRef<FlashListRef<MessageRow>>(null);
+	const isAtEndRef = useRef(true);
+	const lastOutgoingId = messages.findLast(({ direction }) => direction === 'outgoing')?.id;
+
+	// Sending returns to the end from any position, once the content has grown.
+	useEffect(() => {
+		isAtEndRef.current = true;
+	}, [lastOutgoingId]);
+
+	function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+		const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+		isAtEndRef.current =
+			contentSize.height - layoutMeasurement.height - contentOffset.y < END_THRESHOLD;
+	}
+
+	function handleResize(): void {
+		if (isAtEndRef.current) listRef.current?.scrollToEnd({ animated: false });
+	}
+
+	return (
+		<View className="flex-1" onLayout={handleResize}>
+			<FlashList
+				ref={listRef}
+				data={createMessageRows(messages)}
+				renderItem={({ item }) => (
+					<MessageItem {...item} contact={contact} currentTime={currentTime} />
+				)}
+				keyExtractor={({ message }) => message.id}
+				getItemType={({ message }) => (message.entryId ? 'attachment' : 'text')}
+				maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+				onScroll={handleScroll}
+				onContentSizeChange={handleResize}
+				keyboardDismissMode="interactive"
+				keyboardShouldPersistTaps="handled"
+			/>
+		</View>
+	);
+}

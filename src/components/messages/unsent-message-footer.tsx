@@ -1,0 +1,82 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DeliveryStatus } from '@/components/sharing/delivery-status';
+import { CANCEL_SEND_DIALOG } from '@/components/sharing/sharing-text';
+import { useQueuedText } from '@/components/sharing/use-queued-text';
+import { Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { Message } from '@/domain/message';
+import { findGrant } from '@/domain/sharing/grant';
+import type { Contact } from '@/hooks/messages/use-contact';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useBanner } from '@/hooks/use-banner';
+import { useDialog } from '@/hooks/use-dialog';
+import { useJournal } from '@/hooks/use-journal';
+import { cancelMessage, resendMessage } from '@/services/message/message-service';
+
+const CANCEL_ATTACHMENT_DIALOG = {
+	...CANCEL_SEND_DIALOG,
+	description: `This stops sharing the entry with them. ${CANCEL_SEND_DIALOG.description}`,
+};
+
+interface UnsentMessageFooterProps {
+	readonly message: Message;
+	readonly contact: Contact;
+}
+
+/** The state of a queued or failed message, with the controls to cancel it or send it again. */
+export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterProps): ReactNode {
+	const { id, entryId, state } = message;
+	const services = useServices();
+	const showBanner = useBanner();
+	const showDialog = useDialog();
+	const queuedText = useQueuedText(contact.person);
+	const outbox = useJournal((journalState) => journalState.outbox);
+	const item = [...outbox.values()].find(({ recordId }) => recordId === id);
+	const isGranted = useJournal(
+		({ entries }) =>
+			!entryId || findGrant(entries.get(entryId)?.grants ?? [], contact.person) !== undefined,
+	);
+
+	const resendAction = useAsyncAction(
+		() => resendMessage(services, id),
+		'Couldn’t send it again',
+	);
+	const cancelAction = useAsyncAction(async () => {
+		if (!(await showDialog(entryId && item ? CANCEL_ATTACHMENT_DIALOG : CANCEL_SEND_DIALOG)))
+			return;
+		if (!(await cancelMessage(services, id))) showBanner({ title: 'It had already been sent' });
+	}, 'Couldn’t cancel the message');
+
+	if (state === 'queued') {
+		return (
+			<View className="-my-3 max-w-full flex-row items-center gap-2">
+				<DeliveryStatus state={state} queuedText={queuedText} />
+				<Touchable
+					aria-label="Cancel sending"
+					onPress={() => cancelAction.run()}
+					className="min-h-11 min-w-11 items-end justify-center"
+				>
+					<Text variant="smallLabel" className="text-xs">
+						Cancel
+					</Text>
+				</Touchable>
+			</View>
+		);
+	}
+	return (
+		<>
+			<DeliveryStatus state={state} failure={item?.failure} />
+			<View className="max-w-full flex-row flex-wrap justify-end gap-x-2">
+				<Pill label="Remove" onPress={cancelAction.run} />
+				{contact.reachability === 'reachable' && isGranted && (
+					<Pill icon={RotateCw} label="Send again" onPress={resendAction.run} />
+				)}
+			</View>
+		</>
+	);
+}
