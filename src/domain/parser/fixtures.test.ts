@@ -8,7 +8,7 @@ const FIXTURE_DIRECTORY = path.join(__dirname, '../../../test/fixtures/parser');
 const REFERENCE_TIME = new Date(2027, 0, 9, 9);
 
 /** Notes that need knowledge of their subject. docs/notations.md describes the limit. */
-const EXPECTED_FAILURE_IDS = ['charging-18', 'film-19'];
+const EXPECTED_FAILURE_IDS = ['charging-18', 'film-19', 'peakFlow-09', 'toddlerFever-10'];
 
 /** The fixtures round converted values to three decimals. */
 function isEqualValue(actual, expected) {

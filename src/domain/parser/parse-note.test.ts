@@ -53,6 +53,7 @@ describe('labels', () => {
 		['no milk or sugar', { milk: false, sugar: false }],
 		['milk no sugar', { milk: true, sugar: false }],
 		['sugar-free', { sugar: false }],
+		['grind 11 yesterday, grind 12 today', { grind: 12 }],
 	])('reads "%s"', (text, expected) => {
 		expect(parseText(text, brewFields).values).toEqual(expected);
 	});
@@ -117,6 +118,10 @@ describe('ambiguous text', () => {
 		'up at 3 in the morning',
 		'need milk',
 		'bean was stale',
+		"I'll use 18g and grind 12",
+		'grind 12 last week',
+		'grind 11 or 12',
+		'grind 11, grind 12',
 	])('reads no value from "%s"', (text) => {
 		expect(parseText(text, brewFields).values).toEqual({});
 	});

@@ -7,6 +7,7 @@ import { readTerms } from './note/read-terms';
 import type { ParseOptions } from './parse-result';
 import { tokenizeText } from './readers/tokenize-text';
 import { classifyLines } from './screenshot/classify-lines';
+import { isMuchTaller } from './screenshot/frame-geometry';
 import { listStatements, type Statement } from './screenshot/list-statements';
 import { removeStatusBar } from './screenshot/remove-status-bar';
 
@@ -14,13 +15,10 @@ export interface ParsedScreenshot {
 	readonly values: FieldValues;
 }
 
-/** A screen's main value is at least this much taller than every other line. */
-const MAIN_VALUE_HEIGHT_RATIO = 1.3;
-
 /** Orders statements from the most to the least reliable. */
 function compareStatements(first: Statement, second: Statement): number {
-	const heightRatio = first.frame.height / second.frame.height;
-	const differsInSize = Math.max(heightRatio, 1 / heightRatio) >= MAIN_VALUE_HEIGHT_RATIO;
+	const differsInSize =
+		isMuchTaller(first.frame, second.frame) || isMuchTaller(second.frame, first.frame);
 	return (
 		Math.sign(second.labelWordCount) - Math.sign(first.labelWordCount) ||
 		first.unknownWordCount - second.unknownWordCount ||
@@ -34,18 +32,19 @@ function compareStatements(first: Statement, second: Statement): number {
 function isReliable(
 	statement: Statement,
 	lines: readonly RecognizedLine[],
+	hasLabels: boolean,
 	{ isEnglish }: NoteContext,
 ): boolean {
 	const isMainValue = lines.every(
-		(other) =>
-			other.frame === statement.frame ||
-			statement.frame.height >= MAIN_VALUE_HEIGHT_RATIO * other.frame.height,
+		(other) => other.frame === statement.frame || isMuchTaller(statement.frame, other.frame),
 	);
 	if (statement.labelWordCount > 0 || isMainValue) return true;
 	// A number with neither label nor unit is typically an axis tick or a time of day.
 	if (/^-?\d+(?:[.,:]\d+)?$/.test(statement.text)) return false;
 
-	return statement.unknownWordCount === 0 || !isEnglish;
+	if (statement.unknownWordCount === 0) return true;
+	// Many measurements share "%", so it needs a label on a screen whose other labels match.
+	return !isEnglish && !(hasLabels && statement.text.endsWith('%'));
 }
 
 /** Reads the values of the visible `fields` from the recognised lines of a screenshot. */
@@ -59,8 +58,9 @@ export function parseScreenshot(
 		classifyLines(removeStatusBar(lines), context),
 		options.locale,
 	);
+	const hasLabels = statements.some(({ labelWordCount }) => labelWordCount > 0);
 	const reliableStatements = statements.filter((statement) =>
-		isReliable(statement, lines, context),
+		isReliable(statement, lines, hasLabels, context),
 	);
 
 	const values: Record<string, FieldValue> = {};

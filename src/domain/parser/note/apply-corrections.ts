@@ -1,29 +1,38 @@
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
-import { getTypedNumber, isBareNumber, type QuantityTerm, type Term } from './term';
+import { measurePastMarker } from './ignore-other-occasions';
+import { getTypedNumber, isBareNumber, isContentWord, type QuantityTerm, type Term } from './term';
 
-const CORRECTION_WORDS = createWordSet('actually sorry correction mean make wait oops rather no');
-const CORRECTION_FILLERS = createWordSet(', . - — ( : … i that it was or');
+const CORRECTION_WORDS = createWordSet(
+	'actually sorry correction mean meant make scratch wait oops typo rather',
+);
+const CORRECTION_FILLERS = createWordSet(', . - — ( : … * i that it was or no');
 const MAX_GAP_TERM_COUNT = 6;
 
-/** Returns the index of the quantity that replaces the one at `index`, if there is one. */
-function findReplacementIndex(terms: readonly Term[], index: number): number | undefined {
-	const isLabelledChange =
-		terms[index - 1]?.kind === 'word' &&
-		getText(terms, index - 1) === 'from' &&
-		getText(terms, index + 1) === 'to' &&
-		terms
-			.slice(Math.max(index - 4, 0), index)
-			.some((term) => term.kind === 'label' && !term.value.isPartial);
-	if (isLabelledChange) return index + 2;
+/** Returns the index of the "to" if "from 12 to 11" starts at `index` and follows a label. */
+function findChangeTarget(terms: readonly Term[], index: number): number | undefined {
+	if (getText(terms, index) !== 'from' || terms[index + 1]?.kind !== 'quantity') return undefined;
+	const toIndex = index + 2 + measurePastMarker(terms, index + 2, true);
+	const isLabelled = terms
+		.slice(Math.max(index - 3, 0), index)
+		.some((term) => term.kind === 'label' && !term.value.isPartial);
+	return isLabelled && getText(terms, toIndex) === 'to' ? toIndex : undefined;
+}
 
-	let hasCorrectionWord = false;
-	for (let gapIndex = index + 1; gapIndex <= index + MAX_GAP_TERM_COUNT + 1; gapIndex += 1) {
-		const text = getText(terms, gapIndex);
-		if (CORRECTION_WORDS.has(text))
-			hasCorrectionWord ||= text !== 'no' || getText(terms, gapIndex + 1) === ',';
-		else if (!CORRECTION_FILLERS.has(text)) return hasCorrectionWord ? gapIndex : undefined;
+/** Returns the index after a phrase such as ", actually", "no, wait" or " *". */
+function findCorrectionEnd(terms: readonly Term[], startIndex: number): number | undefined {
+	let isCorrection = false;
+	for (let index = startIndex; index <= startIndex + MAX_GAP_TERM_COUNT; index += 1) {
+		const text = getText(terms, index);
+		if (!CORRECTION_WORDS.has(text) && !CORRECTION_FILLERS.has(text))
+			return isCorrection ? index : undefined;
+		const isAsterisk =
+			text === '*' && !terms[index]?.isAttached && terms[index + 1]?.isAttached === true;
+		isCorrection ||=
+			CORRECTION_WORDS.has(text) ||
+			isAsterisk ||
+			(text === 'no' && getText(terms, index + 1) === ',');
 	}
 	return undefined;
 }
@@ -43,21 +52,38 @@ function inheritUnit(original: QuantityTerm, replacement: QuantityTerm): Quantit
 	return hasSameDimension || isBareNumber(original) ? replacement : undefined;
 }
 
-/** Keeps only the final value of "5, actually 6" and of "grind from 12 to 11". */
+/** In "8 jars, actually 2 lids", the second number has a subject of its own. */
+function hasOwnSubject(
+	terms: readonly Term[],
+	index: number,
+	originalLabel: Term | undefined,
+): boolean {
+	const nextTerm = terms[index + 1];
+	if (originalLabel && nextTerm?.kind === 'label') return nextTerm.text !== originalLabel.text;
+	return isBareNumber(terms[index]) && isContentWord(nextTerm);
+}
+
+/** Keeps only the final value of "8 jars, actually 7" and of "grind from 12 to 11". */
 export function applyCorrections(terms: readonly Term[]): Term[] {
-	let nextIndex = 0;
 	const correctedTerms: Term[] = [];
+	let nextIndex = 0;
 	terms.forEach((term, index) => {
+		if (term.kind === 'word') nextIndex = findChangeTarget(terms, index) ?? nextIndex;
 		if (index < nextIndex) return;
-		const replacementIndex =
-			term.kind === 'quantity' ? findReplacementIndex(terms, index) : undefined;
-		const replacement = replacementIndex === undefined ? undefined : terms[replacementIndex];
+		correctedTerms.push(term);
+		if (term.kind !== 'quantity') return;
+
+		const label = terms[index + 1]?.kind === 'label' ? terms[index + 1] : undefined;
+		const replacementIndex = findCorrectionEnd(terms, index + (label ? 2 : 1));
+		if (replacementIndex === undefined || hasOwnSubject(terms, replacementIndex, label)) return;
+		const replacement = terms[replacementIndex];
 		const correction =
-			term.kind === 'quantity' && replacement?.kind === 'quantity'
-				? inheritUnit(term, replacement)
-				: undefined;
-		if (correction && replacementIndex !== undefined) nextIndex = replacementIndex + 1;
-		correctedTerms.push(correction ?? term);
+			replacement?.kind === 'quantity' ? inheritUnit(term, replacement) : undefined;
+		if (!correction) return;
+
+		correctedTerms[correctedTerms.length - 1] = correction;
+		if (label) correctedTerms.push(label);
+		nextIndex = replacementIndex + 1;
 	});
 	return correctedTerms;
 }

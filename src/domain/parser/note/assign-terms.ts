@@ -1,4 +1,5 @@
 import { applyCorrections } from './apply-corrections';
+import { assignByLimits } from './assign-by-limits';
 import { assignByUnit, assignByUnitAndOrder } from './assign-by-unit';
 import { assignProducts } from './assign-products';
 import { assignRuns } from './assign-runs';
@@ -11,6 +12,7 @@ import { bindLabels } from './bind-labels';
 import { bindZeros } from './bind-zeros';
 import { extractTextValues } from './extract-text-values';
 import { ignoreDistractors } from './ignore-distractors';
+import { ignoreOtherOccasions } from './ignore-other-occasions';
 import { listUnitQuantities } from './list-unit-quantities';
 import type { NoteContext } from './note-context';
 import type { Term } from './term';
@@ -23,7 +25,10 @@ export function assignTerms(
 ): Assignment[] {
 	const assignments = new Assignments();
 	const termsOutsideText = extractTextValues(allTerms, note, context, assignments);
-	const terms = ignoreDistractors(applyCorrections(termsOutsideText), context);
+	const terms = ignoreDistractors(
+		ignoreOtherOccasions(applyCorrections(termsOutsideText)),
+		context,
+	);
 
 	bindBooleans(terms, assignments);
 	bindDates(terms, context, assignments);
@@ -37,6 +42,7 @@ export function assignTerms(
 	assignByUnit(unitQuantities, assignments);
 	assignRuns(terms, context, assignments);
 	assignByUnitAndOrder(unitQuantities, context, assignments);
+	assignByLimits(terms, context, assignments);
 	bindZeros(terms, assignments);
 	return assignments.listInTextOrder();
 }

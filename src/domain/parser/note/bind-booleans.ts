@@ -1,12 +1,15 @@
 import { parseBooleanWord } from '@/domain/parser/readers/boolean-words';
 import { getText } from '@/domain/parser/readers/tokenize-text';
+import { createWordSet } from '@/domain/parser/readers/word-set';
 
 import type { Assignments } from './assignments';
-import { isClauseBoundary, type Term } from './term';
+import { isClauseBoundary, type LabelTerm, type Term } from './term';
 import { CONJUNCTIONS, LABEL_SEPARATORS, NEGATIONS, TRAILING_NEGATIONS } from './vocabulary';
 
-/** In terms: "didn't get to use the belt". */
-const MAX_NEGATION_DISTANCE = 5;
+/** In terms: "didn't get round to cleaning the coop". */
+const MAX_NEGATION_DISTANCE = 6;
+/** Words that turn a negation into a degree: "swelling not too bad", "swelling gone down". */
+const DEGREE_WORDS = createWordSet('too so as very much bad up down');
 
 interface Answer {
 	readonly value: boolean;
@@ -16,13 +19,16 @@ interface Answer {
 /** Reads the answer in "meds: no", "fasted? yes" or "meds skipped". */
 function readAnswer(terms: readonly Term[], labelIndex: number): Answer | undefined {
 	const separator = getText(terms, labelIndex + 1);
-	const hasSeparator = LABEL_SEPARATORS.has(separator) || ['?', 'was', 'is'].includes(separator);
+	const hasSeparator =
+		LABEL_SEPARATORS.has(separator) || ['?', 'was', 'is', 'has', 'have'].includes(separator);
 	const answerIndex = labelIndex + (hasSeparator ? 2 : 1);
 	const answer = terms[answerIndex];
 	if (!answer) return undefined;
 	if (answer.text === '0') return { value: false, end: answer.end };
 
-	const value = TRAILING_NEGATIONS.has(answer.text) ? false : parseBooleanWord(answer.text);
+	const isNegation =
+		TRAILING_NEGATIONS.has(answer.text) && !DEGREE_WORDS.has(getText(terms, answerIndex + 1));
+	const value = isNegation ? false : parseBooleanWord(answer.text);
 	if (value === undefined) return undefined;
 	// In "fasted no coffee" the negation belongs to the word after it.
 	const nextTerm = terms[answerIndex + 1];
@@ -51,6 +57,18 @@ function findNegation(terms: readonly Term[], labelIndex: number): Term | undefi
 	return undefined;
 }
 
+/** "Cleaned the panels" has both words of the name "Panels cleaned". */
+function completesLabel(terms: readonly Term[], index: number, label: LabelTerm): boolean {
+	return terms
+		.slice(Math.max(index - MAX_NEGATION_DISTANCE, 0), index)
+		.some(
+			(term) =>
+				term.kind === 'label' &&
+				term.value.field === label.value.field &&
+				term.text !== label.text,
+		);
+}
+
 /** Sets each boolean field that the note mentions: true, unless it is negated. */
 export function bindBooleans(terms: readonly Term[], assignments: Assignments): void {
 	terms.forEach((term, index) => {
@@ -61,7 +79,8 @@ export function bindBooleans(terms: readonly Term[], assignments: Assignments): 
 			assignments.assignValue(field, answer.value, { start: term.start, end: answer.end });
 			return;
 		}
-		if (isPartial || getText(terms, index + 1) === '?') return;
+		if ((isPartial && !completesLabel(terms, index, term)) || getText(terms, index + 1) === '?')
+			return;
 		const negation = findNegation(terms, index);
 		assignments.assignValue(field, !isNegated && !negation, {
 			start: (negation ?? term).start,

@@ -47,6 +47,7 @@ export function bindLabelLists(terms: readonly Term[], assignments: Assignments)
 			isDistributive ||= DISTRIBUTIVE_WORDS.has(getText(terms, index));
 		}
 		const quantities = readList(terms, index + 1, getQuantity);
+		isDistributive ||= getText(terms, index + 2) === 'each';
 		const isParallel =
 			quantities.length >= fields.length &&
 			(separator === '/' || (!followsValue && separator !== ','));

@@ -1,6 +1,7 @@
 import type { Assignments } from './assignments';
 import { type Link, scoreLink } from './score-link';
-import type { Term } from './term';
+import { getTypedNumber, isClauseBoundary, type Term } from './term';
+import { PRESENT_WORDS } from './vocabulary';
 
 /** A set of links that share no term, as a linked list from the last link to the first. */
 interface Matching {
@@ -49,6 +50,27 @@ function findBestMatching(terms: readonly Term[], assignments: Assignments): Mat
 	return best;
 }
 
+/** Ranks links that compete for one field: a whole label, then "today", then the start of a clause. */
+function rankLink(terms: readonly Term[], { label, labelIndex, quantityIndex }: Link): number {
+	const beforeIndex = Math.min(labelIndex, quantityIndex) - 1;
+	const afterIndex = Math.max(labelIndex, quantityIndex) + 1;
+	const isPresent = terms
+		.slice(Math.max(beforeIndex, 0), afterIndex + 1)
+		.some(({ text }) => PRESENT_WORDS.has(text));
+	const opensClause = isClauseBoundary(terms[beforeIndex]);
+	return (label.value.isPartial ? 0 : 4) + (isPresent ? 2 : 0) + (opensClause ? 1 : 0);
+}
+
+/** Returns the best of the `links` of one field, or undefined if equally good ones disagree. */
+function selectLink(terms: readonly Term[], links: readonly Link[]): Link | undefined {
+	if (links.length === 1) return links[0];
+	const ranks = links.map((link) => rankLink(terms, link));
+	const maxRank = Math.max(...ranks);
+	const bestLinks = links.filter((_, index) => ranks[index] === maxRank);
+	const numbers = new Set(bestLinks.map(({ quantity }) => getTypedNumber(quantity)));
+	return numbers.size === 1 ? bestLinks[0] : undefined;
+}
+
 /** Assigns each quantity that has a numeric field's name or alias before or after it. */
 export function bindLabels(terms: readonly Term[], assignments: Assignments): void {
 	const links: Link[] = [];
@@ -56,9 +78,12 @@ export function bindLabels(terms: readonly Term[], assignments: Assignments): vo
 	for (; matching?.link; matching = matching.previous) links.push(matching.link);
 	links.reverse();
 
-	for (const isPartial of [false, true]) {
-		for (const { field, label, quantity } of links) {
-			if (label.value.isPartial === isPartial) assignments.assignQuantity(field, quantity);
-		}
+	for (const { quantity } of links) assignments.discardQuantity(quantity);
+	for (const field of new Set(links.map((link) => link.field))) {
+		const link = selectLink(
+			terms,
+			links.filter((candidate) => candidate.field === field),
+		);
+		if (link) assignments.assignQuantity(field, link.quantity);
 	}
 }

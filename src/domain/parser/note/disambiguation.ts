@@ -1,4 +1,5 @@
 import { acceptsNegativeValues } from '@/domain/parser/numeric-field';
+import { WEEKDAY_INDEXES } from '@/domain/parser/readers/date-words';
 import { readQuantity } from '@/domain/parser/readers/read-quantity';
 import { readUnit } from '@/domain/parser/readers/read-unit';
 import { getText, type Token } from '@/domain/parser/readers/tokenize-text';
@@ -63,7 +64,8 @@ export function isClockTimeExpected(
 		return true;
 	if (precedingLabel?.numericField?.unit) return false;
 	if (['/', 'per', 'pace', 'min', 'mins'].includes(getText(tokens, nextIndex))) return false;
-	if (CLOCK_PREFIXES.has(getText(tokens, index - 1))) return true;
+	const previousText = getText(tokens, index - 1);
+	if (CLOCK_PREFIXES.has(previousText) || WEEKDAY_INDEXES.has(previousText)) return true;
 	if (!isLeading || nextIndex !== index + 3) return false;
 	const followsDate = index > 0 && tokens[index - 1]?.kind !== 'symbol';
 	const precedesValues = tokens[nextIndex] !== undefined && getText(tokens, nextIndex) !== ',';

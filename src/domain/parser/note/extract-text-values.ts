@@ -8,6 +8,7 @@ import { CONJUNCTIONS, FREE_TEXT_LABELS, FUNCTION_WORDS, LABEL_SEPARATORS } from
 
 /** The longest value that needs no colon after its label, in terms. */
 const MAX_UNMARKED_TERM_COUNT = 5;
+const COPULAS = ['is', 'was', 'are', 'were'];
 const QUOTED_PATTERN = /^["“'‘](.*)["”'’]$/;
 
 /** Returns whether another field's value starts at `index`. */
@@ -57,7 +58,7 @@ function findValueEnd(
 }
 
 /** Distinguishes "shoes Pegasus 40" from the prose "shoes were soaked". */
-function isName(valueTerms: readonly Term[], opensClause: boolean, note: string): boolean {
+function isName(valueTerms: readonly Term[], allowsLowercase: boolean, note: string): boolean {
 	const [firstTerm] = valueTerms;
 	if (!firstTerm || valueTerms.length > MAX_UNMARKED_TERM_COUNT) return false;
 
@@ -67,7 +68,7 @@ function isName(valueTerms: readonly Term[], opensClause: boolean, note: string)
 	const isCapitalized = initial !== initial.toLowerCase();
 	return (
 		isCapitalized ||
-		(opensClause && valueTerms.length <= 2 && !/...(?:ing|ed)$/.test(firstTerm.text))
+		(allowsLowercase && valueTerms.length <= 2 && !/...(?:ing|ed)$/.test(firstTerm.text))
 	);
 }
 
@@ -111,9 +112,13 @@ function findValueTerms(
 		);
 	}
 	if (label.value.isPartial) return [];
-	const followingTerms = terms.slice(labelIndex + 1, labelIndex + MAX_UNMARKED_TERM_COUNT + 4);
+	const hasCopula = COPULAS.includes(getText(terms, labelIndex + 1));
+	const startIndex = labelIndex + (hasCopula ? 2 : 1);
+	const followingTerms = terms.slice(startIndex, startIndex + MAX_UNMARKED_TERM_COUNT + 2);
 	const valueTerms = followingTerms.slice(0, findValueEnd(followingTerms, 0, false, context));
-	return isName(valueTerms, opensClause, note) ? valueTerms : [];
+	// One lowercase word after "was" is a description: "bean was stale".
+	const allowsLowercase = opensClause && (!hasCopula || valueTerms.length > 1);
+	return isName(valueTerms, allowsLowercase, note) ? valueTerms : [];
 }
 
 /** Assigns labelled text fields, and returns `terms` with their values hidden from later stages. */

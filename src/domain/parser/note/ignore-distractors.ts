@@ -13,9 +13,7 @@ import {
 import {
 	CHANGE_PREFIXES,
 	CHANGE_SUFFIXES,
-	CONJUNCTIONS,
 	DETERMINERS,
-	HYPOTHETICAL_WORDS,
 	INDEX_WORDS,
 	LABEL_SEPARATORS,
 	LOCATIVE_PREPOSITIONS,
@@ -30,7 +28,7 @@ function getWord(terms: readonly Term[], index: number): string {
 	return term?.kind === 'word' ? term.text : '';
 }
 
-/** "V60", "US-05", "day 3", "no. 7730214". */
+/** "V60", "US-05", "day 3", "no. 7730214", "900 g of the 464 wax". */
 function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
 	if (
 		!isBareNumber(term) ||
@@ -38,6 +36,12 @@ function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm)
 		['/', 'x'].includes(getText(terms, index + 1))
 	)
 		return false;
+	if (
+		getWord(terms, index - 1) === 'the' &&
+		getText(terms, index - 2) === 'of' &&
+		terms[index - 3]?.kind === 'quantity'
+	)
+		return true;
 	const isHyphenated = getText(terms, index - 1) === '-' && terms[index - 1]?.isAttached;
 	if (term.isAttached && isContentWord(terms[index - (isHyphenated ? 2 : 1)])) return true;
 	const wordIndex =
@@ -66,6 +70,28 @@ function isChangeOrPart(terms: readonly Term[], index: number): boolean {
 	const isPhrasalVerb =
 		['up', 'down'].includes(previousWord) && /(?:ed|woke)$/.test(getText(terms, index - 2));
 	return CHANGE_PREFIXES.has(previousWord) && !isFrequency && !isPhrasalVerb;
+}
+
+/** "12 puffs left", unlike "15 min left side". */
+function isRemainder(terms: readonly Term[], index: number): boolean {
+	const wordIndex = index + (terms[index + 1]?.kind === 'label' ? 2 : 1);
+	const word = getWord(terms, wordIndex);
+	if (word === 'left')
+		return (
+			terms[index - 1]?.kind !== 'label' &&
+			getText(terms, index - 1) !== '/' &&
+			isClauseBoundary(terms[wordIndex + 1])
+		);
+	return word === 'remaining' || (word === 'to' && getWord(terms, wordIndex + 1) === 'go');
+}
+
+/** "Not 6", and both numbers of "4 or 5". */
+function isUnasserted(terms: readonly Term[], index: number): boolean {
+	const previousWord = getWord(terms, index - 1);
+	if (previousWord === 'or') return isBareNumber(terms[index - 2]);
+	const hasAlternative =
+		getWord(terms, index + 1) === 'or' && terms[index + 2]?.kind === 'quantity';
+	return previousWord === 'not' || (hasAlternative && isBareNumber(terms[index]));
 }
 
 /** "Moved to a 15 cm pot", "a new 58 mm tamper". */
@@ -109,25 +135,15 @@ function isRepeatedAmount(terms: readonly Term[], index: number, context: NoteCo
 	return candidates.filter(({ unit }) => unit?.dimension === 'length').length < 2;
 }
 
-/** Returns `terms` without the identifiers, goals, changes and sizes that measure no field. */
+/** Returns `terms` without the identifiers, changes and sizes that measure no field. */
 export function ignoreDistractors(terms: readonly Term[], context: NoteContext): Term[] {
-	let isHypothetical = false;
 	return terms.map((term, index) => {
-		if (term.kind === 'word' || term.kind === 'symbol') {
-			if (isClauseBoundary(term) || CONJUNCTIONS.has(term.text)) isHypothetical = false;
-			const isLocation = term.text === 'next' && getText(terms, index + 1) === 'to';
-			if (HYPOTHETICAL_WORDS.has(term.text) && !isLocation) isHypothetical = true;
-			return term;
-		}
-		if (isHypothetical) {
-			isHypothetical =
-				term.kind !== 'quantity' || ['/', 'x'].includes(getText(terms, index + 1));
-			return toIgnoredTerm(term);
-		}
 		if (term.kind !== 'quantity') return term;
 		const isDistractor =
 			isIdentifier(terms, index, term) ||
 			isChangeOrPart(terms, index) ||
+			isRemainder(terms, index) ||
+			isUnasserted(terms, index) ||
 			isRepeatedAmount(terms, index, context) ||
 			isEquipmentSize(terms, index, term) ||
 			isOtherStatistic(terms, index, term);

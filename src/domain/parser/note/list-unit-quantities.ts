@@ -16,7 +16,7 @@ export interface UnitQuantity {
 	readonly penalty: number;
 }
 
-const OBJECT_DIMENSIONS = createWordSet('mass volume length');
+const OBJECT_DIMENSIONS = createWordSet('mass volume length power');
 const WEAKENING_PREFIXES = createWordSet('like first last');
 
 /** "200 g chicken" or "200 g of chicken", but not "8 km cadence 172". */
@@ -78,6 +78,16 @@ export function listUnitQuantities(
 	/** "Fan: 50%" is no infill and "200 g chicken" no protein. Any word can title the main field. */
 	function namesOtherSubject(index: number, field: NumericField): boolean {
 		if (field === mainField) return false;
+		if (field.unit?.symbol === '%' && getText(terms, index + 1) === 'of')
+			return terms[index + 3]?.kind !== 'label';
+		// A duration in a sentence belongs to the sentence's verb, not to a field such as "Nap".
+		const isSpecificDuration =
+			field.unit?.dimension === 'time' && !isNamedAfterDimension(field);
+		if (
+			isSpecificDuration &&
+			(getText(terms, index - 1) === 'for' || isContentWord(terms[index - 1]))
+		)
+			return true;
 		if (usesColonLabels && getText(terms, index - 1) === ':' && isContentWord(terms[index - 2]))
 			return true;
 		const isObjectSize =
@@ -100,7 +110,7 @@ export function listUnitQuantities(
 		if (term.kind !== 'quantity' || isBareNumber(term) || assignments.isConsumed(term)) return;
 
 		const fields = listCandidateFields(term.value, context.numericFields).filter(
-			(field) => !namesOtherSubject(index, field),
+			(field) => field === mentionedField || !namesOtherSubject(index, field),
 		);
 		let candidates = orderCandidates(fields, term, getText(terms, index - 1));
 		if (mentionedField && candidates.includes(mentionedField)) {

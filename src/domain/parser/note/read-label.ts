@@ -13,7 +13,7 @@ import { compareWords } from './word-variants';
 interface Label {
 	readonly field: FieldDef;
 	readonly words: readonly string[];
-	/** One word of a longer name, such as "waist" of "Waist size". */
+	/** One word or the initials of a longer name, such as "oil" or "FO" of "Fragrance oil". */
 	readonly isPartial: boolean;
 }
 
@@ -53,8 +53,9 @@ function listLabels(field: FieldDef): Label[] {
 	for (const alias of IMPLIED_ALIASES.get(nameWords.join(' ')) ?? []) {
 		labels.push({ field, words: [alias], isPartial: true });
 	}
-	for (const word of nameWords.length > 1 ? nameWords : []) {
-		if (word.length < 3 || FUNCTION_WORDS.has(word) || INDEX_WORDS.has(word) || /\d/.test(word))
+	const initials = nameWords.map((word) => word[0]).join('');
+	for (const word of nameWords.length > 1 ? [...nameWords, initials] : []) {
+		if (word.length < 2 || FUNCTION_WORDS.has(word) || INDEX_WORDS.has(word) || /\d/.test(word))
 			continue;
 		labels.push({ field, words: [word], isPartial: true });
 	}

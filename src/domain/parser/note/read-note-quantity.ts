@@ -99,7 +99,8 @@ function isLabelInsteadOfUnit(
 ): boolean {
 	const label = readLabel(tokens, unitIndex, context.labelIndex);
 	const [reading] = quantity.value.readings;
-	if (!label || !reading) return false;
+	if (!label || !reading || (label.value.isPartial && getText(tokens, unitIndex) !== 'in'))
+		return false;
 	if (quantity.value.notation === 'unit' && label.nextIndex !== quantity.nextIndex) {
 		return label.nextIndex > quantity.nextIndex;
 	}
@@ -111,8 +112,7 @@ function isLabelInsteadOfUnit(
 	if (acceptingFields.length === 0) return true;
 	const hasValueAfter =
 		tokens[label.nextIndex]?.kind === 'number' || getText(tokens, label.nextIndex) === ':';
-	if (precedingField && hasValueAfter && !tokens[unitIndex]?.isAttached && !label.value.isPartial)
-		return true;
+	if (precedingField && hasValueAfter && !tokens[unitIndex]?.isAttached) return true;
 	const isOwnUnit = acceptingFields.some(({ definition }) => definition === label.value.field);
 	return !isOwnUnit && reading.unit === HOUR && reading.value > 24;
 }

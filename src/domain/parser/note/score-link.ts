@@ -31,7 +31,7 @@ export interface Link {
 
 const MAX_GAP_TERM_COUNT = 5;
 /** Words between a value and the label after it: "30 g of protein", "7 for mood". */
-const PARTITIVE_WORDS = createWordSet('of for on the my in total x de -');
+const PARTITIVE_WORDS = createWordSet('of for on the my in total were was x de -');
 
 const BASE_SCORE = 20;
 const SEPARATOR_BONUS = 30;
@@ -82,12 +82,10 @@ function canBindForward(terms: readonly Term[], gap: readonly Term[], link: Link
 		)
 			return false;
 	}
+	if (getText(terms, quantityIndex - 1) === '+' && !quantity.isAttached) return false;
 	const words = gap.filter(({ kind }) => kind !== 'symbol');
 	if (FUNCTION_WORDS.has(label.text))
-		return (
-			words.length === 0 &&
-			!(isBareNumber(quantity) && /ed$/.test(getText(terms, labelIndex - 1)))
-		);
+		return words.length === 0 && !getText(terms, labelIndex - 1).endsWith('ed');
 	if (!isBareNumber(quantity) || quantity.value.scale !== undefined) {
 		return !words.some(isContentWord) || !isContentWord(terms[quantityIndex + 1]);
 	}

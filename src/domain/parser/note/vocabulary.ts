@@ -16,13 +16,15 @@ export const LINKING_WORDS = createWordSet(`
 	is was were are at of to for about around approx approximately roughly only just still now
 	nearly almost maybe like a an been avg average averaged averaging total reads read reading
 	says said shows showed hit reached measured exactly its today tonight level score count x
-	probably solid steady ca circa bei von ist war de est environ
+	currently probably solid steady ca circa bei von ist war de est environ
 `);
 
 export const TIME_WORDS = createWordSet(`
 	morning afternoon evening night overnight tonight today now am pm after before again this
 	morgens mittags abends matin soir
 `);
+
+export const PRESENT_WORDS = createWordSet('today tonight now currently');
 
 /** Words that never name the subject of a measurement. */
 export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
@@ -35,7 +37,7 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
 		w/ without by over under up down along through across during until since while when as if or
 		not no be am has have had did do done got get gave took used went came made all both very
 		really quite pretty bit too also already ish times flat overall altogether straight long
-		please ok okay mit im auf fur nach en avec pour dans sur con por
+		vs versus instead wasnt didnt please ok okay mit im auf fur nach en avec dans sur con por
 	`),
 ]);
 
@@ -45,11 +47,15 @@ export const INDEX_WORDS = createWordSet(`
 	version level stage phase lane room route hole grade size model attempt tag woche jour semaine
 `);
 
-/** Words after which the rest of the clause describes a plan, a purchase or a comparison. */
-export const HYPOTHETICAL_WORDS = createWordSet(`
-	goal target aim aiming aimed should will gonna must need needs want wanted hoping hope plan
-	planned planning try next tomorrow due supposed meant expected expecting forecast recommended
-	limit ordered order buy usually normally previous previously vs versus instead ziel objectif
+/** Words after which the rest of the clause describes a plan, a condition or a purchase. */
+export const PLAN_WORDS = createWordSet(`
+	if unless should would could might will gonna must need needs want wants hoping hope plan planning
+	try next tomorrow remember forecast ordered order buy bought
+`);
+/** Words before a value that the measurement is compared with. */
+export const REFERENCE_WORDS = createWordSet(`
+	goal target aim aiming aimed wanted planned due supposed meant expected expecting recommended
+	recommends limit usually normally previous previously vs versus instead ziel objectif
 `);
 
 /** Words before an amount of change: "down 2 kg". */
@@ -97,7 +103,7 @@ export const FREE_TEXT_LABELS = createWordSet(
 export const HEIGHT_LABELS = createWordSet('height tall');
 /** Last words of names that state a dimension, not a substance, and so suit an amount of anything. */
 export const DIMENSION_LABELS = createWordSet(
-	'weight load mass volume amount dose distance length height',
+	'weight load mass volume amount dose distance length height time duration',
 );
 
 /** Aliases that a field has because of its name, unless the topic uses the word itself. */

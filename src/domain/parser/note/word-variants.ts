@@ -7,12 +7,13 @@ const MIN_STEM_LENGTH = 3;
 const MIN_MISSPELLING_LENGTH = 7;
 /** The longest ending that `getStem` changes: "zing" of "fertilizing". */
 const MAX_ENDING_LENGTH = 4;
-const ENDINGS = ['ing', 'ies', 'ied', 'ed', 'es', 'e', 's', 'y'];
+const ENDINGS = ['ing', 'ion', 'ies', 'ied', 'ed', 'es', 'e', 's', 'y'];
 
 /** Returns the stem that "fertilised", "fertilizing" and "fertilizes" share. */
 function getStem(word: string): string {
 	const length = word.length - (ENDINGS.find((ending) => word.endsWith(ending))?.length ?? 0);
-	if (length < MIN_STEM_LENGTH) return word;
+	if (length < MIN_STEM_LENGTH)
+		return word.endsWith('ing') ? word : word.slice(0, MIN_STEM_LENGTH);
 	const isDoubled = length > MIN_STEM_LENGTH && word[length - 1] === word[length - 2];
 	const stem = word.slice(0, isDoubled ? length - 1 : length);
 	return stem.endsWith('iz') ? `${stem.slice(0, -1)}s` : stem;

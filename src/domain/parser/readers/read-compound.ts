@@ -34,7 +34,10 @@ const REMAINDER_PATTERNS: Readonly<Record<string, RegExp>> = {
 };
 const OPERATORS = createWordSet('/ : x');
 const WORDS_AFTER_REMAINDER = createWordSet(
-	'today yesterday tonight this last total in on at and with but of for after before then so tall long',
+	`
+	today yesterday tonight overnight this last total in on at and with but of for from after before
+	then so while when until because which straight ish tall long
+`,
 );
 
 interface Part {

@@ -120,6 +120,9 @@ function appendWord(tokens: Token[], source: string, start: number): number {
 		end -= 1;
 	}
 	const word = source.slice(start, end);
+	// Without its apostrophe, "I'll" would be "ill".
+	if (end > lettersEnd && word.endsWith("'ll"))
+		return appendToken(tokens, 'word', 'will', start, end);
 	const text =
 		isAscii && end <= lettersEnd ? word.toLowerCase() : foldText(word).replace(/['.]/g, '');
 	return appendToken(tokens, 'word', text, start, end);

@@ -1,5 +1,8 @@
 import type { TextFrame } from '@/domain/recognized-line';
 
+/** Smaller differences in height come from the glyphs, not from the font size. */
+const FONT_SIZE_RATIO = 1.3;
+
 /** Returns the horizontal distance between two frames; negative if they overlap. */
 export function getHorizontalGap(first: TextFrame, second: TextFrame): number {
 	return (
@@ -22,4 +25,8 @@ export function isSameRow(first: TextFrame, second: TextFrame): boolean {
 
 export function isSameColumn(first: TextFrame, second: TextFrame): boolean {
 	return -getHorizontalGap(first, second) > Math.min(first.width, second.width) / 3;
+}
+
+export function isMuchTaller(first: TextFrame, second: TextFrame): boolean {
+	return first.height >= FONT_SIZE_RATIO * second.height;
 }

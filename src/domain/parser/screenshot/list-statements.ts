@@ -1,10 +1,11 @@
 import { isContentWord, type Term } from '@/domain/parser/note/term';
-import { HYPOTHETICAL_WORDS, QUALIFIERS } from '@/domain/parser/note/vocabulary';
+import { QUALIFIERS, REFERENCE_WORDS } from '@/domain/parser/note/vocabulary';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 import type { TextFrame } from '@/domain/recognized-line';
 import { findUnit } from '@/domain/units/find-unit';
 
 import type { ScreenLine } from './classify-lines';
+import { isSameRow } from './frame-geometry';
 import { pairCaptions } from './pair-captions';
 
 /** One value of a screen, rewritten as a note: "Weight: 78.4 kg". */
@@ -19,11 +20,11 @@ export interface Statement {
 
 /** Caption words that denote something other than the current measurement. */
 const OTHER_MEASUREMENT_WORDS: ReadonlySet<string> = new Set([
-	...HYPOTHETICAL_WORDS,
+	...REFERENCE_WORDS,
 	...QUALIFIERS,
 	...createWordSet(`
 		best record remaining left change loss lost trend week weekly month monthly year lifetime
-		starting ago
+		starting ago next forecast threshold
 	`),
 ]);
 const NEUTRAL_WORDS = createWordSet('latest current result measurement todays daily');
@@ -38,7 +39,7 @@ function splitCaption(
 	const unit = suffix?.[1] ?? suffix?.[2] ?? '';
 	// Without brackets, the suffix of "Temp min" is a qualifier.
 	const isUnit = findUnit(unit, locale) && !QUALIFIERS.has(suffix?.[2]?.toLowerCase() ?? '');
-	if (!suffix || !isUnit) return { terms, unit: '' };
+	if (!suffix || !isUnit || terms.at(-1)?.kind === 'label') return { terms, unit: '' };
 	return { terms: terms.filter(({ start }) => start < suffix.index), unit };
 }
 
@@ -71,9 +72,22 @@ function createStatement(
 	};
 }
 
+function getUnitText(valueText: string): string {
+	return valueText.replace(/[\d.,\s-]/g, '');
+}
+
 export function listStatements(lines: readonly ScreenLine[], locale: string): Statement[] {
 	const captionByValue = pairCaptions(lines);
+	const captionedValues = [...captionByValue.keys()];
+	// A value in the row and unit of a captioned one is in another column, such as "Yesterday".
+	const isStandalone = ({ role, frame, text }: ScreenLine): boolean =>
+		role === 'sentence' ||
+		(role === 'value' &&
+			!captionedValues.some(
+				(value) =>
+					isSameRow(value.frame, frame) && getUnitText(value.text) === getUnitText(text),
+			));
 	return lines
-		.filter((line) => line.role !== 'caption' || captionByValue.has(line))
+		.filter((line) => captionByValue.has(line) || isStandalone(line))
 		.flatMap((line) => createStatement(line, captionByValue.get(line), locale) ?? []);
 }

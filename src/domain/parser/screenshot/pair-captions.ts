@@ -1,5 +1,11 @@
 import type { ScreenLine } from './classify-lines';
-import { getHorizontalGap, getVerticalGap, isSameColumn, isSameRow } from './frame-geometry';
+import {
+	getHorizontalGap,
+	getVerticalGap,
+	isMuchTaller,
+	isSameColumn,
+	isSameRow,
+} from './frame-geometry';
 
 interface Pair {
 	readonly caption: ScreenLine;
@@ -84,7 +90,16 @@ function listCandidatePairs(lines: readonly ScreenLine[]): Pair[] {
 		...listPairs(words, lines, 'left'),
 	].filter(({ caption }) => isTextOrBooleanLabel(caption));
 
-	const rowPairs = listPairs(values, lines, 'left');
+	// A caption belongs to the large value above or below it, not to small text in its row.
+	const rowPairs = listPairs(values, lines, 'left').filter(
+		({ caption, value }) =>
+			!verticalPairs.some(
+				(pair) =>
+					pair.caption === caption &&
+					pair.gap < caption.frame.height &&
+					isMuchTaller(pair.value.frame, value.frame),
+			),
+	);
 	return [...rowPairs, ...verticalPairs, ...wordPairs, ...listPairs(values, lines, 'right')];
 }
 

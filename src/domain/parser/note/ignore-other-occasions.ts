@@ -1,0 +1,97 @@
+import { getText } from '@/domain/parser/readers/tokenize-text';
+import { createWordSet } from '@/domain/parser/readers/word-set';
+
+import { type Term, toIgnoredTerm } from './term';
+import {
+	CLAUSE_SEPARATORS,
+	CONJUNCTIONS,
+	PLAN_WORDS,
+	PRESENT_WORDS,
+	REFERENCE_WORDS,
+} from './vocabulary';
+
+const PAST_PERIODS = createWordSet('week month year time session');
+const TOTAL_PERIODS = createWordSet('month season year');
+const VALUE_OPERATORS = createWordSet('/ x');
+
+/** What a marker hides: the rest of its clause, or everything up to its value. */
+type Scope = 'clause' | 'value';
+
+/** Returns the number of terms in a "last week" at `index`, or in a "yesterday" that is compared with today. */
+export function measurePastMarker(
+	terms: readonly Term[],
+	index: number,
+	mentionsPresent: boolean,
+): number {
+	const text = getText(terms, index);
+	if (text === 'last') return PAST_PERIODS.has(getText(terms, index + 1)) ? 2 : 0;
+	return text === 'yesterday' && mentionsPresent ? 1 : 0;
+}
+
+function getScope(
+	terms: readonly Term[],
+	index: number,
+	term: Term,
+	mentionsPresent: boolean,
+): Scope | undefined {
+	if (measurePastMarker(terms, index, mentionsPresent) > 0) {
+		const previousTerm = terms[index - 1];
+		const opensClause =
+			!previousTerm || previousTerm.kind === 'symbol' || CONJUNCTIONS.has(previousTerm.text);
+		return opensClause ? 'value' : undefined;
+	}
+	if (term.kind !== 'word' || (term.text === 'next' && getText(terms, index + 1) === 'to'))
+		return undefined;
+	if (
+		PLAN_WORDS.has(term.text) ||
+		(term.text === 'going' &&
+			getText(terms, index + 1) === 'to' &&
+			!['before', 'after'].includes(getText(terms, index - 1)))
+	)
+		return 'clause';
+	return REFERENCE_WORDS.has(term.text) ? 'value' : undefined;
+}
+
+/** "80 kg last week", "2 kg feed tomorrow", "120 eggs this month". */
+function precedesOtherOccasion(
+	terms: readonly Term[],
+	valueIndex: number,
+	mentionsPresent: boolean,
+): boolean {
+	const index = valueIndex + (terms[valueIndex + 1]?.kind === 'label' ? 2 : 1);
+	const text = getText(terms, index);
+	if (text === 'this') return TOTAL_PERIODS.has(getText(terms, index + 1));
+	return text === 'tomorrow' || measurePastMarker(terms, index, mentionsPresent) > 0;
+}
+
+/** Returns `terms` without plans ("next time try 500 g"), goals and earlier values ("80 last week"). */
+export function ignoreOtherOccasions(terms: readonly Term[]): Term[] {
+	const mentionsPresent = terms.some(
+		({ kind, text }) => kind !== 'symbol' && PRESENT_WORDS.has(text),
+	);
+	let scope: Scope | undefined;
+	// "And" continues a list of planned values, but ends "need new shoes and ran 10 km".
+	let isInList = false;
+	return terms.map((term, index) => {
+		const { kind, text } = term;
+		const endsScope =
+			scope &&
+			(CLAUSE_SEPARATORS.has(text) ||
+				(CONJUNCTIONS.has(text) && !(isInList && text === 'and')));
+		if (endsScope) scope = undefined;
+		if (kind === 'symbol') return term;
+		if (!scope) {
+			isInList = false;
+			scope = getScope(terms, index, term, mentionsPresent);
+			return kind === 'quantity' && precedesOtherOccasion(terms, index, mentionsPresent)
+				? toIgnoredTerm(term)
+				: term;
+		}
+		if (kind === 'quantity') {
+			isInList = true;
+			if (scope === 'value' && !VALUE_OPERATORS.has(getText(terms, index + 1)))
+				scope = undefined;
+		}
+		return kind === 'word' ? term : toIgnoredTerm(term);
+	});
+}
