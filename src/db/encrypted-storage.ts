@@ -1,3 +1,5 @@
+import { utf8toString } from '@exodus/bytes/utf8.js';
+
 import type { StorageCipher } from '@/adapters/cryptography';
 import type { KeyValueStorage } from '@/adapters/key-value-storage';
 
@@ -36,7 +38,7 @@ export function createEncryptedStorage(
 		}
 		try {
 			const plaintext = await cipher.decryptBytes(sealedValue, encodeText(storageKey));
-			return JSON.parse(new TextDecoder().decode(plaintext));
+			return JSON.parse(utf8toString(plaintext));
 		} catch (cause) {
 			throw new UnreadableDatabaseError(
 				'damaged',
