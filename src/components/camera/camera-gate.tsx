@@ -5,8 +5,6 @@ import { Button } from '@/components/ui/button';
 import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
 import { useAdapters } from '@/hooks/use-app';
 
-import { OpenSettingsButton } from './open-settings-button';
-
 type CameraStatus = 'requesting' | 'granted' | 'denied' | 'failed';
 
 interface CameraGateProps {
@@ -18,7 +16,7 @@ interface CameraGateProps {
 
 /** Requests the camera permission on mounting, and shows the camera or why it is unavailable. */
 export function CameraGate({ purpose, children }: CameraGateProps): ReactNode {
-	const { camera } = useAdapters();
+	const { camera, system } = useAdapters();
 	const [status, setStatus] = useState<CameraStatus>('requesting');
 
 	// Retrying on each return to the foreground would loop: Android's permission dialog causes one.
@@ -41,7 +39,9 @@ export function CameraGate({ purpose, children }: CameraGateProps): ReactNode {
 					: 'Close any other app that is using it, then try again.'
 			}
 		>
-			{isDenied && <OpenSettingsButton />}
+			{isDenied && (
+				<Button label="Open Settings" onPress={() => void system.openSettings()} />
+			)}
 			<Button variant="secondary" label="Try again" onPress={() => setStatus('requesting')} />
 		</StateMessage>
 	);

@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { NewEntryEditor } from '@/components/entry-editor/new-entry-editor';
+import { NoTopicsScreen } from '@/components/entry-editor/no-topics-screen';
+import { NotFoundScreen } from '@/components/layout/not-found-screen';
+import { useJournal } from '@/hooks/use-journal';
+import { useTopics } from '@/hooks/use-topics';
+import { getLastUsedTopic } from '@/services/entry/draft-service';
+
+export default function NewEntryScreen(): ReactNode {
+	const { topicId, copyEntryId } = useLocalSearchParams<{
+		topicId?: string;
+		copyEntryId?: string;
+	}>();
+	const [lastLoggedTopic] = useTopics();
+	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
+	const sourceEntry = useJournal(({ entries }) => entries.get(copyEntryId ?? ''));
+	const requestedTopicId = sourceEntry?.topicId ?? topicId;
+	const topic = useJournal((state) =>
+		requestedTopicId
+			? state.topics.get(requestedTopicId)
+			: lastLoggedTopic && getLastUsedTopic(state, lastLoggedTopic),
+	);
+
+	if (!lastLoggedTopic) return <NoTopicsScreen />;
+	if (!isFullyLoaded || !topic) return <NotFoundScreen title="Topic not found" />;
+	return <NewEntryEditor key={requestedTopicId} initialTopic={topic} sourceEntry={sourceEntry} />;
+}

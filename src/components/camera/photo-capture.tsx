@@ -1,0 +1,87 @@
+import { Portal } from '@gorhom/portal';
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cn } from 'tailwind-variants';
+
+import type { PhotoCameraHandle } from '@/adapters/camera';
+import { Screen } from '@/components/layout/screen';
+import { TopBar } from '@/components/layout/top-bar';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useAdapters } from '@/hooks/use-app';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+
+import { CameraGate } from './camera-gate';
+
+interface ViewfinderProps {
+	/** Receives a temporary file, which the callee deletes. */
+	readonly onCapture: (temporaryUri: string) => void;
+	readonly onError: () => void;
+}
+
+function Viewfinder({ onCapture, onError }: ViewfinderProps): ReactNode {
+	const { PhotoCamera } = useAdapters().camera;
+	const cameraRef = useRef<PhotoCameraHandle>(null);
+	const [isReady, setIsReady] = useState(false);
+	const [isCapturing, setIsCapturing] = useState(false);
+	const isDisabled = !isReady || isCapturing;
+
+	function takePhoto(): void {
+		setIsCapturing(true);
+		cameraRef.current?.takePhoto().then(onCapture, onError);
+	}
+
+	return (
+		<>
+			<View className="flex-1 overflow-hidden rounded-3xl bg-black">
+				<PhotoCamera ref={cameraRef} onReady={() => setIsReady(true)} onError={onError} />
+			</View>
+			<Touchable
+				aria-label="Take photo"
+				disabled={isDisabled}
+				onPress={takePhoto}
+				className={cn(
+					'my-5 size-20 self-center rounded-full border-4 border-accent p-1',
+					isDisabled && 'opacity-40',
+				)}
+			>
+				<View className="flex-1 rounded-full bg-accent" />
+			</Touchable>
+		</>
+	);
+}
+
+interface PhotoCaptureProps extends Pick<ViewfinderProps, 'onCapture'> {
+	readonly onClose: () => void;
+}
+
+/** Covers the current screen with the camera for as long as it is mounted. */
+export function PhotoCapture({ onCapture, onClose }: PhotoCaptureProps): ReactNode {
+	const insets = useSafeAreaInsets();
+	useHardwareBack(onClose);
+	return (
+		<Portal>
+			<View
+				role="dialog"
+				aria-modal
+				aria-label="Camera"
+				onAccessibilityEscape={onClose}
+				className="absolute inset-0"
+			>
+				<Screen>
+					<TopBar isEditor onBack={onClose}>
+						<Text role="heading" variant="label">
+							Camera
+						</Text>
+					</TopBar>
+					<View className="flex-1 px-4" style={{ paddingBottom: insets.bottom }}>
+						<CameraGate purpose="take a photo">
+							{(onError) => <Viewfinder onCapture={onCapture} onError={onError} />}
+						</CameraGate>
+					</View>
+				</Screen>
+			</View>
+		</Portal>
+	);
+}

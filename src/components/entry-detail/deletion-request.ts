@@ -1,0 +1,21 @@
+import type { Entry } from '@/domain/entry';
+import type { DialogRequest } from '@/stores/dialog-store';
+
+/** Returns the question to ask before `entry` is deleted. */
+export function getDeletionRequest({ source, visibility }: Entry): DialogRequest {
+	if (source) {
+		return {
+			title: 'Remove this entry?',
+			description: `It will be erased from this phone. ${source.authorName} keeps the original.`,
+			confirmLabel: 'Remove',
+			isDestructive: true,
+		};
+	}
+	const copyNotice = visibility === 'public' ? ' Copies already sent remain.' : '';
+	return {
+		title: 'Delete this entry?',
+		description: `Its values, note and photo will be erased from this phone.${copyNotice}`,
+		confirmLabel: 'Delete',
+		isDestructive: true,
+	};
+}

@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { EntryFigures } from '@/components/entry/entry-figures';
+import { Photo } from '@/components/entry/photo';
+import { ViewDataBadge } from '@/components/entry/reading-card';
+import { Touchable } from '@/components/ui/touchable';
+import { getSummaryValues } from '@/domain/entry-summary';
+import type { FieldValues } from '@tare/protocol/field';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+const WINDOW_HEIGHT_FRACTION = 0.46;
+
+interface EntryPhotoProps {
+	readonly uri: string;
+	readonly topic: TopicSnapshot;
+	readonly values: FieldValues;
+}
+
+/** A full-width photo. Pressing it shows or hides the entry's values over it. */
+export function EntryPhoto({ uri, topic, values }: EntryPhotoProps): ReactNode {
+	const { height: windowHeight } = useWindowDimensions();
+	const [isDataVisible, setIsDataVisible] = useState(false);
+	const hasValues = getSummaryValues(topic, values).length > 0;
+	return (
+		<View className="justify-end" style={{ minHeight: windowHeight * WINDOW_HEIGHT_FRACTION }}>
+			<Photo uri={uri} />
+			{hasValues && isDataVisible && (
+				<View className="m-4 rounded-3xl bg-black/70 p-4">
+					<EntryFigures topic={topic} values={values} tone="white" />
+				</View>
+			)}
+			{hasValues && (
+				<Touchable
+					aria-label={isDataVisible ? 'Hide data' : 'View data'}
+					onPress={() => setIsDataVisible(!isDataVisible)}
+					className="absolute inset-0"
+				>
+					{!isDataVisible && <ViewDataBadge />}
+				</Touchable>
+			)}
+		</View>
+	);
+}

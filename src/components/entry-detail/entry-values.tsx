@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { ValueRow } from '@/components/entry/value-row';
+import { ListGroup } from '@/components/ui/list-group';
+import { getColumns, getColumnValues } from '@/domain/columns';
+import type { Entry } from '@/domain/entry';
+import { formatValue } from '@/domain/format/value-format';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+interface EntryValuesProps {
+	readonly entry: Entry;
+	readonly topic: TopicSnapshot;
+}
+
+/** Every stored and calculated value of an entry. */
+export function EntryValues({ entry, topic }: EntryValuesProps): ReactNode {
+	const formatter = useFormatter();
+	const columnValues = getColumnValues(getColumns(topic), entry.values);
+	if (columnValues.length === 0) return null;
+
+	return (
+		<ListGroup>
+			{columnValues.map(({ column, value }) => (
+				<ValueRow
+					key={column.id}
+					label={column.name}
+					value={formatValue(formatter, column, value)}
+				/>
+			))}
+		</ListGroup>
+	);
+}

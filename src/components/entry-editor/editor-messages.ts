@@ -1,0 +1,73 @@
+import { describeValueError } from '@/components/entry/value-error-message';
+import { getVisibleFields } from '@/domain/columns';
+import type { NoteMatch } from '@/domain/entry-editor/note-matches';
+import type { FieldState } from '@/domain/entry-editor/resolve-draft';
+import type { DraftError } from '@/domain/entry-editor/validate-draft';
+import type { Formatter } from '@/domain/format/formatter';
+import { formatValueText } from '@/domain/format/value-format';
+import { formatFieldInput } from '@/domain/parser/field-input';
+import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+const PLACEHOLDER_FIELD_COUNT = 3;
+/** Longer text would not fit the empty note's two lines on the narrowest phone. */
+const MAX_PLACEHOLDER_LENGTH = 40;
+
+/** Returns, for example, "Dose, Yield, Time…". */
+export function getNotePlaceholder(topic: TopicSnapshot): string {
+	const fieldNames = getVisibleFields(topic)
+		.slice(0, PLACEHOLDER_FIELD_COUNT)
+		.map(({ name }) => name)
+		.join(', ');
+	const placeholder = `Write a note: ${fieldNames}…`;
+	return fieldNames && placeholder.length <= MAX_PLACEHOLDER_LENGTH
+		? placeholder
+		: 'Write a note…';
+}
+
+export function describeDraftError(formatter: Formatter, error: DraftError): string {
+	switch (error.code) {
+		case 'empty':
+			return 'Write a note, enter a value or add a photo.';
+		case 'note-too-long':
+			return `Shorten the note to ${formatter.formatNumber(MAX_TEXT_LENGTH)} characters or fewer.`;
+		case 'time-out-of-range':
+			return 'Choose a date between 1900 and 2199.';
+		case 'invalid-value': {
+			const { field } = error.state;
+			return `${field.name}: ${describeValueError(formatter, field, error.cause)}`;
+		}
+	}
+}
+
+/** Returns "18 g", or "6 lb → 2.72 kg" for a converted value. */
+export function describeMatchValue(formatter: Formatter, match: NoteMatch): string {
+	const valueText = formatValueText(formatter, match.field, match.value);
+	return match.isConverted ? `${match.text} → ${valueText}` : valueText;
+}
+
+/** Returns, for example, "Yesterday, 19:00". */
+export function describeTime(formatter: Formatter, timestamp: number, currentTime: number): string {
+	const day = formatter.formatRelativeDay(timestamp, currentTime);
+	return `${day}, ${formatter.formatTime(timestamp)}`;
+}
+
+/** Says how typed text was understood, unless it is the plain number. */
+function describeTypedValue(formatter: Formatter, state: FieldState): string | undefined {
+	const { field, value } = state;
+	const text = state.inputText.trim();
+	if (typeof value !== 'number' || Number(text.replace(',', '.')) === value) return undefined;
+
+	const plainText = formatFieldInput(field, value, formatter.locale);
+	if (text === plainText) return undefined;
+	const isDuration = field.type === 'duration';
+	return `${text} → ${isDuration ? plainText : formatValueText(formatter, field, value)}`;
+}
+
+/** Says where a field's value came from, if the user did not write exactly that value. */
+export function describeValueSource(formatter: Formatter, state: FieldState): string | undefined {
+	if (state.source === 'screenshot') return 'From the screenshot';
+	if (state.source === 'kept') return 'Kept from last time';
+	if (state.source === 'input') return describeTypedValue(formatter, state);
+	return state.match?.isConverted ? `Converted from ${state.match.text}` : undefined;
+}

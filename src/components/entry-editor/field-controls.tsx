@@ -1,0 +1,130 @@
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { type KeyboardTypeOptions, Platform, View } from 'react-native';
+import { cn } from 'tailwind-variants';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import { TextInput } from '@/components/ui/text-input';
+import type { FieldState } from '@/domain/entry-editor/resolve-draft';
+import { useAdapters } from '@/hooks/use-app';
+import { useColorScheme } from '@/hooks/use-color-scheme';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { FieldDef } from '@tare/protocol/field';
+
+export interface FieldControlProps {
+	readonly state: FieldState;
+	readonly placeholder: string;
+	readonly isInvalid: boolean;
+	/** Receives text that `parseFieldInput` reads; empty text clears the field. */
+	readonly onChangeText: (text: string) => void;
+	readonly onFocus: () => void;
+}
+
+const BOOLEAN_OPTIONS = [
+	{ label: 'Yes', value: true },
+	{ label: 'No', value: false },
+];
+
+/** The decimal pad has no minus sign, colon or letters. Android's numeric pad has a minus sign. */
+function getKeyboardType({ type, min = -Infinity }: FieldDef): KeyboardTypeOptions {
+	if (type === 'text') return 'default';
+	if (type === 'number' && min >= 0) return 'decimal-pad';
+	if (Platform.OS === 'ios') return 'numbers-and-punctuation';
+	return type === 'number' ? 'numeric' : 'default';
+}
+
+/** The input of a number, duration or text field. */
+export function TypedControl({ state, isInvalid, ...inputProps }: FieldControlProps): ReactNode {
+	const { field, inputText } = state;
+	const isText = field.type === 'text';
+	const hasTypedUnit = /[^\d\s.,+-]/.test(inputText);
+	return (
+		<View className="min-w-[45%] flex-1 flex-row items-center gap-1">
+			<TextInput
+				{...inputProps}
+				aria-label={field.name}
+				accessibilityHint={field.unit}
+				value={inputText}
+				keyboardType={getKeyboardType(field)}
+				autoCapitalize={isText ? 'sentences' : 'none'}
+				autoCorrect={isText}
+				// On Android, a right-aligned single-line input keeps a drag from scrolling the form.
+				multiline
+				scrollEnabled={false}
+				submitBehavior="blurAndSubmit"
+				className={cn(
+					'min-h-13 flex-1 px-0 py-4 text-right',
+					inputText ? 'font-medium' : 'font-normal',
+					isInvalid && 'text-danger',
+				)}
+			/>
+			{field.unit !== undefined && !hasTypedUnit && (
+				<Text aria-hidden tone="muted" numberOfLines={1} className="max-w-[50%] shrink-0">
+					{field.unit}
+				</Text>
+			)}
+		</View>
+	);
+}
+
+/** Pressing the selected answer clears it, since an unanswered field differs from "No". */
+export function BooleanControl({ state, onChangeText }: FieldControlProps): ReactNode {
+	return (
+		<View role="radiogroup" aria-label={state.field.name} className="flex-row gap-2">
+			{BOOLEAN_OPTIONS.map(({ label, value }) => (
+				<Pill
+					key={label}
+					label={label}
+					accessibilityLabel={`${state.field.name}: ${label}`}
+					isSelected={state.value === value}
+					onPress={() => onChangeText(state.value === value ? '' : label)}
+				/>
+			))}
+		</View>
+	);
+}
+
+export function DateControl({ state, onChangeText }: FieldControlProps): ReactNode {
+	const { field, value } = state;
+	const { DateTimePicker, clock } = useAdapters();
+	const colorScheme = useColorScheme();
+	const formatter = useFormatter();
+
+	function setDate(date: Date | number): void {
+		onChangeText(formatISO(date, { representation: 'date' }));
+	}
+
+	if (typeof value !== 'string') {
+		return (
+			<Pill
+				icon={CalendarPlus}
+				label="Add date"
+				accessibilityLabel={`${field.name}: Add date`}
+				onPress={() => setDate(clock.getTime())}
+			/>
+		);
+	}
+	const date = parseISO(value);
+	return (
+		<View className="-mr-3 flex-row items-center">
+			<DateTimePicker
+				mode="date"
+				value={date}
+				valueLabel={formatter.formatDate(date.getTime(), 'dayMonthYear')}
+				accessibilityLabel={field.name}
+				colorScheme={colorScheme}
+				onChange={setDate}
+			/>
+			<IconButton
+				icon={X}
+				accessibilityLabel={`Clear ${field.name}`}
+				onPress={() => onChangeText('')}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,93 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Lock from 'lucide-react-native/icons/lock';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+
+import type { Formatter } from '@/domain/format/formatter';
+import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
+import type { ImageActions } from '@/hooks/entry-editor/use-image-actions';
+import { useAdapters } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { FieldValues } from '@tare/protocol/field';
+
+import { StatusCard, type StatusCardProps } from './status-card';
+
+interface ImageStatusProps {
+	readonly form: EntryForm;
+	readonly actions: ImageActions;
+}
+
+function describeReading(
+	formatter: Formatter,
+	{ resolvedDraft }: EntryForm,
+	readValues: FieldValues,
+): StatusCardProps {
+	const fieldIds = Object.keys(readValues);
+	const isOverridden = fieldIds.some((id) => resolvedDraft.values[id] !== readValues[id]);
+	return {
+		icon: ScanText,
+		title: `Found ${formatter.formatCount(fieldIds.length, 'value', 'values')}`,
+		description: isOverridden
+			? 'Check the values below. Those that you entered yourself stay as they are.'
+			: 'Check the values below. The screenshot isn’t kept unless you attach it.',
+	};
+}
+
+/** The progress or outcome of reading a screenshot or attaching a photo. */
+export function ImageStatus({ form, actions }: ImageStatusProps): ReactNode {
+	const { state } = actions;
+	const { system } = useAdapters();
+	const formatter = useFormatter();
+	const retryAction = { label: 'Try another image', onPress: actions.pickScreenshot };
+
+	function renderOutcome(cardProps: StatusCardProps): ReactNode {
+		return <StatusCard {...cardProps} onDismiss={actions.resetState} />;
+	}
+
+	switch (state.status) {
+		case 'idle':
+			return null;
+		case 'attaching':
+			return <StatusCard title="Adding the photo…" />;
+		case 'reading':
+			return (
+				<StatusCard title="Reading the screenshot…" description="It stays on this phone." />
+			);
+		case 'read':
+			return renderOutcome({
+				...describeReading(formatter, form, state.values),
+				action: {
+					label: form.draft.photoFileName ? 'Replace the photo' : 'Attach as photo',
+					onPress: () => actions.attachPhoto(state.imageUri),
+				},
+			});
+		case 'nothing-found':
+			return renderOutcome({
+				icon: SearchX,
+				title: 'No values found',
+				description: 'Nothing in that image matches this topic’s fields.',
+				action: retryAction,
+			});
+		case 'unreadable':
+			return renderOutcome({
+				icon: ImageOff,
+				title: 'Couldn’t read that image',
+				description: 'It may be damaged, or in a format that Tare can’t open.',
+				action: retryAction,
+			});
+		case 'attach-failed':
+			return renderOutcome({
+				icon: ImageOff,
+				title: 'Couldn’t add that photo',
+				description: 'Check that your phone has free space, or try another photo.',
+			});
+		case 'permission-denied':
+			return renderOutcome({
+				icon: Lock,
+				title: 'Photo access is off',
+				description: 'In Settings, allow Tare to use your photos, then try again.',
+				action: { label: 'Open Settings', onPress: () => void system.openSettings() },
+			});
+	}
+}

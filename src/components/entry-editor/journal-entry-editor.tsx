@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { navigateBack } from '@/components/layout/navigate-back';
+import type { Entry } from '@/domain/entry';
+import type { EntryDraft } from '@/domain/entry-draft';
+import { hasDraftChanged } from '@/domain/entry-editor/edit-draft';
+import type { Topic } from '@/domain/topic';
+import { useEntryForm } from '@/hooks/entry-editor/use-entry-form';
+import { useAdapters } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import type { DraftSession } from '@/services/entry/draft-session';
+
+import { EntryEditor } from './entry-editor';
+import { RestoredDraftNotice } from './restored-draft-notice';
+
+interface JournalEntryEditorProps {
+	readonly session: DraftSession;
+	readonly topic: Topic;
+	readonly savedEntry?: Entry;
+	readonly title: ReactNode;
+	/** Returns the draft to continue with after a restored one is discarded. */
+	readonly createDraft: () => EntryDraft;
+}
+
+/** The editor of an entry that is saved to the journal, unlike the example. */
+export function JournalEntryEditor({
+	session,
+	topic,
+	savedEntry,
+	title,
+	createDraft,
+}: JournalEntryEditorProps): ReactNode {
+	const { haptics } = useAdapters();
+	const form = useEntryForm(session, topic, savedEntry);
+	const { draft, initialDraft, isRestored } = useStore(session.store);
+	// Keeps the button inactive while the screen animates out.
+	const [isSaved, setIsSaved] = useState(false);
+	const allowLeaving = useDiscardGuard({
+		hasUnsavedChanges: hasDraftChanged(draft, initialDraft),
+		title: draft.isNew ? 'Discard this entry?' : 'Discard your changes?',
+		onDiscard: () => void Promise.allSettled([session.discardDraft()]),
+	});
+
+	const saveAction = useAsyncAction(async () => {
+		const { entry } = await session.saveDraft();
+		setIsSaved(true);
+		haptics.playEffect('success');
+		allowLeaving();
+		if (savedEntry) navigateBack();
+		else router.replace(`/entry/${entry.id}`);
+	}, 'Couldn’t save the entry');
+
+	return (
+		<EntryEditor
+			form={form}
+			title={title}
+			notice={
+				isRestored && <RestoredDraftNotice session={session} createDraft={createDraft} />
+			}
+			submitLabel={draft.isNew ? 'Save entry' : 'Save changes'}
+			isSubmitting={saveAction.isPending || isSaved}
+			onSubmit={saveAction.run}
+		></EntryEditor>
+	);
+}

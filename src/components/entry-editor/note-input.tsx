@@ -1,0 +1,106 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type TextInput as NativeTextInput, Text as NativeText, View } from 'react-native';
+import { cn } from 'tailwind-variants';
+
+import { useTopicPalette } from '@/components/topic/topic-palette';
+import { TextInput } from '@/components/ui/text-input';
+import { setNote } from '@/domain/entry-editor/edit-draft';
+import { isMatchApplied } from '@/domain/entry-editor/resolve-draft';
+import { splitText } from '@/domain/entry-editor/split-text';
+import type { TextRange } from '@/domain/parser/parse-result';
+import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
+
+/** The input and the highlight layer must break lines at the same points, so they share these. */
+const TEXT_CLASS_NAME = 'p-0 font-writing text-[20px] leading-[32px]';
+const TEXT_BREAK_STRATEGY = 'simple';
+
+export interface NoteInputHandle {
+	/** Replaces the selection with `text`, as a key of the keyboard does. */
+	insertText(text: string): void;
+}
+
+interface NoteHighlightsProps {
+	readonly form: EntryForm;
+}
+
+/**
+ * Draws a transparent copy of the note behind the input, with a background under each value.
+ * Styling the input's own text would make React Native replace it natively on every keystroke.
+ */
+function NoteHighlights({ form }: NoteHighlightsProps): ReactNode {
+	const { draft, resolvedDraft, topic } = form;
+	const { tint } = useTopicPalette(topic.color);
+	const ranges = resolvedDraft.matches.filter((match) => isMatchApplied(resolvedDraft, match));
+	return (
+		<View aria-hidden className="absolute inset-x-0 top-0">
+			<NativeText
+				textBreakStrategy={TEXT_BREAK_STRATEGY}
+				className={cn(TEXT_CLASS_NAME, 'text-transparent')}
+			>
+				{splitText(draft.note, ranges).map(({ start, text, isInRange }) =>
+					isInRange ? (
+						<NativeText key={start} style={{ backgroundColor: tint }}>
+							{text}
+						</NativeText>
+					) : (
+						text
+					),
+				)}
+			</NativeText>
+		</View>
+	);
+}
+
+interface NoteInputProps extends NoteHighlightsProps {
+	readonly ref: Ref<NoteInputHandle>;
+	readonly placeholder: string;
+}
+
+export function NoteInput({ ref, form, placeholder }: NoteInputProps): ReactNode {
+	const { session, draft, setActiveInput } = form;
+	const inputRef = useRef<NativeTextInput>(null);
+	const selectionRef = useRef<TextRange>(undefined);
+	// Set only after an insertion: a selection that is always controlled lags behind fast typing.
+	const [forcedSelection, setForcedSelection] = useState<TextRange>();
+
+	function changeNote(note: string, selection?: TextRange): void {
+		session.updateDraft((currentDraft) => setNote(currentDraft, note));
+		setForcedSelection(selection);
+	}
+
+	useImperativeHandle(ref, () => ({
+		insertText(text) {
+			const { note } = session.store.getState().draft;
+			const { start = note.length, end = note.length } = selectionRef.current ?? {};
+			const leadingText = note.slice(0, start) + text;
+			selectionRef.current = { start: leadingText.length, end: leadingText.length };
+			changeNote(leadingText + note.slice(end), selectionRef.current);
+			inputRef.current?.focus();
+		},
+	}));
+
+	return (
+		<View className="mx-1 mb-3">
+			<NoteHighlights form={form} />
+			<TextInput
+				ref={inputRef}
+				aria-label="Note"
+				placeholder={placeholder}
+				value={draft.note}
+				selection={forcedSelection}
+				autoFocus={draft.isNew}
+				multiline
+				scrollEnabled={false}
+				textAlignVertical="top"
+				textBreakStrategy={TEXT_BREAK_STRATEGY}
+				className={cn(TEXT_CLASS_NAME, 'relative min-h-16')}
+				onChangeText={changeNote}
+				onFocus={() => setActiveInput({ kind: 'note' })}
+				onSelectionChange={({ nativeEvent }) => {
+					selectionRef.current = nativeEvent.selection;
+					setForcedSelection(undefined);
+				}}
+			/>
+		</View>
+	);
+}

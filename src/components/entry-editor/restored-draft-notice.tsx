@@ -1,0 +1,47 @@
+import FileClock from 'lucide-react-native/icons/file-clock';
+import type { ReactNode } from 'react';
+
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Pill } from '@/components/ui/pill';
+import type { EntryDraft } from '@/domain/entry-draft';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDialog } from '@/hooks/use-dialog';
+import type { DraftSession } from '@/services/entry/draft-session';
+
+interface RestoredDraftNoticeProps {
+	readonly session: DraftSession;
+	/** Returns the draft that replaces the discarded one. */
+	readonly createDraft: () => EntryDraft;
+}
+
+export function RestoredDraftNotice({ session, createDraft }: RestoredDraftNoticeProps): ReactNode {
+	const showDialog = useDialog();
+	const discardAction = useAsyncAction(async () => {
+		const isConfirmed = await showDialog({
+			title: 'Discard this draft?',
+			description: 'You can’t get it back.',
+			confirmLabel: 'Discard',
+			isDestructive: true,
+		});
+		if (!isConfirmed) return;
+		await session.discardDraft();
+		session.replaceDraft(createDraft());
+	}, 'Couldn’t discard the draft');
+
+	return (
+		<ListGroup>
+			<ListRow
+				icon={FileClock}
+				title="Draft restored"
+				trailing={
+					<Pill
+						label="Discard"
+						accessibilityLabel="Discard draft"
+						onPress={discardAction.run}
+					/>
+				}
+			/>
+		</ListGroup>
+	);
+}

@@ -1,0 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+
+export interface StatusCardProps {
+	/** Without one, the card shows a spinner. */
+	readonly icon?: LucideIcon;
+	readonly title: string;
+	readonly description?: string;
+	readonly action?: { readonly label: string; readonly onPress: () => void };
+	readonly onDismiss?: () => void;
+}
+
+/** Reports progress or an outcome inside the form, which stays usable. */
+export function StatusCard({
+	icon,
+	title,
+	description,
+	action,
+	onDismiss,
+}: StatusCardProps): ReactNode {
+	return (
+		<Card aria-live="polite" className="flex-row gap-3 py-1 pr-1 pl-4">
+			<View className="h-11 justify-center">
+				{icon ? (
+					<Icon icon={icon} tone="muted" />
+				) : (
+					<ActivityIndicator aria-hidden colorClassName="accent-muted" />
+				)}
+			</View>
+			<View className="flex-1 gap-1 py-2.5">
+				<View>
+					<Text variant="label">{title}</Text>
+					{description !== undefined && (
+						<Text variant="small" tone="muted">
+							{description}
+						</Text>
+					)}
+				</View>
+				{action && (
+					<View className="flex-row">
+						<Pill {...action} />
+					</View>
+				)}
+			</View>
+			{onDismiss && <IconButton icon={X} accessibilityLabel="Dismiss" onPress={onDismiss} />}
+		</Card>
+	);
+}

@@ -1,0 +1,74 @@
+import type { EntryDraft } from '@/domain/entry-draft';
+import { validateEntryValues } from '@/domain/validate-entry';
+import type { FieldValues } from '@tare/protocol/field';
+import { MAX_TEXT_LENGTH, MAX_TIMESTAMP, MIN_TIMESTAMP } from '@tare/protocol/limits';
+import type { ValueError } from '@tare/protocol/validate-values';
+
+import type { FieldState, ResolvedDraft } from './resolve-draft';
+
+export type DraftError =
+	| { readonly code: 'empty' | 'note-too-long' | 'time-out-of-range' }
+	| { readonly code: 'invalid-value'; readonly state: FieldState; readonly cause: ValueError };
+
+/** The input that has the keyboard. */
+export type ActiveInput =
+	{ readonly kind: 'note' | 'none' } | { readonly kind: 'field'; readonly fieldId: string };
+
+function listValueErrors(
+	{ fieldStates, values }: ResolvedDraft,
+	savedValues?: FieldValues,
+): DraftError[] {
+	const fields = fieldStates.map(({ field }) => field);
+	const fieldErrors = validateEntryValues(fields, values, savedValues);
+	return fieldStates.flatMap((state) => {
+		const { field, value, inputText } = state;
+		const isUnreadable = value === undefined && inputText.trim() !== '';
+		const cause: ValueError | undefined = isUnreadable
+			? { code: 'invalid-type', expectedType: field.type }
+			: fieldErrors.find(({ fieldId }) => fieldId === field.id);
+		return cause ? [{ code: 'invalid-value', state, cause }] : [];
+	});
+}
+
+/** Returns everything that blocks saving `draft`. */
+export function validateDraft(
+	draft: EntryDraft,
+	resolvedDraft: ResolvedDraft,
+	savedValues?: FieldValues,
+): DraftError[] {
+	const { note, photoFileName, measuredAt = draft.writtenAt } = draft;
+	const errors = listValueErrors(resolvedDraft, savedValues);
+	if (note.length > MAX_TEXT_LENGTH) errors.push({ code: 'note-too-long' });
+	if (measuredAt < MIN_TIMESTAMP || measuredAt > MAX_TIMESTAMP) {
+		errors.push({ code: 'time-out-of-range' });
+	}
+	const hasValues = Object.keys(resolvedDraft.values).length > 0;
+	if (!hasValues && note.trim() === '' && !photoFileName) errors.push({ code: 'empty' });
+	return errors;
+}
+
+/**
+ * Returns whether further typing may resolve `error`, as "1" becomes "120". The editor shows such
+ * an error only after an attempt to save.
+ */
+export function isProvisionalError(
+	error: DraftError,
+	draft: EntryDraft,
+	activeInput: ActiveInput,
+): boolean {
+	if (error.code !== 'invalid-value') return error.code === 'empty';
+	const { state, cause } = error;
+	if (cause.code === 'required') return true;
+	if (cause.code !== 'below-min' && cause.code !== 'invalid-type') return false;
+	if (activeInput.kind === 'field') return activeInput.fieldId === state.field.id;
+	return activeInput.kind === 'note' && state.match?.end === draft.note.length;
+}
+
+export function findValueError(
+	errors: readonly DraftError[],
+	fieldId: string,
+): ValueError | undefined {
+	return errors
+		.filter((error) => error.code === 'invalid-value')
+		.find(({ state }) => state.field.id === fieldId)?.cause;
+}

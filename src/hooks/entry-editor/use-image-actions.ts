@@ -1,0 +1,72 @@
+import { useEffect, useState } from 'react';
+
+import { getParseOptions } from '@/domain/entry-editor/note-matches';
+import { useAdapters } from '@/hooks/use-app';
+import { readScreenshot, type ScreenshotReading } from '@/services/entry/screenshot-service';
+
+import type { EntryForm } from './use-entry-form';
+
+export type ImageState =
+	| { readonly status: 'idle' | 'reading' | 'attaching' | 'permission-denied' | 'attach-failed' }
+	| ScreenshotReading;
+
+export interface ImageActions {
+	/** The progress or outcome of the latest action. */
+	readonly state: ImageState;
+	readonly isPending: boolean;
+	readonly attachPhoto: (temporaryUri: string) => void;
+	readonly pickPhoto: () => void;
+	readonly pickScreenshot: () => void;
+	readonly resetState: () => void;
+}
+
+/** Attaches a photo to the form's draft, or fills its values from a screenshot. */
+export function useImageActions({ session, topic, draft }: EntryForm): ImageActions {
+	const adapters = useAdapters();
+	const [state, setState] = useState<ImageState>({ status: 'idle' });
+	const [screenshotUri, setScreenshotUri] = useState<string>();
+
+	useEffect(() => {
+		if (screenshotUri === undefined) return undefined;
+		return () => void Promise.allSettled([adapters.fileSystem.deletePath(screenshotUri)]);
+	}, [adapters, screenshotUri]);
+
+	async function attachImage(uri: string): Promise<ImageState> {
+		setState({ status: 'attaching' });
+		await session.attachPhoto(uri);
+		return { status: 'idle' };
+	}
+
+	async function readImage(uri: string): Promise<ImageState> {
+		setState({ status: 'reading' });
+		const reading = await readScreenshot(adapters, uri, topic.fields, getParseOptions(draft));
+		adapters.haptics.playEffect(reading.status === 'read' ? 'success' : 'error');
+		if (reading.status !== 'read') return reading;
+
+		setScreenshotUri(reading.imageUri);
+		session.updateDraft((currentDraft) => ({
+			...currentDraft,
+			screenshotValues: { ...currentDraft.screenshotValues, ...reading.values },
+		}));
+		return reading;
+	}
+
+	async function pickImage(onPick: (uri: string) => Promise<ImageState>): Promise<ImageState> {
+		const result = await adapters.images.pickImage();
+		if (result.status === 'picked') return onPick(result.uri);
+		return result.status === 'cancelled' ? { status: 'idle' } : result;
+	}
+
+	function showOutcome(outcome: Promise<ImageState>, failure: ImageState): void {
+		outcome.then(setState, () => setState(failure));
+	}
+
+	return {
+		state,
+		isPending: state.status === 'reading' || state.status === 'attaching',
+		attachPhoto: (uri) => showOutcome(attachImage(uri), { status: 'attach-failed' }),
+		pickPhoto: () => showOutcome(pickImage(attachImage), { status: 'attach-failed' }),
+		pickScreenshot: () => showOutcome(pickImage(readImage), { status: 'unreadable' }),
+		resetState: () => setState({ status: 'idle' }),
+	};
+}

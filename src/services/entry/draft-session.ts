@@ -1,0 +1,154 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { EntryDraft } from '@/domain/entry-draft';
+import { hasDraftChanged, setTopic } from '@/domain/entry-editor/edit-draft';
+import type { Topic } from '@/domain/topic';
+import type { ServiceContext } from '@/services/service-context';
+
+import {
+	createBlankDraft,
+	deleteDraft,
+	openNewDraft,
+	releaseDraftPhoto,
+	saveDraftAsEntry,
+	storeDraft,
+} from './draft-service';
+import type { SaveEntryResult } from './entry-service';
+import { storePhoto } from './photo-service';
+
+/** The longest time for which a change exists only in memory. */
+const AUTOSAVE_DELAY_MS = 300;
+
+interface DraftSessionState {
+	readonly draft: EntryDraft;
+	readonly initialDraft: EntryDraft;
+	/** Whether `initialDraft` came from storage. */
+	readonly isRestored: boolean;
+}
+
+/** The draft of one open editor. Stores it as it changes, and deletes the photos that it drops. */
+export class DraftSession {
+	readonly store: StoreApi<DraftSessionState>;
+	private readonly draftIdByPhotoFileName = new Map<string, string>();
+	private autosaveTimeout?: ReturnType<typeof setTimeout>;
+	/** True once the draft is being saved or discarded, after which it must not be stored again. */
+	private isFinished = false;
+	private isClosed = false;
+
+	constructor(
+		private readonly context: ServiceContext,
+		draft: EntryDraft,
+		private readonly options: { readonly shouldAutosave: boolean },
+	) {
+		this.store = createStore(() => this.createState(draft));
+	}
+
+	/** Starts over with another draft. */
+	replaceDraft(draft: EntryDraft): void {
+		void this.flushAutosave();
+		this.isFinished = false;
+		this.store.setState(this.createState(draft));
+	}
+
+	updateDraft(update: (draft: EntryDraft) => EntryDraft): void {
+		const draft = update(this.store.getState().draft);
+		const writtenAt =
+			draft.measuredAt === undefined
+				? this.context.adapters.clock.getTime()
+				: draft.writtenAt;
+		this.store.setState({ draft: { ...draft, writtenAt } });
+		this.trackPhoto(draft);
+		this.scheduleAutosave();
+	}
+
+	/** Takes what the user has entered to `topic`. An untouched draft stays with its own topic. */
+	switchTopic(topic: Topic): void {
+		const { draft, initialDraft } = this.store.getState();
+		if (!hasDraftChanged(draft, initialDraft)) {
+			this.replaceDraft(openNewDraft(this.context, topic));
+			return;
+		}
+		const { initialValues } = createBlankDraft(this.context, topic);
+		this.updateDraft(() => setTopic(draft, topic.id, initialValues));
+	}
+
+	/** Stores the image as the draft's photo, and deletes the file at `temporaryUri`. */
+	async attachPhoto(temporaryUri: string): Promise<void> {
+		const photoFileName = await storePhoto(this.context.adapters, temporaryUri);
+		this.updateDraft((draft) => ({ ...draft, photoFileName }));
+		if (this.isClosed) await this.releasePhotos();
+	}
+
+	saveDraft(): Promise<SaveEntryResult> {
+		return this.finishDraft((draft) => saveDraftAsEntry(this.context, draft));
+	}
+
+	discardDraft(): Promise<void> {
+		return this.finishDraft((draft) => deleteDraft(this.context, draft.id));
+	}
+
+	/** Returns the function that closes the session. An unfinished draft stays in storage. */
+	open(): () => Promise<void> {
+		this.isClosed = false;
+		const unsubscribe = this.context.adapters.appLifecycle.subscribeToForeground(
+			() => void this.flushAutosave(),
+		);
+		return async () => {
+			this.isClosed = true;
+			unsubscribe();
+			await this.flushAutosave();
+			await this.releasePhotos();
+		};
+	}
+
+	private createState(draft: EntryDraft): DraftSessionState {
+		this.trackPhoto(draft);
+		const isRestored = this.context.journal.store.getState().drafts.has(draft.id);
+		return { draft, initialDraft: draft, isRestored };
+	}
+
+	private async finishDraft<Result>(
+		write: (draft: EntryDraft) => Promise<Result>,
+	): Promise<Result> {
+		this.isFinished = true;
+		try {
+			return await write(this.store.getState().draft);
+		} catch (error) {
+			this.isFinished = false;
+			this.scheduleAutosave();
+			throw error;
+		}
+	}
+
+	private trackPhoto({ id, photoFileName }: EntryDraft): void {
+		if (photoFileName) this.draftIdByPhotoFileName.set(photoFileName, id);
+	}
+
+	/** Never rejects: the next start-up deletes whatever remains. */
+	private async releasePhotos(): Promise<void> {
+		await Promise.allSettled(
+			[...this.draftIdByPhotoFileName].map(([photoFileName, draftId]) =>
+				releaseDraftPhoto(this.context, draftId, photoFileName),
+			),
+		);
+	}
+
+	private scheduleAutosave(): void {
+		if (!this.options.shouldAutosave || this.isClosed) return;
+		this.autosaveTimeout ??= setTimeout(() => void this.flushAutosave(), AUTOSAVE_DELAY_MS);
+	}
+
+	/** Never rejects: the input is still on screen, and saving reports a storage failure. */
+	private async flushAutosave(): Promise<void> {
+		if (this.autosaveTimeout === undefined) return;
+		clearTimeout(this.autosaveTimeout);
+		this.autosaveTimeout = undefined;
+		if (this.isFinished) return;
+
+		const { draft, initialDraft, isRestored } = this.store.getState();
+		const hasContent = isRestored || hasDraftChanged(draft, initialDraft);
+		await Promise.allSettled([
+			hasContent ? storeDraft(this.context, draft) : deleteDraft(this.context, draft.id),
+		]);
+	}
+}
