@@ -1,0 +1,113 @@
+import {
+	createAnswerPoints,
+	getExpiryTime,
+	getRequester,
+	validateAnswer,
+} from '@/domain/community/data-request';
+import type { FieldPair } from '@/domain/community/field-mapping';
+import type { Entry } from '@/domain/entry';
+import { ValidationError } from '@/domain/errors';
+import { type Destination, isSameDestination } from '@/domain/sharing/destination';
+import type { Grant } from '@/domain/sharing/grant';
+import { enqueueItem } from '@/services/outbox/outbox-items';
+import { runTransaction } from '@/services/run-transaction';
+import type { ServiceContext } from '@/services/service-context';
+import { putOwnEntry } from '@/services/sharing/entry-sends';
+import type { Transaction } from '@/stores/transaction';
+
+interface AnswerInput {
+	readonly requestId: string;
+	readonly requesterName: string;
+	readonly fieldPair: FieldPair;
+	/** The picked entries, as the preview showed them. */
+	readonly entries: readonly Entry[];
+}
+
+function getOtherGrants({ grants }: Entry, requester: Destination): Grant[] {
+	return grants.filter(({ destination }) => !isSameDestination(destination, requester));
+}
+
+function createAnswerGrant(
+	{ measuredAt, values }: Entry,
+	destination: Destination,
+	{ requesterName, fieldPair }: AnswerInput,
+): Grant {
+	const fieldId = fieldPair.localField.id;
+	const value = values[fieldId];
+	return {
+		destination,
+		destinationName: requesterName,
+		fieldIds: [fieldId],
+		includesNote: false,
+		includesPhoto: false,
+		frozenReading: { measuredAt, values: value === undefined ? {} : { [fieldId]: value } },
+	};
+}
+
+/** Makes each entry public for the requester, for one field only, and queues the answer. */
+export async function answerRequest(context: ServiceContext, input: AnswerInput): Promise<void> {
+	const { requestId, fieldPair, entries } = input;
+	const code = validateAnswer(createAnswerPoints(entries, fieldPair));
+	if (code) throw new ValidationError('answer', [{ code }]);
+
+	await runTransaction(context, (transaction) => {
+		const request = transaction.getRow('dataRequests', requestId);
+		if (transaction.currentTime >= getExpiryTime(request)) {
+			throw new ValidationError('request', [{ code: 'expired' }]);
+		}
+		if (transaction.findRow('requestResponses', requestId)?.answer) {
+			throw new ValidationError('request', [{ code: 'already-answered' }]);
+		}
+
+		const destination = getRequester(request);
+		const formerlyPrivateEntryIds: string[] = [];
+		for (const previewedEntry of entries) {
+			const entry = transaction.getRow('entries', previewedEntry.id);
+			if (entry.visibility === 'private') formerlyPrivateEntryIds.push(entry.id);
+			const grants = [
+				...getOtherGrants(entry, destination),
+				createAnswerGrant(previewedEntry, destination, input),
+			];
+			putOwnEntry(transaction, { ...entry, visibility: 'public', grants });
+		}
+		transaction.putRow('requestResponses', {
+			id: requestId,
+			communityId: request.communityId,
+			answer: {
+				envelopeId: transaction.createUuid(),
+				entryIds: entries.map(({ id }) => id),
+				formerlyPrivateEntryIds,
+				fieldPair,
+			},
+		});
+		enqueueItem(transaction, { kind: 'answer', recordId: requestId, destination });
+	});
+}
+
+/** Undoes a queued or failed answer. An entry that became public only for it is private again. */
+export function removeUnsentAnswer(transaction: Transaction, requestId: string): void {
+	const answer = transaction.findRow('requestResponses', requestId)?.answer;
+	const item = transaction
+		.getRows('outbox')
+		.find(({ kind, recordId }) => kind === 'answer' && recordId === requestId);
+	if (!answer || !item) return;
+
+	const formerlyPrivateEntryIds = new Set(answer.formerlyPrivateEntryIds);
+	for (const entryId of answer.entryIds) {
+		const entry = transaction.findRow('entries', entryId);
+		if (!entry) continue;
+		const grants = getOtherGrants(entry, item.destination);
+		const isPrivate = grants.length === 0 && formerlyPrivateEntryIds.has(entryId);
+		putOwnEntry(transaction, {
+			...entry,
+			grants,
+			visibility: isPrivate ? 'private' : entry.visibility,
+		});
+	}
+	transaction.removeRow('requestResponses', requestId);
+	transaction.removeRow('outbox', item.id);
+}
+
+export async function cancelAnswer(context: ServiceContext, requestId: string): Promise<void> {
+	await runTransaction(context, (transaction) => removeUnsentAnswer(transaction, requestId));
+}

@@ -1,0 +1,30 @@
+import type { AxiosInstance } from 'axios';
+
+import { loadKeyPair } from '@/services/identity-service';
+import type { ServiceContext } from '@/services/service-context';
+import {
+	challengeSchema,
+	sessionSchema,
+	type SignedChallenge,
+} from '@tare/protocol/community/routes';
+import { signChallenge, type Signer } from '@tare/protocol/community/signatures';
+
+export async function loadSigner(context: ServiceContext, origin: string): Promise<Signer> {
+	return { origin, keyPair: await loadKeyPair(context) };
+}
+
+export async function fetchSignedChallenge(
+	http: AxiosInstance,
+	signer: Signer,
+): Promise<SignedChallenge> {
+	const response = await http.post('/challenges', {});
+	return signChallenge(challengeSchema.parse(response.data).challenge, signer);
+}
+
+/** Authorises the later requests of `http` and returns their bearer token, which is never stored. */
+export async function authenticateClient(http: AxiosInstance, signer: Signer): Promise<string> {
+	const response = await http.post('/sessions', await fetchSignedChallenge(http, signer));
+	const { token } = sessionSchema.parse(response.data);
+	http.defaults.headers.common.Authorization = `Bearer ${token}`;
+	return token;
+}

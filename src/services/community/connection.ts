@@ -1,0 +1,145 @@
+import { Mutex } from 'async-mutex';
+
+import { type ConnectionStatus, isInCommunity } from '@/domain/community/community';
+import type { OutboxItem } from '@/domain/sharing/outbox-item';
+import { createOutboxSender, type SendResult } from '@/services/outbox/outbox-sender';
+import type { ServiceContext } from '@/services/service-context';
+
+import { trimPosts } from './record-cache';
+import { computeRetryDelayMs } from './retry-delay';
+import { sendCommunityItem } from './send-item';
+import { findRefusal, hasRefusalCode, SocketClosedError } from './service-error';
+import { type CommunitySession, openSession, runSessionTransaction } from './session';
+import { startSessionSync } from './session-sync';
+
+export type SessionTask<Result> = (session: CommunitySession) => Promise<Result>;
+
+/** The succession of sessions with one community, and the sender of its outbox items. */
+export interface CommunityConnection {
+	/** Opens a session now, unless one is open or opening. After a failure it retries with backoff. */
+	connect(): void;
+	/** Ends the session and its retries. Resolves once its running task has ended. */
+	disconnect(): Promise<void>;
+	/** Runs `task` alone in the current session, first opening one if necessary. */
+	runTask<Result>(task: SessionTask<Result>): Promise<Result>;
+}
+
+interface Attempt {
+	readonly abortController: AbortController;
+	readonly session: Promise<CommunitySession>;
+}
+
+function getStatusAfterFailure(error: unknown, failureCount: number): ConnectionStatus {
+	const refusal = findRefusal(error);
+	if (refusal && hasRefusalCode(error, 'member-removed', 'not-a-member')) {
+		return { state: 'refused', reason: refusal.reason };
+	}
+	// An expired token shows in either way, and the next session renews it.
+	const isRenewal =
+		error instanceof SocketClosedError || hasRefusalCode(error, 'invalid-session');
+	return { state: isRenewal && failureCount === 1 ? 'connecting' : 'unreachable' };
+}
+
+export function createCommunityConnection(
+	context: ServiceContext,
+	communityId: string,
+	onStatusChange: (status: ConnectionStatus) => void,
+): CommunityConnection {
+	// Keeps a page of history from restoring a removed post, and an update a withdrawn one.
+	const mutex = new Mutex();
+	const sender = createOutboxSender(context, { acceptsItem, sendItem, onError: handleSendError });
+	let attempt: Attempt | undefined;
+	let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+	let failureCount = 0;
+	let refusalReason: string | undefined;
+	let isTrimmed = false;
+
+	function acceptsItem(item: OutboxItem): boolean {
+		return !item.failure && isInCommunity(item.destination, communityId);
+	}
+
+	async function sendItem(item: OutboxItem): Promise<SendResult> {
+		if (refusalReason !== undefined) return { code: 'refused', reason: refusalReason };
+		const result = await runTask((session) => sendCommunityItem(session, item));
+		failureCount = 0;
+		return result;
+	}
+
+	function handleSendError(error: unknown): void {
+		if (attempt) handleFailure(error, attempt.abortController.signal);
+	}
+
+	function handleFailure(error: unknown, signal: AbortSignal): void {
+		if (signal.aborted) return;
+		endAttempt();
+		failureCount += 1;
+		const status = getStatusAfterFailure(error, failureCount);
+		onStatusChange(status);
+
+		if (status.state === 'refused') {
+			refusalReason = status.reason;
+			sender.resume();
+		} else {
+			const delayMs = computeRetryDelayMs(
+				failureCount,
+				findRefusal(error)?.retryAfterSeconds,
+			);
+			retryTimeout = setTimeout(ensureAttempt, delayMs);
+		}
+	}
+
+	async function establishSession(signal: AbortSignal): Promise<CommunitySession> {
+		const session = await openSession(context, communityId, signal);
+		await startSessionSync(session, mutex, (error) => handleFailure(error, signal));
+		// Once per launch, so that older posts stay while the user is reading them.
+		if (!isTrimmed) {
+			await runSessionTransaction(session, (transaction) =>
+				trimPosts(transaction, communityId),
+			);
+			isTrimmed = true;
+		}
+		if (signal.aborted) throw new SocketClosedError('aborted');
+
+		// An item that fails in every session keeps the backoff growing.
+		if (![...context.journal.store.getState().outbox.values()].some(acceptsItem))
+			failureCount = 0;
+		refusalReason = undefined;
+		onStatusChange({ state: 'connected' });
+		sender.resume();
+		return session;
+	}
+
+	function ensureAttempt(): Attempt {
+		if (attempt) return attempt;
+		endAttempt();
+		const abortController = new AbortController();
+		const session = establishSession(abortController.signal);
+		session.catch((error: unknown) => handleFailure(error, abortController.signal));
+		attempt = { abortController, session };
+		return attempt;
+	}
+
+	function endAttempt(): void {
+		clearTimeout(retryTimeout);
+		sender.pause();
+		attempt?.abortController.abort();
+		attempt = undefined;
+	}
+
+	async function runTask<Result>(task: SessionTask<Result>): Promise<Result> {
+		const session = await ensureAttempt().session;
+		return mutex.runExclusive(() => task(session));
+	}
+
+	return {
+		connect: () => {
+			if (!attempt) onStatusChange({ state: 'connecting' });
+			ensureAttempt();
+		},
+		disconnect: () => {
+			endAttempt();
+			return mutex.waitForUnlock();
+		},
+		runTask,
+	};
+}

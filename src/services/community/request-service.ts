@@ -1,0 +1,88 @@
+import { getRowId } from '@/domain/community/community';
+import type { CommunityTopic } from '@/domain/community/community-topic';
+import type { DataRequest } from '@/domain/community/data-request';
+import { ValidationError } from '@/domain/errors';
+import { enqueueItem } from '@/services/outbox/outbox-items';
+import { runTransaction } from '@/services/run-transaction';
+import type { ServiceContext } from '@/services/service-context';
+import type { JournalState } from '@/stores/journal-state';
+import { getIdentity } from '@/stores/selectors';
+import type { Transaction } from '@/stores/transaction';
+import { deriveRecordId, PAYLOAD_SCHEMA_BY_KIND } from '@tare/protocol/community/records';
+import type { FieldDef } from '@tare/protocol/field';
+
+import { removeUnsentAnswer } from './answer-service';
+
+export interface RequestSubject {
+	readonly topic: CommunityTopic;
+	readonly field: FieldDef;
+}
+
+/** Returns the topic and the field that `request` asks for. */
+export function findRequestSubject(
+	{ communityTopics }: Pick<JournalState, 'communityTopics'>,
+	{ communityId, payload }: DataRequest,
+): RequestSubject | undefined {
+	const topic = communityTopics.get(getRowId(communityId, payload.topicId));
+	const field = topic?.snapshot.fields.find(({ id }) => id === payload.fieldId);
+	return topic && field && { topic, field };
+}
+
+/** Queues a data request, and resolves to its row id. */
+export function createRequest(
+	context: ServiceContext,
+	communityId: string,
+	input: Omit<DataRequest['payload'], 'id'>,
+): Promise<string> {
+	return runTransaction(context, (transaction) => {
+		const note = input.note?.trim() ? input.note.trim() : undefined;
+		const payload = { ...input, note, id: transaction.createUuid() };
+		const { error } = PAYLOAD_SCHEMA_BY_KIND.request.safeParse(payload);
+		if (error) throw new ValidationError('request', error.issues);
+
+		const authorKey = getIdentity(transaction.state).id;
+		const recordId = deriveRecordId('request', authorKey, payload.id);
+		const id = getRowId(communityId, recordId);
+		transaction.putRow('dataRequests', {
+			id,
+			communityId,
+			recordId,
+			authorKey,
+			payload,
+			createdAt: transaction.currentTime,
+			isPublished: false,
+		});
+		enqueueItem(transaction, {
+			kind: 'request',
+			recordId: id,
+			destination: { kind: 'community', communityId },
+		});
+		return id;
+	});
+}
+
+/** Removes a request with the user's response, the received answers and whatever is queued. */
+export function removeRequest(transaction: Transaction, requestId: string): void {
+	removeUnsentAnswer(transaction, requestId);
+	transaction.removeMatchingRows('outbox', ({ recordId }) => recordId === requestId);
+	transaction.removeMatchingRows(
+		'dataAnswers',
+		(answer) => getRowId(answer.communityId, answer.requestId) === requestId,
+	);
+	transaction.removeRow('requestResponses', requestId);
+	transaction.removeRow('dataRequests', requestId);
+}
+
+/** Removes a queued or failed request. */
+export async function cancelRequest(context: ServiceContext, requestId: string): Promise<void> {
+	await runTransaction(context, (transaction) => removeRequest(transaction, requestId));
+}
+
+/** Sends nothing: the requester does not learn of it. */
+export async function declineRequest(context: ServiceContext, requestId: string): Promise<void> {
+	await runTransaction(context, (transaction) => {
+		if (transaction.findRow('requestResponses', requestId)) return;
+		const { communityId } = transaction.getRow('dataRequests', requestId);
+		transaction.putRow('requestResponses', { id: requestId, communityId });
+	});
+}

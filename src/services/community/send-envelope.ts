@@ -1,0 +1,116 @@
+import { createAnswerPoints } from '@/domain/community/data-request';
+import { fitsInEnvelope } from '@/domain/community/envelope-size';
+import { RecordNotFoundError } from '@/domain/errors';
+import { findGrant } from '@/domain/sharing/grant';
+import type { OutboxItem } from '@/domain/sharing/outbox-item';
+import { markEntrySent } from '@/services/outbox/outbox-items';
+import type { SendResult } from '@/services/outbox/outbox-sender';
+import { buildDirectPayload } from '@/services/sharing/build-direct-payload';
+import { getOutgoingEntry } from '@/services/sharing/outgoing-entry';
+import { getTemporaryRootUri } from '@/services/temporary-files';
+import { encodeAnswer } from '@tare/protocol/community/answer';
+import { encryptEnvelope } from '@tare/protocol/community/encryption';
+import { encodeDirectPayload } from '@tare/protocol/direct-payload';
+
+import { removeUnsentAnswer } from './answer-service';
+import { type CommunitySession, runSessionTransaction } from './session';
+import { emitWrite } from './socket-client';
+
+/** A JPEG of this size fits in an envelope. */
+const REDUCED_PHOTO_SIDE_LENGTH = 900;
+
+async function reducePhoto({ adapters }: CommunitySession, photo: Uint8Array): Promise<Uint8Array> {
+	const { fileSystem, images, cryptography } = adapters;
+	const sourceUri = `${getTemporaryRootUri(adapters)}/${cryptography.createUuid()}.jpg`;
+	const temporaryUris = [sourceUri];
+	try {
+		await fileSystem.writeFile(sourceUri, photo);
+		const reducedUri = await images.encodeJpeg(sourceUri, REDUCED_PHOTO_SIDE_LENGTH);
+		temporaryUris.push(reducedUri);
+		return await fileSystem.readBytes(reducedUri);
+	} finally {
+		await Promise.allSettled(temporaryUris.map((uri) => fileSystem.deletePath(uri)));
+	}
+}
+
+async function buildMessagePlaintext(
+	session: CommunitySession,
+	item: OutboxItem,
+): Promise<Uint8Array> {
+	const { record, photo } = await buildDirectPayload(session, item);
+	const plaintext = encodeDirectPayload({ record, photo });
+	if (fitsInEnvelope(plaintext) || !photo || record.kind === 'text') return plaintext;
+
+	const reducedPhoto = await reducePhoto(session, photo);
+	// The user may have edited the entry, or made it private, during the re-encoding.
+	const { sharedEntry } = getOutgoingEntry(
+		session.journal.store.getState(),
+		record.entry.id,
+		item.destination,
+	);
+	if (sharedEntry.revision !== record.entry.revision) return buildMessagePlaintext(session, item);
+	return encodeDirectPayload({ record, photo: reducedPhoto });
+}
+
+/** Sends a text, an attached entry or an entry update to one member. */
+export async function sendMessage(
+	session: CommunitySession,
+	item: OutboxItem,
+	recipientKey: string,
+): Promise<SendResult> {
+	const plaintext = await buildMessagePlaintext(session, item);
+	if (!fitsInEnvelope(plaintext)) return { code: 'too-large' };
+
+	// The service ignores a repeated id, so each update of an entry uses the id of its own item.
+	const id = item.kind === 'message' ? item.recordId : item.id;
+	const envelope = encryptEnvelope(
+		{ kind: 'message', id, recipientKey, plaintext },
+		session.signer,
+		session.adapters.cryptography.getRandomBytes,
+	);
+	await emitWrite(session.socket, 'message:send', envelope);
+	return 'sent';
+}
+
+/** Sends the previewed values of the entries that are still granted to the requester. */
+export async function sendAnswer(
+	session: CommunitySession,
+	{ recordId, destination }: OutboxItem,
+): Promise<SendResult> {
+	const state = session.journal.store.getState();
+	const request = state.dataRequests.get(recordId);
+	const answer = state.requestResponses.get(recordId)?.answer;
+	if (!request || !answer) throw new RecordNotFoundError('requestResponses', recordId);
+
+	const entryIds = answer.entryIds.filter((entryId) =>
+		findGrant(state.entries.get(entryId)?.grants ?? [], destination),
+	);
+	const readings = entryIds.map(
+		(entryId) => getOutgoingEntry(state, entryId, destination).sharedEntry,
+	);
+	const points = createAnswerPoints(readings, answer.fieldPair);
+	if (points.length === 0) {
+		// Nothing is left to send, so the request is open again.
+		await runSessionTransaction(session, (transaction) =>
+			removeUnsentAnswer(transaction, recordId),
+		);
+		return 'sent';
+	}
+
+	const envelope = encryptEnvelope(
+		{
+			kind: 'answer',
+			id: answer.envelopeId,
+			recipientKey: request.authorKey,
+			requestId: request.recordId,
+			plaintext: encodeAnswer(points),
+		},
+		session.signer,
+		session.adapters.cryptography.getRandomBytes,
+	);
+	await emitWrite(session.socket, 'request:answer', envelope);
+	await runSessionTransaction(session, (transaction) => {
+		for (const entryId of entryIds) markEntrySent(transaction, entryId, destination);
+	});
+	return 'sent';
+}

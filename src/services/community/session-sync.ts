@@ -1,0 +1,79 @@
+import type { Mutex } from 'async-mutex';
+
+import { SERVER_EVENT_NAMES } from '@tare/protocol/community/events';
+
+import { applyPendingChanges } from './catch-up';
+import { isBackfillNeeded, loadOlderPosts } from './post-history';
+import { attachPhoto, fetchPhoto, listMissingPhotos, type MissingPhoto } from './post-photos';
+import { publishProfile } from './publish-profile';
+import { SocketClosedError } from './service-error';
+import type { CommunitySession } from './session';
+
+type ErrorHandler = (error: unknown) => void;
+
+/** Returns a function that runs `task`. Any number of calls during a run cause one further run. */
+function coalesceRuns(task: () => Promise<void>, onError: ErrorHandler): () => void {
+	let isRunning = false;
+	let isRequested = false;
+
+	async function runWhileRequested(): Promise<void> {
+		isRunning = true;
+		while (isRequested) {
+			isRequested = false;
+			await task();
+		}
+		isRunning = false;
+	}
+
+	return () => {
+		isRequested = true;
+		if (!isRunning) runWhileRequested().catch(onError);
+	};
+}
+
+/**
+ * Keeps the cache current until the session ends, and resolves after the first catch-up. A live event
+ * only triggers a catch-up, so changes always apply in commit order. `onError` must end the session.
+ */
+export async function startSessionSync(
+	session: CommunitySession,
+	mutex: Mutex,
+	onError: ErrorHandler,
+): Promise<void> {
+	// The next session tries these again.
+	const failedMediaIds = new Set<string>();
+
+	function findNextPhoto(): MissingPhoto | undefined {
+		if (session.signal.aborted) return undefined;
+		return listMissingPhotos(session).find(({ mediaId }) => !failedMediaIds.has(mediaId));
+	}
+
+	const requestDownloads = coalesceRuns(async () => {
+		while (isBackfillNeeded(session)) await mutex.runExclusive(() => loadOlderPosts(session));
+		const photo = findNextPhoto();
+		if (!photo) return;
+
+		const bytes = await fetchPhoto(session, photo.mediaId);
+		if (bytes) await mutex.runExclusive(() => attachPhoto(session, photo, bytes));
+		else failedMediaIds.add(photo.mediaId);
+		requestDownloads();
+	}, onError);
+
+	async function syncChanges(): Promise<void> {
+		await mutex.runExclusive(async () => {
+			await applyPendingChanges(session);
+			await publishProfile(session);
+		});
+		requestDownloads();
+	}
+
+	const requestSync = coalesceRuns(syncChanges, onError);
+	for (const eventName of SERVER_EVENT_NAMES) session.socket.on(eventName, requestSync);
+	session.socket.on('disconnect', (reason) => onError(new SocketClosedError(reason)));
+	const unsubscribe = session.journal.store.subscribe((state, previousState) => {
+		const collectionNames = ['identities', 'topicLinks', 'blockedMembers'] as const;
+		if (collectionNames.some((name) => state[name] !== previousState[name])) requestSync();
+	});
+	session.signal.addEventListener('abort', unsubscribe);
+	await syncChanges();
+}
