@@ -55,7 +55,7 @@ export const ESPRESSO: GeneratedTopic = {
 			hour: 7,
 			minute: 42,
 			values: { Dose: 18, Yield: 40, Time: 27, Grind: 13, Temperature: 93, Bean: BEANS[0] },
-			note: '18 g in, 40 g out in 27 s. Sweeter than yesterday. One click coarser.',
+			note: '18 g in, 40 g out in 27 s. Sweeter than yesterday. Plenty of crema.',
 			drawPhoto: drawEspresso,
 		},
 	],

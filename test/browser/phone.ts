@@ -64,8 +64,10 @@ export function createPhone(page: Page): Phone {
 				notification.target,
 			),
 		async pickFile(file, openPicker) {
-			const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
-			await chooser.setFiles(file);
+			const choice = page
+				.waitForEvent('filechooser')
+				.then((chooser) => chooser.setFiles(file));
+			await Promise.all([choice, openPicker()]);
 		},
 		async receiveFile(startSaving) {
 			const [download] = await Promise.all([page.waitForEvent('download'), startSaving()]);
