@@ -24,6 +24,18 @@ function matchRange(sequence: Column, { after, until }: SequenceRange): SQL | un
 }
 
 export function createPostgresReader(db: Database): StoreReader {
+	// The queries that every write runs are prepared: building one costs as much as running it.
+	const memberQuery = db
+		.select()
+		.from(members)
+		.where(eq(members.publicKey, sql.placeholder('publicKey')))
+		.prepare('find_member');
+	const recordQuery = db
+		.select()
+		.from(records)
+		.where(eq(records.id, sql.placeholder('id')))
+		.prepare('find_record');
+
 	return {
 		findLatestCheckpoint: () =>
 			findFirstRow(
@@ -36,8 +48,7 @@ export function createPostgresReader(db: Database): StoreReader {
 			findFirstRow(db.select().from(invitations).where(eq(invitations.tokenDigest, digest))),
 		listInvitations: () => db.select().from(invitations).orderBy(invitations.createdAt),
 
-		findMember: (publicKey) =>
-			findFirstRow(db.select().from(members).where(eq(members.publicKey, publicKey))),
+		findMember: (publicKey) => findFirstRow(memberQuery.execute({ publicKey })),
 		listMembers: () => db.select().from(members).orderBy(members.joinedAt),
 		listChangedMembers: (range) =>
 			db
@@ -47,7 +58,7 @@ export function createPostgresReader(db: Database): StoreReader {
 				.orderBy(members.sequence)
 				.limit(range.limit),
 
-		findRecord: (id) => findFirstRow(db.select().from(records).where(eq(records.id, id))),
+		findRecord: (id) => findFirstRow(recordQuery.execute({ id })),
 		listHistory: ({ kind, parentId, before, limit }) =>
 			db
 				.select()

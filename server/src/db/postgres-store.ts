@@ -6,9 +6,28 @@ import { createDatabase, type Database, findFirstRow, getFirstRow } from './clie
 import { createPostgresReader } from './postgres-reader';
 import { createPostgresWriter } from './postgres-writer';
 import { challenges, sequenceCounter, sessions, writeCounts } from './schema';
-import type { Store, StoreTransaction, TransientStore } from '../store/store';
+import type { Store, TransientStore } from '../store/store';
 
 function createTransientStore(db: Database): TransientStore {
+	const sessionQuery = db
+		.select()
+		.from(sessions)
+		.where(eq(sessions.tokenDigest, sql.placeholder('tokenDigest')))
+		.prepare('find_session');
+	const writeCountQuery = db
+		.insert(writeCounts)
+		.values({
+			memberKey: sql.placeholder('memberKey'),
+			expiresAt: sql.placeholder('expiresAt'),
+			count: 1,
+		})
+		.onConflictDoUpdate({
+			target: [writeCounts.memberKey, writeCounts.expiresAt],
+			set: { count: sql`${writeCounts.count} + 1` },
+		})
+		.returning()
+		.prepare('increment_write_count');
+
 	return {
 		async insertChallenge(row) {
 			await db.insert(challenges).values(row);
@@ -20,19 +39,9 @@ function createTransientStore(db: Database): TransientStore {
 		async insertSession(row) {
 			await db.insert(sessions).values(row);
 		},
-		findSession: (tokenDigest) =>
-			findFirstRow(db.select().from(sessions).where(eq(sessions.tokenDigest, tokenDigest))),
+		findSession: (tokenDigest) => findFirstRow(sessionQuery.execute({ tokenDigest })),
 		async incrementWriteCount(memberKey, expiresAt) {
-			const { count } = await getFirstRow(
-				db
-					.insert(writeCounts)
-					.values({ memberKey, expiresAt, count: 1 })
-					.onConflictDoUpdate({
-						target: [writeCounts.memberKey, writeCounts.expiresAt],
-						set: { count: sql`${writeCounts.count} + 1` },
-					})
-					.returning(),
-			);
+			const { count } = await getFirstRow(writeCountQuery.execute({ memberKey, expiresAt }));
 			return count;
 		},
 		async deleteExpiredRows(currentTime) {
@@ -43,32 +52,43 @@ function createTransientStore(db: Database): TransientStore {
 	};
 }
 
-/** Checks the client out itself: given a pool, drizzle leaks the client if BEGIN fails. */
-async function runLockedTransaction<Result>(
-	pool: Pool,
-	operation: (transaction: StoreTransaction) => Promise<Result>,
-): Promise<Result> {
-	const client = await pool.connect();
-	try {
-		const result = await createDatabase(client).transaction(async (db) => {
-			await db.select().from(sequenceCounter).for('update');
-			return operation({ ...createPostgresReader(db), ...createPostgresWriter(db) });
+type TransactionRunner = Store['runTransaction'];
+
+function createTransactionRunner(client: PoolClient): TransactionRunner {
+	// All queries of `db` use `client`, so they run inside its open transaction.
+	const db = createDatabase(client);
+	const transaction = { ...createPostgresReader(db), ...createPostgresWriter(db) };
+	const lockQuery = db.select().from(sequenceCounter).for('update').prepare('lock_counter');
+
+	return (operation) =>
+		db.transaction(async () => {
+			await lockQuery.execute();
+			return operation(transaction);
 		});
-		client.release();
-		return result;
-	} catch (error) {
-		// After a timeout the connection may still be inside the transaction, so it is not reused.
-		const shouldDestroy = !(error instanceof RefusalError);
-		client.release(shouldDestroy);
-		throw error;
-	}
 }
 
 export function createPostgresStore(pool: Pool): Store {
 	const db = createDatabase(pool);
+	const runnerByClient = new WeakMap<PoolClient, TransactionRunner>();
+
 	return {
 		...createPostgresReader(db),
 		...createTransientStore(db),
-		runTransaction: (operation) => runLockedTransaction(pool, operation),
+		// Checks the client out itself: given a pool, drizzle leaks the client if BEGIN fails.
+		async runTransaction(operation) {
+			const client = await pool.connect();
+			const runOnClient = runnerByClient.get(client) ?? createTransactionRunner(client);
+			runnerByClient.set(client, runOnClient);
+			try {
+				const result = await runOnClient(operation);
+				client.release();
+				return result;
+			} catch (error) {
+				// After a timeout, the connection may still be inside the transaction.
+				const shouldDestroy = !(error instanceof RefusalError);
+				client.release(shouldDestroy);
+				throw error;
+			}
+		},
 	};
 }

@@ -13,15 +13,22 @@ import {
 import type { StoreWriter } from '../store/store';
 
 export function createPostgresWriter(db: Database): StoreWriter {
+	const counter = db.$with('counter').as(
+		db
+			.update(sequenceCounter)
+			.set({ value: sql`${sequenceCounter.value} + 1` })
+			.returning(),
+	);
+	const checkpointQuery = db
+		.with(counter)
+		.insert(checkpoints)
+		.values({ sequence: sql`(select value from ${counter})` })
+		.returning()
+		.prepare('insert_checkpoint');
+
 	return {
 		async allocateSequence() {
-			const { value: sequence } = await getFirstRow(
-				db
-					.update(sequenceCounter)
-					.set({ value: sql`${sequenceCounter.value} + 1` })
-					.returning(),
-			);
-			await db.insert(checkpoints).values({ sequence });
+			const { sequence } = await getFirstRow(checkpointQuery.execute());
 			return sequence;
 		},
 		async saveInvitation(row) {
