@@ -41,8 +41,10 @@ export function createHttpApp({
 		done(null, body),
 	);
 
-	app.addHook('onRequest', (_request, reply, done) => {
+	app.addHook('onSend', (_request, reply, _payload, done) => {
 		reply.headers({ 'x-content-type-options': 'nosniff', 'cache-control': 'no-store' });
+		// During shutdown, a kept-alive connection would delay the exit until its timeout.
+		if (!app.server.listening) reply.header('connection', 'close');
 		done();
 	});
 	app.addHook(

@@ -19,5 +19,7 @@ export function sendRefusal(
 ): void {
 	const refusal = convertToRefusal(translateFastifyError(error, request), request.log);
 	if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
+	// Fastify would close the connection mid-upload, which a client sees as a retryable failure.
+	reply.removeHeader('connection');
 	reply.code(refusal.status).send(refusal);
 }

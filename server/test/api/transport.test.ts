@@ -1,6 +1,10 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+
 import { buildPost } from '../support/builders';
 import { sendRequest } from '../support/http-client';
 import { startCommunityWithTopic } from '../support/test-community';
+import { waitUntil } from '../support/wait-until';
 
 let community, author, reader, topicId;
 
@@ -74,6 +78,25 @@ test('answers 503 when the store fails', async () => {
 
 	await expect(author.publishRecord('post', buildPost(topicId))).rejects.toMatchObject(expected);
 	await expect(author.sendEnvelope(reader)).rejects.toMatchObject(expected);
+});
+
+test('finishes a request in flight at shutdown, then closes its connection', async () => {
+	const { app, url } = community;
+	const headers = {
+		authorization: `Bearer ${author.token}`,
+		'content-type': 'application/json',
+		connection: 'keep-alive',
+	};
+	const renameRequest = request(`${url}/members/me`, { method: 'PATCH', headers });
+	renameRequest.flushHeaders();
+	await once(app.server, 'request');
+
+	void app.close();
+	await waitUntil(() => !app.server.listening);
+	renameRequest.end(JSON.stringify({ displayName: 'Roaster' }));
+
+	const [response] = await once(renameRequest, 'response');
+	expect([response.statusCode, response.headers.connection]).toEqual([204, 'close']);
 });
 
 test('logs no content, token, key, media id or client address', async () => {

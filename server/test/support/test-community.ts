@@ -42,6 +42,7 @@ export async function startCommunity(serverOptions = {}) {
 		createInvitation(context, { lifetimeDays: 7, maxUseCount });
 
 	return {
+		app,
 		url,
 		context,
 		logLines,
