@@ -1,3 +1,4 @@
+import { SharingForbiddenError } from '@/domain/sharing/create-shared-entry';
 import { resendMessage, sendTextMessage } from '@/services/message/message-service';
 import { buildPeerDestination } from '@test/support/builders';
 import { createTestDevice } from '@test/support/test-device';
@@ -70,6 +71,26 @@ test('a stuck item blocks its own conversation and no other', async () => {
 	await waitUntil(() => onError.mock.calls.length === 2);
 
 	expect(attemptedTexts).toEqual(['first', 'unrelated', 'first']);
+});
+
+test('keeps sending when a send from before a reconnection fails', async () => {
+	const getResult = jest.fn(() => 'delivered').mockRejectedValueOnce(new Error('connection closed'));
+	const { sender, onError } = startSender(getResult);
+
+	sender.pause();
+	sender.resume();
+	await waitUntil(() => getMessage('first').state === 'delivered');
+
+	expect(onError).not.toHaveBeenCalled();
+});
+
+test('an item whose payload is forbidden fails without blocking its conversation', async () => {
+	startSender(jest.fn(() => 'delivered').mockRejectedValueOnce(new SharingForbiddenError()));
+
+	await sendTextMessage(device.services, coach, 'second');
+	await waitUntil(() => getMessage('second').state === 'delivered');
+
+	expect(getMessage('first').state).toBe('failed');
 });
 
 test('does not retry a refused item', async () => {

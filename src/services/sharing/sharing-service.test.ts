@@ -1,3 +1,5 @@
+import { getItemState } from '@/domain/sharing/outbox-item';
+import { expireItems } from '@/services/outbox/outbox-expiry';
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
 import { storePhotoBytes } from '@/services/entry/photo-service';
 import { cancelMessage } from '@/services/message/message-service';
@@ -89,6 +91,55 @@ describe('sending', () => {
 		expect(device.state.outbox.size).toBe(0);
 	});
 
+	test('sharing again with someone who has the entry queues another attachment', async () => {
+		await takeQueuedPayload();
+
+		await shareEntry(device.services, entry.id, entry.grants);
+
+		expect((await takeQueuedPayload()).record.kind).toBe('attachment');
+	});
+
+	test('sharing again replaces an attachment that is still queued', async () => {
+		await shareEntry(device.services, entry.id, entry.grants);
+
+		expect([device.state.outbox.size, device.state.messages.size]).toEqual([1, 1]);
+	});
+
+	test('cancelling a repeated attachment leaves no wider grant behind', async () => {
+		await takeQueuedPayload();
+		await shareEntry(device.services, entry.id, [buildGrant(topic, coach)]);
+		const [{ recordId }] = device.state.outbox.values();
+
+		await cancelMessage(device.services, recordId);
+
+		expect(device.state.entries.get(entry.id).grants).toEqual([]);
+	});
+
+	test('a delivered message cannot be cancelled', async () => {
+		await takeQueuedPayload();
+		const [messageId] = device.state.messages.keys();
+
+		expect(await cancelMessage(device.services, messageId)).toBe(false);
+	});
+
+	test('a photo added after the granted one was removed is not sent', async () => {
+		const { entry: editedEntry } = await saveEntry(device.services, { ...entry, photoFileName: undefined });
+		const photoFileName = await storePhotoBytes(device.adapters, JPEG_BYTES);
+
+		await saveEntry(device.services, { ...editedEntry, photoFileName });
+
+		expect((await takeQueuedPayload()).photo).toBeUndefined();
+	});
+
+	test('an edit does not send an entry whose attachment has failed', async () => {
+		device.adapters.clock.advanceDays(7);
+		await expireItems(device.services);
+
+		await saveEntry(device.services, { ...entry, values: buildValues(topic, { Dose: 19 }) });
+
+		expect([...device.state.outbox.values()].map(getItemState)).toEqual(['failed']);
+	});
+
 	test('no payload is built for an entry made private while its photo is read', async () => {
 		jest.spyOn(device.adapters.fileSystem, 'readBytes').mockImplementation(async () => {
 			await setEntryVisibility(device.services, entry.id, 'private');
@@ -117,6 +168,14 @@ describe('receiving', () => {
 			recipient.state.entries.size,
 			recipient.adapters.fileSystem.files.size,
 		]).toEqual([1, 1, 1]);
+	});
+
+	test('a repeated attachment applies its later revision', async () => {
+		const { entry: editedEntry } = (await takeUpdatePayload(19)).record;
+
+		await receiveDirectPayload(recipient.services, barista, { record: { ...attachment.record, entry: editedEntry } });
+
+		expect(recipient.state.entryList.getAll()[0].values).toEqual(editedEntry.values);
 	});
 
 	test('an older revision does not replace a newer one', async () => {
