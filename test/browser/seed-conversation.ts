@@ -3,7 +3,9 @@ import type { OutboxFailure } from '@/domain/sharing/outbox-item';
 
 import type { Phone } from './phone';
 
-export interface SeededMessage extends Partial<Pick<Message, 'text' | 'entryId' | 'direction' | 'state'>> {
+export interface SeededMessage extends Partial<
+	Pick<Message, 'text' | 'entryId' | 'direction' | 'state'>
+> {
 	readonly ageMs: number;
 	readonly failure?: OutboxFailure;
 }
@@ -17,7 +19,10 @@ interface SeededConversation {
 }
 
 /** Stores an absent peer with a conversation, and resolves to the conversation's path. */
-export async function seedConversation(phone: Phone, conversation: SeededConversation): Promise<string> {
+export async function seedConversation(
+	phone: Phone,
+	conversation: SeededConversation,
+): Promise<string> {
 	const peerKey = Buffer.from(conversation.name).toString('hex').padEnd(64, '0').slice(0, 64);
 	await phone.evaluateInApp(
 		async (app, { publicKey, name, isPaired = true, unreadCount = 0, messages = [] }) => {
@@ -29,18 +34,55 @@ export async function seedConversation(phone: Phone, conversation: SeededConvers
 				const person = { kind: 'peer', publicKey } as const;
 				const conversationId = `peer:${publicKey}`;
 				if (isPaired) {
-					transaction.putRow('peers', { id: publicKey, displayName: name, pairKey: publicKey, pairedAt: currentTime, lastSeenAt: currentTime });
+					transaction.putRow('peers', {
+						id: publicKey,
+						displayName: name,
+						pairKey: publicKey,
+						pairedAt: currentTime,
+						lastSeenAt: currentTime,
+					});
 				}
-				transaction.putRow('conversations', { id: conversationId, person, name, lastMessageAt: currentTime, unreadCount });
+				transaction.putRow('conversations', {
+					id: conversationId,
+					person,
+					name,
+					lastMessageAt: currentTime,
+					unreadCount,
+				});
 
 				for (const [index, message] of messages.entries()) {
-					const { ageMs, failure, entryId, text = '', direction = 'outgoing', state = 'delivered' } = message;
+					const {
+						ageMs,
+						failure,
+						entryId,
+						text = '',
+						direction = 'outgoing',
+						state = 'delivered',
+					} = message;
 					const id = transaction.createUuid();
 					const sentAt = currentTime - ageMs;
 					const isUnsent = state === 'queued' || state === 'failed';
-					transaction.putRow('messages', { id, conversationId, direction, text, entryId, state, sentAt, createdAt: sentAt + index });
+					transaction.putRow('messages', {
+						id,
+						conversationId,
+						direction,
+						text,
+						entryId,
+						state,
+						sentAt,
+						createdAt: sentAt + index,
+					});
 					if (isUnsent) {
-						transaction.putRow('outbox', { id, kind: 'message', recordId: id, destination: person, queueKey: conversationId, sequence: index, queuedAt: sentAt, failure });
+						transaction.putRow('outbox', {
+							id,
+							kind: 'message',
+							recordId: id,
+							destination: person,
+							queueKey: conversationId,
+							sequence: index,
+							queuedAt: sentAt,
+							failure,
+						});
 					}
 
 					const entry = entryId ? transaction.findRow('entries', entryId) : undefined;
@@ -53,7 +95,11 @@ export async function seedConversation(phone: Phone, conversation: SeededConvers
 						includesPhoto: entry.photoFileName !== undefined,
 						sentAt: isUnsent ? undefined : sentAt,
 					};
-					transaction.putRow('entries', { ...entry, visibility: 'public', grants: [...entry.grants, grant] });
+					transaction.putRow('entries', {
+						...entry,
+						visibility: 'public',
+						grants: [...entry.grants, grant],
+					});
 				}
 			});
 		},

@@ -11,7 +11,11 @@ const COACH_MESSAGES: SeededMessage[] = [
 	{ ageMs: MINUTE_MS, text: 'Same route on Sunday?', state: 'queued' },
 ];
 const FAILED_MESSAGES: SeededMessage[] = [
-	{ ageMs: 9 * DAY_MS, direction: 'incoming', text: ''.padEnd(400, 'The new sack roasts faster, so watch the drum. ') },
+	{
+		ageMs: 9 * DAY_MS,
+		direction: 'incoming',
+		text: ''.padEnd(400, 'The new sack roasts faster, so watch the drum. '),
+	},
 	{ ageMs: 9 * DAY_MS, direction: 'incoming', entryId: 'removed' },
 	{ ageMs: 8 * DAY_MS, text: 'Thanks, I will.', state: 'failed', failure: { code: 'expired' } },
 ];
@@ -19,7 +23,9 @@ const FAILED_MESSAGES: SeededMessage[] = [
 test('conversation', async ({ openPhone }) => {
 	const phone = await openPhone({ sampleData: 'year' });
 	const { page } = phone;
-	await phone.navigateTo(await seedConversation(phone, { name: 'Coach', messages: COACH_MESSAGES }));
+	await phone.navigateTo(
+		await seedConversation(phone, { name: 'Coach', messages: COACH_MESSAGES }),
+	);
 	await expect(page.getByText('Same route on Sunday?')).toBeVisible();
 	await captureScreen(page, 'conversation');
 
@@ -27,7 +33,11 @@ test('conversation', async ({ openPhone }) => {
 	await page.getByRole('radio', { name: 'Running' }).click();
 	await captureScreen(page, 'conversation-attach');
 
-	await page.getByRole('dialog').getByRole('button', { name: /Only me/ }).first().click();
+	await page
+		.getByRole('dialog')
+		.getByRole('button', { name: /Only me/ })
+		.first()
+		.click();
 	await captureScreen(page, 'conversation-attach-preview');
 
 	await page.getByRole('button', { name: 'Make it Public and send' }).click();
@@ -42,10 +52,18 @@ test('conversation states', async ({ openPhone }) => {
 	await phone.navigateTo(await seedConversation(phone, { name: 'Kitchen phone' }));
 	await captureScreen(phone.page, 'conversation-empty');
 
-	await phone.navigateTo(await seedConversation(phone, { name: 'Roaster', isPaired: false, messages: FAILED_MESSAGES }));
+	await phone.navigateTo(
+		await seedConversation(phone, {
+			name: 'Roaster',
+			isPaired: false,
+			messages: FAILED_MESSAGES,
+		}),
+	);
 	await captureScreen(phone.page, 'conversation-unpaired');
 
-	await phone.navigateTo(await seedConversation(phone, { name: LONG_NAME, messages: FAILED_MESSAGES }));
+	await phone.navigateTo(
+		await seedConversation(phone, { name: LONG_NAME, messages: FAILED_MESSAGES }),
+	);
 	await phone.page.getByRole('textbox', { name: 'Message' }).fill('Too long. '.repeat(201));
 	await captureScreen(phone.page, 'conversation-long');
 });
@@ -60,7 +78,13 @@ test('conversation list', async ({ openPhone }) => {
 	await seedConversation(phone, {
 		name: 'Kitchen phone',
 		unreadCount: 2,
-		messages: [{ ageMs: DAY_MS, direction: 'incoming', text: 'One click finer did it. Try the new beans next?' }],
+		messages: [
+			{
+				ageMs: DAY_MS,
+				direction: 'incoming',
+				text: 'One click finer did it. Try the new beans next?',
+			},
+		],
 	});
 	await captureScreen(phone.page, 'messages');
 });

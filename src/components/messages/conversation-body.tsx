@@ -11,8 +11,8 @@ import { useJournal } from '@/hooks/use-journal';
 import { MessageList } from './message-list';
 
 const PRIVACY_TEXTS = {
-	peer: 'Messages and entries go straight to their phone, encrypted, when you’re on the same Wi-Fi.',
-	member: 'Only the two of you can read them. The community’s service sees who wrote to whom, never what.',
+	peer: 'What you send goes straight to their phone when you’re on the same Wi-Fi.',
+	member: 'Only the two of you can read what you send. The community’s service sees who wrote to whom, never what.',
 };
 
 interface ConversationBodyProps {

@@ -81,7 +81,7 @@ export function MessageItem(props: MessageItemProps): ReactNode {
 			{message.entryId === undefined ? (
 				<TextBubble {...props} />
 			) : (
-				<View className="w-[90%]">
+				<View className="w-80 max-w-full py-0.5">
 					<AttachedEntry
 						entryId={message.entryId}
 						person={contact.person}

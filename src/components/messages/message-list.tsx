@@ -9,8 +9,8 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { MessageItem } from './message-item';
 import { createMessageRows, type MessageRow } from './message-rows';
 
-/** Within this many points of the end, the list follows new messages and the keyboard. */
-const END_THRESHOLD = 80;
+/** Allows for rounding in scroll offsets, in points. */
+const END_TOLERANCE = 4;
 
 interface MessageListProps {
 	readonly contact: Contact;
@@ -23,6 +23,7 @@ export function MessageList({ contact, messages }: MessageListProps): ReactNode 
 	const currentTime = useCurrentTime();
 	const listRef = useRef<FlashListRef<MessageRow>>(null);
 	const isAtEndRef = useRef(true);
+	const scrollOffsetRef = useRef(0);
 	const lastOutgoingId = messages.findLast(({ direction }) => direction === 'outgoing')?.id;
 
 	// Sending returns to the end from any position, once the content has grown.
@@ -32,8 +33,11 @@ export function MessageList({ contact, messages }: MessageListProps): ReactNode 
 
 	function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
 		const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-		isAtEndRef.current =
-			contentSize.height - layoutMeasurement.height - contentOffset.y < END_THRESHOLD;
+		const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+		// The keyboard and new messages also move the end away, but only the user scrolls back.
+		if (distanceToEnd < END_TOLERANCE) isAtEndRef.current = true;
+		else if (contentOffset.y < scrollOffsetRef.current) isAtEndRef.current = false;
+		scrollOffsetRef.current = contentOffset.y;
 	}
 
 	function handleResize(): void {

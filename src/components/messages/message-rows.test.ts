@@ -6,11 +6,21 @@ const NOON = new Date(2027, 0, 9, 12).getTime();
 
 function buildMessage(offsetMs, overrides) {
 	const time = NOON + offsetMs;
-	return { direction: 'outgoing', state: 'delivered', sentAt: time, createdAt: time, ...overrides };
+	return {
+		direction: 'outgoing',
+		state: 'delivered',
+		sentAt: time,
+		createdAt: time,
+		...overrides,
+	};
 }
 
 test('marks the first message of each day', () => {
-	const rows = createMessageRows([buildMessage(0), buildMessage(MINUTE_MS), buildMessage(DAY_MS)]);
+	const rows = createMessageRows([
+		buildMessage(0),
+		buildMessage(MINUTE_MS),
+		buildMessage(DAY_MS),
+	]);
 
 	expect(rows.map(({ isFirstOfDay }) => isFirstOfDay)).toEqual([true, false, true]);
 });

@@ -14,9 +14,8 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDialog } from '@/hooks/use-dialog';
 import { useFormatter } from '@/hooks/use-formatter';
-import { resendMessage } from '@/services/message/message-service';
 import { retryItem } from '@/services/outbox/outbox-service';
-import { stopSharingEntry } from '@/services/sharing/sharing-service';
+import { retryEntrySends, stopSharingEntry } from '@/services/sharing/sharing-service';
 import type { DialogRequest } from '@/stores/dialog-store';
 
 import { DeliveryStatus } from './delivery-status';
@@ -55,8 +54,10 @@ export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
 	const isSent = sentAt !== undefined;
 
 	const retryAction = useAsyncAction(
-		({ id, kind, recordId }: OutboxItem) =>
-			kind === 'message' ? resendMessage(services, recordId) : retryItem(services, id),
+		({ id, kind }: OutboxItem) =>
+			kind === 'answer'
+				? retryItem(services, id)
+				: retryEntrySends(services, entryId, destination),
 		'Couldn’t send it again',
 	);
 	const stopAction = useAsyncAction(async () => {

@@ -77,7 +77,7 @@ export function SharePreview({
 	return (
 		<>
 			{previewedRecipients.map(renderRecipientPreview)}
-			<View className="gap-2">
+			{(entry.rawText ?? entry.photoFileName) !== undefined && (
 				<SeparatedList>
 					{entry.rawText !== undefined && (
 						<SwitchRow
@@ -94,12 +94,13 @@ export function SharePreview({
 						/>
 					)}
 				</SeparatedList>
-				{entry.visibility === 'private' && (
-					<Notice icon={LockOpen}>
-						This entry is Only me. Once it’s Public, it goes only to the people you
-						pick.
-					</Notice>
-				)}
+			)}
+			{entry.visibility === 'private' && (
+				<Notice icon={LockOpen}>
+					This entry is Only me. Once it’s Public, it goes only to the people you pick.
+				</Notice>
+			)}
+			<View className="gap-2">
 				<Button
 					label={confirmLabel}
 					isPending={isPending}

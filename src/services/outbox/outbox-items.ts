@@ -86,6 +86,12 @@ export function completeItem(
 	item: OutboxItem,
 	state: 'sent' | 'delivered',
 ): void {
+	// The item expired while it was being sent. Edits since then queued no update, so send it again.
+	if (transaction.findRow('outbox', item.id)?.failure) {
+		enqueueItem(transaction, item);
+		return;
+	}
+
 	const entryId = findItemEntryId(transaction, item);
 	const isUpdateOnly = item.kind === 'entry' && isPerson(item.destination);
 	if (entryId && !isUpdateOnly) markEntrySent(transaction, entryId, item.destination);

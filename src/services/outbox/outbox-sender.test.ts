@@ -74,7 +74,9 @@ test('a stuck item blocks its own conversation and no other', async () => {
 });
 
 test('keeps sending when a send from before a reconnection fails', async () => {
-	const getResult = jest.fn(() => 'delivered').mockRejectedValueOnce(new Error('connection closed'));
+	const getResult = jest
+		.fn(() => 'delivered')
+		.mockRejectedValueOnce(new Error('connection closed'));
 	const { sender, onError } = startSender(getResult);
 
 	sender.pause();

@@ -123,7 +123,10 @@ describe('sending', () => {
 	});
 
 	test('a photo added after the granted one was removed is not sent', async () => {
-		const { entry: editedEntry } = await saveEntry(device.services, { ...entry, photoFileName: undefined });
+		const { entry: editedEntry } = await saveEntry(device.services, {
+			...entry,
+			photoFileName: undefined,
+		});
 		const photoFileName = await storePhotoBytes(device.adapters, JPEG_BYTES);
 
 		await saveEntry(device.services, { ...editedEntry, photoFileName });
@@ -173,7 +176,9 @@ describe('receiving', () => {
 	test('a repeated attachment applies its later revision', async () => {
 		const { entry: editedEntry } = (await takeUpdatePayload(19)).record;
 
-		await receiveDirectPayload(recipient.services, barista, { record: { ...attachment.record, entry: editedEntry } });
+		await receiveDirectPayload(recipient.services, barista, {
+			record: { ...attachment.record, entry: editedEntry },
+		});
 
 		expect(recipient.state.entryList.getAll()[0].values).toEqual(editedEntry.values);
 	});

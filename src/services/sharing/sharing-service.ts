@@ -8,7 +8,7 @@ import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import type { Transaction } from '@/stores/transaction';
 
-import { putOwnEntry, revokeGrant } from './entry-sends';
+import { putOwnEntry, requeueEntrySends, revokeGrant } from './entry-sends';
 
 function getOwnEntry(transaction: Transaction, entryId: string): Entry {
 	const entry = transaction.getRow('entries', entryId);
@@ -48,6 +48,16 @@ export async function shareEntry(
 			);
 		}
 		putOwnEntry(transaction, { ...entry, grants: mergeGrants(entry.grants, grants) }, grants);
+	});
+}
+
+export async function retryEntrySends(
+	context: ServiceContext,
+	entryId: string,
+	destination: Destination,
+): Promise<void> {
+	await runTransaction(context, (transaction) => {
+		requeueEntrySends(transaction, entryId, destination);
 	});
 }
 

@@ -39,7 +39,10 @@ const WEIGHT_BY_KIND = {
 const operationsArbitrary = fc.array(
 	fc.record({
 		kind: fc.oneof(
-			...Object.entries(WEIGHT_BY_KIND).map(([kind, weight]) => ({ arbitrary: fc.constant(kind), weight })),
+			...Object.entries(WEIGHT_BY_KIND).map(([kind, weight]) => ({
+				arbitrary: fc.constant(kind),
+				weight,
+			})),
 		),
 		linkIndex: fc.nat(1),
 		grant: fc.record({
@@ -65,7 +68,9 @@ async function createLink(device, destination, onPayload) {
 		acceptsItem: (item) => isSameDestination(item.destination, destination),
 		async sendItem(item) {
 			await waitForStep();
-			const payload = decodeDirectPayload(encodeDirectPayload(await buildDirectPayload(device.services, item)));
+			const payload = decodeDirectPayload(
+				encodeDirectPayload(await buildDirectPayload(device.services, item)),
+			);
 			onPayload(payload);
 			await receiveDirectPayload(recipient.services, AUTHOR, payload);
 			await waitForStep();
@@ -103,7 +108,10 @@ async function runOperations(operations) {
 		const { values, note, photoNumber } = model.content;
 		return {
 			fieldNames: grant.fieldNames,
-			values: buildValues(topic, Object.fromEntries(grant.fieldNames.map((name) => [name, values[name]]))),
+			values: buildValues(
+				topic,
+				Object.fromEntries(grant.fieldNames.map((name) => [name, values[name]])),
+			),
 			note: grant.includesNote ? note : undefined,
 			photoNumber: grant.includesPhoto ? photoNumber : undefined,
 		};
@@ -112,7 +120,12 @@ async function runOperations(operations) {
 	function recordTransmission(linkIndex, { record, photo }) {
 		const { topic: sentTopic, values, note } = record.entry;
 		transmissions.push({
-			actual: { fieldNames: sentTopic.fields.map(({ name }) => name), values, note, photoNumber: photo?.at(-1) },
+			actual: {
+				fieldNames: sentTopic.fields.map(({ name }) => name),
+				values,
+				note,
+				photoNumber: photo?.at(-1),
+			},
 			expected: getAllowedContent(linkIndex),
 		});
 	}
@@ -121,8 +134,15 @@ async function runOperations(operations) {
 		const { values, note, photoNumber } = content;
 		const { visibility = 'public', grants = [] } = device.state.entries.get(model.id) ?? {};
 		const photoFileName =
-			photoNumber && (await storePhotoBytes(device.adapters, Uint8Array.of(...JPEG_BYTES, photoNumber)));
-		await device.addEntry(topic, values, { id: model.id, visibility, grants, rawText: note, photoFileName });
+			photoNumber &&
+			(await storePhotoBytes(device.adapters, Uint8Array.of(...JPEG_BYTES, photoNumber)));
+		await device.addEntry(topic, values, {
+			id: model.id,
+			visibility,
+			grants,
+			rawText: note,
+			photoFileName,
+		});
 		model.content = content;
 		restrictModelGrants();
 	}
@@ -135,8 +155,12 @@ async function runOperations(operations) {
 	}
 
 	const links = [
-		await createLink(device, buildPeerDestination(), (payload) => recordTransmission(0, payload)),
-		await createLink(device, buildPeerDestination(), (payload) => recordTransmission(1, payload)),
+		await createLink(device, buildPeerDestination(), (payload) =>
+			recordTransmission(0, payload),
+		),
+		await createLink(device, buildPeerDestination(), (payload) =>
+			recordTransmission(1, payload),
+		),
 	];
 	const handlers = {
 		advanceSend: ({ linkIndex }) => links[linkIndex].advanceSend(),
@@ -163,9 +187,12 @@ async function runOperations(operations) {
 		},
 		async cancelMessage({ linkIndex }) {
 			const item = [...device.state.outbox.values()].find(
-				({ kind, destination }) => kind === 'message' && isSameDestination(destination, links[linkIndex].destination),
+				({ kind, destination }) =>
+					kind === 'message' &&
+					isSameDestination(destination, links[linkIndex].destination),
 			);
-			if (item && (await cancelMessage(services, item.recordId))) model.grants.delete(linkIndex);
+			if (item && (await cancelMessage(services, item.recordId)))
+				model.grants.delete(linkIndex);
 		},
 		async expire() {
 			device.adapters.clock.advanceDays(7);
@@ -202,7 +229,12 @@ async function drainOutbox(device, links) {
 async function readNewestContent({ state, adapters }) {
 	const [{ source, values, rawText, photoFileName }] = state.entryList.getNewest(1);
 	const photo = photoFileName && (await readPhotoBytes(adapters, photoFileName));
-	return { fieldNames: source.topic.fields.map(({ name }) => name), values, note: rawText, photoNumber: photo?.at(-1) };
+	return {
+		fieldNames: source.topic.fields.map(({ name }) => name),
+		values,
+		note: rawText,
+		photoNumber: photo?.at(-1),
+	};
 }
 
 test('no entry is sent while private, outside its audience or beyond its grant', async () => {
@@ -228,7 +260,8 @@ test('every recipient ends with the current content of their grant', async () =>
 
 			for (const [linkIndex, { recipient }] of links.entries()) {
 				const expectedContent = getAllowedContent(linkIndex);
-				if (expectedContent) expect(await readNewestContent(recipient)).toEqual(expectedContent);
+				if (expectedContent)
+					expect(await readNewestContent(recipient)).toEqual(expectedContent);
 			}
 		}),
 		PROPERTY_OPTIONS,

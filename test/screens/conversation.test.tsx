@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, screen } from 'expo-router/testing-library';
+
+import { sendTextMessage } from '@/services/message/message-service';
+import { expireItems } from '@/services/outbox/outbox-expiry';
+import { receiveDirectPayload } from '@/services/sharing/receive-direct-payload';
+import { getUnreadCount } from '@/stores/selectors';
+import { buildGrant } from '@test/support/builders';
+import { enterText, pressButton, renderApp } from '@test/support/render-app';
+import { addAbsentPeer } from '@test/support/sharing';
+import { createTestDevice } from '@test/support/test-device';
+
+let device;
+let coach;
+
+beforeEach(async () => {
+	jest.useRealTimers();
+	device = await createTestDevice();
+	coach = await addAbsentPeer(device, 'Coach');
+});
+
+function renderConversation() {
+	return renderApp(device, `/conversation?publicKey=${coach.person.publicKey}`);
+}
+
+function receiveText(text) {
+	const record = {
+		kind: 'text',
+		messageId: randomUUID(),
+		sentAt: device.adapters.clock.getTime(),
+		text,
+	};
+	return receiveDirectPayload(device.services, coach, { record });
+}
+
+function getMessages() {
+	return [...device.state.messages.values()];
+}
+
+test('queues a message for an absent peer', async () => {
+	await renderConversation();
+
+	await enterText('Message', ' Same route on Sunday? ');
+	await pressButton('Send message');
+
+	expect(getMessages()).toMatchObject([{ text: 'Same route on Sunday?', state: 'queued' }]);
+});
+
+test('refuses a message of more than 2,000 characters', async () => {
+	await renderConversation();
+
+	await enterText('Message', 'a'.repeat(2001));
+
+	expect(screen.getByText('Use 2,000 characters or fewer.')).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'Send message' })).toBeDisabled();
+});
+
+test('keeps the typed text after a failed write', async () => {
+	await renderConversation();
+	device.adapters.keyValueStorage.shouldFailWrite = () => true;
+
+	await enterText('Message', 'Hello');
+	await pressButton('Send message');
+
+	expect(screen.getByText('Couldn’t send the message')).toBeOnTheScreen();
+	expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
+});
+
+test('clears the unread count on opening', async () => {
+	await receiveText('How did it go?');
+
+	await renderConversation();
+
+	expect(getUnreadCount(device.state)).toBe(0);
+});
+
+test('cancels a queued message', async () => {
+	await sendTextMessage(device.services, coach, 'Hello');
+	await renderConversation();
+
+	await pressButton('Cancel sending');
+	await pressButton('Don’t send');
+
+	expect([device.state.messages.size, device.state.outbox.size]).toEqual([0, 0]);
+});
+
+test('queues an expired message again on request', async () => {
+	await sendTextMessage(device.services, coach, 'Hello');
+	await renderConversation();
+	device.adapters.clock.advanceDays(7);
+	await act(() => expireItems(device.services));
+
+	await pressButton('Send again');
+
+	expect(getMessages()).toMatchObject([{ state: 'queued' }]);
+});
+
+test.each([
+	['confirmed', 0],
+	['rejected', 1],
+])('deleting with a %s owner check leaves %i messages', async (result, expectedCount) => {
+	await receiveText('How did it go?');
+	device.adapters.confirm.result = result;
+	await renderConversation();
+
+	await pressButton('Conversation options');
+	await pressButton('Delete conversation');
+	await pressButton('Delete');
+
+	expect(getMessages()).toHaveLength(expectedCount);
+});
+
+test('offers pairing in place of the composer for an unpaired person', async () => {
+	coach = { ...coach, person: { kind: 'peer', publicKey: 'b'.repeat(64) } };
+	await receiveText('How did it go?');
+
+	await renderConversation();
+
+	expect(screen.getByRole('button', { name: 'Pair again' })).toBeOnTheScreen();
+	expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('shows no conversation for an unknown key', async () => {
+	await renderApp(device, '/conversation?publicKey=unknown');
+
+	expect(screen.getByText('Conversation not found')).toBeOnTheScreen();
+});
+
+test('attaches a private entry once the user makes it Public', async () => {
+	const entry = await device.addEntry(await device.addTopic(), { Dose: 18 });
+	await renderConversation();
+
+	await pressButton('Attach an entry');
+	await pressButton(/18 g/);
+	await pressButton('Make it Public and send');
+
+	expect(getMessages()).toMatchObject([{ entryId: entry.id, state: 'queued' }]);
+});
+
+test('shows an attachment without the note that was withheld', async () => {
+	const topic = await device.addTopic();
+	const grants = [buildGrant(topic, coach.person, { includesNote: false })];
+	await device.addEntry(
+		topic,
+		{ Dose: 18 },
+		{ visibility: 'public', grants, rawText: 'Withheld' },
+	);
+
+	await renderConversation();
+
+	expect(screen.getByText('Dose')).toBeOnTheScreen();
+	expect(screen.queryByText('Withheld')).toBeNull();
+});
