@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/hooks/use-app';
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { ServicesContext } from '@/providers/app-context';
+import { QueryProvider } from '@/providers/query-provider';
 
 import { RootStack } from './root-stack';
 
@@ -21,9 +22,11 @@ export function AppContent(): ReactNode {
 	if (!isReady || status.phase !== 'running') return null;
 	return (
 		<ServicesContext value={status.services}>
-			<PortalProvider>
-				<RootStack />
-			</PortalProvider>
+			<QueryProvider>
+				<PortalProvider>
+					<RootStack />
+				</PortalProvider>
+			</QueryProvider>
 		</ServicesContext>
 	);
 }

@@ -1,19 +1,25 @@
+import {
+	type CommunityConnections,
+	startCommunityConnections,
+} from '@/services/community/community-connections';
 import { startOutboxExpiry } from '@/services/outbox/outbox-expiry';
 import type { ServiceContext } from '@/services/service-context';
 
 /** An open journal with its background services. */
 export interface Services extends ServiceContext {
+	readonly communities: CommunityConnections;
 	/** Stops the background services, then closes the journal. */
 	stop(): Promise<void>;
 }
 
 export function startServices(context: ServiceContext): Services {
-	const backgroundServices = [startOutboxExpiry(context)];
+	const communities = startCommunityConnections(context);
+	const backgroundServices = [communities, startOutboxExpiry(context)];
 
 	async function stopServices(): Promise<void> {
 		for (const service of backgroundServices) await service.stop();
 		await context.journal.close();
 	}
 
-	return { ...context, stop: stopServices };
+	return { ...context, communities, stop: stopServices };
 }
