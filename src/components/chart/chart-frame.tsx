@@ -1,0 +1,125 @@
+import { least } from 'd3-array';
+import { useThemeColor } from 'heroui-native/hooks';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Line } from 'react-native-svg';
+
+import type { DataPoint } from '@/domain/chart/data-points';
+import type { TimeInterval } from '@/domain/chart/time-axis';
+import { createValueAxis } from '@/domain/chart/value-axis';
+import type { Column } from '@/domain/columns';
+
+import { LABEL_HEIGHT, TimeAxisLabels, ValueAxisLabels } from './chart-axes';
+import {
+	type ChartScales,
+	createChartScales,
+	measureDistance,
+	type PlotPosition,
+} from './chart-scales';
+import { type ChartThreshold, ThresholdLabels, ThresholdLines } from './chart-thresholds';
+
+const DEFAULT_PLOT_HEIGHT = 168;
+
+/** A drag that first moves this far sideways reads values; one that moves vertically scrolls. */
+const DRAG_OFFSET = 6;
+
+/** A tap can pick an outlier from a dense series, while a drag visits the points in time order. */
+const TAP_VERTICAL_WEIGHT = 0.3;
+const DRAG_VERTICAL_WEIGHT = 0.001;
+
+interface ChartFrameProps<Point extends DataPoint> {
+	/** What a screen reader says in place of the chart. */
+	readonly summary: string;
+	readonly column: Column;
+	readonly interval: TimeInterval;
+	/** The values that the value axis must cover. */
+	readonly values: readonly number[];
+	readonly thresholds?: readonly ChartThreshold[];
+	readonly height?: number;
+	readonly selectablePoints: readonly Point[];
+	/** Whether a tap selects by time alone, as it does for bars. */
+	readonly isSelectedByTime?: boolean;
+	readonly onSelectPoint?: (point: Point) => void;
+	readonly renderMarks: (scales: ChartScales) => ReactNode;
+}
+
+/** The axes, grid, thresholds and touch handling around a chart's marks. */
+export function ChartFrame<Point extends DataPoint>({
+	summary,
+	column,
+	interval,
+	values,
+	thresholds = [],
+	height = DEFAULT_PLOT_HEIGHT,
+	selectablePoints,
+	isSelectedByTime = false,
+	onSelectPoint,
+	renderMarks,
+}: ChartFrameProps<Point>): ReactNode {
+	const gridColor = useThemeColor('separator');
+	const [width, setWidth] = useState(0);
+	const valueAxis = createValueAxis(values, {
+		isDuration: column.type === 'duration',
+		thresholdValues: thresholds.map(({ value }) => value),
+	});
+	const scales = createChartScales(interval, valueAxis, { width, height });
+
+	function selectNearestPoint(position: PlotPosition, verticalWeight: number): void {
+		const nearestPoint = least(selectablePoints, (point) =>
+			measureDistance(scales, point, position, isSelectedByTime ? 0 : verticalWeight),
+		);
+		if (nearestPoint) onSelectPoint?.(nearestPoint);
+	}
+
+	const isSelectable = onSelectPoint !== undefined;
+	const dragGesture = Gesture.Pan()
+		.enabled(isSelectable)
+		.runOnJS(true)
+		.activeOffsetX([-DRAG_OFFSET, DRAG_OFFSET])
+		.failOffsetY([-DRAG_OFFSET, DRAG_OFFSET])
+		.onUpdate((event) => selectNearestPoint(event, DRAG_VERTICAL_WEIGHT));
+	const tapGesture = Gesture.Tap()
+		.enabled(isSelectable)
+		.runOnJS(true)
+		.maxDistance(2 * DRAG_OFFSET)
+		.onStart((event) => selectNearestPoint(event, TAP_VERTICAL_WEIGHT));
+
+	return (
+		<View accessible role="img" aria-label={summary}>
+			<View className="flex-row gap-2" style={{ height }}>
+				<GestureDetector
+					gesture={Gesture.Race(dragGesture, tapGesture)}
+					touchAction="pan-y"
+				>
+					<View
+						collapsable={false}
+						className="flex-1 overflow-hidden"
+						onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+					>
+						{width > 0 && (
+							<Svg width={width} height={height}>
+								{valueAxis.ticks.map((tick) => (
+									<Line
+										key={tick}
+										x2={width}
+										y1={scales.getY(tick)}
+										y2={scales.getY(tick)}
+										stroke={gridColor}
+									/>
+								))}
+								<ThresholdLines thresholds={thresholds} scales={scales} />
+								{renderMarks(scales)}
+							</Svg>
+						)}
+						<ThresholdLabels thresholds={thresholds} scales={scales} />
+					</View>
+				</GestureDetector>
+				<ValueAxisLabels ticks={valueAxis.ticks} column={column} scales={scales} />
+			</View>
+			<View style={{ height: LABEL_HEIGHT }}>
+				{width > 0 && <TimeAxisLabels interval={interval} scales={scales} />}
+			</View>
+		</View>
+	);
+}

@@ -1,0 +1,99 @@
+import { extent } from 'd3-array';
+import { Fragment, type ReactNode, useMemo } from 'react';
+
+import type { DataPoint } from '@/domain/chart/data-points';
+import { type ChartSeries, thinSeries } from '@/domain/chart/series';
+import { createDayInterval, type TimeInterval } from '@/domain/chart/time-axis';
+import type { Column } from '@/domain/columns';
+import { formatValueText } from '@/domain/format/value-format';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { TopicColor } from '@tare/protocol/topic-appearance';
+
+import { ChartFrame } from './chart-frame';
+import { Curve, Dots, SelectionMarks } from './chart-marks';
+import type { ChartScales } from './chart-scales';
+import { describeChartInterval, describeSeries } from './chart-summary';
+import type { ChartThreshold } from './chart-thresholds';
+import { useSeriesColors } from './use-series-colors';
+
+interface TimeSeriesChartProps {
+	/** One or two series in the same unit. The chart thins long ones. */
+	readonly series: readonly ChartSeries[];
+	/** Gives the type and unit of the values. */
+	readonly column: Column;
+	readonly color: TopicColor;
+	/** Defaults to the days that the points cover. */
+	readonly interval?: TimeInterval;
+	readonly thresholds?: readonly ChartThreshold[];
+	/** The two ends of a straight line. */
+	readonly fittedLine?: readonly DataPoint[];
+	/** The height of the plot, without the time axis. */
+	readonly height?: number;
+	/** The points to mark, which share one timestamp. */
+	readonly selectedPoints?: readonly DataPoint[];
+	/** Called with the point nearest to a tap or a sideways drag. */
+	readonly onSelectPoint?: (point: DataPoint) => void;
+}
+
+/** Draws values over time as dots, and gives screen readers a summary of them. */
+export function TimeSeriesChart({
+	series,
+	column,
+	color,
+	interval,
+	thresholds = [],
+	fittedLine = [],
+	height,
+	selectedPoints = [],
+	onSelectPoint,
+}: TimeSeriesChartProps): ReactNode {
+	const formatter = useFormatter();
+	const getColor = useSeriesColors(color);
+	const drawnSeries = useMemo(() => series.map(thinSeries), [series]);
+	const drawnPoints = drawnSeries.flatMap(({ points }) => points);
+	const linePoints = drawnSeries.flatMap(({ averagePoints = [] }) => averagePoints);
+	const [firstTime = 0, lastTime = 0] = extent(drawnPoints, ({ timestamp }) => timestamp);
+	const drawnInterval = interval ?? createDayInterval(firstTime, lastTime);
+
+	const summary = [
+		describeChartInterval(formatter, drawnInterval),
+		...drawnSeries.map(({ name, points }) =>
+			describeSeries(name, points, (value) => formatValueText(formatter, column, value)),
+		),
+		...thresholds.map(({ label }) => `${label}.`),
+	].join(' ');
+
+	function renderMarks(scales: ChartScales): ReactNode {
+		return (
+			<>
+				{drawnSeries.map(({ name, points, averagePoints = [] }, index) => (
+					<Fragment key={name}>
+						<Dots
+							points={points}
+							color={getColor(index)}
+							scales={scales}
+							isTranslucent={averagePoints.length > 1 || fittedLine.length > 1}
+						/>
+						<Curve points={averagePoints} color={getColor(index)} scales={scales} />
+					</Fragment>
+				))}
+				<Curve points={fittedLine} color={getColor(0)} scales={scales} />
+				<SelectionMarks points={selectedPoints} color={getColor(0)} scales={scales} />
+			</>
+		);
+	}
+
+	return (
+		<ChartFrame
+			summary={summary}
+			column={column}
+			interval={drawnInterval}
+			values={[...drawnPoints, ...linePoints, ...fittedLine].map(({ value }) => value)}
+			thresholds={thresholds}
+			height={height}
+			selectablePoints={drawnPoints}
+			onSelectPoint={onSelectPoint}
+			renderMarks={renderMarks}
+		/>
+	);
+}

@@ -1,0 +1,90 @@
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachHourOfInterval } from 'date-fns/eachHourOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
+import { endOfDay } from 'date-fns/endOfDay';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import type { Formatter } from '@/domain/format/formatter';
+import { DAY_MS } from '@/domain/time';
+
+/** Includes both ends. */
+export interface TimeInterval {
+	readonly start: number;
+	readonly end: number;
+}
+
+interface TimeTick {
+	readonly timestamp: number;
+	readonly label: string;
+}
+
+interface TickScale {
+	readonly maxDayCount: number;
+	readonly listDates: (interval: TimeInterval) => Date[];
+	readonly formatLabel: (formatter: Formatter, timestamp: number) => string;
+}
+
+/** The width that a label and its gap take, as a multiple of the width of the label. */
+const LABEL_SPACING_FACTOR = 1.5;
+
+function listNoons(interval: TimeInterval): Date[] {
+	return eachDayOfInterval(interval).map((day) => setHours(day, 12));
+}
+
+const YEAR_SCALE: TickScale = {
+	maxDayCount: Infinity,
+	listDates: eachYearOfInterval,
+	formatLabel: (formatter, timestamp) => formatter.formatDate(timestamp, 'shortMonthYear'),
+};
+
+const TICK_SCALES: readonly TickScale[] = [
+	{
+		maxDayCount: 1,
+		listDates: (interval) =>
+			eachHourOfInterval(interval).filter((hour) => [6, 12, 18].includes(hour.getHours())),
+		formatLabel: (formatter, timestamp) => formatter.formatTime(timestamp),
+	},
+	{
+		maxDayCount: 7,
+		listDates: listNoons,
+		formatLabel: (formatter, timestamp) => formatter.formatDate(timestamp, 'shortWeekday'),
+	},
+	{
+		maxDayCount: 120,
+		listDates: listNoons,
+		formatLabel: (formatter, timestamp) => formatter.formatDate(timestamp, 'dayMonth'),
+	},
+	{
+		maxDayCount: 400,
+		listDates: eachMonthOfInterval,
+		formatLabel: (formatter, timestamp) => formatter.formatDate(timestamp, 'shortMonth'),
+	},
+	{ ...YEAR_SCALE, maxDayCount: 1100, listDates: eachMonthOfInterval },
+];
+
+/** Returns the interval of the whole local days from `firstTime` to `lastTime`. */
+export function createDayInterval(firstTime: number, lastTime: number): TimeInterval {
+	return { start: startOfDay(firstTime).getTime(), end: endOfDay(lastTime).getTime() };
+}
+
+/** Returns evenly spaced ticks whose labels, with a gap after each, fit in `characterCount`. */
+export function createTimeTicks(
+	formatter: Formatter,
+	interval: TimeInterval,
+	characterCount: number,
+): TimeTick[] {
+	const dayCount = Math.round((interval.end - interval.start) / DAY_MS);
+	const scale = TICK_SCALES.find(({ maxDayCount }) => dayCount <= maxDayCount) ?? YEAR_SCALE;
+	const ticks = scale
+		.listDates(interval)
+		.map((date) => date.getTime())
+		.filter((timestamp) => timestamp >= interval.start && timestamp <= interval.end)
+		.map((timestamp) => ({ timestamp, label: scale.formatLabel(formatter, timestamp) }));
+
+	const tickLength =
+		Math.max(1, ...ticks.map(({ label }) => label.length)) * LABEL_SPACING_FACTOR;
+	const stride = Math.ceil(ticks.length / Math.max(1, Math.floor(characterCount / tickLength)));
+	return ticks.filter((_tick, index) => index % stride === Math.floor(stride / 2));
+}

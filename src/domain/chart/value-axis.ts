@@ -1,0 +1,69 @@
+import { range, tickStep } from 'd3-array';
+
+export interface ValueAxis {
+	readonly min: number;
+	readonly max: number;
+	/** Ascending and evenly spaced, from `min` to `max`. */
+	readonly ticks: readonly number[];
+}
+
+interface ValueAxisOptions {
+	/** The values are seconds. */
+	readonly isDuration: boolean;
+	readonly thresholdValues?: readonly number[];
+}
+
+const TARGET_INTERVAL_COUNT = 3;
+const SECONDS_PER_HOUR = 3600;
+const DURATION_STEPS_IN_SECONDS = [10, 15, 30, 60, 120, 300, 600, 900, 1800, SECONDS_PER_HOUR];
+const MAX_DECIMAL_STEP_IN_SECONDS = 5;
+
+/** A threshold further from the values than this multiple of their spread would flatten them. */
+const MAX_THRESHOLD_DISTANCE_FACTOR = 2;
+
+function getStep(min: number, max: number, isDuration: boolean): number {
+	const decimalStep = tickStep(min, max, TARGET_INTERVAL_COUNT);
+	if (!isDuration || decimalStep <= MAX_DECIMAL_STEP_IN_SECONDS) return decimalStep;
+
+	const minStep = (max - min) / (TARGET_INTERVAL_COUNT + 1);
+	return (
+		DURATION_STEPS_IN_SECONDS.find((step) => step >= minStep) ??
+		SECONDS_PER_HOUR *
+			Math.ceil(tickStep(0, (max - min) / SECONDS_PER_HOUR, TARGET_INTERVAL_COUNT))
+	);
+}
+
+/** Widens the extent of equal values, which would otherwise have no scale. */
+function getExtent(values: readonly number[]): readonly [number, number] {
+	if (values.length === 0) return [0, 1];
+	const min = Math.min(...values);
+	const max = Math.max(...values);
+	if (removeRoundingError(min) < removeRoundingError(max)) return [min, max];
+	const margin = Math.abs(min) / 10;
+	return min === 0 ? [0, 1] : [min - margin, max + margin];
+}
+
+function removeRoundingError(value: number): number {
+	return Number(value.toPrecision(14));
+}
+
+/** Returns an axis that covers `values` and the thresholds near them, with round ticks. */
+export function createValueAxis(
+	values: readonly number[],
+	{ isDuration, thresholdValues = [] }: ValueAxisOptions,
+): ValueAxis {
+	const [minValue, maxValue] = getExtent(values);
+	const maxDistance = (maxValue - minValue) * MAX_THRESHOLD_DISTANCE_FACTOR;
+	const nearThresholds = thresholdValues.filter(
+		(value) => value >= minValue - maxDistance && value <= maxValue + maxDistance,
+	);
+	const min = Math.min(minValue, ...nearThresholds);
+	const max = Math.max(maxValue, ...nearThresholds);
+
+	const step = getStep(min, max, isDuration);
+	const ticks = range(
+		Math.floor(removeRoundingError(min / step)),
+		Math.ceil(removeRoundingError(max / step)) + 1,
+	).map((multiple) => removeRoundingError(multiple * step));
+	return { min: Math.min(...ticks), max: Math.max(...ticks), ticks };
+}
