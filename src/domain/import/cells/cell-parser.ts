@@ -1,0 +1,60 @@
+import { formatISO } from 'date-fns/formatISO';
+
+import type { Cell } from '@/domain/import/sheet';
+import type { ParseOptions } from '@/domain/parser/parse-result';
+import { parseBooleanWord } from '@/domain/parser/readers/boolean-words';
+import { foldText } from '@/domain/units/find-unit';
+import type { FieldDef, FieldValue } from '@tare/protocol/field';
+
+import type { ColumnFormat } from './column-format';
+import { createNumericCellParser } from './numeric-cell-parser';
+import { parseDateTime } from './parse-date-time';
+
+/** Returns undefined if the cell is not a value of the field's type. */
+export type CellParser = (cell: Cell) => FieldValue | undefined;
+
+/** Spellings that denote a boolean in a cell, but not in a note. */
+const BOOLEAN_BY_SPELLING: ReadonlyMap<string, boolean> = new Map([
+	...['1', 'x', 't', 'on', 'verdadero', 'vero', 'waar'].map((text) => [text, true] as const),
+	...['0', 'f', 'off', 'falso', 'onwaar'].map((text) => [text, false] as const),
+]);
+/** The rest of "YES_MANUAL", "Yes.", "1.0" or an emoji with a variation selector. */
+const BOOLEAN_SUFFIX_PATTERN = /(?:_manual|_auto|\.0*|\ufe0f)$/;
+
+export function parseBooleanCell(cell: Cell): boolean | undefined {
+	const word = foldText(String(cell)).replace(BOOLEAN_SUFFIX_PATTERN, '');
+	return parseBooleanWord(word) ?? BOOLEAN_BY_SPELLING.get(word);
+}
+
+/** A column repeats few values many times. */
+function memoizeParser(parseCell: CellParser): CellParser {
+	const valueByCell = new Map<Cell, FieldValue | undefined>();
+	return (cell) => {
+		if (!valueByCell.has(cell)) valueByCell.set(cell, parseCell(cell));
+		return valueByCell.get(cell);
+	};
+}
+
+export function createCellParser(
+	field: FieldDef,
+	format: ColumnFormat,
+	{ locale, referenceTime }: ParseOptions,
+): CellParser {
+	switch (field.type) {
+		case 'number':
+		case 'duration':
+			return memoizeParser(createNumericCellParser(field, format, locale));
+		case 'text':
+			return String;
+		case 'bool':
+			return memoizeParser(parseBooleanCell);
+		case 'date':
+			return memoizeParser((cell) => {
+				const dateTime = parseDateTime(cell, {
+					dateOrder: format.dateOrder,
+					referenceTime,
+				});
+				return dateTime && formatISO(dateTime.day, { representation: 'date' });
+			});
+	}
+}

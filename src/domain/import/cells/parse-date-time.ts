@@ -1,0 +1,124 @@
+import type { Cell } from '@/domain/import/sheet';
+import { MONTH_INDEXES } from '@/domain/parser/readers/date-words';
+import { type DateOptions, readDate } from '@/domain/parser/readers/read-date';
+import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { foldText } from '@/domain/units/find-unit';
+
+import { parseTimeText, type TimeOfDay } from './parse-time';
+import { formatSerialDate, isPlausibleSerial } from './serial-date';
+
+export interface DateTime {
+	/** 12:00 local time on the day that the cell names. */
+	readonly day: Date;
+	readonly time?: TimeOfDay;
+}
+
+const MAX_DATE_TIME_LENGTH = 80;
+const NUMBER_PATTERN = /^\d+(?:[.,]\d+)?$/;
+/** "20250131", "202501310740" or "20250131T074000Z". */
+const COMPACT_PATTERN = /^((?:19|20)\d\d)([01]\d)([0-3]\d)(?:[T_ ]?(\d{4}(?:\d\d)?Z?))?$/;
+const DATE_AND_TIME_PATTERN =
+	/^(.*?\d.*?)(?:T|,?\s+(?:(?:at|um|à|-)\s)?)(\d\d?(?:[:.h]\d\d.*|\s?[ap]\.?m\.?))$/i;
+/** "2025年1月31日", "2025. 1. 31." or "31. 1. 2025". */
+const SPACED_DATE_PATTERN = /^(\d+)(?:[年년]|\. ) ?(\d+)[月월.] ?(\d+)[日일.]?$/;
+/** "31-Jan-25". */
+const SHORT_YEAR_PATTERN = /^(\d\d?)[-/ ]([^\d\s./-]+)[-/ ](\d\d)$/;
+/** Abbreviations that the note parser does not take for weekdays. */
+const WEEKDAY_PREFIX_PATTERN = /^(?:sat|sun|mo|di|mi|do|fr|sa|so)\.?,? /i;
+/** Unix times from 1973 to 2096 have 9 or 10 digits in seconds. */
+const MIN_UNIX_SECONDS = 1e8;
+const MAX_UNIX_SECONDS = 4e9;
+const UNIX_TICKS_PER_SECOND = [1, 1e3, 1e6, 1e9];
+
+function parseDay(text: string, options: DateOptions): Date | undefined {
+	const [, day, monthName, year] = SHORT_YEAR_PATTERN.exec(text) ?? [];
+	const monthIndex = monthName ? MONTH_INDEXES.get(foldText(monthName)) : undefined;
+	if (monthIndex !== undefined) {
+		const numericText = [day, monthIndex + 1, year].join('/');
+		return parseDay(numericText, { ...options, dateOrder: 'day-first' });
+	}
+
+	const tokens = tokenizeText(
+		text.replace(WEEKDAY_PREFIX_PATTERN, '').replace(SPACED_DATE_PATTERN, '$1/$2/$3'),
+	);
+	// "Friday" and "2 days ago" are relative to a day that the file does not state.
+	if (!tokens.some(({ kind }) => kind === 'number') || tokens.at(-1)?.text === 'ago') {
+		return undefined;
+	}
+	const date = readDate(tokens, 0, options);
+	return date?.nextIndex === tokens.length ? date.value : undefined;
+}
+
+function parseDateTimeText(text: string, options: DateOptions): DateTime | undefined {
+	const [, dayText = text, timeText] = DATE_AND_TIME_PATTERN.exec(text) ?? [];
+	return parseParts(dayText, timeText, options);
+}
+
+function parseParts(
+	dayText: string,
+	timeText: string | undefined,
+	options: DateOptions,
+): DateTime | undefined {
+	const day = parseDay(dayText, options);
+	if (!day || timeText === undefined) return day && { day };
+	const time = parseTimeText(timeText);
+	return time && { day, time };
+}
+
+/** Parses a Unix time in seconds, milliseconds, microseconds or nanoseconds. */
+function parseUnixTime(value: number): DateTime | undefined {
+	const seconds = UNIX_TICKS_PER_SECOND.map((tickCount) => value / tickCount).find(
+		(candidate) => candidate >= MIN_UNIX_SECONDS && candidate < MAX_UNIX_SECONDS,
+	);
+	if (seconds === undefined) return undefined;
+
+	const date = new Date(Math.round(seconds * SECOND_MS));
+	const day = new Date(date.getFullYear(), date.getMonth(), date.getDate(), 12);
+	const utcOffsetMs = -date.getTimezoneOffset() * MINUTE_MS;
+	const midnight = convertToTimestamp({ day, time: { clockMs: 0, utcOffsetMs } });
+	return { day, time: { clockMs: date.getTime() - midnight, utcOffsetMs } };
+}
+
+/** Parses a date with an optional time, a spreadsheet's serial date or a Unix time. */
+export function parseDateTime(cell: Cell, options: DateOptions): DateTime | undefined {
+	const text = String(cell);
+	if (text.length > MAX_DATE_TIME_LENGTH) return undefined;
+	const compactMatch = COMPACT_PATTERN.exec(text);
+	if (compactMatch)
+		return parseParts(compactMatch.slice(1, 4).join('-'), compactMatch[4], options);
+	if (!NUMBER_PATTERN.test(text)) return parseDateTimeText(text, options);
+
+	const value = Number(text.replace(',', '.'));
+	const serialText = isPlausibleSerial(value) ? formatSerialDate(value) : undefined;
+	return serialText ? parseDateTimeText(serialText, options) : parseUnixTime(value);
+}
+
+/** A date without a time is 12:00 local time. */
+export function convertToTimestamp({ day, time }: DateTime): number {
+	if (!time) return day.getTime();
+	const parts = [
+		day.getFullYear(),
+		day.getMonth(),
+		day.getDate(),
+		0,
+		0,
+		0,
+		time.clockMs,
+	] as const;
+	return time.utcOffsetMs === undefined
+		? new Date(...parts).getTime()
+		: Date.UTC(...parts) - time.utcOffsetMs;
+}
+
+/** Parses `cell` only to learn whether it is a date, which depends on no option. */
+export function probeDateTime(cell: Cell): DateTime | undefined {
+	return parseDateTime(cell, { dateOrder: 'day-first', referenceTime: new Date(0) });
+}
+
+/** Returns whether `cell` spells a day, a month and a year, unlike the score "4/5" or a number. */
+export function isFullDate(cell: Cell): boolean {
+	const text = String(cell);
+	const hasYear = /\d{4}|\d[-/.].+[-/.]\d/.test(text) && !NUMBER_PATTERN.test(text);
+	return hasYear && probeDateTime(text) !== undefined;
+}

@@ -1,0 +1,55 @@
+import type { Cell } from '@/domain/import/sheet';
+import { readClockTime } from '@/domain/parser/readers/read-clock-time';
+import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+
+export interface TimeOfDay {
+	/** The clock's reading, in milliseconds after 00:00. */
+	readonly clockMs: number;
+	/** Absent for a local time. */
+	readonly utcOffsetMs?: number;
+}
+
+const ZONE_PATTERN = /\s*(?:(?:UTC|GMT)?([+-])(\d\d?):?(\d\d)?|Z|UTC|GMT)(?: \(.+\))?$/i;
+const SECOND_FRACTION_PATTERN = /(:\d\d:\d\d)[.,](\d+)/;
+/** "7.40", "7h40", "0740" or "07.40.15". */
+const COLONLESS_PATTERN = /^(\d\d?)[.h]?(\d\d)(?:\.?(\d\d))?$/;
+const DAY_FRACTION_PATTERN = /^0(?:[.,]\d+)?$/;
+/** The end of "07:00-08:00" is no UTC offset. */
+const TIME_RANGE_PATTERN = /^\d\d?:\d\d ?-/;
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
+
+function parseUtcOffsetMs([, sign, hours = '0', minutes = '0']: RegExpExecArray): number {
+	return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
+}
+
+function insertColons(text: string): string {
+	return COLONLESS_PATTERN.exec(text)?.slice(1).filter(Boolean).join(':') ?? text;
+}
+
+/** Parses "9:40 pm" or "07:31:04.250+01:00". */
+export function parseTimeText(text: string): TimeOfDay | undefined {
+	const zoneMatch = ZONE_PATTERN.exec(text);
+	const utcOffsetMs = zoneMatch ? parseUtcOffsetMs(zoneMatch) : undefined;
+	if (Math.abs(utcOffsetMs ?? 0) > MAX_UTC_OFFSET_MS) return undefined;
+
+	const clockText = text.slice(0, zoneMatch?.index);
+	const tokens = tokenizeText(insertColons(clockText.replace(SECOND_FRACTION_PATTERN, '$1')));
+	const clockTime = readClockTime(tokens, 0);
+	if (clockTime?.nextIndex !== tokens.length) return undefined;
+
+	const { hours, minutes, seconds } = clockTime.value;
+	const fractionDigits = SECOND_FRACTION_PATTERN.exec(clockText)?.[2] ?? '';
+	const milliseconds = Number(fractionDigits.padEnd(3, '0').slice(0, 3));
+	const clockMs = hours * HOUR_MS + minutes * MINUTE_MS + seconds * SECOND_MS + milliseconds;
+	return { clockMs, utcOffsetMs };
+}
+
+/** Parses a cell that holds only a time, as text or as a spreadsheet's fraction of a day. */
+export function parseTimeCell(cell: Cell): TimeOfDay | undefined {
+	const text = String(cell);
+	if (TIME_RANGE_PATTERN.test(text)) return undefined;
+	if (!DAY_FRACTION_PATTERN.test(text)) return parseTimeText(text);
+	const secondCount = Math.round((Number(text.replace(',', '.')) * DAY_MS) / SECOND_MS);
+	return { clockMs: secondCount * SECOND_MS };
+}

@@ -1,0 +1,34 @@
+import type { FieldDef, FieldValues } from '@tare/protocol/field';
+import type { ValueError } from '@tare/protocol/validate-values';
+
+export interface ConvertedRow {
+	readonly rowNumber: number;
+	readonly measuredAt: number;
+	readonly values: FieldValues;
+	readonly note?: string;
+}
+
+export type RowError =
+	| {
+			readonly code:
+				'second-table' | 'extra-cells' | 'summary-row' | 'no-values' | 'note-too-long';
+	  }
+	| { readonly code: 'invalid-date' | 'invalid-time'; readonly cellText: string }
+	| {
+			readonly code: 'invalid-value';
+			readonly cellText: string;
+			readonly field: FieldDef;
+			readonly valueError: ValueError;
+	  };
+
+/** Keeps the cells that were valid, for the preview. */
+export interface SkippedRow extends Omit<ConvertedRow, 'measuredAt'> {
+	readonly measuredAt?: number;
+	readonly errors: readonly RowError[];
+}
+
+/** Both lists are in file order. */
+export interface Conversion {
+	readonly rows: readonly ConvertedRow[];
+	readonly skippedRows: readonly SkippedRow[];
+}

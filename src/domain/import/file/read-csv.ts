@@ -1,0 +1,96 @@
+import { greatest, sum } from 'd3-array';
+import { ensureString } from 'ensure-string';
+import Papa from 'papaparse';
+
+import { unescapeFormula } from '@/domain/import/formula-escape';
+import type { Grid } from '@/domain/import/sheet';
+import { SpreadsheetError } from '@/domain/import/spreadsheet-error';
+
+import { normalizeCellText, readGridRows } from './read-grid-rows';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 16_384;
+const MAX_VALUE_LENGTH = 40;
+const MAX_CONTROL_CHARACTER_SHARE = 0.02;
+/** Without NUL and ESC, which fixed-width exports and terminal output leave in text. */
+const CONTROL_CHARACTER_PATTERN = /[\x01-\x08\x0e-\x1a]/g;
+/** PDF, RTF, JSON, XML and HTML. */
+const OTHER_FORMAT_PATTERN = /^\s*(?:%PDF|\{\s*["\\]|\[\s*[{[]|<[?!]|<html|<table)/i;
+/** Excel's delimiter declaration, which it does not show as a row. */
+const DELIMITER_LINE_PATTERN = /^"?sep=(.)"?\n/i;
+const TARE_EXPORT_PATTERN = /^"?Measured at"?,[^]*?Note"?(\r?\n)"?[\d-]{10}T[\d:]{8}\.\d{3}[Z+-]/;
+/** A cell with a digit, and no delimiter other than one decimal comma. */
+const SINGLE_VALUE_PATTERN = /^[^,;\t|]*\d(?:,\d+)?[^,;\t|]*$/;
+
+function assertCsvText(sample: string): void {
+	const controlCount = sample.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0;
+	const isBinary = controlCount > sample.length * MAX_CONTROL_CHARACTER_SHARE;
+	if (isBinary || OTHER_FORMAT_PATTERN.test(sample)) {
+		throw new SpreadsheetError('unsupported', 'bytes is neither CSV text nor a workbook');
+	}
+}
+
+/**
+ * Returns the delimiter that isolates the most numbers and dates. Papa Parse's own guess compares
+ * row lengths, which title rows and decimal commas distort.
+ */
+function detectDelimiter(sample: string): string {
+	const candidates = DELIMITERS.map((delimiter) => {
+		const cells = Papa.parse<string[]>(sample, { delimiter, newline: '\n' }).data.flat();
+		const valueCount = sum(cells, (cell) =>
+			Number(cell.length <= MAX_VALUE_LENGTH && SINGLE_VALUE_PATTERN.test(cell)),
+		);
+		return { delimiter, valueCount, cellCount: cells.length };
+	});
+	const bestCandidate = greatest(
+		candidates,
+		(left, right) => left.valueCount - right.valueCount || left.cellCount - right.cellCount,
+	);
+	return bestCandidate?.delimiter ?? ',';
+}
+
+/** Papa Parse recognises an opening quote only directly after the delimiter. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+	if (!text.includes(' "')) return text;
+	const boundary = `[${delimiter}\n]`;
+	const quotedCell = new RegExp(`(^|${boundary}) *((?:"[^"]*")+)(?= *(?:${boundary}|$))`, 'g');
+	return text.replace(quotedCell, '$1$2');
+}
+
+async function parseRows(
+	text: string,
+	config: Pick<Papa.ParseConfig, 'delimiter' | 'newline'>,
+	readCell: (cellText: string) => string,
+): Promise<Grid['rows']> {
+	const { data: records, errors } = Papa.parse<string[]>(text, config);
+	// An unbalanced quote merges the following rows into one cell.
+	const quoteError = errors.find(({ type }) => type === 'Quotes');
+	if (quoteError) {
+		const rowNumber = (quoteError.row ?? 0) + 1;
+		const message = `row ${rowNumber} is invalid CSV: ${quoteError.message}`;
+		throw new SpreadsheetError('unbalanced-quotes', message, rowNumber);
+	}
+	return readGridRows(records, readCell);
+}
+
+export async function readCsv(bytes: Uint8Array): Promise<Grid> {
+	const fileText = ensureString(bytes);
+	const sample = fileText.slice(0, SAMPLE_LENGTH);
+	const exportMatch = TARE_EXPORT_PATTERN.exec(sample);
+	if (exportMatch) {
+		const newline = exportMatch[1] === '\n' ? '\n' : '\r\n';
+		const rows = await parseRows(fileText, { delimiter: ',', newline }, unescapeFormula);
+		return { name: '', source: 'tare-csv', rows };
+	}
+
+	assertCsvText(sample);
+	const text = fileText.replace(/\r\n?/g, '\n').trimEnd();
+	const delimiter =
+		DELIMITER_LINE_PATTERN.exec(text)?.[1] ?? detectDelimiter(text.slice(0, SAMPLE_LENGTH));
+	const rows = await parseRows(
+		removeSpacesBeforeQuotes(text.replace(DELIMITER_LINE_PATTERN, ''), delimiter),
+		{ delimiter, newline: '\n' },
+		(cellText) => unescapeFormula(normalizeCellText(cellText)),
+	);
+	return { name: '', source: 'csv', rows };
+}

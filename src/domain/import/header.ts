@@ -1,0 +1,64 @@
+import { createWordSet } from '@/domain/parser/readers/word-set';
+import { findUnit, foldText } from '@/domain/units/find-unit';
+
+export interface ParsedHeader {
+	/** The header without `bracketText`. */
+	readonly name: string;
+	/** The "lbs" of "Weight (lbs)", but also the "left" of "Grip (left)". */
+	readonly bracketText?: string;
+	/** A word of the name that may be a unit: "weight_kg" or "Minutes asleep", but also "Probe F". */
+	readonly unitWord?: string;
+}
+
+const BRACKET_PATTERN = /^(.*?)\s*[([（［]((?:[^()]|\([^()]*\))+)[)\]）］]$/;
+const WORD_SEPARATOR_PATTERN = /[\s_,.:;()[\]-]+/;
+const MAX_HEADER_LENGTH = 200;
+const DATE_WORDS = createWordSet(
+	'date datetime timestamp when measured epoch unix datum zeitpunkt zeitstempel fecha 日時 日付 日期',
+);
+const TIME_NAME_PATTERN =
+	/^(?:(?:start |clock |local )?time(?: of day| utc)?|start|uhrzeit|zeit|heure|hora|ora|tijd|tid|時刻|时间)$/;
+const NOTE_NAME_PATTERN =
+	/^(?:notes?|comments?|remarks?|memo|notiz(?:en)?|kommentar|bemerkung(?:en)?|notas?|commentaires?|メモ|备注)$/;
+
+/** Returns the lowercase words of "Avg HR", "avg_hr" or "avgHr", without accents. */
+export function splitWords(text: string): string[] {
+	return foldText(text.slice(0, MAX_HEADER_LENGTH).replace(/([a-z]{3})([A-Z])/g, '$1 $2'))
+		.split(WORD_SEPARATOR_PATTERN)
+		.filter((word) => word !== '');
+}
+
+/** Returns whether `text` is in the unit table or is a ratio such as "mg/dL". */
+export function isUnitText(text: string): boolean {
+	return findUnit(text, 'en-US') !== undefined || /^\S{1,6}\/\S{1,6}$/.test(text);
+}
+
+export function parseHeader(header: string): ParsedHeader {
+	const match = BRACKET_PATTERN.exec(header.slice(0, MAX_HEADER_LENGTH).replace(/\s+/g, ' '));
+	const name = match?.[1] ?? header;
+	const words = splitWords(name);
+	const unitWord = [words.at(-1), words[0]].find((word) => word && findUnit(word, 'en-US'));
+	return { name, bracketText: match?.[2]?.trim(), unitWord };
+}
+
+function normalizeName(header: string): string {
+	return splitWords(parseHeader(header).name).join(' ');
+}
+
+export function isDateHeader(header: string): boolean {
+	return splitWords(header).some((word) => DATE_WORDS.has(word));
+}
+
+export function isTimeHeader(header: string): boolean {
+	return TIME_NAME_PATTERN.test(normalizeName(header));
+}
+
+/** Returns whether `nextHeader` holds the unit of each value: "Distance", then "Distance Unit". */
+export function isUnitHeader(header: string, nextHeader: string): boolean {
+	const match = /^(?:(.+) )?(?:unit|einheit)$/.exec(normalizeName(nextHeader));
+	return match !== null && (match[1] === undefined || match[1] === normalizeName(header));
+}
+
+export function isNoteHeader(header: string): boolean {
+	return NOTE_NAME_PATTERN.test(normalizeName(header));
+}

@@ -1,0 +1,70 @@
+import type { ColumnFormat } from '@/domain/import/cells/column-format';
+import type { FieldDef } from '@tare/protocol/field';
+
+export interface ColumnMapping {
+	/** A field without a column gets no values. */
+	readonly columnIndexByFieldId: Readonly<Record<string, number | undefined>>;
+	/** The date column, then an optional time column. If empty, rows take the reference time. */
+	readonly timestampColumnIndexes: readonly number[];
+	readonly noteColumnIndex?: number;
+	/** The user's answers to ambiguities. */
+	readonly formatByColumnIndex?: Readonly<Record<number, Partial<ColumnFormat> | undefined>>;
+}
+
+export interface MappedField {
+	readonly field: FieldDef;
+	readonly columnIndex: number;
+}
+
+/** Stands for the date column wherever a column is interpreted through a field. */
+export const TIMESTAMP_FIELD: FieldDef = {
+	id: 'measuredAt',
+	name: 'Date',
+	type: 'date',
+	required: true,
+	aliases: [],
+};
+
+export function listMappedFields(
+	fields: readonly FieldDef[],
+	{ columnIndexByFieldId }: ColumnMapping,
+): MappedField[] {
+	return fields.flatMap((field) => {
+		const columnIndex = columnIndexByFieldId[field.id];
+		return columnIndex === undefined ? [] : [{ field, columnIndex }];
+	});
+}
+
+export function listUnusedHeaders(headers: readonly string[], mapping: ColumnMapping): string[] {
+	const usedIndexes = new Set([
+		...Object.values(mapping.columnIndexByFieldId),
+		...mapping.timestampColumnIndexes,
+		mapping.noteColumnIndex,
+	]);
+	return headers.filter((_, columnIndex) => !usedIndexes.has(columnIndex));
+}
+
+export function setColumnFormat(
+	mapping: ColumnMapping,
+	columnIndex: number,
+	format: Partial<ColumnFormat>,
+): ColumnMapping {
+	const { formatByColumnIndex } = mapping;
+	const columnFormat = { ...formatByColumnIndex?.[columnIndex], ...format };
+	return {
+		...mapping,
+		formatByColumnIndex: { ...formatByColumnIndex, [columnIndex]: columnFormat },
+	};
+}
+
+/** Also discards the unit that was chosen for the column, since it depended on the field. */
+export function setFieldColumn(
+	mapping: ColumnMapping,
+	fieldId: string,
+	columnIndex: number | undefined,
+): ColumnMapping {
+	const columnIndexByFieldId = { ...mapping.columnIndexByFieldId, [fieldId]: columnIndex };
+	const updatedMapping = { ...mapping, columnIndexByFieldId };
+	if (columnIndex === undefined) return updatedMapping;
+	return setColumnFormat(updatedMapping, columnIndex, { unit: undefined });
+}

@@ -1,0 +1,104 @@
+import { isNumericField } from '@/domain/columns';
+import { createCellParser } from '@/domain/import/cells/cell-parser';
+import type { ColumnFormat } from '@/domain/import/cells/column-format';
+import type { Cell, Evidence, Sheet } from '@/domain/import/sheet';
+import type { ParseOptions } from '@/domain/parser/parse-result';
+import type { FieldDef, FieldValue } from '@tare/protocol/field';
+
+import {
+	type ColumnMapping,
+	listMappedFields,
+	type MappedField,
+	TIMESTAMP_FIELD,
+} from './column-mapping';
+import { listColumnUnits } from './list-column-units';
+import { findStatedColonFormat, resolveColumnFormat } from './resolve-column-format';
+
+export interface Interpretation {
+	/** Pass it to `setColumnFormat` to select this interpretation. */
+	readonly format: Partial<ColumnFormat>;
+	/** The value of the ambiguous cell; undefined if it is then a type error. */
+	readonly value: FieldValue | undefined;
+	readonly isSelected: boolean;
+}
+
+/** A property of a column's format that its cells leave open. */
+export interface Ambiguity extends MappedField {
+	readonly property: keyof ColumnFormat;
+	readonly cell: Cell;
+	readonly interpretations: readonly Interpretation[];
+}
+
+interface Candidate {
+	readonly property: keyof ColumnFormat;
+	readonly cell: Cell | undefined;
+	readonly notations: readonly string[];
+}
+
+function findUndecidedCell({ notations, ambiguousCell }: Evidence<string>): Cell | undefined {
+	return notations.length === 1 ? undefined : ambiguousCell;
+}
+
+function listCandidates(sheet: Sheet, mappedField: MappedField, locale: string): Candidate[] {
+	const { field, columnIndex } = mappedField;
+	const profile = sheet.profiles[columnIndex];
+	if (profile && field.type === 'date') {
+		const cell = findUndecidedCell(profile.dateOrder);
+		return [{ property: 'dateOrder', cell, notations: ['day-first', 'month-first'] }];
+	}
+	if (!profile || !isNumericField(field)) return [];
+
+	const statedColonFormat = findStatedColonFormat(sheet.headers[columnIndex] ?? '');
+	return [
+		{
+			property: 'decimalSeparator',
+			cell: findUndecidedCell(profile.decimalSeparator),
+			notations: ['.', ','],
+		},
+		{
+			property: 'colonFormat',
+			cell: statedColonFormat ? undefined : profile.colonCell,
+			notations: ['minutes-seconds', 'hours-minutes'],
+		},
+		{
+			property: 'unit',
+			cell: profile.bareNumberCell,
+			notations: listColumnUnits(sheet, mappedField, locale),
+		},
+	];
+}
+
+/** Lists the mapped columns that have several interpretations, with the one that `mapping` selects. */
+export function listAmbiguities(
+	sheet: Sheet,
+	fields: readonly FieldDef[],
+	mapping: ColumnMapping,
+	options: ParseOptions,
+): Ambiguity[] {
+	const dateColumns = mapping.timestampColumnIndexes
+		.slice(0, 1)
+		.map((columnIndex) => ({ field: TIMESTAMP_FIELD, columnIndex }));
+
+	return [...dateColumns, ...listMappedFields(fields, mapping)].flatMap((mappedField) => {
+		const selectedFormat = resolveColumnFormat(sheet, mappedField, mapping, options.locale);
+		const candidates = listCandidates(sheet, mappedField, options.locale);
+		return candidates.flatMap(({ property, cell, notations }) => {
+			if (cell === undefined) return [];
+			const interpretations = notations.map((notation) => {
+				const format = { [property]: notation };
+				const parseCell = createCellParser(
+					mappedField.field,
+					{ ...selectedFormat, ...format },
+					options,
+				);
+				return {
+					format,
+					value: parseCell(cell),
+					isSelected: selectedFormat[property] === notation,
+				};
+			});
+			const values = new Set(interpretations.map(({ value }) => value));
+			return values.size > 1 ? [{ ...mappedField, property, cell, interpretations }] : [];
+		});
+	});
+}

@@ -1,0 +1,63 @@
+import { greatest } from 'd3-array';
+
+import { isFullDate, probeDateTime } from '@/domain/import/cells/parse-date-time';
+import { parseTimeCell } from '@/domain/import/cells/parse-time';
+import { isDateHeader, isTimeHeader } from '@/domain/import/header';
+import { type Cell, getSamples, isMajority, type Sheet } from '@/domain/import/sheet';
+import { HOUR_MS } from '@/domain/time';
+
+const UNIX_TIME_PATTERN = /^1\d{9}(?:\d{3})?(?:\.\d+)?$/;
+
+function hasTimes(samples: readonly Cell[]): boolean {
+	return samples.some((cell) => Boolean(probeDateTime(cell)?.time?.clockMs));
+}
+
+/**
+ * Returns 0 for a column without dates. A date header counts even if its cells are unreadable, so
+ * that those rows are reported instead of taking the time of the import.
+ */
+function scoreDateColumn(sheet: Sheet, columnIndex: number): number {
+	const header = sheet.headers[columnIndex] ?? '';
+	const samples = getSamples(sheet, columnIndex);
+	const headerScore = isDateHeader(header) ? 2 : 0;
+	if (isMajority(samples, isFullDate)) return 4 + headerScore + (hasTimes(samples) ? 1 : 0);
+	if (!isMajority(samples, (cell) => probeDateTime(cell) !== undefined)) return headerScore;
+	if (headerScore > 0) return 3 + headerScore;
+
+	// Without a date header, "4/5" is a score and 45000 is a count.
+	const isDate = (cell: Cell): boolean =>
+		UNIX_TIME_PATTERN.test(String(cell)) || /[a-z]/i.test(String(cell));
+	if (!isMajority(samples, isDate)) return 0;
+	return isTimeHeader(header) ? 3 : 1;
+}
+
+/** A column named "Time" holds durations if it stays below one hour or passes 24:00. */
+function isTimeColumn(sheet: Sheet, columnIndex: number): boolean {
+	if (!isTimeHeader(sheet.headers[columnIndex] ?? '')) return false;
+	const samples = getSamples(sheet, columnIndex).map(String);
+	const clockTexts = samples.filter((text) => /\d[:h]\d|[ap]\.?m|^0\d\.?\d\d$/i.test(text));
+	return (
+		isMajority(clockTexts, (cell) => (parseTimeCell(cell)?.clockMs ?? 0) >= HOUR_MS) &&
+		!clockTexts.some((text) => /^(?:2[5-9]|[3-9]\d):[0-5]\d/.test(text))
+	);
+}
+
+export function suggestDateColumn(
+	sheet: Sheet,
+	columnIndexes: readonly number[],
+): number | undefined {
+	const candidates = columnIndexes
+		.map((columnIndex) => ({ columnIndex, score: scoreDateColumn(sheet, columnIndex) }))
+		.filter(({ score }) => score > 0);
+	return greatest(candidates, ({ score }) => score)?.columnIndex;
+}
+
+export function suggestTimeColumn(
+	sheet: Sheet,
+	columnIndexes: readonly number[],
+	dateColumnIndex: number | undefined,
+): number | undefined {
+	if (dateColumnIndex === undefined || hasTimes(getSamples(sheet, dateColumnIndex)))
+		return undefined;
+	return columnIndexes.find((columnIndex) => isTimeColumn(sheet, columnIndex));
+}

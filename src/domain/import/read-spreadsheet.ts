@@ -1,0 +1,59 @@
+import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
+
+import { locateTable } from './file/locate-table';
+import { profileColumn } from './file/profile-column';
+import { readCsv } from './file/read-csv';
+import { readWorkbook } from './file/read-workbook';
+import { MAX_COLUMN_COUNT, MAX_FILE_BYTE_LENGTH, MAX_ROW_COUNT } from './limits';
+import { mapInBatches } from './map-in-batches';
+import type { Grid, Sheet } from './sheet';
+import { assertWithinLimit, SpreadsheetError } from './spreadsheet-error';
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** The container of XLS files and of password-protected XLSX files. */
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+
+function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean {
+	return signature.every((byte, index) => bytes[index] === byte);
+}
+
+export function isZipFile(bytes: Uint8Array): boolean {
+	return hasSignature(bytes, ZIP_SIGNATURE);
+}
+
+export function assertFileSize(byteLength: number): void {
+	assertWithinLimit('file-too-large', 'byteLength', byteLength, MAX_FILE_BYTE_LENGTH);
+}
+
+async function createSheet(grid: Grid): Promise<Sheet> {
+	const { headers, rows } = locateTable(grid);
+	assertWithinLimit('too-many-rows', 'rowCount', rows.length, MAX_ROW_COUNT);
+	assertWithinLimit('too-many-columns', 'columnCount', headers.length, MAX_COLUMN_COUNT);
+
+	const tableRows = rows.filter((row) => !row.layoutError);
+	const profiles = await mapInBatches(
+		[...headers.keys()],
+		(columnIndex) => profileColumn(tableRows, columnIndex, grid.source),
+		{ cellCountPerItem: tableRows.length },
+	);
+	return { ...grid, headers, rows, profiles };
+}
+
+/**
+ * Returns the sheets of a CSV or XLSX file that have data rows, or rejects with `SpreadsheetError`.
+ * The caller checks the unzipped size of a ZIP file first.
+ */
+export async function readSpreadsheet(bytes: Uint8Array): Promise<[Sheet, ...Sheet[]]> {
+	assertFileSize(bytes.length);
+	const isWorkbook = isZipFile(bytes) || hasSignature(bytes, COMPOUND_FILE_SIGNATURE);
+	const grids = isWorkbook ? await readWorkbook(bytes) : [await readCsv(bytes)];
+
+	const sheets: Sheet[] = [];
+	for (const grid of grids) {
+		await yieldToEventLoop();
+		sheets.push(await createSheet(grid));
+	}
+	const [firstSheet, ...otherSheets] = sheets.filter(({ rows }) => rows.length > 0);
+	if (!firstSheet) throw new SpreadsheetError('empty', 'bytes contains no data row');
+	return [firstSheet, ...otherSheets];
+}

@@ -1,0 +1,69 @@
+import type { ParseOptions } from '@/domain/parser/parse-result';
+import type { FieldDef, FieldValue } from '@tare/protocol/field';
+import { validateValue, type ValueError } from '@tare/protocol/validate-values';
+
+import { type CellParser, createCellParser } from './cells/cell-parser';
+import { isPlaceholder, isTextPlaceholder } from './cells/placeholders';
+import type { RowError } from './converted-row';
+import { isUnitHeader } from './header';
+import type { ColumnMapping, MappedField } from './mapping/column-mapping';
+import { resolveColumnFormat } from './mapping/resolve-column-format';
+import { type Cell, getCell, type Sheet, type SheetRow } from './sheet';
+
+type ReaderOptions = ColumnMapping & ParseOptions;
+
+export function isEmptyText({ source }: Sheet, cell: Cell): boolean {
+	return source === 'tare-csv' ? cell === '' : isTextPlaceholder(cell);
+}
+
+function findUnitColumn({ headers, source }: Sheet, columnIndex: number): number | undefined {
+	const [header = '', nextHeader = ''] = headers.slice(columnIndex);
+	return source !== 'tare-csv' && isUnitHeader(header, nextHeader) ? columnIndex + 1 : undefined;
+}
+
+/** Creates a lookup of the parser for a row, which depends on the row's cell in a unit column. */
+function createParserLookup(
+	sheet: Sheet,
+	mappedField: MappedField,
+	options: ReaderOptions,
+): (row: SheetRow) => CellParser {
+	const { field, columnIndex } = mappedField;
+	const format = resolveColumnFormat(sheet, mappedField, options, options.locale);
+	const unitColumnIndex = findUnitColumn(sheet, columnIndex);
+	const parserByUnit = new Map<Cell, CellParser>();
+
+	return (row) => {
+		const unitCell = getCell(row, unitColumnIndex);
+		let parser = parserByUnit.get(unitCell);
+		if (!parser) {
+			const unit = isPlaceholder(unitCell) ? format.unit : String(unitCell);
+			parser = createCellParser(field, { ...format, unit }, options);
+			parserByUnit.set(unitCell, parser);
+		}
+		return parser;
+	};
+}
+
+/** Creates a reader that returns a row's value of `field`, if any, or the reason why it is invalid. */
+export function createValueReader(
+	sheet: Sheet,
+	field: FieldDef,
+	options: ReaderOptions,
+): (row: SheetRow) => FieldValue | RowError | undefined {
+	const columnIndex = options.columnIndexByFieldId[field.id];
+	const getParser =
+		columnIndex === undefined
+			? undefined
+			: createParserLookup(sheet, { field, columnIndex }, options);
+	const typeError: ValueError = { code: 'invalid-type', expectedType: field.type };
+
+	return (row) => {
+		const cell = getCell(row, columnIndex);
+		const isEmpty = field.type === 'text' ? isEmptyText(sheet, cell) : isPlaceholder(cell);
+		const value = isEmpty ? undefined : getParser?.(row)(cell);
+		const valueError =
+			!isEmpty && value === undefined ? typeError : validateValue(field, value);
+		if (!valueError) return value;
+		return { code: 'invalid-value', cellText: String(cell), field, valueError };
+	};
+}

@@ -1,0 +1,96 @@
+import { ValidationError } from '@/domain/errors';
+import type { ConvertedRow } from '@/domain/import/converted-row';
+import { isSavedTopic } from '@/domain/import/import-plan';
+import { mapInBatches, type ProgressListener } from '@/domain/import/map-in-batches';
+import { selectNewRows } from '@/domain/import/select-new-rows';
+import type { Topic, TopicInput } from '@/domain/topic';
+import { removeEntry } from '@/services/entry/entry-service';
+import { runTransaction } from '@/services/run-transaction';
+import type { ServiceContext } from '@/services/service-context';
+import { deleteTopic, insertTopic } from '@/services/topic/topic-service';
+import { getIdentity, getTopicEntryList } from '@/stores/selectors';
+import type { Transaction } from '@/stores/transaction';
+import { validateValues } from '@tare/protocol/validate-values';
+
+export interface ImportResult {
+	readonly topic: Topic;
+	readonly isNewTopic: boolean;
+	readonly entryIds: readonly string[];
+	/** The rows that were already in the topic. */
+	readonly duplicateCount: number;
+}
+
+interface EntryRow extends ConvertedRow {
+	readonly id: string;
+}
+
+function insertEntries(transaction: Transaction, topic: Topic, rows: readonly EntryRow[]): void {
+	const authorKey = getIdentity(transaction.state).id;
+	rows.forEach(({ id, measuredAt, values, note, rowNumber }, rowIndex) => {
+		// The topic may have been edited since the rows were converted.
+		const errors = validateValues(topic.fields, values);
+		if (errors.length > 0) throw new ValidationError(`row ${rowNumber}`, errors);
+		// `createdAt` orders entries with equal `measuredAt`, so it increases by 1 ms per row.
+		const createdAt = transaction.currentTime - (rows.length - 1 - rowIndex);
+		transaction.putRow('entries', {
+			id,
+			topicId: topic.id,
+			values,
+			rawText: note,
+			visibility: 'private',
+			grants: [],
+			measuredAt,
+			origin: 'own',
+			authorKey,
+			revision: 1,
+			createdAt,
+			updatedAt: createdAt,
+		});
+	});
+}
+
+/** Adds the rows that `target` lacks, and `target` itself if it is new, in one transaction. */
+export async function importRows(
+	context: ServiceContext,
+	target: Topic | TopicInput,
+	rows: readonly ConvertedRow[],
+	onProgress?: ProgressListener,
+): Promise<ImportResult> {
+	// Each id is a native call, so they are created in batches before the synchronous transaction.
+	const { createUuid } = context.adapters.cryptography;
+	const entryRows = await mapInBatches(rows, (row) => ({ ...row, id: createUuid() }), {
+		cellCountPerItem: 1,
+		onProgress,
+	});
+
+	return runTransaction(context, (transaction) => {
+		const isNewTopic = !isSavedTopic(target);
+		const topic = isNewTopic
+			? insertTopic(transaction, { ...target, name: target.name.trim() })
+			: transaction.getRow('topics', target.id);
+		const entries = getTopicEntryList(transaction.state, topic.id).getAll();
+		const newRows = selectNewRows(entryRows, entries);
+		insertEntries(transaction, topic, newRows);
+		const entryIds = newRows.map(({ id }) => id);
+		return { topic, isNewTopic, entryIds, duplicateCount: rows.length - newRows.length };
+	});
+}
+
+/** Removes an import's entries, and the topic that it created unless that has other entries. */
+export async function undoImport(
+	context: ServiceContext,
+	{ topic, isNewTopic, entryIds }: ImportResult,
+): Promise<void> {
+	const importedIds = new Set(entryIds);
+	const entries = getTopicEntryList(await context.journal.getLoadedState(), topic.id).getAll();
+	if (isNewTopic && entries.every(({ id }) => importedIds.has(id))) {
+		await deleteTopic(context, topic.id);
+		return;
+	}
+	await runTransaction(context, (transaction) => {
+		for (const entryId of entryIds) {
+			const entry = transaction.findRow('entries', entryId);
+			if (entry) removeEntry(transaction, entry);
+		}
+	});
+}
