@@ -1,7 +1,4 @@
-export interface NearbyAddress {
-	readonly host: string;
-	readonly port: number;
-}
+import type { NearbyAddress } from '@/domain/nearby-address';
 
 export interface Advertisement {
 	/** Random; it identifies no one. */
@@ -56,8 +53,8 @@ export interface StreamServer extends Closeable {
 
 /** Discovery and byte streams on the local network. Framing and cryptography sit above it. */
 export interface NearbyTransport {
-	/** Listens on a port that the system chooses. */
-	startServer(listener: ServerListener): Promise<StreamServer>;
+	/** Rejects if `port` is in use. Without `port`, the system chooses one. */
+	startServer(listener: ServerListener, port?: number): Promise<StreamServer>;
 	/** Rejects if the connection is refused or times out. */
 	openStream(address: NearbyAddress): Promise<ByteStream>;
 	/** Resolvers cache records, so replace an advertisement under a new `instanceName`. */

@@ -1,3 +1,5 @@
+import type { NearbyAddress } from './nearby-address';
+
 /** A phone that the user has paired with. */
 export interface Peer {
 	/** The peer's public key. */
@@ -7,4 +9,6 @@ export interface Peer {
 	readonly pairKey: string;
 	readonly pairedAt: number;
 	readonly lastSeenAt: number;
+	/** Where the peer last listened. It is dialled in case discovery fails. */
+	readonly lastAddress?: NearbyAddress;
 }

@@ -101,8 +101,9 @@ export function createFakeNearbyNetwork(): FakeNearbyNetwork {
 			setPermissionDenied(isDenied) {
 				isPermissionDenied = isDenied;
 			},
-			async startServer(listener) {
-				const port = nextPort++;
+			async startServer(listener, port = nextPort++) {
+				if (serversByAddress.has(`${host}:${port}`))
+					throw new Error(`port ${port} is in use`);
 				serversByAddress.set(`${host}:${port}`, listener);
 				return { port, close: () => serversByAddress.delete(`${host}:${port}`) };
 			},

@@ -2,19 +2,14 @@ import {
 	type ByteStreamController,
 	createByteStreamController,
 } from '@/adapters/byte-stream-controller';
-import type {
-	ByteStream,
-	NearbyAddress,
-	NearbyTransport,
-	ServerListener,
-} from '@/adapters/nearby-transport';
+import type { ByteStream, NearbyTransport, ServerListener } from '@/adapters/nearby-transport';
+import type { NearbyAddress } from '@/domain/nearby-address';
 import { SECOND_MS } from '@/domain/time';
 
 import { joinTabBus } from './tab-bus';
 
 const CONNECT_TIMEOUT_MS = 4 * SECOND_MS;
-const FIRST_EPHEMERAL_PORT = 49152;
-const EPHEMERAL_PORT_COUNT = 16384;
+const EPHEMERAL_PORT = 49152;
 
 /** Each end of a connection has a random id; `targetId` names the receiving end. */
 type StreamMessage =
@@ -77,8 +72,7 @@ export function createPreviewStreams(
 	});
 
 	return {
-		startServer(listener) {
-			const port = FIRST_EPHEMERAL_PORT + Math.floor(Math.random() * EPHEMERAL_PORT_COUNT);
+		startServer(listener, port = EPHEMERAL_PORT) {
 			serversByPort.set(port, listener);
 			return Promise.resolve({ port, close: () => serversByPort.delete(port) });
 		},

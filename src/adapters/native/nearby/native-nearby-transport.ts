@@ -7,7 +7,7 @@ import { startAdvertising, startDiscovery } from './zeroconf-discovery';
 
 export function createNativeNearbyTransport(): NearbyTransport {
 	return {
-		startServer: (listener) => startTcpServer(TcpSockets, listener),
+		startServer: (listener, port) => startTcpServer(TcpSockets, listener, port),
 		openStream: (address) => openTcpStream(TcpSockets, address),
 		startAdvertising,
 		startDiscovery,

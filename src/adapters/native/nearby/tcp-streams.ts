@@ -1,10 +1,6 @@
 import { createByteStreamController } from '@/adapters/byte-stream-controller';
-import type {
-	ByteStream,
-	NearbyAddress,
-	ServerListener,
-	StreamServer,
-} from '@/adapters/nearby-transport';
+import type { ByteStream, ServerListener, StreamServer } from '@/adapters/nearby-transport';
+import type { NearbyAddress } from '@/domain/nearby-address';
 import { SECOND_MS } from '@/domain/time';
 
 /** Android runs every connect and close on two shared threads. iOS truncates to whole seconds. */
@@ -62,7 +58,11 @@ export function openTcpStream(tcp: TcpModule, { host, port }: NearbyAddress): Pr
 	});
 }
 
-export function startTcpServer(tcp: TcpModule, listener: ServerListener): Promise<StreamServer> {
+export function startTcpServer(
+	tcp: TcpModule,
+	listener: ServerListener,
+	requestedPort = 0,
+): Promise<StreamServer> {
 	let isClosed = false;
 	const server = tcp.createServer((socket) => {
 		const stream = wrapSocket(socket);
@@ -86,7 +86,7 @@ export function startTcpServer(tcp: TcpModule, listener: ServerListener): Promis
 			if (port === undefined) reject(error);
 			else listener.onError();
 		});
-		server.listen({ host: '0.0.0.0', port: 0 }, () => {
+		server.listen({ host: '0.0.0.0', port: requestedPort }, () => {
 			port = server.address()?.port;
 			if (port === undefined) reject(new Error('The listening server reported no port'));
 			else resolve({ port, close: closeServer });

@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { MAX_PHOTO_BYTE_LENGTH } from '@tare/protocol/limits';
 
 export const MAX_CONNECTION_COUNT = 16;
+export const MAX_DISCOVERED_SERVICE_COUNT = 64;
 export const MAX_FRAME_LENGTH = 64 * 1024;
 /** Exceeds what flow control permits, so only a misbehaving sender reaches it. */
 export const MAX_QUEUED_FRAME_COUNT = 64;
@@ -22,3 +23,4 @@ export const CONFIRMATION_TIMEOUT_MS = 2 * MINUTE_MS;
 export const PING_INTERVAL_MS = 5 * SECOND_MS;
 export const IDLE_TIMEOUT_MS = 20 * SECOND_MS;
 export const CREDIT_TIMEOUT_MS = MINUTE_MS;
+export const ACKNOWLEDGEMENT_TIMEOUT_MS = MINUTE_MS;

@@ -1,0 +1,52 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DiscoveryErrorCode } from '@/adapters/nearby-transport';
+import type { NearbyAddress } from '@/domain/nearby-address';
+
+import type { NearbyErrorCode } from './protocol/nearby-error';
+
+export interface PairingTarget {
+	readonly address: NearbyAddress;
+	/** From the advertisement, so unauthenticated. A typed address has none. */
+	readonly displayName?: string;
+}
+
+export type DiscoveredPhone = Required<PairingTarget>;
+
+export type PairingFailureCode = NearbyErrorCode | 'mismatch' | 'unreachable' | 'storage-failed';
+
+export type PairingStep =
+	| { readonly phase: 'connecting' }
+	| { readonly phase: 'comparing' | 'confirmed'; readonly code: string }
+	| { readonly phase: 'paired' | 'reconnected'; readonly peerKey: string }
+	| { readonly phase: 'failed'; readonly failureCode: PairingFailureCode };
+
+/** `target` is absent if the other phone started the pairing. */
+export type PairingState = PairingStep & { readonly target?: PairingTarget };
+
+export interface NearbyState {
+	/** 'failed' means that the server could not listen. It is retried. */
+	readonly status: 'stopped' | 'no-wifi' | 'listening' | 'failed';
+	readonly ownAddress?: NearbyAddress;
+	readonly discoveryErrorCode?: DiscoveryErrorCode;
+	/** Phones that accept pairing, paired ones included. */
+	readonly discoveredPhones: readonly DiscoveredPhone[];
+	/** The peers that have an open session. */
+	readonly presentPeerKeys: ReadonlySet<string>;
+	readonly isAcceptingPairing: boolean;
+	readonly isPairingSuspended: boolean;
+	/** The running pairing, or its outcome until the user dismisses it. */
+	readonly pairing?: PairingState;
+}
+
+export type NearbyStore = StoreApi<NearbyState>;
+
+export function createNearbyStore(): NearbyStore {
+	return createStore<NearbyState>(() => ({
+		status: 'stopped',
+		discoveredPhones: [],
+		presentPeerKeys: new Set(),
+		isAcceptingPairing: false,
+		isPairingSuspended: false,
+	}));
+}
