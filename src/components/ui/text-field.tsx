@@ -12,6 +12,8 @@ interface TextFieldProps extends TextInputProps {
 	readonly label: string;
 	/** Keeps `label` for screen readers only, as in a search box. */
 	readonly isLabelHidden?: boolean;
+	/** The field lies on a card rather than on the screen's background. */
+	readonly isOnCard?: boolean;
 	readonly hint?: string;
 	/** Replaces `hint`. */
 	readonly errorMessage?: string;
@@ -23,6 +25,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({
 	label,
 	isLabelHidden = false,
+	isOnCard = false,
 	hint,
 	errorMessage,
 	icon,
@@ -42,7 +45,7 @@ export function TextField({
 			<View
 				className={cn(
 					'flex-row items-center gap-2 rounded-2xl border pl-4',
-					isInSheet ? 'bg-default' : 'bg-surface shadow-surface',
+					isInSheet || isOnCard ? 'bg-default' : 'bg-surface shadow-surface',
 					hasError ? 'border-danger' : 'border-transparent',
 					!trailing && 'pr-4',
 				)}

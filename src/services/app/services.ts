@@ -2,24 +2,27 @@ import {
 	type CommunityConnections,
 	startCommunityConnections,
 } from '@/services/community/community-connections';
+import { type NearbyService, startNearbyService } from '@/services/nearby/nearby-service';
 import { startOutboxExpiry } from '@/services/outbox/outbox-expiry';
 import type { ServiceContext } from '@/services/service-context';
 
 /** An open journal with its background services. */
 export interface Services extends ServiceContext {
+	readonly nearby: NearbyService;
 	readonly communities: CommunityConnections;
 	/** Stops the background services, then closes the journal. */
 	stop(): Promise<void>;
 }
 
 export function startServices(context: ServiceContext): Services {
+	const nearby = startNearbyService(context);
 	const communities = startCommunityConnections(context);
-	const backgroundServices = [communities, startOutboxExpiry(context)];
+	const backgroundServices = [nearby, communities, startOutboxExpiry(context)];
 
 	async function stopServices(): Promise<void> {
 		for (const service of backgroundServices) await service.stop();
 		await context.journal.close();
 	}
 
-	return { ...context, communities, stop: stopServices };
+	return { ...context, nearby, communities, stop: stopServices };
 }
