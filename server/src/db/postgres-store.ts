@@ -1,5 +1,5 @@
 import { eq, lte, sql } from 'drizzle-orm';
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 
 import { RefusalError } from '../errors';
 import { createDatabase, type Database, findFirstRow, getFirstRow } from './client';
