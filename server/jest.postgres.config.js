@@ -1,12 +1,5 @@
 const { projects, testTimeout } = require('../jest.config');
 
-if (!process.env.DATABASE_URL) {
-	console.error(
-		'DATABASE_URL is not set: it must be the address of a PostgreSQL role that can create databases',
-	);
-	process.exit(1);
-}
-
 // Runs the API suite a second time, on PostgreSQL, and the tests that need real processes.
 module.exports = {
 	...projects.find(({ displayName }) => displayName === 'node'),

@@ -25,7 +25,11 @@ export async function runQuery(
 }
 
 function getServerUrl(): string {
-	if (!process.env.DATABASE_URL) throw new UsageError('DATABASE_URL is not set');
+	if (!process.env.DATABASE_URL) {
+		throw new UsageError(
+			'DATABASE_URL is not set: it must be the address of a PostgreSQL role that can create databases',
+		);
+	}
 	return process.env.DATABASE_URL;
 }
 
