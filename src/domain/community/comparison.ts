@@ -66,3 +66,14 @@ export function compareFields(
 			};
 		});
 }
+
+/** Returns an axis range around the middle half and the user's median, which no outlier stretches. */
+export function computeBandDomain(
+	{ lowerQuartile, median, upperQuartile }: FieldStatistics,
+	ownMedian = median,
+): readonly [start: number, end: number] {
+	const start = Math.min(lowerQuartile, ownMedian);
+	const end = Math.max(upperQuartile, ownMedian);
+	const margin = (end - start) / 2 || 1;
+	return [start - margin, end + margin];
+}

@@ -21,7 +21,7 @@ function isConvertible(localField: FieldDef, communityField: FieldDef): boolean 
 	return localField.type === communityField.type;
 }
 
-function hasSameName(left: FieldDef, right: FieldDef): boolean {
+export function hasSameName(left: Pick<FieldDef, 'name'>, right: Pick<FieldDef, 'name'>): boolean {
 	return foldText(left.name.trim()) === foldText(right.name.trim());
 }
 

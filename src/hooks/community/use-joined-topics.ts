@@ -1,6 +1,10 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { listCommunityRows } from '@/domain/community/community';
+import type { CommunityTopic } from '@/domain/community/community-topic';
+import type { Topic } from '@/domain/topic';
 import { useJournal } from '@/hooks/use-journal';
+import { useTopics } from '@/hooks/use-topics';
 import {
 	type JoinedTopic,
 	listJoinedTopics,
@@ -19,4 +23,17 @@ export function useTopicLinkState(): TopicLinkState {
 
 export function useJoinedTopics(communityId: string): readonly JoinedTopic[] {
 	return listJoinedTopics(useTopicLinkState(), communityId);
+}
+
+export function useCommunityTopics(communityId: string): readonly CommunityTopic[] {
+	const topics = useJournal((state) => state.communityTopics);
+	return listCommunityRows(topics, communityId).sort((left, right) =>
+		left.snapshot.name.localeCompare(right.snapshot.name),
+	);
+}
+
+/** Returns the user's topics that are linked to none of the community's. */
+export function useUnlinkedTopics(communityId: string): readonly Topic[] {
+	const joinedTopics = useJoinedTopics(communityId);
+	return useTopics().filter(({ id }) => !joinedTopics.some(({ localTopic }) => localTopic?.id === id));
 }

@@ -1,0 +1,19 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+
+import { describeCallError } from './community-messages';
+
+interface CallErrorNoticeProps {
+	readonly error: Error | null;
+}
+
+export function CallErrorNotice({ error }: CallErrorNoticeProps): ReactNode {
+	if (!error) return null;
+	return (
+		<Notice icon={CircleAlert} isError>
+			{describeCallError(error)}
+		</Notice>
+	);
+}

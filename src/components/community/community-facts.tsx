@@ -1,0 +1,38 @@
+import Image from 'lucide-react-native/icons/image';
+import Lock from 'lucide-react-native/icons/lock';
+import Server from 'lucide-react-native/icons/server';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SeparatedList } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import type { CommunityDetails } from '@tare/protocol/community/invitation';
+import { getOriginHost } from '@tare/protocol/community/origin';
+
+const MEDIA_FACT = 'Anyone holding a photo’s link can fetch it.';
+
+interface CommunityFactsProps {
+	readonly origin: string;
+	readonly details: CommunityDetails;
+	/** A further row. */
+	readonly children?: ReactNode;
+}
+
+/** A service's host, description and notices, below the title of a sheet. */
+export function CommunityFacts({ origin, details, children }: CommunityFactsProps): ReactNode {
+	return (
+		<>
+			<View className="-mx-1 -mt-3">
+				<Notice icon={origin.startsWith('https:') ? Lock : Server}>{getOriginHost(origin)}</Notice>
+			</View>
+			{details.description !== '' && <Text variant="note">{details.description}</Text>}
+			<SeparatedList>
+				<ListRow icon={Image} title="Photos travel by link" description={details.mediaNotice || MEDIA_FACT} />
+				<ListRow icon={Server} title="Run by its organiser" description="It keeps your name and what you post there." />
+				{children}
+			</SeparatedList>
+		</>
+	);
+}

@@ -1,0 +1,67 @@
+import Info from 'lucide-react-native/icons/info';
+import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type ReactNode, useState } from 'react';
+
+import { navigateBack } from '@/components/layout/navigate-back';
+import { ListRow } from '@/components/ui/list-row';
+import { MenuSheet } from '@/components/ui/menu-sheet';
+import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import type { Community } from '@/domain/community/community';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useBanner } from '@/hooks/use-banner';
+import { useDialog } from '@/hooks/use-dialog';
+import { leaveCommunity } from '@/services/community/membership-service';
+
+import { CommunityFacts } from './community-facts';
+
+interface CommunityMenuProps extends SheetControlProps {
+	readonly community: Community;
+}
+
+export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps): ReactNode {
+	const services = useServices();
+	const showDialog = useDialog();
+	const showBanner = useBanner();
+	const [isAboutOpen, setIsAboutOpen] = useState(false);
+
+	const leaveAction = useAsyncAction(async () => {
+		const isConfirmed = await showDialog({
+			title: 'Leave this community?',
+			description:
+				'Its posts, requests and answers leave this phone, and anything waiting to send is cancelled. Copies you already sent remain with the community. You’ll need an invitation to come back.',
+			confirmLabel: 'Leave',
+			isDestructive: true,
+		});
+		if (!isConfirmed) return;
+		navigateBack();
+		const isServiceNotified = await leaveCommunity(services, community.id);
+		showBanner({
+			title: `You left ${community.name}`,
+			description: isServiceNotified ? undefined : 'Its service couldn’t be told, so it may still list your name.',
+		});
+	}, 'Couldn’t leave the community');
+
+	return (
+		<>
+			<MenuSheet
+				{...sheetProps}
+				title={community.name}
+				items={[
+					{ title: 'About this service', icon: Info, onPress: () => setIsAboutOpen(true) },
+					{ title: 'Leave community', icon: LogOut, isDestructive: true, onPress: leaveAction.run },
+				]}
+			/>
+			<Sheet title={community.name} isOpen={isAboutOpen} onClose={() => setIsAboutOpen(false)}>
+				<CommunityFacts origin={community.id} details={community}>
+					<ListRow
+						icon={ShieldCheck}
+						title="Messages and answers are private"
+						description="The service sees who wrote to whom, never what."
+					/>
+				</CommunityFacts>
+			</Sheet>
+		</>
+	);
+}

@@ -1,0 +1,85 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { TopicPalette } from '@/components/topic/topic-palette';
+import { Text } from '@/components/ui/text';
+import { computeBandDomain, type FieldComparison } from '@/domain/community/comparison';
+import { formatDerivedValue, joinValueAndUnit } from '@/domain/format/value-format';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { FieldStatistics } from '@tare/protocol/community/routes';
+
+interface QuartileBandProps {
+	readonly statistics: FieldStatistics;
+	readonly ownMedian: number | undefined;
+	readonly palette: TopicPalette;
+}
+
+/** The text of its row states every value that it draws. */
+function QuartileBand({ statistics, ownMedian, palette }: QuartileBandProps): ReactNode {
+	const getPercentage = scaleLinear(computeBandDomain(statistics, ownMedian), [0, 100]);
+	return (
+		<View aria-hidden className="h-6">
+			<View className="absolute inset-x-0 top-2.5 h-1 rounded-full bg-default" />
+			<View
+				className="absolute top-1.5 h-3 rounded-full"
+				style={{
+					left: `${getPercentage(statistics.lowerQuartile)}%`,
+					right: `${100 - getPercentage(statistics.upperQuartile)}%`,
+					backgroundColor: palette.light,
+				}}
+			/>
+			<View
+				className="absolute -ml-px h-6 w-0.5 rounded-full"
+				style={{ left: `${getPercentage(statistics.median)}%`, backgroundColor: palette.medium }}
+			/>
+			{ownMedian !== undefined && (
+				<View
+					className="absolute top-[3px] -ml-[9px] size-[18px] rounded-full border-2 border-surface bg-foreground"
+					style={{ left: `${getPercentage(ownMedian)}%` }}
+				/>
+			)}
+		</View>
+	);
+}
+
+interface ComparisonRowProps {
+	readonly comparison: FieldComparison;
+	readonly palette: TopicPalette;
+}
+
+export function ComparisonRow({ comparison, palette }: ComparisonRowProps): ReactNode {
+	const { field, own, community } = comparison;
+	const formatter = useFormatter();
+	const formatQuantity = (value: number): string => joinValueAndUnit(formatDerivedValue(formatter, field, value));
+	const ownCountText = own ? `${formatter.formatNumber(own.entryCount)} of yours` : 'None of yours';
+
+	return (
+		<View accessible className="gap-0.5">
+			<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+				<Text variant="label" className="shrink">
+					{field.name}
+				</Text>
+				<Text variant="small" tone="muted" className="shrink">
+					{own && 'You '}
+					{own && <Text variant="smallLabel">{formatQuantity(own.median)}</Text>}
+					{own && ' · '}
+					{community ? `Median ${formatQuantity(community.median)}` : 'Too few posts'}
+				</Text>
+			</View>
+			{community && (
+				<>
+					<QuartileBand statistics={community} ownMedian={own?.median} palette={palette} />
+					<View className="flex-row flex-wrap justify-between gap-x-3">
+						<Text variant="caption" tone="muted" className="shrink">
+							{`${formatQuantity(community.lowerQuartile)} to ${formatQuantity(community.upperQuartile)}`}
+						</Text>
+						<Text variant="caption" tone="muted" className="shrink">
+							{`${ownCountText} · ${formatter.formatCount(community.postCount, 'post', 'posts')}`}
+						</Text>
+					</View>
+				</>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,79 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
+
+import { describeCallError } from '@/components/community/community-messages';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
+import { compareFields, MIN_MEMBER_COUNT, MIN_POST_COUNT } from '@/domain/community/comparison';
+import { useConnectionStatus } from '@/hooks/community/use-community';
+import { useStatisticsQuery } from '@/hooks/community/use-community-calls';
+import { useServices } from '@/hooks/use-app';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useJournal } from '@/hooks/use-journal';
+import type { JoinedTopic } from '@/services/community/joined-topics';
+import { getTopicEntryList } from '@/stores/selectors';
+
+import { ComparisonCard } from './comparison-card';
+
+interface TopicComparisonProps {
+	readonly joinedTopic: JoinedTopic;
+	/** Undefined for all time. */
+	readonly windowDays: number | undefined;
+	readonly onShowAllTime: () => void;
+}
+
+export function TopicComparison({ joinedTopic, windowDays, onShowAllTime }: TopicComparisonProps): ReactNode {
+	const { communityTopic, localTopic, fieldPairs } = joinedTopic;
+	const { communities } = useServices();
+	const currentTime = useCurrentTime();
+	const startTime = windowDays && startOfDay(subDays(currentTime, windowDays - 1)).getTime();
+	const status = useConnectionStatus(communityTopic.communityId);
+	const { data: statistics, error, isFetching, refetch } = useStatisticsQuery(communityTopic, startTime);
+	const entryList = useJournal((state) => getTopicEntryList(state, localTopic?.id ?? ''));
+
+	function retryQuery(): void {
+		if (status.state === 'connected') void refetch();
+		else communities.reconnect();
+	}
+
+	if (!statistics) {
+		if (isFetching || status.state === 'connecting') return <LoadingMessage label="Loading the community’s figures…" />;
+		return (
+			<StateMessage
+				icon={CloudOff}
+				title="Can’t compare right now"
+				description={status.state === 'refused' ? status.reason : describeCallError(error)}
+			>
+				<Button label="Try again" onPress={retryQuery} />
+			</StateMessage>
+		);
+	}
+
+	const ownEntries = entryList.getSince(startTime ?? -Infinity);
+	const comparisons = compareFields(communityTopic.snapshot, statistics, fieldPairs, ownEntries);
+	if (comparisons.length === 0) {
+		return <StateMessage icon={Scale} title="No numbers to compare" description="This topic has no number or duration field." />;
+	}
+	if (!comparisons.some(({ community }) => community)) {
+		return (
+			<StateMessage
+				icon={Scale}
+				title="Too few posts to compare"
+				description={`A comparison needs ${MIN_POST_COUNT} posts from at least ${MIN_MEMBER_COUNT} members in this period.`}
+			>
+				{windowDays !== undefined && <Button variant="secondary" label="Show all time" onPress={onShowAllTime} />}
+			</StateMessage>
+		);
+	}
+	return (
+		<>
+			<ComparisonCard color={communityTopic.snapshot.color} comparisons={comparisons} statistics={statistics} />
+			<Notice icon={Lock}>Compared on this phone. Your values were not sent.</Notice>
+		</>
+	);
+}

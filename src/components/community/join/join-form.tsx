@@ -1,0 +1,84 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { PageTitle } from '@/components/layout/page-title';
+import { Screen } from '@/components/layout/screen';
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { TopBar } from '@/components/layout/top-bar';
+import { QrScannerView } from '@/components/qr/qr-scanner-view';
+import { Button } from '@/components/ui/button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { TextField } from '@/components/ui/text-field';
+import { useJoinFlow } from '@/hooks/community/use-join-flow';
+import { useAdapters } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+
+import { InvitationProblem } from './invitation-problem';
+import { InvitationSheet } from './invitation-sheet';
+import { openCommunity } from './open-community';
+
+interface JoinFormProps {
+	/** The invitation of the link that opened the app. */
+	readonly linkedInvitation?: string;
+}
+
+export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
+	const { clipboard } = useAdapters();
+	const flow = useJoinFlow(linkedInvitation, openCommunity);
+	const [text, setText] = useState('');
+	const [isScanning, setIsScanning] = useState(false);
+
+	const pasteAction = useAsyncAction(async () => {
+		const pastedText = await clipboard.readText();
+		setText(pastedText);
+		flow.previewInvitation(pastedText);
+	}, 'Couldn’t paste');
+
+	function handleScan(scannedText: string): void {
+		setIsScanning(false);
+		flow.previewInvitation(scannedText);
+	}
+
+	const footer = isScanning ? (
+		<Button variant="secondary" label="Stop scanning" onPress={() => setIsScanning(false)} />
+	) : (
+		<Button label="Continue" isDisabled={text.trim() === ''} onPress={() => flow.previewInvitation(text)} />
+	);
+	return (
+		<Screen>
+			<TopBar isEditor />
+			<ScrollBody footer={footer}>
+				<PageTitle title="Join" subtitle="Use the invitation from the community’s organiser." />
+				{isScanning ? (
+					<QrScannerView onScan={handleScan} />
+				) : (
+					<View className="gap-4">
+						{flow.reading && <InvitationProblem reading={flow.reading} />}
+						<ListGroup>
+							<ListRow icon={QrCode} title="Scan a QR code" onPress={() => setIsScanning(true)} />
+							<ListRow icon={ClipboardPaste} title="Paste an invitation" onPress={pasteAction.run} />
+						</ListGroup>
+						<TextField
+							label="Invitation link"
+							placeholder="tare://join?…"
+							autoCapitalize="none"
+							autoCorrect={false}
+							inputMode="url"
+							returnKeyType="go"
+							value={text}
+							onChangeText={setText}
+							onSubmitEditing={() => flow.previewInvitation(text)}
+						/>
+						<Notice icon={Unplug}>You’ll see the service’s details first. Tare connects only when you confirm.</Notice>
+					</View>
+				)}
+			</ScrollBody>
+			{flow.reading?.status === 'valid' && <InvitationSheet invitation={flow.reading.invitation} flow={flow} />}
+		</Screen>
+	);
+}

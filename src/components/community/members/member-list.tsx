@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+
+import { GroupedList } from '@/components/community/grouped-list';
+import { PageTitle } from '@/components/layout/page-title';
+import { Screen } from '@/components/layout/screen';
+import { TopBar } from '@/components/layout/top-bar';
+import { Avatar } from '@/components/messages/avatar';
+import { ListRow } from '@/components/ui/list-row';
+import { StateMessage } from '@/components/ui/state-message';
+import { TextField } from '@/components/ui/text-field';
+import type { Community } from '@/domain/community/community';
+import type { CommunityMember } from '@/domain/community/member';
+import { foldText } from '@/domain/units/find-unit';
+import { getMemberHref } from '@/hooks/community/community-hrefs';
+import { useActiveMembers } from '@/hooks/community/use-community';
+import { useMemberNameLookup, useOwnKey } from '@/hooks/community/use-member-details';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+
+interface MemberListProps {
+	readonly community: Community;
+}
+
+export function MemberList({ community }: MemberListProps): ReactNode {
+	const formatter = useFormatter();
+	const ownKey = useOwnKey();
+	const getMemberName = useMemberNameLookup(community.id);
+	const blockedMembers = useJournal((state) => state.blockedMembers);
+	const [searchText, setSearchText] = useState('');
+	const sortedMembers = [...useActiveMembers(community.id)].sort((left, right) => left.displayName.localeCompare(right.displayName));
+	const members = sortedMembers.filter(({ publicKey }) => foldText(getMemberName(publicKey)).includes(foldText(searchText.trim())));
+
+	function renderMember({ id, publicKey, joinedAt }: CommunityMember): ReactNode {
+		const name = getMemberName(publicKey);
+		return (
+			<ListRow
+				leading={<Avatar name={name} colorKey={publicKey} />}
+				title={name}
+				description={blockedMembers.has(id) ? 'Blocked' : `Joined ${formatter.formatDate(joinedAt, 'monthYear')}`}
+				valueText={publicKey === ownKey ? 'You' : undefined}
+				onPress={() => router.push(getMemberHref(id))}
+			/>
+		);
+	}
+
+	return (
+		<Screen>
+			<TopBar />
+			<GroupedList rows={members} renderRow={renderMember}>
+				<PageTitle title="Members" subtitle={community.name} />
+				<TextField
+					label="Search members"
+					isLabelHidden
+					icon={Search}
+					placeholder="Search"
+					autoCorrect={false}
+					returnKeyType="search"
+					value={searchText}
+					onChangeText={setSearchText}
+				/>
+				{members.length === 0 && (
+					<StateMessage
+						icon={SearchX}
+						title="No members found"
+						description={searchText ? 'Try a different name.' : 'They appear once the community is connected.'}
+					/>
+				)}
+			</GroupedList>
+		</Screen>
+	);
+}

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatPostTime } from '@/components/community/community-messages';
+import { ReadingCard } from '@/components/entry/reading-card';
+import { DeliveryStatus } from '@/components/sharing/delivery-status';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { getRowId } from '@/domain/community/community';
+import type { CommunityPost } from '@/domain/community/post';
+import type { Entry } from '@/domain/entry';
+import { findGrant } from '@/domain/sharing/grant';
+import { useOwnKey } from '@/hooks/community/use-member-details';
+import { useAdapters } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+import { getPhotoUri } from '@/services/entry/photo-service';
+import type { JournalState } from '@/stores/journal-state';
+
+/** An own entry counts only while it is still shared with the community. */
+function findPostEntry(state: JournalState, { entryId, communityId }: CommunityPost): Entry | undefined {
+	const entry = state.entries.get(entryId);
+	if (entry?.origin !== 'own') return entry;
+	return findGrant(entry.grants, { kind: 'community', communityId }) && entry;
+}
+
+interface PostCardProps {
+	readonly post: CommunityPost;
+	readonly authorName: string;
+	readonly replyCount: number;
+	readonly currentTime: number;
+	/** Handles a press on another member's post in a topic that the user has not joined. */
+	readonly onOpenTopic: (topicId: string) => void;
+	/** Handles a press on an own post whose entry is deleted or no longer shared. */
+	readonly onRemove: () => void;
+}
+
+export function PostCard({ post, authorName, replyCount, currentTime, onOpenTopic, onRemove }: PostCardProps): ReactNode {
+	const { payload } = post;
+	const adapters = useAdapters();
+	const formatter = useFormatter();
+	const topicId = getRowId(post.communityId, payload.topicId);
+	const topic = useJournal((state) => state.communityTopics.get(topicId));
+	const entry = useJournal((state) => findPostEntry(state, post));
+	const isOwn = post.authorKey === useOwnKey();
+	if (!topic) return null;
+
+	function handlePress(): void {
+		if (entry) router.push(`/entry/${entry.id}`);
+		else if (isOwn) onRemove();
+		else onOpenTopic(topicId);
+	}
+
+	const photoFileName = payload.mediaId && entry?.photoFileName;
+	return (
+		<ReadingCard
+			topic={topic.snapshot}
+			values={payload.values}
+			caption={{ text: isOwn ? 'You' : authorName, timeText: formatPostTime(formatter, payload.measuredAt, currentTime) }}
+			note={payload.note}
+			photoUri={photoFileName ? getPhotoUri(adapters, photoFileName) : undefined}
+			onPress={handlePress}
+		>
+			{(isOwn || replyCount > 0) && (
+				<View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
+					{isOwn && <DeliveryStatus state="sent" timeText={entry ? undefined : 'This copy remains. Tap to remove it.'} />}
+					{replyCount > 0 && (
+						<View className="flex-row items-center gap-1">
+							<Icon icon={MessageCircle} size={13} tone="muted" />
+							<Text variant="caption" tone="muted">
+								{formatter.formatCount(replyCount, 'reply', 'replies')}
+							</Text>
+						</View>
+					)}
+				</View>
+			)}
+		</ReadingCard>
+	);
+}

@@ -1,0 +1,78 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+
+import { CallErrorNotice } from '@/components/community/call-error-notice';
+import { useConfirmWithdrawal } from '@/components/community/use-confirm-withdrawal';
+import { Section } from '@/components/layout/section';
+import { Button } from '@/components/ui/button';
+import { ListGroup } from '@/components/ui/list-group';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { useCommunity, useConnectionStatus } from '@/hooks/community/use-community';
+import { useRepliesQuery } from '@/hooks/community/use-community-calls';
+import { usePostReplies } from '@/hooks/community/use-community-posts';
+import { useMemberNameLookup } from '@/hooks/community/use-member-details';
+
+import { ReplyComposer } from './reply-composer';
+import { ReplyRow } from './reply-row';
+
+interface ReplyThreadProps {
+	readonly communityId: string;
+	/** The post's record id. */
+	readonly postId: string;
+	/** Present if the post is the user's own. */
+	readonly ownEntryId?: string;
+}
+
+export function ReplyThread({ communityId, postId, ownEntryId }: ReplyThreadProps): ReactNode {
+	const community = useCommunity(communityId);
+	const { state } = useConnectionStatus(communityId);
+	const query = useRepliesQuery(communityId, postId);
+	const replies = usePostReplies(communityId, postId);
+	const getMemberName = useMemberNameLookup(communityId);
+	const { confirmWithdrawal, isPending } = useConfirmWithdrawal(communityId);
+	if (!community) return null;
+
+	const isLoading = query.isLoading || (query.isPending && state === 'connecting');
+	return (
+		<Section title="Replies">
+			{query.hasNextPage && (
+				<Button
+					variant="ghost"
+					isCompact
+					label="Show earlier replies"
+					isPending={query.isFetchingNextPage}
+					onPress={() => void query.fetchNextPage()}
+				/>
+			)}
+			{replies.length > 0 && (
+				<ListGroup>
+					{replies.map((reply) => (
+						<ReplyRow key={reply.id} reply={reply} authorName={getMemberName(reply.authorKey)} />
+					))}
+				</ListGroup>
+			)}
+			{replies.length === 0 && (isLoading || query.isSuccess) && (
+				<Text variant="small" tone="muted" className="px-1">
+					{isLoading ? 'Loading replies…' : 'No replies yet.'}
+				</Text>
+			)}
+			{state === 'unreachable' ? (
+				<Notice icon={CloudOff}>This community is unreachable, so some replies may be missing.</Notice>
+			) : (
+				<CallErrorNotice error={query.error} />
+			)}
+			{state !== 'refused' && <ReplyComposer community={community} postId={postId} />}
+			{ownEntryId !== undefined && (
+				<Button
+					variant="dangerGhost"
+					isCompact
+					label="Remove post"
+					accessibilityLabel={`Remove post from ${community.name}`}
+					isPending={isPending}
+					onPress={() => confirmWithdrawal({ kind: 'post', recordId: postId, entryId: ownEntryId })}
+				/>
+			)}
+		</Section>
+	);
+}

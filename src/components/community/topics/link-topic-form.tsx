@@ -1,0 +1,74 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { SectionTitle } from '@/components/layout/section';
+import { TopicIcon } from '@/components/topic/topic-icon';
+import { Button } from '@/components/ui/button';
+import { SeparatedList } from '@/components/ui/list-group';
+import { ChoiceRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import type { CommunityTopic } from '@/domain/community/community-topic';
+import { hasSameName, pairFields } from '@/domain/community/field-mapping';
+import { useUnlinkedTopics } from '@/hooks/community/use-joined-topics';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { joinCommunityTopic } from '@/services/community/community-topic-service';
+
+import { describeFieldPairs } from './describe-fields';
+
+interface LinkTopicFormProps {
+	readonly topic: CommunityTopic;
+	readonly submitLabel: string;
+	readonly onDone: () => void;
+}
+
+/** Lets the user choose the topic of their own that holds their entries for a community topic. */
+export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps): ReactNode {
+	const services = useServices();
+	const candidates = useUnlinkedTopics(topic.communityId)
+		.map((localTopic) => ({ localTopic, pairs: pairFields(localTopic, topic.snapshot) }))
+		.filter(({ pairs }) => pairs.length > 0)
+		.sort((left, right) => right.pairs.length - left.pairs.length);
+	const [localTopicId, setLocalTopicId] = useState(
+		candidates.find(({ localTopic }) => hasSameName(localTopic, topic.snapshot))?.localTopic.id,
+	);
+
+	const joinAction = useAsyncAction(async () => {
+		await joinCommunityTopic(services, topic.id, localTopicId);
+		services.adapters.haptics.playEffect('success');
+		onDone();
+	}, 'Couldn’t join the topic');
+
+	return (
+		<>
+			<View role="radiogroup" aria-label="Keep your entries in">
+				<SectionTitle title="Keep your entries in" />
+				<SeparatedList>
+					{candidates.map(({ localTopic, pairs }) => (
+						<ChoiceRow
+							key={localTopic.id}
+							role="radio"
+							leading={<TopicIcon topic={localTopic} />}
+							title={localTopic.name}
+							description={describeFieldPairs(pairs)}
+							isSelected={localTopic.id === localTopicId}
+							onPress={() => setLocalTopicId(localTopic.id)}
+						/>
+					))}
+					<ChoiceRow
+						role="radio"
+						icon={Plus}
+						title="A new topic"
+						description="With the same fields as the community’s"
+						isSelected={localTopicId === undefined}
+						onPress={() => setLocalTopicId(undefined)}
+					/>
+				</SeparatedList>
+			</View>
+			<Notice icon={Lock}>Its posts appear in your Feed. Your own entries stay on this phone until you post one.</Notice>
+			<Button label={submitLabel} isPending={joinAction.isPending} onPress={joinAction.run} />
+		</>
+	);
+}

@@ -1,0 +1,63 @@
+import { rollup } from 'd3-array';
+
+import { getRowId, listCommunityRows } from '@/domain/community/community';
+import type { CommunityPost, CommunityReply } from '@/domain/community/post';
+import { isSameDestination } from '@/domain/sharing/destination';
+import type { OutboxItem } from '@/domain/sharing/outbox-item';
+import { useJournal } from '@/hooks/use-journal';
+
+import { useOwnKey } from './use-member-details';
+
+export type PostListRow =
+	| { readonly kind: 'unsent'; readonly key: string; readonly item: OutboxItem }
+	| { readonly kind: 'post'; readonly key: string; readonly post: CommunityPost; readonly replyCount: number };
+
+/** Returns whether a record's author is not blocked. */
+export function useUnblockedFilter(communityId: string): (record: { readonly authorKey: string }) => boolean {
+	const blockedMembers = useJournal((state) => state.blockedMembers);
+	return ({ authorKey }) => !blockedMembers.has(getRowId(communityId, authorKey));
+}
+
+function useCommunityReplies(communityId: string): CommunityReply[] {
+	const replies = useJournal((state) => state.communityReplies);
+	return listCommunityRows(replies, communityId).filter(useUnblockedFilter(communityId));
+}
+
+/** Returns the cached replies to a post, oldest first, followed by the user's unsent ones. */
+export function usePostReplies(communityId: string, postId: string): readonly CommunityReply[] {
+	return useCommunityReplies(communityId)
+		.filter(({ payload }) => payload.postId === postId)
+		.sort((left, right) => Number(right.isPublished) - Number(left.isPublished) || left.createdAt - right.createdAt);
+}
+
+/** Returns the user's unsent posts, then the cached posts, newest first. */
+export function usePostListRows(communityId: string): readonly PostListRow[] {
+	const posts = useJournal((state) => state.communityPosts);
+	const outbox = useJournal((state) => state.outbox);
+	const deletedEntries = useJournal((state) => state.deletedEntries);
+	const ownKey = useOwnKey();
+	const isUnblocked = useUnblockedFilter(communityId);
+	const replyCountByPostId = rollup(
+		useCommunityReplies(communityId),
+		(replies) => replies.length,
+		({ payload }) => payload.postId,
+	);
+
+	const unsentRows = [...outbox.values()]
+		.filter(({ kind, destination }) => kind === 'entry' && isSameDestination(destination, { kind: 'community', communityId }))
+		.sort((left, right) => right.sequence - left.sequence)
+		.map((item): PostListRow => ({ kind: 'unsent', key: item.recordId, item }));
+	const unsentEntryIds = new Set(unsentRows.map(({ key }) => key));
+	const postRows = listCommunityRows(posts, communityId)
+		.filter((post) => isUnblocked(post) && !unsentEntryIds.has(post.entryId))
+		// An own post stays listed after its entry is deleted, because the community still has it.
+		.filter((post) => post.authorKey === ownKey || !deletedEntries.has(post.entryId))
+		.sort((left, right) => right.receivedAt - left.receivedAt)
+		.map((post): PostListRow => ({
+			kind: 'post',
+			key: post.id,
+			post,
+			replyCount: post.unloadedReplyCount + (replyCountByPostId.get(post.recordId) ?? 0),
+		}));
+	return [...unsentRows, ...postRows];
+}
