@@ -23,7 +23,8 @@ function addMemberHelpers(device, communityId) {
 		correspondent: { person: { kind: 'member', communityId, publicKey }, name: 'Member' },
 		listRows: (collectionName) => [...device.state[collectionName].values()],
 		listReceivedEntries: () => device.state.entryList.getAll().filter(({ source }) => source),
-		getConnectionStatus: () => device.services.communities.store.getState().statusByCommunityId[communityId],
+		getConnectionStatus: () =>
+			device.services.communities.store.getState().statusByCommunityId[communityId],
 		waitForState: (state) => waitUntil(() => device.getConnectionStatus().state === state),
 		waitForRow: (collectionName) => waitUntil(() => device.listRows(collectionName)[0]),
 		waitForEmptyOutbox: () => waitUntil(() => device.state.outbox.size === 0),
@@ -31,7 +32,11 @@ function addMemberHelpers(device, communityId) {
 		/** Saves a public entry with a grant for the community. */
 		addPost(topic, valueByFieldName, { grant, ...overrides } = {}) {
 			const grants = [buildGrant(topic, { kind: 'community', communityId }, grant)];
-			return device.addEntry(topic, valueByFieldName, { visibility: 'public', grants, ...overrides });
+			return device.addEntry(topic, valueByFieldName, {
+				visibility: 'public',
+				grants,
+				...overrides,
+			});
 		},
 	});
 }
@@ -46,7 +51,10 @@ export async function startTestCommunity(options) {
 		...standIn,
 		clock,
 		async addMember(displayName) {
-			const device = addMemberHelpers(await createTestDevice({ displayName, clock }), standIn.url);
+			const device = addMemberHelpers(
+				await createTestDevice({ displayName, clock }),
+				standIn.url,
+			);
 			await joinCommunity(device.services, standIn.invitation);
 			await device.waitForState('connected');
 			return device;
@@ -76,5 +84,6 @@ export async function startTopicWithTwoMembers() {
 /** Records the requests that the app makes from now on, without changing them. Restore it after the test. */
 export function spyOnRequests() {
 	const fetchSpy = jest.spyOn(globalThis, 'fetch');
-	return () => fetchSpy.mock.calls.map(([{ method, url }]) => `${method} ${new URL(url).pathname}`);
+	return () =>
+		fetchSpy.mock.calls.map(([{ method, url }]) => `${method} ${new URL(url).pathname}`);
 }

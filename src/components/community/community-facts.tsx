@@ -25,12 +25,22 @@ export function CommunityFacts({ origin, details, children }: CommunityFactsProp
 	return (
 		<>
 			<View className="-mx-1 -mt-3">
-				<Notice icon={origin.startsWith('https:') ? Lock : Server}>{getOriginHost(origin)}</Notice>
+				<Notice icon={origin.startsWith('https:') ? Lock : Server}>
+					{getOriginHost(origin)}
+				</Notice>
 			</View>
 			{details.description !== '' && <Text variant="note">{details.description}</Text>}
 			<SeparatedList>
-				<ListRow icon={Image} title="Photos travel by link" description={details.mediaNotice || MEDIA_FACT} />
-				<ListRow icon={Server} title="Run by its organiser" description="It keeps your name and what you post there." />
+				<ListRow
+					icon={Image}
+					title="Photos travel by link"
+					description={details.mediaNotice || MEDIA_FACT}
+				/>
+				<ListRow
+					icon={Server}
+					title="Run by its organiser"
+					description="It keeps your name and what you post there."
+				/>
 				{children}
 			</SeparatedList>
 		</>

@@ -28,17 +28,26 @@ const SEGMENTS: readonly Segment<CommunitySection>[] = [
 	{ value: 'requests', label: 'Requests' },
 ];
 
-interface CommunityHomeProps {
-	readonly community: Community;
-	readonly initialSection?: string;
+function showSection(section: CommunitySection): void {
+	router.setParams({ section });
 }
 
-export function CommunityHome({ community, initialSection }: CommunityHomeProps): ReactNode {
+interface CommunityHomeProps {
+	readonly community: Community;
+	/** The route's `section` parameter. */
+	readonly sectionName?: string;
+}
+
+export function CommunityHome({ community, sectionName }: CommunityHomeProps): ReactNode {
 	const { id: communityId } = community;
-	const [section, setSection] = useState(SEGMENTS.find(({ value }) => value === initialSection)?.value ?? 'posts');
+	const section = SEGMENTS.find(({ value }) => value === sectionName)?.value ?? 'posts';
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
-	const subtitle = describeConnection(useFormatter(), useConnectionStatus(communityId), useActiveMembers(communityId).length);
-	const sectionProps = { communityId, onShowTopics: () => setSection('topics') };
+	const subtitle = describeConnection(
+		useFormatter(),
+		useConnectionStatus(communityId),
+		useActiveMembers(communityId).length,
+	);
+	const sectionProps = { communityId, onShowTopics: () => showSection('topics') };
 
 	return (
 		<Screen>
@@ -48,9 +57,18 @@ export function CommunityHome({ community, initialSection }: CommunityHomeProps)
 						<IconButton
 							icon={UsersRound}
 							accessibilityLabel="Members"
-							onPress={() => router.push({ pathname: '/community/members', params: { communityId } })}
+							onPress={() =>
+								router.push({
+									pathname: '/community/members',
+									params: { communityId },
+								})
+							}
 						/>
-						<IconButton icon={EllipsisVertical} accessibilityLabel="Community options" onPress={() => setIsMenuOpen(true)} />
+						<IconButton
+							icon={EllipsisVertical}
+							accessibilityLabel="Community options"
+							onPress={() => setIsMenuOpen(true)}
+						/>
 					</>
 				}
 			/>
@@ -63,13 +81,22 @@ export function CommunityHome({ community, initialSection }: CommunityHomeProps)
 						{subtitle}
 					</Text>
 				</View>
-				<SegmentedControl accessibilityLabel="Section" segments={SEGMENTS} selectedValue={section} onSelect={setSection} />
+				<SegmentedControl
+					accessibilityLabel="Section"
+					segments={SEGMENTS}
+					selectedValue={section}
+					onSelect={showSection}
+				/>
 			</View>
 			{section === 'posts' && <PostsSection {...sectionProps} />}
 			{section === 'topics' && <TopicsSection communityId={communityId} />}
 			{section === 'compare' && <CompareSection {...sectionProps} />}
 			{section === 'requests' && <RequestsSection communityId={communityId} />}
-			<CommunityMenu community={community} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+			<CommunityMenu
+				community={community}
+				isOpen={isMenuOpen}
+				onClose={() => setIsMenuOpen(false)}
+			/>
 		</Screen>
 	);
 }

@@ -22,7 +22,11 @@ interface CommunityListRowProps {
 }
 
 function CommunityListRow({ community: { id, name } }: CommunityListRowProps): ReactNode {
-	const description = describeConnection(useFormatter(), useConnectionStatus(id), useActiveMembers(id).length);
+	const description = describeConnection(
+		useFormatter(),
+		useConnectionStatus(id),
+		useActiveMembers(id).length,
+	);
 	return (
 		<ListRow
 			title={name}
@@ -61,7 +65,12 @@ export function CommunityList(): ReactNode {
 					<CommunityListRow key={community.id} community={community} />
 				))}
 			</ListGroup>
-			<Button variant="secondary" icon={QrCode} label="Join a community" onPress={openJoinScreen} />
+			<Button
+				variant="secondary"
+				icon={QrCode}
+				label="Join a community"
+				onPress={openJoinScreen}
+			/>
 		</View>
 	);
 }

@@ -39,7 +39,9 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 		const isServiceNotified = await leaveCommunity(services, community.id);
 		showBanner({
 			title: `You left ${community.name}`,
-			description: isServiceNotified ? undefined : 'Its service couldn’t be told, so it may still list your name.',
+			description: isServiceNotified
+				? undefined
+				: 'Its service couldn’t be told, so it may still list your name.',
 		});
 	}, 'Couldn’t leave the community');
 
@@ -49,11 +51,24 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 				{...sheetProps}
 				title={community.name}
 				items={[
-					{ title: 'About this service', icon: Info, onPress: () => setIsAboutOpen(true) },
-					{ title: 'Leave community', icon: LogOut, isDestructive: true, onPress: leaveAction.run },
+					{
+						title: 'About this service',
+						icon: Info,
+						onPress: () => setIsAboutOpen(true),
+					},
+					{
+						title: 'Leave community',
+						icon: LogOut,
+						isDestructive: true,
+						onPress: leaveAction.run,
+					},
 				]}
 			/>
-			<Sheet title={community.name} isOpen={isAboutOpen} onClose={() => setIsAboutOpen(false)}>
+			<Sheet
+				title={community.name}
+				isOpen={isAboutOpen}
+				onClose={() => setIsAboutOpen(false)}
+			>
 				<CommunityFacts origin={community.id} details={community}>
 					<ListRow
 						icon={ShieldCheck}

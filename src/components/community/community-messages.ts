@@ -13,14 +13,21 @@ const STATE_LABELS: Readonly<Record<ConnectionStatus['state'], string>> = {
 };
 
 /** Returns, for example, "Connected · 48 members". */
-export function describeConnection(formatter: Formatter, { state }: ConnectionStatus, memberCount: number): string {
+export function describeConnection(
+	formatter: Formatter,
+	{ state }: ConnectionStatus,
+	memberCount: number,
+): string {
 	if (memberCount === 0 || state === 'refused') return STATE_LABELS[state];
 	return `${STATE_LABELS[state]} · ${formatter.formatCount(memberCount, 'member', 'members')}`;
 }
 
 /** Returns the service's reason for a refused call, and otherwise says that it is unreachable. */
 export function describeCallError(error: unknown): string {
-	return findFinalRefusal(error)?.reason ?? 'Tare couldn’t reach this community. Check your connection, then try again.';
+	return (
+		findFinalRefusal(error)?.reason ??
+		'Tare couldn’t reach this community. Check your connection, then try again.'
+	);
 }
 
 /** Returns undefined if `text` is within the limit of a reply or a note. */
@@ -30,7 +37,11 @@ export function describeLengthError(formatter: Formatter, text: string): string 
 }
 
 /** Returns the time for today, and otherwise the day. */
-export function formatPostTime(formatter: Formatter, timestamp: number, currentTime: number): string {
+export function formatPostTime(
+	formatter: Formatter,
+	timestamp: number,
+	currentTime: number,
+): string {
 	return isSameDay(timestamp, currentTime)
 		? formatter.formatTime(timestamp)
 		: formatter.formatRelativeDay(timestamp, currentTime);

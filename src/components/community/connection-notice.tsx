@@ -30,7 +30,13 @@ export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactN
 			<View className="min-w-40 flex-1">
 				<Notice icon={CloudOff}>Anything you send waits on this phone.</Notice>
 			</View>
-			<Button variant="secondary" isCompact label="Try again" accessibilityLabel="Try again to connect" onPress={() => communities.reconnect()} />
+			<Button
+				variant="secondary"
+				isCompact
+				label="Try again"
+				accessibilityLabel="Try again to connect"
+				onPress={() => communities.reconnect()}
+			/>
 		</View>
 	);
 }

@@ -14,7 +14,12 @@ interface GroupedListProps<Row> {
 }
 
 /** A screen's body that looks like a `ListGroup`, for any number of rows. */
-export function GroupedList<Row extends { readonly id: string }>({ rows, renderRow, footer, children }: GroupedListProps<Row>): ReactNode {
+export function GroupedList<Row extends { readonly id: string }>({
+	rows,
+	renderRow,
+	footer,
+	children,
+}: GroupedListProps<Row>): ReactNode {
 	const insets = useSafeAreaInsets();
 	return (
 		<>
@@ -22,7 +27,13 @@ export function GroupedList<Row extends { readonly id: string }>({ rows, renderR
 				data={rows}
 				keyExtractor={(row) => row.id}
 				renderItem={({ item: row, index }) => (
-					<View className={cn('bg-surface px-4', index === 0 && 'rounded-t-3xl', index === rows.length - 1 && 'rounded-b-3xl')}>
+					<View
+						className={cn(
+							'bg-surface px-4',
+							index === 0 && 'rounded-t-3xl',
+							index === rows.length - 1 && 'rounded-b-3xl',
+						)}
+					>
 						{index > 0 && <View className="h-px bg-separator" />}
 						{renderRow(row)}
 					</View>
@@ -31,7 +42,10 @@ export function GroupedList<Row extends { readonly id: string }>({ rows, renderR
 				keyboardDismissMode="on-drag"
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={<View className="gap-4 pb-4">{children}</View>}
-				contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 + (footer ? 0 : insets.bottom) }}
+				contentContainerStyle={{
+					paddingHorizontal: 16,
+					paddingBottom: 24 + (footer ? 0 : insets.bottom),
+				}}
 			/>
 			{Boolean(footer) && (
 				<View className="gap-2 px-4 py-2" style={{ marginBottom: insets.bottom }}>

@@ -10,7 +10,10 @@ import { useConnectionStatus } from '@/hooks/community/use-community';
 
 import { ConnectionNotice } from './connection-notice';
 
-interface SectionListProps<Row> extends Pick<FlashListProps<Row>, 'keyExtractor' | 'getItemType' | 'ListFooterComponent'> {
+interface SectionListProps<Row> extends Pick<
+	FlashListProps<Row>,
+	'keyExtractor' | 'getItemType' | 'ListFooterComponent'
+> {
 	readonly communityId: string;
 	readonly rows: readonly Row[];
 	readonly renderRow: (row: Row) => ReactNode;
@@ -49,9 +52,16 @@ export function SectionList<Row>({
 				renderItem={({ item: row }) => <View className="py-1.5">{renderRow(row)}</View>}
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={<ConnectionNotice communityId={communityId} />}
-				contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: ACTION_BUTTON_CLEARANCE + insets.bottom }}
+				contentContainerStyle={{
+					paddingHorizontal: 16,
+					paddingBottom: ACTION_BUTTON_CLEARANCE + insets.bottom,
+				}}
 			/>
-			<ActionButton accessibilityLabel={actionLabel} bottomInset={insets.bottom} onPress={onAction} />
+			<ActionButton
+				accessibilityLabel={actionLabel}
+				bottomInset={insets.bottom}
+				onPress={onAction}
+			/>
 		</>
 	);
 }

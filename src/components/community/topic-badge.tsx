@@ -13,7 +13,10 @@ interface TopicBadgeProps {
 export function TopicBadge({ topic }: TopicBadgeProps): ReactNode {
 	const { tint } = useTopicPalette(topic.color);
 	return (
-		<View className="size-10 items-center justify-center rounded-full" style={{ backgroundColor: tint }}>
+		<View
+			className="size-10 items-center justify-center rounded-full"
+			style={{ backgroundColor: tint }}
+		>
 			<TopicIcon topic={topic} />
 		</View>
 	);

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
+import { CANCEL_SEND_DIALOG } from '@/components/sharing/sharing-text';
 import { Pill } from '@/components/ui/pill';
 import { getItemState, type OutboxItem } from '@/domain/sharing/outbox-item';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDialog } from '@/hooks/use-dialog';
 import { retryItem } from '@/services/outbox/outbox-service';
 
 interface UnsentItemControlsProps {
@@ -18,14 +20,30 @@ interface UnsentItemControlsProps {
 /** The state of a queued or failed record, with Cancel, and Retry after a failure. */
 export function UnsentItemControls({ item, noun, onCancel }: UnsentItemControlsProps): ReactNode {
 	const services = useServices();
-	const retryAction = useAsyncAction(() => retryItem(services, item.id), `Couldn’t retry the ${noun}`);
-	const cancelAction = useAsyncAction(onCancel, `Couldn’t cancel the ${noun}`);
+	const showDialog = useDialog();
+	const retryAction = useAsyncAction(
+		() => retryItem(services, item.id),
+		`Couldn’t retry the ${noun}`,
+	);
+	const cancelAction = useAsyncAction(async () => {
+		if (await showDialog(CANCEL_SEND_DIALOG)) await onCancel();
+	}, `Couldn’t cancel the ${noun}`);
 	return (
 		<View className="flex-row flex-wrap items-center justify-between gap-x-2">
 			<DeliveryStatus state={getItemState(item)} failure={item.failure} />
 			<View className="flex-row gap-2">
-				{item.failure && <Pill label="Retry" accessibilityLabel={`Retry ${noun}`} onPress={retryAction.run} />}
-				<Pill label="Cancel" accessibilityLabel={`Cancel ${noun}`} onPress={cancelAction.run} />
+				{item.failure && (
+					<Pill
+						label="Retry"
+						accessibilityLabel={`Retry ${noun}`}
+						onPress={retryAction.run}
+					/>
+				)}
+				<Pill
+					label="Cancel"
+					accessibilityLabel={`Cancel ${noun}`}
+					onPress={cancelAction.run}
+				/>
 			</View>
 		</View>
 	);

@@ -21,7 +21,10 @@ describe('field mapping', () => {
 		const localTopic = buildSingleFieldTopic(localField);
 		const communityTopic = buildSingleFieldTopic(communityField);
 
-		const values = convertPairedValues(pairFields(localTopic, communityTopic), buildValues(localTopic, { Value: value }));
+		const values = convertPairedValues(
+			pairFields(localTopic, communityTopic),
+			buildValues(localTopic, { Value: value }),
+		);
 
 		expect(values).toEqual(buildValues(communityTopic, { Value: expectedValue }));
 	});
@@ -33,7 +36,9 @@ describe('field mapping', () => {
 		[{ name: 'Weight' }, { name: 'Height' }],
 		[{ isHidden: true }, {}],
 	])('does not pair %j with %j', (localField, communityField) => {
-		expect(pairFields(buildSingleFieldTopic(localField), buildSingleFieldTopic(communityField))).toEqual([]);
+		expect(
+			pairFields(buildSingleFieldTopic(localField), buildSingleFieldTopic(communityField)),
+		).toEqual([]);
 	});
 
 	test('keeps a stored pair after the local field is renamed', () => {
@@ -51,7 +56,9 @@ describe('compareFields', () => {
 	const pairs = pairFields(localTopic, communityTopic);
 
 	test('gives the user’s median in the community’s unit', () => {
-		const entries = [{ Value: 10 }, { Value: 1 }, {}, { Value: 2 }, { Value: 3 }].map((values) => buildEntry(localTopic, values));
+		const entries = [{ Value: 10 }, { Value: 1 }, {}, { Value: 2 }, { Value: 3 }].map(
+			(values) => buildEntry(localTopic, values),
+		);
 
 		const [{ own }] = compareFields(communityTopic, { fields: [] }, pairs, entries);
 
@@ -62,23 +69,35 @@ describe('compareFields', () => {
 		[4, 2, false],
 		[5, 1, false],
 		[5, 2, true],
-	])('with %i posts by %i members, has community figures: %p', (postCount, memberCount, isExpected) => {
-		const fields = [{ fieldId: communityTopic.fields[0].id, postCount, memberCount }];
+	])(
+		'with %i posts by %i members, has community figures: %p',
+		(postCount, memberCount, isExpected) => {
+			const fields = [{ fieldId: communityTopic.fields[0].id, postCount, memberCount }];
 
-		const [{ community }] = compareFields(communityTopic, { fields }, pairs, []);
+			const [{ community }] = compareFields(communityTopic, { fields }, pairs, []);
 
-		expect(community !== undefined).toBe(isExpected);
-	});
+			expect(community !== undefined).toBe(isExpected);
+		},
+	);
 });
 
 describe('data requests', () => {
 	test('match the whole of their first and last local day', () => {
 		const topic = buildSingleFieldTopic();
-		const times = ['2027-03-12T23:59', '2027-03-13T00:00', '2027-03-14T23:59', '2027-03-15T00:00'];
-		const entries = times.map((time) => buildEntry(topic, { Value: 1 }, { measuredAt: Date.parse(time) }));
+		const times = [
+			'2027-03-12T23:59',
+			'2027-03-13T00:00',
+			'2027-03-14T23:59',
+			'2027-03-15T00:00',
+		];
+		const entries = times.map((time) =>
+			buildEntry(topic, { Value: 1 }, { measuredAt: Date.parse(time) }),
+		);
 		const request = { payload: { from: '2027-03-13', to: '2027-03-14' } };
 
-		expect(findMatchingEntries(entries, request, pairFields(topic, topic)[0])).toEqual(entries.slice(1, 3));
+		expect(findMatchingEntries(entries, request, pairFields(topic, topic)[0])).toEqual(
+			entries.slice(1, 3),
+		);
 	});
 
 	test.each([
@@ -87,13 +106,18 @@ describe('data requests', () => {
 		[10_001, 18, 'too-many-values'],
 		[400, 'x'.repeat(2000), 'too-large'],
 	])('validate an answer of %i values', (pointCount, value, expectedCode) => {
-		expect(validateAnswer(Array(pointCount).fill({ measuredAt: Date.UTC(2027, 0), value }))).toBe(expectedCode);
+		expect(
+			validateAnswer(Array(pointCount).fill({ measuredAt: Date.UTC(2027, 0), value })),
+		).toBe(expectedCode);
 	});
 });
 
 describe('member names', () => {
 	function listNames(displayNames) {
-		const members = displayNames.map((displayName, index) => ({ displayName, publicKey: String(index).repeat(64) }));
+		const members = displayNames.map((displayName, index) => ({
+			displayName,
+			publicKey: String(index).repeat(64),
+		}));
 		return members.map(({ publicKey }) => publicKey).map(createMemberNameLookup(members));
 	}
 
@@ -102,7 +126,9 @@ describe('member names', () => {
 	});
 
 	test('get different digits if they differ only in case, accents or invisible characters', () => {
-		const tags = listNames(['Roaster', 'róaster', 'Roast\u200ber']).map((name) => / · (\d{5})$/.exec(name)[1]);
+		const tags = listNames(['Roaster', 'róaster', 'Roast\u200ber']).map(
+			(name) => / · (\d{5})$/.exec(name)[1],
+		);
 
 		expect(new Set(tags).size).toBe(3);
 	});

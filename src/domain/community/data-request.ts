@@ -48,13 +48,17 @@ export function getExpiryTime(request: DataRequest): number {
 	return request.createdAt + REQUEST_LIFETIME_MS;
 }
 
+export function isRequestExpired(request: DataRequest, currentTime: number): boolean {
+	return request.isPublished && currentTime >= getExpiryTime(request);
+}
+
 export function getRequestState(
 	request: DataRequest,
 	response: RequestResponse | undefined,
 	currentTime: number,
 ): RequestState {
 	if (response) return response.answer ? 'answered' : 'declined';
-	return request.isPublished && currentTime >= getExpiryTime(request) ? 'expired' : 'open';
+	return isRequestExpired(request, currentTime) ? 'expired' : 'open';
 }
 
 export function getRequester({ communityId, authorKey, recordId }: DataRequest): Destination {

@@ -29,7 +29,10 @@ export function useStatisticsQuery(
 	const { communities } = useServices();
 	return useQuery({
 		queryKey: ['statistics', communityId, recordId, from],
-		queryFn: () => communities.runTask(communityId, (session) => fetchTopicStatistics(session, recordId, from)),
+		queryFn: () =>
+			communities.runTask(communityId, (session) =>
+				fetchTopicStatistics(session, recordId, from),
+			),
 		enabled: useIsConnected(communityId),
 	});
 }
@@ -39,7 +42,8 @@ export function useRepliesQuery(communityId: string, postId: string): UseInfinit
 	const { communities } = useServices();
 	return useInfiniteQuery({
 		queryKey: ['replies', communityId, postId],
-		queryFn: ({ pageParam }) => communities.runTask(communityId, (session) => loadReplies(session, postId, pageParam)),
+		queryFn: ({ pageParam }) =>
+			communities.runTask(communityId, (session) => loadReplies(session, postId, pageParam)),
 		initialPageParam: undefined as number | undefined,
 		getNextPageParam: (page) => page.nextBefore,
 		enabled: useIsConnected(communityId),
@@ -51,16 +55,22 @@ export function useOlderPostsMutation(communityId: string): UseMutationResult<vo
 	return useMutation({ mutationFn: () => communities.runTask(communityId, loadOlderPosts) });
 }
 
-export function usePublishTopicMutation(communityId: string): UseMutationResult<void, Error, Topic> {
+export function usePublishTopicMutation(
+	communityId: string,
+): UseMutationResult<void, Error, Topic> {
 	const { communities } = useServices();
 	return useMutation({
-		mutationFn: (topic: Topic) => communities.runTask(communityId, (session) => publishTopic(session, topic)),
+		mutationFn: (topic: Topic) =>
+			communities.runTask(communityId, (session) => publishTopic(session, topic)),
 	});
 }
 
-export function useWithdrawMutation(communityId: string): UseMutationResult<void, Error, OwnRecord> {
+export function useWithdrawMutation(
+	communityId: string,
+): UseMutationResult<void, Error, OwnRecord> {
 	const { communities } = useServices();
 	return useMutation({
-		mutationFn: (record: OwnRecord) => communities.runTask(communityId, (session) => withdrawRecord(session, record)),
+		mutationFn: (record: OwnRecord) =>
+			communities.runTask(communityId, (session) => withdrawRecord(session, record)),
 	});
 }

@@ -10,10 +10,17 @@ import { useOwnKey } from './use-member-details';
 
 export type PostListRow =
 	| { readonly kind: 'unsent'; readonly key: string; readonly item: OutboxItem }
-	| { readonly kind: 'post'; readonly key: string; readonly post: CommunityPost; readonly replyCount: number };
+	| {
+			readonly kind: 'post';
+			readonly key: string;
+			readonly post: CommunityPost;
+			readonly replyCount: number;
+	  };
 
 /** Returns whether a record's author is not blocked. */
-export function useUnblockedFilter(communityId: string): (record: { readonly authorKey: string }) => boolean {
+export function useUnblockedFilter(
+	communityId: string,
+): (record: { readonly authorKey: string }) => boolean {
 	const blockedMembers = useJournal((state) => state.blockedMembers);
 	return ({ authorKey }) => !blockedMembers.has(getRowId(communityId, authorKey));
 }
@@ -27,7 +34,11 @@ function useCommunityReplies(communityId: string): CommunityReply[] {
 export function usePostReplies(communityId: string, postId: string): readonly CommunityReply[] {
 	return useCommunityReplies(communityId)
 		.filter(({ payload }) => payload.postId === postId)
-		.sort((left, right) => Number(right.isPublished) - Number(left.isPublished) || left.createdAt - right.createdAt);
+		.sort(
+			(left, right) =>
+				Number(right.isPublished) - Number(left.isPublished) ||
+				left.createdAt - right.createdAt,
+		);
 }
 
 /** Returns the user's unsent posts, then the cached posts, newest first. */
@@ -44,7 +55,11 @@ export function usePostListRows(communityId: string): readonly PostListRow[] {
 	);
 
 	const unsentRows = [...outbox.values()]
-		.filter(({ kind, destination }) => kind === 'entry' && isSameDestination(destination, { kind: 'community', communityId }))
+		.filter(
+			({ kind, destination }) =>
+				kind === 'entry' &&
+				isSameDestination(destination, { kind: 'community', communityId }),
+		)
 		.sort((left, right) => right.sequence - left.sequence)
 		.map((item): PostListRow => ({ kind: 'unsent', key: item.recordId, item }));
 	const unsentEntryIds = new Set(unsentRows.map(({ key }) => key));

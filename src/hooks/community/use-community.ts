@@ -1,4 +1,8 @@
-import { type Community, type ConnectionStatus, listCommunityRows } from '@/domain/community/community';
+import {
+	type Community,
+	type ConnectionStatus,
+	listCommunityRows,
+} from '@/domain/community/community';
 import type { CommunityMember } from '@/domain/community/member';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { useStore } from 'zustand';

@@ -1,8 +1,9 @@
 import { listCommunityRows } from '@/domain/community/community';
 import {
+	type DataAnswer,
 	type DataRequest,
-	getExpiryTime,
 	getRequestState,
+	isRequestExpired,
 	type RequestState,
 } from '@/domain/community/data-request';
 import { DAY_MS } from '@/domain/time';
@@ -21,8 +22,11 @@ export interface RequestDetails extends RequestSubject {
 	readonly state: RequestState;
 	readonly authorName: string;
 	readonly isOwn: boolean;
-	/** The number of members who answered a request of the user's own. */
-	readonly answerCount: number;
+	readonly isExpired: boolean;
+	/** A declined request can still be answered until it expires. */
+	readonly isAnswerable: boolean;
+	/** One per member who answered a request of the user's own. */
+	readonly answers: readonly DataAnswer[];
 }
 
 /** Returns a community's data requests: the open ones first, and newest first within each part. */
@@ -30,7 +34,10 @@ export function useDataRequests(communityId: string): readonly RequestDetails[] 
 	const requests = useJournal((state) => state.dataRequests);
 	const responses = useJournal((state) => state.requestResponses);
 	const communityTopics = useJournal((state) => state.communityTopics);
-	const answers = listCommunityRows(useJournal((state) => state.dataAnswers), communityId);
+	const answers = listCommunityRows(
+		useJournal((state) => state.dataAnswers),
+		communityId,
+	);
 	const getMemberName = useMemberNameLookup(communityId);
 	const isUnblocked = useUnblockedFilter(communityId);
 	const ownKey = useOwnKey();
@@ -41,15 +48,19 @@ export function useDataRequests(communityId: string): readonly RequestDetails[] 
 		.flatMap((request) => {
 			const subject = findRequestSubject({ communityTopics }, request);
 			const isOwn = request.authorKey === ownKey;
-			const isStale = currentTime > getExpiryTime(request) + EXPIRED_REQUEST_RETENTION_MS;
-			if (!subject || (isStale && !isOwn && !responses.get(request.id)?.answer)) return [];
+			const isAnswered = responses.get(request.id)?.answer !== undefined;
+			const isExpired = isRequestExpired(request, currentTime);
+			const isStale = isRequestExpired(request, currentTime - EXPIRED_REQUEST_RETENTION_MS);
+			if (!subject || (isStale && !isOwn && !isAnswered)) return [];
 			return {
 				...subject,
 				request,
 				state: getRequestState(request, responses.get(request.id), currentTime),
 				authorName: getMemberName(request.authorKey),
 				isOwn,
-				answerCount: answers.filter(({ requestId }) => requestId === request.recordId).length,
+				isExpired,
+				isAnswerable: !isOwn && !isAnswered && !isExpired,
+				answers: answers.filter(({ requestId }) => requestId === request.recordId),
 			};
 		})
 		.sort(

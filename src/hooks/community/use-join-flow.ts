@@ -20,7 +20,10 @@ export interface JoinFlow {
 }
 
 /** Nothing is sent or saved before `confirmInvitation`. */
-export function useJoinFlow(initialText: string | undefined, onJoined: (communityId: string) => void): JoinFlow {
+export function useJoinFlow(
+	initialText: string | undefined,
+	onJoined: (communityId: string) => void,
+): JoinFlow {
 	const services = useServices();
 	const { haptics } = services.adapters;
 	const [reading, setReading] = useState(() =>
@@ -30,7 +33,8 @@ export function useJoinFlow(initialText: string | undefined, onJoined: (communit
 	const abortControllerRef = useRef<AbortController>(undefined);
 
 	const mutation = useMutation({
-		mutationFn: (invitation: Invitation) => joinCommunity(services, invitation, abortControllerRef.current),
+		mutationFn: (invitation: Invitation) =>
+			joinCommunity(services, invitation, abortControllerRef.current),
 		onSuccess: (result, { origin }) => {
 			if (result.status === 'details-changed') {
 				setReading({ status: 'valid', invitation: result.invitation });

@@ -35,5 +35,7 @@ export function useCommunityTopics(communityId: string): readonly CommunityTopic
 /** Returns the user's topics that are linked to none of the community's. */
 export function useUnlinkedTopics(communityId: string): readonly Topic[] {
 	const joinedTopics = useJoinedTopics(communityId);
-	return useTopics().filter(({ id }) => !joinedTopics.some(({ localTopic }) => localTopic?.id === id));
+	return useTopics().filter(
+		({ id }) => !joinedTopics.some(({ localTopic }) => localTopic?.id === id),
+	);
 }

@@ -1,7 +1,7 @@
 import {
 	createAnswerPoints,
-	getExpiryTime,
 	getRequester,
+	isRequestExpired,
 	validateAnswer,
 } from '@/domain/community/data-request';
 import type { FieldPair } from '@/domain/community/field-mapping';
@@ -52,7 +52,7 @@ export async function answerRequest(context: ServiceContext, input: AnswerInput)
 
 	await runTransaction(context, (transaction) => {
 		const request = transaction.getRow('dataRequests', requestId);
-		if (transaction.currentTime >= getExpiryTime(request)) {
+		if (isRequestExpired(request, transaction.currentTime)) {
 			throw new ValidationError('request', [{ code: 'expired' }]);
 		}
 		if (transaction.findRow('requestResponses', requestId)?.answer) {

@@ -19,7 +19,10 @@ function createRange(start, end) {
 
 /** Writes one post per dose straight into the service, as `author`. */
 async function publishDoses({ community, author, topic, communityTopic }, doses) {
-	const signer = createNativeSigner(community.url, (await loadKeyPair(author.services)).privateKey);
+	const signer = createNativeSigner(
+		community.url,
+		(await loadKeyPair(author.services)).privateKey,
+	);
 	author.adapters.appLifecycle.setForeground(false);
 	for (const dose of doses) {
 		community.clock.advanceMs(1);
@@ -30,12 +33,18 @@ async function publishDoses({ community, author, topic, communityTopic }, doses)
 			measuredAt: community.clock.getTime(),
 			values: buildValues(topic, { Dose: dose }),
 		};
-		await publishRecord(community.context, signer.keyPair.publicKey, signatures.signRecord('post', payload, signer));
+		await publishRecord(
+			community.context,
+			signer.keyPair.publicKey,
+			signatures.signRecord('post', payload, signer),
+		);
 	}
 }
 
 function listCachedDoses(member) {
-	const doses = member.listRows('communityPosts').flatMap(({ payload }) => Object.values(payload.values));
+	const doses = member
+		.listRows('communityPosts')
+		.flatMap(({ payload }) => Object.values(payload.values));
 	return doses.sort((left, right) => left - right);
 }
 
@@ -90,8 +99,12 @@ test('replaces the cache when the service does not recognise the cursor', async 
 
 	await runWhileAway(reader, async () => {
 		await publishDoses(scenario, [19]);
-		await reader.putRows('communityPosts', [{ ...post, id: 'lost-in-a-restore', entryId: randomUUID() }]);
-		await reader.putRows('communities', [{ ...reader.listRows('communities')[0], cursor: 'unknown' }]);
+		await reader.putRows('communityPosts', [
+			{ ...post, id: 'lost-in-a-restore', entryId: randomUUID() },
+		]);
+		await reader.putRows('communities', [
+			{ ...reader.listRows('communities')[0], cursor: 'unknown' },
+		]);
 	});
 
 	await waitUntil(() => reader.listRows('communities')[0].isHistoryComplete);

@@ -26,23 +26,28 @@ describe('an unreachable service', () => {
 	test.each([
 		['is offline', { isOffline: true }],
 		['takes longer than 10 s', { delayMs: 60_000 }],
-	])('keeps a post queued while it %s, and gets it by itself afterwards', async (_title, switches) => {
-		const { community, author, topic } = await startTopicWithTwoMembers();
-		community.setSwitches(switches);
+	])(
+		'keeps a post queued while it %s, and gets it by itself afterwards',
+		async (_title, switches) => {
+			const { community, author, topic } = await startTopicWithTwoMembers();
+			community.setSwitches(switches);
 
-		const entry = await author.addPost(topic, { Dose: 18 });
+			const entry = await author.addPost(topic, { Dose: 18 });
 
-		await author.waitForState('unreachable');
-		expect(author.listRows('outbox').map(({ failure }) => failure)).toEqual([undefined]);
+			await author.waitForState('unreachable');
+			expect(author.listRows('outbox').map(({ failure }) => failure)).toEqual([undefined]);
 
-		community.setSwitches({ isOffline: false, delayMs: 0 });
-		await author.waitForEmptyOutbox();
-		expect(await community.listPosts()).toMatchObject([{ id: entry.id }]);
-	});
+			community.setSwitches({ isOffline: false, delayMs: 0 });
+			await author.waitForEmptyOutbox();
+			expect(await community.listPosts()).toMatchObject([{ id: entry.id }]);
+		},
+	);
 
 	test('keeps a post queued after a 5xx', async () => {
 		const { community, author, topic } = await startTopicWithTwoMembers();
-		jest.spyOn(community.context.store, 'runTransaction').mockRejectedValue(new Error('database outage'));
+		jest.spyOn(community.context.store, 'runTransaction').mockRejectedValue(
+			new Error('database outage'),
+		);
 
 		await author.addPost(topic, { Dose: 18 });
 
@@ -57,7 +62,11 @@ describe('an unreachable service', () => {
 		const keptEntry = await author.addPost(topic, { Dose: 19 });
 		await author.waitForState('unreachable');
 
-		await stopSharingEntry(author.services, cancelledEntry.id, cancelledEntry.grants[0].destination);
+		await stopSharingEntry(
+			author.services,
+			cancelledEntry.id,
+			cancelledEntry.grants[0].destination,
+		);
 		community.setSwitches({ isOffline: false });
 		author.services.communities.reconnect();
 
@@ -66,7 +75,8 @@ describe('an unreachable service', () => {
 	});
 
 	test('gets a full queue once and in order after the app restarts', async () => {
-		const { community, author, reader, topic, communityTopic } = await startTopicWithTwoMembers();
+		const { community, author, reader, topic, communityTopic } =
+			await startTopicWithTwoMembers();
 		await author.addPost(topic, { Dose: 18 });
 		const post = await author.waitForRow('communityPosts');
 		const texts = ['One', 'Two', 'Three'];
@@ -79,7 +89,8 @@ describe('an unreachable service', () => {
 			from: '2027-01-01',
 			to: '2027-01-09',
 		});
-		for (const text of texts) await sendTextMessage(author.services, reader.correspondent, text);
+		for (const text of texts)
+			await sendTextMessage(author.services, reader.correspondent, text);
 
 		await author.restartApp();
 		expect(author.state.outbox.size).toBe(6);
@@ -94,7 +105,10 @@ describe('an unreachable service', () => {
 });
 
 describe('a refusal', () => {
-	const failure = { code: 'refused', reason: 'This community is not accepting anything at the moment.' };
+	const failure = {
+		code: 'refused',
+		reason: 'This community is not accepting anything at the moment.',
+	};
 
 	test('fails a message with the service’s reason', async () => {
 		const { community, author, reader } = await startTopicWithTwoMembers();
@@ -130,7 +144,9 @@ describe('a refusal', () => {
 
 		await author.addPost(topic, { Dose: 18 });
 
-		expect((await waitForFailure(author)).reason).toBe('The organiser removed you from this community.');
+		expect((await waitForFailure(author)).reason).toBe(
+			'The organiser removed you from this community.',
+		);
 	});
 });
 
@@ -185,8 +201,11 @@ test.each([
 	[4, undefined, 8000],
 	[30, undefined, 60_000],
 	[1, 90, 90_000],
-])('after failure %i with Retry-After %s, waits %i ms before jitter', (failureCount, retryAfterSeconds, expectedMs) => {
-	jest.spyOn(Math, 'random').mockReturnValue(0);
+])(
+	'after failure %i with Retry-After %s, waits %i ms before jitter',
+	(failureCount, retryAfterSeconds, expectedMs) => {
+		jest.spyOn(Math, 'random').mockReturnValue(0);
 
-	expect(computeRetryDelayMs(failureCount, retryAfterSeconds)).toBe(expectedMs);
-});
+		expect(computeRetryDelayMs(failureCount, retryAfterSeconds)).toBe(expectedMs);
+	},
+);

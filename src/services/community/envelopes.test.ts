@@ -32,11 +32,16 @@ describe('messages', () => {
 
 		for (const dose of [19, 20]) {
 			await author.waitForEmptyOutbox();
-			await saveEntry(author.services, { ...entry, values: buildValues(topic, { Dose: dose }) });
+			await saveEntry(author.services, {
+				...entry,
+				values: buildValues(topic, { Dose: dose }),
+			});
 		}
 
 		await waitUntil(() => reader.listReceivedEntries()[0]?.revision === 3);
-		expect(reader.listReceivedEntries()).toMatchObject([{ values: buildValues(topic, { Dose: 20 }) }]);
+		expect(reader.listReceivedEntries()).toMatchObject([
+			{ values: buildValues(topic, { Dose: 20 }) },
+		]);
 	});
 
 	test('carry a re-encoded photo if the original exceeds the record limit', async () => {
@@ -56,7 +61,13 @@ describe('messages', () => {
 describe('data requests', () => {
 	/** `member` has one private entry and a request for its dose, and is in the background. */
 	async function receiveRequest() {
-		const { community, author: member, reader: requester, topic, communityTopic } = await startTopicWithTwoMembers();
+		const {
+			community,
+			author: member,
+			reader: requester,
+			topic,
+			communityTopic,
+		} = await startTopicWithTwoMembers();
 		const requestId = await createRequest(requester.services, community.url, {
 			topicId: communityTopic.recordId,
 			fieldId: getFieldId(topic, 'Dose'),
@@ -75,7 +86,12 @@ describe('data requests', () => {
 			entry,
 			requestId,
 			queueAnswer: (entries) =>
-				answerRequest(member.services, { requestId, requesterName: 'Taster', fieldPair, entries }),
+				answerRequest(member.services, {
+					requestId,
+					requesterName: 'Taster',
+					fieldPair,
+					entries,
+				}),
 			async deliverAnswer() {
 				member.adapters.appLifecycle.setForeground(true);
 				await member.waitForEmptyOutbox();
@@ -114,7 +130,10 @@ describe('data requests', () => {
 		const { member, topic, entry, queueAnswer, deliverAnswer } = await receiveRequest();
 		await queueAnswer([entry]);
 
-		await saveEntry(member.services, { ...member.state.entries.get(entry.id), values: buildValues(topic, { Dose: 99 }) });
+		await saveEntry(member.services, {
+			...member.state.entries.get(entry.id),
+			values: buildValues(topic, { Dose: 99 }),
+		});
 
 		expect(member.listRows('outbox')).toMatchObject([{ kind: 'answer' }]);
 		expect(await deliverAnswer()).toMatchObject([{ value: 18 }]);
@@ -135,7 +154,10 @@ describe('data requests', () => {
 
 		await cancelAnswer(member.services, requestId);
 
-		expect(member.state.entries.get(entry.id)).toMatchObject({ visibility: 'private', grants: [] });
+		expect(member.state.entries.get(entry.id)).toMatchObject({
+			visibility: 'private',
+			grants: [],
+		});
 		expect(member.listRows('outbox')).toEqual([]);
 	});
 

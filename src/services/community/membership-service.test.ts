@@ -4,7 +4,11 @@ import { createServer } from 'node:http';
 import { setDisplayName } from '@/services/identity-service';
 import { sendTextMessage } from '@/services/message/message-service';
 import { encodeInvitation } from '@tare/protocol/community/invitation';
-import { spyOnRequests, startTestCommunity, startTopicWithTwoMembers } from '@test/support/community';
+import {
+	spyOnRequests,
+	startTestCommunity,
+	startTopicWithTwoMembers,
+} from '@test/support/community';
 import { createTestDevice } from '@test/support/test-device';
 import { waitUntil } from '@test/support/wait-until';
 
@@ -24,7 +28,10 @@ describe('readInvitation', () => {
 		const device = await createTestDevice();
 		const listRequests = spyOnRequests();
 
-		const reading = readInvitation(device.services, encodeInvitation({ ...invitation, ...overrides }));
+		const reading = readInvitation(
+			device.services,
+			encodeInvitation({ ...invitation, ...overrides }),
+		);
 
 		expect(reading.status).toBe(status);
 		expect(listRequests()).toEqual([]);
@@ -34,7 +41,9 @@ describe('readInvitation', () => {
 		const community = await startTestCommunity();
 		const member = await community.addMember('Roaster');
 
-		expect(readInvitation(member.services, community.invitationLink).status).toBe('already-joined');
+		expect(readInvitation(member.services, community.invitationLink).status).toBe(
+			'already-joined',
+		);
 	});
 });
 
@@ -44,7 +53,10 @@ describe('joinCommunity', () => {
 		const device = await createTestDevice();
 		const listRequests = spyOnRequests();
 
-		const result = await joinCommunity(device.services, { ...invitation, mediaNotice: 'Photos are private.' });
+		const result = await joinCommunity(device.services, {
+			...invitation,
+			mediaNotice: 'Photos are private.',
+		});
 
 		expect(result).toEqual({ status: 'details-changed', invitation });
 		expect(listRequests()).toEqual(['GET /info']);
@@ -73,7 +85,9 @@ describe('joinCommunity', () => {
 		await once(server.listen(0, '127.0.0.1'), 'listening');
 		const origin = `http://127.0.0.1:${server.address().port}`;
 
-		const [result] = await Promise.allSettled([joinCommunity(device.services, { ...invitation, origin })]);
+		const [result] = await Promise.allSettled([
+			joinCommunity(device.services, { ...invitation, origin }),
+		]);
 		server.close();
 
 		expect(result.status).toBe('rejected');
@@ -98,7 +112,9 @@ test('shows a member’s new name on their earlier posts', async () => {
 
 	await setDisplayName(author.services, 'Head Roaster');
 
-	await waitUntil(() => reader.state.communityMembers.get(author.memberId).displayName !== 'Roaster');
+	await waitUntil(
+		() => reader.state.communityMembers.get(author.memberId).displayName !== 'Roaster',
+	);
 	expect(reader.state.entries.get(id).source.authorName).toBe('Head Roaster');
 });
 
@@ -110,7 +126,13 @@ describe('leaveCommunity', () => {
 
 		expect(await leaveCommunity(reader.services, community.url)).toBe(true);
 
-		for (const name of ['communities', 'communityMembers', 'communityPosts', 'topicLinks', 'entries']) {
+		for (const name of [
+			'communities',
+			'communityMembers',
+			'communityPosts',
+			'topicLinks',
+			'entries',
+		]) {
 			expect(reader.listRows(name)).toEqual([]);
 		}
 		await waitUntil(() => author.state.communityMembers.get(reader.memberId).status === 'left');

@@ -30,7 +30,9 @@ describe('publishing', () => {
 
 		await author.addPost(topic, { Dose: 18 }, { rawText: 'Sweet', photoFileName });
 
-		const entry = await waitUntil(() => reader.listReceivedEntries().find((each) => each.photoFileName));
+		const entry = await waitUntil(() =>
+			reader.listReceivedEntries().find((each) => each.photoFileName),
+		);
 		expect(entry).toMatchObject({
 			values: buildValues(topic, { Dose: 18 }),
 			rawText: 'Sweet',
@@ -51,9 +53,17 @@ describe('publishing', () => {
 	test('sends only what the grant covers', async () => {
 		const { community, author, topic } = await startTopicWithTwoMembers();
 		const photoFileName = await storePhotoBytes(author.adapters, JPEG_BYTES);
-		const grant = { fieldIds: [getFieldId(topic, 'Dose')], includesNote: false, includesPhoto: false };
+		const grant = {
+			fieldIds: [getFieldId(topic, 'Dose')],
+			includesNote: false,
+			includesPhoto: false,
+		};
 
-		await author.addPost(topic, { Dose: 18, Time: 27 }, { rawText: 'Secret', photoFileName, grant });
+		await author.addPost(
+			topic,
+			{ Dose: 18, Time: 27 },
+			{ rawText: 'Secret', photoFileName, grant },
+		);
 
 		await author.waitForEmptyOutbox();
 		const [{ values, note, mediaId }] = await community.listPosts();
@@ -102,7 +112,9 @@ describe('publishing', () => {
 		const { id: entryId } = await author.addPost(topic, { Dose: 18 });
 		const { recordId } = await reader.waitForRow('communityPosts');
 
-		await author.runTask((session) => withdrawRecord(session, { kind: 'post', recordId, entryId }));
+		await author.runTask((session) =>
+			withdrawRecord(session, { kind: 'post', recordId, entryId }),
+		);
 
 		await waitUntil(() => reader.state.entries.size === 0);
 		expect(author.listRows('entries')).toMatchObject([{ id: entryId, grants: [] }]);

@@ -13,6 +13,8 @@ import type { FieldDef } from '@tare/protocol/field';
 
 import { removeUnsentAnswer } from './answer-service';
 
+export type RequestInput = Omit<DataRequest['payload'], 'id'>;
+
 export interface RequestSubject {
 	readonly topic: CommunityTopic;
 	readonly field: FieldDef;
@@ -32,7 +34,7 @@ export function findRequestSubject(
 export function createRequest(
 	context: ServiceContext,
 	communityId: string,
-	input: Omit<DataRequest['payload'], 'id'>,
+	input: RequestInput,
 ): Promise<string> {
 	return runTransaction(context, (transaction) => {
 		const note = input.note?.trim() ? input.note.trim() : undefined;

@@ -8,7 +8,7 @@ export default function CommunityScreen(): ReactNode {
 	const { section } = useLocalSearchParams<{ section?: string }>();
 	return (
 		<CommunityRoute>
-			{(community) => <CommunityHome community={community} initialSection={section} />}
+			{(community) => <CommunityHome community={community} sectionName={section} />}
 		</CommunityRoute>
 	);
 }

@@ -8,6 +8,12 @@ import { useJournal } from '@/hooks/use-journal';
 export default function MemberScreen(): ReactNode {
 	const { memberId = '' } = useLocalSearchParams<{ memberId?: string }>();
 	const member = useJournal((state) => state.communityMembers.get(memberId));
-	if (!member) return <NotFoundScreen title="Member not found" description="You may have left their community." />;
+	if (!member)
+		return (
+			<NotFoundScreen
+				title="Member not found"
+				description="You may have left their community."
+			/>
+		);
 	return <MemberProfile member={member} />;
 }

@@ -32,14 +32,20 @@ export function CompareSection({ communityId, onShowTopics }: CompareSectionProp
 	const [topicId, setTopicId] = useState<string>();
 	const [windowDays, setWindowDays] = useState<number | undefined>(DEFAULT_WINDOW.value);
 	const [isChoosingWindow, setIsChoosingWindow] = useState(false);
-	const selectedTopic = joinedTopics.find(({ communityTopic }) => communityTopic.id === topicId) ?? joinedTopics[0];
-	const selectedWindow = WINDOW_OPTIONS.find(({ value }) => value === windowDays) ?? DEFAULT_WINDOW;
+	const selectedTopic =
+		joinedTopics.find(({ communityTopic }) => communityTopic.id === topicId) ?? joinedTopics[0];
+	const selectedWindow =
+		WINDOW_OPTIONS.find(({ value }) => value === windowDays) ?? DEFAULT_WINDOW;
 
 	if (!selectedTopic) {
 		return (
 			<ScrollBody>
 				<ConnectionNotice communityId={communityId} />
-				<StateMessage icon={Scale} title="Nothing to compare yet" description="Join a topic to see your values beside the community’s.">
+				<StateMessage
+					icon={Scale}
+					title="Nothing to compare yet"
+					description="Join a topic to see your values beside the community’s."
+				>
 					<Button label="Join a topic" onPress={onShowTopics} />
 				</StateMessage>
 			</ScrollBody>
@@ -56,11 +62,20 @@ export function CompareSection({ communityId, onShowTopics }: CompareSectionProp
 						onPress={() => setIsChoosingWindow(true)}
 					/>
 					{joinedTopics.map(({ communityTopic: { id, snapshot } }) => (
-						<Pill key={id} label={snapshot.name} isSelected={id === selectedTopic.communityTopic.id} onPress={() => setTopicId(id)} />
+						<Pill
+							key={id}
+							label={snapshot.name}
+							isSelected={id === selectedTopic.communityTopic.id}
+							onPress={() => setTopicId(id)}
+						/>
 					))}
 				</PillRow>
 			</View>
-			<TopicComparison joinedTopic={selectedTopic} windowDays={windowDays} onShowAllTime={() => setWindowDays(undefined)} />
+			<TopicComparison
+				joinedTopic={selectedTopic}
+				windowDays={windowDays}
+				onShowAllTime={() => setWindowDays(undefined)}
+			/>
 			<OptionSheet
 				title="Period"
 				isOpen={isChoosingWindow}

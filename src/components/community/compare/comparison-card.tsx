@@ -20,8 +20,16 @@ interface LegendProps {
 function ComparisonLegend({ palette }: LegendProps): ReactNode {
 	const items = [
 		{ label: 'You', mark: <View className="size-2.5 rounded-full bg-foreground" /> },
-		{ label: 'Median', mark: <View className="h-3.5 w-0.5" style={{ backgroundColor: palette.medium }} /> },
-		{ label: 'Middle half', mark: <View className="h-2 w-5 rounded-full" style={{ backgroundColor: palette.light }} /> },
+		{
+			label: 'Median',
+			mark: <View className="h-3.5 w-0.5" style={{ backgroundColor: palette.medium }} />,
+		},
+		{
+			label: 'Middle half',
+			mark: (
+				<View className="h-2 w-5 rounded-full" style={{ backgroundColor: palette.light }} />
+			),
+		},
 	];
 	return (
 		<View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1">
@@ -58,18 +66,30 @@ export function ComparisonCard({ color, comparisons, statistics }: ComparisonCar
 						isLarge
 						className="max-w-full"
 						label={`Your median ${headline.field.name}`}
-						value={headline.own ? formatDerivedValue(formatter, headline.field, headline.own.median) : { text: '–' }}
+						value={
+							headline.own
+								? formatDerivedValue(formatter, headline.field, headline.own.median)
+								: { text: '–' }
+						}
 					/>
 					<Figure
 						isLarge
 						className="max-w-full"
 						label="Community median"
-						value={formatDerivedValue(formatter, headline.field, headline.community.median)}
+						value={formatDerivedValue(
+							formatter,
+							headline.field,
+							headline.community.median,
+						)}
 					/>
 				</View>
 			)}
 			{comparisons.map((comparison) => (
-				<ComparisonRow key={comparison.field.id} comparison={comparison} palette={palette} />
+				<ComparisonRow
+					key={comparison.field.id}
+					comparison={comparison}
+					palette={palette}
+				/>
 			))}
 			<View className="gap-2 border-t border-separator pt-3">
 				<ComparisonLegend palette={palette} />

@@ -31,7 +31,10 @@ function QuartileBand({ statistics, ownMedian, palette }: QuartileBandProps): Re
 			/>
 			<View
 				className="absolute -ml-px h-6 w-0.5 rounded-full"
-				style={{ left: `${getPercentage(statistics.median)}%`, backgroundColor: palette.medium }}
+				style={{
+					left: `${getPercentage(statistics.median)}%`,
+					backgroundColor: palette.medium,
+				}}
 			/>
 			{ownMedian !== undefined && (
 				<View
@@ -51,8 +54,11 @@ interface ComparisonRowProps {
 export function ComparisonRow({ comparison, palette }: ComparisonRowProps): ReactNode {
 	const { field, own, community } = comparison;
 	const formatter = useFormatter();
-	const formatQuantity = (value: number): string => joinValueAndUnit(formatDerivedValue(formatter, field, value));
-	const ownCountText = own ? `${formatter.formatNumber(own.entryCount)} of yours` : 'None of yours';
+	const formatQuantity = (value: number): string =>
+		joinValueAndUnit(formatDerivedValue(formatter, field, value));
+	const ownCountText = own
+		? `${formatter.formatNumber(own.entryCount)} of yours`
+		: 'None of yours';
 
 	return (
 		<View accessible className="gap-0.5">
@@ -69,7 +75,11 @@ export function ComparisonRow({ comparison, palette }: ComparisonRowProps): Reac
 			</View>
 			{community && (
 				<>
-					<QuartileBand statistics={community} ownMedian={own?.median} palette={palette} />
+					<QuartileBand
+						statistics={community}
+						ownMedian={own?.median}
+						palette={palette}
+					/>
 					<View className="flex-row flex-wrap justify-between gap-x-3">
 						<Text variant="caption" tone="muted" className="shrink">
 							{`${formatQuantity(community.lowerQuartile)} to ${formatQuantity(community.upperQuartile)}`}

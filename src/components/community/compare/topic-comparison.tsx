@@ -27,13 +27,22 @@ interface TopicComparisonProps {
 	readonly onShowAllTime: () => void;
 }
 
-export function TopicComparison({ joinedTopic, windowDays, onShowAllTime }: TopicComparisonProps): ReactNode {
+export function TopicComparison({
+	joinedTopic,
+	windowDays,
+	onShowAllTime,
+}: TopicComparisonProps): ReactNode {
 	const { communityTopic, localTopic, fieldPairs } = joinedTopic;
 	const { communities } = useServices();
 	const currentTime = useCurrentTime();
 	const startTime = windowDays && startOfDay(subDays(currentTime, windowDays - 1)).getTime();
 	const status = useConnectionStatus(communityTopic.communityId);
-	const { data: statistics, error, isFetching, refetch } = useStatisticsQuery(communityTopic, startTime);
+	const {
+		data: statistics,
+		error,
+		isFetching,
+		refetch,
+	} = useStatisticsQuery(communityTopic, startTime);
 	const entryList = useJournal((state) => getTopicEntryList(state, localTopic?.id ?? ''));
 
 	function retryQuery(): void {
@@ -42,7 +51,8 @@ export function TopicComparison({ joinedTopic, windowDays, onShowAllTime }: Topi
 	}
 
 	if (!statistics) {
-		if (isFetching || status.state === 'connecting') return <LoadingMessage label="Loading the community’s figures…" />;
+		if (isFetching || status.state === 'connecting')
+			return <LoadingMessage label="Loading the community’s figures…" />;
 		return (
 			<StateMessage
 				icon={CloudOff}
@@ -57,7 +67,13 @@ export function TopicComparison({ joinedTopic, windowDays, onShowAllTime }: Topi
 	const ownEntries = entryList.getSince(startTime ?? -Infinity);
 	const comparisons = compareFields(communityTopic.snapshot, statistics, fieldPairs, ownEntries);
 	if (comparisons.length === 0) {
-		return <StateMessage icon={Scale} title="No numbers to compare" description="This topic has no number or duration field." />;
+		return (
+			<StateMessage
+				icon={Scale}
+				title="No numbers to compare"
+				description="This topic has no number or duration field."
+			/>
+		);
 	}
 	if (!comparisons.some(({ community }) => community)) {
 		return (
@@ -66,13 +82,19 @@ export function TopicComparison({ joinedTopic, windowDays, onShowAllTime }: Topi
 				title="Too few posts to compare"
 				description={`A comparison needs ${MIN_POST_COUNT} posts from at least ${MIN_MEMBER_COUNT} members in this period.`}
 			>
-				{windowDays !== undefined && <Button variant="secondary" label="Show all time" onPress={onShowAllTime} />}
+				{windowDays !== undefined && (
+					<Button variant="secondary" label="Show all time" onPress={onShowAllTime} />
+				)}
 			</StateMessage>
 		);
 	}
 	return (
 		<>
-			<ComparisonCard color={communityTopic.snapshot.color} comparisons={comparisons} statistics={statistics} />
+			<ComparisonCard
+				color={communityTopic.snapshot.color}
+				comparisons={comparisons}
+				statistics={statistics}
+			/>
 			<Notice icon={Lock}>Compared on this phone. Your values were not sent.</Notice>
 		</>
 	);

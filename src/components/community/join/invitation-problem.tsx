@@ -14,7 +14,8 @@ import { openCommunity } from './open-community';
 const ERROR_MESSAGES: Readonly<Record<InvitationErrorCode, string>> = {
 	malformed: 'That isn’t a Tare invitation. Check that you have the whole link.',
 	expired: 'This invitation has expired. Ask the organiser for a new one.',
-	'insecure-origin': 'This service has no secure connection, so Tare won’t use it. Tell its organiser.',
+	'insecure-origin':
+		'This service has no secure connection, so Tare won’t use it. Tell its organiser.',
 };
 
 interface InvitationProblemProps {

@@ -30,12 +30,20 @@ export function InvitationSheet({ invitation, flow }: InvitationSheetProps): Rea
 						/>
 					</View>
 				) : (
-					<ListRow icon={Unplug} title="Not connected yet" description="These details come from the invitation." />
+					<ListRow
+						icon={Unplug}
+						title="Not connected yet"
+						description="These details come from the invitation."
+					/>
 				)}
 			</CommunityFacts>
 			<CallErrorNotice error={flow.joinError} />
 			<View className="gap-1">
-				<Button label="Use this service" isPending={flow.isJoining} onPress={() => flow.confirmInvitation(invitation)} />
+				<Button
+					label="Use this service"
+					isPending={flow.isJoining}
+					onPress={() => flow.confirmInvitation(invitation)}
+				/>
 				<Button variant="ghost" label="Cancel" onPress={flow.cancelPreview} />
 			</View>
 		</Sheet>

@@ -47,21 +47,36 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 	const footer = isScanning ? (
 		<Button variant="secondary" label="Stop scanning" onPress={() => setIsScanning(false)} />
 	) : (
-		<Button label="Continue" isDisabled={text.trim() === ''} onPress={() => flow.previewInvitation(text)} />
+		<Button
+			label="Continue"
+			isDisabled={text.trim() === ''}
+			onPress={() => flow.previewInvitation(text)}
+		/>
 	);
 	return (
 		<Screen>
 			<TopBar isEditor />
 			<ScrollBody footer={footer}>
-				<PageTitle title="Join" subtitle="Use the invitation from the community’s organiser." />
+				<PageTitle
+					title="Join"
+					subtitle="Use the invitation from the community’s organiser."
+				/>
 				{isScanning ? (
 					<QrScannerView onScan={handleScan} />
 				) : (
 					<View className="gap-4">
 						{flow.reading && <InvitationProblem reading={flow.reading} />}
 						<ListGroup>
-							<ListRow icon={QrCode} title="Scan a QR code" onPress={() => setIsScanning(true)} />
-							<ListRow icon={ClipboardPaste} title="Paste an invitation" onPress={pasteAction.run} />
+							<ListRow
+								icon={QrCode}
+								title="Scan a QR code"
+								onPress={() => setIsScanning(true)}
+							/>
+							<ListRow
+								icon={ClipboardPaste}
+								title="Paste an invitation"
+								onPress={pasteAction.run}
+							/>
 						</ListGroup>
 						<TextField
 							label="Invitation link"
@@ -74,11 +89,16 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 							onChangeText={setText}
 							onSubmitEditing={() => flow.previewInvitation(text)}
 						/>
-						<Notice icon={Unplug}>You’ll see the service’s details first. Tare connects only when you confirm.</Notice>
+						<Notice icon={Unplug}>
+							You’ll see the service’s details first. Tare connects only when you
+							confirm.
+						</Notice>
 					</View>
 				)}
 			</ScrollBody>
-			{flow.reading?.status === 'valid' && <InvitationSheet invitation={flow.reading.invitation} flow={flow} />}
+			{flow.reading?.status === 'valid' && (
+				<InvitationSheet invitation={flow.reading.invitation} flow={flow} />
+			)}
 		</Screen>
 	);
 }

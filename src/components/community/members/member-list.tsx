@@ -30,8 +30,12 @@ export function MemberList({ community }: MemberListProps): ReactNode {
 	const getMemberName = useMemberNameLookup(community.id);
 	const blockedMembers = useJournal((state) => state.blockedMembers);
 	const [searchText, setSearchText] = useState('');
-	const sortedMembers = [...useActiveMembers(community.id)].sort((left, right) => left.displayName.localeCompare(right.displayName));
-	const members = sortedMembers.filter(({ publicKey }) => foldText(getMemberName(publicKey)).includes(foldText(searchText.trim())));
+	const sortedMembers = [...useActiveMembers(community.id)].sort((left, right) =>
+		left.displayName.localeCompare(right.displayName),
+	);
+	const members = sortedMembers.filter(({ publicKey }) =>
+		foldText(getMemberName(publicKey)).includes(foldText(searchText.trim())),
+	);
 
 	function renderMember({ id, publicKey, joinedAt }: CommunityMember): ReactNode {
 		const name = getMemberName(publicKey);
@@ -39,7 +43,11 @@ export function MemberList({ community }: MemberListProps): ReactNode {
 			<ListRow
 				leading={<Avatar name={name} colorKey={publicKey} />}
 				title={name}
-				description={blockedMembers.has(id) ? 'Blocked' : `Joined ${formatter.formatDate(joinedAt, 'monthYear')}`}
+				description={
+					blockedMembers.has(id)
+						? 'Blocked'
+						: `Joined ${formatter.formatDate(joinedAt, 'monthYear')}`
+				}
 				valueText={publicKey === ownKey ? 'You' : undefined}
 				onPress={() => router.push(getMemberHref(id))}
 			/>
@@ -65,7 +73,11 @@ export function MemberList({ community }: MemberListProps): ReactNode {
 					<StateMessage
 						icon={SearchX}
 						title="No members found"
-						description={searchText ? 'Try a different name.' : 'They appear once the community is connected.'}
+						description={
+							searchText
+								? 'Try a different name.'
+								: 'They appear once the community is connected.'
+						}
 					/>
 				)}
 			</GroupedList>

@@ -34,10 +34,18 @@ interface SafetyNumberProps {
 
 function SafetyNumber({ ownKey, memberKey }: SafetyNumberProps): ReactNode {
 	return (
-		<Section title="Safety number" footnote="If their phone shows the same number, only the two of you can read your messages.">
+		<Section
+			title="Safety number"
+			footnote="If their phone shows the same number, only the two of you can read your messages."
+		>
 			<Card className="flex-row flex-wrap gap-y-2 px-2 py-4">
 				{computeSafetyNumber(ownKey, memberKey).map((digits, groupIndex) => (
-					<Text key={groupIndex} variant="label" maxFontSizeMultiplier={1.3} className="w-1/4 text-center tabular-nums">
+					<Text
+						key={groupIndex}
+						variant="label"
+						maxFontSizeMultiplier={1.3}
+						className="w-1/4 text-center tabular-nums"
+					>
 						{digits}
 					</Text>
 				))}
@@ -57,7 +65,9 @@ export function MemberProfile({ member }: MemberProfileProps): ReactNode {
 	const ownKey = useOwnKey();
 	const name = useMemberNameLookup(communityId)(publicKey);
 	const communityName = useCommunity(communityId)?.name ?? '';
-	const topics = useCommunityTopics(communityId).filter(({ recordId }) => topicIds.includes(recordId));
+	const topics = useCommunityTopics(communityId).filter(({ recordId }) =>
+		topicIds.includes(recordId),
+	);
 	const isBlocked = useJournal((state) => state.blockedMembers.has(id));
 	const isOtherMember = ownKey !== undefined && publicKey !== ownKey;
 	const isActive = status === 'active';
@@ -66,7 +76,8 @@ export function MemberProfile({ member }: MemberProfileProps): ReactNode {
 	const blockAction = useAsyncAction(async () => {
 		const isConfirmed = await showDialog({
 			title: `Block ${name}?`,
-			description: 'Their posts, replies and requests are hidden on this phone, and their messages are discarded. They aren’t told, and can still see your posts.',
+			description:
+				'Their posts, replies and requests are hidden on this phone, and their messages are discarded. They aren’t told, and can still see your posts.',
 			confirmLabel: 'Block',
 			isDestructive: true,
 		});
@@ -74,7 +85,11 @@ export function MemberProfile({ member }: MemberProfileProps): ReactNode {
 	}, 'Couldn’t block');
 
 	const footer = isOtherMember && isActive && !isBlocked && (
-		<Button icon={MessageCircle} label="Message" onPress={() => openConversation({ kind: 'member', communityId, publicKey })} />
+		<Button
+			icon={MessageCircle}
+			label="Message"
+			onPress={() => openConversation({ kind: 'member', communityId, publicKey })}
+		/>
 	);
 	return (
 		<Screen>
@@ -89,7 +104,11 @@ export function MemberProfile({ member }: MemberProfileProps): ReactNode {
 					<Section title="Topics">
 						<ListGroup>
 							{topics.map(({ recordId, snapshot }) => (
-								<ListRow key={recordId} leading={<TopicIcon topic={snapshot} />} title={snapshot.name} />
+								<ListRow
+									key={recordId}
+									leading={<TopicIcon topic={snapshot} />}
+									title={snapshot.name}
+								/>
 							))}
 						</ListGroup>
 					</Section>
@@ -101,7 +120,9 @@ export function MemberProfile({ member }: MemberProfileProps): ReactNode {
 							<ListRow
 								icon={Ban}
 								title={isBlocked ? 'Unblock member' : 'Block member'}
-								description={isBlocked ? 'You don’t see their posts or messages.' : undefined}
+								description={
+									isBlocked ? 'You don’t see their posts or messages.' : undefined
+								}
 								isDestructive={!isBlocked}
 								hasChevron={false}
 								onPress={isBlocked ? unblockAction.run : blockAction.run}

@@ -14,7 +14,12 @@ export function OlderPostsFooter({ communityId }: OlderPostsFooterProps): ReactN
 	return (
 		<View className="gap-3 pt-2">
 			<CallErrorNotice error={mutation.error} />
-			<Button variant="secondary" label="Load older posts" isPending={mutation.isPending} onPress={() => mutation.mutate()} />
+			<Button
+				variant="secondary"
+				label="Load older posts"
+				isPending={mutation.isPending}
+				onPress={() => mutation.mutate()}
+			/>
 		</View>
 	);
 }

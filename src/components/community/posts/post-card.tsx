@@ -20,7 +20,10 @@ import { getPhotoUri } from '@/services/entry/photo-service';
 import type { JournalState } from '@/stores/journal-state';
 
 /** An own entry counts only while it is still shared with the community. */
-function findPostEntry(state: JournalState, { entryId, communityId }: CommunityPost): Entry | undefined {
+function findPostEntry(
+	state: JournalState,
+	{ entryId, communityId }: CommunityPost,
+): Entry | undefined {
 	const entry = state.entries.get(entryId);
 	if (entry?.origin !== 'own') return entry;
 	return findGrant(entry.grants, { kind: 'community', communityId }) && entry;
@@ -37,7 +40,14 @@ interface PostCardProps {
 	readonly onRemove: () => void;
 }
 
-export function PostCard({ post, authorName, replyCount, currentTime, onOpenTopic, onRemove }: PostCardProps): ReactNode {
+export function PostCard({
+	post,
+	authorName,
+	replyCount,
+	currentTime,
+	onOpenTopic,
+	onRemove,
+}: PostCardProps): ReactNode {
 	const { payload } = post;
 	const adapters = useAdapters();
 	const formatter = useFormatter();
@@ -58,14 +68,22 @@ export function PostCard({ post, authorName, replyCount, currentTime, onOpenTopi
 		<ReadingCard
 			topic={topic.snapshot}
 			values={payload.values}
-			caption={{ text: isOwn ? 'You' : authorName, timeText: formatPostTime(formatter, payload.measuredAt, currentTime) }}
+			caption={{
+				text: isOwn ? 'You' : authorName,
+				timeText: formatPostTime(formatter, payload.measuredAt, currentTime),
+			}}
 			note={payload.note}
 			photoUri={photoFileName ? getPhotoUri(adapters, photoFileName) : undefined}
 			onPress={handlePress}
 		>
 			{(isOwn || replyCount > 0) && (
 				<View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
-					{isOwn && <DeliveryStatus state="sent" timeText={entry ? undefined : 'This copy remains. Tap to remove it.'} />}
+					{isOwn && (
+						<DeliveryStatus
+							state="sent"
+							timeText={entry ? undefined : 'This copy remains. Tap to remove it.'}
+						/>
+					)}
 					{replyCount > 0 && (
 						<View className="flex-row items-center gap-1">
 							<Icon icon={MessageCircle} size={13} tone="muted" />

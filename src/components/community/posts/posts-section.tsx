@@ -47,7 +47,8 @@ export function PostsSection({ communityId, onShowTopics }: PostsSectionProps): 
 	}
 
 	function renderRow(row: PostListRow): ReactNode {
-		if (row.kind === 'unsent') return <UnsentPostCard item={row.item} currentTime={currentTime} />;
+		if (row.kind === 'unsent')
+			return <UnsentPostCard item={row.item} currentTime={currentTime} />;
 		return (
 			<PostCard
 				post={row.post}
@@ -81,7 +82,9 @@ export function PostsSection({ communityId, onShowTopics }: PostsSectionProps): 
 				renderRow={renderRow}
 				keyExtractor={(row) => row.key}
 				getItemType={(row) => row.kind}
-				ListFooterComponent={isHistoryComplete ? null : <OlderPostsFooter communityId={communityId} />}
+				ListFooterComponent={
+					isHistoryComplete ? null : <OlderPostsFooter communityId={communityId} />
+				}
 				emptyState={emptyState}
 				actionLabel={actionLabel}
 				onAction={startPost}
@@ -90,7 +93,11 @@ export function PostsSection({ communityId, onShowTopics }: PostsSectionProps): 
 				title="New entry"
 				isOpen={isChoosingTopic}
 				onClose={() => setIsChoosingTopic(false)}
-				options={localTopics.map((topic) => ({ value: topic.id, title: topic.name, leading: <TopicIcon topic={topic} /> }))}
+				options={localTopics.map((topic) => ({
+					value: topic.id,
+					title: topic.name,
+					leading: <TopicIcon topic={topic} />,
+				}))}
 				selectedValue={undefined}
 				onSelect={openNewEntry}
 			/>

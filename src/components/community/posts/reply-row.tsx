@@ -50,7 +50,13 @@ export function ReplyRow({ reply, authorName }: ReplyRowProps): ReactNode {
 					<Text variant="small" tone="muted">{` · ${timeText}`}</Text>
 				</Text>
 				<Text selectable>{reply.payload.text}</Text>
-				{item && <UnsentItemControls item={item} noun="reply" onCancel={() => cancelReply(services, id)} />}
+				{item && (
+					<UnsentItemControls
+						item={item}
+						noun="reply"
+						onCancel={() => cancelReply(services, id)}
+					/>
+				)}
 				{isOwnAndSent && <DeliveryStatus state="sent" />}
 			</View>
 			{isOwnAndSent && (

@@ -48,7 +48,11 @@ export function ReplyThread({ communityId, postId, ownEntryId }: ReplyThreadProp
 			{replies.length > 0 && (
 				<ListGroup>
 					{replies.map((reply) => (
-						<ReplyRow key={reply.id} reply={reply} authorName={getMemberName(reply.authorKey)} />
+						<ReplyRow
+							key={reply.id}
+							reply={reply}
+							authorName={getMemberName(reply.authorKey)}
+						/>
 					))}
 				</ListGroup>
 			)}
@@ -58,7 +62,9 @@ export function ReplyThread({ communityId, postId, ownEntryId }: ReplyThreadProp
 				</Text>
 			)}
 			{state === 'unreachable' ? (
-				<Notice icon={CloudOff}>This community is unreachable, so some replies may be missing.</Notice>
+				<Notice icon={CloudOff}>
+					This community is unreachable, so some replies may be missing.
+				</Notice>
 			) : (
 				<CallErrorNotice error={query.error} />
 			)}
@@ -70,7 +76,9 @@ export function ReplyThread({ communityId, postId, ownEntryId }: ReplyThreadProp
 					label="Remove post"
 					accessibilityLabel={`Remove post from ${community.name}`}
 					isPending={isPending}
-					onPress={() => confirmWithdrawal({ kind: 'post', recordId: postId, entryId: ownEntryId })}
+					onPress={() =>
+						confirmWithdrawal({ kind: 'post', recordId: postId, entryId: ownEntryId })
+					}
 				/>
 			)}
 		</Section>

@@ -23,9 +23,16 @@ export function UnsentPostCard({ item, currentTime }: UnsentPostCardProps): Reac
 
 	return (
 		<View className="gap-1">
-			<EntryCard entry={entry} timeText={formatPostTime(formatter, entry.measuredAt, currentTime)} />
+			<EntryCard
+				entry={entry}
+				timeText={formatPostTime(formatter, entry.measuredAt, currentTime)}
+			/>
 			<View className="pl-4">
-				<UnsentItemControls item={item} noun="post" onCancel={() => stopSharingEntry(services, entry.id, item.destination)} />
+				<UnsentItemControls
+					item={item}
+					noun="post"
+					onCancel={() => stopSharingEntry(services, entry.id, item.destination)}
+				/>
 			</View>
 		</View>
 	);

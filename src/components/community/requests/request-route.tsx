@@ -11,6 +11,7 @@ interface RequestRouteProps {
 /** Renders `children` for the route's `requestId` parameter, after the full load. */
 export function RequestRoute({ children }: RequestRouteProps): ReactNode {
 	const details = useDataRequest(useLocalSearchParams<{ requestId?: string }>().requestId);
-	if (!details) return <NotFoundScreen title="Request not found" description="It may have been removed." />;
+	if (!details)
+		return <NotFoundScreen title="Request not found" description="It may have been removed." />;
 	return children(details);
 }

@@ -67,7 +67,10 @@ export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps
 					/>
 				</SeparatedList>
 			</View>
-			<Notice icon={Lock}>Its posts appear in your Feed. Your own entries stay on this phone until you post one.</Notice>
+			<Notice icon={Lock}>
+				Its posts appear in your Feed. Your own entries stay on this phone until you post
+				one.
+			</Notice>
 			<Button label={submitLabel} isPending={joinAction.isPending} onPress={joinAction.run} />
 		</>
 	);

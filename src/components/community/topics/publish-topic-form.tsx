@@ -60,9 +60,16 @@ export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps)
 					))}
 				</SeparatedList>
 			</View>
-			<Notice icon={Lock}>Members see its name and fields, which can’t change later. No entries are shared.</Notice>
+			<Notice icon={Lock}>
+				Members see its name and fields, which can’t change later. No entries are shared.
+			</Notice>
 			<CallErrorNotice error={mutation.error} />
-			<Button label="Add to community" isDisabled={!selectedTopic} isPending={mutation.isPending} onPress={submitTopic} />
+			<Button
+				label="Add to community"
+				isDisabled={!selectedTopic}
+				isPending={mutation.isPending}
+				onPress={submitTopic}
+			/>
 		</>
 	);
 }

@@ -22,13 +22,16 @@ interface TopicMembershipProps {
 export function TopicMembership({ topic, onDone }: TopicMembershipProps): ReactNode {
 	const services = useServices();
 	const showDialog = useDialog();
-	const joinedTopic = useJoinedTopics(topic.communityId).find(({ communityTopic }) => communityTopic.id === topic.id);
+	const joinedTopic = useJoinedTopics(topic.communityId).find(
+		({ communityTopic }) => communityTopic.id === topic.id,
+	);
 
 	const leaveAction = useAsyncAction(async () => {
 		onDone();
 		const isConfirmed = await showDialog({
 			title: 'Leave this topic?',
-			description: 'Its posts leave your Feed. Your own entries stay, and so do the copies you already posted.',
+			description:
+				'Its posts leave your Feed. Your own entries stay, and so do the copies you already posted.',
 			confirmLabel: 'Leave',
 			isDestructive: true,
 		});
@@ -40,7 +43,8 @@ export function TopicMembership({ topic, onDone }: TopicMembershipProps): ReactN
 		router.push(`/topic/${topicId}`);
 	}
 
-	if (!joinedTopic) return <LinkTopicForm topic={topic} submitLabel="Join topic" onDone={onDone} />;
+	if (!joinedTopic)
+		return <LinkTopicForm topic={topic} submitLabel="Join topic" onDone={onDone} />;
 
 	const { localTopic, fieldPairs } = joinedTopic;
 	return (

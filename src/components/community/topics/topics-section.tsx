@@ -46,12 +46,25 @@ function CommunityTopicCard({ topic, onPress }: CommunityTopicCardProps): ReactN
 					<View className="flex-1">
 						<Text variant="label">{topic.snapshot.name}</Text>
 						<Text variant="small" tone="muted">
-							{formatter.formatCount(otherMembers.length + Number(isJoined), 'member', 'members')}
+							{formatter.formatCount(
+								otherMembers.length + Number(isJoined),
+								'member',
+								'members',
+							)}
 						</Text>
 					</View>
-					<View className={cn('min-h-8 flex-row items-center gap-1 rounded-full px-3', isJoined ? 'bg-default' : 'bg-accent')}>
+					<View
+						className={cn(
+							'min-h-8 flex-row items-center gap-1 rounded-full px-3',
+							isJoined ? 'bg-default' : 'bg-accent',
+						)}
+					>
 						{isJoined && <Icon icon={Check} size={14} />}
-						<Text variant="smallLabel" tone={isJoined ? 'foreground' : 'inverse'} maxFontSizeMultiplier={1.3}>
+						<Text
+							variant="smallLabel"
+							tone={isJoined ? 'foreground' : 'inverse'}
+							maxFontSizeMultiplier={1.3}
+						>
 							{isJoined ? 'Joined' : 'Join'}
 						</Text>
 					</View>
@@ -78,10 +91,16 @@ export function TopicsSection({ communityId }: TopicsSectionProps): ReactNode {
 			<SectionList
 				communityId={communityId}
 				rows={topics}
-				renderRow={(topic) => <CommunityTopicCard topic={topic} onPress={() => openTopic(topic.id)} />}
+				renderRow={(topic) => (
+					<CommunityTopicCard topic={topic} onPress={() => openTopic(topic.id)} />
+				)}
 				keyExtractor={(topic) => topic.id}
 				emptyState={
-					<StateMessage icon={Layers} title="No topics yet" description="Add one of yours, so that members measure the same things.">
+					<StateMessage
+						icon={Layers}
+						title="No topics yet"
+						description="Add one of yours, so that members measure the same things."
+					>
 						<Button label="Add a topic" onPress={() => setIsAdding(true)} />
 					</StateMessage>
 				}

@@ -20,7 +20,12 @@ export function useTopicSheet(): TopicSheetControl {
 	return {
 		openTopic: (id) => setSelection({ topicId: id, isOpen: true }),
 		topicSheet: topic && (
-			<Sheet title={topic.snapshot.name} description={describeFields(topic.snapshot)} isOpen={isOpen} onClose={closeSheet}>
+			<Sheet
+				title={topic.snapshot.name}
+				description={describeFields(topic.snapshot)}
+				isOpen={isOpen}
+				onClose={closeSheet}
+			>
 				<TopicMembership key={topic.id} topic={topic} onDone={closeSheet} />
 			</Sheet>
 		),

@@ -1,0 +1,109 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { GroupedList } from '@/components/community/grouped-list';
+import { navigateBack } from '@/components/layout/navigate-back';
+import { PageTitle } from '@/components/layout/page-title';
+import { TopBar } from '@/components/layout/top-bar';
+import { Button } from '@/components/ui/button';
+import { ChoiceRow } from '@/components/ui/list-row';
+import { Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import type { FieldPair } from '@/domain/community/field-mapping';
+import type { Entry } from '@/domain/entry';
+import { formatValueText } from '@/domain/format/value-format';
+import type { RequestDetails } from '@/hooks/community/use-data-requests';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { AnswerPreview } from './answer-preview';
+import { formatReadingTime } from './request-text';
+
+interface AnswerPickerProps {
+	readonly details: RequestDetails;
+	readonly fieldPair: FieldPair;
+	/** The entries that match the request. */
+	readonly entries: readonly Entry[];
+}
+
+export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps): ReactNode {
+	const { localField } = fieldPair;
+	const formatter = useFormatter();
+	const currentTime = useCurrentTime();
+	const [pickedIds, setPickedIds] = useState<ReadonlySet<string>>(new Set());
+	const [isPreviewing, setIsPreviewing] = useState(false);
+	const markSaved = useDiscardGuard({
+		hasUnsavedChanges: pickedIds.size > 0,
+		title: 'Discard this answer?',
+	});
+	const pickedEntries = entries.filter(({ id }) => pickedIds.has(id));
+	const areAllPicked = pickedEntries.length === entries.length;
+
+	function toggleEntry(entryId: string): void {
+		const nextIds = new Set(pickedIds);
+		if (!nextIds.delete(entryId)) nextIds.add(entryId);
+		setPickedIds(nextIds);
+	}
+
+	function closeAfterSending(): void {
+		markSaved();
+		navigateBack();
+	}
+
+	function renderEntry({ id, values, measuredAt, visibility }: Entry): ReactNode {
+		return (
+			<ChoiceRow
+				role="checkbox"
+				title={formatValueText(formatter, localField, values[localField.id] ?? '')}
+				description={`${formatReadingTime(formatter, measuredAt, currentTime)} · ${visibility === 'private' ? 'Only me' : 'Public'}`}
+				isSelected={pickedIds.has(id)}
+				onPress={() => toggleEntry(id)}
+			/>
+		);
+	}
+
+	if (isPreviewing) {
+		return (
+			<AnswerPreview
+				details={details}
+				fieldPair={fieldPair}
+				entries={pickedEntries}
+				onBack={() => setIsPreviewing(false)}
+				onSent={closeAfterSending}
+			/>
+		);
+	}
+	return (
+		<>
+			<TopBar isEditor />
+			<GroupedList
+				rows={entries}
+				renderRow={renderEntry}
+				footer={
+					<Button
+						label="Preview"
+						isDisabled={pickedEntries.length === 0}
+						onPress={() => setIsPreviewing(true)}
+					/>
+				}
+			>
+				<PageTitle
+					title="Pick entries"
+					subtitle={`${localField.name}, for ${details.authorName}`}
+				/>
+				<View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
+					<Text variant="smallLabel" aria-live="polite">
+						{`${formatter.formatNumber(pickedEntries.length)} of ${formatter.formatNumber(entries.length)} picked`}
+					</Text>
+					<Pill
+						label={areAllPicked ? 'Clear' : 'Select all'}
+						onPress={() =>
+							setPickedIds(new Set(areAllPicked ? [] : entries.map(({ id }) => id)))
+						}
+					/>
+				</View>
+			</GroupedList>
+		</>
+	);
+}

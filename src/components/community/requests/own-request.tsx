@@ -1,0 +1,106 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useState } from 'react';
+
+import { GroupedList } from '@/components/community/grouped-list';
+import { UnsentItemControls } from '@/components/community/unsent-item-controls';
+import { useConfirmWithdrawal } from '@/components/community/use-confirm-withdrawal';
+import { navigateBack } from '@/components/layout/navigate-back';
+import { Screen } from '@/components/layout/screen';
+import { Section } from '@/components/layout/section';
+import { TopBar } from '@/components/layout/top-bar';
+import { IconButton } from '@/components/ui/icon-button';
+import { Pill, PillRow } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import { useOutboxItem } from '@/hooks/community/use-community';
+import type { RequestDetails } from '@/hooks/community/use-data-requests';
+import { useMemberNameLookup } from '@/hooks/community/use-member-details';
+import { useServices } from '@/hooks/use-app';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { cancelRequest } from '@/services/community/request-service';
+
+import { AnswerPointRow } from './answer-point-row';
+import { RequestSummary } from './request-summary';
+
+interface OwnRequestProps {
+	readonly details: RequestDetails;
+}
+
+/** One of the user's requests, with its answers as a chart and a table. */
+export function OwnRequest({ details }: OwnRequestProps): ReactNode {
+	const { request, field, answers } = details;
+	const services = useServices();
+	const currentTime = useCurrentTime();
+	const item = useOutboxItem(request.id);
+	const getMemberName = useMemberNameLookup(request.communityId);
+	const { confirmWithdrawal, isPending } = useConfirmWithdrawal(request.communityId);
+	const [selectedKey, setSelectedKey] = useState<string>();
+	const rows = answers
+		.filter(({ senderKey }) => selectedKey === undefined || senderKey === selectedKey)
+		.flatMap(({ senderKey, points }) =>
+			points.map((point, index) => ({ ...point, senderKey, id: `${senderKey}:${index}` })),
+		)
+		.sort((left, right) => right.measuredAt - left.measuredAt);
+
+	async function cancelAndClose(): Promise<void> {
+		await cancelRequest(services, request.id);
+		navigateBack();
+	}
+
+	const removeButton = (
+		<IconButton
+			icon={Trash2}
+			accessibilityLabel="Remove request"
+			isDisabled={isPending}
+			onPress={() =>
+				confirmWithdrawal({ kind: 'request', recordId: request.recordId }, navigateBack)
+			}
+		/>
+	);
+	return (
+		<Screen>
+			<TopBar trailing={!item && removeButton} />
+			<GroupedList
+				rows={rows}
+				renderRow={(row) => (
+					<AnswerPointRow
+						field={field}
+						point={row}
+						senderName={getMemberName(row.senderKey)}
+						currentTime={currentTime}
+					/>
+				)}
+			>
+				<RequestSummary details={details} />
+				{item ? (
+					<UnsentItemControls item={item} noun="request" onCancel={cancelAndClose} />
+				) : (
+					<Section title="Answers">
+						{answers.length === 0 && (
+							<Text variant="small" tone="muted" className="px-1">
+								{details.state === 'open'
+									? 'No answers yet. Only you will see them.'
+									: 'No one answered.'}
+							</Text>
+						)}
+						{answers.length > 1 && (
+							<PillRow>
+								{[undefined, ...answers.map(({ senderKey }) => senderKey)].map(
+									(senderKey) => (
+										<Pill
+											key={String(senderKey)}
+											label={
+												senderKey ? getMemberName(senderKey) : 'Everyone'
+											}
+											isSelected={senderKey === selectedKey}
+											onPress={() => setSelectedKey(senderKey)}
+										/>
+									),
+								)}
+							</PillRow>
+						)}
+					</Section>
+				)}
+			</GroupedList>
+		</Screen>
+	);
+}

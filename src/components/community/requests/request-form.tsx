@@ -1,0 +1,154 @@
+import { formatISO } from 'date-fns/formatISO';
+import { subDays } from 'date-fns/subDays';
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Layers from 'lucide-react-native/icons/layers';
+import { type ReactNode, useState } from 'react';
+
+import { describeLengthError } from '@/components/community/community-messages';
+import { PageTitle } from '@/components/layout/page-title';
+import { Screen } from '@/components/layout/screen';
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { TopBar } from '@/components/layout/top-bar';
+import { Button } from '@/components/ui/button';
+import { ListGroup } from '@/components/ui/list-group';
+import { Notice } from '@/components/ui/notice';
+import { StateMessage } from '@/components/ui/state-message';
+import { TextField } from '@/components/ui/text-field';
+import { getVisibleFields } from '@/domain/columns';
+import type { Community } from '@/domain/community/community';
+import { getCommunityHref, getRequestHref } from '@/hooks/community/community-hrefs';
+import { useCommunityTopics } from '@/hooks/community/use-joined-topics';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
+import { createRequest, type RequestInput } from '@/services/community/request-service';
+
+import { DateRow, SelectRow } from './request-form-rows';
+
+const DEFAULT_RANGE_DAY_COUNT = 30;
+
+function createInitialInput(currentTime: number): Required<RequestInput> {
+	return {
+		topicId: '',
+		fieldId: '',
+		from: formatISO(subDays(currentTime, DEFAULT_RANGE_DAY_COUNT), { representation: 'date' }),
+		to: formatISO(currentTime, { representation: 'date' }),
+		note: '',
+	};
+}
+
+interface RequestFormProps {
+	readonly community: Community;
+}
+
+export function RequestForm({ community }: RequestFormProps): ReactNode {
+	const services = useServices();
+	const topics = useCommunityTopics(community.id);
+	const [initialInput] = useState(() => createInitialInput(services.adapters.clock.getTime()));
+	const [input, setInput] = useState(initialInput);
+	const markSaved = useDiscardGuard({
+		hasUnsavedChanges: input !== initialInput,
+		title: 'Discard this request?',
+	});
+	const noteError = describeLengthError(useFormatter(), input.note);
+	const isRangeReversed = input.from > input.to;
+
+	const topic = topics.find(({ recordId }) => recordId === input.topicId) ?? topics[0];
+	const fields = topic ? getVisibleFields(topic.snapshot) : [];
+	const field = fields.find(({ id }) => id === input.fieldId) ?? fields[0];
+
+	const sendAction = useAsyncAction(async (topicId: string, fieldId: string) => {
+		const requestId = await createRequest(services, community.id, {
+			...input,
+			topicId,
+			fieldId,
+		});
+		services.adapters.haptics.playEffect('success');
+		markSaved();
+		router.replace(getRequestHref(requestId));
+	}, 'Couldn’t save your request');
+
+	if (!topic || !field) {
+		return (
+			<Screen>
+				<TopBar isEditor />
+				<ScrollBody>
+					<StateMessage
+						icon={Layers}
+						title="No topics to ask about"
+						description="A request names one of the community’s topics."
+					>
+						<Button
+							label="Add a topic"
+							onPress={() =>
+								router.dismissTo(getCommunityHref(community.id, 'topics'))
+							}
+						/>
+					</StateMessage>
+				</ScrollBody>
+			</Screen>
+		);
+	}
+	return (
+		<Screen>
+			<TopBar isEditor />
+			<ScrollBody
+				footer={
+					<Button
+						label="Send request"
+						isDisabled={isRangeReversed || noteError !== undefined}
+						isPending={sendAction.isPending}
+						onPress={() => sendAction.run(topic.recordId, field.id)}
+					/>
+				}
+			>
+				<PageTitle
+					title="Ask for data"
+					subtitle="Every member sees the request for 14 days. Only you see the answers."
+				/>
+				<ListGroup>
+					<SelectRow
+						title="Topic"
+						options={topics.map(({ recordId, snapshot }) => ({
+							value: recordId,
+							title: snapshot.name,
+						}))}
+						selectedValue={topic.recordId}
+						onSelect={(topicId) => setInput({ ...input, topicId })}
+					/>
+					<SelectRow
+						title="Field"
+						options={fields.map(({ id, name }) => ({ value: id, title: name }))}
+						selectedValue={field.id}
+						onSelect={(fieldId) => setInput({ ...input, fieldId })}
+					/>
+					<DateRow
+						title="From"
+						date={input.from}
+						onChange={(from) => setInput({ ...input, from })}
+					/>
+					<DateRow
+						title="To"
+						date={input.to}
+						onChange={(to) => setInput({ ...input, to })}
+					/>
+				</ListGroup>
+				{isRangeReversed && (
+					<Notice icon={CircleAlert} isError>
+						The first day can’t be after the last.
+					</Notice>
+				)}
+				<TextField
+					label="Note"
+					placeholder="What is it for? (optional)"
+					multiline
+					errorMessage={noteError}
+					value={input.note}
+					onChangeText={(note) => setInput({ ...input, note })}
+				/>
+			</ScrollBody>
+		</Screen>
+	);
+}

@@ -1,0 +1,52 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import type { ReactNode } from 'react';
+
+import { TopicBadge } from '@/components/community/topic-badge';
+import { PageTitle } from '@/components/layout/page-title';
+import { Icon } from '@/components/ui/icon';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import type { RequestDetails } from '@/hooks/community/use-data-requests';
+import { useFormatter } from '@/hooks/use-formatter';
+import { View } from 'react-native';
+
+import { describeDateRange, describeRequestState } from './request-text';
+
+interface RequestSummaryProps {
+	readonly details: RequestDetails;
+}
+
+export function RequestSummary({ details }: RequestSummaryProps): ReactNode {
+	const { request, topic, field, authorName, isOwn } = details;
+	const formatter = useFormatter();
+	const stateText = describeRequestState(formatter, details);
+	return (
+		<>
+			<PageTitle
+				title={isOwn ? 'Your request' : 'Data request'}
+				subtitle={isOwn ? stateText : `From ${authorName} · ${stateText}`}
+			/>
+			<ListGroup>
+				<ListRow
+					leading={<TopicBadge topic={topic.snapshot} />}
+					title={field.unit ? `${field.name} (${field.unit})` : field.name}
+					description={topic.snapshot.name}
+				/>
+				<ListRow
+					leading={
+						<View className="size-10 items-center justify-center rounded-full bg-default">
+							<Icon icon={CalendarRange} tone="muted" />
+						</View>
+					}
+					title={describeDateRange(formatter, request)}
+				/>
+				{request.payload.note !== undefined && (
+					<Text variant="note" className="py-4">
+						{request.payload.note}
+					</Text>
+				)}
+			</ListGroup>
+		</>
+	);
+}
