@@ -23,7 +23,7 @@ describe('readInvitation', () => {
 		['valid', {}],
 		['expired', { expiresAt: 0 }],
 		['insecure-origin', { origin: 'http://community.test' }],
-	])('reports a %s invitation without a request', async (status, overrides) => {
+	])('reads an invitation as %s without a request', async (status, overrides) => {
 		const { invitation } = await startTestCommunity();
 		const device = await createTestDevice();
 		const listRequests = spyOnRequests();
