@@ -30,15 +30,13 @@ export function useConfirmWithdrawal(communityId: string): Withdrawal {
 			isDestructive: true,
 		});
 		if (!isConfirmed) return;
-		await mutation
-			.mutateAsync(record)
-			.then(onWithdrawn, (error: unknown) =>
-				showBanner({
-					title: `Couldn’t remove the ${record.kind}`,
-					description: describeCallError(error),
-					isWarning: true,
-				}),
-			);
+		await mutation.mutateAsync(record).then(onWithdrawn, (error: unknown) =>
+			showBanner({
+				title: `Couldn’t remove the ${record.kind}`,
+				description: describeCallError(error),
+				isWarning: true,
+			}),
+		);
 	}
 
 	return {

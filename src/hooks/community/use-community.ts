@@ -1,3 +1,5 @@
+import { useStore } from 'zustand';
+
 import {
 	type Community,
 	type ConnectionStatus,
@@ -5,7 +7,6 @@ import {
 } from '@/domain/community/community';
 import type { CommunityMember } from '@/domain/community/member';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
-import { useStore } from 'zustand';
 import { useServices } from '@/hooks/use-app';
 import { useJournal } from '@/hooks/use-journal';
 

@@ -1,7 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';

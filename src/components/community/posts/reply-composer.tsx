@@ -2,6 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { describeLengthError } from '@/components/community/community-messages';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import type { Community } from '@/domain/community/community';
@@ -9,7 +10,6 @@ import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
-import { describeLengthError } from '@/components/community/community-messages';
 import { createReply } from '@/services/community/post-service';
 
 interface ReplyComposerProps {

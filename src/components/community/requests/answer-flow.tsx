@@ -3,6 +3,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
+import { useTopicSheet } from '@/components/community/topics/use-topic-sheet';
 import { navigateBack } from '@/components/layout/navigate-back';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
@@ -10,7 +11,6 @@ import { TopBar } from '@/components/layout/top-bar';
 import { Button } from '@/components/ui/button';
 import { StateMessage } from '@/components/ui/state-message';
 import { findMatchingEntries } from '@/domain/community/data-request';
-import { useTopicSheet } from '@/components/community/topics/use-topic-sheet';
 import type { RequestDetails } from '@/hooks/community/use-data-requests';
 import { useJoinedTopics } from '@/hooks/community/use-joined-topics';
 import { useJournal } from '@/hooks/use-journal';

@@ -18,6 +18,7 @@ import { useServices } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { cancelRequest } from '@/services/community/request-service';
 
+import { AnswerChart } from './answer-chart';
 import { AnswerPointRow } from './answer-point-row';
 import { RequestSummary } from './request-summary';
 
@@ -98,6 +99,7 @@ export function OwnRequest({ details }: OwnRequestProps): ReactNode {
 								)}
 							</PillRow>
 						)}
+						<AnswerChart subject={details} answerPoints={rows} />
 					</Section>
 				)}
 			</GroupedList>

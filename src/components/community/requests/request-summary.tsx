@@ -1,5 +1,6 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { TopicBadge } from '@/components/community/topic-badge';
 import { PageTitle } from '@/components/layout/page-title';
@@ -9,7 +10,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { RequestDetails } from '@/hooks/community/use-data-requests';
 import { useFormatter } from '@/hooks/use-formatter';
-import { View } from 'react-native';
 
 import { describeDateRange, describeRequestState } from './request-text';
 
