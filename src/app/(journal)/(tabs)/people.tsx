@@ -1,0 +1,52 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { CommunityList } from '@/components/community/community-list';
+import { NewEntryButton } from '@/components/entry/new-entry-button';
+import { PageTitle } from '@/components/layout/page-title';
+import { Screen } from '@/components/layout/screen';
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { ConversationList } from '@/components/messages/conversation-list';
+import { NearbySection } from '@/components/nearby/nearby-section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useJournal } from '@/hooks/use-journal';
+import { getUnreadCount } from '@/stores/selectors';
+
+const sectionSchema = z.enum(['nearby', 'messages', 'communities']).catch('nearby');
+
+export default function PeopleScreen(): ReactNode {
+	const section = sectionSchema.parse(useLocalSearchParams().section);
+	const unreadCount = useJournal(getUnreadCount);
+	return (
+		<Screen>
+			<ScrollBody>
+				<View className="gap-1 pt-4">
+					<PageTitle title="People" />
+					<SegmentedControl
+						accessibilityLabel="Section"
+						segments={[
+							{ value: 'nearby', label: 'Nearby' },
+							{
+								value: 'messages',
+								label: unreadCount > 0 ? `Messages (${unreadCount})` : 'Messages',
+							},
+							{ value: 'communities', label: 'Communities' },
+						]}
+						selectedValue={section}
+						onSelect={(selectedSection) =>
+							router.setParams({ section: selectedSection })
+						}
+					/>
+				</View>
+				<View className="grow gap-4 pb-16">
+					{section === 'nearby' && <NearbySection />}
+					{section === 'messages' && <ConversationList />}
+					{section === 'communities' && <CommunityList />}
+				</View>
+			</ScrollBody>
+			<NewEntryButton />
+		</Screen>
+	);
+}

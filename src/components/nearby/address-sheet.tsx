@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from 'react';
+
+import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
+import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+
+import { AddressForm, AddressScanner } from './address-entry';
+import { OwnAddress } from './own-address';
+
+type AddressMode = 'show' | 'scan' | 'type';
+
+const MODE_SEGMENTS: readonly Segment<AddressMode>[] = [
+	{ value: 'show', label: 'Show' },
+	{ value: 'scan', label: 'Scan' },
+	{ value: 'type', label: 'Type' },
+];
+
+function AddressSheetContent(): ReactNode {
+	const [mode, setMode] = useState<AddressMode>('show');
+	return (
+		<>
+			<SegmentedControl
+				accessibilityLabel="How to connect"
+				segments={MODE_SEGMENTS}
+				selectedValue={mode}
+				onSelect={setMode}
+			/>
+			{mode === 'show' && <OwnAddress />}
+			{mode === 'scan' && <AddressScanner />}
+			{mode === 'type' && <AddressForm />}
+		</>
+	);
+}
+
+/** Connects two phones on a network that blocks discovery. */
+export function AddressSheet(sheetProps: SheetControlProps): ReactNode {
+	return (
+		<Sheet
+			{...sheetProps}
+			title="Connect directly"
+			description="Show the address on one phone, then scan or type it on the other."
+		>
+			<AddressSheetContent />
+		</Sheet>
+	);
+}

@@ -1,0 +1,57 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { ReactNode } from 'react';
+
+import { Section } from '@/components/layout/section';
+import { Avatar } from '@/components/messages/avatar';
+import { Button } from '@/components/ui/button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { formatAddress } from '@/domain/nearby-address';
+import { useUnpairedPhones } from '@/hooks/nearby/use-nearby';
+import { useServices } from '@/hooks/use-app';
+import { useJournal } from '@/hooks/use-journal';
+import { getIdentity } from '@/stores/selectors';
+
+import { SearchStatus } from './search-status';
+
+export interface DiscoveredListProps {
+	readonly onConnectByAddress: () => void;
+}
+
+export function DiscoveredList({ onConnectByAddress }: DiscoveredListProps): ReactNode {
+	const { nearby } = useServices();
+	const phones = useUnpairedPhones();
+	const ownName = useJournal((state) => getIdentity(state).displayName);
+
+	return (
+		<Section
+			title="On this Wi-Fi"
+			footnote={`Other phones see you as “${ownName}” only while this screen is open.`}
+		>
+			<ListGroup>
+				{phones.length === 0 && <SearchStatus />}
+				{phones.map((phone) => (
+					<ListRow
+						key={formatAddress(phone.address)}
+						title={phone.displayName}
+						description="Not paired"
+						leading={<Avatar name={phone.displayName} colorKey={phone.displayName} />}
+						trailing={
+							<Button
+								isCompact
+								label="Pair"
+								accessibilityLabel={`Pair with ${phone.displayName}`}
+								onPress={() => nearby.startPairing(phone)}
+							/>
+						}
+					/>
+				))}
+				<ListRow
+					icon={QrCode}
+					title="Can’t see the other phone?"
+					onPress={onConnectByAddress}
+				/>
+			</ListGroup>
+		</Section>
+	);
+}

@@ -1,0 +1,79 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Radio from 'lucide-react-native/icons/radio';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { StateMessage } from '@/components/ui/state-message';
+import { useNearby } from '@/hooks/nearby/use-nearby';
+import { useServices } from '@/hooks/use-app';
+
+import { DiscoveredList, type DiscoveredListProps } from './discovered-list';
+import { SUSPENSION_TEXT } from './pairing-text';
+
+interface NearbyOffMessageProps {
+	readonly onTurnOn: () => void;
+}
+
+export function NearbyOffMessage({ onTurnOn }: NearbyOffMessageProps): ReactNode {
+	return (
+		<StateMessage
+			icon={Radio}
+			title="Nearby is off"
+			description="Send entries and messages straight to a phone on the same Wi-Fi, encrypted and with no server."
+		>
+			<Button label="Turn on Nearby" onPress={onTurnOn} />
+		</StateMessage>
+	);
+}
+
+/** Shows the phones on this Wi-Fi, or what prevents pairing with them. */
+export function NetworkStatus(listProps: DiscoveredListProps): ReactNode {
+	const { nearby, adapters } = useServices();
+	const status = useNearby((state) => state.status);
+	const isDenied = useNearby((state) => state.discoveryErrorCode === 'permission-denied');
+	const isPairingSuspended = useNearby((state) => state.isPairingSuspended);
+
+	if (status === 'no-wifi') {
+		return (
+			<StateMessage
+				icon={WifiOff}
+				title="No Wi-Fi"
+				description="Join the same Wi-Fi as the other phone. It doesn’t need internet."
+			/>
+		);
+	}
+	if (status === 'failed') {
+		return (
+			<StateMessage
+				icon={CircleAlert}
+				title="Nearby couldn’t start"
+				description="Turn Wi-Fi off and on, then try again. Anything waiting to send is kept."
+			>
+				<Button label="Try again" onPress={nearby.restartSearch} />
+			</StateMessage>
+		);
+	}
+	if (isDenied) {
+		return (
+			<StateMessage
+				icon={ShieldOff}
+				title="Local network access is off"
+				description="Turn on Local Network for Tare in Settings to reach phones on this Wi-Fi."
+			>
+				<Button label="Open Settings" onPress={() => void adapters.system.openSettings()} />
+				<Button variant="secondary" label="Try again" onPress={nearby.restartSearch} />
+			</StateMessage>
+		);
+	}
+	if (isPairingSuspended) {
+		return (
+			<StateMessage icon={ShieldAlert} {...SUSPENSION_TEXT}>
+				<Button label="Allow pairing again" onPress={nearby.resumePairing} />
+			</StateMessage>
+		);
+	}
+	return <DiscoveredList {...listProps} />;
+}

@@ -1,0 +1,35 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { QrCodeImage } from '@/components/qr/qr-code-image';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { formatAddress } from '@/domain/nearby-address';
+import { useNearby } from '@/hooks/nearby/use-nearby';
+
+export function OwnAddress(): ReactNode {
+	const ownAddress = useNearby((state) => state.ownAddress);
+	if (!ownAddress) {
+		return (
+			<Notice icon={Info}>
+				This phone has no address on this Wi-Fi. Scan or type the other phone’s instead.
+			</Notice>
+		);
+	}
+
+	const addressText = formatAddress(ownAddress);
+	return (
+		<View className="items-center gap-3">
+			<QrCodeImage text={addressText} accessibilityLabel="QR code of this phone’s address" />
+			<View className="items-center">
+				<Text variant="sectionTitle" tone="muted">
+					This phone’s address
+				</Text>
+				<Text selectable variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+					{addressText}
+				</Text>
+			</View>
+		</View>
+	);
+}

@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/messages/avatar';
+import { openConversation } from '@/components/messages/open-conversation';
+import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { LoadingMessage } from '@/components/ui/state-message';
+import { Text } from '@/components/ui/text';
+import type { Peer } from '@/domain/peer';
+import { useNearby } from '@/hooks/nearby/use-nearby';
+import { useServices } from '@/hooks/use-app';
+import type { PairingTarget } from '@/services/nearby/nearby-state';
+
+const DIGIT_GROUP_LENGTH = 3;
+
+export function ConnectingStep(): ReactNode {
+	const { nearby } = useServices();
+	return (
+		<>
+			<LoadingMessage label="Waiting for an answer" />
+			<Button variant="ghost" label="Cancel" onPress={nearby.dismissPairing} />
+		</>
+	);
+}
+
+interface CodeStepProps {
+	readonly code: string;
+	readonly isConfirmed: boolean;
+}
+
+export function CodeStep({ code, isConfirmed }: CodeStepProps): ReactNode {
+	const { nearby } = useServices();
+	return (
+		<>
+			<Text
+				role="heading"
+				aria-label={`Code ${code.split('').join(' ')}`}
+				variant="pageTitle"
+				numberOfLines={1}
+				adjustsFontSizeToFit
+				className="my-2 text-center text-6xl leading-21 tracking-[4px]"
+			>
+				{`${code.slice(0, DIGIT_GROUP_LENGTH)} ${code.slice(DIGIT_GROUP_LENGTH)}`}
+			</Text>
+			<View className="gap-2">
+				<Button
+					label={isConfirmed ? 'Waiting for them to confirm' : 'They match'}
+					variant={isConfirmed ? 'secondary' : 'primary'}
+					isPending={isConfirmed}
+					onPress={nearby.confirmCode}
+				/>
+				{isConfirmed ? (
+					<Button variant="ghost" label="Cancel" onPress={nearby.dismissPairing} />
+				) : (
+					<Button
+						variant="ghost"
+						label="They’re different"
+						onPress={nearby.reportMismatch}
+					/>
+				)}
+			</View>
+		</>
+	);
+}
+
+interface SuccessStepProps {
+	readonly peer: Peer;
+}
+
+export function SuccessStep({ peer: { id, displayName } }: SuccessStepProps): ReactNode {
+	const { nearby } = useServices();
+
+	function startConversation(): void {
+		nearby.dismissPairing();
+		openConversation({ kind: 'peer', publicKey: id });
+	}
+
+	return (
+		<>
+			<View className="rounded-3xl bg-default px-4 py-1">
+				<ListRow
+					title={displayName}
+					description="Nearby · encrypted"
+					leading={<Avatar name={displayName} colorKey={id} />}
+				/>
+			</View>
+			<View className="gap-2">
+				<Button label="Send a message" onPress={startConversation} />
+				<Button variant="ghost" label="Done" onPress={nearby.dismissPairing} />
+			</View>
+		</>
+	);
+}
+
+interface FailureStepProps {
+	/** Absent if the other phone started the pairing, in which case only it can try again. */
+	readonly target: PairingTarget | undefined;
+}
+
+export function FailureStep({ target }: FailureStepProps): ReactNode {
+	const { nearby } = useServices();
+	const isSuspended = useNearby((state) => state.isPairingSuspended);
+	const canRetry = target !== undefined && !isSuspended;
+	return (
+		<View className="gap-2 pt-2">
+			{canRetry && <Button label="Try again" onPress={() => nearby.startPairing(target)} />}
+			<Button
+				variant={canRetry ? 'ghost' : 'primary'}
+				label={canRetry ? 'Not now' : 'OK'}
+				onPress={nearby.dismissPairing}
+			/>
+		</View>
+	);
+}

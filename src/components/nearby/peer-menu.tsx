@@ -1,0 +1,66 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Send from 'lucide-react-native/icons/send';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { type ReactNode, useState } from 'react';
+
+import { AttachEntrySheet } from '@/components/messages/attach-entry-sheet';
+import { openConversation } from '@/components/messages/open-conversation';
+import { MenuSheet } from '@/components/ui/menu-sheet';
+import type { SheetControlProps } from '@/components/ui/sheet';
+import type { Peer } from '@/domain/peer';
+import type { Person } from '@/domain/sharing/destination';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDialog } from '@/hooks/use-dialog';
+import { unpairPeer } from '@/services/nearby/peer-service';
+
+interface PeerMenuProps extends SheetControlProps {
+	readonly peer: Peer;
+	readonly description: string;
+}
+
+export function PeerMenu({ peer, ...sheetProps }: PeerMenuProps): ReactNode {
+	const services = useServices();
+	const showDialog = useDialog();
+	const [isSharing, setIsSharing] = useState(false);
+	const person: Person = { kind: 'peer', publicKey: peer.id };
+
+	const unpairAction = useAsyncAction(async () => {
+		const isConfirmed = await showDialog({
+			title: `Unpair from ${peer.displayName}?`,
+			description:
+				'Sharing stops, and anything waiting to send is cancelled. You both keep the messages and entries you already have.',
+			confirmLabel: 'Unpair',
+			isDestructive: true,
+		});
+		if (isConfirmed) await unpairPeer(services, peer.id);
+	}, 'Couldn’t unpair');
+
+	return (
+		<>
+			<MenuSheet
+				{...sheetProps}
+				title={peer.displayName}
+				items={[
+					{
+						title: 'Send a message',
+						icon: MessageCircle,
+						onPress: () => openConversation(person),
+					},
+					{ title: 'Share an entry', icon: Send, onPress: () => setIsSharing(true) },
+					{
+						title: 'Unpair',
+						icon: Unlink,
+						isDestructive: true,
+						onPress: unpairAction.run,
+					},
+				]}
+			/>
+			<AttachEntrySheet
+				contact={{ person, name: peer.displayName, reachability: 'reachable' }}
+				isOpen={isSharing}
+				onClose={() => setIsSharing(false)}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,66 @@
+import Radio from 'lucide-react-native/icons/radio';
+import { type ReactNode, useEffect, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { SECOND_MS } from '@/domain/time';
+import { useNearby } from '@/hooks/nearby/use-nearby';
+import { useServices } from '@/hooks/use-app';
+
+/** Only the spinner stops after this. Discovery continues. */
+const SEARCH_INDICATOR_DURATION_MS = 6 * SECOND_MS;
+
+/** Stands in for the list of discovered phones while it is empty. */
+export function SearchStatus(): ReactNode {
+	const { nearby } = useServices();
+	const hasFailed = useNearby((state) => state.discoveryErrorCode === 'failed');
+	const hasPresentPeer = useNearby((state) => state.presentPeerKeys.size > 0);
+	const [hasTimedOut, setHasTimedOut] = useState(false);
+	const isSearching = !hasTimedOut && !hasFailed;
+
+	useEffect(() => {
+		if (hasTimedOut) return undefined;
+		const timer = setTimeout(() => setHasTimedOut(true), SEARCH_INDICATOR_DURATION_MS);
+		return () => clearTimeout(timer);
+	}, [hasTimedOut]);
+
+	function restartSearch(): void {
+		setHasTimedOut(false);
+		nearby.restartSearch();
+	}
+
+	function getTitle(): string {
+		if (isSearching) return 'Looking for phones…';
+		if (hasFailed) return 'Couldn’t search this Wi-Fi';
+		return hasPresentPeer ? 'Nobody else found' : 'Nobody found';
+	}
+
+	return (
+		<View className="items-center gap-3 py-5">
+			<View className="size-14 items-center justify-center rounded-full bg-default">
+				{isSearching ? (
+					<ActivityIndicator aria-hidden colorClassName="accent-muted" />
+				) : (
+					<Icon icon={Radio} size={26} tone="muted" />
+				)}
+			</View>
+			<View aria-live="polite" className="max-w-72">
+				<Text variant="label" className="text-center">
+					{getTitle()}
+				</Text>
+				<Text variant="small" tone="muted" className="text-center">
+					To pair, open this screen on both phones, on the same Wi-Fi.
+				</Text>
+			</View>
+			<Button
+				isCompact
+				variant="secondary"
+				label="Search again"
+				isDisabled={isSearching}
+				onPress={restartSearch}
+			/>
+		</View>
+	);
+}
