@@ -22,15 +22,21 @@ function convertErrorResponse(error: unknown): never {
 	});
 }
 
+/**
+ * Follows no redirect and keeps no cookie. React Native's XMLHttpRequest cannot refuse a redirect,
+ * and axios drops `withCredentials` for its `Request` class.
+ */
+function fetchFromOrigin(input: URL | Request | string, init?: RequestInit): Promise<Response> {
+	return fetch(input, { ...init, redirect: 'error', credentials: 'omit' });
+}
+
 /** Returns a client that contacts only `origin`, and nothing once `signal` is aborted. */
 export function createHttpClient(origin: string, signal?: AbortSignal): AxiosInstance {
 	const client = createAxios({
 		baseURL: origin,
 		allowAbsoluteUrls: false,
-		// React Native's XMLHttpRequest always follows redirects; Expo's fetch can refuse them.
 		adapter: 'fetch',
-		fetchOptions: { redirect: 'error' },
-		withCredentials: false,
+		env: { fetch: fetchFromOrigin },
 		timeout: REQUEST_TIMEOUT_MS,
 		signal,
 	});
