@@ -12,7 +12,7 @@ const MAX_GAP_TERM_COUNT = 6;
 
 /** Returns the index of the "to" if "from 12 to 11" starts at `index` and follows a label. */
 function findChangeTarget(terms: readonly Term[], index: number): number | undefined {
-	if (getText(terms, index) !== 'from' || terms[index + 1]?.kind !== 'quantity') return undefined;
+	if (terms[index + 1]?.kind !== 'quantity') return undefined;
 	const toIndex = index + 2 + measurePastMarker(terms, index + 2, true);
 	const isLabelled = terms
 		.slice(Math.max(index - 3, 0), index)
@@ -68,7 +68,8 @@ export function applyCorrections(terms: readonly Term[]): Term[] {
 	const correctedTerms: Term[] = [];
 	let nextIndex = 0;
 	terms.forEach((term, index) => {
-		if (term.kind === 'word') nextIndex = findChangeTarget(terms, index) ?? nextIndex;
+		if (term.kind === 'word' && term.text === 'from')
+			nextIndex = findChangeTarget(terms, index) ?? nextIndex;
 		if (index < nextIndex) return;
 		correctedTerms.push(term);
 		if (term.kind !== 'quantity') return;

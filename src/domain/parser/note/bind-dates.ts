@@ -6,7 +6,7 @@ import type { FieldDef } from '@tare/protocol/field';
 
 import type { Assignments } from './assignments';
 import { hasLabelIn, type NoteContext } from './note-context';
-import { isClauseBoundary, type Term } from './term';
+import { type DateTerm, isClauseBoundary, type Term } from './term';
 import { CONJUNCTIONS, ENTRY_DATE_LABELS } from './vocabulary';
 
 /** In terms: "sowed the tomatoes on 3 May". */
@@ -40,27 +40,26 @@ function findLabelledField(terms: readonly Term[], dateIndex: number): FieldDef 
 	return hasOwnDate ? undefined : getDateField(terms[dateIndex + 1]);
 }
 
+function assignDate(field: FieldDef, term: DateTerm, assignments: Assignments): void {
+	assignments.assignValue(field, formatISO(term.value, { representation: 'date' }), term);
+}
+
 /** Assigns labelled dates. A date without a label only fills a field that is simply called "Date". */
 export function bindDates(
 	terms: readonly Term[],
 	context: NoteContext,
 	assignments: Assignments,
 ): void {
-	if (!terms.some(({ kind }) => kind === 'date')) return;
 	const entryDateField = context.fields.find(
 		(field) => field.type === 'date' && hasLabelIn(field, ENTRY_DATE_LABELS),
 	);
-	const dates = terms.flatMap((term, index) =>
-		term.kind === 'date' ? { term, index, field: findLabelledField(terms, index) } : [],
-	);
-	const unlabelledDates = dates.filter(
-		({ field, index }) => !field && !OTHER_DATE_PREFIXES.has(getText(terms, index - 1)),
-	);
-	for (const { term, field = entryDateField } of [
-		...dates.filter((date) => date.field),
-		...unlabelledDates,
-	]) {
-		if (field)
-			assignments.assignValue(field, formatISO(term.value, { representation: 'date' }), term);
-	}
+	const unlabelledDates: DateTerm[] = [];
+	terms.forEach((term, index) => {
+		if (term.kind !== 'date') return;
+		const field = findLabelledField(terms, index);
+		if (field) assignDate(field, term, assignments);
+		else if (!OTHER_DATE_PREFIXES.has(getText(terms, index - 1))) unlabelledDates.push(term);
+	});
+	if (entryDateField && unlabelledDates[0])
+		assignDate(entryDateField, unlabelledDates[0], assignments);
 }

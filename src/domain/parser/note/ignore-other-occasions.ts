@@ -12,6 +12,7 @@ import {
 
 const PAST_PERIODS = createWordSet('week month year time session');
 const TOTAL_PERIODS = createWordSet('month season year');
+const MARKER_WORDS = new Set([...PLAN_WORDS, ...REFERENCE_WORDS, 'going', 'last', 'yesterday']);
 const VALUE_OPERATORS = createWordSet('/ x');
 
 /** What a marker hides: the rest of its clause, or everything up to its value. */
@@ -28,6 +29,13 @@ export function measurePastMarker(
 	return text === 'yesterday' && mentionsPresent ? 1 : 0;
 }
 
+/** Recognises "going to add", but not "before going to bed" or "next to the river". */
+function startsPlan(terms: readonly Term[], index: number, word: string): boolean {
+	const precedesTo = getText(terms, index + 1) === 'to';
+	if (word === 'going') return precedesTo && !TIME_WORDS.has(getText(terms, index - 1));
+	return word === 'next' ? !precedesTo : PLAN_WORDS.has(word);
+}
+
 function getScope(
 	terms: readonly Term[],
 	index: number,
@@ -40,15 +48,8 @@ function getScope(
 			!previousTerm || previousTerm.kind === 'symbol' || CONJUNCTIONS.has(previousTerm.text);
 		return opensClause ? 'value' : undefined;
 	}
-	if (term.kind !== 'word' || (term.text === 'next' && getText(terms, index + 1) === 'to'))
-		return undefined;
-	if (
-		PLAN_WORDS.has(term.text) ||
-		(term.text === 'going' &&
-			getText(terms, index + 1) === 'to' &&
-			!['before', 'after'].includes(getText(terms, index - 1)))
-	)
-		return 'clause';
+	if (term.kind === 'label') return undefined;
+	if (startsPlan(terms, index, term.text)) return 'clause';
 	return REFERENCE_WORDS.has(term.text) ? 'value' : undefined;
 }
 
@@ -82,7 +83,7 @@ export function ignoreOtherOccasions(terms: readonly Term[]): Term[] {
 		if (kind === 'symbol') return term;
 		if (!scope) {
 			isInList = false;
-			scope = getScope(terms, index, term, mentionsPresent);
+			if (MARKER_WORDS.has(text)) scope = getScope(terms, index, term, mentionsPresent);
 			return kind === 'quantity' && precedesOtherOccasion(terms, index, mentionsPresent)
 				? toIgnoredTerm(term)
 				: term;

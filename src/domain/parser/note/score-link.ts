@@ -30,6 +30,7 @@ export interface Link {
 }
 
 const MAX_GAP_TERM_COUNT = 5;
+const MAX_ABBREVIATION_LENGTH = 4;
 /** Words between a value and the label after it: "30 g of protein", "7 for mood". */
 const PARTITIVE_WORDS = createWordSet('of for on the my in total were was x de -');
 
@@ -60,28 +61,27 @@ function isItemNumber({ field: { definition }, label }: Link): boolean {
 	return isSingular && definition.unit === undefined && !definition.aliases.includes(label.text);
 }
 
+function endsPhrase({ text }: Term): boolean {
+	if (text === '(' || text === ')') return false;
+	return CLAUSE_SEPARATORS.has(text) || CONJUNCTIONS.has(text) || NEGATIONS.has(text);
+}
+
+/** The dot of "temp. 93" ends no sentence, unlike that of "18 g in. 39 g out". */
+function isAbbreviationDot(
+	terms: readonly Term[],
+	gap: readonly Term[],
+	{ field, label, labelIndex }: Link,
+): boolean {
+	const isShortened =
+		label.text.length <= MAX_ABBREVIATION_LENGTH &&
+		label.text.length < field.definition.name.length;
+	const endsValue = FUNCTION_WORDS.has(label.text) || terms[labelIndex - 1]?.kind === 'quantity';
+	return gap[0]?.text === '.' && gap.length <= 2 && isShortened && !endsValue;
+}
+
 function canBindForward(terms: readonly Term[], gap: readonly Term[], link: Link): boolean {
 	const { field, label, labelIndex, quantity, quantityIndex } = link;
-	if (
-		gap.some(
-			({ text }) =>
-				(CLAUSE_SEPARATORS.has(text) && !'()'.includes(text)) ||
-				CONJUNCTIONS.has(text) ||
-				NEGATIONS.has(text),
-		)
-	) {
-		const isAbbreviationDot =
-			gap[0]?.text === '.' &&
-			label.text.length <= 4 &&
-			field.definition.name.length > label.text.length;
-		if (
-			!isAbbreviationDot ||
-			gap.length > 2 ||
-			FUNCTION_WORDS.has(label.text) ||
-			terms[labelIndex - 1]?.kind === 'quantity'
-		)
-			return false;
-	}
+	if (gap.some(endsPhrase) && !isAbbreviationDot(terms, gap, link)) return false;
 	if (getText(terms, quantityIndex - 1) === '+' && !quantity.isAttached) return false;
 	const words = gap.filter(({ kind }) => kind !== 'symbol');
 	if (FUNCTION_WORDS.has(label.text))

@@ -28,13 +28,14 @@ export interface ValueTerm<Kind, Value> extends TextRange {
 }
 
 export type QuantityTerm = ValueTerm<'quantity', NoteQuantity>;
+export type DateTerm = ValueTerm<'date', Date>;
 export type LabelTerm = ValueTerm<'label', NoteLabel>;
 
 /** Consecutive tokens with one meaning. An ignored term is a number that measures no field. */
 export type Term =
 	| QuantityTerm
 	| LabelTerm
-	| ValueTerm<'date', Date>
+	| DateTerm
 	| ValueTerm<'clock', ClockTime>
 	| ValueTerm<'ignored', undefined>
 	| Token;

@@ -97,13 +97,11 @@ function sumParts(tokens: readonly Token[], part: Part, options: QuantityOptions
 
 	// "An hour and a half", unlike "2 km and half an hour".
 	const fraction = readFraction(tokens, part.nextIndex + 1);
-	if (
-		!fraction ||
-		(['a', 'an', 'of', 'the'].includes(getText(tokens, fraction.nextIndex)) &&
-			getText(tokens, part.nextIndex + 1) !== 'a')
-	)
-		return part;
-	if (readUnit(tokens, fraction.nextIndex, options.findUnits)) return part;
+	if (!fraction) return part;
+	const isPartitive =
+		getText(tokens, part.nextIndex + 1) === 'half' &&
+		['a', 'an', 'of', 'the'].includes(getText(tokens, fraction.nextIndex));
+	if (isPartitive || readUnit(tokens, fraction.nextIndex, options.findUnits)) return part;
 	return { value: part.value + fraction.value, unit: part.unit, nextIndex: fraction.nextIndex };
 }
 
