@@ -131,6 +131,16 @@ describe('ambiguous text', () => {
 		expect(parseText('200g chicken, 330 kcal', fields).values).toEqual({ energy: 330 });
 	});
 
+	test('does not take a labelled change for a value', () => {
+		const fields = buildFields({ grind: { aliases: ['clicks'] } });
+		expect(parseText('One click coarser.', fields).values).toEqual({});
+	});
+
+	test('does not take hours for a heart rate in a topic without a duration', () => {
+		const fields = buildFields({ pulse: { unit: 'bpm', aliases: ['hr'] } });
+		expect(parseText('2 hr after lunch', fields).values).toEqual({});
+	});
+
 	test('stops reading after 100 values', () => {
 		const text = `${'day 1, '.repeat(99)}dose 18, yield 40`;
 		expect(parseText(text, brewFields).values).toEqual({ dose: 18 });

@@ -5,9 +5,11 @@ import { measurePastMarker } from './ignore-other-occasions';
 import { getTypedNumber, isBareNumber, isContentWord, type QuantityTerm, type Term } from './term';
 
 const CORRECTION_WORDS = createWordSet(
-	'actually sorry correction mean meant make scratch wait oops typo rather',
+	'actually sorry correction mean meant make scratch wait oops typo rather well nope no now',
 );
-const CORRECTION_FILLERS = createWordSet(', . - — ( : … * i that it was or no');
+const CORRECTION_FILLERS = createWordSet(
+	', . - — ( : … * i that it its was or but last week month',
+);
 const MAX_GAP_TERM_COUNT = 6;
 
 /** Returns the index of the "to" if "from 12 to 11" starts at `index` and follows a label. */
@@ -20,19 +22,20 @@ function findChangeTarget(terms: readonly Term[], index: number): number | undef
 	return isLabelled && getText(terms, toIndex) === 'to' ? toIndex : undefined;
 }
 
-/** Returns the index after a phrase such as ", actually", "no, wait" or " *". */
+/** Returns the index after a phrase such as ", actually", "last week, now" or " *". */
 function findCorrectionEnd(terms: readonly Term[], startIndex: number): number | undefined {
 	let isCorrection = false;
 	for (let index = startIndex; index <= startIndex + MAX_GAP_TERM_COUNT; index += 1) {
 		const text = getText(terms, index);
-		if (!CORRECTION_WORDS.has(text) && !CORRECTION_FILLERS.has(text))
+		if (
+			!CORRECTION_WORDS.has(text) &&
+			!CORRECTION_FILLERS.has(text) &&
+			terms[index]?.kind !== 'date'
+		)
 			return isCorrection ? index : undefined;
 		const isAsterisk =
 			text === '*' && !terms[index]?.isAttached && terms[index + 1]?.isAttached === true;
-		isCorrection ||=
-			CORRECTION_WORDS.has(text) ||
-			isAsterisk ||
-			(text === 'no' && getText(terms, index + 1) === ',');
+		isCorrection ||= CORRECTION_WORDS.has(text) || isAsterisk;
 	}
 	return undefined;
 }
@@ -49,7 +52,7 @@ function inheritUnit(original: QuantityTerm, replacement: QuantityTerm): Quantit
 	const hasSameDimension =
 		original.value.readings[0]?.unit?.dimension ===
 		replacement.value.readings[0]?.unit?.dimension;
-	return hasSameDimension || isBareNumber(original) ? replacement : undefined;
+	return hasSameDimension ? replacement : undefined;
 }
 
 /** In "8 jars, actually 2 lids", the second number has a subject of its own. */
@@ -59,7 +62,10 @@ function hasOwnSubject(
 	originalLabel: Term | undefined,
 ): boolean {
 	const nextTerm = terms[index + 1];
-	if (originalLabel && nextTerm?.kind === 'label') return nextTerm.text !== originalLabel.text;
+	if (nextTerm?.kind === 'label')
+		return originalLabel
+			? nextTerm.text !== originalLabel.text
+			: terms[index + 2]?.kind !== 'quantity';
 	return isBareNumber(terms[index]) && isContentWord(nextTerm);
 }
 
@@ -82,7 +88,11 @@ export function applyCorrections(terms: readonly Term[]): Term[] {
 			replacement?.kind === 'quantity' ? inheritUnit(term, replacement) : undefined;
 		if (!correction) return;
 
-		correctedTerms[correctedTerms.length - 1] = correction;
+		// "Now" stays, because it ends the scope of an earlier "last week".
+		const presentWords = terms
+			.slice(index, replacementIndex)
+			.filter(({ text }) => text === 'now');
+		correctedTerms.splice(-1, 1, ...presentWords, correction);
 		if (label) correctedTerms.push(label);
 		nextIndex = replacementIndex + 1;
 	});

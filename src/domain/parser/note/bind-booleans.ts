@@ -8,6 +8,8 @@ import { CONJUNCTIONS, LABEL_SEPARATORS, NEGATIONS, TRAILING_NEGATIONS } from '.
 
 /** In terms: "didn't get round to cleaning the coop". */
 const MAX_NEGATION_DISTANCE = 6;
+/** Words that negate only the next word: "off leash", "nearly capsized". */
+const ADJACENT_NEGATIONS = createWordSet('zero off nearly almost');
 /** Words that turn a negation into a degree: "swelling not too bad", "swelling gone down". */
 const DEGREE_WORDS = createWordSet('too so as very much bad up down');
 
@@ -48,7 +50,10 @@ function findNegation(terms: readonly Term[], labelIndex: number): Term | undefi
 	for (let index = labelIndex - 1; index >= labelIndex - MAX_NEGATION_DISTANCE; index -= 1) {
 		const term = terms[index];
 		if (!term || isClauseBoundary(term) || CONJUNCTIONS.has(term.text)) return undefined;
-		if (NEGATIONS.has(term.text) || (index === labelIndex - 1 && term.text === 'zero'))
+		if (
+			NEGATIONS.has(term.text) ||
+			(index === labelIndex - 1 && ADJACENT_NEGATIONS.has(term.text))
+		)
 			return term;
 		const isOtherValue =
 			term.kind === 'quantity' || (term.kind === 'label' && !term.value.isPartial);

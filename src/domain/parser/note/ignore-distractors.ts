@@ -3,9 +3,11 @@ import { getText } from '@/domain/parser/readers/tokenize-text';
 import { listCandidateFields } from './list-candidate-fields';
 import { findFieldByLabel, type NoteContext } from './note-context';
 import {
+	getSuffixIndex,
 	isBareNumber,
 	isClauseBoundary,
 	isContentWord,
+	type LabelTerm,
 	type QuantityTerm,
 	type Term,
 	toIgnoredTerm,
@@ -28,6 +30,16 @@ function getWord(terms: readonly Term[], index: number): string {
 	return term?.kind === 'word' ? term.text : '';
 }
 
+/** "Page 212" identifies one item; it is no count for the field "Pages". */
+function namesSingleItem({ text, value: { field } }: LabelTerm): boolean {
+	return (
+		field.type === 'number' &&
+		field.unit === undefined &&
+		`${text}s` === field.name.toLowerCase() &&
+		!field.aliases.includes(text)
+	);
+}
+
 /** "V60", "US-05", "day 3", "no. 7730214", "900 g of the 464 wax". */
 function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
 	if (
@@ -40,6 +52,13 @@ function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm)
 		getWord(terms, index - 1) === 'the' &&
 		getText(terms, index - 2) === 'of' &&
 		terms[index - 3]?.kind === 'quantity'
+	)
+		return true;
+	const previousTerm = terms[index - 1];
+	if (
+		previousTerm?.kind === 'label' &&
+		namesSingleItem(previousTerm) &&
+		!isBareNumber(terms[index - 2])
 	)
 		return true;
 	const isHyphenated = getText(terms, index - 1) === '-' && terms[index - 1]?.isAttached;
@@ -63,25 +82,23 @@ function isChangeOrPart(terms: readonly Term[], index: number): boolean {
 		return getWord(terms, index - 2) === 'the';
 	if (previousWord === 'was') return isClauseBoundary(terms[index - 2]) && index > 1;
 	if (previousWord === 'than') return !['more', 'less'].includes(getWord(terms, index - 2));
-	if (CHANGE_SUFFIXES.has(getWord(terms, index + 1)))
-		return !isContentWord(terms[index + 2]) && terms[index + 2]?.kind !== 'label';
+	const suffixIndex = getSuffixIndex(terms, index);
+	if (CHANGE_SUFFIXES.has(getWord(terms, suffixIndex))) {
+		return !isContentWord(terms[suffixIndex + 1]) && terms[suffixIndex + 1]?.kind !== 'label';
+	}
 	const isFrequency =
 		['times', 'x'].includes(getText(terms, index + 1)) || /ce$/.test(getText(terms, index));
 	const isPhrasalVerb =
-		['up', 'down'].includes(previousWord) && /(?:ed|woke)$/.test(getText(terms, index - 2));
+		['up', 'down'].includes(previousWord) && /(?:ed|woke|put)$/.test(getText(terms, index - 2));
 	return CHANGE_PREFIXES.has(previousWord) && !isFrequency && !isPhrasalVerb;
 }
 
 /** "12 puffs left", unlike "15 min left side". */
 function isRemainder(terms: readonly Term[], index: number): boolean {
-	const wordIndex = index + (terms[index + 1]?.kind === 'label' ? 2 : 1);
+	const wordIndex = getSuffixIndex(terms, index);
 	const word = getWord(terms, wordIndex);
-	if (word === 'left')
-		return (
-			terms[index - 1]?.kind !== 'label' &&
-			getText(terms, index - 1) !== '/' &&
-			isClauseBoundary(terms[wordIndex + 1])
-		);
+	if (word === 'left' && getWord(terms, wordIndex + 1) === 'on') return true;
+	if (word === 'left') return wordIndex > index + 1 && isClauseBoundary(terms[wordIndex + 1]);
 	return word === 'remaining' || (word === 'to' && getWord(terms, wordIndex + 1) === 'go');
 }
 
@@ -97,9 +114,11 @@ function isUnasserted(terms: readonly Term[], index: number): boolean {
 /** "Moved to a 15 cm pot", "a new 58 mm tamper". */
 function isEquipmentSize(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
 	const nextTerm = terms[index + 1];
+	if (getWord(terms, index - 1) === 'new')
+		return isContentWord(nextTerm) || nextTerm?.text === '/';
 	if ((nextTerm?.kind === 'label' && !nextTerm.value.isPartial) || isBareNumber(term))
 		return false;
-	if (getWord(terms, index - 1) === 'new') return isContentWord(terms[index + 1]);
+
 	return (
 		DETERMINERS.has(getWord(terms, index - 1)) &&
 		LOCATIVE_PREPOSITIONS.has(getText(terms, index - 2))

@@ -1,22 +1,37 @@
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
-import { type Term, toIgnoredTerm } from './term';
+import { getSuffixIndex, type Term, toIgnoredTerm } from './term';
 import {
 	CLAUSE_SEPARATORS,
 	CONJUNCTIONS,
 	PLAN_WORDS,
 	PRESENT_WORDS,
 	REFERENCE_WORDS,
+	SENTENCE_SEPARATORS,
+	TIME_WORDS,
 } from './vocabulary';
 
-const PAST_PERIODS = createWordSet('week month year time session');
+const PERIODS = createWordSet('week month year time session');
 const TOTAL_PERIODS = createWordSet('month season year');
-const MARKER_WORDS = new Set([...PLAN_WORDS, ...REFERENCE_WORDS, 'going', 'last', 'yesterday']);
+/** Sources of instructions: "the manual says 36". */
+const SOURCE_WORDS = createWordSet(
+	'manual recipe instructions label packet bag box book doctor nurse vet coach',
+);
+const REPORTING_VERBS = createWordSet('says say said calls suggests suggested');
+const MARKER_WORDS = new Set([
+	...SOURCE_WORDS,
+	...REPORTING_VERBS,
+	...PLAN_WORDS,
+	...REFERENCE_WORDS,
+	'going',
+	'last',
+	'yesterday',
+]);
 const VALUE_OPERATORS = createWordSet('/ x');
 
-/** What a marker hides: the rest of its clause, or everything up to its value. */
-type Scope = 'clause' | 'value';
+/** What a marker hides: the rest of its sentence or clause, or everything up to its value. */
+type Scope = 'sentence' | 'clause' | 'value' | 'past-value';
 
 /** Returns the number of terms in a "last week" at `index`, or in a "yesterday" that is compared with today. */
 export function measurePastMarker(
@@ -25,13 +40,15 @@ export function measurePastMarker(
 	mentionsPresent: boolean,
 ): number {
 	const text = getText(terms, index);
-	if (text === 'last') return PAST_PERIODS.has(getText(terms, index + 1)) ? 2 : 0;
+	if (text === 'last') return PERIODS.has(getText(terms, index + 1)) ? 2 : 0;
 	return text === 'yesterday' && mentionsPresent ? 1 : 0;
 }
 
 /** Recognises "going to add", but not "before going to bed" or "next to the river". */
 function startsPlan(terms: readonly Term[], index: number, word: string): boolean {
+	if (SOURCE_WORDS.has(word)) return REPORTING_VERBS.has(getText(terms, index + 1));
 	const precedesTo = getText(terms, index + 1) === 'to';
+	if (REPORTING_VERBS.has(word)) return precedesTo;
 	if (word === 'going') return precedesTo && !TIME_WORDS.has(getText(terms, index - 1));
 	return word === 'next' ? !precedesTo : PLAN_WORDS.has(word);
 }
@@ -46,7 +63,7 @@ function getScope(
 		const previousTerm = terms[index - 1];
 		const opensClause =
 			!previousTerm || previousTerm.kind === 'symbol' || CONJUNCTIONS.has(previousTerm.text);
-		return opensClause ? 'value' : undefined;
+		return opensClause ? 'past-value' : undefined;
 	}
 	if (term.kind === 'label') return undefined;
 	if (startsPlan(terms, index, term.text)) return 'clause';
@@ -59,10 +76,22 @@ function precedesOtherOccasion(
 	valueIndex: number,
 	mentionsPresent: boolean,
 ): boolean {
-	const index = valueIndex + (terms[valueIndex + 1]?.kind === 'label' ? 2 : 1);
+	const index = getSuffixIndex(terms, valueIndex);
 	const text = getText(terms, index);
 	if (text === 'this') return TOTAL_PERIODS.has(getText(terms, index + 1));
+	if (text === 'next') return PERIODS.has(getText(terms, index + 1));
 	return text === 'tomorrow' || measurePastMarker(terms, index, mentionsPresent) > 0;
+}
+
+/** "And" continues a list of planned values, but ends the plan in "need new shoes and ran 10 km". */
+function endsScope(text: string, scope: Scope, isInList: boolean): boolean {
+	if (scope === 'sentence') return SENTENCE_SEPARATORS.has(text);
+	if (text === 'and') return !isInList;
+	return (
+		CLAUSE_SEPARATORS.has(text) ||
+		CONJUNCTIONS.has(text) ||
+		(text === 'now' && scope === 'past-value')
+	);
 }
 
 /** Returns `terms` without plans ("next time try 500 g"), goals and earlier values ("80 last week"). */
@@ -71,15 +100,12 @@ export function ignoreOtherOccasions(terms: readonly Term[]): Term[] {
 		({ kind, text }) => kind !== 'symbol' && PRESENT_WORDS.has(text),
 	);
 	let scope: Scope | undefined;
-	// "And" continues a list of planned values, but ends "need new shoes and ran 10 km".
+
 	let isInList = false;
 	return terms.map((term, index) => {
 		const { kind, text } = term;
-		const endsScope =
-			scope &&
-			(CLAUSE_SEPARATORS.has(text) ||
-				(CONJUNCTIONS.has(text) && !(isInList && text === 'and')));
-		if (endsScope) scope = undefined;
+		if (scope === 'clause' && text === ':') scope = 'sentence';
+		if (scope && endsScope(text, scope, isInList)) scope = undefined;
 		if (kind === 'symbol') return term;
 		if (!scope) {
 			isInList = false;
@@ -90,7 +116,10 @@ export function ignoreOtherOccasions(terms: readonly Term[]): Term[] {
 		}
 		if (kind === 'quantity') {
 			isInList = true;
-			if (scope === 'value' && !VALUE_OPERATORS.has(getText(terms, index + 1)))
+			if (
+				(scope === 'value' || scope === 'past-value') &&
+				!VALUE_OPERATORS.has(getText(terms, index + 1))
+			)
 				scope = undefined;
 		}
 		return kind === 'word' ? term : toIgnoredTerm(term);

@@ -3,18 +3,27 @@ import {
 	fitQuantity,
 	type NumericField,
 } from '@/domain/parser/numeric-field';
-import { HOUR, type Quantity } from '@/domain/parser/readers/quantity';
+import { HOUR, MINUTE, type Quantity } from '@/domain/parser/readers/quantity';
 
 /** In orders of magnitude: nobody states kilometres in millimetres. */
 const MAX_SCALE_DISTANCE = 4;
 /** A smaller result of a conversion measures something else: "7 mm" is no depth in metres. */
-const MIN_CONVERTED_VALUE = 0.02;
+const MIN_CONVERTED_VALUE = 0.1;
+const MAX_MINUTE_COUNT = 120;
 
 /** Returns the orders of magnitude between the typed unit and the field's, if the value is plausible. */
 function measureScaleDistance(quantity: Quantity, field: NumericField): number {
 	const fit = fitQuantity(quantity, field);
 	if (!fit?.typedUnit || !fit.isInRange) return Infinity;
 	if (fit.value < 0 && !acceptsNegativeValues(field)) return Infinity;
+	// "300m" is metres: so many minutes would be written as hours.
+	const isAlternativeReading = quantity.readings[0]?.unit?.dimension !== fit.typedUnit.dimension;
+	if (
+		isAlternativeReading &&
+		fit.typedUnit === MINUTE &&
+		(quantity.readings[0]?.value ?? 0) > MAX_MINUTE_COUNT
+	)
+		return Infinity;
 	// Days and weeks in prose are intervals between entries: "first run in 3 weeks".
 	if (field.definition.type === 'duration' && fit.typedUnit.factor > HOUR.factor) return Infinity;
 	if (!field.unit || field.definition.type === 'duration' || quantity.notation === 'colon')

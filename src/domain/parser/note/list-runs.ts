@@ -18,7 +18,7 @@ interface Member {
 function getJoint(gap: readonly Term[], previous: Member): Joint | undefined {
 	if (gap.length === 0) return 'space';
 	const isJoined = gap.every(({ kind, text }) =>
-		kind === 'symbol' ? !'.!?()'.includes(text) : WORD_JOINERS.has(text),
+		kind === 'symbol' ? !'.!?()+'.includes(text) : WORD_JOINERS.has(text),
 	);
 	// "At" continues "3x8 at 60", but "5 km at 7" states a time of day.
 	if (!isJoined || (gap[0]?.text === 'at' && previous.joint !== 'operator')) return undefined;
@@ -66,7 +66,9 @@ function belongsToWordAfter(terms: readonly Term[], members: readonly Member[]):
 /** A single number is a value if the note opens with it and no noun follows: "72.6 after lunch". */
 function isOpeningValue(terms: readonly Term[], { index }: Member): boolean {
 	const isNeutral = (term: Term | undefined): boolean =>
-		term?.kind === 'word' ? TIME_WORDS.has(term.text) : term?.kind !== 'ignored';
+		term?.kind === 'word'
+			? TIME_WORDS.has(term.text)
+			: term?.kind !== 'ignored' && term?.text !== '+';
 	return (
 		terms.slice(0, index).every((term) => isNeutral(term) && term.kind !== 'label') &&
 		isNeutral(terms[index + 1])

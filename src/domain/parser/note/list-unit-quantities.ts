@@ -35,11 +35,13 @@ function isDoubtfulDuration(term: QuantityTerm, index: number): boolean {
 
 function computePenalty(terms: readonly Term[], index: number, term: QuantityTerm): number {
 	const previousText = getText(terms, index - 1);
-	const followsNoun = isContentWord(terms[previousText === ':' ? index - 2 : index - 1]);
+	const previousTerm = terms[previousText === ':' ? index - 2 : index - 1];
+	const followsNoun = isContentWord(previousTerm) && previousTerm?.text.length !== 1;
 	const isDoubtful =
 		precedesNoun(terms, index) ||
 		isDoubtfulDuration(term, index) ||
 		WEAKENING_PREFIXES.has(previousText) ||
+		(previousText === 'for' && isContentWord(terms[index - 2])) ||
 		(previousText === '+' && term.isAttached);
 	return (isDoubtful ? 2 : 0) + (followsNoun ? 1 : 0);
 }

@@ -7,7 +7,7 @@ import {
 import { resolveStoredUnit } from '@/domain/units/find-unit';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { FUNCTION_WORDS, IMPLIED_ALIASES, INDEX_WORDS } from './vocabulary';
+import { FUNCTION_WORDS, IMPLIED_ALIASES, INDEX_WORDS, MEASURE_NOUNS } from './vocabulary';
 import { compareWords } from './word-variants';
 
 interface Label {
@@ -48,14 +48,20 @@ function listLabels(field: FieldDef): Label[] {
 	for (const words of [field.name, ...field.aliases].map(splitLabel)) {
 		labels.push({ field, words, isPartial: false });
 		if (words.length > 1) labels.push({ field, words: [words.join('')], isPartial: false });
+		for (const alias of IMPLIED_ALIASES.get(words.join(' ')) ?? []) {
+			labels.push({ field, words: [alias], isPartial: true });
+		}
 	}
 	const nameWords = labels[0]?.words ?? [];
-	for (const alias of IMPLIED_ALIASES.get(nameWords.join(' ')) ?? []) {
-		labels.push({ field, words: [alias], isPartial: true });
-	}
+
 	const initials = nameWords.map((word) => word[0]).join('');
 	for (const word of nameWords.length > 1 ? [...nameWords, initials] : []) {
-		if (word.length < 2 || FUNCTION_WORDS.has(word) || INDEX_WORDS.has(word) || /\d/.test(word))
+		if (
+			word.length < 2 ||
+			(FUNCTION_WORDS.has(word) && !MEASURE_NOUNS.has(word)) ||
+			INDEX_WORDS.has(word) ||
+			/\d/.test(word)
+		)
 			continue;
 		labels.push({ field, words: [word], isPartial: true });
 	}
@@ -93,6 +99,9 @@ function rankLabel(tokens: readonly Token[], startIndex: number, label: Label): 
 		const word = getText(tokens, index);
 		index += 1;
 		if (word === labelWord) continue;
+		// "Round" is a label in "1 round", but an identifier's prefix in "round 1".
+		if (`${word}s` === labelWord && ['1', 'one'].includes(getText(tokens, startIndex - 1)))
+			continue;
 		const similarity =
 			tokens[index - 1]?.kind === 'word' ? compareWords(word, labelWord) : 'none';
 		if (similarity === 'none') return 0;

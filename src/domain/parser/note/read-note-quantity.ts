@@ -109,7 +109,9 @@ function isLabelInsteadOfUnit(
 	const acceptingFields = context.numericFields.filter((field) =>
 		fitQuantity(quantity.value, field),
 	);
-	if (acceptingFields.length === 0) return true;
+	// "2 hr" is no heart rate, even in a topic without a duration.
+	const isHourCount = getText(tokens, unitIndex) === 'hr' && reading.value <= 24;
+	if (acceptingFields.length === 0 && !isHourCount) return true;
 	const hasValueAfter =
 		tokens[label.nextIndex]?.kind === 'number' || getText(tokens, label.nextIndex) === ':';
 	if (precedingField && hasValueAfter && !tokens[unitIndex]?.isAttached) return true;
@@ -125,7 +127,11 @@ function findRateEnd(
 ): number | undefined {
 	const text = getText(tokens, nextIndex);
 	const denominator = tokens[nextIndex + 1];
-	if (text !== 'per' && !(text === '/' && denominator?.isAttached)) return undefined;
+	const isUnitPrice =
+		(text === 'a' || text === 'an') &&
+		value.readings[0]?.unit?.dimension.startsWith('currency:');
+	if (text !== 'per' && !isUnitPrice && !(text === '/' && denominator?.isAttached))
+		return undefined;
 	if (denominator?.kind === 'word') {
 		const isLabel =
 			text === '/' &&
@@ -175,8 +181,11 @@ export function readNoteQuantity(
 			quantity = { value: createBareQuantity(number.value), nextIndex: number.nextIndex };
 	}
 
+	// "1/10" is no score after the label list "min/max".
+	const followsLabelList =
+		precedingField !== undefined && getAttachedText(tokens, index - 2) === '/';
 	const scale =
-		quantity.value.notation === 'bare'
+		quantity.value.notation === 'bare' && !followsLabelList
 			? readScale(tokens, quantity.nextIndex, context)
 			: undefined;
 	if (

@@ -15,7 +15,7 @@ import type { NoteContext } from './note-context';
 import { readLabel } from './read-label';
 import { canStartQuantity, readNoteQuantity } from './read-note-quantity';
 import type { NoteLabel, Term, ValueTerm } from './term';
-import { LABEL_SEPARATORS } from './vocabulary';
+import { LABEL_SEPARATORS, MEASURE_NOUNS } from './vocabulary';
 
 /** Bounds the work per keystroke. A note with more values is a pasted table, not one entry. */
 const MAX_VALUE_COUNT = 2 * MAX_FIELD_COUNT;
@@ -40,6 +40,9 @@ function readLabelTerm(position: Position, context: NoteContext): ReadResult<Ter
 		return undefined;
 
 	const { field, isPartial, isNegated } = label.value;
+	// "Level" continues the word before it in "pain level 7".
+	const followsWord = position.tokens[position.index - 1]?.kind === 'word';
+	if (isPartial && followsWord && MEASURE_NOUNS.has(position.token.text)) return undefined;
 	const numericField = context.numericFields.find(({ definition }) => definition === field);
 	return createTerm('label', position, {
 		value: { field, isPartial, isNegated, numericField },

@@ -39,6 +39,7 @@ const SEPARATOR_BONUS = 30;
 const IN_RANGE_BONUS = 8;
 const SAME_UNIT_BONUS = 4;
 const GAP_WORD_PENALTY = 2;
+const COUNTED_NOUN_PENALTY = 2;
 const PARTIAL_LABEL_PENALTY = 6;
 
 /** "Woke at 3" and "watered at 7" state a time of day, unlike "pH at 7". */
@@ -50,15 +51,6 @@ function isHourOfDay(terms: readonly Term[], { label, quantity, quantityIndex }:
 		hour <= 12 &&
 		/(?:[^e]ed|woke|slept|ran|up)$/.test(label.text)
 	);
-}
-
-/** "Page 212" and "hive 3" identify an item, and are no values of "Pages" or "Hive weight". */
-function isItemNumber({ field: { definition }, label }: Link): boolean {
-	const name = definition.name.toLowerCase();
-	if (label.value.isPartial)
-		return name.startsWith(`${label.text} `) && definition.max === undefined;
-	const isSingular = `${label.text}s` === name;
-	return isSingular && definition.unit === undefined && !definition.aliases.includes(label.text);
 }
 
 function endsPhrase({ text }: Term): boolean {
@@ -89,7 +81,9 @@ function canBindForward(terms: readonly Term[], gap: readonly Term[], link: Link
 	if (!isBareNumber(quantity) || quantity.value.scale !== undefined) {
 		return !words.some(isContentWord) || !isContentWord(terms[quantityIndex + 1]);
 	}
-	if (isHourOfDay(terms, link) || (gap.length === 0 && isItemNumber(link))) return false;
+	// "Hive 3:" is a heading, not a value of "Hive weight".
+	const isHeading = label.value.isPartial && getText(terms, quantityIndex + 1) === ':';
+	if (isHeading || isHourOfDay(terms, link)) return false;
 
 	// "Watered 3 plants" counts plants, while "weight 80 steps 9000" has two labels.
 	const isCount =
@@ -97,9 +91,9 @@ function canBindForward(terms: readonly Term[], gap: readonly Term[], link: Link
 		terms[quantityIndex + 2]?.kind !== 'quantity' &&
 		getText(terms, quantityIndex + 2) !== ':';
 	if (isCount && (field.unit !== undefined || words.length > 0)) return false;
-	// With limits to check it against, one adjective may intervene: "temp normal 36.8".
+	// With limits to check it against, adjectives may intervene: "temp normal 36.8", "was a poor 63".
 	if (
-		gap.length === 1 &&
+		(gap.length === 1 || ['is', 'was'].includes(getText(gap, 0))) &&
 		field.definition.max !== undefined &&
 		isClauseBoundary(terms[quantityIndex + 1])
 	)
@@ -160,6 +154,8 @@ export function scoreLink(terms: readonly Term[], link: Link): number {
 	)
 		score += SAME_UNIT_BONUS;
 	else if (isBareNumber(quantity)) score += SAME_UNIT_BONUS;
+	if (isForward && isBareNumber(quantity) && isPluralNoun(terms[quantityIndex + 1]))
+		score -= COUNTED_NOUN_PENALTY;
 	if (label.value.isPartial) score -= PARTIAL_LABEL_PENALTY;
 	// A tie goes to the usual direction: "dose 18", but "18 in".
 	return isForward === FUNCTION_WORDS.has(label.text) ? score : score + 1;

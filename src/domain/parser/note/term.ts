@@ -67,3 +67,9 @@ export function isPluralNoun(term: Term | undefined): boolean {
 export function isClauseBoundary(term: Term | undefined): boolean {
 	return !term || CLAUSE_SEPARATORS.has(term.text);
 }
+
+/** Returns the index after a value and its trailing label, if it has one: "left" in "12 puffs left". */
+export function getSuffixIndex(terms: readonly Term[], valueIndex: number): number {
+	const labelIndex = valueIndex + (terms[valueIndex + 1]?.text === 'of' ? 2 : 1);
+	return (terms[labelIndex]?.kind === 'label' ? labelIndex : valueIndex) + 1;
+}

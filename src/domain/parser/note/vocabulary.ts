@@ -16,8 +16,11 @@ export const LINKING_WORDS = createWordSet(`
 	is was were are at of to for about around approx approximately roughly only just still now
 	nearly almost maybe like a an been avg average averaged averaging total reads read reading
 	says said shows showed hit reached measured exactly its today tonight level score count x
-	currently probably solid steady ca circa bei von ist war de est environ
+	actually currently holding sitting probably solid steady ca circa bei von ist war de est environ
 `);
+
+/** Linking words that can also stand for a field: "level 27" for "Tank level". */
+export const MEASURE_NOUNS = createWordSet('level score count');
 
 export const TIME_WORDS = createWordSet(`
 	morning afternoon evening night overnight tonight today now am pm after before again this
@@ -44,13 +47,13 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
 /** Words whose number is an identifier: "day 3". */
 export const INDEX_WORDS = createWordSet(`
 	day week wk month year no nr number batch lot zone round set session chapter ch episode
-	version level stage phase lane room route hole grade size model attempt tag woche jour semaine
+	version stage phase lane room route hole grade size model attempt tag woche jour semaine
 `);
 
 /** Words after which the rest of the clause describes a plan, a condition or a purchase. */
 export const PLAN_WORDS = createWordSet(`
 	if unless should would could might will gonna must need needs want wants hoping hope plan planning
-	try next tomorrow remember forecast ordered order buy bought
+	try next tomorrow remember forecast ordered order buy bought booked thinking considering
 `);
 /** Words before a value that the measurement is compared with. */
 export const REFERENCE_WORDS = createWordSet(`
@@ -106,7 +109,7 @@ export const DIMENSION_LABELS = createWordSet(
 	'weight load mass volume amount dose distance length height time duration',
 );
 
-/** Aliases that a field has because of its name, unless the topic uses the word itself. */
+/** Words that a name or alias implies, unless the topic uses the word itself. */
 export const IMPLIED_ALIASES: ReadonlyMap<string, readonly string[]> = new Map(
 	Object.entries({
 		weight: ['wt', 'weighed'],
@@ -119,6 +122,8 @@ export const IMPLIED_ALIASES: ReadonlyMap<string, readonly string[]> = new Map(
 		sleep: ['slept', 'asleep'],
 		cost: ['paid', 'spent', 'price'],
 		price: ['paid', 'cost'],
+		min: ['minimum'],
+		max: ['maximum'],
 		pulse: ['hr'],
 		'heart rate': ['hr', 'pulse'],
 	}),

@@ -7,7 +7,7 @@ const MIN_STEM_LENGTH = 3;
 const MIN_MISSPELLING_LENGTH = 7;
 /** The longest ending that `getStem` changes: "zing" of "fertilizing". */
 const MAX_ENDING_LENGTH = 4;
-const ENDINGS = ['ing', 'ion', 'ies', 'ied', 'ed', 'es', 'e', 's', 'y'];
+const ENDINGS = ['ying', 'ing', 'ion', 'ies', 'ied', 'yed', 'ed', 'ys', 'es', 'e', 's', 'y'];
 
 /** Returns the stem that "fertilised", "fertilizing" and "fertilizes" share. */
 function getStem(word: string): string {

@@ -35,7 +35,7 @@ const REMAINDER_PATTERNS: Readonly<Record<string, RegExp>> = {
 const OPERATORS = createWordSet('/ : x');
 const WORDS_AFTER_REMAINDER = createWordSet(
 	`
-	today yesterday tonight overnight this last total in on at and with but of for from after before
+	today yesterday tonight overnight this last total in on at and with but of to for from after before
 	then so while when until because which straight ish tall long
 `,
 );

@@ -98,6 +98,14 @@ function getMatchLength(pattern: RegExp, source: string, offset: number): number
 	return pattern.exec(source.slice(offset, offset + MAX_PATTERN_LENGTH))?.[0].length ?? 0;
 }
 
+/** Drops apostrophes ("didnt"), except where another word would result: "I'll" and "pH's". */
+function normalizeWord(word: string): string {
+	const text = foldText(word);
+	if (text.endsWith("'ll")) return 'will';
+	if (text.endsWith("'s") && !/^(?:it|s?he|today)'/.test(text)) return text.slice(0, -2);
+	return text.replace(/['.]/g, '');
+}
+
 function appendWord(tokens: Token[], source: string, start: number): number {
 	let lettersEnd = start;
 	let isAscii = true;
@@ -120,11 +128,8 @@ function appendWord(tokens: Token[], source: string, start: number): number {
 		end -= 1;
 	}
 	const word = source.slice(start, end);
-	// Without its apostrophe, "I'll" would be "ill".
-	if (end > lettersEnd && word.endsWith("'ll"))
-		return appendToken(tokens, 'word', 'will', start, end);
-	const text =
-		isAscii && end <= lettersEnd ? word.toLowerCase() : foldText(word).replace(/['.]/g, '');
+
+	const text = isAscii && end <= lettersEnd ? word.toLowerCase() : normalizeWord(word);
 	return appendToken(tokens, 'word', text, start, end);
 }
 

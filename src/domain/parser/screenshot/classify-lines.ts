@@ -15,6 +15,8 @@ export interface ScreenLine extends RecognizedLine {
 
 /** A longer word after a number is a noun, not an unknown unit such as "spm". */
 const MAX_UNKNOWN_UNIT_LENGTH = 4;
+/** In multiples of the value's height. */
+const MAX_UNIT_DISTANCE = 2;
 
 /** The digits of "SpO2" and "Pace /500m" are part of a caption. */
 function isValueTerm(term: Term, index: number, terms: readonly Term[]): boolean {
@@ -52,19 +54,34 @@ function measureUnitDistance({ frame: value }: ScreenLine, { frame: unit }: Scre
 	return Infinity;
 }
 
+/** A unit belongs to the nearest value in its row, and otherwise to the value above it. */
+function isUnitOf(unit: ScreenLine, value: ScreenLine, values: readonly ScreenLine[]): boolean {
+	const distance = measureUnitDistance(value, unit);
+	const isInRow = isSameRow(value.frame, unit.frame);
+	if (distance >= (isInRow ? MAX_UNIT_DISTANCE : MAX_UNIT_DISTANCE / 2)) return false;
+	return !values.some((other) => {
+		const otherDistance = measureUnitDistance(other, unit);
+		return (
+			isSameRow(other.frame, unit.frame) &&
+			otherDistance < (isInRow ? distance : MAX_UNIT_DISTANCE)
+		);
+	});
+}
+
 /** Classifies each line, and appends a unit that is a separate line to its number. */
 export function classifyLines(
 	recognizedLines: readonly RecognizedLine[],
 	context: NoteContext,
 ): ScreenLine[] {
 	const lines = recognizedLines.map((line) => classifyLine(line, context));
+	const values = lines.filter(({ role }) => role === 'value');
 	const units = lines.filter(({ role }) => role === 'unit');
 	return lines
 		.filter(({ role, terms }) => role !== 'unit' && terms.some(({ kind }) => kind !== 'symbol'))
 		.map((line) => {
 			const lacksUnit = line.role === 'value' && /\d$/.test(line.text);
 			const unit = lacksUnit
-				? units.find((candidate) => measureUnitDistance(line, candidate) < 1)
+				? units.find((candidate) => isUnitOf(candidate, line, values))
 				: undefined;
 			return unit
 				? classifyLine({ text: `${line.text} ${unit.text}`, frame: line.frame }, context)

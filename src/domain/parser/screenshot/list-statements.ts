@@ -5,7 +5,7 @@ import type { TextFrame } from '@/domain/recognized-line';
 import { findUnit } from '@/domain/units/find-unit';
 
 import type { ScreenLine } from './classify-lines';
-import { isSameRow } from './frame-geometry';
+import { isMuchTaller, isSameColumn, isSameRow } from './frame-geometry';
 import { pairCaptions } from './pair-captions';
 
 /** One value of a screen, rewritten as a note: "Weight: 78.4 kg". */
@@ -27,6 +27,7 @@ const OTHER_MEASUREMENT_WORDS: ReadonlySet<string> = new Set([
 		starting ago next forecast threshold
 	`),
 ]);
+const MIN_TICK_COUNT = 3;
 const NEUTRAL_WORDS = createWordSet('latest current result measurement todays daily');
 const CAPTION_SUFFIX_PATTERN = /\(([^()]{1,12})\)$| ([^\s()]{1,6})$/;
 
@@ -76,18 +77,36 @@ function getUnitText(valueText: string): string {
 	return valueText.replace(/[\d.,\s-]/g, '');
 }
 
+/** Returns whether an uncaptioned value is an axis tick, or in another column such as "Yesterday". */
+function isInSeries(
+	line: ScreenLine,
+	lines: readonly ScreenLine[],
+	captionByValue: ReadonlyMap<ScreenLine, ScreenLine>,
+): boolean {
+	const similarValues = lines.filter(
+		(other) =>
+			other.role === 'value' &&
+			(isSameRow(line.frame, other.frame) || isSameColumn(line.frame, other.frame)) &&
+			!isMuchTaller(line.frame, other.frame) &&
+			getUnitText(other.text) === getUnitText(line.text),
+	);
+	const tickCount = similarValues.filter((other) => !captionByValue.has(other)).length;
+	return (
+		tickCount >= MIN_TICK_COUNT ||
+		similarValues.some(
+			(other) => captionByValue.has(other) && isSameRow(line.frame, other.frame),
+		)
+	);
+}
+
 export function listStatements(lines: readonly ScreenLine[], locale: string): Statement[] {
 	const captionByValue = pairCaptions(lines);
-	const captionedValues = [...captionByValue.keys()];
-	// A value in the row and unit of a captioned one is in another column, such as "Yesterday".
-	const isStandalone = ({ role, frame, text }: ScreenLine): boolean =>
-		role === 'sentence' ||
-		(role === 'value' &&
-			!captionedValues.some(
-				(value) =>
-					isSameRow(value.frame, frame) && getUnitText(value.text) === getUnitText(text),
-			));
 	return lines
-		.filter((line) => captionByValue.has(line) || isStandalone(line))
+		.filter(
+			(line) =>
+				captionByValue.has(line) ||
+				line.role === 'sentence' ||
+				(line.role === 'value' && !isInSeries(line, lines, captionByValue)),
+		)
 		.flatMap((line) => createStatement(line, captionByValue.get(line), locale) ?? []);
 }

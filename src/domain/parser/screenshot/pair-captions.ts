@@ -100,7 +100,12 @@ function listCandidatePairs(lines: readonly ScreenLine[]): Pair[] {
 					isMuchTaller(pair.value.frame, value.frame),
 			),
 	);
-	return [...rowPairs, ...verticalPairs, ...wordPairs, ...listPairs(values, lines, 'right')];
+	const rightPairs = listPairs(values, lines, 'right');
+	// A label that is as close as a unit belongs to the value: "3.24 pH".
+	const suffixPairs = rightPairs.filter(
+		({ caption, gap }) => caption.terms[0]?.kind === 'label' && gap < caption.frame.height / 2,
+	);
+	return [...rowPairs, ...suffixPairs, ...verticalPairs, ...wordPairs, ...rightPairs];
 }
 
 /** Returns the caption of each value that has one. A line is in at most one pair. */
