@@ -7,8 +7,9 @@ import { parseScreenshot } from './parse-screenshot';
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../../test/fixtures/parser');
 const REFERENCE_TIME = new Date(2027, 0, 9, 9);
 
-/** Notes that need knowledge of their subject. docs/notations.md describes the limit. */
-const EXPECTED_FAILURE_IDS = ['charging-18', 'film-19', 'peakFlow-09', 'toddlerFever-10'];
+function readFixture(fileName) {
+	return JSON.parse(readFileSync(path.join(FIXTURE_DIRECTORY, fileName), 'utf8'));
+}
 
 /** The fixtures round converted values to three decimals. */
 function isEqualValue(actual, expected) {
@@ -25,14 +26,15 @@ function isParsedCorrectly({ topic, locale, text, lines, expected }, topics) {
 	return fields.every(({ id }) => isEqualValue(values[id], expected[id]));
 }
 
-const fileNames = readdirSync(FIXTURE_DIRECTORY).filter((name) => name.endsWith('.json'));
+const fileNames = readdirSync(FIXTURE_DIRECTORY).filter((name) =>
+	/^(notes|screenshots)/.test(name),
+);
+const knownFailureIds = readFixture('known-failures.json');
 
-test.each(fileNames)('reads the expected values of %s', (fileName) => {
-	const { topics, cases } = JSON.parse(
-		readFileSync(path.join(FIXTURE_DIRECTORY, fileName), 'utf8'),
-	);
+test.each(fileNames)('reads the expected values of %s, apart from known failures', (fileName) => {
+	const { topics, cases } = readFixture(fileName);
 
 	const failedCases = cases.filter((testCase) => !isParsedCorrectly(testCase, topics));
 
-	expect(failedCases).toEqual(cases.filter(({ id }) => EXPECTED_FAILURE_IDS.includes(id)));
+	expect(failedCases).toEqual(cases.filter(({ id }) => knownFailureIds.includes(id)));
 });

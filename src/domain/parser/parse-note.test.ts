@@ -118,7 +118,7 @@ describe('ambiguous text', () => {
 		'up at 3 in the morning',
 		'need milk',
 		'bean was stale',
-		"I'll use 18g and grind 12",
+		'next time use 18g and grind 12',
 		'grind 12 last week',
 		'grind 11 or 12',
 		'grind 11, grind 12',

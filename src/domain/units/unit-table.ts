@@ -136,7 +136,7 @@ export const ALTERNATIVE_MEANINGS: ReadonlyMap<string, readonly string[]> = new 
 	['p', ['pence']],
 	['pt', ['pint']],
 	['mb', ['hpa']],
-['mil', ['ml']],
+	['mil', ['ml']],
 	['nm', ['nmi']],
 	["'", ['min']],
 	['"', ['s']],

@@ -18,7 +18,7 @@ function findChangeTarget(terms: readonly Term[], index: number): number | undef
 	const toIndex = index + 2 + measurePastMarker(terms, index + 2, true);
 	const isLabelled = terms
 		.slice(Math.max(index - 3, 0), index)
-		.some((term) => term.kind === 'label' && !term.value.isPartial);
+		.some(({ kind }) => kind === 'label');
 	return isLabelled && getText(terms, toIndex) === 'to' ? toIndex : undefined;
 }
 
@@ -66,7 +66,7 @@ function hasOwnSubject(
 		return originalLabel
 			? nextTerm.text !== originalLabel.text
 			: terms[index + 2]?.kind !== 'quantity';
-	return isBareNumber(terms[index]) && isContentWord(nextTerm);
+	return isBareNumber(terms[index]) && isContentWord(nextTerm) && !nextTerm?.text.endsWith('ing');
 }
 
 /** Keeps only the final value of "8 jars, actually 7" and of "grind from 12 to 11". */

@@ -12,7 +12,7 @@ import {
 	TIME_WORDS,
 } from './vocabulary';
 
-const PERIODS = createWordSet('week month year time session');
+const PERIODS = createWordSet('week month year time session batch');
 const TOTAL_PERIODS = createWordSet('month season year');
 /** Sources of instructions: "the manual says 36". */
 const SOURCE_WORDS = createWordSet(
@@ -100,7 +100,6 @@ export function ignoreOtherOccasions(terms: readonly Term[]): Term[] {
 		({ kind, text }) => kind !== 'symbol' && PRESENT_WORDS.has(text),
 	);
 	let scope: Scope | undefined;
-
 	let isInList = false;
 	return terms.map((term, index) => {
 		const { kind, text } = term;
@@ -116,12 +115,11 @@ export function ignoreOtherOccasions(terms: readonly Term[]): Term[] {
 		}
 		if (kind === 'quantity') {
 			isInList = true;
-			if (
-				(scope === 'value' || scope === 'past-value') &&
-				!VALUE_OPERATORS.has(getText(terms, index + 1))
-			)
-				scope = undefined;
+			const isValueScope = scope === 'value' || scope === 'past-value';
+			if (isValueScope && !VALUE_OPERATORS.has(getText(terms, index + 1))) scope = undefined;
 		}
-		return kind === 'word' ? term : toIgnoredTerm(term);
+		// A label still says what a later value measures: "recipe says 1 kg sugar but I used 700 g".
+		const isHint = kind === 'label' && isInList && term.value.numericField !== undefined;
+		return kind === 'word' || isHint ? term : toIgnoredTerm(term);
 	});
 }

@@ -7,7 +7,7 @@ import {
 import { resolveStoredUnit } from '@/domain/units/find-unit';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { FUNCTION_WORDS, IMPLIED_ALIASES, INDEX_WORDS, MEASURE_NOUNS } from './vocabulary';
+import { FUNCTION_WORDS, IMPLIED_ALIASES, SEQUENCE_WORDS, MEASURE_NOUNS } from './vocabulary';
 import { compareWords } from './word-variants';
 
 interface Label {
@@ -59,7 +59,7 @@ function listLabels(field: FieldDef): Label[] {
 		if (
 			word.length < 2 ||
 			(FUNCTION_WORDS.has(word) && !MEASURE_NOUNS.has(word)) ||
-			INDEX_WORDS.has(word) ||
+			SEQUENCE_WORDS.has(word) ||
 			/\d/.test(word)
 		)
 			continue;

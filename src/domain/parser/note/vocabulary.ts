@@ -44,11 +44,17 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
 	`),
 ]);
 
-/** Words whose number is an identifier: "day 3". */
-export const INDEX_WORDS = createWordSet(`
-	day week wk month year no nr number batch lot zone round set session chapter ch episode
-	version stage phase lane room route hole grade size model attempt tag woche jour semaine
-`);
+/** Words that number the entries of a journal. As part of a longer name they are no label. */
+export const SEQUENCE_WORDS = createWordSet(
+	'day week wk month year no nr number batch round set session attempt tag woche jour semaine',
+);
+/** Words whose number is an identifier: "day 3", "lane 4". */
+export const INDEX_WORDS: ReadonlySet<string> = new Set([
+	...SEQUENCE_WORDS,
+	...createWordSet(
+		'lot zone chapter ch episode version stage phase lane room route hole grade size model',
+	),
+]);
 
 /** Words after which the rest of the clause describes a plan, a condition or a purchase. */
 export const PLAN_WORDS = createWordSet(`

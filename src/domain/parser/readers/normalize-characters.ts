@@ -1,11 +1,12 @@
 const CHARACTER_REPLACEMENTS: ReadonlyMap<string, string> = new Map([
 	...Object.entries({
-		'-': '−–',
+		'-': '−–－',
 		"'": '’‘′٬',
 		'"': '“”″',
 		'°': 'º˚',
-		'/': '⁄',
-		'.': '٫',
+		'/': '⁄／',
+		'%': '％',
+		'.': '٫．',
 		':': '：',
 	}).flatMap(([replacement, characters]) =>
 		characters.split('').map((character) => [character, replacement] as const),

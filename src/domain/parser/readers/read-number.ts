@@ -19,7 +19,7 @@ const FRACTION_WORDS: ReadonlyMap<string, number> = new Map([
 	['quarter', 1 / 4],
 	['quarters', 1 / 4],
 ]);
-/** Other denominators denote a score ("4/5"), a date or a pair of values. */
+/** Apart from small fractions ("1/250"), other denominators denote a score ("4/5"), a date or a pair of values. */
 const FRACTION_DENOMINATORS = createWordSet('2 3 4 8 16 32');
 const MINUS_WORDS = createWordSet('minus negative moins');
 
@@ -44,7 +44,9 @@ export function readFraction(
 		const value = Number(text) / Number(denominator);
 		const isInList = getText(tokens, index - 1) === '/' || getText(tokens, index + 3) === '/';
 		const isFraction =
-			FRACTION_DENOMINATORS.has(denominator) && /^[1-9]\d?$/.test(text) && value < 1;
+			(FRACTION_DENOMINATORS.has(denominator) || (text === '1' && value < 0.01)) &&
+			/^[1-9]\d?$/.test(text) &&
+			value < 1;
 		return isFraction && !isInList ? { value, nextIndex: index + 3 } : undefined;
 	}
 	const value = FRACTION_SYMBOLS.get(text) ?? FRACTION_WORDS.get(text);

@@ -98,10 +98,10 @@ function getMatchLength(pattern: RegExp, source: string, offset: number): number
 	return pattern.exec(source.slice(offset, offset + MAX_PATTERN_LENGTH))?.[0].length ?? 0;
 }
 
-/** Drops apostrophes ("didnt"), except where another word would result: "I'll" and "pH's". */
+/** Drops apostrophes ("didnt"), and the whole "'s" after a noun ("pH's"). */
 function normalizeWord(word: string): string {
 	const text = foldText(word);
-	if (text.endsWith("'ll")) return 'will';
+
 	if (text.endsWith("'s") && !/^(?:it|s?he|today)'/.test(text)) return text.slice(0, -2);
 	return text.replace(/['.]/g, '');
 }
