@@ -17,7 +17,7 @@ export interface NumericField {
 	readonly acceptsAnyCurrency: boolean;
 }
 
-export interface FittedValue {
+interface FittedValue {
 	/** In the field's unit. */
 	readonly value: number;
 	/** The unit of the selected reading. */

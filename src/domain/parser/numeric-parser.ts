@@ -7,7 +7,7 @@ import { readQuantity } from './readers/read-quantity';
 import { createUnitLookup } from './readers/read-unit';
 import { tokenizeText } from './readers/tokenize-text';
 
-export interface NumericParserOptions {
+interface NumericParserOptions {
 	/** Decides between US and imperial volumes. */
 	readonly locale: string;
 	readonly decimalSeparator: DecimalSeparator;

@@ -11,7 +11,7 @@ import { isMuchTaller } from './screenshot/frame-geometry';
 import { listStatements, type Statement } from './screenshot/list-statements';
 import { removeStatusBar } from './screenshot/remove-status-bar';
 
-export interface ParsedScreenshot {
+interface ParsedScreenshot {
 	readonly values: FieldValues;
 }
 

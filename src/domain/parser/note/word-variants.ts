@@ -1,7 +1,7 @@
 import { FUNCTION_WORDS, INDEX_WORDS } from './vocabulary';
 
 /** How a word of the note relates to a word of a label. */
-export type WordSimilarity = 'variant' | 'abbreviation' | 'none';
+type WordSimilarity = 'variant' | 'abbreviation' | 'none';
 
 const MIN_STEM_LENGTH = 3;
 const MIN_MISSPELLING_LENGTH = 7;
