@@ -5,30 +5,39 @@ export interface Threshold {
 	readonly value: number;
 }
 
-interface HelperBase {
-	readonly id: string;
+interface HelperInputBase {
 	readonly topicId: string;
 	/** A number, duration or calculated field. */
 	readonly fieldId: string;
 	readonly windowDays: number;
 	readonly enabled: boolean;
-	readonly createdAt: number;
-	readonly updatedAt: number;
 }
 
-export interface StatHelper extends HelperBase {
+export interface StatHelperInput extends HelperInputBase {
 	readonly kind: 'stat';
 	readonly stat: StatKind;
 }
 
-export interface TrendHelper extends HelperBase {
+export interface TrendHelperInput extends HelperInputBase {
 	readonly kind: 'trend';
 }
 
-export interface AlertHelper extends HelperBase {
+export interface AlertHelperInput extends HelperInputBase {
 	readonly kind: 'alert';
 	readonly threshold: Threshold;
+}
+
+/** What the user chooses in the helper editor. */
+export type HelperInput = StatHelperInput | TrendHelperInput | AlertHelperInput;
+
+interface HelperMetadata {
+	readonly id: string;
+	readonly createdAt: number;
+	readonly updatedAt: number;
+}
+
+export interface AlertHelper extends AlertHelperInput, HelperMetadata {
 	readonly lastFiredAt?: number;
 }
 
-export type Helper = StatHelper | TrendHelper | AlertHelper;
+export type Helper = ((StatHelperInput | TrendHelperInput) & HelperMetadata) | AlertHelper;

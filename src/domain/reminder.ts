@@ -1,12 +1,21 @@
 /** One local time of day at which the user wants to log a topic. */
-export interface Reminder {
-	readonly id: string;
+export interface ReminderInput {
 	readonly topicId: string;
 	readonly hour: number;
 	readonly minute: number;
 	/** 0 for Sunday, as in `Date.getDay`. */
 	readonly weekdays: readonly number[];
 	readonly enabled: boolean;
+}
+
+export interface Reminder extends ReminderInput {
+	readonly id: string;
 	readonly createdAt: number;
 	readonly updatedAt: number;
+}
+
+export const ALL_WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
+
+export function isDailyReminder({ weekdays }: Pick<Reminder, 'weekdays'>): boolean {
+	return ALL_WEEKDAYS.every((weekday) => weekdays.includes(weekday));
 }

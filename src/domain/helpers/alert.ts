@@ -1,0 +1,73 @@
+import { type Column, getColumnValue } from '@/domain/columns';
+import type { Entry } from '@/domain/entry';
+import type { AlertHelper, AlertHelperInput, Helper, Threshold } from '@/domain/helper';
+import { HOUR_MS } from '@/domain/time';
+import type { Topic } from '@/domain/topic';
+
+import { findHelperColumn } from './helper-columns';
+
+const MIN_ALERT_INTERVAL_MS = HOUR_MS;
+
+/** An alert helper with the value that met its threshold. */
+export interface Alert {
+	readonly helper: AlertHelper;
+	readonly column: Column;
+	readonly value: number;
+}
+
+interface AlertSource {
+	readonly topics: ReadonlyMap<string, Topic>;
+	readonly helpers: ReadonlyMap<string, Helper>;
+}
+
+export function meetsThreshold(value: number, threshold: Threshold): boolean {
+	switch (threshold.operator) {
+		case '<':
+			return value < threshold.value;
+		case '>':
+			return value > threshold.value;
+		case '≤':
+			return value <= threshold.value;
+		case '≥':
+			return value >= threshold.value;
+	}
+}
+
+/** A `lastFiredAt` in the future means that the clock was set back, and limits nothing. */
+function isRateLimited({ lastFiredAt }: AlertHelper, currentTime: number): boolean {
+	if (lastFiredAt === undefined || lastFiredAt > currentTime) return false;
+	return currentTime - lastFiredAt < MIN_ALERT_INTERVAL_MS;
+}
+
+/** Returns the enabled alerts whose threshold `entry` meets and that are not rate-limited. */
+export function findDueAlerts(
+	{ topics, helpers }: AlertSource,
+	entry: Entry,
+	currentTime: number,
+): Alert[] {
+	const topic = topics.get(entry.topicId);
+	if (!topic) return [];
+
+	return [...helpers.values()].flatMap((helper) => {
+		if (helper.kind !== 'alert' || helper.topicId !== topic.id) return [];
+		if (!helper.enabled || isRateLimited(helper, currentTime)) return [];
+
+		const column = findHelperColumn(topic, helper.fieldId);
+		const value = column && getColumnValue(column, entry.values);
+		if (!column || typeof value !== 'number') return [];
+		return meetsThreshold(value, helper.threshold) ? [{ helper, column, value }] : [];
+	});
+}
+
+/** Returns the `lastFiredAt` that an edit keeps. A new field or threshold has not fired yet. */
+export function getRetainedFiredAt(
+	input: AlertHelperInput,
+	savedHelper: Helper | undefined,
+): number | undefined {
+	const hasSameCondition =
+		savedHelper?.kind === 'alert' &&
+		savedHelper.fieldId === input.fieldId &&
+		savedHelper.threshold.operator === input.threshold.operator &&
+		savedHelper.threshold.value === input.threshold.value;
+	return hasSameCondition ? savedHelper.lastFiredAt : undefined;
+}

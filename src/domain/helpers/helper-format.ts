@@ -1,0 +1,65 @@
+import type { Column } from '@/domain/columns';
+import type { Formatter } from '@/domain/format/formatter';
+import {
+	formatDerivedValue,
+	type FormattedValue,
+	formatValue,
+	formatValueText,
+	joinValueAndUnit,
+} from '@/domain/format/value-format';
+import type { StatKind, Threshold } from '@/domain/helper';
+
+import type { Trend } from './trend';
+
+const TREND_ARROWS: Record<Trend['direction'], string> = { up: '↑', down: '↓', flat: '→' };
+
+const OPERATOR_WORDS: Record<Threshold['operator'], string> = {
+	'>': 'above',
+	'≥': 'at or above',
+	'<': 'below',
+	'≤': 'at or below',
+};
+
+/** Rounds a mean or a sum. The other stats are stored values, and keep every digit. */
+export function formatStat(
+	formatter: Formatter,
+	column: Column,
+	stat: StatKind,
+	value: number,
+): FormattedValue {
+	return stat === 'mean' || stat === 'sum'
+		? formatDerivedValue(formatter, column, value)
+		: formatValue(formatter, column, value);
+}
+
+/** Returns the arrow and the change, such as "↑ +9" with the unit "s". */
+export function formatTrend(formatter: Formatter, column: Column, trend: Trend): FormattedValue {
+	const { text, unit } = formatDerivedValue(formatter, column, Math.abs(trend.change));
+	const sign = trend.change > 0 ? '+' : '−';
+	return {
+		text: `${TREND_ARROWS[trend.direction]} ${trend.change === 0 ? '' : sign}${text}`,
+		unit,
+	};
+}
+
+/** Returns, for example, "above 30 s". The user typed the value, so it is never rounded. */
+export function formatThreshold(
+	formatter: Formatter,
+	column: Column,
+	threshold: Threshold,
+): string {
+	const unroundedColumn = { ...column, calculation: undefined };
+	const valueText = formatValueText(formatter, unroundedColumn, threshold.value);
+	return `${OPERATOR_WORDS[threshold.operator]} ${valueText}`;
+}
+
+/** Returns, for example, "1.4 s under your average". */
+export function formatDifferenceFromMean(
+	formatter: Formatter,
+	column: Column,
+	difference: number,
+): string {
+	if (difference === 0) return 'same as your average';
+	const amount = joinValueAndUnit(formatDerivedValue(formatter, column, Math.abs(difference)));
+	return `${amount} ${difference > 0 ? 'over' : 'under'} your average`;
+}

@@ -1,0 +1,37 @@
+import { ValidationError } from '@/domain/errors';
+import type { Helper, HelperInput } from '@/domain/helper';
+import { getRetainedFiredAt } from '@/domain/helpers/alert';
+import { findHelperColumn } from '@/domain/helpers/helper-columns';
+import { validateHelper } from '@/domain/helpers/validate-helper';
+import { runTransaction } from '@/services/run-transaction';
+import type { ServiceContext } from '@/services/service-context';
+
+/** Replaces the helper with `helperId`, or creates one. */
+export function saveHelper(
+	context: ServiceContext,
+	input: HelperInput,
+	helperId?: string,
+): Promise<Helper> {
+	return runTransaction(context, (transaction) => {
+		const topic = transaction.getRow('topics', input.topicId);
+		const errors = validateHelper(input, findHelperColumn(topic, input.fieldId));
+		if (errors.length > 0) throw new ValidationError('helper', errors);
+
+		const savedHelper = helperId ? transaction.getRow('helpers', helperId) : undefined;
+		const metadata = {
+			id: helperId ?? transaction.createUuid(),
+			createdAt: savedHelper?.createdAt ?? transaction.currentTime,
+			updatedAt: transaction.currentTime,
+		};
+		const helper: Helper =
+			input.kind === 'alert'
+				? { ...input, ...metadata, lastFiredAt: getRetainedFiredAt(input, savedHelper) }
+				: { ...input, ...metadata };
+		transaction.putRow('helpers', helper);
+		return helper;
+	});
+}
+
+export function deleteHelper(context: ServiceContext, helperId: string): Promise<void> {
+	return runTransaction(context, (transaction) => transaction.removeRow('helpers', helperId));
+}
