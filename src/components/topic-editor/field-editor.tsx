@@ -1,0 +1,90 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { TextField } from '@/components/ui/text-field';
+import type { FieldType } from '@tare/protocol/field';
+
+import type { FieldInputProps } from './field-input-props';
+import { FieldOptions } from './field-options';
+import { FIELD_TYPE_LABELS, FIELD_TYPES, getFieldTitle } from './field-types';
+import { PillPicker } from './pill-picker';
+import { findErrorMessage } from './topic-error-messages';
+import { UnitField } from './unit-field';
+
+const TYPE_OPTIONS = FIELD_TYPES.map((type) => ({ value: type, label: FIELD_TYPE_LABELS[type] }));
+
+interface FieldEditorProps extends FieldInputProps {
+	/** The field was saved before, in a topic that has entries. */
+	readonly isLocked: boolean;
+	readonly canBeRequired: boolean;
+	readonly onRemove: () => void;
+}
+
+export function FieldEditor({
+	isLocked,
+	canBeRequired,
+	onRemove,
+	...inputProps
+}: FieldEditorProps): ReactNode {
+	const { draft, errors, onChange } = inputProps;
+	const [areOptionsRequested, setAreOptionsRequested] = useState(isLocked || draft.name !== '');
+	const hasOptionText = draft.minText + draft.maxText + draft.aliasText !== '';
+	const areOptionsShown = areOptionsRequested || hasOptionText;
+
+	function selectType(type: FieldType): void {
+		if (type !== draft.type) onChange({ type, minText: '', maxText: '' });
+	}
+
+	return (
+		<>
+			<TextField
+				isOnCard
+				label="Field name"
+				placeholder="Such as Weight"
+				value={draft.name}
+				errorMessage={findErrorMessage(errors, 'name', draft.id)}
+				onChangeText={(name) => onChange({ name })}
+			/>
+			{isLocked ? (
+				<Notice icon={Lock}>
+					This topic has entries, so the type and unit are fixed. To use others, hide this
+					field and add a new one.
+				</Notice>
+			) : (
+				<>
+					<PillPicker
+						title="Type"
+						options={TYPE_OPTIONS}
+						selectedValue={draft.type}
+						onSelect={selectType}
+					/>
+					{draft.type === 'number' && <UnitField {...inputProps} />}
+				</>
+			)}
+			{areOptionsShown && <FieldOptions {...inputProps} canBeRequired={canBeRequired} />}
+			{!isLocked && (
+				<View className="-mx-3 flex-row flex-wrap justify-between">
+					{!areOptionsShown && (
+						<Button
+							isCompact
+							variant="ghost"
+							label="More options"
+							onPress={() => setAreOptionsRequested(true)}
+						/>
+					)}
+					<Button
+						isCompact
+						variant="dangerGhost"
+						label="Remove"
+						accessibilityLabel={`Remove ${getFieldTitle(draft)}`}
+						onPress={onRemove}
+						className="ml-auto"
+					/>
+				</View>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,99 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Section } from '@/components/layout/section';
+import { ListGroup } from '@/components/ui/list-group';
+import { Pill } from '@/components/ui/pill';
+import { createFieldDraft, type FieldDraft } from '@/domain/topic-editor/field-draft';
+import { canAddField, createBlankField, updateField } from '@/domain/topic-editor/topic-draft';
+import type { TopicForm } from '@/hooks/topics/use-topic-form';
+import { useAdapters } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
+import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
+
+import { ExpandableRow } from './expandable-row';
+import { FieldEditor } from './field-editor';
+import { FieldOrderList } from './field-order-list';
+import { describeField, FIELD_TYPE_ICONS, getFieldTitle } from './field-types';
+
+const ORDER_FOOTNOTE = 'Numbers in a note are matched by unit, then by name, then in this order.';
+const LIMIT_FOOTNOTE = `This topic has ${MAX_FIELD_COUNT} fields, which is the limit.`;
+
+interface FieldSectionProps {
+	readonly form: TopicForm;
+	readonly lockedFieldIds: readonly string[];
+}
+
+export function FieldSection({ form, lockedFieldIds }: FieldSectionProps): ReactNode {
+	const { cryptography } = useAdapters();
+	const { locale } = useFormatter();
+	const [isReordering, setIsReordering] = useState(false);
+	const { fields } = form.draft;
+
+	function setFields(changedFields: readonly FieldDraft[]): void {
+		form.updateDraft({ fields: changedFields });
+	}
+
+	function addField(): void {
+		const field = createFieldDraft(createBlankField(cryptography.createUuid()), locale);
+		setFields([...fields, field]);
+		setIsReordering(false);
+		form.revealNewField(field.id);
+	}
+
+	function renderField(draft: FieldDraft, index: number): ReactNode {
+		const field = form.topic.fields[index];
+		if (!field) return null;
+		const isLocked = lockedFieldIds.includes(field.id);
+		return (
+			<ExpandableRow
+				key={field.id}
+				icon={FIELD_TYPE_ICONS[field.type]}
+				title={getFieldTitle(field)}
+				description={describeField(field)}
+				isExpanded={form.expandedFieldIds.includes(field.id)}
+				onToggle={() => form.toggleField(field.id)}
+			>
+				<FieldEditor
+					draft={draft}
+					field={field}
+					errors={form.errors}
+					isLocked={isLocked}
+					canBeRequired={isLocked || lockedFieldIds.length === 0}
+					onChange={(changes) => setFields(updateField(fields, field.id, changes))}
+					onRemove={() => setFields(fields.filter(({ id }) => id !== field.id))}
+				/>
+			</ExpandableRow>
+		);
+	}
+
+	return (
+		<Section
+			title="Fields"
+			footnote={canAddField(form.draft) ? ORDER_FOOTNOTE : LIMIT_FOOTNOTE}
+		>
+			{isReordering && <FieldOrderList fields={fields} onChange={setFields} />}
+			{!isReordering && fields.length > 0 && <ListGroup>{fields.map(renderField)}</ListGroup>}
+			<View className="flex-row flex-wrap justify-between gap-x-2">
+				<Pill
+					icon={Plus}
+					label="Add field"
+					isDisabled={!canAddField(form.draft)}
+					onPress={addField}
+				/>
+				{fields.length > 1 && (
+					<Pill
+						role="button"
+						icon={isReordering ? Check : ArrowUpDown}
+						label={isReordering ? 'Done' : 'Reorder'}
+						isSelected={isReordering}
+						onPress={() => setIsReordering(!isReordering)}
+					/>
+				)}
+			</View>
+		</Section>
+	);
+}

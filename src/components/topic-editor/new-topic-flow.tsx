@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { copyTopicSnapshot } from '@/domain/revise-topic';
+import type { TopicInput } from '@/domain/topic';
+import { useServices } from '@/hooks/use-app';
+import { createTopic } from '@/services/topic/topic-service';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+import { TemplateGallery } from './template-gallery';
+import { TopicEditor } from './topic-editor';
+
+interface NewTopicFlowProps {
+	/** Skips the gallery and opens the editor on a topic of this shape. */
+	readonly sourceTopic?: TopicSnapshot;
+}
+
+function createPrivateInput(snapshot: TopicSnapshot): TopicInput {
+	return { ...snapshot, defaultVisibility: 'private' };
+}
+
+/** Leads from the gallery, or through the editor, to the new topic's first entry. */
+export function NewTopicFlow({ sourceTopic }: NewTopicFlowProps): ReactNode {
+	const services = useServices();
+	const { cryptography, haptics } = services.adapters;
+	const [editedSnapshot, setEditedSnapshot] = useState(
+		() => sourceTopic && copyTopicSnapshot(sourceTopic, cryptography.createUuid),
+	);
+
+	async function saveTopic(input: TopicInput, allowExit?: () => void): Promise<void> {
+		const topic = await createTopic(services, input);
+		haptics.playEffect('success');
+		allowExit?.();
+		router.replace(`/entry/new?topicId=${topic.id}`);
+	}
+
+	if (!editedSnapshot) {
+		return (
+			<TemplateGallery
+				onCreate={(snapshot) => saveTopic(createPrivateInput(snapshot))}
+				onCustomize={setEditedSnapshot}
+			/>
+		);
+	}
+	return (
+		<TopicEditor
+			title="New topic"
+			saveLabel="Create topic"
+			initialTopic={createPrivateInput(editedSnapshot)}
+			onSave={saveTopic}
+		/>
+	);
+}

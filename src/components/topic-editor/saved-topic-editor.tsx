@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { navigateBack } from '@/components/layout/navigate-back';
+import { useTopicDeletion } from '@/components/topics/use-topic-deletion';
+import { renewRedefinedFieldIds } from '@/domain/revise-topic';
+import type { Topic, TopicInput } from '@/domain/topic';
+import { useServices } from '@/hooks/use-app';
+import { useDialog } from '@/hooks/use-dialog';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+import { updateTopic } from '@/services/topic/topic-service';
+import { getTopicEntryList } from '@/stores/selectors';
+
+import { TopicEditor } from './topic-editor';
+
+interface SavedTopicEditorProps {
+	readonly topic: Topic;
+}
+
+export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
+	const services = useServices();
+	const { cryptography, haptics } = services.adapters;
+	const formatter = useFormatter();
+	const showDialog = useDialog();
+	const requestDeletion = useTopicDeletion();
+	const helpers = useJournal((state) => state.helpers);
+	const hasEntries = useJournal((state) => getTopicEntryList(state, topic.id).entryCount > 0);
+
+	async function confirmHelperRemoval(input: TopicInput): Promise<boolean> {
+		const revision = renewRedefinedFieldIds(input, topic.fields, cryptography.createUuid);
+		const fieldIds = [...revision.fields, ...revision.calculatedFields].map(({ id }) => id);
+		const removedCount = [...helpers.values()].filter(
+			({ topicId, fieldId }) => topicId === topic.id && !fieldIds.includes(fieldId),
+		).length;
+		if (removedCount === 0) return true;
+		return showDialog({
+			title: `Remove ${formatter.formatCount(removedCount, 'helper', 'helpers')} too?`,
+			description:
+				'When a field is removed, or its type or unit changes, its numbers, trends and alerts go with it.',
+			confirmLabel: 'Save and remove',
+			isDestructive: true,
+		});
+	}
+
+	async function saveTopic(input: TopicInput, allowExit: () => void): Promise<void> {
+		if (!(await confirmHelperRemoval(input))) return;
+		await updateTopic(services, topic.id, input);
+		haptics.playEffect('success');
+		allowExit();
+		navigateBack();
+	}
+
+	function handleDelete(allowExit: () => void): void {
+		requestDeletion(topic, () => {
+			allowExit();
+			router.dismissAll();
+		});
+	}
+
+	return (
+		<TopicEditor
+			title="Edit topic"
+			saveLabel="Save topic"
+			initialTopic={topic}
+			lockedFieldIds={hasEntries ? topic.fields.map(({ id }) => id) : []}
+			onSave={saveTopic}
+			onDelete={handleDelete}
+		/>
+	);
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { TopicIcon } from '@/components/topic/topic-icon';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { TopicTemplate } from '@/domain/templates/template-fields';
+
+import { DecorativeBanner } from './decorative-banner';
+
+/** Above this text size, a tile takes the whole row. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+interface TemplateTileProps {
+	readonly template: TopicTemplate;
+	readonly onPress: () => void;
+}
+
+export function TemplateTile({ template, onPress }: TemplateTileProps): ReactNode {
+	const { fontScale } = useWindowDimensions();
+	return (
+		<Card className={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'w-2/5 grow'}>
+			<Touchable onPress={() => onPress()} className="grow">
+				<DecorativeBanner appearance={template} height={64} />
+				<View className="gap-1 p-3 pb-4">
+					<View className="flex-row items-center gap-2">
+						<TopicIcon topic={template} size={18} />
+						<Text variant="label" className="flex-1">
+							{template.name}
+						</Text>
+					</View>
+					<Text variant="smallNote" tone="muted" className="text-xs leading-5">
+						{template.exampleNote}
+					</Text>
+				</View>
+			</Touchable>
+		</Card>
+	);
+}

@@ -1,0 +1,112 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { PageTitle } from '@/components/layout/page-title';
+import { Screen } from '@/components/layout/screen';
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { Section } from '@/components/layout/section';
+import { TopBar } from '@/components/layout/top-bar';
+import { VisibilityControl } from '@/components/sharing/visibility-control';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { TextField } from '@/components/ui/text-field';
+import type { TopicInput } from '@/domain/topic';
+import { useTopicForm } from '@/hooks/topics/use-topic-form';
+import { useAdapters } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+
+import { AppearanceCard } from './appearance-card';
+import { CalculationSection } from './calculation-section';
+import { FieldSection } from './field-section';
+import { HeadlineSection } from './headline-section';
+import { describeErrorLocation, findErrorMessage } from './topic-error-messages';
+
+/** `allowExit` lets the screen close without the question about unsaved changes. */
+interface TopicEditorProps {
+	readonly title: string;
+	readonly saveLabel: string;
+	readonly initialTopic: TopicInput;
+	/** The saved fields of a topic that has entries. */
+	readonly lockedFieldIds?: readonly string[];
+	readonly onSave: (topic: TopicInput, allowExit: () => void) => Promise<void>;
+	readonly onDelete?: (allowExit: () => void) => void;
+}
+
+export function TopicEditor({
+	title,
+	saveLabel,
+	initialTopic,
+	lockedFieldIds = [],
+	onSave,
+	onDelete,
+}: TopicEditorProps): ReactNode {
+	const { haptics } = useAdapters();
+	const form = useTopicForm(initialTopic);
+	const { draft, topic, errors, updateDraft } = form;
+	const [firstError] = errors;
+	const allowExit = useDiscardGuard({
+		hasUnsavedChanges: form.hasChanges,
+		title: 'Discard your changes?',
+	});
+	const saveAction = useAsyncAction(onSave, 'Couldn’t save the topic');
+
+	function handleSave(): void {
+		Keyboard.dismiss();
+		if (form.validateForm()) saveAction.run(topic, allowExit);
+		else haptics.playEffect('error');
+	}
+
+	const footer = (
+		<>
+			{firstError && (
+				<Notice isError icon={CircleAlert}>
+					{describeErrorLocation(firstError, topic)}
+				</Notice>
+			)}
+			<Button label={saveLabel} isPending={saveAction.isPending} onPress={handleSave} />
+		</>
+	);
+
+	return (
+		<Screen>
+			<TopBar isEditor />
+			<ScrollBody footer={footer}>
+				<PageTitle title={title} />
+				<TextField
+					label="Topic name"
+					placeholder="What do you measure?"
+					value={draft.name}
+					errorMessage={findErrorMessage(errors, 'name')}
+					onChangeText={(name) => updateDraft({ name })}
+				/>
+				<AppearanceCard appearance={draft} onChange={updateDraft} />
+				<FieldSection form={form} lockedFieldIds={lockedFieldIds} />
+				<CalculationSection form={form} />
+				<HeadlineSection
+					topic={topic}
+					onChange={(headlineFieldIds) => updateDraft({ headlineFieldIds })}
+				/>
+				<Section
+					title="Default visibility"
+					footnote="A new entry starts with this choice. Nothing is sent until you pick who receives it."
+				>
+					<VisibilityControl
+						visibility={draft.defaultVisibility}
+						onChange={(defaultVisibility) => updateDraft({ defaultVisibility })}
+					/>
+				</Section>
+				{onDelete && (
+					<Button
+						variant="dangerGhost"
+						icon={Trash}
+						label="Delete topic"
+						onPress={() => onDelete(allowExit)}
+					/>
+				)}
+			</ScrollBody>
+		</Screen>
+	);
+}

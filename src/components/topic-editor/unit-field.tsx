@@ -1,0 +1,77 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { type ReactNode, useState } from 'react';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { type Dimension, UNIT_CHOICE_GROUPS } from '@/domain/units/unit-choices';
+
+import type { FieldInputProps } from './field-input-props';
+import { PillPicker } from './pill-picker';
+import { findErrorMessage } from './topic-error-messages';
+
+const DIMENSION_LABELS: Readonly<Record<Dimension, string>> = {
+	mass: 'Weight',
+	volume: 'Volume',
+	length: 'Length',
+	time: 'Time',
+	temperature: 'Temperature',
+	energy: 'Energy',
+	speed: 'Speed',
+	pressure: 'Pressure',
+	power: 'Power',
+};
+
+/** A free-text unit, with a picker of the convertible ones. */
+export function UnitField({ draft, field, errors, onChange }: FieldInputProps): ReactNode {
+	const [isPickerOpen, setIsPickerOpen] = useState(false);
+	const { unit = '' } = field;
+
+	function selectUnit(unitText: string): void {
+		setIsPickerOpen(false);
+		onChange({ unitText });
+	}
+
+	return (
+		<>
+			<TextField
+				isOnCard
+				label="Unit"
+				placeholder="None"
+				value={draft.unitText}
+				autoCapitalize="none"
+				autoCorrect={false}
+				hint={unit === draft.unitText.trim() ? undefined : `Saved as ${unit}`}
+				errorMessage={findErrorMessage(errors, 'unit', field.id)}
+				onChangeText={(unitText) => onChange({ unitText })}
+				trailing={
+					<IconButton
+						icon={ChevronsUpDown}
+						accessibilityLabel="Choose a unit"
+						onPress={() => setIsPickerOpen(true)}
+					/>
+				}
+			/>
+			<Sheet
+				title="Units"
+				description="Tare converts between the units in a group. You can also type any other unit, such as % or reps."
+				isOpen={isPickerOpen}
+				onClose={() => setIsPickerOpen(false)}
+			>
+				{UNIT_CHOICE_GROUPS.map(({ dimension, units }) => (
+					<PillPicker
+						key={dimension}
+						title={DIMENSION_LABELS[dimension]}
+						options={units.map(({ symbol, name }) => ({
+							value: symbol,
+							label: symbol,
+							accessibilityLabel: `${symbol}, ${name}`,
+						}))}
+						selectedValue={unit}
+						onSelect={selectUnit}
+					/>
+				))}
+			</Sheet>
+		</>
+	);
+}

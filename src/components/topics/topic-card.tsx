@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TopicBanner } from '@/components/topic/topic-banner';
+import { TopicIcon } from '@/components/topic/topic-icon';
+import { Card } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { type ColumnValue, isNumericField } from '@/domain/columns';
+import { formatValue, joinHeadlineValues, joinValueAndUnit } from '@/domain/format/value-format';
+import type { Topic } from '@/domain/topic';
+import { useTopicOverview } from '@/hooks/topics/use-topic-overview';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFormatter } from '@/hooks/use-formatter';
+
+const BANNER_HEIGHT = 88;
+
+interface LastValueProps {
+	readonly columnValues: readonly ColumnValue[];
+}
+
+function LastValue({ columnValues }: LastValueProps): ReactNode {
+	const formatter = useFormatter();
+	const headline = joinHeadlineValues(
+		columnValues.map(({ column, value }) => formatValue(formatter, column, value)),
+	);
+	if (!headline) return null;
+	if (columnValues.every(({ column }) => isNumericField(column))) {
+		return <Figure value={headline} className="max-w-full" />;
+	}
+	return (
+		<Text variant="smallNote" numberOfLines={1} className="max-w-full">
+			{joinValueAndUnit(headline)}
+		</Text>
+	);
+}
+
+interface TopicCardProps {
+	readonly topic: Topic;
+	readonly onLongPress: () => void;
+}
+
+export function TopicCard({ topic, onLongPress }: TopicCardProps): ReactNode {
+	const formatter = useFormatter();
+	const currentTime = useCurrentTime();
+	const overview = useTopicOverview(topic);
+
+	function describeEntries(): string {
+		if (!overview) return 'Loading…';
+		if (overview.lastMeasuredAt === undefined) return 'No entries yet';
+		const countText = formatter.formatCount(overview.entryCount, 'entry', 'entries');
+		return `${countText} · ${formatter.formatRelativeDay(overview.lastMeasuredAt, currentTime)}`;
+	}
+
+	return (
+		<Card>
+			<Touchable
+				accessibilityActions={[{ name: 'longpress', label: 'Show actions' }]}
+				onAccessibilityAction={() => onLongPress()}
+				onPress={() => router.push(`/topic/${topic.id}`)}
+				onLongPress={() => onLongPress()}
+			>
+				<TopicBanner
+					color={topic.color}
+					values={overview?.bannerValues ?? []}
+					height={BANNER_HEIGHT}
+				/>
+				<View className="flex-row items-center gap-3 px-4 py-3">
+					<TopicIcon topic={topic} />
+					<View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+						<View className="max-w-full gap-0.5 py-0.5">
+							<Text variant="label">{topic.name}</Text>
+							<Text variant="caption" tone="muted">
+								{describeEntries()}
+							</Text>
+						</View>
+						<LastValue columnValues={overview?.lastValues ?? []} />
+					</View>
+				</View>
+			</Touchable>
+		</Card>
+	);
+}

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { PageTitle } from '@/components/layout/page-title';
+import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import type { Topic } from '@/domain/topic';
+import { useAdapters } from '@/hooks/use-app';
+
+import { TopicCard } from './topic-card';
+import { TopicMenu } from './topic-menu';
+
+interface TopicListProps {
+	readonly topics: readonly Topic[];
+}
+
+export function TopicList({ topics }: TopicListProps): ReactNode {
+	const { haptics } = useAdapters();
+	// Stays set while the menu closes.
+	const [menuTopic, setMenuTopic] = useState<Topic>();
+	const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+	function openMenu(topic: Topic): void {
+		haptics.playEffect('selection');
+		setMenuTopic(topic);
+		setIsMenuOpen(true);
+	}
+
+	return (
+		<>
+			<FlashList
+				data={topics}
+				keyExtractor={({ id }) => id}
+				renderItem={({ item: topic }) => (
+					<View className="pb-3">
+						<TopicCard topic={topic} onLongPress={() => openMenu(topic)} />
+					</View>
+				)}
+				maintainVisibleContentPosition={{ disabled: true }}
+				ListHeaderComponent={
+					<View className="pt-4 pb-2">
+						<PageTitle title="Topics" />
+					</View>
+				}
+				ListFooterComponent={
+					<ListGroup>
+						<ListRow
+							icon={FileSpreadsheet}
+							title="Import a spreadsheet"
+							description="Bring in older records"
+							onPress={() => router.push('/import')}
+						/>
+					</ListGroup>
+				}
+				contentContainerStyle={{
+					paddingHorizontal: 16,
+					paddingBottom: ACTION_BUTTON_CLEARANCE,
+				}}
+			/>
+			{menuTopic && (
+				<TopicMenu
+					topic={menuTopic}
+					isOpen={isMenuOpen}
+					onClose={() => setIsMenuOpen(false)}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
+import type { SheetControlProps } from '@/components/ui/sheet';
+import type { Topic } from '@/domain/topic';
+
+import { useTopicDeletion } from './use-topic-deletion';
+
+interface TopicMenuProps extends SheetControlProps {
+	readonly topic: Topic;
+	readonly onConfirmDeletion?: () => void;
+}
+
+export function TopicMenu({ topic, onConfirmDeletion, ...sheetProps }: TopicMenuProps): ReactNode {
+	const requestDeletion = useTopicDeletion();
+	const items: MenuItem[] = [
+		{
+			title: 'New entry',
+			icon: Plus,
+			onPress: () => router.push(`/entry/new?topicId=${topic.id}`),
+		},
+		{
+			title: 'Edit topic',
+			icon: Pencil,
+			onPress: () => router.push(`/topic/${topic.id}/edit`),
+		},
+		{
+			title: 'Import entries',
+			icon: FileSpreadsheet,
+			onPress: () => router.push(`/import?topicId=${topic.id}`),
+		},
+		{
+			title: 'Delete topic',
+			icon: Trash,
+			isDestructive: true,
+			onPress: () => requestDeletion(topic, onConfirmDeletion),
+		},
+	];
+	return <MenuSheet title={topic.name} items={items} {...sheetProps} />;
+}

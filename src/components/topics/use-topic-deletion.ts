@@ -1,0 +1,43 @@
+import type { Formatter } from '@/domain/format/formatter';
+import type { Topic } from '@/domain/topic';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useBanner } from '@/hooks/use-banner';
+import { useConfirmOwner } from '@/hooks/use-confirm-owner';
+import { useFormatter } from '@/hooks/use-formatter';
+import { deleteTopic } from '@/services/topic/topic-service';
+import { getTopicEntryList } from '@/stores/selectors';
+
+function describeDeletion(formatter: Formatter, entryCount: number): string {
+	if (entryCount === 0)
+		return 'It has no entries. Its helpers and reminders are deleted with it.';
+	const countText = formatter.formatCount(entryCount, 'entry', 'entries');
+	return `This erases its ${countText}, photos, helpers and reminders from this phone, and can’t be undone. Copies you already shared remain.`;
+}
+
+/**
+ * Returns a function that deletes a topic once the owner confirms. Its `onConfirm` runs before the
+ * deletion, so that the topic's screens close while they still have their content.
+ */
+export function useTopicDeletion(): (topic: Topic, onConfirm?: () => void) => void {
+	const services = useServices();
+	const formatter = useFormatter();
+	const confirmOwner = useConfirmOwner();
+	const showBanner = useBanner();
+
+	async function requestDeletion(topic: Topic, onConfirm?: () => void): Promise<void> {
+		const { entryCount } = getTopicEntryList(await services.journal.getLoadedState(), topic.id);
+		const isConfirmed = await confirmOwner({
+			title: `Delete ${topic.name}?`,
+			description: describeDeletion(formatter, entryCount),
+			confirmLabel: 'Delete',
+			isDestructive: true,
+		});
+		if (!isConfirmed) return;
+		onConfirm?.();
+		await deleteTopic(services, topic.id);
+		showBanner({ title: 'Topic deleted' });
+	}
+
+	return useAsyncAction(requestDeletion, 'Couldn’t delete the topic').run;
+}

@@ -1,0 +1,85 @@
+import { defineField } from '@/domain/templates/template-fields';
+import { createTopicTemplates } from '@/domain/templates/topic-templates';
+import { buildTopic } from '@test/support/builders';
+
+import {
+	createBlankTopic,
+	createTopicDraft,
+	resolveTopicDraft,
+	validateTopicDraft,
+} from './topic-draft';
+
+const OPTIONS = { locale: 'en-GB', referenceTime: new Date(2027, 0, 9) };
+
+function buildDraft(fieldChanges, field = defineField('Weight', 'number')) {
+	const draft = createTopicDraft(
+		buildTopic({ fields: [field], headlineFieldIds: [field.id] }),
+		OPTIONS.locale,
+	);
+	return { ...draft, fields: [{ ...draft.fields[0], ...fieldChanges }] };
+}
+
+function resolveField(fieldChanges, field) {
+	return resolveTopicDraft(buildDraft(fieldChanges, field), OPTIONS).fields[0];
+}
+
+test.each(['en-GB', 'de-DE'])('an unedited draft resolves to its topic under %s', (locale) => {
+	const templates = createTopicTemplates({
+		locale,
+		measurementSystem: 'us',
+		temperatureUnit: '°F',
+	});
+
+	const resolvedTopics = templates.map((template) =>
+		resolveTopicDraft(createTopicDraft(template, locale), { ...OPTIONS, locale }),
+	);
+
+	expect(resolvedTopics).toEqual(templates);
+});
+
+test('stores a typed regional unit with its region', () => {
+	expect(resolveField({ unitText: 'gallons' }).unit).toBe('UK gal');
+});
+
+test('leaves a unit that was not edited as it is', () => {
+	expect(resolveField({}, defineField('Fuel', 'number', { unit: 'gal' })).unit).toBe('gal');
+});
+
+test('converts a limit to the unit of the field', () => {
+	expect(resolveField({ unitText: 'kg', minText: '500 g' }).min).toBe(0.5);
+});
+
+test('stores a duration limit in seconds', () => {
+	expect(resolveField({ type: 'duration', maxText: '1h 30m' }).max).toBe(5400);
+});
+
+test('a text field has no unit or limits', () => {
+	expect(resolveField({ type: 'text', unitText: 'g', minText: '1' })).toEqual(
+		defineField('Weight', 'text'),
+	);
+});
+
+test('splits aliases at commas, without blanks or repeats', () => {
+	expect(resolveField({ aliasText: ' in, shot time,, in ,' }).aliases).toEqual([
+		'in',
+		'shot time',
+	]);
+});
+
+test('removes a hidden field from the headline', () => {
+	expect(resolveTopicDraft(buildDraft({ isHidden: true }), OPTIONS).headlineFieldIds).toEqual([]);
+});
+
+test.each([
+	['min-unreadable', { minText: 'heavy' }],
+	['max-unreadable', { unitText: 'kg', maxText: '5 km' }],
+	['min-above-max', { minText: '-1', maxText: '-2' }],
+])('reports %s', (code, fieldChanges) => {
+	expect(validateTopicDraft(buildDraft(fieldChanges), OPTIONS)).toEqual([
+		{ code, fieldId: 'Weight' },
+	]);
+});
+
+test('a blank topic takes a colour that is not in use', () => {
+	expect(createBlankTopic('field', [buildTopic({ color: 'orange' })]).color).toBe('rose');
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import type { TopicInput } from '@/domain/topic';
+import {
+	createTopicDraft,
+	resolveTopicDraft,
+	type TopicDraft,
+	type TopicDraftError,
+	validateTopicDraft,
+} from '@/domain/topic-editor/topic-draft';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFormatter } from '@/hooks/use-formatter';
+
+export interface TopicForm {
+	readonly draft: TopicDraft;
+	/** The draft as it would be saved. */
+	readonly topic: TopicInput;
+	/** Empty until the first attempt to save. */
+	readonly errors: readonly TopicDraftError[];
+	readonly hasChanges: boolean;
+	/** The stored and calculated fields whose inputs are shown. */
+	readonly expandedFieldIds: readonly string[];
+	readonly updateDraft: (changes: Partial<TopicDraft>) => void;
+	readonly toggleField: (fieldId: string) => void;
+	/** Expands a field that was just added, and collapses the others. */
+	readonly revealNewField: (fieldId: string) => void;
+	/** Shows the errors and expands their fields. Returns whether the draft is valid. */
+	readonly validateForm: () => boolean;
+}
+
+export function useTopicForm(initialTopic: TopicInput): TopicForm {
+	const { locale } = useFormatter();
+	const parseOptions = { locale, referenceTime: new Date(useCurrentTime()) };
+	const [initialDraft] = useState(() => createTopicDraft(initialTopic, locale));
+	const [draft, setDraft] = useState(initialDraft);
+	const [areErrorsShown, setAreErrorsShown] = useState(false);
+	const [expandedFieldIds, setExpandedFieldIds] = useState(() =>
+		initialTopic.fields.filter(({ name }) => name === '').map(({ id }) => id),
+	);
+
+	function toggleField(fieldId: string): void {
+		setExpandedFieldIds((ids) =>
+			ids.includes(fieldId) ? ids.filter((id) => id !== fieldId) : [...ids, fieldId],
+		);
+	}
+
+	function revealNewField(fieldId: string): void {
+		setAreErrorsShown(false);
+		setExpandedFieldIds([fieldId]);
+	}
+
+	function validateForm(): boolean {
+		const errors = validateTopicDraft(draft, parseOptions);
+		if (errors.length === 0) return true;
+		setAreErrorsShown(true);
+		setExpandedFieldIds(errors.flatMap(({ fieldId }) => fieldId ?? []));
+		return false;
+	}
+
+	return {
+		draft,
+		topic: resolveTopicDraft(draft, parseOptions),
+		errors: areErrorsShown ? validateTopicDraft(draft, parseOptions) : [],
+		hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
+		expandedFieldIds,
+		updateDraft: (changes) => setDraft((currentDraft) => ({ ...currentDraft, ...changes })),
+		toggleField,
+		revealNewField,
+		validateForm,
+	};
+}
