@@ -21,6 +21,9 @@ import { type ChartThreshold, ThresholdLabels, ThresholdLines } from './chart-th
 
 const DEFAULT_PLOT_HEIGHT = 168;
 
+/** The default height of a chart with its time axis. */
+export const CHART_HEIGHT = DEFAULT_PLOT_HEIGHT + LABEL_HEIGHT;
+
 /** A drag that first moves this far sideways reads values; one that moves vertically scrolls. */
 const DRAG_OFFSET = 6;
 

@@ -2,7 +2,7 @@ import type { DataPoint } from './data-points';
 import { thinPoints } from './thin-points';
 
 /** A year of daily values is drawn in full. */
-const MAX_DRAWN_POINT_COUNT = 400;
+export const MAX_DRAWN_POINT_COUNT = 400;
 
 export interface ChartSeries {
 	readonly name: string;

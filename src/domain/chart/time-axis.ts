@@ -69,13 +69,17 @@ export function createDayInterval(firstTime: number, lastTime: number): TimeInte
 	return { start: startOfDay(firstTime).getTime(), end: endOfDay(lastTime).getTime() };
 }
 
+export function countDays({ start, end }: TimeInterval): number {
+	return Math.round((end - start) / DAY_MS);
+}
+
 /** Returns evenly spaced ticks whose labels, with a gap after each, fit in `characterCount`. */
 export function createTimeTicks(
 	formatter: Formatter,
 	interval: TimeInterval,
 	characterCount: number,
 ): TimeTick[] {
-	const dayCount = Math.round((interval.end - interval.start) / DAY_MS);
+	const dayCount = countDays(interval);
 	const scale = TICK_SCALES.find(({ maxDayCount }) => dayCount <= maxDayCount) ?? YEAR_SCALE;
 	const ticks = scale
 		.listDates(interval)

@@ -21,6 +21,9 @@ const MAX_DECIMAL_STEP_IN_SECONDS = 5;
 /** A threshold further from the values than this multiple of their spread would flatten them. */
 const MAX_THRESHOLD_DISTANCE_FACTOR = 2;
 
+/** A smaller spread is the rounding error of a moving average of equal values. */
+const MIN_RELATIVE_SPREAD = 1e-10;
+
 function getStep(min: number, max: number, isDuration: boolean): number {
 	const decimalStep = tickStep(min, max, TARGET_INTERVAL_COUNT);
 	if (!isDuration || decimalStep <= MAX_DECIMAL_STEP_IN_SECONDS) return decimalStep;
@@ -38,7 +41,7 @@ function getExtent(values: readonly number[]): readonly [number, number] {
 	if (values.length === 0) return [0, 1];
 	const min = Math.min(...values);
 	const max = Math.max(...values);
-	if (removeRoundingError(min) < removeRoundingError(max)) return [min, max];
+	if (max - min > Math.abs(min) * MIN_RELATIVE_SPREAD) return [min, max];
 	const margin = Math.abs(min) / 10;
 	return min === 0 ? [0, 1] : [min - margin, max + margin];
 }

@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '@/components/layout/not-found-screen';
+import { TopicDetail } from '@/components/topic-detail/topic-detail';
+import { useJournal } from '@/hooks/use-journal';
+
+export default function TopicScreen(): ReactNode {
+	const { topicId } = useLocalSearchParams<{ topicId: string }>();
+	const topic = useJournal(({ topics }) => topics.get(topicId));
+	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
+
+	if (!isFullyLoaded || !topic) return <NotFoundScreen title="Topic not found" />;
+	return <TopicDetail topic={topic} />;
+}

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+
+import { useTopicPalette } from '@/components/topic/topic-palette';
+import type { PeriodTotal } from '@/domain/chart/period-totals';
+import { MAX_DRAWN_POINT_COUNT } from '@/domain/chart/series';
+import { thinPoints } from '@/domain/chart/thin-points';
+import type { TimeInterval } from '@/domain/chart/time-axis';
+import type { Column } from '@/domain/columns';
+import { formatDerivedValue, joinValueAndUnit } from '@/domain/format/value-format';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { TopicColor } from '@tare/protocol/topic-appearance';
+
+import { ChartFrame } from './chart-frame';
+import type { ChartScales } from './chart-scales';
+import { describeChartInterval, describeSeries } from './chart-summary';
+
+const BAR_WIDTH_FRACTION = 0.7;
+const MIN_BAR_WIDTH = 1;
+const MAX_BAR_WIDTH = 40;
+const MAX_CORNER_RADIUS = 6;
+
+/** Rounds the two corners furthest from zero. */
+function createBarPath(total: PeriodTotal, { getX, getY }: ChartScales): string {
+	const periodWidth = getX(total.end) - getX(total.start);
+	const width = Math.min(
+		MAX_BAR_WIDTH,
+		Math.max(MIN_BAR_WIDTH, periodWidth * BAR_WIDTH_FRACTION),
+	);
+	const left = getX(total.timestamp) - width / 2;
+	const right = left + width;
+	const baseY = getY(0);
+	const tipY = getY(total.value);
+	const radius = Math.min(MAX_CORNER_RADIUS, width / 2, Math.abs(baseY - tipY));
+	const cornerY = tipY + radius * Math.sign(total.value);
+	return (
+		`M${left},${baseY}V${cornerY}Q${left},${tipY} ${left + radius},${tipY}` +
+		`H${right - radius}Q${right},${tipY} ${right},${cornerY}V${baseY}Z`
+	);
+}
+
+interface BarChartProps {
+	/** Names the totals in the summary for screen readers. */
+	readonly name: string;
+	readonly totals: readonly PeriodTotal[];
+	readonly column: Column;
+	readonly color: TopicColor;
+	readonly interval: TimeInterval;
+	readonly selectedTotal?: PeriodTotal;
+	readonly onSelectTotal: (total: PeriodTotal) => void;
+}
+
+export function BarChart({
+	name,
+	totals,
+	column,
+	color,
+	interval,
+	selectedTotal,
+	onSelectTotal,
+}: BarChartProps): ReactNode {
+	const formatter = useFormatter();
+	const { accent } = useTopicPalette(color);
+	const drawnTotals = thinPoints(totals, MAX_DRAWN_POINT_COUNT);
+	const seriesSummary = describeSeries(name, drawnTotals, (value) =>
+		joinValueAndUnit(formatDerivedValue(formatter, column, value)),
+	);
+
+	function renderMarks(scales: ChartScales): ReactNode {
+		return (
+			<>
+				<Path
+					d={drawnTotals.map((total) => createBarPath(total, scales)).join('')}
+					fill={accent}
+					fillOpacity={selectedTotal ? 0.35 : 1}
+				/>
+				{selectedTotal && <Path d={createBarPath(selectedTotal, scales)} fill={accent} />}
+			</>
+		);
+	}
+
+	return (
+		<ChartFrame
+			summary={`${describeChartInterval(formatter, interval)} ${seriesSummary}`}
+			column={column}
+			interval={interval}
+			values={[0, ...drawnTotals.map(({ value }) => value)]}
+			selectablePoints={drawnTotals}
+			isSelectedByTime
+			onSelectPoint={onSelectTotal}
+			renderMarks={renderMarks}
+		/>
+	);
+}

@@ -1,0 +1,52 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Figure } from '@/components/ui/figure';
+import { IconButton } from '@/components/ui/icon-button';
+import type { FormattedValue } from '@/domain/format/value-format';
+
+export interface ChartReading {
+	readonly value: FormattedValue;
+	readonly label: string;
+	readonly trailing?: ReactNode;
+}
+
+interface ChartHeaderProps {
+	readonly summary: ChartReading;
+	/** Replaces `summary`. */
+	readonly selection?: ChartReading;
+	readonly onClearSelection: () => void;
+}
+
+export function ChartHeader({ summary, selection, onClearSelection }: ChartHeaderProps): ReactNode {
+	// A shorter header would move the chart under the user's finger.
+	const [summaryHeight, setSummaryHeight] = useState(0);
+
+	if (selection) {
+		return (
+			<View className="flex-row items-center" style={{ minHeight: summaryHeight }}>
+				<View aria-live="polite" className="flex-1">
+					<Figure value={selection.value} label={selection.label} />
+				</View>
+				{selection.trailing}
+				<View className="-mr-3">
+					<IconButton
+						icon={X}
+						accessibilityLabel="Clear selection"
+						onPress={onClearSelection}
+					/>
+				</View>
+			</View>
+		);
+	}
+	return (
+		<View
+			className="flex-row flex-wrap items-center justify-between gap-2"
+			onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}
+		>
+			<Figure isLarge value={summary.value} label={summary.label} className="max-w-full" />
+			{summary.trailing}
+		</View>
+	);
+}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { StateMessage } from '@/components/ui/state-message';
+import type { Topic } from '@/domain/topic';
+
+interface NoEntriesCardProps {
+	readonly topic: Topic;
+}
+
+export function NoEntriesCard({ topic }: NoEntriesCardProps): ReactNode {
+	return (
+		<Card>
+			<StateMessage
+				icon={TOPIC_GLYPHS[topic.icon]}
+				title="No entries yet"
+				description="Write the first one, or bring in your older records."
+			>
+				<Button
+					label="Write an entry"
+					onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
+				/>
+				<Button
+					variant="secondary"
+					label="Import a spreadsheet"
+					onPress={() => router.push(`/import?topicId=${topic.id}`)}
+				/>
+			</StateMessage>
+		</Card>
+	);
+}

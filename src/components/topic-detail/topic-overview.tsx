@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PageTitle } from '@/components/layout/page-title';
+import { Text } from '@/components/ui/text';
+import type { Topic } from '@/domain/topic';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+import { getTopicEntryList } from '@/stores/selectors';
+
+import { ChartSection } from './chart-section';
+import { NoEntriesCard } from './no-entries-card';
+
+interface TopicOverviewProps {
+	readonly topic: Topic;
+}
+
+/** Everything above a topic's list of entries. */
+export function TopicOverview({ topic }: TopicOverviewProps): ReactNode {
+	const formatter = useFormatter();
+	const entries = useJournal((state) => getTopicEntryList(state, topic.id).getAll());
+	return (
+		<View className="gap-4">
+			<View className="gap-1">
+				<PageTitle title={topic.name} />
+				{entries.length > 0 ? (
+					<ChartSection topic={topic} entries={entries} />
+				) : (
+					<NoEntriesCard topic={topic} />
+				)}
+			</View>
+			{entries.length > 0 && (
+				<Text role="heading" variant="title" className="px-1 pt-2">
+					{formatter.formatCount(entries.length, 'entry', 'entries')}
+				</Text>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { TimeSeriesChart } from '@/components/chart/time-series-chart';
+import { Pill } from '@/components/ui/pill';
+import type { ChartField } from '@/domain/chart/chart-fields';
+import { extractDataPoints } from '@/domain/chart/data-points';
+import { type ChartRequest, prepareValueChart } from '@/domain/chart/prepare-chart';
+import { getColumnValues } from '@/domain/columns';
+import type { Entry } from '@/domain/entry';
+import { formatDerivedValue, formatValue, joinHeadlineValues } from '@/domain/format/value-format';
+import type { Topic } from '@/domain/topic';
+import { useChartSelection } from '@/hooks/topics/use-chart-selection';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+
+import { ChartHeader, type ChartReading } from './chart-header';
+import { ChartLegend } from './chart-legend';
+import { EmptyRange } from './empty-range';
+
+interface ValueChartViewProps extends ChartRequest {
+	readonly topic: Topic;
+	readonly field: ChartField;
+}
+
+export function ValueChartView({
+	topic,
+	field,
+	entries,
+	range,
+	currentTime,
+}: ValueChartViewProps): ReactNode {
+	const formatter = useFormatter();
+	const { columns } = field;
+	const chart = useMemo(
+		() => prepareValueChart({ entries, range, currentTime }, columns),
+		[entries, range, currentTime, columns],
+	);
+	const [selectedEntryId, selectEntryId] = useChartSelection<string>();
+	const storedEntry = useJournal((state) => state.entries.get(selectedEntryId ?? ''));
+	const { start, end } = chart.interval;
+	// An edit can move the selected entry out of the range.
+	const isInRange =
+		storedEntry && storedEntry.measuredAt >= start && storedEntry.measuredAt <= end;
+	const selectedEntries = isInRange ? [storedEntry] : [];
+
+	function readEntry({ id, values, measuredAt }: Entry): ChartReading | undefined {
+		const headline = joinHeadlineValues(
+			getColumnValues(columns, values).map(({ column, value }) =>
+				formatValue(formatter, column, value),
+			),
+		);
+		if (!headline) return undefined;
+		return {
+			value: headline,
+			label: `${formatter.formatShortDate(measuredAt, currentTime)} · ${formatter.formatTime(measuredAt)}`,
+			trailing: (
+				<Pill
+					label="Open"
+					accessibilityLabel="Open entry"
+					onPress={() => router.push(`/entry/${id}`)}
+				/>
+			),
+		};
+	}
+
+	const average = joinHeadlineValues(
+		chart.series.flatMap(({ column, mean }) =>
+			mean === undefined ? [] : formatDerivedValue(formatter, column, mean),
+		),
+	);
+	if (!average) return <EmptyRange range={range} />;
+
+	const entryCount = Math.max(...chart.series.map(({ points }) => points.length));
+	return (
+		<View className="gap-2">
+			<ChartHeader
+				summary={{
+					value: average,
+					label: `Average · ${formatter.formatCount(entryCount, 'entry', 'entries')}`,
+				}}
+				selection={selectedEntries.map(readEntry)[0]}
+				onClearSelection={() => selectEntryId(undefined)}
+			/>
+			<TimeSeriesChart
+				series={chart.series}
+				column={columns[0]}
+				color={topic.color}
+				interval={chart.interval}
+				selectedPoints={columns.flatMap((column) =>
+					extractDataPoints(selectedEntries, column),
+				)}
+				onSelectPoint={({ entryId }) => selectEntryId(entryId)}
+			/>
+			<ChartLegend chart={chart} color={topic.color} />
+		</View>
+	);
+}
