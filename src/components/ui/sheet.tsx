@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useThemeColor } from 'heroui-native/hooks';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -113,6 +113,8 @@ function MountedSheet({ isOpen, onClose, title, description, children }: SheetPr
  */
 export function Sheet(props: SheetProps): ReactNode {
 	const { isOpen } = props;
+	// The portal host keys nothing, so without this a sheet inherits the state of one that closed.
+	const sheetKey = useId();
 	const [isMounted, setIsMounted] = useState(isOpen);
 	if (isOpen && !isMounted) setIsMounted(true);
 
@@ -128,7 +130,7 @@ export function Sheet(props: SheetProps): ReactNode {
 	if (!isMounted) return null;
 	return (
 		<Portal>
-			<MountedSheet {...props} />
+			<MountedSheet key={sheetKey} {...props} />
 		</Portal>
 	);
 }
