@@ -1,3 +1,4 @@
+import { SENT_COPIES_NOTICE } from '@/components/sharing/sharing-text';
 import type { Entry } from '@/domain/entry';
 import type { DialogRequest } from '@/stores/dialog-store';
 
@@ -11,7 +12,7 @@ export function getDeletionRequest({ source, visibility }: Entry): DialogRequest
 			isDestructive: true,
 		};
 	}
-	const copyNotice = visibility === 'public' ? ' Copies already sent remain.' : '';
+	const copyNotice = visibility === 'public' ? ` ${SENT_COPIES_NOTICE}` : '';
 	return {
 		title: 'Delete this entry?',
 		description: `Its values, note and photo will be erased from this phone.${copyNotice}`,

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ShareEntryButton } from '@/components/sharing/share-entry-button';
 import { Button } from '@/components/ui/button';
 import type { Entry } from '@/domain/entry';
 
@@ -25,6 +26,7 @@ export function EntryActions({ entry }: EntryActionsProps): ReactNode {
 	}
 	return (
 		<View className="flex-row gap-2">
+			<ShareEntryButton entry={entry} />
 			<Button
 				icon={Pencil}
 				label="Edit"

@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { getDecimalSeparator } from '@/domain/parser/readers/locale-conventions';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
-import { useIsKeyboardDismissed } from '@/hooks/entry-editor/use-is-keyboard-dismissed';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeDraftError } from './editor-messages';
@@ -50,8 +49,7 @@ interface EditorFooterProps extends Pick<KeyRowProps, 'onKeyPress'> {
 /** Holds the save button, the reason why saving is blocked, and the note's digits and separators. */
 export function EditorFooter({ form, onKeyPress, children }: EditorFooterProps): ReactNode {
 	const formatter = useFormatter();
-	const isKeyboardDismissed = useIsKeyboardDismissed();
-	const hasKeys = form.activeInput.kind === 'note' && !isKeyboardDismissed;
+	const hasKeys = form.activeInput.kind === 'note';
 	const separators = [getDecimalSeparator(formatter.locale), ':', '/', '-'];
 	const [error] = form.visibleErrors;
 	return (

@@ -46,12 +46,6 @@ export function describeMatchValue(formatter: Formatter, match: NoteMatch): stri
 	return match.isConverted ? `${match.text} → ${valueText}` : valueText;
 }
 
-/** Returns, for example, "Yesterday, 19:00". */
-export function describeTime(formatter: Formatter, timestamp: number, currentTime: number): string {
-	const day = formatter.formatRelativeDay(timestamp, currentTime);
-	return `${day}, ${formatter.formatTime(timestamp)}`;
-}
-
 /** Says how typed text was understood, unless it is the plain number. */
 function describeTypedValue(formatter: Formatter, state: FieldState): string | undefined {
 	const { field, value } = state;

@@ -13,6 +13,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { DraftSession } from '@/services/entry/draft-session';
 
+import { DraftAudience } from './draft-audience';
 import { EntryEditor } from './entry-editor';
 import { RestoredDraftNotice } from './restored-draft-notice';
 
@@ -63,6 +64,8 @@ export function JournalEntryEditor({
 			submitLabel={draft.isNew ? 'Save entry' : 'Save changes'}
 			isSubmitting={saveAction.isPending || isSaved}
 			onSubmit={saveAction.run}
-		></EntryEditor>
+		>
+			<DraftAudience form={form} topic={topic} savedEntry={savedEntry} />
+		</EntryEditor>
 	);
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { formatDayAndTime } from '@/components/sharing/sharing-text';
 import { useTopicPalette } from '@/components/topic/topic-palette';
 import { Icon } from '@/components/ui/icon';
 import { Pill } from '@/components/ui/pill';
@@ -16,7 +17,7 @@ import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { describeMatchValue, describeTime } from './editor-messages';
+import { describeMatchValue } from './editor-messages';
 import { MatchSheet } from './match-sheet';
 
 interface FormProps {
@@ -76,7 +77,7 @@ function TimeChip({ form }: FormProps): ReactNode {
 	return (
 		<Pill
 			icon={Clock}
-			label={`Set time: ${describeTime(formatter, measuredAt, currentTime)}`}
+			label={`Set time: ${formatDayAndTime(formatter, measuredAt, currentTime)}`}
 			onPress={() => form.session.updateDraft((draft) => ({ ...draft, measuredAt }))}
 		/>
 	);

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { formatDayAndTime } from '@/components/sharing/sharing-text';
 import { Button } from '@/components/ui/button';
 import { SeparatedList } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -11,8 +12,6 @@ import { useAdapters } from '@/hooks/use-app';
 import { useColorScheme } from '@/hooks/use-color-scheme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
-
-import { describeTime } from './editor-messages';
 
 /** Leaves the top bar room for the topic's name. */
 const MAX_LABEL_FONT_SCALE = 1.3;
@@ -30,7 +29,7 @@ export function TimeButton({ form: { session, draft } }: TimeButtonProps): React
 	const [isOpen, setIsOpen] = useState(false);
 	const isNow = draft.measuredAt === undefined;
 	const timestamp = draft.measuredAt ?? currentTime;
-	const label = isNow ? 'Now' : describeTime(formatter, timestamp, currentTime);
+	const label = isNow ? 'Now' : formatDayAndTime(formatter, timestamp, currentTime);
 	const pickers = [
 		{
 			mode: 'date',

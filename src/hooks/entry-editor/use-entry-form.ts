@@ -13,6 +13,10 @@ import {
 import type { DraftSession } from '@/services/entry/draft-session';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
+import { useIsKeyboardDismissed } from './use-is-keyboard-dismissed';
+
+const NO_INPUT: ActiveInput = { kind: 'none' };
+
 /** The state that the parts of the entry editor share. */
 export interface EntryForm {
 	readonly session: DraftSession;
@@ -32,7 +36,8 @@ export function useEntryForm(
 	savedEntry?: Entry,
 ): EntryForm {
 	const draft = useStore(session.store, (state) => state.draft);
-	const [activeInput, setActiveInput] = useState<ActiveInput>({ kind: 'none' });
+	const [focusedInput, setActiveInput] = useState(NO_INPUT);
+	const activeInput = useIsKeyboardDismissed() ? NO_INPUT : focusedInput;
 	const [isSubmitted, setIsSubmitted] = useState(false);
 	const resolvedDraft = resolveDraft(draft, topic.fields);
 	const errors = validateDraft(draft, resolvedDraft, savedEntry?.values);

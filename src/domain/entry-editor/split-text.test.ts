@@ -1,0 +1,11 @@
+import { splitText } from './split-text';
+
+test('includes the text of equal ranges once', () => {
+	const range = { start: 5, end: 9 };
+
+	expect(splitText('both zero today', [range, range])).toEqual([
+		{ start: 0, text: 'both ', isInRange: false },
+		{ start: 5, text: 'zero', isInRange: true },
+		{ start: 9, text: ' today', isInRange: false },
+	]);
+});
