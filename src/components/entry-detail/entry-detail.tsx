@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EntryReplies } from '@/components/community/entry-replies';
 import { EntrySharingSection } from '@/components/sharing/entry-sharing-section';
 import { EntryFigures } from '@/components/entry/entry-figures';
 import { EntryHeading, getEntryCaption } from '@/components/entry/entry-heading';
@@ -104,6 +105,7 @@ export function EntryDetail({ entry, topic, onDelete }: EntryDetailProps): React
 				)}
 				<EntryValues entry={entry} topic={topic} />
 				<EntrySharingSection entry={entry} />
+				<EntryReplies entry={entry} />
 			</ScrollBody>
 			{/* Keeps the status bar legible over any photo, and over text that scrolls under it. */}
 			{hasPhoto && (

@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { getColumns, getColumnValues } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import { formatValue } from '@/domain/format/value-format';
+import { useAverageComparisons } from '@/hooks/use-average-comparisons';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -16,6 +17,7 @@ interface EntryValuesProps {
 /** Every stored and calculated value of an entry. */
 export function EntryValues({ entry, topic }: EntryValuesProps): ReactNode {
 	const formatter = useFormatter();
+	const comparisonByFieldId = useAverageComparisons(entry, topic);
 	const columnValues = getColumnValues(getColumns(topic), entry.values);
 	if (columnValues.length === 0) return null;
 
@@ -25,6 +27,7 @@ export function EntryValues({ entry, topic }: EntryValuesProps): ReactNode {
 				<ValueRow
 					key={column.id}
 					label={column.name}
+					caption={comparisonByFieldId.get(column.id)}
 					value={formatValue(formatter, column, value)}
 				/>
 			))}

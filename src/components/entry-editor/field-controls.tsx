@@ -3,9 +3,10 @@ import { parseISO } from 'date-fns/parseISO';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { type KeyboardTypeOptions, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { getKeyboardType } from '@/components/entry/keyboard-type';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
@@ -14,7 +15,6 @@ import type { FieldState } from '@/domain/entry-editor/resolve-draft';
 import { useAdapters } from '@/hooks/use-app';
 import { useColorScheme } from '@/hooks/use-color-scheme';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { FieldDef } from '@tare/protocol/field';
 
 export interface FieldControlProps {
 	readonly state: FieldState;
@@ -29,14 +29,6 @@ const BOOLEAN_OPTIONS = [
 	{ label: 'Yes', value: true },
 	{ label: 'No', value: false },
 ];
-
-/** The decimal pad has no minus sign, colon or letters. Android's numeric pad has a minus sign. */
-function getKeyboardType({ type, min = -Infinity }: FieldDef): KeyboardTypeOptions {
-	if (type === 'text') return 'default';
-	if (type === 'number' && min >= 0) return 'decimal-pad';
-	if (Platform.OS === 'ios') return 'numbers-and-punctuation';
-	return type === 'number' ? 'numeric' : 'default';
-}
 
 /** The input of a number, duration or text field. */
 export function TypedControl({ state, isInvalid, ...inputProps }: FieldControlProps): ReactNode {

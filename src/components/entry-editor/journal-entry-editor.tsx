@@ -11,6 +11,7 @@ import { useEntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useAdapters } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useEntryAlerts } from '@/hooks/use-entry-alerts';
 import type { DraftSession } from '@/services/entry/draft-session';
 
 import { DraftAudience } from './draft-audience';
@@ -35,6 +36,7 @@ export function JournalEntryEditor({
 	createDraft,
 }: JournalEntryEditorProps): ReactNode {
 	const { haptics } = useAdapters();
+	const fireAlerts = useEntryAlerts();
 	const form = useEntryForm(session, topic, savedEntry);
 	const { draft, initialDraft, isRestored } = useStore(session.store);
 	// Keeps the button inactive while the screen animates out.
@@ -46,9 +48,10 @@ export function JournalEntryEditor({
 	});
 
 	const saveAction = useAsyncAction(async () => {
-		const { entry } = await session.saveDraft();
+		const { entry, isNew } = await session.saveDraft();
 		setIsSaved(true);
 		haptics.playEffect('success');
+		if (isNew) fireAlerts(entry);
 		allowLeaving();
 		if (savedEntry) navigateBack();
 		else router.replace(`/entry/${entry.id}`);

@@ -36,8 +36,8 @@ export function RestoredDraftNotice({ session, createDraft }: RestoredDraftNotic
 				title="Draft restored"
 				trailing={
 					<Pill
-						label="Discard"
-						accessibilityLabel="Discard draft"
+						label="Start over"
+
 						onPress={discardAction.run}
 					/>
 				}
