@@ -2,7 +2,6 @@ import { greatest } from 'd3-array';
 
 import { getVisibleFields } from '@/domain/columns';
 import type { Topic, TopicInput } from '@/domain/topic';
-import { type NameError, validateName } from '@/domain/validate-topic';
 import type { FieldDef } from '@tare/protocol/field';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
@@ -19,8 +18,8 @@ export interface ImportPlan {
 	readonly mapping: ColumnMapping;
 }
 
-export type PlanError =
-	| { readonly code: NameError | 'no-fields' | 'too-many-fields' }
+export type MappingError =
+	| { readonly code: 'no-fields' | 'too-many-fields' }
 	| { readonly code: 'required-field-unmapped'; readonly field: FieldDef };
 
 export function isSavedTopic(topic: Topic | TopicInput): topic is Topic {
@@ -64,10 +63,7 @@ export function getTargetTopic({ topic, mapping }: ImportPlan): Topic | TopicInp
 	return { ...topic, fields: listMappedFields(topic.fields, mapping).map(({ field }) => field) };
 }
 
-export function validatePlan({ topic, mapping }: ImportPlan): PlanError | undefined {
-	const nameError = validateName(topic.name);
-	if (nameError) return { code: nameError };
-
+export function validateMapping({ topic, mapping }: ImportPlan): MappingError | undefined {
 	const fieldCount = listMappedFields(topic.fields, mapping).length;
 	const hasOnlyNotes = isSavedTopic(topic) && mapping.noteColumnIndex !== undefined;
 	if (fieldCount === 0 && !hasOnlyNotes) return { code: 'no-fields' };

@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+
+import { FIELD_TYPE_LABELS, FIELD_TYPES } from '@/components/topic-editor/field-types';
+import { PillPicker } from '@/components/topic-editor/pill-picker';
+import { findErrorMessage } from '@/components/topic-editor/topic-error-messages';
+import { Button } from '@/components/ui/button';
+import { TextField } from '@/components/ui/text-field';
+import { toStoredUnit } from '@/domain/units/find-unit';
+import { validateFieldName } from '@/domain/validate-topic';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { FieldDef } from '@tare/protocol/field';
+import { MAX_NAME_LENGTH } from '@tare/protocol/limits';
+
+const TYPE_OPTIONS = FIELD_TYPES.map((type) => ({ value: type, label: FIELD_TYPE_LABELS[type] }));
+
+interface NewFieldFormProps {
+	readonly field: FieldDef;
+	readonly fields: readonly FieldDef[];
+	readonly onSave: (field: FieldDef) => void;
+}
+
+export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): ReactNode {
+	const { locale } = useFormatter();
+	const [name, setName] = useState(field.name);
+	const [type, setType] = useState(field.type);
+	const [unitText, setUnitText] = useState(field.unit ?? '');
+	const nameError = validateFieldName({ id: field.id, name }, fields);
+
+	function saveField(): void {
+		const hasUnit = type === 'number' && unitText.trim() !== '';
+		onSave({
+			...field,
+			name: name.trim(),
+			type,
+			unit: hasUnit ? toStoredUnit(unitText, locale) : undefined,
+		});
+	}
+
+	return (
+		<>
+			<TextField
+				label="Field name"
+				value={name}
+				errorMessage={
+					nameError &&
+					findErrorMessage([{ code: nameError, fieldId: field.id }], 'name', field.id)
+				}
+				onChangeText={setName}
+			/>
+			<PillPicker
+				title="Type"
+				options={TYPE_OPTIONS}
+				selectedValue={type}
+				onSelect={setType}
+			/>
+			{type === 'number' && (
+				<TextField
+					label="Unit"
+					value={unitText}
+					placeholder="None"
+					autoCapitalize="none"
+					autoCorrect={false}
+					maxLength={MAX_NAME_LENGTH}
+					hint="If the file names another unit, its values are converted."
+					onChangeText={setUnitText}
+				/>
+			)}
+			<Button label="Done" isDisabled={nameError !== undefined} onPress={saveField} />
+		</>
+	);
+}

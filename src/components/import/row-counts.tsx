@@ -1,0 +1,55 @@
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
+import { Notice } from '@/components/ui/notice';
+import { useFormatter } from '@/hooks/use-formatter';
+
+interface CountCardProps {
+	readonly count: number;
+	readonly label: string;
+	readonly isError?: boolean;
+}
+
+function CountCard({ count, label, isError = false }: CountCardProps): ReactNode {
+	const text = useFormatter().formatNumber(count);
+	return (
+		<Card accessible role="group" aria-label={`${label}: ${text}`} className="flex-1 p-4">
+			<Figure value={{ text }} label={label} tone={isError ? 'danger' : 'foreground'} />
+		</Card>
+	);
+}
+
+interface RowCountsProps {
+	readonly isImported: boolean;
+	readonly addedCount: number;
+	readonly skippedCount: number;
+	readonly duplicateCount: number;
+}
+
+export function RowCounts({
+	isImported,
+	addedCount,
+	skippedCount,
+	duplicateCount,
+}: RowCountsProps): ReactNode {
+	const { formatCount } = useFormatter();
+	const duplicateText = isImported
+		? `${formatCount(duplicateCount, 'row was', 'rows were')} already in this topic.`
+		: `${formatCount(duplicateCount, 'row is', 'rows are')} already in this topic and won’t be added again.`;
+	return (
+		<>
+			<View className="flex-row gap-3">
+				<CountCard count={addedCount} label={isImported ? 'Added' : 'Ready to add'} />
+				<CountCard
+					count={skippedCount}
+					label={isImported ? 'Skipped' : 'Will be skipped'}
+					isError={skippedCount > 0}
+				/>
+			</View>
+			{duplicateCount > 0 && <Notice icon={CopyCheck}>{duplicateText}</Notice>}
+		</>
+	);
+}

@@ -1,0 +1,107 @@
+import { screen } from 'expo-router/testing-library';
+
+import { enterText, pressButton, pressControl, renderApp } from '@test/support/render-app';
+import { buildNamedField, buildWorkbook } from '@test/support/spreadsheets';
+import { createTestDevice } from '@test/support/test-device';
+
+const CSV_TEXT = 'Date,Dose (g),Yield (g)\n03/04/2025,18,38\n05/04/2025,19,39';
+
+async function openFile(content = CSV_TEXT, topicOverrides = {}) {
+	const device = await createTestDevice();
+	const topic = await device.addTopic(topicOverrides);
+	device.adapters.documentPicker.nextDocument = { name: 'shots.csv', content };
+	await renderApp(device, `/import?topicId=${topic.id}`);
+	await pressButton('Choose a file');
+	return device;
+}
+
+async function pressButtons(...names) {
+	for (const name of names) await pressButton(name);
+}
+
+test('explains why a file cannot be imported', async () => {
+	await openFile('%PDF-1.7');
+
+	expect(screen.getByText('This isn’t a spreadsheet')).toBeOnTheScreen();
+});
+
+test('applies the chosen date order to the whole column', async () => {
+	const device = await openFile();
+
+	await pressButton('Continue');
+	await pressControl('radio', /Mar/);
+	await pressButtons('Preview rows', 'Import 2 rows');
+
+	expect(device.state.entryList.getAll().map(({ measuredAt }) => measuredAt)).toEqual([
+		Date.parse('2025-05-04T12:00'),
+		Date.parse('2025-03-04T12:00'),
+	]);
+});
+
+test('previews the chosen sheet of a workbook', async () => {
+	await openFile(buildWorkbook({ January: [['Dose'], [17]], February: [['Dose'], [18], [19]] }));
+
+	await pressButton(/^Sheet/);
+	await pressControl('radio', /January/);
+	await pressButtons('Continue', 'Preview rows');
+
+	expect(screen.getByText('17 g')).toBeOnTheScreen();
+});
+
+test('previews only the first 20 rows', async () => {
+	await openFile(`Dose${'\n18'.repeat(25)}`);
+
+	await pressButtons('Continue', 'Preview rows');
+
+	expect(screen.getAllByText('18 g')).toHaveLength(20);
+});
+
+test('blocks the preview while a required field has no column', async () => {
+	await openFile(CSV_TEXT, {
+		fields: [buildNamedField('Dose'), buildNamedField('Grind', { required: true })],
+	});
+
+	await pressButton('Continue');
+
+	expect(screen.getByText('Grind is required. Choose a column for it.')).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'Preview rows' })).toBeDisabled();
+});
+
+test('creates a topic with an edited unit and converts to it', async () => {
+	const device = await openFile('Date,Dose (g)\n2025-01-31,18');
+
+	await pressControl('radio', /New topic/);
+	await pressButtons('Continue', /^Dose/);
+	await enterText('Unit', 'kg');
+	await pressButtons('Done', 'Preview rows', 'Import 1 row');
+
+	const [entry] = device.state.entryList.getAll();
+	expect(device.state.topics.get(entry.topicId)).toMatchObject({
+		name: 'Shots',
+		fields: [{ name: 'Dose', unit: 'kg' }],
+	});
+	expect(Object.values(entry.values)).toEqual([0.018]);
+});
+
+test('returns to the preview after a failed write', async () => {
+	const device = await openFile();
+	device.adapters.keyValueStorage.shouldFailWrite = () => true;
+
+	await pressButtons('Continue', 'Preview rows', 'Import 2 rows');
+
+	expect(screen.getByText('Couldn’t import your rows')).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'Import 2 rows' })).toBeEnabled();
+});
+
+test.each([
+	['confirmed', 0],
+	['rejected', 2],
+])('an undo that is %s leaves %i entries', async (confirmResult, expectedCount) => {
+	const device = await openFile();
+	await pressButtons('Continue', 'Preview rows', 'Import 2 rows');
+	device.adapters.confirm.result = confirmResult;
+
+	await pressButtons('Undo import', 'Undo');
+
+	expect(device.state.entries.size).toBe(expectedCount);
+});
