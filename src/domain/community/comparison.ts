@@ -25,6 +25,11 @@ export interface FieldComparison {
 	readonly community?: FieldStatistics;
 }
 
+export function computeMedian(values: readonly number[]): number | undefined {
+	const sortedValues = [...values].sort((left, right) => left - right);
+	return quantileSorted(sortedValues, 0.5);
+}
+
 function computeOwnStatistics(
 	pair: FieldPair,
 	entries: readonly Entry[],
@@ -32,10 +37,7 @@ function computeOwnStatistics(
 	const values = entries
 		.map((entry) => entry.values[pair.localField.id])
 		.filter((value) => typeof value === 'number');
-	const median = quantileSorted(
-		values.sort((left, right) => left - right),
-		0.5,
-	);
+	const median = computeMedian(values);
 	if (median === undefined) return undefined;
 	return { median: convertPairedNumber(pair, median), entryCount: values.length };
 }

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { type ConnectionStatus, isInCommunity } from '@/domain/community/community';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
+import { MINUTE_MS } from '@/domain/time';
 import { createOutboxSender, type SendResult } from '@/services/outbox/outbox-sender';
 import type { ServiceContext } from '@/services/service-context';
 
@@ -11,6 +12,9 @@ import { sendCommunityItem } from './send-item';
 import { findRefusal, hasRefusalCode, SocketClosedError } from './service-error';
 import { type CommunitySession, openSession, runSessionTransaction } from './session';
 import { startSessionSync } from './session-sync';
+
+/** A shorter session does not reset the backoff, so a call that always fails cannot cause a loop. */
+const STABLE_SESSION_MS = MINUTE_MS;
 
 export type SessionTask<Result> = (session: CommunitySession) => Promise<Result>;
 
@@ -45,24 +49,24 @@ export function createCommunityConnection(
 	communityId: string,
 	onStatusChange: (status: ConnectionStatus) => void,
 ): CommunityConnection {
+	const { clock } = context.adapters;
 	// Keeps a page of history from restoring a removed post, and an update a withdrawn one.
 	const mutex = new Mutex();
 	const sender = createOutboxSender(context, { acceptsItem, sendItem, onError: handleSendError });
 	let attempt: Attempt | undefined;
 	let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+	let connectedAt: number | undefined;
 	let failureCount = 0;
 	let refusalReason: string | undefined;
 	let isTrimmed = false;
 
 	function acceptsItem(item: OutboxItem): boolean {
-		return !item.failure && isInCommunity(item.destination, communityId);
+		return isInCommunity(item.destination, communityId);
 	}
 
 	async function sendItem(item: OutboxItem): Promise<SendResult> {
 		if (refusalReason !== undefined) return { code: 'refused', reason: refusalReason };
-		const result = await runTask((session) => sendCommunityItem(session, item));
-		failureCount = 0;
-		return result;
+		return runTask((session) => sendCommunityItem(session, item));
 	}
 
 	function handleSendError(error: unknown): void {
@@ -71,8 +75,10 @@ export function createCommunityConnection(
 
 	function handleFailure(error: unknown, signal: AbortSignal): void {
 		if (signal.aborted) return;
+		const wasStable =
+			connectedAt !== undefined && clock.getTime() - connectedAt >= STABLE_SESSION_MS;
+		failureCount = wasStable ? 1 : failureCount + 1;
 		endAttempt();
-		failureCount += 1;
 		const status = getStatusAfterFailure(error, failureCount);
 		onStatusChange(status);
 
@@ -100,9 +106,7 @@ export function createCommunityConnection(
 		}
 		if (signal.aborted) throw new SocketClosedError('aborted');
 
-		// An item that fails in every session keeps the backoff growing.
-		if (![...context.journal.store.getState().outbox.values()].some(acceptsItem))
-			failureCount = 0;
+		connectedAt = clock.getTime();
 		refusalReason = undefined;
 		onStatusChange({ state: 'connected' });
 		sender.resume();
@@ -124,6 +128,7 @@ export function createCommunityConnection(
 		sender.pause();
 		attempt?.abortController.abort();
 		attempt = undefined;
+		connectedAt = undefined;
 	}
 
 	async function runTask<Result>(task: SessionTask<Result>): Promise<Result> {
@@ -133,7 +138,9 @@ export function createCommunityConnection(
 
 	return {
 		connect: () => {
-			if (!attempt) onStatusChange({ state: 'connecting' });
+			if (attempt) return;
+			failureCount = 0;
+			onStatusChange({ state: 'connecting' });
 			ensureAttempt();
 		},
 		disconnect: () => {

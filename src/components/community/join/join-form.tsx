@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Unplug from 'lucide-react-native/icons/unplug';
@@ -10,10 +11,12 @@ import { ScrollBody } from '@/components/layout/scroll-body';
 import { TopBar } from '@/components/layout/top-bar';
 import { QrScannerView } from '@/components/qr/qr-scanner-view';
 import { Button } from '@/components/ui/button';
-import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { Touchable } from '@/components/ui/touchable';
 import { useJoinFlow } from '@/hooks/community/use-join-flow';
 import { useAdapters } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -21,6 +24,27 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { InvitationProblem } from './invitation-problem';
 import { InvitationSheet } from './invitation-sheet';
 import { openCommunity } from './open-community';
+
+interface SourceTileProps {
+	readonly icon: LucideIcon;
+	readonly label: string;
+	readonly onPress: () => void;
+}
+
+function SourceTile({ icon, label, onPress }: SourceTileProps): ReactNode {
+	return (
+		<Touchable className="flex-1" onPress={() => onPress()}>
+			<Card className="grow items-center gap-3 px-3 py-6">
+				<View className="size-16 items-center justify-center rounded-full bg-default">
+					<Icon icon={icon} size={28} />
+				</View>
+				<Text variant="label" maxFontSizeMultiplier={1.5} className="text-center">
+					{label}
+				</Text>
+			</Card>
+		</Touchable>
+	);
+}
 
 interface JoinFormProps {
 	/** The invitation of the link that opened the app. */
@@ -66,18 +90,18 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 				) : (
 					<View className="gap-4">
 						{flow.reading && <InvitationProblem reading={flow.reading} />}
-						<ListGroup>
-							<ListRow
+						<View className="flex-row flex-wrap gap-3">
+							<SourceTile
 								icon={QrCode}
-								title="Scan a QR code"
+								label="Scan a QR code"
 								onPress={() => setIsScanning(true)}
 							/>
-							<ListRow
+							<SourceTile
 								icon={ClipboardPaste}
-								title="Paste an invitation"
+								label="Paste an invitation"
 								onPress={pasteAction.run}
 							/>
-						</ListGroup>
+						</View>
 						<TextField
 							label="Invitation link"
 							placeholder="tare://join?…"

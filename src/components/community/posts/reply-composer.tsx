@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { describeLengthError } from '@/components/community/community-messages';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
-import type { Community } from '@/domain/community/community';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -13,11 +12,11 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { createReply } from '@/services/community/post-service';
 
 interface ReplyComposerProps {
-	readonly community: Community;
+	readonly communityId: string;
 	readonly postId: string;
 }
 
-export function ReplyComposer({ community, postId }: ReplyComposerProps): ReactNode {
+export function ReplyComposer({ communityId, postId }: ReplyComposerProps): ReactNode {
 	const services = useServices();
 	const [text, setText] = useState('');
 	const hasText = text.trim() !== '';
@@ -25,7 +24,7 @@ export function ReplyComposer({ community, postId }: ReplyComposerProps): ReactN
 	useDiscardGuard({ hasUnsavedChanges: hasText, title: 'Discard this reply?' });
 
 	const sendAction = useAsyncAction(async () => {
-		await createReply(services, community.id, postId, text);
+		await createReply(services, communityId, postId, text);
 		services.adapters.haptics.playEffect('success');
 		setText('');
 	}, 'Couldn’t save your reply');
@@ -35,7 +34,7 @@ export function ReplyComposer({ community, postId }: ReplyComposerProps): ReactN
 			label="Reply"
 			isLabelHidden
 			placeholder="Write a reply"
-			hint={`Everyone in ${community.name} can read it.`}
+			hint="Every member can read it."
 			errorMessage={errorMessage}
 			multiline
 			value={text}

@@ -12,6 +12,7 @@ import { useCommunity, useConnectionStatus } from '@/hooks/community/use-communi
 import { useRepliesQuery } from '@/hooks/community/use-community-calls';
 import { usePostReplies } from '@/hooks/community/use-community-posts';
 import { useMemberNameLookup } from '@/hooks/community/use-member-details';
+import { hasRefusalCode } from '@/services/community/service-error';
 
 import { ReplyComposer } from './reply-composer';
 import { ReplyRow } from './reply-row';
@@ -33,9 +34,10 @@ export function ReplyThread({ communityId, postId, ownEntryId }: ReplyThreadProp
 	const { confirmWithdrawal, isPending } = useConfirmWithdrawal(communityId);
 	if (!community) return null;
 
+	const canReply = state !== 'refused' && !hasRefusalCode(query.error, 'post-not-found');
 	const isLoading = query.isLoading || (query.isPending && state === 'connecting');
 	return (
-		<Section title="Replies">
+		<Section title={`Replies · ${community.name}`}>
 			{query.hasNextPage && (
 				<Button
 					variant="ghost"
@@ -68,7 +70,7 @@ export function ReplyThread({ communityId, postId, ownEntryId }: ReplyThreadProp
 			) : (
 				<CallErrorNotice error={query.error} />
 			)}
-			{state !== 'refused' && <ReplyComposer community={community} postId={postId} />}
+			{canReply && <ReplyComposer communityId={communityId} postId={postId} />}
 			{ownEntryId !== undefined && (
 				<Button
 					variant="dangerGhost"

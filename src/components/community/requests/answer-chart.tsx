@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { TimeSeriesChart } from '@/components/chart/time-series-chart';
 import { Card } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
+import { computeMedian } from '@/domain/community/comparison';
+import { formatDerivedValue } from '@/domain/format/value-format';
+import { useFormatter } from '@/hooks/use-formatter';
 import type { RequestSubject } from '@/services/community/request-service';
 import type { AnswerPoint } from '@tare/protocol/community/answer';
 
@@ -16,14 +21,21 @@ export function AnswerChart({
 	subject: { topic, field },
 	answerPoints,
 }: AnswerChartProps): ReactNode {
+	const formatter = useFormatter();
 	const points = answerPoints
 		.flatMap(({ measuredAt, value }) =>
 			typeof value === 'number' ? { timestamp: measuredAt, value } : [],
 		)
 		.reverse();
-	if (points.length === 0) return null;
+	const median = computeMedian(points.map(({ value }) => value));
+	if (median === undefined) return null;
+
 	return (
-		<Card className="p-4">
+		<Card className="gap-3 p-4">
+			<View className="flex-row flex-wrap gap-x-8 gap-y-2">
+				<Figure label="Median" value={formatDerivedValue(formatter, field, median)} />
+				<Figure label="Values" value={{ text: formatter.formatNumber(points.length) }} />
+			</View>
 			<TimeSeriesChart
 				series={[{ name: field.name, points }]}
 				column={field}
