@@ -41,7 +41,8 @@ export async function verifyNewRecords(
 		const record = parseRecord(storedRecord);
 		if (!record || isCached(session, record)) continue;
 
-		await yieldUnlessAborted(session.signal);
+		if (session.signal.aborted) throw new SocketClosedError('aborted');
+		await yieldToEventLoop();
 		if (hasValidSignature(storedRecord, session.communityId)) {
 			records.push({
 				...record,
@@ -51,9 +52,4 @@ export async function verifyNewRecords(
 		}
 	}
 	return records;
-}
-
-async function yieldUnlessAborted(signal: AbortSignal): Promise<void> {
-	if (signal.aborted) throw new SocketClosedError('aborted');
-	await yieldToEventLoop();
 }
