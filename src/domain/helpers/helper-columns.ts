@@ -1,12 +1,17 @@
-import { type Column, getColumns, isNumericField } from '@/domain/columns';
+import { type Column, getColumns, getHeadlineColumns, isNumericField } from '@/domain/columns';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-/** Returns the columns that a new helper can use. */
+/** Includes hidden fields, which keep their values and their helpers. */
 export function listHelperColumns(topic: TopicSnapshot): Column[] {
-	return getColumns(topic).filter(isNumericField);
+	const hiddenFields = topic.fields.filter(({ isHidden }) => isHidden);
+	return [...getColumns(topic), ...hiddenFields].filter(isNumericField);
 }
 
-/** Also finds a hidden field, which keeps its values and its helpers. */
 export function findHelperColumn(topic: TopicSnapshot, fieldId: string): Column | undefined {
-	return [...getColumns(topic), ...topic.fields].find(({ id }) => id === fieldId);
+	return listHelperColumns(topic).find(({ id }) => id === fieldId);
+}
+
+/** Returns undefined if the topic has no numeric field, and so can have no helper. */
+export function findDefaultHelperColumn(topic: TopicSnapshot): Column | undefined {
+	return getHeadlineColumns(topic).find(isNumericField) ?? listHelperColumns(topic)[0];
 }

@@ -32,14 +32,17 @@ export function formatStat(
 		: formatValue(formatter, column, value);
 }
 
+/** Returns `change` with its sign, such as "+9" with the unit "s". */
+export function formatChange(formatter: Formatter, column: Column, change: number): FormattedValue {
+	const magnitude = formatDerivedValue(formatter, column, Math.abs(change));
+	if (change === 0) return magnitude;
+	return { ...magnitude, text: (change > 0 ? '+' : '−') + magnitude.text };
+}
+
 /** Returns the arrow and the change, such as "↑ +9" with the unit "s". */
 export function formatTrend(formatter: Formatter, column: Column, trend: Trend): FormattedValue {
-	const { text, unit } = formatDerivedValue(formatter, column, Math.abs(trend.change));
-	const sign = trend.change > 0 ? '+' : '−';
-	return {
-		text: `${TREND_ARROWS[trend.direction]} ${trend.change === 0 ? '' : sign}${text}`,
-		unit,
-	};
+	const { text, unit } = formatChange(formatter, column, trend.change);
+	return { text: `${TREND_ARROWS[trend.direction]} ${text}`, unit };
 }
 
 /** Returns, for example, "above 30 s". The user typed the value, so it is never rounded. */

@@ -1,6 +1,8 @@
-import { type Column, isNumericField } from '@/domain/columns';
 import type { HelperInput } from '@/domain/helper';
 import { MAX_NUMBER_MAGNITUDE } from '@tare/protocol/limits';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+import { findHelperColumn } from './helper-columns';
 
 export const MAX_WINDOW_DAYS = 3650;
 
@@ -8,11 +10,10 @@ export interface HelperError {
 	readonly code: 'invalid-field' | 'invalid-window' | 'invalid-threshold' | 'threshold-too-large';
 }
 
-/** `column` is the topic's column for `input.fieldId`, if it has one. */
-export function validateHelper(input: HelperInput, column: Column | undefined): HelperError[] {
+export function validateHelper(input: HelperInput, topic: TopicSnapshot): HelperError[] {
 	const errors: HelperError[] = [];
 	const { windowDays } = input;
-	if (!column || !isNumericField(column)) errors.push({ code: 'invalid-field' });
+	if (!findHelperColumn(topic, input.fieldId)) errors.push({ code: 'invalid-field' });
 	if (!Number.isInteger(windowDays) || windowDays < 1 || windowDays > MAX_WINDOW_DAYS) {
 		errors.push({ code: 'invalid-window' });
 	}

@@ -1,7 +1,6 @@
 import { ValidationError } from '@/domain/errors';
 import type { Helper, HelperInput } from '@/domain/helper';
 import { getRetainedFiredAt } from '@/domain/helpers/alert';
-import { findHelperColumn } from '@/domain/helpers/helper-columns';
 import { validateHelper } from '@/domain/helpers/validate-helper';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
@@ -13,8 +12,7 @@ export function saveHelper(
 	helperId?: string,
 ): Promise<Helper> {
 	return runTransaction(context, (transaction) => {
-		const topic = transaction.getRow('topics', input.topicId);
-		const errors = validateHelper(input, findHelperColumn(topic, input.fieldId));
+		const errors = validateHelper(input, transaction.getRow('topics', input.topicId));
 		if (errors.length > 0) throw new ValidationError('helper', errors);
 
 		const savedHelper = helperId ? transaction.getRow('helpers', helperId) : undefined;

@@ -1,6 +1,7 @@
 import { getDay } from 'date-fns/getDay';
 
 import type { ReminderTrigger, ScheduledReminder } from '@/adapters/notifications';
+import type { Reminder } from '@/domain/reminder';
 import {
 	getNextOccurrence,
 	isInSkipWindow,
@@ -19,18 +20,27 @@ interface TopicRecurrence extends Recurrence {
 	readonly isSkipped: boolean;
 }
 
-function listTopicRecurrences(state: JournalState, currentTime: number): TopicRecurrence[] {
-	return [...state.reminders.values()].flatMap((reminder) => {
-		const { topicId } = reminder;
-		const entryList = getTopicEntryList(state, topicId);
-		return listRecurrences(reminder).map((recurrence) => {
-			const nextOccurrence = getNextOccurrence(recurrence, currentTime);
-			const entry = entryList.findNewest(({ measuredAt }) => measuredAt <= nextOccurrence);
-			const isSkipped =
-				entry !== undefined && isInSkipWindow(entry.measuredAt, nextOccurrence);
-			return { ...recurrence, topicId, nextOccurrence, isSkipped };
-		});
+function resolveRecurrences(
+	state: JournalState,
+	reminder: Reminder,
+	currentTime: number,
+): TopicRecurrence[] {
+	const { topicId } = reminder;
+	const entryList = getTopicEntryList(state, topicId);
+	return listRecurrences(reminder).map((recurrence) => {
+		const nextOccurrence = getNextOccurrence(recurrence, currentTime);
+		const entry = entryList.findNewest(({ measuredAt }) => measuredAt <= nextOccurrence);
+		const isSkipped = entry !== undefined && isInSkipWindow(entry.measuredAt, nextOccurrence);
+		return { ...recurrence, topicId, nextOccurrence, isSkipped };
 	});
+}
+
+export function hasSkippedOccurrence(
+	state: JournalState,
+	reminder: Reminder,
+	currentTime: number,
+): boolean {
+	return resolveRecurrences(state, reminder, currentTime).some(({ isSkipped }) => isSkipped);
 }
 
 function createRepeatingTrigger({ hour, minute, weekday }: Recurrence): ReminderTrigger {
@@ -84,7 +94,9 @@ function createScheduledReminder(
 /** Returns the notifications that should be scheduled. Reads only each topic's newest entries. */
 export function planSchedule(state: JournalState, currentTime: number): ScheduledReminder[] {
 	// Merging a backup can add more reminders than `saveReminder` accepts.
-	const recurrences = listTopicRecurrences(state, currentTime).slice(0, MAX_SCHEDULED_COUNT);
+	const recurrences = [...state.reminders.values()]
+		.flatMap((reminder) => resolveRecurrences(state, reminder, currentTime))
+		.slice(0, MAX_SCHEDULED_COUNT);
 	const skippedCount = recurrences.filter(({ isSkipped }) => isSkipped).length;
 	const availableCount = MAX_SCHEDULED_COUNT - recurrences.length + skippedCount;
 

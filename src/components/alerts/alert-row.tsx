@@ -1,0 +1,50 @@
+import { Switch } from 'heroui-native/switch';
+import type { ReactNode } from 'react';
+
+import { describeCondition, describeLastAlert } from '@/components/helpers/helper-text';
+import { openHelperEditor } from '@/components/helpers/open-helper-editor';
+import { TopicIcon } from '@/components/topic/topic-icon';
+import { ListRow } from '@/components/ui/list-row';
+import type { AlertHelper } from '@/domain/helper';
+import { findHelperColumn } from '@/domain/helpers/helper-columns';
+import type { Topic } from '@/domain/topic';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFormatter } from '@/hooks/use-formatter';
+import { saveHelper } from '@/services/helper/helper-service';
+
+interface AlertRowProps {
+	readonly topic: Topic;
+	readonly helper: AlertHelper;
+}
+
+export function AlertRow({ topic, helper }: AlertRowProps): ReactNode {
+	const services = useServices();
+	const formatter = useFormatter();
+	const currentTime = useCurrentTime();
+	const toggleAction = useAsyncAction(
+		(enabled: boolean) => saveHelper(services, { ...helper, enabled }, helper.id),
+		'Couldn’t change the alert',
+	);
+	const column = findHelperColumn(topic, helper.fieldId);
+	if (!column) return null;
+
+	const title = describeCondition(formatter, column, helper.threshold);
+	return (
+		<ListRow
+			title={title}
+			description={`${topic.name} · ${describeLastAlert(formatter, helper.lastFiredAt, currentTime)}`}
+			leading={<TopicIcon topic={topic} />}
+			onPress={() => openHelperEditor({ topicId: topic.id, helperId: helper.id })}
+			trailing={
+				<Switch
+					aria-label={`Alert: ${title}`}
+					isSelected={helper.enabled}
+					onSelectedChange={toggleAction.run}
+					hitSlop={12}
+				/>
+			}
+		/>
+	);
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { SAFETY_NOTICE } from '@/components/helpers/helper-text';
+import { openHelperEditor } from '@/components/helpers/open-helper-editor';
+import { Section } from '@/components/layout/section';
+import { ListGroup } from '@/components/ui/list-group';
+import { findDefaultHelperColumn } from '@/domain/helpers/helper-columns';
+import { useJournal } from '@/hooks/use-journal';
+import { useTopics } from '@/hooks/use-topics';
+
+import { AddToTopicRow } from './add-to-topic-row';
+import { AlertRow } from './alert-row';
+
+export function AllAlertsSection(): ReactNode {
+	const topics = useTopics();
+	const helperById = useJournal((state) => state.helpers);
+	const alerts = [...helperById.values()].filter((helper) => helper.kind === 'alert');
+	return (
+		<Section title="Your alerts" footnote={SAFETY_NOTICE}>
+			<ListGroup>
+				{topics.flatMap((topic) =>
+					alerts
+						.filter(({ topicId }) => topicId === topic.id)
+						.map((helper) => (
+							<AlertRow key={helper.id} topic={topic} helper={helper} />
+						)),
+				)}
+				<AddToTopicRow
+					title="Add alert"
+					description={
+						alerts.length === 0
+							? 'Find out when a new value crosses a threshold.'
+							: undefined
+					}
+					noTopicsDescription="First create a topic with a number or a duration."
+					topics={topics.filter(findDefaultHelperColumn)}
+					onSelect={(topicId) => openHelperEditor({ topicId, kind: 'alert' })}
+				/>
+			</ListGroup>
+		</Section>
+	);
+}

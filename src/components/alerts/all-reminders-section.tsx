@@ -1,0 +1,69 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, useState } from 'react';
+
+import { Section } from '@/components/layout/section';
+import { ReminderRow } from '@/components/reminders/reminder-row';
+import { ReminderSheet } from '@/components/reminders/reminder-sheet';
+import { REMINDER_ERROR_MESSAGES, SKIP_NOTICE } from '@/components/reminders/reminder-text';
+import { ListGroup } from '@/components/ui/list-group';
+import { Notice } from '@/components/ui/notice';
+import type { Reminder } from '@/domain/reminder';
+import { exceedsReminderLimit } from '@/domain/reminders/validate-reminder';
+import type { Topic } from '@/domain/topic';
+import { useJournal } from '@/hooks/use-journal';
+import { useReminders } from '@/hooks/use-reminders';
+import { useTopics } from '@/hooks/use-topics';
+
+import { AddToTopicRow } from './add-to-topic-row';
+
+export function AllRemindersSection(): ReactNode {
+	const topics = useTopics();
+	const topicById = useJournal((state) => state.topics);
+	const reminders = useReminders();
+	// Stays set while the sheet closes.
+	const [selectedTopic, setSelectedTopic] = useState<Topic>();
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+	function openSheet(topicId: string): void {
+		setSelectedTopic(topicById.get(topicId));
+		setIsSheetOpen(true);
+	}
+
+	function renderRow(reminder: Reminder): ReactNode {
+		const topic = topicById.get(reminder.topicId);
+		return (
+			topic && (
+				<ReminderRow key={reminder.id} isTopicShown topic={topic} reminder={reminder} />
+			)
+		);
+	}
+
+	return (
+		<Section title="Your reminders" footnote={SKIP_NOTICE}>
+			{exceedsReminderLimit(reminders) && (
+				<Notice isError icon={CircleAlert}>
+					{`Some reminders may not arrive. ${REMINDER_ERROR_MESSAGES['limit-exceeded']}`}
+				</Notice>
+			)}
+			<ListGroup>
+				{reminders.map(renderRow)}
+				<AddToTopicRow
+					title="Add reminder"
+					description={
+						reminders.length === 0 ? 'Choose a topic, a time and the days.' : undefined
+					}
+					noTopicsDescription="First create a topic."
+					topics={topics}
+					onSelect={openSheet}
+				/>
+			</ListGroup>
+			{selectedTopic && (
+				<ReminderSheet
+					topic={selectedTopic}
+					isOpen={isSheetOpen}
+					onClose={() => setIsSheetOpen(false)}
+				/>
+			)}
+		</Section>
+	);
+}

@@ -1,0 +1,74 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { NotificationPermission } from '@/adapters/notifications';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { useAdapters } from '@/hooks/use-app';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
+
+const TITLES: Record<NotificationPermission, string> = {
+	granted: 'Notifications are on',
+	denied: 'Notifications are off',
+	undetermined: 'Notifications aren’t allowed yet',
+};
+
+/** The notification permission, with the way to change it. */
+export function PermissionCard(): ReactNode {
+	const { system } = useAdapters();
+	const { permission, requestPermission } = useNotificationPermission();
+	const openSettings = (): void => void system.openSettings();
+	if (!permission) return null;
+
+	if (permission === 'granted') {
+		return (
+			<ListGroup>
+				<ListRow
+					icon={BellRing}
+					title={TITLES.granted}
+					description="They never show a value. Change them in your phone’s settings."
+					onPress={openSettings}
+				/>
+			</ListGroup>
+		);
+	}
+	return (
+		<Card className="px-4 pb-4">
+			<ListRow
+				icon={BellOff}
+				title={TITLES[permission]}
+				description="Alerts show only as a banner inside Tare, and reminders can’t reach you."
+			/>
+			{permission === 'denied' ? (
+				<Button isCompact label="Open phone settings" onPress={openSettings} />
+			) : (
+				<Button isCompact label="Allow notifications" onPress={requestPermission} />
+			)}
+		</Card>
+	);
+}
+
+interface PermissionWarningProps {
+	/** What the user misses without the permission. */
+	readonly description: string;
+}
+
+/** Links to the Alerts screen while notifications are not allowed. */
+export function PermissionWarning({ description }: PermissionWarningProps): ReactNode {
+	const { permission } = useNotificationPermission();
+	if (!permission || permission === 'granted') return null;
+	return (
+		<ListGroup>
+			<ListRow
+				icon={BellOff}
+				title={TITLES[permission]}
+				description={description}
+				onPress={() => router.push('/alerts')}
+			/>
+		</ListGroup>
+	);
+}

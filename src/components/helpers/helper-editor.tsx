@@ -1,0 +1,140 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hash from 'lucide-react-native/icons/hash';
+import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { type ReactNode, useState } from 'react';
+
+import { navigateBack } from '@/components/layout/navigate-back';
+import { PageTitle } from '@/components/layout/page-title';
+import { Screen } from '@/components/layout/screen';
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { TopBar } from '@/components/layout/top-bar';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
+import type { Helper } from '@/domain/helper';
+import type { HelperDraft } from '@/domain/helpers/helper-draft';
+import type { Topic } from '@/domain/topic';
+import { useHelperForm } from '@/hooks/helpers/use-helper-form';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDialog } from '@/hooks/use-dialog';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
+import { deleteHelper, saveHelper } from '@/services/helper/helper-service';
+
+import { HelperFields } from './helper-fields';
+import { HelperPreview } from './helper-preview';
+import { SAFETY_NOTICE } from './helper-text';
+
+const KIND_SEGMENTS: readonly Segment<Helper['kind']>[] = [
+	{ value: 'stat', label: 'Number', icon: Hash },
+	{ value: 'trend', label: 'Trend', icon: TrendingUp },
+	{ value: 'alert', label: 'Alert', icon: Bell },
+];
+
+const DELETION_REQUEST = {
+	title: 'Delete this helper?',
+	description: 'Your entries stay as they are.',
+	confirmLabel: 'Delete',
+	isDestructive: true,
+};
+
+interface HelperEditorProps {
+	readonly topic: Topic;
+	readonly initialDraft: HelperDraft;
+	readonly savedHelper?: Helper;
+}
+
+export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorProps): ReactNode {
+	const services = useServices();
+	const { haptics } = services.adapters;
+	const showDialog = useDialog();
+	const { requestPermission } = useNotificationPermission();
+	const form = useHelperForm(topic, initialDraft);
+	const { input, errorCodes } = form;
+	// Keeps the button inactive while the screen animates out.
+	const [isClosing, setIsClosing] = useState(false);
+	const allowExit = useDiscardGuard({
+		hasUnsavedChanges: form.hasChanges,
+		title: savedHelper ? 'Discard your changes?' : 'Discard this helper?',
+	});
+
+	function closeEditor(): void {
+		setIsClosing(true);
+		haptics.playEffect('success');
+		allowExit();
+		navigateBack();
+	}
+
+	const saveAction = useAsyncAction(async () => {
+		await saveHelper(services, input, savedHelper?.id);
+		if (input.kind === 'alert' && input.enabled) requestPermission();
+		closeEditor();
+	}, 'Couldn’t save the helper');
+
+	const deleteAction = useAsyncAction(async (helperId: string) => {
+		if (!(await showDialog(DELETION_REQUEST))) return;
+		await deleteHelper(services, helperId);
+		closeEditor();
+	}, 'Couldn’t delete the helper');
+
+	function handleSave(): void {
+		form.showErrors();
+		if (errorCodes.length === 0) saveAction.run();
+		else haptics.playEffect('error');
+	}
+
+	const deleteButton = savedHelper && (
+		<IconButton
+			icon={Trash}
+			accessibilityLabel="Delete helper"
+			onPress={() => deleteAction.run(savedHelper.id)}
+		/>
+	);
+	const footer = (
+		<>
+			{form.areErrorsVisible && errorCodes.length > 0 && (
+				<Notice isError icon={CircleAlert}>
+					{errorCodes.includes('invalid-window')
+						? 'Check the window.'
+						: 'Check the threshold.'}
+				</Notice>
+			)}
+			<Button
+				label="Save helper"
+				isPending={saveAction.isPending || isClosing}
+				onPress={handleSave}
+			/>
+		</>
+	);
+
+	return (
+		<Screen>
+			<TopBar isEditor trailing={deleteButton} />
+			<ScrollBody footer={footer}>
+				<PageTitle
+					title={savedHelper ? 'Edit helper' : 'New helper'}
+					subtitle={topic.name}
+				/>
+				<SegmentedControl
+					accessibilityLabel="Kind"
+					segments={KIND_SEGMENTS}
+					selectedValue={input.kind}
+					onSelect={(kind) => form.updateDraft({ kind })}
+				/>
+				<HelperPreview topic={topic} form={form} savedHelper={savedHelper} />
+				{input.kind === 'alert' && <Notice icon={Info}>{SAFETY_NOTICE}</Notice>}
+				{input.kind === 'trend' && (
+					<Notice icon={Info}>
+						The arrow stays level while the change per day is under 1% of the average.
+					</Notice>
+				)}
+				<HelperFields topic={topic} form={form} />
+			</ScrollBody>
+		</Screen>
+	);
+}

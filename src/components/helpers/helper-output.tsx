@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import type { HelperInput } from '@/domain/helper';
+import type { Topic } from '@/domain/topic';
+import { useHelperWindow } from '@/hooks/helpers/use-helper-window';
+
+import { AlertOutput } from './alert-output';
+import { OutputPlaceholder } from './output-caption';
+import { StatOutput } from './stat-output';
+import { TrendOutput } from './trend-output';
+
+interface HelperOutputProps {
+	readonly topic: Topic;
+	readonly helper: HelperInput;
+	readonly lastFiredAt?: number;
+}
+
+/** The current result of a saved helper, or of the editor's draft. */
+export function HelperOutput({ topic, helper, lastFiredAt }: HelperOutputProps): ReactNode {
+	const helperWindow = useHelperWindow(topic, helper);
+	if (!helperWindow) return <OutputPlaceholder text="Calculating…" />;
+	switch (helper.kind) {
+		case 'stat':
+			return <StatOutput {...helperWindow} helper={helper} />;
+		case 'trend':
+			return <TrendOutput {...helperWindow} helper={helper} color={topic.color} />;
+		case 'alert':
+			return <AlertOutput {...helperWindow} helper={helper} lastFiredAt={lastFiredAt} />;
+	}
+}

@@ -1,0 +1,136 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import { ALL_WEEKDAYS, type Reminder, type ReminderInput } from '@/domain/reminder';
+import type { ReminderError } from '@/domain/reminders/validate-reminder';
+import type { Topic } from '@/domain/topic';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useColorScheme } from '@/hooks/use-color-scheme';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
+import {
+	deleteReminder,
+	saveReminder,
+	validateReminder,
+} from '@/services/reminder/reminder-service';
+
+import { getSampleTime, REMINDER_ERROR_MESSAGES } from './reminder-text';
+import { WeekdayPicker } from './weekday-picker';
+
+const DEFAULT_SCHEDULE = { hour: 8, minute: 0, weekdays: ALL_WEEKDAYS, enabled: true };
+
+interface ReminderSheetProps extends SheetControlProps {
+	readonly topic: Topic;
+	/** Absent for a new reminder. */
+	readonly reminder?: Reminder;
+}
+
+function ReminderForm({ topic, reminder, onClose }: Omit<ReminderSheetProps, 'isOpen'>): ReactNode {
+	const services = useServices();
+	const { DateTimePicker, haptics } = services.adapters;
+	const formatter = useFormatter();
+	const colorScheme = useColorScheme();
+	const reminderById = useJournal((state) => state.reminders);
+	const { requestPermission } = useNotificationPermission();
+	const [input, setInput] = useState<ReminderInput>(
+		reminder ?? { ...DEFAULT_SCHEDULE, topicId: topic.id },
+	);
+	const [error, setError] = useState<ReminderError>();
+	const time = getSampleTime(input);
+
+	function updateInput(changes: Partial<ReminderInput>): void {
+		setInput((currentInput) => ({ ...currentInput, ...changes }));
+		setError(undefined);
+	}
+
+	const saveAction = useAsyncAction(async () => {
+		await saveReminder(services, input, reminder?.id);
+		haptics.playEffect('success');
+		if (input.enabled) requestPermission();
+		onClose();
+	}, 'Couldn’t save the reminder');
+
+	const deleteAction = useAsyncAction(async (reminderId: string) => {
+		onClose();
+		await deleteReminder(services, reminderId);
+	}, 'Couldn’t delete the reminder');
+
+	function handleSave(): void {
+		const inputError = validateReminder(reminderById, input, reminder?.id);
+		setError(inputError);
+		if (inputError) haptics.playEffect('error');
+		else saveAction.run();
+	}
+
+	return (
+		<>
+			<View className="gap-2">
+				<ListRow
+					title="Time"
+					trailing={
+						<DateTimePicker
+							mode="time"
+							value={new Date(time)}
+							valueLabel={formatter.formatTime(time)}
+							accessibilityLabel="Reminder time"
+							colorScheme={colorScheme}
+							onChange={(date) =>
+								updateInput({ hour: date.getHours(), minute: date.getMinutes() })
+							}
+						/>
+					}
+				/>
+				<WeekdayPicker
+					weekdays={input.weekdays}
+					onChange={(weekdays) => updateInput({ weekdays })}
+				/>
+			</View>
+			{error ? (
+				<Notice isError icon={CircleAlert}>
+					{REMINDER_ERROR_MESSAGES[error.code]}
+				</Notice>
+			) : (
+				<Notice icon={Info}>
+					It shows the topic’s name unless app lock is on. Your phone may deliver it a
+					little late.
+				</Notice>
+			)}
+			<View className="gap-2">
+				<Button
+					label="Save reminder"
+					isPending={saveAction.isPending}
+					onPress={handleSave}
+				/>
+				{reminder && (
+					<Button
+						variant="dangerGhost"
+						label="Delete reminder"
+						onPress={() => deleteAction.run(reminder.id)}
+					/>
+				)}
+			</View>
+		</>
+	);
+}
+
+export function ReminderSheet({ isOpen, ...formProps }: ReminderSheetProps): ReactNode {
+	const { topic, reminder, onClose } = formProps;
+	return (
+		<Sheet
+			title={reminder ? 'Edit reminder' : 'New reminder'}
+			description={topic.name}
+			isOpen={isOpen}
+			onClose={onClose}
+		>
+			<ReminderForm {...formProps} />
+		</Sheet>
+	);
+}

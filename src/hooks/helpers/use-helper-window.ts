@@ -1,0 +1,37 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { useMemo } from 'react';
+
+import type { DataPoint } from '@/domain/chart/data-points';
+import type { TimeInterval } from '@/domain/chart/time-axis';
+import type { Column } from '@/domain/columns';
+import type { HelperInput } from '@/domain/helper';
+import { findHelperColumn } from '@/domain/helpers/helper-columns';
+import { getWindowInterval, getWindowPoints } from '@/domain/helpers/window';
+import type { Topic } from '@/domain/topic';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useJournal } from '@/hooks/use-journal';
+import { getTopicEntryList } from '@/stores/selectors';
+
+export interface HelperWindow {
+	readonly column: Column;
+	readonly interval: TimeInterval;
+	/** Oldest first. */
+	readonly points: readonly DataPoint[];
+}
+
+/** Returns the values that a helper reads, or undefined until all entries are loaded. */
+export function useHelperWindow(
+	topic: Topic,
+	{ fieldId, windowDays }: HelperInput,
+): HelperWindow | undefined {
+	const currentDay = startOfDay(useCurrentTime()).getTime();
+	const entryList = useJournal((state) =>
+		state.isFullyLoaded ? getTopicEntryList(state, topic.id) : undefined,
+	);
+	return useMemo(() => {
+		const column = findHelperColumn(topic, fieldId);
+		if (!column || !entryList) return undefined;
+		const interval = getWindowInterval(windowDays, currentDay);
+		return { column, interval, points: getWindowPoints(entryList, column, interval) };
+	}, [topic, fieldId, windowDays, entryList, currentDay]);
+}
