@@ -1,3 +1,11 @@
+/** The subdirectories of the cache directory to which the camera and the pickers write. */
+export const PICKER_DIRECTORY_NAMES = [
+	'Camera',
+	'DocumentPicker',
+	'ImageManipulator',
+	'ImagePicker',
+];
+
 /** App-private files. A child's URI is `${directoryUri}/${encodeURIComponent(name)}`. */
 export interface FileSystem {
 	/** Persistent storage, without a trailing slash. */

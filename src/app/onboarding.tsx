@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
+import { BrandBanner } from '@/components/onboarding/brand-banner';
 import { DisplayNameField } from '@/components/onboarding/display-name-field';
-import { TopicBanner } from '@/components/topic/topic-banner';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { validateName } from '@/domain/validate-topic';
@@ -13,13 +13,12 @@ import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { createIdentity } from '@/services/identity-service';
 
-const BANNER_VALUES = [3, 5, 3, 1.2, 0.8, 3.6, 2.4, 2.4, 5, 4.4, 5.8, 7.8, 9.6, 8.4, 7, 6.8];
-
 /** The height of everything below the banner, which takes the rest of the screen. */
 const FORM_HEIGHT = 610;
 const MIN_BANNER_HEIGHT = 96;
 
 export default function OnboardingScreen(): ReactNode {
+	const isFocused = useIsFocused();
 	const services = useServices();
 	const { height: windowHeight } = useWindowDimensions();
 	const isShortScreen = windowHeight < FORM_HEIGHT + MIN_BANNER_HEIGHT;
@@ -39,9 +38,8 @@ export default function OnboardingScreen(): ReactNode {
 		<Screen isEdgeToEdge>
 			<ScrollBody
 				banner={
-					<TopicBanner
-						color="orange"
-						values={BANNER_VALUES}
+					<BrandBanner
+						isUnderStatusBar={isFocused}
 						height={Math.max(MIN_BANNER_HEIGHT, windowHeight - FORM_HEIGHT)}
 					/>
 				}

@@ -1,4 +1,4 @@
-import { ChangeSet } from './change-set';
+import type { ChangeSet } from './change-set';
 import { Database } from './database';
 import type { EncryptedStorage } from './encrypted-storage';
 import { UnreadableDatabaseError } from './errors';
@@ -16,18 +16,19 @@ async function skipIfDamaged<Value>(read: Promise<Value>): Promise<Value | undef
 	}
 }
 
-/** Reads the rows of every undamaged page. Without a manifest, a row's last written copy wins. */
-export async function readUndamagedRows(storage: EncryptedStorage): Promise<ChangeSet> {
+/** Puts the rows of every undamaged page. Without a manifest, a row's last written copy wins. */
+export async function putUndamagedRows(
+	storage: EncryptedStorage,
+	changeSet: ChangeSet,
+): Promise<void> {
 	const manifest = await skipIfDamaged(readManifest(storage));
 	const addresses = manifest
 		? listPageAddresses(manifest)
 		: findPageAddresses(await storage.getAllKeys());
-	const undamagedRows = new ChangeSet();
 	for (const { collectionName, pageNumber } of addresses) {
 		const rows = await skipIfDamaged(readPageRows(storage, collectionName, pageNumber));
-		undamagedRows.putRows(collectionName, rows ?? []);
+		changeSet.putRows(collectionName, rows ?? []);
 	}
-	return undamagedRows;
 }
 
 /** Makes `rows` the whole content of the database. The old pages stay intact until it commits. */

@@ -1,4 +1,5 @@
 import type { Adapters } from '@/adapters/adapters';
+import { PICKER_DIRECTORY_NAMES } from '@/adapters/file-system';
 
 /** Start-up empties this directory. */
 export function getTemporaryRootUri({ fileSystem }: Adapters): string {
@@ -11,4 +12,15 @@ export async function listChildUris(
 ): Promise<string[]> {
 	const names = await fileSystem.listNames(directoryUri);
 	return names.map((name) => `${directoryUri}/${encodeURIComponent(name)}`);
+}
+
+/** Lists the app's temporary files. The rest of the cache, such as fonts, belongs to libraries. */
+export async function listTemporaryUris(adapters: Adapters): Promise<string[]> {
+	const { cacheDirectoryUri } = adapters.fileSystem;
+	const directoryUris = [
+		getTemporaryRootUri(adapters),
+		...PICKER_DIRECTORY_NAMES.map((name) => `${cacheDirectoryUri}/${name}`),
+	];
+	const childUris = await Promise.all(directoryUris.map((uri) => listChildUris(adapters, uri)));
+	return childUris.flat();
 }

@@ -15,6 +15,11 @@ export function createFakeKeyValueStorage() {
 	const storage = {
 		values: new Map(),
 		shouldFailWrite: () => false,
+		/** Corrupts the first value whose key starts with `keyPrefix`. */
+		damageValue(keyPrefix) {
+			const damagedKey = [...storage.values.keys()].find((key) => key.startsWith(keyPrefix));
+			storage.values.set(damagedKey, 'AAAA');
+		},
 		async getMany(keys) {
 			assertKeyCount(keys);
 			return Object.fromEntries(keys.map((key) => [key, storage.values.get(key) ?? null]));

@@ -6,11 +6,13 @@ import { Platform } from 'react-native';
 import type { DocumentPicker, PickedDocument } from '@/adapters/document-picker';
 
 import { hasErrorCode } from './has-error-code';
+import { createParentDirectory } from './native-file-system';
 
 const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 async function moveToCacheDirectory(fileUri: string): Promise<string> {
-	const targetFile = new File(Paths.cache, randomUUID());
+	const targetFile = new File(Paths.cache, 'DocumentPicker', randomUUID());
+	createParentDirectory(targetFile);
 	await new File(fileUri).move(targetFile);
 	return targetFile.uri;
 }

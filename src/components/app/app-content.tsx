@@ -2,6 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { RecoveryScreen } from '@/components/recovery/recovery-screen';
 import { useApp } from '@/hooks/use-app';
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { ServicesContext } from '@/providers/app-context';
@@ -19,7 +20,8 @@ export function AppContent(): ReactNode {
 		if (isReady) adapters.system.hideSplashScreen();
 	}, [adapters, isReady]);
 
-	if (!isReady || status.phase !== 'running') return null;
+	if (!isReady) return null;
+	if (status.phase === 'recovery') return <RecoveryScreen reason={status.reason} />;
 	return (
 		<ServicesContext value={status.services}>
 			<QueryProvider>

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { LockGate } from '@/components/lock/lock-gate';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { useAdapters } from '@/hooks/use-app';
 import { useColorScheme } from '@/hooks/use-color-scheme';
@@ -34,10 +35,12 @@ export function AppShell({ children }: AppShellProps): ReactNode {
 		<GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
 			<StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
 			<KeyboardProvider>
-				<HeroUINativeProvider config={HERO_UI_CONFIG}>
-					<FormatterProvider adapters={adapters}>{children}</FormatterProvider>
-					<DialogHost />
-				</HeroUINativeProvider>
+				<LockGate>
+					<HeroUINativeProvider config={HERO_UI_CONFIG}>
+						<FormatterProvider adapters={adapters}>{children}</FormatterProvider>
+						<DialogHost />
+					</HeroUINativeProvider>
+				</LockGate>
 			</KeyboardProvider>
 		</GestureHandlerRootView>
 	);

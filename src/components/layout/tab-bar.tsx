@@ -52,7 +52,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 						>
 							<View className="h-8 w-14 items-center justify-center">
 								<Icon icon={icon} tone={tone} />
-								<CountBadge count={badgeCount} className="absolute -top-1 left-8" />
 							</View>
 							<Text
 								variant="smallLabel"
@@ -63,6 +62,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 							>
 								{label}
 							</Text>
+							<CountBadge
+								count={badgeCount}
+								className="absolute top-1 left-1/2 ml-1"
+							/>
 						</Touchable>
 					);
 				})}

@@ -22,17 +22,10 @@ beforeEach(async () => {
 	await device.putRows('entries', entries);
 });
 
-function damageOldestEntryPage() {
-	storedValues.set(
-		[...storedValues.keys()].find((key) => key.startsWith('entries/')),
-		'AAAA',
-	);
-}
-
 describe.each([
 	['missing-key', () => device.adapters.secureStorage.secrets.delete('database-key')],
 	['newer-version', () => storedValues.set('manifest/v2', 'AAAA')],
-	['damaged', damageOldestEntryPage],
+	['damaged', () => device.adapters.keyValueStorage.damageValue('entries/')],
 	[
 		'unavailable',
 		() =>
@@ -84,6 +77,17 @@ test('start-up deletes only the photos that no entry or draft refers to', async 
 		entryPhoto,
 		draftPhoto,
 	]);
+});
+
+test('start-up deletes an original that a picker left behind, and no cached font', async () => {
+	const { fileSystem } = device.adapters;
+	await fileSystem.writeFile('file:///cache/ImagePicker/original.heic', 'with GPS');
+	await fileSystem.writeFile('file:///cache/font.ttf', 'font');
+
+	await device.restartApp();
+	await waitUntil(() => fileSystem.files.size < 2);
+
+	expect([...fileSystem.files.keys()]).toEqual(['file:///cache/font.ttf']);
 });
 
 test('every start excludes the directories from the system backup', async () => {

@@ -10,8 +10,11 @@ import {
 } from '@/services/reminder/reminder-scheduler';
 import type { ServiceContext } from '@/services/service-context';
 
+import { type AppLock, startAppLock } from './app-lock';
+
 /** An open journal with its background services. */
 export interface Services extends ServiceContext {
+	readonly appLock: AppLock;
 	readonly nearby: NearbyService;
 	readonly communities: CommunityConnections;
 	readonly reminders: ReminderScheduler;
@@ -20,15 +23,18 @@ export interface Services extends ServiceContext {
 }
 
 export function startServices(context: ServiceContext): Services {
-	const nearby = startNearbyService(context);
-	const communities = startCommunityConnections(context);
-	const reminders = startReminderScheduler(context);
-	const backgroundServices = [nearby, communities, reminders, startOutboxExpiry(context)];
+	const backgroundServices = {
+		appLock: startAppLock(context),
+		nearby: startNearbyService(context),
+		communities: startCommunityConnections(context),
+		reminders: startReminderScheduler(context),
+		outboxExpiry: startOutboxExpiry(context),
+	};
 
 	async function stopServices(): Promise<void> {
-		for (const service of backgroundServices) await service.stop();
+		for (const service of Object.values(backgroundServices)) await service.stop();
 		await context.journal.close();
 	}
 
-	return { ...context, nearby, communities, reminders, stop: stopServices };
+	return { ...context, ...backgroundServices, stop: stopServices };
 }

@@ -1,6 +1,6 @@
 import { deletePhotos, getPhotoDirectoryUri } from '@/services/entry/photo-service';
 import type { ServiceContext } from '@/services/service-context';
-import { getTemporaryRootUri, listChildUris } from '@/services/temporary-files';
+import { listTemporaryUris } from '@/services/temporary-files';
 
 /**
  * Deletes the temporary files and unreferenced photos of earlier runs, after an error-free full
@@ -9,7 +9,7 @@ import { getTemporaryRootUri, listChildUris } from '@/services/temporary-files';
 export async function deleteStaleFiles({ adapters, journal }: ServiceContext): Promise<void> {
 	const [photoFileNames, temporaryUris] = await Promise.all([
 		adapters.fileSystem.listNames(getPhotoDirectoryUri(adapters)),
-		listChildUris(adapters, getTemporaryRootUri(adapters)),
+		listTemporaryUris(adapters),
 	]);
 	const { entries, drafts } = await journal.getLoadedState();
 

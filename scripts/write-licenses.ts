@@ -1,0 +1,8 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { listLicenses } from './list-licenses';
+
+const OUTPUT_PATH = path.join(__dirname, '../src/components/settings/licenses.json');
+
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(listLicenses(), undefined, '\t')}\n`);

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { NewEntryButton } from '@/components/entry/new-entry-button';
+import { PageTitle } from '@/components/layout/page-title';
+import { Screen } from '@/components/layout/screen';
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { Section } from '@/components/layout/section';
+import { AppLockRow } from '@/components/settings/app-lock-row';
+import { AppearanceSection } from '@/components/settings/appearance-section';
+import { DeleteAccountRow } from '@/components/settings/delete-account-row';
+import { ProfileCard } from '@/components/settings/profile-card';
+import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+
+export default function SettingsScreen(): ReactNode {
+	return (
+		<Screen>
+			<ScrollBody>
+				<View className="gap-4 pt-4" style={{ paddingBottom: ACTION_BUTTON_CLEARANCE }}>
+					<View className="gap-2">
+						<PageTitle title="Settings" />
+						<ProfileCard />
+					</View>
+					<AppearanceSection />
+					<Section title="Journal">
+						<ListGroup>
+							<ListRow
+								icon={Bell}
+								title="Alerts and reminders"
+								onPress={() => router.push('/alerts')}
+							/>
+							<ListRow
+								icon={FileSpreadsheet}
+								title="Import a spreadsheet"
+								onPress={() => router.push('/import')}
+							/>
+							<AppLockRow />
+						</ListGroup>
+					</Section>
+					<Section title="Tare">
+						<ListGroup>
+							<ListRow
+								icon={Info}
+								title="About"
+								description="What happens to your data"
+								onPress={() => router.push('/about')}
+							/>
+							<DeleteAccountRow />
+						</ListGroup>
+					</Section>
+				</View>
+			</ScrollBody>
+			<NewEntryButton />
+		</Screen>
+	);
+}

@@ -1,0 +1,43 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactNode } from 'react';
+
+import { SwitchRow } from '@/components/ui/list-row';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useDialog } from '@/hooks/use-dialog';
+import { useJournal } from '@/hooks/use-journal';
+import { updateSettings } from '@/services/settings-service';
+import { getSettings } from '@/stores/selectors';
+
+export function AppLockRow(): ReactNode {
+	const services = useServices();
+	const showDialog = useDialog();
+	const isEnabled = useJournal((state) => getSettings(state).isAppLockEnabled);
+
+	const changeAction = useAsyncAction(async (isAppLockEnabled: boolean) => {
+		const result = await services.adapters.confirm.authenticateOwner(
+			isAppLockEnabled ? 'Turn on app lock' : 'Turn off app lock',
+		);
+		if (result === 'no-screen-lock' && isAppLockEnabled) {
+			await showDialog({
+				title: 'Set a screen lock first',
+				description:
+					'App lock uses your phone’s fingerprint, face or PIN. Add one in the phone’s settings, then try again.',
+				confirmLabel: 'OK',
+				cancelLabel: null,
+			});
+		} else if (result !== 'rejected') {
+			await updateSettings(services, { isAppLockEnabled });
+		}
+	}, 'Couldn’t change app lock');
+
+	return (
+		<SwitchRow
+			icon={LockKeyhole}
+			title="App lock"
+			description="Ask for fingerprint, face or PIN, and hide Tare in the app switcher"
+			isOn={isEnabled}
+			onChange={changeAction.run}
+		/>
+	);
+}

@@ -1,0 +1,79 @@
+import Trash from 'lucide-react-native/icons/trash';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { useApp } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useConfirmOwner } from '@/hooks/use-confirm-owner';
+import { deleteAccount } from '@/services/app/app';
+
+const CONFIRMATION_WORD = 'DELETE';
+const CONSEQUENCES =
+	'This erases every topic, entry, photo and message on this phone. It can’t be undone.';
+
+function DeleteAccountForm(): ReactNode {
+	const app = useApp();
+	const [typedText, setTypedText] = useState('');
+	const deleteAction = useAsyncAction(() => deleteAccount(app), 'Couldn’t delete your account');
+	return (
+		<>
+			<Notice icon={UsersRound}>
+				Copies that other people or a community already hold remain, and so do backups you
+				exported.
+			</Notice>
+			<TextField
+				label={`Type ${CONFIRMATION_WORD} to confirm`}
+				value={typedText}
+				onChangeText={setTypedText}
+				autoCapitalize="characters"
+				autoCorrect={false}
+			/>
+			<Button
+				variant="danger"
+				label="Erase everything"
+				isDisabled={typedText.trim() !== CONFIRMATION_WORD}
+				isPending={deleteAction.isPending}
+				onPress={deleteAction.run}
+			/>
+		</>
+	);
+}
+
+/** The last step is a sheet rather than a route, so that no link can skip the confirmation. */
+export function DeleteAccountRow(): ReactNode {
+	const confirmOwner = useConfirmOwner();
+	const [isOwnerConfirmed, setIsOwnerConfirmed] = useState(false);
+	const confirmAction = useAsyncAction(async () => {
+		setIsOwnerConfirmed(
+			await confirmOwner({
+				title: 'Delete account',
+				description: CONSEQUENCES,
+				confirmLabel: 'Continue',
+			}),
+		);
+	}, 'Couldn’t check that it’s you');
+
+	return (
+		<>
+			<ListRow
+				icon={Trash}
+				isDestructive
+				title="Delete account"
+				onPress={confirmAction.run}
+			/>
+			<Sheet
+				title="Delete account"
+				description={CONSEQUENCES}
+				isOpen={isOwnerConfirmed}
+				onClose={() => setIsOwnerConfirmed(false)}
+			>
+				<DeleteAccountForm />
+			</Sheet>
+		</>
+	);
+}

@@ -1,0 +1,46 @@
+import { group } from 'd3-array';
+
+import type { Adapters } from '@/adapters/adapters';
+import { openStorage } from '@/db/open-storage';
+import { putUndamagedRows, rebuildDatabase } from '@/db/salvage';
+import { reconstructTopic } from '@/domain/reconstruct-topic';
+import { abandonItems } from '@/services/outbox/outbox-items';
+import { createJournalState } from '@/stores/journal-state';
+import { Transaction } from '@/stores/transaction';
+
+function reconstructMissingTopics(transaction: Transaction): void {
+	const isOrphaned = ({ topicId }: { readonly topicId: string }): boolean =>
+		!transaction.findRow('topics', topicId);
+	for (const name of ['drafts', 'helpers', 'reminders'] as const) {
+		transaction.removeMatchingRows(name, isOrphaned);
+	}
+
+	const orphanedEntries = transaction
+		.getRows('entries')
+		.filter((entry) => entry.origin === 'own' && isOrphaned(entry));
+	const topics = [...group(orphanedEntries, ({ topicId }) => topicId)].map(
+		([topicId, entries], index) =>
+			reconstructTopic(topicId, `Recovered topic ${index + 1}`, entries),
+	);
+	transaction.putRows('topics', topics);
+}
+
+/** Replaces a damaged database with its readable rows. The journal must be closed. */
+export async function keepReadableData(adapters: Adapters): Promise<void> {
+	const storage = await openStorage(adapters);
+	const transaction = new Transaction(
+		createJournalState(),
+		adapters.clock.getTime(),
+		adapters.cryptography.createUuid,
+	);
+	await putUndamagedRows(storage, transaction);
+
+	reconstructMissingTopics(transaction);
+	transaction.removeMatchingRows(
+		'messages',
+		({ conversationId }) => !transaction.findRow('conversations', conversationId),
+	);
+	// An item whose record is lost would block its queue.
+	abandonItems(transaction, () => true);
+	await rebuildDatabase(storage, transaction);
+}
