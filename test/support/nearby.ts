@@ -1,3 +1,4 @@
+import { sendTextMessage } from '@/services/message/message-service';
 import { updateSettings } from '@/services/settings-service';
 import { getIdentity } from '@/stores/selectors';
 import { createFakeNearbyNetwork } from '@test/fakes/fake-nearby-network';
@@ -90,4 +91,29 @@ export async function createPairedDevices(nearbyNetwork) {
 	const devices = await createNearbyDevices(nearbyNetwork);
 	await pairDevices(devices.barista, devices.coach);
 	return devices;
+}
+
+/** Returns the texts that `device` has received, in conversation order. */
+export function listReceivedTexts(device) {
+	return [...device.state.messages.values()]
+		.filter(({ direction }) => direction === 'incoming')
+		.sort((left, right) => left.createdAt - right.createdAt)
+		.map(({ text }) => text);
+}
+
+export function sendText(sender, recipient, text) {
+	return sendTextMessage(sender.services, getCorrespondent(recipient), text);
+}
+
+export function waitForEmptyOutbox(device) {
+	return waitForJournal(device, ({ outbox }) => outbox.size === 0);
+}
+
+/** Restarts the app under fake timers, which its background load needs advanced. */
+export async function restartWithFakeTimers(device) {
+	let isRestarted = false;
+	void device.restartApp().then(() => {
+		isRestarted = true;
+	});
+	while (!isRestarted) await jest.advanceTimersByTimeAsync(1);
 }
