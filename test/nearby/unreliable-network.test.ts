@@ -73,6 +73,7 @@ test('delivers 1,000 messages once and in order through disconnections, split fr
 	let fault;
 	let remainingChunkCount = Infinity;
 	let injectedFaultCount = 0;
+	let sentMessageCount = 0;
 	nearbyNetwork.splitChunks(() => {
 		if (remainingChunkCount-- === 0) {
 			injectedFaultCount++;
@@ -81,14 +82,21 @@ test('delivers 1,000 messages once and in order through disconnections, split fr
 		return 1 + getInteger(MAX_CHUNK_LENGTH);
 	});
 
-	for (let startIndex = 0; startIndex < MESSAGE_COUNT; startIndex += BATCH_MESSAGE_COUNT) {
+	async function sendNextMessage() {
+		const { sender, recipient, sentTexts } = directions[getInteger(directions.length)];
+		const text = `Message ${sentMessageCount}`;
+		const [{ status }] = await Promise.allSettled([sendText(sender, recipient, text)]);
+		// A crashed app queues nothing.
+		if (status === 'rejected') return;
+		sentTexts.push(text);
+		sentMessageCount++;
+	}
+
+	while (sentMessageCount < MESSAGE_COUNT) {
 		fault = faults[getInteger(faults.length)];
 		remainingChunkCount = getInteger(MAX_CHUNK_COUNT_BEFORE_FAULT);
-		for (let index = startIndex; index < startIndex + BATCH_MESSAGE_COUNT; index++) {
-			const { sender, recipient, sentTexts } = directions[getInteger(directions.length)];
-			sentTexts.push(`Message ${index}`);
-			await sendText(sender, recipient, sentTexts.at(-1));
-		}
+		const batchLength = Math.min(BATCH_MESSAGE_COUNT, MESSAGE_COUNT - sentMessageCount);
+		for (let index = 0; index < batchLength; index++) await sendNextMessage();
 		await jest.advanceTimersByTimeAsync(getInteger(30) * SECOND_MS);
 		remainingChunkCount = Infinity;
 		await fault.recover();

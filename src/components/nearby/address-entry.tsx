@@ -33,12 +33,18 @@ export function AddressScanner(): ReactNode {
 	);
 }
 
-export function AddressForm(): ReactNode {
+export interface AddressFormProps {
+	readonly initialText: string;
+	readonly onChangeText: (text: string) => void;
+}
+
+export function AddressForm({ initialText, onChangeText }: AddressFormProps): ReactNode {
 	const { errorCode, submitAddress, clearError } = useAddressEntry();
-	const [text, setText] = useState('');
+	const [text, setText] = useState(initialText);
 
 	function handleChangeText(changedText: string): void {
 		setText(changedText);
+		onChangeText(changedText);
 		clearError();
 	}
 

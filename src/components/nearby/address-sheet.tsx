@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 
-import { AddressForm, AddressScanner } from './address-entry';
+import { AddressForm, type AddressFormProps, AddressScanner } from './address-entry';
 import { OwnAddress } from './own-address';
 
 type AddressMode = 'show' | 'scan' | 'type';
@@ -14,7 +14,7 @@ const MODE_SEGMENTS: readonly Segment<AddressMode>[] = [
 	{ value: 'type', label: 'Type' },
 ];
 
-function AddressSheetContent(): ReactNode {
+function AddressSheetContent(formProps: AddressFormProps): ReactNode {
 	const [mode, setMode] = useState<AddressMode>('show');
 	return (
 		<>
@@ -26,20 +26,22 @@ function AddressSheetContent(): ReactNode {
 			/>
 			{mode === 'show' && <OwnAddress />}
 			{mode === 'scan' && <AddressScanner />}
-			{mode === 'type' && <AddressForm />}
+			{mode === 'type' && <AddressForm {...formProps} />}
 		</>
 	);
 }
 
 /** Connects two phones on a network that blocks discovery. */
 export function AddressSheet(sheetProps: SheetControlProps): ReactNode {
+	// Outlives the sheet's content, so that a mistyped address can be corrected.
+	const [typedText, setTypedText] = useState('');
 	return (
 		<Sheet
 			{...sheetProps}
 			title="Connect directly"
 			description="Show the address on one phone, then scan or type it on the other."
 		>
-			<AddressSheetContent />
+			<AddressSheetContent initialText={typedText} onChangeText={setTypedText} />
 		</Sheet>
 	);
 }

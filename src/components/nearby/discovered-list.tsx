@@ -26,7 +26,7 @@ export function DiscoveredList({ onConnectByAddress }: DiscoveredListProps): Rea
 	return (
 		<Section
 			title="On this Wi-Fi"
-			footnote={`Other phones see you as “${ownName}” only while this screen is open.`}
+			footnote={`You appear as “${ownName}” while this screen is open.`}
 		>
 			<ListGroup>
 				{phones.length === 0 && <SearchStatus />}

@@ -22,11 +22,11 @@ export function OwnAddress(): ReactNode {
 	return (
 		<View className="items-center gap-3">
 			<QrCodeImage text={addressText} accessibilityLabel="QR code of this phone’s address" />
-			<View className="items-center">
+			<View className="items-center gap-1">
 				<Text variant="sectionTitle" tone="muted">
 					This phone’s address
 				</Text>
-				<Text selectable variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+				<Text selectable variant="heading" className="text-center text-2xl tracking-wider">
 					{addressText}
 				</Text>
 			</View>

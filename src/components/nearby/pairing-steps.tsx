@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Avatar } from '@/components/messages/avatar';
 import { openConversation } from '@/components/messages/open-conversation';
@@ -43,23 +43,29 @@ export function CodeStep({ code, isConfirmed }: CodeStepProps): ReactNode {
 			>
 				{`${code.slice(0, DIGIT_GROUP_LENGTH)} ${code.slice(DIGIT_GROUP_LENGTH)}`}
 			</Text>
-			<View className="gap-2">
-				<Button
-					label={isConfirmed ? 'Waiting for them to confirm' : 'They match'}
-					variant={isConfirmed ? 'secondary' : 'primary'}
-					isPending={isConfirmed}
-					onPress={nearby.confirmCode}
-				/>
-				{isConfirmed ? (
+			{isConfirmed ? (
+				<View className="gap-2">
+					<View
+						aria-live="polite"
+						className="min-h-13 flex-row items-center justify-center gap-2"
+					>
+						<ActivityIndicator aria-hidden colorClassName="accent-muted" />
+						<Text tone="muted" className="shrink">
+							Waiting for them to confirm…
+						</Text>
+					</View>
 					<Button variant="ghost" label="Cancel" onPress={nearby.dismissPairing} />
-				) : (
+				</View>
+			) : (
+				<View className="gap-2">
+					<Button label="They match" onPress={nearby.confirmCode} />
 					<Button
 						variant="ghost"
 						label="They’re different"
 						onPress={nearby.reportMismatch}
 					/>
-				)}
-			</View>
+				</View>
+			)}
 		</>
 	);
 }

@@ -12,7 +12,7 @@ import { useServices } from '@/hooks/use-app';
 /** Only the spinner stops after this. Discovery continues. */
 const SEARCH_INDICATOR_DURATION_MS = 6 * SECOND_MS;
 
-/** Stands in for the list of discovered phones while it is empty. */
+/** Replaces the list of discovered phones while it is empty. */
 export function SearchStatus(): ReactNode {
 	const { nearby } = useServices();
 	const hasFailed = useNearby((state) => state.discoveryErrorCode === 'failed');
@@ -54,13 +54,14 @@ export function SearchStatus(): ReactNode {
 					To pair, open this screen on both phones, on the same Wi-Fi.
 				</Text>
 			</View>
-			<Button
-				isCompact
-				variant="secondary"
-				label="Search again"
-				isDisabled={isSearching}
-				onPress={restartSearch}
-			/>
+			{!isSearching && (
+				<Button
+					isCompact
+					variant="secondary"
+					label="Search again"
+					onPress={restartSearch}
+				/>
+			)}
 		</View>
 	);
 }

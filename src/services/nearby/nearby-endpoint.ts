@@ -8,7 +8,7 @@ import { getIdentity } from '@/stores/selectors';
 import type { KeyPair } from '@tare/protocol/identity-keys';
 
 import type { NearbyStore } from './nearby-state';
-import { createPeerDialler } from './peer-dialler';
+import { createPeerDialer } from './peer-dialer';
 import type { PeerLinks } from './peer-links';
 import { markPeerSeen } from './peer-service';
 import { type PhoneDiscovery, startPhoneDiscovery } from './phone-discovery';
@@ -33,7 +33,7 @@ interface EndpointOptions {
 	readonly onServerError: () => void;
 }
 
-/** This phone on one network, from going on line until `close`, which releases every socket. */
+/** This phone's server, discovery and connections on one network. `close` releases them all. */
 export interface NearbyEndpoint extends Closeable {
 	readonly ownHost: string | undefined;
 	/** Starts the server, discovery and dialling. */
@@ -55,7 +55,7 @@ export function createNearbyEndpoint(
 	let server: StreamServer | undefined;
 	let discovery: PhoneDiscovery | undefined;
 	let isClosed = false;
-	const dialler = createPeerDialler({
+	const dialer = createPeerDialer({
 		journal,
 		store,
 		listDiscoveredAddresses: () => discovery?.listAddresses() ?? [],
@@ -85,11 +85,11 @@ export function createNearbyEndpoint(
 		return transport.openStream(address);
 	}
 
-	async function runSession(session: Session, dialledAddress?: NearbyAddress): Promise<void> {
+	async function runSession(session: Session, dialedAddress?: NearbyAddress): Promise<void> {
 		const startTime = adapters.clock.getTime();
-		await peerLinks.runSession(session, dialledAddress);
+		await peerLinks.runSession(session, dialedAddress);
 		const durationMs = adapters.clock.getTime() - startTime;
-		dialler.scheduleRetry({ shouldResetBackoff: durationMs >= STABLE_SESSION_DURATION_MS });
+		dialer.scheduleRetry({ shouldResetBackoff: durationMs >= STABLE_SESSION_DURATION_MS });
 	}
 
 	async function openSession(address: NearbyAddress): Promise<string> {
@@ -109,8 +109,8 @@ export function createNearbyEndpoint(
 	}
 
 	function identifyPhone(address: NearbyAddress): Promise<void> {
-		dialler.scheduleRetry({ shouldResetBackoff: true });
-		return dialler.dialAddress(address);
+		dialer.scheduleRetry({ shouldResetBackoff: true });
+		return dialer.dialAddress(address);
 	}
 
 	async function startEndpoint(): Promise<void> {
@@ -132,7 +132,7 @@ export function createNearbyEndpoint(
 		const ownAddress = ownHost === undefined ? undefined : { host: ownHost, port };
 		store.setState({ status: 'listening', ownAddress });
 		discovery = startPhoneDiscovery(context, { store, port, identifyPhone });
-		dialler.dialAll();
+		dialer.dialAll();
 	}
 
 	return {
@@ -141,11 +141,11 @@ export function createNearbyEndpoint(
 		openSession,
 		openPairing: async (address) =>
 			initiatePairing(await openStream(address), getHandshakeOptions()),
-		dialPeers: dialler.dialAll,
+		dialPeers: dialer.dialAll,
 		restartDiscovery: () => discovery?.restart(),
 		close() {
 			isClosed = true;
-			for (const resource of [dialler, discovery, server, transport]) resource?.close();
+			for (const resource of [dialer, discovery, server, transport]) resource?.close();
 		},
 	};
 }

@@ -112,7 +112,8 @@ export function startNearbyService(context: ServiceContext): NearbyService {
 		store,
 		setAcceptingPairing(isAcceptingPairing) {
 			store.setState({ isAcceptingPairing });
-			if (!isAcceptingPairing) pairingActions.dismissPairing();
+			if (isAcceptingPairing) endpoint?.dialPeers();
+			else pairingActions.dismissPairing();
 		},
 		resumePairing() {
 			pairingGuard.resumePairing();

@@ -17,7 +17,7 @@ import { openRecordChannel, type RecordChannel } from './record-channel';
 /** The sessions with one peer, its presence and its outbox sender. */
 export interface PeerLink {
 	/** Exchanges records over `session`, and resolves once it has ended. */
-	readonly runSession: (session: Session, dialledAddress?: NearbyAddress) => Promise<void>;
+	readonly runSession: (session: Session, dialedAddress?: NearbyAddress) => Promise<void>;
 	readonly closeSessions: () => void;
 }
 
@@ -70,11 +70,11 @@ export function createPeerLink(
 		await receiveDirectPayload(context, { person, name: peer.displayName }, directPayload);
 	}
 
-	async function runSession(session: Session, dialledAddress?: NearbyAddress): Promise<void> {
+	async function runSession(session: Session, dialedAddress?: NearbyAddress): Promise<void> {
 		if (shouldCloseDuplicates) closeSessions();
 		const channel = openRecordChannel(session, {
 			ownAddress: store.getState().ownAddress,
-			storeAddress: (address) => markPeerSeen(context, peerKey, dialledAddress ?? address),
+			storeAddress: (address) => markPeerSeen(context, peerKey, dialedAddress ?? address),
 			storeRecord,
 		});
 		setChannels([...channels, channel]);

@@ -19,7 +19,7 @@ export function startPeerLinks(context: ServiceContext, store: NearbyStore): Pee
 		}
 	});
 
-	async function runSession(session: Session, dialledAddress?: NearbyAddress): Promise<void> {
+	async function runSession(session: Session, dialedAddress?: NearbyAddress): Promise<void> {
 		const { peerKey } = session;
 		// The user may have unpaired during the handshake.
 		if (!journalStore.getState().peers.has(peerKey)) {
@@ -29,7 +29,7 @@ export function startPeerLinks(context: ServiceContext, store: NearbyStore): Pee
 
 		const link = linkByPeerKey.get(peerKey) ?? createPeerLink(context, store, peerKey);
 		linkByPeerKey.set(peerKey, link);
-		const task = link.runSession(session, dialledAddress);
+		const task = link.runSession(session, dialedAddress);
 		sessionTasks.add(task);
 		await task;
 		sessionTasks.delete(task);

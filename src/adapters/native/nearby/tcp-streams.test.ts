@@ -70,3 +70,15 @@ test('does not close a failed server again', async () => {
 
 	expect(tcp.violations).toEqual([]);
 });
+
+test('rejects a port that is in use', async () => {
+	const tcp = createLoopbackTcp();
+	const listener = { onConnection: jest.fn(), onError: jest.fn() };
+	const server = await startTcpServer(tcp, listener);
+
+	await expect(startTcpServer(tcp, listener, server.port)).rejects.toMatchObject({
+		code: 'EADDRINUSE',
+	});
+
+	server.close();
+});

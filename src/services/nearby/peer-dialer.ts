@@ -7,7 +7,7 @@ import type { Journal } from '@/stores/journal';
 import type { NearbyStore } from './nearby-state';
 import { createRetryTimer } from './retry-timer';
 
-interface PeerDiallerOptions {
+interface PeerDialerOptions {
 	readonly journal: Journal;
 	readonly store: NearbyStore;
 	readonly listDiscoveredAddresses: () => NearbyAddress[];
@@ -15,7 +15,7 @@ interface PeerDiallerOptions {
 }
 
 /** Dials discovered and stored addresses, with backoff, for as long as a paired peer is absent. */
-interface PeerDialler {
+interface PeerDialer {
 	/** Dials `address` if an absent peer could be there. Never rejects. */
 	readonly dialAddress: (address: NearbyAddress) => Promise<void>;
 	/** Dials every address now, and restarts the backoff. */
@@ -24,7 +24,7 @@ interface PeerDialler {
 	readonly close: () => void;
 }
 
-export function createPeerDialler(options: PeerDiallerOptions): PeerDialler {
+export function createPeerDialer(options: PeerDialerOptions): PeerDialer {
 	const { journal, store } = options;
 	const retryTimer = createRetryTimer(dialAbsentPeers);
 	// Android connects on two threads, and a stale address occupies one until it times out.
