@@ -122,6 +122,7 @@ describe('ambiguous text', () => {
 		'grind 12 last week',
 		'grind 11 or 12',
 		'grind 11, grind 12',
+		'91°C, 94°C',
 	])('reads no value from "%s"', (text) => {
 		expect(parseText(text, brewFields).values).toEqual({});
 	});

@@ -1,19 +1,25 @@
-import type { NumericField } from '@/domain/parser/numeric-field';
-
 import type { Assignments } from './assignments';
 import type { UnitQuantity } from './list-unit-quantities';
 import type { NoteContext } from './note-context';
+import { getTypedNumber } from './term';
 
-/** Assigns the quantities whose unit leaves one field. Of several, the lowest penalty wins. */
+/**
+ * Assigns the quantities whose unit leaves one field. Of several, the lowest penalty wins; the field
+ * stays empty if equally good ones disagree.
+ */
 export function assignByUnit(quantities: readonly UnitQuantity[], assignments: Assignments): void {
-	const bestByField = new Map<NumericField, UnitQuantity>();
-	for (const quantity of quantities) {
-		const [field] = quantity.candidates;
-		if (!field || quantity.candidates.length > 1) continue;
-		if (quantity.penalty < (bestByField.get(field)?.penalty ?? Infinity))
-			bestByField.set(field, quantity);
+	const unambiguousQuantities = quantities.filter(({ candidates }) => candidates.length === 1);
+	for (const field of new Set(unambiguousQuantities.flatMap(({ candidates }) => candidates))) {
+		const competitors = unambiguousQuantities.filter(
+			({ candidates }) => candidates[0] === field,
+		);
+		const minPenalty = Math.min(...competitors.map(({ penalty }) => penalty));
+		const bestTerms = competitors
+			.filter(({ penalty }) => penalty === minPenalty)
+			.map(({ term }) => term);
+		const areEqual = new Set(bestTerms.map(getTypedNumber)).size === 1;
+		if (bestTerms[0] && areEqual) assignments.assignQuantity(field, bestTerms[0]);
 	}
-	bestByField.forEach(({ term }, field) => assignments.assignQuantity(field, term));
 }
 
 /**
