@@ -7,13 +7,8 @@ import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
 import { Pill } from '@/components/ui/pill';
 import { isNumericField } from '@/domain/columns';
-import {
-	canAddField,
-	createBlankCalculation,
-	updateField,
-} from '@/domain/topic-editor/topic-draft';
+import { canAddField, updateField } from '@/domain/topic-editor/topic-draft';
 import type { TopicForm } from '@/hooks/topics/use-topic-form';
-import { useAdapters } from '@/hooks/use-app';
 import type { CalculatedField } from '@tare/protocol/topic-snapshot';
 
 import { CalculationEditor } from './calculation-editor';
@@ -26,7 +21,6 @@ interface CalculationSectionProps {
 }
 
 export function CalculationSection({ form }: CalculationSectionProps): ReactNode {
-	const { cryptography } = useAdapters();
 	const { fields } = form.topic;
 	const calculations = form.draft.calculatedFields;
 	const hasOperands = fields.filter(isNumericField).length >= 2;
@@ -36,12 +30,6 @@ export function CalculationSection({ form }: CalculationSectionProps): ReactNode
 
 	function setCalculations(calculatedFields: readonly CalculatedField[]): void {
 		form.updateDraft({ calculatedFields });
-	}
-
-	function addCalculation(): void {
-		const calculation = createBlankCalculation(cryptography.createUuid(), fields);
-		setCalculations([...calculations, calculation]);
-		form.revealNewField(calculation.id);
 	}
 
 	function renderCalculation(calculation: CalculatedField): ReactNode {
@@ -80,7 +68,7 @@ export function CalculationSection({ form }: CalculationSectionProps): ReactNode
 					icon={Plus}
 					label="Add calculated field"
 					isDisabled={!hasOperands || !canAddField(form.draft)}
-					onPress={addCalculation}
+					onPress={form.addCalculation}
 				/>
 			</View>
 		</Section>

@@ -20,19 +20,20 @@ interface FieldEditorProps extends FieldInputProps {
 	/** The field was saved before, in a topic that has entries. */
 	readonly isLocked: boolean;
 	readonly canBeRequired: boolean;
+	readonly shouldFocusName: boolean;
 	readonly onRemove: () => void;
 }
 
 export function FieldEditor({
 	isLocked,
 	canBeRequired,
+	shouldFocusName,
 	onRemove,
 	...inputProps
 }: FieldEditorProps): ReactNode {
 	const { draft, errors, onChange } = inputProps;
-	const [areOptionsRequested, setAreOptionsRequested] = useState(isLocked || draft.name !== '');
-	const hasOptionText = draft.minText + draft.maxText + draft.aliasText !== '';
-	const areOptionsShown = areOptionsRequested || hasOptionText;
+	const hasContent = [draft.name, draft.minText, draft.maxText, draft.aliasText].some(Boolean);
+	const [areOptionsShown, setAreOptionsShown] = useState(isLocked || hasContent);
 
 	function selectType(type: FieldType): void {
 		if (type !== draft.type) onChange({ type, minText: '', maxText: '' });
@@ -45,6 +46,7 @@ export function FieldEditor({
 				label="Field name"
 				placeholder="Such as Weight"
 				value={draft.name}
+				autoFocus={shouldFocusName}
 				errorMessage={findErrorMessage(errors, 'name', draft.id)}
 				onChangeText={(name) => onChange({ name })}
 			/>
@@ -72,7 +74,7 @@ export function FieldEditor({
 							isCompact
 							variant="ghost"
 							label="More options"
-							onPress={() => setAreOptionsRequested(true)}
+							onPress={() => setAreOptionsShown(true)}
 						/>
 					)}
 					<Button

@@ -7,6 +7,7 @@ import { SwitchRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { isNumericField } from '@/domain/columns';
+import { joinValueAndUnit } from '@/domain/format/value-format';
 import { formatFieldInput } from '@/domain/parser/field-input';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -27,8 +28,11 @@ function LimitField({ bound, label, draft, field, errors, onChange }: LimitField
 	/** Shows how "7:30", or a value in another unit, was read. */
 	function describeReading(): string | undefined {
 		if (limit === undefined) return undefined;
-		const limitText = formatFieldInput(field, limit, formatter.locale);
-		return limitText === text.trim() ? undefined : `Read as ${limitText} ${field.unit ?? ''}`;
+		const valueText = formatFieldInput(field, limit, formatter.locale);
+		const readingText = joinValueAndUnit({ text: valueText, unit: field.unit });
+		return [valueText, readingText].includes(text.trim())
+			? undefined
+			: `Read as ${readingText}`;
 	}
 
 	return (

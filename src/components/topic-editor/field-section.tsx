@@ -7,11 +7,9 @@ import { View } from 'react-native';
 import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
 import { Pill } from '@/components/ui/pill';
-import { createFieldDraft, type FieldDraft } from '@/domain/topic-editor/field-draft';
-import { canAddField, createBlankField, updateField } from '@/domain/topic-editor/topic-draft';
+import type { FieldDraft } from '@/domain/topic-editor/field-draft';
+import { canAddField, updateField } from '@/domain/topic-editor/topic-draft';
 import type { TopicForm } from '@/hooks/topics/use-topic-form';
-import { useAdapters } from '@/hooks/use-app';
-import { useFormatter } from '@/hooks/use-formatter';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
 import { ExpandableRow } from './expandable-row';
@@ -28,8 +26,6 @@ interface FieldSectionProps {
 }
 
 export function FieldSection({ form, lockedFieldIds }: FieldSectionProps): ReactNode {
-	const { cryptography } = useAdapters();
-	const { locale } = useFormatter();
 	const [isReordering, setIsReordering] = useState(false);
 	const { fields } = form.draft;
 
@@ -38,10 +34,8 @@ export function FieldSection({ form, lockedFieldIds }: FieldSectionProps): React
 	}
 
 	function addField(): void {
-		const field = createFieldDraft(createBlankField(cryptography.createUuid()), locale);
-		setFields([...fields, field]);
 		setIsReordering(false);
-		form.revealNewField(field.id);
+		form.addField();
 	}
 
 	function renderField(draft: FieldDraft, index: number): ReactNode {
@@ -62,6 +56,7 @@ export function FieldSection({ form, lockedFieldIds }: FieldSectionProps): React
 					field={field}
 					errors={form.errors}
 					isLocked={isLocked}
+					shouldFocusName={index > 0 && field.name === ''}
 					canBeRequired={isLocked || lockedFieldIds.length === 0}
 					onChange={(changes) => setFields(updateField(fields, field.id, changes))}
 					onRemove={() => setFields(fields.filter(({ id }) => id !== field.id))}

@@ -1,4 +1,5 @@
 import { isNumericField } from '@/domain/columns';
+import { joinValueAndUnit } from '@/domain/format/value-format';
 import { formatFieldInput, parseFieldInput } from '@/domain/parser/field-input';
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import { toStoredUnit } from '@/domain/units/find-unit';
@@ -15,14 +16,22 @@ export interface FieldDraft extends Omit<FieldDef, 'unit' | 'min' | 'max' | 'ali
 	readonly aliasText: string;
 }
 
-export function createFieldDraft(field: FieldDef, locale: string): FieldDraft {
+/** Includes the unit if it can be read back, so that choosing another unit converts the limit. */
+function formatLimit(field: FieldDef, limit: number | undefined, options: ParseOptions): string {
+	if (limit === undefined) return '';
+	const valueText = formatFieldInput(field, limit, options.locale);
+	const limitText = joinValueAndUnit({ text: valueText, unit: field.unit });
+	return parseLimit(field, limitText, options) === limit ? limitText : valueText;
+}
+
+export function createFieldDraft(field: FieldDef, options: ParseOptions): FieldDraft {
 	const { unit, min, max, aliases, ...properties } = field;
 	return {
 		...properties,
 		initialUnit: unit,
 		unitText: unit ?? '',
-		minText: min === undefined ? '' : formatFieldInput(field, min, locale),
-		maxText: max === undefined ? '' : formatFieldInput(field, max, locale),
+		minText: formatLimit(field, min, options),
+		maxText: formatLimit(field, max, options),
 		aliasText: aliases.join(', '),
 	};
 }

@@ -14,7 +14,7 @@ const OPTIONS = { locale: 'en-GB', referenceTime: new Date(2027, 0, 9) };
 function buildDraft(fieldChanges, field = defineField('Weight', 'number')) {
 	const draft = createTopicDraft(
 		buildTopic({ fields: [field], headlineFieldIds: [field.id] }),
-		OPTIONS.locale,
+		OPTIONS,
 	);
 	return { ...draft, fields: [{ ...draft.fields[0], ...fieldChanges }] };
 }
@@ -31,7 +31,10 @@ test.each(['en-GB', 'de-DE'])('an unedited draft resolves to its topic under %s'
 	});
 
 	const resolvedTopics = templates.map((template) =>
-		resolveTopicDraft(createTopicDraft(template, locale), { ...OPTIONS, locale }),
+		resolveTopicDraft(createTopicDraft(template, { ...OPTIONS, locale }), {
+			...OPTIONS,
+			locale,
+		}),
 	);
 
 	expect(resolvedTopics).toEqual(templates);
@@ -47,6 +50,16 @@ test('leaves a unit that was not edited as it is', () => {
 
 test('converts a limit to the unit of the field', () => {
 	expect(resolveField({ unitText: 'kg', minText: '500 g' }).min).toBe(0.5);
+});
+
+test('converts the saved limits when the unit changes', () => {
+	const field = defineField('Water', 'number', { unit: '°C', min: 0, max: 100 });
+
+	expect(resolveField({ unitText: '°F' }, field)).toMatchObject({ min: 32, max: 212 });
+});
+
+test('keeps a limit whose unit would read as part of the number', () => {
+	expect(resolveField({}, defineField('Gap', 'number', { unit: '1/8', max: 5 })).max).toBe(5);
 });
 
 test('stores a duration limit in seconds', () => {

@@ -44,8 +44,8 @@ export function createBlankTopic(
 	};
 }
 
-export function createTopicDraft(topic: TopicInput, locale: string): TopicDraft {
-	return { ...topic, fields: topic.fields.map((field) => createFieldDraft(field, locale)) };
+export function createTopicDraft(topic: TopicInput, options: ParseOptions): TopicDraft {
+	return { ...topic, fields: topic.fields.map((field) => createFieldDraft(field, options)) };
 }
 
 /** Trims names, parses the typed text and removes hidden or removed fields from the headline. */

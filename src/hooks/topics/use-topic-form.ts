@@ -1,13 +1,17 @@
 import { useState } from 'react';
 
 import type { TopicInput } from '@/domain/topic';
+import { createFieldDraft } from '@/domain/topic-editor/field-draft';
 import {
+	createBlankCalculation,
+	createBlankField,
 	createTopicDraft,
 	resolveTopicDraft,
 	type TopicDraft,
 	type TopicDraftError,
 	validateTopicDraft,
 } from '@/domain/topic-editor/topic-draft';
+import { useAdapters } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -22,21 +26,28 @@ export interface TopicForm {
 	readonly expandedFieldIds: readonly string[];
 	readonly updateDraft: (changes: Partial<TopicDraft>) => void;
 	readonly toggleField: (fieldId: string) => void;
-	/** Expands a field that was just added, and collapses the others. */
-	readonly revealNewField: (fieldId: string) => void;
+	/** Adds a blank field and makes it the only expanded one. */
+	readonly addField: () => void;
+	readonly addCalculation: () => void;
 	/** Shows the errors and expands their fields. Returns whether the draft is valid. */
 	readonly validateForm: () => boolean;
 }
 
 export function useTopicForm(initialTopic: TopicInput): TopicForm {
+	const { createUuid } = useAdapters().cryptography;
 	const { locale } = useFormatter();
 	const parseOptions = { locale, referenceTime: new Date(useCurrentTime()) };
-	const [initialDraft] = useState(() => createTopicDraft(initialTopic, locale));
+	const [initialDraft] = useState(() => createTopicDraft(initialTopic, parseOptions));
 	const [draft, setDraft] = useState(initialDraft);
 	const [areErrorsShown, setAreErrorsShown] = useState(false);
 	const [expandedFieldIds, setExpandedFieldIds] = useState(() =>
 		initialTopic.fields.filter(({ name }) => name === '').map(({ id }) => id),
 	);
+	const topic = resolveTopicDraft(draft, parseOptions);
+
+	function updateDraft(changes: Partial<TopicDraft>): void {
+		setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
+	}
 
 	function toggleField(fieldId: string): void {
 		setExpandedFieldIds((ids) =>
@@ -49,6 +60,18 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 		setExpandedFieldIds([fieldId]);
 	}
 
+	function addField(): void {
+		const field = createFieldDraft(createBlankField(createUuid()), parseOptions);
+		updateDraft({ fields: [...draft.fields, field] });
+		revealNewField(field.id);
+	}
+
+	function addCalculation(): void {
+		const calculation = createBlankCalculation(createUuid(), topic.fields);
+		updateDraft({ calculatedFields: [...draft.calculatedFields, calculation] });
+		revealNewField(calculation.id);
+	}
+
 	function validateForm(): boolean {
 		const errors = validateTopicDraft(draft, parseOptions);
 		if (errors.length === 0) return true;
@@ -59,13 +82,14 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 
 	return {
 		draft,
-		topic: resolveTopicDraft(draft, parseOptions),
+		topic,
 		errors: areErrorsShown ? validateTopicDraft(draft, parseOptions) : [],
 		hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
 		expandedFieldIds,
-		updateDraft: (changes) => setDraft((currentDraft) => ({ ...currentDraft, ...changes })),
+		updateDraft,
 		toggleField,
-		revealNewField,
+		addField,
+		addCalculation,
 		validateForm,
 	};
 }
