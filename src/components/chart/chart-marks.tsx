@@ -22,6 +22,7 @@ interface DotsProps extends MarkProps {
 
 /** Draws each dot as the round cap of a short stroke, so that all share one native view. */
 export function Dots({ points, color, scales, isTranslucent }: DotsProps): ReactNode {
+	if (points.length === 0) return null;
 	const path = points
 		.map(
 			({ timestamp, value }) =>
@@ -31,6 +32,7 @@ export function Dots({ points, color, scales, isTranslucent }: DotsProps): React
 	return (
 		<Path
 			d={path}
+			fill="none"
 			stroke={color}
 			strokeOpacity={isTranslucent ? 0.4 : 1}
 			strokeWidth={points.length > MAX_SPARSE_POINT_COUNT ? 4 : 7}

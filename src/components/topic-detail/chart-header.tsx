@@ -6,6 +6,9 @@ import { Figure } from '@/components/ui/figure';
 import { IconButton } from '@/components/ui/icon-button';
 import type { FormattedValue } from '@/domain/format/value-format';
 
+/** A longer value does not fit one line of the large size on the narrowest phone. */
+const MAX_LARGE_VALUE_LENGTH = 11;
+
 export interface ChartReading {
 	readonly value: FormattedValue;
 	readonly label: string;
@@ -45,7 +48,12 @@ export function ChartHeader({ summary, selection, onClearSelection }: ChartHeade
 			className="flex-row flex-wrap items-center justify-between gap-2"
 			onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}
 		>
-			<Figure isLarge value={summary.value} label={summary.label} className="max-w-full" />
+			<Figure
+				isLarge={summary.value.text.length <= MAX_LARGE_VALUE_LENGTH}
+				value={summary.value}
+				label={summary.label}
+				className="max-w-full"
+			/>
 			{summary.trailing}
 		</View>
 	);

@@ -1,9 +1,10 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 
-import { IconButton } from '@/components/ui/icon-button';
 import { type Option, OptionSheet } from '@/components/ui/option-sheet';
+import { Pill } from '@/components/ui/pill';
 import type { TotalPeriod } from '@/domain/chart/period-totals';
 
 const OPTIONS: readonly Option<TotalPeriod | undefined>[] = [
@@ -23,10 +24,9 @@ export function ChartModePicker({ period, onSelect }: ChartModePickerProps): Rea
 	const [isOpen, setIsOpen] = useState(false);
 	return (
 		<>
-			<IconButton
-				variant={period ? 'primary' : 'filled'}
-				icon={ChartColumn}
-				accessibilityLabel="Show values or totals"
+			<Pill
+				label={period ? 'Totals' : 'Values'}
+				trailingIcon={ChevronDown}
 				onPress={() => setIsOpen(true)}
 			/>
 			<OptionSheet

@@ -47,8 +47,7 @@ export function ChartSection({ topic, entries }: ChartSectionProps): ReactNode {
 	const [column] = field.columns;
 	const period = canTotalField(field) ? selectedPeriod : undefined;
 	const range = selectedRange ?? chooseInitialRange(entries, column, dayStart);
-	const request = { entries, range, currentTime: dayStart };
-	// Clears the selected point.
+	// A new key remounts the view, which clears its selection.
 	const viewKey = [field.id, range, period].join();
 
 	function selectPeriod(nextPeriod: TotalPeriod | undefined): void {
@@ -56,6 +55,10 @@ export function ChartSection({ topic, entries }: ChartSectionProps): ReactNode {
 		if (nextPeriod) setSelectedRange(widenRangeForPeriod(range, nextPeriod));
 	}
 
+	const modePicker = canTotalField(field) && (
+		<ChartModePicker period={period} onSelect={selectPeriod} />
+	);
+	const viewProps = { entries, range, currentTime: dayStart, modePicker };
 	return (
 		<View className="gap-2">
 			{fields.length > 1 && (
@@ -70,31 +73,24 @@ export function ChartSection({ topic, entries }: ChartSectionProps): ReactNode {
 					))}
 				</PillRow>
 			)}
-			<Card className="gap-3 p-4 pt-3">
+			<Card className="gap-2 p-4 pt-3">
 				{period ? (
 					<TotalChartView
 						key={viewKey}
 						column={column}
 						color={topic.color}
 						period={period}
-						{...request}
+						{...viewProps}
 					/>
 				) : (
-					<ValueChartView key={viewKey} topic={topic} field={field} {...request} />
+					<ValueChartView key={viewKey} topic={topic} field={field} {...viewProps} />
 				)}
-				<View className="flex-row items-center gap-2">
-					<View className="flex-1">
-						<SegmentedControl
-							accessibilityLabel="Chart range"
-							segments={RANGE_SEGMENTS}
-							selectedValue={range}
-							onSelect={setSelectedRange}
-						/>
-					</View>
-					{canTotalField(field) && (
-						<ChartModePicker period={period} onSelect={selectPeriod} />
-					)}
-				</View>
+				<SegmentedControl
+					accessibilityLabel="Chart range"
+					segments={RANGE_SEGMENTS}
+					selectedValue={range}
+					onSelect={setSelectedRange}
+				/>
 			</Card>
 		</View>
 	);

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { type ChartRange, RANGE_DAY_COUNTS } from '@/domain/chart/chart-range';
 
 /** The header and legend of a chart, so that the range control stays near its usual position. */
-const SURROUNDING_HEIGHT = 100;
+const SURROUNDING_HEIGHT = 116;
 
 interface EmptyRangeProps {
 	readonly range: ChartRange;

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
 import { Button } from '@/components/ui/button';
@@ -13,21 +14,23 @@ interface NoEntriesCardProps {
 
 export function NoEntriesCard({ topic }: NoEntriesCardProps): ReactNode {
 	return (
-		<Card>
+		<Card className="mt-2">
 			<StateMessage
 				icon={TOPIC_GLYPHS[topic.icon]}
 				title="No entries yet"
-				description="Write the first one, or bring in your older records."
+				description="Write the first one, or import older records."
 			>
-				<Button
-					label="Write an entry"
-					onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
-				/>
-				<Button
-					variant="secondary"
-					label="Import a spreadsheet"
-					onPress={() => router.push(`/import?topicId=${topic.id}`)}
-				/>
+				<View className="gap-2">
+					<Button
+						label="Write an entry"
+						onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
+					/>
+					<Button
+						variant="secondary"
+						label="Import a spreadsheet"
+						onPress={() => router.push(`/import?topicId=${topic.id}`)}
+					/>
+				</View>
 			</StateMessage>
 		</Card>
 	);

@@ -12,7 +12,7 @@ import { ActionButton } from '@/components/ui/action-button';
 import { IconButton } from '@/components/ui/icon-button';
 import type { Topic } from '@/domain/topic';
 
-import { TopicOverview } from './topic-overview';
+import { TopicHeader } from './topic-header';
 
 interface TopicDetailProps {
 	readonly topic: Topic;
@@ -41,7 +41,7 @@ export function TopicDetail({ topic }: TopicDetailProps): ReactNode {
 			<TopBar trailing={actions} />
 			<EntryFeed
 				topicId={topic.id}
-				header={<TopicOverview topic={topic} />}
+				header={<TopicHeader topic={topic} />}
 				bottomInset={insets.bottom}
 			/>
 			<ActionButton

@@ -11,6 +11,7 @@ import { useChartSelection } from '@/hooks/topics/use-chart-selection';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
+import { ChartFooter } from './chart-footer';
 import { ChartHeader, type ChartReading } from './chart-header';
 import { EmptyRange } from './empty-range';
 
@@ -18,12 +19,14 @@ interface TotalChartViewProps extends ChartRequest {
 	readonly column: Column;
 	readonly color: TopicColor;
 	readonly period: TotalPeriod;
+	readonly modePicker: ReactNode;
 }
 
 export function TotalChartView({
 	column,
 	color,
 	period,
+	modePicker,
 	entries,
 	range,
 	currentTime,
@@ -75,9 +78,11 @@ export function TotalChartView({
 				selectedTotal={selectedTotal}
 				onSelectTotal={({ start }) => selectStart(start)}
 			/>
-			<Text variant="caption" tone="muted">
-				{`${name}, since ${formatter.formatShortDate(chart.interval.start, currentTime)}`}
-			</Text>
+			<ChartFooter trailing={modePicker}>
+				<Text variant="caption" tone="muted">
+					{`${name}, since ${formatter.formatShortDate(chart.interval.start, currentTime)}`}
+				</Text>
+			</ChartFooter>
 		</View>
 	);
 }

@@ -15,24 +15,30 @@ import { useChartSelection } from '@/hooks/topics/use-chart-selection';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 
+import { ChartFooter } from './chart-footer';
 import { ChartHeader, type ChartReading } from './chart-header';
 import { ChartLegend } from './chart-legend';
 import { EmptyRange } from './empty-range';
+import { TrendBadge } from './trend-badge';
+import { useChartThresholds } from './use-chart-thresholds';
 
 interface ValueChartViewProps extends ChartRequest {
 	readonly topic: Topic;
 	readonly field: ChartField;
+	readonly modePicker: ReactNode;
 }
 
 export function ValueChartView({
 	topic,
 	field,
+	modePicker,
 	entries,
 	range,
 	currentTime,
 }: ValueChartViewProps): ReactNode {
 	const formatter = useFormatter();
 	const { columns } = field;
+	const thresholds = useChartThresholds(topic.id, columns);
 	const chart = useMemo(
 		() => prepareValueChart({ entries, range, currentTime }, columns),
 		[entries, range, currentTime, columns],
@@ -72,13 +78,20 @@ export function ValueChartView({
 	);
 	if (!average) return <EmptyRange range={range} />;
 
+	const [mainSeries, pairedSeries] = chart.series;
 	const entryCount = Math.max(...chart.series.map(({ points }) => points.length));
 	return (
 		<View className="gap-2">
 			<ChartHeader
 				summary={{
 					value: average,
-					label: `Average · ${formatter.formatCount(entryCount, 'entry', 'entries')}`,
+					label:
+						entryCount === 1
+							? '1 entry'
+							: `Average · ${formatter.formatNumber(entryCount)} entries`,
+					trailing: mainSeries && !pairedSeries && (
+						<TrendBadge series={mainSeries} color={topic.color} />
+					),
 				}}
 				selection={selectedEntries.map(readEntry)[0]}
 				onClearSelection={() => selectEntryId(undefined)}
@@ -88,12 +101,15 @@ export function ValueChartView({
 				column={columns[0]}
 				color={topic.color}
 				interval={chart.interval}
+				thresholds={thresholds}
 				selectedPoints={columns.flatMap((column) =>
 					extractDataPoints(selectedEntries, column),
 				)}
 				onSelectPoint={({ entryId }) => selectEntryId(entryId)}
 			/>
-			<ChartLegend chart={chart} color={topic.color} />
+			<ChartFooter trailing={modePicker}>
+				<ChartLegend chart={chart} color={topic.color} />
+			</ChartFooter>
 		</View>
 	);
 }

@@ -19,12 +19,14 @@ export function EmptyTopics(): ReactNode {
 				title="No topics yet"
 				description="A topic is one thing you measure. Choose its fields once, and every entry follows them."
 			>
-				<Button label="New topic" onPress={() => router.push('/topic/new')} />
-				<Button
-					variant="secondary"
-					label="Import a spreadsheet"
-					onPress={() => router.push('/import')}
-				/>
+				<View className="gap-2">
+					<Button label="New topic" onPress={() => router.push('/topic/new')} />
+					<Button
+						variant="secondary"
+						label="Import a spreadsheet"
+						onPress={() => router.push('/import')}
+					/>
+				</View>
 			</StateMessage>
 		</ScrollBody>
 	);

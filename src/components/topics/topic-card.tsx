@@ -17,6 +17,9 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 const BANNER_HEIGHT = 88;
 
+/** A longer figure would break in the middle of a number on the narrowest phone. */
+const MAX_FIGURE_LENGTH = 15;
+
 interface LastValueProps {
 	readonly columnValues: readonly ColumnValue[];
 }
@@ -27,11 +30,12 @@ function LastValue({ columnValues }: LastValueProps): ReactNode {
 		columnValues.map(({ column, value }) => formatValue(formatter, column, value)),
 	);
 	if (!headline) return null;
-	if (columnValues.every(({ column }) => isNumericField(column))) {
+	const isNumeric = columnValues.every(({ column }) => isNumericField(column));
+	if (isNumeric && headline.text.length <= MAX_FIGURE_LENGTH) {
 		return <Figure value={headline} className="max-w-full" />;
 	}
 	return (
-		<Text variant="smallNote" numberOfLines={1} className="max-w-full">
+		<Text variant={isNumeric ? 'label' : 'smallNote'} numberOfLines={2} className="max-w-full">
 			{joinValueAndUnit(headline)}
 		</Text>
 	);

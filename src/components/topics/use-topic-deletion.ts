@@ -12,7 +12,7 @@ function describeDeletion(formatter: Formatter, entryCount: number): string {
 	if (entryCount === 0)
 		return 'It has no entries. Its helpers and reminders are deleted with it.';
 	const countText = formatter.formatCount(entryCount, 'entry', 'entries');
-	return `This erases its ${countText}, photos, helpers and reminders from this phone, and can’t be undone. Copies you already shared remain.`;
+	return `This erases its ${countText} from this phone, with its photos, helpers and reminders. It can’t be undone. Copies you already shared remain.`;
 }
 
 /**

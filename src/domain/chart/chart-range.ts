@@ -1,10 +1,9 @@
-import { subDays } from 'date-fns/subDays';
-
 import { type Column, getColumnValue } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
+import { getWindowInterval } from '@/domain/helpers/window';
 
 import type { TotalPeriod } from './period-totals';
-import { createDayInterval, type TimeInterval } from './time-axis';
+import type { TimeInterval } from './time-axis';
 
 export type ChartRange = 'week' | 'month' | 'year' | 'all';
 
@@ -17,10 +16,7 @@ export function getRangeInterval(
 	range: keyof typeof RANGE_DAY_COUNTS,
 	currentTime: number,
 ): TimeInterval {
-	return createDayInterval(
-		subDays(currentTime, RANGE_DAY_COUNTS[range] - 1).getTime(),
-		currentTime,
-	);
+	return getWindowInterval(RANGE_DAY_COUNTS[range], currentTime);
 }
 
 /**
@@ -37,6 +33,8 @@ export function chooseInitialRange(
 		if (getColumnValue(column, values) !== undefined) timestamps.push(measuredAt);
 		if (timestamps.length === INITIAL_RANGE_VALUE_COUNT) break;
 	}
+	if (timestamps.length === 0) return 'all';
+
 	const shortestRange = (['month', 'year'] as const).find((range) => {
 		const { start, end } = getRangeInterval(range, currentTime);
 		return timestamps.every((timestamp) => timestamp >= start && timestamp <= end);

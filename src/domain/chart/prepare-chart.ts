@@ -1,7 +1,8 @@
-import { bisector, fsum, mean } from 'd3-array';
+import { bisector, fsum } from 'd3-array';
 
 import type { Column } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
+import { computeMean } from '@/domain/helpers/stat';
 import type { LocaleSettings } from '@/domain/locale-settings';
 import { DAY_MS } from '@/domain/time';
 
@@ -26,7 +27,7 @@ export interface ChartRequest {
 	readonly currentTime: number;
 }
 
-interface ColumnSeries extends ChartSeries {
+export interface ColumnSeries extends ChartSeries {
 	readonly column: Column;
 	readonly mean?: number;
 }
@@ -90,7 +91,7 @@ export function prepareValueChart(
 			name: column.name,
 			column,
 			points,
-			mean: mean(points, ({ value }) => value),
+			mean: points.length > 0 ? computeMean(points) : undefined,
 			averagePoints: computeMovingAverage(windowPoints, {
 				windowMs,
 				startTime: start,

@@ -9,7 +9,7 @@ test.each([
 	['times', LAST_DAY, ['06:00', '12:00', '18:00']],
 	['weekdays', new Date(2027, 0, 3), ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']],
 	['dates', new Date(2026, 11, 11), ['Dec 15', 'Dec 23', 'Dec 31', 'Jan 8']],
-	['months', new Date(2026, 0, 10), ['Mar', 'May', 'Jul', 'Sep', 'Nov', 'Jan']],
+	['months', new Date(2026, 0, 10), ['Feb', 'Apr', 'Jun', 'Aug', 'Oct', 'Dec']],
 	['years', new Date(2017, 5, 1), ['Jan 2020', 'Jan 2024']],
 ])('labels as many %s as fit', (_name, firstDay, expectedLabels) => {
 	const ticks = createTimeTicks(formatter, createDayInterval(firstDay, LAST_DAY), 40);

@@ -3,6 +3,7 @@ import { eachHourOfInterval } from 'date-fns/eachHourOfInterval';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
 import { endOfDay } from 'date-fns/endOfDay';
+import { setDate } from 'date-fns/setDate';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 
@@ -29,8 +30,12 @@ interface TickScale {
 /** The width that a label and its gap take, as a multiple of the width of the label. */
 const LABEL_SPACING_FACTOR = 1.5;
 
-function listNoons(interval: TimeInterval): Date[] {
+function listDayMidpoints(interval: TimeInterval): Date[] {
 	return eachDayOfInterval(interval).map((day) => setHours(day, 12));
+}
+
+function listMonthMidpoints(interval: TimeInterval): Date[] {
+	return eachMonthOfInterval(interval).map((month) => setDate(month, 16));
 }
 
 const YEAR_SCALE: TickScale = {
@@ -48,20 +53,20 @@ const TICK_SCALES: readonly TickScale[] = [
 	},
 	{
 		maxDayCount: 7,
-		listDates: listNoons,
+		listDates: listDayMidpoints,
 		formatLabel: (formatter, timestamp) => formatter.formatDate(timestamp, 'shortWeekday'),
 	},
 	{
 		maxDayCount: 120,
-		listDates: listNoons,
+		listDates: listDayMidpoints,
 		formatLabel: (formatter, timestamp) => formatter.formatDate(timestamp, 'dayMonth'),
 	},
 	{
 		maxDayCount: 400,
-		listDates: eachMonthOfInterval,
+		listDates: listMonthMidpoints,
 		formatLabel: (formatter, timestamp) => formatter.formatDate(timestamp, 'shortMonth'),
 	},
-	{ ...YEAR_SCALE, maxDayCount: 1100, listDates: eachMonthOfInterval },
+	{ ...YEAR_SCALE, maxDayCount: 1100, listDates: listMonthMidpoints },
 ];
 
 /** Returns the interval of the whole local days from `firstTime` to `lastTime`. */

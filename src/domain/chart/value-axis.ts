@@ -46,7 +46,7 @@ function getExtent(values: readonly number[]): readonly [number, number] {
 	return min === 0 ? [0, 1] : [min - margin, max + margin];
 }
 
-function removeRoundingError(value: number): number {
+function roundToTickPrecision(value: number): number {
 	return Number(value.toPrecision(14));
 }
 
@@ -65,8 +65,8 @@ export function createValueAxis(
 
 	const step = getStep(min, max, isDuration);
 	const ticks = range(
-		Math.floor(removeRoundingError(min / step)),
-		Math.ceil(removeRoundingError(max / step)) + 1,
-	).map((multiple) => removeRoundingError(multiple * step));
+		Math.floor(roundToTickPrecision(min / step)),
+		Math.ceil(roundToTickPrecision(max / step)) + 1,
+	).map((multiple) => roundToTickPrecision(multiple * step));
 	return { min: Math.min(...ticks), max: Math.max(...ticks), ticks };
 }

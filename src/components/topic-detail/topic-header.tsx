@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HelperSection } from '@/components/helpers/helper-section';
 import { PageTitle } from '@/components/layout/page-title';
+import { ReminderSection } from '@/components/reminders/reminder-section';
 import { Text } from '@/components/ui/text';
 import type { Topic } from '@/domain/topic';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -11,12 +13,12 @@ import { getTopicEntryList } from '@/stores/selectors';
 import { ChartSection } from './chart-section';
 import { NoEntriesCard } from './no-entries-card';
 
-interface TopicOverviewProps {
+interface TopicHeaderProps {
 	readonly topic: Topic;
 }
 
 /** Everything above a topic's list of entries. */
-export function TopicOverview({ topic }: TopicOverviewProps): ReactNode {
+export function TopicHeader({ topic }: TopicHeaderProps): ReactNode {
 	const formatter = useFormatter();
 	const entries = useJournal((state) => getTopicEntryList(state, topic.id).getAll());
 	return (
@@ -29,6 +31,8 @@ export function TopicOverview({ topic }: TopicOverviewProps): ReactNode {
 					<NoEntriesCard topic={topic} />
 				)}
 			</View>
+			<HelperSection topic={topic} />
+			<ReminderSection topic={topic} />
 			{entries.length > 0 && (
 				<Text role="heading" variant="title" className="px-1 pt-2">
 					{formatter.formatCount(entries.length, 'entry', 'entries')}

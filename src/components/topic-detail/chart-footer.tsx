@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface ChartFooterProps {
+	readonly trailing: ReactNode;
+	/** The legend. */
+	readonly children: ReactNode;
+}
+
+export function ChartFooter({ trailing, children }: ChartFooterProps): ReactNode {
+	return (
+		<View className="-mt-2 min-h-8 flex-row items-center gap-2">
+			<View className="min-w-1/3 flex-1">{children}</View>
+			{trailing}
+		</View>
+	);
+}
