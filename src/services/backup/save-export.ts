@@ -1,0 +1,41 @@
+import { formatISO } from 'date-fns/formatISO';
+
+import type { Adapters } from '@/adapters/adapters';
+
+import { createTemporaryDirectoryUri, deleteTemporaryPath } from './temporary-directory';
+
+export type ExportResult = 'saved' | 'cancelled';
+
+interface ExportWorkspace {
+	readonly contentDirectoryUri: string;
+	/** Archives the content directory as `<fileStem>-<date>.zip`, and returns the archive's URI. */
+	readonly archiveContent: (fileStem: string) => Promise<string>;
+}
+
+/**
+ * Lets the user save the file whose URI `createFile` returns. Whatever the outcome, no temporary
+ * file remains.
+ */
+export async function saveExport(
+	adapters: Adapters,
+	createFile: (workspace: ExportWorkspace) => Promise<string>,
+): Promise<ExportResult> {
+	const directoryUri = createTemporaryDirectoryUri(adapters);
+	const contentDirectoryUri = `${directoryUri}/content`;
+
+	async function archiveContent(fileStem: string): Promise<string> {
+		const date = formatISO(adapters.clock.getTime(), { representation: 'date' });
+		const archiveUri = `${directoryUri}/${fileStem}-${date}.zip`;
+		await adapters.zipArchive.createArchive(contentDirectoryUri, archiveUri);
+		// Frees the space that the saved copy needs.
+		await deleteTemporaryPath(adapters, contentDirectoryUri);
+		return archiveUri;
+	}
+
+	try {
+		const fileUri = await createFile({ contentDirectoryUri, archiveContent });
+		return await adapters.documentPicker.saveDocument(fileUri);
+	} finally {
+		await deleteTemporaryPath(adapters, directoryUri);
+	}
+}
