@@ -1,0 +1,38 @@
+import { createFormatter } from '@/domain/format/formatter';
+import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
+import { buildField } from '@test/support/builders';
+
+import { formatDifferenceFromMean, formatStat, formatThreshold, formatTrend } from './helper-format';
+
+const formatter = createFormatter(TEST_LOCALE_SETTINGS);
+const column = buildField({ unit: 's' });
+
+test.each([
+	['up', 9.004, '↑ +9'],
+	['down', -0.4, '↓ −0.4'],
+	['flat', 30, '→ +30'],
+	['flat', 0, '→ 0'],
+])('prints a %s trend with its change of %d', (direction, change, expectedText) => {
+	expect(formatTrend(formatter, column, { direction, change }).text).toBe(expectedText);
+});
+
+test.each([
+	['mean', '72.5'],
+	['max', '72.456'],
+])('formats a %s of 72.456 as %s', (stat, expectedText) => {
+	expect(formatStat(formatter, column, stat, 72.456).text).toBe(expectedText);
+});
+
+test('does not round the threshold of a calculated field', () => {
+	const ratioColumn = buildField({ calculation: { operator: 'divide' } });
+
+	expect(formatThreshold(formatter, ratioColumn, { operator: '≥', value: 2.125 })).toBe('at or above 2.125');
+});
+
+test.each([
+	[-1.4, '1.4 s under your average'],
+	[2, '2 s over your average'],
+	[0, 'same as your average'],
+])('describes a difference of %d', (difference, expectedText) => {
+	expect(formatDifferenceFromMean(formatter, column, difference)).toBe(expectedText);
+});
