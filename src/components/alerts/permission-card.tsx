@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { NotificationPermission } from '@/adapters/notifications';

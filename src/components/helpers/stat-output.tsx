@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Figure } from '@/components/ui/figure';
-import { Text } from '@/components/ui/text';
 import type { StatHelperInput } from '@/domain/helper';
 import { formatStat } from '@/domain/helpers/helper-format';
 import { computeStat } from '@/domain/helpers/stat';

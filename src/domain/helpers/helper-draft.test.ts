@@ -10,7 +10,13 @@ const noteField = buildField({ name: 'Route', type: 'text' });
 const topic = buildTopic({
 	fields: [distanceField, timeField, noteField],
 	calculatedFields: [
-		{ id: 'pace', name: 'Pace', operator: 'divide', leftFieldId: timeField.id, rightFieldId: distanceField.id },
+		{
+			id: 'pace',
+			name: 'Pace',
+			operator: 'divide',
+			leftFieldId: timeField.id,
+			rightFieldId: distanceField.id,
+		},
 	],
 });
 

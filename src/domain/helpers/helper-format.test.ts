@@ -2,7 +2,12 @@ import { createFormatter } from '@/domain/format/formatter';
 import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
 import { buildField } from '@test/support/builders';
 
-import { formatDifferenceFromMean, formatStat, formatThreshold, formatTrend } from './helper-format';
+import {
+	formatDifferenceFromMean,
+	formatStat,
+	formatThreshold,
+	formatTrend,
+} from './helper-format';
 
 const formatter = createFormatter(TEST_LOCALE_SETTINGS);
 const column = buildField({ unit: 's' });
@@ -26,7 +31,9 @@ test.each([
 test('does not round the threshold of a calculated field', () => {
 	const ratioColumn = buildField({ calculation: { operator: 'divide' } });
 
-	expect(formatThreshold(formatter, ratioColumn, { operator: '≥', value: 2.125 })).toBe('at or above 2.125');
+	expect(formatThreshold(formatter, ratioColumn, { operator: '≥', value: 2.125 })).toBe(
+		'at or above 2.125',
+	);
 });
 
 test.each([

@@ -27,7 +27,10 @@ test('equals the slope computed from all pairs of points', () => {
 				denominator += (rightDay - leftDay) ** 2;
 			}
 		}
-		const points = buildPoints(samples.map(([, value]) => value), samples.map(([day]) => day));
+		const points = buildPoints(
+			samples.map(([, value]) => value),
+			samples.map(([day]) => day),
+		);
 
 		expect(computeTrend(points).slopePerDay).toBeCloseTo(numerator / denominator, 8);
 	});

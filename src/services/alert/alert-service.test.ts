@@ -18,8 +18,10 @@ async function createAlertFixture(overrides, topicOverrides) {
 		notifications,
 		clock,
 		topic,
-		logValues: async (values) => fireEntryAlerts(device.services, await device.addEntry(topic, values)),
-		editHelper: (changes) => saveHelper(device.services, buildAlertInput(topic, changes), helper.id),
+		logValues: async (values) =>
+			fireEntryAlerts(device.services, await device.addEntry(topic, values)),
+		editHelper: (changes) =>
+			saveHelper(device.services, buildAlertInput(topic, changes), helper.id),
 		getLastFiredAt: () => device.state.helpers.get(helper.id).lastFiredAt,
 	};
 }
@@ -35,7 +37,9 @@ describe('threshold', () => {
 		['≤', 30, 1],
 		['≤', 30.1, 0],
 	])('%s 30 with the value %d shows %d notifications', async (operator, Time, expectedCount) => {
-		const { notifications, logValues } = await createAlertFixture({ threshold: { operator, value: 30 } });
+		const { notifications, logValues } = await createAlertFixture({
+			threshold: { operator, value: 30 },
+		});
 
 		await logValues({ Time });
 
@@ -43,7 +47,9 @@ describe('threshold', () => {
 	});
 
 	test('a missing value is not below the threshold', async () => {
-		const { notifications, logValues } = await createAlertFixture({ threshold: { operator: '<', value: 30 } });
+		const { notifications, logValues } = await createAlertFixture({
+			threshold: { operator: '<', value: 30 },
+		});
 
 		await logValues({ Dose: 18 });
 
@@ -52,7 +58,13 @@ describe('threshold', () => {
 
 	test('applies to a calculated field', async () => {
 		const { fields } = buildTopic();
-		const ratio = { id: 'ratio', name: 'Ratio', operator: 'divide', leftFieldId: fields[1].id, rightFieldId: fields[0].id };
+		const ratio = {
+			id: 'ratio',
+			name: 'Ratio',
+			operator: 'divide',
+			leftFieldId: fields[1].id,
+			rightFieldId: fields[0].id,
+		};
 		const { notifications, logValues } = await createAlertFixture(
 			{ fieldId: ratio.id, threshold: { operator: '≥', value: 2 } },
 			{ fields, calculatedFields: [ratio] },
@@ -73,7 +85,11 @@ describe('threshold', () => {
 
 	test('a received entry with the same field ids fires nothing', async () => {
 		const { device, notifications, topic } = await createAlertFixture();
-		const entry = buildEntry(topic, { Time: 35 }, { topicId: RECEIVED_TOPIC_ID, origin: 'nearby' });
+		const entry = buildEntry(
+			topic,
+			{ Time: 35 },
+			{ topicId: RECEIVED_TOPIC_ID, origin: 'nearby' },
+		);
 
 		await fireEntryAlerts(device.services, entry);
 
@@ -86,15 +102,18 @@ describe('rate limit', () => {
 		['1 ms before an hour has passed', HOUR_MS - 1, 1],
 		['exactly an hour later', HOUR_MS, 2],
 		['after the clock is set back', -MINUTE_MS, 2],
-	])('counts the notifications for a second entry %s', async (_title, elapsedMs, expectedCount) => {
-		const { notifications, clock, logValues } = await createAlertFixture();
-		await logValues({ Time: 35 });
+	])(
+		'counts the notifications for a second entry %s',
+		async (_title, elapsedMs, expectedCount) => {
+			const { notifications, clock, logValues } = await createAlertFixture();
+			await logValues({ Time: 35 });
 
-		clock.advanceMs(elapsedMs);
-		await logValues({ Time: 36 });
+			clock.advanceMs(elapsedMs);
+			await logValues({ Time: 36 });
 
-		expect(notifications.shownAlerts).toHaveLength(expectedCount);
-	});
+			expect(notifications.shownAlerts).toHaveLength(expectedCount);
+		},
+	);
 
 	test('a suppressed alert does not extend the hour', async () => {
 		const { clock, logValues, getLastFiredAt } = await createAlertFixture();
@@ -142,7 +161,10 @@ describe('rate limit', () => {
 
 	test('does not limit another helper', async () => {
 		const { device, notifications, topic, logValues } = await createAlertFixture();
-		await saveHelper(device.services, buildAlertInput(topic, { threshold: { operator: '>', value: 40 } }));
+		await saveHelper(
+			device.services,
+			buildAlertInput(topic, { threshold: { operator: '>', value: 40 } }),
+		);
 
 		await logValues({ Time: 35 });
 		await logValues({ Time: 45 });
@@ -161,13 +183,16 @@ describe('delivery', () => {
 		expect(`${title} ${body}`).not.toMatch(/coffee|time|\d/i);
 	});
 
-	test.each(['denied', 'undetermined'])('returns the alert for a banner if permission is %s', async (permission) => {
-		const { notifications, logValues } = await createAlertFixture();
-		notifications.permission = permission;
+	test.each(['denied', 'undetermined'])(
+		'returns the alert for a banner if permission is %s',
+		async (permission) => {
+			const { notifications, logValues } = await createAlertFixture();
+			notifications.permission = permission;
 
-		expect(await logValues({ Time: 35 })).toMatchObject([{ value: 35 }]);
-		expect(notifications.shownAlerts).toEqual([]);
-	});
+			expect(await logValues({ Time: 35 })).toMatchObject([{ value: 35 }]);
+			expect(notifications.shownAlerts).toEqual([]);
+		},
+	);
 
 	test('returns the alert for a banner if the notification fails', async () => {
 		const { notifications, logValues } = await createAlertFixture();
@@ -179,7 +204,9 @@ describe('delivery', () => {
 	test('notifies even if lastFiredAt cannot be written', async () => {
 		const { device, notifications, topic } = await createAlertFixture();
 		const entry = await device.addEntry(topic, { Time: 35 });
-		jest.spyOn(device.adapters.keyValueStorage, 'setMany').mockRejectedValue(new Error('disk full'));
+		jest.spyOn(device.adapters.keyValueStorage, 'setMany').mockRejectedValue(
+			new Error('disk full'),
+		);
 
 		await fireEntryAlerts(device.services, entry);
 

@@ -40,7 +40,9 @@ async function createSchedulerFixture(overrides) {
 		const schedule = await getSchedule();
 		return listIntegers(dayCount).flatMap((dayOffset) =>
 			schedule
-				.filter(({ trigger }) => isTriggerDue(trigger, new Date(2027, 0, 9 + dayOffset, 11)))
+				.filter(({ trigger }) =>
+					isTriggerDue(trigger, new Date(2027, 0, 9 + dayOffset, 11)),
+				)
 				.map(() => dayOffset),
 		);
 	}
@@ -54,7 +56,11 @@ describe('schedule', () => {
 		const { topic, getSchedule } = await createSchedulerFixture();
 
 		expect(await getSchedule()).toMatchObject([
-			{ title: 'Coffee', trigger: DAILY_TRIGGER, target: { kind: 'new-entry', topicId: topic.id } },
+			{
+				title: 'Coffee',
+				trigger: DAILY_TRIGGER,
+				target: { kind: 'new-entry', topicId: topic.id },
+			},
 		]);
 	});
 
@@ -73,22 +79,25 @@ describe('schedule', () => {
 		expect(JSON.stringify(await getSchedule())).not.toContain('Coffee');
 	});
 
-	test.each([5, 34, 100])('stays under 64 notifications with %d more skipped reminders', async (reminderCount) => {
-		const { device, topic, reminder, getSchedule } = await createSchedulerFixture();
-		const reminders = listIntegers(reminderCount).map((index) => ({
-			...reminder,
-			id: randomUUID(),
-			hour: 10 + Math.floor(index / 60),
-			minute: index % 60,
-		}));
+	test.each([5, 34, 100])(
+		'stays under 64 notifications with %d more skipped reminders',
+		async (reminderCount) => {
+			const { device, topic, reminder, getSchedule } = await createSchedulerFixture();
+			const reminders = listIntegers(reminderCount).map((index) => ({
+				...reminder,
+				id: randomUUID(),
+				hour: 10 + Math.floor(index / 60),
+				minute: index % 60,
+			}));
 
-		await device.putRows('reminders', reminders);
-		await device.addEntry(topic, { Dose: 18 });
+			await device.putRows('reminders', reminders);
+			await device.addEntry(topic, { Dose: 18 });
 
-		const { length } = await getSchedule();
-		expect(length).toBeGreaterThanOrEqual(35);
-		expect(length).toBeLessThan(64);
-	});
+			const { length } = await getSchedule();
+			expect(length).toBeGreaterThanOrEqual(35);
+			expect(length).toBeLessThan(64);
+		},
+	);
 });
 
 describe('skipping', () => {
@@ -121,7 +130,9 @@ describe('skipping', () => {
 	});
 
 	test('a weekly reminder comes once a week for a year after a skip', async () => {
-		const { device, topic, listDeliveryDays } = await createSchedulerFixture({ weekdays: [SATURDAY] });
+		const { device, topic, listDeliveryDays } = await createSchedulerFixture({
+			weekdays: [SATURDAY],
+		});
 
 		await device.addEntry(topic, { Dose: 18 });
 
@@ -153,8 +164,15 @@ describe('skipping', () => {
 
 describe('reconciliation', () => {
 	test.each([
-		['the reminder is deleted', ({ device, reminder }) => deleteReminder(device.services, reminder.id)],
-		['the reminder is disabled', ({ device, reminder }) => saveReminder(device.services, { ...reminder, enabled: false }, reminder.id)],
+		[
+			'the reminder is deleted',
+			({ device, reminder }) => deleteReminder(device.services, reminder.id),
+		],
+		[
+			'the reminder is disabled',
+			({ device, reminder }) =>
+				saveReminder(device.services, { ...reminder, enabled: false }, reminder.id),
+		],
 		['the topic is deleted', ({ device, topic }) => deleteTopic(device.services, topic.id)],
 		['the account is deleted', ({ device }) => deleteAccount(device.app)],
 	])('cancels the notification when %s', async (_title, applyChange) => {
@@ -185,7 +203,9 @@ describe('reconciliation', () => {
 
 	test('retries a refused notification on the next run', async () => {
 		const { device, topic, getSchedule } = await createSchedulerFixture();
-		jest.spyOn(device.adapters.notifications, 'scheduleReminder').mockRejectedValueOnce(new Error('not authorised'));
+		jest.spyOn(device.adapters.notifications, 'scheduleReminder').mockRejectedValueOnce(
+			new Error('not authorised'),
+		);
 		await saveReminder(device.services, buildReminderInput(topic, { hour: 20 }));
 		expect(await getSchedule()).toHaveLength(1);
 

@@ -13,7 +13,8 @@ async function createReminderSaver() {
 /** Seven reminders on five weekdays each reach the limit of 35. */
 async function createSaverAtLimit() {
 	const saveInput = await createReminderSaver();
-	for (let minute = 1; minute <= 7; minute++) await saveInput({ minute, weekdays: [1, 2, 3, 4, 5] });
+	for (let minute = 1; minute <= 7; minute++)
+		await saveInput({ minute, weekdays: [1, 2, 3, 4, 5] });
 	return saveInput;
 }
 

@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+
+import { DAY_MS } from '@/domain/time';
+import { captureScreen } from '@test/browser/capture-screen';
+import { expect, getSampleId, test } from '@test/browser/fixtures';
+
+const TOPIC_PATH = `/topic/${getSampleId('Espresso')}`;
+
+async function scrollToHelpers(page: Page): Promise<void> {
+	await page
+		.getByRole('heading', { name: 'Helpers' })
+		.evaluate((heading) => heading.scrollIntoView());
+}
+
+test('helpers', async ({ openPhone }) => {
+	const phone = await openPhone({
+		sampleData: 'year',
+		path: TOPIC_PATH,
+		standIns: { notificationPermission: 'denied' },
+	});
+	const { page } = phone;
+	await scrollToHelpers(page);
+	await captureScreen(page, 'helpers');
+
+	await phone.advanceClock(60 * DAY_MS);
+	await phone.restartApp(TOPIC_PATH);
+	await scrollToHelpers(page);
+	await captureScreen(page, 'helpers-empty-window');
+
+	await phone.navigateTo(`/entry/new?topicId=${getSampleId('Espresso')}`);
+	await page.getByRole('textbox', { name: 'Note' }).fill('18 g in, 40 g out in 35 s');
+	await page.getByRole('button', { name: 'Save entry' }).click();
+	await expect(page.getByText('Time is 35 s, above 30 s.').last()).toBeVisible();
+	await captureScreen(page, 'alert-banner');
+});
+
+test('helper editor', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year', path: `${TOPIC_PATH}/helper` });
+	await expect(page.getByText('Average · 30 days')).toBeVisible();
+	await captureScreen(page, 'helper-editor-stat');
+
+	await page.getByRole('radio', { name: 'Trend' }).click();
+	await captureScreen(page, 'helper-editor-trend');
+
+	await page.getByRole('radio', { name: 'Alert' }).click();
+	await page.getByRole('textbox', { name: 'Threshold value' }).fill('30 s');
+	await captureScreen(page, 'helper-editor-alert');
+
+	await page.getByRole('textbox', { name: 'Threshold value' }).fill('');
+	await page.getByRole('radio', { name: 'Other' }).click();
+	await page.getByRole('textbox', { name: 'Number of days' }).fill('0');
+	await page.getByRole('button', { name: 'Save helper' }).click();
+	await captureScreen(page, 'helper-editor-errors');
+});
+
+test('alerts and reminders', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year', path: '/alerts' });
+	await captureScreen(page, 'alerts-undetermined');
+
+	await page.getByRole('button', { name: 'Allow notifications' }).click();
+	await page.getByRole('button', { name: 'Add reminder' }).click();
+	await page.getByRole('radio', { name: 'Espresso' }).click();
+	await page.getByLabel('Reminder time').fill('09:42');
+	await page.getByRole('checkbox', { name: 'Sunday' }).click();
+	await page.getByRole('button', { name: 'Save reminder' }).click();
+	await expect(page.getByRole('dialog')).toBeHidden();
+	await captureScreen(page, 'alerts');
+
+	await page.getByRole('button', { name: 'Espresso at' }).click();
+	await captureScreen(page, 'reminder-sheet');
+});
+
+test('alerts without topics or permission', async ({ openPhone }) => {
+	const { page } = await openPhone({
+		path: '/alerts',
+		standIns: { notificationPermission: 'denied' },
+	});
+	await captureScreen(page, 'alerts-empty-denied');
+});
+
+test('helpers with long content', async ({ openPhone }) => {
+	const phone = await openPhone({
+		sampleData: 'long-content',
+		path: `/topic/${getSampleId('Long')}`,
+		standIns: { notificationPermission: 'granted' },
+	});
+	const { page } = phone;
+	await scrollToHelpers(page);
+	await captureScreen(page, 'helpers-long');
+
+	await page.getByRole('button', { name: 'No alerts yet' }).click();
+	await captureScreen(page, 'helper-editor-long');
+
+	await phone.navigateTo('/alerts');
+	await captureScreen(page, 'alerts-long');
+});
