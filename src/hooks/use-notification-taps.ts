@@ -5,10 +5,10 @@ import type { NotificationTarget } from '@/adapters/notifications';
 
 import { useAdapters } from './use-app';
 
+/** Unlike `push`, `navigate` does not open a second copy of the current screen. */
 function openTarget(target: NotificationTarget): void {
-	// An alert usually arrives over its own entry, which `navigate` does not open a second time.
 	if (target.kind === 'entry') router.navigate(`/entry/${target.entryId}`);
-	else router.push({ pathname: '/entry/new', params: { topicId: target.topicId } });
+	else router.navigate({ pathname: '/entry/new', params: { topicId: target.topicId } });
 }
 
 /** Opens the screen for a tapped notification, including the one that launched the app. */

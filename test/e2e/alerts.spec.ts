@@ -8,8 +8,12 @@ test('adds an alert to a topic and deletes it', async ({ openPhone }) => {
 	const card = page.getByRole('button', { name: /Dose below 17.5 g/ });
 	await page.getByRole('button', { name: 'Add helper' }).click();
 	await page.getByRole('radio', { name: 'Alert' }).click();
+	await page.getByRole('button', { name: /^Field/ }).click();
 	await page.getByRole('radio', { name: 'Dose' }).click();
-	await page.getByRole('radio', { name: 'Below' }).click();
+	await expect(page.getByRole('dialog')).toBeHidden();
+	await page.getByRole('button', { name: /^Threshold/ }).click();
+	await page.getByRole('radio', { name: 'Below', exact: true }).click();
+	await expect(page.getByRole('dialog')).toBeHidden();
 	await page.getByRole('textbox', { name: 'Threshold value' }).fill('17.5');
 	await expectAccessible(page);
 	await page.getByRole('button', { name: 'Save helper' }).click();

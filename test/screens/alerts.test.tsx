@@ -26,6 +26,7 @@ describe('helper editor', () => {
 		await device.addEntry(topic, { Dose: 19 });
 		await renderApp(device, `/topic/${topic.id}/helper`);
 
+		await pressButton(/^Show/);
 		await pressControl('radio', 'Total');
 
 		expect(screen.getByText('37 g')).toBeOnTheScreen();
@@ -36,6 +37,7 @@ describe('helper editor', () => {
 		await device.addEntry(topic, { Dose: 18 }, { measuredAt: TEST_START_TIME - 30 * DAY_MS });
 		await renderApp(device, `/topic/${topic.id}/helper`);
 
+		await pressButton(/^Show/);
 		await pressControl('radio', 'Total');
 
 		expect(screen.getByText('No values')).toBeOnTheScreen();

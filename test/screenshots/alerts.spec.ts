@@ -43,10 +43,11 @@ test('helper editor', async ({ openPhone }) => {
 	await captureScreen(page, 'helper-editor-trend');
 
 	await page.getByRole('radio', { name: 'Alert' }).click();
-	await page.getByRole('textbox', { name: 'Threshold value' }).fill('30 s');
+	await page.getByRole('textbox', { name: 'Threshold value' }).fill('30');
 	await captureScreen(page, 'helper-editor-alert');
 
 	await page.getByRole('textbox', { name: 'Threshold value' }).fill('');
+	await page.getByRole('button', { name: /^Window/ }).click();
 	await page.getByRole('radio', { name: 'Other' }).click();
 	await page.getByRole('textbox', { name: 'Number of days' }).fill('0');
 	await page.getByRole('button', { name: 'Save helper' }).click();

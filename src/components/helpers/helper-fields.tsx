@@ -7,13 +7,13 @@ import { listHelperColumns } from '@/domain/helpers/helper-columns';
 import type { Topic } from '@/domain/topic';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
 
-import { ChoicePills } from './choice-pills';
+import { SettingRow } from './setting-row';
 import { describeColumn, STAT_LABELS } from './helper-text';
 import { ThresholdFields } from './threshold-fields';
 import { WindowFields } from './window-fields';
 
 const STAT_KINDS: readonly StatKind[] = ['mean', 'min', 'max', 'sum', 'last'];
-const STAT_CHOICES = STAT_KINDS.map((value) => ({ value, label: STAT_LABELS[value] }));
+const STAT_OPTIONS = STAT_KINDS.map((value) => ({ value, title: STAT_LABELS[value] }));
 
 interface HelperFieldsProps {
 	readonly topic: Topic;
@@ -23,34 +23,38 @@ interface HelperFieldsProps {
 /** The settings that apply to the draft's kind. */
 export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 	const { draft, updateDraft } = form;
+	const columns = listHelperColumns(topic);
+
+	function selectField(fieldId: string): void {
+		updateDraft({ column: columns.find(({ id }) => id === fieldId) ?? draft.column });
+	}
+
 	return (
-		<>
-			<ChoicePills
+		<ListGroup>
+			<SettingRow
 				title="Field"
-				choices={listHelperColumns(topic).map((value) => ({
-					value,
-					label: describeColumn(value),
+				options={columns.map((column) => ({
+					value: column.id,
+					title: describeColumn(column),
 				}))}
-				isSelected={({ id }) => id === draft.column.id}
-				onSelect={(column) => updateDraft({ column })}
+				selectedValue={draft.column.id}
+				onSelect={selectField}
 			/>
 			{draft.kind === 'stat' && (
-				<ChoicePills
-					title="Number to show"
-					choices={STAT_CHOICES}
-					isSelected={(stat) => stat === draft.stat}
+				<SettingRow
+					title="Show"
+					options={STAT_OPTIONS}
+					selectedValue={draft.stat}
 					onSelect={(stat) => updateDraft({ stat })}
 				/>
 			)}
 			{draft.kind === 'alert' && <ThresholdFields form={form} />}
 			<WindowFields form={form} />
-			<ListGroup>
-				<SwitchRow
-					title="Enabled"
-					isOn={draft.enabled}
-					onChange={(enabled) => updateDraft({ enabled })}
-				/>
-			</ListGroup>
-		</>
+			<SwitchRow
+				title="Enabled"
+				isOn={draft.enabled}
+				onChange={(enabled) => updateDraft({ enabled })}
+			/>
+		</ListGroup>
 	);
 }

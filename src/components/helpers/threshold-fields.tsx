@@ -8,13 +8,13 @@ import type { Formatter } from '@/domain/format/formatter';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { ChoicePills } from './choice-pills';
+import { SettingRow } from './setting-row';
 
-const OPERATOR_CHOICES = [
-	{ value: '>', label: 'Above' },
-	{ value: '<', label: 'Below' },
-	{ value: '≥', label: 'At least' },
-	{ value: '≤', label: 'At most' },
+const OPERATOR_OPTIONS = [
+	{ value: '>', title: 'Above' },
+	{ value: '<', title: 'Below' },
+	{ value: '≥', title: 'At or above' },
+	{ value: '≤', title: 'At or below' },
 ] as const;
 
 function describeError(
@@ -39,14 +39,17 @@ export function ThresholdFields({ form }: ThresholdFieldsProps): ReactNode {
 	const { draft, updateDraft } = form;
 	const { column } = draft;
 	return (
-		<ChoicePills
-			title="Threshold"
-			choices={OPERATOR_CHOICES}
-			isSelected={(operator) => operator === draft.operator}
-			onSelect={(operator) => updateDraft({ operator })}
-		>
+		<>
+			<SettingRow
+				title="Threshold"
+				options={OPERATOR_OPTIONS}
+				selectedValue={draft.operator}
+				onSelect={(operator) => updateDraft({ operator })}
+			/>
 			<TextField
 				isLabelHidden
+				isOnCard
+				className="pb-4"
 				label="Threshold value"
 				placeholder={column.type === 'duration' ? 'Such as 30 s or 45 min' : 'Value'}
 				keyboardType={getKeyboardType(column)}
@@ -64,6 +67,6 @@ export function ThresholdFields({ form }: ThresholdFieldsProps): ReactNode {
 					)
 				}
 			/>
-		</ChoicePills>
+		</>
 	);
 }

@@ -6,16 +6,16 @@ import { MAX_WINDOW_DAYS } from '@/domain/helpers/validate-helper';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { ChoicePills } from './choice-pills';
+import { SettingRow } from './setting-row';
 
-const CUSTOM_CHOICE = 'custom';
-const WINDOW_CHOICES = [
-	{ value: '1', label: 'Today' },
-	{ value: '7', label: '7 days' },
-	{ value: '30', label: '30 days' },
-	{ value: '90', label: '90 days' },
-	{ value: '365', label: '365 days' },
-	{ value: CUSTOM_CHOICE, label: 'Other' },
+const CUSTOM_VALUE = 'custom';
+const WINDOW_OPTIONS = [
+	{ value: '1', title: 'Today' },
+	{ value: '7', title: '7 days' },
+	{ value: '30', title: '30 days' },
+	{ value: '90', title: '90 days' },
+	{ value: '365', title: '365 days' },
+	{ value: CUSTOM_VALUE, title: 'Other' },
 ];
 
 interface WindowFieldsProps {
@@ -25,27 +25,35 @@ interface WindowFieldsProps {
 export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 	const formatter = useFormatter();
 	const { draft, updateDraft } = form;
-	const [selectedChoice, setSelectedChoice] = useState(
-		WINDOW_CHOICES.find(({ value }) => value === draft.windowText)?.value ?? CUSTOM_CHOICE,
+	const [selectedValue, setSelectedValue] = useState(
+		WINDOW_OPTIONS.find(({ value }) => value === draft.windowText)?.value ?? CUSTOM_VALUE,
 	);
 	const rangeText = `Enter a whole number from 1 to ${formatter.formatNumber(MAX_WINDOW_DAYS)}.`;
 	const hasError = form.areErrorsVisible && form.errorCodes.includes('invalid-window');
 
-	function selectChoice(choice: string): void {
-		setSelectedChoice(choice);
-		if (choice !== CUSTOM_CHOICE) updateDraft({ windowText: choice });
+	function selectOption(value: string): void {
+		setSelectedValue(value);
+		if (value !== CUSTOM_VALUE) updateDraft({ windowText: value });
 	}
 
 	return (
-		<ChoicePills
-			title={draft.kind === 'alert' ? 'Window for the count' : 'Window'}
-			choices={WINDOW_CHOICES}
-			isSelected={(choice) => choice === selectedChoice}
-			onSelect={selectChoice}
-		>
-			{selectedChoice === CUSTOM_CHOICE && (
+		<>
+			<SettingRow
+				title="Window"
+				description={
+					draft.kind === 'alert'
+						? 'The days in which matching entries are counted. Every new entry is checked.'
+						: 'The days that count, up to and including today.'
+				}
+				options={WINDOW_OPTIONS}
+				selectedValue={selectedValue}
+				onSelect={selectOption}
+			/>
+			{selectedValue === CUSTOM_VALUE && (
 				<TextField
 					isLabelHidden
+					isOnCard
+					className="pb-4"
 					label="Number of days"
 					keyboardType="number-pad"
 					returnKeyType="done"
@@ -60,6 +68,6 @@ export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 					}
 				/>
 			)}
-		</ChoicePills>
+		</>
 	);
 }

@@ -57,7 +57,7 @@ export function ReminderRow({
 		<>
 			<ListRow
 				title={title}
-				description={isSkipped ? `${weekdayText} · Next one skipped` : weekdayText}
+				description={isSkipped ? `${weekdayText}\nThe next one is skipped` : weekdayText}
 				leading={
 					isTopicShown ? <TopicIcon topic={topic} /> : <Icon icon={Clock} tone="muted" />
 				}

@@ -6,7 +6,7 @@ import type { Topic } from '@/domain/topic';
 
 import { findHelperColumn } from './helper-columns';
 
-const MIN_ALERT_INTERVAL_MS = HOUR_MS;
+export const MIN_ALERT_INTERVAL_MS = HOUR_MS;
 
 /** An alert helper with the value that met its threshold. */
 export interface Alert {

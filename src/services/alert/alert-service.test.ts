@@ -4,6 +4,7 @@ import { saveHelper } from '@/services/helper/helper-service';
 import { buildEntry, buildTopic, getFieldId } from '@test/support/builders';
 import { buildAlertInput } from '@test/support/helper-builders';
 import { createTestDevice } from '@test/support/test-device';
+import { waitUntil } from '@test/support/wait-until';
 
 import { fireEntryAlerts } from './alert-service';
 
@@ -124,6 +125,21 @@ describe('rate limit', () => {
 		await logValues({ Time: 36 });
 
 		expect(getLastFiredAt()).toBe(firedAt);
+	});
+
+	test('does not resume when a clock that was set back reaches lastFiredAt again', async () => {
+		const { device, notifications, clock, logValues, getLastFiredAt } =
+			await createAlertFixture();
+		await logValues({ Time: 35 });
+		device.adapters.appLifecycle.setForeground(false);
+		clock.advanceMs(-3 * HOUR_MS);
+		device.adapters.appLifecycle.setForeground(true);
+		await waitUntil(() => getLastFiredAt() < clock.getTime());
+
+		clock.advanceMs(3 * HOUR_MS + MINUTE_MS);
+		await logValues({ Time: 36 });
+
+		expect(notifications.shownAlerts).toHaveLength(2);
 	});
 
 	test('survives a restart', async () => {
