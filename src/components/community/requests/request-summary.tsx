@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TopicBadge } from '@/components/community/topic-badge';
+import { describeField } from '@/components/community/topics/describe-fields';
 import { PageTitle } from '@/components/layout/page-title';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
@@ -30,7 +31,7 @@ export function RequestSummary({ details }: RequestSummaryProps): ReactNode {
 			<ListGroup>
 				<ListRow
 					leading={<TopicBadge topic={topic.snapshot} />}
-					title={field.unit ? `${field.name} (${field.unit})` : field.name}
+					title={describeField(field)}
 					description={topic.snapshot.name}
 				/>
 				<ListRow

@@ -52,7 +52,7 @@ export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps
 							role="radio"
 							leading={<TopicIcon topic={localTopic} />}
 							title={localTopic.name}
-							description={describeFieldPairs(pairs)}
+							description={describeFieldPairs(pairs, topic.snapshot)}
 							isSelected={localTopic.id === localTopicId}
 							onPress={() => setLocalTopicId(localTopic.id)}
 						/>
@@ -61,7 +61,7 @@ export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps
 						role="radio"
 						icon={Plus}
 						title="A new topic"
-						description="With the same fields as the community’s"
+						description="Made with these fields"
 						isSelected={localTopicId === undefined}
 						onPress={() => setLocalTopicId(undefined)}
 					/>

@@ -53,7 +53,7 @@ export function TopicMembership({ topic, onDone }: TopicMembershipProps): ReactN
 				<ListRow
 					leading={<TopicIcon topic={localTopic} />}
 					title={`Linked to your ${localTopic.name}`}
-					description={describeFieldPairs(fieldPairs)}
+					description={describeFieldPairs(fieldPairs, topic.snapshot)}
 					onPress={() => openLocalTopic(localTopic.id)}
 				/>
 			) : (

@@ -1,9 +1,13 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
+import { useTopicPalette } from '@/components/topic/topic-palette';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { getVisibleFields } from '@/domain/columns';
 import { useJournal } from '@/hooks/use-journal';
 
-import { describeFields } from './describe-fields';
+import { describeField } from './describe-fields';
 import { TopicMembership } from './topic-membership';
 
 interface TopicSheetControl {
@@ -15,17 +19,24 @@ interface TopicSheetControl {
 export function useTopicSheet(): TopicSheetControl {
 	const [{ topicId, isOpen }, setSelection] = useState({ topicId: '', isOpen: false });
 	const topic = useJournal((state) => state.communityTopics.get(topicId));
+	const { tint } = useTopicPalette(topic?.snapshot.color ?? 'slate');
 	const closeSheet = (): void => setSelection({ topicId, isOpen: false });
 
 	return {
 		openTopic: (id) => setSelection({ topicId: id, isOpen: true }),
 		topicSheet: topic && (
-			<Sheet
-				title={topic.snapshot.name}
-				description={describeFields(topic.snapshot)}
-				isOpen={isOpen}
-				onClose={closeSheet}
-			>
+			<Sheet title={topic.snapshot.name} isOpen={isOpen} onClose={closeSheet}>
+				<View className="-mt-2 flex-row flex-wrap gap-1.5">
+					{getVisibleFields(topic.snapshot).map((field) => (
+						<View
+							key={field.id}
+							className="max-w-full rounded-xl px-2.5 py-1"
+							style={{ backgroundColor: tint }}
+						>
+							<Text variant="small">{describeField(field)}</Text>
+						</View>
+					))}
+				</View>
 				<TopicMembership key={topic.id} topic={topic} onDone={closeSheet} />
 			</Sheet>
 		),
