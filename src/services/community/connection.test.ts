@@ -78,7 +78,8 @@ describe('an unreachable service', () => {
 		const { community, author, reader, topic, communityTopic } =
 			await startTopicWithTwoMembers();
 		await author.addPost(topic, { Dose: 18 });
-		const post = await author.waitForRow('communityPosts');
+		await author.waitForEmptyOutbox();
+		const [post] = author.listRows('communityPosts');
 		const texts = ['One', 'Two', 'Three'];
 		community.setSwitches({ isOffline: true });
 		await author.addPost(topic, { Dose: 19 });

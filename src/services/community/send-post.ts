@@ -5,6 +5,7 @@ import { getOutgoingEntry, loadOutgoingEntry } from '@/services/sharing/outgoing
 import { uploadedMediaSchema } from '@tare/protocol/community/routes';
 import { signRecord } from '@tare/protocol/community/signatures';
 
+import { applyPendingChanges } from './catch-up';
 import { findJoinedTopic, type JoinedTopic } from './joined-topics';
 import type { CommunitySession } from './session';
 
@@ -59,5 +60,7 @@ export async function sendPost(session: CommunitySession, item: OutboxItem): Pro
 		mediaId,
 	};
 	await session.http.post('/posts', signRecord('post', payload, session.signer));
+	// Caches the post before its item completes, so that it never drops out of the list of posts.
+	await Promise.allSettled([applyPendingChanges(session)]);
 	return 'sent';
 }
