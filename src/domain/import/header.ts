@@ -14,10 +14,11 @@ const BRACKET_PATTERN = /^(.*?)\s*[([（［]((?:[^()]|\([^()]*\))+)[)\]）］]$/
 const WORD_SEPARATOR_PATTERN = /[\s_,.:;()[\]-]+/;
 const MAX_HEADER_LENGTH = 200;
 const DATE_WORDS = createWordSet(
-	'date datetime timestamp when measured epoch unix datum zeitpunkt zeitstempel fecha 日時 日付 日期',
+	'date datetime timestamp epoch unix datum zeitpunkt zeitstempel fecha 日時 日付 日期',
 );
+const DATE_NAME_PATTERN = /^(?:when|(?:measured|recorded|created|logged) (?:at|on))$/;
 const TIME_NAME_PATTERN =
-	/^(?:(?:start |clock |local )?time(?: of day| utc)?|start|uhrzeit|zeit|heure|hora|ora|tijd|tid|時刻|时间)$/;
+	/^(?:(?:start |clock |local |measurement |log |entry )?time(?: of day| utc)?|start|uhrzeit|zeit|heure|hora|ora|tijd|tid|時刻|时间)$/;
 const NOTE_NAME_PATTERN =
 	/^(?:notes?|comments?|remarks?|memo|notiz(?:en)?|kommentar|bemerkung(?:en)?|notas?|commentaires?|メモ|备注)$/;
 
@@ -46,7 +47,8 @@ function normalizeName(header: string): string {
 }
 
 export function isDateHeader(header: string): boolean {
-	return splitWords(header).some((word) => DATE_WORDS.has(word));
+	const words = splitWords(header);
+	return words.some((word) => DATE_WORDS.has(word)) || DATE_NAME_PATTERN.test(words.join(' '));
 }
 
 export function isTimeHeader(header: string): boolean {

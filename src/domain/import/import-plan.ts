@@ -5,7 +5,8 @@ import type { Topic, TopicInput } from '@/domain/topic';
 import type { FieldDef } from '@tare/protocol/field';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
-import { type ColumnMapping, listMappedFields } from './mapping/column-mapping';
+import { hasPairs } from './cells/split-pair';
+import { type ColumnMapping, listMappedFields, setFieldColumn } from './mapping/column-mapping';
 import { formatName, inferFields } from './mapping/infer-fields';
 import { suggestMapping } from './mapping/suggest-mapping';
 import type { Sheet, Spreadsheet } from './sheet';
@@ -30,10 +31,28 @@ export function getLongestSheet({ sheets }: Spreadsheet): Sheet {
 	return greatest(sheets, ({ rows }) => rows.length) ?? sheets[0];
 }
 
+/** Maps both fields of a headline pair to a column such as "120/80", unless one has its own. */
+function mapHeadlinePair(sheet: Sheet, topic: Topic, mapping: ColumnMapping): ColumnMapping {
+	const [first, second] = topic.fields.filter(
+		({ id, type }) => type === 'number' && topic.headlineFieldIds.includes(id),
+	);
+	if (!first?.unit || first.unit !== second?.unit) return mapping;
+	if (listMappedFields([first, second], mapping).length > 0) return mapping;
+
+	const columnIndex = [...sheet.headers.keys()].find(
+		(index) => !mapping.timestampColumnIndexes.includes(index) && hasPairs(sheet, index),
+	);
+	return setFieldColumn(setFieldColumn(mapping, first.id, columnIndex), second.id, columnIndex);
+}
+
 export function planTopicImport(sheet: Sheet, topic: Topic, locale: string): ImportPlan {
 	// Only Tare's own export restores the values of hidden fields.
 	const fields = sheet.source === 'tare-csv' ? topic.fields : getVisibleFields(topic);
-	return { sheet, topic, mapping: suggestMapping(sheet, fields, locale) };
+	return {
+		sheet,
+		topic,
+		mapping: mapHeadlinePair(sheet, topic, suggestMapping(sheet, fields, locale)),
+	};
 }
 
 /** Names the topic after the sheet if the file has several, and otherwise after the file. */

@@ -4,13 +4,14 @@ import { validateValue, type ValueError } from '@tare/protocol/validate-values';
 
 import { type CellParser, createCellParser } from './cells/cell-parser';
 import { isPlaceholder, isTextPlaceholder } from './cells/placeholders';
+import { hasPairs, splitPair } from './cells/split-pair';
 import type { RowError } from './converted-row';
 import { isUnitHeader } from './header';
 import type { ColumnMapping, MappedField } from './mapping/column-mapping';
 import { resolveColumnFormat } from './mapping/resolve-column-format';
 import { type Cell, getCell, type Sheet, type SheetRow } from './sheet';
 
-type ReaderOptions = ColumnMapping & ParseOptions;
+type ReaderOptions = ColumnMapping & ParseOptions & { readonly fields: readonly FieldDef[] };
 
 export function isEmptyText({ source }: Sheet, cell: Cell): boolean {
 	return source === 'tare-csv' ? cell === '' : isTextPlaceholder(cell);
@@ -19,6 +20,24 @@ export function isEmptyText({ source }: Sheet, cell: Cell): boolean {
 function findUnitColumn({ headers, source }: Sheet, columnIndex: number): number | undefined {
 	const [header = '', nextHeader = ''] = headers.slice(columnIndex);
 	return source !== 'tare-csv' && isUnitHeader(header, nextHeader) ? columnIndex + 1 : undefined;
+}
+
+/** Two number fields that share a column each take one side of a cell such as "120/80". */
+function createCellGetter(
+	sheet: Sheet,
+	field: FieldDef,
+	options: ReaderOptions,
+): (row: SheetRow) => Cell {
+	const { fields, columnIndexByFieldId } = options;
+	const columnIndex = columnIndexByFieldId[field.id];
+	const pairedFields = fields.filter(
+		({ id, type }) => type === 'number' && columnIndexByFieldId[id] === columnIndex,
+	);
+	const sideIndex = pairedFields.length === 2 ? pairedFields.indexOf(field) : -1;
+	if (columnIndex === undefined || sideIndex < 0 || !hasPairs(sheet, columnIndex)) {
+		return (row) => getCell(row, columnIndex);
+	}
+	return (row) => splitPair(getCell(row, columnIndex))[sideIndex] ?? '';
 }
 
 /** Creates a lookup of the parser for a row, which depends on the row's cell in a unit column. */
@@ -55,10 +74,11 @@ export function createValueReader(
 		columnIndex === undefined
 			? undefined
 			: createParserLookup(sheet, { field, columnIndex }, options);
+	const getFieldCell = createCellGetter(sheet, field, options);
 	const typeError: ValueError = { code: 'invalid-type', expectedType: field.type };
 
 	return (row) => {
-		const cell = getCell(row, columnIndex);
+		const cell = getFieldCell(row);
 		const isEmpty = field.type === 'text' ? isEmptyText(sheet, cell) : isPlaceholder(cell);
 		const value = isEmpty ? undefined : getParser?.(row)(cell);
 		const valueError =

@@ -24,6 +24,8 @@ const DATE_AND_TIME_PATTERN =
 const SPACED_DATE_PATTERN = /^(\d+)(?:[年년]|\. ) ?(\d+)[月월.] ?(\d+)[日일.]?$/;
 /** "31-Jan-25". */
 const SHORT_YEAR_PATTERN = /^(\d\d?)[-/ ]([^\d\s./-]+)[-/ ](\d\d)$/;
+/** Four digits, or the third part of "31/01/25". */
+const YEAR_PATTERN = /\d{4}|\d[-/.].+[-/.]\d/;
 /** Abbreviations that the note parser does not take for weekdays. */
 const WEEKDAY_PREFIX_PATTERN = /^(?:sat|sun|mo|di|mi|do|fr|sa|so)\.?,? /i;
 /** Unix times from 1973 to 2096 have 9 or 10 digits in seconds. */
@@ -119,6 +121,7 @@ export function probeDateTime(cell: Cell): DateTime | undefined {
 /** Returns whether `cell` spells a day, a month and a year, unlike the score "4/5" or a number. */
 export function isFullDate(cell: Cell): boolean {
 	const text = String(cell);
-	const hasYear = /\d{4}|\d[-/.].+[-/.]\d/.test(text) && !NUMBER_PATTERN.test(text);
-	return hasYear && probeDateTime(text) !== undefined;
+	return (
+		!NUMBER_PATTERN.test(text) && probeDateTime(text) !== undefined && YEAR_PATTERN.test(text)
+	);
 }

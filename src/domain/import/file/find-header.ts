@@ -40,6 +40,14 @@ function mergeHeaderRows(upperRow: SheetRow, lowerRow: SheetRow): SheetRow {
 	return { rowNumber: lowerRow.rowNumber, cells };
 }
 
+/** Searches the last adjacent rows. The first wins a tie, since a later one may be invalid data. */
+function findWidestRow(rows: readonly SheetRow[]): SheetRow | undefined {
+	const startIndex = rows.findLastIndex(
+		(row, index) => rows[index - 1]?.rowNumber !== row.rowNumber - 1,
+	);
+	return greatest(rows.slice(startIndex), ({ cells }) => new Set(cells.filter(isFilled)).size);
+}
+
 /**
  * Returns the header among `textRows`, the rows without values that precede `dataRow`. A header on
  * two rows is merged, and has the number of the lower one.
@@ -50,9 +58,7 @@ export function findHeader(textRows: readonly SheetRow[], dataRow: SheetRow): Sh
 		(max(textRows, countFilledCells) ?? 0) / 2,
 	);
 	const candidates = textRows.filter((row) => countFilledCells(row) >= minCellCount);
-	const nameRows = candidates.filter((row, index) => index === 0 || !isUnitRow(row));
-	const header =
-		candidates.findLast(hasDateHeader) ?? greatest(nameRows.toReversed(), countFilledCells);
+	const header = candidates.findLast(hasDateHeader) ?? findWidestRow(candidates);
 	if (!header) return undefined;
 
 	const nextRow = textRows.find(({ rowNumber }) => rowNumber === header.rowNumber + 1);

@@ -2,8 +2,8 @@ import { greatest, max, mode } from 'd3-array';
 
 import { type Grid, isFilled, type Sheet, type SheetRow } from '@/domain/import/sheet';
 
-import { countFilledCells } from './find-header';
-import { isMetadata, splitTables } from './split-tables';
+import { countFilledCells, hasDateHeader } from './find-header';
+import { hasDateColumn, hasSharedName, isMetadata, splitTables, type Table } from './split-tables';
 
 interface TableBounds {
 	readonly header: SheetRow | undefined;
@@ -16,14 +16,29 @@ function getColumnLetters(columnIndex: number): string {
 	return columnIndex < 26 ? letter : getColumnLetters(Math.floor(columnIndex / 26) - 1) + letter;
 }
 
-/** Selects the first table with several rows, or else the widest; never the metadata above it. */
+/** Selects the first table that is not metadata, preferring one with dates; or else the widest. */
+function selectTable(tables: readonly Table[]): Table | undefined {
+	const candidates = tables.filter(
+		(table, index) =>
+			hasSharedName(table.header, tables[index + 1]?.header) || table.dataRows.length > 1,
+	);
+	return (
+		candidates.find(
+			({ header, dataRows }) =>
+				header &&
+				hasDateHeader(header) &&
+				dataRows.some((row) => hasDateColumn(header, row)),
+		) ??
+		candidates.find((table) => !isMetadata(table)) ??
+		greatest(tables.toReversed(), ({ dataRows }) => max(dataRows, countFilledCells))
+	);
+}
+
 function findTableBounds({ source, rows }: Grid): TableBounds {
 	if (source === 'tare-csv') return { header: rows[0] };
 
 	const tables = splitTables(rows);
-	const table =
-		tables.find((candidate) => candidate.dataRows.length > 1 && !isMetadata(candidate)) ??
-		greatest(tables.toReversed(), ({ dataRows }) => max(dataRows, countFilledCells));
+	const table = selectTable(tables);
 	if (!table) return { header: greatest(rows, countFilledCells) };
 	const secondTable = tables[tables.indexOf(table) + 1];
 	return { header: table.header, secondTableRowNumber: secondTable?.startRowNumber };

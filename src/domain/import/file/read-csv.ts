@@ -21,6 +21,8 @@ const DELIMITER_LINE_PATTERN = /^"?sep=(.)"?\n/i;
 const TARE_EXPORT_PATTERN = /^"?Measured at"?,[^]*?Note"?(\r?\n)"?[\d-]{10}T[\d:]{8}\.\d{3}[Z+-]/;
 /** A cell with a digit, and no delimiter other than one decimal comma. */
 const SINGLE_VALUE_PATTERN = /^[^,;\t|]*\d(?:,\d+)?[^,;\t|]*$/;
+/** A header without a comma above nothing but numbers such as 25,4. */
+const DECIMAL_COMMA_COLUMN_PATTERN = /^[^,;\t|\n]+(?:\n+(?:-?\d+,\d*|[^,;\t|\n]+))+\n*$/;
 
 function assertCsvText(sample: string): void {
 	const controlCount = sample.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0;
@@ -35,6 +37,7 @@ function assertCsvText(sample: string): void {
  * row lengths, which title rows and decimal commas distort.
  */
 function detectDelimiter(sample: string): string {
+	if (DECIMAL_COMMA_COLUMN_PATTERN.test(sample)) return ';';
 	const candidates = DELIMITERS.map((delimiter) => {
 		const cells = Papa.parse<string[]>(sample, { delimiter, newline: '\n' }).data.flat();
 		const valueCount = sum(cells, (cell) =>

@@ -1,7 +1,8 @@
-import { isFullDate } from '@/domain/import/cells/parse-date-time';
-import { type Cell, isFilled, type SheetRow } from '@/domain/import/sheet';
+import { isFullDate, probeDateTime } from '@/domain/import/cells/parse-date-time';
+import { isDateHeader } from '@/domain/import/header';
+import { type Cell, getCell, isFilled, type SheetRow } from '@/domain/import/sheet';
 
-import { countFilledCells, findHeader, hasDateHeader } from './find-header';
+import { countFilledCells, findHeader } from './find-header';
 
 export interface Table {
 	/** The row of the table's title, or else of its header. */
@@ -18,10 +19,10 @@ function isNumericCell(cell: Cell): boolean {
 	return typeof cell === 'number' || NUMERIC_PATTERN.test(cell.slice(0, 40));
 }
 
-function isDataRow(row: SheetRow, followsDataRow: boolean): boolean {
+function isDataRow({ cells }: SheetRow, followsDataRow: boolean): boolean {
 	// A header can have numbers too: "Date, 1, 2, 3".
-	const hasValue = row.cells.some(isNumericCell) && (followsDataRow || !hasDateHeader(row));
-	return hasValue || row.cells.some(isFullDate);
+	const isHeader = !followsDataRow && isDateHeader(String(cells.find(isFilled)));
+	return (!isHeader && cells.some(isNumericCell)) || cells.some(isFullDate);
 }
 
 /** Returns whether every row is a lone cell or a labelled value, such as "Exported, 2025-01-31". */
@@ -37,18 +38,39 @@ function listNames(header: SheetRow | undefined): string[] {
 	return header?.cells.filter(isFilled).map((cell) => String(cell).toLowerCase()) ?? [];
 }
 
-/** Tells the header of another table from a remark, or a repeated header, inside `table`. */
+export function hasSharedName(
+	header: SheetRow | undefined,
+	otherHeader: SheetRow | undefined,
+): boolean {
+	const otherNames = listNames(otherHeader);
+	return listNames(header).some((name) => otherNames.includes(name));
+}
+
+/** Returns whether `header` has a name such as "Date" above a date in `dataRow`. */
+export function hasDateColumn(
+	header: SheetRow | undefined,
+	dataRow: SheetRow | undefined,
+): boolean {
+	if (!header || !dataRow) return false;
+	return header.cells.some(
+		(cell, columnIndex) =>
+			isDateHeader(String(cell)) && probeDateTime(getCell(dataRow, columnIndex)),
+	);
+}
+
+/** Distinguishes the header of another table from an invalid row or a repeated header in `table`. */
 function startsNewTable(table: Table, header: SheetRow, dataRow: SheetRow): boolean {
 	const names = listNames(header);
 	const tableNames = listNames(table.header);
 	if (names.join() === tableNames.join()) return false;
-	if (names.some((name) => tableNames.includes(name))) return true;
-	if (table.dataRows.length === 1 && hasDateHeader(header)) return true;
-	// One column, such as a row index, may have no name.
-	if (names.length < countFilledCells(dataRow) - (hasDateHeader(header) ? 1 : 0)) return false;
+	if (hasSharedName(header, table.header)) return true;
 
-	const followsGap = header.rowNumber - 1 !== table.dataRows.at(-1)?.rowNumber;
-	return followsGap || names.length > tableNames.length || isMetadata(table);
+	const lastRow = table.dataRows.at(-1) ?? dataRow;
+	const followsGap = header.rowNumber > lastRow.rowNumber + 1;
+	if (hasDateColumn(header, dataRow)) return followsGap || !hasDateColumn(table.header, dataRow);
+	if (names.length < countFilledCells(dataRow)) return false;
+	const isWider = names.length > Math.max(tableNames.length, countFilledCells(lastRow));
+	return isWider || (followsGap && isMetadata(table));
 }
 
 /** Splits non-blank rows into the tables, and blocks of metadata, that are stacked in a sheet. */

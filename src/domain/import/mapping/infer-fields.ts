@@ -22,12 +22,14 @@ const ELEMENT_SYMBOL_PATTERN = /^[A-Z][a-z]$/;
 /** A lowercase word in brackets is a qualifier, as in "Grip (left)", unless it is a known unit. */
 const QUALIFIER_PATTERN = /^[A-Z]?[a-z ]{4,}$|^\d+ ?[-–] ?\d+$/;
 
-/** Turns "body_weight" into "Body weight", within the length limit of a name. */
+/** Turns "body_weight" into "Body weight", without the words beyond the length limit of a name. */
 export function formatName(text: string): string {
 	const name = text.replace(/[_\s]+/g, ' ').trim();
 	const isLowercase = name === name.toLowerCase();
 	const capitalizedName = isLowercase ? name.charAt(0).toUpperCase() + name.slice(1) : name;
-	return capitalizedName.slice(0, MAX_NAME_LENGTH).trim();
+	if (capitalizedName.length <= MAX_NAME_LENGTH) return capitalizedName;
+	const spaceIndex = capitalizedName.lastIndexOf(' ', MAX_NAME_LENGTH);
+	return capitalizedName.slice(0, spaceIndex > 0 ? spaceIndex : MAX_NAME_LENGTH);
 }
 
 function normalizeUnit(text: string, locale: string): string {

@@ -1,12 +1,15 @@
-import { greatest } from 'd3-array';
+import { greatest, pairs } from 'd3-array';
 
 import { isFullDate, probeDateTime } from '@/domain/import/cells/parse-date-time';
 import { parseTimeCell } from '@/domain/import/cells/parse-time';
 import { isDateHeader, isTimeHeader } from '@/domain/import/header';
 import { type Cell, getSamples, isMajority, type Sheet } from '@/domain/import/sheet';
-import { HOUR_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 const UNIX_TIME_PATTERN = /^1\d{9}(?:\d{3})?(?:\.\d+)?$/;
+/** "7:40", "7h40", "7 pm" or "0740", but no plain number. */
+const CLOCK_TEXT_PATTERN = /\d[:h]\d|[ap]\.?m|^0\d\.?\d\d$/i;
+const OVER_24_HOURS_PATTERN = /^(?:2[5-9]|[3-9]\d):[0-5]\d/;
 
 function hasTimes(samples: readonly Cell[]): boolean {
 	return samples.some((cell) => Boolean(probeDateTime(cell)?.time?.clockMs));
@@ -31,15 +34,24 @@ function scoreDateColumn(sheet: Sheet, columnIndex: number): number {
 	return isTimeHeader(header) ? 3 : 1;
 }
 
-/** A column named "Time" holds durations if it stays below one hour or passes 24:00. */
+/** A data logger's times are evenly spaced, and can start at midnight. */
+function isEvenlySpaced(values: readonly number[]): boolean {
+	const intervals = pairs(values, (previous, next) => next - previous);
+	return (
+		intervals.length > 2 &&
+		isMajority(intervals, (interval) => interval >= MINUTE_MS && interval === intervals[0])
+	);
+}
+
+/** A column named "Time" holds durations if it mostly stays below one hour, or passes 24:00. */
 function isTimeColumn(sheet: Sheet, columnIndex: number): boolean {
 	if (!isTimeHeader(sheet.headers[columnIndex] ?? '')) return false;
-	const samples = getSamples(sheet, columnIndex).map(String);
-	const clockTexts = samples.filter((text) => /\d[:h]\d|[ap]\.?m|^0\d\.?\d\d$/i.test(text));
-	return (
-		isMajority(clockTexts, (cell) => (parseTimeCell(cell)?.clockMs ?? 0) >= HOUR_MS) &&
-		!clockTexts.some((text) => /^(?:2[5-9]|[3-9]\d):[0-5]\d/.test(text))
-	);
+	const texts = getSamples(sheet, columnIndex)
+		.map(String)
+		.filter((text) => CLOCK_TEXT_PATTERN.test(text));
+	if (texts.some((text) => OVER_24_HOURS_PATTERN.test(text))) return false;
+	const clockValues = texts.map((text) => parseTimeCell(text)?.clockMs ?? 0);
+	return isMajority(clockValues, (clockMs) => clockMs >= HOUR_MS) || isEvenlySpaced(clockValues);
 }
 
 export function suggestDateColumn(

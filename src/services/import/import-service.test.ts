@@ -1,0 +1,178 @@
+import { zipSync } from 'fflate';
+
+import { MAX_FILE_BYTE_LENGTH, MAX_UNZIPPED_BYTE_LENGTH } from '@/domain/import/limits';
+import { buildTopic, buildValues, getFieldId } from '@test/support/builders';
+import { buildWorkbook } from '@test/support/spreadsheets';
+import { createTestDevice } from '@test/support/test-device';
+
+import { importRows, undoImport } from './import-service';
+import { openSpreadsheet } from './open-spreadsheet';
+
+const MEASURED_AT = Date.parse('2025-01-31T12:00');
+
+function buildRows(topic, doses, overrides = {}) {
+	return doses.map((dose, index) => ({
+		rowNumber: index + 2,
+		measuredAt: MEASURED_AT,
+		values: buildValues(topic, { Dose: dose }),
+		...overrides,
+	}));
+}
+
+function buildNewTopic() {
+	const topic = buildTopic();
+	delete topic.id;
+	return topic;
+}
+
+function listDosesOldestFirst(device, topic) {
+	const fieldId = getFieldId(topic, 'Dose');
+	return device.state.entryList
+		.getAll()
+		.map(({ values }) => values[fieldId])
+		.reverse();
+}
+
+describe('importRows', () => {
+	test('stores rows with equal timestamps in file order', async () => {
+		const device = await createTestDevice();
+		const topic = await device.addTopic();
+		const doses = [18, 20, 17, 19, 16, 21, 15];
+
+		await importRows(device.services, topic, buildRows(topic, doses));
+		await device.restartApp();
+
+		expect(listDosesOldestFirst(device, topic)).toEqual(doses);
+	});
+
+	test('makes entries private in a topic that defaults to public', async () => {
+		const device = await createTestDevice();
+		const topic = await device.addTopic({ defaultVisibility: 'public' });
+
+		await importRows(device.services, topic, buildRows(topic, [18]));
+
+		expect(device.state.entryList.getAll()).toMatchObject([
+			{ visibility: 'private', grants: [] },
+		]);
+	});
+
+	test('adds only the rows that exceed the equal entries in the topic', async () => {
+		const device = await createTestDevice();
+		const topic = await device.addTopic();
+		await importRows(device.services, topic, buildRows(topic, [18, 18]));
+
+		const result = await importRows(device.services, topic, buildRows(topic, [18, 18, 18, 19]));
+
+		expect(result.duplicateCount).toBe(2);
+		expect(listDosesOldestFirst(device, topic).sort()).toEqual([18, 18, 18, 19]);
+	});
+
+	test.each([{ note: 'sweet' }, { measuredAt: MEASURED_AT + 1 }])(
+		'adds a row that differs by %j',
+		async (difference) => {
+			const device = await createTestDevice();
+			const topic = await device.addTopic();
+			await importRows(device.services, topic, buildRows(topic, [18]));
+
+			const result = await importRows(
+				device.services,
+				topic,
+				buildRows(topic, [18], difference),
+			);
+
+			expect(result.entryIds).toHaveLength(1);
+		},
+	);
+
+	test('stores neither the new topic nor an entry if the write fails', async () => {
+		const device = await createTestDevice();
+		const topic = buildNewTopic();
+		device.adapters.keyValueStorage.shouldFailWrite = () => true;
+
+		await expect(importRows(device.services, topic, buildRows(topic, [18]))).rejects.toThrow();
+		device.adapters.keyValueStorage.shouldFailWrite = () => false;
+		await device.restartApp();
+
+		expect([device.state.topics.size, device.state.entries.size]).toEqual([0, 0]);
+	});
+
+	test('adds no row if one is invalid for the stored topic', async () => {
+		const device = await createTestDevice();
+		const topic = await device.addTopic();
+
+		await expect(
+			importRows(device.services, topic, buildRows(topic, [18, 'lots'])),
+		).rejects.toThrow('row 3');
+
+		expect(device.state.entries.size).toBe(0);
+	});
+});
+
+describe('undoImport', () => {
+	test('removes only the imported entries', async () => {
+		const device = await createTestDevice();
+		const topic = await device.addTopic();
+		await device.addEntry(topic, { Dose: 18 }, { measuredAt: MEASURED_AT });
+		const result = await importRows(device.services, topic, buildRows(topic, [18, 19]));
+
+		await undoImport(device.services, result);
+
+		expect(listDosesOldestFirst(device, topic)).toEqual([18]);
+	});
+
+	test('removes the topic that the import created', async () => {
+		const device = await createTestDevice();
+		const topic = buildNewTopic();
+		const result = await importRows(device.services, topic, buildRows(topic, [18]));
+
+		await undoImport(device.services, result);
+
+		expect([device.state.topics.size, device.state.entries.size]).toEqual([0, 0]);
+	});
+
+	test('keeps an entry that was logged later in the new topic', async () => {
+		const device = await createTestDevice();
+		const topic = buildNewTopic();
+		const result = await importRows(device.services, topic, buildRows(topic, [18]));
+		await device.addEntry(result.topic, { Dose: 20 });
+
+		await undoImport(device.services, result);
+
+		expect(listDosesOldestFirst(device, topic)).toEqual([20]);
+	});
+});
+
+describe('openSpreadsheet', () => {
+	function openContent({ adapters }, content) {
+		return openSpreadsheet(adapters, {
+			name: 'log',
+			uri: adapters.fileSystem.addCachedFile(content),
+		});
+	}
+
+	test.each(['Dose\n18', ''])(
+		'deletes the copy of a file with the content %p',
+		async (content) => {
+			const device = await createTestDevice();
+
+			await Promise.allSettled([openContent(device, content)]);
+
+			expect(device.adapters.fileSystem.files.size).toBe(0);
+		},
+	);
+
+	test.each([
+		['file-too-large', () => new Uint8Array(MAX_FILE_BYTE_LENGTH + 1)],
+		[
+			'unzipped-too-large',
+			() => zipSync({ sheet: new Uint8Array(MAX_UNZIPPED_BYTE_LENGTH + 1) }, { level: 1 }),
+		],
+		['damaged', () => buildWorkbook({ Log: [['Dose'], [18]] }).slice(0, 2000)],
+	])('rejects a file as %s before parsing it', async (expectedCode, createContent) => {
+		const device = await createTestDevice();
+
+		await expect(openContent(device, createContent())).rejects.toMatchObject({
+			code: expectedCode,
+		});
+	});
+});
