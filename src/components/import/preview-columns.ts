@@ -26,7 +26,8 @@ export interface PreviewColumn {
 }
 
 const CHARACTER_WIDTH = 8;
-const CELL_PADDING = 14;
+/** Includes a margin for wide letters, as in "ppm". */
+const CELL_PADDING = 20;
 const MAX_TITLE_LENGTH = 14;
 const MAX_CELL_LENGTH = 24;
 

@@ -68,7 +68,7 @@ function TableRow({ row, rowIndex, columns, viewportWidth }: TableRowProps): Rea
 							<Text
 								variant={isInvalid ? 'smallLabel' : 'small'}
 								tone={isInvalid ? 'danger' : validTone}
-								numberOfLines={1}
+								numberOfLines={2}
 								className="tabular-nums"
 							>
 								{text}

@@ -53,7 +53,7 @@ function describeRowError(formatter: Formatter, error: RowError): string {
 		case 'no-values':
 			return 'This row has no values in the matched columns.';
 		case 'summary-row':
-			return 'This row sums up the others.';
+			return 'This row is a total or an average.';
 		case 'second-table':
 			return 'This row belongs to another table below the first.';
 		case 'extra-cells':

@@ -16,8 +16,18 @@ import type { Topic } from '@/domain/topic';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTopics } from '@/hooks/use-topics';
 
-import { formatExcerpt } from './cell-excerpts';
 import { StepScreen } from './step-screen';
+
+const LISTED_FIELD_COUNT = 3;
+
+/** Returns, for example, "Dose, Yield, Time +4". */
+function describeFields(topic: Topic): string {
+	const names = getVisibleFields(topic).map(({ name }) => name);
+	const otherCount = names.length - LISTED_FIELD_COUNT;
+	return (
+		names.slice(0, LISTED_FIELD_COUNT).join(', ') + (otherCount > 0 ? ` +${otherCount}` : '')
+	);
+}
 
 interface SourceStepProps {
 	readonly spreadsheet: Spreadsheet;
@@ -94,11 +104,7 @@ export function SourceStep({
 							role="radio"
 							leading={<TopicIcon topic={topic} />}
 							title={topic.name}
-							description={formatExcerpt(
-								getVisibleFields(topic)
-									.map(({ name }) => name)
-									.join(', '),
-							)}
+							description={describeFields(topic)}
 							isSelected={topic.id === selectedTopic?.id}
 							onPress={() => handleSelect(plan.sheet, topic)}
 						/>

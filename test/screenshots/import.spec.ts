@@ -1,0 +1,114 @@
+import { captureScreen } from '@test/browser/capture-screen';
+import { expect, getSampleId, test } from '@test/browser/fixtures';
+import {
+	buildCsvFile,
+	chooseFile,
+	clickButton,
+	getImportFixturePath,
+} from '@test/browser/import-actions';
+
+function buildShotsFile(rowCount: number) {
+	const rows = Array.from({ length: rowCount }, (_, index) => {
+		const date =
+			index === 29
+				? 'last week'
+				: `0${(index % 9) + 1}/03/${2025 - (index % 20)} 07:${10 + (index % 50)}`;
+		return `${date},${index % 50 === 2 ? 'lots' : 18},${36 + (index % 5)},0:${25 + (index % 7)}`;
+	});
+	return buildCsvFile('shots-2025.csv', ['Date,Dose (g),Yield (g),Time', ...rows]);
+}
+
+test('importing into a topic', async ({ openPhone }) => {
+	const phone = await openPhone({
+		sampleData: 'year',
+		path: `/import?topicId=${getSampleId('Espresso')}`,
+	});
+	const { page } = phone;
+	await captureScreen(page, 'import-start');
+	await chooseFile(phone, buildShotsFile(128));
+	await captureScreen(page, 'import-topic');
+	await clickButton(page, 'Continue');
+	await captureScreen(page, 'import-mapping');
+	await clickButton(page, /^Dose/);
+	await captureScreen(page, 'import-column-sheet');
+	await page.getByRole('radio', { name: /^Dose/ }).click();
+	await clickButton(page, 'Preview rows');
+	await expect(page.getByText('Check your rows')).toBeVisible();
+	await captureScreen(page, 'import-preview');
+	await clickButton(page, /^Import/);
+	await expect(page.getByText('Import finished')).toBeVisible();
+	await captureScreen(page, 'import-report');
+	await clickButton(page, 'Undo import');
+	await captureScreen(page, 'import-undo');
+});
+
+test('creating a topic from a workbook', async ({ openPhone }) => {
+	const phone = await openPhone({ path: '/import' });
+	const { page } = phone;
+	const workbookPath = getImportFixturePath('xlsx-title-rows-multiple-sheets.xlsx');
+	await chooseFile(phone, workbookPath);
+	await clickButton(page, /^Sheet/);
+	await captureScreen(page, 'import-sheets');
+	await page.getByRole('radio', { name: /Tests 2025/ }).click();
+	await clickButton(page, 'Continue');
+	await captureScreen(page, 'import-new-topic');
+	await clickButton(page, /^Alk/);
+	await captureScreen(page, 'import-new-field');
+	await clickButton(page, 'Done');
+	await clickButton(page, 'Preview rows');
+	await clickButton(page, 'Import 5 rows');
+	await expect(page.getByText('Import finished')).toBeVisible();
+
+	await phone.restartApp('/import');
+	await chooseFile(phone, workbookPath);
+	await clickButton(page, 'Continue');
+	await clickButton(page, 'Preview rows');
+	await captureScreen(page, 'import-preview-duplicates');
+	await clickButton(page, 'Finish');
+	await captureScreen(page, 'import-report-nothing-new');
+});
+
+test('long content and progress', async ({ openPhone }) => {
+	const phone = await openPhone({
+		sampleData: 'long-content',
+		path: `/import?topicId=${getSampleId('Long')}`,
+	});
+	const { page } = phone;
+	await chooseFile(
+		phone,
+		buildCsvFile('greenhouse-sensor-export-north-bench-2025.csv', [
+			'Date,Photosynthetic light at the bench surface,Fertiliser supplier and product,Note',
+			`2025-01-31,"1,320",${'Slow-release granules '.repeat(4)},${'Long note. '.repeat(200)}`,
+			'2025-02-01,980,Liquid feed,',
+		]),
+	);
+	await captureScreen(page, 'import-topic-long');
+	await clickButton(page, 'Continue');
+	await clickButton(page, /^Note/);
+	await page.getByRole('radio', { name: 'No column' }).click();
+	await captureScreen(page, 'import-mapping-error');
+	await clickButton(page, 'Back');
+	await page.getByRole('radio', { name: /New topic/ }).click();
+	await clickButton(page, 'Continue');
+	await captureScreen(page, 'import-new-topic-long');
+	await clickButton(page, 'Preview rows');
+	await captureScreen(page, 'import-preview-long');
+	await phone.evaluateInApp(({ adapters }) => {
+		adapters.keyValueStorage.setMany = () => new Promise(() => undefined);
+	});
+	await clickButton(page, 'Import 1 row');
+	await captureScreen(page, 'import-progress');
+});
+
+test('file errors and reading', async ({ openPhone }) => {
+	const phone = await openPhone({ path: '/import' });
+	const { page } = phone;
+	await phone.pickFile(buildShotsFile(10_001), () => clickButton(page, 'Choose a file'));
+	await expect(page.getByText('This file has too many rows')).toBeVisible();
+	await captureScreen(page, 'import-file-error');
+	await phone.evaluateInApp(({ adapters }) => {
+		adapters.fileSystem.readBytes = () => new Promise(() => undefined);
+	});
+	await phone.pickFile(buildShotsFile(1), () => clickButton(page, 'Choose another file'));
+	await captureScreen(page, 'import-reading');
+});
