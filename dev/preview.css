@@ -68,3 +68,9 @@ body > div[style*='safe-area-inset-top'] {
 [style*='REA-ENTERING']:has(.toast__root) {
 	width: auto !important;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, its list would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+	display: flex !important;
+	visibility: hidden;
+}

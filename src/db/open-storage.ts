@@ -9,7 +9,7 @@ import { EMPTY_MANIFEST } from './manifest';
 import { FORMAT_VERSION } from './schema';
 import { findFormatVersion, MANIFEST_KEY } from './storage-keys';
 
-const DATABASE_KEY_BYTE_LENGTH = 32;
+export const DATABASE_KEY_BYTE_LENGTH = 32;
 
 type StorageAdapters = Pick<Adapters, 'keyValueStorage' | 'secureStorage' | 'cryptography'>;
 

@@ -1,3 +1,4 @@
+import { startAlertClockCorrection } from '@/services/alert/clock-correction';
 import {
 	type CommunityConnections,
 	startCommunityConnections,
@@ -28,6 +29,7 @@ export function startServices(context: ServiceContext): Services {
 		nearby: startNearbyService(context),
 		communities: startCommunityConnections(context),
 		reminders: startReminderScheduler(context),
+		alertClockCorrection: startAlertClockCorrection(context),
 		outboxExpiry: startOutboxExpiry(context),
 	};
 
