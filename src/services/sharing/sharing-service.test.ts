@@ -1,8 +1,8 @@
 import { getItemState } from '@/domain/sharing/outbox-item';
-import { expireItems } from '@/services/outbox/outbox-expiry';
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
 import { storePhotoBytes } from '@/services/entry/photo-service';
 import { cancelMessage } from '@/services/message/message-service';
+import { expireItems } from '@/services/outbox/outbox-expiry';
 import { completeItem } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import { decodeDirectPayload, encodeDirectPayload } from '@tare/protocol/direct-payload';

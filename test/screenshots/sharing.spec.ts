@@ -1,0 +1,68 @@
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { captureScreen } from '@test/browser/capture-screen';
+import { getSampleId, test } from '@test/browser/fixtures';
+import { seedConversation } from '@test/browser/seed-conversation';
+
+const entryId = getSampleId('Espresso', 0);
+
+test('share sheet', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year', path: `/entry/${entryId}` });
+	const { page } = phone;
+	await page.getByText('Make it Public to share it').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'share-private');
+
+	await page.getByRole('radio', { name: 'Public' }).click();
+	await page.getByRole('button', { name: 'Share', exact: true }).click();
+	await captureScreen(page, 'share-nobody');
+
+	await seedConversation(phone, { name: 'Coach' });
+	await seedConversation(phone, { name: 'Kitchen phone' });
+	await page.getByRole('checkbox', { name: /Coach/ }).click();
+	await captureScreen(page, 'share-recipients');
+
+	await page.getByRole('button', { name: 'Preview' }).click();
+	await captureScreen(page, 'share-preview');
+});
+
+test('share sheet with long content', async ({ openPhone }) => {
+	const phone = await openPhone({
+		sampleData: 'long-content',
+		path: `/entry/${getSampleId('Long', 1)}`,
+	});
+	const { page } = phone;
+	await seedConversation(phone, { name: 'The phone on the roastery’s back counter' });
+	await page.getByRole('radio', { name: 'Public' }).click();
+	await page.getByRole('button', { name: 'Share', exact: true }).click();
+	await page.getByRole('checkbox').click();
+	await page.getByRole('button', { name: 'Preview' }).click();
+	await captureScreen(page, 'share-preview-long');
+});
+
+test('audience of a shared entry', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year', path: `/entry/${entryId}` });
+	const { page } = phone;
+	await seedConversation(phone, {
+		name: 'Coach',
+		messages: [{ entryId, ageMs: 40 * MINUTE_MS }],
+	});
+	await seedConversation(phone, {
+		name: 'Kitchen phone',
+		messages: [{ entryId, ageMs: MINUTE_MS, state: 'queued' }],
+	});
+	await seedConversation(phone, {
+		name: 'Bar counter',
+		messages: [{ entryId, ageMs: 8 * DAY_MS, state: 'failed', failure: { code: 'expired' } }],
+	});
+	await page.getByRole('button', { name: /Send again/ }).scrollIntoViewIfNeeded();
+	await captureScreen(page, 'share-audience');
+
+	await page.getByRole('radio', { name: 'Only me' }).click();
+	await captureScreen(page, 'share-only-me');
+
+	await page.getByRole('button', { name: 'Cancel', exact: true }).click();
+	await page.getByRole('button', { name: 'Edit', exact: true }).click();
+	await page.getByRole('textbox', { name: /Dose/ }).fill('19');
+	await page.getByRole('button', { name: 'Remove Bar counter' }).click();
+	await page.getByText('Saving stops sharing').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'share-editor');
+});
