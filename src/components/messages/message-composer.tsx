@@ -3,6 +3,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { NearbyOffNotice } from '@/components/sharing/nearby-off-notice';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
@@ -37,6 +38,11 @@ export function MessageComposer({ contact }: MessageComposerProps): ReactNode {
 
 	return (
 		<View className="gap-1 py-2 pr-4 pl-1">
+			{contact.person.kind === 'peer' && (
+				<View className="pl-2.5">
+					<NearbyOffNotice />
+				</View>
+			)}
 			{isTooLong && (
 				<Text role="alert" variant="caption" tone="danger" className="pl-16">
 					{`Use ${formatter.formatNumber(MAX_TEXT_LENGTH)} characters or fewer.`}

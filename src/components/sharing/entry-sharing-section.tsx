@@ -12,6 +12,7 @@ import { setEntryVisibility } from '@/services/sharing/sharing-service';
 import type { DialogRequest } from '@/stores/dialog-store';
 
 import { GrantRow } from './grant-row';
+import { NearbyOffNotice } from './nearby-off-notice';
 import { SENT_COPIES_NOTICE } from './sharing-text';
 import { VisibilityControl } from './visibility-control';
 
@@ -38,6 +39,9 @@ export function EntrySharingSection({ entry }: EntrySharingSectionProps): ReactN
 	const services = useServices();
 	const showDialog = useDialog();
 	const hasGrants = entry.grants.length > 0;
+	const isAwaitingPeer = entry.grants.some(
+		({ destination, sentAt }) => destination.kind === 'peer' && sentAt === undefined,
+	);
 	const visibilityAction = useAsyncAction(async (visibility: Visibility) => {
 		if (visibility === 'private' && hasGrants && !(await showDialog(MAKE_PRIVATE_DIALOG)))
 			return;
@@ -59,6 +63,7 @@ export function EntrySharingSection({ entry }: EntrySharingSectionProps): ReactN
 					))}
 				</ListGroup>
 			)}
+			{isAwaitingPeer && <NearbyOffNotice />}
 		</Section>
 	);
 }

@@ -1,12 +1,11 @@
 import type { Destination } from '@/domain/sharing/destination';
-import { useJournal } from '@/hooks/use-journal';
-import { getSettings } from '@/stores/selectors';
+import { useNearby } from '@/hooks/nearby/use-nearby';
 
-/** Says what a send to a peer is waiting for. Returns undefined for other destinations. */
+/** Says what a send to a peer is waiting for, while Nearby is on. Otherwise returns undefined. */
 export function useQueuedText(destination: Destination): string | undefined {
-	const isNearbyEnabled = useJournal((state) => getSettings(state).isNearbyEnabled);
-	if (destination.kind !== 'peer') return undefined;
-	return isNearbyEnabled
-		? 'Sends when you’re on the same Wi-Fi'
-		: 'Waiting for you to turn on Nearby';
+	return useNearby(({ status, presentPeerKeys }) => {
+		if (destination.kind !== 'peer') return undefined;
+		if (presentPeerKeys.has(destination.publicKey)) return 'Sending…';
+		return status === 'off' ? undefined : 'Sends when you’re on the same Wi-Fi';
+	});
 }
