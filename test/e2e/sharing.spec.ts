@@ -43,7 +43,7 @@ test('counts a message as unread until its conversation is opened', async ({ ope
 
 	await page.getByRole('radio', { name: 'Messages' }).click();
 	await expectAccessible(page);
-	await page.getByRole('button', { name: /Home barista, 1 unread.*Same route/ }).click();
+	await page.getByRole('button', { name: /Home barista.*Same route.*1 unread/ }).click();
 	await expectAccessible(page);
 	await page.getByRole('button', { name: 'Back' }).click();
 

@@ -45,11 +45,6 @@ export function ConversationRow({
 
 	return (
 		<Touchable
-			aria-label={
-				unreadCount > 0
-					? `${name}, ${unreadCount} unread, ${timeText}, ${summaryText}`
-					: undefined
-			}
 			onPress={() => openConversation(person)}
 			className="flex-row items-center gap-3 py-3"
 		>
@@ -75,7 +70,11 @@ export function ConversationRow({
 					>
 						{summaryText}
 					</Text>
-					<CountBadge count={unreadCount} />
+					{unreadCount > 0 && (
+						<View role="img" aria-label={`${unreadCount} unread`}>
+							<CountBadge count={unreadCount} />
+						</View>
+					)}
 				</View>
 				{isUnsent(lastMessage) && (
 					<View className="pt-0.5">

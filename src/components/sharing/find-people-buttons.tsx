@@ -11,8 +11,13 @@ interface FindPeopleButtonsProps {
 export function FindPeopleButtons({ onNavigate }: FindPeopleButtonsProps): ReactNode {
 	return (
 		<>
-			<Button label="Pair a phone" onPress={() => onNavigate('/people?section=nearby')} />
 			<Button
+				isCompact
+				label="Pair a phone"
+				onPress={() => onNavigate('/people?section=nearby')}
+			/>
+			<Button
+				isCompact
 				variant="secondary"
 				label="Join a community"
 				onPress={() => onNavigate('/join')}

@@ -32,7 +32,7 @@ export function OutgoingEntryCard({ outgoingEntry }: OutgoingEntryCardProps): Re
 	return (
 		<View className="overflow-hidden rounded-3xl border border-border">
 			{photoFileName !== undefined && (
-				<View className="h-40 bg-default">
+				<View className="h-32 bg-default">
 					<ImageView
 						uri={getPhotoUri(adapters, photoFileName)}
 						contentFit="contain"

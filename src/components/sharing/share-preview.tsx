@@ -1,9 +1,11 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Link from 'lucide-react-native/icons/link';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { SeparatedList } from '@/components/ui/list-group';
 import { SwitchRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -100,13 +102,19 @@ export function SharePreview({
 					This entry is Only me. Once it’s Public, it goes only to the people you pick.
 				</Notice>
 			)}
-			<View className="gap-2">
+			<View className="flex-row items-center gap-2">
+				<IconButton
+					variant="filled"
+					icon={ChevronLeft}
+					accessibilityLabel="Go back"
+					onPress={onBack}
+				/>
 				<Button
 					label={confirmLabel}
 					isPending={isPending}
 					onPress={() => onConfirm(grants)}
+					className="flex-1"
 				/>
-				<Button variant="ghost" label="Go back" onPress={onBack} />
 			</View>
 		</>
 	);

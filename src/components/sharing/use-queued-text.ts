@@ -6,6 +6,6 @@ export function useQueuedText(destination: Destination): string | undefined {
 	return useNearby(({ status, presentPeerKeys }) => {
 		if (destination.kind !== 'peer') return undefined;
 		if (presentPeerKeys.has(destination.publicKey)) return 'Sending…';
-		return status === 'off' ? undefined : 'Sends when you’re on the same Wi-Fi';
+		return status === 'stopped' ? undefined : 'Sends when you’re on the same Wi-Fi';
 	});
 }
