@@ -117,8 +117,9 @@ test('offers pairing in place of the composer for an unpaired person', async () 
 
 	await renderConversation();
 
-	expect(screen.getByRole('button', { name: 'Pair again' })).toBeOnTheScreen();
 	expect(screen.queryByLabelText('Message')).toBeNull();
+	await pressButton('Pair again');
+	expect(screen).toHavePathname('/people');
 });
 
 test('shows no conversation for an unknown key', async () => {

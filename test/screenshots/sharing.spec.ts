@@ -1,6 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { captureScreen } from '@test/browser/capture-screen';
-import { getSampleId, test } from '@test/browser/fixtures';
+import {
+	getVisibleText,
+	joinCommunity,
+	joinTopic,
+	pressControl,
+} from '@test/browser/community-steps';
+import { expect, getSampleId, test } from '@test/browser/fixtures';
 import { seedConversation } from '@test/browser/seed-conversation';
 
 const entryId = getSampleId('Espresso', 0);
@@ -65,4 +71,44 @@ test('audience of a shared entry', async ({ openPhone }) => {
 	await page.getByRole('button', { name: 'Remove Bar counter' }).click();
 	await page.getByText('Saving stops sharing').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'share-editor');
+});
+
+test('sharing through a community', async ({ openPhone, startCommunity, monitor }) => {
+	const community = await startCommunity({ hasSampleMembers: true });
+	monitor.allowOrigin(community.url);
+	monitor.allowConsoleError(/Failed to load resource/);
+	const phone = await openPhone({ sampleData: 'year' });
+	const { page } = phone;
+	await joinCommunity(phone, community.invitationLink);
+	await joinTopic(phone, 'Espresso');
+	for (const name of ['Members', /^Roaster/, 'Message']) await pressControl(page, name);
+	await page.getByRole('textbox', { name: 'Message' }).fill('Swap a bag next week?');
+	await pressControl(page, 'Send message');
+	await expect(getVisibleText(page, /^(Sent|Delivered)/)).toBeVisible();
+
+	await phone.navigateTo(`/entry/${entryId}`);
+	await pressControl(page, 'Public', 'radio');
+	await pressControl(page, 'Share');
+	for (const name of [/^Roaster/, /Post in/]) await pressControl(page, name, 'checkbox');
+	await captureScreen(page, 'share-community');
+	await pressControl(page, 'Preview');
+	await page.getByRole('button', { name: 'Send', exact: true }).hover();
+	await captureScreen(page, 'share-community-preview');
+
+	community.setSwitches({ isRefusing: true });
+	await pressControl(page, 'Send');
+	await page
+		.getByRole('button', { name: /Send again/ })
+		.nth(1)
+		.scrollIntoViewIfNeeded();
+	await expect(getVisibleText(page, /^Sharing with/)).toBeHidden();
+	await captureScreen(page, 'share-community-refused');
+
+	await pressControl(page, 'Back');
+	await captureScreen(page, 'conversation-member');
+	for (const name of ['Conversation options', 'Safety number and blocking', /^Block/])
+		await pressControl(page, name);
+	await page.getByRole('dialog').getByRole('button', { name: 'Block', exact: true }).click();
+	await pressControl(page, 'Back');
+	await captureScreen(page, 'conversation-blocked');
 });

@@ -70,7 +70,9 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 	}
 	return (
 		<>
-			<DeliveryStatus state={state} failure={item?.failure} />
+			<View className="max-w-[88%]">
+				<DeliveryStatus state={state} failure={item?.failure} />
+			</View>
 			<View className="max-w-full flex-row flex-wrap justify-end gap-x-2">
 				<Pill label="Remove" onPress={cancelAction.run} />
 				{contact.reachability === 'reachable' && isGranted && (

@@ -2,7 +2,7 @@ import { type Destination, isSameDestination } from '@/domain/sharing/destinatio
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { useJournal } from '@/hooks/use-journal';
 
-/** Returns the oldest unsent attachment, post, update or answer that takes an entry to `destination`. */
+/** Returns the oldest unsent attachment, post, update or answer of an entry for `destination`. */
 export function useUnsentItem(entryId: string, destination: Destination): OutboxItem | undefined {
 	const outbox = useJournal((state) => state.outbox);
 	const messages = useJournal((state) => state.messages);

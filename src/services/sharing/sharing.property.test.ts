@@ -59,7 +59,10 @@ const operationsArbitrary = fc.array(
 	{ maxLength: 60, size: 'max' },
 );
 
-/** A route to one recipient. Each send stops twice: before its payload is built, and before its acknowledgement. */
+/**
+ * A route to one recipient. Each send waits for `advanceSend` twice: before its payload is built,
+ * and before its acknowledgement.
+ */
 async function createLink(device, destination, onPayload) {
 	const recipient = await createTestDevice();
 	let pendingStep;
