@@ -11,7 +11,7 @@ import type { Transaction } from '@/stores/transaction';
 
 export type OutboxRecord = Pick<OutboxItem, 'kind' | 'recordId' | 'destination'>;
 
-export function isItemForRecord(item: OutboxItem, record: OutboxRecord): boolean {
+function isItemForRecord(item: OutboxItem, record: OutboxRecord): boolean {
 	return (
 		item.kind === record.kind &&
 		item.recordId === record.recordId &&
