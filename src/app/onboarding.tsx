@@ -2,6 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { RestoreLink } from '@/components/backup/restore-link';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { BrandBanner } from '@/components/onboarding/brand-banner';
@@ -38,10 +39,13 @@ export default function OnboardingScreen(): ReactNode {
 		<Screen isEdgeToEdge>
 			<ScrollBody
 				banner={
-					<BrandBanner
-						isUnderStatusBar={isFocused}
-						height={Math.max(MIN_BANNER_HEIGHT, windowHeight - FORM_HEIGHT)}
-					/>
+					<View>
+						<BrandBanner
+							isUnderStatusBar={isFocused}
+							height={Math.max(MIN_BANNER_HEIGHT, windowHeight - FORM_HEIGHT)}
+						/>
+						<RestoreLink />
+					</View>
 				}
 				footer={
 					<>

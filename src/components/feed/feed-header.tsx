@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { BackupReminderCard } from '@/components/backup/backup-reminder-card';
 import { PageTitle } from '@/components/layout/page-title';
 import { Pill, PillRow } from '@/components/ui/pill';
 import { useTopics } from '@/hooks/use-topics';
@@ -23,6 +24,7 @@ export function FeedHeader(): ReactNode {
 					/>
 				))}
 			</PillRow>
+			<BackupReminderCard />
 		</View>
 	);
 }

@@ -1,3 +1,4 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -13,12 +14,14 @@ import { keepReadableData } from '@/services/app/keep-readable-data';
 interface RecoveryOptionsProps {
 	readonly isPartlyReadable: boolean;
 	readonly onRunOption: (runOption: () => Promise<void>) => void;
+	readonly onOpenRestore: () => void;
 }
 
 /** The ways to continue that overwrite stored data, each after the owner's confirmation. */
 export function RecoveryOptions({
 	isPartlyReadable,
 	onRunOption,
+	onOpenRestore,
 }: RecoveryOptionsProps): ReactNode {
 	const app = useApp();
 	const confirmOwner = useConfirmOwner();
@@ -58,6 +61,12 @@ export function RecoveryOptions({
 						onPress={() => onRunOption(confirmKeepingReadableData)}
 					/>
 				)}
+				<ListRow
+					icon={ArchiveRestore}
+					title="Restore a backup"
+					description="Replace this journal with one you exported"
+					onPress={onOpenRestore}
+				/>
 				<ListRow
 					icon={Trash}
 					isDestructive

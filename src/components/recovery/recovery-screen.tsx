@@ -1,5 +1,5 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
@@ -11,6 +11,7 @@ import { useBanner } from '@/hooks/use-banner';
 import { type RecoveryReason, startApp } from '@/services/app/app';
 
 import { RecoveryOptions } from './recovery-options';
+import { RecoveryRestoreScreen } from './recovery-restore-screen';
 
 const MESSAGES: Record<RecoveryReason, { readonly title: string; readonly description: string }> = {
 	unavailable: {
@@ -43,6 +44,7 @@ interface RecoveryScreenProps {
 export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 	const app = useApp();
 	const showBanner = useBanner();
+	const [isRestoreOpen, setIsRestoreOpen] = useState(false);
 	// One action for every option, so that two of them never run at once.
 	const recoveryAction = useAsyncAction(
 		(runOption: () => Promise<void>) => runOption(),
@@ -55,6 +57,7 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 			showBanner({ title: 'Your journal still doesn’t open' });
 	}
 
+	if (isRestoreOpen) return <RecoveryRestoreScreen onClose={() => setIsRestoreOpen(false)} />;
 	return (
 		<Screen>
 			<ScrollBody
@@ -71,6 +74,7 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 					<RecoveryOptions
 						isPartlyReadable={reason === 'damaged'}
 						onRunOption={recoveryAction.run}
+						onOpenRestore={() => setIsRestoreOpen(!recoveryAction.isPending)}
 					/>
 				)}
 			</ScrollBody>

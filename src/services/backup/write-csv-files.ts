@@ -1,7 +1,8 @@
 import type { Adapters } from '@/adapters/adapters';
 import { formatCsvHeader, formatCsvRows } from '@/domain/backup/csv';
 import type { CsvTable } from '@/domain/backup/csv-tables';
-import { createUniqueName, sanitizeFileStem } from '@/domain/backup/unique-names';
+import { sanitizeFileStem } from '@/domain/backup/file-stem';
+import { createUniqueName } from '@/domain/unique-name';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
 const BATCH_ROW_COUNT = 250;

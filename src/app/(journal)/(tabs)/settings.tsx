@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { BackupSection } from '@/components/backup/backup-section';
 import { NewEntryButton } from '@/components/entry/new-entry-button';
 import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';
@@ -43,6 +44,7 @@ export default function SettingsScreen(): ReactNode {
 							<AppLockRow />
 						</ListGroup>
 					</Section>
+					<BackupSection />
 					<Section title="Tare">
 						<ListGroup>
 							<ListRow

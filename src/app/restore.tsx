@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+
+import { RestoreChoices } from '@/components/backup/restore-choices';
+import { RestoreFlow } from '@/components/backup/restore-flow';
+import { navigateBack } from '@/components/layout/navigate-back';
+import { Screen } from '@/components/layout/screen';
+import { Button } from '@/components/ui/button';
+import { LoadingMessage } from '@/components/ui/state-message';
+import { useRestoreAction } from '@/hooks/backup/use-restore-action';
+import { useJournal } from '@/hooks/use-journal';
+
+export default function RestoreScreen(): ReactNode {
+	const loadedState = useJournal((state) => (state.isFullyLoaded ? state : undefined));
+	const restoreAction = useRestoreAction();
+	// Leaving would delete the extracted photos that the restore is still copying.
+	usePreventRemove(restoreAction.fraction !== undefined, () => undefined);
+
+	return (
+		<Screen>
+			<RestoreFlow
+				restoreAction={restoreAction}
+				onBack={navigateBack}
+				renderSummary={(backup) =>
+					loadedState ? (
+						<RestoreChoices
+							backup={backup}
+							state={loadedState}
+							onRestore={restoreAction.startRestore}
+						/>
+					) : (
+						<LoadingMessage label="Opening your journal…" />
+					)
+				}
+				resultFooter={
+					<Button label="Open my journal" onPress={() => router.dismissTo('/')} />
+				}
+			/>
+		</Screen>
+	);
+}

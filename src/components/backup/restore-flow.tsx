@@ -1,0 +1,72 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { TopBar } from '@/components/layout/top-bar';
+import { Button } from '@/components/ui/button';
+import { ProgressMessage } from '@/components/ui/progress-message';
+import { StateMessage } from '@/components/ui/state-message';
+import { useBackupPicker } from '@/hooks/backup/use-backup-picker';
+import type { RestoreAction } from '@/hooks/backup/use-restore-action';
+import type { OpenedBackup } from '@/services/backup/open-backup';
+
+import { describeBackupError } from './backup-error-message';
+import { RestoreIntroduction } from './restore-introduction';
+import { RestoreResult } from './restore-result';
+
+interface RestoreFlowProps {
+	readonly restoreAction: RestoreAction;
+	readonly renderSummary: (backup: OpenedBackup) => ReactNode;
+	readonly resultFooter: ReactNode;
+	readonly onBack: () => void;
+}
+
+/** The steps of a restore. It needs neither a route nor an open journal, so recovery can show it. */
+export function RestoreFlow({
+	restoreAction,
+	renderSummary,
+	resultFooter,
+	onBack,
+}: RestoreFlowProps): ReactNode {
+	const { fileState, pickFile } = useBackupPicker();
+	const { fraction, report } = restoreAction;
+
+	if (report) return <RestoreResult report={report} footer={resultFooter} />;
+	if (fraction !== undefined) {
+		return (
+			<ProgressMessage
+				title="Restoring…"
+				label="Keep Tare open until this finishes."
+				fraction={fraction}
+			/>
+		);
+	}
+	return (
+		<>
+			<TopBar
+				onBack={onBack}
+				trailing={
+					fileState.status === 'opened' && (
+						<Button isCompact variant="ghost" label="Change file" onPress={pickFile} />
+					)
+				}
+			/>
+			{fileState.status === 'idle' && <RestoreIntroduction onPickFile={pickFile} />}
+			{fileState.status === 'reading' && (
+				<ProgressMessage
+					title="Checking…"
+					label={fileState.fileName}
+					fraction={fileState.fraction}
+				/>
+			)}
+			{fileState.status === 'failed' && (
+				<ScrollBody>
+					<StateMessage icon={FileX} {...describeBackupError(fileState.error)}>
+						<Button label="Choose a backup" onPress={pickFile} />
+					</StateMessage>
+				</ScrollBody>
+			)}
+			{fileState.status === 'opened' && renderSummary(fileState.backup)}
+		</>
+	);
+}

@@ -1,0 +1,40 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { StateMessage } from '@/components/ui/state-message';
+import type { RestoreReport } from '@/services/backup/put-backup';
+
+import { CountGrid } from './count-grid';
+
+interface RestoreResultProps {
+	readonly report: RestoreReport;
+	readonly footer: ReactNode;
+}
+
+export function RestoreResult({ report, footer }: RestoreResultProps): ReactNode {
+	const { entryCount, photoCount, messageCount } = report;
+	const hasRecords = entryCount + messageCount > 0;
+	return (
+		<ScrollBody footer={footer}>
+			<StateMessage
+				icon={Check}
+				title="Backup restored"
+				description={
+					hasRecords
+						? 'Your journal is ready. Nothing was sent to anyone.'
+						: 'There were no entries or messages to add.'
+				}
+			/>
+			{hasRecords && (
+				<CountGrid
+					countByLabel={{
+						Entries: entryCount,
+						Photos: photoCount,
+						Messages: messageCount,
+					}}
+				/>
+			)}
+		</ScrollBody>
+	);
+}

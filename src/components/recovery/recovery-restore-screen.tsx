@@ -1,0 +1,84 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { BackupSummary } from '@/components/backup/backup-summary';
+import { RestoreFlow } from '@/components/backup/restore-flow';
+import { Screen } from '@/components/layout/screen';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useRestoreAction } from '@/hooks/backup/use-restore-action';
+import { useApp } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { startApp } from '@/services/app/app';
+import type { OpenedBackup } from '@/services/backup/open-backup';
+import { recoverFromBackup } from '@/services/backup/restore-backup';
+import type { DialogRequest } from '@/stores/dialog-store';
+
+const CONFIRMATION: DialogRequest = {
+	title: 'Replace this journal?',
+	description:
+		'Everything on this phone that isn’t in the backup is erased. This can’t be undone.',
+	confirmLabel: 'Replace',
+	isDestructive: true,
+};
+
+interface RecoveryRestoreScreenProps {
+	readonly onClose: () => void;
+}
+
+/** Replaces a journal that cannot be opened with a backup. */
+export function RecoveryRestoreScreen({ onClose }: RecoveryRestoreScreenProps): ReactNode {
+	const app = useApp();
+	const restoreAction = useRestoreAction();
+	// If the journal still does not open, closing shows the reason.
+	const startAction = useAsyncAction(
+		() => startApp(app).then(onClose),
+		'Couldn’t open your journal',
+	);
+
+	useHardwareBack(() => {
+		if (restoreAction.report) startAction.run();
+		else if (restoreAction.fraction === undefined) onClose();
+	});
+
+	function handleRestore(backup: OpenedBackup): void {
+		restoreAction.startRestore({
+			confirmation: CONFIRMATION,
+			writeBackup: (onProgress) => recoverFromBackup(app.adapters, backup, onProgress),
+		});
+	}
+
+	return (
+		<Screen>
+			<RestoreFlow
+				restoreAction={restoreAction}
+				onBack={onClose}
+				renderSummary={(backup) => (
+					<BackupSummary
+						backup={backup}
+						footer={
+							<Button
+								variant="danger"
+								label="Replace my journal"
+								onPress={() => handleRestore(backup)}
+							/>
+						}
+					>
+						<Notice icon={TriangleAlert}>
+							The backup replaces the journal that won’t open, including what other
+							people sent you.
+						</Notice>
+					</BackupSummary>
+				)}
+				resultFooter={
+					<Button
+						label="Open my journal"
+						isPending={startAction.isPending}
+						onPress={startAction.run}
+					/>
+				}
+			/>
+		</Screen>
+	);
+}

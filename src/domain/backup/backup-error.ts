@@ -1,0 +1,14 @@
+export type BackupErrorCode = 'not-a-backup' | 'newer-version' | 'damaged' | 'insufficient-space';
+
+/** The archive cannot be restored. Nothing has been changed. */
+export class BackupError extends Error {
+	override readonly name = 'BackupError';
+
+	constructor(
+		readonly code: BackupErrorCode,
+		message: string,
+		options?: ErrorOptions,
+	) {
+		super(message, options);
+	}
+}

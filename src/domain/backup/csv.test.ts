@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+
+import { convertSheet } from '@/domain/import/convert-sheet';
+import { suggestMapping } from '@/domain/import/mapping/suggest-mapping';
+import { readSpreadsheet } from '@/domain/import/read-spreadsheet';
+import { buildEntry, buildField, buildTopic } from '@test/support/builders';
+import { topicArbitrary } from '@test/support/journal-arbitraries';
+
+import { formatCsvHeader, formatCsvRows } from './csv';
+import { sanitizeFileStem } from './file-stem';
+
+function formatValueCell(type, value) {
+	const topic = buildTopic({ fields: [buildField({ type })] });
+	return formatCsvRows(topic.fields, [buildEntry(topic, { Value: value })]).split(',')[1];
+}
+
+test('the header has a byte order mark, units, and no formula', () => {
+	const fields = [buildField({ name: 'Dose', unit: 'g' }), buildField({ name: '=Total' })];
+
+	expect(formatCsvHeader(fields)).toBe("\ufeffMeasured at,Dose (g),'=Total,Note\r\n");
+});
+
+test.each([
+	['number', -1234.5, '-1234.5'],
+	['duration', 90_027.125, '25:00:27.125'],
+	['bool', false, 'false'],
+	['text', '=1+1', "'=1+1"],
+	['text', '-5', "'-5"],
+])('writes the %s %p as %s', (type, value, expectedCell) => {
+	expect(formatValueCell(type, value)).toBe(expectedCell);
+});
+
+test.each([
+	['../Blood/pressure', 'Blood pressure'],
+	['体重 📈', '体重'],
+	['...', 'Topic'],
+	['NUL', 'NUL_'],
+])('the topic name %p becomes the file name %p', (name, expectedStem) => {
+	expect(sanitizeFileStem(name)).toBe(expectedStem);
+});
+
+test('the importer reads any topic back unchanged in any locale', async () => {
+	const localeArbitrary = fc.constantFrom('en-US', 'en-GB', 'de-DE', 'fr-FR', 'ja-JP', 'ar-EG');
+
+	await fc.assert(
+		fc.asyncProperty(
+			topicArbitrary,
+			localeArbitrary,
+			async ({ topic: { fields }, entries }, locale) => {
+				// The importer skips a row with neither a value nor a note.
+				const filledEntries = entries.filter(
+					({ values, rawText }) => rawText || Object.keys(values).length > 0,
+				);
+				fc.pre(filledEntries.length > 0);
+				const csv = formatCsvHeader(fields) + formatCsvRows(fields, filledEntries);
+
+				const [sheet] = await readSpreadsheet(new TextEncoder().encode(csv));
+				const { rows } = await convertSheet(sheet, {
+					...suggestMapping(sheet, fields, locale),
+					fields,
+					locale,
+				});
+
+				expect(
+					rows.map(({ measuredAt, values, note }) => [measuredAt, values, note]),
+				).toEqual(
+					filledEntries.map(({ measuredAt, values, rawText }) => [
+						measuredAt,
+						values,
+						rawText,
+					]),
+				);
+			},
+		),
+		{ seed: 5, numRuns: Number(process.env.RUNS ?? 300) },
+	);
+});

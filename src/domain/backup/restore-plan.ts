@@ -1,0 +1,66 @@
+import type { DeletedEntry, Entry } from '@/domain/entry';
+import { SECOND_MS } from '@/domain/time';
+
+import type { BackupEntry } from './backup-format';
+
+export type RestoreOptions =
+	| { readonly mode: 'replace' }
+	| { readonly mode: 'merge'; readonly includesDeletedEntries: boolean };
+
+interface SavedEntries {
+	readonly entries: ReadonlyMap<string, Entry>;
+	readonly deletedEntries: ReadonlyMap<string, DeletedEntry>;
+}
+
+/** How a backup's entry relates to the journal. `current` means that the journal's copy is as new. */
+export type EntryRelation = 'absent' | 'deleted' | 'outdated' | 'current' | 'received';
+
+function getEntryRelation(
+	entry: BackupEntry,
+	{ entries, deletedEntries }: SavedEntries,
+): EntryRelation {
+	const savedEntry = entries.get(entry.id);
+	if (!savedEntry) return deletedEntries.has(entry.id) ? 'deleted' : 'absent';
+	if (savedEntry.origin !== 'own') return 'received';
+	return entry.updatedAt > savedEntry.updatedAt ? 'outdated' : 'current';
+}
+
+export function countEntryRelations(
+	entries: readonly BackupEntry[],
+	savedEntries: SavedEntries,
+): Record<EntryRelation, number> {
+	const counts = { absent: 0, deleted: 0, outdated: 0, current: 0, received: 0 };
+	for (const entry of entries) counts[getEntryRelation(entry, savedEntries)] += 1;
+	return counts;
+}
+
+/** Returns the entries that a restore writes. */
+export function selectRestoredEntries(
+	entries: readonly BackupEntry[],
+	savedEntries: SavedEntries,
+	options: RestoreOptions,
+): BackupEntry[] {
+	const isRestored: Record<EntryRelation, boolean> = {
+		absent: true,
+		outdated: true,
+		deleted: options.mode === 'replace' || options.includesDeletedEntries,
+		current: options.mode === 'replace',
+		received: false,
+	};
+	return entries.filter((entry) => isRestored[getEntryRelation(entry, savedEntries)]);
+}
+
+/**
+ * Returns a revision that no sent copy exceeds, since recipients ignore lower ones. The last revision
+ * of a deleted or lost entry is unknown, but is below its age in seconds.
+ */
+export function getRestoredRevision(
+	entry: BackupEntry,
+	savedEntry: Entry | undefined,
+	currentTime: number,
+): number {
+	const upperBound = savedEntry
+		? savedEntry.revision + 1
+		: Math.ceil((currentTime - entry.createdAt) / SECOND_MS);
+	return Math.max(entry.revision, upperBound);
+}

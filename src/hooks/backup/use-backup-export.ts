@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useBanner } from '@/hooks/use-banner';
+import { useConfirmOwner } from '@/hooks/use-confirm-owner';
+import { exportBackup } from '@/services/backup/export-backup';
+
+interface BackupExport {
+	readonly startExport: () => void;
+	/** From 0 to 1 while an export runs. */
+	readonly fraction: number | undefined;
+}
+
+/** Exports a backup after the owner's confirmation, and reports the result. */
+export function useBackupExport(): BackupExport {
+	const services = useServices();
+	const confirmOwner = useConfirmOwner();
+	const showBanner = useBanner();
+	const [fraction, setFraction] = useState<number>();
+
+	const exportAction = useAsyncAction(async () => {
+		const isConfirmed = await confirmOwner({
+			title: 'Export a backup?',
+			description: 'You choose where it is saved. Anyone who has the file can read it.',
+			confirmLabel: 'Export',
+		});
+		if (!isConfirmed) return;
+
+		setFraction(0);
+		const result = await exportBackup(services, setFraction).finally(() =>
+			setFraction(undefined),
+		);
+		if (result === 'cancelled') return;
+		services.adapters.haptics.playEffect('success');
+		showBanner({
+			title: 'Backup saved',
+			description: 'Keep a copy somewhere other than this phone.',
+		});
+	}, 'Couldn’t export the backup');
+
+	return { startExport: () => exportAction.run(), fraction };
+}

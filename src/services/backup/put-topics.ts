@@ -1,0 +1,95 @@
+import { group } from 'd3-array';
+
+import type { Backup, BackupEntry } from '@/domain/backup/backup-format';
+import { mergeTopics } from '@/domain/backup/merge-topics';
+import { validateHelper } from '@/domain/helpers/validate-helper';
+import { findReminderError } from '@/domain/reminders/validate-reminder';
+import type { Topic } from '@/domain/topic';
+import { createUniqueName } from '@/domain/unique-name';
+import { getTopicEntryList } from '@/stores/selectors';
+import type { Transaction } from '@/stores/transaction';
+import { MAX_NAME_LENGTH } from '@tare/protocol/limits';
+
+/** Maps the id of a backup's topic to the id of the topic that receives its records. */
+export type TopicIdLookup = (backupTopicId: string) => string;
+
+/** Returns the merged topic or, if no valid one exists, the backup's version as a separate topic. */
+function resolveTopic(
+	transaction: Transaction,
+	topic: Topic,
+	restoredEntries: readonly BackupEntry[],
+): Topic {
+	const savedTopic = transaction.findRow('topics', topic.id);
+	if (!savedTopic) return topic;
+
+	const savedEntries = getTopicEntryList(transaction.state, topic.id).getAll();
+	const mergedTopic = mergeTopics(savedTopic, topic, [...savedEntries, ...restoredEntries]);
+	if (mergedTopic) return mergedTopic;
+	if (restoredEntries.length === 0) return savedTopic;
+
+	const usedNames = transaction.getRows('topics').map(({ name }) => name);
+	const name = createUniqueName(topic.name, usedNames, MAX_NAME_LENGTH);
+	return { ...topic, id: transaction.createUuid(), name };
+}
+
+export function putTopics(
+	transaction: Transaction,
+	backup: Backup,
+	restoredEntries: readonly BackupEntry[],
+): TopicIdLookup {
+	const entriesByTopicId = group(restoredEntries, ({ topicId }) => topicId);
+	const targetIdByTopicId = new Map<string, string>();
+	for (const topic of backup.topics) {
+		const entries = entriesByTopicId.get(topic.id) ?? [];
+		// A deleted topic leaves no tombstone of its own, only those of its entries.
+		const staysDeleted =
+			entries.length === 0 &&
+			!transaction.findRow('topics', topic.id) &&
+			backup.entries.some(({ topicId }) => topicId === topic.id);
+		if (staysDeleted) continue;
+
+		const targetTopic = resolveTopic(transaction, topic, entries);
+		transaction.putRow('topics', targetTopic);
+		targetIdByTopicId.set(topic.id, targetTopic.id);
+	}
+	return (topicId) => targetIdByTopicId.get(topicId) ?? topicId;
+}
+
+function isNewer(
+	row: { readonly updatedAt: number },
+	savedRow?: { readonly updatedAt: number },
+): boolean {
+	return !savedRow || row.updatedAt > savedRow.updatedAt;
+}
+
+export function putHelpers(
+	transaction: Transaction,
+	{ helpers }: Backup,
+	getTopicId: TopicIdLookup,
+): void {
+	for (const helper of helpers) {
+		if (!isNewer(helper, transaction.findRow('helpers', helper.id))) continue;
+		transaction.putRow('helpers', { ...helper, topicId: getTopicId(helper.topicId) });
+	}
+	transaction.removeMatchingRows('helpers', (helper) => {
+		const topic = transaction.findRow('topics', helper.topicId);
+		return !topic || validateHelper(helper, topic).length > 0;
+	});
+}
+
+/** A reminder that would duplicate a time or exceed the limit is restored switched off. */
+export function putReminders(
+	transaction: Transaction,
+	backup: Backup,
+	getTopicId: TopicIdLookup,
+): void {
+	const reminders = backup.reminders
+		.filter((reminder) => isNewer(reminder, transaction.findRow('reminders', reminder.id)))
+		.map((reminder) => ({ ...reminder, topicId: getTopicId(reminder.topicId) }))
+		.filter(({ topicId }) => transaction.findRow('topics', topicId));
+	for (const { id } of reminders) transaction.removeRow('reminders', id);
+	for (const reminder of reminders) {
+		const error = findReminderError(reminder, transaction.getRows('reminders'));
+		transaction.putRow('reminders', error ? { ...reminder, enabled: false } : reminder);
+	}
+}
