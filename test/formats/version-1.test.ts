@@ -1,0 +1,32 @@
+import { readFileSync } from 'node:fs';
+
+import { openJournal } from '@/stores/journal';
+import { createFakeAdapters } from '@test/fakes/create-fake-adapters';
+import expectedContent from '@test/fixtures/formats/backup-v1.json';
+import store from '@test/fixtures/formats/store-v1.json';
+import { readJournalContent, restoreArchive } from '@test/support/backup';
+import { createTestDevice } from '@test/support/test-device';
+
+// Opens the journal alone, because the app's services would dial the stored community.
+test.each(Object.keys(store.expectedRows))(
+	'a version 1 store loads its %s',
+	async (collectionName) => {
+		const adapters = createFakeAdapters();
+		await adapters.keyValueStorage.setMany(store.values);
+		await adapters.secureStorage.setSecret('database-key', store.secrets['database-key']);
+
+		const state = await (await openJournal(adapters)).getLoadedState();
+
+		expect(Object.fromEntries(state[collectionName])).toEqual(
+			store.expectedRows[collectionName],
+		);
+	},
+);
+
+test('a version 1 backup restores', async () => {
+	const device = await createTestDevice({ displayName: null });
+
+	await restoreArchive(device, readFileSync('test/fixtures/formats/backup-v1.zip'));
+
+	expect(readJournalContent(device)).toEqual(expectedContent);
+});
