@@ -72,6 +72,6 @@ test('the importer reads any topic back unchanged in any locale', async () => {
 				);
 			},
 		),
-		{ seed: 5, numRuns: Number(process.env.RUNS ?? 300) },
+		{ seed: 5, numRuns: 300 },
 	);
 });

@@ -11,7 +11,7 @@ import {
 	receiveEntry,
 	receiveText,
 } from '@test/support/backup';
-import { buildEntry } from '@test/support/builders';
+import { buildEntry, buildField } from '@test/support/builders';
 import { addAbsentPeer } from '@test/support/sharing';
 import { createTestDevice } from '@test/support/test-device';
 
@@ -67,6 +67,16 @@ describe('a backup', () => {
 		const backup = await openArchive(device, await exportArchive(device));
 
 		expect(backup.entries).toMatchObject([{ hasPhoto: false }]);
+	});
+
+	test('accepts a topic that only the wire schema would reject', async () => {
+		const { fields } = await device.addTopic({
+			fields: [buildField({ unit: '', aliases: [''] })],
+		});
+
+		const backup = await openArchive(device, await exportArchive(device));
+
+		expect(backup.topics[1].fields).toEqual(fields);
 	});
 
 	test('splits many entries over several files', async () => {

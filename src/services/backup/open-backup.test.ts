@@ -11,7 +11,7 @@ let topic;
 let entry;
 let device;
 
-const removeFile = (path) => editArchive(archive, (files) => delete files[path]);
+const removeFile = (path) => editArchive(archive, (files) => Reflect.deleteProperty(files, path));
 const editManifest = (changes) =>
 	editArchiveJson(archive, 'tare-backup.json', (manifest) => Object.assign(manifest, changes));
 const editEntry = (changes) =>
