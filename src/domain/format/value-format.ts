@@ -44,18 +44,19 @@ function formatQuantity(formatter: Formatter, column: Column, value: number): Fo
 	return { text: formatter.formatNumber(value), unit: column.unit };
 }
 
+/** Rounds a mean, a sum or a calculated value of `column` to the digits that screens show. */
+export function roundDerivedValue(column: Column, value: number): number {
+	const isLongDuration = column.type === 'duration' && Math.abs(value) >= 60;
+	return isLongDuration ? Math.round(value) : roundDerivedNumber(value);
+}
+
 /** Formats a mean, a sum or a difference of the values of `column`, rounded for reading. */
 export function formatDerivedValue(
 	formatter: Formatter,
 	column: Column,
 	value: number,
 ): FormattedValue {
-	const isLongDuration = column.type === 'duration' && Math.abs(value) >= 60;
-	return formatQuantity(
-		formatter,
-		column,
-		isLongDuration ? Math.round(value) : roundDerivedNumber(value),
-	);
+	return formatQuantity(formatter, column, roundDerivedValue(column, value));
 }
 
 /** Formats a stored value in full, and a calculated one rounded. */
