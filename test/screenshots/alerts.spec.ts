@@ -22,6 +22,11 @@ test('helpers', async ({ openPhone }) => {
 	await scrollToHelpers(page);
 	await captureScreen(page, 'helpers');
 
+	await phone.navigateTo(`/topic/${getSampleId('Blood pressure')}`);
+	await expect(page.getByRole('heading', { name: 'Blood pressure' })).toBeVisible();
+	await scrollToHelpers(page);
+	await captureScreen(page, 'helpers-and-reminders');
+
 	await phone.advanceClock(60 * DAY_MS);
 	await phone.restartApp(TOPIC_PATH);
 	await scrollToHelpers(page);

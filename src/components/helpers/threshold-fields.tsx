@@ -61,7 +61,7 @@ export function ThresholdFields({ form }: ThresholdFieldsProps): ReactNode {
 				errorMessage={form.areErrorsVisible ? describeError(formatter, form) : undefined}
 				trailing={
 					column.unit !== undefined && (
-						<Text tone="muted" numberOfLines={1} className="max-w-[50%] pr-4">
+						<Text tone="muted" className="max-w-[50%] pr-4">
 							{column.unit}
 						</Text>
 					)

@@ -14,7 +14,7 @@ const column = buildField({ unit: 's' });
 
 test.each([
 	['up', 9.004, '↑ +9'],
-	['down', -0.4, '↓ −0.4'],
+	['down', -0.0957, '↓ −0.096'],
 	['flat', 30, '→ +30'],
 	['flat', 0, '→ 0'],
 ])('prints a %s trend with its change of %d', (direction, change, expectedText) => {
@@ -37,7 +37,7 @@ test('does not round the threshold of a calculated field', () => {
 });
 
 test.each([
-	[-1.4, '1.4 s under your average'],
+	[-1.417, '1.4 s under your average'],
 	[2, '2 s over your average'],
 	[0, 'same as your average'],
 ])('describes a difference of %d', (difference, expectedText) => {

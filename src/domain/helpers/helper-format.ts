@@ -32,9 +32,16 @@ export function formatStat(
 		: formatValue(formatter, column, value);
 }
 
+/** A difference under 10 keeps two significant digits, as it is less precise than its operands. */
+function formatMagnitude(formatter: Formatter, column: Column, difference: number): FormattedValue {
+	const magnitude = Math.abs(difference);
+	const roundedMagnitude = magnitude < 10 ? Number(magnitude.toPrecision(2)) : magnitude;
+	return formatDerivedValue(formatter, column, roundedMagnitude);
+}
+
 /** Returns `change` with its sign, such as "+9" with the unit "s". */
 export function formatChange(formatter: Formatter, column: Column, change: number): FormattedValue {
-	const magnitude = formatDerivedValue(formatter, column, Math.abs(change));
+	const magnitude = formatMagnitude(formatter, column, change);
 	if (change === 0) return magnitude;
 	return { ...magnitude, text: (change > 0 ? '+' : '−') + magnitude.text };
 }
@@ -63,6 +70,6 @@ export function formatDifferenceFromMean(
 	difference: number,
 ): string {
 	if (difference === 0) return 'same as your average';
-	const amount = joinValueAndUnit(formatDerivedValue(formatter, column, Math.abs(difference)));
+	const amount = joinValueAndUnit(formatMagnitude(formatter, column, difference));
 	return `${amount} ${difference > 0 ? 'over' : 'under'} your average`;
 }
