@@ -9,11 +9,18 @@ import { seedConversation } from '@test/browser/seed-conversation';
 const LONG_NAME = 'The phone on the roastery’s back counter';
 const TARGET = { address: { host: '192.0.2.255', port: 1 }, displayName: 'Bar counter' };
 
+/** Playwright cannot pass a set to the page. */
+type SerializableState = Partial<
+	Omit<NearbyState, 'presentPeerKeys'> & { presentPeerKeys: string[] }
+>;
+
 /** Shows a state that is brief, or that needs a second phone or a failing one. */
-async function setNearbyState(phone: Phone, state: Partial<NearbyState>): Promise<void> {
+async function setNearbyState(phone: Phone, state: SerializableState): Promise<void> {
 	await phone.evaluateInApp((app, changes) => {
 		const status = app.statusStore.getState();
-		if (status.phase === 'running') status.services.nearby.store.setState(changes);
+		if (status.phase !== 'running') throw new Error(`status.phase is "${status.phase}"`);
+		const presentPeerKeys = new Set(changes.presentPeerKeys);
+		status.services.nearby.store.setState({ ...changes, presentPeerKeys });
 	}, state);
 }
 
@@ -73,7 +80,7 @@ test('nearby people', async ({ openPhone }) => {
 	await expect(page.getByText('Nobody found')).toBeVisible();
 
 	await setNearbyState(phone, {
-		presentPeerKeys: new Set([peerKey]),
+		presentPeerKeys: [peerKey],
 		discoveredPhones: [TARGET],
 	});
 	await captureScreen(page, 'nearby');
