@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { formatAddress } from '@/domain/nearby-address';
+import { updateSettings } from '@/services/settings-service';
 import {
 	createNearbyDevices,
 	createPairedDevices,
@@ -38,6 +39,19 @@ test.each([
 
 	await pressControl(role, name);
 
+	expect(listAdvertisedNames(nearbyNetwork)).not.toContain('Home barista');
+});
+
+test('stops advertising the display name while the app is locked', async () => {
+	const { nearbyNetwork, barista } = await renderNearby();
+	await act(() => updateSettings(barista.services, { isAppLockEnabled: true }));
+	barista.adapters.confirm.result = 'rejected';
+
+	act(() => barista.adapters.appLifecycle.setForeground(false));
+	act(() => barista.adapters.appLifecycle.setForeground(true));
+	await settleApp();
+
+	expect(getNearbyState(barista).status).toBe('listening');
 	expect(listAdvertisedNames(nearbyNetwork)).not.toContain('Home barista');
 });
 

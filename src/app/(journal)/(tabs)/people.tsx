@@ -10,6 +10,7 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { ConversationList } from '@/components/messages/conversation-list';
 import { NearbySection } from '@/components/nearby/nearby-section';
+import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useJournal } from '@/hooks/use-journal';
 import { getUnreadCount } from '@/stores/selectors';
@@ -40,7 +41,7 @@ export default function PeopleScreen(): ReactNode {
 						}
 					/>
 				</View>
-				<View className="grow gap-4 pb-16">
+				<View className="grow gap-4" style={{ paddingBottom: ACTION_BUTTON_CLEARANCE }}>
 					{section === 'nearby' && <NearbySection />}
 					{section === 'messages' && <ConversationList />}
 					{section === 'communities' && <CommunityList />}
