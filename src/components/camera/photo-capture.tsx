@@ -63,6 +63,7 @@ export function PhotoCapture({ onCapture, onClose }: PhotoCaptureProps): ReactNo
 	return (
 		<Portal>
 			<View
+				key="photo-capture"
 				role="dialog"
 				aria-modal
 				aria-label="Camera"

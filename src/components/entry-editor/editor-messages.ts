@@ -4,7 +4,11 @@ import type { NoteMatch } from '@/domain/entry-editor/note-matches';
 import type { FieldState } from '@/domain/entry-editor/resolve-draft';
 import type { DraftError } from '@/domain/entry-editor/validate-draft';
 import type { Formatter } from '@/domain/format/formatter';
-import { formatValueText } from '@/domain/format/value-format';
+import {
+	formatDerivedValue,
+	formatValueText,
+	joinValueAndUnit,
+} from '@/domain/format/value-format';
 import { formatFieldInput } from '@/domain/parser/field-input';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
@@ -42,8 +46,9 @@ export function describeDraftError(formatter: Formatter, error: DraftError): str
 
 /** Returns "18 g", or "6 lb → 2.72 kg" for a converted value. */
 export function describeMatchValue(formatter: Formatter, match: NoteMatch): string {
-	const valueText = formatValueText(formatter, match.field, match.value);
-	return match.isConverted ? `${match.text} → ${valueText}` : valueText;
+	const { text, field, value, isConverted } = match;
+	if (!isConverted || typeof value !== 'number') return formatValueText(formatter, field, value);
+	return `${text} → ${joinValueAndUnit(formatDerivedValue(formatter, field, value))}`;
 }
 
 /** Says how typed text was understood, unless it is the plain number. */

@@ -80,7 +80,7 @@ export function FieldRow({ form, state, history }: FieldRowProps): ReactNode {
 				/>
 			</View>
 			{caption !== undefined && (
-				<Text variant="caption" tone={error ? 'danger' : 'muted'} className="-mt-2 pb-3">
+				<Text variant="caption" tone={error ? 'danger' : 'muted'} className="-mt-3.5 pb-3">
 					{caption}
 				</Text>
 			)}

@@ -10,7 +10,7 @@ import { Photo } from '@/components/entry/photo';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet } from '@/components/ui/menu-sheet';
-import { Pill } from '@/components/ui/pill';
+import { Pill, PillRow } from '@/components/ui/pill';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 import type { ImageActions } from '@/hooks/entry-editor/use-image-actions';
 import { useAdapters } from '@/hooks/use-app';
@@ -47,7 +47,7 @@ export function ImageSection({ form, actions }: ImageSectionProps): ReactNode {
 
 	return (
 		<View className="gap-3">
-			<View className="flex-row flex-wrap gap-x-2">
+			<PillRow>
 				<Pill
 					icon={Camera}
 					label="Photo"
@@ -60,7 +60,7 @@ export function ImageSection({ form, actions }: ImageSectionProps): ReactNode {
 					isDisabled={actions.isPending}
 					onPress={pickScreenshot}
 				/>
-			</View>
+			</PillRow>
 			<ImageStatus form={form} actions={actions} />
 			{photoFileName !== undefined && (
 				<Card className="h-44 items-end p-2">

@@ -41,6 +41,7 @@ export function convertMatch(
 ): NoteMatch | undefined {
 	const movedMatch = { ...match, field, isReassigned: true };
 	if (field.type === match.field.type && field.unit === match.field.unit) return movedMatch;
+	if (field.type === 'text') return undefined;
 
 	const value = parseFieldInput(field, match.text, getParseOptions(draft));
 	if (value === undefined) return undefined;

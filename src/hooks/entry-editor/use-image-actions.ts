@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { getParseOptions } from '@/domain/entry-editor/note-matches';
 import { useAdapters } from '@/hooks/use-app';
-import { readScreenshot, type ScreenshotReading } from '@/services/entry/screenshot-service';
+import type { ScreenshotReading } from '@/services/entry/screenshot-service';
 
 import type { EntryForm } from './use-entry-form';
 
@@ -21,15 +20,9 @@ export interface ImageActions {
 }
 
 /** Attaches a photo to the form's draft, or fills its values from a screenshot. */
-export function useImageActions({ session, topic, draft }: EntryForm): ImageActions {
+export function useImageActions({ session, topic }: EntryForm): ImageActions {
 	const adapters = useAdapters();
 	const [state, setState] = useState<ImageState>({ status: 'idle' });
-	const [screenshotUri, setScreenshotUri] = useState<string>();
-
-	useEffect(() => {
-		if (screenshotUri === undefined) return undefined;
-		return () => void Promise.allSettled([adapters.fileSystem.deletePath(screenshotUri)]);
-	}, [adapters, screenshotUri]);
 
 	async function attachImage(uri: string): Promise<ImageState> {
 		setState({ status: 'attaching' });
@@ -39,15 +32,8 @@ export function useImageActions({ session, topic, draft }: EntryForm): ImageActi
 
 	async function readImage(uri: string): Promise<ImageState> {
 		setState({ status: 'reading' });
-		const reading = await readScreenshot(adapters, uri, topic.fields, getParseOptions(draft));
+		const reading = await session.applyScreenshot(uri, topic.fields);
 		adapters.haptics.playEffect(reading.status === 'read' ? 'success' : 'error');
-		if (reading.status !== 'read') return reading;
-
-		setScreenshotUri(reading.imageUri);
-		session.updateDraft((currentDraft) => ({
-			...currentDraft,
-			screenshotValues: { ...currentDraft.screenshotValues, ...reading.values },
-		}));
 		return reading;
 	}
 

@@ -2,8 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EntryDraft } from '@/domain/entry-draft';
 import { hasDraftChanged, setTopic } from '@/domain/entry-editor/edit-draft';
+import { getParseOptions } from '@/domain/entry-editor/note-matches';
 import type { Topic } from '@/domain/topic';
 import type { ServiceContext } from '@/services/service-context';
+import type { FieldDef } from '@tare/protocol/field';
 
 import {
 	createBlankDraft,
@@ -15,6 +17,7 @@ import {
 } from './draft-service';
 import type { SaveEntryResult } from './entry-service';
 import { storePhoto } from './photo-service';
+import { readScreenshot, type ScreenshotReading } from './screenshot-service';
 
 /** The longest time for which a change exists only in memory. */
 const AUTOSAVE_DELAY_MS = 300;
@@ -26,10 +29,11 @@ interface DraftSessionState {
 	readonly isRestored: boolean;
 }
 
-/** The draft of one open editor. Stores it as it changes, and deletes the photos that it drops. */
+/** The draft of one open editor. Stores it as it changes, and deletes its unused files on closing. */
 export class DraftSession {
 	readonly store: StoreApi<DraftSessionState>;
 	private readonly draftIdByPhotoFileName = new Map<string, string>();
+	private readonly screenshotUris: string[] = [];
 	private autosaveTimeout?: ReturnType<typeof setTimeout>;
 	/** True once the draft is being saved or discarded, after which it must not be stored again. */
 	private isFinished = false;
@@ -76,7 +80,25 @@ export class DraftSession {
 	async attachPhoto(temporaryUri: string): Promise<void> {
 		const photoFileName = await storePhoto(this.context.adapters, temporaryUri);
 		this.updateDraft((draft) => ({ ...draft, photoFileName }));
-		if (this.isClosed) await this.releasePhotos();
+		if (this.isClosed) await this.releaseFiles();
+	}
+
+	/** Fills the draft from an image, and deletes the file at `pickedUri`. */
+	async applyScreenshot(
+		pickedUri: string,
+		fields: readonly FieldDef[],
+	): Promise<ScreenshotReading> {
+		const options = getParseOptions(this.store.getState().draft);
+		const reading = await readScreenshot(this.context.adapters, pickedUri, fields, options);
+		if (reading.status !== 'read') return reading;
+
+		this.screenshotUris.push(reading.imageUri);
+		this.updateDraft((draft) => ({
+			...draft,
+			screenshotValues: { ...draft.screenshotValues, ...reading.values },
+		}));
+		if (this.isClosed) await this.releaseFiles();
+		return reading;
 	}
 
 	saveDraft(): Promise<SaveEntryResult> {
@@ -97,7 +119,7 @@ export class DraftSession {
 			this.isClosed = true;
 			unsubscribe();
 			await this.flushAutosave();
-			await this.releasePhotos();
+			await this.releaseFiles();
 		};
 	}
 
@@ -125,12 +147,13 @@ export class DraftSession {
 	}
 
 	/** Never rejects: the next start-up deletes whatever remains. */
-	private async releasePhotos(): Promise<void> {
-		await Promise.allSettled(
-			[...this.draftIdByPhotoFileName].map(([photoFileName, draftId]) =>
+	private async releaseFiles(): Promise<void> {
+		await Promise.allSettled([
+			...this.screenshotUris.map((uri) => this.context.adapters.fileSystem.deletePath(uri)),
+			...Array.from(this.draftIdByPhotoFileName, ([photoFileName, draftId]) =>
 				releaseDraftPhoto(this.context, draftId, photoFileName),
 			),
-		);
+		]);
 	}
 
 	private scheduleAutosave(): void {
