@@ -1,16 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EntryReplies } from '@/components/community/entry-replies';
-import { EntrySharingSection } from '@/components/sharing/entry-sharing-section';
 import { EntryFigures } from '@/components/entry/entry-figures';
 import { EntryHeading, getEntryCaption } from '@/components/entry/entry-heading';
 import { navigateBack } from '@/components/layout/navigate-back';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { TopBar } from '@/components/layout/top-bar';
+import { EntrySharingSection } from '@/components/sharing/entry-sharing-section';
 import { useTopicPalette } from '@/components/topic/topic-palette';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -67,20 +66,16 @@ interface EntryDetailProps extends EntryProps {
 
 export function EntryDetail({ entry, topic, onDelete }: EntryDetailProps): ReactNode {
 	const adapters = useAdapters();
-	const insets = useSafeAreaInsets();
 	const hasPhoto = entry.photoFileName !== undefined;
 	const menu = <EntryMenu entry={entry} onDelete={onDelete} />;
 	const banner = hasPhoto && (
-		<View className="mb-4">
+		<View className="mx-2 mb-4 overflow-hidden rounded-4xl">
 			<EntryPhoto
 				uri={getPhotoUri(adapters, entry.photoFileName)}
 				topic={topic}
 				values={entry.values}
 			/>
-			<View
-				className="absolute inset-x-3 mt-2 flex-row justify-between"
-				style={{ top: insets.top }}
-			>
+			<View className="absolute inset-x-3 top-3 flex-row justify-between">
 				<IconButton
 					icon={ChevronLeft}
 					variant="overPhoto"
@@ -93,7 +88,7 @@ export function EntryDetail({ entry, topic, onDelete }: EntryDetailProps): React
 	);
 
 	return (
-		<Screen isEdgeToEdge={hasPhoto}>
+		<Screen>
 			{!hasPhoto && <TopBar trailing={menu} />}
 			<ScrollBody banner={banner} footer={<EntryActions entry={entry} />}>
 				<EntryHeader entry={entry} topic={topic} />
@@ -107,13 +102,6 @@ export function EntryDetail({ entry, topic, onDelete }: EntryDetailProps): React
 				<EntrySharingSection entry={entry} />
 				<EntryReplies entry={entry} />
 			</ScrollBody>
-			{/* Keeps the status bar legible over any photo, and over text that scrolls under it. */}
-			{hasPhoto && (
-				<View
-					className="absolute inset-x-0 top-0 bg-background/80"
-					style={{ height: insets.top }}
-				/>
-			)}
 		</Screen>
 	);
 }

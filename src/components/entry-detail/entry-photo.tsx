@@ -17,16 +17,19 @@ interface EntryPhotoProps {
 	readonly values: FieldValues;
 }
 
-/** A full-width photo. Pressing it shows or hides the entry's values over it. */
+/** Pressing the photo shows or hides the entry's values over it. Its top stays free for buttons. */
 export function EntryPhoto({ uri, topic, values }: EntryPhotoProps): ReactNode {
 	const { height: windowHeight } = useWindowDimensions();
 	const [isDataVisible, setIsDataVisible] = useState(false);
 	const hasValues = getSummaryValues(topic, values).length > 0;
 	return (
-		<View className="justify-end" style={{ minHeight: windowHeight * WINDOW_HEIGHT_FRACTION }}>
+		<View
+			className="justify-end pt-14"
+			style={{ minHeight: windowHeight * WINDOW_HEIGHT_FRACTION }}
+		>
 			<Photo uri={uri} />
 			{hasValues && isDataVisible && (
-				<View className="m-4 rounded-3xl bg-black/70 p-4">
+				<View className="m-3 rounded-3xl bg-black/70 p-4">
 					<EntryFigures topic={topic} values={values} tone="white" />
 				</View>
 			)}

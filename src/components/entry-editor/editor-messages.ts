@@ -10,23 +10,17 @@ import {
 	joinValueAndUnit,
 } from '@/domain/format/value-format';
 import { formatFieldInput } from '@/domain/parser/field-input';
+import { createTopicTemplates } from '@/domain/templates/topic-templates';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-const PLACEHOLDER_FIELD_COUNT = 3;
-/** Longer text would not fit the empty note's two lines on the narrowest phone. */
-const MAX_PLACEHOLDER_LENGTH = 40;
-
-/** Returns, for example, "Dose, Yield, Time…". */
-export function getNotePlaceholder(topic: TopicSnapshot): string {
-	const fieldNames = getVisibleFields(topic)
-		.slice(0, PLACEHOLDER_FIELD_COUNT)
-		.map(({ name }) => name)
-		.join(', ');
-	const placeholder = `Write a note: ${fieldNames}…`;
-	return fieldNames && placeholder.length <= MAX_PLACEHOLDER_LENGTH
-		? placeholder
-		: 'Write a note…';
+/** Shows a sample note if `topic` has the name and the fields of a starter template. */
+export function getNotePlaceholder(formatter: Formatter, topic: TopicSnapshot): string {
+	const fieldNames = getVisibleFields(topic).map(({ name }) => name);
+	const template = createTopicTemplates(formatter).find(({ name }) => name === topic.name);
+	return template?.fields.every(({ name }) => fieldNames.includes(name))
+		? `Write a note, like “${template.exampleNote}”`
+		: 'Write a note, and Tare fills in the values';
 }
 
 export function describeDraftError(formatter: Formatter, error: DraftError): string {

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useImageActions } from '@/hooks/entry-editor/use-image-actions';
 import { useAdapters } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { EditorFooter } from './editor-footer';
 import { getNotePlaceholder } from './editor-messages';
@@ -43,6 +44,7 @@ export function EntryEditor({
 }: EntryEditorProps): ReactNode {
 	const { haptics } = useAdapters();
 	const imageActions = useImageActions(form);
+	const placeholder = getNotePlaceholder(useFormatter(), form.topic);
 	const noteRef = useRef<NoteInputHandle>(null);
 
 	function handleSubmit(): void {
@@ -71,11 +73,7 @@ export function EntryEditor({
 			<ScrollBody footer={footer}>
 				{notice}
 				<View className="pt-2">
-					<NoteInput
-						ref={noteRef}
-						form={form}
-						placeholder={getNotePlaceholder(form.topic)}
-					/>
+					<NoteInput ref={noteRef} form={form} placeholder={placeholder} />
 					<MatchChips form={form} />
 					<ImageSection form={form} actions={imageActions} />
 				</View>

@@ -15,6 +15,7 @@ import type { FieldState } from '@/domain/entry-editor/resolve-draft';
 import { useAdapters } from '@/hooks/use-app';
 import { useColorScheme } from '@/hooks/use-color-scheme';
 import { useFormatter } from '@/hooks/use-formatter';
+import type { FieldDef } from '@tare/protocol/field';
 
 export interface FieldControlProps {
 	readonly state: FieldState;
@@ -30,13 +31,28 @@ const BOOLEAN_OPTIONS = [
 	{ label: 'No', value: false },
 ];
 
+/** Longer text moves below its label, where it has the row's full width. */
+const MAX_INLINE_TEXT_LENGTH = 28;
+const MAX_INLINE_UNIT_LENGTH = 7;
+
+/** Returns whether the unit belongs in the label, because it would crowd out the value. */
+export function hasLongUnit({ unit = '' }: FieldDef): boolean {
+	return unit.length > MAX_INLINE_UNIT_LENGTH;
+}
+
 /** The input of a number, duration or text field. */
 export function TypedControl({ state, isInvalid, ...inputProps }: FieldControlProps): ReactNode {
 	const { field, inputText } = state;
 	const isText = field.type === 'text';
+	const isLongText = isText && inputText.length > MAX_INLINE_TEXT_LENGTH;
 	const hasTypedUnit = /[^\d\s.,+-]/.test(inputText);
 	return (
-		<View className="min-w-[45%] flex-1 flex-row items-center gap-1">
+		<View
+			className={cn(
+				'flex-1 flex-row items-center gap-1',
+				isLongText ? 'min-w-full' : 'min-w-[45%]',
+			)}
+		>
 			<TextInput
 				{...inputProps}
 				aria-label={field.name}
@@ -50,13 +66,14 @@ export function TypedControl({ state, isInvalid, ...inputProps }: FieldControlPr
 				scrollEnabled={false}
 				submitBehavior="blurAndSubmit"
 				className={cn(
-					'min-h-13 flex-1 px-0 py-4 text-right',
+					'min-h-13 flex-1 px-0 pb-4',
+					isLongText ? 'pt-0 text-left' : 'pt-4 text-right',
 					inputText ? 'font-medium' : 'font-normal',
 					isInvalid && 'text-danger',
 				)}
 			/>
-			{field.unit !== undefined && !hasTypedUnit && (
-				<Text aria-hidden tone="muted" numberOfLines={1} className="max-w-[50%] shrink-0">
+			{field.unit !== undefined && !hasLongUnit(field) && !hasTypedUnit && (
+				<Text aria-hidden tone="muted">
 					{field.unit}
 				</Text>
 			)}

@@ -19,6 +19,7 @@ import {
 	BooleanControl,
 	DateControl,
 	type FieldControlProps,
+	hasLongUnit,
 	TypedControl,
 } from './field-controls';
 
@@ -69,6 +70,7 @@ export function FieldRow({ form, state, history }: FieldRowProps): ReactNode {
 			<View className="min-h-13 flex-row flex-wrap items-center justify-between gap-x-3">
 				<Text tone={error ? 'danger' : 'foreground'} className="max-w-[50%] py-3.5">
 					{field.name}
+					{hasLongUnit(field) && <Text tone="muted"> ({field.unit})</Text>}
 					{field.required && inputText === '' && <Text tone="muted"> · required</Text>}
 				</Text>
 				<Control

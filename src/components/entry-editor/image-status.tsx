@@ -29,8 +29,8 @@ function describeReading(
 		icon: ScanText,
 		title: `Found ${formatter.formatCount(fieldIds.length, 'value', 'values')}`,
 		description: isOverridden
-			? 'Check the values below. Those that you entered yourself stay as they are.'
-			: 'Check the values below. The screenshot isn’t kept unless you attach it.',
+			? 'Check them below. What you entered yourself stays as it is.'
+			: 'Check them below. The image isn’t kept unless you attach it.',
 	};
 }
 

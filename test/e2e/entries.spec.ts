@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+
+import { expectAccessible } from '@test/browser/expect-accessible';
+import { expect, test } from '@test/browser/fixtures';
+import { getTextbox, pressButton } from '@test/browser/page-controls';
+import { renderScreenshot, RUN_SUMMARY } from '@test/browser/render-screenshot';
+
+const BREW_NOTE = '18 g in, 40 g out in 27 s';
+
+async function expectFieldValues(page: Page, valueByName: Record<string, string>): Promise<void> {
+	for (const [name, value] of Object.entries(valueByName)) {
+		await expect(getTextbox(page, name)).toHaveValue(value);
+	}
+}
+
+async function createCoffeeTopic(page: Page): Promise<void> {
+	await pressButton(page, 'New topic');
+	await page.getByRole('button', { name: 'Start from scratch' }).click();
+	await getTextbox(page, 'Topic name').fill('Coffee');
+	const fields = Object.entries({ Dose: 'g', Yield: 'g', Time: 's' });
+	for (const [index, [name, unit]] of fields.entries()) {
+		if (index > 0) await pressButton(page, 'Add field');
+		await getTextbox(page, 'Field name').fill(name);
+		await getTextbox(page, 'Unit').fill(unit);
+	}
+	await pressButton(page, 'Create topic');
+}
+
+test('a new user turns a note into an entry that survives a restart', async ({ openPhone }) => {
+	const phone = await openPhone({ isOnboarded: false, standIns: { connectionType: 'none' } });
+	const { page } = phone;
+	await getTextbox(page, 'Display name').fill('Home barista');
+	await pressButton(page, 'Start my journal');
+	await createCoffeeTopic(page);
+
+	await expect(getTextbox(page, 'Note')).toBeFocused();
+	await page.keyboard.type(BREW_NOTE);
+	await expectFieldValues(page, { Dose: '18', Yield: '40', Time: '27' });
+	await expectAccessible(page);
+	await pressButton(page, 'Save entry');
+	await expect(page.getByRole('heading', { name: 'This morning' })).toBeVisible();
+	await expectAccessible(page);
+	await phone.restartApp();
+
+	await expect(page.getByRole('button', { name: BREW_NOTE })).toHaveAccessibleName(
+		/18 g Dose 40 g Yield 27 s Time/,
+	);
+});
+
+test('reads a run from a screenshot with real text recognition', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year' });
+	const { page } = phone;
+	await pressButton(page, 'Log Running');
+
+	await phone.pickFile(await renderScreenshot(page, RUN_SUMMARY), () =>
+		pressButton(page, 'Read from screenshot'),
+	);
+
+	await expect(page.getByText('Found 3 values')).toBeVisible({ timeout: 120_000 });
+	await expectFieldValues(page, { Distance: '8.24', Time: '43m 10s', 'Heart rate': '152' });
+	await expectAccessible(page);
+});
+
+test('types with the digit row without losing the caret', async ({ openPhone }) => {
+	const { page } = await openPhone({ isOnboarded: false, path: '/example' });
+	await getTextbox(page, 'Note').fill(' in');
+	await page.keyboard.press('Home');
+
+	await pressButton(page, '1');
+	await pressButton(page, '9');
+	await page.keyboard.type(' g');
+
+	await expectFieldValues(page, { Note: '19 g in', Dose: '19' });
+});
+
+test('saves a draft with its photo after the app is killed', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year' });
+	const { page } = phone;
+	await pressButton(page, 'Log Espresso');
+	await getTextbox(page, 'Note').fill(BREW_NOTE);
+	await pressButton(page, 'Photo');
+	await pressButton(page, 'Take a photo');
+	await pressButton(page, 'Take photo');
+	await page.waitForFunction(() => {
+		const status = window.tarePhone.app.statusStore.getState();
+		if (status.phase !== 'running') return false;
+		const { drafts } = status.services.journal.store.getState();
+		return [...drafts.values()].some(({ photoFileName }) => photoFileName);
+	});
+
+	await phone.restartApp();
+	await pressButton(page, 'New entry');
+	await expect(page.getByText('Draft restored')).toBeVisible();
+	await pressButton(page, 'Save entry');
+	await pressButton(page, 'View data');
+
+	await expect(page.getByRole('img', { name: 'Photo' })).toBeVisible();
+	await expect(
+		page.getByText(BREW_NOTE, { exact: true }).filter({ visible: true }),
+	).toBeVisible();
+	await expectAccessible(page);
+});

@@ -1,0 +1,175 @@
+import { captureScreen } from '@test/browser/capture-screen';
+import { expect, getSampleId, test } from '@test/browser/fixtures';
+import { getTextbox, pressButton } from '@test/browser/page-controls';
+import { renderScreenshot, RUN_SUMMARY } from '@test/browser/render-screenshot';
+
+test('new entry', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year' });
+	const { page } = phone;
+	await pressButton(page, 'Log Espresso');
+	await expect(getTextbox(page, 'Note')).toBeFocused();
+	await captureScreen(page, 'entry-new-empty');
+
+	await getTextbox(page, 'Note').fill('18 g in, 40 g out in 27 s. Sweeter than yesterday');
+	await captureScreen(page, 'entry-new-parsed');
+
+	await pressButton(page, 'Dose 18 g');
+	await captureScreen(page, 'entry-new-chip-sheet');
+	await page.getByRole('button', { name: 'Swap with Yield' }).click();
+
+	await getTextbox(page, 'Note').fill('Yesterday 7pm 0.6 oz in, 38 g out in 27 s, temp 150');
+	await getTextbox(page, 'Time').fill('29');
+	await captureScreen(page, 'entry-new-corrected');
+
+	await page.getByRole('button', { name: 'Set time' }).click();
+	await page.getByRole('button', { name: 'Measured' }).click();
+	await captureScreen(page, 'entry-new-time-sheet');
+
+	await phone.restartApp();
+	await pressButton(page, 'New entry');
+	await expect(page.getByText('Draft restored')).toBeVisible();
+	await captureScreen(page, 'entry-new-restored');
+
+	await pressButton(page, 'Topic: Espresso');
+	await captureScreen(page, 'entry-new-topic-sheet');
+});
+
+test('photo', async ({ openPhone }) => {
+	const phone = await openPhone({
+		sampleData: 'year',
+		standIns: { cameraPermission: 'denied' },
+	});
+	const { page } = phone;
+	await pressButton(page, 'Log Espresso');
+	await pressButton(page, 'Photo');
+	await captureScreen(page, 'entry-photo-sheet');
+
+	await pressButton(page, 'Take a photo');
+	await captureScreen(page, 'entry-camera-denied');
+
+	await phone.setStandIns({ cameraPermission: 'granted' });
+	await pressButton(page, 'Try again');
+	await captureScreen(page, 'entry-camera');
+
+	await pressButton(page, 'Take photo');
+	await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+	await captureScreen(page, 'entry-photo-attached');
+});
+
+test('read from screenshot', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year' });
+	const { page } = phone;
+	await pressButton(page, 'Log Running');
+	const openPicker = (): Promise<void> => pressButton(page, 'Read from screenshot');
+
+	const damagedFile = { name: 'damaged.png', mimeType: 'image/png', buffer: Buffer.from('text') };
+	await phone.pickFile(damagedFile, openPicker);
+	await expect(page.getByText('Couldn’t read that image')).toBeVisible();
+	await captureScreen(page, 'entry-screenshot-unreadable');
+
+	await phone.pickFile(await renderScreenshot(page, { Weather: 'Cloudy' }), openPicker);
+	await expect(page.getByText('No values found')).toBeVisible({ timeout: 120_000 });
+	await captureScreen(page, 'entry-screenshot-nothing-found');
+
+	await phone.pickFile(await renderScreenshot(page, RUN_SUMMARY), openPicker);
+	await expect(page.getByText('Found 3 values')).toBeVisible({ timeout: 120_000 });
+	await captureScreen(page, 'entry-screenshot-read');
+
+	await phone.setStandIns({ photoPermission: 'denied' });
+	await openPicker();
+	await captureScreen(page, 'entry-screenshot-denied');
+
+	await phone.setStandIns({ photoPermission: 'granted' });
+	await phone.evaluateInApp(({ adapters }) => {
+		adapters.textRecognizer.recognizeText = () => new Promise(() => undefined);
+	});
+	await phone.pickFile(damagedFile, openPicker);
+	await expect(page.getByText('Reading the screenshot…')).toBeVisible();
+	await captureScreen(page, 'entry-screenshot-reading');
+});
+
+test('entry detail', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year' });
+	const { page } = phone;
+	await phone.navigateTo(`/entry/${getSampleId('Espresso', 0)}`);
+	await captureScreen(page, 'entry-detail-photo');
+
+	await pressButton(page, 'View data');
+	await captureScreen(page, 'entry-detail-view-data');
+
+	await phone.navigateTo(`/entry/${getSampleId('Running', 0)}`);
+	await captureScreen(page, 'entry-detail');
+
+	await pressButton(page, 'Entry options');
+	await captureScreen(page, 'entry-detail-menu');
+
+	await pressButton(page, 'Delete entry');
+	await captureScreen(page, 'entry-detail-delete');
+	await pressButton(page, 'Cancel');
+
+	await pressButton(page, 'Edit');
+	await captureScreen(page, 'entry-edit');
+
+	await phone.evaluateInApp(
+		async ({ statusStore }, entryId: string) => {
+			const status = statusStore.getState();
+			if (status.phase !== 'running') throw new Error(`status.phase is "${status.phase}"`);
+			await status.services.journal.commitTransaction((transaction) => {
+				const entry = transaction.getRow('entries', entryId);
+				transaction.putRow('entries', {
+					...entry,
+					id: 'received-run',
+					topicId: 'received',
+					origin: 'nearby',
+					source: {
+						authorName: 'Coach',
+						topic: transaction.getRow('topics', entry.topicId),
+					},
+				});
+			});
+		},
+		getSampleId('Running', 1),
+	);
+	await phone.navigateTo('/entry/received-run');
+	await captureScreen(page, 'entry-detail-received');
+
+	await phone.navigateTo('/entry/missing');
+	await captureScreen(page, 'entry-not-found');
+});
+
+test('long content', async ({ openPhone }) => {
+	const path = `/entry/${getSampleId('Long', 0)}`;
+	const phone = await openPhone({ sampleData: 'long-content', path });
+	const { page } = phone;
+	const scrollTo = (text: string): Promise<void> =>
+		page
+			.getByText(text, { exact: true })
+			.filter({ visible: true })
+			.last()
+			.evaluate((element) => element.scrollIntoView());
+	await pressButton(page, 'View data');
+	await captureScreen(page, 'entry-long-detail');
+	await scrollTo('Weight of green coffee before it went in');
+	await captureScreen(page, 'entry-long-detail-values');
+
+	await pressButton(page, 'Edit');
+	await captureScreen(page, 'entry-long-edit');
+	await scrollTo('Time from loading the drum to cooling it');
+	await captureScreen(page, 'entry-long-edit-values');
+
+	await phone.navigateTo('/entry/new');
+	await pressButton(page, 'Save entry');
+	await captureScreen(page, 'entry-long-required');
+});
+
+test('example', async ({ openPhone }) => {
+	const phone = await openPhone({ path: '/entry/new' });
+	const { page } = phone;
+	await captureScreen(page, 'entry-new-no-topics');
+
+	await phone.navigateTo('/example');
+	await captureScreen(page, 'example');
+
+	await pressButton(page, 'See the result');
+	await captureScreen(page, 'example-result');
+});
