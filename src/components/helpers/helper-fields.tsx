@@ -7,8 +7,8 @@ import { listHelperColumns } from '@/domain/helpers/helper-columns';
 import type { Topic } from '@/domain/topic';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
 
-import { SettingRow } from './setting-row';
 import { describeColumn, STAT_LABELS } from './helper-text';
+import { SettingRow } from './setting-row';
 import { ThresholdFields } from './threshold-fields';
 import { WindowFields } from './window-fields';
 
