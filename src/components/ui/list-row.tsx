@@ -68,9 +68,11 @@ export function ListRow({
 		<>
 			<RowContent {...contentProps} />
 			{valueText !== undefined && (
-				<Text tone="muted" numberOfLines={1} className="max-w-[45%]">
-					{valueText}
-				</Text>
+				<View className="max-w-[45%]">
+					<Text tone="muted" numberOfLines={1}>
+						{valueText}
+					</Text>
+				</View>
 			)}
 		</>
 	);
