@@ -13,10 +13,10 @@ export function useChartThresholds(topicId: string, columns: readonly Column[]):
 		if (helper.topicId !== topicId || helper.kind !== 'alert' || !helper.enabled) return [];
 		const column = columns.find(({ id }) => id === helper.fieldId);
 		if (!column) return [];
-		const subject = columns.length > 1 ? `${column.name} alert` : 'Alert';
+		const label = `Alert ${formatThreshold(formatter, column, helper.threshold)}`;
 		return {
 			value: helper.threshold.value,
-			label: `${subject} ${formatThreshold(formatter, column, helper.threshold)}`,
+			label: columns.length > 1 ? `${label} · ${column.name}` : label,
 		};
 	});
 }

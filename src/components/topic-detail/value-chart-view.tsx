@@ -6,10 +6,15 @@ import { TimeSeriesChart } from '@/components/chart/time-series-chart';
 import { Pill } from '@/components/ui/pill';
 import type { ChartField } from '@/domain/chart/chart-fields';
 import { extractDataPoints } from '@/domain/chart/data-points';
-import { type ChartRequest, prepareValueChart } from '@/domain/chart/prepare-chart';
+import {
+	type ChartRequest,
+	type ColumnSeries,
+	prepareValueChart,
+} from '@/domain/chart/prepare-chart';
 import { getColumnValues } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
-import { formatDerivedValue, formatValue, joinHeadlineValues } from '@/domain/format/value-format';
+import { type FormattedValue, formatValue, joinHeadlineValues } from '@/domain/format/value-format';
+import { formatStat } from '@/domain/helpers/helper-format';
 import type { Topic } from '@/domain/topic';
 import { useChartSelection } from '@/hooks/topics/use-chart-selection';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -49,7 +54,7 @@ export function ValueChartView({
 	// An edit can move the selected entry out of the range.
 	const isInRange =
 		storedEntry && storedEntry.measuredAt >= start && storedEntry.measuredAt <= end;
-	const selectedEntries = isInRange ? [storedEntry] : [];
+	const selectedEntry = isInRange ? storedEntry : undefined;
 
 	function readEntry({ id, values, measuredAt }: Entry): ChartReading | undefined {
 		const headline = joinHeadlineValues(
@@ -71,11 +76,13 @@ export function ValueChartView({
 		};
 	}
 
-	const average = joinHeadlineValues(
-		chart.series.flatMap(({ column, mean }) =>
-			mean === undefined ? [] : formatDerivedValue(formatter, column, mean),
-		),
-	);
+	function formatMean({ column, points, mean }: ColumnSeries): FormattedValue | undefined {
+		if (mean === undefined) return undefined;
+		// The mean of one value is that value, which is shown without rounding.
+		return formatStat(formatter, column, points.length === 1 ? 'last' : 'mean', mean);
+	}
+
+	const average = joinHeadlineValues(chart.series.flatMap((series) => formatMean(series) ?? []));
 	if (!average) return <EmptyRange range={range} />;
 
 	const [mainSeries, pairedSeries] = chart.series;
@@ -93,7 +100,7 @@ export function ValueChartView({
 						<TrendBadge series={mainSeries} color={topic.color} />
 					),
 				}}
-				selection={selectedEntries.map(readEntry)[0]}
+				selection={selectedEntry && readEntry(selectedEntry)}
 				onClearSelection={() => selectEntryId(undefined)}
 			/>
 			<TimeSeriesChart
@@ -102,9 +109,10 @@ export function ValueChartView({
 				color={topic.color}
 				interval={chart.interval}
 				thresholds={thresholds}
-				selectedPoints={columns.flatMap((column) =>
-					extractDataPoints(selectedEntries, column),
-				)}
+				selectedPoints={
+					selectedEntry &&
+					columns.flatMap((column) => extractDataPoints([selectedEntry], column))
+				}
 				onSelectPoint={({ entryId }) => selectEntryId(entryId)}
 			/>
 			<ChartFooter trailing={modePicker}>

@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { isNumericField } from '@/domain/columns';
@@ -12,6 +11,7 @@ import type { CalculatedField } from '@tare/protocol/topic-snapshot';
 import { OPERATOR_OPTIONS } from './calculation-text';
 import { getFieldTitle } from './field-types';
 import { PillPicker } from './pill-picker';
+import { RemoveFieldButton } from './remove-field-button';
 import { findErrorMessage } from './topic-error-messages';
 
 interface CalculationEditorProps {
@@ -67,14 +67,7 @@ export function CalculationEditor({
 					{operandMessage}
 				</Notice>
 			)}
-			<Button
-				isCompact
-				variant="dangerGhost"
-				label="Remove"
-				accessibilityLabel={`Remove ${getFieldTitle(calculation)}`}
-				onPress={onRemove}
-				className="-mr-3 self-end"
-			/>
+			<RemoveFieldButton field={calculation} onPress={onRemove} />
 		</>
 	);
 }

@@ -9,8 +9,9 @@ import type { FieldType } from '@tare/protocol/field';
 
 import type { FieldInputProps } from './field-input-props';
 import { FieldOptions } from './field-options';
-import { FIELD_TYPE_LABELS, FIELD_TYPES, getFieldTitle } from './field-types';
+import { FIELD_TYPE_LABELS, FIELD_TYPES } from './field-types';
 import { PillPicker } from './pill-picker';
+import { RemoveFieldButton } from './remove-field-button';
 import { findErrorMessage } from './topic-error-messages';
 import { UnitField } from './unit-field';
 
@@ -68,7 +69,7 @@ export function FieldEditor({
 			)}
 			{areOptionsShown && <FieldOptions {...inputProps} canBeRequired={canBeRequired} />}
 			{!isLocked && (
-				<View className="-mx-3 flex-row flex-wrap justify-between">
+				<View className="-ml-3 flex-row flex-wrap">
 					{!areOptionsShown && (
 						<Button
 							isCompact
@@ -77,14 +78,7 @@ export function FieldEditor({
 							onPress={() => setAreOptionsShown(true)}
 						/>
 					)}
-					<Button
-						isCompact
-						variant="dangerGhost"
-						label="Remove"
-						accessibilityLabel={`Remove ${getFieldTitle(draft)}`}
-						onPress={onRemove}
-						className="ml-auto"
-					/>
+					<RemoveFieldButton field={draft} onPress={onRemove} />
 				</View>
 			)}
 		</>

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { TopicTemplate } from '@/domain/templates/template-fields';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { DecorativeBanner } from './decorative-banner';
-
-/** Above this text size, a tile takes the whole row. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface TemplateTileProps {
 	readonly template: TopicTemplate;
@@ -18,9 +16,9 @@ interface TemplateTileProps {
 }
 
 export function TemplateTile({ template, onPress }: TemplateTileProps): ReactNode {
-	const { fontScale } = useWindowDimensions();
+	const hasLargeText = useHasLargeText();
 	return (
-		<Card className={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'w-2/5 grow'}>
+		<Card className={hasLargeText ? 'w-full' : 'grow basis-[40%]'}>
 			<Touchable onPress={() => onPress()} className="grow">
 				<DecorativeBanner appearance={template} height={64} />
 				<View className="gap-1 p-3 pb-4">

@@ -17,7 +17,7 @@ export function EmptyTopics(): ReactNode {
 			<StateMessage
 				icon={Layers}
 				title="No topics yet"
-				description="A topic is one thing you measure. Choose its fields once, and every entry follows them."
+				description="A topic is one thing you measure, like your coffee or your runs."
 			>
 				<View className="gap-2">
 					<Button label="New topic" onPress={() => router.push('/topic/new')} />
