@@ -1,0 +1,76 @@
+import type { Locator } from '@playwright/test';
+
+import { expectAccessible } from '@test/browser/expect-accessible';
+import { expect, getSampleId, test } from '@test/browser/fixtures';
+
+const ESPRESSO_OPTIONS = { sampleData: 'year', path: `/topic/${getSampleId('Espresso')}` } as const;
+const TOUCH_MOVE_COUNT = 10;
+
+/** Drags a finger from the centre of `locator`. Playwright's own touchscreen can only tap. */
+async function dragFinger(locator: Locator, offsetX: number, offsetY: number): Promise<void> {
+	const page = locator.page();
+	const session = await page.context().newCDPSession(page);
+	const { x, y, width, height } = await locator.evaluate((element) =>
+		element.getBoundingClientRect(),
+	);
+	for (let index = 0; index <= TOUCH_MOVE_COUNT; index++) {
+		const fraction = index / TOUCH_MOVE_COUNT;
+		await session.send('Input.dispatchTouchEvent', {
+			type: index === 0 ? 'touchStart' : 'touchMove',
+			touchPoints: [
+				{ x: x + width / 2 + offsetX * fraction, y: y + height / 2 + offsetY * fraction },
+			],
+		});
+	}
+	await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a template leads to its first entry in two taps', async ({ openPhone }) => {
+	const { page } = await openPhone({ path: '/topic/new' });
+	await expectAccessible(page);
+
+	await page.getByRole('button', { name: /^Blood pressure/ }).click();
+	await expectAccessible(page);
+	await page.getByRole('button', { name: 'Start logging' }).click();
+
+	await expect(page.getByRole('textbox', { name: 'Systolic' })).toBeVisible();
+});
+
+test('dragging along the chart reads a value and opens its entry', async ({ openPhone }) => {
+	const { page } = await openPhone(ESPRESSO_OPTIONS);
+	const chart = page.getByRole('img', { name: /Alert above 30 s/ });
+	await expect(chart).toBeVisible();
+	await expectAccessible(page);
+
+	await dragFinger(chart, 150, 0);
+	await page.getByRole('button', { name: 'Open entry' }).click();
+
+	await expect(page).toHaveURL(new RegExp(`/entry/${getSampleId('Espresso', 0)}`));
+});
+
+test('dragging up from the chart scrolls the screen', async ({ openPhone }) => {
+	const { page } = await openPhone(ESPRESSO_OPTIONS);
+
+	await dragFinger(page.getByRole('img', { name: /Alert above 30 s/ }), 0, -200);
+
+	await expect(page.getByRole('heading', { name: 'Espresso' })).not.toBeInViewport();
+	await expect(page.getByRole('button', { name: 'Open entry' })).toBeHidden();
+});
+
+test('a new calculated field can be the headline of the card', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year', path: '/topics' });
+	const { page } = phone;
+	await expectAccessible(page);
+	await phone.navigateTo(`${ESPRESSO_OPTIONS.path}/edit`);
+
+	await page.getByRole('button', { name: 'Add calculated field' }).click();
+	await page.getByRole('textbox', { name: 'Field name' }).fill('Total');
+	await page.getByRole('radio', { name: 'Plus' }).click();
+	await page.getByRole('button', { name: /^Dose/ }).click();
+	await expectAccessible(page);
+	await page.getByRole('button', { name: 'Main value' }).click();
+	await page.getByRole('radio', { name: 'Total' }).click();
+	await page.getByRole('button', { name: 'Save topic' }).click();
+
+	await expect(page.getByRole('button', { name: /^Espresso/ })).toContainText('58 g');
+});
