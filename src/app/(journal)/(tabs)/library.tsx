@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { NewEntryButton } from '@/components/entry/new-entry-button';
+import { Screen } from '@/components/layout/screen';
+import { EmptyLibrary } from '@/components/library/empty-library';
+import { LibraryBrowser } from '@/components/library/library-browser';
+import { useJournal } from '@/hooks/use-journal';
+
+export default function LibraryScreen(): ReactNode {
+	const hasEntries = useJournal((state) => state.entryList.entryCount > 0);
+	if (!hasEntries) {
+		return (
+			<Screen>
+				<EmptyLibrary />
+			</Screen>
+		);
+	}
+	return (
+		<Screen>
+			<LibraryBrowser />
+			<NewEntryButton />
+		</Screen>
+	);
+}

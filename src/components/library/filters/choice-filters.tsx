@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
+import { useTopicPalette } from '@/components/topic/topic-palette';
+import { Pill } from '@/components/ui/pill';
+import type { Topic } from '@/domain/topic';
+import type { QueryControls } from '@/hooks/library/use-library';
+import { useTopics } from '@/hooks/use-topics';
+
+import { listOptions, ORIGIN_LABELS } from './filter-text';
+import { PillGroup } from './pill-group';
+
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+	return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
+interface TopicPillProps extends QueryControls {
+	readonly topic: Topic;
+}
+
+function TopicPill({ topic, query: { topicIds }, updateQuery }: TopicPillProps): ReactNode {
+	const { accent } = useTopicPalette(topic.color);
+	return (
+		<Pill
+			role="checkbox"
+			label={topic.name}
+			icon={TOPIC_GLYPHS[topic.icon]}
+			iconColor={accent}
+			isSelected={topicIds.includes(topic.id)}
+			onPress={() => updateQuery({ topicIds: toggleItem(topicIds, topic.id) })}
+		/>
+	);
+}
+
+export function TopicFilter(controls: QueryControls): ReactNode {
+	const topics = useTopics();
+	return (
+		<PillGroup title="Your topics">
+			{topics.map((topic) => (
+				<TopicPill key={topic.id} topic={topic} {...controls} />
+			))}
+		</PillGroup>
+	);
+}
+
+export function SourceFilter({ query: { origins }, updateQuery }: QueryControls): ReactNode {
+	return (
+		<PillGroup title="Source">
+			{listOptions(ORIGIN_LABELS).map(({ value, label }) => (
+				<Pill
+					key={value}
+					role="checkbox"
+					label={label}
+					isSelected={origins.includes(value)}
+					onPress={() => updateQuery({ origins: toggleItem(origins, value) })}
+				/>
+			))}
+		</PillGroup>
+	);
+}

@@ -1,0 +1,120 @@
+import { formatISO } from 'date-fns/formatISO';
+import { type ReactNode, useState } from 'react';
+
+import { PillPicker } from '@/components/topic-editor/pill-picker';
+import { Button } from '@/components/ui/button';
+import { type Column, getColumns, getHeadlineColumns } from '@/domain/columns';
+import { parseFieldInput } from '@/domain/parser/field-input';
+import { type FieldCondition, isTopicIncluded } from '@/domain/query/library-query';
+import {
+	OPERATORS_BY_TYPE,
+	requiresOperand,
+	type ValueCondition,
+} from '@/domain/query/value-condition';
+import { useAdapters } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useTopics } from '@/hooks/use-topics';
+
+import { getOperatorLabel } from './filter-text';
+import { OperandInput } from './operand-input';
+
+function getInitialText({ type }: Column, currentTime: number): string {
+	if (type === 'date') return formatISO(currentTime, { representation: 'date' });
+	return type === 'bool' ? 'yes' : '';
+}
+
+interface ComparisonFieldsProps {
+	readonly column: Column;
+	readonly onSubmit: (condition: ValueCondition) => void;
+}
+
+function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNode {
+	const { clock, haptics } = useAdapters();
+	const { locale } = useFormatter();
+	const operators = OPERATORS_BY_TYPE[column.type];
+	const [operator, setOperator] = useState(operators[0]);
+	const [text, setText] = useState(() => getInitialText(column, clock.getTime()));
+	const [rejectedText, setRejectedText] = useState<string>();
+
+	function handleSubmit(): void {
+		if (!requiresOperand(operator)) {
+			onSubmit({ operator });
+			return;
+		}
+		const referenceTime = new Date(clock.getTime());
+		const operand = parseFieldInput(column, text, { locale, referenceTime });
+		if (operand === undefined) {
+			haptics.playEffect('error');
+			setRejectedText(text);
+			return;
+		}
+		onSubmit({ operator, operand });
+	}
+
+	return (
+		<>
+			<PillPicker
+				title="Condition"
+				options={operators.map((value) => ({ value, label: getOperatorLabel(column, value) }))}
+				selectedValue={operator}
+				onSelect={setOperator}
+			/>
+			{requiresOperand(operator) && (
+				<OperandInput
+					column={column}
+					text={text}
+					isInvalid={text === rejectedText}
+					onChange={setText}
+					onSubmit={handleSubmit}
+				/>
+			)}
+			<Button label="Add filter" onPress={handleSubmit} />
+		</>
+	);
+}
+
+interface ConditionFormProps {
+	/** The query's topics. If it is empty, the form offers every topic. */
+	readonly topicIds: readonly string[];
+	readonly onSubmit: (condition: FieldCondition) => void;
+}
+
+export function ConditionForm({ topicIds, onSubmit }: ConditionFormProps): ReactNode {
+	const topics = useTopics().filter(({ id }) => isTopicIncluded(topicIds, id));
+	const [topicId, setTopicId] = useState<string>();
+	const [fieldId, setFieldId] = useState<string>();
+	const topic = topics.find(({ id }) => id === topicId) ?? topics[0];
+	if (!topic) return null;
+
+	const columns = getColumns(topic);
+	const column = columns.find(({ id }) => id === fieldId) ?? getHeadlineColumns(topic)[0];
+	return (
+		<>
+			{topics.length > 1 && (
+				<PillPicker
+					title="Topic"
+					options={topics.map(({ id, name }) => ({ value: id, label: name }))}
+					selectedValue={topic.id}
+					onSelect={setTopicId}
+				/>
+			)}
+			{column && (
+				<>
+					<PillPicker
+						title="Field"
+						options={columns.map(({ id, name }) => ({ value: id, label: name }))}
+						selectedValue={column.id}
+						onSelect={setFieldId}
+					/>
+					<ComparisonFields
+						key={column.type}
+						column={column}
+						onSubmit={(condition) =>
+							onSubmit({ ...condition, topicId: topic.id, fieldId: column.id })
+						}
+					/>
+				</>
+			)}
+		</>
+	);
+}

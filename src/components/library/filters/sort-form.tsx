@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { PillPicker } from '@/components/topic-editor/pill-picker';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { getColumns } from '@/domain/columns';
+import { type FieldReference, findColumn, isTopicIncluded } from '@/domain/query/library-query';
+import type { QueryControls } from '@/hooks/library/use-library';
+import { useJournal } from '@/hooks/use-journal';
+import { useTopics } from '@/hooks/use-topics';
+
+import { DIRECTION_LABELS, listOptions } from './filter-text';
+
+export function SortForm({ query, updateQuery }: QueryControls): ReactNode {
+	const { topicIds, sortOrder } = query;
+	const topicById = useJournal((state) => state.topics);
+	const topics = useTopics().filter(({ id }) => isTopicIncluded(topicIds, id));
+	const column = sortOrder.field && findColumn(topicById, sortOrder.field);
+
+	function selectField(field?: FieldReference): void {
+		updateQuery({ sortOrder: { ...sortOrder, field } });
+	}
+
+	return (
+		<>
+			<SegmentedControl
+				accessibilityLabel="Order"
+				segments={listOptions(DIRECTION_LABELS[column?.type ?? 'date'])}
+				selectedValue={sortOrder.direction}
+				onSelect={(direction) => updateQuery({ sortOrder: { ...sortOrder, direction } })}
+			/>
+			<PillPicker
+				title="All entries"
+				options={[{ value: 'date', label: 'Date' }]}
+				selectedValue={column ? '' : 'date'}
+				onSelect={() => selectField(undefined)}
+			/>
+			{topics.map((topic) => (
+				<PillPicker
+					key={topic.id}
+					title={topic.name}
+					options={getColumns(topic).map(({ id, name }) => ({ value: id, label: name }))}
+					selectedValue={sortOrder.field?.topicId === topic.id ? sortOrder.field.fieldId : ''}
+					onSelect={(fieldId) => selectField({ topicId: topic.id, fieldId })}
+				/>
+			))}
+		</>
+	);
+}

@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { PageTitle } from '@/components/layout/page-title';
+import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
+import type { Settings } from '@/domain/settings';
+import { useLibrary } from '@/hooks/library/use-library';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useJournal } from '@/hooks/use-journal';
+import { updateSettings } from '@/services/settings-service';
+import { getSettings } from '@/stores/selectors';
+
+import { CollapsingHeader, useHeaderLayout } from './collapsing-header';
+import { FilterPills } from './filters/filter-pills';
+import { QuerySheets, type SheetName } from './filters/query-sheets';
+import { LibraryResults } from './library-results';
+import { ResultSummary } from './result-summary';
+import { SearchBar } from './search-bar';
+
+const VIEW_SEGMENTS: readonly Segment<Settings['libraryView']>[] = [
+	{ value: 'cards', label: 'Cards' },
+	{ value: 'table', label: 'Table' },
+	{ value: 'timeline', label: 'Timeline' },
+];
+
+/** The Library of a journal that has entries. */
+export function LibraryBrowser(): ReactNode {
+	const services = useServices();
+	const library = useLibrary();
+	const { query, updateQuery } = library;
+	const headerLayout = useHeaderLayout();
+	const { setTitleHeight, setControlsHeight } = headerLayout;
+	const [sheetName, setSheetName] = useState<SheetName>();
+	const view = useJournal((state) => getSettings(state).libraryView);
+	const viewAction = useAsyncAction(
+		(libraryView: Settings['libraryView']) => updateSettings(services, { libraryView }),
+		'Couldn’t change the view',
+	);
+
+	return (
+		<View className="flex-1 overflow-hidden">
+			<CollapsingHeader layout={headerLayout}>
+				<View
+					className="bg-background px-4 pt-4 pb-1"
+					onLayout={(event) => setTitleHeight(event.nativeEvent.layout.height)}
+				>
+					<PageTitle title="Library" trailing={<ResultSummary {...library} />} />
+				</View>
+				<View
+					className="gap-1 bg-background px-4 pt-1 pb-3"
+					onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
+				>
+					<SearchBar query={query} updateQuery={updateQuery} onOpenSheet={setSheetName} />
+					<FilterPills query={query} updateQuery={updateQuery} onOpenSheet={setSheetName} />
+					<SegmentedControl
+						accessibilityLabel="View"
+						segments={VIEW_SEGMENTS}
+						selectedValue={view}
+						onSelect={viewAction.run}
+					/>
+				</View>
+			</CollapsingHeader>
+			<LibraryResults library={library} view={view} headerLayout={headerLayout} />
+			<QuerySheets library={library} sheetName={sheetName} onChangeSheet={setSheetName} />
+		</View>
+	);
+}

@@ -1,0 +1,85 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
+import { DEFAULT_QUERY, hasFilters, NO_FILTERS } from '@/domain/query/library-query';
+import type { Settings } from '@/domain/settings';
+import type { Library } from '@/hooks/library/use-library';
+
+import { CardView } from './card-view';
+import type { HeaderLayout } from './collapsing-header';
+import { ResultList } from './result-list';
+import { TableView } from './table/table-view';
+import { TimelineView } from './timeline/timeline-view';
+
+function ResultMessage({ result, status, updateQuery }: Library): ReactNode {
+	if (status === 'failed') {
+		return (
+			<StateMessage
+				icon={CircleAlert}
+				title="Couldn’t search your entries"
+				description="Nothing was lost. Start again with all entries."
+			>
+				<Button label="Show all entries" onPress={() => updateQuery(DEFAULT_QUERY)} />
+			</StateMessage>
+		);
+	}
+	if (!result) return <LoadingMessage label="Loading your entries…" />;
+
+	const { query } = result.request;
+	return (
+		<StateMessage
+			icon={SearchX}
+			title="No entries match"
+			description={
+				hasFilters(query)
+					? 'Remove a filter to see more.'
+					: 'Search looks in notes, text values and topic names.'
+			}
+		>
+			{hasFilters(query) && (
+				<Button label="Clear filters" onPress={() => updateQuery(NO_FILTERS)} />
+			)}
+			{query.searchText !== '' && (
+				<Button
+					variant="secondary"
+					label="Show all entries"
+					onPress={() => updateQuery(DEFAULT_QUERY)}
+				/>
+			)}
+		</StateMessage>
+	);
+}
+
+interface LibraryResultsProps {
+	readonly library: Library;
+	readonly view: Settings['libraryView'];
+	readonly headerLayout: HeaderLayout;
+}
+
+export function LibraryResults({ library, view, headerLayout }: LibraryResultsProps): ReactNode {
+	const { query, result, status, updateQuery } = library;
+	if (!result || result.entryCount === 0 || status === 'failed') {
+		return (
+			<ResultList query={query} headerLayout={headerLayout} data={[]} renderItem={null}>
+				<ResultMessage {...library} />
+			</ResultList>
+		);
+	}
+	switch (view) {
+		case 'cards':
+			return <CardView result={result} headerLayout={headerLayout} />;
+		case 'timeline':
+			return <TimelineView result={result} headerLayout={headerLayout} />;
+		case 'table':
+			return (
+				<TableView
+					result={result}
+					headerLayout={headerLayout}
+					onSort={(sortOrder) => updateQuery({ sortOrder })}
+				/>
+			);
+	}
+}

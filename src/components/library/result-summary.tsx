@@ -1,0 +1,45 @@
+import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import type { Library } from '@/hooks/library/use-library';
+import { useCsvExport } from '@/hooks/use-csv-export';
+import { useFormatter } from '@/hooks/use-formatter';
+
+/** The result count and the export button, which a spinner replaces while the count is stale. */
+export function ResultSummary({ result, status }: Library): ReactNode {
+	const { formatCount } = useFormatter();
+	const csvExport = useCsvExport();
+	if (!result || status === 'failed') return null;
+
+	return (
+		<View className="max-w-[42%] flex-row items-center pt-3">
+			<Text
+				aria-live="polite"
+				variant="small"
+				tone="muted"
+				maxFontSizeMultiplier={1.3}
+				className="shrink text-right"
+			>
+				{formatCount(result.entryCount, 'entry', 'entries')}
+			</Text>
+			{status === 'pending' || csvExport.isPending ? (
+				<View className="size-11 items-center justify-center">
+					<ActivityIndicator
+						aria-label={csvExport.isPending ? 'Exporting' : 'Searching'}
+						colorClassName="accent-muted"
+					/>
+				</View>
+			) : (
+				<IconButton
+					icon={Download}
+					accessibilityLabel="Export results as CSV"
+					isDisabled={result.entryCount === 0}
+					onPress={() => csvExport.run(result.getAll())}
+				/>
+			)}
+		</View>
+	);
+}

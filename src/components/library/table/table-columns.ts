@@ -1,0 +1,112 @@
+import { max } from 'd3-array';
+
+import { describeTopic, describeValues } from '@/components/library/entry-text';
+import { getColumns, getColumnValue, isNumericField } from '@/domain/columns';
+import type { Entry } from '@/domain/entry';
+import type { Formatter } from '@/domain/format/formatter';
+import { createCellFormat } from '@/domain/query/cell-format';
+import { findSingleTopic, type SortOrder, type TopicMap } from '@/domain/query/library-query';
+import type { QueryResult } from '@/domain/query/run-query';
+import { findEntryTopic } from '@/stores/selectors';
+
+/** Widths and decimals come from this many entries, so that they stay fixed while scrolling. */
+const SAMPLE_ENTRY_COUNT = 30;
+
+const CHARACTER_WIDTH = 8;
+const CELL_PADDING = 16;
+const MIN_CELL_LENGTH = 5;
+const DATE_LENGTH = 11;
+const MAX_TITLE_LENGTH = 16;
+const MAX_CELL_LENGTH = 32;
+
+interface ColumnContent {
+	readonly title: string;
+	readonly unit?: string;
+	readonly isNumeric?: boolean;
+	/** The characters to make room for, even if the sample's cells are shorter. */
+	readonly minLength?: number;
+	/** The order that the first tap on the header selects. Absent if the column cannot be sorted. */
+	readonly sortOrder?: SortOrder;
+	readonly getText: (entry: Entry) => string;
+	/** Returns a second, muted line. */
+	readonly getDetail?: (entry: Entry) => string;
+}
+
+export interface TableColumn extends ColumnContent {
+	/** In points, at the default text size. */
+	readonly minWidth: number;
+}
+
+function createFieldColumns(
+	formatter: Formatter,
+	topic: Topic,
+	sampleEntries: readonly Entry[],
+): ColumnContent[] {
+	const fieldColumns = getColumns(topic).map((column): ColumnContent => {
+		const sampleValues = sampleEntries.map(({ values }) => getColumnValue(column, values));
+		const formatCell = createCellFormat(formatter, column, sampleValues);
+		return {
+			title: column.name,
+			unit: column.unit,
+			isNumeric: isNumericField(column),
+			sortOrder: {
+				field: { topicId: topic.id, fieldId: column.id },
+				direction: column.type === 'text' ? 'ascending' : 'descending',
+			},
+			getText: ({ values }) => formatCell(getColumnValue(column, values)),
+		};
+	});
+	return [...fieldColumns, { title: 'Note', minLength: MAX_CELL_LENGTH, getText: ({ rawText }) => rawText ?? '' }];
+}
+
+function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnContent[] {
+	return [
+		{
+			title: 'Topic',
+			getText(entry) {
+				const topic = findEntryTopic({ topics }, entry);
+				return topic ? describeTopic(topic, entry) : '';
+			},
+		},
+		{
+			title: 'Values',
+			getText(entry) {
+				const topic = findEntryTopic({ topics }, entry);
+				return topic ? describeValues(formatter, topic, entry) : '';
+			},
+		},
+	];
+}
+
+function estimateWidth(column: ColumnContent, sampleEntries: readonly Entry[]): number {
+	// One more character leaves room for the sort arrow.
+	const titleLength = Math.max(column.title.length + 1, column.unit?.length ?? 0);
+	const cellLength = max(sampleEntries, (entry) => column.getText(entry).length) ?? 0;
+	const characterCount = Math.max(
+		column.minLength ?? MIN_CELL_LENGTH,
+		Math.min(titleLength, MAX_TITLE_LENGTH),
+		Math.min(cellLength, MAX_CELL_LENGTH),
+	);
+	return characterCount * CHARACTER_WIDTH + CELL_PADDING;
+}
+
+/** Returns the date, then either one topic's fields and note, or the topic and a value summary. */
+export function createTableColumns(formatter: Formatter, result: QueryResult): TableColumn[] {
+	const { query, topics, currentTime } = result.request;
+	const sampleEntries = result.getFirst(SAMPLE_ENTRY_COUNT);
+	const topic = findSingleTopic(topics, query);
+	const dateColumn: ColumnContent = {
+		title: 'Date',
+		minLength: DATE_LENGTH,
+		sortOrder: { direction: 'descending' },
+		getText: ({ measuredAt }) => formatter.formatShortDate(measuredAt, currentTime),
+		getDetail: ({ measuredAt }) => formatter.formatTime(measuredAt),
+	};
+	const valueColumns = topic
+		? createFieldColumns(formatter, topic, sampleEntries)
+		: createSummaryColumns(formatter, topics);
+	return [dateColumn, ...valueColumns].map((column) => ({
+		...column,
+		minWidth: estimateWidth(column, sampleEntries),
+	}));
+}

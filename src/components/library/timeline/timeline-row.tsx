@@ -1,0 +1,109 @@
+import { getDate } from 'date-fns/getDate';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
+
+import { SectionTitle } from '@/components/layout/section';
+import { describeTopic, describeValues } from '@/components/library/entry-text';
+import { TopicIcon } from '@/components/topic/topic-icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { Entry } from '@/domain/entry';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+import { findEntryTopic } from '@/stores/selectors';
+
+/** The day's label has a fixed width, so it grows less than other text. */
+const MAX_DAY_FONT_SCALE = 1.3;
+
+function DayLabel({ timestamp }: { readonly timestamp: number }): ReactNode {
+	const { formatNumber, formatDate } = useFormatter();
+	return (
+		<>
+			<Text variant="figure" maxFontSizeMultiplier={MAX_DAY_FONT_SCALE} className="text-2xl leading-8">
+				{formatNumber(getDate(timestamp))}
+			</Text>
+			<Text
+				variant="caption"
+				tone="muted"
+				numberOfLines={1}
+				maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+				className="-mt-1"
+			>
+				{formatDate(timestamp, 'shortWeekday')}
+			</Text>
+		</>
+	);
+}
+
+interface TimelineRowProps {
+	readonly entry: Entry;
+	readonly previousEntry?: Entry;
+	readonly nextEntry?: Entry;
+	readonly isTopicShown: boolean;
+}
+
+/** One entry. The rows of a day join into one card, and the first of a month has its heading. */
+export function TimelineRow({
+	entry,
+	previousEntry,
+	nextEntry,
+	isTopicShown,
+}: TimelineRowProps): ReactNode {
+	const formatter = useFormatter();
+	const topic = useJournal((state) => findEntryTopic(state, entry));
+	if (!topic) return null;
+
+	const { measuredAt } = entry;
+	const isFirstOfMonth = !previousEntry || !isSameMonth(previousEntry.measuredAt, measuredAt);
+	const isFirstOfDay = !previousEntry || !isSameDay(previousEntry.measuredAt, measuredAt);
+	const isLastOfDay = !nextEntry || !isSameDay(nextEntry.measuredAt, measuredAt);
+	const topicText = describeTopic(topic, entry);
+	const valuesText = describeValues(formatter, topic, entry);
+	const dateText = formatter.formatDate(measuredAt, 'fullDay');
+	const timeText = formatter.formatTime(measuredAt);
+	return (
+		<View className={cn(isLastOfDay && 'pb-3')}>
+			{isFirstOfMonth && (
+				<View className="py-2">
+					<SectionTitle title={formatter.formatDate(measuredAt, 'monthYear')} />
+				</View>
+			)}
+			<View className="flex-row gap-2">
+				<View aria-hidden className="w-10 items-center pt-1">
+					{isFirstOfDay && <DayLabel timestamp={measuredAt} />}
+				</View>
+				<Touchable
+					aria-label={[topicText, valuesText, dateText, timeText].join(', ')}
+					onPress={() => router.push(`/entry/${entry.id}`)}
+					className={cn(
+						'flex-1 bg-surface px-4',
+						isFirstOfDay && 'rounded-t-3xl',
+						isLastOfDay && 'rounded-b-3xl',
+					)}
+				>
+					{!isFirstOfDay && <View className="h-px bg-separator" />}
+					<View className="min-h-13 grow flex-row items-center gap-3 py-2.5">
+						<TopicIcon topic={topic} size={18} />
+						<View className="flex-1">
+							<Text variant="smallLabel" numberOfLines={2}>
+								{valuesText}
+							</Text>
+							{isTopicShown && (
+								<Text variant="caption" tone="muted" numberOfLines={1}>
+									{topicText}
+								</Text>
+							)}
+						</View>
+						<Text variant="caption" tone="muted">
+							{timeText}
+						</Text>
+					</View>
+				</Touchable>
+			</View>
+		</View>
+	);
+}

@@ -1,0 +1,29 @@
+import { endOfYear } from 'date-fns/endOfYear';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfYear } from 'date-fns/startOfYear';
+
+import { createDayInterval, type TimeInterval } from '@/domain/chart/time-axis';
+import { getWindowInterval } from '@/domain/helpers/window';
+
+const WINDOW_DAYS = { today: 1, last7Days: 7, last30Days: 30, last90Days: 90 };
+
+type DatePreset = keyof typeof WINDOW_DAYS | 'thisYear';
+
+/** `from` and `to` are inclusive local days in `YYYY-MM-DD` form. */
+export type DateRange =
+	| { readonly kind: DatePreset }
+	| { readonly kind: 'custom'; readonly from: string; readonly to: string };
+
+export function getDateInterval(range: DateRange, currentTime: number): TimeInterval {
+	switch (range.kind) {
+		case 'custom':
+			return createDayInterval(parseISO(range.from).getTime(), parseISO(range.to).getTime());
+		case 'thisYear':
+			return {
+				start: startOfYear(currentTime).getTime(),
+				end: endOfYear(currentTime).getTime(),
+			};
+		default:
+			return getWindowInterval(WINDOW_DAYS[range.kind], currentTime);
+	}
+}

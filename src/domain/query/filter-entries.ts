@@ -1,0 +1,54 @@
+import { getColumnValue } from '@/domain/columns';
+import type { Entry } from '@/domain/entry';
+
+import { getDateInterval } from './date-range';
+import { findColumn, type LibraryQuery, type QuerySource, type TopicMap } from './library-query';
+import { isInTimeRange } from './time-range';
+import type { TimeSlicer } from './time-slicer';
+import { createValuePredicate } from './value-condition';
+
+type EntryPredicate = (entry: Entry) => boolean;
+
+/** Returns one predicate per filter, the cheapest first. */
+function createPredicates(
+	{ topicIds, origins, dateRange, timeRange, conditions }: LibraryQuery,
+	topics: TopicMap,
+	currentTime: number,
+): EntryPredicate[] {
+	const predicates: EntryPredicate[] = [];
+	if (dateRange) {
+		const { start, end } = getDateInterval(dateRange, currentTime);
+		predicates.push(({ measuredAt }) => measuredAt >= start && measuredAt <= end);
+	}
+	if (topicIds.length > 0) predicates.push(({ topicId }) => topicIds.includes(topicId));
+	if (origins.length > 0) predicates.push(({ origin }) => origins.includes(origin));
+	for (const condition of conditions) {
+		const column = findColumn(topics, condition);
+		if (!column) continue;
+		const isMatch = createValuePredicate(column, condition);
+		predicates.push(
+			({ topicId, values }) =>
+				topicId !== condition.topicId || isMatch(getColumnValue(column, values)),
+		);
+	}
+	if (timeRange) predicates.push(({ measuredAt }) => isInTimeRange(measuredAt, timeRange));
+	return predicates;
+}
+
+/** Returns the entries that pass every filter of `query`, in their original order. */
+export async function filterEntries(
+	{ entries, topics }: QuerySource,
+	query: LibraryQuery,
+	currentTime: number,
+	slicer: TimeSlicer,
+): Promise<readonly Entry[]> {
+	let remainingEntries = entries;
+	for (const isMatch of createPredicates(query, topics, currentTime)) {
+		const matches: Entry[] = [];
+		await slicer.visitItems(remainingEntries, (entry) => {
+			if (isMatch(entry)) matches.push(entry);
+		});
+		remainingEntries = matches;
+	}
+	return remainingEntries;
+}

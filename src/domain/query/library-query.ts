@@ -1,0 +1,118 @@
+import { type Column, getColumns } from '@/domain/columns';
+import type { Entry, EntryOrigin } from '@/domain/entry';
+import type { Topic } from '@/domain/topic';
+
+import type { DateRange } from './date-range';
+import type { TimeRange } from './time-range';
+import type { ValueCondition } from './value-condition';
+
+/** A visible or calculated field of one of the user's topics. */
+export interface FieldReference {
+	readonly topicId: string;
+	readonly fieldId: string;
+}
+
+export interface FieldCondition extends FieldReference, ValueCondition {}
+
+export interface SortOrder {
+	/** Absent to sort by `measuredAt`. */
+	readonly field?: FieldReference;
+	readonly direction: 'ascending' | 'descending';
+}
+
+/** An empty list or an absent range excludes nothing. */
+export interface LibraryQuery {
+	readonly searchText: string;
+	readonly topicIds: readonly string[];
+	readonly origins: readonly EntryOrigin[];
+	readonly dateRange?: DateRange;
+	readonly timeRange?: TimeRange;
+	/** Each applies only to the entries of its own topic, which must be in `topicIds`. */
+	readonly conditions: readonly FieldCondition[];
+	readonly sortOrder: SortOrder;
+}
+
+export type TopicMap = ReadonlyMap<string, Topic>;
+
+export interface QuerySource {
+	/** Newest first. */
+	readonly entries: readonly Entry[];
+	readonly topics: TopicMap;
+}
+
+export const NO_FILTERS: Omit<LibraryQuery, 'searchText' | 'sortOrder'> = {
+	topicIds: [],
+	origins: [],
+	dateRange: undefined,
+	timeRange: undefined,
+	conditions: [],
+};
+
+export const DEFAULT_QUERY: LibraryQuery = {
+	...NO_FILTERS,
+	searchText: '',
+	sortOrder: { direction: 'descending' },
+};
+
+export function hasFilters({ topicIds, origins, dateRange, timeRange }: LibraryQuery): boolean {
+	return topicIds.length > 0 || origins.length > 0 || Boolean(dateRange ?? timeRange);
+}
+
+export function isOldestFirst({ field, direction }: SortOrder): boolean {
+	return !field && direction === 'ascending';
+}
+
+export function isDefaultQuery(query: LibraryQuery): boolean {
+	const { searchText, sortOrder } = query;
+	if (hasFilters(query) || searchText.trim() !== '') return false;
+	return !sortOrder.field && sortOrder.direction === 'descending';
+}
+
+export function isSameField(left?: FieldReference, right?: FieldReference): boolean {
+	return left?.topicId === right?.topicId && left?.fieldId === right?.fieldId;
+}
+
+export function isTopicIncluded(topicIds: readonly string[], topicId: string): boolean {
+	return topicIds.length === 0 || topicIds.includes(topicId);
+}
+
+export function findColumn(topics: TopicMap, field: FieldReference): Column | undefined {
+	const topic = topics.get(field.topicId);
+	return topic && getColumns(topic).find(({ id }) => id === field.fieldId);
+}
+
+/** Returns the topic of a query that selects exactly one. */
+export function findSingleTopic(topics: TopicMap, { topicIds }: LibraryQuery): Topic | undefined {
+	const [topicId] = topicIds;
+	return topicId !== undefined && topicIds.length === 1 ? topics.get(topicId) : undefined;
+}
+
+/** Adds `condition` unless the query has it already, and selects its topic. */
+export function addCondition(query: LibraryQuery, condition: FieldCondition): LibraryQuery {
+	const isDuplicate = query.conditions.some(
+		(other) =>
+			isSameField(other, condition) &&
+			other.operator === condition.operator &&
+			other.operand === condition.operand,
+	);
+	if (isDuplicate) return query;
+	return {
+		...query,
+		topicIds: [...new Set([...query.topicIds, condition.topicId])],
+		conditions: [...query.conditions, condition],
+	};
+}
+
+/** Removes whatever refers to a deleted or deselected topic, or to a deleted or hidden field. */
+export function pruneQuery(query: LibraryQuery, topics: TopicMap): LibraryQuery {
+	const topicIds = query.topicIds.filter((topicId) => topics.has(topicId));
+	const conditions = query.conditions.filter(
+		(condition) => topicIds.includes(condition.topicId) && findColumn(topics, condition),
+	);
+	const { field } = query.sortOrder;
+	const isSortOrderValid =
+		!field ||
+		(isTopicIncluded(topicIds, field.topicId) && findColumn(topics, field) !== undefined);
+	const sortOrder = isSortOrderValid ? query.sortOrder : DEFAULT_QUERY.sortOrder;
+	return { ...query, topicIds, conditions, sortOrder };
+}

@@ -1,0 +1,69 @@
+import { Mutex } from 'async-mutex';
+
+import type { Entry } from '@/domain/entry';
+
+import type { QuerySource, TopicMap } from './library-query';
+import { normalizeSearchText } from './search-text';
+import { TimeSlicer } from './time-slicer';
+
+interface SearchIndex extends QuerySource {
+	/** The normalised text of the entry at the same index. */
+	readonly texts: readonly string[];
+}
+
+function createEntryText(entry: Entry, topics: TopicMap): string {
+	const topic = entry.source?.topic ?? topics.get(entry.topicId);
+	const parts = [topic?.name, entry.rawText];
+	for (const { id, type, isHidden } of topic?.fields ?? []) {
+		if (type === 'text' && !isHidden) parts.push(entry.values[id]?.toString());
+	}
+	return normalizeSearchText(parts.join(' '));
+}
+
+/** Walks the old and the new entries together, and reuses the text of each unchanged entry. */
+async function updateSearchIndex(previous: SearchIndex, source: QuerySource): Promise<SearchIndex> {
+	const { entries, topics } = source;
+	const reusableEntries = previous.topics === topics ? previous.entries : [];
+	if (reusableEntries === entries) return previous;
+
+	const texts: string[] = [];
+	let cursor = 0;
+	await new TimeSlicer().visitItems(entries, (entry) => {
+		while ((reusableEntries[cursor]?.measuredAt ?? -Infinity) > entry.measuredAt) cursor += 1;
+		const reusedText = reusableEntries[cursor] === entry ? previous.texts[cursor++] : undefined;
+		texts.push(reusedText ?? createEntryText(entry, topics));
+	});
+	return { entries, topics, texts };
+}
+
+/** Keeps the latest index. A build is never aborted, because the next keystroke needs it too. */
+export class SearchIndexCache {
+	private readonly mutex = new Mutex();
+	private index: SearchIndex = { entries: [], topics: new Map(), texts: [] };
+
+	getIndex(source: QuerySource): Promise<SearchIndex> {
+		return this.mutex.runExclusive(async () => {
+			this.index = await updateSearchIndex(this.index, source);
+			return this.index;
+		});
+	}
+}
+
+/** Returns the entries whose note, text values and topic name together contain all of `terms`. */
+export async function searchEntries(
+	{ entries, texts }: Pick<SearchIndex, 'entries' | 'texts'>,
+	terms: readonly string[],
+	slicer: TimeSlicer,
+): Promise<readonly Entry[]> {
+	const [term, ...remainingTerms] = terms;
+	if (term === undefined || entries.length === 0) return entries;
+
+	const matches = { entries: [] as Entry[], texts: [] as string[] };
+	await slicer.visitItems(entries, (entry, index) => {
+		const text = texts[index];
+		if (!text?.includes(term)) return;
+		matches.entries.push(entry);
+		matches.texts.push(text);
+	});
+	return searchEntries(matches, remainingTerms, slicer);
+}

@@ -1,0 +1,80 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { useIsFocused } from 'expo-router';
+import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { DEFAULT_QUERY, type LibraryQuery, pruneQuery } from '@/domain/query/library-query';
+import {
+	createDefaultResult,
+	type QueryRequest,
+	type QueryResult,
+	runQuery,
+} from '@/domain/query/run-query';
+import { SearchIndexCache } from '@/domain/query/search-index';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useJournal } from '@/hooks/use-journal';
+import type { JournalState } from '@/stores/journal-state';
+
+export interface QueryControls {
+	readonly query: LibraryQuery;
+	readonly updateQuery: (changes: Partial<LibraryQuery>) => void;
+}
+
+export interface Library extends QueryControls {
+	/** The last completed result. It is absent until the journal is fully loaded. */
+	readonly result?: QueryResult;
+	readonly status: 'pending' | 'failed' | 'complete';
+}
+
+type JournalSnapshot = Pick<JournalState, 'entryList' | 'topics' | 'isFullyLoaded'>;
+
+function selectSnapshot({ entryList, topics, isFullyLoaded }: JournalState): JournalSnapshot {
+	return { entryList, topics, isFullyLoaded };
+}
+
+/** Follows the journal only while the screen is focused, so a save elsewhere starts no query. */
+function useFocusedSnapshot(): JournalSnapshot {
+	const isFocused = useIsFocused();
+	const currentSnapshot = useJournal(useShallow(selectSnapshot));
+	const [snapshot, setSnapshot] = useState(currentSnapshot);
+	if (isFocused && snapshot !== currentSnapshot) setSnapshot(currentSnapshot);
+	return snapshot;
+}
+
+/** Holds the Library's query and runs it in the background. A newer query aborts the running one. */
+export function useLibrary(): Library {
+	const { entryList, topics, isFullyLoaded } = useFocusedSnapshot();
+	const currentTime = startOfDay(useCurrentTime()).getTime();
+	const [storedQuery, setStoredQuery] = useState(DEFAULT_QUERY);
+	const query = useMemo(() => pruneQuery(storedQuery, topics), [storedQuery, topics]);
+	const request = useMemo(
+		() => ({ query, entryList, topics, currentTime }),
+		[query, entryList, topics, currentTime],
+	);
+	const [indexCache] = useState(() => new SearchIndexCache());
+	const [result, setResult] = useState(isFullyLoaded ? createDefaultResult(request) : undefined);
+	const [failedRequest, setFailedRequest] = useState<QueryRequest>();
+	const isComplete = result?.request === request;
+
+	useEffect(() => {
+		if (!isFullyLoaded || isComplete) return undefined;
+		const controller = new AbortController();
+		const { signal } = controller;
+		runQuery(request, indexCache, signal).then(
+			(nextResult) => {
+				if (!signal.aborted) startTransition(() => setResult(nextResult));
+			},
+			() => {
+				if (!signal.aborted) setFailedRequest(request);
+			},
+		);
+		return () => controller.abort();
+	}, [request, indexCache, isFullyLoaded, isComplete]);
+
+	function updateQuery(changes: Partial<LibraryQuery>): void {
+		setStoredQuery((currentQuery) => pruneQuery({ ...currentQuery, ...changes }, topics));
+	}
+
+	const incompleteStatus = failedRequest === request ? 'failed' : 'pending';
+	return { query, updateQuery, result, status: isComplete ? 'complete' : incompleteStatus };
+}
