@@ -18,8 +18,10 @@ export async function filterByTopic(page: Page, topicName: string | RegExp): Pro
 	await showResults(page);
 }
 
-export async function scrollResults(page: Page, distance: number): Promise<void> {
-	await page.getByTestId('library-results').evaluate((list, addedOffset) => {
+/** Resolves to the list's new scroll offset. */
+export function scrollResults(page: Page, distance: number): Promise<number> {
+	return page.getByTestId('library-results').evaluate((list, addedOffset) => {
 		list.scrollTop += addedOffset;
+		return list.scrollTop;
 	}, distance);
 }

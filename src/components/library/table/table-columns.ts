@@ -7,6 +7,7 @@ import type { Formatter } from '@/domain/format/formatter';
 import { createCellFormat } from '@/domain/query/cell-format';
 import { findSingleTopic, type SortOrder, type TopicMap } from '@/domain/query/library-query';
 import type { QueryResult } from '@/domain/query/run-query';
+import type { Topic } from '@/domain/topic';
 import { findEntryTopic } from '@/stores/selectors';
 
 /** Widths and decimals come from this many entries, so that they stay fixed while scrolling. */
