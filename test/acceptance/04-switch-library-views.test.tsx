@@ -6,7 +6,13 @@ import { deleteTopic } from '@/services/topic/topic-service';
 import { TEST_START_TIME } from '@test/fakes/fake-clock';
 import { buildTopic } from '@test/support/builders';
 import { buildReceivedEntry } from '@test/support/library';
-import { enterText, pressButton, pressControl, renderApp, settleApp } from '@test/support/render-app';
+import {
+	enterText,
+	pressButton,
+	pressControl,
+	renderApp,
+	settleApp,
+} from '@test/support/render-app';
 import { createTestDevice } from '@test/support/test-device';
 
 const DOSE_PATTERN = /\d+\.5/;
@@ -17,9 +23,17 @@ async function openLibrary() {
 	const coffee = await device.addTopic();
 	const tea = await device.addTopic({ name: 'Tea' });
 	for (const [ageInDays, Dose] of [18.5, 17.5, 19.5].entries()) {
-		await device.addEntry(coffee, { Dose }, { measuredAt: TEST_START_TIME - ageInDays * DAY_MS });
+		await device.addEntry(
+			coffee,
+			{ Dose },
+			{ measuredAt: TEST_START_TIME - ageInDays * DAY_MS },
+		);
 	}
-	await device.addEntry(tea, { Dose: 3.5 }, { rawText: 'Thé vert', measuredAt: TEST_START_TIME - 3 * DAY_MS });
+	await device.addEntry(
+		tea,
+		{ Dose: 3.5 },
+		{ rawText: 'Thé vert', measuredAt: TEST_START_TIME - 3 * DAY_MS },
+	);
 	await renderApp(device, '/library');
 	return { device, coffee };
 }

@@ -1,6 +1,11 @@
 import { captureScreen } from '@test/browser/capture-screen';
 import { expect, test } from '@test/browser/fixtures';
-import { filterByTopic, scrollResults, selectRadio, showResults } from '@test/browser/library-steps';
+import {
+	filterByTopic,
+	scrollResults,
+	selectRadio,
+	showResults,
+} from '@test/browser/library-steps';
 
 test('library views', async ({ openPhone }) => {
 	const { page } = await openPhone({ sampleData: 'year', path: '/library' });

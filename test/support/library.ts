@@ -22,7 +22,13 @@ export function buildQueryTopic(name = 'Coffee') {
 		name,
 		fields: Object.entries(typeByName).map(([id, type]) => buildField({ id, name: id, type })),
 		calculatedFields: [
-			{ id: 'Ratio', name: 'Ratio', operator: 'divide', leftFieldId: 'Yield', rightFieldId: 'Dose' },
+			{
+				id: 'Ratio',
+				name: 'Ratio',
+				operator: 'divide',
+				leftFieldId: 'Yield',
+				rightFieldId: 'Dose',
+			},
 		],
 	});
 }

@@ -18,7 +18,10 @@ export function CardView({ result, headerLayout }: ResultViewProps): ReactNode {
 		const dateText = formatShortDate(entry.measuredAt, currentTime);
 		return (
 			<View className="pb-3">
-				<EntryCard entry={entry} timeText={`${dateText}, ${formatTime(entry.measuredAt)}`} />
+				<EntryCard
+					entry={entry}
+					timeText={`${dateText}, ${formatTime(entry.measuredAt)}`}
+				/>
 			</View>
 		);
 	}

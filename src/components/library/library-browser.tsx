@@ -52,7 +52,11 @@ export function LibraryBrowser(): ReactNode {
 					onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
 				>
 					<SearchBar query={query} updateQuery={updateQuery} onOpenSheet={setSheetName} />
-					<FilterPills query={query} updateQuery={updateQuery} onOpenSheet={setSheetName} />
+					<FilterPills
+						query={query}
+						updateQuery={updateQuery}
+						onOpenSheet={setSheetName}
+					/>
 					<SegmentedControl
 						accessibilityLabel="View"
 						segments={VIEW_SEGMENTS}

@@ -44,7 +44,11 @@ export function SearchBar({ query, updateQuery, onOpenSheet }: SearchBarProps): 
 				accessibilityLabel="Filters"
 				onPress={() => onOpenSheet('filters')}
 			/>
-			<IconButton icon={ArrowUpDown} accessibilityLabel="Sort" onPress={() => onOpenSheet('sort')} />
+			<IconButton
+				icon={ArrowUpDown}
+				accessibilityLabel="Sort"
+				onPress={() => onOpenSheet('sort')}
+			/>
 		</View>
 	);
 }

@@ -28,10 +28,13 @@ test.each([
 	{ day: '2026-11-01', isAscending: true, expectedIndexes: [3, 2, 1] },
 	{ day: '2026-11-03', isAscending: false, expectedIndexes: [1, 2, 3] },
 	{ day: '2026-11-03', isAscending: true, expectedIndexes: [0] },
-])('lists the timeline from $day with isAscending $isAscending', ({ day, isAscending, expectedIndexes }) => {
-	const firstDay = day && Date.parse(`${day}T12:00`);
+])(
+	'lists the timeline from $day with isAscending $isAscending',
+	({ day, isAscending, expectedIndexes }) => {
+		const firstDay = day && Date.parse(`${day}T12:00`);
 
-	expect(getTimelineEntries(ENTRIES, { firstDay, entryLimit: 3, isAscending })).toEqual(
-		expectedIndexes.map((index) => ENTRIES[index]),
-	);
-});
+		expect(getTimelineEntries(ENTRIES, { firstDay, entryLimit: 3, isAscending })).toEqual(
+			expectedIndexes.map((index) => ENTRIES[index]),
+		);
+	},
+);

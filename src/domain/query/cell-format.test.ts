@@ -12,7 +12,11 @@ function formatCells(column, values, sampleValues = values) {
 }
 
 test('pads numbers to the same decimals, without their unit', () => {
-	expect(formatCells(buildField({ unit: 'g' }), [18, 18.2, undefined])).toEqual(['18.0', '18.2', '']);
+	expect(formatCells(buildField({ unit: 'g' }), [18, 18.2, undefined])).toEqual([
+		'18.0',
+		'18.2',
+		'',
+	]);
 });
 
 test('keeps every digit of a stored value that has more decimals than the sample', () => {

@@ -34,5 +34,8 @@ test('deleting a field removes its conditions and sort order, and keeps the topi
 test('deselecting a topic removes its conditions and sort order', () => {
 	const topicIds = [tea.id];
 
-	expect(pruneQuery({ ...query, topicIds }, buildTopicMap([coffee, tea]))).toEqual({ ...DEFAULT_QUERY, topicIds });
+	expect(pruneQuery({ ...query, topicIds }, buildTopicMap([coffee, tea]))).toEqual({
+		...DEFAULT_QUERY,
+		topicIds,
+	});
 });

@@ -5,7 +5,12 @@ import fc from 'fast-check';
 import { HOUR_MS } from '@/domain/time';
 import { TEST_START_TIME } from '@test/fakes/fake-clock';
 import { buildEntry } from '@test/support/builders';
-import { buildQueryTopic, buildReceivedEntry, buildTopicMap, queryEntries } from '@test/support/library';
+import {
+	buildQueryTopic,
+	buildReceivedEntry,
+	buildTopicMap,
+	queryEntries,
+} from '@test/support/library';
 
 import { pruneQuery } from './library-query';
 import { SearchIndexCache } from './search-index';
@@ -16,13 +21,22 @@ const MIDNIGHT = new Date(TEST_START_TIME).setHours(0, 0, 0, 0);
 
 const timestamps = fc
 	.tuple(fc.constantFrom(1, 0, -6, -7, -29, -30, -89, -90, -200, -400), fc.nat(23), fc.nat(1))
-	.map(([dayOffset, hour, earlierMs]) => MIDNIGHT + (dayOffset * 24 + hour) * HOUR_MS - earlierMs);
+	.map(
+		([dayOffset, hour, earlierMs]) => MIDNIGHT + (dayOffset * 24 + hour) * HOUR_MS - earlierMs,
+	);
 const dates = timestamps.map((timestamp) => format(timestamp, 'yyyy-MM-dd'));
 const texts = fc.constantFrom('Café', 'cafe', 'CRÈME', 'sour', 'sweet crème', 'tea');
 const numbers = fc.constantFrom(-2, 0, 1, 2, 4);
 const topicIds = fc.constantFrom(...TOPICS.keys());
 const origins = fc.constantFrom('own', 'own', 'own', 'own', 'nearby', 'community');
-const storedValues = { Dose: numbers, Yield: numbers, Time: numbers, Bean: texts, Decaf: fc.boolean(), Roasted: dates };
+const storedValues = {
+	Dose: numbers,
+	Yield: numbers,
+	Time: numbers,
+	Bean: texts,
+	Decaf: fc.boolean(),
+	Roasted: dates,
+};
 const columns = fc.constantFrom(...TOPICS.get('Tea').fields, { id: 'Ratio', type: 'number' });
 
 /** Mostly yields `defaultValue`, so that a query's filters together still match some entries. */
@@ -39,7 +53,11 @@ const entries = fc
 		measuredAt: timestamps,
 	})
 	.map(({ topicId, values, ...overrides }) =>
-		(overrides.origin === 'own' ? buildEntry : buildReceivedEntry)(TOPICS.get(topicId), values, overrides),
+		(overrides.origin === 'own' ? buildEntry : buildReceivedEntry)(
+			TOPICS.get(topicId),
+			values,
+			overrides,
+		),
 	);
 const journals = fc
 	.array(entries, { minLength: 30, maxLength: 60 })
@@ -54,7 +72,9 @@ const conditions = columns.chain(({ id, type }) =>
 	}),
 );
 const dateRanges = fc.oneof(
-	fc.record({ kind: fc.constantFrom('today', 'last7Days', 'last30Days', 'last90Days', 'thisYear') }),
+	fc.record({
+		kind: fc.constantFrom('today', 'last7Days', 'last30Days', 'last90Days', 'thisYear'),
+	}),
 	fc.record({ kind: fc.constant('custom'), from: dates, to: dates }),
 );
 const minutes = fc.nat(23).map((hour) => hour * 60);
@@ -67,7 +87,10 @@ const queries = fc
 		timeRange: generateRarely(fc.record({ startMinute: minutes, endMinute: minutes })),
 		conditions: fc.array(conditions, { maxLength: 3 }),
 		sortOrder: fc.record({
-			field: fc.option(fc.record({ topicId: topicIds, fieldId: columns.map(({ id }) => id) }), { nil: undefined }),
+			field: fc.option(
+				fc.record({ topicId: topicIds, fieldId: columns.map(({ id }) => id) }),
+				{ nil: undefined },
+			),
 			direction: fc.constantFrom('ascending', 'descending'),
 		}),
 	})
@@ -135,7 +158,8 @@ function runReferenceQuery(journal, query) {
 	return journal
 		.filter((entry) => matchesQuery(entry, query))
 		.sort((left, right) => {
-			const timeOrder = left.measuredAt - right.measuredAt || left.createdAt - right.createdAt;
+			const timeOrder =
+				left.measuredAt - right.measuredAt || left.createdAt - right.createdAt;
 			if (!field) return sign * timeOrder;
 			const [leftValue, rightValue] = [readValue(left, field), readValue(right, field)];
 			if (leftValue === rightValue) return -timeOrder;
@@ -166,12 +190,14 @@ test('an updated search index agrees with a new one after additions, edits and d
 			const indexCache = new SearchIndexCache();
 			await queryEntries(TOPICS, journal, { searchText }, indexCache);
 
-			const editedEntries = journal.slice(5, 10).map((entry) => ({ ...entry, rawText: 'sour' }));
+			const editedEntries = journal
+				.slice(5, 10)
+				.map((entry) => ({ ...entry, rawText: 'sour' }));
 			const nextJournal = [...editedEntries, ...journal.slice(10), ...addedEntries];
 
-			expect(listIds(await queryEntries(TOPICS, nextJournal, { searchText }, indexCache))).toEqual(
-				listIds(await queryEntries(TOPICS, nextJournal, { searchText })),
-			);
+			expect(
+				listIds(await queryEntries(TOPICS, nextJournal, { searchText }, indexCache)),
+			).toEqual(listIds(await queryEntries(TOPICS, nextJournal, { searchText })));
 		}),
 		{ seed: 4, numRuns: 50 },
 	);

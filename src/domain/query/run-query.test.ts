@@ -1,5 +1,10 @@
 import { buildEntry } from '@test/support/builders';
-import { buildQueryTopic, buildReceivedEntry, buildTopicMap, queryEntries } from '@test/support/library';
+import {
+	buildQueryTopic,
+	buildReceivedEntry,
+	buildTopicMap,
+	queryEntries,
+} from '@test/support/library';
 
 import { SearchIndexCache } from './search-index';
 import { TIME_PRESETS } from './time-range';
@@ -26,13 +31,17 @@ describe('search', () => {
 	])('finds the note %j by %j', async (rawText, searchText) => {
 		const match = buildEntry(coffee, {}, { rawText });
 
-		expect(await queryEntries(topics, [match, buildEntry(coffee)], { searchText })).toEqual([match]);
+		expect(await queryEntries(topics, [match, buildEntry(coffee)], { searchText })).toEqual([
+			match,
+		]);
 	});
 
 	test('finds a received entry by the topic name and text values of its snapshot', async () => {
 		const match = buildReceivedEntry(buildQueryTopic('Cupping'), { Bean: 'Kenya' });
 
-		expect(await queryEntries(topics, [match], { searchText: 'cupping kenya' })).toEqual([match]);
+		expect(await queryEntries(topics, [match], { searchText: 'cupping kenya' })).toEqual([
+			match,
+		]);
 	});
 
 	test('ignores the values of a hidden field', async () => {
@@ -40,7 +49,9 @@ describe('search', () => {
 		const entries = [buildEntry(coffee, { Bean: 'Kenya' })];
 
 		expect(
-			await queryEntries(buildTopicMap([{ ...coffee, fields }]), entries, { searchText: 'kenya' }),
+			await queryEntries(buildTopicMap([{ ...coffee, fields }]), entries, {
+				searchText: 'kenya',
+			}),
 		).toEqual([]);
 	});
 
@@ -59,9 +70,14 @@ describe('search', () => {
 describe('filters', () => {
 	test('a condition leaves the entries of other selected topics', async () => {
 		const teaEntry = buildEntry(tea, { Dose: 3 });
-		const query = { topicIds: [coffee.id, tea.id], conditions: [buildCondition('Dose', '>', 18)] };
+		const query = {
+			topicIds: [coffee.id, tea.id],
+			conditions: [buildCondition('Dose', '>', 18)],
+		};
 
-		expect(await queryEntries(topics, [buildEntry(coffee, { Dose: 18 }), teaEntry], query)).toEqual([teaEntry]);
+		expect(
+			await queryEntries(topics, [buildEntry(coffee, { Dose: 18 }), teaEntry], query),
+		).toEqual([teaEntry]);
 	});
 
 	test('a calculated value equals its rounded form', async () => {

@@ -60,7 +60,8 @@ export function createValuePredicate(
 			return createEqualityPredicate(column, operand);
 		case 'contains': {
 			const text = normalizeSearchText(String(operand));
-			return (value) => typeof value === 'string' && normalizeSearchText(value).includes(text);
+			return (value) =>
+				typeof value === 'string' && normalizeSearchText(value).includes(text);
 		}
 		default: {
 			const threshold = { operator, value: getOrdinal(operand) };

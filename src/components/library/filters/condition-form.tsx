@@ -55,7 +55,10 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 		<>
 			<PillPicker
 				title="Condition"
-				options={operators.map((value) => ({ value, label: getOperatorLabel(column, value) }))}
+				options={operators.map((value) => ({
+					value,
+					label: getOperatorLabel(column, value),
+				}))}
 				selectedValue={operator}
 				onSelect={setOperator}
 			/>

@@ -23,7 +23,10 @@ export function DateFilter({ query: { dateRange }, updateQuery }: QueryControls)
 			updateQuery({ dateRange: kind === 'any' ? undefined : { kind } });
 			return;
 		}
-		const { start, end } = getDateInterval(dateRange ?? { kind: 'last30Days' }, clock.getTime());
+		const { start, end } = getDateInterval(
+			dateRange ?? { kind: 'last30Days' },
+			clock.getTime(),
+		);
 		setCustomRange(
 			formatISO(start, { representation: 'date' }),
 			formatISO(end, { representation: 'date' }),
@@ -44,12 +47,16 @@ export function DateFilter({ query: { dateRange }, updateQuery }: QueryControls)
 					<DateRow
 						title="First day"
 						date={dateRange.from}
-						onChange={(from) => setCustomRange(from, from > dateRange.to ? from : dateRange.to)}
+						onChange={(from) =>
+							setCustomRange(from, from > dateRange.to ? from : dateRange.to)
+						}
 					/>
 					<DateRow
 						title="Last day"
 						date={dateRange.to}
-						onChange={(to) => setCustomRange(to < dateRange.from ? to : dateRange.from, to)}
+						onChange={(to) =>
+							setCustomRange(to < dateRange.from ? to : dateRange.from, to)
+						}
 					/>
 				</SeparatedList>
 			)}

@@ -53,7 +53,9 @@ export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsPr
 	}
 
 	const countText =
-		result && status !== 'failed' ? formatCount(result.entryCount, 'entry', 'entries') : 'entries';
+		result && status !== 'failed'
+			? formatCount(result.entryCount, 'entry', 'entries')
+			: 'entries';
 	const showButton = <Button label={`Show ${countText}`} className="grow" onPress={closeSheet} />;
 	return (
 		<>
@@ -63,7 +65,11 @@ export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsPr
 						<TopicFilter {...controls} />
 						<PillGroup title="Values">
 							<ConditionPills {...controls} />
-							<Pill icon={Plus} label="Add a condition" onPress={() => onChangeSheet('condition')} />
+							<Pill
+								icon={Plus}
+								label="Add a condition"
+								onPress={() => onChangeSheet('condition')}
+							/>
 						</PillGroup>
 					</>
 				)}

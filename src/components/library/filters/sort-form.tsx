@@ -39,7 +39,9 @@ export function SortForm({ query, updateQuery }: QueryControls): ReactNode {
 					key={topic.id}
 					title={topic.name}
 					options={getColumns(topic).map(({ id, name }) => ({ value: id, label: name }))}
-					selectedValue={sortOrder.field?.topicId === topic.id ? sortOrder.field.fieldId : ''}
+					selectedValue={
+						sortOrder.field?.topicId === topic.id ? sortOrder.field.fieldId : ''
+					}
 					onSelect={(fieldId) => selectField({ topicId: topic.id, fieldId })}
 				/>
 			))}

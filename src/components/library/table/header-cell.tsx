@@ -39,7 +39,12 @@ export function HeaderCell({ column, currentOrder, onSort }: HeaderCellProps): R
 				{isSorted && <Icon icon={isAscending ? ArrowUp : ArrowDown} size={12} />}
 			</View>
 			{unit !== undefined && (
-				<Text variant="caption" tone="muted" numberOfLines={1} className={cn(isNumeric && 'text-right')}>
+				<Text
+					variant="caption"
+					tone="muted"
+					numberOfLines={1}
+					className={cn(isNumeric && 'text-right')}
+				>
 					{unit}
 				</Text>
 			)}
@@ -56,8 +61,12 @@ export function HeaderCell({ column, currentOrder, onSort }: HeaderCellProps): R
 	const reversedDirection = isAscending ? 'descending' : 'ascending';
 	return (
 		<Touchable
-			aria-label={isSorted ? `Sort by ${title}, now ${currentOrder.direction}` : `Sort by ${title}`}
-			onPress={() => onSort(isSorted ? { ...sortOrder, direction: reversedDirection } : sortOrder)}
+			aria-label={
+				isSorted ? `Sort by ${title}, now ${currentOrder.direction}` : `Sort by ${title}`
+			}
+			onPress={() =>
+				onSort(isSorted ? { ...sortOrder, direction: reversedDirection } : sortOrder)
+			}
 			className={CELL_CLASS_NAME}
 			style={getCellStyle(column)}
 		>

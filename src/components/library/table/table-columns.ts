@@ -57,7 +57,10 @@ function createFieldColumns(
 			getText: ({ values }) => formatCell(getColumnValue(column, values)),
 		};
 	});
-	return [...fieldColumns, { title: 'Note', minLength: MAX_CELL_LENGTH, getText: ({ rawText }) => rawText ?? '' }];
+	return [
+		...fieldColumns,
+		{ title: 'Note', minLength: MAX_CELL_LENGTH, getText: ({ rawText }) => rawText ?? '' },
+	];
 }
 
 function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnContent[] {

@@ -30,7 +30,9 @@ export function TableRow({ entry, columns, isLast }: TableRowProps): ReactNode {
 	}));
 	const cellLabels = cells
 		.filter(({ text }) => text !== '')
-		.map(({ column, text, detail }) => [column.title, text, detail ?? column.unit].join(' ').trim());
+		.map(({ column, text, detail }) =>
+			[column.title, text, detail ?? column.unit].join(' ').trim(),
+		);
 	return (
 		<Touchable
 			aria-label={cellLabels.join(', ')}

@@ -35,7 +35,12 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 	const contentWidth = columnsWidth + 2 * (ROW_PADDING + LIST_PADDING);
 
 	return (
-		<ScrollView horizontal bounces={false} keyboardShouldPersistTaps="handled" className="flex-1">
+		<ScrollView
+			horizontal
+			bounces={false}
+			keyboardShouldPersistTaps="handled"
+			className="flex-1"
+		>
 			<View style={{ width: Math.max(contentWidth, windowWidth) }}>
 				<CollapsingHeader layout={headerLayout} top={headerLayout.height}>
 					<View
@@ -48,7 +53,12 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 							style={{ paddingHorizontal: ROW_PADDING }}
 						>
 							{columns.map((column, index) => (
-								<HeaderCell key={index} column={column} currentOrder={query.sortOrder} onSort={onSort} />
+								<HeaderCell
+									key={index}
+									column={column}
+									currentOrder={query.sortOrder}
+									onSort={onSort}
+								/>
 							))}
 						</View>
 					</View>
@@ -58,7 +68,11 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 					headerLayout={headerLayout}
 					data={entries}
 					renderItem={({ item, index }) => (
-						<TableRow entry={item} columns={columns} isLast={index === result.entryCount - 1} />
+						<TableRow
+							entry={item}
+							columns={columns}
+							isLast={index === result.entryCount - 1}
+						/>
 					)}
 					keyExtractor={(entry) => entry.id}
 					onEndReached={() => setEntryLimit(entries.length + PAGE_ENTRY_COUNT)}

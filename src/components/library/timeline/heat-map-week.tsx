@@ -40,7 +40,9 @@ export function HeatMapWeek({
 		if (entryCount === 0) {
 			return (
 				<View key={dayStart} className="p-0.5" style={CELL_STYLE}>
-					{dayStart <= currentTime && <View className="flex-1 rounded-[5px] bg-default" />}
+					{dayStart <= currentTime && (
+						<View className="flex-1 rounded-[5px] bg-default" />
+					)}
 				</View>
 			);
 		}
@@ -51,10 +53,15 @@ export function HeatMapWeek({
 				key={dayStart}
 				aria-label={`${formatLongDate(dayStart, currentTime)}, ${countText}`}
 				onPress={() => onSelectDay(dayStart)}
-				className={cn(isSelected ? 'rounded-[7px] border-2 border-foreground p-px' : 'p-0.5')}
+				className={cn(
+					isSelected ? 'rounded-[7px] border-2 border-foreground p-px' : 'p-0.5',
+				)}
 				style={CELL_STYLE}
 			>
-				<View className="flex-1 rounded-[5px]" style={{ backgroundColor: getColor(entryCount) }} />
+				<View
+					className="flex-1 rounded-[5px]"
+					style={{ backgroundColor: getColor(entryCount) }}
+				/>
 			</Touchable>
 		);
 	}
@@ -64,8 +71,16 @@ export function HeatMapWeek({
 			{days.map(renderDay)}
 			{monthStart !== undefined && (
 				<View aria-hidden className="absolute right-0.5 bottom-0 w-20 items-end">
-					<Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-						{formatDate(monthStart, isSameYear(monthStart, currentTime) ? 'shortMonth' : 'shortMonthYear')}
+					<Text
+						variant="caption"
+						tone="muted"
+						numberOfLines={1}
+						maxFontSizeMultiplier={1.3}
+					>
+						{formatDate(
+							monthStart,
+							isSameYear(monthStart, currentTime) ? 'shortMonth' : 'shortMonthYear',
+						)}
 					</Text>
 				</View>
 			)}

@@ -45,7 +45,8 @@ export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): Rea
 	const { light, medium, dark } = TOPIC_TONES[findSingleTopic(topics, query)?.color ?? 'slate'];
 	const colors = colorScheme === 'dark' ? [`${medium}a6`, medium, light] : [light, medium, dark];
 	const getHeatLevel = createHeatScale(entries);
-	const getColor = (entryCount: number): string | undefined => colors[getHeatLevel(entryCount) - 1];
+	const getColor = (entryCount: number): string | undefined =>
+		colors[getHeatLevel(entryCount) - 1];
 
 	const countText = formatCount(entries.length, 'entry', 'entries');
 	const periodText = `${formatDate(start, 'dayMonthYear')} to ${formatDate(end, 'dayMonthYear')}`;
@@ -61,7 +62,11 @@ export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): Rea
 				data={result}
 				getItemCount={() => Math.max(weekCount, visibleWeekCount)}
 				getItem={(_data, index) => subWeeks(lastWeekStart, index).getTime()}
-				getItemLayout={(_data, index) => ({ index, length: CELL_SIZE, offset: index * CELL_SIZE })}
+				getItemLayout={(_data, index) => ({
+					index,
+					length: CELL_SIZE,
+					offset: index * CELL_SIZE,
+				})}
 				keyExtractor={(weekStart) => String(weekStart)}
 				renderItem={({ item: weekStart }) => (
 					<HeatMapWeek

@@ -23,7 +23,11 @@ function DayLabel({ timestamp }: { readonly timestamp: number }): ReactNode {
 	const { formatNumber, formatDate } = useFormatter();
 	return (
 		<>
-			<Text variant="figure" maxFontSizeMultiplier={MAX_DAY_FONT_SCALE} className="text-2xl leading-8">
+			<Text
+				variant="figure"
+				maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+				className="text-2xl leading-8"
+			>
 				{formatNumber(getDate(timestamp))}
 			</Text>
 			<Text

@@ -2,7 +2,11 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PAGE_ENTRY_COUNT, ResultList, type ResultViewProps } from '@/components/library/result-list';
+import {
+	PAGE_ENTRY_COUNT,
+	ResultList,
+	type ResultViewProps,
+} from '@/components/library/result-list';
 import { Pill } from '@/components/ui/pill';
 import { getTimelineEntries } from '@/domain/query/calendar';
 import { isOldestFirst } from '@/domain/query/library-query';
@@ -17,7 +21,11 @@ export function TimelineView({ result, headerLayout }: ResultViewProps): ReactNo
 	const [firstDay, setFirstDay] = useQueryState<number | undefined>(query, undefined);
 	const [entryLimit, setEntryLimit] = useQueryState(query, PAGE_ENTRY_COUNT);
 	const isAscending = isOldestFirst(query.sortOrder);
-	const entries = getTimelineEntries(result.getAllNewestFirst(), { firstDay, entryLimit, isAscending });
+	const entries = getTimelineEntries(result.getAllNewestFirst(), {
+		firstDay,
+		entryLimit,
+		isAscending,
+	});
 
 	function jumpToDay(timestamp: number | undefined): void {
 		setFirstDay(timestamp);
