@@ -1,3 +1,5 @@
+const SPLIT_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+
 /** Returns equal keys for names that a case-insensitive file system treats as one. */
 function getComparisonKey(name: string): string {
 	return name.trim().toLowerCase().toUpperCase().normalize();
@@ -13,7 +15,8 @@ export function createUniqueName(
 	let uniqueName = name;
 	for (let copyNumber = 2; usedKeys.has(getComparisonKey(uniqueName)); copyNumber += 1) {
 		const suffix = ` ${copyNumber}`;
-		uniqueName = name.slice(0, maxLength - suffix.length) + suffix;
+		uniqueName =
+			name.slice(0, maxLength - suffix.length).replace(SPLIT_SURROGATE_PATTERN, '') + suffix;
 	}
 	return uniqueName;
 }

@@ -22,7 +22,7 @@ export function BackupSection(): ReactNode {
 	return (
 		<Section
 			title="Backup"
-			footnote="Your journal is in no cloud backup. Anyone who has an exported file can read it, so keep it somewhere private."
+			footnote="Your journal isn’t backed up to any cloud. Anyone who has an exported file can read it, so keep it somewhere private."
 		>
 			<ListGroup>
 				<View>

@@ -23,7 +23,7 @@ export function BackupSummary({ backup, footer, children }: BackupSummaryProps):
 		<ScrollBody footer={footer}>
 			<PageTitle
 				title="Check your backup"
-				subtitle={`${displayName} · ${formatDate(exportedAt, 'dayMonthYear')}, ${formatTime(exportedAt)}`}
+				subtitle={`${displayName}\nExported ${formatDate(exportedAt, 'dayMonthYear')}, ${formatTime(exportedAt)}`}
 			/>
 			<CountGrid
 				countByLabel={{

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { StateMessage } from '@/components/ui/state-message';
@@ -17,24 +18,28 @@ export function RestoreResult({ report, footer }: RestoreResultProps): ReactNode
 	const hasRecords = entryCount + messageCount > 0;
 	return (
 		<ScrollBody footer={footer}>
-			<StateMessage
-				icon={Check}
-				title="Backup restored"
-				description={
-					hasRecords
-						? 'Your journal is ready. Nothing was sent to anyone.'
-						: 'There were no entries or messages to add.'
-				}
-			/>
-			{hasRecords && (
-				<CountGrid
-					countByLabel={{
-						Entries: entryCount,
-						Photos: photoCount,
-						Messages: messageCount,
-					}}
-				/>
-			)}
+			<View className="grow justify-center">
+				<View>
+					<StateMessage
+						icon={Check}
+						title="Backup restored"
+						description={
+							hasRecords
+								? 'This is what came back.'
+								: 'There were no entries or messages to add.'
+						}
+					/>
+					{hasRecords && (
+						<CountGrid
+							countByLabel={{
+								Entries: entryCount,
+								Photos: photoCount,
+								Messages: messageCount,
+							}}
+						/>
+					)}
+				</View>
+			</View>
 		</ScrollBody>
 	);
 }

@@ -13,7 +13,7 @@ export function describeMerge(
 			`Updates ${formatCount(updatedCount, 'entry that is', 'entries that are')} newer in the backup.`,
 		);
 	}
-	if (addedCount + updatedCount === 0) sentences.push('There are no entries to add.');
+	if (addedCount + updatedCount === 0) sentences.push('There are no new entries to add.');
 	return sentences.join(' ');
 }
 

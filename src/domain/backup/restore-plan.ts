@@ -13,7 +13,7 @@ interface SavedEntries {
 }
 
 /** How a backup's entry relates to the journal. `current` means that the journal's copy is as new. */
-export type EntryRelation = 'absent' | 'deleted' | 'outdated' | 'current' | 'received';
+type EntryRelation = 'absent' | 'deleted' | 'outdated' | 'current' | 'received';
 
 function getEntryRelation(
 	entry: BackupEntry,

@@ -5,7 +5,7 @@ import { useAdapters } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { closeBackup, openBackup, type OpenedBackup } from '@/services/backup/open-backup';
 
-export type BackupFileState =
+type BackupFileState =
 	| { readonly status: 'idle' }
 	| { readonly status: 'reading'; readonly fileName: string; readonly fraction: number }
 	| { readonly status: 'failed'; readonly error: unknown }

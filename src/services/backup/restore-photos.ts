@@ -24,8 +24,9 @@ export async function commitWithPhotos<Result>(
 	commitRecords: (photoFileNames: PhotoFileNames) => Promise<Result>,
 ): Promise<Result> {
 	const photoEntries = entries.filter(({ hasPhoto }) => hasPhoto);
-	// The commit counts as the last unit.
-	const addProgress = createProgressCounter(photoEntries.length + 1, onProgress);
+	// The extraction counts as the first unit, and the commit as the last.
+	const addProgress = createProgressCounter(photoEntries.length + 2, onProgress);
+	addProgress(1);
 	const photoFileNames = new Map<string, string>();
 	try {
 		for (const { id } of photoEntries) {
