@@ -1,10 +1,8 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
 
 import { Screen } from '@/components/layout/screen';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { Text } from '@/components/ui/text';
+import { ProgressMessage } from '@/components/ui/progress-message';
 
 interface ProgressScreenProps {
 	readonly title: string;
@@ -17,13 +15,7 @@ export function ProgressScreen({ title, subtitle, fraction }: ProgressScreenProp
 	usePreventRemove(true, () => undefined);
 	return (
 		<Screen>
-			<View className="flex-1 items-center justify-center gap-4 px-8 pb-16">
-				<ActivityIndicator aria-hidden colorClassName="accent-muted" />
-				<Text role="heading" variant="title" className="text-center">
-					{title}
-				</Text>
-				<ProgressBar label={subtitle} fraction={fraction} />
-			</View>
+			<ProgressMessage title={title} label={subtitle} fraction={fraction} />
 		</Screen>
 	);
 }

@@ -1,7 +1,7 @@
 import { createWordSet } from '@/domain/parser/readers/word-set';
 import { findUnit, foldText } from '@/domain/units/find-unit';
 
-export interface ParsedHeader {
+interface ParsedHeader {
 	/** The header without `bracketText`. */
 	readonly name: string;
 	/** The "lbs" of "Weight (lbs)", but also the "left" of "Grip (left)". */

@@ -8,7 +8,7 @@ import { foldText } from '@/domain/units/find-unit';
 import { parseTimeText, type TimeOfDay } from './parse-time';
 import { formatSerialDate, isPlausibleSerial } from './serial-date';
 
-export interface DateTime {
+interface DateTime {
 	/** 12:00 local time on the day that the cell names. */
 	readonly day: Date;
 	readonly time?: TimeOfDay;

@@ -1,7 +1,8 @@
 import { isUnitText, parseHeader } from '@/domain/import/header';
 import { getSamples, type Sheet } from '@/domain/import/sheet';
+import { createUniqueName } from '@/domain/unique-name';
 import { findUnit } from '@/domain/units/find-unit';
-import { validateFieldName } from '@/domain/validate-topic';
+import { validateName } from '@/domain/validate-topic';
 import type { FieldDef } from '@tare/protocol/field';
 import { MAX_FIELD_COUNT, MAX_NAME_LENGTH } from '@tare/protocol/limits';
 
@@ -65,15 +66,6 @@ function inferNameAndUnit(
 	return { name: header, unit: cellUnit && normalizeUnit(cellUnit, locale) };
 }
 
-function createUniqueName(name: string, fields: readonly FieldDef[]): string {
-	let uniqueName = name;
-	for (let number = 2; validateFieldName({ id: '', name: uniqueName }, fields); number += 1) {
-		const suffix = ` ${number}`;
-		uniqueName = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
-	}
-	return uniqueName;
-}
-
 /** Infers the fields of a new topic, and maps every column that is not the date, time or note. */
 export function inferFields(sheet: Sheet, locale: string, createId: () => string): InferredFields {
 	const isExport = sheet.source === 'tare-csv';
@@ -83,7 +75,9 @@ export function inferFields(sheet: Sheet, locale: string, createId: () => string
 		const numberField = inferNameAndUnit(sheet, columnIndex, locale);
 		const type = isEmpty && numberField.unit ? 'number' : inferColumnType(sheet, columnIndex);
 		const { name, unit } = type === 'number' ? numberField : { name: header, unit: undefined };
-		const uniqueName = createUniqueName(isExport ? name : formatName(name), fields);
+		const validName = isExport && !validateName(name) ? name : formatName(name) || 'Field';
+		const usedNames = fields.map((field) => field.name);
+		const uniqueName = createUniqueName(validName, usedNames, MAX_NAME_LENGTH);
 		fields.push({ id: createId(), name: uniqueName, type, unit, required: false, aliases: [] });
 	}
 
