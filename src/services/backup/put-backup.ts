@@ -26,17 +26,20 @@ interface Restoration {
 	readonly publicKey: string;
 }
 
-/** Removes the user's own records, except the entries that `restoredEntries` overwrites. */
-function removeOwnRecords(transaction: Transaction, restoredEntries: readonly BackupEntry[]): void {
-	const restoredIds = new Set(restoredEntries.map(({ id }) => id));
-	for (const entry of listOwnEntries(transaction.state)) {
-		if (!restoredIds.has(entry.id)) removeEntry(transaction, entry);
-	}
+/** Leaves the entries, most of which the backup overwrites. */
+function removeOwnRecords(transaction: Transaction): void {
 	for (const name of ['topics', 'drafts', 'helpers', 'reminders'] as const) {
 		transaction.removeMatchingRows(name, () => true);
 	}
 	transaction.removeMatchingRows('outbox', ({ kind }) => kind === 'message');
 	transaction.removeMatchingRows('messages', ({ direction }) => direction === 'outgoing');
+}
+
+function removeUnrestoredEntries(transaction: Transaction): void {
+	const restoredEntryById = transaction.getChanges('entries');
+	for (const entry of listOwnEntries(transaction.state)) {
+		if (!restoredEntryById.has(entry.id)) removeEntry(transaction, entry);
+	}
 }
 
 function putEntries(
@@ -82,10 +85,11 @@ export function putBackup(transaction: Transaction, restoration: Restoration): R
 	if (mode === 'replace' || !hasOwnRecords(state)) {
 		transaction.putRow('settings', { ...getSettings(state), lastExportAt: backup.exportedAt });
 	}
-	if (mode === 'replace') removeOwnRecords(transaction, entries);
+	if (mode === 'replace') removeOwnRecords(transaction);
 
 	const getTopicId = putTopics(transaction, backup, entries);
 	putEntries(transaction, restoration, getTopicId);
+	if (mode === 'replace') removeUnrestoredEntries(transaction);
 	putHelpers(transaction, backup, getTopicId);
 	putReminders(transaction, backup, getTopicId);
 	const messageCount = putMessages(transaction, backup);

@@ -31,7 +31,10 @@ export async function restoreBackup(
 		(photoFileNames) =>
 			runTransaction(context, (transaction) => {
 				// An entry may have been edited or deleted while the photos were copied.
-				const entries = selectRestoredEntries(candidates, transaction.state, options);
+				const entries =
+					transaction.state.entryList === state.entryList
+						? candidates
+						: selectRestoredEntries(candidates, transaction.state, options);
 				return putBackup(transaction, {
 					backup,
 					mode: options.mode,
