@@ -1,7 +1,11 @@
 import type { ChangeSet, RowChanges } from '@/db/change-set';
 import { COLLECTION_NAMES, type CollectionName, type Rows } from '@/db/schema';
+import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
 import { createEntryIndexes, type EntryIndexes, updateEntryIndexes } from './entry-indexes';
+
+/** Indexing this many entries fits in about one frame. */
+const INDEX_BATCH_ENTRY_COUNT = 1000;
 
 export type RowMaps = { readonly [Name in CollectionName]: ReadonlyMap<string, Rows[Name]> };
 
@@ -36,9 +40,13 @@ export function updateRowMap<Row>(
 	return updatedRowById;
 }
 
-export function applyChangeSet(state: JournalState, changeSet: ChangeSet): JournalState {
+export function applyChangeSet(
+	state: JournalState,
+	changeSet: ChangeSet,
+	names = changeSet.getChangedNames(),
+): JournalState {
 	let nextState = state;
-	for (const name of changeSet.getChangedNames()) {
+	for (const name of names) {
 		const update =
 			name === 'entries'
 				? updateEntryIndexes(state, changeSet.getChanges(name))
@@ -46,4 +54,30 @@ export function applyChangeSet(state: JournalState, changeSet: ChangeSet): Journ
 		nextState = { ...nextState, ...update };
 	}
 	return nextState;
+}
+
+export function isLargeChangeSet(changeSet: ChangeSet): boolean {
+	return changeSet.getChanges('entries').size > INDEX_BATCH_ENTRY_COUNT;
+}
+
+/** Yields between batches of entries. It updates a copy, so readers never see part of the change. */
+export async function applyLargeChangeSet(
+	state: JournalState,
+	changeSet: ChangeSet,
+): Promise<JournalState> {
+	let indexes: EntryIndexes = { ...state, entries: new Map(state.entries) };
+	const batch = new Map<string, Rows['entries'] | undefined>();
+	for (const [entryId, entry] of changeSet.getChanges('entries')) {
+		batch.set(entryId, entry);
+		if (batch.size < INDEX_BATCH_ENTRY_COUNT) continue;
+		await yieldToEventLoop();
+		indexes = updateEntryIndexes(indexes, batch);
+		batch.clear();
+	}
+	const otherNames = changeSet.getChangedNames().filter((name) => name !== 'entries');
+	return applyChangeSet(
+		{ ...state, ...updateEntryIndexes(indexes, batch) },
+		changeSet,
+		otherNames,
+	);
 }

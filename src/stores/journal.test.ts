@@ -113,6 +113,16 @@ describe('writing', () => {
 		expect([...adapters.keyValueStorage.values.keys()]).toEqual(['manifest/v1']);
 	});
 
+	test('a large change reaches the state in one update', async () => {
+		const { journal } = await createJournalWith([]);
+		const entryCounts = [];
+		journal.store.subscribe(({ entryList }) => entryCounts.push(entryList.entryCount));
+
+		await putEntries(journal, buildEntries(2500));
+
+		expect(entryCounts).toEqual([2500]);
+	});
+
 	test('a closed journal rejects writes', async () => {
 		const { journal } = await createJournalWith([]);
 

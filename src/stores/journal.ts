@@ -8,7 +8,13 @@ import { readManifest } from '@/db/manifest';
 import { openStorage } from '@/db/open-storage';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
-import { applyChangeSet, createJournalState, type JournalState } from './journal-state';
+import {
+	applyChangeSet,
+	applyLargeChangeSet,
+	createJournalState,
+	isLargeChangeSet,
+	type JournalState,
+} from './journal-state';
 import { Transaction } from './transaction';
 
 /** The newest entries that are in the state, without a gap, before the full load completes. */
@@ -69,6 +75,14 @@ export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
 		return store.getState();
 	}
 
+	async function publishChanges(transaction: Transaction): Promise<void> {
+		if (isLargeChangeSet(transaction)) {
+			store.setState(await applyLargeChangeSet(store.getState(), transaction));
+		} else {
+			store.setState((state) => applyChangeSet(state, transaction));
+		}
+	}
+
 	async function commitTransaction<Result>(
 		prepareChanges: (transaction: Transaction) => Result,
 	): Promise<Result> {
@@ -83,7 +97,7 @@ export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
 			const result = prepareChanges(transaction);
 			if (transaction.getChangedNames().length > 0) {
 				await database.commitChanges(transaction);
-				store.setState((state) => applyChangeSet(state, transaction));
+				await publishChanges(transaction);
 			}
 			return result;
 		});
