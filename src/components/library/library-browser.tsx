@@ -51,7 +51,12 @@ export function LibraryBrowser(): ReactNode {
 					className="gap-1 bg-background px-4 pt-1 pb-3"
 					onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
 				>
-					<SearchBar query={query} updateQuery={updateQuery} onOpenSheet={setSheetName} />
+					<SearchBar
+						query={query}
+						updateQuery={updateQuery}
+						onFocus={library.prepareSearch}
+						onOpenSheet={setSheetName}
+					/>
 					<FilterPills
 						query={query}
 						updateQuery={updateQuery}

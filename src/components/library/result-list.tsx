@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
@@ -26,7 +26,7 @@ interface ResultListProps<Row> extends Pick<
 	FlashListProps<Row>,
 	'data' | 'renderItem' | 'keyExtractor' | 'onEndReached'
 > {
-	/** The list returns to its top when this changes. */
+	/** The list returns to its first row when this changes. */
 	readonly query: LibraryQuery;
 	readonly headerLayout: HeaderLayout;
 	/** Scrolls with the rows, above the first. */
@@ -40,16 +40,20 @@ export function ResultList<Row>({
 	children,
 	...listProps
 }: ResultListProps<Row>): ReactNode {
-	const { height, scrollOffset } = headerLayout;
+	const { height, collapseDistance, scrollOffset } = headerLayout;
 	const listRef = useRef<FlashListRef<Row>>(null);
 	const handleScroll = useAnimatedScrollHandler((event) => {
 		scrollOffset.set(event.contentOffset.y);
 	});
 
-	useEffect(() => {
-		listRef.current?.scrollToOffset({ offset: 0, animated: false });
-		return () => scrollOffset.set(0);
-	}, [query, scrollOffset]);
+	// The header stays collapsed, so that a table's sort control does not move between two taps.
+	const scrollToFirstRow = useEffectEvent(() => {
+		const list = listRef.current;
+		if (!list || list.getAbsoluteLastScrollOffset() <= collapseDistance) return;
+		list.scrollToOffset({ offset: collapseDistance, animated: false });
+	});
+	useEffect(() => scrollToFirstRow(), [query]);
+	useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
 
 	return (
 		<AnimatedFlashList

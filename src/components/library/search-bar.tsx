@@ -12,10 +12,11 @@ import type { QueryControls } from '@/hooks/library/use-library';
 import type { SheetName } from './filters/query-sheets';
 
 interface SearchBarProps extends QueryControls {
+	readonly onFocus: () => void;
 	readonly onOpenSheet: (sheetName: SheetName) => void;
 }
 
-export function SearchBar({ query, updateQuery, onOpenSheet }: SearchBarProps): ReactNode {
+export function SearchBar({ query, updateQuery, onFocus, onOpenSheet }: SearchBarProps): ReactNode {
 	return (
 		<View className="flex-row items-center">
 			<TextField
@@ -28,6 +29,7 @@ export function SearchBar({ query, updateQuery, onOpenSheet }: SearchBarProps): 
 				autoCorrect={false}
 				returnKeyType="search"
 				value={query.searchText}
+				onFocus={onFocus}
 				onChangeText={(searchText) => updateQuery({ searchText })}
 				trailing={
 					query.searchText !== '' && (

@@ -24,6 +24,8 @@ export interface Library extends QueryControls {
 	/** The last completed result. It is absent until the journal is fully loaded. */
 	readonly result?: QueryResult;
 	readonly status: 'pending' | 'failed' | 'complete';
+	/** Starts building the search index, ahead of the first keystroke. */
+	readonly prepareSearch: () => void;
 }
 
 type JournalSnapshot = Pick<JournalState, 'entryList' | 'topics' | 'isFullyLoaded'>;
@@ -75,6 +77,13 @@ export function useLibrary(): Library {
 		setStoredQuery((currentQuery) => pruneQuery({ ...currentQuery, ...changes }, topics));
 	}
 
+	function prepareSearch(): void {
+		if (!isFullyLoaded) return;
+		// The query repeats a failed build, and reports it.
+		void Promise.allSettled([indexCache.getIndex({ entries: entryList.getAll(), topics })]);
+	}
+
 	const incompleteStatus = failedRequest === request ? 'failed' : 'pending';
-	return { query, updateQuery, result, status: isComplete ? 'complete' : incompleteStatus };
+	const status = isComplete ? 'complete' : incompleteStatus;
+	return { query, updateQuery, result, status, prepareSearch };
 }

@@ -7,9 +7,11 @@ export function useQueryState<Value>(
 	query: LibraryQuery,
 	initialValue: Value,
 ): [Value, (value: Value) => void] {
-	const [state, setState] = useState({ query, value: initialValue });
-	return [
-		state.query === query ? state.value : initialValue,
-		(value) => setState({ query, value }),
-	];
+	const [value, setValue] = useState(initialValue);
+	const [previousQuery, setPreviousQuery] = useState(query);
+	if (query !== previousQuery) {
+		setPreviousQuery(query);
+		setValue(initialValue);
+	}
+	return [value, setValue];
 }

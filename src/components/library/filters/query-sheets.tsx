@@ -34,8 +34,8 @@ interface QuerySheetsProps {
 
 /** The sheets that edit the query. Each choice applies at once. */
 export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsProps): ReactNode {
-	const { result, status, ...controls } = library;
-	const { query, updateQuery } = controls;
+	const { query, updateQuery, result, status } = library;
+	const controls = { query, updateQuery };
 	const { formatCount } = useFormatter();
 	const hasTopics = useJournal((state) => state.topics.size > 0);
 

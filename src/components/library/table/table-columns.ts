@@ -16,16 +16,18 @@ const SAMPLE_ENTRY_COUNT = 30;
 const CHARACTER_WIDTH = 8;
 const CELL_PADDING = 16;
 const MIN_CELL_LENGTH = 5;
-const DATE_LENGTH = 11;
 const MAX_TITLE_LENGTH = 16;
 const MAX_CELL_LENGTH = 32;
+
+/** The first three together fit a 390-point screen. */
+const FIXED_WIDTHS = { date: 100, topic: 96, summary: 142, note: 272 };
 
 interface ColumnContent {
 	readonly title: string;
 	readonly unit?: string;
 	readonly isNumeric?: boolean;
-	/** The characters to make room for, even if the sample's cells are shorter. */
-	readonly minLength?: number;
+	/** Absent to estimate the width from the cells. */
+	readonly minWidth?: number;
 	/** The order that the first tap on the header selects. Absent if the column cannot be sorted. */
 	readonly sortOrder?: SortOrder;
 	readonly getText: (entry: Entry) => string;
@@ -59,7 +61,7 @@ function createFieldColumns(
 	});
 	return [
 		...fieldColumns,
-		{ title: 'Note', minLength: MAX_CELL_LENGTH, getText: ({ rawText }) => rawText ?? '' },
+		{ title: 'Note', minWidth: FIXED_WIDTHS.note, getText: ({ rawText }) => rawText ?? '' },
 	];
 }
 
@@ -67,6 +69,7 @@ function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnCon
 	return [
 		{
 			title: 'Topic',
+			minWidth: FIXED_WIDTHS.topic,
 			getText(entry) {
 				const topic = findEntryTopic({ topics }, entry);
 				return topic ? describeTopic(topic, entry) : '';
@@ -74,6 +77,7 @@ function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnCon
 		},
 		{
 			title: 'Values',
+			minWidth: FIXED_WIDTHS.summary,
 			getText(entry) {
 				const topic = findEntryTopic({ topics }, entry);
 				return topic ? describeValues(formatter, topic, entry) : '';
@@ -87,7 +91,7 @@ function estimateWidth(column: ColumnContent, sampleEntries: readonly Entry[]): 
 	const titleLength = Math.max(column.title.length + 1, column.unit?.length ?? 0);
 	const cellLength = max(sampleEntries, (entry) => column.getText(entry).length) ?? 0;
 	const characterCount = Math.max(
-		column.minLength ?? MIN_CELL_LENGTH,
+		MIN_CELL_LENGTH,
 		Math.min(titleLength, MAX_TITLE_LENGTH),
 		Math.min(cellLength, MAX_CELL_LENGTH),
 	);
@@ -101,7 +105,7 @@ export function createTableColumns(formatter: Formatter, result: QueryResult): T
 	const topic = findSingleTopic(topics, query);
 	const dateColumn: ColumnContent = {
 		title: 'Date',
-		minLength: DATE_LENGTH,
+		minWidth: FIXED_WIDTHS.date,
 		sortOrder: { direction: 'descending' },
 		getText: ({ measuredAt }) => formatter.formatShortDate(measuredAt, currentTime),
 		getDetail: ({ measuredAt }) => formatter.formatTime(measuredAt),
@@ -111,6 +115,6 @@ export function createTableColumns(formatter: Formatter, result: QueryResult): T
 		: createSummaryColumns(formatter, topics);
 	return [dateColumn, ...valueColumns].map((column) => ({
 		...column,
-		minWidth: estimateWidth(column, sampleEntries),
+		minWidth: column.minWidth ?? estimateWidth(column, sampleEntries),
 	}));
 }

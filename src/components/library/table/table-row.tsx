@@ -48,7 +48,7 @@ export function TableRow({ entry, columns, isLast }: TableRowProps): ReactNode {
 					<Text
 						variant="small"
 						tone={text === '' ? 'muted' : 'foreground'}
-						numberOfLines={column.isNumeric ? 1 : 2}
+						numberOfLines={column.isNumeric ? 1 : 3}
 						adjustsFontSizeToFit={column.isNumeric}
 						className={cn(column.isNumeric && 'text-right tabular-nums')}
 					>
