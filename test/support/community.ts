@@ -87,3 +87,7 @@ export function spyOnRequests() {
 	return () =>
 		fetchSpy.mock.calls.map(([{ method, url }]) => `${method} ${new URL(url).pathname}`);
 }
+
+export function readBearerToken(member) {
+	return member.runTask(async ({ socket }) => socket.auth.token);
+}

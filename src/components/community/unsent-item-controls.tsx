@@ -29,7 +29,7 @@ export function UnsentItemControls({ item, noun, onCancel }: UnsentItemControlsP
 		if (await showDialog(CANCEL_SEND_DIALOG)) await onCancel();
 	}, `Couldn’t cancel the ${noun}`);
 	return (
-		<View className="flex-row flex-wrap items-center justify-between gap-x-2">
+		<View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
 			<DeliveryStatus state={getItemState(item)} failure={item.failure} />
 			<View className="flex-row gap-2">
 				{item.failure && (

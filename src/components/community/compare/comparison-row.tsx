@@ -82,7 +82,7 @@ export function ComparisonRow({ comparison, palette }: ComparisonRowProps): Reac
 					/>
 					<View className="flex-row flex-wrap justify-between gap-x-3">
 						<Text variant="caption" tone="muted" className="shrink">
-							{`${formatQuantity(community.lowerQuartile)} to ${formatQuantity(community.upperQuartile)}`}
+							{`Middle half ${formatQuantity(community.lowerQuartile)} to ${formatQuantity(community.upperQuartile)}`}
 						</Text>
 						<Text variant="caption" tone="muted" className="shrink">
 							{`${ownCountText} · ${formatter.formatCount(community.postCount, 'post', 'posts')}`}

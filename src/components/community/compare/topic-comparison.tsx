@@ -95,7 +95,7 @@ export function TopicComparison({
 				comparisons={comparisons}
 				statistics={statistics}
 			/>
-			<Notice icon={Lock}>Compared on this phone. Your values were not sent.</Notice>
+			<Notice icon={Lock}>Compared on this phone. No values were sent.</Notice>
 		</>
 	);
 }
