@@ -5,7 +5,6 @@ import {
 	addTopic,
 	getVisibleText,
 	joinCommunity,
-	joinTopic,
 	postEntry,
 	pressControl,
 } from '@test/browser/community-steps';

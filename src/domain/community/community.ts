@@ -1,4 +1,5 @@
 import type { Destination } from '@/domain/sharing/destination';
+import type { PayloadByKind, RecordKind } from '@tare/protocol/community/records';
 
 export interface Community {
 	/** The origin that the user confirmed, such as `https://coffee.example.org`. */
@@ -25,6 +26,17 @@ export interface CommunityRow {
 	/** From `getRowId`. */
 	readonly id: string;
 	readonly communityId: string;
+}
+
+/** A reply or a data request: either received, or written on this phone. */
+export interface RecordRow<Kind extends RecordKind> extends CommunityRow {
+	readonly recordId: string;
+	readonly authorKey: string;
+	readonly payload: PayloadByKind[Kind];
+	/** By the service's clock once `isPublished`, and until then by this phone's. */
+	readonly createdAt: number;
+	/** Whether this row came from the service. */
+	readonly isPublished: boolean;
 }
 
 /** `remoteId`, a record id or a public key, is unique only within its community. */

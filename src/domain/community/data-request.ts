@@ -5,21 +5,12 @@ import type { Entry } from '@/domain/entry';
 import type { Destination } from '@/domain/sharing/destination';
 import { type AnswerPoint, encodeAnswer } from '@tare/protocol/community/answer';
 import { MAX_ANSWER_POINT_COUNT, REQUEST_LIFETIME_MS } from '@tare/protocol/community/limits';
-import type { PayloadByKind } from '@tare/protocol/community/records';
 
-import type { CommunityRow } from './community';
+import type { CommunityRow, RecordRow } from './community';
 import { fitsInEnvelope } from './envelope-size';
 import { convertPairedValue, type FieldPair } from './field-mapping';
 
-export interface DataRequest extends CommunityRow {
-	readonly recordId: string;
-	readonly authorKey: string;
-	readonly payload: PayloadByKind['request'];
-	/** By the service's clock once `isPublished`, and until then by this phone's. */
-	readonly createdAt: number;
-	/** Whether this row came from the service. */
-	readonly isPublished: boolean;
-}
+export type DataRequest = RecordRow<'request'>;
 
 /** What the user did about the data request with the same `id`. */
 export interface RequestResponse extends CommunityRow {

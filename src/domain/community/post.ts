@@ -1,6 +1,6 @@
 import type { PayloadByKind } from '@tare/protocol/community/records';
 
-import type { CommunityRow } from './community';
+import type { CommunityRow, RecordRow } from './community';
 
 /** The newest posts of each community that stay readable offline. */
 export const CACHED_POST_COUNT = 500;
@@ -17,12 +17,4 @@ export interface CommunityPost extends CommunityRow {
 	readonly unloadedReplyCount: number;
 }
 
-export interface CommunityReply extends CommunityRow {
-	readonly recordId: string;
-	readonly authorKey: string;
-	readonly payload: PayloadByKind['reply'];
-	/** By the service's clock once `isPublished`, and until then by this phone's. */
-	readonly createdAt: number;
-	/** Whether this row came from the service. */
-	readonly isPublished: boolean;
-}
+export type CommunityReply = RecordRow<'reply'>;

@@ -1,12 +1,9 @@
-import { getRowId } from '@/domain/community/community';
-import { ValidationError } from '@/domain/errors';
 import { enqueueItem, getQueueKey } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { revokeGrant } from '@/services/sharing/entry-sends';
-import { getIdentity } from '@/stores/selectors';
-import { deriveRecordId, PAYLOAD_SCHEMA_BY_KIND } from '@tare/protocol/community/records';
 
+import { createOwnRecordRow } from './own-record-row';
 import { removeRecord, removeReply } from './record-cache';
 import { hasRefusalCode } from './service-error';
 import { type CommunitySession, runSessionTransaction } from './session';
@@ -29,25 +26,12 @@ export async function createReply(
 ): Promise<void> {
 	await runTransaction(context, (transaction) => {
 		const payload = { id: transaction.createUuid(), postId, text: text.trim() };
-		const { error } = PAYLOAD_SCHEMA_BY_KIND.reply.safeParse(payload);
-		if (error) throw new ValidationError('reply', error.issues);
-
-		const authorKey = getIdentity(transaction.state).id;
-		const recordId = deriveRecordId('reply', authorKey, payload.id);
-		const id = getRowId(communityId, recordId);
+		const reply = createOwnRecordRow(transaction, communityId, 'reply', payload);
 		const destination = { kind: 'community', communityId } as const;
-		transaction.putRow('communityReplies', {
-			id,
-			communityId,
-			recordId,
-			authorKey,
-			payload,
-			createdAt: transaction.currentTime,
-			isPublished: false,
-		});
+		transaction.putRow('communityReplies', reply);
 		enqueueItem(
 			transaction,
-			{ kind: 'reply', recordId: id, destination },
+			{ kind: 'reply', recordId: reply.id, destination },
 			getQueueKey(destination, postId),
 		);
 	});

@@ -1,17 +1,15 @@
 import { getRowId } from '@/domain/community/community';
 import type { CommunityTopic } from '@/domain/community/community-topic';
 import type { DataRequest } from '@/domain/community/data-request';
-import { ValidationError } from '@/domain/errors';
 import { enqueueItem } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import type { JournalState } from '@/stores/journal-state';
-import { getIdentity } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
-import { deriveRecordId, PAYLOAD_SCHEMA_BY_KIND } from '@tare/protocol/community/records';
 import type { FieldDef } from '@tare/protocol/field';
 
 import { removeUnsentAnswer } from './answer-service';
+import { createOwnRecordRow } from './own-record-row';
 
 export type RequestInput = Omit<DataRequest['payload'], 'id'>;
 
@@ -39,27 +37,14 @@ export function createRequest(
 	return runTransaction(context, (transaction) => {
 		const note = input.note?.trim() ? input.note.trim() : undefined;
 		const payload = { ...input, note, id: transaction.createUuid() };
-		const { error } = PAYLOAD_SCHEMA_BY_KIND.request.safeParse(payload);
-		if (error) throw new ValidationError('request', error.issues);
-
-		const authorKey = getIdentity(transaction.state).id;
-		const recordId = deriveRecordId('request', authorKey, payload.id);
-		const id = getRowId(communityId, recordId);
-		transaction.putRow('dataRequests', {
-			id,
-			communityId,
-			recordId,
-			authorKey,
-			payload,
-			createdAt: transaction.currentTime,
-			isPublished: false,
-		});
+		const request = createOwnRecordRow(transaction, communityId, 'request', payload);
+		transaction.putRow('dataRequests', request);
 		enqueueItem(transaction, {
 			kind: 'request',
-			recordId: id,
+			recordId: request.id,
 			destination: { kind: 'community', communityId },
 		});
-		return id;
+		return request.id;
 	});
 }
 
