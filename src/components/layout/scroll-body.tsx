@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,11 +11,12 @@ interface ScrollBodyProps {
 	readonly banner?: ReactNode;
 	/** The main buttons. They stay at the bottom, above the keyboard. */
 	readonly footer?: ReactNode;
+	readonly onScroll?: ScrollViewProps['onScroll'];
 	readonly children: ReactNode;
 }
 
 /** A screen's scrolling content, which keeps the focused input clear of the keyboard and footer. */
-export function ScrollBody({ banner, footer, children }: ScrollBodyProps): ReactNode {
+export function ScrollBody({ banner, footer, onScroll, children }: ScrollBodyProps): ReactNode {
 	const insets = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(0);
 	return (
@@ -24,6 +25,7 @@ export function ScrollBody({ banner, footer, children }: ScrollBodyProps): React
 				bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode="interactive"
+				onScroll={onScroll}
 				style={{ flex: 1 }}
 				contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
 			>

@@ -98,6 +98,8 @@ export function ListRow({
 interface SwitchRowProps extends RowContentProps {
 	readonly isOn: boolean;
 	readonly onChange: (isOn: boolean) => void;
+	/** Makes the row beside the switch pressable. */
+	readonly onPress?: () => void;
 	readonly isDisabled?: boolean;
 }
 
