@@ -1,14 +1,14 @@
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 import type { CalculatedField } from '@tare/protocol/topic-snapshot';
 
+import { SECONDS_PER_HOUR } from './time';
+
 interface CalculationResult {
 	readonly type: 'number' | 'duration';
 	readonly unit?: string;
 	/** Converts the raw result to `unit`. */
 	readonly scale?: number;
 }
-
-const SECONDS_PER_HOUR = 3600;
 
 /** Dividing one of these by a duration gives a speed per hour; other rates are per second. */
 const HOURLY_RATE_UNITS = ['km', 'mi'];

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import { TopicIcon } from '@/components/topic/topic-icon';
+import { TopicSheet } from '@/components/topic/topic-sheet';
 import { ListRow } from '@/components/ui/list-row';
-import { OptionSheet } from '@/components/ui/option-sheet';
 import type { Topic } from '@/domain/topic';
 
 interface AddToTopicRowProps {
@@ -13,10 +12,10 @@ interface AddToTopicRowProps {
 	/** Replaces `description` if `topics` is empty. The row then opens the topic editor. */
 	readonly noTopicsDescription: string;
 	readonly topics: readonly Topic[];
-	readonly onSelect: (topicId: string) => void;
+	readonly onSelect: (topic: Topic) => void;
 }
 
-/** Asks which topic a new alert or reminder is for. */
+/** Asks which topic a new alert or reminder is for, if there are several. */
 export function AddToTopicRow({
 	title,
 	description,
@@ -25,24 +24,26 @@ export function AddToTopicRow({
 	onSelect,
 }: AddToTopicRowProps): ReactNode {
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
-	const hasTopics = topics.length > 0;
+	const [firstTopic] = topics;
+
+	function handlePress(): void {
+		if (!firstTopic) router.push('/topic/new');
+		else if (topics.length === 1) onSelect(firstTopic);
+		else setIsSheetOpen(true);
+	}
+
 	return (
 		<>
 			<ListRow
 				icon={Plus}
 				title={title}
-				description={hasTopics ? description : noTopicsDescription}
+				description={firstTopic ? description : noTopicsDescription}
 				hasChevron={false}
-				onPress={() => (hasTopics ? setIsSheetOpen(true) : router.push('/topic/new'))}
+				onPress={handlePress}
 			/>
-			<OptionSheet
+			<TopicSheet
 				title="For which topic?"
-				options={topics.map((topic) => ({
-					value: topic.id,
-					title: topic.name,
-					leading: <TopicIcon topic={topic} />,
-				}))}
-				selectedValue={undefined}
+				topics={topics}
 				onSelect={onSelect}
 				isOpen={isSheetOpen}
 				onClose={() => setIsSheetOpen(false)}

@@ -34,7 +34,7 @@ export function AllAlertsSection(): ReactNode {
 					}
 					noTopicsDescription="First create a topic with a number or a duration."
 					topics={topics.filter(findDefaultHelperColumn)}
-					onSelect={(topicId) => openHelperEditor({ topicId, kind: 'alert' })}
+					onSelect={({ id }) => openHelperEditor({ topicId: id, kind: 'alert' })}
 				/>
 			</ListGroup>
 		</Section>

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/section';
 import { ReminderRow } from '@/components/reminders/reminder-row';
@@ -12,6 +12,7 @@ import { exceedsReminderLimit } from '@/domain/reminders/validate-reminder';
 import type { Topic } from '@/domain/topic';
 import { useJournal } from '@/hooks/use-journal';
 import { useReminders } from '@/hooks/use-reminders';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 import { useTopics } from '@/hooks/use-topics';
 
 import { AddToTopicRow } from './add-to-topic-row';
@@ -20,14 +21,7 @@ export function AllRemindersSection(): ReactNode {
 	const topics = useTopics();
 	const topicById = useJournal((state) => state.topics);
 	const reminders = useReminders();
-	// Stays set while the sheet closes.
-	const [selectedTopic, setSelectedTopic] = useState<Topic>();
-	const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-	function openSheet(topicId: string): void {
-		setSelectedTopic(topicById.get(topicId));
-		setIsSheetOpen(true);
-	}
+	const { item: selectedTopic, openSheet, sheetProps } = useSheetItem<Topic>();
 
 	function renderRow(reminder: Reminder): ReactNode {
 		const topic = topicById.get(reminder.topicId);
@@ -57,13 +51,7 @@ export function AllRemindersSection(): ReactNode {
 					onSelect={openSheet}
 				/>
 			</ListGroup>
-			{selectedTopic && (
-				<ReminderSheet
-					topic={selectedTopic}
-					isOpen={isSheetOpen}
-					onClose={() => setIsSheetOpen(false)}
-				/>
-			)}
+			{selectedTopic && <ReminderSheet topic={selectedTopic} {...sheetProps} />}
 		</Section>
 	);
 }

@@ -1,3 +1,4 @@
+import { describeParsedValue, formatParsedValue } from '@/components/entry/parsed-value-text';
 import { describeValueError } from '@/components/entry/value-error-message';
 import { getVisibleFields } from '@/domain/columns';
 import type { NoteMatch } from '@/domain/entry-editor/note-matches';
@@ -9,7 +10,6 @@ import {
 	formatValueText,
 	joinValueAndUnit,
 } from '@/domain/format/value-format';
-import { formatFieldInput } from '@/domain/parser/field-input';
 import { createTopicTemplates } from '@/domain/templates/topic-templates';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
@@ -41,26 +41,20 @@ export function describeDraftError(formatter: Formatter, error: DraftError): str
 /** Returns "18 g", or "6 lb → 2.72 kg" for a converted value. */
 export function describeMatchValue(formatter: Formatter, match: NoteMatch): string {
 	const { text, field, value, isConverted } = match;
-	if (!isConverted || typeof value !== 'number') return formatValueText(formatter, field, value);
-	return `${text} → ${joinValueAndUnit(formatDerivedValue(formatter, field, value))}`;
-}
-
-/** Says how typed text was understood, unless it is the plain number. */
-function describeTypedValue(formatter: Formatter, state: FieldState): string | undefined {
-	const { field, value } = state;
-	const text = state.inputText.trim();
-	if (typeof value !== 'number' || Number(text.replace(',', '.')) === value) return undefined;
-
-	const plainText = formatFieldInput(field, value, formatter.locale);
-	if (text === plainText) return undefined;
-	const isDuration = field.type === 'duration';
-	return `${text} → ${isDuration ? plainText : formatValueText(formatter, field, value)}`;
+	if (field.type !== 'number' || typeof value !== 'number') {
+		return formatValueText(formatter, field, value);
+	}
+	return isConverted
+		? `${text} → ${joinValueAndUnit(formatDerivedValue(formatter, field, value))}`
+		: formatParsedValue(field, value, formatter.locale);
 }
 
 /** Says where a field's value came from, if the user did not write exactly that value. */
 export function describeValueSource(formatter: Formatter, state: FieldState): string | undefined {
 	if (state.source === 'screenshot') return 'From the screenshot';
 	if (state.source === 'kept') return 'Kept from last time';
-	if (state.source === 'input') return describeTypedValue(formatter, state);
+	if (state.source === 'input') {
+		return describeParsedValue(state.field, state.inputText, state.value, formatter.locale);
+	}
 	return state.match?.isConverted ? `Converted from ${state.match.text}` : undefined;
 }

@@ -7,14 +7,14 @@ import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { getKeyboardType } from '@/components/entry/keyboard-type';
+import { hasTypedUnit } from '@/components/entry/parsed-value-text';
+import { DateTimeControl } from '@/components/ui/date-time-control';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
 import type { FieldState } from '@/domain/entry-editor/resolve-draft';
 import { useAdapters } from '@/hooks/use-app';
-import { useColorScheme } from '@/hooks/use-color-scheme';
-import { useFormatter } from '@/hooks/use-formatter';
 import type { FieldDef } from '@tare/protocol/field';
 
 export interface FieldControlProps {
@@ -45,7 +45,6 @@ export function TypedControl({ state, isInvalid, ...inputProps }: FieldControlPr
 	const { field, inputText } = state;
 	const isText = field.type === 'text';
 	const isLongText = isText && inputText.length > MAX_INLINE_TEXT_LENGTH;
-	const hasTypedUnit = /[^\d\s.,+-]/.test(inputText);
 	return (
 		<View
 			className={cn(
@@ -72,7 +71,7 @@ export function TypedControl({ state, isInvalid, ...inputProps }: FieldControlPr
 					isInvalid && 'text-danger',
 				)}
 			/>
-			{field.unit !== undefined && !hasLongUnit(field) && !hasTypedUnit && (
+			{field.unit !== undefined && !hasLongUnit(field) && !hasTypedUnit(inputText) && (
 				<Text aria-hidden tone="muted">
 					{field.unit}
 				</Text>
@@ -100,9 +99,7 @@ export function BooleanControl({ state, onChangeText }: FieldControlProps): Reac
 
 export function DateControl({ state, onChangeText }: FieldControlProps): ReactNode {
 	const { field, value } = state;
-	const { DateTimePicker, clock } = useAdapters();
-	const colorScheme = useColorScheme();
-	const formatter = useFormatter();
+	const { clock } = useAdapters();
 
 	function setDate(date: Date | number): void {
 		onChangeText(formatISO(date, { representation: 'date' }));
@@ -118,15 +115,12 @@ export function DateControl({ state, onChangeText }: FieldControlProps): ReactNo
 			/>
 		);
 	}
-	const date = parseISO(value);
 	return (
 		<View className="-mr-3 flex-row items-center">
-			<DateTimePicker
+			<DateTimeControl
 				mode="date"
-				value={date}
-				valueLabel={formatter.formatDate(date.getTime(), 'dayMonthYear')}
 				accessibilityLabel={field.name}
-				colorScheme={colorScheme}
+				timestamp={parseISO(value).getTime()}
 				onChange={setDate}
 			/>
 			<IconButton

@@ -41,7 +41,7 @@ export function JournalEntryEditor({
 	const { draft, initialDraft, isRestored } = useStore(session.store);
 	// Keeps the button inactive while the screen animates out.
 	const [isSaved, setIsSaved] = useState(false);
-	const allowLeaving = useDiscardGuard({
+	const allowExit = useDiscardGuard({
 		hasUnsavedChanges: hasDraftChanged(draft, initialDraft),
 		title: draft.isNew ? 'Discard this entry?' : 'Discard your changes?',
 		onDiscard: () => void Promise.allSettled([session.discardDraft()]),
@@ -52,7 +52,7 @@ export function JournalEntryEditor({
 		setIsSaved(true);
 		haptics.playEffect('success');
 		if (isNew) fireAlerts(entry);
-		allowLeaving();
+		allowExit();
 		if (savedEntry) navigateBack();
 		else router.replace(`/entry/${entry.id}`);
 	}, 'Couldn’t save the entry');

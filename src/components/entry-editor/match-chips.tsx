@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
@@ -16,6 +16,7 @@ import { findValueError } from '@/domain/entry-editor/validate-draft';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 
 import { describeMatchValue } from './editor-messages';
 import { MatchSheet } from './match-sheet';
@@ -85,14 +86,7 @@ function TimeChip({ form }: FormProps): ReactNode {
 
 /** One chip per value in the note. Pressing a chip moves or removes its value. */
 export function MatchChips({ form }: FormProps): ReactNode {
-	// The match stays selected while its sheet closes.
-	const [selectedMatch, setSelectedMatch] = useState<NoteMatch>();
-	const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-	function openSheet(match: NoteMatch): void {
-		setSelectedMatch(match);
-		setIsSheetOpen(true);
-	}
+	const { item: selectedMatch, openSheet, sheetProps } = useSheetItem<NoteMatch>();
 
 	return (
 		<View className="flex-row flex-wrap gap-x-2">
@@ -105,14 +99,7 @@ export function MatchChips({ form }: FormProps): ReactNode {
 				/>
 			))}
 			<TimeChip form={form} />
-			{selectedMatch && (
-				<MatchSheet
-					form={form}
-					match={selectedMatch}
-					isOpen={isSheetOpen}
-					onClose={() => setIsSheetOpen(false)}
-				/>
-			)}
+			{selectedMatch && <MatchSheet form={form} match={selectedMatch} {...sheetProps} />}
 		</View>
 	);
 }

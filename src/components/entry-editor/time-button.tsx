@@ -2,14 +2,12 @@ import { type ReactNode, useState } from 'react';
 
 import { formatDayAndTime } from '@/components/sharing/sharing-text';
 import { Button } from '@/components/ui/button';
+import { DateTimeRow } from '@/components/ui/date-time-control';
 import { SeparatedList } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
-import { useAdapters } from '@/hooks/use-app';
-import { useColorScheme } from '@/hooks/use-color-scheme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -22,25 +20,18 @@ interface TimeButtonProps {
 
 /** Shows the entry's date and time, and opens a sheet that changes them. */
 export function TimeButton({ form: { session, draft } }: TimeButtonProps): ReactNode {
-	const { DateTimePicker } = useAdapters();
-	const colorScheme = useColorScheme();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const [isOpen, setIsOpen] = useState(false);
 	const isNow = draft.measuredAt === undefined;
 	const timestamp = draft.measuredAt ?? currentTime;
 	const label = isNow ? 'Now' : formatDayAndTime(formatter, timestamp, currentTime);
-	const pickers = [
-		{
-			mode: 'date',
-			title: 'Date',
-			valueLabel: formatter.formatDate(timestamp, 'dayMonthYear'),
-		},
-		{ mode: 'time', title: 'Time of day', valueLabel: formatter.formatTime(timestamp) },
-	] as const;
+	const buttonText = isNow
+		? label
+		: `${formatter.formatRelativeDay(timestamp, currentTime)}\n${formatter.formatTime(timestamp)}`;
 
-	function setMeasuredAt(measuredAt?: number): void {
-		session.updateDraft((currentDraft) => ({ ...currentDraft, measuredAt }));
+	function setMeasuredAt(date: Date | undefined): void {
+		session.updateDraft((currentDraft) => ({ ...currentDraft, measuredAt: date?.getTime() }));
 	}
 
 	return (
@@ -56,30 +47,31 @@ export function TimeButton({ form: { session, draft } }: TimeButtonProps): React
 					maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
 					className="text-right"
 				>
-					{label}
+					{buttonText}
 				</Text>
 			</Touchable>
 			<Sheet title="When was it?" isOpen={isOpen} onClose={() => setIsOpen(false)}>
 				<SeparatedList>
-					{pickers.map(({ title, ...pickerProps }) => (
-						<ListRow
-							key={title}
-							title={title}
-							trailing={
-								<DateTimePicker
-									{...pickerProps}
-									value={new Date(timestamp)}
-									accessibilityLabel={title}
-									colorScheme={colorScheme}
-									onChange={(date) => setMeasuredAt(date.getTime())}
-								/>
-							}
-						/>
-					))}
+					<DateTimeRow
+						mode="date"
+						title="Date"
+						timestamp={timestamp}
+						onChange={setMeasuredAt}
+					/>
+					<DateTimeRow
+						mode="time"
+						title="Time of day"
+						timestamp={timestamp}
+						onChange={setMeasuredAt}
+					/>
 				</SeparatedList>
 				<Button label="Done" onPress={() => setIsOpen(false)} />
 				{draft.isNew && !isNow && (
-					<Button variant="ghost" label="Use the current time" onPress={setMeasuredAt} />
+					<Button
+						variant="ghost"
+						label="Use the current time"
+						onPress={() => setMeasuredAt(undefined)}
+					/>
 				)}
 			</Sheet>
 		</>

@@ -3,9 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
-import { TopicIcon } from '@/components/topic/topic-icon';
 import { useTopicPalette } from '@/components/topic/topic-palette';
-import { OptionSheet } from '@/components/ui/option-sheet';
+import { TopicSheet } from '@/components/topic/topic-sheet';
 import { Pill } from '@/components/ui/pill';
 import type { Topic } from '@/domain/topic';
 import { useTopics } from '@/hooks/use-topics';
@@ -20,11 +19,6 @@ export function TopicSwitcher({ topic, onSelect }: TopicSwitcherProps): ReactNod
 	const { accent } = useTopicPalette(topic.color);
 	const [isOpen, setIsOpen] = useState(false);
 
-	function selectTopic(topicId: string): void {
-		const selectedTopic = topics.find(({ id }) => id === topicId);
-		if (selectedTopic && topicId !== topic.id) onSelect(selectedTopic);
-	}
-
 	return (
 		<View className="max-w-full flex-row">
 			<Pill
@@ -35,15 +29,11 @@ export function TopicSwitcher({ topic, onSelect }: TopicSwitcherProps): ReactNod
 				trailingIcon={ChevronDown}
 				onPress={() => setIsOpen(true)}
 			/>
-			<OptionSheet
+			<TopicSheet
 				title="Topic"
-				options={topics.map((option) => ({
-					value: option.id,
-					title: option.name,
-					leading: <TopicIcon topic={option} />,
-				}))}
-				selectedValue={topic.id}
-				onSelect={selectTopic}
+				topics={topics}
+				selectedTopicId={topic.id}
+				onSelect={onSelect}
 				isOpen={isOpen}
 				onClose={() => setIsOpen(false)}
 			/>

@@ -3,7 +3,8 @@ import { formatValueText } from '@/domain/format/value-format';
 import type { FieldDef } from '@tare/protocol/field';
 import type { ValueError } from '@tare/protocol/validate-values';
 
-function describeExpectedValue({ type, unit }: FieldDef): string {
+/** Returns the sentence for text that is not a value of the field's type. */
+export function describeExpectedValue({ type, unit }: FieldDef): string {
 	switch (type) {
 		case 'number':
 			return unit ? `Enter a number in ${unit}.` : 'Enter a number.';

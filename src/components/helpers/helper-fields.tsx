@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { SwitchRow } from '@/components/ui/list-row';
+import { SelectRow } from '@/components/ui/select-row';
 import type { StatKind } from '@/domain/helper';
 import { listHelperColumns } from '@/domain/helpers/helper-columns';
 import type { Topic } from '@/domain/topic';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
 
 import { describeColumn, STAT_LABELS } from './helper-text';
-import { SettingRow } from './setting-row';
 import { ThresholdFields } from './threshold-fields';
 import { WindowFields } from './window-fields';
 
@@ -31,7 +31,7 @@ export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 
 	return (
 		<ListGroup>
-			<SettingRow
+			<SelectRow
 				title="Field"
 				options={columns.map((column) => ({
 					value: column.id,
@@ -41,7 +41,7 @@ export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 				onSelect={selectField}
 			/>
 			{draft.kind === 'stat' && (
-				<SettingRow
+				<SelectRow
 					title="Show"
 					options={STAT_OPTIONS}
 					selectedValue={draft.stat}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PermissionWarning } from '@/components/alerts/permission-card';
 import { Section } from '@/components/layout/section';
@@ -11,15 +11,13 @@ import { Touchable } from '@/components/ui/touchable';
 import type { Helper } from '@/domain/helper';
 import { findDefaultHelperColumn } from '@/domain/helpers/helper-columns';
 import type { Topic } from '@/domain/topic';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useJournal } from '@/hooks/use-journal';
 
 import { HelperOutput } from './helper-output';
 import { openHelperEditor } from './open-helper-editor';
 
 const KIND_ORDER: Record<Helper['kind'], number> = { stat: 0, trend: 1, alert: 2 };
-
-/** With larger text, two stats do not fit side by side. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 function compareHelpers(left: Helper, right: Helper): number {
 	return KIND_ORDER[left.kind] - KIND_ORDER[right.kind] || left.createdAt - right.createdAt;
@@ -34,8 +32,8 @@ interface HelperCardProps extends HelperSectionProps {
 }
 
 function HelperCard({ topic, helper }: HelperCardProps): ReactNode {
-	const { fontScale } = useWindowDimensions();
-	const isHalfWidth = helper.kind === 'stat' && fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+	const hasLargeText = useHasLargeText();
+	const isHalfWidth = helper.kind === 'stat' && !hasLargeText;
 	return (
 		<Card className={isHalfWidth ? 'grow basis-[40%]' : 'w-full'}>
 			<Touchable

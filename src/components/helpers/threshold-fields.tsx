@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { getKeyboardType } from '@/components/entry/keyboard-type';
-import { describeValueError } from '@/components/entry/value-error-message';
-import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
-import type { Formatter } from '@/domain/format/formatter';
+import { describeExpectedValue } from '@/components/entry/value-error-message';
+import { ValueField } from '@/components/entry/value-field';
+import { SelectRow } from '@/components/ui/select-row';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
-import { useFormatter } from '@/hooks/use-formatter';
-
-import { SettingRow } from './setting-row';
 
 const OPERATOR_OPTIONS = [
 	{ value: '>', title: 'Above' },
@@ -17,17 +12,11 @@ const OPERATOR_OPTIONS = [
 	{ value: '≤', title: 'At or below' },
 ] as const;
 
-function describeError(
-	formatter: Formatter,
-	{ draft, errorCodes }: HelperForm,
-): string | undefined {
+function describeError({ draft, errorCodes }: HelperForm): string | undefined {
 	if (errorCodes.includes('threshold-too-large')) return 'Enter a number with fewer digits.';
-	if (!errorCodes.includes('invalid-threshold')) return undefined;
-	const { column } = draft;
-	return describeValueError(formatter, column, {
-		code: 'invalid-type',
-		expectedType: column.type,
-	});
+	return errorCodes.includes('invalid-threshold')
+		? describeExpectedValue(draft.column)
+		: undefined;
 }
 
 interface ThresholdFieldsProps {
@@ -35,37 +24,24 @@ interface ThresholdFieldsProps {
 }
 
 export function ThresholdFields({ form }: ThresholdFieldsProps): ReactNode {
-	const formatter = useFormatter();
 	const { draft, updateDraft } = form;
-	const { column } = draft;
 	return (
 		<>
-			<SettingRow
+			<SelectRow
 				title="Threshold"
 				options={OPERATOR_OPTIONS}
 				selectedValue={draft.operator}
 				onSelect={(operator) => updateDraft({ operator })}
 			/>
-			<TextField
+			<ValueField
 				isLabelHidden
 				isOnCard
 				className="pb-4"
 				label="Threshold value"
-				placeholder={column.type === 'duration' ? 'Such as 30 s or 45 min' : 'Value'}
-				keyboardType={getKeyboardType(column)}
-				autoCapitalize="none"
-				autoCorrect={false}
-				returnKeyType="done"
+				field={draft.column}
 				value={draft.thresholdText}
 				onChangeText={(thresholdText) => updateDraft({ thresholdText })}
-				errorMessage={form.areErrorsVisible ? describeError(formatter, form) : undefined}
-				trailing={
-					column.unit !== undefined && (
-						<Text tone="muted" className="max-w-[50%] pr-4">
-							{column.unit}
-						</Text>
-					)
-				}
+				errorMessage={form.areErrorsVisible ? describeError(form) : undefined}
 			/>
 		</>
 	);

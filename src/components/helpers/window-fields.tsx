@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
+import { SelectRow } from '@/components/ui/select-row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_WINDOW_DAYS } from '@/domain/helpers/validate-helper';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
 import { useFormatter } from '@/hooks/use-formatter';
-
-import { SettingRow } from './setting-row';
 
 const CUSTOM_VALUE = 'custom';
 const WINDOW_OPTIONS = [
@@ -38,9 +37,9 @@ export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 
 	return (
 		<>
-			<SettingRow
+			<SelectRow
 				title="Window"
-				description={
+				sheetDescription={
 					draft.kind === 'alert'
 						? 'The days in which matching entries are counted. Every new entry is checked.'
 						: 'The days that count, up to and including today.'

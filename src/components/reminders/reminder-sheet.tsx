@@ -4,16 +4,15 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { ListRow } from '@/components/ui/list-row';
+import { DateTimeRow } from '@/components/ui/date-time-control';
 import { Notice } from '@/components/ui/notice';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
-import { ALL_WEEKDAYS, type Reminder, type ReminderInput } from '@/domain/reminder';
+import type { Reminder, ReminderInput } from '@/domain/reminder';
+import { suggestReminder } from '@/domain/reminders/suggest-reminder';
 import type { ReminderError } from '@/domain/reminders/validate-reminder';
 import type { Topic } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useColorScheme } from '@/hooks/use-color-scheme';
-import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import {
@@ -25,8 +24,6 @@ import {
 import { getSampleTime, REMINDER_ERROR_MESSAGES } from './reminder-text';
 import { WeekdayPicker } from './weekday-picker';
 
-const DEFAULT_SCHEDULE = { hour: 8, minute: 0, weekdays: ALL_WEEKDAYS, enabled: true };
-
 interface ReminderSheetProps extends SheetControlProps {
 	readonly topic: Topic;
 	/** Absent for a new reminder. */
@@ -35,16 +32,13 @@ interface ReminderSheetProps extends SheetControlProps {
 
 function ReminderForm({ topic, reminder, onClose }: Omit<ReminderSheetProps, 'isOpen'>): ReactNode {
 	const services = useServices();
-	const { DateTimePicker, haptics } = services.adapters;
-	const formatter = useFormatter();
-	const colorScheme = useColorScheme();
+	const { haptics } = services.adapters;
 	const reminderById = useJournal((state) => state.reminders);
 	const { requestPermission } = useNotificationPermission();
 	const [input, setInput] = useState<ReminderInput>(
-		reminder ?? { ...DEFAULT_SCHEDULE, topicId: topic.id },
+		() => reminder ?? suggestReminder(topic.id, [...reminderById.values()]),
 	);
 	const [error, setError] = useState<ReminderError>();
-	const time = getSampleTime(input);
 
 	function updateInput(changes: Partial<ReminderInput>): void {
 		setInput((currentInput) => ({ ...currentInput, ...changes }));
@@ -73,19 +67,12 @@ function ReminderForm({ topic, reminder, onClose }: Omit<ReminderSheetProps, 'is
 	return (
 		<>
 			<View className="gap-2">
-				<ListRow
-					title="Time"
-					trailing={
-						<DateTimePicker
-							mode="time"
-							value={new Date(time)}
-							valueLabel={formatter.formatTime(time)}
-							accessibilityLabel="Reminder time"
-							colorScheme={colorScheme}
-							onChange={(date) =>
-								updateInput({ hour: date.getHours(), minute: date.getMinutes() })
-							}
-						/>
+				<DateTimeRow
+					mode="time"
+					title="Reminder time"
+					timestamp={getSampleTime(input)}
+					onChange={(date) =>
+						updateInput({ hour: date.getHours(), minute: date.getMinutes() })
 					}
 				/>
 				<WeekdayPicker

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/notice';
+import { PillPicker } from '@/components/ui/pill-picker';
 import { TextField } from '@/components/ui/text-field';
 import { isNumericField } from '@/domain/columns';
 import type { TopicDraftError } from '@/domain/topic-editor/topic-draft';
@@ -10,7 +11,6 @@ import type { CalculatedField } from '@tare/protocol/topic-snapshot';
 
 import { OPERATOR_OPTIONS } from './calculation-text';
 import { getFieldTitle } from './field-types';
-import { PillPicker } from './pill-picker';
 import { RemoveFieldButton } from './remove-field-button';
 import { findErrorMessage } from './topic-error-messages';
 

@@ -1,8 +1,8 @@
+import type { PillOption } from '@/components/ui/pill-picker';
 import type { FieldDef } from '@tare/protocol/field';
 import type { CalculatedField } from '@tare/protocol/topic-snapshot';
 
 import { getFieldTitle } from './field-types';
-import type { PillOption } from './pill-picker';
 
 export const OPERATOR_OPTIONS: readonly PillOption<CalculatedField['operator']>[] = [
 	{ value: 'add', label: '+', accessibilityLabel: 'Plus' },

@@ -4,18 +4,16 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { PillPicker } from '@/components/ui/pill-picker';
 import { TextField } from '@/components/ui/text-field';
 import type { FieldType } from '@tare/protocol/field';
 
 import type { FieldInputProps } from './field-input-props';
 import { FieldOptions } from './field-options';
-import { FIELD_TYPE_LABELS, FIELD_TYPES } from './field-types';
-import { PillPicker } from './pill-picker';
+import { FIELD_TYPE_OPTIONS } from './field-types';
 import { RemoveFieldButton } from './remove-field-button';
 import { findErrorMessage } from './topic-error-messages';
 import { UnitField } from './unit-field';
-
-const TYPE_OPTIONS = FIELD_TYPES.map((type) => ({ value: type, label: FIELD_TYPE_LABELS[type] }));
 
 interface FieldEditorProps extends FieldInputProps {
 	/** The field was saved before, in a topic that has entries. */
@@ -60,7 +58,7 @@ export function FieldEditor({
 				<>
 					<PillPicker
 						title="Type"
-						options={TYPE_OPTIONS}
+						options={FIELD_TYPE_OPTIONS}
 						selectedValue={draft.type}
 						onSelect={selectType}
 					/>

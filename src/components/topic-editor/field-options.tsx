@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getKeyboardType } from '@/components/entry/keyboard-type';
-import { describeValueError } from '@/components/entry/value-error-message';
+import { describeExpectedValue } from '@/components/entry/value-error-message';
+import { ValueField } from '@/components/entry/value-field';
 import { SwitchRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { isNumericField } from '@/domain/columns';
-import { joinValueAndUnit } from '@/domain/format/value-format';
-import { formatFieldInput } from '@/domain/parser/field-input';
-import { useFormatter } from '@/hooks/use-formatter';
 
 import type { FieldInputProps } from './field-input-props';
 import { findErrorMessage } from './topic-error-messages';
@@ -20,39 +17,16 @@ interface LimitFieldProps extends FieldInputProps {
 }
 
 function LimitField({ bound, label, draft, field, errors, onChange }: LimitFieldProps): ReactNode {
-	const formatter = useFormatter();
-	const text = draft[`${bound}Text`];
-	const limit = field[bound];
 	const errorMessage = findErrorMessage(errors, bound, field.id);
-
-	/** Shows how "7:30", or a value in another unit, was read. */
-	function describeReading(): string | undefined {
-		if (limit === undefined) return undefined;
-		const valueText = formatFieldInput(field, limit, formatter.locale);
-		const readingText = joinValueAndUnit({ text: valueText, unit: field.unit });
-		return [valueText, readingText].includes(text.trim())
-			? undefined
-			: `Read as ${readingText}`;
-	}
-
+	const isUnreadable = errorMessage !== undefined && field[bound] === undefined;
 	return (
-		<TextField
+		<ValueField
 			isOnCard
 			label={label}
 			placeholder="None"
-			value={text}
-			keyboardType={getKeyboardType({ ...field, min: undefined })}
-			autoCapitalize="none"
-			autoCorrect={false}
-			hint={describeReading()}
-			errorMessage={
-				errorMessage !== undefined && limit === undefined
-					? describeValueError(formatter, field, {
-							code: 'invalid-type',
-							expectedType: field.type,
-						})
-					: errorMessage
-			}
+			field={{ ...field, min: undefined, max: undefined }}
+			value={draft[`${bound}Text`]}
+			errorMessage={isUnreadable ? describeExpectedValue(field) : errorMessage}
 			onChangeText={(limitText) => onChange({ [`${bound}Text`]: limitText })}
 			className="flex-1"
 		/>

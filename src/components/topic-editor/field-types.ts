@@ -17,6 +17,11 @@ export const FIELD_TYPE_LABELS: Readonly<Record<FieldType, string>> = {
 	date: 'Date',
 };
 
+export const FIELD_TYPE_OPTIONS = FIELD_TYPES.map((type) => ({
+	value: type,
+	label: FIELD_TYPE_LABELS[type],
+}));
+
 export const FIELD_TYPE_ICONS: Readonly<Record<FieldType, LucideIcon>> = {
 	number: Hash,
 	duration: Timer,

@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
-import { type Option, OptionSheet } from '@/components/ui/option-sheet';
+import type { Option } from '@/components/ui/option-sheet';
+import { SelectRow } from '@/components/ui/select-row';
 import { type Column, getColumns, getHeadlineColumns, isNumericField } from '@/domain/columns';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -19,7 +19,6 @@ function createOption(column: Column): Option<string> {
 }
 
 export function HeadlineSection({ topic, onChange }: HeadlineSectionProps): ReactNode {
-	const [openSheet, setOpenSheet] = useState<'main' | 'paired'>();
 	const columns = getColumns(topic);
 	const [mainColumn, pairedColumn] = getHeadlineColumns(topic);
 	if (!mainColumn) return null;
@@ -34,42 +33,28 @@ export function HeadlineSection({ topic, onChange }: HeadlineSectionProps): Reac
 			footnote="Shown on the topic’s card and first on its chart. A pair reads like 121/78."
 		>
 			<ListGroup>
-				<ListRow
+				<SelectRow
 					title="Main value"
-					valueText={getFieldTitle(mainColumn)}
-					onPress={() => setOpenSheet('main')}
+					options={columns.map(createOption)}
+					selectedValue={mainColumn.id}
+					onSelect={(fieldId) => {
+						if (fieldId !== topic.headlineFieldIds[0]) onChange([fieldId]);
+					}}
 				/>
 				{(canPair || pairedColumn) && (
-					<ListRow
+					<SelectRow<string | undefined>
 						title="Paired with"
-						valueText={pairedColumn ? getFieldTitle(pairedColumn) : 'Nothing'}
-						onPress={() => setOpenSheet('paired')}
+						options={[
+							{ value: undefined, title: 'Nothing' },
+							...pairableColumns.map(createOption),
+						]}
+						selectedValue={pairedColumn?.id}
+						onSelect={(fieldId) =>
+							onChange(fieldId ? [mainColumn.id, fieldId] : [mainColumn.id])
+						}
 					/>
 				)}
 			</ListGroup>
-			<OptionSheet
-				title="Main value"
-				isOpen={openSheet === 'main'}
-				onClose={() => setOpenSheet(undefined)}
-				options={columns.map(createOption)}
-				selectedValue={mainColumn.id}
-				onSelect={(fieldId) => {
-					if (fieldId !== topic.headlineFieldIds[0]) onChange([fieldId]);
-				}}
-			/>
-			<OptionSheet<string | undefined>
-				title="Paired with"
-				isOpen={openSheet === 'paired'}
-				onClose={() => setOpenSheet(undefined)}
-				options={[
-					{ value: undefined, title: 'Nothing' },
-					...pairableColumns.map(createOption),
-				]}
-				selectedValue={pairedColumn?.id}
-				onSelect={(fieldId) =>
-					onChange(fieldId ? [mainColumn.id, fieldId] : [mainColumn.id])
-				}
-			/>
 		</Section>
 	);
 }

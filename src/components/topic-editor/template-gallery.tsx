@@ -1,5 +1,5 @@
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PageTitle } from '@/components/layout/page-title';
@@ -15,6 +15,7 @@ import { createTopicTemplates } from '@/domain/templates/topic-templates';
 import { createBlankTopic } from '@/domain/topic-editor/topic-draft';
 import { useAdapters } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 import { useTopics } from '@/hooks/use-topics';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -30,18 +31,11 @@ export function TemplateGallery({ onCreate, onCustomize }: TemplateGalleryProps)
 	const { createUuid } = useAdapters().cryptography;
 	const topics = useTopics();
 	const templates = createTopicTemplates(useFormatter());
-	// Stays set while the sheet closes.
-	const [selectedTemplate, setSelectedTemplate] = useState<TopicTemplate>();
-	const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-	function openTemplate(template: TopicTemplate): void {
-		setSelectedTemplate(template);
-		setIsSheetOpen(true);
-	}
+	const { item: selectedTemplate, openSheet, sheetProps } = useSheetItem<TopicTemplate>();
 
 	async function createFromTemplate(template: TopicTemplate): Promise<void> {
 		await onCreate(copyTopicSnapshot(template, createUuid));
-		setIsSheetOpen(false);
+		sheetProps.onClose();
 	}
 
 	return (
@@ -63,7 +57,7 @@ export function TemplateGallery({ onCreate, onCustomize }: TemplateGalleryProps)
 							<TemplateTile
 								key={template.name}
 								template={template}
-								onPress={() => openTemplate(template)}
+								onPress={() => openSheet(template)}
 							/>
 						))}
 					</View>
@@ -72,8 +66,7 @@ export function TemplateGallery({ onCreate, onCustomize }: TemplateGalleryProps)
 			{selectedTemplate && (
 				<TemplateSheet
 					template={selectedTemplate}
-					isOpen={isSheetOpen}
-					onClose={() => setIsSheetOpen(false)}
+					{...sheetProps}
 					onCreate={() => createFromTemplate(selectedTemplate)}
 					onCustomize={() => onCustomize(copyTopicSnapshot(selectedTemplate, createUuid))}
 				/>

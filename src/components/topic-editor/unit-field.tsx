@@ -2,12 +2,12 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { PillPicker } from '@/components/ui/pill-picker';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { type Dimension, UNIT_CHOICE_GROUPS } from '@/domain/units/unit-choices';
 
 import type { FieldInputProps } from './field-input-props';
-import { PillPicker } from './pill-picker';
 import { findErrorMessage } from './topic-error-messages';
 
 const DIMENSION_LABELS: Readonly<Record<Dimension, string>> = {

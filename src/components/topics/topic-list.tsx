@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PageTitle } from '@/components/layout/page-title';
@@ -10,6 +10,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import type { Topic } from '@/domain/topic';
 import { useAdapters } from '@/hooks/use-app';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 
 import { TopicCard } from './topic-card';
 import { TopicMenu } from './topic-menu';
@@ -20,14 +21,11 @@ interface TopicListProps {
 
 export function TopicList({ topics }: TopicListProps): ReactNode {
 	const { haptics } = useAdapters();
-	// Stays set while the menu closes.
-	const [menuTopic, setMenuTopic] = useState<Topic>();
-	const [isMenuOpen, setIsMenuOpen] = useState(false);
+	const { item: menuTopic, openSheet, sheetProps } = useSheetItem<Topic>();
 
 	function openMenu(topic: Topic): void {
 		haptics.playEffect('selection');
-		setMenuTopic(topic);
-		setIsMenuOpen(true);
+		openSheet(topic);
 	}
 
 	return (
@@ -61,13 +59,7 @@ export function TopicList({ topics }: TopicListProps): ReactNode {
 					paddingBottom: ACTION_BUTTON_CLEARANCE,
 				}}
 			/>
-			{menuTopic && (
-				<TopicMenu
-					topic={menuTopic}
-					isOpen={isMenuOpen}
-					onClose={() => setIsMenuOpen(false)}
-				/>
-			)}
+			{menuTopic && <TopicMenu topic={menuTopic} {...sheetProps} />}
 		</>
 	);
 }

@@ -1,5 +1,7 @@
 import { range, tickStep } from 'd3-array';
 
+import { SECONDS_PER_HOUR } from '@/domain/time';
+
 export interface ValueAxis {
 	readonly min: number;
 	readonly max: number;
@@ -14,7 +16,6 @@ interface ValueAxisOptions {
 }
 
 const TARGET_INTERVAL_COUNT = 3;
-const SECONDS_PER_HOUR = 3600;
 const DURATION_STEPS_IN_SECONDS = [10, 15, 30, 60, 120, 300, 600, 900, 1800, SECONDS_PER_HOUR];
 const MAX_DECIMAL_STEP_IN_SECONDS = 5;
 

@@ -39,7 +39,7 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 	const parseOptions = { locale, referenceTime: new Date(useCurrentTime()) };
 	const [initialDraft] = useState(() => createTopicDraft(initialTopic, parseOptions));
 	const [draft, setDraft] = useState(initialDraft);
-	const [areErrorsShown, setAreErrorsShown] = useState(false);
+	const [areErrorsVisible, setAreErrorsVisible] = useState(false);
 	const [expandedFieldIds, setExpandedFieldIds] = useState(() =>
 		initialTopic.fields.filter(({ name }) => name === '').map(({ id }) => id),
 	);
@@ -56,7 +56,7 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 	}
 
 	function revealNewField(fieldId: string): void {
-		setAreErrorsShown(false);
+		setAreErrorsVisible(false);
 		setExpandedFieldIds([fieldId]);
 	}
 
@@ -75,7 +75,7 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 	function validateForm(): boolean {
 		const errors = validateTopicDraft(draft, parseOptions);
 		if (errors.length === 0) return true;
-		setAreErrorsShown(true);
+		setAreErrorsVisible(true);
 		setExpandedFieldIds(errors.flatMap(({ fieldId }) => fieldId ?? []));
 		return false;
 	}
@@ -83,7 +83,7 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 	return {
 		draft,
 		topic,
-		errors: areErrorsShown ? validateTopicDraft(draft, parseOptions) : [],
+		errors: areErrorsVisible ? validateTopicDraft(draft, parseOptions) : [],
 		hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
 		expandedFieldIds,
 		updateDraft,

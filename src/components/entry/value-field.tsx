@@ -1,0 +1,46 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { parseFieldInput } from '@/domain/parser/field-input';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { FieldDef } from '@tare/protocol/field';
+
+import { getKeyboardType } from './keyboard-type';
+import { describeParsedValue, hasTypedUnit } from './parsed-value-text';
+
+interface ValueFieldProps extends ComponentProps<typeof TextField> {
+	readonly field: FieldDef;
+	readonly value: string;
+}
+
+/** A `TextField` for a limit or a threshold of `field`. It shows the unit, and how it was read. */
+export function ValueField({
+	field,
+	value: inputText,
+	...textFieldProps
+}: ValueFieldProps): ReactNode {
+	const { locale } = useFormatter();
+	const referenceTime = new Date(useCurrentTime());
+	const value = parseFieldInput(field, inputText, { locale, referenceTime });
+	const unitLabel = field.unit !== undefined && !hasTypedUnit(inputText) && (
+		<Text tone="muted" numberOfLines={1} className="max-w-[50%] pr-4">
+			{field.unit}
+		</Text>
+	);
+	return (
+		<TextField
+			value={inputText}
+			placeholder={field.type === 'duration' ? 'Such as 30 s or 45 min' : 'Value'}
+			// A limit or a threshold can lie below the field's minimum, so it may need a minus sign.
+			keyboardType={getKeyboardType({ ...field, min: undefined })}
+			autoCapitalize="none"
+			autoCorrect={false}
+			returnKeyType="done"
+			hint={describeParsedValue(field, inputText, value, locale)}
+			trailing={unitLabel}
+			{...textFieldProps}
+		/>
+	);
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { OptionSheet } from '@/components/ui/option-sheet';
+import type { SheetControlProps } from '@/components/ui/sheet';
+import type { Topic } from '@/domain/topic';
+
+import { TopicIcon } from './topic-icon';
+
+interface TopicSheetProps extends SheetControlProps {
+	readonly title: string;
+	readonly topics: readonly Topic[];
+	readonly selectedTopicId?: string;
+	readonly onSelect: (topic: Topic) => void;
+}
+
+/** A choice of one of `topics`. Choosing the selected one again only closes the sheet. */
+export function TopicSheet({
+	topics,
+	selectedTopicId,
+	onSelect,
+	...sheetProps
+}: TopicSheetProps): ReactNode {
+	function selectTopic(topicId: string): void {
+		const topic = topics.find(({ id }) => id === topicId);
+		if (topic && topicId !== selectedTopicId) onSelect(topic);
+	}
+
+	return (
+		<OptionSheet
+			{...sheetProps}
+			options={topics.map((topic) => ({
+				value: topic.id,
+				title: topic.name,
+				leading: <TopicIcon topic={topic} />,
+			}))}
+			selectedValue={selectedTopicId}
+			onSelect={selectTopic}
+		/>
+	);
+}
