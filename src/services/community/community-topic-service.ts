@@ -61,17 +61,20 @@ export async function joinCommunityTopic(
 	});
 }
 
+/** Removes a topic link with the grants and the received entries that depend on it. */
+export function unlinkTopic(transaction: Transaction, topicId: string): void {
+	const { communityId, localTopicId } = transaction.getRow('topicLinks', topicId);
+	const destination = { kind: 'community', communityId } as const;
+	for (const entry of getTopicEntryList(transaction.state, localTopicId).getAll()) {
+		if (findGrant(entry.grants, destination)) revokeGrant(transaction, entry, destination);
+	}
+	transaction.removeRow('topicLinks', topicId);
+	reconcilePostEntries(transaction, communityId);
+}
+
 /** The local topic and its entries stay. Their posts remain in the community, and get no updates. */
 export async function leaveCommunityTopic(context: ServiceContext, topicId: string): Promise<void> {
-	await runTransaction(context, (transaction) => {
-		const { communityId, localTopicId } = transaction.getRow('topicLinks', topicId);
-		const destination = { kind: 'community', communityId } as const;
-		for (const entry of getTopicEntryList(transaction.state, localTopicId).getAll()) {
-			if (findGrant(entry.grants, destination)) revokeGrant(transaction, entry, destination);
-		}
-		transaction.removeRow('topicLinks', topicId);
-		reconcilePostEntries(transaction, communityId);
-	});
+	await runTransaction(context, (transaction) => unlinkTopic(transaction, topicId));
 }
 
 /** Publishes the names, types and units of a local topic's fields as a community topic, and joins it. */

@@ -9,6 +9,8 @@ import { waitUntil } from '@test/support/wait-until';
 import { joinCommunityTopic, leaveCommunityTopic } from './community-topic-service';
 import { loadReplies } from './post-history';
 import { createReply, withdrawRecord } from './post-service';
+import { createRequest } from './request-service';
+import { removeRecord } from '../../../server/src/services/record-service';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -119,6 +121,24 @@ describe('publishing', () => {
 		await waitUntil(() => reader.state.entries.size === 0);
 		expect(author.listRows('entries')).toMatchObject([{ id: entryId, grants: [] }]);
 	});
+});
+
+test('a topic that the organiser removes takes its posts, requests and grants with it', async () => {
+	const { community, author, topic, communityTopic } = await startTopicWithTwoMembers();
+	const { id: entryId } = await author.addPost(topic, { Dose: 18 });
+	await createRequest(author.services, community.url, {
+		topicId: communityTopic.recordId,
+		fieldId: getFieldId(topic, 'Time'),
+		from: '2027-01-09',
+		to: '2027-01-09',
+	});
+	await author.waitForEmptyOutbox();
+
+	await removeRecord(community.context, { kind: 'topic', id: communityTopic.recordId });
+
+	await waitUntil(() => author.state.communityTopics.size === 0);
+	expect(['communityPosts', 'dataRequests', 'topicLinks'].flatMap(author.listRows)).toEqual([]);
+	expect(author.listRows('entries')).toMatchObject([{ id: entryId, grants: [] }]);
 });
 
 describe('the Feed', () => {

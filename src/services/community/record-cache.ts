@@ -7,6 +7,7 @@ import type { Transaction } from '@/stores/transaction';
 import type { Removal } from '@tare/protocol/community/records';
 import { validateValues } from '@tare/protocol/validate-values';
 
+import { unlinkTopic } from './community-topic-service';
 import { removePostEntry } from './post-entries';
 import { removeRequest } from './request-service';
 import type { ReceivedRecord } from './verify-records';
@@ -96,6 +97,27 @@ function evictPost(transaction: Transaction, postId: string): void {
 	transaction.removeRow('communityPosts', postId);
 }
 
+/** The service sends no removals for the posts and requests of a removed topic. */
+function removeTopic(transaction: Transaction, communityId: string, topicRecordId: string): void {
+	for (const { recordId, payload } of listCommunityRows(
+		transaction.getRows('communityPosts'),
+		communityId,
+	)) {
+		if (payload.topicId === topicRecordId) {
+			removeRecord(transaction, communityId, { kind: 'post', recordId });
+		}
+	}
+	for (const { id, payload } of listCommunityRows(
+		transaction.getRows('dataRequests'),
+		communityId,
+	)) {
+		if (payload.topicId === topicRecordId) removeRequest(transaction, id);
+	}
+	const topicId = getRowId(communityId, topicRecordId);
+	if (transaction.findRow('topicLinks', topicId)) unlinkTopic(transaction, topicId);
+	transaction.removeRow('communityTopics', topicId);
+}
+
 export function removeRecord(
 	transaction: Transaction,
 	communityId: string,
@@ -104,10 +126,7 @@ export function removeRecord(
 	const id = getRowId(communityId, recordId);
 	if (kind === 'reply') removeReply(transaction, id);
 	if (kind === 'request') removeRequest(transaction, id);
-	if (kind === 'topic') {
-		transaction.removeRow('communityTopics', id);
-		transaction.removeRow('topicLinks', id);
-	}
+	if (kind === 'topic') removeTopic(transaction, communityId, recordId);
 	if (kind === 'post') {
 		evictPost(transaction, id);
 		for (const reply of listCommunityRows(
