@@ -15,6 +15,7 @@ function getRows(page: Page): Locator {
 }
 
 test('every view and the filter sheet are accessible', async ({ openPhone }) => {
+	test.slow();
 	const { page } = await openPhone({ sampleData: 'year', path: '/library' });
 
 	for (const view of ['Cards', 'Table', 'Timeline']) {

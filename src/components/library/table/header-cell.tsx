@@ -58,12 +58,11 @@ export function HeaderCell({ column, currentOrder, onSort }: HeaderCellProps): R
 		);
 	}
 
+	const label = `Sort by ${title} ${unit ?? ''}`.trim();
 	const reversedDirection = isAscending ? 'descending' : 'ascending';
 	return (
 		<Touchable
-			aria-label={
-				isSorted ? `Sort by ${title}, now ${currentOrder.direction}` : `Sort by ${title}`
-			}
+			aria-label={isSorted ? `${label}, now ${currentOrder.direction}` : label}
 			onPress={() =>
 				onSort(isSorted ? { ...sortOrder, direction: reversedDirection } : sortOrder)
 			}

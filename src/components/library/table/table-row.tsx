@@ -16,50 +16,57 @@ export function getCellStyle({ minWidth }: TableColumn): ViewStyle {
 	return { width: minWidth, flexGrow: minWidth };
 }
 
+interface TableCellProps {
+	readonly entry: Entry;
+	readonly column: TableColumn;
+}
+
+function TableCell({ entry, column }: TableCellProps): ReactNode {
+	const { title, unit = '', isNumeric } = column;
+	const text = column.getText(entry);
+	const detail = column.getDetail?.(entry);
+	const isEmpty = text === '';
+	return (
+		<View className="px-1.5" style={getCellStyle(column)}>
+			<Text
+				aria-label={isEmpty ? `${title} empty` : `${title} ${text} ${unit}`.trim()}
+				variant="small"
+				tone={isEmpty ? 'muted' : 'foreground'}
+				numberOfLines={isNumeric ? 1 : 3}
+				adjustsFontSizeToFit={isNumeric}
+				className={cn(isNumeric && 'text-right tabular-nums')}
+			>
+				{isEmpty ? '–' : text}
+			</Text>
+			{detail !== undefined && (
+				<Text variant="caption" tone="muted">
+					{detail}
+				</Text>
+			)}
+		</View>
+	);
+}
+
 interface TableRowProps {
 	readonly entry: Entry;
 	readonly columns: readonly TableColumn[];
+	readonly isFirst: boolean;
 	readonly isLast: boolean;
 }
 
-export function TableRow({ entry, columns, isLast }: TableRowProps): ReactNode {
-	const cells = columns.map((column) => ({
-		column,
-		text: column.getText(entry),
-		detail: column.getDetail?.(entry),
-	}));
-	const cellLabels = cells
-		.filter(({ text }) => text !== '')
-		.map(({ column, text, detail }) =>
-			[column.title, text, detail ?? column.unit].join(' ').trim(),
-		);
+export function TableRow({ entry, columns, isFirst, isLast }: TableRowProps): ReactNode {
 	return (
 		<Touchable
-			aria-label={cellLabels.join(', ')}
 			onPress={() => router.push(`/entry/${entry.id}`)}
 			className={cn(
-				'min-h-12 flex-row items-center bg-surface py-1.5',
-				isLast ? 'rounded-b-3xl' : 'border-b border-separator',
+				'min-h-12 flex-row items-center border-t bg-surface py-1.5',
+				isFirst ? 'border-surface' : 'border-separator',
+				isLast && 'rounded-b-3xl',
 			)}
 			style={{ paddingHorizontal: ROW_PADDING }}
 		>
-			{cells.map(({ column, text, detail }, index) => (
-				<View key={index} className="px-1.5" style={getCellStyle(column)}>
-					<Text
-						variant="small"
-						tone={text === '' ? 'muted' : 'foreground'}
-						numberOfLines={column.isNumeric ? 1 : 3}
-						adjustsFontSizeToFit={column.isNumeric}
-						className={cn(column.isNumeric && 'text-right tabular-nums')}
-					>
-						{text === '' ? '–' : text}
-					</Text>
-					{detail !== undefined && (
-						<Text variant="caption" tone="muted">
-							{detail}
-						</Text>
-					)}
-				</View>
+			{columns.map((column, index) => (
+				<TableCell key={index} entry={entry} column={column} />
 			))}
 		</Touchable>
 	);

@@ -71,6 +71,7 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 						<TableRow
 							entry={item}
 							columns={columns}
+							isFirst={index === 0}
 							isLast={index === result.entryCount - 1}
 						/>
 					)}

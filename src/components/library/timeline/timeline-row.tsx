@@ -65,8 +65,6 @@ export function TimelineRow({
 	const isFirstOfMonth = !previousEntry || !isSameMonth(previousEntry.measuredAt, measuredAt);
 	const isFirstOfDay = !previousEntry || !isSameDay(previousEntry.measuredAt, measuredAt);
 	const isLastOfDay = !nextEntry || !isSameDay(nextEntry.measuredAt, measuredAt);
-	const topicText = describeTopic(topic, entry);
-	const valuesText = describeValues(formatter, topic, entry);
 	const dateText = formatter.formatDate(measuredAt, 'fullDay');
 	const timeText = formatter.formatTime(measuredAt);
 	return (
@@ -81,7 +79,6 @@ export function TimelineRow({
 					{isFirstOfDay && <DayLabel timestamp={measuredAt} />}
 				</View>
 				<Touchable
-					aria-label={[topicText, valuesText, dateText, timeText].join(', ')}
 					onPress={() => router.push(`/entry/${entry.id}`)}
 					className={cn(
 						'flex-1 bg-surface px-4',
@@ -94,15 +91,19 @@ export function TimelineRow({
 						<TopicIcon topic={topic} size={18} />
 						<View className="flex-1">
 							<Text variant="smallLabel" numberOfLines={2}>
-								{valuesText}
+								{describeValues(formatter, topic, entry)}
 							</Text>
 							{isTopicShown && (
 								<Text variant="caption" tone="muted" numberOfLines={1}>
-									{topicText}
+									{describeTopic(topic, entry)}
 								</Text>
 							)}
 						</View>
-						<Text variant="caption" tone="muted">
+						<Text
+							aria-label={`${dateText}, ${timeText}`}
+							variant="caption"
+							tone="muted"
+						>
 							{timeText}
 						</Text>
 					</View>
