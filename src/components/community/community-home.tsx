@@ -77,7 +77,7 @@ export function CommunityHome({ community, sectionName }: CommunityHomeProps): R
 					<Text role="heading" variant="title" numberOfLines={1}>
 						{community.name}
 					</Text>
-					<Text variant="small" tone="muted" aria-live="polite">
+					<Text variant="small" tone="muted" accessibilityLiveRegion="polite">
 						{subtitle}
 					</Text>
 				</View>

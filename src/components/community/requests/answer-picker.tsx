@@ -93,7 +93,7 @@ export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps)
 					subtitle={`${localField.name}, for ${details.authorName}`}
 				/>
 				<View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
-					<Text variant="smallLabel" aria-live="polite">
+					<Text variant="smallLabel" accessibilityLiveRegion="polite">
 						{`${formatter.formatNumber(pickedEntries.length)} of ${formatter.formatNumber(entries.length)} picked`}
 					</Text>
 					<Pill
