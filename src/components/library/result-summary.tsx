@@ -21,7 +21,7 @@ export function ResultSummary({ result, status }: Library): ReactNode {
 	return (
 		<View className="flex-row items-center pt-3" style={{ maxWidth }}>
 			<Text
-				aria-live="polite"
+				accessibilityLiveRegion="polite"
 				variant="small"
 				tone="muted"
 				maxFontSizeMultiplier={1.3}

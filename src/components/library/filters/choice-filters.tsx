@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
 import { useTopicPalette } from '@/components/topic/topic-palette';
 import { Pill } from '@/components/ui/pill';
+import { PillGroup } from '@/components/ui/pill-picker';
 import type { Topic } from '@/domain/topic';
 import type { QueryControls } from '@/hooks/library/use-library';
 import { useTopics } from '@/hooks/use-topics';
 
 import { listOptions, ORIGIN_LABELS } from './filter-text';
-import { PillGroup } from './pill-group';
 
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
 	return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];

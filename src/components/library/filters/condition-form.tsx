@@ -1,8 +1,8 @@
 import { formatISO } from 'date-fns/formatISO';
 import { type ReactNode, useState } from 'react';
 
-import { PillPicker } from '@/components/topic-editor/pill-picker';
 import { Button } from '@/components/ui/button';
+import { PillPicker } from '@/components/ui/pill-picker';
 import { type Column, getColumns, getHeadlineColumns } from '@/domain/columns';
 import { parseFieldInput } from '@/domain/parser/field-input';
 import { type FieldCondition, isTopicIncluded } from '@/domain/query/library-query';

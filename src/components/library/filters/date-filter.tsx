@@ -2,9 +2,9 @@ import { formatISO } from 'date-fns/formatISO';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DateRow } from '@/components/community/requests/request-form-rows';
-import { PillPicker } from '@/components/topic-editor/pill-picker';
+import { DateRow } from '@/components/ui/date-time-control';
 import { SeparatedList } from '@/components/ui/list-group';
+import { PillPicker } from '@/components/ui/pill-picker';
 import { type DateRange, getDateInterval } from '@/domain/query/date-range';
 import type { QueryControls } from '@/hooks/library/use-library';
 import { useAdapters } from '@/hooks/use-app';

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { DateRow } from '@/components/community/requests/request-form-rows';
-import { getKeyboardType } from '@/components/entry/keyboard-type';
-import { describeValueError } from '@/components/entry/value-error-message';
+import { describeExpectedValue } from '@/components/entry/value-error-message';
+import { ValueField } from '@/components/entry/value-field';
+import { DateRow } from '@/components/ui/date-time-control';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import type { Column } from '@/domain/columns';
-import { useFormatter } from '@/hooks/use-formatter';
 
 import { listOptions } from './filter-text';
 
@@ -27,7 +24,6 @@ export function OperandInput({
 	onChange,
 	onSubmit,
 }: OperandInputProps): ReactNode {
-	const formatter = useFormatter();
 	if (column.type === 'date') return <DateRow title="Date" date={text} onChange={onChange} />;
 	if (column.type === 'bool') {
 		return (
@@ -39,26 +35,14 @@ export function OperandInput({
 			/>
 		);
 	}
-	const typeError = { code: 'invalid-type', expectedType: column.type } as const;
 	return (
-		<TextField
+		<ValueField
 			label="Value"
-			placeholder={column.type === 'duration' ? 'Such as 30 s or 45 min' : undefined}
+			field={column}
 			value={text}
 			onChangeText={onChange}
 			onSubmitEditing={onSubmit}
-			errorMessage={isInvalid ? describeValueError(formatter, column, typeError) : undefined}
-			keyboardType={getKeyboardType(column)}
-			autoCapitalize="none"
-			autoCorrect={false}
-			returnKeyType="done"
-			trailing={
-				column.unit !== undefined && (
-					<Text tone="muted" numberOfLines={1} className="max-w-[50%] pr-4">
-						{column.unit}
-					</Text>
-				)
-			}
+			errorMessage={isInvalid ? describeExpectedValue(column) : undefined}
 		/>
 	);
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
+import { PillGroup } from '@/components/ui/pill-picker';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import {
 	addCondition,
@@ -19,7 +20,6 @@ import { SourceFilter, TopicFilter } from './choice-filters';
 import { ConditionForm } from './condition-form';
 import { ConditionPills } from './condition-pills';
 import { DateFilter } from './date-filter';
-import { PillGroup } from './pill-group';
 import { SortForm } from './sort-form';
 import { TimeFilter } from './time-filter';
 

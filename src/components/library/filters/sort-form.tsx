@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { PillPicker } from '@/components/topic-editor/pill-picker';
+import { PillPicker } from '@/components/ui/pill-picker';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { getColumns } from '@/domain/columns';
 import { type FieldReference, findColumn, isTopicIncluded } from '@/domain/query/library-query';

@@ -1,45 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PillPicker } from '@/components/topic-editor/pill-picker';
+import { DateTimeRow } from '@/components/ui/date-time-control';
 import { SeparatedList } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
+import { PillPicker } from '@/components/ui/pill-picker';
 import { Text } from '@/components/ui/text';
 import { getMinuteOfDay, TIME_PRESETS, type TimeRange } from '@/domain/query/time-range';
 import type { QueryControls } from '@/hooks/library/use-library';
-import { useAdapters } from '@/hooks/use-app';
-import { useColorScheme } from '@/hooks/use-color-scheme';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeClockTimes, getClockTime, listOptions, TIME_LABELS } from './filter-text';
-
-interface TimeRowProps {
-	readonly title: string;
-	readonly minuteOfDay: number;
-	readonly onChange: (minuteOfDay: number) => void;
-}
-
-function TimeRow({ title, minuteOfDay, onChange }: TimeRowProps): ReactNode {
-	const { DateTimePicker } = useAdapters();
-	const { formatTime } = useFormatter();
-	const colorScheme = useColorScheme();
-	const time = getClockTime(minuteOfDay);
-	return (
-		<ListRow
-			title={title}
-			trailing={
-				<DateTimePicker
-					mode="time"
-					value={new Date(time)}
-					valueLabel={formatTime(time)}
-					accessibilityLabel={title}
-					colorScheme={colorScheme}
-					onChange={(date) => onChange(getMinuteOfDay(date))}
-				/>
-			}
-		/>
-	);
-}
 
 export function TimeFilter({ query: { timeRange }, updateQuery }: QueryControls): ReactNode {
 	const formatter = useFormatter();
@@ -70,15 +40,17 @@ export function TimeFilter({ query: { timeRange }, updateQuery }: QueryControls)
 			)}
 			{timeRange?.kind === 'custom' && (
 				<SeparatedList>
-					<TimeRow
+					<DateTimeRow
+						mode="time"
 						title="From"
-						minuteOfDay={timeRange.startMinute}
-						onChange={(startMinute) => setCustomRange({ startMinute })}
+						timestamp={getClockTime(timeRange.startMinute)}
+						onChange={(date) => setCustomRange({ startMinute: getMinuteOfDay(date) })}
 					/>
-					<TimeRow
+					<DateTimeRow
+						mode="time"
 						title="Until"
-						minuteOfDay={timeRange.endMinute}
-						onChange={(endMinute) => setCustomRange({ endMinute })}
+						timestamp={getClockTime(timeRange.endMinute)}
+						onChange={(date) => setCustomRange({ endMinute: getMinuteOfDay(date) })}
 					/>
 				</SeparatedList>
 			)}

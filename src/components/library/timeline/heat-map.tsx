@@ -7,11 +7,11 @@ import { useWindowDimensions, View, VirtualizedList } from 'react-native';
 
 import { TOPIC_TONES } from '@/components/topic/topic-palette';
 import { Card } from '@/components/ui/card';
+import { DateTimeControl } from '@/components/ui/date-time-control';
 import { Text } from '@/components/ui/text';
 import { createHeatScale } from '@/domain/query/calendar';
 import { findSingleTopic, isOldestFirst } from '@/domain/query/library-query';
 import type { QueryResult } from '@/domain/query/run-query';
-import { useAdapters } from '@/hooks/use-app';
 import { useColorScheme } from '@/hooks/use-color-scheme';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -29,7 +29,6 @@ interface HeatMapProps {
  */
 export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): ReactNode {
 	const { query, topics, currentTime } = result.request;
-	const { DateTimePicker } = useAdapters();
 	const { firstWeekday, formatCount, formatDate } = useFormatter();
 	const colorScheme = useColorScheme();
 	const visibleWeekCount = Math.ceil(useWindowDimensions().width / CELL_SIZE);
@@ -86,12 +85,10 @@ export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): Rea
 				>
 					Jump to a day
 				</Text>
-				<DateTimePicker
+				<DateTimeControl
 					mode="date"
-					value={new Date(firstListedDay)}
-					valueLabel={formatDate(firstListedDay, 'dayMonthYear')}
+					timestamp={firstListedDay}
 					accessibilityLabel="Jump to a day"
-					colorScheme={colorScheme}
 					onChange={(date) => onSelectDay(clamp(date, { start, end }).getTime())}
 				/>
 			</View>
