@@ -10,10 +10,15 @@ import { type CollectionName, LOAD_PHASES, type Rows } from './schema';
 import { findPageAddresses, getPageKey, type PageAddress } from './storage-keys';
 import { type CollectionUpdate, writeCollection } from './write-collection';
 
+interface UnloadedPage extends PageAddress {
+	/** The latest `measuredAt`, for a page of entries. */
+	readonly newestTimestamp?: number;
+}
+
 /**
  * Paged collections in encrypted storage. Pages are never overwritten: a change writes new pages
- * and a manifest that refers to them. The caller loads every page before it commits, and commits
- * one change at a time.
+ * and a manifest that refers to them. The caller commits one change at a time, and changes only
+ * rows that are loaded or new.
  */
 export class Database {
 	private readonly pageIndexes = new Map<CollectionName, PageIndex>();
@@ -36,11 +41,14 @@ export class Database {
 		return loadedRows;
 	}
 
-	listUnloadedPages(): PageAddress[] {
-		return listPageAddresses(this.manifest).filter(
+	/** The pages with the newest entries come first. Other collections follow, in their own order. */
+	listUnloadedPages(): UnloadedPage[] {
+		const otherPages = listPageAddresses(this.manifest).filter(
 			({ collectionName, pageNumber }) =>
+				collectionName !== 'entries' &&
 				!this.getPageIndex(collectionName).hasPage(pageNumber),
 		);
+		return [...this.listUnloadedEntryPages(), ...otherPages];
 	}
 
 	async loadPages(addresses: readonly PageAddress[]): Promise<ChangeSet> {
@@ -87,12 +95,21 @@ export class Database {
 		await this.storage.removeKeys(storedKeys.filter((pageKey) => !referencedKeys.has(pageKey)));
 	}
 
+	private listUnloadedEntryPages(): Required<UnloadedPage>[] {
+		const pageIndex = this.getPageIndex('entries');
+		return (this.manifest.pages.entries ?? [])
+			.map(([pageNumber, newestTimestamp]) => ({
+				collectionName: 'entries' as const,
+				pageNumber,
+				newestTimestamp,
+			}))
+			.filter(({ pageNumber }) => !pageIndex.hasPage(pageNumber))
+			.sort((left, right) => right.newestTimestamp - left.newestTimestamp);
+	}
+
 	private async loadNewestEntries(entryCount: number): Promise<Entry[]> {
-		const summaries = [...(this.manifest.pages.entries ?? [])].sort(
-			(left, right) => right[1] - left[1],
-		);
 		const entries: Entry[] = [];
-		for (const [pageNumber, newestTimestamp] of summaries) {
+		for (const { pageNumber, newestTimestamp } of this.listUnloadedEntryPages()) {
 			const newerEntries = entries.filter(({ measuredAt }) => measuredAt >= newestTimestamp);
 			if (newerEntries.length >= entryCount) break;
 			entries.push(...(await this.loadPage('entries', pageNumber)));

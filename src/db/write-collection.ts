@@ -20,7 +20,8 @@ export interface CollectionUpdate {
 
 /**
  * Writes a replacement for each page that `changes` touches. A row stays with its neighbours, and
- * new rows join the last page, so the work does not depend on the size of the collection.
+ * new rows join the last page, so the work does not depend on the size of the collection. If the
+ * last page is not loaded yet, new rows start a page.
  */
 export async function writeCollection(
 	writer: PageWriter,
@@ -41,10 +42,11 @@ export async function writeCollection(
 	}
 
 	const lastSummary = collection.summaries.at(-1);
+	const isLastPageLoaded = lastSummary !== undefined && pageIndex.hasPage(lastSummary[0]);
 	for (const summary of collection.summaries) {
 		const pageNumber = summary[0];
 		let rows = rowsByPageNumber.get(pageNumber);
-		if (summary === lastSummary && addedRows.length > 0) {
+		if (summary === lastSummary && isLastPageLoaded && addedRows.length > 0) {
 			rows = (rows ?? pageIndex.getRows(pageNumber)).concat(addedRows);
 		}
 		if (rows) {
@@ -54,7 +56,7 @@ export async function writeCollection(
 			summaries.push(summary);
 		}
 	}
-	if (!lastSummary) await appendPages(addedRows);
+	if (!isLastPageLoaded) await appendPages(addedRows);
 
 	return { collectionName: name, summaries, addedPages, replacedPageNumbers };
 }

@@ -1,3 +1,4 @@
+import type { ChangePreparer, TransactionOptions } from '@/stores/journal';
 import type { Transaction } from '@/stores/transaction';
 
 import { deletePhotos } from './entry/photo-service';
@@ -18,17 +19,21 @@ function findReleasedPhotos(transaction: Transaction): string[] {
 }
 
 /**
- * Commits what the synchronous `prepareChanges` puts and removes, atomically, then deletes the
- * photos that its entries no longer use. Every write to the journal goes through this function.
+ * Commits what `prepareChanges` puts and removes, atomically, then deletes the photos that its
+ * entries no longer use. Every write to the journal goes through this function.
  */
 export async function runTransaction<Result>(
 	context: ServiceContext,
-	prepareChanges: (transaction: Transaction) => Result,
+	prepareChanges: ChangePreparer<Result>,
+	options?: TransactionOptions,
 ): Promise<Result> {
-	const { result, releasedPhotos } = await context.journal.commitTransaction((transaction) => ({
-		result: prepareChanges(transaction),
-		releasedPhotos: findReleasedPhotos(transaction),
-	}));
+	const { result, releasedPhotos } = await context.journal.commitTransaction(
+		async (transaction) => ({
+			result: await prepareChanges(transaction),
+			releasedPhotos: findReleasedPhotos(transaction),
+		}),
+		options,
+	);
 	await deletePhotos(context.adapters, releasedPhotos);
 	return result;
 }

@@ -14,6 +14,8 @@ export type JournalState = RowMaps &
 	EntryIndexes & {
 		/** Until this is true, a background collection may lack rows. */
 		readonly isFullyLoaded: boolean;
+		/** Every entry measured after this time is loaded. Undefined once all entries are. */
+		readonly newestUnloadedTimestamp?: number;
 	};
 
 export function createJournalState(): JournalState {

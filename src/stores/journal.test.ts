@@ -5,6 +5,7 @@ import { createFakeAdapters } from '@test/fakes/create-fake-adapters';
 import { buildEntry, buildTopic } from '@test/support/builders';
 
 import { openJournal, START_UP_ENTRY_COUNT } from './journal';
+import { getContiguousEntries } from './selectors';
 
 const topic = buildTopic();
 
@@ -21,8 +22,11 @@ async function createJournalWith(entries) {
 	return { adapters, journal };
 }
 
-function putEntries(journal, entries) {
-	return journal.commitTransaction((transaction) => transaction.putRows('entries', entries));
+function putEntries(journal, entries, options) {
+	return journal.commitTransaction(
+		(transaction) => transaction.putRows('entries', entries),
+		options,
+	);
 }
 
 function decryptWithNode(sealedValue, storageKey, key) {
@@ -150,5 +154,50 @@ describe('start-up', () => {
 		const { entries } = (await openJournal(adapters)).store.getState();
 
 		expect(entries.size).toBe(MAX_PAGE_ROW_COUNT);
+	});
+});
+
+describe('before the full load', () => {
+	const OLD_ENTRIES = buildEntries(600);
+	const RECENT_ENTRIES = buildEntries(600, (index) => ({ measuredAt: 5000 + index }));
+
+	async function reopenJournalWith(entries) {
+		const { adapters } = await createJournalWith(entries);
+		return { adapters, journal: await openJournal(adapters) };
+	}
+
+	test('a transaction waits by default', async () => {
+		const { journal } = await reopenJournalWith(OLD_ENTRIES);
+
+		expect(await journal.commitTransaction(({ state }) => state.entries.size)).toBe(600);
+	});
+
+	test('a transaction that allows a partial load does not wait', async () => {
+		const { journal } = await reopenJournalWith(OLD_ENTRIES);
+
+		await putEntries(journal, buildEntries(1), { allowsPartialLoad: true });
+
+		expect(journal.store.getState().isFullyLoaded).toBe(false);
+	});
+
+	test.each([
+		['loaded', [...OLD_ENTRIES, ...RECENT_ENTRIES]],
+		['not loaded', [...RECENT_ENTRIES, ...OLD_ENTRIES]],
+	])('adding an entry keeps every other one if the last page is %s', async (_, entries) => {
+		const { adapters, journal } = await reopenJournalWith(entries);
+
+		await putEntries(journal, buildEntries(1), { allowsPartialLoad: true });
+
+		const state = await (await openJournal(adapters)).getLoadedState();
+		expect(state.entries.size).toBe(1201);
+	});
+
+	test('an old entry in the newest page does not count as contiguous', async () => {
+		const [backdatedEntry] = OLD_ENTRIES;
+		const { journal } = await reopenJournalWith([...RECENT_ENTRIES, backdatedEntry]);
+
+		const entries = getContiguousEntries(journal.store.getState(), topic.id, Infinity);
+
+		expect(entries).toEqual(RECENT_ENTRIES.slice(2 * MAX_PAGE_ROW_COUNT).reverse());
 	});
 });

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '@/adapters/adapters';
+import type { ChangeSet } from '@/db/change-set';
 import { Database } from '@/db/database';
 import { DatabaseClosedError } from '@/db/errors';
 import { readManifest } from '@/db/manifest';
@@ -28,6 +29,17 @@ type JournalAdapters = Pick<
 	'keyValueStorage' | 'secureStorage' | 'cryptography' | 'clock'
 >;
 
+export interface TransactionOptions {
+	/**
+	 * Runs the transaction without waiting for the full load. It may then use the start-up collections
+	 * and add an entry with a new id, but nothing else: an unloaded row would seem to be absent.
+	 */
+	readonly allowsPartialLoad?: boolean;
+}
+
+/** May be async in order to yield to the event loop. Awaiting another transaction deadlocks. */
+export type ChangePreparer<Result> = (transaction: Transaction) => Result | Promise<Result>;
+
 /** The database and its in-memory copy. The copy changes only after a write has succeeded. */
 export interface Journal {
 	readonly store: Pick<StoreApi<JournalState>, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -38,7 +50,8 @@ export interface Journal {
 	 * and removes. Services call this through `runTransaction`.
 	 */
 	commitTransaction<Result>(
-		prepareChanges: (transaction: Transaction) => Result,
+		prepareChanges: ChangePreparer<Result>,
+		options?: TransactionOptions,
 	): Promise<Result>;
 	/** Waits for the running write, and rejects all later ones. */
 	close(): Promise<void>;
@@ -49,28 +62,43 @@ export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
 	const storage = await openStorage(adapters);
 	const database = new Database(storage, await readManifest(storage));
 	const startUpRows = await database.loadStartUpRows(START_UP_ENTRY_COUNT);
-	const store = createStore(() => applyChangeSet(createJournalState(), startUpRows));
-	const writeMutex = new Mutex();
+	const unloadedPages = database.listUnloadedPages();
+	const store = createStore(() => addLoadedRows(createJournalState(), startUpRows));
+	const mutex = new Mutex();
 	let fullLoad: Promise<void> | undefined;
 	let isClosed = false;
 
-	async function loadRemainingPages(): Promise<void> {
-		const addresses = database.listUnloadedPages();
-		for (let start = 0; start < addresses.length; start += LOAD_BATCH_PAGE_COUNT) {
-			await yieldToEventLoop();
+	function addLoadedRows(state: JournalState, loadedRows: ChangeSet): JournalState {
+		return {
+			...applyChangeSet(state, loadedRows),
+			newestUnloadedTimestamp: unloadedPages[0]?.newestTimestamp,
+		};
+	}
+
+	function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+		return mutex.runExclusive(() => {
 			if (isClosed) throw new DatabaseClosedError();
-			const loadedRows = await database.loadPages(
-				addresses.slice(start, start + LOAD_BATCH_PAGE_COUNT),
-			);
-			store.setState((state) => applyChangeSet(state, loadedRows));
+			return operation();
+		});
+	}
+
+	async function loadNextBatch(): Promise<void> {
+		const loadedRows = await database.loadPages(unloadedPages.splice(0, LOAD_BATCH_PAGE_COUNT));
+		store.setState((state) => addLoadedRows(state, loadedRows));
+	}
+
+	async function loadRemainingPages(): Promise<void> {
+		while (unloadedPages.length > 0) {
+			await yieldToEventLoop();
+			await runExclusive(loadNextBatch);
 		}
 		// A failed clean-up only wastes space until the next start-up.
-		await Promise.allSettled([database.removeUnreferencedPages()]);
+		await runExclusive(() => Promise.allSettled([database.removeUnreferencedPages()]));
 		store.setState({ isFullyLoaded: true });
 	}
 
 	async function getLoadedState(): Promise<JournalState> {
-		fullLoad ??= writeMutex.runExclusive(loadRemainingPages);
+		fullLoad ??= loadRemainingPages();
 		await fullLoad;
 		return store.getState();
 	}
@@ -84,17 +112,17 @@ export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
 	}
 
 	async function commitTransaction<Result>(
-		prepareChanges: (transaction: Transaction) => Result,
+		prepareChanges: ChangePreparer<Result>,
+		{ allowsPartialLoad = false }: TransactionOptions = {},
 	): Promise<Result> {
-		await getLoadedState();
-		return writeMutex.runExclusive(async () => {
-			if (isClosed) throw new DatabaseClosedError();
+		if (!allowsPartialLoad && !store.getState().isFullyLoaded) await getLoadedState();
+		return runExclusive(async () => {
 			const transaction = new Transaction(
 				store.getState(),
 				adapters.clock.getTime(),
 				adapters.cryptography.createUuid,
 			);
-			const result = prepareChanges(transaction);
+			const result = await prepareChanges(transaction);
 			if (transaction.getChangedNames().length > 0) {
 				await database.commitChanges(transaction);
 				await publishChanges(transaction);
@@ -105,7 +133,7 @@ export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
 
 	async function closeJournal(): Promise<void> {
 		isClosed = true;
-		await writeMutex.waitForUnlock();
+		await mutex.waitForUnlock();
 	}
 
 	return { store, getLoadedState, commitTransaction, close: closeJournal };

@@ -25,6 +25,18 @@ export function getTopicEntryList(state: JournalState, topicId: string): EntryLi
 	return state.entryListByTopicId.get(topicId) ?? EMPTY_ENTRY_LIST;
 }
 
+/** Returns a topic's newest entries without a gap, so fewer while older ones are still loading. */
+export function getContiguousEntries(
+	state: JournalState,
+	topicId: string,
+	entryCount: number,
+): Entry[] {
+	const { newestUnloadedTimestamp = -Infinity } = state;
+	return getTopicEntryList(state, topicId)
+		.getNewest(entryCount)
+		.filter(({ measuredAt }) => measuredAt > newestUnloadedTimestamp);
+}
+
 /** Returns the user's topic for an own entry, and the sender's snapshot for a received one. */
 export function findEntryTopic(
 	{ topics }: Pick<JournalState, 'topics'>,

@@ -44,6 +44,17 @@ test('reconstructs a lost topic from its entries', async () => {
 	});
 });
 
+test('removes the draft of a new entry that is already saved', async () => {
+	await device.restartApp();
+	const [id] = device.state.entries.keys();
+	await device.putRows('drafts', [{ id, topicId: topic.id, isNew: true }]);
+	await stopApp(device.app);
+
+	await recoverFromDamage('manifest/');
+
+	expect(device.state.drafts.size).toBe(0);
+});
+
 test('discards nothing when a read fails for a reason other than damage', async () => {
 	const { keyValueStorage } = device.adapters;
 	const expectedValues = [...keyValueStorage.values];

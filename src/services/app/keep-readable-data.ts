@@ -40,6 +40,11 @@ export async function keepReadableData(adapters: Adapters): Promise<void> {
 		'messages',
 		({ conversationId }) => !transaction.findRow('conversations', conversationId),
 	);
+	// Without the manifest, a replaced page can bring back the draft of an entry that was saved.
+	transaction.removeMatchingRows(
+		'drafts',
+		({ id, isNew }) => isNew && transaction.findRow('entries', id) !== undefined,
+	);
 	// An item whose record is lost would block its queue.
 	abandonItems(transaction, () => true);
 	await rebuildDatabase(storage, transaction);

@@ -2,16 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
+import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 import { startApp, stopApp } from '@/services/app/app';
 import { buildEntry } from '@test/support/builders';
 import { createTestDevice } from '@test/support/test-device';
 
 import { deleteEntry, saveEntry } from './entry-service';
 
-const STORED_ENTRY_COUNT = 600;
+const STORED_ENTRY_COUNT = 1100;
 
 const operationArbitrary = fc.record({
 	kind: fc.constantFrom('create', 'edit', 'delete'),
+	/** Lets the load advance before this operation starts. */
+	isDelayed: fc.boolean(),
 	entryIndex: fc.nat(),
 	dose: fc.integer({ min: -1000, max: 1000 }),
 	measuredAt: fc.nat(2000),
@@ -51,7 +54,7 @@ test('a reopened store holds exactly the acknowledged changes', async () => {
 					entryIds.unshift(id);
 					await (kind === 'delete'
 						? deleteEntry(device.services, id)
-						: saveEntry(device.services, input));
+						: saveEntry(device.services, input, { hasNewId: kind === 'create' }));
 					expectedContent[id] = kind === 'delete' ? undefined : getContent(input);
 				}
 
@@ -62,7 +65,12 @@ test('a reopened store holds exactly the acknowledged changes', async () => {
 						writeFailures[writeIndex++];
 					await startApp(device.app);
 					expect(device.state.isFullyLoaded).toBe(false);
-					await Promise.allSettled(operations.map(applyOperation));
+					const results = [];
+					for (const { isDelayed, ...operation } of operations) {
+						if (isDelayed) await yieldToEventLoop();
+						results.push(Promise.allSettled([applyOperation(operation)]));
+					}
+					await Promise.all(results);
 				}
 
 				await device.restartApp();

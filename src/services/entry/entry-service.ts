@@ -29,31 +29,41 @@ function assertValidEntry(input: EntryInput, topic: Topic, savedEntry?: Entry): 
 	if (errors.length > 0) throw new ValidationError('entry', errors);
 }
 
+function putEntry(transaction: Transaction, input: EntryInput): SaveEntryResult {
+	const savedEntry = transaction.findRow('entries', input.id);
+	assertValidEntry(input, transaction.getRow('topics', input.topicId), savedEntry);
+
+	const entry = putOwnEntry(transaction, {
+		id: input.id,
+		topicId: input.topicId,
+		values: input.values,
+		rawText: input.rawText?.trim() ? input.rawText.trim() : undefined,
+		photoFileName: input.photoFileName,
+		visibility: input.visibility,
+		grants: input.grants,
+		measuredAt: input.measuredAt,
+		origin: 'own',
+		authorKey: getIdentity(transaction.state).id,
+		createdAt: savedEntry?.createdAt ?? transaction.currentTime,
+		// A merge keeps the later `updatedAt`, so a clock that was set back must not lower it.
+		updatedAt: Math.max(transaction.currentTime, savedEntry?.updatedAt ?? 0),
+	});
+	transaction.removeMatchingRows('drafts', (draft) => draft.id === input.id);
+	return { entry, isNew: !savedEntry };
+}
+
 /**
  * Creates the entry with `input.id`, or updates it, so saving twice makes one entry. The same
- * transaction removes its draft and queues its sends.
+ * transaction removes its draft and queues its sends. With `hasNewId`, the caller guarantees that no
+ * earlier run stored that id, so an entry without recipients need not wait for the full load.
  */
-export function saveEntry(context: ServiceContext, input: EntryInput): Promise<SaveEntryResult> {
-	return runTransaction(context, (transaction) => {
-		const savedEntry = transaction.findRow('entries', input.id);
-		assertValidEntry(input, transaction.getRow('topics', input.topicId), savedEntry);
-
-		const entry = putOwnEntry(transaction, {
-			id: input.id,
-			topicId: input.topicId,
-			values: input.values,
-			rawText: input.rawText?.trim() ? input.rawText.trim() : undefined,
-			photoFileName: input.photoFileName,
-			visibility: input.visibility,
-			grants: input.grants,
-			measuredAt: input.measuredAt,
-			origin: 'own',
-			authorKey: getIdentity(transaction.state).id,
-			createdAt: savedEntry?.createdAt ?? transaction.currentTime,
-			updatedAt: transaction.currentTime,
-		});
-		transaction.removeMatchingRows('drafts', (draft) => draft.id === input.id);
-		return { entry, isNew: !savedEntry };
+export function saveEntry(
+	context: ServiceContext,
+	input: EntryInput,
+	{ hasNewId } = { hasNewId: false },
+): Promise<SaveEntryResult> {
+	return runTransaction(context, (transaction) => putEntry(transaction, input), {
+		allowsPartialLoad: hasNewId && input.grants.length === 0,
 	});
 }
 
