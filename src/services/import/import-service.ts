@@ -7,7 +7,7 @@ import type { Topic, TopicInput } from '@/domain/topic';
 import { removeEntry } from '@/services/entry/entry-service';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
-import { deleteTopic, insertTopic } from '@/services/topic/topic-service';
+import { insertTopic, removeTopic } from '@/services/topic/topic-service';
 import { getIdentity, getTopicEntryList } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 import { validateValues } from '@tare/protocol/validate-values';
@@ -82,15 +82,13 @@ export async function undoImport(
 	{ topic, isNewTopic, entryIds }: ImportResult,
 ): Promise<void> {
 	const importedIds = new Set(entryIds);
-	const entries = getTopicEntryList(await context.journal.getLoadedState(), topic.id).getAll();
-	if (isNewTopic && entries.every(({ id }) => importedIds.has(id))) {
-		await deleteTopic(context, topic.id);
-		return;
-	}
 	await runTransaction(context, (transaction) => {
-		for (const entryId of entryIds) {
-			const entry = transaction.findRow('entries', entryId);
-			if (entry) removeEntry(transaction, entry);
+		const entries = getTopicEntryList(transaction.state, topic.id).getAll();
+		const importedEntries = entries.filter(({ id }) => importedIds.has(id));
+		if (isNewTopic && importedEntries.length === entries.length) {
+			removeTopic(transaction, topic.id);
+			return;
 		}
+		for (const entry of importedEntries) removeEntry(transaction, entry);
 	});
 }

@@ -47,7 +47,7 @@ export function updateTopic(
 			...renewRedefinedFieldIds(input, savedTopic.fields, transaction.createUuid),
 			id: topicId,
 			createdAt: savedTopic.createdAt,
-			updatedAt: transaction.currentTime,
+			updatedAt: Math.max(transaction.currentTime, savedTopic.updatedAt),
 		};
 		const fieldIds = new Set([...topic.fields, ...topic.calculatedFields].map(({ id }) => id));
 		transaction.putRow('topics', topic);
@@ -59,15 +59,17 @@ export function updateTopic(
 	});
 }
 
-/** Deletes a topic with its entries, drafts, helpers and reminders. */
-export async function deleteTopic(context: ServiceContext, topicId: string): Promise<void> {
-	await runTransaction(context, (transaction) => {
-		for (const entry of getTopicEntryList(transaction.state, topicId).getAll()) {
-			removeEntry(transaction, entry);
-		}
-		for (const name of ['drafts', 'helpers', 'reminders'] as const) {
-			transaction.removeMatchingRows(name, (row) => row.topicId === topicId);
-		}
-		transaction.removeRow('topics', topicId);
-	});
+/** Removes a topic with its entries, drafts, helpers and reminders. */
+export function removeTopic(transaction: Transaction, topicId: string): void {
+	for (const entry of getTopicEntryList(transaction.state, topicId).getAll()) {
+		removeEntry(transaction, entry);
+	}
+	for (const name of ['drafts', 'helpers', 'reminders'] as const) {
+		transaction.removeMatchingRows(name, (row) => row.topicId === topicId);
+	}
+	transaction.removeRow('topics', topicId);
+}
+
+export function deleteTopic(context: ServiceContext, topicId: string): Promise<void> {
+	return runTransaction(context, (transaction) => removeTopic(transaction, topicId));
 }
