@@ -6,6 +6,15 @@ export function getTemporaryRootUri({ fileSystem }: Adapters): string {
 	return `${fileSystem.cacheDirectoryUri}/temporary`;
 }
 
+export function createTemporaryUri(adapters: Adapters): string {
+	return `${getTemporaryRootUri(adapters)}/${adapters.cryptography.createUuid()}`;
+}
+
+/** Never rejects: the next start-up deletes whatever remains. */
+export async function deleteTemporaryPath({ fileSystem }: Adapters, uri: string): Promise<void> {
+	await Promise.allSettled([fileSystem.deletePath(uri)]);
+}
+
 export async function listChildUris(
 	{ fileSystem }: Adapters,
 	directoryUri: string,

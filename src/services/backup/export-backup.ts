@@ -154,6 +154,9 @@ export async function exportBackup(
 		await writeBackupFiles(adapters, snapshot, contentDirectoryUri, onProgress);
 		return archiveContent('tare-backup');
 	});
-	if (result === 'saved') await updateSettings(context, { lastExportAt: snapshot.exportedAt });
+	if (result === 'cancelled') return result;
+
+	// The backup is saved, even if it has filled the disk and its time cannot be recorded.
+	await Promise.allSettled([updateSettings(context, { lastExportAt: snapshot.exportedAt })]);
 	return result;
 }

@@ -5,15 +5,15 @@ import type { ServiceContext } from '@/services/service-context';
 import { type ExportResult, saveExport } from './save-export';
 import { writeCsvFiles } from './write-csv-files';
 
-/** Saves `entries` in their given order: as a CSV file or, if they span topics, a ZIP with one each. */
+/** Saves `entries` in their given order: as one CSV file or, if they need several, a ZIP file. */
 export async function exportCsv(
 	{ adapters, journal }: ServiceContext,
 	entries: readonly Entry[],
 ): Promise<ExportResult> {
 	const tables = groupIntoTables(entries, journal.store.getState().topics);
 	return saveExport(adapters, async ({ contentDirectoryUri, archiveContent }) => {
-		const [firstUri] = await writeCsvFiles(adapters, tables, contentDirectoryUri);
+		const [firstUri, ...otherUris] = await writeCsvFiles(adapters, tables, contentDirectoryUri);
 		if (!firstUri) throw new RangeError('entries must not be empty');
-		return tables.length === 1 ? firstUri : archiveContent('tare-entries');
+		return otherUris.length === 0 ? firstUri : archiveContent('tare-entries');
 	});
 }

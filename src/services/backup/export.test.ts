@@ -1,5 +1,7 @@
 import { unzipSync } from 'fflate';
 
+import { MAX_FILE_BYTE_LENGTH, MAX_ROW_COUNT } from '@/domain/import/limits';
+import { readSpreadsheet } from '@/domain/import/read-spreadsheet';
 import { storePhotoBytes } from '@/services/entry/photo-service';
 import { sendTextMessage } from '@/services/message/message-service';
 import { getSettings } from '@/stores/selectors';
@@ -98,6 +100,12 @@ describe('a backup', () => {
 		expect(getSettings(device.state).lastExportAt).toBeUndefined();
 	});
 
+	test('counts as saved even if its time cannot be recorded', async () => {
+		device.adapters.keyValueStorage.shouldFailWrite = () => true;
+
+		expect(await exportBackup(device.services)).toBe('saved');
+	});
+
 	test('leaves no temporary file if the disk fills up', async () => {
 		const { fileSystem } = device.adapters;
 		fileSystem.shouldFailWrite = () => fileSystem.files.size > 0;
@@ -131,6 +139,32 @@ describe('a CSV export', () => {
 		const { content } = await exportAllEntries();
 
 		expect(listPaths(content)).toEqual(['Coffee from Coach.csv', 'Coffee.csv']);
+	});
+
+	test('continues in another file at the importer’s row limit', async () => {
+		await device.putRows(
+			'entries',
+			Array.from({ length: MAX_ROW_COUNT }, () => buildEntry(topic, { Dose: 18 })),
+		);
+
+		const files = unzipSync((await exportAllEntries()).content);
+
+		const [firstSheet] = await readSpreadsheet(files['Coffee.csv']);
+		const [secondSheet] = await readSpreadsheet(files['Coffee part 2.csv']);
+		expect([firstSheet.rows.length, secondSheet.rows.length]).toEqual([MAX_ROW_COUNT, 1]);
+	});
+
+	test('continues in another file at the importer’s size limit', async () => {
+		const rawText = '€'.repeat(2000);
+		await device.putRows(
+			'entries',
+			Array.from({ length: 3600 }, () => buildEntry(topic, {}, { rawText })),
+		);
+
+		const files = unzipSync((await exportAllEntries()).content);
+
+		expect(Object.keys(files)).toHaveLength(2);
+		expect(files['Coffee.csv'].length).toBeLessThanOrEqual(MAX_FILE_BYTE_LENGTH);
 	});
 
 	test('leaves no temporary file', async () => {

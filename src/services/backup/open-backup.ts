@@ -18,7 +18,7 @@ import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
 import { type ArchiveReader, openArchiveReader } from './archive-reader';
 import { createProgressCounter } from './progress-counter';
-import { createTemporaryDirectoryUri, deleteTemporaryPath } from './temporary-directory';
+import { createTemporaryUri, deleteTemporaryPath } from '@/services/temporary-files';
 
 /** A validated backup. Its files stay in `directoryUri` until `closeBackup`. */
 export interface OpenedBackup extends Backup {
@@ -79,7 +79,7 @@ export async function openBackup(
 	archiveUri: string,
 	onProgress?: ProgressListener,
 ): Promise<OpenedBackup> {
-	const directoryUri = createTemporaryDirectoryUri(adapters);
+	const directoryUri = createTemporaryUri(adapters);
 	try {
 		const reader = await openArchiveReader(adapters, archiveUri, directoryUri);
 		const backup = await readBackup(reader, onProgress);

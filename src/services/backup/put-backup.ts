@@ -1,5 +1,6 @@
 import type { Backup, BackupEntry } from '@/domain/backup/backup-format';
 import { getRestoredRevision, type RestoreOptions } from '@/domain/backup/restore-plan';
+import { TimeSlicer } from '@/domain/query/time-slicer';
 import { removeEntry } from '@/services/entry/entry-service';
 import { cancelEntrySends } from '@/services/sharing/entry-sends';
 import { findIdentity, getSettings } from '@/stores/selectors';
@@ -35,23 +36,25 @@ function removeOwnRecords(transaction: Transaction): void {
 	transaction.removeMatchingRows('messages', ({ direction }) => direction === 'outgoing');
 }
 
-function removeUnrestoredEntries(transaction: Transaction): void {
+function removeUnrestoredEntries(transaction: Transaction): Promise<void> {
 	const restoredEntryById = transaction.getChanges('entries');
-	for (const entry of listOwnEntries(transaction.state)) {
+	return new TimeSlicer().visitItems(listOwnEntries(transaction.state), (entry) => {
 		if (!restoredEntryById.has(entry.id)) removeEntry(transaction, entry);
-	}
+	});
 }
 
 function putEntries(
 	transaction: Transaction,
 	{ entries, photoFileNames, publicKey }: Restoration,
 	getTopicId: TopicIdLookup,
-): void {
+): Promise<void> {
 	const { state, currentTime } = transaction;
-	for (const entry of entries) {
+	return new TimeSlicer().visitItems(entries, (entry) => {
 		const savedEntry = state.entries.get(entry.id);
 		if (savedEntry) cancelEntrySends(transaction, entry.id, savedEntry.grants);
 		if (state.deletedEntries.has(entry.id)) transaction.removeRow('deletedEntries', entry.id);
+		// The draft holds the replaced version's values, and refers to a photo that is now deleted.
+		if (state.drafts.has(entry.id)) transaction.removeRow('drafts', entry.id);
 		transaction.putRow('entries', {
 			id: entry.id,
 			topicId: getTopicId(entry.topicId),
@@ -67,11 +70,14 @@ function putEntries(
 			createdAt: entry.createdAt,
 			updatedAt: entry.updatedAt,
 		});
-	}
+	});
 }
 
 /** Puts every change of a restore into `transaction`. It queues no send. */
-export function putBackup(transaction: Transaction, restoration: Restoration): RestoreReport {
+export async function putBackup(
+	transaction: Transaction,
+	restoration: Restoration,
+): Promise<RestoreReport> {
 	const { backup, mode, entries, photoFileNames, publicKey } = restoration;
 	const { state, currentTime } = transaction;
 	if (!findIdentity(state)) {
@@ -88,8 +94,8 @@ export function putBackup(transaction: Transaction, restoration: Restoration): R
 	if (mode === 'replace') removeOwnRecords(transaction);
 
 	const getTopicId = putTopics(transaction, backup, entries);
-	putEntries(transaction, restoration, getTopicId);
-	if (mode === 'replace') removeUnrestoredEntries(transaction);
+	await putEntries(transaction, restoration, getTopicId);
+	if (mode === 'replace') await removeUnrestoredEntries(transaction);
 	putHelpers(transaction, backup, getTopicId);
 	putReminders(transaction, backup, getTopicId);
 	const messageCount = putMessages(transaction, backup);

@@ -1,3 +1,4 @@
+import { openEditDraft, storeDraft } from '@/services/entry/draft-service';
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
 import { sendTextMessage } from '@/services/message/message-service';
 import { deleteReminder, saveReminder } from '@/services/reminder/reminder-service';
@@ -95,6 +96,25 @@ describe('a merge', () => {
 		await restoreArchive(device, await exportArchive(otherDevice));
 
 		expect(listRows(device, 'entries')).toMatchObject([{ rawText: 'Edited elsewhere' }]);
+	});
+
+	test('keeps an edit that was made after the clock was set back', async () => {
+		device.adapters.clock.advanceDays(-1);
+		await editEntry(device, { rawText: 'Edited' });
+
+		await restoreArchive(device, archive);
+
+		expect(listRows(device, 'entries')).toMatchObject([{ rawText: 'Edited' }]);
+	});
+
+	test('discards the draft of an entry that it overwrites', async () => {
+		await storeDraft(device.services, openEditDraft(device.services, entry, topic));
+		const otherDevice = await restoreOnNewDevice(archive);
+		await editEntry(otherDevice, { rawText: 'Edited elsewhere' });
+
+		await restoreArchive(device, await exportArchive(otherDevice));
+
+		expect(device.state.drafts.size).toBe(0);
 	});
 
 	test('of the current journal keeps its grants and queued sends', async () => {

@@ -58,7 +58,7 @@ export function recoverFromBackup(
 			adapters.clock.getTime(),
 			adapters.cryptography.createUuid,
 		);
-		const report = putBackup(transaction, {
+		const report = await putBackup(transaction, {
 			backup,
 			mode: 'replace',
 			entries: backup.entries,

@@ -2,7 +2,7 @@ import { formatISO } from 'date-fns/formatISO';
 
 import type { Adapters } from '@/adapters/adapters';
 
-import { createTemporaryDirectoryUri, deleteTemporaryPath } from './temporary-directory';
+import { createTemporaryUri, deleteTemporaryPath } from '@/services/temporary-files';
 
 export type ExportResult = 'saved' | 'cancelled';
 
@@ -20,7 +20,7 @@ export async function saveExport(
 	adapters: Adapters,
 	createFile: (workspace: ExportWorkspace) => Promise<string>,
 ): Promise<ExportResult> {
-	const directoryUri = createTemporaryDirectoryUri(adapters);
+	const directoryUri = createTemporaryUri(adapters);
 	const contentDirectoryUri = `${directoryUri}/content`;
 
 	async function archiveContent(fileStem: string): Promise<string> {

@@ -6,6 +6,7 @@ import { MAX_UNZIPPED_BYTE_LENGTH } from '@/domain/import/limits';
 import { assertFileSize, isZipFile, readSpreadsheet } from '@/domain/import/read-spreadsheet';
 import type { Spreadsheet } from '@/domain/import/sheet';
 import { assertWithinLimit, SpreadsheetError } from '@/domain/import/spreadsheet-error';
+import { deleteTemporaryPath } from '@/services/temporary-files';
 
 async function assertUnzippedSize({ zipArchive }: Adapters, fileUri: string): Promise<void> {
 	const items = await zipArchive.listItems(fileUri).catch((error: unknown) => {
@@ -27,6 +28,6 @@ export async function openSpreadsheet(
 		if (isZipFile(bytes)) await assertUnzippedSize(adapters, uri);
 		return { fileName: name, sheets: await readSpreadsheet(bytes) };
 	} finally {
-		await fileSystem.deletePath(uri);
+		await deleteTemporaryPath(adapters, uri);
 	}
 }
