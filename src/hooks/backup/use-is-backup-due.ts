@@ -1,24 +1,31 @@
 import { useMemo } from 'react';
 
 import { isBackupDue } from '@/domain/backup/backup-reminder';
+import { HOUR_MS } from '@/domain/time';
+import { useServices } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useJournal } from '@/hooks/use-journal';
+import { countOwnEntries } from '@/services/backup/own-records';
 import { getIdentity, getSettings } from '@/stores/selectors';
 
+/** The check may scan every entry. A save cannot make a backup due, so it is repeated only hourly. */
 export function useIsBackupDue(): boolean {
-	const currentTime = useCurrentTime();
+	const { store } = useServices().journal;
+	const hourEnd = Math.ceil(useCurrentTime() / HOUR_MS) * HOUR_MS;
 	const settings = useJournal(getSettings);
 	const journalCreatedAt = useJournal((state) => getIdentity(state).createdAt);
-	const entryList = useJournal((state) => (state.isFullyLoaded ? state.entryList : undefined));
+	const hasOwnEntries = useJournal((state) => state.isFullyLoaded && countOwnEntries(state) > 0);
 
 	return useMemo(
 		() =>
+			hasOwnEntries &&
 			isBackupDue({
 				settings,
 				journalCreatedAt,
-				currentTime,
-				hasMatchingEntry: (isMatch) => entryList?.findNewest(isMatch) !== undefined,
+				currentTime: hourEnd,
+				hasMatchingEntry: (isMatch) =>
+					store.getState().entryList.findNewest(isMatch) !== undefined,
 			}),
-		[settings, journalCreatedAt, currentTime, entryList],
+		[hasOwnEntries, settings, journalCreatedAt, hourEnd, store],
 	);
 }
