@@ -47,7 +47,8 @@ function createPlatformProject(platform, testMatch) {
 const nativeAdapterTests = '<rootDir>/src/adapters/native/**/*.test.{ts,tsx}';
 
 module.exports = {
-	testTimeout: 120_000,
+	// With a cold cache, the first route test also transforms every module of the app.
+	testTimeout: 300_000,
 	workerIdleMemoryLimit: '2GB',
 	projects: [
 		{
