@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { dependencies } from '../package.json';
+import appPackage from '../package.json';
+import protocolPackage from '../protocol/package.json';
 
 interface LibraryLicense {
 	readonly name: string;
@@ -30,7 +31,8 @@ function readLicense(name: string): LibraryLicense {
 
 /** Returns the licence of each of the app's direct dependencies, as installed. */
 export function listLicenses(): LibraryLicense[] {
-	return Object.keys(dependencies)
+	return Object.keys({ ...appPackage.dependencies, ...protocolPackage.dependencies })
 		.filter((name) => !name.startsWith('@tare/'))
+		.sort()
 		.map(readLicense);
 }
