@@ -1,22 +1,68 @@
 import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import { type ColumnValue, getColumns, getColumnValues, isNumericField } from './columns';
+import {
+	type Column,
+	type ColumnValue,
+	getColumns,
+	getColumnValues,
+	isNumericField,
+} from './columns';
 
 const SUMMARY_VALUE_COUNT = 3;
+const FIRST_SENTENCE_PATTERN = /^.*?(?:\.\s+|\n\s*|$)/;
+const WORD_PATTERN = /\p{L}+/gu;
+/** Anything else, such as an emoji or a question mark, says more than the values do. */
+const NOTATION_PATTERN = /^[\p{L}\d\s.,:/@%°×-]+$/u;
+const NOTATION_WORDS = ['and', 'at', 'in', 'h', 'm', 'min', 's', 'x'];
 
-/** Returns the values that represent an entry, in field order. Headline, then numeric ones win. */
+function getSummaryPriority({ headlineFieldIds }: TopicSnapshot, column: Column): number {
+	const { id, calculation } = column;
+	if (headlineFieldIds.includes(id)) return 3;
+	const operandIds = calculation ? [calculation.leftFieldId, calculation.rightFieldId] : [];
+	if (operandIds.some((operandId) => headlineFieldIds.includes(operandId))) return 2;
+	return isNumericField(column) ? 1 : 0;
+}
+
+/**
+ * Returns the values that represent an entry, in field order. It prefers the headline, then values
+ * calculated from the headline, then numeric ones.
+ */
 export function getSummaryValues(topic: TopicSnapshot, values: FieldValues): ColumnValue[] {
-	function getPriority({ column }: ColumnValue): number {
-		if (topic.headlineFieldIds.includes(column.id)) return 2;
-		return isNumericField(column) ? 1 : 0;
-	}
-
 	const columnValues = getColumnValues(getColumns(topic), values);
-	const selectedValues = [2, 1, 0]
+	const selectedValues = [3, 2, 1, 0]
 		.flatMap((priority) =>
-			columnValues.filter((columnValue) => getPriority(columnValue) === priority),
+			columnValues.filter(({ column }) => getSummaryPriority(topic, column) === priority),
 		)
 		.slice(0, SUMMARY_VALUE_COUNT);
 	return columnValues.filter((columnValue) => selectedValues.includes(columnValue));
+}
+
+function listWords(text: string): string[] {
+	return text.toLowerCase().match(WORD_PATTERN) ?? [];
+}
+
+/**
+ * Returns `note` without its first sentence if that only lists values, as "121/78, pulse 64" does,
+ * or undefined if nothing remains.
+ */
+export function getSummaryNote(
+	topic: TopicSnapshot,
+	values: FieldValues,
+	note = '',
+): string | undefined {
+	const [firstSentence = ''] = FIRST_SENTENCE_PATTERN.exec(note) ?? [];
+	const filledFields = topic.fields.filter(
+		(field) => isNumericField(field) && values[field.id] !== undefined,
+	);
+	const fieldWords = filledFields.flatMap(({ name, unit, aliases }) =>
+		listWords([name, unit, ...aliases].join(' ')),
+	);
+	const isValueList =
+		filledFields.length > 0 &&
+		NOTATION_PATTERN.test(firstSentence) &&
+		listWords(firstSentence).every(
+			(word) => fieldWords.includes(word) || NOTATION_WORDS.includes(word),
+		);
+	return (isValueList ? note.slice(firstSentence.length) : note) || undefined;
 }

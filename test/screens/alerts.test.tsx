@@ -43,6 +43,15 @@ describe('helper editor', () => {
 		expect(screen.getByText('No values')).toBeOnTheScreen();
 	});
 
+	test('says how a threshold in another unit was read', async () => {
+		const { device, topic } = await createDeviceWithTopic();
+		await renderApp(device, `/topic/${topic.id}/helper?kind=alert`);
+
+		await enterText('Threshold value', '0.02 kg');
+
+		expect(screen.getByText('Read as 20 g')).toBeOnTheScreen();
+	});
+
 	test('does not save an alert without a threshold', async () => {
 		const { device, topic } = await createDeviceWithTopic();
 		await renderApp(device, `/topic/${topic.id}/helper?kind=alert`);
@@ -78,7 +87,7 @@ describe('Alerts screen', () => {
 		notifications.permission = 'denied';
 		await renderApp(device, '/alerts');
 
-		await pressButton('Open phone settings');
+		await pressButton('Open Settings');
 
 		expect(device.adapters.system.openSettings).toHaveBeenCalledTimes(1);
 	});
@@ -145,4 +154,14 @@ test('Entry detail compares the headline value with the 30-day average', async (
 	await renderApp(device, `/entry/${entry.id}`);
 
 	expect(screen.getByText(/1\.5 g under your average/)).toBeOnTheScreen();
+});
+
+test('Entry detail names the threshold that the entry meets', async () => {
+	const { device, topic } = await createDeviceWithTopic();
+	await saveHelper(device.services, buildAlertInput(topic));
+	const entry = await device.addEntry(topic, { Time: 35 });
+
+	await renderApp(device, `/entry/${entry.id}`);
+
+	expect(screen.getByText('Time above 30 s')).toBeOnTheScreen();
 });

@@ -33,6 +33,15 @@ test('shows the values over the photo as well as in the list after "View data"',
 	expect(screen.getAllByText('18.2 g')).toHaveLength(2);
 });
 
+test('opens with the values over the photo after "View data" in the Feed', async () => {
+	await device.addEntry(topic, { Dose: 18.2 }, { photoFileName: 'photo.jpg' });
+	await renderApp(device);
+
+	await pressButton(/View data/);
+
+	expect(screen.getByRole('button', { name: 'Hide data' })).toBeOnTheScreen();
+});
+
 test('changes only the note when only the note is edited', async () => {
 	const { id, measuredAt } = await renderEntry({ rawText: '18 g' });
 	device.adapters.clock.advanceDays(1);

@@ -44,7 +44,7 @@ export function PermissionCard(): ReactNode {
 				description="Alerts show only as a banner inside Tare, and reminders can’t reach you."
 			/>
 			{permission === 'denied' ? (
-				<Button isCompact label="Open phone settings" onPress={openSettings} />
+				<Button isCompact label="Open Settings" onPress={openSettings} />
 			) : (
 				<Button isCompact label="Allow notifications" onPress={requestPermission} />
 			)}

@@ -8,7 +8,7 @@ import { useAdapters } from '@/hooks/use-app';
 type CameraStatus = 'requesting' | 'granted' | 'denied' | 'failed';
 
 interface CameraGateProps {
-	/** Completes "Allow camera access in Settings to …", such as "take a photo". */
+	/** Completes "Allow camera access in your phone’s settings to …", such as "take a photo". */
 	readonly purpose: string;
 	/** Renders the camera view, which reports its failure to `onError`. */
 	readonly children: (onError: () => void) => ReactNode;
@@ -35,7 +35,7 @@ export function CameraGate({ purpose, children }: CameraGateProps): ReactNode {
 			title={isDenied ? 'Camera access is off' : 'The camera didn’t start'}
 			description={
 				isDenied
-					? `Allow camera access in Settings to ${purpose}.`
+					? `Allow camera access in your phone’s settings to ${purpose}.`
 					: 'Close any other app that is using it, then try again.'
 			}
 		>

@@ -1,20 +1,13 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { EntryReplies } from '@/components/community/entry-replies';
-import { EntryFigures } from '@/components/entry/entry-figures';
 import { EntryHeading, getEntryCaption } from '@/components/entry/entry-heading';
-import { navigateBack } from '@/components/layout/navigate-back';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
-import { TopBar } from '@/components/layout/top-bar';
 import { EntrySharingSection } from '@/components/sharing/entry-sharing-section';
-import { useTopicPalette } from '@/components/topic/topic-palette';
-import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import type { Entry } from '@/domain/entry';
-import { getSummaryValues } from '@/domain/entry-summary';
 import { useAdapters } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -22,10 +15,16 @@ import { getPhotoUri } from '@/services/entry/photo-service';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { EntryActions } from './entry-actions';
+import { EntryAlerts } from './entry-alerts';
+import { EntryBanner } from './entry-banner';
 import { EntryMenu } from './entry-menu';
 import { EntryPhoto } from './entry-photo';
 import { getEntryTitle } from './entry-title';
 import { EntryValues } from './entry-values';
+import { FloatingTopBar } from './floating-top-bar';
+
+/** The scroll offset beyond which the top bar is opaque, before any text reaches it. */
+const OPAQUE_BAR_SCROLL_OFFSET = 72;
 
 interface EntryProps {
 	readonly entry: Entry;
@@ -37,7 +36,7 @@ function EntryHeader({ entry, topic }: EntryProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	return (
-		<View className="px-1">
+		<View className="px-1 pt-4">
 			<EntryHeading topic={topic} caption={getEntryCaption(entry)} />
 			<Text role="heading" variant="title" className="mt-2">
 				{getEntryTitle(formatter, measuredAt, currentTime)}
@@ -49,50 +48,43 @@ function EntryHeader({ entry, topic }: EntryProps): ReactNode {
 	);
 }
 
-/** Leads an entry that has no photo with its main values, on the topic's colour. */
-function EntrySummary({ entry, topic }: EntryProps): ReactNode {
-	const { tint } = useTopicPalette(topic.color);
-	if (entry.photoFileName || getSummaryValues(topic, entry.values).length === 0) return null;
-	return (
-		<View className="rounded-3xl p-4" style={{ backgroundColor: tint }}>
-			<EntryFigures topic={topic} values={entry.values} />
-		</View>
-	);
-}
-
 interface EntryDetailProps extends EntryProps {
+	/** Whether the values start out shown over the photo. */
+	readonly isDataInitiallyVisible: boolean;
 	readonly onDelete: () => void;
 }
 
-export function EntryDetail({ entry, topic, onDelete }: EntryDetailProps): ReactNode {
+export function EntryDetail({
+	entry,
+	topic,
+	isDataInitiallyVisible,
+	onDelete,
+}: EntryDetailProps): ReactNode {
 	const adapters = useAdapters();
-	const hasPhoto = entry.photoFileName !== undefined;
-	const menu = <EntryMenu entry={entry} onDelete={onDelete} />;
-	const banner = hasPhoto && (
-		<View className="mx-2 mb-4 overflow-hidden rounded-4xl">
-			<EntryPhoto
-				uri={getPhotoUri(adapters, entry.photoFileName)}
-				topic={topic}
-				values={entry.values}
-			/>
-			<View className="absolute inset-x-3 top-3 flex-row justify-between">
-				<IconButton
-					icon={ChevronLeft}
-					variant="overPhoto"
-					accessibilityLabel="Back"
-					onPress={navigateBack}
-				/>
-				{menu}
-			</View>
-		</View>
+	const [isMenuOpen, setIsMenuOpen] = useState(false);
+	const [isScrolled, setIsScrolled] = useState(false);
+	const banner = entry.photoFileName ? (
+		<EntryPhoto
+			uri={getPhotoUri(adapters, entry.photoFileName)}
+			topic={topic}
+			values={entry.values}
+			isDataInitiallyVisible={isDataInitiallyVisible}
+		/>
+	) : (
+		<EntryBanner entry={entry} topic={topic} />
 	);
-
 	return (
-		<Screen>
-			{!hasPhoto && <TopBar trailing={menu} />}
-			<ScrollBody banner={banner} footer={<EntryActions entry={entry} />}>
+		<Screen isEdgeToEdge>
+			<FloatingTopBar isOpaque={isScrolled} onOpenMenu={() => setIsMenuOpen(true)} />
+			<ScrollBody
+				banner={banner}
+				footer={<EntryActions entry={entry} />}
+				onScroll={({ nativeEvent }) =>
+					setIsScrolled(nativeEvent.contentOffset.y > OPAQUE_BAR_SCROLL_OFFSET)
+				}
+			>
 				<EntryHeader entry={entry} topic={topic} />
-				<EntrySummary entry={entry} topic={topic} />
+				<EntryAlerts entry={entry} />
 				{entry.rawText !== undefined && (
 					<Text selectable variant="note" className="px-1">
 						{entry.rawText}
@@ -102,6 +94,13 @@ export function EntryDetail({ entry, topic, onDelete }: EntryDetailProps): React
 				<EntrySharingSection entry={entry} />
 				<EntryReplies entry={entry} />
 			</ScrollBody>
+			<EntryMenu
+				entry={entry}
+				topic={topic}
+				onDelete={onDelete}
+				isOpen={isMenuOpen}
+				onClose={() => setIsMenuOpen(false)}
+			/>
 		</Screen>
 	);
 }

@@ -1,32 +1,41 @@
 import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/ui/icon-button';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
+import type { SheetControlProps } from '@/components/ui/sheet';
 import type { Entry } from '@/domain/entry';
+import { getKeptValues } from '@/domain/entry-editor/field-history';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-interface EntryMenuProps {
+interface EntryMenuProps extends SheetControlProps {
 	readonly entry: Entry;
+	readonly topic: TopicSnapshot;
 	readonly onDelete: () => void;
 }
 
-function listMenuItems({ entry, onDelete }: EntryMenuProps): MenuItem[] {
+function describeKeptFields(entry: Entry, topic: TopicSnapshot): string | undefined {
+	const keptValues = getKeptValues([entry], topic);
+	const names = topic.fields.filter(({ id }) => id in keptValues).map(({ name }) => name);
+	return names.length > 0 ? `Keeps ${names.join(', ')}` : undefined;
+}
+
+function listMenuItems({ entry, topic, onDelete }: EntryMenuProps): MenuItem[] {
 	const deleteItem = { icon: Trash, isDestructive: true, onPress: onDelete };
 	if (entry.origin !== 'own') return [{ ...deleteItem, title: 'Remove from this phone' }];
 	return [
 		{
 			title: 'Log again',
-			description: 'Start a new entry with this one’s kept values.',
+			description: describeKeptFields(entry, topic),
 			icon: Repeat,
 			onPress: () =>
 				router.push(`/entry/new?topicId=${entry.topicId}&copyEntryId=${entry.id}`),
 		},
 		{
 			title: 'Open topic',
+			description: 'Chart, helpers and reminders',
 			icon: ChartLine,
 			onPress: () => router.push(`/topic/${entry.topicId}`),
 		},
@@ -35,21 +44,13 @@ function listMenuItems({ entry, onDelete }: EntryMenuProps): MenuItem[] {
 }
 
 export function EntryMenu(props: EntryMenuProps): ReactNode {
-	const [isOpen, setIsOpen] = useState(false);
+	const { isOpen, onClose } = props;
 	return (
-		<>
-			<IconButton
-				icon={EllipsisVertical}
-				variant={props.entry.photoFileName ? 'overPhoto' : 'plain'}
-				accessibilityLabel="Entry options"
-				onPress={() => setIsOpen(true)}
-			/>
-			<MenuSheet
-				title="This entry"
-				items={listMenuItems(props)}
-				isOpen={isOpen}
-				onClose={() => setIsOpen(false)}
-			/>
-		</>
+		<MenuSheet
+			title="This entry"
+			items={listMenuItems(props)}
+			isOpen={isOpen}
+			onClose={onClose}
+		/>
 	);
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EntryFigures } from '@/components/entry/entry-figures';
 import { Photo } from '@/components/entry/photo';
@@ -9,27 +10,41 @@ import { getSummaryValues } from '@/domain/entry-summary';
 import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-const WINDOW_HEIGHT_FRACTION = 0.46;
+import { FLOATING_TOP_BAR_HEIGHT } from './floating-top-bar';
+import { StatusBarScrim } from './status-bar-scrim';
+
+const WINDOW_HEIGHT_FRACTION = 0.5;
 
 interface EntryPhotoProps {
 	readonly uri: string;
 	readonly topic: TopicSnapshot;
 	readonly values: FieldValues;
+	readonly isDataInitiallyVisible: boolean;
 }
 
 /** Pressing the photo shows or hides the entry's values over it. Its top stays free for buttons. */
-export function EntryPhoto({ uri, topic, values }: EntryPhotoProps): ReactNode {
+export function EntryPhoto({
+	uri,
+	topic,
+	values,
+	isDataInitiallyVisible,
+}: EntryPhotoProps): ReactNode {
+	const insets = useSafeAreaInsets();
 	const { height: windowHeight } = useWindowDimensions();
-	const [isDataVisible, setIsDataVisible] = useState(false);
+	const [isDataVisible, setIsDataVisible] = useState(isDataInitiallyVisible);
 	const hasValues = getSummaryValues(topic, values).length > 0;
 	return (
 		<View
-			className="justify-end pt-14"
-			style={{ minHeight: windowHeight * WINDOW_HEIGHT_FRACTION }}
+			className="justify-end"
+			style={{
+				minHeight: windowHeight * WINDOW_HEIGHT_FRACTION,
+				paddingTop: insets.top + FLOATING_TOP_BAR_HEIGHT,
+			}}
 		>
 			<Photo uri={uri} />
+			<StatusBarScrim />
 			{hasValues && isDataVisible && (
-				<View className="m-3 rounded-3xl bg-black/70 p-4">
+				<View className="m-4 rounded-3xl bg-black/70 p-4">
 					<EntryFigures topic={topic} values={values} tone="white" />
 				</View>
 			)}

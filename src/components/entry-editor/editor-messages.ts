@@ -33,6 +33,7 @@ export function describeDraftError(formatter: Formatter, error: DraftError): str
 			return 'Choose a date between 1900 and 2199.';
 		case 'invalid-value': {
 			const { field } = error.state;
+			if (error.cause.code === 'required') return `${field.name} is required.`;
 			return `${field.name}: ${describeValueError(formatter, field, error.cause)}`;
 		}
 	}

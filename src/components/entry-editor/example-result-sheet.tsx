@@ -20,7 +20,7 @@ export function ExampleResultSheet({ form, ...sheetProps }: ExampleResultSheetPr
 		<Sheet
 			{...sheetProps}
 			title="That’s an entry"
-			description="Your own go to your Feed, ready to chart, search and compare. This one isn’t saved."
+			description="Real ones go to your Feed, ready to chart, search and compare. This one isn’t saved."
 		>
 			<ReadingCard
 				topic={form.topic}

@@ -71,7 +71,9 @@ export function FieldRow({ form, state, history }: FieldRowProps): ReactNode {
 				<Text tone={error ? 'danger' : 'foreground'} className="max-w-[50%] py-3.5">
 					{field.name}
 					{hasLongUnit(field) && <Text tone="muted"> ({field.unit})</Text>}
-					{field.required && inputText === '' && <Text tone="muted"> · required</Text>}
+					{field.required && inputText === '' && !error && (
+						<Text tone="muted"> · required</Text>
+					)}
 				</Text>
 				<Control
 					state={state}

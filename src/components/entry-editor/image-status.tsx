@@ -86,7 +86,7 @@ export function ImageStatus({ form, actions }: ImageStatusProps): ReactNode {
 			return renderOutcome({
 				icon: Lock,
 				title: 'Photo access is off',
-				description: 'In Settings, allow Tare to use your photos, then try again.',
+				description: 'In your phone’s settings, allow Tare to use your photos.',
 				action: { label: 'Open Settings', onPress: () => void system.openSettings() },
 			});
 	}

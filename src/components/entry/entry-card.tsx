@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Entry } from '@/domain/entry';
+import { getSummaryNote } from '@/domain/entry-summary';
 import { useAdapters } from '@/hooks/use-app';
 import { useJournal } from '@/hooks/use-journal';
 import { getPhotoUri } from '@/services/entry/photo-service';
@@ -22,15 +23,17 @@ export function EntryCard({ entry, timeText, onLongPress }: EntryCardProps): Rea
 	const adapters = useAdapters();
 	const topic = useJournal((state) => findEntryTopic(state, entry));
 	if (!topic) return null;
+	// The card's photo says "View data", so Entry detail must not ask for that press again.
+	const query = entry.photoFileName ? '?view=data' : '';
 
 	return (
 		<ReadingCard
 			topic={topic}
 			values={entry.values}
 			caption={{ ...getEntryCaption(entry), timeText }}
-			note={entry.rawText}
+			note={getSummaryNote(topic, entry.values, entry.rawText)}
 			photoUri={entry.photoFileName ? getPhotoUri(adapters, entry.photoFileName) : undefined}
-			onPress={() => router.push(`/entry/${entry.id}`)}
+			onPress={() => router.push(`/entry/${entry.id}${query}`)}
 			onLongPress={onLongPress}
 		/>
 	);

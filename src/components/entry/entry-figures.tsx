@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { Figure } from '@/components/ui/figure';
 import { Text, type Tone } from '@/components/ui/text';
@@ -24,8 +25,14 @@ export function EntryFigures({ topic, values, tone }: EntryFiguresProps): ReactN
 
 	return (
 		<View className="flex-row flex-wrap items-end gap-y-2">
-			{summaryValues.map(({ column, value }) => (
-				<View key={column.id} className="max-w-full min-w-[33%] pr-3">
+			{summaryValues.map(({ column, value }, index) => (
+				<View
+					key={column.id}
+					className={cn(
+						'max-w-full',
+						index < summaryValues.length - 1 && 'min-w-[33%] pr-3',
+					)}
+				>
 					{isNumericField(column) ? (
 						<Figure value={formatValue(formatter, column, value)} tone={tone} />
 					) : (

@@ -7,7 +7,6 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { type ReactNode, useState } from 'react';
 
 import { navigateBack } from '@/components/layout/navigate-back';
-import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { TopBar } from '@/components/layout/top-bar';
@@ -15,6 +14,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 import type { Helper } from '@/domain/helper';
 import type { HelperDraft } from '@/domain/helpers/helper-draft';
 import type { Topic } from '@/domain/topic';
@@ -114,12 +114,15 @@ export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorP
 
 	return (
 		<Screen>
-			<TopBar isEditor trailing={deleteButton} />
+			<TopBar isEditor trailing={deleteButton}>
+				<Text role="heading" variant="label">
+					{savedHelper ? 'Edit helper' : 'New helper'}
+				</Text>
+				<Text variant="caption" tone="muted" numberOfLines={1} className="max-w-full">
+					{topic.name}
+				</Text>
+			</TopBar>
 			<ScrollBody footer={footer}>
-				<PageTitle
-					title={savedHelper ? 'Edit helper' : 'New helper'}
-					subtitle={topic.name}
-				/>
 				<SegmentedControl
 					accessibilityLabel="Kind"
 					segments={KIND_SEGMENTS}
@@ -127,13 +130,13 @@ export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorP
 					onSelect={(kind) => form.updateDraft({ kind })}
 				/>
 				<HelperPreview topic={topic} form={form} savedHelper={savedHelper} />
+				<HelperFields topic={topic} form={form} />
 				{input.kind === 'alert' && <Notice icon={Info}>{SAFETY_NOTICE}</Notice>}
 				{input.kind === 'trend' && (
 					<Notice icon={Info}>
 						The arrow stays level while the change per day is under 1% of the average.
 					</Notice>
 				)}
-				<HelperFields topic={topic} form={form} />
 			</ScrollBody>
 		</Screen>
 	);

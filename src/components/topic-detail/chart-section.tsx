@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Pill, PillRow } from '@/components/ui/pill';
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
-import { canTotalField, listChartFields } from '@/domain/chart/chart-fields';
+import { canTotalField, chooseInitialField, listChartFields } from '@/domain/chart/chart-fields';
 import {
 	type ChartRange,
 	chooseInitialRange,
@@ -41,7 +41,8 @@ export function ChartSection({ topic, entries }: ChartSectionProps): ReactNode {
 	const [selectedRange, setSelectedRange] = useState<ChartRange>();
 	const [selectedPeriod, setSelectedPeriod] = useState<TotalPeriod>();
 	const fields = useMemo(() => listChartFields(topic), [topic]);
-	const field = fields.find(({ id }) => id === selectedFieldId) ?? fields[0];
+	const field =
+		fields.find(({ id }) => id === selectedFieldId) ?? chooseInitialField(fields, entries);
 	if (!field) return <NoChartNotice topicId={topic.id} />;
 
 	const [column] = field.columns;

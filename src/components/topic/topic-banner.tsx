@@ -21,6 +21,8 @@ interface TopicBannerProps {
 	/** Oldest first. Fewer than two values draw level layers. */
 	readonly values: readonly number[];
 	readonly height: number;
+	/** Defaults to the lightest tone of `color`. */
+	readonly backgroundColor?: string;
 }
 
 function createLayerPath(
@@ -38,7 +40,12 @@ function createLayerPath(
 }
 
 /** Draws a topic's recent values as a layered banner, with their moving average in front. */
-export function TopicBanner({ color, values, height }: TopicBannerProps): ReactNode {
+export function TopicBanner({
+	color,
+	values,
+	height,
+	backgroundColor,
+}: TopicBannerProps): ReactNode {
 	const tones = TOPIC_TONES[color];
 	const series = values.length < 2 ? [0, 0] : values;
 	const domain = [Math.min(...series), Math.max(...series)];
@@ -48,7 +55,7 @@ export function TopicBanner({ color, values, height }: TopicBannerProps): ReactN
 	);
 
 	return (
-		<View aria-hidden style={{ height, backgroundColor: tones.light }}>
+		<View aria-hidden style={{ height, backgroundColor: backgroundColor ?? tones.light }}>
 			<Svg
 				width="100%"
 				height="100%"

@@ -11,9 +11,12 @@ import { Touchable } from '@/components/ui/touchable';
 import { type ColumnValue, isNumericField } from '@/domain/columns';
 import { formatValue, joinHeadlineValues, joinValueAndUnit } from '@/domain/format/value-format';
 import type { Topic } from '@/domain/topic';
-import { useTopicOverview } from '@/hooks/topics/use-topic-overview';
+import { getTopicOverview, OVERVIEW_ENTRY_COUNT } from '@/domain/topic-overview';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+import { useNewestEntries } from '@/hooks/use-newest-entries';
+import { getTopicEntryList } from '@/stores/selectors';
 
 const BANNER_HEIGHT = 88;
 
@@ -49,13 +52,16 @@ interface TopicCardProps {
 export function TopicCard({ topic, onLongPress }: TopicCardProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
-	const overview = useTopicOverview(topic);
+	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
+	const entryCount = useJournal((state) => getTopicEntryList(state, topic.id).entryCount);
+	const entries = useNewestEntries(OVERVIEW_ENTRY_COUNT, topic.id);
+	const { lastValues, bannerValues } = getTopicOverview(topic, isFullyLoaded ? entries : []);
 
 	function describeEntries(): string {
-		if (!overview) return 'Loading…';
-		if (overview.lastMeasuredAt === undefined) return 'No entries yet';
-		const countText = formatter.formatCount(overview.entryCount, 'entry', 'entries');
-		return `${countText} · ${formatter.formatRelativeDay(overview.lastMeasuredAt, currentTime)}`;
+		if (!isFullyLoaded) return 'Loading…';
+		if (!entries[0]) return 'No entries yet';
+		const countText = formatter.formatCount(entryCount, 'entry', 'entries');
+		return `${countText} · ${formatter.formatRelativeDay(entries[0].measuredAt, currentTime)}`;
 	}
 
 	return (
@@ -66,11 +72,7 @@ export function TopicCard({ topic, onLongPress }: TopicCardProps): ReactNode {
 				onPress={() => router.push(`/topic/${topic.id}`)}
 				onLongPress={() => onLongPress()}
 			>
-				<TopicBanner
-					color={topic.color}
-					values={overview?.bannerValues ?? []}
-					height={BANNER_HEIGHT}
-				/>
+				<TopicBanner color={topic.color} values={bannerValues} height={BANNER_HEIGHT} />
 				<View className="flex-row items-center gap-3 px-4 py-3">
 					<TopicIcon topic={topic} />
 					<View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
@@ -80,7 +82,7 @@ export function TopicCard({ topic, onLongPress }: TopicCardProps): ReactNode {
 								{describeEntries()}
 							</Text>
 						</View>
-						<LastValue columnValues={overview?.lastValues ?? []} />
+						<LastValue columnValues={lastValues} />
 					</View>
 				</View>
 			</Touchable>

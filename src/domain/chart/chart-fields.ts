@@ -1,4 +1,11 @@
-import { type Column, getColumns, getHeadlineColumns, isNumericField } from '@/domain/columns';
+import {
+	type Column,
+	getColumns,
+	getColumnValue,
+	getHeadlineColumns,
+	isNumericField,
+} from '@/domain/columns';
+import type { Entry } from '@/domain/entry';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 /** A numeric column, or a headline pair that shares one axis. */
@@ -29,6 +36,17 @@ export function listChartFields(topic: TopicSnapshot): ChartField[] {
 	const [first, second] = headlineColumns;
 	const isPairOnOneAxis = first && second?.type === first.type && second.unit === first.unit;
 	return isPairOnOneAxis ? [createChartField(first, second), ...singleFields] : singleFields;
+}
+
+/** Returns the first of `fields` that has a value in `entries`, or else the first. */
+export function chooseInitialField(
+	fields: readonly ChartField[],
+	entries: readonly Entry[],
+): ChartField | undefined {
+	const filledField = fields.find(({ columns: [column] }) =>
+		entries.some(({ values }) => getColumnValue(column, values) !== undefined),
+	);
+	return filledField ?? fields[0];
 }
 
 /** A pair has no single total, and a sum of ratios or paces has no meaning. */

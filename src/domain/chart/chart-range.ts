@@ -20,8 +20,8 @@ export function getRangeInterval(
 }
 
 /**
- * Returns the shortest of month, year and all that holds the three newest values of `column`.
- * `entries` is newest first.
+ * Returns week if it holds every entry, and otherwise the shortest of month, year and all that
+ * holds the three newest values of `column`. `entries` is newest first.
  */
 export function chooseInitialRange(
 	entries: readonly Entry[],
@@ -35,7 +35,9 @@ export function chooseInitialRange(
 	}
 	if (timestamps.length === 0) return 'all';
 
-	const shortestRange = (['month', 'year'] as const).find((range) => {
+	const oldestTime = entries[entries.length - 1]?.measuredAt ?? currentTime;
+	const isFirstWeek = oldestTime >= getRangeInterval('week', currentTime).start;
+	const shortestRange = ([isFirstWeek ? 'week' : 'month', 'year'] as const).find((range) => {
 		const { start, end } = getRangeInterval(range, currentTime);
 		return timestamps.every((timestamp) => timestamp >= start && timestamp <= end);
 	});

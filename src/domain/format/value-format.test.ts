@@ -2,7 +2,12 @@ import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
 import { buildField } from '@test/support/builders';
 
 import { createFormatter } from './formatter';
-import { formatDerivedValue, formatValueText, joinHeadlineValues } from './value-format';
+import {
+	formatDerivedValue,
+	formatValueText,
+	joinHeadlineValues,
+	joinValueAndUnit,
+} from './value-format';
 
 const formatter = createFormatter(TEST_LOCALE_SETTINGS);
 
@@ -11,8 +16,9 @@ test.each([
 	[{ type: 'number' }, 0.1 + 0.2, '0.3'],
 	[{ type: 'number' }, -0, '0'],
 	[{ type: 'duration' }, 27.5, '27.5 s'],
-	[{ type: 'duration' }, 65.3, '1:05.3'],
-	[{ type: 'duration' }, 2590, '43:10'],
+	[{ type: 'duration' }, 65.3, '1:05.3 min'],
+	[{ type: 'duration' }, 2590, '43:10 min'],
+	[{ type: 'duration', unit: '/km' }, 316, '5:16 /km'],
 	[{ type: 'duration' }, 4680, '1:18 h'],
 	[{ type: 'duration' }, 4685, '1:18:05'],
 	[{ type: 'bool' }, false, 'No'],
@@ -33,10 +39,14 @@ test.each([
 	['number', 1.0254, '1.025'],
 	['number', 0.03456, '0.0346'],
 	['number', 12345.6, '12,346'],
-	['duration', 119.7, '2:00'],
-	['duration', -75, '-1:15'],
+	['duration', 119.7, '2:00 min'],
+	['duration', -75, '-1:15 min'],
+	['duration', 3599.7, '1:00 h'],
+	['duration', 26_303, '7:18 h'],
 ])('rounds a derived %s of %p to %p', (type, value, expected) => {
-	expect(formatDerivedValue(formatter, buildField({ type }), value).text).toBe(expected);
+	const formatted = formatDerivedValue(formatter, buildField({ type }), value);
+
+	expect(joinValueAndUnit(formatted)).toBe(expected);
 });
 
 test.each([

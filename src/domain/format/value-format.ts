@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Column } from '@/domain/columns';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/domain/time';
 import type { FieldValue } from '@tare/protocol/field';
 
 import type { Formatter } from './formatter';
@@ -44,9 +45,19 @@ function formatQuantity(formatter: Formatter, column: Column, value: number): Fo
 	return { text: formatter.formatNumber(value), unit: column.unit };
 }
 
+/** Adds "min" to "6:53", which reads as hours without other values of its field beside it. */
+function addMinuteUnit(
+	column: Column,
+	value: FieldValue,
+	formatted: FormattedValue,
+): FormattedValue {
+	const isUnderAnHour = column.type === 'duration' && Math.abs(Number(value)) < SECONDS_PER_HOUR;
+	return isUnderAnHour ? { ...formatted, unit: formatted.unit ?? 'min' } : formatted;
+}
+
 /** Rounds a mean, a sum or a calculated value of `column` to the digits that screens show. */
 export function roundDerivedValue(column: Column, value: number): number {
-	const isLongDuration = column.type === 'duration' && Math.abs(value) >= 60;
+	const isLongDuration = column.type === 'duration' && Math.abs(value) >= SECONDS_PER_MINUTE;
 	return isLongDuration ? Math.round(value) : roundDerivedNumber(value);
 }
 
@@ -56,7 +67,11 @@ export function formatDerivedValue(
 	column: Column,
 	value: number,
 ): FormattedValue {
-	return formatQuantity(formatter, column, roundDerivedValue(column, value));
+	const hasHours = column.type === 'duration' && Math.abs(value) >= SECONDS_PER_HOUR;
+	const roundedValue = hasHours
+		? Math.round(value / SECONDS_PER_MINUTE) * SECONDS_PER_MINUTE
+		: roundDerivedValue(column, value);
+	return addMinuteUnit(column, roundedValue, formatQuantity(formatter, column, roundedValue));
 }
 
 /** Formats a stored value in full, and a calculated one rounded. */
@@ -67,9 +82,11 @@ export function formatValue(
 ): FormattedValue {
 	if (typeof value === 'boolean') return { text: value ? 'Yes' : 'No' };
 	if (typeof value === 'number') {
-		return column.calculation
-			? formatDerivedValue(formatter, column, value)
-			: formatQuantity(formatter, column, value);
+		return formatQuantity(
+			formatter,
+			column,
+			column.calculation ? roundDerivedValue(column, value) : value,
+		);
 	}
 	if (column.type !== 'date') return { text: value };
 	return { text: formatter.formatDate(parseISO(value).getTime(), 'dayMonthYear') };
@@ -80,8 +97,9 @@ export function joinValueAndUnit({ text, unit }: FormattedValue): string {
 	return unit ? `${text} ${unit}` : text;
 }
 
+/** Formats a value for use in a sentence. */
 export function formatValueText(formatter: Formatter, column: Column, value: FieldValue): string {
-	return joinValueAndUnit(formatValue(formatter, column, value));
+	return joinValueAndUnit(addMinuteUnit(column, value, formatValue(formatter, column, value)));
 }
 
 /** Joins a headline pair as "121/78 mmHg", or as "8.2 km · 43:10" if the units differ. */

@@ -39,24 +39,26 @@ function isRateLimited({ lastFiredAt }: AlertHelper, currentTime: number): boole
 	return currentTime - lastFiredAt < MIN_ALERT_INTERVAL_MS;
 }
 
-/** Returns the enabled alerts whose threshold `entry` meets and that are not rate-limited. */
-export function findDueAlerts(
-	{ topics, helpers }: AlertSource,
-	entry: Entry,
-	currentTime: number,
-): Alert[] {
+/** Returns the enabled alerts whose threshold `entry` meets. */
+export function findMatchingAlerts({ topics, helpers }: AlertSource, entry: Entry): Alert[] {
 	const topic = topics.get(entry.topicId);
 	if (!topic) return [];
 
 	return [...helpers.values()].flatMap((helper) => {
-		if (helper.kind !== 'alert' || helper.topicId !== topic.id) return [];
-		if (!helper.enabled || isRateLimited(helper, currentTime)) return [];
+		if (helper.kind !== 'alert' || helper.topicId !== topic.id || !helper.enabled) return [];
 
 		const column = findHelperColumn(topic, helper.fieldId);
 		const value = column && getColumnValue(column, entry.values);
 		if (!column || typeof value !== 'number') return [];
 		return meetsThreshold(value, helper.threshold) ? [{ helper, column, value }] : [];
 	});
+}
+
+/** Returns the matching alerts that are not rate-limited. */
+export function findDueAlerts(source: AlertSource, entry: Entry, currentTime: number): Alert[] {
+	return findMatchingAlerts(source, entry).filter(
+		({ helper }) => !isRateLimited(helper, currentTime),
+	);
 }
 
 /** Returns the `lastFiredAt` that an edit keeps. A new field or threshold has not fired yet. */

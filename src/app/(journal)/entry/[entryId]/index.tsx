@@ -14,7 +14,7 @@ import { deleteEntry } from '@/services/entry/entry-service';
 import { findEntryTopic } from '@/stores/selectors';
 
 export default function EntryDetailScreen(): ReactNode {
-	const { entryId } = useLocalSearchParams<{ entryId: string }>();
+	const { entryId, view } = useLocalSearchParams<{ entryId: string; view?: 'data' }>();
 	const services = useServices();
 	const confirmOwner = useConfirmOwner();
 	// Stays on screen while the screen animates out.
@@ -30,5 +30,12 @@ export default function EntryDetailScreen(): ReactNode {
 	}, 'Couldn’t delete the entry');
 
 	if (!entry || !topic) return <NotFoundScreen title="Entry not found" />;
-	return <EntryDetail entry={entry} topic={topic} onDelete={() => deleteAction.run(entry)} />;
+	return (
+		<EntryDetail
+			entry={entry}
+			topic={topic}
+			isDataInitiallyVisible={view === 'data'}
+			onDelete={() => deleteAction.run(entry)}
+		/>
+	);
 }

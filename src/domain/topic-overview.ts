@@ -1,0 +1,31 @@
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+import { extractDataPoints } from './chart/data-points';
+import { type ColumnValue, getColumnValues, getHeadlineColumns } from './columns';
+import type { Entry } from './entry';
+import { getSummaryValues } from './entry-summary';
+
+const BANNER_VALUE_COUNT = 16;
+/** Exceeds `BANNER_VALUE_COUNT`, because an entry may lack the headline value. */
+export const OVERVIEW_ENTRY_COUNT = 200;
+
+interface TopicOverview {
+	/** The newest headline value or pair; without one, the newest entry's first value. */
+	readonly lastValues: readonly ColumnValue[];
+	/** The recent values of the first column of `lastValues`, oldest first. */
+	readonly bannerValues: readonly number[];
+}
+
+/** `entries` is newest first. */
+export function getTopicOverview(topic: TopicSnapshot, entries: readonly Entry[]): TopicOverview {
+	const columns = getHeadlineColumns(topic);
+	const headlineEntry = entries.find(({ values }) => getColumnValues(columns, values).length > 0);
+	const lastValues = headlineEntry
+		? getColumnValues(columns, headlineEntry.values)
+		: getSummaryValues(topic, entries[0]?.values ?? {}).slice(0, 1);
+	const points = lastValues[0] ? extractDataPoints(entries, lastValues[0].column) : [];
+	return {
+		lastValues,
+		bannerValues: points.slice(-BANNER_VALUE_COUNT).map(({ value }) => value),
+	};
+}
