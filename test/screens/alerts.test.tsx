@@ -111,7 +111,7 @@ describe('Alerts screen', () => {
 		const helper = await saveHelper(device.services, buildAlertInput(topic));
 		await renderApp(device, '/alerts');
 
-		await pressControl('switch', 'Alert: Time above 30 s');
+		await pressControl('switch', 'Time above 30 s');
 
 		expect(device.state.helpers.get(helper.id).enabled).toBe(false);
 	});
@@ -127,7 +127,7 @@ describe('Alerts screen', () => {
 		}
 		await renderApp(device, '/alerts');
 
-		await pressControl('switch', 'Reminder: Coffee at 11:00');
+		await pressControl('switch', 'Coffee at 11:00');
 
 		expect(await screen.findByText(/can keep 35 reminders on/)).toBeOnTheScreen();
 	});

@@ -1,10 +1,9 @@
-import { Switch } from 'heroui-native/switch';
 import type { ReactNode } from 'react';
 
 import { describeCondition, describeLastAlert } from '@/components/helpers/helper-text';
 import { openHelperEditor } from '@/components/helpers/open-helper-editor';
 import { TopicIcon } from '@/components/topic/topic-icon';
-import { ListRow } from '@/components/ui/list-row';
+import { SwitchRow } from '@/components/ui/list-row';
 import type { AlertHelper } from '@/domain/helper';
 import { findHelperColumn } from '@/domain/helpers/helper-columns';
 import type { Topic } from '@/domain/topic';
@@ -30,21 +29,14 @@ export function AlertRow({ topic, helper }: AlertRowProps): ReactNode {
 	const column = findHelperColumn(topic, helper.fieldId);
 	if (!column) return null;
 
-	const title = describeCondition(formatter, column, helper.threshold);
 	return (
-		<ListRow
-			title={title}
+		<SwitchRow
+			title={describeCondition(formatter, column, helper.threshold)}
 			description={`${topic.name} · ${describeLastAlert(formatter, helper.lastFiredAt, currentTime)}`}
 			leading={<TopicIcon topic={topic} />}
 			onPress={() => openHelperEditor({ topicId: topic.id, helperId: helper.id })}
-			trailing={
-				<Switch
-					aria-label={`Alert: ${title}`}
-					isSelected={helper.enabled}
-					onSelectedChange={toggleAction.run}
-					hitSlop={12}
-				/>
-			}
+			isOn={helper.enabled}
+			onChange={toggleAction.run}
 		/>
 	);
 }

@@ -1,9 +1,9 @@
-import { cn } from 'tailwind-variants';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cn } from 'tailwind-variants';
 
 import { navigateBack } from '@/components/layout/navigate-back';
 import { IconButton } from '@/components/ui/icon-button';

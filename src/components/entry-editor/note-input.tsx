@@ -13,6 +13,8 @@ import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 /** The input and the highlight layer must break lines at the same points, so they share these. */
 const TEXT_CLASS_NAME = 'p-0 font-writing text-[20px] leading-[32px]';
 const TEXT_BREAK_STRATEGY = 'simple';
+/** Android reads transparent black as an unset colour, and draws the text in black. */
+const TRANSPARENT_WHITE = '#ffffff00';
 
 export interface NoteInputHandle {
 	/** Replaces the selection with `text`, as a key of the keyboard does. */
@@ -35,7 +37,8 @@ function NoteHighlights({ form }: NoteHighlightsProps): ReactNode {
 		<View aria-hidden className="absolute inset-x-0 top-0">
 			<NativeText
 				textBreakStrategy={TEXT_BREAK_STRATEGY}
-				className={cn(TEXT_CLASS_NAME, 'text-transparent')}
+				className={TEXT_CLASS_NAME}
+				style={{ color: TRANSPARENT_WHITE }}
 			>
 				{splitText(draft.note, ranges).map(({ start, text, isInRange }) =>
 					isInRange ? (

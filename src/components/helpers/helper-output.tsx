@@ -13,15 +13,21 @@ interface HelperOutputProps {
 	readonly topic: Topic;
 	readonly helper: HelperInput;
 	readonly lastFiredAt?: number;
+	readonly isHalfWidth?: boolean;
 }
 
 /** The current result of a saved helper, or of the editor's draft. */
-export function HelperOutput({ topic, helper, lastFiredAt }: HelperOutputProps): ReactNode {
+export function HelperOutput({
+	topic,
+	helper,
+	lastFiredAt,
+	isHalfWidth = false,
+}: HelperOutputProps): ReactNode {
 	const helperWindow = useHelperWindow(topic, helper);
 	if (!helperWindow) return <OutputPlaceholder text="Calculating…" />;
 	switch (helper.kind) {
 		case 'stat':
-			return <StatOutput {...helperWindow} helper={helper} />;
+			return <StatOutput {...helperWindow} helper={helper} isHalfWidth={isHalfWidth} />;
 		case 'trend':
 			return <TrendOutput {...helperWindow} helper={helper} color={topic.color} />;
 		case 'alert':

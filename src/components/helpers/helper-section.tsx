@@ -29,11 +29,10 @@ interface HelperSectionProps {
 
 interface HelperCardProps extends HelperSectionProps {
 	readonly helper: Helper;
+	readonly isHalfWidth: boolean;
 }
 
-function HelperCard({ topic, helper }: HelperCardProps): ReactNode {
-	const hasLargeText = useHasLargeText();
-	const isHalfWidth = helper.kind === 'stat' && !hasLargeText;
+function HelperCard({ topic, helper, isHalfWidth }: HelperCardProps): ReactNode {
 	return (
 		<Card className={isHalfWidth ? 'grow basis-[40%]' : 'w-full'}>
 			<Touchable
@@ -44,6 +43,7 @@ function HelperCard({ topic, helper }: HelperCardProps): ReactNode {
 				<HelperOutput
 					topic={topic}
 					helper={helper}
+					isHalfWidth={isHalfWidth}
 					lastFiredAt={helper.kind === 'alert' ? helper.lastFiredAt : undefined}
 				/>
 			</Touchable>
@@ -54,18 +54,26 @@ function HelperCard({ topic, helper }: HelperCardProps): ReactNode {
 /** A topic's helpers with their current outputs. A topic without a numeric field has none. */
 export function HelperSection({ topic }: HelperSectionProps): ReactNode {
 	const helperById = useJournal((state) => state.helpers);
+	const hasLargeText = useHasLargeText();
 	if (!findDefaultHelperColumn(topic)) return null;
 
 	const helpers = [...helperById.values()]
 		.filter(({ topicId }) => topicId === topic.id)
 		.sort(compareHelpers);
+	const statCount = helpers.filter(({ kind }) => kind === 'stat').length;
+	const pairedStatCount = hasLargeText ? 0 : statCount - (statCount % 2);
 	return (
 		<Section title="Helpers">
 			<View className="gap-3">
 				{helpers.length > 0 && (
 					<View className="flex-row flex-wrap gap-3">
-						{helpers.map((helper) => (
-							<HelperCard key={helper.id} topic={topic} helper={helper} />
+						{helpers.map((helper, index) => (
+							<HelperCard
+								key={helper.id}
+								topic={topic}
+								helper={helper}
+								isHalfWidth={index < pairedStatCount}
+							/>
 						))}
 					</View>
 				)}

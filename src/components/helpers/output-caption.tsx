@@ -28,11 +28,11 @@ interface OutputCaptionProps {
 
 export function OutputCaption({ column, text }: OutputCaptionProps): ReactNode {
 	return (
-		<>
+		<View className="max-w-full">
 			<Text variant="smallLabel">{describeColumn(column)}</Text>
 			<Text variant="caption" tone="muted">
 				{text}
 			</Text>
-		</>
+		</View>
 	);
 }

@@ -13,23 +13,34 @@ import { OutputCaption, OutputPlaceholder } from './output-caption';
 
 interface StatOutputProps extends HelperWindow {
 	readonly helper: StatHelperInput;
+	readonly isHalfWidth: boolean;
 }
 
-export function StatOutput({ helper, column, points }: StatOutputProps): ReactNode {
+export function StatOutput({ helper, column, points, isHalfWidth }: StatOutputProps): ReactNode {
 	const formatter = useFormatter();
 	const { stat, windowDays, enabled } = helper;
 	const value = enabled ? computeStat(stat, points) : undefined;
-	return (
+	const figure =
+		value === undefined ? (
+			<OutputPlaceholder text={enabled ? 'No values' : 'Off'} />
+		) : (
+			<Figure value={formatStat(formatter, column, stat, value)} className="max-w-full" />
+		);
+	const caption = (
+		<OutputCaption
+			column={column}
+			text={`${STAT_LABELS[stat]} · ${describeWindow(formatter, windowDays)}`}
+		/>
+	);
+	return isHalfWidth ? (
 		<View>
-			{value === undefined ? (
-				<OutputPlaceholder text={enabled ? 'No values' : 'Off'} />
-			) : (
-				<Figure value={formatStat(formatter, column, stat, value)} />
-			)}
-			<OutputCaption
-				column={column}
-				text={`${STAT_LABELS[stat]} · ${describeWindow(formatter, windowDays)}`}
-			/>
+			{figure}
+			{caption}
+		</View>
+	) : (
+		<View className="flex-row flex-wrap items-center justify-between gap-x-3">
+			{caption}
+			{figure}
 		</View>
 	);
 }

@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { ListRow } from '@/components/ui/list-row';
-import { OptionSheet } from '@/components/ui/option-sheet';
+import { SelectRow } from '@/components/ui/select-row';
 
 import type { ColumnOption } from './cell-excerpts';
 
@@ -25,26 +24,16 @@ export function ColumnRow({
 	description,
 	onSelect,
 }: ColumnRowProps): ReactNode {
-	const [isOpen, setIsOpen] = useState(false);
 	const selectedOption = options.find(({ value }) => value === columnIndex);
 	return (
-		<>
-			<ListRow
-				icon={icon}
-				title={title}
-				description={description ?? selectedOption?.description}
-				valueText={selectedOption?.title}
-				onPress={() => setIsOpen(true)}
-			/>
-			<OptionSheet
-				title={title}
-				description="Choose the column to read it from."
-				isOpen={isOpen}
-				onClose={() => setIsOpen(false)}
-				options={options}
-				selectedValue={columnIndex}
-				onSelect={onSelect}
-			/>
-		</>
+		<SelectRow
+			icon={icon}
+			title={title}
+			description={description ?? selectedOption?.description}
+			sheetDescription="Choose the column to read it from."
+			options={options}
+			selectedValue={columnIndex}
+			onSelect={onSelect}
+		/>
 	);
 }

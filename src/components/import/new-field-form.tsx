@@ -1,17 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
-import { FIELD_TYPE_LABELS, FIELD_TYPES } from '@/components/topic-editor/field-types';
-import { PillPicker } from '@/components/topic-editor/pill-picker';
+import { FIELD_TYPE_OPTIONS } from '@/components/topic-editor/field-types';
 import { findErrorMessage } from '@/components/topic-editor/topic-error-messages';
 import { Button } from '@/components/ui/button';
+import { PillPicker } from '@/components/ui/pill-picker';
 import { TextField } from '@/components/ui/text-field';
 import { toStoredUnit } from '@/domain/units/find-unit';
 import { validateFieldName } from '@/domain/validate-topic';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { FieldDef } from '@tare/protocol/field';
 import { MAX_NAME_LENGTH } from '@tare/protocol/limits';
-
-const TYPE_OPTIONS = FIELD_TYPES.map((type) => ({ value: type, label: FIELD_TYPE_LABELS[type] }));
 
 interface NewFieldFormProps {
 	readonly field: FieldDef;
@@ -49,7 +47,7 @@ export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): Reac
 			/>
 			<PillPicker
 				title="Type"
-				options={TYPE_OPTIONS}
+				options={FIELD_TYPE_OPTIONS}
 				selectedValue={type}
 				onSelect={setType}
 			/>

@@ -1,10 +1,9 @@
-import { Switch } from 'heroui-native/switch';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
+import { SwitchRow } from '@/components/ui/list-row';
 import type { Reminder } from '@/domain/reminder';
 import type { Topic } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
@@ -55,21 +54,15 @@ export function ReminderRow({
 
 	return (
 		<>
-			<ListRow
+			<SwitchRow
 				title={title}
 				description={isSkipped ? `${weekdayText}\nThe next one is skipped` : weekdayText}
 				leading={
 					isTopicShown ? <TopicIcon topic={topic} /> : <Icon icon={Clock} tone="muted" />
 				}
 				onPress={() => setIsSheetOpen(true)}
-				trailing={
-					<Switch
-						aria-label={`Reminder: ${title}`}
-						isSelected={reminder.enabled}
-						onSelectedChange={toggleAction.run}
-						hitSlop={12}
-					/>
-				}
+				isOn={reminder.enabled}
+				onChange={toggleAction.run}
 			/>
 			<ReminderSheet
 				topic={topic}

@@ -11,6 +11,7 @@ import { TopicMenu } from '@/components/topics/topic-menu';
 import { ActionButton } from '@/components/ui/action-button';
 import { IconButton } from '@/components/ui/icon-button';
 import type { Topic } from '@/domain/topic';
+import { useEntryCount } from '@/hooks/topics/use-entry-count';
 
 import { TopicHeader } from './topic-header';
 
@@ -20,6 +21,7 @@ interface TopicDetailProps {
 
 export function TopicDetail({ topic }: TopicDetailProps): ReactNode {
 	const insets = useSafeAreaInsets();
+	const hasEntries = useEntryCount(topic.id) > 0;
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const actions = (
 		<>
@@ -44,11 +46,13 @@ export function TopicDetail({ topic }: TopicDetailProps): ReactNode {
 				header={<TopicHeader topic={topic} />}
 				bottomInset={insets.bottom}
 			/>
-			<ActionButton
-				accessibilityLabel="New entry"
-				bottomInset={insets.bottom}
-				onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
-			/>
+			{hasEntries && (
+				<ActionButton
+					accessibilityLabel="New entry"
+					bottomInset={insets.bottom}
+					onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
+				/>
+			)}
 			<TopicMenu
 				topic={topic}
 				isOpen={isMenuOpen}

@@ -5,12 +5,12 @@ import { navigateBack } from '@/components/layout/navigate-back';
 import { useTopicDeletion } from '@/components/topics/use-topic-deletion';
 import { renewRedefinedFieldIds } from '@/domain/revise-topic';
 import type { Topic, TopicInput } from '@/domain/topic';
+import { useEntryCount } from '@/hooks/topics/use-entry-count';
 import { useServices } from '@/hooks/use-app';
 import { useDialog } from '@/hooks/use-dialog';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { updateTopic } from '@/services/topic/topic-service';
-import { getTopicEntryList } from '@/stores/selectors';
 
 import { TopicEditor } from './topic-editor';
 
@@ -25,7 +25,7 @@ export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
 	const showDialog = useDialog();
 	const requestDeletion = useTopicDeletion();
 	const helpers = useJournal((state) => state.helpers);
-	const hasEntries = useJournal((state) => getTopicEntryList(state, topic.id).entryCount > 0);
+	const hasEntries = useEntryCount(topic.id) > 0;
 
 	async function confirmHelperRemoval(input: TopicInput): Promise<boolean> {
 		const revision = renewRedefinedFieldIds(input, topic.fields, cryptography.createUuid);

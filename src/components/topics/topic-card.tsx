@@ -12,11 +12,11 @@ import { type ColumnValue, isNumericField } from '@/domain/columns';
 import { formatValue, joinHeadlineValues, joinValueAndUnit } from '@/domain/format/value-format';
 import type { Topic } from '@/domain/topic';
 import { getTopicOverview, OVERVIEW_ENTRY_COUNT } from '@/domain/topic-overview';
+import { useEntryCount } from '@/hooks/topics/use-entry-count';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { useNewestEntries } from '@/hooks/use-newest-entries';
-import { getTopicEntryList } from '@/stores/selectors';
 
 const BANNER_HEIGHT = 88;
 
@@ -53,7 +53,7 @@ export function TopicCard({ topic, onLongPress }: TopicCardProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
-	const entryCount = useJournal((state) => getTopicEntryList(state, topic.id).entryCount);
+	const entryCount = useEntryCount(topic.id);
 	const entries = useNewestEntries(OVERVIEW_ENTRY_COUNT, topic.id);
 	const { lastValues, bannerValues } = getTopicOverview(topic, isFullyLoaded ? entries : []);
 

@@ -2,7 +2,7 @@ import { getColumns } from '@/domain/columns';
 import { defineCalculation, defineField } from '@/domain/templates/template-fields';
 import { buildEntry, buildTopic } from '@test/support/builders';
 
-import { canTotalField, listChartFields } from './chart-fields';
+import { canTotalField, chooseInitialField, listChartFields } from './chart-fields';
 import { chooseInitialRange } from './chart-range';
 import { prepareTotalChart, prepareValueChart } from './prepare-chart';
 
@@ -107,7 +107,8 @@ describe('totals', () => {
 
 describe('the initial range', () => {
 	test.each([
-		['month', 'one recent value', { '2026-11-09T08:00': 1 }],
+		['week', 'a topic in its first week', { '2026-11-09T08:00': 1 }],
+		['month', 'values from two weeks', { '2026-11-01T08:00': 1, '2026-11-09T08:00': 1 }],
 		['year', 'values from the spring', { '2026-04-01T08:00': 1, '2026-05-01T08:00': 1 }],
 		['year', 'one recent value after a gap', { '2026-05-01T08:00': 1, '2026-11-09T08:00': 1 }],
 		['all', 'values from years ago', { '2021-05-01T08:00': 1, '2026-11-09T08:00': undefined }],
@@ -122,6 +123,12 @@ describe('chart fields', () => {
 	function listLabels(headlineFieldIds) {
 		return listChartFields({ ...topic, headlineFieldIds }).map(({ label }) => label);
 	}
+
+	test('start with the first that has a value', () => {
+		const entries = [buildEntry(topic, { Walked: 2 })];
+
+		expect(chooseInitialField(listChartFields(topic), entries).label).toBe('Walked');
+	});
 
 	test('are the numeric columns, with the headline first', () => {
 		expect(listLabels(['Pace'])).toEqual(['Pace', 'Distance', 'Time', 'Walked']);

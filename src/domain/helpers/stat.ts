@@ -10,13 +10,13 @@ function getValue({ value }: DataPoint): number {
 }
 
 /** Returns 0 if `result` is only the floating-point error of values that cancel: 0.1 + 0.2 − 0.3. */
-export function removeRoundingError(result: number, points: readonly DataPoint[]): number {
+export function removeCancellationError(result: number, points: readonly DataPoint[]): number {
 	const magnitude = Math.abs(result) / RELATIVE_TOLERANCE;
 	return points.some(({ value }) => Math.abs(value) > magnitude) ? 0 : result;
 }
 
 function computeSum(points: readonly DataPoint[]): number {
-	return removeRoundingError(fsum(points, getValue), points);
+	return removeCancellationError(fsum(points, getValue), points);
 }
 
 /** `points` must not be empty. */
@@ -47,5 +47,5 @@ export function computeDifferenceFromMean(
 	points: readonly DataPoint[],
 ): number | undefined {
 	if (points.every(({ entryId }) => entryId === point.entryId)) return undefined;
-	return removeRoundingError(point.value - computeMean(points), points);
+	return removeCancellationError(point.value - computeMean(points), points);
 }

@@ -1,7 +1,7 @@
 import type { DataPoint } from '@/domain/chart/data-points';
 import { DAY_MS } from '@/domain/time';
 
-import { computeMean, removeRoundingError } from './stat';
+import { computeMean, removeCancellationError } from './stat';
 
 /** A slope per day below this fraction of the mean's magnitude is flat. */
 const FLAT_SLOPE_FRACTION = 0.01;
@@ -40,7 +40,7 @@ export function computeTrend(points: readonly DataPoint[]): Trend | undefined {
 	}
 
 	const fittedSlope = productSum / squareSum;
-	const change = removeRoundingError(fittedSlope * getDay(endTime), points);
+	const change = removeCancellationError(fittedSlope * getDay(endTime), points);
 	const slopePerDay = change === 0 ? 0 : fittedSlope;
 	const startValue = meanValue - slopePerDay * meanDay;
 	return {

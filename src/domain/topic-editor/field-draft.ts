@@ -2,7 +2,7 @@ import { isNumericField } from '@/domain/columns';
 import { joinValueAndUnit } from '@/domain/format/value-format';
 import { formatFieldInput, parseFieldInput } from '@/domain/parser/field-input';
 import type { ParseOptions } from '@/domain/parser/parse-result';
-import { toStoredUnit } from '@/domain/units/find-unit';
+import { resolveStoredUnit, toStoredUnit } from '@/domain/units/find-unit';
 import type { FieldDef } from '@tare/protocol/field';
 import { MAX_NUMBER_MAGNITUDE } from '@tare/protocol/limits';
 
@@ -20,6 +20,10 @@ export interface FieldDraft extends Omit<FieldDef, 'unit' | 'min' | 'max' | 'ali
 function formatLimit(field: FieldDef, limit: number | undefined, options: ParseOptions): string {
 	if (limit === undefined) return '';
 	const valueText = formatFieldInput(field, limit, options.locale);
+	// Except for temperatures, zero is the same in every unit, including those that do not convert.
+	const isUnitIndependent =
+		limit === 0 && resolveStoredUnit(field.unit ?? '').dimension !== 'temperature';
+	if (isUnitIndependent) return valueText;
 	const limitText = joinValueAndUnit({ text: valueText, unit: field.unit });
 	return parseLimit(field, limitText, options) === limit ? limitText : valueText;
 }

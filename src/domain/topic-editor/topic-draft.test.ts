@@ -58,6 +58,12 @@ test('converts the saved limits when the unit changes', () => {
 	expect(resolveField({ unitText: '°F' }, field)).toMatchObject({ min: 32, max: 212 });
 });
 
+test('keeps a minimum of zero when the unit changes to one that does not convert', () => {
+	const field = defineField('Alkalinity', 'number', { unit: 'dKH', min: 0 });
+
+	expect(resolveField({ unitText: 'drops' }, field).min).toBe(0);
+});
+
 test('keeps a limit whose unit would read as part of the number', () => {
 	expect(resolveField({}, defineField('Gap', 'number', { unit: '1/8', max: 5 })).max).toBe(5);
 });
