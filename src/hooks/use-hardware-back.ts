@@ -1,14 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Gives Android's back action to `onBack` for as long as the component is mounted. */
-export function useHardwareBack(onBack: () => void): void {
+/** Gives Android's back action to `onBack`. The handler that was enabled last takes precedence. */
+export function useHardwareBack(onBack: () => void, isEnabled = true): void {
+	const handleBack = useEffectEvent(onBack);
+
 	useEffect(() => {
-		if (Platform.OS !== 'android') return undefined;
+		if (Platform.OS !== 'android' || !isEnabled) return undefined;
 		const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-			onBack();
+			handleBack();
 			return true;
 		});
 		return () => subscription.remove();
-	}, [onBack]);
+	}, [isEnabled]);
 }
