@@ -51,6 +51,11 @@
 	}
 }
 
+/* Tailwind's own utility adds four transparent shadows, and iOS makes a masked layer for each. */
+@utility shadow-surface {
+	box-shadow: var(--surface-shadow);
+}
+
 @layer components {
 	/* A banner has the colour of the cards that it appears over. */
 	.toast__root {
