@@ -17,7 +17,7 @@ export function CountBadge({ count, className }: CountBadgeProps): ReactNode {
 	return (
 		<View
 			className={cn(
-				'h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1',
+				'min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1',
 				className,
 			)}
 		>

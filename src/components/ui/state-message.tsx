@@ -1,9 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { Icon } from './icon';
 import { Text } from './text';
+
+/** In a shorter window, the full-size icon would push the buttons out of view. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 interface StateMessageProps {
 	readonly icon: LucideIcon;
@@ -15,10 +19,16 @@ interface StateMessageProps {
 
 /** An empty, error, offline or permission-denied state, centred in the available space. */
 export function StateMessage({ icon, title, description, children }: StateMessageProps): ReactNode {
+	const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
 	return (
-		<View className="grow items-center justify-center px-4 py-8">
-			<View className="size-28 items-center justify-center rounded-full bg-default">
-				<Icon icon={icon} size={48} tone="muted" />
+		<View className={cn('grow items-center justify-center px-4', isCompact ? 'py-4' : 'py-8')}>
+			<View
+				className={cn(
+					'items-center justify-center rounded-full bg-default',
+					isCompact ? 'size-16' : 'size-28',
+				)}
+			>
+				<Icon icon={icon} size={isCompact ? 28 : 48} tone="muted" />
 			</View>
 			<Text role="heading" variant="heading" className="mt-4 text-center">
 				{title}
