@@ -1,4 +1,5 @@
 import { useToast } from 'heroui-native/toast';
+import { AccessibilityInfo } from 'react-native';
 
 interface BannerRequest {
 	readonly title: string;
@@ -15,6 +16,9 @@ export function useBanner(): (request: BannerRequest) => void {
 	const { toast } = useToast();
 
 	return ({ title, description, isWarning = false, action }) => {
+		AccessibilityInfo.announceForAccessibility(
+			description ? `${title}. ${description}` : title,
+		);
 		toast.show({
 			label: title,
 			description,

@@ -1,8 +1,8 @@
-import { PortalProvider } from '@gorhom/portal';
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { RecoveryScreen } from '@/components/recovery/recovery-screen';
+import { OverlayProvider } from '@/components/ui/overlay';
 import { useApp } from '@/hooks/use-app';
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { ServicesContext } from '@/providers/app-context';
@@ -25,9 +25,9 @@ export function AppContent(): ReactNode {
 	return (
 		<ServicesContext value={status.services}>
 			<QueryProvider>
-				<PortalProvider>
+				<OverlayProvider>
 					<RootStack />
-				</PortalProvider>
+				</OverlayProvider>
 			</QueryProvider>
 		</ServicesContext>
 	);

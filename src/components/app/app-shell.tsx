@@ -4,10 +4,12 @@ import { type HeroUINativeConfig, HeroUINativeProvider } from 'heroui-native/pro
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
 import { LockGate } from '@/components/lock/lock-gate';
 import { DialogHost } from '@/components/ui/dialog-host';
-import { useAdapters } from '@/hooks/use-app';
+import { Underlay } from '@/components/ui/underlay';
+import { useApp } from '@/hooks/use-app';
 import { useColorScheme } from '@/hooks/use-color-scheme';
 import { FormatterProvider } from '@/providers/formatter-provider';
 
@@ -23,7 +25,8 @@ interface AppShellProps {
 
 /** Everything that a screen needs whether or not the journal is open. */
 export function AppShell({ children }: AppShellProps): ReactNode {
-	const adapters = useAdapters();
+	const { adapters, dialogStore } = useApp();
+	const isDialogOpen = useStore(dialogStore, (state) => state.isOpen);
 	const colorScheme = useColorScheme();
 	const backgroundColor = useThemeColor('background');
 
@@ -37,7 +40,9 @@ export function AppShell({ children }: AppShellProps): ReactNode {
 			<KeyboardProvider>
 				<LockGate>
 					<HeroUINativeProvider config={HERO_UI_CONFIG}>
-						<FormatterProvider adapters={adapters}>{children}</FormatterProvider>
+						<Underlay isCovered={isDialogOpen}>
+							<FormatterProvider adapters={adapters}>{children}</FormatterProvider>
+						</Underlay>
 						<DialogHost />
 					</HeroUINativeProvider>
 				</LockGate>

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useApp } from '@/hooks/use-app';
 
 import { Button } from './button';
@@ -13,6 +14,7 @@ const MAX_HEIGHT_FRACTION = 0.85;
 export function DialogHost(): ReactNode {
 	const { request, isOpen, closeDialog } = useStore(useApp().dialogStore);
 	const { height: windowHeight } = useWindowDimensions();
+	useAnnouncement(isOpen ? request?.title : undefined);
 
 	useEffect(() => {
 		if (isOpen) Keyboard.dismiss();
@@ -24,9 +26,10 @@ export function DialogHost(): ReactNode {
 		<Dialog isOpen={isOpen} onOpenChange={() => closeDialog(false)}>
 			{/* A separate iOS window would stay visible above the app switcher cover. */}
 			<Dialog.Portal disableFullWindowOverlay>
-				<Dialog.Overlay />
+				<Dialog.Overlay accessible={false} />
 				<Dialog.Content
 					isSwipeable={false}
+					onAccessibilityEscape={() => closeDialog(false)}
 					className="gap-5"
 					style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
 				>

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Lets a text input find out that it must cooperate with a sheet's keyboard handling. */
-export const IsInSheetContext = createContext(false);
+/** The id of the sheet that contains a component, which also names its footer's portal host. */
+export const SheetIdContext = createContext<string | undefined>(undefined);

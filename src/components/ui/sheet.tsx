@@ -2,21 +2,24 @@ import BottomSheet, {
 	BottomSheetBackdrop,
 	type BottomSheetBackdropProps,
 	BottomSheetScrollView,
+	useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
+import { PortalHost } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
 import { useThemeColor } from 'heroui-native/hooks';
 import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHardwareBack } from '@/hooks/use-hardware-back';
-
-import { IsInSheetContext } from './sheet-context';
+import { Overlay } from './overlay';
+import { SheetIdContext } from './sheet-context';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 const CORNER_RADIUS = 28;
-const CONTENT_PADDING = 16;
 const CLOSE_DURATION_MS = 200;
+/** Only a vertical drag moves the sheet. On Android it would otherwise capture a pill row's scroll. */
+const DRAG_OFFSET_RANGE: [number, number] = [-8, 8];
 
 export interface SheetControlProps {
 	readonly isOpen: boolean;
@@ -24,86 +27,101 @@ export interface SheetControlProps {
 	readonly onClose: () => void;
 }
 
-interface SheetProps extends SheetControlProps {
+interface SheetContentProps {
 	readonly title: string;
 	readonly description?: string;
 	readonly children: ReactNode;
 }
 
+type SheetProps = SheetControlProps & SheetContentProps;
+
+// A screen reader would activate the backdrop by tapping its centre, which a tall sheet covers.
 function SheetBackdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
 	return (
 		<BottomSheetBackdrop
 			{...backdropProps}
 			appearsOnIndex={0}
 			disappearsOnIndex={-1}
-			accessibilityLabel="Close"
-			accessibilityHint=""
+			accessible={false}
+			accessibilityRole={null}
+			accessibilityLabel={null}
 		/>
 	);
 }
 
 function SheetHandle(): ReactNode {
+	const { close } = useBottomSheet();
 	return (
-		<View className="items-center py-3">
+		<Touchable aria-label="Close" onPress={() => close()} className="items-center py-3">
 			<View className="h-1 w-9 rounded-full bg-muted" />
+		</Touchable>
+	);
+}
+
+function SheetContent({ title, description, children }: SheetContentProps): ReactNode {
+	const sheetId = useId();
+	const insets = useSafeAreaInsets();
+	const [footerHeight, setFooterHeight] = useState(0);
+	return (
+		<View className="flex-1">
+			<BottomSheetScrollView keyboardShouldPersistTaps="handled">
+				<View
+					className="gap-4 px-4 pt-2 pb-4"
+					style={{ marginBottom: Math.max(footerHeight, insets.bottom) }}
+				>
+					<View className="gap-1">
+						<Text role="heading" variant="title">
+							{title}
+						</Text>
+						{description !== undefined && <Text tone="muted">{description}</Text>}
+					</View>
+					<SheetIdContext value={sheetId}>{children}</SheetIdContext>
+				</View>
+			</BottomSheetScrollView>
+			<View
+				className="absolute inset-x-0 bottom-0"
+				onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+			>
+				<PortalHost name={sheetId} />
+			</View>
 		</View>
 	);
 }
 
-function MountedSheet({ isOpen, onClose, title, description, children }: SheetProps): ReactNode {
+function SheetPanel({ isOpen, onClose, ...contentProps }: SheetProps): ReactNode {
 	const sheetRef = useRef<BottomSheet>(null);
 	const insets = useSafeAreaInsets();
 	const backgroundColor = useThemeColor('overlay');
-	useHardwareBack(onClose);
 
+	// The library opens the sheet on mount, and ignores these calls until it has been measured.
 	useEffect(() => {
 		if (isOpen) sheetRef.current?.snapToIndex(0);
 		else sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
 	}, [isOpen]);
 
 	return (
-		<View
-			role="dialog"
-			aria-modal
-			aria-label={title}
-			onAccessibilityEscape={onClose}
-			style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+		<BottomSheet
+			ref={sheetRef}
+			accessible={false}
+			accessibilityRole={null}
+			accessibilityLabel={null}
+			activeOffsetY={DRAG_OFFSET_RANGE}
+			enablePanDownToClose
+			enableBlurKeyboardOnGesture
+			keyboardBlurBehavior="restore"
+			topInset={insets.top}
+			backdropComponent={SheetBackdrop}
+			handleComponent={SheetHandle}
+			backgroundComponent={null}
+			style={{
+				backgroundColor,
+				borderTopLeftRadius: CORNER_RADIUS,
+				borderTopRightRadius: CORNER_RADIUS,
+			}}
+			onClose={isOpen ? onClose : undefined}
 		>
-			<BottomSheet
-				ref={sheetRef}
-				accessible={false}
-				accessibilityRole={null}
-				accessibilityLabel={null}
-				enablePanDownToClose
-				enableBlurKeyboardOnGesture
-				keyboardBlurBehavior="restore"
-				topInset={insets.top}
-				backdropComponent={SheetBackdrop}
-				handleComponent={SheetHandle}
-				backgroundComponent={null}
-				style={{
-					backgroundColor,
-					borderTopLeftRadius: CORNER_RADIUS,
-					borderTopRightRadius: CORNER_RADIUS,
-				}}
-				onClose={isOpen ? onClose : undefined}
-			>
-				<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-					<View
-						className="gap-4 px-4 pt-2"
-						style={{ paddingBottom: insets.bottom + CONTENT_PADDING }}
-					>
-						<View className="gap-1">
-							<Text role="heading" variant="title">
-								{title}
-							</Text>
-							{description !== undefined && <Text tone="muted">{description}</Text>}
-						</View>
-						<IsInSheetContext value>{children}</IsInSheetContext>
-					</View>
-				</BottomSheetScrollView>
-			</BottomSheet>
-		</View>
+			<SheetContent {...contentProps} />
+		</BottomSheet>
 	);
 }
 
@@ -112,25 +130,24 @@ function MountedSheet({ isOpen, onClose, title, description, children }: SheetPr
  * route: keep the state of their text inputs inside them, and navigate with `router`, not hooks.
  */
 export function Sheet(props: SheetProps): ReactNode {
-	const { isOpen } = props;
-	// The portal host keys nothing, so without this a sheet inherits the state of one that closed.
-	const sheetKey = useId();
+	// A notification or a link can open another screen, which the sheet must not cover.
+	const isOpen = useIsFocused() && props.isOpen;
 	const [isMounted, setIsMounted] = useState(isOpen);
 	if (isOpen && !isMounted) setIsMounted(true);
 
 	useEffect(() => {
 		if (!isMounted) return undefined;
 		Keyboard.dismiss();
-		if (isOpen) return undefined;
+		if (props.isOpen) return undefined;
 		// A timer, because the library reports no close for a sheet that had not finished opening.
 		const timeout = setTimeout(() => setIsMounted(false), CLOSE_DURATION_MS);
 		return () => clearTimeout(timeout);
-	}, [isMounted, isOpen]);
+	}, [isMounted, props.isOpen]);
 
 	if (!isMounted) return null;
 	return (
-		<Portal>
-			<MountedSheet key={sheetKey} {...props} />
-		</Portal>
+		<Overlay accessibilityLabel={props.title} isOpen={isOpen} onClose={props.onClose}>
+			<SheetPanel {...props} isOpen={isOpen} />
+		</Overlay>
 	);
 }

@@ -3,8 +3,10 @@ import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
+
 import { Icon } from './icon';
-import { IsInSheetContext } from './sheet-context';
+import { SheetIdContext } from './sheet-context';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
 
@@ -33,8 +35,9 @@ export function TextField({
 	className,
 	...inputProps
 }: TextFieldProps): ReactNode {
-	const isInSheet = use(IsInSheetContext);
+	const isInSheet = use(SheetIdContext) !== undefined;
 	const hasError = errorMessage !== undefined;
+	useAnnouncement(errorMessage);
 	return (
 		<View className={cn('gap-2', className)}>
 			{!isLabelHidden && (

@@ -10,7 +10,7 @@ import { withUniwind } from 'uniwind';
 
 import { useColorScheme } from '@/hooks/use-color-scheme';
 
-import { IsInSheetContext } from './sheet-context';
+import { SheetIdContext } from './sheet-context';
 
 export interface TextInputProps extends NativeTextInputProps {
 	readonly ref?: Ref<NativeTextInput>;
@@ -22,7 +22,7 @@ const SheetTextInput = withUniwind(BottomSheetTextInput) as ComponentType<TextIn
 export function TextInput({ className, ...inputProps }: TextInputProps): ReactNode {
 	const [muted, foreground] = useThemeColor(['muted', 'foreground']);
 	const colorScheme = useColorScheme();
-	const Input = use(IsInSheetContext) ? SheetTextInput : NativeTextInput;
+	const Input = use(SheetIdContext) === undefined ? NativeTextInput : SheetTextInput;
 	return (
 		<Input
 			placeholderTextColor={muted}

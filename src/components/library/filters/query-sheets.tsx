@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
 import { PillGroup } from '@/components/ui/pill-picker';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import {
 	addCondition,
 	type FieldCondition,
@@ -76,7 +76,7 @@ export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsPr
 				<DateFilter {...controls} />
 				<TimeFilter {...controls} />
 				<SourceFilter {...controls} />
-				<View className="flex-row flex-wrap gap-2">
+				<SheetFooter className="flex-row flex-wrap">
 					<Button
 						variant="secondary"
 						label="Clear"
@@ -84,16 +84,16 @@ export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsPr
 						onPress={() => updateQuery(NO_FILTERS)}
 					/>
 					{showButton}
-				</View>
+				</SheetFooter>
 			</Sheet>
 			<Sheet title="Topics" {...getSheetProps('topics')}>
 				<TopicFilter {...controls} />
-				{showButton}
+				<SheetFooter>{showButton}</SheetFooter>
 			</Sheet>
 			<Sheet title="When" {...getSheetProps('date')}>
 				<DateFilter {...controls} />
 				<TimeFilter {...controls} />
-				{showButton}
+				<SheetFooter>{showButton}</SheetFooter>
 			</Sheet>
 			<Sheet title="Filter by value" {...getSheetProps('condition')}>
 				<ConditionForm topicIds={query.topicIds} onSubmit={submitCondition} />
@@ -104,7 +104,7 @@ export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsPr
 				{...getSheetProps('sort')}
 			>
 				<SortForm {...controls} />
-				{showButton}
+				<SheetFooter>{showButton}</SheetFooter>
 			</Sheet>
 		</>
 	);
