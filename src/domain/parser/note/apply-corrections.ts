@@ -3,13 +3,16 @@ import { createWordSet } from '@/domain/parser/readers/word-set';
 
 import { measurePastMarker } from './ignore-other-occasions';
 import { getTypedNumber, isBareNumber, isContentWord, type QuantityTerm, type Term } from './term';
+import { PRESENT_WORDS } from './vocabulary';
 
 const CORRECTION_WORDS = createWordSet(
-	'actually sorry correction mean meant make scratch wait oops typo rather well nope no now',
+	'actually sorry correction mean meant make scratch wait oops typo rather well nope no now er erm hang',
 );
-const CORRECTION_FILLERS = createWordSet(
-	', . - — ( : … * i that it its was or but last week month',
-);
+const PHRASE_TEXTS = new Set([
+	'\n',
+	...CORRECTION_WORDS,
+	...createWordSet(', . - — ( : … * i that it its was or but last week month more like on'),
+]);
 const MAX_GAP_TERM_COUNT = 6;
 
 /** Returns the index of the "to" if "from 12 to 11" starts at `index` and follows a label. */
@@ -22,22 +25,21 @@ function findChangeTarget(terms: readonly Term[], index: number): number | undef
 	return isLabelled && getText(terms, toIndex) === 'to' ? toIndex : undefined;
 }
 
-/** Returns the index after a phrase such as ", actually", "last week, now" or " *". */
+/** Returns the index after a phrase such as ", actually", "last week, today" or " *". */
 function findCorrectionEnd(terms: readonly Term[], startIndex: number): number | undefined {
-	let isCorrection = false;
-	for (let index = startIndex; index <= startIndex + MAX_GAP_TERM_COUNT; index += 1) {
-		const text = getText(terms, index);
-		if (
-			!CORRECTION_WORDS.has(text) &&
-			!CORRECTION_FILLERS.has(text) &&
-			terms[index]?.kind !== 'date'
-		)
-			return isCorrection ? index : undefined;
-		const isAsterisk =
-			text === '*' && !terms[index]?.isAttached && terms[index + 1]?.isAttached === true;
-		isCorrection ||= CORRECTION_WORDS.has(text) || isAsterisk;
-	}
-	return undefined;
+	let endIndex = startIndex;
+	while (terms[endIndex]?.kind === 'date' || PHRASE_TEXTS.has(getText(terms, endIndex)))
+		endIndex += 1;
+	const texts = terms.slice(startIndex, endIndex).map(({ text }) => text);
+	if (texts.length === 0 || texts.length > MAX_GAP_TERM_COUNT) return undefined;
+	// The first value is the current one in "8 now, 11 before", and a factor in "8*11".
+	if (texts[0] === 'now' && terms[startIndex + 1]?.kind === 'symbol') return undefined;
+	if (texts[0] === '*' && terms[startIndex]?.isAttached) return undefined;
+
+	const hasAsterisk = texts.at(-1) === '*' && terms[endIndex]?.isAttached === true;
+	if (hasAsterisk || texts.some((text) => CORRECTION_WORDS.has(text))) return endIndex;
+	const isPresent = [-1, 1].some((step) => PRESENT_WORDS.has(getText(terms, endIndex + step)));
+	return isPresent && measurePastMarker(terms, startIndex, true) > 0 ? endIndex : undefined;
 }
 
 /** Returns `replacement` in the unit of `original`, or undefined if it has another dimension. */

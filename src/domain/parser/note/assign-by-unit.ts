@@ -1,40 +1,53 @@
+import { fitQuantity } from '@/domain/parser/numeric-field';
+
 import type { Assignments } from './assignments';
 import type { UnitQuantity } from './list-unit-quantities';
 import type { NoteContext } from './note-context';
 import { getTypedNumber } from './term';
 
-/**
- * Assigns the quantities whose unit leaves one field. Of several, the lowest penalty wins; the field
- * stays empty if equally good ones disagree.
- */
+/** Assigns the quantities whose unit leaves one field. */
 export function assignByUnit(quantities: readonly UnitQuantity[], assignments: Assignments): void {
-	const unambiguousQuantities = quantities.filter(({ candidates }) => candidates.length === 1);
-	for (const field of new Set(unambiguousQuantities.flatMap(({ candidates }) => candidates))) {
-		const competitors = unambiguousQuantities.filter(
-			({ candidates }) => candidates[0] === field,
-		);
-		const minPenalty = Math.min(...competitors.map(({ penalty }) => penalty));
-		const bestTerms = competitors
-			.filter(({ penalty }) => penalty === minPenalty)
-			.map(({ term }) => term);
-		const areEqual = new Set(bestTerms.map(getTypedNumber)).size === 1;
-		if (bestTerms[0] && areEqual) assignments.assignQuantity(field, bestTerms[0]);
-	}
+	assignments.assignUndisputed(
+		quantities.flatMap(({ term, candidates: [field, otherField] }) =>
+			field && !otherField ? { field, quantity: term } : [],
+		),
+	);
 }
 
 /**
- * Assigns the quantities whose unit suits several fields, in field order. One that is next to an
- * unknown word ("fibre 9 g") is skipped, unless it opens the note and suits the first field.
+ * Assigns the quantities whose unit suits several fields, in field order. One in prose ("fibre 9 g")
+ * is skipped, unless it is the first and suits the first field.
  */
 export function assignByUnitAndOrder(
 	quantities: readonly UnitQuantity[],
 	context: NoteContext,
 	assignments: Assignments,
 ): void {
-	quantities.forEach(({ term, candidates, penalty }, index) => {
+	quantities.forEach(({ term, candidates, isInProse }, index) => {
 		if (candidates.length < 2 || assignments.isConsumed(term)) return;
 		const field = candidates.find(({ definition }) => !assignments.hasValue(definition));
 		const isMainValue = index === 0 && field === context.numericFields[0];
-		if (field && (penalty === 0 || isMainValue)) assignments.assignQuantity(field, term);
+		if (field && (!isInProse || isMainValue)) assignments.assignQuantity(field, term);
 	});
+}
+
+/**
+ * Passes "at 150 °C" on to validation if it is outside the limits of the only field of its unit. In
+ * prose ("room was 20 °C"), in another unit or with a sign ("-2 kg"), it measures something else.
+ */
+export function assignOutOfRange(
+	quantities: readonly UnitQuantity[],
+	context: NoteContext,
+	assignments: Assignments,
+): void {
+	for (const { term, candidates, isInProse } of quantities) {
+		if (candidates.length > 0 || isInProse || getTypedNumber(term) < 0) continue;
+		const [field, otherField] = context.numericFields.filter(
+			(numericField) => fitQuantity(term.value, numericField)?.typedUnit,
+		);
+		if (!field || otherField) continue;
+		const fit = fitQuantity(term.value, field);
+		const isConverted = field.definition.type === 'number' && fit?.typedUnit !== field.unit;
+		if (!fit?.isInRange && !isConverted) assignments.assignQuantity(field, term);
+	}
 }

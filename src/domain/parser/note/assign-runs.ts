@@ -35,6 +35,8 @@ function planRun(
 			field = isBareNumber(term)
 				? findFieldForNumber(term, fields.slice(nextFieldIndex).filter(isEmpty))
 				: listCandidateFields(term.value, fields).find(isEmpty);
+			// A lone number reaches the validation of the only field, whatever its limits.
+			if (run.length === 1 && fields.length === 1) field = fields[0];
 			if (!field) return new Map();
 			plan.set(field, term);
 		}

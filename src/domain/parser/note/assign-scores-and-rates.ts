@@ -1,6 +1,6 @@
 import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
 
-import type { Assignments } from './assignments';
+import type { Assignments, Proposal } from './assignments';
 import { findFieldByLabel, type NoteContext } from './note-context';
 import type { Term } from './term';
 import { PACE_LABELS, SCORE_LABELS } from './vocabulary';
@@ -25,13 +25,15 @@ export function assignScoresAndRates(
 		);
 	}
 
+	const proposals: Proposal[] = [];
 	for (const term of terms) {
 		if (term.kind !== 'quantity' || assignments.isConsumed(term)) continue;
 		const { scale, isRate } = term.value;
 		if (scale === undefined && !isRate) continue;
 		const field = scale === undefined ? paceField : findScoredField(scale);
 		if (field && fitQuantity(term.value, field)?.isInRange)
-			assignments.assignQuantity(field, term);
-		else assignments.discardQuantity(term);
+			proposals.push({ field, quantity: term });
+		assignments.discardQuantity(term);
 	}
+	assignments.assignUndisputed(proposals);
 }

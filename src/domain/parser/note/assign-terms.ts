@@ -1,6 +1,5 @@
 import { applyCorrections } from './apply-corrections';
-import { assignByLimits } from './assign-by-limits';
-import { assignByUnit, assignByUnitAndOrder } from './assign-by-unit';
+import { assignByUnit, assignByUnitAndOrder, assignOutOfRange } from './assign-by-unit';
 import { assignProducts } from './assign-products';
 import { assignRuns } from './assign-runs';
 import { assignScoresAndRates } from './assign-scores-and-rates';
@@ -42,7 +41,7 @@ export function assignTerms(
 	assignByUnit(unitQuantities, assignments);
 	assignRuns(terms, context, assignments);
 	assignByUnitAndOrder(unitQuantities, context, assignments);
-	assignByLimits(terms, context, assignments);
+	assignOutOfRange(unitQuantities, context, assignments);
 	bindZeros(terms, assignments);
 	return assignments.listInTextOrder();
 }

@@ -2,12 +2,19 @@ import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
 import type { TextRange } from '@/domain/parser/parse-result';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 
-import type { QuantityTerm, Term } from './term';
+import { getTypedNumber, type QuantityTerm, type Term } from './term';
 
 export interface Assignment extends TextRange {
 	readonly fieldId: string;
 	readonly value: FieldValue;
 	readonly isConverted: boolean;
+}
+
+/** A quantity that a stage proposes for a field. */
+export interface Proposal {
+	readonly field: NumericField;
+	readonly quantity: QuantityTerm;
+	readonly rank?: number;
 }
 
 /** The values found so far. A field keeps its first value, so earlier stages take precedence. */
@@ -50,6 +57,17 @@ export class Assignments {
 			term,
 			hasOtherUnit && field.definition.type === 'number',
 		);
+	}
+
+	/** Assigns each field's proposal of the highest rank, unless equally good ones disagree. */
+	assignUndisputed(proposals: readonly Proposal[]): void {
+		for (const field of new Set(proposals.map((proposal) => proposal.field))) {
+			const competitors = proposals.filter((proposal) => proposal.field === field);
+			const maxRank = Math.max(...competitors.map(({ rank = 0 }) => rank));
+			const winners = competitors.filter(({ rank = 0 }) => rank === maxRank);
+			const numbers = new Set(winners.map(({ quantity }) => getTypedNumber(quantity)));
+			if (winners[0] && numbers.size === 1) this.assignQuantity(field, winners[0].quantity);
+		}
 	}
 
 	/** Consumes a term whose meaning is known, but which no field takes. */

@@ -1,6 +1,6 @@
 import type { Assignments } from './assignments';
 import { type Link, scoreLink } from './score-link';
-import { getTypedNumber, isClauseBoundary, type Term } from './term';
+import { isClauseBoundary, type Term } from './term';
 import { PRESENT_WORDS } from './vocabulary';
 
 /** A set of links that share no term, as a linked list from the last link to the first. */
@@ -61,16 +61,6 @@ function rankLink(terms: readonly Term[], { label, labelIndex, quantityIndex }: 
 	return (label.value.isPartial ? 0 : 4) + (isPresent ? 2 : 0) + (opensClause ? 1 : 0);
 }
 
-/** Returns the best of the `links` of one field, or undefined if equally good ones disagree. */
-function selectLink(terms: readonly Term[], links: readonly Link[]): Link | undefined {
-	if (links.length === 1) return links[0];
-	const ranks = links.map((link) => rankLink(terms, link));
-	const maxRank = Math.max(...ranks);
-	const bestLinks = links.filter((_, index) => ranks[index] === maxRank);
-	const numbers = new Set(bestLinks.map(({ quantity }) => getTypedNumber(quantity)));
-	return numbers.size === 1 ? bestLinks[0] : undefined;
-}
-
 /** Assigns each quantity that has a numeric field's name or alias before or after it. */
 export function bindLabels(terms: readonly Term[], assignments: Assignments): void {
 	const links: Link[] = [];
@@ -79,11 +69,5 @@ export function bindLabels(terms: readonly Term[], assignments: Assignments): vo
 	links.reverse();
 
 	for (const { quantity } of links) assignments.discardQuantity(quantity);
-	for (const field of new Set(links.map((link) => link.field))) {
-		const link = selectLink(
-			terms,
-			links.filter((candidate) => candidate.field === field),
-		);
-		if (link) assignments.assignQuantity(field, link.quantity);
-	}
+	assignments.assignUndisputed(links.map((link) => ({ ...link, rank: rankLink(terms, link) })));
 }

@@ -5,7 +5,7 @@ import { readUnit } from '@/domain/parser/readers/read-unit';
 import { getText, type Token } from '@/domain/parser/readers/tokenize-text';
 
 import type { NoteContext } from './note-context';
-import type { NoteLabel } from './term';
+import { isContentWord, type NoteLabel } from './term';
 import { CLOCK_PREFIXES, DETERMINERS, LABEL_SEPARATORS } from './vocabulary';
 
 export interface Position {
@@ -56,17 +56,18 @@ export function isClockTimeExpected(
 	nextIndex: number,
 	context: NoteContext,
 ): boolean {
-	if (
-		!context.numericFields.some(
-			({ unit }) => unit?.dimension === 'time' || unit?.symbol.startsWith('min/'),
-		)
-	)
-		return true;
+	const timeFieldIndex = context.numericFields.findIndex(
+		({ unit }) => unit?.dimension === 'time' || unit?.symbol.startsWith('min/'),
+	);
+	if (timeFieldIndex < 0) return true;
 	if (precedingLabel?.numericField?.unit) return false;
 	if (['/', 'per', 'pace', 'min', 'mins'].includes(getText(tokens, nextIndex))) return false;
 	const previousText = getText(tokens, index - 1);
 	if (CLOCK_PREFIXES.has(previousText) || WEEKDAY_INDEXES.has(previousText)) return true;
-	if (!isLeading || nextIndex !== index + 3) return false;
+	if (nextIndex !== index + 3) return false;
+	// A word names an event in "high tide 6:40", unless it can title the first field: "plank 1:30".
+	const followsEvent = !precedingLabel && timeFieldIndex > 0 && isContentWord(tokens[index - 1]);
+	if (!isLeading) return followsEvent && Number(getText(tokens, index)) <= 12;
 	const followsDate = index > 0 && tokens[index - 1]?.kind !== 'symbol';
 	const precedesValues = tokens[nextIndex] !== undefined && getText(tokens, nextIndex) !== ',';
 	return (

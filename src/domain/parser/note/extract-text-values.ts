@@ -93,16 +93,11 @@ function findValueTerms(
 	context: NoteContext,
 ): readonly Term[] {
 	const opensClause = isClauseBoundary(terms[labelIndex - 1]);
-	const quotedTerms = findQuotedTerms(
-		terms,
-		labelIndex + (getText(terms, labelIndex + 1) === ':' ? 2 : 1),
-		note,
-	);
+	const separator = getText(terms, labelIndex + 1);
+	const quotedTerms = findQuotedTerms(terms, labelIndex + (separator === ':' ? 2 : 1), note);
 	if (quotedTerms) return quotedTerms;
-	if (
-		LABEL_SEPARATORS.has(getText(terms, labelIndex + 1)) &&
-		!(getText(terms, labelIndex + 1) === '-' && terms[labelIndex + 2]?.isAttached)
-	) {
+	const isHyphenated = separator === '-' && terms[labelIndex + 2]?.isAttached;
+	if (LABEL_SEPARATORS.has(separator) && !isHyphenated) {
 		const opensLine =
 			labelIndex === 0 ? note.includes('\n') : getText(terms, labelIndex - 1) === '\n';
 		const isFreeText = opensLine || hasLabelIn(label.value.field, FREE_TEXT_LABELS);
@@ -112,7 +107,7 @@ function findValueTerms(
 		);
 	}
 	if (label.value.isPartial) return [];
-	const hasCopula = COPULAS.includes(getText(terms, labelIndex + 1));
+	const hasCopula = COPULAS.includes(separator);
 	const startIndex = labelIndex + (hasCopula ? 2 : 1);
 	const followingTerms = terms.slice(startIndex, startIndex + MAX_UNMARKED_TERM_COUNT + 2);
 	const valueTerms = followingTerms.slice(0, findValueEnd(followingTerms, 0, false, context));

@@ -13,6 +13,7 @@ import {
 	toIgnoredTerm,
 } from './term';
 import {
+	BOUND_PREFIXES,
 	CHANGE_PREFIXES,
 	CHANGE_SUFFIXES,
 	DETERMINERS,
@@ -22,6 +23,7 @@ import {
 	QUALIFIERS,
 	REPETITION_LABELS,
 	SET_LABELS,
+	VERB_NEGATIONS,
 } from './vocabulary';
 
 /** Returns the text of a word that is not a label: a topic's own labels override the vocabulary. */
@@ -40,7 +42,7 @@ function namesSingleItem({ text, value: { field } }: LabelTerm): boolean {
 	);
 }
 
-/** "V60", "US-05", "day 3", "no. 7730214", "900 g of the 464 wax". */
+/** "V60", "US-05", "day 3", "no. 7730214", "this one", "900 g of the 464 wax". */
 function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
 	if (
 		!isBareNumber(term) ||
@@ -48,12 +50,11 @@ function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm)
 		['/', 'x'].includes(getText(terms, index + 1))
 	)
 		return false;
-	if (
-		getWord(terms, index - 1) === 'the' &&
-		getText(terms, index - 2) === 'of' &&
-		terms[index - 3]?.kind === 'quantity'
-	)
+	const previousWord = getWord(terms, index - 1);
+	if (term.text === 'one' && ['this', 'that', 'last', 'other'].includes(previousWord))
 		return true;
+	if (previousWord === 'the')
+		return terms[index + 1]?.kind !== 'label' || getText(terms, index - 2) === 'of';
 	const previousTerm = terms[index - 1];
 	if (
 		previousTerm?.kind === 'label' &&
@@ -83,8 +84,12 @@ function isChangeOrPart(terms: readonly Term[], index: number): boolean {
 	if (previousWord === 'was') return isClauseBoundary(terms[index - 2]) && index > 1;
 	if (previousWord === 'than') return !['more', 'less'].includes(getWord(terms, index - 2));
 	const suffixIndex = getSuffixIndex(terms, index);
+	// "Another 22 rows" is this entry's count.
+	if (previousWord === 'another' && isBareNumber(terms[index])) return suffixIndex === index + 1;
 	if (CHANGE_SUFFIXES.has(getWord(terms, suffixIndex))) {
-		return !isContentWord(terms[suffixIndex + 1]) && terms[suffixIndex + 1]?.kind !== 'label';
+		const precedesNoun =
+			isContentWord(terms[suffixIndex + 1]) || terms[suffixIndex + 1]?.kind === 'label';
+		return !precedesNoun || getWord(terms, suffixIndex + 2) === 'than';
 	}
 	const isFrequency =
 		['times', 'x'].includes(getText(terms, index + 1)) || /ce$/.test(getText(terms, index));
@@ -102,54 +107,60 @@ function isRemainder(terms: readonly Term[], index: number): boolean {
 	return word === 'remaining' || (word === 'to' && getWord(terms, wordIndex + 1) === 'go');
 }
 
-/** "Not 6", and both numbers of "4 or 5". */
+/** "Not 6", "didn't reach 50", "below 50%", and both numbers of "4 or 5" and "5 to 10". */
 function isUnasserted(terms: readonly Term[], index: number): boolean {
 	const previousWord = getWord(terms, index - 1);
-	if (previousWord === 'or') return isBareNumber(terms[index - 2]);
-	const hasAlternative =
-		getWord(terms, index + 1) === 'or' && terms[index + 2]?.kind === 'quantity';
-	return previousWord === 'not' || (hasAlternative && isBareNumber(terms[index]));
+	const earlierWord = getWord(terms, index - 2);
+	if (BOUND_PREFIXES.has(previousWord)) return earlierWord !== 'just' && earlierWord !== 'bit';
+	const startsRange = (startIndex: number): boolean =>
+		isBareNumber(terms[startIndex]) &&
+		['or', 'to'].includes(getWord(terms, startIndex + 1)) &&
+		terms[startIndex + 2]?.kind === 'quantity' &&
+		getText(terms, startIndex - 1) !== 'from' &&
+		!isChangeOrPart(terms, startIndex);
+	const isNegated =
+		previousWord === 'not' || (previousWord !== '' && VERB_NEGATIONS.has(earlierWord));
+	return isNegated || startsRange(index) || startsRange(index - 2);
 }
 
-/** "Moved to a 15 cm pot", "a new 58 mm tamper". */
+/** "Moved to a 15 cm pot", "a new 58 mm tamper", "the 60 m rope", unlike "the 5k in 25:10". */
 function isEquipmentSize(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
+	const previousWord = getWord(terms, index - 1);
 	const nextTerm = terms[index + 1];
-	if (getWord(terms, index - 1) === 'new')
-		return isContentWord(nextTerm) || nextTerm?.text === '/';
-	if ((nextTerm?.kind === 'label' && !nextTerm.value.isPartial) || isBareNumber(term))
-		return false;
-
-	return (
-		DETERMINERS.has(getWord(terms, index - 1)) &&
-		LOCATIVE_PREPOSITIONS.has(getText(terms, index - 2))
-	);
+	if (previousWord === 'new') return isContentWord(nextTerm) || nextTerm?.text === '/';
+	const hasLabel = nextTerm?.kind === 'label' && !nextTerm.value.isPartial;
+	if (hasLabel || isBareNumber(term) || !DETERMINERS.has(previousWord)) return false;
+	const isDefinite = previousWord === 'the' && nextTerm?.text !== 'in';
+	return isDefinite || LOCATIVE_PREPOSITIONS.has(getText(terms, index - 2));
 }
 
-/** "Max hr 179", "pace 5:30", "1:16 ratio". */
+/** "Max hr 179", "max 5 bar", "pace 5:30", "1:16 ratio". */
 function isOtherStatistic(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
 	const previousIndex = index - (LABEL_SEPARATORS.has(getText(terms, index - 1)) ? 2 : 1);
 	if (terms[previousIndex]?.kind === 'label')
 		return QUALIFIERS.has(getWord(terms, previousIndex - 1));
-	if (term.value.notation !== 'colon') return false;
+	if (QUALIFIERS.has(getWord(terms, previousIndex))) return true;
 	const qualifiesNextValue =
 		!isClauseBoundary(terms[index + 2]) && terms[index + 2]?.kind !== 'word';
 	return (
-		QUALIFIERS.has(getWord(terms, previousIndex)) ||
-		(QUALIFIERS.has(getWord(terms, index + 1)) && !qualifiesNextValue)
+		term.value.notation === 'colon' &&
+		QUALIFIERS.has(getWord(terms, index + 1)) &&
+		!qualifiesNextValue
 	);
 }
 
-/** "4x400m" states no field's value, unless the topic counts sets or has two lengths: "120x80cm". */
+/** "4x400m" and "2x2 rib", unless the topic counts sets or has two lengths: "120x80cm". */
 function isRepeatedAmount(terms: readonly Term[], index: number, context: NoteContext): boolean {
 	const signIndex = getText(terms, index - 1) === 'x' ? index - 1 : index + 1;
 	if (getText(terms, signIndex) !== 'x') return false;
+	if (findFieldByLabel(context, SET_LABELS) ?? findFieldByLabel(context, REPETITION_LABELS))
+		return false;
 	const amounts = [terms[signIndex - 1], terms[signIndex + 1]].filter(
 		(factor) => !isBareNumber(factor),
 	);
 	const [amount] = amounts;
-	if (amounts.length !== 1 || amount?.kind !== 'quantity') return false;
-	if (findFieldByLabel(context, SET_LABELS) ?? findFieldByLabel(context, REPETITION_LABELS))
-		return false;
+	if (amounts.length === 0) return isContentWord(terms[signIndex + 2]);
+	if (amounts.length > 1 || amount?.kind !== 'quantity') return false;
 	const candidates = listCandidateFields(amount.value, context.numericFields);
 	return candidates.filter(({ unit }) => unit?.dimension === 'length').length < 2;
 }

@@ -16,7 +16,7 @@ const PERIODS = createWordSet('week month year time session batch');
 const TOTAL_PERIODS = createWordSet('month season year');
 /** Sources of instructions: "the manual says 36". */
 const SOURCE_WORDS = createWordSet(
-	'manual recipe instructions label packet bag box book doctor nurse vet coach',
+	'manual recipe instructions label pattern guide spec packet pack bottle tin bag box book doctor nurse vet coach',
 );
 const REPORTING_VERBS = createWordSet('says say said calls suggests suggested');
 const MARKER_WORDS = new Set([
@@ -28,7 +28,7 @@ const MARKER_WORDS = new Set([
 	'last',
 	'yesterday',
 ]);
-const VALUE_OPERATORS = createWordSet('/ x');
+const VALUE_OPERATORS = createWordSet('/ x @ at in for');
 
 /** What a marker hides: the rest of its sentence or clause, or everything up to its value. */
 type Scope = 'sentence' | 'clause' | 'value' | 'past-value';
@@ -79,7 +79,7 @@ function precedesOtherOccasion(
 	const index = getSuffixIndex(terms, valueIndex);
 	const text = getText(terms, index);
 	if (text === 'this') return TOTAL_PERIODS.has(getText(terms, index + 1));
-	if (text === 'next') return PERIODS.has(getText(terms, index + 1));
+	if (text === 'next') return !['to', 'day', 'morning'].includes(getText(terms, index + 1));
 	return text === 'tomorrow' || measurePastMarker(terms, index, mentionsPresent) > 0;
 }
 
@@ -116,7 +116,10 @@ export function ignoreOtherOccasions(terms: readonly Term[]): Term[] {
 		if (kind === 'quantity') {
 			isInList = true;
 			const isValueScope = scope === 'value' || scope === 'past-value';
-			if (isValueScope && !VALUE_OPERATORS.has(getText(terms, index + 1))) scope = undefined;
+			const isContinued =
+				VALUE_OPERATORS.has(getText(terms, index + 1)) &&
+				terms[index + 2]?.kind === 'quantity';
+			if (isValueScope && !isContinued) scope = undefined;
 		}
 		// A label still says what a later value measures: "recipe says 1 kg sugar but I used 700 g".
 		const isHint = kind === 'label' && isInList && term.value.numericField !== undefined;

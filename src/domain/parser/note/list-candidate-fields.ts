@@ -17,13 +17,9 @@ function measureScaleDistance(quantity: Quantity, field: NumericField): number {
 	if (!fit?.typedUnit || !fit.isInRange) return Infinity;
 	if (fit.value < 0 && !acceptsNegativeValues(field)) return Infinity;
 	// "300m" is metres: so many minutes would be written as hours.
-	const isAlternativeReading = quantity.readings[0]?.unit?.dimension !== fit.typedUnit.dimension;
-	if (
-		isAlternativeReading &&
-		fit.typedUnit === MINUTE &&
-		(quantity.readings[0]?.value ?? 0) > MAX_MINUTE_COUNT
-	)
-		return Infinity;
+	const [reading] = quantity.readings;
+	const isAlternativeReading = fit.typedUnit === MINUTE && reading?.unit?.dimension !== 'time';
+	if (isAlternativeReading && (reading?.value ?? 0) > MAX_MINUTE_COUNT) return Infinity;
 	// Days and weeks in prose are intervals between entries: "first run in 3 weeks".
 	if (field.definition.type === 'duration' && fit.typedUnit.factor > HOUR.factor) return Infinity;
 	if (!field.unit || field.definition.type === 'duration' || quantity.notation === 'colon')

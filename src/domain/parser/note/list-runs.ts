@@ -1,7 +1,8 @@
+import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
 import { isBareNumber, isPluralNoun, type QuantityTerm, type Term } from './term';
-import { TIME_WORDS } from './vocabulary';
+import { DETERMINERS, TIME_WORDS } from './vocabulary';
 
 const OPERATORS = createWordSet('/ → > x @ over');
 const WORD_JOINERS = createWordSet('x over at');
@@ -78,6 +79,8 @@ function isOpeningValue(terms: readonly Term[], { index }: Member): boolean {
 /** Returns the sequences of values that no prose interrupts, such as "115 74 61" or "17→42g". */
 export function listRuns(terms: readonly Term[]): QuantityTerm[][] {
 	return groupMembers(terms).flatMap((group, groupIndex) => {
+		// A determiner introduces the name of something: "my 5/4 wetsuit".
+		if (DETERMINERS.has(getText(terms, (group[0]?.index ?? 0) - 1))) return [];
 		const members = group.slice(
 			belongsToWordBefore(terms, group) ? 1 : 0,
 			belongsToWordAfter(terms, group) ? -1 : undefined,

@@ -17,7 +17,7 @@ interface Label {
 	readonly isPartial: boolean;
 }
 
-/** Labels by the first two characters of their first word. */
+/** Labels by the first KEY_LENGTH characters of their first word. */
 export type LabelIndex = ReadonlyMap<string, readonly Label[]>;
 
 export interface LabelMatch {
@@ -28,13 +28,10 @@ export interface LabelMatch {
 	readonly isNegated: boolean;
 }
 
+const KEY_LENGTH = 2;
 const PARTIAL_RANK = 1;
 const VARIANT_RANK = 2;
 const EXACT_RANK = 3;
-
-function getIndexKey(word: string): string {
-	return word.length > 2 ? word.slice(0, 2) : word;
-}
 
 function splitLabel(label: string): string[] {
 	const words = /^[A-Za-z ]+$/.test(label)
@@ -53,17 +50,11 @@ function listLabels(field: FieldDef): Label[] {
 		}
 	}
 	const nameWords = labels[0]?.words ?? [];
-
 	const initials = nameWords.map((word) => word[0]).join('');
 	for (const word of nameWords.length > 1 ? [...nameWords, initials] : []) {
-		if (
-			word.length < 2 ||
-			(FUNCTION_WORDS.has(word) && !MEASURE_NOUNS.has(word)) ||
-			SEQUENCE_WORDS.has(word) ||
-			/\d/.test(word)
-		)
-			continue;
-		labels.push({ field, words: [word], isPartial: true });
+		const isCommon = SEQUENCE_WORDS.has(word) || FUNCTION_WORDS.has(word);
+		if (/^\D{2,}$/.test(word) && (!isCommon || MEASURE_NOUNS.has(word)))
+			labels.push({ field, words: [word], isPartial: true });
 	}
 	return labels;
 }
@@ -82,7 +73,7 @@ export function indexLabels(fields: readonly FieldDef[]): LabelIndex {
 	const labelIndex = new Map<string, Label[]>();
 	for (const label of [...fields.flatMap(listLabels), ...listInputOutputLabels(fields)]) {
 		if (label.words[0] === undefined) continue;
-		const key = getIndexKey(label.words[0]);
+		const key = label.words[0].slice(0, KEY_LENGTH);
 		const labels = labelIndex.get(key) ?? [];
 		labels.push(label);
 		labelIndex.set(key, labels);
@@ -90,8 +81,12 @@ export function indexLabels(fields: readonly FieldDef[]): LabelIndex {
 	return labelIndex;
 }
 
-/** Returns the rank of the least similar word, or 0 if the tokens do not spell `label`. */
-function rankLabel(tokens: readonly Token[], startIndex: number, label: Label): number {
+/** Reads `label`, if the tokens spell it. The value is the rank of the least similar word. */
+function matchLabel(
+	tokens: readonly Token[],
+	startIndex: number,
+	label: Label,
+): ReadResult<number> | undefined {
 	let rank = label.isPartial ? PARTIAL_RANK : EXACT_RANK;
 	let index = startIndex;
 	for (const labelWord of label.words) {
@@ -104,19 +99,11 @@ function rankLabel(tokens: readonly Token[], startIndex: number, label: Label): 
 			continue;
 		const similarity =
 			tokens[index - 1]?.kind === 'word' ? compareWords(word, labelWord) : 'none';
-		if (similarity === 'none') return 0;
+		if (similarity === 'none') return undefined;
 		const isWeak = similarity === 'abbreviation' && label.words.length === 1;
 		rank = Math.min(rank, isWeak ? PARTIAL_RANK : VARIANT_RANK);
 	}
-	return rank;
-}
-
-function findLabelEnd(tokens: readonly Token[], startIndex: number, { words }: Label): number {
-	let index = startIndex + 1;
-	for (let wordIndex = 1; wordIndex < words.length; wordIndex += 1) {
-		index += getText(tokens, index) === '-' ? 2 : 1;
-	}
-	return index;
+	return { value: rank, nextIndex: index };
 }
 
 function readNegatedLabel(word: string, labelIndex: LabelIndex): LabelMatch | undefined {
@@ -124,7 +111,7 @@ function readNegatedLabel(word: string, labelIndex: LabelIndex): LabelMatch | un
 		return undefined;
 	const root = word.replace(/^un|less$/, '');
 	const label = labelIndex
-		.get(getIndexKey(root))
+		.get(root.slice(0, KEY_LENGTH))
 		?.find(
 			({ field, words }) =>
 				field.type === 'bool' && compareWords(root, words.join('')) === 'variant',
@@ -132,40 +119,29 @@ function readNegatedLabel(word: string, labelIndex: LabelIndex): LabelMatch | un
 	return label && { field: label.field, isPartial: label.isPartial, isNegated: true };
 }
 
-/** Selects the longest, then the most similar, label. Text that suits two fields equally is no label. */
-function selectLabel(
-	tokens: readonly Token[],
-	index: number,
-	labels: readonly Label[],
-): ReadResult<LabelMatch> | undefined {
-	let best: { label: Label; rank: number; score: number } | undefined;
-	let isAmbiguous = false;
-	for (const label of labels) {
-		const rank = rankLabel(tokens, index, label);
-		if (rank === 0) continue;
-		const score = label.words.length * EXACT_RANK + rank;
-		if (score === best?.score && label.field !== best.label.field) isAmbiguous = true;
-		if (best && score <= best.score) continue;
-		best = { label, rank, score };
-		isAmbiguous = false;
-	}
-	if (!best || isAmbiguous) return undefined;
-	return {
-		value: { field: best.label.field, isPartial: best.rank === PARTIAL_RANK, isNegated: false },
-		nextIndex: findLabelEnd(tokens, index, best.label),
-	};
-}
-
-/** Reads a field's name or alias. */
+/** Reads the longest, then the most similar, name or alias. One that suits two fields is no label. */
 export function readLabel(
 	tokens: readonly Token[],
 	index: number,
 	labelIndex: LabelIndex,
 ): ReadResult<LabelMatch> | undefined {
 	const word = getText(tokens, index);
-	const labels = labelIndex.get(getIndexKey(word));
-	const label = labels && selectLabel(tokens, index, labels);
-	if (label) return label;
-	const negatedLabel = readNegatedLabel(word, labelIndex);
-	return negatedLabel && { value: negatedLabel, nextIndex: index + 1 };
+	let result: ReadResult<LabelMatch> | undefined;
+	let maxScore = 0;
+	for (const label of labelIndex.get(word.slice(0, KEY_LENGTH)) ?? []) {
+		const match = matchLabel(tokens, index, label);
+		if (!match) continue;
+		const score = label.words.length * EXACT_RANK + match.value;
+		if (score === maxScore && label.field !== result?.value.field) result = undefined;
+		if (score <= maxScore) continue;
+		maxScore = score;
+		const value = {
+			field: label.field,
+			isPartial: match.value === PARTIAL_RANK,
+			isNegated: false,
+		};
+		result = { value, nextIndex: match.nextIndex };
+	}
+	const negatedLabel = result ? undefined : readNegatedLabel(word, labelIndex);
+	return negatedLabel ? { value: negatedLabel, nextIndex: index + 1 } : result;
 }

@@ -99,18 +99,20 @@ function isLabelInsteadOfUnit(
 ): boolean {
 	const label = readLabel(tokens, unitIndex, context.labelIndex);
 	const [reading] = quantity.value.readings;
-	if (!label || !reading || (label.value.isPartial && getText(tokens, unitIndex) !== 'in'))
-		return false;
-	if (quantity.value.notation === 'unit' && label.nextIndex !== quantity.nextIndex) {
+	if (!label || !reading) return false;
+	const unitText = getText(tokens, unitIndex);
+	// "96 sts" counts stitches, but "30 secs" no sections.
+	const isPlural = unitText.endsWith('s') && reading.unit?.dimension !== 'time';
+	if (label.value.isPartial && unitText !== 'in') return isPlural && !label.value.field.unit;
+	if (quantity.value.notation === 'unit' && label.nextIndex !== quantity.nextIndex)
 		return label.nextIndex > quantity.nextIndex;
-	}
 	if (precedingField && fitQuantity(quantity.value, precedingField)) return false;
 
 	const acceptingFields = context.numericFields.filter((field) =>
 		fitQuantity(quantity.value, field),
 	);
 	// "2 hr" is no heart rate, even in a topic without a duration.
-	const isHourCount = getText(tokens, unitIndex) === 'hr' && reading.value <= 24;
+	const isHourCount = unitText === 'hr' && reading.value <= 24;
 	if (acceptingFields.length === 0 && !isHourCount) return true;
 	const hasValueAfter =
 		tokens[label.nextIndex]?.kind === 'number' || getText(tokens, label.nextIndex) === ':';

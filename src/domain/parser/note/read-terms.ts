@@ -1,6 +1,6 @@
 import { readClockTime } from '@/domain/parser/readers/read-clock-time';
 import { readDate } from '@/domain/parser/readers/read-date';
-import type { ReadResult, Token } from '@/domain/parser/readers/tokenize-text';
+import { getText, type ReadResult, type Token } from '@/domain/parser/readers/tokenize-text';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
 import {
@@ -15,7 +15,7 @@ import type { NoteContext } from './note-context';
 import { readLabel } from './read-label';
 import { canStartQuantity, readNoteQuantity } from './read-note-quantity';
 import type { NoteLabel, Term, ValueTerm } from './term';
-import { LABEL_SEPARATORS, MEASURE_NOUNS } from './vocabulary';
+import { APPROXIMATORS, FUNCTION_WORDS, LABEL_SEPARATORS, MEASURE_NOUNS } from './vocabulary';
 
 /** Bounds the work per keystroke. A note with more values is a pasted table, not one entry. */
 const MAX_VALUE_COUNT = 2 * MAX_FIELD_COUNT;
@@ -36,18 +36,17 @@ function createTerm<Kind extends Term['kind'], Value>(
 function readLabelTerm(position: Position, context: NoteContext): ReadResult<Term> | undefined {
 	const label = readLabel(position.tokens, position.index, context.labelIndex);
 	if (!label) return undefined;
-	if (label.nextIndex === position.index + 1 && isPrepositionInsteadOfLabel(position, context))
-		return undefined;
-
 	const { field, isPartial, isNegated } = label.value;
+	const word = label.nextIndex === position.index + 1 ? position.token.text : '';
 	// "Level" continues the word before it in "pain level 7".
 	const followsWord = position.tokens[position.index - 1]?.kind === 'word';
-	if (isPartial && followsWord && MEASURE_NOUNS.has(position.token.text)) return undefined;
+	if (isPartial && followsWord && MEASURE_NOUNS.has(word)) return undefined;
+	if (word !== '' && isPrepositionInsteadOfLabel(position, context)) return undefined;
+
 	const numericField = context.numericFields.find(({ definition }) => definition === field);
-	return createTerm('label', position, {
-		value: { field, isPartial, isNegated, numericField },
-		nextIndex: label.nextIndex,
-	});
+	const isFunctionWord = FUNCTION_WORDS.has(word) && !MEASURE_NOUNS.has(word);
+	const value = { field, isPartial, isNegated, numericField, isFunctionWord };
+	return createTerm('label', position, { value, nextIndex: label.nextIndex });
 }
 
 function readDateTerm(position: Position, context: NoteContext): ReadResult<Term> | undefined {
@@ -86,7 +85,7 @@ function readTerm(position: Position, context: NoteContext): ReadResult<Term> | 
 
 /**
  * Groups tokens into dates, labels, clock times and quantities. Every other word or symbol is a term
- * of its own. Reading stops after MAX_VALUE_COUNT values.
+ * of its own, except an approximator before a quantity. Reading stops after MAX_VALUE_COUNT values.
  */
 export function readTerms(tokens: readonly Token[], context: NoteContext): Term[] {
 	const terms: Term[] = [];
@@ -100,6 +99,7 @@ export function readTerms(tokens: readonly Token[], context: NoteContext): Term[
 		if (result && term.kind !== 'label') valueCount += 1;
 		if (valueCount > MAX_VALUE_COUNT) break;
 
+		if (term.kind === 'quantity' && APPROXIMATORS.has(getText(tokens, index - 1))) terms.pop();
 		terms.push(term);
 		index = result?.nextIndex ?? index + 1;
 		isLeading &&= term.kind === 'symbol' || term.kind === 'date';

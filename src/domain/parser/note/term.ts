@@ -16,6 +16,8 @@ export interface NoteQuantity extends Quantity {
 
 export interface NoteLabel extends LabelMatch {
 	readonly numericField: NumericField | undefined;
+	/** A label such as "in" or "before", which can also be a part of the sentence. */
+	readonly isFunctionWord: boolean;
 }
 
 export interface ValueTerm<Kind, Value> extends TextRange {

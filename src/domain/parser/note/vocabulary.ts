@@ -11,16 +11,23 @@ export const CONJUNCTIONS = createWordSet('and but so then though because plus &
 export const LABEL_SEPARATORS = createWordSet(': = - —');
 export const DETERMINERS = createWordSet('a an the my our his her their its each every one');
 
+/** Words before a value that do not change what it measures: "down about 2 kg". */
+export const APPROXIMATORS = createWordSet(
+	'~ about approx approximately roughly nearly almost maybe probably exactly ca circa environ',
+);
+
 /** Words that directly precede a label's value: "pH dropped to 6.4". */
-export const LINKING_WORDS = createWordSet(`
-	is was were are at of to for about around approx approximately roughly only just still now
-	nearly almost maybe like a an been avg average averaged averaging total reads read reading
-	says said shows showed hit reached measured exactly its today tonight level score count x
-	actually currently holding sitting probably solid steady ca circa bei von ist war de est environ
-`);
+export const LINKING_WORDS: ReadonlySet<string> = new Set([
+	...APPROXIMATORS,
+	...createWordSet(`
+		is was were are at of to for around only just still now like a an been avg average averaged
+		averaging total reads read reading says said shows showed hit reached measured its today tonight
+		level score count x actually currently holding sitting solid steady bei von ist war de est
+	`),
+]);
 
 /** Linking words that can also stand for a field: "level 27" for "Tank level". */
-export const MEASURE_NOUNS = createWordSet('level score count');
+export const MEASURE_NOUNS = createWordSet('level score count average averaged averaging');
 
 export const TIME_WORDS = createWordSet(`
 	morning afternoon evening night overnight tonight today now am pm after before again this
@@ -40,7 +47,7 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
 		w/ without by over under up down along through across during until since while when as if or
 		not no be am has have had did do done got get gave took used went came made all both very
 		really quite pretty bit too also already ish times flat overall altogether straight long
-		vs versus instead wasnt didnt please ok okay mit im auf fur nach en avec dans sur con por
+		vs versus than instead wasnt didnt please ok okay mit im auf fur nach en avec dans sur con por
 	`),
 ]);
 
@@ -59,18 +66,21 @@ export const INDEX_WORDS: ReadonlySet<string> = new Set([
 /** Words after which the rest of the clause describes a plan, a condition or a purchase. */
 export const PLAN_WORDS = createWordSet(`
 	if unless should would could might will gonna must need needs want wants hoping hope plan planning
-	try next tomorrow remember forecast ordered order buy bought booked thinking considering
+	try trying next tomorrow tmrw remember remind forecast ordered order buy bought booked thinking considering
 `);
 /** Words before a value that the measurement is compared with. */
 export const REFERENCE_WORDS = createWordSet(`
 	goal target aim aiming aimed wanted planned due supposed meant expected expecting recommended
-	recommends limit usually normally previous previously vs versus instead ziel objectif
+	recommends limit usually normally previous previously vs versus instead compared ideal ideally
+	predicted thought be ziel objectif
 `);
 
+export const BOUND_PREFIXES = createWordSet('below above under least');
+
 /** Words before an amount of change: "down 2 kg". */
-export const CHANGE_PREFIXES = createWordSet(
-	'up down lost gained grew grown dropped rose fell by extra another every',
-);
+export const CHANGE_PREFIXES = createWordSet(`
+	up down lost gained grew grown dropped rose risen fell fallen increased decreased by extra another every
+`);
 /** Words after an amount of change or an offset: "2 kg lighter", "10 min late". */
 export const CHANGE_SUFFIXES = createWordSet(`
 	ago later earlier late early more less fewer extra heavier lighter faster slower quicker longer
@@ -91,10 +101,14 @@ export const CLOCK_PREFIXES = createWordSet(`
 /** Prepositions that introduce equipment or a location: "in the 25 m pool". */
 export const LOCATIVE_PREPOSITIONS = createWordSet('in into to on from at');
 
-export const NEGATIONS = createWordSet(`
-	no not non un never without w/o didnt dont wasnt werent isnt havent hasnt hadnt couldnt cant
-	forgot forgotten skipped skip skipping missed neither nor ohne kein keine nicht sans pas sin ❌ 🚫
-`);
+export const VERB_NEGATIONS = createWordSet('never didnt dont havent hasnt hadnt couldnt cant');
+export const NEGATIONS: ReadonlySet<string> = new Set([
+	...VERB_NEGATIONS,
+	...createWordSet(`
+		no not non un without w/o wasnt werent isnt forgot forgotten skipped skip skipping missed neither
+		nor ohne kein keine nicht sans pas sin ❌ 🚫
+	`),
+]);
 /** Negations that can follow a label: "meds skipped". */
 export const TRAILING_NEGATIONS = createWordSet(
 	'not skipped missed forgotten forgot off free gone nicht',
@@ -110,9 +124,9 @@ export const FREE_TEXT_LABELS = createWordSet(
 	'note notes comment comments remark remarks description',
 );
 export const HEIGHT_LABELS = createWordSet('height tall');
-/** Last words of names that state a dimension, not a substance, and so suit an amount of anything. */
+/** Labels that state a dimension, not a substance, and so suit an amount of anything. */
 export const DIMENSION_LABELS = createWordSet(
-	'weight load mass volume amount dose distance length height time duration',
+	'weight load mass volume amount dose distance length height time duration session temperature',
 );
 
 /** Words that a name or alias implies, unless the topic uses the word itself. */

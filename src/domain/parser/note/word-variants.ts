@@ -1,4 +1,4 @@
-import { FUNCTION_WORDS, INDEX_WORDS } from './vocabulary';
+import { FUNCTION_WORDS, INDEX_WORDS, MEASURE_NOUNS, PLAN_WORDS } from './vocabulary';
 
 /** How a word of the note relates to a word of a label. */
 type WordSimilarity = 'variant' | 'abbreviation' | 'none';
@@ -28,7 +28,7 @@ function isOneEditApart(first: string, second: string, index: number): boolean {
 	return first.endsWith(second.slice(index + (isTransposed ? 2 : 1)));
 }
 
-/** Recognises inflections ("rested" of "rest"), misspellings and abbreviations ("temp"). */
+/** Recognises inflections ("rested" of "rest"), misspellings and abbreviations ("temp", "sts"). */
 export function compareWords(word: string, labelWord: string): WordSimilarity {
 	let prefixLength = 0;
 	while (prefixLength < word.length && word[prefixLength] === labelWord[prefixLength])
@@ -36,8 +36,10 @@ export function compareWords(word: string, labelWord: string): WordSimilarity {
 
 	const isMisspelling =
 		labelWord.length >= MIN_MISSPELLING_LENGTH && isOneEditApart(word, labelWord, prefixLength);
-	if (prefixLength < MIN_STEM_LENGTH && !isMisspelling) return 'none';
-	if (FUNCTION_WORDS.has(word) || INDEX_WORDS.has(word)) return 'none';
+	const isShortPlural = word.slice(prefixLength) === 's' && labelWord.endsWith('s');
+	if (prefixLength < MIN_STEM_LENGTH && !isMisspelling && !isShortPlural) return 'none';
+	const isReserved = FUNCTION_WORDS.has(word) || INDEX_WORDS.has(word);
+	if (isReserved && !MEASURE_NOUNS.has(labelWord)) return 'none';
 
 	// The "rate" of "heart rate" is no form of "rating", although "rated" is.
 	const isInflection =
@@ -45,5 +47,7 @@ export function compareWords(word: string, labelWord: string): WordSimilarity {
 		!(labelWord.endsWith('ing') && word.endsWith('e')) &&
 		getStem(word) === getStem(labelWord);
 	if (isMisspelling || isInflection) return 'variant';
-	return prefixLength === word.length ? 'abbreviation' : 'none';
+	// "Need" is a word of its own, not the start of "needle".
+	const isAbbreviation = (prefixLength === word.length || isShortPlural) && !PLAN_WORDS.has(word);
+	return isAbbreviation ? 'abbreviation' : 'none';
 }

@@ -51,9 +51,11 @@ function startsOtherValue(tokens: readonly Token[], nextIndex: number): boolean 
 	const nextToken = tokens[nextIndex];
 	if (nextToken?.kind !== 'word') return OPERATORS.has(getAttachedText(tokens, nextIndex));
 	if (nextToken.text === 'x') return true;
-	const labelsNextValue =
-		tokens[nextIndex + 1]?.kind === 'number' || getText(tokens, nextIndex + 1) === ':';
-	return !labelsNextValue && !WORDS_AFTER_REMAINDER.has(nextToken.text);
+	if (getText(tokens, nextIndex + 1) === ':' || WORDS_AFTER_REMAINDER.has(nextToken.text))
+		return false;
+	if (tokens[nextIndex + 1]?.kind !== 'number') return true;
+	// The word labels the next number in "1h 20 effort 7", but not in "2h 11 routes 3 falls".
+	return nextToken.text.endsWith('s') && tokens[nextIndex + 2]?.kind === 'word';
 }
 
 function readNextPart(
