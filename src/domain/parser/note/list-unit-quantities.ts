@@ -28,10 +28,13 @@ function precedesNoun(terms: readonly Term[], index: number): boolean {
 
 /** Returns whether the phrase has an unknown word before (`step` -1) or after (1) `index`. */
 function adjoinsContentWord(terms: readonly Term[], index: number, step: -1 | 1): boolean {
-	const term = terms[index + step];
-	if (term?.kind !== 'word') return term?.text === ':' && isContentWord(terms[index + 2 * step]);
-	if (CONJUNCTIONS.has(term.text) || (term.text === 'in' && step < 0)) return false;
-	return isContentWord(term) || adjoinsContentWord(terms, index + step, step);
+	for (let wordIndex = index + step; ; wordIndex += step) {
+		const term = terms[wordIndex];
+		if (term?.text === ':') continue;
+		if (term?.kind !== 'word' || CONJUNCTIONS.has(term.text)) return false;
+		if (term.text === 'in' && step < 0) return false;
+		if (isContentWord(term)) return true;
+	}
 }
 
 /** Puts the likeliest fields first: 5'11" is a height, "45m" a length, and "in 45m" a duration. */
