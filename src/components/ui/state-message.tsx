@@ -10,7 +10,8 @@ import { Text } from './text';
 const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 interface StateMessageProps {
-	readonly icon: LucideIcon;
+	/** Omit it where the keyboard leaves little room. */
+	readonly icon?: LucideIcon;
 	readonly title: string;
 	readonly description: string;
 	/** Buttons that offer the next step. */
@@ -22,14 +23,16 @@ export function StateMessage({ icon, title, description, children }: StateMessag
 	const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
 	return (
 		<View className={cn('grow items-center justify-center px-4', isCompact ? 'py-4' : 'py-8')}>
-			<View
-				className={cn(
-					'items-center justify-center rounded-full bg-default',
-					isCompact ? 'size-16' : 'size-28',
-				)}
-			>
-				<Icon icon={icon} size={isCompact ? 28 : 48} tone="muted" />
-			</View>
+			{icon && (
+				<View
+					className={cn(
+						'items-center justify-center rounded-full bg-default',
+						isCompact ? 'size-16' : 'size-28',
+					)}
+				>
+					<Icon icon={icon} size={isCompact ? 28 : 48} tone="muted" />
+				</View>
+			)}
 			<Text role="heading" variant="heading" className="mt-4 text-center">
 				{title}
 			</Text>
