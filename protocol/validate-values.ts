@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { FieldDef, FieldType, FieldValue, FieldValues } from './field';
 import { MAX_NUMBER_MAGNITUDE, MAX_TEXT_LENGTH } from './limits';
 
@@ -11,12 +13,7 @@ export type ValueError =
 
 export type FieldError = ValueError & { readonly fieldId: string };
 
-/** Returns whether `text` is an existing calendar date in `YYYY-MM-DD` form. */
-export function isIsoDate(text: string): boolean {
-	if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) return false;
-	const date = new Date(`${text}T00:00:00Z`);
-	return !Number.isNaN(date.getTime()) && date.toISOString().startsWith(text);
-}
+const isoDateSchema = z.iso.date();
 
 function hasFieldType(value: FieldValue, type: FieldType): boolean {
 	switch (type) {
@@ -29,7 +26,7 @@ function hasFieldType(value: FieldValue, type: FieldType): boolean {
 		case 'bool':
 			return typeof value === 'boolean';
 		case 'date':
-			return typeof value === 'string' && isIsoDate(value);
+			return isoDateSchema.safeParse(value).success;
 	}
 }
 

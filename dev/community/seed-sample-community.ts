@@ -15,7 +15,7 @@ import type { ServiceContext } from '../../server/src/services/context';
 import { createInvitation } from '../../server/src/services/invitation-service';
 import { joinCommunity, joinTopic } from '../../server/src/services/member-service';
 import { publishRecord } from '../../server/src/services/record-service';
-import { DAY_MS } from '../../server/src/time';
+import { DAY_MS } from '@tare/protocol/time';
 
 /** Returns a function that looks a member's signer up by name. */
 async function addSampleMembers(context: ServiceContext): Promise<(name: string) => Signer> {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { fieldValueSchema } from '../field';
 import { timestampSchema } from '../primitives';
-import { parseJson } from './json';
+import { parseJson } from '../json';
 import { MAX_ANSWER_POINT_COUNT } from './limits';
 
 const answerPointSchema = z.object({ measuredAt: timestampSchema, value: fieldValueSchema });

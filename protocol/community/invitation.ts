@@ -2,7 +2,7 @@ import { base64urlnopad, utf8 } from '@scure/base';
 import { z } from 'zod';
 
 import { nameSchema, timestampSchema } from '../primitives';
-import { parseJson } from './json';
+import { parseJson } from '../json';
 import { MAX_DESCRIPTION_LENGTH } from './limits';
 import { isSecureOrigin, originSchema } from './origin';
 import { tokenSchema } from './primitives';

@@ -1,12 +1,14 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
+import { DAY_MS } from '../time';
+
 export const MAX_RECORD_BYTE_LENGTH = 1024 * 1024;
 /** Keeps an invitation's QR code scannable. */
 export const MAX_DESCRIPTION_LENGTH = 300;
 export const MAX_PAGE_SIZE = 100;
 export const MAX_ANSWER_POINT_COUNT = 10_000;
 /** A data request expires this long after its `receivedAt`. */
-export const REQUEST_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+export const REQUEST_LIFETIME_MS = 14 * DAY_MS;
 
 /** Returns whether a signed record or an envelope is small enough for the service to accept. */
 export function isWithinRecordLimit(record: unknown): boolean {

@@ -1,7 +1,7 @@
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { type KeyPair, signBytes, verifySignature } from '../identity-keys';
-import { parseJson } from './json';
+import { parseJson } from '../json';
 import {
 	deriveRecordId,
 	PAYLOAD_SCHEMA_BY_KIND,

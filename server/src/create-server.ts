@@ -12,7 +12,7 @@ import type { Community, ServiceContext } from './services/context';
 import { broadcastChange, type SocketServer } from './socket/broadcast';
 import { registerSocketEvents } from './socket/socket-events';
 import type { Store } from './store/store';
-import { MINUTE_MS, SECOND_MS } from './time';
+import { MINUTE_MS, SECOND_MS } from '@tare/protocol/time';
 
 const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 const SOCKET_AUTHENTICATION_TIMEOUT_MS = 10 * SECOND_MS;

@@ -5,7 +5,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Client, Pool, type PoolClient } from 'pg';
 
-import { SECOND_MS } from '../time';
+import { SECOND_MS } from '@tare/protocol/time';
 
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 const MIGRATION_LOCK_ID = 1;

@@ -4,7 +4,7 @@ import fastify, { type FastifyInstance, LogController } from 'fastify';
 import { MAX_RECORD_BYTE_LENGTH } from '@tare/protocol/community/limits';
 
 import { RefusalError } from '../errors';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS } from '@tare/protocol/time';
 import { sendRefusal } from './send-refusal';
 
 export interface HttpOptions {

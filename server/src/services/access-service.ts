@@ -2,7 +2,7 @@ import type { Member } from '@tare/protocol/community/member';
 
 import { RefusalError } from '../errors';
 import type { StoreReader } from '../store/store';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '@tare/protocol/time';
 import type { ServiceContext } from './context';
 
 const MAX_WRITES_PER_MINUTE = 600;

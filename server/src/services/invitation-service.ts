@@ -5,7 +5,7 @@ import { RefusalError, UsageError } from '../errors';
 import type { ServiceContext } from './context';
 import type { InvitationRow } from '../store/rows';
 import type { StoreTransaction } from '../store/store';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '@tare/protocol/time';
 
 const INVITATION_ID_BYTE_LENGTH = 6;
 

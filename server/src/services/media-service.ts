@@ -1,15 +1,15 @@
 import { deriveRecordId } from '@tare/protocol/community/records';
 import type { UploadedMedia } from '@tare/protocol/community/routes';
+import { isJpeg } from '@tare/protocol/direct-payload';
 
 import { computeDigest, generateToken } from '../cryptography';
 import { RefusalError } from '../errors';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '@tare/protocol/time';
 import { requireMember } from './access-service';
 import type { ServiceContext } from './context';
 
 const MEDIA_QUOTA_BYTE_LENGTH = 1024 ** 3;
 const UNPUBLISHED_MEDIA_LIFETIME_MS = DAY_MS;
-const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
 interface Upload {
 	readonly entryId: string;
@@ -22,8 +22,7 @@ export async function uploadMedia(
 	memberKey: string,
 	{ entryId, content }: Upload,
 ): Promise<UploadedMedia> {
-	const isJpeg = JPEG_SIGNATURE.every((byte, index) => content[index] === byte);
-	if (!isJpeg) throw new RefusalError('unsupported-media');
+	if (!isJpeg(content)) throw new RefusalError('unsupported-media');
 	const postId = deriveRecordId('post', memberKey, entryId);
 	const digest = computeDigest(content);
 

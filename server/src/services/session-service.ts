@@ -4,7 +4,7 @@ import { verifyChallenge } from '@tare/protocol/community/signatures';
 import { computeDigest, generateToken } from '../cryptography';
 import { RefusalError } from '../errors';
 import type { SessionRow } from '../store/rows';
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { HOUR_MS, MINUTE_MS } from '@tare/protocol/time';
 import { requireMember } from './access-service';
 import type { ServiceContext } from './context';
 

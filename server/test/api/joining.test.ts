@@ -2,7 +2,7 @@ import { infoSchema } from '@tare/protocol/community/routes';
 
 import { generateToken } from '../../src/cryptography';
 import { revokeInvitation } from '../../src/services/invitation-service';
-import { DAY_MS } from '../../src/time';
+import { DAY_MS } from '@tare/protocol/time';
 import { startCommunity } from '../support/test-community';
 
 let community;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { enforceWriteLimit } from '../../src/services/access-service';
-import { MINUTE_MS } from '../../src/time';
+import { MINUTE_MS } from '@tare/protocol/time';
 import { buildJpeg, buildPost } from '../support/builders';
 import { sendRequest } from '../support/http-client';
 import { startCommunity, startCommunityWithTopic } from '../support/test-community';

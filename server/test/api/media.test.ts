@@ -4,7 +4,7 @@ import { MAX_PHOTO_BYTE_LENGTH } from '@tare/protocol/limits';
 
 import { generateToken } from '../../src/cryptography';
 import { deleteExpiredData } from '../../src/services/cleanup-service';
-import { DAY_MS } from '../../src/time';
+import { DAY_MS } from '@tare/protocol/time';
 import { buildJpeg, buildPost } from '../support/builders';
 import { sendRequest } from '../support/http-client';
 import { startCommunityWithTopic } from '../support/test-community';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { computeDigest, generateToken } from '../../src/cryptography';
 import { deleteExpiredData } from '../../src/services/cleanup-service';
-import { HOUR_MS, MINUTE_MS } from '../../src/time';
+import { HOUR_MS, MINUTE_MS } from '@tare/protocol/time';
 import { startCommunity } from '../support/test-community';
 import { waitUntil } from '../support/wait-until';
 

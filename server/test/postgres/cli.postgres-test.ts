@@ -3,7 +3,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { DAY_MS } from '../../src/time';
+import { DAY_MS } from '@tare/protocol/time';
 import { buildPost, buildReply, buildTopic } from '../support/builders';
 import { registerCleanup } from '../support/cleanup';
 import { createDeployment } from '../support/test-deployment';
