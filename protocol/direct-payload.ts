@@ -1,6 +1,7 @@
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
+import { parseJson } from './json';
 import { MAX_PHOTO_BYTE_LENGTH } from './limits';
 import { idSchema, textSchema, timestampSchema } from './primitives';
 import { sharedEntrySchema } from './shared-entry';
@@ -44,22 +45,12 @@ export function encodeDirectPayload({
 	return concatBytes(utf8ToBytes(JSON.stringify(record)), Uint8Array.of(SEPARATOR_BYTE), photo);
 }
 
-function parseJson(bytes: Uint8Array): unknown {
-	try {
-		return JSON.parse(new TextDecoder().decode(bytes));
-	} catch {
-		return undefined;
-	}
-}
-
 /** Returns undefined unless `bytes` hold a valid record and, at most, a JPEG within the limit. */
 export function decodeDirectPayload(bytes: Uint8Array): DirectPayload | undefined {
 	const separatorIndex = bytes.indexOf(SEPARATOR_BYTE);
 	if (separatorIndex === -1) return undefined;
 
-	const { data: record } = directRecordSchema.safeParse(
-		parseJson(bytes.subarray(0, separatorIndex)),
-	);
+	const record = parseJson(bytes.subarray(0, separatorIndex), directRecordSchema);
 	if (!record) return undefined;
 
 	const photo = bytes.subarray(separatorIndex + 1);

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-import { MAX_ALIAS_COUNT } from './limits';
+import { MAX_ALIAS_COUNT, MAX_NUMBER_MAGNITUDE } from './limits';
 import { idSchema, nameSchema, textSchema } from './primitives';
+
+/** A limit can only narrow the default range of a field. */
+const limitSchema = z.number().min(-MAX_NUMBER_MAGNITUDE).max(MAX_NUMBER_MAGNITUDE);
 
 export const fieldDefSchema = z
 	.object({
@@ -12,8 +15,8 @@ export const fieldDefSchema = z
 		unit: nameSchema.optional(),
 		required: z.boolean(),
 		/** In the field's unit; in seconds for a duration. */
-		min: z.number().optional(),
-		max: z.number().optional(),
+		min: limitSchema.optional(),
+		max: limitSchema.optional(),
 		aliases: z.array(nameSchema).max(MAX_ALIAS_COUNT).readonly(),
 		/** A new entry starts with the field's last value. */
 		shouldPrefill: z.boolean().optional(),

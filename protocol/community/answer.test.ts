@@ -12,3 +12,9 @@ test.each(['', '{}', '[{"measuredAt":1}]', '[{"measuredAt":1,"value":1e999}]'])(
 		expect(decodeAnswer(Buffer.from(text))).toBeUndefined();
 	},
 );
+
+test('rejects a plaintext that is not valid UTF-8', () => {
+	const plaintext = Buffer.from('[{"measuredAt":1,"value":"\xff"}]', 'latin1');
+
+	expect(decodeAnswer(plaintext)).toBeUndefined();
+});

@@ -19,5 +19,5 @@ export function encodeAnswer(points: readonly AnswerPoint[]): Uint8Array {
 
 /** Returns undefined if `plaintext` is not a valid answer. */
 export function decodeAnswer(plaintext: Uint8Array): AnswerPoint[] | undefined {
-	return parseJson(new TextDecoder().decode(plaintext), answerSchema);
+	return parseJson(plaintext, answerSchema);
 }

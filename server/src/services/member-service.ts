@@ -46,10 +46,12 @@ export function renameMember(
 	memberKey: string,
 	displayName: string,
 ): Promise<void> {
+	// PostgreSQL replaces a lone surrogate, so the name as sent would never equal the stored one.
+	const storedName = displayName.toWellFormed();
 	return commitChange(context, async (transaction) => {
 		const member = await requireMember(transaction, memberKey);
-		if (member.displayName === displayName) return undefined;
-		return saveMemberChange(transaction, { ...member, displayName });
+		if (member.displayName === storedName) return undefined;
+		return saveMemberChange(transaction, { ...member, displayName: storedName });
 	});
 }
 

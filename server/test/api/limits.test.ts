@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { enforceWriteLimit } from '../../src/services/access-service';
 import { MINUTE_MS } from '@tare/protocol/time';
-import { buildJpeg, buildPost } from '../support/builders';
+import { buildJpeg, buildPost, buildTopic } from '../support/builders';
 import { sendRequest } from '../support/http-client';
 import { startCommunity, startCommunityWithTopic } from '../support/test-community';
 
@@ -21,6 +21,17 @@ test.each([5 * 1024 * 1024 + 1, 20 * 1024 * 1024])(
 		const upload = author.uploadPhoto(randomUUID(), buildJpeg(byteLength));
 
 		await expect(upload).rejects.toMatchObject({ status: 413, code: 'media-too-large' });
+	},
+);
+
+test.each([{ min: -1e308 }, { max: 1e308 }])(
+	'refuses a topic with the limit %j, under which statistics could overflow',
+	async (limit) => {
+		const { author } = await startCommunityWithTopic();
+		const topic = buildTopic();
+		Object.assign(topic.snapshot.fields[0], limit);
+
+		await expect(author.publishRecord('topic', topic)).rejects.toThrow('invalid-input');
 	},
 );
 

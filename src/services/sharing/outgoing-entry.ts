@@ -1,9 +1,10 @@
 import { RecordNotFoundError } from '@/domain/errors';
-import { createSharedEntry, type OutgoingEntry } from '@/domain/sharing/create-shared-entry';
+import { createSharedEntry, type OutgoingEntry, SharingForbiddenError } from '@/domain/sharing/create-shared-entry';
 import type { Destination } from '@/domain/sharing/destination';
 import { readPhotoBytes } from '@/services/entry/photo-service';
 import type { ServiceContext } from '@/services/service-context';
 import type { JournalState } from '@/stores/journal-state';
+import { type SharedEntry, sharedEntrySchema } from '@tare/protocol/shared-entry';
 
 export interface LoadedOutgoingEntry extends OutgoingEntry {
 	readonly photo?: Uint8Array;
@@ -21,6 +22,12 @@ export function getOutgoingEntry(
 	return createSharedEntry(entry, topic, destination);
 }
 
+/** A peer closes the session on an invalid entry, so retrying one would block its conversation. */
+function assertValidSharedEntry(sharedEntry: SharedEntry): void {
+	if (sharedEntrySchema.safeParse(sharedEntry).success) return;
+	throw new SharingForbiddenError(`entry "${sharedEntry.id}" violates sharedEntrySchema`);
+}
+
 /** Reads the granted photo too. The result reflects the entry's grant at the time it resolves. */
 export async function loadOutgoingEntry(
 	context: ServiceContext,
@@ -29,6 +36,7 @@ export async function loadOutgoingEntry(
 ): Promise<LoadedOutgoingEntry> {
 	const { store } = context.journal;
 	const outgoingEntry = getOutgoingEntry(store.getState(), entryId, destination);
+	assertValidSharedEntry(outgoingEntry.sharedEntry);
 	if (!outgoingEntry.photoFileName) return outgoingEntry;
 
 	const photo = await readPhotoBytes(context.adapters, outgoingEntry.photoFileName);

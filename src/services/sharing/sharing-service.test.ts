@@ -143,6 +143,14 @@ describe('sending', () => {
 		expect([...device.state.outbox.values()].map(getItemState)).toEqual(['failed']);
 	});
 
+	test('no payload is built for an entry that its recipient would reject', async () => {
+		await runTransaction(device.services, (transaction) =>
+			transaction.putRow('entries', { ...entry, revision: 2 ** 31 }),
+		);
+
+		await expect(takeQueuedPayload()).rejects.toThrow('violates sharedEntrySchema');
+	});
+
 	test('no payload is built for an entry made private while its photo is read', async () => {
 		jest.spyOn(device.adapters.fileSystem, 'readBytes').mockImplementation(async () => {
 			await setEntryVisibility(device.services, entry.id, 'private');
