@@ -79,6 +79,10 @@ export function createMemoryReader(tables: MemoryTables): StoreReader {
 			const rows = selectRows(records, (row) => row.kind === kind);
 			return selectRange(rows, range);
 		},
+		async countTopics(authorKey) {
+			const topics = selectRows(records, (row) => row.kind === 'topic' && !row.removedBy);
+			return topics.filter((topic) => topic.authorKey === authorKey).length;
+		},
 		async countReplies(postIds) {
 			const parentIds = selectRows(records, (row) => row.kind === 'reply' && !row.removedBy)
 				.flatMap((row) => row.parentId ?? [])

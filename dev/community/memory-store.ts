@@ -5,16 +5,23 @@ import { Mutex } from 'async-mutex';
 
 import { createMemoryReader } from './memory-reader';
 import { deleteRows, getEnvelopeKey, MemoryTables, selectRows } from './memory-tables';
-import type { Checkpoint } from '../../server/src/store/rows';
 import type { Store, StoreWriter, TransientStore } from '../../server/src/store/store';
 
-function createWriter(tables: MemoryTables, pendingCheckpoints: Checkpoint[]): StoreWriter {
-	const { checkpoints, invitations, members, records, envelopes, media } = tables;
+/** The writes that apply only if their transaction succeeds. */
+type PendingWrites = Pick<MemoryTables, 'checkpoints' | 'storageUsages'>;
+
+function createWriter(tables: MemoryTables, pending: PendingWrites): StoreWriter {
+	const { checkpoints, invitations, members, records, envelopes, media, storageUsages } = tables;
 	return {
 		async allocateSequence() {
-			const sequence = checkpoints.length + pendingCheckpoints.length + 1;
-			pendingCheckpoints.push({ sequence, nonce: randomUUID() });
+			const sequence = checkpoints.length + pending.checkpoints.length + 1;
+			pending.checkpoints.push({ sequence, nonce: randomUUID() });
 			return sequence;
+		},
+		async addStorageUsage(memberKey, byteLength) {
+			const usedByteLength = pending.storageUsages.get(memberKey) ?? storageUsages.get(memberKey) ?? 0;
+			pending.storageUsages.set(memberKey, usedByteLength + byteLength);
+			return usedByteLength + byteLength;
 		},
 		async saveInvitation(row) {
 			invitations.set(row.tokenDigest, row);
@@ -77,7 +84,7 @@ function createTransientStore(tables: MemoryTables): TransientStore {
 	};
 }
 
-/** Has no rollback: every service finishes its checks before its first write. */
+/** Rolls back only `PendingWrites`: every service finishes its checks before any other write. */
 export function createMemoryStore(): Store {
 	const tables = new MemoryTables();
 	const reader = createMemoryReader(tables);
@@ -87,11 +94,14 @@ export function createMemoryStore(): Store {
 		...createTransientStore(tables),
 		runTransaction: (operation) =>
 			mutex.runExclusive(async () => {
-				const pendingCheckpoints: Checkpoint[] = [];
-				const writer = createWriter(tables, pendingCheckpoints);
+				const pending: PendingWrites = { checkpoints: [], storageUsages: new Map() };
+				const writer = createWriter(tables, pending);
 				const result = await operation({ ...reader, ...writer });
 				// Catch-up must not see a checkpoint before the rows that it covers.
-				tables.checkpoints.push(...pendingCheckpoints);
+				tables.checkpoints.push(...pending.checkpoints);
+				for (const [memberKey, byteLength] of pending.storageUsages) {
+ tables.storageUsages.set(memberKey, byteLength);
+}
 				return result;
 			}),
 	};

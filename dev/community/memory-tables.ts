@@ -19,6 +19,7 @@ export class MemoryTables {
 	readonly records = new Map<string, RecordRow>();
 	readonly envelopes = new Map<string, EnvelopeRow>();
 	readonly media = new Map<string, MediaRow>();
+	readonly storageUsages = new Map<string, number>();
 	readonly challenges = new Map<string, ChallengeRow>();
 	readonly sessions = new Map<string, SessionRow>();
 	readonly writeCounts = new Map<

@@ -6,6 +6,8 @@ export const MAX_RECORD_BYTE_LENGTH = 1024 * 1024;
 /** Keeps an invitation's QR code scannable. */
 export const MAX_DESCRIPTION_LENGTH = 300;
 export const MAX_PAGE_SIZE = 100;
+/** Applies to the topics that a member has created, and to those that they have joined. */
+export const MAX_TOPIC_COUNT_PER_MEMBER = 100;
 export const MAX_ANSWER_POINT_COUNT = 10_000;
 /** A data request expires this long after its `receivedAt`. */
 export const REQUEST_LIFETIME_MS = 14 * DAY_MS;

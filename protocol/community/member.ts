@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, nameSchema, publicKeySchema, timestampSchema } from '../primitives';
+import { MAX_TOPIC_COUNT_PER_MEMBER } from './limits';
 import { sequenceSchema } from './primitives';
 
 export const memberSchema = z.object({
@@ -10,7 +11,7 @@ export const memberSchema = z.object({
 	/** Former members stay listed, since their posts remain. */
 	status: z.enum(['active', 'left', 'removed']),
 	/** The record ids of the topics that the member has joined. */
-	topicIds: z.array(idSchema),
+	topicIds: z.array(idSchema).max(MAX_TOPIC_COUNT_PER_MEMBER),
 	joinedAt: timestampSchema,
 	sequence: sequenceSchema,
 });

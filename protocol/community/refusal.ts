@@ -29,6 +29,8 @@ export type RefusalCode =
 	| 'record-too-large'
 	| 'media-too-large'
 	| 'media-quota-exceeded'
+	| 'storage-quota-exceeded'
+	| 'topic-limit-exceeded'
 	| 'unsupported-media'
 	| 'rate-limited'
 	| 'unavailable';

@@ -80,6 +80,10 @@ export function createPostgresReader(db: Database): StoreReader {
 				.where(and(eq(records.kind, kind), matchRange(records.sequence, range)))
 				.orderBy(records.sequence)
 				.limit(range.limit),
+		countTopics(authorKey) {
+			const isTopic = and(eq(records.kind, 'topic'), isNull(records.removedBy));
+			return db.$count(records, and(isTopic, eq(records.authorKey, authorKey)));
+		},
 		async countReplies(postIds) {
 			const isReply = and(eq(records.kind, 'reply'), isNull(records.removedBy));
 			const rows = await db

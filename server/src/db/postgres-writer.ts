@@ -9,6 +9,7 @@ import {
 	members,
 	records,
 	sequenceCounter,
+	storageUsages,
 } from './schema';
 import type { StoreWriter } from '../store/store';
 
@@ -25,11 +26,24 @@ export function createPostgresWriter(db: Database): StoreWriter {
 		.values({ sequence: sql`(select value from ${counter})` })
 		.returning()
 		.prepare('insert_checkpoint');
+	const storageUsageQuery = db
+		.insert(storageUsages)
+		.values({ memberKey: sql.placeholder('memberKey'), byteLength: sql.placeholder('byteLength') })
+		.onConflictDoUpdate({
+			target: storageUsages.memberKey,
+			set: { byteLength: sql`${storageUsages.byteLength} + excluded.byte_length` },
+		})
+		.returning()
+		.prepare('add_storage_usage');
 
 	return {
 		async allocateSequence() {
 			const { sequence } = await getFirstRow(checkpointQuery.execute());
 			return sequence;
+		},
+		async addStorageUsage(memberKey, byteLength) {
+			const usage = await getFirstRow(storageUsageQuery.execute({ memberKey, byteLength }));
+			return usage.byteLength;
 		},
 		async saveInvitation(row) {
 			const target = invitations.id;

@@ -125,6 +125,14 @@ export const media = pgTable(
 	],
 );
 
+/** The bytes that count towards each member's storage quota. */
+export const storageUsages = pgTable('storage_usages', {
+	memberKey: text()
+		.primaryKey()
+		.references(() => members.publicKey),
+	byteLength: bigint(AS_NUMBER).notNull(),
+});
+
 export const challenges = pgTable('challenges', {
 	challenge: text().primaryKey(),
 	expiresAt: bigint(AS_NUMBER).notNull(),

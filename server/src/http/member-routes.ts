@@ -13,7 +13,7 @@ import {
 import { MAX_PHOTO_BYTE_LENGTH } from '@tare/protocol/limits';
 
 import { RefusalError } from '../errors';
-import { enforceWriteLimit } from '../services/access-service';
+import { enforceWriteLimit } from '../services/quota-service';
 import { getChangePage } from '../services/catch-up-service';
 import type { ServiceContext } from '../services/context';
 import { getPostPage, getReplyPage, getTopicStatistics } from '../services/history-service';

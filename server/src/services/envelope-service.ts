@@ -5,6 +5,7 @@ import { isWithinRecordLimit, REQUEST_LIFETIME_MS } from '@tare/protocol/communi
 import { RefusalError } from '../errors';
 import { requireMember } from './access-service';
 import { commitChange, type ServiceContext } from './context';
+import { enforceStorageQuota } from './quota-service';
 import { requireRecord } from './record-rows';
 import type { EnvelopeRow } from '../store/rows';
 import type { StoreReader } from '../store/store';
@@ -50,6 +51,7 @@ export async function sendEnvelope(
 
 		const receivedAt = context.getCurrentTime();
 		await validateRecipient(transaction, envelope, receivedAt);
+		await enforceStorageQuota(transaction, memberKey, envelope.ciphertext);
 		const row = {
 			...envelope,
 			requestId: envelope.requestId ?? null,
@@ -60,6 +62,15 @@ export async function sendEnvelope(
 		await transaction.saveEnvelope(row);
 		return convertEnvelopeToChange(row);
 	});
+}
+
+export async function isAwaitingDelivery(
+	reader: StoreReader,
+	recipientKey: string,
+	reference: EnvelopeReference,
+): Promise<boolean> {
+	const row = await reader.findEnvelope(reference);
+	return row?.recipientKey === recipientKey && row.ciphertext !== null;
 }
 
 export function confirmDelivery(
@@ -76,6 +87,7 @@ export function confirmDelivery(
 		const sequence = await transaction.allocateSequence();
 		const receipt = { ...row, ciphertext: null, inboxKey: row.senderKey, sequence };
 		await transaction.saveEnvelope(receipt);
+		await transaction.addStorageUsage(row.senderKey, -Buffer.byteLength(row.ciphertext));
 		return convertEnvelopeToChange(receipt);
 	});
 }

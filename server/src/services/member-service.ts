@@ -1,4 +1,5 @@
 import type { Change } from '@tare/protocol/community/change';
+import { MAX_TOPIC_COUNT_PER_MEMBER } from '@tare/protocol/community/limits';
 import type { Member } from '@tare/protocol/community/member';
 import type { JoinRequest } from '@tare/protocol/community/routes';
 
@@ -6,6 +7,7 @@ import { RefusalError, UsageError } from '../errors';
 import { requireMember } from './access-service';
 import { commitChange, type ServiceContext } from './context';
 import { redeemInvitation } from './invitation-service';
+import { enforceStorageQuota } from './quota-service';
 import { requireRecord } from './record-rows';
 import type { StoreTransaction } from '../store/store';
 
@@ -51,6 +53,7 @@ export function renameMember(
 	return commitChange(context, async (transaction) => {
 		const member = await requireMember(transaction, memberKey);
 		if (member.displayName === storedName) return undefined;
+		await enforceStorageQuota(transaction, memberKey);
 		return saveMemberChange(transaction, { ...member, displayName: storedName });
 	});
 }
@@ -64,6 +67,10 @@ export function joinTopic(
 		const member = await requireMember(transaction, memberKey);
 		await requireRecord(transaction, 'topic', topicId);
 		if (member.topicIds.includes(topicId)) return undefined;
+		if (member.topicIds.length >= MAX_TOPIC_COUNT_PER_MEMBER) {
+			throw new RefusalError('topic-limit-exceeded');
+		}
+		await enforceStorageQuota(transaction, memberKey);
 		const topicIds = [...member.topicIds, topicId];
 		return saveMemberChange(transaction, { ...member, topicIds });
 	});

@@ -6,8 +6,9 @@ import type { FieldValues } from '@tare/protocol/field';
 import { RefusalError, UsageError } from '../errors';
 import { requireMember } from './access-service';
 import { commitChange, type ServiceContext } from './context';
+import { enforceStorageQuota } from './quota-service';
 import { convertRecordToChange } from './record-rows';
-import { validateReferences, verifySubmission } from './record-validation';
+import { validateRecord, verifySubmission } from './record-validation';
 import type { RecordRow } from '../store/rows';
 import type { StoreTransaction } from '../store/store';
 
@@ -58,7 +59,8 @@ export async function publishRecord(
 			if (previousRow.removedBy) throw new RefusalError('record-withdrawn');
 			return undefined;
 		}
-		await validateReferences(transaction, record);
+		await validateRecord(transaction, record);
+		await enforceStorageQuota(transaction, memberKey, signedRecord.payload);
 
 		const sequence = await transaction.allocateSequence();
 		const row = {

@@ -1,4 +1,4 @@
-import { isWithinRecordLimit } from '@tare/protocol/community/limits';
+import { isWithinRecordLimit, MAX_TOPIC_COUNT_PER_MEMBER } from '@tare/protocol/community/limits';
 import type { PayloadByKind, SignedRecord } from '@tare/protocol/community/records';
 import {
 	hasValidSignature,
@@ -34,6 +34,11 @@ async function getTopicFields(reader: StoreReader, topicId: string): Promise<rea
 	return readPayload('topic', topic).snapshot.fields;
 }
 
+async function validateTopicCount(reader: StoreReader, authorKey: string): Promise<void> {
+	const topicCount = await reader.countTopics(authorKey);
+	if (topicCount >= MAX_TOPIC_COUNT_PER_MEMBER) throw new RefusalError('topic-limit-exceeded');
+}
+
 async function validatePost(
 	reader: StoreReader,
 	{ recordId, payload }: VerifiedRecord<'post'>,
@@ -63,11 +68,12 @@ async function validateRequest(
 	throw new RefusalError('invalid-values', { reason: 'This topic does not have that field.' });
 }
 
-/** Checks `record` against the topic, post or media that it refers to. */
-export async function validateReferences(
+/** Checks what needs the store: the author's topic count, and the topic, post or media referred to. */
+export async function validateRecord(
 	reader: StoreReader,
 	record: VerifiedRecord,
 ): Promise<void> {
+	if (record.kind === 'topic') await validateTopicCount(reader, record.authorKey);
 	if (record.kind === 'post') await validatePost(reader, record);
 	if (record.kind === 'reply') await requireRecord(reader, 'post', record.payload.postId);
 	if (record.kind === 'request') await validateRequest(reader, record.payload);

@@ -1,50 +1,13 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { z } from 'zod';
 
-import { createEnvelopeSchema, envelopeReferenceSchema } from '@tare/protocol/community/envelope';
-import type { Acknowledgement, ClientToServerEvents } from '@tare/protocol/community/events';
-import { createSignedRecordSchema } from '@tare/protocol/community/records';
+import type { Acknowledgement } from '@tare/protocol/community/events';
 
 import { convertToRefusal } from '../error-reporting';
 import type { MemberSocket, SocketServer } from './broadcast';
-import { enforceWriteLimit, requireMember } from '../services/access-service';
+import { WRITE_EVENTS } from './write-events';
+import { requireMember } from '../services/access-service';
 import type { ServiceContext } from '../services/context';
-import { confirmDelivery, sendEnvelope } from '../services/envelope-service';
-import { publishRecord } from '../services/record-service';
 import { authenticateToken } from '../services/session-service';
-
-type WriteHandler<Input> = (
-	context: ServiceContext,
-	memberKey: string,
-	input: Input,
-) => Promise<void>;
-
-interface WriteEvent {
-	readonly name: keyof ClientToServerEvents;
-	readonly handleWrite: WriteHandler<unknown>;
-}
-
-function defineEvent<Input>(
-	name: WriteEvent['name'],
-	schema: z.ZodType<Input>,
-	handler: WriteHandler<Input>,
-): WriteEvent {
-	return {
-		name,
-		async handleWrite(context, memberKey, input) {
-			await enforceWriteLimit(context, memberKey);
-			await handler(context, memberKey, schema.parse(input));
-		},
-	};
-}
-
-const WRITE_EVENTS = [
-	defineEvent('reply:new', createSignedRecordSchema('reply'), publishRecord),
-	defineEvent('request:new', createSignedRecordSchema('request'), publishRecord),
-	defineEvent('message:send', createEnvelopeSchema('message'), sendEnvelope),
-	defineEvent('request:answer', createEnvelopeSchema('answer'), sendEnvelope),
-	defineEvent('message:delivered', envelopeReferenceSchema, confirmDelivery),
-];
 
 function isCallback(value: unknown): value is (result: Acknowledgement) => void {
 	return typeof value === 'function';

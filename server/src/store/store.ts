@@ -48,6 +48,7 @@ export interface StoreReader {
 	findRecord(id: string): Promise<RecordRow | undefined>;
 	listHistory(filter: HistoryFilter): Promise<RecordRow[]>;
 	listChangedRecords(kind: RecordKind, range: SequenceRange): Promise<RecordRow[]>;
+	countTopics(authorKey: string): Promise<number>;
 	countReplies(postIds: readonly string[]): Promise<Record<string, number>>;
 	computeStatistics(filter: StatisticsFilter): Promise<TopicStatistics>;
 
@@ -63,6 +64,8 @@ export interface StoreReader {
 export interface StoreWriter {
 	/** Increments the counter, stores a checkpoint and returns its sequence number. */
 	allocateSequence(): Promise<number>;
+	/** Adds `byteLength`, which may be negative, to the member's storage usage and returns the sum. */
+	addStorageUsage(memberKey: string, byteLength: number): Promise<number>;
 	saveInvitation(invitation: InvitationRow): Promise<void>;
 	saveMember(member: Member): Promise<void>;
 	saveRecord(record: RecordRow): Promise<void>;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { enforceWriteLimit } from '../../src/services/access-service';
+import { enforceWriteLimit } from '../../src/services/quota-service';
 import { MINUTE_MS } from '@tare/protocol/time';
 import { buildJpeg, buildPost, buildTopic } from '../support/builders';
 import { sendRequest } from '../support/http-client';
@@ -62,6 +62,21 @@ describe('after a member’s 600th write in a minute', () => {
 			code: 'rate-limited',
 			retryAfterSeconds: 45,
 		});
+	});
+
+	test('still accepts the first receipt for a message', async () => {
+		const envelope = await reader.sendEnvelope(author);
+
+		await author.emitEvent('message:delivered', envelope);
+
+		expect((await reader.waitForEvent('message:delivered')).data.id).toBe(envelope.id);
+	});
+
+	test('answers a repeated receipt with 503', async () => {
+		const envelope = await reader.sendEnvelope(author);
+		await author.emitEvent('message:delivered', envelope);
+
+		await expect(author.emitEvent('message:delivered', envelope)).rejects.toThrow('rate-limited');
 	});
 
 	test('still accepts reads, and other members’ writes', async () => {
