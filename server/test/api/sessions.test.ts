@@ -4,7 +4,7 @@ import { computeDigest, generateToken } from '../../src/cryptography';
 import { deleteExpiredData } from '../../src/services/cleanup-service';
 import { HOUR_MS, MINUTE_MS } from '@tare/protocol/time';
 import { startCommunity } from '../support/test-community';
-import { waitUntil } from '../support/wait-until';
+import { waitUntil } from '@test/support/wait-until';
 
 let community;
 let member;

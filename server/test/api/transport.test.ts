@@ -4,7 +4,7 @@ import { request } from 'node:http';
 import { buildPost } from '../support/builders';
 import { sendRequest } from '../support/http-client';
 import { startCommunityWithTopic } from '../support/test-community';
-import { waitUntil } from '../support/wait-until';
+import { waitUntil } from '@test/support/wait-until';
 
 let community, author, reader, topicId;
 

@@ -8,7 +8,7 @@ import { buildEnvironment, PUBLIC_URL, spawnScript } from '../support/processes'
 import { runAdminQuery, runQuery } from '../support/temporary-database';
 import { TestClient } from '../support/test-client';
 import { createDeployment } from '../support/test-deployment';
-import { waitUntil } from '../support/wait-until';
+import { waitUntil } from '@test/support/wait-until';
 
 let deployment, instance;
 

@@ -2,7 +2,7 @@ import { parseRecord } from '@tare/protocol/community/signatures';
 
 import { buildPost, buildTopic } from '../support/builders';
 import { createDeployment } from '../support/test-deployment';
-import { waitUntil } from '../support/wait-until';
+import { waitUntil } from '@test/support/wait-until';
 
 const POST_COUNT_PER_MEMBER = 40;
 

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-import { waitUntil } from './wait-until';
+import { waitUntil } from '../../../test/support/wait-until';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../..');
 const LISTENING_PATTERN = /listening at (http:\/\/127\.0\.0\.1:\d+)/;

@@ -11,7 +11,7 @@ import { buildJpeg, buildPost } from './builders';
 import { registerCleanup } from './cleanup';
 import { connectSocket } from './connect-socket';
 import { sendRequest } from './http-client';
-import { waitUntil } from './wait-until';
+import { waitUntil } from '@test/support/wait-until';
 import { createNativeSigner } from '../../../dev/community/native-signer';
 
 function throwRefusal(refusal) {

@@ -4,7 +4,7 @@ import { registerCleanup } from './cleanup';
 import { buildEnvironment, PUBLIC_URL, spawnScript } from './processes';
 import { createTemporaryDatabase, runAdminQuery } from './temporary-database';
 import { TestClient } from './test-client';
-import { waitUntil } from './wait-until';
+import { waitUntil } from '@test/support/wait-until';
 
 /** A temporary database on which a test runs the service and the CLI as real processes. */
 export async function createDeployment(templateName) {
