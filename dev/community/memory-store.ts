@@ -32,8 +32,11 @@ function createWriter(tables: MemoryTables, pending: PendingWrites): StoreWriter
 		async saveRecord(row) {
 			records.set(row.id, row);
 		},
-		async deleteReplies(postId) {
-			deleteRows(records, (row) => row.parentId === postId && !row.removedBy);
+		async deleteDependents(recordId) {
+			const children = selectRows(records, (row) => row.parentId === recordId);
+			const parentIds = new Set<string | null>([recordId, ...children.map(({ id }) => id)]);
+			deleteRows(media, (row) => parentIds.has(row.postId));
+			deleteRows(records, (row) => parentIds.has(row.parentId) && !row.removedBy);
 		},
 		async saveEnvelope(row) {
 			envelopes.set(getEnvelopeKey(row), row);

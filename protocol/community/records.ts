@@ -70,7 +70,7 @@ export const storedRecordSchema = signedRecordSchema.extend({
 	receivedAt: timestampSchema,
 });
 
-/** A post's removal also removes its replies. */
+/** A topic's removal also removes its posts and data requests, and a post's its replies. */
 export const removalSchema = z.object({
 	kind: recordKindSchema,
 	recordId: idSchema,

@@ -10,6 +10,7 @@ const program = new Command('npm run cli -w server --').description(
 );
 addInvitationCommands(program);
 addMemberCommands(program);
+addRecordCommands(program, 'topics', 'topic');
 addRecordCommands(program, 'posts', 'post');
 addRecordCommands(program, 'replies', 'reply');
 addRecordCommands(program, 'requests', 'request');

@@ -1,5 +1,7 @@
 import type { Command } from 'commander';
 
+import type { PayloadByKind, RecordKind } from '@tare/protocol/community/records';
+
 import { createIntegerParser, parseIdArgument } from './arguments';
 import { formatTime, printTable } from './print-table';
 import { runWithContext } from './run-with-context';
@@ -10,19 +12,21 @@ import type { StoreReader } from '../store/store';
 const MAX_LISTED_RECORD_COUNT = 10_000;
 const MAX_EXCERPT_LENGTH = 60;
 
-type RemovableKind = 'post' | 'reply' | 'request';
+function getPayloadText(payload: PayloadByKind[RecordKind]): string {
+	if ('snapshot' in payload) return payload.snapshot.name;
+	return 'text' in payload ? payload.text : (payload.note ?? '');
+}
 
 async function printRecords(
 	reader: StoreReader,
-	kind: RemovableKind,
+	kind: RecordKind,
 	limit: number,
 ): Promise<void> {
 	const records = await reader.listHistory({ kind, limit });
 	const members = await reader.listMembers();
 	const nameByKey = new Map(members.map((member) => [member.publicKey, member.displayName]));
 	const rows = records.map((record) => {
-		const payload = readPayload(kind, record);
-		const text = 'text' in payload ? payload.text : (payload.note ?? '');
+		const text = getPayloadText(readPayload(kind, record));
 		const authorName = nameByKey.get(record.authorKey) ?? '';
 		return [
 			record.id,
@@ -34,7 +38,7 @@ async function printRecords(
 	printTable(['ID', 'RECEIVED', 'AUTHOR', 'TEXT'], rows);
 }
 
-export function addRecordCommands(program: Command, groupName: string, kind: RemovableKind): void {
+export function addRecordCommands(program: Command, groupName: string, kind: RecordKind): void {
 	const group = program.command(groupName).description(`list or remove ${groupName}`);
 	group
 		.command('list')

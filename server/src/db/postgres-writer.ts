@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, ne, sql } from 'drizzle-orm';
 
 import { type Database, getFirstRow } from './client';
 import {
@@ -57,10 +57,15 @@ export function createPostgresWriter(db: Database): StoreWriter {
 			const target = records.id;
 			await db.insert(records).values(row).onConflictDoUpdate({ target, set: row });
 		},
-		async deleteReplies(postId) {
-			// Tombstones stay, which also lets the partial index serve this query.
-			const isReply = and(eq(records.kind, 'reply'), isNull(records.removedBy));
-			await db.delete(records).where(and(isReply, eq(records.parentId, postId)));
+		async deleteDependents(recordId) {
+			// Tombstones stay, which also lets the partial index serve these queries.
+			const isUnremoved = isNull(records.removedBy);
+			const isChild = and(isUnremoved, eq(records.parentId, recordId));
+			const childIds = db.select({ id: records.id }).from(records).where(isChild);
+			await db.delete(media).where(eq(media.postId, recordId));
+			await db.delete(media).where(inArray(media.postId, childIds));
+			await db.delete(records).where(and(isUnremoved, inArray(records.parentId, childIds)));
+			await db.delete(records).where(isChild);
 		},
 		async saveEnvelope(row) {
 			const target = [envelopes.senderKey, envelopes.kind, envelopes.id];

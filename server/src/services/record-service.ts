@@ -93,10 +93,7 @@ async function eraseRecord(
 		sequence: await transaction.allocateSequence(),
 	};
 	await transaction.saveRecord(tombstone);
-	if (row.kind === 'post') {
-		await transaction.setPostMedia(row.id, undefined);
-		await transaction.deleteReplies(row.id);
-	}
+	await transaction.deleteDependents(row.id);
 	return convertRecordToChange(tombstone);
 }
 

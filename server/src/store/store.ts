@@ -69,7 +69,8 @@ export interface StoreWriter {
 	saveInvitation(invitation: InvitationRow): Promise<void>;
 	saveMember(member: Member): Promise<void>;
 	saveRecord(record: RecordRow): Promise<void>;
-	deleteReplies(postId: string): Promise<void>;
+	/** Deletes the unremoved records below `recordId`, and the media of it and of those records. */
+	deleteDependents(recordId: string): Promise<void>;
 	saveEnvelope(envelope: EnvelopeRow): Promise<void>;
 	insertMedia(media: MediaRow): Promise<void>;
 	/** Clears the expiry of the post's media `mediaId`, and deletes its other media. */

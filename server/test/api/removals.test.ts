@@ -1,5 +1,5 @@
 import { removeRecord } from '../../src/services/record-service';
-import { buildReply } from '../support/builders';
+import { buildDataRequest, buildPost, buildReply, buildTopic } from '../support/builders';
 import { startCommunityWithTopic } from '../support/test-community';
 
 let context, author, reader, topicId, post, postId;
@@ -56,6 +56,41 @@ describe.each([
 		await expect(reader.publishRecord('reply', buildReply(postId))).rejects.toThrow(
 			'post-not-found',
 		);
+	});
+});
+
+describe('a topic that the organiser removes', () => {
+	function removeTopic() {
+		return removeRecord(context, { kind: 'topic', id: topicId });
+	}
+
+	test('reaches catch-up as a removal, without its posts, replies or requests', async () => {
+		await reader.publishRecord('reply', buildReply(postId));
+		await reader.publishRecord('request', buildDataRequest(topicId));
+
+		await removeTopic();
+
+		expect(await reader.fetchChanges()).toMatchObject([{ type: 'removal', data: { recordId: topicId } }]);
+	});
+
+	test('loses the photos of its posts', async () => {
+		await removeTopic();
+
+		await expect(reader.callRoute('GET', `/media/${post.mediaId}`)).rejects.toThrow('media-not-found');
+	});
+
+	test('takes no new post', async () => {
+		await removeTopic();
+
+		await expect(author.publishRecord('post', buildPost(topicId))).rejects.toThrow('topic-not-found');
+	});
+
+	test('leaves the posts of another topic', async () => {
+		await author.publishRecord('post', buildPost(await author.publishRecord('topic', buildTopic())));
+
+		await removeTopic();
+
+		expect((await reader.fetchPosts()).records).toHaveLength(1);
 	});
 });
 

@@ -86,6 +86,14 @@ describe('with a running instance', () => {
 		);
 	});
 
+	test('lists a topic by its name', async () => {
+		const topicId = await member.publishRecord('topic', buildTopic());
+
+		const { stdout } = await deployment.runCli('topics', 'list');
+
+		expect(stdout).toMatch(new RegExp(`${topicId} .* Espresso`));
+	});
+
 	test('tells connected members of a reply that it removes', async () => {
 		const topicId = await member.publishRecord('topic', buildTopic());
 		const postId = await member.publishRecord('post', buildPost(topicId));
