@@ -7,7 +7,8 @@ import { formatTime, printTable } from './print-table';
 import { runWithContext } from './run-with-context';
 import { readPayload } from '../services/record-rows';
 import { removeRecord } from '../services/record-service';
-import type { StoreReader } from '../store/store';
+import type { RecordRow } from '../store/rows';
+import type { HistoryFilter, StoreReader } from '../store/store';
 
 const MAX_LISTED_RECORD_COUNT = 10_000;
 const MAX_EXCERPT_LENGTH = 60;
@@ -17,12 +18,21 @@ function getPayloadText(payload: PayloadByKind[RecordKind]): string {
 	return 'text' in payload ? payload.text : (payload.note ?? '');
 }
 
+/** Takes several queries if the records are large. */
+async function listNewestRecords(reader: StoreReader, filter: HistoryFilter): Promise<RecordRow[]> {
+	const rows = await reader.listHistory(filter);
+	const before = rows.at(-1)?.createdSequence;
+	const limit = filter.limit - rows.length;
+	if (before === undefined || limit === 0) return rows;
+	return [...rows, ...(await listNewestRecords(reader, { ...filter, before, limit }))];
+}
+
 async function printRecords(
 	reader: StoreReader,
 	kind: RecordKind,
 	limit: number,
 ): Promise<void> {
-	const records = await reader.listHistory({ kind, limit });
+	const records = await listNewestRecords(reader, { kind, limit });
 	const members = await reader.listMembers();
 	const nameByKey = new Map(members.map((member) => [member.publicKey, member.displayName]));
 	const rows = records.map((record) => {

@@ -1,5 +1,6 @@
 import {
 	and,
+	asc,
 	type Column,
 	count,
 	desc,
@@ -15,6 +16,7 @@ import {
 } from 'drizzle-orm';
 
 import { type Database, findFirstRow, getFirstRow } from './client';
+import { queryRecords } from './query-records';
 import { queryStatistics } from './query-statistics';
 import { checkpoints, envelopes, invitations, media, members, records } from './schema';
 import type { SequenceRange, StoreReader } from '../store/store';
@@ -60,26 +62,22 @@ export function createPostgresReader(db: Database): StoreReader {
 
 		findRecord: (id) => findFirstRow(recordQuery.execute({ id })),
 		listHistory: ({ kind, parentId, before, limit }) =>
-			db
-				.select()
-				.from(records)
-				.where(
-					and(
-						eq(records.kind, kind),
-						isNull(records.removedBy),
-						parentId === undefined ? undefined : eq(records.parentId, parentId),
-						before === undefined ? undefined : lt(records.createdSequence, before),
-					),
-				)
-				.orderBy(desc(records.createdSequence))
-				.limit(limit),
+			queryRecords(db, {
+				condition: and(
+					eq(records.kind, kind),
+					isNull(records.removedBy),
+					parentId === undefined ? undefined : eq(records.parentId, parentId),
+					before === undefined ? undefined : lt(records.createdSequence, before),
+				),
+				getOrder: ({ createdSequence }) => desc(createdSequence),
+				limit,
+			}),
 		listChangedRecords: (kind, range) =>
-			db
-				.select()
-				.from(records)
-				.where(and(eq(records.kind, kind), matchRange(records.sequence, range)))
-				.orderBy(records.sequence)
-				.limit(range.limit),
+			queryRecords(db, {
+				condition: and(eq(records.kind, kind), matchRange(records.sequence, range)),
+				getOrder: ({ sequence }) => asc(sequence),
+				limit: range.limit,
+			}),
 		countTopics(authorKey) {
 			const isTopic = and(eq(records.kind, 'topic'), isNull(records.removedBy));
 			return db.$count(records, and(isTopic, eq(records.authorKey, authorKey)));

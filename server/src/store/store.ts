@@ -46,6 +46,7 @@ export interface StoreReader {
 	listChangedMembers(range: SequenceRange): Promise<Member[]>;
 
 	findRecord(id: string): Promise<RecordRow | undefined>;
+	/** This list and the next may end before `limit`, once they hold more than one response page. */
 	listHistory(filter: HistoryFilter): Promise<RecordRow[]>;
 	listChangedRecords(kind: RecordKind, range: SequenceRange): Promise<RecordRow[]>;
 	countTopics(authorKey: string): Promise<number>;

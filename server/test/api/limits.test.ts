@@ -4,6 +4,7 @@ import { enforceWriteLimit } from '../../src/services/quota-service';
 import { MINUTE_MS } from '@tare/protocol/time';
 import { buildJpeg, buildPost, buildTopic } from '../support/builders';
 import { sendRequest } from '../support/http-client';
+import { parsePayloads } from '../support/test-client';
 import { startCommunity, startCommunityWithTopic } from '../support/test-community';
 
 test('refuses a post over 1 MB', async () => {
@@ -11,6 +12,33 @@ test('refuses a post over 1 MB', async () => {
 	const post = buildPost(topicId, { note: 'a'.repeat(1024 * 1024) });
 
 	await expect(author.publishRecord('post', post)).rejects.toThrow('record-too-large');
+});
+
+describe('posts that together exceed what one query reads', () => {
+	const ids = Array.from({ length: 5 }, () => randomUUID());
+	let reader;
+
+	beforeEach(async () => {
+		const community = await startCommunityWithTopic();
+		({ reader } = community);
+		for (const id of ids) {
+			await community.author.publishRecord('post', buildPost(community.topicId, { id, padding: 'a'.repeat(1_000_000) }));
+		}
+	});
+
+	test('all reach catch-up in order', async () => {
+		const records = (await reader.fetchChanges()).map(({ data }) => data);
+
+		expect(parsePayloads(records).map(({ id }) => id)).toEqual(ids);
+	});
+
+	test('all appear in the history, newest first', async () => {
+		const pages = [await reader.fetchPosts()];
+		while (pages.at(-1).nextBefore) pages.push(await reader.fetchPosts({ before: pages.at(-1).nextBefore }));
+
+		const records = pages.flatMap((page) => page.records);
+		expect(parsePayloads(records).map(({ id }) => id)).toEqual(ids.toReversed());
+	});
 });
 
 test.each([5 * 1024 * 1024 + 1, 20 * 1024 * 1024])(
