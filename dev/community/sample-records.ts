@@ -100,7 +100,7 @@ function buildThread(scope: TopicScope, postIndex: number): SampleRecord[] {
 	return [{ kind: 'post', payload, authorName, receivedAt: measuredAt }, ...replies];
 }
 
-function formatUtcDate(timestamp: number): string {
+export function formatUtcDate(timestamp: number): string {
 	return new Date(timestamp).toISOString().slice(0, 10);
 }
 

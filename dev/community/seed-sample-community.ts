@@ -1,7 +1,7 @@
 import { deriveRecordId } from '@tare/protocol/community/records';
 import { type Signer, signRecord } from '@tare/protocol/community/signatures';
 
-import { createNativeSigner } from './native-signer';
+import { createSampleSigners } from './sample-members';
 import {
 	buildSampleRecords,
 	buildTopicSnapshot,
@@ -10,7 +10,6 @@ import {
 	type SampleRecord,
 } from './sample-records';
 import { SAMPLE_TOPICS } from './sample-topics';
-import { computeDigest } from '../../server/src/cryptography';
 import type { ServiceContext } from '../../server/src/services/context';
 import { createInvitation } from '../../server/src/services/invitation-service';
 import { joinCommunity, joinTopic } from '../../server/src/services/member-service';
@@ -19,15 +18,11 @@ import { DAY_MS } from '@tare/protocol/time';
 
 /** Returns a function that looks a member's signer up by name. */
 async function addSampleMembers(context: ServiceContext): Promise<(name: string) => Signer> {
-	const names = new Set(SAMPLE_TOPICS.flatMap(({ memberNames }) => memberNames));
-	const { token } = await createInvitation(context, { lifetimeDays: 1, maxUseCount: names.size });
-	const signers = new Map<string, Signer>();
-	for (const displayName of names) {
-		const privateKey = Buffer.from(computeDigest(`sample member/${displayName}`), 'hex');
-		const signer = createNativeSigner(context.community.origin, privateKey);
+	const signers = createSampleSigners(context.community.origin);
+	const { token } = await createInvitation(context, { lifetimeDays: 1, maxUseCount: signers.size });
+	for (const [displayName, signer] of signers) {
 		const { publicKey } = signer.keyPair;
 		await joinCommunity(context, { publicKey, displayName, invitationToken: token });
-		signers.set(displayName, signer);
 	}
 
 	return (name) => {
