@@ -19,7 +19,8 @@ function createWriter(tables: MemoryTables, pending: PendingWrites): StoreWriter
 			return sequence;
 		},
 		async addStorageUsage(memberKey, byteLength) {
-			const usedByteLength = pending.storageUsages.get(memberKey) ?? storageUsages.get(memberKey) ?? 0;
+			const usedByteLength =
+				pending.storageUsages.get(memberKey) ?? storageUsages.get(memberKey) ?? 0;
 			pending.storageUsages.set(memberKey, usedByteLength + byteLength);
 			return usedByteLength + byteLength;
 		},
@@ -103,8 +104,8 @@ export function createMemoryStore(): Store {
 				// Catch-up must not see a checkpoint before the rows that it covers.
 				tables.checkpoints.push(...pending.checkpoints);
 				for (const [memberKey, byteLength] of pending.storageUsages) {
- tables.storageUsages.set(memberKey, byteLength);
-}
+					tables.storageUsages.set(memberKey, byteLength);
+				}
 				return result;
 			}),
 	};

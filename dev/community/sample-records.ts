@@ -3,11 +3,11 @@ import {
 	type PayloadByKind,
 	type RecordKind,
 } from '@tare/protocol/community/records';
+import { DAY_MS, MINUTE_MS } from '@tare/protocol/time';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import type { SampleNumber, SampleTopic } from './sample-topics';
 import { computeDigest } from '../../server/src/cryptography';
-import { DAY_MS, MINUTE_MS } from '@tare/protocol/time';
 
 export const HISTORY_DAY_COUNT = 90;
 const REQUEST_RANGE_MS = 30 * DAY_MS;

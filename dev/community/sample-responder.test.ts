@@ -33,10 +33,20 @@ test('a sample member answers a data request with a value that they posted', asy
 	const { topicId, measuredAt, values } = post.payload;
 	const [[fieldId, value]] = Object.entries(values);
 	const date = new Date(measuredAt).toISOString().slice(0, 10);
-	await member.publishRecord('request', { ...buildDataRequest(topicId), fieldId, from: date, to: date });
+	await member.publishRecord('request', {
+		...buildDataRequest(topicId),
+		fieldId,
+		from: date,
+		to: date,
+	});
 
 	await sendResponses();
 
-	const answer = (await member.fetchChanges()).find(({ data }) => data.senderKey === post.authorKey);
-	expect(decodeAnswer(decryptEnvelope(answer.data, member.signer))).toContainEqual({ measuredAt, value });
+	const answer = (await member.fetchChanges()).find(
+		({ data }) => data.senderKey === post.authorKey,
+	);
+	expect(decodeAnswer(decryptEnvelope(answer.data, member.signer))).toContainEqual({
+		measuredAt,
+		value,
+	});
 });

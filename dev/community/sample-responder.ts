@@ -13,7 +13,11 @@ import type { RecordRow } from '../../server/src/store/rows';
 import type { SequenceRange, StoreReader } from '../../server/src/store/store';
 
 /** Returns the requested values among the posts of `authorKey`. */
-async function listAnswerPoints(reader: StoreReader, authorKey: string, request: RecordRow): Promise<AnswerPoint[]> {
+async function listAnswerPoints(
+	reader: StoreReader,
+	authorKey: string,
+	request: RecordRow,
+): Promise<AnswerPoint[]> {
 	const { topicId, fieldId, from, to } = readPayload('request', request);
 	const posts = await reader.listHistory({ kind: 'post', parentId: topicId, limit: Infinity });
 	return posts
@@ -26,7 +30,11 @@ async function listAnswerPoints(reader: StoreReader, authorKey: string, request:
 		});
 }
 
-async function answerRequest(context: ServiceContext, signer: Signer, request: RecordRow): Promise<void> {
+async function answerRequest(
+	context: ServiceContext,
+	signer: Signer,
+	request: RecordRow,
+): Promise<void> {
 	const { publicKey } = signer.keyPair;
 	const points = await listAnswerPoints(context.store, publicKey, request);
 	if (points.length === 0) return;
@@ -40,7 +48,11 @@ async function answerRequest(context: ServiceContext, signer: Signer, request: R
 	await sendEnvelope(context, publicKey, envelope);
 }
 
-async function respondAsMember(context: ServiceContext, signer: Signer, range: SequenceRange): Promise<void> {
+async function respondAsMember(
+	context: ServiceContext,
+	signer: Signer,
+	range: SequenceRange,
+): Promise<void> {
 	const { publicKey } = signer.keyPair;
 	const inbox = await context.store.listInbox(publicKey, range);
 	const requests = await context.store.listChangedRecords('request', range);

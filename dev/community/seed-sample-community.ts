@@ -1,5 +1,6 @@
 import { deriveRecordId } from '@tare/protocol/community/records';
 import { type Signer, signRecord } from '@tare/protocol/community/signatures';
+import { DAY_MS } from '@tare/protocol/time';
 
 import { createSampleSigners } from './sample-members';
 import {
@@ -14,12 +15,14 @@ import type { ServiceContext } from '../../server/src/services/context';
 import { createInvitation } from '../../server/src/services/invitation-service';
 import { joinCommunity, joinTopic } from '../../server/src/services/member-service';
 import { publishRecord } from '../../server/src/services/record-service';
-import { DAY_MS } from '@tare/protocol/time';
 
 /** Returns a function that looks a member's signer up by name. */
 async function addSampleMembers(context: ServiceContext): Promise<(name: string) => Signer> {
 	const signers = createSampleSigners(context.community.origin);
-	const { token } = await createInvitation(context, { lifetimeDays: 1, maxUseCount: signers.size });
+	const { token } = await createInvitation(context, {
+		lifetimeDays: 1,
+		maxUseCount: signers.size,
+	});
 	for (const [displayName, signer] of signers) {
 		const { publicKey } = signer.keyPair;
 		await joinCommunity(context, { publicKey, displayName, invitationToken: token });

@@ -2,8 +2,8 @@ import { utf8 } from '@scure/base';
 import { z } from 'zod';
 
 import { fieldValueSchema } from '../field';
-import { timestampSchema } from '../primitives';
 import { parseJson } from '../json';
+import { timestampSchema } from '../primitives';
 import { MAX_ANSWER_POINT_COUNT } from './limits';
 
 const answerPointSchema = z.object({ measuredAt: timestampSchema, value: fieldValueSchema });

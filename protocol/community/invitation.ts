@@ -1,8 +1,8 @@
 import { base64urlnopad, utf8 } from '@scure/base';
 import { z } from 'zod';
 
-import { nameSchema, timestampSchema } from '../primitives';
 import { parseJson } from '../json';
+import { nameSchema, timestampSchema } from '../primitives';
 import { MAX_DESCRIPTION_LENGTH } from './limits';
 import { isSecureOrigin, originSchema } from './origin';
 import { tokenSchema } from './primitives';

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { Server, type ServerOptions } from 'socket.io';
 
 import { MAX_RECORD_BYTE_LENGTH } from '@tare/protocol/community/limits';
+import { MINUTE_MS, SECOND_MS } from '@tare/protocol/time';
 
 import { summarizeError } from './error-reporting';
 import { createHttpApp, type HttpOptions } from './http/create-http-app';
@@ -12,7 +13,6 @@ import type { Community, ServiceContext } from './services/context';
 import { broadcastChange, type SocketServer } from './socket/broadcast';
 import { registerSocketEvents } from './socket/socket-events';
 import type { Store } from './store/store';
-import { MINUTE_MS, SECOND_MS } from '@tare/protocol/time';
 
 const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 const SOCKET_AUTHENTICATION_TIMEOUT_MS = 10 * SECOND_MS;

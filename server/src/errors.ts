@@ -27,7 +27,10 @@ const REFUSALS: Record<RefusalCode, readonly [status: number, reason: string]> =
 	'record-too-large': [413, 'This is too large to send. The limit is 1 MB.'],
 	'media-too-large': [413, 'This photo is too large. The limit is 5 MB.'],
 	'media-quota-exceeded': [413, 'Your photos in this community have reached the 1 GB limit.'],
-	'storage-quota-exceeded': [413, 'Your posts and undelivered messages in this community have reached the 1 GB limit.'],
+	'storage-quota-exceeded': [
+		413,
+		'Your posts and undelivered messages in this community have reached the 1 GB limit.',
+	],
 	'topic-limit-exceeded': [422, 'You have reached this community’s limit of 100 topics each.'],
 	'unsupported-media': [415, 'Only JPEG photos can be sent.'],
 	// Not 429: the app treats every 4xx as final.

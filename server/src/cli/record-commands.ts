@@ -27,11 +27,7 @@ async function listNewestRecords(reader: StoreReader, filter: HistoryFilter): Pr
 	return [...rows, ...(await listNewestRecords(reader, { ...filter, before, limit }))];
 }
 
-async function printRecords(
-	reader: StoreReader,
-	kind: RecordKind,
-	limit: number,
-): Promise<void> {
+async function printRecords(reader: StoreReader, kind: RecordKind, limit: number): Promise<void> {
 	const records = await listNewestRecords(reader, { kind, limit });
 	const members = await reader.listMembers();
 	const nameByKey = new Map(members.map((member) => [member.publicKey, member.displayName]));

@@ -28,7 +28,10 @@ export function createPostgresWriter(db: Database): StoreWriter {
 		.prepare('insert_checkpoint');
 	const storageUsageQuery = db
 		.insert(storageUsages)
-		.values({ memberKey: sql.placeholder('memberKey'), byteLength: sql.placeholder('byteLength') })
+		.values({
+			memberKey: sql.placeholder('memberKey'),
+			byteLength: sql.placeholder('byteLength'),
+		})
 		.onConflictDoUpdate({
 			target: storageUsages.memberKey,
 			set: { byteLength: sql`${storageUsages.byteLength} + excluded.byte_length` },

@@ -16,7 +16,10 @@ interface RecordQuery {
 }
 
 /** Returns at most `limit` rows, and ends early once their payloads exceed `MAX_LIST_BYTE_LENGTH`. */
-export function queryRecords(db: Database, { condition, getOrder, limit }: RecordQuery): Promise<RecordRow[]> {
+export function queryRecords(
+	db: Database,
+	{ condition, getOrder, limit }: RecordQuery,
+): Promise<RecordRow[]> {
 	const byteOffset = sql<number>`coalesce(sum(octet_length(${records.payload})) over (
 		order by ${getOrder(records)} rows between unbounded preceding and 1 preceding
 	), 0)`;

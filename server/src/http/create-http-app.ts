@@ -2,9 +2,9 @@ import cors from '@fastify/cors';
 import fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { MAX_RECORD_BYTE_LENGTH } from '@tare/protocol/community/limits';
+import { MINUTE_MS } from '@tare/protocol/time';
 
 import { RefusalError } from '../errors';
-import { MINUTE_MS } from '@tare/protocol/time';
 import { sendRefusal } from './send-refusal';
 
 export interface HttpOptions {

@@ -13,12 +13,12 @@ import {
 import { MAX_PHOTO_BYTE_LENGTH } from '@tare/protocol/limits';
 
 import { RefusalError } from '../errors';
-import { enforceWriteLimit } from '../services/quota-service';
 import { getChangePage } from '../services/catch-up-service';
 import type { ServiceContext } from '../services/context';
 import { getPostPage, getReplyPage, getTopicStatistics } from '../services/history-service';
 import { uploadMedia } from '../services/media-service';
 import { joinTopic, leaveCommunity, leaveTopic, renameMember } from '../services/member-service';
+import { enforceWriteLimit } from '../services/quota-service';
 import { publishRecord, withdrawRecord } from '../services/record-service';
 import { authenticateToken } from '../services/session-service';
 

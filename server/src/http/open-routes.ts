@@ -8,13 +8,13 @@ import {
 	mediaParamsSchema,
 	signedChallengeSchema,
 } from '@tare/protocol/community/routes';
+import { MINUTE_MS, SECOND_MS } from '@tare/protocol/time';
 
 import { RefusalError } from '../errors';
 import type { ServiceContext } from '../services/context';
 import { getMediaContent } from '../services/media-service';
 import { joinCommunity } from '../services/member-service';
 import { createChallenge, createSession, redeemChallenge } from '../services/session-service';
-import { MINUTE_MS, SECOND_MS } from '@tare/protocol/time';
 
 // Per client address, with room for a whole club joining on one Wi-Fi network.
 const MAX_REQUESTS_PER_MINUTE = 300;

@@ -1,11 +1,11 @@
 import type { Invitation } from '@tare/protocol/community/invitation';
+import { DAY_MS } from '@tare/protocol/time';
 
 import { computeDigest, generateToken } from '../cryptography';
 import { RefusalError, UsageError } from '../errors';
 import type { ServiceContext } from './context';
 import type { InvitationRow } from '../store/rows';
 import type { StoreTransaction } from '../store/store';
-import { DAY_MS } from '@tare/protocol/time';
 
 const INVITATION_ID_BYTE_LENGTH = 6;
 

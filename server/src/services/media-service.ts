@@ -1,10 +1,10 @@
 import { deriveRecordId } from '@tare/protocol/community/records';
 import type { UploadedMedia } from '@tare/protocol/community/routes';
 import { isJpeg } from '@tare/protocol/direct-payload';
+import { DAY_MS } from '@tare/protocol/time';
 
 import { computeDigest, generateToken } from '../cryptography';
 import { RefusalError } from '../errors';
-import { DAY_MS } from '@tare/protocol/time';
 import { requireMember } from './access-service';
 import type { ServiceContext } from './context';
 

@@ -31,5 +31,6 @@ export async function enforceStorageQuota(
 ): Promise<void> {
 	const byteLength = CHANGE_OVERHEAD_BYTE_LENGTH + Buffer.byteLength(content);
 	const usedByteLength = await transaction.addStorageUsage(memberKey, byteLength);
-	if (usedByteLength > STORAGE_QUOTA_BYTE_LENGTH) throw new RefusalError('storage-quota-exceeded');
+	if (usedByteLength > STORAGE_QUOTA_BYTE_LENGTH)
+		throw new RefusalError('storage-quota-exceeded');
 }

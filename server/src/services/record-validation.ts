@@ -69,10 +69,7 @@ async function validateRequest(
 }
 
 /** Checks what needs the store: the author's topic count, and the topic, post or media referred to. */
-export async function validateRecord(
-	reader: StoreReader,
-	record: VerifiedRecord,
-): Promise<void> {
+export async function validateRecord(reader: StoreReader, record: VerifiedRecord): Promise<void> {
 	if (record.kind === 'topic') await validateTopicCount(reader, record.authorKey);
 	if (record.kind === 'post') await validatePost(reader, record);
 	if (record.kind === 'reply') await requireRecord(reader, 'post', record.payload.postId);

@@ -1,12 +1,12 @@
 import type { Challenge, Session, SignedChallenge } from '@tare/protocol/community/routes';
 import { verifyChallenge } from '@tare/protocol/community/signatures';
+import { HOUR_MS, MINUTE_MS } from '@tare/protocol/time';
 
 import { computeDigest, generateToken } from '../cryptography';
 import { RefusalError } from '../errors';
-import type { SessionRow } from '../store/rows';
-import { HOUR_MS, MINUTE_MS } from '@tare/protocol/time';
 import { requireMember } from './access-service';
 import type { ServiceContext } from './context';
+import type { SessionRow } from '../store/rows';
 
 const CHALLENGE_LIFETIME_MS = 2 * MINUTE_MS;
 const SESSION_LIFETIME_MS = HOUR_MS;

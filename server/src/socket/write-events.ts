@@ -35,7 +35,11 @@ function defineEvent<Input>(
 }
 
 /** A first receipt is not counted, so that a full inbox cannot exhaust its recipient's write limit. */
-async function handleReceipt(context: ServiceContext, memberKey: string, input: unknown): Promise<void> {
+async function handleReceipt(
+	context: ServiceContext,
+	memberKey: string,
+	input: unknown,
+): Promise<void> {
 	const reference = envelopeReferenceSchema.parse(input);
 	const isFirstReceipt = await isAwaitingDelivery(context.store, memberKey, reference);
 	if (!isFirstReceipt) await enforceWriteLimit(context, memberKey);
@@ -49,4 +53,3 @@ export const WRITE_EVENTS: readonly WriteEvent[] = [
 	defineEvent('request:answer', createEnvelopeSchema('answer'), sendEnvelope),
 	{ name: 'message:delivered', handleWrite: handleReceipt },
 ];
-

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { decodeAnswer, encodeAnswer } from '@tare/protocol/community/answer';
 import { decryptEnvelope } from '@tare/protocol/community/encryption';
-
 import { DAY_MS } from '@tare/protocol/time';
+
 import { buildDataRequest } from '../support/builders';
 import { startCommunityWithTopic } from '../support/test-community';
 

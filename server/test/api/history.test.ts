@@ -111,7 +111,9 @@ describe('statistics', () => {
 	test('keep the smallest and the largest magnitude', async () => {
 		for (const dose of [-1e15, Number.MIN_VALUE]) await publishDose(author, dose);
 
-		expect((await fetchStatistics()).fields).toMatchObject([{ min: -1e15, max: Number.MIN_VALUE }]);
+		expect((await fetchStatistics()).fields).toMatchObject([
+			{ min: -1e15, max: Number.MIN_VALUE },
+		]);
 	});
 
 	test('count each number and duration field separately', async () => {

@@ -1,8 +1,8 @@
 import { infoSchema } from '@tare/protocol/community/routes';
+import { DAY_MS } from '@tare/protocol/time';
 
 import { generateToken } from '../../src/cryptography';
 import { revokeInvitation } from '../../src/services/invitation-service';
-import { DAY_MS } from '@tare/protocol/time';
 import { startCommunity } from '../support/test-community';
 
 let community;

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { enforceWriteLimit } from '../../src/services/quota-service';
 import { MINUTE_MS } from '@tare/protocol/time';
+
+import { enforceWriteLimit } from '../../src/services/quota-service';
 import { buildJpeg, buildPost, buildTopic } from '../support/builders';
 import { sendRequest } from '../support/http-client';
 import { parsePayloads } from '../support/test-client';
@@ -22,7 +23,10 @@ describe('posts that together exceed what one query reads', () => {
 		const community = await startCommunityWithTopic();
 		({ reader } = community);
 		for (const id of ids) {
-			await community.author.publishRecord('post', buildPost(community.topicId, { id, padding: 'a'.repeat(1_000_000) }));
+			await community.author.publishRecord(
+				'post',
+				buildPost(community.topicId, { id, padding: 'a'.repeat(1_000_000) }),
+			);
 		}
 	});
 
@@ -34,7 +38,8 @@ describe('posts that together exceed what one query reads', () => {
 
 	test('all appear in the history, newest first', async () => {
 		const pages = [await reader.fetchPosts()];
-		while (pages.at(-1).nextBefore) pages.push(await reader.fetchPosts({ before: pages.at(-1).nextBefore }));
+		while (pages.at(-1).nextBefore)
+			pages.push(await reader.fetchPosts({ before: pages.at(-1).nextBefore }));
 
 		const records = pages.flatMap((page) => page.records);
 		expect(parsePayloads(records).map(({ id }) => id)).toEqual(ids.toReversed());
@@ -104,7 +109,9 @@ describe('after a member’s 600th write in a minute', () => {
 		const envelope = await reader.sendEnvelope(author);
 		await author.emitEvent('message:delivered', envelope);
 
-		await expect(author.emitEvent('message:delivered', envelope)).rejects.toThrow('rate-limited');
+		await expect(author.emitEvent('message:delivered', envelope)).rejects.toThrow(
+			'rate-limited',
+		);
 	});
 
 	test('still accepts reads, and other members’ writes', async () => {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_PHOTO_BYTE_LENGTH } from '@tare/protocol/limits';
+import { DAY_MS } from '@tare/protocol/time';
 
 import { generateToken } from '../../src/cryptography';
 import { deleteExpiredData } from '../../src/services/cleanup-service';
-import { DAY_MS } from '@tare/protocol/time';
 import { buildJpeg, buildPost } from '../support/builders';
 import { sendRequest } from '../support/http-client';
 import { startCommunityWithTopic } from '../support/test-community';

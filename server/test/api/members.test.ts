@@ -15,15 +15,18 @@ test('tells other members of a new name', async () => {
 	]);
 });
 
-test.each(['Roaster', 'Roaster \ud83d'])('changes nothing when the name %j is repeated', async (displayName) => {
-	const { author, reader } = await startCommunityWithTopic();
-	await author.callRoute('PATCH', '/members/me', { displayName });
-	await reader.fetchChanges();
+test.each(['Roaster', 'Roaster \ud83d'])(
+	'changes nothing when the name %j is repeated',
+	async (displayName) => {
+		const { author, reader } = await startCommunityWithTopic();
+		await author.callRoute('PATCH', '/members/me', { displayName });
+		await reader.fetchChanges();
 
-	await author.callRoute('PATCH', '/members/me', { displayName });
+		await author.callRoute('PATCH', '/members/me', { displayName });
 
-	expect(await reader.fetchChanges()).toEqual([]);
-});
+		expect(await reader.fetchChanges()).toEqual([]);
+	},
+);
 
 test('lists a topic once, however often the member joins it', async () => {
 	const { author, reader, topicId } = await startCommunityWithTopic();

@@ -10,7 +10,10 @@ beforeEach(async () => {
 function setRemainingStorage({ publicKey }, remainingByteLength) {
 	return context.store.runTransaction(async (transaction) => {
 		const usedByteLength = await transaction.addStorageUsage(publicKey, 0);
-		await transaction.addStorageUsage(publicKey, 1024 ** 3 - usedByteLength - remainingByteLength);
+		await transaction.addStorageUsage(
+			publicKey,
+			1024 ** 3 - usedByteLength - remainingByteLength,
+		);
 	});
 }
 
@@ -25,10 +28,16 @@ describe('a member who has used their 1 GB of storage', () => {
 	test.each([
 		['publish a post', () => author.publishRecord('post', buildPost(topicId))],
 		['send a message', () => author.sendEnvelope(reader)],
-		['change their name', () => author.callRoute('PATCH', '/members/me', { displayName: 'Baker' })],
+		[
+			'change their name',
+			() => author.callRoute('PATCH', '/members/me', { displayName: 'Baker' }),
+		],
 		['join a topic', () => author.callRoute('PUT', `/topics/${topicId}/membership`)],
 	])('cannot %s', async (_description, sendWrite) => {
-		await expect(sendWrite()).rejects.toMatchObject({ status: 413, code: 'storage-quota-exceeded' });
+		await expect(sendWrite()).rejects.toMatchObject({
+			status: 413,
+			code: 'storage-quota-exceeded',
+		});
 	});
 
 	test('can withdraw a post', async () => {
@@ -65,7 +74,9 @@ describe('a member whose undelivered message leaves no storage for another', () 
 	});
 
 	test('can send a shorter one after the refusal', async () => {
-		await expect(author.sendEnvelope(reader, { plaintext })).rejects.toThrow('storage-quota-exceeded');
+		await expect(author.sendEnvelope(reader, { plaintext })).rejects.toThrow(
+			'storage-quota-exceeded',
+		);
 
 		const { id } = await author.sendEnvelope(reader);
 
@@ -78,17 +89,22 @@ describe('after a member has created 100 topics', () => {
 
 	beforeEach(async () => {
 		topicIds = [topicId];
-		while (topicIds.length < 100) topicIds.push(await author.publishRecord('topic', buildTopic()));
+		while (topicIds.length < 100)
+			topicIds.push(await author.publishRecord('topic', buildTopic()));
 	});
 
 	test('refuses another topic from that member', async () => {
-		await expect(author.publishRecord('topic', buildTopic())).rejects.toThrow('topic-limit-exceeded');
+		await expect(author.publishRecord('topic', buildTopic())).rejects.toThrow(
+			'topic-limit-exceeded',
+		);
 	});
 
 	test('refuses to let a member of all of them join another', async () => {
 		for (const id of topicIds) await reader.callRoute('PUT', `/topics/${id}/membership`);
 		const otherTopicId = await reader.publishRecord('topic', buildTopic());
 
-		await expect(reader.callRoute('PUT', `/topics/${otherTopicId}/membership`)).rejects.toThrow('topic-limit-exceeded');
+		await expect(reader.callRoute('PUT', `/topics/${otherTopicId}/membership`)).rejects.toThrow(
+			'topic-limit-exceeded',
+		);
 	});
 });

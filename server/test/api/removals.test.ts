@@ -70,23 +70,32 @@ describe('a topic that the organiser removes', () => {
 
 		await removeTopic();
 
-		expect(await reader.fetchChanges()).toMatchObject([{ type: 'removal', data: { recordId: topicId } }]);
+		expect(await reader.fetchChanges()).toMatchObject([
+			{ type: 'removal', data: { recordId: topicId } },
+		]);
 	});
 
 	test('loses the photos of its posts', async () => {
 		await removeTopic();
 
-		await expect(reader.callRoute('GET', `/media/${post.mediaId}`)).rejects.toThrow('media-not-found');
+		await expect(reader.callRoute('GET', `/media/${post.mediaId}`)).rejects.toThrow(
+			'media-not-found',
+		);
 	});
 
 	test('takes no new post', async () => {
 		await removeTopic();
 
-		await expect(author.publishRecord('post', buildPost(topicId))).rejects.toThrow('topic-not-found');
+		await expect(author.publishRecord('post', buildPost(topicId))).rejects.toThrow(
+			'topic-not-found',
+		);
 	});
 
 	test('leaves the posts of another topic', async () => {
-		await author.publishRecord('post', buildPost(await author.publishRecord('topic', buildTopic())));
+		await author.publishRecord(
+			'post',
+			buildPost(await author.publishRecord('topic', buildTopic())),
+		);
 
 		await removeTopic();
 

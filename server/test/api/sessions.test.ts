@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { HOUR_MS, MINUTE_MS } from '@tare/protocol/time';
+import { waitUntil } from '@test/support/wait-until';
+
 import { computeDigest, generateToken } from '../../src/cryptography';
 import { deleteExpiredData } from '../../src/services/cleanup-service';
-import { HOUR_MS, MINUTE_MS } from '@tare/protocol/time';
 import { startCommunity } from '../support/test-community';
-import { waitUntil } from '@test/support/wait-until';
 
 let community;
 let member;

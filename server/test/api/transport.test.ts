@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 
+import { waitUntil } from '@test/support/wait-until';
+
 import { buildPost } from '../support/builders';
 import { sendRequest } from '../support/http-client';
 import { startCommunityWithTopic } from '../support/test-community';
-import { waitUntil } from '@test/support/wait-until';
 
 let community, author, reader, topicId;
 

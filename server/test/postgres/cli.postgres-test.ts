@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { DAY_MS } from '@tare/protocol/time';
+
 import { buildPost, buildReply, buildTopic } from '../support/builders';
 import { registerCleanup } from '../support/cleanup';
 import { createDeployment } from '../support/test-deployment';

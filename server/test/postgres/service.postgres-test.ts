@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 
 import { decodeInvitation } from '@tare/protocol/community/invitation';
+import { waitUntil } from '@test/support/wait-until';
 
 import { buildPost, buildTopic } from '../support/builders';
 import { sendRequest } from '../support/http-client';
@@ -8,7 +9,6 @@ import { buildEnvironment, PUBLIC_URL, spawnScript } from '../support/processes'
 import { runAdminQuery, runQuery } from '../support/temporary-database';
 import { TestClient } from '../support/test-client';
 import { createDeployment } from '../support/test-deployment';
-import { waitUntil } from '@test/support/wait-until';
 
 let deployment, instance;
 

@@ -1,8 +1,8 @@
 import { parseRecord } from '@tare/protocol/community/signatures';
+import { waitUntil } from '@test/support/wait-until';
 
 import { buildPost, buildTopic } from '../support/builders';
 import { createDeployment } from '../support/test-deployment';
-import { waitUntil } from '@test/support/wait-until';
 
 const POST_COUNT_PER_MEMBER = 40;
 

@@ -6,12 +6,12 @@ import { acknowledgementSchema } from '@tare/protocol/community/events';
 import { deriveRecordId } from '@tare/protocol/community/records';
 import { changePageSchema, postPageSchema, sessionSchema } from '@tare/protocol/community/routes';
 import { signChallenge, signRecord } from '@tare/protocol/community/signatures';
+import { waitUntil } from '@test/support/wait-until';
 
 import { buildJpeg, buildPost } from './builders';
 import { registerCleanup } from './cleanup';
 import { connectSocket } from './connect-socket';
 import { sendRequest } from './http-client';
-import { waitUntil } from '@test/support/wait-until';
 import { createNativeSigner } from '../../../dev/community/native-signer';
 
 function throwRefusal(refusal) {

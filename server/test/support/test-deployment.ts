@@ -1,10 +1,10 @@
 import { decodeInvitation } from '@tare/protocol/community/invitation';
+import { waitUntil } from '@test/support/wait-until';
 
 import { registerCleanup } from './cleanup';
 import { buildEnvironment, PUBLIC_URL, spawnScript } from './processes';
 import { createTemporaryDatabase, runAdminQuery } from './temporary-database';
 import { TestClient } from './test-client';
-import { waitUntil } from '@test/support/wait-until';
 
 /** A temporary database on which a test runs the service and the CLI as real processes. */
 export async function createDeployment(templateName) {

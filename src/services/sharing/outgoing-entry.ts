@@ -1,5 +1,9 @@
 import { RecordNotFoundError } from '@/domain/errors';
-import { createSharedEntry, type OutgoingEntry, SharingForbiddenError } from '@/domain/sharing/create-shared-entry';
+import {
+	createSharedEntry,
+	type OutgoingEntry,
+	SharingForbiddenError,
+} from '@/domain/sharing/create-shared-entry';
 import type { Destination } from '@/domain/sharing/destination';
 import { readPhotoBytes } from '@/services/entry/photo-service';
 import type { ServiceContext } from '@/services/service-context';
