@@ -9,7 +9,7 @@ const STORE_CONNECTION_COUNT = 10;
 interface PostgresConnection {
 	readonly store: Store;
 	readonly relay: EventRelay;
-	/** Call after closing the Socket.IO server, which releases the listening connection. */
+	/** Waits for running queries and unpublished events. Call it just before the process exits. */
 	readonly close: () => Promise<void>;
 }
 
@@ -31,7 +31,7 @@ export async function connectPostgres(databaseUrl: string): Promise<PostgresConn
 		store: createPostgresStore(pool),
 		relay,
 		async close() {
-			await Promise.all([pool.end(), relay.close()]);
+			await Promise.allSettled([pool.end(), relay.flushEvents()]);
 		},
 	};
 }

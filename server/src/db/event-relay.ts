@@ -7,14 +7,16 @@ import { createPool } from './client';
 /** One listens and one publishes, so an instance's events are published in order. */
 const CONNECTION_COUNT = 2;
 
-/** Carries Socket.IO events between processes through LISTEN and NOTIFY. */
+/**
+ * Carries Socket.IO events between processes through LISTEN and NOTIFY. Its pool lasts until the
+ * process exits: an adapter closed while connecting keeps its client, so `pool.end` would hang.
+ */
 export interface EventRelay {
 	readonly socketAdapter: ServerOptions['adapter'];
 	/** Calls `listener` when events arrive again after an interruption, in which some were lost. */
 	readonly onRecovery: (listener: () => void) => void;
 	/** Resolves once the events emitted so far have been published. */
 	readonly flushEvents: () => Promise<unknown>;
-	readonly close: () => Promise<void>;
 }
 
 /** Calls `listener` for a client that disconnects while checked out, as the listening one does. */
@@ -51,6 +53,5 @@ export function createEventRelay(databaseUrl: string): EventRelay {
 		socketAdapter: createAdapter(pool),
 		onRecovery: (listener) => recoveryListeners.push(listener),
 		flushEvents: () => pool.query('select 1'),
-		close: () => pool.end(),
 	};
 }
