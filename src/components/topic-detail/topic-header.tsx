@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { HelperSection } from '@/components/helpers/helper-section';
@@ -20,7 +20,9 @@ interface TopicHeaderProps {
 /** Everything above a topic's list of entries. */
 export function TopicHeader({ topic }: TopicHeaderProps): ReactNode {
 	const formatter = useFormatter();
-	const entries = useJournal((state) => getTopicEntryList(state, topic.id).getAll());
+	const entryList = useJournal((state) => getTopicEntryList(state, topic.id));
+	// Deferred, so that a save on the screen above this one does not wait for the chart.
+	const entries = useDeferredValue(entryList).getAll();
 	return (
 		<View className="gap-4">
 			<View className="gap-1">

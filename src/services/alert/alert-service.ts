@@ -7,14 +7,18 @@ import type { ServiceContext } from '@/services/service-context';
 /** Sets `lastFiredAt` on the alerts that are due, and returns them even if that write fails. */
 async function recordDueAlerts(context: ServiceContext, entry: Entry): Promise<Alert[]> {
 	try {
-		return await runTransaction(context, (transaction) => {
-			const { state, currentTime } = transaction;
-			const alerts = findDueAlerts(state, entry, currentTime);
-			for (const { helper } of alerts) {
-				transaction.putRow('helpers', { ...helper, lastFiredAt: currentTime });
-			}
-			return alerts;
-		});
+		return await runTransaction(
+			context,
+			(transaction) => {
+				const { state, currentTime } = transaction;
+				const alerts = findDueAlerts(state, entry, currentTime);
+				for (const { helper } of alerts) {
+					transaction.putRow('helpers', { ...helper, lastFiredAt: currentTime });
+				}
+				return alerts;
+			},
+			{ allowsPartialLoad: true },
+		);
 	} catch {
 		const { adapters, journal } = context;
 		return findDueAlerts(journal.store.getState(), entry, adapters.clock.getTime());

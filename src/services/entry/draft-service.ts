@@ -1,3 +1,4 @@
+import { getVisibleFields } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
 import { buildEntryInput } from '@/domain/entry-editor/build-entry-input';
@@ -9,7 +10,7 @@ import type { Topic } from '@/domain/topic';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import type { JournalState } from '@/stores/journal-state';
-import { getTopicEntryList } from '@/stores/selectors';
+import { getContiguousEntries, getTopicEntryList } from '@/stores/selectors';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { saveEntry, type SaveEntryResult } from './entry-service';
@@ -30,6 +31,17 @@ export function getLastUsedTopic(state: JournalState, lastLoggedTopic: Topic): T
 	return state.topics.get(draft.topicId) ?? lastLoggedTopic;
 }
 
+/** Returns whether enough is loaded to give a new entry in `topic` its kept values. */
+export function hasLoadedKeptValues(state: JournalState, topic: Topic): boolean {
+	if (state.isFullyLoaded) return true;
+	const entries = getContiguousEntries(state, topic.id, HISTORY_ENTRY_COUNT);
+	if (entries.length === HISTORY_ENTRY_COUNT) return true;
+	const keptValues = getKeptValues(entries, topic);
+	return getVisibleFields(topic).every(
+		({ id, shouldPrefill }) => !shouldPrefill || id in keptValues,
+	);
+}
+
 /** The kept values come from `sourceEntry`, and by default from the topic's newest entries. */
 export function createBlankDraft(
 	{ adapters, journal }: ServiceContext,
@@ -38,7 +50,7 @@ export function createBlankDraft(
 ): EntryDraft {
 	const entries = sourceEntry
 		? [sourceEntry]
-		: getTopicEntryList(journal.store.getState(), topic.id).getNewest(HISTORY_ENTRY_COUNT);
+		: getContiguousEntries(journal.store.getState(), topic.id, HISTORY_ENTRY_COUNT);
 	return createNewDraft({
 		id: adapters.cryptography.createUuid(),
 		topicId: topic.id,
@@ -65,17 +77,25 @@ export function openEditDraft(context: ServiceContext, entry: Entry, topic: Topi
 
 /** Does nothing if the draft's topic, or the entry that it edits, has been deleted. */
 export async function storeDraft(context: ServiceContext, draft: EntryDraft): Promise<void> {
-	await runTransaction(context, (transaction) => {
-		if (!transaction.findRow('topics', draft.topicId)) return;
-		if (!draft.isNew && !transaction.findRow('entries', draft.id)) return;
-		transaction.putRow('drafts', draft);
-	});
+	await runTransaction(
+		context,
+		(transaction) => {
+			if (!transaction.findRow('topics', draft.topicId)) return;
+			if (!draft.isNew && !transaction.findRow('entries', draft.id)) return;
+			transaction.putRow('drafts', draft);
+		},
+		{ allowsPartialLoad: true },
+	);
 }
 
 export async function deleteDraft(context: ServiceContext, draftId: string): Promise<void> {
-	await runTransaction(context, (transaction) => {
-		transaction.removeMatchingRows('drafts', ({ id }) => id === draftId);
-	});
+	await runTransaction(
+		context,
+		(transaction) => {
+			transaction.removeMatchingRows('drafts', ({ id }) => id === draftId);
+		},
+		{ allowsPartialLoad: true },
+	);
 }
 
 /** Saves `draft` as an entry, with the grants that the entry has at this moment. */
@@ -83,7 +103,10 @@ export async function saveDraftAsEntry(
 	context: ServiceContext,
 	draft: EntryDraft,
 ): Promise<SaveEntryResult> {
-	const { topics, entries } = await context.journal.getLoadedState();
+	const { journal } = context;
+	const { topics, entries } = draft.isNew
+		? journal.store.getState()
+		: await journal.getLoadedState();
 	const topic = topics.get(draft.topicId);
 	if (!topic) throw new RecordNotFoundError('topics', draft.topicId);
 
@@ -92,7 +115,7 @@ export async function saveDraftAsEntry(
 		savedEntry: entries.get(draft.id),
 		currentTime: context.adapters.clock.getTime(),
 	});
-	return saveEntry(context, input);
+	return saveEntry(context, input, { hasNewId: draft.isNew });
 }
 
 /** After all pending writes, deletes a photo unless the draft or entry with `draftId` uses it. */

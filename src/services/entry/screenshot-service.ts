@@ -1,7 +1,7 @@
 import type { Adapters } from '@/adapters/adapters';
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import { parseScreenshot } from '@/domain/parser/parse-screenshot';
-import { getTemporaryRootUri } from '@/services/temporary-files';
+import { createTemporaryUri, deleteTemporaryPath } from '@/services/temporary-files';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 
 export type ScreenshotReading =
@@ -23,7 +23,7 @@ export async function readScreenshot(
 	fields: readonly FieldDef[],
 	options: ParseOptions,
 ): Promise<ScreenshotReading> {
-	const { cryptography, fileSystem, textRecognizer } = adapters;
+	const { fileSystem, textRecognizer } = adapters;
 	try {
 		const lines = await textRecognizer.recognizeText(pickedUri).catch(() => undefined);
 		if (!lines) return { status: 'unreadable' };
@@ -32,10 +32,10 @@ export async function readScreenshot(
 		if (Object.keys(values).length === 0) return { status: 'nothing-found' };
 
 		// Unlike the picker's directory, this one is emptied after the app is killed.
-		const imageUri = `${getTemporaryRootUri(adapters)}/${cryptography.createUuid()}`;
+		const imageUri = createTemporaryUri(adapters);
 		await fileSystem.copyFile(pickedUri, imageUri);
 		return { status: 'read', values, imageUri };
 	} finally {
-		await Promise.allSettled([fileSystem.deletePath(pickedUri)]);
+		await deleteTemporaryPath(adapters, pickedUri);
 	}
 }

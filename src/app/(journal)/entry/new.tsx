@@ -6,7 +6,7 @@ import { NoTopicsScreen } from '@/components/entry-editor/no-topics-screen';
 import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import { useJournal } from '@/hooks/use-journal';
 import { useTopics } from '@/hooks/use-topics';
-import { getLastUsedTopic } from '@/services/entry/draft-service';
+import { getLastUsedTopic, hasLoadedKeptValues } from '@/services/entry/draft-service';
 
 export default function NewEntryScreen(): ReactNode {
 	const { topicId, copyEntryId } = useLocalSearchParams<{
@@ -14,7 +14,6 @@ export default function NewEntryScreen(): ReactNode {
 		copyEntryId?: string;
 	}>();
 	const [lastLoggedTopic] = useTopics();
-	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	const sourceEntry = useJournal(({ entries }) => entries.get(copyEntryId ?? ''));
 	const requestedTopicId = sourceEntry?.topicId ?? topicId;
 	const topic = useJournal((state) =>
@@ -22,8 +21,9 @@ export default function NewEntryScreen(): ReactNode {
 			? state.topics.get(requestedTopicId)
 			: lastLoggedTopic && getLastUsedTopic(state, lastLoggedTopic),
 	);
+	const hasKeptValues = useJournal((state) => topic && hasLoadedKeptValues(state, topic));
 
 	if (!lastLoggedTopic) return <NoTopicsScreen />;
-	if (!isFullyLoaded || !topic) return <NotFoundScreen title="Topic not found" />;
+	if (!topic || !hasKeptValues) return <NotFoundScreen title="Topic not found" />;
 	return <NewEntryEditor key={requestedTopicId} initialTopic={topic} sourceEntry={sourceEntry} />;
 }
