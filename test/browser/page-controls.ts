@@ -7,3 +7,7 @@ export function pressButton(page: Page, name: string): Promise<void> {
 export function getTextbox(page: Page, name: string): Locator {
 	return page.getByRole('textbox', { name, exact: true });
 }
+
+export function scrollToTop(locator: Locator): Promise<void> {
+	return locator.evaluate((element) => element.scrollIntoView());
+}

@@ -3,13 +3,12 @@ import type { Page } from '@playwright/test';
 import { DAY_MS } from '@/domain/time';
 import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
+import { scrollToTop } from '@test/browser/page-controls';
 
 const TOPIC_PATH = `/topic/${getSampleId('Espresso')}`;
 
 async function scrollToHelpers(page: Page): Promise<void> {
-	await page
-		.getByRole('heading', { name: 'Helpers' })
-		.evaluate((heading) => heading.scrollIntoView());
+	await scrollToTop(page.getByRole('heading', { name: 'Helpers' }));
 }
 
 test('helpers', async ({ openPhone }) => {

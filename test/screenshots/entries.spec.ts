@@ -1,6 +1,6 @@
 import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
-import { getTextbox, pressButton } from '@test/browser/page-controls';
+import { getTextbox, pressButton, scrollToTop } from '@test/browser/page-controls';
 import { renderScreenshot, RUN_SUMMARY } from '@test/browser/render-screenshot';
 
 test('new entry', async ({ openPhone }) => {
@@ -141,20 +141,16 @@ test('long content', async ({ openPhone }) => {
 	const path = `/entry/${getSampleId('Long', 0)}`;
 	const phone = await openPhone({ sampleData: 'long-content', path });
 	const { page } = phone;
-	const scrollTo = (text: string): Promise<void> =>
-		page
-			.getByText(text, { exact: true })
-			.filter({ visible: true })
-			.last()
-			.evaluate((element) => element.scrollIntoView());
+	const scrollToText = (text: string): Promise<void> =>
+		scrollToTop(page.getByText(text, { exact: true }).filter({ visible: true }).last());
 	await pressButton(page, 'View data');
 	await captureScreen(page, 'entry-long-detail');
-	await scrollTo('Weight of green coffee before it went in');
+	await scrollToText('Weight of green coffee before it went in');
 	await captureScreen(page, 'entry-long-detail-values');
 
 	await pressButton(page, 'Edit');
 	await captureScreen(page, 'entry-long-edit');
-	await scrollTo('Time from loading the drum to cooling it');
+	await scrollToText('Time from loading the drum to cooling it');
 	await captureScreen(page, 'entry-long-edit-values');
 
 	await phone.navigateTo('/entry/new');

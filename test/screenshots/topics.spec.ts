@@ -1,17 +1,12 @@
-import type { Locator } from '@playwright/test';
-
 import { DAY_MS } from '@/domain/time';
 import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
+import { scrollToTop } from '@test/browser/page-controls';
 
 const LONG_PRESS_MS = 700;
 
 function getTopicOptions(topicName: string) {
 	return { sampleData: 'year', path: `/topic/${getSampleId(topicName)}` } as const;
-}
-
-function scrollToTop(locator: Locator): Promise<void> {
-	return locator.evaluate((element) => element.scrollIntoView());
 }
 
 test('topic list', async ({ openPhone }) => {

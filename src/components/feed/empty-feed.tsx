@@ -20,6 +20,11 @@ export function EmptyFeed(): ReactNode {
 				className="px-5"
 				onPress={() => router.push('/example')}
 			/>
+			<Button
+				variant="ghost"
+				label="Import a spreadsheet"
+				onPress={() => router.push('/import')}
+			/>
 		</StateMessage>
 	);
 }

@@ -7,7 +7,7 @@ import Type from 'lucide-react-native/icons/type';
 
 import type { FieldDef, FieldType } from '@tare/protocol/field';
 
-export const FIELD_TYPES: readonly FieldType[] = ['number', 'duration', 'text', 'bool', 'date'];
+const FIELD_TYPES: readonly FieldType[] = ['number', 'duration', 'text', 'bool', 'date'];
 
 export const FIELD_TYPE_LABELS: Readonly<Record<FieldType, string>> = {
 	number: 'Number',

@@ -1,1 +1,0 @@
-export { PillPicker } from '@/components/ui/pill-picker';
