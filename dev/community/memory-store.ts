@@ -33,7 +33,7 @@ function createWriter(tables: MemoryTables, pending: PendingWrites): StoreWriter
 		async saveRecord(row) {
 			records.set(row.id, row);
 		},
-		async deleteDependents(recordId) {
+		async deleteDependents({ id: recordId }) {
 			const children = selectRows(records, (row) => row.parentId === recordId);
 			const parentIds = new Set<string | null>([recordId, ...children.map(({ id }) => id)]);
 			deleteRows(media, (row) => parentIds.has(row.postId));

@@ -60,14 +60,17 @@ export function createPostgresWriter(db: Database): StoreWriter {
 			const target = records.id;
 			await db.insert(records).values(row).onConflictDoUpdate({ target, set: row });
 		},
-		async deleteDependents(recordId) {
+		async deleteDependents({ kind, id }) {
 			// Tombstones stay, which also lets the partial index serve these queries.
 			const isUnremoved = isNull(records.removedBy);
-			const isChild = and(isUnremoved, eq(records.parentId, recordId));
-			const childIds = db.select({ id: records.id }).from(records).where(isChild);
-			await db.delete(media).where(eq(media.postId, recordId));
-			await db.delete(media).where(inArray(media.postId, childIds));
-			await db.delete(records).where(and(isUnremoved, inArray(records.parentId, childIds)));
+			const isChild = and(isUnremoved, eq(records.parentId, id));
+			if (kind === 'topic') {
+				const postIds = db.select({ id: records.id }).from(records).where(isChild);
+				const isReply = and(isUnremoved, inArray(records.parentId, postIds));
+				await db.delete(media).where(inArray(media.postId, postIds));
+				await db.delete(records).where(isReply);
+			}
+			await db.delete(media).where(eq(media.postId, id));
 			await db.delete(records).where(isChild);
 		},
 		async saveEnvelope(row) {

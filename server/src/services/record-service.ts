@@ -93,7 +93,7 @@ async function eraseRecord(
 		sequence: await transaction.allocateSequence(),
 	};
 	await transaction.saveRecord(tombstone);
-	await transaction.deleteDependents(row.id);
+	await transaction.deleteDependents(row);
 	return convertRecordToChange(tombstone);
 }
 

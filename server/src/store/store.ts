@@ -70,8 +70,8 @@ export interface StoreWriter {
 	saveInvitation(invitation: InvitationRow): Promise<void>;
 	saveMember(member: Member): Promise<void>;
 	saveRecord(record: RecordRow): Promise<void>;
-	/** Deletes the unremoved records below `recordId`, and the media of it and of those records. */
-	deleteDependents(recordId: string): Promise<void>;
+	/** Deletes the unremoved records below `record`, and the media of it and of those records. */
+	deleteDependents(record: RecordRow): Promise<void>;
 	saveEnvelope(envelope: EnvelopeRow): Promise<void>;
 	insertMedia(media: MediaRow): Promise<void>;
 	/** Clears the expiry of the post's media `mediaId`, and deletes its other media. */
