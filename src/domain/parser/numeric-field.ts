@@ -1,4 +1,4 @@
-import { convertBetweenUnits } from '@/domain/units/convert-value';
+import { convertBetweenUnits, roundConversion } from '@/domain/units/convert-value';
 import { resolveStoredUnit } from '@/domain/units/find-unit';
 import type { Unit } from '@/domain/units/unit-table';
 import type { FieldDef } from '@tare/protocol/field';
@@ -47,22 +47,14 @@ export function createNumericField(definition: FieldDef): NumericField {
 	};
 }
 
-/** Keeps at least the precision of `typedValue`: 6 lb is 2.7216 kg, not 2.72155422 kg. */
-function roundConversion(value: number, typedValue: number): number {
-	if (value === typedValue || Number.isInteger(value)) return value;
-	const digitCount = Math.max(
-		MIN_CONVERSION_DIGIT_COUNT,
-		String(typedValue).length,
-		value.toFixed().length + 1,
-	);
-	return Number(value.toPrecision(digitCount));
-}
-
 function fitReading({ value, unit }: Reading, field: NumericField): FittedValue | undefined {
 	const isPrice = field.acceptsAnyCurrency && unit?.dimension.startsWith('currency:');
 	if (unit && unit.dimension !== field.unit?.dimension && !isPrice) return undefined;
 	const exactValue = unit && field.unit ? convertBetweenUnits(value, unit, field.unit) : value;
-	const fieldValue = field.unit === SECOND ? exactValue : roundConversion(exactValue, value);
+	const fieldValue =
+		field.unit === SECOND
+			? exactValue
+			: roundConversion(exactValue, value, MIN_CONVERSION_DIGIT_COUNT);
 	if (!Number.isFinite(fieldValue)) return undefined;
 	const { type, min = -Infinity, max = Infinity } = field.definition;
 	if (type === 'duration' && fieldValue < 0) return undefined;

@@ -8,6 +8,17 @@ export function removeRoundingError(value: number): number {
 	return Number.isInteger(value) ? value : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }
 
+/** Keeps at least the precision of `sourceValue`: with 5 digits, 6 lb is 2.7216 kg. */
+export function roundConversion(value: number, sourceValue: number, minDigitCount: number): number {
+	if (value === sourceValue || Number.isInteger(value)) return value;
+	const digitCount = Math.max(
+		minDigitCount,
+		String(sourceValue).length,
+		value.toFixed().length + 1,
+	);
+	return Number(value.toPrecision(digitCount));
+}
+
 /** Converts between two units of one dimension. */
 export function convertBetweenUnits(value: number, fromUnit: Unit, toUnit: Unit): number {
 	if (fromUnit.factor === toUnit.factor) return value;
