@@ -6,16 +6,12 @@ import {
 	isRequestExpired,
 	type RequestState,
 } from '@/domain/community/data-request';
-import { DAY_MS } from '@/domain/time';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useJournal } from '@/hooks/use-journal';
 import { findRequestSubject, type RequestSubject } from '@/services/community/request-service';
 
 import { useUnblockedFilter } from './use-community-posts';
 import { useMemberNameLookup, useOwnKey } from './use-member-details';
-
-/** How long another member's request stays listed after it has expired. */
-const EXPIRED_REQUEST_RETENTION_MS = 14 * DAY_MS;
 
 export interface RequestDetails extends RequestSubject {
 	readonly request: DataRequest;
@@ -50,8 +46,7 @@ export function useDataRequests(communityId: string): readonly RequestDetails[] 
 			const isOwn = request.authorKey === ownKey;
 			const isAnswered = responses.get(request.id)?.answer !== undefined;
 			const isExpired = isRequestExpired(request, currentTime);
-			const isStale = isRequestExpired(request, currentTime - EXPIRED_REQUEST_RETENTION_MS);
-			if (!subject || (isStale && !isOwn && !isAnswered)) return [];
+			if (!subject) return [];
 			return {
 				...subject,
 				request,

@@ -4,10 +4,11 @@ import { type ConnectionStatus, isInCommunity } from '@/domain/community/communi
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { MINUTE_MS } from '@/domain/time';
 import { createOutboxSender, type SendResult } from '@/services/outbox/outbox-sender';
+import { computeRetryDelayMs } from '@/services/retry-delay';
 import type { ServiceContext } from '@/services/service-context';
 
 import { trimPosts } from './record-cache';
-import { computeRetryDelayMs } from './retry-delay';
+import { pruneExpiredRequests } from './request-service';
 import { sendCommunityItem } from './send-item';
 import { findRefusal, hasRefusalCode, SocketClosedError } from './service-error';
 import { type CommunitySession, openSession, runSessionTransaction } from './session';
@@ -99,9 +100,10 @@ export function createCommunityConnection(
 		await startSessionSync(session, mutex, (error) => handleFailure(error, signal));
 		// Once per launch, so that older posts stay while the user is reading them.
 		if (!isTrimmed) {
-			await runSessionTransaction(session, (transaction) =>
-				trimPosts(transaction, communityId),
-			);
+			await runSessionTransaction(session, (transaction) => {
+				trimPosts(transaction, communityId);
+				pruneExpiredRequests(transaction, communityId);
+			});
 			isTrimmed = true;
 		}
 		if (signal.aborted) throw new SocketClosedError('aborted');

@@ -1,6 +1,7 @@
 import { saveEntry } from '@/services/entry/entry-service';
 import { readPhotoBytes, storePhotoBytes } from '@/services/entry/photo-service';
 import { sendTextMessage } from '@/services/message/message-service';
+import { runTransaction } from '@/services/run-transaction';
 import { setEntryVisibility } from '@/services/sharing/sharing-service';
 import { JPEG_BYTES } from '@test/fakes/fake-images';
 import { buildGrant, buildValues, getFieldId } from '@test/support/builders';
@@ -9,7 +10,7 @@ import { waitUntil } from '@test/support/wait-until';
 
 import { answerRequest, cancelAnswer } from './answer-service';
 import { findJoinedTopic } from './joined-topics';
-import { createRequest, declineRequest } from './request-service';
+import { createRequest, declineRequest, pruneExpiredRequests } from './request-service';
 
 describe('messages', () => {
 	test('are sent while the recipient is away, and delivered once they return', async () => {
@@ -168,6 +169,25 @@ describe('data requests', () => {
 		await expect(queueAnswer([entry])).rejects.toMatchObject({ errors: [{ code: 'expired' }] });
 		expect(member.state.entries.get(entry.id).visibility).toBe('private');
 	});
+
+	test.each([
+		{ dayCount: 27, isAnswered: false, isKept: true },
+		{ dayCount: 28, isAnswered: false, isKept: false },
+		{ dayCount: 28, isAnswered: true, isKept: true },
+	])(
+		'pruning after $dayCount days, with isAnswered $isAnswered, keeps the request: $isKept',
+		async ({ dayCount, isAnswered, isKept }) => {
+			const { community, member, entry, requestId, queueAnswer } = await receiveRequest();
+			if (isAnswered) await queueAnswer([entry]);
+			community.clock.advanceDays(dayCount);
+
+			await runTransaction(member.services, (transaction) =>
+				pruneExpiredRequests(transaction, community.url),
+			);
+
+			expect(member.state.dataRequests.has(requestId)).toBe(isKept);
+		},
+	);
 
 	test('declining queues nothing', async () => {
 		const { member, requestId } = await receiveRequest();

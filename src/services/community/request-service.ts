@@ -1,15 +1,20 @@
-import { getRowId } from '@/domain/community/community';
+import { getRowId, listCommunityRows } from '@/domain/community/community';
 import type { CommunityTopic } from '@/domain/community/community-topic';
-import type { DataRequest } from '@/domain/community/data-request';
+import { type DataRequest, isRequestExpired } from '@/domain/community/data-request';
+import { DAY_MS } from '@/domain/time';
 import { enqueueItem } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import type { JournalState } from '@/stores/journal-state';
+import { getIdentity } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 import type { FieldDef } from '@tare/protocol/field';
 
 import { removeUnsentAnswer } from './answer-service';
 import { createOwnRecordRow } from './own-record-row';
+
+/** How long another member's request is kept after it has expired. */
+const EXPIRED_REQUEST_RETENTION_MS = 14 * DAY_MS;
 
 export type RequestInput = Omit<DataRequest['payload'], 'id'>;
 
@@ -58,6 +63,19 @@ export function removeRequest(transaction: Transaction, requestId: string): void
 	);
 	transaction.removeRow('requestResponses', requestId);
 	transaction.removeRow('dataRequests', requestId);
+}
+
+/** Removes other members' long-expired requests, except those that the user answered. */
+export function pruneExpiredRequests(transaction: Transaction, communityId: string): void {
+	const { state, currentTime } = transaction;
+	const ownKey = getIdentity(state).id;
+	for (const request of listCommunityRows(state.dataRequests, communityId)) {
+		if (request.authorKey === ownKey || state.requestResponses.get(request.id)?.answer)
+			continue;
+		if (isRequestExpired(request, currentTime - EXPIRED_REQUEST_RETENTION_MS)) {
+			removeRequest(transaction, request.id);
+		}
+	}
 }
 
 /** Removes a queued or failed request. */

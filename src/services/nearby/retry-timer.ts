@@ -1,4 +1,4 @@
-import { computeRetryDelayMs } from '@/services/community/retry-delay';
+import { computeRetryDelayMs } from '@/services/retry-delay';
 
 interface RetryTimer {
 	/** Starts the timer unless it is running. Each start doubles the delay. */
