@@ -1,6 +1,11 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import type { Formatter } from '@/domain/format/formatter';
 import type { Grant } from '@/domain/sharing/grant';
 import type { DialogRequest } from '@/stores/dialog-store';
+import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
+
+const MEDIA_FACT = 'Anyone holding a photo’s link can fetch it.';
 
 export const SENT_COPIES_NOTICE =
 	'Copies already sent remain with the people and communities that have them.';
@@ -38,4 +43,26 @@ export function formatDayAndTime(
 	currentTime: number,
 ): string {
 	return `${formatter.formatRelativeDay(timestamp, currentTime)}, ${formatter.formatTime(timestamp)}`;
+}
+
+/** Returns the time for today, and otherwise the day. */
+export function formatTimeOrDay(
+	formatter: Formatter,
+	timestamp: number,
+	currentTime: number,
+): string {
+	return isSameDay(timestamp, currentTime)
+		? formatter.formatTime(timestamp)
+		: formatter.formatRelativeDay(timestamp, currentTime);
+}
+
+/** A service's `mediaNotice` can add to the fact that photos are public, but never replace it. */
+export function describeMediaNotice(mediaNotice: string): string {
+	return mediaNotice.startsWith(MEDIA_FACT) ? mediaNotice : `${MEDIA_FACT} ${mediaNotice}`.trim();
+}
+
+/** Returns undefined if `text` is within the limit of a message, a reply or a request's note. */
+export function describeLengthError(formatter: Formatter, text: string): string | undefined {
+	if (text.trim().length <= MAX_TEXT_LENGTH) return undefined;
+	return `Use ${formatter.formatNumber(MAX_TEXT_LENGTH)} characters or fewer.`;
 }

@@ -5,27 +5,27 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Layers from 'lucide-react-native/icons/layers';
 import { type ReactNode, useState } from 'react';
 
-import { describeLengthError } from '@/components/community/community-messages';
 import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { TopBar } from '@/components/layout/top-bar';
+import { describeLengthError } from '@/components/sharing/sharing-text';
 import { Button } from '@/components/ui/button';
+import { DateRow } from '@/components/ui/date-time-control';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
+import { SelectRow } from '@/components/ui/select-row';
 import { StateMessage } from '@/components/ui/state-message';
 import { TextField } from '@/components/ui/text-field';
 import { getVisibleFields } from '@/domain/columns';
 import type { Community } from '@/domain/community/community';
 import { getCommunityHref, getRequestHref } from '@/hooks/community/community-hrefs';
-import { useCommunityTopics } from '@/hooks/community/use-joined-topics';
+import { useCommunityTopics, useJoinedTopics } from '@/hooks/community/use-joined-topics';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { createRequest, type RequestInput } from '@/services/community/request-service';
-
-import { DateRow, SelectRow } from './request-form-rows';
 
 const DEFAULT_RANGE_DAY_COUNT = 30;
 
@@ -46,6 +46,7 @@ interface RequestFormProps {
 export function RequestForm({ community }: RequestFormProps): ReactNode {
 	const services = useServices();
 	const topics = useCommunityTopics(community.id);
+	const defaultTopic = useJoinedTopics(community.id)[0]?.communityTopic ?? topics[0];
 	const [initialInput] = useState(() => createInitialInput(services.adapters.clock.getTime()));
 	const [input, setInput] = useState(initialInput);
 	const markSaved = useDiscardGuard({
@@ -55,7 +56,7 @@ export function RequestForm({ community }: RequestFormProps): ReactNode {
 	const noteError = describeLengthError(useFormatter(), input.note);
 	const isRangeReversed = input.from > input.to;
 
-	const topic = topics.find(({ recordId }) => recordId === input.topicId) ?? topics[0];
+	const topic = topics.find(({ recordId }) => recordId === input.topicId) ?? defaultTopic;
 	const fields = topic ? getVisibleFields(topic.snapshot) : [];
 	const field = fields.find(({ id }) => id === input.fieldId) ?? fields[0];
 
