@@ -102,7 +102,7 @@ test('a post waits while the service is offline, and fails with the reason when 
 	).toBeVisible();
 
 	community.setSwitches({ isRefusing: false });
-	await pressControl(page, 'Retry post');
+	await pressControl(page, 'Send post again');
 	await expect(page.getByRole('button', { name: /You.*Sent/ })).toBeVisible();
 });
 

@@ -60,6 +60,10 @@ test('posts, topics and members', async ({ openPhone, startCommunity, monitor })
 	await captureScreen(page, 'community-topic-join');
 	await pressControl(page, 'Join topic');
 	await captureScreen(page, 'community-posts');
+	await pressControl(page, 'Post an entry');
+	await captureScreen(page, 'community-post-entry');
+	await pressControl(page, 'New entry');
+	await pressControl(page, 'Close');
 	await pressControl(page, 'Topics', 'radio');
 	await captureScreen(page, 'community-topics');
 	await pressControl(page, 'Compare', 'radio');

@@ -76,7 +76,8 @@ test('nearby people', async ({ openPhone }) => {
 	await seedConversation(phone, { name: 'Coach', messages: [queuedMessage, queuedMessage] });
 	const peerKey = await seedPeer(phone, 'Kitchen phone');
 	await phone.advanceClock(4 * DAY_MS);
-	await turnOnNearby(phone);
+	await page.getByRole('tab', { name: 'People' }).click();
+	await page.getByRole('switch', { name: /^Visible on this Wi-Fi/ }).click();
 	await expect(page.getByText('Nobody found')).toBeVisible();
 
 	await setNearbyState(phone, {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 
-import { describeCallError } from './community-messages';
+import { describeCallError } from './community-text';
 
 interface CallErrorNoticeProps {
 	readonly error: Error | null;

@@ -4,14 +4,13 @@ import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { describeMediaNotice } from '@/components/sharing/sharing-text';
 import { SeparatedList } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { CommunityDetails } from '@tare/protocol/community/invitation';
 import { getOriginHost } from '@tare/protocol/community/origin';
-
-const MEDIA_FACT = 'Anyone holding a photo’s link can fetch it.';
 
 interface CommunityFactsProps {
 	readonly origin: string;
@@ -34,7 +33,7 @@ export function CommunityFacts({ origin, details, children }: CommunityFactsProp
 				<ListRow
 					icon={Image}
 					title="Photos travel by link"
-					description={details.mediaNotice || MEDIA_FACT}
+					description={describeMediaNotice(details.mediaNotice)}
 				/>
 				<ListRow
 					icon={Server}

@@ -15,7 +15,7 @@ import { useActiveMembers, useConnectionStatus } from '@/hooks/community/use-com
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { CommunityMenu } from './community-menu';
-import { describeConnection } from './community-messages';
+import { describeConnection } from './community-text';
 import { CompareSection } from './compare/compare-section';
 import { PostsSection } from './posts/posts-section';
 import { RequestsSection } from './requests/requests-section';
@@ -30,6 +30,10 @@ const SEGMENTS: readonly Segment<CommunitySection>[] = [
 
 function showSection(section: CommunitySection): void {
 	router.setParams({ section });
+}
+
+function showTopics(): void {
+	showSection('topics');
 }
 
 interface CommunityHomeProps {
@@ -47,7 +51,6 @@ export function CommunityHome({ community, sectionName }: CommunityHomeProps): R
 		useConnectionStatus(communityId),
 		useActiveMembers(communityId).length,
 	);
-	const sectionProps = { communityId, onShowTopics: () => showSection('topics') };
 
 	return (
 		<Screen>
@@ -88,9 +91,13 @@ export function CommunityHome({ community, sectionName }: CommunityHomeProps): R
 					onSelect={showSection}
 				/>
 			</View>
-			{section === 'posts' && <PostsSection {...sectionProps} />}
+			{section === 'posts' && (
+				<PostsSection community={community} onShowTopics={showTopics} />
+			)}
 			{section === 'topics' && <TopicsSection communityId={communityId} />}
-			{section === 'compare' && <CompareSection {...sectionProps} />}
+			{section === 'compare' && (
+				<CompareSection communityId={communityId} onShowTopics={showTopics} />
+			)}
 			{section === 'requests' && <RequestsSection communityId={communityId} />}
 			<CommunityMenu
 				community={community}

@@ -12,25 +12,31 @@ import { StateMessage } from '@/components/ui/state-message';
 import type { Community } from '@/domain/community/community';
 import { getCommunityHref } from '@/hooks/community/community-hrefs';
 import { useActiveMembers, useConnectionStatus } from '@/hooks/community/use-community';
+import { useDataRequests } from '@/hooks/community/use-data-requests';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 
-import { describeConnection } from './community-messages';
+import { describeConnection } from './community-text';
 
 interface CommunityListRowProps {
 	readonly community: Community;
 }
 
 function CommunityListRow({ community: { id, name } }: CommunityListRowProps): ReactNode {
-	const description = describeConnection(
-		useFormatter(),
+	const formatter = useFormatter();
+	const connectionText = describeConnection(
+		formatter,
 		useConnectionStatus(id),
 		useActiveMembers(id).length,
 	);
+	const requestCount = useDataRequests(id).filter(
+		({ state, isOwn }) => state === 'open' && !isOwn,
+	).length;
+	const requestText = formatter.formatCount(requestCount, 'open request', 'open requests');
 	return (
 		<ListRow
 			title={name}
-			description={description}
+			description={requestCount > 0 ? `${connectionText}\n${requestText}` : connectionText}
 			leading={<Avatar name={name} colorKey={name} />}
 			onPress={() => router.push(getCommunityHref(id))}
 		/>

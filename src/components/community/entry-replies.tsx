@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { Entry } from '@/domain/entry';
+import { useReceivedPost } from '@/hooks/community/use-community-posts';
 import { useOwnKey } from '@/hooks/community/use-member-details';
-import { useJournal } from '@/hooks/use-journal';
 import { deriveRecordId } from '@tare/protocol/community/records';
 
 import { ReplyThread } from './posts/reply-thread';
@@ -13,13 +13,11 @@ interface EntryRepliesProps {
 
 /** One thread per community that has `entry` as a post; nothing for any other entry. */
 export function EntryReplies({ entry }: EntryRepliesProps): ReactNode {
-	const posts = useJournal((state) => state.communityPosts);
+	const post = useReceivedPost(entry);
 	const ownKey = useOwnKey();
 
-	if (entry.origin !== 'own' || ownKey === undefined) {
-		const post = [...posts.values()].find(({ entryId }) => entryId === entry.id);
-		return post && <ReplyThread communityId={post.communityId} postId={post.recordId} />;
-	}
+	if (post) return <ReplyThread communityId={post.communityId} postId={post.recordId} />;
+	if (ownKey === undefined) return null;
 	return entry.grants.map(
 		({ destination, sentAt }) =>
 			destination.kind === 'community' &&

@@ -1,3 +1,4 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,13 +18,13 @@ interface UnsentItemControlsProps {
 	readonly onCancel: () => Promise<void>;
 }
 
-/** The state of a queued or failed record, with Cancel, and Retry after a failure. */
+/** The state of a queued or failed record, with Cancel, and "Send again" after a failure. */
 export function UnsentItemControls({ item, noun, onCancel }: UnsentItemControlsProps): ReactNode {
 	const services = useServices();
 	const showDialog = useDialog();
 	const retryAction = useAsyncAction(
 		() => retryItem(services, item.id),
-		`Couldn’t retry the ${noun}`,
+		'Couldn’t send it again',
 	);
 	const cancelAction = useAsyncAction(async () => {
 		if (await showDialog(CANCEL_SEND_DIALOG)) await onCancel();
@@ -34,8 +35,9 @@ export function UnsentItemControls({ item, noun, onCancel }: UnsentItemControlsP
 			<View className="flex-row gap-2">
 				{item.failure && (
 					<Pill
-						label="Retry"
-						accessibilityLabel={`Retry ${noun}`}
+						icon={RotateCw}
+						label="Send again"
+						accessibilityLabel={`Send ${noun} again`}
 						onPress={retryAction.run}
 					/>
 				)}

@@ -1,8 +1,8 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
+import { formatTimeOrDay } from '@/components/sharing/sharing-text';
 import { CountBadge } from '@/components/ui/count-badge';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -39,9 +39,7 @@ export function ConversationRow({
 	const formatter = useFormatter();
 	const { name = conversation.name, communityName } = useContact(person) ?? {};
 	const summaryText = useJournal((state) => summarizeMessage(state, lastMessage));
-	const timeText = isSameDay(createdAt, currentTime)
-		? formatter.formatTime(createdAt)
-		: formatter.formatRelativeDay(createdAt, currentTime);
+	const timeText = formatTimeOrDay(formatter, createdAt, currentTime);
 
 	return (
 		<Touchable

@@ -4,18 +4,18 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { NearbyOffNotice } from '@/components/sharing/nearby-off-notice';
+import { SendEntrySheet } from '@/components/sharing/send-entry-sheet';
+import { describeLengthError } from '@/components/sharing/sharing-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
 import type { Contact } from '@/hooks/messages/use-contact';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { sendTextMessage } from '@/services/message/message-service';
-import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
-
-import { AttachEntrySheet } from './attach-entry-sheet';
 
 interface MessageComposerProps {
 	readonly contact: Contact;
@@ -26,9 +26,10 @@ export function MessageComposer({ contact }: MessageComposerProps): ReactNode {
 	const formatter = useFormatter();
 	const [text, setText] = useState('');
 	const [isAttaching, setIsAttaching] = useState(false);
-	const textLength = text.trim().length;
-	const isTooLong = textLength > MAX_TEXT_LENGTH;
-	useDiscardGuard({ hasUnsavedChanges: textLength > 0, title: 'Discard this message?' });
+	const hasText = text.trim() !== '';
+	const errorMessage = describeLengthError(formatter, text);
+	useAnnouncement(errorMessage);
+	useDiscardGuard({ hasUnsavedChanges: hasText, title: 'Discard this message?' });
 
 	const sendAction = useAsyncAction(async () => {
 		await sendTextMessage(services, contact, text);
@@ -43,9 +44,9 @@ export function MessageComposer({ contact }: MessageComposerProps): ReactNode {
 					<NearbyOffNotice />
 				</View>
 			)}
-			{isTooLong && (
+			{errorMessage !== undefined && (
 				<Text role="alert" variant="caption" tone="danger" className="pl-16">
-					{`Use ${formatter.formatNumber(MAX_TEXT_LENGTH)} characters or fewer.`}
+					{errorMessage}
 				</Text>
 			)}
 			<View className="flex-row items-end">
@@ -68,12 +69,13 @@ export function MessageComposer({ contact }: MessageComposerProps): ReactNode {
 					variant="primary"
 					icon={ArrowUp}
 					accessibilityLabel="Send message"
-					isDisabled={textLength === 0 || isTooLong}
+					isDisabled={!hasText || errorMessage !== undefined}
 					onPress={sendAction.run}
 				/>
 			</View>
-			<AttachEntrySheet
-				contact={contact}
+			<SendEntrySheet
+				title="Attach an entry"
+				getRecipient={() => ({ destination: contact.person, name: contact.name })}
 				isOpen={isAttaching}
 				onClose={() => setIsAttaching(false)}
 			/>

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import type { Message } from '@/domain/message';
 import { findGrant } from '@/domain/sharing/grant';
 import type { Contact } from '@/hooks/messages/use-contact';
+import { useOutboxItem } from '@/hooks/sharing/use-unsent-item';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
@@ -35,8 +36,7 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 	const showBanner = useBanner();
 	const showDialog = useDialog();
 	const queuedText = useQueuedText(contact.person);
-	const outbox = useJournal((journalState) => journalState.outbox);
-	const item = [...outbox.values()].find(({ recordId }) => recordId === id);
+	const item = useOutboxItem(id);
 	const isGranted = useJournal(
 		({ entries }) =>
 			!entryId || findGrant(entries.get(entryId)?.grants ?? [], contact.person) !== undefined,

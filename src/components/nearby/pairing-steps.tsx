@@ -9,10 +9,12 @@ import { LoadingMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import type { Peer } from '@/domain/peer';
 import { useNearby } from '@/hooks/nearby/use-nearby';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/hooks/use-app';
 import type { PairingTarget } from '@/services/nearby/nearby-state';
 
 const DIGIT_GROUP_LENGTH = 3;
+const WAITING_TEXT = 'Waiting for them to confirm…';
 
 export function ConnectingStep(): ReactNode {
 	const { nearby } = useServices();
@@ -31,6 +33,7 @@ interface CodeStepProps {
 
 export function CodeStep({ code, isConfirmed }: CodeStepProps): ReactNode {
 	const { nearby } = useServices();
+	useAnnouncement(isConfirmed ? WAITING_TEXT : undefined);
 	return (
 		<>
 			<Text
@@ -45,13 +48,10 @@ export function CodeStep({ code, isConfirmed }: CodeStepProps): ReactNode {
 			</Text>
 			{isConfirmed ? (
 				<View className="gap-2">
-					<View
-						aria-live="polite"
-						className="min-h-13 flex-row items-center justify-center gap-2"
-					>
+					<View className="min-h-13 flex-row items-center justify-center gap-2">
 						<ActivityIndicator aria-hidden colorClassName="accent-muted" />
 						<Text tone="muted" className="shrink">
-							Waiting for them to confirm…
+							{WAITING_TEXT}
 						</Text>
 					</View>
 					<Button variant="ghost" label="Cancel" onPress={nearby.dismissPairing} />

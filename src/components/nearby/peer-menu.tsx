@@ -3,8 +3,8 @@ import Send from 'lucide-react-native/icons/send';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';
 
-import { AttachEntrySheet } from '@/components/messages/attach-entry-sheet';
 import { openConversation } from '@/components/messages/open-conversation';
+import { SendEntrySheet } from '@/components/sharing/send-entry-sheet';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import type { SheetControlProps } from '@/components/ui/sheet';
 import type { Peer } from '@/domain/peer';
@@ -56,8 +56,10 @@ export function PeerMenu({ peer, ...sheetProps }: PeerMenuProps): ReactNode {
 					},
 				]}
 			/>
-			<AttachEntrySheet
-				contact={{ person, name: peer.displayName, reachability: 'reachable' }}
+			<SendEntrySheet
+				title="Share an entry"
+				getRecipient={() => ({ destination: person, name: peer.displayName })}
+				onSent={() => openConversation(person)}
 				isOpen={isSharing}
 				onClose={() => setIsSharing(false)}
 			/>

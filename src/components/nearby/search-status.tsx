@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SECOND_MS } from '@/domain/time';
 import { useNearby } from '@/hooks/nearby/use-nearby';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/hooks/use-app';
 
 /** Only the spinner stops after this. Discovery continues. */
@@ -37,6 +38,8 @@ export function SearchStatus(): ReactNode {
 		return hasPresentPeer ? 'Nobody else found' : 'Nobody found';
 	}
 
+	useAnnouncement(getTitle());
+
 	return (
 		<View className="items-center gap-3 py-5">
 			<View className="size-14 items-center justify-center rounded-full bg-default">
@@ -46,7 +49,7 @@ export function SearchStatus(): ReactNode {
 					<Icon icon={Radio} size={26} tone="muted" />
 				)}
 			</View>
-			<View aria-live="polite" className="max-w-72">
+			<View className="max-w-72">
 				<Text variant="label" className="text-center">
 					{getTitle()}
 				</Text>

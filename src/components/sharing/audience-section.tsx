@@ -53,6 +53,7 @@ export function AudienceSection({
 			visibility: nextVisibility,
 			grants: nextVisibility === 'public' ? savedGrants : [],
 		});
+		setIsSheetOpen(nextVisibility === 'public' && savedGrants.length === 0);
 	}
 
 	function addGrants(previewedGrants: readonly Grant[]): void {

@@ -12,17 +12,12 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { getPhotoUri } from '@/services/entry/photo-service';
 
-interface OutgoingEntryCardProps {
-	readonly outgoingEntry: OutgoingEntry;
-}
-
 /** Shows all that a destination receives: every field, the whole note and the uncropped photo. */
-export function OutgoingEntryCard({ outgoingEntry }: OutgoingEntryCardProps): ReactNode {
+export function OutgoingEntryCard({ sharedEntry, photoFileName }: OutgoingEntry): ReactNode {
 	const adapters = useAdapters();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const { ImageView } = adapters.images;
-	const { sharedEntry, photoFileName } = outgoingEntry;
 	const { topic, values, note, measuredAt } = sharedEntry;
 	const summaryIds = getSummaryValues(topic, values)
 		.filter(({ column }) => column.type !== 'text')

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { SeparatedList } from '@/components/ui/list-group';
 import { ChoiceRow, ListRow } from '@/components/ui/list-row';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { StateMessage } from '@/components/ui/state-message';
 import { getDestinationKey } from '@/domain/sharing/destination';
 import { findGrant, type Grant } from '@/domain/sharing/grant';
@@ -15,7 +16,7 @@ import { FindPeopleButtons } from './find-people-buttons';
 
 function describeOption(option: RecipientOption, grants: readonly Grant[]): string {
 	const { destination, post, communityName = 'Nearby', joinTopicHref } = option;
-	if (joinTopicHref) return 'Join one of its topics to post here';
+	if (joinTopicHref) return 'Join a matching topic to post here';
 	const routeText = post ? `Post in ${post.topicName}` : communityName;
 	const hasEntry = findGrant(grants, destination)?.sentAt !== undefined;
 	return hasEntry ? `${routeText} · already has it` : routeText;
@@ -75,7 +76,13 @@ export function RecipientPicker({
 	return (
 		<>
 			<SeparatedList>{options.map(renderOption)}</SeparatedList>
-			<Button label="Preview" isDisabled={selectedKeys.length === 0} onPress={onContinue} />
+			<SheetFooter>
+				<Button
+					label="Preview"
+					isDisabled={selectedKeys.length === 0}
+					onPress={onContinue}
+				/>
+			</SheetFooter>
 		</>
 	);
 }

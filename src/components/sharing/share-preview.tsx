@@ -9,15 +9,18 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SeparatedList } from '@/components/ui/list-group';
 import { SwitchRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
+import { convertSharedEntry } from '@/domain/community/post';
 import { createSharedEntry, type ShareableEntry } from '@/domain/sharing/create-shared-entry';
 import { getDestinationKey } from '@/domain/sharing/destination';
 import { findGrant, type Grant } from '@/domain/sharing/grant';
 import { createGrant, type GrantOptions, type Recipient } from '@/domain/sharing/recipient';
 import type { Topic } from '@/domain/topic';
+import type { RecipientOption } from '@/hooks/sharing/use-recipient-options';
 
 import { OutgoingEntryCard } from './outgoing-entry-card';
-import { joinNames } from './sharing-text';
+import { describeMediaNotice, joinNames } from './sharing-text';
 
 export const SHARE_PREVIEW_TITLE = 'What they get';
 
@@ -35,7 +38,7 @@ function getInitialOptions(entry: ShareableEntry, recipients: readonly Recipient
 interface SharePreviewProps {
 	readonly topic: Topic;
 	readonly entry: ShareableEntry;
-	readonly recipients: readonly Recipient[];
+	readonly recipients: readonly RecipientOption[];
 	readonly confirmLabel: string;
 	readonly isPending?: boolean;
 	readonly onConfirm: (grants: readonly Grant[]) => void;
@@ -56,22 +59,30 @@ export function SharePreview({
 	const grants = recipients.map((recipient) => createGrant(topic, entry, recipient, options));
 	const grantedEntry: ShareableEntry = { ...entry, visibility: 'public', grants };
 	const people = recipients.filter(({ post }) => !post);
-	// All people receive the same content, so the first represents them.
-	const previewedRecipients = [...people.slice(0, 1), ...recipients.filter(({ post }) => post)];
+	// Posts lead, so that a media notice is in view. The first person represents all people.
+	const previewedRecipients = [...recipients.filter(({ post }) => post), ...people.slice(0, 1)];
 
-	function renderRecipientPreview({ destination, name, post }: Recipient): ReactNode {
-		const outgoingEntry = createSharedEntry(grantedEntry, topic, destination);
+	function renderRecipientPreview(recipient: RecipientOption): ReactNode {
+		const { destination, name, post, joinedTopic } = recipient;
+		const { sharedEntry, photoFileName } = createSharedEntry(grantedEntry, topic, destination);
+		const previewedEntry = joinedTopic
+			? convertSharedEntry(
+					sharedEntry,
+					joinedTopic.communityTopic.snapshot,
+					joinedTopic.fieldPairs,
+				)
+			: sharedEntry;
 		return (
 			<View key={getDestinationKey(destination)} className="gap-2">
 				<Text variant="small" tone="muted">
 					{post
-						? `To everyone in ${name}, in the units of its ${post.topicName} topic`
+						? `To everyone in ${name}`
 						: `To ${joinNames(people.map((person) => person.name))}`}
 				</Text>
-				<OutgoingEntryCard outgoingEntry={outgoingEntry} />
-				{post && outgoingEntry.photoFileName !== undefined && (
-					<Notice icon={Link}>{post.mediaNotice}</Notice>
+				{post && photoFileName !== undefined && (
+					<Notice icon={Link}>{describeMediaNotice(post.mediaNotice)}</Notice>
 				)}
+				<OutgoingEntryCard sharedEntry={previewedEntry} photoFileName={photoFileName} />
 			</View>
 		);
 	}
@@ -102,7 +113,7 @@ export function SharePreview({
 					This entry is Only me. Once it’s Public, it goes only to the people you pick.
 				</Notice>
 			)}
-			<View className="flex-row items-center gap-2">
+			<SheetFooter className="flex-row items-center">
 				<IconButton
 					variant="filled"
 					icon={ChevronLeft}
@@ -115,7 +126,7 @@ export function SharePreview({
 					onPress={() => onConfirm(grants)}
 					className="flex-1"
 				/>
-			</View>
+			</SheetFooter>
 		</>
 	);
 }

@@ -6,18 +6,18 @@ import type { FieldStatistics, TopicStatistics } from '@tare/protocol/community/
 import type { FieldDef } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import { convertPairedNumber, type FieldPair } from './field-mapping';
+import { convertBetweenFields, type FieldPair } from './field-mapping';
 
 export const MIN_POST_COUNT = 5;
 export const MIN_MEMBER_COUNT = 2;
 
 interface OwnStatistics {
-	/** In the community field's unit. */
 	readonly median: number;
 	readonly entryCount: number;
 }
 
 export interface FieldComparison {
+	/** The user's paired field, or else the community's. All values are in its unit. */
 	readonly field: FieldDef;
 	/** Absent if the user has no value in the window. */
 	readonly own?: OwnStatistics;
@@ -31,15 +31,25 @@ export function computeMedian(values: readonly number[]): number | undefined {
 }
 
 function computeOwnStatistics(
-	pair: FieldPair,
+	field: FieldDef,
 	entries: readonly Entry[],
 ): OwnStatistics | undefined {
 	const values = entries
-		.map((entry) => entry.values[pair.localField.id])
+		.map((entry) => entry.values[field.id])
 		.filter((value) => typeof value === 'number');
 	const median = computeMedian(values);
-	if (median === undefined) return undefined;
-	return { median: convertPairedNumber(pair, median), entryCount: values.length };
+	return median === undefined ? undefined : { median, entryCount: values.length };
+}
+
+function convertToLocalUnit(statistics: FieldStatistics, pair: FieldPair): FieldStatistics {
+	const convertNumber = (value: number): number =>
+		convertBetweenFields(value, pair.communityField, pair.localField);
+	return {
+		...statistics,
+		lowerQuartile: convertNumber(statistics.lowerQuartile),
+		median: convertNumber(statistics.median),
+		upperQuartile: convertNumber(statistics.upperQuartile),
+	};
 }
 
 function hasEnoughData({ postCount, memberCount }: FieldStatistics): boolean {
@@ -59,12 +69,14 @@ export function compareFields(
 		.sort((left, right) => Number(isHeadline(right)) - Number(isHeadline(left)))
 		.map((field) => {
 			const pair = fieldPairs.find(({ communityField }) => communityField.id === field.id);
+			const community = statistics.fields
+				.filter(hasEnoughData)
+				.find(({ fieldId }) => fieldId === field.id);
+			if (!pair) return { field, community };
 			return {
-				field,
-				own: pair && computeOwnStatistics(pair, ownEntries),
-				community: statistics.fields
-					.filter(hasEnoughData)
-					.find(({ fieldId }) => fieldId === field.id),
+				field: pair.localField,
+				own: computeOwnStatistics(pair.localField, ownEntries),
+				community: community && convertToLocalUnit(community, pair),
 			};
 		});
 }

@@ -1,9 +1,11 @@
 import { getVisibleFields, isNumericField } from '@/domain/columns';
-import { convertBetweenUnits } from '@/domain/units/convert-value';
+import { convertBetweenUnits, roundConversion } from '@/domain/units/convert-value';
 import { foldText, resolveStoredUnit } from '@/domain/units/find-unit';
 import type { Unit } from '@/domain/units/unit-table';
 import type { FieldDef, FieldValue, FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+const MIN_CONVERSION_DIGIT_COUNT = 3;
 
 export interface FieldPair {
 	readonly localField: FieldDef;
@@ -21,48 +23,56 @@ function isConvertible(localField: FieldDef, communityField: FieldDef): boolean 
 	return localField.type === communityField.type;
 }
 
-export function hasSameName(left: Pick<FieldDef, 'name'>, right: Pick<FieldDef, 'name'>): boolean {
-	return foldText(left.name.trim()) === foldText(right.name.trim());
+export function isSameName(left: string, right: string): boolean {
+	return foldText(left.trim()) === foldText(right.trim());
 }
 
 /**
  * Pairs each community field with the local field that `localFieldIdByFieldId` names, or else with
- * an unpaired one of the same name. The values of a pair are always convertible.
+ * one that has its name, or else has it as an alias. The values of a pair are always convertible.
  */
 export function pairFields(
 	localTopic: TopicSnapshot,
 	communityTopic: TopicSnapshot,
 	localFieldIdByFieldId: Readonly<Record<string, string>> = {},
 ): FieldPair[] {
-	const pairedIds = new Set(Object.values(localFieldIdByFieldId));
-	const pairs: FieldPair[] = [];
-	for (const communityField of getVisibleFields(communityTopic)) {
-		const candidates = getVisibleFields(localTopic).filter((field) =>
-			isConvertible(field, communityField),
-		);
-		const localField =
-			candidates.find(({ id }) => id === localFieldIdByFieldId[communityField.id]) ??
-			candidates.find(
-				(field) => !pairedIds.has(field.id) && hasSameName(field, communityField),
+	const matchersByPriority: ((localField: FieldDef, communityField: FieldDef) => boolean)[] = [
+		(localField, { id }) => localField.id === localFieldIdByFieldId[id],
+		(localField, { name }) => isSameName(localField.name, name),
+		(localField, { name }) => localField.aliases.some((alias) => isSameName(alias, name)),
+	];
+	const communityFields = getVisibleFields(communityTopic);
+	const unpairedFields = new Set(getVisibleFields(localTopic));
+	const pairByFieldId = new Map<string, FieldPair>();
+	for (const isMatch of matchersByPriority) {
+		for (const communityField of communityFields.filter(({ id }) => !pairByFieldId.has(id))) {
+			const localField = [...unpairedFields].find(
+				(field) => isMatch(field, communityField) && isConvertible(field, communityField),
 			);
-		if (!localField) continue;
-		pairedIds.add(localField.id);
-		pairs.push({ localField, communityField });
+			if (!localField) continue;
+			unpairedFields.delete(localField);
+			pairByFieldId.set(communityField.id, { localField, communityField });
+		}
 	}
-	return pairs;
+	return communityFields.flatMap(({ id }) => pairByFieldId.get(id) ?? []);
 }
 
-export function convertPairedNumber(pair: FieldPair, value: number): number {
-	return convertBetweenUnits(
-		value,
-		getFieldUnit(pair.localField),
-		getFieldUnit(pair.communityField),
-	);
+export function convertBetweenFields(
+	value: number,
+	fromField: FieldDef,
+	toField: FieldDef,
+): number {
+	return convertBetweenUnits(value, getFieldUnit(fromField), getFieldUnit(toField));
 }
 
-/** Converts a value of `pair.localField` to the unit of `pair.communityField`. */
-export function convertPairedValue(pair: FieldPair, value: FieldValue): FieldValue {
-	return typeof value === 'number' ? convertPairedNumber(pair, value) : value;
+/** Converts a local value to the community's unit, keeping its precision: 5.2 mi is 8.37 km. */
+export function convertPairedValue(
+	{ localField, communityField }: FieldPair,
+	value: FieldValue,
+): FieldValue {
+	if (typeof value !== 'number') return value;
+	const exactValue = convertBetweenFields(value, localField, communityField);
+	return roundConversion(exactValue, value, MIN_CONVERSION_DIGIT_COUNT);
 }
 
 /** Returns the paired `localValues` by community field id, in the community's units. */

@@ -1,6 +1,10 @@
+import { restrictTopic } from '@/domain/sharing/create-shared-entry';
 import type { PayloadByKind } from '@tare/protocol/community/records';
+import type { SharedEntry } from '@tare/protocol/shared-entry';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import type { CommunityRow, RecordRow } from './community';
+import { convertPairedValues, type FieldPair } from './field-mapping';
 
 /** The newest posts of each community that stay readable offline. */
 export const CACHED_POST_COUNT = 500;
@@ -18,3 +22,17 @@ export interface CommunityPost extends CommunityRow {
 }
 
 export type CommunityReply = RecordRow<'reply'>;
+
+/** Returns `sharedEntry` as members see it: with the names and units of `communityTopic`. */
+export function convertSharedEntry(
+	sharedEntry: SharedEntry,
+	communityTopic: TopicSnapshot,
+	fieldPairs: readonly FieldPair[],
+): SharedEntry {
+	const fieldIds = fieldPairs.map(({ communityField }) => communityField.id);
+	return {
+		...sharedEntry,
+		topic: restrictTopic(communityTopic, fieldIds),
+		values: convertPairedValues(fieldPairs, sharedEntry.values),
+	};
+}

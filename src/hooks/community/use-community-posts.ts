@@ -2,6 +2,7 @@ import { rollup } from 'd3-array';
 
 import { getRowId, listCommunityRows } from '@/domain/community/community';
 import type { CommunityPost, CommunityReply } from '@/domain/community/post';
+import type { Entry } from '@/domain/entry';
 import { isSameDestination } from '@/domain/sharing/destination';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { useJournal } from '@/hooks/use-journal';
@@ -23,6 +24,13 @@ export function useUnblockedFilter(
 ): (record: { readonly authorKey: string }) => boolean {
 	const blockedMembers = useJournal((state) => state.blockedMembers);
 	return ({ authorKey }) => !blockedMembers.has(getRowId(communityId, authorKey));
+}
+
+/** Returns the post that `entry` shows, if another member wrote it. */
+export function useReceivedPost({ id, origin }: Entry): CommunityPost | undefined {
+	const posts = useJournal((state) => state.communityPosts);
+	if (origin !== 'community') return undefined;
+	return [...posts.values()].find(({ entryId }) => entryId === id);
 }
 
 function useCommunityReplies(communityId: string): CommunityReply[] {

@@ -9,13 +9,13 @@ import { findIdentity } from '@/stores/selectors';
 
 import { getMemberHref } from './community-hrefs';
 
-type Reachability = 'reachable' | 'blocked' | 'member-left' | 'community-left';
+export type MemberReachability = 'reachable' | 'blocked' | 'member-left' | 'community-left';
 
 interface MemberDetails {
 	/** Distinct within the community. Absent once the user has left it. */
 	readonly name?: string;
 	readonly communityName?: string;
-	readonly reachability: Reachability;
+	readonly reachability: MemberReachability;
 	/** The screen with the safety number and Block. */
 	readonly detailsHref?: Href;
 }
@@ -35,7 +35,11 @@ export function useMemberNameLookup(communityId: string): MemberNameLookup {
 	return createMemberNameLookup(listCommunityRows(members, communityId));
 }
 
-function getReachability(state: JournalState, communityId: string, memberId: string): Reachability {
+function getReachability(
+	state: JournalState,
+	communityId: string,
+	memberId: string,
+): MemberReachability {
 	if (!state.communities.has(communityId)) return 'community-left';
 	if (state.blockedMembers.has(memberId)) return 'blocked';
 	const member = state.communityMembers.get(memberId);

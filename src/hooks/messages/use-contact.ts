@@ -1,11 +1,11 @@
 import type { Href } from 'expo-router';
 
 import { getDestinationKey, type Person } from '@/domain/sharing/destination';
-import { useMemberDetails } from '@/hooks/community/use-member-details';
+import { type MemberReachability, useMemberDetails } from '@/hooks/community/use-member-details';
 import { useJournal } from '@/hooks/use-journal';
 import type { Correspondent } from '@/services/message/append-message';
 
-export type Reachability = 'reachable' | 'unpaired' | 'blocked' | 'member-left' | 'community-left';
+export type Reachability = MemberReachability | 'unpaired';
 
 /** What this phone knows of the other side of a conversation. */
 export interface Contact extends Correspondent {

@@ -16,3 +16,9 @@ export function useUnsentItem(entryId: string, destination: Destination): Outbox
 		.filter((item) => isSameDestination(item.destination, destination) && carriesEntry(item))
 		.sort((left, right) => left.sequence - right.sequence)[0];
 }
+
+/** Returns the unsent item of a message, a reply, a request or an answer. */
+export function useOutboxItem(recordId: string): OutboxItem | undefined {
+	const outbox = useJournal((state) => state.outbox);
+	return [...outbox.values()].find((item) => item.recordId === recordId);
+}

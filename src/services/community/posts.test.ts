@@ -1,6 +1,6 @@
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
 import { readPhotoBytes, storePhotoBytes } from '@/services/entry/photo-service';
-import { setEntryVisibility } from '@/services/sharing/sharing-service';
+import { setEntryVisibility, shareEntry } from '@/services/sharing/sharing-service';
 import { JPEG_BYTES } from '@test/fakes/fake-images';
 import { buildField, buildValues, getFieldId } from '@test/support/builders';
 import { startTopicWithTwoMembers } from '@test/support/community';
@@ -107,6 +107,22 @@ describe('publishing', () => {
 
 		await waitUntil(() => reader.listReceivedEntries()[0].revision === 2);
 		expect(reader.listReceivedEntries()).toMatchObject([{ photoFileName: undefined }]);
+	});
+
+	test('an entry can be posted again after its post was withdrawn', async () => {
+		const { author, reader, topic } = await startTopicWithTwoMembers();
+		const { id: entryId, grants } = await author.addPost(topic, { Dose: 18 });
+		const { recordId } = await reader.waitForRow('communityPosts');
+		await author.runTask((session) =>
+			withdrawRecord(session, { kind: 'post', recordId, entryId }),
+		);
+		await waitUntil(() => reader.state.entries.size === 0);
+
+		await shareEntry(author.services, entryId, grants);
+
+		expect((await reader.waitForRow('entries')).values).toEqual(
+			buildValues(topic, { Dose: 18 }),
+		);
 	});
 
 	test('withdrawing a post removes it for readers and keeps the author’s entry', async () => {

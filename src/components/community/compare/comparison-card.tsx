@@ -65,7 +65,7 @@ export function ComparisonCard({ color, comparisons, statistics }: ComparisonCar
 					<Figure
 						isLarge
 						className="max-w-full"
-						label={`Your median ${headline.field.name}`}
+						label={`Your median · ${headline.field.name}`}
 						value={
 							headline.own
 								? formatDerivedValue(formatter, headline.field, headline.own.median)

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { InvitationReading } from '@/services/community/read-invitation';
 import type { InvitationErrorCode } from '@tare/protocol/community/invitation';
 
@@ -18,12 +19,16 @@ const ERROR_MESSAGES: Readonly<Record<InvitationErrorCode, string>> = {
 		'This service has no secure connection, so Tare won’t use it. Tell its organiser.',
 };
 
+const ALREADY_JOINED_TEXT = 'You’ve already joined';
+
 interface InvitationProblemProps {
 	readonly reading: InvitationReading;
 }
 
 /** Says why an invitation has no preview. */
 export function InvitationProblem({ reading }: InvitationProblemProps): ReactNode {
+	useAnnouncement(reading.status === 'already-joined' ? ALREADY_JOINED_TEXT : undefined);
+
 	if (reading.status === 'valid') return null;
 	if (reading.status !== 'already-joined') {
 		return (
@@ -37,7 +42,7 @@ export function InvitationProblem({ reading }: InvitationProblemProps): ReactNod
 			<ListGroup>
 				<ListRow
 					icon={CircleCheck}
-					title="You’ve already joined"
+					title={ALREADY_JOINED_TEXT}
 					description={reading.community.name}
 					onPress={() => openCommunity(reading.community.id)}
 				/>

@@ -1,13 +1,14 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { CallErrorNotice } from '@/components/community/call-error-notice';
 import { CommunityFacts } from '@/components/community/community-facts';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import type { JoinFlow } from '@/hooks/community/use-join-flow';
 import type { Invitation } from '@tare/protocol/community/invitation';
 
@@ -20,16 +21,7 @@ export function InvitationSheet({ invitation, flow }: InvitationSheetProps): Rea
 	return (
 		<Sheet title={invitation.name} isOpen={flow.isPreviewOpen} onClose={flow.cancelPreview}>
 			<CommunityFacts origin={invitation.origin} details={invitation}>
-				{flow.hasChangedDetails ? (
-					<View role="alert">
-						<ListRow
-							icon={RefreshCw}
-							isDestructive
-							title="These details have changed"
-							description="They differ from the invitation. Your name hasn’t been sent."
-						/>
-					</View>
-				) : (
+				{!flow.hasChangedDetails && (
 					<ListRow
 						icon={Unplug}
 						title="Not connected yet"
@@ -37,15 +29,21 @@ export function InvitationSheet({ invitation, flow }: InvitationSheetProps): Rea
 					/>
 				)}
 			</CommunityFacts>
-			<CallErrorNotice error={flow.joinError} />
-			<View className="gap-1">
+			<SheetFooter>
+				{flow.hasChangedDetails && (
+					<Notice icon={RefreshCw} isError>
+						These details have changed since the invitation. Your name hasn’t been sent.
+					</Notice>
+				)}
+				<CallErrorNotice error={flow.joinError} />
+
 				<Button
 					label="Use this service"
 					isPending={flow.isJoining}
 					onPress={() => flow.confirmInvitation(invitation)}
 				/>
 				<Button variant="ghost" label="Cancel" onPress={flow.cancelPreview} />
-			</View>
+			</SheetFooter>
 		</Sheet>
 	);
 }

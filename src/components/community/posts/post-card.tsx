@@ -3,9 +3,9 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatPostTime } from '@/components/community/community-messages';
 import { ReadingCard } from '@/components/entry/reading-card';
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
+import { formatTimeOrDay } from '@/components/sharing/sharing-text';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { getRowId } from '@/domain/community/community';
@@ -70,7 +70,7 @@ export function PostCard({
 			values={payload.values}
 			caption={{
 				text: isOwn ? 'You' : authorName,
-				timeText: formatPostTime(formatter, payload.measuredAt, currentTime),
+				timeText: formatTimeOrDay(formatter, payload.measuredAt, currentTime),
 			}}
 			note={payload.note}
 			photoUri={photoFileName ? getPhotoUri(adapters, photoFileName) : undefined}

@@ -1,15 +1,13 @@
-import { router } from 'expo-router';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { type ReactNode, useState } from 'react';
 
 import { SectionList } from '@/components/community/section-list';
 import { useTopicSheet } from '@/components/community/topics/use-topic-sheet';
 import { useConfirmWithdrawal } from '@/components/community/use-confirm-withdrawal';
-import { TopicIcon } from '@/components/topic/topic-icon';
 import { Button } from '@/components/ui/button';
-import { OptionSheet } from '@/components/ui/option-sheet';
 import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
-import { useCommunity, useConnectionStatus } from '@/hooks/community/use-community';
+import type { Community } from '@/domain/community/community';
+import { useConnectionStatus } from '@/hooks/community/use-community';
 import { type PostListRow, usePostListRows } from '@/hooks/community/use-community-posts';
 import { useJoinedTopics } from '@/hooks/community/use-joined-topics';
 import { useMemberNameLookup } from '@/hooks/community/use-member-details';
@@ -17,38 +15,38 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 
 import { OlderPostsFooter } from './older-posts-footer';
 import { PostCard } from './post-card';
+import { PostEntrySheet } from './post-entry-sheet';
 import { UnsentPostCard } from './unsent-post-card';
 
-function openNewEntry(topicId: string): void {
-	router.push({ pathname: '/entry/new', params: { topicId } });
-}
-
 interface PostsSectionProps {
-	readonly communityId: string;
+	readonly community: Community;
 	readonly onShowTopics: () => void;
 }
 
-export function PostsSection({ communityId, onShowTopics }: PostsSectionProps): ReactNode {
+export function PostsSection({ community, onShowTopics }: PostsSectionProps): ReactNode {
+	const { id: communityId, isHistoryComplete } = community;
 	const rows = usePostListRows(communityId);
-	const isHistoryComplete = useCommunity(communityId)?.isHistoryComplete;
 	const isConnected = useConnectionStatus(communityId).state === 'connected';
-	const localTopics = useJoinedTopics(communityId).flatMap(({ localTopic }) => localTopic ?? []);
+	const topicIds = useJoinedTopics(communityId).flatMap(({ localTopic }) => localTopic?.id ?? []);
 	const getMemberName = useMemberNameLookup(communityId);
 	const currentTime = useCurrentTime();
 	const { topicSheet, openTopic } = useTopicSheet();
 	const { confirmWithdrawal } = useConfirmWithdrawal(communityId);
-	const [isChoosingTopic, setIsChoosingTopic] = useState(false);
-
-	function startPost(): void {
-		const [firstTopic, secondTopic] = localTopics;
-		if (secondTopic) setIsChoosingTopic(true);
-		else if (firstTopic) openNewEntry(firstTopic.id);
-		else onShowTopics();
-	}
+	const [isPosting, setIsPosting] = useState(false);
+	const action =
+		topicIds.length > 0
+			? { label: 'Post an entry', onPress: () => setIsPosting(true) }
+			: { label: 'Join a topic', onPress: onShowTopics };
 
 	function renderRow(row: PostListRow): ReactNode {
 		if (row.kind === 'unsent')
-			return <UnsentPostCard item={row.item} currentTime={currentTime} />;
+			return (
+				<UnsentPostCard
+					communityId={communityId}
+					item={row.item}
+					currentTime={currentTime}
+				/>
+			);
 		return (
 			<PostCard
 				post={row.post}
@@ -61,7 +59,6 @@ export function PostsSection({ communityId, onShowTopics }: PostsSectionProps): 
 		);
 	}
 
-	const actionLabel = localTopics.length > 0 ? 'New entry' : 'Join a topic';
 	const emptyState =
 		isConnected && !isHistoryComplete ? (
 			<LoadingMessage label="Loading posts…" />
@@ -69,9 +66,9 @@ export function PostsSection({ communityId, onShowTopics }: PostsSectionProps): 
 			<StateMessage
 				icon={Newspaper}
 				title="No posts yet"
-				description="To post, make an entry in a joined topic Public and pick this community."
+				description="Members post their entries here, in the topics they have joined."
 			>
-				<Button label={actionLabel} onPress={startPost} />
+				<Button {...action} />
 			</StateMessage>
 		);
 	return (
@@ -86,20 +83,14 @@ export function PostsSection({ communityId, onShowTopics }: PostsSectionProps): 
 					isHistoryComplete ? null : <OlderPostsFooter communityId={communityId} />
 				}
 				emptyState={emptyState}
-				actionLabel={actionLabel}
-				onAction={startPost}
+				actionLabel={action.label}
+				onAction={action.onPress}
 			/>
-			<OptionSheet
-				title="New entry"
-				isOpen={isChoosingTopic}
-				onClose={() => setIsChoosingTopic(false)}
-				options={localTopics.map((topic) => ({
-					value: topic.id,
-					title: topic.name,
-					leading: <TopicIcon topic={topic} />,
-				}))}
-				selectedValue={undefined}
-				onSelect={openNewEntry}
+			<PostEntrySheet
+				community={community}
+				topicIds={topicIds}
+				isOpen={isPosting}
+				onClose={() => setIsPosting(false)}
 			/>
 			{topicSheet}
 		</>

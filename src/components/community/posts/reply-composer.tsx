@@ -2,7 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { describeLengthError } from '@/components/community/community-messages';
+import { describeLengthError } from '@/components/sharing/sharing-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/hooks/use-app';

@@ -3,19 +3,19 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatPostTime } from '@/components/community/community-messages';
 import { UnsentItemControls } from '@/components/community/unsent-item-controls';
 import { useConfirmWithdrawal } from '@/components/community/use-confirm-withdrawal';
 import { Avatar } from '@/components/messages/avatar';
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
+import { formatTimeOrDay } from '@/components/sharing/sharing-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { getRowId } from '@/domain/community/community';
 import type { CommunityReply } from '@/domain/community/post';
 import { getMemberHref } from '@/hooks/community/community-hrefs';
-import { useOutboxItem } from '@/hooks/community/use-community';
 import { useOwnKey } from '@/hooks/community/use-member-details';
+import { useOutboxItem } from '@/hooks/sharing/use-unsent-item';
 import { useServices } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -31,7 +31,7 @@ export function ReplyRow({ reply, authorName }: ReplyRowProps): ReactNode {
 	const services = useServices();
 	const item = useOutboxItem(id);
 	const isOwn = authorKey === useOwnKey();
-	const timeText = formatPostTime(useFormatter(), reply.createdAt, useCurrentTime());
+	const timeText = formatTimeOrDay(useFormatter(), reply.createdAt, useCurrentTime());
 	const { confirmWithdrawal, isPending } = useConfirmWithdrawal(communityId);
 	const isOwnAndSent = isOwn && !item;
 

@@ -1,31 +1,57 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatPostTime } from '@/components/community/community-messages';
 import { UnsentItemControls } from '@/components/community/unsent-item-controls';
-import { EntryCard } from '@/components/entry/entry-card';
+import { ReadingCard } from '@/components/entry/reading-card';
+import { formatTimeOrDay } from '@/components/sharing/sharing-text';
+import { convertSharedEntry } from '@/domain/community/post';
+import { createSharedEntry } from '@/domain/sharing/create-shared-entry';
+import { findGrant } from '@/domain/sharing/grant';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
+import { useTopicLinkState } from '@/hooks/community/use-joined-topics';
 import { useServices } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
+import { findJoinedTopic } from '@/services/community/joined-topics';
+import { getPhotoUri } from '@/services/entry/photo-service';
 import { stopSharingEntry } from '@/services/sharing/sharing-service';
 
 interface UnsentPostCardProps {
+	readonly communityId: string;
 	readonly item: OutboxItem;
 	readonly currentTime: number;
 }
 
-export function UnsentPostCard({ item, currentTime }: UnsentPostCardProps): ReactNode {
+/** Shows only the granted part of the entry, as members will see it. */
+export function UnsentPostCard({ communityId, item, currentTime }: UnsentPostCardProps): ReactNode {
 	const services = useServices();
 	const formatter = useFormatter();
 	const entry = useJournal((state) => state.entries.get(item.recordId));
-	if (!entry) return null;
+	const joinedTopic = findJoinedTopic(useTopicLinkState(), communityId, entry?.topicId ?? '');
+	if (!entry || !joinedTopic?.localTopic || !findGrant(entry.grants, item.destination))
+		return null;
+
+	const { localTopic, communityTopic, fieldPairs } = joinedTopic;
+	const { sharedEntry, photoFileName } = createSharedEntry(entry, localTopic, item.destination);
+	const { topic, values, note } = convertSharedEntry(
+		sharedEntry,
+		communityTopic.snapshot,
+		fieldPairs,
+	);
 
 	return (
 		<View className="gap-1">
-			<EntryCard
-				entry={entry}
-				timeText={formatPostTime(formatter, entry.measuredAt, currentTime)}
+			<ReadingCard
+				topic={topic}
+				values={values}
+				caption={{
+					text: 'You',
+					timeText: formatTimeOrDay(formatter, entry.measuredAt, currentTime),
+				}}
+				note={note}
+				photoUri={photoFileName && getPhotoUri(services.adapters, photoFileName)}
+				onPress={() => router.push(`/entry/${entry.id}`)}
 			/>
 			<View className="pl-4">
 				<UnsentItemControls

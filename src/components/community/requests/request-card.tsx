@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { getItemState } from '@/domain/sharing/outbox-item';
-import { useOutboxItem } from '@/hooks/community/use-community';
 import type { RequestDetails } from '@/hooks/community/use-data-requests';
+import { useOutboxItem } from '@/hooks/sharing/use-unsent-item';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeDateRange, describeRequestState } from './request-text';

@@ -9,8 +9,9 @@ import { Button } from '@/components/ui/button';
 import { SeparatedList } from '@/components/ui/list-group';
 import { ChoiceRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import type { CommunityTopic } from '@/domain/community/community-topic';
-import { hasSameName, pairFields } from '@/domain/community/field-mapping';
+import { findLinkCandidates } from '@/domain/community/link-candidates';
 import { useUnlinkedTopics } from '@/hooks/community/use-joined-topics';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -27,12 +28,9 @@ interface LinkTopicFormProps {
 /** Lets the user choose the topic of their own that holds their entries for a community topic. */
 export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps): ReactNode {
 	const services = useServices();
-	const candidates = useUnlinkedTopics(topic.communityId)
-		.map((localTopic) => ({ localTopic, pairs: pairFields(localTopic, topic.snapshot) }))
-		.filter(({ pairs }) => pairs.length > 0)
-		.sort((left, right) => right.pairs.length - left.pairs.length);
+	const candidates = findLinkCandidates(useUnlinkedTopics(topic.communityId), topic.snapshot);
 	const [localTopicId, setLocalTopicId] = useState(
-		candidates.find(({ localTopic }) => hasSameName(localTopic, topic.snapshot))?.localTopic.id,
+		candidates.find(({ hasSameName }) => hasSameName)?.localTopic.id,
 	);
 
 	const joinAction = useAsyncAction(async () => {
@@ -46,13 +44,13 @@ export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps
 			<View role="radiogroup" aria-label="Keep your entries in">
 				<SectionTitle title="Keep your entries in" />
 				<SeparatedList>
-					{candidates.map(({ localTopic, pairs }) => (
+					{candidates.map(({ localTopic, fieldPairs }) => (
 						<ChoiceRow
 							key={localTopic.id}
 							role="radio"
 							leading={<TopicIcon topic={localTopic} />}
 							title={localTopic.name}
-							description={describeFieldPairs(pairs, topic.snapshot)}
+							description={describeFieldPairs(fieldPairs, topic.snapshot)}
 							isSelected={localTopic.id === localTopicId}
 							onPress={() => setLocalTopicId(localTopic.id)}
 						/>
@@ -71,7 +69,13 @@ export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps
 				Its posts appear in your Feed. Your own entries stay on this phone until you post
 				one.
 			</Notice>
-			<Button label={submitLabel} isPending={joinAction.isPending} onPress={joinAction.run} />
+			<SheetFooter>
+				<Button
+					label={submitLabel}
+					isPending={joinAction.isPending}
+					onPress={joinAction.run}
+				/>
+			</SheetFooter>
 		</>
 	);
 }

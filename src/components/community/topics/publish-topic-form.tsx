@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { SeparatedList } from '@/components/ui/list-group';
 import { ChoiceRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { usePublishTopicMutation } from '@/hooks/community/use-community-calls';
 import { useUnlinkedTopics } from '@/hooks/community/use-joined-topics';
@@ -63,13 +64,15 @@ export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps)
 			<Notice icon={Lock}>
 				Members see its name and fields, which can’t change later. No entries are shared.
 			</Notice>
-			<CallErrorNotice error={mutation.error} />
-			<Button
-				label="Add to community"
-				isDisabled={!selectedTopic}
-				isPending={mutation.isPending}
-				onPress={submitTopic}
-			/>
+			<SheetFooter>
+				<CallErrorNotice error={mutation.error} />
+				<Button
+					label="Add to community"
+					isDisabled={!selectedTopic}
+					isPending={mutation.isPending}
+					onPress={submitTopic}
+				/>
+			</SheetFooter>
 		</>
 	);
 }

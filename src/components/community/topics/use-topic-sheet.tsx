@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTopicPalette } from '@/components/topic/topic-palette';
@@ -6,6 +6,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { getVisibleFields } from '@/domain/columns';
 import { useJournal } from '@/hooks/use-journal';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 
 import { describeField } from './describe-fields';
 import { TopicMembership } from './topic-membership';
@@ -17,15 +18,14 @@ interface TopicSheetControl {
 
 /** The sheet on which the user joins or leaves a community topic. */
 export function useTopicSheet(): TopicSheetControl {
-	const [{ topicId, isOpen }, setSelection] = useState({ topicId: '', isOpen: false });
-	const topic = useJournal((state) => state.communityTopics.get(topicId));
+	const { item, openSheet, sheetProps } = useSheetItem<{ readonly topicId: string }>();
+	const topic = useJournal((state) => item && state.communityTopics.get(item.topicId));
 	const { tint } = useTopicPalette(topic?.snapshot.color ?? 'slate');
-	const closeSheet = (): void => setSelection({ topicId, isOpen: false });
 
 	return {
-		openTopic: (id) => setSelection({ topicId: id, isOpen: true }),
+		openTopic: (topicId) => openSheet({ topicId }),
 		topicSheet: topic && (
-			<Sheet title={topic.snapshot.name} isOpen={isOpen} onClose={closeSheet}>
+			<Sheet title={topic.snapshot.name} {...sheetProps}>
 				<View className="-mt-2 flex-row flex-wrap gap-1.5">
 					{getVisibleFields(topic.snapshot).map((field) => (
 						<View
@@ -37,7 +37,7 @@ export function useTopicSheet(): TopicSheetControl {
 						</View>
 					))}
 				</View>
-				<TopicMembership key={topic.id} topic={topic} onDone={closeSheet} />
+				<TopicMembership key={topic.id} topic={topic} onDone={sheetProps.onClose} />
 			</Sheet>
 		),
 	};

@@ -1,22 +1,32 @@
 import { type ReactNode, useState } from 'react';
 
-import { SHARE_PREVIEW_TITLE, SharePreview } from '@/components/sharing/share-preview';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import type { Grant } from '@/domain/sharing/grant';
-import type { Contact } from '@/hooks/messages/use-contact';
+import type { Topic } from '@/domain/topic';
+import type { RecipientOption } from '@/hooks/sharing/use-recipient-options';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useJournal } from '@/hooks/use-journal';
 import { setEntryVisibility, shareEntry } from '@/services/sharing/sharing-service';
 
-import { EntryPicker } from './entry-picker';
+import { EntryPicker, type EntryPickerProps } from './entry-picker';
+import { SHARE_PREVIEW_TITLE, SharePreview } from './share-preview';
 
-interface AttachEntrySheetProps extends SheetControlProps {
-	readonly contact: Contact;
+interface SendEntrySheetProps extends SheetControlProps, Omit<EntryPickerProps, 'onSelect'> {
+	readonly title: string;
+	readonly getRecipient: (topic: Topic) => RecipientOption;
+	readonly onSent?: () => void;
 }
 
-/** Two steps: the user picks an entry, then previews what `contact` gets. */
-export function AttachEntrySheet({ contact, isOpen, onClose }: AttachEntrySheetProps): ReactNode {
+/** Two steps: the user picks an entry, then previews what one known recipient gets. */
+export function SendEntrySheet({
+	title,
+	getRecipient,
+	onSent,
+	isOpen,
+	onClose,
+	...pickerProps
+}: SendEntrySheetProps): ReactNode {
 	const services = useServices();
 	const [selectedEntryId, setSelectedEntryId] = useState<string>();
 	const [isPreviewing, setIsPreviewing] = useState(false);
@@ -40,12 +50,13 @@ export function AttachEntrySheet({ contact, isOpen, onClose }: AttachEntrySheetP
 		await shareEntry(services, entryId, grants);
 		closePreview();
 		services.adapters.haptics.playEffect('success');
+		onSent?.();
 	}, 'Couldn’t share the entry');
 
 	return (
 		<>
-			<Sheet title="Attach an entry" isOpen={isOpen && !isPreviewing} onClose={onClose}>
-				<EntryPicker onSelect={selectEntry} />
+			<Sheet title={title} isOpen={isOpen && !isPreviewing} onClose={onClose}>
+				<EntryPicker {...pickerProps} onSelect={selectEntry} />
 			</Sheet>
 			<Sheet
 				title={SHARE_PREVIEW_TITLE}
@@ -57,7 +68,7 @@ export function AttachEntrySheet({ contact, isOpen, onClose }: AttachEntrySheetP
 						key={entry.id}
 						topic={topic}
 						entry={entry}
-						recipients={[{ destination: contact.person, name: contact.name }]}
+						recipients={[getRecipient(topic)]}
 						confirmLabel={
 							entry.visibility === 'private' ? 'Make it Public and send' : 'Send'
 						}

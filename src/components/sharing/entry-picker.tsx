@@ -1,9 +1,9 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { getEntryCaption } from '@/components/entry/entry-heading';
-import { formatDayAndTime } from '@/components/sharing/sharing-text';
 import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
 import { Button } from '@/components/ui/button';
 import { SeparatedList } from '@/components/ui/list-group';
@@ -21,6 +21,8 @@ import { useJournal } from '@/hooks/use-journal';
 import { useNewestEntries } from '@/hooks/use-newest-entries';
 import { useTopics } from '@/hooks/use-topics';
 
+import { formatDayAndTime } from './sharing-text';
+
 const INITIAL_ENTRY_COUNT = 5;
 const PAGE_ENTRY_COUNT = 20;
 
@@ -31,17 +33,23 @@ function summarizeEntry(formatter: Formatter, topic: Topic, { values }: Entry): 
 	return valueTexts.length > 0 ? valueTexts.join(' · ') : topic.name;
 }
 
-interface EntryPickerProps {
+export interface EntryPickerProps {
+	/** By default, every topic that has entries. */
+	readonly topicIds?: readonly string[];
+	/** Adds a row that starts a new entry in the shown topic. */
+	readonly onCreate?: (topicId: string) => void;
 	readonly onSelect: (entryId: string) => void;
 }
 
 /** The user's own entries, by topic, newest first. */
-export function EntryPicker({ onSelect }: EntryPickerProps): ReactNode {
+export function EntryPicker({ topicIds, onCreate, onSelect }: EntryPickerProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	const entryLists = useJournal((state) => state.entryListByTopicId);
-	const topics = useTopics().filter(({ id }) => entryLists.get(id)?.entryCount);
+	const topics = useTopics().filter(({ id }) =>
+		topicIds ? topicIds.includes(id) : entryLists.get(id)?.entryCount,
+	);
 	const [selectedTopicId, setSelectedTopicId] = useState<string>();
 	const [entryLimit, setEntryLimit] = useState(INITIAL_ENTRY_COUNT);
 	const topic = topics.find(({ id }) => id === selectedTopicId) ?? topics[0];
@@ -72,6 +80,9 @@ export function EntryPicker({ onSelect }: EntryPickerProps): ReactNode {
 				))}
 			</PillRow>
 			<SeparatedList>
+				{onCreate && (
+					<ListRow icon={Plus} title="New entry" onPress={() => onCreate(topic.id)} />
+				)}
 				{entries.slice(0, entryLimit).map((entry) => {
 					const caption = getEntryCaption(entry);
 					return (

@@ -1,9 +1,6 @@
-import { isSameDay } from 'date-fns/isSameDay';
-
 import type { ConnectionStatus } from '@/domain/community/community';
 import type { Formatter } from '@/domain/format/formatter';
 import { findFinalRefusal } from '@/services/community/service-error';
-import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 
 const STATE_LABELS: Readonly<Record<ConnectionStatus['state'], string>> = {
 	connecting: 'Connecting…',
@@ -28,21 +25,4 @@ export function describeCallError(error: unknown): string {
 		findFinalRefusal(error)?.reason ??
 		'Tare couldn’t reach this community. Check your connection, then try again.'
 	);
-}
-
-/** Returns undefined if `text` is within the limit of a reply or a note. */
-export function describeLengthError(formatter: Formatter, text: string): string | undefined {
-	if (text.trim().length <= MAX_TEXT_LENGTH) return undefined;
-	return `Use ${formatter.formatNumber(MAX_TEXT_LENGTH)} characters or fewer.`;
-}
-
-/** Returns the time for today, and otherwise the day. */
-export function formatPostTime(
-	formatter: Formatter,
-	timestamp: number,
-	currentTime: number,
-): string {
-	return isSameDay(timestamp, currentTime)
-		? formatter.formatTime(timestamp)
-		: formatter.formatRelativeDay(timestamp, currentTime);
 }
