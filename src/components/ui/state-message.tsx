@@ -52,7 +52,11 @@ interface LoadingMessageProps {
 
 export function LoadingMessage({ label }: LoadingMessageProps): ReactNode {
 	return (
-		<View aria-live="polite" className="grow items-center justify-center gap-3 px-4 py-8">
+		<View
+			collapsable={false}
+			aria-live="polite"
+			className="grow items-center justify-center gap-3 px-4 py-8"
+		>
 			<ActivityIndicator aria-hidden colorClassName="accent-muted" />
 			<Text variant="small" tone="muted" className="text-center">
 				{label}
