@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 
+import { OpenJournalButton } from '@/components/backup/open-journal-button';
 import { RestoreChoices } from '@/components/backup/restore-choices';
 import { RestoreFlow } from '@/components/backup/restore-flow';
 import { navigateBack } from '@/components/layout/navigate-back';
 import { Screen } from '@/components/layout/screen';
-import { Button } from '@/components/ui/button';
 import { LoadingMessage } from '@/components/ui/state-message';
 import { useRestoreAction } from '@/hooks/backup/use-restore-action';
 import { useJournal } from '@/hooks/use-journal';
@@ -33,9 +32,7 @@ export default function RestoreScreen(): ReactNode {
 						<LoadingMessage label="Opening your journal…" />
 					)
 				}
-				resultFooter={
-					<Button label="Open my journal" onPress={() => router.dismissTo('/')} />
-				}
+				resultFooter={<OpenJournalButton />}
 			/>
 		</Screen>
 	);

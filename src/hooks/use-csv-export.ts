@@ -15,14 +15,11 @@ export function useCsvExport(): AsyncAction<[entries: readonly Entry[]]> {
 	const { formatCount } = useFormatter();
 
 	return useAsyncAction(async (entries: readonly Entry[]) => {
-		if (entries.length === 0) {
-			showBanner({ title: 'No entries to export' });
-			return;
-		}
 		const countText = formatCount(entries.length, 'entry', 'entries');
 		const isConfirmed = await confirmOwner({
 			title: `Export ${countText}?`,
-			description: 'You get one CSV file per topic. Anyone who has a file can read it.',
+			description:
+				'Each topic is saved as CSV, for a spreadsheet. Anyone who has a file can read it.',
 			confirmLabel: 'Export',
 		});
 		if (!isConfirmed || (await exportCsv(services, entries)) === 'cancelled') return;

@@ -47,6 +47,31 @@ describe('restoring from Settings', () => {
 		expect(screen.getByText('Exported')).toBeOnTheScreen();
 	});
 
+	test.each([
+		[true, 'granted'],
+		[false, 'undetermined'],
+	])(
+		'a reminder with enabled=%s leaves the notification permission %s',
+		async (enabled, expectedPermission) => {
+			await device.putRows('reminders', [
+				{
+					id: 'reminder',
+					topicId: exportedEntry.topicId,
+					hour: 8,
+					minute: 0,
+					weekdays: [1],
+					enabled,
+				},
+			]);
+			await pickBackup();
+
+			await pressButton('Merge into my journal');
+			await pressButton('Open my journal');
+
+			expect(device.adapters.notifications.permission).toBe(expectedPermission);
+		},
+	);
+
 	test('a confirmed replace erases later entries', async () => {
 		await replaceJournal();
 

@@ -25,6 +25,16 @@ test('explains why a file cannot be imported', async () => {
 	expect(screen.getByText('This isn’t a spreadsheet')).toBeOnTheScreen();
 });
 
+test('starts at the columns if there is no topic or sheet to choose', async () => {
+	const device = await createTestDevice();
+	device.adapters.documentPicker.nextDocument = { name: 'shots.csv', content: CSV_TEXT };
+	await renderApp(device, '/import');
+
+	await pressButton('Choose a file');
+
+	expect(await screen.findByText('Match the columns')).toBeOnTheScreen();
+});
+
 test('applies the chosen date order to the whole column', async () => {
 	const device = await openFile();
 

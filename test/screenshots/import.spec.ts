@@ -1,11 +1,7 @@
 import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
-import {
-	buildCsvFile,
-	chooseFile,
-	clickButton,
-	getImportFixturePath,
-} from '@test/browser/import-actions';
+import { buildCsvFile, chooseFile, getImportFixturePath } from '@test/browser/import-actions';
+import { pressButton } from '@test/browser/page-controls';
 
 function buildShotsFile(rowCount: number) {
 	const rows = Array.from({ length: rowCount }, (_, index) => {
@@ -27,18 +23,18 @@ test('importing into a topic', async ({ openPhone }) => {
 	await captureScreen(page, 'import-start');
 	await chooseFile(phone, buildShotsFile(128));
 	await captureScreen(page, 'import-topic');
-	await clickButton(page, 'Continue');
+	await pressButton(page, 'Continue');
 	await captureScreen(page, 'import-mapping');
-	await clickButton(page, /^Dose/);
+	await pressButton(page, /^Dose/);
 	await captureScreen(page, 'import-column-sheet');
 	await page.getByRole('radio', { name: /^Dose/ }).click();
-	await clickButton(page, 'Preview rows');
+	await pressButton(page, 'Preview rows');
 	await expect(page.getByText('Check your rows')).toBeVisible();
 	await captureScreen(page, 'import-preview');
-	await clickButton(page, /^Import/);
+	await pressButton(page, /^Import/);
 	await expect(page.getByText('Import finished')).toBeVisible();
 	await captureScreen(page, 'import-report');
-	await clickButton(page, 'Undo import');
+	await pressButton(page, 'Undo import');
 	await captureScreen(page, 'import-undo');
 });
 
@@ -47,24 +43,24 @@ test('creating a topic from a workbook', async ({ openPhone }) => {
 	const { page } = phone;
 	const workbookPath = getImportFixturePath('xlsx-title-rows-multiple-sheets.xlsx');
 	await chooseFile(phone, workbookPath);
-	await clickButton(page, /^Sheet/);
+	await pressButton(page, /^Sheet/);
 	await captureScreen(page, 'import-sheets');
 	await page.getByRole('radio', { name: /Tests 2025/ }).click();
-	await clickButton(page, 'Continue');
+	await pressButton(page, 'Continue');
 	await captureScreen(page, 'import-new-topic');
-	await clickButton(page, /^Alk/);
+	await pressButton(page, /^Alk/);
 	await captureScreen(page, 'import-new-field');
-	await clickButton(page, 'Done');
-	await clickButton(page, 'Preview rows');
-	await clickButton(page, 'Import 5 rows');
+	await pressButton(page, 'Done');
+	await pressButton(page, 'Preview rows');
+	await pressButton(page, 'Import 5 rows');
 	await expect(page.getByText('Import finished')).toBeVisible();
 
 	await phone.restartApp('/import');
 	await chooseFile(phone, workbookPath);
-	await clickButton(page, 'Continue');
-	await clickButton(page, 'Preview rows');
+	await pressButton(page, 'Continue');
+	await pressButton(page, 'Preview rows');
 	await captureScreen(page, 'import-preview-duplicates');
-	await clickButton(page, 'Finish');
+	await pressButton(page, 'Finish');
 	await captureScreen(page, 'import-report-nothing-new');
 });
 
@@ -83,32 +79,32 @@ test('long content and progress', async ({ openPhone }) => {
 		]),
 	);
 	await captureScreen(page, 'import-topic-long');
-	await clickButton(page, 'Continue');
-	await clickButton(page, /^Note/);
+	await pressButton(page, 'Continue');
+	await pressButton(page, /^Note/);
 	await page.getByRole('radio', { name: 'No column' }).click();
 	await captureScreen(page, 'import-mapping-error');
-	await clickButton(page, 'Back');
+	await pressButton(page, 'Back');
 	await page.getByRole('radio', { name: /New topic/ }).click();
-	await clickButton(page, 'Continue');
+	await pressButton(page, 'Continue');
 	await captureScreen(page, 'import-new-topic-long');
-	await clickButton(page, 'Preview rows');
+	await pressButton(page, 'Preview rows');
 	await captureScreen(page, 'import-preview-long');
 	await phone.evaluateInApp(({ adapters }) => {
 		adapters.keyValueStorage.setMany = () => new Promise(() => undefined);
 	});
-	await clickButton(page, 'Import 1 row');
+	await pressButton(page, 'Import 1 row');
 	await captureScreen(page, 'import-progress');
 });
 
 test('file errors and reading', async ({ openPhone }) => {
 	const phone = await openPhone({ path: '/import' });
 	const { page } = phone;
-	await phone.pickFile(buildShotsFile(10_001), () => clickButton(page, 'Choose a file'));
+	await phone.pickFile(buildShotsFile(10_001), () => pressButton(page, 'Choose a file'));
 	await expect(page.getByText('This file has too many rows')).toBeVisible();
 	await captureScreen(page, 'import-file-error');
 	await phone.evaluateInApp(({ adapters }) => {
 		adapters.fileSystem.readBytes = () => new Promise(() => undefined);
 	});
-	await phone.pickFile(buildShotsFile(1), () => clickButton(page, 'Choose another file'));
+	await phone.pickFile(buildShotsFile(1), () => pressButton(page, 'Choose another file'));
 	await captureScreen(page, 'import-reading');
 });

@@ -13,18 +13,20 @@ interface CountGridProps {
 export function CountGrid({ countByLabel }: CountGridProps): ReactNode {
 	const { formatNumber } = useFormatter();
 	return (
-		<Card className="flex-row flex-wrap gap-y-3 p-4">
-			{Object.entries(countByLabel).map(([label, count]) => (
-				<View
-					key={label}
-					accessible
-					role="group"
-					aria-label={`${label}: ${formatNumber(count)}`}
-					className="min-w-[33%] pr-3"
-				>
-					<Figure value={{ text: formatNumber(count) }} label={label} />
-				</View>
-			))}
+		<Card className="p-4">
+			<View className="flex-row flex-wrap gap-y-3">
+				{Object.entries(countByLabel).map(([label, count]) => (
+					<View
+						key={label}
+						accessible
+						role="group"
+						aria-label={`${label}: ${formatNumber(count)}`}
+						className="min-w-[33%] pr-3"
+					>
+						<Figure value={{ text: formatNumber(count) }} label={label} />
+					</View>
+				))}
+			</View>
 		</Card>
 	);
 }

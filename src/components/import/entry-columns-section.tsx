@@ -53,7 +53,9 @@ export function EntryColumnsSection({
 						icon={Clock}
 						options={options}
 						columnIndex={timeIndex}
-						description={timeIndex === undefined ? 'From the date, or noon' : undefined}
+						description={
+							timeIndex === undefined ? 'Noon, unless the date has a time' : undefined
+						}
 						onSelect={(columnIndex) => setTimestampColumns(dateIndex, columnIndex)}
 					/>
 				)}

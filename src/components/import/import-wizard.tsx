@@ -4,6 +4,7 @@ import type { Spreadsheet } from '@/domain/import/sheet';
 import { useImportPlan } from '@/hooks/import/use-import-plan';
 import { useImportSteps } from '@/hooks/import/use-import-steps';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useJournal } from '@/hooks/use-journal';
 
 import { MappingStep } from './mapping-step';
 import { PreviewStep } from './preview-step';
@@ -19,7 +20,12 @@ interface ImportWizardProps {
 
 export function ImportWizard({ spreadsheet, topicId, onPickFile }: ImportWizardProps): ReactNode {
 	const { plan, setPlan, resetPlan } = useImportPlan(spreadsheet, topicId);
-	const { step, showSource, showMapping, showPreview, startImport } = useImportSteps(plan);
+	const hasTopics = useJournal(({ topics }) => topics.size > 0);
+	const hasSourceChoice = hasTopics || spreadsheet.sheets.length > 1;
+	const { step, showSource, showMapping, showPreview, startImport } = useImportSteps(
+		plan,
+		hasSourceChoice ? 'source' : 'mapping',
+	);
 	useDiscardGuard({
 		hasUnsavedChanges: step.name === 'mapping' || step.name === 'preview',
 		title: 'Discard this import?',

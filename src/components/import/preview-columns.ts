@@ -1,5 +1,4 @@
-import { max } from 'd3-array';
-
+import { estimateColumnWidth } from '@/components/table/estimate-column-width';
 import { isNumericField } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
 import { formatValueText } from '@/domain/format/value-format';
@@ -25,22 +24,13 @@ export interface PreviewColumn {
 	readonly cells: readonly PreviewCell[];
 }
 
-const CHARACTER_WIDTH = 8;
-/** Includes a margin for wide letters, as in "ppm". */
-const CELL_PADDING = 20;
-const MAX_TITLE_LENGTH = 14;
-const MAX_CELL_LENGTH = 24;
-
 function createColumn(
 	title: string,
 	cells: readonly PreviewCell[],
 	isNumeric = false,
 ): PreviewColumn {
-	const characterCount = Math.max(
-		Math.min(title.length, MAX_TITLE_LENGTH),
-		Math.min(max(cells, ({ text }) => text.length) ?? 0, MAX_CELL_LENGTH),
-	);
-	return { title, isNumeric, cells, minWidth: characterCount * CHARACTER_WIDTH + CELL_PADDING };
+	const cellTexts = cells.map(({ text }) => text);
+	return { title, isNumeric, cells, minWidth: estimateColumnWidth(title.length, cellTexts) };
 }
 
 function createInvalidCell(cellText: string): PreviewCell {

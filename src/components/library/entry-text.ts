@@ -1,8 +1,8 @@
-import type { ColumnValue } from '@/domain/columns';
+import { type ColumnValue, getColumnValues, getHeadlineColumns } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import { getSummaryValues } from '@/domain/entry-summary';
 import type { Formatter } from '@/domain/format/formatter';
-import { formatValue } from '@/domain/format/value-format';
+import { formatValue, joinHeadlineValues } from '@/domain/format/value-format';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -15,11 +15,24 @@ function describeValue(formatter: Formatter, { column, value }: ColumnValue): st
 	return isNamed ? column.name + NO_BREAK_SPACE + text : text;
 }
 
+/** Returns "121/78 mmHg" for a headline pair with one unit, and otherwise undefined. */
+function describePair(formatter: Formatter, pair: readonly ColumnValue[]): string | undefined {
+	const values = pair.map(({ column, value }) => formatValue(formatter, column, value));
+	const joinedValue =
+		values[0]?.unit === values[1]?.unit ? joinHeadlineValues(values) : undefined;
+	return joinedValue?.unit && joinedValue.text + NO_BREAK_SPACE + joinedValue.unit;
+}
+
 /** Returns, for example, "18 g · 40 g · 27 s", or the note of an entry without values. */
 export function describeValues(formatter: Formatter, topic: TopicSnapshot, entry: Entry): string {
-	const valueTexts = getSummaryValues(topic, entry.values).map((columnValue) =>
-		describeValue(formatter, columnValue),
+	const pairText = describePair(
+		formatter,
+		getColumnValues(getHeadlineColumns(topic), entry.values),
 	);
+	const valueTexts = getSummaryValues(topic, entry.values)
+		.filter(({ column }) => !pairText || !topic.headlineFieldIds.includes(column.id))
+		.map((columnValue) => describeValue(formatter, columnValue));
+	if (pairText) valueTexts.unshift(pairText);
 	return valueTexts.length > 0
 		? valueTexts.join(`${NO_BREAK_SPACE}· `)
 		: (entry.rawText ?? 'No values');

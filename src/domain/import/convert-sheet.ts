@@ -1,8 +1,9 @@
+import type { ProgressListener } from '@/domain/progress-listener';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 
 import type { Conversion, ConvertedRow, RowError, SkippedRow } from './converted-row';
-import { mapInBatches, type ProgressListener } from './map-in-batches';
+import { mapInBatches } from './map-in-batches';
 import type { ColumnMapping } from './mapping/column-mapping';
 import { getCell, type Sheet, type SheetRow } from './sheet';
 import { createTimestampReader } from './timestamp-reader';

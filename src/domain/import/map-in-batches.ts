@@ -1,9 +1,7 @@
+import type { ProgressListener } from '@/domain/progress-listener';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
 const BATCH_CELL_COUNT = 1000;
-
-/** Receives the completed share of the work, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
 
 interface BatchOptions {
 	readonly cellCountPerItem: number;

@@ -1,10 +1,10 @@
 import { getColumnValue } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
+import type { TimeSlicer } from '@/domain/time-slicer';
 
 import { getDateInterval } from './date-range';
 import { findColumn, type LibraryQuery, type QuerySource, type TopicMap } from './library-query';
 import { isInTimeRange } from './time-range';
-import type { TimeSlicer } from './time-slicer';
 import { createValuePredicate } from './value-condition';
 
 type EntryPredicate = (entry: Entry) => boolean;

@@ -1,11 +1,11 @@
 import type { Entry } from '@/domain/entry';
+import { TimeSlicer } from '@/domain/time-slicer';
 
 import { filterEntries } from './filter-entries';
 import { isDefaultQuery, type LibraryQuery, type TopicMap } from './library-query';
 import { searchEntries, type SearchIndexCache } from './search-index';
 import { splitSearchTerms } from './search-text';
 import { sortEntries } from './sort-entries';
-import { TimeSlicer } from './time-slicer';
 
 /** All entries of the journal, newest first. */
 interface EntryReader {

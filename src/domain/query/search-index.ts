@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 
 import type { Entry } from '@/domain/entry';
+import { TimeSlicer } from '@/domain/time-slicer';
 
 import type { QuerySource, TopicMap } from './library-query';
 import { normalizeSearchText } from './search-text';
-import { TimeSlicer } from './time-slicer';
 
 interface SearchIndex extends QuerySource {
 	/** The normalised text of the entry at the same index. */

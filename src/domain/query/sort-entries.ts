@@ -2,11 +2,11 @@ import BTree from 'sorted-btree';
 
 import { type Column, getColumnValue } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
+import type { TimeSlicer } from '@/domain/time-slicer';
 import type { FieldValue } from '@tare/protocol/field';
 
 import { findColumn, type QuerySource, type SortOrder } from './library-query';
 import { normalizeSearchText } from './search-text';
-import type { TimeSlicer } from './time-slicer';
 
 function getSortKey(column: Column, entry: Entry): FieldValue | undefined {
 	const value = getColumnValue(column, entry.values);

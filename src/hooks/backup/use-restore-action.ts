@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ProgressListener } from '@/domain/import/map-in-batches';
+import type { ProgressListener } from '@/domain/progress-listener';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 import { useAdapters } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';

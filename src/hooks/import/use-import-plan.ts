@@ -6,8 +6,10 @@ import {
 	planNewTopicImport,
 	planTopicImport,
 } from '@/domain/import/import-plan';
+import { applyClosestTemplate } from '@/domain/import/mapping/apply-template';
 import { suggestTopic } from '@/domain/import/mapping/suggest-topic';
 import type { Sheet, Spreadsheet } from '@/domain/import/sheet';
+import { createTopicTemplates } from '@/domain/templates/topic-templates';
 import type { Topic } from '@/domain/topic';
 import { useAdapters } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -24,14 +26,15 @@ export function useImportPlan(
 	spreadsheet: Spreadsheet,
 	topicId: string | undefined,
 ): ImportPlanEditor {
-	const { cryptography } = useAdapters();
+	const { cryptography, system } = useAdapters();
 	const { locale } = useFormatter();
 	const topics = useTopics();
 
 	function createPlan(sheet: Sheet, topic: Topic | undefined): ImportPlan {
-		return topic
-			? planTopicImport(sheet, topic, locale)
-			: planNewTopicImport(spreadsheet, sheet, locale, cryptography.createUuid);
+		if (topic) return planTopicImport(sheet, topic, locale);
+		const newPlan = planNewTopicImport(spreadsheet, sheet, locale, cryptography.createUuid);
+		const templates = createTopicTemplates(system.getLocaleSettings());
+		return { ...newPlan, topic: applyClosestTemplate(newPlan.topic, templates) };
 	}
 
 	const [plan, setPlan] = useState(() => {

@@ -22,10 +22,13 @@ interface ImportSteps {
 }
 
 /** A step that fails returns to the one before it, with the user's choices intact. */
-export function useImportSteps(plan: ImportPlan): ImportSteps {
+export function useImportSteps(
+	plan: ImportPlan,
+	initialStepName: 'source' | 'mapping',
+): ImportSteps {
 	const services = useServices();
 	const { locale } = useFormatter();
-	const [step, setStep] = useState<ImportStep>({ name: 'source' });
+	const [step, setStep] = useState<ImportStep>({ name: initialStepName });
 
 	function restoreStep(previousStep: ImportStep, error: unknown): never {
 		setStep(previousStep);

@@ -9,8 +9,8 @@ import {
 } from '@/domain/backup/backup-format';
 import type { CsvTable } from '@/domain/backup/csv-tables';
 import type { Entry } from '@/domain/entry';
-import type { ProgressListener } from '@/domain/import/map-in-batches';
 import type { Message } from '@/domain/message';
+import type { ProgressListener } from '@/domain/progress-listener';
 import { getPhotoUri } from '@/services/entry/photo-service';
 import type { ServiceContext } from '@/services/service-context';
 import { updateSettings } from '@/services/settings-service';

@@ -13,12 +13,12 @@ import {
 	parseManifest,
 	type RecordFileParser,
 } from '@/domain/backup/parse-backup';
-import type { ProgressListener } from '@/domain/import/map-in-batches';
+import type { ProgressListener } from '@/domain/progress-listener';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
+import { createTemporaryUri, deleteTemporaryPath } from '@/services/temporary-files';
 
 import { type ArchiveReader, openArchiveReader } from './archive-reader';
 import { createProgressCounter } from './progress-counter';
-import { createTemporaryUri, deleteTemporaryPath } from '@/services/temporary-files';
 
 /** A validated backup. Its files stay in `directoryUri` until `closeBackup`. */
 export interface OpenedBackup extends Backup {

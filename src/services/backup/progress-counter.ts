@@ -1,4 +1,4 @@
-import type { ProgressListener } from '@/domain/import/map-in-batches';
+import type { ProgressListener } from '@/domain/progress-listener';
 
 /** Returns a function that adds completed units. It reports whole percents, to limit renders. */
 export function createProgressCounter(

@@ -1,6 +1,6 @@
 import type { Backup, BackupEntry } from '@/domain/backup/backup-format';
 import { getRestoredRevision, type RestoreOptions } from '@/domain/backup/restore-plan';
-import { TimeSlicer } from '@/domain/query/time-slicer';
+import { TimeSlicer } from '@/domain/time-slicer';
 import { removeEntry } from '@/services/entry/entry-service';
 import { cancelEntrySends } from '@/services/sharing/entry-sends';
 import { findIdentity, getSettings } from '@/stores/selectors';

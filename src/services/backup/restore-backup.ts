@@ -1,7 +1,7 @@
 import type { Adapters } from '@/adapters/adapters';
 import { replaceDatabase } from '@/db/replace-database';
 import { type RestoreOptions, selectRestoredEntries } from '@/domain/backup/restore-plan';
-import type { ProgressListener } from '@/domain/import/map-in-batches';
+import type { ProgressListener } from '@/domain/progress-listener';
 import { ensurePublicKey } from '@/services/identity-service';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';

@@ -1,7 +1,7 @@
 import type { Adapters } from '@/adapters/adapters';
 import { getPhotoPath } from '@/domain/backup/archive-paths';
 import type { BackupEntry } from '@/domain/backup/backup-format';
-import type { ProgressListener } from '@/domain/import/map-in-batches';
+import type { ProgressListener } from '@/domain/progress-listener';
 import { createPhotoFileName, deletePhotos, getPhotoUri } from '@/services/entry/photo-service';
 
 import { createProgressCounter } from './progress-counter';

@@ -1,7 +1,6 @@
 import { formatISO } from 'date-fns/formatISO';
 
 import type { Adapters } from '@/adapters/adapters';
-
 import { createTemporaryUri, deleteTemporaryPath } from '@/services/temporary-files';
 
 export type ExportResult = 'saved' | 'cancelled';

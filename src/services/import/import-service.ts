@@ -1,8 +1,9 @@
 import { ValidationError } from '@/domain/errors';
 import type { ConvertedRow } from '@/domain/import/converted-row';
 import { isSavedTopic } from '@/domain/import/import-plan';
-import { mapInBatches, type ProgressListener } from '@/domain/import/map-in-batches';
+import { mapInBatches } from '@/domain/import/map-in-batches';
 import { selectNewRows } from '@/domain/import/select-new-rows';
+import type { ProgressListener } from '@/domain/progress-listener';
 import type { Topic, TopicInput } from '@/domain/topic';
 import { removeEntry } from '@/services/entry/entry-service';
 import { runTransaction } from '@/services/run-transaction';

@@ -3,8 +3,8 @@ import { sort } from 'd3-array';
 import { convertSheet } from '@/domain/import/convert-sheet';
 import type { Conversion, SkippedRow } from '@/domain/import/converted-row';
 import { getTargetTopic, type ImportPlan, isSavedTopic } from '@/domain/import/import-plan';
-import type { ProgressListener } from '@/domain/import/map-in-batches';
 import { selectNewRows } from '@/domain/import/select-new-rows';
+import type { ProgressListener } from '@/domain/progress-listener';
 import type { ServiceContext } from '@/services/service-context';
 import { getTopicEntryList } from '@/stores/selectors';
 

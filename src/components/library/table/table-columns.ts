@@ -1,6 +1,5 @@
-import { max } from 'd3-array';
-
 import { describeTopic, describeValues } from '@/components/library/entry-text';
+import { estimateColumnWidth } from '@/components/table/estimate-column-width';
 import { getColumns, getColumnValue, isNumericField } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { Formatter } from '@/domain/format/formatter';
@@ -13,11 +12,8 @@ import { findEntryTopic } from '@/stores/selectors';
 /** Widths and decimals come from this many entries, so that they stay fixed while scrolling. */
 const SAMPLE_ENTRY_COUNT = 30;
 
-const CHARACTER_WIDTH = 8;
-const CELL_PADDING = 16;
-const MIN_CELL_LENGTH = 5;
-const MAX_TITLE_LENGTH = 16;
-const MAX_CELL_LENGTH = 32;
+/** Leaves room for values that are longer than the sampled ones. */
+const MIN_COLUMN_WIDTH = 56;
 
 /** The first three together fit a 390-point screen. */
 const FIXED_WIDTHS = { date: 100, topic: 96, summary: 142, note: 272 };
@@ -89,13 +85,8 @@ function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnCon
 function estimateWidth(column: ColumnContent, sampleEntries: readonly Entry[]): number {
 	// One more character leaves room for the sort arrow.
 	const titleLength = Math.max(column.title.length + 1, column.unit?.length ?? 0);
-	const cellLength = max(sampleEntries, (entry) => column.getText(entry).length) ?? 0;
-	const characterCount = Math.max(
-		MIN_CELL_LENGTH,
-		Math.min(titleLength, MAX_TITLE_LENGTH),
-		Math.min(cellLength, MAX_CELL_LENGTH),
-	);
-	return characterCount * CHARACTER_WIDTH + CELL_PADDING;
+	const cellTexts = sampleEntries.map(column.getText);
+	return Math.max(MIN_COLUMN_WIDTH, estimateColumnWidth(titleLength, cellTexts));
 }
 
 /** Returns the date, then either one topic's fields and note, or the topic and a value summary. */

@@ -18,6 +18,7 @@ const CELL_STYLE = { width: CELL_SIZE, height: CELL_SIZE };
 interface HeatMapWeekProps {
 	readonly result: QueryResult;
 	readonly weekStart: number;
+	readonly showsMonth: boolean;
 	readonly selectedDay?: number;
 	readonly getColor: (entryCount: number) => string | undefined;
 	readonly onSelectDay: (dayStart: number) => void;
@@ -27,6 +28,7 @@ interface HeatMapWeekProps {
 export function HeatMapWeek({
 	result,
 	weekStart,
+	showsMonth,
 	selectedDay,
 	getColor,
 	onSelectDay,
@@ -69,7 +71,7 @@ export function HeatMapWeek({
 	return (
 		<View className="pb-6" style={{ width: CELL_SIZE }}>
 			{days.map(renderDay)}
-			{monthStart !== undefined && (
+			{showsMonth && monthStart !== undefined && (
 				<View aria-hidden className="absolute right-0.5 bottom-0 w-20 items-end">
 					<Text
 						variant="caption"

@@ -17,6 +17,12 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import { CELL_SIZE, HeatMapWeek } from './heat-map-week';
 
+/** The horizontal padding of the screen and the card together. */
+const PADDING_WIDTH = 64;
+
+/** A month's label spans about this many columns. */
+const LABEL_WEEK_COUNT = 3;
+
 interface HeatMapProps {
 	readonly result: QueryResult;
 	readonly selectedDay?: number;
@@ -31,7 +37,9 @@ export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): Rea
 	const { query, topics, currentTime } = result.request;
 	const { firstWeekday, formatCount, formatDate } = useFormatter();
 	const colorScheme = useColorScheme();
-	const visibleWeekCount = Math.ceil(useWindowDimensions().width / CELL_SIZE);
+	const visibleWeekCount = Math.floor((useWindowDimensions().width - PADDING_WIDTH) / CELL_SIZE);
+	const isLabelClipped = (weekIndex: number): boolean =>
+		weekIndex < visibleWeekCount && weekIndex + LABEL_WEEK_COUNT > visibleWeekCount;
 
 	const entries = result.getAllNewestFirst();
 	const start = entries[entries.length - 1]?.measuredAt ?? currentTime;
@@ -54,6 +62,8 @@ export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): Rea
 			<VirtualizedList<number>
 				horizontal
 				inverted
+				style={{ width: visibleWeekCount * CELL_SIZE, alignSelf: 'center' }}
+				snapToInterval={CELL_SIZE}
 				showsHorizontalScrollIndicator={false}
 				keyboardShouldPersistTaps="handled"
 				initialNumToRender={visibleWeekCount}
@@ -67,10 +77,11 @@ export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): Rea
 					offset: index * CELL_SIZE,
 				})}
 				keyExtractor={(weekStart) => String(weekStart)}
-				renderItem={({ item: weekStart }) => (
+				renderItem={({ item: weekStart, index }) => (
 					<HeatMapWeek
 						result={result}
 						weekStart={weekStart}
+						showsMonth={!isLabelClipped(index)}
 						selectedDay={selectedDay}
 						getColor={getColor}
 						onSelectDay={onSelectDay}

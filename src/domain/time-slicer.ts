@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** Half of a frame at 60 Hz. */
 const SLICE_DURATION_MS = 8;

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { useJournal } from '@/hooks/use-journal';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
+import type { JournalState } from '@/stores/journal-state';
+
+function hasEnabledNotifications({ helpers, reminders }: JournalState): boolean {
+	const alerts = [...helpers.values()].filter(({ kind }) => kind === 'alert');
+	return [...alerts, ...reminders.values()].some(({ enabled }) => enabled);
+}
+
+/** Ends a restore. On a new phone, restored alerts and reminders still need the permission. */
+export function OpenJournalButton(): ReactNode {
+	const needsPermission = useJournal(hasEnabledNotifications);
+	const { requestPermission } = useNotificationPermission();
+
+	function handlePress(): void {
+		if (needsPermission) requestPermission();
+		router.dismissTo('/');
+	}
+
+	return <Button label="Open my journal" onPress={handlePress} />;
+}

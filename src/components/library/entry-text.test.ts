@@ -1,0 +1,15 @@
+import { createFormatter } from '@/domain/format/formatter';
+import { createBloodPressureTemplate } from '@/domain/templates/body-templates';
+
+import { describeValues } from './entry-text';
+
+const formatter = createFormatter({ locale: 'en-GB', uses24HourClock: true });
+
+test.each([
+	['121/78 mmHg · 64 bpm', { Systolic: 121, Diastolic: 78, Pulse: 64 }],
+	['121 mmHg · 64 bpm', { Systolic: 121, Pulse: 64 }],
+])('summarises an entry of a topic with a headline pair as "%s"', (expectedText, values) => {
+	const text = describeValues(formatter, createBloodPressureTemplate(), { values });
+
+	expect(text.replaceAll('\u00a0', ' ')).toBe(expectedText);
+});
