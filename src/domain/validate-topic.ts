@@ -45,7 +45,7 @@ export function validateFieldName(
 	return validateName(field.name) ?? (isDuplicated ? 'name-duplicated' : undefined);
 }
 
-export function validateFieldDef(
+function validateFieldDef(
 	field: FieldDef,
 	namedFields: readonly NamedField[],
 ): FieldDefError | undefined {

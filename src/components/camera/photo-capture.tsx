@@ -1,4 +1,3 @@
-import { Portal } from '@gorhom/portal';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,10 +6,10 @@ import { cn } from 'tailwind-variants';
 import type { PhotoCameraHandle } from '@/adapters/camera';
 import { Screen } from '@/components/layout/screen';
 import { TopBar } from '@/components/layout/top-bar';
+import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useAdapters } from '@/hooks/use-app';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
 
 import { CameraGate } from './camera-gate';
 
@@ -59,30 +58,21 @@ interface PhotoCaptureProps extends Pick<ViewfinderProps, 'onCapture'> {
 /** Covers the current screen with the camera for as long as it is mounted. */
 export function PhotoCapture({ onCapture, onClose }: PhotoCaptureProps): ReactNode {
 	const insets = useSafeAreaInsets();
-	useHardwareBack(onClose);
+
 	return (
-		<Portal>
-			<View
-				key="photo-capture"
-				role="dialog"
-				aria-modal
-				aria-label="Camera"
-				onAccessibilityEscape={onClose}
-				className="absolute inset-0"
-			>
-				<Screen>
-					<TopBar isEditor onBack={onClose}>
-						<Text role="heading" variant="label">
-							Camera
-						</Text>
-					</TopBar>
-					<View className="flex-1 px-4" style={{ paddingBottom: insets.bottom }}>
-						<CameraGate purpose="take a photo">
-							{(onError) => <Viewfinder onCapture={onCapture} onError={onError} />}
-						</CameraGate>
-					</View>
-				</Screen>
-			</View>
-		</Portal>
+		<Overlay accessibilityLabel="Camera" onClose={onClose}>
+			<Screen>
+				<TopBar isEditor onBack={onClose}>
+					<Text role="heading" variant="label">
+						Camera
+					</Text>
+				</TopBar>
+				<View className="flex-1 px-4" style={{ paddingBottom: insets.bottom }}>
+					<CameraGate purpose="take a photo">
+						{(onError) => <Viewfinder onCapture={onCapture} onError={onError} />}
+					</CameraGate>
+				</View>
+			</Screen>
+		</Overlay>
 	);
 }

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 export interface StatusCardProps {
 	/** Without one, the card shows a spinner. */
@@ -26,8 +27,9 @@ export function StatusCard({
 	action,
 	onDismiss,
 }: StatusCardProps): ReactNode {
+	useAnnouncement(title);
 	return (
-		<Card aria-live="polite" className="flex-row gap-3 py-1 pr-1 pl-4">
+		<Card className="flex-row gap-3 py-1 pr-1 pl-4">
 			<View className="h-11 justify-center">
 				{icon ? (
 					<Icon icon={icon} tone="muted" />

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { DateTimeRow } from '@/components/ui/date-time-control';
 import { Notice } from '@/components/ui/notice';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import type { Reminder, ReminderInput } from '@/domain/reminder';
 import { suggestReminder } from '@/domain/reminders/suggest-reminder';
 import type { ReminderError } from '@/domain/reminders/validate-reminder';
@@ -90,7 +91,7 @@ function ReminderForm({ topic, reminder, onClose }: Omit<ReminderSheetProps, 'is
 					little late.
 				</Notice>
 			)}
-			<View className="gap-2">
+			<SheetFooter>
 				<Button
 					label="Save reminder"
 					isPending={saveAction.isPending}
@@ -103,7 +104,7 @@ function ReminderForm({ topic, reminder, onClose }: Omit<ReminderSheetProps, 'is
 						onPress={() => deleteAction.run(reminder.id)}
 					/>
 				)}
-			</View>
+			</SheetFooter>
 		</>
 	);
 }

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { Figure } from '@/components/ui/figure';
 import { IconButton } from '@/components/ui/icon-button';
-import type { FormattedValue } from '@/domain/format/value-format';
+import { type FormattedValue, joinValueAndUnit } from '@/domain/format/value-format';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 /** A longer value does not fit one line of the large size on the narrowest phone. */
 const MAX_LARGE_VALUE_LENGTH = 11;
@@ -25,11 +26,12 @@ interface ChartHeaderProps {
 export function ChartHeader({ summary, selection, onClearSelection }: ChartHeaderProps): ReactNode {
 	// A shorter header would move the chart under the user's finger.
 	const [summaryHeight, setSummaryHeight] = useState(0);
+	useAnnouncement(selection && `${joinValueAndUnit(selection.value)}, ${selection.label}`);
 
 	if (selection) {
 		return (
 			<View className="flex-row items-center" style={{ minHeight: summaryHeight }}>
-				<View aria-live="polite" className="flex-1">
+				<View className="flex-1">
 					<Figure value={selection.value} label={selection.label} />
 				</View>
 				{selection.trailing}

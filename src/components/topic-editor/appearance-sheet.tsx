@@ -9,6 +9,7 @@ import { TOPIC_TONES, useTopicPalette } from '@/components/topic/topic-palette';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Touchable } from '@/components/ui/touchable';
 import { TOPIC_COLORS, TOPIC_ICONS, type TopicIconName } from '@tare/protocol/topic-appearance';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
@@ -79,7 +80,9 @@ export function AppearanceSheet({
 					})}
 				</View>
 			</Section>
-			<Button label="Done" onPress={sheetProps.onClose} />
+			<SheetFooter>
+				<Button label="Done" onPress={sheetProps.onClose} />
+			</SheetFooter>
 		</Sheet>
 	);
 }

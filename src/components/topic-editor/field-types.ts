@@ -9,7 +9,7 @@ import type { FieldDef, FieldType } from '@tare/protocol/field';
 
 const FIELD_TYPES: readonly FieldType[] = ['number', 'duration', 'text', 'bool', 'date'];
 
-export const FIELD_TYPE_LABELS: Readonly<Record<FieldType, string>> = {
+const FIELD_TYPE_LABELS: Readonly<Record<FieldType, string>> = {
 	number: 'Number',
 	duration: 'Duration',
 	text: 'Text',

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Figure } from '@/components/ui/figure';
 import { Notice } from '@/components/ui/notice';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { getColumns, getColumnValue, getColumnValues } from '@/domain/columns';
 import { formatValue } from '@/domain/format/value-format';
@@ -85,14 +86,14 @@ export function TemplateSheet({
 					You already have a topic with this name. This adds another.
 				</Notice>
 			)}
-			<View className="gap-2 pt-2">
+			<SheetFooter>
 				<Button
 					label="Start logging"
 					isPending={createAction.isPending}
 					onPress={createAction.run}
 				/>
 				<Button variant="secondary" label="Customise first" onPress={onCustomize} />
-			</View>
+			</SheetFooter>
 		</Sheet>
 	);
 }
