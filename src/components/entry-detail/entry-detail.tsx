@@ -8,6 +8,7 @@ import { ScrollBody } from '@/components/layout/scroll-body';
 import { EntrySharingSection } from '@/components/sharing/entry-sharing-section';
 import { Text } from '@/components/ui/text';
 import type { Entry } from '@/domain/entry';
+import { useReceivedPost } from '@/hooks/community/use-community-posts';
 import { useAdapters } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -61,6 +62,8 @@ export function EntryDetail({
 	onDelete,
 }: EntryDetailProps): ReactNode {
 	const adapters = useAdapters();
+	// A post's topic is joined in its community, and its only action is a reply.
+	const isPost = useReceivedPost(entry) !== undefined;
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const [isScrolled, setIsScrolled] = useState(false);
 	const banner = entry.photoFileName ? (
@@ -78,7 +81,7 @@ export function EntryDetail({
 			<FloatingTopBar isOpaque={isScrolled} onOpenMenu={() => setIsMenuOpen(true)} />
 			<ScrollBody
 				banner={banner}
-				footer={<EntryActions entry={entry} />}
+				footer={!isPost && <EntryActions entry={entry} />}
 				onScroll={({ nativeEvent }) =>
 					setIsScrolled(nativeEvent.contentOffset.y > OPAQUE_BAR_SCROLL_OFFSET)
 				}
