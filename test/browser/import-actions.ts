@@ -1,7 +1,6 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
-
+import { pressButton } from './page-controls';
 import type { Phone } from './phone';
 
 type PickedFile = Parameters<Phone['pickFile']>[0];
@@ -14,12 +13,8 @@ export function buildCsvFile(name: string, lines: readonly string[]): PickedFile
 	return { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
 }
 
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-	return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Picks `file` on the Import screen, and waits until it has been read. */
 export async function chooseFile(phone: Phone, file: PickedFile): Promise<void> {
-	await phone.pickFile(file, () => clickButton(phone.page, 'Choose a file'));
+	await phone.pickFile(file, () => pressButton(phone.page, 'Choose a file'));
 	await phone.page.getByRole('heading', { name: 'Choose a topic' }).waitFor();
 }

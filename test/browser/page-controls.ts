@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-export function pressButton(page: Page, name: string): Promise<void> {
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
 	return page.getByRole('button', { name, exact: true }).click();
 }
 

@@ -58,7 +58,7 @@ describe('helper editor', () => {
 
 		await pressButton('Save helper');
 
-		expect(screen.getByText('Enter a number in g.')).toBeOnTheScreen();
+		expect(screen.getByText('Enter a number, such as 12 g.')).toBeOnTheScreen();
 		expect(device.state.helpers.size).toBe(0);
 	});
 

@@ -7,7 +7,7 @@ import type { ValueError } from '@tare/protocol/validate-values';
 export function describeExpectedValue({ type, unit }: FieldDef): string {
 	switch (type) {
 		case 'number':
-			return unit ? `Enter a number in ${unit}.` : 'Enter a number.';
+			return unit ? `Enter a number, such as 12 ${unit}.` : 'Enter a number.';
 		case 'duration':
 			return 'Add a unit, such as 45 min, or write 43:10.';
 		case 'bool':
