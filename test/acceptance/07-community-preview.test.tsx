@@ -35,7 +35,7 @@ test('scanning an invitation and cancelling makes no connection and saves no com
 		INVITATION.name,
 		'coffee.test',
 		INVITATION.description,
-		INVITATION.mediaNotice,
+		`Anyone holding a photo’s link can fetch it. ${INVITATION.mediaNotice}`,
 	]) {
 		expect(screen.getByText(text)).toBeOnTheScreen();
 	}
