@@ -26,6 +26,12 @@ export default defineConfig({
 	projects: [
 		{ name: 'e2e', testDir: 'test/e2e' },
 		{ name: 'screenshots', testDir: 'test/screenshots' },
+		{
+			name: 'bench',
+			testDir: 'bench/screens',
+			timeout: 1_800_000,
+			use: { actionTimeout: 180_000 },
+		},
 	],
 	webServer: process.env.PREVIEW_URL ? undefined : exportServer,
 	fullyParallel: true,
