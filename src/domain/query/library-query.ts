@@ -81,12 +81,6 @@ export function findColumn(topics: TopicMap, field: FieldReference): Column | un
 	return topic && getColumns(topic).find(({ id }) => id === field.fieldId);
 }
 
-/** Returns the topic of a query that selects exactly one. */
-export function findSingleTopic(topics: TopicMap, { topicIds }: LibraryQuery): Topic | undefined {
-	const [topicId] = topicIds;
-	return topicId !== undefined && topicIds.length === 1 ? topics.get(topicId) : undefined;
-}
-
 /** Adds `condition` unless the query has it already, and selects its topic. */
 export function addCondition(query: LibraryQuery, condition: FieldCondition): LibraryQuery {
 	const isDuplicate = query.conditions.some(

@@ -6,6 +6,8 @@ import {
 	queryEntries,
 } from '@test/support/library';
 
+import { DEFAULT_QUERY } from './library-query';
+import { findSingleTopic } from './run-query';
 import { SearchIndexCache } from './search-index';
 import { TIME_PRESETS } from './time-range';
 
@@ -110,4 +112,18 @@ test.each([
 	const sortedEntries = await queryEntries(topics, entries, { sortOrder });
 
 	expect(sortedEntries.map(({ values }) => values.Dose)).toEqual(expectedDoses);
+});
+
+describe('without a topic filter, findSingleTopic', () => {
+	const request = { query: DEFAULT_QUERY, topics: buildTopicMap([coffee]) };
+
+	test('returns the only topic', () => {
+		expect(findSingleTopic({ request, getAll: () => [buildEntry(coffee)] })).toBe(coffee);
+	});
+
+	test('returns undefined if the result has a received entry', () => {
+		const entries = [buildEntry(coffee), buildReceivedEntry(tea)];
+
+		expect(findSingleTopic({ request, getAll: () => entries })).toBeUndefined();
+	});
 });

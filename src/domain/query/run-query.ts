@@ -1,5 +1,6 @@
 import type { Entry } from '@/domain/entry';
 import { TimeSlicer } from '@/domain/time-slicer';
+import type { Topic } from '@/domain/topic';
 
 import { filterEntries } from './filter-entries';
 import { isDefaultQuery, type LibraryQuery, type TopicMap } from './library-query';
@@ -41,6 +42,14 @@ export function createDefaultResult(request: QueryRequest): QueryResult {
 		getAll: () => entryList.getAll(),
 		getAllNewestFirst: () => entryList.getAll(),
 	};
+}
+
+/** Returns the only topic that the query selects or the user has, if it holds the whole result. */
+export function findSingleTopic({ request, getAll }: QueryResult): Topic | undefined {
+	const { query, topics } = request;
+	const [topicId = '', ...otherIds] = query.topicIds.length > 0 ? query.topicIds : topics.keys();
+	const isSingle = otherIds.length === 0 && getAll().every((entry) => entry.topicId === topicId);
+	return isSingle ? topics.get(topicId) : undefined;
 }
 
 /** Searches, filters and sorts in time slices, none of which runs in the caller's macrotask. */

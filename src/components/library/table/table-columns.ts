@@ -4,8 +4,8 @@ import { getColumns, getColumnValue, isNumericField } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { Formatter } from '@/domain/format/formatter';
 import { createCellFormat } from '@/domain/query/cell-format';
-import { findSingleTopic, type SortOrder, type TopicMap } from '@/domain/query/library-query';
-import type { QueryResult } from '@/domain/query/run-query';
+import { type SortOrder, type TopicMap } from '@/domain/query/library-query';
+import { findSingleTopic, type QueryResult } from '@/domain/query/run-query';
 import type { Topic } from '@/domain/topic';
 import { findEntryTopic } from '@/stores/selectors';
 
@@ -91,9 +91,9 @@ function estimateWidth(column: ColumnContent, sampleEntries: readonly Entry[]): 
 
 /** Returns the date, then either one topic's fields and note, or the topic and a value summary. */
 export function createTableColumns(formatter: Formatter, result: QueryResult): TableColumn[] {
-	const { query, topics, currentTime } = result.request;
+	const { topics, currentTime } = result.request;
 	const sampleEntries = result.getFirst(SAMPLE_ENTRY_COUNT);
-	const topic = findSingleTopic(topics, query);
+	const topic = findSingleTopic(result);
 	const dateColumn: ColumnContent = {
 		title: 'Date',
 		minWidth: FIXED_WIDTHS.date,

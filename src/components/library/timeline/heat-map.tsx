@@ -10,8 +10,8 @@ import { Card } from '@/components/ui/card';
 import { DateTimeControl } from '@/components/ui/date-time-control';
 import { Text } from '@/components/ui/text';
 import { createHeatScale } from '@/domain/query/calendar';
-import { findSingleTopic, isOldestFirst } from '@/domain/query/library-query';
-import type { QueryResult } from '@/domain/query/run-query';
+import { isOldestFirst } from '@/domain/query/library-query';
+import { findSingleTopic, type QueryResult } from '@/domain/query/run-query';
 import { useColorScheme } from '@/hooks/use-color-scheme';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -34,7 +34,7 @@ interface HeatMapProps {
  * the same jump as the cells, with a full-size target.
  */
 export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): ReactNode {
-	const { query, topics, currentTime } = result.request;
+	const { query, currentTime } = result.request;
 	const { firstWeekday, formatCount, formatDate } = useFormatter();
 	const colorScheme = useColorScheme();
 	const visibleWeekCount = Math.floor((useWindowDimensions().width - PADDING_WIDTH) / CELL_SIZE);
@@ -49,7 +49,7 @@ export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): Rea
 	const lastWeekStart = startOfWeek(end, weekOptions);
 	const weekCount = differenceInCalendarWeeks(end, start, weekOptions) + 1;
 
-	const { light, medium, dark } = TOPIC_TONES[findSingleTopic(topics, query)?.color ?? 'slate'];
+	const { light, medium, dark } = TOPIC_TONES[findSingleTopic(result)?.color ?? 'slate'];
 	const colors = colorScheme === 'dark' ? [`${medium}a6`, medium, light] : [light, medium, dark];
 	const getHeatLevel = createHeatScale(entries);
 	const getColor = (entryCount: number): string | undefined =>
