@@ -92,7 +92,6 @@ test('sharing through a community', async ({ openPhone, startCommunity, monitor 
 	for (const name of [/^Roaster/, /Post in/]) await pressControl(page, name, 'checkbox');
 	await captureScreen(page, 'share-community');
 	await pressControl(page, 'Preview');
-	await page.getByRole('button', { name: 'Send', exact: true }).hover();
 	await captureScreen(page, 'share-community-preview');
 
 	community.setSwitches({ isRefusing: true });

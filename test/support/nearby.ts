@@ -20,11 +20,11 @@ function waitForStore(store, selectValue) {
 	});
 }
 
-export function waitForNearby(device, selectValue) {
+function waitForNearby(device, selectValue) {
 	return waitForStore(device.services.nearby.store, selectValue);
 }
 
-export function waitForJournal(device, selectValue) {
+function waitForJournal(device, selectValue) {
 	return waitForStore(device.services.journal.store, selectValue);
 }
 

@@ -26,7 +26,7 @@ export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactN
 	}
 	if (status.state !== 'unreachable') return null;
 	return (
-		<View className="flex-row flex-wrap items-center gap-2">
+		<View className="flex-row flex-wrap items-center gap-2 pb-1.5">
 			<View className="min-w-40 flex-1">
 				<Notice icon={CloudOff}>Anything you send waits on this phone.</Notice>
 			</View>

@@ -89,7 +89,7 @@ export function SharePreview({
 
 	return (
 		<>
-			{previewedRecipients.map(renderRecipientPreview)}
+			{/* The switches precede the cards, so that a long entry cannot hide them. */}
 			{(entry.rawText ?? entry.photoFileName) !== undefined && (
 				<SeparatedList>
 					{entry.rawText !== undefined && (
@@ -108,6 +108,7 @@ export function SharePreview({
 					)}
 				</SeparatedList>
 			)}
+			{previewedRecipients.map(renderRecipientPreview)}
 			{entry.visibility === 'private' && (
 				<Notice icon={LockOpen}>
 					This entry is Only me. Once it’s Public, it goes only to the people you pick.
