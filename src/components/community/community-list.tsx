@@ -60,7 +60,7 @@ export function CommunityList(): ReactNode {
 				title="No communities yet"
 				description="Each community runs its own small service. Ask its organiser for an invitation."
 			>
-				<Button label="Join a community" onPress={openJoinScreen} />
+				<Button isCompact label="Join a community" onPress={openJoinScreen} />
 			</StateMessage>
 		);
 	}
