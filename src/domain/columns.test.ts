@@ -25,7 +25,7 @@ test.each([
 	['12 km/h', KILOMETRES, 6, 'divide', DURATION, 1800],
 	['1.5 g/s', GRAMS, 45, 'divide', DURATION, 30],
 	['480 g', {}, 8, 'multiply', GRAMS, 60],
-	['1:30', DURATION, 120, 'subtract', DURATION, 30],
+	['1:30 min', DURATION, 120, 'subtract', DURATION, 30],
 ])('calculates %s', (expected, leftField, left, operator, rightField, right) => {
 	const column = findCalculatedColumn(leftField, operator, rightField);
 

@@ -14,6 +14,8 @@ import { enterText, pressButton, renderApp } from '@test/support/render-app';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 // The library's own mock of its native module neither encrypts nor fills random buffers.
 jest.mock('expo-crypto', () => jest.requireActual('./expo-crypto-mock').expoCryptoMock);
+// Jest ignores the "browser" field, by which Metro keeps this Node transport out of socket.io.
+jest.mock('ws', () => ({}));
 
 async function launchApp() {
 	const app = createApp(createNativeAdapters());

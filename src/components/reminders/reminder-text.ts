@@ -1,4 +1,5 @@
 import type { Formatter } from '@/domain/format/formatter';
+import { getSampleDay } from '@/domain/format/sample-day';
 import { ALL_WEEKDAYS, isDailyReminder, type ReminderInput } from '@/domain/reminder';
 import { getTimeOnDay } from '@/domain/reminders/occurrences';
 import { MAX_RECURRENCE_COUNT, type ReminderError } from '@/domain/reminders/validate-reminder';
@@ -11,11 +12,6 @@ export const REMINDER_ERROR_MESSAGES: Readonly<Record<ReminderError['code'], str
 	'duplicate-time': 'This topic already has a reminder at that time.',
 	'limit-exceeded': `Tare can keep ${MAX_RECURRENCE_COUNT} reminders on. One for every day counts once; any other counts once for each of its days. Turn one off to make room.`,
 };
-
-/** Returns a date on `weekday`, in a week that starts on a Sunday and has no clock change. */
-export function getSampleDay(weekday: number): number {
-	return new Date(2026, 0, 4 + weekday).getTime();
-}
 
 /** Returns a timestamp that has the reminder's time of day, for formatters and pickers. */
 export function getSampleTime(reminder: ReminderInput): number {

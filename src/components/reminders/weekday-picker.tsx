@@ -4,9 +4,10 @@ import { cn } from 'tailwind-variants';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { getSampleDay } from '@/domain/format/sample-day';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { getSampleDay, listLocaleWeekdays } from './reminder-text';
+import { listLocaleWeekdays } from './reminder-text';
 
 interface WeekdayPickerProps {
 	readonly weekdays: readonly number[];

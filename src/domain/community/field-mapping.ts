@@ -1,6 +1,7 @@
 import { getVisibleFields, isNumericField } from '@/domain/columns';
+import { foldText } from '@/domain/fold-text';
 import { convertBetweenUnits, roundConversion } from '@/domain/units/convert-value';
-import { foldText, resolveStoredUnit } from '@/domain/units/find-unit';
+import { resolveStoredUnit } from '@/domain/units/find-unit';
 import type { Unit } from '@/domain/units/unit-table';
 import type { FieldDef, FieldValue, FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';

@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
 
-import { foldText } from '@/domain/units/find-unit';
+import { foldText } from '@/domain/fold-text';
 import type { Member } from '@tare/protocol/community/member';
 import { computeSafetyNumber } from '@tare/protocol/community/safety-number';
 

@@ -1,5 +1,6 @@
+import { foldText } from '@/domain/fold-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
-import { findUnit, foldText } from '@/domain/units/find-unit';
+import { findUnit } from '@/domain/units/find-unit';
 
 interface ParsedHeader {
 	/** The header without `bracketText`. */

@@ -1,4 +1,4 @@
-import { foldText } from '@/domain/units/find-unit';
+import { foldText } from '@/domain/fold-text';
 
 /** Characters that Unicode does not decompose, and the quotation marks that iOS substitutes. */
 const REPLACEMENTS: Readonly<Record<string, string>> = {

@@ -1,3 +1,5 @@
+import { foldText } from '@/domain/fold-text';
+
 import {
 	ALTERNATIVE_MEANINGS,
 	CASE_SENSITIVE_CUSTOM_SYMBOLS,
@@ -9,14 +11,6 @@ import {
 const DEGREE_WORDS = new Set(['deg', 'degs', 'degree', 'degrees', 'grad', 'degres', 'grados']);
 const UNIT_PART_PATTERN = /\p{L}+|[^\s.]/gu;
 const IMPERIAL_LOCALE_PATTERN = /-GB\b/i;
-
-/** Returns `text` in lowercase, without accents, and with superscripts as plain digits. */
-export function foldText(text: string): string {
-	return text
-		.normalize('NFKD')
-		.replace(/[\u0300-\u036f]/g, '')
-		.toLowerCase();
-}
 
 /** Appends one folded word or symbol to the lookup key of a unit. */
 export function appendUnitKey(key: string, part: string): string {

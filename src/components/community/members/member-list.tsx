@@ -13,7 +13,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { TextField } from '@/components/ui/text-field';
 import type { Community } from '@/domain/community/community';
 import type { CommunityMember } from '@/domain/community/member';
-import { foldText } from '@/domain/units/find-unit';
+import { foldText } from '@/domain/fold-text';
 import { getMemberHref } from '@/hooks/community/community-hrefs';
 import { useActiveMembers } from '@/hooks/community/use-community';
 import { useMemberNameLookup, useOwnKey } from '@/hooks/community/use-member-details';

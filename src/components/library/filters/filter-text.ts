@@ -1,9 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
 
-import { getSampleDay } from '@/components/reminders/reminder-text';
 import { type Column, isNumericField } from '@/domain/columns';
 import type { EntryOrigin } from '@/domain/entry';
 import type { Formatter } from '@/domain/format/formatter';
+import { getSampleDay } from '@/domain/format/sample-day';
 import { formatValueText } from '@/domain/format/value-format';
 import type { DateRange } from '@/domain/query/date-range';
 import type { SortOrder } from '@/domain/query/library-query';

@@ -1,9 +1,9 @@
 import { formatISO } from 'date-fns/formatISO';
 
+import { foldText } from '@/domain/fold-text';
 import type { Cell } from '@/domain/import/sheet';
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import { parseBooleanWord } from '@/domain/parser/readers/boolean-words';
-import { foldText } from '@/domain/units/find-unit';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 
 import type { ColumnFormat } from './column-format';

@@ -1,9 +1,9 @@
+import { foldText } from '@/domain/fold-text';
 import type { Cell } from '@/domain/import/sheet';
 import { MONTH_INDEXES } from '@/domain/parser/readers/date-words';
 import { type DateOptions, readDate } from '@/domain/parser/readers/read-date';
 import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { foldText } from '@/domain/units/find-unit';
 
 import { parseTimeText, type TimeOfDay } from './parse-time';
 import { formatSerialDate, isPlausibleSerial } from './serial-date';

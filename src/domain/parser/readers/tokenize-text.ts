@@ -1,4 +1,4 @@
-import { foldText } from '@/domain/units/find-unit';
+import { foldText } from '@/domain/fold-text';
 
 import { normalizeCharacters } from './normalize-characters';
 import { isNumeral } from './numeral';
