@@ -7,8 +7,8 @@ export class RecordNotFoundError extends Error {
 }
 
 /** Input that a form should have rejected reached a service. */
-export class ValidationError extends Error {
-	override readonly name = 'ValidationError';
+export class InvalidInputError extends Error {
+	override readonly name = 'InvalidInputError';
 
 	constructor(
 		parameterName: string,

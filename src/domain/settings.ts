@@ -8,7 +8,7 @@ export interface Settings {
 	readonly backupReminderDismissedAt?: number;
 }
 
-export const DEFAULT_SETTINGS: Settings = {
+export const INITIAL_SETTINGS: Settings = {
 	id: 'settings',
 	theme: 'system',
 	isAppLockEnabled: false,

@@ -1,7 +1,7 @@
 import type { DialogRequest } from '@/stores/dialog-store';
 
 import { useAdapters } from './use-app';
-import { useDialog } from './use-dialog';
+import { useShowDialog } from './use-show-dialog';
 
 const NO_SCREEN_LOCK_NOTICE = 'This phone has no screen lock, so Tare can’t check that it’s you.';
 
@@ -12,7 +12,7 @@ const NO_SCREEN_LOCK_NOTICE = 'This phone has no screen lock, so Tare can’t ch
  */
 export function useConfirmOwner(): (request: DialogRequest) => Promise<boolean> {
 	const { confirm } = useAdapters();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 
 	return async (request) => {
 		if (!(await confirm.hasScreenLock())) {

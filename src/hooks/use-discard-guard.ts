@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { useDialog } from './use-dialog';
+import { useShowDialog } from './use-show-dialog';
 
 interface DiscardGuardOptions {
 	readonly hasUnsavedChanges: boolean;
@@ -20,7 +20,7 @@ export function useDiscardGuard({
 	onDiscard,
 }: DiscardGuardOptions): () => void {
 	const navigation = useNavigation();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const isSavedRef = useRef(false);
 
 	async function confirmDiscard(): Promise<boolean> {

@@ -1,7 +1,7 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import type { Adapters } from '@/adapters/adapters';
-import { ValidationError } from '@/domain/errors';
+import { InvalidInputError } from '@/domain/errors';
 import { validateName } from '@/domain/validate-topic';
 import { getIdentity } from '@/stores/selectors';
 import { deriveKeyPair, type KeyPair, PRIVATE_KEY_BYTE_LENGTH } from '@tare/protocol/identity-keys';
@@ -12,7 +12,7 @@ import type { ServiceContext } from './service-context';
 function normalizeDisplayName(displayName: string): string {
 	const trimmedName = displayName.trim();
 	const code = validateName(trimmedName);
-	if (code) throw new ValidationError('displayName', [{ code }]);
+	if (code) throw new InvalidInputError('displayName', [{ code }]);
 	return trimmedName;
 }
 

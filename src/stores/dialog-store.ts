@@ -9,7 +9,7 @@ export interface DialogRequest {
 	readonly isDestructive?: boolean;
 }
 
-interface DialogState {
+interface DialogStoreState {
 	/** Stays set while the dialog animates out. */
 	readonly request?: DialogRequest;
 	readonly isOpen: boolean;
@@ -18,11 +18,11 @@ interface DialogState {
 	readonly closeDialog: (isConfirmed: boolean) => void;
 }
 
-export type DialogStore = StoreApi<DialogState>;
+export type DialogStore = StoreApi<DialogStoreState>;
 
 export function createDialogStore(): DialogStore {
 	let resolveOpenDialog: ((isConfirmed: boolean) => void) | undefined;
-	return createStore<DialogState>((setState) => ({
+	return createStore<DialogStoreState>((setState) => ({
 		isOpen: false,
 		showDialog: (request) => {
 			resolveOpenDialog?.(false);

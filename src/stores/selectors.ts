@@ -1,6 +1,6 @@
 import type { Entry } from '@/domain/entry';
 import type { Identity } from '@/domain/identity';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { INITIAL_SETTINGS, type Settings } from '@/domain/settings';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { EMPTY_ENTRY_LIST, type EntryList } from './entry-list';
@@ -18,7 +18,7 @@ export function getIdentity(state: JournalState): Identity {
 }
 
 export function getSettings(state: JournalState): Settings {
-	return state.settings.get(DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS;
+	return state.settings.get(INITIAL_SETTINGS.id) ?? INITIAL_SETTINGS;
 }
 
 export function getTopicEntryList(state: JournalState, topicId: string): EntryList {

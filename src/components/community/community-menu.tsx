@@ -11,7 +11,7 @@ import type { Community } from '@/domain/community/community';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
-import { useDialog } from '@/hooks/use-dialog';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { leaveCommunity } from '@/services/community/membership-service';
 
 import { CommunityFacts } from './community-facts';
@@ -22,7 +22,7 @@ interface CommunityMenuProps extends SheetControlProps {
 
 export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps): ReactNode {
 	const services = useServices();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const showBanner = useBanner();
 	const [isAboutOpen, setIsAboutOpen] = useState(false);
 

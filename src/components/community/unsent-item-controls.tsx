@@ -8,7 +8,7 @@ import { Pill } from '@/components/ui/pill';
 import { getItemState, type OutboxItem } from '@/domain/sharing/outbox-item';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDialog } from '@/hooks/use-dialog';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { retryItem } from '@/services/outbox/outbox-service';
 
 interface UnsentItemControlsProps {
@@ -21,7 +21,7 @@ interface UnsentItemControlsProps {
 /** The state of a queued or failed record, with Cancel, and "Send again" after a failure. */
 export function UnsentItemControls({ item, noun, onCancel }: UnsentItemControlsProps): ReactNode {
 	const services = useServices();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const retryAction = useAsyncAction(
 		() => retryItem(services, item.id),
 		'Couldn’t send it again',

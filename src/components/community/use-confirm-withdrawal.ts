@@ -1,6 +1,6 @@
 import { useWithdrawMutation } from '@/hooks/community/use-community-calls';
 import { useBanner } from '@/hooks/use-banner';
-import { useDialog } from '@/hooks/use-dialog';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import type { OwnRecord } from '@/services/community/post-service';
 
 import { describeCallError } from './community-text';
@@ -18,7 +18,7 @@ interface Withdrawal {
 
 /** Asks before removing one of the user's records from a community, and reports a failure. */
 export function useConfirmWithdrawal(communityId: string): Withdrawal {
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const showBanner = useBanner();
 	const mutation = useWithdrawMutation(communityId);
 

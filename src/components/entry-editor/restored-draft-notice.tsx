@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
 import type { EntryDraft } from '@/domain/entry-draft';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDialog } from '@/hooks/use-dialog';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import type { DraftSession } from '@/services/entry/draft-session';
 
 interface RestoredDraftNoticeProps {
@@ -16,7 +16,7 @@ interface RestoredDraftNoticeProps {
 }
 
 export function RestoredDraftNotice({ session, createDraft }: RestoredDraftNoticeProps): ReactNode {
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const discardAction = useAsyncAction(async () => {
 		const isConfirmed = await showDialog({
 			title: 'Discard this draft?',

@@ -21,9 +21,9 @@ import type { Topic } from '@/domain/topic';
 import { useHelperForm } from '@/hooks/helpers/use-helper-form';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDialog } from '@/hooks/use-dialog';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { deleteHelper, saveHelper } from '@/services/helper/helper-service';
 
 import { HelperFields } from './helper-fields';
@@ -52,7 +52,7 @@ interface HelperEditorProps {
 export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorProps): ReactNode {
 	const services = useServices();
 	const { haptics } = services.adapters;
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const { requestPermission } = useNotificationPermission();
 	const form = useHelperForm(topic, initialDraft);
 	const { input, errorCodes } = form;

@@ -15,8 +15,8 @@ import { useOutboxItem } from '@/hooks/sharing/use-unsent-item';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
-import { useDialog } from '@/hooks/use-dialog';
 import { useJournal } from '@/hooks/use-journal';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { cancelMessage, resendMessage } from '@/services/message/message-service';
 
 const CANCEL_ATTACHMENT_DIALOG = {
@@ -34,7 +34,7 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 	const { id, entryId, state } = message;
 	const services = useServices();
 	const showBanner = useBanner();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const queuedText = useQueuedText(contact.person);
 	const item = useOutboxItem(id);
 	const isGranted = useJournal(

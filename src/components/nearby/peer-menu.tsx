@@ -11,7 +11,7 @@ import type { Peer } from '@/domain/peer';
 import type { Person } from '@/domain/sharing/destination';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDialog } from '@/hooks/use-dialog';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { unpairPeer } from '@/services/nearby/peer-service';
 
 interface PeerMenuProps extends SheetControlProps {
@@ -21,7 +21,7 @@ interface PeerMenuProps extends SheetControlProps {
 
 export function PeerMenu({ peer, ...sheetProps }: PeerMenuProps): ReactNode {
 	const services = useServices();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const [isSharing, setIsSharing] = useState(false);
 	const person: Person = { kind: 'peer', publicKey: peer.id };
 

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { SwitchRow } from '@/components/ui/list-row';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDialog } from '@/hooks/use-dialog';
 import { useJournal } from '@/hooks/use-journal';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { updateSettings } from '@/services/settings-service';
 import { getSettings } from '@/stores/selectors';
 
 export function AppLockRow(): ReactNode {
 	const services = useServices();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const isEnabled = useJournal((state) => getSettings(state).isAppLockEnabled);
 
 	const changeAction = useAsyncAction(async (isAppLockEnabled: boolean) => {

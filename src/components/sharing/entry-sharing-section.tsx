@@ -7,7 +7,7 @@ import { getDestinationKey } from '@/domain/sharing/destination';
 import type { Visibility } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDialog } from '@/hooks/use-dialog';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { setEntryVisibility } from '@/services/sharing/sharing-service';
 import type { DialogRequest } from '@/stores/dialog-store';
 
@@ -37,7 +37,7 @@ interface EntrySharingSectionProps {
 /** The visibility and recipients of a saved entry. Changes apply at once. */
 export function EntrySharingSection({ entry }: EntrySharingSectionProps): ReactNode {
 	const services = useServices();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const hasGrants = entry.grants.length > 0;
 	const isAwaitingPeer = entry.grants.some(
 		({ destination, sentAt }) => destination.kind === 'peer' && sentAt === undefined,

@@ -12,8 +12,8 @@ import { useUnsentItem } from '@/hooks/sharing/use-unsent-item';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useDialog } from '@/hooks/use-dialog';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { retryItem } from '@/services/outbox/outbox-service';
 import { retryEntrySends, stopSharingEntry } from '@/services/sharing/sharing-service';
 import type { DialogRequest } from '@/stores/dialog-store';
@@ -46,7 +46,7 @@ interface GrantRowProps {
 export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
 	const { destination, destinationName, sentAt } = grant;
 	const services = useServices();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const unsentItem = useUnsentItem(entryId, destination);

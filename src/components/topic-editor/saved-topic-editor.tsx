@@ -7,9 +7,9 @@ import { renewRedefinedFieldIds } from '@/domain/revise-topic';
 import type { Topic, TopicInput } from '@/domain/topic';
 import { useEntryCount } from '@/hooks/topics/use-entry-count';
 import { useServices } from '@/hooks/use-app';
-import { useDialog } from '@/hooks/use-dialog';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { updateTopic } from '@/services/topic/topic-service';
 
 import { TopicEditor } from './topic-editor';
@@ -22,7 +22,7 @@ export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
 	const services = useServices();
 	const { cryptography, haptics } = services.adapters;
 	const formatter = useFormatter();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const requestDeletion = useTopicDeletion();
 	const helpers = useJournal((state) => state.helpers);
 	const hasEntries = useEntryCount(topic.id) > 0;

@@ -10,7 +10,7 @@ import { Button } from './button';
 
 const MAX_HEIGHT_FRACTION = 0.85;
 
-/** Renders the dialog that `useDialog` requests. */
+/** Renders the dialog that `useShowDialog` requests. */
 export function DialogHost(): ReactNode {
 	const { request, isOpen, closeDialog } = useStore(useApp().dialogStore);
 	const { height: windowHeight } = useWindowDimensions();

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { AppShell } from '@/components/app/app-shell';
-import { useDialog } from '@/hooks/use-dialog';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { AppContext } from '@/providers/app-context';
 import { enterText, pressButton, settleApp } from '@test/support/render-app';
 import { createTestDevice } from '@test/support/test-device';
@@ -41,7 +41,7 @@ function NameField() {
 
 function SheetScreen() {
 	const [isOpen, setIsOpen] = useState(false);
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	return (
 		<>
 			<Button label="Open" onPress={() => setIsOpen(true)} />

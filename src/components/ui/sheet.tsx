@@ -27,13 +27,13 @@ export interface SheetControlProps {
 	readonly onClose: () => void;
 }
 
-interface SheetContentProps {
+interface SheetBodyProps {
 	readonly title: string;
 	readonly description?: string;
 	readonly children: ReactNode;
 }
 
-type SheetProps = SheetControlProps & SheetContentProps;
+type SheetProps = SheetControlProps & SheetBodyProps;
 
 // A screen reader would activate the backdrop by tapping its centre, which a tall sheet covers.
 function SheetBackdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
@@ -58,7 +58,7 @@ function SheetHandle(): ReactNode {
 	);
 }
 
-function SheetContent({ title, description, children }: SheetContentProps): ReactNode {
+function SheetBody({ title, description, children }: SheetBodyProps): ReactNode {
 	const sheetId = useId();
 	const insets = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(0);
@@ -120,7 +120,7 @@ function SheetPanel({ isOpen, onClose, ...contentProps }: SheetProps): ReactNode
 			}}
 			onClose={isOpen ? onClose : undefined}
 		>
-			<SheetContent {...contentProps} />
+			<SheetBody {...contentProps} />
 		</BottomSheet>
 	);
 }

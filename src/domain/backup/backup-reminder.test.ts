@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { INITIAL_SETTINGS } from '@/domain/settings';
 import { DAY_MS } from '@/domain/time';
 import { TEST_START_TIME } from '@test/fakes/fake-clock';
 import { buildEntry, buildTopic } from '@test/support/builders';
@@ -41,7 +41,7 @@ test.each([
 		);
 
 		const isDue = isBackupDue({
-			settings: { ...DEFAULT_SETTINGS, ...settings },
+			settings: { ...INITIAL_SETTINGS, ...settings },
 			journalCreatedAt: getPastTime(100),
 			currentTime: TEST_START_TIME,
 			hasMatchingEntry: (isMatch) => isMatch(entry),

@@ -6,7 +6,7 @@ import {
 } from '@/domain/community/data-request';
 import type { FieldPair } from '@/domain/community/field-mapping';
 import type { Entry } from '@/domain/entry';
-import { ValidationError } from '@/domain/errors';
+import { InvalidInputError } from '@/domain/errors';
 import { type Destination, isSameDestination } from '@/domain/sharing/destination';
 import type { Grant } from '@/domain/sharing/grant';
 import { enqueueItem } from '@/services/outbox/outbox-items';
@@ -48,15 +48,15 @@ function createAnswerGrant(
 export async function answerRequest(context: ServiceContext, input: AnswerInput): Promise<void> {
 	const { requestId, fieldPair, entries } = input;
 	const code = validateAnswer(createAnswerPoints(entries, fieldPair));
-	if (code) throw new ValidationError('answer', [{ code }]);
+	if (code) throw new InvalidInputError('answer', [{ code }]);
 
 	await runTransaction(context, (transaction) => {
 		const request = transaction.getRow('dataRequests', requestId);
 		if (isRequestExpired(request, transaction.currentTime)) {
-			throw new ValidationError('request', [{ code: 'expired' }]);
+			throw new InvalidInputError('request', [{ code: 'expired' }]);
 		}
 		if (transaction.findRow('requestResponses', requestId)?.answer) {
-			throw new ValidationError('request', [{ code: 'already-answered' }]);
+			throw new InvalidInputError('request', [{ code: 'already-answered' }]);
 		}
 
 		const destination = getRequester(request);

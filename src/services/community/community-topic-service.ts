@@ -1,6 +1,6 @@
 import { getRowId } from '@/domain/community/community';
 import { pairFields } from '@/domain/community/field-mapping';
-import { ValidationError } from '@/domain/errors';
+import { InvalidInputError } from '@/domain/errors';
 import { copyTopicSnapshot } from '@/domain/revise-topic';
 import { restrictTopic } from '@/domain/sharing/create-shared-entry';
 import { findGrant } from '@/domain/sharing/grant';
@@ -23,9 +23,9 @@ function linkTopic(transaction: Transaction, topicId: string, localTopic: Topic)
 	const { communityId, recordId, snapshot } = transaction.getRow('communityTopics', topicId);
 	const pairs = pairFields(localTopic, snapshot);
 	if (pairs.length === 0)
-		throw new ValidationError('localTopic', [{ code: 'no-matching-field' }]);
+		throw new InvalidInputError('localTopic', [{ code: 'no-matching-field' }]);
 	if (findJoinedTopic(transaction.state, communityId, localTopic.id)) {
-		throw new ValidationError('localTopic', [{ code: 'already-linked' }]);
+		throw new InvalidInputError('localTopic', [{ code: 'already-linked' }]);
 	}
 
 	transaction.putRow('topicLinks', {

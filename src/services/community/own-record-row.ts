@@ -1,5 +1,5 @@
 import { getRowId, type RecordRow } from '@/domain/community/community';
-import { ValidationError } from '@/domain/errors';
+import { InvalidInputError } from '@/domain/errors';
 import { getIdentity } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 import {
@@ -16,7 +16,7 @@ export function createOwnRecordRow<Kind extends 'reply' | 'request'>(
 	payload: PayloadByKind[Kind],
 ): RecordRow<Kind> {
 	const { error } = PAYLOAD_SCHEMA_BY_KIND[kind].safeParse(payload);
-	if (error) throw new ValidationError(kind, error.issues);
+	if (error) throw new InvalidInputError(kind, error.issues);
 
 	const authorKey = getIdentity(state).id;
 	const recordId = deriveRecordId(kind, authorKey, payload.id);

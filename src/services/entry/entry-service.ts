@@ -1,5 +1,5 @@
 import type { Entry, EntryInput } from '@/domain/entry';
-import { ValidationError } from '@/domain/errors';
+import { InvalidInputError } from '@/domain/errors';
 import type { Topic } from '@/domain/topic';
 import { validateEntryValues } from '@/domain/validate-entry';
 import { runTransaction } from '@/services/run-transaction';
@@ -26,7 +26,7 @@ function assertValidEntry(input: EntryInput, topic: Topic, savedEntry?: Entry): 
 		errors.push({ code: 'invalid-measured-at' });
 	}
 	if (savedEntry && savedEntry.topicId !== input.topicId) errors.push({ code: 'topic-changed' });
-	if (errors.length > 0) throw new ValidationError('entry', errors);
+	if (errors.length > 0) throw new InvalidInputError('entry', errors);
 }
 
 function putEntry(transaction: Transaction, input: EntryInput): SaveEntryResult {

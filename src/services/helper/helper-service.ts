@@ -1,4 +1,4 @@
-import { ValidationError } from '@/domain/errors';
+import { InvalidInputError } from '@/domain/errors';
 import type { Helper, HelperInput } from '@/domain/helper';
 import { getRetainedFiredAt } from '@/domain/helpers/alert';
 import { validateHelper } from '@/domain/helpers/validate-helper';
@@ -13,7 +13,7 @@ export function saveHelper(
 ): Promise<Helper> {
 	return runTransaction(context, (transaction) => {
 		const errors = validateHelper(input, transaction.getRow('topics', input.topicId));
-		if (errors.length > 0) throw new ValidationError('helper', errors);
+		if (errors.length > 0) throw new InvalidInputError('helper', errors);
 
 		const savedHelper = helperId ? transaction.getRow('helpers', helperId) : undefined;
 		const metadata = {

@@ -1,4 +1,4 @@
-import { ValidationError } from '@/domain/errors';
+import { InvalidInputError } from '@/domain/errors';
 import type { ConvertedRow } from '@/domain/import/converted-row';
 import { isSavedTopic } from '@/domain/import/import-plan';
 import { mapInBatches } from '@/domain/import/map-in-batches';
@@ -30,7 +30,7 @@ function insertEntries(transaction: Transaction, topic: Topic, rows: readonly En
 	rows.forEach(({ id, measuredAt, values, note, rowNumber }, rowIndex) => {
 		// The topic may have been edited since the rows were converted.
 		const errors = validateValues(topic.fields, values);
-		if (errors.length > 0) throw new ValidationError(`row ${rowNumber}`, errors);
+		if (errors.length > 0) throw new InvalidInputError(`row ${rowNumber}`, errors);
 		// `createdAt` orders entries with equal `measuredAt`, so it increases by 1 ms per row.
 		const createdAt = transaction.currentTime - (rows.length - 1 - rowIndex);
 		transaction.putRow('entries', {

@@ -1,4 +1,4 @@
-import { ValidationError } from '@/domain/errors';
+import { InvalidInputError } from '@/domain/errors';
 import { isUnsent, type Message } from '@/domain/message';
 import { findGrant } from '@/domain/sharing/grant';
 import { enqueueItem, findItemEntryId } from '@/services/outbox/outbox-items';
@@ -16,9 +16,9 @@ export async function sendTextMessage(
 	text: string,
 ): Promise<void> {
 	const trimmedText = text.trim();
-	if (trimmedText === '') throw new ValidationError('text', [{ code: 'required' }]);
+	if (trimmedText === '') throw new InvalidInputError('text', [{ code: 'required' }]);
 	if (trimmedText.length > MAX_TEXT_LENGTH)
-		throw new ValidationError('text', [{ code: 'text-too-long' }]);
+		throw new InvalidInputError('text', [{ code: 'text-too-long' }]);
 	await runTransaction(context, (transaction) =>
 		enqueueMessage(transaction, recipient, { text: trimmedText }),
 	);
@@ -32,7 +32,7 @@ export async function resendMessage(context: ServiceContext, messageId: string):
 
 		const { person } = transaction.getRow('conversations', conversationId);
 		if (entryId && !findGrant(transaction.getRow('entries', entryId).grants, person)) {
-			throw new ValidationError('message', [{ code: 'entry-not-granted' }]);
+			throw new InvalidInputError('message', [{ code: 'entry-not-granted' }]);
 		}
 		enqueueItem(transaction, { kind: 'message', recordId: messageId, destination: person });
 		if (entryId) requeueEntrySends(transaction, entryId, person);

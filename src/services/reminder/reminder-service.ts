@@ -1,4 +1,4 @@
-import { ValidationError } from '@/domain/errors';
+import { InvalidInputError } from '@/domain/errors';
 import type { Reminder, ReminderInput } from '@/domain/reminder';
 import { findReminderError, type ReminderError } from '@/domain/reminders/validate-reminder';
 import { runTransaction } from '@/services/run-transaction';
@@ -23,7 +23,7 @@ export function saveReminder(
 	return runTransaction(context, (transaction) => {
 		const topic = transaction.getRow('topics', input.topicId);
 		const error = validateReminder(transaction.state.reminders, input, reminderId);
-		if (error) throw new ValidationError('reminder', [error]);
+		if (error) throw new InvalidInputError('reminder', [error]);
 
 		const savedReminder = reminderId ? transaction.getRow('reminders', reminderId) : undefined;
 		const reminder = {

@@ -1,4 +1,4 @@
-import { ValidationError } from '@/domain/errors';
+import { InvalidInputError } from '@/domain/errors';
 import { findLockedFieldErrors, renewRedefinedFieldIds } from '@/domain/revise-topic';
 import type { Topic, TopicInput } from '@/domain/topic';
 import { validateTopic } from '@/domain/validate-topic';
@@ -9,7 +9,7 @@ import { getTopicEntryList } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 
 function assertNoErrors(errors: readonly { readonly code: string }[]): void {
-	if (errors.length > 0) throw new ValidationError('topic', errors);
+	if (errors.length > 0) throw new InvalidInputError('topic', errors);
 }
 
 /** Adds a topic as part of a larger change. */

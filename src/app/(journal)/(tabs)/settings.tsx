@@ -12,9 +12,9 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { Section } from '@/components/layout/section';
 import { AppLockRow } from '@/components/settings/app-lock-row';
-import { AppearanceSection } from '@/components/settings/appearance-section';
 import { DeleteAccountRow } from '@/components/settings/delete-account-row';
 import { ProfileCard } from '@/components/settings/profile-card';
+import { ThemeSection } from '@/components/settings/theme-section';
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -28,7 +28,7 @@ export default function SettingsScreen(): ReactNode {
 						<PageTitle title="Settings" />
 						<ProfileCard />
 					</View>
-					<AppearanceSection />
+					<ThemeSection />
 					<Section title="Journal">
 						<ListGroup>
 							<ListRow

@@ -21,8 +21,8 @@ import { useCommunityTopics } from '@/hooks/community/use-joined-topics';
 import { useMemberNameLookup, useOwnKey } from '@/hooks/community/use-member-details';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDialog } from '@/hooks/use-dialog';
 import { useJournal } from '@/hooks/use-journal';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { blockMember, unblockMember } from '@/services/community/membership-service';
 import { computeSafetyNumber } from '@tare/protocol/community/safety-number';
 
@@ -60,7 +60,7 @@ interface MemberProfileProps {
 export function MemberProfile({ member }: MemberProfileProps): ReactNode {
 	const { id, communityId, publicKey, status, topicIds } = member;
 	const services = useServices();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const ownKey = useOwnKey();
 	const name = useMemberNameLookup(communityId)(publicKey);
 	const communityName = useCommunity(communityId)?.name ?? '';

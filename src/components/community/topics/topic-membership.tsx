@@ -8,7 +8,7 @@ import type { CommunityTopic } from '@/domain/community/community-topic';
 import { useJoinedTopics } from '@/hooks/community/use-joined-topics';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDialog } from '@/hooks/use-dialog';
+import { useShowDialog } from '@/hooks/use-show-dialog';
 import { leaveCommunityTopic } from '@/services/community/community-topic-service';
 
 import { describeFieldPairs } from './describe-fields';
@@ -21,7 +21,7 @@ interface TopicMembershipProps {
 
 export function TopicMembership({ topic, onDone }: TopicMembershipProps): ReactNode {
 	const services = useServices();
-	const showDialog = useDialog();
+	const showDialog = useShowDialog();
 	const joinedTopic = useJoinedTopics(topic.communityId).find(
 		({ communityTopic }) => communityTopic.id === topic.id,
 	);

@@ -18,7 +18,7 @@ const THEME_SEGMENTS: readonly Segment<Settings['theme']>[] = [
 	{ value: 'dark', label: 'Dark', icon: Moon },
 ];
 
-export function AppearanceSection(): ReactNode {
+export function ThemeSection(): ReactNode {
 	const services = useServices();
 	const selectedTheme = useJournal((state) => getSettings(state).theme);
 	const themeAction = useAsyncAction(

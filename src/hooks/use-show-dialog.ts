@@ -5,6 +5,6 @@ import type { DialogRequest } from '@/stores/dialog-store';
 import { useApp } from './use-app';
 
 /** Returns a function that shows a dialog and resolves to whether the user confirmed it. */
-export function useDialog(): (request: DialogRequest) => Promise<boolean> {
+export function useShowDialog(): (request: DialogRequest) => Promise<boolean> {
 	return useStore(useApp().dialogStore, (state) => state.showDialog);
 }
