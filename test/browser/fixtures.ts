@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, type BrowserContext, expect, type Page } from '@playwright/test';
 
 import { type BrowserMonitor, monitorBrowser } from './browser-monitor';
 import { createPhone, type Phone } from './phone';
@@ -33,6 +33,17 @@ interface Fixtures {
 	}) => Promise<CommunityStandIn>;
 }
 
+/** A second phone needs its own window, because Chromium throttles a background tab's frames. */
+async function openWindow(context: BrowserContext): Promise<Page> {
+	const [firstPage] = context.pages();
+	if (!firstPage) return context.newPage();
+	const [page] = await Promise.all([
+		context.waitForEvent('page'),
+		firstPage.evaluate(() => void window.open('about:blank', '', 'popup,noopener')),
+	]);
+	return page;
+}
+
 export const test = baseTest.extend<Fixtures>({
 	// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
 	clockOffsetMs: ({}, provideFixture) => provideFixture(START_TIME - Date.now()),
@@ -54,7 +65,7 @@ export const test = baseTest.extend<Fixtures>({
 			if (options.displayName) url.searchParams.set('displayName', options.displayName);
 			if (isOnboarded) url.searchParams.set('sampleData', sampleData);
 
-			const phone = createPhone(await context.newPage());
+			const phone = createPhone(await openWindow(context));
 			await phone.restartApp(url.href);
 			return phone;
 		});
