@@ -5,11 +5,13 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Entry } from '@/domain/entry';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 export interface EntryCaption {
@@ -33,13 +35,19 @@ interface EntryHeadingProps {
 }
 
 export function EntryHeading({ topic, caption }: EntryHeadingProps): ReactNode {
+	const hasLargeText = useHasLargeText();
 	return (
-		<View className="flex-row items-center gap-2">
+		<View className={cn('flex-row items-center gap-x-2', hasLargeText && 'flex-wrap')}>
 			<TopicIcon topic={topic} size={16} />
 			<Text variant="smallLabel" numberOfLines={1} className="flex-1">
 				{topic.name}
 			</Text>
-			<View className="max-w-[55%] flex-row items-center gap-1">
+			<View
+				className={cn(
+					'flex-row items-center gap-1',
+					hasLargeText ? 'w-full' : 'max-w-[55%]',
+				)}
+			>
 				{caption.icon && <Icon icon={caption.icon} size={12} tone="muted" />}
 				<Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
 					{caption.text}
