@@ -12,6 +12,9 @@ import { createReply } from './post-service';
 import { createRequest } from './request-service';
 import { removeMember } from '../../../server/src/services/member-service';
 
+/** Reports each WebSocket handshake. Raw sockets would include those of Node's own `fetch` pool. */
+const HANDSHAKE_CHANNEL = 'http.client.request.start';
+
 afterEach(() => {
 	jest.useRealTimers();
 	jest.restoreAllMocks();
@@ -169,7 +172,7 @@ test('sends nothing and opens no socket in the background, and resumes in the fo
 	community.setSwitches({ isOffline: false });
 	const listRequests = spyOnRequests();
 	const onSocket = jest.fn();
-	subscribe('net.client.socket', onSocket);
+	subscribe(HANDSHAKE_CHANNEL, onSocket);
 
 	await author.restartApp();
 	jest.useFakeTimers({ advanceTimers: true });
@@ -178,13 +181,14 @@ test('sends nothing and opens no socket in the background, and resumes in the fo
 	await jest.advanceTimersByTimeAsync(HOUR_MS);
 	jest.useRealTimers();
 
-	unsubscribe('net.client.socket', onSocket);
 	expect(listRequests()).toEqual([]);
 	expect(onSocket).not.toHaveBeenCalled();
 
 	author.adapters.appLifecycle.setForeground(true);
 	await author.waitForEmptyOutbox();
+	unsubscribe(HANDSHAKE_CHANNEL, onSocket);
 	expect(listRequests()).toContain('POST /posts');
+	expect(onSocket).toHaveBeenCalled();
 });
 
 test('closes an open socket when the app enters the background', async () => {
