@@ -51,6 +51,11 @@ const NAMING_RESTRICTIONS = [
 		message: 'Name a function with a verb and a noun.',
 	},
 ];
+const KEYBOARD_DISMISS_RESTRICTION = {
+	selector: 'JSXAttribute[name.name="keyboardDismissMode"][value.value="on-drag"]',
+	message:
+		'In the preview, "on-drag" also fires on a programmatic scroll; use onScrollBeginDrag.',
+};
 const HERMES_SYNTAX_RESTRICTIONS = [
 	{ selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the "v" flag.' },
 	{
@@ -165,6 +170,7 @@ module.exports = defineConfig(
 				'error',
 				...NAMING_RESTRICTIONS,
 				...HERMES_SYNTAX_RESTRICTIONS,
+				KEYBOARD_DISMISS_RESTRICTION,
 			],
 		},
 	},

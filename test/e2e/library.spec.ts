@@ -42,6 +42,20 @@ test('filters by a calculated field and sorts on a header tap', async ({ openPho
 	await expect(page.getByRole('button', { name: /Ratio 2\.[01]/ })).toHaveCount(0);
 });
 
+test('the search field keeps its focus when new results reset the scroll offset', async ({
+	openPhone,
+}) => {
+	const { page } = await openPhone({ sampleData: 'year', path: '/library' });
+	const searchField = page.getByLabel('Search entries');
+	await expect.poll(() => scrollResults(page, 1000)).toBeGreaterThan(900);
+
+	await searchField.fill('e');
+	await expect.poll(() => scrollResults(page, 0)).toBeLessThan(900);
+	await page.evaluate(() => new Promise(requestAnimationFrame));
+
+	await expect(searchField).toBeFocused();
+});
+
 test('mounts a bounded number of rows with 100,000 entries', async ({ openPhone }) => {
 	test.slow();
 	const { page } = await openPhone({ sampleData: '100000-entries', path: '/library' });

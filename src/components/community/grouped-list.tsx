@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 
@@ -39,7 +39,7 @@ export function GroupedList<Row extends { readonly id: string }>({
 					</View>
 				)}
 				keyboardShouldPersistTaps="handled"
-				keyboardDismissMode="on-drag"
+				onScrollBeginDrag={() => Keyboard.dismiss()}
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={<View className="gap-4 pb-4">{children}</View>}
 				contentContainerStyle={{

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
@@ -64,7 +64,7 @@ export function ResultList<Row>({
 			scrollEventThrottle={16}
 			onEndReachedThreshold={3}
 			maintainVisibleContentPosition={{ disabled: true }}
-			keyboardDismissMode="on-drag"
+			onScrollBeginDrag={() => Keyboard.dismiss()}
 			keyboardShouldPersistTaps="handled"
 			ListHeaderComponent={<View style={{ paddingTop: height }}>{children}</View>}
 			contentContainerStyle={{
