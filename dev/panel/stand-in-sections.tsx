@@ -15,6 +15,12 @@ const CONFIRM_OPTIONS = [
 	['rejected', 'Fails'],
 	['no-screen-lock', 'No screen lock'],
 ] as const;
+const FONT_SCALE_OPTIONS = [
+	[1, '100%'],
+	[1.3, '130%'],
+	[1.5, '150%'],
+	[2, '200%'],
+] as const;
 const CLOCK_OFFSET_OPTIONS = [
 	[0, 'Now'],
 	[5 * MINUTE_MS, '5 minutes ahead'],
@@ -55,6 +61,12 @@ export function SystemSection({ answers, setAnswers, onRestart }: SectionProps):
 				value={answers.locale}
 				options={PREVIEW_LOCALES.map((locale) => [locale, locale])}
 				onChange={changeLocale}
+			/>
+			<SelectRow
+				label="Text size"
+				value={answers.fontScale}
+				options={FONT_SCALE_OPTIONS}
+				onChange={(fontScale) => setAnswers({ fontScale })}
 			/>
 			<SelectRow
 				label="Clock"

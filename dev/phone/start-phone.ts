@@ -2,6 +2,7 @@ import { clear } from 'idb-keyval';
 
 import { registerApp } from '@/register-app';
 
+import { simulateFontScale } from './font-scale';
 import { consumeLaunchOptions } from './launch-options';
 import { createPhoneController } from './phone-controller';
 import { renderSystemBars } from './system-bars';
@@ -29,6 +30,7 @@ export async function startPhone(): Promise<void> {
 	}
 	answerStore.setState(answers);
 
+	simulateFontScale(answerStore);
 	renderSystemBars(adapters.clock);
 	registerApp(adapters, (app) => {
 		window.tarePhone = createPhoneController(

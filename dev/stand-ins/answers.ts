@@ -25,6 +25,8 @@ export interface StandInAnswers {
 	readonly discoveryMode: DiscoveryMode;
 	readonly isForeground: boolean;
 	readonly locale: PreviewLocale;
+	/** The phone's text size; 2 is 200%. */
+	readonly fontScale: number;
 	/** The code in front of the camera; empty for none. */
 	readonly qrText: string;
 	readonly clipboardText: string;
@@ -48,6 +50,7 @@ const DEFAULT_ANSWERS: StandInAnswers = {
 	discoveryMode: 'working',
 	isForeground: true,
 	locale: 'en-GB',
+	fontScale: 1,
 	qrText: '',
 	clipboardText: '',
 	clockOffsetMs: 0,

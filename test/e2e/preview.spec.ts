@@ -27,6 +27,24 @@ test.describe('a simulated phone', () => {
 	});
 });
 
+test.describe('the text size', () => {
+	test('scales the font size and line height of a text', async ({ openPhone }) => {
+		const phone = await openPhone({ sampleData: 'year' });
+		const note = phone.page.getByText(SAMPLE_NOTE);
+
+		await phone.setStandIns({ fontScale: 2 });
+
+		await expect(note).toHaveCSS('font-size', '28px');
+		await expect(note).toHaveCSS('line-height', '48px');
+	});
+
+	test('stops at the maxFontSizeMultiplier of a text', async ({ openPhone }) => {
+		const { page } = await openPhone({ standIns: { fontScale: 2 } });
+
+		await expect(page.getByRole('heading', { name: 'Feed' })).toHaveCSS('font-size', '52.8px');
+	});
+});
+
 test.describe('the stand-ins', () => {
 	test('return a picked file unchanged after archiving, extracting and saving it', async ({
 		openPhone,
