@@ -7,6 +7,7 @@ import type { Refusal } from '@tare/protocol/community/refusal';
 
 import type { Switches } from './switches';
 import type { SocketServer } from '../../server/src/socket/broadcast';
+import { HANDSHAKE_PATH } from '../../server/src/socket/handshake-limit';
 
 const AUTHENTICATION_URLS = ['/challenges', '/sessions'];
 
@@ -22,7 +23,8 @@ async function waitForDelay({ delayMs }: Switches): Promise<void> {
 
 export function applyHttpSwitches(app: FastifyInstance, getSwitches: () => Switches): void {
 	app.addHook('onRequest', async ({ url, method, socket }, reply) => {
-		if (url.startsWith('/dev/')) return;
+		// `applySocketSwitches` covers handshakes.
+		if (url.startsWith('/dev/') || url === HANDSHAKE_PATH) return;
 		await waitForDelay(getSwitches());
 
 		const { isOffline, isRefusing } = getSwitches();

@@ -1,4 +1,4 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { encodeInvitation, type Invitation } from '@tare/protocol/community/invitation';
 import { isLoopbackOrigin } from '@tare/protocol/community/origin';
@@ -30,6 +30,7 @@ export interface CommunityStandIn {
 	readonly url: string;
 	readonly invitation: Invitation;
 	readonly invitationLink: string;
+	readonly app: FastifyInstance;
 	/** For the organiser's functions in server/src/services/, such as `removeMember`. */
 	readonly context: ServiceContext;
 	readonly setSwitches: (changes: Partial<Switches>) => void;
@@ -84,6 +85,7 @@ export async function startCommunityStandIn(
 		url: community.origin,
 		invitation,
 		invitationLink,
+		app,
 		context,
 		setSwitches,
 		close: () => app.close(),

@@ -11,6 +11,7 @@ import { registerOpenRoutes } from './http/open-routes';
 import { deleteExpiredData } from './services/cleanup-service';
 import type { Community, ServiceContext } from './services/context';
 import { broadcastChange, type SocketServer } from './socket/broadcast';
+import { createHandshakeFilter } from './socket/handshake-limit';
 import { registerSocketEvents } from './socket/socket-events';
 import type { Store } from './store/store';
 
@@ -53,6 +54,7 @@ export function createServer(options: CommunityServerOptions): CommunityServer {
 		// Without long polling, a load balancer needs no sticky sessions.
 		transports: ['websocket'],
 		serveClient: false,
+		allowRequest: createHandshakeFilter(app),
 		connectTimeout: SOCKET_AUTHENTICATION_TIMEOUT_MS,
 		// Above the record limit, so that an oversized record gets a refusal, not a disconnection.
 		maxHttpBufferSize: 2 * MAX_RECORD_BYTE_LENGTH,

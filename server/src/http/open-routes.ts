@@ -15,10 +15,12 @@ import type { ServiceContext } from '../services/context';
 import { getMediaContent } from '../services/media-service';
 import { joinCommunity } from '../services/member-service';
 import { createChallenge, createSession, redeemChallenge } from '../services/session-service';
+import { HANDSHAKE_PATH } from '../socket/handshake-limit';
 
 // Per client address, with room for a whole club joining on one Wi-Fi network.
 const MAX_REQUESTS_PER_MINUTE = 300;
 const MAX_MEDIA_REQUESTS_PER_MINUTE = 1200;
+const MAX_HANDSHAKES_PER_MINUTE = 1200;
 
 const MEDIA_HEADERS = {
 	'content-type': 'image/jpeg',
@@ -61,9 +63,15 @@ export async function registerOpenRoutes(
 		return createSession(context, joinRequest.publicKey);
 	});
 
-	const config = { rateLimit: { max: MAX_MEDIA_REQUESTS_PER_MINUTE } };
-	app.get('/media/:id', { config }, async ({ params }, reply) => {
+	const mediaConfig = { rateLimit: { max: MAX_MEDIA_REQUESTS_PER_MINUTE } };
+	app.get('/media/:id', { config: mediaConfig }, async ({ params }, reply) => {
 		const content = await getMediaContent(context, mediaParamsSchema.parse(params).id);
 		return reply.headers(MEDIA_HEADERS).send(content);
 	});
+
+	// Only `createHandshakeFilter` reaches this route.
+	const handshakeConfig = { rateLimit: { max: MAX_HANDSHAKES_PER_MINUTE } };
+	app.get(HANDSHAKE_PATH, { config: handshakeConfig }, (_request, reply) =>
+		reply.code(204).send(),
+	);
 }

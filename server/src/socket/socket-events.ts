@@ -42,11 +42,26 @@ function bindToSession(socket: MemberSocket, { store, getCurrentTime }: ServiceC
 	socket.on('disconnect', () => clearTimeout(expiryTimer));
 }
 
+/** The rate limit counts handshakes, so each may cause only one token lookup. */
+function closeOnRepeatedAuthentication(io: SocketServer): void {
+	const seenConnections = new WeakSet<MemberSocket['conn']>();
+	io.use(({ conn: connection }, next) => {
+		if (seenConnections.has(connection)) {
+			connection.close();
+			next(new Error('the connection has already sent a token'));
+			return;
+		}
+		seenConnections.add(connection);
+		next();
+	});
+}
+
 export function registerSocketEvents(
 	io: SocketServer,
 	context: ServiceContext,
 	logger: FastifyBaseLogger,
 ): void {
+	closeOnRepeatedAuthentication(io);
 	io.use((socket, next) => {
 		authenticateToken(context, socket.handshake.auth.token).then(
 			(session) => {

@@ -4,14 +4,25 @@ import type { ClientToServerEvents, ServerToClientEvents } from '@tare/protocol/
 
 export type ClientSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
-/** Rejects with the `connect_error`, whose `data` is the refusal. */
-export function connectSocket(url: string, token?: string): Promise<ClientSocket> {
-	const socket: ClientSocket = io(url, {
+type RequestHeaders = Record<string, string>;
+
+export function createSocket(url: string, token?: string, headers?: RequestHeaders): ClientSocket {
+	return io(url, {
 		transports: ['websocket'],
 		auth: { token },
+		extraHeaders: headers,
 		forceNew: true,
 		reconnection: false,
 	});
+}
+
+/** Rejects with the `connect_error`, whose `data` is the refusal. */
+export function connectSocket(
+	url: string,
+	token?: string,
+	headers?: RequestHeaders,
+): Promise<ClientSocket> {
+	const socket = createSocket(url, token, headers);
 	return new Promise((resolve, reject) => {
 		socket.once('connect', () => resolve(socket));
 		socket.once('disconnect', (reason) => reject(new Error(reason)));

@@ -11,6 +11,8 @@ import { waitUntil } from '@test/support/wait-until';
 import { createReply } from './post-service';
 import { createRequest } from './request-service';
 import { removeMember } from '../../../server/src/services/member-service';
+import { HANDSHAKE_PATH } from '../../../server/src/socket/handshake-limit';
+import { consumeRateLimit } from '../../../server/test/support/rate-limit';
 
 /** Reports each WebSocket handshake. Raw sockets would include those of Node's own `fetch` pool. */
 const HANDSHAKE_CHANNEL = 'http.client.request.start';
@@ -52,6 +54,18 @@ describe('an unreachable service', () => {
 		);
 
 		await author.addPost(topic, { Dose: 18 });
+
+		await author.waitForState('unreachable');
+		expect(author.listRows('outbox').map(({ failure }) => failure)).toEqual([undefined]);
+	});
+
+	test('keeps a post queued while its address is over the handshake limit', async () => {
+		const { community, author, topic } = await startTopicWithTwoMembers();
+		author.adapters.appLifecycle.setForeground(false);
+		await author.addPost(topic, { Dose: 18 });
+		await consumeRateLimit(community.app, { url: HANDSHAKE_PATH }, 1200);
+
+		author.adapters.appLifecycle.setForeground(true);
 
 		await author.waitForState('unreachable');
 		expect(author.listRows('outbox').map(({ failure }) => failure)).toEqual([undefined]);

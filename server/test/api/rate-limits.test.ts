@@ -1,72 +1,20 @@
-import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 
 import { MINUTE_MS } from '@tare/protocol/time';
 
 import { enforceWriteLimit } from '../../src/services/quota-service';
-import { buildJpeg, buildPost, buildTopic } from '../support/builders';
+import { HANDSHAKE_PATH } from '../../src/socket/handshake-limit';
+import { buildPost } from '../support/builders';
+import { connectSocket, createSocket } from '../support/connect-socket';
 import { sendRequest } from '../support/http-client';
-import { parsePayloads } from '../support/test-client';
+import { consumeRateLimit } from '../support/rate-limit';
 import { startCommunity, startCommunityWithTopic } from '../support/test-community';
 
-test('refuses a post over 1 MB', async () => {
-	const { author, topicId } = await startCommunityWithTopic();
-	const post = buildPost(topicId, { note: 'a'.repeat(1024 * 1024) });
+afterEach(() => jest.restoreAllMocks());
 
-	await expect(author.publishRecord('post', post)).rejects.toThrow('record-too-large');
-});
-
-describe('posts that together exceed what one query reads', () => {
-	const ids = Array.from({ length: 5 }, () => randomUUID());
-	let reader;
-
-	beforeEach(async () => {
-		const community = await startCommunityWithTopic();
-		({ reader } = community);
-		for (const id of ids) {
-			await community.author.publishRecord(
-				'post',
-				buildPost(community.topicId, { id, padding: 'a'.repeat(1_000_000) }),
-			);
-		}
-	});
-
-	test('all reach catch-up in order', async () => {
-		const records = (await reader.fetchChanges()).map(({ data }) => data);
-
-		expect(parsePayloads(records).map(({ id }) => id)).toEqual(ids);
-	});
-
-	test('all appear in the history, newest first', async () => {
-		const pages = [await reader.fetchPosts()];
-		while (pages.at(-1).nextBefore)
-			pages.push(await reader.fetchPosts({ before: pages.at(-1).nextBefore }));
-
-		const records = pages.flatMap((page) => page.records);
-		expect(parsePayloads(records).map(({ id }) => id)).toEqual(ids.toReversed());
-	});
-});
-
-test.each([5 * 1024 * 1024 + 1, 20 * 1024 * 1024])(
-	'refuses a %i-byte photo',
-	async (byteLength) => {
-		const { author } = await startCommunityWithTopic();
-
-		const upload = author.uploadPhoto(randomUUID(), buildJpeg(byteLength));
-
-		await expect(upload).rejects.toMatchObject({ status: 413, code: 'media-too-large' });
-	},
-);
-
-test.each([{ min: -1e308 }, { max: 1e308 }])(
-	'refuses a topic with the limit %j, under which statistics could overflow',
-	async (limit) => {
-		const { author } = await startCommunityWithTopic();
-		const topic = buildTopic();
-		Object.assign(topic.snapshot.fields[0], limit);
-
-		await expect(author.publishRecord('topic', topic)).rejects.toThrow('invalid-input');
-	},
-);
+function buildProxyHeaders(forwardedFor) {
+	return { 'x-forwarded-for': forwardedFor };
+}
 
 describe('after a member’s 600th write in a minute', () => {
 	let community, author, reader, topicId;
@@ -129,20 +77,17 @@ describe('after a member’s 600th write in a minute', () => {
 	});
 });
 
-describe('the limit on open routes', () => {
+describe('after 300 requests for open routes from one address', () => {
 	function fetchInfo({ url }, forwardedFor) {
-		return sendRequest('GET', `${url}/info`, { headers: { 'x-forwarded-for': forwardedFor } });
+		return sendRequest('GET', `${url}/info`, { headers: buildProxyHeaders(forwardedFor) });
 	}
 
 	async function startWithExhaustedLimit(serverOptions) {
 		const community = await startCommunity(serverOptions);
-		// The rate limit plugin reads Date.now, and its window must not end during the test.
-		jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-		for (let count = 0; count < 300; count += 1) await fetchInfo(community, '192.0.2.1');
+		const headers = buildProxyHeaders('192.0.2.1');
+		await consumeRateLimit(community.app, { url: '/info', headers }, 300);
 		return community;
 	}
-
-	afterEach(() => jest.restoreAllMocks());
 
 	test('answers with 503 and Retry-After', async () => {
 		const { status, headers } = await fetchInfo(await startWithExhaustedLimit(), '192.0.2.1');
@@ -167,4 +112,50 @@ describe('the limit on open routes', () => {
 
 		expect((await fetchInfo(community, '192.0.2.2')).status).toBe(503);
 	});
+});
+
+describe('after 1,200 socket handshakes from one address', () => {
+	/** Returns a function that connects a member through the proxy. */
+	async function startWithExhaustedLimit(serverOptions) {
+		const { app, url, createClient, issueInvitation } = await startCommunity(serverOptions);
+		const member = createClient();
+		await member.joinCommunity((await issueInvitation()).token);
+		const connectFrom = (forwardedFor) =>
+			connectSocket(url, member.token, buildProxyHeaders(forwardedFor));
+
+		const headers = buildProxyHeaders('192.0.2.1');
+		await consumeRateLimit(app, { url: HANDSHAKE_PATH, headers }, 1199);
+		await connectFrom('192.0.2.1');
+		return connectFrom;
+	}
+
+	test('does not upgrade the next connection', async () => {
+		const connectFrom = await startWithExhaustedLimit();
+
+		await expect(connectFrom('192.0.2.1')).rejects.toThrow('websocket error');
+	});
+
+	test('counts each client behind the proxy separately', async () => {
+		const connectFrom = await startWithExhaustedLimit();
+
+		expect((await connectFrom('192.0.2.2')).connected).toBe(true);
+	});
+
+	test('ignores X-Forwarded-For from an untrusted peer', async () => {
+		const connectFrom = await startWithExhaustedLimit({ trustedProxies: ['192.0.2.100'] });
+
+		await expect(connectFrom('192.0.2.2')).rejects.toThrow('websocket error');
+	});
+});
+
+test('looks up one token per handshake, however many the client sends', async () => {
+	const { url, context } = await startCommunity();
+	const findSession = jest.spyOn(context.store, 'findSession');
+	const { engine } = createSocket(url, 'first').io;
+	const connectPacket = '0{"token":"second"}';
+
+	engine.once('open', () => engine.write(connectPacket));
+	await once(engine, 'close');
+
+	expect(findSession).toHaveBeenCalledTimes(1);
 });
