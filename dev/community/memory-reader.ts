@@ -56,7 +56,7 @@ function summarizePosts(posts: readonly RecordRow[]): TopicStatistics {
 }
 
 export function createMemoryReader(tables: MemoryTables): StoreReader {
-	const { checkpoints, invitations, members, records, envelopes, media } = tables;
+	const { checkpoints, invitations, members, memberRemovals, records, envelopes, media } = tables;
 	return {
 		findLatestCheckpoint: async () => checkpoints.at(-1),
 		findCheckpoint: async (sequence) => checkpoints[sequence - 1],
@@ -67,6 +67,7 @@ export function createMemoryReader(tables: MemoryTables): StoreReader {
 		findMember: async (publicKey) => members.get(publicKey),
 		listMembers: async () => [...members.values()],
 		listChangedMembers: async (range) => selectRange(members.values(), range),
+		findMemberRemoval: async (memberKey) => memberRemovals.get(memberKey),
 
 		findRecord: async (id) => records.get(id),
 		async listHistory({ kind, parentId, before = Infinity, limit }) {

@@ -30,6 +30,9 @@ function createWriter(tables: MemoryTables, pending: PendingWrites): StoreWriter
 		async saveMember(row) {
 			members.set(row.publicKey, row);
 		},
+		async saveMemberRemoval(row) {
+			tables.memberRemovals.set(row.memberKey, row);
+		},
 		async saveRecord(row) {
 			records.set(row.id, row);
 		},

@@ -7,6 +7,7 @@ import type {
 	EnvelopeRow,
 	InvitationRow,
 	MediaRow,
+	MemberRemovalRow,
 	RecordRow,
 	SessionRow,
 } from '../../server/src/store/rows';
@@ -16,6 +17,7 @@ export class MemoryTables {
 	readonly checkpoints: Checkpoint[] = [];
 	readonly invitations = new Map<string, InvitationRow>();
 	readonly members = new Map<string, Member>();
+	readonly memberRemovals = new Map<string, MemberRemovalRow>();
 	readonly records = new Map<string, RecordRow>();
 	readonly envelopes = new Map<string, EnvelopeRow>();
 	readonly media = new Map<string, MediaRow>();

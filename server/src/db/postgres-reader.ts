@@ -18,7 +18,15 @@ import {
 import { type Database, findFirstRow, getFirstRow } from './client';
 import { queryRecords } from './query-records';
 import { queryStatistics } from './query-statistics';
-import { checkpoints, envelopes, invitations, media, members, records } from './schema';
+import {
+	checkpoints,
+	envelopes,
+	invitations,
+	media,
+	memberRemovals,
+	members,
+	records,
+} from './schema';
 import type { SequenceRange, StoreReader } from '../store/store';
 
 function matchRange(sequence: Column, { after, until }: SequenceRange): SQL | undefined {
@@ -59,6 +67,10 @@ export function createPostgresReader(db: Database): StoreReader {
 				.where(matchRange(members.sequence, range))
 				.orderBy(members.sequence)
 				.limit(range.limit),
+		findMemberRemoval: (memberKey) =>
+			findFirstRow(
+				db.select().from(memberRemovals).where(eq(memberRemovals.memberKey, memberKey)),
+			),
 
 		findRecord: (id) => findFirstRow(recordQuery.execute({ id })),
 		listHistory: ({ kind, parentId, before, limit }) =>

@@ -6,6 +6,7 @@ import {
 	envelopes,
 	invitations,
 	media,
+	memberRemovals,
 	members,
 	records,
 	sequenceCounter,
@@ -55,6 +56,10 @@ export function createPostgresWriter(db: Database): StoreWriter {
 		async saveMember(row) {
 			const target = members.publicKey;
 			await db.insert(members).values(row).onConflictDoUpdate({ target, set: row });
+		},
+		async saveMemberRemoval(row) {
+			const target = memberRemovals.memberKey;
+			await db.insert(memberRemovals).values(row).onConflictDoUpdate({ target, set: row });
 		},
 		async saveRecord(row) {
 			const target = records.id;

@@ -49,6 +49,13 @@ export const members = pgTable('members', {
 	sequence: bigint(AS_NUMBER).notNull().unique(),
 });
 
+export const memberRemovals = pgTable('member_removals', {
+	memberKey: text()
+		.primaryKey()
+		.references(() => members.publicKey),
+	removedAt: bigint(AS_NUMBER).notNull(),
+});
+
 export const records = pgTable(
 	'records',
 	{

@@ -5,7 +5,7 @@ import { computeDigest, generateToken } from '../cryptography';
 import { RefusalError, UsageError } from '../errors';
 import type { ServiceContext } from './context';
 import type { InvitationRow } from '../store/rows';
-import type { StoreTransaction } from '../store/store';
+import type { StoreReader, StoreTransaction } from '../store/store';
 
 const INVITATION_ID_BYTE_LENGTH = 6;
 
@@ -49,6 +49,18 @@ export async function revokeInvitation({ store }: ServiceContext, id: string): P
 		if (!invitation) throw new UsageError(`No invitation has id ${id}`);
 		await transaction.saveInvitation({ ...invitation, isRevoked: true });
 	});
+}
+
+/** An invitation that a member could have held before their removal must not undo it. */
+export async function isIssuedAfterRemoval(
+	reader: StoreReader,
+	token: string,
+	memberKey: string,
+): Promise<boolean> {
+	const invitation = await reader.findInvitation(computeDigest(token));
+	const removal = await reader.findMemberRemoval(memberKey);
+	if (!invitation || !removal) return false;
+	return invitation.createdAt > removal.removedAt;
 }
 
 export async function redeemInvitation(

@@ -6,7 +6,7 @@ import type { JoinRequest } from '@tare/protocol/community/routes';
 import { RefusalError, UsageError } from '../errors';
 import { requireMember } from './access-service';
 import { commitChange, type ServiceContext } from './context';
-import { redeemInvitation } from './invitation-service';
+import { isIssuedAfterRemoval, redeemInvitation } from './invitation-service';
 import { enforceStorageQuota } from './quota-service';
 import { requireRecord } from './record-rows';
 import type { StoreTransaction } from '../store/store';
@@ -29,7 +29,14 @@ export function joinCommunity(
 	return commitChange(context, async (transaction) => {
 		const existingMember = await transaction.findMember(publicKey);
 		if (existingMember?.status === 'active') return undefined;
-		if (existingMember?.status === 'removed') throw new RefusalError('member-removed');
+		if (existingMember?.status === 'removed') {
+			const isInvitedAgain = await isIssuedAfterRemoval(
+				transaction,
+				invitationToken,
+				publicKey,
+			);
+			if (!isInvitedAgain) throw new RefusalError('member-removed');
+		}
 
 		const joinedAt = context.getCurrentTime();
 		await redeemInvitation(transaction, invitationToken, joinedAt);
@@ -96,11 +103,13 @@ export function leaveCommunity(context: ServiceContext, memberKey: string): Prom
 	});
 }
 
-/** The organiser's action. A removed key cannot join again. */
+/** The organiser's action. Only an invitation that is created afterwards admits the key again. */
 export function removeMember(context: ServiceContext, publicKey: string): Promise<void> {
 	return commitChange(context, async (transaction) => {
 		const member = await transaction.findMember(publicKey);
 		if (!member) throw new UsageError(`No member has key ${publicKey}`);
+		const removedAt = context.getCurrentTime();
+		await transaction.saveMemberRemoval({ memberKey: publicKey, removedAt });
 		return saveMemberChange(transaction, { ...member, status: 'removed', topicIds: [] });
 	});
 }

@@ -17,6 +17,12 @@ export interface InvitationRow {
 	readonly isRevoked: boolean;
 }
 
+/** The organiser's most recent removal of a member. */
+export interface MemberRemovalRow {
+	readonly memberKey: string;
+	readonly removedAt: number;
+}
+
 export interface ChallengeRow {
 	readonly challenge: string;
 	readonly expiresAt: number;

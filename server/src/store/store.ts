@@ -10,6 +10,7 @@ import type {
 	InvitationRow,
 	MediaRow,
 	MediaSummary,
+	MemberRemovalRow,
 	RecordRow,
 	SessionRow,
 } from './rows';
@@ -44,6 +45,7 @@ export interface StoreReader {
 	findMember(publicKey: string): Promise<Member | undefined>;
 	listMembers(): Promise<Member[]>;
 	listChangedMembers(range: SequenceRange): Promise<Member[]>;
+	findMemberRemoval(memberKey: string): Promise<MemberRemovalRow | undefined>;
 
 	findRecord(id: string): Promise<RecordRow | undefined>;
 	/** This list and the next may end before `limit`, once they hold more than one response page. */
@@ -69,6 +71,7 @@ export interface StoreWriter {
 	addStorageUsage(memberKey: string, byteLength: number): Promise<number>;
 	saveInvitation(invitation: InvitationRow): Promise<void>;
 	saveMember(member: Member): Promise<void>;
+	saveMemberRemoval(removal: MemberRemovalRow): Promise<void>;
 	saveRecord(record: RecordRow): Promise<void>;
 	/** Deletes the unremoved records below `record`, and the media of it and of those records. */
 	deleteDependents(record: RecordRow): Promise<void>;

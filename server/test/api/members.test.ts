@@ -100,11 +100,14 @@ test('refuses a write on a socket that missed the removal', async () => {
 describe('a removed member', () => {
 	let community;
 	let member;
+	let earlierInvitation;
 
 	beforeEach(async () => {
 		community = await startCommunityWithTopic();
 		member = community.author;
+		earlierInvitation = await community.issueInvitation();
 		await removeMember(community.context, member.publicKey);
+		community.advanceClock(1);
 	});
 
 	test('cannot use an earlier token', async () => {
@@ -122,8 +125,25 @@ describe('a removed member', () => {
 		await expect(member.openSocket()).rejects.toThrow('member-removed');
 	});
 
-	test('cannot join with a new invitation', async () => {
-		const { token } = await community.issueInvitation();
+	test('cannot join with an invitation from before the removal', async () => {
+		await expect(member.joinCommunity(earlierInvitation.token)).rejects.toThrow(
+			'member-removed',
+		);
+	});
+
+	test('can join with an invitation from after the removal', async () => {
+		await member.joinCommunity((await community.issueInvitation()).token);
+
+		expect(await community.reader.fetchChanges()).toMatchObject([
+			{ data: { status: 'active' } },
+		]);
+	});
+
+	test('cannot reuse that invitation after a second removal', async () => {
+		const { token } = await community.issueInvitation(2);
+		await member.joinCommunity(token);
+
+		await removeMember(community.context, member.publicKey);
 
 		await expect(member.joinCommunity(token)).rejects.toThrow('member-removed');
 	});

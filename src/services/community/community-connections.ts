@@ -24,6 +24,10 @@ export interface CommunityConnections extends BackgroundService {
 	runTask<Result>(communityId: string, task: SessionTask<Result>): Promise<Result>;
 }
 
+export interface CommunityContext extends ServiceContext {
+	readonly communities: CommunityConnections;
+}
+
 /** Keeps one connection per joined community while the app is in the foreground, and none otherwise. */
 export function startCommunityConnections(context: ServiceContext): CommunityConnections {
 	const { journal } = context;

@@ -9,6 +9,7 @@ import { communityDetailsSchema, type Invitation } from '@tare/protocol/communit
 
 import { removeUnsentAnswer } from './answer-service';
 import { authenticateClient, fetchSignedChallenge, loadSigner } from './authentication';
+import type { CommunityContext } from './community-connections';
 import { createHttpClient } from './http-client';
 import { reconcilePostEntries, removePostEntry } from './post-entries';
 
@@ -45,9 +46,12 @@ async function runInForeground<Result>(
 	}
 }
 
-/** Makes the first connection to a service. Call it only after the user has confirmed `invitation`. */
+/**
+ * Makes the first connection to a service. Call it only after the user has confirmed `invitation`.
+ * Joining a saved community again keeps its topic links, grants, blocks and outbox items.
+ */
 export function joinCommunity(
-	context: ServiceContext,
+	context: CommunityContext,
 	invitation: Invitation,
 	abortController?: AbortController,
 ): Promise<JoinResult> {
@@ -67,13 +71,15 @@ export function joinCommunity(
 		const { displayName } = getIdentity(context.journal.store.getState());
 		await http.post('/members', { ...signedChallenge, displayName, invitationToken: token });
 		await runTransaction(context, (transaction) => {
-			if (transaction.findRow('communities', origin)) return;
 			transaction.putRow('communities', {
+				...transaction.findRow('communities', origin),
 				...details,
 				id: origin,
 				joinedAt: transaction.currentTime,
 			});
 		});
+		// A refused connection does not retry by itself.
+		context.communities.reconnect();
 		return { status: 'joined' };
 	}
 

@@ -1,5 +1,4 @@
 import type { Community } from '@/domain/community/community';
-import type { ServiceContext } from '@/services/service-context';
 import {
 	decodeInvitation,
 	type Invitation,
@@ -7,21 +6,31 @@ import {
 	type InvitationErrorCode,
 } from '@tare/protocol/community/invitation';
 
+import type { CommunityContext } from './community-connections';
+
 export type InvitationReading =
 	| { readonly status: 'valid'; readonly invitation: Invitation }
-	| { readonly status: 'already-joined'; readonly community: Community }
+	| {
+			readonly status: 'already-joined';
+			readonly invitation: Invitation;
+			readonly community: Community;
+	  }
 	| { readonly status: InvitationErrorCode };
 
-/** Decodes a scanned, pasted or linked invitation. It uses no network and saves nothing. */
+/**
+ * Decodes a scanned, pasted or linked invitation. It uses no network and saves nothing. A saved
+ * community whose service refuses the user does not count as joined.
+ */
 export function readInvitation(
-	{ adapters, journal }: ServiceContext,
+	{ adapters, journal, communities }: CommunityContext,
 	text: string,
 ): InvitationReading {
 	try {
 		const invitation = decodeInvitation(text, adapters.clock.getTime());
 		const community = journal.store.getState().communities.get(invitation.origin);
-		return community
-			? { status: 'already-joined', community }
+		const status = communities.store.getState().statusByCommunityId[invitation.origin];
+		return community && status?.state !== 'refused'
+			? { status: 'already-joined', invitation, community }
 			: { status: 'valid', invitation };
 	} catch (error) {
 		if (error instanceof InvitationError) return { status: error.code };
