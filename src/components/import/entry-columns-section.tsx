@@ -10,8 +10,7 @@ import type { ColumnMapping } from '@/domain/import/mapping/column-mapping';
 import type { ColumnOption } from './cell-excerpts';
 import { ColumnRow } from './column-row';
 
-const NO_DATE_FOOTNOTE =
-	'Without a date column, every row gets the time of the import, and importing the file again adds it again.';
+const NO_DATE_FOOTNOTE = 'Without a date column, every row gets the time of the import.';
 
 interface EntryColumnsSectionProps {
 	readonly options: readonly ColumnOption[];

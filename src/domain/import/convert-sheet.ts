@@ -24,6 +24,7 @@ function createRowConverter(
 	options: ResolvedOptions,
 ): (row: SheetRow) => ConvertedRow | SkippedRow {
 	const readTimestamp = createTimestampReader(sheet, options);
+	const isUndated = options.timestampColumnIndexes.length === 0 ? true : undefined;
 	const valueReaders = options.fields.map((field) => ({
 		fieldId: field.id,
 		readValue: createValueReader(sheet, field, options),
@@ -52,7 +53,13 @@ function createRowConverter(
 		if (errors.length === 0 && !note && Object.keys(values).length === 0) {
 			errors.push({ code: 'no-values' });
 		}
-		const convertedRow = { rowNumber, measuredAt: timestamp, values, note };
+		const convertedRow: ConvertedRow = {
+			rowNumber,
+			measuredAt: timestamp,
+			isUndated,
+			values,
+			note,
+		};
 		return errors.length > 0 ? { ...convertedRow, errors } : convertedRow;
 	};
 }

@@ -4,6 +4,8 @@ import type { ValueError } from '@tare/protocol/validate-values';
 export interface ConvertedRow {
 	readonly rowNumber: number;
 	readonly measuredAt: number;
+	/** Present if no date column is mapped. `measuredAt` is then the reference time. */
+	readonly isUndated?: true;
 	readonly values: FieldValues;
 	readonly note?: string;
 }

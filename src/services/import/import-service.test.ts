@@ -1,12 +1,16 @@
 import { zipSync } from 'fflate';
 
+import { formatCsvHeader, formatCsvRows } from '@/domain/backup/csv';
+import { planTopicImport } from '@/domain/import/import-plan';
 import { MAX_FILE_BYTE_LENGTH, MAX_UNZIPPED_BYTE_LENGTH } from '@/domain/import/limits';
+import { MINUTE_MS } from '@/domain/time';
 import { buildTopic, buildValues, getFieldId } from '@test/support/builders';
-import { buildWorkbook } from '@test/support/spreadsheets';
+import { buildWorkbook, readFirstSheet } from '@test/support/spreadsheets';
 import { createTestDevice } from '@test/support/test-device';
 
 import { importRows, undoImport } from './import-service';
 import { openSpreadsheet } from './open-spreadsheet';
+import { previewImport } from './preview-import';
 
 const MEASURED_AT = Date.parse('2025-01-31T12:00');
 
@@ -105,6 +109,52 @@ describe('importRows', () => {
 		).rejects.toThrow('row 3');
 
 		expect(device.state.entries.size).toBe(0);
+	});
+});
+
+describe('a file without a date column', () => {
+	/** Imports one day after the previous import or entry. */
+	async function importContent(device, topic, content) {
+		device.adapters.clock.advanceDays(1);
+		const plan = planTopicImport(await readFirstSheet(content), topic, 'en-GB');
+		const { rows } = await previewImport(device.services, plan, 'en-GB');
+		device.adapters.clock.advanceMs(MINUTE_MS);
+		return importRows(device.services, topic, rows);
+	}
+
+	test.each([
+		['the same file', 'Dose\n18\n18\n19', [18, 18, 19]],
+		['a longer export', 'Dose\n18\n18\n19\n18\n20', [18, 18, 19, 18, 20]],
+	])('adds only the new rows of %s', async (_description, content, expectedDoses) => {
+		const device = await createTestDevice();
+		const topic = await device.addTopic();
+		await importContent(device, topic, 'Dose\n18\n18\n19');
+		await device.restartApp();
+
+		await importContent(device, topic, content);
+
+		expect(listDosesOldestFirst(device, topic)).toEqual(expectedDoses);
+	});
+
+	test('adds a row that has the values of a logged entry', async () => {
+		const device = await createTestDevice();
+		const topic = await device.addTopic();
+		await device.addEntry(topic, { Dose: 18 });
+
+		await importContent(device, topic, 'Dose\n18');
+
+		expect(listDosesOldestFirst(device, topic)).toEqual([18, 18]);
+	});
+
+	test('is not added again from the CSV file that Tare exported', async () => {
+		const device = await createTestDevice();
+		const topic = await device.addTopic();
+		await importContent(device, topic, 'Dose\n18');
+		const rowsText = formatCsvRows(topic.fields, device.state.entryList.getAll());
+
+		await importContent(device, topic, formatCsvHeader(topic.fields) + rowsText);
+
+		expect(listDosesOldestFirst(device, topic)).toEqual([18]);
 	});
 });
 

@@ -1,5 +1,6 @@
 import { InvalidInputError } from '@/domain/errors';
 import type { ConvertedRow } from '@/domain/import/converted-row';
+import { getEntryTimes } from '@/domain/import/entry-times';
 import { isSavedTopic } from '@/domain/import/import-plan';
 import { mapInBatches } from '@/domain/import/map-in-batches';
 import { selectNewRows } from '@/domain/import/select-new-rows';
@@ -26,13 +27,14 @@ interface EntryRow extends ConvertedRow {
 }
 
 function insertEntries(transaction: Transaction, topic: Topic, rows: readonly EntryRow[]): void {
-	const authorKey = getIdentity(transaction.state).id;
-	rows.forEach(({ id, measuredAt, values, note, rowNumber }, rowIndex) => {
+	const { state, currentTime } = transaction;
+	const authorKey = getIdentity(state).id;
+	rows.forEach((row, rowIndex) => {
+		const { id, values, note, rowNumber } = row;
 		// The topic may have been edited since the rows were converted.
 		const errors = validateValues(topic.fields, values);
 		if (errors.length > 0) throw new InvalidInputError(`row ${rowNumber}`, errors);
-		// `createdAt` orders entries with equal `measuredAt`, so it increases by 1 ms per row.
-		const createdAt = transaction.currentTime - (rows.length - 1 - rowIndex);
+		const { measuredAt, createdAt } = getEntryTimes(row, rows.length - rowIndex, currentTime);
 		transaction.putRow('entries', {
 			id,
 			topicId: topic.id,
