@@ -12,7 +12,7 @@ export function buildWorkbook(rowsBySheetName, metadata = {}) {
 	for (const [name, rows] of Object.entries(rowsBySheetName)) {
 		utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
 	}
-	return new Uint8Array(write(workbook, { type: 'array' }));
+	return new Uint8Array(write(workbook, { type: 'array', bookSST: true }));
 }
 
 /** Builds a field whose id is its name. */

@@ -1,10 +1,8 @@
-import { MAX_ROW_COUNT } from '@/domain/import/limits';
+import { MAX_GRID_ROW_COUNT } from '@/domain/import/limits';
 import { mapInBatches } from '@/domain/import/map-in-batches';
 import { type Cell, isFilled, type SheetRow } from '@/domain/import/sheet';
 import { assertWithinLimit } from '@/domain/import/spreadsheet-error';
 
-/** Leaves room for the rows above the header, which do not count towards the limit. */
-const MAX_GRID_ROW_COUNT = MAX_ROW_COUNT + 1000;
 const UNNORMALIZED_PATTERN = /[\0\u0300-\u036f\u3099\u309a]/;
 
 /** Trims `text`, removes NUL padding and composes accents. */
