@@ -38,7 +38,7 @@ function NewFieldRow({ plan, field, columnIndex, onChange }: NewFieldRowProps): 
 		setIsEditing(false);
 		const fields = topic.fields.map((other) => (other === field ? editedField : other));
 		onChange({
-			sheet,
+			...plan,
 			topic: { ...topic, fields },
 			mapping: setFieldColumn(mapping, field.id, columnIndex),
 		});
@@ -82,7 +82,8 @@ export function NewFieldsSection({ plan, onChange }: NewFieldsSectionProps): Rea
 			footnote="Tap a field to change its name, type or unit. Types and units are fixed after the import."
 		>
 			<ListGroup>
-				{plan.topic.fields.map((field, columnIndex) => {
+				{plan.topic.fields.map((field, fieldIndex) => {
+					const columnIndex = plan.sourceColumnIndexes?.[fieldIndex] ?? fieldIndex;
 					const isMapped = columnIndexByFieldId[field.id] !== undefined;
 					if (!isMapped && entryColumnIndexes.includes(columnIndex)) return null;
 					return (

@@ -37,6 +37,11 @@ describe('values', () => {
 		['Value', '1h 20m', { type: 'duration' }, 4800],
 		['Value', 'PT1M30S', { type: 'duration' }, 90],
 		['Value', '0', { type: 'bool' }, false],
+		['Value', 'Sim', { type: 'bool' }, true],
+		['Value', 'Não', { type: 'bool' }, false],
+		['Value', 'ЛОЖЬ', { type: 'bool' }, false],
+		['Value', '-$12.50', { unit: '$' }, -12.5],
+		['Value', '=""007""', { type: 'text' }, '007'],
 		['Value', '45688', { type: 'date' }, '2025-01-31'],
 		['Value', '007', { type: 'text' }, '007'],
 	])('reads %p with the cell %p into %j as %p', async (header, cell, field, expectedValue) => {
@@ -114,6 +119,17 @@ describe('timestamps', () => {
 		['2025-01-31T07:40:05.250+05:30', '2025-01-31T02:10:05.250Z'],
 		['2025-01-31 07:40:05 -0800', '2025-01-31T15:40:05Z'],
 		['2025-01-31T07:40Z', '2025-01-31T07:40Z'],
+		['2025/01/31 7:40:05 PM PST', '2025-01-31T19:40:05-08:00'],
+		['2025-01-31T07:40+01:00[Europe/Berlin]', '2025-01-31T06:40Z'],
+		['Fri Jan 31 07:40:05 UTC 2025', '2025-01-31T07:40:05Z'],
+		['7:40 pm, 1/31/2025', '2025-01-31T19:40'],
+		['31/01/2025 7:40 p. m.', '2025-01-31T19:40'],
+		['2025:01:31 07:40:05', '2025-01-31T07:40:05'],
+		['2025-01-31_07-40-05', '2025-01-31T07:40:05'],
+		['2025-Jan-31', '2025-01-31T12:00'],
+		['2025/1/31(金)', '2025-01-31T12:00'],
+		['31 de março de 2025', '2025-03-31T12:00'],
+		['31-dic-25', '2025-12-31T12:00'],
 		['45688,25', '2025-01-31T06:00'],
 		['1762065000', '2025-11-02T01:30-05:00'],
 	])('reads %p as %s', async (cell, expectedTime) => {
@@ -140,6 +156,21 @@ describe('timestamps', () => {
 		const [timestamp] = await convertTimestamps('Date', cells, locale);
 
 		expect(timestamp).toBe(Date.parse(expectedTime));
+	});
+
+	test.each([
+		['Year;Month;Day', '2025;3;4', '2025-03-04T12:00'],
+		['Day;Month;Year', '4;March;2025', '2025-03-04T12:00'],
+		['Year;Month', '2025;3', '2025-03-01T12:00'],
+		['Month', 'March 2025', '2025-03-01T12:00'],
+		['Month', 'Mar-25', '2025-03-01T12:00'],
+		['Month', '03/2025', '2025-03-01T12:00'],
+	])('combines the columns %p with the cells %p as %s', async (headers, cells, expectedTime) => {
+		expect(await convertTimestamps(headers, [cells])).toEqual([Date.parse(expectedTime)]);
+	});
+
+	test('skips an unreadable date under "Data" instead of using the current time', async () => {
+		expect(await convertTimestamps('Data', ['3 sty 2025'])).toEqual([]);
 	});
 
 	test('takes UTC from the header', async () => {

@@ -2,6 +2,8 @@ import { foldText } from '@/domain/fold-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 import { findUnit } from '@/domain/units/find-unit';
 
+import type { Sheet } from './sheet';
+
 interface ParsedHeader {
 	/** The header without `bracketText`. */
 	readonly name: string;
@@ -15,13 +17,16 @@ const BRACKET_PATTERN = /^(.*?)\s*[([（［]((?:[^()]|\([^()]*\))+)[)\]）］]$/
 const WORD_SEPARATOR_PATTERN = /[\s_,.:;()[\]-]+/;
 const MAX_HEADER_LENGTH = 200;
 const DATE_WORDS = createWordSet(
-	'date datetime timestamp epoch unix datum zeitpunkt zeitstempel fecha 日時 日付 日期',
+	'date datetime timestamp epoch unix datum zeitpunkt zeitstempel fecha dato tarih paivamaara дата 日時 日付 日期',
 );
 const DATE_NAME_PATTERN = /^(?:when|(?:measured|recorded|created|logged) (?:at|on))$/;
+/** These name a date only if their cells agree: "Day" can be a count, and "Data" is English too. */
+const DAY_NAME_PATTERN = /^(?:day|data|tag|jour|dia|dag|giorno)$/;
 const TIME_NAME_PATTERN =
-	/^(?:(?:start |clock |local |measurement |log |entry )?time(?: of day| utc)?|start|uhrzeit|zeit|heure|hora|ora|tijd|tid|時刻|时间)$/;
+	/^(?:(?:start |clock |local |measurement |log |entry |test |sample )?time(?: of (?:day|reading|measurement|test)| measured| recorded| logged| utc)?|start|uhrzeit|zeit|heure|hora|ora|tijd|tid|時刻|时间)$/;
+const UNIT_NAME_PATTERN = /^(?:(.+) )?(?:unit|einheit|unite|unidad)$/;
 const NOTE_NAME_PATTERN =
-	/^(?:notes?|comments?|remarks?|memo|notiz(?:en)?|kommentar|bemerkung(?:en)?|notas?|commentaires?|メモ|备注)$/;
+	/^(?:notes?|comments?|remarks?|memo|notiz(?:en)?|kommentar|bemerkung(?:en)?|notas?|commentaires?|remarques?|comentarios?|observacoes|opmerking(?:en)?|メモ|备注)$/;
 
 /** Returns the lowercase words of "Avg HR", "avg_hr" or "avgHr", without accents. */
 export function splitWords(text: string): string[] {
@@ -52,14 +57,25 @@ export function isDateHeader(header: string): boolean {
 	return words.some((word) => DATE_WORDS.has(word)) || DATE_NAME_PATTERN.test(words.join(' '));
 }
 
+export function isDayHeader(header: string): boolean {
+	return DAY_NAME_PATTERN.test(normalizeName(header));
+}
+
 export function isTimeHeader(header: string): boolean {
 	return TIME_NAME_PATTERN.test(normalizeName(header));
 }
 
-/** Returns whether `nextHeader` holds the unit of each value: "Distance", then "Distance Unit". */
-export function isUnitHeader(header: string, nextHeader: string): boolean {
-	const match = /^(?:(.+) )?(?:unit|einheit)$/.exec(normalizeName(nextHeader));
-	return match !== null && (match[1] === undefined || match[1] === normalizeName(header));
+/** Returns the next column if it holds the unit of each value: "Distance", then "Distance Unit". */
+export function findUnitColumn(
+	{ headers, source }: Sheet,
+	columnIndex: number,
+): number | undefined {
+	const [header = '', nextHeader = ''] = headers.slice(columnIndex);
+	const match = UNIT_NAME_PATTERN.exec(normalizeName(nextHeader));
+	if (!match || source === 'tare-csv') return undefined;
+	return match[1] === undefined || match[1] === normalizeName(header)
+		? columnIndex + 1
+		: undefined;
 }
 
 export function isNoteHeader(header: string): boolean {

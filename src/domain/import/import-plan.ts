@@ -7,21 +7,26 @@ import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
 import { hasPairs } from './cells/split-pair';
 import { type ColumnMapping, listMappedFields, setFieldColumn } from './mapping/column-mapping';
-import { formatName, inferFields } from './mapping/infer-fields';
+import { formatName } from './mapping/format-name';
+import { inferFields } from './mapping/infer-fields';
 import { suggestMapping } from './mapping/suggest-mapping';
 import type { Sheet, Spreadsheet } from './sheet';
 
 /** Everything that the user chooses before an import. */
 export interface ImportPlan {
 	readonly sheet: Sheet;
-	/** A new topic has no id, and one field per column, of which only the mapped ones are kept. */
+	/** A new topic has no id, and fields for every column, of which only the mapped ones are kept. */
 	readonly topic: Topic | TopicInput;
+	/** For a new topic, the column from which each field was inferred. */
+	readonly sourceColumnIndexes?: readonly number[];
 	readonly mapping: ColumnMapping;
 }
 
 export type MappingError =
 	| { readonly code: 'no-fields' | 'too-many-fields' }
 	| { readonly code: 'required-field-unmapped'; readonly field: FieldDef };
+
+const DEFAULT_SHEET_NAME_PATTERN = /^(?:sheet|tabelle|feuil|hoja|blad|foglio|planilha) ?\d+$/i;
 
 export function isSavedTopic(topic: Topic | TopicInput): topic is Topic {
 	return 'id' in topic;
@@ -55,17 +60,30 @@ export function planTopicImport(sheet: Sheet, topic: Topic, locale: string): Imp
 	};
 }
 
-/** Names the topic after the sheet if the file has several, and otherwise after the file. */
+/** Uses the sheet's name if the file has several and the user named it, and otherwise the file's. */
+function suggestTopicName({ fileName, sheets }: Spreadsheet, { name }: Sheet): string {
+	if (sheets.length > 1 && !DEFAULT_SHEET_NAME_PATTERN.test(name)) return formatName(name);
+	return formatName(fileName.replace(/\.\w+$/, '').replace(/-/g, ' '));
+}
+
+/** A blood pressure is shown as a pair. Any other topic shows its first numeric field. */
+function suggestHeadlineFieldIds(fields: readonly FieldDef[]): string[] {
+	const fieldIds = [/^sys(?:tolic)?$/i, /^dia(?:stolic)?$/i].flatMap(
+		(pattern) =>
+			fields.find(({ name, type }) => type === 'number' && pattern.test(name))?.id ?? [],
+	);
+	return fieldIds.length === 2 ? fieldIds : [];
+}
+
 export function planNewTopicImport(
-	{ fileName, sheets }: Spreadsheet,
+	spreadsheet: Spreadsheet,
 	sheet: Sheet,
 	locale: string,
 	createId: () => string,
 ): ImportPlan {
-	const { fields, mapping } = inferFields(sheet, locale, createId);
-	const fileStem = fileName.replace(/\.\w+$/, '').replace(/-/g, ' ');
+	const { fields, sourceColumnIndexes, mapping } = inferFields(sheet, locale, createId);
 	const topic: TopicInput = {
-		name: formatName(sheets.length > 1 ? sheet.name : fileStem),
+		name: suggestTopicName(spreadsheet, sheet),
 		icon: 'ruler',
 		color: 'blue',
 		fields,
@@ -73,13 +91,14 @@ export function planNewTopicImport(
 		headlineFieldIds: [],
 		defaultVisibility: 'private',
 	};
-	return { sheet, topic, mapping };
+	return { sheet, topic, sourceColumnIndexes, mapping };
 }
 
 /** Returns the topic as it will be stored. */
 export function getTargetTopic({ topic, mapping }: ImportPlan): Topic | TopicInput {
 	if (isSavedTopic(topic)) return topic;
-	return { ...topic, fields: listMappedFields(topic.fields, mapping).map(({ field }) => field) };
+	const fields = listMappedFields(topic.fields, mapping).map(({ field }) => field);
+	return { ...topic, fields, headlineFieldIds: suggestHeadlineFieldIds(fields) };
 }
 
 export function validateMapping({ topic, mapping }: ImportPlan): MappingError | undefined {

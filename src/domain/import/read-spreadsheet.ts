@@ -1,5 +1,6 @@
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
+import { addDateColumn } from './file/add-date-column';
 import { locateTable } from './file/locate-table';
 import { profileColumn } from './file/profile-column';
 import { readCsv } from './file/read-csv';
@@ -26,10 +27,11 @@ export function assertFileSize(byteLength: number): void {
 }
 
 async function createSheet(grid: Grid): Promise<Sheet> {
-	const { headers, rows } = locateTable(grid);
-	assertWithinLimit('too-many-rows', 'rowCount', rows.length, MAX_ROW_COUNT);
-	assertWithinLimit('too-many-columns', 'columnCount', headers.length, MAX_COLUMN_COUNT);
+	const table = locateTable(grid);
+	assertWithinLimit('too-many-rows', 'rowCount', table.rows.length, MAX_ROW_COUNT);
+	assertWithinLimit('too-many-columns', 'columnCount', table.headers.length, MAX_COLUMN_COUNT);
 
+	const { headers, rows } = addDateColumn(table);
 	const tableRows = rows.filter((row) => !row.layoutError);
 	const profiles = await mapInBatches(
 		[...headers.keys()],

@@ -10,7 +10,8 @@ import { type ColumnMapping, TIMESTAMP_FIELD } from './mapping/column-mapping';
 import { resolveColumnFormat } from './mapping/resolve-column-format';
 import { getCell, isFilled, type Sheet, type SheetRow } from './sheet';
 
-const SUMMARY_LABEL_PATTERN = /^(?:totals?|sum|average|mean|summe|gesamt):?$/i;
+const SUMMARY_LABEL_PATTERN =
+	/^(?:(?:grand |sub)?totals?|totaal|totale|sum|summ[ae]|soma|suma|gesamt|average|avg|mean|mittelwert|durchschnitt|moyenne|promedio|gemiddelde|合計|平均):?$/i;
 
 function isSummaryRow({ cells }: SheetRow): boolean {
 	return SUMMARY_LABEL_PATTERN.test(String(cells.find(isFilled)));

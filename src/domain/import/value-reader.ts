@@ -6,7 +6,7 @@ import { type CellParser, createCellParser } from './cells/cell-parser';
 import { isPlaceholder, isTextPlaceholder } from './cells/placeholders';
 import { hasPairs, splitPair } from './cells/split-pair';
 import type { RowError } from './converted-row';
-import { isUnitHeader } from './header';
+import { findUnitColumn } from './header';
 import type { ColumnMapping, MappedField } from './mapping/column-mapping';
 import { resolveColumnFormat } from './mapping/resolve-column-format';
 import { type Cell, getCell, type Sheet, type SheetRow } from './sheet';
@@ -15,11 +15,6 @@ type ReaderOptions = ColumnMapping & ParseOptions & { readonly fields: readonly 
 
 export function isEmptyText({ source }: Sheet, cell: Cell): boolean {
 	return source === 'tare-csv' ? cell === '' : isTextPlaceholder(cell);
-}
-
-function findUnitColumn({ headers, source }: Sheet, columnIndex: number): number | undefined {
-	const [header = '', nextHeader = ''] = headers.slice(columnIndex);
-	return source !== 'tare-csv' && isUnitHeader(header, nextHeader) ? columnIndex + 1 : undefined;
 }
 
 /** Two number fields that share a column each take one side of a cell such as "120/80". */

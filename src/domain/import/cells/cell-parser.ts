@@ -4,6 +4,7 @@ import { foldText } from '@/domain/fold-text';
 import type { Cell } from '@/domain/import/sheet';
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import { parseBooleanWord } from '@/domain/parser/readers/boolean-words';
+import { createWordSet } from '@/domain/parser/readers/word-set';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 
 import type { ColumnFormat } from './column-format';
@@ -14,16 +15,23 @@ import { parseDateTime } from './parse-date-time';
 export type CellParser = (cell: Cell) => FieldValue | undefined;
 
 /** Spellings that denote a boolean in a cell, but not in a note. */
-const BOOLEAN_BY_SPELLING: ReadonlyMap<string, boolean> = new Map([
-	...['1', 'x', 't', 'on', 'verdadero', 'vero', 'waar'].map((text) => [text, true] as const),
-	...['0', 'f', 'off', 'falso', 'onwaar'].map((text) => [text, false] as const),
-]);
+const TRUE_SPELLINGS = createWordSet(
+	foldText(
+		'1 x t on checked j sim verdadero verdadeiro vero waar sant sand kyllä tosi tak prawda ano igen evet да истина はい 是 예',
+	),
+);
+const FALSE_SPELLINGS = createWordSet(
+	foldText(
+		'0 f off unchecked ☐ não falso nee onwaar nej nei falskt falsk ei epätosi nie fałsz ne nem hayır нет ложь いいえ 否 아니요',
+	),
+);
 /** The rest of "YES_MANUAL", "Yes.", "1.0" or an emoji with a variation selector. */
 const BOOLEAN_SUFFIX_PATTERN = /(?:_manual|_auto|\.0*|\ufe0f)$/;
 
 export function parseBooleanCell(cell: Cell): boolean | undefined {
 	const word = foldText(String(cell)).replace(BOOLEAN_SUFFIX_PATTERN, '');
-	return parseBooleanWord(word) ?? BOOLEAN_BY_SPELLING.get(word);
+	if (TRUE_SPELLINGS.has(word)) return true;
+	return FALSE_SPELLINGS.has(word) ? false : parseBooleanWord(word);
 }
 
 /** A column repeats few values many times. */

@@ -13,6 +13,7 @@ import type { ColumnFormat } from './column-format';
 const UNITLESS_FIELD: FieldDef = { id: '', name: '', type: 'number', required: false, aliases: [] };
 const EXPONENT_PATTERN = /^[-+]?\d+(?:[.,]\d+)?e[-+]?\d+$/i;
 const SPACE_GROUPED_PATTERN = /^-?\d{1,3}(?: \d{3})+(?!\d)/;
+const SIGNED_CURRENCY_PATTERN = /^-([£$€¥₹])(.+)$/;
 const ISO_DURATION_PREFIX_PATTERN = /^PT(?=\d)/;
 
 /** Returns the meaning of `unitText` that converts to `fieldUnit`: "m" is minutes for a duration. */
@@ -59,6 +60,7 @@ export function createNumericCellParser(
 
 		const text = String(cell)
 			.replace(SPACE_GROUPED_PATTERN, (digits) => digits.replace(/ /g, ''))
+			.replace(SIGNED_CURRENCY_PATTERN, '-$2 $1')
 			.replace(ISO_DURATION_PREFIX_PATTERN, '');
 		// "5k" is 5 km rather than 5,000 if the field is a distance.
 		const bareNumber = /:|k$/i.test(text) ? undefined : parseBareNumber(text);

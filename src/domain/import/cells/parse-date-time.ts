@@ -5,6 +5,7 @@ import { type DateOptions, readDate } from '@/domain/parser/readers/read-date';
 import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
+import { normalizeDateText } from './normalize-date-text';
 import { parseTimeText, type TimeOfDay } from './parse-time';
 import { formatSerialDate, isPlausibleSerial } from './serial-date';
 
@@ -89,7 +90,11 @@ export function parseDateTime(cell: Cell, options: DateOptions): DateTime | unde
 	const compactMatch = COMPACT_PATTERN.exec(text);
 	if (compactMatch)
 		return parseParts(compactMatch.slice(1, 4).join('-'), compactMatch[4], options);
-	if (!NUMBER_PATTERN.test(text)) return parseDateTimeText(text, options);
+	if (!NUMBER_PATTERN.test(text)) {
+		return (
+			parseDateTimeText(text, options) ?? parseDateTimeText(normalizeDateText(text), options)
+		);
+	}
 
 	const value = Number(text.replace(',', '.'));
 	const serialText = isPlausibleSerial(value) ? formatSerialDate(value) : undefined;
@@ -118,10 +123,13 @@ export function probeDateTime(cell: Cell): DateTime | undefined {
 	return parseDateTime(cell, { dateOrder: 'day-first', referenceTime: new Date(0) });
 }
 
+/** Returns whether a date states its year, as every serial date and Unix time does. */
+export function hasYear(dateCell: Cell): boolean {
+	return YEAR_PATTERN.test(String(dateCell));
+}
+
 /** Returns whether `cell` spells a day, a month and a year, unlike the score "4/5" or a number. */
 export function isFullDate(cell: Cell): boolean {
 	const text = String(cell);
-	return (
-		!NUMBER_PATTERN.test(text) && probeDateTime(text) !== undefined && YEAR_PATTERN.test(text)
-	);
+	return !NUMBER_PATTERN.test(text) && hasYear(text) && probeDateTime(text) !== undefined;
 }

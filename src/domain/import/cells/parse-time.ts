@@ -3,6 +3,8 @@ import { readClockTime } from '@/domain/parser/readers/read-clock-time';
 import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
+import { splitTimeZone } from './split-time-zone';
+
 export interface TimeOfDay {
 	/** The clock's reading, in milliseconds after 00:00. */
 	readonly clockMs: number;
@@ -10,31 +12,26 @@ export interface TimeOfDay {
 	readonly utcOffsetMs?: number;
 }
 
-const ZONE_PATTERN = /\s*(?:(?:UTC|GMT)?([+-])(\d\d?):?(\d\d)?|Z|UTC|GMT)(?: \(.+\))?$/i;
 const SECOND_FRACTION_PATTERN = /(:\d\d:\d\d)[.,](\d+)/;
 /** "7.40", "7h40", "0740" or "07.40.15". */
 const COLONLESS_PATTERN = /^(\d\d?)[.h]?(\d\d)(?:\.?(\d\d))?$/;
+/** The "p. m." of Spanish spreadsheets. */
+const SPACED_MERIDIEM_PATTERN = /([ap])\.\sm\.$/i;
 const DAY_FRACTION_PATTERN = /^0(?:[.,]\d+)?$/;
 /** The end of "07:00-08:00" is no UTC offset. */
 const TIME_RANGE_PATTERN = /^\d\d?:\d\d ?-/;
-const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
-function parseUtcOffsetMs([, sign, hours = '0', minutes = '0']: RegExpExecArray): number {
-	return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
-}
-
-function insertColons(text: string): string {
+function normalizeClockText(clockText: string): string {
+	const text = clockText
+		.replace(SECOND_FRACTION_PATTERN, '$1')
+		.replace(SPACED_MERIDIEM_PATTERN, '$1m');
 	return COLONLESS_PATTERN.exec(text)?.slice(1).filter(Boolean).join(':') ?? text;
 }
 
 /** Parses "9:40 pm" or "07:31:04.250+01:00". */
 export function parseTimeText(text: string): TimeOfDay | undefined {
-	const zoneMatch = ZONE_PATTERN.exec(text);
-	const utcOffsetMs = zoneMatch ? parseUtcOffsetMs(zoneMatch) : undefined;
-	if (Math.abs(utcOffsetMs ?? 0) > MAX_UTC_OFFSET_MS) return undefined;
-
-	const clockText = text.slice(0, zoneMatch?.index);
-	const tokens = tokenizeText(insertColons(clockText.replace(SECOND_FRACTION_PATTERN, '$1')));
+	const { clockText, utcOffsetMs } = splitTimeZone(text);
+	const tokens = tokenizeText(normalizeClockText(clockText));
 	const clockTime = readClockTime(tokens, 0);
 	if (clockTime?.nextIndex !== tokens.length) return undefined;
 

@@ -23,6 +23,8 @@ const TARE_EXPORT_PATTERN = /^"?Measured at"?,[^]*?Note"?(\r?\n)"?[\d-]{10}T[\d:
 const SINGLE_VALUE_PATTERN = /^[^,;\t|]*\d(?:,\d+)?[^,;\t|]*$/;
 /** A header without a comma above nothing but numbers such as 25,4. */
 const DECIMAL_COMMA_COLUMN_PATTERN = /^[^,;\t|\n]+(?:\n+(?:-?\d+,\d*|[^,;\t|\n]+))+\n*$/;
+/** Exports write `="007"` so that Excel does not convert the text. */
+const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 
 function assertCsvText(sample: string): void {
 	const controlCount = sample.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0;
@@ -60,6 +62,11 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 	return text.replace(quotedCell, '$1$2');
 }
 
+function readCellText(cellText: string): string {
+	const text = normalizeCellText(cellText);
+	return text.startsWith('=') ? text.replace(TEXT_FORMULA_PATTERN, '$1') : unescapeFormula(text);
+}
+
 async function parseRows(
 	text: string,
 	config: Pick<Papa.ParseConfig, 'delimiter' | 'newline'>,
@@ -93,7 +100,7 @@ export async function readCsv(bytes: Uint8Array): Promise<Grid> {
 	const rows = await parseRows(
 		removeSpacesBeforeQuotes(text.replace(DELIMITER_LINE_PATTERN, ''), delimiter),
 		{ delimiter, newline: '\n' },
-		(cellText) => unescapeFormula(normalizeCellText(cellText)),
+		readCellText,
 	);
 	return { name: '', source: 'csv', rows };
 }

@@ -10,13 +10,16 @@ const COMPOUND_DURATION_PATTERN = /^(?:PT\d|\d+ ?(?:h|hrs?|min) ?\d|\d+ ?m ?\d+ 
 /** Captures a currency symbol before the number, or one word after it. */
 const QUANTITY_PATTERN =
 	/^[-+−]?([£$€¥₹])?[.,]?\d+(?:[.,]\d+|['\s]\d{3})*(?:e[-+]?\d+)?\s?([^\d\s.,:-][^\d\s]{0,11})?$/i;
+/** Captures the first unit of "7 lb 9 oz", "11 st 4 lb" or "5 ft 11 in". */
+const COMPOUND_QUANTITY_PATTERN = /^\d+ ?(lbs?|st|ft) ?\d+(?:\.\d+)? ?(?:oz|lbs?|in)?$/i;
 
 function inferCellType(cell: Cell): FieldType {
 	if (typeof cell === 'number') return 'number';
 	if (isFullDate(cell)) return 'date';
 	if (COLON_DURATION_PATTERN.test(cell) || COMPOUND_DURATION_PATTERN.test(cell))
 		return 'duration';
-	if (QUANTITY_PATTERN.test(normalizeCharacters(cell))) return 'number';
+	const text = normalizeCharacters(cell);
+	if (QUANTITY_PATTERN.test(text) || COMPOUND_QUANTITY_PATTERN.test(text)) return 'number';
 	return parseBooleanCell(cell) === undefined ? 'text' : 'bool';
 }
 
@@ -38,7 +41,7 @@ export function inferColumnType(sheet: Sheet, columnIndex: number): FieldType {
 export function inferCellUnit(sheet: Sheet, columnIndex: number): string | undefined {
 	const units = getSamples(sheet, columnIndex).map((cell) => {
 		const match = QUANTITY_PATTERN.exec(String(cell));
-		return match?.[1] ?? match?.[2];
+		return match?.[1] ?? match?.[2] ?? COMPOUND_QUANTITY_PATTERN.exec(String(cell))?.[1];
 	});
 	return (
 		units.find((unit) => unit && isMajority(units, (other) => other === unit)) ??

@@ -2,17 +2,22 @@ import { greatest, pairs } from 'd3-array';
 
 import { isFullDate, probeDateTime } from '@/domain/import/cells/parse-date-time';
 import { parseTimeCell } from '@/domain/import/cells/parse-time';
-import { isDateHeader, isTimeHeader } from '@/domain/import/header';
+import { isDateHeader, isDayHeader, isTimeHeader } from '@/domain/import/header';
 import { type Cell, getSamples, isMajority, type Sheet } from '@/domain/import/sheet';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 const UNIX_TIME_PATTERN = /^1\d{9}(?:\d{3})?(?:\.\d+)?$/;
 /** "7:40", "7h40", "7 pm" or "0740", but no plain number. */
 const CLOCK_TEXT_PATTERN = /\d[:h]\d|[ap]\.?m|^0\d\.?\d\d$/i;
+/** "3/1", or a day, any month name and a year. */
+const DATE_LIKE_PATTERN = /^\d\d?\/\d\d?$|\d\D{3,}(?:19|20)\d\d\b/;
 const OVER_24_HOURS_PATTERN = /^(?:2[5-9]|[3-9]\d):[0-5]\d/;
 
-function hasTimes(samples: readonly Cell[]): boolean {
-	return samples.some((cell) => Boolean(probeDateTime(cell)?.time?.clockMs));
+/** Returns whether a column of dates has a time other than midnight. */
+export function hasTimes(sheet: Sheet, columnIndex: number): boolean {
+	return getSamples(sheet, columnIndex).some((cell) =>
+		Boolean(probeDateTime(cell)?.time?.clockMs),
+	);
 }
 
 /**
@@ -22,8 +27,12 @@ function hasTimes(samples: readonly Cell[]): boolean {
 function scoreDateColumn(sheet: Sheet, columnIndex: number): number {
 	const header = sheet.headers[columnIndex] ?? '';
 	const samples = getSamples(sheet, columnIndex);
-	const headerScore = isDateHeader(header) ? 2 : 0;
-	if (isMajority(samples, isFullDate)) return 4 + headerScore + (hasTimes(samples) ? 1 : 0);
+	const isDateLike = (cell: Cell): boolean => DATE_LIKE_PATTERN.test(String(cell));
+	const hasDateName =
+		isDateHeader(header) || (isDayHeader(header) && isMajority(samples, isDateLike));
+	const headerScore = hasDateName ? 2 : 0;
+	if (isMajority(samples, isFullDate))
+		return 4 + headerScore + (hasTimes(sheet, columnIndex) ? 1 : 0);
 	if (!isMajority(samples, (cell) => probeDateTime(cell) !== undefined)) return headerScore;
 	if (headerScore > 0) return 3 + headerScore;
 
@@ -69,7 +78,6 @@ export function suggestTimeColumn(
 	columnIndexes: readonly number[],
 	dateColumnIndex: number | undefined,
 ): number | undefined {
-	if (dateColumnIndex === undefined || hasTimes(getSamples(sheet, dateColumnIndex)))
-		return undefined;
+	if (dateColumnIndex === undefined || hasTimes(sheet, dateColumnIndex)) return undefined;
 	return columnIndexes.find((columnIndex) => isTimeColumn(sheet, columnIndex));
 }
