@@ -11,12 +11,22 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { omitKey } from '@/domain/omit-key';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 
 import { Underlay } from './underlay';
 
-const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
+/** Whether each mounted overlay is open, in mount order, which is also the drawing order. */
+type OpenStateById = Readonly<Record<string, boolean>>;
+
+interface OverlayStack {
+	/** The id of the open overlay that is drawn last. */
+	readonly topId?: string;
+	readonly setOpenStateById: Dispatch<SetStateAction<OpenStateById>>;
+}
+
+const OverlayStackContext = createContext<OverlayStack>({ setOpenStateById: () => undefined });
 
 interface OverlayProviderProps {
 	readonly children: ReactNode;
@@ -24,14 +34,30 @@ interface OverlayProviderProps {
 
 /** Renders every `Overlay` above `children`. */
 export function OverlayProvider({ children }: OverlayProviderProps): ReactNode {
-	const [openCount, setOpenCount] = useState(0);
+	const [openStateById, setOpenStateById] = useState<OpenStateById>({});
+	const topId = Object.keys(openStateById).findLast((id) => openStateById[id]);
 	return (
-		<SetOpenCountContext value={setOpenCount}>
+		<OverlayStackContext value={{ topId, setOpenStateById }}>
 			<PortalProvider>
-				<Underlay isCovered={openCount > 0}>{children}</Underlay>
+				<Underlay isCovered={topId !== undefined}>{children}</Underlay>
 			</PortalProvider>
-		</SetOpenCountContext>
+		</OverlayStackContext>
 	);
+}
+
+/** Adds an overlay to the stack, and returns whether it is open with no other open above it. */
+function useIsTopOverlay(id: string, isOpen: boolean): boolean {
+	const { topId, setOpenStateById } = use(OverlayStackContext);
+
+	useEffect(() => {
+		setOpenStateById((states) => ({ ...states, [id]: isOpen }));
+	}, [id, isOpen, setOpenStateById]);
+
+	useEffect(() => {
+		return () => setOpenStateById((states) => omitKey(states, id));
+	}, [id, setOpenStateById]);
+
+	return topId === id;
 }
 
 interface OverlayProps {
@@ -50,30 +76,26 @@ export function Overlay({
 	onClose,
 	children,
 }: OverlayProps): ReactNode {
-	const setOpenCount = use(SetOpenCountContext);
-	// The portal host keys nothing, so without this an overlay inherits the state of one that closed.
-	const key = useId();
+	const id = useId();
+	const isTopOverlay = useIsTopOverlay(id, isOpen);
 	useHardwareBack(onClose, isOpen);
 	useAnnouncement(isOpen ? accessibilityLabel : undefined);
-
-	useEffect(() => {
-		if (!isOpen) return undefined;
-		setOpenCount((count) => count + 1);
-		return () => setOpenCount((count) => count - 1);
-	}, [isOpen, setOpenCount]);
 
 	return (
 		<Portal>
 			<View
-				key={key}
+				// The portal host keys nothing, so an overlay would inherit the state of one that closed.
+				key={id}
 				role="dialog"
 				aria-label={accessibilityLabel}
+				// TalkBack would otherwise stop on the label of a covered overlay.
+				importantForAccessibility={isTopOverlay ? 'auto' : 'no'}
 				collapsable={false}
 				onAccessibilityEscape={onClose}
 				className="absolute inset-0"
 				style={{ pointerEvents: isOpen ? 'auto' : 'none' }}
 			>
-				<Underlay isCovered={!isOpen}>{children}</Underlay>
+				<Underlay isCovered={!isTopOverlay}>{children}</Underlay>
 			</View>
 		</Portal>
 	);

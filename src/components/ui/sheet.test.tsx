@@ -41,12 +41,17 @@ function NameField() {
 
 function SheetScreen() {
 	const [isOpen, setIsOpen] = useState(false);
+	const [isUnitOpen, setIsUnitOpen] = useState(false);
 	const showDialog = useShowDialog();
 	return (
 		<>
 			<Button label="Open" onPress={() => setIsOpen(true)} />
+			<Sheet title="Unit" isOpen={isUnitOpen} onClose={() => setIsUnitOpen(false)}>
+				<Button label="Grams" onPress={() => setIsUnitOpen(false)} />
+			</Sheet>
 			<Sheet title="Details" isOpen={isOpen} onClose={() => setIsOpen(false)}>
 				<NameField />
+				<Button label="Choose a unit" onPress={() => setIsUnitOpen(true)} />
 				<Button label="Remove" onPress={() => void showDialog(REMOVAL_REQUEST)} />
 				<SheetFooter>
 					<Button label="Done" onPress={() => setIsOpen(false)} />
@@ -64,6 +69,13 @@ async function renderOpenSheet() {
 	);
 	await settleApp();
 	await pressButton('Open');
+}
+
+async function visitOtherScreen() {
+	act(() => router.push('/other'));
+	await settleApp();
+	act(() => router.back());
+	await settleApp();
 }
 
 test('mounts its content on opening', async () => {
@@ -93,10 +105,7 @@ test('keeps typed text until its screen is focused again', async () => {
 	await renderOpenSheet();
 	await enterText('Name', 'Tea');
 
-	act(() => router.push('/other'));
-	await settleApp();
-	act(() => router.back());
-	await settleApp();
+	await visitOtherScreen();
 
 	expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tea');
 });
@@ -122,6 +131,32 @@ describe('with a screen reader', () => {
 		await pressButton('Remove');
 
 		expect(screen.queryByLabelText('Name')).toBeNull();
+	});
+
+	test('is hidden behind another sheet', async () => {
+		await renderOpenSheet();
+
+		await pressButton('Choose a unit');
+
+		expect(screen.queryByLabelText('Name')).toBeNull();
+	});
+
+	test('is exposed again after the sheet above it closes', async () => {
+		await renderOpenSheet();
+		await pressButton('Choose a unit');
+
+		await pressButton('Grams');
+
+		expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+	});
+
+	test('exposes the upper of two sheets when their screen is focused again', async () => {
+		await renderOpenSheet();
+		await pressButton('Choose a unit');
+
+		await visitOtherScreen();
+
+		expect(screen.getByRole('button', { name: 'Grams' })).toBeOnTheScreen();
 	});
 
 	test('announces an error in a text field', async () => {

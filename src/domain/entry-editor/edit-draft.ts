@@ -1,4 +1,5 @@
 import type { EntryDraft } from '@/domain/entry-draft';
+import { omitKey } from '@/domain/omit-key';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 
 import { convertMatch, isSameMatch, type NoteMatch } from './note-matches';
@@ -11,18 +12,11 @@ export interface MoveOption {
 	readonly isSwap: boolean;
 }
 
-function omitField<Value>(
-	valueByFieldId: Readonly<Record<string, Value>>,
-	field: FieldDef,
-): Record<string, Value> {
-	return Object.fromEntries(Object.entries(valueByFieldId).filter(([id]) => id !== field.id));
-}
-
 /** Removes the sources that take precedence over the note. */
 function removeCorrection(draft: EntryDraft, field: FieldDef): EntryDraft {
 	return {
 		...draft,
-		inputTexts: omitField(draft.inputTexts, field),
+		inputTexts: omitKey(draft.inputTexts, field.id),
 		pinnedFieldIds: draft.pinnedFieldIds.filter((id) => id !== field.id),
 	};
 }
@@ -34,7 +28,7 @@ function reassignMatch(draft: EntryDraft, match: NoteMatch, fieldId?: string): E
 	const hasSavedCopy = initialValues[field.id] === value;
 	return {
 		...draft,
-		initialValues: hasSavedCopy ? omitField(initialValues, field) : initialValues,
+		initialValues: hasSavedCopy ? omitKey(initialValues, field.id) : initialValues,
 		reassignments: [
 			...reassignments.filter((key) => !isSameMatch(key, match)),
 			{ text, occurrenceIndex, fieldId },
@@ -90,8 +84,8 @@ export function setInputText(
 
 	const clearedDraft = {
 		...removeCorrection(draft, field),
-		screenshotValues: omitField(draft.screenshotValues, field),
-		initialValues: omitField(draft.initialValues, field),
+		screenshotValues: omitKey(draft.screenshotValues, field.id),
+		initialValues: omitKey(draft.initialValues, field.id),
 	};
 	return matches.filter((match) => match.field.id === field.id).reduce(removeMatch, clearedDraft);
 }
