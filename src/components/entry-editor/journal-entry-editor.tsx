@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -35,6 +35,8 @@ export function JournalEntryEditor({
 	title,
 	createDraft,
 }: JournalEntryEditorProps): ReactNode {
+	// Entry detail previews the saved entry as a post to this community.
+	const { postTo } = useLocalSearchParams<{ postTo?: string }>();
 	const { haptics } = useAdapters();
 	const fireAlerts = useEntryAlerts();
 	const form = useEntryForm(session, topic, savedEntry);
@@ -54,7 +56,7 @@ export function JournalEntryEditor({
 		if (isNew) fireAlerts(entry);
 		allowExit();
 		if (savedEntry) navigateBack();
-		else router.replace(`/entry/${entry.id}`);
+		else router.replace({ pathname: `/entry/${entry.id}`, params: { postTo } });
 	}, 'Couldn’t save the entry');
 
 	return (
