@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ScrollViewProps, View } from 'react-native';
 
 import { EntryCard } from '@/components/entry/entry-card';
 import { SectionTitle } from '@/components/layout/section';
@@ -22,10 +22,16 @@ interface EntryFeedProps {
 	readonly header: ReactElement;
 	/** The bottom safe-area inset, on a screen without the tab bar. */
 	readonly bottomInset?: number;
+	readonly onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** Entries grouped by day, newest first. It reads only as many as the user has scrolled to. */
-export function EntryFeed({ topicId, header, bottomInset = 0 }: EntryFeedProps): ReactNode {
+export function EntryFeed({
+	topicId,
+	header,
+	bottomInset = 0,
+	onScroll,
+}: EntryFeedProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
@@ -54,6 +60,7 @@ export function EntryFeed({ topicId, header, bottomInset = 0 }: EntryFeedProps):
 			keyExtractor={(row) => row.key}
 			getItemType={(row) => row.kind}
 			maintainVisibleContentPosition={{ disabled: true }}
+			onScroll={onScroll}
 			onEndReached={() => setEntryLimit(entries.length + PAGE_ENTRY_COUNT)}
 			onEndReachedThreshold={3}
 			ListHeaderComponent={header}
