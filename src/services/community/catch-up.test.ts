@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getRowId } from '@/domain/community/community';
 import { CACHED_POST_COUNT } from '@/domain/community/post';
 import { loadKeyPair } from '@/services/identity-service';
 import * as signatures from '@tare/protocol/community/signatures';
@@ -7,6 +8,7 @@ import { buildValues } from '@test/support/builders';
 import { startTopicWithTwoMembers } from '@test/support/community';
 import { waitUntil } from '@test/support/wait-until';
 
+import { joinCommunityTopic } from './community-topic-service';
 import { loadOlderPosts } from './post-history';
 import { createNativeSigner } from '../../../dev/community/native-signer';
 import { publishRecord } from '../../../server/src/services/record-service';
@@ -48,7 +50,7 @@ function listCachedDoses(member) {
 	return doses.sort((left, right) => left - right);
 }
 
-async function runWhileAway(member, action) {
+async function runInBackground(member, action) {
 	member.adapters.appLifecycle.setForeground(false);
 	await action();
 	member.adapters.appLifecycle.setForeground(true);
@@ -60,7 +62,7 @@ test('catches up over several pages with no gap or duplicate', async () => {
 	await publishDoses(scenario, [0]);
 	await scenario.reader.waitForRow('communityPosts');
 
-	await runWhileAway(scenario.reader, () => publishDoses(scenario, createRange(1, 120)));
+	await runInBackground(scenario.reader, () => publishDoses(scenario, createRange(1, 120)));
 
 	expect(listCachedDoses(scenario.reader)).toEqual(createRange(0, 120));
 	expect(scenario.reader.listReceivedEntries()).toHaveLength(120);
@@ -70,7 +72,7 @@ test('drops a post that the service altered', async () => {
 	const scenario = await startTopicWithTwoMembers();
 	const { store } = scenario.community.context;
 
-	await runWhileAway(scenario.reader, async () => {
+	await runInBackground(scenario.reader, async () => {
 		await publishDoses(scenario, [18, 19]);
 		const [row] = await store.listHistory({ kind: 'post', limit: 1 });
 		const payload = row.payload.replace(':19}', ':20}');
@@ -97,7 +99,7 @@ test('replaces the cache when the service does not recognise the cursor', async 
 	await publishDoses(scenario, [18]);
 	const post = await reader.waitForRow('communityPosts');
 
-	await runWhileAway(reader, async () => {
+	await runInBackground(reader, async () => {
 		await publishDoses(scenario, [19]);
 		await reader.putRows('communityPosts', [
 			{ ...post, id: 'lost-in-a-restore', entryId: randomUUID() },
@@ -110,6 +112,19 @@ test('replaces the cache when the service does not recognise the cursor', async 
 	await waitUntil(() => reader.listRows('communities')[0].isHistoryComplete);
 	expect(listCachedDoses(reader)).toEqual([18, 19]);
 	expect(reader.listReceivedEntries()).toHaveLength(2);
+});
+
+test('drops a joined topic that the service does not have', async () => {
+	const { community, reader, communityTopic } = await startTopicWithTwoMembers();
+	const recordId = randomUUID();
+	const unknownTopic = { ...communityTopic, recordId, id: getRowId(community.url, recordId) };
+
+	await runInBackground(reader, async () => {
+		await reader.putRows('communityTopics', [unknownTopic]);
+		await joinCommunityTopic(reader.services, unknownTopic.id);
+	});
+
+	expect(reader.listRows('communityTopics')).toEqual([communityTopic]);
 });
 
 test('keeps the newest 500 posts across launches and loads older ones on demand', async () => {

@@ -1,15 +1,26 @@
 import { getRowId, listCommunityRows } from '@/domain/community/community';
 import { getIdentity } from '@/stores/selectors';
 
-import { ignoreFinalRefusal } from './service-error';
-import type { CommunitySession } from './session';
+import { removeRecord } from './record-cache';
+import { hasRefusalCode, ignoreFinalRefusal } from './service-error';
+import { type CommunitySession, runSessionTransaction } from './session';
+
+async function publishTopicMembership(session: CommunitySession, recordId: string): Promise<void> {
+	try {
+		await session.http.put(`/topics/${recordId}/membership`, {});
+	} catch (error) {
+		ignoreFinalRefusal(error);
+		if (!hasRefusalCode(error, 'topic-not-found')) return;
+		// A restored database sends no removal for a topic that was added after its backup.
+		await runSessionTransaction(session, (transaction) =>
+			removeRecord(transaction, session.communityId, { kind: 'topic', recordId }),
+		);
+	}
+}
 
 /** Sends the user's name and joined topics where the service's member row differs from this phone. */
-export async function publishProfile({
-	http,
-	journal,
-	communityId,
-}: CommunitySession): Promise<void> {
+export async function publishProfile(session: CommunitySession): Promise<void> {
+	const { http, journal, communityId } = session;
 	const state = journal.store.getState();
 	const { id: ownKey, displayName } = getIdentity(state);
 	const member = state.communityMembers.get(getRowId(communityId, ownKey));
@@ -22,7 +33,7 @@ export async function publishProfile({
 		({ recordId }) => recordId,
 	);
 	for (const topicId of topicIds.filter((id) => !member.topicIds.includes(id))) {
-		await http.put(`/topics/${topicId}/membership`, {}).catch(ignoreFinalRefusal);
+		await publishTopicMembership(session, topicId);
 	}
 	for (const topicId of member.topicIds.filter((id) => !topicIds.includes(id))) {
 		await http.delete(`/topics/${topicId}/membership`).catch(ignoreFinalRefusal);
