@@ -74,3 +74,8 @@ body > div[style*='safe-area-inset-top'] {
 	display: flex !important;
 	visibility: hidden;
 }
+
+/* A browser can scroll a box with hidden overflow, which displaces a sheet that is sliding in. */
+[role='dialog'] [style*='overflow: hidden'] {
+	overflow: clip !important;
+}

@@ -1,25 +1,13 @@
 import './font-scale.css';
 
-import { Dimensions, type TextProps } from 'react-native';
+import { Dimensions } from 'react-native';
 
+import { findReactProp } from './find-react-prop';
 import { type AnswerStore, subscribeToAnswer } from '../stand-ins/answers';
 
 /** What react-native-web renders for a Text, a nested Text and a TextInput. */
 const TEXT_SELECTOR = '#root :is([dir="auto"], [dir="auto"] span, input, textarea)';
 const SCALED_ATTRIBUTE = 'data-font-scaled';
-
-interface Fiber {
-	readonly memoizedProps: TextProps | null;
-	readonly return: Fiber | null;
-}
-
-/** react-native-web drops the font scaling props, so they are read from React's tree. */
-function findTextProp<Name extends keyof TextProps>(element: Element, name: Name): TextProps[Name] {
-	const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
-	let fiber = fiberEntry?.[1] as Fiber | null | undefined;
-	while (fiber && fiber.memoizedProps?.[name] === undefined) fiber = fiber.return;
-	return fiber?.memoizedProps?.[name];
-}
 
 /** `length` is a computed value: pixels, or a keyword such as `normal`. */
 function scaleLength(length: string, scale: number): string {
@@ -48,14 +36,14 @@ function scaleText(fontScale: number): void {
 		return { element, fontSize, lineHeight };
 	});
 	for (const { element, fontSize, lineHeight } of unscaledTexts) {
-		const maxScale = findTextProp(element, 'maxFontSizeMultiplier') ?? Infinity;
+		const maxScale = findReactProp(element, 'maxFontSizeMultiplier') ?? Infinity;
 		const scale = Math.min(fontScale, maxScale);
 		element.style.setProperty('--scaled-font-size', scaleLength(fontSize, scale));
 		element.style.setProperty('--scaled-line-height', scaleLength(lineHeight, scale));
 		element.setAttribute(SCALED_ATTRIBUTE, '');
 	}
 	for (const element of elements) {
-		if (findTextProp(element, 'adjustsFontSizeToFit')) shrinkToFit(element);
+		if (findReactProp(element, 'adjustsFontSizeToFit')) shrinkToFit(element);
 	}
 }
 

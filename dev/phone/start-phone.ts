@@ -3,6 +3,7 @@ import { clear } from 'idb-keyval';
 import { registerApp } from '@/register-app';
 
 import { simulateFontScale } from './font-scale';
+import { simulateInputFocus } from './input-focus';
 import { consumeLaunchOptions } from './launch-options';
 import { createPhoneController } from './phone-controller';
 import { renderSystemBars } from './system-bars';
@@ -31,6 +32,7 @@ export async function startPhone(): Promise<void> {
 	answerStore.setState(answers);
 
 	simulateFontScale(answerStore);
+	simulateInputFocus();
 	renderSystemBars(adapters.clock);
 	registerApp(adapters, (app) => {
 		window.tarePhone = createPhoneController(

@@ -1,0 +1,23 @@
+import { findReactProp } from './find-react-prop';
+
+const CONTROL_SELECTOR = '#root :is([role="button"], [role="radio"], [role="checkbox"])';
+
+/** On a phone, pressing a control leaves the focus in the text input. */
+function preventFocusChange(event: MouseEvent): void {
+	if ((event.target as Element).closest(CONTROL_SELECTOR)) event.preventDefault();
+}
+
+/** react-native-web ignores `submitBehavior`, and would insert a line break. */
+function blurOnEnter(event: KeyboardEvent): void {
+	const { key, target } = event;
+	if (key !== 'Enter' || !(target instanceof HTMLTextAreaElement)) return;
+	if (findReactProp(target, 'submitBehavior') !== 'blurAndSubmit') return;
+	event.preventDefault();
+	target.blur();
+}
+
+/** Makes text inputs keep and lose their focus as they do on a phone. */
+export function simulateInputFocus(): void {
+	document.addEventListener('mousedown', preventFocusChange, { capture: true });
+	document.addEventListener('keydown', blurOnEnter, { capture: true });
+}
