@@ -25,6 +25,7 @@
 			--accent: #18181b;
 			--accent-foreground: #fafafa;
 			--segment: #ffffff;
+			--banner: #ffffff;
 			--border: #e1e1e4;
 			--separator: #e1e1e4;
 			--danger: #c21f1f;
@@ -42,6 +43,7 @@
 			--accent: #fcfcfc;
 			--accent-foreground: #060607;
 			--segment: #48484f;
+			--banner: #2a2a2e;
 			--border: #2c2c30;
 			--separator: #2c2c30;
 			--danger: #ff7b72;
@@ -57,9 +59,11 @@
 }
 
 @layer components {
-	/* A banner has the colour of the cards that it appears over. */
+	/* Sets a banner apart from the cards that it appears over. */
 	.toast__root {
 		border-width: 1px;
 		border-color: var(--color-border);
+		background-color: var(--banner);
+		box-shadow: 0 8px 24px #00000033;
 	}
 }

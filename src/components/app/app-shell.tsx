@@ -4,8 +4,10 @@ import { type HeroUINativeConfig, HeroUINativeProvider } from 'heroui-native/pro
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { TOP_BAR_HEIGHT } from '@/components/layout/top-bar';
 import { LockGate } from '@/components/lock/lock-gate';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { Underlay } from '@/components/ui/underlay';
@@ -13,11 +15,19 @@ import { useApp } from '@/hooks/use-app';
 import { useColorScheme } from '@/hooks/use-color-scheme';
 import { FormatterProvider } from '@/providers/formatter-provider';
 
-const HERO_UI_CONFIG: HeroUINativeConfig = {
-	devInfo: { stylingPrinciples: false },
-	// A separate iOS window would stay visible above the app switcher cover.
-	toast: { disableFullWindowOverlay: true, defaultProps: { placement: 'top' } },
-};
+function useHeroUiConfig(): HeroUINativeConfig {
+	const insets = useSafeAreaInsets();
+	return {
+		devInfo: { stylingPrinciples: false },
+		toast: {
+			// A separate iOS window would stay visible above the app switcher cover.
+			disableFullWindowOverlay: true,
+			defaultProps: { placement: 'top' },
+			// Leaves the back button uncovered.
+			insets: { top: insets.top + TOP_BAR_HEIGHT },
+		},
+	};
+}
 
 interface AppShellProps {
 	readonly children: ReactNode;
@@ -27,6 +37,7 @@ interface AppShellProps {
 export function AppShell({ children }: AppShellProps): ReactNode {
 	const { adapters, dialogStore } = useApp();
 	const isDialogOpen = useStore(dialogStore, (state) => state.isOpen);
+	const heroUiConfig = useHeroUiConfig();
 	const colorScheme = useColorScheme();
 	const backgroundColor = useThemeColor('background');
 
@@ -39,7 +50,7 @@ export function AppShell({ children }: AppShellProps): ReactNode {
 			<StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
 			<KeyboardProvider>
 				<LockGate>
-					<HeroUINativeProvider config={HERO_UI_CONFIG}>
+					<HeroUINativeProvider config={heroUiConfig}>
 						<Underlay isCovered={isDialogOpen}>
 							<FormatterProvider adapters={adapters}>{children}</FormatterProvider>
 						</Underlay>

@@ -3,8 +3,11 @@ import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EdgeFade } from '@/components/ui/edge-fade';
+
 /** Keeps a focused input's hint or error visible below it. */
 const FOCUSED_INPUT_MARGIN = 56;
+const FOOTER_FADE_HEIGHT = 16;
 
 interface ScrollBodyProps {
 	/** Scrolls with the content, without its padding. */
@@ -34,6 +37,9 @@ export function ScrollBody({ banner, footer, onScroll, children }: ScrollBodyPro
 			</KeyboardAwareScrollView>
 			{Boolean(footer) && (
 				<KeyboardStickyView offset={{ opened: insets.bottom }}>
+					<View>
+						<EdgeFade edge="bottom" height={FOOTER_FADE_HEIGHT} />
+					</View>
 					<View className="bg-background" style={{ paddingBottom: insets.bottom }}>
 						<View
 							className="gap-2 px-4 py-2"

@@ -7,6 +7,9 @@ import { IconButton } from '@/components/ui/icon-button';
 
 import { navigateBack } from './navigate-back';
 
+/** Without the top safe-area inset. */
+export const TOP_BAR_HEIGHT = 56;
+
 interface TopBarProps {
 	/** An editor shows a cross rather than a back arrow. */
 	readonly isEditor?: boolean;
@@ -23,7 +26,7 @@ export function TopBar({
 	children,
 }: TopBarProps): ReactNode {
 	return (
-		<View className="min-h-14 flex-row items-center gap-1 px-1">
+		<View className="flex-row items-center gap-1 px-1" style={{ minHeight: TOP_BAR_HEIGHT }}>
 			<IconButton
 				icon={isEditor ? X : ChevronLeft}
 				accessibilityLabel={isEditor ? 'Close' : 'Back'}

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -15,7 +17,7 @@ const VARIANTS = {
 	dangerGhost: { heroVariant: 'ghost', tone: 'danger' },
 } as const;
 
-interface ButtonProps {
+export interface ButtonProps {
 	readonly label: string;
 	readonly onPress: () => void;
 	readonly variant?: keyof typeof VARIANTS;
@@ -25,6 +27,7 @@ interface ButtonProps {
 	/** Shows a spinner and ignores presses. */
 	readonly isPending?: boolean;
 	readonly accessibilityLabel?: string;
+	readonly maxFontSizeMultiplier?: number;
 	readonly className?: string;
 }
 
@@ -37,9 +40,11 @@ export function Button({
 	isDisabled = false,
 	isPending = false,
 	accessibilityLabel,
+	maxFontSizeMultiplier,
 	className,
 }: ButtonProps): ReactNode {
 	const { heroVariant, tone } = VARIANTS[variant];
+	const hasLargeText = useHasLargeText();
 	return (
 		<HeroButton
 			variant={heroVariant}
@@ -48,7 +53,8 @@ export function Button({
 			onPress={() => onPress()}
 			className={cn(
 				'h-auto rounded-4xl py-2',
-				isCompact ? 'min-h-11 px-4' : 'min-h-13 px-6',
+				isCompact ? 'min-h-11' : 'min-h-13',
+				isCompact || hasLargeText ? 'px-4' : 'px-6',
 				className,
 			)}
 		>
@@ -57,6 +63,7 @@ export function Button({
 			<Text
 				variant={isCompact ? 'smallLabel' : 'label'}
 				tone={tone}
+				maxFontSizeMultiplier={maxFontSizeMultiplier}
 				className="shrink text-center"
 			>
 				{label}

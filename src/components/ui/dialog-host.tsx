@@ -9,6 +9,7 @@ import { useApp } from '@/hooks/use-app';
 import { Button } from './button';
 
 const MAX_HEIGHT_FRACTION = 0.85;
+const MAX_TITLE_FONT_SCALE = 1.6;
 
 /** Renders the dialog that `useShowDialog` requests. */
 export function DialogHost(): ReactNode {
@@ -34,23 +35,28 @@ export function DialogHost(): ReactNode {
 					style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
 				>
 					<ScrollView contentContainerClassName="gap-2" alwaysBounceVertical={false}>
-						<Dialog.Title className="text-xl">{title}</Dialog.Title>
+						<Dialog.Title
+							maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+							className="font-display text-2xl leading-8"
+						>
+							{title}
+						</Dialog.Title>
 						<Dialog.Description>{description}</Dialog.Description>
 					</ScrollView>
-					<View className="flex-row flex-wrap justify-end gap-2">
+					<View className="flex-row flex-wrap gap-2">
 						{cancelLabel !== null && (
 							<Button
-								isCompact
-								variant="ghost"
+								variant="secondary"
 								label={cancelLabel}
 								onPress={() => closeDialog(false)}
+								className="grow px-4"
 							/>
 						)}
 						<Button
-							isCompact
 							variant={isDestructive ? 'danger' : 'primary'}
 							label={confirmLabel}
 							onPress={() => closeDialog(true)}
+							className="grow px-4"
 						/>
 					</View>
 				</Dialog.Content>

@@ -1,9 +1,12 @@
 import { useThemeColor } from 'heroui-native/hooks';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from './text';
+
+/** An icon grows with the text beside it, as far as a 44-point button has room. */
+const MAX_SCALE = 1.4;
 
 interface IconProps {
 	readonly icon: LucideIcon;
@@ -21,10 +24,11 @@ export function Icon({ icon: Glyph, size = 20, tone = 'foreground', color }: Ico
 		'danger',
 		'accent-foreground',
 	]);
+	const scale = Math.min(useWindowDimensions().fontScale, MAX_SCALE);
 	const colorByTone = { foreground, muted, danger, inverse, white: 'white' };
 	return (
 		<View aria-hidden>
-			<Glyph size={size} color={color ?? colorByTone[tone]} />
+			<Glyph size={size * scale} color={color ?? colorByTone[tone]} />
 		</View>
 	);
 }

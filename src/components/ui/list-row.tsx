@@ -2,9 +2,11 @@ import { Switch } from 'heroui-native/switch';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
+
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -27,7 +29,8 @@ function RowContent({
 	icon,
 	leading,
 	isDestructive,
-}: RowContentProps): ReactNode {
+	children,
+}: PropsWithChildren<RowContentProps>): ReactNode {
 	return (
 		<>
 			{icon ? <Icon icon={icon} tone={isDestructive ? 'danger' : 'muted'} /> : leading}
@@ -40,6 +43,7 @@ function RowContent({
 						{description}
 					</Text>
 				)}
+				{children}
 			</View>
 		</>
 	);
@@ -64,7 +68,12 @@ export function ListRow({
 	hasChevron = !trailing,
 	...contentProps
 }: ListRowProps): ReactNode {
-	const content = (
+	const hasLargeText = useHasLargeText();
+	const content = hasLargeText ? (
+		<RowContent {...contentProps}>
+			{valueText !== undefined && <Text tone="muted">{valueText}</Text>}
+		</RowContent>
+	) : (
 		<>
 			<RowContent {...contentProps} />
 			{valueText !== undefined && (
@@ -76,19 +85,26 @@ export function ListRow({
 			)}
 		</>
 	);
+	// Under large text, a `trailing` control that is wider than a switch moves to its own line.
+	const contentClassName = cn(ROW_CLASS_NAME, 'flex-1', hasLargeText && 'min-w-[65%]');
 	return (
-		<View className="flex-row items-center gap-3">
+		<View
+			className={cn(
+				'flex-row items-center justify-end gap-x-3',
+				hasLargeText && 'flex-wrap py-1',
+			)}
+		>
 			{onPress ? (
 				<Touchable
 					onPress={() => onPress()}
 					onLongPress={onLongPress}
-					className={cn(ROW_CLASS_NAME, 'flex-1')}
+					className={contentClassName}
 				>
 					{content}
 					{hasChevron && <Icon icon={ChevronRight} size={18} tone="muted" />}
 				</Touchable>
 			) : (
-				<View className={cn(ROW_CLASS_NAME, 'flex-1')}>{content}</View>
+				<View className={contentClassName}>{content}</View>
 			)}
 			{trailing}
 		</View>
@@ -146,9 +162,9 @@ export function ChoiceRow({
 			<RowContent {...contentProps} />
 			<View
 				className={cn(
-					'size-6 items-center justify-center rounded-full',
-					role === 'checkbox' && 'border border-muted',
-					isSelected && 'border-accent bg-accent',
+					'size-6 items-center justify-center border',
+					role === 'radio' ? 'rounded-full' : 'rounded-lg',
+					isSelected ? 'border-accent bg-accent' : 'border-muted',
 				)}
 			>
 				{isSelected && <Icon icon={Check} size={14} tone="inverse" />}

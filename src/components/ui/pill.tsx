@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -33,6 +35,7 @@ export function Pill({
 	accessibilityLabel,
 }: PillProps): ReactNode {
 	const tone = isSelected ? 'inverse' : 'foreground';
+	const hasLargeText = useHasLargeText();
 	return (
 		<Touchable
 			role={role}
@@ -40,11 +43,17 @@ export function Pill({
 			aria-checked={role === 'button' ? undefined : isSelected}
 			disabled={isDisabled}
 			onPress={() => onPress()}
-			className={cn('max-w-72 shrink py-1', isDisabled && 'opacity-50')}
+			className={cn(
+				'shrink py-1',
+				hasLargeText ? 'max-w-88' : 'max-w-72',
+				isDisabled && 'opacity-50',
+			)}
 		>
 			<View
 				className={cn(
-					'min-h-9 min-w-11 flex-row items-center justify-center gap-2 rounded-full px-4 py-1',
+					'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-3xl py-1',
+					icon ? 'pl-3' : 'pl-4',
+					trailingIcon ? 'pr-3' : 'pr-4',
 					isSelected ? 'bg-accent' : 'bg-default',
 				)}
 			>
@@ -56,7 +65,12 @@ export function Pill({
 						color={isSelected ? undefined : iconColor}
 					/>
 				)}
-				<Text variant="smallLabel" tone={tone} numberOfLines={1} className="shrink">
+				<Text
+					variant="smallLabel"
+					tone={tone}
+					numberOfLines={hasLargeText ? 2 : 1}
+					className="shrink"
+				>
 					{label}
 				</Text>
 				{trailingIcon && <Icon icon={trailingIcon} size={16} tone={tone} />}
@@ -77,7 +91,7 @@ export function PillRow({ children }: PillRowProps): ReactNode {
 				horizontal
 				showsHorizontalScrollIndicator={false}
 				keyboardShouldPersistTaps="handled"
-				contentContainerClassName="gap-2 px-4"
+				contentContainerClassName="items-center gap-2 px-4"
 			>
 				{children}
 			</ScrollView>

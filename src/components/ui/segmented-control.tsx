@@ -7,6 +7,9 @@ import { SlidingIndicator } from './sliding-indicator';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** Keeps the labels of three or more segments at one size, where each would shrink to its own. */
+const MAX_NARROW_FONT_SCALE = 1.3;
+
 export interface Segment<Value> {
 	readonly value: Value;
 	readonly label: string;
@@ -27,6 +30,7 @@ export function SegmentedControl<Value>({
 	onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
 	const selectedIndex = segments.findIndex(({ value }) => value === selectedValue);
+	const maxFontScale = segments.length > 2 ? MAX_NARROW_FONT_SCALE : undefined;
 	return (
 		<View
 			role="radiogroup"
@@ -42,7 +46,7 @@ export function SegmentedControl<Value>({
 				const tone = index === selectedIndex ? 'foreground' : 'muted';
 				return (
 					<Touchable
-						key={label}
+						key={index}
 						role="radio"
 						aria-label={label}
 						aria-checked={index === selectedIndex}
@@ -54,6 +58,7 @@ export function SegmentedControl<Value>({
 							variant="smallLabel"
 							tone={tone}
 							numberOfLines={1}
+							maxFontSizeMultiplier={maxFontScale}
 							adjustsFontSizeToFit
 							className="shrink"
 						>

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -20,9 +22,10 @@ interface StateMessageProps {
 
 /** An empty, error, offline or permission-denied state, centred in the available space. */
 export function StateMessage({ icon, title, description, children }: StateMessageProps): ReactNode {
-	const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
+	const hasLargeText = useHasLargeText();
+	const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT || hasLargeText;
 	return (
-		<View className={cn('grow items-center justify-center px-4', isCompact ? 'py-4' : 'py-8')}>
+		<View className={cn('grow items-center justify-center', isCompact ? 'py-4' : 'px-4 py-8')}>
 			{icon && (
 				<View
 					className={cn(
@@ -40,7 +43,14 @@ export function StateMessage({ icon, title, description, children }: StateMessag
 				{description}
 			</Text>
 			{children !== undefined && (
-				<View className="mt-6 flex-row flex-wrap justify-center gap-2">{children}</View>
+				<View
+					className={cn(
+						'mt-6 gap-2',
+						hasLargeText ? 'self-stretch' : 'flex-row flex-wrap justify-center',
+					)}
+				>
+					{children}
+				</View>
 			)}
 		</View>
 	);

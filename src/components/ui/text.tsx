@@ -40,6 +40,7 @@ const MAX_FONT_SCALES: Partial<Record<NonNullable<TextVariants['variant']>, numb
 	pageTitle: 1.1,
 	title: 1.3,
 	figure: 1.5,
+	heading: 1.75,
 };
 
 export function Text({
