@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { TopBar } from '@/components/layout/top-bar';
-import { Button } from '@/components/ui/button';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useImageActions } from '@/hooks/entry-editor/use-image-actions';
 import { useAdapters } from '@/hooks/use-app';
@@ -56,14 +55,13 @@ export function EntryEditor({
 		<EditorFooter
 			form={form}
 			onKeyPress={(character) => noteRef.current?.insertText(character)}
-		>
-			<Button
-				label={submitLabel}
-				isDisabled={form.visibleErrors.length > 0 || imageActions.isPending}
-				isPending={isSubmitting}
-				onPress={handleSubmit}
-			/>
-		</EditorFooter>
+			saveButtonProps={{
+				label: submitLabel,
+				isDisabled: form.visibleErrors.length > 0 || imageActions.isPending,
+				isPending: isSubmitting,
+				onPress: handleSubmit,
+			}}
+		/>
 	);
 	return (
 		<Screen>
@@ -71,7 +69,7 @@ export function EntryEditor({
 				{title}
 			</TopBar>
 			<ScrollBody footer={footer}>
-				{notice}
+				{Boolean(notice) && <View className="pt-2">{notice}</View>}
 				<View className="pt-2">
 					<NoteInput ref={noteRef} form={form} placeholder={placeholder} />
 					<MatchChips form={form} />

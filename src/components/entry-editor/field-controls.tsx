@@ -21,9 +21,12 @@ export interface FieldControlProps {
 	readonly state: FieldState;
 	readonly placeholder: string;
 	readonly isInvalid: boolean;
+	/** Whether the control is below its label rather than beside it. */
+	readonly isStacked: boolean;
 	/** Receives text that `parseFieldInput` reads; empty text clears the field. */
 	readonly onChangeText: (text: string) => void;
 	readonly onFocus: () => void;
+	readonly onBlur: () => void;
 }
 
 const BOOLEAN_OPTIONS = [
@@ -31,25 +34,27 @@ const BOOLEAN_OPTIONS = [
 	{ label: 'No', value: false },
 ];
 
-/** Longer text moves below its label, where it has the row's full width. */
-const MAX_INLINE_TEXT_LENGTH = 28;
 const MAX_INLINE_UNIT_LENGTH = 7;
 
-/** Returns whether the unit belongs in the label, because it would crowd out the value. */
-export function hasLongUnit({ unit = '' }: FieldDef): boolean {
-	return unit.length > MAX_INLINE_UNIT_LENGTH;
+/** Returns whether the unit belongs in the label, because it cannot directly follow the value. */
+export function hasUnitInLabel({ unit }: FieldDef, isStacked: boolean): boolean {
+	return unit !== undefined && (isStacked || unit.length > MAX_INLINE_UNIT_LENGTH);
 }
 
 /** The input of a number, duration or text field. */
-export function TypedControl({ state, isInvalid, ...inputProps }: FieldControlProps): ReactNode {
+export function TypedControl({
+	state,
+	isInvalid,
+	isStacked,
+	...inputProps
+}: FieldControlProps): ReactNode {
 	const { field, inputText } = state;
 	const isText = field.type === 'text';
-	const isLongText = isText && inputText.length > MAX_INLINE_TEXT_LENGTH;
 	return (
 		<View
 			className={cn(
 				'flex-1 flex-row items-center gap-1',
-				isLongText ? 'min-w-full' : 'min-w-[45%]',
+				isStacked ? 'min-w-full' : 'min-w-[45%]',
 			)}
 		>
 			<TextInput
@@ -65,17 +70,19 @@ export function TypedControl({ state, isInvalid, ...inputProps }: FieldControlPr
 				scrollEnabled={false}
 				submitBehavior="blurAndSubmit"
 				className={cn(
-					'min-h-13 flex-1 px-0 pb-4',
-					isLongText ? 'pt-0 text-left' : 'pt-4 text-right',
+					'min-h-11 flex-1 px-0 pb-4',
+					isStacked ? 'pt-0 text-left' : 'pt-4 text-right',
 					inputText ? 'font-medium' : 'font-normal',
 					isInvalid && 'text-danger',
 				)}
 			/>
-			{field.unit !== undefined && !hasLongUnit(field) && !hasTypedUnit(inputText) && (
-				<Text aria-hidden tone="muted">
-					{field.unit}
-				</Text>
-			)}
+			{field.unit !== undefined &&
+				!hasUnitInLabel(field, isStacked) &&
+				!hasTypedUnit(inputText) && (
+					<Text aria-hidden tone="muted">
+						{field.unit}
+					</Text>
+				)}
 		</View>
 	);
 }
@@ -83,7 +90,7 @@ export function TypedControl({ state, isInvalid, ...inputProps }: FieldControlPr
 /** Pressing the selected answer clears it, since an unanswered field differs from "No". */
 export function BooleanControl({ state, onChangeText }: FieldControlProps): ReactNode {
 	return (
-		<View role="radiogroup" aria-label={state.field.name} className="flex-row gap-2">
+		<View role="radiogroup" aria-label={state.field.name} className="flex-row gap-2 py-1">
 			{BOOLEAN_OPTIONS.map(({ label, value }) => (
 				<Pill
 					key={label}
@@ -116,7 +123,7 @@ export function DateControl({ state, onChangeText }: FieldControlProps): ReactNo
 		);
 	}
 	return (
-		<View className="-mr-3 flex-row items-center">
+		<View className="-mr-3 flex-row items-center py-1">
 			<DateTimeControl
 				mode="date"
 				accessibilityLabel={field.name}

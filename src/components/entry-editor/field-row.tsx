@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { describeValueError } from '@/components/entry/value-error-message';
 import { Pill, PillRow } from '@/components/ui/pill';
@@ -12,6 +13,7 @@ import { findValueError } from '@/domain/entry-editor/validate-draft';
 import { formatFieldInput } from '@/domain/parser/field-input';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { FieldDef, FieldType } from '@tare/protocol/field';
 
 import { describeValueSource } from './editor-messages';
@@ -19,7 +21,7 @@ import {
 	BooleanControl,
 	DateControl,
 	type FieldControlProps,
-	hasLongUnit,
+	hasUnitInLabel,
 	TypedControl,
 } from './field-controls';
 
@@ -33,6 +35,8 @@ const CONTROLS: Readonly<Record<FieldType, ComponentType<FieldControlProps>>> = 
 
 /** A longer hint would wrap inside the input. */
 const MAX_HINT_LENGTH = 14;
+/** Longer text moves below its label, where it has the row's full width. */
+const MAX_INLINE_TEXT_LENGTH = 28;
 
 interface FieldRowProps {
 	readonly form: EntryForm;
@@ -52,6 +56,7 @@ export function FieldRow({ form, state, history }: FieldRowProps): ReactNode {
 	const { session, resolvedDraft, activeInput } = form;
 	const { field, inputText } = state;
 	const formatter = useFormatter();
+	const isStacked = useHasLargeText() || inputText.length > MAX_INLINE_TEXT_LENGTH;
 	const Control = CONTROLS[field.type];
 	const error = findValueError(form.visibleErrors, field.id);
 	const caption = error
@@ -68,9 +73,12 @@ export function FieldRow({ form, state, history }: FieldRowProps): ReactNode {
 	return (
 		<View>
 			<View className="min-h-13 flex-row flex-wrap items-center justify-between gap-x-3">
-				<Text tone={error ? 'danger' : 'foreground'} className="max-w-[50%] py-3.5">
+				<Text
+					tone={error ? 'danger' : 'foreground'}
+					className={cn('pt-3.5', isStacked ? 'w-full pb-1' : 'max-w-[50%] pb-3.5')}
+				>
 					{field.name}
-					{hasLongUnit(field) && <Text tone="muted"> ({field.unit})</Text>}
+					{hasUnitInLabel(field, isStacked) && <Text tone="muted"> ({field.unit})</Text>}
 					{field.required && inputText === '' && !error && (
 						<Text tone="muted"> · required</Text>
 					)}
@@ -79,8 +87,10 @@ export function FieldRow({ form, state, history }: FieldRowProps): ReactNode {
 					state={state}
 					placeholder={getPlaceholder(form, field, history)}
 					isInvalid={error !== undefined}
+					isStacked={isStacked}
 					onChangeText={changeText}
 					onFocus={() => form.setActiveInput({ kind: 'field', fieldId: field.id })}
+					onBlur={() => form.setActiveInput({ kind: 'none' })}
 				/>
 			</View>
 			{caption !== undefined && (

@@ -32,7 +32,6 @@ export function ImageSection({ form, actions }: ImageSectionProps): ReactNode {
 
 	function pickScreenshot(): void {
 		Keyboard.dismiss();
-		form.setActiveInput({ kind: 'none' });
 		actions.pickScreenshot();
 	}
 

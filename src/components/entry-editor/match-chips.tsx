@@ -46,21 +46,21 @@ function MatchChip({ form, match, onPress }: MatchChipProps): ReactNode {
 		>
 			<View
 				className={cn(
-					'min-h-9 flex-row items-center gap-1.5 rounded-full px-3.5 py-1',
-					isInvalid && 'border border-danger',
-					!isApplied && 'border border-border',
+					'flex-row flex-wrap items-center gap-x-1.5 rounded-3xl border border-transparent px-3 py-[7px]',
+					isInvalid && 'border-danger',
+					!isApplied && 'border-border',
 				)}
 				style={isApplied && !isInvalid ? { backgroundColor: tint } : undefined}
 			>
 				{isInvalid && <Icon icon={CircleAlert} size={14} tone="danger" />}
-				<Text variant="small" tone={tone} numberOfLines={1} className="shrink">
+				<Text variant="small" tone={tone} numberOfLines={1} className="max-w-full">
 					{match.field.name}
 				</Text>
 				<Text
 					variant="smallLabel"
 					tone={tone}
 					numberOfLines={1}
-					className={cn('max-w-52 shrink-0 font-semibold', !isApplied && 'line-through')}
+					className={cn('max-w-full font-semibold', !isApplied && 'line-through')}
 				>
 					{valueText}
 				</Text>

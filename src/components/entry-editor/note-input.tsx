@@ -13,6 +13,7 @@ import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 /** The input and the highlight layer must break lines at the same points, so they share these. */
 const TEXT_CLASS_NAME = 'p-0 font-writing text-[20px] leading-[32px]';
 const TEXT_BREAK_STRATEGY = 'simple';
+const MAX_FONT_SCALE = 1.6;
 /** Android reads transparent black as an unset colour, and draws the text in black. */
 const TRANSPARENT_WHITE = '#ffffff00';
 
@@ -37,6 +38,7 @@ function NoteHighlights({ form }: NoteHighlightsProps): ReactNode {
 		<View aria-hidden className="absolute inset-x-0 top-0">
 			<NativeText
 				textBreakStrategy={TEXT_BREAK_STRATEGY}
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				className={TEXT_CLASS_NAME}
 				style={{ color: TRANSPARENT_WHITE }}
 			>
@@ -96,9 +98,11 @@ export function NoteInput({ ref, form, placeholder }: NoteInputProps): ReactNode
 				scrollEnabled={false}
 				textAlignVertical="top"
 				textBreakStrategy={TEXT_BREAK_STRATEGY}
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				className={cn(TEXT_CLASS_NAME, 'relative min-h-16')}
 				onChangeText={changeNote}
 				onFocus={() => setActiveInput({ kind: 'note' })}
+				onBlur={() => setActiveInput({ kind: 'none' })}
 				onSelectionChange={({ nativeEvent }) => {
 					selectionRef.current = nativeEvent.selection;
 					setForcedSelection(undefined);

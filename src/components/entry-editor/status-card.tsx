@@ -29,30 +29,30 @@ export function StatusCard({
 }: StatusCardProps): ReactNode {
 	useAnnouncement(title);
 	return (
-		<Card className="flex-row gap-3 py-1 pr-1 pl-4">
-			<View className="h-11 justify-center">
+		<Card className="py-1 pr-1 pl-4">
+			<View className="min-h-11 flex-row items-center gap-3">
 				{icon ? (
 					<Icon icon={icon} tone="muted" />
 				) : (
 					<ActivityIndicator aria-hidden colorClassName="accent-muted" />
 				)}
-			</View>
-			<View className="flex-1 gap-1 py-2.5">
-				<View>
-					<Text variant="label">{title}</Text>
-					{description !== undefined && (
-						<Text variant="small" tone="muted">
-							{description}
-						</Text>
-					)}
-				</View>
-				{action && (
-					<View className="flex-row">
-						<Pill {...action} />
-					</View>
+				<Text variant="label" className="flex-1 py-2">
+					{title}
+				</Text>
+				{onDismiss && (
+					<IconButton icon={X} accessibilityLabel="Dismiss" onPress={onDismiss} />
 				)}
 			</View>
-			{onDismiss && <IconButton icon={X} accessibilityLabel="Dismiss" onPress={onDismiss} />}
+			{description !== undefined && (
+				<Text variant="small" tone="muted" className="pr-3 pb-2">
+					{description}
+				</Text>
+			)}
+			{action && (
+				<View className="flex-row pr-3 pb-2">
+					<Pill {...action} />
+				</View>
+			)}
 		</Card>
 	);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
-/** Android's back action closes the keyboard and leaves the input focused, so blur is no signal. */
+/** Android's back action closes the keyboard and leaves the input focused, with no blur event. */
 export function useIsKeyboardDismissed(): boolean {
 	const [isDismissed, setIsDismissed] = useState(false);
 
