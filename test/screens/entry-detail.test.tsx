@@ -69,6 +69,28 @@ test('starts "Log again" with the kept values of that entry', async () => {
 	expect(screen.getByLabelText('Dose')).toHaveDisplayValue('');
 });
 
+test('returns to the Feed in one step after a "Log again"', async () => {
+	await device.addEntry(topic, { Dose: 18.2, Bean: 'Guji' });
+	await renderApp(device);
+	await pressButton(/18.2 g/);
+	await pressButton('Entry options');
+	await pressButton(/Log again/);
+	await pressButton('Save entry');
+
+	await pressButton('Back');
+
+	expect(screen).toHavePathname('/');
+});
+
+test('opens the photo over the entry after "View whole photo"', async () => {
+	await renderEntry({ photoFileName: 'photo.jpg' });
+
+	await pressButton('Entry options');
+	await pressButton('View whole photo');
+
+	expect(screen.getByRole('heading', { name: 'Photo' })).toBeOnTheScreen();
+});
+
 test.each([
 	['confirmed', 0],
 	['no-screen-lock', 0],

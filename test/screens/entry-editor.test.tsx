@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createBlankDraft } from '@/services/entry/draft-service';
 import { JPEG_BYTES } from '@test/fakes/fake-images';
@@ -111,6 +112,16 @@ describe('the form', () => {
 		expect((await saveEntry()).values).toEqual({});
 	});
 
+	test('shows the error of an unfinished value once its input loses focus', async () => {
+		await renderEditor();
+		fireEvent(screen.getByLabelText('Time'), 'focus');
+		await enterText('Time', '45');
+
+		fireEvent(screen.getByLabelText('Time'), 'blur');
+
+		expect(screen.getByText('Add a unit, such as 45 min, or write 43:10.')).toBeOnTheScreen();
+	});
+
 	test('offers the earlier values of a text field', async () => {
 		await device.addEntry(topic, { Gym: 'Garage' });
 		await renderEditor();
@@ -203,6 +214,17 @@ describe('images', () => {
 		await saveEntry();
 
 		expect(listFiles()).toEqual([JPEG_BYTES]);
+	});
+
+	test('keeps the camera off a screen that opens over the editor', async () => {
+		await renderEditor();
+		await pressButton('Photo');
+		await pressButton('Take a photo');
+
+		act(() => router.push('/about'));
+		await settleApp();
+
+		expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
 	});
 
 	test('saves the values of a screenshot without the image or its text', async () => {

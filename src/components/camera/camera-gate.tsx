@@ -42,7 +42,11 @@ export function CameraGate({ purpose, children }: CameraGateProps): ReactNode {
 			{isDenied && (
 				<Button label="Open Settings" onPress={() => void system.openSettings()} />
 			)}
-			<Button variant="secondary" label="Try again" onPress={() => setStatus('requesting')} />
+			<Button
+				variant={isDenied ? 'secondary' : 'primary'}
+				label="Try again"
+				onPress={() => setStatus('requesting')}
+			/>
 		</StateMessage>
 	);
 }

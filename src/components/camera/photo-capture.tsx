@@ -1,13 +1,9 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 
 import type { PhotoCameraHandle } from '@/adapters/camera';
-import { Screen } from '@/components/layout/screen';
-import { TopBar } from '@/components/layout/top-bar';
-import { Overlay } from '@/components/ui/overlay';
-import { Text } from '@/components/ui/text';
+import { ModalScreen } from '@/components/layout/modal-screen';
 import { Touchable } from '@/components/ui/touchable';
 import { useAdapters } from '@/hooks/use-app';
 
@@ -33,7 +29,7 @@ function Viewfinder({ onCapture, onError }: ViewfinderProps): ReactNode {
 
 	return (
 		<>
-			<View className="flex-1 overflow-hidden rounded-3xl bg-black">
+			<View className="grow overflow-hidden rounded-3xl bg-black">
 				<PhotoCamera ref={cameraRef} onReady={() => setIsReady(true)} onError={onError} />
 			</View>
 			<Touchable
@@ -41,7 +37,7 @@ function Viewfinder({ onCapture, onError }: ViewfinderProps): ReactNode {
 				disabled={isDisabled}
 				onPress={takePhoto}
 				className={cn(
-					'my-5 size-20 self-center rounded-full border-4 border-accent p-1',
+					'mt-5 size-20 self-center rounded-full border-4 border-accent p-1',
 					isDisabled && 'opacity-40',
 				)}
 			>
@@ -57,22 +53,11 @@ interface PhotoCaptureProps extends Pick<ViewfinderProps, 'onCapture'> {
 
 /** Covers the current screen with the camera for as long as it is mounted. */
 export function PhotoCapture({ onCapture, onClose }: PhotoCaptureProps): ReactNode {
-	const insets = useSafeAreaInsets();
-
 	return (
-		<Overlay accessibilityLabel="Camera" onClose={onClose}>
-			<Screen>
-				<TopBar isEditor onBack={onClose}>
-					<Text role="heading" variant="label">
-						Camera
-					</Text>
-				</TopBar>
-				<View className="flex-1 px-4" style={{ paddingBottom: insets.bottom }}>
-					<CameraGate purpose="take a photo">
-						{(onError) => <Viewfinder onCapture={onCapture} onError={onError} />}
-					</CameraGate>
-				</View>
-			</Screen>
-		</Overlay>
+		<ModalScreen title="Camera" onClose={onClose}>
+			<CameraGate purpose="take a photo">
+				{(onError) => <Viewfinder onCapture={onCapture} onError={onError} />}
+			</CameraGate>
+		</ModalScreen>
 	);
 }

@@ -15,7 +15,7 @@ export function getDeletionRequest({ source, visibility }: Entry): DialogRequest
 	const copyNotice = visibility === 'public' ? ` ${SENT_COPIES_NOTICE}` : '';
 	return {
 		title: 'Delete this entry?',
-		description: `Its values, note and photo will be erased from this phone.${copyNotice}`,
+		description: `It will be erased from this phone, and you can’t get it back.${copyNotice}`,
 		confirmLabel: 'Delete',
 		isDestructive: true,
 	};

@@ -23,6 +23,7 @@ import { EntryPhoto } from './entry-photo';
 import { getEntryTitle } from './entry-title';
 import { EntryValues } from './entry-values';
 import { FloatingTopBar } from './floating-top-bar';
+import { PhotoViewer } from './photo-viewer';
 
 /** The scroll offset beyond which the top bar is opaque, before any text reaches it. */
 const OPAQUE_BAR_SCROLL_OFFSET = 72;
@@ -66,9 +67,11 @@ export function EntryDetail({
 	const isPost = useReceivedPost(entry) !== undefined;
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const [isScrolled, setIsScrolled] = useState(false);
-	const banner = entry.photoFileName ? (
+	const [isPhotoOpen, setIsPhotoOpen] = useState(false);
+	const photoUri = entry.photoFileName ? getPhotoUri(adapters, entry.photoFileName) : undefined;
+	const banner = photoUri ? (
 		<EntryPhoto
-			uri={getPhotoUri(adapters, entry.photoFileName)}
+			uri={photoUri}
 			topic={topic}
 			values={entry.values}
 			isDataInitiallyVisible={isDataInitiallyVisible}
@@ -78,7 +81,11 @@ export function EntryDetail({
 	);
 	return (
 		<Screen isEdgeToEdge>
-			<FloatingTopBar isOpaque={isScrolled} onOpenMenu={() => setIsMenuOpen(true)} />
+			<FloatingTopBar
+				topic={topic}
+				isOpaque={isScrolled}
+				onOpenMenu={() => setIsMenuOpen(true)}
+			/>
 			<ScrollBody
 				banner={banner}
 				footer={!isPost && <EntryActions entry={entry} />}
@@ -100,10 +107,14 @@ export function EntryDetail({
 			<EntryMenu
 				entry={entry}
 				topic={topic}
+				onViewPhoto={() => setIsPhotoOpen(true)}
 				onDelete={onDelete}
 				isOpen={isMenuOpen}
 				onClose={() => setIsMenuOpen(false)}
 			/>
+			{isPhotoOpen && photoUri !== undefined && (
+				<PhotoViewer uri={photoUri} onClose={() => setIsPhotoOpen(false)} />
+			)}
 		</Screen>
 	);
 }

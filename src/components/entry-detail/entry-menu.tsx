@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -13,6 +14,7 @@ import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 interface EntryMenuProps extends SheetControlProps {
 	readonly entry: Entry;
 	readonly topic: TopicSnapshot;
+	readonly onViewPhoto: () => void;
 	readonly onDelete: () => void;
 }
 
@@ -22,16 +24,21 @@ function describeKeptFields(entry: Entry, topic: TopicSnapshot): string | undefi
 	return names.length > 0 ? `Keeps ${names.join(', ')}` : undefined;
 }
 
-function listMenuItems({ entry, topic, onDelete }: EntryMenuProps): MenuItem[] {
+function listMenuItems({ entry, topic, onViewPhoto, onDelete }: EntryMenuProps): MenuItem[] {
+	const photoItems = entry.photoFileName
+		? [{ title: 'View whole photo', icon: Maximize2, onPress: onViewPhoto }]
+		: [];
 	const deleteItem = { icon: Trash, isDestructive: true, onPress: onDelete };
-	if (entry.origin !== 'own') return [{ ...deleteItem, title: 'Remove from this phone' }];
+	if (entry.origin !== 'own')
+		return [...photoItems, { ...deleteItem, title: 'Remove from this phone' }];
 	return [
 		{
 			title: 'Log again',
 			description: describeKeptFields(entry, topic),
 			icon: Repeat,
+			// A push would leave one screen to go back through for each entry of a series.
 			onPress: () =>
-				router.push(`/entry/new?topicId=${entry.topicId}&copyEntryId=${entry.id}`),
+				router.replace(`/entry/new?topicId=${entry.topicId}&copyEntryId=${entry.id}`),
 		},
 		{
 			title: 'Open topic',
@@ -39,6 +46,7 @@ function listMenuItems({ entry, topic, onDelete }: EntryMenuProps): MenuItem[] {
 			icon: ChartLine,
 			onPress: () => router.push(`/topic/${entry.topicId}`),
 		},
+		...photoItems,
 		{ ...deleteItem, title: 'Delete entry' },
 	];
 }

@@ -5,15 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EntryFigures } from '@/components/entry/entry-figures';
 import { Photo } from '@/components/entry/photo';
 import { ViewDataBadge } from '@/components/entry/reading-card';
+import { TOP_BAR_HEIGHT } from '@/components/layout/top-bar';
+import { EdgeFade } from '@/components/ui/edge-fade';
 import { Touchable } from '@/components/ui/touchable';
 import { getSummaryValues } from '@/domain/entry-summary';
 import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import { FLOATING_TOP_BAR_HEIGHT } from './floating-top-bar';
-import { StatusBarScrim } from './status-bar-scrim';
-
-const WINDOW_HEIGHT_FRACTION = 0.5;
+const WINDOW_HEIGHT_FRACTION = 0.45;
 
 interface EntryPhotoProps {
 	readonly uri: string;
@@ -38,11 +37,12 @@ export function EntryPhoto({
 			className="justify-end"
 			style={{
 				minHeight: windowHeight * WINDOW_HEIGHT_FRACTION,
-				paddingTop: insets.top + FLOATING_TOP_BAR_HEIGHT,
+				paddingTop: insets.top + TOP_BAR_HEIGHT,
 			}}
 		>
 			<Photo uri={uri} />
-			<StatusBarScrim />
+			{/* Keeps the status bar legible. */}
+			<EdgeFade edge="top" height={insets.top + TOP_BAR_HEIGHT} opacity={0.65} />
 			{hasValues && isDataVisible && (
 				<View className="m-4 rounded-3xl bg-black/70 p-4">
 					<EntryFigures topic={topic} values={values} tone="white" />

@@ -5,29 +5,30 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 
+import { TopicTitle } from '@/components/entry-editor/topic-title';
 import { navigateBack } from '@/components/layout/navigate-back';
+import { TOP_BAR_HEIGHT } from '@/components/layout/top-bar';
 import { IconButton } from '@/components/ui/icon-button';
-
-/** Without the top safe-area inset. */
-export const FLOATING_TOP_BAR_HEIGHT = 56;
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 interface FloatingTopBarProps {
-	/** Gives the bar a background, for content to scroll under. */
+	readonly topic: TopicSnapshot;
+	/** Gives the bar a background and a title, for content to scroll under. */
 	readonly isOpaque: boolean;
 	readonly onOpenMenu: () => void;
 }
 
 /** The back and menu buttons, over an entry's photo or banner. */
-export function FloatingTopBar({ isOpaque, onOpenMenu }: FloatingTopBarProps): ReactNode {
+export function FloatingTopBar({ topic, isOpaque, onOpenMenu }: FloatingTopBarProps): ReactNode {
 	const insets = useSafeAreaInsets();
 	const variant = isOpaque ? 'plain' : 'overPhoto';
 	return (
 		<View
 			className={cn(
-				'absolute inset-x-0 top-0 z-10 flex-row items-center justify-between px-4',
+				'absolute inset-x-0 top-0 z-10 flex-row items-center px-4',
 				isOpaque && 'bg-background',
 			)}
-			style={{ paddingTop: insets.top, height: insets.top + FLOATING_TOP_BAR_HEIGHT }}
+			style={{ paddingTop: insets.top, height: insets.top + TOP_BAR_HEIGHT }}
 		>
 			<IconButton
 				icon={ChevronLeft}
@@ -35,6 +36,7 @@ export function FloatingTopBar({ isOpaque, onOpenMenu }: FloatingTopBarProps): R
 				accessibilityLabel="Back"
 				onPress={navigateBack}
 			/>
+			<View className="flex-1 items-center">{isOpaque && <TopicTitle topic={topic} />}</View>
 			<IconButton
 				icon={EllipsisVertical}
 				variant={variant}

@@ -40,12 +40,7 @@ export function EntryFigures({ topic, values, tone }: EntryFiguresProps): ReactN
 							{formatValueText(formatter, column, value)}
 						</Text>
 					)}
-					<Text
-						variant="caption"
-						tone={tone ?? 'muted'}
-						numberOfLines={1}
-						className="max-w-28"
-					>
+					<Text variant="caption" tone={tone ?? 'muted'} numberOfLines={1}>
 						{column.name}
 					</Text>
 				</View>

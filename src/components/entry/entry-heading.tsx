@@ -39,7 +39,7 @@ export function EntryHeading({ topic, caption }: EntryHeadingProps): ReactNode {
 	return (
 		<View className={cn('flex-row items-center gap-x-2', hasLargeText && 'flex-wrap')}>
 			<TopicIcon topic={topic} size={16} />
-			<Text variant="smallLabel" numberOfLines={1} className="flex-1">
+			<Text variant="smallLabel" numberOfLines={hasLargeText ? 2 : 1} className="flex-1">
 				{topic.name}
 			</Text>
 			<View

@@ -1,17 +1,20 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
+import type { ImageViewProps } from '@/adapters/images';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAdapters } from '@/hooks/use-app';
 
 interface PhotoProps {
 	readonly uri: string;
+	readonly contentFit?: ImageViewProps['contentFit'];
 }
 
-/** Covers its parent with a photo, or says that the photo cannot be shown. */
-export function Photo({ uri }: PhotoProps): ReactNode {
+/** Fills its parent with a photo, or says that the photo cannot be shown. */
+export function Photo({ uri, contentFit = 'cover' }: PhotoProps): ReactNode {
 	const { ImageView } = useAdapters().images;
 	// A URI rather than a flag, because lists recycle this component for other photos.
 	const [failedUri, setFailedUri] = useState<string>();
@@ -27,10 +30,10 @@ export function Photo({ uri }: PhotoProps): ReactNode {
 		);
 	}
 	return (
-		<View className="absolute inset-0 bg-default">
+		<View className={cn('absolute inset-0', contentFit === 'cover' && 'bg-default')}>
 			<ImageView
 				uri={uri}
-				contentFit="cover"
+				contentFit={contentFit}
 				accessibilityLabel="Photo"
 				onError={() => setFailedUri(uri)}
 			/>

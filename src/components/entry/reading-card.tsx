@@ -16,7 +16,7 @@ import { Photo } from './photo';
 /** Marks a photo that reveals its values when pressed. */
 export function ViewDataBadge(): ReactNode {
 	return (
-		<View className="absolute right-3 bottom-3 min-h-9 flex-row items-center gap-2 rounded-full bg-black/70 px-3">
+		<View className="absolute right-3 bottom-3 min-h-9 flex-row items-center gap-2 rounded-full bg-black/70 px-3 py-1">
 			<Icon icon={Eye} size={16} tone="white" />
 			<Text variant="smallLabel" tone="white">
 				View data

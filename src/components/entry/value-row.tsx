@@ -14,7 +14,10 @@ interface ValueRowProps {
 /** A read-only value beside its label. A value that does not fit there moves below the label. */
 export function ValueRow({ label, caption, value, isMuted = false }: ValueRowProps): ReactNode {
 	return (
-		<View accessible className="flex-row flex-wrap items-center justify-between gap-x-4 py-3.5">
+		<View
+			accessible
+			className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1 py-3.5"
+		>
 			<View className="max-w-full">
 				<Text tone={isMuted ? 'muted' : 'foreground'}>{label}</Text>
 				{caption !== undefined && (
