@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from '@test/browser/expect-accessible';
 import { expect, test } from '@test/browser/fixtures';
-import { getTextbox, pressButton } from '@test/browser/page-controls';
+import { getTextbox, pressButton, scrollToTop } from '@test/browser/page-controls';
 import { renderScreenshot, RUN_SUMMARY } from '@test/browser/render-screenshot';
 
 const BREW_NOTE = '18 g in, 40 g out in 27 s';
@@ -71,6 +71,28 @@ test('types with the digit row without losing the caret', async ({ openPhone }) 
 	await page.keyboard.type(' g');
 
 	await expectFieldValues(page, { Note: '19 g in', Dose: '19' });
+});
+
+test('keeps typing in the note after the time chip is pressed', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year' });
+	await pressButton(page, 'Log Espresso');
+	await getTextbox(page, 'Note').pressSequentially('yesterday 7pm');
+
+	await pressButton(page, 'Set time: Yesterday, 19:00');
+	await page.keyboard.type(' 18 g in');
+
+	await expectFieldValues(page, { Note: 'yesterday 7pm 18 g in', Dose: '18' });
+});
+
+test('scrolls the Feed to its topic pills when its tab is pressed again', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year' });
+	const pill = page.getByRole('button', { name: 'Log Espresso' });
+	await scrollToTop(page.getByRole('heading', { name: 'Today' }));
+	await expect(pill).not.toBeInViewport();
+
+	await page.getByRole('tab', { name: 'Feed' }).click();
+
+	await expect(pill).toBeInViewport();
 });
 
 test('saves a draft with its photo after the app is killed', async ({ openPhone }) => {

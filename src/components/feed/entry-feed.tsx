@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type ScrollViewProps, View } from 'react-native';
 
 import { EntryCard } from '@/components/entry/entry-card';
@@ -37,6 +38,8 @@ export function EntryFeed({
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	const [entryLimit, setEntryLimit] = useState(PAGE_ENTRY_COUNT);
 	const entries = useNewestEntries(isFullyLoaded ? entryLimit : START_UP_ENTRY_COUNT, topicId);
+	const listRef = useRef<FlashListRef<FeedRow>>(null);
+	useScrollToTop(listRef);
 
 	function renderRow({ item: row }: { readonly item: FeedRow }): ReactElement {
 		return row.kind === 'day' ? (
@@ -55,6 +58,7 @@ export function EntryFeed({
 
 	return (
 		<FlashList
+			ref={listRef}
 			data={createFeedRows(entries)}
 			renderItem={renderRow}
 			keyExtractor={(row) => row.key}

@@ -5,8 +5,23 @@ import { View } from 'react-native';
 
 import { BackupReminderCard } from '@/components/backup/backup-reminder-card';
 import { PageTitle } from '@/components/layout/page-title';
+import { useTopicPalette } from '@/components/topic/topic-palette';
 import { Pill, PillRow } from '@/components/ui/pill';
+import type { Topic } from '@/domain/topic';
 import { useTopics } from '@/hooks/use-topics';
+
+function LogPill({ topic }: { readonly topic: Topic }): ReactNode {
+	const { accent } = useTopicPalette(topic.color);
+	return (
+		<Pill
+			icon={Plus}
+			iconColor={accent}
+			label={topic.name}
+			accessibilityLabel={`Log ${topic.name}`}
+			onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
+		/>
+	);
+}
 
 export function FeedHeader(): ReactNode {
 	const topics = useTopics();
@@ -14,14 +29,8 @@ export function FeedHeader(): ReactNode {
 		<View className="gap-1 pt-4 pb-2">
 			<PageTitle title="Feed" />
 			<PillRow>
-				{topics.map(({ id, name }) => (
-					<Pill
-						key={id}
-						icon={Plus}
-						label={name}
-						accessibilityLabel={`Log ${name}`}
-						onPress={() => router.push(`/entry/new?topicId=${id}`)}
-					/>
+				{topics.map((topic) => (
+					<LogPill key={topic.id} topic={topic} />
 				))}
 			</PillRow>
 			<BackupReminderCard />

@@ -29,6 +29,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 		({ routeName }) => routeName === state.routes[state.index]?.name,
 	);
 
+	function selectTab(routeName: string): void {
+		// `useScrollToTop` listens for this event.
+		const target = state.routes.find(({ name }) => name === routeName)?.key;
+		navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+		navigation.navigate(routeName);
+	}
+
 	return (
 		<View
 			className="border-t border-border bg-surface px-2"
@@ -47,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 							role="tab"
 							aria-label={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
 							aria-selected={index === selectedIndex}
-							onPress={() => navigation.navigate(routeName)}
+							onPress={() => selectTab(routeName)}
 							className="flex-1 items-center gap-1 pt-2 pb-1"
 						>
 							<View className="h-8 w-14 items-center justify-center">
