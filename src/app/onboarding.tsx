@@ -1,28 +1,32 @@
 import { router, useIsFocused } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type TextInput, useWindowDimensions, View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { RestoreLink } from '@/components/backup/restore-link';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
-import { BrandBanner } from '@/components/onboarding/brand-banner';
+import { BrandBanner, BrandStatusBarBackground } from '@/components/onboarding/brand-banner';
 import { DisplayNameField } from '@/components/onboarding/display-name-field';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { validateName } from '@/domain/validate-topic';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { createIdentity } from '@/services/identity-service';
 
 /** The height of everything below the banner, which takes the rest of the screen. */
 const FORM_HEIGHT = 610;
-const MIN_BANNER_HEIGHT = 96;
+const MIN_BANNER_HEIGHT_FRACTION = 0.16;
 
 export default function OnboardingScreen(): ReactNode {
 	const isFocused = useIsFocused();
 	const services = useServices();
 	const { height: windowHeight } = useWindowDimensions();
-	const isShortScreen = windowHeight < FORM_HEIGHT + MIN_BANNER_HEIGHT;
+	const minBannerHeight = windowHeight * MIN_BANNER_HEIGHT_FRACTION;
+	const isCompact = useHasLargeText() || windowHeight < FORM_HEIGHT + minBannerHeight;
+	const nameInputRef = useRef<TextInput>(null);
 	const [displayName, setDisplayName] = useState('');
 	const [isSubmitted, setIsSubmitted] = useState(false);
 	const startAction = useAsyncAction(
@@ -32,7 +36,8 @@ export default function OnboardingScreen(): ReactNode {
 
 	function handleStart(): void {
 		setIsSubmitted(true);
-		if (!validateName(displayName)) startAction.run();
+		if (validateName(displayName)) nameInputRef.current?.focus();
+		else startAction.run();
 	}
 
 	return (
@@ -42,7 +47,7 @@ export default function OnboardingScreen(): ReactNode {
 					<View>
 						<BrandBanner
 							isUnderStatusBar={isFocused}
-							height={Math.max(MIN_BANNER_HEIGHT, windowHeight - FORM_HEIGHT)}
+							height={isCompact ? minBannerHeight : windowHeight - FORM_HEIGHT}
 						/>
 						<RestoreLink />
 					</View>
@@ -62,11 +67,11 @@ export default function OnboardingScreen(): ReactNode {
 					</>
 				}
 			>
-				<View className="gap-2 px-1 pt-6">
+				<View className={cn('gap-2 px-1', isCompact ? 'pt-4' : 'pt-6 pb-3')}>
 					<Text
 						role="heading"
 						variant="pageTitle"
-						className={isShortScreen ? 'text-3xl leading-9' : 'text-[44px] leading-13'}
+						className={isCompact ? 'text-3xl leading-9' : 'text-[44px] leading-13'}
 					>
 						{'Measure anything.\nKeep it yours.'}
 					</Text>
@@ -76,12 +81,14 @@ export default function OnboardingScreen(): ReactNode {
 					</Text>
 				</View>
 				<DisplayNameField
+					ref={nameInputRef}
 					value={displayName}
 					isSubmitted={isSubmitted}
 					onChangeText={setDisplayName}
 					onSubmit={handleStart}
 				/>
 			</ScrollBody>
+			<BrandStatusBarBackground />
 		</Screen>
 	);
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { TextInput } from 'react-native';
 
 import { TextField } from '@/components/ui/text-field';
 import { type NameError, validateName } from '@/domain/validate-topic';
@@ -10,6 +11,7 @@ export const NAME_ERROR_MESSAGES: Readonly<Record<NameError, string>> = {
 };
 
 interface DisplayNameFieldProps {
+	readonly ref?: Ref<TextInput>;
 	readonly value: string;
 	/** An empty name is an error only after the user has tried to continue. */
 	readonly isSubmitted: boolean;
@@ -18,6 +20,7 @@ interface DisplayNameFieldProps {
 }
 
 export function DisplayNameField({
+	ref,
 	value,
 	isSubmitted,
 	onChangeText,
@@ -26,8 +29,9 @@ export function DisplayNameField({
 	const error = isSubmitted || value.trim() !== '' ? validateName(value) : undefined;
 	return (
 		<TextField
+			ref={ref}
 			label="Display name"
-			placeholder="What should people call you?"
+			placeholder="Name or nickname"
 			hint="Shown to nearby phones while you have Nearby open, and to communities you join."
 			errorMessage={error && NAME_ERROR_MESSAGES[error]}
 			value={value}
