@@ -2,6 +2,7 @@ import type { Download, FileChooser, Page } from '@playwright/test';
 
 import type { NotificationContent } from '@/adapters/notifications';
 import type { App } from '@/services/app/app';
+import type { Journal } from '@/stores/journal';
 
 import type { StandInAnswers } from '../../dev/stand-ins/answers';
 import type { NotificationLists } from '../../dev/stand-ins/notifications';
@@ -33,6 +34,11 @@ export interface Phone {
 	/** Runs `callback` in the page, so it can use only its parameters. */
 	evaluateInApp<Result, Argument>(
 		callback: (app: App, argument: Argument) => Result | Promise<Result>,
+		argument?: Argument,
+	): Promise<Result>;
+	/** Like `evaluateInApp`, with the running app's journal. */
+	evaluateInJournal<Result, Argument>(
+		callback: (journal: Journal, argument: Argument) => Result | Promise<Result>,
 		argument?: Argument,
 	): Promise<Result>;
 }
@@ -84,6 +90,15 @@ export function createPhone(page: Page): Phone {
 		async evaluateInApp(callback, argument) {
 			const appHandle = await page.evaluateHandle(() => window.tarePhone.app);
 			return appHandle.evaluate(callback, argument as never);
+		},
+		async evaluateInJournal(callback, argument) {
+			const journalHandle = await page.evaluateHandle(() => {
+				const status = window.tarePhone.app.statusStore.getState();
+				if (status.phase !== 'running')
+					throw new Error(`status.phase must be "running", received "${status.phase}"`);
+				return status.services.journal;
+			});
+			return journalHandle.evaluate(callback, argument as never);
 		},
 	};
 }

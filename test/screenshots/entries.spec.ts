@@ -1,7 +1,12 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { JournalState } from '@/stores/journal-state';
 import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
 import { getTextbox, pressButton, scrollToTop } from '@test/browser/page-controls';
 import { renderScreenshot, RUN_SUMMARY } from '@test/browser/render-screenshot';
+
+const DAMAGED_FILE = { name: 'damaged.png', mimeType: 'image/png', buffer: Buffer.from('text') };
 
 test('new entry', async ({ openPhone }) => {
 	const phone = await openPhone({ sampleData: 'year' });
@@ -34,6 +39,25 @@ test('new entry', async ({ openPhone }) => {
 	await captureScreen(page, 'entry-new-topic-sheet');
 });
 
+test('unsaved entry', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year' });
+	const { page } = phone;
+	await pressButton(page, 'Log Espresso');
+	await getTextbox(page, 'Note').fill('18 g in, 40 g out in 27 s');
+	await getTextbox(page, 'Bean').clear();
+	await scrollToTop(getTextbox(page, 'Bean'));
+	await captureScreen(page, 'entry-new-suggestions');
+
+	await pressButton(page, 'Close');
+	await captureScreen(page, 'entry-new-discard');
+	await pressButton(page, 'Keep editing');
+
+	await phone.setStandIns({ isStorageWriteFailing: true });
+	await pressButton(page, 'Save entry');
+	await expect(page.getByText('Couldn’t save the entry').first()).toBeVisible();
+	await captureScreen(page, 'entry-new-save-failed');
+});
+
 test('photo', async ({ openPhone }) => {
 	const phone = await openPhone({
 		sampleData: 'year',
@@ -47,13 +71,23 @@ test('photo', async ({ openPhone }) => {
 	await pressButton(page, 'Take a photo');
 	await captureScreen(page, 'entry-camera-denied');
 
-	await phone.setStandIns({ cameraPermission: 'granted' });
+	await phone.setStandIns({ cameraPermission: 'granted', isCameraFailing: true });
+	await pressButton(page, 'Try again');
+	await expect(page.getByText('The camera didn’t start')).toBeVisible();
+	await captureScreen(page, 'entry-camera-failed');
+
+	await phone.setStandIns({ isCameraFailing: false });
 	await pressButton(page, 'Try again');
 	await captureScreen(page, 'entry-camera');
 
 	await pressButton(page, 'Take photo');
 	await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
 	await captureScreen(page, 'entry-photo-attached');
+
+	await pressButton(page, 'Photo');
+	await phone.pickFile(DAMAGED_FILE, () => pressButton(page, 'Choose a photo'));
+	await expect(page.getByText('Couldn’t add that photo')).toBeVisible();
+	await captureScreen(page, 'entry-photo-failed');
 });
 
 test('read from screenshot', async ({ openPhone }) => {
@@ -62,8 +96,7 @@ test('read from screenshot', async ({ openPhone }) => {
 	await pressButton(page, 'Log Running');
 	const openPicker = (): Promise<void> => pressButton(page, 'Read from screenshot');
 
-	const damagedFile = { name: 'damaged.png', mimeType: 'image/png', buffer: Buffer.from('text') };
-	await phone.pickFile(damagedFile, openPicker);
+	await phone.pickFile(DAMAGED_FILE, openPicker);
 	await expect(page.getByText('Couldn’t read that image')).toBeVisible();
 	await captureScreen(page, 'entry-screenshot-unreadable');
 
@@ -83,7 +116,7 @@ test('read from screenshot', async ({ openPhone }) => {
 	await phone.evaluateInApp(({ adapters }) => {
 		adapters.textRecognizer.recognizeText = () => new Promise(() => undefined);
 	});
-	await phone.pickFile(damagedFile, openPicker);
+	await phone.pickFile(DAMAGED_FILE, openPicker);
 	await expect(page.getByText('Reading the screenshot…')).toBeVisible();
 	await captureScreen(page, 'entry-screenshot-reading');
 });
@@ -97,6 +130,10 @@ test('entry detail', async ({ openPhone }) => {
 	await pressButton(page, 'View data');
 	await captureScreen(page, 'entry-detail-view-data');
 
+	await pressButton(page, 'Entry options');
+	await pressButton(page, 'View whole photo');
+	await captureScreen(page, 'entry-detail-whole-photo');
+
 	await phone.navigateTo(`/entry/${getSampleId('Running', 0)}`);
 	await captureScreen(page, 'entry-detail');
 
@@ -107,14 +144,18 @@ test('entry detail', async ({ openPhone }) => {
 	await captureScreen(page, 'entry-detail-delete');
 	await pressButton(page, 'Cancel');
 
+	await phone.setStandIns({ confirmResult: 'no-screen-lock' });
+	await pressButton(page, 'Entry options');
+	await pressButton(page, 'Delete entry');
+	await captureScreen(page, 'entry-detail-delete-no-screen-lock');
+	await pressButton(page, 'Cancel');
+
 	await pressButton(page, 'Edit');
 	await captureScreen(page, 'entry-edit');
 
-	await phone.evaluateInApp(
-		async ({ statusStore }, entryId: string) => {
-			const status = statusStore.getState();
-			if (status.phase !== 'running') throw new Error(`status.phase is "${status.phase}"`);
-			await status.services.journal.commitTransaction((transaction) => {
+	await phone.evaluateInJournal(
+		async (journal, entryId: string) => {
+			await journal.commitTransaction((transaction) => {
 				const entry = transaction.getRow('entries', entryId);
 				transaction.putRow('entries', {
 					...entry,
@@ -135,6 +176,32 @@ test('entry detail', async ({ openPhone }) => {
 
 	await phone.navigateTo('/entry/missing');
 	await captureScreen(page, 'entry-not-found');
+});
+
+test('missing photo', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year' });
+	const entryId = getSampleId('Espresso', 0);
+	await phone.evaluateInJournal(
+		(journal, id: string) =>
+			journal.commitTransaction((transaction) => {
+				const entry = transaction.getRow('entries', id);
+				transaction.putRow('entries', { ...entry, photoFileName: 'missing.jpg' });
+			}),
+		entryId,
+	);
+
+	await phone.navigateTo(`/entry/${entryId}`);
+	await captureScreen(phone.page, 'entry-detail-photo-missing');
+});
+
+test('loading', async ({ openPhone }) => {
+	const phone = await openPhone({ path: '/entry/missing' });
+	await expect(phone.page.getByText('Entry not found')).toBeVisible();
+
+	await phone.evaluateInJournal(({ store }) =>
+		(store as StoreApi<JournalState>).setState({ isFullyLoaded: false }),
+	);
+	await captureScreen(phone.page, 'entry-loading');
 });
 
 test('long content', async ({ openPhone }) => {
