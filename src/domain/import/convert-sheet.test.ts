@@ -2,6 +2,7 @@ import { buildTopic } from '@test/support/builders';
 import {
 	buildColumnCsv,
 	buildNamedField,
+	buildWorkbook,
 	convertContent,
 	readFirstSheet,
 } from '@test/support/spreadsheets';
@@ -129,6 +130,7 @@ describe('timestamps', () => {
 		['2025-Jan-31', '2025-01-31T12:00'],
 		['2025/1/31(金)', '2025-01-31T12:00'],
 		['31 de março de 2025', '2025-03-31T12:00'],
+		['Fr,\u00a031.01.2025', '2025-01-31T12:00'],
 		['31-dic-25', '2025-12-31T12:00'],
 		['45688,25', '2025-01-31T06:00'],
 		['1762065000', '2025-11-02T01:30-05:00'],
@@ -171,6 +173,28 @@ describe('timestamps', () => {
 
 	test('skips an unreadable date under "Data" instead of using the current time', async () => {
 		expect(await convertTimestamps('Data', ['3 sty 2025'])).toEqual([]);
+	});
+
+	test('reads a whole serial date among serials with a time as midnight', async () => {
+		const timestamps = await convertTimestamps('Date', ['45687.75', '45688', '45688.25']);
+
+		expect(timestamps[1]).toBe(Date.parse('2025-01-31T00:00'));
+	});
+
+	test('reads an unformatted serial date in the epoch of its workbook', async () => {
+		const bytes = buildWorkbook(
+			{
+				Log: [
+					['Date', 'Value'],
+					[44_226, 1],
+				],
+			},
+			{ WBProps: { date1904: true } },
+		);
+
+		const { rows } = await convertContent(bytes, [buildNamedField('Value')]);
+
+		expect(rows[0].measuredAt).toBe(Date.parse('2025-01-31T12:00'));
 	});
 
 	test('takes UTC from the header', async () => {

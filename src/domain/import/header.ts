@@ -19,6 +19,7 @@ const MAX_HEADER_LENGTH = 200;
 const DATE_WORDS = createWordSet(
 	'date datetime timestamp epoch unix datum zeitpunkt zeitstempel fecha dato tarih paivamaara дата 日時 日付 日期',
 );
+const END_WORDS = createWordSet('end ended stop finish finished until to modified updated');
 const DATE_NAME_PATTERN = /^(?:when|(?:measured|recorded|created|logged) (?:at|on))$/;
 /** These name a date only if their cells agree: "Day" can be a count, and "Data" is English too. */
 const DAY_NAME_PATTERN = /^(?:day|data|tag|jour|dia|dag|giorno)$/;
@@ -59,6 +60,10 @@ export function isDateHeader(header: string): boolean {
 
 export function isDayHeader(header: string): boolean {
 	return DAY_NAME_PATTERN.test(normalizeName(header));
+}
+
+export function isEndHeader(header: string): boolean {
+	return splitWords(header).some((word) => END_WORDS.has(word));
 }
 
 export function isTimeHeader(header: string): boolean {

@@ -21,6 +21,8 @@ export interface Grid {
 	readonly rows: readonly SheetRow[];
 	/** The columns that a workbook formats as hours and minutes. */
 	readonly hourColumnIndexes?: ReadonlySet<number>;
+	/** Whether a workbook counts its serial dates from 1904. */
+	readonly is1904?: boolean;
 }
 
 /** What the cells of one column reveal about a notation. */

@@ -1,6 +1,7 @@
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import { MAX_TIMESTAMP, MIN_TIMESTAMP } from '@tare/protocol/limits';
 
+import { createDateCellGetter } from './cells/date-cell-getter';
 import { convertToTimestamp, parseDateTime } from './cells/parse-date-time';
 import { parseTimeCell } from './cells/parse-time';
 import { isPlaceholder } from './cells/placeholders';
@@ -34,11 +35,12 @@ export function createTimestampReader(
 	const dateColumn = { field: TIMESTAMP_FIELD, columnIndex: dateColumnIndex };
 	const { dateOrder } = resolveColumnFormat(sheet, dateColumn, mapping, locale);
 	const dateOptions = { dateOrder, referenceTime };
+	const getDateCell = createDateCellGetter(sheet, dateColumnIndex);
 	const isUtc = mapping.timestampColumnIndexes.some((index) => isUtcHeader(sheet.headers[index]));
 	const defaultOffsetMs = isUtc ? 0 : undefined;
 
 	return (row) => {
-		const dateText = String(getCell(row, dateColumnIndex));
+		const dateText = String(getDateCell(row));
 		const dateTime = parseDateTime(dateText, dateOptions);
 		if (!dateTime) {
 			return isSummaryRow(row)

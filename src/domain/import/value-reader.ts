@@ -3,6 +3,7 @@ import type { FieldDef, FieldValue } from '@tare/protocol/field';
 import { validateValue, type ValueError } from '@tare/protocol/validate-values';
 
 import { type CellParser, createCellParser } from './cells/cell-parser';
+import { createDateCellGetter } from './cells/date-cell-getter';
 import { isPlaceholder, isTextPlaceholder } from './cells/placeholders';
 import { hasPairs, splitPair } from './cells/split-pair';
 import type { RowError } from './converted-row';
@@ -25,11 +26,14 @@ function createCellGetter(
 ): (row: SheetRow) => Cell {
 	const { fields, columnIndexByFieldId } = options;
 	const columnIndex = columnIndexByFieldId[field.id];
+	if (columnIndex === undefined) return () => '';
+	if (field.type === 'date') return createDateCellGetter(sheet, columnIndex);
+
 	const pairedFields = fields.filter(
 		({ id, type }) => type === 'number' && columnIndexByFieldId[id] === columnIndex,
 	);
 	const sideIndex = pairedFields.length === 2 ? pairedFields.indexOf(field) : -1;
-	if (columnIndex === undefined || sideIndex < 0 || !hasPairs(sheet, columnIndex)) {
+	if (sideIndex < 0 || !hasPairs(sheet, columnIndex)) {
 		return (row) => getCell(row, columnIndex);
 	}
 	return (row) => splitPair(getCell(row, columnIndex))[sideIndex] ?? '';

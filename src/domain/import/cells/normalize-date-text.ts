@@ -2,6 +2,8 @@ import { foldText } from '@/domain/fold-text';
 
 /** Each pattern matches one spelling, and its replacement is one that the note parser reads. */
 const REWRITES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
+	// No-break and repeated spaces.
+	[/\s+/g, ' '],
 	// "2025/1/31 (Fri)".
 	[/ ?[(（](?:mon|tue|wed|thu|fri|sat|sun|[月火水木金土日])[)）]/i, ''],
 	// "2025-01-31T07:40+01:00[Europe/Berlin]".

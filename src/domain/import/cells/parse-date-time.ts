@@ -7,7 +7,7 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { normalizeDateText } from './normalize-date-text';
 import { parseTimeText, type TimeOfDay } from './parse-time';
-import { formatSerialDate, isPlausibleSerial } from './serial-date';
+import { formatSerialDate, parseSerial } from './serial-date';
 
 interface DateTime {
 	/** 12:00 local time on the day that the cell names. */
@@ -96,9 +96,9 @@ export function parseDateTime(cell: Cell, options: DateOptions): DateTime | unde
 		);
 	}
 
-	const value = Number(text.replace(',', '.'));
-	const serialText = isPlausibleSerial(value) ? formatSerialDate(value) : undefined;
-	return serialText ? parseDateTimeText(serialText, options) : parseUnixTime(value);
+	const serial = parseSerial(text);
+	if (serial === undefined) return parseUnixTime(Number(text.replace(',', '.')));
+	return parseDateTimeText(formatSerialDate(serial) ?? '', options);
 }
 
 /** A date without a time is 12:00 local time. */

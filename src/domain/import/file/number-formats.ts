@@ -1,4 +1,8 @@
-import { formatSerialDate, isPlausibleSerial } from '@/domain/import/cells/serial-date';
+import {
+	convertToEpoch1900,
+	formatSerialDate,
+	isPlausibleSerial,
+} from '@/domain/import/cells/serial-date';
 import type { Cell } from '@/domain/import/sheet';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { removeRoundingError } from '@/domain/units/convert-value';
@@ -6,7 +10,6 @@ import { removeRoundingError } from '@/domain/units/convert-value';
 export type NumberFormatKind =
 	'number' | 'percent' | 'date' | 'date-time' | 'hours-minutes' | 'duration';
 
-const EPOCH_1904_SERIAL = 1462;
 /** The precision of a spreadsheet; further digits of a formula's result are rounding error. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 /** Quoted and escaped text, padding, and bracketed codes other than elapsed time such as [h]. */
@@ -39,7 +42,7 @@ export function formatNumberCell(value: number, kind: NumberFormatKind, is1904: 
 	if (kind === 'percent') return `${removeRoundingError(value * 100)}%`;
 
 	// A format can hide the date or the time of a cell that has both.
-	const serial = is1904 ? value + EPOCH_1904_SERIAL : value;
+	const serial = convertToEpoch1900(value, is1904);
 	const hasDateFormat = kind === 'date' || kind === 'date-time';
 	const hasDate = hasDateFormat ? value >= 1 : isPlausibleSerial(serial);
 	if (!hasDate) return formatElapsedTime(value, kind);

@@ -17,7 +17,7 @@ const SAMPLE_COUNT = 50;
 const LEADING_NUMERAL_PATTERN = /^\W{0,3}(\d+[.,][\d.,]*\d)/;
 /** The day and month, in either order, after an optional time or weekday. */
 const DAY_AND_MONTH_PATTERN =
-	/^(?:\d\d?:[\d:]+\D{0,16} |\D{2,12} )?(\d\d?)(?:[-/]|\. ?(?=\d+\.))(\d\d?)(?!\d)/;
+	/^(?:\d\d?:[\d:]+\D{0,16}\s|\D{2,12}\s)?(\d\d?)(?:[-/]|\. ?(?=\d+\.))(\d\d?)(?!\d)/;
 const COLON_PATTERN = /^(?!0+:00)\d+:\d\d$/;
 const BARE_NUMBER_PATTERN = /^[0.,]*[1-9][\d.,]*$/;
 

@@ -57,7 +57,7 @@ async function readWorksheet(name: string, worksheet: WorkSheet, is1904: boolean
 	}
 
 	const rows = await readGridRows<CellObject>(worksheet['!data'] ?? [], readCell);
-	return { name, source: 'workbook', rows, hourColumnIndexes };
+	return { name, source: 'workbook', rows, hourColumnIndexes, is1904 };
 }
 
 /** Returns the visible worksheets. A formula cell has the result that was saved with it. */

@@ -1,12 +1,11 @@
 import { hasYear } from '@/domain/import/cells/parse-date-time';
 import { hasPairs } from '@/domain/import/cells/split-pair';
 import { parseHeader, splitWords } from '@/domain/import/header';
-import { getCell, getSamples, isMajority, type Sheet } from '@/domain/import/sheet';
+import { getSamples, isMajority, type Sheet } from '@/domain/import/sheet';
 import type { FieldDef, FieldType } from '@tare/protocol/field';
 
 import { inferColumnType } from './infer-column-type';
 import { inferNameAndUnit } from './infer-unit';
-import { DURATION_UNITS } from './list-column-units';
 import { hasTimes } from './suggest-timestamp-columns';
 
 type ColumnField = Pick<FieldDef, 'name' | 'type' | 'unit'>;
@@ -17,6 +16,7 @@ const IDENTIFIER_HEADER_PATTERN =
 const CLOCK_HEADER_PATTERN =
 	/^(?:start|end|stop|finish|bed|wake(?: up)?|woke(?: up)?) ?(?:time)?$| at$|^time of day$/;
 const COLON_FORMAT_PATTERN = /^[hms]+(?::[hms]+)+$/i;
+const MIN_DURATION_SECONDS = 300;
 
 const PRESSURE_FIELDS: readonly ColumnField[] = [
 	{ name: 'Systolic', type: 'number', unit: 'mmHg' },
@@ -52,8 +52,13 @@ function isLossyType(sheet: Sheet, columnIndex: number, type: FieldType): boolea
 	}
 }
 
-function hasNegativeCell({ rows }: Sheet, columnIndex: number): boolean {
-	return rows.some((row) => /^[-−]\d/.test(String(getCell(row, columnIndex))));
+/** "27725" in seconds reads better as a duration, unlike a shot time of "28". */
+function hasLongDurations(sheet: Sheet, columnIndex: number, { unit }: ColumnField): boolean {
+	const samples = getSamples(sheet, columnIndex);
+	return (
+		unit === 's' &&
+		isMajority(samples, (cell) => parseFloat(String(cell)) >= MIN_DURATION_SECONDS)
+	);
 }
 
 /** Returns a field of the type that the cells have. */
@@ -79,7 +84,7 @@ export function inferColumnFields(
 	const isPressure = PRESSURE_HEADER_PATTERN.test(getHeaderWords(sheet, columnIndex));
 	if (isPressure && hasPairs(sheet, columnIndex)) return PRESSURE_FIELDS;
 	if (isLossyType(sheet, columnIndex, field.type)) return [{ name: header, type: 'text' }];
-	if (DURATION_UNITS.includes(field.unit ?? '') && !hasNegativeCell(sheet, columnIndex)) {
+	if (hasLongDurations(sheet, columnIndex, field)) {
 		return [{ name: field.name, type: 'duration' }];
 	}
 	const { name, bracketText = '' } = parseHeader(header);

@@ -24,7 +24,7 @@ test.each([
 	['bodyWeightKg', ['70'], ['Body weight', 'number', 'kg']],
 	['Weight', ['7 lb 9 oz'], ['Weight', 'number', 'lb']],
 	['Time in bed (seconds)', ['27725'], ['Time in bed', 'duration', undefined]],
-	['Drift (s)', ['2', '-3'], ['Drift', 'number', 's']],
+	['Time (s)', ['28'], ['Time', 'number', 's']],
 	['Sleep [h:mm]', ['7:40'], ['Sleep', 'duration', undefined]],
 	['End time', ['17:00:10'], ['End time', 'text', undefined]],
 	['End', ['2025-02-01 06:30'], ['End', 'text', undefined]],

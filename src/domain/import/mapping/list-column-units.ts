@@ -6,7 +6,7 @@ import { createBareQuantity } from '@/domain/parser/readers/quantity';
 
 import type { MappedField } from './column-mapping';
 
-export const DURATION_UNITS = ['s', 'min', 'h'];
+const DURATION_UNITS = ['s', 'min', 'h'];
 
 /** The field's name and limits decide, as they do for a note. */
 function guessDurationUnit(field: NumericField, sampleValue: number): string {

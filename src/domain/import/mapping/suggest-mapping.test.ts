@@ -59,3 +59,12 @@ test('takes neither a score nor a count for the date', async () => {
 
 	expect(suggestMapping(sheet, [], 'en-GB').timestampColumnIndexes).toEqual([]);
 });
+
+test.each([
+	['follows an end date', 'End date,Start date\n2025-02-01,2025-01-31'],
+	['holds serial dates', 'Score,Start\n81,45677.9501157407'],
+])('suggests a start column that %s', async (_description, content) => {
+	const sheet = await readFirstSheet(content);
+
+	expect(suggestMapping(sheet, [], 'en-GB').timestampColumnIndexes).toEqual([1]);
+});

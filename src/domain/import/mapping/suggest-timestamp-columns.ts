@@ -2,7 +2,7 @@ import { greatest, pairs } from 'd3-array';
 
 import { isFullDate, probeDateTime } from '@/domain/import/cells/parse-date-time';
 import { parseTimeCell } from '@/domain/import/cells/parse-time';
-import { isDateHeader, isDayHeader, isTimeHeader } from '@/domain/import/header';
+import { isDateHeader, isDayHeader, isEndHeader, isTimeHeader } from '@/domain/import/header';
 import { type Cell, getSamples, isMajority, type Sheet } from '@/domain/import/sheet';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
@@ -11,7 +11,13 @@ const UNIX_TIME_PATTERN = /^1\d{9}(?:\d{3})?(?:\.\d+)?$/;
 const CLOCK_TEXT_PATTERN = /\d[:h]\d|[ap]\.?m|^0\d\.?\d\d$/i;
 /** "3/1", or a day, any month name and a year. */
 const DATE_LIKE_PATTERN = /^\d\d?\/\d\d?$|\d\D{3,}(?:19|20)\d\d\b/;
+/** Too many decimals for a reading such as an odometer's. */
+const SERIAL_TIME_PATTERN = /^\d{5}[.,]\d{5,}$/;
 const OVER_24_HOURS_PATTERN = /^(?:2[5-9]|[3-9]\d):[0-5]\d/;
+
+function matchesMost(samples: readonly Cell[], pattern: RegExp): boolean {
+	return isMajority(samples, (cell) => pattern.test(String(cell)));
+}
 
 /** Returns whether a column of dates has a time other than midnight. */
 export function hasTimes(sheet: Sheet, columnIndex: number): boolean {
@@ -27,9 +33,8 @@ export function hasTimes(sheet: Sheet, columnIndex: number): boolean {
 function scoreDateColumn(sheet: Sheet, columnIndex: number): number {
 	const header = sheet.headers[columnIndex] ?? '';
 	const samples = getSamples(sheet, columnIndex);
-	const isDateLike = (cell: Cell): boolean => DATE_LIKE_PATTERN.test(String(cell));
 	const hasDateName =
-		isDateHeader(header) || (isDayHeader(header) && isMajority(samples, isDateLike));
+		isDateHeader(header) || (isDayHeader(header) && matchesMost(samples, DATE_LIKE_PATTERN));
 	const headerScore = hasDateName ? 2 : 0;
 	if (isMajority(samples, isFullDate))
 		return 4 + headerScore + (hasTimes(sheet, columnIndex) ? 1 : 0);
@@ -37,10 +42,9 @@ function scoreDateColumn(sheet: Sheet, columnIndex: number): number {
 	if (headerScore > 0) return 3 + headerScore;
 
 	// Without a date header, "4/5" is a score and 45000 is a count.
-	const isDate = (cell: Cell): boolean =>
-		UNIX_TIME_PATTERN.test(String(cell)) || /[a-z]/i.test(String(cell));
-	if (!isMajority(samples, isDate)) return 0;
-	return isTimeHeader(header) ? 3 : 1;
+	const isDate = matchesMost(samples, UNIX_TIME_PATTERN) || matchesMost(samples, /[a-z]/i);
+	if (!isTimeHeader(header)) return isDate ? 1 : 0;
+	return isDate || matchesMost(samples, SERIAL_TIME_PATTERN) ? 3 : 0;
 }
 
 /** A data logger's times are evenly spaced, and can start at midnight. */
@@ -63,6 +67,7 @@ function isTimeColumn(sheet: Sheet, columnIndex: number): boolean {
 	return isMajority(clockValues, (clockMs) => clockMs >= HOUR_MS) || isEvenlySpaced(clockValues);
 }
 
+/** Of two equally likely columns, prefers "Start" to "End". */
 export function suggestDateColumn(
 	sheet: Sheet,
 	columnIndexes: readonly number[],
@@ -70,7 +75,9 @@ export function suggestDateColumn(
 	const candidates = columnIndexes
 		.map((columnIndex) => ({ columnIndex, score: scoreDateColumn(sheet, columnIndex) }))
 		.filter(({ score }) => score > 0);
-	return greatest(candidates, ({ score }) => score)?.columnIndex;
+	const isEnd = (columnIndex: number): boolean => isEndHeader(sheet.headers[columnIndex] ?? '');
+	return greatest(candidates, ({ columnIndex, score }) => score - (isEnd(columnIndex) ? 0.5 : 0))
+		?.columnIndex;
 }
 
 export function suggestTimeColumn(
