@@ -1,3 +1,6 @@
+import { formatISO } from 'date-fns/formatISO';
+
+export const BACKUP_FILE_STEM = 'tare-backup';
 export const MANIFEST_PATH = 'tare-backup.json';
 export const CSV_DIRECTORY_NAME = 'csv';
 
@@ -10,4 +13,8 @@ export function getRecordFilePath(directoryName: RecordDirectoryName, fileIndex:
 
 export function getPhotoPath(entryId: string): string {
 	return `photos/${entryId}.jpg`;
+}
+
+export function formatArchiveName(fileStem: string, timestamp: number): string {
+	return `${fileStem}-${formatISO(timestamp, { representation: 'date' })}.zip`;
 }

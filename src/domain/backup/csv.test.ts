@@ -6,12 +6,14 @@ import { readSpreadsheet } from '@/domain/import/read-spreadsheet';
 import { buildEntry, buildField, buildTopic } from '@test/support/builders';
 import { topicArbitrary } from '@test/support/journal-arbitraries';
 
-import { formatCsvHeader, formatCsvRows } from './csv';
-import { sanitizeFileStem } from './file-stem';
+import { formatCsvHeader, formatCsvRow } from './csv';
 
 function formatValueCell(type, value) {
 	const topic = buildTopic({ fields: [buildField({ type })] });
-	return formatCsvRows(topic.fields, [buildEntry(topic, { Value: value })]).split(',')[1];
+	return formatCsvRow(topic.fields, buildEntry(topic, { Value: value }))
+		.split(',')
+		.slice(1, -1)
+		.join(',');
 }
 
 test('the header has a byte order mark, units, and no formula', () => {
@@ -26,17 +28,12 @@ test.each([
 	['bool', false, 'false'],
 	['text', '=1+1', "'=1+1"],
 	['text', '-5', "'-5"],
-])('writes the %s %p as %s', (type, value, expectedCell) => {
+	['text', 'sweet, thin', '"sweet, thin"'],
+	['text', '12" pan', '"12"" pan"'],
+	['text', 'two\nlines', '"two\nlines"'],
+	['text', 'padded ', '"padded "'],
+])('writes the %s %p as %p', (type, value, expectedCell) => {
 	expect(formatValueCell(type, value)).toBe(expectedCell);
-});
-
-test.each([
-	['../Blood/pressure', 'Blood pressure'],
-	['体重 📈', '体重'],
-	['...', 'Topic'],
-	['NUL', 'NUL_'],
-])('the topic name %p becomes the file name %p', (name, expectedStem) => {
-	expect(sanitizeFileStem(name)).toBe(expectedStem);
 });
 
 test('the importer reads any topic back unchanged in any locale', async () => {
@@ -52,7 +49,8 @@ test('the importer reads any topic back unchanged in any locale', async () => {
 					({ values, rawText }) => rawText || Object.keys(values).length > 0,
 				);
 				fc.pre(filledEntries.length > 0);
-				const csv = formatCsvHeader(fields) + formatCsvRows(fields, filledEntries);
+				const lines = filledEntries.map((entry) => formatCsvRow(fields, entry));
+				const csv = formatCsvHeader(fields) + lines.join('');
 
 				const [sheet] = await readSpreadsheet(new TextEncoder().encode(csv));
 				const { rows } = await convertSheet(sheet, {

@@ -1,5 +1,3 @@
-import Papa from 'papaparse';
-
 import type { Entry } from '@/domain/entry';
 import { escapeFormula } from '@/domain/import/formula-escape';
 import { MINUTE_MS } from '@/domain/time';
@@ -8,9 +6,10 @@ import type { FieldDef, FieldValue } from '@tare/protocol/field';
 /** Without it, Excel reads the file in a legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
+const QUOTED_TEXT_PATTERN = /[",\r\n\ufeff]|^ | $/;
 
 function formatTwoDigits(value: number): string {
-	return String(Math.floor(value)).padStart(2, '0');
+	return (value < 10 ? '0' : '') + String(Math.floor(value));
 }
 
 /** Returns the local time in ISO 8601, such as `2027-01-09T07:40:00.000+01:00`. */
@@ -31,30 +30,27 @@ function formatDuration(totalSeconds: number): string {
 	return `${hours}:${minutes}:${formatTwoDigits(totalSeconds % 60)}${decimals}`;
 }
 
-function formatCell(field: FieldDef, value: FieldValue = ''): string {
-	if (typeof value === 'string') return escapeFormula(value);
+/** Only text can need quotes. Papa Parse would examine every cell, which doubles the time. */
+function formatText(text: string): string {
+	const cell = escapeFormula(text);
+	return QUOTED_TEXT_PATTERN.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
+}
+
+function formatCell(field: FieldDef, value: FieldValue | undefined): string {
+	if (value === undefined) return '';
+	if (typeof value === 'string') return formatText(value);
 	if (typeof value === 'number' && field.type === 'duration') return formatDuration(value);
 	return String(value);
 }
 
-function formatLines(rows: string[][]): string {
-	return Papa.unparse(rows, { newline: LINE_END }) + LINE_END;
-}
-
 /** Returns the start of a CSV file that the importer recognises as Tare's own. */
 export function formatCsvHeader(fields: readonly FieldDef[]): string {
-	const headers = fields.map(({ name, unit }) =>
-		escapeFormula(unit ? `${name} (${unit})` : name),
-	);
-	return BYTE_ORDER_MARK + formatLines([['Measured at', ...headers, 'Note']]);
+	const headers = fields.map(({ name, unit }) => formatText(unit ? `${name} (${unit})` : name));
+	return BYTE_ORDER_MARK + ['Measured at', ...headers, 'Note'].join(',') + LINE_END;
 }
 
-export function formatCsvRows(fields: readonly FieldDef[], entries: readonly Entry[]): string {
-	return formatLines(
-		entries.map(({ measuredAt, values, rawText = '' }) => [
-			formatTimestamp(measuredAt),
-			...fields.map((field) => formatCell(field, values[field.id])),
-			escapeFormula(rawText),
-		]),
-	);
+export function formatCsvRow(fields: readonly FieldDef[], entry: Entry): string {
+	const { measuredAt, values, rawText = '' } = entry;
+	const cells = fields.map((field) => `${formatCell(field, values[field.id])},`);
+	return `${formatTimestamp(measuredAt)},${cells.join('')}${formatText(rawText)}${LINE_END}`;
 }

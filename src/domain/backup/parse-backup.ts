@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { getDestinationKey } from '@/domain/sharing/destination';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
@@ -61,8 +61,10 @@ export function parseManifest(jsonText: string): BackupManifest {
 export function createEntryFileParser({ topics }: BackupManifest): RecordFileParser<BackupEntry> {
 	const fieldsByTopicId = new Map(topics.map(({ id, fields }) => [id, fields]));
 	const entryIds = new Set<string>();
+	// Validating entries dominates the time of a large restore.
+	const compiledSchema = z.compile(entryFileSchema);
 	return (jsonText) => {
-		const entries = parseJson(jsonText, entryFileSchema);
+		const entries = parseJson(jsonText, compiledSchema);
 		addUniqueIds(entryIds, entries);
 		for (const { id, topicId, values } of entries) {
 			if (fieldsByTopicId.get(topicId)?.every((field) => matchesFieldType(field, values)))

@@ -1,5 +1,10 @@
 import type { Adapters } from '@/adapters/adapters';
-import { CSV_DIRECTORY_NAME, getPhotoPath, MANIFEST_PATH } from '@/domain/backup/archive-paths';
+import {
+	BACKUP_FILE_STEM,
+	CSV_DIRECTORY_NAME,
+	getPhotoPath,
+	MANIFEST_PATH,
+} from '@/domain/backup/archive-paths';
 import {
 	BACKUP_FORMAT,
 	BACKUP_VERSION,
@@ -152,7 +157,7 @@ export async function exportBackup(
 	};
 	const result = await saveExport(adapters, async ({ contentDirectoryUri, archiveContent }) => {
 		await writeBackupFiles(adapters, snapshot, contentDirectoryUri, onProgress);
-		return archiveContent('tare-backup');
+		return archiveContent(BACKUP_FILE_STEM);
 	});
 	if (result === 'cancelled') return result;
 

@@ -1,6 +1,5 @@
-import { formatISO } from 'date-fns/formatISO';
-
 import type { Adapters } from '@/adapters/adapters';
+import { formatArchiveName } from '@/domain/backup/archive-paths';
 import { createTemporaryUri, deleteTemporaryPath } from '@/services/temporary-files';
 
 export type ExportResult = 'saved' | 'cancelled';
@@ -23,8 +22,8 @@ export async function saveExport(
 	const contentDirectoryUri = `${directoryUri}/content`;
 
 	async function archiveContent(fileStem: string): Promise<string> {
-		const date = formatISO(adapters.clock.getTime(), { representation: 'date' });
-		const archiveUri = `${directoryUri}/${fileStem}-${date}.zip`;
+		const archiveName = formatArchiveName(fileStem, adapters.clock.getTime());
+		const archiveUri = `${directoryUri}/${archiveName}`;
 		await adapters.zipArchive.createArchive(contentDirectoryUri, archiveUri);
 		// Frees the space that the saved copy needs.
 		await deleteTemporaryPath(adapters, contentDirectoryUri);

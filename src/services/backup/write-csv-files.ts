@@ -1,24 +1,17 @@
 import type { Adapters } from '@/adapters/adapters';
-import { formatCsvHeader, formatCsvRows } from '@/domain/backup/csv';
+import { formatCsvHeader, formatCsvRow } from '@/domain/backup/csv';
 import type { CsvTable } from '@/domain/backup/csv-tables';
 import { sanitizeFileStem } from '@/domain/backup/file-stem';
 import { MAX_FILE_BYTE_LENGTH, MAX_ROW_COUNT } from '@/domain/import/limits';
+import { TimeSlicer } from '@/domain/time-slicer';
 import { createUniqueName } from '@/domain/unique-name';
-import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
-/** Even with the longest text in every cell, one batch stays below `MAX_FILE_BYTE_LENGTH`. */
-const BATCH_CELL_COUNT = 1500;
-
-/** The time and the note. */
-const FIXED_COLUMN_COUNT = 2;
+/** A UTF-16 code unit takes at most 3 bytes in UTF-8. */
+const MAX_FILE_LENGTH = MAX_FILE_BYTE_LENGTH / 3;
 
 type RowCountListener = (rowCount: number) => void;
 
-function getByteLength(text: string): number {
-	return new TextEncoder().encode(text).length;
-}
-
-/** Writes as many of the entries as fit in `MAX_FILE_BYTE_LENGTH`, and returns their number. */
+/** Writes as many of the entries as fit in `MAX_FILE_LENGTH`, and returns their number. */
 async function writeCsvFile(
 	{ fileSystem }: Adapters,
 	{ fields, entries }: CsvTable,
@@ -26,20 +19,17 @@ async function writeCsvFile(
 	onRowsWritten?: RowCountListener,
 ): Promise<number> {
 	const header = formatCsvHeader(fields);
-	await fileSystem.writeFile(fileUri, header);
-
-	const batchRowCount = Math.ceil(BATCH_CELL_COUNT / (fields.length + FIXED_COLUMN_COUNT));
-	let byteLength = getByteLength(header);
-	for (let startIndex = 0; startIndex < entries.length; startIndex += batchRowCount) {
-		if (startIndex > 0) await yieldToEventLoop();
-		const batch = entries.slice(startIndex, startIndex + batchRowCount);
-		const text = formatCsvRows(fields, batch);
-		byteLength += getByteLength(text);
-		if (startIndex > 0 && byteLength > MAX_FILE_BYTE_LENGTH) return startIndex;
-		await fileSystem.appendText(fileUri, text);
-		onRowsWritten?.(batch.length);
-	}
-	return entries.length;
+	const lines: string[] = [];
+	let fileLength = header.length;
+	await new TimeSlicer().visitItems(entries, (entry) => {
+		if (fileLength > MAX_FILE_LENGTH) return;
+		const line = formatCsvRow(fields, entry);
+		fileLength += line.length;
+		if (fileLength <= MAX_FILE_LENGTH) lines.push(line);
+	});
+	await fileSystem.writeFile(fileUri, header + lines.join(''));
+	onRowsWritten?.(lines.length);
+	return lines.length;
 }
 
 /**
@@ -63,17 +53,15 @@ export async function writeCsvFiles(
 
 	for (const table of tables) {
 		let rowCount = 0;
-		for (
-			let partNumber = 1;
-			partNumber === 1 || rowCount < table.entries.length;
-			partNumber += 1
-		) {
+		let partNumber = 1;
+		do {
 			const fileUri = reserveFileUri(
 				partNumber === 1 ? table.name : `${table.name} part ${partNumber}`,
 			);
 			const entries = table.entries.slice(rowCount, rowCount + MAX_ROW_COUNT);
 			rowCount += await writeCsvFile(adapters, { ...table, entries }, fileUri, onRowsWritten);
-		}
+			partNumber += 1;
+		} while (rowCount < table.entries.length);
 	}
 	return [...fileUriByStem.values()];
 }

@@ -1,4 +1,4 @@
-import { formatCsvHeader, formatCsvRows } from '@/domain/backup/csv';
+import { formatCsvHeader, formatCsvRow } from '@/domain/backup/csv';
 import { planTopicImport } from '@/domain/import/import-plan';
 import { MINUTE_MS } from '@/domain/time';
 import { buildTopic, buildValues, getFieldId } from '@test/support/builders';
@@ -146,9 +146,9 @@ describe('a file without a date column', () => {
 		const device = await createTestDevice();
 		const topic = await device.addTopic();
 		await importContent(device, topic, 'Dose\n18');
-		const rowsText = formatCsvRows(topic.fields, device.state.entryList.getAll());
+		const rowText = formatCsvRow(topic.fields, device.state.entryList.getAll()[0]);
 
-		await importContent(device, topic, formatCsvHeader(topic.fields) + rowsText);
+		await importContent(device, topic, formatCsvHeader(topic.fields) + rowText);
 
 		expect(listDosesOldestFirst(device, topic)).toEqual([18]);
 	});
