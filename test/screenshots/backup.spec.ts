@@ -21,6 +21,26 @@ test('reminder and export', async ({ openPhone }) => {
 	await captureScreen(page, 'backup-exporting');
 });
 
+test('a full disk, and checking a backup', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year', path: '/settings' });
+	const { page } = phone;
+	const backupPath = await exportBackupFile(phone);
+	await phone.restartApp('/restore');
+	await phone.evaluateInApp(({ adapters }) => {
+		adapters.fileSystem.getFreeByteLength = () => Promise.resolve(0);
+	});
+	await pickBackupFile(phone, backupPath);
+	await expect(page.getByText('Not enough free space')).toBeVisible();
+	await captureScreen(page, 'restore-no-space');
+
+	await phone.evaluateInApp(({ adapters }) => {
+		adapters.zipArchive.listItems = () => new Promise(() => undefined);
+	});
+	await pickBackupFile(phone, backupPath);
+	await expect(page.getByText('Checking…')).toBeVisible();
+	await captureScreen(page, 'restore-checking');
+});
+
 test('restore', async ({ openPhone }) => {
 	const phone = await openPhone({
 		sampleData: 'year',

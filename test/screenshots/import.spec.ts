@@ -96,6 +96,20 @@ test('long content and progress', async ({ openPhone }) => {
 	await captureScreen(page, 'import-progress');
 });
 
+test('a file without dates', async ({ openPhone }) => {
+	const phone = await openPhone({
+		sampleData: 'year',
+		path: `/import?topicId=${getSampleId('Body weight')}`,
+	});
+	const { page } = phone;
+	await chooseFile(phone, buildCsvFile('scale.csv', ['Day,Weight (lbs)', '1,forgot', '2,15000']));
+	await pressButton(page, 'Continue');
+	await captureScreen(page, 'import-mapping-undated');
+	await pressButton(page, 'Preview rows');
+	await expect(page.getByRole('button', { name: 'Change the columns' })).toBeVisible();
+	await captureScreen(page, 'import-preview-all-skipped');
+});
+
 test('file errors and reading', async ({ openPhone }) => {
 	const phone = await openPhone({ path: '/import' });
 	const { page } = phone;

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { OpenedBackup } from '@/services/backup/open-backup';
 
+import { BackupTopicsSection } from './backup-topics-section';
 import { CountGrid } from './count-grid';
 
 interface BackupSummaryProps {
@@ -26,13 +27,13 @@ export function BackupSummary({ backup, footer, children }: BackupSummaryProps):
 				subtitle={`${displayName}\nExported ${formatDate(exportedAt, 'dayMonthYear')}, ${formatTime(exportedAt)}`}
 			/>
 			<CountGrid
-				countByLabel={{
-					Entries: backup.entries.length,
-					Photos: backup.photoCount,
-					Messages: backup.messages.length,
-					Topics: backup.topics.length,
-					Helpers: backup.helpers.length,
-					Reminders: backup.reminders.length,
+				counts={{
+					entry: backup.entries.length,
+					photo: backup.photoCount,
+					message: backup.messages.length,
+					topic: backup.topics.length,
+					helper: backup.helpers.length,
+					reminder: backup.reminders.length,
 				}}
 			/>
 			{children}
@@ -40,6 +41,7 @@ export function BackupSummary({ backup, footer, children }: BackupSummaryProps):
 				Restored entries are Only me. A backup doesn’t bring back paired phones or
 				communities.
 			</Notice>
+			<BackupTopicsSection backup={backup} />
 		</ScrollBody>
 	);
 }

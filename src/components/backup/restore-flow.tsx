@@ -31,7 +31,9 @@ export function RestoreFlow({
 	const { fileState, pickFile } = useBackupPicker();
 	const { fraction, report } = restoreAction;
 
-	if (report) return <RestoreResult report={report} footer={resultFooter} />;
+	if (report && fileState.status === 'opened') {
+		return <RestoreResult backup={fileState.backup} report={report} footer={resultFooter} />;
+	}
 	if (fraction !== undefined) {
 		return (
 			<ProgressMessage

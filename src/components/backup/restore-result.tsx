@@ -1,45 +1,41 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PageTitle } from '@/components/layout/page-title';
 import { ScrollBody } from '@/components/layout/scroll-body';
-import { StateMessage } from '@/components/ui/state-message';
+import type { Backup } from '@/domain/backup/backup-format';
 import type { RestoreReport } from '@/services/backup/put-backup';
 
+import { BackupTopicsSection } from './backup-topics-section';
 import { CountGrid } from './count-grid';
 
 interface RestoreResultProps {
+	readonly backup: Backup;
 	readonly report: RestoreReport;
 	readonly footer: ReactNode;
 }
 
-export function RestoreResult({ report, footer }: RestoreResultProps): ReactNode {
+export function RestoreResult({ backup, report, footer }: RestoreResultProps): ReactNode {
 	const { entryCount, photoCount, messageCount } = report;
 	const hasRecords = entryCount + messageCount > 0;
 	return (
 		<ScrollBody footer={footer}>
-			<View className="grow justify-center">
-				<View>
-					<StateMessage
-						icon={Check}
-						title="Backup restored"
-						description={
-							hasRecords
-								? 'This is what came back.'
-								: 'There were no entries or messages to add.'
-						}
-					/>
-					{hasRecords && (
-						<CountGrid
-							countByLabel={{
-								Entries: entryCount,
-								Photos: photoCount,
-								Messages: messageCount,
-							}}
-						/>
-					)}
-				</View>
+			<View className="pt-12">
+				<PageTitle
+					title="Backup restored"
+					subtitle={
+						hasRecords
+							? 'This is what came back.'
+							: 'There were no entries or messages to add.'
+					}
+				/>
 			</View>
+			{hasRecords && (
+				<CountGrid
+					counts={{ entry: entryCount, photo: photoCount, message: messageCount }}
+				/>
+			)}
+			<BackupTopicsSection backup={backup} />
 		</ScrollBody>
 	);
 }

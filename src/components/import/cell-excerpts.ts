@@ -15,11 +15,15 @@ export function formatExcerpt(cell: Cell): string {
 	return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis;
 }
 
-/** Returns as many of a column's first cells as fit one line. */
-export function describeSamples(sheet: Sheet, columnIndex: number): string {
-	const texts = getSamples(sheet, columnIndex).slice(0, MAX_SAMPLE_COUNT).map(formatExcerpt);
+/** Returns excerpts of as many of the first cells as fit one line. */
+export function takeExcerpts(cells: readonly Cell[]): string[] {
+	const texts = cells.slice(0, MAX_SAMPLE_COUNT).map(formatExcerpt);
 	while (texts.length > 1 && texts.join(' · ').length > MAX_SAMPLE_TEXT_LENGTH) texts.pop();
-	return texts.join(' · ') || 'Empty';
+	return texts;
+}
+
+export function describeSamples(sheet: Sheet, columnIndex: number): string {
+	return takeExcerpts(getSamples(sheet, columnIndex)).join(' · ') || 'Empty';
 }
 
 export function listColumnOptions(sheet: Sheet): ColumnOption[] {

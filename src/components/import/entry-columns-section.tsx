@@ -5,22 +5,31 @@ import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
+import { probeDateTime } from '@/domain/import/cells/parse-date-time';
+import type { ImportPlan } from '@/domain/import/import-plan';
 import type { ColumnMapping } from '@/domain/import/mapping/column-mapping';
+import { getSamples, type Sheet } from '@/domain/import/sheet';
 
 import type { ColumnOption } from './cell-excerpts';
 import { ColumnRow } from './column-row';
 
 const NO_DATE_FOOTNOTE = 'Without a date column, every row gets the time of the import.';
 
+function describeDefaultTime(sheet: Sheet, dateColumnIndex: number): string {
+	return getSamples(sheet, dateColumnIndex).some((cell) => probeDateTime(cell)?.time)
+		? 'From the date'
+		: 'Noon';
+}
+
 interface EntryColumnsSectionProps {
+	readonly plan: ImportPlan;
 	readonly options: readonly ColumnOption[];
-	readonly mapping: ColumnMapping;
 	readonly onChange: (mapping: ColumnMapping) => void;
 }
 
 export function EntryColumnsSection({
+	plan: { sheet, mapping },
 	options,
-	mapping,
 	onChange,
 }: EntryColumnsSectionProps): ReactNode {
 	const [dateIndex, timeIndex] = mapping.timestampColumnIndexes;
@@ -53,7 +62,9 @@ export function EntryColumnsSection({
 						options={options}
 						columnIndex={timeIndex}
 						description={
-							timeIndex === undefined ? 'Noon, unless the date has a time' : undefined
+							timeIndex === undefined
+								? describeDefaultTime(sheet, dateIndex)
+								: undefined
 						}
 						onSelect={(columnIndex) => setTimestampColumns(dateIndex, columnIndex)}
 					/>

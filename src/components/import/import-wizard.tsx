@@ -81,11 +81,7 @@ export function ImportWizard({ spreadsheet, topicId, onPickFile }: ImportWizardP
 			);
 		case 'report':
 			return (
-				<ReportScreen
-					subtitle={subtitle}
-					result={step.result}
-					skippedRows={step.preview.skippedRows}
-				/>
+				<ReportScreen subtitle={subtitle} result={step.result} conversion={step.preview} />
 			);
 	}
 }

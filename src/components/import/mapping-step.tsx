@@ -48,7 +48,7 @@ export function MappingStep({
 	onBack,
 	onContinue,
 }: MappingStepProps): ReactNode {
-	const { sheet, topic, mapping } = plan;
+	const { sheet, topic } = plan;
 	const isNewTopic = !isSavedTopic(plan.topic);
 	const options = listColumnOptions(sheet);
 	const nameError = validateName(topic.name);
@@ -88,7 +88,7 @@ export function MappingStep({
 				/>
 			)}
 			<AmbiguitySection plan={plan} onChange={setMapping} />
-			<EntryColumnsSection options={options} mapping={mapping} onChange={setMapping} />
+			<EntryColumnsSection plan={plan} options={options} onChange={setMapping} />
 			{isNewTopic ? (
 				<NewFieldsSection plan={plan} onChange={onChange} />
 			) : (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Section } from '@/components/layout/section';
 import { Button } from '@/components/ui/button';
 import type { ImportPlan } from '@/domain/import/import-plan';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -52,9 +51,11 @@ export function PreviewStep({
 				skippedCount={skippedRows.length}
 				duplicateCount={duplicateCount}
 			/>
-			<Section title={isPartial ? `First ${firstRows.length} rows` : 'All rows'}>
-				<PreviewTable plan={plan} rows={firstRows} />
-			</Section>
+			<PreviewTable
+				title={isPartial ? `First ${firstRows.length} rows` : 'All rows'}
+				plan={plan}
+				rows={firstRows}
+			/>
 		</StepScreen>
 	);
 }

@@ -10,10 +10,11 @@ import { SectionTitle } from '@/components/layout/section';
 import { TopBar } from '@/components/layout/top-bar';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
-import type { SkippedRow } from '@/domain/import/converted-row';
+import type { Conversion, SkippedRow } from '@/domain/import/converted-row';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ImportResult } from '@/services/import/import-service';
 
+import { ImportedTopicCard } from './imported-topic-card';
 import { ReportActions } from './report-actions';
 import { RowCounts } from './row-counts';
 import { describeRowErrors } from './row-error-message';
@@ -46,10 +47,14 @@ function SkippedRowItem({ row, isFirst, isLast }: SkippedRowItemProps): ReactNod
 interface ReportScreenProps {
 	readonly subtitle: string;
 	readonly result: ImportResult;
-	readonly skippedRows: readonly SkippedRow[];
+	readonly conversion: Conversion;
 }
 
-export function ReportScreen({ subtitle, result, skippedRows }: ReportScreenProps): ReactNode {
+export function ReportScreen({
+	subtitle,
+	result,
+	conversion: { rows, skippedRows },
+}: ReportScreenProps): ReactNode {
 	const addedCount = result.entryIds.length;
 	const header = (
 		<View className="gap-4 px-4 pb-2">
@@ -63,6 +68,7 @@ export function ReportScreen({ subtitle, result, skippedRows }: ReportScreenProp
 				skippedCount={skippedRows.length}
 				duplicateCount={result.duplicateCount}
 			/>
+			{rows.length > 0 && <ImportedTopicCard topic={result.topic} rows={rows} />}
 			{addedCount > 0 && <Notice icon={Lock}>The new entries are Only me.</Notice>}
 			{skippedRows.length > 0 && <SectionTitle title="Skipped rows" />}
 		</View>

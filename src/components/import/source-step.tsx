@@ -16,17 +16,15 @@ import type { Topic } from '@/domain/topic';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTopics } from '@/hooks/use-topics';
 
+import { takeExcerpts } from './cell-excerpts';
 import { StepScreen } from './step-screen';
-
-const LISTED_FIELD_COUNT = 3;
 
 /** Returns, for example, "Dose, Yield, Time +4". */
 function describeFields(topic: Topic): string {
 	const names = getVisibleFields(topic).map(({ name }) => name);
-	const otherCount = names.length - LISTED_FIELD_COUNT;
-	return (
-		names.slice(0, LISTED_FIELD_COUNT).join(', ') + (otherCount > 0 ? ` +${otherCount}` : '')
-	);
+	const listedNames = takeExcerpts(names);
+	const otherCount = names.length - listedNames.length;
+	return listedNames.join(', ') + (otherCount > 0 ? ` +${otherCount}` : '');
 }
 
 interface SourceStepProps {
