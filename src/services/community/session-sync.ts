@@ -1,8 +1,7 @@
 import type { Mutex } from 'async-mutex';
 
-import { SERVER_EVENT_NAMES } from '@tare/protocol/community/events';
-
 import { applyPendingChanges } from './catch-up';
+import { listenForLiveChanges } from './live-changes';
 import { isBackfillNeeded, loadOlderPosts } from './post-history';
 import { attachPhoto, fetchPhoto, listMissingPhotos, type MissingPhoto } from './post-photos';
 import { publishProfile } from './publish-profile';
@@ -32,8 +31,8 @@ function coalesceRuns(task: () => Promise<void>, onError: ErrorHandler): () => v
 }
 
 /**
- * Keeps the cache current until the session ends, and resolves after the first catch-up. A live event
- * only triggers a catch-up, so changes always apply in commit order. `onError` must end the session.
+ * Keeps the cache current until the session ends, and resolves after the first catch-up.
+ * `onError` must end the session.
  */
 export async function startSessionSync(
 	session: CommunitySession,
@@ -68,7 +67,11 @@ export async function startSessionSync(
 	}
 
 	const requestSync = coalesceRuns(syncChanges, onError);
-	for (const eventName of SERVER_EVENT_NAMES) session.socket.on(eventName, requestSync);
+	listenForLiveChanges(session, mutex, {
+		requestCatchUp: requestSync,
+		onApplied: requestDownloads,
+		onError,
+	});
 	session.socket.on('disconnect', (reason) => onError(new SocketClosedError(reason)));
 	const unsubscribe = session.journal.store.subscribe((state, previousState) => {
 		const collectionNames = ['identities', 'topicLinks', 'blockedMembers'] as const;

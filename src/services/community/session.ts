@@ -19,6 +19,8 @@ export interface CommunitySession extends ServiceContext {
 	readonly socket: Socket;
 	/** Aborted when the session ends, which cancels its requests and closes its socket. */
 	readonly signal: AbortSignal;
+	/** The highest sequence number among the changes that this session has applied. */
+	appliedSequence: number;
 }
 
 export async function openSession(
@@ -30,7 +32,7 @@ export async function openSession(
 	const signer = await loadSigner({ adapters, journal }, communityId);
 	const http = createHttpClient(communityId, signal);
 	const socket = await openSocket(communityId, await authenticateClient(http, signer), signal);
-	return { adapters, journal, communityId, signer, http, socket, signal };
+	return { adapters, journal, communityId, signer, http, socket, signal, appliedSequence: 0 };
 }
 
 /** Rejects if the user has left the community, so that a late response stores nothing. */
