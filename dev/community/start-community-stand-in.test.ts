@@ -18,13 +18,20 @@ async function startWithMember(options) {
 	return { standIn, member };
 }
 
-test('drops requests, open sockets and new sockets while offline', async () => {
+test('drops an open socket when it goes offline', async () => {
 	const { standIn, member } = await startWithMember();
 	const disconnection = once(member.socket, 'disconnect');
 
 	standIn.setSwitches({ isOffline: true });
 
 	expect(await disconnection).toContain('transport close');
+});
+
+test('drops requests and handshakes while offline', async () => {
+	const { standIn, member } = await startWithMember();
+
+	standIn.setSwitches({ isOffline: true });
+
 	await expect(member.fetchPosts()).rejects.toThrow('fetch failed');
 	await expect(member.openSocket()).rejects.toThrow('websocket error');
 });

@@ -14,6 +14,12 @@ beforeEach(async () => {
 	({ author, reader, topicId } = community);
 });
 
+test('answers the health check without a token', async () => {
+	const response = await sendRequest('GET', `${community.url}/health`);
+
+	expect(response).toMatchObject({ status: 200, body: { status: 'ok' } });
+});
+
 test('refuses malformed JSON with a code and a reason', async () => {
 	const response = author.callRoute('POST', '/posts', Buffer.from('{'), {
 		'content-type': 'application/json',

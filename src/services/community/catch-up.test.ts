@@ -93,6 +93,22 @@ test('does not verify a cached post again', async () => {
 	expect(verifySpy).not.toHaveBeenCalled();
 });
 
+test('lets the event loop run between two signature checks', async () => {
+	const scenario = await startTopicWithTwoMembers();
+	const steps = [];
+
+	await runInBackground(scenario.reader, async () => {
+		await publishDoses(scenario, [18, 19]);
+		jest.spyOn(signatures, 'hasValidSignature').mockImplementation(() => {
+			steps.push('check');
+			setTimeout(() => steps.push('timer'), 0);
+			return true;
+		});
+	});
+
+	expect(steps.slice(0, 3)).toEqual(['check', 'timer', 'check']);
+});
+
 test('replaces the cache when the service does not recognise the cursor', async () => {
 	const scenario = await startTopicWithTwoMembers();
 	const { reader } = scenario;

@@ -8,7 +8,7 @@ import { waitUntil } from '@test/support/wait-until';
 
 import { joinCommunityTopic, leaveCommunityTopic } from './community-topic-service';
 import { loadReplies } from './post-history';
-import { createReply, withdrawRecord } from './post-service';
+import { cancelReply, createReply, withdrawRecord } from './post-service';
 import { createRequest } from './request-service';
 import { removeRecord } from '../../../server/src/services/record-service';
 
@@ -197,6 +197,19 @@ describe('replies', () => {
 		const reply = await author.waitForRow('communityReplies');
 
 		expect(reply.payload).toMatchObject({ postId, text: 'Which basket?' });
+	});
+
+	test('can be cancelled while queued', async () => {
+		const { community, reader, postId } = await startThread();
+		reader.adapters.appLifecycle.setForeground(false);
+		await createReply(reader.services, community.url, postId, 'Cancelled');
+
+		await cancelReply(reader.services, reader.listRows('outbox')[0].recordId);
+
+		expect(reader.listRows('outbox')).toEqual([]);
+		expect(reader.listRows('communityReplies')).toMatchObject([
+			{ payload: { text: 'Which basket?' } },
+		]);
 	});
 
 	test('load on demand for a member who joined later', async () => {
