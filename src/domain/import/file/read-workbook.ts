@@ -1,4 +1,5 @@
-import type { CellObject, WorkBook, WorkSheet } from 'xlsx';
+// Metro evaluates xlsx on first use. `require` would select a build with 800 KB of code pages.
+import { type CellObject, read, type WorkBook, type WorkSheet } from 'xlsx';
 
 import type { Cell, Grid } from '@/domain/import/sheet';
 import { SpreadsheetError, type SpreadsheetErrorCode } from '@/domain/import/spreadsheet-error';
@@ -25,8 +26,6 @@ function classifyParseError(message: string): SpreadsheetErrorCode {
 }
 
 function parseWorkbook(bytes: Uint8Array): WorkBook {
-	// eslint-disable-next-line @typescript-eslint/no-require-imports -- Defers evaluating xlsx until the first workbook; Jest cannot run import().
-	const { read } = require('xlsx') as typeof import('xlsx');
 	try {
 		return read(bytes, {
 			type: 'array',
