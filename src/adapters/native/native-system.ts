@@ -42,10 +42,17 @@ function getLocaleSettings(): LocaleSettings {
 	};
 }
 
+/**
+ * Android can recreate the activity, as after a change of text size, and its new window is not
+ * secure. The library ignores a second request until the first is withdrawn.
+ */
+async function setWindowSecure(isSecure: boolean): Promise<void> {
+	await allowScreenCaptureAsync();
+	if (isSecure) await preventScreenCaptureAsync();
+}
+
 function setAppSwitcherCover(isEnabled: boolean): Promise<void> {
-	if (Platform.OS === 'android') {
-		return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
-	}
+	if (Platform.OS === 'android') return setWindowSecure(isEnabled);
 	return isEnabled
 		? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
 		: disableAppSwitcherProtectionAsync();

@@ -251,10 +251,19 @@ describe('system', () => {
 			expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalled();
 		});
 
+		test('withdraws an earlier request first, so that a recreated activity is covered', async () => {
+			await system.setAppSwitcherCover(true);
+
+			const [allowOrder] = ScreenCapture.allowScreenCaptureAsync.mock.invocationCallOrder;
+			const [preventOrder] = ScreenCapture.preventScreenCaptureAsync.mock.invocationCallOrder;
+			expect(allowOrder).toBeLessThan(preventOrder);
+		});
+
 		test('allows screen capture again', async () => {
 			await system.setAppSwitcherCover(false);
 
 			expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalled();
+			expect(ScreenCapture.preventScreenCaptureAsync).not.toHaveBeenCalled();
 		});
 
 		test('does not call the iOS-only backup module', async () => {
