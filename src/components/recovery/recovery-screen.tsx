@@ -21,8 +21,7 @@ const MESSAGES: Record<RecoveryReason, { readonly title: string; readonly descri
 	},
 	damaged: {
 		title: 'Part of your journal is damaged',
-		description:
-			'Tare can’t read some of what it stored. Nothing changes until you choose what to do.',
+		description: 'Tare can’t read some of what it stored. Nothing changes until you decide.',
 	},
 	'missing-key': {
 		title: 'Your journal can’t be unlocked',
@@ -60,16 +59,14 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 	if (isRestoreOpen) return <RecoveryRestoreScreen onClose={() => setIsRestoreOpen(false)} />;
 	return (
 		<Screen>
-			<ScrollBody
-				footer={
+			<ScrollBody>
+				<StateMessage icon={LifeBuoy} {...MESSAGES[reason]}>
 					<Button
 						label="Try again"
 						isPending={recoveryAction.isPending}
 						onPress={() => recoveryAction.run(retryStart)}
 					/>
-				}
-			>
-				<StateMessage icon={LifeBuoy} {...MESSAGES[reason]} />
+				</StateMessage>
 				{reason !== 'unavailable' && (
 					<RecoveryOptions
 						isPartlyReadable={reason === 'damaged'}
