@@ -48,7 +48,7 @@ export function LockScreen({ appLock }: LockScreenProps): ReactNode {
 					/>
 				}
 			>
-				<View className="gap-2 px-1 pt-6">
+				<View className="grow justify-center gap-2 px-1 pt-6">
 					<Text role="heading" variant="pageTitle">
 						Tare is locked
 					</Text>
