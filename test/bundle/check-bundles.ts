@@ -3,10 +3,12 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { before, describe, test } from 'node:test';
 
-import { PROJECT_DIRECTORY, runExpoCommand } from '../native/run-expo-command';
+import shippedPackagePaths from '../../scripts/shipped-packages.json';
+import { PROJECT_DIRECTORY, runAutolinking, runExpoCommand } from '../native/run-expo-command';
 
 const PLATFORMS = ['ios', 'android'];
 const MAX_BYTECODE_BYTE_LENGTH = 10_000_000;
+const PACKAGE_PATH_PATTERN = /\/node_modules\/((?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+)/;
 /** Kept after the run, so that its source maps can explain a failure. */
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 
@@ -22,6 +24,24 @@ function getBytecodePath(platform: string): string {
 /** Returns paths from the project's root, such as `/src/app/_layout.tsx`. */
 function readModulePaths(platform: string): string[] {
 	return readJson(`${getBytecodePath(platform)}.map`).sources;
+}
+
+function listAutolinkedDirectories(platform: string): string[] {
+	const expoModules = runAutolinking('search', platform);
+	const { dependencies } = runAutolinking('react-native-config', platform);
+	return [
+		...Object.values(expoModules).map((expoModule) => expoModule.path),
+		...Object.values(dependencies).map((dependency) => dependency.root),
+	];
+}
+
+/** Returns the bundled and autolinked packages, as paths from the project's node_modules. */
+function listPackagePaths(platform: string): string[] {
+	const packagePaths = [
+		...readModulePaths(platform),
+		...listAutolinkedDirectories(platform),
+	].flatMap((filePath) => PACKAGE_PATH_PATTERN.exec(filePath)?.[1] ?? []);
+	return [...new Set(packagePaths)];
 }
 
 describe('Hermes bundles', () => {
@@ -42,6 +62,22 @@ describe('Hermes bundles', () => {
 			);
 
 			assert.deepEqual(forbiddenPaths, []);
+		});
+
+		test(`${platform}: omits the code pages of xlsx`, () => {
+			const xlsxPaths = readModulePaths(platform).filter((modulePath) =>
+				modulePath.startsWith('/node_modules/xlsx/'),
+			);
+
+			assert.deepEqual(xlsxPaths, ['/node_modules/xlsx/xlsx.mjs']);
+		});
+
+		test(`${platform}: scripts/shipped-packages.json lists every package, for its licence`, () => {
+			const unlistedPaths = listPackagePaths(platform).filter(
+				(packagePath) => !shippedPackagePaths.includes(packagePath),
+			);
+
+			assert.deepEqual(unlistedPaths, []);
 		});
 
 		test(`${platform}: has less than 10 MB of bytecode`, (context) => {

@@ -6,7 +6,7 @@ import { after, before, describe, test } from 'node:test';
 
 import { XML } from 'expo/config-plugins';
 
-import { PROJECT_DIRECTORY, runExpoCommand } from '../native/run-expo-command';
+import { PROJECT_DIRECTORY, runAutolinking, runExpoCommand } from '../native/run-expo-command';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'modules', 'package.json', 'plugins'];
 const ANDROID_SOURCE_DIRECTORY = 'android/app/src/main';
@@ -17,11 +17,6 @@ describe('generated native projects', () => {
 
 	function readGeneratedFile(...segments: string[]): string {
 		return readFileSync(path.join(copyDirectory, ...segments), 'utf8');
-	}
-
-	function runAutolinking(command: string, platform: string) {
-		const args = [command, '--platform', platform, '--json'];
-		return JSON.parse(runExpoCommand('expo-modules-autolinking', args, copyDirectory));
 	}
 
 	before(() => {
@@ -85,7 +80,7 @@ describe('generated native projects', () => {
 
 	for (const className of ['BackupExclusionModule', 'VisionTextModule']) {
 		test(`autolinking finds ${className} on iOS`, () => {
-			const { modules: packages } = runAutolinking('resolve', 'apple');
+			const { modules: packages } = runAutolinking('resolve', 'apple', copyDirectory);
 			const nativeModules = packages.flatMap(({ modules }) => modules);
 
 			assert.ok(nativeModules.some((nativeModule) => nativeModule.class === className));
@@ -94,7 +89,7 @@ describe('generated native projects', () => {
 
 	test('autolinking links ML Kit only on Android', () => {
 		const linkedPlatforms = ['ios', 'android'].filter((platform) => {
-			const { dependencies } = runAutolinking('react-native-config', platform);
+			const { dependencies } = runAutolinking('react-native-config', platform, copyDirectory);
 			return '@react-native-ml-kit/text-recognition' in dependencies;
 		});
 

@@ -11,6 +11,15 @@ test('Settings and About are accessible', async ({ openPhone }) => {
 	await expectAccessible(page);
 });
 
+test('About leads to the text of a licence', async ({ openPhone }) => {
+	const { page } = await openPhone({ path: '/about' });
+
+	await page.getByRole('button', { name: 'Open-source licences' }).click();
+	await page.getByRole('button', { name: 'dm-serif-display' }).click();
+
+	await expect(page.getByRole('dialog')).toContainText('SIL OPEN FONT LICENSE');
+});
+
 test('the chosen theme survives a restart', async ({ openPhone }) => {
 	const phone = await openPhone({ path: '/settings' });
 	await phone.page.getByRole('radio', { name: 'Dark' }).click();

@@ -21,3 +21,9 @@ export function runExpoCommand(
 		encoding: 'utf8',
 	});
 }
+
+/** Returns the parsed output of one of `expo-modules-autolinking`'s commands. */
+export function runAutolinking(command: string, platform: string, workingDirectory?: string) {
+	const args = [command, '--platform', platform, '--json'];
+	return JSON.parse(runExpoCommand('expo-modules-autolinking', args, workingDirectory));
+}

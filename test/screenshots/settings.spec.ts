@@ -26,8 +26,12 @@ test('About', async ({ openPhone }) => {
 	await captureScreen(page, 'about');
 
 	await page.getByRole('button', { name: 'Open-source licences' }).click();
-	await expect(page.getByRole('dialog')).toBeVisible();
+	await expect(page.getByRole('heading', { name: 'Licences' })).toBeVisible();
 	await captureScreen(page, 'about-licences');
+
+	await page.getByRole('button', { name: 'dm-serif-display' }).click();
+	await expect(page.getByRole('dialog')).toBeVisible();
+	await captureScreen(page, 'about-licence-text');
 });
 
 test('lock', async ({ openPhone }) => {

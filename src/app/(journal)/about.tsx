@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 
 import { PageTitle } from '@/components/layout/page-title';
@@ -5,19 +7,18 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { Section } from '@/components/layout/section';
 import { TopBar } from '@/components/layout/top-bar';
+import { AppCard } from '@/components/settings/app-card';
 import { DATA_FACTS_BY_SECTION } from '@/components/settings/data-facts';
-import { LicensesRow } from '@/components/settings/licenses-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { useAdapters } from '@/hooks/use-app';
 
 export default function AboutScreen(): ReactNode {
-	const { system } = useAdapters();
 	return (
 		<Screen>
 			<TopBar />
 			<ScrollBody>
-				<PageTitle title="About" subtitle={`Tare ${system.appVersion}`} />
+				<PageTitle title="About" />
+				<AppCard />
 				{Object.entries(DATA_FACTS_BY_SECTION).map(([sectionTitle, facts]) => (
 					<Section key={sectionTitle} title={sectionTitle}>
 						<ListGroup>
@@ -28,7 +29,11 @@ export default function AboutScreen(): ReactNode {
 					</Section>
 				))}
 				<ListGroup>
-					<LicensesRow />
+					<ListRow
+						icon={ScrollText}
+						title="Open-source licences"
+						onPress={() => router.push('/licenses')}
+					/>
 				</ListGroup>
 			</ScrollBody>
 		</Screen>
