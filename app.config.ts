@@ -91,6 +91,7 @@ const config: ExpoConfig = {
 	},
 	plugins: [
 		'./plugins/with-android-accent-color.ts',
+		'./plugins/with-gradle-memory.ts',
 		'./plugins/with-no-android-backup.ts',
 		'./plugins/with-no-android-telemetry.ts',
 		'./plugins/with-no-push-entitlement.ts',
@@ -113,6 +114,8 @@ const config: ExpoConfig = {
 			},
 		],
 		['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
+		// The text is English, but Android would mirror the layout on an Arabic or Hebrew phone.
+		['expo-localization', { supportsRTL: false }],
 		[
 			'expo-notifications',
 			{ icon: './assets/images/notification-icon.png', color: BRAND_COLOR },

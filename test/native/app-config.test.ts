@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, runExpoCommand } from './run-expo-command';
+import { PROJECT_DIRECTORY, runAutolinking, runExpoCommand } from './run-expo-command';
 
 const TRANSPORT_PACKAGE = 'com.google.android.datatransport.runtime';
 
@@ -30,8 +30,7 @@ function readLibraryPermissions(packageName) {
 
 /** Merges the manifests as Gradle does. Those of Maven dependencies are not in node_modules. */
 function getMergedPermissions() {
-	const args = ['react-native-config', '--platform', 'android', '--json'];
-	const { dependencies } = JSON.parse(runExpoCommand('expo-modules-autolinking', args));
+	const { dependencies } = runAutolinking('react-native-config', 'android');
 	const declaredPermissions = new Set([
 		...getNames(manifest['uses-permission']),
 		...[...autolinkedModules, ...Object.keys(dependencies)].flatMap(readLibraryPermissions),
@@ -110,6 +109,21 @@ describe('Android', () => {
 
 	test('reports the keyboard as an inset', () => {
 		expect(mainActivity.$['android:windowSoftInputMode']).toBe('adjustResize');
+	});
+
+	test('keeps a left-to-right layout in every language', () => {
+		expect(modResults.android.strings.resources.string).toContainEqual({
+			$: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+			_: 'false',
+		});
+	});
+
+	test("raises Gradle's metaspace limit", () => {
+		expect(modResults.android.gradleProperties).toContainEqual({
+			type: 'property',
+			key: 'org.gradle.jvmargs',
+			value: expect.stringContaining('-XX:MaxMetaspaceSize=1536m'),
+		});
 	});
 
 	test('opens only tare:// links', () => {
