@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -8,10 +7,8 @@ import { View } from 'react-native';
 
 import { navigateBack } from '@/components/layout/navigate-back';
 import { TopBar } from '@/components/layout/top-bar';
-import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
-import { Text } from '@/components/ui/text';
 import { getDestinationKey } from '@/domain/sharing/destination';
 import type { Contact } from '@/hooks/messages/use-contact';
 import { useServices } from '@/hooks/use-app';
@@ -19,12 +16,14 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirmOwner } from '@/hooks/use-confirm-owner';
 import { deleteConversation } from '@/services/message/message-service';
 
+import { ConversationTitle } from './conversation-title';
+
 interface ConversationHeaderProps {
 	readonly contact: Contact;
 }
 
 export function ConversationHeader({ contact }: ConversationHeaderProps): ReactNode {
-	const { person, name, communityName = 'Community', detailsHref } = contact;
+	const { person, name, detailsHref } = contact;
 	const services = useServices();
 	const confirmOwner = useConfirmOwner();
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -57,7 +56,7 @@ export function ConversationHeader({ contact }: ConversationHeaderProps): ReactN
 		: [];
 
 	return (
-		<>
+		<View className="border-b border-separator">
 			<TopBar
 				trailing={
 					<IconButton
@@ -67,15 +66,7 @@ export function ConversationHeader({ contact }: ConversationHeaderProps): ReactN
 					/>
 				}
 			>
-				<Text role="heading" variant="label" numberOfLines={1}>
-					{name}
-				</Text>
-				<View className="max-w-full flex-row items-center gap-1">
-					<Icon icon={Lock} size={12} tone="muted" />
-					<Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
-						{`${person.kind === 'peer' ? 'Nearby' : communityName} · encrypted`}
-					</Text>
-				</View>
+				<ConversationTitle contact={contact} />
 			</TopBar>
 			<MenuSheet
 				title={name}
@@ -83,6 +74,6 @@ export function ConversationHeader({ contact }: ConversationHeaderProps): ReactN
 				isOpen={isMenuOpen}
 				onClose={() => setIsMenuOpen(false)}
 			/>
-		</>
+		</View>
 	);
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
 import { formatTimeOrDay } from '@/components/sharing/sharing-text';
@@ -10,6 +11,7 @@ import { isUnsent, type Message } from '@/domain/message';
 import { useContact } from '@/hooks/messages/use-contact';
 import type { ConversationSummary } from '@/hooks/messages/use-messages';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useJournal } from '@/hooks/use-journal';
 import type { JournalState } from '@/stores/journal-state';
 import { findEntryTopic } from '@/stores/selectors';
@@ -37,6 +39,8 @@ export function ConversationRow({
 	const { person, unreadCount } = conversation;
 	const { createdAt, state: messageState } = lastMessage;
 	const formatter = useFormatter();
+	const hasLargeText = useHasLargeText();
+	const lineCount = hasLargeText ? 2 : 1;
 	const { name = conversation.name, communityName } = useContact(person) ?? {};
 	const summaryText = useJournal((state) => summarizeMessage(state, lastMessage));
 	const timeText = formatTimeOrDay(formatter, createdAt, currentTime);
@@ -48,8 +52,10 @@ export function ConversationRow({
 		>
 			<Avatar name={name} colorKey={person.publicKey} />
 			<View className="flex-1">
-				<View className="flex-row items-center gap-2">
-					<Text variant="label" numberOfLines={1} className="flex-1">
+				<View
+					className={cn(!hasLargeText && 'flex-row items-center justify-between gap-2')}
+				>
+					<Text variant="label" numberOfLines={lineCount} className="shrink">
 						{name}
 						{communityName !== undefined && (
 							<Text variant="unit" tone="muted">{` · ${communityName}`}</Text>
@@ -63,7 +69,7 @@ export function ConversationRow({
 					<Text
 						variant="small"
 						tone={unreadCount > 0 ? 'foreground' : 'muted'}
-						numberOfLines={1}
+						numberOfLines={lineCount}
 						className="flex-1"
 					>
 						{summaryText}

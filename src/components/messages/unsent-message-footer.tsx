@@ -54,12 +54,12 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 
 	if (state === 'queued') {
 		return (
-			<View className="-my-3 max-w-full flex-row items-center gap-2">
+			<View className="max-w-full flex-row items-center gap-2">
 				<DeliveryStatus state={state} queuedText={queuedText} />
 				<Touchable
 					aria-label="Cancel sending"
 					onPress={() => cancelAction.run()}
-					className="min-h-11 min-w-11 items-end justify-center"
+					className="-my-3 min-h-11 min-w-11 items-end justify-center"
 				>
 					<Text variant="smallLabel" className="text-xs">
 						Cancel

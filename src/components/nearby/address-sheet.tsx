@@ -3,7 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 
-import { AddressForm, type AddressFormProps, AddressScanner } from './address-entry';
+import { AddressForm, type AddressFormProps } from './address-form';
+import { AddressScanner } from './address-scanner';
 import { OwnAddress } from './own-address';
 
 type AddressMode = 'show' | 'scan' | 'type';

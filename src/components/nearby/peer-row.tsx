@@ -1,7 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { Avatar } from '@/components/messages/avatar';
 import { openConversation } from '@/components/messages/open-conversation';
@@ -38,23 +37,15 @@ export function PeerRow({ peer, currentTime }: PeerRowProps): ReactNode {
 		: describeLastSeen(formatter, lastSeenAt, currentTime);
 	const description =
 		queuedItemCount > 0
-			? `${presenceText} · ${formatter.formatNumber(queuedItemCount)} waiting to send`
+			? `${presenceText} · ${formatter.formatNumber(queuedItemCount)}\u00a0waiting to send`
 			: presenceText;
-	const avatar = (
-		<View>
-			<Avatar name={displayName} colorKey={id} />
-			{isPresent && (
-				<View className="absolute -right-0.5 -bottom-0.5 size-3.5 rounded-full border-2 border-surface bg-success" />
-			)}
-		</View>
-	);
 
 	return (
 		<>
 			<ListRow
 				title={displayName}
 				description={description}
-				leading={avatar}
+				leading={<Avatar name={displayName} colorKey={id} isPresent={isPresent} />}
 				onPress={() => setIsMenuOpen(true)}
 				trailing={
 					<IconButton

@@ -1,14 +1,14 @@
-import Radio from 'lucide-react-native/icons/radio';
 import { type ReactNode, useEffect, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SECOND_MS } from '@/domain/time';
 import { useNearby } from '@/hooks/nearby/use-nearby';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/hooks/use-app';
+
+import { SearchIndicator } from './search-indicator';
 
 /** Only the spinner stops after this. Discovery continues. */
 const SEARCH_INDICATOR_DURATION_MS = 6 * SECOND_MS;
@@ -41,14 +41,8 @@ export function SearchStatus(): ReactNode {
 	useAnnouncement(getTitle());
 
 	return (
-		<View className="items-center gap-3 py-5">
-			<View className="size-14 items-center justify-center rounded-full bg-default">
-				{isSearching ? (
-					<ActivityIndicator aria-hidden colorClassName="accent-muted" />
-				) : (
-					<Icon icon={Radio} size={26} tone="muted" />
-				)}
-			</View>
+		<View className="items-center gap-3 py-4">
+			<SearchIndicator isSearching={isSearching} />
 			<View className="max-w-72">
 				<Text variant="label" className="text-center">
 					{getTitle()}

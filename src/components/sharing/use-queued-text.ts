@@ -1,11 +1,15 @@
 import type { Destination } from '@/domain/sharing/destination';
-import { useNearby } from '@/hooks/nearby/use-nearby';
+import { useConnectionStatus } from '@/hooks/community/use-community';
+import { useIsPeerPresent, useNearby } from '@/hooks/nearby/use-nearby';
 
-/** Says what a send to a peer is waiting for, while Nearby is on. Otherwise returns undefined. */
+/** Says what a send is waiting for, or returns undefined if its route is off or still connecting. */
 export function useQueuedText(destination: Destination): string | undefined {
-	return useNearby(({ status, presentPeerKeys }) => {
-		if (destination.kind !== 'peer') return undefined;
-		if (presentPeerKeys.has(destination.publicKey)) return 'Sending…';
-		return status === 'stopped' ? undefined : 'Sends when you’re on the same Wi-Fi';
-	});
+	const isPeer = destination.kind === 'peer';
+	const isPeerPresent = useIsPeerPresent(isPeer ? destination.publicKey : '');
+	const isNearbyStopped = useNearby(({ status }) => status === 'stopped');
+	const { state } = useConnectionStatus(isPeer ? '' : destination.communityId);
+
+	if (!isPeer) return state === 'unreachable' ? 'Sends when the community is back' : undefined;
+	if (isPeerPresent) return 'Sending…';
+	return isNearbyStopped ? undefined : 'Sends when you’re on the same Wi-Fi';
 }

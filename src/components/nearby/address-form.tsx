@@ -1,37 +1,15 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
 
-import { QrScannerView } from '@/components/qr/qr-scanner-view';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import type { AddressErrorCode } from '@/domain/nearby-address';
 import { useAddressEntry } from '@/hooks/nearby/use-address-entry';
 
-const TYPED_ERROR_MESSAGES: Record<AddressErrorCode, string> = {
+export const TYPED_ERROR_MESSAGES: Record<AddressErrorCode, string> = {
 	malformed: 'Enter the address as the other phone shows it, such as 192.168.1.20.',
 	'not-local': 'That address isn’t on a local network, so Tare won’t connect to it.',
 	'own-address': 'That’s this phone’s address. Use the other phone’s.',
 };
-
-const SCANNED_ERROR_MESSAGES: Record<AddressErrorCode, string> = {
-	...TYPED_ERROR_MESSAGES,
-	malformed: 'That code isn’t a phone’s address. Scan the one under Show on the other phone.',
-};
-
-export function AddressScanner(): ReactNode {
-	const { errorCode, submitAddress } = useAddressEntry();
-	return (
-		<>
-			{errorCode && (
-				<Notice isError icon={CircleAlert}>
-					{SCANNED_ERROR_MESSAGES[errorCode]}
-				</Notice>
-			)}
-			<QrScannerView onScan={submitAddress} />
-		</>
-	);
-}
 
 export interface AddressFormProps {
 	readonly initialText: string;
