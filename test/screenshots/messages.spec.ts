@@ -87,4 +87,10 @@ test('conversation list', async ({ openPhone }) => {
 		],
 	});
 	await captureScreen(phone.page, 'messages');
+
+	await phone.page.getByRole('button', { name: 'New message' }).click();
+	await captureScreen(phone.page, 'messages-new');
+
+	await phone.navigateTo('/conversation?publicKey=unknown');
+	await captureScreen(phone.page, 'conversation-not-found');
 });

@@ -10,12 +10,14 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useJournal } from '@/hooks/use-journal';
 
 import { ConversationRow } from './conversation-row';
+import { NewMessageButton } from './new-message-button';
 
 /** Its parent scrolls, and has the screen's padding. */
 export function ConversationList(): ReactNode {
 	const currentTime = useCurrentTime();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	const summaries = useConversationSummaries();
+	const hasContacts = useJournal((state) => state.peers.size + state.communities.size > 0);
 
 	if (!isFullyLoaded) return <LoadingMessage label="Loading messages…" />;
 	if (summaries.length === 0) {
@@ -25,19 +27,26 @@ export function ConversationList(): ReactNode {
 				title="No messages yet"
 				description="Write to someone you’ve paired with in Nearby, or to a member of a community."
 			>
-				<FindPeopleButtons onNavigate={(href) => router.navigate(href)} />
+				{hasContacts ? (
+					<NewMessageButton variant="primary" />
+				) : (
+					<FindPeopleButtons onNavigate={(href) => router.navigate(href)} />
+				)}
 			</StateMessage>
 		);
 	}
 	return (
-		<ListGroup>
-			{summaries.map((summary) => (
-				<ConversationRow
-					key={summary.conversation.id}
-					{...summary}
-					currentTime={currentTime}
-				/>
-			))}
-		</ListGroup>
+		<>
+			<ListGroup>
+				{summaries.map((summary) => (
+					<ConversationRow
+						key={summary.conversation.id}
+						{...summary}
+						currentTime={currentTime}
+					/>
+				))}
+			</ListGroup>
+			{hasContacts && <NewMessageButton variant="secondary" />}
+		</>
 	);
 }

@@ -8,6 +8,10 @@ export function getCommunityHref(communityId: string, section?: CommunitySection
 	return { pathname: '/community', params: { communityId, section: section ?? 'posts' } };
 }
 
+export function getMembersHref(communityId: string): Href {
+	return { pathname: '/community/members', params: { communityId } };
+}
+
 export function getMemberHref(memberId: string): Href {
 	return { pathname: '/community/member', params: { memberId } };
 }

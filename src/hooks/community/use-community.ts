@@ -11,6 +11,12 @@ import { useJournal } from '@/hooks/use-journal';
 
 const INITIAL_STATUS: ConnectionStatus = { state: 'connecting' };
 
+/** Returns the joined communities, in the order of joining. */
+export function useCommunities(): readonly Community[] {
+	const communities = useJournal((state) => state.communities);
+	return [...communities.values()].sort((left, right) => left.joinedAt - right.joinedAt);
+}
+
 export function useCommunity(communityId = ''): Community | undefined {
 	return useJournal((state) => state.communities.get(communityId));
 }
