@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { sendTextMessage } from '@/services/message/message-service';
 import { expireItems } from '@/services/outbox/outbox-expiry';
 import { receiveDirectPayload } from '@/services/sharing/receive-direct-payload';
 import { getUnreadCount } from '@/stores/selectors';
 import { buildGrant } from '@test/support/builders';
-import { enterText, pressButton, renderApp } from '@test/support/render-app';
+import { enterText, pressButton, renderApp, settleApp } from '@test/support/render-app';
 import { addAbsentPeer } from '@test/support/sharing';
 import { createTestDevice } from '@test/support/test-device';
 
@@ -65,6 +65,71 @@ test('keeps the typed text after a failed write', async () => {
 
 	expect(screen.getByText('Couldn’t send the message')).toBeOnTheScreen();
 	expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
+});
+
+describe('while a message is being saved', () => {
+	/** Synchronous, so that a pending write cannot finish first. */
+	function typeText(text) {
+		fireEvent.changeText(screen.getByLabelText('Message'), text);
+	}
+
+	function sendText(text) {
+		typeText(text);
+		fireEvent.press(screen.getByRole('button', { name: 'Send message' }));
+	}
+
+	beforeEach(renderConversation);
+
+	test('keeps the text that is typed next', async () => {
+		sendText('Hello');
+
+		typeText('Same');
+		await settleApp();
+
+		expect(screen.getByLabelText('Message')).toHaveDisplayValue('Same');
+	});
+
+	test('queues the next message after it', async () => {
+		sendText('Hello');
+
+		sendText('Same route?');
+		await settleApp();
+
+		expect(getMessages()).toMatchObject([{ text: 'Hello' }, { text: 'Same route?' }]);
+	});
+
+	test('a failure restores its text before the text that is typed next', async () => {
+		device.adapters.keyValueStorage.shouldFailWrite = () => true;
+		sendText('Hello');
+
+		typeText('Same');
+		await settleApp();
+
+		expect(screen.getByLabelText('Message')).toHaveProp('value', 'Hello\nSame');
+	});
+});
+
+test('sends once after a double tap within one frame', async () => {
+	await renderConversation();
+	await enterText('Message', 'Hello');
+	const sendButton = screen.getByRole('button', { name: 'Send message' });
+
+	act(() => {
+		fireEvent.press(sendButton);
+		fireEvent.press(sendButton);
+	});
+	await settleApp();
+
+	expect(getMessages()).toHaveLength(1);
+});
+
+test('starts a conversation with a paired person from Messages', async () => {
+	await renderApp(device, '/people?section=messages');
+
+	await pressButton('New message');
+	await pressButton(/Coach/);
+
+	expect(screen).toHavePathnameWithParams(`/conversation?publicKey=${coach.person.publicKey}`);
 });
 
 test('clears the unread count on opening', async () => {

@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { describeLengthError } from '@/components/sharing/sharing-text';
+import type { TextInputProps } from '@/components/ui/text-input';
+import { useAdapters } from '@/hooks/use-app';
+import { useBanner } from '@/hooks/use-banner';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
+
+interface Composer {
+	readonly inputProps: TextInputProps;
+	readonly errorMessage: string | undefined;
+	readonly canSend: boolean;
+	readonly sendDraft: () => void;
+}
+
+/**
+ * Holds the draft of a message or a reply. Sending clears the input before `queueText` resolves,
+ * so that the user can type and send the next one meanwhile. A failure restores the text.
+ */
+export function useComposer(
+	noun: 'message' | 'reply',
+	queueText: (text: string) => Promise<void>,
+): Composer {
+	const { haptics } = useAdapters();
+	const showBanner = useBanner();
+	const inputRef = useRef<TextInput>(null);
+	const [text, setText] = useState('');
+	// `text` is stale in the second of two events in one frame, and after a write.
+	const latestTextRef = useRef(text);
+	const hasText = text.trim() !== '';
+	const errorMessage = describeLengthError(useFormatter(), text);
+	useDiscardGuard({ hasUnsavedChanges: hasText, title: `Discard this ${noun}?` });
+
+	function changeText(changedText: string): void {
+		latestTextRef.current = changedText;
+		setText(changedText);
+	}
+
+	function restoreText(unsentText: string): void {
+		changeText(`${unsentText}\n${latestTextRef.current}`.trim());
+		haptics.playEffect('error');
+		showBanner({
+			title: `Couldn’t send the ${noun}`,
+			description: 'Your text is kept. Free some space on your phone, then send it again.',
+			isWarning: true,
+		});
+	}
+
+	function sendDraft(): void {
+		const draftText = latestTextRef.current;
+		if (draftText.trim() === '') return;
+		changeText('');
+		// The button is now disabled, so a hardware keyboard would be left without a target.
+		inputRef.current?.focus();
+		haptics.playEffect('selection');
+		queueText(draftText).catch(() => restoreText(draftText));
+	}
+
+	return {
+		inputProps: { ref: inputRef, multiline: true, value: text, onChangeText: changeText },
+		errorMessage,
+		canSend: hasText && errorMessage === undefined,
+		sendDraft,
+	};
+}
