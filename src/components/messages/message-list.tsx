@@ -1,7 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
+import { IconButton } from '@/components/ui/icon-button';
 import type { Message } from '@/domain/message';
 import type { Contact } from '@/hooks/messages/use-contact';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -11,6 +13,8 @@ import { createMessageRows, type MessageRow } from './message-rows';
 
 /** Allows for rounding in scroll offsets, in points. */
 const END_TOLERANCE = 4;
+/** The distance from the end beyond which a button offers the way back, in points. */
+const END_BUTTON_DISTANCE = 40;
 
 interface MessageListProps {
 	readonly contact: Contact;
@@ -24,6 +28,7 @@ export function MessageList({ contact, messages }: MessageListProps): ReactNode 
 	const listRef = useRef<FlashListRef<MessageRow>>(null);
 	const isAtEndRef = useRef(true);
 	const scrollOffsetRef = useRef(0);
+	const [isScrolledBack, setIsScrolledBack] = useState(false);
 	const lastOutgoingId = messages.findLast(({ direction }) => direction === 'outgoing')?.id;
 
 	// Sending returns to the end from any position, once the content has grown.
@@ -38,10 +43,16 @@ export function MessageList({ contact, messages }: MessageListProps): ReactNode 
 		if (distanceToEnd < END_TOLERANCE) isAtEndRef.current = true;
 		else if (contentOffset.y < scrollOffsetRef.current) isAtEndRef.current = false;
 		scrollOffsetRef.current = contentOffset.y;
+		setIsScrolledBack(!isAtEndRef.current && distanceToEnd > END_BUTTON_DISTANCE);
+	}
+
+	function scrollToEnd(): void {
+		isAtEndRef.current = true;
+		listRef.current?.scrollToEnd({ animated: false });
 	}
 
 	function handleResize(): void {
-		if (isAtEndRef.current) listRef.current?.scrollToEnd({ animated: false });
+		if (isAtEndRef.current) scrollToEnd();
 	}
 
 	return (
@@ -60,6 +71,16 @@ export function MessageList({ contact, messages }: MessageListProps): ReactNode 
 				keyboardDismissMode="interactive"
 				keyboardShouldPersistTaps="handled"
 			/>
+			{isScrolledBack && (
+				<View className="absolute right-4 bottom-2 rounded-full shadow-xl">
+					<IconButton
+						variant="filled"
+						icon={ChevronDown}
+						accessibilityLabel="Go to the newest message"
+						onPress={scrollToEnd}
+					/>
+				</View>
+			)}
 		</View>
 	);
 }
