@@ -64,6 +64,18 @@ test('a post from New entry is previewed and published in the club’s units', a
 	await expect(page.getByRole('button', { name: /You.*8\.37\s*km.*Sent/ })).toBeVisible();
 });
 
+test('saving an entry that was started from Posts offers to post it', async ({ runner }) => {
+	const { page } = runner;
+	await writeRun(runner);
+
+	await pressControl(page, 'Save entry');
+	await pressControl(page, 'Make it Public and send');
+
+	await expect(
+		page.getByRole('heading', { name: 'Replies · Harbour Coffee Club' }),
+	).toBeVisible();
+});
+
 test('an edit reaches the coach in miles and the club in kilometres', async ({
 	runner,
 	openPhone,
@@ -89,7 +101,8 @@ test('an edit reaches the coach in miles and the club in kilometres', async ({
 test('a queued post does not show a note that was withheld', async ({ runner, club, monitor }) => {
 	const { page } = runner;
 	monitor.allowConsoleError(/Failed to load resource|WebSocket/);
-	await writeRun(runner);
+	await runner.navigateTo('/entry/new');
+	await page.getByRole('textbox', { name: 'Note' }).fill(RUN_NOTE);
 	for (const name of ['Save entry', 'Back']) await pressControl(page, name);
 	club.setSwitches({ isOffline: true });
 

@@ -87,6 +87,17 @@ describe('Entry detail', () => {
 		expect(getGrants()).toMatchObject([{ includesNote: false }]);
 	});
 
+	test('a tap on the disabled Share button leads to the recipients by way of Public', async () => {
+		const { id } = await device.addEntry(topic, { Dose: 18 }, { visibility: 'private' });
+		await renderApp(device, `/entry/${id}`);
+
+		await pressButton('Why sharing is off');
+		await pressButton('Make it Public');
+
+		expect(device.state.entries.get(id)).toMatchObject({ visibility: 'public', grants: [] });
+		expect(screen.getByRole('checkbox', { name: /Coach/ })).toBeOnTheScreen();
+	});
+
 	test('going back to Only me cancels queued sends', async () => {
 		await renderApp(device, `/entry/${(await addSharedEntry()).id}`);
 

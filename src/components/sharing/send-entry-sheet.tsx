@@ -1,13 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
-import type { Grant } from '@/domain/sharing/grant';
 import type { Topic } from '@/domain/topic';
 import type { RecipientOption } from '@/hooks/sharing/use-recipient-options';
-import { useServices } from '@/hooks/use-app';
-import { useAsyncAction } from '@/hooks/use-async-action';
+import { useShareAction } from '@/hooks/sharing/use-share-action';
 import { useJournal } from '@/hooks/use-journal';
-import { setEntryVisibility, shareEntry } from '@/services/sharing/sharing-service';
 
 import { EntryPicker, type EntryPickerProps } from './entry-picker';
 import { SHARE_PREVIEW_TITLE, SharePreview } from './share-preview';
@@ -27,7 +24,6 @@ export function SendEntrySheet({
 	onClose,
 	...pickerProps
 }: SendEntrySheetProps): ReactNode {
-	const services = useServices();
 	const [selectedEntryId, setSelectedEntryId] = useState<string>();
 	const [isPreviewing, setIsPreviewing] = useState(false);
 	const entry = useJournal((state) =>
@@ -45,13 +41,10 @@ export function SendEntrySheet({
 		setIsPreviewing(false);
 	}
 
-	const sendAction = useAsyncAction(async (entryId: string, grants: readonly Grant[]) => {
-		if (entry?.visibility === 'private') await setEntryVisibility(services, entryId, 'public');
-		await shareEntry(services, entryId, grants);
+	const shareAction = useShareAction(() => {
 		closePreview();
-		services.adapters.haptics.playEffect('success');
 		onSent?.();
-	}, 'Couldn’t share the entry');
+	});
 
 	return (
 		<>
@@ -69,11 +62,9 @@ export function SendEntrySheet({
 						topic={topic}
 						entry={entry}
 						recipients={[getRecipient(topic)]}
-						confirmLabel={
-							entry.visibility === 'private' ? 'Make it Public and send' : 'Send'
-						}
-						isPending={sendAction.isPending}
-						onConfirm={(grants) => sendAction.run(entry.id, grants)}
+
+						isPending={shareAction.isPending}
+						onConfirm={(grants) => shareAction.run(entry, grants)}
 						onBack={() => setIsPreviewing(false)}
 					/>
 				)}

@@ -1,17 +1,27 @@
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Touchable } from '@/components/ui/touchable';
 import type { Entry } from '@/domain/entry';
-import type { Grant } from '@/domain/sharing/grant';
+import { usePendingPostDestination } from '@/hooks/sharing/use-pending-post-destination';
+import { useShareAction } from '@/hooks/sharing/use-share-action';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
 import { useJournal } from '@/hooks/use-journal';
-import { shareEntry } from '@/services/sharing/sharing-service';
+import { useShowDialog } from '@/hooks/use-show-dialog';
+import { setEntryVisibility } from '@/services/sharing/sharing-service';
 
 import { ShareSheet } from './share-sheet';
 import { joinGrantNames } from './sharing-text';
+
+const MAKE_PUBLIC_DIALOG = {
+	title: 'This entry is Only me',
+	description: 'It stays on your phone. Once it’s Public, it goes only to the people you pick.',
+	confirmLabel: 'Make it Public',
+};
 
 interface ShareEntryButtonProps {
 	readonly entry: Entry;
@@ -21,35 +31,51 @@ interface ShareEntryButtonProps {
 export function ShareEntryButton({ entry }: ShareEntryButtonProps): ReactNode {
 	const services = useServices();
 	const showBanner = useBanner();
+	const showDialog = useShowDialog();
 	const topic = useJournal((state) => state.topics.get(entry.topicId));
-	const [isSheetOpen, setIsSheetOpen] = useState(false);
-	const sendAction = useAsyncAction(async (grants: readonly Grant[]) => {
-		await shareEntry(services, entry.id, grants);
+	const postDestination = usePendingPostDestination(entry);
+	const [isSheetOpen, setIsSheetOpen] = useState(postDestination !== undefined);
+	const isPrivate = entry.visibility === 'private';
+
+	const shareAction = useShareAction((grants) => {
 		setIsSheetOpen(false);
-		services.adapters.haptics.playEffect('success');
 		showBanner({ title: `Sharing with ${joinGrantNames(grants)}` });
-	}, 'Couldn’t share the entry');
+	});
+
+	const makePublicAction = useAsyncAction(async () => {
+		if (!(await showDialog(MAKE_PUBLIC_DIALOG))) return;
+		await setEntryVisibility(services, entry.id, 'public');
+		setIsSheetOpen(true);
+	}, 'Couldn’t make it Public');
 
 	if (entry.origin !== 'own' || !topic) return null;
+	// The basis equals a button's padding, so that this is as wide as a `flex-1` button beside it.
 	return (
-		<>
+		<View className="shrink grow basis-12">
 			<Button
 				variant="secondary"
 				icon={Share}
 				label="Share"
-				isDisabled={entry.visibility === 'private'}
+				isDisabled={isPrivate}
 				onPress={() => setIsSheetOpen(true)}
-				className="flex-1"
 			/>
+			{/* The reason is often scrolled out of view, so a tap on the disabled button repeats it. */}
+			{isPrivate && (
+				<Touchable
+					aria-label="Why sharing is off"
+					className="absolute inset-0"
+					onPress={() => makePublicAction.run()}
+				/>
+			)}
 			<ShareSheet
 				topic={topic}
 				entry={entry}
-				confirmLabel="Send"
-				isPending={sendAction.isPending}
+				initialDestination={postDestination}
+				isPending={shareAction.isPending}
 				isOpen={isSheetOpen}
 				onClose={() => setIsSheetOpen(false)}
-				onConfirm={sendAction.run}
+				onConfirm={(grants) => shareAction.run(entry, grants)}
 			/>
-		</>
+		</View>
 	);
 }

@@ -19,6 +19,7 @@ import { createGrant, type GrantOptions, type Recipient } from '@/domain/sharing
 import type { Topic } from '@/domain/topic';
 import type { RecipientOption } from '@/hooks/sharing/use-recipient-options';
 
+import { DestinationAvatar } from './destination-avatar';
 import { OutgoingEntryCard } from './outgoing-entry-card';
 import { describeMediaNotice, joinNames } from './sharing-text';
 
@@ -39,7 +40,7 @@ interface SharePreviewProps {
 	readonly topic: Topic;
 	readonly entry: ShareableEntry;
 	readonly recipients: readonly RecipientOption[];
-	readonly confirmLabel: string;
+	readonly confirmLabel?: string;
 	readonly isPending?: boolean;
 	readonly onConfirm: (grants: readonly Grant[]) => void;
 	readonly onBack: () => void;
@@ -50,7 +51,7 @@ export function SharePreview({
 	topic,
 	entry,
 	recipients,
-	confirmLabel,
+	confirmLabel = entry.visibility === 'private' ? 'Make it Public and send' : 'Send',
 	isPending,
 	onConfirm,
 	onBack,
@@ -74,11 +75,14 @@ export function SharePreview({
 			: sharedEntry;
 		return (
 			<View key={getDestinationKey(destination)} className="gap-2">
-				<Text variant="small" tone="muted">
-					{post
-						? `To everyone in ${name}`
-						: `To ${joinNames(people.map((person) => person.name))}`}
-				</Text>
+				<View className="flex-row items-center gap-3">
+					<DestinationAvatar destination={destination} name={name} />
+					<Text variant="label" className="flex-1">
+						{post
+							? `To everyone in ${name}`
+							: `To ${joinNames(people.map((person) => person.name))}`}
+					</Text>
+				</View>
 				{post && photoFileName !== undefined && (
 					<Notice icon={Link}>{describeMediaNotice(post.mediaNotice)}</Notice>
 				)}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import type { ShareableEntry } from '@/domain/sharing/create-shared-entry';
-import { getDestinationKey } from '@/domain/sharing/destination';
+import { type Destination, getDestinationKey } from '@/domain/sharing/destination';
 import type { Grant } from '@/domain/sharing/grant';
 import type { Topic } from '@/domain/topic';
 import { useRecipientOptions } from '@/hooks/sharing/use-recipient-options';
@@ -14,17 +14,26 @@ import { SHARE_PREVIEW_TITLE, SharePreview } from './share-preview';
 interface ShareSheetProps extends SheetControlProps {
 	readonly topic: Topic;
 	readonly entry: ShareableEntry;
-	readonly confirmLabel: string;
+	/** If the sheet is open on mount, it starts at the preview for this destination. */
+	readonly initialDestination?: Destination;
+	readonly confirmLabel?: string;
 	readonly isPending?: boolean;
 	/** Receives the grants that the user previewed. The caller closes the sheet. */
 	readonly onConfirm: (grants: readonly Grant[]) => void;
 }
 
 /** Two steps: the user picks recipients, then previews what they get. */
-export function ShareSheet({ isOpen, onClose, ...previewProps }: ShareSheetProps): ReactNode {
+export function ShareSheet({
+	initialDestination,
+	isOpen,
+	onClose,
+	...previewProps
+}: ShareSheetProps): ReactNode {
 	const options = useRecipientOptions(previewProps.topic);
-	const [selectedKeys, setSelectedKeys] = useState<readonly string[]>([]);
-	const [isPreviewing, setIsPreviewing] = useState(false);
+	const [selectedKeys, setSelectedKeys] = useState<readonly string[]>(
+		initialDestination ? [getDestinationKey(initialDestination)] : [],
+	);
+	const [isPreviewing, setIsPreviewing] = useState(initialDestination !== undefined);
 	const [wasOpen, setWasOpen] = useState(isOpen);
 
 	// Resets on opening rather than on closing, so the content is stable while it animates out.

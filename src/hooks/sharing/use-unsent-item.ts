@@ -7,13 +7,13 @@ export function useUnsentItem(entryId: string, destination: Destination): Outbox
 	const outbox = useJournal((state) => state.outbox);
 	const messages = useJournal((state) => state.messages);
 
-	function carriesEntry({ kind, recordId }: OutboxItem): boolean {
+	function includesEntry({ kind, recordId }: OutboxItem): boolean {
 		if (kind === 'message') return messages.get(recordId)?.entryId === entryId;
 		return kind === 'answer' || (kind === 'entry' && recordId === entryId);
 	}
 
 	return [...outbox.values()]
-		.filter((item) => isSameDestination(item.destination, destination) && carriesEntry(item))
+		.filter((item) => isSameDestination(item.destination, destination) && includesEntry(item))
 		.sort((left, right) => left.sequence - right.sequence)[0];
 }
 

@@ -18,7 +18,7 @@ export function PostEntrySheet({ community, ...sheetProps }: PostEntrySheetProps
 
 	function openNewEntry(topicId: string): void {
 		sheetProps.onClose();
-		router.push({ pathname: '/entry/new', params: { topicId } });
+		router.push({ pathname: '/entry/new', params: { topicId, postTo: community.id } });
 	}
 
 	return (
