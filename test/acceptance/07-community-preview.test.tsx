@@ -77,6 +77,36 @@ test.each([
 	},
 );
 
+describe('a link to a saved community', () => {
+	async function openLink() {
+		const device = await createTestDevice();
+		const { origin, name, description, mediaNotice } = INVITATION;
+		await device.putRows('communities', [
+			{ id: origin, name, description, mediaNotice, joinedAt: 0 },
+		]);
+		await renderApp(device, encodeInvitation(INVITATION).replace('tare://', '/'));
+	}
+
+	test('says that the user has already joined', async () => {
+		await openLink();
+
+		expect(screen.getByText(/already joined/)).toBeOnTheScreen();
+		expect(screen.queryByText('Use this service')).toBeNull();
+	});
+
+	test('shows its preview once the service says that the user is not a member', async () => {
+		const refusal = { status: 403, code: 'not-a-member', reason: 'Not a member.' };
+		let resolveResponse;
+		fetch.mockReturnValue(new Promise((resolve) => (resolveResponse = resolve)));
+		await openLink();
+
+		resolveResponse(new Response(JSON.stringify(refusal), { status: refusal.status }));
+		await settleApp();
+
+		expect(await screen.findByText('Use this service')).toBeOnTheScreen();
+	});
+});
+
 test('a link that is opened before onboarding shows its preview afterwards', async () => {
 	const device = await createTestDevice({ displayName: null });
 	await renderApp(device, encodeInvitation(INVITATION).replace('tare://', '/'));

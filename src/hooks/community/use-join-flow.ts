@@ -6,6 +6,8 @@ import { joinCommunity } from '@/services/community/membership-service';
 import { type InvitationReading, readInvitation } from '@/services/community/read-invitation';
 import type { Invitation } from '@tare/protocol/community/invitation';
 
+import { useConnectionStatus } from './use-community';
+
 export interface JoinFlow {
 	/** The most recent text's result. */
 	readonly reading?: InvitationReading;
@@ -31,6 +33,13 @@ export function useJoinFlow(
 	);
 	const [isDismissed, setIsDismissed] = useState(false);
 	const abortControllerRef = useRef<AbortController>(undefined);
+
+	// A link can open the app before the service has said that the user is no longer a member.
+	const isAlreadyJoined = reading?.status === 'already-joined';
+	const connection = useConnectionStatus(isAlreadyJoined ? reading.community.id : '');
+	if (isAlreadyJoined && connection.state === 'refused') {
+		setReading({ status: 'valid', invitation: reading.invitation });
+	}
 
 	const mutation = useMutation({
 		mutationFn: (invitation: Invitation) =>
