@@ -6,6 +6,7 @@ import {
 	useQuery,
 	type UseQueryResult,
 } from '@tanstack/react-query';
+import { max } from 'd3-array';
 
 import type { CommunityTopic } from '@/domain/community/community-topic';
 import type { Topic } from '@/domain/topic';
@@ -16,23 +17,30 @@ import { type OwnRecord, withdrawRecord } from '@/services/community/post-servic
 import type { TopicStatistics } from '@tare/protocol/community/routes';
 
 import { useConnectionStatus } from './use-community';
+import { useTopicPosts } from './use-community-posts';
 
 /** A query that is enabled by this value runs again after each reconnection. */
 function useIsConnected(communityId: string): boolean {
 	return useConnectionStatus(communityId).state === 'connected';
 }
 
+/** Runs again when the topic's posts change, and shows the previous figures meanwhile. */
 export function useStatisticsQuery(
-	{ communityId, recordId }: CommunityTopic,
+	topic: CommunityTopic,
 	from: number | undefined,
 ): UseQueryResult<TopicStatistics> {
+	const { communityId, recordId } = topic;
 	const { communities } = useServices();
+	const posts = useTopicPosts(topic);
+	const scopeKey = `${topic.id}:${from}`;
 	return useQuery({
-		queryKey: ['statistics', communityId, recordId, from],
+		queryKey: ['statistics', scopeKey, posts.length, max(posts, ({ sequence }) => sequence)],
 		queryFn: () =>
 			communities.runTask(communityId, (session) =>
 				fetchTopicStatistics(session, recordId, from),
 			),
+		placeholderData: (previousData, previousQuery) =>
+			previousQuery?.queryKey.includes(scopeKey) ? previousData : undefined,
 		enabled: useIsConnected(communityId),
 	});
 }

@@ -1,6 +1,7 @@
 import { rollup } from 'd3-array';
 
 import { getRowId, listCommunityRows } from '@/domain/community/community';
+import type { CommunityTopic } from '@/domain/community/community-topic';
 import type { CommunityPost, CommunityReply } from '@/domain/community/post';
 import type { Entry } from '@/domain/entry';
 import { isSameDestination } from '@/domain/sharing/destination';
@@ -31,6 +32,14 @@ export function useReceivedPost({ id, origin }: Entry): CommunityPost | undefine
 	const posts = useJournal((state) => state.communityPosts);
 	if (origin !== 'community') return undefined;
 	return [...posts.values()].find(({ entryId }) => entryId === id);
+}
+
+/** Returns the cached posts in `topic`. */
+export function useTopicPosts({ communityId, recordId }: CommunityTopic): readonly CommunityPost[] {
+	const posts = useJournal((state) => state.communityPosts);
+	return listCommunityRows(posts, communityId).filter(
+		({ payload }) => payload.topicId === recordId,
+	);
 }
 
 function useCommunityReplies(communityId: string): CommunityReply[] {

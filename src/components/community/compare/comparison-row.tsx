@@ -38,7 +38,7 @@ function QuartileBand({ statistics, ownMedian, palette }: QuartileBandProps): Re
 			/>
 			{ownMedian !== undefined && (
 				<View
-					className="absolute top-[3px] -ml-[9px] size-[18px] rounded-full border-2 border-surface bg-foreground"
+					className="absolute top-1 -ml-2 size-4 rounded-full border-2 border-surface bg-foreground"
 					style={{ left: `${getPercentage(ownMedian)}%` }}
 				/>
 			)}
