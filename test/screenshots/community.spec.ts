@@ -166,6 +166,10 @@ test('long content', async ({ openPhone, startCommunity, monitor }) => {
 	await pressControl(page, 'Leave topic');
 	await pressControl(page, 'Cancel');
 
+	await pressControl(page, 'Compare', 'radio');
+	await expect(getVisibleText(page, 'Too few posts to compare')).toBeVisible();
+	await captureScreen(page, 'community-compare-too-few');
+
 	await pressControl(page, 'Requests', 'radio');
 	await pressControl(page, 'Ask for data');
 	await page.getByRole('textbox', { name: 'Note' }).fill(LONG_TEXT);

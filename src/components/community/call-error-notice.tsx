@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 
-import { describeCallError } from './community-text';
+import { describeCallError } from './describe-call-error';
 
 interface CallErrorNoticeProps {
 	readonly error: Error | null;

@@ -1,21 +1,13 @@
 import { router } from 'expo-router';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import UsersRound from 'lucide-react-native/icons/users-round';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/screen';
-import { TopBar } from '@/components/layout/top-bar';
-import { IconButton } from '@/components/ui/icon-button';
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
-import { Text } from '@/components/ui/text';
 import type { Community } from '@/domain/community/community';
 import type { CommunitySection } from '@/hooks/community/community-hrefs';
-import { useActiveMembers, useConnectionStatus } from '@/hooks/community/use-community';
-import { useFormatter } from '@/hooks/use-formatter';
 
-import { CommunityMenu } from './community-menu';
-import { describeConnection } from './community-text';
+import { CommunityHeader } from './community-header';
 import { CompareSection } from './compare/compare-section';
 import { PostsSection } from './posts/posts-section';
 import { RequestsSection } from './requests/requests-section';
@@ -45,45 +37,11 @@ interface CommunityHomeProps {
 export function CommunityHome({ community, sectionName }: CommunityHomeProps): ReactNode {
 	const { id: communityId } = community;
 	const section = SEGMENTS.find(({ value }) => value === sectionName)?.value ?? 'posts';
-	const [isMenuOpen, setIsMenuOpen] = useState(false);
-	const subtitle = describeConnection(
-		useFormatter(),
-		useConnectionStatus(communityId),
-		useActiveMembers(communityId).length,
-	);
 
 	return (
 		<Screen>
-			<TopBar
-				trailing={
-					<>
-						<IconButton
-							icon={UsersRound}
-							accessibilityLabel="Members"
-							onPress={() =>
-								router.push({
-									pathname: '/community/members',
-									params: { communityId },
-								})
-							}
-						/>
-						<IconButton
-							icon={EllipsisVertical}
-							accessibilityLabel="Community options"
-							onPress={() => setIsMenuOpen(true)}
-						/>
-					</>
-				}
-			/>
-			<View className="gap-3 px-4 pb-2">
-				<View className="px-1">
-					<Text role="heading" variant="title" numberOfLines={1}>
-						{community.name}
-					</Text>
-					<Text variant="small" tone="muted" accessibilityLiveRegion="polite">
-						{subtitle}
-					</Text>
-				</View>
+			<CommunityHeader community={community} />
+			<View className="px-4 pt-3 pb-2">
 				<SegmentedControl
 					accessibilityLabel="Section"
 					segments={SEGMENTS}
@@ -99,11 +57,6 @@ export function CommunityHome({ community, sectionName }: CommunityHomeProps): R
 				<CompareSection communityId={communityId} onShowTopics={showTopics} />
 			)}
 			{section === 'requests' && <RequestsSection communityId={communityId} />}
-			<CommunityMenu
-				community={community}
-				isOpen={isMenuOpen}
-				onClose={() => setIsMenuOpen(false)}
-			/>
 		</Screen>
 	);
 }

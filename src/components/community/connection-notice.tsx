@@ -1,33 +1,46 @@
+import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { useConnectionStatus } from '@/hooks/community/use-community';
 import { useServices } from '@/hooks/use-app';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 interface ConnectionNoticeProps {
 	readonly communityId: string;
 }
 
-/** Says what a lost connection means, and offers a retry. Renders nothing otherwise. */
+/** Says what a lost connection means, and offers the next step. Renders nothing otherwise. */
 export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactNode {
 	const { communities } = useServices();
 	const status = useConnectionStatus(communityId);
+	const hasLargeText = useHasLargeText();
 
 	if (status.state === 'refused') {
 		return (
-			<Notice icon={UserRoundX} isError>
-				{`${status.reason} You can read what’s saved here until you leave.`}
-			</Notice>
+			<Card className="my-1.5 gap-2 p-3">
+				<Notice icon={UserRoundX} isError>
+					{`${status.reason} What’s saved here stays. To join again, ask for a new invitation.`}
+				</Notice>
+				<Button
+					variant="secondary"
+					isCompact
+					label="Use an invitation"
+					onPress={() => router.push('/join')}
+				/>
+			</Card>
 		);
 	}
 	if (status.state !== 'unreachable') return null;
 	return (
-		<View className="flex-row flex-wrap items-center gap-2 pb-1.5">
-			<View className="min-w-40 flex-1">
+		<Card className={cn('my-1.5 gap-2 p-3', !hasLargeText && 'flex-row items-center')}>
+			<View className={cn(!hasLargeText && 'flex-1')}>
 				<Notice icon={CloudOff}>Anything you send waits on this phone.</Notice>
 			</View>
 			<Button
@@ -37,6 +50,6 @@ export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactN
 				accessibilityLabel="Try again to connect"
 				onPress={() => communities.reconnect()}
 			/>
-		</View>
+		</Card>
 	);
 }

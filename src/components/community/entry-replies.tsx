@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { Section } from '@/components/layout/section';
+import { ListGroup } from '@/components/ui/list-group';
 import type { Entry } from '@/domain/entry';
 import { useReceivedPost } from '@/hooks/community/use-community-posts';
 import { useOwnKey } from '@/hooks/community/use-member-details';
 import { deriveRecordId } from '@tare/protocol/community/records';
 
+import { AuthorRow } from './members/author-row';
 import { ReplyThread } from './posts/reply-thread';
 
 interface EntryRepliesProps {
@@ -16,7 +19,18 @@ export function EntryReplies({ entry }: EntryRepliesProps): ReactNode {
 	const post = useReceivedPost(entry);
 	const ownKey = useOwnKey();
 
-	if (post) return <ReplyThread communityId={post.communityId} postId={post.recordId} />;
+	if (post) {
+		return (
+			<>
+				<Section title="Posted by">
+					<ListGroup>
+						<AuthorRow record={post} />
+					</ListGroup>
+				</Section>
+				<ReplyThread communityId={post.communityId} postId={post.recordId} />
+			</>
+		);
+	}
 	if (ownKey === undefined) return null;
 	return entry.grants.map(
 		({ destination, sentAt }) =>

@@ -1,21 +1,25 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { ACTION_BUTTON_CLEARANCE, ActionButton } from '@/components/ui/action-button';
+import { Button } from '@/components/ui/button';
 import { LoadingMessage } from '@/components/ui/state-message';
 import { useConnectionStatus } from '@/hooks/community/use-community';
 
 import { ConnectionNotice } from './connection-notice';
+import { useDeferredRows } from './use-deferred-rows';
 
 interface SectionListProps<Row> extends Pick<
 	FlashListProps<Row>,
-	'keyExtractor' | 'getItemType' | 'ListFooterComponent'
+	'getItemType' | 'ListFooterComponent'
 > {
 	readonly communityId: string;
 	readonly rows: readonly Row[];
+	readonly getKey: (row: Row) => string;
 	readonly renderRow: (row: Row) => ReactNode;
 	/** Replaces the list and its action button while there are no rows. */
 	readonly emptyState: ReactNode;
@@ -27,6 +31,7 @@ interface SectionListProps<Row> extends Pick<
 export function SectionList<Row>({
 	communityId,
 	rows,
+	getKey,
 	renderRow,
 	emptyState,
 	actionLabel,
@@ -34,21 +39,26 @@ export function SectionList<Row>({
 	...listProps
 }: SectionListProps<Row>): ReactNode {
 	const insets = useSafeAreaInsets();
-	const isConnecting = useConnectionStatus(communityId).state === 'connecting';
+	const { state } = useConnectionStatus(communityId);
+	const listRef = useRef<FlashListRef<Row>>(null);
+	const { shownRows, deferredRowCount, handleScroll } = useDeferredRows(rows, getKey);
 
 	if (rows.length === 0) {
 		return (
 			<ScrollBody>
 				<ConnectionNotice communityId={communityId} />
-				{isConnecting ? <LoadingMessage label="Loading…" /> : emptyState}
+				{state === 'connecting' ? <LoadingMessage label="Loading…" /> : emptyState}
 			</ScrollBody>
 		);
 	}
 	return (
-		<>
+		<View className="flex-1">
 			<FlashList
 				{...listProps}
-				data={rows}
+				ref={listRef}
+				data={shownRows}
+				keyExtractor={getKey}
+				onScroll={handleScroll}
 				renderItem={({ item: row }) => <View className="py-1.5">{renderRow(row)}</View>}
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={<ConnectionNotice communityId={communityId} />}
@@ -57,11 +67,23 @@ export function SectionList<Row>({
 					paddingBottom: ACTION_BUTTON_CLEARANCE + insets.bottom,
 				}}
 			/>
-			<ActionButton
-				accessibilityLabel={actionLabel}
-				bottomInset={insets.bottom}
-				onPress={onAction}
-			/>
-		</>
+			{deferredRowCount > 0 && (
+				<View className="absolute top-2 self-center rounded-full shadow-xl">
+					<Button
+						isCompact
+						icon={ArrowUp}
+						label={`${deferredRowCount} new`}
+						onPress={() => listRef.current?.scrollToTop({ animated: true })}
+					/>
+				</View>
+			)}
+			{state !== 'refused' && (
+				<ActionButton
+					accessibilityLabel={actionLabel}
+					bottomInset={insets.bottom}
+					onPress={onAction}
+				/>
+			)}
+		</View>
 	);
 }

@@ -3,7 +3,7 @@ import { useBanner } from '@/hooks/use-banner';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import type { OwnRecord } from '@/services/community/post-service';
 
-import { describeCallError } from './community-text';
+import { describeCallError } from './describe-call-error';
 
 const DESCRIPTIONS: Readonly<Record<OwnRecord['kind'], string>> = {
 	post: 'The community’s service deletes it with its photo and replies. Your journal doesn’t change. Copies that members saved remain.',

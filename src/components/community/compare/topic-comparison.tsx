@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 
-import { describeCallError } from '@/components/community/community-text';
+import { describeCallError } from '@/components/community/describe-call-error';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { LoadingMessage, StateMessage } from '@/components/ui/state-message';

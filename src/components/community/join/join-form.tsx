@@ -71,11 +71,9 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 	const footer = isScanning ? (
 		<Button variant="secondary" label="Stop scanning" onPress={() => setIsScanning(false)} />
 	) : (
-		<Button
-			label="Continue"
-			isDisabled={text.trim() === ''}
-			onPress={() => flow.previewInvitation(text)}
-		/>
+		text.trim() !== '' && (
+			<Button label="Continue" onPress={() => flow.previewInvitation(text)} />
+		)
 	);
 	return (
 		<Screen>
@@ -89,7 +87,6 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 					<QrScannerView onScan={handleScan} />
 				) : (
 					<View className="gap-4">
-						{flow.reading && <InvitationProblem reading={flow.reading} />}
 						<View className="flex-row flex-wrap gap-3">
 							<SourceTile
 								icon={QrCode}
@@ -102,6 +99,7 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 								onPress={pasteAction.run}
 							/>
 						</View>
+						{flow.reading && <InvitationProblem reading={flow.reading} />}
 						<TextField
 							label="Invitation link"
 							placeholder="tare://join?…"

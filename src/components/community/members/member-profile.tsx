@@ -1,8 +1,8 @@
 import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { Section } from '@/components/layout/section';
@@ -11,7 +11,6 @@ import { Avatar } from '@/components/messages/avatar';
 import { openConversation } from '@/components/messages/open-conversation';
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -24,34 +23,8 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useJournal } from '@/hooks/use-journal';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { blockMember, unblockMember } from '@/services/community/membership-service';
-import { computeSafetyNumber } from '@tare/protocol/community/safety-number';
 
-interface SafetyNumberProps {
-	readonly ownKey: string;
-	readonly memberKey: string;
-}
-
-function SafetyNumber({ ownKey, memberKey }: SafetyNumberProps): ReactNode {
-	return (
-		<Section
-			title="Safety number"
-			footnote="If their phone shows the same number, only the two of you can read your messages."
-		>
-			<Card className="flex-row flex-wrap gap-y-2 px-2 py-4">
-				{computeSafetyNumber(ownKey, memberKey).map((digits, groupIndex) => (
-					<Text
-						key={groupIndex}
-						variant="label"
-						maxFontSizeMultiplier={1.3}
-						className="w-1/4 text-center tabular-nums"
-					>
-						{digits}
-					</Text>
-				))}
-			</Card>
-		</Section>
-	);
-}
+import { SafetyNumber } from './safety-number';
 
 interface MemberProfileProps {
 	readonly member: CommunityMember;
@@ -94,11 +67,17 @@ export function MemberProfile({ member }: MemberProfileProps): ReactNode {
 		<Screen>
 			<TopBar />
 			<ScrollBody footer={footer}>
-				<PageTitle
-					title={name}
-					subtitle={`${isActive ? 'Member' : 'No longer a member'} of ${communityName}`}
-					trailing={<Avatar name={name} colorKey={publicKey} />}
-				/>
+				<View className="items-center">
+					<Avatar size="large" name={name} colorKey={publicKey} />
+					<Text role="heading" variant="title" className="mt-3 text-center">
+						{name}
+					</Text>
+					<Text
+						variant="small"
+						tone="muted"
+						className="text-center"
+					>{`${isActive ? 'Member' : 'No longer a member'} of ${communityName}`}</Text>
+				</View>
 				{topics.length > 0 && (
 					<Section title="Topics">
 						<ListGroup>

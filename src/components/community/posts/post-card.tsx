@@ -3,9 +3,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ReadingCard } from '@/components/entry/reading-card';
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
-import { formatTimeOrDay } from '@/components/sharing/sharing-text';
+import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { getRowId } from '@/domain/community/community';
@@ -13,11 +12,11 @@ import type { CommunityPost } from '@/domain/community/post';
 import type { Entry } from '@/domain/entry';
 import { findGrant } from '@/domain/sharing/grant';
 import { useOwnKey } from '@/hooks/community/use-member-details';
-import { useAdapters } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
-import { getPhotoUri } from '@/services/entry/photo-service';
 import type { JournalState } from '@/stores/journal-state';
+
+import { PostContent } from './post-content';
 
 /** An own entry counts only while it is still shared with the community. */
 function findPostEntry(
@@ -49,7 +48,7 @@ export function PostCard({
 	onRemove,
 }: PostCardProps): ReactNode {
 	const { payload } = post;
-	const adapters = useAdapters();
+
 	const formatter = useFormatter();
 	const topicId = getRowId(post.communityId, payload.topicId);
 	const topic = useJournal((state) => state.communityTopics.get(topicId));
@@ -63,37 +62,37 @@ export function PostCard({
 		else onOpenTopic(topicId);
 	}
 
-	const photoFileName = payload.mediaId && entry?.photoFileName;
 	return (
-		<ReadingCard
-			topic={topic.snapshot}
-			values={payload.values}
-			caption={{
-				text: isOwn ? 'You' : authorName,
-				timeText: formatTimeOrDay(formatter, payload.measuredAt, currentTime),
-			}}
-			note={payload.note}
-			photoUri={photoFileName ? getPhotoUri(adapters, photoFileName) : undefined}
-			onPress={handlePress}
-		>
-			{(isOwn || replyCount > 0) && (
-				<View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
-					{isOwn && (
-						<DeliveryStatus
-							state="sent"
-							timeText={entry ? undefined : 'This copy remains. Tap to remove it.'}
-						/>
-					)}
-					{replyCount > 0 && (
-						<View className="flex-row items-center gap-1">
-							<Icon icon={MessageCircle} size={13} tone="muted" />
-							<Text variant="caption" tone="muted">
-								{formatter.formatCount(replyCount, 'reply', 'replies')}
-							</Text>
-						</View>
-					)}
-				</View>
-			)}
-		</ReadingCard>
+		<Card>
+			<PostContent
+				authorKey={post.authorKey}
+				authorName={authorName}
+				content={{ ...payload, topic: topic.snapshot }}
+				photoFileName={payload.mediaId ? entry?.photoFileName : undefined}
+				currentTime={currentTime}
+				onPress={handlePress}
+			>
+				{(isOwn || replyCount > 0) && (
+					<View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
+						{isOwn && (
+							<DeliveryStatus
+								state="sent"
+								timeText={
+									entry ? undefined : 'This copy remains. Tap to remove it.'
+								}
+							/>
+						)}
+						{replyCount > 0 && (
+							<View className="flex-row items-center gap-1">
+								<Icon icon={MessageCircle} size={13} tone="muted" />
+								<Text variant="caption" tone="muted">
+									{formatter.formatCount(replyCount, 'reply', 'replies')}
+								</Text>
+							</View>
+						)}
+					</View>
+				)}
+			</PostContent>
+		</Card>
 	);
 }

@@ -77,7 +77,7 @@ export function PostsSection({ community, onShowTopics }: PostsSectionProps): Re
 				communityId={communityId}
 				rows={rows}
 				renderRow={renderRow}
-				keyExtractor={(row) => row.key}
+				getKey={(row) => row.key}
 				getItemType={(row) => row.kind}
 				ListFooterComponent={
 					isHistoryComplete ? null : <OlderPostsFooter communityId={communityId} />

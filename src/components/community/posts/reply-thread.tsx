@@ -37,7 +37,7 @@ export function ReplyThread({ communityId, postId, ownEntryId }: ReplyThreadProp
 	const canReply = state !== 'refused' && !hasRefusalCode(query.error, 'post-not-found');
 	const isLoading = query.isLoading || (query.isPending && state === 'connecting');
 	return (
-		<Section title={`Replies · ${community.name}`}>
+		<Section title={ownEntryId === undefined ? 'Replies' : `Replies · ${community.name}`}>
 			{query.hasNextPage && (
 				<Button
 					variant="ghost"

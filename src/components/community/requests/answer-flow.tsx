@@ -34,7 +34,7 @@ export function AnswerFlow({ details }: AnswerFlowProps): ReactNode {
 	const entryList = useJournal((state) => getTopicEntryList(state, localTopic?.id ?? ''));
 	const entries = fieldPair ? findMatchingEntries(entryList.getAll(), request, fieldPair) : [];
 
-	function renderObstacle(): ReactNode {
+	function renderEmptyState(): ReactNode {
 		const backButton = <Button label="Go back" onPress={navigateBack} />;
 		if (isExpired) {
 			return (
@@ -76,7 +76,7 @@ export function AnswerFlow({ details }: AnswerFlowProps): ReactNode {
 			) : (
 				<>
 					<TopBar isEditor />
-					<ScrollBody>{renderObstacle()}</ScrollBody>
+					<ScrollBody>{renderEmptyState()}</ScrollBody>
 				</>
 			)}
 			{topicSheet}

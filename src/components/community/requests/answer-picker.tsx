@@ -31,19 +31,19 @@ export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps)
 	const { localField } = fieldPair;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
-	const [pickedIds, setPickedIds] = useState<ReadonlySet<string>>(new Set());
+	const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
 	const [isPreviewing, setIsPreviewing] = useState(false);
 	const markSaved = useDiscardGuard({
-		hasUnsavedChanges: pickedIds.size > 0,
+		hasUnsavedChanges: selectedIds.size > 0,
 		title: 'Discard this answer?',
 	});
-	const pickedEntries = entries.filter(({ id }) => pickedIds.has(id));
-	const areAllPicked = pickedEntries.length === entries.length;
+	const selectedEntries = entries.filter(({ id }) => selectedIds.has(id));
+	const areAllSelected = selectedEntries.length === entries.length;
 
 	function toggleEntry(entryId: string): void {
-		const nextIds = new Set(pickedIds);
+		const nextIds = new Set(selectedIds);
 		if (!nextIds.delete(entryId)) nextIds.add(entryId);
-		setPickedIds(nextIds);
+		setSelectedIds(nextIds);
 	}
 
 	function closeAfterSending(): void {
@@ -57,7 +57,7 @@ export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps)
 				role="checkbox"
 				title={formatValueText(formatter, localField, values[localField.id] ?? '')}
 				description={`${formatReadingTime(formatter, measuredAt, currentTime)} · ${visibility === 'private' ? 'Only me' : 'Public'}`}
-				isSelected={pickedIds.has(id)}
+				isSelected={selectedIds.has(id)}
 				onPress={() => toggleEntry(id)}
 			/>
 		);
@@ -68,7 +68,7 @@ export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps)
 			<AnswerPreview
 				details={details}
 				fieldPair={fieldPair}
-				entries={pickedEntries}
+				entries={selectedEntries}
 				onBack={() => setIsPreviewing(false)}
 				onSent={closeAfterSending}
 			/>
@@ -83,7 +83,7 @@ export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps)
 				footer={
 					<Button
 						label="Preview"
-						isDisabled={pickedEntries.length === 0}
+						isDisabled={selectedEntries.length === 0}
 						onPress={() => setIsPreviewing(true)}
 					/>
 				}
@@ -94,12 +94,14 @@ export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps)
 				/>
 				<View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
 					<Text variant="smallLabel" accessibilityLiveRegion="polite">
-						{`${formatter.formatNumber(pickedEntries.length)} of ${formatter.formatNumber(entries.length)} picked`}
+						{`${formatter.formatNumber(selectedEntries.length)} of ${formatter.formatNumber(entries.length)} picked`}
 					</Text>
 					<Pill
-						label={areAllPicked ? 'Clear' : 'Select all'}
+						label={areAllSelected ? 'Clear' : 'Select all'}
 						onPress={() =>
-							setPickedIds(new Set(areAllPicked ? [] : entries.map(({ id }) => id)))
+							setSelectedIds(
+								new Set(areAllSelected ? [] : entries.map(({ id }) => id)),
+							)
 						}
 					/>
 				</View>

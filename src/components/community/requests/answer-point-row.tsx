@@ -26,14 +26,12 @@ export function AnswerPointRow({
 	const formatter = useFormatter();
 	return (
 		<View accessible className="min-h-11 flex-row items-center gap-3 py-2">
-			{senderName !== undefined && (
-				<Text variant="small" className="flex-[2]">
-					{senderName}
+			<View className="flex-[3]">
+				{senderName !== undefined && <Text variant="small">{senderName}</Text>}
+				<Text variant="small" tone="muted" className="tabular-nums">
+					{formatReadingTime(formatter, point.measuredAt, currentTime)}
 				</Text>
-			)}
-			<Text variant="small" tone="muted" className="flex-[3] tabular-nums">
-				{formatReadingTime(formatter, point.measuredAt, currentTime)}
-			</Text>
+			</View>
 			<Text variant="smallLabel" className="flex-[2] text-right tabular-nums">
 				{formatValueText(formatter, field, point.value)}
 			</Text>

@@ -1,3 +1,4 @@
+import Inbox from 'lucide-react-native/icons/inbox';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 
@@ -10,7 +11,7 @@ import { Section } from '@/components/layout/section';
 import { TopBar } from '@/components/layout/top-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pill, PillRow } from '@/components/ui/pill';
-import { Text } from '@/components/ui/text';
+import { StateMessage } from '@/components/ui/state-message';
 import type { RequestDetails } from '@/hooks/community/use-data-requests';
 import { useMemberNameLookup } from '@/hooks/community/use-member-details';
 import { useOutboxItem } from '@/hooks/sharing/use-unsent-item';
@@ -21,6 +22,15 @@ import { cancelRequest } from '@/services/community/request-service';
 import { AnswerChart } from './answer-chart';
 import { AnswerPointRow } from './answer-point-row';
 import { RequestSummary } from './request-summary';
+
+const WAITING_TEXT = {
+	title: 'No answers yet',
+	description: 'They appear here as members send them. Only you see them.',
+};
+const UNANSWERED_TEXT = {
+	title: 'No one answered',
+	description: 'Requests close after 14 days. You can ask again from Requests.',
+};
 
 interface OwnRequestProps {
 	readonly details: RequestDetails;
@@ -45,6 +55,17 @@ export function OwnRequest({ details }: OwnRequestProps): ReactNode {
 	async function cancelAndClose(): Promise<void> {
 		await cancelRequest(services, request.id);
 		navigateBack();
+	}
+
+	function renderSenderPill(senderKey: string | undefined): ReactNode {
+		return (
+			<Pill
+				key={String(senderKey)}
+				label={senderKey ? getMemberName(senderKey) : 'Everyone'}
+				isSelected={senderKey === selectedKey}
+				onPress={() => setSelectedKey(senderKey)}
+			/>
+		);
 	}
 
 	const removeButton = (
@@ -72,30 +93,21 @@ export function OwnRequest({ details }: OwnRequestProps): ReactNode {
 				)}
 			>
 				<RequestSummary details={details} />
-				{item ? (
+				{item && (
 					<UnsentItemControls item={item} noun="request" onCancel={cancelAndClose} />
-				) : (
+				)}
+				{!item && answers.length === 0 && (
+					<StateMessage
+						icon={Inbox}
+						{...(details.isExpired ? UNANSWERED_TEXT : WAITING_TEXT)}
+					/>
+				)}
+				{answers.length > 0 && (
 					<Section title="Answers">
-						{answers.length === 0 && (
-							<Text variant="small" tone="muted" className="px-1">
-								{details.state === 'open'
-									? 'No answers yet. Only you will see them.'
-									: 'No one answered.'}
-							</Text>
-						)}
 						{answers.length > 1 && (
 							<PillRow>
 								{[undefined, ...answers.map(({ senderKey }) => senderKey)].map(
-									(senderKey) => (
-										<Pill
-											key={String(senderKey)}
-											label={
-												senderKey ? getMemberName(senderKey) : 'Everyone'
-											}
-											isSelected={senderKey === selectedKey}
-											onPress={() => setSelectedKey(senderKey)}
-										/>
-									),
+									renderSenderPill,
 								)}
 							</PillRow>
 						)}

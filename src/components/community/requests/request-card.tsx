@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TopicBadge } from '@/components/community/topic-badge';
+import { Avatar } from '@/components/messages/avatar';
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -28,9 +29,9 @@ export function RequestCard({ details, onPress }: RequestCardProps): ReactNode {
 				<View className="flex-row items-center gap-3">
 					<TopicBadge topic={topic.snapshot} />
 					<View className="flex-1">
-						<Text variant="label">{`${topic.snapshot.name} · ${field.name}`}</Text>
+						<Text variant="label">{field.name}</Text>
 						<Text variant="small" tone="muted">
-							{describeDateRange(formatter, request)}
+							{`${topic.snapshot.name} · ${describeDateRange(formatter, request)}`}
 						</Text>
 					</View>
 				</View>
@@ -39,12 +40,15 @@ export function RequestCard({ details, onPress }: RequestCardProps): ReactNode {
 						{request.payload.note}
 					</Text>
 				)}
-				<View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1 border-t border-separator pt-3">
-					<Text variant="caption" tone="muted" className="shrink">
-						{isOwn
-							? `You asked · ${formatter.formatCount(answers.length, 'answer', 'answers')}`
-							: `From ${authorName}`}
-					</Text>
+				<View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 border-t border-separator pt-3">
+					<View className="shrink flex-row items-center gap-2">
+						<Avatar size="small" name={authorName} colorKey={request.authorKey} />
+						<Text variant="caption" tone="muted" className="shrink">
+							{isOwn
+								? `You asked · ${formatter.formatCount(answers.length, 'answer', 'answers')}`
+								: `From ${authorName}`}
+						</Text>
+					</View>
 					{item ? (
 						<DeliveryStatus state={getItemState(item)} failure={item.failure} />
 					) : (

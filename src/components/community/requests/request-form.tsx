@@ -29,9 +29,9 @@ import { createRequest, type RequestInput } from '@/services/community/request-s
 
 const DEFAULT_RANGE_DAY_COUNT = 30;
 
-function createInitialInput(currentTime: number): Required<RequestInput> {
+function createInitialInput(currentTime: number, topicId = ''): Required<RequestInput> {
 	return {
-		topicId: '',
+		topicId,
 		fieldId: '',
 		from: formatISO(subDays(currentTime, DEFAULT_RANGE_DAY_COUNT), { representation: 'date' }),
 		to: formatISO(currentTime, { representation: 'date' }),
@@ -47,7 +47,9 @@ export function RequestForm({ community }: RequestFormProps): ReactNode {
 	const services = useServices();
 	const topics = useCommunityTopics(community.id);
 	const defaultTopic = useJoinedTopics(community.id)[0]?.communityTopic ?? topics[0];
-	const [initialInput] = useState(() => createInitialInput(services.adapters.clock.getTime()));
+	const [initialInput] = useState(() =>
+		createInitialInput(services.adapters.clock.getTime(), defaultTopic?.recordId),
+	);
 	const [input, setInput] = useState(initialInput);
 	const markSaved = useDiscardGuard({
 		hasUnsavedChanges: input !== initialInput,

@@ -2,6 +2,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AuthorRow } from '@/components/community/members/author-row';
 import { TopicBadge } from '@/components/community/topic-badge';
 import { describeField } from '@/components/community/topics/describe-fields';
 import { PageTitle } from '@/components/layout/page-title';
@@ -19,16 +20,17 @@ interface RequestSummaryProps {
 }
 
 export function RequestSummary({ details }: RequestSummaryProps): ReactNode {
-	const { request, topic, field, authorName, isOwn } = details;
+	const { request, topic, field, isOwn } = details;
 	const formatter = useFormatter();
-	const stateText = describeRequestState(formatter, details);
+
 	return (
 		<>
 			<PageTitle
 				title={isOwn ? 'Your request' : 'Data request'}
-				subtitle={isOwn ? stateText : `From ${authorName} · ${stateText}`}
+				subtitle={describeRequestState(formatter, details)}
 			/>
 			<ListGroup>
+				{!isOwn && <AuthorRow record={request} />}
 				<ListRow
 					leading={<TopicBadge topic={topic.snapshot} />}
 					title={describeField(field)}

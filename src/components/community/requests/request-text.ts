@@ -14,13 +14,13 @@ const CLOSED_STATE_LABELS: Readonly<Record<Exclude<RequestState, 'open'>, string
 	expired: 'Expired',
 };
 
-/** Returns, for example, "8 Dec 2026 to 7 Jan 2027". */
+/** Returns, for example, "8 Dec 2026 to 7 Jan 2027". A line never breaks within a date. */
 export function describeDateRange(
 	formatter: Formatter,
 	{ payload: { from, to } }: DataRequest,
 ): string {
 	const formatDay = (date: string): string =>
-		formatter.formatDate(parseISO(date).getTime(), 'dayMonthYear');
+		formatter.formatDate(parseISO(date).getTime(), 'dayMonthYear').replaceAll(' ', '\u00a0');
 	return from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
 }
 

@@ -31,7 +31,7 @@ export function RequestsSection({ communityId }: RequestsSectionProps): ReactNod
 					onPress={() => router.push(getRequestHref(details.request.id))}
 				/>
 			)}
-			keyExtractor={({ request }) => request.id}
+			getKey={({ request }) => request.id}
 			emptyState={
 				<StateMessage
 					icon={Inbox}

@@ -66,8 +66,8 @@ export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps
 				</SeparatedList>
 			</View>
 			<Notice icon={Lock}>
-				Its posts appear in your Feed. Your own entries stay on this phone until you post
-				one.
+				Joining lets you open its posts, reply and compare, and adds them to your Feed. Your
+				own entries stay on this phone until you post one.
 			</Notice>
 			<SheetFooter>
 				<Button

@@ -61,9 +61,7 @@ export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps)
 					))}
 				</SeparatedList>
 			</View>
-			<Notice icon={Lock}>
-				Members see its name and fields, which can’t change later. No entries are shared.
-			</Notice>
+			<Notice icon={Lock}>The community’s copy of the topic can’t be changed later.</Notice>
 			<SheetFooter>
 				<CallErrorNotice error={mutation.error} />
 				<Button

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { Community } from '@/domain/community/community';
+import { getCommunityHref } from '@/hooks/community/community-hrefs';
+import { useDataRequests } from '@/hooks/community/use-data-requests';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { ConnectionSummary } from './connection-summary';
+import { MemberAvatars } from './members/member-avatars';
+
+interface CommunityCardProps {
+	readonly community: Community;
+}
+
+export function CommunityCard({ community }: CommunityCardProps): ReactNode {
+	const { id: communityId, name, description } = community;
+	const formatter = useFormatter();
+	const requestCount = useDataRequests(communityId).filter(
+		({ state, isOwn }) => state === 'open' && !isOwn,
+	).length;
+
+	return (
+		<ListGroup>
+			<Touchable
+				className="gap-2 py-4"
+				onPress={() => router.push(getCommunityHref(communityId))}
+			>
+				<View className="flex-row items-center gap-2">
+					<Text variant="title" className="flex-1 text-2xl leading-8">
+						{name}
+					</Text>
+					<Icon icon={ChevronRight} size={18} tone="muted" />
+				</View>
+				{description !== '' && (
+					<Text variant="smallNote" tone="muted" numberOfLines={2}>
+						{description}
+					</Text>
+				)}
+				<View className="flex-row items-center justify-between gap-1">
+					<ConnectionSummary communityId={communityId} />
+					<MemberAvatars communityId={communityId} />
+				</View>
+			</Touchable>
+			{requestCount > 0 && (
+				<ListRow
+					icon={Inbox}
+					title={formatter.formatCount(requestCount, 'open request', 'open requests')}
+					onPress={() => router.push(getCommunityHref(communityId, 'requests'))}
+				/>
+			)}
+		</ListGroup>
+	);
+}
