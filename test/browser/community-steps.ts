@@ -56,8 +56,7 @@ export async function previewPost(phone: Phone, entryId: string): Promise<void> 
 export async function confirmPost({ page }: Phone): Promise<void> {
 	await pressControl(page, 'Send');
 	await expect(page.getByRole('dialog')).toHaveCount(0);
-	// The banner covers the button for a moment.
-	await page.getByRole('button', { name: 'Back', exact: true }).dispatchEvent('click');
+	await pressControl(page, 'Back');
 }
 
 export async function postEntry(phone: Phone, entryId: string): Promise<void> {

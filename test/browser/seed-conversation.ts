@@ -24,12 +24,9 @@ export async function seedConversation(
 	conversation: SeededConversation,
 ): Promise<string> {
 	const peerKey = Buffer.from(conversation.name).toString('hex').padEnd(64, '0').slice(0, 64);
-	await phone.evaluateInApp(
-		async (app, { publicKey, name, isPaired = true, unreadCount = 0, messages = [] }) => {
-			const status = app.statusStore.getState();
-			if (status.phase !== 'running') throw new Error(`status.phase is "${status.phase}"`);
-
-			await status.services.journal.commitTransaction((transaction) => {
+	await phone.evaluateInJournal(
+		async (journal, { publicKey, name, isPaired = true, unreadCount = 0, messages = [] }) => {
+			await journal.commitTransaction((transaction) => {
 				const { currentTime } = transaction;
 				const person = { kind: 'peer', publicKey } as const;
 				const conversationId = `peer:${publicKey}`;

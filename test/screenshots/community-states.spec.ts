@@ -13,10 +13,8 @@ import type { Phone } from '@test/browser/phone';
 import { removeMember } from '../../server/src/services/member-service';
 
 function readPublicKey(phone: Phone): Promise<string> {
-	return phone.evaluateInApp((app) => {
-		const status = app.statusStore.getState();
-		if (status.phase !== 'running') throw new Error(`status.phase is "${status.phase}"`);
-		const [publicKey = ''] = status.services.journal.store.getState().identities.keys();
+	return phone.evaluateInJournal((journal) => {
+		const [publicKey = ''] = journal.store.getState().identities.keys();
 		return publicKey;
 	});
 }

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
 
 import { describeLengthError } from '@/components/sharing/sharing-text';
 import type { TextInputProps } from '@/components/ui/text-input';
@@ -25,7 +24,6 @@ export function useComposer(
 ): Composer {
 	const { haptics } = useAdapters();
 	const showBanner = useBanner();
-	const inputRef = useRef<TextInput>(null);
 	const [text, setText] = useState('');
 	// `text` is stale in the second of two events in one frame, and after a write.
 	const latestTextRef = useRef(text);
@@ -52,14 +50,12 @@ export function useComposer(
 		const draftText = latestTextRef.current;
 		if (draftText.trim() === '') return;
 		changeText('');
-		// The button is now disabled, so a hardware keyboard would be left without a target.
-		inputRef.current?.focus();
 		haptics.playEffect('selection');
 		queueText(draftText).catch(() => restoreText(draftText));
 	}
 
 	return {
-		inputProps: { ref: inputRef, multiline: true, value: text, onChangeText: changeText },
+		inputProps: { multiline: true, value: text, onChangeText: changeText },
 		errorMessage,
 		canSend: hasText && errorMessage === undefined,
 		sendDraft,
