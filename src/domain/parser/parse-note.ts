@@ -2,7 +2,7 @@ import type { FieldDef } from '@tare/protocol/field';
 
 import { assignTerms } from './note/assign-terms';
 import { createNoteContext } from './note/note-context';
-import { readTerms } from './note/read-terms';
+import { readTerms } from './note/read/read-terms';
 import { suggestTime } from './note/suggest-time';
 import type { ParsedNote, ParseOptions } from './parse-result';
 import { tokenizeText } from './readers/tokenize-text';

@@ -3,7 +3,7 @@ import type { FieldDef, FieldValue, FieldValues } from '@tare/protocol/field';
 
 import { assignTerms } from './note/assign-terms';
 import { createNoteContext, type NoteContext } from './note/note-context';
-import { readTerms } from './note/read-terms';
+import { readTerms } from './note/read/read-terms';
 import type { ParseOptions } from './parse-result';
 import { tokenizeText } from './readers/tokenize-text';
 import { classifyLines } from './screenshot/classify-lines';

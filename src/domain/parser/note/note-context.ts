@@ -7,7 +7,7 @@ import type { DateOptions } from '@/domain/parser/readers/read-date';
 import { createUnitLookup } from '@/domain/parser/readers/read-unit';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { indexLabels, type LabelIndex } from './read-label';
+import { indexLabels, type LabelIndex } from './labels/read-label';
 
 /** What the stages know about the topic and the locale. */
 export interface NoteContext extends QuantityOptions, DateOptions {

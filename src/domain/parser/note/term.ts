@@ -4,8 +4,8 @@ import type { Quantity } from '@/domain/parser/readers/quantity';
 import type { ClockTime } from '@/domain/parser/readers/read-clock-time';
 import type { Token } from '@/domain/parser/readers/tokenize-text';
 
-import type { LabelMatch } from './read-label';
-import { CLAUSE_SEPARATORS, FUNCTION_WORDS } from './vocabulary';
+import type { LabelMatch } from './labels/read-label';
+import { CLAUSE_SEPARATORS, FUNCTION_WORDS } from './vocabulary/word-classes';
 
 export interface NoteQuantity extends Quantity {
 	/** The 10 of "8/10". */

@@ -1,5 +1,5 @@
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import { readTerms } from '@/domain/parser/note/read-terms';
+import { readTerms } from '@/domain/parser/note/read/read-terms';
 import type { Term } from '@/domain/parser/note/term';
 import { readUnit } from '@/domain/parser/readers/read-unit';
 import { getText, tokenizeText } from '@/domain/parser/readers/tokenize-text';

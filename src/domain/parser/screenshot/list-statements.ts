@@ -1,5 +1,5 @@
 import { isContentWord, type Term } from '@/domain/parser/note/term';
-import { QUALIFIERS, REFERENCE_WORDS } from '@/domain/parser/note/vocabulary';
+import { QUALIFIERS, REFERENCE_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 import type { TextFrame } from '@/domain/recognized-line';
 import { findUnit } from '@/domain/units/find-unit';

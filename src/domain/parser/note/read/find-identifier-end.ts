@@ -1,7 +1,6 @@
+import { INDEX_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
 import { ORDINAL_SUFFIXES } from '@/domain/parser/readers/read-date';
 import { getAttachedText, getText, type Token } from '@/domain/parser/readers/tokenize-text';
-
-import { INDEX_WORDS } from './vocabulary';
 
 function isAttachedNumber(token: Token | undefined): boolean {
 	return token?.kind === 'number' && token.isAttached;

@@ -1,12 +1,12 @@
+import type { NoteContext } from '@/domain/parser/note/note-context';
+import { isContentWord, type NoteLabel } from '@/domain/parser/note/term';
+import { CLOCK_PREFIXES } from '@/domain/parser/note/vocabulary/cue-words';
+import { DETERMINERS, LABEL_SEPARATORS } from '@/domain/parser/note/vocabulary/word-classes';
 import { acceptsNegativeValues } from '@/domain/parser/numeric-field';
 import { WEEKDAY_INDEXES } from '@/domain/parser/readers/date-words';
 import { readQuantity } from '@/domain/parser/readers/read-quantity';
 import { readUnit } from '@/domain/parser/readers/read-unit';
 import { getText, type Token } from '@/domain/parser/readers/tokenize-text';
-
-import type { NoteContext } from './note-context';
-import { isContentWord, type NoteLabel } from './term';
-import { CLOCK_PREFIXES, DETERMINERS, LABEL_SEPARATORS } from './vocabulary';
 
 export interface Position {
 	readonly tokens: readonly Token[];

@@ -1,13 +1,13 @@
 import { formatISO } from 'date-fns/formatISO';
 
+import type { Assignments } from '@/domain/parser/note/assignments';
+import { hasLabelIn, type NoteContext } from '@/domain/parser/note/note-context';
+import { type DateTerm, isClauseBoundary, type Term } from '@/domain/parser/note/term';
+import { ENTRY_DATE_LABELS } from '@/domain/parser/note/vocabulary/field-labels';
+import { CONJUNCTIONS } from '@/domain/parser/note/vocabulary/word-classes';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 import type { FieldDef } from '@tare/protocol/field';
-
-import type { Assignments } from './assignments';
-import { hasLabelIn, type NoteContext } from './note-context';
-import { type DateTerm, isClauseBoundary, type Term } from './term';
-import { CONJUNCTIONS, ENTRY_DATE_LABELS } from './vocabulary';
 
 /** In terms: "sowed the tomatoes on 3 May". */
 const MAX_LABEL_DISTANCE = 4;

@@ -1,10 +1,15 @@
+import type { Assignments } from '@/domain/parser/note/assignments';
+import { findFieldByLabel, type NoteContext } from '@/domain/parser/note/note-context';
+import {
+	getTypedNumber,
+	isBareNumber,
+	isContentWord,
+	type QuantityTerm,
+	type Term,
+} from '@/domain/parser/note/term';
+import { REPETITION_LABELS, SET_LABELS } from '@/domain/parser/note/vocabulary/field-labels';
 import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
 import { getText } from '@/domain/parser/readers/tokenize-text';
-
-import type { Assignments } from './assignments';
-import { findFieldByLabel, type NoteContext } from './note-context';
-import { getTypedNumber, isBareNumber, isContentWord, type QuantityTerm, type Term } from './term';
-import { REPETITION_LABELS, SET_LABELS } from './vocabulary';
 
 type Role = 'sets' | 'repetitions' | 'load';
 

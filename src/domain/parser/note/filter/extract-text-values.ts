@@ -1,10 +1,20 @@
+import type { Assignments } from '@/domain/parser/note/assignments';
+import { hasLabelIn, type NoteContext } from '@/domain/parser/note/note-context';
+import {
+	isBareNumber,
+	isClauseBoundary,
+	type LabelTerm,
+	type Term,
+	toIgnoredTerm,
+} from '@/domain/parser/note/term';
+import { FREE_TEXT_LABELS } from '@/domain/parser/note/vocabulary/field-labels';
+import {
+	CONJUNCTIONS,
+	FUNCTION_WORDS,
+	LABEL_SEPARATORS,
+} from '@/domain/parser/note/vocabulary/word-classes';
 import { fitQuantity } from '@/domain/parser/numeric-field';
 import { getText } from '@/domain/parser/readers/tokenize-text';
-
-import type { Assignments } from './assignments';
-import { hasLabelIn, type NoteContext } from './note-context';
-import { isBareNumber, isClauseBoundary, type LabelTerm, type Term, toIgnoredTerm } from './term';
-import { CONJUNCTIONS, FREE_TEXT_LABELS, FUNCTION_WORDS, LABEL_SEPARATORS } from './vocabulary';
 
 /** The longest value that needs no colon after its label, in terms. */
 const MAX_UNMARKED_TERM_COUNT = 5;

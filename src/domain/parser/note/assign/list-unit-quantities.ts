@@ -1,12 +1,18 @@
+import type { Assignments } from '@/domain/parser/note/assignments';
+import { hasLabelIn, type NoteContext } from '@/domain/parser/note/note-context';
+import {
+	isBareNumber,
+	isContentWord,
+	type QuantityTerm,
+	type Term,
+} from '@/domain/parser/note/term';
+import { DIMENSION_LABELS, HEIGHT_LABELS } from '@/domain/parser/note/vocabulary/field-labels';
+import { CONJUNCTIONS, SENTENCE_SEPARATORS } from '@/domain/parser/note/vocabulary/word-classes';
 import type { NumericField } from '@/domain/parser/numeric-field';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
-import type { Assignments } from './assignments';
 import { listCandidateFields } from './list-candidate-fields';
-import { hasLabelIn, type NoteContext } from './note-context';
-import { isBareNumber, isContentWord, type QuantityTerm, type Term } from './term';
-import { CONJUNCTIONS, DIMENSION_LABELS, HEIGHT_LABELS, SENTENCE_SEPARATORS } from './vocabulary';
 
 /** A quantity that has a unit but no label. */
 export interface UnitQuantity {

@@ -1,7 +1,3 @@
-import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
-import { getText } from '@/domain/parser/readers/tokenize-text';
-import { createWordSet } from '@/domain/parser/readers/word-set';
-
 import {
 	getTypedNumber,
 	isBareNumber,
@@ -11,8 +7,16 @@ import {
 	type LabelTerm,
 	type QuantityTerm,
 	type Term,
-} from './term';
-import { CLAUSE_SEPARATORS, CONJUNCTIONS, LINKING_WORDS, NEGATIONS } from './vocabulary';
+} from '@/domain/parser/note/term';
+import { NEGATIONS } from '@/domain/parser/note/vocabulary/cue-words';
+import {
+	CLAUSE_SEPARATORS,
+	CONJUNCTIONS,
+	LINKING_WORDS,
+} from '@/domain/parser/note/vocabulary/word-classes';
+import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
+import { getText } from '@/domain/parser/readers/tokenize-text';
+import { createWordSet } from '@/domain/parser/readers/word-set';
 
 /** A numeric field's label and a quantity, with no other label or quantity between them. */
 export interface Link {

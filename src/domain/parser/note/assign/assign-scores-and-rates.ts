@@ -1,9 +1,8 @@
+import type { Assignments, Proposal } from '@/domain/parser/note/assignments';
+import { findFieldByLabel, type NoteContext } from '@/domain/parser/note/note-context';
+import type { Term } from '@/domain/parser/note/term';
+import { PACE_LABELS, SCORE_LABELS } from '@/domain/parser/note/vocabulary/field-labels';
 import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
-
-import type { Assignments, Proposal } from './assignments';
-import { findFieldByLabel, type NoteContext } from './note-context';
-import type { Term } from './term';
-import { PACE_LABELS, SCORE_LABELS } from './vocabulary';
 
 function isScoredOutOf({ definition, unit }: NumericField, scale: number): boolean {
 	return definition.max === scale && (!unit || SCORE_LABELS.has(unit.symbol));

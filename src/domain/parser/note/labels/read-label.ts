@@ -1,3 +1,6 @@
+import { SEQUENCE_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
+import { IMPLIED_ALIASES } from '@/domain/parser/note/vocabulary/field-labels';
+import { FUNCTION_WORDS, MEASURE_NOUNS } from '@/domain/parser/note/vocabulary/word-classes';
 import {
 	getText,
 	type ReadResult,
@@ -7,7 +10,6 @@ import {
 import { resolveStoredUnit } from '@/domain/units/find-unit';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { FUNCTION_WORDS, IMPLIED_ALIASES, SEQUENCE_WORDS, MEASURE_NOUNS } from './vocabulary';
 import { compareWords } from './word-variants';
 
 interface Label {

@@ -1,3 +1,7 @@
+import { readLabel } from '@/domain/parser/note/labels/read-label';
+import type { NoteContext } from '@/domain/parser/note/note-context';
+import type { NoteQuantity } from '@/domain/parser/note/term';
+import { DETERMINERS, FUNCTION_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
 import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
 import { createBareQuantity, HOUR, type Quantity } from '@/domain/parser/readers/quantity';
 import { readNumber } from '@/domain/parser/readers/read-number';
@@ -9,11 +13,6 @@ import {
 	type Token,
 } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
-
-import type { NoteContext } from './note-context';
-import { readLabel } from './read-label';
-import type { NoteQuantity } from './term';
-import { DETERMINERS, FUNCTION_WORDS } from './vocabulary';
 
 const COMMON_SCALES = [5, 10, 100];
 const STAR_SCALE = 5;

@@ -1,9 +1,9 @@
+import type { Assignments } from '@/domain/parser/note/assignments';
+import type { NoteContext } from '@/domain/parser/note/note-context';
+import { getTypedNumber } from '@/domain/parser/note/term';
 import { fitQuantity } from '@/domain/parser/numeric-field';
 
-import type { Assignments } from './assignments';
 import type { UnitQuantity } from './list-unit-quantities';
-import type { NoteContext } from './note-context';
-import { getTypedNumber } from './term';
 
 /** Assigns the quantities whose unit leaves one field. */
 export function assignByUnit(quantities: readonly UnitQuantity[], assignments: Assignments): void {

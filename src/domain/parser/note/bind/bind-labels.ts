@@ -1,7 +1,8 @@
-import type { Assignments } from './assignments';
+import type { Assignments } from '@/domain/parser/note/assignments';
+import { isClauseBoundary, type Term } from '@/domain/parser/note/term';
+import { PRESENT_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
+
 import { type Link, scoreLink } from './score-link';
-import { isClauseBoundary, type Term } from './term';
-import { PRESENT_WORDS } from './vocabulary';
 
 /** A set of links that share no term, as a linked list from the last link to the first. */
 interface Matching {

@@ -1,3 +1,12 @@
+import { readLabel } from '@/domain/parser/note/labels/read-label';
+import type { NoteContext } from '@/domain/parser/note/note-context';
+import type { NoteLabel, Term, ValueTerm } from '@/domain/parser/note/term';
+import {
+	APPROXIMATORS,
+	FUNCTION_WORDS,
+	LABEL_SEPARATORS,
+	MEASURE_NOUNS,
+} from '@/domain/parser/note/vocabulary/word-classes';
 import { readClockTime } from '@/domain/parser/readers/read-clock-time';
 import { readDate } from '@/domain/parser/readers/read-date';
 import { getText, type ReadResult, type Token } from '@/domain/parser/readers/tokenize-text';
@@ -11,11 +20,7 @@ import {
 	type Position,
 } from './disambiguation';
 import { findIdentifierEnd } from './find-identifier-end';
-import type { NoteContext } from './note-context';
-import { readLabel } from './read-label';
 import { canStartQuantity, readNoteQuantity } from './read-note-quantity';
-import type { NoteLabel, Term, ValueTerm } from './term';
-import { APPROXIMATORS, FUNCTION_WORDS, LABEL_SEPARATORS, MEASURE_NOUNS } from './vocabulary';
 
 /** Bounds the work per keystroke. A note with more values is a pasted table, not one entry. */
 const MAX_VALUE_COUNT = 2 * MAX_FIELD_COUNT;

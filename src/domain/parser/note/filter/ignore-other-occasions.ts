@@ -1,16 +1,14 @@
-import { getText } from '@/domain/parser/readers/tokenize-text';
-import { createWordSet } from '@/domain/parser/readers/word-set';
-
-import { getSuffixIndex, type Term, toIgnoredTerm } from './term';
+import { getSuffixIndex, type Term, toIgnoredTerm } from '@/domain/parser/note/term';
+import { PLAN_WORDS, REFERENCE_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
 import {
 	CLAUSE_SEPARATORS,
 	CONJUNCTIONS,
-	PLAN_WORDS,
 	PRESENT_WORDS,
-	REFERENCE_WORDS,
 	SENTENCE_SEPARATORS,
 	TIME_WORDS,
-} from './vocabulary';
+} from '@/domain/parser/note/vocabulary/word-classes';
+import { getText } from '@/domain/parser/readers/tokenize-text';
+import { createWordSet } from '@/domain/parser/readers/word-set';
 
 const PERIODS = createWordSet('week month year time session batch');
 const TOTAL_PERIODS = createWordSet('month season year');

@@ -1,10 +1,10 @@
+import type { Assignments } from '@/domain/parser/note/assignments';
+import type { NoteContext } from '@/domain/parser/note/note-context';
+import { isBareNumber, type QuantityTerm, type Term } from '@/domain/parser/note/term';
 import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
 
-import type { Assignments } from './assignments';
 import { listCandidateFields } from './list-candidate-fields';
 import { listRuns } from './list-runs';
-import type { NoteContext } from './note-context';
-import { isBareNumber, type QuantityTerm, type Term } from './term';
 
 /** Returns the next field, or, if its limits exclude the number, a later one whose limits include it. */
 function findFieldForNumber(

@@ -1,4 +1,5 @@
-import { FUNCTION_WORDS, INDEX_WORDS, MEASURE_NOUNS, PLAN_WORDS } from './vocabulary';
+import { INDEX_WORDS, PLAN_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
+import { FUNCTION_WORDS, MEASURE_NOUNS } from '@/domain/parser/note/vocabulary/word-classes';
 
 /** How a word of the note relates to a word of a label. */
 type WordSimilarity = 'variant' | 'abbreviation' | 'none';

@@ -1,9 +1,15 @@
+import {
+	getTypedNumber,
+	isBareNumber,
+	isContentWord,
+	type QuantityTerm,
+	type Term,
+} from '@/domain/parser/note/term';
+import { PRESENT_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
 import { measurePastMarker } from './ignore-other-occasions';
-import { getTypedNumber, isBareNumber, isContentWord, type QuantityTerm, type Term } from './term';
-import { PRESENT_WORDS } from './vocabulary';
 
 const CORRECTION_WORDS = createWordSet(
 	'actually sorry correction mean meant make scratch wait oops typo rather well nope no now er erm hang',

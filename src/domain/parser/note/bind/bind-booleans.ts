@@ -1,10 +1,10 @@
+import type { Assignments } from '@/domain/parser/note/assignments';
+import { isClauseBoundary, type LabelTerm, type Term } from '@/domain/parser/note/term';
+import { NEGATIONS, TRAILING_NEGATIONS } from '@/domain/parser/note/vocabulary/cue-words';
+import { CONJUNCTIONS, LABEL_SEPARATORS } from '@/domain/parser/note/vocabulary/word-classes';
 import { parseBooleanWord } from '@/domain/parser/readers/boolean-words';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
-
-import type { Assignments } from './assignments';
-import { isClauseBoundary, type LabelTerm, type Term } from './term';
-import { CONJUNCTIONS, LABEL_SEPARATORS, NEGATIONS, TRAILING_NEGATIONS } from './vocabulary';
 
 /** In terms: "didn't get round to cleaning the coop". */
 const MAX_NEGATION_DISTANCE = 6;

@@ -1,8 +1,12 @@
+import {
+	isBareNumber,
+	isPluralNoun,
+	type QuantityTerm,
+	type Term,
+} from '@/domain/parser/note/term';
+import { DETERMINERS, TIME_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
-
-import { isBareNumber, isPluralNoun, type QuantityTerm, type Term } from './term';
-import { DETERMINERS, TIME_WORDS } from './vocabulary';
 
 const OPERATORS = createWordSet('/ → > x @ over');
 const WORD_JOINERS = createWordSet('x over at');

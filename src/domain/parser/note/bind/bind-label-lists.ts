@@ -1,9 +1,8 @@
+import type { Assignments } from '@/domain/parser/note/assignments';
+import type { QuantityTerm, Term } from '@/domain/parser/note/term';
 import type { NumericField } from '@/domain/parser/numeric-field';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
-
-import type { Assignments } from './assignments';
-import type { QuantityTerm, Term } from './term';
 
 const LIST_SEPARATORS = createWordSet('/ , and & + x');
 const LIST_LINKS = createWordSet(': = - are were both all each at still');

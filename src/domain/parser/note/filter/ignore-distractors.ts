@@ -1,7 +1,5 @@
-import { getText } from '@/domain/parser/readers/tokenize-text';
-
-import { listCandidateFields } from './list-candidate-fields';
-import { findFieldByLabel, type NoteContext } from './note-context';
+import { listCandidateFields } from '@/domain/parser/note/assign/list-candidate-fields';
+import { findFieldByLabel, type NoteContext } from '@/domain/parser/note/note-context';
 import {
 	getSuffixIndex,
 	isBareNumber,
@@ -11,20 +9,19 @@ import {
 	type QuantityTerm,
 	type Term,
 	toIgnoredTerm,
-} from './term';
+} from '@/domain/parser/note/term';
 import {
 	BOUND_PREFIXES,
 	CHANGE_PREFIXES,
 	CHANGE_SUFFIXES,
-	DETERMINERS,
 	INDEX_WORDS,
-	LABEL_SEPARATORS,
 	LOCATIVE_PREPOSITIONS,
 	QUALIFIERS,
-	REPETITION_LABELS,
-	SET_LABELS,
 	VERB_NEGATIONS,
-} from './vocabulary';
+} from '@/domain/parser/note/vocabulary/cue-words';
+import { REPETITION_LABELS, SET_LABELS } from '@/domain/parser/note/vocabulary/field-labels';
+import { DETERMINERS, LABEL_SEPARATORS } from '@/domain/parser/note/vocabulary/word-classes';
+import { getText } from '@/domain/parser/readers/tokenize-text';
 
 /** Returns the text of a word that is not a label: a topic's own labels override the vocabulary. */
 function getWord(terms: readonly Term[], index: number): string {

@@ -1,8 +1,7 @@
+import type { Assignments } from '@/domain/parser/note/assignments';
+import { isClauseBoundary, isContentWord, type Term } from '@/domain/parser/note/term';
+import { LABEL_SEPARATORS } from '@/domain/parser/note/vocabulary/word-classes';
 import { getText } from '@/domain/parser/readers/tokenize-text';
-
-import type { Assignments } from './assignments';
-import { isClauseBoundary, isContentWord, type Term } from './term';
-import { LABEL_SEPARATORS } from './vocabulary';
 
 /** Reads "no rain" and "rain: none" as 0, unlike "no time to stretch" or "no rain gauge". */
 export function bindZeros(terms: readonly Term[], assignments: Assignments): void {
