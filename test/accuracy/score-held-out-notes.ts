@@ -11,7 +11,8 @@ for (const fileName of readdirSync(path.join(FIXTURE_DIRECTORY, 'held-out'))) {
 	const exactCount = scores.filter(({ isExact }) => isExact).length;
 	const correctCount = sum(scores, (score) => score.correctCount);
 	const filledCount = sum(scores, (score) => score.filledCount);
+	const caseKind = cases[0].lines ? 'screenshots' : 'notes';
 	console.log(
-		`${fileName}: ${exactCount} of ${cases.length} notes exact, ${correctCount} of ${filledCount} filled values right`,
+		`${fileName}: ${exactCount} of ${cases.length} ${caseKind} exact, ${correctCount} of ${filledCount} filled values right`,
 	);
 }

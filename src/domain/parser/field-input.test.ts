@@ -69,6 +69,32 @@ describe('parseFieldInput', () => {
 	});
 });
 
+describe('"1.028" under a locale with a decimal comma', () => {
+	function parseGermanNote(overrides) {
+		const field = buildField({ name: 'Dichte', ...overrides });
+		return parseNote(`${field.name} 1.028`, [field], { locale: 'de-DE', referenceTime }).values[
+			field.id
+		];
+	}
+
+	test.each([{}, { unit: 'kg' }])('leaves the field %j empty', (overrides) => {
+		expect(parseGermanNote({ unit: undefined, ...overrides })).toBeUndefined();
+	});
+
+	test.each([
+		[{ unit: undefined, max: 1.2 }, 1.028],
+		[{ unit: undefined, min: 100 }, 1028],
+		[{ unit: undefined, name: 'Jumps' }, 1028],
+		[{ unit: 'g' }, 1028],
+	])('is decided by the field %j', (overrides, expected) => {
+		expect(parseGermanNote(overrides)).toBe(expected);
+	});
+
+	test('is rejected as the input of a field that allows both readings', () => {
+		expect(parseInput(buildField({ unit: undefined }), '1.028', 'de-DE')).toBeUndefined();
+	});
+});
+
 describe('round trips', () => {
 	const propertyOptions = { seed: 3, numRuns: 500 };
 	const locales = ['en-US', 'en-GB', 'en-IN', 'de-DE', 'de-CH', 'fr-FR', 'sv-SE', 'ar-EG'];

@@ -10,7 +10,8 @@ import { readDate } from './readers/read-date';
 import { getText, tokenizeText } from './readers/tokenize-text';
 
 function parseNumericInput(field: FieldDef, text: string, locale: string): number | undefined {
-	return createNumericParser(field, { locale, decimalSeparator: getDecimalSeparator(locale) })(
+	const decimalSeparator = getDecimalSeparator(locale);
+	return createNumericParser(field, { locale, decimalSeparator, rejectsAmbiguousDot: true })(
 		text,
 	);
 }

@@ -5,10 +5,11 @@ import { FIXTURE_DIRECTORY, readFixture, scoreCase } from '@test/support/parser-
 const fileNames = readdirSync(FIXTURE_DIRECTORY).filter((name) =>
 	/^(notes|screenshots)/.test(name),
 );
-const knownFailureIds = readFixture('known-failures.json');
+const knownFailureIdsByFile = readFixture('known-failures.json');
 
 test.each(fileNames)('reads the expected values of %s, apart from known failures', (fileName) => {
 	const { topics, cases } = readFixture(fileName);
+	const knownFailureIds = knownFailureIdsByFile[fileName] ?? [];
 
 	const failedCases = cases.filter((testCase) => !scoreCase(testCase, topics).isExact);
 

@@ -17,7 +17,7 @@ export interface NumericField {
 	readonly acceptsAnyCurrency: boolean;
 }
 
-interface FittedValue {
+export interface FittedValue {
 	/** In the field's unit. */
 	readonly value: number;
 	/** The unit of the selected reading. */
@@ -47,6 +47,10 @@ export function createNumericField(definition: FieldDef): NumericField {
 	};
 }
 
+export function isWithinLimits(value: number, { definition: { min, max } }: NumericField): boolean {
+	return value >= (min ?? value) && value <= (max ?? value);
+}
+
 function fitReading({ value, unit }: Reading, field: NumericField): FittedValue | undefined {
 	const isPrice = field.acceptsAnyCurrency && unit?.dimension.startsWith('currency:');
 	if (unit && unit.dimension !== field.unit?.dimension && !isPrice) return undefined;
@@ -56,13 +60,8 @@ function fitReading({ value, unit }: Reading, field: NumericField): FittedValue 
 			? exactValue
 			: roundConversion(exactValue, value, MIN_CONVERSION_DIGIT_COUNT);
 	if (!Number.isFinite(fieldValue)) return undefined;
-	const { type, min = -Infinity, max = Infinity } = field.definition;
-	if (type === 'duration' && fieldValue < 0) return undefined;
-	return {
-		value: fieldValue,
-		typedUnit: unit,
-		isInRange: fieldValue >= min && fieldValue <= max,
-	};
+	if (field.definition.type === 'duration' && fieldValue < 0) return undefined;
+	return { value: fieldValue, typedUnit: unit, isInRange: isWithinLimits(fieldValue, field) };
 }
 
 /** A bare number is a duration only if the field leaves one choice of hours, minutes and seconds. */
@@ -80,34 +79,41 @@ function rankFit({ isInRange, typedUnit }: FittedValue, field: NumericField): nu
 	return (isInRange ? 2 : 0) + (typedUnit === field.unit ? 1 : 0);
 }
 
+/** Returns each reading of `quantity` that converts to the unit of `field`, the likeliest first. */
+export function listFits({ notation, readings }: Quantity, field: NumericField): FittedValue[] {
+	const isDuration = field.definition.type === 'duration';
+	let fieldReadings = readings;
+	if (notation === 'colon' && field.unit?.symbol.startsWith('min/')) {
+		const value = convertBetweenUnits(readings[0]?.value ?? NaN, SECOND, MINUTE);
+		fieldReadings = [{ value, unit: field.unit }];
+	} else if (notation === 'colon' && field.colonFormat === 'hours-minutes') {
+		fieldReadings = [...readings].reverse();
+	}
+	const fits: FittedValue[] = [];
+	fieldReadings.forEach((reading) => {
+		const fit = reading.unit || !isDuration ? fitReading(reading, field) : undefined;
+		if (fit) fits.push(fit);
+	});
+	return fits;
+}
+
 /**
  * Returns the reading of `quantity` that suits `field` best, or undefined if no unit is convertible.
  * The field's limits choose between readings, but never reject the only one.
  */
-export function fitQuantity(
-	{ notation, readings }: Quantity,
-	field: NumericField,
-): FittedValue | undefined {
-	const firstValue = readings[0]?.value ?? NaN;
-	if (notation === 'bare' && field.definition.type === 'duration')
-		return fitBareDuration(firstValue, field);
-	if (notation === 'colon' && field.unit?.symbol.startsWith('min/')) {
-		return fitReading(
-			{ value: convertBetweenUnits(firstValue, SECOND, MINUTE), unit: field.unit },
-			field,
-		);
-	}
-
-	const prefersHours = notation === 'colon' && field.colonFormat === 'hours-minutes';
-	let bestFit: FittedValue | undefined;
-	for (const reading of prefersHours ? [...readings].reverse() : readings) {
-		if (!reading.unit && field.definition.type === 'duration') continue;
-		const fit = fitReading(reading, field);
-		if (fit && (!bestFit || rankFit(fit, field) > rankFit(bestFit, field))) bestFit = fit;
-	}
-	return bestFit;
+export function fitQuantity(quantity: Quantity, field: NumericField): FittedValue | undefined {
+	if (quantity.notation === 'bare' && field.definition.type === 'duration')
+		return fitBareDuration(quantity.readings[0]?.value ?? NaN, field);
+	const fits = listFits(quantity, field);
+	if (fits.length < 2) return fits[0];
+	return fits.reduce((best, fit) => (rankFit(fit, field) > rankFit(best, field) ? fit : best));
 }
 
 export function acceptsNegativeValues({ definition, unit }: NumericField): boolean {
 	return definition.min === undefined ? unit?.dimension === 'temperature' : definition.min < 0;
+}
+
+/** Returns whether the field counts things, as "Eggs" or "Waves caught" does. */
+export function isCountField({ type, unit, name }: FieldDef): boolean {
+	return type === 'number' && unit === undefined && /[^su]s\b/.test(name);
 }

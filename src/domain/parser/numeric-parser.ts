@@ -1,5 +1,6 @@
 import type { FieldDef } from '@tare/protocol/field';
 
+import { hasAmbiguousDot } from './ambiguous-dot';
 import { type ColonFormat, createNumericField, fitQuantity } from './numeric-field';
 import type { DecimalSeparator } from './readers/numeral';
 import type { Quantity } from './readers/quantity';
@@ -11,6 +12,8 @@ interface NumericParserOptions {
 	/** Decides between US and imperial volumes. */
 	readonly locale: string;
 	readonly decimalSeparator: DecimalSeparator;
+	/** Rejects a "1.028" that `hasAmbiguousDot` reports. For text without a known number format. */
+	readonly rejectsAmbiguousDot?: boolean;
 	/** By default the field decides. */
 	readonly colonFormat?: ColonFormat;
 }
@@ -41,7 +44,7 @@ function applyFormats(
  */
 export function createNumericParser(
 	definition: FieldDef,
-	{ locale, decimalSeparator, colonFormat }: NumericParserOptions,
+	{ locale, decimalSeparator, rejectsAmbiguousDot, colonFormat }: NumericParserOptions,
 ): (text: string) => number | undefined {
 	const defaultField = createNumericField(definition);
 	const field = colonFormat ? { ...defaultField, colonFormat } : defaultField;
@@ -52,6 +55,8 @@ export function createNumericParser(
 		const startIndex = tokens[0]?.text === '+' ? 1 : 0;
 		const quantity = readQuantity(tokens, startIndex, { decimalSeparator, findUnits });
 		if (!quantity) return undefined;
+		if (rejectsAmbiguousDot && hasAmbiguousDot(quantity.value, field, decimalSeparator))
+			return undefined;
 		// A final separator remains from "18." during typing, or from the abbreviation "6 lb.".
 		const rest = tokens
 			.slice(quantity.nextIndex)

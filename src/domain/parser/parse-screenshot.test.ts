@@ -50,6 +50,15 @@ test.each(['Goal weight', 'Muscle'])('ignores a value captioned "%s"', (caption)
 	expect(parseLines(buildLine(caption, 50, 500), buildLine('58 kg', 800, 500))).toEqual({});
 });
 
+test.each([
+	['Yesterday', 'Today'],
+	['Max', 'Average'],
+])('reads the second column of a table with the columns %s and %s', (first, second) => {
+	const headings = [buildLine(first, 500, 400), buildLine(second, 800, 400)];
+	const cells = [buildLine('80 kg', 500, 500), buildLine('78 kg', 800, 500)];
+	expect(parseLines(...headings, buildLine('Weight', 50, 500), ...cells)).toEqual({ weight: 78 });
+});
+
 test('reads words next to the label of a text field', () => {
 	expect(parseLines(buildLine('Scale', 50, 500), buildLine('Bathroom', 800, 500))).toEqual({
 		scale: 'Bathroom',

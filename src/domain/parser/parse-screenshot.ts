@@ -9,6 +9,7 @@ import { tokenizeText } from './readers/tokenize-text';
 import { classifyLines } from './screenshot/classify-lines';
 import { isMuchTaller } from './screenshot/frame-geometry';
 import { listStatements, type Statement } from './screenshot/list-statements';
+import { removeOtherColumns } from './screenshot/other-measurements';
 import { removeStatusBar } from './screenshot/remove-status-bar';
 
 interface ParsedScreenshot {
@@ -19,13 +20,16 @@ interface ParsedScreenshot {
 function compareStatements(first: Statement, second: Statement): number {
 	const differsInSize =
 		isMuchTaller(first.frame, second.frame) || isMuchTaller(second.frame, first.frame);
+	const sizeOrder = differsInSize ? second.frame.height - first.frame.height : 0;
 	return (
 		Math.sign(second.labelWordCount) - Math.sign(first.labelWordCount) ||
+		// Without labels, a large value with a foreign caption precedes a small axis tick.
+		(first.labelWordCount === 0 ? sizeOrder : 0) ||
 		first.unknownWordCount - second.unknownWordCount ||
 		second.labelWordCount - first.labelWordCount ||
-		(differsInSize
-			? second.frame.height - first.frame.height
-			: first.frame.top - second.frame.top)
+		Number(second.isCurrent) - Number(first.isCurrent) ||
+		sizeOrder ||
+		first.frame.top - second.frame.top
 	);
 }
 
@@ -55,7 +59,7 @@ export function parseScreenshot(
 ): ParsedScreenshot {
 	const context = createNoteContext(fields, options);
 	const statements = listStatements(
-		classifyLines(removeStatusBar(lines), context),
+		removeOtherColumns(classifyLines(removeStatusBar(lines), context)),
 		options.locale,
 	);
 	const hasLabels = statements.some(({ labelWordCount }) => labelWordCount > 0);

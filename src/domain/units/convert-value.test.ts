@@ -1,4 +1,6 @@
-import { convertValue } from './convert-value';
+import { assert, integer, property } from 'fast-check';
+
+import { convertValue, roundConversion } from './convert-value';
 
 test.each([
 	[6, 'lb', 'kg', 2.72155422],
@@ -46,3 +48,29 @@ test.each(['gal', 'US gal', 'UK gal'])(
 test("reads a typed gallon as the field's own gallon", () => {
 	expect(convertValue(2, 'gal', 'US gal', 'en-GB')).toBe(2);
 });
+
+test.each([
+	['°F', 1, '°C'],
+	['°C', 1, '°F'],
+	['lb', 2, 'kg'],
+	['ft', 0, 'mi'],
+	['mi', 3, 'km'],
+])(
+	'rounds %s with %d decimals to %s so that it converts back',
+	(fromUnit, decimalCount, toUnit) => {
+		const typedValues = integer({ min: 1, max: 999_999 })
+			.filter((digits) => digits % 10 !== 0)
+			.map((digits) => digits / 10 ** decimalCount);
+		assert(
+			property(typedValues, (typedValue) => {
+				const exactValue = convertValue(typedValue, fromUnit, toUnit, 'en-GB');
+				const storedValue = roundConversion(exactValue, typedValue, 4);
+				expect(convertValue(storedValue, toUnit, fromUnit, 'en-GB')).toBeCloseTo(
+					typedValue,
+					decimalCount,
+				);
+			}),
+			{ seed: 3, numRuns: 500 },
+		);
+	},
+);

@@ -8,12 +8,15 @@ export function removeRoundingError(value: number): number {
 	return Number.isInteger(value) ? value : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }
 
-/** Keeps at least the precision of `sourceValue`: with 5 digits, 6 lb is 2.7216 kg. */
+/**
+ * Keeps one digit more than `sourceValue` has, so that converting back reproduces it, and at least
+ * `minDigitCount`: with 4 digits, 6 lb is 2.722 kg.
+ */
 export function roundConversion(value: number, sourceValue: number, minDigitCount: number): number {
 	if (value === sourceValue || Number.isInteger(value)) return value;
 	const digitCount = Math.max(
 		minDigitCount,
-		String(sourceValue).length,
+		String(sourceValue).replace(/\D/g, '').length + 1,
 		value.toFixed().length + 1,
 	);
 	return Number(value.toPrecision(digitCount));

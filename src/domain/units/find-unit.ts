@@ -48,6 +48,18 @@ const REGIONAL_SYMBOL_BY_KEY: ReadonlyMap<string, string> = new Map(
 	),
 );
 
+/** Returns the incomplete starts of `keys`: "miles" and "miles /" of "miles / hour". */
+export function collectKeyPrefixes(keys: readonly string[]): ReadonlySet<string> {
+	return new Set(
+		keys.flatMap((key) => [...key.matchAll(/ /g)].map(({ index }) => key.slice(0, index))),
+	);
+}
+
+export const TABLE_KEY_PREFIXES = collectKeyPrefixes([
+	...UNIT_BY_KEY.keys(),
+	...REGIONAL_SYMBOL_BY_KEY.keys(),
+]);
+
 /** A regional spelling ("gal") means the variant in `fieldUnits`, or else that of `locale`. */
 function findUnitByKey(key: string, locale: string, fieldUnits: readonly Unit[]): Unit | undefined {
 	const regionalSymbol = REGIONAL_SYMBOL_BY_KEY.get(key);

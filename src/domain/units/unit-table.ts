@@ -103,6 +103,10 @@ export const PHYSICAL_UNIT_ROWS = {
 
 export const UNIT_ROWS: Readonly<Record<string, readonly UnitRow[]>> = {
 	...PHYSICAL_UNIT_ROWS,
+	area: [
+		['m²', 'square metres', 1, 'square meter, sq m, sqm'],
+		['ft²', 'square feet', 0.09290304, 'square foot, sq ft, sqft'],
+	],
 	percentage: [['%', 'per cent', 1, 'percent, pct, prozent']],
 	angle: [['°', 'degrees', 1]],
 	'currency:gbp': [
@@ -123,6 +127,17 @@ export const REGIONAL_SPELLINGS: Readonly<Record<string, readonly string[]>> = {
 	qt: ['qt', 'quart'],
 	gal: ['gal', 'gallon'],
 };
+
+/** Comma-separated spellings of units that are recognised only if a field declares one of them. */
+export const CUSTOM_UNIT_SYNONYMS: readonly string[] = [
+	'units, u, IU',
+	'A, amps, amperes',
+	'V, volts',
+	'dB, decibels',
+	'ppm, parts per million',
+	'bpm, beats per minute',
+	'rpm, revs',
+];
 
 /** Symbols that only case distinguishes from a table unit: mM is millimolar, not millimetres. */
 export const CASE_SENSITIVE_CUSTOM_SYMBOLS: readonly string[] = ['M', 'mM', 'mS', 'mWh'];

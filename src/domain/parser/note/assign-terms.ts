@@ -1,4 +1,5 @@
 import { assignByUnit, assignByUnitAndOrder, assignOutOfRange } from './assign/assign-by-unit';
+import { assignLoneNumbers } from './assign/assign-lone-numbers';
 import { assignProducts } from './assign/assign-products';
 import { assignRuns } from './assign/assign-runs';
 import { assignScoresAndRates } from './assign/assign-scores-and-rates';
@@ -9,10 +10,8 @@ import { bindDates } from './bind/bind-dates';
 import { bindLabelLists } from './bind/bind-label-lists';
 import { bindLabels } from './bind/bind-labels';
 import { bindZeros } from './bind/bind-zeros';
-import { applyCorrections } from './filter/apply-corrections';
 import { extractTextValues } from './filter/extract-text-values';
-import { ignoreDistractors } from './filter/ignore-distractors';
-import { ignoreOtherOccasions } from './filter/ignore-other-occasions';
+import { filterTerms } from './filter/filter-terms';
 import type { NoteContext } from './note-context';
 import type { Term } from './term';
 
@@ -22,26 +21,25 @@ export function assignTerms(
 	note: string,
 	context: NoteContext,
 ): Assignment[] {
-	const assignments = new Assignments();
+	const assignments = new Assignments(context.decimalSeparator);
 	const termsOutsideText = extractTextValues(allTerms, note, context, assignments);
-	const terms = ignoreDistractors(
-		ignoreOtherOccasions(applyCorrections(termsOutsideText)),
-		context,
-	);
+	const terms = filterTerms(termsOutsideText, context);
 
 	bindBooleans(terms, assignments);
 	bindDates(terms, context, assignments);
 	bindLabelLists(terms, assignments);
-	bindLabels(terms, assignments);
+	const weakLinks = bindLabels(terms, assignments);
 
 	assignScoresAndRates(terms, context, assignments);
 	assignProducts(terms, context, assignments);
 
 	const unitQuantities = listUnitQuantities(terms, context, assignments);
-	assignByUnit(unitQuantities, assignments);
+	assignByUnit(unitQuantities, weakLinks, assignments);
 	assignRuns(terms, context, assignments);
+	assignLoneNumbers(terms, context, assignments);
 	assignByUnitAndOrder(unitQuantities, context, assignments);
 	assignOutOfRange(unitQuantities, context, assignments);
+
 	bindZeros(terms, assignments);
 	return assignments.listInTextOrder();
 }

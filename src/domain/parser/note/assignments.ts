@@ -1,5 +1,7 @@
+import { hasAmbiguousDot } from '@/domain/parser/ambiguous-dot';
 import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
 import type { TextRange } from '@/domain/parser/parse-result';
+import type { DecimalSeparator } from '@/domain/parser/readers/numeral';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 
 import { getTypedNumber, type QuantityTerm, type Term } from './term';
@@ -21,6 +23,8 @@ export interface Proposal {
 export class Assignments {
 	private readonly assignmentByField = new Map<FieldDef, Assignment>();
 	private readonly fieldByTerm = new Map<Term, NumericField | undefined>();
+
+	constructor(private readonly decimalSeparator: DecimalSeparator) {}
 
 	hasValue(field: FieldDef): boolean {
 		return this.assignmentByField.has(field);
@@ -48,7 +52,7 @@ export class Assignments {
 	assignQuantity(field: NumericField, term: QuantityTerm): void {
 		this.fieldByTerm.set(term, field);
 		const fit = fitQuantity(term.value, field);
-		if (!fit) return;
+		if (!fit || hasAmbiguousDot(term.value, field, this.decimalSeparator)) return;
 		const hasOtherUnit =
 			fit.typedUnit !== undefined && fit.typedUnit.factor !== field.unit?.factor;
 		this.assignValue(

@@ -1,3 +1,5 @@
+import { group } from 'd3-array';
+
 import { isNumericField } from '@/domain/columns';
 import { createNumericField, type NumericField } from '@/domain/parser/numeric-field';
 import type { ParseOptions } from '@/domain/parser/parse-result';
@@ -7,16 +9,25 @@ import type { DateOptions } from '@/domain/parser/readers/read-date';
 import { createUnitLookup } from '@/domain/parser/readers/read-unit';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { indexLabels, type LabelIndex } from './labels/read-label';
+import { indexLabels, type LabelIndex } from './labels/index-labels';
+import { DIMENSION_LABELS } from './vocabulary/field-labels';
 
 /** What the stages know about the topic and the locale. */
 export interface NoteContext extends QuantityOptions, DateOptions {
 	/** The visible fields, in the topic's order. */
 	readonly fields: readonly FieldDef[];
 	readonly numericFields: readonly NumericField[];
+	/** Groups of numeric fields in which a quantity has one value, so that it is converted once. */
+	readonly unitGroups: readonly (readonly NumericField[])[];
+	/** The fields with one of the DIMENSION_LABELS. */
+	readonly dimensionFields: ReadonlySet<NumericField>;
 	readonly labelIndex: LabelIndex;
 	/** In other languages an unknown word may be the translation of a label. */
 	readonly isEnglish: boolean;
+}
+
+function getConversionKey({ definition, colonFormat, acceptsAnyCurrency }: NumericField): string {
+	return [definition.type, definition.unit, colonFormat, acceptsAnyCurrency].join();
 }
 
 export function createNoteContext(
@@ -28,6 +39,10 @@ export function createNoteContext(
 	return {
 		fields,
 		numericFields,
+		unitGroups: [...group(numericFields, getConversionKey).values()],
+		dimensionFields: new Set(
+			numericFields.filter(({ definition }) => hasLabelIn(definition, DIMENSION_LABELS)),
+		),
 		labelIndex: indexLabels(fields),
 		isEnglish: locale.startsWith('en'),
 		findUnits: createUnitLookup(

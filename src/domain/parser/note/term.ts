@@ -5,13 +5,17 @@ import type { ClockTime } from '@/domain/parser/readers/read-clock-time';
 import type { Token } from '@/domain/parser/readers/tokenize-text';
 
 import type { LabelMatch } from './labels/read-label';
-import { CLAUSE_SEPARATORS, FUNCTION_WORDS } from './vocabulary/word-classes';
+import type { Occasion } from './vocabulary/cue-words';
+import { BASE_FORM_BY_WORD } from './vocabulary/irregular-forms';
+import { CLAUSE_SEPARATORS, FILLER_WORDS } from './vocabulary/word-classes';
 
 export interface NoteQuantity extends Quantity {
 	/** The 10 of "8/10". */
 	readonly scale?: number;
 	/** A denominator follows that no field's unit has: "8:45/mi". */
 	readonly isRate?: boolean;
+	/** Undefined if the note does not say. */
+	readonly occasion?: Occasion;
 }
 
 export interface NoteLabel extends LabelMatch {
@@ -23,7 +27,7 @@ export interface NoteLabel extends LabelMatch {
 export interface ValueTerm<Kind, Value> extends TextRange {
 	readonly kind: Kind;
 	readonly value: Value;
-	/** The token's text, or "" if the term has several tokens. */
+	/** The text of one token or of a date such as "last_night"; otherwise "". */
 	readonly text: string;
 	/** No whitespace separates the term from the previous one. */
 	readonly isAttached: boolean;
@@ -55,14 +59,20 @@ export function getTypedNumber({ value }: QuantityTerm): number {
 	return value.readings[0]?.value ?? NaN;
 }
 
-/** Returns whether `term` can name something that no numeric field measures: "eggs", "cadence". */
+/** Returns whether `term` can name something that no numeric field measures: "eggs", "cried". */
 export function isContentWord(term: Term | undefined): boolean {
 	if (term?.kind === 'label') return !term.value.numericField;
-	return term?.kind === 'word' && !FUNCTION_WORDS.has(term.text);
+	return term?.kind === 'word' && !FILLER_WORDS.has(term.text) && !term.text.includes('_');
+}
+
+/** Recognises past tenses and participles: "watered", "ran", "sitting". */
+export function isVerb(term: Term | undefined): boolean {
+	if (term?.kind !== 'word' && term?.kind !== 'label') return false;
+	return /..(?:[^e]ed|.ing)$/.test(term.text) || BASE_FORM_BY_WORD.has(term.text);
 }
 
 export function isPluralNoun(term: Term | undefined): boolean {
-	return term?.kind === 'word' && isContentWord(term) && /[^su]s$/.test(term.text);
+	return term !== undefined && isContentWord(term) && /[^su]s$/.test(term.text);
 }
 
 /** The start and the end of the note, where `term` is undefined, are boundaries too. */
@@ -74,4 +84,12 @@ export function isClauseBoundary(term: Term | undefined): boolean {
 export function getSuffixIndex(terms: readonly Term[], valueIndex: number): number {
 	const labelIndex = valueIndex + (terms[valueIndex + 1]?.text === 'of' ? 2 : 1);
 	return (terms[labelIndex]?.kind === 'label' ? labelIndex : valueIndex) + 1;
+}
+
+export function listQuantities(terms: readonly Term[]): { term: QuantityTerm; index: number }[] {
+	const quantities: { term: QuantityTerm; index: number }[] = [];
+	terms.forEach((term, index) => {
+		if (term.kind === 'quantity') quantities.push({ term, index });
+	});
+	return quantities;
 }

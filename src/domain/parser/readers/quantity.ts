@@ -15,6 +15,8 @@ export interface Quantity {
 	readonly notation: 'bare' | 'unit' | 'compound' | 'colon';
 	/** The likeliest first: "45m" is 45 metres or 45 minutes. */
 	readonly readings: readonly Reading[];
+	/** The largest unit of a compound, whose readings are in its smallest. */
+	readonly leadingUnit?: Unit;
 }
 
 export interface QuantityOptions {

@@ -36,7 +36,7 @@ const OPERATORS = createWordSet('/ : x');
 const WORDS_AFTER_REMAINDER = createWordSet(
 	`
 	today yesterday tonight overnight this last total in on at and with but of to for from after before
-	then so while when until because which straight ish tall long
+	then so while when until because which straight ish tall long now again exactly
 `,
 );
 
@@ -114,15 +114,19 @@ export function readCompound(
 	options: QuantityOptions,
 ): ReadResult<Quantity> {
 	let readings: Reading[] = [];
+	let leadingUnit: Unit | undefined;
 	let nextIndex = head.nextIndex;
 	for (const { value, unit } of head.value.readings) {
 		if (!unit) continue;
 		const sum = sumParts(tokens, { value, unit, nextIndex: head.nextIndex }, options);
-		if (sum.nextIndex > nextIndex) readings = [];
-		nextIndex = Math.max(nextIndex, sum.nextIndex);
+		if (sum.nextIndex > nextIndex) {
+			readings = [];
+			leadingUnit = unit;
+			nextIndex = sum.nextIndex;
+		}
 		if (sum.nextIndex === nextIndex) readings.push({ value: sum.value, unit: sum.unit });
 	}
 	return nextIndex === head.nextIndex
 		? head
-		: { value: { notation: 'compound', readings }, nextIndex };
+		: { value: { notation: 'compound', readings, leadingUnit }, nextIndex };
 }

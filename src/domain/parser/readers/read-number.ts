@@ -113,7 +113,15 @@ function readUnsignedNumber(
 	decimalSeparator: DecimalSeparator,
 ): ReadResult<number[]> | undefined {
 	const fraction = readFraction(tokens, index);
-	if (fraction) return { value: [fraction.value], nextIndex: fraction.nextIndex };
+	if (fraction) {
+		// "Half a dozen".
+		const hasArticle = getText(tokens, fraction.nextIndex) === 'a';
+		const total = hasArticle ? readNumberWords(tokens, fraction.nextIndex) : undefined;
+		return {
+			value: [fraction.value * (total?.value ?? 1)],
+			nextIndex: (total ?? fraction).nextIndex,
+		};
+	}
 
 	const whole = readWholePart(tokens, index, decimalSeparator);
 	if (!whole || !Number.isFinite(whole.value[0])) return undefined;

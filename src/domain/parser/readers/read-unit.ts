@@ -1,20 +1,32 @@
-import { appendUnitKey, createUnitKey, findUnitMeanings } from '@/domain/units/find-unit';
-import type { Unit } from '@/domain/units/unit-table';
+import {
+	appendUnitKey,
+	collectKeyPrefixes,
+	createUnitKey,
+	findUnitMeanings,
+	TABLE_KEY_PREFIXES,
+} from '@/domain/units/find-unit';
+import { CUSTOM_UNIT_SYNONYMS, type Unit } from '@/domain/units/unit-table';
 
 import { getAttachedText, getText, type ReadResult, type Token } from './tokenize-text';
 
-const MAX_UNIT_TOKEN_COUNT = 5;
 const CLOSING_BRACKETS: ReadonlyMap<string, string> = new Map([
 	['(', ')'],
 	['[', ']'],
 ]);
 
-/** Returns the units that a lookup key can mean, the usual meaning first. */
-export type UnitLookup = (key: string) => readonly Unit[];
+const SYNONYM_KEYS = CUSTOM_UNIT_SYNONYMS.map((row) => row.split(', ').map(createUnitKey));
 
-/** Returns the short forms of a custom unit: "mmol" for mmol/L, "/km" for min/km, "u" for units. */
-function listShortKeys(key: string): string[] {
-	if (key === 'unit' || key === 'u' || key === 'iu') return ['unit', 'u', 'iu'];
+export interface UnitLookup {
+	/** Returns the units that a lookup key can mean, the usual meaning first. */
+	(key: string): readonly Unit[];
+	/** Returns whether a longer key starts with `key`. */
+	readonly isPrefix: (key: string) => boolean;
+}
+
+/** Returns the other spellings of a custom unit: "mmol" for mmol/L, "/km" for min/km, "amps" for A. */
+function listAlternativeKeys(key: string): string[] {
+	const synonyms = SYNONYM_KEYS.find((keys) => keys.includes(key));
+	if (synonyms) return synonyms;
 	const [numerator, denominator] = key.split(' / ');
 	if (numerator === undefined || denominator === undefined) return [];
 	return [numerator, `/ ${denominator}`, numerator + denominator];
@@ -28,13 +40,19 @@ export function createUnitLookup(fieldUnits: readonly Unit[], locale: string): U
 		const key = createUnitKey(unit.symbol);
 		customUnitsByKey.set(key, [unit]);
 
-		for (const shortKey of listShortKeys(key)) {
+		for (const alternativeKey of listAlternativeKeys(key)) {
 			const isTaken =
-				customUnitsByKey.has(shortKey) || findUnitMeanings(shortKey, locale, []).length > 0;
-			if (!isTaken) customUnitsByKey.set(shortKey, [unit]);
+				customUnitsByKey.has(alternativeKey) ||
+				findUnitMeanings(alternativeKey, locale, []).length > 0;
+			if (!isTaken) customUnitsByKey.set(alternativeKey, [unit]);
 		}
 	}
-	return (key) => customUnitsByKey.get(key) ?? findUnitMeanings(key, locale, fieldUnits);
+	const customPrefixes = collectKeyPrefixes([...customUnitsByKey.keys()]);
+	const findUnits = (key: string): readonly Unit[] =>
+		customUnitsByKey.get(key) ?? findUnitMeanings(key, locale, fieldUnits);
+	findUnits.isPrefix = (key: string): boolean =>
+		TABLE_KEY_PREFIXES.has(key) || customPrefixes.has(key);
+	return findUnits;
 }
 
 function readLongestUnit(
@@ -44,7 +62,7 @@ function readLongestUnit(
 ): ReadResult<readonly Unit[]> | undefined {
 	let result: ReadResult<readonly Unit[]> | undefined;
 	let key = '';
-	for (let index = startIndex; index < startIndex + MAX_UNIT_TOKEN_COUNT; index += 1) {
+	for (let index = startIndex; key === '' || findUnits.isPrefix(key); index += 1) {
 		const token = tokens[index];
 		if (!token || token.text === ',') break;
 		if (token.kind === 'number' && (key === '' || !(token.isAttached || key.endsWith('/'))))

@@ -18,9 +18,10 @@ const MAX_UNKNOWN_UNIT_LENGTH = 4;
 /** In multiples of the value's height. */
 const MAX_UNIT_DISTANCE = 2;
 
-/** The digits of "SpO2" and "Pace /500m" are part of a caption. */
+/** The digits of "SpO2" and "Pace /500m" are part of a caption, and so are "Today" and "Yesterday". */
 function isValueTerm(term: Term, index: number, terms: readonly Term[]): boolean {
 	if (term.kind === 'word' || term.kind === 'symbol' || term.kind === 'label') return false;
+	if (term.text === 'yesterday' || term.text === 'today') return false;
 	const isNameSuffix = term.isAttached && terms[index - 1]?.kind === 'word';
 	return !isNameSuffix && getText(terms, index - 1) !== '/';
 }
@@ -68,6 +69,16 @@ function isUnitOf(unit: ScreenLine, value: ScreenLine, values: readonly ScreenLi
 	});
 }
 
+/** A unit that follows no value can be the caption of the value below it: "SPM" above "26". */
+function isHeadingOf(unit: ScreenLine, value: ScreenLine, values: readonly ScreenLine[]): boolean {
+	return (
+		unit.frame.top < value.frame.top &&
+		isSameColumn(value.frame, unit.frame) &&
+		getVerticalGap(value.frame, unit.frame) < unit.frame.height &&
+		!values.some((other) => isUnitOf(unit, other, values))
+	);
+}
+
 /** Classifies each line, and appends a unit that is a separate line to its number. */
 export function classifyLines(
 	recognizedLines: readonly RecognizedLine[],
@@ -81,7 +92,8 @@ export function classifyLines(
 		.map((line) => {
 			const lacksUnit = line.role === 'value' && /\d$/.test(line.text);
 			const unit = lacksUnit
-				? units.find((candidate) => isUnitOf(candidate, line, values))
+				? (units.find((candidate) => isUnitOf(candidate, line, values)) ??
+					units.find((candidate) => isHeadingOf(candidate, line, values)))
 				: undefined;
 			return unit
 				? classifyLine({ text: `${line.text} ${unit.text}`, frame: line.frame }, context)

@@ -1,11 +1,13 @@
-import { isContentWord, type Term } from '@/domain/parser/note/term';
-import { QUALIFIERS, REFERENCE_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
+import type { Term } from '@/domain/parser/note/term';
+import { QUALIFIERS } from '@/domain/parser/note/vocabulary/cue-words';
+import { FUNCTION_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 import type { TextFrame } from '@/domain/recognized-line';
 import { findUnit } from '@/domain/units/find-unit';
 
 import type { ScreenLine } from './classify-lines';
 import { isMuchTaller, isSameColumn, isSameRow } from './frame-geometry';
+import { namesCurrentMeasurement, namesOtherMeasurement } from './other-measurements';
 import { pairCaptions } from './pair-captions';
 
 /** One value of a screen, rewritten as a note: "Weight: 78.4 kg". */
@@ -16,19 +18,12 @@ export interface Statement {
 	readonly labelWordCount: number;
 	/** The caption's other words, such as "Visceral" in "Visceral fat". */
 	readonly unknownWordCount: number;
+	/** The caption has a word such as "Today". */
+	readonly isCurrent: boolean;
 }
 
-/** Caption words that denote something other than the current measurement. */
-const OTHER_MEASUREMENT_WORDS: ReadonlySet<string> = new Set([
-	...REFERENCE_WORDS,
-	...QUALIFIERS,
-	...createWordSet(`
-		best record remaining left change loss lost trend week weekly month monthly year lifetime
-		starting ago next forecast threshold
-	`),
-]);
 const MIN_TICK_COUNT = 3;
-const NEUTRAL_WORDS = createWordSet('latest current result measurement todays daily');
+const NEUTRAL_WORDS = createWordSet('latest current result measurement todays day daily');
 const CAPTION_SUFFIX_PATTERN = /\(([^()]{1,12})\)$| ([^\s()]{1,6})$/;
 
 /** Separates the unit of "Weight (lb)" or "Weight lb" from the caption's other terms. */
@@ -53,10 +48,10 @@ function createStatement(
 		? splitCaption(caption, locale)
 		: { terms: line.terms, unit: '' };
 	const words = captionTerms.filter(({ kind }) => kind === 'word');
-	if (words.some(({ text }) => OTHER_MEASUREMENT_WORDS.has(text))) return undefined;
+	if (namesOtherMeasurement(captionTerms)) return undefined;
 
 	const unknownWordCount = words.filter(
-		(word) => isContentWord(word) && !NEUTRAL_WORDS.has(word.text),
+		(word) => !FUNCTION_WORDS.has(word.text) && !NEUTRAL_WORDS.has(word.text),
 	).length;
 	const labels = captionTerms.filter((term) => term.kind === 'label');
 	// "Body" alone can stand for "Body fat", but not in "Body water".
@@ -64,12 +59,13 @@ function createStatement(
 	const label = labels.findLast(({ value }) => !value.isPartial) ?? partialLabel;
 	const labelText = label && (caption ?? line).text.slice(label.start, label.end);
 	const valueText = /\d$/.test(line.text) ? `${line.text} ${unit}`.trim() : line.text;
-	const hasOwnLabel = line.terms.some(({ kind }) => kind === 'label');
+	const hasOwnLabel = line.terms.some(({ kind, text }) => kind === 'label' && text.length !== 1);
 	return {
 		text: caption && labelText ? `${labelText}: ${valueText}` : valueText,
 		frame: line.frame,
 		labelWordCount: labelText?.split(' ').length ?? Number(hasOwnLabel),
 		unknownWordCount,
+		isCurrent: namesCurrentMeasurement(captionTerms),
 	};
 }
 

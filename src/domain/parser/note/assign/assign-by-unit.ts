@@ -1,17 +1,28 @@
-import type { Assignments } from '@/domain/parser/note/assignments';
+import type { Assignments, Proposal } from '@/domain/parser/note/assignments';
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import { getTypedNumber } from '@/domain/parser/note/term';
 import { fitQuantity } from '@/domain/parser/numeric-field';
 
 import type { UnitQuantity } from './list-unit-quantities';
 
-/** Assigns the quantities whose unit leaves one field. */
-export function assignByUnit(quantities: readonly UnitQuantity[], assignments: Assignments): void {
-	assignments.assignUndisputed(
-		quantities.flatMap(({ term, candidates: [field, otherField] }) =>
-			field && !otherField ? { field, quantity: term } : [],
+/** Assigns the quantities whose unit leaves one field. A weak link precedes those that are in prose. */
+export function assignByUnit(
+	quantities: readonly UnitQuantity[],
+	weakLinks: readonly Proposal[],
+	assignments: Assignments,
+): void {
+	const proposals = quantities.flatMap(({ term, rank, isInProse, candidates }) =>
+		candidates[0] && candidates.length === 1
+			? { field: candidates[0], quantity: term, rank, isInProse }
+			: [],
+	);
+	const claimedFields = new Set(
+		proposals.flatMap(({ field, quantity, isInProse }) =>
+			isInProse && quantity.value.occasion !== 'current' ? [] : field,
 		),
 	);
+	assignments.assignUndisputed(weakLinks.filter(({ field }) => !claimedFields.has(field)));
+	assignments.assignUndisputed(proposals);
 }
 
 /**
@@ -42,10 +53,11 @@ export function assignOutOfRange(
 ): void {
 	for (const { term, candidates, isInProse } of quantities) {
 		if (candidates.length > 0 || isInProse || getTypedNumber(term) < 0) continue;
-		const [field, otherField] = context.numericFields.filter(
-			(numericField) => fitQuantity(term.value, numericField)?.typedUnit,
+		const groups = context.unitGroups.filter(
+			(fields) => fields[0] && fitQuantity(term.value, fields[0])?.typedUnit,
 		);
-		if (!field || otherField) continue;
+		const field = groups[0]?.[0];
+		if (!field || groups.length > 1 || groups[0]?.length !== 1) continue;
 		const fit = fitQuantity(term.value, field);
 		const isConverted = field.definition.type === 'number' && fit?.typedUnit !== field.unit;
 		if (!fit?.isInRange && !isConverted) assignments.assignQuantity(field, term);

@@ -29,13 +29,23 @@ function listRoles(factors: readonly QuantityTerm[]): Role[] {
 	return startsWithLoad ? ['load', 'repetitions', 'sets'] : ['sets', 'repetitions', 'load'];
 }
 
+/** "For" is the sign in "140 kg for 3". */
+function isProductSign(terms: readonly Term[], index: number): boolean {
+	if (getText(terms, index) !== 'for') return getText(terms, index) === 'x';
+	return (
+		terms[index - 1]?.kind === 'quantity' &&
+		isBareNumber(terms[index + 1]) &&
+		terms[index + 2]?.text !== 'x'
+	);
+}
+
 function listProducts(terms: readonly Term[]): QuantityTerm[][] {
 	const products: QuantityTerm[][] = [];
 	terms.forEach((term, index) => {
 		if (term.kind !== 'quantity') return;
-		const followsSign = getText(terms, index - 1) === 'x';
+		const followsSign = isProductSign(terms, index - 1);
 		const precedesFactor =
-			getText(terms, index + 1) === 'x' && terms[index + 2]?.kind === 'quantity';
+			isProductSign(terms, index + 1) && terms[index + 2]?.kind === 'quantity';
 		if (followsSign && terms[index - 2]?.kind === 'quantity') products.at(-1)?.push(term);
 		else if (followsSign || precedesFactor) products.push([term]);
 	});
@@ -73,8 +83,9 @@ export function assignProducts(
 		if (previousText === 'of' && SET_LABELS.has(getText(terms, index - 2)))
 			assignRole(term, 'repetitions');
 
-		const followsProduct =
-			getText(terms, index - (['@', 'at'].includes(previousText) ? 3 : 2)) === 'x';
+		const followsProduct = ['@', 'at'].includes(previousText)
+			? ['x', 'of'].includes(getText(terms, index - 3))
+			: getText(terms, index - 2) === 'x';
 		const isLoad = getTypedNumber(term) > MAX_SET_COUNT && !isContentWord(terms[index + 1]);
 		if (followsProduct && isLoad) assignRole(term, 'load');
 	});

@@ -7,7 +7,7 @@ import { listCandidateFields } from './list-candidate-fields';
 import { listRuns } from './list-runs';
 
 /** Returns the next field, or, if its limits exclude the number, a later one whose limits include it. */
-function findFieldForNumber(
+export function findFieldForNumber(
 	{ value }: QuantityTerm,
 	fields: readonly NumericField[],
 ): NumericField | undefined {
@@ -22,9 +22,10 @@ function findFieldForNumber(
 /** Returns a field for each unassigned value of `run`, or nothing if a bare number fits none. */
 function planRun(
 	run: readonly QuantityTerm[],
-	fields: readonly NumericField[],
+	context: NoteContext,
 	assignments: Assignments,
 ): Map<NumericField, QuantityTerm> {
+	const fields = context.numericFields;
 	const plan = new Map<NumericField, QuantityTerm>();
 	const isEmpty = (field: NumericField): boolean =>
 		!plan.has(field) && !assignments.hasValue(field.definition);
@@ -34,9 +35,7 @@ function planRun(
 		if (!assignments.isConsumed(term)) {
 			field = isBareNumber(term)
 				? findFieldForNumber(term, fields.slice(nextFieldIndex).filter(isEmpty))
-				: listCandidateFields(term.value, fields).find(isEmpty);
-			// A lone number reaches the validation of the only field, whatever its limits.
-			if (run.length === 1 && fields.length === 1) field = fields[0];
+				: listCandidateFields(term.value, context).find(isEmpty);
 			if (!field) return new Map();
 			plan.set(field, term);
 		}
@@ -62,7 +61,7 @@ export function assignRuns(
 ): void {
 	for (const run of listRuns(terms)) {
 		if (!run.some((term) => isBareNumber(term) && !assignments.isConsumed(term))) continue;
-		const plan = planRun(run, context.numericFields, assignments);
+		const plan = planRun(run, context, assignments);
 		plan.forEach((term, field) => {
 			const previousTerm = run[run.indexOf(term) - 1];
 			const previousField = previousTerm && assignments.getField(previousTerm);

@@ -1,20 +1,30 @@
+import type { NoteContext } from '@/domain/parser/note/note-context';
 import {
 	acceptsNegativeValues,
-	fitQuantity,
+	type FittedValue,
+	isWithinLimits,
+	listFits,
 	type NumericField,
 } from '@/domain/parser/numeric-field';
 import { HOUR, MINUTE, type Quantity } from '@/domain/parser/readers/quantity';
 
+/** The fields of one unit that can hold one reading of a quantity. */
+interface Match {
+	readonly fields: NumericField[];
+	readonly dimension: string | undefined;
+	readonly distance: number;
+}
+
 /** In orders of magnitude: nobody states kilometres in millimetres. */
 const MAX_SCALE_DISTANCE = 4;
-/** A smaller result of a conversion measures something else: "7 mm" is no depth in metres. */
+/** A conversion beyond these limits measures something else: "7 mm" is no depth in metres. */
 const MIN_CONVERTED_VALUE = 0.1;
+const MAX_CONVERTED_VALUE = 100_000;
 const MAX_MINUTE_COUNT = 120;
 
 /** Returns the orders of magnitude between the typed unit and the field's, if the value is plausible. */
-function measureScaleDistance(quantity: Quantity, field: NumericField): number {
-	const fit = fitQuantity(quantity, field);
-	if (!fit?.typedUnit || !fit.isInRange) return Infinity;
+function measureScaleDistance(quantity: Quantity, fit: FittedValue, field: NumericField): number {
+	if (!fit.typedUnit) return Infinity;
 	if (fit.value < 0 && !acceptsNegativeValues(field)) return Infinity;
 	// "300m" is metres: so many minutes would be written as hours.
 	const [reading] = quantity.readings;
@@ -24,8 +34,10 @@ function measureScaleDistance(quantity: Quantity, field: NumericField): number {
 	if (field.definition.type === 'duration' && fit.typedUnit.factor > HOUR.factor) return Infinity;
 	if (!field.unit || field.definition.type === 'duration' || quantity.notation === 'colon')
 		return 0;
-	const distance = Math.abs(Math.log10(fit.typedUnit.factor / field.unit.factor));
-	return distance >= 2 && fit.value < MIN_CONVERTED_VALUE ? Infinity : distance;
+	const { factor } = quantity.leadingUnit ?? fit.typedUnit;
+	const distance = Math.abs(Math.log10(factor / field.unit.factor));
+	const isExtreme = fit.value < MIN_CONVERTED_VALUE || fit.value > MAX_CONVERTED_VALUE;
+	return distance >= 2 && isExtreme ? Infinity : distance;
 }
 
 /**
@@ -34,16 +46,27 @@ function measureScaleDistance(quantity: Quantity, field: NumericField): number {
  */
 export function listCandidateFields(
 	quantity: Quantity,
-	fields: readonly NumericField[],
+	{ unitGroups, numericFields }: NoteContext,
 ): NumericField[] {
-	let candidates: NumericField[] = [];
-	let minDistance = MAX_SCALE_DISTANCE;
-	for (const field of fields) {
-		const distance = measureScaleDistance(quantity, field);
-		if (distance > minDistance) continue;
-		if (distance < minDistance) candidates = [];
-		minDistance = distance;
-		candidates.push(field);
-	}
-	return candidates;
+	const matches: Match[] = [];
+	unitGroups.forEach((group) => {
+		const firstField = group[0];
+		if (!firstField) return;
+		listFits(quantity, firstField).forEach((fit) => {
+			const distance = measureScaleDistance(quantity, fit, firstField);
+			const fields =
+				distance > MAX_SCALE_DISTANCE
+					? []
+					: group.filter((field) => isWithinLimits(fit.value, field));
+			if (fields.length > 0)
+				matches.push({ fields, distance, dimension: fit.typedUnit?.dimension });
+		});
+	});
+	if (matches.length < 2) return matches[0]?.fields ?? [];
+	const closestMatches = matches.filter(
+		({ distance, dimension }) =>
+			!matches.some((other) => other.dimension === dimension && other.distance < distance),
+	);
+	const candidates = new Set(closestMatches.flatMap(({ fields }) => fields));
+	return numericFields.filter((field) => candidates.has(field));
 }

@@ -1,15 +1,19 @@
 import {
 	isBareNumber,
+	isContentWord,
 	isPluralNoun,
 	type QuantityTerm,
 	type Term,
 } from '@/domain/parser/note/term';
-import { DETERMINERS, TIME_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
+import {
+	DETERMINERS,
+	RUN_OPERATORS,
+	TIME_WORDS,
+} from '@/domain/parser/note/vocabulary/word-classes';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
-const OPERATORS = createWordSet('/ → > x @ over');
-const WORD_JOINERS = createWordSet('x over at');
+const WORD_JOINERS = createWordSet('x over at in');
 
 /** How a value is joined to the one before it: "120/80", "120 80" or "120, 80". */
 type Joint = 'operator' | 'space' | 'punctuation';
@@ -22,12 +26,16 @@ interface Member {
 
 function getJoint(gap: readonly Term[], previous: Member): Joint | undefined {
 	if (gap.length === 0) return 'space';
+	// Brackets hold a third value in "120/80 (64)", but a comment in "70.4 (69.8)".
+	if (gap.length === 1 && getText(gap, 0) === '(' && previous.joint === 'operator')
+		return 'punctuation';
 	const isJoined = gap.every(({ kind, text }) =>
 		kind === 'symbol' ? !'.!?()+'.includes(text) : WORD_JOINERS.has(text),
 	);
-	// "At" continues "3x8 at 60", but "5 km at 7" states a time of day.
-	if (!isJoined || (gap[0]?.text === 'at' && previous.joint !== 'operator')) return undefined;
-	return gap.some(({ text }) => OPERATORS.has(text)) ? 'operator' : 'punctuation';
+	// A preposition continues "3x8 at 60" and "18/36 in 28", but "5 km at 7" states a time of day.
+	if (!isJoined || (['at', 'in'].includes(getText(gap, 0)) && previous.joint !== 'operator'))
+		return undefined;
+	return gap.some(({ text }) => RUN_OPERATORS.has(text)) ? 'operator' : 'punctuation';
 }
 
 function groupMembers(terms: readonly Term[]): Member[][] {
@@ -68,30 +76,31 @@ function belongsToWordAfter(terms: readonly Term[], members: readonly Member[]):
 	return nextTerm?.kind === 'word' && !TIME_WORDS.has(nextTerm.text);
 }
 
-/** A single number is a value if the note opens with it and no noun follows: "72.6 after lunch". */
-function isOpeningValue(terms: readonly Term[], { index }: Member): boolean {
-	const isNeutral = (term: Term | undefined): boolean =>
-		term?.kind === 'word'
-			? TIME_WORDS.has(term.text)
-			: term?.kind !== 'ignored' && term?.text !== '+';
+/** "My 5/4 wetsuit" and "205/55R16" are names of things. */
+function isName(terms: readonly Term[], members: readonly Member[]): boolean {
+	const suffix = terms[(members.at(-1)?.index ?? 0) + 1];
 	return (
-		terms.slice(0, index).every((term) => isNeutral(term) && term.kind !== 'label') &&
-		isNeutral(terms[index + 1])
+		DETERMINERS.has(getText(terms, (members[0]?.index ?? 0) - 1)) ||
+		(members.at(-1)?.joint === 'operator' &&
+			isContentWord(suffix) &&
+			suffix?.isAttached === true)
 	);
 }
 
-/** Returns the sequences of values that no prose interrupts, such as "115 74 61" or "17→42g". */
+/**
+ * Returns the sequences of values that no prose interrupts, such as "115 74 61" or "17→42g". Each
+ * is followed by its leading pair, which applies if the whole suits no fields: "120/80, 35 min".
+ */
 export function listRuns(terms: readonly Term[]): QuantityTerm[][] {
-	return groupMembers(terms).flatMap((group, groupIndex) => {
-		// A determiner introduces the name of something: "my 5/4 wetsuit".
-		if (DETERMINERS.has(getText(terms, (group[0]?.index ?? 0) - 1))) return [];
+	return groupMembers(terms).flatMap((group) => {
+		if (group.length < 2 || isName(terms, group)) return [];
 		const members = group.slice(
 			belongsToWordBefore(terms, group) ? 1 : 0,
 			belongsToWordAfter(terms, group) ? -1 : undefined,
 		);
-		const [first] = members;
-		const isRun =
-			members.length > 1 || (first && groupIndex === 0 && isOpeningValue(terms, first));
-		return isRun ? [members.map(({ term }) => term)] : [];
+		const run = members.map(({ term }) => term);
+		if (members[1]?.joint === 'operator' && members[2]?.joint !== 'operator')
+			return [run, run.slice(0, 2)];
+		return run.length > 1 ? [run] : [];
 	});
 }

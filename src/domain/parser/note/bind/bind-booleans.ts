@@ -86,6 +86,8 @@ export function bindBooleans(terms: readonly Term[], assignments: Assignments): 
 		}
 		if ((isPartial && !completesLabel(terms, index, term)) || getText(terms, index + 1) === '?')
 			return;
+		// "Before meds" says neither yes nor no.
+		if (getText(terms, index - 1) === 'before') return;
 		const negation = findNegation(terms, index);
 		assignments.assignValue(field, !isNegated && !negation, {
 			start: (negation ?? term).start,

@@ -1,5 +1,6 @@
 import type { Assignments } from '@/domain/parser/note/assignments';
-import type { QuantityTerm, Term } from '@/domain/parser/note/term';
+import { endsClause } from '@/domain/parser/note/clause';
+import { isVerb, type QuantityTerm, type Term } from '@/domain/parser/note/term';
 import type { NumericField } from '@/domain/parser/numeric-field';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
@@ -30,13 +31,18 @@ function getQuantity(term: Term | undefined): QuantityTerm | undefined {
 	return term?.kind === 'quantity' ? term : undefined;
 }
 
-/** Binds "ammonia/nitrite/nitrate 0/0/15" and "ammonia and nitrite both zero". */
+/** Binds "ammonia/nitrite/nitrate 0/0/15", "ammonia and nitrite both zero" and "1 kg each of fruit and sugar". */
 export function bindLabelLists(terms: readonly Term[], assignments: Assignments): void {
 	for (let index = 0; index < terms.length; index += 1) {
 		if (terms[index]?.kind !== 'label') continue;
 		const fields = readList(terms, index, getLabelledField);
 		if (fields.length < 2) continue;
+		const sharedQuantity =
+			getText(terms, index - 2) === 'each' && getQuantity(terms[index - 3]);
+		if (sharedQuantity && terms[index - 1]?.kind === 'word')
+			fields.forEach((field) => assignments.assignQuantity(field, sharedQuantity));
 		const followsValue = terms[index - 1]?.kind === 'quantity';
+		const opensClause = endsClause(terms[index - 1]) && !isVerb(terms[index]);
 		const separator = getText(terms, index + 1);
 		index += 2 * fields.length - 2;
 
@@ -46,7 +52,9 @@ export function bindLabelLists(terms: readonly Term[], assignments: Assignments)
 			isDistributive ||= DISTRIBUTIVE_WORDS.has(getText(terms, index));
 		}
 		const quantities = readList(terms, index + 1, getQuantity);
-		isDistributive ||= getText(terms, index + 2) === 'each';
+		isDistributive ||=
+			getText(terms, index + 2) === 'each' ||
+			(separator === 'and' && opensClause && quantities.length === 1);
 		const isParallel =
 			quantities.length >= fields.length &&
 			(separator === '/' || (!followsValue && separator !== ','));

@@ -1,8 +1,9 @@
-import type { Assignments } from '@/domain/parser/note/assignments';
-import { isClauseBoundary, type Term } from '@/domain/parser/note/term';
-import { PRESENT_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
+import type { Assignments, Proposal } from '@/domain/parser/note/assignments';
+import { findContentWord, rankValue } from '@/domain/parser/note/clause';
+import { isBareNumber, isContentWord, isVerb, type Term } from '@/domain/parser/note/term';
 
-import { type Link, scoreLink } from './score-link';
+import type { Link } from './link-rules';
+import { scoreLink } from './score-link';
 
 /** A set of links that share no term, as a linked list from the last link to the first. */
 interface Matching {
@@ -51,24 +52,45 @@ function findBestMatching(terms: readonly Term[], assignments: Assignments): Mat
 	return best;
 }
 
-/** Ranks links that compete for one field: a whole label, then "today", then the start of a clause. */
+/** Ranks links that compete for one field: a whole label, then the occasion, then a plain clause. */
 function rankLink(terms: readonly Term[], { label, labelIndex, quantityIndex }: Link): number {
-	const beforeIndex = Math.min(labelIndex, quantityIndex) - 1;
-	const afterIndex = Math.max(labelIndex, quantityIndex) + 1;
-	const isPresent = terms
-		.slice(Math.max(beforeIndex, 0), afterIndex + 1)
-		.some(({ text }) => PRESENT_WORDS.has(text));
-	const opensClause = isClauseBoundary(terms[beforeIndex]);
-	return (label.value.isPartial ? 0 : 4) + (isPresent ? 2 : 0) + (opensClause ? 1 : 0);
+	const isPlain =
+		!findContentWord(terms, Math.min(labelIndex, quantityIndex), -1) &&
+		!findContentWord(terms, quantityIndex, -1);
+	return (
+		(label.value.isPartial ? 0 : 8) + 2 * rankValue(terms, quantityIndex) + (isPlain ? 1 : 0)
+	);
 }
 
-/** Assigns each quantity that has a numeric field's name or alias before or after it. */
-export function bindLabels(terms: readonly Term[], assignments: Assignments): void {
-	const links: Link[] = [];
-	let matching: Matching | undefined = findBestMatching(terms, assignments);
-	for (; matching?.link; matching = matching.previous) links.push(matching.link);
-	links.reverse();
+/** "Deep sleep 1h20" has a modified label, and "sleep score 82" lacks the unit of its field. */
+function isWeakLink(
+	terms: readonly Term[],
+	{ field, labelIndex, quantity, quantityIndex }: Link,
+): boolean {
+	if (!field.unit || labelIndex > quantityIndex) return false;
+	const modifier = terms[labelIndex - 1];
+	const isModified =
+		modifier?.kind === 'word' &&
+		isContentWord(modifier) &&
+		!isVerb(modifier) &&
+		!isVerb(terms[labelIndex]);
+	return isModified || (isBareNumber(quantity) && terms[quantityIndex - 1]?.kind === 'word');
+}
 
-	for (const { quantity } of links) assignments.discardQuantity(quantity);
-	assignments.assignUndisputed(links.map((link) => ({ ...link, rank: rankLink(terms, link) })));
+/**
+ * Assigns each quantity that has a numeric field's name or alias before or after it. Returns the
+ * weak links, which apply only if no plain quantity has the field's unit.
+ */
+export function bindLabels(terms: readonly Term[], assignments: Assignments): Proposal[] {
+	const strongLinks: Proposal[] = [];
+	const weakLinks: Proposal[] = [];
+	let matching: Matching | undefined = findBestMatching(terms, assignments);
+	for (; matching?.link; matching = matching.previous) {
+		const { field, quantity } = matching.link;
+		const links = isWeakLink(terms, matching.link) ? weakLinks : strongLinks;
+		links.unshift({ field, quantity, rank: rankLink(terms, matching.link) });
+		assignments.discardQuantity(quantity);
+	}
+	assignments.assignUndisputed(strongLinks);
+	return weakLinks;
 }

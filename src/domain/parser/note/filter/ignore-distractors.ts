@@ -1,10 +1,13 @@
 import { listCandidateFields } from '@/domain/parser/note/assign/list-candidate-fields';
+import { isFrequency, precedesNoun } from '@/domain/parser/note/clause';
 import { findFieldByLabel, type NoteContext } from '@/domain/parser/note/note-context';
 import {
 	getSuffixIndex,
 	isBareNumber,
 	isClauseBoundary,
 	isContentWord,
+	isPluralNoun,
+	isVerb,
 	type LabelTerm,
 	type QuantityTerm,
 	type Term,
@@ -39,7 +42,7 @@ function namesSingleItem({ text, value: { field } }: LabelTerm): boolean {
 	);
 }
 
-/** "V60", "US-05", "day 3", "no. 7730214", "this one", "900 g of the 464 wax". */
+/** "V60", "US-05", "day 3", "no. 7730214", "00 flour",  "900 g of the 464 wax". */
 function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
 	if (
 		!isBareNumber(term) ||
@@ -47,9 +50,9 @@ function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm)
 		['/', 'x'].includes(getText(terms, index + 1))
 	)
 		return false;
+	if (term.text === '00') return true;
 	const previousWord = getWord(terms, index - 1);
-	if (term.text === 'one' && ['this', 'that', 'last', 'other'].includes(previousWord))
-		return true;
+
 	if (previousWord === 'the')
 		return terms[index + 1]?.kind !== 'label' || getText(terms, index - 2) === 'of';
 	const previousTerm = terms[index - 1];
@@ -61,10 +64,10 @@ function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm)
 		return true;
 	const isHyphenated = getText(terms, index - 1) === '-' && terms[index - 1]?.isAttached;
 	if (term.isAttached && isContentWord(terms[index - (isHyphenated ? 2 : 1)])) return true;
-	const wordIndex =
-		getText(terms, index - 1) === '.' && getWord(terms, index - 2).length === 2
-			? index - 2
-			: index - 1;
+	const hasDot = getText(terms, index - 1) === '.' && getWord(terms, index - 2).length === 2;
+	const wordIndex = index - (hasDot ? 2 : 1);
+	// "No" numbers something in "hive no 3", but corrects a value in "4, no 3".
+	if (previousWord === 'no') return isContentWord(terms[index - 2]);
 	return (
 		INDEX_WORDS.has(getWord(terms, wordIndex)) &&
 		terms[wordIndex - 1]?.kind !== 'label' &&
@@ -84,15 +87,15 @@ function isChangeOrPart(terms: readonly Term[], index: number): boolean {
 	// "Another 22 rows" is this entry's count.
 	if (previousWord === 'another' && isBareNumber(terms[index])) return suffixIndex === index + 1;
 	if (CHANGE_SUFFIXES.has(getWord(terms, suffixIndex))) {
-		const precedesNoun =
+		const isAdjective =
 			isContentWord(terms[suffixIndex + 1]) || terms[suffixIndex + 1]?.kind === 'label';
-		return !precedesNoun || getWord(terms, suffixIndex + 2) === 'than';
+		return !isAdjective || getWord(terms, suffixIndex + 2) === 'than';
 	}
-	const isFrequency =
-		['times', 'x'].includes(getText(terms, index + 1)) || /ce$/.test(getText(terms, index));
 	const isPhrasalVerb =
-		['up', 'down'].includes(previousWord) && /(?:ed|woke|put)$/.test(getText(terms, index - 2));
-	return CHANGE_PREFIXES.has(previousWord) && !isFrequency && !isPhrasalVerb;
+		['up', 'down'].includes(previousWord) &&
+		isVerb(terms[index - 2]) &&
+		!getText(terms, index - 2).endsWith('ing');
+	return CHANGE_PREFIXES.has(previousWord) && !isFrequency(terms, index) && !isPhrasalVerb;
 }
 
 /** "12 puffs left", unlike "15 min left side". */
@@ -111,7 +114,8 @@ function isUnasserted(terms: readonly Term[], index: number): boolean {
 	if (BOUND_PREFIXES.has(previousWord)) return earlierWord !== 'just' && earlierWord !== 'bit';
 	const startsRange = (startIndex: number): boolean =>
 		isBareNumber(terms[startIndex]) &&
-		['or', 'to'].includes(getWord(terms, startIndex + 1)) &&
+		(['or', 'to'].includes(getWord(terms, startIndex + 1)) ||
+			getWord(terms, startIndex - 1) === 'between') &&
 		terms[startIndex + 2]?.kind === 'quantity' &&
 		getText(terms, startIndex - 1) !== 'from' &&
 		!isChangeOrPart(terms, startIndex);
@@ -124,10 +128,19 @@ function isUnasserted(terms: readonly Term[], index: number): boolean {
 function isEquipmentSize(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
 	const previousWord = getWord(terms, index - 1);
 	const nextTerm = terms[index + 1];
-	if (previousWord === 'new') return isContentWord(nextTerm) || nextTerm?.text === '/';
+	if (previousWord === 'new')
+		return (
+			isContentWord(nextTerm) ||
+			nextTerm?.text === '/' ||
+			DETERMINERS.has(getWord(terms, index - 2))
+		);
+	if (nextTerm?.text === 'one') return DETERMINERS.has(previousWord);
 	const hasLabel = nextTerm?.kind === 'label' && !nextTerm.value.isPartial;
 	if (hasLabel || isBareNumber(term) || !DETERMINERS.has(previousWord)) return false;
-	const isDefinite = previousWord === 'the' && nextTerm?.text !== 'in';
+	const isDefinite =
+		previousWord === 'the' &&
+		nextTerm?.text !== 'in' &&
+		!['do', 'did'].includes(getWord(terms, index - 2));
 	return isDefinite || LOCATIVE_PREPOSITIONS.has(getText(terms, index - 2));
 }
 
@@ -158,8 +171,21 @@ function isRepeatedAmount(terms: readonly Term[], index: number, context: NoteCo
 	const [amount] = amounts;
 	if (amounts.length === 0) return isContentWord(terms[signIndex + 2]);
 	if (amounts.length > 1 || amount?.kind !== 'quantity') return false;
-	const candidates = listCandidateFields(amount.value, context.numericFields);
+	const candidates = listCandidateFields(amount.value, context);
 	return candidates.filter(({ unit }) => unit?.dimension === 'length').length < 2;
+}
+
+/** "Two 20 lb bags" and "5 pours of 60 g" state the size of one item. */
+function isItemSize(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
+	if (isBareNumber(term)) return false;
+	if (getText(terms, index - 1) === 'of')
+		return isBareNumber(terms[index - 3]) && getText(terms, index - 2).endsWith('s');
+	return (
+		isBareNumber(terms[index - 1]) &&
+		terms[index - 2]?.kind !== 'label' &&
+		isPluralNoun(terms[index + 1]) &&
+		precedesNoun(terms, index)
+	);
 }
 
 /** Returns `terms` without the identifiers, changes and sizes that measure no field. */
@@ -172,6 +198,7 @@ export function ignoreDistractors(terms: readonly Term[], context: NoteContext):
 			isRemainder(terms, index) ||
 			isUnasserted(terms, index) ||
 			isRepeatedAmount(terms, index, context) ||
+			isItemSize(terms, index, term) ||
 			isEquipmentSize(terms, index, term) ||
 			isOtherStatistic(terms, index, term);
 		return isDistractor ? toIgnoredTerm(term) : term;

@@ -1,26 +1,8 @@
-import { SEQUENCE_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
-import { IMPLIED_ALIASES } from '@/domain/parser/note/vocabulary/field-labels';
-import { FUNCTION_WORDS, MEASURE_NOUNS } from '@/domain/parser/note/vocabulary/word-classes';
-import {
-	getText,
-	type ReadResult,
-	type Token,
-	tokenizeText,
-} from '@/domain/parser/readers/tokenize-text';
-import { resolveStoredUnit } from '@/domain/units/find-unit';
+import { getText, type ReadResult, type Token } from '@/domain/parser/readers/tokenize-text';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { compareWords } from './word-variants';
-
-interface Label {
-	readonly field: FieldDef;
-	readonly words: readonly string[];
-	/** One word or the initials of a longer name, such as "oil" or "FO" of "Fragrance oil". */
-	readonly isPartial: boolean;
-}
-
-/** Labels by the first KEY_LENGTH characters of their first word. */
-export type LabelIndex = ReadonlyMap<string, readonly Label[]>;
+import { getIndexKey, type LabelIndex } from './index-labels';
+import { compareWords, type StemmedWord, stemWord } from './word-variants';
 
 export interface LabelMatch {
 	readonly field: FieldDef;
@@ -30,95 +12,91 @@ export interface LabelMatch {
 	readonly isNegated: boolean;
 }
 
-const KEY_LENGTH = 2;
+interface Candidate {
+	readonly field: FieldDef;
+	/** That of the least similar word. */
+	readonly rank: number;
+	readonly nextIndex: number;
+}
+
 const PARTIAL_RANK = 1;
 const VARIANT_RANK = 2;
 const EXACT_RANK = 3;
+const RANK_BY_SIMILARITY = { none: 0, abbreviation: PARTIAL_RANK, variant: VARIANT_RANK };
 
-function splitLabel(label: string): string[] {
-	const words = /^[A-Za-z ]+$/.test(label)
-		? label.toLowerCase().split(' ')
-		: tokenizeText(label.replace(/ \(.*\)$|\?$/, '')).map(({ text }) => text);
-	return words.filter((word) => word !== '' && word !== '-');
+/** "Home made" spells "homemade", and "checked out" spells "checkout". */
+function isSplitCompound(word: StemmedWord, nextText: string, labelWord: StemmedWord): boolean {
+	if (nextText.length < 2 || word.stem.length + nextText.length > labelWord.text.length)
+		return false;
+	if (!labelWord.text.startsWith(word.stem)) return false;
+	const rest = labelWord.text.slice(word.stem.length);
+	return [nextText, `${nextText}s`].some((text) => rest === text || rest === `e${text}`);
 }
 
-function listLabels(field: FieldDef): Label[] {
-	const labels: Label[] = [];
-	for (const words of [field.name, ...field.aliases].map(splitLabel)) {
-		labels.push({ field, words, isPartial: false });
-		if (words.length > 1) labels.push({ field, words: [words.join('')], isPartial: false });
-		for (const alias of IMPLIED_ALIASES.get(words.join(' ')) ?? []) {
-			labels.push({ field, words: [alias], isPartial: true });
+/** Reads one word of a label. The value is the rank of its similarity. */
+function matchWord(
+	tokens: readonly Token[],
+	index: number,
+	word: StemmedWord,
+	labelWord: StemmedWord,
+): ReadResult<number> | undefined {
+	if (word.text === labelWord.text) return { value: EXACT_RANK, nextIndex: index + 1 };
+	if (tokens[index]?.kind !== 'word') return undefined;
+	// "Round" is a label in "1 round", but an identifier's prefix in "round 1".
+	if (
+		word.stem === labelWord.stem &&
+		['1', 'one'].includes(getText(tokens, index - 1)) &&
+		`${word.text}s` === labelWord.text
+	)
+		return { value: EXACT_RANK, nextIndex: index + 1 };
+	if (isSplitCompound(word, getText(tokens, index + 1), labelWord))
+		return { value: VARIANT_RANK, nextIndex: index + 2 };
+	const rank = RANK_BY_SIMILARITY[compareWords(word, labelWord)];
+	return rank > 0 ? { value: rank, nextIndex: index + 1 } : undefined;
+}
+
+/** Returns every label that the tokens at `index` spell. */
+function listCandidates(
+	tokens: readonly Token[],
+	index: number,
+	labelIndex: LabelIndex,
+): Candidate[] {
+	const nodes = labelIndex.get(getIndexKey(getText(tokens, index)));
+	if (!nodes) return [];
+	const word = stemWord(getText(tokens, index));
+	const candidates: Candidate[] = [];
+	for (const node of nodes) {
+		const match = matchWord(tokens, index, word, node.word);
+		if (!match) continue;
+		const { value: rank, nextIndex } = match;
+		for (const { field, isPartial } of node.labels)
+			candidates.push({ field, rank: isPartial ? PARTIAL_RANK : rank, nextIndex });
+
+		if (node.children.size === 0) continue;
+		const childIndex = nextIndex + (getText(tokens, nextIndex) === '-' ? 1 : 0);
+		for (const rest of listCandidates(tokens, childIndex, node.children)) {
+			// Several words identify a label even if they are abbreviated: "flue temp".
+			candidates.push({
+				field: rest.field,
+				nextIndex: rest.nextIndex,
+				rank: Math.max(Math.min(rank, rest.rank), VARIANT_RANK),
+			});
 		}
 	}
-	const nameWords = labels[0]?.words ?? [];
-	const initials = nameWords.map((word) => word[0]).join('');
-	for (const word of nameWords.length > 1 ? [...nameWords, initials] : []) {
-		const isCommon = SEQUENCE_WORDS.has(word) || FUNCTION_WORDS.has(word);
-		if (/^\D{2,}$/.test(word) && (!isCommon || MEASURE_NOUNS.has(word)))
-			labels.push({ field, words: [word], isPartial: true });
-	}
-	return labels;
+	return candidates;
 }
 
-/** "18 g in, 40 g out" names the first two fields, if they have one unit of mass. */
-function listInputOutputLabels([input, output]: readonly FieldDef[]): Label[] {
-	if (input?.unit === undefined || input.unit !== output?.unit) return [];
-	if (resolveStoredUnit(input.unit).dimension !== 'mass') return [];
-	return [
-		{ field: input, words: ['in'], isPartial: true },
-		{ field: output, words: ['out'], isPartial: true },
-	];
-}
-
-export function indexLabels(fields: readonly FieldDef[]): LabelIndex {
-	const labelIndex = new Map<string, Label[]>();
-	for (const label of [...fields.flatMap(listLabels), ...listInputOutputLabels(fields)]) {
-		if (label.words[0] === undefined) continue;
-		const key = label.words[0].slice(0, KEY_LENGTH);
-		const labels = labelIndex.get(key) ?? [];
-		labels.push(label);
-		labelIndex.set(key, labels);
-	}
-	return labelIndex;
-}
-
-/** Reads `label`, if the tokens spell it. The value is the rank of the least similar word. */
-function matchLabel(
-	tokens: readonly Token[],
-	startIndex: number,
-	label: Label,
-): ReadResult<number> | undefined {
-	let rank = label.isPartial ? PARTIAL_RANK : EXACT_RANK;
-	let index = startIndex;
-	for (const labelWord of label.words) {
-		if (index > startIndex && getText(tokens, index) === '-') index += 1;
-		const word = getText(tokens, index);
-		index += 1;
-		if (word === labelWord) continue;
-		// "Round" is a label in "1 round", but an identifier's prefix in "round 1".
-		if (`${word}s` === labelWord && ['1', 'one'].includes(getText(tokens, startIndex - 1)))
-			continue;
-		const similarity =
-			tokens[index - 1]?.kind === 'word' ? compareWords(word, labelWord) : 'none';
-		if (similarity === 'none') return undefined;
-		const isWeak = similarity === 'abbreviation' && label.words.length === 1;
-		rank = Math.min(rank, isWeak ? PARTIAL_RANK : VARIANT_RANK);
-	}
-	return { value: rank, nextIndex: index };
-}
-
-function readNegatedLabel(word: string, labelIndex: LabelIndex): LabelMatch | undefined {
-	if (word.length < 'unfed'.length || (!word.startsWith('un') && !word.endsWith('less')))
+function readNegatedLabel(token: Token, labelIndex: LabelIndex): LabelMatch | undefined {
+	const { text } = token;
+	if (text.length < 'unfed'.length || (!text.startsWith('un') && !text.endsWith('less')))
 		return undefined;
-	const root = word.replace(/^un|less$/, '');
-	const label = labelIndex
-		.get(root.slice(0, KEY_LENGTH))
-		?.find(
-			({ field, words }) =>
-				field.type === 'bool' && compareWords(root, words.join('')) === 'variant',
-		);
-	return label && { field: label.field, isPartial: label.isPartial, isNegated: true };
+	const root = { ...token, text: text.replace(/^un|less$/, '') };
+	const label = listCandidates([root], 0, labelIndex).find(({ field }) => field.type === 'bool');
+	return label && { field: label.field, isPartial: label.rank === PARTIAL_RANK, isNegated: true };
+}
+
+function compareCandidates(first: Candidate, second: Candidate): number {
+	return second.nextIndex - first.nextIndex || second.rank - first.rank;
 }
 
 /** Reads the longest, then the most similar, name or alias. One that suits two fields is no label. */
@@ -127,23 +105,18 @@ export function readLabel(
 	index: number,
 	labelIndex: LabelIndex,
 ): ReadResult<LabelMatch> | undefined {
-	const word = getText(tokens, index);
-	let result: ReadResult<LabelMatch> | undefined;
-	let maxScore = 0;
-	for (const label of labelIndex.get(word.slice(0, KEY_LENGTH)) ?? []) {
-		const match = matchLabel(tokens, index, label);
-		if (!match) continue;
-		const score = label.words.length * EXACT_RANK + match.value;
-		if (score === maxScore && label.field !== result?.value.field) result = undefined;
-		if (score <= maxScore) continue;
-		maxScore = score;
-		const value = {
-			field: label.field,
-			isPartial: match.value === PARTIAL_RANK,
-			isNegated: false,
-		};
-		result = { value, nextIndex: match.nextIndex };
+	const token = tokens[index];
+	if (!token) return undefined;
+	const candidates = listCandidates(tokens, index, labelIndex);
+	if (candidates.length === 0) {
+		const negatedLabel = readNegatedLabel(token, labelIndex);
+		return negatedLabel && { value: negatedLabel, nextIndex: index + 1 };
 	}
-	const negatedLabel = result ? undefined : readNegatedLabel(word, labelIndex);
-	return negatedLabel ? { value: negatedLabel, nextIndex: index + 1 } : result;
+	const best = candidates.reduce((first, second) =>
+		compareCandidates(first, second) > 0 ? second : first,
+	);
+	const { field, rank, nextIndex } = best;
+	if (candidates.some((other) => other.field !== field && compareCandidates(best, other) === 0))
+		return undefined;
+	return { value: { field, isPartial: rank === PARTIAL_RANK, isNegated: false }, nextIndex };
 }

@@ -1,9 +1,10 @@
 import { readLabel } from '@/domain/parser/note/labels/read-label';
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import type { NoteQuantity } from '@/domain/parser/note/term';
-import { DETERMINERS, FUNCTION_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
-import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
-import { createBareQuantity, HOUR, type Quantity } from '@/domain/parser/readers/quantity';
+import { FREQUENCY_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
+import type { NumericField } from '@/domain/parser/numeric-field';
+import { parseNumeral } from '@/domain/parser/readers/numeral';
+import { createBareQuantity, type Quantity } from '@/domain/parser/readers/quantity';
 import { readNumber } from '@/domain/parser/readers/read-number';
 import { QUANTITY_FIRST_TEXTS, readQuantity } from '@/domain/parser/readers/read-quantity';
 import {
@@ -14,17 +15,15 @@ import {
 } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
+import { isLabelInsteadOfUnit, isPreposition } from './disambiguate-unit';
+
 const COMMON_SCALES = [5, 10, 100];
 const STAR_SCALE = 5;
 const STAR_SYMBOLS = ['★', '⭐'];
 const STAR_SUFFIXES = [...STAR_SYMBOLS, 'star', 'stars'];
-const FREQUENCY_WORDS: ReadonlyMap<string, number> = new Map([
-	['once', 1],
-	['twice', 2],
-	['thrice', 3],
-]);
 
 const FIRST_TEXTS = new Set([...QUANTITY_FIRST_TEXTS, ...STAR_SYMBOLS, ...FREQUENCY_WORDS.keys()]);
+const RATE_PERIODS = createWordSet('day night week month year');
 const PREFIXES = createWordSet('a - . ,');
 
 /** A fast test that is true wherever `readNoteQuantity` can succeed. */
@@ -73,54 +72,18 @@ function readScale(
 	return isScale && !isInList ? { value, nextIndex: scale.nextIndex } : undefined;
 }
 
-/** Returns whether the "in" at `index` is a preposition, as in "3 in the morning" or "5 in 27:30". */
-function isPreposition(tokens: readonly Token[], index: number, context: NoteContext): boolean {
-	if (!context.numericFields.some(({ unit }) => unit?.dimension === 'length')) return true;
-	const nextToken = tokens[index + 1];
-	if (tokens[index]?.isAttached || !nextToken || nextToken.kind === 'symbol') return false;
-
-	const nextQuantity = readQuantity(tokens, index + 1, context);
-	if (nextQuantity) {
-		const hasInchField = context.numericFields.some(({ unit }) => unit?.symbol === 'in');
-		return !hasInchField && nextQuantity.value.readings[0]?.unit?.dimension === 'time';
-	}
-	if (DETERMINERS.has(nextToken.text)) return true;
-	return !FUNCTION_WORDS.has(nextToken.text) && !readLabel(tokens, index + 1, context.labelIndex);
-}
-
-/** Returns whether the unit at `unitIndex` is a field's label instead: "150 hr", "60C" for carbs. */
-function isLabelInsteadOfUnit(
+/** Returns the index after the "of 14" in "8 of 14 fairways". */
+function findTotalEnd(
 	tokens: readonly Token[],
-	unitIndex: number,
-	quantity: ReadResult<Quantity>,
-	precedingField: NumericField | undefined,
+	{ value, nextIndex }: ReadResult<Quantity>,
 	context: NoteContext,
-): boolean {
-	const label = readLabel(tokens, unitIndex, context.labelIndex);
-	const [reading] = quantity.value.readings;
-	if (!label || !reading) return false;
-	const unitText = getText(tokens, unitIndex);
-	// "96 sts" counts stitches, but "30 secs" no sections.
-	const isPlural = unitText.endsWith('s') && reading.unit?.dimension !== 'time';
-	if (label.value.isPartial && unitText !== 'in') return isPlural && !label.value.field.unit;
-	if (quantity.value.notation === 'unit' && label.nextIndex !== quantity.nextIndex)
-		return label.nextIndex > quantity.nextIndex;
-	if (precedingField && fitQuantity(quantity.value, precedingField)) return false;
-
-	const acceptingFields = context.numericFields.filter((field) =>
-		fitQuantity(quantity.value, field),
-	);
-	// "2 hr" is no heart rate, even in a topic without a duration.
-	const isHourCount = unitText === 'hr' && reading.value <= 24;
-	if (acceptingFields.length === 0 && !isHourCount) return true;
-	const hasValueAfter =
-		tokens[label.nextIndex]?.kind === 'number' || getText(tokens, label.nextIndex) === ':';
-	if (precedingField && hasValueAfter && !tokens[unitIndex]?.isAttached) return true;
-	const isOwnUnit = acceptingFields.some(({ definition }) => definition === label.value.field);
-	return !isOwnUnit && reading.unit === HOUR && reading.value > 24;
+): number | undefined {
+	if (value.notation !== 'bare' || getText(tokens, nextIndex) !== 'of') return undefined;
+	const total = readQuantity(tokens, nextIndex + 1, context);
+	return total?.value.notation === 'bare' ? total.nextIndex : undefined;
 }
 
-/** Returns the index after a denominator such as "/mi", "per day" or "/100m", if there is one. */
+/** Returns the index after a denominator such as "/mi", "per day", "a week" or "/100m", if there is one. */
 function findRateEnd(
 	tokens: readonly Token[],
 	{ value, nextIndex }: ReadResult<Quantity>,
@@ -128,11 +91,10 @@ function findRateEnd(
 ): number | undefined {
 	const text = getText(tokens, nextIndex);
 	const denominator = tokens[nextIndex + 1];
-	const isUnitPrice =
-		(text === 'a' || text === 'an') &&
-		value.readings[0]?.unit?.dimension.startsWith('currency:');
-	if (text !== 'per' && !isUnitPrice && !(text === '/' && denominator?.isAttached))
-		return undefined;
+	const isPrice = value.readings[0]?.unit?.dimension.startsWith('currency:') === true;
+	const meansPer =
+		(text === 'a' || text === 'an') && (isPrice || RATE_PERIODS.has(denominator?.text ?? ''));
+	if (text !== 'per' && !meansPer && !(text === '/' && denominator?.isAttached)) return undefined;
 	if (denominator?.kind === 'word') {
 		const isLabel =
 			text === '/' &&
@@ -164,6 +126,14 @@ export function readNoteQuantity(
 	const stars = readStars(tokens, index);
 	if (stars) return stars;
 
+	// "1/10" is neither a score nor a fraction after the label list "min/max".
+	const startsList =
+		getAttachedText(tokens, index - 2) === '/' && getText(tokens, index + 1) === '/';
+	if (precedingField && startsList && tokens[index]?.kind === 'number') {
+		const values = parseNumeral(getText(tokens, index), context.decimalSeparator);
+		return { value: createBareQuantity(values), nextIndex: index + 1 };
+	}
+
 	let quantity = readQuantity(tokens, index, context);
 	if (!quantity) return undefined;
 	const { notation } = quantity.value;
@@ -182,11 +152,8 @@ export function readNoteQuantity(
 			quantity = { value: createBareQuantity(number.value), nextIndex: number.nextIndex };
 	}
 
-	// "1/10" is no score after the label list "min/max".
-	const followsLabelList =
-		precedingField !== undefined && getAttachedText(tokens, index - 2) === '/';
 	const scale =
-		quantity.value.notation === 'bare' && !followsLabelList
+		quantity.value.notation === 'bare'
 			? readScale(tokens, quantity.nextIndex, context)
 			: undefined;
 	if (
@@ -196,6 +163,8 @@ export function readNoteQuantity(
 	) {
 		return { value: { ...quantity.value, scale: scale.value }, nextIndex: scale.nextIndex };
 	}
+	const totalEnd = findTotalEnd(tokens, quantity, context);
+	if (totalEnd !== undefined) return { value: quantity.value, nextIndex: totalEnd };
 	const rateEnd = findRateEnd(tokens, quantity, context);
 	return rateEnd === undefined
 		? quantity

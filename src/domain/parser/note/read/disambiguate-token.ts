@@ -1,7 +1,11 @@
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import { isContentWord, type NoteLabel } from '@/domain/parser/note/term';
+import { isContentWord, type NoteLabel, type Term } from '@/domain/parser/note/term';
 import { CLOCK_PREFIXES } from '@/domain/parser/note/vocabulary/cue-words';
-import { DETERMINERS, LABEL_SEPARATORS } from '@/domain/parser/note/vocabulary/word-classes';
+import {
+	DETERMINERS,
+	LABEL_SEPARATORS,
+	RUN_OPERATORS,
+} from '@/domain/parser/note/vocabulary/word-classes';
 import { acceptsNegativeValues } from '@/domain/parser/numeric-field';
 import { WEEKDAY_INDEXES } from '@/domain/parser/readers/date-words';
 import { readQuantity } from '@/domain/parser/readers/read-quantity';
@@ -12,23 +16,28 @@ export interface Position {
 	readonly tokens: readonly Token[];
 	readonly index: number;
 	readonly token: Token;
-	/** The label directly before `index`, apart from a separator such as ":". */
+	/** The terms before `index`. */
+	readonly terms: readonly Term[];
+	/** The label directly before `index`, apart from terms such as ":" or "was". */
 	readonly precedingLabel: NoteLabel | undefined;
 	/** Only symbols and dates precede `index`. */
 	readonly isLeading: boolean;
 }
 
-/** An alias such as "in" or "out" is no label in "in the morning", "in 28 s" or "out of". */
+/** An alias such as "in" or "out" is no label in "in the morning", "in 28 s", "18/36 in 28" or "out of". */
 export function isPrepositionInsteadOfLabel(
-	{ tokens, index }: Position,
+	{ tokens, index, terms }: Position,
 	context: NoteContext,
 ): boolean {
 	const word = getText(tokens, index);
 	if (word !== 'in' && word !== 'out') return false;
 	const nextWord = getText(tokens, index + 1);
 	if (DETERMINERS.has(nextWord) || nextWord === 'of') return true;
+	if (word === 'out') return false;
+	const followsPair =
+		RUN_OPERATORS.has(getText(terms, terms.length - 2)) && terms.at(-3)?.kind === 'quantity';
 	return (
-		word === 'in' &&
+		followsPair ||
 		readQuantity(tokens, index + 1, context)?.value.readings[0]?.unit?.dimension === 'time'
 	);
 }
@@ -52,7 +61,7 @@ export function isDateExpected(
 
 /** Decides whether "7:40" is a time of day instead of a duration. */
 export function isClockTimeExpected(
-	{ tokens, index, precedingLabel, isLeading }: Position,
+	{ tokens, index, terms, precedingLabel, isLeading }: Position,
 	nextIndex: number,
 	context: NoteContext,
 ): boolean {
@@ -64,9 +73,11 @@ export function isClockTimeExpected(
 	if (['/', 'per', 'pace', 'min', 'mins'].includes(getText(tokens, nextIndex))) return false;
 	const previousText = getText(tokens, index - 1);
 	if (CLOCK_PREFIXES.has(previousText) || WEEKDAY_INDEXES.has(previousText)) return true;
+	if (previousText === '-' && terms.at(-2)?.kind === 'clock' && tokens[index]?.isAttached)
+		return true;
 	if (nextIndex !== index + 3) return false;
 	// A word names an event in "high tide 6:40", unless it can title the first field: "plank 1:30".
-	const followsEvent = !precedingLabel && timeFieldIndex > 0 && isContentWord(tokens[index - 1]);
+	const followsEvent = !precedingLabel && timeFieldIndex > 0 && isContentWord(terms.at(-1));
 	if (!isLeading) return followsEvent && Number(getText(tokens, index)) <= 12;
 	const followsDate = index > 0 && tokens[index - 1]?.kind !== 'symbol';
 	const precedesValues = tokens[nextIndex] !== undefined && getText(tokens, nextIndex) !== ',';
@@ -84,4 +95,10 @@ export function isHyphen({ tokens, index, precedingLabel }: Position): boolean {
 		return false;
 	if (getText(tokens, index - 1) === '\n') return false;
 	return !precedingLabel?.numericField || !acceptsNegativeValues(precedingLabel.numericField);
+}
+
+/** A field's initial is a label in "F 33 R 38", but not in "V60" or "vitamin D 1000". */
+export function isInitialExpected({ tokens, index, terms }: Position): boolean {
+	const value = tokens[index + (getText(tokens, index + 1) === ':' ? 2 : 1)];
+	return value?.kind === 'number' && !value.isAttached && terms.at(-1)?.kind !== 'word';
 }

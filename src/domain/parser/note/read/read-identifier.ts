@@ -1,6 +1,19 @@
+import { readLabel } from '@/domain/parser/note/labels/read-label';
+import type { NoteContext } from '@/domain/parser/note/note-context';
+import { isContentWord } from '@/domain/parser/note/term';
 import { INDEX_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
+import { isCountField } from '@/domain/parser/numeric-field';
+import { createBareQuantity, type Quantity } from '@/domain/parser/readers/quantity';
 import { ORDINAL_SUFFIXES } from '@/domain/parser/readers/read-date';
-import { getAttachedText, getText, type Token } from '@/domain/parser/readers/tokenize-text';
+import {
+	getAttachedText,
+	getText,
+	type ReadResult,
+	type Token,
+} from '@/domain/parser/readers/tokenize-text';
+import type { FieldDef } from '@tare/protocol/field';
+
+import type { Position } from './disambiguate-token';
 
 function isAttachedNumber(token: Token | undefined): boolean {
 	return token?.kind === 'number' && token.isAttached;
@@ -13,6 +26,28 @@ function isOrdinal(tokens: readonly Token[], index: number): boolean {
 	return (
 		/(?:^|[^1])1$/.test(getText(tokens, index)) && !getText(tokens, index + 3).startsWith('lb')
 	);
+}
+
+/** "Position" and "Flush" can number an item, while "Sets" counts items and "Pain" rates one. */
+export function canHoldOrdinal(field: FieldDef): boolean {
+	const { type, unit, max } = field;
+	return (
+		type === 'number' && unit === undefined && !isCountField(field) && max !== 5 && max !== 10
+	);
+}
+
+/** Reads the number of "finished 2nd" or "3rd flush". */
+export function readLabelledOrdinal(
+	{ tokens, index, token, precedingLabel }: Position,
+	{ labelIndex }: NoteContext,
+): ReadResult<Quantity> | undefined {
+	if (!/^\d{1,3}$/.test(token.text) || !isOrdinal(tokens, index)) return undefined;
+	const nextIndex = index + 2;
+	const label =
+		readLabel(tokens, nextIndex, labelIndex)?.value ??
+		(isContentWord(tokens[nextIndex]) ? undefined : precedingLabel);
+	if (!label || label.isPartial || !canHoldOrdinal(label.field)) return undefined;
+	return { value: createBareQuantity([Number(token.text)]), nextIndex };
 }
 
 /**

@@ -1,0 +1,117 @@
+import { SEQUENCE_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
+import { IMPLIED_ALIASES } from '@/domain/parser/note/vocabulary/field-labels';
+import { BASE_FORM_BY_WORD } from '@/domain/parser/note/vocabulary/irregular-forms';
+import { FUNCTION_WORDS, MEASURE_NOUNS } from '@/domain/parser/note/vocabulary/word-classes';
+import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
+import { resolveStoredUnit } from '@/domain/units/find-unit';
+import type { FieldDef } from '@tare/protocol/field';
+
+import { type StemmedWord, stemWord } from './word-variants';
+
+interface Label {
+	readonly field: FieldDef;
+	readonly words: readonly string[];
+	/** One word or the initials of a longer name, such as "oil" or "FO" of "Fragrance oil". */
+	readonly isPartial: boolean;
+}
+
+interface LabelNode {
+	readonly word: StemmedWord;
+	/** The labels that end with `word`. */
+	readonly labels: Label[];
+	readonly children: LabelIndex;
+}
+
+/** A trie of words. Each level groups its nodes by `getIndexKey`, so that few are compared. */
+export type LabelIndex = Map<string, LabelNode[]>;
+
+const KEY_LENGTH = 2;
+const OPPOSITE_PARTICLES = [
+	['in', 'out'],
+	['up', 'down'],
+];
+
+export function getIndexKey(word: string): string {
+	return (BASE_FORM_BY_WORD.get(word) ?? word).slice(0, KEY_LENGTH);
+}
+
+function splitLabel(label: string): string[] {
+	const words = /^[A-Za-z ]+$/.test(label)
+		? label.toLowerCase().split(' ')
+		: tokenizeText(label.replace(/ \(.*\)$|\?$/, '')).map(({ text }) => text);
+	return words.filter((word) => word !== '' && word !== '-');
+}
+
+function listLabels(field: FieldDef): Label[] {
+	const labels: Label[] = [];
+	for (const words of [field.name, ...field.aliases].map(splitLabel)) {
+		labels.push({ field, words, isPartial: false });
+		if (words.length === 2) labels.push({ field, words: [words.join('')], isPartial: false });
+		for (const alias of IMPLIED_ALIASES.get(words.join(' ')) ?? []) {
+			labels.push({ field, words: [alias], isPartial: true });
+		}
+	}
+	const nameWords = labels[0]?.words ?? [];
+	const initials = nameWords.map((word) => word[0]).join('');
+	for (const word of nameWords.length > 1
+		? [...nameWords, initials, initials.charAt(0)]
+		: [initials]) {
+		const isCommon = SEQUENCE_WORDS.has(word) || FUNCTION_WORDS.has(word);
+		if (/^(?:[a-z]|\D{2,})$/.test(word) && (!isCommon || MEASURE_NOUNS.has(word)))
+			labels.push({ field, words: [word], isPartial: true });
+	}
+	return labels;
+}
+
+/** "18 g in, 40 g out" names the first two fields, if they have one unit of mass. */
+function listInputOutputLabels([input, output]: readonly FieldDef[]): Label[] {
+	if (input?.unit === undefined || input.unit !== output?.unit) return [];
+	if (resolveStoredUnit(input.unit).dimension !== 'mass') return [];
+	return [
+		{ field: input, words: ['in'], isPartial: true },
+		{ field: output, words: ['out'], isPartial: true },
+	];
+}
+
+/** "21 in, 5 out" names the fields "Inside" and "Outside". */
+function listParticleLabels(fields: readonly FieldDef[]): Label[] {
+	const names = fields.map(({ name }) => name.toLowerCase());
+	return OPPOSITE_PARTICLES.flatMap((particles) => {
+		const labels = particles.flatMap((particle) => {
+			const field = fields[names.findIndex((name) => name.startsWith(particle))];
+			return field ? { field, words: [particle], isPartial: true } : [];
+		});
+		const [first, second] = labels;
+		return second && first?.field.unit === second.field.unit ? labels : [];
+	});
+}
+
+function findOrAddNode(labelIndex: LabelIndex, text: string): LabelNode {
+	const key = getIndexKey(text);
+	const existingNode = labelIndex.get(key)?.find(({ word }) => word.text === text);
+	if (existingNode) return existingNode;
+
+	const node: LabelNode = { word: stemWord(text), labels: [], children: new Map() };
+	const contractionKey = text.charAt(0) + (/[^aeiou]/.exec(text.slice(1))?.[0] ?? '');
+	for (const nodeKey of key === contractionKey ? [key] : [key, contractionKey]) {
+		const nodes = labelIndex.get(nodeKey) ?? [];
+		nodes.push(node);
+		labelIndex.set(nodeKey, nodes);
+	}
+	return node;
+}
+
+export function indexLabels(fields: readonly FieldDef[]): LabelIndex {
+	const labelIndex: LabelIndex = new Map();
+	const labels = fields
+		.flatMap(listLabels)
+		.concat(listInputOutputLabels(fields), listParticleLabels(fields));
+	for (const label of labels) {
+		let node: LabelNode | undefined;
+		for (const word of label.words) node = findOrAddNode(node?.children ?? labelIndex, word);
+		// Two fields already make a partial label ambiguous, so more would only cost time.
+		const isAmbiguous = node?.labels.some(({ field }, _, others) => field !== others[0]?.field);
+		if (!label.isPartial || !isAmbiguous) node?.labels.push(label);
+	}
+	return labelIndex;
+}
