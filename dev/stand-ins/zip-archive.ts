@@ -19,7 +19,7 @@ export function createPreviewZipArchive(fileSystem: FileSystem): ZipArchive {
 	return {
 		async createArchive(sourceDirectoryUri, archiveUri) {
 			const tree = await readDirectoryTree(fileSystem, sourceDirectoryUri);
-			await fileSystem.writeFile(archiveUri, zipSync(tree));
+			await fileSystem.writeFile(archiveUri, zipSync(tree, { level: 1 }));
 		},
 		async listItems(archiveUri) {
 			const items: ArchiveItem[] = [];
