@@ -5,6 +5,7 @@ import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
 import { getTextbox, pressButton, scrollToTop } from '@test/browser/page-controls';
 import { renderScreenshot, RUN_SUMMARY } from '@test/browser/render-screenshot';
+import { waitUntilStable } from '@test/browser/wait-until-stable';
 
 const DAMAGED_FILE = { name: 'damaged.png', mimeType: 'image/png', buffer: Buffer.from('text') };
 
@@ -88,6 +89,14 @@ test('photo', async ({ openPhone }) => {
 	await phone.pickFile(DAMAGED_FILE, () => pressButton(page, 'Choose a photo'));
 	await expect(page.getByText('Couldn’t add that photo')).toBeVisible();
 	await captureScreen(page, 'entry-photo-failed');
+
+	await phone.evaluateInApp(({ adapters }) => {
+		adapters.images.encodeJpeg = () => new Promise(() => undefined);
+	});
+	await pressButton(page, 'Photo');
+	await phone.pickFile(DAMAGED_FILE, () => pressButton(page, 'Choose a photo'));
+	await expect(page.getByText('Adding the photo…')).toBeVisible();
+	await captureScreen(page, 'entry-photo-adding');
 });
 
 test('read from screenshot', async ({ openPhone }) => {
@@ -195,13 +204,18 @@ test('missing photo', async ({ openPhone }) => {
 });
 
 test('loading', async ({ openPhone }) => {
-	const phone = await openPhone({ path: '/entry/missing' });
+	const phone = await openPhone({ sampleData: 'long-content', path: '/entry/missing' });
 	await expect(phone.page.getByText('Entry not found')).toBeVisible();
 
 	await phone.evaluateInJournal(({ store }) =>
 		(store as StoreApi<JournalState>).setState({ isFullyLoaded: false }),
 	);
 	await captureScreen(phone.page, 'entry-loading');
+
+	await pressButton(phone.page, 'Back');
+	await waitUntilStable(phone.page);
+	await scrollToTop(phone.page.getByText('Loading older entries…'));
+	await captureScreen(phone.page, 'feed-loading');
 });
 
 test('long content', async ({ openPhone }) => {

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -9,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 export interface StatusCardProps {
 	/** Without one, the card shows a spinner. */
@@ -27,6 +29,7 @@ export function StatusCard({
 	action,
 	onDismiss,
 }: StatusCardProps): ReactNode {
+	const bodyClassName = cn('pr-3 pb-2', !useHasLargeText() && 'pl-8');
 	useAnnouncement(title);
 	return (
 		<Card className="py-1 pr-1 pl-4">
@@ -44,12 +47,12 @@ export function StatusCard({
 				)}
 			</View>
 			{description !== undefined && (
-				<Text variant="small" tone="muted" className="pr-3 pb-2">
+				<Text variant="small" tone="muted" className={cn(bodyClassName, '-mt-2')}>
 					{description}
 				</Text>
 			)}
 			{action && (
-				<View className="flex-row pr-3 pb-2">
+				<View className={cn(bodyClassName, 'flex-row')}>
 					<Pill {...action} />
 				</View>
 			)}

@@ -22,6 +22,7 @@ export function TopicSwitcher({ topic, onSelect }: TopicSwitcherProps): ReactNod
 	return (
 		<View className="max-w-full flex-row">
 			<Pill
+				isSingleLine
 				icon={TOPIC_GLYPHS[topic.icon]}
 				iconColor={accent}
 				label={topic.name}

@@ -13,7 +13,12 @@ export function EmptyFeed(): ReactNode {
 		: 'Pick something you measure, like a brew, a run or a reading.';
 	return (
 		<StateMessage icon={Ruler} title="No entries yet" description={description}>
-			<Button label="New topic" className="px-5" onPress={() => router.push('/topic/new')} />
+			<Button
+				variant={hasTopics ? 'secondary' : 'primary'}
+				label="New topic"
+				className="px-5"
+				onPress={() => router.push('/topic/new')}
+			/>
 			<Button
 				variant="secondary"
 				label="Try example"

@@ -19,6 +19,8 @@ interface PillProps {
 	readonly iconColor?: string;
 	readonly trailingIcon?: LucideIcon;
 	readonly isDisabled?: boolean;
+	/** Truncates the label even under large text, where it otherwise takes a second line. */
+	readonly isSingleLine?: boolean;
 	readonly accessibilityLabel?: string;
 }
 
@@ -32,6 +34,7 @@ export function Pill({
 	iconColor,
 	trailingIcon,
 	isDisabled = false,
+	isSingleLine = false,
 	accessibilityLabel,
 }: PillProps): ReactNode {
 	const tone = isSelected ? 'inverse' : 'foreground';
@@ -68,7 +71,7 @@ export function Pill({
 				<Text
 					variant="smallLabel"
 					tone={tone}
-					numberOfLines={hasLargeText ? 2 : 1}
+					numberOfLines={hasLargeText && !isSingleLine ? 2 : 1}
 					className="shrink"
 				>
 					{label}
