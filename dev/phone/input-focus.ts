@@ -1,10 +1,13 @@
 import { findReactProp } from './find-react-prop';
 
-const CONTROL_SELECTOR = '#root :is([role="button"], [role="radio"], [role="checkbox"])';
+/** What react-native-web renders for a Pressable. */
+const CONTROL_SELECTOR = '#root [tabindex]';
 
 /** On a phone, pressing a control leaves the focus in the text input. */
 function preventFocusChange(event: MouseEvent): void {
-	if ((event.target as Element).closest(CONTROL_SELECTOR)) event.preventDefault();
+	const target = event.target as Element;
+	if (target.closest(CONTROL_SELECTOR) && !target.matches('input, textarea'))
+		event.preventDefault();
 }
 
 /** react-native-web ignores `submitBehavior`, and would insert a line break. */

@@ -73,6 +73,12 @@ test('types with the digit row without losing the caret', async ({ openPhone }) 
 	await expectFieldValues(page, { Note: '19 g in', Dose: '19' });
 });
 
+test('makes each digit a tenth of the screen wide, like a system key', async ({ openPhone }) => {
+	const { page } = await openPhone({ isOnboarded: false, path: '/example' });
+
+	await expect(page.getByRole('button', { name: '1', exact: true })).toHaveCSS('width', '39px');
+});
+
 test('keeps typing in the note after the time chip is pressed', async ({ openPhone }) => {
 	const { page } = await openPhone({ sampleData: 'year' });
 	await pressButton(page, 'Log Espresso');
@@ -83,6 +89,43 @@ test('keeps typing in the note after the time chip is pressed', async ({ openPho
 
 	await expectFieldValues(page, { Note: 'yesterday 7pm 18 g in', Dose: '18' });
 });
+
+test('continues at the end of the note after a change of topic', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year' });
+	await pressButton(page, 'Log Espresso');
+	await getTextbox(page, 'Note').pressSequentially('8 km');
+
+	await pressButton(page, 'Topic: Espresso');
+	await page.getByRole('radio', { name: 'Running' }).click();
+	await expectFieldValues(page, { Distance: '8' });
+	await page.keyboard.type(' in 40:00');
+
+	await expectFieldValues(page, { Note: '8 km in 40:00' });
+});
+
+for (const { behavior, fieldName, typedText, expectedText } of [
+	{ behavior: 'replaces a number', fieldName: 'Grind', typedText: '12', expectedText: '12' },
+	{
+		behavior: 'continues a text',
+		fieldName: 'Bean',
+		typedText: ' 2',
+		expectedText: 'Ethiopia Guji 2',
+	},
+]) {
+	test(`${behavior} after a press on its row`, async ({ openPhone }) => {
+		const { page } = await openPhone({ sampleData: 'year' });
+		await pressButton(page, 'Log Espresso');
+
+		await page
+			.getByText(fieldName, { exact: true })
+			.filter({ visible: true })
+			.locator('..')
+			.click();
+		await page.keyboard.type(typedText);
+
+		await expectFieldValues(page, { [fieldName]: expectedText });
+	});
+}
 
 test('scrolls the Feed to its topic pills when its tab is pressed again', async ({ openPhone }) => {
 	const { page } = await openPhone({ sampleData: 'year' });

@@ -17,13 +17,8 @@ import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { FieldDef, FieldType } from '@tare/protocol/field';
 
 import { describeValueSource } from './editor-messages';
-import {
-	BooleanControl,
-	DateControl,
-	type FieldControlProps,
-	hasUnitInLabel,
-	TypedControl,
-} from './field-controls';
+import { BooleanControl, DateControl, type FieldControlProps } from './field-controls';
+import { hasUnitInLabel, TypedControl } from './typed-control';
 
 const CONTROLS: Readonly<Record<FieldType, ComponentType<FieldControlProps>>> = {
 	number: TypedControl,
@@ -89,8 +84,11 @@ export function FieldRow({ form, state, history }: FieldRowProps): ReactNode {
 					isInvalid={error !== undefined}
 					isStacked={isStacked}
 					onChangeText={changeText}
-					onFocus={() => form.setActiveInput({ kind: 'field', fieldId: field.id })}
-					onBlur={() => form.setActiveInput({ kind: 'none' })}
+					onFocusChange={(isFocused) =>
+						form.setActiveInput(
+							isFocused ? { kind: 'field', fieldId: field.id } : { kind: 'none' },
+						)
+					}
 				/>
 			</View>
 			{caption !== undefined && (

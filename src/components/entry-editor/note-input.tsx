@@ -65,8 +65,12 @@ export function NoteInput({ ref, form, placeholder }: NoteInputProps): ReactNode
 	const { session, draft, setActiveInput } = form;
 	const inputRef = useRef<NativeTextInput>(null);
 	const selectionRef = useRef<TextRange>(undefined);
-	// Set only after an insertion: a selection that is always controlled lags behind fast typing.
-	const [forcedSelection, setForcedSelection] = useState<TextRange>();
+	// Set only on mounting and after an insertion: a controlled selection lags behind fast typing.
+	const [forcedSelection, setForcedSelection] = useState<TextRange | undefined>(
+		draft.isNew && draft.note !== ''
+			? { start: draft.note.length, end: draft.note.length }
+			: undefined,
+	);
 
 	function changeNote(note: string, selection?: TextRange): void {
 		session.updateDraft((currentDraft) => setNote(currentDraft, note));
