@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BrandBanner } from '@/components/onboarding/brand-banner';
+import { TopicBanner } from '@/components/topic/topic-banner';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useAdapters } from '@/hooks/use-app';
 
 const BANNER_HEIGHT = 88;
+const BANNER_VALUES = [3, 5, 2, 4, 3, 6, 5, 9, 7, 8];
 
 export function AppCard(): ReactNode {
 	const { system } = useAdapters();
 	return (
 		<Card>
-			<BrandBanner isUnderStatusBar={false} height={BANNER_HEIGHT} />
+			<TopicBanner color="orange" values={BANNER_VALUES} height={BANNER_HEIGHT} />
 			<View className="p-4">
 				<Text variant="heading">{`Tare ${system.appVersion}`}</Text>
 				<Text variant="small" tone="muted">
