@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { DAY_MS } from '@/domain/time';
 import { exportBackupFile, pickBackupFile } from '@test/browser/backup-steps';
 import { captureScreen } from '@test/browser/capture-screen';
@@ -36,7 +38,11 @@ test('a full disk, and checking a backup', async ({ openPhone }) => {
 	await phone.evaluateInApp(({ adapters }) => {
 		adapters.zipArchive.listItems = () => new Promise(() => undefined);
 	});
-	await pickBackupFile(phone, backupPath);
+	await pickBackupFile(phone, {
+		name: 'tare-backup-2027-01-09.zip',
+		mimeType: 'application/zip',
+		buffer: await readFile(backupPath),
+	});
 	await expect(page.getByText('Checking…')).toBeVisible();
 	await captureScreen(page, 'restore-checking');
 });

@@ -34,7 +34,7 @@ export function ImportedTopicCard({ topic, rows }: ImportedTopicCardProps): Reac
 				<ListRow
 					leading={<TopicIcon topic={topic} />}
 					title={topic.name}
-					description={`Rows from ${[...new Set(dateTexts)].join(' to ')}`}
+					description={[...new Set(dateTexts)].join(' to ')}
 				/>
 			</View>
 		</Card>

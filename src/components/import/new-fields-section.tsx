@@ -6,8 +6,7 @@ import { describeField, FIELD_TYPE_ICONS } from '@/components/topic-editor/field
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import type { ImportPlan } from '@/domain/import/import-plan';
-import { setFieldColumn } from '@/domain/import/mapping/column-mapping';
+import { type ImportPlan, setColumnIncluded } from '@/domain/import/import-plan';
 import type { FieldDef } from '@tare/protocol/field';
 
 import { describeSamples } from './cell-excerpts';
@@ -27,21 +26,10 @@ function NewFieldRow({ plan, field, columnIndex, onChange }: NewFieldRowProps): 
 	const { sheet, topic, mapping } = plan;
 	const [isEditing, setIsEditing] = useState(false);
 
-	function setIncluded(isIncluded: boolean): void {
-		onChange({
-			...plan,
-			mapping: setFieldColumn(mapping, field.id, isIncluded ? columnIndex : undefined),
-		});
-	}
-
 	function saveField(editedField: FieldDef): void {
 		setIsEditing(false);
 		const fields = topic.fields.map((other) => (other === field ? editedField : other));
-		onChange({
-			...plan,
-			topic: { ...topic, fields },
-			mapping: setFieldColumn(mapping, field.id, columnIndex),
-		});
+		onChange(setColumnIncluded({ ...plan, topic: { ...topic, fields } }, columnIndex, true));
 	}
 
 	return (
@@ -55,7 +43,9 @@ function NewFieldRow({ plan, field, columnIndex, onChange }: NewFieldRowProps): 
 					<Switch
 						aria-label={`Import ${field.name}`}
 						isSelected={mapping.columnIndexByFieldId[field.id] !== undefined}
-						onSelectedChange={setIncluded}
+						onSelectedChange={(isIncluded) =>
+							onChange(setColumnIncluded(plan, columnIndex, isIncluded))
+						}
 						hitSlop={12}
 					/>
 				}

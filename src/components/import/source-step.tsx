@@ -1,4 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Table from 'lucide-react-native/icons/table';
 import { type ReactNode, useState } from 'react';
@@ -6,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { Section } from '@/components/layout/section';
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ChoiceRow, ListRow } from '@/components/ui/list-row';
 import { OptionSheet } from '@/components/ui/option-sheet';
@@ -68,10 +70,9 @@ export function SourceStep({
 					title={fileName}
 					description={describeSheet(plan.sheet)}
 					trailing={
-						<Button
-							isCompact
-							variant="secondary"
-							label="Change"
+						<IconButton
+							icon={FolderOpen}
+							variant="filled"
 							accessibilityLabel="Change file"
 							onPress={onPickFile}
 						/>

@@ -1,5 +1,6 @@
 import type { Entry } from '@/domain/entry';
 import { escapeFormula } from '@/domain/import/formula-escape';
+import { formatHeader } from '@/domain/import/header';
 import { MINUTE_MS } from '@/domain/time';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 
@@ -30,7 +31,7 @@ function formatDuration(totalSeconds: number): string {
 	return `${hours}:${minutes}:${formatTwoDigits(totalSeconds % 60)}${decimals}`;
 }
 
-/** Only text can need quotes. Papa Parse would examine every cell, which doubles the time. */
+/** Only text can need quotes. Papa Parse would examine every number and date too. */
 function formatText(text: string): string {
 	const cell = escapeFormula(text);
 	return QUOTED_TEXT_PATTERN.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
@@ -45,7 +46,7 @@ function formatCell(field: FieldDef, value: FieldValue | undefined): string {
 
 /** Returns the start of a CSV file that the importer recognises as Tare's own. */
 export function formatCsvHeader(fields: readonly FieldDef[]): string {
-	const headers = fields.map(({ name, unit }) => formatText(unit ? `${name} (${unit})` : name));
+	const headers = fields.map(formatHeader).map(formatText);
 	return BYTE_ORDER_MARK + ['Measured at', ...headers, 'Note'].join(',') + LINE_END;
 }
 

@@ -1,6 +1,7 @@
 import { foldText } from '@/domain/fold-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 import { findUnit } from '@/domain/units/find-unit';
+import type { FieldDef } from '@tare/protocol/field';
 
 import type { Sheet } from './sheet';
 
@@ -39,6 +40,11 @@ export function splitWords(text: string): string[] {
 /** Returns whether `text` is in the unit table or is a ratio such as "mg/dL". */
 export function isUnitText(text: string): boolean {
 	return findUnit(text, 'en-US') !== undefined || /^\S{1,6}\/\S{1,6}$/.test(text);
+}
+
+/** Returns a field's header in Tare's own CSV files. */
+export function formatHeader({ name, unit }: FieldDef): string {
+	return unit ? `${name} (${unit})` : name;
 }
 
 export function parseHeader(header: string): ParsedHeader {

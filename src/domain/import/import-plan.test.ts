@@ -5,7 +5,12 @@ import { buildTopic } from '@test/support/builders';
 import { buildWorkbook } from '@test/support/spreadsheets';
 
 import { convertSheet } from './convert-sheet';
-import { getTargetTopic, planNewTopicImport, planTopicImport } from './import-plan';
+import {
+	getTargetTopic,
+	planNewTopicImport,
+	planTopicImport,
+	setColumnIncluded,
+} from './import-plan';
 import { readSpreadsheet } from './read-spreadsheet';
 
 async function planContent(content) {
@@ -70,4 +75,10 @@ test.each([
 	const { topic } = await planContent(buildWorkbook({ [sheetName]: rows, Other: rows }));
 
 	expect(topic.name).toBe(expectedName);
+});
+
+test('leaves out both fields of a blood pressure column together', async () => {
+	const plan = await planContent('BP,Pulse\n120/80,60');
+
+	expect(await listValues(setColumnIncluded(plan, 0, false))).toEqual([[60]]);
 });

@@ -94,6 +94,19 @@ export function planNewTopicImport(
 	return { sheet, topic, sourceColumnIndexes, mapping };
 }
 
+/** Includes or leaves out all of a new topic's fields that were inferred from one column. */
+export function setColumnIncluded(
+	plan: ImportPlan,
+	columnIndex: number,
+	isIncluded: boolean,
+): ImportPlan {
+	const mappedIndex = isIncluded ? columnIndex : undefined;
+	const mapping = plan.topic.fields
+		.filter((_, fieldIndex) => plan.sourceColumnIndexes?.[fieldIndex] === columnIndex)
+		.reduce((result, { id }) => setFieldColumn(result, id, mappedIndex), plan.mapping);
+	return { ...plan, mapping };
+}
+
 /** Returns the topic as it will be stored. */
 export function getTargetTopic({ topic, mapping }: ImportPlan): Topic | TopicInput {
 	if (isSavedTopic(topic)) return topic;

@@ -1,5 +1,5 @@
 import { findConvertibleUnit } from '@/domain/import/cells/numeric-cell-parser';
-import { parseHeader, splitWords } from '@/domain/import/header';
+import { formatHeader, parseHeader, splitWords } from '@/domain/import/header';
 import { getSamples, type Sheet } from '@/domain/import/sheet';
 import { createNumericField } from '@/domain/parser/numeric-field';
 import type { FieldDef, FieldType } from '@tare/protocol/field';
@@ -50,7 +50,7 @@ export function createMatchScorer(
 	field: FieldDef,
 	locale: string,
 ): (column: ColumnSummary) => number {
-	const exportedHeader = field.unit ? `${field.name} (${field.unit})` : field.name;
+	const exportedHeader = formatHeader(field);
 	const nameWords = splitWords(field.name);
 	const aliasWordLists = field.aliases.map(splitWords);
 	const { unit } = createNumericField(field);

@@ -15,7 +15,7 @@ const DATE_LIKE_PATTERN = /^\d\d?\/\d\d?$|\d\D{3,}(?:19|20)\d\d\b/;
 const SERIAL_TIME_PATTERN = /^\d{5}[.,]\d{5,}$/;
 const OVER_24_HOURS_PATTERN = /^(?:2[5-9]|[3-9]\d):[0-5]\d/;
 
-function matchesMost(samples: readonly Cell[], pattern: RegExp): boolean {
+function hasMatchingMajority(samples: readonly Cell[], pattern: RegExp): boolean {
 	return isMajority(samples, (cell) => pattern.test(String(cell)));
 }
 
@@ -34,7 +34,8 @@ function scoreDateColumn(sheet: Sheet, columnIndex: number): number {
 	const header = sheet.headers[columnIndex] ?? '';
 	const samples = getSamples(sheet, columnIndex);
 	const hasDateName =
-		isDateHeader(header) || (isDayHeader(header) && matchesMost(samples, DATE_LIKE_PATTERN));
+		isDateHeader(header) ||
+		(isDayHeader(header) && hasMatchingMajority(samples, DATE_LIKE_PATTERN));
 	const headerScore = hasDateName ? 2 : 0;
 	if (isMajority(samples, isFullDate))
 		return 4 + headerScore + (hasTimes(sheet, columnIndex) ? 1 : 0);
@@ -42,9 +43,10 @@ function scoreDateColumn(sheet: Sheet, columnIndex: number): number {
 	if (headerScore > 0) return 3 + headerScore;
 
 	// Without a date header, "4/5" is a score and 45000 is a count.
-	const isDate = matchesMost(samples, UNIX_TIME_PATTERN) || matchesMost(samples, /[a-z]/i);
+	const isDate =
+		hasMatchingMajority(samples, UNIX_TIME_PATTERN) || hasMatchingMajority(samples, /[a-z]/i);
 	if (!isTimeHeader(header)) return isDate ? 1 : 0;
-	return isDate || matchesMost(samples, SERIAL_TIME_PATTERN) ? 3 : 0;
+	return isDate || hasMatchingMajority(samples, SERIAL_TIME_PATTERN) ? 3 : 0;
 }
 
 /** A data logger's times are evenly spaced, and can start at midnight. */
