@@ -55,11 +55,8 @@ test('restore', async ({ openPhone }) => {
 	});
 	const { page } = phone;
 	const backupPath = await exportBackupFile(phone);
-	await phone.evaluateInApp(async ({ statusStore }) => {
-		const status = statusStore.getState();
-		if (status.phase !== 'running')
-			throw new Error(`phase must be running, received ${status.phase}`);
-		await status.services.journal.commitTransaction((transaction) => {
+	await phone.evaluateInJournal(async (journal) => {
+		await journal.commitTransaction((transaction) => {
 			for (const { id } of transaction.state.entryList.getNewest(12)) {
 				transaction.removeRow('entries', id);
 				transaction.putRow('deletedEntries', { id, deletedAt: transaction.currentTime });

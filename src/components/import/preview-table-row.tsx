@@ -63,7 +63,7 @@ export function TableRow({ row, rowIndex, columns, viewportWidth }: TableRowProp
 								variant={isInvalid ? 'smallLabel' : 'small'}
 								tone={isInvalid ? 'danger' : validTone}
 								numberOfLines={2}
-								className="tabular-nums"
+								className={cn('tabular-nums', column.isNumeric && 'text-right')}
 							>
 								{text}
 							</Text>

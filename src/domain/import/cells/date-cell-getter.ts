@@ -10,7 +10,7 @@ import {
 import { convertToEpoch1900, formatSerialDate, parseSerial } from './serial-date';
 
 /** Returns whether a column holds serial dates with a time of day. */
-export function hasSerialTimes(sheet: Sheet, columnIndex: number): boolean {
+function hasSerialTimes(sheet: Sheet, columnIndex: number): boolean {
 	return isMajority(
 		getSamples(sheet, columnIndex),
 		(cell) => !Number.isInteger(parseSerial(cell) ?? 0),

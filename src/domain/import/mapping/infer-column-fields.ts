@@ -12,7 +12,7 @@ type ColumnField = Pick<FieldDef, 'name' | 'type' | 'unit'>;
 
 const PRESSURE_HEADER_PATTERN = /\b(?:bp|rr|mmhg|pressure|blutdruck|bloeddruk|tension)\b|^sys/;
 const IDENTIFIER_HEADER_PATTERN =
-	/\b(?:id|serial(?: number| no)?|(?:bar|post)?code|zip|batch|lot)$|^(?:#|no|nr|row|year|month|week|day)$/;
+	/\b(?:id|serial(?: number| no)?|(?:bar|post)?code|zip|batch|lot|type|category)$|^(?:#|no|nr|row|year|month|week|day)$/;
 const CLOCK_HEADER_PATTERN =
 	/^(?:start|end|stop|finish|bed|wake(?: up)?|woke(?: up)?) ?(?:time)?$| at$|^time of day$/;
 const COLON_FORMAT_PATTERN = /^[hms]+(?::[hms]+)+$/i;

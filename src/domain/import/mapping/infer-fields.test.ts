@@ -30,6 +30,7 @@ test.each([
 	['End', ['2025-02-01 06:30'], ['End', 'text', undefined]],
 	['Short date', ['May 9'], ['Short date', 'text', undefined]],
 	['Activity ID', ['9100000011'], ['Activity ID', 'text', undefined]],
+	['Record Type', ['0'], ['Record Type', 'text', undefined]],
 	['Mood', ['calm'], ['Mood', 'text', undefined]],
 ])('infers %p with the cells %j as %j', async (header, cells, expectedField) => {
 	const sheet = await readFirstSheet(buildColumnCsv(header, cells));
