@@ -25,7 +25,7 @@ describe('parseFieldInput', () => {
 		['-3', -3],
 		['1 1/2', 1.5],
 		['١٨٫٥', 18.5],
-		['6 lb', 2.7216],
+		['6 lb', 2.722],
 		['1234.567 g', 1.234567],
 	])('reads the number "%s" as %d', (text, expected) => {
 		expect(parseInput(weight, text)).toBe(expected);

@@ -25,7 +25,7 @@ export interface FittedValue {
 	readonly isInRange: boolean;
 }
 
-const MIN_CONVERSION_DIGIT_COUNT = 5;
+const MIN_CONVERSION_DIGIT_COUNT = 4;
 /** A larger bare number is no count of hours: "slept 45". */
 const MAX_BARE_HOUR_COUNT = 14;
 /** Words in a name or alias that denote a period of hours. */

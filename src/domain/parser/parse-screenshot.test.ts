@@ -36,13 +36,13 @@ test('ignores the battery level in the status bar', () => {
 
 test('converts from a unit that is a separate line', () => {
 	expect(parseLines(buildLine('176', 400, 500), buildLine('lb', 610, 500))).toEqual({
-		weight: 79.832,
+		weight: 79.83,
 	});
 });
 
 test('converts from a unit in the label', () => {
 	expect(parseLines(buildLine('Weight (lb)', 50, 500), buildLine('176', 800, 500))).toEqual({
-		weight: 79.832,
+		weight: 79.83,
 	});
 });
 
