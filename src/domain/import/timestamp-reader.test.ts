@@ -96,3 +96,9 @@ test('takes UTC from the header', async () => {
 		Date.parse('2025-01-31T07:40Z'),
 	]);
 });
+
+test('prefers a full date to a month column', async () => {
+	const timestamps = await convertTimestamps('Month;Paid', ['Mar 2025;2025-03-14']);
+
+	expect(timestamps).toEqual([Date.parse('2025-03-14T12:00')]);
+});

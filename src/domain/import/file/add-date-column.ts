@@ -1,13 +1,6 @@
 import { isFullDate } from '@/domain/import/cells/parse-date-time';
 import { isDateHeader } from '@/domain/import/header';
-import {
-	type Cell,
-	getCell,
-	isFilled,
-	isMajority,
-	type Sheet,
-	type SheetRow,
-} from '@/domain/import/sheet';
+import { type Cell, getCell, isFilled, isMajority, type Sheet } from '@/domain/import/sheet';
 
 type Table = Pick<Sheet, 'headers' | 'rows'>;
 
@@ -15,6 +8,7 @@ const YEAR_HEADER_PATTERN = /^(?:year|yyyy|jahr|année|año|年)$/i;
 const MONTH_HEADER_PATTERN = /^(?:month|monat|mois|mes|月)$/i;
 const DAY_HEADER_PATTERN = /^(?:day|tag|jour|día|日)$/i;
 const UNAMBIGUOUS_DATE_PATTERN = /^(?:\d{4}-\d+|\d+-\D+)-\d+$/;
+const SAMPLE_ROW_COUNT = 5;
 
 /** `month` can include the year: "2025-01", "01/2025" or "Jan-25". Returns "" for an invalid date. */
 function formatDate(year: Cell, month: Cell, day: Cell): string {
@@ -38,6 +32,7 @@ export function addDateColumn(table: Table): Table {
 		DAY_HEADER_PATTERN,
 	].map((pattern) => [...headers.keys()].find((index) => pattern.test(headers[index] ?? '')));
 	if (monthIndex === undefined || headers.some(isDateHeader)) return table;
+	if (rows.slice(0, SAMPLE_ROW_COUNT).some(({ cells }) => cells.some(isFullDate))) return table;
 
 	const dates = rows.map((row) =>
 		formatDate(
