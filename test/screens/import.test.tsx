@@ -22,7 +22,7 @@ async function pressButtons(...names) {
 test('explains why a file cannot be imported', async () => {
 	await openFile('%PDF-1.7');
 
-	expect(screen.getByText('This isn’t a spreadsheet')).toBeOnTheScreen();
+	expect(screen.getByText('This isn’t a CSV or XLSX file')).toBeOnTheScreen();
 });
 
 test('starts at the columns if there is no topic or sheet to choose', async () => {

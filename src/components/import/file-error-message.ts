@@ -39,9 +39,8 @@ export function describeFileError({ formatNumber }: Formatter, error: unknown): 
 			};
 		case 'unsupported':
 			return {
-				title: 'This isn’t a spreadsheet',
-				description:
-					'Tare reads CSV and XLSX files. Save or export your records as one of those.',
+				title: 'This isn’t a CSV or XLSX file',
+				description: 'Save or export your records as CSV or XLSX, then choose that copy.',
 			};
 		case 'unbalanced-quotes':
 			return {

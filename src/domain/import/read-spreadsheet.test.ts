@@ -1,5 +1,5 @@
 import { zipSync } from 'fflate';
-import { CFB } from 'xlsx';
+import { CFB, utils, write } from 'xlsx';
 
 import {
 	buildNamedField,
@@ -20,6 +20,11 @@ function buildEncryptedWorkbook() {
 	const container = CFB.utils.cfb_new();
 	CFB.utils.cfb_add(container, '/EncryptedPackage', Buffer.alloc(16));
 	return CFB.write(container, { type: 'buffer' });
+}
+
+function buildXlsWorkbook() {
+	const workbook = utils.book_new(utils.aoa_to_sheet([['Weight'], [70]]));
+	return write(workbook, { type: 'buffer', bookType: 'xls' });
 }
 
 describe('layout', () => {
@@ -174,6 +179,7 @@ describe('limits and invalid files', () => {
 		['a JSON file', 'unsupported', '[\n{"weight": 70},\n{"weight": 71}]'],
 		['binary data', 'unsupported', Array.from({ length: 128 }, (_, index) => index)],
 		['another ZIP file', 'unsupported', zipSync({ 'notes.txt': new Uint8Array(1) })],
+		['an XLS workbook', 'unsupported', buildXlsWorkbook()],
 		['an encrypted workbook', 'encrypted', buildEncryptedWorkbook()],
 	])('rejects %s as %s', async (_description, expectedCode, content) => {
 		await expect(readFirstSheet(content)).rejects.toMatchObject({ code: expectedCode });

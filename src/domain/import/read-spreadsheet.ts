@@ -26,6 +26,16 @@ export function assertFileSize(byteLength: number): void {
 	assertWithinLimit('file-too-large', 'byteLength', byteLength, MAX_FILE_BYTE_LENGTH);
 }
 
+/** xlsx is bundled without the code pages that the text of an XLS file can need. */
+function assertNotCompoundFile(bytes: Uint8Array): void {
+	if (!hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return;
+	// The container names its streams in UTF-16.
+	if (new TextDecoder('utf-16le').decode(bytes).includes('EncryptedPackage')) {
+		throw new SpreadsheetError('encrypted', 'bytes is an encrypted workbook');
+	}
+	throw new SpreadsheetError('unsupported', 'bytes is a compound file such as XLS');
+}
+
 async function createSheet(grid: Grid): Promise<Sheet> {
 	const table = locateTable(grid);
 	assertWithinLimit('too-many-rows', 'rowCount', table.rows.length, MAX_ROW_COUNT);
@@ -47,8 +57,8 @@ async function createSheet(grid: Grid): Promise<Sheet> {
  */
 export async function readSpreadsheet(bytes: Uint8Array): Promise<[Sheet, ...Sheet[]]> {
 	assertFileSize(bytes.length);
-	const isWorkbook = isZipFile(bytes) || hasSignature(bytes, COMPOUND_FILE_SIGNATURE);
-	const grids = isWorkbook ? await readWorkbook(bytes) : [await readCsv(bytes)];
+	assertNotCompoundFile(bytes);
+	const grids = isZipFile(bytes) ? await readWorkbook(bytes) : [await readCsv(bytes)];
 
 	const sheets: Sheet[] = [];
 	for (const grid of grids) {
