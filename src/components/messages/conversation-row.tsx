@@ -61,7 +61,7 @@ export function ConversationRow({
 							<Text variant="unit" tone="muted">{` · ${communityName}`}</Text>
 						)}
 					</Text>
-					<Text variant="caption" tone="muted">
+					<Text variant="caption" tone="muted" className="shrink-0">
 						{timeText}
 					</Text>
 				</View>
