@@ -79,6 +79,8 @@ test('two members post, reply, compare, message and exchange data on PostgreSQL'
 		}
 
 		await expect(getVisibleText(taster.page, 'From 5 posts by 2 members.')).toBeVisible();
+		// A banner that fades out during the check would fail its contrast rule.
+		await expect(getVisibleText(taster.page, /^Sharing with/)).toBeHidden();
 		await expectAccessible(taster.page);
 	});
 

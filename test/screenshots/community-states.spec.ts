@@ -48,6 +48,7 @@ test('a membership from its first post to its removal', async ({
 	await joinTopic(phone, 'Espresso');
 	await postEntry(phone, getSampleId('Espresso', 0));
 	await pressControl(page, 'Back');
+	await expect(getVisibleText(page, /^Sharing with/)).toBeHidden();
 	await captureScreen(page, 'community-list-requests');
 
 	await phone.navigateTo(getInvitationPath(community.invitationLink));
