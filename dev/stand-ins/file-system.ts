@@ -1,4 +1,4 @@
-import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { delMany, get, keys as getKeys, set, type UseStore } from 'idb-keyval';
 
 import type { FileSystem } from '@/adapters/file-system';
@@ -36,9 +36,6 @@ export function createPreviewFileSystem(database: UseStore, answerStore: AnswerS
 		readBytes,
 		writeFile,
 		readText: async (fileUri) => new TextDecoder().decode(await readBytes(fileUri)),
-		async appendText(fileUri, text) {
-			await writeFile(fileUri, concatBytes(await readBytes(fileUri), utf8ToBytes(text)));
-		},
 		copyFile: async (sourceUri, targetUri) => writeFile(targetUri, await readBytes(sourceUri)),
 		deletePath: async (uri) => delMany([uri, ...(await listDescendantUris(uri))], database),
 		async listNames(directoryUri) {

@@ -16,8 +16,6 @@ export interface FileSystem {
 	readText(fileUri: string): Promise<string>;
 	/** Creates parent directories and overwrites. Blocks the JavaScript thread while it writes. */
 	writeFile(fileUri: string, content: Uint8Array | string): Promise<void>;
-	/** Appends to an existing file. Blocks the JavaScript thread while it writes. */
-	appendText(fileUri: string, text: string): Promise<void>;
 	/** Creates parent directories and overwrites. */
 	copyFile(sourceUri: string, targetUri: string): Promise<void>;
 	/** Deletes a file, or a directory with its contents. Does nothing if `uri` is absent. */

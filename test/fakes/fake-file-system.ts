@@ -32,8 +32,6 @@ export function createFakeFileSystem() {
 				throw new Error(`writing "${fileUri}" failed: simulated error`);
 			files.set(fileUri, new Uint8Array(Buffer.from(content)));
 		},
-		appendText: async (fileUri, text) =>
-			fileSystem.writeFile(fileUri, Buffer.concat([getBytes(fileUri), Buffer.from(text)])),
 		copyFile: async (sourceUri, targetUri) =>
 			fileSystem.writeFile(targetUri, getBytes(sourceUri)),
 		async deletePath(uri) {

@@ -36,13 +36,6 @@ describe('file system', () => {
 		expect(await fileSystem.readBytes(fileUri)).toEqual(Uint8Array.of(1, 2, 3));
 	});
 
-	test('appends text', async () => {
-		await fileSystem.writeFile(fileUri, '93');
-		await fileSystem.appendText(fileUri, ' °C');
-
-		expect(await fileSystem.readText(fileUri)).toBe('93 °C');
-	});
-
 	test('overwrites the target of a copy', async () => {
 		await fileSystem.writeFile(fileUri, 'old');
 		await fileSystem.writeFile(`${directoryUri}/source`, 'new');
@@ -81,10 +74,6 @@ describe('file system', () => {
 		await fileSystem.writeFile(fileUri, '');
 
 		expect(await fileSystem.getByteLength(fileUri)).toBe(0);
-	});
-
-	test('rejects when a synchronous native call throws', async () => {
-		await expect(fileSystem.appendText(fileUri, 'text')).rejects.toThrow();
 	});
 });
 

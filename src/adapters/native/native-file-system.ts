@@ -44,8 +44,6 @@ export function createNativeFileSystem(): FileSystem {
 		readBytes: async (fileUri) => new File(fileUri).bytes(),
 		readText: async (fileUri) => new File(fileUri).text(),
 		writeFile: (fileUri, content) => runAsPromise(() => writeFile(fileUri, content)),
-		appendText: (fileUri, text) =>
-			runAsPromise(() => new File(fileUri).write(text, { append: true })),
 		async copyFile(sourceUri, targetUri) {
 			const targetFile = new File(targetUri);
 			createParentDirectory(targetFile);
