@@ -100,6 +100,19 @@ describe('layout', () => {
 		expect(sheet.headers).toEqual(['Date', 'Weight']);
 	});
 
+	test.each([
+		[
+			'dates',
+			'Date,Dose,Yield,Note\n2025-01-30,18,40,ok\n\nBought,Bags,Price\n2025-01-31,2,19',
+		],
+		['no dates', 'Dose,Yield,Note\n18,40,ok\n\nBags,Price\n2,19'],
+	])('skips a second table with %s and unrelated names', async (_description, content) => {
+		expect(await convertContent(content, [buildNamedField('Dose')])).toMatchObject({
+			rows: [{ values: { Dose: 18 } }],
+			skippedRows: [{ rowNumber: 4 }, { rowNumber: 5 }],
+		});
+	});
+
 	test('does not take a row whose note mentions a date for the header', async () => {
 		const sheet = await readFirstSheet('Dose,Note\n18,new roast date\n19,');
 

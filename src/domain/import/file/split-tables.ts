@@ -58,6 +58,15 @@ export function hasDateColumn(
 	);
 }
 
+/** Counts the distinct names that `header` has above the numbers and dates of `dataRow`. */
+function countValueNames(header: SheetRow, dataRow: SheetRow): number {
+	const names = header.cells.filter((name, columnIndex) => {
+		const cell = getCell(dataRow, columnIndex);
+		return isFilled(name) && (isNumericCell(cell) || isFullDate(cell));
+	});
+	return new Set(names).size;
+}
+
 /** Distinguishes the header of another table from an invalid row or a repeated header in `table`. */
 function startsNewTable(table: Table, header: SheetRow, dataRow: SheetRow): boolean {
 	const names = listNames(header);
@@ -70,7 +79,8 @@ function startsNewTable(table: Table, header: SheetRow, dataRow: SheetRow): bool
 	if (hasDateColumn(header, dataRow)) return followsGap || !hasDateColumn(table.header, dataRow);
 	if (names.length < countFilledCells(dataRow)) return false;
 	const isWider = names.length > Math.max(tableNames.length, countFilledCells(lastRow));
-	return isWider || (followsGap && isMetadata(table));
+	if (isWider) return true;
+	return followsGap && (isMetadata(table) || countValueNames(header, dataRow) > 1);
 }
 
 /** Splits non-blank rows into the tables, and blocks of metadata, that are stacked in a sheet. */
