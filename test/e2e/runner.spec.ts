@@ -56,7 +56,7 @@ test('a post from New entry is previewed and published in the club’s units', a
 	await previewFor(runner, /Post in Running/);
 
 	const preview = page.getByRole('dialog', { name: 'What they get' });
-	await expect(preview).toContainText(/8\.37\s*km.*91\.4\s*m/);
+	await expect(preview).toContainText(/8\.37\s*km.*91\.44\s*m/);
 	await expect(preview).not.toContainText('Heart rate');
 	await expectAccessible(page);
 	for (const name of ['Send when I save', 'Save entry', 'Back']) await pressControl(page, name);
