@@ -4,6 +4,7 @@ import { assignProducts } from './assign/assign-products';
 import { assignRuns } from './assign/assign-runs';
 import { assignScoresAndRates } from './assign/assign-scores-and-rates';
 import { listUnitQuantities } from './assign/list-unit-quantities';
+import { retractDisputedValues } from './assign/retract-disputed-values';
 import { type Assignment, Assignments } from './assignments';
 import { bindBooleans } from './bind/bind-booleans';
 import { bindDates } from './bind/bind-dates';
@@ -41,5 +42,6 @@ export function assignTerms(
 	assignOutOfRange(unitQuantities, context, assignments);
 
 	bindZeros(terms, assignments);
+	retractDisputedValues(terms, assignments);
 	return assignments.listInTextOrder();
 }

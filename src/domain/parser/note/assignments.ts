@@ -48,6 +48,12 @@ export class Assignments {
 		this.assignmentByField.set(field, { fieldId: field.id, value, start, end, isConverted });
 	}
 
+	/** Empties `field` if its value was read from `term`. */
+	removeValue(field: FieldDef, term: Term): void {
+		if (this.assignmentByField.get(field)?.start === term.start)
+			this.assignmentByField.delete(field);
+	}
+
 	/** Consumes `term` even if `field` has a value, so that a repeat never reaches another field. */
 	assignQuantity(field: NumericField, term: QuantityTerm): void {
 		this.fieldByTerm.set(term, field);

@@ -40,25 +40,33 @@ export function findTupleEnd(terms: readonly Term[], index: number): number {
 	return endIndex;
 }
 
+/** Returns the words between `index` and the start (`step` -1) or end (1) of its phrase, nearest first. */
+export function listAdjacentWords(terms: readonly Term[], index: number, step: -1 | 1): Term[] {
+	const words: Term[] = [];
+	for (let distance = 1; distance <= MAX_PHRASE_TERM_COUNT; distance += 1) {
+		const term = terms[index + step * distance];
+		if (term?.text === ':') continue;
+		if (term?.kind !== 'word' || CONJUNCTIONS.has(term.text)) break;
+		words.push(term);
+	}
+	return words;
+}
+
 /** Returns the nearest content word of the clause before (`step` -1) or after (1) `index`. */
 export function findContentWord(
 	terms: readonly Term[],
 	index: number,
 	step: -1 | 1,
 ): Term | undefined {
-	for (let distance = 1; distance <= MAX_PHRASE_TERM_COUNT; distance += 1) {
-		const term = terms[index + step * distance];
-		if (term?.text === ':') continue;
-		if (term?.kind !== 'word' || endsClause(term)) return undefined;
-		if (isContentWord(term)) return term;
-	}
-	return undefined;
+	return listAdjacentWords(terms, index, step).find(isContentWord);
 }
 
 /** "200 g chicken" or "200 g of chicken", but not "8 km cadence 172". */
 export function precedesNoun(terms: readonly Term[], index: number): boolean {
 	const nounIndex = getText(terms, index + 1) === 'of' ? index + 2 : index + 1;
 	const noun = terms[nounIndex];
+	// "Pool" is no label of "Pool temperature" in "25 m pool".
+	if (noun?.kind === 'label') return noun.value.isPartial && endsClause(terms[nounIndex + 1]);
 	return noun?.kind === 'word' && isContentWord(noun) && !isBareNumber(terms[nounIndex + 1]);
 }
 

@@ -46,6 +46,9 @@ export type Term =
 	| ValueTerm<'ignored', undefined>
 	| Token;
 
+/** A number that differs by a larger factor measures something else. */
+const MAX_CHANGE_FACTOR = 4;
+
 export function toIgnoredTerm({ start, end, isAttached }: Term): Term {
 	return { kind: 'ignored', value: undefined, text: '', start, end, isAttached };
 }
@@ -57,6 +60,11 @@ export function isBareNumber(term: Term | undefined): boolean {
 /** Returns the number of the likeliest reading. */
 export function getTypedNumber({ value }: QuantityTerm): number {
 	return value.readings[0]?.value ?? NaN;
+}
+
+export function haveSimilarMagnitude(first: QuantityTerm, second: QuantityTerm): boolean {
+	const factor = getTypedNumber(second) / getTypedNumber(first);
+	return factor >= 1 / MAX_CHANGE_FACTOR && factor <= MAX_CHANGE_FACTOR;
 }
 
 /** Returns whether `term` can name something that no numeric field measures: "eggs", "cried". */

@@ -18,10 +18,10 @@ const MAX_UNKNOWN_UNIT_LENGTH = 4;
 /** In multiples of the value's height. */
 const MAX_UNIT_DISTANCE = 2;
 
-/** The digits of "SpO2" and "Pace /500m" are part of a caption, and so are "Today" and "Yesterday". */
+/** The digits of "SpO2" and "Pace /500m" are part of a caption, and so are "Today" and "Last night". */
 function isValueTerm(term: Term, index: number, terms: readonly Term[]): boolean {
 	if (term.kind === 'word' || term.kind === 'symbol' || term.kind === 'label') return false;
-	if (term.text === 'yesterday' || term.text === 'today') return false;
+	if (['today', 'yesterday', 'last_night'].includes(term.text)) return false;
 	const isNameSuffix = term.isAttached && terms[index - 1]?.kind === 'word';
 	return !isNameSuffix && getText(terms, index - 1) !== '/';
 }

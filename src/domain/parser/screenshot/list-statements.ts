@@ -23,7 +23,9 @@ export interface Statement {
 }
 
 const MIN_TICK_COUNT = 3;
-const NEUTRAL_WORDS = createWordSet('latest current result measurement todays day daily');
+const NEUTRAL_WORDS = createWordSet(
+	'latest current result measurement todays day daily time duration',
+);
 const CAPTION_SUFFIX_PATTERN = /\(([^()]{1,12})\)$| ([^\s()]{1,6})$/;
 
 /** Separates the unit of "Weight (lb)" or "Weight lb" from the caption's other terms. */

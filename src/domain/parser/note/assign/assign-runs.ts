@@ -2,6 +2,7 @@ import type { Assignments } from '@/domain/parser/note/assignments';
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import { isBareNumber, type QuantityTerm, type Term } from '@/domain/parser/note/term';
 import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
+import { getText } from '@/domain/parser/readers/tokenize-text';
 
 import { listCandidateFields } from './list-candidate-fields';
 import { listRuns } from './list-runs';
@@ -62,6 +63,14 @@ export function assignRuns(
 	for (const run of listRuns(terms)) {
 		if (!run.some((term) => isBareNumber(term) && !assignments.isConsumed(term))) continue;
 		const plan = planRun(run, context, assignments);
+		// "Blood pressure was 118/76" is one measurement, so its fields have one unit.
+		const isPredicate = run[0] && getText(terms, terms.indexOf(run[0]) - 1) === 'was';
+		if (
+			isPredicate &&
+			run.length === 2 &&
+			new Set([...plan.keys()].map(({ definition }) => definition.unit)).size > 1
+		)
+			continue;
 		plan.forEach((term, field) => {
 			const previousTerm = run[run.indexOf(term) - 1];
 			const previousField = previousTerm && assignments.getField(previousTerm);

@@ -2,6 +2,7 @@ import type { Assignments } from '@/domain/parser/note/assignments';
 import { findContentWord, precedesNoun, rankValue } from '@/domain/parser/note/clause';
 import { hasLabelIn, type NoteContext } from '@/domain/parser/note/note-context';
 import {
+	getTypedNumber,
 	isBareNumber,
 	isContentWord,
 	type QuantityTerm,
@@ -30,30 +31,50 @@ export interface UnitQuantity {
 /** Words that attach a duration to the whole entry: "to the pub in 2 hours". */
 const DURATION_PREFIXES = createWordSet('in took lasted');
 
+/** Beyond this, prime marks denote minutes and seconds: 25'10". */
+const MAX_INCH_COUNT = 120;
 /** What `rankQuantity` returns for a value without any cue. */
 const PLAIN_RANK = 4;
 
 /** Puts the likeliest fields first: 5'11" is a height, "45m" a length, and "in 45m" a duration. */
 function orderCandidates(
 	fields: NumericField[],
+	terms: readonly Term[],
+	index: number,
 	term: QuantityTerm,
-	previousText: string,
 ): NumericField[] {
-	const isFeetAndInches = term.value.leadingUnit?.symbol === 'ft';
+	const { leadingUnit, readings } = term.value;
+	const heightField =
+		leadingUnit?.symbol === 'ft' &&
+		fields.find(({ definition }) => hasLabelIn(definition, HEIGHT_LABELS));
+	if (heightField) return [heightField];
+	if (readings.length < 2) return fields;
+	const typedUnit = readings[0]?.unit;
+	const isInInches = typedUnit?.symbol === 'in';
+	const isDuration =
+		DURATION_PREFIXES.has(getText(terms, index - 1)) ||
+		(isInInches && getTypedNumber(term) > MAX_INCH_COUNT);
+	const dimension = isDuration ? 'time' : typedUnit?.dimension;
+	const likelyFields = fields.filter(({ unit }) => unit?.dimension === dimension);
+	if (isInInches && likelyFields.length > 0) return likelyFields;
+	return [...new Set([...likelyFields, ...fields])];
+}
 
-	if (!isFeetAndInches && term.value.readings.length < 2) return fields;
-	const typedUnit = term.value.readings[0]?.unit;
-	const dimension = DURATION_PREFIXES.has(previousText) ? 'time' : typedUnit?.dimension;
-	const isLikely = ({ definition, unit }: NumericField): boolean =>
-		isFeetAndInches ? hasLabelIn(definition, HEIGHT_LABELS) : unit?.dimension === dimension;
-	return [...fields.filter(isLikely), ...fields.filter((field) => !isLikely(field))];
+/** "38 g from 18 g" states the result first, so the order of the fields does not apply. */
+function isSourcePair(terms: readonly Term[], index: number): boolean {
+	return [-1, 1].some(
+		(step) =>
+			getText(terms, index + step) === 'from' && terms[index + 2 * step]?.kind === 'quantity',
+	);
 }
 
 function isInProseClause(terms: readonly Term[], index: number): boolean {
 	const wordBefore = DURATION_PREFIXES.has(getText(terms, index - 1))
 		? undefined
 		: findContentWord(terms, index, -1);
-	return (wordBefore ?? findContentWord(terms, index, 1)) !== undefined;
+	return (
+		(wordBefore ?? findContentWord(terms, index, 1)) !== undefined || precedesNoun(terms, index)
+	);
 }
 
 /** Among values of one `rankValue`, prefers that with no other subject: "90 s rest, 52 min". */
@@ -97,14 +118,17 @@ export function listUnitQuantities(
 		// "Fan: 50%" is no infill.
 		const hasOtherLabel =
 			usesColonLabels && getText(terms, index - 1) === ':' && isContentWord(terms[index - 2]);
-		const fields = listCandidateFields(term.value, context);
+		const fields = orderCandidates(
+			listCandidateFields(term.value, context),
+			terms,
+			index,
+			term,
+		);
 		const allowedFields = hasOtherLabel
 			? fields.filter((field) => field === context.numericFields[0])
 			: filterBySubject(fields, terms, index, term, context);
-		const candidates =
-			openField && fields.includes(openField)
-				? [openField]
-				: orderCandidates(allowedFields, term, getText(terms, index - 1));
+		const candidates = openField && fields.includes(openField) ? [openField] : allowedFields;
+		if (candidates.length > 1 && isSourcePair(terms, index)) return;
 		const isInProse = isInProseClause(terms, index);
 		quantities.push({
 			term,

@@ -1,4 +1,5 @@
 import { endsClause, isHourOfDay } from '@/domain/parser/note/clause';
+import { MAX_ABBREVIATION_LENGTH } from '@/domain/parser/note/labels/word-variants';
 import {
 	isBareNumber,
 	isContentWord,
@@ -29,7 +30,6 @@ export interface Link {
 }
 
 const MAX_BACKWARD_GAP_TERM_COUNT = 3;
-const MAX_ABBREVIATION_LENGTH = 4;
 /** Words between a value and the label after it: "30 g of protein", "7 for mood". */
 const PARTITIVE_WORDS = createWordSet('of for on as the my in total were was x de -');
 /** Words before a number that is not the label's value: "logs from 2024", "watered all 3". */

@@ -8,7 +8,6 @@ import { canBindBackward, canBindForward, type Link } from './link-rules';
 const MAX_GAP_TERM_COUNT = 7;
 
 const BASE_SCORE = 20;
-const SEPARATOR_BONUS = 30;
 const IN_RANGE_BONUS = 8;
 const GAP_WORD_PENALTY = 2;
 const COUNTED_NOUN_PENALTY = 2;
@@ -48,7 +47,6 @@ export function scoreLink(terms: readonly Term[], link: Link): number {
 		return 0;
 
 	let score = BASE_SCORE - GAP_WORD_PENALTY * gap.filter(({ kind }) => kind !== 'symbol').length;
-	if (isForward && gap.some(({ text }) => text === ':' || text === '=')) score += SEPARATOR_BONUS;
 	if (fit?.isInRange) score += IN_RANGE_BONUS;
 	if (isForward && isBareNumber(quantity) && isPluralNoun(terms[quantityIndex + 1]))
 		score -= COUNTED_NOUN_PENALTY;

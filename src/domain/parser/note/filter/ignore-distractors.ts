@@ -14,6 +14,7 @@ import {
 	toIgnoredTerm,
 } from '@/domain/parser/note/term';
 import {
+	AMBIENT_WORDS,
 	BOUND_PREFIXES,
 	CHANGE_PREFIXES,
 	CHANGE_SUFFIXES,
@@ -24,6 +25,7 @@ import {
 } from '@/domain/parser/note/vocabulary/cue-words';
 import { REPETITION_LABELS, SET_LABELS } from '@/domain/parser/note/vocabulary/field-labels';
 import { DETERMINERS, LABEL_SEPARATORS } from '@/domain/parser/note/vocabulary/word-classes';
+import { isCountField } from '@/domain/parser/numeric-field';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 
 /** Returns the text of a word that is not a label: a topic's own labels override the vocabulary. */
@@ -42,7 +44,7 @@ function namesSingleItem({ text, value: { field } }: LabelTerm): boolean {
 	);
 }
 
-/** "V60", "US-05", "day 3", "no. 7730214", "00 flour",  "900 g of the 464 wax". */
+/** "V60", "US-05", "day 3", "no. 7730214", "00 flour", "in 2019", "900 g of the 464 wax". */
 function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
 	if (
 		!isBareNumber(term) ||
@@ -52,7 +54,7 @@ function isIdentifier(terms: readonly Term[], index: number, term: QuantityTerm)
 		return false;
 	if (term.text === '00') return true;
 	const previousWord = getWord(terms, index - 1);
-
+	if (previousWord === 'in' && /^(?:19|20)\d\d$/.test(term.text)) return true;
 	if (previousWord === 'the')
 		return terms[index + 1]?.kind !== 'label' || getText(terms, index - 2) === 'of';
 	const previousTerm = terms[index - 1];
@@ -81,7 +83,7 @@ function isChangeOrPart(terms: readonly Term[], index: number): boolean {
 	if (previousWord === 'from') return CHANGE_PREFIXES.has(getWord(terms, index - 2));
 	if (previousWord === 'first' || previousWord === 'last')
 		return getWord(terms, index - 2) === 'the';
-	if (previousWord === 'was') return isClauseBoundary(terms[index - 2]) && index > 1;
+	if (previousWord === 'was' && isClauseBoundary(terms[index - 2])) return index > 1;
 	if (previousWord === 'than') return !['more', 'less'].includes(getWord(terms, index - 2));
 	const suffixIndex = getSuffixIndex(terms, index);
 	// "Another 22 rows" is this entry's count.
@@ -98,12 +100,13 @@ function isChangeOrPart(terms: readonly Term[], index: number): boolean {
 	return CHANGE_PREFIXES.has(previousWord) && !isFrequency(terms, index) && !isPhrasalVerb;
 }
 
-/** "12 puffs left", unlike "15 min left side". */
+/** "12 puffs left" and "pen has 40 units left", unlike "15 min left side". */
 function isRemainder(terms: readonly Term[], index: number): boolean {
 	const wordIndex = getSuffixIndex(terms, index);
 	const word = getWord(terms, wordIndex);
 	if (word === 'left' && getWord(terms, wordIndex + 1) === 'on') return true;
-	if (word === 'left') return wordIndex > index + 1 && isClauseBoundary(terms[wordIndex + 1]);
+	const isStock = wordIndex > index + 1 || getWord(terms, index - 1) === 'has';
+	if (word === 'left') return isStock && isClauseBoundary(terms[wordIndex + 1]);
 	return word === 'remaining' || (word === 'to' && getWord(terms, wordIndex + 1) === 'go');
 }
 
@@ -144,11 +147,17 @@ function isEquipmentSize(terms: readonly Term[], index: number, term: QuantityTe
 	return isDefinite || LOCATIVE_PREPOSITIONS.has(getText(terms, index - 2));
 }
 
-/** "Max hr 179", "max 5 bar", "pace 5:30", "1:16 ratio". */
+/** "Max hr 179", "max 5 bar", "pace 5:30", "1:16 ratio", and "air temp 31" for "Water temperature". */
 function isOtherStatistic(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
 	const previousIndex = index - (LABEL_SEPARATORS.has(getText(terms, index - 1)) ? 2 : 1);
-	if (terms[previousIndex]?.kind === 'label')
-		return QUALIFIERS.has(getWord(terms, previousIndex - 1));
+	const label = terms[previousIndex];
+	if (label?.kind === 'label') {
+		const modifier = getWord(terms, previousIndex - 1);
+		return (
+			QUALIFIERS.has(modifier) ||
+			(AMBIENT_WORDS.has(modifier) && label.value.field.name.includes(' '))
+		);
+	}
 	if (QUALIFIERS.has(getWord(terms, previousIndex))) return true;
 	const qualifiesNextValue =
 		!isClauseBoundary(terms[index + 2]) && terms[index + 2]?.kind !== 'word';
@@ -175,9 +184,20 @@ function isRepeatedAmount(terms: readonly Term[], index: number, context: NoteCo
 	return candidates.filter(({ unit }) => unit?.dimension === 'length').length < 2;
 }
 
-/** "Two 20 lb bags" and "5 pours of 60 g" state the size of one item. */
+/** "Two 20 lb bags", "25 m lengths" and "5 pours of 60 g" state the size of one item. */
 function isItemSize(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
 	if (isBareNumber(term)) return false;
+	const nextTerm = terms[index + 1];
+	if (
+		nextTerm?.kind === 'label' &&
+		isClauseBoundary(terms[index + 2]) &&
+		terms[index - 1]?.kind !== 'label'
+	)
+		return (
+			isCountField(nextTerm.value.field) &&
+			nextTerm.text.endsWith('s') &&
+			term.value.readings.every(({ unit }) => unit)
+		);
 	if (getText(terms, index - 1) === 'of')
 		return isBareNumber(terms[index - 3]) && getText(terms, index - 2).endsWith('s');
 	return (

@@ -1,6 +1,6 @@
 import { lacksSubject } from '@/domain/parser/note/clause';
 import {
-	getTypedNumber,
+	haveSimilarMagnitude,
 	isBareNumber,
 	isContentWord,
 	isVerb,
@@ -21,8 +21,6 @@ interface ValuePair {
 	readonly replacementIndex: number;
 }
 
-/** A bare number that differs by a larger factor measures something else. */
-const MAX_CHANGE_FACTOR = 4;
 /** The words that can accompany a weak correction word: "no it was actually". */
 const CORRECTION_FILLERS: ReadonlySet<string> = new Set([
 	...WEAK_CORRECTION_WORDS,
@@ -81,10 +79,9 @@ function isContrast(
 	// An ignored bare number has no unit to pass on, and its label stays open.
 	if (occasion === 'other' && isBareNumber(original)) return false;
 	if (!isOutdated || !lacksSubject(terms, replacementIndex)) return false;
-	const factor = getTypedNumber(replacement) / getTypedNumber(original);
 	return (
 		isBareNumber(original) === isBareNumber(replacement) ||
-		Math.max(factor, 1 / factor) <= MAX_CHANGE_FACTOR
+		haveSimilarMagnitude(original, replacement)
 	);
 }
 

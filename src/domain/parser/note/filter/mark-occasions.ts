@@ -13,10 +13,11 @@ import {
 	FUTURE_WORDS,
 	type Occasion,
 	OCCASION_BY_WORD,
+	OTHER_PERSON_WORDS,
 	PLAN_WORDS,
 	REFERENCE_WORDS,
 } from '@/domain/parser/note/vocabulary/cue-words';
-import { SENTENCE_SEPARATORS } from '@/domain/parser/note/vocabulary/word-classes';
+import { DETERMINERS, SENTENCE_SEPARATORS } from '@/domain/parser/note/vocabulary/word-classes';
 import { MONTH_INDEXES } from '@/domain/parser/readers/date-words';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
@@ -31,6 +32,7 @@ interface Scope {
 }
 
 const REPORT_WORDS = createWordSet('but so did got today tonight now');
+const PARTICIPANT_PRONOUNS = createWordSet('i me my we us him her them');
 const VALUE_OPERATORS = createWordSet('/ x @ at in for');
 
 /** Returns the occasion that a date or a word of time denotes. */
@@ -73,6 +75,17 @@ function endsScope(terms: readonly Term[], index: number, term: Term, scope: Sco
 	return SENTENCE_SEPARATORS.has(text) || REPORT_WORDS.has(text) || isPastTense;
 }
 
+/** "My sister ran 10 km", unlike "with my sister 10 km" or "my sister timed me at 52:10". */
+function isOtherPerson(terms: readonly Term[], index: number): boolean {
+	return (
+		OTHER_PERSON_WORDS.has(getText(terms, index)) &&
+		endsClause(terms[index - (DETERMINERS.has(getText(terms, index - 1)) ? 2 : 1)]) &&
+		!endsClause(terms[index + 1]) &&
+		(getText(terms, index + 1) === 'next_to' ||
+			!PARTICIPANT_PRONOUNS.has(getText(terms, index + 2)))
+	);
+}
+
 /** Returns the scope that a cue at `index` opens. `scope` is that of an earlier time in the clause. */
 function openScope(
 	terms: readonly Term[],
@@ -82,7 +95,7 @@ function openScope(
 	referenceTime: Date,
 ): Scope | undefined {
 	const { text } = term;
-	if (PLAN_WORDS.has(text)) {
+	if (PLAN_WORDS.has(text) || isOtherPerson(terms, index)) {
 		const opensSentence = index === 0 || SENTENCE_SEPARATORS.has(getText(terms, index - 1));
 		const extent = opensSentence && FUTURE_WORDS.has(text) ? 'sentence' : 'clause';
 		return { occasion: 'other', extent, isTime: false };

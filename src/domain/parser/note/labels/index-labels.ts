@@ -1,4 +1,4 @@
-import { SEQUENCE_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
+import { QUALIFIERS, SEQUENCE_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
 import { IMPLIED_ALIASES } from '@/domain/parser/note/vocabulary/field-labels';
 import { BASE_FORM_BY_WORD } from '@/domain/parser/note/vocabulary/irregular-forms';
 import { FUNCTION_WORDS, MEASURE_NOUNS } from '@/domain/parser/note/vocabulary/word-classes';
@@ -47,6 +47,8 @@ function listLabels(field: FieldDef): Label[] {
 	for (const words of [field.name, ...field.aliases].map(splitLabel)) {
 		labels.push({ field, words, isPartial: false });
 		if (words.length === 2) labels.push({ field, words: [words.join('')], isPartial: false });
+		if (words.length === 2 && words.some((word) => QUALIFIERS.has(word)))
+			labels.push({ field, words: [...words].reverse(), isPartial: false });
 		for (const alias of IMPLIED_ALIASES.get(words.join(' ')) ?? []) {
 			labels.push({ field, words: [alias], isPartial: true });
 		}

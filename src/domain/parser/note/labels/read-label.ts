@@ -2,7 +2,7 @@ import { getText, type ReadResult, type Token } from '@/domain/parser/readers/to
 import type { FieldDef } from '@tare/protocol/field';
 
 import { getIndexKey, type LabelIndex } from './index-labels';
-import { compareWords, type StemmedWord, stemWord } from './word-variants';
+import { compareWords, MAX_ABBREVIATION_LENGTH, type StemmedWord, stemWord } from './word-variants';
 
 export interface LabelMatch {
 	readonly field: FieldDef;
@@ -73,9 +73,12 @@ function listCandidates(
 			candidates.push({ field, rank: isPartial ? PARTIAL_RANK : rank, nextIndex });
 
 		if (node.children.size === 0) continue;
-		const childIndex = nextIndex + (getText(tokens, nextIndex) === '-' ? 1 : 0);
+		const separator = getText(tokens, nextIndex);
+		const isJoined =
+			separator === '-' || (separator === '.' && word.text.length <= MAX_ABBREVIATION_LENGTH);
+		const childIndex = nextIndex + (isJoined ? 1 : 0);
 		for (const rest of listCandidates(tokens, childIndex, node.children)) {
-			// Several words identify a label even if they are abbreviated: "flue temp".
+			// Several words identify a label even if they are abbreviated: "flue temp", "elev. gain".
 			candidates.push({
 				field: rest.field,
 				nextIndex: rest.nextIndex,

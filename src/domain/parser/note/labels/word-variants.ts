@@ -11,6 +11,8 @@ export interface StemmedWord {
 	readonly stem: string;
 }
 
+/** The dot after a longer word ends a sentence. */
+export const MAX_ABBREVIATION_LENGTH = 4;
 const MIN_STEM_LENGTH = 3;
 const MIN_MISSPELLING_LENGTH = 7;
 /** By their last letter, the longest first. */

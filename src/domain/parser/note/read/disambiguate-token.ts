@@ -77,7 +77,8 @@ export function isClockTimeExpected(
 		return true;
 	if (nextIndex !== index + 3) return false;
 	// A word names an event in "high tide 6:40", unless it can title the first field: "plank 1:30".
-	const followsEvent = !precedingLabel && timeFieldIndex > 0 && isContentWord(terms.at(-1));
+	const eventTerm = terms.at(precedingLabel || previousText === 'was' ? -2 : -1);
+	const followsEvent = timeFieldIndex > 0 && isContentWord(eventTerm);
 	if (!isLeading) return followsEvent && Number(getText(tokens, index)) <= 12;
 	const followsDate = index > 0 && tokens[index - 1]?.kind !== 'symbol';
 	const precedesValues = tokens[nextIndex] !== undefined && getText(tokens, nextIndex) !== ',';

@@ -15,7 +15,7 @@ import {
 } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
-import { isLabelInsteadOfUnit, isPreposition } from './disambiguate-unit';
+import { isLabelInsteadOfUnit, isPreposition, startsCode } from './disambiguate-unit';
 
 const COMMON_SCALES = [5, 10, 100];
 const STAR_SCALE = 5;
@@ -147,6 +147,7 @@ export function readNoteQuantity(
 			quantity.nextIndex === number.nextIndex + 1;
 		const isBare =
 			(endsWithIn && isPreposition(tokens, number.nextIndex, context)) ||
+			startsCode(tokens, number.nextIndex) ||
 			isLabelInsteadOfUnit(tokens, number.nextIndex, quantity, precedingField, context);
 		if (isBare)
 			quantity = { value: createBareQuantity(number.value), nextIndex: number.nextIndex };

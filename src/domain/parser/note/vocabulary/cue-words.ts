@@ -34,6 +34,7 @@ export const PLAN_WORDS: ReadonlySet<string> = new Set([
 		remember remind dont_forget forecast ordered order buy bought booked thinking
 		considering promised promising quoted retest recheck signed_up says_to said_to told_to
 		have_to has_to wait_to theyre_saying told_me_to calls_for id_like id_love
+		offering offers prescribed suggested suggests tempted asked_to takes lasts
 	`),
 	...FUTURE_WORDS,
 	...combineWords('ill', 'do go try use add give make get take drop put aim be'),
@@ -49,6 +50,11 @@ export const REFERENCE_WORDS = createWordSet(`
 	recommended recommends advertised limit usually normally typically used_to previous previously vs
 	versus instead compared beats beating ideal ideally predicted thought to_be asked_for paying_for ziel objectif
 `);
+/** As a clause's subject, these make its values someone else's. A child or parent can be a journal's subject. */
+export const OTHER_PERSON_WORDS = createWordSet(`
+	mate friend buddy neighbour neighbor colleague coworker boss bloke guy lady someone somebody
+	wife husband partner girlfriend boyfriend brother sister cousin
+`);
 /** Phrases that contain a cue word or a number word without being one. */
 export const NEUTRAL_PHRASES = createWordSet(
 	'have_to_say that_one last_one other_one next_to next_day next_morning before_going after_going could_only',
@@ -59,7 +65,12 @@ export type Occasion = 'current' | 'earlier' | 'other';
 
 const OCCASION_WORDS: readonly (readonly [Occasion, Iterable<string>])[] = [
 	['current', createWordSet('now currently todays this_time this_one actual real mine')],
-	['earlier', createWordSet('earlier initially originally at_first started_at yesterdays')],
+	[
+		'earlier',
+		createWordSet(
+			'earlier initially originally at_first started_at yesterdays reckoned claims claimed',
+		),
+	],
 	[
 		'other',
 		[
@@ -109,6 +120,9 @@ export const QUALIFIERS = createWordSet(
 	'max maximum min minimum peak lowest highest pace split splits ratio',
 );
 
+/** Words that make a label describe the surroundings: "room temp". */
+export const AMBIENT_WORDS = createWordSet('air room ambient outside outdoor');
+
 /** Words before a time of day: "at 7:05". */
 export const CLOCK_PREFIXES = createWordSet(`
 	at @ by until till til from to since before around bed bedtime woke wake up alarm start started
@@ -125,10 +139,10 @@ export const NEGATIONS: ReadonlySet<string> = new Set([
 	...VERB_NEGATIONS,
 	...createWordSet(`
 		no not non none nothing un without w/o wasnt werent isnt forgot forgotten skipped skip skipping missed neither
-		nor ohne kein keine nicht sans pas sin ❌ 🚫
+		nor avoided dodged ohne kein keine nicht sans pas sin ❌ 🚫
 	`),
 ]);
 /** Negations that can follow a label: "meds skipped". */
 export const TRAILING_NEGATIONS = createWordSet(
-	'not skipped missed forgotten forgot off free gone nicht',
+	'not skipped missed forgotten forgot cancelled canceled off free gone nicht',
 );

@@ -12,7 +12,7 @@ export const FREE_TEXT_LABELS = createWordSet(
 export const HEIGHT_LABELS = createWordSet('height tall');
 /** Labels that state a dimension, not a substance, and so suit an amount of anything. */
 export const DIMENSION_LABELS = createWordSet(
-	'weight load mass volume amount dose distance length height time duration session temperature',
+	'weight load mass volume amount dose distance length height time duration session temperature cost price',
 );
 
 /** Words that a name or alias implies, unless the topic uses the word itself. */
@@ -30,6 +30,7 @@ export const IMPLIED_ALIASES: ReadonlyMap<string, readonly string[]> = new Map(
 		price: ['paid', 'cost'],
 		min: ['minimum'],
 		max: ['maximum'],
+		pressure: ['barometer'],
 		pulse: ['hr'],
 		'heart rate': ['hr', 'pulse'],
 	}),

@@ -74,7 +74,7 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set([
 	...FUNCTION_WORDS,
 	...INTERJECTIONS,
 	...createWordSet(`
-		hes shes weve theyre him us these those some any
+		hes shes weve theyre him us mine hers ours theirs these those some any
 		back right way even much more less yet somehow somewhere anyway perhaps kinda sorta barely
 		finally basically literally honestly definitely easily apparently eventually slightly totally
 		completely absolutely surprisingly officially mostly possibly hardly fairly nicely
