@@ -1,3 +1,5 @@
+import { bisector } from 'd3-array';
+
 import { type Column, getColumnValue } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 
@@ -7,6 +9,9 @@ export interface DataPoint {
 	/** Absent on a derived point, such as an average. */
 	readonly entryId?: string;
 }
+
+/** Finds a timestamp in points that are oldest first. */
+export const timestampBisector = bisector((point: DataPoint) => point.timestamp);
 
 /**
  * Returns a point for each entry with a numeric value in `column`, oldest first. `entries` is newest

@@ -1,4 +1,4 @@
-import type { DataPoint } from './data-points';
+import { type DataPoint, timestampBisector } from './data-points';
 
 interface MovingAverageOptions {
 	/** A point exactly this much older is outside the window. */
@@ -9,32 +9,33 @@ interface MovingAverageOptions {
 	readonly minSpacingMs: number;
 }
 
+function computeWindowMean(
+	points: readonly DataPoint[],
+	endTime: number,
+	windowMs: number,
+): number {
+	const startIndex = timestampBisector.right(points, endTime - windowMs);
+	const endIndex = timestampBisector.right(points, endTime);
+	let sum = 0;
+	for (let index = startIndex; index < endIndex; index += 1) sum += points[index]?.value ?? 0;
+	return sum / (endIndex - startIndex);
+}
+
 /** Returns the trailing mean at the timestamps of `points`, which are oldest first. */
 export function computeMovingAverage(
 	points: readonly DataPoint[],
 	{ windowMs, startTime, minSpacingMs }: MovingAverageOptions,
 ): DataPoint[] {
-	const averagePoints: DataPoint[] = [];
-	let windowSum = 0;
-	let windowStartIndex = 0;
+	const lastTime = points.at(-1)?.timestamp ?? -Infinity;
+	const sampleTimes = new Set<number>();
 	let nextSampleTime = startTime;
-
-	points.forEach(({ timestamp, value }, index) => {
-		windowSum += value;
-		let oldestPoint = points[windowStartIndex];
-		while (oldestPoint && oldestPoint.timestamp <= timestamp - windowMs) {
-			windowSum -= oldestPoint.value;
-			windowStartIndex += 1;
-			oldestPoint = points[windowStartIndex];
-		}
-
-		const nextPoint = points[index + 1];
-		const isSampled = nextPoint
-			? nextPoint.timestamp > timestamp && timestamp >= nextSampleTime
-			: timestamp >= startTime;
-		if (!isSampled) return;
-		averagePoints.push({ timestamp, value: windowSum / (index + 1 - windowStartIndex) });
-		nextSampleTime = timestamp + minSpacingMs;
-	});
-	return averagePoints;
+	for (const { timestamp } of points) {
+		if (timestamp < nextSampleTime) continue;
+		sampleTimes.add(timestamp);
+		nextSampleTime = Math.min(timestamp + minSpacingMs, lastTime);
+	}
+	return [...sampleTimes].map((timestamp) => ({
+		timestamp,
+		value: computeWindowMean(points, timestamp, windowMs),
+	}));
 }

@@ -1,12 +1,12 @@
-import { fsum } from 'd3-array';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfWeek } from 'date-fns/endOfWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
+import { computeSum } from '@/domain/helpers/stat';
 import type { LocaleSettings } from '@/domain/locale-settings';
 
-import type { DataPoint } from './data-points';
+import { type DataPoint, timestampBisector } from './data-points';
 import { createDayInterval, type TimeInterval } from './time-axis';
 
 export type TotalPeriod = 'day' | 'week' | 'month';
@@ -46,23 +46,20 @@ export function computePeriodTotals(
 	period: TotalPeriod,
 	weekStartsOn: Weekday,
 ): PeriodTotal[] {
-	const groups: { readonly interval: TimeInterval; readonly values: number[] }[] = [];
-	for (const { timestamp, value } of points) {
-		const lastGroup = groups[groups.length - 1];
-		if (lastGroup && timestamp <= lastGroup.interval.end) {
-			lastGroup.values.push(value);
-		} else {
-			groups.push({
-				interval: getPeriodInterval(timestamp, period, weekStartsOn),
-				values: [value],
-			});
-		}
+	const totals: PeriodTotal[] = [];
+	let startIndex = 0;
+	for (let point = points[0]; point; point = points[startIndex]) {
+		const { start, end } = getPeriodInterval(point.timestamp, period, weekStartsOn);
+		const endIndex = timestampBisector.right(points, end, startIndex + 1);
+		const periodPoints = points.slice(startIndex, endIndex);
+		totals.push({
+			start,
+			end,
+			timestamp: (start + end) / 2,
+			value: computeSum(periodPoints),
+			pointCount: periodPoints.length,
+		});
+		startIndex = endIndex;
 	}
-	return groups.map(({ interval: { start, end }, values }) => ({
-		start,
-		end,
-		timestamp: (start + end) / 2,
-		value: fsum(values),
-		pointCount: values.length,
-	}));
+	return totals;
 }

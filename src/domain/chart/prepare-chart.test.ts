@@ -95,6 +95,15 @@ describe('totals', () => {
 		expect(totals).toEqual(expectedTotals);
 	});
 
+	test('a total of decimals that cancel is exactly 0', () => {
+		const totals = prepareTotals(
+			{ period: 'day' },
+			{ '2026-11-09T08:00': 0.1, '2026-11-09T09:00': 0.2, '2026-11-09T10:00': -0.3 },
+		);
+
+		expect(totals).toEqual([0]);
+	});
+
 	test('the first total covers its whole period', () => {
 		const totals = prepareTotals(
 			{ range: 'year', period: 'month' },

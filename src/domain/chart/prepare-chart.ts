@@ -1,13 +1,13 @@
-import { bisector, fsum } from 'd3-array';
+import { bisector } from 'd3-array';
 
 import type { Column } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
-import { computeMean } from '@/domain/helpers/stat';
+import { computeMean, computeSum } from '@/domain/helpers/stat';
 import type { LocaleSettings } from '@/domain/locale-settings';
 import { DAY_MS } from '@/domain/time';
 
 import { type ChartRange, getRangeInterval } from './chart-range';
-import { type DataPoint, extractDataPoints } from './data-points';
+import { type DataPoint, extractDataPoints, timestampBisector } from './data-points';
 import { computeMovingAverage } from './moving-average';
 import {
 	computePeriodTotals,
@@ -86,7 +86,7 @@ export function prepareValueChart(
 			start: start - windowMs,
 			end,
 		});
-		const points = windowPoints.filter(({ timestamp }) => timestamp >= start);
+		const points = windowPoints.slice(timestampBisector.left(windowPoints, start));
 		return {
 			name: column.name,
 			column,
@@ -117,5 +117,5 @@ export function prepareTotalChart(
 	};
 	const points = extractIntervalPoints(request.entries, column, interval);
 	const totals = computePeriodTotals(points, period, weekStartsOn);
-	return { interval, totals, sum: fsum(totals, ({ value }) => value), entryCount: points.length };
+	return { interval, totals, sum: computeSum(totals), entryCount: points.length };
 }

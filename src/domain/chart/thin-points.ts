@@ -1,6 +1,7 @@
 import type { DataPoint } from './data-points';
 
 interface Bucket<Point> {
+	readonly index: number;
 	lowest: Point;
 	highest: Point;
 }
@@ -19,16 +20,19 @@ export function thinPoints<Point extends DataPoint>(
 
 	const bucketCount = Math.floor((maxPointCount - 2) / 2);
 	const bucketMs = (lastPoint.timestamp - firstPoint.timestamp + 1) / bucketCount;
-	const bucketByIndex = new Map<number, Bucket<Point>>();
+	const buckets: Bucket<Point>[] = [];
+	let bucket: Bucket<Point> | undefined;
 	for (const point of points) {
-		const bucketIndex = Math.floor((point.timestamp - firstPoint.timestamp) / bucketMs);
-		const bucket = bucketByIndex.get(bucketIndex);
-		if (!bucket) bucketByIndex.set(bucketIndex, { lowest: point, highest: point });
-		else if (point.value < bucket.lowest.value) bucket.lowest = point;
-		else if (point.value > bucket.highest.value) bucket.highest = point;
+		const offsetMs = point.timestamp - firstPoint.timestamp;
+		if (!bucket || offsetMs / bucketMs >= bucket.index + 1) {
+			bucket = { index: Math.floor(offsetMs / bucketMs), lowest: point, highest: point };
+			buckets.push(bucket);
+		}
+		if (point.value < bucket.lowest.value) bucket.lowest = point;
+		if (point.value > bucket.highest.value) bucket.highest = point;
 	}
 
-	const extremes = [...bucketByIndex.values()]
+	const extremes = buckets
 		.flatMap(({ lowest, highest }) => (lowest === highest ? [lowest] : [lowest, highest]))
 		.filter((point) => point !== firstPoint && point !== lastPoint)
 		.sort((left, right) => left.timestamp - right.timestamp);

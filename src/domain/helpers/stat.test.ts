@@ -27,6 +27,10 @@ describe('computeStat', () => {
 		expect(computeStat('mean', buildPoints([0.1, 0.2, -0.3]))).toBe(0);
 	});
 
+	test('accumulates no rounding error over many decimals', () => {
+		expect(computeStat('sum', buildPoints(Array(1000).fill(0.1)))).toBe(100);
+	});
+
 	test('keeps the sum of very small values', () => {
 		expect(computeStat('sum', buildPoints([1e-15, 1e-15]))).toBe(2e-15);
 	});

@@ -1,4 +1,4 @@
-import { fsum, max, min } from 'd3-array';
+import { max, min } from 'd3-array';
 
 import type { DataPoint } from '@/domain/chart/data-points';
 import type { StatKind } from '@/domain/helper';
@@ -12,11 +12,23 @@ function getValue({ value }: DataPoint): number {
 /** Returns 0 if `result` is only the floating-point error of values that cancel: 0.1 + 0.2 − 0.3. */
 export function removeCancellationError(result: number, points: readonly DataPoint[]): number {
 	const magnitude = Math.abs(result) / RELATIVE_TOLERANCE;
-	return points.some(({ value }) => Math.abs(value) > magnitude) ? 0 : result;
+	for (const { value } of points) {
+		if (value > magnitude || value < -magnitude) return 0;
+	}
+	return result;
 }
 
-function computeSum(points: readonly DataPoint[]): number {
-	return removeCancellationError(fsum(points, getValue), points);
+/** Uses Kahan summation, which is several times faster than d3's `fsum` on Hermes. */
+export function computeSum(points: readonly DataPoint[]): number {
+	let sum = 0;
+	let compensation = 0;
+	for (const { value } of points) {
+		const addend = value - compensation;
+		const nextSum = sum + addend;
+		compensation = nextSum - sum - addend;
+		sum = nextSum;
+	}
+	return removeCancellationError(sum, points);
 }
 
 /** `points` must not be empty. */

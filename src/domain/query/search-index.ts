@@ -13,11 +13,11 @@ interface SearchIndex extends QuerySource {
 
 function createEntryText(entry: Entry, topics: TopicMap): string {
 	const topic = entry.source?.topic ?? topics.get(entry.topicId);
-	const parts = [topic?.name, entry.rawText];
+	let text = `${topic?.name ?? ''} ${entry.rawText ?? ''}`;
 	for (const { id, type, isHidden } of topic?.fields ?? []) {
-		if (type === 'text' && !isHidden) parts.push(entry.values[id]?.toString());
+		if (type === 'text' && !isHidden) text += ` ${String(entry.values[id] ?? '')}`;
 	}
-	return normalizeSearchText(parts.join(' '));
+	return normalizeSearchText(text);
 }
 
 /** Walks the old and the new entries together, and reuses the text of each unchanged entry. */

@@ -16,9 +16,12 @@ const REPLACEMENTS: Readonly<Record<string, string>> = {
 	'”': '"',
 };
 const REPLACED_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+const ASCII_TEXT_PATTERN = /^[\t-~]*$/;
 
 /** Returns the form in which queries compare `text`: without case or accents. */
 export function normalizeSearchText(text: string): string {
+	// Folding dominates the cost of indexing on Hermes, and ASCII text needs only lowercasing.
+	if (ASCII_TEXT_PATTERN.test(text)) return text.toLowerCase();
 	return foldText(text).replace(
 		REPLACED_PATTERN,
 		(character) => REPLACEMENTS[character] ?? character,
