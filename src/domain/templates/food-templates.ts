@@ -50,7 +50,10 @@ export function createPourOverTemplate(localeSettings: LocaleSettings): TopicTem
 				max: 150,
 			}),
 			defineField('Water', 'number', { unit: 'g', aliases: ['poured'], min: 30, max: 3000 }),
-			defineField('Time', 'duration', { aliases: ['brew time', 'total'], max: 3600 }),
+			defineField('Time', 'duration', {
+				aliases: ['brew time', 'total', 'drawdown'],
+				max: 3600,
+			}),
 			...createBrewFields(localeSettings),
 		],
 		calculatedFields: [defineCalculation('Ratio', 'Water', 'divide', 'Coffee')],
