@@ -5,6 +5,7 @@ import { TopicIcon } from '@/components/topic/topic-icon';
 import { Icon } from '@/components/ui/icon';
 import { SwitchRow } from '@/components/ui/list-row';
 import type { Reminder } from '@/domain/reminder';
+import { describeWeekdays } from '@/domain/reminders/weekdays';
 import type { Topic } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -16,7 +17,7 @@ import { hasSkippedOccurrence } from '@/services/reminder/plan-schedule';
 import { saveReminder, validateReminder } from '@/services/reminder/reminder-service';
 
 import { ReminderSheet } from './reminder-sheet';
-import { describeWeekdays, getSampleTime, REMINDER_ERROR_MESSAGES } from './reminder-text';
+import { getSampleTime, REMINDER_ERROR_MESSAGES } from './reminder-text';
 
 interface ReminderRowProps {
 	readonly topic: Topic;

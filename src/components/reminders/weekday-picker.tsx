@@ -5,27 +5,30 @@ import { cn } from 'tailwind-variants';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { getSampleDay } from '@/domain/format/sample-day';
+import { listLocaleWeekdays } from '@/domain/reminders/weekdays';
+import { toggleItem } from '@/domain/toggle-item';
 import { useFormatter } from '@/hooks/use-formatter';
-
-import { listLocaleWeekdays } from './reminder-text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 interface WeekdayPickerProps {
 	readonly weekdays: readonly number[];
 	readonly onChange: (weekdays: readonly number[]) => void;
 }
 
-/** The negative margin keeps seven targets 44 points wide on the narrowest phone. */
+/** The minimum width keeps seven targets 44 points wide on the narrowest phone. */
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactNode {
 	const formatter = useFormatter();
-
-	function toggleWeekday(weekday: number): void {
-		const otherWeekdays = weekdays.filter((other) => other !== weekday);
-		onChange(weekdays.includes(weekday) ? otherWeekdays : [...weekdays, weekday]);
-	}
-
+	const hasLargeText = useHasLargeText();
 	return (
-		<View role="group" aria-label="Days" className="-mx-2.5 flex-row">
-			{listLocaleWeekdays(formatter).map((weekday) => {
+		<View
+			role="group"
+			aria-label="Days"
+			className={cn(
+				'w-full min-w-77 flex-row self-center',
+				hasLargeText && 'flex-wrap gap-y-2',
+			)}
+		>
+			{listLocaleWeekdays(formatter.firstWeekday).map((weekday) => {
 				const isSelected = weekdays.includes(weekday);
 				const day = getSampleDay(weekday);
 				return (
@@ -34,12 +37,16 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 						role="checkbox"
 						aria-label={formatter.formatDate(day, 'weekday')}
 						aria-checked={isSelected}
-						onPress={() => toggleWeekday(weekday)}
-						className="min-h-11 flex-1 items-center justify-center"
+						onPress={() => onChange(toggleItem(weekdays, weekday))}
+						className={cn(
+							'min-h-11 items-center justify-center',
+							hasLargeText ? 'w-1/4' : 'flex-1',
+						)}
 					>
 						<View
 							className={cn(
-								'size-10.5 items-center justify-center rounded-full px-0.5',
+								'items-center justify-center rounded-full px-0.5',
+								hasLargeText ? 'size-18' : 'size-10',
 								isSelected ? 'bg-accent' : 'border border-separator',
 							)}
 						>

@@ -4,15 +4,12 @@ import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
 import { useTopicPalette } from '@/components/topic/topic-palette';
 import { Pill } from '@/components/ui/pill';
 import { PillGroup } from '@/components/ui/pill-picker';
+import { toggleItem } from '@/domain/toggle-item';
 import type { Topic } from '@/domain/topic';
 import type { QueryControls } from '@/hooks/library/use-library';
 import { useTopics } from '@/hooks/use-topics';
 
 import { listOptions, ORIGIN_LABELS } from './filter-text';
-
-export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-	return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}
 
 interface TopicPillProps extends QueryControls {
 	readonly topic: Topic;

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { Pill, PillRow } from '@/components/ui/pill';
 import { DEFAULT_QUERY, findColumn, isOldestFirst } from '@/domain/query/library-query';
+import { toggleItem } from '@/domain/toggle-item';
 import type { QueryControls } from '@/hooks/library/use-library';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 
-import { toggleItem } from './choice-filters';
 import { ConditionPills } from './condition-pills';
 import {
 	DATE_LABELS,
