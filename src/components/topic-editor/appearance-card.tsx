@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Touchable } from '@/components/ui/touchable';
 
-import { type Appearance, AppearanceSheet } from './appearance-sheet';
-import { DecorativeBanner } from './decorative-banner';
+import { AppearanceSheet } from './appearance-sheet';
+import { type Appearance, DecorativeBanner } from './decorative-banner';
 
 interface AppearanceCardProps {
 	readonly appearance: Appearance;

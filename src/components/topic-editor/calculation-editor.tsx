@@ -41,6 +41,7 @@ export function CalculationEditor({
 				label="Field name"
 				placeholder="Such as Ratio"
 				value={calculation.name}
+				autoFocus={calculation.name === ''}
 				errorMessage={findErrorMessage(errors, 'name', calculation.id)}
 				onChangeText={(name) => onChange({ name })}
 			/>

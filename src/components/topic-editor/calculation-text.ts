@@ -4,11 +4,19 @@ import type { CalculatedField } from '@tare/protocol/topic-snapshot';
 
 import { getFieldTitle } from './field-types';
 
+const OPERATOR_SYMBOLS: Readonly<Record<CalculatedField['operator'], string>> = {
+	add: '+',
+	subtract: '−',
+	multiply: '×',
+	divide: '÷',
+};
+
+/** Words, because + and ÷ look alike at a pill's text size. */
 export const OPERATOR_OPTIONS: readonly PillOption<CalculatedField['operator']>[] = [
-	{ value: 'add', label: '+', accessibilityLabel: 'Plus' },
-	{ value: 'subtract', label: '−', accessibilityLabel: 'Minus' },
-	{ value: 'multiply', label: '×', accessibilityLabel: 'Times' },
-	{ value: 'divide', label: '÷', accessibilityLabel: 'Divided by' },
+	{ value: 'add', label: 'Plus' },
+	{ value: 'subtract', label: 'Minus' },
+	{ value: 'multiply', label: 'Times' },
+	{ value: 'divide', label: 'Divided by' },
 ];
 
 /** Returns, for example, "Yield ÷ Dose". */
@@ -21,6 +29,6 @@ export function describeCalculation(
 		return field ? getFieldTitle(field) : 'Removed field';
 	}
 
-	const symbol = OPERATOR_OPTIONS.find(({ value }) => value === operator)?.label;
+	const symbol = OPERATOR_SYMBOLS[operator];
 	return [getOperandTitle(leftFieldId), symbol, getOperandTitle(rightFieldId)].join(' ');
 }

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 
 import { TopicBanner } from '@/components/topic/topic-banner';
 import { TOPIC_ICONS } from '@tare/protocol/topic-appearance';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import type { Appearance } from './appearance-sheet';
+export type Appearance = Pick<TopicSnapshot, 'icon' | 'color'>;
 
 const VALUE_COUNT = 32;
 

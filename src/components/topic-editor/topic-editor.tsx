@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';
@@ -47,6 +47,7 @@ export function TopicEditor({
 	const form = useTopicForm(initialTopic);
 	const { draft, topic, errors, updateDraft } = form;
 	const [firstError] = errors;
+	const nameInputRef = useRef<TextInput>(null);
 	const allowExit = useDiscardGuard({
 		hasUnsavedChanges: form.hasChanges,
 		title: 'Discard your changes?',
@@ -54,8 +55,12 @@ export function TopicEditor({
 	const saveAction = useAsyncAction(onSave, 'Couldn’t save the topic');
 
 	function handleSave(): void {
-		Keyboard.dismiss();
-		if (form.validateForm()) saveAction.run(topic, allowExit);
+		const formErrors = form.validateForm();
+		// Focusing the name also scrolls it into view.
+		if (findErrorMessage(formErrors, 'name')) nameInputRef.current?.focus();
+		else Keyboard.dismiss();
+
+		if (formErrors.length === 0) saveAction.run(topic, allowExit);
 		else haptics.playEffect('error');
 	}
 
@@ -76,9 +81,11 @@ export function TopicEditor({
 			<ScrollBody footer={footer}>
 				<PageTitle title={title} />
 				<TextField
+					ref={nameInputRef}
 					label="Topic name"
 					placeholder="What do you measure?"
 					value={draft.name}
+					autoFocus={initialTopic.name === ''}
 					errorMessage={findErrorMessage(errors, 'name')}
 					onChangeText={(name) => updateDraft({ name })}
 				/>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { toggleItem } from '@/domain/toggle-item';
 import type { TopicInput } from '@/domain/topic';
 import { createFieldDraft } from '@/domain/topic-editor/field-draft';
 import {
@@ -29,8 +30,8 @@ export interface TopicForm {
 	/** Adds a blank field and makes it the only expanded one. */
 	readonly addField: () => void;
 	readonly addCalculation: () => void;
-	/** Shows the errors and expands their fields. Returns whether the draft is valid. */
-	readonly validateForm: () => boolean;
+	/** Shows and returns the errors, and expands their fields. */
+	readonly validateForm: () => readonly TopicDraftError[];
 }
 
 export function useTopicForm(initialTopic: TopicInput): TopicForm {
@@ -50,9 +51,7 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 	}
 
 	function toggleField(fieldId: string): void {
-		setExpandedFieldIds((ids) =>
-			ids.includes(fieldId) ? ids.filter((id) => id !== fieldId) : [...ids, fieldId],
-		);
+		setExpandedFieldIds((ids) => toggleItem(ids, fieldId));
 	}
 
 	function revealNewField(fieldId: string): void {
@@ -72,12 +71,12 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 		revealNewField(calculation.id);
 	}
 
-	function validateForm(): boolean {
+	function validateForm(): readonly TopicDraftError[] {
 		const errors = validateTopicDraft(draft, parseOptions);
-		if (errors.length === 0) return true;
+		if (errors.length === 0) return errors;
 		setAreErrorsVisible(true);
 		setExpandedFieldIds(errors.flatMap(({ fieldId }) => fieldId ?? []));
-		return false;
+		return errors;
 	}
 
 	return {
