@@ -21,7 +21,7 @@ const DOSE_PATTERN = /\d+\.5/;
 afterEach(() => jest.restoreAllMocks());
 
 /** Each entry is identified by its dose. The coffee entries are 0, 1 and 2 days old. */
-async function openLibrary() {
+async function createLibraryDevice() {
 	const device = await createTestDevice();
 	const coffee = await device.addTopic();
 	const tea = await device.addTopic({ name: 'Tea' });
@@ -37,6 +37,11 @@ async function openLibrary() {
 		{ Dose: 3.5 },
 		{ rawText: 'Thé vert', measuredAt: TEST_START_TIME - 3 * DAY_MS },
 	);
+	return { device, coffee };
+}
+
+async function openLibrary() {
+	const { device, coffee } = await createLibraryDevice();
 	await renderApp(device, '/library');
 	return { device, coffee };
 }
@@ -88,6 +93,19 @@ test('searches own and received entries as the user types', async () => {
 	expect(listShownDoses()).toEqual([3.5, 9.5]);
 });
 
+test('runs a search typed during the background load once the load ends', async () => {
+	const { device } = await createLibraryDevice();
+	const { store } = device.services.journal;
+	store.setState({ isFullyLoaded: false });
+	await renderApp(device, '/library');
+	await enterText('Search entries', 'vert');
+
+	act(() => store.setState({ isFullyLoaded: true }));
+	await settleApp();
+
+	expect(listShownDoses()).toEqual([3.5]);
+});
+
 test('pressing a filter pill removes the filter', async () => {
 	await openLibrary();
 	await filterByCoffee();
@@ -98,10 +116,12 @@ test('pressing a filter pill removes the filter', async () => {
 });
 
 test('pressing a day of the heat map starts the timeline at that day', async () => {
+	const day = TEST_START_TIME - 2 * DAY_MS;
 	await openLibrary();
 	await pressControl('radio', 'Timeline');
 
-	await pressButton(new RegExp(`^${format(TEST_START_TIME - 2 * DAY_MS, 'EEEE')}.*, 1 entry$`));
+	await pressButton(new RegExp(`^${format(day, 'MMM')}.*, \\d+ entr`));
+	await pressButton(new RegExp(`^${format(day, 'EEEE')}.*, 1 entry$`));
 
 	expect(listShownDoses()).toEqual([3.5, 19.5]);
 });

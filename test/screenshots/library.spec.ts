@@ -6,6 +6,7 @@ import {
 	selectRadio,
 	showResults,
 } from '@test/browser/library-steps';
+import { setFullyLoaded } from '@test/browser/set-fully-loaded';
 
 test('library views', async ({ openPhone }) => {
 	const { page } = await openPhone({ sampleData: 'year', path: '/library' });
@@ -30,11 +31,15 @@ test('library with one topic', async ({ openPhone }) => {
 	await page.getByRole('button', { name: 'Add filter' }).click();
 
 	await selectRadio(page, 'Timeline');
+	await page.getByRole('button', { name: /^Dec 2026/ }).click();
+	await captureScreen(page, 'library-month');
 	await page.getByRole('button', { name: /15 December 2026, \d/ }).click();
 	await captureScreen(page, 'library-topic-timeline');
 	await selectRadio(page, 'Table');
 	await scrollResults(page, 300);
 	await captureScreen(page, 'library-topic-table');
+	await page.getByRole('button', { name: 'Sort by Bean' }).scrollIntoViewIfNeeded();
+	await captureScreen(page, 'library-topic-table-scrolled');
 });
 
 test('library sheets', async ({ openPhone }) => {
@@ -66,6 +71,46 @@ test('library with long content', async ({ openPhone }) => {
 	await filterByTopic(page, /./);
 	await selectRadio(page, 'Table');
 	await captureScreen(page, 'library-long-table');
+});
+
+test('heat map of a sparse topic', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year', path: '/library' });
+
+	await filterByTopic(page, 'Running');
+	await selectRadio(page, 'Timeline');
+	await captureScreen(page, 'library-sparse-timeline');
+});
+
+test('heat map of a dense journal', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: '100000-entries', path: '/library' });
+	await expect(page.getByText('100,000 entries')).toBeVisible({ timeout: 60_000 });
+
+	await selectRadio(page, 'Timeline');
+	await captureScreen(page, 'library-dense-timeline');
+});
+
+test('library during the background load', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year', path: '/topics' });
+	const { page } = phone;
+	await expect(page.getByText(/^420 entries/)).toBeVisible();
+	await setFullyLoaded(phone, false);
+
+	await page.getByRole('tab', { name: 'Library' }).click();
+	await captureScreen(page, 'library-loading');
+});
+
+test('failed search', async ({ openPhone }) => {
+	const { page, evaluateInJournal } = await openPhone({ sampleData: 'year', path: '/library' });
+	await expect(page.getByRole('button', { name: 'Export results as CSV' })).toBeVisible();
+	await evaluateInJournal(({ store }) => {
+		store.getState().entryList.getAll = () => {
+			throw new RangeError('out of memory');
+		};
+	});
+
+	await page.getByLabel('Search entries').fill('crema');
+	await expect(page.getByText('Couldn’t search your entries')).toBeVisible();
+	await captureScreen(page, 'library-error');
 });
 
 test('empty library', async ({ openPhone }) => {

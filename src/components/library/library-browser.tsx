@@ -11,12 +11,13 @@ import { useJournal } from '@/hooks/use-journal';
 import { updateSettings } from '@/services/settings-service';
 import { getSettings } from '@/stores/selectors';
 
-import { CollapsingHeader, useHeaderLayout } from './collapsing-header';
+import { CollapsingHeader } from './collapsing-header';
 import { FilterPills } from './filters/filter-pills';
 import { QuerySheets, type SheetName } from './filters/query-sheets';
 import { LibraryResults } from './library-results';
 import { ResultSummary } from './result-summary';
 import { SearchBar } from './search-bar';
+import { useHeaderLayout } from './use-header-layout';
 
 const VIEW_SEGMENTS: readonly Segment<Settings['libraryView']>[] = [
 	{ value: 'cards', label: 'Cards' },

@@ -3,22 +3,29 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
+import { StateMessage } from '@/components/ui/state-message';
 import { DEFAULT_QUERY, hasFilters, NO_FILTERS } from '@/domain/query/library-query';
 import type { Settings } from '@/domain/settings';
 import type { Library } from '@/hooks/library/use-library';
 
 import { CardView } from './card-view';
-import type { HeaderLayout } from './collapsing-header';
 import { ResultList } from './result-list';
+import { ResultSkeleton } from './result-skeleton';
 import { TableView } from './table/table-view';
 import { TimelineView } from './timeline/timeline-view';
+import type { HeaderLayout } from './use-header-layout';
 
-function ResultMessage({ result, status, updateQuery }: Library): ReactNode {
+interface ResultMessageProps {
+	readonly library: Library;
+	readonly hasIcon: boolean;
+}
+
+function ResultMessage({ library, hasIcon }: ResultMessageProps): ReactNode {
+	const { result, status, updateQuery } = library;
 	if (status === 'failed') {
 		return (
 			<StateMessage
-				icon={CircleAlert}
+				icon={hasIcon ? CircleAlert : undefined}
 				title="Couldn’t search your entries"
 				description="Nothing was lost. Start again with all entries."
 			>
@@ -26,12 +33,12 @@ function ResultMessage({ result, status, updateQuery }: Library): ReactNode {
 			</StateMessage>
 		);
 	}
-	if (!result) return <LoadingMessage label="Loading your entries…" />;
+	if (!result) return <ResultSkeleton />;
 
 	const { query } = result.request;
 	return (
 		<StateMessage
-			icon={SearchX}
+			icon={hasIcon ? SearchX : undefined}
 			title="No entries match"
 			description={
 				hasFilters(query)
@@ -64,7 +71,7 @@ export function LibraryResults({ library, view, headerLayout }: LibraryResultsPr
 	if (!result || result.entryCount === 0 || status === 'failed') {
 		return (
 			<ResultList query={query} headerLayout={headerLayout} data={[]} renderItem={null}>
-				<ResultMessage {...library} />
+				<ResultMessage library={library} hasIcon={!headerLayout.isWindowShort} />
 			</ResultList>
 		);
 	}

@@ -1,5 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useScrollToTop } from 'expo-router';
+import {
+	type ReactNode,
+	type Ref,
+	useEffect,
+	useEffectEvent,
+	useImperativeHandle,
+	useRef,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
@@ -7,7 +15,7 @@ import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
 import type { LibraryQuery } from '@/domain/query/library-query';
 import type { QueryResult } from '@/domain/query/run-query';
 
-import type { HeaderLayout } from './collapsing-header';
+import type { HeaderLayout } from './use-header-layout';
 
 /** FlashList's layout work is linear in `data`, so each view adds this many entries at a time. */
 export const PAGE_ENTRY_COUNT = 100;
@@ -22,10 +30,16 @@ export interface ResultViewProps {
 	readonly headerLayout: HeaderLayout;
 }
 
+export interface ResultListHandle {
+	/** Scrolls to the offset at which the header is collapsed and no content is hidden. */
+	readonly collapseHeader: () => void;
+}
+
 interface ResultListProps<Row> extends Pick<
 	FlashListProps<Row>,
 	'data' | 'renderItem' | 'keyExtractor' | 'onEndReached'
 > {
+	readonly ref?: Ref<ResultListHandle>;
 	/** The list returns to its first row when this changes. */
 	readonly query: LibraryQuery;
 	readonly headerLayout: HeaderLayout;
@@ -35,6 +49,7 @@ interface ResultListProps<Row> extends Pick<
 
 /** The virtualised list of every Library view. It scrolls under the screen's header. */
 export function ResultList<Row>({
+	ref,
 	query,
 	headerLayout,
 	children,
@@ -42,15 +57,20 @@ export function ResultList<Row>({
 }: ResultListProps<Row>): ReactNode {
 	const { height, collapseDistance, scrollOffset } = headerLayout;
 	const listRef = useRef<FlashListRef<Row>>(null);
+	useScrollToTop(listRef);
 	const handleScroll = useAnimatedScrollHandler((event) => {
 		scrollOffset.set(event.contentOffset.y);
 	});
 
+	function collapseHeader(): void {
+		listRef.current?.scrollToOffset({ offset: collapseDistance, animated: false });
+	}
+
+	useImperativeHandle(ref, () => ({ collapseHeader }));
+
 	// The header stays collapsed, so that a table's sort control does not move between two taps.
 	const scrollToFirstRow = useEffectEvent(() => {
-		const list = listRef.current;
-		if (!list || list.getAbsoluteLastScrollOffset() <= collapseDistance) return;
-		list.scrollToOffset({ offset: collapseDistance, animated: false });
+		if (scrollOffset.get() > collapseDistance) collapseHeader();
 	});
 	useEffect(() => scrollToFirstRow(), [query]);
 	useEffect(() => () => scrollOffset.set(0), [scrollOffset]);

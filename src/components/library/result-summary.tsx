@@ -8,30 +8,31 @@ import type { Library } from '@/hooks/library/use-library';
 import { useCsvExport } from '@/hooks/use-csv-export';
 import { useFormatter } from '@/hooks/use-formatter';
 
-/** The width of the page title at its largest text size, plus the screen's padding. */
-const RESERVED_WIDTH = 220;
+/** The width of the page title plus the screen's padding, at the default and the largest size. */
+const RESERVED_WIDTHS = { default: 206, enlarged: 224 };
 
 /** The result count and the export button, which a spinner replaces while the count is stale. */
 export function ResultSummary({ result, status }: Library): ReactNode {
 	const { formatCount } = useFormatter();
 	const csvExport = useCsvExport();
-	const maxWidth = useWindowDimensions().width - RESERVED_WIDTH;
-	if (!result || status === 'failed') return null;
+	const { width, fontScale } = useWindowDimensions();
+	const maxWidth = width - RESERVED_WIDTHS[fontScale > 1 ? 'enlarged' : 'default'];
+	if (status === 'failed') return null;
 
 	return (
 		<View className="flex-row items-center pt-3" style={{ maxWidth }}>
 			<Text
 				accessibilityLiveRegion="polite"
-				variant="small"
+				variant="caption"
 				tone="muted"
 				maxFontSizeMultiplier={1.3}
 				numberOfLines={2}
 				adjustsFontSizeToFit
 				className="shrink text-right"
 			>
-				{formatCount(result.entryCount, 'entry', 'entries')}
+				{result ? formatCount(result.entryCount, 'entry', 'entries') : 'Loading…'}
 			</Text>
-			{status === 'pending' || csvExport.isPending ? (
+			{!result || status === 'pending' || csvExport.isPending ? (
 				<View className="size-11 items-center justify-center">
 					<ActivityIndicator
 						aria-label={csvExport.isPending ? 'Exporting' : 'Searching'}

@@ -1,4 +1,6 @@
-import { createHeatScale, getTimelineEntries, listCalendarDays } from './calendar';
+import { DAY_MS } from '@/domain/time';
+
+import { createCalendarMonth, createHeatScale, getTimelineEntries } from './calendar';
 
 // Daylight saving ends on 1 November 2026, which has 25 hours.
 const ENTRIES = [
@@ -9,16 +11,48 @@ const ENTRIES = [
 	'2026-10-31T23:59:59.999',
 ].map((time) => ({ measuredAt: Date.parse(time) }));
 
-test('counts entries per local day across a daylight-saving change', () => {
-	const days = listCalendarDays(ENTRIES, Date.parse('2026-10-31T00:00'), 5);
+const NOVEMBER_START = Date.parse('2026-11-01T00:00');
 
-	expect(days.map(({ entryCount }) => entryCount)).toEqual([1, 2, 1, 0, 1]);
+/** Takes the entry counts of consecutive days, newest first. */
+function buildDailyEntries(entryCounts) {
+	return entryCounts.flatMap((entryCount, ageInDays) =>
+		Array(entryCount).fill({ measuredAt: Date.parse('2026-06-20T12:00') - ageInDays * DAY_MS }),
+	);
+}
+
+describe('createCalendarMonth', () => {
+	test('counts entries per local day across a daylight-saving change', () => {
+		const { weeks } = createCalendarMonth(ENTRIES, NOVEMBER_START, 0);
+
+		expect(weeks[0].map(({ entryCount }) => entryCount)).toEqual([2, 1, 0, 1, 0, 0, 0]);
+	});
+
+	test('leaves out the entries of adjacent months', () => {
+		expect(createCalendarMonth(ENTRIES, NOVEMBER_START, 1).entryCount).toBe(4);
+	});
+
+	test.each([
+		{ weekStartsOn: 0, expectedDayCounts: [7, 7, 7, 7, 2, 0] },
+		{ weekStartsOn: 1, expectedDayCounts: [1, 7, 7, 7, 7, 1] },
+	])('fills weeks that start on weekday $weekStartsOn', ({ weekStartsOn, expectedDayCounts }) => {
+		const { weeks } = createCalendarMonth(ENTRIES, NOVEMBER_START, weekStartsOn);
+
+		expect(weeks.map((week) => week.filter(Boolean).length)).toEqual(expectedDayCounts);
+	});
 });
 
-test('scales heat levels to the day with the most entries', () => {
-	const getHeatLevel = createHeatScale(Array(9).fill(ENTRIES[0]));
+describe('createHeatScale', () => {
+	test.each([
+		{ entryCounts: [27, 28, 27, 26], medianCount: 27 },
+		{ entryCounts: [1, 0, 0, 0, 1], medianCount: 1 },
+		{ entryCounts: [2, 500, 2], medianCount: 2 },
+	])('puts the median of $entryCounts in the middle', ({ entryCounts, medianCount }) => {
+		expect(createHeatScale(buildDailyEntries(entryCounts))(medianCount)).toBeCloseTo(0.6);
+	});
 
-	expect([0, 1, 3, 4, 7, 9, 50].map(getHeatLevel)).toEqual([0, 1, 1, 2, 3, 3, 3]);
+	test('limits an outlier to an intensity of 1', () => {
+		expect(createHeatScale(buildDailyEntries([2, 500, 2]))(500)).toBe(1);
+	});
 });
 
 test.each([

@@ -1,21 +1,35 @@
-import { bisector, max, range } from 'd3-array';
+import { ascending, bisector, quantileSorted, range, sum } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { startOfDay } from 'date-fns/startOfDay';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 import type { Entry } from '@/domain/entry';
+import type { LocaleSettings } from '@/domain/locale-settings';
 
 // Every `entries` parameter in this file is sorted newest first, so a day is found by bisection.
 
 export const DAYS_PER_WEEK = 7;
 
-const MAX_HEAT_LEVEL = 3;
+/** The most weeks that a month can overlap. */
+const GRID_WEEK_COUNT = 6;
+
+/** Keeps a day with few entries distinct from one with none. */
+const MIN_INTENSITY = 0.2;
 
 /** The heat map's scale comes from this many days, ending with the newest entry. */
 const SCALE_DAY_COUNT = 120;
 
 export interface CalendarDay {
 	readonly dayStart: number;
+	readonly entryCount: number;
+}
+
+interface CalendarMonth {
+	/** Always six rows of seven. A day of another month is undefined. */
+	readonly weeks: readonly (readonly (CalendarDay | undefined)[])[];
 	readonly entryCount: number;
 }
 
@@ -32,7 +46,7 @@ function getDayIndexes(
 	};
 }
 
-export function listCalendarDays(
+function listCalendarDays(
 	entries: readonly Entry[],
 	firstDay: number,
 	dayCount: number,
@@ -44,12 +58,35 @@ export function listCalendarDays(
 	});
 }
 
-/** Returns a function from a day's entry count to a level: 0 for no entries, otherwise 1 to 3. */
+export function createCalendarMonth(
+	entries: readonly Entry[],
+	monthStart: number,
+	weekStartsOn: LocaleSettings['firstWeekday'],
+): CalendarMonth {
+	const gridStart = startOfWeek(monthStart, { weekStartsOn }).getTime();
+	const days = listCalendarDays(entries, gridStart, GRID_WEEK_COUNT * DAYS_PER_WEEK).map((day) =>
+		isSameMonth(day.dayStart, monthStart) ? day : undefined,
+	);
+	return {
+		weeks: range(0, days.length, DAYS_PER_WEEK).map((startIndex) =>
+			days.slice(startIndex, startIndex + DAYS_PER_WEEK),
+		),
+		entryCount: sum(days, (day) => day?.entryCount),
+	};
+}
+
+/**
+ * Returns a function from a day's entry count to an intensity of at most 1. The median of the days
+ * with entries is the middle of the scale, so that dense and sparse journals are equally legible.
+ */
 export function createHeatScale(entries: readonly Entry[]): (entryCount: number) => number {
 	const firstDay = addDays(entries[0]?.measuredAt ?? 0, 1 - SCALE_DAY_COUNT).getTime();
-	const days = listCalendarDays(entries, firstDay, SCALE_DAY_COUNT);
-	const maxCount = Math.max(max(days, (day) => day.entryCount) ?? 0, MAX_HEAT_LEVEL);
-	return (entryCount) => Math.ceil((Math.min(entryCount, maxCount) * MAX_HEAT_LEVEL) / maxCount);
+	const entryCounts = listCalendarDays(entries, firstDay, SCALE_DAY_COUNT)
+		.map(({ entryCount }) => entryCount)
+		.filter((entryCount) => entryCount > 0)
+		.sort(ascending);
+	const medianCount = quantileSorted(entryCounts, 0.5) ?? 1;
+	return scaleLinear([0, 2 * medianCount], [MIN_INTENSITY, 1]).clamp(true);
 }
 
 interface TimelineWindow {

@@ -1,6 +1,7 @@
 import { type Column, getColumns } from '@/domain/columns';
 import type { Entry, EntryOrigin } from '@/domain/entry';
 import type { Topic } from '@/domain/topic';
+import type { FieldType } from '@tare/protocol/field';
 
 import type { DateRange } from './date-range';
 import type { TimeRange } from './time-range';
@@ -60,6 +61,11 @@ export function hasFilters({ topicIds, origins, dateRange, timeRange }: LibraryQ
 
 export function isOldestFirst({ field, direction }: SortOrder): boolean {
 	return !field && direction === 'ascending';
+}
+
+/** Text starts from A; every other type starts with its greatest value. */
+export function getInitialDirection(type: FieldType): SortOrder['direction'] {
+	return type === 'text' ? 'ascending' : 'descending';
 }
 
 export function isDefaultQuery(query: LibraryQuery): boolean {

@@ -13,6 +13,7 @@ import {
 import { SearchIndexCache } from '@/domain/query/search-index';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useJournal } from '@/hooks/use-journal';
+import { EMPTY_ENTRY_LIST } from '@/stores/entry-list';
 import type { JournalState } from '@/stores/journal-state';
 
 export interface QueryControls {
@@ -30,8 +31,9 @@ export interface Library extends QueryControls {
 
 type JournalSnapshot = Pick<JournalState, 'entryList' | 'topics' | 'isFullyLoaded'>;
 
+/** Omits the entries during the background load, whose every batch would render the screen. */
 function selectSnapshot({ entryList, topics, isFullyLoaded }: JournalState): JournalSnapshot {
-	return { entryList, topics, isFullyLoaded };
+	return { entryList: isFullyLoaded ? entryList : EMPTY_ENTRY_LIST, topics, isFullyLoaded };
 }
 
 /** Follows the journal only while the screen is focused, so a save elsewhere starts no query. */
@@ -77,10 +79,13 @@ export function useLibrary(): Library {
 		setStoredQuery((currentQuery) => pruneQuery({ ...currentQuery, ...changes }, topics));
 	}
 
+	async function buildSearchIndex(): Promise<void> {
+		await indexCache.getIndex({ entries: entryList.getAll(), topics });
+	}
+
 	function prepareSearch(): void {
-		if (!isFullyLoaded) return;
 		// The query repeats a failed build, and reports it.
-		void Promise.allSettled([indexCache.getIndex({ entries: entryList.getAll(), topics })]);
+		void Promise.allSettled([buildSearchIndex()]);
 	}
 
 	const incompleteStatus = failedRequest === request ? 'failed' : 'pending';

@@ -1,8 +1,10 @@
 import { formatISO } from 'date-fns/formatISO';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { PillPicker } from '@/components/ui/pill-picker';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { type Column, getColumns, getHeadlineColumns } from '@/domain/columns';
 import { parseFieldInput } from '@/domain/parser/field-input';
 import { type FieldCondition, isTopicIncluded } from '@/domain/query/library-query';
@@ -35,6 +37,7 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 	const [operator, setOperator] = useState(operators[0]);
 	const [text, setText] = useState(() => getInitialText(column, clock.getTime()));
 	const [rejectedText, setRejectedText] = useState<string>();
+	const inputRef = useRef<TextInput>(null);
 
 	function handleSubmit(): void {
 		if (!requiresOperand(operator)) {
@@ -46,6 +49,7 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 		if (operand === undefined) {
 			haptics.playEffect('error');
 			setRejectedText(text);
+			inputRef.current?.focus();
 			return;
 		}
 		onSubmit({ operator, operand });
@@ -64,6 +68,7 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 			/>
 			{requiresOperand(operator) && (
 				<OperandInput
+					ref={inputRef}
 					column={column}
 					text={text}
 					isInvalid={text === rejectedText}
@@ -71,7 +76,9 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 					onSubmit={handleSubmit}
 				/>
 			)}
-			<Button label="Add filter" onPress={handleSubmit} />
+			<SheetFooter>
+				<Button label="Add filter" onPress={handleSubmit} />
+			</SheetFooter>
 		</>
 	);
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { TextInput } from 'react-native';
 
 import { describeExpectedValue } from '@/components/entry/value-error-message';
 import { ValueField } from '@/components/entry/value-field';
@@ -9,6 +10,7 @@ import type { Column } from '@/domain/columns';
 import { listOptions } from './filter-text';
 
 interface OperandInputProps {
+	readonly ref: Ref<TextInput>;
 	readonly column: Column;
 	/** In a form that `parseFieldInput` reads. */
 	readonly text: string;
@@ -18,6 +20,7 @@ interface OperandInputProps {
 }
 
 export function OperandInput({
+	ref,
 	column,
 	text,
 	isInvalid,
@@ -37,6 +40,7 @@ export function OperandInput({
 	}
 	return (
 		<ValueField
+			ref={ref}
 			label="Value"
 			field={column}
 			value={text}

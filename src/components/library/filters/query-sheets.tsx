@@ -80,6 +80,7 @@ export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsPr
 					<Button
 						variant="secondary"
 						label="Clear"
+						className="grow"
 						isDisabled={!hasFilters(query)}
 						onPress={() => updateQuery(NO_FILTERS)}
 					/>

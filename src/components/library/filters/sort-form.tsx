@@ -3,10 +3,16 @@ import type { ReactNode } from 'react';
 import { PillPicker } from '@/components/ui/pill-picker';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { getColumns } from '@/domain/columns';
-import { type FieldReference, findColumn, isTopicIncluded } from '@/domain/query/library-query';
+import {
+	type FieldReference,
+	findColumn,
+	getInitialDirection,
+	isTopicIncluded,
+} from '@/domain/query/library-query';
 import type { QueryControls } from '@/hooks/library/use-library';
 import { useJournal } from '@/hooks/use-journal';
 import { useTopics } from '@/hooks/use-topics';
+import type { FieldType } from '@tare/protocol/field';
 
 import { DIRECTION_LABELS, listOptions } from './filter-text';
 
@@ -14,24 +20,30 @@ export function SortForm({ query, updateQuery }: QueryControls): ReactNode {
 	const { topicIds, sortOrder } = query;
 	const topicById = useJournal((state) => state.topics);
 	const topics = useTopics().filter(({ id }) => isTopicIncluded(topicIds, id));
-	const column = sortOrder.field && findColumn(topicById, sortOrder.field);
+
+	function getSortType(field?: FieldReference): FieldType {
+		return (field && findColumn(topicById, field))?.type ?? 'date';
+	}
 
 	function selectField(field?: FieldReference): void {
-		updateQuery({ sortOrder: { ...sortOrder, field } });
+		const type = getSortType(field);
+		const isSameType = type === getSortType(sortOrder.field);
+		const direction = isSameType ? sortOrder.direction : getInitialDirection(type);
+		updateQuery({ sortOrder: { field, direction } });
 	}
 
 	return (
 		<>
 			<SegmentedControl
 				accessibilityLabel="Order"
-				segments={listOptions(DIRECTION_LABELS[column?.type ?? 'date'])}
+				segments={listOptions(DIRECTION_LABELS[getSortType(sortOrder.field)])}
 				selectedValue={sortOrder.direction}
 				onSelect={(direction) => updateQuery({ sortOrder: { ...sortOrder, direction } })}
 			/>
 			<PillPicker
 				title="All entries"
 				options={[{ value: 'date', label: 'Date' }]}
-				selectedValue={column ? '' : 'date'}
+				selectedValue={sortOrder.field ? '' : 'date'}
 				onSelect={() => selectField(undefined)}
 			/>
 			{topics.map((topic) => (

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { isSameField, type SortOrder } from '@/domain/query/library-query';
 
+import { getCellStyle } from './cell-style';
 import type { TableColumn } from './table-columns';
-import { getCellStyle } from './table-row';
 
 const CELL_CLASS_NAME = 'min-h-11 px-1.5 pt-3.5 pb-2';
 

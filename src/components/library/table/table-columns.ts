@@ -4,7 +4,7 @@ import { getColumns, getColumnValue, isNumericField } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { Formatter } from '@/domain/format/formatter';
 import { createCellFormat } from '@/domain/query/cell-format';
-import { type SortOrder, type TopicMap } from '@/domain/query/library-query';
+import { getInitialDirection, type SortOrder, type TopicMap } from '@/domain/query/library-query';
 import { findSingleTopic, type QueryResult } from '@/domain/query/run-query';
 import type { Topic } from '@/domain/topic';
 import { findEntryTopic } from '@/stores/selectors';
@@ -15,8 +15,11 @@ const SAMPLE_ENTRY_COUNT = 30;
 /** Leaves room for values that are longer than the sampled ones. */
 const MIN_COLUMN_WIDTH = 56;
 
-/** The first three together fit a 390-point screen. */
-const FIXED_WIDTHS = { date: 100, topic: 96, summary: 142, note: 272 };
+const DATE_WIDTH = 100;
+const NOTE_WIDTH = 272;
+
+/** The columns of a table of several topics, which together fit a 320-point screen. */
+const SUMMARY_WIDTHS = { date: 78, topic: 76, values: 114 };
 
 interface ColumnContent {
 	readonly title: string;
@@ -36,6 +39,8 @@ export interface TableColumn extends ColumnContent {
 	readonly minWidth: number;
 }
 
+export type TableColumns = readonly [dateColumn: TableColumn, ...valueColumns: TableColumn[]];
+
 function createFieldColumns(
 	formatter: Formatter,
 	topic: Topic,
@@ -50,14 +55,14 @@ function createFieldColumns(
 			isNumeric: isNumericField(column),
 			sortOrder: {
 				field: { topicId: topic.id, fieldId: column.id },
-				direction: column.type === 'text' ? 'ascending' : 'descending',
+				direction: getInitialDirection(column.type),
 			},
 			getText: ({ values }) => formatCell(getColumnValue(column, values)),
 		};
 	});
 	return [
 		...fieldColumns,
-		{ title: 'Note', minWidth: FIXED_WIDTHS.note, getText: ({ rawText }) => rawText ?? '' },
+		{ title: 'Note', minWidth: NOTE_WIDTH, getText: ({ rawText }) => rawText ?? '' },
 	];
 }
 
@@ -65,7 +70,7 @@ function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnCon
 	return [
 		{
 			title: 'Topic',
-			minWidth: FIXED_WIDTHS.topic,
+			minWidth: SUMMARY_WIDTHS.topic,
 			getText(entry) {
 				const topic = findEntryTopic({ topics }, entry);
 				return topic ? describeTopic(topic, entry) : '';
@@ -73,7 +78,7 @@ function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnCon
 		},
 		{
 			title: 'Values',
-			minWidth: FIXED_WIDTHS.summary,
+			minWidth: SUMMARY_WIDTHS.values,
 			getText(entry) {
 				const topic = findEntryTopic({ topics }, entry);
 				return topic ? describeValues(formatter, topic, entry) : '';
@@ -90,13 +95,13 @@ function estimateWidth(column: ColumnContent, sampleEntries: readonly Entry[]): 
 }
 
 /** Returns the date, then either one topic's fields and note, or the topic and a value summary. */
-export function createTableColumns(formatter: Formatter, result: QueryResult): TableColumn[] {
+export function createTableColumns(formatter: Formatter, result: QueryResult): TableColumns {
 	const { topics, currentTime } = result.request;
 	const sampleEntries = result.getFirst(SAMPLE_ENTRY_COUNT);
 	const topic = findSingleTopic(result);
-	const dateColumn: ColumnContent = {
+	const dateColumn: TableColumn = {
 		title: 'Date',
-		minWidth: FIXED_WIDTHS.date,
+		minWidth: topic ? DATE_WIDTH : SUMMARY_WIDTHS.date,
 		sortOrder: { direction: 'descending' },
 		getText: ({ measuredAt }) => formatter.formatShortDate(measuredAt, currentTime),
 		getDetail: ({ measuredAt }) => formatter.formatTime(measuredAt),
@@ -104,8 +109,9 @@ export function createTableColumns(formatter: Formatter, result: QueryResult): T
 	const valueColumns = topic
 		? createFieldColumns(formatter, topic, sampleEntries)
 		: createSummaryColumns(formatter, topics);
-	return [dateColumn, ...valueColumns].map((column) => ({
+	const sizedColumns = valueColumns.map((column) => ({
 		...column,
 		minWidth: column.minWidth ?? estimateWidth(column, sampleEntries),
 	}));
+	return [dateColumn, ...sizedColumns];
 }

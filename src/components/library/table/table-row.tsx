@@ -1,20 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { cn } from 'tailwind-variants';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Entry } from '@/domain/entry';
 
-import type { TableColumn } from './table-columns';
-
-export const ROW_PADDING = 10;
-
-/** Shares the row's width between the columns in proportion to their minimum widths. */
-export function getCellStyle({ minWidth }: TableColumn): ViewStyle {
-	return { width: minWidth, flexGrow: minWidth };
-}
+import { getCellStyle, ROW_PADDING } from './cell-style';
+import { PinnedCell } from './pinned-cell';
+import type { TableColumn, TableColumns } from './table-columns';
 
 interface TableCellProps {
 	readonly entry: Entry;
@@ -27,7 +23,7 @@ function TableCell({ entry, column }: TableCellProps): ReactNode {
 	const detail = column.getDetail?.(entry);
 	const isEmpty = text === '';
 	return (
-		<View className="px-1.5" style={getCellStyle(column)}>
+		<View className="justify-center p-1.5" style={getCellStyle(column)}>
 			<Text
 				aria-label={isEmpty ? `${title} empty` : `${title} ${text} ${unit}`.trim()}
 				variant="small"
@@ -49,23 +45,28 @@ function TableCell({ entry, column }: TableCellProps): ReactNode {
 
 interface TableRowProps {
 	readonly entry: Entry;
-	readonly columns: readonly TableColumn[];
+	readonly columns: TableColumns;
+	readonly pinOffset: SharedValue<number>;
 	readonly isFirst: boolean;
 	readonly isLast: boolean;
 }
 
-export function TableRow({ entry, columns, isFirst, isLast }: TableRowProps): ReactNode {
+export function TableRow({ entry, columns, pinOffset, isFirst, isLast }: TableRowProps): ReactNode {
+	const [dateColumn, ...valueColumns] = columns;
 	return (
 		<Touchable
 			onPress={() => router.push(`/entry/${entry.id}`)}
 			className={cn(
-				'min-h-12 flex-row items-center border-t bg-surface py-1.5',
+				'min-h-12 flex-row border-t bg-surface',
 				isFirst ? 'border-surface' : 'border-separator',
-				isLast && 'rounded-b-3xl',
+				isLast && 'overflow-hidden rounded-b-3xl',
 			)}
 			style={{ paddingHorizontal: ROW_PADDING }}
 		>
-			{columns.map((column, index) => (
+			<PinnedCell column={dateColumn} pinOffset={pinOffset}>
+				<TableCell entry={entry} column={dateColumn} />
+			</PinnedCell>
+			{valueColumns.map((column, index) => (
 				<TableCell key={index} entry={entry} column={column} />
 			))}
 		</Touchable>

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { CollapsingHeader } from '@/components/library/collapsing-header';
 import {
@@ -12,10 +13,12 @@ import {
 import type { SortOrder } from '@/domain/query/library-query';
 import { useQueryState } from '@/hooks/library/use-query-state';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
-import { HeaderCell } from './header-cell';
+import { ROW_PADDING } from './cell-style';
+import { HeaderRow } from './header-row';
 import { createTableColumns } from './table-columns';
-import { ROW_PADDING, TableRow } from './table-row';
+import { TableRow } from './table-row';
 
 const INITIAL_HEADER_ROW_HEIGHT = 45;
 
@@ -33,13 +36,20 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 	const columns = createTableColumns(formatter, result);
 	const columnsWidth = sum(columns, ({ minWidth }) => minWidth) * Math.max(fontScale, 1);
 	const contentWidth = columnsWidth + 2 * (ROW_PADDING + LIST_PADDING);
+	// At a large text size, a pinned date would cover half of the window.
+	const isDatePinned = !useHasLargeText();
+	const pinOffset = useSharedValue(0);
+	const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+		pinOffset.set(isDatePinned ? Math.max(contentOffset.x - LIST_PADDING, 0) : 0);
+	});
 
 	return (
-		<ScrollView
+		<Animated.ScrollView
 			horizontal
 			bounces={false}
 			keyboardShouldPersistTaps="handled"
-			className="flex-1"
+			onScroll={handleScroll}
+			style={{ flex: 1 }}
 		>
 			<View style={{ width: Math.max(contentWidth, windowWidth) }}>
 				<CollapsingHeader layout={headerLayout} top={headerLayout.height}>
@@ -48,19 +58,12 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 						style={{ paddingHorizontal: LIST_PADDING }}
 						onLayout={(event) => setHeaderRowHeight(event.nativeEvent.layout.height)}
 					>
-						<View
-							className="flex-row rounded-t-3xl border-b border-separator bg-surface"
-							style={{ paddingHorizontal: ROW_PADDING }}
-						>
-							{columns.map((column, index) => (
-								<HeaderCell
-									key={index}
-									column={column}
-									currentOrder={query.sortOrder}
-									onSort={onSort}
-								/>
-							))}
-						</View>
+						<HeaderRow
+							columns={columns}
+							pinOffset={pinOffset}
+							currentOrder={query.sortOrder}
+							onSort={onSort}
+						/>
 					</View>
 				</CollapsingHeader>
 				<ResultList
@@ -71,6 +74,7 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 						<TableRow
 							entry={item}
 							columns={columns}
+							pinOffset={pinOffset}
 							isFirst={index === 0}
 							isLast={index === result.entryCount - 1}
 						/>
@@ -81,6 +85,6 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 					<View style={{ height: headerRowHeight }} />
 				</ResultList>
 			</View>
-		</ScrollView>
+		</Animated.ScrollView>
 	);
 }

@@ -1,108 +1,90 @@
-import { clamp } from 'date-fns/clamp';
-import { differenceInCalendarWeeks } from 'date-fns/differenceInCalendarWeeks';
-import { startOfWeek } from 'date-fns/startOfWeek';
-import { subWeeks } from 'date-fns/subWeeks';
-import type { ReactNode } from 'react';
-import { useWindowDimensions, View, VirtualizedList } from 'react-native';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { subMonths } from 'date-fns/subMonths';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useWindowDimensions, VirtualizedList } from 'react-native';
 
-import { TOPIC_TONES } from '@/components/topic/topic-palette';
+import { LIST_PADDING } from '@/components/library/result-list';
 import { Card } from '@/components/ui/card';
-import { DateTimeControl } from '@/components/ui/date-time-control';
+import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { createHeatScale } from '@/domain/query/calendar';
-import { isOldestFirst } from '@/domain/query/library-query';
-import { findSingleTopic, type QueryResult } from '@/domain/query/run-query';
-import { useColorScheme } from '@/hooks/use-color-scheme';
-import { useFormatter } from '@/hooks/use-formatter';
+import type { QueryResult } from '@/domain/query/run-query';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 
-import { CELL_SIZE, HeatMapWeek } from './heat-map-week';
-
-/** The horizontal padding of the screen and the card together. */
-const PADDING_WIDTH = 64;
-
-/** A month's label spans about this many columns. */
-const LABEL_WEEK_COUNT = 3;
+import { HeatMapMonth, MONTH_WIDTH } from './heat-map-month';
+import { MonthCalendar } from './month-calendar';
+import { useHeatMapData } from './use-heat-map-data';
 
 interface HeatMapProps {
 	readonly result: QueryResult;
+	/** The start of a day. */
 	readonly selectedDay?: number;
-	readonly onSelectDay: (timestamp: number) => void;
+	readonly onSelectDay: (dayStart: number) => void;
 }
 
-/**
- * Entries per day, one column per week, scrolling back to the oldest result. The date picker makes
- * the same jump as the cells, with a full-size target.
- */
+/** Entries per day, by month, scrolling back to the oldest result. A month opens at full size. */
 export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): ReactNode {
-	const { query, currentTime } = result.request;
-	const { firstWeekday, formatCount, formatDate } = useFormatter();
-	const colorScheme = useColorScheme();
-	const visibleWeekCount = Math.floor((useWindowDimensions().width - PADDING_WIDTH) / CELL_SIZE);
-	const isLabelClipped = (weekIndex: number): boolean =>
-		weekIndex < visibleWeekCount && weekIndex + LABEL_WEEK_COUNT > visibleWeekCount;
+	const heatMap = useHeatMapData(result);
+	const { firstMonth, lastMonth } = heatMap;
+	const { item: openedMonth, openSheet, sheetProps } = useSheetItem<Date>();
+	const listRef = useRef<VirtualizedList<Date>>(null);
+	const cardWidth = useWindowDimensions().width - 2 * LIST_PADDING;
+	const visibleMonthCount = Math.round(cardWidth / MONTH_WIDTH);
+	const monthCount = differenceInCalendarMonths(lastMonth, firstMonth) + 1;
+	const selectedIndex = differenceInCalendarMonths(lastMonth, selectedDay ?? lastMonth);
 
-	const entries = result.getAllNewestFirst();
-	const start = entries[entries.length - 1]?.measuredAt ?? currentTime;
-	const end = entries[0]?.measuredAt ?? currentTime;
-	const firstListedDay = selectedDay ?? (isOldestFirst(query.sortOrder) ? start : end);
-	const weekOptions = { weekStartsOn: firstWeekday };
-	const lastWeekStart = startOfWeek(end, weekOptions);
-	const weekCount = differenceInCalendarWeeks(end, start, weekOptions) + 1;
+	useEffect(() => {
+		const offset = Math.max(selectedIndex - 1, 0) * MONTH_WIDTH;
+		listRef.current?.scrollToOffset({ offset, animated: false });
+	}, [selectedIndex, lastMonth]);
 
-	const { light, medium, dark } = TOPIC_TONES[findSingleTopic(result)?.color ?? 'slate'];
-	const colors = colorScheme === 'dark' ? [`${medium}a6`, medium, light] : [light, medium, dark];
-	const getHeatLevel = createHeatScale(entries);
-	const getColor = (entryCount: number): string | undefined =>
-		colors[getHeatLevel(entryCount) - 1];
+	function selectDay(dayStart: number): void {
+		sheetProps.onClose();
+		onSelectDay(dayStart);
+	}
 
-	const countText = formatCount(entries.length, 'entry', 'entries');
-	const periodText = `${formatDate(start, 'dayMonthYear')} to ${formatDate(end, 'dayMonthYear')}`;
 	return (
-		<Card className="px-4 pt-4">
-			<VirtualizedList<number>
+		<Card className="gap-2 py-3.5">
+			<VirtualizedList<Date>
+				ref={listRef}
 				horizontal
 				inverted
-				style={{ width: visibleWeekCount * CELL_SIZE, alignSelf: 'center' }}
-				snapToInterval={CELL_SIZE}
+				contentContainerStyle={{ paddingHorizontal: 9 }}
 				showsHorizontalScrollIndicator={false}
 				keyboardShouldPersistTaps="handled"
-				initialNumToRender={visibleWeekCount}
+				initialNumToRender={visibleMonthCount + 1}
 				windowSize={3}
-				data={result}
-				getItemCount={() => Math.max(weekCount, visibleWeekCount)}
-				getItem={(_data, index) => subWeeks(lastWeekStart, index).getTime()}
+				data={heatMap}
+				getItemCount={() => Math.max(monthCount, visibleMonthCount)}
+				getItem={(_data, index) => subMonths(lastMonth, index)}
 				getItemLayout={(_data, index) => ({
 					index,
-					length: CELL_SIZE,
-					offset: index * CELL_SIZE,
+					length: MONTH_WIDTH,
+					offset: index * MONTH_WIDTH,
 				})}
-				keyExtractor={(weekStart) => String(weekStart)}
-				renderItem={({ item: weekStart, index }) => (
-					<HeatMapWeek
-						result={result}
-						weekStart={weekStart}
-						showsMonth={!isLabelClipped(index)}
+				keyExtractor={(month) => month.toISOString()}
+				renderItem={({ item: month }) => (
+					<HeatMapMonth
+						heatMap={heatMap}
+						monthStart={month.getTime()}
 						selectedDay={selectedDay}
-						getColor={getColor}
-						onSelectDay={onSelectDay}
+						onPress={() => openSheet(month)}
 					/>
 				)}
 			/>
-			<View className="mt-2 min-h-13 flex-row flex-wrap items-center justify-between gap-x-3 border-t border-separator py-1">
-				<Text
-					variant="smallLabel"
-					tone="muted"
-					accessibilityHint={`The calendar shows ${countText}, from ${periodText}.`}
-				>
-					Jump to a day
-				</Text>
-				<DateTimeControl
-					mode="date"
-					timestamp={firstListedDay}
-					accessibilityLabel="Jump to a day"
-					onChange={(date) => onSelectDay(clamp(date, { start, end }).getTime())}
-				/>
-			</View>
+			<Text variant="caption" tone="muted" className="px-4">
+				Entries per day. Tap a month to jump to a day.
+			</Text>
+			{openedMonth && (
+				<Sheet title="Jump to a day" {...sheetProps}>
+					<MonthCalendar
+						key={openedMonth.getTime()}
+						heatMap={heatMap}
+						initialMonth={openedMonth.getTime()}
+						selectedDay={selectedDay}
+						onSelectDay={selectDay}
+					/>
+				</Sheet>
+			)}
 		</Card>
 	);
 }

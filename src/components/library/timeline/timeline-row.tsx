@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Entry } from '@/domain/entry';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useJournal } from '@/hooks/use-journal';
 import { findEntryTopic } from '@/stores/selectors';
 
@@ -58,6 +59,7 @@ export function TimelineRow({
 	isTopicShown,
 }: TimelineRowProps): ReactNode {
 	const formatter = useFormatter();
+	const hasLargeText = useHasLargeText();
 	const topic = useJournal((state) => findEntryTopic(state, entry));
 	if (!topic) return null;
 
@@ -89,23 +91,27 @@ export function TimelineRow({
 					{!isFirstOfDay && <View className="h-px bg-separator" />}
 					<View className="min-h-13 grow flex-row items-center gap-3 py-2.5">
 						<TopicIcon topic={topic} size={18} />
-						<View className="flex-1">
-							<Text variant="smallLabel" numberOfLines={2}>
-								{describeValues(formatter, topic, entry)}
-							</Text>
-							{isTopicShown && (
-								<Text variant="caption" tone="muted" numberOfLines={1}>
-									{describeTopic(topic, entry)}
-								</Text>
-							)}
-						</View>
-						<Text
-							aria-label={`${dateText}, ${timeText}`}
-							variant="caption"
-							tone="muted"
+						<View
+							className={cn('flex-1', !hasLargeText && 'flex-row items-center gap-3')}
 						>
-							{timeText}
-						</Text>
+							<View className={cn(!hasLargeText && 'flex-1')}>
+								<Text variant="smallLabel" numberOfLines={3}>
+									{describeValues(formatter, topic, entry)}
+								</Text>
+								{isTopicShown && (
+									<Text variant="caption" tone="muted" numberOfLines={1}>
+										{describeTopic(topic, entry)}
+									</Text>
+								)}
+							</View>
+							<Text
+								aria-label={`${dateText}, ${timeText}`}
+								variant="caption"
+								tone="muted"
+							>
+								{timeText}
+							</Text>
+						</View>
 					</View>
 				</Touchable>
 			</View>

@@ -1,15 +1,17 @@
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import {
 	PAGE_ENTRY_COUNT,
 	ResultList,
+	type ResultListHandle,
 	type ResultViewProps,
 } from '@/components/library/result-list';
 import { Pill } from '@/components/ui/pill';
 import { getTimelineEntries } from '@/domain/query/calendar';
 import { isOldestFirst } from '@/domain/query/library-query';
+import { findSingleTopic } from '@/domain/query/run-query';
 import { useQueryState } from '@/hooks/library/use-query-state';
 
 import { HeatMap } from './heat-map';
@@ -21,6 +23,8 @@ export function TimelineView({ result, headerLayout }: ResultViewProps): ReactNo
 	const [firstDay, setFirstDay] = useQueryState<number | undefined>(query, undefined);
 	const [entryLimit, setEntryLimit] = useQueryState(query, PAGE_ENTRY_COUNT);
 	const isAscending = isOldestFirst(query.sortOrder);
+	const isTopicShown = !findSingleTopic(result);
+	const listRef = useRef<ResultListHandle>(null);
 	const entries = getTimelineEntries(result.getAllNewestFirst(), {
 		firstDay,
 		entryLimit,
@@ -30,10 +34,12 @@ export function TimelineView({ result, headerLayout }: ResultViewProps): ReactNo
 	function jumpToDay(timestamp: number | undefined): void {
 		setFirstDay(timestamp);
 		setEntryLimit(PAGE_ENTRY_COUNT);
+		listRef.current?.collapseHeader();
 	}
 
 	return (
 		<ResultList
+			ref={listRef}
 			query={query}
 			headerLayout={headerLayout}
 			data={entries}
@@ -42,7 +48,7 @@ export function TimelineView({ result, headerLayout }: ResultViewProps): ReactNo
 					entry={item}
 					previousEntry={entries[index - 1]}
 					nextEntry={entries[index + 1]}
-					isTopicShown={query.topicIds.length !== 1}
+					isTopicShown={isTopicShown}
 				/>
 			)}
 			keyExtractor={(entry) => entry.id}
