@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 
 import { expectAccessible } from '@test/browser/expect-accessible';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
+import { scrollToTop } from '@test/browser/page-controls';
 
 const ESPRESSO_OPTIONS = { sampleData: 'year', path: `/topic/${getSampleId('Espresso')}` } as const;
 const TOUCH_MOVE_COUNT = 10;
@@ -27,10 +28,8 @@ async function dragFinger(locator: Locator, offsetX: number, offsetY: number): P
 
 test('a template leads to its first entry in two taps', async ({ openPhone }) => {
 	const { page } = await openPhone({ path: '/topic/new' });
-	await expectAccessible(page);
 
 	await page.getByRole('button', { name: /^Blood pressure/ }).click();
-	await expectAccessible(page);
 	await page.getByRole('button', { name: 'Start logging' }).click();
 
 	await expect(page.getByRole('textbox', { name: 'Systolic' })).toBeVisible();
@@ -40,7 +39,6 @@ test('dragging along the chart reads a value and opens its entry', async ({ open
 	const { page } = await openPhone(ESPRESSO_OPTIONS);
 	const chart = page.getByRole('img', { name: /Alert above 30 s/ });
 	await expect(chart).toBeVisible();
-	await expectAccessible(page);
 
 	await dragFinger(chart, 150, 0);
 	await page.getByRole('button', { name: 'Open entry' }).click();
@@ -53,24 +51,78 @@ test('dragging up from the chart scrolls the screen', async ({ openPhone }) => {
 
 	await dragFinger(page.getByRole('img', { name: /Alert above 30 s/ }), 0, -200);
 
-	await expect(page.getByRole('heading', { name: 'Espresso' })).not.toBeInViewport();
+	await expect(page.getByRole('heading', { name: 'Espresso' }).last()).not.toBeInViewport();
 	await expect(page.getByRole('button', { name: 'Open entry' })).toBeHidden();
+});
+
+test('the top bar names the topic once its title has scrolled away', async ({ openPhone }) => {
+	const { page } = await openPhone(ESPRESSO_OPTIONS);
+	await expect(page.getByRole('img', { name: /Alert above 30 s/ })).toBeVisible();
+
+	await scrollToTop(page.getByRole('heading', { name: 'Helpers' }));
+
+	await expect(page.getByRole('heading', { name: 'Espresso' }).first()).toBeInViewport();
+});
+
+test('a topic started from scratch has its name focused', async ({ openPhone }) => {
+	const { page } = await openPhone({ path: '/topic/new' });
+
+	await page.getByRole('button', { name: 'Start from scratch' }).click();
+
+	await expect(page.getByRole('textbox', { name: 'Topic name' })).toBeFocused();
+});
+
+test('a new calculated field has its name focused', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year', path: `${ESPRESSO_OPTIONS.path}/edit` });
+
+	await page.getByRole('button', { name: 'Add calculated field' }).click();
+
+	await expect(page.getByRole('textbox', { name: 'Field name' })).toBeFocused();
 });
 
 test('a new calculated field can be the headline of the card', async ({ openPhone }) => {
 	const phone = await openPhone({ sampleData: 'year', path: '/topics' });
 	const { page } = phone;
-	await expectAccessible(page);
 	await phone.navigateTo(`${ESPRESSO_OPTIONS.path}/edit`);
 
 	await page.getByRole('button', { name: 'Add calculated field' }).click();
 	await page.getByRole('textbox', { name: 'Field name' }).fill('Total');
 	await page.getByRole('radio', { name: 'Plus' }).click();
 	await page.getByRole('button', { name: /^Dose/ }).click();
-	await expectAccessible(page);
 	await page.getByRole('button', { name: 'Main value' }).click();
 	await page.getByRole('radio', { name: 'Total' }).click();
 	await page.getByRole('button', { name: 'Save topic' }).click();
 
 	await expect(page.getByRole('button', { name: /^Espresso/ })).toContainText('58 g');
+});
+
+const PATH_BY_SCREEN = {
+	Topics: '/topics',
+	'the topic screen': ESPRESSO_OPTIONS.path,
+	'the template gallery': '/topic/new',
+};
+
+for (const [screenName, path] of Object.entries(PATH_BY_SCREEN)) {
+	test(`${screenName} is accessible`, async ({ openPhone }) => {
+		const { page } = await openPhone({ sampleData: 'year', path });
+
+		await expectAccessible(page);
+	});
+}
+
+test('a template’s sheet is accessible', async ({ openPhone }) => {
+	const { page } = await openPhone({ path: '/topic/new' });
+
+	await page.getByRole('button', { name: /^Blood pressure/ }).click();
+
+	await expectAccessible(page);
+});
+
+test('the topic editor’s expanded fields are accessible', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year', path: `${ESPRESSO_OPTIONS.path}/edit` });
+
+	await page.getByRole('button', { name: /^Dose/ }).click();
+	await page.getByRole('button', { name: /^Ratio/ }).click();
+
+	await expectAccessible(page);
 });

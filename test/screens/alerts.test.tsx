@@ -26,7 +26,6 @@ describe('helper editor', () => {
 		await device.addEntry(topic, { Dose: 19 });
 		await renderApp(device, `/topic/${topic.id}/helper`);
 
-		await pressButton(/^Show/);
 		await pressControl('radio', 'Total');
 
 		expect(screen.getByText('37 g')).toBeOnTheScreen();
@@ -37,7 +36,6 @@ describe('helper editor', () => {
 		await device.addEntry(topic, { Dose: 18 }, { measuredAt: TEST_START_TIME - 30 * DAY_MS });
 		await renderApp(device, `/topic/${topic.id}/helper`);
 
-		await pressButton(/^Show/);
 		await pressControl('radio', 'Total');
 
 		expect(screen.getByText('No values')).toBeOnTheScreen();
@@ -50,6 +48,16 @@ describe('helper editor', () => {
 		await enterText('Threshold value', '0.02 kg');
 
 		expect(screen.getByText('Read as 20 g')).toBeOnTheScreen();
+	});
+
+	test('previews a threshold on a chart of the window', async () => {
+		const { device, topic } = await createDeviceWithTopic();
+		await device.addEntry(topic, { Dose: 18 });
+		await renderApp(device, `/topic/${topic.id}/helper?kind=alert`);
+
+		await enterText('Threshold value', '20');
+
+		expect(screen.getByLabelText(/Dose: 18 g\. Alert above 20 g\.$/)).toBeOnTheScreen();
 	});
 
 	test('does not save an alert without a threshold', async () => {

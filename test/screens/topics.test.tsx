@@ -205,13 +205,21 @@ describe('deleting a topic', () => {
 });
 
 describe('the topic screen', () => {
-	test('shows the average and the fitted change', async () => {
+	test('shows the average', async () => {
 		const { device, topic } = await createCoffeeDevice([15, 20, 19]);
 
 		await renderApp(device, `/topic/${topic.id}`);
 
 		expect(screen.getByText('18 g')).toBeOnTheScreen();
-		expect(screen.getByText('↑ +4 g in 3 days')).toBeOnTheScreen();
+	});
+
+	test('shows the fitted change over the days with values', async () => {
+		const { device, topic } = await createCoffeeDevice([15, 20, 19]);
+
+		await renderApp(device, `/topic/${topic.id}`);
+
+		expect(screen.getByText('↑ +4 g')).toBeOnTheScreen();
+		expect(screen.getByText('in 3 days')).toBeOnTheScreen();
 	});
 
 	test('summarises the values and the enabled alerts for screen readers', async () => {
@@ -250,5 +258,55 @@ describe('the topic screen', () => {
 
 		expect(screen.getByText('Nothing to chart')).toBeOnTheScreen();
 		expect(screen.getByText('Kenya')).toBeOnTheScreen();
+	});
+});
+
+describe('during the background load', () => {
+	/** Entries measured up to `newestUnloadedTimestamp` may be missing. */
+	async function createLoadingDevice(newestUnloadedTimestamp = TEST_START_TIME - DAY_MS) {
+		const { device, topic } = await createCoffeeDevice([15, 20, 19]);
+		device.services.journal.store.setState({ isFullyLoaded: false, newestUnloadedTimestamp });
+		return { device, topic };
+	}
+
+	test('a topic card shows its last value', async () => {
+		const { device } = await createLoadingDevice();
+
+		await renderApp(device, '/topics');
+
+		expect(screen.getByText('19 g')).toBeOnTheScreen();
+	});
+
+	test('a topic card shows no value while a newer entry may be unloaded', async () => {
+		const { device } = await createLoadingDevice(TEST_START_TIME + 1);
+
+		await renderApp(device, '/topics');
+
+		expect(screen.getByRole('button', { name: /^Coffee/ })).not.toHaveTextContent(/19/);
+	});
+
+	test('the topic screen offers New entry', async () => {
+		const { device, topic } = await createLoadingDevice();
+
+		await renderApp(device, `/topic/${topic.id}`);
+
+		expect(screen.getByRole('button', { name: 'New entry' })).toBeOnTheScreen();
+	});
+
+	test('the chart shows no average of the loaded entries alone', async () => {
+		const { device, topic } = await createLoadingDevice();
+
+		await renderApp(device, `/topic/${topic.id}`);
+
+		expect(screen.getByText('Loading your entries…')).toBeOnTheScreen();
+		expect(screen.queryByText(/^Average/)).toBeNull();
+	});
+
+	test('the editor of a topic with entries opens', async () => {
+		const { device, topic } = await createLoadingDevice();
+
+		await renderApp(device, `/topic/${topic.id}/edit`);
+
+		expect(screen.getByRole('button', { name: 'Save topic' })).toBeOnTheScreen();
 	});
 });

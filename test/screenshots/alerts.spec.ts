@@ -47,15 +47,25 @@ test('helper editor', async ({ openPhone }) => {
 	await captureScreen(page, 'helper-editor-trend');
 
 	await page.getByRole('radio', { name: 'Alert' }).click();
+	await captureScreen(page, 'helper-editor-no-threshold');
 	await page.getByRole('textbox', { name: 'Threshold value' }).fill('30');
 	await captureScreen(page, 'helper-editor-alert');
 
 	await page.getByRole('textbox', { name: 'Threshold value' }).fill('');
-	await page.getByRole('button', { name: /^Window/ }).click();
 	await page.getByRole('radio', { name: 'Other' }).click();
 	await page.getByRole('textbox', { name: 'Number of days' }).fill('0');
 	await page.getByRole('button', { name: 'Save helper' }).click();
 	await captureScreen(page, 'helper-editor-errors');
+});
+
+test('disabled helper', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year', path: TOPIC_PATH });
+	await page.getByRole('button', { name: /Trend · 30 days/ }).click();
+	await page.getByRole('switch', { name: 'Enabled' }).click();
+	await captureScreen(page, 'helper-editor-off');
+
+	await page.getByRole('button', { name: 'Delete helper' }).click();
+	await captureScreen(page, 'helper-delete');
 });
 
 test('alerts and reminders', async ({ openPhone }) => {
@@ -73,6 +83,17 @@ test('alerts and reminders', async ({ openPhone }) => {
 
 	await page.getByRole('button', { name: 'Espresso at' }).click();
 	await captureScreen(page, 'reminder-sheet');
+});
+
+test('reminder at a time that is already used', async ({ openPhone }) => {
+	const { page } = await openPhone({
+		sampleData: 'year',
+		path: `/topic/${getSampleId('Blood pressure')}`,
+	});
+	await page.getByRole('button', { name: 'Add reminder' }).click();
+	await page.getByLabel('Reminder time').fill('06:30');
+	await page.getByRole('button', { name: 'Save reminder' }).click();
+	await captureScreen(page, 'reminder-error');
 });
 
 test('alerts without topics or permission', async ({ openPhone }) => {
@@ -93,7 +114,7 @@ test('helpers with long content', async ({ openPhone }) => {
 	await scrollToHelpers(page);
 	await captureScreen(page, 'helpers-long');
 
-	await page.getByRole('button', { name: 'No alerts yet' }).click();
+	await page.getByRole('button', { name: 'Not triggered yet' }).click();
 	await captureScreen(page, 'helper-editor-long');
 
 	await phone.navigateTo('/alerts');

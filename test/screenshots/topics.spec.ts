@@ -2,6 +2,7 @@ import { DAY_MS } from '@/domain/time';
 import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
 import { scrollToTop } from '@test/browser/page-controls';
+import { setFullyLoaded } from '@test/browser/set-fully-loaded';
 
 const LONG_PRESS_MS = 700;
 
@@ -20,6 +21,23 @@ test('topic list', async ({ openPhone }) => {
 
 	await page.getByRole('button', { name: 'Delete topic' }).click();
 	await captureScreen(page, 'topics-delete');
+});
+
+test('topics during the background load', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year', path: '/topics' });
+	const { page } = phone;
+	await expect(page.getByText(/^420 entries/)).toBeVisible();
+	await setFullyLoaded(phone, false);
+	await captureScreen(page, 'topics-loading');
+
+	await page.getByRole('button', { name: /^Espresso/ }).click();
+	await captureScreen(page, 'topic-loading');
+});
+
+test('deleted topic', async ({ openPhone }) => {
+	const { page } = await openPhone({ path: '/topic/deleted' });
+	await expect(page.getByText('Topic not found')).toBeVisible();
+	await captureScreen(page, 'topic-not-found');
 });
 
 test('new topic from a template', async ({ openPhone }) => {
@@ -123,6 +141,7 @@ test('chart of a pair', async ({ openPhone }) => {
 test('chart of totals', async ({ openPhone }) => {
 	const { page } = await openPhone(getTopicOptions('Running'));
 	await page.getByRole('button', { name: 'Values', exact: true }).click();
+	await captureScreen(page, 'topic-chart-modes');
 	await page.getByRole('radio', { name: 'Monthly totals' }).click();
 	await captureScreen(page, 'topic-totals');
 

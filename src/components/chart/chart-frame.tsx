@@ -19,10 +19,11 @@ import {
 } from './chart-scales';
 import { type ChartThreshold, ThresholdLabels, ThresholdLines } from './chart-thresholds';
 
-const DEFAULT_PLOT_HEIGHT = 168;
+const PLOT_HEIGHT = 168;
+const COMPACT_PLOT_HEIGHT = 104;
 
-/** The default height of a chart with its time axis. */
-export const CHART_HEIGHT = DEFAULT_PLOT_HEIGHT + LABEL_HEIGHT;
+/** The height of a full-size chart with its time axis. */
+export const CHART_HEIGHT = PLOT_HEIGHT + LABEL_HEIGHT;
 
 /** A drag that first moves this far sideways reads values; one that moves vertically scrolls. */
 const DRAG_OFFSET = 6;
@@ -39,7 +40,7 @@ interface ChartFrameProps<Point extends DataPoint> {
 	/** The values that the value axis must cover. */
 	readonly values: readonly number[];
 	readonly thresholds?: readonly ChartThreshold[];
-	readonly height?: number;
+	readonly isCompact?: boolean;
 	readonly selectablePoints: readonly Point[];
 	/** Whether a tap selects by time alone, as it does for bars. */
 	readonly isSelectedByTime?: boolean;
@@ -54,7 +55,7 @@ export function ChartFrame<Point extends DataPoint>({
 	interval,
 	values,
 	thresholds = [],
-	height = DEFAULT_PLOT_HEIGHT,
+	isCompact = false,
 	selectablePoints,
 	isSelectedByTime = false,
 	onSelectPoint,
@@ -62,7 +63,9 @@ export function ChartFrame<Point extends DataPoint>({
 }: ChartFrameProps<Point>): ReactNode {
 	const gridColor = useThemeColor('separator');
 	const [width, setWidth] = useState(0);
+	const height = isCompact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
 	const valueAxis = createValueAxis(values, {
+		isCompact,
 		isDuration: column.type === 'duration',
 		thresholdValues: thresholds.map(({ value }) => value),
 	});

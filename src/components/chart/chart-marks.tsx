@@ -1,13 +1,11 @@
-import { curveMonotoneX, line } from 'd3-shape';
+import { area, curveMonotoneX, line } from 'd3-shape';
 import { useThemeColor } from 'heroui-native/hooks';
-import type { ReactNode } from 'react';
-import { Circle, Line, Path } from 'react-native-svg';
+import { type ReactNode, useId } from 'react';
+import { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import type { DataPoint } from '@/domain/chart/data-points';
 
 import type { ChartScales } from './chart-scales';
-
-const MAX_SPARSE_POINT_COUNT = 90;
 
 interface MarkProps {
 	readonly points: readonly DataPoint[];
@@ -18,6 +16,11 @@ interface MarkProps {
 interface DotsProps extends MarkProps {
 	/** Dots are translucent behind a line. */
 	readonly isTranslucent: boolean;
+}
+
+function getDotDiameter(pointCount: number): number {
+	if (pointCount <= 7) return 10;
+	return pointCount <= 90 ? 7 : 4;
 }
 
 /** Draws each dot as the round cap of a short stroke, so that all share one native view. */
@@ -34,8 +37,8 @@ export function Dots({ points, color, scales, isTranslucent }: DotsProps): React
 			d={path}
 			fill="none"
 			stroke={color}
-			strokeOpacity={isTranslucent ? 0.4 : 1}
-			strokeWidth={points.length > MAX_SPARSE_POINT_COUNT ? 4 : 7}
+			strokeOpacity={isTranslucent ? 0.5 : 1}
+			strokeWidth={getDotDiameter(points.length)}
 			strokeLinecap="round"
 		/>
 	);
@@ -56,6 +59,28 @@ export function Curve({ points, color, scales }: MarkProps): ReactNode {
 			strokeLinecap="round"
 			strokeLinejoin="round"
 		/>
+	);
+}
+
+/** Fades from the `Curve` through `points` down to the time axis. */
+export function CurveShade({ points, color, scales }: MarkProps): ReactNode {
+	const gradientId = useId();
+	if (points.length < 2) return null;
+	const createPath = area<DataPoint>()
+		.x(({ timestamp }) => scales.getX(timestamp))
+		.y0(scales.height)
+		.y1(({ value }) => scales.getY(value))
+		.curve(curveMonotoneX);
+	return (
+		<>
+			<Defs>
+				<LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+					<Stop offset="0" stopColor={color} stopOpacity={0.22} />
+					<Stop offset="1" stopColor={color} stopOpacity={0} />
+				</LinearGradient>
+			</Defs>
+			<Path d={createPath(points) ?? ''} fill={`url(#${gradientId})`} />
+		</>
 	);
 }
 

@@ -48,7 +48,7 @@ export function ThresholdLabels({ thresholds, scales }: ThresholdsProps): ReactN
 	return positionedLabels.map(({ label, top }) => (
 		<View
 			key={top}
-			className="absolute max-w-full justify-end pb-px"
+			className="absolute max-w-[85%] justify-end pb-px"
 			style={{ top, height: LABEL_HEIGHT }}
 		>
 			<View className="rounded-sm bg-surface/80 pr-1">

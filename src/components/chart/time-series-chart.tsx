@@ -10,7 +10,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
 import { ChartFrame } from './chart-frame';
-import { Curve, Dots, SelectionMarks } from './chart-marks';
+import { Curve, CurveShade, Dots, SelectionMarks } from './chart-marks';
 import type { ChartScales } from './chart-scales';
 import { describeChartInterval, describeSeries } from './chart-summary';
 import type { ChartThreshold } from './chart-thresholds';
@@ -27,8 +27,7 @@ interface TimeSeriesChartProps {
 	readonly thresholds?: readonly ChartThreshold[];
 	/** The two ends of a straight line. */
 	readonly fittedLine?: readonly DataPoint[];
-	/** The height of the plot, without the time axis. */
-	readonly height?: number;
+	readonly isCompact?: boolean;
 	/** The points to mark, which share one timestamp. */
 	readonly selectedPoints?: readonly DataPoint[];
 	/** Called with the point nearest to a tap or a sideways drag. */
@@ -43,7 +42,7 @@ export function TimeSeriesChart({
 	interval,
 	thresholds = [],
 	fittedLine = [],
-	height,
+	isCompact,
 	selectedPoints = [],
 	onSelectPoint,
 }: TimeSeriesChartProps): ReactNode {
@@ -66,6 +65,9 @@ export function TimeSeriesChart({
 	function renderMarks(scales: ChartScales): ReactNode {
 		return (
 			<>
+				{drawnSeries.length === 1 && (
+					<CurveShade points={linePoints} color={getColor(0)} scales={scales} />
+				)}
 				{drawnSeries.map(({ name, points, averagePoints = [] }, index) => (
 					<Fragment key={name}>
 						<Dots
@@ -90,7 +92,7 @@ export function TimeSeriesChart({
 			interval={drawnInterval}
 			values={[...drawnPoints, ...linePoints, ...fittedLine].map(({ value }) => value)}
 			thresholds={thresholds}
-			height={height}
+			isCompact={isCompact}
 			selectablePoints={drawnPoints}
 			onSelectPoint={onSelectPoint}
 			renderMarks={renderMarks}

@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hash from 'lucide-react-native/icons/hash';
-import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { type ReactNode, useState } from 'react';
@@ -18,7 +17,7 @@ import { Text } from '@/components/ui/text';
 import type { Helper } from '@/domain/helper';
 import type { HelperDraft } from '@/domain/helpers/helper-draft';
 import type { Topic } from '@/domain/topic';
-import { useHelperForm } from '@/hooks/helpers/use-helper-form';
+import { type HelperForm, useHelperForm } from '@/hooks/helpers/use-helper-form';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -28,7 +27,6 @@ import { deleteHelper, saveHelper } from '@/services/helper/helper-service';
 
 import { HelperFields } from './helper-fields';
 import { HelperPreview } from './helper-preview';
-import { SAFETY_NOTICE } from './helper-text';
 
 const KIND_SEGMENTS: readonly Segment<Helper['kind']>[] = [
 	{ value: 'stat', label: 'Number', icon: Hash },
@@ -42,6 +40,12 @@ const DELETION_REQUEST = {
 	confirmLabel: 'Delete',
 	isDestructive: true,
 };
+
+/** Names the topmost input with an error, since it may be scrolled out of view. */
+function describeErrorLocation(errorCodes: HelperForm['errorCodes']): string {
+	const isOnlyWindowInvalid = errorCodes.every((code) => code === 'invalid-window');
+	return isOnlyWindowInvalid ? 'Check the window.' : 'Check the threshold.';
+}
 
 interface HelperEditorProps {
 	readonly topic: Topic;
@@ -99,9 +103,7 @@ export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorP
 		<>
 			{form.areErrorsVisible && errorCodes.length > 0 && (
 				<Notice isError icon={CircleAlert}>
-					{errorCodes.includes('invalid-window')
-						? 'Check the window.'
-						: 'Check the threshold.'}
+					{describeErrorLocation(errorCodes)}
 				</Notice>
 			)}
 			<Button
@@ -131,12 +133,6 @@ export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorP
 				/>
 				<HelperPreview topic={topic} form={form} savedHelper={savedHelper} />
 				<HelperFields topic={topic} form={form} />
-				{input.kind === 'alert' && <Notice icon={Info}>{SAFETY_NOTICE}</Notice>}
-				{input.kind === 'trend' && (
-					<Notice icon={Info}>
-						The arrow stays level while the change per day is under 1% of the average.
-					</Notice>
-				)}
 			</ScrollBody>
 		</Screen>
 	);

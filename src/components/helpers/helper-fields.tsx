@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { SwitchRow } from '@/components/ui/list-row';
+import { PillPicker } from '@/components/ui/pill-picker';
 import { SelectRow } from '@/components/ui/select-row';
 import type { StatKind } from '@/domain/helper';
 import { listHelperColumns } from '@/domain/helpers/helper-columns';
@@ -13,7 +15,7 @@ import { ThresholdFields } from './threshold-fields';
 import { WindowFields } from './window-fields';
 
 const STAT_KINDS: readonly StatKind[] = ['mean', 'min', 'max', 'sum', 'last'];
-const STAT_OPTIONS = STAT_KINDS.map((value) => ({ value, title: STAT_LABELS[value] }));
+const STAT_OPTIONS = STAT_KINDS.map((value) => ({ value, label: STAT_LABELS[value] }));
 
 interface HelperFieldsProps {
 	readonly topic: Topic;
@@ -41,12 +43,14 @@ export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 				onSelect={selectField}
 			/>
 			{draft.kind === 'stat' && (
-				<SelectRow
-					title="Show"
-					options={STAT_OPTIONS}
-					selectedValue={draft.stat}
-					onSelect={(stat) => updateDraft({ stat })}
-				/>
+				<View className="pt-4 pb-3">
+					<PillPicker
+						title="Show"
+						options={STAT_OPTIONS}
+						selectedValue={draft.stat}
+						onSelect={(stat) => updateDraft({ stat })}
+					/>
+				</View>
 			)}
 			{draft.kind === 'alert' && <ThresholdFields form={form} />}
 			<WindowFields form={form} />

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
 import type { HelperInput } from '@/domain/helper';
+import { findHelperColumn } from '@/domain/helpers/helper-columns';
 import type { Topic } from '@/domain/topic';
 import { useHelperWindow } from '@/hooks/helpers/use-helper-window';
 
 import { AlertOutput } from './alert-output';
-import { OutputPlaceholder } from './output-caption';
+import { OutputHeader } from './output-header';
 import { StatOutput } from './stat-output';
 import { TrendOutput } from './trend-output';
 
@@ -24,7 +25,10 @@ export function HelperOutput({
 	isHalfWidth = false,
 }: HelperOutputProps): ReactNode {
 	const helperWindow = useHelperWindow(topic, helper);
-	if (!helperWindow) return <OutputPlaceholder text="Calculating…" />;
+	if (!helperWindow) {
+		const column = findHelperColumn(topic, helper.fieldId);
+		return column && <OutputHeader column={column} caption="Calculating…" />;
+	}
 	switch (helper.kind) {
 		case 'stat':
 			return <StatOutput {...helperWindow} helper={helper} isHalfWidth={isHalfWidth} />;

@@ -34,7 +34,21 @@ export function describeCondition(
 	column: Column,
 	threshold: Threshold,
 ): string {
-	return `${describeColumn(column)} ${formatThreshold(formatter, column, threshold)}`;
+	// A no-break space keeps the unit on the line of its number.
+	const thresholdText = formatThreshold(formatter, column, threshold).replace(
+		/(\d) /,
+		'$1\u00a0',
+	);
+	return `${describeColumn(column)} ${thresholdText}`;
+}
+
+/** Returns, for example, "Alert above 30 s". */
+export function describeThresholdLine(
+	formatter: Formatter,
+	column: Column,
+	threshold: Threshold,
+): string {
+	return `Alert ${formatThreshold(formatter, column, threshold)}`;
 }
 
 export function describeLastAlert(
@@ -42,7 +56,7 @@ export function describeLastAlert(
 	lastFiredAt: number | undefined,
 	currentTime: number,
 ): string {
-	if (lastFiredAt === undefined) return 'No alerts yet';
+	if (lastFiredAt === undefined) return 'Not triggered yet';
 	const day = formatter.formatRelativeDay(lastFiredAt, currentTime);
 	return `Last alert: ${day}, ${formatter.formatTime(lastFiredAt)}`;
 }

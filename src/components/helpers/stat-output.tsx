@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Figure } from '@/components/ui/figure';
 import type { StatHelperInput } from '@/domain/helper';
@@ -9,7 +8,7 @@ import type { HelperWindow } from '@/hooks/helpers/use-helper-window';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeWindow, STAT_LABELS } from './helper-text';
-import { OutputCaption, OutputPlaceholder } from './output-caption';
+import { OutputHeader, OutputPlaceholder } from './output-header';
 
 interface StatOutputProps extends HelperWindow {
 	readonly helper: StatHelperInput;
@@ -20,27 +19,14 @@ export function StatOutput({ helper, column, points, isHalfWidth }: StatOutputPr
 	const formatter = useFormatter();
 	const { stat, windowDays, enabled } = helper;
 	const value = enabled ? computeStat(stat, points) : undefined;
-	const figure =
-		value === undefined ? (
-			<OutputPlaceholder text={enabled ? 'No values' : 'Off'} />
-		) : (
-			<Figure value={formatStat(formatter, column, stat, value)} className="max-w-full" />
-		);
-	const caption = (
-		<OutputCaption
-			column={column}
-			text={`${STAT_LABELS[stat]} · ${describeWindow(formatter, windowDays)}`}
-		/>
-	);
-	return isHalfWidth ? (
-		<View>
-			{figure}
-			{caption}
-		</View>
-	) : (
-		<View className="flex-row flex-wrap items-center justify-between gap-x-3">
-			{caption}
-			{figure}
-		</View>
+	const caption = `${STAT_LABELS[stat]} · ${describeWindow(formatter, windowDays)}`;
+	return (
+		<OutputHeader column={column} caption={caption} isStacked={isHalfWidth}>
+			{value === undefined ? (
+				<OutputPlaceholder text={enabled ? 'No values' : 'Off'} />
+			) : (
+				<Figure value={formatStat(formatter, column, stat, value)} className="max-w-full" />
+			)}
+		</OutputHeader>
 	);
 }

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { describeExpectedValue } from '@/components/entry/value-error-message';
 import { ValueField } from '@/components/entry/value-field';
-import { SelectRow } from '@/components/ui/select-row';
+import { PillPicker } from '@/components/ui/pill-picker';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
 
 const OPERATOR_OPTIONS = [
-	{ value: '>', title: 'Above' },
-	{ value: '<', title: 'Below' },
-	{ value: '≥', title: 'At or above' },
-	{ value: '≤', title: 'At or below' },
+	{ value: '>', label: 'Above' },
+	{ value: '<', label: 'Below' },
+	{ value: '≥', label: 'At or above' },
+	{ value: '≤', label: 'At or below' },
 ] as const;
 
 function describeError({ draft, errorCodes }: HelperForm): string | undefined {
@@ -26,8 +27,8 @@ interface ThresholdFieldsProps {
 export function ThresholdFields({ form }: ThresholdFieldsProps): ReactNode {
 	const { draft, updateDraft } = form;
 	return (
-		<>
-			<SelectRow
+		<View className="gap-2 py-4">
+			<PillPicker
 				title="Threshold"
 				options={OPERATOR_OPTIONS}
 				selectedValue={draft.operator}
@@ -36,13 +37,12 @@ export function ThresholdFields({ form }: ThresholdFieldsProps): ReactNode {
 			<ValueField
 				isLabelHidden
 				isOnCard
-				className="pb-4"
 				label="Threshold value"
 				field={draft.column}
 				value={draft.thresholdText}
 				onChangeText={(thresholdText) => updateDraft({ thresholdText })}
 				errorMessage={form.areErrorsVisible ? describeError(form) : undefined}
 			/>
-		</>
+		</View>
 	);
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-import { SelectRow } from '@/components/ui/select-row';
+import { PillPicker } from '@/components/ui/pill-picker';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_WINDOW_DAYS } from '@/domain/helpers/validate-helper';
@@ -9,12 +10,12 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 const CUSTOM_VALUE = 'custom';
 const WINDOW_OPTIONS = [
-	{ value: '1', title: 'Today' },
-	{ value: '7', title: '7 days' },
-	{ value: '30', title: '30 days' },
-	{ value: '90', title: '90 days' },
-	{ value: '365', title: '365 days' },
-	{ value: CUSTOM_VALUE, title: 'Other' },
+	{ value: '1', label: 'Today' },
+	{ value: '7', label: '7 days' },
+	{ value: '30', label: '30 days' },
+	{ value: '90', label: '90 days' },
+	{ value: '365', label: '365 days' },
+	{ value: CUSTOM_VALUE, label: 'Other' },
 ];
 
 interface WindowFieldsProps {
@@ -31,19 +32,15 @@ export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 	const hasError = form.areErrorsVisible && form.errorCodes.includes('invalid-window');
 
 	function selectOption(value: string): void {
+		if (value === selectedValue) return;
 		setSelectedValue(value);
-		if (value !== CUSTOM_VALUE) updateDraft({ windowText: value });
+		updateDraft({ windowText: value === CUSTOM_VALUE ? '' : value });
 	}
 
 	return (
-		<>
-			<SelectRow
+		<View className="gap-2 py-4">
+			<PillPicker
 				title="Window"
-				sheetDescription={
-					draft.kind === 'alert'
-						? 'The days in which matching entries are counted. Every new entry is checked.'
-						: 'The days that count, up to and including today.'
-				}
 				options={WINDOW_OPTIONS}
 				selectedValue={selectedValue}
 				onSelect={selectOption}
@@ -52,13 +49,13 @@ export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 				<TextField
 					isLabelHidden
 					isOnCard
-					className="pb-4"
 					label="Number of days"
+					placeholder="Such as 14"
+					autoFocus={draft.windowText === ''}
 					keyboardType="number-pad"
 					returnKeyType="done"
 					value={draft.windowText}
 					onChangeText={(windowText) => updateDraft({ windowText })}
-					hint={rangeText}
 					errorMessage={hasError ? rangeText : undefined}
 					trailing={
 						<Text tone="muted" className="pr-4">
@@ -67,6 +64,11 @@ export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 					}
 				/>
 			)}
-		</>
+			<Text variant="caption" tone="muted" className="px-1">
+				{draft.kind === 'alert'
+					? 'The days in which matching entries are counted. Every new entry is checked.'
+					: 'The days that count, up to and including today.'}
+			</Text>
+		</View>
 	);
 }

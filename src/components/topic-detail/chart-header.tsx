@@ -10,6 +10,9 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 /** A longer value does not fit one line of the large size on the narrowest phone. */
 const MAX_LARGE_VALUE_LENGTH = 11;
 
+/** The same limit for a selected value and its unit, which share their line with two buttons. */
+const MAX_LARGE_SELECTION_LENGTH = 8;
+
 export interface ChartReading {
 	readonly value: FormattedValue;
 	readonly label: string;
@@ -32,7 +35,13 @@ export function ChartHeader({ summary, selection, onClearSelection }: ChartHeade
 		return (
 			<View className="flex-row items-center" style={{ minHeight: summaryHeight }}>
 				<View className="flex-1">
-					<Figure value={selection.value} label={selection.label} />
+					<Figure
+						isLarge={
+							joinValueAndUnit(selection.value).length <= MAX_LARGE_SELECTION_LENGTH
+						}
+						value={selection.value}
+						label={selection.label}
+					/>
 				</View>
 				{selection.trailing}
 				<View className="-mr-3">
@@ -47,7 +56,7 @@ export function ChartHeader({ summary, selection, onClearSelection }: ChartHeade
 	}
 	return (
 		<View
-			className="flex-row flex-wrap items-center justify-between gap-2"
+			className="flex-row flex-wrap items-end justify-between gap-2"
 			onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}
 		>
 			<Figure

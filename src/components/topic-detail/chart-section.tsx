@@ -5,7 +5,12 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Pill, PillRow } from '@/components/ui/pill';
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
-import { canTotalField, chooseInitialField, listChartFields } from '@/domain/chart/chart-fields';
+import {
+	canTotalField,
+	type ChartField,
+	chooseInitialField,
+	listChartFields,
+} from '@/domain/chart/chart-fields';
 import {
 	type ChartRange,
 	chooseInitialRange,
@@ -17,6 +22,7 @@ import type { Topic } from '@/domain/topic';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 import { ChartModePicker } from './chart-mode-picker';
+import { LoadingChart } from './loading-chart';
 import { NoChartNotice } from './no-chart-notice';
 import { TotalChartView } from './total-chart-view';
 import { ValueChartView } from './value-chart-view';
@@ -30,8 +36,8 @@ const RANGE_SEGMENTS: readonly Segment<ChartRange>[] = [
 
 interface ChartSectionProps {
 	readonly topic: Topic;
-	/** Newest first. */
-	readonly entries: readonly Entry[];
+	/** Newest first. Undefined while they are loading. */
+	readonly entries: readonly Entry[] | undefined;
 }
 
 export function ChartSection({ topic, entries }: ChartSectionProps): ReactNode {
@@ -42,24 +48,42 @@ export function ChartSection({ topic, entries }: ChartSectionProps): ReactNode {
 	const [selectedPeriod, setSelectedPeriod] = useState<TotalPeriod>();
 	const fields = useMemo(() => listChartFields(topic), [topic]);
 	const field =
-		fields.find(({ id }) => id === selectedFieldId) ?? chooseInitialField(fields, entries);
+		fields.find(({ id }) => id === selectedFieldId) ??
+		chooseInitialField(fields, entries ?? []);
 	if (!field) return <NoChartNotice topicId={topic.id} />;
 
 	const [column] = field.columns;
 	const period = canTotalField(field) ? selectedPeriod : undefined;
-	const range = selectedRange ?? chooseInitialRange(entries, column, dayStart);
-	// A new key remounts the view, which clears its selection.
-	const viewKey = [field.id, range, period].join();
+	const range =
+		selectedRange ?? (entries ? chooseInitialRange(entries, column, dayStart) : 'month');
 
 	function selectPeriod(nextPeriod: TotalPeriod | undefined): void {
 		setSelectedPeriod(nextPeriod);
 		if (nextPeriod) setSelectedRange(widenRangeForPeriod(range, nextPeriod));
 	}
 
-	const modePicker = canTotalField(field) && (
-		<ChartModePicker period={period} onSelect={selectPeriod} />
-	);
-	const viewProps = { entries, range, currentTime: dayStart, modePicker };
+	function renderChart(chartField: ChartField): ReactNode {
+		if (!entries) return <LoadingChart />;
+
+		// A new key remounts the view, which clears its selection.
+		const viewKey = [chartField.id, range, period].join();
+		const modePicker = canTotalField(chartField) && (
+			<ChartModePicker period={period} onSelect={selectPeriod} />
+		);
+		const viewProps = { entries, range, currentTime: dayStart, modePicker };
+		return period ? (
+			<TotalChartView
+				key={viewKey}
+				column={column}
+				color={topic.color}
+				period={period}
+				{...viewProps}
+			/>
+		) : (
+			<ValueChartView key={viewKey} topic={topic} field={chartField} {...viewProps} />
+		);
+	}
+
 	return (
 		<View className="gap-2">
 			{fields.length > 1 && (
@@ -75,17 +99,7 @@ export function ChartSection({ topic, entries }: ChartSectionProps): ReactNode {
 				</PillRow>
 			)}
 			<Card className="gap-2 p-4 pt-3">
-				{period ? (
-					<TotalChartView
-						key={viewKey}
-						column={column}
-						color={topic.color}
-						period={period}
-						{...viewProps}
-					/>
-				) : (
-					<ValueChartView key={viewKey} topic={topic} field={field} {...viewProps} />
-				)}
+				{renderChart(field)}
 				<SegmentedControl
 					accessibilityLabel="Chart range"
 					segments={RANGE_SEGMENTS}

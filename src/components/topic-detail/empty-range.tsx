@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { CHART_HEIGHT } from '@/components/chart/chart-frame';
 import { Text } from '@/components/ui/text';
 import { type ChartRange, RANGE_DAY_COUNTS } from '@/domain/chart/chart-range';
 
-/** The header and legend of a chart, so that the range control stays near its usual position. */
-const SURROUNDING_HEIGHT = 116;
+import { ChartPlaceholder } from './chart-placeholder';
 
 interface EmptyRangeProps {
 	readonly range: ChartRange;
@@ -14,10 +11,7 @@ interface EmptyRangeProps {
 
 export function EmptyRange({ range }: EmptyRangeProps): ReactNode {
 	return (
-		<View
-			className="items-center justify-center gap-1 px-4"
-			style={{ minHeight: CHART_HEIGHT + SURROUNDING_HEIGHT }}
-		>
+		<ChartPlaceholder>
 			<Text variant="label" className="text-center">
 				{range === 'all'
 					? 'No values yet'
@@ -28,6 +22,6 @@ export function EmptyRange({ range }: EmptyRangeProps): ReactNode {
 					? 'Fill in this field in an entry to see it here.'
 					: 'Choose a longer range, or add an entry.'}
 			</Text>
-		</View>
+		</ChartPlaceholder>
 	);
 }

@@ -20,7 +20,7 @@ export function NoEntriesCard({ topic }: NoEntriesCardProps): ReactNode {
 				title="No entries yet"
 				description="Write the first one, or import older records."
 			>
-				<View className="gap-2">
+				<View className="max-w-full gap-2">
 					<Button
 						label="Write an entry"
 						onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}

@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TopicTitle } from '@/components/entry-editor/topic-title';
 import { EntryFeed } from '@/components/feed/entry-feed';
 import { Screen } from '@/components/layout/screen';
 import { TopBar } from '@/components/layout/top-bar';
@@ -11,9 +13,12 @@ import { TopicMenu } from '@/components/topics/topic-menu';
 import { ActionButton } from '@/components/ui/action-button';
 import { IconButton } from '@/components/ui/icon-button';
 import type { Topic } from '@/domain/topic';
-import { useEntryCount } from '@/hooks/topics/use-entry-count';
+import { useLoadedEntryList } from '@/hooks/topics/use-loaded-entry-list';
 
 import { TopicHeader } from './topic-header';
+
+/** Beyond this offset the page title is under the top bar, which then names the topic. */
+const TITLE_SCROLL_OFFSET = 48;
 
 interface TopicDetailProps {
 	readonly topic: Topic;
@@ -21,8 +26,9 @@ interface TopicDetailProps {
 
 export function TopicDetail({ topic }: TopicDetailProps): ReactNode {
 	const insets = useSafeAreaInsets();
-	const hasEntries = useEntryCount(topic.id) > 0;
+	const isEmpty = useLoadedEntryList(topic.id)?.entryCount === 0;
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
+	const [isTitleHidden, setIsTitleHidden] = useState(false);
 	const actions = (
 		<>
 			<IconButton
@@ -40,13 +46,22 @@ export function TopicDetail({ topic }: TopicDetailProps): ReactNode {
 
 	return (
 		<Screen>
-			<TopBar trailing={actions} />
+			<TopBar trailing={actions}>
+				{isTitleHidden && (
+					<View className="-ml-2 max-w-full self-start">
+						<TopicTitle topic={topic} />
+					</View>
+				)}
+			</TopBar>
 			<EntryFeed
 				topicId={topic.id}
 				header={<TopicHeader topic={topic} />}
 				bottomInset={insets.bottom}
+				onScroll={({ nativeEvent }) =>
+					setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+				}
 			/>
-			{hasEntries && (
+			{!isEmpty && (
 				<ActionButton
 					accessibilityLabel="New entry"
 					bottomInset={insets.bottom}

@@ -6,9 +6,8 @@ import { PageTitle } from '@/components/layout/page-title';
 import { ReminderSection } from '@/components/reminders/reminder-section';
 import { Text } from '@/components/ui/text';
 import type { Topic } from '@/domain/topic';
+import { useLoadedEntryList } from '@/hooks/topics/use-loaded-entry-list';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useJournal } from '@/hooks/use-journal';
-import { getTopicEntryList } from '@/stores/selectors';
 
 import { ChartSection } from './chart-section';
 import { NoEntriesCard } from './no-entries-card';
@@ -20,22 +19,22 @@ interface TopicHeaderProps {
 /** Everything above a topic's list of entries. */
 export function TopicHeader({ topic }: TopicHeaderProps): ReactNode {
 	const formatter = useFormatter();
-	const entryList = useJournal((state) => getTopicEntryList(state, topic.id));
+	const entryList = useLoadedEntryList(topic.id);
 	// Deferred, so that a save on the screen above this one does not wait for the chart.
-	const entries = useDeferredValue(entryList).getAll();
+	const entries = useDeferredValue(entryList)?.getAll();
 	return (
 		<View className="gap-4">
 			<View className="gap-1">
 				<PageTitle title={topic.name} />
-				{entries.length > 0 ? (
-					<ChartSection topic={topic} entries={entries} />
-				) : (
+				{entries?.length === 0 ? (
 					<NoEntriesCard topic={topic} />
+				) : (
+					<ChartSection topic={topic} entries={entries} />
 				)}
 			</View>
 			<HelperSection topic={topic} />
 			<ReminderSection topic={topic} />
-			{entries.length > 0 && (
+			{entries && entries.length > 0 && (
 				<Text role="heading" variant="title" className="px-1 pt-2">
 					{formatter.formatCount(entries.length, 'entry', 'entries')}
 				</Text>

@@ -1,6 +1,6 @@
 import type { ChartThreshold } from '@/components/chart/chart-thresholds';
+import { describeThresholdLine } from '@/components/helpers/helper-text';
 import type { Column } from '@/domain/columns';
-import { formatThreshold } from '@/domain/helpers/helper-format';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 
@@ -13,7 +13,7 @@ export function useChartThresholds(topicId: string, columns: readonly Column[]):
 		if (helper.topicId !== topicId || helper.kind !== 'alert' || !helper.enabled) return [];
 		const column = columns.find(({ id }) => id === helper.fieldId);
 		if (!column) return [];
-		const label = `Alert ${formatThreshold(formatter, column, helper.threshold)}`;
+		const label = describeThresholdLine(formatter, column, helper.threshold);
 		return {
 			value: helper.threshold.value,
 			label: columns.length > 1 ? `${label} · ${column.name}` : label,

@@ -23,8 +23,8 @@ import { useJournal } from '@/hooks/use-journal';
 import { ChartFooter } from './chart-footer';
 import { ChartHeader, type ChartReading } from './chart-header';
 import { ChartLegend } from './chart-legend';
+import { ChartTrend } from './chart-trend';
 import { EmptyRange } from './empty-range';
-import { TrendBadge } from './trend-badge';
 import { useChartThresholds } from './use-chart-thresholds';
 
 interface ValueChartViewProps extends ChartRequest {
@@ -97,7 +97,7 @@ export function ValueChartView({
 							? '1 entry'
 							: `Average · ${formatter.formatNumber(entryCount)} entries`,
 					trailing: mainSeries && !pairedSeries && (
-						<TrendBadge series={mainSeries} color={topic.color} />
+						<ChartTrend series={mainSeries} color={topic.color} />
 					),
 				}}
 				selection={selectedEntry && readEntry(selectedEntry)}

@@ -19,7 +19,7 @@ export function EmptyTopics(): ReactNode {
 				title="No topics yet"
 				description="A topic is one thing you measure, like your coffee or your runs."
 			>
-				<View className="gap-2">
+				<View className="max-w-full gap-2">
 					<Button label="New topic" onPress={() => router.push('/topic/new')} />
 					<Button
 						variant="secondary"

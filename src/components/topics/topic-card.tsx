@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { TopicBanner } from '@/components/topic/topic-banner';
 import { TopicIcon } from '@/components/topic/topic-icon';
@@ -12,16 +13,17 @@ import { type ColumnValue, isNumericField } from '@/domain/columns';
 import { formatValue, joinHeadlineValues, joinValueAndUnit } from '@/domain/format/value-format';
 import type { Topic } from '@/domain/topic';
 import { getTopicOverview, OVERVIEW_ENTRY_COUNT } from '@/domain/topic-overview';
-import { useEntryCount } from '@/hooks/topics/use-entry-count';
+import { useLoadedEntryList } from '@/hooks/topics/use-loaded-entry-list';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
-import { useNewestEntries } from '@/hooks/use-newest-entries';
+import { getContiguousEntries } from '@/stores/selectors';
 
 const BANNER_HEIGHT = 88;
 
-/** A longer figure would break in the middle of a number on the narrowest phone. */
+/** A longer or larger figure would break in the middle of a number on the narrowest phone. */
 const MAX_FIGURE_LENGTH = 15;
+const MAX_LONG_NUMBER_FONT_SCALE = 1.3;
 
 interface LastValueProps {
 	readonly columnValues: readonly ColumnValue[];
@@ -38,7 +40,12 @@ function LastValue({ columnValues }: LastValueProps): ReactNode {
 		return <Figure value={headline} className="max-w-full" />;
 	}
 	return (
-		<Text variant={isNumeric ? 'label' : 'smallNote'} numberOfLines={2} className="max-w-full">
+		<Text
+			className="max-w-full"
+			variant={isNumeric ? 'label' : 'smallNote'}
+			numberOfLines={2}
+			maxFontSizeMultiplier={isNumeric ? MAX_LONG_NUMBER_FONT_SCALE : undefined}
+		>
 			{joinValueAndUnit(headline)}
 		</Text>
 	);
@@ -52,13 +59,14 @@ interface TopicCardProps {
 export function TopicCard({ topic, onLongPress }: TopicCardProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
-	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
-	const entryCount = useEntryCount(topic.id);
-	const entries = useNewestEntries(OVERVIEW_ENTRY_COUNT, topic.id);
-	const { lastValues, bannerValues } = getTopicOverview(topic, isFullyLoaded ? entries : []);
+	const entryCount = useLoadedEntryList(topic.id)?.entryCount;
+	const entries = useJournal(
+		useShallow((state) => getContiguousEntries(state, topic.id, OVERVIEW_ENTRY_COUNT)),
+	);
+	const { lastValues, bannerValues } = getTopicOverview(topic, entries);
 
 	function describeEntries(): string {
-		if (!isFullyLoaded) return 'Loading…';
+		if (entryCount === undefined) return 'Counting entries…';
 		if (!entries[0]) return 'No entries yet';
 		const countText = formatter.formatCount(entryCount, 'entry', 'entries');
 		return `${countText} · ${formatter.formatRelativeDay(entries[0].measuredAt, currentTime)}`;

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router, useScrollToTop } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { PageTitle } from '@/components/layout/page-title';
@@ -22,6 +22,8 @@ interface TopicListProps {
 export function TopicList({ topics }: TopicListProps): ReactNode {
 	const { haptics } = useAdapters();
 	const { item: menuTopic, openSheet, sheetProps } = useSheetItem<Topic>();
+	const listRef = useRef<FlashListRef<Topic>>(null);
+	useScrollToTop(listRef);
 
 	function openMenu(topic: Topic): void {
 		haptics.playEffect('selection');
@@ -31,6 +33,7 @@ export function TopicList({ topics }: TopicListProps): ReactNode {
 	return (
 		<>
 			<FlashList
+				ref={listRef}
 				data={topics}
 				keyExtractor={({ id }) => id}
 				renderItem={({ item: topic }) => (

@@ -24,6 +24,12 @@ test.each([
 	expect(createValueAxis(values, { isDuration: true }).ticks).toEqual(expectedTicks);
 });
 
+test('has fewer ticks on a compact chart', () => {
+	const { ticks } = createValueAxis([36.5, 40.5], { isDuration: false, isCompact: true });
+
+	expect(ticks).toEqual([36, 38, 40, 42]);
+});
+
 test('extends to a threshold near the values', () => {
 	expect(createValueAxis([20, 30], { isDuration: false, thresholdValues: [40] }).max).toBe(40);
 });

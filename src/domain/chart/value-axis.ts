@@ -12,10 +12,13 @@ export interface ValueAxis {
 interface ValueAxisOptions {
 	/** The values are seconds. */
 	readonly isDuration: boolean;
+	/** The axis is short, so it has fewer ticks. */
+	readonly isCompact?: boolean;
 	readonly thresholdValues?: readonly number[];
 }
 
 const TARGET_INTERVAL_COUNT = 3;
+const COMPACT_INTERVAL_COUNT = 2;
 const DURATION_STEPS_IN_SECONDS = [10, 15, 30, 60, 120, 300, 600, 900, 1800, SECONDS_PER_HOUR];
 const MAX_DECIMAL_STEP_IN_SECONDS = 5;
 
@@ -25,15 +28,15 @@ const MAX_THRESHOLD_DISTANCE_FACTOR = 2;
 /** A smaller spread is the rounding error of a moving average of equal values. */
 const MIN_RELATIVE_SPREAD = 1e-10;
 
-function getStep(min: number, max: number, isDuration: boolean): number {
-	const decimalStep = tickStep(min, max, TARGET_INTERVAL_COUNT);
+function getStep(min: number, max: number, { isDuration, isCompact }: ValueAxisOptions): number {
+	const intervalCount = isCompact ? COMPACT_INTERVAL_COUNT : TARGET_INTERVAL_COUNT;
+	const decimalStep = tickStep(min, max, intervalCount);
 	if (!isDuration || decimalStep <= MAX_DECIMAL_STEP_IN_SECONDS) return decimalStep;
 
-	const minStep = (max - min) / (TARGET_INTERVAL_COUNT + 1);
+	const minStep = (max - min) / (intervalCount + 1);
 	return (
 		DURATION_STEPS_IN_SECONDS.find((step) => step >= minStep) ??
-		SECONDS_PER_HOUR *
-			Math.ceil(tickStep(0, (max - min) / SECONDS_PER_HOUR, TARGET_INTERVAL_COUNT))
+		SECONDS_PER_HOUR * Math.ceil(tickStep(0, (max - min) / SECONDS_PER_HOUR, intervalCount))
 	);
 }
 
@@ -52,10 +55,8 @@ function roundToTickPrecision(value: number): number {
 }
 
 /** Returns an axis that covers `values` and the thresholds near them, with round ticks. */
-export function createValueAxis(
-	values: readonly number[],
-	{ isDuration, thresholdValues = [] }: ValueAxisOptions,
-): ValueAxis {
+export function createValueAxis(values: readonly number[], options: ValueAxisOptions): ValueAxis {
+	const { thresholdValues = [] } = options;
 	const [minValue, maxValue] = getExtent(values);
 	const maxDistance = (maxValue - minValue) * MAX_THRESHOLD_DISTANCE_FACTOR;
 	const nearThresholds = thresholdValues.filter(
@@ -64,7 +65,7 @@ export function createValueAxis(
 	const min = Math.min(minValue, ...nearThresholds);
 	const max = Math.max(maxValue, ...nearThresholds);
 
-	const step = getStep(min, max, isDuration);
+	const step = getStep(min, max, options);
 	const ticks = range(
 		Math.floor(roundToTickPrecision(min / step)),
 		Math.ceil(roundToTickPrecision(max / step)) + 1,

@@ -46,9 +46,15 @@ export function formatChange(formatter: Formatter, column: Column, change: numbe
 	return { ...magnitude, text: (change > 0 ? '+' : '−') + magnitude.text };
 }
 
+/** A change under both 1 and 1% of the values keeps one significant digit: 0.1 on 38.6, not 0.096. */
+function roundSmallChange({ change, fittedLine: [startPoint] }: Trend): number {
+	const isSmall = Math.abs(change) < Math.min(1, Math.abs(startPoint.value) / 100);
+	return isSmall ? Number(change.toPrecision(1)) : change;
+}
+
 /** Returns the arrow and the change, such as "↑ +9" with the unit "s". */
 export function formatTrend(formatter: Formatter, column: Column, trend: Trend): FormattedValue {
-	const { text, unit } = formatChange(formatter, column, trend.change);
+	const { text, unit } = formatChange(formatter, column, roundSmallChange(trend));
 	return { text: `${TREND_ARROWS[trend.direction]} ${text}`, unit };
 }
 

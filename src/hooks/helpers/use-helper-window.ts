@@ -8,9 +8,8 @@ import type { HelperInput } from '@/domain/helper';
 import { findHelperColumn } from '@/domain/helpers/helper-columns';
 import { getWindowInterval, getWindowPoints } from '@/domain/helpers/window';
 import type { Topic } from '@/domain/topic';
+import { useLoadedEntryList } from '@/hooks/topics/use-loaded-entry-list';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useJournal } from '@/hooks/use-journal';
-import { getTopicEntryList } from '@/stores/selectors';
 
 export interface HelperWindow {
 	readonly column: Column;
@@ -25,9 +24,7 @@ export function useHelperWindow(
 	{ fieldId, windowDays }: HelperInput,
 ): HelperWindow | undefined {
 	const currentDay = startOfDay(useCurrentTime()).getTime();
-	const entryList = useJournal((state) =>
-		state.isFullyLoaded ? getTopicEntryList(state, topic.id) : undefined,
-	);
+	const entryList = useLoadedEntryList(topic.id);
 	return useMemo(() => {
 		const column = findHelperColumn(topic, fieldId);
 		if (!column || !entryList) return undefined;

@@ -3,13 +3,17 @@ import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import { SavedTopicEditor } from '@/components/topic-editor/saved-topic-editor';
+import { useEntryCount } from '@/hooks/topics/use-entry-count';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function EditTopicScreen(): ReactNode {
 	const { topicId } = useLocalSearchParams<{ topicId: string }>();
 	const topic = useJournal(({ topics }) => topics.get(topicId));
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
+	const hasEntries = useEntryCount(topicId) > 0;
+	// One entry locks the topic's fields, so only an empty topic waits for the background load.
+	const isLockStateKnown = hasEntries || isFullyLoaded;
 
-	if (!isFullyLoaded || !topic) return <NotFoundScreen title="Topic not found" />;
+	if (!isLockStateKnown || !topic) return <NotFoundScreen title="Topic not found" />;
 	return <SavedTopicEditor topic={topic} />;
 }

@@ -8,8 +8,7 @@ import { useJournal } from '@/hooks/use-journal';
 export default function TopicScreen(): ReactNode {
 	const { topicId } = useLocalSearchParams<{ topicId: string }>();
 	const topic = useJournal(({ topics }) => topics.get(topicId));
-	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 
-	if (!isFullyLoaded || !topic) return <NotFoundScreen title="Topic not found" />;
+	if (!topic) return <NotFoundScreen title="Topic not found" />;
 	return <TopicDetail topic={topic} />;
 }
