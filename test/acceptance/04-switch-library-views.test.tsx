@@ -121,7 +121,7 @@ test('pressing a day of the heat map starts the timeline at that day', async () 
 	await pressControl('radio', 'Timeline');
 
 	await pressButton(new RegExp(`^${format(day, 'MMM')}.*, \\d+ entr`));
-	await pressButton(new RegExp(`^${format(day, 'EEEE')}.*, 1 entry$`));
+	await pressButton(new RegExp(`^${format(day, 'EEEE d MMMM')}`));
 
 	expect(listShownDoses()).toEqual([3.5, 19.5]);
 });
