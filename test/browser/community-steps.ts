@@ -20,6 +20,13 @@ export function getInvitationPath(invitationLink: string): string {
 	return invitationLink.replace('tare://', '/');
 }
 
+export function readPublicKey(phone: Phone): Promise<string> {
+	return phone.evaluateInJournal((journal) => {
+		const [publicKey = ''] = journal.store.getState().identities.keys();
+		return publicKey;
+	});
+}
+
 export async function joinCommunity(phone: Phone, invitationLink: string): Promise<void> {
 	await phone.navigateTo(getInvitationPath(invitationLink));
 	await pressControl(phone.page, 'Use this service');

@@ -9,9 +9,13 @@ import {
 	joinTopic,
 	postEntry,
 	pressControl,
+	readPublicKey,
 } from '@test/browser/community-steps';
 import { expectAccessible } from '@test/browser/expect-accessible';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
+
+import { createInvitation } from '../../server/src/services/invitation-service';
+import { removeMember } from '../../server/src/services/member-service';
 
 const FAILED_REQUEST_PATTERN = /Failed to load resource|WebSocket/;
 
@@ -73,6 +77,30 @@ test('a link that is opened before onboarding waits until after it', async ({
 	await pressControl(page, 'Use this service');
 	await expect(getVisibleText(page, 'Connected · 1 member')).toBeVisible();
 	await pressControl(page, 'Back');
+	await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
+});
+
+test('joining again returns to the community screen that is already open', async ({
+	openPhone,
+	startCommunity,
+	monitor,
+}) => {
+	const { url, context, invitationLink } = await startCommunity();
+	monitor.allowOrigin(url);
+	monitor.allowConsoleError(FAILED_REQUEST_PATTERN);
+	const phone = await openPhone();
+	const { page } = phone;
+	await joinCommunity(phone, invitationLink);
+	await removeMember(context, await readPublicKey(phone));
+	await pressControl(page, 'Use an invitation');
+	const invitation = await createInvitation(context, { lifetimeDays: 1, maxUseCount: 1 });
+	await phone.setStandIns({ clipboardText: encodeInvitation(invitation) });
+
+	await pressControl(page, 'Paste an invitation');
+	await pressControl(page, 'Use this service');
+	await expect(getVisibleText(page, /^Connected/)).toBeVisible();
+	await pressControl(page, 'Back');
+
 	await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
 });
 

@@ -6,18 +6,11 @@ import {
 	joinTopic,
 	postEntry,
 	pressControl,
+	readPublicKey,
 } from '@test/browser/community-steps';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
-import type { Phone } from '@test/browser/phone';
 
 import { removeMember } from '../../server/src/services/member-service';
-
-function readPublicKey(phone: Phone): Promise<string> {
-	return phone.evaluateInJournal((journal) => {
-		const [publicKey = ''] = journal.store.getState().identities.keys();
-		return publicKey;
-	});
-}
 
 test.beforeEach(({ monitor }) => monitor.allowConsoleError(/Failed to load resource|WebSocket/));
 

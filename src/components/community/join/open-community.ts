@@ -6,5 +6,5 @@ import { getCommunityHref } from '@/hooks/community/community-hrefs';
 /** Closes Join first. It is outside the journal's stack, so replacing it would mount a second one. */
 export function openCommunity(communityId: string): void {
 	navigateBack();
-	router.push(getCommunityHref(communityId));
+	router.navigate(getCommunityHref(communityId));
 }
