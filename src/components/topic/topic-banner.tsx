@@ -11,6 +11,7 @@ import { TOPIC_TONES } from './topic-palette';
 
 const VIEW_BOX_SIZE = 100;
 const MOVING_AVERAGE_LENGTH = 7;
+const SINGLE_PEAK_SERIES = [0, 0.25, 1, 0.45];
 
 /** The vertical positions of the lowest and the highest value in each layer. */
 const VALUE_RANGE = [64, 20];
@@ -18,7 +19,7 @@ const AVERAGE_RANGE = [86, 58];
 
 interface TopicBannerProps {
 	readonly color: TopicColor;
-	/** Oldest first. Fewer than two values draw level layers. */
+	/** Oldest first. Fewer than two values draw a single peak. */
 	readonly values: readonly number[];
 	readonly height: number;
 	/** Defaults to the lightest tone of `color`. */
@@ -47,7 +48,7 @@ export function TopicBanner({
 	backgroundColor,
 }: TopicBannerProps): ReactNode {
 	const tones = TOPIC_TONES[color];
-	const series = values.length < 2 ? [0, 0] : values;
+	const series = values.length < 2 ? SINGLE_PEAK_SERIES : values;
 	const domain = [Math.min(...series), Math.max(...series)];
 	const averages = series.map(
 		(value, index) =>
