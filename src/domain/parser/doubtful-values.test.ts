@@ -1,4 +1,10 @@
-import { buildFields, knitFields, parseText, runFields } from '@test/support/parser-topics';
+import {
+	brewFields,
+	buildFields,
+	knitFields,
+	parseText,
+	runFields,
+} from '@test/support/parser-topics';
 
 const bakeFields = buildFields({
 	loaves: {},
@@ -62,4 +68,19 @@ test.each([
 	[`2'6"`, { length: 76.2 }],
 ])('lets the magnitude decide the prime marks of %s', (text, expected) => {
 	expect(parseText(text, knitFields).values).toEqual(expected);
+});
+
+test('does not choose between fields of one unit in a sentence of unknown words', () => {
+	expect(parseText('the cup ended up holding 40g', brewFields).values).toEqual({});
+});
+
+test.each([
+	['a score for hours', 'sleep 7/10', { sleep: { type: 'duration' } }],
+	['a consumption for a volume', '6.5 l/100km', { fuel: { unit: 'l' } }],
+	['a previous value for the current one', 'down from 82 kg', { weight: { unit: 'kg' } }],
+	['a remainder for an amount', '12 puffs remaining', { puffs: {} }],
+	['a frequency for an amount', 'watered 3 times', { watered: { unit: 'ml' } }],
+	['a question for an answer', 'fasted?', { fasted: { type: 'bool' } }],
+])('does not take %s in "%s"', (_kind, text, overridesByName) => {
+	expect(parseText(text, buildFields(overridesByName)).values).toEqual({});
 });

@@ -9,11 +9,7 @@ import {
 	type Term,
 } from '@/domain/parser/note/term';
 import { TIME_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
-import {
-	acceptsNegativeValues,
-	fitQuantity,
-	type NumericField,
-} from '@/domain/parser/numeric-field';
+import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
 import { findFieldForNumber } from './assign-runs';
@@ -45,8 +41,8 @@ function opensNote(terms: readonly Term[], index: number): boolean {
 
 function isPlausibleValue(term: QuantityTerm, field: NumericField): boolean {
 	const number = getTypedNumber(term);
-	if (PRONOUN_NUMBERS.has(term.text) || !fitQuantity(term.value, field)?.isInRange) return false;
-	if (number < 0) return acceptsNegativeValues(field);
+	if (number < 0 || PRONOUN_NUMBERS.has(term.text) || !fitQuantity(term.value, field)?.isInRange)
+		return false;
 	return !field.unit || !Number.isInteger(number) || number > MAX_SMALL_INTEGER;
 }
 

@@ -54,6 +54,19 @@ function isConfirmed(
 	return unit !== undefined && unit.symbol === previousField.unit?.symbol;
 }
 
+/** "Blood pressure was 118/76" is one measurement, so both numbers have one unit. */
+function isSingleMeasurement(terms: readonly Term[], [first, ...rest]: readonly Term[]): boolean {
+	return (
+		first !== undefined &&
+		rest.length === 1 &&
+		getText(terms, terms.indexOf(first) - 1) === 'was'
+	);
+}
+
+function haveOneUnit(fields: readonly NumericField[]): boolean {
+	return fields.every(({ definition }) => definition.unit === fields[0]?.definition.unit);
+}
+
 /** Assigns the bare numbers in each run of values by field order. */
 export function assignRuns(
 	terms: readonly Term[],
@@ -63,14 +76,7 @@ export function assignRuns(
 	for (const run of listRuns(terms)) {
 		if (!run.some((term) => isBareNumber(term) && !assignments.isConsumed(term))) continue;
 		const plan = planRun(run, context, assignments);
-		// "Blood pressure was 118/76" is one measurement, so its fields have one unit.
-		const isPredicate = run[0] && getText(terms, terms.indexOf(run[0]) - 1) === 'was';
-		if (
-			isPredicate &&
-			run.length === 2 &&
-			new Set([...plan.keys()].map(({ definition }) => definition.unit)).size > 1
-		)
-			continue;
+		if (isSingleMeasurement(terms, run) && !haveOneUnit([...plan.keys()])) continue;
 		plan.forEach((term, field) => {
 			const previousTerm = run[run.indexOf(term) - 1];
 			const previousField = previousTerm && assignments.getField(previousTerm);

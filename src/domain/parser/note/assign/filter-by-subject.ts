@@ -1,4 +1,5 @@
 import {
+	endsClause,
 	findContentWord,
 	listAdjacentWords,
 	precedesNoun,
@@ -39,14 +40,17 @@ function isAside(terms: readonly Term[], index: number, dimension: string): bool
 	);
 }
 
+function isUnknownSubject(term: Term | undefined): boolean {
+	return isContentWord(term) && !INSTRUMENT_NOUNS.has(term?.text ?? '');
+}
+
 /** "The flight is 8 hours" states a fact about something, while an entry reports what happened. */
 function isGeneralFact(terms: readonly Term[], index: number, dimension: string): boolean {
 	return (
 		AMOUNT_DIMENSIONS.has(dimension) &&
 		PRESENT_COPULAS.has(getText(terms, index - 1)) &&
 		rankValue(terms, index) < 2 &&
-		isContentWord(terms[index - 2]) &&
-		!INSTRUMENT_NOUNS.has(getText(terms, index - 2))
+		isUnknownSubject(terms[index - 2])
 	);
 }
 
@@ -55,10 +59,17 @@ function describesOtherThing(terms: readonly Term[], index: number): boolean {
 	const wordsBefore = listAdjacentWords(terms, index, -1);
 	const verbOffset = wordsBefore.findIndex(({ text }) => PREDICATE_VERBS.has(text));
 	const subject = verbOffset < 0 ? undefined : terms[index - verbOffset - 2];
-	if (subject?.kind === 'label' || isContentWord(subject)) return true;
+	if (subject?.kind === 'label' || isUnknownSubject(subject)) return true;
 	if (wordsBefore[0]?.text === 'took') return false;
 	const words = wordsBefore.concat(listAdjacentWords(terms, index, 1));
 	return words.length > 2 && words.filter(isContentWord).length > 1;
+}
+
+/** "The cup ended up holding 40 g", unlike "Ethiopia 18 g" or "went out and picked 900 g plums". */
+function isInUnknownSentence(terms: readonly Term[], index: number): boolean {
+	if (precedesNoun(terms, index)) return false;
+	const words = listAdjacentWords(terms, index, -1);
+	return (words.length > 2 && words.some(isContentWord)) || describesOtherThing(terms, index);
 }
 
 /** "200 g chicken" suits "Weight" but not "Protein", and "cried for 5 min" "Time" but not "Nap". */
@@ -94,6 +105,14 @@ export function filterBySubject(
 	{ value: { readings } }: QuantityTerm,
 	{ isEnglish, dimensionFields, numericFields }: NoteContext,
 ): readonly NumericField[] {
+	const isTerse = [terms[index - 1], terms[index + 1]].every(
+		(term) => term?.kind === 'quantity' || endsClause(term),
+	);
+	if (isTerse) return fields;
+	// A sentence of unknown words is no evidence for one of several fields of a unit.
+	const isUnitShared = fields.length > 1 && fields[0]?.unit === fields[1]?.unit;
+	if (isEnglish && isUnitShared && isInUnknownSentence(terms, index)) return [];
+
 	const acceptsSubject = (field: NumericField): boolean =>
 		dimensionFields.has(field) ||
 		(field === numericFields[0] &&

@@ -56,8 +56,9 @@ function orderCandidates(
 		(isInInches && getTypedNumber(term) > MAX_INCH_COUNT);
 	const dimension = isDuration ? 'time' : typedUnit?.dimension;
 	const likelyFields = fields.filter(({ unit }) => unit?.dimension === dimension);
-	if (isInInches && likelyFields.length > 0) return likelyFields;
-	return [...new Set([...likelyFields, ...fields])];
+	if (likelyFields.length === 0 || likelyFields.length === fields.length) return fields;
+	if (isInInches) return likelyFields;
+	return likelyFields.concat(fields.filter(({ unit }) => unit?.dimension !== dimension));
 }
 
 /** "38 g from 18 g" states the result first, so the order of the fields does not apply. */

@@ -17,7 +17,7 @@ import { fitQuantity } from '@/domain/parser/numeric-field';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
 /** Words before a value that the entry's is only compared with: "down from 82", "his was 67". */
-const COMPARISON_WORDS = createWordSet('from of by like total his theirs');
+const COMPARISON_WORDS = createWordSet('from of by like close_to average started total his theirs');
 
 /** "And I got 7" or "ended at 84", unlike "down from 82" or "and 7 eggs". */
 function canBeAlternative(terms: readonly Term[], index: number, { value }: QuantityTerm): boolean {

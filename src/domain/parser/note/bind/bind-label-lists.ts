@@ -52,9 +52,7 @@ export function bindLabelLists(terms: readonly Term[], assignments: Assignments)
 			isDistributive ||= DISTRIBUTIVE_WORDS.has(getText(terms, index));
 		}
 		const quantities = readList(terms, index + 1, getQuantity);
-		isDistributive ||=
-			getText(terms, index + 2) === 'each' ||
-			(separator === 'and' && opensClause && quantities.length === 1);
+		isDistributive ||= separator === 'and' && opensClause && quantities.length === 1;
 		const isParallel =
 			quantities.length >= fields.length &&
 			(separator === '/' || (!followsValue && separator !== ','));

@@ -34,18 +34,6 @@ function startsOtherValue(terms: readonly Term[], index: number, context: NoteCo
 	return nextTerm?.kind === 'label' && !startsOtherValue(terms, index + 1, context);
 }
 
-/** Returns whether the clause that starts at `index` opens with another field's value. */
-function opensWithValue(terms: readonly Term[], index: number, context: NoteContext): boolean {
-	return [index, index + 1].some((termIndex) => {
-		const term = terms[termIndex];
-		const isBoolean =
-			term?.kind === 'label' &&
-			term.value.field.type === 'bool' &&
-			isClauseBoundary(terms[termIndex + 1]);
-		return isBoolean || (termIndex === index && startsOtherValue(terms, index, context));
-	});
-}
-
 /** A name ends with its clause. Free text continues to the end of the line or the next value. */
 function findValueEnd(
 	terms: readonly Term[],
@@ -60,7 +48,8 @@ function findValueEnd(
 
 		const isInsideWord = text === '.' && terms[index + 1]?.isAttached;
 		const endsClause = isClauseBoundary(terms[index]) && !isInsideWord && !'()'.includes(text);
-		if (endsClause && (!isFreeText || opensWithValue(terms, index + 1, context))) return index;
+		if (endsClause && (!isFreeText || startsOtherValue(terms, index + 1, context)))
+			return index;
 		if (!isFreeText && index > startIndex && startsOtherValue(terms, index, context))
 			return index;
 	}

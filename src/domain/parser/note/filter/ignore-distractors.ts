@@ -184,20 +184,21 @@ function isRepeatedAmount(terms: readonly Term[], index: number, context: NoteCo
 	return candidates.filter(({ unit }) => unit?.dimension === 'length').length < 2;
 }
 
+function precedesCountLabel(terms: readonly Term[], index: number): boolean {
+	const label = terms[index + 1];
+	if (label?.kind !== 'label' || terms[index - 1]?.kind === 'label') return false;
+	return (
+		isCountField(label.value.field) &&
+		label.text.endsWith('s') &&
+		isClauseBoundary(terms[index + 2])
+	);
+}
+
 /** "Two 20 lb bags", "25 m lengths" and "5 pours of 60 g" state the size of one item. */
 function isItemSize(terms: readonly Term[], index: number, term: QuantityTerm): boolean {
-	if (isBareNumber(term)) return false;
-	const nextTerm = terms[index + 1];
-	if (
-		nextTerm?.kind === 'label' &&
-		isClauseBoundary(terms[index + 2]) &&
-		terms[index - 1]?.kind !== 'label'
-	)
-		return (
-			isCountField(nextTerm.value.field) &&
-			nextTerm.text.endsWith('s') &&
-			term.value.readings.every(({ unit }) => unit)
-		);
+	// "10k steps" has a reading without a unit.
+	if (!term.value.readings.at(-1)?.unit) return false;
+	if (precedesCountLabel(terms, index)) return true;
 	if (getText(terms, index - 1) === 'of')
 		return isBareNumber(terms[index - 3]) && getText(terms, index - 2).endsWith('s');
 	return (

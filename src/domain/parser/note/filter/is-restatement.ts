@@ -78,9 +78,9 @@ function isContrast(
 			: occasion !== 'current' && replacement.value.occasion !== occasion;
 	// An ignored bare number has no unit to pass on, and its label stays open.
 	if (occasion === 'other' && isBareNumber(original)) return false;
-	if (!isOutdated || !lacksSubject(terms, replacementIndex)) return false;
 	return (
-		isBareNumber(original) === isBareNumber(replacement) ||
+		isOutdated &&
+		lacksSubject(terms, replacementIndex) &&
 		haveSimilarMagnitude(original, replacement)
 	);
 }

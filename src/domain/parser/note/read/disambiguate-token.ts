@@ -92,9 +92,12 @@ export function isClockTimeExpected(
 /** The "-" of "dose-18" and "18g-36g" is a hyphen, while that of "temp-1" is a minus sign. */
 export function isHyphen({ tokens, index, precedingLabel }: Position): boolean {
 	const token = tokens[index];
-	if (token?.text !== '-' || !token.isAttached || ':=(~/,;'.includes(getText(tokens, index - 1)))
+	if (
+		token?.text !== '-' ||
+		!token.isAttached ||
+		':=(~/,;\n'.includes(getText(tokens, index - 1))
+	)
 		return false;
-	if (getText(tokens, index - 1) === '\n') return false;
 	return !precedingLabel?.numericField || !acceptsNegativeValues(precedingLabel.numericField);
 }
 
