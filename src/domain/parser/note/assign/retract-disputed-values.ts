@@ -41,7 +41,7 @@ function areConflicting(first: QuantityTerm, second: QuantityTerm): boolean {
 
 /**
  * Empties a field if a later clause states a similar value that names no subject and fills no other
- * field: "Sam got 13 sends and I got 7", "tempo started at 60 and ended at 84".
+ * field: "grind 11, grind 12", "tempo started at 60 and ended at 84".
  */
 export function retractDisputedValues(terms: readonly Term[], assignments: Assignments): void {
 	const values = listQuantities(terms);
