@@ -56,6 +56,11 @@ const KEYBOARD_DISMISS_RESTRICTION = {
 	message:
 		'In the preview, "on-drag" also fires on a programmatic scroll; use onScrollBeginDrag.',
 };
+const LIST_CELL_RESTRICTION = {
+	selector:
+		'JSXOpeningElement[name.name=/FlashList$/]:not(:has(JSXAttribute[name.name="CellRendererComponent"]))',
+	message: 'Pass CellRendererComponent={ListCell}; the default cell can throw when data shrinks.',
+};
 const HERMES_SYNTAX_RESTRICTIONS = [
 	{ selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the "v" flag.' },
 	{
@@ -171,6 +176,7 @@ module.exports = defineConfig(
 				...NAMING_RESTRICTIONS,
 				...HERMES_SYNTAX_RESTRICTIONS,
 				KEYBOARD_DISMISS_RESTRICTION,
+				LIST_CELL_RESTRICTION,
 			],
 		},
 	},

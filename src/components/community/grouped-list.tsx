@@ -4,6 +4,8 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 
+import { ListCell } from '@/components/ui/list-cell';
+
 interface GroupedListProps<Row> {
 	readonly rows: readonly Row[];
 	readonly renderRow: (row: Row) => ReactNode;
@@ -24,6 +26,7 @@ export function GroupedList<Row extends { readonly id: string }>({
 	return (
 		<>
 			<FlashList
+				CellRendererComponent={ListCell}
 				data={rows}
 				keyExtractor={(row) => row.id}
 				renderItem={({ item: row, index }) => (

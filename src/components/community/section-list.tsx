@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { ACTION_BUTTON_CLEARANCE, ActionButton } from '@/components/ui/action-button';
 import { Button } from '@/components/ui/button';
+import { ListCell } from '@/components/ui/list-cell';
 import { LoadingMessage } from '@/components/ui/state-message';
 import { useConnectionStatus } from '@/hooks/community/use-community';
 
@@ -54,6 +55,7 @@ export function SectionList<Row>({
 	return (
 		<View className="flex-1">
 			<FlashList
+				CellRendererComponent={ListCell}
 				{...listProps}
 				ref={listRef}
 				data={shownRows}

@@ -6,6 +6,7 @@ import { type ScrollViewProps, View } from 'react-native';
 import { EntryCard } from '@/components/entry/entry-card';
 import { SectionTitle } from '@/components/layout/section';
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
+import { ListCell } from '@/components/ui/list-cell';
 import { LoadingMessage } from '@/components/ui/state-message';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -58,6 +59,7 @@ export function EntryFeed({
 
 	return (
 		<FlashList
+			CellRendererComponent={ListCell}
 			ref={listRef}
 			data={createFeedRows(entries)}
 			renderItem={renderRow}

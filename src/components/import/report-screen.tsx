@@ -8,6 +8,7 @@ import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';
 import { SectionTitle } from '@/components/layout/section';
 import { TopBar } from '@/components/layout/top-bar';
+import { ListCell } from '@/components/ui/list-cell';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import type { Conversion, SkippedRow } from '@/domain/import/converted-row';
@@ -77,6 +78,7 @@ export function ReportScreen({
 		<Screen>
 			<TopBar isEditor />
 			<FlashList
+				CellRendererComponent={ListCell}
 				data={skippedRows}
 				keyExtractor={({ rowNumber }) => String(rowNumber)}
 				ListHeaderComponent={header}

@@ -12,6 +12,7 @@ import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
+import { ListCell } from '@/components/ui/list-cell';
 import type { LibraryQuery } from '@/domain/query/library-query';
 import type { QueryResult } from '@/domain/query/run-query';
 
@@ -77,6 +78,7 @@ export function ResultList<Row>({
 
 	return (
 		<AnimatedFlashList
+			CellRendererComponent={ListCell}
 			{...listProps}
 			ref={listRef}
 			testID="library-results"

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { ListCell } from '@/components/ui/list-cell';
 import type { Message } from '@/domain/message';
 import type { Contact } from '@/hooks/messages/use-contact';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -58,6 +59,7 @@ export function MessageList({ contact, messages }: MessageListProps): ReactNode 
 	return (
 		<View className="flex-1" onLayout={handleResize}>
 			<FlashList
+				CellRendererComponent={ListCell}
 				ref={listRef}
 				data={createMessageRows(messages)}
 				renderItem={({ item }) => (

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { PageTitle } from '@/components/layout/page-title';
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
+import { ListCell } from '@/components/ui/list-cell';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import type { Topic } from '@/domain/topic';
@@ -33,6 +34,7 @@ export function TopicList({ topics }: TopicListProps): ReactNode {
 	return (
 		<>
 			<FlashList
+				CellRendererComponent={ListCell}
 				ref={listRef}
 				data={topics}
 				keyExtractor={({ id }) => id}

@@ -1,6 +1,6 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { useIsFocused } from 'expo-router';
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { DEFAULT_QUERY, type LibraryQuery, pruneQuery } from '@/domain/query/library-query';
@@ -66,7 +66,8 @@ export function useLibrary(): Library {
 		const { signal } = controller;
 		runQuery(request, indexCache, signal).then(
 			(nextResult) => {
-				if (!signal.aborted) startTransition(() => setResult(nextResult));
+				// Not a transition: FlashList changes its layouts while rendering, so it cannot be interrupted.
+				if (!signal.aborted) setResult(nextResult);
 			},
 			() => {
 				if (!signal.aborted) setFailedRequest(request);
