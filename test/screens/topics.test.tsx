@@ -1,41 +1,14 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { RECEIVED_TOPIC_ID } from '@/domain/entry';
-import { DAY_MS } from '@/domain/time';
-import { TEST_START_TIME } from '@test/fakes/fake-clock';
-import { buildEntry, buildField, buildTopic, getFieldId } from '@test/support/builders';
+import { buildEntry, buildField, buildTopic } from '@test/support/builders';
+import { buildDoseAlert, createCoffeeDevice } from '@test/support/coffee-topic';
 import { enterText, pressButton, pressControl, renderApp } from '@test/support/render-app';
 import { createTestDevice } from '@test/support/test-device';
-
-/** Creates a Coffee topic with one entry a day, the last of them today. */
-async function createCoffeeDevice(doses = []) {
-	const device = await createTestDevice();
-	const topic = await device.addTopic();
-	for (const [index, Dose] of doses.entries()) {
-		const measuredAt = TEST_START_TIME - (doses.length - 1 - index) * DAY_MS;
-		await device.addEntry(topic, { Dose }, { measuredAt });
-	}
-	return { device, topic };
-}
 
 function getOnlyTopic(device) {
 	expect(device.state.topics.size).toBe(1);
 	return [...device.state.topics.values()][0];
-}
-
-function buildDoseAlert(topic, value, overrides) {
-	return {
-		id: `alert-${value}`,
-		kind: 'alert',
-		topicId: topic.id,
-		fieldId: getFieldId(topic, 'Dose'),
-		threshold: { operator: '>', value },
-		windowDays: 30,
-		enabled: true,
-		createdAt: TEST_START_TIME,
-		updatedAt: TEST_START_TIME,
-		...overrides,
-	};
 }
 
 describe('a new topic', () => {
@@ -201,112 +174,5 @@ describe('deleting a topic', () => {
 		await pressButton('Delete');
 
 		expect(getOnlyTopic(device)).toEqual(topic);
-	});
-});
-
-describe('the topic screen', () => {
-	test('shows the average', async () => {
-		const { device, topic } = await createCoffeeDevice([15, 20, 19]);
-
-		await renderApp(device, `/topic/${topic.id}`);
-
-		expect(screen.getByText('18 g')).toBeOnTheScreen();
-	});
-
-	test('shows the fitted change over the days with values', async () => {
-		const { device, topic } = await createCoffeeDevice([15, 20, 19]);
-
-		await renderApp(device, `/topic/${topic.id}`);
-
-		expect(screen.getByText('↑ +4 g')).toBeOnTheScreen();
-		expect(screen.getByText('in 3 days')).toBeOnTheScreen();
-	});
-
-	test('summarises the values and the enabled alerts for screen readers', async () => {
-		const { device, topic } = await createCoffeeDevice([15, 20, 19]);
-		await device.putRows('helpers', [
-			buildDoseAlert(topic, 21),
-			buildDoseAlert(topic, 22, { enabled: false }),
-		]);
-
-		await renderApp(device, `/topic/${topic.id}`);
-
-		expect(
-			screen.getByLabelText(
-				/Dose: lowest 15 g, highest 20 g, latest 19 g\. Alert above 21 g\.$/,
-			),
-		).toBeOnTheScreen();
-	});
-
-	test('says that a field has no values instead of showing zero', async () => {
-		const { device, topic } = await createCoffeeDevice([18]);
-		await renderApp(device, `/topic/${topic.id}`);
-
-		await pressControl('radio', 'Yield');
-
-		expect(screen.getByText('No values yet')).toBeOnTheScreen();
-	});
-
-	test('lists the entries of a topic with nothing to chart', async () => {
-		const device = await createTestDevice();
-		const topic = await device.addTopic({
-			fields: [buildField({ name: 'Bean', type: 'text' })],
-		});
-		await device.addEntry(topic, { Bean: 'Kenya' });
-
-		await renderApp(device, `/topic/${topic.id}`);
-
-		expect(screen.getByText('Nothing to chart')).toBeOnTheScreen();
-		expect(screen.getByText('Kenya')).toBeOnTheScreen();
-	});
-});
-
-describe('during the background load', () => {
-	/** Entries measured up to `newestUnloadedTimestamp` may be missing. */
-	async function createLoadingDevice(newestUnloadedTimestamp = TEST_START_TIME - DAY_MS) {
-		const { device, topic } = await createCoffeeDevice([15, 20, 19]);
-		device.services.journal.store.setState({ isFullyLoaded: false, newestUnloadedTimestamp });
-		return { device, topic };
-	}
-
-	test('a topic card shows its last value', async () => {
-		const { device } = await createLoadingDevice();
-
-		await renderApp(device, '/topics');
-
-		expect(screen.getByText('19 g')).toBeOnTheScreen();
-	});
-
-	test('a topic card shows no value while a newer entry may be unloaded', async () => {
-		const { device } = await createLoadingDevice(TEST_START_TIME + 1);
-
-		await renderApp(device, '/topics');
-
-		expect(screen.getByRole('button', { name: /^Coffee/ })).not.toHaveTextContent(/19/);
-	});
-
-	test('the topic screen offers New entry', async () => {
-		const { device, topic } = await createLoadingDevice();
-
-		await renderApp(device, `/topic/${topic.id}`);
-
-		expect(screen.getByRole('button', { name: 'New entry' })).toBeOnTheScreen();
-	});
-
-	test('the chart shows no average of the loaded entries alone', async () => {
-		const { device, topic } = await createLoadingDevice();
-
-		await renderApp(device, `/topic/${topic.id}`);
-
-		expect(screen.getByText('Loading your entries…')).toBeOnTheScreen();
-		expect(screen.queryByText(/^Average/)).toBeNull();
-	});
-
-	test('the editor of a topic with entries opens', async () => {
-		const { device, topic } = await createLoadingDevice();
-
-		await renderApp(device, `/topic/${topic.id}/edit`);
-
-		expect(screen.getByRole('button', { name: 'Save topic' })).toBeOnTheScreen();
 	});
 });
