@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_ALIAS_COUNT, MAX_NUMBER_MAGNITUDE } from './limits';
+import { MAX_ALIAS_COUNT, MAX_CHOICE_COUNT, MAX_NUMBER_MAGNITUDE } from './limits';
 import { idSchema, nameSchema, textSchema } from './primitives';
 
 /** A limit can only narrow the default range of a field. */
@@ -22,6 +22,19 @@ export const fieldDefSchema = z
 		shouldPrefill: z.boolean().optional(),
 		/** A hidden field keeps its values, but is neither shown nor required. */
 		isHidden: z.boolean().optional(),
+		/**
+		 * How a number or duration is summarised: a level (the default) is averaged, an amount is
+		 * added up, and a meter, which must be a number, counts the change between its readings.
+		 */
+		meaning: z.enum(['level', 'amount', 'meter']).optional(),
+		/** The number is picked with one tap from the integers between `min` and `max`. */
+		isScale: z.boolean().optional(),
+		/** The values that a text field offers. Other text remains valid. */
+		choices: z.array(nameSchema).max(MAX_CHOICE_COUNT).readonly().optional(),
+		/** The text holds any number of choices, joined by ", ". */
+		allowsMultipleChoices: z.boolean().optional(),
+		/** The text names the entry. At most one field of a topic does. */
+		isEntryName: z.boolean().optional(),
 	})
 	.readonly();
 
