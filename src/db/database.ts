@@ -3,11 +3,17 @@ import type { Entry } from '@/domain/entry';
 import { ChangeSet } from './change-set';
 import type { EncryptedStorage } from './encrypted-storage';
 import { listPageAddresses, type Manifest } from './manifest';
-import { readPageRows } from './page-codec';
+import { readPage } from './page-codec';
 import { PageIndex } from './page-index';
 import { PageWriter } from './page-writer';
 import { type CollectionName, LOAD_PHASES, type Rows } from './schema';
-import { findPageAddresses, getPageKey, type PageAddress } from './storage-keys';
+import {
+	findManifestKeys,
+	findPageAddresses,
+	getPageKey,
+	MANIFEST_KEY,
+	type PageAddress,
+} from './storage-keys';
 import { type CollectionUpdate, writeCollection } from './write-collection';
 
 interface UnloadedPage extends PageAddress {
@@ -88,11 +94,20 @@ export class Database {
 		await Promise.allSettled([this.storage.removeKeys(replacedKeys)]);
 	}
 
-	/** Removes the pages that an interrupted change left behind. */
+	/** Removes the pages that an interrupted change left behind, and a migrated store's old manifest. */
 	async removeUnreferencedPages(): Promise<void> {
-		const referencedKeys = new Set(listPageAddresses(this.manifest).map(getPageKey));
-		const storedKeys = findPageAddresses(await this.storage.getAllKeys()).map(getPageKey);
-		await this.storage.removeKeys(storedKeys.filter((pageKey) => !referencedKeys.has(pageKey)));
+		const referencedKeys = new Set([
+			MANIFEST_KEY,
+			...listPageAddresses(this.manifest).map(getPageKey),
+		]);
+		const storageKeys = await this.storage.getAllKeys();
+		const databaseKeys = [
+			...findManifestKeys(storageKeys),
+			...findPageAddresses(storageKeys).map(getPageKey),
+		];
+		await this.storage.removeKeys(
+			databaseKeys.filter((storageKey) => !referencedKeys.has(storageKey)),
+		);
 	}
 
 	private listUnloadedEntryPages(): Required<UnloadedPage>[] {
@@ -121,7 +136,7 @@ export class Database {
 		name: Name,
 		pageNumber: number,
 	): Promise<Rows[Name][]> {
-		const rows = await readPageRows(this.storage, name, pageNumber);
+		const { rows } = await readPage(this.storage, name, pageNumber);
 		this.getPageIndex(name).addPage(pageNumber, rows);
 		return rows;
 	}

@@ -1,8 +1,20 @@
 import type { Entry } from '@/domain/entry';
 import type { FieldValue, FieldValues } from '@tare/protocol/field';
 
-/** The properties that a private entry of the user's own, without a photo, leaves out. */
-type RareProperties = Pick<Entry, 'photoFileName' | 'visibility' | 'grants' | 'origin' | 'source'>;
+/** The properties that have their own position in an `EntryRow`. */
+type ColumnName =
+	| 'id'
+	| 'topicId'
+	| 'authorKey'
+	| 'measuredAt'
+	| 'createdAt'
+	| 'updatedAt'
+	| 'revision'
+	| 'values'
+	| 'rawText';
+
+/** Every other property. A row stores those that differ from `DEFAULT_PROPERTIES`. */
+type SparseProperties = Omit<Entry, ColumnName>;
 
 type EntryRow = readonly [
 	id: string,
@@ -14,7 +26,7 @@ type EntryRow = readonly [
 	revision: number,
 	fieldIdIndexesAndValues: readonly FieldValue[],
 	rawText: string | null,
-	rareProperties: RareProperties | null,
+	sparseProperties: Partial<SparseProperties> | null,
 ];
 
 /** Rows refer to topic ids, author keys and field ids by their index in `strings`. */
@@ -23,17 +35,31 @@ interface EntryPage {
 	readonly rows: readonly EntryRow[];
 }
 
-const DEFAULT_PROPERTIES: RareProperties = { visibility: 'private', grants: [], origin: 'own' };
+/** `satisfies` makes a new property of `Entry` a compile error here and in `decodeEntries`. */
+const DEFAULT_PROPERTIES: SparseProperties = {
+	photoFileName: undefined,
+	visibility: 'private',
+	grants: [],
+	origin: 'own',
+	source: undefined,
+} satisfies Record<keyof SparseProperties, unknown> & SparseProperties;
 
-function encodeRareProperties({
-	photoFileName,
-	visibility,
-	grants,
-	origin,
-	source,
-}: Entry): RareProperties | null {
-	const isDefault = !photoFileName && visibility === 'private' && origin === 'own';
-	return isDefault ? null : { photoFileName, visibility, grants, origin, source };
+const SPARSE_PROPERTY_NAMES = Object.keys(DEFAULT_PROPERTIES) as (keyof SparseProperties)[];
+
+function isEmptyArray(value: unknown): boolean {
+	return Array.isArray(value) && value.length === 0;
+}
+
+function encodeSparseProperties(entry: Entry): Partial<SparseProperties> | null {
+	let properties: Record<string, unknown> | null = null;
+	for (const name of SPARSE_PROPERTY_NAMES) {
+		const value = entry[name];
+		const defaultValue = DEFAULT_PROPERTIES[name];
+		if (value === defaultValue || (isEmptyArray(value) && isEmptyArray(defaultValue))) continue;
+		properties ??= {};
+		properties[name] = value;
+	}
+	return properties;
 }
 
 export function encodeEntries(entries: readonly Entry[]): EntryPage {
@@ -64,7 +90,7 @@ export function encodeEntries(entries: readonly Entry[]): EntryPage {
 		entry.revision,
 		encodeValues(entry.values),
 		entry.rawText ?? null,
-		encodeRareProperties(entry),
+		encodeSparseProperties(entry),
 	]);
 	return { strings: [...indexByString.keys()], rows };
 }
@@ -104,10 +130,11 @@ export function decodeEntries(page: unknown): Entry[] {
 			revision,
 			encodedValues,
 			rawText,
-			rareProperties,
+			sparseProperties,
 		] = row;
-		const { photoFileName, visibility, grants, origin, source } =
-			rareProperties ?? DEFAULT_PROPERTIES;
+		const { photoFileName, visibility, grants, origin, source } = sparseProperties
+			? { ...DEFAULT_PROPERTIES, ...sparseProperties }
+			: DEFAULT_PROPERTIES;
 		return {
 			id,
 			topicId: getElement(strings, topicIdIndex),
@@ -123,6 +150,6 @@ export function decodeEntries(page: unknown): Entry[] {
 			createdAt: measuredAt + createdAfterMs,
 			updatedAt: measuredAt + createdAfterMs + updatedAfterMs,
 			source,
-		};
+		} satisfies Record<keyof Entry, unknown>;
 	});
 }

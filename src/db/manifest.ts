@@ -1,6 +1,6 @@
 import type { EncryptedStorage } from './encrypted-storage';
 import { COLLECTION_NAMES, type CollectionName } from './schema';
-import { MANIFEST_KEY, type PageAddress } from './storage-keys';
+import { getManifestKey, type PageAddress } from './storage-keys';
 
 /** `newestTimestamp` is the latest `measuredAt` in a page of entries, and 0 in other pages. */
 export type PageSummary = readonly [pageNumber: number, newestTimestamp: number];
@@ -13,8 +13,11 @@ export interface Manifest {
 
 export const EMPTY_MANIFEST: Manifest = { nextPageNumber: 0, pages: {} };
 
-export async function readManifest(storage: EncryptedStorage): Promise<Manifest> {
-	return (await storage.readJson(MANIFEST_KEY)) as Manifest;
+export async function readManifest(
+	storage: EncryptedStorage,
+	formatVersion: number,
+): Promise<Manifest> {
+	return (await storage.readJson(getManifestKey(formatVersion))) as Manifest;
 }
 
 export function listPageAddresses(manifest: Manifest): PageAddress[] {

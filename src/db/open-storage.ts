@@ -3,15 +3,23 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { Adapters } from '@/adapters/adapters';
 import { SECRET_NAMES } from '@/adapters/secure-storage';
 
+import { Database } from './database';
 import { createEncryptedStorage, encodeJson, type EncryptedStorage } from './encrypted-storage';
 import { UnreadableDatabaseError } from './errors';
-import { EMPTY_MANIFEST } from './manifest';
+import { EMPTY_MANIFEST, readManifest } from './manifest';
+import { migrateStore } from './migrations/migrate-store';
 import { FORMAT_VERSION } from './schema';
 import { findFormatVersion, MANIFEST_KEY } from './storage-keys';
 
 export const DATABASE_KEY_BYTE_LENGTH = 32;
 
 type StorageAdapters = Pick<Adapters, 'keyValueStorage' | 'secureStorage' | 'cryptography'>;
+
+export interface OpenedStorage {
+	readonly storage: EncryptedStorage;
+	/** 0 if the store has no manifest. */
+	readonly formatVersion: number;
+}
 
 async function initializeStorage({
 	keyValueStorage,
@@ -35,10 +43,12 @@ async function initializeStorage({
  * Opens the stored data, or creates an empty database. A key is created only when storage is known
  * to be empty, because secure storage can report an existing key as absent.
  */
-export async function openStorage(adapters: StorageAdapters): Promise<EncryptedStorage> {
+export async function openStorage(adapters: StorageAdapters): Promise<OpenedStorage> {
 	const { keyValueStorage, secureStorage, cryptography } = adapters;
 	const storageKeys = await keyValueStorage.getAllKeys();
-	if (storageKeys.length === 0) return initializeStorage(adapters);
+	if (storageKeys.length === 0) {
+		return { storage: await initializeStorage(adapters), formatVersion: FORMAT_VERSION };
+	}
 
 	const formatVersion = findFormatVersion(storageKeys);
 	if (formatVersion > FORMAT_VERSION) {
@@ -51,8 +61,13 @@ export async function openStorage(adapters: StorageAdapters): Promise<EncryptedS
 	if (!databaseKey) {
 		throw new UnreadableDatabaseError('missing-key', 'secure storage has no "database-key"');
 	}
-	return createEncryptedStorage(
-		keyValueStorage,
-		await cryptography.createStorageCipher(hexToBytes(databaseKey)),
-	);
+	const cipher = await cryptography.createStorageCipher(hexToBytes(databaseKey));
+	return { storage: createEncryptedStorage(keyValueStorage, cipher), formatVersion };
+}
+
+/** Opens the database, after migrating a store of an earlier format. */
+export async function openDatabase(adapters: StorageAdapters): Promise<Database> {
+	const { storage, formatVersion } = await openStorage(adapters);
+	if (formatVersion < FORMAT_VERSION) await migrateStore(storage, formatVersion);
+	return new Database(storage, await readManifest(storage, FORMAT_VERSION));
 }

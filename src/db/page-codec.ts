@@ -1,9 +1,15 @@
 import type { EncryptedStorage } from './encrypted-storage';
 import { decodeEntries, encodeEntries } from './entry-codec';
-import type { CollectionName, Rows } from './schema';
+import { type CollectionName, FORMAT_VERSION, type Rows } from './schema';
 import { getPageKey } from './storage-keys';
 
-/** Converts between a page's rows and its JSON value. Authenticated pages need no validation. */
+/** A page carries its version, so that recovery can migrate it without a manifest. */
+interface StoredPage {
+	readonly formatVersion: number;
+	readonly content: unknown;
+}
+
+/** Converts between a page's rows and its content. Authenticated pages need no validation. */
 interface PageCodec<Row> {
 	readonly encodeRows: (rows: readonly Row[]) => unknown;
 	readonly decodeRows: (page: unknown) => Row[];
@@ -30,11 +36,24 @@ export function getPageCodec<Name extends CollectionName>(
 	);
 }
 
-export async function readPageRows<Name extends CollectionName>(
+export function encodePage<Name extends CollectionName>(
+	collectionName: Name,
+	rows: readonly Rows[Name][],
+): StoredPage {
+	return {
+		formatVersion: FORMAT_VERSION,
+		content: getPageCodec(collectionName).encodeRows(rows),
+	};
+}
+
+/** Returns the rows as they were written, without migrating them. */
+export async function readPage<Name extends CollectionName>(
 	storage: EncryptedStorage,
 	collectionName: Name,
 	pageNumber: number,
-): Promise<Rows[Name][]> {
+): Promise<{ formatVersion: number; rows: Rows[Name][] }> {
 	const page = await storage.readJson(getPageKey({ collectionName, pageNumber }));
-	return getPageCodec(collectionName).decodeRows(page);
+	// Version 1 stored the content alone.
+	const { formatVersion = 1, content = page } = page as Partial<StoredPage>;
+	return { formatVersion, rows: getPageCodec(collectionName).decodeRows(content) };
 }

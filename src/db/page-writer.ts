@@ -1,6 +1,6 @@
 import { encodeJson, type EncryptedStorage } from './encrypted-storage';
 import type { Manifest, PageSummary } from './manifest';
-import { getPageCodec } from './page-codec';
+import { encodePage, getPageCodec } from './page-codec';
 import type { CollectionName, Rows } from './schema';
 import { getPageKey, MANIFEST_KEY } from './storage-keys';
 
@@ -48,8 +48,7 @@ export class PageWriter {
 		collectionName: CollectionName,
 		rows: readonly AnyRow[],
 	): Promise<Page[]> {
-		const codec = getPageCodec(collectionName);
-		const plaintext = encodeJson(codec.encodeRows(rows));
+		const plaintext = encodeJson(encodePage(collectionName, rows));
 		if (plaintext.length > MAX_PAGE_BYTE_LENGTH && rows.length > 1) {
 			const middleIndex = Math.ceil(rows.length / 2);
 			return [
@@ -62,7 +61,8 @@ export class PageWriter {
 		const pageNumber = this.nextPageNumber++;
 		const pageKey = getPageKey({ collectionName, pageNumber });
 		this.batch.set(pageKey, plaintext);
-		return [{ summary: [pageNumber, codec.getNewestTimestamp(rows)], rows }];
+		const newestTimestamp = getPageCodec(collectionName).getNewestTimestamp(rows);
+		return [{ summary: [pageNumber, newestTimestamp], rows }];
 	}
 
 	private async flushBatch(): Promise<void> {

@@ -3,7 +3,10 @@ import { Database } from './database';
 import type { EncryptedStorage } from './encrypted-storage';
 import { UnreadableDatabaseError } from './errors';
 import { listPageAddresses, readManifest } from './manifest';
-import { readPageRows } from './page-codec';
+import { migrateRows, MIGRATION_ORDER } from './migrations/migrate-rows';
+import type { MigrationContext } from './migrations/migration';
+import type { OpenedStorage } from './open-storage';
+import { readPage } from './page-codec';
 import { findPageAddresses } from './storage-keys';
 
 /** Resolves to undefined for a damaged value. Other errors may be transient, so they propagate. */
@@ -18,16 +21,20 @@ async function skipIfDamaged<Value>(read: Promise<Value>): Promise<Value | undef
 
 /** Puts the rows of every undamaged page. Without a manifest, a row's last written copy wins. */
 export async function putUndamagedRows(
-	storage: EncryptedStorage,
-	changeSet: ChangeSet,
+	{ storage, formatVersion }: OpenedStorage,
+	changeSet: ChangeSet & MigrationContext,
 ): Promise<void> {
-	const manifest = await skipIfDamaged(readManifest(storage));
+	const manifest = await skipIfDamaged(readManifest(storage, formatVersion));
 	const addresses = manifest
 		? listPageAddresses(manifest)
 		: findPageAddresses(await storage.getAllKeys());
-	for (const { collectionName, pageNumber } of addresses) {
-		const rows = await skipIfDamaged(readPageRows(storage, collectionName, pageNumber));
-		changeSet.putRows(collectionName, rows ?? []);
+	for (const name of MIGRATION_ORDER) {
+		for (const { collectionName, pageNumber } of addresses) {
+			if (collectionName !== name) continue;
+			const page = await skipIfDamaged(readPage(storage, name, pageNumber));
+			if (!page) continue;
+			changeSet.putRows(name, migrateRows(name, page.rows, page.formatVersion, changeSet));
+		}
 	}
 }
 

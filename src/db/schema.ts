@@ -14,8 +14,11 @@ import type { Settings } from '@/domain/settings';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import type { Topic } from '@/domain/topic';
 
-/** Increase this, with a tested migration, when a collection is added or a row type changes. */
-export const FORMAT_VERSION = 1;
+/**
+ * The version of the store and of a backup. Increase it, with a migration in `migrations/`, when a
+ * release adds a collection or changes a row type.
+ */
+export const FORMAT_VERSION = 2;
 
 /** The row type of each collection. `identities` and `settings` hold at most one row. */
 export interface Rows {

@@ -5,7 +5,11 @@ import { COLLECTION_NAMES, type CollectionName, FORMAT_VERSION } from './schema'
 const MANIFEST_KEY_PREFIX = 'manifest/v';
 
 /** The format version is part of the key, so it is known before anything is decrypted. */
-export const MANIFEST_KEY = `${MANIFEST_KEY_PREFIX}${FORMAT_VERSION}`;
+export function getManifestKey(formatVersion: number): string {
+	return `${MANIFEST_KEY_PREFIX}${formatVersion}`;
+}
+
+export const MANIFEST_KEY = getManifestKey(FORMAT_VERSION);
 
 export interface PageAddress {
 	readonly collectionName: CollectionName;
@@ -26,11 +30,15 @@ export function findPageAddresses(storageKeys: readonly string[]): PageAddress[]
 	return addresses.sort((left, right) => left.pageNumber - right.pageNumber);
 }
 
+export function findManifestKeys(storageKeys: readonly string[]): string[] {
+	return storageKeys.filter((storageKey) => storageKey.startsWith(MANIFEST_KEY_PREFIX));
+}
+
 /** Returns the highest format version among `storageKeys`, or 0 if there is no manifest. */
 export function findFormatVersion(storageKeys: readonly string[]): number {
-	const versions = storageKeys
-		.filter((storageKey) => storageKey.startsWith(MANIFEST_KEY_PREFIX))
-		.map((storageKey) => Number(storageKey.slice(MANIFEST_KEY_PREFIX.length)));
+	const versions = findManifestKeys(storageKeys).map((storageKey) =>
+		Number(storageKey.slice(MANIFEST_KEY_PREFIX.length)),
+	);
 	return Math.max(0, ...versions);
 }
 

@@ -80,7 +80,7 @@ describe('writing', () => {
 		await putEntries(journal, buildEntries(1));
 
 		expect(setMany.mock.calls.map(([values]) => Object.keys(values))).toEqual([
-			['entries/4', 'manifest/v1'],
+			['entries/4', 'manifest/v2'],
 		]);
 	});
 
@@ -114,7 +114,7 @@ describe('writing', () => {
 
 		const state = await (await openJournal(adapters)).getLoadedState();
 		expect(state.entries.size).toBe(0);
-		expect([...adapters.keyValueStorage.values.keys()]).toEqual(['manifest/v1']);
+		expect([...adapters.keyValueStorage.values.keys()]).toEqual(['manifest/v2']);
 	});
 
 	test('a large change reaches the state in one update', async () => {

@@ -3,10 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '@/adapters/adapters';
 import type { ChangeSet } from '@/db/change-set';
-import { Database } from '@/db/database';
 import { DatabaseClosedError } from '@/db/errors';
-import { readManifest } from '@/db/manifest';
-import { openStorage } from '@/db/open-storage';
+import { openDatabase } from '@/db/open-storage';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
 import {
@@ -59,8 +57,7 @@ export interface Journal {
 
 /** Resolves as soon as the first screen can be shown. */
 export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
-	const storage = await openStorage(adapters);
-	const database = new Database(storage, await readManifest(storage));
+	const database = await openDatabase(adapters);
 	const startUpRows = await database.loadStartUpRows(START_UP_ENTRY_COUNT);
 	const unloadedPages = database.listUnloadedPages();
 	const store = createStore(() => addLoadedRows(createJournalState(), startUpRows));

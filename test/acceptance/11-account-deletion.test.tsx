@@ -47,7 +47,7 @@ test('deleting the account leaves no record, secret, file or notification', asyn
 
 	await deleteAccountInSettings();
 
-	expect([...keyValueStorage.values.keys()]).toEqual(['manifest/v1']);
+	expect([...keyValueStorage.values.keys()]).toEqual(['manifest/v2']);
 	expect(
 		[...secureStorage.secrets.values()].filter((secret) => previousSecrets.includes(secret)),
 	).toEqual([]);

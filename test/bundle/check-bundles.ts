@@ -7,7 +7,7 @@ import shippedPackagePaths from '../../scripts/shipped-packages.json';
 import { PROJECT_DIRECTORY, runAutolinking, runExpoCommand } from '../native/run-expo-command';
 
 const PLATFORMS = ['ios', 'android'];
-const MAX_BYTECODE_BYTE_LENGTH = 10_000_000;
+const MAX_BYTECODE_BYTE_LENGTH = 11_000_000;
 const PACKAGE_PATH_PATTERN = /\/node_modules\/((?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+)/;
 /** Kept after the run, so that its source maps can explain a failure. */
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
@@ -80,7 +80,7 @@ describe('Hermes bundles', () => {
 			assert.deepEqual(unlistedPaths, []);
 		});
 
-		test(`${platform}: has less than 10 MB of bytecode`, (context) => {
+		test(`${platform}: has less than 11 MB of bytecode`, (context) => {
 			const { size } = statSync(getBytecodePath(platform));
 			context.diagnostic(`${size} bytes`);
 

@@ -13,9 +13,6 @@ import { topicSnapshotSchema } from '@tare/protocol/topic-snapshot';
 
 export const BACKUP_FORMAT = 'tare-backup';
 
-/** Increase this when an earlier release would misread or drop part of a backup. */
-export const BACKUP_VERSION = 1;
-
 const recordShape = { id: idSchema, createdAt: timestampSchema, updatedAt: timestampSchema };
 
 /** Unlike on the wire, a stored unit or alias may be empty. */

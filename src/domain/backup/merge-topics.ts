@@ -4,7 +4,7 @@ import { createUniqueName } from '@/domain/unique-name';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 import { MAX_FIELD_COUNT, MAX_NAME_LENGTH } from '@tare/protocol/limits';
 
-import { matchesFieldType } from './parse-backup';
+import { matchesFieldType } from './matches-field-type';
 
 type EntryValues = readonly { readonly values: FieldValues }[];
 

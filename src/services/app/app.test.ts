@@ -24,7 +24,7 @@ beforeEach(async () => {
 
 describe.each([
 	['missing-key', () => device.adapters.secureStorage.secrets.delete('database-key')],
-	['newer-version', () => storedValues.set('manifest/v2', 'AAAA')],
+	['newer-version', () => storedValues.set('manifest/v3', 'AAAA')],
 	['damaged', () => device.adapters.keyValueStorage.damageValue('entries/')],
 	[
 		'unavailable',
@@ -105,5 +105,5 @@ test('the next start completes an interrupted account deletion', async () => {
 	await device.restartApp();
 
 	expect(findIdentity(device.state)).toBeUndefined();
-	expect([...storedValues.keys()]).toEqual(['manifest/v1']);
+	expect([...storedValues.keys()]).toEqual(['manifest/v2']);
 });

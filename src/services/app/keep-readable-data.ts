@@ -27,13 +27,13 @@ function reconstructMissingTopics(transaction: Transaction): void {
 
 /** Replaces a damaged database with its readable rows. The journal must be closed. */
 export async function keepReadableData(adapters: Adapters): Promise<void> {
-	const storage = await openStorage(adapters);
+	const openedStorage = await openStorage(adapters);
 	const transaction = new Transaction(
 		createJournalState(),
 		adapters.clock.getTime(),
 		adapters.cryptography.createUuid,
 	);
-	await putUndamagedRows(storage, transaction);
+	await putUndamagedRows(openedStorage, transaction);
 
 	reconstructMissingTopics(transaction);
 	transaction.removeMatchingRows(
@@ -47,5 +47,5 @@ export async function keepReadableData(adapters: Adapters): Promise<void> {
 	);
 	// An item whose record is lost would block its queue.
 	abandonItems(transaction, () => true);
-	await rebuildDatabase(storage, transaction);
+	await rebuildDatabase(openedStorage.storage, transaction);
 }

@@ -32,7 +32,7 @@ test.each([
 	[
 		'a later version with another layout',
 		'newer-version',
-		() => editManifest({ version: 2, topics: null }),
+		() => editManifest({ version: 3, topics: null }),
 	],
 	['a missing entry file', 'damaged', () => removeFile('entries/1.json')],
 	['a missing photo', 'damaged', () => removeFile(`photos/${entry.id}.jpg`)],

@@ -7,17 +7,17 @@ import {
 } from '@/domain/backup/archive-paths';
 import { BackupError } from '@/domain/backup/backup-error';
 import type { Backup, BackupManifest } from '@/domain/backup/backup-format';
-import {
-	createEntryFileParser,
-	createMessageFileParser,
-	parseManifest,
-	type RecordFileParser,
-} from '@/domain/backup/parse-backup';
 import type { ProgressListener } from '@/domain/progress-listener';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 import { createTemporaryUri, deleteTemporaryPath } from '@/services/temporary-files';
 
 import { type ArchiveReader, openArchiveReader } from './archive-reader';
+import {
+	createEntryFileParser,
+	createMessageFileParser,
+	parseManifest,
+	type RecordFileParser,
+} from './parse-backup';
 import { createProgressCounter } from './progress-counter';
 
 /** A validated backup. Its files stay in `directoryUri` until `closeBackup`. */

@@ -8,7 +8,7 @@ import { recoverFromBackup } from './restore-backup';
 const FAULTS = {
 	damaged: ({ keyValueStorage }) => keyValueStorage.damageValue('topics/'),
 	'missing-key': ({ secureStorage }) => secureStorage.secrets.delete('database-key'),
-	'newer-version': ({ keyValueStorage }) => keyValueStorage.values.set('manifest/v2', 'AAAA'),
+	'newer-version': ({ keyValueStorage }) => keyValueStorage.values.set('manifest/v3', 'AAAA'),
 };
 
 let device;

@@ -1,8 +1,8 @@
 import type { Adapters } from '@/adapters/adapters';
+import { FORMAT_VERSION } from '@/db/schema';
 import { CSV_DIRECTORY_NAME, getPhotoPath, MANIFEST_PATH } from '@/domain/backup/archive-paths';
 import {
 	BACKUP_FORMAT,
-	BACKUP_VERSION,
 	type BackupEntry,
 	type BackupManifest,
 	type BackupMessage,
@@ -65,7 +65,7 @@ function createManifest(
 	);
 	return {
 		format: BACKUP_FORMAT,
-		version: BACKUP_VERSION,
+		version: FORMAT_VERSION,
 		exportedAt,
 		displayName: getIdentity(state).displayName,
 		fileCounts,
