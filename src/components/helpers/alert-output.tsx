@@ -22,7 +22,9 @@ export function AlertOutput({ helper, lastFiredAt, column, points }: AlertOutput
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const { threshold, windowDays, enabled } = helper;
-	const matchCount = points.filter(({ value }) => meetsThreshold(value, threshold)).length;
+	const matchCount = points.filter(({ value }) =>
+		meetsThreshold(column, value, threshold),
+	).length;
 	const matchText =
 		points.length === 0
 			? 'No values'

@@ -15,13 +15,3 @@ export function createNumberFormatter(locale: string): NumberFormatter {
 			`${formatNumber(count)} ${count === 1 ? singular : plural}`,
 	};
 }
-
-/** Rounds a mean, a difference or a calculated value to the digits worth reading. */
-export function roundDerivedNumber(value: number): number {
-	const magnitude = Math.abs(value);
-	if (magnitude >= 1000) return Math.round(value);
-	if (magnitude >= 10) return Number(value.toFixed(1));
-	// Specific gravity, such as 1.025, varies only in its third decimal.
-	if (magnitude >= 1 && magnitude < 1.2) return Number(value.toFixed(3));
-	return Number(value.toPrecision(3));
-}

@@ -27,6 +27,37 @@ test.each([
 	expect(formatValueText(formatter, buildField(field), value)).toBe(expected);
 });
 
+test.each([
+	['en-GB', '£', 19.9, '£19.90'],
+	['en-GB', '£', -1234, '-£1,234.00'],
+	['en-GB', '£/l', 1.479, '£1.479 /l'],
+	['en-GB', 'CHF', 5, 'CHF\u00a05.00'],
+	['en-AU', '$', 7.5, '$7.50'],
+	['de-DE', '€', 1234.5, '1.234,50\u00a0€'],
+	['ja-JP', '¥', 1200, '¥1,200'],
+])('writes money as %s does: %s %d', (locale, unit, value, expected) => {
+	const localFormatter = createFormatter({ ...TEST_LOCALE_SETTINGS, locale });
+
+	expect(formatValueText(localFormatter, buildField({ unit }), value)).toBe(expected);
+});
+
+test.each([
+	[{}, 12.35 + 1.29, '13.64'],
+	[{}, (25.02 + 25.05) / 2, '25.035'],
+	[{}, 40 / 18, '2.22'],
+	[{ unit: '£' }, 100 / 3, '£33.33'],
+	[{ type: 'duration', unit: '/km' }, 316.25, '5:16 /km'],
+	[{ type: 'duration' }, 65.3 + 64.2, '2:09.5 min'],
+])('formats a calculated %j of %d as %p', (field, value, expected) => {
+	const column = buildField({ ...field, calculation: {} });
+
+	expect(formatValueText(formatter, column, value)).toBe(expected);
+});
+
+test('keeps the decimals of a median', () => {
+	expect(formatDerivedValue(formatter, buildField(), 25.03).text).toBe('25.03');
+});
+
 test('uses the separators of the locale', () => {
 	const germanFormatter = createFormatter({ ...TEST_LOCALE_SETTINGS, locale: 'de-DE' });
 
@@ -44,7 +75,7 @@ test.each([
 	['duration', 3599.7, '1:00 h'],
 	['duration', 26_303, '7:18 h'],
 ])('rounds a derived %s of %p to %p', (type, value, expected) => {
-	const formatted = formatDerivedValue(formatter, buildField({ type }), value);
+	const formatted = formatDerivedValue(formatter, buildField({ type }), value, 60);
 
 	expect(joinValueAndUnit(formatted)).toBe(expected);
 });

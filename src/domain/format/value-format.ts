@@ -1,11 +1,12 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Column } from '@/domain/columns';
-import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/domain/time';
+import { SECONDS_PER_HOUR } from '@/domain/time';
 import type { FieldValue } from '@tare/protocol/field';
 
 import type { Formatter } from './formatter';
-import { roundDerivedNumber } from './number-format';
+import { parseMoneyUnit } from './money-format';
+import { getShownValue, inferResolution, roundDerivedValue } from './precision';
 
 /** A value and its unit, kept apart because screens style them differently. */
 export interface FormattedValue {
@@ -42,7 +43,10 @@ function formatDuration(
 
 function formatQuantity(formatter: Formatter, column: Column, value: number): FormattedValue {
 	if (column.type === 'duration') return formatDuration(formatter, value, column.unit);
-	return { text: formatter.formatNumber(value), unit: column.unit };
+	const money = parseMoneyUnit(column.unit);
+	return money
+		? { text: formatter.formatMoney(value, money), unit: money.rateUnit }
+		: { text: formatter.formatNumber(value), unit: column.unit };
 }
 
 /** Adds "min" to "6:53", which reads as hours without other values of its field beside it. */
@@ -55,22 +59,14 @@ function addMinuteUnit(
 	return isUnderAnHour ? { ...formatted, unit: formatted.unit ?? 'min' } : formatted;
 }
 
-/** Rounds a mean, a sum or a calculated value of `column` to the digits that screens show. */
-export function roundDerivedValue(column: Column, value: number): number {
-	const isLongDuration = column.type === 'duration' && Math.abs(value) >= SECONDS_PER_MINUTE;
-	return isLongDuration ? Math.round(value) : roundDerivedNumber(value);
-}
-
-/** Formats a mean, a sum or a difference of the values of `column`, rounded for reading. */
+/** Formats a mean, a median or a difference of values of `column` that have `dataResolution`. */
 export function formatDerivedValue(
 	formatter: Formatter,
 	column: Column,
 	value: number,
+	dataResolution = inferResolution(column, value),
 ): FormattedValue {
-	const hasHours = column.type === 'duration' && Math.abs(value) >= SECONDS_PER_HOUR;
-	const roundedValue = hasHours
-		? Math.round(value / SECONDS_PER_MINUTE) * SECONDS_PER_MINUTE
-		: roundDerivedValue(column, value);
+	const roundedValue = roundDerivedValue(column, value, dataResolution);
 	return addMinuteUnit(column, roundedValue, formatQuantity(formatter, column, roundedValue));
 }
 
@@ -82,11 +78,7 @@ export function formatValue(
 ): FormattedValue {
 	if (typeof value === 'boolean') return { text: value ? 'Yes' : 'No' };
 	if (typeof value === 'number') {
-		return formatQuantity(
-			formatter,
-			column,
-			column.calculation ? roundDerivedValue(column, value) : value,
-		);
+		return formatQuantity(formatter, column, getShownValue(column, value));
 	}
 	if (column.type !== 'date') return { text: value };
 	return { text: formatter.formatDate(parseISO(value).getTime(), 'dayMonthYear') };

@@ -1,5 +1,6 @@
 import { type Column, getColumnValue } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
+import { getShownValue } from '@/domain/format/precision';
 import type { AlertHelper, AlertHelperInput, Helper, Threshold } from '@/domain/helper';
 import { HOUR_MS } from '@/domain/time';
 import type { Topic } from '@/domain/topic';
@@ -20,7 +21,9 @@ interface AlertSource {
 	readonly helpers: ReadonlyMap<string, Helper>;
 }
 
-export function meetsThreshold(value: number, threshold: Threshold): boolean {
+/** Compares the value as screens show it, so that a pace shown as 5:24 is "at least 5:24". */
+export function meetsThreshold(column: Column, exactValue: number, threshold: Threshold): boolean {
+	const value = getShownValue(column, exactValue);
 	switch (threshold.operator) {
 		case '<':
 			return value < threshold.value;
@@ -50,7 +53,7 @@ export function findMatchingAlerts({ topics, helpers }: AlertSource, entry: Entr
 		const column = findHelperColumn(topic, helper.fieldId);
 		const value = column && getColumnValue(column, entry.values);
 		if (!column || typeof value !== 'number') return [];
-		return meetsThreshold(value, helper.threshold) ? [{ helper, column, value }] : [];
+		return meetsThreshold(column, value, helper.threshold) ? [{ helper, column, value }] : [];
 	});
 }
 

@@ -35,9 +35,9 @@ test('prints one digit of a change that is small beside the values', () => {
 
 test.each([
 	['mean', '72.5'],
-	['max', '72.456'],
-])('formats a %s of 72.456 as %s', (stat, expectedText) => {
-	expect(formatStat(formatter, column, stat, 72.456).text).toBe(expectedText);
+	['max', '72.4567'],
+])('formats a %s of 72.4567 as %s', (stat, expectedText) => {
+	expect(formatStat(formatter, column, stat, 72.4567).text).toBe(expectedText);
 });
 
 test('does not round the threshold of a calculated field', () => {

@@ -9,11 +9,26 @@ import { getDateOrder, getDecimalSeparator } from './readers/locale-conventions'
 import { readDate } from './readers/read-date';
 import { getText, tokenizeText } from './readers/tokenize-text';
 
+/** Also reads a value beside the field's own unit, as the app prints it: "5:30 /km" or "-£5.00". */
 function parseNumericInput(field: FieldDef, text: string, locale: string): number | undefined {
 	const decimalSeparator = getDecimalSeparator(locale);
-	return createNumericParser(field, { locale, decimalSeparator, rejectsAmbiguousDot: true })(
-		text,
-	);
+	const parseText = createNumericParser(field, {
+		locale,
+		decimalSeparator,
+		rejectsAmbiguousDot: true,
+	});
+	return parseText(text) ?? parseText(removeUnit(text, field.unit));
+}
+
+/** Removes `unit` from the end of `text`, or from its start after an optional sign. */
+function removeUnit(text: string, unit?: string): string {
+	if (!unit) return text;
+	if (text.endsWith(unit)) {
+		const rest = text.slice(0, -unit.length);
+		// The "g" of "5 mg" is part of another unit.
+		return unit.startsWith('/') || /[\d\s]$/.test(rest) ? rest : text;
+	}
+	return text.replace(/^[-−]/, '').startsWith(unit) ? text.replace(unit, '') : text;
 }
 
 /**

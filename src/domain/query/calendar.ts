@@ -1,13 +1,11 @@
 import { ascending, bisector, quantileSorted, range, sum } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { addDays } from 'date-fns/addDays';
-import { endOfDay } from 'date-fns/endOfDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
-import { startOfDay } from 'date-fns/startOfDay';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 import type { Entry } from '@/domain/entry';
 import type { LocaleSettings } from '@/domain/locale-settings';
+import { createDayInterval, getDayStart } from '@/domain/series/period';
 
 // Every `entries` parameter in this file is sorted newest first, so a day is found by bisection.
 
@@ -40,9 +38,10 @@ function getDayIndexes(
 	entries: readonly Entry[],
 	timestamp: number,
 ): { startIndex: number; endIndex: number } {
+	const { start, end } = createDayInterval(timestamp);
 	return {
-		startIndex: timeBisector.left(entries, endOfDay(timestamp).getTime()),
-		endIndex: timeBisector.right(entries, startOfDay(timestamp).getTime()),
+		startIndex: timeBisector.left(entries, end),
+		endIndex: timeBisector.right(entries, start),
 	};
 }
 
@@ -52,7 +51,7 @@ function listCalendarDays(
 	dayCount: number,
 ): CalendarDay[] {
 	return range(dayCount).map((dayOffset) => {
-		const dayStart = startOfDay(addDays(firstDay, dayOffset)).getTime();
+		const dayStart = getDayStart(firstDay, dayOffset);
 		const { startIndex, endIndex } = getDayIndexes(entries, dayStart);
 		return { dayStart, entryCount: endIndex - startIndex };
 	});
@@ -80,7 +79,7 @@ export function createCalendarMonth(
  * with entries is the middle of the scale, so that dense and sparse journals are equally legible.
  */
 export function createHeatScale(entries: readonly Entry[]): (entryCount: number) => number {
-	const firstDay = addDays(entries[0]?.measuredAt ?? 0, 1 - SCALE_DAY_COUNT).getTime();
+	const firstDay = getDayStart(entries[0]?.measuredAt ?? 0, 1 - SCALE_DAY_COUNT);
 	const entryCounts = listCalendarDays(entries, firstDay, SCALE_DAY_COUNT)
 		.map(({ entryCount }) => entryCount)
 		.filter((entryCount) => entryCount > 0)

@@ -2,7 +2,9 @@ import { max } from 'd3-array';
 
 import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
-import { formatValue, joinValueAndUnit, roundDerivedValue } from '@/domain/format/value-format';
+import { parseMoneyUnit } from '@/domain/format/money-format';
+import { getShownValue } from '@/domain/format/precision';
+import { formatValue, joinValueAndUnit } from '@/domain/format/value-format';
 import type { FieldValue } from '@tare/protocol/field';
 
 const PADDED_DECIMAL_COUNTS = [0, 1, 2, 3];
@@ -10,7 +12,7 @@ const PADDED_DECIMAL_COUNTS = [0, 1, 2, 3];
 /** Returns the number of decimals that screens show, or undefined if it is more than 3. */
 function countDecimals(column: Column, value: FieldValue | undefined): number | undefined {
 	if (column.type !== 'number' || typeof value !== 'number') return undefined;
-	const shownValue = column.calculation ? roundDerivedValue(column, value) : value;
+	const shownValue = getShownValue(column, value);
 	return PADDED_DECIMAL_COUNTS.find((count) => Number(shownValue.toFixed(count)) === shownValue);
 }
 
@@ -23,7 +25,10 @@ export function createCellFormat(
 	column: Column,
 	sampleValues: readonly (FieldValue | undefined)[],
 ): (value: FieldValue | undefined) => string {
-	const decimalCount = max(sampleValues, (value) => countDecimals(column, value)) ?? 0;
+	// Money has its currency's decimals already.
+	const decimalCount = parseMoneyUnit(column.unit)
+		? 0
+		: (max(sampleValues, (value) => countDecimals(column, value)) ?? 0);
 	const paddedFormat = new Intl.NumberFormat(formatter.locale, {
 		minimumFractionDigits: decimalCount,
 		maximumFractionDigits: decimalCount,
@@ -32,7 +37,7 @@ export function createCellFormat(
 		if (value === undefined) return '';
 		const isPadded = (countDecimals(column, value) ?? Infinity) < decimalCount;
 		// Adding zero turns -0 into 0.
-		if (isPadded) return paddedFormat.format(Number(value) + 0);
+		if (isPadded) return paddedFormat.format(getShownValue(column, Number(value)) + 0);
 		const formatted = formatValue(formatter, column, value);
 		return formatted.unit === column.unit ? formatted.text : joinValueAndUnit(formatted);
 	};

@@ -1,9 +1,11 @@
-import { endOfYear } from 'date-fns/endOfYear';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfYear } from 'date-fns/startOfYear';
 
-import { createDayInterval, type TimeInterval } from '@/domain/chart/time-axis';
-import { getWindowInterval } from '@/domain/helpers/window';
+import {
+	createDayInterval,
+	getPeriodInterval,
+	getWindowInterval,
+	type TimeInterval,
+} from '@/domain/series/period';
 
 const WINDOW_DAYS = { today: 1, last7Days: 7, last30Days: 30, last90Days: 90 };
 
@@ -19,10 +21,7 @@ export function getDateInterval(range: DateRange, currentTime: number): TimeInte
 		case 'custom':
 			return createDayInterval(parseISO(range.from).getTime(), parseISO(range.to).getTime());
 		case 'thisYear':
-			return {
-				start: startOfYear(currentTime).getTime(),
-				end: endOfYear(currentTime).getTime(),
-			};
+			return getPeriodInterval(currentTime, 'year', 0);
 		default:
 			return getWindowInterval(WINDOW_DAYS[range.kind], currentTime);
 	}

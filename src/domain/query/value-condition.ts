@@ -1,5 +1,5 @@
 import type { Column } from '@/domain/columns';
-import { roundDerivedValue } from '@/domain/format/value-format';
+import { getShownValue } from '@/domain/format/precision';
 import type { Threshold } from '@/domain/helper';
 import { meetsThreshold } from '@/domain/helpers/alert';
 import type { FieldType, FieldValue } from '@tare/protocol/field';
@@ -38,7 +38,7 @@ function createEqualityPredicate(column: Column, operand?: FieldValue): ValuePre
 	// The user sees a calculated value rounded, and types what they see.
 	return (value) =>
 		typeof value === 'number' &&
-		(value === operand || roundDerivedValue(column, value) === operand);
+		(value === operand || getShownValue(column, value) === operand);
 }
 
 /** Maps a `YYYY-MM-DD` date to a number with the same order. */
@@ -65,7 +65,8 @@ export function createValuePredicate(
 		}
 		default: {
 			const threshold = { operator, value: getOrdinal(operand) };
-			return (value) => value !== undefined && meetsThreshold(getOrdinal(value), threshold);
+			return (value) =>
+				value !== undefined && meetsThreshold(column, getOrdinal(value), threshold);
 		}
 	}
 }

@@ -1,6 +1,6 @@
 import type { Notifications } from '@/adapters/notifications';
 import type { Entry } from '@/domain/entry';
-import { type Alert, findDueAlerts } from '@/domain/helpers/alert';
+import { type Alert, findDueAlerts, findMatchingAlerts } from '@/domain/helpers/alert';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 
@@ -42,10 +42,15 @@ async function showNotification(notifications: Notifications, entryId: string): 
 
 /**
  * Fires the alerts of a newly created entry, with one notification for all of them. Resolves to
- * the alerts that no notification reported, which the caller must show. Never rejects.
+ * the matching alerts that no notification reported, rate-limited ones included, which the caller
+ * must show. Never rejects.
  */
 export async function fireEntryAlerts(context: ServiceContext, entry: Entry): Promise<Alert[]> {
-	const alerts = await recordDueAlerts(context, entry);
-	if (alerts.length === 0) return [];
-	return (await showNotification(context.adapters.notifications, entry.id)) ? [] : alerts;
+	const dueAlerts = await recordDueAlerts(context, entry);
+	const isNotified =
+		dueAlerts.length > 0 && (await showNotification(context.adapters.notifications, entry.id));
+	const notifiedIds = isNotified ? dueAlerts.map(({ helper }) => helper.id) : [];
+	return findMatchingAlerts(context.journal.store.getState(), entry).filter(
+		({ helper }) => !notifiedIds.includes(helper.id),
+	);
 }
