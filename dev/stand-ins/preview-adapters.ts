@@ -1,6 +1,7 @@
 import './stand-ins.css';
 
 import type { Adapters } from '@/adapters/adapters';
+import { createFileErrorLog } from '@/adapters/file-error-log';
 
 import { type AnswerStore, subscribeToAnswer } from './answers';
 import { createPreviewCamera } from './camera';
@@ -29,6 +30,8 @@ export function createPreviewAdapters(
 	answerStore: AnswerStore,
 ): PreviewAdapters {
 	const getAnswers = answerStore.getState;
+	const clock = { getTime: () => Date.now() + getAnswers().clockOffsetMs };
+	const system = createPreviewSystem(answerStore);
 	const fileSystem = createPreviewFileSystem(databases.files, answerStore);
 
 	return {
@@ -38,8 +41,14 @@ export function createPreviewAdapters(
 				subscribeToAnswer(answerStore, 'isForeground', listener),
 		},
 		camera: createPreviewCamera(fileSystem, answerStore),
-		clipboard: { readText: () => Promise.resolve(getAnswers().clipboardText) },
-		clock: { getTime: () => Date.now() + getAnswers().clockOffsetMs },
+		clipboard: {
+			readText: () => Promise.resolve(getAnswers().clipboardText),
+			writeText(clipboardText) {
+answerStore.setState({ clipboardText });
+return Promise.resolve();
+},
+		},
+		clock,
 		confirm: {
 			authenticateOwner: () => Promise.resolve(getAnswers().confirmResult),
 			hasScreenLock: () => Promise.resolve(getAnswers().confirmResult !== 'no-screen-lock'),
@@ -47,6 +56,7 @@ export function createPreviewAdapters(
 		cryptography: createPreviewCryptography(),
 		DateTimePicker: PreviewDateTimePicker,
 		documentPicker: createPreviewDocumentPicker(fileSystem, answerStore),
+		errorLog: createFileErrorLog({ clock, fileSystem, system }),
 		fileSystem,
 		haptics: { playEffect: () => undefined },
 		images: createPreviewImages(fileSystem, answerStore),
@@ -58,7 +68,7 @@ export function createPreviewAdapters(
 		network: createPreviewNetwork(deviceName, answerStore),
 		notifications: createPreviewNotifications(deviceName, answerStore),
 		secureStorage: createPreviewSecureStorage(databases.secrets),
-		system: createPreviewSystem(answerStore),
+		system,
 		textRecognizer: createPreviewTextRecognizer(fileSystem),
 		zipArchive: createPreviewZipArchive(fileSystem),
 	};

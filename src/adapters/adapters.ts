@@ -8,6 +8,7 @@ import type { Confirm } from './confirm';
 import type { Cryptography } from './cryptography';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { DocumentPicker } from './document-picker';
+import type { ErrorLog } from './error-log';
 import type { FileSystem } from './file-system';
 import type { Haptics } from './haptics';
 import type { Images } from './images';
@@ -31,6 +32,7 @@ export interface Adapters {
 	/** A compact control that shows a date or a time and opens the system's picker. */
 	readonly DateTimePicker: ComponentType<DateTimePickerProps>;
 	readonly documentPicker: DocumentPicker;
+	readonly errorLog: ErrorLog;
 	readonly fileSystem: FileSystem;
 	readonly haptics: Haptics;
 	readonly images: Images;

@@ -17,3 +17,12 @@ export class InvalidInputError extends Error {
 		super(`${parameterName} is invalid: ${JSON.stringify(errors)}`);
 	}
 }
+
+/** A transaction was not stored. Storage and memory are as they were before it. */
+export class DatabaseWriteError extends Error {
+	override readonly name = 'DatabaseWriteError';
+
+	constructor(cause: unknown) {
+		super(`the transaction was not stored: ${String(cause)}`, { cause });
+	}
+}

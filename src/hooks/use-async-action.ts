@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { useAdapters } from './use-app';
-import { useBanner } from './use-banner';
+import { useReportFailure } from './use-report-failure';
 
 export interface AsyncAction<Arguments extends unknown[] = []> {
 	/** Does nothing while an earlier call is pending, so a double tap acts once. */
@@ -9,25 +8,15 @@ export interface AsyncAction<Arguments extends unknown[] = []> {
 	readonly isPending: boolean;
 }
 
-/** Wraps a user's action. If it rejects, a banner with `failureTitle` and a haptic report it. */
+/** Wraps a user's action. If it rejects, the error is logged and shown under `failureTitle`. */
 export function useAsyncAction<Arguments extends unknown[]>(
 	action: (...actionArguments: Arguments) => Promise<unknown>,
 	failureTitle: string,
 ): AsyncAction<Arguments> {
-	const { haptics } = useAdapters();
-	const showBanner = useBanner();
+	const reportFailure = useReportFailure();
 	const [isPending, setIsPending] = useState(false);
 	// State would not change between two taps in one frame.
 	const isPendingRef = useRef(false);
-
-	function reportFailure(): void {
-		haptics.playEffect('error');
-		showBanner({
-			title: failureTitle,
-			description: 'Nothing was lost. Check that your phone has free space, then try again.',
-			isWarning: true,
-		});
-	}
 
 	function updatePending(isActionPending: boolean): void {
 		isPendingRef.current = isActionPending;
@@ -38,7 +27,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
 		if (isPendingRef.current) return;
 		updatePending(true);
 		void action(...actionArguments)
-			.catch(reportFailure)
+			.catch((error: unknown) => reportFailure(failureTitle, error))
 			.finally(() => updatePending(false));
 	}
 

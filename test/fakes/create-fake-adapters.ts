@@ -1,5 +1,7 @@
 import { createElement } from 'react';
 
+import { createFileErrorLog } from '@/adapters/file-error-log';
+
 import { createFakeAppLifecycle } from './fake-app-lifecycle';
 import { createFakeCamera } from './fake-camera';
 import { createFakeClock } from './fake-clock';
@@ -24,19 +26,23 @@ function FakeDateTimePicker({ accessibilityLabel, valueLabel, onChange }) {
 /** Returns the adapters of one phone. Phones that share `nearbyNetwork` can find each other. */
 export function createFakeAdapters({
 	nearbyNetwork = createFakeNearbyNetwork(),
+	clock = createFakeClock(),
 	...overrides
 } = {}) {
+	const system = createFakeSystem();
 	const fileSystem = createFakeFileSystem();
 	const nearbyTransport = nearbyNetwork.createTransport();
 	return {
 		appLifecycle: createFakeAppLifecycle(),
 		camera: createFakeCamera(fileSystem),
-		clipboard: { readText: jest.fn(async () => '') },
-		clock: createFakeClock(),
+		clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn(async () => undefined) },
+		clock,
 		confirm: createFakeConfirm(),
 		cryptography: createFakeCryptography(),
 		DateTimePicker: FakeDateTimePicker,
 		documentPicker: createFakeDocumentPicker(fileSystem),
+		// Its own file system keeps the log out of assertions on the journal's files.
+		errorLog: createFileErrorLog({ clock, fileSystem: createFakeFileSystem(), system }),
 		fileSystem,
 		haptics: { playEffect: jest.fn() },
 		images: createFakeImages(fileSystem),
@@ -45,7 +51,7 @@ export function createFakeAdapters({
 		network: createFakeNetwork(nearbyTransport.host),
 		notifications: createFakeNotifications(),
 		secureStorage: createFakeSecureStorage(),
-		system: createFakeSystem(),
+		system,
 		textRecognizer: { recognizeText: jest.fn(async () => []) },
 		zipArchive: createFakeZipArchive(fileSystem),
 		...overrides,

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Adapters } from '@/adapters/adapters';
+import { createFileErrorLog } from '@/adapters/file-error-log';
 
 import { createNativeAppLifecycle } from './native-app-lifecycle';
 import { createNativeCamera } from './native-camera';
@@ -24,16 +25,20 @@ import { createNativeNearbyTransport } from './nearby/native-nearby-transport';
 const DATABASE_NAME = 'tare';
 
 export function createNativeAdapters(): Adapters {
+	const clock = { getTime: () => Date.now() };
+	const fileSystem = createNativeFileSystem();
+	const system = createNativeSystem();
 	return {
 		appLifecycle: createNativeAppLifecycle(),
 		camera: createNativeCamera(),
 		clipboard: createNativeClipboard(),
-		clock: { getTime: () => Date.now() },
+		clock,
 		confirm: createNativeConfirm(),
 		cryptography: createNativeCryptography(),
 		DateTimePicker: NativeDateTimePicker,
 		documentPicker: createNativeDocumentPicker(),
-		fileSystem: createNativeFileSystem(),
+		errorLog: createFileErrorLog({ clock, fileSystem, system }),
+		fileSystem,
 		haptics: createNativeHaptics(),
 		images: createNativeImages(),
 		keyValueStorage: createAsyncStorage(DATABASE_NAME),
@@ -41,7 +46,7 @@ export function createNativeAdapters(): Adapters {
 		network: createNativeNetwork(),
 		notifications: createNativeNotifications(),
 		secureStorage: createNativeSecureStorage(),
-		system: createNativeSystem(),
+		system,
 		textRecognizer: createNativeTextRecognizer(),
 		zipArchive: createNativeZipArchive(),
 	};

@@ -39,6 +39,7 @@ export async function stopApp({ statusStore }: App): Promise<void> {
 }
 
 async function enterRecovery(app: App, error: unknown): Promise<void> {
+	app.adapters.errorLog.logError(error);
 	await stopApp(app);
 	const reason = error instanceof UnreadableDatabaseError ? error.reason : 'unavailable';
 	app.statusStore.setState({ phase: 'recovery', reason }, true);
@@ -46,7 +47,7 @@ async function enterRecovery(app: App, error: unknown): Promise<void> {
 
 async function completeLoad(app: App, services: Services): Promise<void> {
 	// A file that cannot be deleted now is deleted by a later start-up.
-	void Promise.allSettled([deleteStaleFiles(services)]);
+	deleteStaleFiles(services).catch(app.adapters.errorLog.logError);
 	try {
 		await services.journal.getLoadedState();
 	} catch (error) {

@@ -24,6 +24,7 @@ export async function eraseAccount(adapters: Adapters): Promise<void> {
 	}
 	await images.clearCache();
 	await notifications.clearNotifications();
+	await adapters.errorLog.clearRecords();
 	await keyValueStorage.removeMany([DELETION_MARKER_KEY]);
 }
 
