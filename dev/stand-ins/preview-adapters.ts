@@ -44,9 +44,9 @@ export function createPreviewAdapters(
 		clipboard: {
 			readText: () => Promise.resolve(getAnswers().clipboardText),
 			writeText(clipboardText) {
-answerStore.setState({ clipboardText });
-return Promise.resolve();
-},
+				answerStore.setState({ clipboardText });
+				return Promise.resolve();
+			},
 		},
 		clock,
 		confirm: {

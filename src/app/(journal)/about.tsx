@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Bug from 'lucide-react-native/icons/bug';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 
@@ -29,6 +30,12 @@ export default function AboutScreen(): ReactNode {
 					</Section>
 				))}
 				<ListGroup>
+					<ListRow
+						icon={Bug}
+						title="Error log"
+						description="It stays on this phone. Nothing sends it."
+						onPress={() => router.push('/error-log')}
+					/>
 					<ListRow
 						icon={ScrollText}
 						title="Open-source licences"

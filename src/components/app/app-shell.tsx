@@ -1,13 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useThemeColor } from 'heroui-native/hooks';
-import { type HeroUINativeConfig, HeroUINativeProvider } from 'heroui-native/provider';
+import { HeroUINativeProvider } from 'heroui-native/provider';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { TOP_BAR_HEIGHT } from '@/components/layout/top-bar';
 import { LockGate } from '@/components/lock/lock-gate';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { Underlay } from '@/components/ui/underlay';
@@ -15,19 +13,7 @@ import { useApp } from '@/hooks/use-app';
 import { useColorScheme } from '@/hooks/use-color-scheme';
 import { FormatterProvider } from '@/providers/formatter-provider';
 
-function useHeroUiConfig(): HeroUINativeConfig {
-	const insets = useSafeAreaInsets();
-	return {
-		devInfo: { stylingPrinciples: false },
-		toast: {
-			// A separate iOS window would stay visible above the app switcher cover.
-			disableFullWindowOverlay: true,
-			defaultProps: { placement: 'top' },
-			// Leaves the back button uncovered.
-			insets: { top: insets.top + TOP_BAR_HEIGHT },
-		},
-	};
-}
+import { useHeroUiConfig } from './use-hero-ui-config';
 
 interface AppShellProps {
 	readonly children: ReactNode;

@@ -1,0 +1,55 @@
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import { HeroUINativeProvider } from 'heroui-native/provider';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useHeroUiConfig } from '@/components/app/use-hero-ui-config';
+import { Screen } from '@/components/layout/screen';
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { TopBar } from '@/components/layout/top-bar';
+import { Button } from '@/components/ui/button';
+import { StateMessage } from '@/components/ui/state-message';
+import { useAdapters } from '@/hooks/use-app';
+
+import { CopyErrorLogButton } from './copy-error-log-button';
+
+function ErrorMessage({ error, retry }: Readonly<ErrorBoundaryProps>): ReactNode {
+	const { errorLog } = useAdapters();
+	useEffect(() => errorLog.logError(error), [errorLog, error]);
+	return (
+		<ScrollBody>
+			<StateMessage
+				icon={TriangleAlert}
+				title="This screen stopped working"
+				description="What you’ve saved is safe. If it happens again, the error log helps to find out why."
+			>
+				<Button label="Try again" onPress={() => void retry()} />
+				<CopyErrorLogButton variant="secondary" />
+			</StateMessage>
+		</ScrollBody>
+	);
+}
+
+/** Replaces one screen that threw while rendering. Navigation keeps working. */
+export function ScreenErrorFallback(props: Readonly<ErrorBoundaryProps>): ReactNode {
+	return (
+		<Screen>
+			{router.canDismiss() && <TopBar />}
+			<ErrorMessage {...props} />
+		</Screen>
+	);
+}
+
+/** Replaces the root layout, so it brings the providers that it needs. It shows no journal data. */
+export function RootErrorFallback(props: Readonly<ErrorBoundaryProps>): ReactNode {
+	return (
+		<GestureHandlerRootView style={{ flex: 1 }}>
+			<HeroUINativeProvider config={useHeroUiConfig()}>
+				<Screen>
+					<ErrorMessage {...props} />
+				</Screen>
+			</HeroUINativeProvider>
+		</GestureHandlerRootView>
+	);
+}
