@@ -6,6 +6,8 @@ import { ALL_WEEKDAYS, isDailyReminder, type ReminderInput } from '@/domain/remi
 import { HOUR_MS } from '@/domain/time';
 
 const SKIP_WINDOW_MS = 2 * HOUR_MS;
+/** Android 12 and later deliver an inexact alarm up to this long after its time. */
+const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
 /** A local time that the system can repeat by itself: on one weekday, or on every day. */
 export interface Recurrence {
@@ -41,4 +43,13 @@ export function getNextOccurrence(recurrence: Recurrence, timestamp: number): nu
 /** Returns whether an entry measured at `measuredAt` makes `occurrence` unnecessary. */
 export function isInSkipWindow(measuredAt: number, occurrence: number): boolean {
 	return measuredAt <= occurrence && occurrence - measuredAt <= SKIP_WINDOW_MS;
+}
+
+/** Returns the past occurrence whose notification may not have been delivered yet, if any. */
+export function findOverdueOccurrence(
+	recurrence: Recurrence,
+	currentTime: number,
+): number | undefined {
+	const occurrence = getNextOccurrence(recurrence, currentTime - MAX_DELIVERY_DELAY_MS);
+	return occurrence <= currentTime ? occurrence : undefined;
 }

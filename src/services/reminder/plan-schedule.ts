@@ -3,6 +3,7 @@ import { getDay } from 'date-fns/getDay';
 import type { ReminderTrigger, ScheduledReminder } from '@/adapters/notifications';
 import type { Reminder } from '@/domain/reminder';
 import {
+	findOverdueOccurrence,
 	getNextOccurrence,
 	isInSkipWindow,
 	listRecurrences,
@@ -41,6 +42,28 @@ export function hasSkippedOccurrence(
 	currentTime: number,
 ): boolean {
 	return resolveRecurrences(state, reminder, currentTime).some(({ isSkipped }) => isSkipped);
+}
+
+function isOverdue(state: JournalState, reminder: Reminder, currentTime: number): boolean {
+	const entry = getTopicEntryList(state, reminder.topicId).findNewest(
+		({ measuredAt }) => measuredAt <= currentTime,
+	);
+	return listRecurrences(reminder).some((recurrence) => {
+		const occurrence = findOverdueOccurrence(recurrence, currentTime);
+		if (occurrence === undefined) return false;
+		return !entry || !isInSkipWindow(Math.min(entry.measuredAt, occurrence), occurrence);
+	});
+}
+
+/** Returns the topics whose reminder has just become due, and that still lack their entry. */
+export function listOverdueTopicIds(state: JournalState, currentTime: number): string[] {
+	return [...state.reminders.values()]
+		.filter((reminder) => isOverdue(state, reminder, currentTime))
+		.map(({ topicId }) => topicId);
+}
+
+export function isScheduledForTopic(scheduledId: string, topicId: string): boolean {
+	return scheduledId.startsWith(`${topicId}/`);
 }
 
 function createRepeatingTrigger({ hour, minute, weekday }: Recurrence): ReminderTrigger {

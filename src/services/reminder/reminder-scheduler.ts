@@ -4,18 +4,24 @@ import type { BackgroundService, ServiceContext } from '@/services/service-conte
 import type { JournalState } from '@/stores/journal-state';
 import { getSettings, getTopicEntryList } from '@/stores/selectors';
 
-import { planSchedule } from './plan-schedule';
+import { isScheduledForTopic, listOverdueTopicIds, planSchedule } from './plan-schedule';
 
 export interface ReminderScheduler extends BackgroundService {
 	/** Makes the system's schedule match the journal. Never rejects: the next run retries a failure. */
 	reconcileSchedule(): Promise<void>;
 }
 
-function affectsSchedule(state: JournalState, previousState: JournalState): boolean {
+function hasReminderEdits(state: JournalState, previousState: JournalState): boolean {
 	return (
 		state.reminders !== previousState.reminders ||
 		state.topics !== previousState.topics ||
-		getSettings(state).isAppLockEnabled !== getSettings(previousState).isAppLockEnabled ||
+		getSettings(state).isAppLockEnabled !== getSettings(previousState).isAppLockEnabled
+	);
+}
+
+function affectsSchedule(state: JournalState, previousState: JournalState): boolean {
+	return (
+		hasReminderEdits(state, previousState) ||
 		[...state.reminders.values()].some(
 			({ topicId }) =>
 				getTopicEntryList(state, topicId) !== getTopicEntryList(previousState, topicId),
@@ -27,17 +33,35 @@ function affectsSchedule(state: JournalState, previousState: JournalState): bool
 export function startReminderScheduler({ adapters, journal }: ServiceContext): ReminderScheduler {
 	const { appLifecycle, clock, notifications } = adapters;
 	const mutex = new Mutex();
-	let isFirstRun = true;
+	/** Force-stopping an Android app removes its alarms, although their ids are still listed. */
+	const idsSetSinceStart = new Set<string>();
+	let reconciledState = journal.store.getState();
 	let isStopped = false;
+
+	/** Replacing an overdue alarm would move it to its next occurrence, so only an edit may. */
+	function listDeferredTopicIds(state: JournalState, scheduledIds: readonly string[]): string[] {
+		if (hasReminderEdits(state, reconciledState)) return [];
+		return listOverdueTopicIds(state, clock.getTime()).filter((topicId) =>
+			scheduledIds.some((id) => isScheduledForTopic(id, topicId)),
+		);
+	}
 
 	async function applyPlan(): Promise<void> {
 		if (isStopped) return;
 		const scheduledIds = await notifications.getScheduledIds();
-		const plan = planSchedule(journal.store.getState(), clock.getTime());
-		const staleIds = scheduledIds.filter((id) => !plan.some((reminder) => reminder.id === id));
-		// Force-stopping an Android app removes its alarms, although their ids are still listed.
-		const missingReminders = plan.filter(({ id }) => isFirstRun || !scheduledIds.includes(id));
-		isFirstRun = false;
+		const state = journal.store.getState();
+		const plan = planSchedule(state, clock.getTime());
+		const deferredTopicIds = listDeferredTopicIds(state, scheduledIds);
+		const isDeferred = (id: string): boolean =>
+			deferredTopicIds.some((topicId) => isScheduledForTopic(id, topicId));
+		const staleIds = scheduledIds.filter(
+			(id) => !isDeferred(id) && !plan.some((reminder) => reminder.id === id),
+		);
+		const missingReminders = plan.filter(
+			({ id }) => !isDeferred(id) && !(idsSetSinceStart.has(id) && scheduledIds.includes(id)),
+		);
+		for (const { id } of missingReminders) idsSetSinceStart.add(id);
+		reconciledState = state;
 
 		await Promise.allSettled(staleIds.map((id) => notifications.cancelReminder(id)));
 		await Promise.allSettled(
