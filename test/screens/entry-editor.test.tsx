@@ -73,8 +73,8 @@ describe('the note', () => {
 		fireEvent(input, 'focus');
 		fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 1, end: 1 } } });
 
-		await pressButton('.');
-		await pressButton('5');
+		for (const name of ['.', '5'])
+			fireEvent(screen.getByRole('button', { name }), 'accessibilityAction');
 
 		expect(input).toHaveDisplayValue('6.5 kg');
 	});

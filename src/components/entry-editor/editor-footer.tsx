@@ -5,45 +5,19 @@ import { cn } from 'tailwind-variants';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { getDecimalSeparator } from '@/domain/parser/readers/locale-conventions';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
+import { useKeyRollover } from '@/hooks/entry-editor/use-key-rollover';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeDraftError } from './editor-messages';
+import { KeyRow, MAX_KEY_FONT_SCALE } from './key-row';
 
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
-/** Leaves the note room above the keyboard. */
-const MAX_FONT_SCALE = 1.4;
 
-interface KeyRowProps {
-	readonly characters: readonly string[];
-	readonly onKeyPress: (character: string) => void;
-}
-
-function KeyRow({ characters, onKeyPress }: KeyRowProps): ReactNode {
-	return (
-		<View className="flex-row">
-			{characters.map((character) => (
-				<Touchable
-					key={character}
-					onPress={() => onKeyPress(character)}
-					className="flex-1 p-[3px]"
-				>
-					<View className="h-11 items-center justify-center rounded-lg bg-default">
-						<Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-							{character}
-						</Text>
-					</View>
-				</Touchable>
-			))}
-		</View>
-	);
-}
-
-interface EditorFooterProps extends Pick<KeyRowProps, 'onKeyPress'> {
+interface EditorFooterProps {
 	readonly form: EntryForm;
+	readonly onKeyPress: (character: string) => void;
 	readonly saveButtonProps: ButtonProps;
 }
 
@@ -53,27 +27,28 @@ interface EditorFooterProps extends Pick<KeyRowProps, 'onKeyPress'> {
  */
 export function EditorFooter({ form, onKeyPress, saveButtonProps }: EditorFooterProps): ReactNode {
 	const formatter = useFormatter();
+	const rollover = useKeyRollover(onKeyPress);
 	const hasKeys = form.activeInput.kind === 'note';
 	const separators = [getDecimalSeparator(formatter.locale), ':', '/', '-'];
 	const [error] = form.visibleErrors;
 	return (
 		<>
 			{error && (
-				<Notice icon={CircleAlert} isError maxFontSizeMultiplier={MAX_FONT_SCALE}>
+				<Notice icon={CircleAlert} isError maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}>
 					{describeDraftError(formatter, error)}
 				</Notice>
 			)}
 			<View className={hasKeys ? '-mx-4 -my-1' : undefined}>
-				{hasKeys && <KeyRow characters={DIGITS} onKeyPress={onKeyPress} />}
+				{hasKeys && <KeyRow characters={DIGITS} rollover={rollover} />}
 				<View className="flex-row items-center">
 					{hasKeys && (
 						<View className="w-1/2 min-w-44">
-							<KeyRow characters={separators} onKeyPress={onKeyPress} />
+							<KeyRow characters={separators} rollover={rollover} />
 						</View>
 					)}
 					<Button
 						{...saveButtonProps}
-						maxFontSizeMultiplier={hasKeys ? MAX_FONT_SCALE : undefined}
+						maxFontSizeMultiplier={hasKeys ? MAX_KEY_FONT_SCALE : undefined}
 						className={cn('flex-1', hasKeys && 'm-[3px] min-h-11 px-2 py-1')}
 					/>
 				</View>
