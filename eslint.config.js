@@ -51,11 +51,6 @@ const NAMING_RESTRICTIONS = [
 		message: 'Name a function with a verb and a noun.',
 	},
 ];
-const KEYBOARD_DISMISS_RESTRICTION = {
-	selector: 'JSXAttribute[name.name="keyboardDismissMode"][value.value="on-drag"]',
-	message:
-		'In the preview, "on-drag" also fires on a programmatic scroll; use onScrollBeginDrag.',
-};
 const LIST_CELL_RESTRICTION = {
 	selector:
 		'JSXOpeningElement[name.name=/FlashList$/]:not(:has(JSXAttribute[name.name="CellRendererComponent"]))',
@@ -175,7 +170,6 @@ module.exports = defineConfig(
 				'error',
 				...NAMING_RESTRICTIONS,
 				...HERMES_SYNTAX_RESTRICTIONS,
-				KEYBOARD_DISMISS_RESTRICTION,
 				LIST_CELL_RESTRICTION,
 			],
 		},

@@ -1,3 +1,5 @@
+import { Keyboard, TextInput } from 'react-native';
+
 import { findReactProp } from './find-react-prop';
 
 /** What react-native-web renders for a Pressable. */
@@ -19,8 +21,26 @@ function blurOnEnter(event: KeyboardEvent): void {
 	target.blur();
 }
 
+function blurFocusedInput(): void {
+	document.querySelector<HTMLElement>('input:focus, textarea:focus')?.blur();
+}
+
+/** react-native-web applies `keyboardDismissMode="on-drag"` to a programmatic scroll too. */
+function limitDismissalToDrags(): void {
+	let isLastInputDrag = false;
+	for (const eventType of ['wheel', 'touchmove', 'focusin', 'input', 'click']) {
+		const isDrag = eventType === 'wheel' || eventType === 'touchmove';
+		document.addEventListener(eventType, () => (isLastInputDrag = isDrag), { capture: true });
+	}
+	TextInput.State.blurTextInput = () => {
+		if (isLastInputDrag) blurFocusedInput();
+	};
+	Keyboard.dismiss = blurFocusedInput;
+}
+
 /** Makes text inputs keep and lose their focus as they do on a phone. */
 export function simulateInputFocus(): void {
 	document.addEventListener('mousedown', preventFocusChange, { capture: true });
 	document.addEventListener('keydown', blurOnEnter, { capture: true });
+	limitDismissalToDrags();
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 
@@ -42,7 +42,7 @@ export function GroupedList<Row extends { readonly id: string }>({
 					</View>
 				)}
 				keyboardShouldPersistTaps="handled"
-				onScrollBeginDrag={() => Keyboard.dismiss()}
+				keyboardDismissMode="on-drag"
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={<View className="gap-4 pb-4">{children}</View>}
 				contentContainerStyle={{

@@ -8,7 +8,7 @@ import {
 	useImperativeHandle,
 	useRef,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
@@ -86,7 +86,7 @@ export function ResultList<Row>({
 			scrollEventThrottle={16}
 			onEndReachedThreshold={3}
 			maintainVisibleContentPosition={{ disabled: true }}
-			onScrollBeginDrag={() => Keyboard.dismiss()}
+			keyboardDismissMode="on-drag"
 			keyboardShouldPersistTaps="handled"
 			ListHeaderComponent={<View style={{ paddingTop: height }}>{children}</View>}
 			contentContainerStyle={{
