@@ -20,10 +20,11 @@ const BLOCKED_PERMISSIONS = [
 	'android.permission.READ_EXTERNAL_STORAGE',
 	'android.permission.READ_MEDIA_IMAGES',
 	'android.permission.WRITE_EXTERNAL_STORAGE',
-	// Video recording, the debug overlay and binding a socket to a network interface.
+	// Video recording, the debug overlay, requesting a network and reading the Wi-Fi's details.
 	'android.permission.RECORD_AUDIO',
 	'android.permission.SYSTEM_ALERT_WINDOW',
 	'android.permission.CHANGE_NETWORK_STATE',
+	'android.permission.ACCESS_WIFI_STATE',
 	// Advertising and install attribution.
 	'com.google.android.gms.permission.AD_ID',
 	'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',

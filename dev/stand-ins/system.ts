@@ -11,6 +11,11 @@ export function createPreviewSystem(answerStore: AnswerStore): System {
 	return {
 		appVersion: packageManifest.version,
 		getLocaleSettings: () => getLocaleSettings(answerStore.getState().locale),
+		getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+		reloadApp() {
+			location.reload();
+			return Promise.resolve();
+		},
 		openSettings() {
 			dataset.systemSettings = 'opened';
 			return Promise.resolve();

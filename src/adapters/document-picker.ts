@@ -7,6 +7,6 @@ export interface PickedDocument {
 export interface DocumentPicker {
 	/** Resolves to undefined if the user cancels. */
 	pickDocument(): Promise<PickedDocument | undefined>;
-	/** Copies a file, under its own name, to a directory that the user picks. Overwrites nothing. */
+	/** Copies a file through the system's Save as dialog, which grants no lasting access. */
 	saveDocument(fileUri: string): Promise<'saved' | 'cancelled'>;
 }

@@ -8,7 +8,8 @@ export interface NetworkState {
 
 export interface Network {
 	getState(): Promise<NetworkState>;
+	/** Calls `listener` when the connection or the local address changes. */
 	subscribeToState(listener: (state: NetworkState) => void): Unsubscribe;
-	/** Resolves to this phone's IPv4 address on the local network, if it has one. */
+	/** Resolves to this phone's IPv4 address on its Wi-Fi or its own hotspot, if it has one. */
 	getLocalAddress(): Promise<string | undefined>;
 }

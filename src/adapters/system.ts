@@ -3,6 +3,10 @@ import type { LocaleSettings } from '@/domain/locale-settings';
 export interface System {
 	readonly appVersion: string;
 	getLocaleSettings(): LocaleSettings;
+	/** The system's current IANA time zone, which `Date` may not have adopted. */
+	getTimeZone(): string | undefined;
+	/** Replaces the JavaScript runtime, and starts the app again. */
+	reloadApp(): Promise<void>;
 	/** Opens the app's page in the system settings. */
 	openSettings(): Promise<void>;
 	hideSplashScreen(): void;

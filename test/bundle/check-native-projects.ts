@@ -78,7 +78,7 @@ describe('generated native projects', () => {
 		);
 	});
 
-	for (const className of ['BackupExclusionModule', 'VisionTextModule']) {
+	for (const className of ['BackupExclusionModule', 'LocalNetworkModule', 'VisionTextModule']) {
 		test(`autolinking finds ${className} on iOS`, () => {
 			const { modules: packages } = runAutolinking('resolve', 'apple', copyDirectory);
 			const nativeModules = packages.flatMap(({ modules }) => modules);

@@ -11,6 +11,8 @@ export function createFakeSystem() {
 		appVersion: '1.0.0',
 		localeSettings: TEST_LOCALE_SETTINGS,
 		getLocaleSettings: () => system.localeSettings,
+		getTimeZone: () => process.env.TZ,
+		reloadApp: jest.fn(async () => undefined),
 		openSettings: jest.fn(async () => undefined),
 		hideSplashScreen: jest.fn(),
 		setBackgroundColor: jest.fn(async () => undefined),

@@ -34,6 +34,7 @@ function createSecureStoreMock() {
 }
 
 NativeModules.RNAsyncStorage = createAsyncStorageMock();
+NativeModules.RNDocumentPicker = {};
 NativeModules.TcpSockets = createEventEmitterMock();
 expoModules.ExpoNotificationPermissionsModule = {
 	getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
@@ -48,6 +49,7 @@ expoModules.ExpoNetwork = {
 };
 expoModules.ExpoSecureStore = createSecureStoreMock();
 expoModules.ExpoSplashScreen = { hide: jest.fn() };
+expoModules.LocalNetwork = { listAddresses: async () => [] };
 
 if (Platform.OS === 'ios') {
 	expoModules.BackupExclusion = { excludeDirectoriesFromBackup: jest.fn() };

@@ -1,18 +1,9 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File } from 'expo-file-system';
-import { Platform } from 'react-native';
 import { listContents, unzip, zip } from 'react-native-zip-archive';
 
-import { createCodedError } from '@test/native/create-coded-error';
-import { describeOnPlatform } from '@test/native/describe-on-platform';
-
-import { createNativeDocumentPicker } from './native-document-picker';
 import { createNativeFileSystem } from './native-file-system';
 import { createNativeZipArchive } from './native-zip-archive';
 
 // jest-expo replaces expo-file-system's native module with the library's own in-memory one.
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('expo-document-picker');
 jest.mock('react-native-zip-archive');
 
 const fileSystem = createNativeFileSystem();
@@ -74,101 +65,6 @@ describe('file system', () => {
 		await fileSystem.writeFile(fileUri, '');
 
 		expect(await fileSystem.getByteLength(fileUri)).toBe(0);
-	});
-});
-
-describe('document picker', () => {
-	const documentPicker = createNativeDocumentPicker();
-	const outputDirectoryUri = `${directoryUri}/output`;
-	const pickDirectory = jest.spyOn(Directory, 'pickDirectoryAsync');
-
-	beforeEach(async () => {
-		await fileSystem.writeFile(fileUri, 'new');
-		const outputDirectory = new Directory(outputDirectoryUri);
-		outputDirectory.create();
-		pickDirectory.mockResolvedValue(outputDirectory);
-		getDocumentAsync.mockResolvedValue({
-			canceled: false,
-			assets: [{ uri: fileUri, name: 'Brews.csv' }],
-		});
-	});
-
-	test('returns the name and content of the picked document', async () => {
-		const document = await documentPicker.pickDocument();
-
-		expect(document.name).toBe('Brews.csv');
-		expect(await fileSystem.readText(document.uri)).toBe('new');
-	});
-
-	test('returns undefined when picking is cancelled', async () => {
-		getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
-
-		expect(await documentPicker.pickDocument()).toBeUndefined();
-	});
-
-	test('saves a document under its own name', async () => {
-		expect(await documentPicker.saveDocument(fileUri)).toBe('saved');
-		expect(await fileSystem.readText(`${outputDirectoryUri}/backup.zip`)).toBe('new');
-	});
-
-	test('reports a cancelled save', async () => {
-		const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
-		pickDirectory.mockRejectedValue(createCodedError(code));
-
-		expect(await documentPicker.saveDocument(fileUri)).toBe('cancelled');
-	});
-
-	test('rejects when the copy fails', async () => {
-		await fileSystem.deletePath(outputDirectoryUri);
-
-		await expect(documentPicker.saveDocument(fileUri)).rejects.toThrow();
-	});
-
-	describe('when the name is taken', () => {
-		beforeEach(async () => {
-			await fileSystem.writeFile(`${outputDirectoryUri}/backup.zip`, 'old');
-			if (Platform.OS === 'android') {
-				// The in-memory module's error has no code.
-				jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(
-					createCodedError('ERR_DESTINATION_ALREADY_EXISTS'),
-				);
-			}
-			await documentPicker.saveDocument(fileUri);
-		});
-
-		test('saves under a numbered name', async () => {
-			const names = await fileSystem.listNames(outputDirectoryUri);
-
-			expect(names.sort()).toEqual(['backup (2).zip', 'backup.zip']);
-		});
-
-		test('keeps the existing file', async () => {
-			expect(await fileSystem.readText(`${outputDirectoryUri}/backup.zip`)).toBe('old');
-		});
-
-		test('leaves the source under its original name', async () => {
-			expect(await fileSystem.listNames(`${directoryUri}/nested`)).toEqual(['backup.zip']);
-		});
-	});
-
-	describeOnPlatform('ios', () => {
-		test('leaves no copy outside the cache directory', async () => {
-			const document = await documentPicker.pickDocument();
-
-			expect(document.uri).toContain(fileSystem.cacheDirectoryUri);
-			expect(await fileSystem.getByteLength(fileUri)).toBeUndefined();
-		});
-	});
-
-	describeOnPlatform('android', () => {
-		test('has the library copy a document of any MIME type to the cache directory', async () => {
-			await documentPicker.pickDocument();
-
-			expect(getDocumentAsync).toHaveBeenCalledWith({
-				type: '*/*',
-				copyToCacheDirectory: true,
-			});
-		});
 	});
 });
 

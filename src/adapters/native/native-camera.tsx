@@ -42,6 +42,8 @@ function QrScanner({ onScan, onError }: QrScannerProps): ReactElement {
 export function createNativeCamera(): Camera {
 	return {
 		async requestPermission() {
+			// Android pauses the activity for any request, which counts as entering the background.
+			if ((await ExpoCamera.getCameraPermissionsAsync()).granted) return 'granted';
 			const { granted } = await ExpoCamera.requestCameraPermissionsAsync();
 			return granted ? 'granted' : 'denied';
 		},

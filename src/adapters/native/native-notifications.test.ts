@@ -42,6 +42,7 @@ beforeEach(() => {
 	library.clearLastNotificationResponse.mockImplementation(() => {
 		library.getLastNotificationResponse.mockReturnValue(null);
 	});
+	library.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
 	library.requestPermissionsAsync.mockResolvedValue({ granted: true });
 	notifications = createNativeNotifications();
 });

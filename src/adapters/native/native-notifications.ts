@@ -41,6 +41,8 @@ async function getPermission(): Promise<NotificationPermission> {
 }
 
 async function requestPermission(): Promise<NotificationPermission> {
+	// Android pauses the activity for any request, which counts as entering the background.
+	if ((await getPermission()) === 'granted') return 'granted';
 	await createChannels();
 	const { granted } = await ExpoNotifications.requestPermissionsAsync({
 		ios: { allowAlert: true, allowSound: true },

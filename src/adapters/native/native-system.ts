@@ -1,4 +1,4 @@
-import { requireNativeModule } from 'expo';
+import { reloadAppAsync, requireNativeModule } from 'expo';
 import Constants from 'expo-constants';
 import { getCalendars, getLocales, type Locale, Weekday } from 'expo-localization';
 import {
@@ -68,6 +68,8 @@ export function createNativeSystem(): System {
 	return {
 		appVersion: Constants.expoConfig?.version ?? '',
 		getLocaleSettings,
+		getTimeZone: () => getCalendars()[0].timeZone ?? undefined,
+		reloadApp: reloadAppAsync,
 		openSettings: () => Linking.openSettings(),
 		hideSplashScreen,
 		setBackgroundColor: setBackgroundColorAsync,

@@ -36,7 +36,10 @@ function installAlarmModel(clock) {
 	library.scheduleNotificationAsync.mockImplementation(async ({ identifier, trigger }) => {
 		const recurrence = { ...trigger, weekday: trigger.weekday && trigger.weekday - 1 };
 		storedIds.add(identifier);
-		alarmTimeById.set(identifier, trigger.date ?? getNextOccurrence(recurrence, clock.getTime()));
+		alarmTimeById.set(
+			identifier,
+			trigger.date ?? getNextOccurrence(recurrence, clock.getTime()),
+		);
 	});
 	library.cancelScheduledNotificationAsync.mockImplementation(async (identifier) => {
 		storedIds.delete(identifier);

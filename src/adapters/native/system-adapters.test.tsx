@@ -3,7 +3,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
-import { addNetworkStateListener, getIpAddressAsync, getNetworkStateAsync } from 'expo-network';
 import * as ScreenCapture from 'expo-screen-capture';
 import { AppState } from 'react-native';
 
@@ -13,7 +12,6 @@ import { createNativeAppLifecycle } from './native-app-lifecycle';
 import { createNativeClipboard } from './native-clipboard';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { createNativeHaptics } from './native-haptics';
-import { createNativeNetwork } from './native-network';
 import { createNativeSystem } from './native-system';
 
 const mockBackupExclusion = { excludeDirectoriesFromBackup: jest.fn() };
@@ -34,7 +32,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-clipboard');
 jest.mock('expo-haptics');
 jest.mock('expo-localization');
-jest.mock('expo-network');
 jest.mock('expo-screen-capture');
 
 afterEach(() => jest.clearAllMocks());
@@ -145,39 +142,6 @@ describe('haptics', () => {
 		createNativeHaptics().playEffect('selection');
 
 		expect(selectionAsync).toHaveBeenCalledTimes(1);
-	});
-});
-
-describe('network', () => {
-	const network = createNativeNetwork();
-
-	test('counts Wi-Fi without internet as connected', async () => {
-		getNetworkStateAsync.mockResolvedValue({
-			type: 'WIFI',
-			isConnected: true,
-			isInternetReachable: false,
-		});
-
-		expect(await network.getState()).toEqual({ isConnected: true, isWifi: true });
-	});
-
-	test('reports a change to mobile data', () => {
-		const listener = jest.fn();
-		network.subscribeToState(listener);
-		const [handleState] = addNetworkStateListener.mock.lastCall;
-
-		handleState({ type: 'CELLULAR', isConnected: true });
-
-		expect(listener).toHaveBeenCalledWith({ isConnected: true, isWifi: false });
-	});
-
-	test.each([
-		['192.0.2.7', '192.0.2.7'],
-		['0.0.0.0', undefined],
-	])('maps the address %s to %s', async (address, expected) => {
-		getIpAddressAsync.mockResolvedValue(address);
-
-		expect(await network.getLocalAddress()).toBe(expected);
 	});
 });
 

@@ -41,8 +41,11 @@ export function NetworkStatus(listProps: DiscoveredListProps): ReactNode {
 			<StateMessage
 				icon={WifiOff}
 				title="No Wi-Fi"
-				description="Join the same Wi-Fi as the other phone. It doesn’t need internet."
-			/>
+				description="Join the same Wi-Fi as the other phone, or let it join your hotspot. You don’t need internet."
+			>
+				{/* Neither system reports a new hotspot, nor Android a Wi-Fi without internet. */}
+				<Button variant="secondary" label="Check again" onPress={nearby.restartSearch} />
+			</StateMessage>
 		);
 	}
 	if (status === 'failed') {

@@ -1,5 +1,7 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
+jest.mock('@/adapters/native/local-network', () => ({ isWifiBypassed: async () => false }));
+
 // Both libraries run their own JavaScript over these native modules, which they read on import.
 const zeroconfModule = {
 	scan: jest.fn(),
@@ -162,6 +164,7 @@ describe('advertising', () => {
 describe('sockets', () => {
 	test('writes only the bytes of a view', async () => {
 		const opening = transport.openStream(ADDRESS);
+		await flushPromises();
 		const [id] = tcpModule.connect.mock.lastCall;
 		DeviceEventEmitter.emit('connect', { id, connection: {} });
 
@@ -174,6 +177,7 @@ describe('sockets', () => {
 
 	test('rejects a connection that times out', async () => {
 		const opening = transport.openStream(ADDRESS);
+		await flushPromises();
 
 		DeviceEventEmitter.emit('error', {
 			id: tcpModule.connect.mock.lastCall[0],

@@ -22,13 +22,15 @@ interface TcpServer {
 	close(): unknown;
 }
 
+interface ConnectionOptions extends NearbyAddress {
+	readonly connectTimeout: number;
+	readonly interface?: 'wifi';
+}
+
 /** The subset of react-native-tcp-socket that node:net also implements. */
 interface TcpModule {
 	createServer(onConnection: (socket: TcpSocket) => void): TcpServer;
-	createConnection(
-		options: NearbyAddress & { readonly connectTimeout: number },
-		onConnect: () => void,
-	): TcpSocket;
+	createConnection(options: ConnectionOptions, onConnect: () => void): TcpSocket;
 }
 
 function wrapSocket(socket: TcpSocket): ByteStream {
@@ -48,10 +50,13 @@ function wrapSocket(socket: TcpSocket): ByteStream {
 	return stream;
 }
 
-export function openTcpStream(tcp: TcpModule, { host, port }: NearbyAddress): Promise<ByteStream> {
+export function openTcpStream(
+	tcp: TcpModule,
+	{ host, port }: NearbyAddress,
+	routeOptions?: Pick<ConnectionOptions, 'interface'>,
+): Promise<ByteStream> {
 	return new Promise((resolve, reject) => {
-		// The `interface` option is omitted: it binds the whole Android process to one network.
-		const options = { host, port, connectTimeout: CONNECT_TIMEOUT_MS };
+		const options = { host, port, connectTimeout: CONNECT_TIMEOUT_MS, ...routeOptions };
 		const socket = tcp.createConnection(options, () => resolve(wrapSocket(socket)));
 		socket.on('error', reject);
 		socket.on('close', () => reject(new Error(`The socket to ${host}:${port} closed`)));
