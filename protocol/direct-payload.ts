@@ -1,6 +1,7 @@
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
+import { capabilitiesSchema } from './capabilities';
 import { parseJson } from './json';
 import { MAX_PHOTO_BYTE_LENGTH } from './limits';
 import { idSchema, textSchema, timestampSchema } from './primitives';
@@ -10,21 +11,38 @@ import { sharedEntrySchema } from './shared-entry';
 const SEPARATOR_BYTE = 0;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
+/** Only a record for a community member has these properties. Version 1.0 ignores them. */
+const recordSchema = z.object({
+	capabilities: capabilitiesSchema.optional(),
+	/** Asks for a `MemberResponse`, to learn the recipient's capabilities. */
+	expectsResponse: z.boolean().optional(),
+});
+
 const directRecordSchema = z.discriminatedUnion('kind', [
-	z.object({
+	recordSchema.extend({
 		kind: z.literal('text'),
 		messageId: idSchema,
 		sentAt: timestampSchema,
 		text: textSchema.min(1),
 	}),
-	z.object({
+	recordSchema.extend({
 		kind: z.literal('attachment'),
 		messageId: idSchema,
 		sentAt: timestampSchema,
 		entry: sharedEntrySchema,
 	}),
-	z.object({ kind: z.literal('entry-update'), entry: sharedEntrySchema }),
+	recordSchema.extend({ kind: z.literal('entry-update'), entry: sharedEntrySchema }),
 ]);
+
+const memberResponseSchema = z.object({
+	kind: z.literal('response'),
+	capabilities: capabilitiesSchema,
+	/** The envelope whose record the member could not decode. */
+	refusedEnvelopeId: idSchema.optional(),
+});
+
+/** What a member's app sends back for a record. It is never answered, and 1.0 drops it. */
+export type MemberResponse = Readonly<z.infer<typeof memberResponseSchema>>;
 
 /** What one person sends another, inside a Nearby session or a community's encrypted message. */
 export interface DirectPayload {
@@ -56,4 +74,12 @@ export function decodeDirectPayload(bytes: Uint8Array): DirectPayload | undefine
 	const photo = bytes.subarray(separatorIndex + 1);
 	if (photo.length === 0) return { record };
 	return photo.length <= MAX_PHOTO_BYTE_LENGTH && isJpeg(photo) ? { record, photo } : undefined;
+}
+
+export function encodeMemberResponse(response: MemberResponse): Uint8Array {
+	return utf8ToBytes(JSON.stringify(response));
+}
+
+export function decodeMemberResponse(bytes: Uint8Array): MemberResponse | undefined {
+	return parseJson(bytes, memberResponseSchema);
 }

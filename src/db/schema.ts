@@ -11,7 +11,8 @@ import type { Conversation, Message } from '@/domain/message';
 import type { Peer } from '@/domain/peer';
 import type { Reminder } from '@/domain/reminder';
 import type { Settings } from '@/domain/settings';
-import type { OutboxItem } from '@/domain/sharing/outbox-item';
+import type { Announcement } from '@/domain/sharing/announcement';
+import type { OutboxItem, SentItem } from '@/domain/sharing/outbox-item';
 import type { Topic } from '@/domain/topic';
 
 /**
@@ -34,6 +35,8 @@ export interface Rows {
 	conversations: Conversation;
 	messages: Message;
 	outbox: OutboxItem;
+	sentItems: SentItem;
+	announcements: Announcement;
 	communities: Community;
 	communityMembers: CommunityMember;
 	/** Each row has the id of the member that the user blocked. */
@@ -63,6 +66,8 @@ export const LOAD_PHASES: Readonly<Record<CollectionName, 'start-up' | 'backgrou
 	conversations: 'start-up',
 	messages: 'background',
 	outbox: 'background',
+	sentItems: 'background',
+	announcements: 'background',
 	communities: 'start-up',
 	communityMembers: 'background',
 	blockedMembers: 'start-up',

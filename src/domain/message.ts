@@ -8,6 +8,8 @@ export interface Conversation {
 	/** The `createdAt` of the newest message. */
 	readonly lastMessageAt: number;
 	readonly unreadCount: number;
+	/** What the user has typed and not yet sent. */
+	readonly draftText?: string;
 }
 
 /** `sent` means that a community service holds the message for its recipient. */
@@ -20,7 +22,11 @@ export interface Message {
 	/** Empty if the message is an attached entry. */
 	readonly text: string;
 	readonly entryId?: string;
+	/** Stands for records that this version of the app could not decode. */
+	readonly isUnreadable?: boolean;
 	readonly state: MessageState;
+	/** When an outgoing message became `sent` or `delivered`, if that is known. */
+	readonly acknowledgedAt?: number;
 	/** By the author's clock. */
 	readonly sentAt: number;
 	/** By this phone's clock. It increases strictly within a conversation, and orders it. */

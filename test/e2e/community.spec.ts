@@ -121,7 +121,7 @@ test('a post waits while the service is offline, and fails with the reason when 
 	community.setSwitches({ isOffline: true });
 	await postEntry(phone, getSampleId('Espresso', 1));
 	await expect(getVisibleText(page, /^Unreachable/)).toBeVisible();
-	await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
+	await expect(getVisibleText(page, 'Sends when the community is back')).toBeVisible();
 
 	community.setSwitches({ isOffline: false, isRefusing: true });
 	await phone.setStandIns({ connectionType: 'cellular' });

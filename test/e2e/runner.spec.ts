@@ -110,6 +110,6 @@ test('a queued post does not show a note that was withheld', async ({ runner, cl
 	await page.getByRole('switch', { name: 'Include the note' }).click();
 	await pressControl(page, 'Make it Public and send');
 
-	await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
+	await expect(getVisibleText(page, 'Sends when the community is back')).toBeVisible();
 	await expect(page.getByRole('button', { name: /You.*8\.37\s*km/ })).not.toContainText('hr 152');
 });

@@ -2,10 +2,10 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DeliveryStatus } from '@/components/sharing/delivery-status';
 import { CANCEL_SEND_DIALOG } from '@/components/sharing/sharing-text';
+import { UnsentStatus } from '@/components/sharing/unsent-status';
 import { Pill } from '@/components/ui/pill';
-import { getItemState, type OutboxItem } from '@/domain/sharing/outbox-item';
+import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useShowDialog } from '@/hooks/use-show-dialog';
@@ -31,7 +31,7 @@ export function UnsentItemControls({ item, noun, onCancel }: UnsentItemControlsP
 	}, `Couldn’t cancel the ${noun}`);
 	return (
 		<View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-			<DeliveryStatus state={getItemState(item)} failure={item.failure} />
+			<UnsentStatus item={item} />
 			<View className="flex-row gap-2">
 				{item.failure && (
 					<Pill

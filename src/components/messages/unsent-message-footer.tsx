@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
 import { CANCEL_SEND_DIALOG } from '@/components/sharing/sharing-text';
-import { useQueuedText } from '@/components/sharing/use-queued-text';
+import { UnsentStatus } from '@/components/sharing/unsent-status';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -35,7 +35,6 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 	const services = useServices();
 	const showBanner = useBanner();
 	const showDialog = useShowDialog();
-	const queuedText = useQueuedText(contact.person);
 	const item = useOutboxItem(id);
 	const isGranted = useJournal(
 		({ entries }) =>
@@ -52,10 +51,16 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 		if (!(await cancelMessage(services, id))) showBanner({ title: 'It had already been sent' });
 	}, 'Couldn’t cancel the message');
 
+	// Unpairing, leaving and restoring a backup remove the item of an unsent message.
+	const status = item ? (
+		<UnsentStatus item={item} />
+	) : (
+		<DeliveryStatus state={state} failedText="Not sent: you were no longer connected." />
+	);
 	if (state === 'queued') {
 		return (
 			<View className="max-w-full flex-row items-center gap-2">
-				<DeliveryStatus state={state} queuedText={queuedText} />
+				{status}
 				<Touchable
 					aria-label="Cancel sending"
 					onPress={() => cancelAction.run()}
@@ -70,9 +75,7 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 	}
 	return (
 		<>
-			<View className="max-w-[88%]">
-				<DeliveryStatus state={state} failure={item?.failure} />
-			</View>
+			<View className="max-w-[88%]">{status}</View>
 			<View className="max-w-full flex-row flex-wrap justify-end gap-x-2">
 				<Pill label="Remove" onPress={cancelAction.run} />
 				{contact.reachability === 'reachable' && isGranted && (

@@ -19,6 +19,18 @@ function describeFailure(failedText: string, failure: OutboxFailure | undefined)
 			return `${failedText} after 7 days`;
 		case 'too-large':
 			return `${failedText}: too large. Try it without a photo.`;
+		case 'unsupported':
+			return `${failedText}: they need to update Tare to open it.`;
+		case 'not-accepted':
+			return `${failedText}: their phone didn’t take it. They may need to update Tare or free some space.`;
+		case 'recipient-left':
+			return `${failedText}: they left the community before it arrived.`;
+		case 'uncollected':
+			return `${failedText}: their phone didn’t collect it within 30 days.`;
+		case 'lost':
+			return `${failedText}: the community lost it when it was restored from a backup.`;
+		case 'interrupted':
+			return `${failedText}: sending stopped when your journal was damaged.`;
 		case 'refused':
 			return `${failedText}: ${failure.reason}`;
 	}

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import type { Grant } from '@/domain/sharing/grant';
-import { getItemState, type OutboxItem } from '@/domain/sharing/outbox-item';
+import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { useUnsentItem } from '@/hooks/sharing/use-unsent-item';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -26,7 +26,7 @@ import {
 	formatDayAndTime,
 	SENT_COPIES_NOTICE,
 } from './sharing-text';
-import { useQueuedText } from './use-queued-text';
+import { UnsentStatus } from './unsent-status';
 
 function createStopDialog({ destinationName, sentAt }: Grant): DialogRequest {
 	if (sentAt === undefined) return CANCEL_SEND_DIALOG;
@@ -50,7 +50,6 @@ export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const unsentItem = useUnsentItem(entryId, destination);
-	const queuedText = useQueuedText(destination);
 	const isSent = sentAt !== undefined;
 
 	const retryAction = useAsyncAction(
@@ -81,14 +80,7 @@ export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
 						timeText={formatDayAndTime(formatter, sentAt, currentTime)}
 					/>
 				)}
-				{unsentItem && (
-					<DeliveryStatus
-						state={getItemState(unsentItem)}
-						failure={unsentItem.failure}
-						queuedText={isSent ? 'Update waiting to send' : queuedText}
-						failedText={isSent ? 'Update not sent' : undefined}
-					/>
-				)}
+				{unsentItem && <UnsentStatus item={unsentItem} isUpdate={isSent} />}
 				{unsentItem?.failure && (
 					<Pill
 						icon={RotateCw}

@@ -16,7 +16,6 @@ export type DataRequest = RecordRow<'request'>;
 export interface RequestResponse extends CommunityRow {
 	/** Absent if the user declined. */
 	readonly answer?: {
-		readonly envelopeId: string;
 		readonly entryIds: readonly string[];
 		/** The entries that were Only me before this answer. */
 		readonly formerlyPrivateEntryIds: readonly string[];
@@ -80,6 +79,15 @@ export function createAnswerPoints(
 			? []
 			: { measuredAt, value: convertPairedValue(fieldPair, value) };
 	});
+}
+
+/** A later answer adds to a member's earlier one, and replaces its values of the same time. */
+export function mergeAnswerPoints(
+	earlierPoints: readonly AnswerPoint[],
+	points: readonly AnswerPoint[],
+): AnswerPoint[] {
+	const times = new Set(points.map(({ measuredAt }) => measuredAt));
+	return [...earlierPoints.filter(({ measuredAt }) => !times.has(measuredAt)), ...points];
 }
 
 export function validateAnswer(points: readonly AnswerPoint[]): AnswerError | undefined {

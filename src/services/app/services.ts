@@ -5,6 +5,7 @@ import {
 } from '@/services/community/community-connections';
 import { type NearbyService, startNearbyService } from '@/services/nearby/nearby-service';
 import { startOutboxExpiry } from '@/services/outbox/outbox-expiry';
+import { createTransferStore, type TransferStore } from '@/services/outbox/transfer-store';
 import {
 	type ReminderScheduler,
 	startReminderScheduler,
@@ -19,15 +20,17 @@ export interface Services extends ServiceContext {
 	readonly nearby: NearbyService;
 	readonly communities: CommunityConnections;
 	readonly reminders: ReminderScheduler;
+	readonly transferStore: TransferStore;
 	/** Stops the background services, then closes the journal. */
 	stop(): Promise<void>;
 }
 
 export function startServices(context: ServiceContext): Services {
+	const transferStore = createTransferStore();
 	const backgroundServices = {
 		appLock: startAppLock(context),
-		nearby: startNearbyService(context),
-		communities: startCommunityConnections(context),
+		nearby: startNearbyService(context, transferStore),
+		communities: startCommunityConnections(context, transferStore),
 		reminders: startReminderScheduler(context),
 		alertClockCorrection: startAlertClockCorrection(context),
 		outboxExpiry: startOutboxExpiry(context),
@@ -38,5 +41,5 @@ export function startServices(context: ServiceContext): Services {
 		await context.journal.close();
 	}
 
-	return { ...context, ...backgroundServices, stop: stopServices };
+	return { ...context, ...backgroundServices, transferStore, stop: stopServices };
 }

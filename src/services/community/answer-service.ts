@@ -74,7 +74,6 @@ export async function answerRequest(context: ServiceContext, input: AnswerInput)
 			id: requestId,
 			communityId: request.communityId,
 			answer: {
-				envelopeId: transaction.createUuid(),
 				entryIds: entries.map(({ id }) => id),
 				formerlyPrivateEntryIds,
 				fieldPair,

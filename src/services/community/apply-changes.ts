@@ -21,7 +21,6 @@ export async function applyChanges(
 		for (const record of records) putRecord(transaction, communityId, record);
 		for (const { type, data } of changes) {
 			if (type === 'removal') removeRecord(transaction, communityId, data);
-			if (type === 'receipt') applyReceipt(transaction, communityId, data);
 			if (type === 'member') {
 				const id = getRowId(communityId, data.publicKey);
 				transaction.putRow('communityMembers', { ...data, id, communityId });
@@ -31,6 +30,14 @@ export async function applyChanges(
 	});
 	for (const { type, data } of changes) {
 		if (type === 'envelope') await receiveEnvelope(session, data);
+	}
+	// A member's refusal of a message must be applied before the receipt of that message.
+	await runSessionTransaction(session, (transaction) => {
+		for (const { type, data } of changes) {
+			if (type === 'receipt') applyReceipt(transaction, communityId, data);
+		}
+	});
+	for (const { data } of changes) {
 		session.appliedSequence = Math.max(session.appliedSequence, data.sequence);
 	}
 }

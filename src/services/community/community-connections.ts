@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ConnectionStatus } from '@/domain/community/community';
 import { RecordNotFoundError } from '@/domain/errors';
+import type { TransferStore } from '@/services/outbox/transfer-store';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
 
 import {
@@ -29,17 +30,24 @@ export interface CommunityContext extends ServiceContext {
 }
 
 /** Keeps one connection per joined community while the app is in the foreground, and none otherwise. */
-export function startCommunityConnections(context: ServiceContext): CommunityConnections {
+export function startCommunityConnections(
+	context: ServiceContext,
+	transferStore: TransferStore,
+): CommunityConnections {
 	const { journal } = context;
 	const { appLifecycle, network } = context.adapters;
 	const store = createStore<CommunityState>(() => ({ statusByCommunityId: {} }));
 	const connectionById = new Map<string, CommunityConnection>();
 
 	function addConnection(communityId: string): void {
-		const connection = createCommunityConnection(context, communityId, (status) =>
-			store.setState(({ statusByCommunityId }) => ({
-				statusByCommunityId: { ...statusByCommunityId, [communityId]: status },
-			})),
+		const connection = createCommunityConnection(
+			context,
+			communityId,
+			transferStore,
+			(status) =>
+				store.setState(({ statusByCommunityId }) => ({
+					statusByCommunityId: { ...statusByCommunityId, [communityId]: status },
+				})),
 		);
 		connectionById.set(communityId, connection);
 		if (appLifecycle.isForeground()) connection.connect();

@@ -4,6 +4,7 @@ import { type ConnectionStatus, isInCommunity } from '@/domain/community/communi
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { MINUTE_MS } from '@/domain/time';
 import { createOutboxSender, type SendResult } from '@/services/outbox/outbox-sender';
+import type { TransferStore } from '@/services/outbox/transfer-store';
 import { computeRetryDelayMs } from '@/services/retry-delay';
 import type { ServiceContext } from '@/services/service-context';
 
@@ -48,12 +49,17 @@ function getStatusAfterFailure(error: unknown, failureCount: number): Connection
 export function createCommunityConnection(
 	context: ServiceContext,
 	communityId: string,
+	transferStore: TransferStore,
 	onStatusChange: (status: ConnectionStatus) => void,
 ): CommunityConnection {
 	const { clock } = context.adapters;
 	// Keeps a page of history from restoring a removed post, and an update a withdrawn one.
 	const mutex = new Mutex();
-	const sender = createOutboxSender(context, { acceptsItem, sendItem, onError: handleSendError });
+	const sender = createOutboxSender(
+		context,
+		{ acceptsItem, sendItem, onError: handleSendError },
+		transferStore,
+	);
 	let attempt: Attempt | undefined;
 	let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 	let connectedAt: number | undefined;

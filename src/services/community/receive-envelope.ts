@@ -1,12 +1,14 @@
 import { getRowId, listCommunityRows } from '@/domain/community/community';
+import { mergeAnswerPoints } from '@/domain/community/data-request';
 import { createMemberNameLookup } from '@/domain/community/member';
-import { getDestinationKey } from '@/domain/sharing/destination';
-import { receiveDirectPayload } from '@/services/sharing/receive-direct-payload';
+import { deliverSentItem } from '@/services/outbox/item-results';
+import { findCapabilities, putCapabilities } from '@/services/sharing/announcements';
+import { receiveMemberPayload } from '@/services/sharing/member-payloads';
 import type { Transaction } from '@/stores/transaction';
 import { decodeAnswer } from '@tare/protocol/community/answer';
-import { decryptEnvelope } from '@tare/protocol/community/encryption';
+import { decryptEnvelope, encryptEnvelope } from '@tare/protocol/community/encryption';
 import type { Envelope, Receipt } from '@tare/protocol/community/envelope';
-import { decodeDirectPayload } from '@tare/protocol/direct-payload';
+import { encodeMemberResponse } from '@tare/protocol/direct-payload';
 import { validateValue } from '@tare/protocol/validate-values';
 
 import { findRequestSubject } from './request-service';
@@ -16,23 +18,30 @@ import { emitWrite } from './socket-client';
 
 async function storeMessage(
 	session: CommunitySession,
-	senderKey: string,
+	{ id, senderKey }: Envelope,
 	plaintext: Uint8Array,
 ): Promise<void> {
-	const payload = decodeDirectPayload(plaintext);
-	if (!payload) return;
-
-	const { journal, communityId } = session;
+	const { journal, adapters, communityId, signer, socket } = session;
 	const members = listCommunityRows(journal.store.getState().communityMembers, communityId);
 	const person = { kind: 'member', communityId, publicKey: senderKey } as const;
-	await receiveDirectPayload(
-		session,
-		{ person, name: createMemberNameLookup(members)(senderKey) },
-		payload,
+	const sender = { person, name: createMemberNameLookup(members)(senderKey) };
+	const response = await receiveMemberPayload(session, sender, id, plaintext);
+	if (!response) return;
+
+	const responseEnvelope = encryptEnvelope(
+		{
+			kind: 'message',
+			id: adapters.cryptography.createUuid(),
+			recipientKey: senderKey,
+			plaintext: encodeMemberResponse(response),
+		},
+		signer,
+		adapters.cryptography.getRandomBytes,
 	);
+	await emitWrite(socket, 'message:send', responseEnvelope).catch(ignoreFinalRefusal);
 }
 
-/** Keeps one answer per member, to a request of the user's own. */
+/** Keeps one row per member, for a request of the user's own. */
 async function storeAnswer(
 	session: CommunitySession,
 	senderKey: string,
@@ -51,11 +60,18 @@ async function storeAnswer(
 		if (points.length === 0 || points.some(({ value }) => validateValue(field, value))) return;
 
 		const id = getRowId(communityId, `${requestId}:${senderKey}`);
-		transaction.putRow('dataAnswers', { id, communityId, requestId, senderKey, points });
+		const earlierPoints = transaction.findRow('dataAnswers', id)?.points ?? [];
+		transaction.putRow('dataAnswers', {
+			id,
+			communityId,
+			requestId,
+			senderKey,
+			points: mergeAnswerPoints(earlierPoints, points),
+		});
 	});
 }
 
-/** Stores an envelope, then acknowledges it. One that is invalid or from a blocked member is dropped. */
+/** Stores an envelope, then acknowledges it. A forged one, or a blocked member's, is dropped. */
 export async function receiveEnvelope(
 	session: CommunitySession,
 	envelope: Envelope,
@@ -66,7 +82,7 @@ export async function receiveEnvelope(
 	const plaintext = isBlocked ? undefined : decryptEnvelope(envelope, signer);
 
 	if (plaintext && requestId) await storeAnswer(session, senderKey, requestId, plaintext);
-	else if (plaintext) await storeMessage(session, senderKey, plaintext);
+	else if (plaintext) await storeMessage(session, envelope, plaintext);
 	await emitWrite(socket, 'message:delivered', { kind, senderKey, id }).catch(ignoreFinalRefusal);
 }
 
@@ -75,13 +91,10 @@ export function applyReceipt(
 	communityId: string,
 	receipt: Receipt,
 ): void {
-	const conversationId = getDestinationKey({
-		kind: 'member',
-		communityId,
-		publicKey: receipt.recipientKey,
-	});
-	const message = transaction.findRow('messages', receipt.id);
-	if (message?.conversationId === conversationId) {
-		transaction.putRow('messages', { ...message, state: 'delivered' });
+	const recipient = { kind: 'member', communityId, publicKey: receipt.recipientKey } as const;
+	deliverSentItem(transaction, recipient, receipt.id);
+	// A later release would have announced its capabilities before it acknowledged the message.
+	if (receipt.kind === 'message' && !findCapabilities(transaction.state, recipient)) {
+		putCapabilities(transaction, recipient, []);
 	}
 }

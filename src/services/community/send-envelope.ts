@@ -1,11 +1,12 @@
 import { createAnswerPoints } from '@/domain/community/data-request';
 import { fitsInEnvelope } from '@/domain/community/envelope-size';
 import { RecordNotFoundError } from '@/domain/errors';
+import type { Person } from '@/domain/sharing/destination';
 import { findGrant } from '@/domain/sharing/grant';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
-import { markEntrySent } from '@/services/outbox/outbox-items';
 import type { SendResult } from '@/services/outbox/outbox-sender';
 import { buildDirectPayload } from '@/services/sharing/build-direct-payload';
+import { addAnnouncement } from '@/services/sharing/member-payloads';
 import { getOutgoingEntry } from '@/services/sharing/outgoing-entry';
 import { getTemporaryRootUri } from '@/services/temporary-files';
 import { encodeAnswer } from '@tare/protocol/community/answer';
@@ -36,8 +37,10 @@ async function reducePhoto({ adapters }: CommunitySession, photo: Uint8Array): P
 async function buildMessagePlaintext(
 	session: CommunitySession,
 	item: OutboxItem,
+	recipient: Person,
 ): Promise<Uint8Array> {
-	const { record, photo } = await buildDirectPayload(session, item);
+	const { record: bareRecord, photo } = await buildDirectPayload(session, item);
+	const record = addAnnouncement(session.journal.store.getState(), recipient, bareRecord);
 	const plaintext = encodeDirectPayload({ record, photo });
 	if (fitsInEnvelope(plaintext) || !photo || record.kind === 'text') return plaintext;
 
@@ -48,7 +51,8 @@ async function buildMessagePlaintext(
 		record.entry.id,
 		item.destination,
 	);
-	if (sharedEntry.revision !== record.entry.revision) return buildMessagePlaintext(session, item);
+	if (sharedEntry.revision !== record.entry.revision)
+		return buildMessagePlaintext(session, item, recipient);
 	return encodeDirectPayload({ record, photo: reducedPhoto });
 }
 
@@ -58,13 +62,16 @@ export async function sendMessage(
 	item: OutboxItem,
 	recipientKey: string,
 ): Promise<SendResult> {
-	const plaintext = await buildMessagePlaintext(session, item);
+	const recipient: Person = {
+		kind: 'member',
+		communityId: session.communityId,
+		publicKey: recipientKey,
+	};
+	const plaintext = await buildMessagePlaintext(session, item, recipient);
 	if (!fitsInEnvelope(plaintext)) return { code: 'too-large' };
 
-	// The service ignores a repeated id, so each update of an entry uses the id of its own item.
-	const id = item.kind === 'message' ? item.recordId : item.id;
 	const envelope = encryptEnvelope(
-		{ kind: 'message', id, recipientKey, plaintext },
+		{ kind: 'message', id: item.id, recipientKey, plaintext },
 		session.signer,
 		session.adapters.cryptography.getRandomBytes,
 	);
@@ -75,7 +82,7 @@ export async function sendMessage(
 /** Sends the previewed values of the entries that are still granted to the requester. */
 export async function sendAnswer(
 	session: CommunitySession,
-	{ recordId, destination }: OutboxItem,
+	{ id, recordId, destination }: OutboxItem,
 ): Promise<SendResult> {
 	const state = session.journal.store.getState();
 	const request = state.dataRequests.get(recordId);
@@ -100,7 +107,7 @@ export async function sendAnswer(
 	const envelope = encryptEnvelope(
 		{
 			kind: 'answer',
-			id: answer.envelopeId,
+			id,
 			recipientKey: request.authorKey,
 			requestId: request.recordId,
 			plaintext: encodeAnswer(points),
@@ -109,8 +116,5 @@ export async function sendAnswer(
 		session.adapters.cryptography.getRandomBytes,
 	);
 	await emitWrite(session.socket, 'request:answer', envelope);
-	await runSessionTransaction(session, (transaction) => {
-		for (const entryId of entryIds) markEntrySent(transaction, entryId, destination);
-	});
 	return 'sent';
 }

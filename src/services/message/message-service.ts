@@ -1,7 +1,7 @@
 import { InvalidInputError } from '@/domain/errors';
 import { isUnsent, type Message } from '@/domain/message';
 import { findGrant } from '@/domain/sharing/grant';
-import { enqueueItem, findItemEntryId } from '@/services/outbox/outbox-items';
+import { enqueueItem } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { requeueEntrySends, revokeGrant } from '@/services/sharing/entry-sends';
@@ -44,7 +44,7 @@ function removeMessages(transaction: Transaction, messages: readonly Message[]):
 	const messageIds = new Set(messages.map(({ id }) => id));
 	for (const item of transaction.getRows('outbox')) {
 		if (item.kind !== 'message' || !messageIds.has(item.recordId)) continue;
-		const entryId = findItemEntryId(transaction, item);
+		const entryId = transaction.findRow('messages', item.recordId)?.entryId;
 		const entry = entryId ? transaction.findRow('entries', entryId) : undefined;
 		if (entry) revokeGrant(transaction, entry, item.destination);
 		transaction.removeRow('outbox', item.id);

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { loadKeyPair } from '@/services/identity-service';
+import type { TransferStore } from '@/services/outbox/transfer-store';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
 import type { JournalState } from '@/stores/journal-state';
 import { findIdentity, getSettings } from '@/stores/selectors';
@@ -27,11 +28,14 @@ function isNearbyEnabled(state: JournalState): boolean {
 }
 
 /** Keeps an endpoint open while Nearby is on, in the foreground and on Wi-Fi, and none otherwise. */
-export function startNearbyService(context: ServiceContext): NearbyService {
+export function startNearbyService(
+	context: ServiceContext,
+	transferStore: TransferStore,
+): NearbyService {
 	const { journal } = context;
 	const { appLifecycle, network } = context.adapters;
 	const store = createNearbyStore();
-	const peerLinks = startPeerLinks(context, store);
+	const peerLinks = startPeerLinks(context, store, transferStore);
 	const pairingGuard = createPairingGuard(() => store.setState({ isPairingSuspended: true }));
 	const { showPairingRequest, ...pairingActions } = createPairingFlow(
 		context,

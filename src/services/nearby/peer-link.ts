@@ -2,6 +2,7 @@ import { RecordNotFoundError } from '@/domain/errors';
 import type { NearbyAddress } from '@/domain/nearby-address';
 import { isSameDestination, type Person } from '@/domain/sharing/destination';
 import { createOutboxSender } from '@/services/outbox/outbox-sender';
+import type { TransferStore } from '@/services/outbox/transfer-store';
 import type { ServiceContext } from '@/services/service-context';
 import { buildDirectPayload } from '@/services/sharing/build-direct-payload';
 import { receiveDirectPayload } from '@/services/sharing/receive-direct-payload';
@@ -24,6 +25,7 @@ export interface PeerLink {
 export function createPeerLink(
 	context: ServiceContext,
 	store: NearbyStore,
+	transferStore: TransferStore,
 	peerKey: string,
 ): PeerLink {
 	const journalStore = context.journal.store;
@@ -33,18 +35,22 @@ export function createPeerLink(
 	/** Oldest first. Records are received on all of them, and sent on the newest. */
 	let channels: RecordChannel[] = [];
 
-	const sender = createOutboxSender(context, {
-		acceptsItem: (item) => isSameDestination(item.destination, person),
-		async sendItem(item) {
-			const directPayload = await buildDirectPayload(context, item);
-			const channel = channels.at(-1);
-			if (!channel) throw new NearbyError('disconnected');
-			await channel.sendRecord(directPayload);
-			return 'delivered';
+	const sender = createOutboxSender(
+		context,
+		{
+			acceptsItem: (item) => isSameDestination(item.destination, person),
+			async sendItem(item) {
+				const directPayload = await buildDirectPayload(context, item);
+				const channel = channels.at(-1);
+				if (!channel) throw new NearbyError('disconnected');
+				await channel.sendRecord(directPayload);
+				return 'delivered';
+			},
+			// The next session resumes the sender.
+			onError: closeSessions,
 		},
-		// The next session resumes the sender.
-		onError: closeSessions,
-	});
+		transferStore,
+	);
 
 	function closeSessions(): void {
 		for (const channel of channels) channel.close();

@@ -1,4 +1,5 @@
 import type { NearbyAddress } from '@/domain/nearby-address';
+import type { TransferStore } from '@/services/outbox/transfer-store';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
 
 import type { NearbyStore } from './nearby-state';
@@ -8,7 +9,11 @@ import type { Session } from './protocol/session';
 export type PeerLinks = BackgroundService & Pick<PeerLink, 'runSession'>;
 
 /** Gives each session to its peer's link, and closes the sessions of a peer that is unpaired. */
-export function startPeerLinks(context: ServiceContext, store: NearbyStore): PeerLinks {
+export function startPeerLinks(
+	context: ServiceContext,
+	store: NearbyStore,
+	transferStore: TransferStore,
+): PeerLinks {
 	const journalStore = context.journal.store;
 	const linkByPeerKey = new Map<string, PeerLink>();
 	const sessionTasks = new Set<Promise<void>>();
@@ -27,7 +32,8 @@ export function startPeerLinks(context: ServiceContext, store: NearbyStore): Pee
 			return;
 		}
 
-		const link = linkByPeerKey.get(peerKey) ?? createPeerLink(context, store, peerKey);
+		const link =
+			linkByPeerKey.get(peerKey) ?? createPeerLink(context, store, transferStore, peerKey);
 		linkByPeerKey.set(peerKey, link);
 		const task = link.runSession(session, dialedAddress);
 		sessionTasks.add(task);

@@ -1,11 +1,12 @@
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { runTransaction } from '@/services/run-transaction';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
 
-import { failItem } from './outbox-items';
+import { failItem } from './item-results';
 
 const NEARBY_QUEUE_TIMEOUT_MS = 7 * DAY_MS;
+const EXPIRY_INTERVAL_MS = MINUTE_MS;
 
 /** Only items for a nearby peer expire; those for a community wait until it is reachable. */
 export function isItemExpired(item: OutboxItem, currentTime: number): boolean {
@@ -24,13 +25,28 @@ export async function expireItems(context: ServiceContext): Promise<void> {
 	});
 }
 
-/** Marks expired items as failed, now and whenever the app returns to the foreground. */
+/** Marks expired items as failed: now, on each return to the foreground, and each minute in it. */
 export function startOutboxExpiry(context: ServiceContext): BackgroundService {
-	function handleForegroundChange(isForeground: boolean): void {
+	let interval: ReturnType<typeof setInterval> | undefined;
+
+	function runExpiry(): void {
 		// An expired item is never sent, so a failed write only delays its label until the next run.
-		if (isForeground) void Promise.allSettled([expireItems(context)]);
+		expireItems(context).catch(context.adapters.errorLog.logError);
+	}
+
+	function handleForegroundChange(isForeground: boolean): void {
+		clearInterval(interval);
+		if (!isForeground) return;
+		runExpiry();
+		interval = setInterval(runExpiry, EXPIRY_INTERVAL_MS);
 	}
 
 	handleForegroundChange(true);
-	return { stop: context.adapters.appLifecycle.subscribeToForeground(handleForegroundChange) };
+	const unsubscribe = context.adapters.appLifecycle.subscribeToForeground(handleForegroundChange);
+	return {
+		stop() {
+			unsubscribe();
+			clearInterval(interval);
+		},
+	};
 }

@@ -1,23 +1,9 @@
 import type { MessageState } from '@/domain/message';
-import {
-	type Destination,
-	getDestinationKey,
-	isPerson,
-	isSameDestination,
-} from '@/domain/sharing/destination';
-import { findGrant } from '@/domain/sharing/grant';
-import type { OutboxFailure, OutboxItem } from '@/domain/sharing/outbox-item';
+import { type Destination, getDestinationKey } from '@/domain/sharing/destination';
+import type { OutboxItem, OutboxRecord } from '@/domain/sharing/outbox-item';
 import type { Transaction } from '@/stores/transaction';
 
-export type OutboxRecord = Pick<OutboxItem, 'kind' | 'recordId' | 'destination'>;
-
-function isItemForRecord(item: OutboxItem, record: OutboxRecord): boolean {
-	return (
-		item.kind === record.kind &&
-		item.recordId === record.recordId &&
-		isSameDestination(item.destination, record.destination)
-	);
-}
+import { getOutboxIndex } from './outbox-index';
 
 /** A conversation has one queue. In a community, so has each post with its replies. */
 export function getQueueKey(destination: Destination, postOrRequestId: string): string {
@@ -27,12 +13,17 @@ export function getQueueKey(destination: Destination, postOrRequestId: string): 
 		: destinationKey;
 }
 
-function setMessageState(transaction: Transaction, item: OutboxRecord, state: MessageState): void {
-	const message =
-		item.kind === 'message' ? transaction.findRow('messages', item.recordId) : undefined;
+export function setMessageState(
+	transaction: Transaction,
+	{ kind, recordId }: OutboxRecord,
+	state: MessageState,
+	acknowledgedAt?: number,
+): void {
+	const message = kind === 'message' ? transaction.findRow('messages', recordId) : undefined;
 	// A delivery receipt can overtake the service's acknowledgement.
-	if (message && message.state !== 'delivered')
-		transaction.putRow('messages', { ...message, state });
+	if (message && message.state !== 'delivered') {
+		transaction.putRow('messages', { ...message, state, acknowledgedAt });
+	}
 }
 
 /**
@@ -43,67 +34,23 @@ export function enqueueItem(
 	transaction: Transaction,
 	record: OutboxRecord,
 	queueKey = getQueueKey(record.destination, record.recordId),
-): void {
-	const items = transaction.getRows('outbox');
-	const replacedItem = items.find((item) => isItemForRecord(item, record));
-	const lastSequence = items.reduce((maximum, { sequence }) => Math.max(maximum, sequence), 0);
-	if (replacedItem) transaction.removeRow('outbox', replacedItem.id);
-	transaction.putRow('outbox', {
+): OutboxItem {
+	const index = getOutboxIndex(transaction);
+	const replacedItem = index.findRecordItem(record);
+	const item = {
 		id: transaction.createUuid(),
 		kind: record.kind,
 		recordId: record.recordId,
 		destination: record.destination,
+		heldEntry: replacedItem?.heldEntry ?? record.heldEntry,
 		queueKey: replacedItem?.queueKey ?? queueKey,
-		sequence: replacedItem?.sequence ?? lastSequence + 1,
+		sequence: replacedItem?.sequence ?? index.getNextSequence(),
 		queuedAt: transaction.currentTime,
-	});
+	};
+	if (replacedItem) transaction.removeRow('outbox', replacedItem.id);
+	index.putItem(item);
 	setMessageState(transaction, record, 'queued');
-}
-
-/** Records in its grant that `destination` has received the entry. */
-export function markEntrySent(
-	transaction: Transaction,
-	entryId: string,
-	destination: Destination,
-): void {
-	const entry = transaction.findRow('entries', entryId);
-	const sentGrant = entry && findGrant(entry.grants, destination);
-	if (!sentGrant || sentGrant.sentAt !== undefined) return;
-	const grants = entry.grants.map((grant) =>
-		grant === sentGrant ? { ...grant, sentAt: transaction.currentTime } : grant,
-	);
-	transaction.putRow('entries', { ...entry, grants });
-}
-
-/** Returns the entry that a post, an update or an attachment carries. */
-export function findItemEntryId(transaction: Transaction, item: OutboxItem): string | undefined {
-	if (item.kind === 'message') return transaction.findRow('messages', item.recordId)?.entryId;
-	return item.kind === 'entry' ? item.recordId : undefined;
-}
-
-export function completeItem(
-	transaction: Transaction,
-	item: OutboxItem,
-	state: 'sent' | 'delivered',
-): void {
-	// The item expired while it was being sent. Edits since then queued no update, so send it again.
-	if (transaction.findRow('outbox', item.id)?.failure) {
-		enqueueItem(transaction, item);
-		return;
-	}
-
-	const entryId = findItemEntryId(transaction, item);
-	const isUpdateOnly = item.kind === 'entry' && isPerson(item.destination);
-	if (entryId && !isUpdateOnly) markEntrySent(transaction, entryId, item.destination);
-	setMessageState(transaction, item, state);
-	transaction.removeRow('outbox', item.id);
-}
-
-export function failItem(transaction: Transaction, item: OutboxItem, failure: OutboxFailure): void {
-	// The item may have been cancelled or replaced while it was being sent.
-	if (!transaction.findRow('outbox', item.id)) return;
-	transaction.putRow('outbox', { ...item, failure });
-	setMessageState(transaction, item, 'failed');
+	return item;
 }
 
 /** Cancels the matching items, as unpairing or leaving does. Their messages stay, as failed. */

@@ -1,6 +1,7 @@
 import { SharingForbiddenError } from '@/domain/sharing/create-shared-entry';
+import { saveEntry } from '@/services/entry/entry-service';
 import { resendMessage, sendTextMessage } from '@/services/message/message-service';
-import { buildPeerDestination } from '@test/support/builders';
+import { buildGrant, buildPeerDestination, buildValues } from '@test/support/builders';
 import { createTestDevice } from '@test/support/test-device';
 import { waitUntil } from '@test/support/wait-until';
 
@@ -20,15 +21,19 @@ beforeEach(async () => {
 function startSender(getResult = () => 'delivered') {
 	const attemptedTexts = [];
 	const onError = jest.fn();
-	const sender = createOutboxSender(device.services, {
-		acceptsItem: () => true,
-		async sendItem({ recordId }) {
-			const { text } = device.state.messages.get(recordId);
-			attemptedTexts.push(text);
-			return getResult(text);
+	const sender = createOutboxSender(
+		device.services,
+		{
+			acceptsItem: () => true,
+			async sendItem({ recordId }) {
+				const { text } = device.state.messages.get(recordId);
+				attemptedTexts.push(text);
+				return getResult(text);
+			},
+			onError,
 		},
-		onError,
-	});
+		device.services.transferStore,
+	);
 	sender.resume();
 	return { sender, attemptedTexts, onError };
 }
@@ -133,4 +138,70 @@ test('sends an expired message again on request', async () => {
 	await waitUntil(() => getMessage('first').state === 'delivered');
 
 	expect(attemptedTexts).toEqual(['first']);
+});
+
+describe('with fake timers', () => {
+	beforeEach(() => jest.useFakeTimers());
+	afterEach(() => jest.useRealTimers());
+
+	/** Starts the transfer of an entry with a photo to `roaster`. It stays at 40%. */
+	async function startLargeTransfer() {
+		const topic = await device.addTopic();
+		const grants = [buildGrant(topic, roaster.person)];
+		const content = { visibility: 'public', grants, photoFileName: 'cup.jpg' };
+		const entry = await device.addEntry(topic, { Dose: 18 }, content);
+		const sendItem = jest.fn(async () => 'delivered');
+		sendItem.mockImplementationOnce((_item, reportProgress) => {
+			setInterval(() => reportProgress(0.4), 300);
+			return new Promise(() => undefined);
+		});
+		const acceptsItem = ({ destination }) => destination.publicKey === roaster.person.publicKey;
+		const route = { acceptsItem, sendItem, onError: jest.fn() };
+		createOutboxSender(device.services, route, device.services.transferStore).resume();
+		return { topic, entry, sendItem };
+	}
+
+	test.each([
+		[999, 'queued'],
+		[1000, 'delivered'],
+	])('%i ms into a photo, a later text is %s', async (elapsedMs, expectedState) => {
+		await startLargeTransfer();
+		await sendTextMessage(device.services, roaster, 'later');
+
+		await jest.advanceTimersByTimeAsync(elapsedMs);
+
+		expect(getMessage('later').state).toBe(expectedState);
+	});
+
+	test('an update never overtakes the attachment of its entry', async () => {
+		const { topic, entry, sendItem } = await startLargeTransfer();
+		const values = buildValues(topic, { Dose: 19 });
+		await saveEntry(device.services, { ...entry, values, photoFileName: undefined });
+
+		await jest.advanceTimersByTimeAsync(5000);
+
+		expect(sendItem).toHaveBeenCalledTimes(1);
+	});
+
+	test.each([
+		[900, []],
+		[1200, [0.4]],
+	])('after %i ms the published progress is %j', async (elapsedMs, expectedFractions) => {
+		await startLargeTransfer();
+
+		await jest.advanceTimersByTimeAsync(elapsedMs);
+
+		expect([...device.services.transferStore.getState().values()]).toEqual(expectedFractions);
+	});
+
+	test('a message expires while the app stays open', async () => {
+		device.adapters.appLifecycle.setForeground(false);
+		device.adapters.appLifecycle.setForeground(true);
+		await jest.advanceTimersByTimeAsync(0);
+		device.adapters.clock.advanceDays(7);
+
+		await jest.advanceTimersByTimeAsync(60_000);
+
+		expect(getMessage('first').state).toBe('failed');
+	});
 });

@@ -10,7 +10,8 @@ import {
 } from '@/domain/sharing/grant';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { enqueueMessage } from '@/services/message/append-message';
-import { enqueueItem, findItemEntryId } from '@/services/outbox/outbox-items';
+import { getOutboxIndex } from '@/services/outbox/outbox-index';
+import { enqueueItem } from '@/services/outbox/outbox-items';
 import type { Transaction } from '@/stores/transaction';
 
 /** Returns the unsent posts, updates and attachments of an entry for `destination`. */
@@ -19,10 +20,7 @@ function findEntryItems(
 	entryId: string,
 	destination: Destination,
 ): OutboxItem[] {
-	return transaction
-		.getRows('outbox')
-		.filter((item) => findItemEntryId(transaction, item) === entryId)
-		.filter((item) => isSameDestination(item.destination, destination));
+	return getOutboxIndex(transaction).findItems(entryId, destination);
 }
 
 /** Removes whatever is unsent of an entry for the destinations of `grants`. */

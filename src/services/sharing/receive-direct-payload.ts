@@ -1,5 +1,6 @@
 import { RECEIVED_TOPIC_ID } from '@/domain/entry';
 import { deriveLocalId } from '@/domain/sharing/derive-local-id';
+import { DAY_MS } from '@/domain/time';
 import { deletePhotos, storePhotoBytes } from '@/services/entry/photo-service';
 import { appendMessage, type Correspondent } from '@/services/message/append-message';
 import { runTransaction } from '@/services/run-transaction';
@@ -121,4 +122,24 @@ export async function receiveDirectPayload(
 		if (entry?.photoFileName !== photoFileName)
 			await deletePhotos(context.adapters, [photoFileName]);
 	}
+}
+
+/** Tells the user, at most once a day for each sender, that a record could not be decoded. */
+export async function receiveUnreadablePayload(
+	context: ServiceContext,
+	sender: Correspondent,
+): Promise<void> {
+	await runTransaction(context, (transaction) => {
+		const { currentTime } = transaction;
+		const id = getLocalId(sender, `unreadable:${Math.floor(currentTime / DAY_MS)}`);
+		if (transaction.findRow('messages', id)) return;
+		appendMessage(transaction, sender, {
+			id,
+			direction: 'incoming',
+			state: 'delivered',
+			sentAt: currentTime,
+			text: '',
+			isUnreadable: true,
+		});
+	});
 }

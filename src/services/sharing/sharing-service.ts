@@ -85,4 +85,10 @@ export function removeDestinations(
 		});
 	}
 	abandonItems(transaction, ({ destination }) => isMatch(destination));
+	transaction.removeMatchingRows('announcements', ({ person }) => isMatch(person));
+	// A message's receipt can still arrive, after the user joins again or while a member is blocked.
+	transaction.removeMatchingRows(
+		'sentItems',
+		({ kind, destination }) => kind !== 'message' && isMatch(destination),
+	);
 }

@@ -67,22 +67,26 @@ async function createLink(device, destination, onPayload) {
 	const recipient = await createTestDevice();
 	let pendingStep;
 	const waitForStep = () => new Promise((resolve, reject) => (pendingStep = { resolve, reject }));
-	const sender = createOutboxSender(device.services, {
-		acceptsItem: (item) => isSameDestination(item.destination, destination),
-		async sendItem(item) {
-			await waitForStep();
-			const payload = decodeDirectPayload(
-				encodeDirectPayload(await buildDirectPayload(device.services, item)),
-			);
-			onPayload(payload);
-			await receiveDirectPayload(recipient.services, AUTHOR, payload);
-			await waitForStep();
-			return 'delivered';
+	const sender = createOutboxSender(
+		device.services,
+		{
+			acceptsItem: (item) => isSameDestination(item.destination, destination),
+			async sendItem(item) {
+				await waitForStep();
+				const payload = decodeDirectPayload(
+					encodeDirectPayload(await buildDirectPayload(device.services, item)),
+				);
+				onPayload(payload);
+				await receiveDirectPayload(recipient.services, AUTHOR, payload);
+				await waitForStep();
+				return 'delivered';
+			},
+			onError(error) {
+				throw error;
+			},
 		},
-		onError(error) {
-			throw error;
-		},
-	});
+		device.services.transferStore,
+	);
 	sender.resume();
 
 	return {
