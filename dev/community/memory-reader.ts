@@ -5,7 +5,7 @@ import type { FieldStatistics, TopicStatistics } from '@tare/protocol/community/
 
 import { getEnvelopeKey, type MemoryTables, selectRows } from './memory-tables';
 import type { RecordRow } from '../../server/src/store/rows';
-import type { SequenceRange, StoreReader } from '../../server/src/store/store';
+import type { SequenceRange, StatisticsFilter, StoreReader } from '../../server/src/store/store';
 
 interface Sample {
 	readonly authorKey: string;
@@ -57,6 +57,18 @@ function summarizePosts(posts: readonly RecordRow[]): TopicStatistics {
 
 export function createMemoryReader(tables: MemoryTables): StoreReader {
 	const { checkpoints, invitations, members, memberRemovals, records, envelopes, media } = tables;
+	const isActive = (publicKey: string): boolean => members.get(publicKey)?.status === 'active';
+
+	function selectHistory(): RecordRow[] {
+		return selectRows(records, ({ kind }) => kind === 'post' || kind === 'reply');
+	}
+
+	function selectWindow({ topicId, from, to }: StatisticsFilter): RecordRow[] {
+		return selectRows(records, (row) => row.parentId === topicId).filter(
+			({ measuredAt }) => measuredAt !== null && measuredAt >= from && measuredAt <= to,
+		);
+	}
+
 	return {
 		findLatestCheckpoint: async () => checkpoints.at(-1),
 		findCheckpoint: async (sequence) => checkpoints[sequence - 1],
@@ -70,6 +82,7 @@ export function createMemoryReader(tables: MemoryTables): StoreReader {
 		findMemberRemoval: async (memberKey) => memberRemovals.get(memberKey),
 
 		findRecord: async (id) => records.get(id),
+		listRecordStates: async (ids) => ids.flatMap((id) => records.get(id) ?? []),
 		async listHistory({ kind, parentId, before = Infinity, limit }) {
 			const rows = selectRows(records, (row) => row.kind === kind && !row.removedBy)
 				.filter((row) => parentId === undefined || row.parentId === parentId)
@@ -79,6 +92,18 @@ export function createMemoryReader(tables: MemoryTables): StoreReader {
 		async listChangedRecords(kind, range) {
 			const rows = selectRows(records, (row) => row.kind === kind);
 			return selectRange(rows, range);
+		},
+		async listChangedThreads(authorKey, range) {
+			const rows = selectHistory().filter((row) => {
+				const post = row.kind === 'post' ? row : records.get(row.parentId ?? '');
+				return post?.authorKey === authorKey;
+			});
+			return selectRange(rows, range);
+		},
+		countChangedHistory: async (range) => selectRange(selectHistory(), range).length,
+		async listAbandonedRequests(limit) {
+			const requests = selectRows(records, (row) => row.kind === 'request' && !row.removedBy);
+			return requests.filter(({ authorKey }) => !isActive(authorKey)).slice(0, limit);
 		},
 		async countTopics(authorKey) {
 			const topics = selectRows(records, (row) => row.kind === 'topic' && !row.removedBy);
@@ -90,18 +115,23 @@ export function createMemoryReader(tables: MemoryTables): StoreReader {
 				.filter((parentId) => postIds.includes(parentId));
 			return Object.fromEntries(rollup(parentIds, (group) => group.length, String));
 		},
-		async computeStatistics({ topicId, from, to }) {
-			const posts = selectRows(records, (row) => row.parentId === topicId).filter(
-				({ measuredAt }) => measuredAt !== null && measuredAt >= from && measuredAt <= to,
-			);
-			return summarizePosts(posts);
-		},
+		computeStatistics: async (filter) => summarizePosts(selectWindow(filter)),
+		listSamples: async (filter, limit) =>
+			sort(selectWindow(filter), (row) => row.measuredAt)
+				.reverse()
+				.slice(0, limit),
 
 		findEnvelope: async (reference) => envelopes.get(getEnvelopeKey(reference)),
 		async listInbox(inboxKey, range) {
 			const rows = selectRows(envelopes, (row) => row.inboxKey === inboxKey);
 			return selectRange(rows, range);
 		},
+		listEnvelopeIds: async (scope, ids) =>
+			ids.filter((id) => envelopes.has(getEnvelopeKey({ ...scope, id }))),
+		listUndeliverableEnvelopes: async (receivedUntil, limit) =>
+			selectRows(envelopes, ({ ciphertext }) => ciphertext !== null)
+				.filter((row) => row.receivedAt <= receivedUntil || !isActive(row.recipientKey))
+				.slice(0, limit),
 
 		findMediaContent: async (id) => media.get(id)?.content,
 		listPostMedia: async (postId) => selectRows(media, (row) => row.postId === postId),

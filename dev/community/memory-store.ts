@@ -2,9 +2,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { Mutex } from 'async-mutex';
+import { sort } from 'd3-array';
 
 import { createMemoryReader } from './memory-reader';
-import { deleteRows, getEnvelopeKey, MemoryTables, selectRows } from './memory-tables';
+import {
+	deleteRows,
+	getEnvelopeKey,
+	getUploadKey,
+	MemoryTables,
+	selectRows,
+} from './memory-tables';
 import type { Store, StoreWriter, TransientStore } from '../../server/src/store/store';
 
 /** The writes that apply only if their transaction succeeds. */
@@ -40,7 +47,15 @@ function createWriter(tables: MemoryTables, pending: PendingWrites): StoreWriter
 			const children = selectRows(records, (row) => row.parentId === recordId);
 			const parentIds = new Set<string | null>([recordId, ...children.map(({ id }) => id)]);
 			deleteRows(media, (row) => parentIds.has(row.postId));
-			deleteRows(records, (row) => parentIds.has(row.parentId) && !row.removedBy);
+			const rows = selectRows(
+				records,
+				(row) => parentIds.has(row.parentId) && !row.removedBy,
+			);
+			for (const { id } of rows) records.delete(id);
+			return rows.map(({ authorKey, payload }) => ({
+				memberKey: authorKey,
+				byteLength: Buffer.byteLength(payload ?? ''),
+			}));
 		},
 		async saveEnvelope(row) {
 			envelopes.set(getEnvelopeKey(row), row);
@@ -61,7 +76,7 @@ function createWriter(tables: MemoryTables, pending: PendingWrites): StoreWriter
 }
 
 function createTransientStore(tables: MemoryTables): TransientStore {
-	const { challenges, sessions, writeCounts } = tables;
+	const { challenges, sessions, writeCounts, uploads } = tables;
 	return {
 		async insertChallenge(row) {
 			challenges.set(row.challenge, row);
@@ -81,12 +96,34 @@ function createTransientStore(tables: MemoryTables): TransientStore {
 			writeCounts.set(key, { count, expiresAt });
 			return count;
 		},
+		getUploadByteLength: async (key) => uploads.get(getUploadKey(key))?.content.length ?? 0,
+		async appendUpload(part, offset) {
+			const content = uploads.get(getUploadKey(part))?.content ?? Buffer.alloc(0);
+			if (content.length !== offset) return;
+			uploads.set(getUploadKey(part), {
+				...part,
+				content: Buffer.concat([content, part.content]),
+			});
+		},
+		async consumeUpload(key) {
+			const row = uploads.get(getUploadKey(key));
+			uploads.delete(getUploadKey(key));
+			return row;
+		},
+		async trimUploads(ownerKey, keptCount) {
+			const rows = selectRows(uploads, (row) => row.ownerKey === ownerKey);
+			const excessRows = sort(rows, (row) => row.expiresAt)
+				.reverse()
+				.slice(keptCount);
+			deleteRows(uploads, (row) => excessRows.includes(row));
+		},
 		async deleteExpiredRows(currentTime) {
 			const isExpired = (row: { readonly expiresAt: number }): boolean =>
 				row.expiresAt <= currentTime;
 			deleteRows(challenges, isExpired);
 			deleteRows(sessions, isExpired);
 			deleteRows(writeCounts, isExpired);
+			deleteRows(uploads, isExpired);
 		},
 	};
 }
@@ -103,7 +140,12 @@ export function createMemoryStore(): Store {
 			mutex.runExclusive(async () => {
 				const pending: PendingWrites = { checkpoints: [], storageUsages: new Map() };
 				const writer = createWriter(tables, pending);
-				const result = await operation({ ...reader, ...writer });
+				const result = await operation({
+					...reader,
+					...writer,
+					findLatestCheckpoint: async () =>
+						pending.checkpoints.at(-1) ?? tables.checkpoints.at(-1),
+				});
 				// Catch-up must not see a checkpoint before the rows that it covers.
 				tables.checkpoints.push(...pending.checkpoints);
 				for (const [memberKey, byteLength] of pending.storageUsages) {

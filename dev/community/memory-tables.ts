@@ -10,6 +10,8 @@ import type {
 	MemberRemovalRow,
 	RecordRow,
 	SessionRow,
+	UploadKey,
+	UploadRow,
 } from '../../server/src/store/rows';
 
 export class MemoryTables {
@@ -24,6 +26,7 @@ export class MemoryTables {
 	readonly storageUsages = new Map<string, number>();
 	readonly challenges = new Map<string, ChallengeRow>();
 	readonly sessions = new Map<string, SessionRow>();
+	readonly uploads = new Map<string, UploadRow>();
 	readonly writeCounts = new Map<
 		string,
 		{ readonly count: number; readonly expiresAt: number }
@@ -32,6 +35,10 @@ export class MemoryTables {
 
 export function getEnvelopeKey({ senderKey, kind, id }: EnvelopeReference): string {
 	return `${senderKey}/${kind}/${id}`;
+}
+
+export function getUploadKey({ ownerKey, id }: UploadKey): string {
+	return `${ownerKey}/${id}`;
 }
 
 export function selectRows<Row>(table: Map<string, Row>, predicate: (row: Row) => boolean): Row[] {

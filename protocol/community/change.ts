@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { receiptSchema, storedEnvelopeSchema } from './envelope';
+import {
+	envelopeFailureSchema,
+	envelopeNoticeSchema,
+	receiptSchema,
+	storedEnvelopeSchema,
+} from './envelope';
 import { memberSchema } from './member';
 import { removalSchema, storedRecordSchema } from './records';
 
@@ -10,6 +15,9 @@ export const changeSchema = z.discriminatedUnion('type', [
 	z.object({ type: z.literal('removal'), data: removalSchema }),
 	z.object({ type: z.literal('envelope'), data: storedEnvelopeSchema }),
 	z.object({ type: z.literal('receipt'), data: receiptSchema }),
+	// Only for a client with API version 2.
+	z.object({ type: z.literal('envelope-notice'), data: envelopeNoticeSchema }),
+	z.object({ type: z.literal('envelope-failure'), data: envelopeFailureSchema }),
 ]);
 
 /** The current state of one item. Catch-up pages and live events both carry this shape. */

@@ -16,7 +16,7 @@ const envelopeHeaderSchema = envelopeReferenceSchema.extend({
 	requestId: idSchema.optional(),
 });
 
-const envelopeSchema = envelopeHeaderSchema
+export const envelopeSchema = envelopeHeaderSchema
 	.extend({
 		/** The nonce, ciphertext and tag in base64. */
 		ciphertext: z.string().regex(/^[A-Za-z0-9+/]+={0,2}$/),
@@ -35,6 +35,16 @@ export const storedEnvelopeSchema = envelopeSchema.safeExtend({
 export const receiptSchema = envelopeReferenceSchema.extend({
 	recipientKey: publicKeySchema,
 	sequence: sequenceSchema,
+	/** Absent if a service with API version 1 delivered it. */
+	deliveredAt: timestampSchema.optional(),
+});
+
+/** Stands for a large envelope, which its recipient downloads separately. */
+export const envelopeNoticeSchema = envelopeReferenceSchema.extend({ sequence: sequenceSchema });
+
+/** Tells a sender that the service has erased an envelope without delivering it. */
+export const envelopeFailureSchema = receiptSchema.omit({ deliveredAt: true }).extend({
+	code: z.enum(['recipient-left', 'uncollected']),
 });
 
 export type EnvelopeReference = Readonly<z.infer<typeof envelopeReferenceSchema>>;
@@ -43,6 +53,7 @@ export type EnvelopeHeader = Readonly<z.infer<typeof envelopeHeaderSchema>>;
 export type Envelope = Readonly<z.infer<typeof envelopeSchema>>;
 export type StoredEnvelope = Readonly<z.infer<typeof storedEnvelopeSchema>>;
 export type Receipt = Readonly<z.infer<typeof receiptSchema>>;
+export type EnvelopeFailure = Readonly<z.infer<typeof envelopeFailureSchema>>;
 
 export function createEnvelopeSchema(kind: Envelope['kind']): z.ZodType<Envelope> {
 	return envelopeSchema.safeExtend({ kind: z.literal(kind) });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Change } from './change';
 import type { Envelope, EnvelopeReference } from './envelope';
+import { checkpointSchema } from './primitives';
 import type { SignedRecord } from './records';
 import { refusalSchema } from './refusal';
 
@@ -15,16 +16,20 @@ export const SERVER_EVENT_NAMES = [
 	'message:send',
 	'request:answer',
 	'message:delivered',
+	'message:failed',
 ] as const;
 
 export const acknowledgementSchema = z.discriminatedUnion('isAccepted', [
-	z.object({ isAccepted: z.literal(true) }),
+	z.object({ isAccepted: z.literal(true), checkpoint: checkpointSchema.optional() }),
 	z.object({ isAccepted: z.literal(false), refusal: refusalSchema }),
 ]);
 
 export type Acknowledgement = Readonly<z.infer<typeof acknowledgementSchema>>;
 export type ServerEventName = (typeof SERVER_EVENT_NAMES)[number];
-export type ServerToClientEvents = Record<ServerEventName, (change: Change) => void>;
+export type ServerToClientEvents = Record<
+	ServerEventName,
+	(change: Change, checkpoint: string) => void
+>;
 
 type WriteEvent<Input> = (input: Input, acknowledge: (result: Acknowledgement) => void) => void;
 

@@ -26,6 +26,7 @@ export type RefusalCode =
 	| 'record-withdrawn'
 	| 'record-removed'
 	| 'unknown-cursor'
+	| 'topic-name-taken'
 	| 'record-too-large'
 	| 'media-too-large'
 	| 'media-quota-exceeded'

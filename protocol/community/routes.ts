@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { idSchema, nameSchema, publicKeySchema, timestampSchema } from '../primitives';
+import { apiVersionSchema } from './api-version';
 import { changeSchema } from './change';
 import { communityDetailsSchema } from './invitation';
-import { MAX_PAGE_SIZE } from './limits';
-import { sequenceSchema, signatureSchema, tokenSchema } from './primitives';
+import { MAX_LOOKUP_ID_COUNT, MAX_PAGE_SIZE, MAX_SAMPLE_COUNT } from './limits';
+import { checkpointSchema, sequenceSchema, signatureSchema, tokenSchema } from './primitives';
 import { storedRecordSchema } from './records';
 
 // Routes that are not marked as open take `Authorization: Bearer <token>`. These answer 204:
@@ -13,10 +14,13 @@ import { storedRecordSchema } from './records';
 //   PUT, DELETE /topics/:id/membership              joins or leaves a topic
 //   PATCH, DELETE /members/me                       renames the caller, or leaves the community
 
+/** In each successful response of a member route: a checkpoint that covers the response. */
+export const CHECKPOINT_HEADER = 'tare-checkpoint';
+
 const countSchema = z.int().nonnegative();
 const queryNumberSchema = z.coerce.number<number | string>();
 
-/** Every `:id` is a record id, except that of `GET /media/:id` (open). */
+/** Every `:id` is a UUID, except that of `GET /media/:id` (open). */
 export const recordParamsSchema = z.object({ id: idSchema });
 export const mediaParamsSchema = z.object({ id: tokenSchema });
 
@@ -26,10 +30,14 @@ export const infoSchema = communityDetailsSchema.extend({ host: z.string() });
 /** The response of `POST /challenges` (open). */
 export const challengeSchema = z.object({ challenge: tokenSchema });
 
-/** The body of `POST /sessions` (open). */
-export const signedChallengeSchema = challengeSchema.extend({
+const signedChallengeSchema = challengeSchema.extend({
 	publicKey: publicKeySchema,
 	signature: signatureSchema,
+});
+
+/** The body of `POST /sessions` (open). `checkpoint` is the latest that the caller has seen. */
+export const sessionRequestSchema = signedChallengeSchema.extend({
+	checkpoint: checkpointSchema.optional(),
 });
 
 /** The body of `PATCH /members/me`. */
@@ -44,21 +52,52 @@ export const joinRequestSchema = signedChallengeSchema.extend({
 });
 
 /** The response of `POST /sessions` and `POST /members`. */
-export const sessionSchema = z.object({ token: tokenSchema, expiresAt: timestampSchema });
+export const sessionSchema = z.object({
+	token: tokenSchema,
+	expiresAt: timestampSchema,
+	apiVersion: apiVersionSchema.default(1),
+	/** The database lacks the request's `checkpoint`, so it was restored from an older backup. */
+	isRestored: z.boolean().default(false),
+});
+
+/** `PUT /uploads/:id?offset=` appends its body if the upload has exactly `offset` bytes. */
+export const uploadPartQuerySchema = z.object({ offset: queryNumberSchema.pipe(countSchema) });
+export const uploadStateSchema = z.object({ byteLength: countSchema });
+
+/** `POST /media` and `POST /envelopes` consume the upload `uploadId` in place of a body. */
+export const uploadQuerySchema = z.object({ uploadId: idSchema });
 
 /** `POST /media?entryId=` takes `image/jpeg` bytes for the post whose payload has that `id`. */
-export const mediaQuerySchema = z.object({ entryId: idSchema });
+export const mediaQuerySchema = uploadQuerySchema.partial().extend({ entryId: idSchema });
 export const uploadedMediaSchema = z.object({ mediaId: tokenSchema });
 
 /**
  * `GET /changes`. Without `cursor` it returns the members, topics, data requests and the caller's
  * inbox, and skips existing posts and replies: read those from `GET /posts` afterwards.
  */
-export const changesQuerySchema = z.object({ cursor: z.string().max(200).optional() });
+export const changesQuerySchema = z.object({
+	cursor: z.string().max(200).optional(),
+	checkpoint: checkpointSchema.optional(),
+	apiVersion: apiVersionSchema.default(1),
+});
 export const changePageSchema = z.object({
 	changes: z.array(changeSchema),
 	cursor: z.string().max(200),
 	hasMore: z.boolean(),
+	/** Catch-up omits other members' posts up to now: discard the cached ones and read history. */
+	isHistorySkipped: z.boolean().optional(),
+});
+
+/** `POST /lookups` tells which of these records, and of the caller's envelopes, the service has. */
+const lookupIdsSchema = z.array(idSchema).max(MAX_LOOKUP_ID_COUNT);
+export const lookupRequestSchema = z.object({
+	kind: z.enum(['record', 'message', 'answer']),
+	ids: lookupIdsSchema,
+});
+export const lookupSchema = z.object({
+	/** Omits unknown ids. Everything but a post has revision 1. */
+	revisionById: z.record(idSchema, z.int().positive()),
+	removedIds: lookupIdsSchema,
 });
 
 /** `GET /posts/:id/replies`, newest first. `before` is the previous page's `nextBefore`. */
@@ -98,12 +137,23 @@ export const topicStatisticsSchema = sampleSizeSchema.extend({
 	fields: z.array(fieldStatisticsSchema),
 });
 
+/** `GET /topics/:id/samples`: the numeric values of the latest posts in a statistics window. */
+export const topicSamplesSchema = z.object({
+	fieldIds: z.array(idSchema),
+	/** Per post: a number that stands for its author, and its values in the order of `fieldIds`. */
+	samples: z.array(z.tuple([countSchema, z.array(z.number().nullable())])).max(MAX_SAMPLE_COUNT),
+});
+
 export type CommunityInfo = Readonly<z.infer<typeof infoSchema>>;
 export type Challenge = Readonly<z.infer<typeof challengeSchema>>;
 export type SignedChallenge = Readonly<z.infer<typeof signedChallengeSchema>>;
 export type JoinRequest = Readonly<z.infer<typeof joinRequestSchema>>;
 export type Session = Readonly<z.infer<typeof sessionSchema>>;
 export type UploadedMedia = Readonly<z.infer<typeof uploadedMediaSchema>>;
+export type UploadState = Readonly<z.infer<typeof uploadStateSchema>>;
+export type LookupRequest = Readonly<z.infer<typeof lookupRequestSchema>>;
+export type Lookup = Readonly<z.infer<typeof lookupSchema>>;
+export type ChangesQuery = Readonly<z.infer<typeof changesQuerySchema>>;
 export type ChangePage = Readonly<z.infer<typeof changePageSchema>>;
 export type PageQuery = Readonly<z.infer<typeof pageQuerySchema>>;
 export type RecordPage = Readonly<z.infer<typeof recordPageSchema>>;
@@ -112,3 +162,4 @@ export type PostPage = Readonly<z.infer<typeof postPageSchema>>;
 export type StatisticsQuery = Readonly<z.infer<typeof statisticsQuerySchema>>;
 export type FieldStatistics = Readonly<z.infer<typeof fieldStatisticsSchema>>;
 export type TopicStatistics = Readonly<z.infer<typeof topicStatisticsSchema>>;
+export type TopicSamples = Readonly<z.infer<typeof topicSamplesSchema>>;

@@ -63,7 +63,7 @@ export function createServer(options: CommunityServerOptions): CommunityServer {
 		store,
 		community,
 		getCurrentTime,
-		broadcastChange: (change) => broadcastChange(io, change),
+		broadcastChange: (change, checkpoint) => broadcastChange(io, change, checkpoint),
 	};
 
 	app.register(registerOpenRoutes, context);

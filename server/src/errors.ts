@@ -24,6 +24,7 @@ const REFUSALS: Record<RefusalCode, readonly [status: number, reason: string]> =
 	'record-withdrawn': [410, 'You withdrew this from the community.'],
 	'record-removed': [410, 'The organiser removed this from the community.'],
 	'unknown-cursor': [409, 'The community’s history has changed and needs to load again.'],
+	'topic-name-taken': [409, 'This community already has a topic with that name.'],
 	'record-too-large': [413, 'This is too large to send. The limit is 1 MB.'],
 	'media-too-large': [413, 'This photo is too large. The limit is 5 MB.'],
 	'media-quota-exceeded': [413, 'Your photos in this community have reached the 1 GB limit.'],

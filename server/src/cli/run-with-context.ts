@@ -18,7 +18,7 @@ export async function runWithContext(
 		store,
 		community,
 		getCurrentTime: Date.now,
-		broadcastChange: (change) => broadcastChange(io, change),
+		broadcastChange: (change, checkpoint) => broadcastChange(io, change, checkpoint),
 	});
 	await relay.flushEvents();
 }

@@ -5,19 +5,24 @@ import {
 	count,
 	desc,
 	eq,
+	exists,
 	gt,
 	inArray,
+	isNotNull,
 	isNull,
 	lt,
 	lte,
+	ne,
+	or,
 	type SQL,
 	sql,
 	sum,
 } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import { type Database, findFirstRow, getFirstRow } from './client';
 import { queryRecords } from './query-records';
-import { queryStatistics } from './query-statistics';
+import { querySamples, queryStatistics } from './query-statistics';
 import {
 	checkpoints,
 	envelopes,
@@ -33,6 +38,10 @@ function matchRange(sequence: Column, { after, until }: SequenceRange): SQL | un
 	return and(gt(sequence, after), lte(sequence, until));
 }
 
+function matchChangedHistory(range: SequenceRange): SQL | undefined {
+	return and(inArray(records.kind, ['post', 'reply']), matchRange(records.sequence, range));
+}
+
 export function createPostgresReader(db: Database): StoreReader {
 	// The queries that every write runs are prepared: building one costs as much as running it.
 	const memberQuery = db
@@ -45,12 +54,19 @@ export function createPostgresReader(db: Database): StoreReader {
 		.from(records)
 		.where(eq(records.id, sql.placeholder('id')))
 		.prepare('find_record');
+	const latestCheckpointQuery = db
+		.select()
+		.from(checkpoints)
+		.orderBy(desc(checkpoints.sequence))
+		.limit(1)
+		.prepare('find_latest_checkpoint');
+	const formerMemberKeys = db
+		.select({ publicKey: members.publicKey })
+		.from(members)
+		.where(ne(members.status, 'active'));
 
 	return {
-		findLatestCheckpoint: () =>
-			findFirstRow(
-				db.select().from(checkpoints).orderBy(desc(checkpoints.sequence)).limit(1),
-			),
+		findLatestCheckpoint: () => findFirstRow(latestCheckpointQuery.execute()),
 		findCheckpoint: (sequence) =>
 			findFirstRow(db.select().from(checkpoints).where(eq(checkpoints.sequence, sequence))),
 
@@ -73,6 +89,15 @@ export function createPostgresReader(db: Database): StoreReader {
 			),
 
 		findRecord: (id) => findFirstRow(recordQuery.execute({ id })),
+		listRecordStates: (ids) =>
+			db
+				.select({
+					id: records.id,
+					revision: records.revision,
+					removedBy: records.removedBy,
+				})
+				.from(records)
+				.where(inArray(records.id, [...ids])),
 		listHistory: ({ kind, parentId, before, limit }) =>
 			queryRecords(db, {
 				condition: and(
@@ -90,6 +115,28 @@ export function createPostgresReader(db: Database): StoreReader {
 				getOrder: ({ sequence }) => asc(sequence),
 				limit: range.limit,
 			}),
+		listChangedThreads(authorKey, range) {
+			const posts = alias(records, 'posts');
+			const postId = sql`case ${records.kind} when 'post' then ${records.id} else ${records.parentId} end`;
+			const ownPost = db
+				.select({ id: posts.id })
+				.from(posts)
+				.where(and(eq(posts.id, postId), eq(posts.authorKey, authorKey)));
+			return queryRecords(db, {
+				condition: and(matchChangedHistory(range), exists(ownPost)),
+				getOrder: ({ sequence }) => asc(sequence),
+				limit: range.limit,
+			});
+		},
+		countChangedHistory(range) {
+			const ids = db.select({ id: records.id }).from(records);
+			return db.$count(ids.where(matchChangedHistory(range)).limit(range.limit).as('ids'));
+		},
+		listAbandonedRequests(limit) {
+			const isRequest = and(eq(records.kind, 'request'), isNull(records.removedBy));
+			const isAbandoned = and(isRequest, inArray(records.authorKey, formerMemberKeys));
+			return db.select().from(records).where(isAbandoned).limit(limit);
+		},
 		countTopics(authorKey) {
 			const isTopic = and(eq(records.kind, 'topic'), isNull(records.removedBy));
 			return db.$count(records, and(isTopic, eq(records.authorKey, authorKey)));
@@ -104,6 +151,7 @@ export function createPostgresReader(db: Database): StoreReader {
 			return Object.fromEntries(rows.map(({ postId, replyCount }) => [postId, replyCount]));
 		},
 		computeStatistics: (filter) => queryStatistics(db, filter),
+		listSamples: (filter, limit) => querySamples(db, filter, limit),
 
 		findEnvelope({ senderKey, kind, id }) {
 			const hasKey = and(
@@ -120,6 +168,26 @@ export function createPostgresReader(db: Database): StoreReader {
 				.where(and(eq(envelopes.inboxKey, inboxKey), matchRange(envelopes.sequence, range)))
 				.orderBy(envelopes.sequence)
 				.limit(range.limit),
+		async listEnvelopeIds({ senderKey, kind }, ids) {
+			const isInScope = and(eq(envelopes.senderKey, senderKey), eq(envelopes.kind, kind));
+			const rows = await db
+				.select({ id: envelopes.id })
+				.from(envelopes)
+				.where(and(isInScope, inArray(envelopes.id, [...ids])));
+			return rows.map(({ id }) => id);
+		},
+		listUndeliverableEnvelopes(receivedUntil, limit) {
+			const isUndeliverable = or(
+				lte(envelopes.receivedAt, receivedUntil),
+				inArray(envelopes.recipientKey, formerMemberKeys),
+			);
+			return db
+				.select()
+				.from(envelopes)
+				.where(and(isNotNull(envelopes.ciphertext), isUndeliverable))
+				.orderBy(envelopes.sequence)
+				.limit(limit);
+		},
 
 		async findMediaContent(id) {
 			const row = await findFirstRow(db.select().from(media).where(eq(media.id, id)));

@@ -1,12 +1,19 @@
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
 import type { Pool, PoolClient } from 'pg';
 
 import { RefusalError } from '../errors';
 import { createDatabase, type Database, findFirstRow, getFirstRow } from './client';
 import { createPostgresReader } from './postgres-reader';
 import { createPostgresWriter } from './postgres-writer';
-import { challenges, sequenceCounter, sessions, writeCounts } from './schema';
+import { challenges, sequenceCounter, sessions, uploads, writeCounts } from './schema';
+import type { UploadKey } from '../store/rows';
 import type { Store, TransientStore } from '../store/store';
+
+const uploadByteLength = sql<number>`octet_length(${uploads.content})`;
+
+function matchUpload({ ownerKey, id }: UploadKey): SQL | undefined {
+	return and(eq(uploads.ownerKey, ownerKey), eq(uploads.id, id));
+}
 
 function createTransientStore(db: Database): TransientStore {
 	const sessionQuery = db
@@ -44,8 +51,34 @@ function createTransientStore(db: Database): TransientStore {
 			const { count } = await getFirstRow(writeCountQuery.execute({ memberKey, expiresAt }));
 			return count;
 		},
+		async getUploadByteLength(key) {
+			const query = db.select({ byteLength: uploadByteLength }).from(uploads);
+			const upload = await findFirstRow(query.where(matchUpload(key)));
+			return upload?.byteLength ?? 0;
+		},
+		async appendUpload(part, offset) {
+			if (offset === 0) {
+				await db.insert(uploads).values(part).onConflictDoNothing();
+				return;
+			}
+			await db
+				.update(uploads)
+				.set({
+					content: sql`${uploads.content} || ${part.content}`,
+					expiresAt: part.expiresAt,
+				})
+				.where(and(matchUpload(part), eq(uploadByteLength, offset)));
+		},
+		consumeUpload: (key) =>
+			findFirstRow(db.delete(uploads).where(matchUpload(key)).returning()),
+		async trimUploads(ownerKey, keptCount) {
+			const isOwned = eq(uploads.ownerKey, ownerKey);
+			const ids = db.select({ id: uploads.id }).from(uploads).where(isOwned);
+			const excessIds = ids.orderBy(desc(uploads.expiresAt)).offset(keptCount);
+			await db.delete(uploads).where(and(isOwned, inArray(uploads.id, excessIds)));
+		},
 		async deleteExpiredRows(currentTime) {
-			for (const table of [challenges, sessions, writeCounts]) {
+			for (const table of [challenges, sessions, writeCounts, uploads]) {
 				await db.delete(table).where(lte(table.expiresAt, currentTime));
 			}
 		},

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, ne, type SQL, sql } from 'drizzle-orm';
 
 import { type Database, getFirstRow } from './client';
 import {
@@ -12,6 +12,7 @@ import {
 	sequenceCounter,
 	storageUsages,
 } from './schema';
+import type { StorageUsage } from '../store/rows';
 import type { StoreWriter } from '../store/store';
 
 export function createPostgresWriter(db: Database): StoreWriter {
@@ -39,6 +40,14 @@ export function createPostgresWriter(db: Database): StoreWriter {
 		})
 		.returning()
 		.prepare('add_storage_usage');
+
+	function deleteRecords(condition: SQL | undefined): Promise<StorageUsage[]> {
+		const byteLength = sql<number>`octet_length(${records.payload})`;
+		return db
+			.delete(records)
+			.where(condition)
+			.returning({ memberKey: records.authorKey, byteLength });
+	}
 
 	return {
 		async allocateSequence() {
@@ -69,14 +78,16 @@ export function createPostgresWriter(db: Database): StoreWriter {
 			// Tombstones stay, which also lets the partial index serve these queries.
 			const isUnremoved = isNull(records.removedBy);
 			const isChild = and(isUnremoved, eq(records.parentId, id));
-			if (kind === 'topic') {
-				const postIds = db.select({ id: records.id }).from(records).where(isChild);
-				const isReply = and(isUnremoved, inArray(records.parentId, postIds));
-				await db.delete(media).where(inArray(media.postId, postIds));
-				await db.delete(records).where(isReply);
+			const postIds = db.select({ id: records.id }).from(records).where(isChild);
+			if (kind !== 'topic') {
+				await db.delete(media).where(eq(media.postId, id));
+				return deleteRecords(isChild);
 			}
-			await db.delete(media).where(eq(media.postId, id));
-			await db.delete(records).where(isChild);
+			await db.delete(media).where(inArray(media.postId, postIds));
+			const replies = await deleteRecords(
+				and(isUnremoved, inArray(records.parentId, postIds)),
+			);
+			return [...replies, ...(await deleteRecords(isChild))];
 		},
 		async saveEnvelope(row) {
 			const target = [envelopes.senderKey, envelopes.kind, envelopes.id];

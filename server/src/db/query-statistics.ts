@@ -1,21 +1,39 @@
-import { and, between, count, countDistinct, eq, type SQL, sql } from 'drizzle-orm';
+import { and, between, count, countDistinct, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { TopicStatistics } from '@tare/protocol/community/routes';
 
 import { type Database, getFirstRow } from './client';
 import { records } from './schema';
+import type { PostSample } from '../store/rows';
 import type { StatisticsFilter } from '../store/store';
 
 function selectQuantile(fraction: number): SQL<number> {
 	return sql`percentile_cont(${fraction}::float8) within group (order by sample.value::float8)`;
 }
 
+function matchWindow({ topicId, from, to }: StatisticsFilter): SQL | undefined {
+	// Only an unremoved post has a measuredAt.
+	return and(eq(records.parentId, topicId), between(records.measuredAt, from, to));
+}
+
+export function querySamples(
+	db: Database,
+	filter: StatisticsFilter,
+	limit: number,
+): Promise<PostSample[]> {
+	return db
+		.select({ authorKey: records.authorKey, numericValues: records.numericValues })
+		.from(records)
+		.where(matchWindow(filter))
+		.orderBy(desc(records.measuredAt))
+		.limit(limit);
+}
+
 export async function queryStatistics(
 	db: Database,
-	{ topicId, from, to }: StatisticsFilter,
+	filter: StatisticsFilter,
 ): Promise<TopicStatistics> {
-	// Only an unremoved post has a measuredAt.
-	const isInWindow = and(eq(records.parentId, topicId), between(records.measuredAt, from, to));
+	const isInWindow = matchWindow(filter);
 	const sampleSize = {
 		postCount: count(),
 		memberCount: countDistinct(sql`${records.authorKey} collate "C"`),

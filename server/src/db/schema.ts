@@ -103,12 +103,15 @@ export const envelopes = pgTable(
 		inboxKey: text().notNull(),
 		requestId: uuid(),
 		ciphertext: text(),
+		failureCode: text({ enum: ['recipient-left', 'uncollected'] }),
+		settledAt: bigint(AS_NUMBER),
 		receivedAt: bigint(AS_NUMBER).notNull(),
 		sequence: bigint(AS_NUMBER).notNull(),
 	},
 	(table) => [
 		primaryKey({ columns: [table.senderKey, table.kind, table.id] }),
 		index('envelopes_inbox_index').on(table.inboxKey, table.sequence),
+		index('envelopes_undelivered_index').on(table.sequence).where(isNotNull(table.ciphertext)),
 	],
 );
 
@@ -159,6 +162,17 @@ export const writeCounts = pgTable(
 		count: integer().notNull(),
 	},
 	(table) => [primaryKey({ columns: [table.memberKey, table.expiresAt] })],
+);
+
+export const uploads = pgTable(
+	'uploads',
+	{
+		ownerKey: text().notNull(),
+		id: uuid().notNull(),
+		content: bytea().notNull(),
+		expiresAt: bigint(AS_NUMBER).notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.ownerKey, table.id] })],
 );
 
 /** Socket.IO's adapter passes events through this table when they are too large for NOTIFY. */

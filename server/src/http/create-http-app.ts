@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { MAX_RECORD_BYTE_LENGTH } from '@tare/protocol/community/limits';
+import { CHECKPOINT_HEADER } from '@tare/protocol/community/routes';
 import { MINUTE_MS } from '@tare/protocol/time';
 
 import { RefusalError } from '../errors';
@@ -33,7 +34,7 @@ export function createHttpApp({
 	app.register(cors, {
 		origin: '*',
 		methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-		exposedHeaders: ['retry-after'],
+		exposedHeaders: ['retry-after', CHECKPOINT_HEADER],
 	});
 
 	// A body that is not JSON reaches its route as bytes, where only an upload accepts it.

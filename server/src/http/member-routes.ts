@@ -3,20 +3,26 @@ import type { FastifyInstance, FastifyRequest, HTTPMethods } from 'fastify';
 import { createSignedRecordSchema } from '@tare/protocol/community/records';
 import {
 	changesQuerySchema,
-	mediaQuerySchema,
+	CHECKPOINT_HEADER,
+	lookupRequestSchema,
 	pageQuerySchema,
 	postsQuerySchema,
 	profileSchema,
 	recordParamsSchema,
 	statisticsQuerySchema,
 } from '@tare/protocol/community/routes';
-import { MAX_PHOTO_BYTE_LENGTH } from '@tare/protocol/limits';
 
-import { RefusalError } from '../errors';
+import { addTransferRoutes } from './transfer-routes';
 import { getChangePage } from '../services/catch-up-service';
+import { encodeLatestCheckpoint } from '../services/checkpoint';
 import type { ServiceContext } from '../services/context';
-import { getPostPage, getReplyPage, getTopicStatistics } from '../services/history-service';
-import { uploadMedia } from '../services/media-service';
+import {
+	getPostPage,
+	getReplyPage,
+	getTopicSamples,
+	getTopicStatistics,
+} from '../services/history-service';
+import { lookUpItems } from '../services/lookup-service';
 import { joinTopic, leaveCommunity, leaveTopic, renameMember } from '../services/member-service';
 import { enforceWriteLimit } from '../services/quota-service';
 import { publishRecord, withdrawRecord } from '../services/record-service';
@@ -38,7 +44,7 @@ function parseRecordId(params: unknown): string {
 
 function addReadRoutes(app: FastifyInstance, { store }: ServiceContext): void {
 	app.get('/changes', ({ memberKey, query }) =>
-		getChangePage(store, memberKey, changesQuerySchema.parse(query).cursor),
+		getChangePage(store, memberKey, changesQuerySchema.parse(query)),
 	);
 	app.get('/posts', ({ query }) => getPostPage(store, postsQuerySchema.parse(query)));
 	app.get('/posts/:id/replies', ({ params, query }) =>
@@ -46,6 +52,12 @@ function addReadRoutes(app: FastifyInstance, { store }: ServiceContext): void {
 	);
 	app.get('/topics/:id/statistics', ({ params, query }) =>
 		getTopicStatistics(store, parseRecordId(params), statisticsQuerySchema.parse(query)),
+	);
+	app.get('/topics/:id/samples', ({ params, query }) =>
+		getTopicSamples(store, parseRecordId(params), statisticsQuerySchema.parse(query)),
+	);
+	app.post('/lookups', ({ memberKey, body }) =>
+		lookUpItems(store, memberKey, lookupRequestSchema.parse(body)),
 	);
 }
 
@@ -92,14 +104,6 @@ function addWriteRoutes(app: FastifyInstance, context: ServiceContext): void {
 	);
 }
 
-function addUploadRoute(app: FastifyInstance, context: ServiceContext): void {
-	app.post('/media', { bodyLimit: MAX_PHOTO_BYTE_LENGTH }, ({ memberKey, query, body }) => {
-		const { entryId } = mediaQuerySchema.parse(query);
-		if (!Buffer.isBuffer(body)) throw new RefusalError('unsupported-media');
-		return uploadMedia(context, memberKey, { entryId, content: body });
-	});
-}
-
 export function registerMemberRoutes(
 	app: FastifyInstance,
 	context: ServiceContext,
@@ -113,9 +117,13 @@ export function registerMemberRoutes(
 		request.memberKey = memberKey;
 		if (request.method !== 'GET') await enforceWriteLimit(context, memberKey);
 	});
+	app.addHook('onSend', async (_request, reply) => {
+		if (reply.statusCode >= 400) return;
+		reply.header(CHECKPOINT_HEADER, await encodeLatestCheckpoint(context.store));
+	});
 
 	addReadRoutes(app, context);
 	addWriteRoutes(app, context);
-	addUploadRoute(app, context);
+	addTransferRoutes(app, context);
 	done();
 }

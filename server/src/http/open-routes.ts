@@ -6,7 +6,7 @@ import {
 	type CommunityInfo,
 	joinRequestSchema,
 	mediaParamsSchema,
-	signedChallengeSchema,
+	sessionRequestSchema,
 } from '@tare/protocol/community/routes';
 import { MINUTE_MS, SECOND_MS } from '@tare/protocol/time';
 
@@ -51,9 +51,9 @@ export async function registerOpenRoutes(
 	app.post('/challenges', () => createChallenge(context));
 
 	app.post('/sessions', async ({ body }) => {
-		const signedChallenge = signedChallengeSchema.parse(body);
-		await redeemChallenge(context, signedChallenge);
-		return createSession(context, signedChallenge.publicKey);
+		const sessionRequest = sessionRequestSchema.parse(body);
+		await redeemChallenge(context, sessionRequest);
+		return createSession(context, sessionRequest.publicKey, sessionRequest.checkpoint);
 	});
 
 	app.post('/members', async ({ body }) => {

@@ -1,18 +1,26 @@
 import type { Change } from '@tare/protocol/community/change';
-import type { Envelope, EnvelopeReference } from '@tare/protocol/community/envelope';
+import type {
+	Envelope,
+	EnvelopeReference,
+	StoredEnvelope,
+} from '@tare/protocol/community/envelope';
 import { isWithinRecordLimit, REQUEST_LIFETIME_MS } from '@tare/protocol/community/limits';
 
 import { RefusalError } from '../errors';
 import { requireMember } from './access-service';
 import { commitChange, type ServiceContext } from './context';
-import { enforceStorageQuota } from './quota-service';
+import { enforceStorageQuota, releaseStorage } from './quota-service';
 import { requireRecord } from './record-rows';
 import type { EnvelopeRow } from '../store/rows';
-import type { StoreReader } from '../store/store';
+import type { StoreReader, StoreTransaction } from '../store/store';
 
 export function convertEnvelopeToChange(row: EnvelopeRow): Change {
 	const { kind, id, senderKey, recipientKey, sequence, requestId, ciphertext, receivedAt } = row;
 	const header = { kind, id, senderKey, recipientKey, sequence };
+	if (row.failureCode)
+		return { type: 'envelope-failure', data: { ...header, code: row.failureCode } };
+	if (row.settledAt !== null)
+		return { type: 'receipt', data: { ...header, deliveredAt: row.settledAt } };
 	if (ciphertext === null) return { type: 'receipt', data: header };
 
 	// An absent requestId is omitted: between instances, MessagePack turns undefined into null.
@@ -36,7 +44,7 @@ async function validateRecipient(
 	}
 }
 
-/** Stores `envelope` for its recipient. A repeated id changes nothing, whatever its ciphertext. */
+/** Stores `envelope` for its recipient. A repeated id changes nothing, unless its delivery failed. */
 export async function sendEnvelope(
 	context: ServiceContext,
 	memberKey: string,
@@ -47,7 +55,8 @@ export async function sendEnvelope(
 
 	await commitChange(context, async (transaction) => {
 		await requireMember(transaction, memberKey);
-		if (await transaction.findEnvelope(envelope)) return undefined;
+		const previousRow = await transaction.findEnvelope(envelope);
+		if (previousRow && !previousRow.failureCode) return undefined;
 
 		const receivedAt = context.getCurrentTime();
 		await validateRecipient(transaction, envelope, receivedAt);
@@ -56,12 +65,39 @@ export async function sendEnvelope(
 			...envelope,
 			requestId: envelope.requestId ?? null,
 			inboxKey: envelope.recipientKey,
+			failureCode: null,
+			settledAt: null,
 			receivedAt,
 			sequence: await transaction.allocateSequence(),
 		};
 		await transaction.saveEnvelope(row);
 		return convertEnvelopeToChange(row);
 	});
+}
+
+/** Throws unless the envelope awaits delivery to `recipientKey`. */
+export async function getEnvelope(
+	reader: StoreReader,
+	recipientKey: string,
+	reference: EnvelopeReference,
+): Promise<StoredEnvelope> {
+	const row = await reader.findEnvelope(reference);
+	const change = row?.recipientKey === recipientKey ? convertEnvelopeToChange(row) : undefined;
+	if (change?.type !== 'envelope') throw new RefusalError('record-not-found');
+	return change.data;
+}
+
+/** Erases the ciphertext and tells the sender. A null `failureCode` means that it was delivered. */
+export async function settleEnvelope(
+	transaction: StoreTransaction,
+	row: EnvelopeRow,
+	result: Pick<EnvelopeRow, 'failureCode' | 'settledAt'>,
+): Promise<Change> {
+	const sequence = await transaction.allocateSequence();
+	const settledRow = { ...row, ...result, ciphertext: null, inboxKey: row.senderKey, sequence };
+	await transaction.saveEnvelope(settledRow);
+	await releaseStorage(transaction, row.senderKey, row.ciphertext);
+	return convertEnvelopeToChange(settledRow);
 }
 
 export async function isAwaitingDelivery(
@@ -82,12 +118,11 @@ export function confirmDelivery(
 		await requireMember(transaction, memberKey);
 		const row = await transaction.findEnvelope(reference);
 		if (row?.recipientKey !== memberKey) throw new RefusalError('record-not-found');
-		if (row.ciphertext === null) return undefined;
-
-		const sequence = await transaction.allocateSequence();
-		const receipt = { ...row, ciphertext: null, inboxKey: row.senderKey, sequence };
-		await transaction.saveEnvelope(receipt);
-		await transaction.addStorageUsage(row.senderKey, -Buffer.byteLength(row.ciphertext));
-		return convertEnvelopeToChange(receipt);
+		// A recipient who stored the envelope just before it expired has it, so the receipt wins.
+		if (row.ciphertext === null && !row.failureCode) return undefined;
+		return settleEnvelope(transaction, row, {
+			failureCode: null,
+			settledAt: context.getCurrentTime(),
+		});
 	});
 }

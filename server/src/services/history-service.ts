@@ -1,9 +1,11 @@
+import { MAX_SAMPLE_COUNT } from '@tare/protocol/community/limits';
 import type {
 	PageQuery,
 	PostPage,
 	PostsQuery,
 	RecordPage,
 	StatisticsQuery,
+	TopicSamples,
 	TopicStatistics,
 } from '@tare/protocol/community/routes';
 import { MAX_TIMESTAMP, MIN_TIMESTAMP } from '@tare/protocol/limits';
@@ -60,4 +62,23 @@ export async function getTopicStatistics(
 ): Promise<TopicStatistics> {
 	await requireRecord(reader, 'topic', topicId);
 	return reader.computeStatistics({ topicId, from, to });
+}
+
+/** Lets a phone compute the statistics of a formula, which the service never learns. */
+export async function getTopicSamples(
+	reader: StoreReader,
+	topicId: string,
+	{ from = MIN_TIMESTAMP, to = MAX_TIMESTAMP }: StatisticsQuery,
+): Promise<TopicSamples> {
+	await requireRecord(reader, 'topic', topicId);
+	const posts = await reader.listSamples({ topicId, from, to }, MAX_SAMPLE_COUNT);
+	const fieldIds = [...new Set(posts.flatMap((post) => Object.keys(post.numericValues ?? {})))];
+	const authorKeys = [...new Set(posts.map((post) => post.authorKey))];
+	return {
+		fieldIds,
+		samples: posts.map(({ authorKey, numericValues }) => [
+			authorKeys.indexOf(authorKey),
+			fieldIds.map((fieldId) => numericValues?.[fieldId] ?? null),
+		]),
+	};
 }

@@ -5,6 +5,7 @@ import type { JoinRequest } from '@tare/protocol/community/routes';
 
 import { RefusalError, UsageError } from '../errors';
 import { requireMember } from './access-service';
+import { closeAbandonedItems } from './cleanup-service';
 import { commitChange, type ServiceContext } from './context';
 import { isIssuedAfterRemoval, redeemInvitation } from './invitation-service';
 import { enforceStorageQuota } from './quota-service';
@@ -96,20 +97,22 @@ export function leaveTopic(
 	});
 }
 
-export function leaveCommunity(context: ServiceContext, memberKey: string): Promise<void> {
-	return commitChange(context, async (transaction) => {
+export async function leaveCommunity(context: ServiceContext, memberKey: string): Promise<void> {
+	await commitChange(context, async (transaction) => {
 		const member = await requireMember(transaction, memberKey);
 		return saveMemberChange(transaction, { ...member, status: 'left', topicIds: [] });
 	});
+	await closeAbandonedItems(context);
 }
 
 /** The organiser's action. Only an invitation that is created afterwards admits the key again. */
-export function removeMember(context: ServiceContext, publicKey: string): Promise<void> {
-	return commitChange(context, async (transaction) => {
+export async function removeMember(context: ServiceContext, publicKey: string): Promise<void> {
+	await commitChange(context, async (transaction) => {
 		const member = await transaction.findMember(publicKey);
 		if (!member) throw new UsageError(`No member has key ${publicKey}`);
 		const removedAt = context.getCurrentTime();
 		await transaction.saveMemberRemoval({ memberKey: publicKey, removedAt });
 		return saveMemberChange(transaction, { ...member, status: 'removed', topicIds: [] });
 	});
+	await closeAbandonedItems(context);
 }

@@ -34,3 +34,12 @@ export async function enforceStorageQuota(
 	if (usedByteLength > STORAGE_QUOTA_BYTE_LENGTH)
 		throw new RefusalError('storage-quota-exceeded');
 }
+
+/** Stops counting erased `content`. The overhead of its change still counts, since its rows remain. */
+export async function releaseStorage(
+	transaction: StoreTransaction,
+	memberKey: string,
+	content: string | null | undefined,
+): Promise<void> {
+	if (content) await transaction.addStorageUsage(memberKey, -Buffer.byteLength(content));
+}

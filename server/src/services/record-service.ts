@@ -6,7 +6,7 @@ import type { FieldValues } from '@tare/protocol/field';
 import { RefusalError, UsageError } from '../errors';
 import { requireMember } from './access-service';
 import { commitChange, type ServiceContext } from './context';
-import { enforceStorageQuota } from './quota-service';
+import { enforceStorageQuota, releaseStorage } from './quota-service';
 import { convertRecordToChange } from './record-rows';
 import { validateRecord, verifySubmission } from './record-validation';
 import type { RecordRow } from '../store/rows';
@@ -60,6 +60,7 @@ export async function publishRecord(
 			return undefined;
 		}
 		await validateRecord(transaction, record);
+		await releaseStorage(transaction, memberKey, previousRow?.payload);
 		await enforceStorageQuota(transaction, memberKey, signedRecord.payload);
 
 		const sequence = await transaction.allocateSequence();
@@ -78,7 +79,20 @@ export async function publishRecord(
 	});
 }
 
-async function eraseRecord(
+async function eraseDependents(transaction: StoreTransaction, row: RecordRow): Promise<void> {
+	const byteLengthByMemberKey = new Map<string, number>();
+	for (const { memberKey, byteLength } of await transaction.deleteDependents(row)) {
+		byteLengthByMemberKey.set(
+			memberKey,
+			(byteLengthByMemberKey.get(memberKey) ?? 0) + byteLength,
+		);
+	}
+	for (const [memberKey, byteLength] of byteLengthByMemberKey) {
+		await transaction.addStorageUsage(memberKey, -byteLength);
+	}
+}
+
+export async function eraseRecord(
 	transaction: StoreTransaction,
 	row: RecordRow,
 	removedBy: Removal['removedBy'],
@@ -93,7 +107,8 @@ async function eraseRecord(
 		sequence: await transaction.allocateSequence(),
 	};
 	await transaction.saveRecord(tombstone);
-	await transaction.deleteDependents(row);
+	await releaseStorage(transaction, row.authorKey, row.payload);
+	await eraseDependents(transaction, row);
 	return convertRecordToChange(tombstone);
 }
 

@@ -1,4 +1,9 @@
-import { isWithinRecordLimit, MAX_TOPIC_COUNT_PER_MEMBER } from '@tare/protocol/community/limits';
+import {
+	isWithinRecordLimit,
+	MAX_PAGE_SIZE,
+	MAX_TOPIC_COUNT_PER_MEMBER,
+} from '@tare/protocol/community/limits';
+import { getNameKey } from '@tare/protocol/community/name-key';
 import type { PayloadByKind, SignedRecord } from '@tare/protocol/community/records';
 import {
 	hasValidSignature,
@@ -34,9 +39,23 @@ async function getTopicFields(reader: StoreReader, topicId: string): Promise<rea
 	return readPayload('topic', topic).snapshot.fields;
 }
 
-async function validateTopicCount(reader: StoreReader, authorKey: string): Promise<void> {
+async function listTopicNames(reader: StoreReader, before?: number): Promise<string[]> {
+	const rows = await reader.listHistory({ kind: 'topic', before, limit: MAX_PAGE_SIZE });
+	if (rows.length === 0) return [];
+	const names = rows.map((row) => readPayload('topic', row).snapshot.name);
+	return [...names, ...(await listTopicNames(reader, rows.at(-1)?.createdSequence))];
+}
+
+async function validateTopic(
+	reader: StoreReader,
+	{ authorKey, payload }: VerifiedRecord<'topic'>,
+): Promise<void> {
 	const topicCount = await reader.countTopics(authorKey);
 	if (topicCount >= MAX_TOPIC_COUNT_PER_MEMBER) throw new RefusalError('topic-limit-exceeded');
+
+	const nameKeys = (await listTopicNames(reader)).map(getNameKey);
+	if (nameKeys.includes(getNameKey(payload.snapshot.name)))
+		throw new RefusalError('topic-name-taken');
 }
 
 async function validatePost(
@@ -68,9 +87,9 @@ async function validateRequest(
 	throw new RefusalError('invalid-values', { reason: 'This topic does not have that field.' });
 }
 
-/** Checks what needs the store: the author's topic count, and the topic, post or media referred to. */
+/** Checks what needs the store: a topic's count and name, and the topic, post or media referred to. */
 export async function validateRecord(reader: StoreReader, record: VerifiedRecord): Promise<void> {
-	if (record.kind === 'topic') await validateTopicCount(reader, record.authorKey);
+	if (record.kind === 'topic') await validateTopic(reader, record);
 	if (record.kind === 'post') await validatePost(reader, record);
 	if (record.kind === 'reply') await requireRecord(reader, 'post', record.payload.postId);
 	if (record.kind === 'request') await validateRequest(reader, record.payload);

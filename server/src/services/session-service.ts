@@ -1,14 +1,16 @@
+import { API_VERSION } from '@tare/protocol/community/api-version';
+import { CHALLENGE_LIFETIME_MS } from '@tare/protocol/community/limits';
 import type { Challenge, Session, SignedChallenge } from '@tare/protocol/community/routes';
 import { verifyChallenge } from '@tare/protocol/community/signatures';
-import { HOUR_MS, MINUTE_MS } from '@tare/protocol/time';
+import { HOUR_MS } from '@tare/protocol/time';
 
 import { computeDigest, generateToken } from '../cryptography';
 import { RefusalError } from '../errors';
 import { requireMember } from './access-service';
+import { isCheckpointLost } from './checkpoint';
 import type { ServiceContext } from './context';
 import type { SessionRow } from '../store/rows';
 
-const CHALLENGE_LIFETIME_MS = 2 * MINUTE_MS;
 const SESSION_LIFETIME_MS = HOUR_MS;
 
 export async function createChallenge(context: ServiceContext): Promise<Challenge> {
@@ -33,12 +35,14 @@ export async function redeemChallenge(
 export async function createSession(
 	{ store, getCurrentTime }: ServiceContext,
 	memberKey: string,
+	checkpoint?: string,
 ): Promise<Session> {
 	await requireMember(store, memberKey);
 	const token = generateToken();
 	const expiresAt = getCurrentTime() + SESSION_LIFETIME_MS;
 	await store.insertSession({ tokenDigest: computeDigest(token), memberKey, expiresAt });
-	return { token, expiresAt };
+	const isRestored = await isCheckpointLost(store, checkpoint);
+	return { token, expiresAt, apiVersion: API_VERSION, isRestored };
 }
 
 export async function authenticateToken(

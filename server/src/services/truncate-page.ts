@@ -1,4 +1,4 @@
-/** Small enough to load within the app's 10 s timeout on a slow connection. */
+/** Bounds what a phone downloads again after a broken connection. */
 const MAX_PAGE_BYTE_LENGTH = 512 * 1024;
 
 /** Returns the longest prefix of `items` that fits one response, and at least the first item. */

@@ -1,8 +1,14 @@
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
+import { API_VERSION } from '@tare/protocol/community/api-version';
 import type { Change } from '@tare/protocol/community/change';
-import type { ClientToServerEvents, ServerToClientEvents } from '@tare/protocol/community/events';
+import type {
+	ClientToServerEvents,
+	ServerEventName,
+	ServerToClientEvents,
+} from '@tare/protocol/community/events';
 
+import { adaptChange } from '../services/adapt-change';
 import type { SessionRow } from '../store/rows';
 
 /** A client's arguments are unknown until they are validated. */
@@ -24,27 +30,31 @@ export type MemberSocket = Socket<
 	SessionRow
 >;
 
+/** Names the room of a member's sockets that receive their inbox in the shapes of `apiVersion`. */
+export function getInboxRoom(memberKey: string, apiVersion: number): string {
+	return `${memberKey}/${Math.min(apiVersion, API_VERSION)}`;
+}
+
 /** Sends `change` to the members who may see it. Each member's room is named by their key. */
-export function broadcastChange(io: SocketServer, change: Change): void {
-	const { type, data } = change;
-	switch (type) {
-		case 'record':
-			io.emit(`${data.kind}:new`, change);
-			break;
-		case 'removal':
-			io.emit('record:remove', change);
-			break;
-		case 'member':
-			io.emit('member:update', change);
-			if (data.status !== 'active') io.in(data.publicKey).disconnectSockets(true);
-			break;
-		case 'envelope': {
-			const eventName = data.kind === 'message' ? 'message:send' : 'request:answer';
-			io.to(data.recipientKey).emit(eventName, change);
-			break;
+export function broadcastChange(io: SocketServer, change: Change, checkpoint: string): void {
+	function emitToInbox(memberKey: string, eventName: ServerEventName): void {
+		for (let apiVersion = 1; apiVersion <= API_VERSION; apiVersion += 1) {
+			const adaptedChange = adaptChange(change, apiVersion);
+			if (!adaptedChange) continue;
+			io.to(getInboxRoom(memberKey, apiVersion)).emit(eventName, adaptedChange, checkpoint);
 		}
-		case 'receipt':
-			io.to(data.senderKey).emit('message:delivered', change);
-			break;
+	}
+
+	const { type, data } = change;
+	if (type === 'record') io.emit(`${data.kind}:new`, change, checkpoint);
+	if (type === 'removal') io.emit('record:remove', change, checkpoint);
+	if (type === 'receipt') emitToInbox(data.senderKey, 'message:delivered');
+	if (type === 'envelope-failure') emitToInbox(data.senderKey, 'message:failed');
+	if (type === 'envelope') {
+		emitToInbox(data.recipientKey, data.kind === 'message' ? 'message:send' : 'request:answer');
+	}
+	if (type === 'member') {
+		io.emit('member:update', change, checkpoint);
+		if (data.status !== 'active') io.in(data.publicKey).disconnectSockets(true);
 	}
 }

@@ -1,11 +1,13 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import { apiVersionSchema } from '@tare/protocol/community/api-version';
 import type { Acknowledgement } from '@tare/protocol/community/events';
 
 import { convertToRefusal } from '../error-reporting';
-import type { MemberSocket, SocketServer } from './broadcast';
+import { getInboxRoom, type MemberSocket, type SocketServer } from './broadcast';
 import { WRITE_EVENTS } from './write-events';
 import { requireMember } from '../services/access-service';
+import { encodeLatestCheckpoint } from '../services/checkpoint';
 import type { ServiceContext } from '../services/context';
 import { authenticateToken } from '../services/session-service';
 
@@ -21,12 +23,17 @@ function listenForWrites(
 	for (const { name, handleWrite } of WRITE_EVENTS) {
 		socket.on(name, (input, acknowledge) => {
 			if (!isCallback(acknowledge)) return;
-			handleWrite(context, socket.data.memberKey, input).then(
-				() => acknowledge({ isAccepted: true }),
-				(error: unknown) => {
-					acknowledge({ isAccepted: false, refusal: convertToRefusal(error, logger) });
-				},
-			);
+			handleWrite(context, socket.data.memberKey, input)
+				.then(() => encodeLatestCheckpoint(context.store))
+				.then(
+					(checkpoint) => acknowledge({ isAccepted: true, checkpoint }),
+					(error: unknown) => {
+						acknowledge({
+							isAccepted: false,
+							refusal: convertToRefusal(error, logger),
+						});
+					},
+				);
 		});
 	}
 }
@@ -34,7 +41,8 @@ function listenForWrites(
 /** Keeps the socket open only while its session and its membership last. */
 function bindToSession(socket: MemberSocket, { store, getCurrentTime }: ServiceContext): void {
 	const { memberKey, expiresAt } = socket.data;
-	void socket.join(memberKey);
+	const apiVersion = apiVersionSchema.parse(socket.handshake.auth.apiVersion);
+	void socket.join([memberKey, getInboxRoom(memberKey, apiVersion)]);
 	// A removal between authentication and joining the room would have missed this socket.
 	requireMember(store, memberKey).catch(() => socket.disconnect(true));
 

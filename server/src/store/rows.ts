@@ -1,4 +1,4 @@
-import type { EnvelopeReference } from '@tare/protocol/community/envelope';
+import type { EnvelopeFailure, EnvelopeReference } from '@tare/protocol/community/envelope';
 import type { RecordKind, Removal } from '@tare/protocol/community/records';
 
 /** A sequence number and the random nonce drawn with it, which a restored database cannot repeat. */
@@ -55,12 +55,23 @@ export interface RecordRow {
 	readonly sequence: number;
 }
 
-/** Delivery erases `ciphertext` and moves the row to the sender's inbox, as the receipt. */
+export type RecordState = Pick<RecordRow, 'id' | 'revision' | 'removedBy'>;
+export type PostSample = Pick<RecordRow, 'authorKey' | 'numericValues'>;
+
+export interface StorageUsage {
+	readonly memberKey: string;
+	readonly byteLength: number;
+}
+
+/** Delivery or failure erases `ciphertext` and moves the row to the sender's inbox. */
 export interface EnvelopeRow extends EnvelopeReference {
 	readonly recipientKey: string;
 	readonly inboxKey: string;
 	readonly requestId: string | null;
 	readonly ciphertext: string | null;
+	readonly failureCode: EnvelopeFailure['code'] | null;
+	/** The time of the delivery or failure. Version 1.0 did not store it. */
+	readonly settledAt: number | null;
 	readonly receivedAt: number;
 	readonly sequence: number;
 }
@@ -77,4 +88,15 @@ export interface MediaRow extends MediaSummary {
 	readonly byteLength: number;
 	/** Null once a post refers to the media. */
 	readonly expiresAt: number | null;
+}
+
+export interface UploadKey {
+	readonly ownerKey: string;
+	readonly id: string;
+}
+
+/** The bytes that have arrived of a photo or an envelope that is sent in parts. */
+export interface UploadRow extends UploadKey {
+	readonly content: Buffer;
+	readonly expiresAt: number;
 }

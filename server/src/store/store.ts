@@ -11,8 +11,13 @@ import type {
 	MediaRow,
 	MediaSummary,
 	MemberRemovalRow,
+	PostSample,
 	RecordRow,
+	RecordState,
 	SessionRow,
+	StorageUsage,
+	UploadKey,
+	UploadRow,
 } from './rows';
 
 /** Selects the first `limit` rows with `after < sequence <= until`, in ascending order. */
@@ -48,15 +53,31 @@ export interface StoreReader {
 	findMemberRemoval(memberKey: string): Promise<MemberRemovalRow | undefined>;
 
 	findRecord(id: string): Promise<RecordRow | undefined>;
-	/** This list and the next may end before `limit`, once they hold more than one response page. */
+	listRecordStates(ids: readonly string[]): Promise<RecordState[]>;
+	/** This list and the next two may end before `limit`, once they hold more than one response page. */
 	listHistory(filter: HistoryFilter): Promise<RecordRow[]>;
 	listChangedRecords(kind: RecordKind, range: SequenceRange): Promise<RecordRow[]>;
+	/** Lists the posts of `authorKey` and the replies to them. */
+	listChangedThreads(authorKey: string, range: SequenceRange): Promise<RecordRow[]>;
+	/** Counts posts and replies, up to `range.limit`. */
+	countChangedHistory(range: SequenceRange): Promise<number>;
+	/** Lists unremoved data requests whose authors are no longer active. */
+	listAbandonedRequests(limit: number): Promise<RecordRow[]>;
 	countTopics(authorKey: string): Promise<number>;
 	countReplies(postIds: readonly string[]): Promise<Record<string, number>>;
 	computeStatistics(filter: StatisticsFilter): Promise<TopicStatistics>;
+	/** Lists the posts with the latest `measuredAt`. */
+	listSamples(filter: StatisticsFilter, limit: number): Promise<PostSample[]>;
 
 	findEnvelope(reference: EnvelopeReference): Promise<EnvelopeRow | undefined>;
 	listInbox(inboxKey: string, range: SequenceRange): Promise<EnvelopeRow[]>;
+	/** Returns the elements of `ids` for which the sender has an envelope of this kind, in any state. */
+	listEnvelopeIds(
+		scope: Omit<EnvelopeReference, 'id'>,
+		ids: readonly string[],
+	): Promise<string[]>;
+	/** Lists undelivered envelopes with an inactive recipient or with `receivedAt <= receivedUntil`. */
+	listUndeliverableEnvelopes(receivedUntil: number, limit: number): Promise<EnvelopeRow[]>;
 
 	findMediaContent(id: string): Promise<Buffer | undefined>;
 	listPostMedia(postId: string): Promise<MediaSummary[]>;
@@ -73,8 +94,11 @@ export interface StoreWriter {
 	saveMember(member: Member): Promise<void>;
 	saveMemberRemoval(removal: MemberRemovalRow): Promise<void>;
 	saveRecord(record: RecordRow): Promise<void>;
-	/** Deletes the unremoved records below `record`, and the media of it and of those records. */
-	deleteDependents(record: RecordRow): Promise<void>;
+	/**
+	 * Deletes the unremoved records below `record`, and the media of it and of those records. Returns
+	 * the author and the payload size of each deleted record.
+	 */
+	deleteDependents(record: RecordRow): Promise<StorageUsage[]>;
 	saveEnvelope(envelope: EnvelopeRow): Promise<void>;
 	insertMedia(media: MediaRow): Promise<void>;
 	/** Clears the expiry of the post's media `mediaId`, and deletes its other media. */
@@ -93,7 +117,15 @@ export interface TransientStore {
 	findSession(tokenDigest: string): Promise<SessionRow | undefined>;
 	/** Returns the member's write count, this write included, in the window ending at `expiresAt`. */
 	incrementWriteCount(memberKey: string, expiresAt: number): Promise<number>;
-	/** Deletes the challenges, sessions and write counts with `expiresAt <= currentTime`. */
+	/** Returns 0 for an unknown upload. */
+	getUploadByteLength(key: UploadKey): Promise<number>;
+	/** Atomically appends `part.content`, unless the upload's length differs from `offset`. */
+	appendUpload(part: UploadRow, offset: number): Promise<void>;
+	/** Deletes and returns the upload atomically. */
+	consumeUpload(key: UploadKey): Promise<UploadRow | undefined>;
+	/** Deletes all but the `keptCount` uploads of `ownerKey` that expire last. */
+	trimUploads(ownerKey: string, keptCount: number): Promise<void>;
+	/** Deletes the challenges, sessions, write counts and uploads with `expiresAt <= currentTime`. */
 	deleteExpiredRows(currentTime: number): Promise<void>;
 }
 

@@ -6,12 +6,14 @@ export const DOSE_FIELD_ID = '00000000-0000-4000-8000-000000000001';
 export const TIME_FIELD_ID = '00000000-0000-4000-8000-000000000002';
 export const BEAN_FIELD_ID = '00000000-0000-4000-8000-000000000003';
 
-export function buildTopic(): PayloadByKind['topic'] {
+export function buildTopic(
+	name = `Espresso ${randomBytes(4).toString('hex')}`,
+): PayloadByKind['topic'] {
 	const defaults = { required: true, aliases: [] };
 	return {
 		id: randomUUID(),
 		snapshot: {
-			name: 'Espresso',
+			name,
 			icon: 'coffee',
 			color: 'orange',
 			fields: [
