@@ -35,6 +35,12 @@ export const TOPIC_ICONS = [
 	'wheat',
 	'book',
 	'mountain',
+	'glass-water',
+	'check',
+	'smile',
+	'activity',
+	'gauge',
+	'waves',
 ] as const;
 
 export type TopicColor = (typeof TOPIC_COLORS)[number];

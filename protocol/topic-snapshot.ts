@@ -1,16 +1,18 @@
 import { z } from 'zod';
 
-import { fieldDefSchema } from './field';
-import { MAX_FIELD_COUNT } from './limits';
+import { fieldDefSchema, fieldValuesSchema } from './field';
+import { formulaSchema, operatorSchema } from './formula';
+import { MAX_CARD_VALUE_COUNT, MAX_FIELD_COUNT } from './limits';
 import { idSchema, nameSchema } from './primitives';
 import { TOPIC_COLORS, TOPIC_ICONS } from './topic-appearance';
 
+/** The only kind of formula that travels. */
 const calculatedFieldSchema = z
 	.object({
 		id: idSchema,
 		name: nameSchema,
 		leftFieldId: idSchema,
-		operator: z.enum(['add', 'subtract', 'multiply', 'divide']),
+		operator: operatorSchema,
 		rightFieldId: idSchema,
 	})
 	.readonly();
@@ -33,7 +35,21 @@ export const topicSnapshotSchema = z.object({
 	headlineFieldIds: z.array(idSchema).max(2).readonly(),
 });
 
+export const topicDefinitionSchema = topicSnapshotSchema.omit({ calculatedFields: true }).extend({
+	formulas: z.array(formulaSchema).max(MAX_FIELD_COUNT).readonly(),
+	/** The fields and formulas on an entry's card. Without any, the app chooses. */
+	cardFieldIds: z.array(idSchema).max(MAX_CARD_VALUE_COUNT).readonly().optional(),
+	/** The values of the entry that one tap saves. Absent if the topic has no one-tap entry. */
+	oneTapValues: fieldValuesSchema.optional(),
+});
+
 export type CalculatedField = z.infer<typeof calculatedFieldSchema>;
 
+/** What travels of a topic, with a shared entry or to a community. */
+export type SharedTopic = Readonly<z.infer<typeof topicSnapshotSchema>>;
+
+/** One of the user's own topics or a template, with the settings that stay on the phone. */
+export type TopicDefinition = Readonly<z.infer<typeof topicDefinitionSchema>>;
+
 /** The part of a topic that is needed to display its entries. */
-export type TopicSnapshot = Readonly<z.infer<typeof topicSnapshotSchema>>;
+export type TopicSnapshot = SharedTopic | TopicDefinition;

@@ -4,7 +4,7 @@ import {
 	type RecordKind,
 } from '@tare/protocol/community/records';
 import { DAY_MS, MINUTE_MS } from '@tare/protocol/time';
-import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+import type { SharedTopic } from '@tare/protocol/topic-snapshot';
 
 import type { SampleNumber, SampleTopic } from './sample-topics';
 import { computeDigest } from '../../server/src/cryptography';
@@ -37,7 +37,7 @@ export function createSampleId(topic: SampleTopic, name: string): string {
 	return deriveRecordId('topic', topic.name, name);
 }
 
-export function buildTopicSnapshot(topic: SampleTopic): TopicSnapshot {
+export function buildTopicSnapshot(topic: SampleTopic): SharedTopic {
 	const { name, icon, color, fields, quotient, headlineFieldName } = topic;
 	return {
 		name,

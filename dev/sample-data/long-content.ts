@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 
-import { defineCalculation, defineField } from '@/domain/templates/template-fields';
+import { defineField, defineFormula } from '@/domain/templates/template-fields';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 
@@ -78,13 +78,12 @@ export const LONG_CONTENT_TOPIC: SampleTopic = {
 		icon: 'flask',
 		color: 'yellow',
 		fields: FIELDS,
-		calculatedFields: [
-			defineCalculation(
-				'Weight lost as steam, smoke and as chaff',
+		formulas: [
+			defineFormula('Weight lost as steam, smoke and as chaff', [
 				GREEN_WEIGHT,
-				'subtract',
+				'−',
 				ROASTED_WEIGHT,
-			),
+			]),
 		],
 		headlineFieldIds: [GREEN_WEIGHT, ROASTED_WEIGHT],
 	},

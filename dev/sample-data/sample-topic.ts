@@ -1,7 +1,7 @@
 import type { StatKind, Threshold } from '@/domain/helper';
 import type { Reminder } from '@/domain/reminder';
 import type { FieldValue } from '@tare/protocol/field';
-import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+import type { TopicDefinition } from '@tare/protocol/topic-snapshot';
 
 import type { Sampler } from './seeded-values';
 import type { DrawPicture } from '../pictures/canvas';
@@ -29,7 +29,7 @@ export interface SampleTopic {
 	/** The first argument of `getSampleId`. Defaults to the topic's name. */
 	readonly key?: string;
 	/** Its fields use their names as ids. */
-	readonly template: TopicSnapshot;
+	readonly template: TopicDefinition;
 	/** Newest first. */
 	readonly entries: readonly SampleEntry[];
 	readonly helpers?: readonly SampleHelper[];

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 
 import type { Adapters } from '@/adapters/adapters';
 import type { Entry } from '@/domain/entry';
+import { mapFieldIds } from '@/domain/revise-topic';
 import { HOUR_MS } from '@/domain/time';
 import type { Topic } from '@/domain/topic';
 import { storePhotoBytes } from '@/services/entry/photo-service';
@@ -26,22 +27,15 @@ function getTopicKey({ key, template }: SampleTopic): string {
 }
 
 function buildTopic(sampleTopic: SampleTopic, createdAt: number): Topic {
-	const { name, icon, color, fields, calculatedFields, headlineFieldIds } = sampleTopic.template;
+	const { name, icon, color, fields, formulas } = sampleTopic.template;
+	const { headlineFieldIds, cardFieldIds, oneTapValues } = sampleTopic.template;
 	const topicKey = getTopicKey(sampleTopic);
-	const getFieldId = (fieldName: string): string => getSampleId(topicKey, fieldName);
 	return {
+		...mapFieldIds(
+			{ name, icon, color, fields, formulas, headlineFieldIds, cardFieldIds, oneTapValues },
+			(fieldName) => getSampleId(topicKey, fieldName),
+		),
 		id: getSampleId(topicKey),
-		name,
-		icon,
-		color,
-		fields: fields.map((field) => ({ ...field, id: getFieldId(field.id) })),
-		calculatedFields: calculatedFields.map((calculation) => ({
-			...calculation,
-			id: getFieldId(calculation.id),
-			leftFieldId: getFieldId(calculation.leftFieldId),
-			rightFieldId: getFieldId(calculation.rightFieldId),
-		})),
-		headlineFieldIds: headlineFieldIds.map(getFieldId),
 		defaultVisibility: 'private',
 		createdAt,
 		updatedAt: createdAt,

@@ -42,6 +42,7 @@ const DEFAULT_PROPERTIES: SparseProperties = {
 	grants: [],
 	origin: 'own',
 	source: undefined,
+	replacedMeterIds: undefined,
 } satisfies Record<keyof SparseProperties, unknown> & SparseProperties;
 
 const SPARSE_PROPERTY_NAMES = Object.keys(DEFAULT_PROPERTIES) as (keyof SparseProperties)[];
@@ -132,9 +133,8 @@ export function decodeEntries(page: unknown): Entry[] {
 			rawText,
 			sparseProperties,
 		] = row;
-		const { photoFileName, visibility, grants, origin, source } = sparseProperties
-			? { ...DEFAULT_PROPERTIES, ...sparseProperties }
-			: DEFAULT_PROPERTIES;
+		const { photoFileName, visibility, grants, origin, source, replacedMeterIds } =
+			sparseProperties ? { ...DEFAULT_PROPERTIES, ...sparseProperties } : DEFAULT_PROPERTIES;
 		return {
 			id,
 			topicId: getElement(strings, topicIdIndex),
@@ -150,6 +150,7 @@ export function decodeEntries(page: unknown): Entry[] {
 			createdAt: measuredAt + createdAfterMs,
 			updatedAt: measuredAt + createdAfterMs + updatedAfterMs,
 			source,
+			replacedMeterIds,
 		} satisfies Record<keyof Entry, unknown>;
 	});
 }

@@ -4,6 +4,7 @@ import { buildField, buildTopic } from '@test/support/builders';
 import { getColumns, getColumnValue, getHeadlineColumns } from './columns';
 import { createFormatter } from './format/formatter';
 import { formatValueText } from './format/value-format';
+import { defineFormula } from './templates/template-fields';
 
 const GRAMS = { unit: 'g' };
 const KILOMETRES = { unit: 'km' };
@@ -12,20 +13,18 @@ const DURATION = { type: 'duration' };
 function findCalculatedColumn(left, operator, right) {
 	const topic = buildTopic({
 		fields: [buildField({ id: 'left', ...left }), buildField({ id: 'right', ...right })],
-		calculatedFields: [
-			{ id: 'result', name: 'Result', leftFieldId: 'left', operator, rightFieldId: 'right' },
-		],
+		formulas: [defineFormula('result', ['left', operator, 'right'])],
 	});
 	return getColumns(topic).find(({ id }) => id === 'result');
 }
 
 test.each([
-	['2.22', GRAMS, 40, 'divide', GRAMS, 18],
-	['5:16 /km', DURATION, 2590, 'divide', KILOMETRES, 8.2],
-	['12 km/h', KILOMETRES, 6, 'divide', DURATION, 1800],
-	['1.5 g/s', GRAMS, 45, 'divide', DURATION, 30],
-	['480 g', {}, 8, 'multiply', GRAMS, 60],
-	['1:30 min', DURATION, 120, 'subtract', DURATION, 30],
+	['2.22', GRAMS, 40, '÷', GRAMS, 18],
+	['5:16 /km', DURATION, 2590, '÷', KILOMETRES, 8.2],
+	['12 km/h', KILOMETRES, 6, '÷', DURATION, 1800],
+	['1.5 g/s', GRAMS, 45, '÷', DURATION, 30],
+	['480 g', {}, 8, '×', GRAMS, 60],
+	['1:30 min', DURATION, 120, '−', DURATION, 30],
 ])('calculates %s', (expected, leftField, left, operator, rightField, right) => {
 	const column = findCalculatedColumn(leftField, operator, rightField);
 
@@ -42,17 +41,17 @@ test.each([
 	['a missing operand', { left: 40 }],
 	['a zero divisor', { left: 40, right: 0 }],
 ])('%s gives no value', (_description, values) => {
-	expect(getColumnValue(findCalculatedColumn(GRAMS, 'divide', GRAMS), values)).toBeUndefined();
+	expect(getColumnValue(findCalculatedColumn(GRAMS, '÷', GRAMS), values)).toBeUndefined();
 });
 
 test('a sum has no floating-point error', () => {
-	expect(
-		getColumnValue(findCalculatedColumn(GRAMS, 'add', GRAMS), { left: 0.1, right: 0.2 }),
-	).toBe(0.3);
+	expect(getColumnValue(findCalculatedColumn(GRAMS, '+', GRAMS), { left: 0.1, right: 0.2 })).toBe(
+		0.3,
+	);
 });
 
 test('a sum of different units has no column', () => {
-	expect(findCalculatedColumn(GRAMS, 'add', { unit: 'kg' })).toBeUndefined();
+	expect(findCalculatedColumn(GRAMS, '+', { unit: 'kg' })).toBeUndefined();
 });
 
 test('a hidden headline field gives way to the first visible numeric field', () => {

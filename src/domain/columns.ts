@@ -1,44 +1,40 @@
 import type { FieldDef, FieldValue, FieldValues } from '@tare/protocol/field';
-import type { CalculatedField, TopicSnapshot } from '@tare/protocol/topic-snapshot';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import { computeCalculatedValue, getCalculationResult } from './calculation';
+import { getTypeTraits } from './fields/field-behavior';
+import { listFormulas } from './formulas/calculated-fields';
+import { type Calculation, createFormulaColumn } from './formulas/formula-column';
 
 /** A stored or calculated field, as screens, helpers and queries read it. */
 export interface Column extends FieldDef {
-	readonly calculation?: CalculatedField & { readonly scale: number };
+	readonly calculation?: Calculation;
 }
 
+const formulaColumnsByTopic = new WeakMap<TopicSnapshot, readonly Column[]>();
+
 export function isNumericField({ type }: FieldDef): boolean {
-	return type === 'number' || type === 'duration';
+	return getTypeTraits(type).isNumeric;
 }
 
 export function getVisibleFields(topic: TopicSnapshot): FieldDef[] {
 	return topic.fields.filter((field) => !field.isHidden);
 }
 
-function createCalculatedColumn(
-	calculation: CalculatedField,
-	fields: readonly FieldDef[],
-): Column | undefined {
-	const result = getCalculationResult(calculation, fields);
-	if (!result) return undefined;
-	return {
-		id: calculation.id,
-		name: calculation.name,
-		type: result.type,
-		unit: result.unit,
-		required: false,
-		aliases: [],
-		calculation: { ...calculation, scale: result.scale ?? 1 },
-	};
+/** Compiles a topic's formulas once. An invalid formula has no column. */
+export function getFormulaColumns(topic: TopicSnapshot): readonly Column[] {
+	let columns = formulaColumnsByTopic.get(topic);
+	if (!columns) {
+		columns = listFormulas(topic).flatMap(
+			(formula) => createFormulaColumn(formula, topic.fields) ?? [],
+		);
+		formulaColumnsByTopic.set(topic, columns);
+	}
+	return columns;
 }
 
-/** Returns the visible fields, followed by the calculated ones. */
+/** Returns the visible fields, followed by the formulas. */
 export function getColumns(topic: TopicSnapshot): Column[] {
-	const calculatedColumns = topic.calculatedFields.flatMap(
-		(calculation) => createCalculatedColumn(calculation, topic.fields) ?? [],
-	);
-	return [...getVisibleFields(topic), ...calculatedColumns];
+	return [...getVisibleFields(topic), ...getFormulaColumns(topic)];
 }
 
 /** Returns the chosen headline column or pair; by default the first numeric column, or the first. */
@@ -53,10 +49,16 @@ export function getHeadlineColumns(topic: TopicSnapshot): Column[] {
 	return defaultColumn ? [defaultColumn] : [];
 }
 
+/** Whether `column` is a formula that uses a field's change since the previous entry. */
+export function needsEarlierEntries({ calculation }: Column): boolean {
+	return calculation !== undefined && calculation.changedFields.length > 0;
+}
+
+/** A column that needs earlier entries has a value only if `values` is from `resolveEntryValues`. */
 export function getColumnValue(column: Column, values: FieldValues): FieldValue | undefined {
 	const { calculation } = column;
-	return calculation
-		? computeCalculatedValue(calculation, values, calculation.scale)
+	return calculation && !needsEarlierEntries(column)
+		? calculation.computeValue(values)
 		: values[column.id];
 }
 

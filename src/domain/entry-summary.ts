@@ -1,4 +1,5 @@
 import type { FieldValues } from '@tare/protocol/field';
+import { MAX_CARD_VALUE_COUNT } from '@tare/protocol/limits';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import {
@@ -9,7 +10,6 @@ import {
 	isNumericField,
 } from './columns';
 
-const SUMMARY_VALUE_COUNT = 3;
 const FIRST_SENTENCE_PATTERN = /^.*?(?:\.\s+|\n\s*|$)/;
 const WORD_PATTERN = /\p{L}+/gu;
 /** Anything else, such as an emoji or a question mark, says more than the values do. */
@@ -19,22 +19,29 @@ const NOTATION_WORDS = ['and', 'at', 'in', 'h', 'm', 'min', 's', 'x'];
 function getSummaryPriority({ headlineFieldIds }: TopicSnapshot, column: Column): number {
 	const { id, calculation } = column;
 	if (headlineFieldIds.includes(id)) return 3;
-	const operandIds = calculation ? [calculation.leftFieldId, calculation.rightFieldId] : [];
-	if (operandIds.some((operandId) => headlineFieldIds.includes(operandId))) return 2;
+	if (calculation?.operandFields.some((field) => headlineFieldIds.includes(field.id))) return 2;
 	return isNumericField(column) ? 1 : 0;
 }
 
 /**
- * Returns the values that represent an entry, in field order. It prefers the headline, then values
- * calculated from the headline, then numeric ones.
+ * Returns the values that represent an entry, apart from its name: those that the user picked, in
+ * that order. If it has none of them, it prefers the headline, then values calculated from the
+ * headline, then numeric ones, in field order.
  */
 export function getSummaryValues(topic: TopicSnapshot, values: FieldValues): ColumnValue[] {
-	const columnValues = getColumnValues(getColumns(topic), values);
+	const columns = getColumns(topic).filter(({ isEntryName }) => !isEntryName);
+	const columnValues = getColumnValues(columns, values);
+	const { cardFieldIds = [] } = 'formulas' in topic ? topic : {};
+	const pickedValues = cardFieldIds.flatMap((fieldId) =>
+		columnValues.filter(({ column }) => column.id === fieldId),
+	);
+	if (pickedValues.length > 0) return pickedValues;
+
 	const selectedValues = [3, 2, 1, 0]
 		.flatMap((priority) =>
 			columnValues.filter(({ column }) => getSummaryPriority(topic, column) === priority),
 		)
-		.slice(0, SUMMARY_VALUE_COUNT);
+		.slice(0, MAX_CARD_VALUE_COUNT);
 	return columnValues.filter((columnValue) => selectedValues.includes(columnValue));
 }
 

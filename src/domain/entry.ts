@@ -28,6 +28,8 @@ export interface EntryInput {
 	/** Empty unless `visibility` is public. */
 	readonly grants: readonly Grant[];
 	readonly measuredAt: number;
+	/** The ids of the meter fields whose reading is the first of a new meter. */
+	readonly replacedMeterIds?: readonly string[];
 }
 
 export interface Entry extends EntryInput {

@@ -30,7 +30,7 @@ export function reconstructTopic(id: string, name: string, entries: readonly Ent
 		icon: 'ruler',
 		color: 'slate',
 		fields: [...fieldById.values()],
-		calculatedFields: [],
+		formulas: [],
 		headlineFieldIds: [],
 		defaultVisibility: 'private',
 		createdAt: 0,

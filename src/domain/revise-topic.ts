@@ -1,5 +1,7 @@
 import type { FieldDef } from '@tare/protocol/field';
-import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+import type { TopicDefinition, TopicSnapshot } from '@tare/protocol/topic-snapshot';
+
+import { listFormulas } from './formulas/calculated-fields';
 
 export interface LockedFieldError {
 	readonly code: 'field-removed' | 'field-redefined' | 'new-field-required';
@@ -31,39 +33,59 @@ export function findLockedFieldErrors(
 	return errors;
 }
 
-function replaceFieldIds<Snapshot extends TopicSnapshot>(
-	topic: Snapshot,
-	replacedFields: readonly { readonly id: string }[],
-	createUuid: () => string,
-): Snapshot {
-	const newIdByOldId = new Map(replacedFields.map(({ id }) => [id, createUuid()]));
-	const getNewId = (id: string): string => newIdByOldId.get(id) ?? id;
+/** Replaces the id of each field and formula, wherever `topic` refers to it. */
+export function mapFieldIds<Definition extends TopicDefinition>(
+	topic: Definition,
+	getNewId: (id: string) => string,
+): Definition {
+	const { oneTapValues } = topic;
 	return {
 		...topic,
 		fields: topic.fields.map((field) => ({ ...field, id: getNewId(field.id) })),
-		calculatedFields: topic.calculatedFields.map((calculation) => ({
-			...calculation,
-			id: getNewId(calculation.id),
-			leftFieldId: getNewId(calculation.leftFieldId),
-			rightFieldId: getNewId(calculation.rightFieldId),
+		formulas: topic.formulas.map((formula) => ({
+			...formula,
+			id: getNewId(formula.id),
+			tokens: formula.tokens.map((token) =>
+				'fieldId' in token ? { ...token, fieldId: getNewId(token.fieldId) } : token,
+			),
 		})),
 		headlineFieldIds: topic.headlineFieldIds.map(getNewId),
+		cardFieldIds: topic.cardFieldIds?.map(getNewId),
+		oneTapValues:
+			oneTapValues &&
+			Object.fromEntries(
+				Object.entries(oneTapValues).map(([fieldId, value]) => [getNewId(fieldId), value]),
+			),
 	};
 }
 
-/** Gives a new id to each field whose type or unit changed, so that no backup is misread. */
-export function renewRedefinedFieldIds<Snapshot extends TopicSnapshot>(
-	topic: Snapshot,
-	savedFields: readonly FieldDef[],
+function renewFieldIds<Definition extends TopicDefinition>(
+	topic: Definition,
+	renewedFields: readonly { readonly id: string }[],
 	createUuid: () => string,
-): Snapshot {
-	const redefinedFields = topic.fields.filter((field) => isRedefined(field, savedFields));
-	return replaceFieldIds(topic, redefinedFields, createUuid);
+): Definition {
+	const newIdByOldId = new Map(renewedFields.map(({ id }) => [id, createUuid()]));
+	return mapFieldIds(topic, (id) => newIdByOldId.get(id) ?? id);
 }
 
-/** Returns a topic of the same shape in which every stored and calculated field has a new id. */
-export function copyTopicSnapshot(topic: TopicSnapshot, createUuid: () => string): TopicSnapshot {
-	const { name, icon, color, fields, calculatedFields, headlineFieldIds } = topic;
-	const snapshot = { name, icon, color, fields, calculatedFields, headlineFieldIds };
-	return replaceFieldIds(snapshot, [...fields, ...calculatedFields], createUuid);
+/** Gives a new id to each field whose type or unit changed, so that no backup is misread. */
+export function renewRedefinedFieldIds<Definition extends TopicDefinition>(
+	topic: Definition,
+	savedFields: readonly FieldDef[],
+	createUuid: () => string,
+): Definition {
+	const redefinedFields = topic.fields.filter((field) => isRedefined(field, savedFields));
+	return renewFieldIds(topic, redefinedFields, createUuid);
+}
+
+/** Returns a topic of the same shape in which every field and formula has a new id. */
+export function copyTopicSnapshot(topic: TopicSnapshot, createUuid: () => string): TopicDefinition {
+	const { name, icon, color, fields, headlineFieldIds } = topic;
+	const { cardFieldIds, oneTapValues } = 'formulas' in topic ? topic : {};
+	const formulas = listFormulas(topic);
+	return renewFieldIds(
+		{ name, icon, color, fields, formulas, headlineFieldIds, cardFieldIds, oneTapValues },
+		[...fields, ...formulas],
+		createUuid,
+	);
 }

@@ -1,14 +1,28 @@
-import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+import { ascending } from 'd3-array';
+
+import type { TopicDefinition } from '@tare/protocol/topic-snapshot';
 
 export type Visibility = 'private' | 'public';
 
 /** What the user chooses in the topic editor. */
-export interface TopicInput extends TopicSnapshot {
+export interface TopicInput extends TopicDefinition {
 	readonly defaultVisibility: Visibility;
 }
 
 export interface Topic extends TopicInput {
 	readonly id: string;
+	/** The topic's index in the user's order. Absent until the user reorders the topics. */
+	readonly sortIndex?: number;
+	readonly archivedAt?: number;
 	readonly createdAt: number;
 	readonly updatedAt: number;
+}
+
+/** Returns `topics` in the user's order. Those without a `sortIndex` come last, oldest first. */
+export function sortTopics(topics: Iterable<Topic>): Topic[] {
+	return [...topics].sort(
+		(left, right) =>
+			ascending(left.sortIndex ?? Infinity, right.sortIndex ?? Infinity) ||
+			left.createdAt - right.createdAt,
+	);
 }

@@ -1,8 +1,14 @@
 import type { FieldDef } from '@tare/protocol/field';
-import { MAX_ALIAS_COUNT, MAX_FIELD_COUNT, MAX_NAME_LENGTH } from '@tare/protocol/limits';
+import {
+	MAX_ALIAS_COUNT,
+	MAX_CHOICE_COUNT,
+	MAX_FIELD_COUNT,
+	MAX_NAME_LENGTH,
+} from '@tare/protocol/limits';
+import { validateValues } from '@tare/protocol/validate-values';
 
-import { getCalculationResult } from './calculation';
-import { getVisibleFields } from './columns';
+import { listScaleValues } from './fields/field-behavior';
+import { type FormulaError, validateFormula } from './formulas/formula-column';
 import type { TopicInput } from './topic';
 
 export type NameError = 'name-missing' | 'name-too-long';
@@ -13,14 +19,18 @@ export type FieldDefError =
 	| 'unit-too-long'
 	| 'alias-too-long'
 	| 'too-many-aliases'
-	| 'min-above-max';
+	| 'choice-too-long'
+	| 'too-many-choices'
+	| 'min-above-max'
+	| 'invalid-scale';
 
 export type TopicError =
 	| {
-			readonly code: NameError | 'no-visible-field' | 'too-many-fields';
+			readonly code:
+				NameError | 'too-many-fields' | 'too-many-entry-names' | 'invalid-one-tap-entry';
 			readonly fieldId?: undefined;
 	  }
-	| { readonly code: FieldDefError | 'invalid-calculation'; readonly fieldId: string };
+	| { readonly code: FieldDefError | FormulaError; readonly fieldId: string };
 
 interface NamedField {
 	readonly id: string;
@@ -33,7 +43,7 @@ export function validateName(name: string): NameError | undefined {
 	return name.length > MAX_NAME_LENGTH ? 'name-too-long' : undefined;
 }
 
-/** `namedFields` lists the topic's stored and calculated fields; it may include `field`. */
+/** `namedFields` lists the topic's fields and formulas; it may include `field`. */
 export function validateFieldName(
 	field: NamedField,
 	namedFields: readonly NamedField[],
@@ -49,34 +59,45 @@ function validateFieldDef(
 	field: FieldDef,
 	namedFields: readonly NamedField[],
 ): FieldDefError | undefined {
-	const { unit = '', aliases, min = -Infinity, max = Infinity } = field;
+	const { unit = '', aliases, choices = [], min = -Infinity, max = Infinity } = field;
 	const nameError = validateFieldName(field, namedFields);
 	if (nameError) return nameError;
 	if (unit.length > MAX_NAME_LENGTH) return 'unit-too-long';
 	if (aliases.length > MAX_ALIAS_COUNT) return 'too-many-aliases';
 	if (aliases.some((alias) => alias.length > MAX_NAME_LENGTH)) return 'alias-too-long';
-	return min > max ? 'min-above-max' : undefined;
+	if (choices.length > MAX_CHOICE_COUNT) return 'too-many-choices';
+	if (choices.some((choice) => choice.length > MAX_NAME_LENGTH)) return 'choice-too-long';
+	if (min > max) return 'min-above-max';
+	return field.isScale && listScaleValues(field).length === 0 ? 'invalid-scale' : undefined;
 }
 
 export function validateTopic(topic: TopicInput): TopicError[] {
-	const { fields, calculatedFields } = topic;
-	const namedFields = [...fields, ...calculatedFields];
+	const { fields, formulas, oneTapValues } = topic;
+	const namedFields = [...fields, ...formulas];
 	const errors: TopicError[] = [];
 
 	const nameError = validateName(topic.name);
 	if (nameError) errors.push({ code: nameError });
-	if (getVisibleFields(topic).length === 0) errors.push({ code: 'no-visible-field' });
 	if (namedFields.length > MAX_FIELD_COUNT) errors.push({ code: 'too-many-fields' });
+	if (fields.filter(({ isEntryName }) => isEntryName).length > 1) {
+		errors.push({ code: 'too-many-entry-names' });
+	}
 
 	for (const field of fields) {
 		const code = validateFieldDef(field, namedFields);
 		if (code) errors.push({ code, fieldId: field.id });
 	}
-	for (const calculation of calculatedFields) {
-		const code = getCalculationResult(calculation, fields)
-			? validateFieldName(calculation, namedFields)
-			: 'invalid-calculation';
-		if (code) errors.push({ code, fieldId: calculation.id });
+	for (const formula of formulas) {
+		const isUnitTooLong = (formula.unit ?? '').length > MAX_NAME_LENGTH;
+		const codes = [
+			validateFieldName(formula, namedFields),
+			validateFormula(formula, fields),
+			isUnitTooLong ? 'unit-too-long' : undefined,
+		] as const;
+		for (const code of codes) if (code) errors.push({ code, fieldId: formula.id });
+	}
+	if (oneTapValues && validateValues(fields, oneTapValues).length > 0) {
+		errors.push({ code: 'invalid-one-tap-entry' });
 	}
 	return errors;
 }

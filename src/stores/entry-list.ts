@@ -42,6 +42,23 @@ export class EntryList {
 		return undefined;
 	}
 
+	/** Returns the entries measured before `timestamp`, lazily. It can be iterated many times. */
+	iterateBefore(timestamp: number): Iterable<Entry> {
+		// The comparator reads no other property, and sorts this key after every entry at `timestamp`.
+		const key = { measuredAt: timestamp, createdAt: -Infinity } as Entry;
+		return { [Symbol.iterator]: () => this.tree.keys(key) };
+	}
+
+	/** Returns the entries that follow `entry` in the list, lazily. It can be iterated many times. */
+	iterateOlder(entry: Entry): Iterable<Entry> {
+		return {
+			[Symbol.iterator]: () => {
+				const olderEntry = this.tree.nextHigherKey(entry);
+				return olderEntry ? this.tree.keys(olderEntry) : [].values();
+			},
+		};
+	}
+
 	applyChanges(removedEntries: readonly Entry[], addedEntries: readonly Entry[]): EntryList {
 		const tree = this.tree.clone();
 		for (const entry of removedEntries) tree.delete(entry);

@@ -1,6 +1,8 @@
 import type { Entry } from '@/domain/entry';
 import type { Identity } from '@/domain/identity';
 import { INITIAL_SETTINGS, type Settings } from '@/domain/settings';
+import { resolveEntryValues } from '@/domain/value-reader';
+import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { EMPTY_ENTRY_LIST, type EntryList } from './entry-list';
@@ -43,6 +45,28 @@ export function findEntryTopic(
 	entry: Entry,
 ): TopicSnapshot | undefined {
 	return entry.source?.topic ?? topics.get(entry.topicId);
+}
+
+/** Ends `entries`, which are newest first, where an entry that is still loading could be missing. */
+export function iterateContiguous(state: JournalState, entries: Iterable<Entry>): Iterable<Entry> {
+	const { newestUnloadedTimestamp } = state;
+	if (newestUnloadedTimestamp === undefined) return entries;
+	return {
+		*[Symbol.iterator]() {
+			for (const entry of entries) {
+				if (entry.measuredAt <= newestUnloadedTimestamp) return;
+				yield entry;
+			}
+		},
+	};
+}
+
+/** Returns the values of `entry` with the results of the formulas that need earlier entries. */
+export function getEntryValues(state: JournalState, entry: Entry): FieldValues {
+	const topic = state.topics.get(entry.topicId);
+	if (!topic) return entry.values;
+	const olderEntries = getTopicEntryList(state, topic.id).iterateOlder(entry);
+	return resolveEntryValues(topic, entry, iterateContiguous(state, olderEntries));
 }
 
 export function getUnreadCount(state: JournalState): number {

@@ -72,23 +72,24 @@ test('a topic started from scratch has its name focused', async ({ openPhone }) 
 	await expect(page.getByRole('textbox', { name: 'Topic name' })).toBeFocused();
 });
 
-test('a new calculated field has its name focused', async ({ openPhone }) => {
+test('a new formula has its name focused', async ({ openPhone }) => {
 	const { page } = await openPhone({ sampleData: 'year', path: `${ESPRESSO_OPTIONS.path}/edit` });
 
-	await page.getByRole('button', { name: 'Add calculated field' }).click();
+	await page.getByRole('button', { name: 'Add formula' }).click();
 
-	await expect(page.getByRole('textbox', { name: 'Field name' })).toBeFocused();
+	await expect(page.getByRole('textbox', { name: 'Formula name' })).toBeFocused();
 });
 
-test('a new calculated field can be the headline of the card', async ({ openPhone }) => {
+test('a new formula can be the headline of the card', async ({ openPhone }) => {
 	const phone = await openPhone({ sampleData: 'year', path: '/topics' });
 	const { page } = phone;
 	await phone.navigateTo(`${ESPRESSO_OPTIONS.path}/edit`);
 
-	await page.getByRole('button', { name: 'Add calculated field' }).click();
-	await page.getByRole('textbox', { name: 'Field name' }).fill('Total');
-	await page.getByRole('radio', { name: 'Plus' }).click();
-	await page.getByRole('button', { name: /^Dose/ }).click();
+	await page.getByRole('button', { name: 'Add formula' }).click();
+	await page.getByRole('textbox', { name: 'Formula name' }).fill('Total');
+	for (const name of ['Insert Dose', 'Plus', 'Insert Yield']) {
+		await page.getByRole('button', { name, exact: true }).click();
+	}
 	await page.getByRole('button', { name: 'Main value' }).click();
 	await page.getByRole('radio', { name: 'Total' }).click();
 	await page.getByRole('button', { name: 'Save topic' }).click();

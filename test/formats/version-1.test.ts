@@ -1,11 +1,39 @@
 import { readFileSync } from 'node:fs';
 
+import { defineFormula } from '@/domain/templates/template-fields';
 import { openJournal } from '@/stores/journal';
 import { createFakeAdapters } from '@test/fakes/create-fake-adapters';
 import expectedContent from '@test/fixtures/formats/backup-v1.json';
 import store from '@test/fixtures/formats/store-v1.json';
 import { readJournalContent, restoreArchive } from '@test/support/backup';
 import { createTestDevice } from '@test/support/test-device';
+
+/** Running is recognised as a starter template, and its Pace becomes a formula. */
+function getMigratedTopic({ calculatedFields, ...topic }) {
+	if (topic.name !== 'Running') return { ...topic, formulas: [] };
+	const [distance, time, ...otherFields] = topic.fields;
+	return {
+		...topic,
+		fields: [
+			{ ...distance, meaning: 'amount' },
+			{ ...time, meaning: 'amount' },
+			...otherFields,
+		],
+		formulas: [
+			{ ...defineFormula('Pace', [time.id, '÷', distance.id]), id: calculatedFields[0].id },
+		],
+	};
+}
+
+const expectedRows = {
+	...store.expectedRows,
+	topics: Object.fromEntries(
+		Object.values(store.expectedRows.topics).map((topic) => [
+			topic.id,
+			getMigratedTopic(topic),
+		]),
+	),
+};
 
 // Opens the journal alone, because the app's services would dial the stored community.
 test.each(Object.keys(store.expectedRows))(
@@ -17,9 +45,7 @@ test.each(Object.keys(store.expectedRows))(
 
 		const state = await (await openJournal(adapters)).getLoadedState();
 
-		expect(Object.fromEntries(state[collectionName])).toEqual(
-			store.expectedRows[collectionName],
-		);
+		expect(Object.fromEntries(state[collectionName])).toEqual(expectedRows[collectionName]);
 	},
 );
 
@@ -28,5 +54,8 @@ test('a version 1 backup restores', async () => {
 
 	await restoreArchive(device, readFileSync('test/fixtures/formats/backup-v1.zip'));
 
-	expect(readJournalContent(device)).toEqual(expectedContent);
+	expect(readJournalContent(device)).toEqual({
+		...expectedContent,
+		topics: expectedContent.topics.map(getMigratedTopic),
+	});
 });

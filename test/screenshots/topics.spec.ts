@@ -118,8 +118,8 @@ test('editor of a topic with entries', async ({ openPhone }) => {
 	await captureScreen(page, 'topic-editor-headline');
 
 	await page.getByRole('button', { name: /^Pace/ }).click();
-	await scrollToTop(page.getByRole('heading', { name: 'Calculated fields' }));
-	await captureScreen(page, 'topic-editor-calculation');
+	await scrollToTop(page.getByRole('heading', { name: 'Formulas' }));
+	await captureScreen(page, 'topic-editor-formula');
 });
 
 test('chart of values', async ({ openPhone }) => {

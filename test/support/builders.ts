@@ -25,7 +25,7 @@ export function buildTopic(overrides = {}) {
 			buildField({ name: 'Yield', unit: 'g' }),
 			buildField({ name: 'Time', unit: 's' }),
 		],
-		calculatedFields: [],
+		formulas: [],
 		headlineFieldIds: [],
 		defaultVisibility: 'private',
 		createdAt: TEST_START_TIME,
@@ -35,7 +35,7 @@ export function buildTopic(overrides = {}) {
 }
 
 export function getFieldId(topic, fieldName) {
-	return [...topic.fields, ...topic.calculatedFields].find(({ name }) => name === fieldName).id;
+	return [...topic.fields, ...topic.formulas].find(({ name }) => name === fieldName).id;
 }
 
 /** Converts `{ Dose: 18 }` to values by field id. */

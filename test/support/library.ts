@@ -2,6 +2,7 @@ import { RECEIVED_TOPIC_ID } from '@/domain/entry';
 import { DEFAULT_QUERY } from '@/domain/query/library-query';
 import { runQuery } from '@/domain/query/run-query';
 import { SearchIndexCache } from '@/domain/query/search-index';
+import { defineFormula } from '@/domain/templates/template-fields';
 import { EMPTY_ENTRY_LIST } from '@/stores/entry-list';
 import { TEST_START_TIME } from '@test/fakes/fake-clock';
 
@@ -21,15 +22,7 @@ export function buildQueryTopic(name = 'Coffee') {
 		id: name,
 		name,
 		fields: Object.entries(typeByName).map(([id, type]) => buildField({ id, name: id, type })),
-		calculatedFields: [
-			{
-				id: 'Ratio',
-				name: 'Ratio',
-				operator: 'divide',
-				leftFieldId: 'Yield',
-				rightFieldId: 'Dose',
-			},
-		],
+		formulas: [defineFormula('Ratio', ['Yield', '÷', 'Dose'])],
 	});
 }
 

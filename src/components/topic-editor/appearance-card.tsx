@@ -7,13 +7,14 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Touchable } from '@/components/ui/touchable';
+import type { TopicAppearance } from '@/domain/topic-appearance';
 
 import { AppearanceSheet } from './appearance-sheet';
-import { type Appearance, DecorativeBanner } from './decorative-banner';
+import { DecorativeBanner } from './decorative-banner';
 
 interface AppearanceCardProps {
-	readonly appearance: Appearance;
-	readonly onChange: (changes: Partial<Appearance>) => void;
+	readonly appearance: TopicAppearance;
+	readonly onChange: (changes: Partial<TopicAppearance>) => void;
 }
 
 export function AppearanceCard({ appearance, onChange }: AppearanceCardProps): ReactNode {

@@ -10,21 +10,23 @@ import { Icon } from '@/components/ui/icon';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Touchable } from '@/components/ui/touchable';
+import type { TopicAppearance } from '@/domain/topic-appearance';
 import { TOPIC_ICONS, type TopicIconName } from '@tare/protocol/topic-appearance';
 
 import { ColorPicker } from './color-picker';
-import type { Appearance } from './decorative-banner';
 
 /** The other icons' names are ordinary words. */
 const ICON_LABELS: Partial<Record<TopicIconName, string>> = {
 	'heart-pulse': 'heart',
 	'cloud-rain': 'rain',
 	zap: 'lightning',
+	'glass-water': 'glass',
+	check: 'tick',
 };
 
 interface AppearanceSheetProps extends SheetControlProps {
-	readonly appearance: Appearance;
-	readonly onChange: (changes: Partial<Appearance>) => void;
+	readonly appearance: TopicAppearance;
+	readonly onChange: (changes: Partial<TopicAppearance>) => void;
 }
 
 export function AppearanceSheet({

@@ -4,14 +4,15 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
+import type { TopicAppearance } from '@/domain/topic-appearance';
 import { TOPIC_COLORS, type TopicColor } from '@tare/protocol/topic-appearance';
 
-import { type Appearance, DecorativeBanner } from './decorative-banner';
+import { DecorativeBanner } from './decorative-banner';
 
 const SWATCH_HEIGHT = 44;
 
 interface ColorPickerProps {
-	readonly appearance: Appearance;
+	readonly appearance: TopicAppearance;
 	readonly onSelect: (color: TopicColor) => void;
 }
 

@@ -2,15 +2,13 @@ import { range } from 'd3-array';
 import type { ReactNode } from 'react';
 
 import { TopicBanner } from '@/components/topic/topic-banner';
+import type { TopicAppearance } from '@/domain/topic-appearance';
 import { TOPIC_ICONS } from '@tare/protocol/topic-appearance';
-import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
-
-export type Appearance = Pick<TopicSnapshot, 'icon' | 'color'>;
 
 const VALUE_COUNT = 32;
 
 interface DecorativeBannerProps {
-	readonly appearance: Appearance;
+	readonly appearance: TopicAppearance;
 	readonly height: number;
 }
 

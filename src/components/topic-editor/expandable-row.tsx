@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 interface ExpandableRowProps {
 	readonly icon: LucideIcon;
 	readonly title: string;
-	readonly description: string;
+	readonly description?: string;
 	readonly isExpanded: boolean;
 	readonly onToggle: () => void;
 	readonly children: ReactNode;

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { PillPicker } from '@/components/ui/pill-picker';
 import { TextField } from '@/components/ui/text-field';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { FieldType } from '@tare/protocol/field';
 
 import type { FieldInputProps } from './field-input-props';
@@ -14,6 +15,8 @@ import { FIELD_TYPE_OPTIONS } from './field-types';
 import { RemoveFieldButton } from './remove-field-button';
 import { findErrorMessage } from './topic-error-messages';
 import { UnitField } from './unit-field';
+
+const OPTION_INPUT_NAMES = ['min', 'max', 'scale', 'choices', 'aliases'] as const;
 
 interface FieldEditorProps extends FieldInputProps {
 	/** The field was saved before, in a topic that has entries. */
@@ -31,11 +34,14 @@ export function FieldEditor({
 	...inputProps
 }: FieldEditorProps): ReactNode {
 	const { draft, errors, onChange } = inputProps;
-	const hasContent = [draft.name, draft.minText, draft.maxText, draft.aliasText].some(Boolean);
-	const [areOptionsShown, setAreOptionsShown] = useState(isLocked || hasContent);
+	const [areOptionsShown, setAreOptionsShown] = useState(isLocked);
+	const hasOptionError = OPTION_INPUT_NAMES.some((inputName) =>
+		findErrorMessage(errors, inputName, draft.id),
+	);
+	if (hasOptionError && !areOptionsShown) setAreOptionsShown(true);
 
 	function selectType(type: FieldType): void {
-		if (type !== draft.type) onChange({ type, minText: '', maxText: '' });
+		if (type !== draft.type) onChange({ type, minText: '', maxText: '', oneTapInput: '' });
 	}
 
 	return (
@@ -62,7 +68,7 @@ export function FieldEditor({
 						selectedValue={draft.type}
 						onSelect={selectType}
 					/>
-					{draft.type === 'number' && <UnitField {...inputProps} />}
+					{getTypeTraits(draft.type).hasUnit && <UnitField {...inputProps} />}
 				</>
 			)}
 			{areOptionsShown && <FieldOptions {...inputProps} canBeRequired={canBeRequired} />}
@@ -72,7 +78,8 @@ export function FieldEditor({
 						<Button
 							isCompact
 							variant="ghost"
-							label="More options"
+							label="More"
+							accessibilityLabel="More options"
 							onPress={() => setAreOptionsShown(true)}
 						/>
 					)}

@@ -1,37 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeExpectedValue } from '@/components/entry/value-error-message';
-import { ValueField } from '@/components/entry/value-field';
 import { SwitchRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { isNumericField } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 
 import type { FieldInputProps } from './field-input-props';
+import { NumericOptions } from './numeric-options';
+import { TextOptions } from './text-options';
 import { findErrorMessage } from './topic-error-messages';
-
-interface LimitFieldProps extends FieldInputProps {
-	readonly bound: 'min' | 'max';
-	readonly label: string;
-}
-
-function LimitField({ bound, label, draft, field, errors, onChange }: LimitFieldProps): ReactNode {
-	const errorMessage = findErrorMessage(errors, bound, field.id);
-	const isUnreadable = errorMessage !== undefined && field[bound] === undefined;
-	return (
-		<ValueField
-			isOnCard
-			label={label}
-			placeholder="None"
-			field={{ ...field, min: undefined, max: undefined }}
-			value={draft[`${bound}Text`]}
-			errorMessage={isUnreadable ? describeExpectedValue(field) : errorMessage}
-			onChangeText={(limitText) => onChange({ [`${bound}Text`]: limitText })}
-			className="flex-1"
-		/>
-	);
-}
 
 interface FieldOptionsProps extends FieldInputProps {
 	readonly canBeRequired: boolean;
@@ -40,20 +17,11 @@ interface FieldOptionsProps extends FieldInputProps {
 /** The properties of a field that can change after its topic has entries. */
 export function FieldOptions({ canBeRequired, ...inputProps }: FieldOptionsProps): ReactNode {
 	const { draft, field, errors, onChange } = inputProps;
+	const { isNumeric, isText } = getTypeTraits(field.type);
 	return (
 		<>
-			{isNumericField(field) && (
-				<View className="gap-2">
-					<View className="flex-row gap-3">
-						<LimitField {...inputProps} bound="min" label="Min" />
-						<LimitField {...inputProps} bound="max" label="Max" />
-					</View>
-					<Text variant="caption" tone="muted" className="px-1">
-						Min and max catch typing mistakes: a value outside them can’t be saved. To
-						watch a range, add an alert to the topic.
-					</Text>
-				</View>
-			)}
+			{isNumeric && <NumericOptions {...inputProps} />}
+			{isText && <TextOptions {...inputProps} />}
 			<TextField
 				isOnCard
 				label="Aliases"

@@ -8,7 +8,7 @@ import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
 import { Pill } from '@/components/ui/pill';
 import type { FieldDraft } from '@/domain/topic-editor/field-draft';
-import { canAddField, updateField } from '@/domain/topic-editor/topic-draft';
+import { canAddField, type TopicDraft, updateFieldDraft } from '@/domain/topic-editor/topic-draft';
 import type { TopicForm } from '@/hooks/topics/use-topic-form';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
@@ -18,7 +18,13 @@ import { FieldOrderList } from './field-order-list';
 import { describeField, FIELD_TYPE_ICONS, getFieldTitle } from './field-types';
 
 const ORDER_FOOTNOTE = 'Numbers in a note are matched by unit, then by name, then in this order.';
+const COUNT_FOOTNOTE = 'Without fields, Tare counts this topic’s entries.';
 const LIMIT_FOOTNOTE = `This topic has ${MAX_FIELD_COUNT} fields, which is the limit.`;
+
+function getFootnote(draft: TopicDraft): string {
+	if (draft.fields.every(({ isHidden }) => isHidden)) return COUNT_FOOTNOTE;
+	return canAddField(draft) ? ORDER_FOOTNOTE : LIMIT_FOOTNOTE;
+}
 
 interface FieldSectionProps {
 	readonly form: TopicForm;
@@ -36,6 +42,12 @@ export function FieldSection({ form, lockedFieldIds }: FieldSectionProps): React
 	function addField(): void {
 		setIsReordering(false);
 		form.addField();
+	}
+
+	function removeField(fieldId: string): void {
+		setFields(fields.filter(({ id }) => id !== fieldId));
+		// A topic that only counts has nothing to type.
+		if (fields.length === 1) form.updateDraft({ hasOneTapEntry: true });
 	}
 
 	function renderField(draft: FieldDraft, index: number): ReactNode {
@@ -58,18 +70,15 @@ export function FieldSection({ form, lockedFieldIds }: FieldSectionProps): React
 					isLocked={isLocked}
 					shouldFocusName={index > 0 && field.name === ''}
 					canBeRequired={isLocked || lockedFieldIds.length === 0}
-					onChange={(changes) => setFields(updateField(fields, field.id, changes))}
-					onRemove={() => setFields(fields.filter(({ id }) => id !== field.id))}
+					onChange={(changes) => setFields(updateFieldDraft(fields, field.id, changes))}
+					onRemove={() => removeField(field.id)}
 				/>
 			</ExpandableRow>
 		);
 	}
 
 	return (
-		<Section
-			title="Fields"
-			footnote={canAddField(form.draft) ? ORDER_FOOTNOTE : LIMIT_FOOTNOTE}
-		>
+		<Section title="Fields" footnote={getFootnote(form.draft)}>
 			{isReordering && <FieldOrderList fields={fields} onChange={setFields} />}
 			{!isReordering && fields.length > 0 && <ListGroup>{fields.map(renderField)}</ListGroup>}
 			<View className="flex-row flex-wrap justify-between gap-x-2">

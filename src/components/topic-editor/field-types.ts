@@ -5,6 +5,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import Type from 'lucide-react-native/icons/type';
 
+import type { Meaning } from '@/domain/fields/field-behavior';
 import type { FieldDef, FieldType } from '@tare/protocol/field';
 
 const FIELD_TYPES: readonly FieldType[] = ['number', 'duration', 'text', 'bool', 'date'];
@@ -30,15 +31,28 @@ export const FIELD_TYPE_ICONS: Readonly<Record<FieldType, LucideIcon>> = {
 	date: Calendar,
 };
 
+export const MEANING_LABELS: Readonly<Record<Meaning, string>> = {
+	level: 'Level',
+	amount: 'Amount',
+	meter: 'Meter reading',
+};
+
 /** Returns, for example, "Number · g · Required". */
-export function describeField({ type, unit, required, shouldPrefill, isHidden }: FieldDef): string {
-	const properties = isHidden
+export function describeField(field: FieldDef): string {
+	const properties = field.isHidden
 		? ['Hidden']
-		: [required && 'Required', shouldPrefill && 'Keeps last value'];
-	return [FIELD_TYPE_LABELS[type], unit, ...properties].filter(Boolean).join(' · ');
+		: [
+				field.meaning && MEANING_LABELS[field.meaning],
+				field.isScale && 'Scale',
+				field.choices && 'Choices',
+				field.isEntryName && 'Names the entry',
+				field.required && 'Required',
+				field.shouldPrefill && 'Keeps last value',
+			];
+	return [FIELD_TYPE_LABELS[field.type], field.unit, ...properties].filter(Boolean).join(' · ');
 }
 
-/** A field has no name until the user types one. */
-export function getFieldTitle({ name }: { readonly name: string }): string {
-	return name.trim() || 'New field';
+/** A field or formula has no name until the user types one. */
+export function getFieldTitle(field: { readonly name: string }): string {
+	return field.name.trim() || ('tokens' in field ? 'New formula' : 'New field');
 }

@@ -5,7 +5,7 @@ import { copyTopicSnapshot } from '@/domain/revise-topic';
 import type { TopicInput } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
 import { createTopic } from '@/services/topic/topic-service';
-import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+import type { TopicDefinition, TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { TemplateGallery } from './template-gallery';
 import { TopicEditor } from './topic-editor';
@@ -15,7 +15,7 @@ interface NewTopicFlowProps {
 	readonly sourceTopic?: TopicSnapshot;
 }
 
-function createPrivateInput(snapshot: TopicSnapshot): TopicInput {
+function createPrivateInput(snapshot: TopicDefinition): TopicInput {
 	return { ...snapshot, defaultVisibility: 'private' };
 }
 

@@ -11,8 +11,11 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { updateTopic } from '@/services/topic/topic-service';
+import { getTopicEntryList } from '@/stores/selectors';
 
 import { TopicEditor } from './topic-editor';
+
+const PREVIEW_ENTRY_COUNT = 50;
 
 interface SavedTopicEditorProps {
 	readonly topic: Topic;
@@ -25,11 +28,12 @@ export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
 	const showDialog = useShowDialog();
 	const requestDeletion = useTopicDeletion();
 	const helpers = useJournal((state) => state.helpers);
+	const entryList = useJournal((state) => getTopicEntryList(state, topic.id));
 	const hasEntries = useEntryCount(topic.id) > 0;
 
 	async function confirmHelperRemoval(input: TopicInput): Promise<boolean> {
 		const revision = renewRedefinedFieldIds(input, topic.fields, cryptography.createUuid);
-		const fieldIds = [...revision.fields, ...revision.calculatedFields].map(({ id }) => id);
+		const fieldIds = [...revision.fields, ...revision.formulas].map(({ id }) => id);
 		const removedCount = [...helpers.values()].filter(
 			({ topicId, fieldId }) => topicId === topic.id && !fieldIds.includes(fieldId),
 		).length;
@@ -64,6 +68,7 @@ export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
 			saveLabel="Save topic"
 			initialTopic={topic}
 			lockedFieldIds={hasEntries ? topic.fields.map(({ id }) => id) : []}
+			recentEntries={entryList.getNewest(PREVIEW_ENTRY_COUNT)}
 			onSave={saveTopic}
 			onDelete={handleDelete}
 		/>

@@ -1,4 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
+import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -48,6 +49,9 @@ function TemplatePreview({ template }: TemplatePreviewProps): ReactNode {
 					className="flex-row flex-wrap gap-x-6 gap-y-3 rounded-3xl p-4"
 					style={{ backgroundColor: tint }}
 				>
+					{columns.length === 0 && (
+						<Figure value={{ text: '+1' }} label="Today’s count" />
+					)}
 					{getColumnValues(columns, values).map(({ column, value }) => (
 						<Figure
 							key={column.id}
@@ -58,9 +62,16 @@ function TemplatePreview({ template }: TemplatePreviewProps): ReactNode {
 					))}
 				</View>
 			</Section>
-			<Section title="More fields">
-				<Text className="px-1">{otherFieldNames.join(', ')}</Text>
-			</Section>
+			{otherFieldNames.length > 0 && (
+				<Section title="More fields">
+					<Text className="px-1">{otherFieldNames.join(', ')}</Text>
+				</Section>
+			)}
+			{template.oneTapValues && (
+				<Notice icon={Pointer}>
+					Or write nothing: one tap on the Feed saves an entry.
+				</Notice>
+			)}
 		</>
 	);
 }

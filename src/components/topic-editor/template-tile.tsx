@@ -18,21 +18,23 @@ interface TemplateTileProps {
 export function TemplateTile({ template, onPress }: TemplateTileProps): ReactNode {
 	const hasLargeText = useHasLargeText();
 	return (
-		<Card className={hasLargeText ? 'w-full' : 'grow basis-[40%]'}>
-			<Touchable onPress={() => onPress()} className="grow">
-				<DecorativeBanner appearance={template} height={64} />
-				<View className="gap-1 p-3 pb-4">
-					<View className="flex-row items-center gap-2">
-						<TopicIcon topic={template} size={18} />
-						<Text variant="label" className="flex-1">
-							{template.name}
+		<View className={hasLargeText ? 'w-full p-1.5' : 'w-1/2 p-1.5'}>
+			<Card className="grow">
+				<Touchable onPress={() => onPress()} className="grow">
+					<DecorativeBanner appearance={template} height={64} />
+					<View className="gap-1 p-3 pb-4">
+						<View className="flex-row items-center gap-2">
+							<TopicIcon topic={template} size={18} />
+							<Text variant="label" className="flex-1">
+								{template.name}
+							</Text>
+						</View>
+						<Text variant="smallNote" tone="muted" className="text-xs leading-5">
+							{template.exampleNote}
 						</Text>
 					</View>
-					<Text variant="smallNote" tone="muted" className="text-xs leading-5">
-						{template.exampleNote}
-					</Text>
-				</View>
-			</Touchable>
-		</Card>
+				</Touchable>
+			</Card>
+		</View>
 	);
 }

@@ -12,17 +12,18 @@ import { VisibilityControl } from '@/components/sharing/visibility-control';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
+import type { Entry } from '@/domain/entry';
 import type { TopicInput } from '@/domain/topic';
+import { chooseTopicIcon } from '@/domain/topic-appearance';
 import { useTopicForm } from '@/hooks/topics/use-topic-form';
 import { useAdapters } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 
 import { AppearanceCard } from './appearance-card';
-import { CalculationSection } from './calculation-section';
 import { FieldSection } from './field-section';
-import { HeadlineSection } from './headline-section';
-import { describeErrorLocation, findErrorMessage } from './topic-error-messages';
+import { MoreSections } from './more-sections';
+import { describeError, findErrorMessage } from './topic-error-messages';
 
 /** `allowExit` lets the screen close without the question about unsaved changes. */
 interface TopicEditorProps {
@@ -31,6 +32,8 @@ interface TopicEditorProps {
 	readonly initialTopic: TopicInput;
 	/** The saved fields of a topic that has entries. */
 	readonly lockedFieldIds?: readonly string[];
+	/** The topic's newest entries, on which a formula is previewed. */
+	readonly recentEntries?: readonly Entry[];
 	readonly onSave: (topic: TopicInput, allowExit: () => void) => Promise<void>;
 	readonly onDelete?: (allowExit: () => void) => void;
 }
@@ -40,6 +43,7 @@ export function TopicEditor({
 	saveLabel,
 	initialTopic,
 	lockedFieldIds = [],
+	recentEntries = [],
 	onSave,
 	onDelete,
 }: TopicEditorProps): ReactNode {
@@ -53,6 +57,13 @@ export function TopicEditor({
 		title: 'Discard your changes?',
 	});
 	const saveAction = useAsyncAction(onSave, 'Couldn’t save the topic');
+
+	function changeName(name: string): void {
+		// A blank topic's icon follows its name until the user picks another.
+		const isIconAutomatic =
+			initialTopic.name === '' && draft.icon === chooseTopicIcon(draft.name);
+		updateDraft(isIconAutomatic ? { name, icon: chooseTopicIcon(name) } : { name });
+	}
 
 	function handleSave(): void {
 		const formErrors = form.validateForm();
@@ -68,7 +79,7 @@ export function TopicEditor({
 		<>
 			{firstError && (
 				<Notice isError icon={CircleAlert}>
-					{describeErrorLocation(firstError, topic)}
+					{describeError(firstError, topic)}
 				</Notice>
 			)}
 			<Button label={saveLabel} isPending={saveAction.isPending} onPress={handleSave} />
@@ -87,15 +98,11 @@ export function TopicEditor({
 					value={draft.name}
 					autoFocus={initialTopic.name === ''}
 					errorMessage={findErrorMessage(errors, 'name')}
-					onChangeText={(name) => updateDraft({ name })}
+					onChangeText={changeName}
 				/>
 				<AppearanceCard appearance={draft} onChange={updateDraft} />
 				<FieldSection form={form} lockedFieldIds={lockedFieldIds} />
-				<CalculationSection form={form} />
-				<HeadlineSection
-					topic={topic}
-					onChange={(headlineFieldIds) => updateDraft({ headlineFieldIds })}
-				/>
+				<MoreSections form={form} recentEntries={recentEntries} />
 				<Section
 					title="Default visibility"
 					footnote="A new entry starts with this choice. Nothing is sent until you pick who receives it."

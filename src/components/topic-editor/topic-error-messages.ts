@@ -1,10 +1,26 @@
+import { MAX_SCALE_VALUE_COUNT } from '@/domain/fields/field-behavior';
 import type { TopicInput } from '@/domain/topic';
 import type { TopicDraftError } from '@/domain/topic-editor/topic-draft';
-import { MAX_ALIAS_COUNT, MAX_FIELD_COUNT, MAX_NAME_LENGTH } from '@tare/protocol/limits';
+import {
+	MAX_ALIAS_COUNT,
+	MAX_CHOICE_COUNT,
+	MAX_FIELD_COUNT,
+	MAX_NAME_LENGTH,
+} from '@tare/protocol/limits';
 
 import { getFieldTitle } from './field-types';
 
-type InputName = 'name' | 'fields' | 'unit' | 'aliases' | 'min' | 'max' | 'operands';
+type InputName =
+	| 'name'
+	| 'fields'
+	| 'unit'
+	| 'aliases'
+	| 'min'
+	| 'max'
+	| 'scale'
+	| 'choices'
+	| 'formula'
+	| 'one-tap';
 
 interface ErrorDisplay {
 	/** The input under which the message appears. */
@@ -19,7 +35,6 @@ const ERROR_DISPLAYS: Readonly<Record<TopicDraftError['code'], ErrorDisplay>> = 
 	'name-missing': { inputName: 'name', message: 'Enter a name.' },
 	'name-too-long': { inputName: 'name', message: LENGTH_MESSAGE },
 	'name-duplicated': { inputName: 'name', message: 'Another field has this name.' },
-	'no-visible-field': { inputName: 'fields', message: 'Add a field, or show a hidden one.' },
 	'too-many-fields': {
 		inputName: 'fields',
 		message: `A topic can have up to ${MAX_FIELD_COUNT} fields.`,
@@ -36,10 +51,35 @@ const ERROR_DISPLAYS: Readonly<Record<TopicDraftError['code'], ErrorDisplay>> = 
 	'min-above-max': { inputName: 'min', message: 'The minimum is above the maximum.' },
 	'min-unreadable': { inputName: 'min', message: LIMIT_MESSAGE },
 	'max-unreadable': { inputName: 'max', message: LIMIT_MESSAGE },
-	'invalid-calculation': {
-		inputName: 'operands',
+	'invalid-scale': {
+		inputName: 'scale',
+		message: `A scale needs a whole min and max, at most ${MAX_SCALE_VALUE_COUNT - 1} apart.`,
+	},
+	'choice-too-long': {
+		inputName: 'choices',
+		message: `Keep each choice to ${MAX_NAME_LENGTH} characters or fewer.`,
+	},
+	'too-many-choices': {
+		inputName: 'choices',
+		message: `Use ${MAX_CHOICE_COUNT} choices or fewer.`,
+	},
+	'too-many-entry-names': { inputName: 'fields', message: 'Only one field can name the entry.' },
+	'formula-incomplete': {
+		inputName: 'formula',
 		message:
-			'Choose two number or duration fields. To add or subtract, they need the same unit.',
+			'Finish the formula. It needs a field, a sign between values, and closed brackets.',
+	},
+	'formula-field-missing': {
+		inputName: 'formula',
+		message: 'The formula uses a field that was removed, or is no longer a number or duration.',
+	},
+	'formula-mixed-units': {
+		inputName: 'formula',
+		message: 'Values need the same unit to be added or subtracted.',
+	},
+	'invalid-one-tap-entry': {
+		inputName: 'one-tap',
+		message: 'Check the one-tap entry. It needs every required value, within its limits.',
 	},
 };
 
@@ -55,13 +95,14 @@ export function findErrorMessage(
 		.find((display) => display.inputName === inputName)?.message;
 }
 
-/** Says where an error is, since its input may be scrolled out of view. */
-export function describeErrorLocation(
-	{ code, fieldId }: TopicDraftError,
-	topic: TopicInput,
-): string {
-	const field = [...topic.fields, ...topic.calculatedFields].find(({ id }) => id === fieldId);
-	if (field) return `Check “${getFieldTitle(field)}”.`;
+export function getErrorMessage(code: TopicDraftError['code']): string {
+	return ERROR_DISPLAYS[code].message;
+}
+
+/** Says where an error is and what causes it, since its input may be scrolled out of view. */
+export function describeError({ code, fieldId }: TopicDraftError, topic: TopicInput): string {
 	const { inputName, message } = ERROR_DISPLAYS[code];
-	return inputName === 'name' ? 'Check the topic’s name.' : message;
+	const field = [...topic.fields, ...topic.formulas].find(({ id }) => id === fieldId);
+	if (field) return `Check “${getFieldTitle(field)}”. ${message}`;
+	return inputName === 'name' ? `Check the topic’s name. ${message}` : message;
 }

@@ -9,7 +9,7 @@ import {
 	textSchema,
 	timestampSchema,
 } from '@tare/protocol/primitives';
-import { topicSnapshotSchema } from '@tare/protocol/topic-snapshot';
+import { topicDefinitionSchema } from '@tare/protocol/topic-snapshot';
 
 export const BACKUP_FORMAT = 'tare-backup';
 
@@ -23,11 +23,13 @@ const storedFieldSchema = fieldDefSchema.unwrap().extend({
 	aliases: z.array(labelSchema).max(MAX_ALIAS_COUNT).readonly(),
 });
 
-const topicSchema = topicSnapshotSchema.extend({
+const topicSchema = topicDefinitionSchema.extend({
 	...recordShape,
 	fields: z.array(storedFieldSchema).max(MAX_FIELD_COUNT).readonly(),
 	headlineFieldIds: z.array(idSchema).readonly(),
 	defaultVisibility: z.enum(['private', 'public']),
+	sortIndex: z.number().optional(),
+	archivedAt: timestampSchema.optional(),
 });
 
 const helperBaseSchema = z.object({
@@ -96,6 +98,7 @@ export const entryFileSchema = z.array(
 		values: fieldValuesSchema,
 		note: textSchema.optional(),
 		hasPhoto: z.boolean(),
+		replacedMeterIds: z.array(idSchema).max(MAX_FIELD_COUNT).readonly().optional(),
 		revision: z.int32().positive(),
 	}),
 );

@@ -1,8 +1,9 @@
-import { getCalculationResult } from '@/domain/calculation';
+import { validateFormula } from '@/domain/formulas/formula-column';
 import type { Topic } from '@/domain/topic';
 import { createUniqueName } from '@/domain/unique-name';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 import { MAX_FIELD_COUNT, MAX_NAME_LENGTH } from '@tare/protocol/limits';
+import { validateValues } from '@tare/protocol/validate-values';
 
 import { matchesFieldType } from './matches-field-type';
 
@@ -13,8 +14,8 @@ interface NamedField {
 	readonly name: string;
 }
 
-function listNamedFields({ fields, calculatedFields }: Topic): NamedField[] {
-	return [...fields, ...calculatedFields];
+function listNamedFields({ fields, formulas }: Topic): NamedField[] {
+	return [...fields, ...formulas];
 }
 
 function hasField(topic: Topic, fieldId: string): boolean {
@@ -32,14 +33,21 @@ function addMissingFields(newer: Topic, older: Topic): Topic {
 		return { ...field, name };
 	}
 
+	const hasEntryName = newer.fields.some(({ isEntryName }) => isEntryName);
 	const fields = older.fields
 		.filter(isMissing)
-		.map((field) => assignUniqueName({ ...field, required: false }));
-	const calculatedFields = older.calculatedFields.filter(isMissing).map(assignUniqueName);
+		.map((field) =>
+			assignUniqueName({
+				...field,
+				required: false,
+				isEntryName: hasEntryName ? undefined : field.isEntryName,
+			}),
+		);
+	const formulas = older.formulas.filter(isMissing).map(assignUniqueName);
 	return {
 		...newer,
 		fields: [...newer.fields, ...fields],
-		calculatedFields: [...newer.calculatedFields, ...calculatedFields],
+		formulas: [...newer.formulas, ...formulas],
 	};
 }
 
@@ -85,12 +93,12 @@ export function mergeTopics(
 	const fields = union.fields.map((field) => fitField(field, versions, entries));
 	if (!fields.every((field) => field !== undefined)) return undefined;
 
+	const isOneTapValid = validateValues(fields, union.oneTapValues ?? {}).length === 0;
 	return {
 		...union,
 		fields,
-		calculatedFields: union.calculatedFields.filter((field) =>
-			getCalculationResult(field, fields),
-		),
+		oneTapValues: isOneTapValid ? union.oneTapValues : undefined,
+		formulas: union.formulas.filter((formula) => !validateFormula(formula, fields)),
 		createdAt: Math.max(savedTopic.createdAt, backupTopic.createdAt),
 	};
 }

@@ -1,3 +1,4 @@
+import { hasTotal } from '@/domain/aggregation';
 import {
 	type Column,
 	getColumns,
@@ -51,5 +52,5 @@ export function chooseInitialField(
 
 /** A pair has no single total, and a sum of ratios or paces has no meaning. */
 export function canTotalField({ columns }: ChartField): boolean {
-	return columns.length === 1 && columns[0].calculation?.operator !== 'divide';
+	return columns.length === 1 && hasTotal(columns[0]);
 }

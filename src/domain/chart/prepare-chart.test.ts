@@ -1,5 +1,5 @@
 import { getColumns } from '@/domain/columns';
-import { defineCalculation, defineField } from '@/domain/templates/template-fields';
+import { defineField, defineFormula } from '@/domain/templates/template-fields';
 import { buildEntry, buildTopic } from '@test/support/builders';
 
 import { canTotalField, chooseInitialField, listChartFields } from './chart-fields';
@@ -14,7 +14,7 @@ const topic = buildTopic({
 		defineField('Walked', 'number', { unit: 'km' }),
 		defineField('Shoes', 'text'),
 	],
-	calculatedFields: [defineCalculation('Pace', 'Time', 'divide', 'Distance')],
+	formulas: [defineFormula('Pace', ['Time', '÷', 'Distance'])],
 });
 const [distanceColumn] = getColumns(topic);
 

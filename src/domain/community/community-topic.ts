@@ -1,10 +1,10 @@
-import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+import type { SharedTopic } from '@tare/protocol/topic-snapshot';
 
 import type { CommunityRow } from './community';
 
 export interface CommunityTopic extends CommunityRow {
 	readonly recordId: string;
-	readonly snapshot: TopicSnapshot;
+	readonly snapshot: SharedTopic;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { defineFormula } from '@/domain/templates/template-fields';
 import { buildField, buildTopic } from '@test/support/builders';
 
 import { listHelperColumns } from './helper-columns';
@@ -9,15 +10,7 @@ const timeField = buildField({ name: 'Time', type: 'duration' });
 const noteField = buildField({ name: 'Route', type: 'text' });
 const topic = buildTopic({
 	fields: [distanceField, timeField, noteField],
-	calculatedFields: [
-		{
-			id: 'pace',
-			name: 'Pace',
-			operator: 'divide',
-			leftFieldId: timeField.id,
-			rightFieldId: distanceField.id,
-		},
-	],
+	formulas: [{ ...defineFormula('Pace', [timeField.id, '÷', distanceField.id]), id: 'pace' }],
 });
 
 function parseAlert(columnName, changes, locale = 'en-GB') {

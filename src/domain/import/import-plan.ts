@@ -87,7 +87,7 @@ export function planNewTopicImport(
 		icon: 'ruler',
 		color: 'blue',
 		fields,
-		calculatedFields: [],
+		formulas: [],
 		headlineFieldIds: [],
 		defaultVisibility: 'private',
 	};

@@ -26,7 +26,7 @@ test('deleting a topic removes its filter, conditions and sort order', () => {
 });
 
 test('deleting a field removes its conditions and sort order, and keeps the topic', () => {
-	const topics = buildTopicMap([{ ...coffee, calculatedFields: [] }]);
+	const topics = buildTopicMap([{ ...coffee, formulas: [] }]);
 
 	expect(pruneQuery(query, topics)).toEqual({ ...DEFAULT_QUERY, topicIds: [coffee.id] });
 });

@@ -1,8 +1,9 @@
 import { getVisibleFields } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
+import { convertToCalculatedField, listFormulas } from '@/domain/formulas/calculated-fields';
 import type { FieldValues } from '@tare/protocol/field';
 import type { SharedEntry } from '@tare/protocol/shared-entry';
-import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
+import type { SharedTopic, TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import type { Destination } from './destination';
 import { findGrant } from './grant';
@@ -19,8 +20,11 @@ export class SharingForbiddenError extends Error {
 	override readonly name = 'SharingForbiddenError';
 }
 
-/** Keeps the names, types and units of `fieldIds`. Limits and aliases stay on the phone. */
-export function restrictTopic(topic: TopicSnapshot, fieldIds: readonly string[]): TopicSnapshot {
+/**
+ * Keeps the names, types and units of `fieldIds`, and the formulas over them that the wire can
+ * express. Limits, aliases, choices and every other setting stay on the phone.
+ */
+export function restrictTopic(topic: TopicSnapshot, fieldIds: readonly string[]): SharedTopic {
 	const fields = getVisibleFields(topic)
 		.filter(({ id }) => fieldIds.includes(id))
 		.map(({ id, name, type, unit }) => ({
@@ -32,10 +36,12 @@ export function restrictTopic(topic: TopicSnapshot, fieldIds: readonly string[])
 			aliases: [],
 		}));
 	const grantedIds = new Set(fields.map(({ id }) => id));
-	const calculatedFields = topic.calculatedFields.filter(
-		({ leftFieldId, rightFieldId }) =>
-			grantedIds.has(leftFieldId) && grantedIds.has(rightFieldId),
-	);
+	const calculatedFields = listFormulas(topic)
+		.flatMap((formula) => convertToCalculatedField(formula) ?? [])
+		.filter(
+			({ leftFieldId, rightFieldId }) =>
+				grantedIds.has(leftFieldId) && grantedIds.has(rightFieldId),
+		);
 	const headlineFieldIds = topic.headlineFieldIds.filter(
 		(fieldId) => grantedIds.has(fieldId) || calculatedFields.some(({ id }) => id === fieldId),
 	);

@@ -1,7 +1,7 @@
 import type { LocaleSettings } from '@/domain/locale-settings';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { defineCalculation, defineField, type TopicTemplate } from './template-fields';
+import { defineField, defineFormula, type TopicTemplate } from './template-fields';
 
 function createBrewFields({ temperatureUnit }: LocaleSettings): FieldDef[] {
 	return [
@@ -15,13 +15,20 @@ function createBrewFields({ temperatureUnit }: LocaleSettings): FieldDef[] {
 			min: 0,
 			max: temperatureUnit === '°C' ? 100 : 212,
 		}),
-		defineField('Rating', 'number', { aliases: ['score', 'taste'], min: 0, max: 10 }),
-		defineField('Bean', 'text', { aliases: ['beans'], shouldPrefill: true }),
+		defineField('Rating', 'number', {
+			isScale: true,
+			aliases: ['score', 'taste'],
+			min: 0,
+			max: 10,
+		}),
+		defineField('Bean', 'text', { isEntryName: true, aliases: ['beans'], shouldPrefill: true }),
 	];
 }
 
 export function createEspressoTemplate(localeSettings: LocaleSettings): TopicTemplate {
 	return {
+		key: 'espresso',
+		group: 'food',
 		name: 'Espresso',
 		icon: 'coffee',
 		color: 'orange',
@@ -31,7 +38,7 @@ export function createEspressoTemplate(localeSettings: LocaleSettings): TopicTem
 			defineField('Time', 'number', { unit: 's', aliases: ['shot time'], min: 1, max: 300 }),
 			...createBrewFields(localeSettings),
 		],
-		calculatedFields: [defineCalculation('Ratio', 'Yield', 'divide', 'Dose')],
+		formulas: [defineFormula('Ratio', ['Yield', '÷', 'Dose'])],
 		headlineFieldIds: ['Time'],
 		exampleNote: '18 g in, 40 g out in 27 s',
 	};
@@ -39,6 +46,8 @@ export function createEspressoTemplate(localeSettings: LocaleSettings): TopicTem
 
 export function createPourOverTemplate(localeSettings: LocaleSettings): TopicTemplate {
 	return {
+		key: 'pour-over',
+		group: 'food',
 		name: 'Pour-over',
 		icon: 'droplet',
 		color: 'yellow',
@@ -56,7 +65,7 @@ export function createPourOverTemplate(localeSettings: LocaleSettings): TopicTem
 			}),
 			...createBrewFields(localeSettings),
 		],
-		calculatedFields: [defineCalculation('Ratio', 'Water', 'divide', 'Coffee')],
+		formulas: [defineFormula('Ratio', ['Water', '÷', 'Coffee'])],
 		headlineFieldIds: ['Time'],
 		exampleNote: '15 g coffee, 250 g water in 3:10',
 	};
@@ -64,23 +73,36 @@ export function createPourOverTemplate(localeSettings: LocaleSettings): TopicTem
 
 export function createMealsTemplate(): TopicTemplate {
 	return {
+		key: 'meals',
+		group: 'food',
 		name: 'Meals',
 		icon: 'utensils',
 		color: 'green',
 		fields: [
 			defineField('Calories', 'number', {
 				unit: 'kcal',
+				meaning: 'amount',
 				aliases: ['cal', 'cals', 'energy'],
 				min: 0,
 				max: 10_000,
 			}),
-			defineField('Protein', 'number', { unit: 'g', aliases: ['p'], min: 0 }),
-			defineField('Carbs', 'number', { unit: 'g', aliases: ['c', 'carbohydrates'], min: 0 }),
-			defineField('Fat', 'number', { unit: 'g', aliases: ['f'], min: 0 }),
-			defineField('Dish', 'text'),
+			defineField('Protein', 'number', {
+				unit: 'g',
+				meaning: 'amount',
+				aliases: ['p'],
+				min: 0,
+			}),
+			defineField('Carbs', 'number', {
+				unit: 'g',
+				meaning: 'amount',
+				aliases: ['c', 'carbohydrates'],
+				min: 0,
+			}),
+			defineField('Fat', 'number', { unit: 'g', meaning: 'amount', aliases: ['f'], min: 0 }),
+			defineField('Dish', 'text', { isEntryName: true }),
 			defineField('Homemade', 'bool'),
 		],
-		calculatedFields: [],
+		formulas: [],
 		headlineFieldIds: ['Calories'],
 		exampleNote: '620 kcal, 38 g protein, 55 g carbs',
 	};

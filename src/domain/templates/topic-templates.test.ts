@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { parseNote } from '@/domain/parser/parse-note';
 import { copyTopicSnapshot } from '@/domain/revise-topic';
 import { validateTopic } from '@/domain/validate-topic';
-import { topicSnapshotSchema } from '@tare/protocol/topic-snapshot';
+import { topicDefinitionSchema } from '@tare/protocol/topic-snapshot';
 import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
 
 import { createTopicTemplates } from './topic-templates';
@@ -15,10 +15,12 @@ const US_SETTINGS = {
 	temperatureUnit: '°F',
 };
 
-test.each([...createTopicTemplates(TEST_LOCALE_SETTINGS), ...createTopicTemplates(US_SETTINGS)])(
+const UK_SETTINGS = { ...TEST_LOCALE_SETTINGS, measurementSystem: 'uk' };
+
+test.each([TEST_LOCALE_SETTINGS, US_SETTINGS, UK_SETTINGS].flatMap(createTopicTemplates))(
 	'$name gives a valid topic',
 	(template) => {
-		const topic = topicSnapshotSchema.parse(copyTopicSnapshot(template, randomUUID));
+		const topic = topicDefinitionSchema.parse(copyTopicSnapshot(template, randomUUID));
 
 		expect(validateTopic(topic)).toEqual([]);
 	},
@@ -37,6 +39,20 @@ test.each([
 	['Aquarium', { pH: 8.1, Alkalinity: 9, Nitrate: 5 }, TEST_LOCALE_SETTINGS],
 	['Plants', { Height: 42, Leaves: 9, Water: 250 }, TEST_LOCALE_SETTINGS],
 	['Plants', { Height: 17, Leaves: 9, Water: 8 }, US_SETTINGS],
+	['Water', { Amount: 500 }, TEST_LOCALE_SETTINGS],
+	['Water', { Amount: 16 }, US_SETTINGS],
+	['Habit', { Done: true }, TEST_LOCALE_SETTINGS],
+	['Mood', { Mood: 4, Energy: 3 }, TEST_LOCALE_SETTINGS],
+	['Medication', { Medicine: 'Ibuprofen', Dose: 200 }, TEST_LOCALE_SETTINGS],
+	['Glucose', { Glucose: 7.1, Carbs: 45 }, TEST_LOCALE_SETTINGS],
+	['Glucose', { Glucose: 128, Carbs: 45 }, US_SETTINGS],
+	['Cycling', { Distance: 42, Time: 5700, Elevation: 380 }, TEST_LOCALE_SETTINGS],
+	['Cycling', { Distance: 26, Time: 5700, 'Heart rate': 138 }, US_SETTINGS],
+	['Reef tank', { Alkalinity: 8.4, Calcium: 430, Nitrate: 5 }, TEST_LOCALE_SETTINGS],
+	['Meter', { Reading: 14_310 }, TEST_LOCALE_SETTINGS],
+	['Fuel', { Litres: 38.2, Odometer: 48_912, Cost: 64 }, TEST_LOCALE_SETTINGS],
+	['Fuel', { Litres: 38.2, Odometer: 30_392, Cost: 55 }, UK_SETTINGS],
+	['Fuel', { Gallons: 10.1, Odometer: 30_392, Cost: 35 }, US_SETTINGS],
 ])('the example note of %s reads as %j', (templateName, expected, localeSettings) => {
 	const { exampleNote, fields } = createTopicTemplates(localeSettings).find(
 		({ name }) => name === templateName,

@@ -1,19 +1,26 @@
 import { isNumericField } from '@/domain/columns';
+import { removeDuplicateTexts, splitChoices } from '@/domain/fields/choices';
+import { getTypeTraits, normalizeField } from '@/domain/fields/field-behavior';
+import { suggestMeaning } from '@/domain/fields/suggest-meaning';
 import { joinValueAndUnit } from '@/domain/format/value-format';
 import { formatFieldInput, parseFieldInput } from '@/domain/parser/field-input';
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import { resolveStoredUnit, toStoredUnit } from '@/domain/units/find-unit';
-import type { FieldDef } from '@tare/protocol/field';
+import type { FieldDef, FieldValue } from '@tare/protocol/field';
 import { MAX_NUMBER_MAGNITUDE } from '@tare/protocol/limits';
 
-/** A field in the editor, with its unit, limits and aliases as they were typed. */
-export interface FieldDraft extends Omit<FieldDef, 'unit' | 'min' | 'max' | 'aliases'> {
+/** A field in the editor, with its unit, limits, aliases and choices as they were typed. */
+export interface FieldDraft extends Omit<FieldDef, 'unit' | 'min' | 'max' | 'aliases' | 'choices'> {
 	readonly initialUnit?: string;
 	readonly unitText: string;
 	readonly minText: string;
 	readonly maxText: string;
 	/** Comma-separated. */
 	readonly aliasText: string;
+	/** One choice per line. */
+	readonly choiceText: string;
+	/** The field's value in the one-tap entry; empty text if it has none. */
+	readonly oneTapInput: string | boolean;
 }
 
 /** Includes the unit if it can be read back, so that choosing another unit converts the limit. */
@@ -28,20 +35,31 @@ function formatLimit(field: FieldDef, limit: number | undefined, options: ParseO
 	return parseLimit(field, limitText, options) === limit ? limitText : valueText;
 }
 
-export function createFieldDraft(field: FieldDef, options: ParseOptions): FieldDraft {
-	const { unit, min, max, aliases, ...properties } = field;
+export function createFieldDraft(
+	field: FieldDef,
+	options: ParseOptions,
+	oneTapValue: FieldValue = '',
+): FieldDraft {
+	const { unit, min, max, aliases, choices = [], ...properties } = field;
 	return {
 		...properties,
+		// Only a blank field is left without a meaning, so that its name and unit suggest one.
+		meaning: field.name === '' ? undefined : (field.meaning ?? 'level'),
 		initialUnit: unit,
 		unitText: unit ?? '',
 		minText: formatLimit(field, min, options),
 		maxText: formatLimit(field, max, options),
 		aliasText: aliases.join(', '),
+		choiceText: choices.join('\n'),
+		oneTapInput:
+			typeof oneTapValue === 'number'
+				? formatLimit(field, oneTapValue, options)
+				: oneTapValue,
 	};
 }
 
 function resolveUnit(draft: FieldDraft, locale: string): string | undefined {
-	if (draft.type !== 'number' || draft.unitText.trim() === '') return undefined;
+	if (!getTypeTraits(draft.type).hasUnit || draft.unitText.trim() === '') return undefined;
 	// Normalising a unit that was not edited would redefine the field.
 	if (draft.unitText === draft.initialUnit) return draft.initialUnit;
 	return toStoredUnit(draft.unitText, locale);
@@ -50,6 +68,11 @@ function resolveUnit(draft: FieldDraft, locale: string): string | undefined {
 function parseAliases(aliasText: string): string[] {
 	const aliases = aliasText.split(',').map((alias) => alias.trim());
 	return [...new Set(aliases)].filter((alias) => alias !== '');
+}
+
+function parseChoices(draft: FieldDraft): string[] {
+	const lines = draft.choiceText.split('\n');
+	return removeDuplicateTexts(lines.flatMap((line) => splitChoices(draft, line)));
 }
 
 function parseLimit(field: FieldDef, text: string, options: ParseOptions): number | undefined {
@@ -69,9 +92,26 @@ export function resolveFieldDraft(draft: FieldDraft, options: ParseOptions): Fie
 		shouldPrefill: draft.shouldPrefill,
 		isHidden: draft.isHidden,
 	};
-	return {
+	return normalizeField({
 		...field,
 		min: parseLimit(field, draft.minText, options),
 		max: parseLimit(field, draft.maxText, options),
-	};
+		meaning: draft.meaning ?? suggestMeaning(field),
+		isScale: draft.isScale,
+		choices: parseChoices(draft),
+		allowsMultipleChoices: draft.allowsMultipleChoices,
+		isEntryName: draft.isEntryName,
+	});
+}
+
+/** Returns unreadable text unchanged, so that validation rejects it. */
+export function resolveOneTapValue(
+	draft: FieldDraft,
+	options: ParseOptions,
+): FieldValue | undefined {
+	const { oneTapInput, isHidden } = draft;
+	if (isHidden) return undefined;
+	if (typeof oneTapInput === 'boolean') return oneTapInput;
+	if (oneTapInput.trim() === '') return undefined;
+	return parseFieldInput(resolveFieldDraft(draft, options), oneTapInput, options) ?? oneTapInput;
 }

@@ -1,16 +1,24 @@
 import { getColumns, isNumericField } from '@/domain/columns';
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import type { TopicInput } from '@/domain/topic';
+import { chooseTopicAppearance } from '@/domain/topic-appearance';
 import { type TopicError, validateTopic } from '@/domain/validate-topic';
-import type { FieldDef } from '@tare/protocol/field';
+import type { FieldDef, FieldValues } from '@tare/protocol/field';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
-import { TOPIC_COLORS } from '@tare/protocol/topic-appearance';
-import type { CalculatedField, TopicSnapshot } from '@tare/protocol/topic-snapshot';
+import type { TopicDefinition, TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import { createFieldDraft, type FieldDraft, resolveFieldDraft } from './field-draft';
+import {
+	createFieldDraft,
+	type FieldDraft,
+	resolveFieldDraft,
+	resolveOneTapValue,
+} from './field-draft';
+import { createFormulaDraft, type FormulaDraft, resolveFormulaDraft } from './formula-draft';
 
-export interface TopicDraft extends Omit<TopicInput, 'fields'> {
+export interface TopicDraft extends Omit<TopicInput, 'fields' | 'formulas' | 'oneTapValues'> {
 	readonly fields: readonly FieldDraft[];
+	readonly formulas: readonly FormulaDraft[];
+	readonly hasOneTapEntry: boolean;
 }
 
 export type TopicDraftError =
@@ -20,47 +28,55 @@ export function createBlankField(id: string): FieldDef {
 	return { id, name: '', type: 'number', required: false, aliases: [] };
 }
 
-/** Starts as the quotient of the first two numeric `fields`. */
-export function createBlankCalculation(id: string, fields: readonly FieldDef[]): CalculatedField {
-	const [leftFieldId = '', rightFieldId = ''] = fields
-		.filter(isNumericField)
-		.map((field) => field.id);
-	return { id, name: '', leftFieldId, operator: 'divide', rightFieldId };
-}
-
-/** Has one blank field and, if there is one, a colour that none of `existingTopics` uses. */
+/** Has one blank field, and the colour that `existingTopics` use least. */
 export function createBlankTopic(
 	fieldId: string,
 	existingTopics: readonly TopicSnapshot[],
-): TopicSnapshot {
-	const usedColors = new Set(existingTopics.map(({ color }) => color));
+): TopicDefinition {
 	return {
 		name: '',
-		icon: 'ruler',
-		color: TOPIC_COLORS.find((color) => !usedColors.has(color)) ?? 'slate',
+		...chooseTopicAppearance('', existingTopics),
 		fields: [createBlankField(fieldId)],
-		calculatedFields: [],
+		formulas: [],
 		headlineFieldIds: [],
 	};
 }
 
 export function createTopicDraft(topic: TopicInput, options: ParseOptions): TopicDraft {
-	return { ...topic, fields: topic.fields.map((field) => createFieldDraft(field, options)) };
+	const { fields, formulas, oneTapValues, ...properties } = topic;
+	return {
+		...properties,
+		fields: fields.map((field) => createFieldDraft(field, options, oneTapValues?.[field.id])),
+		formulas: formulas.map(createFormulaDraft),
+		hasOneTapEntry: oneTapValues !== undefined,
+	};
 }
 
-/** Trims names, parses the typed text and removes hidden or removed fields from the headline. */
+function resolveOneTapValues(fields: readonly FieldDraft[], options: ParseOptions): FieldValues {
+	return Object.fromEntries(
+		fields.flatMap((field) => {
+			const value = resolveOneTapValue(field, options);
+			return value === undefined ? [] : [[field.id, value]];
+		}),
+	);
+}
+
+/** Trims names, parses the typed text and removes hidden or removed fields from the headline and cards. */
 export function resolveTopicDraft(draft: TopicDraft, options: ParseOptions): TopicInput {
+	const { fields, formulas, hasOneTapEntry, ...properties } = draft;
 	const topic = {
-		...draft,
+		...properties,
 		name: draft.name.trim(),
-		fields: draft.fields.map((field) => resolveFieldDraft(field, options)),
-		calculatedFields: draft.calculatedFields.map((calculation) => ({
-			...calculation,
-			name: calculation.name.trim(),
-		})),
+		fields: fields.map((field) => resolveFieldDraft(field, options)),
+		formulas: formulas.map(resolveFormulaDraft),
+		oneTapValues: hasOneTapEntry ? resolveOneTapValues(fields, options) : undefined,
 	};
 	const columnIds = new Set(getColumns(topic).map(({ id }) => id));
-	return { ...topic, headlineFieldIds: draft.headlineFieldIds.filter((id) => columnIds.has(id)) };
+	return {
+		...topic,
+		headlineFieldIds: draft.headlineFieldIds.filter((id) => columnIds.has(id)),
+		cardFieldIds: draft.cardFieldIds?.filter((id) => columnIds.has(id)),
+	};
 }
 
 export function validateTopicDraft(draft: TopicDraft, options: ParseOptions): TopicDraftError[] {
@@ -97,6 +113,18 @@ export function updateField<Field extends { readonly id: string }>(
 	return fields.map((field) => (field.id === fieldId ? { ...field, ...changes } : field));
 }
 
-export function canAddField({ fields, calculatedFields }: TopicDraft): boolean {
-	return fields.length + calculatedFields.length < MAX_FIELD_COUNT;
+/** Applies `changes` to one field. A field that starts to name the entry replaces the one that did. */
+export function updateFieldDraft(
+	fields: readonly FieldDraft[],
+	fieldId: string,
+	changes: Partial<FieldDraft>,
+): FieldDraft[] {
+	const otherFields = changes.isEntryName
+		? fields.map((field) => ({ ...field, isEntryName: false }))
+		: fields;
+	return updateField(otherFields, fieldId, changes);
+}
+
+export function canAddField({ fields, formulas }: TopicDraft): boolean {
+	return fields.length + formulas.length < MAX_FIELD_COUNT;
 }

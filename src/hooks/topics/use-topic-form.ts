@@ -4,7 +4,6 @@ import { toggleItem } from '@/domain/toggle-item';
 import type { TopicInput } from '@/domain/topic';
 import { createFieldDraft } from '@/domain/topic-editor/field-draft';
 import {
-	createBlankCalculation,
 	createBlankField,
 	createTopicDraft,
 	resolveTopicDraft,
@@ -23,13 +22,13 @@ export interface TopicForm {
 	/** Empty until the first attempt to save. */
 	readonly errors: readonly TopicDraftError[];
 	readonly hasChanges: boolean;
-	/** The stored and calculated fields whose inputs are shown. */
+	/** The fields and formulas whose inputs are shown. */
 	readonly expandedFieldIds: readonly string[];
 	readonly updateDraft: (changes: Partial<TopicDraft>) => void;
 	readonly toggleField: (fieldId: string) => void;
 	/** Adds a blank field and makes it the only expanded one. */
 	readonly addField: () => void;
-	readonly addCalculation: () => void;
+	readonly addFormula: () => void;
 	/** Shows and returns the errors, and expands their fields. */
 	readonly validateForm: () => readonly TopicDraftError[];
 }
@@ -61,14 +60,16 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 
 	function addField(): void {
 		const field = createFieldDraft(createBlankField(createUuid()), parseOptions);
-		updateDraft({ fields: [...draft.fields, field] });
+		// Removing the last field switches the one-tap entry on, which adding one undoes.
+		const { hasOneTapEntry } = draft.fields.length === 0 ? initialDraft : draft;
+		updateDraft({ fields: [...draft.fields, field], hasOneTapEntry });
 		revealNewField(field.id);
 	}
 
-	function addCalculation(): void {
-		const calculation = createBlankCalculation(createUuid(), topic.fields);
-		updateDraft({ calculatedFields: [...draft.calculatedFields, calculation] });
-		revealNewField(calculation.id);
+	function addFormula(): void {
+		const formula = { id: createUuid(), name: '', tokens: [], unitText: '' };
+		updateDraft({ formulas: [...draft.formulas, formula] });
+		revealNewField(formula.id);
 	}
 
 	function validateForm(): readonly TopicDraftError[] {
@@ -88,7 +89,7 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 		updateDraft,
 		toggleField,
 		addField,
-		addCalculation,
+		addFormula,
 		validateForm,
 	};
 }

@@ -1,4 +1,5 @@
 import { RECEIVED_TOPIC_ID } from '@/domain/entry';
+import { defineFormula } from '@/domain/templates/template-fields';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { saveHelper } from '@/services/helper/helper-service';
 import { buildEntry, buildTopic, getFieldId } from '@test/support/builders';
@@ -59,16 +60,10 @@ describe('threshold', () => {
 
 	test('applies to a calculated field', async () => {
 		const { fields } = buildTopic();
-		const ratio = {
-			id: 'ratio',
-			name: 'Ratio',
-			operator: 'divide',
-			leftFieldId: fields[1].id,
-			rightFieldId: fields[0].id,
-		};
+		const ratio = defineFormula('Ratio', [fields[1].id, '÷', fields[0].id]);
 		const { notifications, logValues } = await createAlertFixture(
 			{ fieldId: ratio.id, threshold: { operator: '≥', value: 2 } },
-			{ fields, calculatedFields: [ratio] },
+			{ fields, formulas: [ratio] },
 		);
 
 		await logValues({ Dose: 18, Yield: 36 });

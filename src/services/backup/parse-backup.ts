@@ -60,10 +60,7 @@ export function parseManifest(jsonText: string): BackupManifest {
 	}
 	const manifest = parseJson(jsonText, manifestSchema, migrateManifest);
 	const { topics, helpers, reminders } = manifest;
-	const fieldLists = topics.map(({ fields, calculatedFields }) => [
-		...fields,
-		...calculatedFields,
-	]);
+	const fieldLists = topics.map(({ fields, formulas }) => [...fields, ...formulas]);
 	for (const records of [topics, helpers, reminders, ...fieldLists])
 		addUniqueIds(new Set(), records);
 	return manifest;

@@ -1,5 +1,6 @@
 import { getRowId, listCommunityRows } from '@/domain/community/community';
 import { CACHED_POST_COUNT } from '@/domain/community/post';
+import { listFormulas } from '@/domain/formulas/calculated-fields';
 import { deriveLocalId } from '@/domain/sharing/derive-local-id';
 import { validateTopic } from '@/domain/validate-topic';
 import { getIdentity } from '@/stores/selectors';
@@ -19,7 +20,8 @@ function putTopic(
 ): void {
 	const { recordId } = record;
 	const { snapshot } = record.payload;
-	if (validateTopic({ ...snapshot, defaultVisibility: 'private' }).length > 0) return;
+	const formulas = listFormulas(snapshot);
+	if (validateTopic({ ...snapshot, formulas, defaultVisibility: 'private' }).length > 0) return;
 	transaction.putRow('communityTopics', {
 		id: getRowId(communityId, recordId),
 		communityId,

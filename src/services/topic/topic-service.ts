@@ -46,10 +46,12 @@ export function updateTopic(
 		const topic = {
 			...renewRedefinedFieldIds(input, savedTopic.fields, transaction.createUuid),
 			id: topicId,
+			sortIndex: savedTopic.sortIndex,
+			archivedAt: savedTopic.archivedAt,
 			createdAt: savedTopic.createdAt,
 			updatedAt: Math.max(transaction.currentTime, savedTopic.updatedAt),
 		};
-		const fieldIds = new Set([...topic.fields, ...topic.calculatedFields].map(({ id }) => id));
+		const fieldIds = new Set([...topic.fields, ...topic.formulas].map(({ id }) => id));
 		transaction.putRow('topics', topic);
 		transaction.removeMatchingRows(
 			'helpers',

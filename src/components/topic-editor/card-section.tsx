@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Section } from '@/components/layout/section';
+import { Pill } from '@/components/ui/pill';
+import { getColumns } from '@/domain/columns';
+import { toggleItem } from '@/domain/toggle-item';
+import { MAX_CARD_VALUE_COUNT } from '@tare/protocol/limits';
+import type { TopicDefinition } from '@tare/protocol/topic-snapshot';
+
+import { getFieldTitle } from './field-types';
+
+const TITLE = 'Values on cards';
+
+interface CardSectionProps {
+	readonly topic: TopicDefinition;
+	readonly onChange: (cardFieldIds: readonly string[]) => void;
+}
+
+export function CardSection({ topic, onChange }: CardSectionProps): ReactNode {
+	const columns = getColumns(topic).filter(({ isEntryName }) => !isEntryName);
+	const selectedIds = (topic.cardFieldIds ?? []).filter((fieldId) =>
+		columns.some(({ id }) => id === fieldId),
+	);
+	if (columns.length < 2) return null;
+
+	return (
+		<Section
+			title={TITLE}
+			footnote={`An entry’s card shows up to ${MAX_CARD_VALUE_COUNT} values, in the order you pick them. Pick none and Tare chooses.`}
+		>
+			<View role="group" aria-label={TITLE} className="flex-row flex-wrap gap-x-2">
+				{columns.map((column) => {
+					const isSelected = selectedIds.includes(column.id);
+					return (
+						<Pill
+							key={column.id}
+							role="checkbox"
+							label={getFieldTitle(column)}
+							isSelected={isSelected}
+							isDisabled={!isSelected && selectedIds.length === MAX_CARD_VALUE_COUNT}
+							onPress={() => onChange(toggleItem(selectedIds, column.id))}
+						/>
+					);
+				})}
+			</View>
+		</Section>
+	);
+}

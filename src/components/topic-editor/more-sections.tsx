@@ -1,0 +1,56 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactNode, useState } from 'react';
+
+import { Icon } from '@/components/ui/icon';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Touchable } from '@/components/ui/touchable';
+import type { Entry } from '@/domain/entry';
+import type { TopicForm } from '@/hooks/topics/use-topic-form';
+
+import { CardSection } from './card-section';
+import { FormulaSection } from './formula-section';
+import { HeadlineSection } from './headline-section';
+import { OneTapSection } from './one-tap-section';
+
+interface MoreSectionsProps {
+	readonly form: TopicForm;
+	readonly recentEntries: readonly Entry[];
+}
+
+/** The settings that most topics leave alone, behind one row until the topic uses them. */
+export function MoreSections({ form, recentEntries }: MoreSectionsProps): ReactNode {
+	const [isExpanded, setIsExpanded] = useState(false);
+	const isUsed = form.draft.formulas.length > 0 || form.draft.hasOneTapEntry;
+	if (isUsed && !isExpanded) setIsExpanded(true);
+
+	if (!isExpanded) {
+		return (
+			<ListGroup>
+				<Touchable aria-expanded={false} onPress={() => setIsExpanded(true)}>
+					<ListRow
+						icon={SlidersHorizontal}
+						title="More"
+						description="Formulas, one-tap entry and cards"
+						trailing={<Icon icon={ChevronDown} size={18} tone="muted" />}
+					/>
+				</Touchable>
+			</ListGroup>
+		);
+	}
+	return (
+		<>
+			<FormulaSection form={form} recentEntries={recentEntries} />
+			<OneTapSection form={form} />
+			<HeadlineSection
+				topic={form.topic}
+				onChange={(headlineFieldIds) => form.updateDraft({ headlineFieldIds })}
+			/>
+			<CardSection
+				topic={form.topic}
+				onChange={(cardFieldIds) => form.updateDraft({ cardFieldIds })}
+			/>
+		</>
+	);
+}
