@@ -28,6 +28,8 @@ export interface FakeNearbyNetwork {
 	setDiscoveryBlocked(isBlocked: boolean): void;
 	/** Delivers later writes in chunks of `getChunkLength()` bytes. */
 	splitChunks(getChunkLength: () => number): void;
+	/** Limits each direction of later writes, which complete at once, as into a large buffer. */
+	limitRate(bytesPerSecond: number): void;
 	/** Returns an array that receives every later write of every device. */
 	captureChunks(): Uint8Array[];
 	/** Counts listening servers and open stream ends. */
@@ -49,6 +51,7 @@ export function createFakeNearbyNetwork(): FakeNearbyNetwork {
 	const discoveryListeners = new Set<DiscoveryListener>();
 	const captures: Uint8Array[][] = [];
 	let getChunkLength = (): number => Infinity;
+	let bytesPerSecond = Infinity;
 	let isTrafficBlocked = false;
 	let isDiscoveryBlocked = false;
 	let deviceCount = 0;
@@ -65,10 +68,22 @@ export function createFakeNearbyNetwork(): FakeNearbyNetwork {
 	}
 
 	function createEndpoint(getRemote: () => ByteStreamController): ByteStreamController {
+		let lastArrivalTime = 0;
+
+		function transmitChunk(chunk: Uint8Array): void {
+			if (bytesPerSecond === Infinity) {
+				deliverChunk(chunk, getRemote());
+				return;
+			}
+			const durationMs = Math.ceil((1000 * chunk.length) / bytesPerSecond);
+			lastArrivalTime = Math.max(lastArrivalTime, Date.now()) + durationMs;
+			setTimeout(() => deliverChunk(chunk, getRemote()), lastArrivalTime - Date.now());
+		}
+
 		const endpoint = createByteStreamController({
 			writeChunk(chunk, onWritten) {
 				for (const capture of captures) capture.push(chunk.slice());
-				if (!isTrafficBlocked) deliverChunk(chunk, getRemote());
+				if (!isTrafficBlocked) transmitChunk(chunk);
 				onWritten();
 			},
 			close() {
@@ -156,6 +171,9 @@ export function createFakeNearbyNetwork(): FakeNearbyNetwork {
 		},
 		splitChunks(getLength) {
 			getChunkLength = getLength;
+		},
+		limitRate(rate) {
+			bytesPerSecond = rate;
 		},
 		captureChunks() {
 			const capture: Uint8Array[] = [];

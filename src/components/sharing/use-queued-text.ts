@@ -5,11 +5,15 @@ import { useIsPeerPresent, useNearby } from '@/hooks/nearby/use-nearby';
 /** Says what a send is waiting for, or returns undefined if its route is off or still connecting. */
 export function useQueuedText(destination: Destination): string | undefined {
 	const isPeer = destination.kind === 'peer';
-	const isPeerPresent = useIsPeerPresent(isPeer ? destination.publicKey : '');
+	const peerKey = isPeer ? destination.publicKey : '';
+	const isPeerPresent = useIsPeerPresent(peerKey);
+	const problem = useNearby(({ problemByPeerKey }) => problemByPeerKey[peerKey]);
 	const isNearbyStopped = useNearby(({ status }) => status === 'stopped');
 	const { state } = useConnectionStatus(isPeer ? '' : destination.communityId);
 
 	if (!isPeer) return state === 'unreachable' ? 'Sends when the community is back' : undefined;
+	if (problem === 'not-paired') return 'They seem to have unpaired. Pair again to send.';
+	if (problem === 'storage-failed') return 'Sends when their phone has free space';
 	if (isPeerPresent) return 'Sending…';
 	return isNearbyStopped ? undefined : 'Sends when you’re on the same Wi-Fi';
 }

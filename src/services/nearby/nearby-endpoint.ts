@@ -7,6 +7,7 @@ import type { ServiceContext } from '@/services/service-context';
 import { getIdentity } from '@/stores/selectors';
 import type { KeyPair } from '@tare/protocol/identity-keys';
 
+import { encodeGreeting } from './greeting';
 import type { NearbyStore } from './nearby-state';
 import { createPeerDialer } from './peer-dialer';
 import type { PeerLinks } from './peer-links';
@@ -64,10 +65,12 @@ export function createNearbyEndpoint(
 
 	function getHandshakeOptions(): PairingOptions & SessionOptions {
 		const state = journal.store.getState();
+		const { displayName } = getIdentity(state);
 		return {
 			keyPair,
 			pairingGuard,
-			displayName: getIdentity(state).displayName,
+			displayName,
+			greeting: encodeGreeting(displayName),
 			getRandomBytes: adapters.cryptography.getRandomBytes,
 			peers: [...state.peers.values()].map(({ id, pairKey }) => ({
 				publicKey: id,

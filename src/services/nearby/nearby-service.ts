@@ -56,7 +56,7 @@ export function startNearbyService(
 	function closeEndpoint(status: NearbyState['status']): void {
 		endpoint?.close();
 		endpoint = undefined;
-		store.setState({ status, ownAddress: undefined });
+		store.setState({ status, ownAddress: undefined, problemByPeerKey: {} });
 	}
 
 	function handleFailure(): void {

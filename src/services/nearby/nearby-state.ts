@@ -24,6 +24,9 @@ export type PairingStep =
 /** `target` is absent if the other phone started the pairing. */
 export type PairingState = PairingStep & { readonly target?: PairingTarget };
 
+/** `not-paired` is a refusal at the peer's last address, which is not authenticated. */
+type PeerProblem = 'not-paired' | 'storage-failed';
+
 export interface NearbyState {
 	/** 'failed' means that the server could not listen. It is retried. */
 	readonly status: 'stopped' | 'no-wifi' | 'listening' | 'failed';
@@ -33,6 +36,8 @@ export interface NearbyState {
 	readonly discoveredPhones: readonly DiscoveredPhone[];
 	/** The peers that have an open session. */
 	readonly presentPeerKeys: ReadonlySet<string>;
+	/** Why a peer that is on this network takes nothing. */
+	readonly problemByPeerKey: Readonly<Partial<Record<string, PeerProblem>>>;
 	readonly isAcceptingPairing: boolean;
 	readonly isPairingSuspended: boolean;
 	/** The running pairing, or its outcome until the user dismisses it. */
@@ -46,7 +51,18 @@ export function createNearbyStore(): NearbyStore {
 		status: 'stopped',
 		discoveredPhones: [],
 		presentPeerKeys: new Set(),
+		problemByPeerKey: {},
 		isAcceptingPairing: false,
 		isPairingSuspended: false,
 	}));
+}
+
+export function setPeerProblem(
+	store: NearbyStore,
+	peerKey: string,
+	problem: PeerProblem | undefined,
+): void {
+	const { problemByPeerKey } = store.getState();
+	if (problemByPeerKey[peerKey] === problem) return;
+	store.setState({ problemByPeerKey: { ...problemByPeerKey, [peerKey]: problem } });
 }

@@ -219,3 +219,29 @@ test('pairs again once the user ends the suspension', async () => {
 
 	expect(countPeers(barista, coach)).toEqual([1, 1]);
 });
+
+describe('when both users tap Pair', () => {
+	function startPairing(device, otherDevice) {
+		device.services.nearby.setAcceptingPairing(true);
+		device.services.nearby.startPairing({ address: getNearbyState(otherDevice).ownAddress });
+	}
+
+	test('at once, both phones show the same code', async () => {
+		const { barista, coach } = await createNearbyDevices();
+
+		startPairing(barista, coach);
+		startPairing(coach, barista);
+
+		const { code } = await waitForPairing(barista, 'comparing');
+		expect(await waitForPairing(coach, 'comparing')).toMatchObject({ code });
+	});
+
+	test('a moment apart, the first request stands', async () => {
+		const { barista, coach } = await createNearbyDevices();
+		const [{ code }] = await showPairingCodes(barista, coach);
+
+		startPairing(coach, barista);
+
+		expect(getNearbyState(coach).pairing).toMatchObject({ phase: 'comparing', code });
+	});
+});

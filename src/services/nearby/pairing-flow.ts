@@ -1,10 +1,14 @@
+import { formatAddress } from '@/domain/nearby-address';
 import type { ServiceContext } from '@/services/service-context';
 
 import type { NearbyEndpoint } from './nearby-endpoint';
 import type { NearbyStore, PairingFailureCode, PairingStep, PairingTarget } from './nearby-state';
 import { savePeer } from './peer-service';
-import { NearbyError } from './protocol/nearby-error';
+import { hasNearbyErrorCode, NearbyError } from './protocol/nearby-error';
 import type { Pairing } from './protocol/pairing';
+
+/** Two phones that ask each other at once both refuse as busy. They retry after different delays. */
+const RETRY_DELAYS_MS = { lowerAddress: 200, higherAddress: 1200 };
 
 export interface PairingActions {
 	/** Pairs with the phone at `target`, or reconnects if both phones are already paired. */
@@ -67,7 +71,7 @@ export function createPairingFlow(
 		try {
 			return await endpoint.openSession(address);
 		} catch (error) {
-			if (error instanceof NearbyError && error.code === 'not-paired') return undefined;
+			if (hasNearbyErrorCode(error, 'not-paired')) return undefined;
 			throw error;
 		}
 	}
@@ -84,6 +88,19 @@ export function createPairingFlow(
 		}
 	}
 
+	async function connectWithRetry(attempt: Attempt, target: PairingTarget): Promise<void> {
+		try {
+			await connectToTarget(attempt, target);
+		} catch (error) {
+			if (!hasNearbyErrorCode(error, 'busy')) throw error;
+			const { ownAddress } = store.getState();
+			const isLower = ownAddress && formatAddress(ownAddress) < formatAddress(target.address);
+			const delayMs = RETRY_DELAYS_MS[isLower ? 'lowerAddress' : 'higherAddress'];
+			await new Promise((resolve) => setTimeout(resolve, delayMs));
+			if (attempt === currentAttempt) await connectToTarget(attempt, target);
+		}
+	}
+
 	function cancelAttempt(): void {
 		currentAttempt?.pairing?.cancel();
 		currentAttempt = undefined;
@@ -91,11 +108,14 @@ export function createPairingFlow(
 
 	return {
 		startPairing(target) {
+			const { pairing } = store.getState();
+			// The tap landed just after the other phone's request, before its sheet covered the list.
+			if (pairing?.phase === 'comparing' && !pairing.target) return;
 			cancelAttempt();
 			const attempt = { target };
 			currentAttempt = attempt;
 			reportStep(attempt, { phase: 'connecting' });
-			connectToTarget(attempt, target).catch((error: unknown) => {
+			connectWithRetry(attempt, target).catch((error: unknown) => {
 				reportStep(attempt, createFailure(error, 'unreachable'));
 			});
 		},

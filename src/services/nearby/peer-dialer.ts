@@ -4,7 +4,8 @@ import { formatAddress, isSameAddress, type NearbyAddress } from '@/domain/nearb
 import type { Peer } from '@/domain/peer';
 import type { Journal } from '@/stores/journal';
 
-import type { NearbyStore } from './nearby-state';
+import { type NearbyStore, setPeerProblem } from './nearby-state';
+import { hasNearbyErrorCode } from './protocol/nearby-error';
 import { createRetryTimer } from './retry-timer';
 
 interface PeerDialerOptions {
@@ -45,10 +46,19 @@ export function createPeerDialer(options: PeerDialerOptions): PeerDialer {
 		);
 	}
 
+	function recordDialFailure(address: NearbyAddress, error: unknown): void {
+		const problem = hasNearbyErrorCode(error, 'not-paired') ? 'not-paired' : undefined;
+		for (const { id, lastAddress } of listPeers({ isPresent: false })) {
+			if (isSameAddress(address, lastAddress)) setPeerProblem(store, id, problem);
+		}
+	}
+
 	async function dialAddress(address: NearbyAddress): Promise<void> {
 		const addressKey = formatAddress(address);
 		if (!attemptByAddress.has(addressKey) && shouldDial(address)) {
-			const attempt = Promise.allSettled([options.openSession(address)]);
+			const attempt = options
+				.openSession(address)
+				.catch((error: unknown) => recordDialFailure(address, error));
 			attemptByAddress.set(
 				addressKey,
 				attempt.then(() => attemptByAddress.delete(addressKey)),

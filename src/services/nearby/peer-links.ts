@@ -1,6 +1,7 @@
 import type { NearbyAddress } from '@/domain/nearby-address';
 import type { TransferStore } from '@/services/outbox/transfer-store';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
+import { findIdentity } from '@/stores/selectors';
 
 import type { NearbyStore } from './nearby-state';
 import { createPeerLink, type PeerLink } from './peer-link';
@@ -8,7 +9,7 @@ import type { Session } from './protocol/session';
 
 export type PeerLinks = BackgroundService & Pick<PeerLink, 'runSession'>;
 
-/** Gives each session to its peer's link, and closes the sessions of a peer that is unpaired. */
+/** Gives each session to its peer's link, and tells the links of an unpairing or a new name. */
 export function startPeerLinks(
 	context: ServiceContext,
 	store: NearbyStore,
@@ -18,9 +19,12 @@ export function startPeerLinks(
 	const linkByPeerKey = new Map<string, PeerLink>();
 	const sessionTasks = new Set<Promise<void>>();
 
-	const unsubscribe = journalStore.subscribe(({ peers }) => {
+	const unsubscribe = journalStore.subscribe((state, previousState) => {
+		const displayName = findIdentity(state)?.displayName;
+		const isRenamed = displayName !== findIdentity(previousState)?.displayName;
 		for (const [peerKey, link] of linkByPeerKey) {
-			if (!peers.has(peerKey)) link.closeSessions();
+			if (!state.peers.has(peerKey)) link.closeSessions();
+			else if (displayName && isRenamed) link.sendDisplayName(displayName);
 		}
 	});
 

@@ -1,11 +1,15 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import type { NearbyAddress } from '@/domain/nearby-address';
-import { isSameDestination } from '@/domain/sharing/destination';
+import { getDestinationKey, isSameDestination, type Person } from '@/domain/sharing/destination';
+import { findGrant, mergeGrants } from '@/domain/sharing/grant';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
+import { putCapabilities } from '@/services/sharing/announcements';
 import { removeDestinations } from '@/services/sharing/sharing-service';
+import type { Transaction } from '@/stores/transaction';
 
+import type { Greeting } from './greeting';
 import type { PairingResult } from './protocol/pairing';
 
 /** Pairing again replaces the pair key and the name, and keeps the peer's grants and queue. */
@@ -41,7 +45,42 @@ export async function markPeerSeen(
 			lastAddress: address ?? peer.lastAddress,
 		});
 	});
-	await Promise.allSettled([write]);
+	await write.catch(context.adapters.errorLog.logError);
+}
+
+/** Updates the copies of a peer's name, which outlast an unpairing. */
+function replaceNameCopies(transaction: Transaction, person: Person, name: string): void {
+	const conversation = transaction.findRow('conversations', getDestinationKey(person));
+	if (conversation) transaction.putRow('conversations', { ...conversation, name });
+
+	for (const entry of transaction.state.entries.values()) {
+		const { origin, authorKey, source } = entry;
+		const grant = findGrant(entry.grants, person);
+		if (grant) {
+			const grants = mergeGrants(entry.grants, [{ ...grant, destinationName: name }]);
+			transaction.putRow('entries', { ...entry, grants });
+		} else if (source && origin === 'nearby' && authorKey === person.publicKey) {
+			transaction.putRow('entries', { ...entry, source: { ...source, authorName: name } });
+		}
+	}
+}
+
+/** Never rejects: after a failed write, the next session brings the same greeting. */
+export async function saveGreeting(
+	context: ServiceContext,
+	peerKey: string,
+	{ displayName, capabilities }: Greeting,
+): Promise<void> {
+	const person: Person = { kind: 'peer', publicKey: peerKey };
+	const write = runTransaction(context, (transaction) => {
+		const peer = transaction.findRow('peers', peerKey);
+		if (!peer) return;
+		putCapabilities(transaction, person, capabilities);
+		if (displayName === undefined || displayName === peer.displayName) return;
+		transaction.putRow('peers', { ...peer, displayName });
+		replaceNameCopies(transaction, person, displayName);
+	});
+	await write.catch(context.adapters.errorLog.logError);
 }
 
 /** Erases the pair key, the peer's grants and its queue. Messages and received entries stay. */

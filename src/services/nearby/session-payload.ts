@@ -2,29 +2,39 @@ import { bytesToUtf8 } from '@noble/ciphers/utils.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { formatAddress, type NearbyAddress, parseAddress } from '@/domain/nearby-address';
-import {
-	decodeDirectPayload,
-	type DirectPayload,
-	encodeDirectPayload,
-} from '@tare/protocol/direct-payload';
 
 import { createUnexpectedMessageError } from './protocol/handshake-messages';
 
-const PAYLOAD_TYPES = { address: 1, record: 2, acknowledgement: 3 } as const;
+const PAYLOAD_TYPES = {
+	address: 1,
+	record: 2,
+	acknowledgement: 3,
+	refusal: 4,
+	greeting: 5,
+} as const;
+
+/** A refusal's body is one byte: an index of this array. */
+const REFUSAL_CODES = ['unsupported', 'storage-failed'] as const;
+
+export type RecordRefusalCode = (typeof REFUSAL_CODES)[number];
 
 export type SessionPayload =
 	| { readonly kind: 'address'; readonly address: NearbyAddress }
-	| { readonly kind: 'record'; readonly directPayload: DirectPayload }
-	| { readonly kind: 'acknowledgement' };
+	| { readonly kind: 'record' | 'greeting'; readonly body: Uint8Array }
+	| { readonly kind: 'acknowledgement' }
+	| { readonly kind: 'refusal'; readonly code: RecordRefusalCode };
 
 function encodeBody(payload: SessionPayload): Uint8Array {
 	switch (payload.kind) {
 		case 'address':
 			return utf8ToBytes(formatAddress(payload.address));
 		case 'record':
-			return encodeDirectPayload(payload.directPayload);
+		case 'greeting':
+			return payload.body;
 		case 'acknowledgement':
 			return new Uint8Array();
+		case 'refusal':
+			return Uint8Array.of(REFUSAL_CODES.indexOf(payload.code));
 	}
 }
 
@@ -36,6 +46,8 @@ export function encodeSessionPayload(payload: SessionPayload): Uint8Array {
 export function decodeSessionPayload(bytes: Uint8Array): SessionPayload {
 	const type = bytes[0];
 	const body = bytes.subarray(1);
+	if (type === PAYLOAD_TYPES.record) return { kind: 'record', body };
+	if (type === PAYLOAD_TYPES.greeting) return { kind: 'greeting', body };
 	if (type === PAYLOAD_TYPES.acknowledgement && body.length === 0) {
 		return { kind: 'acknowledgement' };
 	}
@@ -43,8 +55,8 @@ export function decodeSessionPayload(bytes: Uint8Array): SessionPayload {
 	const address = type === PAYLOAD_TYPES.address && parseAddress(bytesToUtf8(body));
 	if (address) return { kind: 'address', address };
 
-	const directPayload = type === PAYLOAD_TYPES.record && decodeDirectPayload(body);
-	if (directPayload) return { kind: 'record', directPayload };
+	const code = REFUSAL_CODES.find((_, index) => index === body[0]);
+	if (type === PAYLOAD_TYPES.refusal && code) return { kind: 'refusal', code };
 
 	throw createUnexpectedMessageError({ type, body });
 }

@@ -68,11 +68,11 @@ describe('timeouts', () => {
 		expect(network.getOpenSocketCount()).toBe(2);
 	});
 
-	test('a session ends 20 seconds after its peer vanishes', async () => {
+	test('a session ends 10 seconds after its peer vanishes', async () => {
 		const { initiator, responder } = await startSession(streams);
 		network.setTrafficBlocked(true);
 
-		await jest.advanceTimersByTimeAsync(20_000);
+		await jest.advanceTimersByTimeAsync(10_000);
 
 		expect(await getErrorCodes(initiator.receivePayload(), responder.receivePayload())).toEqual(
 			['timeout', 'timeout'],
@@ -143,13 +143,14 @@ describe('flow control', () => {
 	test('yields to the event loop between chunks', async () => {
 		const { initiator } = await startSession(streams);
 		const writes = network.captureChunks();
+		const listChunks = () => writes.filter(({ length }) => length > CHUNK_LENGTH);
 
 		const send = initiator.sendPayload(new Uint8Array(3 * CHUNK_LENGTH));
 		await flushMicrotasks();
-		expect(writes).toHaveLength(1);
+		expect(listChunks()).toHaveLength(1);
 
 		await jest.advanceTimersByTimeAsync(10);
 		await send;
-		expect(writes).toHaveLength(3);
+		expect(listChunks()).toHaveLength(3);
 	});
 });

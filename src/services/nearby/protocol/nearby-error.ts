@@ -25,3 +25,7 @@ export class NearbyError extends Error {
 		this.code = code;
 	}
 }
+
+export function hasNearbyErrorCode(error: unknown, code: NearbyErrorCode): boolean {
+	return error instanceof NearbyError && error.code === code;
+}

@@ -16,6 +16,7 @@ interface PayloadReceiver {
 	/** Throws if the chunk breaks a length or flow-control limit. */
 	readonly addChunk: (message: Message) => void;
 	readonly receivePayload: () => Promise<Uint8Array>;
+	readonly isReceivingPayload: () => boolean;
 	readonly discardPayloads: () => void;
 	readonly close: (error: unknown) => void;
 }
@@ -23,7 +24,7 @@ interface PayloadReceiver {
 /** Reassembles payloads, and returns credits to the sender while its caller keeps reading. */
 export function createPayloadReceiver(channel: SecureChannel): PayloadReceiver {
 	const completePayloads = createAsyncQueue<Uint8Array[]>();
-	let currentChunks: Uint8Array[] = [];
+	const currentChunks: Uint8Array[] = [];
 	let uncreditedChunkCount = 0;
 	let unreadChunkCount = 0;
 
@@ -37,7 +38,7 @@ export function createPayloadReceiver(channel: SecureChannel): PayloadReceiver {
 
 	function validateChunk(message: Message): void {
 		const { length } = message.body;
-		const minLength = message.type === MessageType.finalChunk ? 0 : CHUNK_LENGTH;
+		const minLength = message.type === MessageType.chunk ? CHUNK_LENGTH : 0;
 		if (length < minLength || length > CHUNK_LENGTH)
 			throw createUnexpectedMessageError(message);
 		if (currentChunks.length * CHUNK_LENGTH + length > MAX_PAYLOAD_LENGTH) {
@@ -48,16 +49,18 @@ export function createPayloadReceiver(channel: SecureChannel): PayloadReceiver {
 		}
 	}
 
+	function completePayload(chunks: Uint8Array[]): void {
+		unreadChunkCount += chunks.length;
+		completePayloads.pushItem(chunks);
+	}
+
 	return {
 		addChunk(message) {
 			validateChunk(message);
-			currentChunks.push(message.body);
 			uncreditedChunkCount++;
-			if (message.type === MessageType.finalChunk) {
-				unreadChunkCount += currentChunks.length;
-				completePayloads.pushItem(currentChunks);
-				currentChunks = [];
-			}
+			if (message.type === MessageType.interleavedPayload) completePayload([message.body]);
+			else currentChunks.push(message.body);
+			if (message.type === MessageType.finalChunk) completePayload(currentChunks.splice(0));
 			returnCredits();
 		},
 		async receivePayload() {
@@ -66,6 +69,7 @@ export function createPayloadReceiver(channel: SecureChannel): PayloadReceiver {
 			returnCredits();
 			return concatBytes(...chunks);
 		},
+		isReceivingPayload: () => currentChunks.length > 0,
 		discardPayloads: completePayloads.discardItems,
 		close: completePayloads.close,
 	};

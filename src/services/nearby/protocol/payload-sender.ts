@@ -13,16 +13,32 @@ import {
 import { NearbyError } from './nearby-error';
 import { MessageType, type SecureChannel } from './secure-channel';
 
+export interface SendOptions {
+	/** Lets a payload of at most one chunk go between the chunks of an earlier one. */
+	readonly allowsInterleaving?: boolean;
+	/** Reports the fraction of a payload of several chunks that has reached the peer. */
+	readonly onProgress?: (fraction: number) => void;
+	/** Called just before the payload's last frame is written. */
+	readonly onFinalChunk?: () => void;
+}
+
 interface PayloadSender {
-	readonly sendPayload: (payload: Uint8Array) => Promise<void>;
+	readonly sendPayload: (payload: Uint8Array, options?: SendOptions) => Promise<void>;
 	readonly addCredit: () => void;
 	/** Rejects a send that is waiting for credit. */
 	readonly close: (error: unknown) => void;
 }
 
-/** Splits payloads into chunks and writes as many as the receiver's credits permit. */
-export function createPayloadSender(channel: SecureChannel): PayloadSender {
-	const mutex = new Mutex();
+/**
+ * Splits payloads into chunks and writes as many as the receiver's credits permit. `pingPeer`
+ * resolves once the peer has read every earlier frame.
+ */
+export function createPayloadSender(
+	channel: SecureChannel,
+	pingPeer: () => Promise<void>,
+): PayloadSender {
+	const payloadMutex = new Mutex();
+	const chunkMutex = new Mutex();
 	const credits = createAsyncQueue<number>();
 	let permittedChunkCount = INITIAL_CREDIT_COUNT * CHUNKS_PER_CREDIT;
 
@@ -34,30 +50,43 @@ export function createPayloadSender(channel: SecureChannel): PayloadSender {
 		return credits.takeItem().finally(() => clearTimeout(timer));
 	}
 
-	async function writeChunk(type: number, chunk: Uint8Array): Promise<void> {
-		if (permittedChunkCount === 0) permittedChunkCount = await waitForCredit();
-		permittedChunkCount--;
-		await channel.writeMessage(type, chunk);
+	function writeChunk(type: number, chunk: Uint8Array, onWrite?: () => void): Promise<void> {
+		return chunkMutex.runExclusive(async () => {
+			if (permittedChunkCount === 0) permittedChunkCount = await waitForCredit();
+			permittedChunkCount--;
+			onWrite?.();
+			await channel.writeMessage(type, chunk);
+		});
 	}
 
-	async function writePayload(payload: Uint8Array): Promise<void> {
+	/** Keeps at most two chunks in transit, so that other frames never wait behind a full buffer. */
+	async function writePayload(payload: Uint8Array, options: SendOptions): Promise<void> {
 		let remainder = payload;
+		let previousArrival: Promise<void> | undefined;
 		while (remainder.length > CHUNK_LENGTH) {
 			await writeChunk(MessageType.chunk, remainder.subarray(0, CHUNK_LENGTH));
+			const arrival = pingPeer();
+			await previousArrival;
+			options.onProgress?.(1 - remainder.length / payload.length);
+			previousArrival = arrival;
 			remainder = remainder.subarray(CHUNK_LENGTH);
 			await yieldToEventLoop();
 		}
-		await writeChunk(MessageType.finalChunk, remainder);
+		await writeChunk(MessageType.finalChunk, remainder, options.onFinalChunk);
 	}
 
 	return {
-		async sendPayload(payload) {
+		async sendPayload(payload, options = {}) {
 			if (payload.length > MAX_PAYLOAD_LENGTH) {
 				throw new RangeError(
 					`payload must be at most ${MAX_PAYLOAD_LENGTH} bytes, received ${payload.length}`,
 				);
 			}
-			await mutex.runExclusive(() => writePayload(payload));
+			if (options.allowsInterleaving && payload.length <= CHUNK_LENGTH) {
+				await writeChunk(MessageType.interleavedPayload, payload, options.onFinalChunk);
+			} else {
+				await payloadMutex.runExclusive(() => writePayload(payload, options));
+			}
 		},
 		addCredit() {
 			if (credits.getLength() >= INITIAL_CREDIT_COUNT) {

@@ -19,6 +19,7 @@ export const MessageType = {
 	credit: 7,
 	ping: 8,
 	pong: 9,
+	interleavedPayload: 10,
 } as const;
 
 export interface SecureChannel extends Omit<Connection, 'readFrame' | 'writeFrame'> {

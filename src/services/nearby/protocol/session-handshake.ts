@@ -35,6 +35,8 @@ type PairedPeer = Pick<PairingResult, 'publicKey' | 'pairKey'>;
 
 export interface SessionOptions extends Pick<Cryptography, 'getRandomBytes'> {
 	readonly keyPair: KeyPair;
+	/** The body of this phone's Ready message. */
+	readonly greeting?: Uint8Array;
 	/**
 	 * Every paired peer: an address does not reveal which of them, if any, is behind it. The user can
 	 * unpair during the handshake, so check `session.peerKey` again afterwards.
@@ -106,11 +108,15 @@ function createKeyMaterial(
 }
 
 /** An offer can be replayed, so only an encrypted frame proves that the peer is present. */
-async function confirmSession(channel: SecureChannel, peerKey: string): Promise<Session> {
-	await channel.writeMessage(MessageType.ready);
+async function confirmSession(
+	channel: SecureChannel,
+	peerKey: string,
+	{ greeting }: SessionOptions,
+): Promise<Session> {
+	await channel.writeMessage(MessageType.ready, greeting);
 	const message = await channel.readMessage();
 	if (message.type !== MessageType.ready) throw createUnexpectedMessageError(message);
-	return createSession(channel, peerKey);
+	return createSession(channel, { peerKey, peerGreeting: message.body });
 }
 
 /**
@@ -139,7 +145,7 @@ export function initiateSession(stream: ByteStream, options: SessionOptions): Pr
 		const sharedSecret = computeSharedSecret(secretKey, responderKey);
 		const keyMaterial = createKeyMaterial(peer, offer, answer, sharedSecret);
 		const channel = createSecureChannel(connection, keyMaterial, 'initiator');
-		return confirmSession(channel, peer.publicKey);
+		return confirmSession(channel, peer.publicKey, options);
 	});
 }
 
@@ -163,5 +169,5 @@ export async function acceptSession(
 	const sharedSecret = computeSharedSecret(secretKey, initiatorKey);
 	const keyMaterial = createKeyMaterial(peer, offer, answer, sharedSecret);
 	const channel = createSecureChannel(connection, keyMaterial, 'responder');
-	return confirmSession(channel, peer.publicKey);
+	return confirmSession(channel, peer.publicKey, options);
 }
