@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { CommunitySection } from './community-section';
 import { PanelSection } from './controls';
+import { ExternalStorageSection } from './external-storage-section';
 import { NotificationSection } from './notification-section';
 import type { PanelProps } from './panel-props';
 import {
@@ -62,6 +63,7 @@ export function DevPanel({ phone, onRestart }: PanelProps): ReactNode {
 				<PermissionSection {...sectionProps} />
 				<InputSection {...sectionProps} />
 				<StorageSection {...sectionProps} />
+				<ExternalStorageSection {...sectionProps} />
 				<NetworkSection {...sectionProps} />
 				<CommunitySection {...sectionProps} />
 				<NotificationSection {...sectionProps} />

@@ -17,6 +17,8 @@ export interface StandInAnswers {
 	/** Becomes `notificationPermission` when the app requests an undetermined permission. */
 	readonly notificationPromptResult: 'granted' | 'denied';
 	readonly saveDocumentResult: 'saved' | 'cancelled';
+	/** Makes the automatic backup's directory unavailable, as without its SD card. */
+	readonly isExternalStorageMissing: boolean;
 	/** Rejects writes to key-value storage. */
 	readonly isStorageWriteFailing: boolean;
 	/** Rejects writes to key-value storage and to files, and reports no free space. */
@@ -44,6 +46,7 @@ const DEFAULT_ANSWERS: StandInAnswers = {
 	notificationPermission: 'undetermined',
 	notificationPromptResult: 'granted',
 	saveDocumentResult: 'saved',
+	isExternalStorageMissing: false,
 	isStorageWriteFailing: false,
 	isDiskFull: false,
 	connectionType: 'wifi',

@@ -6,6 +6,14 @@ export async function readBlob(fileSystem: FileSystem, fileUri: string): Promise
 	return new Blob([bytes.slice()]);
 }
 
+export async function downloadFile(fileSystem: FileSystem, fileUri: string): Promise<void> {
+	const link = document.createElement('a');
+	link.href = URL.createObjectURL(await readBlob(fileSystem, fileUri));
+	link.download = decodeURIComponent(fileUri.slice(fileUri.lastIndexOf('/') + 1));
+	link.click();
+	URL.revokeObjectURL(link.href);
+}
+
 /** Writes `bytes` to the cache directory under a unique name that ends in `name`. Returns its URI. */
 export async function writeCacheFile(
 	fileSystem: FileSystem,

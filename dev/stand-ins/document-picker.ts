@@ -2,7 +2,7 @@ import type { DocumentPicker } from '@/adapters/document-picker';
 import type { FileSystem } from '@/adapters/file-system';
 
 import type { AnswerStore } from './answers';
-import { pickFile, readBlob } from './browser-files';
+import { downloadFile, pickFile } from './browser-files';
 
 export function createPreviewDocumentPicker(
 	fileSystem: FileSystem,
@@ -12,12 +12,7 @@ export function createPreviewDocumentPicker(
 		pickDocument: () => pickFile(fileSystem),
 		async saveDocument(fileUri) {
 			if (answerStore.getState().saveDocumentResult === 'cancelled') return 'cancelled';
-
-			const link = document.createElement('a');
-			link.href = URL.createObjectURL(await readBlob(fileSystem, fileUri));
-			link.download = decodeURIComponent(fileUri.slice(fileUri.lastIndexOf('/') + 1));
-			link.click();
-			URL.revokeObjectURL(link.href);
+			await downloadFile(fileSystem, fileUri);
 			return 'saved';
 		},
 	};

@@ -4,11 +4,13 @@ import type { Adapters } from '@/adapters/adapters';
 import { createFileErrorLog } from '@/adapters/file-error-log';
 
 import { type AnswerStore, subscribeToAnswer } from './answers';
+import { downloadFile } from './browser-files';
 import { createPreviewCamera } from './camera';
 import { createPreviewCryptography } from './cryptography';
 import type { DeviceDatabases } from './databases';
 import { PreviewDateTimePicker } from './date-time-picker';
 import { createPreviewDocumentPicker } from './document-picker';
+import { createPreviewExternalStorage } from './external-storage';
 import { createPreviewFileSystem } from './file-system';
 import { createPreviewImages } from './images';
 import { createPreviewKeyValueStorage } from './key-value-storage';
@@ -57,6 +59,7 @@ export function createPreviewAdapters(
 		DateTimePicker: PreviewDateTimePicker,
 		documentPicker: createPreviewDocumentPicker(fileSystem, answerStore),
 		errorLog: createFileErrorLog({ clock, fileSystem, system }),
+		externalStorage: createPreviewExternalStorage(fileSystem, answerStore),
 		fileSystem,
 		haptics: { playEffect: () => undefined },
 		images: createPreviewImages(fileSystem, answerStore),
@@ -68,6 +71,7 @@ export function createPreviewAdapters(
 		network: createPreviewNetwork(deviceName, answerStore),
 		notifications: createPreviewNotifications(deviceName, answerStore),
 		secureStorage: createPreviewSecureStorage(databases.secrets),
+		shareSheet: { shareFile: (fileUri) => downloadFile(fileSystem, fileUri) },
 		system,
 		textRecognizer: createPreviewTextRecognizer(fileSystem),
 		zipArchive: createPreviewZipArchive(fileSystem),

@@ -78,12 +78,20 @@ describe('generated native projects', () => {
 		);
 	});
 
-	for (const className of ['BackupExclusionModule', 'LocalNetworkModule', 'VisionTextModule']) {
+	for (const className of ['BackupExclusionModule', 'ExternalStorageModule', 'LocalNetworkModule', 'VisionTextModule']) {
 		test(`autolinking finds ${className} on iOS`, () => {
 			const { modules: packages } = runAutolinking('resolve', 'apple', copyDirectory);
 			const nativeModules = packages.flatMap(({ modules }) => modules);
 
 			assert.ok(nativeModules.some((nativeModule) => nativeModule.class === className));
+		});
+	}
+
+	for (const className of ['ExternalStorageModule', 'LocalNetworkModule']) {
+		test(`autolinking finds ${className} on Android`, () => {
+			const { modules: packages } = runAutolinking('resolve', 'android', copyDirectory);
+
+			assert.match(JSON.stringify(packages), new RegExp(`app\\.tare\\.\\w+\\.${className}`));
 		});
 	}
 

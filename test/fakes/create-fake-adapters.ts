@@ -8,6 +8,7 @@ import { createFakeClock } from './fake-clock';
 import { createFakeConfirm } from './fake-confirm';
 import { createFakeCryptography } from './fake-cryptography';
 import { createFakeDocumentPicker } from './fake-document-picker';
+import { createFakeExternalStorage } from './fake-external-storage';
 import { createFakeFileSystem } from './fake-file-system';
 import { createFakeImages } from './fake-images';
 import { createFakeKeyValueStorage } from './fake-key-value-storage';
@@ -43,6 +44,7 @@ export function createFakeAdapters({
 		documentPicker: createFakeDocumentPicker(fileSystem),
 		// Its own file system keeps the log out of assertions on the journal's files.
 		errorLog: createFileErrorLog({ clock, fileSystem: createFakeFileSystem(), system }),
+		externalStorage: createFakeExternalStorage(fileSystem),
 		fileSystem,
 		haptics: { playEffect: jest.fn() },
 		images: createFakeImages(fileSystem),
@@ -51,6 +53,7 @@ export function createFakeAdapters({
 		network: createFakeNetwork(nearbyTransport.host),
 		notifications: createFakeNotifications(),
 		secureStorage: createFakeSecureStorage(),
+		shareSheet: { shareFile: jest.fn(async () => undefined) },
 		system,
 		textRecognizer: { recognizeText: jest.fn(async () => []) },
 		zipArchive: createFakeZipArchive(fileSystem),

@@ -1,4 +1,7 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+/** An item that stands in for encryption, which fflate lacks. */
+const PASSWORD_PATH = '.password';
 
 function encodePath(path) {
 	return path.split('/').map(encodeURIComponent).join('/');
@@ -8,23 +11,27 @@ function encodePath(path) {
 export function createFakeZipArchive(fileSystem) {
 	const readArchive = async (archiveUri) => unzipSync(await fileSystem.readBytes(archiveUri));
 	return {
-		async createArchive(sourceDirectoryUri, archiveUri) {
+		async createArchive(sourceDirectoryUri, archiveUri, password) {
 			const files = [...fileSystem.files]
 				.filter(([fileUri]) => fileUri.startsWith(`${sourceDirectoryUri}/`))
 				.map(([fileUri, bytes]) => [
 					decodeURIComponent(fileUri.slice(sourceDirectoryUri.length + 1)),
 					bytes,
 				]);
+			if (password) files.push([PASSWORD_PATH, strToU8(password)]);
 			await fileSystem.writeFile(archiveUri, zipSync(Object.fromEntries(files)));
 		},
 		async listItems(archiveUri) {
-			return Object.entries(await readArchive(archiveUri)).map(([path, bytes]) => ({
+			const { [PASSWORD_PATH]: passwordBytes, ...bytesByPath } = await readArchive(archiveUri);
+			return Object.entries(bytesByPath).map(([path, bytes]) => ({
 				path,
 				uncompressedByteLength: bytes.length,
+				isEncrypted: passwordBytes !== undefined,
 			}));
 		},
-		async extractItems(archiveUri, paths, outputDirectoryUri) {
-			const bytesByPath = await readArchive(archiveUri);
+		async extractItems(archiveUri, paths, outputDirectoryUri, password) {
+			const { [PASSWORD_PATH]: passwordBytes, ...bytesByPath } = await readArchive(archiveUri);
+			if (password !== (passwordBytes && strFromU8(passwordBytes))) throw new Error('password does not match the archive');
 			for (const path of paths)
 				await fileSystem.writeFile(
 					`${outputDirectoryUri}/${encodePath(path)}`,

@@ -48,7 +48,9 @@ expoModules.ExpoNetwork = {
 	getNetworkStateAsync: async () => ({ type: 'NONE', isConnected: false }),
 };
 expoModules.ExpoSecureStore = createSecureStoreMock();
+expoModules.ExpoSharing = {};
 expoModules.ExpoSplashScreen = { hide: jest.fn() };
+expoModules.ExternalStorage = { releaseDirectories: jest.fn() };
 expoModules.LocalNetwork = { listAddresses: async () => [] };
 
 if (Platform.OS === 'ios') {

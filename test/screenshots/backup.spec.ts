@@ -18,7 +18,7 @@ test('reminder and export', async ({ openPhone }) => {
 		adapters.documentPicker.saveDocument = () => new Promise(() => undefined);
 	});
 	await page.getByRole('button', { name: 'Export backup' }).click();
-	await expect(page.getByText('Saving your backup…')).toBeVisible();
+	await expect(page.getByText('Finishing your backup…')).toBeVisible();
 	await page.getByRole('button', { name: 'About' }).scrollIntoViewIfNeeded();
 	await captureScreen(page, 'backup-exporting');
 });

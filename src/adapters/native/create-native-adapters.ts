@@ -10,12 +10,14 @@ import { createNativeConfirm } from './native-confirm';
 import { createNativeCryptography } from './native-cryptography';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { createNativeDocumentPicker } from './native-document-picker';
+import { createNativeExternalStorage } from './native-external-storage';
 import { createNativeFileSystem } from './native-file-system';
 import { createNativeHaptics } from './native-haptics';
 import { createNativeImages } from './native-images';
 import { createNativeNetwork } from './native-network';
 import { createNativeNotifications } from './native-notifications';
 import { createNativeSecureStorage } from './native-secure-storage';
+import { createNativeShareSheet } from './native-share-sheet';
 import { createNativeSystem } from './native-system';
 import { createNativeTextRecognizer } from './native-text-recognizer';
 import { createNativeZipArchive } from './native-zip-archive';
@@ -38,6 +40,7 @@ export function createNativeAdapters(): Adapters {
 		DateTimePicker: NativeDateTimePicker,
 		documentPicker: createNativeDocumentPicker(),
 		errorLog: createFileErrorLog({ clock, fileSystem, system }),
+		externalStorage: createNativeExternalStorage(),
 		fileSystem,
 		haptics: createNativeHaptics(),
 		images: createNativeImages(),
@@ -46,6 +49,7 @@ export function createNativeAdapters(): Adapters {
 		network: createNativeNetwork(),
 		notifications: createNativeNotifications(),
 		secureStorage: createNativeSecureStorage(),
+		shareSheet: createNativeShareSheet(),
 		system,
 		textRecognizer: createNativeTextRecognizer(),
 		zipArchive: createNativeZipArchive(),

@@ -1,4 +1,4 @@
-import { listContents, unzip, zip } from 'react-native-zip-archive';
+import { listContents, unzip, unzipWithPassword, zip, zipWithPassword } from 'react-native-zip-archive';
 
 import { createNativeFileSystem } from './native-file-system';
 import { createNativeZipArchive } from './native-zip-archive';
@@ -116,6 +116,20 @@ describe('ZIP archive', () => {
 
 		expect(unzip).toHaveBeenCalledWith('/a.zip', '/output', {
 			entries: ['data.json', 'photos'],
+		});
+	});
+
+	test('encrypts with AES-256 instead of the default ZipCrypto', async () => {
+		await zipArchive.createArchive('file:///source', fileUri, 'code');
+
+		expect(zipWithPassword.mock.lastCall.slice(2)).toEqual(['code', 'AES-256']);
+	});
+
+	test('extracts a selection with a password', async () => {
+		await zipArchive.extractItems('file:///a.zip', ['data.json'], 'file:///output', 'code');
+
+		expect(unzipWithPassword).toHaveBeenCalledWith('/a.zip', '/output', 'code', {
+			entries: ['data.json'],
 		});
 	});
 

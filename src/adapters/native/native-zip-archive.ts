@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { listContents, unzip, zip } from 'react-native-zip-archive';
+import { listContents, unzip, unzipWithPassword, zip, zipWithPassword } from 'react-native-zip-archive';
 
 import type { ArchiveItem, ZipArchive } from '@/adapters/zip-archive';
 
@@ -33,24 +33,31 @@ async function listItems(archiveUri: string): Promise<ArchiveItem[]> {
 	const entries = await listContents(convertToPath(archiveUri));
 	return entries
 		.filter((entry) => !entry.isDirectory)
-		.map(({ path, size }) => ({ path, uncompressedByteLength: size }));
+		.map(({ path, size, isEncrypted }) => ({ path, uncompressedByteLength: size, isEncrypted }));
 }
 
 export function createNativeZipArchive(): ZipArchive {
 	return {
-		async createArchive(sourceDirectoryUri, archiveUri) {
+		async createArchive(sourceDirectoryUri, archiveUri, password) {
 			const archiveFile = new File(archiveUri);
 			// Android would add to an existing archive and keep its old items.
 			if (archiveFile.exists) archiveFile.delete();
 			createParentDirectory(archiveFile);
-			await zip(convertToPath(sourceDirectoryUri), convertToPath(archiveUri));
+			const sourcePath = convertToPath(sourceDirectoryUri);
+			const archivePath = convertToPath(archiveUri);
+			if (password === undefined) await zip(sourcePath, archivePath);
+			// The library's default method is ZipCrypto, which is broken.
+			else await zipWithPassword(sourcePath, archivePath, password, 'AES-256');
 		},
 		listItems,
-		async extractItems(archiveUri, paths, outputDirectoryUri) {
+		async extractItems(archiveUri, paths, outputDirectoryUri, password) {
 			// The library rejects an empty selection.
 			if (paths.length === 0) return;
 			const entries = compactSelection(paths, await listItems(archiveUri));
-			await unzip(convertToPath(archiveUri), convertToPath(outputDirectoryUri), { entries });
+			const archivePath = convertToPath(archiveUri);
+			const outputPath = convertToPath(outputDirectoryUri);
+			if (password === undefined) await unzip(archivePath, outputPath, { entries });
+			else await unzipWithPassword(archivePath, outputPath, password, { entries });
 		},
 	};
 }

@@ -9,7 +9,7 @@ interface ExportProgressProps {
 export function ExportProgress({ fraction }: ExportProgressProps): ReactNode {
 	return (
 		<ProgressBar
-			label={fraction < 1 ? 'Preparing your backup…' : 'Saving your backup…'}
+			label={fraction < 1 ? 'Preparing your backup…' : 'Finishing your backup…'}
 			fraction={fraction}
 		/>
 	);

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import type { Entry } from '@/domain/entry';
+import { setNote } from '@/domain/entry-editor/edit-draft';
 import type { Topic } from '@/domain/topic';
 import { useDraftSession } from '@/hooks/entry-editor/use-draft-session';
 import { useServices } from '@/hooks/use-app';
@@ -16,13 +17,15 @@ interface NewEntryEditorProps {
 	readonly initialTopic: Topic;
 	/** The entry whose kept values "Log again" starts with. */
 	readonly sourceEntry?: Entry;
+	/** A link's text. It starts a separate draft, so a stored one stays as it is. */
+	readonly initialNote?: string;
 }
 
-export function NewEntryEditor({ initialTopic, sourceEntry }: NewEntryEditorProps): ReactNode {
+export function NewEntryEditor({ initialTopic, sourceEntry, initialNote }: NewEntryEditorProps): ReactNode {
 	const services = useServices();
 	const session = useDraftSession(() =>
-		sourceEntry
-			? createBlankDraft(services, initialTopic, sourceEntry)
+		sourceEntry || initialNote
+			? setNote(createBlankDraft(services, initialTopic, sourceEntry), initialNote ?? '')
 			: openNewDraft(services, initialTopic),
 	);
 	const topicId = useStore(session.store, ({ draft }) => draft.topicId);

@@ -1,8 +1,10 @@
 import Download from 'lucide-react-native/icons/download';
-import type { ReactNode } from 'react';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { MenuSheet } from '@/components/ui/menu-sheet';
 import { Text } from '@/components/ui/text';
 import type { Library } from '@/hooks/library/use-library';
 import { useCsvExport } from '@/hooks/use-csv-export';
@@ -15,6 +17,7 @@ const RESERVED_WIDTHS = { default: 206, enlarged: 224 };
 export function ResultSummary({ result, status }: Library): ReactNode {
 	const { formatCount } = useFormatter();
 	const csvExport = useCsvExport();
+	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const { width, fontScale } = useWindowDimensions();
 	const maxWidth = width - RESERVED_WIDTHS[fontScale > 1 ? 'enlarged' : 'default'];
 	if (status === 'failed') return null;
@@ -44,7 +47,27 @@ export function ResultSummary({ result, status }: Library): ReactNode {
 					icon={Download}
 					accessibilityLabel="Export results as CSV"
 					isDisabled={result.entryCount === 0}
-					onPress={() => csvExport.run(result.getAll())}
+					onPress={() => setIsMenuOpen(true)}
+				/>
+			)}
+			{result && (
+				<MenuSheet
+					title="Export as CSV"
+					description="Anyone who has the file can read it."
+					isOpen={isMenuOpen}
+					onClose={() => setIsMenuOpen(false)}
+					items={[
+						{
+							icon: Download,
+							title: 'Save as a file',
+							onPress: () => csvExport.run(result.getAll(), 'save'),
+						},
+						{
+							icon: Share,
+							title: 'Share with another app',
+							onPress: () => csvExport.run(result.getAll(), 'share'),
+						},
+					]}
 				/>
 			)}
 		</View>

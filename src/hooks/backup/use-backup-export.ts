@@ -5,6 +5,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
 import { useConfirmOwner } from '@/hooks/use-confirm-owner';
 import { exportBackup } from '@/services/backup/export-backup';
+import type { ExportMethod } from '@/services/backup/save-export';
 
 interface BackupExport {
 	readonly startExport: () => void;
@@ -13,7 +14,7 @@ interface BackupExport {
 }
 
 /** Exports a backup after the owner's confirmation, and reports the result. */
-export function useBackupExport(): BackupExport {
+export function useBackupExport(method: ExportMethod = 'save'): BackupExport {
 	const services = useServices();
 	const confirmOwner = useConfirmOwner();
 	const showBanner = useBanner();
@@ -22,16 +23,16 @@ export function useBackupExport(): BackupExport {
 	const exportAction = useAsyncAction(async () => {
 		const isConfirmed = await confirmOwner({
 			title: 'Export a backup?',
-			description: 'You choose where it is saved. Anyone who has the file can read it.',
+			description: 'You choose where it goes. Anyone who has the file can read it.',
 			confirmLabel: 'Export',
 		});
 		if (!isConfirmed) return;
 
 		setFraction(0);
-		const result = await exportBackup(services, setFraction).finally(() =>
+		const result = await exportBackup(services, method, setFraction).finally(() =>
 			setFraction(undefined),
 		);
-		if (result === 'cancelled') return;
+		if (result !== 'saved') return;
 		services.adapters.haptics.playEffect('success');
 		showBanner({
 			title: 'Backup saved',

@@ -2,7 +2,10 @@ import type { Adapters } from '@/adapters/adapters';
 import { formatArchiveName } from '@/domain/backup/archive-paths';
 import { createTemporaryUri, deleteTemporaryPath } from '@/services/temporary-files';
 
-export type ExportResult = 'saved' | 'cancelled';
+export type ExportMethod = 'save' | 'share';
+
+/** The share sheet does not report what the user did, so its result is `unknown`. */
+export type ExportResult = 'saved' | 'cancelled' | 'unknown';
 
 interface ExportWorkspace {
 	readonly contentDirectoryUri: string;
@@ -11,11 +14,12 @@ interface ExportWorkspace {
 }
 
 /**
- * Lets the user save the file whose URI `createFile` returns. Whatever the outcome, no temporary
- * file remains.
+ * Lets the user save or share the file whose URI `createFile` returns. A shared file stays until the
+ * next start-up, because its receiver may read it later. No other temporary file remains.
  */
 export async function saveExport(
 	adapters: Adapters,
+	method: ExportMethod,
 	createFile: (workspace: ExportWorkspace) => Promise<string>,
 ): Promise<ExportResult> {
 	const directoryUri = createTemporaryUri(adapters);
@@ -30,10 +34,14 @@ export async function saveExport(
 		return archiveUri;
 	}
 
+	let isShared = false;
 	try {
 		const fileUri = await createFile({ contentDirectoryUri, archiveContent });
-		return await adapters.documentPicker.saveDocument(fileUri);
+		if (method === 'save') return await adapters.documentPicker.saveDocument(fileUri);
+		await adapters.shareSheet.shareFile(fileUri);
+		isShared = true;
+		return 'unknown';
 	} finally {
-		await deleteTemporaryPath(adapters, directoryUri);
+		if (!isShared) await deleteTemporaryPath(adapters, directoryUri);
 	}
 }

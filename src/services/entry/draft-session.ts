@@ -67,8 +67,9 @@ export class DraftSession {
 
 	/** Takes what the user has entered to `topic`. An untouched draft stays with its own topic. */
 	switchTopic(topic: Topic): void {
-		const { draft, initialDraft } = this.store.getState();
-		if (!hasDraftChanged(draft, initialDraft)) {
+		const { draft, initialDraft, isRestored } = this.store.getState();
+		const hasUnstoredNote = !isRestored && draft.note !== '';
+		if (!hasUnstoredNote && !hasDraftChanged(draft, initialDraft)) {
 			this.replaceDraft(openNewDraft(this.context, topic));
 			return;
 		}

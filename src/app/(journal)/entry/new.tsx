@@ -4,18 +4,24 @@ import type { ReactNode } from 'react';
 import { NewEntryEditor } from '@/components/entry-editor/new-entry-editor';
 import { NoTopicsScreen } from '@/components/entry-editor/no-topics-screen';
 import { NotFoundScreen } from '@/components/layout/not-found-screen';
+import { AfterUnlock } from '@/components/lock/after-unlock';
+import { findLinkedTopic } from '@/domain/entry-link';
 import { useJournal } from '@/hooks/use-journal';
 import { useTopics } from '@/hooks/use-topics';
 import { getLastUsedTopic, hasLoadedKeptValues } from '@/services/entry/draft-service';
 
 export default function NewEntryScreen(): ReactNode {
-	const { topicId, copyEntryId } = useLocalSearchParams<{
+	const { topicId, copyEntryId, topic: topicName, note } = useLocalSearchParams<{
 		topicId?: string;
 		copyEntryId?: string;
+		topic?: string;
+		note?: string;
 	}>();
-	const [lastLoggedTopic] = useTopics();
+	const topics = useTopics();
+	const [lastLoggedTopic] = topics;
+	const linkedTopic = topicName ? findLinkedTopic(topics, topicName) : undefined;
 	const sourceEntry = useJournal(({ entries }) => entries.get(copyEntryId ?? ''));
-	const requestedTopicId = sourceEntry?.topicId ?? topicId;
+	const requestedTopicId = sourceEntry?.topicId ?? linkedTopic?.id ?? topicId;
 	const topic = useJournal((state) =>
 		requestedTopicId
 			? state.topics.get(requestedTopicId)
@@ -24,6 +30,18 @@ export default function NewEntryScreen(): ReactNode {
 	const hasKeptValues = useJournal((state) => topic && hasLoadedKeptValues(state, topic));
 
 	if (!lastLoggedTopic) return <NoTopicsScreen />;
+	if (topicName && !linkedTopic) {
+		return (
+			<NotFoundScreen
+				title="Topic not found"
+				description={`You have no topic called “${topicName}”. Check the name in your link.`}
+			/>
+		);
+	}
 	if (!topic || !hasKeptValues) return <NotFoundScreen title="Topic not found" />;
-	return <NewEntryEditor key={requestedTopicId} initialTopic={topic} sourceEntry={sourceEntry} />;
+	return (
+		<AfterUnlock key={[requestedTopicId, note].join('/')}>
+			<NewEntryEditor initialTopic={topic} sourceEntry={sourceEntry} initialNote={note} />
+		</AfterUnlock>
+	);
 }
