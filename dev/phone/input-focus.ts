@@ -2,8 +2,8 @@ import { Keyboard, TextInput } from 'react-native';
 
 import { findReactProp } from './find-react-prop';
 
-/** What react-native-web renders for a Pressable. */
-const CONTROL_SELECTOR = '#root [tabindex]';
+/** What react-native-web renders for a Pressable and for a view with the button role. */
+const CONTROL_SELECTOR = '#root [tabindex], #root button';
 
 /** On a phone, pressing a control leaves the focus in the text input. */
 function preventFocusChange(event: MouseEvent): void {

@@ -78,7 +78,12 @@ describe('generated native projects', () => {
 		);
 	});
 
-	for (const className of ['BackupExclusionModule', 'ExternalStorageModule', 'LocalNetworkModule', 'VisionTextModule']) {
+	for (const className of [
+		'BackupExclusionModule',
+		'ExternalStorageModule',
+		'LocalNetworkModule',
+		'VisionTextModule',
+	]) {
 		test(`autolinking finds ${className} on iOS`, () => {
 			const { modules: packages } = runAutolinking('resolve', 'apple', copyDirectory);
 			const nativeModules = packages.flatMap(({ modules }) => modules);

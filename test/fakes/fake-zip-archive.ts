@@ -22,7 +22,8 @@ export function createFakeZipArchive(fileSystem) {
 			await fileSystem.writeFile(archiveUri, zipSync(Object.fromEntries(files)));
 		},
 		async listItems(archiveUri) {
-			const { [PASSWORD_PATH]: passwordBytes, ...bytesByPath } = await readArchive(archiveUri);
+			const { [PASSWORD_PATH]: passwordBytes, ...bytesByPath } =
+				await readArchive(archiveUri);
 			return Object.entries(bytesByPath).map(([path, bytes]) => ({
 				path,
 				uncompressedByteLength: bytes.length,
@@ -30,8 +31,10 @@ export function createFakeZipArchive(fileSystem) {
 			}));
 		},
 		async extractItems(archiveUri, paths, outputDirectoryUri, password) {
-			const { [PASSWORD_PATH]: passwordBytes, ...bytesByPath } = await readArchive(archiveUri);
-			if (password !== (passwordBytes && strFromU8(passwordBytes))) throw new Error('password does not match the archive');
+			const { [PASSWORD_PATH]: passwordBytes, ...bytesByPath } =
+				await readArchive(archiveUri);
+			if (password !== (passwordBytes && strFromU8(passwordBytes)))
+				throw new Error('password does not match the archive');
 			for (const path of paths)
 				await fileSystem.writeFile(
 					`${outputDirectoryUri}/${encodePath(path)}`,

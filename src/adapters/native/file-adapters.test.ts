@@ -1,4 +1,10 @@
-import { listContents, unzip, unzipWithPassword, zip, zipWithPassword } from 'react-native-zip-archive';
+import {
+	listContents,
+	unzip,
+	unzipWithPassword,
+	zip,
+	zipWithPassword,
+} from 'react-native-zip-archive';
 
 import { createNativeFileSystem } from './native-file-system';
 import { createNativeZipArchive } from './native-zip-archive';

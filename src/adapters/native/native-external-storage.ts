@@ -10,8 +10,10 @@ import { hasErrorCode } from './has-error-code';
  * Implemented in modules/external-storage. expo-file-system cannot resolve a bookmark on iOS, and
  * takes a name from its URI, which an Android cloud drive makes opaque.
  */
-interface ExternalStorageModule
-	extends Omit<ExternalStorage, 'pickDirectory' | 'releaseDirectories'> {
+interface ExternalStorageModule extends Omit<
+	ExternalStorage,
+	'pickDirectory' | 'releaseDirectories'
+> {
 	getDirectoryName(reference: string): Promise<string>;
 	/** Android only: a bookmark holds no grant that outlives it. */
 	releaseDirectories(retainedReference: string | null): Promise<void>;
@@ -38,7 +40,8 @@ export function createNativeExternalStorage(): ExternalStorage {
 			return { reference, name: await storage.getDirectoryName(reference) };
 		},
 		async releaseDirectories(retainedReference) {
-			if (Platform.OS === 'android') await storage.releaseDirectories(retainedReference ?? null);
+			if (Platform.OS === 'android')
+				await storage.releaseDirectories(retainedReference ?? null);
 		},
 		listNames: (reference) => storage.listNames(reference),
 		exportArchive: (...parameters) => storage.exportArchive(...parameters),

@@ -1,5 +1,11 @@
 import { File } from 'expo-file-system';
-import { listContents, unzip, unzipWithPassword, zip, zipWithPassword } from 'react-native-zip-archive';
+import {
+	listContents,
+	unzip,
+	unzipWithPassword,
+	zip,
+	zipWithPassword,
+} from 'react-native-zip-archive';
 
 import type { ArchiveItem, ZipArchive } from '@/adapters/zip-archive';
 
@@ -33,7 +39,11 @@ async function listItems(archiveUri: string): Promise<ArchiveItem[]> {
 	const entries = await listContents(convertToPath(archiveUri));
 	return entries
 		.filter((entry) => !entry.isDirectory)
-		.map(({ path, size, isEncrypted }) => ({ path, uncompressedByteLength: size, isEncrypted }));
+		.map(({ path, size, isEncrypted }) => ({
+			path,
+			uncompressedByteLength: size,
+			isEncrypted,
+		}));
 }
 
 export function createNativeZipArchive(): ZipArchive {

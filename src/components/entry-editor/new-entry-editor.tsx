@@ -21,7 +21,11 @@ interface NewEntryEditorProps {
 	readonly initialNote?: string;
 }
 
-export function NewEntryEditor({ initialTopic, sourceEntry, initialNote }: NewEntryEditorProps): ReactNode {
+export function NewEntryEditor({
+	initialTopic,
+	sourceEntry,
+	initialNote,
+}: NewEntryEditorProps): ReactNode {
 	const services = useServices();
 	const session = useDraftSession(() =>
 		sourceEntry || initialNote

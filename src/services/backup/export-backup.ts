@@ -17,10 +17,14 @@ export async function exportBackup(
 		state: await journal.getLoadedState(),
 		exportedAt: adapters.clock.getTime(),
 	};
-	const result = await saveExport(adapters, method, async ({ contentDirectoryUri, archiveContent }) => {
-		await writeBackupFiles(adapters, snapshot, contentDirectoryUri, onProgress);
-		return archiveContent(BACKUP_FILE_STEM);
-	});
+	const result = await saveExport(
+		adapters,
+		method,
+		async ({ contentDirectoryUri, archiveContent }) => {
+			await writeBackupFiles(adapters, snapshot, contentDirectoryUri, onProgress);
+			return archiveContent(BACKUP_FILE_STEM);
+		},
+	);
 	if (result !== 'saved') return result;
 
 	// The backup is saved, even if it has filled the disk and its time cannot be recorded.

@@ -11,7 +11,12 @@ import { useTopics } from '@/hooks/use-topics';
 import { getLastUsedTopic, hasLoadedKeptValues } from '@/services/entry/draft-service';
 
 export default function NewEntryScreen(): ReactNode {
-	const { topicId, copyEntryId, topic: topicName, note } = useLocalSearchParams<{
+	const {
+		topicId,
+		copyEntryId,
+		topic: topicName,
+		note,
+	} = useLocalSearchParams<{
 		topicId?: string;
 		copyEntryId?: string;
 		topic?: string;
