@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { OpenJournalButton } from '@/components/backup/open-journal-button';
 import { RestoreChoices } from '@/components/backup/restore-choices';
@@ -7,12 +7,15 @@ import { RestoreFlow } from '@/components/backup/restore-flow';
 import { navigateBack } from '@/components/layout/navigate-back';
 import { Screen } from '@/components/layout/screen';
 import { LoadingMessage } from '@/components/ui/state-message';
+import type { RestoreOptions } from '@/domain/backup/restore-plan';
 import { useRestoreAction } from '@/hooks/backup/use-restore-action';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function RestoreScreen(): ReactNode {
 	const loadedState = useJournal((state) => (state.isFullyLoaded ? state : undefined));
 	const restoreAction = useRestoreAction();
+	// The progress screen unmounts the choices, which must survive a failed restore.
+	const [options, setOptions] = useState<RestoreOptions>({ mode: 'merge' });
 	// Leaving would delete the extracted photos that the restore is still copying.
 	usePreventRemove(restoreAction.fraction !== undefined, () => undefined);
 
@@ -26,6 +29,8 @@ export default function RestoreScreen(): ReactNode {
 						<RestoreChoices
 							backup={backup}
 							state={loadedState}
+							options={options}
+							onChangeOptions={setOptions}
 							onRestore={restoreAction.startRestore}
 						/>
 					) : (

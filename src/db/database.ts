@@ -90,8 +90,11 @@ export class Database {
 		const replacedKeys = updates.flatMap(({ collectionName, replacedPageNumbers }) =>
 			replacedPageNumbers.map((pageNumber) => getPageKey({ collectionName, pageNumber })),
 		);
+		const releasedKeys = [...changeSet.getChanges('quarantinedPages')]
+			.filter(([, page]) => page === undefined)
+			.map(([pageKey]) => pageKey);
 		// The change is committed. If this removal fails, the next start-up repeats it.
-		await Promise.allSettled([this.storage.removeKeys(replacedKeys)]);
+		await Promise.allSettled([this.storage.removeKeys([...replacedKeys, ...releasedKeys])]);
 	}
 
 	/** Removes the pages that an interrupted change left behind, and a migrated store's old manifest. */
@@ -99,6 +102,7 @@ export class Database {
 		const referencedKeys = new Set([
 			MANIFEST_KEY,
 			...listPageAddresses(this.manifest).map(getPageKey),
+			...this.getPageIndex('quarantinedPages').listRowIds(),
 		]);
 		const storageKeys = await this.storage.getAllKeys();
 		const databaseKeys = [

@@ -28,6 +28,10 @@ export class PageIndex {
 		return this.rowsByPageNumber.has(pageNumber);
 	}
 
+	listRowIds(): string[] {
+		return [...this.pageNumberByRowId.keys()];
+	}
+
 	getRows(pageNumber: number): readonly AnyRow[] {
 		const rows = this.rowsByPageNumber.get(pageNumber);
 		if (!rows) throw new RangeError(`pageNumber ${pageNumber} is not loaded`);

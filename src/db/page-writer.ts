@@ -62,7 +62,7 @@ export class PageWriter {
 		const pageKey = getPageKey({ collectionName, pageNumber });
 		this.batch.set(pageKey, plaintext);
 		const newestTimestamp = getPageCodec(collectionName).getNewestTimestamp(rows);
-		return [{ summary: [pageNumber, newestTimestamp], rows }];
+		return [{ summary: [pageNumber, newestTimestamp, rows.length], rows }];
 	}
 
 	private async flushBatch(): Promise<void> {

@@ -6,7 +6,7 @@ import type { ChangeSet } from './change-set';
 import { createEncryptedStorage } from './encrypted-storage';
 import { DATABASE_KEY_BYTE_LENGTH } from './open-storage';
 import { rebuildDatabase } from './salvage';
-import { findFormatVersion, MANIFEST_KEY } from './storage-keys';
+import { findManifestKeys, MANIFEST_KEY } from './storage-keys';
 
 /**
  * Makes `rows` the whole content of a database that is damaged, has lost its key or has a newer
@@ -18,7 +18,10 @@ export async function replaceDatabase(
 ): Promise<void> {
 	const oldKeys = new Set(await keyValueStorage.getAllKeys());
 	const obsoleteKeys = [...oldKeys].filter((storageKey) => storageKey !== MANIFEST_KEY);
-	const { [MANIFEST_KEY]: oldManifest } = await keyValueStorage.getMany([MANIFEST_KEY]);
+	const oldManifest = await keyValueStorage.getMany([MANIFEST_KEY]).then(
+		(values) => values[MANIFEST_KEY],
+		() => undefined,
+	);
 	const storedSecret = await secureStorage.getSecret('database-key');
 	const databaseKey = storedSecret
 		? hexToBytes(storedSecret)
@@ -30,6 +33,7 @@ export async function replaceDatabase(
 
 	async function rollBackWrites(): Promise<void> {
 		if (oldManifest) await keyValueStorage.setMany({ [MANIFEST_KEY]: oldManifest });
+		else await storage.removeKeys([MANIFEST_KEY]);
 		const storageKeys = await storage.getAllKeys();
 		await storage.removeKeys(storageKeys.filter((storageKey) => !oldKeys.has(storageKey)));
 	}
@@ -38,9 +42,7 @@ export async function replaceDatabase(
 		await rebuildDatabase(storage, rows);
 		if (!storedSecret) await secureStorage.setSecret('database-key', bytesToHex(databaseKey));
 		// The new database opens only once no other format's manifest remains.
-		await storage.removeKeys(
-			obsoleteKeys.filter((storageKey) => findFormatVersion([storageKey]) > 0),
-		);
+		await storage.removeKeys(findManifestKeys(obsoleteKeys));
 	} catch (error) {
 		await rollBackWrites();
 		throw error;

@@ -1,46 +1,71 @@
 import type { ChangeSet } from './change-set';
 import { Database } from './database';
 import type { EncryptedStorage } from './encrypted-storage';
-import { UnreadableDatabaseError } from './errors';
-import { listPageAddresses, readManifest } from './manifest';
+import { listPageAddresses, type ManifestPage, readManifest } from './manifest';
 import { migrateRows, MIGRATION_ORDER } from './migrations/migrate-rows';
 import type { MigrationContext } from './migrations/migration';
 import type { OpenedStorage } from './open-storage';
 import { readPage } from './page-codec';
-import { findPageAddresses } from './storage-keys';
+import type { QuarantinedPage } from './quarantine';
+import { findPageAddresses, getPageKey } from './storage-keys';
 
-/** Resolves to undefined for a damaged value. Other errors may be transient, so they propagate. */
-async function skipIfDamaged<Value>(read: Promise<Value>): Promise<Value | undefined> {
-	try {
-		return await read;
-	} catch (error) {
-		if (error instanceof UnreadableDatabaseError) return undefined;
-		throw error;
-	}
+export interface DamageReport {
+	readonly unreadablePages: readonly QuarantinedPage[];
+	/** Without it, the rows may include removed ones whose pages an interrupted change left behind. */
+	readonly hasPageList: boolean;
 }
 
-/** Puts the rows of every undamaged page. Without a manifest, a row's last written copy wins. */
-export async function putUndamagedRows(
-	{ storage, formatVersion }: OpenedStorage,
+/** Rejects unless both the pages in use and the quarantined ones are known. */
+async function readPageList({ storage, formatVersion }: OpenedStorage): Promise<ManifestPage[]> {
+	const pages = listPageAddresses(await readManifest(storage, formatVersion));
+	for (const { collectionName, pageNumber } of pages) {
+		if (collectionName === 'quarantinedPages')
+			await readPage(storage, collectionName, pageNumber);
+	}
+	return pages;
+}
+
+/** Includes the quarantined pages themselves, so their rows in `quarantinedPages` are not needed. */
+async function listStoredPages(storage: EncryptedStorage): Promise<ManifestPage[]> {
+	return findPageAddresses(await storage.getAllKeys()).filter(
+		({ collectionName }) => collectionName !== 'quarantinedPages',
+	);
+}
+
+/**
+ * Puts the migrated rows of every readable page, and writes nothing. A failure of any kind counts as
+ * unreadable, because a transient one cannot be told from damage. A row's last written copy wins.
+ */
+export async function putReadableRows(
+	openedStorage: OpenedStorage,
 	changeSet: ChangeSet & MigrationContext,
-): Promise<void> {
-	const manifest = await skipIfDamaged(readManifest(storage, formatVersion));
-	const addresses = manifest
-		? listPageAddresses(manifest)
-		: findPageAddresses(await storage.getAllKeys());
-	for (const name of MIGRATION_ORDER) {
-		for (const { collectionName, pageNumber } of addresses) {
-			if (collectionName !== name) continue;
-			const page = await skipIfDamaged(readPage(storage, name, pageNumber));
-			if (!page) continue;
-			changeSet.putRows(name, migrateRows(name, page.rows, page.formatVersion, changeSet));
+	collectionNames = MIGRATION_ORDER,
+): Promise<DamageReport> {
+	const { storage } = openedStorage;
+	const pageList = await readPageList(openedStorage).catch(() => undefined);
+	const addresses = pageList ?? (await listStoredPages(storage));
+	const unreadablePages: QuarantinedPage[] = [];
+
+	for (const name of collectionNames) {
+		for (const address of addresses.filter(({ collectionName }) => collectionName === name)) {
+			try {
+				const { rows, formatVersion } = await readPage(storage, name, address.pageNumber);
+				changeSet.putRows(name, migrateRows(name, rows, formatVersion, changeSet));
+			} catch {
+				unreadablePages.push({ ...address, id: getPageKey(address) });
+			}
 		}
 	}
+	return { unreadablePages, hasPageList: pageList !== undefined };
 }
 
 /** Makes `rows` the whole content of the database. The old pages stay intact until it commits. */
 export async function rebuildDatabase(storage: EncryptedStorage, rows: ChangeSet): Promise<void> {
-	const lastAddress = findPageAddresses(await storage.getAllKeys()).at(-1);
+	const usedKeys = [
+		...(await storage.getAllKeys()),
+		...rows.getChanges('quarantinedPages').keys(),
+	];
+	const lastAddress = findPageAddresses(usedKeys).at(-1);
 	const nextPageNumber = lastAddress ? lastAddress.pageNumber + 1 : 0;
 	await new Database(storage, { nextPageNumber, pages: {} }).commitChanges(rows);
 }

@@ -15,6 +15,8 @@ import type { Announcement } from '@/domain/sharing/announcement';
 import type { OutboxItem, SentItem } from '@/domain/sharing/outbox-item';
 import type { Topic } from '@/domain/topic';
 
+import type { QuarantinedPage, QuarantinedPhoto } from './quarantine';
+
 /**
  * The version of the store and of a backup. Increase it, with a migration in `migrations/`, when a
  * release adds a collection or changes a row type.
@@ -28,6 +30,8 @@ export interface Rows {
 	topics: Topic;
 	entries: Entry;
 	deletedEntries: DeletedEntry;
+	/** The topics, helpers, reminders and own messages that the user deleted. */
+	deletedRecords: DeletedEntry;
 	drafts: EntryDraft;
 	helpers: Helper;
 	reminders: Reminder;
@@ -48,6 +52,8 @@ export interface Rows {
 	dataRequests: DataRequest;
 	requestResponses: RequestResponse;
 	dataAnswers: DataAnswer;
+	quarantinedPages: QuarantinedPage;
+	quarantinedPhotos: QuarantinedPhoto;
 }
 
 export type CollectionName = keyof Rows;
@@ -59,6 +65,7 @@ export const LOAD_PHASES: Readonly<Record<CollectionName, 'start-up' | 'backgrou
 	topics: 'start-up',
 	entries: 'background',
 	deletedEntries: 'background',
+	deletedRecords: 'background',
 	drafts: 'start-up',
 	helpers: 'start-up',
 	reminders: 'start-up',
@@ -78,6 +85,8 @@ export const LOAD_PHASES: Readonly<Record<CollectionName, 'start-up' | 'backgrou
 	dataRequests: 'background',
 	requestResponses: 'background',
 	dataAnswers: 'background',
+	quarantinedPages: 'start-up',
+	quarantinedPhotos: 'background',
 };
 
 export const COLLECTION_NAMES = Object.keys(LOAD_PHASES) as CollectionName[];

@@ -1,3 +1,5 @@
+import type { RecordVersion } from './record-version';
+
 export type StatKind = 'mean' | 'min' | 'max' | 'sum' | 'last';
 
 export interface Threshold {
@@ -30,10 +32,8 @@ export interface AlertHelperInput extends HelperInputBase {
 /** What the user chooses in the helper editor. */
 export type HelperInput = StatHelperInput | TrendHelperInput | AlertHelperInput;
 
-interface HelperMetadata {
+interface HelperMetadata extends RecordVersion {
 	readonly id: string;
-	readonly createdAt: number;
-	readonly updatedAt: number;
 }
 
 export interface AlertHelper extends AlertHelperInput, HelperMetadata {

@@ -29,8 +29,15 @@ export interface Message {
 	readonly acknowledgedAt?: number;
 	/** By the author's clock. */
 	readonly sentAt: number;
-	/** By this phone's clock. It increases strictly within a conversation, and orders it. */
+	/** When an incoming message arrived, by this phone's clock. Version 1 did not record it. */
+	readonly receivedAt?: number;
+	/** Orders a conversation. It increases strictly, so it stays ahead of a clock that was set back. */
 	readonly createdAt: number;
+}
+
+/** Returns when this phone wrote or received `message`. */
+export function getMessageTime({ direction, sentAt, receivedAt, createdAt }: Message): number {
+	return direction === 'outgoing' ? sentAt : (receivedAt ?? createdAt);
 }
 
 export function isUnsent({ state }: Message): boolean {

@@ -1,3 +1,5 @@
+import type { RecordVersion } from './record-version';
+
 /** One local time of day at which the user wants to log a topic. */
 export interface ReminderInput {
 	readonly topicId: string;
@@ -8,10 +10,8 @@ export interface ReminderInput {
 	readonly enabled: boolean;
 }
 
-export interface Reminder extends ReminderInput {
+export interface Reminder extends ReminderInput, RecordVersion {
 	readonly id: string;
-	readonly createdAt: number;
-	readonly updatedAt: number;
 }
 
 export const ALL_WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];

@@ -5,6 +5,10 @@ function getComparisonKey(name: string): string {
 	return name.trim().toLowerCase().toUpperCase().normalize();
 }
 
+export function isNameUsed(name: string, usedNames: readonly string[]): boolean {
+	return usedNames.map(getComparisonKey).includes(getComparisonKey(name));
+}
+
 /** Returns `name`, or `name` with the lowest number from 2 that makes it differ from `usedNames`. */
 export function createUniqueName(
 	name: string,

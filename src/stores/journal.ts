@@ -5,6 +5,7 @@ import type { Adapters } from '@/adapters/adapters';
 import type { ChangeSet } from '@/db/change-set';
 import { DatabaseClosedError } from '@/db/errors';
 import { openDatabase } from '@/db/open-storage';
+import { DatabaseWriteError } from '@/domain/errors';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
 import {
@@ -14,7 +15,7 @@ import {
 	isLargeChangeSet,
 	type JournalState,
 } from './journal-state';
-import { Transaction } from './transaction';
+import { createTransaction, type Transaction } from './transaction';
 
 /** The newest entries that are in the state, without a gap, before the full load completes. */
 export const START_UP_ENTRY_COUNT = 30;
@@ -114,14 +115,12 @@ export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
 	): Promise<Result> {
 		if (!allowsPartialLoad && !store.getState().isFullyLoaded) await getLoadedState();
 		return runExclusive(async () => {
-			const transaction = new Transaction(
-				store.getState(),
-				adapters.clock.getTime(),
-				adapters.cryptography.createUuid,
-			);
+			const transaction = createTransaction(adapters, store.getState());
 			const result = await prepareChanges(transaction);
 			if (transaction.getChangedNames().length > 0) {
-				await database.commitChanges(transaction);
+				await database.commitChanges(transaction).catch((cause: unknown) => {
+					throw new DatabaseWriteError(cause);
+				});
 				await publishChanges(transaction);
 			}
 			return result;

@@ -1,8 +1,9 @@
+import type { Adapters } from '@/adapters/adapters';
 import { ChangeSet } from '@/db/change-set';
 import type { CollectionName, Rows } from '@/db/schema';
 import { RecordNotFoundError } from '@/domain/errors';
 
-import { type JournalState, type RowMaps, updateRowMap } from './journal-state';
+import { createJournalState, type JournalState, type RowMaps, updateRowMap } from './journal-state';
 
 /** One atomic change under construction. Its getters see its own changes; `state` does not. */
 export class Transaction extends ChangeSet {
@@ -44,4 +45,11 @@ export class Transaction extends ChangeSet {
 		const rowMaps: RowMaps = this.state;
 		return rowMaps[name];
 	}
+}
+
+export function createTransaction(
+	{ clock, cryptography }: Pick<Adapters, 'clock' | 'cryptography'>,
+	state = createJournalState(),
+): Transaction {
+	return new Transaction(state, clock.getTime(), cryptography.createUuid);
 }

@@ -87,15 +87,23 @@ describe('restoring from Settings', () => {
 		expect(listNotes()).toEqual(['Added later', 'Exported']);
 	});
 
-	test('a failed write is reported and can be retried', async () => {
-		await pickBackup();
+	test('a failed replace is reported, and stays selected for a retry', async () => {
 		device.adapters.keyValueStorage.shouldFailWrite = jest.fn().mockReturnValueOnce(true);
+		await replaceJournal();
+		await screen.findByText('Couldn’t restore the backup');
 
-		await pressButton('Merge into my journal');
-		expect(await screen.findByText('Couldn’t restore the backup')).toBeOnTheScreen();
-		await pressButton('Merge into my journal');
+		await pressButton('Replace my journal');
+		await pressButton('Replace');
 
 		expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+	});
+
+	test('a merge that changes nothing does not claim a restore', async () => {
+		await pickBackup();
+
+		await pressButton('Merge into my journal');
+
+		expect(await screen.findByText('Nothing to add')).toBeOnTheScreen();
 	});
 
 	test('leaving deletes the extracted files', async () => {

@@ -99,7 +99,7 @@ describe('recovery', () => {
 
 	test.each([
 		['confirmed', '18 g'],
-		['rejected', 'Part of your journal is damaged'],
+		['rejected', 'Keep what is readable'],
 	])('keeping what is readable, when %s, shows %p', async (result, expectedText) => {
 		device.adapters.confirm.result = result;
 		device.adapters.keyValueStorage.damageValue('manifest/');

@@ -8,7 +8,7 @@ import { receiveDirectPayload } from '@/services/sharing/receive-direct-payload'
 
 import { buildEntry, buildTopic } from './builders';
 
-export const MERGE = { mode: 'merge', includesDeletedEntries: false };
+export const MERGE = { mode: 'merge', includesDeleted: false };
 export const REPLACE = { mode: 'replace' };
 
 /** Resolves to the bytes of a new backup of `device`. */

@@ -11,6 +11,11 @@ const MESSAGES: Record<BackupErrorCode, ErrorMessage> = {
 		description:
 			'Choose the ZIP file that Tare exported. If this is that file, it may not have copied completely.',
 	},
+	'several-backups': {
+		title: 'This file holds several backups',
+		description:
+			'Zip only the folder of the one you want, or choose the file that Tare exported.',
+	},
 	'newer-version': {
 		title: 'Update Tare to restore this',
 		description: 'A newer version of Tare made this backup. Nothing on this phone has changed.',
@@ -29,7 +34,7 @@ const MESSAGES: Record<BackupErrorCode, ErrorMessage> = {
 
 const READ_FAILURE_MESSAGE: ErrorMessage = {
 	title: 'Couldn’t read the file',
-	description: 'Check that your phone has free space, then try again. Nothing has changed.',
+	description: 'Try again, or choose another copy. Nothing on this phone has changed.',
 };
 
 export function describeBackupError(error: unknown): ErrorMessage {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,6 +18,7 @@ import { ExportProgress } from './export-progress';
 export function BackupSection(): ReactNode {
 	const { formatDate } = useFormatter();
 	const lastExportAt = useJournal((state) => getSettings(state).lastExportAt);
+	const hasQuarantinedPages = useJournal((state) => state.quarantinedPages.size > 0);
 	const { startExport, fraction } = useBackupExport();
 
 	return (
@@ -47,6 +49,14 @@ export function BackupSection(): ReactNode {
 					title="Restore backup"
 					onPress={() => router.push('/restore')}
 				/>
+				{hasQuarantinedPages && (
+					<ListRow
+						icon={LifeBuoy}
+						title="Set aside"
+						description="Part of your journal can’t be read"
+						onPress={() => router.push('/quarantine')}
+					/>
+				)}
 			</ListGroup>
 		</Section>
 	);

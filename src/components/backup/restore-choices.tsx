@@ -1,15 +1,17 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { sum } from 'd3-array';
+import { type ReactNode, useMemo } from 'react';
 
 import { Section } from '@/components/layout/section';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ChoiceRow, SwitchRow } from '@/components/ui/list-row';
-import { countEntryRelations, type RestoreOptions } from '@/domain/backup/restore-plan';
+import type { RestoreOptions } from '@/domain/backup/restore-plan';
 import type { RestoreAction } from '@/hooks/backup/use-restore-action';
 import { useServices } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { OpenedBackup } from '@/services/backup/open-backup';
-import { countOwnEntries, hasOwnRecords } from '@/services/backup/own-records';
+import { hasOwnRecords } from '@/services/backup/own-records';
+import { previewRestore } from '@/services/backup/preview-restore';
 import { restoreBackup } from '@/services/backup/restore-backup';
 import type { JournalState } from '@/stores/journal-state';
 
@@ -20,26 +22,37 @@ interface RestoreChoicesProps {
 	readonly backup: OpenedBackup;
 	/** Fully loaded. */
 	readonly state: JournalState;
+	readonly options: RestoreOptions;
+	readonly onChangeOptions: (options: RestoreOptions) => void;
 	readonly onRestore: RestoreAction['startRestore'];
 }
 
 /** Summarises a backup and asks how to combine it with the open journal. */
-export function RestoreChoices({ backup, state, onRestore }: RestoreChoicesProps): ReactNode {
+export function RestoreChoices({
+	backup,
+	state,
+	options,
+	onChangeOptions,
+	onRestore,
+}: RestoreChoicesProps): ReactNode {
 	const services = useServices();
 	const formatter = useFormatter();
-	const [mode, setMode] = useState<RestoreOptions['mode']>('merge');
-	const [includesDeletedEntries, setIncludesDeletedEntries] = useState(false);
-	const counts = useMemo(() => countEntryRelations(backup.entries, state), [backup, state]);
-	const addedCount = counts.absent + (includesDeletedEntries ? counts.deleted : 0);
-	const erasedCount = countOwnEntries(state) - counts.current - counts.outdated;
+	const { mergeCounts, mergeCountsWithDeleted, updatedEntryCount, erasedEntryCount } = useMemo(
+		() => previewRestore(services.adapters, state, backup),
+		[services, state, backup],
+	);
+	const deletedCount =
+		sum(Object.values(mergeCountsWithDeleted)) - sum(Object.values(mergeCounts));
+	const areAllDeletedEntries = deletedCount === mergeCountsWithDeleted.entry - mergeCounts.entry;
 	const isJournalEmpty = !hasOwnRecords(state);
-	const isReplacing = mode === 'replace';
+	const isReplacing = options.mode === 'replace';
 
 	function handleRestore(): void {
 		onRestore({
-			confirmation: isReplacing ? createReplaceRequest(formatter, erasedCount) : undefined,
-			writeBackup: (onProgress) =>
-				restoreBackup(services, backup, { mode, includesDeletedEntries }, onProgress),
+			confirmation: isReplacing
+				? createReplaceRequest(formatter, erasedEntryCount)
+				: undefined,
+			writeBackup: (onProgress) => restoreBackup(services, backup, options, onProgress),
 		});
 	}
 
@@ -59,27 +72,41 @@ export function RestoreChoices({ backup, state, onRestore }: RestoreChoicesProps
 						<ChoiceRow
 							role="radio"
 							title="Merge"
-							description={describeMerge(formatter, addedCount, counts.outdated)}
+							description={describeMerge(
+								formatter,
+								options.includesDeleted ? mergeCountsWithDeleted : mergeCounts,
+								updatedEntryCount,
+							)}
 							isSelected={!isReplacing}
-							onPress={() => setMode('merge')}
+							onPress={() => onChangeOptions({ ...options, mode: 'merge' })}
 						/>
 						<ChoiceRow
 							role="radio"
 							title="Replace"
-							description={describeReplace(formatter, erasedCount)}
+							description={describeReplace(formatter, erasedEntryCount)}
 							isSelected={isReplacing}
-							onPress={() => setMode('replace')}
+							onPress={() => onChangeOptions({ ...options, mode: 'replace' })}
 						/>
 					</ListGroup>
 				</Section>
 			)}
-			{!isReplacing && counts.deleted > 0 && (
+			{!isJournalEmpty && !isReplacing && deletedCount > 0 && (
 				<ListGroup>
 					<SwitchRow
-						title="Bring back deleted entries"
-						description={`You deleted ${formatter.formatCount(counts.deleted, 'entry', 'entries')} since this backup.`}
-						isOn={includesDeletedEntries}
-						onChange={setIncludesDeletedEntries}
+						title={
+							areAllDeletedEntries
+								? 'Bring back deleted entries'
+								: 'Bring back what you deleted'
+						}
+						description={
+							areAllDeletedEntries
+								? `You deleted ${formatter.formatCount(deletedCount, 'entry', 'entries')} since this backup.`
+								: `You deleted ${formatter.formatCount(deletedCount, 'item', 'items')} since this backup.`
+						}
+						isOn={options.includesDeleted ?? false}
+						onChange={(includesDeleted) =>
+							onChangeOptions({ ...options, includesDeleted })
+						}
 					/>
 				</ListGroup>
 			)}

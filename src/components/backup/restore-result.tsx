@@ -16,25 +16,20 @@ interface RestoreResultProps {
 }
 
 export function RestoreResult({ backup, report, footer }: RestoreResultProps): ReactNode {
-	const { entryCount, photoCount, messageCount } = report;
-	const hasRecords = entryCount + messageCount > 0;
+	const hasRecords = Object.values(report).some((count) => count > 0);
 	return (
 		<ScrollBody footer={footer}>
 			<View className="pt-12">
 				<PageTitle
-					title="Backup restored"
+					title={hasRecords ? 'Backup restored' : 'Nothing to add'}
 					subtitle={
 						hasRecords
 							? 'This is what came back.'
-							: 'There were no entries or messages to add.'
+							: 'Your journal has everything in this backup, apart from anything you deleted.'
 					}
 				/>
 			</View>
-			{hasRecords && (
-				<CountGrid
-					counts={{ entry: entryCount, photo: photoCount, message: messageCount }}
-				/>
-			)}
+			{hasRecords && <CountGrid counts={report} />}
 			<BackupTopicsSection backup={backup} />
 		</ScrollBody>
 	);

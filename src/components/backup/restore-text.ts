@@ -1,20 +1,24 @@
 import type { Formatter } from '@/domain/format/formatter';
+import type { RecordCounts } from '@/services/backup/put-backup';
 import type { DialogRequest } from '@/stores/dialog-store';
 
 export function describeMerge(
 	{ formatCount }: Formatter,
-	addedCount: number,
-	updatedCount: number,
+	counts: RecordCounts,
+	updatedEntryCount: number,
 ): string {
-	const sentences = ['Keeps what is on this phone.'];
-	if (addedCount > 0) sentences.push(`Adds ${formatCount(addedCount, 'entry', 'entries')}.`);
-	if (updatedCount > 0) {
-		sentences.push(
-			`Updates ${formatCount(updatedCount, 'entry that is', 'entries that are')} newer in the backup.`,
-		);
-	}
-	if (addedCount + updatedCount === 0) sentences.push('There are no new entries to add.');
-	return sentences.join(' ');
+	const { topic, helper, reminder, message } = counts;
+	const addedEntryCount = counts.entry - updatedEntryCount;
+	const changes = [
+		addedEntryCount > 0 && `Adds ${formatCount(addedEntryCount, 'entry', 'entries')}.`,
+		updatedEntryCount > 0 && `Updates ${formatCount(updatedEntryCount, 'entry', 'entries')}.`,
+		topic > 0 && `Adds or updates ${formatCount(topic, 'topic', 'topics')}.`,
+		helper > 0 && `Adds or updates ${formatCount(helper, 'helper', 'helpers')}.`,
+		reminder > 0 && `Adds or updates ${formatCount(reminder, 'reminder', 'reminders')}.`,
+		message > 0 && `Adds ${formatCount(message, 'message', 'messages')}.`,
+	].filter(Boolean);
+	if (changes.length === 0) return 'Keeps what is on this phone. There is nothing to add.';
+	return ['Keeps what is on this phone.', ...changes].join(' ');
 }
 
 export function describeReplace({ formatCount }: Formatter, erasedCount: number): string {

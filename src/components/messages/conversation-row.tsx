@@ -8,6 +8,7 @@ import { CountBadge } from '@/components/ui/count-badge';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { isUnsent, type Message } from '@/domain/message';
+import { getMessageTime } from '@/domain/message';
 import { useContact } from '@/hooks/messages/use-contact';
 import type { ConversationSummary } from '@/hooks/messages/use-messages';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -37,13 +38,13 @@ export function ConversationRow({
 	currentTime,
 }: ConversationRowProps): ReactNode {
 	const { person, unreadCount } = conversation;
-	const { createdAt, state: messageState } = lastMessage;
+	const { state: messageState } = lastMessage;
 	const formatter = useFormatter();
 	const hasLargeText = useHasLargeText();
 	const lineCount = hasLargeText ? 2 : 1;
 	const { name = conversation.name, communityName } = useContact(person) ?? {};
 	const summaryText = useJournal((state) => summarizeMessage(state, lastMessage));
-	const timeText = formatTimeOrDay(formatter, createdAt, currentTime);
+	const timeText = formatTimeOrDay(formatter, getMessageTime(lastMessage), currentTime);
 
 	return (
 		<Touchable

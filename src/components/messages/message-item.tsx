@@ -6,7 +6,7 @@ import { cn } from 'tailwind-variants';
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
 import { formatDayAndTime } from '@/components/sharing/sharing-text';
 import { Text } from '@/components/ui/text';
-import { isUnsent } from '@/domain/message';
+import { getMessageTime, isUnsent } from '@/domain/message';
 import type { Contact } from '@/hooks/messages/use-contact';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -41,12 +41,12 @@ function TextBubble({ message, contact }: MessageItemProps): ReactNode {
 
 function MessageFooter({ message, contact, currentTime }: MessageItemProps): ReactNode {
 	const formatter = useFormatter();
-	const { id, direction, state, sentAt, createdAt } = message;
+	const { id, direction, state, sentAt } = message;
 	if (isUnsent(message))
 		return <UnsentMessageFooter key={id} message={message} contact={contact} />;
 
 	// A message can wait for days, and is listed under the day on which it arrived.
-	const timeText = isSameDay(sentAt, createdAt)
+	const timeText = isSameDay(sentAt, getMessageTime(message))
 		? formatter.formatTime(sentAt)
 		: formatDayAndTime(formatter, sentAt, currentTime);
 	if (direction === 'outgoing') return <DeliveryStatus state={state} timeText={timeText} />;
@@ -75,7 +75,7 @@ export function MessageItem(props: MessageItemProps): ReactNode {
 					tone="muted"
 					className="self-center py-2"
 				>
-					{formatter.formatRelativeDay(message.createdAt, currentTime)}
+					{formatter.formatRelativeDay(getMessageTime(message), currentTime)}
 				</Text>
 			)}
 			{message.entryId === undefined ? (

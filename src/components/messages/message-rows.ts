@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
-import { isUnsent, type Message } from '@/domain/message';
+import { getMessageTime, isUnsent, type Message } from '@/domain/message';
 import { MINUTE_MS } from '@/domain/time';
 
 const MAX_GROUP_INTERVAL_MS = 5 * MINUTE_MS;
@@ -19,7 +19,7 @@ function isSameGroup(message: Message, nextMessage: Message): boolean {
 		message.direction === nextMessage.direction &&
 		message.state === nextMessage.state &&
 		Math.abs(nextMessage.sentAt - message.sentAt) <= MAX_GROUP_INTERVAL_MS &&
-		isSameDay(message.createdAt, nextMessage.createdAt)
+		isSameDay(getMessageTime(message), getMessageTime(nextMessage))
 	);
 }
 
@@ -31,7 +31,8 @@ export function createMessageRows(messages: readonly Message[]): MessageRow[] {
 		return {
 			message,
 			isFirstOfDay:
-				!previousMessage || !isSameDay(previousMessage.createdAt, message.createdAt),
+				!previousMessage ||
+				!isSameDay(getMessageTime(previousMessage), getMessageTime(message)),
 			isLastOfGroup: !nextMessage || !isSameGroup(message, nextMessage),
 		};
 	});

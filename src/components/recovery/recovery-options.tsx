@@ -8,36 +8,24 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useApp } from '@/hooks/use-app';
 import { useConfirmOwner } from '@/hooks/use-confirm-owner';
-import { deleteAccount, startApp } from '@/services/app/app';
-import { keepReadableData } from '@/services/app/keep-readable-data';
+import { deleteAccount } from '@/services/app/app';
 
 interface RecoveryOptionsProps {
 	readonly isPartlyReadable: boolean;
 	readonly onRunOption: (runOption: () => Promise<void>) => void;
+	readonly onOpenSalvage: () => void;
 	readonly onOpenRestore: () => void;
 }
 
-/** The ways to continue that overwrite stored data, each after the owner's confirmation. */
+/** The ways to continue that change stored data, each after the owner's confirmation. */
 export function RecoveryOptions({
 	isPartlyReadable,
 	onRunOption,
+	onOpenSalvage,
 	onOpenRestore,
 }: RecoveryOptionsProps): ReactNode {
 	const app = useApp();
 	const confirmOwner = useConfirmOwner();
-
-	async function confirmKeepingReadableData(): Promise<void> {
-		const isConfirmed = await confirmOwner({
-			title: 'Keep what is readable?',
-			description:
-				'The damaged part is removed for good, and anything waiting to be sent is cancelled. You can merge a backup afterwards to fill the gap.',
-			confirmLabel: 'Continue',
-			isDestructive: true,
-		});
-		if (!isConfirmed) return;
-		await keepReadableData(app.adapters);
-		await startApp(app);
-	}
 
 	async function confirmStartingOver(): Promise<void> {
 		const isConfirmed = await confirmOwner({
@@ -57,8 +45,8 @@ export function RecoveryOptions({
 					<ListRow
 						icon={BookCheck}
 						title="Keep what is readable"
-						description="Continue without the damaged part"
-						onPress={() => onRunOption(confirmKeepingReadableData)}
+						description="See what is affected, and set it aside"
+						onPress={onOpenSalvage}
 					/>
 				)}
 				<ListRow

@@ -1,23 +1,30 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ReactNode, useState } from 'react';
 
+import { CopyErrorLogButton } from '@/components/errors/copy-error-log-button';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { Button } from '@/components/ui/button';
-import { StateMessage } from '@/components/ui/state-message';
+import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
 import { useApp } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
 import { type RecoveryReason, startApp } from '@/services/app/app';
+import { inspectStore, type StoreInspection } from '@/services/recovery/salvage-store';
 
 import { RecoveryOptions } from './recovery-options';
 import { RecoveryRestoreScreen } from './recovery-restore-screen';
+import { SalvageScreen } from './salvage-screen';
 
 const MESSAGES: Record<RecoveryReason, { readonly title: string; readonly description: string }> = {
 	unavailable: {
 		title: 'Your journal didn’t open',
+		description: 'The phone’s storage reported an error. Restarting the phone may help.',
+	},
+	'storage-full': {
+		title: 'Your phone is out of space',
 		description:
-			'The phone’s storage didn’t respond. Check that it has free space, or restart it, then try again.',
+			'Tare may need a little room to open your journal. Free some up, then try again.',
 	},
 	damaged: {
 		title: 'Part of your journal is damaged',
@@ -44,6 +51,8 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 	const app = useApp();
 	const showBanner = useBanner();
 	const [isRestoreOpen, setIsRestoreOpen] = useState(false);
+	const [isInspecting, setIsInspecting] = useState(false);
+	const [inspection, setInspection] = useState<StoreInspection>();
 	// One action for every option, so that two of them never run at once.
 	const recoveryAction = useAsyncAction(
 		(runOption: () => Promise<void>) => runOption(),
@@ -56,6 +65,22 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 			showBanner({ title: 'Your journal still doesn’t open' });
 	}
 
+	async function openSalvage(): Promise<void> {
+		setIsInspecting(true);
+		await inspectStore(app.adapters)
+			.then(setInspection)
+			.finally(() => setIsInspecting(false));
+	}
+
+	if (inspection)
+		return <SalvageScreen inspection={inspection} onClose={() => setInspection(undefined)} />;
+	if (isInspecting) {
+		return (
+			<Screen>
+				<LoadingMessage label="Checking what can be read…" />
+			</Screen>
+		);
+	}
 	if (isRestoreOpen) return <RecoveryRestoreScreen onClose={() => setIsRestoreOpen(false)} />;
 	return (
 		<Screen>
@@ -67,13 +92,13 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 						onPress={() => recoveryAction.run(retryStart)}
 					/>
 				</StateMessage>
-				{reason !== 'unavailable' && (
-					<RecoveryOptions
-						isPartlyReadable={reason === 'damaged'}
-						onRunOption={recoveryAction.run}
-						onOpenRestore={() => setIsRestoreOpen(!recoveryAction.isPending)}
-					/>
-				)}
+				<RecoveryOptions
+					isPartlyReadable={reason !== 'missing-key' && reason !== 'newer-version'}
+					onRunOption={recoveryAction.run}
+					onOpenSalvage={() => recoveryAction.run(openSalvage)}
+					onOpenRestore={() => setIsRestoreOpen(!recoveryAction.isPending)}
+				/>
+				<CopyErrorLogButton variant="ghost" />
 			</ScrollBody>
 		</Screen>
 	);

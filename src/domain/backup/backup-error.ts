@@ -1,4 +1,5 @@
-export type BackupErrorCode = 'not-a-backup' | 'newer-version' | 'damaged' | 'insufficient-space';
+export type BackupErrorCode =
+	'not-a-backup' | 'several-backups' | 'newer-version' | 'damaged' | 'insufficient-space';
 
 /** The archive cannot be restored. Nothing has been changed. */
 export class BackupError extends Error {

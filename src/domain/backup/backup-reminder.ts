@@ -1,6 +1,6 @@
 import type { Entry } from '@/domain/entry';
 import type { Settings } from '@/domain/settings';
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS, isFutureTimestamp } from '@/domain/time';
 
 export const BACKUP_INTERVAL_DAYS = 30;
 
@@ -18,13 +18,19 @@ export function isBackupDue({
 	currentTime,
 	hasMatchingEntry,
 }: ReminderInput): boolean {
-	const { lastExportAt = 0, backupReminderDismissedAt = 0 } = settings;
+	// The true time of an event that a wrong clock recorded is unknown, so it postpones nothing.
+	const getPastTime = (timestamp = 0): number =>
+		isFutureTimestamp(timestamp, currentTime) ? 0 : timestamp;
+	const lastExportAt = getPastTime(settings.lastExportAt);
+	const dismissedAt = getPastTime(settings.backupReminderDismissedAt);
 	const intervalStart = currentTime - BACKUP_INTERVAL_DAYS * DAY_MS;
-	if (Math.max(journalCreatedAt, lastExportAt, backupReminderDismissedAt) > intervalStart)
+	if (Math.max(getPastTime(journalCreatedAt), lastExportAt, dismissedAt) > intervalStart)
 		return false;
 
 	return hasMatchingEntry(({ origin, createdAt, updatedAt }) => {
 		const changedAt = createdAt > lastExportAt ? createdAt : updatedAt;
-		return origin === 'own' && changedAt > lastExportAt && changedAt <= intervalStart;
+		return (
+			origin === 'own' && changedAt > lastExportAt && getPastTime(changedAt) <= intervalStart
+		);
 	});
 }

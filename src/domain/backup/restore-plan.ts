@@ -3,9 +3,15 @@ import { SECOND_MS } from '@/domain/time';
 
 import type { BackupEntry } from './backup-format';
 
-export type RestoreOptions =
-	| { readonly mode: 'replace' }
-	| { readonly mode: 'merge'; readonly includesDeletedEntries: boolean };
+export interface RestoreOptions {
+	readonly mode: 'merge' | 'replace';
+	/** Whether a merge brings back what the user deleted. */
+	readonly includesDeleted?: boolean;
+}
+
+export function restoresDeletedRecords({ mode, includesDeleted = false }: RestoreOptions): boolean {
+	return mode === 'replace' || includesDeleted;
+}
 
 interface SavedEntries {
 	readonly entries: ReadonlyMap<string, Entry>;
@@ -43,7 +49,7 @@ export function selectRestoredEntries(
 	const isRestored: Record<EntryRelation, boolean> = {
 		absent: true,
 		outdated: true,
-		deleted: options.mode === 'replace' || options.includesDeletedEntries,
+		deleted: restoresDeletedRecords(options),
 		current: options.mode === 'replace',
 		received: false,
 	};

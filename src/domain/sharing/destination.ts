@@ -27,6 +27,14 @@ export function getDestinationKey(destination: Destination): string {
 	}
 }
 
+/** The inverse of `getDestinationKey` for a person. */
+export function parsePersonKey(personKey: string): Person {
+	const [kind, publicKey = '', ...originParts] = personKey.split(':');
+	return kind === 'peer'
+		? { kind, publicKey }
+		: { kind: 'member', publicKey, communityId: originParts.join(':') };
+}
+
 export function isSameDestination(left: Destination, right: Destination): boolean {
 	return getDestinationKey(left) === getDestinationKey(right);
 }

@@ -42,6 +42,7 @@ export function useBackupPicker(): BackupPicker {
 	}
 
 	function showError(error: unknown): void {
+		adapters.errorLog.logError(error);
 		adapters.haptics.playEffect('error');
 		setFileState({ status: 'failed', error });
 	}

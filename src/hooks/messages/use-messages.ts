@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@/domain/message';
+import { type Conversation, getMessageTime, type Message } from '@/domain/message';
 import { useJournal } from '@/hooks/use-journal';
 
 export interface ConversationSummary {
@@ -30,7 +30,7 @@ export function useConversationSummaries(): readonly ConversationSummary[] {
 	const conversations = useJournal((state) => state.conversations);
 	const messages = useJournal((state) => state.messages);
 	return findLastMessages(messages)
-		.sort((left, right) => right.createdAt - left.createdAt)
+		.sort((left, right) => getMessageTime(right) - getMessageTime(left))
 		.flatMap((lastMessage) => {
 			const conversation = conversations.get(lastMessage.conversationId);
 			return conversation ? [{ conversation, lastMessage }] : [];

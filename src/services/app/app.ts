@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '@/adapters/adapters';
 import { DatabaseClosedError, UnreadableDatabaseError, type UnreadableReason } from '@/db/errors';
+import { classifyFailure } from '@/services/classify-failure';
+import { retryQuarantinedPages } from '@/services/recovery/quarantine-service';
 import { createDialogStore, type DialogStore } from '@/stores/dialog-store';
 import { openJournal } from '@/stores/journal';
 
@@ -10,7 +12,7 @@ import { type Services, startServices } from './services';
 import { deleteStaleFiles } from './stale-files';
 
 /** `unavailable` means that storage itself failed, so a retry may succeed. */
-export type RecoveryReason = UnreadableReason | 'unavailable';
+export type RecoveryReason = UnreadableReason | 'storage-full' | 'unavailable';
 
 export type AppStatus =
 	| { readonly phase: 'stopped' }
@@ -38,10 +40,16 @@ export async function stopApp({ statusStore }: App): Promise<void> {
 	if (status.phase === 'running') await status.services.stop();
 }
 
+async function getRecoveryReason({ adapters }: App, error: unknown): Promise<RecoveryReason> {
+	if (error instanceof UnreadableDatabaseError) return error.reason;
+	const failureKind = await classifyFailure(error, adapters.fileSystem);
+	return failureKind === 'storage-full' ? failureKind : 'unavailable';
+}
+
 async function enterRecovery(app: App, error: unknown): Promise<void> {
 	app.adapters.errorLog.logError(error);
 	await stopApp(app);
-	const reason = error instanceof UnreadableDatabaseError ? error.reason : 'unavailable';
+	const reason = await getRecoveryReason(app, error);
 	app.statusStore.setState({ phase: 'recovery', reason }, true);
 }
 
@@ -52,7 +60,9 @@ async function completeLoad(app: App, services: Services): Promise<void> {
 		await services.journal.getLoadedState();
 	} catch (error) {
 		if (!(error instanceof DatabaseClosedError)) await enterRecovery(app, error);
+		return;
 	}
+	await retryQuarantinedPages(services).catch(app.adapters.errorLog.logError);
 }
 
 /** Opens the journal, and resolves once the status is `running` or `recovery`. Never rejects. */
@@ -71,7 +81,12 @@ export async function startApp(app: App): Promise<void> {
 
 /** Erases all data and restarts at onboarding. After an interruption, the next start completes it. */
 export async function deleteAccount(app: App): Promise<void> {
-	await writeDeletionMarker(app.adapters);
+	const [markerWrite] = await Promise.allSettled([writeDeletionMarker(app.adapters)]);
 	await stopApp(app);
-	await startApp(app);
+	try {
+		// A full disk refuses the marker, and erasing is what frees the space.
+		if (markerWrite.status === 'rejected') await eraseAccount(app.adapters);
+	} finally {
+		await startApp(app);
+	}
 }

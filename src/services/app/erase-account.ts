@@ -10,6 +10,13 @@ const DELETION_MARKER_KEY = 'deletion-in-progress';
 /** Erases everything that the app stores. The journal must be closed. */
 export async function eraseAccount(adapters: Adapters): Promise<void> {
 	const { keyValueStorage, secureStorage, fileSystem, images, notifications } = adapters;
+	// Files go first: on a full disk, the keystore and SQLite need free space even to delete.
+	await fileSystem.deletePath(getPhotoDirectoryUri(adapters));
+	for (const uri of await listChildUris(adapters, fileSystem.cacheDirectoryUri)) {
+		await fileSystem.deletePath(uri);
+	}
+	await images.clearCache();
+
 	for (const secretName of SECRET_NAMES) await secureStorage.deleteSecret(secretName);
 
 	const storageKeys = await keyValueStorage.getAllKeys();
@@ -18,11 +25,6 @@ export async function eraseAccount(adapters: Adapters): Promise<void> {
 		storageKeys.filter((storageKey) => storageKey !== DELETION_MARKER_KEY),
 	);
 
-	await fileSystem.deletePath(getPhotoDirectoryUri(adapters));
-	for (const uri of await listChildUris(adapters, fileSystem.cacheDirectoryUri)) {
-		await fileSystem.deletePath(uri);
-	}
-	await images.clearCache();
 	await notifications.clearNotifications();
 	await adapters.errorLog.clearRecords();
 	await keyValueStorage.removeMany([DELETION_MARKER_KEY]);

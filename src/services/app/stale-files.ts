@@ -2,6 +2,19 @@ import { deletePhotos, getPhotoDirectoryUri } from '@/services/entry/photo-servi
 import type { ServiceContext } from '@/services/service-context';
 import { listTemporaryUris } from '@/services/temporary-files';
 
+export function findUnreferencedPhotos(
+	photoFileNames: readonly string[],
+	collections: readonly Iterable<{ readonly photoFileName?: string }>[],
+): string[] {
+	const unreferencedNames = new Set(photoFileNames);
+	for (const rows of collections) {
+		for (const { photoFileName } of rows) {
+			if (photoFileName) unreferencedNames.delete(photoFileName);
+		}
+	}
+	return [...unreferencedNames];
+}
+
 /**
  * Deletes the temporary files and unreferenced photos of earlier runs, after an error-free full
  * load. Call it at start-up: it lists the files first, so those that this run creates are safe.
@@ -11,14 +24,15 @@ export async function deleteStaleFiles({ adapters, journal }: ServiceContext): P
 		adapters.fileSystem.listNames(getPhotoDirectoryUri(adapters)),
 		listTemporaryUris(adapters),
 	]);
-	const { entries, drafts } = await journal.getLoadedState();
+	const { entries, drafts, quarantinedPhotos } = await journal.getLoadedState();
 
-	const unreferencedNames = new Set(photoFileNames);
-	for (const rows of [entries.values(), drafts.values()]) {
-		for (const { photoFileName } of rows) {
-			if (photoFileName) unreferencedNames.delete(photoFileName);
-		}
-	}
-	await deletePhotos(adapters, [...unreferencedNames]);
+	const unreferencedNames = findUnreferencedPhotos(photoFileNames, [
+		entries.values(),
+		drafts.values(),
+	]);
+	await deletePhotos(
+		adapters,
+		unreferencedNames.filter((name) => !quarantinedPhotos.has(name)),
+	);
 	await Promise.all(temporaryUris.map((uri) => adapters.fileSystem.deletePath(uri)));
 }

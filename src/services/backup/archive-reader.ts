@@ -8,10 +8,15 @@ import { BackupError } from '@/domain/backup/backup-error';
 /** Far above any file that an export writes, and small enough to parse in memory. */
 const MAX_FILE_BYTE_LENGTH = 32 * 1024 * 1024;
 
+/** Matches a backslash, and a segment that is empty, "." or "..". */
+const UNSAFE_PATH_PATTERN = /\\|(?:^|\/)\.{0,2}\//;
+
+/** Paths are relative to the backup's manifest, which is in a directory if the user zipped it again. */
 export interface ArchiveReader {
 	readonly itemCount: number;
-	/** The caller builds `paths` itself. No path that the archive lists is used as a file name. */
+	/** The caller builds `paths` itself. Only the validated root path comes from the archive. */
 	readonly extractFiles: (paths: readonly string[]) => Promise<void>;
+	readonly getExtractedUri: (path: string) => string;
 	readonly readExtractedText: (path: string) => Promise<string>;
 }
 
@@ -27,15 +32,23 @@ async function assertFreeSpace(
 	);
 }
 
-async function listBackupItems(
-	{ zipArchive }: Adapters,
-	archiveUri: string,
-): Promise<ArchiveItem[]> {
-	const items = await zipArchive.listItems(archiveUri).catch((cause: unknown) => {
-		throw new BackupError('not-a-backup', 'archiveUri is not a readable ZIP file', { cause });
-	});
-	if (items.some(({ path }) => path === MANIFEST_PATH)) return items;
-	throw new BackupError('not-a-backup', `the archive has no "${MANIFEST_PATH}"`);
+/** Returns the path prefix of the one backup among `items`: empty, or ending with a slash. */
+function findRootPath(items: readonly ArchiveItem[]): string {
+	const paths = items.map(({ path }) => path);
+	if (paths.includes(MANIFEST_PATH)) return '';
+
+	const [manifestPath, ...otherPaths] = paths.filter(
+		(path) => path.endsWith(`/${MANIFEST_PATH}`) && !UNSAFE_PATH_PATTERN.test(path),
+	);
+	if (!manifestPath)
+		throw new BackupError('not-a-backup', `the archive has no "${MANIFEST_PATH}"`);
+	if (otherPaths.length > 0) {
+		throw new BackupError(
+			'several-backups',
+			`the archive has more than one "${MANIFEST_PATH}"`,
+		);
+	}
+	return manifestPath.slice(0, -MANIFEST_PATH.length);
 }
 
 /** Checks that the file is a backup whose content fits on the disk, without extracting anything. */
@@ -44,7 +57,10 @@ export async function openArchiveReader(
 	archiveUri: string,
 	outputDirectoryUri: string,
 ): Promise<ArchiveReader> {
-	const items = await listBackupItems(adapters, archiveUri);
+	const items = await adapters.zipArchive.listItems(archiveUri).catch((cause: unknown) => {
+		throw new BackupError('not-a-backup', 'archiveUri is not a readable ZIP file', { cause });
+	});
+	const rootPath = findRootPath(items);
 	await assertFreeSpace(
 		adapters,
 		sum(items, (item) => item.uncompressedByteLength),
@@ -53,7 +69,8 @@ export async function openArchiveReader(
 	if (itemByPath.size < items.length)
 		throw new BackupError('damaged', 'the archive repeats a path');
 
-	async function extractFiles(paths: readonly string[]): Promise<void> {
+	async function extractFiles(relativePaths: readonly string[]): Promise<void> {
+		const paths = relativePaths.map((path) => rootPath + path);
 		for (const path of paths) {
 			const item = itemByPath.get(path);
 			if (item && item.uncompressedByteLength <= MAX_FILE_BYTE_LENGTH) continue;
@@ -70,9 +87,15 @@ export async function openArchiveReader(
 			});
 	}
 
+	function getExtractedUri(path: string): string {
+		const segments = (rootPath + path).split('/');
+		return [outputDirectoryUri, ...segments.map(encodeURIComponent)].join('/');
+	}
+
 	return {
 		itemCount: items.length,
 		extractFiles,
-		readExtractedText: (path) => adapters.fileSystem.readText(`${outputDirectoryUri}/${path}`),
+		getExtractedUri,
+		readExtractedText: (path) => adapters.fileSystem.readText(getExtractedUri(path)),
 	};
 }

@@ -23,6 +23,7 @@ import { createProgressCounter } from './progress-counter';
 /** A validated backup. Its files stay in `directoryUri` until `closeBackup`. */
 export interface OpenedBackup extends Backup {
 	readonly directoryUri: string;
+	readonly getExtractedUri: ArchiveReader['getExtractedUri'];
 	readonly photoCount: number;
 }
 
@@ -87,7 +88,12 @@ export async function openBackup(
 			.filter(({ hasPhoto }) => hasPhoto)
 			.map(({ id }) => getPhotoPath(id));
 		await reader.extractFiles(photoPaths);
-		return { ...backup, directoryUri, photoCount: photoPaths.length };
+		return {
+			...backup,
+			directoryUri,
+			getExtractedUri: reader.getExtractedUri,
+			photoCount: photoPaths.length,
+		};
 	} catch (error) {
 		await deleteTemporaryPath(adapters, directoryUri);
 		throw error;

@@ -1,9 +1,14 @@
 import type { Backup, BackupEntry } from '@/domain/backup/backup-format';
-import { getRestoredRevision, type RestoreOptions } from '@/domain/backup/restore-plan';
+import {
+	getRestoredRevision,
+	type RestoreOptions,
+	restoresDeletedRecords,
+} from '@/domain/backup/restore-plan';
+import { INITIAL_SETTINGS } from '@/domain/settings';
 import { TimeSlicer } from '@/domain/time-slicer';
-import { removeEntry } from '@/services/entry/entry-service';
+import { RECORD_COLLECTION_NAMES, type RecordCollectionName } from '@/services/delete-record';
 import { cancelEntrySends } from '@/services/sharing/entry-sends';
-import { findIdentity, getSettings } from '@/stores/selectors';
+import { findIdentity } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 
 import { hasOwnRecords, listOwnEntries } from './own-records';
@@ -11,15 +16,16 @@ import { putMessages } from './put-messages';
 import { putHelpers, putReminders, putTopics, type TopicIdLookup } from './put-topics';
 import type { PhotoFileNames } from './restore-photos';
 
-export interface RestoreReport {
-	readonly entryCount: number;
-	readonly photoCount: number;
-	readonly messageCount: number;
-}
+export type RecordCounts = Readonly<
+	Record<'entry' | 'topic' | 'helper' | 'reminder' | 'message', number>
+>;
+
+/** How many records of each kind a restore added or updated. */
+export type RestoreReport = RecordCounts & { readonly photo: number };
 
 interface Restoration {
 	readonly backup: Backup;
-	readonly mode: RestoreOptions['mode'];
+	readonly options: RestoreOptions;
 	/** The backup's entries to write. */
 	readonly entries: readonly BackupEntry[];
 	readonly photoFileNames: PhotoFileNames;
@@ -36,11 +42,57 @@ function removeOwnRecords(transaction: Transaction): void {
 	transaction.removeMatchingRows('messages', ({ direction }) => direction === 'outgoing');
 }
 
+/** Leaves no tombstones: the user chose a backup, not these entries, and a later merge adds them. */
 function removeUnrestoredEntries(transaction: Transaction): Promise<void> {
 	const restoredEntryById = transaction.getChanges('entries');
-	return new TimeSlicer().visitItems(listOwnEntries(transaction.state), (entry) => {
-		if (!restoredEntryById.has(entry.id)) removeEntry(transaction, entry);
+	return new TimeSlicer().visitItems(listOwnEntries(transaction.state), ({ id, grants }) => {
+		if (restoredEntryById.has(id)) return;
+		cancelEntrySends(transaction, id, grants);
+		transaction.removeRow('entries', id);
 	});
+}
+
+function countChangedTopics(transaction: Transaction): number {
+	const { topics } = transaction.state;
+	return transaction
+		.getRows('topics')
+		.filter((topic) => JSON.stringify(topic) !== JSON.stringify(topics.get(topic.id))).length;
+}
+
+/** Puts everything except the entries themselves. */
+export function putRecords(
+	transaction: Transaction,
+	{ backup, options, entries }: Pick<Restoration, 'backup' | 'options' | 'entries'>,
+): { counts: RecordCounts; getTopicId: TopicIdLookup } {
+	const { state } = transaction;
+	const entryTopicIds = new Set(entries.map(({ topicId }) => topicId));
+	const isRestored = ({ id }: { readonly id: string }): boolean =>
+		restoresDeletedRecords(options) || !state.deletedRecords.has(id) || entryTopicIds.has(id);
+	const records = {
+		...backup,
+		topics: backup.topics.filter(isRestored),
+		helpers: backup.helpers.filter(isRestored),
+		reminders: backup.reminders.filter(isRestored),
+		messages: backup.messages.filter(isRestored),
+	};
+	const getTopicId = putTopics(transaction, records, entries);
+	putHelpers(transaction, records, getTopicId);
+	putReminders(transaction, records, getTopicId);
+	putMessages(transaction, records);
+
+	const listPutIds = (name: RecordCollectionName): string[] =>
+		[...transaction.getChanges(name).values()].flatMap((row) => row?.id ?? []);
+	for (const id of RECORD_COLLECTION_NAMES.flatMap(listPutIds)) {
+		if (state.deletedRecords.has(id)) transaction.removeRow('deletedRecords', id);
+	}
+	const counts = {
+		entry: entries.length,
+		topic: options.mode === 'replace' ? records.topics.length : countChangedTopics(transaction),
+		helper: listPutIds('helpers').length,
+		reminder: listPutIds('reminders').length,
+		message: listPutIds('messages').length,
+	};
+	return { counts, getTopicId };
 }
 
 function putEntries(
@@ -78,7 +130,8 @@ export async function putBackup(
 	transaction: Transaction,
 	restoration: Restoration,
 ): Promise<RestoreReport> {
-	const { backup, mode, entries, photoFileNames, publicKey } = restoration;
+	const { backup, photoFileNames, publicKey } = restoration;
+	const { mode } = restoration.options;
 	const { state, currentTime } = transaction;
 	if (!findIdentity(state)) {
 		transaction.putRow('identities', {
@@ -89,15 +142,13 @@ export async function putBackup(
 	}
 	// The journal will hold exactly what the backup holds.
 	if (mode === 'replace' || !hasOwnRecords(state)) {
-		transaction.putRow('settings', { ...getSettings(state), lastExportAt: backup.exportedAt });
+		const [settings = INITIAL_SETTINGS] = transaction.getRows('settings');
+		transaction.putRow('settings', { ...settings, lastExportAt: backup.exportedAt });
 	}
 	if (mode === 'replace') removeOwnRecords(transaction);
 
-	const getTopicId = putTopics(transaction, backup, entries);
+	const { counts, getTopicId } = putRecords(transaction, restoration);
 	await putEntries(transaction, restoration, getTopicId);
 	if (mode === 'replace') await removeUnrestoredEntries(transaction);
-	putHelpers(transaction, backup, getTopicId);
-	putReminders(transaction, backup, getTopicId);
-	const messageCount = putMessages(transaction, backup);
-	return { entryCount: entries.length, photoCount: photoFileNames.size, messageCount };
+	return { ...counts, photo: photoFileNames.size };
 }

@@ -23,8 +23,8 @@ function updateConversations(transaction: Transaction, backup: Backup): void {
 	}
 }
 
-/** Adds the messages that the journal lacks, with unsent ones as failed, and returns their number. */
-export function putMessages(transaction: Transaction, backup: Backup): number {
+/** Adds the messages that the journal lacks, with unsent ones as failed. */
+export function putMessages(transaction: Transaction, backup: Backup): void {
 	const messages = backup.messages.filter(({ id }) => !transaction.findRow('messages', id));
 	for (const message of messages) {
 		// A message that this restore replaces may have been delivered since the backup.
@@ -36,5 +36,4 @@ export function putMessages(transaction: Transaction, backup: Backup): number {
 		});
 	}
 	updateConversations(transaction, backup);
-	return messages.length;
 }

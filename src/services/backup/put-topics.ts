@@ -1,14 +1,15 @@
 import { group } from 'd3-array';
 
+import type { Rows } from '@/db/schema';
 import type { Backup, BackupEntry } from '@/domain/backup/backup-format';
 import { mergeTopics } from '@/domain/backup/merge-topics';
 import { validateHelper } from '@/domain/helpers/validate-helper';
+import { isNewerVersion } from '@/domain/record-version';
 import { findReminderError } from '@/domain/reminders/validate-reminder';
 import type { Topic } from '@/domain/topic';
-import { createUniqueName } from '@/domain/unique-name';
+import { renameDuplicateTopics } from '@/services/topic/topic-names';
 import { getTopicEntryList } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
-import { MAX_NAME_LENGTH } from '@tare/protocol/limits';
 
 /** Maps the id of a backup's topic to the id of the topic that receives its records. */
 export type TopicIdLookup = (backupTopicId: string) => string;
@@ -27,9 +28,7 @@ function resolveTopic(
 	if (mergedTopic) return mergedTopic;
 	if (restoredEntries.length === 0) return savedTopic;
 
-	const usedNames = transaction.getRows('topics').map(({ name }) => name);
-	const name = createUniqueName(topic.name, usedNames, MAX_NAME_LENGTH);
-	return { ...topic, id: transaction.createUuid(), name };
+	return { ...topic, id: transaction.createUuid() };
 }
 
 export function putTopics(
@@ -41,7 +40,7 @@ export function putTopics(
 	const targetIdByTopicId = new Map<string, string>();
 	for (const topic of backup.topics) {
 		const entries = entriesByTopicId.get(topic.id) ?? [];
-		// A deleted topic leaves no tombstone of its own, only those of its entries.
+		// A topic that version 1 deleted has no tombstone of its own, only those of its entries.
 		const staysDeleted =
 			entries.length === 0 &&
 			!transaction.findRow('topics', topic.id) &&
@@ -52,14 +51,17 @@ export function putTopics(
 		transaction.putRow('topics', targetTopic);
 		targetIdByTopicId.set(topic.id, targetTopic.id);
 	}
+	renameDuplicateTopics(transaction);
 	return (topicId) => targetIdByTopicId.get(topicId) ?? topicId;
 }
 
 function isNewer(
-	row: { readonly updatedAt: number },
-	savedRow?: { readonly updatedAt: number },
+	transaction: Transaction,
+	name: 'helpers' | 'reminders',
+	row: Rows[typeof name],
 ): boolean {
-	return !savedRow || row.updatedAt > savedRow.updatedAt;
+	const savedRow = transaction.findRow(name, row.id);
+	return !savedRow || isNewerVersion(row, savedRow, transaction.currentTime);
 }
 
 export function putHelpers(
@@ -68,7 +70,7 @@ export function putHelpers(
 	getTopicId: TopicIdLookup,
 ): void {
 	for (const helper of helpers) {
-		if (!isNewer(helper, transaction.findRow('helpers', helper.id))) continue;
+		if (!isNewer(transaction, 'helpers', helper)) continue;
 		transaction.putRow('helpers', { ...helper, topicId: getTopicId(helper.topicId) });
 	}
 	transaction.removeMatchingRows('helpers', (helper) => {
@@ -84,7 +86,7 @@ export function putReminders(
 	getTopicId: TopicIdLookup,
 ): void {
 	const reminders = backup.reminders
-		.filter((reminder) => isNewer(reminder, transaction.findRow('reminders', reminder.id)))
+		.filter((reminder) => isNewer(transaction, 'reminders', reminder))
 		.map((reminder) => ({ ...reminder, topicId: getTopicId(reminder.topicId) }))
 		.filter(({ topicId }) => transaction.findRow('topics', topicId));
 	for (const { id } of reminders) transaction.removeRow('reminders', id);

@@ -17,7 +17,7 @@ import { buildField, buildGrant } from '@test/support/builders';
 import { addAbsentPeer } from '@test/support/sharing';
 import { createTestDevice } from '@test/support/test-device';
 
-const MERGE_WITH_DELETED = { ...MERGE, includesDeletedEntries: true };
+const MERGE_WITH_DELETED = { ...MERGE, includesDeleted: true };
 
 let device;
 let topic;
@@ -128,11 +128,12 @@ describe('a merge', () => {
 	});
 
 	test('leaves a deleted topic and its entries deleted', async () => {
+		const otherTopic = await device.addTopic({ name: 'Tea' });
 		await deleteTopic(device.services, topic.id);
 
 		await restoreArchive(device, archive);
 
-		expect(readJournalContent(device)).toMatchObject({ topics: [], entries: [] });
+		expect(readJournalContent(device)).toMatchObject({ topics: [otherTopic], entries: [] });
 	});
 
 	test('brings back a deleted entry on request', async () => {
@@ -151,7 +152,7 @@ describe('a merge', () => {
 		await deleteReminder(device.services, reminder.id);
 		await saveReminder(device.services, input);
 
-		await restoreArchive(device, archive);
+		await restoreArchive(device, archive, MERGE_WITH_DELETED);
 
 		expect(device.state.reminders.get(reminder.id).enabled).toBe(false);
 	});

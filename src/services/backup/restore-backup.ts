@@ -3,13 +3,14 @@ import { replaceDatabase } from '@/db/replace-database';
 import { type RestoreOptions, selectRestoredEntries } from '@/domain/backup/restore-plan';
 import type { ProgressListener } from '@/domain/progress-listener';
 import { ensurePublicKey } from '@/services/identity-service';
+import { salvageSettings } from '@/services/recovery/salvage-settings';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
-import { createJournalState } from '@/stores/journal-state';
 import { findIdentity } from '@/stores/selectors';
-import { Transaction } from '@/stores/transaction';
+import { createTransaction } from '@/stores/transaction';
 
 import type { OpenedBackup } from './open-backup';
+import { hasOwnRecords } from './own-records';
 import { putBackup, type RestoreReport } from './put-backup';
 import { commitWithPhotos } from './restore-photos';
 
@@ -17,12 +18,16 @@ import { commitWithPhotos } from './restore-photos';
 export async function restoreBackup(
 	context: ServiceContext,
 	backup: OpenedBackup,
-	options: RestoreOptions,
+	chosenOptions: RestoreOptions,
 	onProgress?: ProgressListener,
 ): Promise<RestoreReport> {
 	const { adapters, journal } = context;
 	const state = await journal.getLoadedState();
 	const publicKey = findIdentity(state)?.id ?? (await ensurePublicKey(adapters));
+	// An empty journal offers no choice, and gets everything back.
+	const options = hasOwnRecords(state)
+		? chosenOptions
+		: { ...chosenOptions, includesDeleted: true };
 	const candidates = selectRestoredEntries(backup.entries, state, options);
 
 	return commitWithPhotos(
@@ -37,7 +42,7 @@ export async function restoreBackup(
 						: selectRestoredEntries(candidates, transaction.state, options);
 				return putBackup(transaction, {
 					backup,
-					mode: options.mode,
+					options,
 					entries,
 					photoFileNames,
 					publicKey,
@@ -53,14 +58,11 @@ export function recoverFromBackup(
 	onProgress?: ProgressListener,
 ): Promise<RestoreReport> {
 	return commitWithPhotos(adapters, { ...backup, onProgress }, async (photoFileNames) => {
-		const transaction = new Transaction(
-			createJournalState(),
-			adapters.clock.getTime(),
-			adapters.cryptography.createUuid,
-		);
+		const transaction = createTransaction(adapters);
+		await salvageSettings(adapters, transaction);
 		const report = await putBackup(transaction, {
 			backup,
-			mode: 'replace',
+			options: { mode: 'replace' },
 			entries: backup.entries,
 			photoFileNames,
 			publicKey: await ensurePublicKey(adapters),

@@ -9,7 +9,7 @@ import { createProgressCounter } from './progress-counter';
 export type PhotoFileNames = ReadonlyMap<BackupEntry['id'], string>;
 
 interface PhotoSource {
-	readonly directoryUri: string;
+	readonly getExtractedUri: (path: string) => string;
 	readonly entries: readonly BackupEntry[];
 	readonly onProgress?: ProgressListener;
 }
@@ -20,7 +20,7 @@ interface PhotoSource {
  */
 export async function commitWithPhotos<Result>(
 	adapters: Adapters,
-	{ directoryUri, entries, onProgress }: PhotoSource,
+	{ getExtractedUri, entries, onProgress }: PhotoSource,
 	commitRecords: (photoFileNames: PhotoFileNames) => Promise<Result>,
 ): Promise<Result> {
 	const photoEntries = entries.filter(({ hasPhoto }) => hasPhoto);
@@ -33,7 +33,7 @@ export async function commitWithPhotos<Result>(
 			const photoFileName = createPhotoFileName(adapters);
 			photoFileNames.set(id, photoFileName);
 			await adapters.fileSystem.copyFile(
-				`${directoryUri}/${getPhotoPath(id)}`,
+				getExtractedUri(getPhotoPath(id)),
 				getPhotoUri(adapters, photoFileName),
 			);
 			addProgress(1);

@@ -2,6 +2,8 @@ import { InvalidInputError } from '@/domain/errors';
 import type { Helper, HelperInput } from '@/domain/helper';
 import { getRetainedFiredAt } from '@/domain/helpers/alert';
 import { validateHelper } from '@/domain/helpers/validate-helper';
+import { getNextVersion } from '@/domain/record-version';
+import { deleteRecord } from '@/services/delete-record';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 
@@ -18,8 +20,7 @@ export function saveHelper(
 		const savedHelper = helperId ? transaction.getRow('helpers', helperId) : undefined;
 		const metadata = {
 			id: helperId ?? transaction.createUuid(),
-			createdAt: savedHelper?.createdAt ?? transaction.currentTime,
-			updatedAt: transaction.currentTime,
+			...getNextVersion(savedHelper, transaction.currentTime),
 		};
 		const helper: Helper =
 			input.kind === 'alert'
@@ -31,5 +32,5 @@ export function saveHelper(
 }
 
 export function deleteHelper(context: ServiceContext, helperId: string): Promise<void> {
-	return runTransaction(context, (transaction) => transaction.removeRow('helpers', helperId));
+	return runTransaction(context, (transaction) => deleteRecord(transaction, 'helpers', helperId));
 }

@@ -16,11 +16,13 @@ export function appendMessage(
 	message: Omit<Message, 'conversationId' | 'createdAt'>,
 ): void {
 	const conversationId = getDestinationKey(person);
-	const { lastMessageAt = 0, unreadCount = 0 } =
-		transaction.findRow('conversations', conversationId) ?? {};
+	const conversation = transaction.findRow('conversations', conversationId);
+	const { lastMessageAt = 0, unreadCount = 0 } = conversation ?? {};
 	const createdAt = Math.max(transaction.currentTime, lastMessageAt + 1);
-	transaction.putRow('messages', { ...message, conversationId, createdAt });
+	const receivedAt = message.direction === 'incoming' ? transaction.currentTime : undefined;
+	transaction.putRow('messages', { ...message, conversationId, createdAt, receivedAt });
 	transaction.putRow('conversations', {
+		...conversation,
 		id: conversationId,
 		person,
 		name,

@@ -1,6 +1,7 @@
 import { InvalidInputError } from '@/domain/errors';
 import { isUnsent, type Message } from '@/domain/message';
 import { findGrant } from '@/domain/sharing/grant';
+import { deleteRecord } from '@/services/delete-record';
 import { enqueueItem } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
@@ -49,7 +50,11 @@ function removeMessages(transaction: Transaction, messages: readonly Message[]):
 		if (entry) revokeGrant(transaction, entry, item.destination);
 		transaction.removeRow('outbox', item.id);
 	}
-	for (const messageId of messageIds) transaction.removeRow('messages', messageId);
+	for (const { id, direction } of messages) {
+		// A backup holds only outgoing messages, so only they need a tombstone.
+		if (direction === 'outgoing') deleteRecord(transaction, 'messages', id);
+		else transaction.removeRow('messages', id);
+	}
 }
 
 /** Removes a queued or failed message. Resolves to false if it has been sent in the meantime. */

@@ -1,6 +1,8 @@
 import { InvalidInputError } from '@/domain/errors';
+import { getNextVersion } from '@/domain/record-version';
 import type { Reminder, ReminderInput } from '@/domain/reminder';
 import { findReminderError, type ReminderError } from '@/domain/reminders/validate-reminder';
+import { deleteRecord } from '@/services/delete-record';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 
@@ -30,8 +32,7 @@ export function saveReminder(
 			...input,
 			topicId: topic.id,
 			id: reminderId ?? transaction.createUuid(),
-			createdAt: savedReminder?.createdAt ?? transaction.currentTime,
-			updatedAt: transaction.currentTime,
+			...getNextVersion(savedReminder, transaction.currentTime),
 		};
 		transaction.putRow('reminders', reminder);
 		return reminder;
@@ -39,5 +40,7 @@ export function saveReminder(
 }
 
 export function deleteReminder(context: ServiceContext, reminderId: string): Promise<void> {
-	return runTransaction(context, (transaction) => transaction.removeRow('reminders', reminderId));
+	return runTransaction(context, (transaction) =>
+		deleteRecord(transaction, 'reminders', reminderId),
+	);
 }

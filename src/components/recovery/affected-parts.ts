@@ -1,0 +1,144 @@
+import { sum } from 'd3-array';
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import FileText from 'lucide-react-native/icons/file-text';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Send from 'lucide-react-native/icons/send';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+
+import { MAX_PAGE_ROW_COUNT } from '@/db/page-writer';
+import type { QuarantinedPage } from '@/db/quarantine';
+import type { CollectionName } from '@/db/schema';
+
+/** Collections as the user knows them, with what it means to continue without their rows. */
+interface JournalPart {
+	readonly icon: LucideIcon;
+	readonly title: string;
+	readonly description: string;
+	/** Its number of rows means something to the user. */
+	readonly isCounted?: boolean;
+}
+
+export interface AffectedPart extends JournalPart {
+	readonly rowCount: number;
+	readonly isUpperBound: boolean;
+}
+
+const COMMUNITY_CACHE: JournalPart = {
+	icon: UsersRound,
+	title: 'Community activity',
+	description: 'It loads again when you connect.',
+};
+
+const OTHER_RECORDS: JournalPart = {
+	icon: FileText,
+	title: 'Other records',
+	description: 'Such as what was delivered, answered or deleted.',
+};
+
+const PARTS: Partial<Record<CollectionName, JournalPart>> = {
+	entries: {
+		icon: NotebookText,
+		title: 'Entries',
+		description: 'Missing from lists, charts and totals.',
+		isCounted: true,
+	},
+	topics: {
+		icon: LayoutGrid,
+		title: 'Topics',
+		description: 'Their entries stay, without names or units.',
+		isCounted: true,
+	},
+	drafts: {
+		icon: Pencil,
+		title: 'Drafts',
+		description: 'Entries that you hadn’t saved yet.',
+		isCounted: true,
+	},
+	helpers: {
+		icon: Bell,
+		title: 'Helpers and alerts',
+		description: 'They won’t show or warn you.',
+		isCounted: true,
+	},
+	reminders: { icon: Bell, title: 'Reminders', description: 'They won’t ring.', isCounted: true },
+	messages: {
+		icon: MessageCircle,
+		title: 'Messages',
+		description: 'Missing from your conversations.',
+		isCounted: true,
+	},
+	conversations: {
+		icon: MessageCircle,
+		title: 'Conversation list',
+		description: 'Rebuilt from your messages.',
+	},
+	outbox: {
+		icon: Send,
+		title: 'Waiting to be sent',
+		description: 'Marked as not sent, for you to send again.',
+		isCounted: true,
+	},
+	peers: {
+		icon: Smartphone,
+		title: 'Paired phones',
+		description: 'Pair with them again.',
+		isCounted: true,
+	},
+	identities: { icon: UserRound, title: 'Your name', description: 'Check it in Settings.' },
+	settings: {
+		icon: LockKeyhole,
+		title: 'Settings',
+		description: 'Back to their defaults, with App lock on.',
+	},
+	communities: {
+		icon: UsersRound,
+		title: 'Community names',
+		description: 'Each shows its address instead.',
+	},
+	topicLinks: {
+		icon: UsersRound,
+		title: 'Joined community topics',
+		description: 'Join them again.',
+		isCounted: true,
+	},
+	blockedMembers: {
+		icon: Ban,
+		title: 'Blocked members',
+		description: 'They can reach you until you block them again.',
+		isCounted: true,
+	},
+	dataAnswers: {
+		icon: UsersRound,
+		title: 'Answers to your requests',
+		description: 'Missing from their results.',
+		isCounted: true,
+	},
+	communityMembers: COMMUNITY_CACHE,
+	communityTopics: COMMUNITY_CACHE,
+	communityPosts: COMMUNITY_CACHE,
+	communityReplies: COMMUNITY_CACHE,
+	dataRequests: COMMUNITY_CACHE,
+};
+
+/** Returns the parts that `pages` belong to, the most important first. */
+export function listAffectedParts(pages: readonly QuarantinedPage[]): AffectedPart[] {
+	return [...new Set([...Object.values(PARTS), OTHER_RECORDS])].flatMap((part) => {
+		const partPages = pages.filter(
+			({ collectionName }) => (PARTS[collectionName] ?? OTHER_RECORDS) === part,
+		);
+		if (partPages.length === 0) return [];
+		return {
+			...part,
+			rowCount: sum(partPages, ({ rowCount }) => rowCount ?? MAX_PAGE_ROW_COUNT),
+			isUpperBound: partPages.some(({ rowCount }) => rowCount === undefined),
+		};
+	});
+}

@@ -1,0 +1,118 @@
+import { group, max } from 'd3-array';
+
+import type { Adapters } from '@/adapters/adapters';
+import { mergeTopics } from '@/domain/backup/merge-topics';
+import { getRowId } from '@/domain/community/community';
+import type { Identity } from '@/domain/identity';
+import type { Conversation, Message } from '@/domain/message';
+import { reconstructTopic } from '@/domain/reconstruct-topic';
+import { parsePersonKey } from '@/domain/sharing/destination';
+import { ensurePublicKey } from '@/services/identity-service';
+import { createTopicName } from '@/services/topic/topic-names';
+import type { Transaction } from '@/stores/transaction';
+
+export const PLACEHOLDER_PERSON_NAME = 'Tare user';
+const PLACEHOLDER_TOPIC_NAME = 'Recovered topic';
+
+/** Gives every own row a topic, and every value a field. */
+function rebuildTopics(transaction: Transaction): void {
+	const ownEntries = transaction.getRows('entries').filter(({ origin }) => origin === 'own');
+	const entriesByTopicId = group(ownEntries, ({ topicId }) => topicId);
+	const helpers = transaction.getRows('helpers');
+	const otherRows = [
+		...helpers,
+		...transaction.getRows('reminders'),
+		...transaction.getRows('drafts'),
+	];
+	const topicIds = new Set([
+		...entriesByTopicId.keys(),
+		...otherRows.map(({ topicId }) => topicId),
+	]);
+
+	for (const topicId of topicIds) {
+		const savedTopic = transaction.findRow('topics', topicId);
+		const entries = entriesByTopicId.get(topicId) ?? [];
+		const name = createTopicName(transaction, PLACEHOLDER_TOPIC_NAME);
+		const placeholder = reconstructTopic(topicId, name, entries);
+		const topic = savedTopic ? mergeTopics(savedTopic, placeholder, entries) : placeholder;
+		if (topic) transaction.putRow('topics', topic);
+	}
+}
+
+function reconstructConversation(transaction: Transaction, id: string): Conversation {
+	const person = parsePersonKey(id);
+	const profile =
+		person.kind === 'peer'
+			? transaction.findRow('peers', person.publicKey)
+			: transaction.findRow(
+					'communityMembers',
+					getRowId(person.communityId, person.publicKey),
+				);
+	const name = profile?.displayName ?? PLACEHOLDER_PERSON_NAME;
+	return { id, person, name, lastMessageAt: 0, unreadCount: 0 };
+}
+
+function fitConversation(
+	conversation: Conversation,
+	messages: readonly Message[] = [],
+): Conversation {
+	return {
+		...conversation,
+		lastMessageAt: Math.max(
+			conversation.lastMessageAt,
+			max(messages, ({ createdAt }) => createdAt) ?? 0,
+		),
+		// A conversation without messages is not listed, so the user could not clear its count.
+		unreadCount: Math.min(conversation.unreadCount, messages.length),
+	};
+}
+
+function rebuildConversations(transaction: Transaction): void {
+	const messagesById = group(
+		transaction.getRows('messages'),
+		({ conversationId }) => conversationId,
+	);
+	const savedIds = transaction.getRows('conversations').map(({ id }) => id);
+	for (const id of new Set([...savedIds, ...messagesById.keys()])) {
+		const conversation =
+			transaction.findRow('conversations', id) ?? reconstructConversation(transaction, id);
+		transaction.putRow('conversations', fitConversation(conversation, messagesById.get(id)));
+	}
+}
+
+/** Adds a placeholder for each topic and conversation that a row refers to and the journal lacks. */
+export function rebuildParents(transaction: Transaction): void {
+	rebuildTopics(transaction);
+	rebuildConversations(transaction);
+}
+
+/** Leaving erases a community's rows, so each remaining one has an origin that the user confirmed. */
+export function rebuildCommunities(transaction: Transaction): void {
+	const rows = [...transaction.getRows('communityMembers'), ...transaction.getRows('topicLinks')];
+	for (const { communityId: id } of rows) {
+		if (transaction.findRow('communities', id)) continue;
+		const name = new URL(id).host;
+		transaction.putRow('communities', {
+			id,
+			name,
+			description: '',
+			mediaNotice: '',
+			joinedAt: 0,
+		});
+	}
+}
+
+/** The key pair is in secure storage, and a community's member list may have the display name. */
+export async function salvageIdentity(
+	adapters: Adapters,
+	readableRows: Transaction,
+): Promise<Identity> {
+	const [identity] = readableRows.getRows('identities');
+	if (identity) return identity;
+
+	const id = await ensurePublicKey(adapters);
+	const member = readableRows
+		.getRows('communityMembers')
+		.find(({ publicKey }) => publicKey === id);
+	return { id, displayName: member?.displayName ?? PLACEHOLDER_PERSON_NAME, createdAt: 0 };
+}
