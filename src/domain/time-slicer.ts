@@ -1,3 +1,4 @@
+import type { ProgressListener } from './progress-listener';
 import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** Half of a frame at 60 Hz. */
@@ -12,16 +13,33 @@ export class TimeSlicer {
 
 	constructor(private readonly signal?: AbortSignal) {}
 
-	/** Rejects at the next yield once `signal` is aborted. */
+	/** Calls `onProgress` at each yield, and rejects there once `signal` is aborted. */
 	async visitItems<Item>(
 		items: readonly Item[],
 		visitItem: (item: Item, index: number) => void,
+		onProgress?: ProgressListener,
 	): Promise<void> {
 		let nextIndex = this.runSlice(items, visitItem, 0);
 		while (nextIndex < items.length) {
+			onProgress?.(nextIndex / items.length);
 			await this.startNextSlice();
 			nextIndex = this.runSlice(items, visitItem, nextIndex);
 		}
+	}
+
+	async mapItems<Item, Result>(
+		items: readonly Item[],
+		mapItem: (item: Item) => Result,
+		onProgress?: ProgressListener,
+	): Promise<Result[]> {
+		const results: Result[] = [];
+		await this.visitItems(items, (item) => results.push(mapItem(item)), onProgress);
+		return results;
+	}
+
+	/** For a loop over a few long steps: yields only if the current slice is spent. */
+	async yieldIfDue(): Promise<void> {
+		if (Date.now() - this.sliceStartTime >= SLICE_DURATION_MS) await this.startNextSlice();
 	}
 
 	async startNextSlice(): Promise<void> {
