@@ -35,6 +35,9 @@ export interface EntryDraft {
 	readonly screenshotValues: FieldValues;
 	/** The kept values of a new entry, or all values of a saved one. */
 	readonly initialValues: FieldValues;
+	/** The fields of a new entry that the user emptied, which no kept value fills again. */
+	readonly clearedFieldIds?: readonly string[];
+	readonly replacedMeterIds?: readonly string[];
 	/** The fields whose saved value did not come from the note, so the note cannot replace it. */
 	readonly pinnedFieldIds: readonly string[];
 	readonly photoFileName?: string;

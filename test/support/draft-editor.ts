@@ -13,7 +13,7 @@ import { TEST_START_TIME } from '@test/fakes/fake-clock';
 import { buildValues } from './builders';
 
 /** Applies the entry editor's actions to a draft, without a screen. Fields are given by name. */
-export function createDraftEditor(topic, { savedEntry, kept = {}, screenshot = {} } = {}) {
+export function createDraftEditor(topic, { savedEntry, kept = {}, screenshot = {}, history } = {}) {
 	const initialDraft = savedEntry
 		? createEditDraft(savedEntry, topic, 'en-GB')
 		: createNewDraft({
@@ -28,14 +28,18 @@ export function createDraftEditor(topic, { savedEntry, kept = {}, screenshot = {
 	const editor = {
 		draft: { ...initialDraft, screenshotValues: buildValues(topic, screenshot) },
 		get resolvedDraft() {
-			return resolveDraft(editor.draft, topic.fields);
+			return resolveDraft(editor.draft, topic.fields, history);
 		},
 		get values() {
 			const { values } = editor.resolvedDraft;
 			return Object.fromEntries(topic.fields.map(({ id, name }) => [name, values[id]]));
 		},
 		get errors() {
-			return validateDraft(editor.draft, editor.resolvedDraft, savedEntry?.values);
+			return validateDraft(editor.draft, editor.resolvedDraft, {
+				topic,
+				savedEntry,
+				currentTime: TEST_START_TIME,
+			});
 		},
 		setNote(note) {
 			editor.draft = setNote(editor.draft, note);

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import type { SheetControlProps } from '@/components/ui/sheet';
 import type { Entry } from '@/domain/entry';
-import { getKeptValues } from '@/domain/entry-editor/field-history';
+import { getRepeatedValues } from '@/domain/entry-editor/field-history';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 interface EntryMenuProps extends SheetControlProps {
@@ -19,7 +19,7 @@ interface EntryMenuProps extends SheetControlProps {
 }
 
 function describeKeptFields(entry: Entry, topic: TopicSnapshot): string | undefined {
-	const keptValues = getKeptValues([entry], topic);
+	const keptValues = getRepeatedValues(entry, topic.fields);
 	const names = topic.fields.filter(({ id }) => id in keptValues).map(({ name }) => name);
 	return names.length > 0 ? `Keeps ${names.join(', ')}` : undefined;
 }

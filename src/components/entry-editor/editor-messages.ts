@@ -17,6 +17,7 @@ import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 /** Shows a sample note if `topic` has the name and the fields of a starter template. */
 export function getNotePlaceholder(formatter: Formatter, topic: TopicSnapshot): string {
 	const fieldNames = getVisibleFields(topic).map(({ name }) => name);
+	if (fieldNames.length === 0) return 'Add a note, or just save to count one more';
 	const template = createTopicTemplates(formatter).find(({ name }) => name === topic.name);
 	return template?.fields.every(({ name }) => fieldNames.includes(name))
 		? `Write a note, like “${template.exampleNote}”`
@@ -30,7 +31,9 @@ export function describeDraftError(formatter: Formatter, error: DraftError): str
 		case 'note-too-long':
 			return `Shorten the note to ${formatter.formatNumber(MAX_TEXT_LENGTH)} characters or fewer.`;
 		case 'time-out-of-range':
-			return 'Choose a date between 1900 and 2199.';
+			return 'Choose a date from 1900 on.';
+		case 'time-in-future':
+			return 'This time is in the future. Choose an earlier one.';
 		case 'invalid-value': {
 			const { field } = error.state;
 			if (error.cause.code === 'required') return `${field.name} is required.`;

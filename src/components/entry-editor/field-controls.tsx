@@ -8,11 +8,16 @@ import { View } from 'react-native';
 import { DateTimeControl } from '@/components/ui/date-time-control';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pill } from '@/components/ui/pill';
+import type { Entry } from '@/domain/entry';
 import type { FieldState } from '@/domain/entry-editor/resolve-draft';
 import { useAdapters } from '@/hooks/use-app';
+import type { TopicColor } from '@tare/protocol/topic-appearance';
 
 export interface FieldControlProps {
 	readonly state: FieldState;
+	readonly color: TopicColor;
+	/** The topic's newest entries. */
+	readonly history: readonly Entry[];
 	readonly placeholder: string;
 	readonly isInvalid: boolean;
 	/** Whether the control is below its label rather than beside it. */

@@ -3,27 +3,32 @@ import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { describeValueError } from '@/components/entry/value-error-message';
-import { Pill, PillRow } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
-import type { Entry } from '@/domain/entry';
 import { setInputText } from '@/domain/entry-editor/edit-draft';
-import { findLastValue, listTextSuggestions } from '@/domain/entry-editor/field-history';
+import { listTextSuggestions } from '@/domain/entry-editor/field-history';
 import type { FieldState } from '@/domain/entry-editor/resolve-draft';
 import { findValueError } from '@/domain/entry-editor/validate-draft';
+import { createSameNameFilter } from '@/domain/fields/entry-name';
+import { type ControlKind, getControlKind, listScaleValues } from '@/domain/fields/field-behavior';
 import { formatFieldInput } from '@/domain/parser/field-input';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
-import type { FieldDef, FieldType } from '@tare/protocol/field';
+import type { FieldDef } from '@tare/protocol/field';
 
+import { ChoiceControl } from './choice-control';
 import { describeValueSource } from './editor-messages';
 import { BooleanControl, DateControl, type FieldControlProps } from './field-controls';
+import { ReplacedMeterRow } from './lower-reading';
+import { ScaleControl } from './scale-control';
+import { TextSuggestions } from './text-suggestions';
 import { hasUnitInLabel, TypedControl } from './typed-control';
 
-const CONTROLS: Readonly<Record<FieldType, ComponentType<FieldControlProps>>> = {
-	number: TypedControl,
-	duration: TypedControl,
+const CONTROLS: Readonly<Record<ControlKind, ComponentType<FieldControlProps>>> = {
+	quantity: TypedControl,
+	scale: ScaleControl,
 	text: TypedControl,
+	choices: ChoiceControl,
 	bool: BooleanControl,
 	date: DateControl,
 };
@@ -36,30 +41,49 @@ const MAX_INLINE_TEXT_LENGTH = 28;
 interface FieldRowProps {
 	readonly form: EntryForm;
 	readonly state: FieldState;
-	/** The topic's newest entries. */
-	readonly history: readonly Entry[];
 }
 
-function getPlaceholder({ draft }: EntryForm, field: FieldDef, history: readonly Entry[]): string {
-	const lastValue = draft.isNew ? findLastValue(history, field) : undefined;
+/** Hints at the field's last value in an entry of the same name. */
+function getPlaceholder(
+	{ topic, draft, resolvedDraft, history }: EntryForm,
+	field: FieldDef,
+): string {
+	const hasSameName = createSameNameFilter(topic, resolvedDraft.values);
+	const lastEntry = draft.isNew
+		? history.find((entry) => field.id in entry.values && hasSameName(entry))
+		: undefined;
+	const lastValue = lastEntry?.values[field.id];
 	const hint = lastValue === undefined ? '' : formatFieldInput(field, lastValue, draft.locale);
 	return hint && hint.length <= MAX_HINT_LENGTH ? `Last ${hint}` : '–';
 }
 
+/** A value between or outside the steps of a scale, such as 8.5 from the note, needs an input. */
+function selectControlKind(
+	{ field, value, inputText }: FieldState,
+	isActive: boolean,
+): ControlKind {
+	const controlKind = getControlKind(field);
+	const isOffScale = inputText !== '' && !listScaleValues(field).some((step) => step === value);
+	return controlKind === 'scale' && (isOffScale || isActive) ? 'quantity' : controlKind;
+}
+
 /** A field's label and input, with its error or the source of its value. */
-export function FieldRow({ form, state, history }: FieldRowProps): ReactNode {
-	const { session, resolvedDraft, activeInput } = form;
+export function FieldRow({ form, state }: FieldRowProps): ReactNode {
+	const { session, resolvedDraft, activeInput, history } = form;
 	const { field, inputText } = state;
 	const formatter = useFormatter();
-	const isStacked = useHasLargeText() || inputText.length > MAX_INLINE_TEXT_LENGTH;
-	const Control = CONTROLS[field.type];
+	const isActive = activeInput.kind === 'field' && activeInput.fieldId === field.id;
+	const controlKind = selectControlKind(state, isActive);
+	const hasPills = controlKind === 'scale' || controlKind === 'choices';
+	const isStacked = useHasLargeText() || hasPills || inputText.length > MAX_INLINE_TEXT_LENGTH;
+	const Control = CONTROLS[controlKind];
 	const error = findValueError(form.visibleErrors, field.id);
 	const caption = error
 		? describeValueError(formatter, field, error)
 		: describeValueSource(formatter, state);
-	const isActive = activeInput.kind === 'field' && activeInput.fieldId === field.id;
-	const suggestions =
-		isActive && field.type === 'text' ? listTextSuggestions(history, field, inputText) : [];
+	const hasSuggestions =
+		controlKind === 'text' && (isActive || (field.isEntryName === true && inputText === ''));
+	const lowerReading = form.lowerReadings.find((reading) => reading.field.id === field.id);
 
 	function changeText(text: string): void {
 		session.updateDraft((draft) => setInputText(draft, resolvedDraft, field, text));
@@ -80,7 +104,9 @@ export function FieldRow({ form, state, history }: FieldRowProps): ReactNode {
 				</Text>
 				<Control
 					state={state}
-					placeholder={getPlaceholder(form, field, history)}
+					color={form.topic.color}
+					history={history}
+					placeholder={getPlaceholder(form, field)}
 					isInvalid={error !== undefined}
 					isStacked={isStacked}
 					onChangeText={changeText}
@@ -92,19 +118,21 @@ export function FieldRow({ form, state, history }: FieldRowProps): ReactNode {
 				/>
 			</View>
 			{caption !== undefined && (
-				<Text variant="caption" tone={error ? 'danger' : 'muted'} className="-mt-3.5 pb-3">
+				<Text
+					variant="caption"
+					tone={error ? 'danger' : 'muted'}
+					className={cn('pb-3', hasPills ? '-mt-2' : '-mt-3.5')}
+				>
 					{caption}
 				</Text>
 			)}
-			{suggestions.length > 0 && (
-				<View className="pb-2">
-					<PillRow>
-						{suggestions.map((text) => (
-							<Pill key={text} label={text} onPress={() => changeText(text)} />
-						))}
-					</PillRow>
-				</View>
+			{hasSuggestions && (
+				<TextSuggestions
+					suggestions={listTextSuggestions(history, field, inputText)}
+					onSelect={changeText}
+				/>
 			)}
+			{lowerReading && !isActive && <ReplacedMeterRow form={form} reading={lowerReading} />}
 		</View>
 	);
 }

@@ -1,15 +1,19 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
 
 import { formatDayAndTime } from '@/components/sharing/sharing-text';
 import { Button } from '@/components/ui/button';
 import { DateTimeRow } from '@/components/ui/date-time-control';
 import { SeparatedList } from '@/components/ui/list-group';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
+
+import { describeDraftError } from './editor-messages';
 
 /** Leaves the top bar room for the topic's name. */
 const MAX_LABEL_FONT_SCALE = 1.3;
@@ -19,13 +23,17 @@ interface TimeButtonProps {
 }
 
 /** Shows the entry's date and time, and opens a sheet that changes them. */
-export function TimeButton({ form: { session, draft } }: TimeButtonProps): ReactNode {
+export function TimeButton({
+	form: { session, draft, visibleErrors },
+}: TimeButtonProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const [isOpen, setIsOpen] = useState(false);
 	const isNow = draft.measuredAt === undefined;
 	const timestamp = draft.measuredAt ?? currentTime;
 	const label = isNow ? 'Now' : formatDayAndTime(formatter, timestamp, currentTime);
+	const futureError = visibleErrors.find(({ code }) => code === 'time-in-future');
+	const validTone = isNow ? 'muted' : 'foreground';
 	const buttonText = isNow
 		? label
 		: `${formatter.formatRelativeDay(timestamp, currentTime)}\n${formatter.formatTime(timestamp)}`;
@@ -43,7 +51,7 @@ export function TimeButton({ form: { session, draft } }: TimeButtonProps): React
 			>
 				<Text
 					variant="small"
-					tone={isNow ? 'muted' : 'foreground'}
+					tone={futureError ? 'danger' : validTone}
 					maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
 					className="text-right"
 				>
@@ -65,6 +73,11 @@ export function TimeButton({ form: { session, draft } }: TimeButtonProps): React
 						onChange={setMeasuredAt}
 					/>
 				</SeparatedList>
+				{futureError && (
+					<Notice isError icon={CircleAlert}>
+						{describeDraftError(formatter, futureError)}
+					</Notice>
+				)}
 				<Button label="Done" onPress={() => setIsOpen(false)} />
 				{draft.isNew && !isNow && (
 					<Button

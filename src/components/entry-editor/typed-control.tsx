@@ -6,6 +6,7 @@ import { getKeyboardType } from '@/components/entry/keyboard-type';
 import { hasTypedUnit } from '@/components/entry/parsed-value-text';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { FieldDef } from '@tare/protocol/field';
 
 import type { FieldControlProps } from './field-controls';
@@ -22,11 +23,12 @@ export function TypedControl({
 	state,
 	isInvalid,
 	isStacked,
+	placeholder,
+	onChangeText,
 	onFocusChange,
-	...inputProps
 }: FieldControlProps): ReactNode {
 	const { field, inputText } = state;
-	const isText = field.type === 'text';
+	const { isText } = getTypeTraits(field.type);
 	const inputRef = useRef<NativeTextInput>(null);
 	const [isFocused, setIsFocused] = useState(false);
 
@@ -50,11 +52,12 @@ export function TypedControl({
 				)}
 			>
 				<TextInput
-					{...inputProps}
 					ref={inputRef}
 					aria-label={field.name}
 					accessibilityHint={field.unit}
 					value={inputText}
+					placeholder={placeholder}
+					onChangeText={onChangeText}
 					keyboardType={getKeyboardType(field)}
 					autoCapitalize={isText ? 'sentences' : 'none'}
 					autoCorrect={isText}

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { ValueRow } from '@/components/entry/value-row';
 import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
-import { getColumns, getColumnValue } from '@/domain/columns';
-import { HISTORY_ENTRY_COUNT } from '@/domain/entry-editor/field-history';
+import { getColumnValue, getFormulaColumns } from '@/domain/columns';
 import { formatValue } from '@/domain/format/value-format';
+import { resolveEntryValues } from '@/domain/value-reader';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useNewestEntries } from '@/hooks/use-newest-entries';
 
 import { FieldRow } from './field-row';
 
@@ -20,18 +19,22 @@ interface ValueFormProps {
 export function ValueForm({ form }: ValueFormProps): ReactNode {
 	const { fieldStates, values } = form.resolvedDraft;
 	const formatter = useFormatter();
-	const history = useNewestEntries(HISTORY_ENTRY_COUNT, form.draft.topicId);
-	const calculatedColumns = getColumns(form.topic).filter(({ calculation }) => calculation);
+	const { measuredAt = form.draft.writtenAt, replacedMeterIds } = form.draft;
+	const entryValues = resolveEntryValues(
+		form.topic,
+		{ values, measuredAt, replacedMeterIds },
+		form.earlierEntries,
+	);
 	if (fieldStates.length === 0) return null;
 
 	return (
 		<Section title="Values">
 			<ListGroup>
 				{fieldStates.map((state) => (
-					<FieldRow key={state.field.id} form={form} state={state} history={history} />
+					<FieldRow key={state.field.id} form={form} state={state} />
 				))}
-				{calculatedColumns.map((column) => {
-					const value = getColumnValue(column, values);
+				{getFormulaColumns(form.topic).map((column) => {
+					const value = getColumnValue(column, entryValues);
 					return (
 						<ValueRow
 							key={column.id}

@@ -29,6 +29,7 @@ export function createEditDraft(entry: Entry, topic: Topic, locale: string): Ent
 		note: rawText,
 		photoFileName,
 		measuredAt,
+		replacedMeterIds: entry.replacedMeterIds,
 	};
 	const { matches } = readNote(draft, getVisibleFields(topic));
 	return {

@@ -21,6 +21,13 @@ function removeCorrection(draft: EntryDraft, field: FieldDef): EntryDraft {
 	};
 }
 
+/** A new entry's kept values follow its name, so removing the present one would not be enough. */
+function removeInitialValue(draft: EntryDraft, field: FieldDef): EntryDraft {
+	if (!draft.isNew) return { ...draft, initialValues: omitKey(draft.initialValues, field.id) };
+	if (!field.shouldPrefill && !(field.id in draft.initialValues)) return draft;
+	return { ...draft, clearedFieldIds: [...new Set(draft.clearedFieldIds).add(field.id)] };
+}
+
 function reassignMatch(draft: EntryDraft, match: NoteMatch, fieldId?: string): EntryDraft {
 	const { text, occurrenceIndex, field, value } = match;
 	const { initialValues, reassignments } = draft;
@@ -83,9 +90,8 @@ export function setInputText(
 	if (text !== '') return { ...draft, inputTexts: { ...draft.inputTexts, [field.id]: text } };
 
 	const clearedDraft = {
-		...removeCorrection(draft, field),
+		...removeInitialValue(removeCorrection(draft, field), field),
 		screenshotValues: omitKey(draft.screenshotValues, field.id),
-		initialValues: omitKey(draft.initialValues, field.id),
 	};
 	return matches.filter((match) => match.field.id === field.id).reduce(removeMatch, clearedDraft);
 }
@@ -99,6 +105,15 @@ export function setTopic(draft: EntryDraft, topicId: string, keptValues: FieldVa
 		reassignments: [],
 		audienceEdit: undefined,
 	};
+}
+
+export function setMeterReplaced(
+	draft: EntryDraft,
+	field: FieldDef,
+	isReplaced: boolean,
+): EntryDraft {
+	const otherIds = (draft.replacedMeterIds ?? []).filter((id) => id !== field.id);
+	return { ...draft, replacedMeterIds: isReplaced ? [...otherIds, field.id] : otherIds };
 }
 
 export function hasDraftChanged(draft: EntryDraft, initialDraft: EntryDraft): boolean {

@@ -1,40 +1,75 @@
-import { getVisibleFields } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
+import {
+	findChoice,
+	getTextKey,
+	removeDuplicateTexts,
+	splitChoices,
+} from '@/domain/fields/choices';
+import { createSameNameFilter } from '@/domain/fields/entry-name';
 import type { FieldDef, FieldValue, FieldValues } from '@tare/protocol/field';
-import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 /** The number of a topic's newest entries that hints, kept values and suggestions come from. */
 export const HISTORY_ENTRY_COUNT = 500;
 
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 8;
 
 /** `entries` is newest first, here and below. */
 export function findLastValue(entries: readonly Entry[], field: FieldDef): FieldValue | undefined {
 	return entries.find(({ values }) => values[field.id] !== undefined)?.values[field.id];
 }
 
-/** Returns the last value of each field that has "Keep last value" on. */
-export function getKeptValues(entries: readonly Entry[], topic: TopicSnapshot): FieldValues {
-	const keptValues: Record<string, FieldValue> = {};
-	for (const field of getVisibleFields(topic)) {
-		const value = field.shouldPrefill ? findLastValue(entries, field) : undefined;
-		if (value !== undefined) keptValues[field.id] = value;
+function getLastValues(entries: readonly Entry[], fields: readonly FieldDef[]): FieldValues {
+	const lastValues: Record<string, FieldValue> = {};
+	for (const field of fields) {
+		const value = field.isHidden ? undefined : findLastValue(entries, field);
+		if (value !== undefined) lastValues[field.id] = value;
 	}
-	return keptValues;
+	return lastValues;
 }
 
-/** Returns the distinct earlier values of a text field that contain `inputText`, newest first. */
+/** Returns the last value of each field with "Keep last value", among entries with the name in `values`. */
+export function getKeptValuesForName(
+	entries: readonly Entry[],
+	fields: readonly FieldDef[],
+	values: FieldValues,
+): FieldValues {
+	const keptFields = fields.filter(({ shouldPrefill }) => shouldPrefill);
+	if (keptFields.length === 0) return {};
+	return getLastValues(entries.filter(createSameNameFilter({ fields }, values)), keptFields);
+}
+
+/** Returns what a new entry starts with: the last name if that is kept, and that name's kept values. */
+export function getKeptValues(entries: readonly Entry[], fields: readonly FieldDef[]): FieldValues {
+	const nameFields = fields.filter(
+		({ isEntryName, shouldPrefill }) => isEntryName && shouldPrefill,
+	);
+	return getKeptValuesForName(entries, fields, getLastValues(entries, nameFields));
+}
+
+/** Returns what "Log again" starts with: the name and the kept values of `entry`. */
+export function getRepeatedValues(entry: Entry, fields: readonly FieldDef[]): FieldValues {
+	const repeatedFields = fields.filter(
+		(field) => field.isEntryName === true || field.shouldPrefill,
+	);
+	return getLastValues([entry], repeatedFields);
+}
+
+/**
+ * Returns the distinct earlier values of a text field that contain `inputText`, newest first and
+ * ignoring case. The field's choices are left out, since they are always shown.
+ */
 export function listTextSuggestions(
 	entries: readonly Entry[],
 	field: FieldDef,
 	inputText: string,
 ): string[] {
-	const earlierTexts = new Set(
-		entries.map(({ values }) => values[field.id]).filter((value) => typeof value === 'string'),
+	const earlierTexts = removeDuplicateTexts(
+		entries.flatMap(({ values }) => splitChoices(field, String(values[field.id] ?? ''))),
 	);
 	// A complete earlier value, such as a kept one, offers its alternatives instead of filtering.
-	const query = earlierTexts.has(inputText) ? '' : inputText.trim().toLowerCase();
-	return [...earlierTexts]
-		.filter((text) => text !== inputText && text.toLowerCase().includes(query))
+	const query = earlierTexts.includes(inputText) ? '' : getTextKey(inputText);
+	return earlierTexts
+		.filter((text) => text !== inputText && getTextKey(text).includes(query))
+		.filter((text) => !findChoice(field.choices ?? [], text))
 		.slice(0, MAX_SUGGESTION_COUNT);
 }

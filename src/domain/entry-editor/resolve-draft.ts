@@ -1,7 +1,10 @@
+import type { Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
+import { findEntryNameField, getEntryNameKey } from '@/domain/fields/entry-name';
 import { formatFieldInput, parseFieldInput } from '@/domain/parser/field-input';
 import type { FieldDef, FieldValue, FieldValues } from '@tare/protocol/field';
 
+import { getKeptValuesForName } from './field-history';
 import { getParseOptions, type NoteMatch, type NoteReading, readNote } from './note-matches';
 
 interface SourcedValue {
@@ -48,7 +51,8 @@ function selectValue(
 	const screenshotValue = draft.screenshotValues[field.id];
 	if (screenshotValue !== undefined) return { source: 'screenshot', value: screenshotValue };
 
-	if (initialValue === undefined) return { source: 'none' };
+	if (initialValue === undefined || draft.clearedFieldIds?.includes(field.id))
+		return { source: 'none' };
 	return { source: draft.isNew ? 'kept' : 'saved', value: initialValue };
 }
 
@@ -63,15 +67,37 @@ function resolveField(
 	return { ...sourcedValue, field, inputText: draft.inputTexts[field.id] ?? valueText };
 }
 
+/** Replaces the kept values of a new entry once it has another name than it started with. */
+function applyEntryName(
+	draft: EntryDraft,
+	fields: readonly FieldDef[],
+	matches: readonly NoteMatch[],
+	history: readonly Entry[],
+): EntryDraft {
+	const nameField = findEntryNameField({ fields });
+	if (!draft.isNew || !nameField) return draft;
+
+	const nameValues = { [nameField.id]: selectValue(draft, nameField, matches).value ?? '' };
+	const isInitialName =
+		getEntryNameKey(nameField, nameValues) === getEntryNameKey(nameField, draft.initialValues);
+	if (isInitialName) return draft;
+	return { ...draft, initialValues: getKeptValuesForName(history, fields, nameValues) };
+}
+
 /**
  * Gives each field the value of its first source that has one: the form, a pinned saved value, the
- * note, a screenshot, then the kept or saved value.
+ * note, a screenshot, then the kept or saved value. `history` holds the topic's newest entries.
  */
-export function resolveDraft(draft: EntryDraft, fields: readonly FieldDef[]): ResolvedDraft {
+export function resolveDraft(
+	draft: EntryDraft,
+	fields: readonly FieldDef[],
+	history: readonly Entry[] = [],
+): ResolvedDraft {
 	const visibleFields = fields.filter(({ isHidden }) => !isHidden);
 	const noteReading = readNote(draft, visibleFields);
+	const namedDraft = applyEntryName(draft, visibleFields, noteReading.matches, history);
 	const fieldStates = visibleFields.map((field) =>
-		resolveField(draft, field, noteReading.matches),
+		resolveField(namedDraft, field, noteReading.matches),
 	);
 	const hiddenStates = fields
 		.filter(({ isHidden }) => isHidden && !draft.isNew)

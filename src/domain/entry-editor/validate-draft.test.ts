@@ -1,4 +1,6 @@
-import { buildField, buildTopic, getFieldId } from '@test/support/builders';
+import { HOUR_MS } from '@/domain/time';
+import { TEST_START_TIME } from '@test/fakes/fake-clock';
+import { buildEntry, buildField, buildTopic, getFieldId } from '@test/support/builders';
 import { createDraftEditor } from '@test/support/draft-editor';
 
 import { isProvisionalError } from './validate-draft';
@@ -28,12 +30,23 @@ test.each([
 	['empty', { note: ' \n' }],
 	['note-too-long', { note: 'a'.repeat(2001) }],
 	['time-out-of-range', { note: 'Easy run', measuredAt: Date.UTC(1899, 0, 1) }],
+	['time-in-future', { note: 'Easy run', measuredAt: TEST_START_TIME + HOUR_MS }],
 ])('reports %s', (expectedCode, changes) => {
 	const editor = createDraftEditor(topic);
 
 	editor.draft = { ...editor.draft, ...changes };
 
 	expect(editor.errors).toEqual([{ code: expectedCode }]);
+});
+
+test('accepts an empty draft of a topic without fields', () => {
+	expect(createDraftEditor(buildTopic({ fields: [] })).errors).toEqual([]);
+});
+
+test('accepts the unchanged time of an entry that is already in the future', () => {
+	const savedEntry = buildEntry(topic, { Pulse: 60 }, { measuredAt: TEST_START_TIME + HOUR_MS });
+
+	expect(createDraftEditor(topic, { savedEntry }).errors).toEqual([]);
 });
 
 test('accepts a draft that has only a photo', () => {

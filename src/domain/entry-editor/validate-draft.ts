@@ -1,18 +1,39 @@
+import { getVisibleFields } from '@/domain/columns';
+import type { Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
+import { MINUTE_MS } from '@/domain/time';
 import { validateEntryValues } from '@/domain/validate-entry';
 import type { FieldValues } from '@tare/protocol/field';
-import { MAX_TEXT_LENGTH, MAX_TIMESTAMP, MIN_TIMESTAMP } from '@tare/protocol/limits';
+import { MAX_TEXT_LENGTH, MIN_TIMESTAMP } from '@tare/protocol/limits';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 import type { ValueError } from '@tare/protocol/validate-values';
 
 import type { FieldState, ResolvedDraft } from './resolve-draft';
 
 export type DraftError =
-	| { readonly code: 'empty' | 'note-too-long' | 'time-out-of-range' }
+	| { readonly code: 'empty' | 'note-too-long' | 'time-out-of-range' | 'time-in-future' }
 	| { readonly code: 'invalid-value'; readonly state: FieldState; readonly cause: ValueError };
 
 /** The input that has the keyboard. */
 export type ActiveInput =
 	{ readonly kind: 'note' | 'none' } | { readonly kind: 'field'; readonly fieldId: string };
+
+interface ValidationContext {
+	readonly topic: TopicSnapshot;
+	readonly savedEntry?: Entry;
+	readonly currentTime: number;
+}
+
+/** A screen's `currentTime` is up to a minute old, and the time picker keeps the seconds. */
+const FUTURE_TOLERANCE_MS = 2 * MINUTE_MS;
+
+/** Whether an entry of `topic` counts without any content: it has no fields, or one tap saves none. */
+function allowsEmptyEntry(topic: TopicSnapshot): boolean {
+	const oneTapValues = 'formulas' in topic ? topic.oneTapValues : undefined;
+	const hasEmptyOneTapEntry =
+		oneTapValues !== undefined && Object.keys(oneTapValues).length === 0;
+	return hasEmptyOneTapEntry || getVisibleFields(topic).length === 0;
+}
 
 function listValueErrors(
 	{ fieldStates, values }: ResolvedDraft,
@@ -34,16 +55,20 @@ function listValueErrors(
 export function validateDraft(
 	draft: EntryDraft,
 	resolvedDraft: ResolvedDraft,
-	savedValues?: FieldValues,
+	{ topic, savedEntry, currentTime }: ValidationContext,
 ): DraftError[] {
 	const { note, photoFileName, measuredAt = draft.writtenAt } = draft;
-	const errors = listValueErrors(resolvedDraft, savedValues);
+	const errors = listValueErrors(resolvedDraft, savedEntry?.values);
 	if (note.length > MAX_TEXT_LENGTH) errors.push({ code: 'note-too-long' });
-	if (measuredAt < MIN_TIMESTAMP || measuredAt > MAX_TIMESTAMP) {
-		errors.push({ code: 'time-out-of-range' });
+	if (measuredAt < MIN_TIMESTAMP) errors.push({ code: 'time-out-of-range' });
+	// A saved time passes, because the clock may have been set back since.
+	const isNewTime = draft.measuredAt !== undefined && measuredAt !== savedEntry?.measuredAt;
+	if (isNewTime && measuredAt > currentTime + FUTURE_TOLERANCE_MS) {
+		errors.push({ code: 'time-in-future' });
 	}
 	const hasValues = Object.keys(resolvedDraft.values).length > 0;
-	if (!hasValues && note.trim() === '' && !photoFileName) errors.push({ code: 'empty' });
+	const isEmpty = !hasValues && note.trim() === '' && !photoFileName;
+	if (isEmpty && !allowsEmptyEntry(topic)) errors.push({ code: 'empty' });
 	return errors;
 }
 

@@ -1,4 +1,5 @@
-import type { FieldDef } from '@tare/protocol/field';
+import type { FieldDef, FieldValue } from '@tare/protocol/field';
+import { MAX_CHOICE_COUNT, MAX_NAME_LENGTH } from '@tare/protocol/limits';
 
 /** Two texts are the same value if their keys are equal. */
 export function getTextKey(text: string): string {
@@ -32,4 +33,32 @@ export function removeDuplicateTexts(texts: readonly string[]): string[] {
 		if (!textByKey.has(textKey)) textByKey.set(textKey, text);
 	}
 	return [...textByKey.values()];
+}
+
+/** Returns `value` with the choice in `text` added to its choices, or replacing its only one. */
+export function addChoice(field: FieldDef, value: string, text: string): string {
+	const addedChoices = splitChoices(field, text).map(
+		(choice) => findChoice(field.choices ?? [], choice) ?? choice,
+	);
+	if (addedChoices.length === 0) return value;
+	const keptChoices = field.allowsMultipleChoices ? splitChoices(field, value) : [];
+	return joinChoices(removeDuplicateTexts([...keptChoices, ...addedChoices]));
+}
+
+/** Returns `value` without `choice` if it has it, and otherwise with it. */
+export function toggleChoice(field: FieldDef, value: string, choice: string): string {
+	const selectedChoices = splitChoices(field, value);
+	const selectedChoice = findChoice(selectedChoices, choice);
+	if (selectedChoice === undefined) return addChoice(field, value, choice);
+	return joinChoices(selectedChoices.filter((text) => text !== selectedChoice));
+}
+
+/** Returns `field` with the new choices in `value` added, as far as they fit, or else `field` itself. */
+export function extendChoices(field: FieldDef, value: FieldValue | undefined): FieldDef {
+	const { choices = [] } = field;
+	if (choices.length === 0 || typeof value !== 'string') return field;
+	const newChoices = removeDuplicateTexts(splitChoices(field, value))
+		.filter((text) => text.length <= MAX_NAME_LENGTH && !findChoice(choices, text))
+		.slice(0, MAX_CHOICE_COUNT - choices.length);
+	return newChoices.length === 0 ? field : { ...field, choices: [...choices, ...newChoices] };
 }

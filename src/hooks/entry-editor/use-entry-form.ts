@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
+import { HISTORY_ENTRY_COUNT } from '@/domain/entry-editor/field-history';
+import { findLowerReadings, type LowerReading } from '@/domain/entry-editor/lower-readings';
 import { type ResolvedDraft, resolveDraft } from '@/domain/entry-editor/resolve-draft';
 import {
 	type ActiveInput,
@@ -10,7 +13,11 @@ import {
 	isProvisionalError,
 	validateDraft,
 } from '@/domain/entry-editor/validate-draft';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useJournal } from '@/hooks/use-journal';
+import { iterateEntriesBeforeDraft } from '@/services/entry/draft-service';
 import type { DraftSession } from '@/services/entry/draft-session';
+import { getContiguousEntries, getTopicEntryList } from '@/stores/selectors';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { useIsKeyboardDismissed } from './use-is-keyboard-dismissed';
@@ -23,6 +30,11 @@ export interface EntryForm {
 	readonly topic: TopicSnapshot;
 	readonly draft: EntryDraft;
 	readonly resolvedDraft: ResolvedDraft;
+	/** The topic's newest entries. */
+	readonly history: readonly Entry[];
+	/** The topic's entries before the draft's time, newest first. */
+	readonly earlierEntries: Iterable<Entry>;
+	readonly lowerReadings: readonly LowerReading[];
 	readonly visibleErrors: readonly DraftError[];
 	readonly activeInput: ActiveInput;
 	readonly setActiveInput: (activeInput: ActiveInput) => void;
@@ -39,8 +51,14 @@ export function useEntryForm(
 	const [focusedInput, setActiveInput] = useState(NO_INPUT);
 	const activeInput = useIsKeyboardDismissed() ? NO_INPUT : focusedInput;
 	const [isSubmitted, setIsSubmitted] = useState(false);
-	const resolvedDraft = resolveDraft(draft, topic.fields);
-	const errors = validateDraft(draft, resolvedDraft, savedEntry?.values);
+	const currentTime = useCurrentTime();
+	const entryList = useJournal((state) => getTopicEntryList(state, draft.topicId));
+	const history = useJournal(
+		useShallow((state) => getContiguousEntries(state, draft.topicId, HISTORY_ENTRY_COUNT)),
+	);
+	const earlierEntries = iterateEntriesBeforeDraft(entryList, draft, savedEntry);
+	const resolvedDraft = resolveDraft(draft, topic.fields, history);
+	const errors = validateDraft(draft, resolvedDraft, { topic, savedEntry, currentTime });
 	const visibleErrors = errors.filter(
 		(error) => isSubmitted || !isProvisionalError(error, draft, activeInput),
 	);
@@ -55,6 +73,9 @@ export function useEntryForm(
 		topic,
 		draft,
 		resolvedDraft,
+		history,
+		earlierEntries,
+		lowerReadings: findLowerReadings(topic, resolvedDraft.values, earlierEntries),
 		visibleErrors,
 		activeInput,
 		setActiveInput,

@@ -3,12 +3,19 @@ import type { Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
 import { buildEntryInput } from '@/domain/entry-editor/build-entry-input';
 import { createEditDraft, createNewDraft, restoreDraft } from '@/domain/entry-editor/create-draft';
-import { getKeptValues, HISTORY_ENTRY_COUNT } from '@/domain/entry-editor/field-history';
+import {
+	findLastValue,
+	getKeptValues,
+	getRepeatedValues,
+	HISTORY_ENTRY_COUNT,
+} from '@/domain/entry-editor/field-history';
+import { findLowerReadings } from '@/domain/entry-editor/lower-readings';
 import { resolveDraft } from '@/domain/entry-editor/resolve-draft';
 import { RecordNotFoundError } from '@/domain/errors';
 import type { Topic } from '@/domain/topic';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
+import type { EntryList } from '@/stores/entry-list';
 import type { JournalState } from '@/stores/journal-state';
 import { getContiguousEntries, getTopicEntryList } from '@/stores/selectors';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
@@ -31,14 +38,16 @@ export function getLastUsedTopic(state: JournalState, lastLoggedTopic: Topic): T
 	return state.topics.get(draft.topicId) ?? lastLoggedTopic;
 }
 
-/** Returns whether enough is loaded to give a new entry in `topic` its kept values. */
+/** Returns whether enough is loaded to give a new entry in `topic` its kept values and last readings. */
 export function hasLoadedKeptValues(state: JournalState, topic: Topic): boolean {
 	if (state.isFullyLoaded) return true;
 	const entries = getContiguousEntries(state, topic.id, HISTORY_ENTRY_COUNT);
 	if (entries.length === HISTORY_ENTRY_COUNT) return true;
-	const keptValues = getKeptValues(entries, topic);
-	return getVisibleFields(topic).every(
-		({ id, shouldPrefill }) => !shouldPrefill || id in keptValues,
+	const keptValues = getKeptValues(entries, topic.fields);
+	return getVisibleFields(topic).every((field) =>
+		field.shouldPrefill
+			? field.id in keptValues
+			: field.meaning !== 'meter' || findLastValue(entries, field) !== undefined,
 	);
 }
 
@@ -48,13 +57,13 @@ export function createBlankDraft(
 	topic: TopicSnapshot & Pick<Topic, 'id'>,
 	sourceEntry?: Entry,
 ): EntryDraft {
-	const entries = sourceEntry
-		? [sourceEntry]
-		: getContiguousEntries(journal.store.getState(), topic.id, HISTORY_ENTRY_COUNT);
+	const entries = getContiguousEntries(journal.store.getState(), topic.id, HISTORY_ENTRY_COUNT);
 	return createNewDraft({
 		id: adapters.cryptography.createUuid(),
 		topicId: topic.id,
-		initialValues: getKeptValues(entries, topic),
+		initialValues: sourceEntry
+			? getRepeatedValues(sourceEntry, topic.fields)
+			: getKeptValues(entries, topic.fields),
 		writtenAt: adapters.clock.getTime(),
 		locale: adapters.system.getLocaleSettings().locale,
 	});
@@ -98,21 +107,40 @@ export async function deleteDraft(context: ServiceContext, draftId: string): Pro
 	);
 }
 
+/** Returns the entries of the draft's topic that would precede it if it were saved, newest first. */
+export function iterateEntriesBeforeDraft(
+	entryList: EntryList,
+	draft: EntryDraft,
+	savedEntry?: Entry,
+): Iterable<Entry> {
+	const { measuredAt = draft.writtenAt } = draft;
+	return savedEntry
+		? entryList.applyChanges([savedEntry], []).iterateOlder({ ...savedEntry, measuredAt })
+		: entryList.iterateBefore(measuredAt + 1);
+}
+
 /** Saves `draft` as an entry, with the grants that the entry has at this moment. */
 export async function saveDraftAsEntry(
 	context: ServiceContext,
 	draft: EntryDraft,
 ): Promise<SaveEntryResult> {
 	const { journal } = context;
-	const { topics, entries } = draft.isNew
-		? journal.store.getState()
-		: await journal.getLoadedState();
-	const topic = topics.get(draft.topicId);
+	const state = draft.isNew ? journal.store.getState() : await journal.getLoadedState();
+	const topic = state.topics.get(draft.topicId);
 	if (!topic) throw new RecordNotFoundError('topics', draft.topicId);
 
-	const input = buildEntryInput(draft, resolveDraft(draft, topic.fields), {
+	const history = getContiguousEntries(state, topic.id, HISTORY_ENTRY_COUNT);
+	const resolvedDraft = resolveDraft(draft, topic.fields, history);
+	const savedEntry = state.entries.get(draft.id);
+	const earlierEntries = iterateEntriesBeforeDraft(
+		getTopicEntryList(state, topic.id),
+		draft,
+		savedEntry,
+	);
+	const input = buildEntryInput(draft, resolvedDraft, {
 		topic,
-		savedEntry: entries.get(draft.id),
+		savedEntry,
+		lowerReadings: findLowerReadings(topic, resolvedDraft.values, earlierEntries),
 		currentTime: context.adapters.clock.getTime(),
 	});
 	return saveEntry(context, input, { hasNewId: draft.isNew });

@@ -1,5 +1,6 @@
 import type { Entry, EntryInput } from '@/domain/entry';
 import { InvalidInputError } from '@/domain/errors';
+import { extendChoices } from '@/domain/fields/choices';
 import type { Topic } from '@/domain/topic';
 import { validateEntryValues } from '@/domain/validate-entry';
 import { runTransaction } from '@/services/run-transaction';
@@ -29,9 +30,28 @@ function assertValidEntry(input: EntryInput, topic: Topic, savedEntry?: Entry): 
 	if (errors.length > 0) throw new InvalidInputError('entry', errors);
 }
 
+/** Adds to `topic` the choices that were typed while logging. An unchanged value restores no removed one. */
+function putNewChoices(
+	transaction: Transaction,
+	topic: Topic,
+	{ values }: EntryInput,
+	savedEntry?: Entry,
+): void {
+	const fields = topic.fields.map((field) =>
+		values[field.id] === savedEntry?.values[field.id]
+			? field
+			: extendChoices(field, values[field.id]),
+	);
+	if (fields.every((field, index) => field === topic.fields[index])) return;
+	const updatedAt = Math.max(transaction.currentTime, topic.updatedAt);
+	transaction.putRow('topics', { ...topic, fields, updatedAt });
+}
+
 function putEntry(transaction: Transaction, input: EntryInput): SaveEntryResult {
 	const savedEntry = transaction.findRow('entries', input.id);
-	assertValidEntry(input, transaction.getRow('topics', input.topicId), savedEntry);
+	const topic = transaction.getRow('topics', input.topicId);
+	assertValidEntry(input, topic, savedEntry);
+	putNewChoices(transaction, topic, input, savedEntry);
 
 	const entry = putOwnEntry(transaction, {
 		id: input.id,
@@ -42,6 +62,7 @@ function putEntry(transaction: Transaction, input: EntryInput): SaveEntryResult 
 		visibility: input.visibility,
 		grants: input.grants,
 		measuredAt: input.measuredAt,
+		replacedMeterIds: input.replacedMeterIds,
 		origin: 'own',
 		authorKey: getIdentity(transaction.state).id,
 		createdAt: savedEntry?.createdAt ?? transaction.currentTime,
