@@ -1,3 +1,7 @@
+// React, Reanimated and the fake timers capture a stack for every element, worklet and timer. At
+// Jest's depth of 100 frames, that takes a third of a route test's time.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-worklets', () => ({
 	...require('react-native-worklets/lib/module/mock'),
 	isRNRuntime: () => true,
