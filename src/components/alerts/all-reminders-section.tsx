@@ -5,6 +5,7 @@ import { Section } from '@/components/layout/section';
 import { ReminderRow } from '@/components/reminders/reminder-row';
 import { ReminderSheet } from '@/components/reminders/reminder-sheet';
 import { REMINDER_ERROR_MESSAGES, SKIP_NOTICE } from '@/components/reminders/reminder-text';
+import { ScheduleWarning } from '@/components/reminders/schedule-warning';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
 import type { Reminder } from '@/domain/reminder';
@@ -39,6 +40,7 @@ export function AllRemindersSection(): ReactNode {
 					{`Some reminders may not arrive. ${REMINDER_ERROR_MESSAGES['limit-exceeded']}`}
 				</Notice>
 			)}
+			<ScheduleWarning />
 			<ListGroup>
 				{reminders.map(renderRow)}
 				<AddToTopicRow

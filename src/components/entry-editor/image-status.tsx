@@ -80,7 +80,7 @@ export function ImageStatus({ form, actions }: ImageStatusProps): ReactNode {
 			return renderOutcome({
 				icon: ImageOff,
 				title: 'Couldn’t add that photo',
-				description: 'Check that your phone has free space, or try another photo.',
+				description: 'Try again, or try another photo.',
 			});
 		case 'permission-denied':
 			return renderOutcome({

@@ -11,6 +11,7 @@ import { useReminders } from '@/hooks/use-reminders';
 import { ReminderRow } from './reminder-row';
 import { ReminderSheet } from './reminder-sheet';
 import { SKIP_NOTICE } from './reminder-text';
+import { ScheduleWarning } from './schedule-warning';
 
 interface ReminderSectionProps {
 	readonly topic: Topic;
@@ -25,6 +26,7 @@ export function ReminderSection({ topic }: ReminderSectionProps): ReactNode {
 			{reminders.some(({ enabled }) => enabled) && (
 				<PermissionWarning description="Reminders can’t reach you." />
 			)}
+			<ScheduleWarning />
 			<ListGroup>
 				{reminders.map((reminder) => (
 					<ReminderRow key={reminder.id} topic={topic} reminder={reminder} />

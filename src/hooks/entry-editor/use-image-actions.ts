@@ -44,7 +44,10 @@ export function useImageActions({ session, topic }: EntryForm): ImageActions {
 	}
 
 	function showOutcome(outcome: Promise<ImageState>, failure: ImageState): void {
-		outcome.then(setState, () => setState(failure));
+		outcome.then(setState, (error: unknown) => {
+			adapters.errorLog.logError(error);
+			setState(failure);
+		});
 	}
 
 	return {

@@ -20,7 +20,7 @@ function expireFutureRateLimits(transaction: Transaction): void {
  */
 export function startAlertClockCorrection(context: ServiceContext): BackgroundService {
 	function correctTimestamps(): void {
-		void Promise.allSettled([runTransaction(context, expireFutureRateLimits)]);
+		runTransaction(context, expireFutureRateLimits).catch(context.adapters.errorLog.logError);
 	}
 
 	correctTimestamps();

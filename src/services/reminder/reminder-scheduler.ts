@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
 import type { JournalState } from '@/stores/journal-state';
@@ -7,6 +8,8 @@ import { getSettings, getTopicEntryList } from '@/stores/selectors';
 import { isScheduledForTopic, listOverdueTopicIds, planSchedule } from './plan-schedule';
 
 export interface ReminderScheduler extends BackgroundService {
+	/** Whether the system rejected any part of the latest reconciliation. */
+	readonly statusStore: StoreApi<{ readonly hasFailed: boolean }>;
 	/** Makes the system's schedule match the journal. Never rejects: the next run retries a failure. */
 	reconcileSchedule(): Promise<void>;
 }
@@ -31,7 +34,8 @@ function affectsSchedule(state: JournalState, previousState: JournalState): bool
 
 /** Reconciles now, on entering or leaving the foreground, and after each relevant change. */
 export function startReminderScheduler({ adapters, journal }: ServiceContext): ReminderScheduler {
-	const { appLifecycle, clock, notifications } = adapters;
+	const { appLifecycle, clock, errorLog, notifications } = adapters;
+	const statusStore = createStore(() => ({ hasFailed: false }));
 	const mutex = new Mutex();
 	/** Force-stopping an Android app removes its alarms, although their ids are still listed. */
 	const idsSetSinceStart = new Set<string>();
@@ -44,6 +48,11 @@ export function startReminderScheduler({ adapters, journal }: ServiceContext): R
 		return listOverdueTopicIds(state, clock.getTime()).filter((topicId) =>
 			scheduledIds.some((id) => isScheduledForTopic(id, topicId)),
 		);
+	}
+
+	function reportFailure(error: unknown): void {
+		errorLog.logError(error);
+		statusStore.setState({ hasFailed: true });
 	}
 
 	async function applyPlan(): Promise<void> {
@@ -63,15 +72,21 @@ export function startReminderScheduler({ adapters, journal }: ServiceContext): R
 		for (const { id } of missingReminders) idsSetSinceStart.add(id);
 		reconciledState = state;
 
-		await Promise.allSettled(staleIds.map((id) => notifications.cancelReminder(id)));
-		await Promise.allSettled(
-			missingReminders.map((reminder) => notifications.scheduleReminder(reminder)),
+		statusStore.setState({ hasFailed: false });
+		await Promise.all(
+			staleIds.map((id) => notifications.cancelReminder(id).catch(reportFailure)),
+		);
+		await Promise.all(
+			missingReminders.map((reminder) =>
+				notifications.scheduleReminder(reminder).catch(reportFailure),
+			),
 		);
 	}
 
 	async function reconcileSchedule(): Promise<void> {
+		// The recovery screen reports a failed load.
 		await Promise.allSettled([
-			journal.getLoadedState().then(() => mutex.runExclusive(applyPlan)),
+			journal.getLoadedState().then(() => mutex.runExclusive(applyPlan).catch(reportFailure)),
 		]);
 	}
 
@@ -90,5 +105,5 @@ export function startReminderScheduler({ adapters, journal }: ServiceContext): R
 	}
 
 	void reconcileSchedule();
-	return { reconcileSchedule, stop: stopScheduler };
+	return { statusStore, reconcileSchedule, stop: stopScheduler };
 }
