@@ -1,4 +1,4 @@
-import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import { HeroUINativeProvider } from 'heroui-native/provider';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
@@ -35,7 +35,7 @@ function ErrorMessage({ error, retry }: Readonly<ErrorBoundaryProps>): ReactNode
 export function ScreenErrorFallback(props: Readonly<ErrorBoundaryProps>): ReactNode {
 	return (
 		<Screen>
-			{router.canDismiss() && <TopBar />}
+			<TopBar />
 			<ErrorMessage {...props} />
 		</Screen>
 	);
