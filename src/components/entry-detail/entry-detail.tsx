@@ -8,9 +8,11 @@ import { ScrollBody } from '@/components/layout/scroll-body';
 import { EntrySharingSection } from '@/components/sharing/entry-sharing-section';
 import { Text } from '@/components/ui/text';
 import type { Entry } from '@/domain/entry';
+import { getEntryName } from '@/domain/fields/entry-name';
 import { useReceivedPost } from '@/hooks/community/use-community-posts';
 import { useAdapters } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useEntryValues } from '@/hooks/use-entry-values';
 import { useFormatter } from '@/hooks/use-formatter';
 import { getPhotoUri } from '@/services/entry/photo-service';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
@@ -41,7 +43,7 @@ function EntryHeader({ entry, topic }: EntryProps): ReactNode {
 		<View className="px-1 pt-4">
 			<EntryHeading topic={topic} caption={getEntryCaption(entry)} />
 			<Text role="heading" variant="title" className="mt-2">
-				{getEntryTitle(formatter, measuredAt, currentTime)}
+				{getEntryName(topic, entry.values) ?? getEntryTitle(formatter, measuredAt, currentTime)}
 			</Text>
 			<Text variant="small" tone="muted">
 				{`${formatter.formatLongDate(measuredAt, currentTime)} at ${formatter.formatTime(measuredAt)}`}
@@ -63,6 +65,7 @@ export function EntryDetail({
 	onDelete,
 }: EntryDetailProps): ReactNode {
 	const adapters = useAdapters();
+	const values = useEntryValues(entry);
 	// A post's topic is joined in its community, and its only action is a reply.
 	const isPost = useReceivedPost(entry) !== undefined;
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -73,7 +76,7 @@ export function EntryDetail({
 		<EntryPhoto
 			uri={photoUri}
 			topic={topic}
-			values={entry.values}
+			values={values}
 			isDataInitiallyVisible={isDataInitiallyVisible}
 		/>
 	) : (

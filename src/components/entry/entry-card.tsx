@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Entry } from '@/domain/entry';
 import { getSummaryNote } from '@/domain/entry-summary';
 import { useAdapters } from '@/hooks/use-app';
+import { useEntryValues } from '@/hooks/use-entry-values';
 import { useJournal } from '@/hooks/use-journal';
 import { getPhotoUri } from '@/services/entry/photo-service';
 import { findEntryTopic } from '@/stores/selectors';
@@ -22,6 +23,7 @@ interface EntryCardProps {
 export function EntryCard({ entry, timeText, onLongPress }: EntryCardProps): ReactNode {
 	const adapters = useAdapters();
 	const topic = useJournal((state) => findEntryTopic(state, entry));
+	const values = useEntryValues(entry);
 	if (!topic) return null;
 	// The card's photo says "View data", so Entry detail must not ask for that press again.
 	const query = entry.photoFileName ? '?view=data' : '';
@@ -29,7 +31,7 @@ export function EntryCard({ entry, timeText, onLongPress }: EntryCardProps): Rea
 	return (
 		<ReadingCard
 			topic={topic}
-			values={entry.values}
+			values={values}
 			caption={{ ...getEntryCaption(entry), timeText }}
 			note={getSummaryNote(topic, entry.values, entry.rawText)}
 			photoUri={entry.photoFileName ? getPhotoUri(adapters, entry.photoFileName) : undefined}

@@ -6,7 +6,8 @@ import { Figure } from '@/components/ui/figure';
 import { Text, type Tone } from '@/components/ui/text';
 import { isNumericField } from '@/domain/columns';
 import { getSummaryValues } from '@/domain/entry-summary';
-import { formatValue, formatValueText } from '@/domain/format/value-format';
+import { formatFigure } from '@/domain/format/figure-format';
+import { formatValueText } from '@/domain/format/value-format';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
@@ -34,7 +35,7 @@ export function EntryFigures({ topic, values, tone }: EntryFiguresProps): ReactN
 					)}
 				>
 					{isNumericField(column) ? (
-						<Figure value={formatValue(formatter, column, value)} tone={tone} />
+						<Figure value={formatFigure(formatter, column, value)} tone={tone} />
 					) : (
 						<Text variant="label" tone={tone} numberOfLines={1} className="pb-1">
 							{formatValueText(formatter, column, value)}

@@ -31,16 +31,19 @@ export function getEntryCaption({ origin, source, visibility }: Entry): EntryCap
 
 interface EntryHeadingProps {
 	readonly topic: TopicSnapshot;
+	/** Precedes the topic's name. */
+	readonly entryName?: string;
 	readonly caption: EntryCaption;
 }
 
-export function EntryHeading({ topic, caption }: EntryHeadingProps): ReactNode {
+export function EntryHeading({ topic, entryName, caption }: EntryHeadingProps): ReactNode {
 	const hasLargeText = useHasLargeText();
 	return (
 		<View className={cn('flex-row items-center gap-x-2', hasLargeText && 'flex-wrap')}>
 			<TopicIcon topic={topic} size={16} />
 			<Text variant="smallLabel" numberOfLines={hasLargeText ? 2 : 1} className="flex-1">
-				{topic.name}
+				{entryName ?? topic.name}
+{entryName !== undefined && <Text variant="small" tone="muted">{` · ${topic.name}`}</Text>}
 			</Text>
 			<View
 				className={cn(

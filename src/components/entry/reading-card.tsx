@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { getEntryName } from '@/domain/fields/entry-name';
 import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -59,7 +60,7 @@ export function ReadingCard({
 				</View>
 			)}
 			<View className="gap-3 p-4">
-				<EntryHeading topic={topic} caption={caption} />
+				<EntryHeading topic={topic} entryName={getEntryName(topic, values)} caption={caption} />
 				<EntryFigures topic={topic} values={values} />
 				{note !== undefined && (
 					<Text variant="smallNote" tone="muted" numberOfLines={onPress ? 2 : undefined}>

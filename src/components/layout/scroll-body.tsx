@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ComponentRef, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,13 @@ import { EdgeFade } from '@/components/ui/edge-fade';
 const FOCUSED_INPUT_MARGIN = 56;
 const FOOTER_FADE_HEIGHT = 16;
 
+export interface ScrollBodyHandle {
+	/** Scrolls `view`, which is among the children, to the top. */
+	readonly scrollToView: (view: View) => void;
+}
+
 interface ScrollBodyProps {
+	readonly ref?: Ref<ScrollBodyHandle>;
 	/** Scrolls with the content, without its padding. */
 	readonly banner?: ReactNode;
 	/** The main buttons. They stay at the bottom, above the keyboard. */
@@ -19,12 +25,23 @@ interface ScrollBodyProps {
 }
 
 /** A screen's scrolling content, which keeps the focused input clear of the keyboard and footer. */
-export function ScrollBody({ banner, footer, onScroll, children }: ScrollBodyProps): ReactNode {
+export function ScrollBody({ ref, banner, footer, onScroll, children }: ScrollBodyProps): ReactNode {
 	const insets = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(0);
+	const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+	const contentRef = useRef<View>(null);
+
+	useImperativeHandle(ref, () => ({
+		scrollToView(view) {
+			if (!contentRef.current) return;
+			view.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+		},
+	}));
+
 	return (
 		<>
 			<KeyboardAwareScrollView
+				ref={scrollViewRef}
 				bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode="interactive"
@@ -33,7 +50,7 @@ export function ScrollBody({ banner, footer, onScroll, children }: ScrollBodyPro
 				contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
 			>
 				{banner}
-				<View className="grow gap-4 px-4 pb-6">{children}</View>
+				<View ref={contentRef} className="grow gap-4 px-4 pb-6">{children}</View>
 			</KeyboardAwareScrollView>
 			{Boolean(footer) && (
 				<KeyboardStickyView offset={{ opened: insets.bottom }}>

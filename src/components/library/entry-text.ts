@@ -1,3 +1,4 @@
+import { getEntryName } from '@/domain/fields/entry-name';
 import { type ColumnValue, getColumnValues, getHeadlineColumns } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import { getSummaryValues } from '@/domain/entry-summary';
@@ -23,7 +24,7 @@ function describePair(formatter: Formatter, pair: readonly ColumnValue[]): strin
 	return joinedValue?.unit && joinedValue.text + NO_BREAK_SPACE + joinedValue.unit;
 }
 
-/** Returns, for example, "18 g · 40 g · 27 s", or the note of an entry without values. */
+/** Returns, for example, "Guji · 18 g · 40 g · 27 s", or the note of an entry without values. */
 export function describeValues(formatter: Formatter, topic: TopicSnapshot, entry: Entry): string {
 	const pairText = describePair(
 		formatter,
@@ -33,9 +34,12 @@ export function describeValues(formatter: Formatter, topic: TopicSnapshot, entry
 		.filter(({ column }) => !pairText || !topic.headlineFieldIds.includes(column.id))
 		.map((columnValue) => describeValue(formatter, columnValue));
 	if (pairText) valueTexts.unshift(pairText);
+	const entryName = getEntryName(topic, entry.values);
+	if (entryName) valueTexts.unshift(entryName);
+	const emptyText = topic.fields.length === 0 ? '+1' : 'No values';
 	return valueTexts.length > 0
 		? valueTexts.join(`${NO_BREAK_SPACE}· `)
-		: (entry.rawText ?? 'No values');
+		: (entry.rawText ?? emptyText);
 }
 
 /** Returns the topic's name, followed by the author of a received entry. */

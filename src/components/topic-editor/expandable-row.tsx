@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Touchable } from '@/components/ui/touchable';
 
 interface ExpandableRowProps {
+	readonly ref?: Ref<View>;
 	readonly icon: LucideIcon;
 	readonly title: string;
 	readonly description?: string;
@@ -18,6 +19,7 @@ interface ExpandableRowProps {
 }
 
 export function ExpandableRow({
+	ref,
 	isExpanded,
 	onToggle,
 	children,
@@ -25,7 +27,7 @@ export function ExpandableRow({
 }: ExpandableRowProps): ReactNode {
 	const chevron = <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} tone="muted" />;
 	return (
-		<View>
+		<View ref={ref}>
 			<Touchable aria-expanded={isExpanded} onPress={() => onToggle()}>
 				<ListRow {...rowProps} trailing={chevron} />
 			</Touchable>

@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
 
 import { Section } from '@/components/layout/section';
@@ -28,10 +28,11 @@ function getFootnote(draft: TopicDraft): string {
 
 interface FieldSectionProps {
 	readonly form: TopicForm;
+	readonly errorRowRef: Ref<View>;
 	readonly lockedFieldIds: readonly string[];
 }
 
-export function FieldSection({ form, lockedFieldIds }: FieldSectionProps): ReactNode {
+export function FieldSection({ form, errorRowRef, lockedFieldIds }: FieldSectionProps): ReactNode {
 	const [isReordering, setIsReordering] = useState(false);
 	const { fields } = form.draft;
 
@@ -57,6 +58,7 @@ export function FieldSection({ form, lockedFieldIds }: FieldSectionProps): React
 		return (
 			<ExpandableRow
 				key={field.id}
+ref={form.errors[0]?.fieldId === field.id ? errorRowRef : undefined}
 				icon={FIELD_TYPE_ICONS[field.type]}
 				title={getFieldTitle(field)}
 				description={describeField(field)}

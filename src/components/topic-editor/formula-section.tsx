@@ -1,6 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { Section } from '@/components/layout/section';
@@ -20,10 +20,11 @@ import { describeToken, joinTokenTexts, type TokenText } from './formula-text';
 
 interface FormulaSectionProps {
 	readonly form: TopicForm;
+	readonly errorRowRef: Ref<View>;
 	readonly recentEntries: readonly Entry[];
 }
 
-export function FormulaSection({ form, recentEntries }: FormulaSectionProps): ReactNode {
+export function FormulaSection({ form, errorRowRef, recentEntries }: FormulaSectionProps): ReactNode {
 	const decimalSeparator = useFormatter().formatNumber(0.5).charAt(1);
 	const { formulas } = form.draft;
 	const hasOperands = getVisibleFields(form.topic).some(isNumericField);
@@ -41,6 +42,7 @@ export function FormulaSection({ form, recentEntries }: FormulaSectionProps): Re
 		return (
 			<ExpandableRow
 				key={draft.id}
+ref={form.errors[0]?.fieldId === draft.id ? errorRowRef : undefined}
 				icon={Calculator}
 				title={getFieldTitle(draft)}
 				description={isExpanded || formulaText === '' ? undefined : formulaText}

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
@@ -16,11 +17,12 @@ import { OneTapSection } from './one-tap-section';
 
 interface MoreSectionsProps {
 	readonly form: TopicForm;
+	readonly errorRowRef: Ref<View>;
 	readonly recentEntries: readonly Entry[];
 }
 
 /** The settings that most topics leave alone, behind one row until the topic uses them. */
-export function MoreSections({ form, recentEntries }: MoreSectionsProps): ReactNode {
+export function MoreSections({ form, errorRowRef, recentEntries }: MoreSectionsProps): ReactNode {
 	const [isExpanded, setIsExpanded] = useState(false);
 	const isUsed = form.draft.formulas.length > 0 || form.draft.hasOneTapEntry;
 	if (isUsed && !isExpanded) setIsExpanded(true);
@@ -41,8 +43,8 @@ export function MoreSections({ form, recentEntries }: MoreSectionsProps): ReactN
 	}
 	return (
 		<>
-			<FormulaSection form={form} recentEntries={recentEntries} />
-			<OneTapSection form={form} />
+			<FormulaSection form={form} errorRowRef={errorRowRef} recentEntries={recentEntries} />
+			<View ref={form.errors[0]?.code === 'invalid-one-tap-entry' ? errorRowRef : undefined}><OneTapSection form={form} /></View>
 			<HeadlineSection
 				topic={form.topic}
 				onChange={(headlineFieldIds) => form.updateDraft({ headlineFieldIds })}

@@ -24,12 +24,15 @@ import { AppearanceCard } from './appearance-card';
 import { FieldSection } from './field-section';
 import { MoreSections } from './more-sections';
 import { describeError, findErrorMessage } from './topic-error-messages';
+import { useErrorReveal } from './use-error-reveal';
 
 /** `allowExit` lets the screen close without the question about unsaved changes. */
 interface TopicEditorProps {
 	readonly title: string;
 	readonly saveLabel: string;
 	readonly initialTopic: TopicInput;
+	/** Absent for a new topic. */
+	readonly topicId?: string;
 	/** The saved fields of a topic that has entries. */
 	readonly lockedFieldIds?: readonly string[];
 	/** The topic's newest entries, on which a formula is previewed. */
@@ -42,16 +45,18 @@ export function TopicEditor({
 	title,
 	saveLabel,
 	initialTopic,
+	topicId,
 	lockedFieldIds = [],
 	recentEntries = [],
 	onSave,
 	onDelete,
 }: TopicEditorProps): ReactNode {
 	const { haptics } = useAdapters();
-	const form = useTopicForm(initialTopic);
+	const form = useTopicForm(initialTopic, topicId);
 	const { draft, topic, errors, updateDraft } = form;
 	const [firstError] = errors;
 	const nameInputRef = useRef<TextInput>(null);
+	const { bodyRef, errorRowRef, revealError } = useErrorReveal();
 	const allowExit = useDiscardGuard({
 		hasUnsavedChanges: form.hasChanges,
 		title: 'Discard your changes?',
@@ -70,6 +75,7 @@ export function TopicEditor({
 		// Focusing the name also scrolls it into view.
 		if (findErrorMessage(formErrors, 'name')) nameInputRef.current?.focus();
 		else Keyboard.dismiss();
+		revealError();
 
 		if (formErrors.length === 0) saveAction.run(topic, allowExit);
 		else haptics.playEffect('error');
@@ -89,7 +95,7 @@ export function TopicEditor({
 	return (
 		<Screen>
 			<TopBar isEditor />
-			<ScrollBody footer={footer}>
+			<ScrollBody ref={bodyRef} footer={footer}>
 				<PageTitle title={title} />
 				<TextField
 					ref={nameInputRef}
@@ -101,8 +107,8 @@ export function TopicEditor({
 					onChangeText={changeName}
 				/>
 				<AppearanceCard appearance={draft} onChange={updateDraft} />
-				<FieldSection form={form} lockedFieldIds={lockedFieldIds} />
-				<MoreSections form={form} recentEntries={recentEntries} />
+				<FieldSection form={form} errorRowRef={errorRowRef} lockedFieldIds={lockedFieldIds} />
+				<MoreSections form={form} errorRowRef={errorRowRef} recentEntries={recentEntries} />
 				<Section
 					title="Default visibility"
 					footnote="A new entry starts with this choice. Nothing is sent until you pick who receives it."

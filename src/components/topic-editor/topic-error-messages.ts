@@ -35,6 +35,7 @@ const ERROR_DISPLAYS: Readonly<Record<TopicDraftError['code'], ErrorDisplay>> = 
 	'name-missing': { inputName: 'name', message: 'Enter a name.' },
 	'name-too-long': { inputName: 'name', message: LENGTH_MESSAGE },
 	'name-duplicated': { inputName: 'name', message: 'Another field has this name.' },
+	'topic-name-used': { inputName: 'name', message: 'You already have a topic with this name.' },
 	'too-many-fields': {
 		inputName: 'fields',
 		message: `A topic can have up to ${MAX_FIELD_COUNT} fields.`,

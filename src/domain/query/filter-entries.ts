@@ -1,9 +1,8 @@
-import { getColumnValue } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { TimeSlicer } from '@/domain/time-slicer';
 
 import { getDateInterval } from './date-range';
-import { findColumn, type LibraryQuery, type QuerySource, type TopicMap } from './library-query';
+import { createColumnLookup, type EntrySubset, findColumn, type LibraryQuery } from './library-query';
 import { isInTimeRange } from './time-range';
 import { createValuePredicate } from './value-condition';
 
@@ -12,7 +11,7 @@ type EntryPredicate = (entry: Entry) => boolean;
 /** Returns one predicate per filter, the cheapest first. */
 function createPredicates(
 	{ topicIds, origins, dateRange, timeRange, conditions }: LibraryQuery,
-	topics: TopicMap,
+	subset: EntrySubset,
 	currentTime: number,
 ): EntryPredicate[] {
 	const predicates: EntryPredicate[] = [];
@@ -23,12 +22,12 @@ function createPredicates(
 	if (topicIds.length > 0) predicates.push(({ topicId }) => topicIds.includes(topicId));
 	if (origins.length > 0) predicates.push(({ origin }) => origins.includes(origin));
 	for (const condition of conditions) {
-		const column = findColumn(topics, condition);
+		const column = findColumn(subset.topics, condition);
 		if (!column) continue;
 		const isMatch = createValuePredicate(column, condition);
+		const getValue = createColumnLookup(subset, condition.topicId, column);
 		predicates.push(
-			({ topicId, values }) =>
-				topicId !== condition.topicId || isMatch(getColumnValue(column, values)),
+			(entry) => entry.topicId !== condition.topicId || isMatch(getValue(entry)),
 		);
 	}
 	if (timeRange) predicates.push(({ measuredAt }) => isInTimeRange(measuredAt, timeRange));
@@ -37,13 +36,13 @@ function createPredicates(
 
 /** Returns the entries that pass every filter of `query`, in their original order. */
 export async function filterEntries(
-	{ entries, topics }: QuerySource,
+	subset: EntrySubset,
 	query: LibraryQuery,
 	currentTime: number,
 	slicer: TimeSlicer,
 ): Promise<readonly Entry[]> {
-	let remainingEntries = entries;
-	for (const isMatch of createPredicates(query, topics, currentTime)) {
+	let remainingEntries = subset.entries;
+	for (const isMatch of createPredicates(query, subset, currentTime)) {
 		const matches: Entry[] = [];
 		await slicer.visitItems(remainingEntries, (entry) => {
 			if (isMatch(entry)) matches.push(entry);

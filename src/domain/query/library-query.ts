@@ -1,6 +1,9 @@
-import { type Column, getColumns } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
+import { type Column, getColumns, getColumnValue, needsEarlierEntries } from '@/domain/columns';
 import type { Entry, EntryOrigin } from '@/domain/entry';
 import type { Topic } from '@/domain/topic';
+import { createValueLookup } from '@/domain/value-reader';
+import type { FieldValue } from '@tare/protocol/field';
 import type { FieldType } from '@tare/protocol/field';
 
 import type { DateRange } from './date-range';
@@ -41,6 +44,11 @@ export interface QuerySource {
 	readonly topics: TopicMap;
 }
 
+/** Some of the journal's entries. A formula that uses a change also needs the others. */
+export interface EntrySubset extends QuerySource {
+	readonly allEntries: readonly Entry[];
+}
+
 export const NO_FILTERS: Omit<LibraryQuery, 'searchText' | 'sortOrder'> = {
 	topicIds: [],
 	origins: [],
@@ -65,7 +73,7 @@ export function isOldestFirst({ field, direction }: SortOrder): boolean {
 
 /** Text starts from A; every other type starts with its greatest value. */
 export function getInitialDirection(type: FieldType): SortOrder['direction'] {
-	return type === 'text' ? 'ascending' : 'descending';
+	return getTypeTraits(type).isText ? 'ascending' : 'descending';
 }
 
 export function isDefaultQuery(query: LibraryQuery): boolean {
@@ -80,6 +88,13 @@ export function isSameField(left?: FieldReference, right?: FieldReference): bool
 
 export function isTopicIncluded(topicIds: readonly string[], topicId: string): boolean {
 	return topicIds.length === 0 || topicIds.includes(topicId);
+}
+
+/** Returns a function that reads `column` from the entries of the topic `topicId`. */
+export function createColumnLookup({ topics, allEntries }: EntrySubset, topicId: string, column: Column): (entry: Entry) => FieldValue | undefined {
+	const topic = topics.get(topicId);
+	if (!topic || !needsEarlierEntries(column)) return ({ values }) => getColumnValue(column, values);
+	return createValueLookup(topic, column, allEntries.filter((entry) => entry.topicId === topicId));
 }
 
 export function findColumn(topics: TopicMap, field: FieldReference): Column | undefined {

@@ -63,14 +63,15 @@ export async function runQuery(
 	await slicer.startNextSlice();
 	if (isDefaultQuery(query)) return createDefaultResult(request);
 
-	let entries = entryList.getAll();
+	const allEntries = entryList.getAll();
+	let entries = allEntries;
 	const terms = splitSearchTerms(query.searchText);
 	if (terms.length > 0) {
 		const index = await indexCache.getIndex({ entries, topics });
 		entries = await searchEntries(index, terms, slicer);
 	}
-	const matches = await filterEntries({ entries, topics }, query, currentTime, slicer);
-	const sortedMatches = await sortEntries({ entries: matches, topics }, query.sortOrder, slicer);
+	const matches = await filterEntries({ entries, allEntries, topics }, query, currentTime, slicer);
+	const sortedMatches = await sortEntries({ entries: matches, allEntries, topics }, query.sortOrder, slicer);
 	return {
 		request,
 		entryCount: matches.length,

@@ -1,3 +1,4 @@
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { Mutex } from 'async-mutex';
 
 import type { Entry } from '@/domain/entry';
@@ -15,7 +16,7 @@ function createEntryText(entry: Entry, topics: TopicMap): string {
 	const topic = entry.source?.topic ?? topics.get(entry.topicId);
 	let text = `${topic?.name ?? ''} ${entry.rawText ?? ''}`;
 	for (const { id, type, isHidden } of topic?.fields ?? []) {
-		if (type === 'text' && !isHidden) text += ` ${String(entry.values[id] ?? '')}`;
+		if (getTypeTraits(type).isText && !isHidden) text += ` ${String(entry.values[id] ?? '')}`;
 	}
 	return normalizeSearchText(text);
 }

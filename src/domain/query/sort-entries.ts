@@ -1,15 +1,13 @@
 import BTree from 'sorted-btree';
 
-import { type Column, getColumnValue } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { TimeSlicer } from '@/domain/time-slicer';
 import type { FieldValue } from '@tare/protocol/field';
 
-import { findColumn, type QuerySource, type SortOrder } from './library-query';
+import { createColumnLookup, type EntrySubset, findColumn, type SortOrder } from './library-query';
 import { normalizeSearchText } from './search-text';
 
-function getSortKey(column: Column, entry: Entry): FieldValue | undefined {
-	const value = getColumnValue(column, entry.values);
+function getSortKey(value: FieldValue | undefined): FieldValue | undefined {
 	return typeof value === 'string' ? normalizeSearchText(value) : value;
 }
 
@@ -24,10 +22,11 @@ function compareDescending(left: FieldValue, right: FieldValue): number {
 
 /** In a sort by field, equal values stay newest first, and entries without a value come last. */
 export async function sortEntries(
-	{ entries, topics }: QuerySource,
+	subset: EntrySubset,
 	{ field, direction }: SortOrder,
 	slicer: TimeSlicer,
 ): Promise<readonly Entry[]> {
+	const { entries, topics } = subset;
 	const isAscending = direction === 'ascending';
 	const column = field && findColumn(topics, field);
 	if (!column) return isAscending ? entries.slice().reverse() : entries;
@@ -37,9 +36,10 @@ export async function sortEntries(
 		undefined,
 		isAscending ? compareAscending : compareDescending,
 	);
+	const getValue = createColumnLookup(subset, field.topicId, column);
 	const entriesWithoutValue: Entry[] = [];
 	await slicer.visitItems(entries, (entry) => {
-		const key = entry.topicId === field.topicId ? getSortKey(column, entry) : undefined;
+		const key = entry.topicId === field.topicId ? getSortKey(getValue(entry)) : undefined;
 		const group = key === undefined ? entriesWithoutValue : groupByKey.get(key);
 		if (group) group.push(entry);
 		else if (key !== undefined) groupByKey.set(key, [entry]);

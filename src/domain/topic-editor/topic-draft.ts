@@ -2,6 +2,7 @@ import { getColumns, isNumericField } from '@/domain/columns';
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import type { TopicInput } from '@/domain/topic';
 import { chooseTopicAppearance } from '@/domain/topic-appearance';
+import { isNameUsed } from '@/domain/unique-name';
 import { type TopicError, validateTopic } from '@/domain/validate-topic';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
@@ -22,7 +23,7 @@ export interface TopicDraft extends Omit<TopicInput, 'fields' | 'formulas' | 'on
 }
 
 export type TopicDraftError =
-	TopicError | { readonly code: 'min-unreadable' | 'max-unreadable'; readonly fieldId: string };
+	TopicError | { readonly code: 'topic-name-used'; readonly fieldId?: undefined } | { readonly code: 'min-unreadable' | 'max-unreadable'; readonly fieldId: string };
 
 export function createBlankField(id: string): FieldDef {
 	return { id, name: '', type: 'number', required: false, aliases: [] };
@@ -79,8 +80,10 @@ export function resolveTopicDraft(draft: TopicDraft, options: ParseOptions): Top
 	};
 }
 
-export function validateTopicDraft(draft: TopicDraft, options: ParseOptions): TopicDraftError[] {
+/** `usedNames` are the names that the topic cannot take. */
+export function validateTopicDraft(draft: TopicDraft, options: ParseOptions, usedNames: readonly string[] = []): TopicDraftError[] {
 	const errors: TopicDraftError[] = validateTopic(resolveTopicDraft(draft, options));
+	if (isNameUsed(draft.name, usedNames)) errors.unshift({ code: 'topic-name-used' });
 	for (const fieldDraft of draft.fields) {
 		const field = resolveFieldDraft(fieldDraft, options);
 		if (!isNumericField(field)) continue;

@@ -14,6 +14,7 @@ import {
 import { useAdapters } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
 
 export interface TopicForm {
 	readonly draft: TopicDraft;
@@ -33,7 +34,7 @@ export interface TopicForm {
 	readonly validateForm: () => readonly TopicDraftError[];
 }
 
-export function useTopicForm(initialTopic: TopicInput): TopicForm {
+export function useTopicForm(initialTopic: TopicInput, topicId?: string): TopicForm {
 	const { createUuid } = useAdapters().cryptography;
 	const { locale } = useFormatter();
 	const parseOptions = { locale, referenceTime: new Date(useCurrentTime()) };
@@ -44,6 +45,10 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 		initialTopic.fields.filter(({ name }) => name === '').map(({ id }) => id),
 	);
 	const topic = resolveTopicDraft(draft, parseOptions);
+	const topics = useJournal((state) => state.topics);
+	// A topic may keep a name that an earlier version let it share.
+	const isNameUnchanged = topics.get(topicId ?? '')?.name === topic.name;
+	const usedNames = [...topics.values()].filter(({ id }) => id !== topicId && !isNameUnchanged).map(({ name }) => name);
 
 	function updateDraft(changes: Partial<TopicDraft>): void {
 		setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
@@ -73,7 +78,7 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 	}
 
 	function validateForm(): readonly TopicDraftError[] {
-		const errors = validateTopicDraft(draft, parseOptions);
+		const errors = validateTopicDraft(draft, parseOptions, usedNames);
 		if (errors.length === 0) return errors;
 		setAreErrorsVisible(true);
 		setExpandedFieldIds(errors.flatMap(({ fieldId }) => fieldId ?? []));
@@ -83,7 +88,7 @@ export function useTopicForm(initialTopic: TopicInput): TopicForm {
 	return {
 		draft,
 		topic,
-		errors: areErrorsVisible ? validateTopicDraft(draft, parseOptions) : [],
+		errors: areErrorsVisible ? validateTopicDraft(draft, parseOptions, usedNames) : [],
 		hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
 		expandedFieldIds,
 		updateDraft,

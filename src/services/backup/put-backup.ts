@@ -111,6 +111,7 @@ function putEntries(
 			id: entry.id,
 			topicId: getTopicId(entry.topicId),
 			values: entry.values,
+			replacedMeterIds: entry.replacedMeterIds,
 			rawText: entry.note,
 			photoFileName: photoFileNames.get(entry.id),
 			visibility: 'private',

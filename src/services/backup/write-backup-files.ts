@@ -35,12 +35,13 @@ function convertEntry(entry: Entry, hasPhoto: boolean): BackupEntry {
 		topicId,
 		measuredAt,
 		values,
+		replacedMeterIds,
 		rawText: note,
 		revision,
 		createdAt,
 		updatedAt,
 	} = entry;
-	return { id, topicId, measuredAt, values, note, hasPhoto, revision, createdAt, updatedAt };
+	return { id, topicId, measuredAt, values, replacedMeterIds, note, hasPhoto, revision, createdAt, updatedAt };
 }
 
 function convertMessage(message: Message): BackupMessage {

@@ -21,8 +21,7 @@ import { getOperatorLabel } from './filter-text';
 import { OperandInput } from './operand-input';
 
 function getInitialText({ type }: Column, currentTime: number): string {
-	if (type === 'date') return formatISO(currentTime, { representation: 'date' });
-	return type === 'bool' ? 'yes' : '';
+switch (type) { case 'date': return formatISO(currentTime, { representation: 'date' }); case 'bool': return 'yes'; case 'number': case 'duration': case 'text': return ''; }
 }
 
 interface ComparisonFieldsProps {

@@ -27,9 +27,8 @@ export function OperandInput({
 	onChange,
 	onSubmit,
 }: OperandInputProps): ReactNode {
-	if (column.type === 'date') return <DateRow title="Date" date={text} onChange={onChange} />;
-	if (column.type === 'bool') {
-		return (
+switch (column.type) { case 'date': return <DateRow title="Date" date={text} onChange={onChange} />;
+ case 'bool': 		return (
 			<SegmentedControl
 				accessibilityLabel="Value"
 				segments={listOptions<string>({ yes: 'Yes', no: 'No' })}
@@ -37,8 +36,7 @@ export function OperandInput({
 				onSelect={onChange}
 			/>
 		);
-	}
-	return (
+ case 'number': case 'duration': case 'text': 	return (
 		<ValueField
 			ref={ref}
 			label="Value"
@@ -48,5 +46,5 @@ export function OperandInput({
 			onSubmitEditing={onSubmit}
 			errorMessage={isInvalid ? describeExpectedValue(column) : undefined}
 		/>
-	);
+	); }
 }

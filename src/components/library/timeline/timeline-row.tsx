@@ -12,6 +12,7 @@ import { TopicIcon } from '@/components/topic/topic-icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Entry } from '@/domain/entry';
+import { useEntryValues } from '@/hooks/use-entry-values';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useJournal } from '@/hooks/use-journal';
@@ -61,6 +62,7 @@ export function TimelineRow({
 	const formatter = useFormatter();
 	const hasLargeText = useHasLargeText();
 	const topic = useJournal((state) => findEntryTopic(state, entry));
+	const values = useEntryValues(entry);
 	if (!topic) return null;
 
 	const { measuredAt } = entry;
@@ -96,7 +98,7 @@ export function TimelineRow({
 						>
 							<View className={cn(!hasLargeText && 'flex-1')}>
 								<Text variant="smallLabel" numberOfLines={3}>
-									{describeValues(formatter, topic, entry)}
+									{describeValues(formatter, topic, { ...entry, values })}
 								</Text>
 								{isTopicShown && (
 									<Text variant="caption" tone="muted" numberOfLines={1}>
