@@ -1,8 +1,10 @@
 import { range } from 'd3-array';
 
 import { BLOOD_PRESSURE, BODY_WEIGHT, RUNNING, SLEEP } from './body-topics';
+import { COFFEE_COUNT, createLiftingTopic, STRETCHING, SYMPTOMS, WATER } from './everyday-topics';
 import { ESPRESSO, REEF_TANK } from './home-topics';
 import { LONG_CONTENT_TOPIC } from './long-content';
+import { createElectricityTopic, createFuelTopic } from './meter-topics';
 import type { GeneratedTopic, SampleEntry, SampleTopic } from './sample-topic';
 import { createSampler } from './seeded-values';
 
@@ -25,6 +27,17 @@ function generateYear(topic: GeneratedTopic): SampleTopic {
 		generateScheduledEntries(topic, ageInDays),
 	);
 	return { ...topic, entries: [...topic.entries, ...olderEntries] };
+}
+
+/** In the user's order, so the first six are the Feed's tiles. */
+function createYearTopics(): SampleTopic[] {
+	return [
+		...[ESPRESSO, BLOOD_PRESSURE, RUNNING, WATER, COFFEE_COUNT].map(generateYear),
+		createLiftingTopic(),
+		...[REEF_TANK, SLEEP, BODY_WEIGHT, SYMPTOMS, STRETCHING].map(generateYear),
+		createElectricityTopic(),
+		createFuelTopic(),
+	];
 }
 
 /** Spreads exactly `entryCount` entries evenly over the topics and the days before today. */
@@ -53,7 +66,7 @@ function generateBulkTopics(entryCount: number, yearCount: number): SampleTopic[
 }
 
 export const SAMPLE_DATA_SETS = {
-	year: { label: 'A believable year', createTopics: () => GENERATED_TOPICS.map(generateYear) },
+	year: { label: 'A believable year', createTopics: createYearTopics },
 	'1000-entries': { label: '1,000 entries', createTopics: () => generateBulkTopics(1000, 1) },
 	'100000-entries': {
 		label: '100,000 entries',

@@ -17,6 +17,7 @@ export interface SampleEntry extends SampleReading {
 	readonly ageInDays: number;
 	readonly hour: number;
 	readonly minute: number;
+	readonly replacedMeterNames?: readonly string[];
 }
 
 export type SampleHelper = { readonly fieldName: string; readonly windowDays: number } & (

@@ -43,7 +43,8 @@ function EntryHeader({ entry, topic }: EntryProps): ReactNode {
 		<View className="px-1 pt-4">
 			<EntryHeading topic={topic} caption={getEntryCaption(entry)} />
 			<Text role="heading" variant="title" className="mt-2">
-				{getEntryName(topic, entry.values) ?? getEntryTitle(formatter, measuredAt, currentTime)}
+				{getEntryName(topic, entry.values) ??
+					getEntryTitle(formatter, measuredAt, currentTime)}
 			</Text>
 			<Text variant="small" tone="muted">
 				{`${formatter.formatLongDate(measuredAt, currentTime)} at ${formatter.formatTime(measuredAt)}`}

@@ -43,7 +43,9 @@ export function EntryHeading({ topic, entryName, caption }: EntryHeadingProps): 
 			<TopicIcon topic={topic} size={16} />
 			<Text variant="smallLabel" numberOfLines={hasLargeText ? 2 : 1} className="flex-1">
 				{entryName ?? topic.name}
-{entryName !== undefined && <Text variant="small" tone="muted">{` · ${topic.name}`}</Text>}
+				{entryName !== undefined && (
+					<Text variant="small" tone="muted">{` · ${topic.name}`}</Text>
+				)}
 			</Text>
 			<View
 				className={cn(

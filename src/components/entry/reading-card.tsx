@@ -60,7 +60,11 @@ export function ReadingCard({
 				</View>
 			)}
 			<View className="gap-3 p-4">
-				<EntryHeading topic={topic} entryName={getEntryName(topic, values)} caption={caption} />
+				<EntryHeading
+					topic={topic}
+					entryName={getEntryName(topic, values)}
+					caption={caption}
+				/>
 				<EntryFigures topic={topic} values={values} />
 				{note !== undefined && (
 					<Text variant="smallNote" tone="muted" numberOfLines={onPress ? 2 : undefined}>

@@ -1,4 +1,11 @@
-import { type ComponentRef, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import {
+	type ComponentRef,
+	type ReactNode,
+	type Ref,
+	useImperativeHandle,
+	useRef,
+	useState,
+} from 'react';
 import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +32,13 @@ interface ScrollBodyProps {
 }
 
 /** A screen's scrolling content, which keeps the focused input clear of the keyboard and footer. */
-export function ScrollBody({ ref, banner, footer, onScroll, children }: ScrollBodyProps): ReactNode {
+export function ScrollBody({
+	ref,
+	banner,
+	footer,
+	onScroll,
+	children,
+}: ScrollBodyProps): ReactNode {
 	const insets = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(0);
 	const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
@@ -34,7 +47,9 @@ export function ScrollBody({ ref, banner, footer, onScroll, children }: ScrollBo
 	useImperativeHandle(ref, () => ({
 		scrollToView(view) {
 			if (!contentRef.current) return;
-			view.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+			view.measureLayout(contentRef.current, (_x, y) =>
+				scrollViewRef.current?.scrollTo({ y }),
+			);
 		},
 	}));
 
@@ -50,7 +65,9 @@ export function ScrollBody({ ref, banner, footer, onScroll, children }: ScrollBo
 				contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
 			>
 				{banner}
-				<View ref={contentRef} className="grow gap-4 px-4 pb-6">{children}</View>
+				<View ref={contentRef} className="grow gap-4 px-4 pb-6">
+					{children}
+				</View>
 			</KeyboardAwareScrollView>
 			{Boolean(footer) && (
 				<KeyboardStickyView offset={{ opened: insets.bottom }}>

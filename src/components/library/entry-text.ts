@@ -1,7 +1,7 @@
-import { getEntryName } from '@/domain/fields/entry-name';
 import { type ColumnValue, getColumnValues, getHeadlineColumns } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import { getSummaryValues } from '@/domain/entry-summary';
+import { getEntryName } from '@/domain/fields/entry-name';
 import type { Formatter } from '@/domain/format/formatter';
 import { formatValue, joinHeadlineValues } from '@/domain/format/value-format';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';

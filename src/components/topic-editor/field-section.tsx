@@ -58,7 +58,7 @@ export function FieldSection({ form, errorRowRef, lockedFieldIds }: FieldSection
 		return (
 			<ExpandableRow
 				key={field.id}
-ref={form.errors[0]?.fieldId === field.id ? errorRowRef : undefined}
+				ref={form.errors[0]?.fieldId === field.id ? errorRowRef : undefined}
 				icon={FIELD_TYPE_ICONS[field.type]}
 				title={getFieldTitle(field)}
 				description={describeField(field)}

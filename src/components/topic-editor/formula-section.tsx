@@ -24,7 +24,11 @@ interface FormulaSectionProps {
 	readonly recentEntries: readonly Entry[];
 }
 
-export function FormulaSection({ form, errorRowRef, recentEntries }: FormulaSectionProps): ReactNode {
+export function FormulaSection({
+	form,
+	errorRowRef,
+	recentEntries,
+}: FormulaSectionProps): ReactNode {
 	const decimalSeparator = useFormatter().formatNumber(0.5).charAt(1);
 	const { formulas } = form.draft;
 	const hasOperands = getVisibleFields(form.topic).some(isNumericField);
@@ -42,7 +46,7 @@ export function FormulaSection({ form, errorRowRef, recentEntries }: FormulaSect
 		return (
 			<ExpandableRow
 				key={draft.id}
-ref={form.errors[0]?.fieldId === draft.id ? errorRowRef : undefined}
+				ref={form.errors[0]?.fieldId === draft.id ? errorRowRef : undefined}
 				icon={Calculator}
 				title={getFieldTitle(draft)}
 				description={isExpanded || formulaText === '' ? undefined : formulaText}

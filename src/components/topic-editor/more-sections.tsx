@@ -44,7 +44,9 @@ export function MoreSections({ form, errorRowRef, recentEntries }: MoreSectionsP
 	return (
 		<>
 			<FormulaSection form={form} errorRowRef={errorRowRef} recentEntries={recentEntries} />
-			<View ref={form.errors[0]?.code === 'invalid-one-tap-entry' ? errorRowRef : undefined}><OneTapSection form={form} /></View>
+			<View ref={form.errors[0]?.code === 'invalid-one-tap-entry' ? errorRowRef : undefined}>
+				<OneTapSection form={form} />
+			</View>
 			<HeadlineSection
 				topic={form.topic}
 				onChange={(headlineFieldIds) => form.updateDraft({ headlineFieldIds })}

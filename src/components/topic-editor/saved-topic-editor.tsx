@@ -66,7 +66,8 @@ export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
 		<TopicEditor
 			title="Edit topic"
 			saveLabel="Save topic"
-			initialTopic={topic} topicId={topic.id}
+			initialTopic={topic}
+			topicId={topic.id}
 			lockedFieldIds={hasEntries ? topic.fields.map(({ id }) => id) : []}
 			recentEntries={entryList.getNewest(PREVIEW_ENTRY_COUNT)}
 			onSave={saveTopic}

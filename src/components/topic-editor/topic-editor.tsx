@@ -107,7 +107,11 @@ export function TopicEditor({
 					onChangeText={changeName}
 				/>
 				<AppearanceCard appearance={draft} onChange={updateDraft} />
-				<FieldSection form={form} errorRowRef={errorRowRef} lockedFieldIds={lockedFieldIds} />
+				<FieldSection
+					form={form}
+					errorRowRef={errorRowRef}
+					lockedFieldIds={lockedFieldIds}
+				/>
 				<MoreSections form={form} errorRowRef={errorRowRef} recentEntries={recentEntries} />
 				<Section
 					title="Default visibility"

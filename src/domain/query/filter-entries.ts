@@ -2,7 +2,12 @@ import type { Entry } from '@/domain/entry';
 import type { TimeSlicer } from '@/domain/time-slicer';
 
 import { getDateInterval } from './date-range';
-import { createColumnLookup, type EntrySubset, findColumn, type LibraryQuery } from './library-query';
+import {
+	createColumnLookup,
+	type EntrySubset,
+	findColumn,
+	type LibraryQuery,
+} from './library-query';
 import { isInTimeRange } from './time-range';
 import { createValuePredicate } from './value-condition';
 
@@ -26,9 +31,7 @@ function createPredicates(
 		if (!column) continue;
 		const isMatch = createValuePredicate(column, condition);
 		const getValue = createColumnLookup(subset, condition.topicId, column);
-		predicates.push(
-			(entry) => entry.topicId !== condition.topicId || isMatch(getValue(entry)),
-		);
+		predicates.push((entry) => entry.topicId !== condition.topicId || isMatch(getValue(entry)));
 	}
 	if (timeRange) predicates.push(({ measuredAt }) => isInTimeRange(measuredAt, timeRange));
 	return predicates;

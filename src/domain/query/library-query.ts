@@ -1,10 +1,9 @@
-import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { type Column, getColumns, getColumnValue, needsEarlierEntries } from '@/domain/columns';
 import type { Entry, EntryOrigin } from '@/domain/entry';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Topic } from '@/domain/topic';
 import { createValueLookup } from '@/domain/value-reader';
-import type { FieldValue } from '@tare/protocol/field';
-import type { FieldType } from '@tare/protocol/field';
+import type { FieldValue, FieldType } from '@tare/protocol/field';
 
 import type { DateRange } from './date-range';
 import type { TimeRange } from './time-range';
@@ -91,10 +90,19 @@ export function isTopicIncluded(topicIds: readonly string[], topicId: string): b
 }
 
 /** Returns a function that reads `column` from the entries of the topic `topicId`. */
-export function createColumnLookup({ topics, allEntries }: EntrySubset, topicId: string, column: Column): (entry: Entry) => FieldValue | undefined {
+export function createColumnLookup(
+	{ topics, allEntries }: EntrySubset,
+	topicId: string,
+	column: Column,
+): (entry: Entry) => FieldValue | undefined {
 	const topic = topics.get(topicId);
-	if (!topic || !needsEarlierEntries(column)) return ({ values }) => getColumnValue(column, values);
-	return createValueLookup(topic, column, allEntries.filter((entry) => entry.topicId === topicId));
+	if (!topic || !needsEarlierEntries(column))
+		return ({ values }) => getColumnValue(column, values);
+	return createValueLookup(
+		topic,
+		column,
+		allEntries.filter((entry) => entry.topicId === topicId),
+	);
 }
 
 export function findColumn(topics: TopicMap, field: FieldReference): Column | undefined {

@@ -70,8 +70,17 @@ export async function runQuery(
 		const index = await indexCache.getIndex({ entries, topics });
 		entries = await searchEntries(index, terms, slicer);
 	}
-	const matches = await filterEntries({ entries, allEntries, topics }, query, currentTime, slicer);
-	const sortedMatches = await sortEntries({ entries: matches, allEntries, topics }, query.sortOrder, slicer);
+	const matches = await filterEntries(
+		{ entries, allEntries, topics },
+		query,
+		currentTime,
+		slicer,
+	);
+	const sortedMatches = await sortEntries(
+		{ entries: matches, allEntries, topics },
+		query.sortOrder,
+		slicer,
+	);
 	return {
 		request,
 		entryCount: matches.length,

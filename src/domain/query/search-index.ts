@@ -1,7 +1,7 @@
-import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { Mutex } from 'async-mutex';
 
 import type { Entry } from '@/domain/entry';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { TimeSlicer } from '@/domain/time-slicer';
 
 import type { QuerySource, TopicMap } from './library-query';

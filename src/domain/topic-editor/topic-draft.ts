@@ -23,7 +23,9 @@ export interface TopicDraft extends Omit<TopicInput, 'fields' | 'formulas' | 'on
 }
 
 export type TopicDraftError =
-	TopicError | { readonly code: 'topic-name-used'; readonly fieldId?: undefined } | { readonly code: 'min-unreadable' | 'max-unreadable'; readonly fieldId: string };
+	| TopicError
+	| { readonly code: 'topic-name-used'; readonly fieldId?: undefined }
+	| { readonly code: 'min-unreadable' | 'max-unreadable'; readonly fieldId: string };
 
 export function createBlankField(id: string): FieldDef {
 	return { id, name: '', type: 'number', required: false, aliases: [] };
@@ -81,7 +83,11 @@ export function resolveTopicDraft(draft: TopicDraft, options: ParseOptions): Top
 }
 
 /** `usedNames` are the names that the topic cannot take. */
-export function validateTopicDraft(draft: TopicDraft, options: ParseOptions, usedNames: readonly string[] = []): TopicDraftError[] {
+export function validateTopicDraft(
+	draft: TopicDraft,
+	options: ParseOptions,
+	usedNames: readonly string[] = [],
+): TopicDraftError[] {
 	const errors: TopicDraftError[] = validateTopic(resolveTopicDraft(draft, options));
 	if (isNameUsed(draft.name, usedNames)) errors.unshift({ code: 'topic-name-used' });
 	for (const fieldDraft of draft.fields) {

@@ -48,7 +48,9 @@ export function useTopicForm(initialTopic: TopicInput, topicId?: string): TopicF
 	const topics = useJournal((state) => state.topics);
 	// A topic may keep a name that an earlier version let it share.
 	const isNameUnchanged = topics.get(topicId ?? '')?.name === topic.name;
-	const usedNames = [...topics.values()].filter(({ id }) => id !== topicId && !isNameUnchanged).map(({ name }) => name);
+	const usedNames = [...topics.values()]
+		.filter(({ id }) => id !== topicId && !isNameUnchanged)
+		.map(({ name }) => name);
 
 	function updateDraft(changes: Partial<TopicDraft>): void {
 		setDraft((currentDraft) => ({ ...currentDraft, ...changes }));

@@ -41,7 +41,18 @@ function convertEntry(entry: Entry, hasPhoto: boolean): BackupEntry {
 		createdAt,
 		updatedAt,
 	} = entry;
-	return { id, topicId, measuredAt, values, replacedMeterIds, note, hasPhoto, revision, createdAt, updatedAt };
+	return {
+		id,
+		topicId,
+		measuredAt,
+		values,
+		replacedMeterIds,
+		note,
+		hasPhoto,
+		revision,
+		createdAt,
+		updatedAt,
+	};
 }
 
 function convertMessage(message: Message): BackupMessage {

@@ -21,7 +21,16 @@ import { getOperatorLabel } from './filter-text';
 import { OperandInput } from './operand-input';
 
 function getInitialText({ type }: Column, currentTime: number): string {
-switch (type) { case 'date': return formatISO(currentTime, { representation: 'date' }); case 'bool': return 'yes'; case 'number': case 'duration': case 'text': return ''; }
+	switch (type) {
+		case 'date':
+			return formatISO(currentTime, { representation: 'date' });
+		case 'bool':
+			return 'yes';
+		case 'number':
+		case 'duration':
+		case 'text':
+			return '';
+	}
 }
 
 interface ComparisonFieldsProps {

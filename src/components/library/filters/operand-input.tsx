@@ -27,24 +27,31 @@ export function OperandInput({
 	onChange,
 	onSubmit,
 }: OperandInputProps): ReactNode {
-switch (column.type) { case 'date': return <DateRow title="Date" date={text} onChange={onChange} />;
- case 'bool': 		return (
-			<SegmentedControl
-				accessibilityLabel="Value"
-				segments={listOptions<string>({ yes: 'Yes', no: 'No' })}
-				selectedValue={text}
-				onSelect={onChange}
-			/>
-		);
- case 'number': case 'duration': case 'text': 	return (
-		<ValueField
-			ref={ref}
-			label="Value"
-			field={column}
-			value={text}
-			onChangeText={onChange}
-			onSubmitEditing={onSubmit}
-			errorMessage={isInvalid ? describeExpectedValue(column) : undefined}
-		/>
-	); }
+	switch (column.type) {
+		case 'date':
+			return <DateRow title="Date" date={text} onChange={onChange} />;
+		case 'bool':
+			return (
+				<SegmentedControl
+					accessibilityLabel="Value"
+					segments={listOptions<string>({ yes: 'Yes', no: 'No' })}
+					selectedValue={text}
+					onSelect={onChange}
+				/>
+			);
+		case 'number':
+		case 'duration':
+		case 'text':
+			return (
+				<ValueField
+					ref={ref}
+					label="Value"
+					field={column}
+					value={text}
+					onChangeText={onChange}
+					onSubmitEditing={onSubmit}
+					errorMessage={isInvalid ? describeExpectedValue(column) : undefined}
+				/>
+			);
+	}
 }
