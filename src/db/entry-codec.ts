@@ -40,6 +40,7 @@ const DEFAULT_PROPERTIES: SparseProperties = {
 	photoFileName: undefined,
 	visibility: 'private',
 	grants: [],
+	formerGrants: undefined,
 	origin: 'own',
 	source: undefined,
 	replacedMeterIds: undefined,
@@ -133,8 +134,15 @@ export function decodeEntries(page: unknown): Entry[] {
 			rawText,
 			sparseProperties,
 		] = row;
-		const { photoFileName, visibility, grants, origin, source, replacedMeterIds } =
-			sparseProperties ? { ...DEFAULT_PROPERTIES, ...sparseProperties } : DEFAULT_PROPERTIES;
+		const {
+			photoFileName,
+			visibility,
+			grants,
+			formerGrants,
+			origin,
+			source,
+			replacedMeterIds,
+		} = sparseProperties ? { ...DEFAULT_PROPERTIES, ...sparseProperties } : DEFAULT_PROPERTIES;
 		return {
 			id,
 			topicId: getElement(strings, topicIdIndex),
@@ -143,6 +151,7 @@ export function decodeEntries(page: unknown): Entry[] {
 			photoFileName,
 			visibility,
 			grants,
+			formerGrants,
 			measuredAt,
 			origin,
 			authorKey: getElement(strings, authorKeyIndex),

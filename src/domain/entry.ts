@@ -39,6 +39,8 @@ export interface Entry extends EntryInput {
 	readonly revision: number;
 	readonly createdAt: number;
 	readonly updatedAt: number;
+	/** The last grant of each destination that has lost one. Nothing is sent under these. */
+	readonly formerGrants?: readonly Grant[];
 	/** Present unless `origin` is own. */
 	readonly source?: EntrySource;
 }

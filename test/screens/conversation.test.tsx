@@ -2,13 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { saveEntry } from '@/services/entry/entry-service';
 import { sendTextMessage } from '@/services/message/message-service';
 import { expireItems } from '@/services/outbox/outbox-expiry';
-import { receiveDirectPayload } from '@/services/sharing/receive-direct-payload';
+import { updateSettings } from '@/services/settings-service';
+import {
+	receiveDirectPayload,
+	receiveUnreadablePayload,
+} from '@/services/sharing/receive-direct-payload';
+import { shareEntry } from '@/services/sharing/sharing-service';
 import { getUnreadCount } from '@/stores/selectors';
-import { buildGrant } from '@test/support/builders';
+import { buildGrant, buildValues } from '@test/support/builders';
 import { enterText, pressButton, renderApp, settleApp } from '@test/support/render-app';
-import { addAbsentPeer } from '@test/support/sharing';
+import { addAbsentPeer, deliverQueuedItems } from '@test/support/sharing';
 import { createTestDevice } from '@test/support/test-device';
 
 let device;
@@ -217,4 +223,135 @@ test('shows an attachment without the note that was withheld', async () => {
 
 	expect(screen.getByText('Dose')).toBeOnTheScreen();
 	expect(screen.queryByText('Withheld')).toBeNull();
+});
+
+describe('a delivered attachment, while its recipient is away', () => {
+	let topic;
+	let entry;
+
+	beforeEach(async () => {
+		topic = await device.addTopic();
+		const grants = [buildGrant(topic, coach.person, { includesNote: false })];
+		entry = await device.addEntry(
+			topic,
+			{ Dose: 18 },
+			{ visibility: 'public', grants, rawText: 'Sweet' },
+		);
+		await deliverQueuedItems(device);
+	});
+
+	test('keeps its delivered values through two edits', async () => {
+		for (const dose of [19, 20]) {
+			await saveEntry(device.services, {
+				...entry,
+				values: buildValues(topic, { Dose: dose }),
+			});
+		}
+
+		await renderConversation();
+
+		expect(screen.getByRole('button', { name: /18\sg/ })).toBeOnTheScreen();
+		expect(screen.getByText('Update waiting to send')).toBeOnTheScreen();
+	});
+
+	test('does not gain the note of a repeated attachment', async () => {
+		await shareEntry(device.services, entry.id, [buildGrant(topic, coach.person)]);
+
+		await renderConversation();
+
+		expect(screen.getAllByText('Sweet')).toHaveLength(1);
+	});
+});
+
+test('"Delivered" gives the time of delivery', async () => {
+	await sendTextMessage(device.services, coach, 'Hello');
+	device.adapters.clock.advanceDays(3);
+	await deliverQueuedItems(device);
+
+	await renderConversation();
+
+	expect(screen.getByText(/^Delivered · Today, /)).toBeOnTheScreen();
+});
+
+test('a message that arrives behind App lock stays unread', async () => {
+	await renderConversation();
+	await act(() => updateSettings(device.services, { isAppLockEnabled: true }));
+	device.adapters.confirm.result = 'rejected';
+	act(() => device.adapters.appLifecycle.setForeground(false));
+	act(() => device.adapters.appLifecycle.setForeground(true));
+
+	await act(() => receiveText('How did it go?'));
+	await settleApp();
+
+	expect(getUnreadCount(device.state)).toBe(1);
+});
+
+test('asks for an update after a record that this version cannot decode', async () => {
+	await receiveUnreadablePayload(device.services, coach);
+
+	await renderConversation();
+
+	expect(screen.getByText(/^Coach sent something that needs a newer Tare/)).toBeOnTheScreen();
+});
+
+describe('a half-written message', () => {
+	test('is there when the conversation is opened again', async () => {
+		await renderApp(device, '/people');
+		await pressButton('Message Coach');
+		await enterText('Message', 'Same route on');
+
+		await pressButton('Back');
+		await pressButton('Message Coach');
+
+		expect(screen.getByLabelText('Message')).toHaveDisplayValue('Same route on');
+	});
+
+	test('is stored as soon as the app leaves the foreground', async () => {
+		await renderConversation();
+		await enterText('Message', 'Same route on');
+
+		act(() => device.adapters.appLifecycle.setForeground(false));
+		await settleApp(0);
+
+		expect([...device.state.conversations.values()]).toMatchObject([
+			{ draftText: 'Same route on' },
+		]);
+	});
+
+	test('is no longer stored once it is sent', async () => {
+		await renderConversation();
+		await enterText('Message', 'Hello');
+		await settleApp(500);
+
+		await pressButton('Send message');
+
+		expect([...device.state.conversations.values()]).toMatchObject([{ draftText: undefined }]);
+	});
+});
+
+describe('People', () => {
+	test.each(['nearby', 'messages'])(
+		'marks an earlier failed message under %s',
+		async (section) => {
+			await sendTextMessage(device.services, coach, 'Hello');
+			device.adapters.clock.advanceDays(7);
+			await expireItems(device.services);
+			await receiveText('How did it go?');
+
+			await renderApp(device, `/people?section=${section}`);
+
+			expect(screen.getByText(/1\snot sent$/)).toBeOnTheScreen();
+		},
+	);
+
+	test('counts a queued entry once after an edit', async () => {
+		const topic = await device.addTopic();
+		const grants = [buildGrant(topic, coach.person)];
+		const entry = await device.addEntry(topic, { Dose: 18 }, { visibility: 'public', grants });
+		await saveEntry(device.services, { ...entry, values: buildValues(topic, { Dose: 19 }) });
+
+		await renderApp(device, '/people');
+
+		expect(screen.getByText(/1\swaiting to send$/)).toBeOnTheScreen();
+	});
 });

@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildGrant } from '@test/support/builders';
+import { setEntryVisibility } from '@/services/sharing/sharing-service';
+import { buildGrant, getFieldId } from '@test/support/builders';
 import { enterText, pressButton, pressControl, renderApp } from '@test/support/render-app';
-import { addAbsentPeer } from '@test/support/sharing';
+import { addAbsentPeer, deliverQueuedItems } from '@test/support/sharing';
 import { createTestDevice } from '@test/support/test-device';
 
 let device;
@@ -16,9 +17,9 @@ beforeEach(async () => {
 	coach = await addAbsentPeer(device, 'Coach');
 });
 
-function addSharedEntry() {
-	const grants = [buildGrant(topic, coach.person)];
-	return device.addEntry(topic, { Dose: 18 }, { visibility: 'public', grants });
+function addSharedEntry(content, grantOverrides) {
+	const grants = [buildGrant(topic, coach.person, grantOverrides)];
+	return device.addEntry(topic, { Dose: 18 }, { visibility: 'public', grants, ...content });
 }
 
 async function previewForCoach() {
@@ -61,6 +62,40 @@ describe('the editor', () => {
 		expect(screen.getByText('Saving sends the update to Coach.')).toBeOnTheScreen();
 	});
 
+	describe('with a value in a field that was added after sharing', () => {
+		beforeEach(async () => {
+			const { id } = await addSharedEntry({}, { fieldIds: [getFieldId(topic, 'Dose')] });
+			await renderApp(device, `/entry/${id}/edit`);
+			await enterText(/^Yield/, '40');
+		});
+
+		test('says that the value stays behind', () => {
+			expect(screen.getByText(/^Coach won’t get Yield/)).toBeOnTheScreen();
+		});
+
+		test('grants the field after a preview', async () => {
+			await pressButton('Preview and include');
+			await pressButton('Send when I save');
+			await pressButton(/^Save/);
+
+			expect(getGrants()[0].fieldIds).toContain(getFieldId(topic, 'Yield'));
+		});
+	});
+
+	test.each([
+		['Send when I save', true],
+		['Go back', false],
+	])('"%s" in the preview of a replaced photo grants it: %s', async (buttonName, isGranted) => {
+		const { id } = await addSharedEntry({ photoFileName: 'cup.jpg' });
+		await renderApp(device, `/entry/${id}/edit`);
+		for (const name of ['Photo', 'Take a photo', 'Take photo']) await pressButton(name);
+
+		await pressButton(buttonName);
+		await pressButton(/^Save/);
+
+		expect(getGrants()[0].includesPhoto).toBe(isGranted);
+	});
+
 	test('says that sent copies remain on going back to Only me', async () => {
 		await renderApp(device, `/entry/${(await addSharedEntry()).id}/edit`);
 
@@ -96,6 +131,40 @@ describe('Entry detail', () => {
 
 		expect(device.state.entries.get(id)).toMatchObject({ visibility: 'public', grants: [] });
 		expect(screen.getByRole('checkbox', { name: /Coach/ })).toBeOnTheScreen();
+	});
+
+	test('says who loses a note that is switched off', async () => {
+		const { id } = await addSharedEntry({ rawText: 'Sweet' });
+		await deliverQueuedItems(device);
+		await renderApp(device, `/entry/${id}`);
+		await pressButton('Share');
+		await previewForCoach();
+
+		await pressControl('switch', 'Include the note');
+
+		expect(screen.getByText('Sending removes it for Coach.')).toBeOnTheScreen();
+	});
+
+	test('"Share with" tells two phones of one name apart', async () => {
+		device.adapters.clock.advanceDays(1);
+		await addAbsentPeer(device, 'Coach');
+		await renderApp(device, `/entry/${(await addSharedEntry()).id}`);
+
+		await pressButton('Share');
+
+		expect(screen.getByText('Nearby · Seen yesterday')).toBeOnTheScreen();
+	});
+
+	test('Delete says that copies remain of an entry that is Only me again', async () => {
+		const { id } = await addSharedEntry();
+		await deliverQueuedItems(device);
+		await setEntryVisibility(device.services, id, 'private');
+		await renderApp(device, `/entry/${id}`);
+
+		await pressButton('Entry options');
+		await pressButton(/^Delete/);
+
+		expect(screen.getByText(/Copies already sent remain/)).toBeOnTheScreen();
 	});
 
 	test('going back to Only me cancels queued sends', async () => {

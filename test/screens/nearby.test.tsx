@@ -61,10 +61,22 @@ test('pairs with a discovered phone once both people confirm', async () => {
 	await pressButton('Pair with Coach');
 	await act(async () => coach.services.nearby.confirmCode());
 	await pressButton('They match');
+	await settleApp(500);
 	await pressButton('Done');
 
 	expect(await screen.findByText('Here now')).toBeOnTheScreen();
 	expect(screen.queryByText('Not paired')).toBeNull();
+});
+
+test('the second tap of a double tap on "They match" opens no conversation', async () => {
+	const { coach } = await renderNearby();
+	await pressButton('Pair with Coach');
+	await act(async () => coach.services.nearby.confirmCode());
+
+	await pressButton('They match');
+	await pressButton('Send a message');
+
+	expect(screen).toHavePathname('/people');
 });
 
 test('shows the code after scanning the other phone’s address', async () => {

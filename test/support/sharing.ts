@@ -1,5 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
+import { completeItem } from '@/services/outbox/item-results';
+import { runTransaction } from '@/services/run-transaction';
+
 import { buildPeerDestination } from './builders';
 
 /** Stores a paired phone that is never on the network, and returns it as a correspondent. */
@@ -11,4 +14,12 @@ export async function addAbsentPeer(device, name) {
 		{ id: person.publicKey, displayName: name, pairKey, pairedAt, lastSeenAt: pairedAt },
 	]);
 	return { person, name };
+}
+
+/** Completes every outbox item, as if its peer had acknowledged it. */
+export function deliverQueuedItems(device) {
+	return runTransaction(device.services, (transaction) => {
+		for (const item of transaction.getRows('outbox'))
+			completeItem(transaction, item, 'delivered');
+	});
 }

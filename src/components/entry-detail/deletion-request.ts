@@ -3,7 +3,11 @@ import type { Entry } from '@/domain/entry';
 import type { DialogRequest } from '@/stores/dialog-store';
 
 /** Returns the question to ask before `entry` is deleted. */
-export function getDeletionRequest({ source, visibility }: Entry): DialogRequest {
+export function getDeletionRequest({
+	source,
+	visibility,
+	formerGrants = [],
+}: Entry): DialogRequest {
 	if (source) {
 		return {
 			title: 'Remove this entry?',
@@ -12,7 +16,8 @@ export function getDeletionRequest({ source, visibility }: Entry): DialogRequest
 			isDestructive: true,
 		};
 	}
-	const copyNotice = visibility === 'public' ? ` ${SENT_COPIES_NOTICE}` : '';
+	const wasSent = formerGrants.some(({ sentAt }) => sentAt !== undefined);
+	const copyNotice = visibility === 'public' || wasSent ? ` ${SENT_COPIES_NOTICE}` : '';
 	return {
 		title: 'Delete this entry?',
 		description: `It will be erased from this phone, and you can’t get it back.${copyNotice}`,

@@ -8,24 +8,35 @@ import { TopicIcon } from '@/components/topic/topic-icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import type { Message } from '@/domain/message';
 import { createSharedEntry } from '@/domain/sharing/create-shared-entry';
 import type { Person } from '@/domain/sharing/destination';
 import { findGrant } from '@/domain/sharing/grant';
+import { useHeldEntry } from '@/hooks/messages/use-held-entry';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { findEntryTopic } from '@/stores/selectors';
 
+import { PendingUpdate } from './pending-update';
+
 interface AttachedEntryProps {
+	readonly message: Message;
 	readonly entryId: string;
 	readonly person: Person;
 	readonly currentTime: number;
 }
 
-/** An entry in a conversation. Of the user's own, it shows only the part that `person` gets. */
-export function AttachedEntry({ entryId, person, currentTime }: AttachedEntryProps): ReactNode {
+/** An entry in a conversation. Of the user's own, it shows the part and version that `person` has. */
+export function AttachedEntry({
+	message,
+	entryId,
+	person,
+	currentTime,
+}: AttachedEntryProps): ReactNode {
 	const formatter = useFormatter();
 	const entry = useJournal((state) => state.entries.get(entryId));
 	const topic = useJournal((state) => entry && findEntryTopic(state, entry));
+	const heldEntry = useHeldEntry(message);
 	if (!entry || !topic) {
 		return (
 			<View className="rounded-[20px] border border-border p-3">
@@ -49,12 +60,22 @@ export function AttachedEntry({ entryId, person, currentTime }: AttachedEntryPro
 		);
 	}
 
-	const { sharedEntry, photoFileName } = createSharedEntry(entry, topic, person);
+	const { sharedEntry, photoFileName } = heldEntry ?? createSharedEntry(entry, topic, person);
 	const grantedEntry = {
 		...entry,
+		measuredAt: sharedEntry.measuredAt,
 		values: sharedEntry.values,
 		rawText: sharedEntry.note,
-		photoFileName,
+		// A replaced photo is no longer on this phone.
+		photoFileName: photoFileName === entry.photoFileName ? photoFileName : undefined,
 	};
-	return <EntryCard entry={grantedEntry} timeText={dateText} />;
+	return (
+		<>
+			<EntryCard
+				entry={grantedEntry}
+				timeText={formatter.formatShortDate(sharedEntry.measuredAt, currentTime)}
+			/>
+			{heldEntry && <PendingUpdate entryId={entryId} person={person} />}
+		</>
+	);
 }

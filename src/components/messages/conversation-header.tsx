@@ -30,7 +30,7 @@ export function ConversationHeader({ contact }: ConversationHeaderProps): ReactN
 	const deleteAction = useAsyncAction(async () => {
 		const isConfirmed = await confirmOwner({
 			title: 'Delete this conversation?',
-			description: `Its messages are erased from this phone, and unsent ones are cancelled. Entries stay in your Feed, and ${name} keeps their own copy.`,
+			description: `Its messages are erased from this phone, and unsent messages and entries are cancelled. Entries stay in your Feed. ${name} keeps what has arrived, and still gets your edits to it.`,
 			confirmLabel: 'Delete',
 			isDestructive: true,
 		});

@@ -11,6 +11,7 @@ import { isUnsent, type Message } from '@/domain/message';
 import { getMessageTime } from '@/domain/message';
 import { useContact } from '@/hooks/messages/use-contact';
 import type { ConversationSummary } from '@/hooks/messages/use-messages';
+import { useUnsentCounts } from '@/hooks/sharing/use-unsent-item';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useJournal } from '@/hooks/use-journal';
@@ -20,7 +21,11 @@ import { findEntryTopic } from '@/stores/selectors';
 import { Avatar } from './avatar';
 import { openConversation } from './open-conversation';
 
-function summarizeMessage(state: JournalState, { direction, text, entryId }: Message): string {
+function summarizeMessage(
+	state: JournalState,
+	{ direction, text, entryId, isUnreadable }: Message,
+): string {
+	if (isUnreadable) return 'Update Tare to get what they sent';
 	const prefix = direction === 'outgoing' ? 'You: ' : '';
 	if (entryId === undefined) return prefix + text;
 	const entry = state.entries.get(entryId);
@@ -37,8 +42,9 @@ export function ConversationRow({
 	lastMessage,
 	currentTime,
 }: ConversationRowProps): ReactNode {
-	const { person, unreadCount } = conversation;
+	const { person, unreadCount, draftText } = conversation;
 	const { state: messageState } = lastMessage;
+	const { failedCount } = useUnsentCounts(person);
 	const formatter = useFormatter();
 	const hasLargeText = useHasLargeText();
 	const lineCount = hasLargeText ? 2 : 1;
@@ -73,7 +79,9 @@ export function ConversationRow({
 						numberOfLines={lineCount}
 						className="flex-1"
 					>
-						{summaryText}
+						{draftText !== undefined && unreadCount === 0
+							? `Draft: ${draftText}`
+							: summaryText}
 					</Text>
 					{unreadCount > 0 && (
 						<View role="img" aria-label={`${unreadCount} unread`}>
@@ -81,9 +89,16 @@ export function ConversationRow({
 						</View>
 					)}
 				</View>
-				{isUnsent(lastMessage) && (
+				{(failedCount > 0 || isUnsent(lastMessage)) && (
 					<View className="pt-0.5">
-						<DeliveryStatus state={messageState} />
+						{failedCount > 0 ? (
+							<DeliveryStatus
+								state="failed"
+								failedText={`${formatter.formatNumber(failedCount)} not sent`}
+							/>
+						) : (
+							<DeliveryStatus state={messageState} />
+						)}
 					</View>
 				)}
 			</View>

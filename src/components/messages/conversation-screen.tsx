@@ -19,7 +19,8 @@ interface ConversationScreenProps {
 
 export function ConversationScreen({ contact }: ConversationScreenProps): ReactNode {
 	const insets = useSafeAreaInsets();
-	useMarkRead(getDestinationKey(contact.person));
+	const conversationId = getDestinationKey(contact.person);
+	useMarkRead(conversationId);
 
 	return (
 		<Screen>
@@ -33,7 +34,7 @@ export function ConversationScreen({ contact }: ConversationScreenProps): ReactN
 				<ConversationBody contact={contact} />
 				<View style={{ paddingBottom: insets.bottom }}>
 					{contact.reachability === 'reachable' ? (
-						<MessageComposer contact={contact} />
+						<MessageComposer key={conversationId} contact={contact} />
 					) : (
 						<UnreachableNotice
 							reachability={contact.reachability}

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
 import type { Contact } from '@/hooks/messages/use-contact';
+import { useMessageDraft } from '@/hooks/messages/use-message-draft';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/hooks/use-app';
 import { sendTextMessage } from '@/services/message/message-service';
@@ -22,8 +23,11 @@ interface MessageComposerProps {
 export function MessageComposer({ contact }: MessageComposerProps): ReactNode {
 	const services = useServices();
 	const [isAttaching, setIsAttaching] = useState(false);
-	const { inputProps, errorMessage, canSend, sendDraft } = useComposer('message', (text) =>
-		sendTextMessage(services, contact, text),
+	const storedDraft = useMessageDraft(contact);
+	const { inputProps, errorMessage, canSend, sendDraft } = useComposer(
+		'message',
+		(text) => sendTextMessage(services, contact, text),
+		storedDraft,
 	);
 	useAnnouncement(errorMessage);
 

@@ -1,10 +1,12 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
 import { formatDayAndTime } from '@/components/sharing/sharing-text';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { getMessageTime, isUnsent } from '@/domain/message';
 import type { Contact } from '@/hooks/messages/use-contact';
@@ -39,17 +41,45 @@ function TextBubble({ message, contact }: MessageItemProps): ReactNode {
 	);
 }
 
+function MessageContent(props: MessageItemProps): ReactNode {
+	const { message, contact, currentTime } = props;
+	if (message.isUnreadable) {
+		return (
+			<View className="w-80 max-w-full rounded-[20px] border border-border p-3">
+				<Notice icon={CircleArrowUp}>
+					{`${contact.name} sent something that needs a newer Tare. Update the app, then ask them to send it again.`}
+				</Notice>
+			</View>
+		);
+	}
+	if (message.entryId === undefined) return <TextBubble {...props} />;
+	return (
+		<View className="w-80 max-w-full py-0.5">
+			<AttachedEntry
+				message={message}
+				entryId={message.entryId}
+				person={contact.person}
+				currentTime={currentTime}
+			/>
+		</View>
+	);
+}
+
 function MessageFooter({ message, contact, currentTime }: MessageItemProps): ReactNode {
 	const formatter = useFormatter();
-	const { id, direction, state, sentAt } = message;
+	const { id, direction, state, sentAt, acknowledgedAt } = message;
 	if (isUnsent(message))
 		return <UnsentMessageFooter key={id} message={message} contact={contact} />;
 
-	// A message can wait for days, and is listed under the day on which it arrived.
-	const timeText = isSameDay(sentAt, getMessageTime(message))
-		? formatter.formatTime(sentAt)
-		: formatDayAndTime(formatter, sentAt, currentTime);
-	if (direction === 'outgoing') return <DeliveryStatus state={state} timeText={timeText} />;
+	// A message can wait for days, and is listed under the day on which this phone wrote or got it.
+	const time = acknowledgedAt ?? sentAt;
+	const timeText = isSameDay(time, getMessageTime(message))
+		? formatter.formatTime(time)
+		: formatDayAndTime(formatter, time, currentTime);
+	if (direction === 'outgoing') {
+		const stateTimeText = acknowledgedAt === undefined ? `written at ${timeText}` : timeText;
+		return <DeliveryStatus state={state} timeText={stateTimeText} />;
+	}
 	return (
 		<Text variant="caption" tone="muted">
 			{timeText}
@@ -58,7 +88,7 @@ function MessageFooter({ message, contact, currentTime }: MessageItemProps): Rea
 }
 
 export function MessageItem(props: MessageItemProps): ReactNode {
-	const { message, contact, isFirstOfDay, isLastOfGroup, currentTime } = props;
+	const { message, isFirstOfDay, isLastOfGroup, currentTime } = props;
 	const formatter = useFormatter();
 	return (
 		<View
@@ -78,17 +108,7 @@ export function MessageItem(props: MessageItemProps): ReactNode {
 					{formatter.formatRelativeDay(getMessageTime(message), currentTime)}
 				</Text>
 			)}
-			{message.entryId === undefined ? (
-				<TextBubble {...props} />
-			) : (
-				<View className="w-80 max-w-full py-0.5">
-					<AttachedEntry
-						entryId={message.entryId}
-						person={contact.person}
-						currentTime={currentTime}
-					/>
-				</View>
-			)}
+			<MessageContent {...props} />
 			{isLastOfGroup && <MessageFooter {...props} />}
 		</View>
 	);

@@ -46,7 +46,8 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 		'Couldn’t send it again',
 	);
 	const cancelAction = useAsyncAction(async () => {
-		if (!(await showDialog(entryId && item ? CANCEL_ATTACHMENT_DIALOG : CANCEL_SEND_DIALOG)))
+		const stopsSharing = entryId && item && !item.heldEntry;
+		if (!(await showDialog(stopsSharing ? CANCEL_ATTACHMENT_DIALOG : CANCEL_SEND_DIALOG)))
 			return;
 		if (!(await cancelMessage(services, id))) showBanner({ title: 'It had already been sent' });
 	}, 'Couldn’t cancel the message');

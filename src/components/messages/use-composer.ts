@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { describeLengthError } from '@/components/sharing/sharing-text';
 import type { TextInputProps } from '@/components/ui/text-input';
+import type { MessageDraft } from '@/hooks/messages/use-message-draft';
 import { useAdapters } from '@/hooks/use-app';
 import { useBanner } from '@/hooks/use-banner';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -16,24 +17,27 @@ interface Composer {
 
 /**
  * Holds the draft of a message or a reply. Sending clears the input before `queueText` resolves,
- * so that the user can type and send the next one meanwhile. A failure restores the text.
+ * so that the user can type and send the next one meanwhile. A failure restores the text. Without a
+ * `storedDraft`, closing the screen asks before it discards the text.
  */
 export function useComposer(
 	noun: 'message' | 'reply',
 	queueText: (text: string) => Promise<void>,
+	storedDraft?: MessageDraft,
 ): Composer {
 	const { haptics } = useAdapters();
 	const showBanner = useBanner();
-	const [text, setText] = useState('');
+	const [text, setText] = useState(storedDraft?.initialText ?? '');
 	// `text` is stale in the second of two events in one frame, and after a write.
 	const latestTextRef = useRef(text);
 	const hasText = text.trim() !== '';
 	const errorMessage = describeLengthError(useFormatter(), text);
-	useDiscardGuard({ hasUnsavedChanges: hasText, title: `Discard this ${noun}?` });
+	useDiscardGuard({ hasUnsavedChanges: hasText && !storedDraft, title: `Discard this ${noun}?` });
 
 	function changeText(changedText: string): void {
 		latestTextRef.current = changedText;
 		setText(changedText);
+		storedDraft?.setText(changedText);
 	}
 
 	function restoreText(unsentText: string): void {
@@ -52,6 +56,7 @@ export function useComposer(
 		changeText('');
 		haptics.playEffect('selection');
 		queueText(draftText).catch(() => restoreText(draftText));
+		storedDraft?.savePendingText();
 	}
 
 	return {

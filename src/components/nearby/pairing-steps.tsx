@@ -13,6 +13,8 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/hooks/use-app';
 import type { PairingTarget } from '@/services/nearby/nearby-state';
 
+import { DoubleTapGuard } from './double-tap-guard';
+
 const DIGIT_GROUP_LENGTH = 3;
 const WAITING_TEXT = 'Waiting for them to confirm…';
 
@@ -91,10 +93,10 @@ export function SuccessStep({ peer: { id, displayName } }: SuccessStepProps): Re
 					leading={<Avatar name={displayName} colorKey={id} />}
 				/>
 			</View>
-			<View className="gap-2">
+			<DoubleTapGuard>
 				<Button label="Send a message" onPress={startConversation} />
 				<Button variant="ghost" label="Done" onPress={nearby.dismissPairing} />
-			</View>
+			</DoubleTapGuard>
 		</>
 	);
 }
@@ -109,13 +111,17 @@ export function FailureStep({ target }: FailureStepProps): ReactNode {
 	const isSuspended = useNearby((state) => state.isPairingSuspended);
 	const canRetry = target !== undefined && !isSuspended;
 	return (
-		<View className="gap-2 pt-2">
-			{canRetry && <Button label="Try again" onPress={() => nearby.startPairing(target)} />}
-			<Button
-				variant={canRetry ? 'ghost' : 'primary'}
-				label={canRetry ? 'Not now' : 'OK'}
-				onPress={nearby.dismissPairing}
-			/>
+		<View className="pt-2">
+			<DoubleTapGuard>
+				{canRetry && (
+					<Button label="Try again" onPress={() => nearby.startPairing(target)} />
+				)}
+				<Button
+					variant={canRetry ? 'ghost' : 'primary'}
+					label={canRetry ? 'Not now' : 'OK'}
+					onPress={nearby.dismissPairing}
+				/>
+			</DoubleTapGuard>
 		</View>
 	);
 }

@@ -13,12 +13,19 @@ import type { Entry } from '@/domain/entry';
 import { getAudienceChanges } from '@/domain/sharing/audience-changes';
 import type { ShareableEntry } from '@/domain/sharing/create-shared-entry';
 import { getDestinationKey } from '@/domain/sharing/destination';
-import { excludeGrants, type Grant, mergeGrants, restrictGrant } from '@/domain/sharing/grant';
+import {
+	addFormerGrants,
+	excludeGrants,
+	type Grant,
+	mergeGrants,
+	restrictGrant,
+} from '@/domain/sharing/grant';
 import type { Topic, Visibility } from '@/domain/topic';
 
 import { DestinationAvatar } from './destination-avatar';
 import { ShareSheet } from './share-sheet';
 import { describeGrant, joinGrantNames, SENT_COPIES_NOTICE } from './sharing-text';
+import { UngrantedParts } from './ungranted-parts';
 import { VisibilityControl } from './visibility-control';
 
 interface AudienceSectionProps {
@@ -39,10 +46,13 @@ export function AudienceSection({
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const { visibility, grants } = entry;
 	const note = entry.rawText?.trim();
-	const content = { ...entry, rawText: note === '' ? undefined : note };
+	// A recipient who is removed and added again starts with the parts that they had.
+	const formerGrants = addFormerGrants(savedEntry?.formerGrants, savedEntry?.grants ?? []);
+	const content = { ...entry, rawText: note === '' ? undefined : note, formerGrants };
+	const effectiveGrants = grants.map((grant) => restrictGrant(grant, content, savedEntry));
 	const { addedGrants, updatedGrants, removedGrants } = getAudienceChanges(
 		topic,
-		content,
+		{ ...content, grants: effectiveGrants },
 		savedEntry,
 	);
 
@@ -67,7 +77,7 @@ export function AudienceSection({
 			<ListRow
 				key={getDestinationKey(destination)}
 				title={destinationName}
-				description={describeGrant(restrictGrant(grant, content))}
+				description={describeGrant(grant)}
 				leading={<DestinationAvatar destination={destination} name={destinationName} />}
 				trailing={
 					<IconButton
@@ -87,7 +97,7 @@ export function AudienceSection({
 			<VisibilityControl visibility={visibility} onChange={changeVisibility} />
 			{visibility === 'public' && (
 				<ListGroup>
-					{grants.map(renderGrant)}
+					{effectiveGrants.map(renderGrant)}
 					<ListRow
 						icon={UserRoundPlus}
 						title={grants.length === 0 ? 'Choose who gets it' : 'Add or change'}
@@ -110,6 +120,14 @@ export function AudienceSection({
 				<Notice icon={Info}>
 					{`Saving stops sharing with ${joinGrantNames(removedGrants)}. ${SENT_COPIES_NOTICE}`}
 				</Notice>
+			)}
+			{grants.length > 0 && (
+				<UngrantedParts
+					topic={topic}
+					entry={content}
+					effectiveGrants={effectiveGrants}
+					onGrant={addGrants}
+				/>
 			)}
 			<ShareSheet
 				topic={topic}

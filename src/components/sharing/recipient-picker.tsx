@@ -9,18 +9,14 @@ import { SheetFooter } from '@/components/ui/sheet-footer';
 import { StateMessage } from '@/components/ui/state-message';
 import { getDestinationKey } from '@/domain/sharing/destination';
 import { findGrant, type Grant } from '@/domain/sharing/grant';
+import { useNearby } from '@/hooks/nearby/use-nearby';
 import type { RecipientOption } from '@/hooks/sharing/use-recipient-options';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { DestinationAvatar } from './destination-avatar';
 import { FindPeopleButtons } from './find-people-buttons';
-
-function describeOption(option: RecipientOption, grants: readonly Grant[]): string {
-	const { destination, post, communityName = 'Nearby', joinTopicHref } = option;
-	if (joinTopicHref) return 'Join a matching topic to post here';
-	const routeText = post ? `Post in ${post.topicName}` : communityName;
-	const hasEntry = findGrant(grants, destination)?.sentAt !== undefined;
-	return hasEntry ? `${routeText} · already has it` : routeText;
-}
+import { describeLastSeen } from './sharing-text';
 
 interface RecipientPickerProps {
 	readonly options: readonly RecipientOption[];
@@ -40,12 +36,36 @@ export function RecipientPicker({
 	onContinue,
 	onNavigate,
 }: RecipientPickerProps): ReactNode {
+	const formatter = useFormatter();
+	const currentTime = useCurrentTime();
+	const presentPeerKeys = useNearby((state) => state.presentPeerKeys);
+
+	function describeRoute(option: RecipientOption): (string | undefined)[] {
+		const { destination, post, communityName, joinedAt, lastSeenAt } = option;
+		if (post) return [`Post in ${post.topicName}`];
+		if (joinedAt !== undefined) {
+			return [communityName, `Joined ${formatter.formatShortDate(joinedAt, currentTime)}`];
+		}
+		if (destination.kind !== 'peer' || lastSeenAt === undefined) return [];
+		const isPresent = presentPeerKeys.has(destination.publicKey);
+		return [
+			'Nearby',
+			isPresent ? 'Here now' : describeLastSeen(formatter, lastSeenAt, currentTime),
+		];
+	}
+
+	function describeOption(option: RecipientOption): string {
+		if (option.joinTopicHref) return 'Join a matching topic to post here';
+		const hasEntry = findGrant(grants, option.destination)?.sentAt !== undefined;
+		return [...describeRoute(option), hasEntry && 'Already has it'].filter(Boolean).join(' · ');
+	}
+
 	function renderOption(option: RecipientOption): ReactNode {
 		const { destination, name, joinTopicHref } = option;
 		const key = getDestinationKey(destination);
 		const rowProps = {
 			title: name,
-			description: describeOption(option, grants),
+			description: describeOption(option),
 			leading: <DestinationAvatar destination={destination} name={name} />,
 		};
 		if (joinTopicHref) {

@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Link from 'lucide-react-native/icons/link';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -6,35 +7,23 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { SeparatedList } from '@/components/ui/list-group';
-import { SwitchRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { convertSharedEntry } from '@/domain/community/post';
 import { createSharedEntry, type ShareableEntry } from '@/domain/sharing/create-shared-entry';
 import { getDestinationKey } from '@/domain/sharing/destination';
-import { findGrant, type Grant } from '@/domain/sharing/grant';
-import { createGrant, type GrantOptions, type Recipient } from '@/domain/sharing/recipient';
+import type { Grant } from '@/domain/sharing/grant';
+import { createGrants, type GrantOptions } from '@/domain/sharing/recipient';
 import type { Topic } from '@/domain/topic';
 import type { RecipientOption } from '@/hooks/sharing/use-recipient-options';
 
 import { DestinationAvatar } from './destination-avatar';
+import { GrantSwitches } from './grant-switches';
 import { OutgoingEntryCard } from './outgoing-entry-card';
 import { describeMediaNotice, joinNames } from './sharing-text';
 
 export const SHARE_PREVIEW_TITLE = 'What they get';
-
-/** A part that the user has withheld from one of `recipients` starts switched off. */
-function getInitialOptions(entry: ShareableEntry, recipients: readonly Recipient[]): GrantOptions {
-	const grants = recipients.flatMap(
-		({ destination }) => findGrant(entry.grants, destination) ?? [],
-	);
-	return {
-		includesNote: grants.every((grant) => grant.includesNote),
-		includesPhoto: grants.every((grant) => grant.includesPhoto),
-	};
-}
 
 interface SharePreviewProps {
 	readonly topic: Topic;
@@ -56,14 +45,19 @@ export function SharePreview({
 	onConfirm,
 	onBack,
 }: SharePreviewProps): ReactNode {
-	const [options, setOptions] = useState(() => getInitialOptions(entry, recipients));
-	const grants = recipients.map((recipient) => createGrant(topic, entry, recipient, options));
+	const [choices, setChoices] = useState<Partial<GrantOptions>>({});
+	const grants = createGrants(topic, entry, recipients, choices);
 	const grantedEntry: ShareableEntry = { ...entry, visibility: 'public', grants };
-	const people = recipients.filter(({ post }) => !post);
-	// Posts lead, so that a media notice is in view. The first person represents all people.
-	const previewedRecipients = [...recipients.filter(({ post }) => post), ...people.slice(0, 1)];
+	// People who get the same content share one card.
+	const peopleByContent = group(
+		recipients.filter(({ post }) => !post),
+		({ destination }) => JSON.stringify(createSharedEntry(grantedEntry, topic, destination)),
+	);
+	const communities = recipients.filter(({ post }) => post);
 
-	function renderRecipientPreview(recipient: RecipientOption): ReactNode {
+	function renderPreview(groupedRecipients: readonly RecipientOption[]): ReactNode {
+		const [recipient] = groupedRecipients;
+		if (!recipient) return null;
 		const { destination, name, post, joinedTopic } = recipient;
 		const { sharedEntry, photoFileName } = createSharedEntry(grantedEntry, topic, destination);
 		const previewedEntry = joinedTopic
@@ -80,7 +74,7 @@ export function SharePreview({
 					<Text variant="label" className="flex-1">
 						{post
 							? `To everyone in ${name}`
-							: `To ${joinNames(people.map((person) => person.name))}`}
+							: `To ${joinNames(groupedRecipients.map((person) => person.name))}`}
 					</Text>
 				</View>
 				{post && photoFileName !== undefined && (
@@ -94,25 +88,14 @@ export function SharePreview({
 	return (
 		<>
 			{/* The switches precede the cards, so that a long entry cannot hide them. */}
-			{(entry.rawText ?? entry.photoFileName) !== undefined && (
-				<SeparatedList>
-					{entry.rawText !== undefined && (
-						<SwitchRow
-							title="Include the note"
-							isOn={options.includesNote}
-							onChange={(includesNote) => setOptions({ ...options, includesNote })}
-						/>
-					)}
-					{entry.photoFileName !== undefined && (
-						<SwitchRow
-							title="Include the photo"
-							isOn={options.includesPhoto}
-							onChange={(includesPhoto) => setOptions({ ...options, includesPhoto })}
-						/>
-					)}
-				</SeparatedList>
-			)}
-			{previewedRecipients.map(renderRecipientPreview)}
+			<GrantSwitches
+				entry={entry}
+				grants={grants}
+				onChange={(choice) => setChoices({ ...choices, ...choice })}
+			/>
+			{/* Posts lead, so that a media notice is in view. */}
+			{communities.map((community) => renderPreview([community]))}
+			{[...peopleByContent.values()].map(renderPreview)}
 			{entry.visibility === 'private' && (
 				<Notice icon={LockOpen}>
 					This entry is Only me. Once it’s Public, it goes only to the people you pick.

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Formatter } from '@/domain/format/formatter';
@@ -54,6 +55,17 @@ export function formatTimeOrDay(
 	return isSameDay(timestamp, currentTime)
 		? formatter.formatTime(timestamp)
 		: formatter.formatRelativeDay(timestamp, currentTime);
+}
+
+export function describeLastSeen(
+	formatter: Formatter,
+	lastSeenAt: number,
+	currentTime: number,
+): string {
+	const elapsedDayCount = differenceInCalendarDays(currentTime, lastSeenAt);
+	if (elapsedDayCount === 0) return `Seen at ${formatter.formatTime(lastSeenAt)}`;
+	if (elapsedDayCount === 1) return 'Seen yesterday';
+	return `Seen ${formatter.formatRelativeDay(lastSeenAt, currentTime)}`;
 }
 
 /** A service's `mediaNotice` can add to the fact that photos are public, but never replace it. */

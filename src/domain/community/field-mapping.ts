@@ -31,30 +31,40 @@ export function isSameName(left: string, right: string): boolean {
 /**
  * Pairs each community field with the local field that `localFieldIdByFieldId` names, or else with
  * one that has its name, or else has it as an alias. The values of a pair are always convertible.
+ * In a linked topic a hidden field is the last choice, so that hiding it erases no posted value.
  */
 export function pairFields(
 	localTopic: TopicSnapshot,
 	communityTopic: TopicSnapshot,
-	localFieldIdByFieldId: Readonly<Record<string, string>> = {},
+	localFieldIdByFieldId?: Readonly<Record<string, string>>,
 ): FieldPair[] {
 	const matchersByPriority: ((localField: FieldDef, communityField: FieldDef) => boolean)[] = [
-		(localField, { id }) => localField.id === localFieldIdByFieldId[id],
+		(localField, { id }) => localField.id === localFieldIdByFieldId?.[id],
 		(localField, { name }) => isSameName(localField.name, name),
 		(localField, { name }) => localField.aliases.some((alias) => isSameName(alias, name)),
 	];
 	const communityFields = getVisibleFields(communityTopic);
-	const unpairedFields = new Set(getVisibleFields(localTopic));
 	const pairByFieldId = new Map<string, FieldPair>();
-	for (const isMatch of matchersByPriority) {
-		for (const communityField of communityFields.filter(({ id }) => !pairByFieldId.has(id))) {
-			const localField = [...unpairedFields].find(
-				(field) => isMatch(field, communityField) && isConvertible(field, communityField),
-			);
-			if (!localField) continue;
-			unpairedFields.delete(localField);
-			pairByFieldId.set(communityField.id, { localField, communityField });
+
+	function addPairs(localFields: readonly FieldDef[]): void {
+		const unpairedFields = new Set(localFields);
+		for (const isMatch of matchersByPriority) {
+			for (const communityField of communityFields.filter(
+				({ id }) => !pairByFieldId.has(id),
+			)) {
+				const localField = [...unpairedFields].find(
+					(field) =>
+						isMatch(field, communityField) && isConvertible(field, communityField),
+				);
+				if (!localField) continue;
+				unpairedFields.delete(localField);
+				pairByFieldId.set(communityField.id, { localField, communityField });
+			}
 		}
 	}
+
+	addPairs(getVisibleFields(localTopic));
+	if (localFieldIdByFieldId) addPairs(localTopic.fields.filter(({ isHidden }) => isHidden));
 	return communityFields.flatMap(({ id }) => pairByFieldId.get(id) ?? []);
 }
 

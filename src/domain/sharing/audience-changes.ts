@@ -1,7 +1,6 @@
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import { createSharedEntry, type ShareableEntry } from './create-shared-entry';
-import type { Destination } from './destination';
+import { createSharedEntry, type OutgoingEntry, type ShareableEntry } from './create-shared-entry';
 import { excludeGrants, findGrant, type Grant } from './grant';
 
 /** What saving an entry means for each destination. */
@@ -14,15 +13,14 @@ export interface AudienceChanges {
 	readonly removedGrants: readonly Grant[];
 }
 
-function serializeGrantedContent(
-	entry: ShareableEntry,
-	topic: TopicSnapshot,
-	destination: Destination,
-): string {
-	const { sharedEntry, photoFileName } = createSharedEntry(entry, topic, destination);
+function serializeContent({ sharedEntry, photoFileName }: OutgoingEntry): string {
 	const { measuredAt, note, values } = sharedEntry;
 	const orderedValues = sharedEntry.topic.fields.map(({ id }) => [id, values[id]]);
 	return JSON.stringify({ measuredAt, note, orderedValues, photoFileName });
+}
+
+export function hasSameContent(left: OutgoingEntry, right: OutgoingEntry): boolean {
+	return serializeContent(left) === serializeContent(right);
 }
 
 /** A data answer is never added or updated here: it is queued as a whole, and is frozen. */
@@ -38,9 +36,9 @@ export function getAudienceChanges(
 
 	function hasUpdate({ destination }: Grant): boolean {
 		if (!savedEntry || !findGrant(savedGrants, destination)) return false;
-		return (
-			serializeGrantedContent(savedEntry, topic, destination) !==
-			serializeGrantedContent(entry, topic, destination)
+		return !hasSameContent(
+			createSharedEntry(savedEntry, topic, destination),
+			createSharedEntry(entry, topic, destination),
 		);
 	}
 

@@ -87,7 +87,9 @@ export function createSharedEntry(
 	}
 
 	const { measuredAt, values } = grant.frozenReading ?? entry;
-	const grantedTopic = restrictTopic(topic, grant.fieldIds);
+	// Hiding a field must not erase a value that the destination was granted.
+	const fields = topic.fields.map((field) => ({ ...field, isHidden: false }));
+	const grantedTopic = restrictTopic({ ...topic, fields }, grant.fieldIds);
 	return {
 		sharedEntry: {
 			id: entry.id,

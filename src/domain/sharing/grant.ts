@@ -10,6 +10,8 @@ export interface Grant {
 	readonly fieldIds: readonly string[];
 	readonly includesNote: boolean;
 	readonly includesPhoto: boolean;
+	/** The photo that the user previewed. Without it, that is the photo of the saved entry. */
+	readonly photoFileName?: string;
 	/** The reading that the user previewed in a data answer. Later edits do not change it. */
 	readonly frozenReading?: { readonly measuredAt: number; readonly values: FieldValues };
 	/** When the destination first acknowledged the entry. */
@@ -33,14 +35,41 @@ export function mergeGrants(grants: readonly Grant[], addedGrants: readonly Gran
 	];
 }
 
-/** Excludes a note or photo that `content` lacks, so that one added later is not sent unseen. */
+interface GrantedContent {
+	readonly rawText?: string;
+	readonly photoFileName?: string;
+}
+
+/**
+ * Excludes a note or photo that `content` lacks, and a photo that has replaced the previewed one,
+ * so that none is sent unseen.
+ */
 export function restrictGrant(
 	grant: Grant,
-	content: { readonly rawText?: string; readonly photoFileName?: string },
+	content: GrantedContent,
+	savedContent = content,
 ): Grant {
+	const { rawText, photoFileName } = content;
+	const isPhotoPreviewed = photoFileName === (grant.photoFileName ?? savedContent.photoFileName);
 	return {
 		...grant,
-		includesNote: grant.includesNote && content.rawText !== undefined,
-		includesPhoto: grant.includesPhoto && content.photoFileName !== undefined,
+		includesNote: grant.includesNote && rawText !== undefined,
+		includesPhoto: grant.includesPhoto && photoFileName !== undefined && isPhotoPreviewed,
 	};
+}
+
+/** Adds `removedGrants` to `formerGrants`. A destination that once had the entry keeps its `sentAt`. */
+export function addFormerGrants(
+	formerGrants: readonly Grant[] | undefined,
+	removedGrants: readonly Grant[],
+): readonly Grant[] | undefined {
+	if (removedGrants.length === 0) return formerGrants;
+	const earlierGrants = formerGrants ?? [];
+	return mergeGrants(
+		earlierGrants,
+		removedGrants.map((grant) => ({
+			...grant,
+			sentAt: grant.sentAt ?? findGrant(earlierGrants, grant.destination)?.sentAt,
+		})),
+	);
 }

@@ -2,6 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { listCommunityRows } from '@/domain/community/community';
 import type { CommunityTopic } from '@/domain/community/community-topic';
+import { compareNames } from '@/domain/compare-names';
 import type { Topic } from '@/domain/topic';
 import { useJournal } from '@/hooks/use-journal';
 import { useTopics } from '@/hooks/use-topics';
@@ -28,7 +29,7 @@ export function useJoinedTopics(communityId: string): readonly JoinedTopic[] {
 export function useCommunityTopics(communityId: string): readonly CommunityTopic[] {
 	const topics = useJournal((state) => state.communityTopics);
 	return listCommunityRows(topics, communityId).sort((left, right) =>
-		left.snapshot.name.localeCompare(right.snapshot.name),
+		compareNames(left.snapshot.name, right.snapshot.name),
 	);
 }
 

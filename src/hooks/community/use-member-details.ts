@@ -24,6 +24,7 @@ interface ReachableMember {
 	readonly person: Person;
 	readonly name: string;
 	readonly communityName: string;
+	readonly joinedAt: number;
 }
 
 export function useOwnKey(): string | undefined {
@@ -80,10 +81,11 @@ export function useCommunityMembers(): readonly ReachableMember[] {
 				({ id, publicKey, status }) =>
 					status === 'active' && publicKey !== ownKey && !blockedMembers.has(id),
 			)
-			.map(({ publicKey }): ReachableMember => ({
+			.map(({ publicKey, joinedAt }): ReachableMember => ({
 				person: { kind: 'member', communityId, publicKey },
 				name: getMemberName(publicKey),
 				communityName,
+				joinedAt,
 			}));
 	});
 }

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
+import { compareNames } from '@/domain/compare-names';
 import { isSameAddress } from '@/domain/nearby-address';
 import type { Peer } from '@/domain/peer';
-import { isSameDestination } from '@/domain/sharing/destination';
 import { useServices } from '@/hooks/use-app';
 import { useJournal } from '@/hooks/use-journal';
 import type { DiscoveredPhone, NearbyState } from '@/services/nearby/nearby-state';
@@ -16,14 +16,14 @@ export function useIsPeerPresent(peerKey: string): boolean {
 	return useNearby((state) => state.presentPeerKeys.has(peerKey));
 }
 
-function compareNames(left: Pick<Peer, 'displayName'>, right: Pick<Peer, 'displayName'>): number {
-	return left.displayName.localeCompare(right.displayName);
+function comparePhones(left: Pick<Peer, 'displayName'>, right: Pick<Peer, 'displayName'>): number {
+	return compareNames(left.displayName, right.displayName);
 }
 
 /** Sorted by name, so that a row does not move when its peer arrives or leaves. */
 export function usePeers(): readonly Peer[] {
 	const peers = useJournal((state) => state.peers);
-	return [...peers.values()].sort(compareNames);
+	return [...peers.values()].sort(comparePhones);
 }
 
 /** Returns the phones that accept pairing and have no session with this one. */
@@ -35,13 +35,5 @@ export function useUnpairedPhones(): readonly DiscoveredPhone[] {
 		.filter(
 			({ address }) => !presentPeers.some((peer) => isSameAddress(address, peer.lastAddress)),
 		)
-		.sort(compareNames);
-}
-
-export function useQueuedItemCount(peerKey: string): number {
-	const outbox = useJournal((state) => state.outbox);
-	return [...outbox.values()].filter(
-		({ failure, destination }) =>
-			!failure && isSameDestination(destination, { kind: 'peer', publicKey: peerKey }),
-	).length;
+		.sort(comparePhones);
 }

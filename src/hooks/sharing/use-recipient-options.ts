@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 
 import type { Community } from '@/domain/community/community';
+import { compareNames } from '@/domain/compare-names';
 import { getDestinationKey } from '@/domain/sharing/destination';
 import type { Recipient } from '@/domain/sharing/recipient';
 import type { Topic } from '@/domain/topic';
@@ -17,6 +18,10 @@ import {
 export interface RecipientOption extends Recipient {
 	/** The community through which a member is reached. */
 	readonly communityName?: string;
+	/** When a member joined. It tells apart the old and the new phone of one person. */
+	readonly joinedAt?: number;
+	/** When a paired phone last had a session. */
+	readonly lastSeenAt?: number;
 	/** The community topic that receives a post. */
 	readonly joinedTopic?: JoinedTopic;
 	/** Present if a community cannot take the entry until the user joins one of its topics. */
@@ -46,15 +51,18 @@ export function useRecipientOptions(topic: Topic): readonly RecipientOption[] {
 	const communities = useJournal((state) => state.communities);
 	const linkState = useTopicLinkState();
 
-	const peerOptions = [...peers.values()].map(({ id, displayName }): RecipientOption => ({
-		destination: { kind: 'peer', publicKey: id },
-		name: displayName,
-	}));
+	const peerOptions = [...peers.values()].map(
+		({ id, displayName, lastSeenAt }): RecipientOption => ({
+			destination: { kind: 'peer', publicKey: id },
+			name: displayName,
+			lastSeenAt,
+		}),
+	);
 	const memberOptions = members
 		.filter(({ person }) => conversations.has(getDestinationKey(person)))
-		.map(({ person, name, communityName }) => ({ destination: person, name, communityName }));
+		.map(({ person, ...member }) => ({ ...member, destination: person }));
 	const personOptions = [...peerOptions, ...memberOptions].sort((left, right) =>
-		left.name.localeCompare(right.name),
+		compareNames(left.name, right.name),
 	);
 	const communityOptions = [...communities.values()].map((community) =>
 		createCommunityOption(linkState, community, topic),

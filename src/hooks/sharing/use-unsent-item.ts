@@ -1,5 +1,5 @@
 import { type Destination, isSameDestination } from '@/domain/sharing/destination';
-import type { OutboxItem } from '@/domain/sharing/outbox-item';
+import { findItemEntryId, type OutboxItem } from '@/domain/sharing/outbox-item';
 import { useJournal } from '@/hooks/use-journal';
 
 /** Returns the oldest unsent attachment, post, update or answer of an entry for `destination`. */
@@ -7,9 +7,10 @@ export function useUnsentItem(entryId: string, destination: Destination): Outbox
 	const outbox = useJournal((state) => state.outbox);
 	const messages = useJournal((state) => state.messages);
 
-	function includesEntry({ kind, recordId }: OutboxItem): boolean {
-		if (kind === 'message') return messages.get(recordId)?.entryId === entryId;
-		return kind === 'answer' || (kind === 'entry' && recordId === entryId);
+	function includesEntry(item: OutboxItem): boolean {
+		return (
+			item.kind === 'answer' || findItemEntryId(item, messages.get(item.recordId)) === entryId
+		);
 	}
 
 	return [...outbox.values()]
@@ -21,4 +22,29 @@ export function useUnsentItem(entryId: string, destination: Destination): Outbox
 export function useOutboxItem(recordId: string): OutboxItem | undefined {
 	const outbox = useJournal((state) => state.outbox);
 	return [...outbox.values()].find((item) => item.recordId === recordId);
+}
+
+interface UnsentCounts {
+	readonly queuedCount: number;
+	readonly failedCount: number;
+}
+
+/** Counts the unsent texts and entries for `destination`. An attachment and its update are one. */
+export function useUnsentCounts(destination: Destination): UnsentCounts {
+	const outbox = useJournal((state) => state.outbox);
+	const messages = useJournal((state) => state.messages);
+	const queuedIds = new Set<string>();
+	const failedIds = new Set<string>();
+	for (const item of outbox.values()) {
+		if (!isSameDestination(item.destination, destination)) continue;
+		const id = findItemEntryId(item, messages.get(item.recordId)) ?? item.recordId;
+		(item.failure ? failedIds : queuedIds).add(id);
+	}
+	return { queuedCount: queuedIds.size, failedCount: failedIds.size };
+}
+
+/** Counts the failed messages of every conversation. */
+export function useFailedMessageCount(): number {
+	const outbox = useJournal((state) => state.outbox);
+	return [...outbox.values()].filter(({ kind, failure }) => kind === 'message' && failure).length;
 }

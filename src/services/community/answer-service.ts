@@ -7,11 +7,12 @@ import {
 import type { FieldPair } from '@/domain/community/field-mapping';
 import type { Entry } from '@/domain/entry';
 import { InvalidInputError } from '@/domain/errors';
-import { type Destination, isSameDestination } from '@/domain/sharing/destination';
-import type { Grant } from '@/domain/sharing/grant';
+import type { Destination } from '@/domain/sharing/destination';
+import { type Grant, mergeGrants } from '@/domain/sharing/grant';
 import { enqueueItem } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
+import { revokeAnswerGrants } from '@/services/sharing/answer-grants';
 import { putOwnEntry } from '@/services/sharing/entry-sends';
 import type { Transaction } from '@/stores/transaction';
 
@@ -23,8 +24,18 @@ interface AnswerInput {
 	readonly entries: readonly Entry[];
 }
 
-function getOtherGrants({ grants }: Entry, requester: Destination): Grant[] {
-	return grants.filter(({ destination }) => !isSameDestination(destination, requester));
+/** Returns a test for entries that are private, or are public only because of other answers. */
+function createPrivateEntryTest(transaction: Transaction): (entry: Entry) => boolean {
+	const formerlyPrivateEntryIds = new Set(
+		transaction
+			.getRows('requestResponses')
+			.flatMap(({ answer }) => answer?.formerlyPrivateEntryIds ?? []),
+	);
+	return ({ id, visibility, grants }) => {
+		if (grants.length === 0) return visibility === 'private';
+		const hasOnlyAnswers = grants.every(({ destination }) => destination.kind === 'requester');
+		return hasOnlyAnswers && formerlyPrivateEntryIds.has(id);
+	};
 }
 
 function createAnswerGrant(
@@ -60,14 +71,13 @@ export async function answerRequest(context: ServiceContext, input: AnswerInput)
 		}
 
 		const destination = getRequester(request);
+		const isPrivate = createPrivateEntryTest(transaction);
 		const formerlyPrivateEntryIds: string[] = [];
 		for (const previewedEntry of entries) {
 			const entry = transaction.getRow('entries', previewedEntry.id);
-			if (entry.visibility === 'private') formerlyPrivateEntryIds.push(entry.id);
-			const grants = [
-				...getOtherGrants(entry, destination),
-				createAnswerGrant(previewedEntry, destination, input),
-			];
+			if (isPrivate(entry)) formerlyPrivateEntryIds.push(entry.id);
+			const grant = createAnswerGrant(previewedEntry, destination, input);
+			const grants = mergeGrants(entry.grants, [grant]);
 			putOwnEntry(transaction, { ...entry, visibility: 'public', grants });
 		}
 		transaction.putRow('requestResponses', {
@@ -91,18 +101,7 @@ export function removeUnsentAnswer(transaction: Transaction, requestId: string):
 		.find(({ kind, recordId }) => kind === 'answer' && recordId === requestId);
 	if (!answer || !item) return;
 
-	const formerlyPrivateEntryIds = new Set(answer.formerlyPrivateEntryIds);
-	for (const entryId of answer.entryIds) {
-		const entry = transaction.findRow('entries', entryId);
-		if (!entry) continue;
-		const grants = getOtherGrants(entry, item.destination);
-		const isPrivate = grants.length === 0 && formerlyPrivateEntryIds.has(entryId);
-		putOwnEntry(transaction, {
-			...entry,
-			grants,
-			visibility: isPrivate ? 'private' : entry.visibility,
-		});
-	}
+	revokeAnswerGrants(transaction, item.destination, answer.entryIds);
 	transaction.removeRow('requestResponses', requestId);
 	transaction.removeRow('outbox', item.id);
 }

@@ -1,8 +1,13 @@
 import { saveEntry } from '@/services/entry/entry-service';
 import { readPhotoBytes, storePhotoBytes } from '@/services/entry/photo-service';
-import { sendTextMessage } from '@/services/message/message-service';
+import { enqueueMessage } from '@/services/message/append-message';
+import { resendMessage, sendTextMessage } from '@/services/message/message-service';
+import { failSentItem } from '@/services/outbox/item-results';
+import { retryItem } from '@/services/outbox/outbox-service';
 import { runTransaction } from '@/services/run-transaction';
+import { findCapabilities } from '@/services/sharing/announcements';
 import { setEntryVisibility } from '@/services/sharing/sharing-service';
+import { CAPABILITIES } from '@tare/protocol/capabilities';
 import { JPEG_BYTES } from '@test/fakes/fake-images';
 import { buildGrant, buildValues, getFieldId } from '@test/support/builders';
 import { startTopicWithTwoMembers } from '@test/support/community';
@@ -59,8 +64,62 @@ describe('messages', () => {
 	});
 });
 
+describe('versions', () => {
+	test('one message tells both members the capabilities of the other', async () => {
+		const { author, reader } = await startTopicWithTwoMembers();
+
+		await sendTextMessage(author.services, reader.correspondent, 'Hello');
+		await waitUntil(() => author.listRows('messages')[0].state === 'delivered');
+
+		expect([
+			findCapabilities(author.state, reader.correspondent.person),
+			findCapabilities(reader.state, author.correspondent.person),
+		]).toEqual([CAPABILITIES, CAPABILITIES]);
+	});
+
+	/** A text over this release's limit stands for the record of a later release. */
+	async function sendUnreadableText({ isAuthorAway }) {
+		const { author, reader } = await startTopicWithTwoMembers();
+		reader.adapters.appLifecycle.setForeground(false);
+		await runTransaction(author.services, (transaction) =>
+			enqueueMessage(transaction, reader.correspondent, { text: 'x'.repeat(2001) }),
+		);
+		await author.waitForEmptyOutbox();
+		author.adapters.appLifecycle.setForeground(!isAuthorAway);
+		reader.adapters.appLifecycle.setForeground(true);
+		await reader.waitForRow('messages');
+		await reader.waitForState('connected');
+		author.adapters.appLifecycle.setForeground(true);
+		await waitUntil(() => author.listRows('messages')[0].state !== 'sent');
+		return { author, reader };
+	}
+
+	test.each([false, true])(
+		'an unreadable message fails, with isAuthorAway %s',
+		async (isAuthorAway) => {
+			const { author } = await sendUnreadableText({ isAuthorAway });
+
+			expect(author.listRows('outbox')).toMatchObject([{ failure: { code: 'unsupported' } }]);
+		},
+	);
+
+	test('a refused message arrives when it is sent again and can be read', async () => {
+		const { author, reader } = await sendUnreadableText({ isAuthorAway: false });
+		const [message] = author.listRows('messages');
+		await author.putRows('messages', [{ ...message, text: 'Hello' }]);
+
+		await resendMessage(author.services, message.id);
+		await waitUntil(() => author.listRows('messages')[0].state === 'delivered');
+
+		expect(reader.listRows('messages')).toMatchObject([
+			{ isUnreadable: true },
+			{ text: 'Hello' },
+		]);
+	});
+});
+
 describe('data requests', () => {
-	/** `member` has one private entry and a request for its dose, and is in the background. */
+	/** `member` has one private entry and two requests for its dose, and is in the background. */
 	async function receiveRequest() {
 		const {
 			community,
@@ -69,13 +128,15 @@ describe('data requests', () => {
 			topic,
 			communityTopic,
 		} = await startTopicWithTwoMembers();
-		const requestId = await createRequest(requester.services, community.url, {
+		const request = {
 			topicId: communityTopic.recordId,
 			fieldId: getFieldId(topic, 'Dose'),
 			from: '2027-01-01',
 			to: '2027-01-09',
-		});
-		await member.waitForRow('dataRequests');
+		};
+		const requestId = await createRequest(requester.services, community.url, request);
+		const otherRequestId = await createRequest(requester.services, community.url, request);
+		await waitUntil(() => member.state.dataRequests.size === 2);
 		member.adapters.appLifecycle.setForeground(false);
 		const entry = await member.addEntry(topic, { Dose: 18, Time: 27 }, { rawText: 'Secret' });
 		const [fieldPair] = findJoinedTopic(member.state, community.url, topic.id).fieldPairs;
@@ -85,10 +146,12 @@ describe('data requests', () => {
 			member,
 			topic,
 			entry,
+			requester,
 			requestId,
-			queueAnswer: (entries) =>
+			otherRequestId,
+			queueAnswer: (entries, answeredRequestId = requestId) =>
 				answerRequest(member.services, {
-					requestId,
+					requestId: answeredRequestId,
 					requesterName: 'Taster',
 					fieldPair,
 					entries,
@@ -160,6 +223,67 @@ describe('data requests', () => {
 			grants: [],
 		});
 		expect(member.listRows('outbox')).toEqual([]);
+	});
+
+	test('cancelling two answers with one private entry makes it private again', async () => {
+		const { member, entry, requestId, otherRequestId, queueAnswer } = await receiveRequest();
+		for (const id of [requestId, otherRequestId]) await queueAnswer([entry], id);
+
+		for (const id of [requestId, otherRequestId]) await cancelAnswer(member.services, id);
+
+		expect(member.state.entries.get(entry.id).visibility).toBe('private');
+	});
+
+	/** The service accepts the answer, and then reports that the requester did not collect it. */
+	async function failAnswer({ member, requester, entry, queueAnswer }) {
+		requester.adapters.appLifecycle.setForeground(false);
+		await queueAnswer([entry]);
+		member.adapters.appLifecycle.setForeground(true);
+		const { id } = await member.waitForRow('sentItems');
+		await runTransaction(member.services, (transaction) =>
+			failSentItem(transaction, requester.correspondent.person, id, { code: 'uncollected' }),
+		);
+	}
+
+	test('a failed answer makes its entries private again', async () => {
+		const setup = await receiveRequest();
+
+		await failAnswer(setup);
+
+		expect(setup.member.state.entries.get(setup.entry.id).visibility).toBe('private');
+	});
+
+	test('sending a failed answer again grants the previewed reading', async () => {
+		const setup = await receiveRequest();
+		const { member, topic, entry } = setup;
+		await failAnswer(setup);
+		await saveEntry(member.services, { ...entry, values: buildValues(topic, { Dose: 99 }) });
+
+		await retryItem(member.services, member.listRows('outbox')[0].id);
+
+		expect(member.state.entries.get(entry.id).grants).toMatchObject([
+			{ frozenReading: { values: buildValues(topic, { Dose: 18 }) } },
+		]);
+	});
+
+	test('a second answer from one member adds to the first', async () => {
+		const { member, requester, topic, entry, requestId, queueAnswer, deliverAnswer } =
+			await receiveRequest();
+		await queueAnswer([entry]);
+		await deliverAnswer();
+		// Leaving the community erases the response.
+		await runTransaction(member.services, (transaction) =>
+			transaction.removeRow('requestResponses', requestId),
+		);
+
+		await queueAnswer([
+			await member.addEntry(topic, { Dose: 19 }, { measuredAt: entry.measuredAt - 1 }),
+		]);
+
+		const listValues = () =>
+			requester.listRows('dataAnswers')[0].points.map(({ value }) => value);
+		await waitUntil(() => listValues().includes(19));
+		expect(listValues()).toEqual([18, 19]);
 	});
 
 	test('a request cannot be answered after 14 days', async () => {

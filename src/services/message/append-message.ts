@@ -1,4 +1,5 @@
 import type { Message } from '@/domain/message';
+import type { OutgoingEntry } from '@/domain/sharing/create-shared-entry';
 import { getDestinationKey, type Person } from '@/domain/sharing/destination';
 import { enqueueItem } from '@/services/outbox/outbox-items';
 import type { Transaction } from '@/stores/transaction';
@@ -35,6 +36,7 @@ export function enqueueMessage(
 	transaction: Transaction,
 	recipient: Correspondent,
 	content: Pick<Message, 'text' | 'entryId'>,
+	heldEntry?: OutgoingEntry,
 ): void {
 	const id = transaction.createUuid();
 	appendMessage(transaction, recipient, {
@@ -44,5 +46,10 @@ export function enqueueMessage(
 		state: 'queued',
 		sentAt: transaction.currentTime,
 	});
-	enqueueItem(transaction, { kind: 'message', recordId: id, destination: recipient.person });
+	enqueueItem(transaction, {
+		kind: 'message',
+		recordId: id,
+		destination: recipient.person,
+		heldEntry,
+	});
 }

@@ -1,11 +1,12 @@
 import { InvalidInputError } from '@/domain/errors';
 import { isUnsent, type Message } from '@/domain/message';
+import { getDestinationKey } from '@/domain/sharing/destination';
 import { findGrant } from '@/domain/sharing/grant';
 import { deleteRecord } from '@/services/delete-record';
 import { enqueueItem } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
-import { requeueEntrySends, revokeGrant } from '@/services/sharing/entry-sends';
+import { requeueEntrySends, revertAttachmentGrant } from '@/services/sharing/entry-sends';
 import type { Transaction } from '@/stores/transaction';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 
@@ -40,15 +41,14 @@ export async function resendMessage(context: ServiceContext, messageId: string):
 	});
 }
 
-/** Removing an unsent attachment revokes its grant, so that no later edit sends what it held. */
 function removeMessages(transaction: Transaction, messages: readonly Message[]): void {
 	const messageIds = new Set(messages.map(({ id }) => id));
 	for (const item of transaction.getRows('outbox')) {
 		if (item.kind !== 'message' || !messageIds.has(item.recordId)) continue;
 		const entryId = transaction.findRow('messages', item.recordId)?.entryId;
 		const entry = entryId ? transaction.findRow('entries', entryId) : undefined;
-		if (entry) revokeGrant(transaction, entry, item.destination);
 		transaction.removeRow('outbox', item.id);
+		if (entry) revertAttachmentGrant(transaction, entry, item);
 	}
 	for (const { id, direction } of messages) {
 		// A backup holds only outgoing messages, so only they need a tombstone.
@@ -64,6 +64,22 @@ export function cancelMessage(context: ServiceContext, messageId: string): Promi
 		if (!isUnsent(message)) return false;
 		removeMessages(transaction, [message]);
 		return true;
+	});
+}
+
+/** Keeps what the user has typed to `person`. A blank `text` removes the draft. */
+export async function saveMessageDraft(
+	context: ServiceContext,
+	{ person, name }: Correspondent,
+	text: string,
+): Promise<void> {
+	const id = getDestinationKey(person);
+	const draftText = text.trim() === '' ? undefined : text;
+	await runTransaction(context, (transaction) => {
+		const conversation = transaction.findRow('conversations', id);
+		if (conversation?.draftText === draftText) return;
+		const emptyConversation = { id, person, name, lastMessageAt: 0, unreadCount: 0 };
+		transaction.putRow('conversations', { ...(conversation ?? emptyConversation), draftText });
 	});
 }
 

@@ -12,6 +12,7 @@ import {
 	type OutboxRecord,
 	type SentItem,
 } from '@/domain/sharing/outbox-item';
+import { suspendAnswer } from '@/services/sharing/answer-grants';
 import type { Transaction } from '@/stores/transaction';
 
 import { getOutboxIndex } from './outbox-index';
@@ -63,9 +64,11 @@ export function completeItem(
 
 export function failItem(transaction: Transaction, item: OutboxItem, failure: OutboxFailure): void {
 	// The item may have been cancelled or replaced while it was being sent.
-	if (!transaction.findRow('outbox', item.id)) return;
+	const queuedItem = transaction.findRow('outbox', item.id);
+	if (!queuedItem || queuedItem.failure) return;
 	transaction.putRow('outbox', { ...item, failure });
 	setMessageState(transaction, item, 'failed');
+	if (item.kind === 'answer') suspendAnswer(transaction, item.destination);
 }
 
 /** Returns false if the user has deleted the record, or has stopped sharing it. */

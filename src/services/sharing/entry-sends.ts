@@ -1,7 +1,9 @@
 import type { Entry } from '@/domain/entry';
-import { getAudienceChanges } from '@/domain/sharing/audience-changes';
+import { getAudienceChanges, hasSameContent } from '@/domain/sharing/audience-changes';
+import { createSharedEntry, type OutgoingEntry } from '@/domain/sharing/create-shared-entry';
 import { type Destination, isPerson, isSameDestination } from '@/domain/sharing/destination';
 import {
+	addFormerGrants,
 	excludeGrants,
 	findGrant,
 	type Grant,
@@ -37,9 +39,30 @@ export function cancelEntrySends(
 	}
 }
 
+/** Returns the version of an entry that a person holds, given the entry before its latest change. */
+function findHeldEntry(
+	transaction: Transaction,
+	savedEntry: Entry | undefined,
+	destination: Destination,
+): OutgoingEntry | undefined {
+	if (!savedEntry || !isPerson(destination) || !findGrant(savedEntry.grants, destination)) {
+		return undefined;
+	}
+	const items = findEntryItems(transaction, savedEntry.id, destination);
+	return (
+		items.find(({ heldEntry }) => heldEntry)?.heldEntry ??
+		createSharedEntry(savedEntry, transaction.getRow('topics', savedEntry.topicId), destination)
+	);
+}
+
 /** Queues an attachment for a person, or a post for a community. */
-function enqueueEntry(transaction: Transaction, entryId: string, grant: Grant): void {
-	const { destination, destinationName } = grant;
+function enqueueEntry(
+	transaction: Transaction,
+	entryId: string,
+	grant: Grant,
+	heldEntry: OutgoingEntry | undefined,
+): void {
+	const { destination, destinationName, sentAt } = grant;
 	if (!isPerson(destination)) {
 		enqueueItem(transaction, { kind: 'entry', recordId: entryId, destination });
 		return;
@@ -50,17 +73,23 @@ function enqueueEntry(transaction: Transaction, entryId: string, grant: Grant): 
 		transaction,
 		{ person: destination, name: destinationName },
 		{ text: '', entryId },
+		sentAt === undefined ? undefined : heldEntry,
 	);
 }
 
-function enqueueUpdate(transaction: Transaction, entryId: string, grant: Grant): void {
+function enqueueUpdate(
+	transaction: Transaction,
+	entryId: string,
+	grant: Grant,
+	heldEntry: OutgoingEntry | undefined,
+): void {
 	const { destination, sentAt } = grant;
 	// Only the user retries a failed first send, which then carries the current revision.
 	const hasFirstSendFailed =
 		sentAt === undefined &&
 		findEntryItems(transaction, entryId, destination).some(({ failure }) => failure);
 	if (hasFirstSendFailed) return;
-	enqueueItem(transaction, { kind: 'entry', recordId: entryId, destination });
+	enqueueItem(transaction, { kind: 'entry', recordId: entryId, destination, heldEntry });
 }
 
 /**
@@ -76,24 +105,29 @@ export function putOwnEntry(
 ): Entry {
 	const savedEntry = transaction.findRow('entries', content.id);
 	const grants = (content.visibility === 'public' ? content.grants : []).map((grant) => ({
-		...restrictGrant(grant, content),
+		...restrictGrant(grant, content, savedEntry),
 		sentAt: findGrant(savedEntry?.grants ?? [], grant.destination)?.sentAt,
 	}));
-	const entry = { ...content, grants, revision: (savedEntry?.revision ?? 0) + 1 };
-	transaction.putRow('entries', entry);
-
-	const topic = transaction.getRow('topics', entry.topicId);
+	const revisedEntry = { ...content, grants, revision: (savedEntry?.revision ?? 0) + 1 };
+	const topic = transaction.getRow('topics', content.topicId);
 	const { addedGrants, updatedGrants, removedGrants } = getAudienceChanges(
 		topic,
-		entry,
+		revisedEntry,
 		savedEntry,
 	);
+	const formerGrants = addFormerGrants(savedEntry?.formerGrants, removedGrants);
+	const entry = { ...revisedEntry, formerGrants };
+	transaction.putRow('entries', entry);
+
 	cancelEntrySends(transaction, entry.id, removedGrants);
 	for (const grant of mergeGrants(addedGrants, resentGrants)) {
-		enqueueEntry(transaction, entry.id, grant);
+		const { destination } = grant;
+		const heldEntry = findHeldEntry(transaction, savedEntry, destination);
+		enqueueEntry(transaction, entry.id, findGrant(grants, destination) ?? grant, heldEntry);
 	}
 	for (const grant of excludeGrants(updatedGrants, resentGrants)) {
-		enqueueUpdate(transaction, entry.id, grant);
+		const heldEntry = findHeldEntry(transaction, savedEntry, grant.destination);
+		enqueueUpdate(transaction, entry.id, grant, heldEntry);
 	}
 	return entry;
 }
@@ -119,4 +153,35 @@ export function revokeGrant(
 		(grant) => !isSameDestination(grant.destination, destination),
 	);
 	putOwnEntry(transaction, { ...entry, grants });
+}
+
+/**
+ * Undoes the grant of a cancelled attachment, so that no later edit sends what it held. A person
+ * who has an earlier version keeps a grant for its parts, and gets their changes.
+ */
+export function revertAttachmentGrant(
+	transaction: Transaction,
+	entry: Entry,
+	{ destination, heldEntry }: OutboxItem,
+): void {
+	const grant = findGrant(entry.grants, destination);
+	if (!heldEntry || grant?.sentAt === undefined) {
+		revokeGrant(transaction, entry, destination);
+		return;
+	}
+
+	const { topic: heldTopic, note } = heldEntry.sharedEntry;
+	const revertedGrant = {
+		...grant,
+		fieldIds: heldTopic.fields.map(({ id }) => id).filter((id) => grant.fieldIds.includes(id)),
+		includesNote: grant.includesNote && note !== undefined,
+		includesPhoto: grant.includesPhoto && heldEntry.photoFileName !== undefined,
+	};
+	const grants = mergeGrants(entry.grants, [revertedGrant]);
+	const revertedEntry = { ...entry, grants, revision: entry.revision + 1 };
+	transaction.putRow('entries', revertedEntry);
+
+	const topic = transaction.getRow('topics', entry.topicId);
+	if (hasSameContent(heldEntry, createSharedEntry(revertedEntry, topic, destination))) return;
+	enqueueUpdate(transaction, entry.id, revertedGrant, heldEntry);
 }

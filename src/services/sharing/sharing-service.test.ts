@@ -1,7 +1,8 @@
+import { getDestinationKey } from '@/domain/sharing/destination';
 import { getItemState } from '@/domain/sharing/outbox-item';
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
 import { storePhotoBytes } from '@/services/entry/photo-service';
-import { cancelMessage } from '@/services/message/message-service';
+import { cancelMessage, deleteConversation } from '@/services/message/message-service';
 import { completeItem } from '@/services/outbox/item-results';
 import { expireItems } from '@/services/outbox/outbox-expiry';
 import { runTransaction } from '@/services/run-transaction';
@@ -12,7 +13,7 @@ import { createTestDevice } from '@test/support/test-device';
 
 import { buildDirectPayload } from './build-direct-payload';
 import { receiveDirectPayload } from './receive-direct-payload';
-import { setEntryVisibility, shareEntry } from './sharing-service';
+import { removeDestinations, setEntryVisibility, shareEntry } from './sharing-service';
 
 const coach = buildPeerDestination();
 const barista = { person: buildPeerDestination(), name: 'Barista' };
@@ -112,7 +113,77 @@ describe('sending', () => {
 
 		await cancelMessage(device.services, recordId);
 
-		expect(device.state.entries.get(entry.id).grants).toEqual([]);
+		expect(device.state.entries.get(entry.id).grants).toMatchObject([
+			{ includesNote: false, includesPhoto: true },
+		]);
+		expect(device.state.outbox.size).toBe(0);
+	});
+
+	test('deleting a conversation still sends the edit that its repeated attachment carried', async () => {
+		await takeQueuedPayload();
+		const values = buildValues(topic, { Dose: 19 });
+		await saveEntry(device.services, { ...entry, values });
+		await shareEntry(device.services, entry.id, entry.grants);
+
+		await deleteConversation(device.services, getDestinationKey(coach));
+
+		expect((await takeQueuedPayload()).record).toMatchObject({
+			kind: 'entry-update',
+			entry: { values },
+		});
+	});
+
+	test('an update keeps the value of a field that was hidden after sharing', async () => {
+		await takeQueuedPayload();
+		const fields = topic.fields.map((field) => ({ ...field, isHidden: field.name === 'Dose' }));
+		await device.putRows('topics', [{ ...topic, fields }]);
+		const values = buildValues(topic, { Dose: 18, Yield: 40 });
+
+		await saveEntry(device.services, { ...entry, values });
+
+		expect((await takeQueuedPayload()).record.entry.values).toEqual(values);
+	});
+
+	test.each([
+		['is sent after a preview', true],
+		['is not sent without a preview', false],
+	])('a replaced photo %s', async (_description, isPreviewed) => {
+		await takeQueuedPayload();
+		const photoFileName = await storePhotoBytes(device.adapters, JPEG_BYTES);
+		const grants = isPreviewed ? [{ ...entry.grants[0], photoFileName }] : entry.grants;
+
+		await saveEntry(device.services, { ...entry, photoFileName, grants });
+
+		expect((await takeQueuedPayload()).photo !== undefined).toBe(isPreviewed);
+	});
+
+	test('a private entry remembers its former grant across a restart', async () => {
+		await takeQueuedPayload();
+		await setEntryVisibility(device.services, entry.id, 'private');
+
+		await device.restartApp();
+
+		expect(device.state.entries.get(entry.id).formerGrants).toMatchObject([
+			{ destination: coach, includesNote: false, sentAt: expect.any(Number) },
+		]);
+	});
+
+	test('unpairing reads the outbox twice, however many shares are queued', async () => {
+		for (let dose = 0; dose < 10; dose++) {
+			await device.addEntry(
+				topic,
+				{ Dose: dose },
+				{ visibility: 'public', grants: entry.grants },
+			);
+		}
+
+		const { calls } = await runTransaction(device.services, (transaction) => {
+			const getRows = jest.spyOn(transaction, 'getRows');
+			removeDestinations(transaction, () => true);
+			return getRows.mock;
+		});
+
+		expect(calls.filter(([name]) => name === 'outbox')).toHaveLength(2);
 	});
 
 	test('a delivered message cannot be cancelled', async () => {

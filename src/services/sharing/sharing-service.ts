@@ -8,6 +8,7 @@ import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import type { Transaction } from '@/stores/transaction';
 
+import { revokeAnswerGrants } from './answer-grants';
 import { putOwnEntry, requeueEntrySends, revokeGrant } from './entry-sends';
 
 function getOwnEntry(transaction: Transaction, entryId: string): Entry {
@@ -67,7 +68,9 @@ export async function stopSharingEntry(
 	destination: Destination,
 ): Promise<void> {
 	await runTransaction(context, (transaction) => {
-		revokeGrant(transaction, getOwnEntry(transaction, entryId), destination);
+		if (destination.kind === 'requester')
+			revokeAnswerGrants(transaction, destination, [entryId]);
+		else revokeGrant(transaction, getOwnEntry(transaction, entryId), destination);
 	});
 }
 

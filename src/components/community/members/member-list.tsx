@@ -13,6 +13,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { TextField } from '@/components/ui/text-field';
 import type { Community } from '@/domain/community/community';
 import type { CommunityMember } from '@/domain/community/member';
+import { compareNames } from '@/domain/compare-names';
 import { foldText } from '@/domain/fold-text';
 import { getMemberHref } from '@/hooks/community/community-hrefs';
 import { useActiveMembers } from '@/hooks/community/use-community';
@@ -31,7 +32,7 @@ export function MemberList({ community }: MemberListProps): ReactNode {
 	const blockedMembers = useJournal((state) => state.blockedMembers);
 	const [searchText, setSearchText] = useState('');
 	const sortedMembers = [...useActiveMembers(community.id)].sort((left, right) =>
-		left.displayName.localeCompare(right.displayName),
+		compareNames(left.displayName, right.displayName),
 	);
 	const members = sortedMembers.filter(({ publicKey }) =>
 		foldText(getMemberName(publicKey)).includes(foldText(searchText.trim())),

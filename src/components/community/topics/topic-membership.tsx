@@ -5,14 +5,36 @@ import { TopicIcon } from '@/components/topic/topic-icon';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import type { CommunityTopic } from '@/domain/community/community-topic';
+import { isSameDestination } from '@/domain/sharing/destination';
 import { useJoinedTopics } from '@/hooks/community/use-joined-topics';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useJournal } from '@/hooks/use-journal';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { leaveCommunityTopic } from '@/services/community/community-topic-service';
+import type { JournalState } from '@/stores/journal-state';
 
 import { describeFieldPairs } from './describe-fields';
 import { LinkTopicForm } from './link-topic-form';
+
+const LEAVE_TEXT =
+	'The topic’s posts leave your Feed. Your own entries stay, and so do the copies you already posted.';
+
+function countUnsentPosts(state: JournalState, communityId: string, localTopicId?: string): number {
+	return [...state.outbox.values()].filter(
+		({ kind, recordId, destination }) =>
+			kind === 'entry' &&
+			isSameDestination(destination, { kind: 'community', communityId }) &&
+			state.entries.get(recordId)?.topicId === localTopicId,
+	).length;
+}
+
+function describeLeaving(unsentPostCount: number): string {
+	if (unsentPostCount === 0) return LEAVE_TEXT;
+	return unsentPostCount === 1
+		? `Your post that hasn’t been sent yet is cancelled.\n\n${LEAVE_TEXT}`
+		: `Your ${unsentPostCount} posts that haven’t been sent yet are cancelled.\n\n${LEAVE_TEXT}`;
+}
 
 interface TopicMembershipProps {
 	readonly topic: CommunityTopic;
@@ -25,13 +47,15 @@ export function TopicMembership({ topic, onDone }: TopicMembershipProps): ReactN
 	const joinedTopic = useJoinedTopics(topic.communityId).find(
 		({ communityTopic }) => communityTopic.id === topic.id,
 	);
+	const unsentPostCount = useJournal((state) =>
+		countUnsentPosts(state, topic.communityId, joinedTopic?.localTopic?.id),
+	);
 
 	const leaveAction = useAsyncAction(async () => {
 		onDone();
 		const isConfirmed = await showDialog({
 			title: 'Leave this topic?',
-			description:
-				'Its posts leave your Feed. Your own entries stay, and so do the copies you already posted.',
+			description: describeLeaving(unsentPostCount),
 			confirmLabel: 'Leave',
 			isDestructive: true,
 		});
