@@ -1,9 +1,12 @@
+import type { TopicView } from './topic-view';
+
 export interface Settings {
 	readonly id: 'settings';
 	readonly theme: 'system' | 'light' | 'dark';
 	readonly isAppLockEnabled: boolean;
 	readonly isNearbyEnabled: boolean;
 	readonly libraryView: 'cards' | 'table' | 'timeline';
+	readonly viewByTopicId?: Readonly<Record<string, TopicView>>;
 	readonly lastExportAt?: number;
 	readonly backupReminderDismissedAt?: number;
 }

@@ -1,7 +1,6 @@
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import { extractDataPoints } from './chart/data-points';
-import { type ColumnValue, getColumnValues, getHeadlineColumns } from './columns';
+import { type ColumnValue, getColumnValue, getColumnValues, getHeadlineColumns } from './columns';
 import type { Entry } from './entry';
 import { getSummaryValues } from './entry-summary';
 
@@ -23,9 +22,12 @@ export function getTopicOverview(topic: TopicSnapshot, entries: readonly Entry[]
 	const lastValues = headlineEntry
 		? getColumnValues(columns, headlineEntry.values)
 		: getSummaryValues(topic, entries[0]?.values ?? {}).slice(0, 1);
-	const points = lastValues[0] ? extractDataPoints(entries, lastValues[0].column) : [];
+	const bannerColumn = lastValues[0]?.column;
+	const numbers = entries
+		.map(({ values }) => bannerColumn && getColumnValue(bannerColumn, values))
+		.filter((value) => typeof value === 'number');
 	return {
 		lastValues,
-		bannerValues: points.slice(-BANNER_VALUE_COUNT).map(({ value }) => value),
+		bannerValues: numbers.slice(0, BANNER_VALUE_COUNT).reverse(),
 	};
 }

@@ -1,10 +1,12 @@
-import { extractDataPoints } from '@/domain/chart/data-points';
-import { getHeadlineColumns } from '@/domain/columns';
+import { useShallow } from 'zustand/react/shallow';
+
+import { getHeadlineColumns, isNumericField } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import { formatDifferenceFromMean } from '@/domain/helpers/helper-format';
-import { computeDifferenceFromMean } from '@/domain/helpers/stat';
-import { getWindowInterval, getWindowPoints } from '@/domain/helpers/window';
-import { getTopicEntryList } from '@/stores/selectors';
+import { computeDifferenceFromMean } from '@/domain/series/difference-from-mean';
+import { getWindowInterval } from '@/domain/series/period';
+import type { JournalState } from '@/stores/journal-state';
+import { getSeriesSource } from '@/stores/series-source';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { useCurrentTime } from './use-current-time';
@@ -15,23 +17,25 @@ const AVERAGE_WINDOW_DAYS = 30;
 
 /**
  * Returns text such as "1.4 s under your average" by headline field id. A field has none if the
- * entry was received, or if no other entry of the last 30 days has a value.
+ * entry was received, or if no other entry of its name in the last 30 days has a value.
  */
 export function useAverageComparisons(
 	entry: Entry,
-	topic: TopicSnapshot,
+	snapshot: TopicSnapshot,
 ): ReadonlyMap<string, string> {
 	const formatter = useFormatter();
 	const interval = getWindowInterval(AVERAGE_WINDOW_DAYS, useCurrentTime());
-	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
-	const entryList = useJournal((state) => getTopicEntryList(state, entry.topicId));
+	const source = useJournal(
+		useShallow((state: JournalState) => {
+			const topic = state.topics.get(entry.topicId);
+			return topic && state.isFullyLoaded ? getSeriesSource(state, topic) : undefined;
+		}),
+	);
 	const textByFieldId = new Map<string, string>();
-	if (!isFullyLoaded || entry.origin !== 'own') return textByFieldId;
+	if (!source) return textByFieldId;
 
-	for (const column of getHeadlineColumns(topic)) {
-		const [point] = extractDataPoints([entry], column);
-		const difference =
-			point && computeDifferenceFromMean(point, getWindowPoints(entryList, column, interval));
+	for (const column of getHeadlineColumns(snapshot).filter(isNumericField)) {
+		const difference = computeDifferenceFromMean(source, column, entry, interval);
 		if (difference === undefined) continue;
 		textByFieldId.set(column.id, formatDifferenceFromMean(formatter, column, difference));
 	}

@@ -1,6 +1,7 @@
 import BTree from 'sorted-btree';
 
 import type { Entry } from '@/domain/entry';
+import type { TimeInterval } from '@/domain/series/period';
 
 function compareNewestFirst(left: Entry, right: Entry): number {
 	const timeDifference = right.measuredAt - left.measuredAt || right.createdAt - left.createdAt;
@@ -33,6 +34,21 @@ export class EntryList {
 	/** Returns the entries measured at or after `timestamp`. */
 	getSince(timestamp: number): Entry[] {
 		return this.takeWhile((entry) => entry.measuredAt >= timestamp);
+	}
+
+	/** Returns the entries measured from `start` to `end` inclusive, without visiting any other. */
+	getBetween({ start, end }: TimeInterval): Entry[] {
+		const newestKey = { measuredAt: end, createdAt: Infinity } as Entry;
+		const oldestKey = { measuredAt: start, createdAt: -Infinity } as Entry;
+		const entries: Entry[] = [];
+		this.tree.forRange(newestKey, oldestKey, true, (entry) => {
+			entries.push(entry);
+		});
+		return entries;
+	}
+
+	getOldest(): Entry | undefined {
+		return this.tree.maxKey();
 	}
 
 	findNewest(isMatch: (entry: Entry) => boolean): Entry | undefined {

@@ -52,10 +52,11 @@ async function filterByCoffee() {
 	await pressButton('Show 3 entries');
 }
 
-/** Sorts the doses, because FlashList mounts recycled rows in any order. */
+/** Omits the table's summary. Sorts, because FlashList mounts recycled rows in any order. */
 function listShownDoses() {
 	return within(screen.getByTestId('library-results'))
 		.getAllByText(DOSE_PATTERN)
+		.filter((text) => !screen.queryAllByLabelText(/ Average$/).includes(text))
 		.map(({ children }) => Number(DOSE_PATTERN.exec(children[0])))
 		.sort((left, right) => left - right);
 }

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from '@test/browser/expect-accessible';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
+import { openTopicTab } from '@test/browser/topic-steps';
 
 const TOPIC_PATH = `/topic/${getSampleId('Espresso')}`;
 const TOPIC_OPTIONS = { sampleData: 'year', path: TOPIC_PATH } as const;
@@ -17,6 +18,7 @@ async function addWeekdayReminder(page: Page): Promise<void> {
 
 test('a new alert appears on its topic’s screen', async ({ openPhone }) => {
 	const { page } = await openPhone(TOPIC_OPTIONS);
+	await openTopicTab(page, 'Helpers');
 	await page.getByRole('button', { name: 'Add helper' }).click();
 	await page.getByRole('radio', { name: 'Alert' }).click();
 	await page.getByRole('button', { name: /^Field/ }).click();
@@ -32,6 +34,7 @@ test('a new alert appears on its topic’s screen', async ({ openPhone }) => {
 
 test('a deleted alert leaves its topic’s screen', async ({ openPhone }) => {
 	const { page } = await openPhone(TOPIC_OPTIONS);
+	await openTopicTab(page, 'Helpers');
 	const card = page.getByRole('button', { name: /Time above 30 s/ });
 	await card.click();
 
@@ -54,6 +57,7 @@ test('typing after choosing Other replaces the number of days', async ({ openPho
 
 test('a reminder for five weekdays schedules five notifications', async ({ openPhone }) => {
 	const { page, listNotifications } = await openPhone(TOPIC_OPTIONS);
+	await openTopicTab(page, 'Helpers');
 
 	await addWeekdayReminder(page);
 
@@ -66,6 +70,7 @@ test('a reminder for five weekdays schedules five notifications', async ({ openP
 
 test('a new reminder is listed under Alerts', async ({ openPhone }) => {
 	const { page, navigateTo } = await openPhone(TOPIC_OPTIONS);
+	await openTopicTab(page, 'Helpers');
 	await addWeekdayReminder(page);
 
 	await navigateTo('/alerts');
@@ -75,6 +80,7 @@ test('a new reminder is listed under Alerts', async ({ openPhone }) => {
 
 test('the alert editor is accessible', async ({ openPhone }) => {
 	const { page } = await openPhone(TOPIC_OPTIONS);
+	await openTopicTab(page, 'Helpers');
 
 	await page.getByRole('button', { name: /Time above 30 s/ }).click();
 
@@ -83,6 +89,7 @@ test('the alert editor is accessible', async ({ openPhone }) => {
 
 test('the reminder sheet is accessible', async ({ openPhone }) => {
 	const { page } = await openPhone(TOPIC_OPTIONS);
+	await openTopicTab(page, 'Helpers');
 
 	await page.getByRole('button', { name: 'Add reminder' }).click();
 

@@ -3,6 +3,7 @@ import type { Locator } from '@playwright/test';
 import { expectAccessible } from '@test/browser/expect-accessible';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
 import { scrollToTop } from '@test/browser/page-controls';
+import { chooseOption, openTopicTab } from '@test/browser/topic-steps';
 
 const ESPRESSO_OPTIONS = { sampleData: 'year', path: `/topic/${getSampleId('Espresso')}` } as const;
 const TOUCH_MOVE_COUNT = 10;
@@ -59,9 +60,32 @@ test('the top bar names the topic once its title has scrolled away', async ({ op
 	const { page } = await openPhone(ESPRESSO_OPTIONS);
 	await expect(page.getByRole('img', { name: /Alert above 30 s/ })).toBeVisible();
 
-	await scrollToTop(page.getByRole('heading', { name: 'Helpers' }));
+	await scrollToTop(page.getByRole('button', { name: /^Split by/ }));
 
 	await expect(page.getByRole('heading', { name: 'Espresso' }).first()).toBeInViewport();
+});
+
+test('chosen dates limit the chart', async ({ openPhone }) => {
+	const { page } = await openPhone(ESPRESSO_OPTIONS);
+	await chooseOption(page, /^Split by/, 'Weekday');
+	await page.getByRole('button', { name: /^Period/ }).click();
+	await page.getByRole('radio', { name: 'Choose dates' }).click();
+
+	await page.getByLabel('First day').fill('2026-06-01');
+	await page.getByLabel('Last day').fill('2026-06-20');
+	await page.getByRole('button', { name: 'Done' }).click();
+
+	await expect(page.getByRole('img', { name: /^Chart from 1 Jun 2026 to 20 Jun/ })).toBeVisible();
+	await expectAccessible(page);
+});
+
+test('a topic’s table is accessible', async ({ openPhone }) => {
+	const { page } = await openPhone(ESPRESSO_OPTIONS);
+
+	await openTopicTab(page, 'Entries');
+	await page.getByRole('radio', { name: 'Table' }).click();
+
+	await expectAccessible(page);
 });
 
 test('a topic started from scratch has its name focused', async ({ openPhone }) => {

@@ -21,8 +21,7 @@ describe('the topic screen', () => {
 
 		await renderApp(device, `/topic/${topic.id}`);
 
-		expect(screen.getByText('↑ +4 g')).toBeOnTheScreen();
-		expect(screen.getByText('in 3 days')).toBeOnTheScreen();
+		expect(screen.getByText('Up 4 g in 2 days')).toBeOnTheScreen();
 	});
 
 	test('summarises the values and the enabled alerts for screen readers', async () => {
@@ -50,7 +49,7 @@ describe('the topic screen', () => {
 		expect(screen.getByText('No values yet')).toBeOnTheScreen();
 	});
 
-	test('lists the entries of a topic with nothing to chart', async () => {
+	test('counts the entries of a topic without numbers', async () => {
 		const device = await createTestDevice();
 		const topic = await device.addTopic({
 			fields: [buildField({ name: 'Bean', type: 'text' })],
@@ -59,8 +58,28 @@ describe('the topic screen', () => {
 
 		await renderApp(device, `/topic/${topic.id}`);
 
-		expect(screen.getByText('Nothing to chart')).toBeOnTheScreen();
-		expect(screen.getByText('Kenya')).toBeOnTheScreen();
+		expect(screen.getByLabelText(/Count per day: 1\./)).toBeOnTheScreen();
+	});
+
+	test('shows only a chart and three figures for one field with five entries', async () => {
+		const device = await createTestDevice();
+		const topic = await device.addTopic({ fields: [buildField()] });
+		for (const Value of [1, 2, 3, 4, 5]) await device.addEntry(topic, { Value });
+
+		await renderApp(device, `/topic/${topic.id}`);
+
+		expect(screen.getAllByText(/^(Lowest|Highest|Latest)$/)).toHaveLength(3);
+		expect(screen.queryByText(/^(Count|Split by)/)).toBeNull();
+	});
+
+	test('lists only its own entries', async () => {
+		const { device, topic } = await createCoffeeDevice([15, 20]);
+		await device.addEntry(await device.addTopic({ name: 'Tea' }), { Dose: 3 });
+		await renderApp(device, `/topic/${topic.id}`);
+
+		await pressControl('radio', 'Entries');
+
+		expect(screen.getByText('2 entries')).toBeOnTheScreen();
 	});
 });
 
@@ -103,6 +122,14 @@ describe('during the background load', () => {
 
 		expect(screen.getByText('Loading your entries…')).toBeOnTheScreen();
 		expect(screen.queryByText(/^Average/)).toBeNull();
+	});
+
+	test('the chart shows a period that is loaded', async () => {
+		const { device, topic } = await createLoadingDevice(TEST_START_TIME - 40 * DAY_MS);
+
+		await renderApp(device, `/topic/${topic.id}`);
+
+		expect(screen.getByText('Average · 3 entries')).toBeOnTheScreen();
 	});
 
 	test('the editor of a topic with entries opens', async () => {

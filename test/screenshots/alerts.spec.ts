@@ -1,15 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { DAY_MS } from '@/domain/time';
 import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
-import { scrollToTop } from '@test/browser/page-controls';
+import { openTopicTab } from '@test/browser/topic-steps';
 
 const TOPIC_PATH = `/topic/${getSampleId('Espresso')}`;
-
-async function scrollToHelpers(page: Page): Promise<void> {
-	await scrollToTop(page.getByRole('heading', { name: 'Helpers' }));
-}
 
 test('helpers', async ({ openPhone }) => {
 	const phone = await openPhone({
@@ -18,17 +12,17 @@ test('helpers', async ({ openPhone }) => {
 		standIns: { notificationPermission: 'denied' },
 	});
 	const { page } = phone;
-	await scrollToHelpers(page);
+	await openTopicTab(page, 'Helpers');
 	await captureScreen(page, 'helpers');
 
 	await phone.navigateTo(`/topic/${getSampleId('Blood pressure')}`);
 	await expect(page.getByRole('heading', { name: 'Blood pressure' })).toBeVisible();
-	await scrollToHelpers(page);
+	await openTopicTab(page, 'Helpers');
 	await captureScreen(page, 'helpers-and-reminders');
 
 	await phone.advanceClock(60 * DAY_MS);
 	await phone.restartApp(TOPIC_PATH);
-	await scrollToHelpers(page);
+	await openTopicTab(page, 'Helpers');
 	await captureScreen(page, 'helpers-empty-window');
 
 	await phone.navigateTo(`/entry/new?topicId=${getSampleId('Espresso')}`);
@@ -60,6 +54,7 @@ test('helper editor', async ({ openPhone }) => {
 
 test('disabled helper', async ({ openPhone }) => {
 	const { page } = await openPhone({ sampleData: 'year', path: TOPIC_PATH });
+	await openTopicTab(page, 'Helpers');
 	await page.getByRole('button', { name: /Trend · 30 days/ }).click();
 	await page.getByRole('switch', { name: 'Enabled' }).click();
 	await captureScreen(page, 'helper-editor-off');
@@ -90,6 +85,7 @@ test('reminder at a time that is already used', async ({ openPhone }) => {
 		sampleData: 'year',
 		path: `/topic/${getSampleId('Blood pressure')}`,
 	});
+	await openTopicTab(page, 'Helpers');
 	await page.getByRole('button', { name: 'Add reminder' }).click();
 	await page.getByLabel('Reminder time').fill('06:30');
 	await page.getByRole('button', { name: 'Save reminder' }).click();
@@ -111,7 +107,7 @@ test('helpers with long content', async ({ openPhone }) => {
 		standIns: { notificationPermission: 'granted' },
 	});
 	const { page } = phone;
-	await scrollToHelpers(page);
+	await openTopicTab(page, 'Helpers');
 	await captureScreen(page, 'helpers-long');
 
 	await page.getByRole('button', { name: 'Not triggered yet' }).click();

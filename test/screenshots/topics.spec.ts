@@ -1,14 +1,9 @@
-import { DAY_MS } from '@/domain/time';
 import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
 import { scrollToTop } from '@test/browser/page-controls';
 import { setFullyLoaded } from '@test/browser/set-fully-loaded';
 
 const LONG_PRESS_MS = 700;
-
-function getTopicOptions(topicName: string) {
-	return { sampleData: 'year', path: `/topic/${getSampleId(topicName)}` } as const;
-}
 
 test('topic list', async ({ openPhone }) => {
 	const { page } = await openPhone({ sampleData: 'year', path: '/topics' });
@@ -27,7 +22,7 @@ test('topics during the background load', async ({ openPhone }) => {
 	const phone = await openPhone({ sampleData: 'year', path: '/topics' });
 	const { page } = phone;
 	await expect(page.getByText(/^420 entries/)).toBeVisible();
-	await setFullyLoaded(phone, false);
+	await setFullyLoaded(phone, false, Date.UTC(2027, 0, 1));
 	await captureScreen(page, 'topics-loading');
 
 	await page.getByRole('button', { name: /^Espresso/ }).click();
@@ -98,7 +93,7 @@ test('topic without a numeric field', async ({ openPhone }) => {
 	await page.getByRole('button', { name: 'Save entry' }).click();
 	await expect(page.getByRole('button', { name: 'Edit', exact: true })).toBeVisible();
 	await navigateTo(`/topic/${topicId}`);
-	await captureScreen(page, 'topic-no-chart');
+	await captureScreen(page, 'topic-count');
 });
 
 test('editor of a topic with entries', async ({ openPhone }) => {
@@ -120,43 +115,6 @@ test('editor of a topic with entries', async ({ openPhone }) => {
 	await page.getByRole('button', { name: /^Pace/ }).click();
 	await scrollToTop(page.getByRole('heading', { name: 'Formulas' }));
 	await captureScreen(page, 'topic-editor-formula');
-});
-
-test('chart of values', async ({ openPhone }) => {
-	const { page } = await openPhone(getTopicOptions('Espresso'));
-	const chart = page.getByRole('img', { name: /^Chart/ }).first();
-	await expect(chart).toBeVisible();
-	await captureScreen(page, 'topic');
-
-	await chart.click();
-	await captureScreen(page, 'topic-selection');
-});
-
-test('chart of a pair', async ({ openPhone }) => {
-	const { page } = await openPhone(getTopicOptions('Blood pressure'));
-	await page.getByRole('radio', { name: 'Year' }).click();
-	await captureScreen(page, 'topic-pair');
-});
-
-test('chart of totals', async ({ openPhone }) => {
-	const { page } = await openPhone(getTopicOptions('Running'));
-	await page.getByRole('button', { name: 'Values', exact: true }).click();
-	await captureScreen(page, 'topic-chart-modes');
-	await page.getByRole('radio', { name: 'Monthly totals' }).click();
-	await captureScreen(page, 'topic-totals');
-
-	await page.getByRole('img', { name: /Distance per month/ }).click();
-	await captureScreen(page, 'topic-totals-selection');
-});
-
-test('chart of old durations', async ({ openPhone }) => {
-	const phone = await openPhone({ sampleData: 'year', path: '/topics' });
-	await phone.advanceClock(60 * DAY_MS);
-	await phone.navigateTo(getTopicOptions('Sleep').path);
-	await captureScreen(phone.page, 'topic-duration');
-
-	await phone.page.getByRole('radio', { name: 'Month' }).click();
-	await captureScreen(phone.page, 'topic-empty-range');
 });
 
 test('topic with long content', async ({ openPhone }) => {

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
 import { useTopicPalette } from '@/components/topic/topic-palette';
-import type { PeriodTotal } from '@/domain/chart/period-totals';
-import { MAX_DRAWN_POINT_COUNT } from '@/domain/chart/series';
+import { MAX_DRAWN_POINT_COUNT } from '@/domain/chart/chart-line';
 import { thinPoints } from '@/domain/chart/thin-points';
-import type { TimeInterval } from '@/domain/chart/time-axis';
 import type { Column } from '@/domain/columns';
-import { formatDerivedValue, joinValueAndUnit } from '@/domain/format/value-format';
+import { joinValueAndUnit } from '@/domain/format/value-format';
+import type { TimeInterval } from '@/domain/series/period';
+import type { PeriodTotal } from '@/domain/series/summarize-periods';
+import { formatTotal } from '@/domain/series/summary-format';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
@@ -63,7 +64,7 @@ export function BarChart({
 	const { accent } = useTopicPalette(color);
 	const drawnTotals = thinPoints(totals, MAX_DRAWN_POINT_COUNT);
 	const seriesSummary = describeSeries(name, drawnTotals, (value) =>
-		joinValueAndUnit(formatDerivedValue(formatter, column, value)),
+		joinValueAndUnit(formatTotal(formatter, column, value)),
 	);
 
 	function renderMarks(scales: ChartScales): ReactNode {

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { type TextProps, useWindowDimensions, View } from 'react-native';
 
 import { Text, type Tone } from '@/components/ui/text';
-import { createTimeTicks, type TimeInterval } from '@/domain/chart/time-axis';
+import { createTimeTicks } from '@/domain/chart/time-axis';
 import type { Column } from '@/domain/columns';
 import { formatValueText } from '@/domain/format/value-format';
+import type { TimeInterval } from '@/domain/series/period';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import type { ChartScales } from './chart-scales';

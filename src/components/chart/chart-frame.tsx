@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line } from 'react-native-svg';
 
-import type { DataPoint } from '@/domain/chart/data-points';
-import type { TimeInterval } from '@/domain/chart/time-axis';
 import { createValueAxis } from '@/domain/chart/value-axis';
 import type { Column } from '@/domain/columns';
+import type { TimeInterval } from '@/domain/series/period';
+import type { DataPoint } from '@/domain/series/series';
 
 import { LABEL_HEIGHT, TimeAxisLabels, ValueAxisLabels } from './chart-axes';
 import {

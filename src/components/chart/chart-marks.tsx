@@ -3,7 +3,7 @@ import { useThemeColor } from 'heroui-native/hooks';
 import { type ReactNode, useId } from 'react';
 import { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import type { DataPoint } from '@/domain/chart/data-points';
+import type { DataPoint } from '@/domain/series/series';
 
 import type { ChartScales } from './chart-scales';
 
@@ -15,16 +15,23 @@ interface MarkProps {
 
 interface DotsProps extends MarkProps {
 	/** Dots are translucent behind a line. */
-	readonly isTranslucent: boolean;
+	readonly isTranslucent?: boolean;
+	readonly diameter?: number;
 }
 
 function getDotDiameter(pointCount: number): number {
-	if (pointCount <= 7) return 10;
-	return pointCount <= 90 ? 7 : 4;
+	if (pointCount <= 7) return 9;
+	return pointCount <= 90 ? 6 : 4;
 }
 
 /** Draws each dot as the round cap of a short stroke, so that all share one native view. */
-export function Dots({ points, color, scales, isTranslucent }: DotsProps): ReactNode {
+export function Dots({
+	points,
+	color,
+	scales,
+	isTranslucent,
+	diameter = getDotDiameter(points.length),
+}: DotsProps): ReactNode {
 	if (points.length === 0) return null;
 	const path = points
 		.map(
@@ -37,8 +44,8 @@ export function Dots({ points, color, scales, isTranslucent }: DotsProps): React
 			d={path}
 			fill="none"
 			stroke={color}
-			strokeOpacity={isTranslucent ? 0.5 : 1}
-			strokeWidth={getDotDiameter(points.length)}
+			strokeOpacity={isTranslucent ? 0.4 : 1}
+			strokeWidth={diameter}
 			strokeLinecap="round"
 		/>
 	);
@@ -55,7 +62,7 @@ export function Curve({ points, color, scales }: MarkProps): ReactNode {
 			d={createPath(points) ?? ''}
 			fill="none"
 			stroke={color}
-			strokeWidth={2.5}
+			strokeWidth={2}
 			strokeLinecap="round"
 			strokeLinejoin="round"
 		/>

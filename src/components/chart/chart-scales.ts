@@ -1,8 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 
-import type { DataPoint } from '@/domain/chart/data-points';
-import type { TimeInterval } from '@/domain/chart/time-axis';
 import type { ValueAxis } from '@/domain/chart/value-axis';
+import type { TimeInterval } from '@/domain/series/period';
+import type { DataPoint } from '@/domain/series/series';
 
 /** Keeps a selected point at the edge of the plot from being clipped. */
 const PLOT_PADDING = 8;

@@ -1,8 +1,8 @@
 import { extent } from 'd3-array';
 
-import type { DataPoint } from '@/domain/chart/data-points';
-import type { TimeInterval } from '@/domain/chart/time-axis';
 import type { Formatter } from '@/domain/format/formatter';
+import type { TimeInterval } from '@/domain/series/period';
+import type { DataPoint } from '@/domain/series/series';
 
 export function describeChartInterval(formatter: Formatter, { start, end }: TimeInterval): string {
 	const startText = formatter.formatDate(start, 'dayMonthYear');

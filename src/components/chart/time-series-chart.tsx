@@ -1,11 +1,11 @@
 import { extent } from 'd3-array';
 import { Fragment, type ReactNode, useMemo } from 'react';
 
-import type { DataPoint } from '@/domain/chart/data-points';
-import { type ChartSeries, thinSeries } from '@/domain/chart/series';
-import { createDayInterval, type TimeInterval } from '@/domain/chart/time-axis';
+import { type ChartLine, thinLine } from '@/domain/chart/chart-line';
 import type { Column } from '@/domain/columns';
 import { formatValueText } from '@/domain/format/value-format';
+import { createDayInterval, type TimeInterval } from '@/domain/series/period';
+import type { DataPoint } from '@/domain/series/series';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
@@ -16,9 +16,9 @@ import { describeChartInterval, describeSeries } from './chart-summary';
 import type { ChartThreshold } from './chart-thresholds';
 import { useSeriesColors } from './use-series-colors';
 
-interface TimeSeriesChartProps {
+interface TimeSeriesChartProps<Point extends DataPoint> {
 	/** One or two series in the same unit. The chart thins long ones. */
-	readonly series: readonly ChartSeries[];
+	readonly series: readonly ChartLine<Point>[];
 	/** Gives the type and unit of the values. */
 	readonly column: Column;
 	readonly color: TopicColor;
@@ -31,11 +31,11 @@ interface TimeSeriesChartProps {
 	/** The points to mark, which share one timestamp. */
 	readonly selectedPoints?: readonly DataPoint[];
 	/** Called with the point nearest to a tap or a sideways drag. */
-	readonly onSelectPoint?: (point: DataPoint) => void;
+	readonly onSelectPoint?: (point: Point) => void;
 }
 
-/** Draws values over time as dots, and gives screen readers a summary of them. */
-export function TimeSeriesChart({
+/** Draws values over time as dots on a line, and gives screen readers a summary of them. */
+export function TimeSeriesChart<Point extends DataPoint>({
 	series,
 	column,
 	color,
@@ -45,10 +45,10 @@ export function TimeSeriesChart({
 	isCompact,
 	selectedPoints = [],
 	onSelectPoint,
-}: TimeSeriesChartProps): ReactNode {
+}: TimeSeriesChartProps<Point>): ReactNode {
 	const formatter = useFormatter();
 	const getColor = useSeriesColors(color);
-	const drawnSeries = useMemo(() => series.map(thinSeries), [series]);
+	const drawnSeries = useMemo(() => series.map(thinLine), [series]);
 	const drawnPoints = drawnSeries.flatMap(({ points }) => points);
 	const linePoints = drawnSeries.flatMap(({ averagePoints = [] }) => averagePoints);
 	const [firstTime = 0, lastTime = 0] = extent(drawnPoints, ({ timestamp }) => timestamp);
@@ -68,15 +68,21 @@ export function TimeSeriesChart({
 				{drawnSeries.length === 1 && (
 					<CurveShade points={linePoints} color={getColor(0)} scales={scales} />
 				)}
-				{drawnSeries.map(({ name, points, averagePoints = [] }, index) => (
+				{drawnSeries.map(({ name, points, averagePoints }, index) => (
 					<Fragment key={name}>
 						<Dots
 							points={points}
 							color={getColor(index)}
 							scales={scales}
-							isTranslucent={averagePoints.length > 1 || fittedLine.length > 1}
+							isTranslucent={averagePoints !== undefined || fittedLine.length > 1}
 						/>
-						<Curve points={averagePoints} color={getColor(index)} scales={scales} />
+						{fittedLine.length === 0 && (
+							<Curve
+								points={averagePoints ?? points}
+								color={getColor(index)}
+								scales={scales}
+							/>
+						)}
 					</Fragment>
 				))}
 				<Curve points={fittedLine} color={getColor(0)} scales={scales} />

@@ -5,22 +5,21 @@ import { cn } from 'tailwind-variants';
 import { useTopicPalette } from '@/components/topic/topic-palette';
 import { Text } from '@/components/ui/text';
 import type { Column } from '@/domain/columns';
-import { joinValueAndUnit } from '@/domain/format/value-format';
-import { formatTrend } from '@/domain/helpers/helper-format';
-import type { Trend } from '@/domain/helpers/trend';
+import type { Trend } from '@/domain/series/trend';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
+
+import { describeChange, describeSlope } from './trend-text';
 
 interface TrendBadgeProps {
 	readonly trend: Trend;
 	readonly column: Column;
 	readonly color: TopicColor;
-	readonly caption: string;
 }
 
-/** A trend's arrow and change, such as "↑ +9 s", with a caption. */
-export function TrendBadge({ trend, column, color, caption }: TrendBadgeProps): ReactNode {
+/** A trend's change in words, above its arrow and slope. */
+export function TrendBadge({ trend, column, color }: TrendBadgeProps): ReactNode {
 	const formatter = useFormatter();
 	const hasLargeText = useHasLargeText();
 	const { tint } = useTopicPalette(color);
@@ -32,12 +31,10 @@ export function TrendBadge({ trend, column, color, caption }: TrendBadgeProps): 
 			)}
 		>
 			<View className="max-w-full rounded-3xl px-3 py-1" style={{ backgroundColor: tint }}>
-				<Text variant="label">
-					{joinValueAndUnit(formatTrend(formatter, column, trend))}
-				</Text>
+				<Text variant="label">{describeChange(formatter, column, trend)}</Text>
 			</View>
 			<Text variant="caption" tone="muted">
-				{caption}
+				{describeSlope(formatter, column, trend)}
 			</Text>
 		</View>
 	);

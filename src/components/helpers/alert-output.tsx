@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { AlertHelperInput } from '@/domain/helper';
 import { meetsThreshold } from '@/domain/helpers/alert';
-import type { HelperWindow } from '@/hooks/helpers/use-helper-window';
+import type { HelperWindow } from '@/domain/helpers/helper-window';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 

@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { SwitchRow } from '@/components/ui/list-row';
 import { PillPicker } from '@/components/ui/pill-picker';
 import { SelectRow } from '@/components/ui/select-row';
+import { hasTotal } from '@/domain/aggregation';
 import type { StatKind } from '@/domain/helper';
 import { listHelperColumns } from '@/domain/helpers/helper-columns';
 import type { Topic } from '@/domain/topic';
@@ -46,7 +47,9 @@ export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 				<View className="pt-4 pb-3">
 					<PillPicker
 						title="Show"
-						options={STAT_OPTIONS}
+						options={STAT_OPTIONS.filter(
+							({ value }) => value !== 'sum' || hasTotal(draft.column),
+						)}
 						selectedValue={draft.stat}
 						onSelect={(stat) => updateDraft({ stat })}
 					/>

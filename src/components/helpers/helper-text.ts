@@ -2,6 +2,7 @@ import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
 import type { StatKind, Threshold } from '@/domain/helper';
 import { formatThreshold } from '@/domain/helpers/helper-format';
+import { getSeriesKind } from '@/domain/series/series';
 
 export const STAT_LABELS: Readonly<Record<StatKind, string>> = {
 	mean: 'Average',
@@ -10,6 +11,20 @@ export const STAT_LABELS: Readonly<Record<StatKind, string>> = {
 	sum: 'Total',
 	last: 'Latest',
 };
+
+const METER_LABELS = {
+	...STAT_LABELS,
+	mean: 'Daily average',
+	min: 'Lowest day',
+	max: 'Highest day',
+	sum: 'Used',
+};
+
+export function describeStat(column: Column, stat: StatKind): string {
+	const kind = getSeriesKind(column);
+	if (kind === 'count' && stat === 'sum') return 'Yes';
+	return kind === 'meter' ? METER_LABELS[stat] : STAT_LABELS[stat];
+}
 
 export const SAFETY_NOTICE =
 	'Tare checks a value only when you save a new entry. It is not a safety device or an alarm, and gives no medical advice.';

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Figure } from '@/components/ui/figure';
+import { hasTotal } from '@/domain/aggregation';
 import type { StatHelperInput } from '@/domain/helper';
-import { formatStat } from '@/domain/helpers/helper-format';
-import { computeStat } from '@/domain/helpers/stat';
-import type { HelperWindow } from '@/hooks/helpers/use-helper-window';
+import type { HelperWindow } from '@/domain/helpers/helper-window';
+import { summarizePoints } from '@/domain/series/summary';
+import { formatStat } from '@/domain/series/summary-format';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { describeWindow, STAT_LABELS } from './helper-text';
+import { describeStat, describeWindow } from './helper-text';
 import { OutputHeader, OutputPlaceholder } from './output-header';
 
 interface StatOutputProps extends HelperWindow {
@@ -18,14 +19,19 @@ interface StatOutputProps extends HelperWindow {
 export function StatOutput({ helper, column, points, isHalfWidth }: StatOutputProps): ReactNode {
 	const formatter = useFormatter();
 	const { stat, windowDays, enabled } = helper;
-	const value = enabled ? computeStat(stat, points) : undefined;
-	const caption = `${STAT_LABELS[stat]} · ${describeWindow(formatter, windowDays)}`;
+	const isMeaningful = stat !== 'sum' || hasTotal(column);
+	const summary = enabled && isMeaningful ? summarizePoints(points) : undefined;
+	const emptyText = isMeaningful ? 'No values' : 'A ratio has no total';
+	const caption = `${describeStat(column, stat)} · ${describeWindow(formatter, windowDays)}`;
 	return (
 		<OutputHeader column={column} caption={caption} isStacked={isHalfWidth}>
-			{value === undefined ? (
-				<OutputPlaceholder text={enabled ? 'No values' : 'Off'} />
+			{summary === undefined ? (
+				<OutputPlaceholder text={enabled ? emptyText : 'Off'} />
 			) : (
-				<Figure value={formatStat(formatter, column, stat, value)} className="max-w-full" />
+				<Figure
+					value={formatStat(formatter, column, stat, summary)}
+					className="max-w-full"
+				/>
 			)}
 		</OutputHeader>
 	);

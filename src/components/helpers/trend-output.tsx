@@ -4,11 +4,9 @@ import { View } from 'react-native';
 import { TimeSeriesChart } from '@/components/chart/time-series-chart';
 import { TrendBadge } from '@/components/chart/trend-badge';
 import { Text } from '@/components/ui/text';
-import { joinValueAndUnit } from '@/domain/format/value-format';
 import type { TrendHelperInput } from '@/domain/helper';
-import { formatChange } from '@/domain/helpers/helper-format';
-import { computeTrend } from '@/domain/helpers/trend';
-import type { HelperWindow } from '@/hooks/helpers/use-helper-window';
+import type { HelperWindow } from '@/domain/helpers/helper-window';
+import { computeTrend, MIN_TREND_HOUR_COUNT } from '@/domain/series/trend';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
@@ -40,23 +38,17 @@ export function TrendOutput({
 				</OutputHeader>
 				{enabled && (
 					<Text variant="small" tone="muted">
-						{`It needs values from two different times ${describeWindowPeriod(formatter, windowDays)}.`}
+						{`It needs values at least ${MIN_TREND_HOUR_COUNT} hours apart ${describeWindowPeriod(formatter, windowDays)}.`}
 					</Text>
 				)}
 			</View>
 		);
 	}
 
-	const slopeText = joinValueAndUnit(formatChange(formatter, column, trend.slopePerDay));
 	return (
 		<View className="gap-3">
 			<OutputHeader column={column} caption={caption}>
-				<TrendBadge
-					trend={trend}
-					column={column}
-					color={color}
-					caption={`${slopeText} a day`}
-				/>
+				<TrendBadge trend={trend} column={column} color={color} />
 			</OutputHeader>
 			<TimeSeriesChart
 				isCompact

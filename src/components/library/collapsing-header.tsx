@@ -15,9 +15,11 @@ export function CollapsingHeader({ layout, top = 0, children }: CollapsingHeader
 	const animatedStyle = useAnimatedStyle(() => ({
 		transform: [{ translateY: -Math.min(Math.max(scrollOffset.get(), 0), collapseDistance) }],
 	}));
+	// A header that starts lower slides under the first.
+	const zIndex = top === 0 ? 2 : 1;
 	return (
 		<Animated.View
-			style={[{ position: 'absolute', top, left: 0, right: 0, zIndex: 1 }, animatedStyle]}
+			style={[{ position: 'absolute', top, left: 0, right: 0, zIndex }, animatedStyle]}
 		>
 			{children}
 		</Animated.View>

@@ -46,7 +46,14 @@ export function LibraryBrowser(): ReactNode {
 					className="bg-background px-4 pt-4 pb-1"
 					onLayout={(event) => setTitleHeight(event.nativeEvent.layout.height)}
 				>
-					<PageTitle title="Library" trailing={<ResultSummary {...library} />} />
+					<PageTitle
+						title="Library"
+						trailing={
+							<View className="pt-3">
+								<ResultSummary {...library} />
+							</View>
+						}
+					/>
 				</View>
 				<View
 					className="gap-1 bg-background px-4 pt-1 pb-3"

@@ -23,7 +23,7 @@ export function ResultSummary({ result, status }: Library): ReactNode {
 	if (status === 'failed') return null;
 
 	return (
-		<View className="flex-row items-center pt-3" style={{ maxWidth }}>
+		<View className="flex-row items-center" style={{ maxWidth }}>
 			<Text
 				accessibilityLiveRegion="polite"
 				variant="caption"

@@ -12,12 +12,11 @@ import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import type { SheetName } from './filters/query-sheets';
 
-interface SearchBarProps extends QueryControls {
+interface SearchFieldProps extends QueryControls {
 	readonly onFocus: () => void;
-	readonly onOpenSheet: (sheetName: SheetName) => void;
 }
 
-export function SearchBar({ query, updateQuery, onFocus, onOpenSheet }: SearchBarProps): ReactNode {
+export function SearchField({ query, updateQuery, onFocus }: SearchFieldProps): ReactNode {
 	const hasLargeText = useHasLargeText();
 	const inputRef = useRef<TextInput>(null);
 
@@ -27,30 +26,37 @@ export function SearchBar({ query, updateQuery, onFocus, onOpenSheet }: SearchBa
 	}
 
 	return (
+		<TextField
+			ref={inputRef}
+			isLabelHidden
+			label="Search entries"
+			placeholder={hasLargeText ? 'Search' : 'Search entries'}
+			icon={Search}
+			autoCapitalize="none"
+			autoCorrect={false}
+			returnKeyType="search"
+			value={query.searchText}
+			onFocus={onFocus}
+			onChangeText={(searchText) => updateQuery({ searchText })}
+			trailing={
+				query.searchText !== '' && (
+					<IconButton icon={X} accessibilityLabel="Clear search" onPress={clearSearch} />
+				)
+			}
+		/>
+	);
+}
+
+interface SearchBarProps extends SearchFieldProps {
+	readonly onOpenSheet: (sheetName: SheetName) => void;
+}
+
+export function SearchBar({ onOpenSheet, ...fieldProps }: SearchBarProps): ReactNode {
+	return (
 		<View className="flex-row items-center">
-			<TextField
-				ref={inputRef}
-				isLabelHidden
-				className="mr-1 flex-1"
-				label="Search entries"
-				placeholder={hasLargeText ? 'Search' : 'Search entries'}
-				icon={Search}
-				autoCapitalize="none"
-				autoCorrect={false}
-				returnKeyType="search"
-				value={query.searchText}
-				onFocus={onFocus}
-				onChangeText={(searchText) => updateQuery({ searchText })}
-				trailing={
-					query.searchText !== '' && (
-						<IconButton
-							icon={X}
-							accessibilityLabel="Clear search"
-							onPress={clearSearch}
-						/>
-					)
-				}
-			/>
+			<View className="mr-1 flex-1">
+				<SearchField {...fieldProps} />
+			</View>
 			<IconButton
 				icon={ListFilter}
 				accessibilityLabel="Filters"

@@ -21,10 +21,10 @@ export interface HeaderLayout {
 	readonly setControlsHeight: (height: number) => void;
 }
 
-export function useHeaderLayout(): HeaderLayout {
+export function useHeaderLayout(initialControlsHeight = INITIAL_CONTROLS_HEIGHT): HeaderLayout {
 	const { height: windowHeight } = useWindowDimensions();
 	const [titleHeight, setTitleHeight] = useState(INITIAL_TITLE_HEIGHT);
-	const [controlsHeight, setControlsHeight] = useState(INITIAL_CONTROLS_HEIGHT);
+	const [controlsHeight, setControlsHeight] = useState(initialControlsHeight);
 	const scrollOffset = useSharedValue(0);
 	const height = titleHeight + controlsHeight;
 	const isWindowShort = controlsHeight > windowHeight * MAX_PINNED_FRACTION;

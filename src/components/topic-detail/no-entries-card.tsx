@@ -14,7 +14,7 @@ interface NoEntriesCardProps {
 
 export function NoEntriesCard({ topic }: NoEntriesCardProps): ReactNode {
 	return (
-		<Card className="mt-2">
+		<Card>
 			<StateMessage
 				icon={TOPIC_GLYPHS[topic.icon]}
 				title="No entries yet"

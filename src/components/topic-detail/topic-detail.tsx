@@ -1,79 +1,68 @@
-import { router } from 'expo-router';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TopicTitle } from '@/components/entry-editor/topic-title';
-import { EntryFeed } from '@/components/feed/entry-feed';
+import { HelperSection } from '@/components/helpers/helper-section';
 import { Screen } from '@/components/layout/screen';
-import { TopBar } from '@/components/layout/top-bar';
-import { TopicMenu } from '@/components/topics/topic-menu';
-import { ActionButton } from '@/components/ui/action-button';
-import { IconButton } from '@/components/ui/icon-button';
+import { useHeaderLayout } from '@/components/library/use-header-layout';
+import { ReminderSection } from '@/components/reminders/reminder-section';
 import type { Topic } from '@/domain/topic';
-import { useLoadedEntryList } from '@/hooks/topics/use-loaded-entry-list';
+import { useTopicView } from '@/hooks/topics/use-topic-view';
+import { useJournal } from '@/hooks/use-journal';
+import { getSeriesSource } from '@/stores/series-source';
 
-import { TopicHeader } from './topic-header';
-
-/** Beyond this offset the page title is under the top bar, which then names the topic. */
-const TITLE_SCROLL_OFFSET = 48;
+import { EntriesTab } from './entries-tab';
+import { NoEntriesCard } from './no-entries-card';
+import { OverviewTab } from './overview/overview-tab';
+import { TabScrollView } from './tab-scroll-view';
+import { INITIAL_TABS_HEIGHT, TopicHeader } from './topic-header';
+import { TopicTopBar } from './topic-top-bar';
 
 interface TopicDetailProps {
 	readonly topic: Topic;
 }
 
 export function TopicDetail({ topic }: TopicDetailProps): ReactNode {
-	const insets = useSafeAreaInsets();
-	const isEmpty = useLoadedEntryList(topic.id)?.entryCount === 0;
-	const [isMenuOpen, setIsMenuOpen] = useState(false);
-	const [isTitleHidden, setIsTitleHidden] = useState(false);
-	const actions = (
-		<>
-			<IconButton
-				icon={FileSpreadsheet}
-				accessibilityLabel="Import"
-				onPress={() => router.push(`/import?topicId=${topic.id}`)}
-			/>
-			<IconButton
-				icon={EllipsisVertical}
-				accessibilityLabel="Topic actions"
-				onPress={() => setIsMenuOpen(true)}
-			/>
-		</>
+	const headerLayout = useHeaderLayout(INITIAL_TABS_HEIGHT);
+	const viewControls = useTopicView(topic.id);
+	const { tab = 'overview' } = viewControls.view;
+	const isEmpty = useJournal(
+		(state) => state.isFullyLoaded && getSeriesSource(state, topic).entryList.entryCount === 0,
 	);
+
+	function renderSections(): ReactNode {
+		if (tab === 'helpers') {
+			return (
+				<>
+					<HelperSection topic={topic} />
+					<ReminderSection topic={topic} />
+				</>
+			);
+		}
+		return isEmpty ? (
+			<NoEntriesCard topic={topic} />
+		) : (
+			<OverviewTab topic={topic} {...viewControls} />
+		);
+	}
 
 	return (
 		<Screen>
-			<TopBar trailing={actions}>
-				{isTitleHidden && (
-					<View className="-ml-2 max-w-full self-start">
-						<TopicTitle topic={topic} />
-					</View>
-				)}
-			</TopBar>
-			<EntryFeed
-				topicId={topic.id}
-				header={<TopicHeader topic={topic} />}
-				bottomInset={insets.bottom}
-				onScroll={({ nativeEvent }) =>
-					setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
-				}
-			/>
-			{!isEmpty && (
-				<ActionButton
-					accessibilityLabel="New entry"
-					bottomInset={insets.bottom}
-					onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
+			<TopicTopBar topic={topic} headerLayout={headerLayout} />
+			<View className="flex-1 overflow-hidden">
+				<TopicHeader
+					title={topic.name}
+					layout={headerLayout}
+					tab={tab}
+					onSelectTab={(nextTab) => viewControls.updateView({ tab: nextTab })}
 				/>
-			)}
-			<TopicMenu
-				topic={topic}
-				isOpen={isMenuOpen}
-				onClose={() => setIsMenuOpen(false)}
-				onConfirmDeletion={() => router.dismissAll()}
-			/>
+				{tab === 'entries' && !isEmpty ? (
+					<EntriesTab topicId={topic.id} headerLayout={headerLayout} {...viewControls} />
+				) : (
+					<TabScrollView key={tab} headerLayout={headerLayout}>
+						{renderSections()}
+					</TabScrollView>
+				)}
+			</View>
 		</Screen>
 	);
 }

@@ -1,44 +1,50 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { HelperSection } from '@/components/helpers/helper-section';
 import { PageTitle } from '@/components/layout/page-title';
-import { ReminderSection } from '@/components/reminders/reminder-section';
-import { Text } from '@/components/ui/text';
-import type { Topic } from '@/domain/topic';
-import { useLoadedEntryList } from '@/hooks/topics/use-loaded-entry-list';
-import { useFormatter } from '@/hooks/use-formatter';
+import { CollapsingHeader } from '@/components/library/collapsing-header';
+import type { HeaderLayout } from '@/components/library/use-header-layout';
+import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
+import type { TopicTab } from '@/domain/topic-view';
 
-import { ChartSection } from './chart-section';
-import { NoEntriesCard } from './no-entries-card';
+const TAB_SEGMENTS: readonly Segment<TopicTab>[] = [
+	{ value: 'overview', label: 'Overview' },
+	{ value: 'entries', label: 'Entries' },
+	{ value: 'helpers', label: 'Helpers' },
+];
+
+/** The height of the tabs with their margins, used until the first layout. */
+export const INITIAL_TABS_HEIGHT = 60;
 
 interface TopicHeaderProps {
-	readonly topic: Topic;
+	readonly title: string;
+	readonly layout: HeaderLayout;
+	readonly tab: TopicTab;
+	readonly onSelectTab: (tab: TopicTab) => void;
 }
 
-/** Everything above a topic's list of entries. */
-export function TopicHeader({ topic }: TopicHeaderProps): ReactNode {
-	const formatter = useFormatter();
-	const entryList = useLoadedEntryList(topic.id);
-	// Deferred, so that a save on the screen above this one does not wait for the chart.
-	const entries = useDeferredValue(entryList)?.getAll();
+/** The title scrolls away, and the tabs stay. */
+export function TopicHeader({ title, layout, tab, onSelectTab }: TopicHeaderProps): ReactNode {
+	const { setTitleHeight, setControlsHeight } = layout;
 	return (
-		<View className="gap-4">
-			<View className="gap-1">
-				<PageTitle title={topic.name} />
-				{entries?.length === 0 ? (
-					<NoEntriesCard topic={topic} />
-				) : (
-					<ChartSection topic={topic} entries={entries} />
-				)}
+		<CollapsingHeader layout={layout}>
+			<View
+				className="bg-background px-4 pb-1"
+				onLayout={(event) => setTitleHeight(event.nativeEvent.layout.height)}
+			>
+				<PageTitle title={title} />
 			</View>
-			<HelperSection topic={topic} />
-			<ReminderSection topic={topic} />
-			{entries && entries.length > 0 && (
-				<Text role="heading" variant="title" className="px-1 pt-2">
-					{formatter.formatCount(entries.length, 'entry', 'entries')}
-				</Text>
-			)}
-		</View>
+			<View
+				className="bg-background px-4 pt-1 pb-3"
+				onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
+			>
+				<SegmentedControl
+					accessibilityLabel="Section"
+					segments={TAB_SEGMENTS}
+					selectedValue={tab}
+					onSelect={onSelectTab}
+				/>
+			</View>
+		</CollapsingHeader>
 	);
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import type { FormattedValue } from '@/domain/format/value-format';
 
@@ -9,6 +10,7 @@ interface FigureProps {
 	readonly value: FormattedValue;
 	readonly label?: string;
 	readonly isLarge?: boolean;
+	readonly isSmall?: boolean;
 	readonly tone?: Tone;
 	readonly className?: string;
 }
@@ -18,6 +20,7 @@ export function Figure({
 	value,
 	label,
 	isLarge = false,
+	isSmall = false,
 	tone = 'foreground',
 	className,
 }: FigureProps): ReactNode {
@@ -27,7 +30,7 @@ export function Figure({
 			<Text
 				variant="figure"
 				tone={tone}
-				className={isLarge ? 'text-4xl leading-12' : undefined}
+				className={cn(isLarge && 'text-4xl leading-12', isSmall && 'text-[22px] leading-8')}
 			>
 				{value.text}
 				{value.unit !== undefined && (

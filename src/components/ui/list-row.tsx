@@ -137,9 +137,26 @@ export function SwitchRow({
 	return <ListRow {...contentProps} trailing={control} />;
 }
 
-interface ChoiceRowProps extends RowContentProps {
+interface ChoiceMarkProps {
 	readonly role: 'radio' | 'checkbox';
 	readonly isSelected: boolean;
+}
+
+export function ChoiceMark({ role, isSelected }: ChoiceMarkProps): ReactNode {
+	return (
+		<View
+			className={cn(
+				'size-6 items-center justify-center border',
+				role === 'radio' ? 'rounded-full' : 'rounded-lg',
+				isSelected ? 'border-accent bg-accent' : 'border-muted',
+			)}
+		>
+			{isSelected && <Icon icon={Check} size={14} tone="inverse" />}
+		</View>
+	);
+}
+
+interface ChoiceRowProps extends RowContentProps, ChoiceMarkProps {
 	readonly onPress: () => void;
 	readonly isDisabled?: boolean;
 }
@@ -160,15 +177,7 @@ export function ChoiceRow({
 			className={cn(ROW_CLASS_NAME, isDisabled && 'opacity-50')}
 		>
 			<RowContent {...contentProps} />
-			<View
-				className={cn(
-					'size-6 items-center justify-center border',
-					role === 'radio' ? 'rounded-full' : 'rounded-lg',
-					isSelected ? 'border-accent bg-accent' : 'border-muted',
-				)}
-			>
-				{isSelected && <Icon icon={Check} size={14} tone="inverse" />}
-			</View>
+			<ChoiceMark role={role} isSelected={isSelected} />
 		</Touchable>
 	);
 }

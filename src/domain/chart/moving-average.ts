@@ -1,4 +1,4 @@
-import { type DataPoint, timestampBisector } from './data-points';
+import { type DataPoint, timestampBisector } from '@/domain/series/series';
 
 interface MovingAverageOptions {
 	/** A point exactly this much older is outside the window. */

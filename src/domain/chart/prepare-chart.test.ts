@@ -1,161 +1,155 @@
-import { getColumns } from '@/domain/columns';
-import { defineField, defineFormula } from '@/domain/templates/template-fields';
-import { buildEntry, buildTopic } from '@test/support/builders';
+import { createFormatter } from '@/domain/format/formatter';
+import { listSplits } from '@/domain/series/split';
+import { formatSeriesStat } from '@/domain/series/summary-format';
+import { defineField } from '@/domain/templates/template-fields';
+import { HOUR_MS } from '@/domain/time';
+import { TimeSlicer } from '@/domain/time-slicer';
+import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
+import { buildTopic } from '@test/support/builders';
+import { buildInterval, buildSource, getColumn } from '@test/support/series';
 
-import { canTotalField, chooseInitialField, listChartFields } from './chart-fields';
-import { chooseInitialRange } from './chart-range';
-import { prepareTotalChart, prepareValueChart } from './prepare-chart';
+import { prepareChart } from './prepare-chart';
 
-const currentTime = new Date('2026-11-10T09:00').getTime();
+const formatter = createFormatter(TEST_LOCALE_SETTINGS);
 const topic = buildTopic({
 	fields: [
-		defineField('Distance', 'number', { unit: 'km' }),
-		defineField('Time', 'duration'),
-		defineField('Walked', 'number', { unit: 'km' }),
+		defineField('Distance', 'number', { unit: 'km', meaning: 'amount' }),
+		defineField('Systolic', 'number', { unit: 'mmHg' }),
+		defineField('Diastolic', 'number', { unit: 'mmHg' }),
 		defineField('Shoes', 'text'),
+		defineField('Weather', 'text', { allowsMultipleChoices: true }),
 	],
-	formulas: [defineFormula('Pace', ['Time', '÷', 'Distance'])],
 });
-const [distanceColumn] = getColumns(topic);
+const PAIR_OPTIONS = { columns: [getColumn(topic, 'Systolic'), getColumn(topic, 'Diastolic')] };
+const NOVEMBER = buildInterval('2026-11-01', '2026-11-30');
 
-/** Takes distances by local time, oldest first. */
-function buildEntries(distanceByTime) {
-	return Object.entries(distanceByTime)
-		.map(([time, Distance]) =>
-			buildEntry(topic, { Distance }, { measuredAt: new Date(time).getTime() }),
-		)
-		.reverse();
+function prepareRows(rows, { splitId, ...overrides } = {}) {
+	const request = {
+		source: buildSource(topic, rows),
+		columns: [getColumn(topic, 'Distance')],
+		interval: NOVEMBER,
+		split: listSplits(topic).find(({ id }) => id === splitId),
+		currentTime: Date.parse('2026-11-17T09:00'),
+		firstWeekday: 1,
+		...overrides,
+	};
+	return prepareChart(request, new TimeSlicer());
 }
 
-function prepareSeries(range, distanceByTime) {
-	const request = { entries: buildEntries(distanceByTime), range, currentTime };
-	return prepareValueChart(request, [distanceColumn]).series[0];
+function listGroupTotals({ groups }) {
+	return groups.map(({ value, summaries }) => [value, summaries[0].sum]);
 }
 
-function prepareTotals({ range = 'all', period, weekStartsOn = 1 }, distanceByTime) {
-	const request = { entries: buildEntries(distanceByTime), range, currentTime };
-	return getValues(prepareTotalChart(request, distanceColumn, period, weekStartsOn).totals);
-}
+test('a thinned line keeps its extremes', async () => {
+	const rows = Array.from({ length: 700 }, (_value, index) => [
+		NOVEMBER.start + index * HOUR_MS,
+		{ Distance: { 301: 42, 302: 1 }[index] ?? 5 },
+	]);
 
-function getValues(points) {
-	return points.map(({ value }) => value);
-}
+	const [{ points }] = (await prepareRows(rows)).lines;
 
-describe('values', () => {
-	test('a week is today and the six local days before it', () => {
-		const { points } = prepareSeries('week', {
-			'2026-11-03T23:59': 1,
-			'2026-11-04T00:00': 2,
-			'2026-11-10T23:59': 3,
-			'2026-11-11T00:00': 4,
-		});
-
-		expect(getValues(points)).toEqual([2, 3]);
-	});
-
-	test('the mean counts a zero but not a missing value', () => {
-		const { mean } = prepareSeries('week', {
-			'2026-11-07T08:00': 0,
-			'2026-11-08T08:00': undefined,
-			'2026-11-09T08:00': 9,
-		});
-
-		expect(mean).toBe(4.5);
-	});
-
-	test('the first moving average includes values from before the range', () => {
-		const { averagePoints } = prepareSeries('week', {
-			'2026-11-03T08:00': 2,
-			'2026-11-04T08:00': 6,
-		});
-
-		expect(getValues(averagePoints)).toEqual([4]);
-	});
+	expect(points.length).toBeLessThanOrEqual(400);
+	expect(points.map(({ value }) => value)).toEqual(expect.arrayContaining([1, 42]));
 });
 
-describe('totals', () => {
-	test('a day on which daylight saving time ends has 25 hours', () => {
-		const totals = prepareTotals(
-			{ period: 'day' },
-			{ '2026-11-01T00:00': 1, '2026-11-01T23:30': 2, '2026-11-02T00:00': 4 },
+describe('bars', () => {
+	test.each([
+		['Sunday', 0, [1, 6, 0]],
+		['Monday', 1, [3, 4, 0]],
+	])('can start their weeks on %s', async (_name, firstWeekday, expectedTotals) => {
+		const { bars } = await prepareRows(
+			[
+				['2026-11-07T08:00', { Distance: 1 }],
+				['2026-11-08T08:00', { Distance: 2 }],
+				['2026-11-09T08:00', { Distance: 4 }],
+			],
+			{ barUnit: 'week', firstWeekday },
 		);
 
-		expect(totals).toEqual([3, 4]);
+		expect(bars.map(({ value }) => value)).toEqual(expectedTotals);
 	});
+
+	test('leave the unfinished week out of their average and lowest', async () => {
+		const { barSummary } = await prepareRows(
+			[
+				['2026-11-02T08:00', { Distance: 10 }],
+				['2026-11-09T08:00', { Distance: 20 }],
+				['2026-11-16T08:00', { Distance: 3 }],
+			],
+			{ barUnit: 'week' },
+		);
+
+		expect(barSummary).toMatchObject({ mean: 15, min: 10, max: 20 });
+	});
+});
+
+describe('a pair', () => {
+	test('keeps a lone second value in its position', async () => {
+		const chart = await prepareRows([['2026-11-07T08:00', { Diastolic: 78 }]], PAIR_OPTIONS);
+
+		expect(formatSeriesStat(formatter, chart, 'mean')).toEqual({ text: '–/78', unit: 'mmHg' });
+	});
+
+	test('counts each entry with either value once', async () => {
+		const values = [{ Systolic: 120 }, { Diastolic: 78 }, { Systolic: 125, Diastolic: 80 }];
+
+		const chart = await prepareRows(
+			values.map((row) => ['2026-11-07T08:00', row]),
+			PAIR_OPTIONS,
+		);
+
+		expect(chart.entryCount).toBe(3);
+	});
+});
+
+describe('a split', () => {
+	const ROWS = [
+		['2026-11-08T19:00', { Distance: 1, Shoes: 'Trail', Weather: 'Rain, Wind' }],
+		['2026-11-09T07:00', { Distance: 2, Shoes: 'Road', Weather: 'Wind' }],
+		['2026-11-09T23:00', { Distance: 4, Shoes: 'road ' }],
+		['2026-11-10T11:59', { Distance: 8 }],
+	];
 
 	test.each([
-		['Sunday', 0, [1, 6]],
-		['Monday', 1, [3, 4]],
-	])('a week can start on %s', (_name, weekStartsOn, expectedTotals) => {
-		const totals = prepareTotals(
-			{ period: 'week', weekStartsOn },
-			{ '2026-11-07T08:00': 1, '2026-11-08T08:00': 2, '2026-11-09T08:00': 4 },
-		);
-
-		expect(totals).toEqual(expectedTotals);
+		[
+			'Shoes',
+			[
+				['Road', 6],
+				['Trail', 1],
+				[undefined, 8],
+			],
+		],
+		[
+			'Weather',
+			[
+				['Wind', 3],
+				['Rain', 1],
+				[undefined, 12],
+			],
+		],
+		[
+			'time-of-day',
+			[
+				['morning', 10],
+				['evening', 1],
+				['night', 4],
+			],
+		],
+		[
+			'weekday',
+			[
+				[1, 6],
+				[2, 8],
+				[0, 1],
+			],
+		],
+	])('by %s has its groups in order', async (splitId, expectedTotals) => {
+		expect(listGroupTotals(await prepareRows(ROWS, { splitId }))).toEqual(expectedTotals);
 	});
 
-	test('a total of decimals that cancel is exactly 0', () => {
-		const totals = prepareTotals(
-			{ period: 'day' },
-			{ '2026-11-09T08:00': 0.1, '2026-11-09T09:00': 0.2, '2026-11-09T10:00': -0.3 },
-		);
+	test('narrows the figures to the selected group', async () => {
+		const chart = await prepareRows(ROWS, { splitId: 'Shoes', group: { key: 'road' } });
 
-		expect(totals).toEqual([0]);
-	});
-
-	test('the first total covers its whole period', () => {
-		const totals = prepareTotals(
-			{ range: 'year', period: 'month' },
-			{ '2025-10-31T08:00': 1, '2025-11-01T08:00': 2, '2025-11-20T08:00': 4 },
-		);
-
-		expect(totals).toEqual([6]);
-	});
-});
-
-describe('the initial range', () => {
-	test.each([
-		['week', 'a topic in its first week', { '2026-11-09T08:00': 1 }],
-		['month', 'values from two weeks', { '2026-11-01T08:00': 1, '2026-11-09T08:00': 1 }],
-		['year', 'values from the spring', { '2026-04-01T08:00': 1, '2026-05-01T08:00': 1 }],
-		['year', 'one recent value after a gap', { '2026-05-01T08:00': 1, '2026-11-09T08:00': 1 }],
-		['all', 'values from years ago', { '2021-05-01T08:00': 1, '2026-11-09T08:00': undefined }],
-	])('is %s for %s', (expectedRange, _name, distanceByTime) => {
-		expect(chooseInitialRange(buildEntries(distanceByTime), distanceColumn, currentTime)).toBe(
-			expectedRange,
-		);
-	});
-});
-
-describe('chart fields', () => {
-	function listLabels(headlineFieldIds) {
-		return listChartFields({ ...topic, headlineFieldIds }).map(({ label }) => label);
-	}
-
-	test('start with the first that has a value', () => {
-		const entries = [buildEntry(topic, { Walked: 2 })];
-
-		expect(chooseInitialField(listChartFields(topic), entries).label).toBe('Walked');
-	});
-
-	test('are the numeric columns, with the headline first', () => {
-		expect(listLabels(['Pace'])).toEqual(['Pace', 'Distance', 'Time', 'Walked']);
-	});
-
-	test('start with a headline pair in one unit', () => {
-		expect(listLabels(['Distance', 'Walked'])[0]).toBe('Distance / Walked');
-	});
-
-	test('keep a headline pair in two units apart', () => {
-		expect(listLabels(['Time', 'Distance'])).toEqual(['Time', 'Distance', 'Walked', 'Pace']);
-	});
-
-	test('have no totals for a quotient', () => {
-		const labels = listChartFields(topic)
-			.filter(canTotalField)
-			.map(({ label }) => label);
-
-		expect(labels).toEqual(['Distance', 'Time', 'Walked']);
+		expect(chart.summaries).toMatchObject([{ count: 2, mean: 3 }]);
 	});
 });

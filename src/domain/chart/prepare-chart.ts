@@ -1,69 +1,55 @@
-import { bisector } from 'd3-array';
+import { max } from 'd3-array';
 
-import type { Column } from '@/domain/columns';
-import type { Entry } from '@/domain/entry';
-import { computeMean, computeSum } from '@/domain/helpers/stat';
-import type { LocaleSettings } from '@/domain/locale-settings';
-import { DAY_MS } from '@/domain/time';
-
-import { type ChartRange, getRangeInterval } from './chart-range';
-import { type DataPoint, extractDataPoints, timestampBisector } from './data-points';
-import { computeMovingAverage } from './moving-average';
+import { createSeriesInSlices } from '@/domain/series/create-series';
+import { type BarUnit, countDays, type TimeInterval, type Weekday } from '@/domain/series/period';
+import type { Series, SeriesPoint, SeriesSource } from '@/domain/series/series';
+import type { GroupName, Split } from '@/domain/series/split';
 import {
-	computePeriodTotals,
-	getPeriodInterval,
-	type PeriodTotal,
-	type TotalPeriod,
-} from './period-totals';
-import type { ChartSeries } from './series';
-import { countDays, createDayInterval, type TimeInterval } from './time-axis';
+	type GroupFigures,
+	type SeriesFigures,
+	summarizeGroups,
+	summarizeSeries,
+} from '@/domain/series/summarize-groups';
+import { listPeriodTotals, type PeriodTotal } from '@/domain/series/summarize-periods';
+import { summarizePoints, type Summary } from '@/domain/series/summary';
+import { computeTrend, type Trend } from '@/domain/series/trend';
+import { DAY_MS } from '@/domain/time';
+import type { TimeSlicer } from '@/domain/time-slicer';
 
+import type { ChartField } from './chart-fields';
+import { type ChartLine, thinLine } from './chart-line';
+import { computeMovingAverage } from './moving-average';
+
+/** A line through more points is a scribble, so it follows their moving average instead. */
+const MAX_JOINED_POINT_COUNT = 40;
 const AVERAGE_SAMPLE_COUNT = 40;
 
 export interface ChartRequest {
-	/** Newest first. */
-	readonly entries: readonly Entry[];
-	readonly range: ChartRange;
+	readonly source: SeriesSource;
+	readonly columns: ChartField['columns'];
+	readonly interval: TimeInterval;
+	/** Absent for a line through each value. */
+	readonly barUnit?: BarUnit;
+	readonly split?: Split;
+	/** The group of `split` to which everything but `groups` is narrowed. */
+	readonly group?: GroupName;
 	readonly currentTime: number;
+	readonly firstWeekday: Weekday;
 }
 
-export interface ColumnSeries extends ChartSeries {
-	readonly column: Column;
-	readonly mean?: number;
+interface ChartMarks {
+	readonly lines: readonly ChartLine<SeriesPoint>[];
+	/** Present if the lines follow a moving average. */
+	readonly averageWindowDays?: number;
+	readonly trend?: Trend;
+	readonly bars: readonly PeriodTotal[];
+	/** Of the complete bars, except that `max` is the highest of all. */
+	readonly barSummary?: Summary;
 }
 
-export interface ValueChartData {
-	readonly interval: TimeInterval;
-	readonly series: readonly ColumnSeries[];
-	readonly averageWindowDays: number;
-}
-
-export interface TotalChartData {
-	readonly interval: TimeInterval;
-	readonly totals: readonly PeriodTotal[];
-	readonly sum: number;
-	readonly entryCount: number;
-}
-
-const newestFirstBisector = bisector((entry: Entry) => -entry.measuredAt);
-
-function extractIntervalPoints(
-	entries: readonly Entry[],
-	column: Column,
-	{ start, end }: TimeInterval,
-): DataPoint[] {
-	const startIndex = newestFirstBisector.left(entries, -end);
-	const endIndex = newestFirstBisector.right(entries, -start);
-	return extractDataPoints(entries.slice(startIndex, endIndex), column);
-}
-
-/** The range "all" runs from the oldest entry to the newest, so that old data fills the chart. */
-function getChartInterval({ entries, range, currentTime }: ChartRequest): TimeInterval {
-	if (range !== 'all') return getRangeInterval(range, currentTime);
-	return createDayInterval(
-		entries[entries.length - 1]?.measuredAt ?? currentTime,
-		entries[0]?.measuredAt ?? currentTime,
-	);
+export interface ChartData extends SeriesFigures, ChartMarks {
+	readonly request: ChartRequest;
+	readonly groups: readonly GroupFigures[];
 }
 
 function getAverageWindowDays(dayCount: number): number {
@@ -72,50 +58,59 @@ function getAverageWindowDays(dayCount: number): number {
 	return dayCount <= 800 ? 30 : 90;
 }
 
-export function prepareValueChart(
-	request: ChartRequest,
-	columns: readonly Column[],
-): ValueChartData {
-	const interval = getChartInterval(request);
-	const { start, end } = interval;
-	const averageWindowDays = getAverageWindowDays(countDays(interval));
-	const windowMs = averageWindowDays * DAY_MS;
-
-	function createSeries(column: Column): ColumnSeries {
-		const windowPoints = extractIntervalPoints(request.entries, column, {
-			start: start - windowMs,
-			end,
-		});
-		const points = windowPoints.slice(timestampBisector.left(windowPoints, start));
-		return {
-			name: column.name,
-			column,
-			points,
-			mean: points.length > 0 ? computeMean(points) : undefined,
-			averagePoints: computeMovingAverage(windowPoints, {
-				windowMs,
-				startTime: start,
-				minSpacingMs: (end - start) / AVERAGE_SAMPLE_COUNT,
-			}),
-		};
+async function prepareLines(
+	{ series, entryCount }: SeriesFigures,
+	interval: TimeInterval,
+	slicer: TimeSlicer,
+): Promise<ChartMarks> {
+	const averageWindowDays =
+		entryCount > MAX_JOINED_POINT_COUNT ? getAverageWindowDays(countDays(interval)) : undefined;
+	const lines: ChartLine<SeriesPoint>[] = [];
+	for (const { column, points } of series) {
+		const averagePoints = averageWindowDays
+			? computeMovingAverage(points, {
+					windowMs: averageWindowDays * DAY_MS,
+					startTime: interval.start,
+					minSpacingMs: (interval.end - interval.start) / AVERAGE_SAMPLE_COUNT,
+				})
+			: undefined;
+		await slicer.yieldIfDue();
+		lines.push(thinLine({ name: column.name, points, averagePoints }));
+		await slicer.yieldIfDue();
 	}
-
-	return { interval, series: columns.map(createSeries), averageWindowDays };
+	const [first, second] = series;
+	const trend = first && !second ? computeTrend(first.points) : undefined;
+	return { lines, averageWindowDays, trend, bars: [] };
 }
 
-/** Widens the range to whole periods, so that the first bar is a complete total. */
-export function prepareTotalChart(
-	request: ChartRequest,
-	column: Column,
-	period: TotalPeriod,
-	weekStartsOn: LocaleSettings['firstWeekday'],
-): TotalChartData {
-	const { start, end } = getChartInterval(request);
-	const interval = {
-		start: getPeriodInterval(start, period, weekStartsOn).start,
-		end: getPeriodInterval(end, period, weekStartsOn).end,
+function prepareBars({ series }: SeriesFigures, unit: BarUnit, request: ChartRequest): ChartMarks {
+	const { firstWeekday, currentTime } = request;
+	const bars = series.flatMap((one) =>
+		listPeriodTotals(one, { unit, firstWeekday, currentTime }),
+	);
+	const summary = summarizePoints(bars.filter(({ isComplete }) => isComplete));
+	const barSummary = summary && {
+		...summary,
+		max: max(bars, ({ value }) => value) ?? summary.max,
 	};
-	const points = extractIntervalPoints(request.entries, column, interval);
-	const totals = computePeriodTotals(points, period, weekStartsOn);
-	return { interval, totals, sum: computeSum(totals), entryCount: points.length };
+	return { lines: [], bars, barSummary };
+}
+
+/** Computes a chart with its figures and groups, in time slices. */
+export async function prepareChart(request: ChartRequest, slicer: TimeSlicer): Promise<ChartData> {
+	const { source, columns, interval, barUnit, split, group, firstWeekday } = request;
+	const series: Series[] = [];
+	for (const column of columns) {
+		series.push(await createSeriesInSlices(source, column, interval, slicer));
+	}
+	const groups = split ? await summarizeGroups(series, split, firstWeekday, slicer) : [];
+	await slicer.yieldIfDue();
+	const figures = summarizeSeries(
+		group ? (groups.find(({ key }) => key === group.key)?.series ?? []) : series,
+	);
+	await slicer.yieldIfDue();
+	const marks = barUnit
+		? prepareBars(figures, barUnit, request)
+		: await prepareLines(figures, interval, slicer);
+	return { request, groups, ...figures, ...marks };
 }

@@ -1,4 +1,4 @@
-import type { DataPoint } from './data-points';
+import type { DataPoint } from '@/domain/series/series';
 
 interface Bucket<Point> {
 	readonly index: number;

@@ -1,6 +1,7 @@
 import { createFormatter } from '@/domain/format/formatter';
+import { createDayInterval } from '@/domain/series/period';
 
-import { createDayInterval, createTimeTicks } from './time-axis';
+import { createTimeTicks } from './time-axis';
 
 const formatter = createFormatter({ locale: 'en-US', uses24HourClock: true });
 const LAST_DAY = new Date(2027, 0, 9);

@@ -2,19 +2,11 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachHourOfInterval } from 'date-fns/eachHourOfInterval';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
-import { endOfDay } from 'date-fns/endOfDay';
 import { setDate } from 'date-fns/setDate';
 import { setHours } from 'date-fns/setHours';
-import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Formatter } from '@/domain/format/formatter';
-import { DAY_MS } from '@/domain/time';
-
-/** Includes both ends. */
-export interface TimeInterval {
-	readonly start: number;
-	readonly end: number;
-}
+import { countDays, type TimeInterval } from '@/domain/series/period';
 
 interface TimeTick {
 	readonly timestamp: number;
@@ -68,15 +60,6 @@ const TICK_SCALES: readonly TickScale[] = [
 	},
 	{ ...YEAR_SCALE, maxDayCount: 1100, listDates: listMonthMidpoints },
 ];
-
-/** Returns the interval of the whole local days from `firstTime` to `lastTime`. */
-export function createDayInterval(firstTime: number, lastTime: number): TimeInterval {
-	return { start: startOfDay(firstTime).getTime(), end: endOfDay(lastTime).getTime() };
-}
-
-export function countDays({ start, end }: TimeInterval): number {
-	return Math.round((end - start) / DAY_MS);
-}
 
 /** Returns evenly spaced ticks whose labels, with a gap after each, fit in `characterCount`. */
 export function createTimeTicks(

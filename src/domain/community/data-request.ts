@@ -1,7 +1,7 @@
-import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Entry } from '@/domain/entry';
+import { createDayInterval } from '@/domain/series/period';
 import type { Destination } from '@/domain/sharing/destination';
 import { type AnswerPoint, encodeAnswer } from '@tare/protocol/community/answer';
 import { MAX_ANSWER_POINT_COUNT, REQUEST_LIFETIME_MS } from '@tare/protocol/community/limits';
@@ -62,7 +62,7 @@ export function findMatchingEntries(
 	{ localField }: FieldPair,
 ): Entry[] {
 	const startTime = parseISO(payload.from).getTime();
-	const endTime = endOfDay(parseISO(payload.to)).getTime();
+	const endTime = createDayInterval(parseISO(payload.to).getTime()).end;
 	return entries.filter(
 		({ measuredAt, values }) =>
 			measuredAt >= startTime && measuredAt <= endTime && values[localField.id] !== undefined,

@@ -65,7 +65,8 @@ export function inferResolution(column: Column, value: number): number {
 
 /** Returns the number that screens show for an entry's `value`. Conditions compare this one. */
 export function getShownValue(column: Column, value: number): number {
-	return column.calculation
-		? roundDerivedValue(column, value, inferResolution(column, value))
-		: value;
+	if (!column.calculation) return value;
+	// Only a division gives more digits than its operands have.
+	const exactResolution = column.calculation.hasDivision ? undefined : findResolution(value);
+	return roundDerivedValue(column, value, exactResolution ?? inferResolution(column, value));
 }

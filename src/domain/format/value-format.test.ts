@@ -49,9 +49,15 @@ test.each([
 	[{ type: 'duration', unit: '/km' }, 316.25, '5:16 /km'],
 	[{ type: 'duration' }, 65.3 + 64.2, '2:09.5 min'],
 ])('formats a calculated %j of %d as %p', (field, value, expected) => {
-	const column = buildField({ ...field, calculation: {} });
+	const column = buildField({ ...field, calculation: { hasDivision: true } });
 
 	expect(formatValueText(formatter, column, value)).toBe(expected);
+});
+
+test('shows every digit of a formula without a division', () => {
+	const column = buildField({ calculation: { hasDivision: false } });
+
+	expect(formatValueText(formatter, column, 12.3456 + 1.1111)).toBe('13.4567');
 });
 
 test('keeps the decimals of a median', () => {

@@ -89,9 +89,18 @@ export function joinValueAndUnit({ text, unit }: FormattedValue): string {
 	return unit ? `${text} ${unit}` : text;
 }
 
+/** Formats a value that stands without other values of its field beside it. */
+export function formatLoneValue(
+	formatter: Formatter,
+	column: Column,
+	value: FieldValue,
+): FormattedValue {
+	return addMinuteUnit(column, value, formatValue(formatter, column, value));
+}
+
 /** Formats a value for use in a sentence. */
 export function formatValueText(formatter: Formatter, column: Column, value: FieldValue): string {
-	return joinValueAndUnit(addMinuteUnit(column, value, formatValue(formatter, column, value)));
+	return joinValueAndUnit(formatLoneValue(formatter, column, value));
 }
 
 /** Joins a headline pair as "121/78 mmHg", or as "8.2 km · 43:10" if the units differ. */
@@ -101,4 +110,10 @@ export function joinHeadlineValues([first, second]: readonly FormattedValue[]):
 	const firstText =
 		first.unit === second.unit ? `${first.text}/` : `${joinValueAndUnit(first)} · `;
 	return { text: firstText + second.text, unit: second.unit };
+}
+
+/** Joins values in one unit, with a dash for a missing one, so that "–/78" names its field. */
+export function joinPairValues(values: readonly (FormattedValue | undefined)[]): FormattedValue {
+	const missingValue = { text: '–', unit: values.find(Boolean)?.unit };
+	return joinHeadlineValues(values.map((value) => value ?? missingValue)) ?? missingValue;
 }

@@ -4,13 +4,17 @@ import { buildField } from '@test/support/builders';
 import { meetsThreshold } from './alert';
 
 test('a pace shown as 5:24 passes the filter "at least 5:24"', () => {
-	const paceColumn = buildField({ type: 'duration', unit: '/km', calculation: {} });
+	const paceColumn = buildField({
+		type: 'duration',
+		unit: '/km',
+		calculation: { hasDivision: true },
+	});
 
 	expect(createValuePredicate(paceColumn, { operator: '≥', operand: 324 })(323.7)).toBe(true);
 });
 
 test('a ratio shown as 2.22 is not above 2.22', () => {
-	const ratioColumn = buildField({ calculation: {} });
+	const ratioColumn = buildField({ calculation: { hasDivision: true } });
 
 	expect(meetsThreshold(ratioColumn, 40 / 18, { operator: '>', value: 2.22 })).toBe(false);
 });

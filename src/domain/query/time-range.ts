@@ -21,8 +21,11 @@ export function getMinuteOfDay(date: Date): number {
 	return date.getHours() * 60 + date.getMinutes();
 }
 
-export function isInTimeRange(timestamp: number, { startMinute, endMinute }: TimeRange): boolean {
-	const minute = getMinuteOfDay(new Date(timestamp));
+export function isInTimeRange(timestamp: number, range: TimeRange): boolean {
+	return containsMinute(range, getMinuteOfDay(new Date(timestamp)));
+}
+
+export function containsMinute({ startMinute, endMinute }: TimeRange, minute: number): boolean {
 	return startMinute < endMinute
 		? minute >= startMinute && minute < endMinute
 		: minute >= startMinute || minute < endMinute;

@@ -1,3 +1,5 @@
+import { addMonths } from 'date-fns/addMonths';
+
 import type { LocaleSettings } from '@/domain/locale-settings';
 import { DAY_MS } from '@/domain/time';
 
@@ -10,7 +12,8 @@ export interface TimeInterval {
 	readonly end: number;
 }
 
-export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
+export type BarUnit = 'day' | 'week' | 'month';
+export type PeriodUnit = BarUnit | 'year';
 export type Weekday = LocaleSettings['firstWeekday'];
 
 /** Returns the first instant of the local day that is `dayOffset` days after that of `timestamp`. */
@@ -78,4 +81,19 @@ export function listPeriods(
 
 export function countDays({ start, end }: TimeInterval): number {
 	return Math.round((end - start) / DAY_MS);
+}
+
+/** Returns a time on the day that is `count` periods after that of `timestamp`. */
+export function addPeriods(timestamp: number, unit: PeriodUnit, count: number): number {
+	if (unit === 'day' || unit === 'week') {
+		return getDayStart(timestamp, unit === 'week' ? 7 * count : count);
+	}
+	return addMonths(getDayStart(timestamp), unit === 'year' ? 12 * count : count).getTime();
+}
+
+/** Returns the unit that divides `interval` into a legible number of bars. */
+export function choosePeriodUnit(interval: TimeInterval): BarUnit {
+	const dayCount = countDays(interval);
+	if (dayCount <= 45) return 'day';
+	return dayCount <= 200 ? 'week' : 'month';
 }

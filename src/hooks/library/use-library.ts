@@ -15,6 +15,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useJournal } from '@/hooks/use-journal';
 import { EMPTY_ENTRY_LIST } from '@/stores/entry-list';
 import type { JournalState } from '@/stores/journal-state';
+import { getTopicEntryList } from '@/stores/selectors';
 
 export interface QueryControls {
 	readonly query: LibraryQuery;
@@ -32,22 +33,33 @@ export interface Library extends QueryControls {
 type JournalSnapshot = Pick<JournalState, 'entryList' | 'topics' | 'isFullyLoaded'>;
 
 /** Omits the entries during the background load, whose every batch would render the screen. */
-function selectSnapshot({ entryList, topics, isFullyLoaded }: JournalState): JournalSnapshot {
+function selectSnapshot(state: JournalState, topicId?: string): JournalSnapshot {
+	const { topics, isFullyLoaded } = state;
+	const entryList = topicId === undefined ? state.entryList : getTopicEntryList(state, topicId);
 	return { entryList: isFullyLoaded ? entryList : EMPTY_ENTRY_LIST, topics, isFullyLoaded };
 }
 
 /** Follows the journal only while the screen is focused, so a save elsewhere starts no query. */
-function useFocusedSnapshot(): JournalSnapshot {
+function useFocusedSnapshot(topicId?: string): JournalSnapshot {
 	const isFocused = useIsFocused();
-	const currentSnapshot = useJournal(useShallow(selectSnapshot));
+	const currentSnapshot = useJournal(
+		useShallow((state: JournalState) => selectSnapshot(state, topicId)),
+	);
 	const [snapshot, setSnapshot] = useState(currentSnapshot);
 	if (isFocused && snapshot !== currentSnapshot) setSnapshot(currentSnapshot);
 	return snapshot;
 }
 
-/** Holds the Library's query and runs it in the background. A newer query aborts the running one. */
-export function useLibrary(): Library {
-	const { entryList, topics, isFullyLoaded } = useFocusedSnapshot();
+/**
+ * Holds a query over the journal, or over the topic with `topicId`, and runs it in the background.
+ * A newer query aborts the running one.
+ */
+export function useLibrary(topicId?: string): Library {
+	const { entryList, topics: allTopics, isFullyLoaded } = useFocusedSnapshot(topicId);
+	const topics = useMemo(
+		() => new Map([...allTopics].filter(([id]) => topicId === undefined || id === topicId)),
+		[allTopics, topicId],
+	);
 	const currentTime = startOfDay(useCurrentTime()).getTime();
 	const [storedQuery, setStoredQuery] = useState(DEFAULT_QUERY);
 	const query = useMemo(() => pruneQuery(storedQuery, topics), [storedQuery, topics]);

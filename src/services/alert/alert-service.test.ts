@@ -111,6 +111,15 @@ describe('rate limit', () => {
 		},
 	);
 
+	test('returns a rate-limited alert for the in-app banner', async () => {
+		const { clock, logValues } = await createAlertFixture();
+		await logValues({ Time: 35 });
+
+		clock.advanceMs(2 * MINUTE_MS);
+
+		expect(await logValues({ Time: 36 })).toMatchObject([{ value: 36 }]);
+	});
+
 	test('a suppressed alert does not extend the hour', async () => {
 		const { clock, logValues, getLastFiredAt } = await createAlertFixture();
 		const firedAt = clock.getTime();

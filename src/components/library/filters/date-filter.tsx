@@ -1,11 +1,9 @@
-import { formatISO } from 'date-fns/formatISO';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DateRow } from '@/components/ui/date-time-control';
-import { SeparatedList } from '@/components/ui/list-group';
+import { DateRangeRows } from '@/components/ui/date-range-rows';
 import { PillPicker } from '@/components/ui/pill-picker';
-import { type DateRange, getDateInterval } from '@/domain/query/date-range';
+import { createCustomRange, type DateRange, getDateInterval } from '@/domain/query/date-range';
 import type { QueryControls } from '@/hooks/library/use-library';
 import { useAdapters } from '@/hooks/use-app';
 
@@ -14,26 +12,15 @@ import { DATE_LABELS, listOptions } from './filter-text';
 export function DateFilter({ query: { dateRange }, updateQuery }: QueryControls): ReactNode {
 	const { clock } = useAdapters();
 
-	function setCustomRange(from: string, to: string): void {
-		updateQuery({ dateRange: { kind: 'custom', from, to } });
-	}
-
 	function selectKind(kind: DateRange['kind'] | 'any'): void {
 		if (kind !== 'custom') {
 			updateQuery({ dateRange: kind === 'any' ? undefined : { kind } });
 			return;
 		}
-		const { start, end } = getDateInterval(
-			dateRange ?? { kind: 'last30Days' },
-			clock.getTime(),
-		);
-		setCustomRange(
-			formatISO(start, { representation: 'date' }),
-			formatISO(end, { representation: 'date' }),
-		);
+		const interval = getDateInterval(dateRange ?? { kind: 'last30Days' }, clock.getTime());
+		updateQuery({ dateRange: createCustomRange(interval) });
 	}
 
-	// Moving one end past the other moves both, so the range is never reversed.
 	return (
 		<View>
 			<PillPicker
@@ -43,22 +30,10 @@ export function DateFilter({ query: { dateRange }, updateQuery }: QueryControls)
 				onSelect={selectKind}
 			/>
 			{dateRange?.kind === 'custom' && (
-				<SeparatedList>
-					<DateRow
-						title="First day"
-						date={dateRange.from}
-						onChange={(from) =>
-							setCustomRange(from, from > dateRange.to ? from : dateRange.to)
-						}
-					/>
-					<DateRow
-						title="Last day"
-						date={dateRange.to}
-						onChange={(to) =>
-							setCustomRange(to < dateRange.from ? to : dateRange.from, to)
-						}
-					/>
-				</SeparatedList>
+				<DateRangeRows
+					range={dateRange}
+					onChange={(range) => updateQuery({ dateRange: range })}
+				/>
 			)}
 		</View>
 	);

@@ -6,14 +6,17 @@ import type { Formatter } from '@/domain/format/formatter';
 import { createCellFormat } from '@/domain/query/cell-format';
 import { getInitialDirection, type SortOrder, type TopicMap } from '@/domain/query/library-query';
 import { findSingleTopic, type QueryResult } from '@/domain/query/run-query';
+import type { Summary } from '@/domain/series/summary';
 import type { Topic } from '@/domain/topic';
 import { findEntryTopic } from '@/stores/selectors';
+
+import { type ColumnSummary, describeColumnSummary, describeResultCount } from './column-summary';
 
 /** Widths and decimals come from this many entries, so that they stay fixed while scrolling. */
 const SAMPLE_ENTRY_COUNT = 30;
 
-/** Leaves room for values that are longer than the sampled ones. */
-const MIN_COLUMN_WIDTH = 56;
+/** Leaves room for the summary's caption, and for values that are longer than the sampled ones. */
+const MIN_COLUMN_WIDTH = 60;
 
 const DATE_WIDTH = 100;
 const NOTE_WIDTH = 272;
@@ -32,6 +35,7 @@ interface ColumnContent {
 	readonly getText: (entry: Entry) => string;
 	/** Returns a second, muted line. */
 	readonly getDetail?: (entry: Entry) => string;
+	readonly summary?: ColumnSummary;
 }
 
 export interface TableColumn extends ColumnContent {
@@ -45,12 +49,15 @@ function createFieldColumns(
 	formatter: Formatter,
 	topic: Topic,
 	sampleEntries: readonly Entry[],
+	summaries?: ReadonlyMap<string, Summary>,
 ): ColumnContent[] {
 	const fieldColumns = getColumns(topic).map((column): ColumnContent => {
 		const sampleValues = sampleEntries.map(({ values }) => getColumnValue(column, values));
 		const formatCell = createCellFormat(formatter, column, sampleValues);
+		const summary = summaries?.get(column.id);
 		return {
 			title: column.name,
+			summary: summary && describeColumnSummary(formatter, column, summary),
 			unit: column.unit,
 			isNumeric: isNumericField(column),
 			sortOrder: {
@@ -90,12 +97,16 @@ function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnCon
 function estimateWidth(column: ColumnContent, sampleEntries: readonly Entry[]): number {
 	// One more character leaves room for the sort arrow.
 	const titleLength = Math.max(column.title.length + 1, column.unit?.length ?? 0);
-	const cellTexts = sampleEntries.map(column.getText);
+	const cellTexts = [...sampleEntries.map(column.getText), column.summary?.text ?? ''];
 	return Math.max(MIN_COLUMN_WIDTH, estimateColumnWidth(titleLength, cellTexts));
 }
 
 /** Returns the date, then either one topic's fields and note, or the topic and a value summary. */
-export function createTableColumns(formatter: Formatter, result: QueryResult): TableColumns {
+export function createTableColumns(
+	formatter: Formatter,
+	result: QueryResult,
+	summaries?: ReadonlyMap<string, Summary>,
+): TableColumns {
 	const { topics, currentTime } = result.request;
 	const sampleEntries = result.getFirst(SAMPLE_ENTRY_COUNT);
 	const topic = findSingleTopic(result);
@@ -105,9 +116,10 @@ export function createTableColumns(formatter: Formatter, result: QueryResult): T
 		sortOrder: { direction: 'descending' },
 		getText: ({ measuredAt }) => formatter.formatShortDate(measuredAt, currentTime),
 		getDetail: ({ measuredAt }) => formatter.formatTime(measuredAt),
+		summary: topic && describeResultCount(formatter, result.entryCount),
 	};
 	const valueColumns = topic
-		? createFieldColumns(formatter, topic, sampleEntries)
+		? createFieldColumns(formatter, topic, sampleEntries, summaries)
 		: createSummaryColumns(formatter, topics);
 	const sizedColumns = valueColumns.map((column) => ({
 		...column,

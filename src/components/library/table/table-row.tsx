@@ -7,6 +7,7 @@ import { cn } from 'tailwind-variants';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Entry } from '@/domain/entry';
+import { useEntryValues } from '@/hooks/use-entry-values';
 
 import { getCellStyle, ROW_PADDING } from './cell-style';
 import { PinnedCell } from './pinned-cell';
@@ -53,6 +54,7 @@ interface TableRowProps {
 
 export function TableRow({ entry, columns, pinOffset, isFirst, isLast }: TableRowProps): ReactNode {
 	const [dateColumn, ...valueColumns] = columns;
+	const resolvedEntry = { ...entry, values: useEntryValues(entry) };
 	return (
 		<Touchable
 			onPress={() => router.push(`/entry/${entry.id}`)}
@@ -67,7 +69,7 @@ export function TableRow({ entry, columns, pinOffset, isFirst, isLast }: TableRo
 				<TableCell entry={entry} column={dateColumn} />
 			</PinnedCell>
 			{valueColumns.map((column, index) => (
-				<TableCell key={index} entry={entry} column={column} />
+				<TableCell key={index} entry={resolvedEntry} column={column} />
 			))}
 		</Touchable>
 	);

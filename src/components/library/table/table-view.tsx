@@ -12,11 +12,13 @@ import {
 } from '@/components/library/result-list';
 import type { SortOrder } from '@/domain/query/library-query';
 import { useQueryState } from '@/hooks/library/use-query-state';
+import { useResultSummaries } from '@/hooks/library/use-result-summaries';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { ROW_PADDING } from './cell-style';
 import { HeaderRow } from './header-row';
+import { SummaryRow } from './summary-row';
 import { createTableColumns } from './table-columns';
 import { TableRow } from './table-row';
 
@@ -33,7 +35,7 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 	const [headerRowHeight, setHeaderRowHeight] = useState(INITIAL_HEADER_ROW_HEIGHT);
 	const [entryLimit, setEntryLimit] = useQueryState(query, PAGE_ENTRY_COUNT);
 	const entries = result.getFirst(entryLimit);
-	const columns = createTableColumns(formatter, result);
+	const columns = createTableColumns(formatter, result, useResultSummaries(result));
 	const columnsWidth = sum(columns, ({ minWidth }) => minWidth) * Math.max(fontScale, 1);
 	const contentWidth = columnsWidth + 2 * (ROW_PADDING + LIST_PADDING);
 	// At a large text size, a pinned date would cover half of the window.
@@ -83,6 +85,7 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 					onEndReached={() => setEntryLimit(entries.length + PAGE_ENTRY_COUNT)}
 				>
 					<View style={{ height: headerRowHeight }} />
+					{columns[0].summary && <SummaryRow columns={columns} pinOffset={pinOffset} />}
 				</ResultList>
 			</View>
 		</Animated.ScrollView>

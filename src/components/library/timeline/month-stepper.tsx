@@ -11,7 +11,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import type { TimeInterval } from '@/domain/chart/time-axis';
+import type { TimeInterval } from '@/domain/series/period';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatter } from '@/hooks/use-formatter';
 

@@ -1,0 +1,81 @@
+import { describeStat, STAT_LABELS } from '@/components/helpers/helper-text';
+import type { ChartData } from '@/domain/chart/prepare-chart';
+import type { Formatter } from '@/domain/format/formatter';
+import type { FormattedValue } from '@/domain/format/value-format';
+import type { StatKind } from '@/domain/helper';
+import type { BarUnit } from '@/domain/series/period';
+import { ENTRY_COUNT_COLUMN, getSeriesKind } from '@/domain/series/series';
+import { formatSeriesStat, formatStat } from '@/domain/series/summary-format';
+import type { GroupStat } from '@/domain/topic-view';
+
+import { describeEntryCount, describeGroup } from './overview-text';
+
+export interface ChartFigure {
+	readonly value: FormattedValue;
+	readonly label: string;
+}
+
+const PERIOD_STATS = ['mean', 'min', 'max'] as const;
+
+const PERIOD_LABELS: Record<BarUnit, Record<(typeof PERIOD_STATS)[number], string>> = {
+	day: { mean: 'Daily average', min: 'Lowest day', max: 'Highest day' },
+	week: { mean: 'Weekly average', min: 'Lowest week', max: 'Highest week' },
+	month: { mean: 'Monthly average', min: 'Lowest month', max: 'Highest month' },
+};
+
+/** Bars lead with their total. A line leads with its average, or its highest if the groups do. */
+function getMainStat({ request }: ChartData, groupStat: GroupStat): StatKind {
+	if (request.barUnit) return 'sum';
+	return groupStat === 'max' ? 'max' : 'mean';
+}
+
+function describeMainStat({ request, entryCount }: ChartData, stat: StatKind): string | undefined {
+	return entryCount === 1 && stat !== 'sum' ? undefined : describeStat(request.columns[0], stat);
+}
+
+/** Returns the figure above the chart, such as "85 kg" with "Squat · Highest · 18 entries". */
+export function getMainFigure(
+	formatter: Formatter,
+	chart: ChartData,
+	groupStat: GroupStat,
+): ChartFigure {
+	const { columns, split, group } = chart.request;
+	const stat = getMainStat(chart, groupStat);
+	const groupText = split && group && describeGroup(formatter, split, group);
+	const statTexts =
+		columns[0].id === ENTRY_COUNT_COLUMN.id
+			? ['Entries in total']
+			: [
+					describeMainStat(chart, stat),
+					describeEntryCount(formatter, columns[0], chart.entryCount),
+				];
+	return {
+		value: formatSeriesStat(formatter, chart, stat),
+		label: [groupText, ...statTexts].filter(Boolean).join(' · '),
+	};
+}
+
+/** Returns the figures under the chart: those of its bars if one is complete, or of its values. */
+export function listOtherFigures(
+	formatter: Formatter,
+	chart: ChartData,
+	groupStat: GroupStat,
+): ChartFigure[] {
+	const { request, barSummary, entryCount } = chart;
+	const { barUnit, columns } = request;
+	if (barUnit && barSummary) {
+		return PERIOD_STATS.map((stat) => ({
+			value: formatStat(formatter, columns[0], stat, barSummary),
+			label: PERIOD_LABELS[barUnit][stat],
+		}));
+	}
+
+	const kind = getSeriesKind(columns[0]);
+	if (entryCount < 2 || kind === 'meter' || kind === 'count') return [];
+	const stats: readonly StatKind[] =
+		getMainStat(chart, groupStat) === 'mean' ? ['min', 'max', 'last'] : PERIOD_STATS;
+	return stats.map((stat) => ({
+		value: formatSeriesStat(formatter, chart, stat),
+		label: STAT_LABELS[stat],
+	}));
+}

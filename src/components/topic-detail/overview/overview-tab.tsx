@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import type { Topic } from '@/domain/topic';
+import { useOverview } from '@/hooks/topics/use-overview';
+import type { TopicViewControls } from '@/hooks/topics/use-topic-view';
+
+import { ChartSection } from './chart-section';
+import { FieldPills } from './field-pills';
+import { FiguresSection } from './figures-section';
+import { SplitSection } from './split-section';
+
+interface OverviewTabProps extends TopicViewControls {
+	readonly topic: Topic;
+}
+
+/** A list of sections, each of which renders nothing unless the topic's data makes it useful. */
+export function OverviewTab({ topic, ...viewControls }: OverviewTabProps): ReactNode {
+	const overview = useOverview(topic, viewControls);
+	return (
+		<>
+			<FieldPills {...overview} />
+			<ChartSection {...overview} />
+			<FiguresSection {...overview} />
+			<SplitSection {...overview} />
+		</>
+	);
+}

@@ -1,0 +1,81 @@
+import SplitIcon from 'lucide-react-native/icons/split';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { STAT_LABELS } from '@/components/helpers/helper-text';
+import { SectionTitle } from '@/components/layout/section';
+import { DropdownButton } from '@/components/ui/dropdown-button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { OptionSheet } from '@/components/ui/option-sheet';
+import { MAX_SMALL_ENTRY_COUNT } from '@/domain/chart/chart-settings';
+import { NO_SPLIT_ID } from '@/domain/topic-view';
+import type { Overview } from '@/hooks/topics/use-overview';
+
+import { GroupList } from './group-list';
+import { describeSplit } from './overview-text';
+
+export function SplitSection(overview: Overview): ReactNode {
+	const { settings, request, selectSplit, selectGroupStat } = overview;
+	const { splits, split, groupStats, groupStat } = settings;
+	const [sheetName, setSheetName] = useState<'split' | 'stat'>();
+	const isUseful =
+		request.source.entryList.entryCount > MAX_SMALL_ENTRY_COUNT ||
+		splits.some(({ kind }) => kind === 'field');
+	if (!split && !isUseful) return null;
+
+	const splitOptions = splits.map((option) => ({
+		value: option.id,
+		title: describeSplit(option),
+	}));
+	return (
+		<View>
+			{split ? (
+				<>
+					<View className="-mt-1 flex-row flex-wrap items-center gap-x-4 pr-1">
+						<View className="grow">
+							<SectionTitle title="Split by" />
+						</View>
+						<DropdownButton
+							title="Split by"
+							valueText={describeSplit(split)}
+							onPress={() => setSheetName('split')}
+						/>
+						{groupStats.length > 1 && (
+							<DropdownButton
+								title="Each group shows"
+								valueText={STAT_LABELS[groupStat]}
+								onPress={() => setSheetName('stat')}
+							/>
+						)}
+					</View>
+					<GroupList key={split.id} {...overview} />
+				</>
+			) : (
+				<ListGroup>
+					<ListRow
+						icon={SplitIcon}
+						title="Split by…"
+						onPress={() => setSheetName('split')}
+					/>
+				</ListGroup>
+			)}
+			<OptionSheet
+				title="Split by"
+				isOpen={sheetName === 'split'}
+				onClose={() => setSheetName(undefined)}
+				options={[...splitOptions, { value: NO_SPLIT_ID, title: 'Don’t split' }]}
+				selectedValue={split?.id ?? NO_SPLIT_ID}
+				onSelect={selectSplit}
+			/>
+			<OptionSheet
+				title="Each group shows"
+				isOpen={sheetName === 'stat'}
+				onClose={() => setSheetName(undefined)}
+				options={groupStats.map((value) => ({ value, title: STAT_LABELS[value] }))}
+				selectedValue={groupStat}
+				onSelect={selectGroupStat}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { TopBar } from '@/components/layout/top-bar';
+import type { HeaderLayout } from '@/components/library/use-header-layout';
+import { TopicMenu } from '@/components/topics/topic-menu';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import type { Topic } from '@/domain/topic';
+
+const MAX_FONT_SCALE = 1.3;
+
+interface TopicTopBarProps {
+	readonly topic: Topic;
+	readonly headerLayout: HeaderLayout;
+}
+
+/** Names the topic once the page title has scrolled away. */
+export function TopicTopBar({ topic, headerLayout }: TopicTopBarProps): ReactNode {
+	const { scrollOffset, collapseDistance } = headerLayout;
+	const [isMenuOpen, setIsMenuOpen] = useState(false);
+	const [isTitleHidden, setIsTitleHidden] = useState(false);
+	useAnimatedReaction(
+		() => scrollOffset.get() > (collapseDistance * 2) / 3,
+		(isHidden, wasHidden) => {
+			if (isHidden !== Boolean(wasHidden)) scheduleOnRN(setIsTitleHidden, isHidden);
+		},
+	);
+	const actions = (
+		<>
+			<Button
+				isCompact
+				icon={Plus}
+				label="New entry"
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
+				onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
+			/>
+			<IconButton
+				icon={EllipsisVertical}
+				accessibilityLabel="Topic actions"
+				onPress={() => setIsMenuOpen(true)}
+			/>
+		</>
+	);
+	return (
+		<>
+			<TopBar trailing={actions}>
+				{isTitleHidden && (
+					<Text
+						role="heading"
+						variant="label"
+						numberOfLines={1}
+						maxFontSizeMultiplier={MAX_FONT_SCALE}
+						className="max-w-full self-start"
+					>
+						{topic.name}
+					</Text>
+				)}
+			</TopBar>
+			<TopicMenu
+				topic={topic}
+				isOpen={isMenuOpen}
+				onClose={() => setIsMenuOpen(false)}
+				onConfirmDeletion={() => router.dismissAll()}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,79 @@
+import { defineField, defineFormula } from '@/domain/templates/template-fields';
+import { buildTopic } from '@test/support/builders';
+import { buildInterval, buildSource } from '@test/support/series';
+
+import { resolveChartSettings } from './chart-settings';
+import { getSpanInterval } from './chart-span';
+
+const currentTime = Date.parse('2027-01-09T00:00');
+const topic = buildTopic({
+	fields: [
+		defineField('Distance', 'number', { unit: 'km' }),
+		defineField('Time', 'duration', { meaning: 'amount' }),
+		defineField('Walked', 'number', { unit: 'km' }),
+		defineField('Shoes', 'text'),
+	],
+	formulas: [defineFormula('Share', ['Walked', '÷', 'Distance'])],
+});
+
+function resolveSettings({ rows = [], view = {}, headlineFieldIds = [] }) {
+	return resolveChartSettings(
+		buildSource({ ...topic, headlineFieldIds }, rows),
+		view,
+		currentTime,
+		1,
+	);
+}
+
+test.each([
+	['7-days', 'a topic in its first week', ['2027-01-08']],
+	['30-days', 'values from two weeks', ['2026-12-28', '2027-01-08']],
+	['3-months', 'monthly values', ['2026-11-01', '2026-12-01', '2027-01-01']],
+	['12-months', 'one recent value after a gap', ['2026-05-01', '2027-01-08']],
+	['all', 'values from years ago', ['2021-05-01']],
+])('the initial span is %s for %s', (expectedKind, _name, days) => {
+	const rows = days.map((day) => [`${day}T08:00`, { Distance: 1 }]);
+
+	expect(resolveSettings({ rows }).span.kind).toBe(expectedKind);
+});
+
+test.each([
+	['a line', undefined, '2026-10-10', '2027-01-09'],
+	['weekly bars', 'week', '2026-10-12', '2027-01-10'],
+	['monthly bars', 'month', '2026-11-01', '2027-01-31'],
+])('three months of %s cover whole units', (_name, barUnit, firstDay, lastDay) => {
+	const interval = getSpanInterval(
+		{ kind: '3-months' },
+		{ currentTime, firstWeekday: 1 },
+		{ barUnit },
+	);
+
+	expect(interval).toEqual(buildInterval(firstDay, lastDay));
+});
+
+test('the initial field is the first that has a value', () => {
+	expect(resolveSettings({ rows: [[currentTime, { Walked: 2 }]] }).field.id).toBe('Walked');
+});
+
+test('a remembered field or split that was removed gives way to the default', () => {
+	const settings = resolveSettings({ view: { fieldId: 'removed', splitId: 'removed' } });
+
+	expect(settings).toMatchObject({ field: { id: 'Distance' }, split: undefined });
+});
+
+test.each([
+	['the headline', ['Share'], 'Share'],
+	['a headline pair in one unit', ['Distance', 'Walked'], 'Distance/Walked'],
+	['the first of a headline pair in two units', ['Time', 'Distance'], 'Time'],
+])('the fields start with %s', (_name, headlineFieldIds, expectedId) => {
+	expect(resolveSettings({ headlineFieldIds }).fields[0].id).toBe(expectedId);
+});
+
+test.each([
+	['a level is a line', { fieldId: 'Distance' }, 'values'],
+	['an amount is bars', { fieldId: 'Time' }, 'totals'],
+	['a level can be totalled', { fieldId: 'Distance', mode: 'week' }, 'week'],
+	['a ratio cannot be totalled', { fieldId: 'Share', mode: 'week' }, 'values'],
+])('%s', (_title, view, expectedMode) => {
+	expect(resolveSettings({ view }).mode).toBe(expectedMode);
+});

@@ -1,0 +1,100 @@
+import type { Column } from '@/domain/columns';
+import type { Formatter } from '@/domain/format/formatter';
+import { parseMoneyUnit } from '@/domain/format/money-format';
+import {
+	findResolution,
+	getShownValue,
+	getSignificantResolution,
+	roundToResolution,
+} from '@/domain/format/precision';
+import {
+	formatDerivedValue,
+	formatLoneValue,
+	type FormattedValue,
+	joinPairValues,
+} from '@/domain/format/value-format';
+import type { StatKind } from '@/domain/helper';
+
+import { getSeriesKind } from './series';
+import type { SeriesFigures } from './summarize-groups';
+import type { Summary } from './summary';
+import type { Trend } from './trend';
+
+/** Further digits of a mean, which a converted value would bring, say nothing about the data. */
+const MAX_SPREAD_DIGIT_COUNT = 4;
+
+/** Leaves the rounding to `formatDerivedValue`, for an estimate that has no digits of its own. */
+const NO_RESOLUTION = Infinity;
+
+/** The sum has the decimals of every value, and the extremes keep the mean between them. */
+function getMeanResolution(column: Column, { sum, min, max, last }: Summary): number {
+	const values = column.calculation ? [min, max, last] : [min, max, last, sum];
+	const dataResolution = Math.min(
+		...values.map((value) => findResolution(getShownValue(column, value)) ?? 0),
+	);
+	const spreadResolution = getSignificantResolution(max - min, MAX_SPREAD_DIGIT_COUNT);
+	return Math.max(dataResolution, Math.min(spreadResolution, 1));
+}
+
+/** Formats a total with every digit of its values. A meter's interpolated use is rounded. */
+export function formatTotal(formatter: Formatter, column: Column, total: number): FormattedValue {
+	const resolution = getSeriesKind(column) === 'meter' ? undefined : findResolution(total);
+	return formatDerivedValue(formatter, column, total, resolution);
+}
+
+/** Formats one figure of `summary` with the precision of the values that it summarises. */
+export function formatStat(
+	formatter: Formatter,
+	column: Column,
+	stat: StatKind,
+	summary: Summary,
+): FormattedValue {
+	if (stat === 'sum' || getSeriesKind(column) === 'meter') {
+		return formatTotal(formatter, column, summary[stat]);
+	}
+	if (stat !== 'mean') return formatLoneValue(formatter, column, summary[stat]);
+	return summary.min === summary.max
+		? formatLoneValue(formatter, column, summary.last)
+		: formatDerivedValue(formatter, column, summary.mean, getMeanResolution(column, summary));
+}
+
+/** Formats one figure of a series or a pair. A pair's means have only its values' digits: "134/85". */
+export function formatSeriesStat(
+	formatter: Formatter,
+	{ series, summaries }: SeriesFigures,
+	stat: StatKind,
+): FormattedValue {
+	const values = series.map(({ column }, index) => {
+		const summary = summaries[index];
+		if (!summary) return undefined;
+		const resolution = Math.min(getMeanResolution(column, summary), 1);
+		const mean = series.length > 1 ? roundToResolution(summary.mean, resolution) : summary.mean;
+		return formatStat(formatter, column, stat, { ...summary, mean });
+	});
+	return joinPairValues(values);
+}
+
+/** A difference under 10 keeps two significant digits, as it is less precise than its operands. */
+export function formatMagnitude(
+	formatter: Formatter,
+	column: Column,
+	difference: number,
+): FormattedValue {
+	const magnitude = Math.abs(difference);
+	const isShortened = magnitude < 10 && !parseMoneyUnit(column.unit);
+	const roundedMagnitude = isShortened ? Number(magnitude.toPrecision(2)) : magnitude;
+	return formatDerivedValue(formatter, column, roundedMagnitude, NO_RESOLUTION);
+}
+
+/**
+ * Formats the size of a trend's change. One under both 1 and 1% of the values keeps one significant
+ * digit: 0.1 on 38.6, not 0.096.
+ */
+export function formatTrendChange(
+	formatter: Formatter,
+	column: Column,
+	{ change, fittedLine: [startPoint] }: Trend,
+): FormattedValue {
+	const isSmall = Math.abs(change) < Math.min(1, Math.abs(startPoint.value) / 100);
+	return formatMagnitude(formatter, column, isSmall ? Number(change.toPrecision(1)) : change);
+}

@@ -1,0 +1,39 @@
+import type { SeriesSource } from '@/domain/series/series';
+import type { Topic } from '@/domain/topic';
+
+import type { JournalState } from './journal-state';
+import { getTopicEntryList } from './selectors';
+
+/** Returns the entries that count in a topic's charts, helpers and other figures. */
+export function getSeriesSource(state: JournalState, topic: Topic): SeriesSource {
+	const { newestUnloadedTimestamp } = state;
+	return { topic, entryList: getTopicEntryList(state, topic.id), newestUnloadedTimestamp };
+}
+
+/**
+ * Returns a selector of `getSeriesSource` that keeps its result while the entries are the same. It
+ * follows the background load only when the journal has doubled, so few of its batches render.
+ */
+export function createSeriesSourceSelector(topic: Topic): (state: JournalState) => SeriesSource {
+	let result: SeriesSource | undefined;
+	let resultEntryCount = 0;
+	let previousSource: SeriesSource | undefined;
+
+	function isOutdated(source: SeriesSource, entryCount: number): boolean {
+		const { newestUnloadedTimestamp, entryList } = source;
+		return newestUnloadedTimestamp === previousSource?.newestUnloadedTimestamp
+			? entryList !== previousSource?.entryList
+			: newestUnloadedTimestamp === undefined || entryCount >= 2 * resultEntryCount;
+	}
+
+	return (state) => {
+		const source = getSeriesSource(state, topic);
+		const { entryCount } = state.entryList;
+		if (!result || isOutdated(source, entryCount)) {
+			result = source;
+			resultEntryCount = entryCount;
+		}
+		previousSource = source;
+		return result;
+	};
+}
