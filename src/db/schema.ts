@@ -1,4 +1,4 @@
-import type { Community, CommunityRow } from '@/domain/community/community';
+import type { Community, CommunityRow, PendingDeparture } from '@/domain/community/community';
 import type { CommunityTopic, TopicLink } from '@/domain/community/community-topic';
 import type { DataAnswer, DataRequest, RequestResponse } from '@/domain/community/data-request';
 import type { CommunityMember } from '@/domain/community/member';
@@ -42,6 +42,7 @@ export interface Rows {
 	sentItems: SentItem;
 	announcements: Announcement;
 	communities: Community;
+	pendingDepartures: PendingDeparture;
 	communityMembers: CommunityMember;
 	/** Each row has the id of the member that the user blocked. */
 	blockedMembers: CommunityRow;
@@ -76,6 +77,7 @@ export const LOAD_PHASES: Readonly<Record<CollectionName, 'start-up' | 'backgrou
 	sentItems: 'background',
 	announcements: 'background',
 	communities: 'start-up',
+	pendingDepartures: 'start-up',
 	communityMembers: 'background',
 	blockedMembers: 'start-up',
 	communityTopics: 'start-up',

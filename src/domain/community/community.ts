@@ -16,6 +16,15 @@ export interface Community {
 	readonly isHistoryComplete?: boolean;
 }
 
+/** A service that has yet to be told that the user is not a member. */
+export interface PendingDeparture {
+	/** The service's origin. */
+	readonly id: string;
+	readonly createdAt: number;
+	/** The user's key was sent to join, but the service's response never arrived. */
+	readonly isJoinUnconfirmed?: boolean;
+}
+
 export type ConnectionStatus =
 	| { readonly state: 'connecting' | 'connected' | 'unreachable' }
 	/** The service no longer counts the user as a member. `reason` is fit to show to the user. */
