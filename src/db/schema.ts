@@ -1,3 +1,4 @@
+import type { AutomaticBackup } from '@/domain/backup/automatic-backup';
 import type { Community, CommunityRow, PendingDeparture } from '@/domain/community/community';
 import type { CommunityTopic, TopicLink } from '@/domain/community/community-topic';
 import type { DataAnswer, DataRequest, RequestResponse } from '@/domain/community/data-request';
@@ -23,10 +24,11 @@ import type { QuarantinedPage, QuarantinedPhoto } from './quarantine';
  */
 export const FORMAT_VERSION = 2;
 
-/** The row type of each collection. `identities` and `settings` hold at most one row. */
+/** The row type of each collection. The first three hold at most one row. */
 export interface Rows {
 	identities: Identity;
 	settings: Settings;
+	automaticBackups: AutomaticBackup;
 	topics: Topic;
 	entries: Entry;
 	deletedEntries: DeletedEntry;
@@ -63,6 +65,7 @@ export type CollectionName = keyof Rows;
 export const LOAD_PHASES: Readonly<Record<CollectionName, 'start-up' | 'background'>> = {
 	identities: 'start-up',
 	settings: 'start-up',
+	automaticBackups: 'start-up',
 	topics: 'start-up',
 	entries: 'background',
 	deletedEntries: 'background',

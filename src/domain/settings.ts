@@ -9,6 +9,7 @@ export interface Settings {
 	readonly viewByTopicId?: Readonly<Record<string, TopicView>>;
 	readonly lastExportAt?: number;
 	readonly backupReminderDismissedAt?: number;
+	readonly isBackupOfferAnswered?: boolean;
 }
 
 export const INITIAL_SETTINGS: Settings = {

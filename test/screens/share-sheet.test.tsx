@@ -4,6 +4,7 @@ import { pressButton, renderApp } from '@test/support/render-app';
 import { createTestDevice } from '@test/support/test-device';
 
 describe.each([
+	['a backup', '/settings', [/^Share backup/], /tare-backup-2027-01-09\.zip$/],
 	['a CSV file', '/library', ['Export results as CSV', 'Share with another app'], /\.csv$/],
 ])('sharing %s', (_description, route, buttonNames, expectedName) => {
 	async function shareExport(confirmResult = 'confirmed') {

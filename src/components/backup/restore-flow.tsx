@@ -11,6 +11,7 @@ import type { RestoreAction } from '@/hooks/backup/use-restore-action';
 import type { OpenedBackup } from '@/services/backup/open-backup';
 
 import { describeBackupError } from './backup-error-message';
+import { RecoveryCodeForm } from './recovery-code-form';
 import { RestoreIntroduction } from './restore-introduction';
 import { RestoreResult } from './restore-result';
 
@@ -28,7 +29,7 @@ export function RestoreFlow({
 	resultFooter,
 	onBack,
 }: RestoreFlowProps): ReactNode {
-	const { fileState, pickFile } = useBackupPicker();
+	const { fileState, pickFile, unlockFile } = useBackupPicker();
 	const { fraction, report } = restoreAction;
 
 	if (report && fileState.status === 'opened') {
@@ -48,7 +49,7 @@ export function RestoreFlow({
 			<TopBar
 				onBack={onBack}
 				trailing={
-					fileState.status === 'opened' && (
+					['locked', 'opened'].includes(fileState.status) && (
 						<Button isCompact variant="ghost" label="Change file" onPress={pickFile} />
 					)
 				}
@@ -59,6 +60,14 @@ export function RestoreFlow({
 					title="Checking…"
 					label={fileState.fileName}
 					fraction={fileState.fraction}
+				/>
+			)}
+			{fileState.status === 'locked' && (
+				<RecoveryCodeForm
+					key={fileState.rejectedCode}
+					fileName={fileState.document.name}
+					rejectedCode={fileState.rejectedCode}
+					onSubmit={(recoveryCode) => unlockFile(fileState.document, recoveryCode)}
 				/>
 			)}
 			{fileState.status === 'failed' && (

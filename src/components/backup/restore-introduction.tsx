@@ -38,7 +38,7 @@ export function RestoreIntroduction({ onPickFile }: RestoreIntroductionProps): R
 				<ListRow
 					icon={FileArchive}
 					title="Pick your backup"
-					description="The ZIP file that Tare exported."
+					description="A ZIP file that you exported, or an automatic copy."
 				/>
 				<ListRow
 					icon={ListChecks}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BackupReminderCard } from '@/components/backup/backup-reminder-card';
+import { BackupPrompt } from '@/components/backup/backup-prompt';
 import { PageTitle } from '@/components/layout/page-title';
 import { useTopicPalette } from '@/components/topic/topic-palette';
 import { Pill, PillRow } from '@/components/ui/pill';
@@ -33,7 +33,7 @@ export function FeedHeader(): ReactNode {
 					<LogPill key={topic.id} topic={topic} />
 				))}
 			</PillRow>
-			<BackupReminderCard />
+			<BackupPrompt />
 		</View>
 	);
 }

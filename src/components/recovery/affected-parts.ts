@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import FileText from 'lucide-react-native/icons/file-text';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -97,6 +98,11 @@ const PARTS: Partial<Record<CollectionName, JournalPart>> = {
 		icon: LockKeyhole,
 		title: 'Settings',
 		description: 'Back to their defaults, with App lock on.',
+	},
+	automaticBackups: {
+		icon: FolderLock,
+		title: 'Automatic backup',
+		description: 'Set it up again. Your copies stay, and need the old recovery code.',
 	},
 	communities: {
 		icon: UsersRound,

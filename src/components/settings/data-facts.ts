@@ -3,9 +3,11 @@ import Archive from 'lucide-react-native/icons/archive';
 import Copy from 'lucide-react-native/icons/copy';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Hand from 'lucide-react-native/icons/hand';
 import ImageIcon from 'lucide-react-native/icons/image';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Server from 'lucide-react-native/icons/server';
@@ -95,12 +97,25 @@ export const DATA_FACTS_BY_SECTION: Readonly<Record<string, readonly DataFact[]>
 			icon: Archive,
 			title: 'Backups are yours to keep',
 			description:
-				'Tare is left out of cloud backups. Export a readable backup of your topics, entries and the messages you wrote, and restore it on a new phone.',
+				'Tare is left out of cloud backups. Save or share a readable backup of your topics, entries and the messages you wrote, and restore it on a new phone.',
+		},
+		{
+			icon: FolderLock,
+			title: 'Automatic backup is encrypted',
+			description:
+				'If you turn it on, Tare writes copies to a folder you choose, and only your recovery code opens them. Tare uploads nothing itself; your own cloud drive may.',
+		},
+		{
+			icon: Link,
+			title: 'Links only fill in an entry',
+			description:
+				'A shortcut or NFC tag can open tare://entry/new?topic=Weight&note=82.5. Nothing is saved or sent until you say so.',
 		},
 		{
 			icon: Trash,
 			title: 'Deleting your account',
-			description: 'It erases all of Tare’s data on this phone.',
+			description:
+				'It erases all of Tare’s data on this phone. Exported files and automatic copies remain.',
 		},
 	],
 	Limits: [

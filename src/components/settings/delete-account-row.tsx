@@ -1,3 +1,4 @@
+import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
@@ -10,6 +11,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirmOwner } from '@/hooks/use-confirm-owner';
+import { useJournal } from '@/hooks/use-journal';
 import { deleteAccount } from '@/services/app/app';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -18,6 +20,7 @@ const CONSEQUENCES =
 
 function DeleteAccountForm(): ReactNode {
 	const app = useApp();
+	const hasAutomaticCopies = useJournal((state) => state.automaticBackups.size > 0);
 	const [typedText, setTypedText] = useState('');
 	const deleteAction = useAsyncAction(() => deleteAccount(app), 'Couldn’t delete your account');
 	return (
@@ -26,6 +29,12 @@ function DeleteAccountForm(): ReactNode {
 				Copies that other people or a community already hold remain, and so do backups you
 				exported.
 			</Notice>
+			{hasAutomaticCopies && (
+				<Notice icon={FolderLock}>
+					Your automatic copies remain in their folder. Only the recovery code you kept
+					will open them.
+				</Notice>
+			)}
 			<TextField
 				label={`Type ${CONFIRMATION_WORD} to confirm`}
 				value={typedText}

@@ -15,6 +15,14 @@ export function getPhotoPath(entryId: string): string {
 	return `photos/${entryId}.jpg`;
 }
 
+function formatDay(timestamp: number): string {
+	return formatISO(timestamp, { representation: 'date' });
+}
+
 export function formatArchiveName(fileStem: string, timestamp: number): string {
-	return `${fileStem}-${formatISO(timestamp, { representation: 'date' })}.zip`;
+	return `${fileStem}-${formatDay(timestamp)}.zip`;
+}
+
+export function formatAutomaticArchiveName(timestamp: number, uniqueSuffix: string): string {
+	return `tare-auto-${formatDay(timestamp)}-${uniqueSuffix}.zip`;
 }

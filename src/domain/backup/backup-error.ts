@@ -13,3 +13,8 @@ export class BackupError extends Error {
 		super(message, options);
 	}
 }
+
+/** The archive is encrypted, and its recovery code is absent or wrong. */
+export class RecoveryCodeError extends Error {
+	override readonly name = 'RecoveryCodeError';
+}

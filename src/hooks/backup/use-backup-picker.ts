@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { PickedDocument } from '@/adapters/document-picker';
+import { RecoveryCodeError } from '@/domain/backup/backup-error';
 import { useAdapters } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { closeBackup, openBackup, type OpenedBackup } from '@/services/backup/open-backup';
@@ -8,12 +9,18 @@ import { closeBackup, openBackup, type OpenedBackup } from '@/services/backup/op
 type BackupFileState =
 	| { readonly status: 'idle' }
 	| { readonly status: 'reading'; readonly fileName: string; readonly fraction: number }
+	| {
+			readonly status: 'locked';
+			readonly document: PickedDocument;
+			readonly rejectedCode?: string;
+	  }
 	| { readonly status: 'failed'; readonly error: unknown }
 	| { readonly status: 'opened'; readonly backup: OpenedBackup };
 
 interface BackupPicker {
 	readonly fileState: BackupFileState;
 	readonly pickFile: () => void;
+	readonly unlockFile: (document: PickedDocument, recoveryCode: string) => void;
 }
 
 /** Picks and validates a backup. Its extracted files are deleted when the screen closes. */
@@ -32,29 +39,33 @@ export function useBackupPicker(): BackupPicker {
 		[adapters, pendingBackup],
 	);
 
-	function openDocument({ uri, name: fileName }: PickedDocument): Promise<OpenedBackup> {
-		const showProgress = (fraction: number): void =>
-			setFileState({ status: 'reading', fileName, fraction });
-		showProgress(0);
-		const backupPromise = openBackup(adapters, uri, showProgress);
-		setPendingBackup(backupPromise);
-		return backupPromise;
-	}
-
-	function showError(error: unknown): void {
+	function showError(error: unknown, document: PickedDocument, recoveryCode?: string): void {
+		if (error instanceof RecoveryCodeError) {
+			setFileState({ status: 'locked', document, rejectedCode: recoveryCode });
+			return;
+		}
 		adapters.errorLog.logError(error);
 		adapters.haptics.playEffect('error');
 		setFileState({ status: 'failed', error });
 	}
 
+	function openDocument(document: PickedDocument, recoveryCode?: string): Promise<void> {
+		const onProgress = (fraction: number): void =>
+			setFileState({ status: 'reading', fileName: document.name, fraction });
+		onProgress(0);
+		const backupPromise = openBackup(adapters, document.uri, { recoveryCode, onProgress });
+		setPendingBackup(backupPromise);
+		return backupPromise.then(
+			(backup) => setFileState({ status: 'opened', backup }),
+			(error: unknown) => showError(error, document, recoveryCode),
+		);
+	}
+
 	const pickAction = useAsyncAction(async () => {
 		const document = await adapters.documentPicker.pickDocument();
-		if (!document) return;
-		await openDocument(document).then(
-			(backup) => setFileState({ status: 'opened', backup }),
-			showError,
-		);
+		if (document) await openDocument(document);
 	}, 'Couldn’t open the file');
+	const unlockAction = useAsyncAction(openDocument, 'Couldn’t open the file');
 
-	return { fileState, pickFile: () => pickAction.run() };
+	return { fileState, pickFile: () => pickAction.run(), unlockFile: unlockAction.run };
 }

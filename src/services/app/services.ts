@@ -1,5 +1,9 @@
 import { startAlertClockCorrection } from '@/services/alert/clock-correction';
 import {
+	type BackupScheduler,
+	startBackupScheduler,
+} from '@/services/automatic-backup/backup-scheduler';
+import {
 	type CommunityConnections,
 	startCommunityConnections,
 } from '@/services/community/community-connections';
@@ -17,6 +21,7 @@ import { type AppLock, startAppLock } from './app-lock';
 /** An open journal with its background services. */
 export interface Services extends ServiceContext {
 	readonly appLock: AppLock;
+	readonly backups: BackupScheduler;
 	readonly nearby: NearbyService;
 	readonly communities: CommunityConnections;
 	readonly reminders: ReminderScheduler;
@@ -34,6 +39,7 @@ export function startServices(context: ServiceContext): Services {
 		reminders: startReminderScheduler(context),
 		alertClockCorrection: startAlertClockCorrection(context),
 		outboxExpiry: startOutboxExpiry(context),
+		backups: startBackupScheduler(context),
 	};
 
 	async function stopServices(): Promise<void> {

@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import type { Adapters } from '@/adapters/adapters';
 import type { ArchiveItem } from '@/adapters/zip-archive';
 import { MANIFEST_PATH } from '@/domain/backup/archive-paths';
-import { BackupError } from '@/domain/backup/backup-error';
+import { BackupError, RecoveryCodeError } from '@/domain/backup/backup-error';
 
 /** Far above any file that an export writes, and small enough to parse in memory. */
 const MAX_FILE_BYTE_LENGTH = 32 * 1024 * 1024;
@@ -51,16 +51,19 @@ function findRootPath(items: readonly ArchiveItem[]): string {
 	return manifestPath.slice(0, -MANIFEST_PATH.length);
 }
 
-/** Checks that the file is a backup whose content fits on the disk, without extracting anything. */
+/** Checks that the file is a backup whose content fits on the disk, and extracts its manifest. */
 export async function openArchiveReader(
 	adapters: Adapters,
 	archiveUri: string,
 	outputDirectoryUri: string,
+	recoveryCode?: string,
 ): Promise<ArchiveReader> {
 	const items = await adapters.zipArchive.listItems(archiveUri).catch((cause: unknown) => {
 		throw new BackupError('not-a-backup', 'archiveUri is not a readable ZIP file', { cause });
 	});
 	const rootPath = findRootPath(items);
+	const isEncrypted = items.some((item) => item.isEncrypted);
+	if (isEncrypted && !recoveryCode) throw new RecoveryCodeError('recoveryCode is required');
 	await assertFreeSpace(
 		adapters,
 		sum(items, (item) => item.uncompressedByteLength),
@@ -79,9 +82,9 @@ export async function openArchiveReader(
 				`"${path}" is absent or exceeds ${MAX_FILE_BYTE_LENGTH} bytes`,
 			);
 		}
-		// Extraction verifies each file's CRC.
+		// Extraction verifies each file's CRC or authentication code.
 		await adapters.zipArchive
-			.extractItems(archiveUri, paths, outputDirectoryUri)
+			.extractItems(archiveUri, paths, outputDirectoryUri, recoveryCode)
 			.catch((cause: unknown) => {
 				throw new BackupError('damaged', 'the archive cannot be extracted', { cause });
 			});
@@ -92,6 +95,10 @@ export async function openArchiveReader(
 		return [outputDirectoryUri, ...segments.map(encodeURIComponent)].join('/');
 	}
 
+	await extractFiles([MANIFEST_PATH]).catch((cause: unknown) => {
+		if (!isEncrypted) throw cause;
+		throw new RecoveryCodeError('recoveryCode does not decrypt the manifest', { cause });
+	});
 	return {
 		itemCount: items.length,
 		extractFiles,

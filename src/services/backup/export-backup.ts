@@ -21,7 +21,7 @@ export async function exportBackup(
 		adapters,
 		method,
 		async ({ contentDirectoryUri, archiveContent }) => {
-			await writeBackupFiles(adapters, snapshot, contentDirectoryUri, onProgress);
+			await writeBackupFiles(adapters, snapshot, contentDirectoryUri, { onProgress });
 			return archiveContent(BACKUP_FILE_STEM);
 		},
 	);

@@ -5,7 +5,7 @@ import {
 	MANIFEST_PATH,
 	type RecordDirectoryName,
 } from '@/domain/backup/archive-paths';
-import { BackupError } from '@/domain/backup/backup-error';
+import { BackupError, RecoveryCodeError } from '@/domain/backup/backup-error';
 import type { Backup, BackupManifest } from '@/domain/backup/backup-format';
 import type { ProgressListener } from '@/domain/progress-listener';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
@@ -27,6 +27,11 @@ export interface OpenedBackup extends Backup {
 	readonly photoCount: number;
 }
 
+interface OpenOptions {
+	readonly recoveryCode?: string;
+	readonly onProgress?: ProgressListener;
+}
+
 function listRecordPaths(
 	{ fileCounts }: BackupManifest,
 	directoryName: RecordDirectoryName,
@@ -37,7 +42,6 @@ function listRecordPaths(
 }
 
 async function readBackup(reader: ArchiveReader, onProgress?: ProgressListener): Promise<Backup> {
-	await reader.extractFiles([MANIFEST_PATH]);
 	const manifest = parseManifest(await reader.readExtractedText(MANIFEST_PATH));
 	const fileCount = manifest.fileCounts.entries + manifest.fileCounts.messages;
 	if (fileCount > reader.itemCount) {
@@ -73,21 +77,23 @@ async function readBackup(reader: ArchiveReader, onProgress?: ProgressListener):
 
 /**
  * Extracts and validates a whole backup, then deletes the picker's copy at `archiveUri`. Rejects with
- * `BackupError` if the archive cannot be restored.
+ * `BackupError` if the archive cannot be restored. After a `RecoveryCodeError` the copy remains, for
+ * another attempt.
  */
 export async function openBackup(
 	adapters: Adapters,
 	archiveUri: string,
-	onProgress?: ProgressListener,
+	{ recoveryCode, onProgress }: OpenOptions = {},
 ): Promise<OpenedBackup> {
 	const directoryUri = createTemporaryUri(adapters);
 	try {
-		const reader = await openArchiveReader(adapters, archiveUri, directoryUri);
+		const reader = await openArchiveReader(adapters, archiveUri, directoryUri, recoveryCode);
 		const backup = await readBackup(reader, onProgress);
 		const photoPaths = backup.entries
 			.filter(({ hasPhoto }) => hasPhoto)
 			.map(({ id }) => getPhotoPath(id));
 		await reader.extractFiles(photoPaths);
+		await deleteTemporaryPath(adapters, archiveUri);
 		return {
 			...backup,
 			directoryUri,
@@ -96,9 +102,8 @@ export async function openBackup(
 		};
 	} catch (error) {
 		await deleteTemporaryPath(adapters, directoryUri);
+		if (!(error instanceof RecoveryCodeError)) await deleteTemporaryPath(adapters, archiveUri);
 		throw error;
-	} finally {
-		await deleteTemporaryPath(adapters, archiveUri);
 	}
 }
 

@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { replaceDatabase } from '@/db/replace-database';
 import { type RestoreOptions, selectRestoredEntries } from '@/domain/backup/restore-plan';
 import type { ProgressListener } from '@/domain/progress-listener';
+import { keepLastBackupCopy } from '@/services/automatic-backup/keep-last-backup-copy';
 import { ensurePublicKey } from '@/services/identity-service';
 import { salvageSettings } from '@/services/recovery/salvage-settings';
 import { runTransaction } from '@/services/run-transaction';
@@ -35,6 +36,7 @@ export async function restoreBackup(
 		{ ...backup, entries: candidates, onProgress },
 		(photoFileNames) =>
 			runTransaction(context, (transaction) => {
+				if (options.mode === 'replace') keepLastBackupCopy(transaction, 'replace');
 				// An entry may have been edited or deleted while the photos were copied.
 				const entries =
 					transaction.state.entryList === state.entryList

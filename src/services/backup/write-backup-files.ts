@@ -24,9 +24,15 @@ import { writeRecordFiles } from './write-record-files';
 const PHOTO_PROGRESS_WEIGHT = 100;
 
 /** An immutable view of the journal, so that later writes cannot make the backup inconsistent. */
-interface Snapshot {
+export interface Snapshot {
 	readonly state: JournalState;
 	readonly exportedAt: number;
+}
+
+interface WriteOptions {
+	/** Numbers the CSV files instead, since ZIP does not encrypt file names. */
+	readonly hidesTopicNames?: boolean;
+	readonly onProgress?: ProgressListener;
 }
 
 function convertEntry(entry: Entry, hasPhoto: boolean): BackupEntry {
@@ -68,7 +74,7 @@ function listTopicTables(state: JournalState): CsvTable[] {
 	}));
 }
 
-function createManifest(
+export function createManifest(
 	{ state, exportedAt }: Snapshot,
 	fileCounts: BackupManifest['fileCounts'],
 ): BackupManifest {
@@ -113,7 +119,7 @@ export async function writeBackupFiles(
 	adapters: Adapters,
 	snapshot: Snapshot,
 	outputDirectoryUri: string,
-	onProgress?: ProgressListener,
+	{ hidesTopicNames, onProgress }: WriteOptions,
 ): Promise<void> {
 	const entries = listOwnEntries(snapshot.state).reverse();
 	const photoEntries = entries.filter(({ photoFileName }) => photoFileName);
@@ -142,7 +148,10 @@ export async function writeBackupFiles(
 		}),
 	};
 	const csvDirectoryUri = `${outputDirectoryUri}/${CSV_DIRECTORY_NAME}`;
-	await writeCsvFiles(adapters, listTopicTables(snapshot.state), csvDirectoryUri, addProgress);
+	const tables = listTopicTables(snapshot.state).map((table, index) =>
+		hidesTopicNames ? { ...table, name: `topic-${index + 1}` } : table,
+	);
+	await writeCsvFiles(adapters, tables, csvDirectoryUri, addProgress);
 	await adapters.fileSystem.writeFile(
 		`${outputDirectoryUri}/${MANIFEST_PATH}`,
 		JSON.stringify(createManifest(snapshot, fileCounts), undefined, '\t'),
