@@ -104,6 +104,7 @@ module.exports = defineConfig(
 	{
 		files: ['**/*.{ts,tsx}'],
 		extends: [typescriptConfigs.strict, typescriptConfigs.stylistic],
+		languageOptions: { parserOptions: { tsconfigRootDir: __dirname } },
 	},
 	{
 		files: ['**/*.{ts,tsx}'],
