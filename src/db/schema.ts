@@ -8,6 +8,7 @@ import type { DeletedEntry, Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
 import type { Helper } from '@/domain/helper';
 import type { Identity } from '@/domain/identity';
+import type { ImportLayout } from '@/domain/import/import-layout';
 import type { Conversation, Message } from '@/domain/message';
 import type { Peer } from '@/domain/peer';
 import type { Reminder } from '@/domain/reminder';
@@ -37,6 +38,7 @@ export interface Rows {
 	drafts: EntryDraft;
 	helpers: Helper;
 	reminders: Reminder;
+	importLayouts: ImportLayout;
 	peers: Peer;
 	conversations: Conversation;
 	messages: Message;
@@ -73,6 +75,7 @@ export const LOAD_PHASES: Readonly<Record<CollectionName, 'start-up' | 'backgrou
 	drafts: 'start-up',
 	helpers: 'start-up',
 	reminders: 'start-up',
+	importLayouts: 'start-up',
 	peers: 'start-up',
 	conversations: 'start-up',
 	messages: 'background',
