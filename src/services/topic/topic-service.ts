@@ -69,6 +69,7 @@ export function removeTopic(transaction: Transaction, topicId: string): void {
 	for (const name of ['drafts', 'helpers', 'reminders'] as const) {
 		transaction.removeMatchingRows(name, (row) => row.topicId === topicId);
 	}
+	transaction.removeMatchingRows('importLayouts', (row) => row.topicId === topicId);
 	transaction.removeRow('topics', topicId);
 }
 
