@@ -4,7 +4,7 @@ import type { OutboxFailure } from '@/domain/sharing/outbox-item';
 import type { Phone } from './phone';
 
 export interface SeededMessage extends Partial<
-	Pick<Message, 'text' | 'entryId' | 'direction' | 'state'>
+	Pick<Message, 'text' | 'entryId' | 'direction' | 'state' | 'isUnreadable'>
 > {
 	readonly ageMs: number;
 	readonly failure?: OutboxFailure;
@@ -14,6 +14,7 @@ interface SeededConversation {
 	readonly name: string;
 	readonly isPaired?: boolean;
 	readonly unreadCount?: number;
+	readonly includesNote?: boolean;
 	/** Oldest first. An attached entry of the user's own becomes Public, granted to this person. */
 	readonly messages?: readonly SeededMessage[];
 }
@@ -25,7 +26,17 @@ export async function seedConversation(
 ): Promise<string> {
 	const peerKey = Buffer.from(conversation.name).toString('hex').padEnd(64, '0').slice(0, 64);
 	await phone.evaluateInJournal(
-		async (journal, { publicKey, name, isPaired = true, unreadCount = 0, messages = [] }) => {
+		async (
+			journal,
+			{
+				publicKey,
+				name,
+				isPaired = true,
+				unreadCount = 0,
+				includesNote = false,
+				messages = [],
+			},
+		) => {
 			await journal.commitTransaction((transaction) => {
 				const { currentTime } = transaction;
 				const person = { kind: 'peer', publicKey } as const;
@@ -52,6 +63,7 @@ export async function seedConversation(
 						ageMs,
 						failure,
 						entryId,
+						isUnreadable,
 						text = '',
 						direction = 'outgoing',
 						state = 'delivered',
@@ -65,7 +77,9 @@ export async function seedConversation(
 						direction,
 						text,
 						entryId,
+						isUnreadable,
 						state,
+						acknowledgedAt: direction === 'outgoing' && !isUnsent ? sentAt : undefined,
 						sentAt,
 						createdAt: sentAt + index,
 					});
@@ -88,7 +102,7 @@ export async function seedConversation(
 						destination: person,
 						destinationName: name,
 						fieldIds: Object.keys(entry.values),
-						includesNote: false,
+						includesNote,
 						includesPhoto: entry.photoFileName !== undefined,
 						sentAt: isUnsent ? undefined : sentAt,
 					};

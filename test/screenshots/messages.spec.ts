@@ -68,6 +68,36 @@ test('conversation states', async ({ openPhone }) => {
 	await captureScreen(phone.page, 'conversation-long');
 });
 
+test('conversation with an unsent update and an unreadable record', async ({ openPhone }) => {
+	const entryId = getSampleId('Running', 2);
+	const phone = await openPhone({ sampleData: 'year', path: `/entry/${entryId}` });
+	const { page } = phone;
+	const conversationPath = await seedConversation(phone, {
+		name: 'Coach',
+		messages: [
+			{ ageMs: DAY_MS, entryId },
+			{ ageMs: 9 * MINUTE_MS, direction: 'incoming', isUnreadable: true },
+			{
+				ageMs: MINUTE_MS,
+				text: 'Did it arrive?',
+				state: 'failed',
+				failure: { code: 'not-accepted' },
+			},
+		],
+	});
+	await page.getByRole('button', { name: 'Edit', exact: true }).click();
+	await page.getByRole('textbox', { name: /Distance/ }).fill('12');
+	await page.getByRole('button', { name: /^Save/ }).click();
+	await expect(page.getByText('Update waiting to send')).toBeVisible();
+
+	await phone.navigateTo(conversationPath);
+	await page.getByRole('textbox', { name: 'Message' }).fill('Same route on');
+	await captureScreen(page, 'conversation-update');
+
+	await phone.navigateTo('/people?section=messages');
+	await captureScreen(page, 'messages-draft');
+});
+
 test('conversation list', async ({ openPhone }) => {
 	const phone = await openPhone({ path: '/people?section=messages' });
 	await expect(phone.page.getByText('No messages yet')).toBeVisible();

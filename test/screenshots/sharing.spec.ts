@@ -73,6 +73,39 @@ test('audience of a shared entry', async ({ openPhone }) => {
 	await captureScreen(page, 'share-editor');
 });
 
+test('changes to what recipients hold', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year', path: `/entry/${entryId}` });
+	const { page } = phone;
+	const messages = [{ entryId, ageMs: DAY_MS }];
+	await seedConversation(phone, { name: 'Coach', includesNote: true, messages });
+	await seedConversation(phone, { name: 'Kitchen phone', messages });
+	await pressControl(page, 'Share');
+	for (const name of [/Coach/, /Kitchen phone/]) await pressControl(page, name, 'checkbox');
+	await captureScreen(page, 'share-again');
+	await pressControl(page, 'Preview');
+	await captureScreen(page, 'share-again-preview');
+	await pressControl(page, 'Send');
+
+	await phone.evaluateInJournal(async (journal, id) => {
+		await journal.commitTransaction((transaction) => {
+			const entry = transaction.getRow('entries', id);
+			const grants = entry.grants.map((grant) => ({
+				...grant,
+				fieldIds: grant.fieldIds.slice(0, 3),
+			}));
+			transaction.putRow('entries', { ...entry, grants });
+		});
+	}, entryId);
+	for (const name of ['Edit', 'Photo', 'Take a photo', 'Take photo'])
+		await pressControl(page, name);
+	await expect(page.getByRole('button', { name: 'Send when I save' })).toBeVisible();
+	await captureScreen(page, 'share-replaced-photo');
+
+	await pressControl(page, 'Go back');
+	await page.getByRole('button', { name: 'Preview the new photo' }).scrollIntoViewIfNeeded();
+	await captureScreen(page, 'share-ungranted-parts');
+});
+
 test('sharing through a community', async ({ openPhone, startCommunity, monitor }) => {
 	const community = await startCommunity({ hasSampleMembers: true });
 	monitor.allowOrigin(community.url);

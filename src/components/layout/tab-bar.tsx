@@ -7,11 +7,12 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CountBadge } from '@/components/ui/count-badge';
+import { CountBadge, FailureBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { SlidingIndicator } from '@/components/ui/sliding-indicator';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useFailedMessageCount } from '@/hooks/sharing/use-unsent-item';
 import { useJournal } from '@/hooks/use-journal';
 import { getUnreadCount } from '@/stores/selectors';
 
@@ -25,6 +26,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 	const unreadCount = useJournal(getUnreadCount);
+	const failedCount = useFailedMessageCount();
 	const selectedIndex = TABS.findIndex(
 		({ routeName }) => routeName === state.routes[state.index]?.name,
 	);
@@ -48,11 +50,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 				{TABS.map(({ routeName, label, icon }, index) => {
 					const tone = index === selectedIndex ? 'foreground' : 'muted';
 					const badgeCount = routeName === 'people' ? unreadCount : 0;
+					const hasFailure = routeName === 'people' && failedCount > 0;
+					const labelParts = [
+						label,
+						badgeCount > 0 && `${badgeCount} unread`,
+						hasFailure && `${failedCount} not sent`,
+					];
 					return (
 						<Touchable
 							key={routeName}
 							role="tab"
-							aria-label={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
+							aria-label={labelParts.filter(Boolean).join(', ')}
 							aria-selected={index === selectedIndex}
 							onPress={() => selectTab(routeName)}
 							className="flex-1 items-center gap-1 pt-2 pb-1"
@@ -69,10 +77,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 							>
 								{label}
 							</Text>
-							<CountBadge
-								count={badgeCount}
-								className="absolute top-1 left-1/2 ml-1"
-							/>
+							<View className="absolute top-1 left-1/2 ml-1 flex-row gap-0.5">
+								<CountBadge count={badgeCount} />
+								{hasFailure && <FailureBadge />}
+							</View>
 						</Touchable>
 					);
 				})}

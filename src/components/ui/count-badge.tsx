@@ -6,14 +6,12 @@ import { Text } from './text';
 
 const MAX_SHOWN_COUNT = 99;
 
-interface CountBadgeProps {
-	readonly count: number;
+interface BadgeProps {
+	readonly text: string;
 	readonly className?: string;
 }
 
-/** Renders nothing for a count of zero. */
-export function CountBadge({ count, className }: CountBadgeProps): ReactNode {
-	if (count === 0) return null;
+function Badge({ text, className }: BadgeProps): ReactNode {
 	return (
 		<View
 			className={cn(
@@ -27,8 +25,24 @@ export function CountBadge({ count, className }: CountBadgeProps): ReactNode {
 				maxFontSizeMultiplier={1.2}
 				className="text-xs"
 			>
-				{count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+				{text}
 			</Text>
 		</View>
 	);
+}
+
+interface CountBadgeProps {
+	readonly count: number;
+	readonly className?: string;
+}
+
+/** Renders nothing for a count of zero. */
+export function CountBadge({ count, className }: CountBadgeProps): ReactNode {
+	if (count === 0) return null;
+	const text = count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+	return <Badge text={text} className={className} />;
+}
+
+export function FailureBadge(): ReactNode {
+	return <Badge text="!" className="bg-danger" />;
 }
