@@ -341,7 +341,9 @@ describe('People', () => {
 			await renderApp(device, `/people?section=${section}`);
 
 			expect(screen.getByText(/1\snot sent$/)).toBeOnTheScreen();
-			expect(screen.getByRole('tab', { name: 'People, 1 unread, 1 not sent' })).toBeOnTheScreen();
+			expect(
+				screen.getByRole('tab', { name: 'People, 1 unread, 1 not sent' }),
+			).toBeOnTheScreen();
 		},
 	);
 

@@ -21,7 +21,7 @@ export function GrantSwitches({ entry, grants, onChange }: GrantSwitchesProps): 
 		const includingGrants = grants.filter((grant) => grant[part]);
 		if (includingGrants.length === grants.length) return undefined;
 		if (includingGrants.length > 0)
-			return `Still included for ${joinGrantNames(includingGrants)}.`;
+			return `Only for ${joinGrantNames(includingGrants)}.`;
 
 		const narrowedGrants = grants.filter(({ destination }) => {
 			const lastGrant = findLastGrant(entry, destination);
@@ -36,7 +36,7 @@ export function GrantSwitches({ entry, grants, onChange }: GrantSwitchesProps): 
 			<SwitchRow
 				title={title}
 				description={describePart(part)}
-				isOn={grants.every((grant) => grant[part])}
+				isOn={grants.some((grant) => grant[part])}
 				onChange={(isOn) => onChange({ [part]: isOn })}
 			/>
 		);

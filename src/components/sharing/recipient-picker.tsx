@@ -40,24 +40,20 @@ export function RecipientPicker({
 	const currentTime = useCurrentTime();
 	const presentPeerKeys = useNearby((state) => state.presentPeerKeys);
 
-	function describeRoute(option: RecipientOption): (string | undefined)[] {
-		const { destination, post, communityName, joinedAt, lastSeenAt } = option;
-		if (post) return [`Post in ${post.topicName}`];
-		if (joinedAt !== undefined) {
-			return [communityName, `Joined ${formatter.formatShortDate(joinedAt, currentTime)}`];
+	function describeRoute(option: RecipientOption): string {
+		const { destination, post, communityName = '', joinedAt = 0, lastSeenAt = 0 } = option;
+		if (post) return `Post in ${post.topicName}`;
+		if (destination.kind !== 'peer') {
+			return `${communityName} · Joined ${formatter.formatShortDate(joinedAt, currentTime)}`;
 		}
-		if (destination.kind !== 'peer' || lastSeenAt === undefined) return [];
-		const isPresent = presentPeerKeys.has(destination.publicKey);
-		return [
-			'Nearby',
-			isPresent ? 'Here now' : describeLastSeen(formatter, lastSeenAt, currentTime),
-		];
+		if (presentPeerKeys.has(destination.publicKey)) return 'Nearby · Here now';
+		return `Nearby · ${describeLastSeen(formatter, lastSeenAt, currentTime)}`;
 	}
 
 	function describeOption(option: RecipientOption): string {
 		if (option.joinTopicHref) return 'Join a matching topic to post here';
 		const hasEntry = findGrant(grants, option.destination)?.sentAt !== undefined;
-		return [...describeRoute(option), hasEntry && 'Already has it'].filter(Boolean).join(' · ');
+		return hasEntry ? `${describeRoute(option)}\nAlready has it` : describeRoute(option);
 	}
 
 	function renderOption(option: RecipientOption): ReactNode {

@@ -74,13 +74,16 @@ export function createOutboxSender(
 		return getErrorCount(left) - getErrorCount(right) || left.sequence - right.sequence;
 	}
 
+	function reportProgress(item: OutboxItem, fraction: number): void {
+		const isActive = [...activeTransfers].some((transfer) => transfer.item === item);
+		if (isSlow && isActive) setTransferFraction(transferStore, item.id, fraction);
+	}
+
 	/** Resolves to undefined if the item's record is gone or no longer granted. */
 	async function attemptSend(item: OutboxItem): Promise<SendResult | undefined> {
 		if (isItemExpired(item, adapters.clock.getTime())) return { code: 'expired' };
 		try {
-			return await route.sendItem(item, (fraction) => {
-				if (isSlow) setTransferFraction(transferStore, item.id, fraction);
-			});
+			return await route.sendItem(item, (fraction) => reportProgress(item, fraction));
 		} catch (error) {
 			if (error instanceof SharingForbiddenError || error instanceof RecordNotFoundError) {
 				return undefined;

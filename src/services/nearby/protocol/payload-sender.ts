@@ -13,6 +13,9 @@ import {
 import { NearbyError } from './nearby-error';
 import { MessageType, type SecureChannel } from './secure-channel';
 
+/** Keeps the chunks that credits permit, with their pings, below `MAX_QUEUED_FRAME_COUNT`. */
+const CHUNKS_PER_UNAWAITED_PING = 4;
+
 export interface SendOptions {
 	/** Lets a payload of at most one chunk go between the chunks of an earlier one. */
 	readonly allowsInterleaving?: boolean;
@@ -59,17 +62,31 @@ export function createPayloadSender(
 		});
 	}
 
-	/** Keeps at most two chunks in transit, so that other frames never wait behind a full buffer. */
+	/**
+	 * With interleaving, at most two chunks are in transit, so that no frame waits behind a full
+	 * buffer. Without it a pong can wait behind the peer's own payload, so none is awaited.
+	 */
 	async function writePayload(payload: Uint8Array, options: SendOptions): Promise<void> {
+		const { allowsInterleaving, onProgress } = options;
 		let remainder = payload;
 		let previousArrival: Promise<void> | undefined;
-		while (remainder.length > CHUNK_LENGTH) {
+
+		async function reportArrival(): Promise<void> {
+			const fraction = 1 - remainder.length / payload.length;
+			await pingPeer();
+			onProgress?.(fraction);
+		}
+
+		for (let chunkCount = 1; remainder.length > CHUNK_LENGTH; chunkCount++) {
 			await writeChunk(MessageType.chunk, remainder.subarray(0, CHUNK_LENGTH));
-			const arrival = pingPeer();
-			await previousArrival;
-			options.onProgress?.(1 - remainder.length / payload.length);
-			previousArrival = arrival;
 			remainder = remainder.subarray(CHUNK_LENGTH);
+			if (allowsInterleaving) {
+				const arrival = reportArrival();
+				await previousArrival;
+				previousArrival = arrival;
+			} else if (chunkCount % CHUNKS_PER_UNAWAITED_PING === 1) {
+				void reportArrival();
+			}
 			await yieldToEventLoop();
 		}
 		await writeChunk(MessageType.finalChunk, remainder, options.onFinalChunk);
