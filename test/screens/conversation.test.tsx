@@ -4,7 +4,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { saveEntry } from '@/services/entry/entry-service';
 import { sendTextMessage } from '@/services/message/message-service';
+import { setPeerProblem } from '@/services/nearby/nearby-state';
 import { expireItems } from '@/services/outbox/outbox-expiry';
+import { setTransferFraction } from '@/services/outbox/transfer-store';
 import { updateSettings } from '@/services/settings-service';
 import {
 	receiveDirectPayload,
@@ -261,6 +263,28 @@ describe('a delivered attachment, while its recipient is away', () => {
 
 		expect(screen.getAllByText('Sweet')).toHaveLength(1);
 	});
+});
+
+test.each([
+	['not-paired', 'They seem to have unpaired. Pair again to send.'],
+	['storage-failed', 'Sends when their phone has free space'],
+])('a queued message explains the problem %s', async (problem, expectedText) => {
+	await sendTextMessage(device.services, coach, 'Hello');
+	setPeerProblem(device.services.nearby.store, coach.person.publicKey, problem);
+
+	await renderConversation();
+
+	expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('shows the progress of a slow transfer', async () => {
+	await sendTextMessage(device.services, coach, 'Hello');
+	const [itemId] = device.state.outbox.keys();
+	setTransferFraction(device.services.transferStore, itemId, 0.437);
+
+	await renderConversation();
+
+	expect(screen.getByText('Sending… 43%')).toBeOnTheScreen();
 });
 
 test('"Delivered" gives the time of delivery', async () => {

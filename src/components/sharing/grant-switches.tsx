@@ -20,8 +20,7 @@ export function GrantSwitches({ entry, grants, onChange }: GrantSwitchesProps): 
 	function describePart(part: keyof GrantOptions): string | undefined {
 		const includingGrants = grants.filter((grant) => grant[part]);
 		if (includingGrants.length === grants.length) return undefined;
-		if (includingGrants.length > 0)
-			return `Only for ${joinGrantNames(includingGrants)}.`;
+		if (includingGrants.length > 0) return `Only for ${joinGrantNames(includingGrants)}.`;
 
 		const narrowedGrants = grants.filter(({ destination }) => {
 			const lastGrant = findLastGrant(entry, destination);

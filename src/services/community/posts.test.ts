@@ -169,6 +169,19 @@ describe('the Feed', () => {
 		expect(reader.listReceivedEntries()).toEqual([]);
 	});
 
+	test('keeps a value whose field the author hides before an edit', async () => {
+		const { author, reader, topic } = await startTopicWithTwoMembers();
+		const entry = await author.addPost(topic, { Dose: 18 });
+		const fields = topic.fields.map((field) => ({ ...field, isHidden: field.name === 'Dose' }));
+		await author.putRows('topics', [{ ...topic, fields }]);
+		const values = buildValues(topic, { Dose: 18, Yield: 40 });
+
+		await saveEntry(author.services, { ...entry, values });
+
+		await waitUntil(() => reader.listReceivedEntries()[0]?.revision === 2);
+		expect(reader.listReceivedEntries()[0].values).toEqual(values);
+	});
+
 	test('loses the posts of a topic that the user leaves', async () => {
 		const { author, reader, topic, communityTopic } = await startTopicWithTwoMembers();
 		await author.addPost(topic, { Dose: 18 });

@@ -78,6 +78,12 @@ export function ReceivedRequest({ details }: ReceivedRequestProps): ReactNode {
 				) : (
 					<Notice icon={isOpen ? Lock : Info}>{describeNextStep(details)}</Notice>
 				)}
+				{item?.failure && (
+					<Notice icon={Lock}>
+						Entries that were Only me before this answer are Only me until you send it
+						again.
+					</Notice>
+				)}
 			</ScrollBody>
 		</Screen>
 	);

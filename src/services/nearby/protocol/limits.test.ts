@@ -143,16 +143,23 @@ describe('flow control', () => {
 	test.each([
 		[true, 2],
 		[false, 32],
-	])('with allowsInterleaving %s, %i chunks are written before any answer', async (allowsInterleaving, expectedCount) => {
-		const { initiator } = await startSession(streams);
-		const writes = network.captureChunks();
-		network.setTrafficBlocked(true);
+	])(
+		'with allowsInterleaving %s, %i chunks are written before any answer',
+		async (allowsInterleaving, expectedCount) => {
+			const { initiator } = await startSession(streams);
+			const writes = network.captureChunks();
+			network.setTrafficBlocked(true);
 
-		void getErrorCodes(initiator.sendPayload(new Uint8Array(40 * CHUNK_LENGTH), { allowsInterleaving }));
-		await jest.advanceTimersByTimeAsync(1000);
+			void getErrorCodes(
+				initiator.sendPayload(new Uint8Array(40 * CHUNK_LENGTH), { allowsInterleaving }),
+			);
+			await jest.advanceTimersByTimeAsync(1000);
 
-		expect(writes.filter(({ length }) => length > CHUNK_LENGTH)).toHaveLength(expectedCount);
-	});
+			expect(writes.filter(({ length }) => length > CHUNK_LENGTH)).toHaveLength(
+				expectedCount,
+			);
+		},
+	);
 
 	test('yields to the event loop between chunks', async () => {
 		const { initiator } = await startSession(streams);
