@@ -43,6 +43,7 @@ const DEFAULT_PROPERTIES: SparseProperties = {
 	formerGrants: undefined,
 	origin: 'own',
 	source: undefined,
+	editCount: undefined,
 	replacedMeterIds: undefined,
 } satisfies Record<keyof SparseProperties, unknown> & SparseProperties;
 
@@ -135,6 +136,7 @@ export function decodeEntries(page: unknown): Entry[] {
 			sparseProperties,
 		] = row;
 		const {
+			editCount,
 			photoFileName,
 			visibility,
 			grants,
@@ -158,6 +160,7 @@ export function decodeEntries(page: unknown): Entry[] {
 			revision,
 			createdAt: measuredAt + createdAfterMs,
 			updatedAt: measuredAt + createdAfterMs + updatedAfterMs,
+			editCount,
 			source,
 			replacedMeterIds,
 		} satisfies Record<keyof Entry, unknown>;

@@ -1,6 +1,7 @@
 import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
+import type { RecordVersion } from './record-version';
 import type { Grant } from './sharing/grant';
 import type { Visibility } from './topic';
 
@@ -32,13 +33,11 @@ export interface EntryInput {
 	readonly replacedMeterIds?: readonly string[];
 }
 
-export interface Entry extends EntryInput {
+export interface Entry extends EntryInput, RecordVersion {
 	readonly origin: EntryOrigin;
 	readonly authorKey: string;
 	/** Starts at 1 and increases with each edit. */
 	readonly revision: number;
-	readonly createdAt: number;
-	readonly updatedAt: number;
 	/** The last grant of each destination that has lost one. Nothing is sent under these. */
 	readonly formerGrants?: readonly Grant[];
 	/** Present unless `origin` is own. */

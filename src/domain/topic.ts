@@ -2,6 +2,8 @@ import { ascending } from 'd3-array';
 
 import type { TopicDefinition } from '@tare/protocol/topic-snapshot';
 
+import type { RecordVersion } from './record-version';
+
 export type Visibility = 'private' | 'public';
 
 /** What the user chooses in the topic editor. */
@@ -9,13 +11,11 @@ export interface TopicInput extends TopicDefinition {
 	readonly defaultVisibility: Visibility;
 }
 
-export interface Topic extends TopicInput {
+export interface Topic extends TopicInput, RecordVersion {
 	readonly id: string;
 	/** The topic's index in the user's order. Absent until the user reorders the topics. */
 	readonly sortIndex?: number;
 	readonly archivedAt?: number;
-	readonly createdAt: number;
-	readonly updatedAt: number;
 }
 
 /** Returns `topics` in the user's order. Those without a `sortIndex` come last, oldest first. */

@@ -68,7 +68,7 @@ export function QuarantineDetails(): ReactNode {
 			<AffectedPartList pages={[...pages.values()]} photoCount={photoCount} />
 			<Section
 				title="If it stays unreadable"
-				footnote="New backups don’t include what is set aside, so keep your earlier ones."
+				footnote="Keep your earlier backups: new ones won’t include this."
 			>
 				<ListGroup>
 					<ListRow

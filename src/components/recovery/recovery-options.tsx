@@ -45,14 +45,14 @@ export function RecoveryOptions({
 					<ListRow
 						icon={BookCheck}
 						title="Keep what is readable"
-						description="See what is affected, and set it aside"
+						description="See what is affected first"
 						onPress={onOpenSalvage}
 					/>
 				)}
 				<ListRow
 					icon={ArchiveRestore}
 					title="Restore a backup"
-					description="Replace this journal with one you exported"
+					description="Replace this whole journal"
 					onPress={onOpenRestore}
 				/>
 				<ListRow

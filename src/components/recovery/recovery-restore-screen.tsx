@@ -1,3 +1,5 @@
+import BookCheck from 'lucide-react-native/icons/book-check';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
@@ -24,11 +26,15 @@ const CONFIRMATION: DialogRequest = {
 };
 
 interface RecoveryRestoreScreenProps {
+	readonly isPartlyReadable: boolean;
 	readonly onClose: () => void;
 }
 
 /** Replaces a journal that cannot be opened with a backup. */
-export function RecoveryRestoreScreen({ onClose }: RecoveryRestoreScreenProps): ReactNode {
+export function RecoveryRestoreScreen({
+	isPartlyReadable,
+	onClose,
+}: RecoveryRestoreScreenProps): ReactNode {
 	const app = useApp();
 	const restoreAction = useRestoreAction();
 	// If the journal still does not open, closing shows the reason.
@@ -68,6 +74,15 @@ export function RecoveryRestoreScreen({ onClose }: RecoveryRestoreScreenProps): 
 						<Notice icon={TriangleAlert}>
 							The backup replaces the journal that won’t open, including what other
 							people sent you.
+						</Notice>
+						{isPartlyReadable && (
+							<Notice icon={BookCheck}>
+								To keep your newer entries too, go back, keep what is readable, and
+								then merge this backup.
+							</Notice>
+						)}
+						<Notice icon={LockKeyhole}>
+							If Tare can’t read your settings, it turns App lock on.
 						</Notice>
 					</BackupSummary>
 				)}

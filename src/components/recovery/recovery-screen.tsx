@@ -53,6 +53,7 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 	const [isRestoreOpen, setIsRestoreOpen] = useState(false);
 	const [isInspecting, setIsInspecting] = useState(false);
 	const [inspection, setInspection] = useState<StoreInspection>();
+	const isPartlyReadable = reason !== 'missing-key' && reason !== 'newer-version';
 	// One action for every option, so that two of them never run at once.
 	const recoveryAction = useAsyncAction(
 		(runOption: () => Promise<void>) => runOption(),
@@ -81,7 +82,13 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 			</Screen>
 		);
 	}
-	if (isRestoreOpen) return <RecoveryRestoreScreen onClose={() => setIsRestoreOpen(false)} />;
+	if (isRestoreOpen)
+		return (
+			<RecoveryRestoreScreen
+				isPartlyReadable={isPartlyReadable}
+				onClose={() => setIsRestoreOpen(false)}
+			/>
+		);
 	return (
 		<Screen>
 			<ScrollBody>
@@ -93,7 +100,7 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 					/>
 				</StateMessage>
 				<RecoveryOptions
-					isPartlyReadable={reason !== 'missing-key' && reason !== 'newer-version'}
+					isPartlyReadable={isPartlyReadable}
 					onRunOption={recoveryAction.run}
 					onOpenSalvage={() => recoveryAction.run(openSalvage)}
 					onOpenRestore={() => setIsRestoreOpen(!recoveryAction.isPending)}

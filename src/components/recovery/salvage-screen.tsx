@@ -89,7 +89,7 @@ export function SalvageScreen({ inspection, onClose }: SalvageScreenProps): Reac
 							/>
 						</Section>
 						<Notice icon={ArchiveRestore}>
-							If you have a backup, merge it afterwards to fill the gap.
+							You can merge a backup later to fill the gap.
 						</Notice>
 					</>
 				)}

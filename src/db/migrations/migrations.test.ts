@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { retryQuarantinedPages } from '@/services/recovery/quarantine-service';
+import { inspectStore, salvageStore } from '@/services/recovery/salvage-store';
 import { openJournal } from '@/stores/journal';
 import { createFakeAdapters } from '@test/fakes/create-fake-adapters';
 import store from '@test/fixtures/formats/store-v1.json';
@@ -101,6 +103,21 @@ test.each([0, 1, 2])(
 
 		expect(writeCount).toBeGreaterThan(allowedWriteCount);
 		expect(listNames(topics)).toEqual(EXPECTED_NAMES);
+	},
+);
+
+test.each(['manifest/', 'messages/', 'topics/'])(
+	'a store that is salvaged while %s is unreadable is migrated once',
+	async (keyPrefix) => {
+		const adapters = await createVersion1Adapters();
+		const storageKey = Object.keys(store.values).find((key) => key.startsWith(keyPrefix));
+		adapters.keyValueStorage.damageValue(storageKey);
+		await salvageStore(adapters, await inspectStore(adapters));
+		adapters.keyValueStorage.values.set(storageKey, store.values[storageKey]);
+
+		await retryQuarantinedPages({ adapters, journal: await openJournal(adapters) });
+
+		expect(listNames((await loadState(adapters)).topics)).toEqual(EXPECTED_NAMES);
 	},
 );
 

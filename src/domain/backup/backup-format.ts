@@ -13,7 +13,12 @@ import { topicDefinitionSchema } from '@tare/protocol/topic-snapshot';
 
 export const BACKUP_FORMAT = 'tare-backup';
 
-const recordShape = { id: idSchema, createdAt: timestampSchema, updatedAt: timestampSchema };
+const recordShape = {
+	id: idSchema,
+	createdAt: timestampSchema,
+	updatedAt: timestampSchema,
+	editCount: z.int().positive().optional(),
+};
 
 /** Unlike on the wire, a stored unit or alias may be empty. */
 const labelSchema = z.string().max(MAX_NAME_LENGTH);

@@ -1,8 +1,12 @@
 import { reconstructTopic } from '@/domain/reconstruct-topic';
 import { validateTopic } from '@/domain/validate-topic';
+import { TEST_START_TIME } from '@test/fakes/fake-clock';
 import { buildEntry, buildField, buildTopic } from '@test/support/builders';
 
 import { mergeTopics } from './merge-topics';
+
+const mergeTopicsNow = (savedTopic, backupTopic, entries) =>
+	mergeTopics(savedTopic, backupTopic, entries, TEST_START_TIME);
 
 function reviseTopic(topic, changes) {
 	return { ...topic, ...changes, updatedAt: buildTopic().updatedAt + 1 };
@@ -16,14 +20,17 @@ test('the newer version wins on either side', () => {
 	const older = buildTopic();
 	const newer = reviseTopic(older, { name: 'Espresso' });
 
-	expect([mergeTopics(older, newer, []), mergeTopics(newer, older, [])]).toEqual([newer, newer]);
+	expect([mergeTopicsNow(older, newer, []), mergeTopicsNow(newer, older, [])]).toEqual([
+		newer,
+		newer,
+	]);
 });
 
 test('a field that only the older version has is kept as optional', () => {
 	const older = buildTopic({ fields: [buildField({ name: 'Dose', required: true })] });
 	const newer = reviseTopic(older, { fields: [buildField({ name: 'Yield' })] });
 
-	expect(mergeTopics(newer, older, []).fields).toMatchObject([
+	expect(mergeTopicsNow(newer, older, []).fields).toMatchObject([
 		{ name: 'Yield' },
 		{ name: 'Dose', required: false },
 	]);
@@ -33,7 +40,7 @@ test('a newer required field becomes optional if an older entry lacks it', () =>
 	const older = buildTopic();
 	const newer = reviseTopic(older, { fields: [buildField({ required: true }), ...older.fields] });
 
-	const { fields } = mergeTopics(newer, older, [buildEntry(older, { Dose: 18 })]);
+	const { fields } = mergeTopicsNow(newer, older, [buildEntry(older, { Dose: 18 })]);
 
 	expect(fields[0].required).toBe(false);
 });
@@ -42,14 +49,14 @@ test('different fields with the same 40-character name give a valid topic', () =
 	const older = buildTopic({ fields: [buildField({ name: 'x'.repeat(40) })] });
 	const newer = reviseTopic(older, { fields: [buildField({ name: 'X'.repeat(40) })] });
 
-	expect(validateTopic(mergeTopics(newer, older, []))).toEqual([]);
+	expect(validateTopic(mergeTopicsNow(newer, older, []))).toEqual([]);
 });
 
 test('versions with more than 50 fields in total cannot be merged', () => {
 	const older = buildTopic({ fields: buildFields('A', 26) });
 
 	expect(
-		mergeTopics(reviseTopic(older, { fields: buildFields('B', 25) }), older, []),
+		mergeTopicsNow(reviseTopic(older, { fields: buildFields('B', 25) }), older, []),
 	).toBeUndefined();
 });
 
@@ -65,13 +72,13 @@ describe('a reconstructed topic', () => {
 	const reconstructed = reconstructTopic(original.id, 'Recovered topic 1', [entry]);
 
 	test('becomes the original again', () => {
-		expect(mergeTopics(reconstructed, original, [entry])).toEqual(original);
+		expect(mergeTopicsNow(reconstructed, original, [entry])).toEqual(original);
 	});
 
 	test('regains its types and units even if it was edited', () => {
 		const edited = reviseTopic(reconstructed, { name: 'Shots' });
 
-		expect(mergeTopics(edited, original, [entry])).toMatchObject({
+		expect(mergeTopicsNow(edited, original, [entry])).toMatchObject({
 			name: 'Shots',
 			fields: [{ unit: 'g' }, { type: 'duration' }, { type: 'date' }],
 		});
@@ -80,7 +87,9 @@ describe('a reconstructed topic', () => {
 	test('keeps an inferred type that a later value needs', () => {
 		const laterEntry = buildEntry(original, { Roasted: 'last week' });
 
-		expect(mergeTopics(reconstructed, original, [entry, laterEntry]).fields[2]).toMatchObject({
+		expect(
+			mergeTopicsNow(reconstructed, original, [entry, laterEntry]).fields[2],
+		).toMatchObject({
 			name: 'Roasted',
 			type: 'text',
 		});

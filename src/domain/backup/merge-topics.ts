@@ -1,4 +1,5 @@
 import { validateFormula } from '@/domain/formulas/formula-column';
+import { isNewerVersion } from '@/domain/record-version';
 import type { Topic } from '@/domain/topic';
 import { createUniqueName } from '@/domain/unique-name';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
@@ -23,7 +24,7 @@ function hasField(topic: Topic, fieldId: string): boolean {
 }
 
 /** Appends the fields that only `older` has, as optional fields with unused names. */
-function addMissingFields(newer: Topic, older: Topic): Topic {
+export function addMissingFields(newer: Topic, older: Topic): Topic {
 	const usedNames = listNamedFields(newer).map(({ name }) => name);
 	const isMissing = ({ id }: NamedField): boolean => !hasField(newer, id);
 
@@ -34,15 +35,13 @@ function addMissingFields(newer: Topic, older: Topic): Topic {
 	}
 
 	const hasEntryName = newer.fields.some(({ isEntryName }) => isEntryName);
-	const fields = older.fields
-		.filter(isMissing)
-		.map((field) =>
-			assignUniqueName({
-				...field,
-				required: false,
-				isEntryName: hasEntryName ? undefined : field.isEntryName,
-			}),
-		);
+	const fields = older.fields.filter(isMissing).map((field) =>
+		assignUniqueName({
+			...field,
+			required: false,
+			isEntryName: hasEntryName ? undefined : field.isEntryName,
+		}),
+	);
 	const formulas = older.formulas.filter(isMissing).map(assignUniqueName);
 	return {
 		...newer,
@@ -79,11 +78,11 @@ export function mergeTopics(
 	savedTopic: Topic,
 	backupTopic: Topic,
 	entries: EntryValues,
+	currentTime: number,
 ): Topic | undefined {
-	const union =
-		backupTopic.updatedAt > savedTopic.updatedAt
-			? addMissingFields(backupTopic, savedTopic)
-			: addMissingFields(savedTopic, backupTopic);
+	const union = isNewerVersion(backupTopic, savedTopic, currentTime)
+		? addMissingFields(backupTopic, savedTopic)
+		: addMissingFields(savedTopic, backupTopic);
 	if (listNamedFields(union).length > MAX_FIELD_COUNT) return undefined;
 
 	// A reconstructed topic has a `createdAt` of 0 and only inferred types, so the original is first.

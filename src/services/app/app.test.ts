@@ -107,3 +107,24 @@ test('the next start completes an interrupted account deletion', async () => {
 	expect(findIdentity(device.state)).toBeUndefined();
 	expect([...storedValues.keys()]).toEqual(['manifest/v2']);
 });
+
+test('an account is deleted on a disk that is full until its photos are gone', async () => {
+	const { keyValueStorage, fileSystem } = device.adapters;
+	await storePhotoBytes(device.adapters, JPEG_BYTES);
+	keyValueStorage.shouldFailWrite = () => fileSystem.files.size > 0;
+
+	await deleteAccount(device.app);
+
+	expect(findIdentity(device.state)).toBeUndefined();
+	expect([...storedValues.keys()]).toEqual(['manifest/v2']);
+});
+
+test('an account is erased on a disk that stays full', async () => {
+	const { keyValueStorage, fileSystem } = device.adapters;
+	fileSystem.freeByteLength = 0;
+	jest.spyOn(keyValueStorage, 'setMany').mockRejectedValue(new Error('SQLITE_FULL'));
+
+	await deleteAccount(device.app);
+
+	expect([storedValues.size, device.status.reason]).toEqual([0, 'storage-full']);
+});

@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { storePhotoBytes } from '@/services/entry/photo-service';
+import { readPhotoBytes, storePhotoBytes } from '@/services/entry/photo-service';
 import { JPEG_BYTES } from '@test/fakes/fake-images';
-import { editArchive, editArchiveJson, exportArchive, openArchive } from '@test/support/backup';
+import {
+	editArchive,
+	editArchiveJson,
+	exportArchive,
+	openArchive,
+	restoreArchive,
+} from '@test/support/backup';
 import { buildValues } from '@test/support/builders';
 import { createTestDevice } from '@test/support/test-device';
 
@@ -12,6 +18,13 @@ let entry;
 let device;
 
 const removeFile = (path) => editArchive(archive, (files) => Reflect.deleteProperty(files, path));
+const nestArchive = (...directoryPaths) =>
+	editArchive(archive, (files) => {
+		for (const [path, bytes] of Object.entries(files)) {
+			Reflect.deleteProperty(files, path);
+			for (const directoryPath of directoryPaths) files[`${directoryPath}/${path}`] = bytes;
+		}
+	});
 const editManifest = (changes) =>
 	editArchiveJson(archive, 'tare-backup.json', (manifest) => Object.assign(manifest, changes));
 const editEntry = (changes) =>
@@ -34,6 +47,8 @@ test.each([
 		'newer-version',
 		() => editManifest({ version: 3, topics: null }),
 	],
+	['a backup outside the archive’s root', 'not-a-backup', () => nestArchive('a/../..')],
+	['two backups', 'several-backups', () => nestArchive('January', 'February')],
 	['a missing entry file', 'damaged', () => removeFile('entries/1.json')],
 	['a missing photo', 'damaged', () => removeFile(`photos/${entry.id}.jpg`)],
 	[
@@ -67,6 +82,16 @@ test('rejects an archive whose content exceeds the free space', async () => {
 		code: 'insufficient-space',
 	});
 });
+
+test.each(['tare-backup-2027-01-09', 'My files/100% Tare (1)'])(
+	'restores a backup that was zipped again inside %p',
+	async (directoryPath) => {
+		await restoreArchive(device, nestArchive(directoryPath));
+
+		const { photoFileName } = device.state.entries.get(entry.id);
+		expect(await readPhotoBytes(device.adapters, photoFileName)).toEqual(JPEG_BYTES);
+	},
+);
 
 test('extracts no file that the format does not define', async () => {
 	await openArchive(

@@ -122,6 +122,7 @@ function putEntries(
 			revision: getRestoredRevision(entry, savedEntry, currentTime),
 			createdAt: entry.createdAt,
 			updatedAt: entry.updatedAt,
+			editCount: entry.editCount,
 		});
 	});
 }

@@ -24,7 +24,12 @@ function resolveTopic(
 	if (!savedTopic) return topic;
 
 	const savedEntries = getTopicEntryList(transaction.state, topic.id).getAll();
-	const mergedTopic = mergeTopics(savedTopic, topic, [...savedEntries, ...restoredEntries]);
+	const mergedTopic = mergeTopics(
+		savedTopic,
+		topic,
+		[...savedEntries, ...restoredEntries],
+		transaction.currentTime,
+	);
 	if (mergedTopic) return mergedTopic;
 	if (restoredEntries.length === 0) return savedTopic;
 

@@ -1,6 +1,7 @@
 import type { Entry, EntryInput } from '@/domain/entry';
 import { InvalidInputError } from '@/domain/errors';
 import { extendChoices } from '@/domain/fields/choices';
+import { getNextVersion } from '@/domain/record-version';
 import type { Topic } from '@/domain/topic';
 import { validateEntryValues } from '@/domain/validate-entry';
 import { runTransaction } from '@/services/run-transaction';
@@ -65,9 +66,7 @@ function putEntry(transaction: Transaction, input: EntryInput): SaveEntryResult 
 		replacedMeterIds: input.replacedMeterIds,
 		origin: 'own',
 		authorKey: getIdentity(transaction.state).id,
-		createdAt: savedEntry?.createdAt ?? transaction.currentTime,
-		// A merge keeps the later `updatedAt`, so a clock that was set back must not lower it.
-		updatedAt: Math.max(transaction.currentTime, savedEntry?.updatedAt ?? 0),
+		...getNextVersion(savedEntry, transaction.currentTime),
 	});
 	transaction.removeMatchingRows('drafts', (draft) => draft.id === input.id);
 	return { entry, isNew: !savedEntry };

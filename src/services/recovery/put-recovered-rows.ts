@@ -40,9 +40,14 @@ const RESOLVERS: { readonly [Name in CollectionName]?: RowResolver<Rows[Name]> }
 		JSON.stringify(saved) === JSON.stringify(PLACEHOLDER_SETTINGS)
 			? { ...recovered, isAppLockEnabled: true }
 			: saved,
-	topics: (recovered, saved, { state }) =>
+	topics: (recovered, saved, { state, currentTime }) =>
 		saved
-			? mergeTopics(saved, recovered, getTopicEntryList(state, saved.id).getAll())
+			? mergeTopics(
+					saved,
+					recovered,
+					getTopicEntryList(state, saved.id).getAll(),
+					currentTime,
+				)
 			: recovered,
 	conversations: (recovered, saved = recovered) =>
 		saved.name === PLACEHOLDER_PERSON_NAME ? { ...saved, name: recovered.name } : saved,

@@ -1,7 +1,7 @@
 import { group, max } from 'd3-array';
 
 import type { Adapters } from '@/adapters/adapters';
-import { mergeTopics } from '@/domain/backup/merge-topics';
+import { addMissingFields } from '@/domain/backup/merge-topics';
 import { getRowId } from '@/domain/community/community';
 import type { Identity } from '@/domain/identity';
 import type { Conversation, Message } from '@/domain/message';
@@ -18,9 +18,8 @@ const PLACEHOLDER_TOPIC_NAME = 'Recovered topic';
 function rebuildTopics(transaction: Transaction): void {
 	const ownEntries = transaction.getRows('entries').filter(({ origin }) => origin === 'own');
 	const entriesByTopicId = group(ownEntries, ({ topicId }) => topicId);
-	const helpers = transaction.getRows('helpers');
 	const otherRows = [
-		...helpers,
+		...transaction.getRows('helpers'),
 		...transaction.getRows('reminders'),
 		...transaction.getRows('drafts'),
 	];
@@ -34,8 +33,10 @@ function rebuildTopics(transaction: Transaction): void {
 		const entries = entriesByTopicId.get(topicId) ?? [];
 		const name = createTopicName(transaction, PLACEHOLDER_TOPIC_NAME);
 		const placeholder = reconstructTopic(topicId, name, entries);
-		const topic = savedTopic ? mergeTopics(savedTopic, placeholder, entries) : placeholder;
-		if (topic) transaction.putRow('topics', topic);
+		transaction.putRow(
+			'topics',
+			savedTopic ? addMissingFields(savedTopic, placeholder) : placeholder,
+		);
 	}
 }
 
