@@ -13,32 +13,9 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
 import { ChartFrame } from './chart-frame';
+import { createBarPath } from './chart-paths';
 import type { ChartScales } from './chart-scales';
 import { describeChartInterval, describeSeries } from './chart-summary';
-
-const BAR_WIDTH_FRACTION = 0.7;
-const MIN_BAR_WIDTH = 1;
-const MAX_BAR_WIDTH = 40;
-const MAX_CORNER_RADIUS = 6;
-
-/** Rounds the two corners furthest from zero. */
-function createBarPath(total: PeriodTotal, { getX, getY }: ChartScales): string {
-	const periodWidth = getX(total.end) - getX(total.start);
-	const width = Math.min(
-		MAX_BAR_WIDTH,
-		Math.max(MIN_BAR_WIDTH, periodWidth * BAR_WIDTH_FRACTION),
-	);
-	const left = getX(total.timestamp) - width / 2;
-	const right = left + width;
-	const baseY = getY(0);
-	const tipY = getY(total.value);
-	const radius = Math.min(MAX_CORNER_RADIUS, width / 2, Math.abs(baseY - tipY));
-	const cornerY = tipY + radius * Math.sign(total.value);
-	return (
-		`M${left},${baseY}V${cornerY}Q${left},${tipY} ${left + radius},${tipY}` +
-		`H${right - radius}Q${right},${tipY} ${right},${cornerY}V${baseY}Z`
-	);
-}
 
 interface BarChartProps {
 	/** Names the totals in the summary for screen readers. */

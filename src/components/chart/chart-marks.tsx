@@ -1,10 +1,11 @@
-import { area, curveMonotoneX, line } from 'd3-shape';
+import { area, curveMonotoneX } from 'd3-shape';
 import { useThemeColor } from 'heroui-native/hooks';
 import { type ReactNode, useId } from 'react';
 import { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import type { DataPoint } from '@/domain/series/series';
 
+import { createCurvePath, createDotsPath } from './chart-paths';
 import type { ChartScales } from './chart-scales';
 
 interface MarkProps {
@@ -24,7 +25,6 @@ function getDotDiameter(pointCount: number): number {
 	return pointCount <= 90 ? 6 : 4;
 }
 
-/** Draws each dot as the round cap of a short stroke, so that all share one native view. */
 export function Dots({
 	points,
 	color,
@@ -33,15 +33,9 @@ export function Dots({
 	diameter = getDotDiameter(points.length),
 }: DotsProps): ReactNode {
 	if (points.length === 0) return null;
-	const path = points
-		.map(
-			({ timestamp, value }) =>
-				`M${scales.getX(timestamp).toFixed(1)},${scales.getY(value).toFixed(1)}h0.01`,
-		)
-		.join('');
 	return (
 		<Path
-			d={path}
+			d={createDotsPath(points, scales)}
 			fill="none"
 			stroke={color}
 			strokeOpacity={isTranslucent ? 0.4 : 1}
@@ -53,13 +47,9 @@ export function Dots({
 
 export function Curve({ points, color, scales }: MarkProps): ReactNode {
 	if (points.length < 2) return null;
-	const createPath = line<DataPoint>()
-		.x(({ timestamp }) => scales.getX(timestamp))
-		.y(({ value }) => scales.getY(value))
-		.curve(curveMonotoneX);
 	return (
 		<Path
-			d={createPath(points) ?? ''}
+			d={createCurvePath(points, scales)}
 			fill="none"
 			stroke={color}
 			strokeWidth={2}
