@@ -58,7 +58,7 @@ describe('the topic screen', () => {
 
 		await renderApp(device, `/topic/${topic.id}`);
 
-		expect(screen.getByLabelText(/Count per day: 1\./)).toBeOnTheScreen();
+		expect(screen.getByLabelText(/Entry count per day: 1\./)).toBeOnTheScreen();
 	});
 
 	test('shows only a chart and three figures for one field with five entries', async () => {
@@ -69,7 +69,7 @@ describe('the topic screen', () => {
 		await renderApp(device, `/topic/${topic.id}`);
 
 		expect(screen.getAllByText(/^(Lowest|Highest|Latest)$/)).toHaveLength(3);
-		expect(screen.queryByText(/^(Count|Split by)/)).toBeNull();
+		expect(screen.queryByText(/^(Entry count|Split by)/)).toBeNull();
 	});
 
 	test('lists only its own entries', async () => {

@@ -6,7 +6,7 @@ import { MAX_DRAWN_POINT_COUNT } from '@/domain/chart/chart-line';
 import { thinPoints } from '@/domain/chart/thin-points';
 import type { Column } from '@/domain/columns';
 import { joinValueAndUnit } from '@/domain/format/value-format';
-import type { TimeInterval } from '@/domain/series/period';
+import type { BarUnit, TimeInterval } from '@/domain/series/period';
 import type { PeriodTotal } from '@/domain/series/summarize-periods';
 import { formatTotal } from '@/domain/series/summary-format';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -21,6 +21,7 @@ interface BarChartProps {
 	/** Names the totals in the summary for screen readers. */
 	readonly name: string;
 	readonly totals: readonly PeriodTotal[];
+	readonly unit: BarUnit;
 	readonly column: Column;
 	readonly color: TopicColor;
 	readonly interval: TimeInterval;
@@ -31,6 +32,7 @@ interface BarChartProps {
 export function BarChart({
 	name,
 	totals,
+	unit,
 	column,
 	color,
 	interval,
@@ -64,7 +66,7 @@ export function BarChart({
 			interval={interval}
 			values={[0, ...drawnTotals.map(({ value }) => value)]}
 			selectablePoints={drawnTotals}
-			isSelectedByTime
+			barUnit={unit}
 			onSelectPoint={onSelectTotal}
 			renderMarks={renderMarks}
 		/>

@@ -5,7 +5,7 @@ import { Text, type Tone } from '@/components/ui/text';
 import { createTimeTicks } from '@/domain/chart/time-axis';
 import type { Column } from '@/domain/columns';
 import { formatValueText } from '@/domain/format/value-format';
-import type { TimeInterval } from '@/domain/series/period';
+import type { BarUnit, TimeInterval } from '@/domain/series/period';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import type { ChartScales } from './chart-scales';
@@ -71,14 +71,15 @@ export function ValueAxisLabels({ ticks, column, scales }: ValueAxisLabelsProps)
 
 interface TimeAxisLabelsProps {
 	readonly interval: TimeInterval;
+	readonly barUnit?: BarUnit;
 	readonly scales: ChartScales;
 }
 
-export function TimeAxisLabels({ interval, scales }: TimeAxisLabelsProps): ReactNode {
+export function TimeAxisLabels({ interval, barUnit, scales }: TimeAxisLabelsProps): ReactNode {
 	const formatter = useFormatter();
 	const { fontScale } = useWindowDimensions();
 	const characterWidth = CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
-	const ticks = createTimeTicks(formatter, interval, scales.width / characterWidth);
+	const ticks = createTimeTicks(formatter, interval, scales.width / characterWidth, barUnit);
 
 	return ticks.map(({ timestamp, label }) => {
 		const centerX = Math.max(scales.getX(timestamp), (label.length * characterWidth) / 2);

@@ -7,8 +7,8 @@ import Svg, { Line } from 'react-native-svg';
 
 import { createValueAxis } from '@/domain/chart/value-axis';
 import type { Column } from '@/domain/columns';
-import type { TimeInterval } from '@/domain/series/period';
-import type { DataPoint } from '@/domain/series/series';
+import type { BarUnit, TimeInterval } from '@/domain/series/period';
+import { type DataPoint, getSeriesKind } from '@/domain/series/series';
 
 import { LABEL_HEIGHT, TimeAxisLabels, ValueAxisLabels } from './chart-axes';
 import {
@@ -37,13 +37,13 @@ interface ChartFrameProps<Point extends DataPoint> {
 	readonly summary: string;
 	readonly column: Column;
 	readonly interval: TimeInterval;
+	/** Present for bars, which a tap selects by time alone. */
+	readonly barUnit?: BarUnit;
 	/** The values that the value axis must cover. */
 	readonly values: readonly number[];
 	readonly thresholds?: readonly ChartThreshold[];
 	readonly isCompact?: boolean;
 	readonly selectablePoints: readonly Point[];
-	/** Whether a tap selects by time alone, as it does for bars. */
-	readonly isSelectedByTime?: boolean;
 	readonly onSelectPoint?: (point: Point) => void;
 	readonly renderMarks: (scales: ChartScales) => ReactNode;
 }
@@ -57,7 +57,7 @@ export function ChartFrame<Point extends DataPoint>({
 	thresholds = [],
 	isCompact = false,
 	selectablePoints,
-	isSelectedByTime = false,
+	barUnit,
 	onSelectPoint,
 	renderMarks,
 }: ChartFrameProps<Point>): ReactNode {
@@ -66,6 +66,7 @@ export function ChartFrame<Point extends DataPoint>({
 	const height = isCompact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
 	const valueAxis = createValueAxis(values, {
 		isCompact,
+		isCount: getSeriesKind(column) === 'count',
 		isDuration: column.type === 'duration',
 		thresholdValues: thresholds.map(({ value }) => value),
 	});
@@ -73,7 +74,7 @@ export function ChartFrame<Point extends DataPoint>({
 
 	function selectNearestPoint(position: PlotPosition, verticalWeight: number): void {
 		const nearestPoint = least(selectablePoints, (point) =>
-			measureDistance(scales, point, position, isSelectedByTime ? 0 : verticalWeight),
+			measureDistance(scales, point, position, barUnit ? 0 : verticalWeight),
 		);
 		if (nearestPoint) onSelectPoint?.(nearestPoint);
 	}
@@ -124,7 +125,7 @@ export function ChartFrame<Point extends DataPoint>({
 				<ValueAxisLabels ticks={valueAxis.ticks} column={column} scales={scales} />
 			</View>
 			<View style={{ height: LABEL_HEIGHT }}>
-				{width > 0 && <TimeAxisLabels interval={interval} scales={scales} />}
+				{width > 0 && <TimeAxisLabels interval={interval} barUnit={barUnit} scales={scales} />}
 			</View>
 		</View>
 	);

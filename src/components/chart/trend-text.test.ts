@@ -28,3 +28,9 @@ test.each([
 
 	expect(describeSlope(formatter, column, trend)).toBe(expectedText);
 });
+
+test('states the change of a night’s sleep in whole minutes', () => {
+	const trend = computeTrend(buildPoints([25_200, 26_208]));
+
+	expect(describeChange(formatter, buildField({ type: 'duration' }), trend)).toBe('Up 17 min');
+});

@@ -20,6 +20,7 @@ const ROLLING_SPANS = {
 	'12-months': { unit: 'month', count: 12 },
 } as const;
 
+const MIN_BAR_COUNT = 5;
 const MEAN_DAY_COUNTS: Record<BarUnit, number> = { day: 1, week: 7, month: 30.44 };
 
 /** "week", "month" and "year" are calendar periods. */
@@ -83,10 +84,10 @@ export function getSpanInterval(
 	}
 }
 
-/** Returns `span`, or a longer one if it would hold fewer than two bars of `barUnit`. */
+/** Returns `span`, or a longer one if it would hold too few bars of `barUnit`. */
 export function widenSpan(span: ChartSpan, barUnit: BarUnit, context: SpanContext): ChartSpan {
 	const dayCount = countDays(getSpanInterval(span, context));
 	const isChosenExactly = span.kind === 'custom' || span.kind === 'all';
-	if (isChosenExactly || dayCount >= 2 * MEAN_DAY_COUNTS[barUnit]) return span;
+	if (isChosenExactly || dayCount >= MIN_BAR_COUNT * MEAN_DAY_COUNTS[barUnit]) return span;
 	return { kind: barUnit === 'month' ? '12-months' : '3-months' };
 }

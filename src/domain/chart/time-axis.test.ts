@@ -17,3 +17,11 @@ test.each([
 
 	expect(ticks.map(({ label }) => label)).toEqual(expectedLabels);
 });
+
+test('labels weekly bars with their first days', () => {
+	const interval = createDayInterval(new Date(2026, 11, 21), new Date(2027, 0, 10));
+
+	const ticks = createTimeTicks({ ...formatter, firstWeekday: 1 }, interval, 40, 'week');
+
+	expect(ticks.map(({ label }) => label)).toEqual(['Dec 21', 'Dec 28', 'Jan 4']);
+});

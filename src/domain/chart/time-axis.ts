@@ -6,7 +6,7 @@ import { setDate } from 'date-fns/setDate';
 import { setHours } from 'date-fns/setHours';
 
 import type { Formatter } from '@/domain/format/formatter';
-import { countDays, type TimeInterval } from '@/domain/series/period';
+import { type BarUnit, countDays, listPeriods, type TimeInterval } from '@/domain/series/period';
 
 interface TimeTick {
 	readonly timestamp: number;
@@ -21,6 +21,9 @@ interface TickScale {
 
 /** The width that a label and its gap take, as a multiple of the width of the label. */
 const LABEL_SPACING_FACTOR = 1.5;
+
+/** A longer axis is labelled with months. */
+const MAX_DATED_DAY_COUNT = 120;
 
 function listDayMidpoints(interval: TimeInterval): Date[] {
 	return eachDayOfInterval(interval).map((day) => setHours(day, 12));
@@ -49,7 +52,7 @@ const TICK_SCALES: readonly TickScale[] = [
 		formatLabel: (formatter, timestamp) => formatter.formatDate(timestamp, 'shortWeekday'),
 	},
 	{
-		maxDayCount: 120,
+		maxDayCount: MAX_DATED_DAY_COUNT,
 		listDates: listDayMidpoints,
 		formatLabel: (formatter, timestamp) => formatter.formatDate(timestamp, 'dayMonth'),
 	},
@@ -61,19 +64,35 @@ const TICK_SCALES: readonly TickScale[] = [
 	{ ...YEAR_SCALE, maxDayCount: 1100, listDates: listMonthMidpoints },
 ];
 
+function listScaleTicks(formatter: Formatter, interval: TimeInterval): TimeTick[] {
+	const dayCount = countDays(interval);
+	const scale = TICK_SCALES.find(({ maxDayCount }) => dayCount <= maxDayCount) ?? YEAR_SCALE;
+	return scale
+		.listDates(interval)
+		.map((date) => date.getTime())
+		.map((timestamp) => ({ timestamp, label: scale.formatLabel(formatter, timestamp) }));
+}
+
+/** Puts each week's first day under the middle of its bar. */
+function listWeekTicks(formatter: Formatter, interval: TimeInterval): TimeTick[] {
+	return listPeriods(interval, 'week', formatter.firstWeekday).map(({ start, end }) => ({
+		timestamp: (start + end) / 2,
+		label: formatter.formatDate(start, 'dayMonth'),
+	}));
+}
+
 /** Returns evenly spaced ticks whose labels, with a gap after each, fit in `characterCount`. */
 export function createTimeTicks(
 	formatter: Formatter,
 	interval: TimeInterval,
 	characterCount: number,
+	barUnit?: BarUnit,
 ): TimeTick[] {
-	const dayCount = countDays(interval);
-	const scale = TICK_SCALES.find(({ maxDayCount }) => dayCount <= maxDayCount) ?? YEAR_SCALE;
-	const ticks = scale
-		.listDates(interval)
-		.map((date) => date.getTime())
-		.filter((timestamp) => timestamp >= interval.start && timestamp <= interval.end)
-		.map((timestamp) => ({ timestamp, label: scale.formatLabel(formatter, timestamp) }));
+	const hasWeekTicks = barUnit === 'week' && countDays(interval) <= MAX_DATED_DAY_COUNT;
+	const listTicks = hasWeekTicks ? listWeekTicks : listScaleTicks;
+	const ticks = listTicks(formatter, interval).filter(
+		({ timestamp }) => timestamp >= interval.start && timestamp <= interval.end,
+	);
 
 	const tickLength =
 		Math.max(1, ...ticks.map(({ label }) => label.length)) * LABEL_SPACING_FACTOR;

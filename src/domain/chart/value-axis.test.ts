@@ -56,3 +56,7 @@ test('covers any values with two to seven ticks', () => {
 		{ seed: 1, numRuns: 500 },
 	);
 });
+
+test('a count has only whole ticks', () => {
+	expect(createValueAxis([0, 1], { isDuration: false, isCount: true }).ticks).toEqual([0, 1]);
+});

@@ -12,6 +12,8 @@ export interface ValueAxis {
 interface ValueAxisOptions {
 	/** The values are seconds. */
 	readonly isDuration: boolean;
+	/** The values are counts, so no tick is a fraction. */
+	readonly isCount?: boolean;
 	/** The axis is short, so it has fewer ticks. */
 	readonly isCompact?: boolean;
 	readonly thresholdValues?: readonly number[];
@@ -28,9 +30,10 @@ const MAX_THRESHOLD_DISTANCE_FACTOR = 2;
 /** A smaller spread is the rounding error of a moving average of equal values. */
 const MIN_RELATIVE_SPREAD = 1e-10;
 
-function getStep(min: number, max: number, { isDuration, isCompact }: ValueAxisOptions): number {
+function getStep(min: number, max: number, { isDuration, isCount, isCompact }: ValueAxisOptions): number {
 	const intervalCount = isCompact ? COMPACT_INTERVAL_COUNT : TARGET_INTERVAL_COUNT;
 	const decimalStep = tickStep(min, max, intervalCount);
+	if (isCount) return Math.max(decimalStep, 1);
 	if (!isDuration || decimalStep <= MAX_DECIMAL_STEP_IN_SECONDS) return decimalStep;
 
 	const minStep = (max - min) / (intervalCount + 1);

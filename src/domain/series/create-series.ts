@@ -15,9 +15,10 @@ import {
 } from './series';
 import { extendCoverage, spreadUse } from './spread-use';
 
-/** Call `addEntry` with each of `entries` in order, then `getSeries`. */
+/** Call `addEntry` with each of `entries`, oldest first, then `getSeries`. */
 interface SeriesBuilder {
-	readonly entries: readonly Entry[];
+	/** Newest first. */
+	readonly entries: Entry[];
 	readonly addEntry: (entry: Entry) => void;
 	readonly getSeries: () => Series;
 }
@@ -41,7 +42,7 @@ function createValueBuilder(
 		: [];
 	const points: SeriesPoint[] = [];
 	return {
-		entries: entryList.getBetween(interval).reverse(),
+		entries: entryList.getBetween(interval),
 		addEntry(entry) {
 			// Both readers remember the previous entry, so each must see every one.
 			const storedValue = readValue(entry);
@@ -64,7 +65,7 @@ function createMeterBuilder(
 	const coverage: TimeInterval[] = [];
 	return {
 		// A later reading reveals the use up to the end of `interval`.
-		entries: entryList.getBetween({ start: interval.start, end: Infinity }).reverse(),
+		entries: entryList.getBetween({ start: interval.start, end: Infinity }),
 		addEntry(entry) {
 			const { measuredAt } = entry;
 			const change = readChange(entry);
@@ -97,7 +98,7 @@ function createBuilder(
 /** Returns the values of `column` within `interval`, as its meaning defines them. */
 export function createSeries(source: SeriesSource, column: Column, interval: TimeInterval): Series {
 	const { entries, addEntry, getSeries } = createBuilder(source, column, interval);
-	entries.forEach(addEntry);
+	entries.reverse().forEach(addEntry);
 	return getSeries();
 }
 
@@ -110,6 +111,7 @@ export async function createSeriesInSlices(
 ): Promise<Series> {
 	await slicer.yieldIfDue();
 	const { entries, addEntry, getSeries } = createBuilder(source, column, interval);
-	await slicer.visitItems(entries, addEntry);
+	await slicer.yieldIfDue();
+	await slicer.visitItems(entries.reverse(), addEntry);
 	return getSeries();
 }

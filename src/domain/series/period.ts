@@ -16,6 +16,13 @@ export type BarUnit = 'day' | 'week' | 'month';
 export type PeriodUnit = BarUnit | 'year';
 export type Weekday = LocaleSettings['firstWeekday'];
 
+const PERIOD_LENGTHS: Record<PeriodUnit, { monthCount: number; dayCount: number }> = {
+	day: { monthCount: 0, dayCount: 1 },
+	week: { monthCount: 0, dayCount: 7 },
+	month: { monthCount: 1, dayCount: 0 },
+	year: { monthCount: 12, dayCount: 0 },
+};
+
 /** Returns the first instant of the local day that is `dayOffset` days after that of `timestamp`. */
 export function getDayStart(timestamp: number, dayOffset = 0): number {
 	const date = new Date(timestamp);
@@ -65,16 +72,19 @@ export function getPeriodInterval(
 
 /** Returns the whole calendar periods that overlap `interval`, oldest first. */
 export function listPeriods(
-	{ start, end }: TimeInterval,
+	interval: TimeInterval,
 	unit: PeriodUnit,
 	firstWeekday: Weekday,
 ): TimeInterval[] {
+	const firstDate = new Date(getPeriodInterval(interval.start, unit, firstWeekday).start);
+	const [year, month, day] = [firstDate.getFullYear(), firstDate.getMonth(), firstDate.getDate()];
+	const { monthCount, dayCount } = PERIOD_LENGTHS[unit];
 	const periods: TimeInterval[] = [];
-	let timestamp = start;
-	while (timestamp <= end) {
-		const period = getPeriodInterval(timestamp, unit, firstWeekday);
-		periods.push(period);
-		timestamp = period.end + 1;
+	// One `Date` a period, because local-time conversions are slow on Hermes.
+	for (let index = 1, start = firstDate.getTime(); start <= interval.end; index += 1) {
+		const nextStart = new Date(year, month + index * monthCount, day + index * dayCount).getTime();
+		periods.push({ start, end: nextStart - 1 });
+		start = nextStart;
 	}
 	return periods;
 }
@@ -85,10 +95,8 @@ export function countDays({ start, end }: TimeInterval): number {
 
 /** Returns a time on the day that is `count` periods after that of `timestamp`. */
 export function addPeriods(timestamp: number, unit: PeriodUnit, count: number): number {
-	if (unit === 'day' || unit === 'week') {
-		return getDayStart(timestamp, unit === 'week' ? 7 * count : count);
-	}
-	return addMonths(getDayStart(timestamp), unit === 'year' ? 12 * count : count).getTime();
+	const { monthCount, dayCount } = PERIOD_LENGTHS[unit];
+	return addMonths(getDayStart(timestamp, count * dayCount), count * monthCount).getTime();
 }
 
 /** Returns the unit that divides `interval` into a legible number of bars. */

@@ -14,6 +14,7 @@ import {
 	joinPairValues,
 } from '@/domain/format/value-format';
 import type { StatKind } from '@/domain/helper';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/domain/time';
 
 import { getSeriesKind } from './series';
 import type { SeriesFigures } from './summarize-groups';
@@ -74,6 +75,12 @@ export function formatSeriesStat(
 	return joinPairValues(values);
 }
 
+/** Like `formatSeriesStat`, but a pair omits its unit, to fit beside other figures. */
+export function formatCompactStat(formatter: Formatter, figures: SeriesFigures, stat: StatKind): FormattedValue {
+	const value = formatSeriesStat(formatter, figures, stat);
+	return figures.series.length > 1 ? { text: value.text } : value;
+}
+
 /** A difference under 10 keeps two significant digits, as it is less precise than its operands. */
 export function formatMagnitude(
 	formatter: Formatter,
@@ -88,13 +95,18 @@ export function formatMagnitude(
 
 /**
  * Formats the size of a trend's change. One under both 1 and 1% of the values keeps one significant
- * digit: 0.1 on 38.6, not 0.096.
+ * digit: 0.1 on 38.6, not 0.096. Durations of hours change by whole minutes.
  */
 export function formatTrendChange(
 	formatter: Formatter,
 	column: Column,
 	{ change, fittedLine: [startPoint] }: Trend,
 ): FormattedValue {
+	const minuteCount = Math.round(Math.abs(change) / SECONDS_PER_MINUTE);
+	const isInHours = column.type === 'duration' && !column.unit && startPoint.value >= SECONDS_PER_HOUR;
+	if (isInHours && minuteCount > 0 && minuteCount < 60) {
+		return { text: formatter.formatNumber(minuteCount), unit: 'min' };
+	}
 	const isSmall = Math.abs(change) < Math.min(1, Math.abs(startPoint.value) / 100);
 	return formatMagnitude(formatter, column, isSmall ? Number(change.toPrecision(1)) : change);
 }

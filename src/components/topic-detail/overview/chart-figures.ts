@@ -5,7 +5,8 @@ import type { FormattedValue } from '@/domain/format/value-format';
 import type { StatKind } from '@/domain/helper';
 import type { BarUnit } from '@/domain/series/period';
 import { ENTRY_COUNT_COLUMN, getSeriesKind } from '@/domain/series/series';
-import { formatSeriesStat, formatStat } from '@/domain/series/summary-format';
+import type { Summary } from '@/domain/series/summary';
+import { formatCompactStat, formatSeriesStat, formatStat } from '@/domain/series/summary-format';
 import type { GroupStat } from '@/domain/topic-view';
 
 import { describeEntryCount, describeGroup } from './overview-text';
@@ -55,6 +56,13 @@ export function getMainFigure(
 	};
 }
 
+function listAnswerFigures({ formatNumber }: Formatter, { sum, count, mean }: Summary): ChartFigure[] {
+	return [
+		{ value: { text: formatNumber(count - sum) }, label: 'No' },
+		{ value: { text: formatNumber(Math.round(100 * mean)), unit: '%' }, label: 'Answered yes' },
+	];
+}
+
 /** Returns the figures under the chart: those of its bars if one is complete, or of its values. */
 export function listOtherFigures(
 	formatter: Formatter,
@@ -63,7 +71,10 @@ export function listOtherFigures(
 ): ChartFigure[] {
 	const { request, barSummary, entryCount } = chart;
 	const { barUnit, columns } = request;
-	if (barUnit && barSummary) {
+	const [summary] = chart.summaries;
+	const isYesNo = columns[0].type === 'bool' && columns[0].id !== ENTRY_COUNT_COLUMN.id;
+	if (isYesNo && summary) return listAnswerFigures(formatter, summary);
+	if (barUnit && barSummary && summary) {
 		return PERIOD_STATS.map((stat) => ({
 			value: formatStat(formatter, columns[0], stat, barSummary),
 			label: PERIOD_LABELS[barUnit][stat],
@@ -75,7 +86,7 @@ export function listOtherFigures(
 	const stats: readonly StatKind[] =
 		getMainStat(chart, groupStat) === 'mean' ? ['min', 'max', 'last'] : PERIOD_STATS;
 	return stats.map((stat) => ({
-		value: formatSeriesStat(formatter, chart, stat),
+		value: formatCompactStat(formatter, chart, stat),
 		label: STAT_LABELS[stat],
 	}));
 }

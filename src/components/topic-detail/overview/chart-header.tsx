@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Figure } from '@/components/ui/figure';
 import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
 import { type FormattedValue, joinValueAndUnit } from '@/domain/format/value-format';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
@@ -31,41 +32,32 @@ export function ChartHeader({ summary, selection, onClearSelection }: ChartHeade
 	const [summaryHeight, setSummaryHeight] = useState(0);
 	useAnnouncement(selection && `${joinValueAndUnit(selection.value)}, ${selection.label}`);
 
-	if (selection) {
-		return (
-			<View className="flex-row items-center" style={{ minHeight: summaryHeight }}>
-				<View className="flex-1">
-					<Figure
-						isLarge={
-							joinValueAndUnit(selection.value).length <= MAX_LARGE_SELECTION_LENGTH
-						}
-						value={selection.value}
-						label={selection.label}
-					/>
-				</View>
-				{selection.trailing}
-				<View className="-mr-3">
-					<IconButton
-						icon={X}
-						accessibilityLabel="Clear selection"
-						onPress={onClearSelection}
-					/>
-				</View>
-			</View>
-		);
-	}
+	const { value, label, trailing } = selection ?? summary;
+	const isLarge = selection
+		? joinValueAndUnit(value).length <= MAX_LARGE_SELECTION_LENGTH
+		: value.text.length <= MAX_LARGE_VALUE_LENGTH;
 	return (
 		<View
-			className="min-h-18 flex-row flex-wrap items-start justify-between gap-x-2 pb-2"
-			onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}
+			className="pb-2"
+			style={{ minHeight: selection ? summaryHeight : undefined }}
+			onLayout={(event) => {
+				if (!selection) setSummaryHeight(event.nativeEvent.layout.height);
+			}}
 		>
-			<Figure
-				isLarge={summary.value.text.length <= MAX_LARGE_VALUE_LENGTH}
-				value={summary.value}
-				label={summary.label}
-				className="max-w-full"
-			/>
-			{summary.trailing}
+			<View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-2">
+				<Figure isLarge={isLarge} value={value} className={selection ? 'flex-1' : 'max-w-full'} />
+				<View className="max-w-full flex-row items-center">
+					{trailing}
+					{selection && (
+						<View className="-mr-3">
+							<IconButton icon={X} accessibilityLabel="Clear selection" onPress={onClearSelection} />
+						</View>
+					)}
+				</View>
+			</View>
+			<Text variant="caption" tone="muted">
+				{label}
+			</Text>
 		</View>
 	);
 }

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import type { Column } from '@/domain/columns';
 import { joinValueAndUnit } from '@/domain/format/value-format';
 import type { GroupFigures } from '@/domain/series/summarize-groups';
-import { formatSeriesStat } from '@/domain/series/summary-format';
+import { formatCompactStat } from '@/domain/series/summary-format';
 import type { GroupStat } from '@/domain/topic-view';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
@@ -45,13 +45,11 @@ export function GroupRow({
 	const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
 	const { accent } = useTopicPalette(color);
 	const countText = describeEntryCount(formatter, column, group.entryCount);
-	const value = formatSeriesStat(formatter, group, stat);
+	const value = formatCompactStat(formatter, group, stat);
 	const linePoints = group.periodSummaries.map(({ period, summary }) => ({
 		timestamp: period.start,
 		value: summary[stat],
 	}));
-	// A pair leaves no room for its unit, which the chart above shows.
-	const shownValue = group.series.length > 1 ? { text: value.text } : value;
 	const figures = (
 		<View className="max-w-full flex-row flex-wrap items-center gap-x-2">
 			<Sparkline
@@ -61,7 +59,7 @@ export function GroupRow({
 			/>
 			<Figure
 				isSmall
-				value={shownValue}
+				value={value}
 				className={isWide ? 'min-w-21 items-end' : 'min-w-17 items-end'}
 			/>
 		</View>

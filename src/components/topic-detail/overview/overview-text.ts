@@ -24,7 +24,7 @@ export const SPAN_LABELS: Readonly<Record<ChartSpan['kind'], string>> = {
 /** Returns, for example, "Weight" or "Systolic / Diastolic". */
 export function describeColumns(columns: readonly Column[]): string {
 	return columns
-		.map(({ id, name }) => (id === ENTRY_COUNT_COLUMN.id ? 'Count' : name))
+		.map(({ id, name }) => (id === ENTRY_COUNT_COLUMN.id ? 'Entry count' : name))
 		.join(' / ');
 }
 

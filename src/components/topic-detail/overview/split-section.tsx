@@ -32,7 +32,7 @@ export function SplitSection(overview: Overview): ReactNode {
 		<View>
 			{split ? (
 				<>
-					<View className="-mt-1 flex-row flex-wrap items-center gap-x-4 pr-1">
+					<View className="-mt-1 flex-row flex-wrap items-center justify-end gap-x-4 pr-1">
 						<View className="grow">
 							<SectionTitle title="Split by" />
 						</View>
