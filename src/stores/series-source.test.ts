@@ -8,7 +8,10 @@ const topic = buildTopic();
 
 function addEntries(state, entryCount, newestUnloadedTimestamp, entryTopic = topic) {
 	const changeSet = new ChangeSet();
-	changeSet.putRows('entries', Array.from({ length: entryCount }, () => buildEntry(entryTopic)));
+	changeSet.putRows(
+		'entries',
+		Array.from({ length: entryCount }, () => buildEntry(entryTopic)),
+	);
 	return { ...applyChangeSet(state, changeSet), newestUnloadedTimestamp };
 }
 

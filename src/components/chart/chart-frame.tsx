@@ -125,7 +125,9 @@ export function ChartFrame<Point extends DataPoint>({
 				<ValueAxisLabels ticks={valueAxis.ticks} column={column} scales={scales} />
 			</View>
 			<View style={{ height: LABEL_HEIGHT }}>
-				{width > 0 && <TimeAxisLabels interval={interval} barUnit={barUnit} scales={scales} />}
+				{width > 0 && (
+					<TimeAxisLabels interval={interval} barUnit={barUnit} scales={scales} />
+				)}
 			</View>
 		</View>
 	);

@@ -32,7 +32,10 @@ export function createBarPath(total: PeriodTotal, { getX, getY }: ChartScales): 
 /** Each dot is the round cap of a short stroke, so that all share one native view. */
 export function createDotsPath(points: readonly DataPoint[], { getX, getY }: ChartScales): string {
 	return points
-		.map(({ timestamp, value }) => `M${getX(timestamp).toFixed(1)},${getY(value).toFixed(1)}h0.01`)
+		.map(
+			({ timestamp, value }) =>
+				`M${getX(timestamp).toFixed(1)},${getY(value).toFixed(1)}h0.01`,
+		)
 		.join('');
 }
 

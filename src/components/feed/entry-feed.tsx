@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { type ScrollViewProps, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EntryCard } from '@/components/entry/entry-card';
 import { SectionTitle } from '@/components/layout/section';
@@ -19,26 +19,16 @@ import { createFeedRows, type FeedRow } from './feed-rows';
 const PAGE_ENTRY_COUNT = 100;
 
 interface EntryFeedProps {
-	/** Limits the list to one of the user's topics. */
-	readonly topicId?: string;
 	readonly header: ReactElement;
-	/** The bottom safe-area inset, on a screen without the tab bar. */
-	readonly bottomInset?: number;
-	readonly onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** Entries grouped by day, newest first. It reads only as many as the user has scrolled to. */
-export function EntryFeed({
-	topicId,
-	header,
-	bottomInset = 0,
-	onScroll,
-}: EntryFeedProps): ReactNode {
+export function EntryFeed({ header }: EntryFeedProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	const [entryLimit, setEntryLimit] = useState(PAGE_ENTRY_COUNT);
-	const entries = useNewestEntries(isFullyLoaded ? entryLimit : START_UP_ENTRY_COUNT, topicId);
+	const entries = useNewestEntries(isFullyLoaded ? entryLimit : START_UP_ENTRY_COUNT);
 	const listRef = useRef<FlashListRef<FeedRow>>(null);
 	useScrollToTop(listRef);
 
@@ -66,7 +56,6 @@ export function EntryFeed({
 			keyExtractor={(row) => row.key}
 			getItemType={(row) => row.kind}
 			maintainVisibleContentPosition={{ disabled: true }}
-			onScroll={onScroll}
 			onEndReached={() => setEntryLimit(entries.length + PAGE_ENTRY_COUNT)}
 			onEndReachedThreshold={3}
 			ListHeaderComponent={header}
@@ -75,7 +64,7 @@ export function EntryFeed({
 			}
 			contentContainerStyle={{
 				paddingHorizontal: 16,
-				paddingBottom: ACTION_BUTTON_CLEARANCE + bottomInset,
+				paddingBottom: ACTION_BUTTON_CLEARANCE,
 			}}
 		/>
 	);

@@ -69,6 +69,18 @@ describe('bars', () => {
 		expect(bars.map(({ value }) => value)).toEqual(expectedTotals);
 	});
 
+	test('continue across the new year', async () => {
+		const { bars } = await prepareRows(
+			[
+				['2025-12-30T08:00', { Distance: 1 }],
+				['2026-01-01T00:00', { Distance: 2 }],
+			],
+			{ barUnit: 'day', interval: buildInterval('2025-12-30', '2026-01-02') },
+		);
+
+		expect(bars.map(({ value }) => value)).toEqual([1, 0, 2, 0]);
+	});
+
 	test('leave the unfinished week out of their average and lowest', async () => {
 		const { barSummary } = await prepareRows(
 			[

@@ -1,7 +1,13 @@
 import { max } from 'd3-array';
 
 import { createSeriesInSlices } from '@/domain/series/create-series';
-import { type BarUnit, countDays, type TimeInterval, type Weekday } from '@/domain/series/period';
+import {
+	type BarUnit,
+	countDays,
+	listPeriods,
+	type TimeInterval,
+	type Weekday,
+} from '@/domain/series/period';
 import type { Series, SeriesPoint, SeriesSource } from '@/domain/series/series';
 import type { GroupName, Split } from '@/domain/series/split';
 import {
@@ -83,11 +89,32 @@ async function prepareLines(
 	return { lines, averageWindowDays, trend, bars: [] };
 }
 
-function prepareBars({ series }: SeriesFigures, unit: BarUnit, request: ChartRequest): ChartMarks {
-	const { firstWeekday, currentTime } = request;
-	const bars = series.flatMap((one) =>
-		listPeriodTotals(one, { unit, firstWeekday, currentTime }),
-	);
+/** Divides the interval of daily bars into years, since a decade of them takes several frames. */
+function listBarBatches(interval: TimeInterval, unit: BarUnit): TimeInterval[] {
+	if (unit !== 'day') return [interval];
+	return listPeriods(interval, 'year', 0).map(({ start, end }) => ({
+		start: Math.max(start, interval.start),
+		end: Math.min(end, interval.end),
+	}));
+}
+
+async function prepareBars(
+	{ series: [series] }: SeriesFigures,
+	unit: BarUnit,
+	{ interval, firstWeekday, currentTime }: ChartRequest,
+	slicer: TimeSlicer,
+): Promise<ChartMarks> {
+	const bars: PeriodTotal[] = [];
+	if (!series) return { lines: [], bars };
+	for (const batch of listBarBatches(interval, unit)) {
+		bars.push(
+			...listPeriodTotals(
+				{ ...series, interval: batch },
+				{ unit, firstWeekday, currentTime },
+			),
+		);
+		await slicer.yieldIfDue();
+	}
 	const summary = summarizePoints(bars.filter(({ isComplete }) => isComplete));
 	const barSummary = summary && {
 		...summary,
@@ -110,7 +137,7 @@ export async function prepareChart(request: ChartRequest, slicer: TimeSlicer): P
 	);
 	await slicer.yieldIfDue();
 	const marks = barUnit
-		? prepareBars(figures, barUnit, request)
+		? await prepareBars(figures, barUnit, request, slicer)
 		: await prepareLines(figures, interval, slicer);
 	return { request, groups, ...figures, ...marks };
 }

@@ -30,7 +30,11 @@ const MAX_THRESHOLD_DISTANCE_FACTOR = 2;
 /** A smaller spread is the rounding error of a moving average of equal values. */
 const MIN_RELATIVE_SPREAD = 1e-10;
 
-function getStep(min: number, max: number, { isDuration, isCount, isCompact }: ValueAxisOptions): number {
+function getStep(
+	min: number,
+	max: number,
+	{ isDuration, isCount, isCompact }: ValueAxisOptions,
+): number {
 	const intervalCount = isCompact ? COMPACT_INTERVAL_COUNT : TARGET_INTERVAL_COUNT;
 	const decimalStep = tickStep(min, max, intervalCount);
 	if (isCount) return Math.max(decimalStep, 1);

@@ -82,7 +82,11 @@ export function listPeriods(
 	const periods: TimeInterval[] = [];
 	// One `Date` a period, because local-time conversions are slow on Hermes.
 	for (let index = 1, start = firstDate.getTime(); start <= interval.end; index += 1) {
-		const nextStart = new Date(year, month + index * monthCount, day + index * dayCount).getTime();
+		const nextStart = new Date(
+			year,
+			month + index * monthCount,
+			day + index * dayCount,
+		).getTime();
 		periods.push({ start, end: nextStart - 1 });
 		start = nextStart;
 	}

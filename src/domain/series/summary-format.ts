@@ -76,7 +76,11 @@ export function formatSeriesStat(
 }
 
 /** Like `formatSeriesStat`, but a pair omits its unit, to fit beside other figures. */
-export function formatCompactStat(formatter: Formatter, figures: SeriesFigures, stat: StatKind): FormattedValue {
+export function formatCompactStat(
+	formatter: Formatter,
+	figures: SeriesFigures,
+	stat: StatKind,
+): FormattedValue {
 	const value = formatSeriesStat(formatter, figures, stat);
 	return figures.series.length > 1 ? { text: value.text } : value;
 }
@@ -103,7 +107,8 @@ export function formatTrendChange(
 	{ change, fittedLine: [startPoint] }: Trend,
 ): FormattedValue {
 	const minuteCount = Math.round(Math.abs(change) / SECONDS_PER_MINUTE);
-	const isInHours = column.type === 'duration' && !column.unit && startPoint.value >= SECONDS_PER_HOUR;
+	const isInHours =
+		column.type === 'duration' && !column.unit && startPoint.value >= SECONDS_PER_HOUR;
 	if (isInHours && minuteCount > 0 && minuteCount < 60) {
 		return { text: formatter.formatNumber(minuteCount), unit: 'min' };
 	}

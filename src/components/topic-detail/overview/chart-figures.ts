@@ -56,7 +56,10 @@ export function getMainFigure(
 	};
 }
 
-function listAnswerFigures({ formatNumber }: Formatter, { sum, count, mean }: Summary): ChartFigure[] {
+function listAnswerFigures(
+	{ formatNumber }: Formatter,
+	{ sum, count, mean }: Summary,
+): ChartFigure[] {
 	return [
 		{ value: { text: formatNumber(count - sum) }, label: 'No' },
 		{ value: { text: formatNumber(Math.round(100 * mean)), unit: '%' }, label: 'Answered yes' },

@@ -45,12 +45,20 @@ export function ChartHeader({ summary, selection, onClearSelection }: ChartHeade
 			}}
 		>
 			<View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-2">
-				<Figure isLarge={isLarge} value={value} className={selection ? 'flex-1' : 'max-w-full'} />
+				<Figure
+					isLarge={isLarge}
+					value={value}
+					className={selection ? 'flex-1' : 'max-w-full'}
+				/>
 				<View className="max-w-full flex-row items-center">
 					{trailing}
 					{selection && (
 						<View className="-mr-3">
-							<IconButton icon={X} accessibilityLabel="Clear selection" onPress={onClearSelection} />
+							<IconButton
+								icon={X}
+								accessibilityLabel="Clear selection"
+								onPress={onClearSelection}
+							/>
 						</View>
 					)}
 				</View>

@@ -57,7 +57,8 @@ export function TotalChartView({ chart, unit, color, summary }: TotalChartViewPr
 			/>
 			<BarChart
 				name={name}
-				totals={chart.bars} unit={unit}
+				totals={chart.bars}
+				unit={unit}
 				column={column}
 				color={color}
 				interval={interval}
