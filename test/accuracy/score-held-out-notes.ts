@@ -1,18 +1,25 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
-
 import { sum } from 'd3-array';
 
-import { FIXTURE_DIRECTORY, readFixture, scoreCase } from '../support/parser-fixtures';
+import { HELD_OUT_FIXTURES, scoreCase } from '../support/parser-fixtures';
 
-for (const fileName of readdirSync(path.join(FIXTURE_DIRECTORY, 'held-out'))) {
-	const { topics, cases } = readFixture(`held-out/${fileName}`);
-	const scores = cases.map((testCase) => scoreCase(testCase, topics));
-	const exactCount = scores.filter(({ isExact }) => isExact).length;
-	const correctCount = sum(scores, (score) => score.correctCount);
-	const filledCount = sum(scores, (score) => score.filledCount);
-	const caseKind = cases[0].lines ? 'screenshots' : 'notes';
-	console.log(
-		`${fileName}: ${exactCount} of ${cases.length} ${caseKind} exact, ${correctCount} of ${filledCount} filled values right`,
-	);
+function formatPercent(count, total) {
+	return `${((100 * count) / total).toFixed(1)}%`;
 }
+
+console.table(
+	HELD_OUT_FIXTURES.flatMap(({ fileName, modes, cases }) =>
+		modes.map((mode) => {
+			const scores = cases.map((testCase) => scoreCase(testCase, mode, cases));
+			return {
+				fileName,
+				mode,
+				caseCount: cases.length,
+				exact: formatPercent(scores.filter(({ isExact }) => isExact).length, cases.length),
+				precision: formatPercent(
+					sum(scores, (score) => score.correctCount),
+					sum(scores, (score) => score.filledCount),
+				),
+			};
+		}),
+	),
+);

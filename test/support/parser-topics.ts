@@ -1,4 +1,6 @@
 import { parseNote } from '@/domain/parser/parse-note';
+import { buildTopicProfile } from '@/domain/parser/topic-profile';
+import { createTopicTemplates } from '@/domain/templates/topic-templates';
 
 import { buildField } from './builders';
 
@@ -36,6 +38,24 @@ export const knitFields = buildFields({
 	time: { type: 'duration' },
 });
 
+export const PARSE_OPTIONS = { locale: 'en-GB', referenceTime: new Date(2027, 0, 9, 9) };
+export const TEMPLATES = createTopicTemplates({
+	locale: 'en-GB',
+	measurementSystem: 'metric',
+	temperatureUnit: '°C',
+});
+
+export function getTemplateFields(templateKey) {
+	return TEMPLATES.find(({ key }) => key === templateKey).fields;
+}
+
 export function parseText(text, fields, locale = 'en-GB') {
-	return parseNote(text, fields, { locale, referenceTime: new Date(2027, 0, 9, 9) });
+	return parseNote(text, fields, { ...PARSE_OPTIONS, locale });
+}
+
+export function parseWithHistory(text, fields, entries) {
+	return parseNote(text, fields, {
+		...PARSE_OPTIONS,
+		profile: buildTopicProfile(fields, entries),
+	});
 }

@@ -82,9 +82,9 @@ test('keeps the values when the note is deleted', () => {
 });
 
 test('vacates the field that a saved value is moved from', () => {
-	const editor = editEntry({ Dose: 40 }, '40 g');
+	const editor = editEntry({ Dose: 20 }, '20 g');
 
-	editor.moveMatch('40 g', 'Yield');
+	editor.moveMatch('20 g', 'Yield');
 
-	expect(editor.values).toEqual({ Yield: 40 });
+	expect(editor.values).toEqual({ Yield: 20 });
 });

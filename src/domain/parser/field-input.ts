@@ -2,6 +2,7 @@ import { formatISO } from 'date-fns/formatISO';
 
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 
+import { translateTokens } from './languages/translate-tokens';
 import { createNumericParser } from './numeric-parser';
 import type { ParseOptions } from './parse-result';
 import { parseBooleanWord } from './readers/boolean-words';
@@ -38,7 +39,7 @@ function removeUnit(text: string, unit?: string): string {
 export function parseFieldInput(
 	field: FieldDef,
 	text: string,
-	{ locale, referenceTime }: ParseOptions,
+	{ locale, language = locale, referenceTime }: ParseOptions,
 ): FieldValue | undefined {
 	const trimmedText = text.trim();
 	switch (field.type) {
@@ -52,7 +53,7 @@ export function parseFieldInput(
 			return tokens.length === 1 ? parseBooleanWord(getText(tokens, 0)) : undefined;
 		}
 		case 'date': {
-			const tokens = tokenizeText(trimmedText);
+			const tokens = translateTokens(tokenizeText(trimmedText), trimmedText, language);
 			const date = readDate(tokens, 0, { dateOrder: getDateOrder(locale), referenceTime });
 			return date?.nextIndex === tokens.length
 				? formatISO(date.value, { representation: 'date' })

@@ -1,17 +1,11 @@
-import { readdirSync } from 'node:fs';
+import { scoreCase, TUNING_FIXTURES } from '@test/support/parser-fixtures';
 
-import { FIXTURE_DIRECTORY, readFixture, scoreCase } from '@test/support/parser-fixtures';
-
-const fileNames = readdirSync(FIXTURE_DIRECTORY).filter((name) =>
-	/^(notes|screenshots)/.test(name),
+const runs = TUNING_FIXTURES.flatMap(({ fileName, modes, cases }) =>
+	modes.map((mode) => [fileName, mode, cases]),
 );
-const knownFailureIdsByFile = readFixture('known-failures.json');
 
-test.each(fileNames)('reads the expected values of %s, apart from known failures', (fileName) => {
-	const { topics, cases } = readFixture(fileName);
-	const knownFailureIds = knownFailureIdsByFile[fileName] ?? [];
+test.each(runs)('reads %s in the mode %s, apart from known failures', (_fileName, mode, cases) => {
+	const failedCases = cases.filter((testCase) => !scoreCase(testCase, mode, cases).isExact);
 
-	const failedCases = cases.filter((testCase) => !scoreCase(testCase, topics).isExact);
-
-	expect(failedCases).toEqual(cases.filter(({ id }) => knownFailureIds.includes(id)));
+	expect(failedCases).toEqual(cases.filter(({ failingModes }) => failingModes?.includes(mode)));
 });

@@ -1,4 +1,5 @@
 import { buildField } from '@test/support/builders';
+import { getTemplateFields, PARSE_OPTIONS } from '@test/support/parser-topics';
 
 import { parseScreenshot } from './parse-screenshot';
 
@@ -67,4 +68,43 @@ test('reads words next to the label of a text field', () => {
 
 test('returns no values for no lines', () => {
 	expect(parseLines()).toEqual({});
+});
+
+describe('values that compete for a field', () => {
+	function parseTemplateLines(templateKey, lines) {
+		return parseScreenshot(lines, getTemplateFields(templateKey), PARSE_OPTIONS).values;
+	}
+
+	function buildRow(caption, value, top) {
+		return [buildLine(caption, 50, top), buildLine(value, 800, top)];
+	}
+
+	test('prefers a duration to a score', () => {
+		const lines = [
+			...buildRow('Sleep score', '82', 400),
+			...buildRow('Time asleep', '7h 42m', 600),
+		];
+
+		expect(parseTemplateLines('sleep', lines)).toEqual({ Duration: 27_720 });
+	});
+
+	test.each([
+		['sleep', '7h 42m', 'Deep sleep', '58 min', { Duration: 27_720 }],
+		['body-weight', '74.3 kg', 'Fat-free Body Weight', '60.6 kg', { Weight: 74.3 }],
+	])(
+		'prefers the large value of %s, %s, to "%s"',
+		(templateKey, mainValue, caption, value, expected) => {
+			const lines = [buildLine(mainValue, 400, 300, 150), ...buildRow(caption, value, 900)];
+
+			expect(parseTemplateLines(templateKey, lines)).toEqual(expected);
+		},
+	);
+
+	test('does not take the next caption for the unit of a duration', () => {
+		const lines = ['Moving Time', '52:06', 'Calories', '640'].map((text, index) =>
+			buildLine(text, 50, 400 + 70 * index),
+		);
+
+		expect(parseTemplateLines('running', lines)).toEqual({ Time: 3126 });
+	});
 });

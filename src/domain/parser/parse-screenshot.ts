@@ -1,14 +1,20 @@
 import type { RecognizedLine } from '@/domain/recognized-line';
 import type { FieldDef, FieldValue, FieldValues } from '@tare/protocol/field';
 
-import { assignTerms } from './note/assign-terms';
-import { createNoteContext, type NoteContext } from './note/note-context';
+import type { Match } from './note/findings';
+import { interpretWords } from './note/interpret-terms';
+import { listMentions } from './note/mentions/list-mentions';
+import type { Mention } from './note/mentions/mention';
+import { getNoteContext } from './note/note-context';
 import { readTerms } from './note/read/read-terms';
-import type { ParseOptions } from './parse-result';
-import { tokenizeText } from './readers/tokenize-text';
+import { readNote } from './note/read-note';
+import { assignQuantities } from './note/score/assign-quantities';
+import { type Candidate, listCandidates } from './note/score/list-candidates';
+import { getTypedNumber } from './note/term';
+import type { NoteOptions } from './parse-result';
 import { classifyLines } from './screenshot/classify-lines';
-import { isMuchTaller } from './screenshot/frame-geometry';
-import { listStatements, type Statement } from './screenshot/list-statements';
+import { listLayoutCues } from './screenshot/list-layout-cues';
+import { listStatements } from './screenshot/list-statements';
 import { removeOtherColumns } from './screenshot/other-measurements';
 import { removeStatusBar } from './screenshot/remove-status-bar';
 
@@ -16,66 +22,54 @@ interface ParsedScreenshot {
 	readonly values: FieldValues;
 }
 
-/** Orders statements from the most to the least reliable. */
-function compareStatements(first: Statement, second: Statement): number {
-	const differsInSize =
-		isMuchTaller(first.frame, second.frame) || isMuchTaller(second.frame, first.frame);
-	const sizeOrder = differsInSize ? second.frame.height - first.frame.height : 0;
-	return (
-		Math.sign(second.labelWordCount) - Math.sign(first.labelWordCount) ||
-		// Without labels, a large value with a foreign caption precedes a small axis tick.
-		(first.labelWordCount === 0 ? sizeOrder : 0) ||
-		first.unknownWordCount - second.unknownWordCount ||
-		second.labelWordCount - first.labelWordCount ||
-		Number(second.isCurrent) - Number(first.isCurrent) ||
-		sizeOrder ||
-		first.frame.top - second.frame.top
-	);
-}
-
-function isReliable(
-	statement: Statement,
-	lines: readonly RecognizedLine[],
-	hasLabels: boolean,
-	{ isEnglish }: NoteContext,
+/** The second number of "Carbs: 190 / 275 g" is a goal. */
+function isMeasuredValue(
+	{ joint, term }: Mention,
+	index: number,
+	mentions: readonly Mention[],
 ): boolean {
-	const isMainValue = lines.every(
-		(other) => other.frame === statement.frame || isMuchTaller(statement.frame, other.frame),
+	const previous = mentions[index - 1];
+	return (
+		joint !== 'operator' ||
+		!previous?.links.length ||
+		getTypedNumber(term) < getTypedNumber(previous.term)
 	);
-	if (statement.labelWordCount > 0 || isMainValue) return true;
-	// A number with neither label nor unit is typically an axis tick or a time of day.
-	if (/^-?\d+(?:[.,:]\d+)?$/.test(statement.text)) return false;
-
-	if (statement.unknownWordCount === 0) return true;
-	// Many measurements share "%", so it needs a label on a screen whose other labels match.
-	return !isEnglish && !(hasLabels && statement.text.endsWith('%'));
 }
 
-/** Reads the values of the visible `fields` from the recognised lines of a screenshot. */
+/**
+ * Reads the values of the visible `fields` from the recognised lines of a screenshot. Each value is
+ * read with its caption as a short note, and all of them compete in one assignment.
+ */
 export function parseScreenshot(
 	lines: readonly RecognizedLine[],
 	fields: readonly FieldDef[],
-	options: ParseOptions,
+	options: NoteOptions,
 ): ParsedScreenshot {
-	const context = createNoteContext(fields, options);
+	const context = getNoteContext(fields, options);
 	const statements = listStatements(
 		removeOtherColumns(classifyLines(removeStatusBar(lines), context)),
-		options.locale,
+		context,
 	);
-	const hasLabels = statements.some(({ labelWordCount }) => labelWordCount > 0);
-	const reliableStatements = statements.filter((statement) =>
-		isReliable(statement, lines, hasLabels, context),
-	);
+	const wordMatches: Match[] = [];
+	const candidateLists: Candidate[][] = [];
+	for (const statement of statements) {
+		const note = readNote(statement.text, context.language);
+		const { terms, matches } = interpretWords(readTerms(note, context), note, context);
+		const layoutCues = listLayoutCues(statement, statements);
+		const mentions = listMentions(terms, context)
+			.filter(isMeasuredValue)
+			.map((mention) => ({
+				...mention,
+				cues: mention.cues.concat(layoutCues),
+				unlabelledCues: [],
+			}));
+		candidateLists.push(...listCandidates(mentions, note.tokens, context));
+		if (statement.label !== undefined || statement.unknownWordCount === 0)
+			wordMatches.push(...matches);
+	}
 
 	const values: Record<string, FieldValue> = {};
-	for (const { text } of reliableStatements.sort(compareStatements)) {
-		for (const { fieldId, value } of assignTerms(
-			readTerms(tokenizeText(text), context),
-			text,
-			context,
-		)) {
-			values[fieldId] ??= value;
-		}
-	}
+	for (const { fieldId, value } of wordMatches.concat(assignQuantities(candidateLists).matches))
+		values[fieldId] ??= value;
 	return { values };
 }

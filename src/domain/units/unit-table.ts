@@ -137,6 +137,7 @@ export const CUSTOM_UNIT_SYNONYMS: readonly string[] = [
 	'ppm, parts per million',
 	'bpm, beats per minute',
 	'rpm, revs',
+	'mpg, miles per gallon',
 ];
 
 /** Symbols that only case distinguishes from a table unit: mM is millimolar, not millimetres. */

@@ -1,50 +1,56 @@
-import { group } from 'd3-array';
-
 import { isNumericField } from '@/domain/columns';
-import { createNumericField, type NumericField } from '@/domain/parser/numeric-field';
-import type { ParseOptions } from '@/domain/parser/parse-result';
+import type { NoteOptions } from '@/domain/parser/parse-result';
 import { getDateOrder, getDecimalSeparator } from '@/domain/parser/readers/locale-conventions';
 import type { QuantityOptions } from '@/domain/parser/readers/quantity';
 import type { DateOptions } from '@/domain/parser/readers/read-date';
 import { createUnitLookup } from '@/domain/parser/readers/read-unit';
+import { findTemplateHints } from '@/domain/parser/template-hints/template-hints';
 import type { FieldDef } from '@tare/protocol/field';
 
 import { indexLabels, type LabelIndex } from './labels/index-labels';
-import { DIMENSION_LABELS } from './vocabulary/field-labels';
+import { indexNames, type NameIndex } from './labels/index-names';
+import { stemWord } from './labels/word-variants';
+import {
+	createNoteField,
+	type FieldRole,
+	hasRole,
+	type NoteField,
+	type TopicKnowledge,
+} from './note-field';
+import { isContentWord, type Term } from './term';
 
 /** What the stages know about the topic and the locale. */
-export interface NoteContext extends QuantityOptions, DateOptions {
+export interface NoteContext extends QuantityOptions, DateOptions, TopicKnowledge {
+	readonly locale: string;
 	/** The visible fields, in the topic's order. */
 	readonly fields: readonly FieldDef[];
-	readonly numericFields: readonly NumericField[];
-	/** Groups of numeric fields in which a quantity has one value, so that it is converted once. */
-	readonly unitGroups: readonly (readonly NumericField[])[];
-	/** The fields with one of the DIMENSION_LABELS. */
-	readonly dimensionFields: ReadonlySet<NumericField>;
+	readonly numericFields: readonly NoteField[];
 	readonly labelIndex: LabelIndex;
-	/** In other languages an unknown word may be the translation of a label. */
-	readonly isEnglish: boolean;
+	readonly nameIndexes: readonly NameIndex[];
+	/** The stems of the template's words for the topic's own subject. */
+	readonly keywordStems: ReadonlySet<string>;
 }
 
-function getConversionKey({ definition, colonFormat, acceptsAnyCurrency }: NumericField): string {
-	return [definition.type, definition.unit, colonFormat, acceptsAnyCurrency].join();
-}
+/** A context is needed on every keystroke, and costs more than reading a note does. */
+const contextByFields = new WeakMap<readonly FieldDef[], NoteContext>();
 
-export function createNoteContext(
-	allFields: readonly FieldDef[],
-	{ locale, referenceTime }: ParseOptions,
-): NoteContext {
+function createNoteContext(allFields: readonly FieldDef[], options: NoteOptions): NoteContext {
+	const { locale, language = locale, profile, referenceTime } = options;
 	const fields = allFields.filter(({ isHidden }) => !isHidden);
-	const numericFields = fields.filter(isNumericField).map(createNumericField);
+	const knowledge = { language, profile, hints: findTemplateHints(allFields) };
+	const numericFields = fields
+		.filter(isNumericField)
+		.map((field, index) => createNoteField(field, index, knowledge));
 	return {
+		...knowledge,
+		locale,
 		fields,
 		numericFields,
-		unitGroups: [...group(numericFields, getConversionKey).values()],
-		dimensionFields: new Set(
-			numericFields.filter(({ definition }) => hasLabelIn(definition, DIMENSION_LABELS)),
+		labelIndex: indexLabels(fields, language),
+		nameIndexes: indexNames(fields, knowledge),
+		keywordStems: new Set(
+			knowledge.hints?.keywords.split(' ').map((word) => stemWord(word).stem),
 		),
-		labelIndex: indexLabels(fields),
-		isEnglish: locale.startsWith('en'),
 		findUnits: createUnitLookup(
 			numericFields.flatMap(({ unit }) => unit ?? []),
 			locale,
@@ -55,14 +61,29 @@ export function createNoteContext(
 	};
 }
 
-/** Returns whether the field's name or one of its aliases is in `labels`. */
-export function hasLabelIn({ name, aliases }: FieldDef, labels: ReadonlySet<string>): boolean {
-	return [name, ...aliases].some((label) => labels.has(label.toLowerCase()));
+export function getNoteContext(fields: readonly FieldDef[], options: NoteOptions): NoteContext {
+	const { locale, language = locale, profile, referenceTime } = options;
+	const cachedContext = contextByFields.get(fields);
+	if (
+		cachedContext?.locale === locale &&
+		cachedContext.language === language &&
+		cachedContext.profile === profile
+	)
+		return { ...cachedContext, referenceTime };
+
+	const context = createNoteContext(fields, options);
+	contextByFields.set(fields, context);
+	return context;
 }
 
-export function findFieldByLabel(
+export function findFieldByRole(
 	{ numericFields }: NoteContext,
-	labels: ReadonlySet<string>,
-): NumericField | undefined {
-	return numericFields.find(({ definition }) => hasLabelIn(definition, labels));
+	role: FieldRole,
+): NoteField | undefined {
+	return numericFields.find((field) => hasRole(field, role));
+}
+
+/** Returns whether `term` names something other than the topic's own subject. */
+export function isUnknownWord(term: Term | undefined, { keywordStems }: NoteContext): boolean {
+	return term !== undefined && isContentWord(term) && !keywordStems.has(stemWord(term.text).stem);
 }

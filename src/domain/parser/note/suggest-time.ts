@@ -1,64 +1,102 @@
+import { COMPARISON_WORDS, HOUR_BY_PART_OF_DAY } from '@/domain/parser/languages/english';
 import type { TimeSuggestion } from '@/domain/parser/parse-result';
+import type { ClockTime } from '@/domain/parser/readers/read-clock-time';
+import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
-import type { Term } from './term';
+import { skipTerms, type Term } from './term';
 
-const CONNECTORS = createWordSet(', at @ on um');
-const HOUR_BY_PART_OF_DAY: Readonly<Record<string, number>> = {
-	morning: 8,
-	afternoon: 15,
-	evening: 19,
-	night: 21,
-};
-const PART_OF_DAY_PATTERN = /morning|afternoon|evening|night/;
+const CONNECTORS = createWordSet(', at @ on am in the around about');
+/** Words before the time of something other than the entry. */
+const OTHER_TIME_PREFIXES = createWordSet(
+	'since until till to by before after as like',
+	COMPARISON_WORDS,
+);
+const NOON_HOUR = 12;
+/** An earlier hour of a night belongs to the next calendar day. */
+const NIGHT_END_HOUR = 6;
+/** A part of the current day means the present until this many hours after its usual hour. */
+const PART_OF_DAY_HOUR_COUNT = 4;
 
-function isTimeTerm({ kind, text }: Term): boolean {
-	return (
-		kind === 'date' ||
-		kind === 'clock' ||
-		(kind === 'word' && Object.keys(HOUR_BY_PART_OF_DAY).includes(text))
-	);
+/** Returns the usual hour of "evening", "this morning" or "last night". */
+function getUsualHour({ kind, text }: Term): number | undefined {
+	return kind === 'word' || kind === 'date'
+		? HOUR_BY_PART_OF_DAY.get(text.slice(text.indexOf('_') + 1))
+		: undefined;
 }
 
-function listLeadingTimeTerms(terms: readonly Term[]): Term[] {
+export function isTimeTerm(term: Term): boolean {
+	return term.kind === 'date' || term.kind === 'clock' || getUsualHour(term) !== undefined;
+}
+
+/** Returns the day, part of the day and time of day that start at `startIndex`, at most one of each. */
+function listTimeTerms(terms: readonly Term[], startIndex: number): Term[] {
 	const timeTerms: Term[] = [];
-	for (const term of terms) {
+	for (const term of terms.slice(startIndex)) {
 		if (isTimeTerm(term) && !timeTerms.some(({ kind }) => kind === term.kind))
 			timeTerms.push(term);
-		else if (!CONNECTORS.has(term.text) && !(term.kind === 'symbol' && timeTerms.length === 0))
-			break;
+		else if (!CONNECTORS.has(term.text)) break;
 	}
 	return timeTerms;
 }
 
+/** Returns the hours since the start of the day: 22 for "evening 10:15", 26 for "last night at 2am". */
+function resolveHour({ hours, hasSuffix }: ClockTime, usualHour = 0): number {
+	if (usualHour <= NOON_HOUR) return hours;
+	const isLate =
+		usualHour >= (HOUR_BY_PART_OF_DAY.get('night') ?? 0) ||
+		(hours % 12 === 0 && usualHour > (HOUR_BY_PART_OF_DAY.get('afternoon') ?? 0));
+	if (isLate && hours % 12 < NIGHT_END_HOUR && hours <= NOON_HOUR) return 24 + (hours % 12);
+	return hours < NOON_HOUR && !(hasSuffix && isLate) ? hours + 12 : hours;
+}
+
+function resolveTime(
+	timeTerms: readonly Term[],
+	referenceTime: Date,
+	defaultDay: Date | undefined,
+): Date | undefined {
+	const day = timeTerms.find((term) => term.kind === 'date')?.value ?? defaultDay;
+	const clock = timeTerms.find((term) => term.kind === 'clock')?.value;
+	const usualHour = timeTerms.map(getUsualHour).find((hour) => hour !== undefined);
+	const time = new Date(day ?? referenceTime);
+	if (clock) {
+		const hour = resolveHour(clock, usualHour);
+		time.setHours(day ? hour : hour % 24, clock.minutes, clock.seconds, 0);
+		if (!day && time > referenceTime) time.setDate(time.getDate() - 1);
+	} else {
+		const isToday = time.toDateString() === referenceTime.toDateString();
+		if (isToday && referenceTime.getHours() < (usualHour ?? Infinity) + PART_OF_DAY_HOUR_COUNT)
+			return undefined;
+		time.setHours(usualHour ?? NOON_HOUR, 0, 0, 0);
+	}
+	return time > referenceTime ? undefined : time;
+}
+
 /**
- * Returns the past time that the note starts with. A time without a date is its latest occurrence,
- * and a date without a time is 12:00. "Today" alone suggests nothing.
+ * Returns the first time in `terms`, if it is past. A time without a day is on `defaultDay`, or else
+ * its latest occurrence, and a day without a time is 12:00. "Today" alone suggests nothing.
  */
 export function suggestTime(
 	terms: readonly Term[],
-	note: string,
 	referenceTime: Date,
+	defaultDay?: Date,
 ): TimeSuggestion | undefined {
-	const timeTerms = listLeadingTimeTerms(terms);
+	const firstIndex = skipTerms(
+		terms,
+		0,
+		1,
+		({ kind, text }) => kind === 'symbol' || CONNECTORS.has(text),
+	);
+	const startIndex = terms.findIndex(
+		(term, index) =>
+			isTimeTerm(term) &&
+			(index === firstIndex ||
+				(term.kind !== 'word' && !OTHER_TIME_PREFIXES.has(getText(terms, index - 1)))),
+	);
+	const timeTerms = startIndex < 0 ? [] : listTimeTerms(terms, startIndex);
 	const start = timeTerms[0]?.start;
 	const end = timeTerms.at(-1)?.end;
 	if (start === undefined || end === undefined) return undefined;
-	const date = timeTerms.find((term) => term.kind === 'date')?.value;
-	const clock = timeTerms.find((term) => term.kind === 'clock')?.value;
-	const time = new Date(date ?? referenceTime);
-	if (!clock && time.toDateString() === referenceTime.toDateString()) return undefined;
-
-	const partOfDay = PART_OF_DAY_PATTERN.exec(note.slice(start, end).toLowerCase())?.[0];
-	const usualHour = HOUR_BY_PART_OF_DAY[partOfDay ?? ''] ?? 12;
-	if (clock) {
-		// "Yesterday evening 7:30" is 19:30.
-		const isAfterNoon =
-			usualHour > 12 && !clock.hasSuffix && Math.abs(clock.hours + 12 - usualHour) < 3;
-		time.setHours(clock.hours + (isAfterNoon ? 12 : 0), clock.minutes, clock.seconds, 0);
-	} else {
-		time.setHours(usualHour);
-	}
-	if (!date && time > referenceTime) time.setDate(time.getDate() - 1);
-	return time > referenceTime ? undefined : { timestamp: time.getTime(), start, end };
+	const time = resolveTime(timeTerms, referenceTime, defaultDay);
+	return time && { timestamp: time.getTime(), start, end, isLeading: startIndex === firstIndex };
 }

@@ -1,7 +1,12 @@
+import { foldText } from '@/domain/fold-text';
+import { LANGUAGES } from '@/domain/parser/languages/languages';
+
 import { createWordSet } from './word-set';
 
-const TRUE_WORDS = createWordSet('yes y yep yeah yup true done ja wahr oui vrai si ✓ ✔ ✅ ☑ 👍');
-const FALSE_WORDS = createWordSet('no n nope nah false none nein falsch non faux ✗ ✘ ✖ ❌ 🚫 👎');
+const TRUE_WORDS = createWordSet(foldText(LANGUAGES.map(({ trueWords }) => trueWords).join(' ')));
+const FALSE_WORDS = createWordSet(
+	foldText(LANGUAGES.map(({ falseWords }) => falseWords).join(' ')),
+);
 
 /** Returns the boolean that the text of a token states, if any. */
 export function parseBooleanWord(word: string): boolean | undefined {

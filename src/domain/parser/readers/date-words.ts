@@ -1,31 +1,17 @@
+import { foldText } from '@/domain/fold-text';
+import { LANGUAGES } from '@/domain/parser/languages/languages';
+
 import { indexWords } from './word-set';
 
-/** English, German, French and Spanish month names; January is 0. */
-export const MONTH_INDEXES = indexWords([
-	'january jan januar janvier janv enero',
-	'february feb februar fevrier fevr febrero',
-	'march mar marz mars marzo',
-	'april apr avril abril',
-	'may mai mayo',
-	'june jun juni juin junio',
-	'july jul juli juillet julio',
-	'august aug aout agosto',
-	'september sep sept septembre septiembre',
-	'october oct oktober okt octobre octubre',
-	'november nov novembre noviembre',
-	'december dec dezember dez decembre diciembre',
-]);
+/** The month names of every language, in lowercase and without accents. January is 0. */
+export const MONTH_INDEXES: ReadonlyMap<string, number> = new Map(
+	LANGUAGES.flatMap(({ months }) => [...indexWords(months.map(foldText))]),
+);
 
-/** Sunday is 0. "Sat" and "sun" are absent because they are also ordinary words. */
-export const WEEKDAY_INDEXES = indexWords([
-	'sunday sonntag dimanche',
-	'monday mon montag lundi',
-	'tuesday tue tues dienstag mardi',
-	'wednesday wed mittwoch mercredi',
-	'thursday thu thur thurs donnerstag jeudi',
-	'friday fri freitag vendredi',
-	'saturday samstag samedi',
-]);
+/** Sunday is 0. */
+export const WEEKDAY_INDEXES: ReadonlyMap<string, number> = new Map(
+	LANGUAGES.flatMap(({ weekdays }) => [...indexWords(weekdays.map(foldText))]),
+);
 
 /** Days after the reference day, by a phrase of up to three words. */
 export const DAY_OFFSETS: ReadonlyMap<string, number> = new Map([
@@ -34,15 +20,10 @@ export const DAY_OFFSETS: ReadonlyMap<string, number> = new Map([
 	['this morning', 0],
 	['this afternoon', 0],
 	['this evening', 0],
-	['heute', 0],
-	['hoy', 0],
 	['yesterday', -1],
 	['yday', -1],
 	['last night', -1],
-	['gestern', -1],
-	['ayer', -1],
 	['day before yesterday', -2],
-	['vorgestern', -2],
 	['tomorrow', 1],
 ]);
 

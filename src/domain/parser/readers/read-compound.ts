@@ -103,7 +103,10 @@ function sumParts(tokens: readonly Token[], part: Part, options: QuantityOptions
 	const isPartitive =
 		getText(tokens, part.nextIndex + 1) === 'half' &&
 		['a', 'an', 'of', 'the'].includes(getText(tokens, fraction.nextIndex));
-	if (isPartitive || readUnit(tokens, fraction.nextIndex, options.findUnits)) return part;
+	const hasOwnUnit =
+		getText(tokens, fraction.nextIndex) !== 'in' &&
+		readUnit(tokens, fraction.nextIndex, options.findUnits);
+	if (isPartitive || hasOwnUnit) return part;
 	return { value: part.value + fraction.value, unit: part.unit, nextIndex: fraction.nextIndex };
 }
 

@@ -21,7 +21,7 @@ const FRACTION_WORDS: ReadonlyMap<string, number> = new Map([
 ]);
 /** Apart from small fractions ("1/250"), other denominators denote a score ("4/5"), a date or a pair of values. */
 const FRACTION_DENOMINATORS = createWordSet('2 3 4 8 16 32');
-const MINUS_WORDS = createWordSet('minus negative moins');
+const MINUS_WORDS = createWordSet('minus negative');
 
 /** The words and symbols that a number can start with. */
 export const NUMBER_FIRST_TEXTS: readonly string[] = [

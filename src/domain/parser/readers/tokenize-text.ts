@@ -27,6 +27,8 @@ const INVISIBLE_PATTERN = /\s|\u200e|\u200f|\u061c|\ufe0f/;
 /** "O.G.", "a.m.", "w/" or "w/o". */
 const ABBREVIATION_PATTERN = /^(?:(?:[a-z]\.){2,4}|w\/o\b|w\/(?= ))/i;
 const CONTRACTION_PATTERN = /^'(?:[a-z]{1,2}|clock)\b/i;
+/** An elided article or pronoun ends at its apostrophe: "d'eau", "j'ai". */
+const ELISION_PATTERN = /^(?:[cdjlmn]|qu)'/i;
 const DIGIT_GROUP_PATTERN = /^.\d{3}(?!\d)/;
 const MAX_PATTERN_LENGTH = 8;
 const GROUP_SEPARATORS = new Set(["'", '\u00a0', '\u202f', '\u2009']);
@@ -115,7 +117,8 @@ function appendWord(tokens: Token[], source: string, start: number): number {
 	let end = lettersEnd;
 	const nextCharacter = source[end];
 	if (nextCharacter === "'") {
-		end += getMatchLength(CONTRACTION_PATTERN, source, end);
+		const isElided = getMatchLength(ELISION_PATTERN, source, start) > 0;
+		end += isElided ? 1 : getMatchLength(CONTRACTION_PATTERN, source, end);
 	} else if (end === start + 1 && (nextCharacter === '.' || nextCharacter === '/')) {
 		end = Math.max(end, start + getMatchLength(ABBREVIATION_PATTERN, source, start));
 	} else if (

@@ -1,8 +1,9 @@
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import { readTerms } from '@/domain/parser/note/read/read-terms';
+import { readNote } from '@/domain/parser/note/read-note';
 import type { Term } from '@/domain/parser/note/term';
 import { readUnit } from '@/domain/parser/readers/read-unit';
-import { getText, tokenizeText } from '@/domain/parser/readers/tokenize-text';
+import { getText } from '@/domain/parser/readers/tokenize-text';
 import type { RecognizedLine } from '@/domain/recognized-line';
 
 import { getHorizontalGap, getVerticalGap, isSameColumn, isSameRow } from './frame-geometry';
@@ -20,7 +21,7 @@ const MAX_UNIT_DISTANCE = 2;
 
 /** The digits of "SpO2" and "Pace /500m" are part of a caption, and so are "Today" and "Last night". */
 function isValueTerm(term: Term, index: number, terms: readonly Term[]): boolean {
-	if (term.kind === 'word' || term.kind === 'symbol' || term.kind === 'label') return false;
+	if (['word', 'symbol', 'label', 'name'].includes(term.kind)) return false;
 	if (['today', 'yesterday', 'last_night'].includes(term.text)) return false;
 	const isNameSuffix = term.isAttached && terms[index - 1]?.kind === 'word';
 	return !isNameSuffix && getText(terms, index - 1) !== '/';
@@ -38,12 +39,23 @@ function getRole(terms: readonly Term[]): ScreenLine['role'] {
 }
 
 function classifyLine({ text, frame }: RecognizedLine, context: NoteContext): ScreenLine {
-	const tokens = tokenizeText(text);
-	const terms = readTerms(tokens, context);
+	const note = readNote(text, context.language);
+	const tokens = note.englishTokens;
+	const terms = readTerms(note, context);
 	const isUnit =
 		text.startsWith('/') || readUnit(tokens, 0, context.findUnits)?.nextIndex === tokens.length;
 	const isLabel = terms.length === 1 && terms[0]?.kind === 'label';
 	return { text, frame, terms, role: isUnit && !isLabel ? 'unit' : getRole(terms) };
+}
+
+function isAbove(
+	{ frame: upper }: ScreenLine,
+	{ frame: lower }: ScreenLine,
+	maxGap: number,
+): boolean {
+	return (
+		upper.top < lower.top && isSameColumn(upper, lower) && getVerticalGap(upper, lower) < maxGap
+	);
 }
 
 /** Returns the distance to a unit that is to the right of or below `value`, in the value's heights. */
@@ -55,12 +67,16 @@ function measureUnitDistance({ frame: value }: ScreenLine, { frame: unit }: Scre
 	return Infinity;
 }
 
-/** A unit belongs to the nearest value in its row, and otherwise to the value above it. */
+/**
+ * A unit belongs to the nearest value in its row, and otherwise to the value above it, unless it is
+ * closer to a value below it, as the caption "Calories" is.
+ */
 function isUnitOf(unit: ScreenLine, value: ScreenLine, values: readonly ScreenLine[]): boolean {
 	const distance = measureUnitDistance(value, unit);
 	const isInRow = isSameRow(value.frame, unit.frame);
 	if (distance >= (isInRow ? MAX_UNIT_DISTANCE : MAX_UNIT_DISTANCE / 2)) return false;
 	return !values.some((other) => {
+		if (!isInRow && isAbove(unit, other, getVerticalGap(value.frame, unit.frame))) return true;
 		const otherDistance = measureUnitDistance(other, unit);
 		return (
 			isSameRow(other.frame, unit.frame) &&
@@ -72,9 +88,7 @@ function isUnitOf(unit: ScreenLine, value: ScreenLine, values: readonly ScreenLi
 /** A unit that follows no value can be the caption of the value below it: "SPM" above "26". */
 function isHeadingOf(unit: ScreenLine, value: ScreenLine, values: readonly ScreenLine[]): boolean {
 	return (
-		unit.frame.top < value.frame.top &&
-		isSameColumn(value.frame, unit.frame) &&
-		getVerticalGap(value.frame, unit.frame) < unit.frame.height &&
+		isAbove(unit, value, unit.frame.height) &&
 		!values.some((other) => isUnitOf(unit, other, values))
 	);
 }
@@ -95,8 +109,12 @@ export function classifyLines(
 				? (units.find((candidate) => isUnitOf(candidate, line, values)) ??
 					units.find((candidate) => isHeadingOf(candidate, line, values)))
 				: undefined;
-			return unit
-				? classifyLine({ text: `${line.text} ${unit.text}`, frame: line.frame }, context)
-				: line;
+			const joinedLine =
+				unit &&
+				classifyLine({ text: `${line.text} ${unit.text}`, frame: line.frame }, context);
+			// A duration such as "52:06" cannot take every unit.
+			const isRejected =
+				line.text.includes(':') && joinedLine?.terms.length !== line.terms.length;
+			return joinedLine && !isRejected ? joinedLine : line;
 		});
 }

@@ -1,7 +1,6 @@
+import { FIELD_LABELS, NEUTRAL_CAPTION_WORDS, QUALIFIERS } from '@/domain/parser/languages/english';
+import { isUnknownWord, type NoteContext } from '@/domain/parser/note/note-context';
 import type { Term } from '@/domain/parser/note/term';
-import { QUALIFIERS } from '@/domain/parser/note/vocabulary/cue-words';
-import { FUNCTION_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
-import { createWordSet } from '@/domain/parser/readers/word-set';
 import type { TextFrame } from '@/domain/recognized-line';
 import { findUnit } from '@/domain/units/find-unit';
 
@@ -14,8 +13,12 @@ import { pairCaptions } from './pair-captions';
 export interface Statement {
 	readonly text: string;
 	readonly frame: TextFrame;
-	/** 0 if the caption names no field. */
-	readonly labelWordCount: number;
+	/** The name or alias of a field, if the statement has one. */
+	readonly label: string | undefined;
+	/** Equal for statements that compete for one field: its id, or else the unit. */
+	readonly kind: string;
+	/** That of the value's unit, if it has one. */
+	readonly dimension: string | undefined;
 	/** The caption's other words, such as "Visceral" in "Visceral fat". */
 	readonly unknownWordCount: number;
 	/** The caption has a word such as "Today". */
@@ -23,9 +26,6 @@ export interface Statement {
 }
 
 const MIN_TICK_COUNT = 3;
-const NEUTRAL_WORDS = createWordSet(
-	'latest current result measurement todays day daily time duration',
-);
 const CAPTION_SUFFIX_PATTERN = /\(([^()]{1,12})\)$| ([^\s()]{1,6})$/;
 
 /** Separates the unit of "Weight (lb)" or "Weight lb" from the caption's other terms. */
@@ -44,16 +44,18 @@ function splitCaption(
 function createStatement(
 	line: ScreenLine,
 	caption: ScreenLine | undefined,
-	locale: string,
+	context: NoteContext,
 ): Statement | undefined {
 	const { terms: captionTerms, unit } = caption
-		? splitCaption(caption, locale)
+		? splitCaption(caption, context.locale)
 		: { terms: line.terms, unit: '' };
 	const words = captionTerms.filter(({ kind }) => kind === 'word');
 	if (namesOtherMeasurement(captionTerms)) return undefined;
 
 	const unknownWordCount = words.filter(
-		(word) => !FUNCTION_WORDS.has(word.text) && !NEUTRAL_WORDS.has(word.text),
+		(word) =>
+			FIELD_LABELS.score.has(word.text) ||
+			(isUnknownWord(word, context) && !NEUTRAL_CAPTION_WORDS.has(word.text)),
 	).length;
 	const labels = captionTerms.filter((term) => term.kind === 'label');
 	// "Body" alone can stand for "Body fat", but not in "Body water".
@@ -61,11 +63,14 @@ function createStatement(
 	const label = labels.findLast(({ value }) => !value.isPartial) ?? partialLabel;
 	const labelText = label && (caption ?? line).text.slice(label.start, label.end);
 	const valueText = /\d$/.test(line.text) ? `${line.text} ${unit}`.trim() : line.text;
-	const hasOwnLabel = line.terms.some(({ kind, text }) => kind === 'label' && text.length !== 1);
+	const ownLabel = line.terms.find(({ kind, text }) => kind === 'label' && text.length !== 1);
 	return {
 		text: caption && labelText ? `${labelText}: ${valueText}` : valueText,
 		frame: line.frame,
-		labelWordCount: labelText?.split(' ').length ?? Number(hasOwnLabel),
+		label: labelText ?? ownLabel?.text,
+		kind: label?.value.field.id ?? getUnitText(valueText),
+		dimension: line.terms.findLast((term) => term.kind === 'quantity')?.value.readings[0]?.unit
+			?.dimension,
 		unknownWordCount,
 		isCurrent: namesCurrentMeasurement(captionTerms),
 	};
@@ -81,6 +86,10 @@ function isInSeries(
 	lines: readonly ScreenLine[],
 	captionByValue: ReadonlyMap<ScreenLine, ScreenLine>,
 ): boolean {
+	const isDated = lines.some(
+		({ frame, terms }) => isSameRow(line.frame, frame) && terms[0]?.kind === 'date',
+	);
+	if (isDated && getUnitText(line.text) !== '') return false;
 	const similarValues = lines.filter(
 		(other) =>
 			other.role === 'value' &&
@@ -97,7 +106,8 @@ function isInSeries(
 	);
 }
 
-export function listStatements(lines: readonly ScreenLine[], locale: string): Statement[] {
+/** Returns the statements of a screen from its top to its bottom. */
+export function listStatements(lines: readonly ScreenLine[], context: NoteContext): Statement[] {
 	const captionByValue = pairCaptions(lines);
 	return lines
 		.filter(
@@ -106,5 +116,6 @@ export function listStatements(lines: readonly ScreenLine[], locale: string): St
 				line.role === 'sentence' ||
 				(line.role === 'value' && !isInSeries(line, lines, captionByValue)),
 		)
-		.flatMap((line) => createStatement(line, captionByValue.get(line), locale) ?? []);
+		.flatMap((line) => createStatement(line, captionByValue.get(line), context) ?? [])
+		.sort((first, second) => first.frame.top - second.frame.top);
 }

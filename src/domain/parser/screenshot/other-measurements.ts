@@ -1,37 +1,20 @@
 import { greatest } from 'd3-array';
 
+import { CURRENT_CAPTION_WORDS, OTHER_STATISTIC_WORDS } from '@/domain/parser/languages/english';
 import type { Term } from '@/domain/parser/note/term';
-import {
-	OCCASION_BY_WORD,
-	QUALIFIERS,
-	REFERENCE_WORDS,
-} from '@/domain/parser/note/vocabulary/cue-words';
-import { createWordSet } from '@/domain/parser/readers/word-set';
 
 import type { ScreenLine } from './classify-lines';
 import { isSameColumn, isSameRow } from './frame-geometry';
 
-/** Caption words that denote something other than the current measurement. */
-const OTHER_MEASUREMENT_WORDS: ReadonlySet<string> = new Set([
-	...REFERENCE_WORDS,
-	...QUALIFIERS,
-	...createWordSet(`
-		best record remaining left change loss lost trend week weekly month monthly year lifetime
-		yesterday starting ago next forecast threshold
-	`),
-]);
-const CURRENT_WORDS = createWordSet('today todays now current latest day daily');
-
 export function namesOtherMeasurement(terms: readonly Term[]): boolean {
 	return terms.some(
-		({ kind, text }) =>
-			kind !== 'label' &&
-			(OTHER_MEASUREMENT_WORDS.has(text) || OCCASION_BY_WORD.get(text) === 'other'),
+		({ kind, text }, index) =>
+			kind !== 'label' && OTHER_STATISTIC_WORDS.has(text) && terms[index - 1]?.text !== '/',
 	);
 }
 
 export function namesCurrentMeasurement(terms: readonly Term[]): boolean {
-	return terms.some(({ text }) => CURRENT_WORDS.has(text));
+	return terms.some(({ text }) => CURRENT_CAPTION_WORDS.has(text));
 }
 
 /** Returns the nearest line above `value` that has no number. */

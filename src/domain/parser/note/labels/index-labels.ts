@@ -1,7 +1,12 @@
-import { QUALIFIERS, SEQUENCE_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
-import { IMPLIED_ALIASES } from '@/domain/parser/note/vocabulary/field-labels';
-import { BASE_FORM_BY_WORD } from '@/domain/parser/note/vocabulary/irregular-forms';
-import { FUNCTION_WORDS, MEASURE_NOUNS } from '@/domain/parser/note/vocabulary/word-classes';
+import {
+	BASE_FORM_BY_WORD,
+	FUNCTION_WORDS,
+	IMPLIED_ALIASES,
+	MEASURE_NOUNS,
+	QUALIFIERS,
+	SEQUENCE_WORDS,
+} from '@/domain/parser/languages/english';
+import { translateTokens } from '@/domain/parser/languages/translate-tokens';
 import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
 import { resolveStoredUnit } from '@/domain/units/find-unit';
 import type { FieldDef } from '@tare/protocol/field';
@@ -35,24 +40,33 @@ export function getIndexKey(word: string): string {
 	return (BASE_FORM_BY_WORD.get(word) ?? word).slice(0, KEY_LENGTH);
 }
 
-function splitLabel(label: string): string[] {
-	const words = /^[A-Za-z ]+$/.test(label)
-		? label.toLowerCase().split(' ')
-		: tokenizeText(label.replace(/ \(.*\)$|\?$/, '')).map(({ text }) => text);
-	return words.filter((word) => word !== '' && word !== '-');
+/** Returns the words of the field's name and of each alias, translated as those of a note are. */
+export function splitLabels({ name, aliases }: FieldDef, language: string): string[][] {
+	return [name, ...aliases].map((label) =>
+		translateTokens(tokenizeText(label.replace(/ \(.*\)$|\?$/, '')), label, language)
+			.map(({ text }) => text)
+			.filter((word) => word !== '-'),
+	);
 }
 
-function listLabels(field: FieldDef): Label[] {
+function listLabels(field: FieldDef, language: string): Label[] {
 	const labels: Label[] = [];
-	for (const words of [field.name, ...field.aliases].map(splitLabel)) {
+	for (const words of splitLabels(field, language)) {
 		labels.push({ field, words, isPartial: false });
 		if (words.length === 2) labels.push({ field, words: [words.join('')], isPartial: false });
 		if (words.length === 2 && words.some((word) => QUALIFIERS.has(word)))
 			labels.push({ field, words: [...words].reverse(), isPartial: false });
 		for (const alias of IMPLIED_ALIASES.get(words.join(' ')) ?? []) {
-			labels.push({ field, words: [alias], isPartial: true });
+			labels.push({ field, words: [alias], isPartial: field.type !== 'bool' });
 		}
 	}
+	// A unit of the field's own can stand for it: "mpg 39".
+	if (
+		field.unit !== undefined &&
+		/^[a-z]{3,}$/i.test(field.unit) &&
+		resolveStoredUnit(field.unit).dimension.startsWith('custom:')
+	)
+		labels.push({ field, words: [field.unit.toLowerCase()], isPartial: true });
 	const nameWords = labels[0]?.words ?? [];
 	const initials = nameWords.map((word) => word[0]).join('');
 	for (const word of nameWords.length > 1
@@ -103,10 +117,10 @@ function findOrAddNode(labelIndex: LabelIndex, text: string): LabelNode {
 	return node;
 }
 
-export function indexLabels(fields: readonly FieldDef[]): LabelIndex {
+export function indexLabels(fields: readonly FieldDef[], language: string): LabelIndex {
 	const labelIndex: LabelIndex = new Map();
 	const labels = fields
-		.flatMap(listLabels)
+		.flatMap((field) => listLabels(field, language))
 		.concat(listInputOutputLabels(fields), listParticleLabels(fields));
 	for (const label of labels) {
 		let node: LabelNode | undefined;

@@ -1,6 +1,10 @@
-import { INDEX_WORDS, PLAN_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
-import { BASE_FORM_BY_WORD } from '@/domain/parser/note/vocabulary/irregular-forms';
-import { FUNCTION_WORDS, MEASURE_NOUNS } from '@/domain/parser/note/vocabulary/word-classes';
+import {
+	BASE_FORM_BY_WORD,
+	FUNCTION_WORDS,
+	INDEX_WORDS,
+	INTENTION_WORDS,
+	MEASURE_NOUNS,
+} from '@/domain/parser/languages/english';
 
 /** How a word of the note relates to a word of a label. */
 type WordSimilarity = 'variant' | 'abbreviation' | 'none';
@@ -79,5 +83,5 @@ export function compareWords({ text, stem }: StemmedWord, labelWord: StemmedWord
 	if (isReserved && !MEASURE_NOUNS.has(labelWord.text)) return 'none';
 	if (isVariant) return 'variant';
 	// "Need" is a word of its own, not the start of "needle".
-	return PLAN_WORDS.has(text) ? 'none' : 'abbreviation';
+	return INTENTION_WORDS.has(text) ? 'none' : 'abbreviation';
 }

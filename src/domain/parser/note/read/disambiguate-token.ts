@@ -1,13 +1,9 @@
-import type { NoteContext } from '@/domain/parser/note/note-context';
-import { isContentWord, type NoteLabel, type Term } from '@/domain/parser/note/term';
-import { CLOCK_PREFIXES } from '@/domain/parser/note/vocabulary/cue-words';
-import {
-	DETERMINERS,
-	LABEL_SEPARATORS,
-	RUN_OPERATORS,
-} from '@/domain/parser/note/vocabulary/word-classes';
+import { AMBIGUOUS_WEEKDAYS, DETERMINERS, RUN_OPERATORS } from '@/domain/parser/languages/english';
+import { readLabel } from '@/domain/parser/note/labels/read-label';
+import { findFieldByRole, type NoteContext } from '@/domain/parser/note/note-context';
+import type { NoteLabel, Term } from '@/domain/parser/note/term';
 import { acceptsNegativeValues } from '@/domain/parser/numeric-field';
-import { WEEKDAY_INDEXES } from '@/domain/parser/readers/date-words';
+import { MINUTE } from '@/domain/parser/readers/quantity';
 import { readQuantity } from '@/domain/parser/readers/read-quantity';
 import { readUnit } from '@/domain/parser/readers/read-unit';
 import { getText, type Token } from '@/domain/parser/readers/tokenize-text';
@@ -20,7 +16,7 @@ export interface Position {
 	readonly terms: readonly Term[];
 	/** The label directly before `index`, apart from terms such as ":" or "was". */
 	readonly precedingLabel: NoteLabel | undefined;
-	/** Only symbols and dates precede `index`. */
+	/** Only symbols, dates and parts of the day precede `index` in its line. */
 	readonly isLeading: boolean;
 }
 
@@ -44,49 +40,37 @@ export function isPrepositionInsteadOfLabel(
 
 /** Digits without a four-digit year ("8/10", "10/5/20") are a date only where one is expected. */
 export function isDateExpected(
-	{ tokens, index, precedingLabel, isLeading }: Position,
-	nextIndex: number,
-	context: NoteContext,
-): boolean {
-	const parts = tokens.slice(index, nextIndex);
-	if (parts.some(({ kind, text }) => kind === 'word' || /^(?:\d{4}|0\d)$/.test(text)))
-		return true;
-	if (precedingLabel) return precedingLabel.field.type === 'date';
-	if (['on', 'am', 'le'].includes(getText(tokens, index - 1))) return true;
-	const isScore =
-		parts.length === 3 && context.fields.some(({ max }) => String(max) === parts[2]?.text);
-	const isFraction = readUnit(tokens, nextIndex, context.findUnits) !== undefined;
-	return isLeading && nextIndex < tokens.length && !isScore && !isFraction;
-}
-
-/** Decides whether "7:40" is a time of day instead of a duration. */
-export function isClockTimeExpected(
 	{ tokens, index, terms, precedingLabel, isLeading }: Position,
 	nextIndex: number,
 	context: NoteContext,
 ): boolean {
-	const timeFieldIndex = context.numericFields.findIndex(
-		({ unit }) => unit?.dimension === 'time' || unit?.symbol.startsWith('min/'),
-	);
-	if (timeFieldIndex < 0) return true;
-	if (precedingLabel?.numericField?.unit) return false;
-	if (['/', 'per', 'pace', 'min', 'mins'].includes(getText(tokens, nextIndex))) return false;
-	const previousText = getText(tokens, index - 1);
-	if (CLOCK_PREFIXES.has(previousText) || WEEKDAY_INDEXES.has(previousText)) return true;
-	if (previousText === '-' && terms.at(-2)?.kind === 'clock' && tokens[index]?.isAttached)
+	const parts = tokens.slice(index, nextIndex);
+	if (parts.length === 1 && AMBIGUOUS_WEEKDAYS.has(getText(tokens, index))) {
+		// "Sat" is a day in "sat 81.4", but not in "sat 5 min first" or "full sun".
+		const value = readQuantity(
+			tokens,
+			nextIndex + (getText(tokens, nextIndex) === ':' ? 1 : 0),
+			context,
+		)?.value;
+		const isMinuteCount = value?.notation === 'unit' && value.readings[0]?.unit === MINUTE;
+		const opensPart = isLeading || terms.some(({ kind }) => kind === 'date');
+		return (
+			opensPart &&
+			value !== undefined &&
+			!isMinuteCount &&
+			!readLabel(tokens, index, context.labelIndex)
+		);
+	}
+	if (parts.some(({ kind, text }) => kind === 'word' || /^(?:\d{4}|0\d)$/.test(text)))
 		return true;
-	if (nextIndex !== index + 3) return false;
-	// A word names an event in "high tide 6:40", unless it can title the first field: "plank 1:30".
-	const eventTerm = terms.at(precedingLabel || previousText === 'was' ? -2 : -1);
-	const followsEvent = timeFieldIndex > 0 && isContentWord(eventTerm);
-	if (!isLeading) return followsEvent && Number(getText(tokens, index)) <= 12;
-	const followsDate = index > 0 && tokens[index - 1]?.kind !== 'symbol';
-	const precedesValues = tokens[nextIndex] !== undefined && getText(tokens, nextIndex) !== ',';
-	return (
-		/^0[1-9]/.test(getText(tokens, index)) ||
-		(followsDate && precedesValues) ||
-		LABEL_SEPARATORS.has(getText(tokens, nextIndex))
-	);
+	if (precedingLabel) return precedingLabel.field.type === 'date';
+	if (['on', 'am', 'the'].includes(getText(tokens, index - 1))) return true;
+	const isScore =
+		parts.length === 3 && context.fields.some(({ max }) => String(max) === parts[2]?.text);
+	const isFraction = readUnit(tokens, nextIndex, context.findUnits) !== undefined;
+	const isSetList = findFieldByRole(context, 'repetitions') !== undefined;
+	const endsLine = ['', '\n'].includes(getText(tokens, nextIndex));
+	return isLeading && !endsLine && !isScore && !isFraction && !isSetList;
 }
 
 /** The "-" of "dose-18" and "18g-36g" is a hyphen, while that of "temp-1" is a minus sign. */
@@ -104,5 +88,9 @@ export function isHyphen({ tokens, index, precedingLabel }: Position): boolean {
 /** A field's initial is a label in "F 33 R 38", but not in "V60" or "vitamin D 1000". */
 export function isInitialExpected({ tokens, index, terms }: Position): boolean {
 	const value = tokens[index + (getText(tokens, index + 1) === ':' ? 2 : 1)];
-	return value?.kind === 'number' && !value.isAttached && terms.at(-1)?.kind !== 'word';
+	const previousKind = terms.at(-1)?.kind;
+	return (
+		value?.kind === 'number' &&
+		(value.isAttached ? previousKind === 'quantity' : previousKind !== 'word')
+	);
 }

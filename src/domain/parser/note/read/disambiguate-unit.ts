@@ -1,6 +1,6 @@
+import { DETERMINERS, FUNCTION_WORDS } from '@/domain/parser/languages/english';
 import { readLabel } from '@/domain/parser/note/labels/read-label';
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import { DETERMINERS, FUNCTION_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
 import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
 import { HOUR, type Quantity } from '@/domain/parser/readers/quantity';
 import { readQuantity } from '@/domain/parser/readers/read-quantity';

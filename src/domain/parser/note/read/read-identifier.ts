@@ -1,7 +1,7 @@
+import { INDEX_WORDS } from '@/domain/parser/languages/english';
 import { readLabel } from '@/domain/parser/note/labels/read-label';
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import { isContentWord } from '@/domain/parser/note/term';
-import { INDEX_WORDS } from '@/domain/parser/note/vocabulary/cue-words';
 import { isCountField } from '@/domain/parser/numeric-field';
 import { createBareQuantity, type Quantity } from '@/domain/parser/readers/quantity';
 import { ORDINAL_SUFFIXES } from '@/domain/parser/readers/read-date';
@@ -25,6 +25,28 @@ function isOrdinal(tokens: readonly Token[], index: number): boolean {
 	if (suffix !== 'st') return ORDINAL_SUFFIXES.has(suffix);
 	return (
 		/(?:^|[^1])1$/.test(getText(tokens, index)) && !getText(tokens, index + 3).startsWith('lb')
+	);
+}
+
+/** Recognises the "2." or "2)" that opens an item of a numbered list. */
+function isItemNumber(tokens: readonly Token[], index: number): boolean {
+	return (
+		['', '\n'].includes(getText(tokens, index - 1)) &&
+		['.', ')'].includes(getAttachedText(tokens, index + 1)) &&
+		/^\d$/.test(getText(tokens, index)) &&
+		tokens.some(({ text }) => text === '\n')
+	);
+}
+
+/** A range has two ascending parts, so "126-79" and "18-36-28" are runs of values. */
+function isHyphenatedRun(tokens: readonly Token[], index: number): boolean {
+	const upperBound =
+		getAttachedText(tokens, index + 1) === '-' ? getAttachedText(tokens, index + 2) : '';
+	if (upperBound.length < 2 || tokens[index + 2]?.kind !== 'number') return false;
+	return (
+		Number(upperBound) < Number(getText(tokens, index)) ||
+		(getAttachedText(tokens, index + 3) === '-' &&
+			Number(getText(tokens, index + 4)) < Number(upperBound))
 	);
 }
 
@@ -67,6 +89,8 @@ export function findIdentifierEnd(
 		(INDEX_WORDS.has(getText(tokens, index + 1)) || /^\d{3}$/.test(getText(tokens, index + 1)));
 	if (!isLabelled && (isIndex || getText(tokens, index - 1) === '#')) return index + 1;
 	if (isOrdinal(tokens, index)) return index + 2;
+	if (isItemNumber(tokens, index)) return index + 2;
+	if (isHyphenatedRun(tokens, index)) return undefined;
 
 	let endIndex = index + 1;
 	let isDuration = true;

@@ -1,7 +1,7 @@
+import { FREQUENCY_WORDS } from '@/domain/parser/languages/english';
 import { readLabel } from '@/domain/parser/note/labels/read-label';
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import type { NoteQuantity } from '@/domain/parser/note/term';
-import { FREQUENCY_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
 import type { NumericField } from '@/domain/parser/numeric-field';
 import { parseNumeral } from '@/domain/parser/readers/numeral';
 import { createBareQuantity, type Quantity } from '@/domain/parser/readers/quantity';
@@ -15,6 +15,7 @@ import {
 } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
+import type { Position } from './disambiguate-token';
 import { isLabelInsteadOfUnit, isPreposition, startsCode } from './disambiguate-unit';
 
 const COMMON_SCALES = [5, 10, 100];
@@ -57,7 +58,7 @@ function readScale(
 		return { value: STAR_SCALE, nextIndex: index + 1 };
 	}
 	const isSpelledOut = text === 'out' && getText(tokens, index + 1) === 'of';
-	if (!isSpelledOut && text !== '/') return undefined;
+	if (!isSpelledOut && !['/', 'over', 'of'].includes(text)) return undefined;
 
 	const scale = readNumber(tokens, index + (isSpelledOut ? 2 : 1), context.decimalSeparator);
 	const value = scale?.value[0];
@@ -69,7 +70,10 @@ function readScale(
 		isSpelledOut ||
 		COMMON_SCALES.includes(value) ||
 		context.numericFields.some(({ definition, unit }) => !unit && definition.max === value);
-	return isScale && !isInList ? { value, nextIndex: scale.nextIndex } : undefined;
+	const isPartOfTotal = text === 'of' && readLabel(tokens, scale.nextIndex, context.labelIndex);
+	return isScale && !isInList && !isPartOfTotal
+		? { value, nextIndex: scale.nextIndex }
+		: undefined;
 }
 
 /** Returns the index after the "of 14" in "8 of 14 fairways". */
@@ -109,6 +113,32 @@ function findRateEnd(
 		: undefined;
 }
 
+/** Reads the 18 of "18:36", if both numbers are usual for the first two fields, which share a unit. */
+export function readColonPairPart(
+	{ tokens, index }: Position,
+	{ numericFields }: NoteContext,
+): ReadResult<Quantity> | undefined {
+	const unit = numericFields[0]?.unit;
+	if (
+		getAttachedText(tokens, index + 1) !== ':' ||
+		unit?.dimension !== 'mass' ||
+		unit !== numericFields[1]?.unit
+	)
+		return undefined;
+	const numbers = [index, index + 2].map((numberIndex) => Number(getText(tokens, numberIndex)));
+	const areUsual = numbers.every((number, fieldIndex) => {
+		const [min = NaN, max = NaN] = numericFields[fieldIndex]?.usualRange ?? [];
+		return number >= min && number <= max;
+	});
+	// With further values, "18:30" is rather the time of the entry.
+	const precedesValues =
+		tokens[index + 3]?.kind === 'number' ||
+		tokens.slice(index + 4).some(({ text }) => text === unit.symbol || text === 'out');
+	return areUsual && !precedesValues
+		? { value: createBareQuantity(numbers.slice(0, 1)), nextIndex: index + 1 }
+		: undefined;
+}
+
 /**
  * Reads a quantity, using the topic's fields to decide whether the word after the number is its
  * unit. `precedingField` is the field whose label comes directly before `index`.
@@ -137,6 +167,12 @@ export function readNoteQuantity(
 	let quantity = readQuantity(tokens, index, context);
 	if (!quantity) return undefined;
 	const { notation } = quantity.value;
+	if (
+		notation === 'bare' &&
+		quantity.nextIndex === index + 1 &&
+		['half', 'quarter'].includes(getText(tokens, index))
+	)
+		return undefined;
 	const number =
 		notation === 'unit' || notation === 'compound'
 			? readNumber(tokens, index, context.decimalSeparator)
@@ -152,6 +188,11 @@ export function readNoteQuantity(
 		if (isBare)
 			quantity = { value: createBareQuantity(number.value), nextIndex: number.nextIndex };
 	}
+
+	// "In" selects the minutes of "10k in 52m".
+	const timeReadings = quantity.value.readings.filter(({ unit }) => unit?.dimension === 'time');
+	if (timeReadings.length > 0 && ['in', 'during'].includes(getText(tokens, index - 1)))
+		quantity = { ...quantity, value: { ...quantity.value, readings: timeReadings } };
 
 	const scale =
 		quantity.value.notation === 'bare'

@@ -1,20 +1,26 @@
 import {
 	CORRECTION_WORDS,
-	NEUTRAL_PHRASES,
-	OCCASION_BY_WORD,
+	FILLER_WORDS,
+	INTENTION_WORDS,
+	NEGATIONS,
+	PAST_WORDS,
+	PERIOD_TOTAL_WORDS,
 	PLAN_WORDS,
-	REFERENCE_WORDS,
-} from '@/domain/parser/note/vocabulary/cue-words';
-import { FILLER_WORDS } from '@/domain/parser/note/vocabulary/word-classes';
+	PRESENT_WORDS,
+	TOTAL_WORDS,
+} from '@/domain/parser/languages/english';
 import type { ReadResult, Token } from '@/domain/parser/readers/tokenize-text';
 
 const PHRASES = [
-	FILLER_WORDS,
-	PLAN_WORDS,
-	REFERENCE_WORDS,
 	CORRECTION_WORDS,
-	NEUTRAL_PHRASES,
-	OCCASION_BY_WORD.keys(),
+	FILLER_WORDS,
+	INTENTION_WORDS,
+	NEGATIONS,
+	PAST_WORDS,
+	PERIOD_TOTAL_WORDS,
+	PLAN_WORDS,
+	PRESENT_WORDS,
+	TOTAL_WORDS,
 ].flatMap((words) => [...words].filter((word) => word.includes('_')));
 
 /** Maps each phrase to true, and each incomplete start of a phrase to false. */

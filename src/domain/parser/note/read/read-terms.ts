@@ -1,21 +1,27 @@
-import { readLabel } from '@/domain/parser/note/labels/read-label';
-import type { NoteContext } from '@/domain/parser/note/note-context';
-import type { NoteLabel, Term, ValueTerm } from '@/domain/parser/note/term';
-import { CLOCK_PREFIXES } from '@/domain/parser/note/vocabulary/cue-words';
 import {
 	APPROXIMATORS,
+	CLOCK_PREFIXES,
 	FUNCTION_WORDS,
+	HOUR_BY_PART_OF_DAY,
 	LABEL_SEPARATORS,
 	LINKING_WORDS,
 	MEASURE_NOUNS,
-} from '@/domain/parser/note/vocabulary/word-classes';
-import { readClockTime } from '@/domain/parser/readers/read-clock-time';
+} from '@/domain/parser/languages/english';
+import { readLabel } from '@/domain/parser/note/labels/read-label';
+import { readName } from '@/domain/parser/note/labels/read-name';
+import type { NoteContext } from '@/domain/parser/note/note-context';
+import type { Note } from '@/domain/parser/note/read-note';
+import {
+	type NameTerm,
+	type NoteLabel,
+	skipTerms,
+	type Term,
+	type ValueTerm,
+} from '@/domain/parser/note/term';
 import { readDate } from '@/domain/parser/readers/read-date';
 import { getText, type ReadResult, type Token } from '@/domain/parser/readers/tokenize-text';
-import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
 import {
-	isClockTimeExpected,
 	isDateExpected,
 	isHyphen,
 	isInitialExpected,
@@ -23,11 +29,9 @@ import {
 	type Position,
 } from './disambiguate-token';
 import { canHoldOrdinal, findIdentifierEnd, readLabelledOrdinal } from './read-identifier';
-import { canStartQuantity, readNoteQuantity } from './read-note-quantity';
+import { canStartQuantity, readColonPairPart, readNoteQuantity } from './read-note-quantity';
 import { readPhrase } from './read-phrase';
-
-/** Bounds the work per keystroke. A note with more values is a pasted table, not one entry. */
-const MAX_VALUE_COUNT = 2 * MAX_FIELD_COUNT;
+import { readTimeOfDay } from './read-time-of-day';
 
 function createTerm<Kind extends Term['kind'], Value>(
 	kind: Kind,
@@ -68,14 +72,6 @@ function readDateTerm(position: Position, context: NoteContext): ReadResult<Term
 		: undefined;
 }
 
-function readClockTerm(position: Position, context: NoteContext): ReadResult<Term> | undefined {
-	const time = readClockTime(position.tokens, position.index);
-	if (!time) return undefined;
-	const isClockTime =
-		time.value.hasSuffix || isClockTimeExpected(position, time.nextIndex, context);
-	return isClockTime ? createTerm('clock', position, time) : undefined;
-}
-
 function readQuantityTerm(position: Position, context: NoteContext): ReadResult<Term> | undefined {
 	const { tokens, index, precedingLabel } = position;
 	if (isHyphen(position)) return undefined;
@@ -95,8 +91,14 @@ function readTerm(position: Position, context: NoteContext): ReadResult<Term> | 
 	const label = readLabelTerm(position, context);
 	const phrase = readPhrase(tokens, index, token);
 	if (phrase && phrase.nextIndex > (label?.nextIndex ?? 0)) return phrase;
-	if (label || !canStartQuantity(token, tokens[index + 1])) return label;
-	return readClockTerm(position, context) ?? readQuantityTerm(position, context);
+	if (label) return label;
+	const pairPart = readColonPairPart(position, context);
+	if (pairPart) return createTerm('quantity', position, pairPart);
+	const time = readTimeOfDay(position, context);
+	if (time) return createTerm('clock', position, time);
+	return canStartQuantity(token, tokens[index + 1])
+		? readQuantityTerm(position, context)
+		: undefined;
 }
 
 /** Returns whether the label still awaits its value, as in "kart #7" but not in "dose #2". */
@@ -105,30 +107,71 @@ function continuesLabel({ field }: NoteLabel, { text }: Term): boolean {
 	return LABEL_SEPARATORS.has(text) || (LINKING_WORDS.has(text) && !CLOCK_PREFIXES.has(text));
 }
 
+/** Names are indexed as they were typed, so they are read from the tokens before translation. */
+function readNameTerm(
+	position: Position,
+	sourceTokens: readonly Token[],
+	sourceIndex: number,
+	context: NoteContext,
+): ReadResult<NameTerm> | undefined {
+	const { tokens, index, token } = position;
+	const name =
+		token.kind === 'symbol'
+			? undefined
+			: readName(sourceTokens, sourceIndex, context.nameIndexes);
+	if (!name) return undefined;
+	const end = sourceTokens[name.nextIndex - 1]?.end ?? 0;
+	return createTerm('name', position, {
+		value: name.value,
+		nextIndex: skipTerms(tokens, index + 1, 1, ({ start }) => start < end),
+	});
+}
+
+/** The longer reading wins. At equal length a name yields to anything but a word or a partial label. */
+function chooseReading(
+	name: ReadResult<NameTerm> | undefined,
+	other: ReadResult<Term> | undefined,
+): ReadResult<Term> | undefined {
+	if (!name || !other) return name ?? other;
+	if (name.nextIndex !== other.nextIndex) return name.nextIndex > other.nextIndex ? name : other;
+	const isWeak =
+		other.value.kind === 'word' ||
+		(other.value.kind === 'label' && other.value.value.isPartial);
+	return isWeak && name.value.value.isExact ? name : other;
+}
+
 /**
- * Groups tokens into dates, labels, clock times and quantities. Every other word or symbol is a term
- * of its own, except an approximator before a quantity. Reading stops after MAX_VALUE_COUNT values.
+ * Groups a note's tokens into dates, labels, names, clock times and quantities. Every other word or
+ * symbol is a term of its own, except an approximator before a quantity.
  */
-export function readTerms(tokens: readonly Token[], context: NoteContext): Term[] {
+export function readTerms(
+	{ tokens: sourceTokens, englishTokens: tokens }: Note,
+	context: NoteContext,
+): Term[] {
 	const terms: Term[] = [];
 	let precedingLabel: NoteLabel | undefined;
 	let isLeading = true;
-	let valueCount = 0;
 	let index = 0;
+	let sourceIndex = 0;
 	for (let token = tokens[0]; token; token = tokens[index]) {
-		const result = readTerm(
-			{ tokens, index, token, terms, precedingLabel, isLeading },
-			context,
+		while ((sourceTokens[sourceIndex]?.start ?? Infinity) < token.start) sourceIndex += 1;
+		const position: Position = { tokens, index, token, terms, precedingLabel, isLeading };
+		const result = chooseReading(
+			readNameTerm(position, sourceTokens, sourceIndex, context),
+			readTerm(position, context),
 		);
 		const term: Term = result?.value ?? token;
-		if (result && term.kind !== 'label' && term.kind !== 'word') valueCount += 1;
-		if (valueCount > MAX_VALUE_COUNT) break;
 
 		if (term.kind === 'quantity' && APPROXIMATORS.has(getText(terms, terms.length - 1)))
 			terms.pop();
 		terms.push(term);
 		index = result?.nextIndex ?? index + 1;
-		isLeading &&= term.kind === 'symbol' || term.kind === 'date';
+		isLeading =
+			term.text === '\n' ||
+			(isLeading &&
+				(term.kind === 'symbol' ||
+					term.kind === 'date' ||
+					HOUR_BY_PART_OF_DAY.has(term.text)));
 		if (term.kind === 'label') precedingLabel = term.value;
 		else if (precedingLabel && !continuesLabel(precedingLabel, term))
 			precedingLabel = undefined;

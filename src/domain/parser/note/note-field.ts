@@ -1,0 +1,78 @@
+import { FIELD_LABELS } from '@/domain/parser/languages/english';
+import { createNumericField, type NumericField } from '@/domain/parser/numeric-field';
+import { findFieldHint, type TemplateHints } from '@/domain/parser/template-hints/template-hints';
+import type { TopicProfile, ValueRange } from '@/domain/parser/topic-profile';
+import { convertBetweenUnits } from '@/domain/units/convert-value';
+import { resolveStoredUnit } from '@/domain/units/find-unit';
+import type { FieldDef } from '@tare/protocol/field';
+
+import { splitLabels } from './labels/index-labels';
+
+export type FieldRole = keyof typeof FIELD_LABELS;
+
+/** A numeric field with what its topic's history and template tell about it. */
+export interface NoteField extends NumericField {
+	/** The index among the topic's numeric fields. */
+	readonly index: number;
+	/** The name and the aliases in lowercase, translated to English where possible. */
+	readonly labels: readonly string[];
+	readonly usualRange: ValueRange | undefined;
+	/** The number of values that support `usualRange`. */
+	readonly sampleCount: number;
+	/** The fraction of entries that fill the field, if there are enough to tell. */
+	readonly fillRate: number | undefined;
+}
+
+export interface TopicKnowledge {
+	readonly language: string;
+	readonly profile: TopicProfile | undefined;
+	readonly hints: TemplateHints | undefined;
+}
+
+/** A template's range counts as this many values, and is dropped once the field has as many. */
+const TEMPLATE_SAMPLE_COUNT = 30;
+const MIN_FILL_RATE_ENTRY_COUNT = 4;
+
+export function listEnglishLabels(field: FieldDef, language: string): string[] {
+	return splitLabels(field, language).map((words) => words.join(' '));
+}
+
+export function hasRole({ labels }: Pick<NoteField, 'labels'>, role: FieldRole): boolean {
+	return labels.some((label) => FIELD_LABELS[role].has(label));
+}
+
+function findTemplateRange(
+	{ definition, unit }: NumericField,
+	hints: TemplateHints | undefined,
+): ValueRange | undefined {
+	const hint = findFieldHint(definition, hints?.ranges);
+	if (!hint) return undefined;
+	const [min, max, symbol] = hint;
+	const hintUnit = symbol === undefined ? undefined : resolveStoredUnit(symbol);
+	if (hintUnit?.dimension !== unit?.dimension) return undefined;
+	if (!hintUnit || !unit) return [min, max];
+	return [convertBetweenUnits(min, hintUnit, unit), convertBetweenUnits(max, hintUnit, unit)];
+}
+
+export function createNoteField(
+	definition: FieldDef,
+	index: number,
+	{ language, profile, hints }: TopicKnowledge,
+): NoteField {
+	const labels = listEnglishLabels(definition, language);
+	const field = { ...createNumericField({ ...definition, aliases: labels }), definition };
+	const { valueCount = 0, usualRange = [] } = profile?.fieldProfiles.get(definition.id) ?? {};
+	const templateRange =
+		valueCount < TEMPLATE_SAMPLE_COUNT ? findTemplateRange(field, hints) : undefined;
+	const scaleRange = definition.isScale ? [definition.min ?? 0, definition.max ?? 0] : [];
+	const bounds = [...usualRange, ...(templateRange ?? scaleRange)];
+	const entryCount = profile?.entryCount ?? 0;
+	return {
+		...field,
+		index,
+		labels,
+		usualRange: bounds.length > 0 ? [Math.min(...bounds), Math.max(...bounds)] : undefined,
+		sampleCount: templateRange ? TEMPLATE_SAMPLE_COUNT : valueCount,
+		fillRate: entryCount >= MIN_FILL_RATE_ENTRY_COUNT ? valueCount / entryCount : undefined,
+	};
+}

@@ -1,0 +1,59 @@
+import type { Findings } from '@/domain/parser/note/findings';
+
+import { MIN_MARGIN, MIN_QUESTION_SCORE } from './feature-weights';
+import type { Candidate } from './list-candidates';
+import { searchAssignments } from './search-assignments';
+
+export interface QuantityFindings extends Findings {
+	/** The score of the best assignment. */
+	readonly score: number;
+	/** The pairs that filled a field. */
+	readonly candidates: readonly Candidate[];
+	/** The number of quantities that filled no field, although their unit suits one. */
+	readonly unassignedCount: number;
+}
+
+/**
+ * Fills each field on whose value all assignments within MIN_MARGIN of the best agree. Any other
+ * mention with a plausible field is an ambiguity.
+ */
+export function assignQuantities(
+	candidateLists: readonly (readonly Candidate[])[],
+): QuantityFindings {
+	const [best = { candidates: [], score: 0 }, ...others] = searchAssignments(candidateLists);
+	const closeAssignments = others.filter(({ score }) => best.score - score < MIN_MARGIN);
+	const certainCandidates = best.candidates.filter(({ field, value }) =>
+		closeAssignments.every(({ candidates }) =>
+			candidates.some((other) => other.field === field && other.value === value),
+		),
+	);
+	const unassigned = candidateLists.flatMap((candidates) => {
+		const mention = candidates[0]?.mention;
+		return !mention || certainCandidates.some((other) => other.mention === mention)
+			? []
+			: { mention, candidates };
+	});
+	return {
+		score: best.score,
+		matches: certainCandidates.map(({ mention: { term }, field, value, isConverted }) => ({
+			fieldId: field.definition.id,
+			value,
+			isConverted,
+			start: term.start,
+			end: term.end,
+		})),
+		ambiguities: unassigned.map(({ mention: { term }, candidates }) => ({
+			start: term.start,
+			end: term.end,
+			options: candidates
+				.filter(
+					(candidate) =>
+						candidate.score > MIN_QUESTION_SCORE || best.candidates.includes(candidate),
+				)
+				.sort((first, second) => second.score - first.score)
+				.map(({ field, value }) => ({ fieldId: field.definition.id, value })),
+		})),
+		candidates: certainCandidates,
+		unassignedCount: unassigned.length,
+	};
+}

@@ -1,0 +1,93 @@
+import { getTemplateFields, PARSE_OPTIONS, parseText } from '@test/support/parser-topics';
+
+import { parseEntries } from './parse-entries';
+
+function parseTemplateEntries(templateKey, text) {
+	return parseEntries(text, getTemplateFields(templateKey), PARSE_OPTIONS);
+}
+
+function listTimes(entries) {
+	return entries.map(
+		({ timeSuggestion }) => timeSuggestion && new Date(timeSuggestion.timestamp),
+	);
+}
+
+test('gives each entry its own part of the note', () => {
+	const entries = parseTemplateEntries('lifting', '- squat 5x5 85\n- bench 60x8, 62.5x6 grindy');
+
+	expect(entries.map(({ text }) => text)).toEqual([
+		'squat 5x5 85',
+		'bench 60x8',
+		'62.5x6 grindy',
+	]);
+});
+
+test('keeps match ranges relative to the whole note', () => {
+	const [, second] = parseTemplateEntries('body-weight', '81.4\n81.1');
+
+	expect(second.matchRanges).toEqual([{ fieldId: 'Weight', start: 5, end: 9 }]);
+});
+
+test('continues the previous name', () => {
+	const [, second] = parseTemplateEntries('lifting', 'bench 60x8, 70x6');
+
+	expect(second.values).toEqual({ Exercise: 'bench', Weight: 70, Reps: 6 });
+});
+
+test('takes unknown words at the start of a further line as its name', () => {
+	const [, second] = parseTemplateEntries('lifting', 'bench 60x8\njefferson 70x6');
+
+	expect(second.values.Exercise).toBe('jefferson');
+});
+
+test('makes one entry of each count in a list of repetitions', () => {
+	const entries = parseTemplateEntries('lifting', 'squat 3 sets, 80kg 5/4/4');
+
+	expect(entries.map(({ values }) => values)).toEqual(
+		[5, 4, 4].map((Reps) => ({ Exercise: 'squat', Weight: 80, Reps })),
+	);
+});
+
+test('reads a pasted month of readings', () => {
+	const text = Array.from({ length: 60 }, (_, index) => `${110 + index}/80 64`).join('\n');
+
+	expect(
+		parseTemplateEntries('blood-pressure', text).map(({ values }) => values.Systolic),
+	).toEqual(Array.from({ length: 60 }, (_, index) => 110 + index));
+});
+
+test('dates each entry by its day, and leaves that of today at the present time', () => {
+	const entries = parseTemplateEntries('body-weight', 'thu 80.2 fri 80.0 sat 79.7');
+
+	expect(listTimes(entries)).toEqual([
+		new Date(2027, 0, 7, 12),
+		new Date(2027, 0, 8, 12),
+		undefined,
+	]);
+});
+
+test('puts a time without a day on the previous day', () => {
+	const entries = parseTemplateEntries('blood-pressure', 'monday 7am 131/84, 8am 122/78');
+
+	expect(listTimes(entries)).toEqual([new Date(2027, 0, 4, 7), new Date(2027, 0, 4, 8)]);
+});
+
+test('applies a heading day to every entry', () => {
+	const entries = parseTemplateEntries('lifting', 'yesterday\nsquat 3x5 90\ndips 3x10');
+
+	expect(listTimes(entries)).toEqual([new Date(2027, 0, 8, 12), new Date(2027, 0, 8, 12)]);
+});
+
+test.each([
+	['nothing', 'espresso', ''],
+	['one value on each line', 'espresso', 'dose 18\nyield 38\ntime 29'],
+	['a list of different fields', 'espresso', '18g, 36g, 28s'],
+	['a correction', 'body-weight', '80.2, actually 80.6'],
+	['a plan', 'lifting', 'squat 3x5 100kg, next time 102.5kg'],
+	['a comparison with another day', 'body-weight', '82 kg yesterday, 81.5 today'],
+	['a part of the distance', 'running', '10k in 52:00, last 2k fast'],
+])('keeps a note with %s as one entry', (_kind, templateKey, text) => {
+	expect(parseTemplateEntries(templateKey, text)).toEqual([
+		{ ...parseText(text, getTemplateFields(templateKey)), text, start: 0, end: text.length },
+	]);
+});

@@ -1,0 +1,47 @@
+import { type Feature, listActiveFeatures } from '@/domain/parser/note/score/feature-weights';
+
+import { isMuchTaller } from './frame-geometry';
+import type { Statement } from './list-statements';
+
+const BARE_NUMBER_PATTERN = /^-?\d+(?:[.,:]\d+)?$/;
+
+/** Orders the statements for one field: the plainest caption, the largest text, the current, the highest. */
+function compareStatements(first: Statement, second: Statement): number {
+	return (
+		first.unknownWordCount - second.unknownWordCount ||
+		Number(isMuchTaller(second.frame, first.frame)) -
+			Number(isMuchTaller(first.frame, second.frame)) ||
+		(second.label ?? '').split(' ').length - (first.label ?? '').split(' ').length ||
+		Number(second.isCurrent) - Number(first.isCurrent) ||
+		first.frame.top - second.frame.top
+	);
+}
+
+/** Returns what a statement's caption, size and position tell about whether it is the screen's result. */
+export function listLayoutCues(statement: Statement, statements: readonly Statement[]): Feature[] {
+	const { frame, label, dimension, unknownWordCount } = statement;
+	const similarStatements = statements.filter(
+		(other) => dimension !== undefined && other.dimension === dimension,
+	);
+	const isLargest = !statements.some((other) => isMuchTaller(other.frame, frame));
+	const isDominant = statements.every(
+		(other) => other === statement || isMuchTaller(frame, other.frame),
+	);
+	return listActiveFeatures({
+		onlyValueOfUnit:
+			label === undefined && similarStatements.length === 1 && statements.length > 2,
+		smallerText: similarStatements.some((other) => isMuchTaller(other.frame, frame)),
+		largestText: isLargest,
+		dominantText: isDominant,
+		repeatedCaption: statements.some(
+			(other) => other.kind === statement.kind && compareStatements(other, statement) < 0,
+		),
+		qualifiedCaption: label !== undefined && unknownWordCount > 0,
+		unknownCaption: label === undefined && unknownWordCount > 0,
+		otherCaption:
+			label === undefined &&
+			unknownWordCount > 0 &&
+			statements.filter((other) => other.label !== undefined).length > 1,
+		uncaptionedNumber: label === undefined && BARE_NUMBER_PATTERN.test(statement.text),
+	});
+}
