@@ -1,4 +1,5 @@
 import type { Destination } from '@/domain/sharing/destination';
+import type { CommunityDetails } from '@tare/protocol/community/invitation';
 import type { PayloadByKind, RecordKind } from '@tare/protocol/community/records';
 
 export interface Community {
@@ -10,6 +11,8 @@ export interface Community {
 	readonly joinedAt: number;
 	/** Where catch-up resumes. */
 	readonly cursor?: string;
+	/** The service's latest commit that this phone has seen. A restored database lacks it. */
+	readonly checkpoint?: string;
 	/** The `before` parameter of the next page of older posts. */
 	readonly historyCursor?: number;
 	/** Whether the cache reaches back to the community's first post. */
@@ -27,6 +30,8 @@ export interface PendingDeparture {
 
 export type ConnectionStatus =
 	| { readonly state: 'connecting' | 'connected' | 'unreachable' }
+	/** The service is reachable, but this phone could not store what it sent. */
+	| { readonly state: 'write-failed' }
 	/** The service no longer counts the user as a member. `reason` is fit to show to the user. */
 	| { readonly state: 'refused'; readonly reason: string };
 
@@ -46,6 +51,10 @@ export interface RecordRow<Kind extends RecordKind> extends CommunityRow {
 	readonly createdAt: number;
 	/** Whether this row came from the service. */
 	readonly isPublished: boolean;
+}
+
+export function hasSameDetails(left: CommunityDetails, right: CommunityDetails): boolean {
+	return left.name === right.name && left.description === right.description && left.mediaNotice === right.mediaNotice;
 }
 
 /** `remoteId`, a record id or a public key, is unique only within its community. */

@@ -1,7 +1,7 @@
 import { group } from 'd3-array';
 
-import { foldText } from '@/domain/fold-text';
 import type { Member } from '@tare/protocol/community/member';
+import { getNameKey } from '@tare/protocol/community/name-key';
 import { computeSafetyNumber } from '@tare/protocol/community/safety-number';
 
 import type { CommunityRow } from './community';
@@ -24,7 +24,7 @@ function computeTag(publicKey: string, groupCount: number): string {
 export function createMemberNameLookup(members: readonly Member[]): MemberNameLookup {
 	const nameByKey = new Map(members.map((member) => [member.publicKey, member.displayName]));
 	const membersByName = group(members, ({ displayName }) =>
-		foldText(displayName).replace(/[\s\p{C}]/gu, ''),
+		getNameKey(displayName),
 	);
 
 	for (const [name, namesakes] of membersByName) {

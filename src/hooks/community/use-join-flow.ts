@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/use-app';
 import { joinCommunity } from '@/services/community/membership-service';
@@ -33,6 +33,7 @@ export function useJoinFlow(
 	);
 	const [isDismissed, setIsDismissed] = useState(false);
 	const abortControllerRef = useRef<AbortController>(undefined);
+	useEffect(() => () => abortControllerRef.current?.abort(), []);
 
 	// A link can open the app before the service has said that the user is no longer a member.
 	const isAlreadyJoined = reading?.status === 'already-joined';
@@ -43,7 +44,7 @@ export function useJoinFlow(
 
 	const mutation = useMutation({
 		mutationFn: (invitation: Invitation) =>
-			joinCommunity(services, invitation, abortControllerRef.current),
+			joinCommunity(services, invitation, abortControllerRef.current?.signal),
 		onSuccess: (result, { origin }) => {
 			if (result.status === 'details-changed') {
 				setReading({ status: 'valid', invitation: result.invitation });
@@ -64,13 +65,13 @@ export function useJoinFlow(
 	}
 
 	function confirmInvitation(invitation: Invitation): void {
-		abortControllerRef.current?.abort();
-		abortControllerRef.current = new AbortController();
+		abortControllerRef.current ??= new AbortController();
 		mutation.mutate(invitation);
 	}
 
 	function cancelPreview(): void {
 		abortControllerRef.current?.abort();
+		abortControllerRef.current = undefined;
 		setIsDismissed(true);
 	}
 

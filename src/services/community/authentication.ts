@@ -4,6 +4,7 @@ import { loadKeyPair } from '@/services/identity-service';
 import type { ServiceContext } from '@/services/service-context';
 import {
 	challengeSchema,
+	type Session,
 	sessionSchema,
 	type SignedChallenge,
 } from '@tare/protocol/community/routes';
@@ -21,10 +22,11 @@ export async function fetchSignedChallenge(
 	return signChallenge(challengeSchema.parse(response.data).challenge, signer);
 }
 
-/** Authorises the later requests of `http` and returns their bearer token, which is never stored. */
-export async function authenticateClient(http: AxiosInstance, signer: Signer): Promise<string> {
-	const response = await http.post('/sessions', await fetchSignedChallenge(http, signer));
-	const { token } = sessionSchema.parse(response.data);
-	http.defaults.headers.common.Authorization = `Bearer ${token}`;
-	return token;
+/** Authorises the later requests of `http` with a bearer token, which is never stored. */
+export async function authenticateClient(http: AxiosInstance, signer: Signer, checkpoint?: string): Promise<Session> {
+	const signedChallenge = await fetchSignedChallenge(http, signer);
+	const response = await http.post('/sessions', { ...signedChallenge, checkpoint });
+	const session = sessionSchema.parse(response.data);
+	http.defaults.headers.common.Authorization = `Bearer ${session.token}`;
+	return session;
 }

@@ -10,15 +10,19 @@ import {
 	createCommunityConnection,
 	type SessionTask,
 } from './connection';
+import { createDepartureSender, type DepartureSender } from './departures';
+import type { DownloadProgress } from './download-tracker';
 
 interface CommunityState {
 	readonly statusByCommunityId: Readonly<Record<string, ConnectionStatus>>;
+	readonly downloadByCommunityId: Readonly<Record<string, DownloadProgress | undefined>>;
 	/** An invitation that was opened before onboarding. It is never stored. */
 	readonly pendingInvitation?: string;
 }
 
 export interface CommunityConnections extends BackgroundService {
 	readonly store: StoreApi<CommunityState>;
+	readonly departures: DepartureSender;
 	/** Retries every disconnected community now, without waiting for its backoff. */
 	reconnect(): void;
 	/** Runs a remote call. Rejects if the community is unreachable or the app is in the background. */
@@ -36,7 +40,8 @@ export function startCommunityConnections(
 ): CommunityConnections {
 	const { journal } = context;
 	const { appLifecycle, network } = context.adapters;
-	const store = createStore<CommunityState>(() => ({ statusByCommunityId: {} }));
+	const store = createStore<CommunityState>(() => ({ statusByCommunityId: {}, downloadByCommunityId: {} }));
+	const departures = createDepartureSender(context);
 	const connectionById = new Map<string, CommunityConnection>();
 
 	function addConnection(communityId: string): void {
@@ -44,10 +49,13 @@ export function startCommunityConnections(
 			context,
 			communityId,
 			transferStore,
-			(status) =>
+			{
+onStatusChange: (status) =>
 				store.setState(({ statusByCommunityId }) => ({
 					statusByCommunityId: { ...statusByCommunityId, [communityId]: status },
 				})),
+onDownloadChange: (progress) => store.setState(({ downloadByCommunityId }) => ({
+downloadByCommunityId: { ...downloadByCommunityId, [communityId]: progress } })) },
 		);
 		connectionById.set(communityId, connection);
 		if (appLifecycle.isForeground()) connection.connect();
@@ -70,6 +78,8 @@ export function startCommunityConnections(
 			if (appLifecycle.isForeground()) connection.connect();
 			else void connection.disconnect();
 		}
+		if (appLifecycle.isForeground()) departures.resume();
+		else void departures.pause();
 	}
 
 	async function runTask<Result>(
@@ -84,6 +94,7 @@ export function startCommunityConnections(
 	}
 
 	reconcileConnections();
+	if (appLifecycle.isForeground()) departures.resume();
 	const unsubscribes = [
 		journal.store.subscribe(reconcileConnections),
 		appLifecycle.subscribeToForeground(applyForegroundState),
@@ -94,7 +105,7 @@ export function startCommunityConnections(
 		for (const unsubscribe of unsubscribes) unsubscribe();
 		const connections = [...connectionById.values()];
 		connectionById.clear();
-		await Promise.all(connections.map((connection) => connection.disconnect()));
+		await Promise.all([departures.pause(), ...connections.map((connection) => connection.disconnect())]);
 	}
 
 	return { store, reconnect: applyForegroundState, runTask, stop: stopConnections };

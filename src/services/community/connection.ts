@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { type ConnectionStatus, isInCommunity } from '@/domain/community/community';
+import { DatabaseWriteError, PhotoWriteError } from '@/domain/errors';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { MINUTE_MS } from '@/domain/time';
 import { createOutboxSender, type SendResult } from '@/services/outbox/outbox-sender';
@@ -8,12 +9,16 @@ import type { TransferStore } from '@/services/outbox/transfer-store';
 import { computeRetryDelayMs } from '@/services/retry-delay';
 import type { ServiceContext } from '@/services/service-context';
 
-import { trimPosts } from './record-cache';
+import { createDownloadTracker, type DownloadProgress } from './download-tracker';
+import { trimPosts } from './post-cache';
+import { numberNamesakeTopics } from './namesake-topics';
 import { pruneExpiredRequests } from './request-service';
+import { recoverFromRestore } from './restore-recovery';
 import { sendCommunityItem } from './send-item';
 import { findRefusal, hasRefusalCode, SocketClosedError } from './service-error';
 import { type CommunitySession, openSession, runSessionTransaction } from './session';
 import { startSessionSync } from './session-sync';
+import type { ProgressListener } from './uploads';
 
 /** A shorter session does not reset the backoff, so a call that always fails cannot cause a loop. */
 const STABLE_SESSION_MS = MINUTE_MS;
@@ -24,18 +29,27 @@ export type SessionTask<Result> = (session: CommunitySession) => Promise<Result>
 export interface CommunityConnection {
 	/** Opens a session now, unless one is open or opening. After a failure it retries with backoff. */
 	connect(): void;
-	/** Ends the session and its retries. Resolves once its running task has ended. */
+	/** Ends the session and its retries. Resolves once its running task and sends have ended. */
 	disconnect(): Promise<void>;
 	/** Runs `task` alone in the current session, first opening one if necessary. */
 	runTask<Result>(task: SessionTask<Result>): Promise<Result>;
 }
 
+interface ConnectionListeners {
+	readonly onStatusChange: (status: ConnectionStatus) => void;
+	readonly onDownloadChange: (progress: DownloadProgress | undefined) => void;
+}
+
 interface Attempt {
 	readonly abortController: AbortController;
-	readonly session: Promise<CommunitySession>;
+	/** Resolves as soon as the session can send. */
+	readonly openedSession: Promise<CommunitySession>;
+	/** Resolves after its first catch-up. */
+	readonly syncedSession: Promise<CommunitySession>;
 }
 
 function getStatusAfterFailure(error: unknown, failureCount: number): ConnectionStatus {
+	if (error instanceof DatabaseWriteError || error instanceof PhotoWriteError) return { state: 'write-failed' };
 	const refusal = findRefusal(error);
 	if (refusal && hasRefusalCode(error, 'member-removed', 'not-a-member')) {
 		return { state: 'refused', reason: refusal.reason };
@@ -50,11 +64,13 @@ export function createCommunityConnection(
 	context: ServiceContext,
 	communityId: string,
 	transferStore: TransferStore,
-	onStatusChange: (status: ConnectionStatus) => void,
+	{ onStatusChange, onDownloadChange }: ConnectionListeners,
 ): CommunityConnection {
-	const { clock } = context.adapters;
-	// Keeps a page of history from restoring a removed post, and an update a withdrawn one.
+	const { clock, errorLog } = context.adapters;
+	// Keeps a page of history from restoring a removed post. Sending does not take it.
 	const mutex = new Mutex();
+	const activeSends = new Set<Promise<SendResult>>();
+	const downloads = createDownloadTracker(onDownloadChange);
 	const sender = createOutboxSender(
 		context,
 		{ acceptsItem, sendItem, onError: handleSendError },
@@ -71,9 +87,11 @@ export function createCommunityConnection(
 		return isInCommunity(item.destination, communityId);
 	}
 
-	async function sendItem(item: OutboxItem): Promise<SendResult> {
+	async function sendItem(item: OutboxItem, reportProgress: ProgressListener): Promise<SendResult> {
 		if (refusalReason !== undefined) return { code: 'refused', reason: refusalReason };
-		return runTask((session) => sendCommunityItem(session, item));
+		const send = ensureAttempt().openedSession.then((session) => sendCommunityItem(session, item, reportProgress));
+		activeSends.add(send);
+		return send.finally(() => activeSends.delete(send));
 	}
 
 	function handleSendError(error: unknown): void {
@@ -88,6 +106,7 @@ export function createCommunityConnection(
 		endAttempt();
 		const status = getStatusAfterFailure(error, failureCount);
 		onStatusChange(status);
+		if (status.state === 'write-failed') errorLog.logError(error);
 
 		if (status.state === 'refused') {
 			refusalReason = status.reason;
@@ -102,22 +121,33 @@ export function createCommunityConnection(
 	}
 
 	async function establishSession(signal: AbortSignal): Promise<CommunitySession> {
-		const session = await openSession(context, communityId, signal);
+		const session = await openSession(context, communityId, signal, downloads);
+		// Before any send, whose checkpoint would replace the one that reveals the restore.
+		if (session.isRestored) await mutex.runExclusive(() => recoverFromRestore(session));
+		if (!session.socket.connected) throw new SocketClosedError('not connected');
+
+		onStatusChange({ state: 'connecting' });
+		refusalReason = undefined;
+		sender.resume();
+		return session;
+	}
+
+	async function syncSession(session: CommunitySession): Promise<CommunitySession> {
+		const { signal } = session;
 		await startSessionSync(session, mutex, (error) => handleFailure(error, signal));
 		// Once per launch, so that older posts stay while the user is reading them.
 		if (!isTrimmed) {
 			await runSessionTransaction(session, (transaction) => {
 				trimPosts(transaction, communityId);
 				pruneExpiredRequests(transaction, communityId);
+				numberNamesakeTopics(transaction, communityId);
 			});
 			isTrimmed = true;
 		}
 		if (signal.aborted) throw new SocketClosedError('aborted');
 
 		connectedAt = clock.getTime();
-		refusalReason = undefined;
 		onStatusChange({ state: 'connected' });
-		sender.resume();
 		return session;
 	}
 
@@ -125,9 +155,10 @@ export function createCommunityConnection(
 		if (attempt) return attempt;
 		endAttempt();
 		const abortController = new AbortController();
-		const session = establishSession(abortController.signal);
-		session.catch((error: unknown) => handleFailure(error, abortController.signal));
-		attempt = { abortController, session };
+		const openedSession = establishSession(abortController.signal);
+		const syncedSession = openedSession.then(syncSession);
+		syncedSession.catch((error: unknown) => handleFailure(error, abortController.signal));
+		attempt = { abortController, openedSession, syncedSession };
 		return attempt;
 	}
 
@@ -140,7 +171,7 @@ export function createCommunityConnection(
 	}
 
 	async function runTask<Result>(task: SessionTask<Result>): Promise<Result> {
-		const session = await ensureAttempt().session;
+		const session = await ensureAttempt().syncedSession;
 		return mutex.runExclusive(() => task(session));
 	}
 
@@ -151,9 +182,9 @@ export function createCommunityConnection(
 			onStatusChange({ state: 'connecting' });
 			ensureAttempt();
 		},
-		disconnect: () => {
+		disconnect: async () => {
 			endAttempt();
-			return mutex.waitForUnlock();
+			await Promise.allSettled([mutex.waitForUnlock(), ...activeSends]);
 		},
 		runTask,
 	};

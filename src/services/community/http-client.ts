@@ -1,11 +1,10 @@
 import { type AxiosInstance, create as createAxios, isAxiosError } from 'axios';
 
-import { SECOND_MS } from '@/domain/time';
 import { refusalSchema } from '@tare/protocol/community/refusal';
 
+import type { DownloadTracker } from './download-tracker';
+import { fetchFromOrigin } from './fetch-from-origin';
 import { ServiceRefusalError } from './service-error';
-
-export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 const MIN_ERROR_STATUS = 400;
 /** For an error status that comes from a proxy, without the service's refusal. */
@@ -22,22 +21,14 @@ function convertErrorResponse(error: unknown): never {
 	});
 }
 
-/**
- * Follows no redirect and keeps no cookie. React Native's XMLHttpRequest cannot refuse a redirect,
- * and axios drops `withCredentials` for its `Request` class.
- */
-function fetchFromOrigin(input: URL | Request | string, init?: RequestInit): Promise<Response> {
-	return fetch(input, { ...init, redirect: 'error', credentials: 'omit' });
-}
-
 /** Returns a client that contacts only `origin`, and nothing once `signal` is aborted. */
-export function createHttpClient(origin: string, signal?: AbortSignal): AxiosInstance {
+export function createHttpClient(origin: string, signal: AbortSignal, downloads?: DownloadTracker): AxiosInstance {
 	const client = createAxios({
 		baseURL: origin,
 		allowAbsoluteUrls: false,
 		adapter: 'fetch',
 		env: { fetch: fetchFromOrigin },
-		timeout: REQUEST_TIMEOUT_MS,
+		fetchOptions: { downloads },
 		signal,
 	});
 	client.interceptors.response.use(undefined, convertErrorResponse);

@@ -5,7 +5,7 @@ import { changeSchema } from '@tare/protocol/community/change';
 import { SERVER_EVENT_NAMES } from '@tare/protocol/community/events';
 
 import { applyChanges } from './apply-changes';
-import type { CommunitySession } from './session';
+import { type CommunitySession, observeCheckpoint } from './session';
 
 const MIN_CATCH_UP_DELAY_MS = 30 * SECOND_MS;
 
@@ -35,7 +35,7 @@ export function listenForLiveChanges(
 		}, delayMs);
 	}
 
-	function handleEvent(input: unknown): void {
+	function handleEvent(input: unknown, checkpoint: unknown): void {
 		if (session.signal.aborted) return;
 		const { data: change } = changeSchema.safeParse(input);
 		// A running task may be about to apply a later state of the same item.
@@ -43,6 +43,7 @@ export function listenForLiveChanges(
 			requestCatchUp();
 			return;
 		}
+		observeCheckpoint(session, checkpoint);
 		mutex.runExclusive(() => applyChanges(session, [change])).then(onApplied, onError);
 		scheduleCatchUp();
 	}

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { isInCommunity, listCommunityRows } from '@/domain/community/community';
+import { hasSameDetails, isInCommunity, listCommunityRows } from '@/domain/community/community';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { removeDestinations } from '@/services/sharing/sharing-service';
@@ -8,10 +8,11 @@ import { getIdentity } from '@/stores/selectors';
 import { communityDetailsSchema, type Invitation } from '@tare/protocol/community/invitation';
 
 import { removeUnsentAnswer } from './answer-service';
-import { authenticateClient, fetchSignedChallenge, loadSigner } from './authentication';
+import { fetchSignedChallenge, loadSigner } from './authentication';
 import type { CommunityContext } from './community-connections';
 import { createHttpClient } from './http-client';
 import { reconcilePostEntries, removePostEntry } from './post-entries';
+import { findFinalRefusal } from './service-error';
 
 const COMMUNITY_COLLECTION_NAMES = [
 	'communityMembers',
@@ -30,15 +31,18 @@ export type JoinResult =
 	/** Nothing about the user was sent. `invitation` has the service's details, to confirm again. */
 	| { readonly status: 'details-changed'; readonly invitation: Invitation };
 
-/** Runs `task` with a client whose requests end when `abortController` aborts or the app leaves the foreground. */
+/** Runs `task` with a client whose requests end when `signal` aborts or the app leaves the foreground. */
 async function runInForeground<Result>(
 	{ adapters }: ServiceContext,
 	origin: string,
+	signal: AbortSignal,
 	task: (http: AxiosInstance) => Promise<Result>,
-	abortController = new AbortController(),
 ): Promise<Result> {
-	if (!adapters.appLifecycle.isForeground()) abortController.abort();
-	const unsubscribe = adapters.appLifecycle.subscribeToForeground(() => abortController.abort());
+	const abortController = new AbortController();
+	const abortRequests = (): void => abortController.abort();
+	if (signal.aborted || !adapters.appLifecycle.isForeground()) abortRequests();
+	signal.addEventListener('abort', abortRequests);
+	const unsubscribe = adapters.appLifecycle.subscribeToForeground(abortRequests);
 	try {
 		return await task(createHttpClient(origin, abortController.signal));
 	} finally {
@@ -46,31 +50,53 @@ async function runInForeground<Result>(
 	}
 }
 
+/** Stores a departure before the key is sent, so that a join that never completes here is undone. */
+async function requestMembership(context: ServiceContext, http: AxiosInstance, { origin, token }: Invitation): Promise<void> {
+	const signedChallenge = await fetchSignedChallenge(http, await loadSigner(context, origin));
+	const state = context.journal.store.getState();
+	if (!state.communities.has(origin)) {
+		await runTransaction(context, (transaction) => {
+			const createdAt = transaction.currentTime;
+			transaction.putRow('pendingDepartures', { id: origin, createdAt, isJoinUnconfirmed: true });
+		});
+	}
+
+	try {
+		const { displayName } = getIdentity(state);
+		await http.post('/members', { ...signedChallenge, displayName, invitationToken: token });
+	} catch (error) {
+		if (findFinalRefusal(error) && !state.pendingDepartures.has(origin)) {
+			await runTransaction(context, (transaction) => transaction.removeRow('pendingDepartures', origin));
+		}
+		throw error;
+	}
+}
+
 /**
  * Makes the first connection to a service. Call it only after the user has confirmed `invitation`.
  * Joining a saved community again keeps its topic links, grants, blocks and outbox items.
+ *
+ * Abort `signal` when the user gives up: an unfinished join is undone then, or at the next launch.
+ * Until then a retry needs no further use of the invitation.
  */
-export function joinCommunity(
+export async function joinCommunity(
 	context: CommunityContext,
 	invitation: Invitation,
-	abortController?: AbortController,
+	signal = new AbortController().signal,
 ): Promise<JoinResult> {
-	const { origin, name, description, mediaNotice, token } = invitation;
+	const { origin } = invitation;
+	const { departures } = context.communities;
+	await departures.holdDeparture(origin, signal);
 
-	async function redeemInvitation(http: AxiosInstance): Promise<JoinResult> {
+	return runInForeground(context, origin, signal, async (http) => {
 		const details = communityDetailsSchema.parse((await http.get('/info')).data);
-		if (
-			details.name !== name ||
-			details.description !== description ||
-			details.mediaNotice !== mediaNotice
-		) {
+		if (!hasSameDetails(details, invitation)) {
 			return { status: 'details-changed', invitation: { ...invitation, ...details } };
 		}
 
-		const signedChallenge = await fetchSignedChallenge(http, await loadSigner(context, origin));
-		const { displayName } = getIdentity(context.journal.store.getState());
-		await http.post('/members', { ...signedChallenge, displayName, invitationToken: token });
+		await requestMembership(context, http, invitation);
 		await runTransaction(context, (transaction) => {
+			transaction.removeRow('pendingDepartures', origin);
 			transaction.putRow('communities', {
 				...transaction.findRow('communities', origin),
 				...details,
@@ -78,20 +104,19 @@ export function joinCommunity(
 				joinedAt: transaction.currentTime,
 			});
 		});
+		departures.releaseDeparture(origin);
 		// A refused connection does not retry by itself.
 		context.communities.reconnect();
 		return { status: 'joined' };
-	}
-
-	return runInForeground(context, origin, redeemInvitation, abortController);
+	});
 }
 
 /**
  * Erases the community from this phone, except conversations, and then tells its service. Resolves
- * to whether the service could be told.
+ * to whether the service has been told; otherwise that request is kept and retried.
  */
 export async function leaveCommunity(
-	context: ServiceContext,
+	context: CommunityContext,
 	communityId: string,
 ): Promise<boolean> {
 	await runTransaction(context, (transaction) => {
@@ -105,15 +130,11 @@ export async function leaveCommunity(
 			transaction.removeMatchingRows(name, (row) => row.communityId === communityId);
 		}
 		transaction.removeRow('communities', communityId);
+		transaction.putRow('pendingDepartures', { id: communityId, createdAt: transaction.currentTime });
 	});
 
-	const [notification] = await Promise.allSettled([
-		runInForeground(context, communityId, async (http) => {
-			await authenticateClient(http, await loadSigner(context, communityId));
-			await http.delete('/members/me');
-		}),
-	]);
-	return notification.status === 'fulfilled';
+	await context.communities.departures.sendDepartures();
+	return !context.journal.store.getState().pendingDepartures.has(communityId);
 }
 
 /** Hides a member's posts, replies and requests, drops their messages and stops sharing with them. */

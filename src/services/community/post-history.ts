@@ -1,6 +1,7 @@
 import { getRowId, listCommunityRows } from '@/domain/community/community';
-import { CACHED_POST_COUNT } from '@/domain/community/post';
+import { isInLoadedHistory } from '@/domain/community/post';
 import type { Transaction } from '@/stores/transaction';
+import { CACHED_POST_COUNT } from '@tare/protocol/community/limits';
 import { postPageSchema, recordPageSchema } from '@tare/protocol/community/routes';
 
 import { reconcilePostEntries } from './post-entries';
@@ -8,7 +9,7 @@ import { putRecord } from './record-cache';
 import { type CommunitySession, runSessionTransaction } from './session';
 import { verifyNewRecords } from './verify-records';
 
-/** Small enough that verifying a page delays a queued send only briefly. */
+/** Small enough that verifying a page delays another task only briefly. */
 const HISTORY_PAGE_SIZE = 50;
 
 /** `replyCount` is the service's total for the post. */
@@ -38,10 +39,11 @@ function assertProgress(before: number | undefined, nextBefore: number | undefin
 /** Returns whether the cache lacks some of the posts that must be readable offline. */
 export function isBackfillNeeded({ journal, communityId }: CommunitySession): boolean {
 	const { communities, communityPosts } = journal.store.getState();
-	return (
-		!communities.get(communityId)?.isHistoryComplete &&
-		listCommunityRows(communityPosts, communityId).length < CACHED_POST_COUNT
-	);
+	const community = communities.get(communityId);
+	if (!community || community.isHistoryComplete) return false;
+	if (community.historyCursor === undefined) return true;
+	const posts = listCommunityRows(communityPosts, communityId);
+	return posts.filter((post) => isInLoadedHistory(community, post)).length < CACHED_POST_COUNT;
 }
 
 /** Caches the next page of older posts. */

@@ -3,9 +3,10 @@ import type { CommunityPost } from '@/domain/community/post';
 import { deletePhotos, storePhotoBytes } from '@/services/entry/photo-service';
 import { runTransaction } from '@/services/run-transaction';
 import { isJpeg } from '@tare/protocol/direct-payload';
-import { MAX_PHOTO_BYTE_LENGTH } from '@tare/protocol/limits';
 
 import type { CommunitySession } from './session';
+
+const JPEG_END_MARKER = [0xff, 0xd9];
 
 export interface MissingPhoto {
 	readonly post: CommunityPost;
@@ -26,7 +27,14 @@ export function listMissingPhotos({ journal, communityId }: CommunitySession): M
 		.sort((left, right) => right.post.receivedAt - left.post.receivedAt);
 }
 
-/** Resolves to undefined unless the community's own origin returns a JPEG within the limit. */
+/** On Android, Expo's fetch can end a broken download as a success (expo/expo#50213). */
+function isComplete(jpegBytes: Uint8Array, contentLength: number): boolean {
+	if (contentLength > 0) return jpegBytes.length >= contentLength;
+	const finalBytes = jpegBytes.subarray(-JPEG_END_MARKER.length);
+	return JPEG_END_MARKER.every((byte, index) => finalBytes[index] === byte);
+}
+
+/** Resolves to undefined unless the community's own origin returns a whole JPEG within the limit. */
 export async function fetchPhoto(
 	{ http }: CommunitySession,
 	mediaId: string,
@@ -34,10 +42,10 @@ export async function fetchPhoto(
 	try {
 		const response = await http.get<ArrayBuffer>(`/media/${mediaId}`, {
 			responseType: 'arraybuffer',
-			maxContentLength: MAX_PHOTO_BYTE_LENGTH,
 		});
 		const bytes = new Uint8Array(response.data);
-		return isJpeg(bytes) ? bytes : undefined;
+		const contentLength = Number(response.headers['content-length'] ?? 0);
+		return isJpeg(bytes) && isComplete(bytes, contentLength) ? bytes : undefined;
 	} catch {
 		return undefined;
 	}

@@ -1,3 +1,5 @@
+import { listCommunityRows } from '@/domain/community/community';
+import { findGrant } from '@/domain/sharing/grant';
 import { enqueueItem, getQueueKey } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
@@ -43,16 +45,28 @@ export async function cancelReply(context: ServiceContext, replyId: string): Pro
 }
 
 /** Removes one of the user's published records from the service, and then from the cache. */
-export async function withdrawRecord(session: CommunitySession, record: OwnRecord): Promise<void> {
-	const { http, communityId } = session;
-	await http
-		.delete(`${ROUTE_BY_KIND[record.kind]}/${record.recordId}`)
-		.catch((error: unknown) => {
-			if (!hasRefusalCode(error, 'record-not-found')) throw error;
+export function withdrawRecord(session: CommunitySession, record: OwnRecord): Promise<void> {
+	const { http, communityId, postMutex } = session;
+	return postMutex.runExclusive(async () => {
+		await http
+			.delete(`${ROUTE_BY_KIND[record.kind]}/${record.recordId}`)
+			.catch((error: unknown) => {
+				if (!hasRefusalCode(error, 'record-not-found')) throw error;
+			});
+		await runSessionTransaction(session, (transaction) => {
+			removeRecord(transaction, communityId, record);
+			const destination = { kind: 'community', communityId } as const;
+			const entry = transaction.findRow('entries', record.entryId ?? '');
+			if (entry && findGrant(entry.grants, destination)) revokeGrant(transaction, entry, destination);
 		});
-	await runSessionTransaction(session, (transaction) => {
-		removeRecord(transaction, communityId, record);
-		const entry = record.entryId && transaction.findRow('entries', record.entryId);
-		if (entry) revokeGrant(transaction, entry, { kind: 'community', communityId });
+	});
+}
+
+export async function markRepliesRead(context: ServiceContext, communityId: string, postId: string): Promise<void> {
+	await runTransaction(context, (transaction) => {
+		for (const reply of listCommunityRows(transaction.state.communityReplies, communityId)) {
+			if (!reply.isUnread || reply.payload.postId !== postId) continue;
+			transaction.putRow('communityReplies', { ...reply, isUnread: false });
+		}
 	});
 }

@@ -11,7 +11,7 @@ async function publishTopicMembership(session: CommunitySession, recordId: strin
 	} catch (error) {
 		ignoreFinalRefusal(error);
 		if (!hasRefusalCode(error, 'topic-not-found')) return;
-		// A restored database sends no removal for a topic that was added after its backup.
+		// With API version 1, only this reveals a topic that a restore has lost.
 		await runSessionTransaction(session, (transaction) =>
 			removeRecord(transaction, session.communityId, { kind: 'topic', recordId }),
 		);

@@ -13,15 +13,14 @@ import { validateValue } from '@tare/protocol/validate-values';
 
 import { findRequestSubject } from './request-service';
 import { ignoreFinalRefusal } from './service-error';
-import { type CommunitySession, runSessionTransaction } from './session';
-import { emitWrite } from './socket-client';
+import { type CommunitySession, emitWrite, runSessionTransaction } from './session';
 
 async function storeMessage(
 	session: CommunitySession,
 	{ id, senderKey }: Envelope,
 	plaintext: Uint8Array,
 ): Promise<void> {
-	const { journal, adapters, communityId, signer, socket } = session;
+	const { journal, adapters, communityId, signer } = session;
 	const members = listCommunityRows(journal.store.getState().communityMembers, communityId);
 	const person = { kind: 'member', communityId, publicKey: senderKey } as const;
 	const sender = { person, name: createMemberNameLookup(members)(senderKey) };
@@ -38,7 +37,7 @@ async function storeMessage(
 		signer,
 		adapters.cryptography.getRandomBytes,
 	);
-	await emitWrite(socket, 'message:send', responseEnvelope).catch(ignoreFinalRefusal);
+	await emitWrite(session, 'message:send', responseEnvelope).catch(ignoreFinalRefusal);
 }
 
 /** Keeps one row per member, for a request of the user's own. */
@@ -76,14 +75,14 @@ export async function receiveEnvelope(
 	session: CommunitySession,
 	envelope: Envelope,
 ): Promise<void> {
-	const { journal, communityId, signer, socket } = session;
+	const { journal, communityId, signer } = session;
 	const { kind, id, senderKey, requestId } = envelope;
 	const isBlocked = journal.store.getState().blockedMembers.has(getRowId(communityId, senderKey));
 	const plaintext = isBlocked ? undefined : decryptEnvelope(envelope, signer);
 
 	if (plaintext && requestId) await storeAnswer(session, senderKey, requestId, plaintext);
 	else if (plaintext) await storeMessage(session, envelope, plaintext);
-	await emitWrite(socket, 'message:delivered', { kind, senderKey, id }).catch(ignoreFinalRefusal);
+	await emitWrite(session, 'message:delivered', { kind, senderKey, id }).catch(ignoreFinalRefusal);
 }
 
 export function applyReceipt(
@@ -92,7 +91,7 @@ export function applyReceipt(
 	receipt: Receipt,
 ): void {
 	const recipient = { kind: 'member', communityId, publicKey: receipt.recipientKey } as const;
-	deliverSentItem(transaction, recipient, receipt.id);
+	deliverSentItem(transaction, recipient, receipt.id, receipt.deliveredAt);
 	// A later release would have announced its capabilities before it acknowledged the message.
 	if (receipt.kind === 'message' && !findCapabilities(transaction.state, recipient)) {
 		putCapabilities(transaction, recipient, []);

@@ -15,7 +15,7 @@ import { encodeDirectPayload } from '@tare/protocol/direct-payload';
 
 import { removeUnsentAnswer } from './answer-service';
 import { type CommunitySession, runSessionTransaction } from './session';
-import { emitWrite } from './socket-client';
+import { type ProgressListener, submitEnvelope } from './uploads';
 
 /** A JPEG of this size fits in an envelope. */
 const REDUCED_PHOTO_SIDE_LENGTH = 900;
@@ -61,6 +61,7 @@ export async function sendMessage(
 	session: CommunitySession,
 	item: OutboxItem,
 	recipientKey: string,
+	onProgress: ProgressListener,
 ): Promise<SendResult> {
 	const recipient: Person = {
 		kind: 'member',
@@ -75,7 +76,7 @@ export async function sendMessage(
 		session.signer,
 		session.adapters.cryptography.getRandomBytes,
 	);
-	await emitWrite(session.socket, 'message:send', envelope);
+	await submitEnvelope(session, envelope, onProgress);
 	return 'sent';
 }
 
@@ -83,6 +84,7 @@ export async function sendMessage(
 export async function sendAnswer(
 	session: CommunitySession,
 	{ id, recordId, destination }: OutboxItem,
+	onProgress: ProgressListener,
 ): Promise<SendResult> {
 	const state = session.journal.store.getState();
 	const request = state.dataRequests.get(recordId);
@@ -115,6 +117,6 @@ export async function sendAnswer(
 		session.signer,
 		session.adapters.cryptography.getRandomBytes,
 	);
-	await emitWrite(session.socket, 'request:answer', envelope);
+	await submitEnvelope(session, envelope, onProgress);
 	return 'sent';
 }

@@ -2,12 +2,13 @@ import { convertPairedValues } from '@/domain/community/field-mapping';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import type { SendResult } from '@/services/outbox/outbox-sender';
 import { getOutgoingEntry, loadOutgoingEntry } from '@/services/sharing/outgoing-entry';
-import { uploadedMediaSchema } from '@tare/protocol/community/routes';
+import type { PayloadByKind } from '@tare/protocol/community/records';
 import { signRecord } from '@tare/protocol/community/signatures';
 
-import { applyPendingChanges } from './catch-up';
 import { findJoinedTopic, type JoinedTopic } from './joined-topics';
-import type { CommunitySession } from './session';
+import { putSentPost } from './post-cache';
+import { type CommunitySession, runSessionTransaction } from './session';
+import { type ProgressListener, uploadPhoto } from './uploads';
 
 const NO_JOINED_TOPIC: SendResult = {
 	code: 'refused',
@@ -23,34 +24,34 @@ function findPostTopic(
 	return entry && findJoinedTopic(state, communityId, entry.topicId);
 }
 
-async function uploadPhoto(
-	{ http }: CommunitySession,
-	entryId: string,
-	photo: Uint8Array,
-): Promise<string> {
-	// axios sends a typed array's entire buffer, so the bytes are copied into their own.
-	const response = await http.post('/media', new Uint8Array(photo).buffer, {
-		params: { entryId },
-		headers: { 'Content-Type': 'image/jpeg' },
+/** Resolves to false, and sends nothing, if the entry has changed since `payload` was built. */
+function publishCurrentPost(
+	session: CommunitySession,
+	{ destination }: OutboxItem,
+	payload: PayloadByKind['post'],
+): Promise<boolean> {
+	const { journal, http, signer, communityId } = session;
+	return session.postMutex.runExclusive(async () => {
+		const { sharedEntry } = getOutgoingEntry(journal.store.getState(), payload.id, destination);
+		if (sharedEntry.revision !== payload.revision) return false;
+
+		await http.post('/posts', signRecord('post', payload, signer));
+		await runSessionTransaction(session, (transaction) => putSentPost(transaction, communityId, payload));
+		return true;
 	});
-	return uploadedMediaSchema.parse(response.data).mediaId;
 }
 
 /** Publishes the granted part of an entry, in the units of the community topic. */
-export async function sendPost(session: CommunitySession, item: OutboxItem): Promise<SendResult> {
+export async function sendPost(session: CommunitySession, item: OutboxItem, onProgress: ProgressListener): Promise<SendResult> {
 	const { recordId: entryId, destination } = item;
 	const joinedTopic = findPostTopic(session, entryId);
 	if (!joinedTopic) return NO_JOINED_TOPIC;
 
-	const { sharedEntry, photo } = await loadOutgoingEntry(session, entryId, destination);
-	const mediaId = photo && (await uploadPhoto(session, entryId, photo));
+	const { sharedEntry, photo: bytes, photoFileName: fileName } = await loadOutgoingEntry(session, entryId, destination);
+	const mediaId = bytes && fileName && (await uploadPhoto(session, { entryId, fileName, bytes }, onProgress));
 
-	// The user may have edited the entry, or made it private, during the upload.
-	const currentEntry = getOutgoingEntry(session.journal.store.getState(), entryId, destination);
-	if (currentEntry.sharedEntry.revision !== sharedEntry.revision) return sendPost(session, item);
-
-	const { revision, measuredAt, values, note } = currentEntry.sharedEntry;
-	const payload = {
+	const { revision, measuredAt, values, note } = sharedEntry;
+	const isPublished = await publishCurrentPost(session, item, {
 		id: entryId,
 		revision,
 		topicId: joinedTopic.communityTopic.recordId,
@@ -58,9 +59,6 @@ export async function sendPost(session: CommunitySession, item: OutboxItem): Pro
 		values: convertPairedValues(joinedTopic.fieldPairs, values),
 		note,
 		mediaId,
-	};
-	await session.http.post('/posts', signRecord('post', payload, session.signer));
-	// Caches the post before its item completes, so that it never drops out of the list of posts.
-	await Promise.allSettled([applyPendingChanges(session)]);
-	return 'sent';
+	});
+	return isPublished ? 'sent' : sendPost(session, item, onProgress);
 }

@@ -1,12 +1,16 @@
 import type { Mutex } from 'async-mutex';
 
-import { applyPendingChanges } from './catch-up';
+import { hasSameDetails } from '@/domain/community/community';
+import { communityDetailsSchema } from '@tare/protocol/community/invitation';
+
+import { applyPendingChanges, storeCursor } from './catch-up';
+import { receiveDeferredEnvelopes } from './deferred-envelopes';
 import { listenForLiveChanges } from './live-changes';
 import { isBackfillNeeded, loadOlderPosts } from './post-history';
 import { attachPhoto, fetchPhoto, listMissingPhotos, type MissingPhoto } from './post-photos';
 import { publishProfile } from './publish-profile';
 import { SocketClosedError } from './service-error';
-import type { CommunitySession } from './session';
+import { type CommunitySession, runSessionTransaction } from './session';
 
 type ErrorHandler = (error: unknown) => void;
 
@@ -30,6 +34,14 @@ function coalesceRuns(task: () => Promise<void>, onError: ErrorHandler): () => v
 	};
 }
 
+/** The organiser changes these by restarting the service, which ends every session. */
+async function updateDetails(session: CommunitySession): Promise<void> {
+	const details = communityDetailsSchema.parse((await session.http.get('/info')).data);
+	await runSessionTransaction(session, (transaction, community) => {
+		if (!hasSameDetails(community, details)) transaction.putRow('communities', { ...community, ...details });
+	});
+}
+
 /**
  * Keeps the cache current until the session ends, and resolves after the first catch-up.
  * `onError` must end the session.
@@ -47,7 +59,7 @@ export async function startSessionSync(
 		return listMissingPhotos(session).find(({ mediaId }) => !failedMediaIds.has(mediaId));
 	}
 
-	const requestDownloads = coalesceRuns(async () => {
+	const requestPostDownloads = coalesceRuns(async () => {
 		while (isBackfillNeeded(session)) await mutex.runExclusive(() => loadOlderPosts(session));
 		const photo = findNextPhoto();
 		if (!photo) return;
@@ -55,8 +67,18 @@ export async function startSessionSync(
 		const bytes = await fetchPhoto(session, photo.mediaId);
 		if (bytes) await mutex.runExclusive(() => attachPhoto(session, photo, bytes));
 		else failedMediaIds.add(photo.mediaId);
-		requestDownloads();
+		requestPostDownloads();
 	}, onError);
+
+	const requestEnvelopeDownloads = coalesceRuns(async () => {
+		await receiveDeferredEnvelopes(session, mutex);
+		await mutex.runExclusive(() => storeCursor(session));
+	}, onError);
+
+	function requestDownloads(): void {
+		if (session.deferredEnvelopes.length > 0) requestEnvelopeDownloads();
+		requestPostDownloads();
+	}
 
 	async function syncChanges(): Promise<void> {
 		await mutex.runExclusive(async () => {
@@ -79,4 +101,5 @@ export async function startSessionSync(
 	});
 	session.signal.addEventListener('abort', unsubscribe);
 	await syncChanges();
+	await updateDetails(session);
 }

@@ -1,9 +1,9 @@
 import { io, type Socket } from 'socket.io-client';
 
-import { acknowledgementSchema, type ClientToServerEvents } from '@tare/protocol/community/events';
+import { API_VERSION } from '@tare/protocol/community/api-version';
 import { refusalSchema } from '@tare/protocol/community/refusal';
 
-import { REQUEST_TIMEOUT_MS } from './http-client';
+import { IDLE_TIMEOUT_MS } from './fetch-from-origin';
 import { ServiceRefusalError, SocketClosedError } from './service-error';
 
 /** Resolves to a connected socket, which never reconnects. Aborting `signal` closes it. */
@@ -12,11 +12,10 @@ export function openSocket(origin: string, token: string, signal: AbortSignal): 
 
 	const socket = io(origin, {
 		transports: ['websocket'],
-		auth: { token },
+		auth: { token, apiVersion: API_VERSION },
 		forceNew: true,
 		autoConnect: false,
 		reconnection: false,
-		ackTimeout: REQUEST_TIMEOUT_MS,
 	});
 	return new Promise((resolve, reject) => {
 		function closeSocket(error: Error): void {
@@ -29,9 +28,9 @@ export function openSocket(origin: string, token: string, signal: AbortSignal): 
 		const timeout = setTimeout(
 			() =>
 				closeSocket(
-					new Error(`the socket did not connect within ${REQUEST_TIMEOUT_MS} ms`),
+					new Error(`the socket did not connect within ${IDLE_TIMEOUT_MS} ms`),
 				),
-			REQUEST_TIMEOUT_MS,
+			IDLE_TIMEOUT_MS,
 		);
 		signal.addEventListener('abort', () => closeSocket(new SocketClosedError('aborted')));
 		socket.once('connect_error', (error) => {
@@ -44,19 +43,4 @@ export function openSocket(origin: string, token: string, signal: AbortSignal): 
 		});
 		socket.connect();
 	});
-}
-
-/** Resolves once the service has committed the write. */
-export async function emitWrite<Name extends keyof ClientToServerEvents>(
-	socket: Socket,
-	eventName: Name,
-	input: Parameters<ClientToServerEvents[Name]>[0],
-): Promise<void> {
-	// The library would buffer the event.
-	if (!socket.connected) throw new SocketClosedError('not connected');
-
-	const acknowledgement = acknowledgementSchema.parse(
-		await socket.emitWithAck<string>(eventName, input),
-	);
-	if (!acknowledgement.isAccepted) throw new ServiceRefusalError(acknowledgement.refusal);
 }

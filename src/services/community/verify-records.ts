@@ -19,8 +19,11 @@ function isCached({ journal, communityId }: CommunitySession, record: VerifiedRe
 	switch (record.kind) {
 		case 'topic':
 			return state.communityTopics.has(id);
-		case 'post':
-			return (state.communityPosts.get(id)?.payload.revision ?? 0) >= record.payload.revision;
+		case 'post': {
+			const post = state.communityPosts.get(id);
+			if (post?.payload.revision === record.payload.revision) return post.sequence !== undefined;
+			return (post?.payload.revision ?? 0) > record.payload.revision;
+		}
 		case 'reply':
 			return state.communityReplies.get(id)?.isPublished ?? false;
 		case 'request':
