@@ -26,3 +26,11 @@ export class DatabaseWriteError extends Error {
 		super(`the transaction was not stored: ${String(cause)}`, { cause });
 	}
 }
+
+export class PhotoWriteError extends Error {
+	override readonly name = 'PhotoWriteError';
+
+	constructor(cause: unknown) {
+		super(`the photo was not stored: ${String(cause)}`, { cause });
+	}
+}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Inbox from 'lucide-react-native/icons/inbox';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,9 +10,10 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { Community } from '@/domain/community/community';
+import { type Community, listCommunityRows } from '@/domain/community/community';
 import { getCommunityHref } from '@/hooks/community/community-hrefs';
 import { useDataRequests } from '@/hooks/community/use-data-requests';
+import { useUnreadReplies } from '@/hooks/community/use-unread-replies';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { ConnectionSummary } from './connection-summary';
@@ -27,6 +29,7 @@ export function CommunityCard({ community }: CommunityCardProps): ReactNode {
 	const requestCount = useDataRequests(communityId).filter(
 		({ state, isOwn }) => state === 'open' && !isOwn,
 	).length;
+	const replyCount = listCommunityRows(useUnreadReplies(), communityId).length;
 
 	return (
 		<ListGroup>
@@ -50,6 +53,13 @@ export function CommunityCard({ community }: CommunityCardProps): ReactNode {
 					<MemberAvatars communityId={communityId} />
 				</View>
 			</Touchable>
+			{replyCount > 0 && (
+				<ListRow
+					icon={MessageCircle}
+					title={formatter.formatCount(replyCount, 'new reply', 'new replies')}
+					onPress={() => router.push(getCommunityHref(communityId, 'posts'))}
+				/>
+			)}
 			{requestCount > 0 && (
 				<ListRow
 					icon={Inbox}

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import type { Community } from '@/domain/community/community';
+import { useConnectionStatus } from '@/hooks/community/use-community';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
@@ -15,6 +16,10 @@ import { useShowDialog } from '@/hooks/use-show-dialog';
 import { leaveCommunity } from '@/services/community/membership-service';
 
 import { CommunityFacts } from './community-facts';
+
+const LEAVE_DESCRIPTION =
+	'Its posts, requests and answers leave this phone, and anything waiting to send is cancelled. Copies you already sent remain with the community. You’ll need an invitation to come back.';
+const DELAYED_LEAVE_NOTE = 'Its service can’t be reached now. Tare keeps trying to tell it that you left, and sends it nothing else.';
 
 interface CommunityMenuProps extends SheetControlProps {
 	readonly community: Community;
@@ -24,13 +29,14 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 	const services = useServices();
 	const showDialog = useShowDialog();
 	const showBanner = useBanner();
+	const { state } = useConnectionStatus(community.id);
+	const isOffline = state === 'unreachable' || state === 'connecting';
 	const [isAboutOpen, setIsAboutOpen] = useState(false);
 
 	const leaveAction = useAsyncAction(async () => {
 		const isConfirmed = await showDialog({
 			title: 'Leave this community?',
-			description:
-				'Its posts, requests and answers leave this phone, and anything waiting to send is cancelled. Copies you already sent remain with the community. You’ll need an invitation to come back.',
+			description: isOffline ? `${LEAVE_DESCRIPTION}\n\n${DELAYED_LEAVE_NOTE}` : LEAVE_DESCRIPTION,
 			confirmLabel: 'Leave',
 			isDestructive: true,
 		});
@@ -41,7 +47,7 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 			title: `You left ${community.name}`,
 			description: isServiceNotified
 				? undefined
-				: 'Its service couldn’t be told, so it may still list your name.',
+				: DELAYED_LEAVE_NOTE,
 		});
 	}, 'Couldn’t leave the community');
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -37,19 +38,32 @@ export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactN
 			</Card>
 		);
 	}
+	const retryButton = (
+		<Button
+			variant="secondary"
+			isCompact
+			label="Try again"
+			accessibilityLabel="Try again to connect"
+			onPress={() => communities.reconnect()}
+		/>
+	);
+	if (status.state === 'write-failed') {
+		return (
+			<Card className="my-1.5 gap-2 p-3">
+				<Notice icon={HardDrive} isError>
+					This phone couldn’t save what the community sent, so it stays with the community for now. Check that there’s free space.
+				</Notice>
+				{retryButton}
+			</Card>
+		);
+	}
 	if (status.state !== 'unreachable') return null;
 	return (
 		<Card className={cn('my-1.5 gap-2 p-3', !hasLargeText && 'flex-row items-center')}>
 			<View className={cn(!hasLargeText && 'flex-1')}>
 				<Notice icon={CloudOff}>Anything you send waits on this phone.</Notice>
 			</View>
-			<Button
-				variant="secondary"
-				isCompact
-				label="Try again"
-				accessibilityLabel="Try again to connect"
-				onPress={() => communities.reconnect()}
-			/>
+			{retryButton}
 		</Card>
 	);
 }

@@ -4,15 +4,21 @@ import { cn } from 'tailwind-variants';
 
 import { Text } from '@/components/ui/text';
 import type { ConnectionStatus } from '@/domain/community/community';
-import { useActiveMembers, useConnectionStatus } from '@/hooks/community/use-community';
+import { useActiveMembers, useConnectionStatus, useDownloadProgress } from '@/hooks/community/use-community';
 import { useFormatter } from '@/hooks/use-formatter';
+import type { DownloadProgress } from '@/services/community/download-tracker';
 
 const STATE_LABELS: Readonly<Record<ConnectionStatus['state'], string>> = {
 	connecting: 'Connecting…',
 	connected: 'Connected',
 	unreachable: 'Unreachable',
+	'write-failed': 'Can’t save on this phone',
 	refused: 'No longer a member',
 };
+
+function describeDownload({ fraction }: DownloadProgress): string {
+	return fraction === undefined ? 'Receiving…' : `Receiving… ${Math.floor(fraction * 100)}%`;
+}
 
 interface ConnectionSummaryProps {
 	readonly communityId: string;
@@ -23,7 +29,9 @@ export function ConnectionSummary({ communityId }: ConnectionSummaryProps): Reac
 	const { state } = useConnectionStatus(communityId);
 	const memberCount = useActiveMembers(communityId).length;
 	const countText = useFormatter().formatCount(memberCount, 'member', 'members');
-	const hasCount = memberCount > 0 && state !== 'refused';
+	const hasCount = memberCount > 0 && state !== 'refused' && state !== 'write-failed';
+	const download = useDownloadProgress(communityId);
+	const stateText = hasCount ? `${STATE_LABELS[state]} · ${countText}` : STATE_LABELS[state];
 
 	return (
 		<View className="shrink flex-row items-center gap-1.5">
@@ -37,10 +45,10 @@ export function ConnectionSummary({ communityId }: ConnectionSummaryProps): Reac
 				variant="small"
 				tone="muted"
 				maxFontSizeMultiplier={1.3}
-				accessibilityLiveRegion="polite"
+				accessibilityLiveRegion={download ? 'none' : 'polite'}
 				className="shrink"
 			>
-				{hasCount ? `${STATE_LABELS[state]} · ${countText}` : STATE_LABELS[state]}
+				{download ? describeDownload(download) : stateText}
 			</Text>
 		</View>
 	);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
 import type { Entry } from '@/domain/entry';
-import { useReceivedPost } from '@/hooks/community/use-community-posts';
+import { usePostedCommunityIds, useReceivedPost } from '@/hooks/community/use-community-posts';
 import { useOwnKey } from '@/hooks/community/use-member-details';
 import { deriveRecordId } from '@tare/protocol/community/records';
 
@@ -17,6 +17,7 @@ interface EntryRepliesProps {
 /** One thread per community that has `entry` as a post; nothing for any other entry. */
 export function EntryReplies({ entry }: EntryRepliesProps): ReactNode {
 	const post = useReceivedPost(entry);
+	const communityIds = usePostedCommunityIds(entry);
 	const ownKey = useOwnKey();
 
 	if (post) {
@@ -32,16 +33,8 @@ export function EntryReplies({ entry }: EntryRepliesProps): ReactNode {
 		);
 	}
 	if (ownKey === undefined) return null;
-	return entry.grants.map(
-		({ destination, sentAt }) =>
-			destination.kind === 'community' &&
-			sentAt !== undefined && (
-				<ReplyThread
-					key={destination.communityId}
-					communityId={destination.communityId}
-					postId={deriveRecordId('post', ownKey, entry.id)}
-					ownEntryId={entry.id}
-				/>
-			),
-	);
+	const postId = deriveRecordId('post', ownKey, entry.id);
+	return communityIds.map((communityId) => (
+		<ReplyThread key={communityId} communityId={communityId} postId={postId} ownEntryId={entry.id} />
+	));
 }

@@ -1,6 +1,6 @@
 import { quantileSorted } from 'd3-array';
 
-import { getVisibleFields, isNumericField } from '@/domain/columns';
+import { type Column, getColumnValue, getVisibleFields, isNumericField } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { FieldStatistics, TopicStatistics } from '@tare/protocol/community/routes';
 import type { FieldDef } from '@tare/protocol/field';
@@ -30,12 +30,12 @@ export function computeMedian(values: readonly number[]): number | undefined {
 	return quantileSorted(sortedValues, 0.5);
 }
 
-function computeOwnStatistics(
-	field: FieldDef,
-	entries: readonly Entry[],
+export function computeOwnStatistics(
+	column: Column,
+	entries: readonly Pick<Entry, 'values'>[],
 ): OwnStatistics | undefined {
 	const values = entries
-		.map((entry) => entry.values[field.id])
+		.map((entry) => getColumnValue(column, entry.values))
 		.filter((value) => typeof value === 'number');
 	const median = computeMedian(values);
 	return median === undefined ? undefined : { median, entryCount: values.length };
@@ -52,7 +52,7 @@ function convertToLocalUnit(statistics: FieldStatistics, pair: FieldPair): Field
 	};
 }
 
-function hasEnoughData({ postCount, memberCount }: FieldStatistics): boolean {
+export function hasEnoughData({ postCount, memberCount }: FieldStatistics): boolean {
 	return postCount >= MIN_POST_COUNT && memberCount >= MIN_MEMBER_COUNT;
 }
 

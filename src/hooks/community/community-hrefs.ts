@@ -19,3 +19,7 @@ export function getMemberHref(memberId: string): Href {
 export function getRequestHref(requestId: string): Href {
 	return { pathname: '/community/request', params: { requestId } };
 }
+
+export function getOwnPostHref(postId: string): Href {
+	return { pathname: '/community/post', params: { postId } };
+}

@@ -8,12 +8,14 @@ import {
 } from '@tanstack/react-query';
 import { max } from 'd3-array';
 
-import type { CommunityTopic } from '@/domain/community/community-topic';
+import { hasComparableFormulas, type PostSample } from '@/domain/community/formula-comparison';
 import type { Topic } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
-import { fetchTopicStatistics, publishTopic } from '@/services/community/community-topic-service';
+import { publishTopic } from '@/services/community/community-topic-service';
+import type { JoinedTopic } from '@/services/community/joined-topics';
 import { loadOlderPosts, loadReplies } from '@/services/community/post-history';
 import { type OwnRecord, withdrawRecord } from '@/services/community/post-service';
+import { fetchPostSamples, fetchTopicStatistics } from '@/services/community/topic-statistics';
 import type { TopicStatistics } from '@tare/protocol/community/routes';
 
 import { useConnectionStatus } from './use-community';
@@ -24,20 +26,30 @@ function useIsConnected(communityId: string): boolean {
 	return useConnectionStatus(communityId).state === 'connected';
 }
 
+interface CommunityFigures {
+	readonly statistics: TopicStatistics;
+	/** Empty unless a formula needs them. */
+	readonly samples: readonly PostSample[];
+}
+
 /** Runs again when the topic's posts change, and shows the previous figures meanwhile. */
 export function useStatisticsQuery(
-	topic: CommunityTopic,
+	joinedTopic: JoinedTopic,
 	from: number | undefined,
-): UseQueryResult<TopicStatistics> {
+): UseQueryResult<CommunityFigures> {
+	const { communityTopic: topic } = joinedTopic;
+	const hasFormulas = hasComparableFormulas(joinedTopic);
 	const { communityId, recordId } = topic;
 	const { communities } = useServices();
 	const posts = useTopicPosts(topic);
-	const scopeKey = `${topic.id}:${from}`;
+	const scopeKey = `${topic.id}:${from}:${hasFormulas}`;
 	return useQuery({
 		queryKey: ['statistics', scopeKey, posts.length, max(posts, ({ sequence }) => sequence)],
 		queryFn: () =>
-			communities.runTask(communityId, (session) =>
-				fetchTopicStatistics(session, recordId, from),
+			communities.runTask(communityId, async (session) => {
+ const [statistics, samples] = await Promise.all([fetchTopicStatistics(session, recordId, from), hasFormulas ? fetchPostSamples(session, recordId, from) : []]);
+ return { statistics, samples };
+},
 			),
 		placeholderData: (previousData, previousQuery) =>
 			previousQuery?.queryKey.includes(scopeKey) ? previousData : undefined,

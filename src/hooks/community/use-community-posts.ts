@@ -1,8 +1,8 @@
-import { rollup } from 'd3-array';
+import { group } from 'd3-array';
 
-import { getRowId, listCommunityRows } from '@/domain/community/community';
+import { type Community, getRowId, listCommunityRows } from '@/domain/community/community';
 import type { CommunityTopic } from '@/domain/community/community-topic';
-import type { CommunityPost, CommunityReply } from '@/domain/community/post';
+import { type CommunityPost, type CommunityReply, isInLoadedHistory } from '@/domain/community/post';
 import type { Entry } from '@/domain/entry';
 import { isSameDestination } from '@/domain/sharing/destination';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
@@ -17,6 +17,7 @@ export type PostListRow =
 			readonly key: string;
 			readonly post: CommunityPost;
 			readonly replyCount: number;
+			readonly unreadReplyCount: number;
 	  };
 
 /** Returns whether a record's author is not blocked. */
@@ -32,6 +33,16 @@ export function useReceivedPost({ id, origin }: Entry): CommunityPost | undefine
 	const posts = useJournal((state) => state.communityPosts);
 	if (origin !== 'community') return undefined;
 	return [...posts.values()].find(({ entryId }) => entryId === id);
+}
+
+/** Returns the communities that have a post of the user's `entry`, shared now or earlier. */
+export function usePostedCommunityIds({ id, grants }: Entry): readonly string[] {
+	const posts = useJournal((state) => state.communityPosts);
+	const grantedIds = grants.flatMap(({ destination, sentAt }) =>
+		destination.kind === 'community' && sentAt !== undefined ? destination.communityId : [],
+	);
+	const cachedIds = [...posts.values()].flatMap((post) => (post.entryId === id ? post.communityId : []));
+	return [...new Set([...grantedIds, ...cachedIds])];
 }
 
 /** Returns the cached posts in `topic`. */
@@ -58,16 +69,16 @@ export function usePostReplies(communityId: string, postId: string): readonly Co
 		);
 }
 
-/** Returns the user's unsent posts, then the cached posts, newest first. */
-export function usePostListRows(communityId: string): readonly PostListRow[] {
+/** Returns the user's unsent posts, those with unread replies, and then the rest, newest first. */
+export function usePostListRows(community: Community): readonly PostListRow[] {
+	const { id: communityId } = community;
 	const posts = useJournal((state) => state.communityPosts);
 	const outbox = useJournal((state) => state.outbox);
 	const deletedEntries = useJournal((state) => state.deletedEntries);
 	const ownKey = useOwnKey();
 	const isUnblocked = useUnblockedFilter(communityId);
-	const replyCountByPostId = rollup(
+	const repliesByPostId = group(
 		useCommunityReplies(communityId),
-		(replies) => replies.length,
 		({ payload }) => payload.postId,
 	);
 
@@ -84,12 +95,20 @@ export function usePostListRows(communityId: string): readonly PostListRow[] {
 		.filter((post) => isUnblocked(post) && !unsentEntryIds.has(post.entryId))
 		// An own post stays listed after its entry is deleted, because the community still has it.
 		.filter((post) => post.authorKey === ownKey || !deletedEntries.has(post.entryId))
-		.sort((left, right) => right.receivedAt - left.receivedAt)
-		.map((post): PostListRow => ({
-			kind: 'post',
-			key: post.id,
-			post,
-			replyCount: post.unloadedReplyCount + (replyCountByPostId.get(post.recordId) ?? 0),
-		}));
+		.map((post) => {
+			const replies = repliesByPostId.get(post.recordId) ?? [];
+			return {
+				kind: 'post' as const,
+				key: post.id,
+				post,
+				replyCount: post.unloadedReplyCount + replies.length,
+				unreadReplyCount: replies.filter(({ isUnread }) => isUnread).length,
+			};
+		})
+		.filter((row) => row.unreadReplyCount > 0 || isInLoadedHistory(community, row.post))
+		.sort(
+			(left, right) =>
+				Math.sign(right.unreadReplyCount) - Math.sign(left.unreadReplyCount) || right.post.receivedAt - left.post.receivedAt,
+		);
 	return [...unsentRows, ...postRows];
 }

@@ -8,6 +8,7 @@ import {
 import type { CommunityMember } from '@/domain/community/member';
 import { useServices } from '@/hooks/use-app';
 import { useJournal } from '@/hooks/use-journal';
+import type { DownloadProgress } from '@/services/community/download-tracker';
 
 const INITIAL_STATUS: ConnectionStatus = { state: 'connecting' };
 
@@ -24,6 +25,12 @@ export function useCommunity(communityId = ''): Community | undefined {
 export function useConnectionStatus(communityId: string): ConnectionStatus {
 	const { store } = useServices().communities;
 	return useStore(store, (state) => state.statusByCommunityId[communityId] ?? INITIAL_STATUS);
+}
+
+/** Returns undefined unless a download from the community has lasted over a second. */
+export function useDownloadProgress(communityId: string): DownloadProgress | undefined {
+	const { store } = useServices().communities;
+	return useStore(store, (state) => state.downloadByCommunityId[communityId]);
 }
 
 export function useActiveMembers(communityId: string): readonly CommunityMember[] {

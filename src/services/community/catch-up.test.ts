@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { getRowId } from '@/domain/community/community';
-import { CACHED_POST_COUNT } from '@/domain/community/post';
 import { loadKeyPair } from '@/services/identity-service';
+import { CACHED_POST_COUNT } from '@tare/protocol/community/limits';
 import * as signatures from '@tare/protocol/community/signatures';
 import { buildValues } from '@test/support/builders';
 import { startTopicWithTwoMembers } from '@test/support/community';

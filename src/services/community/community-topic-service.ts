@@ -12,7 +12,6 @@ import { insertTopic } from '@/services/topic/topic-service';
 import { getTopicEntryList } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 import { deriveRecordId } from '@tare/protocol/community/records';
-import { type TopicStatistics, topicStatisticsSchema } from '@tare/protocol/community/routes';
 import { signRecord } from '@tare/protocol/community/signatures';
 
 import { findJoinedTopic } from './joined-topics';
@@ -94,14 +93,4 @@ export async function publishTopic(session: CommunitySession, localTopic: Topic)
 		transaction.putRow('communityTopics', { id, communityId, recordId, snapshot });
 		linkTopic(transaction, id, localTopic);
 	});
-}
-
-/** The request names only the topic and the start of the window. */
-export async function fetchTopicStatistics(
-	{ http }: CommunitySession,
-	topicRecordId: string,
-	from: number | undefined,
-): Promise<TopicStatistics> {
-	const response = await http.get(`/topics/${topicRecordId}/statistics`, { params: { from } });
-	return topicStatisticsSchema.parse(response.data);
 }

@@ -1,5 +1,4 @@
 import { getRowId, listCommunityRows } from '@/domain/community/community';
-import { CACHED_POST_COUNT } from '@/domain/community/post';
 import { listFormulas } from '@/domain/formulas/calculated-fields';
 import { deriveLocalId } from '@/domain/sharing/derive-local-id';
 import { validateTopic } from '@/domain/validate-topic';
@@ -9,6 +8,8 @@ import type { Removal } from '@tare/protocol/community/records';
 import { validateValues } from '@tare/protocol/validate-values';
 
 import { unlinkTopic } from './community-topic-service';
+import { numberNamesakeTopics } from './namesake-topics';
+import { evictPost } from './post-cache';
 import { removePostEntry } from './post-entries';
 import { removeRequest } from './request-service';
 import type { ReceivedRecord } from './verify-records';
@@ -28,6 +29,7 @@ function putTopic(
 		recordId,
 		snapshot,
 	});
+	numberNamesakeTopics(transaction, communityId);
 }
 
 function putPost(
@@ -92,13 +94,6 @@ export function removeReply(transaction: Transaction, replyId: string): void {
 	transaction.removeMatchingRows('outbox', ({ recordId }) => recordId === replyId);
 }
 
-function evictPost(transaction: Transaction, postId: string): void {
-	const post = transaction.findRow('communityPosts', postId);
-	if (!post) return;
-	removePostEntry(transaction, post);
-	transaction.removeRow('communityPosts', postId);
-}
-
 /** The service sends no removals for the posts and requests of a removed topic. */
 function removeTopic(transaction: Transaction, communityId: string, topicRecordId: string): void {
 	for (const { recordId, payload } of listCommunityRows(
@@ -138,63 +133,4 @@ export function removeRecord(
 			if (reply.payload.postId === recordId) removeReply(transaction, reply.id);
 		}
 	}
-}
-
-/** Keeps the newest `postCount` posts with their replies, and every reply that is not sent yet. */
-export function trimPosts(
-	transaction: Transaction,
-	communityId: string,
-	postCount = CACHED_POST_COUNT,
-): void {
-	const posts = listCommunityRows(transaction.getRows('communityPosts'), communityId).sort(
-		(left, right) => right.receivedAt - left.receivedAt || right.sequence - left.sequence,
-	);
-	for (const post of posts.slice(postCount)) evictPost(transaction, post.id);
-	transaction.removeMatchingRows(
-		'communityReplies',
-		(reply) =>
-			reply.communityId === communityId &&
-			reply.isPublished &&
-			!transaction.findRow('communityPosts', getRowId(communityId, reply.payload.postId)),
-	);
-	if (posts.length <= postCount) return;
-
-	// An edit only raises a post's sequence, so the next page can overlap the cache but leaves no gap.
-	const sequences = posts.slice(0, postCount).map(({ sequence }) => sequence);
-	transaction.putRow('communities', {
-		...transaction.getRow('communities', communityId),
-		historyCursor: postCount > 0 ? Math.min(...sequences) : undefined,
-		isHistoryComplete: false,
-	});
-}
-
-/**
- * Discards what the service can send again, for a full resynchronisation. Joined topics, and the
- * requests that the user raised or responded to, stay.
- */
-export function resetCache(transaction: Transaction, communityId: string): void {
-	const ownKey = getIdentity(transaction.state).id;
-	trimPosts(transaction, communityId, 0);
-	transaction.removeMatchingRows(
-		'communityMembers',
-		(member) => member.communityId === communityId,
-	);
-	transaction.removeMatchingRows(
-		'communityTopics',
-		(topic) =>
-			topic.communityId === communityId && !transaction.findRow('topicLinks', topic.id),
-	);
-	transaction.removeMatchingRows(
-		'dataRequests',
-		(request) =>
-			request.communityId === communityId &&
-			request.authorKey !== ownKey &&
-			!transaction.findRow('requestResponses', request.id),
-	);
-	transaction.putRow('communities', {
-		...transaction.getRow('communities', communityId),
-		cursor: undefined,
-		historyCursor: undefined,
-		isHistoryComplete: false,
-	});
 }

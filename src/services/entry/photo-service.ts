@@ -1,4 +1,5 @@
 import type { Adapters } from '@/adapters/adapters';
+import { PhotoWriteError } from '@/domain/errors';
 
 const MAX_PHOTO_SIDE_LENGTH = 1600;
 
@@ -35,7 +36,9 @@ export async function storePhoto(adapters: Adapters, temporaryUri: string): Prom
 /** Stores a received JPEG and returns its file name. */
 export async function storePhotoBytes(adapters: Adapters, jpegBytes: Uint8Array): Promise<string> {
 	const photoFileName = createPhotoFileName(adapters);
-	await adapters.fileSystem.writeFile(getPhotoUri(adapters, photoFileName), jpegBytes);
+	await adapters.fileSystem.writeFile(getPhotoUri(adapters, photoFileName), jpegBytes).catch((error: unknown) => {
+		throw new PhotoWriteError(error);
+	});
 	return photoFileName;
 }
 

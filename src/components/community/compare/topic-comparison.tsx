@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
 import { compareFields, MIN_MEMBER_COUNT, MIN_POST_COUNT } from '@/domain/community/comparison';
+import { compareFormulas } from '@/domain/community/formula-comparison';
 import { useConnectionStatus } from '@/hooks/community/use-community';
 import { useStatisticsQuery } from '@/hooks/community/use-community-calls';
 import { useServices } from '@/hooks/use-app';
@@ -38,11 +39,11 @@ export function TopicComparison({
 	const startTime = windowDays && startOfDay(subDays(currentTime, windowDays - 1)).getTime();
 	const status = useConnectionStatus(communityTopic.communityId);
 	const {
-		data: statistics,
+		data: figures,
 		error,
 		isFetching,
 		refetch,
-	} = useStatisticsQuery(communityTopic, startTime);
+	} = useStatisticsQuery(joinedTopic, startTime);
 	const entryList = useJournal((state) => getTopicEntryList(state, localTopic?.id ?? ''));
 
 	function retryQuery(): void {
@@ -50,7 +51,7 @@ export function TopicComparison({
 		else communities.reconnect();
 	}
 
-	if (!statistics) {
+	if (!figures) {
 		if (isFetching || status.state === 'connecting')
 			return <LoadingMessage label="Loading the community’s figures…" />;
 		return (
@@ -65,7 +66,8 @@ export function TopicComparison({
 	}
 
 	const ownEntries = entryList.getSince(startTime ?? -Infinity);
-	const comparisons = compareFields(communityTopic.snapshot, statistics, fieldPairs, ownEntries);
+	const { statistics, samples } = figures;
+	const comparisons = [...compareFields(communityTopic.snapshot, statistics, fieldPairs, ownEntries), ...compareFormulas(joinedTopic, samples, ownEntries)];
 	if (comparisons.length === 0) {
 		return (
 			<StateMessage

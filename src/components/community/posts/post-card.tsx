@@ -11,6 +11,7 @@ import { getRowId } from '@/domain/community/community';
 import type { CommunityPost } from '@/domain/community/post';
 import type { Entry } from '@/domain/entry';
 import { findGrant } from '@/domain/sharing/grant';
+import { getOwnPostHref } from '@/hooks/community/community-hrefs';
 import { useOwnKey } from '@/hooks/community/use-member-details';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
@@ -32,20 +33,19 @@ interface PostCardProps {
 	readonly post: CommunityPost;
 	readonly authorName: string;
 	readonly replyCount: number;
+	readonly unreadReplyCount: number;
 	readonly currentTime: number;
 	/** Handles a press on another member's post in a topic that the user has not joined. */
 	readonly onOpenTopic: (topicId: string) => void;
-	/** Handles a press on an own post whose entry is deleted or no longer shared. */
-	readonly onRemove: () => void;
 }
 
 export function PostCard({
 	post,
 	authorName,
 	replyCount,
+	unreadReplyCount,
 	currentTime,
 	onOpenTopic,
-	onRemove,
 }: PostCardProps): ReactNode {
 	const { payload } = post;
 
@@ -58,7 +58,7 @@ export function PostCard({
 
 	function handlePress(): void {
 		if (entry) router.push(`/entry/${entry.id}`);
-		else if (isOwn) onRemove();
+		else if (isOwn) router.push(getOwnPostHref(post.id));
 		else onOpenTopic(topicId);
 	}
 
@@ -78,11 +78,19 @@ export function PostCard({
 							<DeliveryStatus
 								state="sent"
 								timeText={
-									entry ? undefined : 'This copy remains. Tap to remove it.'
+									entry ? undefined : 'No longer updated'
 								}
 							/>
 						)}
-						{replyCount > 0 && (
+						{unreadReplyCount > 0 && (
+							<View className="flex-row items-center gap-1 rounded-full bg-accent px-2 py-0.5">
+								<Icon icon={MessageCircle} size={13} tone="inverse" />
+								<Text variant="caption" tone="inverse">
+									{formatter.formatCount(unreadReplyCount, 'new reply', 'new replies')}
+								</Text>
+							</View>
+						)}
+						{unreadReplyCount === 0 && replyCount > 0 && (
 							<View className="flex-row items-center gap-1">
 								<Icon icon={MessageCircle} size={13} tone="muted" />
 								<Text variant="caption" tone="muted">

@@ -3,17 +3,14 @@ import { View } from 'react-native';
 
 import { EntryFigures } from '@/components/entry/entry-figures';
 import { Photo } from '@/components/entry/photo';
-import { Avatar } from '@/components/messages/avatar';
-import { formatTimeOrDay } from '@/components/sharing/sharing-text';
-import { TopicIcon } from '@/components/topic/topic-icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { getSummaryNote } from '@/domain/entry-summary';
-import { useOwnKey } from '@/hooks/community/use-member-details';
 import { useAdapters } from '@/hooks/use-app';
-import { useFormatter } from '@/hooks/use-formatter';
 import { getPhotoUri } from '@/services/entry/photo-service';
 import type { SharedEntry } from '@tare/protocol/shared-entry';
+
+import { PostHeading } from './post-heading';
 
 interface PostContentProps {
 	readonly authorKey: string;
@@ -37,24 +34,11 @@ export function PostContent({
 	children,
 }: PostContentProps): ReactNode {
 	const adapters = useAdapters();
-	const isOwn = authorKey === useOwnKey();
-	const timeText = formatTimeOrDay(useFormatter(), measuredAt, currentTime);
 	const summaryNote = getSummaryNote(topic, values, note);
 
 	return (
 		<Touchable className="gap-3 p-4" onPress={() => onPress()}>
-			<View className="flex-row items-center gap-3">
-				<Avatar name={authorName} colorKey={authorKey} />
-				<View className="flex-1">
-					<Text variant="label">{isOwn ? 'You' : authorName}</Text>
-					<View className="flex-row items-center gap-1">
-						<TopicIcon topic={topic} size={14} />
-						<Text variant="caption" tone="muted" className="shrink">
-							{`${topic.name} · ${timeText}`}
-						</Text>
-					</View>
-				</View>
-			</View>
+			<PostHeading authorKey={authorKey} authorName={authorName} topic={topic} measuredAt={measuredAt} currentTime={currentTime} />
 			<EntryFigures topic={topic} values={values} />
 			{summaryNote !== undefined && (
 				<Text variant="smallNote" tone="muted" numberOfLines={2}>

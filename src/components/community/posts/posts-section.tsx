@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 
 import { SectionList } from '@/components/community/section-list';
 import { useTopicSheet } from '@/components/community/topics/use-topic-sheet';
-import { useConfirmWithdrawal } from '@/components/community/use-confirm-withdrawal';
 import { Button } from '@/components/ui/button';
 import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
 import type { Community } from '@/domain/community/community';
@@ -25,13 +24,12 @@ interface PostsSectionProps {
 
 export function PostsSection({ community, onShowTopics }: PostsSectionProps): ReactNode {
 	const { id: communityId, isHistoryComplete } = community;
-	const rows = usePostListRows(communityId);
+	const rows = usePostListRows(community);
 	const isConnected = useConnectionStatus(communityId).state === 'connected';
 	const topicIds = useJoinedTopics(communityId).flatMap(({ localTopic }) => localTopic?.id ?? []);
 	const getMemberName = useMemberNameLookup(communityId);
 	const currentTime = useCurrentTime();
 	const { topicSheet, openTopic } = useTopicSheet();
-	const { confirmWithdrawal } = useConfirmWithdrawal(communityId);
 	const [isPosting, setIsPosting] = useState(false);
 	const action =
 		topicIds.length > 0
@@ -52,9 +50,9 @@ export function PostsSection({ community, onShowTopics }: PostsSectionProps): Re
 				post={row.post}
 				authorName={getMemberName(row.post.authorKey)}
 				replyCount={row.replyCount}
+				unreadReplyCount={row.unreadReplyCount}
 				currentTime={currentTime}
 				onOpenTopic={openTopic}
-				onRemove={() => confirmWithdrawal({ kind: 'post', recordId: row.post.recordId })}
 			/>
 		);
 	}

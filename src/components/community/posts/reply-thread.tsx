@@ -12,6 +12,7 @@ import { useCommunity, useConnectionStatus } from '@/hooks/community/use-communi
 import { useRepliesQuery } from '@/hooks/community/use-community-calls';
 import { usePostReplies } from '@/hooks/community/use-community-posts';
 import { useMemberNameLookup } from '@/hooks/community/use-member-details';
+import { useMarkRepliesRead } from '@/hooks/community/use-unread-replies';
 import { hasRefusalCode } from '@/services/community/service-error';
 
 import { ReplyComposer } from './reply-composer';
@@ -23,15 +24,17 @@ interface ReplyThreadProps {
 	readonly postId: string;
 	/** Present if the post is the user's own. */
 	readonly ownEntryId?: string;
+	readonly onPostRemoved?: () => void;
 }
 
-export function ReplyThread({ communityId, postId, ownEntryId }: ReplyThreadProps): ReactNode {
+export function ReplyThread({ communityId, postId, ownEntryId, onPostRemoved }: ReplyThreadProps): ReactNode {
 	const community = useCommunity(communityId);
 	const { state } = useConnectionStatus(communityId);
 	const query = useRepliesQuery(communityId, postId);
 	const replies = usePostReplies(communityId, postId);
 	const getMemberName = useMemberNameLookup(communityId);
 	const { confirmWithdrawal, isPending } = useConfirmWithdrawal(communityId);
+	useMarkRepliesRead(communityId, postId);
 	if (!community) return null;
 
 	const canReply = state !== 'refused' && !hasRefusalCode(query.error, 'post-not-found');
@@ -79,7 +82,7 @@ export function ReplyThread({ communityId, postId, ownEntryId }: ReplyThreadProp
 					accessibilityLabel={`Remove post from ${community.name}`}
 					isPending={isPending}
 					onPress={() =>
-						confirmWithdrawal({ kind: 'post', recordId: postId, entryId: ownEntryId })
+						confirmWithdrawal({ kind: 'post', recordId: postId, entryId: ownEntryId }, onPostRemoved)
 					}
 				/>
 			)}

@@ -29,18 +29,20 @@ export function UnsentPostCard({ communityId, item, currentTime }: UnsentPostCar
 	const identity = useJournal(getIdentity);
 	const entry = useJournal((state) => state.entries.get(item.recordId));
 	const joinedTopic = findJoinedTopic(useTopicLinkState(), communityId, entry?.topicId ?? '');
-	if (!entry || !joinedTopic?.localTopic || !findGrant(entry.grants, item.destination))
+	const localTopic = useJournal((state) => state.topics.get(entry?.topicId ?? ''));
+	if (!entry || !localTopic || !findGrant(entry.grants, item.destination))
 		return null;
 
-	const { localTopic, communityTopic, fieldPairs } = joinedTopic;
 	const { sharedEntry, photoFileName } = createSharedEntry(entry, localTopic, item.destination);
+	// A restore of the community can lose the topic of a post.
+	const content = joinedTopic ? convertSharedEntry(sharedEntry, joinedTopic.communityTopic.snapshot, joinedTopic.fieldPairs) : sharedEntry;
 
 	return (
 		<Card>
 			<PostContent
 				authorKey={identity.id}
 				authorName={identity.displayName}
-				content={convertSharedEntry(sharedEntry, communityTopic.snapshot, fieldPairs)}
+				content={content}
 				photoFileName={photoFileName}
 				currentTime={currentTime}
 				onPress={() => router.push(`/entry/${entry.id}`)}

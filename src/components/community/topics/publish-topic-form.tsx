@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,8 @@ import { Notice } from '@/components/ui/notice';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { usePublishTopicMutation } from '@/hooks/community/use-community-calls';
-import { useUnlinkedTopics } from '@/hooks/community/use-joined-topics';
+import { useCommunityTopics, useUnlinkedTopics } from '@/hooks/community/use-joined-topics';
+import { getNameKey } from '@tare/protocol/community/name-key';
 
 import { describeFields } from './describe-fields';
 
@@ -26,6 +28,9 @@ export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps)
 	const mutation = usePublishTopicMutation(communityId);
 	const [topicId, setTopicId] = useState<string>();
 	const selectedTopic = topics.find(({ id }) => id === topicId);
+	const takenNameKeys = useCommunityTopics(communityId).map(({ snapshot }) => getNameKey(snapshot.name));
+	// The added topic can arrive before the service's response does.
+	const isNameTaken = selectedTopic !== undefined && !mutation.isPending && takenNameKeys.includes(getNameKey(selectedTopic.name));
 
 	function openTopicEditor(): void {
 		onDone();
@@ -63,10 +68,10 @@ export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps)
 			</View>
 			<Notice icon={Lock}>The community’s copy of the topic can’t be changed later.</Notice>
 			<SheetFooter>
-				<CallErrorNotice error={mutation.error} />
+				{isNameTaken ? (<Notice icon={CircleAlert} isError>{`This community already has “${selectedTopic.name}”. Join that topic, or rename yours first.`}</Notice>) : (<CallErrorNotice error={mutation.error} />)}
 				<Button
 					label="Add to community"
-					isDisabled={!selectedTopic}
+					isDisabled={!selectedTopic || isNameTaken}
 					isPending={mutation.isPending}
 					onPress={submitTopic}
 				/>
