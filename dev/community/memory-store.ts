@@ -129,8 +129,7 @@ function createTransientStore(tables: MemoryTables): TransientStore {
 }
 
 /** Rolls back only `PendingWrites`: every service finishes its checks before any other write. */
-export function createMemoryStore(): Store {
-	const tables = new MemoryTables();
+export function createMemoryStore(tables = new MemoryTables()): Store {
 	const reader = createMemoryReader(tables);
 	const mutex = new Mutex();
 	return {

@@ -10,6 +10,7 @@ import { type StandInState, type Switches, switchesSchema } from './switches';
 import { createServer } from '../../server/src/create-server';
 import { MEDIA_NOTICE, type ServiceContext } from '../../server/src/services/context';
 import { createInvitation } from '../../server/src/services/invitation-service';
+import type { Store } from '../../server/src/store/store';
 
 const COMMUNITY_DETAILS = {
 	name: 'Harbour Coffee Club',
@@ -22,6 +23,10 @@ interface StandInOptions {
 	readonly port?: number;
 	/** Adds members with topics, posts, replies and data requests. Defaults to false. */
 	readonly hasSampleMembers?: boolean;
+	/** The address that members dial, if a proxy is in between. */
+	readonly origin?: string;
+	/** Defaults to an empty in-memory store. */
+	readonly store?: Store;
 	readonly getCurrentTime?: () => number;
 }
 
@@ -42,14 +47,13 @@ async function refuseRemotePages({ headers }: FastifyRequest, reply: FastifyRepl
 	if (headers.origin && !isLoopbackOrigin(headers.origin)) await reply.code(403).send();
 }
 
-/** Starts the community service on loopback with an in-memory store. */
+/** Starts the community service on loopback. */
 export async function startCommunityStandIn(
 	options: StandInOptions = {},
 ): Promise<CommunityStandIn> {
-	const { port = 0, hasSampleMembers = false, getCurrentTime } = options;
+	const { port = 0, hasSampleMembers = false, origin, store = createMemoryStore(), getCurrentTime } = options;
 	// The origin includes the port, which is known only after listening.
 	const community = { ...COMMUNITY_DETAILS, origin: '' };
-	const store = createMemoryStore();
 	const { app, io, context } = createServer({ store, community, getCurrentTime });
 	let switches: Switches = { delayMs: 0, isOffline: false, isRefusing: false };
 	let invitationLink = '';
@@ -76,7 +80,8 @@ export async function startCommunityStandIn(
 		done();
 	});
 
-	community.origin = await app.listen({ host: '127.0.0.1', port });
+	const address = await app.listen({ host: '127.0.0.1', port });
+	community.origin = origin ?? address;
 	if (hasSampleMembers) await seedSampleCommunity(context);
 	const invitation = await createInvitation(context, { lifetimeDays: 365, maxUseCount: 10_000 });
 	invitationLink = encodeInvitation(invitation);

@@ -1,4 +1,5 @@
-import { buildPost, buildTopic } from '../support/builders';
+import { removeMember } from '../../src/services/member-service';
+import { buildPost, buildReply, buildTopic } from '../support/builders';
 import { startCommunityWithTopic } from '../support/test-community';
 
 let context, author, reader, topicId;
@@ -81,6 +82,39 @@ describe('a member whose undelivered message leaves no storage for another', () 
 		const { id } = await author.sendEnvelope(reader);
 
 		expect(await reader.fetchChanges()).toMatchObject([{ data: { id } }]);
+	});
+});
+
+describe('erased content', () => {
+	const CHANGE_OVERHEAD_BYTE_LENGTH = 1024;
+
+	function getStorageUsage({ publicKey }) {
+		return context.store.runTransaction((transaction) => transaction.addStorageUsage(publicKey, 0));
+	}
+
+	test('of a withdrawn post stops counting', async () => {
+		const postId = await reader.publishRecord('post', buildPost(topicId));
+
+		await reader.callRoute('DELETE', `/posts/${postId}`);
+
+		expect(await getStorageUsage(reader)).toBe(CHANGE_OVERHEAD_BYTE_LENGTH);
+	});
+
+	test('of a reply to a withdrawn post stops counting', async () => {
+		const postId = await author.publishRecord('post', buildPost(topicId));
+		await reader.publishRecord('reply', buildReply(postId));
+
+		await author.callRoute('DELETE', `/posts/${postId}`);
+
+		expect(await getStorageUsage(reader)).toBe(CHANGE_OVERHEAD_BYTE_LENGTH);
+	});
+
+	test('of a message for a removed member stops counting', async () => {
+		await reader.sendEnvelope(author);
+
+		await removeMember(context, author.publicKey);
+
+		expect(await getStorageUsage(reader)).toBe(CHANGE_OVERHEAD_BYTE_LENGTH);
 	});
 });
 

@@ -6,10 +6,10 @@ export type ClientSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
 type RequestHeaders = Record<string, string>;
 
-export function createSocket(url: string, token?: string, headers?: RequestHeaders): ClientSocket {
+export function createSocket(url: string, token?: string, headers?: RequestHeaders, apiVersion?: number): ClientSocket {
 	return io(url, {
 		transports: ['websocket'],
-		auth: { token },
+		auth: { token, apiVersion },
 		extraHeaders: headers,
 		forceNew: true,
 		reconnection: false,
@@ -21,8 +21,9 @@ export function connectSocket(
 	url: string,
 	token?: string,
 	headers?: RequestHeaders,
+	apiVersion?: number,
 ): Promise<ClientSocket> {
-	const socket = createSocket(url, token, headers);
+	const socket = createSocket(url, token, headers, apiVersion);
 	return new Promise((resolve, reject) => {
 		socket.once('connect', () => resolve(socket));
 		socket.once('disconnect', (reason) => reject(new Error(reason)));

@@ -22,6 +22,8 @@ function throwRefusal(refusal) {
 export class TestClient {
 	/** The live events received so far, as `{ name, change }`. */
 	events = [];
+	/** Undefined announces none, as version 1.0 does. */
+	apiVersion = undefined;
 
 	constructor(url, origin) {
 		this.url = url;
@@ -56,7 +58,7 @@ export class TestClient {
 	}
 
 	async openSocket() {
-		const socket = await connectSocket(this.url, this.token);
+		const socket = await connectSocket(this.url, this.token, undefined, this.apiVersion);
 		socket.onAny((name, change) => this.events.push({ name, change }));
 		registerCleanup(() => socket.close());
 		this.socket = socket;
@@ -114,8 +116,9 @@ export class TestClient {
 	}
 
 	async fetchChangePage() {
-		const query = this.cursor ? `?cursor=${this.cursor}` : '';
-		const page = changePageSchema.parse(await this.callRoute('GET', `/changes${query}`));
+		const { cursor, apiVersion } = this;
+		const query = new URLSearchParams({ ...(cursor && { cursor }), ...(apiVersion && { apiVersion }) });
+		const page = changePageSchema.parse(await this.callRoute('GET', `/changes?${query}`));
 		this.cursor = page.cursor;
 		return page;
 	}

@@ -1,46 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import { getRowId } from '@/domain/community/community';
-import { loadKeyPair } from '@/services/identity-service';
 import { CACHED_POST_COUNT } from '@tare/protocol/community/limits';
 import * as signatures from '@tare/protocol/community/signatures';
-import { buildValues } from '@test/support/builders';
-import { startTopicWithTwoMembers } from '@test/support/community';
+import { publishDoses, startTopicWithTwoMembers } from '@test/support/community';
 import { waitUntil } from '@test/support/wait-until';
 
 import { joinCommunityTopic } from './community-topic-service';
 import { loadOlderPosts } from './post-history';
-import { createNativeSigner } from '../../../dev/community/native-signer';
-import { publishRecord } from '../../../server/src/services/record-service';
+import { createReply } from './post-service';
 
 afterEach(() => jest.restoreAllMocks());
 
 function createRange(start, end) {
 	return Array.from({ length: end - start }, (_, index) => start + index);
-}
-
-/** Writes one post per dose straight into the service, as `author`. */
-async function publishDoses({ community, author, topic, communityTopic }, doses) {
-	const signer = createNativeSigner(
-		community.url,
-		(await loadKeyPair(author.services)).privateKey,
-	);
-	author.adapters.appLifecycle.setForeground(false);
-	for (const dose of doses) {
-		community.clock.advanceMs(1);
-		const payload = {
-			id: randomUUID(),
-			revision: 1,
-			topicId: communityTopic.recordId,
-			measuredAt: community.clock.getTime(),
-			values: buildValues(topic, { Dose: dose }),
-		};
-		await publishRecord(
-			community.context,
-			signer.keyPair.publicKey,
-			signatures.signRecord('post', payload, signer),
-		);
-	}
 }
 
 function listCachedDoses(member) {
@@ -159,4 +132,51 @@ test('keeps the newest 500 posts across launches and loads older ones on demand'
 		await member.runTask(loadOlderPosts);
 		expect(listCachedDoses(member)).toEqual(allDoses);
 	}
+});
+
+test('numbers a topic whose name an earlier one has', async () => {
+	const { community, reader, communityTopic } = await startTopicWithTwoMembers();
+	const recordId = randomUUID();
+	await reader.putRows('communityTopics', [{ ...communityTopic, recordId, id: getRowId(community.url, recordId) }]);
+
+	await reader.restartApp();
+	await reader.waitForState('connected');
+
+	expect(reader.listRows('communityTopics').map(({ snapshot }) => snapshot.name)).toEqual(['Coffee', 'Coffee (2)']);
+});
+
+describe('a phone that is 1,500 posts behind', () => {
+	const doses = createRange(0, 3 * CACHED_POST_COUNT);
+	let scenario, verifySpy;
+
+	beforeEach(async () => {
+		scenario = await startTopicWithTwoMembers();
+		verifySpy = jest.spyOn(signatures, 'hasValidSignature').mockReturnValue(true);
+	});
+
+	test('verifies and caches only the newest 500, as after joining', async () => {
+		await runInBackground(scenario.reader, async () => {
+			await publishDoses(scenario, doses);
+			verifySpy.mockClear();
+		});
+
+		await waitUntil(() => scenario.reader.state.communityPosts.size >= CACHED_POST_COUNT);
+		expect(listCachedDoses(scenario.reader)).toEqual(doses.slice(-CACHED_POST_COUNT));
+		expect(verifySpy).toHaveBeenCalledTimes(CACHED_POST_COUNT);
+	});
+
+	test('still gets an unread reply to the user’s post', async () => {
+		const { community, author, reader } = scenario;
+		await reader.addPost(reader.listRows('topics')[0], { Dose: 18 });
+		const post = await author.waitForRow('communityPosts');
+		await reader.waitForEmptyOutbox();
+
+		await runInBackground(reader, async () => {
+			await createReply(author.services, community.url, post.recordId, 'Which basket?');
+			await author.waitForEmptyOutbox();
+			await publishDoses(scenario, doses);
+		});
+
+		expect(reader.listRows('communityReplies')).toMatchObject([{ isUnread: true }]);
+	});
 });

@@ -108,5 +108,5 @@ downloadByCommunityId: { ...downloadByCommunityId, [communityId]: progress } }))
 		await Promise.all([departures.pause(), ...connections.map((connection) => connection.disconnect())]);
 	}
 
-	return { store, reconnect: applyForegroundState, runTask, stop: stopConnections };
+	return { store, departures, reconnect: applyForegroundState, runTask, stop: stopConnections };
 }

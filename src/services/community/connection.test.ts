@@ -1,9 +1,11 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 
 import { HOUR_MS } from '@/domain/time';
+import { storePhotoBytes } from '@/services/entry/photo-service';
 import { sendTextMessage } from '@/services/message/message-service';
 import { retryItem } from '@/services/outbox/outbox-service';
 import { stopSharingEntry } from '@/services/sharing/sharing-service';
+import { JPEG_BYTES } from '@test/fakes/fake-images';
 import { getFieldId } from '@test/support/builders';
 import { spyOnRequests, startTopicWithTwoMembers } from '@test/support/community';
 import { waitUntil } from '@test/support/wait-until';
@@ -119,6 +121,33 @@ describe('an unreachable service', () => {
 		expect(reader.listRows('communityReplies')).toHaveLength(1);
 		expect(reader.listRows('dataRequests')).toHaveLength(1);
 	});
+});
+
+test.each(['keyValueStorage', 'fileSystem'])(
+	'reports a failed write to %s as the phone’s own fault, and recovers',
+	async (adapterName) => {
+		const { author, reader, topic } = await startTopicWithTwoMembers();
+		const photoFileName = await storePhotoBytes(author.adapters, JPEG_BYTES);
+		const logSpy = jest.spyOn(reader.adapters.errorLog, 'logError').mockImplementation();
+		reader.adapters[adapterName].shouldFailWrite = () => true;
+
+		await author.addPost(topic, { Dose: 18 }, { photoFileName });
+
+		await reader.waitForState('write-failed');
+		expect(logSpy).toHaveBeenCalled();
+		reader.adapters[adapterName].shouldFailWrite = () => false;
+		await waitUntil(() => reader.listReceivedEntries()[0]?.photoFileName);
+	},
+);
+
+test('takes the community’s new name at the next connection', async () => {
+	const { community, reader } = await startTopicWithTwoMembers();
+	community.context.community.name = 'Harbour Roasters';
+
+	await reader.restartApp();
+	await reader.waitForState('connected');
+
+	expect(reader.listRows('communities')).toMatchObject([{ name: 'Harbour Roasters' }]);
 });
 
 describe('a refusal', () => {

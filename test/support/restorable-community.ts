@@ -1,0 +1,40 @@
+import { startTopicWithTwoMembers } from './community';
+import { createMemoryStore } from '../../dev/community/memory-store';
+import { MemoryTables } from '../../dev/community/memory-tables';
+
+/** Rows are immutable, so the copy shares them. */
+function copyTables(tables) {
+	return Object.fromEntries(
+		Object.entries(tables).map(([name, table]) => [name, Array.isArray(table) ? [...table] : new Map(table)]),
+	);
+}
+
+function openMemoryDatabase(dump = new MemoryTables()) {
+	const tables = copyTables(dump);
+	return { store: createMemoryStore(tables), createDump: () => copyTables(tables) };
+}
+
+// Loaded on demand: drizzle's hundreds of modules would slow the in-memory run.
+const openDatabase =
+	globalThis.TEST_STORE === 'postgres'
+		? jest.requireActual('../../server/test/support/test-postgres-store').openTestDatabase
+		: openMemoryDatabase;
+
+/** Like `startTopicWithTwoMembers`, but on PostgreSQL under `npm run test:postgres`, and with backups. */
+export async function startRestorableCommunity() {
+	let database = await openDatabase();
+	const store = { ...database.store };
+	const scenario = await startTopicWithTwoMembers({ store });
+
+	return {
+		...scenario,
+		createDump: () => database.createDump(),
+		/** Drops every connection, as stopping the service does. */
+		async restoreDump(dump) {
+			scenario.community.setSwitches({ isOffline: true });
+			database = await openDatabase(dump);
+			Object.assign(store, database.store);
+			scenario.community.setSwitches({ isOffline: false });
+		},
+	};
+}
