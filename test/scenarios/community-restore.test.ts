@@ -149,7 +149,7 @@ test('a lost answer fails, and can be sent again', async () => {
 	const dump = scenario.createDump();
 	const entry = await author.addEntry(topic, { Dose: 18 });
 	const [fieldPair] = findJoinedTopic(author.state, community.url, topic.id).fieldPairs;
-	await answerRequest(author.services, { requestId, entries: [entry], fieldPair });
+	await answerRequest(author.services, { requestId, requesterName: 'Taster', entries: [entry], fieldPair });
 	await restoreDump(dump);
 
 	for (const member of [author, reader]) await reopenApp(member);

@@ -4,6 +4,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { DatabaseClosedError, UnreadableDatabaseError, type UnreadableReason } from '@/db/errors';
 import { classifyFailure } from '@/services/classify-failure';
 import { retryQuarantinedPages } from '@/services/recovery/quarantine-service';
+import { loadMemberSigners, sendFinalDepartures } from '@/services/community/departures';
 import { createDialogStore, type DialogStore } from '@/stores/dialog-store';
 import { openJournal } from '@/stores/journal';
 
@@ -82,11 +83,16 @@ export async function startApp(app: App): Promise<void> {
 /** Erases all data and restarts at onboarding. After an interruption, the next start completes it. */
 export async function deleteAccount(app: App): Promise<void> {
 	const [markerWrite] = await Promise.allSettled([writeDeletionMarker(app.adapters)]);
+	const status = app.statusStore.getState();
+	const signers = status.phase === 'running' ? await loadMemberSigners(status.services) : [];
 	await stopApp(app);
+	// The key is in memory by now, so the erasure does not wait for any community.
+	const departures = sendFinalDepartures(signers);
 	try {
 		// A full disk refuses the marker, and erasing is what frees the space.
 		if (markerWrite.status === 'rejected') await eraseAccount(app.adapters);
 	} finally {
 		await startApp(app);
 	}
+	await departures;
 }

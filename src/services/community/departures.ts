@@ -105,11 +105,16 @@ export function createDepartureSender(context: ServiceContext): DepartureSender 
 	};
 }
 
-/** Returns a signer for each service that may count the user as a member. */
-export function loadMemberSigners(context: ServiceContext): Promise<Signer[]> {
+/** Returns a signer for each service that may count the user as a member. Never rejects. */
+export async function loadMemberSigners(context: ServiceContext): Promise<Signer[]> {
 	const { communities, pendingDepartures } = context.journal.store.getState();
 	const origins = [...communities.keys(), ...pendingDepartures.keys()];
-	return Promise.all(origins.map((origin) => loadSigner(context, origin)));
+	try {
+		return await Promise.all(origins.map((origin) => loadSigner(context, origin)));
+	} catch (error) {
+		context.adapters.errorLog.logError(error);
+		return [];
+	}
 }
 
 /** Tries once, for a few seconds, to leave each community. It uses no storage, and never rejects. */

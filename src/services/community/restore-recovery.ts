@@ -1,12 +1,10 @@
-import { listCommunityRows } from '@/domain/community/community';
 import type { SentItem } from '@/domain/sharing/outbox-item';
-import { getIdentity } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 import { MAX_LOOKUP_ID_COUNT } from '@tare/protocol/community/limits';
 import { type LookupRequest, lookupSchema } from '@tare/protocol/community/routes';
 
+import { resetCache, restartCatchUp } from './cache-reset';
 import { applyLostRecord, applyLostRevision, failLostEnvelope, type KnownRecord, listKnownRecords, listUndeliveredItems } from './lost-items';
-import { evictPosts, restartHistory } from './post-cache';
 import { removeRecord } from './record-cache';
 import { type CommunitySession, runSessionTransaction } from './session';
 
@@ -47,24 +45,9 @@ function reconcileRecords(transaction: Transaction, communityId: string, records
 	}
 }
 
-/** API version 1 cannot tell what survived. Joined topics, and requests that the user acted on, stay. */
-function discardUnverifiedRecords(transaction: Transaction, communityId: string): void {
-	const { state } = transaction;
-	evictPosts(transaction, communityId, listCommunityRows(state.communityPosts, communityId));
-	for (const { id } of listCommunityRows(state.communityTopics, communityId)) {
-		if (!state.topicLinks.has(id)) transaction.removeRow('communityTopics', id);
-	}
-	for (const { id, authorKey } of listCommunityRows(state.dataRequests, communityId)) {
-		if (authorKey === getIdentity(state).id || state.requestResponses.has(id)) continue;
-		transaction.removeRow('dataRequests', id);
-	}
-}
-
-function resetCache(transaction: Transaction, communityId: string): void {
-	restartHistory(transaction, communityId);
-	transaction.removeMatchingRows('communityMembers', (row) => row.communityId === communityId);
+function clearCheckpoint(transaction: Transaction, communityId: string): void {
 	const community = transaction.getRow('communities', communityId);
-	transaction.putRow('communities', { ...community, cursor: undefined, checkpoint: undefined });
+	transaction.putRow('communities', { ...community, checkpoint: undefined });
 }
 
 /**
@@ -77,10 +60,11 @@ export async function recoverFromRestore(session: CommunitySession): Promise<voi
 	session.checkpoint = undefined;
 	session.appliedSequence = 0;
 
+	// API version 1 cannot tell what survived.
 	if (apiVersion < 2) {
 		return runSessionTransaction(session, (transaction) => {
-			discardUnverifiedRecords(transaction, communityId);
 			resetCache(transaction, communityId);
+			clearCheckpoint(transaction, communityId);
 		});
 	}
 
@@ -90,6 +74,7 @@ export async function recoverFromRestore(session: CommunitySession): Promise<voi
 	await runSessionTransaction(session, (transaction) => {
 		for (const item of lostEnvelopes) failLostEnvelope(transaction, item);
 		reconcileRecords(transaction, communityId, records, revisions);
-		resetCache(transaction, communityId);
+		restartCatchUp(transaction, communityId);
+		clearCheckpoint(transaction, communityId);
 	});
 }

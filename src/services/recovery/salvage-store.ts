@@ -5,7 +5,7 @@ import { canReferToPhotos } from '@/db/quarantine';
 import { type DamageReport, putReadableRows, rebuildDatabase } from '@/db/salvage';
 import type { CollectionName } from '@/db/schema';
 import { findUnreferencedPhotos } from '@/services/app/stale-files';
-import { resetCache } from '@/services/community/record-cache';
+import { resetCache } from '@/services/community/cache-reset';
 import { getPhotoDirectoryUri } from '@/services/entry/photo-service';
 import { createJournalState } from '@/stores/journal-state';
 import { createTransaction, type Transaction } from '@/stores/transaction';
