@@ -51,7 +51,13 @@ async function refuseRemotePages({ headers }: FastifyRequest, reply: FastifyRepl
 export async function startCommunityStandIn(
 	options: StandInOptions = {},
 ): Promise<CommunityStandIn> {
-	const { port = 0, hasSampleMembers = false, origin, store = createMemoryStore(), getCurrentTime } = options;
+	const {
+		port = 0,
+		hasSampleMembers = false,
+		origin,
+		store = createMemoryStore(),
+		getCurrentTime,
+	} = options;
 	// The origin includes the port, which is known only after listening.
 	const community = { ...COMMUNITY_DETAILS, origin: '' };
 	const { app, io, context } = createServer({ store, community, getCurrentTime });

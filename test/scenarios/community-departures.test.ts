@@ -72,7 +72,11 @@ describe('leaving while offline', () => {
 
 		await waitUntil(() => reader.state.pendingDepartures.size === 0);
 		expect(await getMemberStatus(readerKey)).toBe('left');
-		expect(listRequests()).toEqual(['POST /challenges', 'POST /sessions', 'DELETE /members/me']);
+		expect(listRequests()).toEqual([
+			'POST /challenges',
+			'POST /sessions',
+			'DELETE /members/me',
+		]);
 	});
 
 	test('does not end a later membership', async () => {
@@ -104,12 +108,16 @@ describe('a join whose response is lost', () => {
 		invitation = await createInvitation(community.context, { lifetimeDays: 1, maxUseCount: 1 });
 		abortController = new AbortController();
 		const { fetch } = globalThis;
-		const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (request, init) => {
-			const response = await fetch(request, init);
-			if (request.url.endsWith('/members')) throw new TypeError('Network request failed');
-			return response;
-		});
-		await Promise.allSettled([joinCommunity(device.services, invitation, abortController.signal)]);
+		const fetchSpy = jest
+			.spyOn(globalThis, 'fetch')
+			.mockImplementation(async (request, init) => {
+				const response = await fetch(request, init);
+				if (request.url.endsWith('/members')) throw new TypeError('Network request failed');
+				return response;
+			});
+		await Promise.allSettled([
+			joinCommunity(device.services, invitation, abortController.signal),
+		]);
 		fetchSpy.mockRestore();
 	});
 
@@ -134,10 +142,13 @@ describe('a join whose response is lost', () => {
 });
 
 describe.each([
-	['leaves', async () => {
-		await leaveCommunity(reader.services, community.url);
-		reader.setForeground(true);
-	}],
+	[
+		'leaves',
+		async () => {
+			await leaveCommunity(reader.services, community.url);
+			reader.setForeground(true);
+		},
+	],
 	['is removed', () => removeMember(community.context, readerKey)],
 ])('when a member %s', (_title, endMembership) => {
 	test('a message that waits for them fails', async () => {

@@ -48,13 +48,18 @@ describe('messages', () => {
 		await sendTextMessage(author.services, reader.correspondent, 'Kept');
 		await author.waitForEmptyOutbox();
 		const dump = scenario.createDump();
-		for (const text of lostTexts) await sendTextMessage(author.services, reader.correspondent, text);
+		for (const text of lostTexts)
+			await sendTextMessage(author.services, reader.correspondent, text);
 		await restoreDump(dump);
 		await reopenApp(author);
 	});
 
 	test('fail if the restore lost them, and otherwise stay sent', () => {
-		const listTexts = (state) => author.listRows('messages').filter((message) => message.state === state).map(({ text }) => text);
+		const listTexts = (state) =>
+			author
+				.listRows('messages')
+				.filter((message) => message.state === state)
+				.map(({ text }) => text);
 
 		expect(listTexts('sent')).toEqual(['Kept']);
 		expect(listTexts('failed')).toEqual(lostTexts);
@@ -84,7 +89,10 @@ describe('a lost post', () => {
 	async function listReloadedDoses(member) {
 		await reopenApp(member);
 		await waitUntil(() => member.listRows('communities')[0].isHistoryComplete);
-		return member.listReceivedEntries().flatMap(({ values }) => Object.values(values)).sort();
+		return member
+			.listReceivedEntries()
+			.flatMap(({ values }) => Object.values(values))
+			.sort();
 	}
 
 	test('leaves a phone that got it live', async () => {
@@ -99,11 +107,16 @@ describe('a lost post', () => {
 
 	test('fails for its author, who can send it again', async () => {
 		await reopenApp(author);
-		expect(author.listRows('outbox')).toMatchObject([{ recordId: lostEntry.id, failure: LOST }]);
+		expect(author.listRows('outbox')).toMatchObject([
+			{ recordId: lostEntry.id, failure: LOST },
+		]);
 
 		await sendFailedItemsAgain(author);
 
-		expect(await community.listPosts()).toMatchObject([{ id: lostEntry.id }, { id: keptEntry.id }]);
+		expect(await community.listPosts()).toMatchObject([
+			{ id: lostEntry.id },
+			{ id: keptEntry.id },
+		]);
 	});
 });
 
@@ -123,23 +136,30 @@ test('a lost edit of a post fails, and can be sent again', async () => {
 });
 
 test.each([
-	['reply', 'communityReplies', (post) => createReply(reader.services, community.url, post.recordId, 'Nice')],
+	[
+		'reply',
+		'communityReplies',
+		(post) => createReply(reader.services, community.url, post.recordId, 'Nice'),
+	],
 	['request', 'dataRequests', () => requestDoses(scenario, reader)],
-])('a lost %s leaves other phones until its author sends it again', async (_kind, collectionName, createRecord) => {
-	await author.addPost(topic, { Dose: 18 });
-	const post = await reader.waitForRow('communityPosts');
-	const dump = scenario.createDump();
-	await createRecord(post);
-	await author.waitForRow(collectionName);
-	await restoreDump(dump);
+])(
+	'a lost %s leaves other phones until its author sends it again',
+	async (_kind, collectionName, createRecord) => {
+		await author.addPost(topic, { Dose: 18 });
+		const post = await reader.waitForRow('communityPosts');
+		const dump = scenario.createDump();
+		await createRecord(post);
+		await author.waitForRow(collectionName);
+		await restoreDump(dump);
 
-	for (const member of [author, reader]) await reopenApp(member);
+		for (const member of [author, reader]) await reopenApp(member);
 
-	expect(author.listRows(collectionName)).toEqual([]);
-	expect(reader.listFailures()).toEqual([LOST]);
-	await sendFailedItemsAgain(reader);
-	await author.waitForRow(collectionName);
-});
+		expect(author.listRows(collectionName)).toEqual([]);
+		expect(reader.listFailures()).toEqual([LOST]);
+		await sendFailedItemsAgain(reader);
+		await author.waitForRow(collectionName);
+	},
+);
 
 test('a lost answer fails, and can be sent again', async () => {
 	const requestId = await requestDoses(scenario, reader);
@@ -149,7 +169,12 @@ test('a lost answer fails, and can be sent again', async () => {
 	const dump = scenario.createDump();
 	const entry = await author.addEntry(topic, { Dose: 18 });
 	const [fieldPair] = findJoinedTopic(author.state, community.url, topic.id).fieldPairs;
-	await answerRequest(author.services, { requestId, requesterName: 'Taster', entries: [entry], fieldPair });
+	await answerRequest(author.services, {
+		requestId,
+		requesterName: 'Taster',
+		entries: [entry],
+		fieldPair,
+	});
 	await restoreDump(dump);
 
 	for (const member of [author, reader]) await reopenApp(member);

@@ -39,11 +39,15 @@ async function postPhoto(byteLength) {
 }
 
 async function sendPhoto(byteLength) {
-	return author.addEntry(topic, { Dose: 18 }, {
-		visibility: 'public',
-		grants: [buildGrant(topic, reader.correspondent.person)],
-		photoFileName: await storePhoto(byteLength),
-	});
+	return author.addEntry(
+		topic,
+		{ Dose: 18 },
+		{
+			visibility: 'public',
+			grants: [buildGrant(topic, reader.correspondent.person)],
+			photoFileName: await storePhoto(byteLength),
+		},
+	);
 }
 
 /** Lets the author's items reach the service at full speed, then connects the reader slowly. */
@@ -55,7 +59,9 @@ async function connectReaderSlowly() {
 
 function recordConnectionStates(member) {
 	const states = [];
-	member.services.communities.store.subscribe(() => states.push(member.getConnectionStatus().state));
+	member.services.communities.store.subscribe(() =>
+		states.push(member.getConnectionStatus().state),
+	);
 	return states;
 }
 
@@ -84,17 +90,20 @@ describe('sending at 16 KB/s', () => {
 		['post', postPhoto, PHOTO_BYTE_LENGTH],
 		// Base64 makes a message a third larger.
 		['message', sendPhoto, PHOTO_BYTE_LENGTH * 0.75],
-	])('completes a photo %s that takes longer than the timeout', async (_kind, sharePhoto, byteLength) => {
-		const states = recordConnectionStates(author);
+	])(
+		'completes a photo %s that takes longer than the timeout',
+		async (_kind, sharePhoto, byteLength) => {
+			const states = recordConnectionStates(author);
 
-		const entry = await sharePhoto(byteLength);
-		await author.waitForEmptyOutbox();
+			const entry = await sharePhoto(byteLength);
+			await author.waitForEmptyOutbox();
 
-		expect(states).not.toContain('unreachable');
-		proxy.bytesPerSecond = Infinity;
-		reader.setForeground(true);
-		await expectReceivedPhoto(entry);
-	});
+			expect(states).not.toContain('unreachable');
+			proxy.bytesPerSecond = Infinity;
+			reader.setForeground(true);
+			await expectReceivedPhoto(entry);
+		},
+	);
 
 	test('shows the progress of a photo', async () => {
 		await postPhoto(LARGE_PHOTO_BYTE_LENGTH);
@@ -108,7 +117,9 @@ describe('sending at 16 KB/s', () => {
 		await sendTextMessage(author.services, reader.correspondent, 'Hello');
 
 		await waitUntil(() => author.state.outbox.size === 1);
-		expect(author.listRows('messages').filter(({ state }) => state === 'sent')).toMatchObject([{ text: 'Hello' }]);
+		expect(author.listRows('messages').filter(({ state }) => state === 'sent')).toMatchObject([
+			{ text: 'Hello' },
+		]);
 	});
 
 	test('never publishes a post that becomes Only me during its upload', async () => {

@@ -53,7 +53,11 @@ function addMemberHelpers(device, communityId) {
 /** Starts the community stand-in on loopback, on a clock that its members share. It stops after the test. */
 export async function startTestCommunity({ proxy, ...options } = {}) {
 	const clock = createFakeClock();
-	const standIn = await startCommunityStandIn({ getCurrentTime: clock.getTime, origin: proxy?.origin, ...options });
+	const standIn = await startCommunityStandIn({
+		getCurrentTime: clock.getTime,
+		origin: proxy?.origin,
+		...options,
+	});
 	if (proxy) proxy.targetPort = standIn.app.server.address().port;
 	startedStandIns.push(standIn);
 
@@ -93,7 +97,10 @@ export async function startTopicWithTwoMembers(options) {
 
 /** Writes one post per dose straight into the service, as `author`, whose app goes to the background. */
 export async function publishDoses({ community, author, topic, communityTopic }, doses) {
-	const signer = createNativeSigner(community.url, (await loadKeyPair(author.services)).privateKey);
+	const signer = createNativeSigner(
+		community.url,
+		(await loadKeyPair(author.services)).privateKey,
+	);
 	author.setForeground(false);
 	for (const dose of doses) {
 		community.clock.advanceMs(1);
@@ -104,7 +111,11 @@ export async function publishDoses({ community, author, topic, communityTopic },
 			measuredAt: community.clock.getTime(),
 			values: buildValues(topic, { Dose: dose }),
 		};
-		await publishRecord(community.context, signer.keyPair.publicKey, signRecord('post', payload, signer));
+		await publishRecord(
+			community.context,
+			signer.keyPair.publicKey,
+			signRecord('post', payload, signer),
+		);
 	}
 }
 

@@ -5,7 +5,10 @@ import { MemoryTables } from '../../dev/community/memory-tables';
 /** Rows are immutable, so the copy shares them. */
 function copyTables(tables) {
 	return Object.fromEntries(
-		Object.entries(tables).map(([name, table]) => [name, Array.isArray(table) ? [...table] : new Map(table)]),
+		Object.entries(tables).map(([name, table]) => [
+			name,
+			Array.isArray(table) ? [...table] : new Map(table),
+		]),
 	);
 }
 

@@ -10,7 +10,10 @@ function createChannel() {
 		forwardedByteLength: 0,
 		addConnection(source, target) {
 			source.on('data', (chunk) => {
-				backlogByTarget.set(target, Buffer.concat([backlogByTarget.get(target) ?? Buffer.alloc(0), chunk]));
+				backlogByTarget.set(
+					target,
+					Buffer.concat([backlogByTarget.get(target) ?? Buffer.alloc(0), chunk]),
+				);
 			});
 			source.on('close', () => target.destroy()).on('error', () => target.destroy());
 			target.on('close', () => backlogByTarget.delete(target));

@@ -89,7 +89,9 @@ describe('erased content', () => {
 	const CHANGE_OVERHEAD_BYTE_LENGTH = 1024;
 
 	function getStorageUsage({ publicKey }) {
-		return context.store.runTransaction((transaction) => transaction.addStorageUsage(publicKey, 0));
+		return context.store.runTransaction((transaction) =>
+			transaction.addStorageUsage(publicKey, 0),
+		);
 	}
 
 	test('of a withdrawn post stops counting', async () => {

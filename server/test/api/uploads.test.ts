@@ -33,11 +33,14 @@ test('joins the parts of a photo', async () => {
 	expect(await reader.callRoute('GET', `/media/${mediaId}`)).toEqual(photo);
 });
 
-test.each([0, 20, 60])('ignores a part at offset %i of 40 bytes, and tells where to continue', async (offset) => {
-	await sendPart(0, photo.subarray(0, 40));
+test.each([0, 20, 60])(
+	'ignores a part at offset %i of 40 bytes, and tells where to continue',
+	async (offset) => {
+		await sendPart(0, photo.subarray(0, 40));
 
-	expect(await sendPart(offset, photo.subarray(offset))).toEqual({ byteLength: 40 });
-});
+		expect(await sendPart(offset, photo.subarray(offset))).toEqual({ byteLength: 40 });
+	},
+);
 
 test('refuses a part beyond the size of a photo', async () => {
 	await expect(sendPart(MAX_PHOTO_BYTE_LENGTH, photo)).rejects.toThrow('media-too-large');
@@ -71,7 +74,9 @@ test('replaces a member’s oldest upload with their ninth', async () => {
 test('refuses an uploaded envelope that is malformed', async () => {
 	await sendPart(0, photo);
 
-	await expect(author.callRoute('POST', `/envelopes?uploadId=${uploadId}`, {})).rejects.toThrow('invalid-input');
+	await expect(author.callRoute('POST', `/envelopes?uploadId=${uploadId}`, {})).rejects.toThrow(
+		'invalid-input',
+	);
 });
 
 describe('a large envelope', () => {

@@ -6,7 +6,12 @@ export type ClientSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
 type RequestHeaders = Record<string, string>;
 
-export function createSocket(url: string, token?: string, headers?: RequestHeaders, apiVersion?: number): ClientSocket {
+export function createSocket(
+	url: string,
+	token?: string,
+	headers?: RequestHeaders,
+	apiVersion?: number,
+): ClientSocket {
 	return io(url, {
 		transports: ['websocket'],
 		auth: { token, apiVersion },

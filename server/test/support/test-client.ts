@@ -117,7 +117,10 @@ export class TestClient {
 
 	async fetchChangePage() {
 		const { cursor, apiVersion } = this;
-		const query = new URLSearchParams({ ...(cursor && { cursor }), ...(apiVersion && { apiVersion }) });
+		const query = new URLSearchParams({
+			...(cursor && { cursor }),
+			...(apiVersion && { apiVersion }),
+		});
 		const page = changePageSchema.parse(await this.callRoute('GET', `/changes?${query}`));
 		this.cursor = page.cursor;
 		return page;

@@ -9,11 +9,16 @@ import { createPostgresStore } from '../../src/db/postgres-store';
 export async function openTestDatabase(dump) {
 	const { url, drop } = await createTemporaryDatabase();
 	registerCleanup(drop);
-	if (dump) execFileSync('psql', ['--no-psqlrc', '--set', 'ON_ERROR_STOP=1', url], { input: dump });
+	if (dump)
+		execFileSync('psql', ['--no-psqlrc', '--set', 'ON_ERROR_STOP=1', url], { input: dump });
 	await applyMigrations(url);
 	const pool = createPool(url, 4);
 	registerCleanup(() => pool.end());
-	return { url, store: createPostgresStore(pool), createDump: () => execFileSync('pg_dump', ['--no-owner', url]) };
+	return {
+		url,
+		store: createPostgresStore(pool),
+		createDump: () => execFileSync('pg_dump', ['--no-owner', url]),
+	};
 }
 
 export async function createTestPostgresStore() {

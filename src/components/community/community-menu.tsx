@@ -19,7 +19,8 @@ import { CommunityFacts } from './community-facts';
 
 const LEAVE_DESCRIPTION =
 	'Its posts, requests and answers leave this phone, and anything waiting to send is cancelled. Copies you already sent remain with the community. You’ll need an invitation to come back.';
-const DELAYED_LEAVE_NOTE = 'Its service can’t be reached now. Tare keeps trying to tell it that you left, and sends it nothing else.';
+const DELAYED_LEAVE_NOTE =
+	'Its service can’t be reached now. Tare keeps trying to tell it that you left, and sends it nothing else.';
 
 interface CommunityMenuProps extends SheetControlProps {
 	readonly community: Community;
@@ -36,7 +37,9 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 	const leaveAction = useAsyncAction(async () => {
 		const isConfirmed = await showDialog({
 			title: 'Leave this community?',
-			description: isOffline ? `${LEAVE_DESCRIPTION}\n\n${DELAYED_LEAVE_NOTE}` : LEAVE_DESCRIPTION,
+			description: isOffline
+				? `${LEAVE_DESCRIPTION}\n\n${DELAYED_LEAVE_NOTE}`
+				: LEAVE_DESCRIPTION,
 			confirmLabel: 'Leave',
 			isDestructive: true,
 		});
@@ -45,9 +48,7 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 		const isServiceNotified = await leaveCommunity(services, community.id);
 		showBanner({
 			title: `You left ${community.name}`,
-			description: isServiceNotified
-				? undefined
-				: DELAYED_LEAVE_NOTE,
+			description: isServiceNotified ? undefined : DELAYED_LEAVE_NOTE,
 		});
 	}, 'Couldn’t leave the community');
 

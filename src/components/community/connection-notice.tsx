@@ -51,7 +51,8 @@ export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactN
 		return (
 			<Card className="my-1.5 gap-2 p-3">
 				<Notice icon={HardDrive} isError>
-					This phone couldn’t save what the community sent, so it stays with the community for now. Check that there’s free space.
+					This phone couldn’t save what the community sent, so it stays with the community
+					for now. Check that there’s free space.
 				</Notice>
 				{retryButton}
 			</Card>

@@ -4,7 +4,11 @@ import { cn } from 'tailwind-variants';
 
 import { Text } from '@/components/ui/text';
 import type { ConnectionStatus } from '@/domain/community/community';
-import { useActiveMembers, useConnectionStatus, useDownloadProgress } from '@/hooks/community/use-community';
+import {
+	useActiveMembers,
+	useConnectionStatus,
+	useDownloadProgress,
+} from '@/hooks/community/use-community';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { DownloadProgress } from '@/services/community/download-tracker';
 

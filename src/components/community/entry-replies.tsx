@@ -35,6 +35,11 @@ export function EntryReplies({ entry }: EntryRepliesProps): ReactNode {
 	if (ownKey === undefined) return null;
 	const postId = deriveRecordId('post', ownKey, entry.id);
 	return communityIds.map((communityId) => (
-		<ReplyThread key={communityId} communityId={communityId} postId={postId} ownEntryId={entry.id} />
+		<ReplyThread
+			key={communityId}
+			communityId={communityId}
+			postId={postId}
+			ownEntryId={entry.id}
+		/>
 	));
 }

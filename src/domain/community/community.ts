@@ -54,7 +54,11 @@ export interface RecordRow<Kind extends RecordKind> extends CommunityRow {
 }
 
 export function hasSameDetails(left: CommunityDetails, right: CommunityDetails): boolean {
-	return left.name === right.name && left.description === right.description && left.mediaNotice === right.mediaNotice;
+	return (
+		left.name === right.name &&
+		left.description === right.description &&
+		left.mediaNotice === right.mediaNotice
+	);
 }
 
 /** `remoteId`, a record id or a public key, is unique only within its community. */

@@ -9,7 +9,12 @@ import type { FormulaToken } from '@tare/protocol/formula';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { computeOwnStatistics, type FieldComparison, hasEnoughData } from './comparison';
-import { convertBetweenFields, convertPairedValues, type FieldPair, isSameName } from './field-mapping';
+import {
+	convertBetweenFields,
+	convertPairedValues,
+	type FieldPair,
+	isSameName,
+} from './field-mapping';
 
 /** One post's values, by community field id. */
 export interface PostSample {
@@ -31,14 +36,22 @@ function listLocalColumns({ localTopic, fieldPairs }: LinkedTopics): Column[] {
 	const isAvailable = (token: FormulaToken): boolean =>
 		token.kind === 'field' ? pairedIds.includes(token.fieldId) : token.kind !== 'change';
 	const formulas = listFormulas(localTopic).filter(({ tokens }) => tokens.every(isAvailable));
-	return getFormulaColumns(localTopic).filter((column) => formulas.some(({ id }) => id === column.id));
+	return getFormulaColumns(localTopic).filter((column) =>
+		formulas.some(({ id }) => id === column.id),
+	);
 }
 
 export function hasComparableFormulas(topics: LinkedTopics): boolean {
-	return getFormulaColumns(topics.communityTopic.snapshot).length + listLocalColumns(topics).length > 0;
+	return (
+		getFormulaColumns(topics.communityTopic.snapshot).length + listLocalColumns(topics).length >
+		0
+	);
 }
 
-function convertToLocalSample({ authorId, values }: PostSample, fieldPairs: readonly FieldPair[]): PostSample {
+function convertToLocalSample(
+	{ authorId, values }: PostSample,
+	fieldPairs: readonly FieldPair[],
+): PostSample {
 	const localValues: Record<string, number> = {};
 	for (const { localField, communityField } of fieldPairs) {
 		const value = values[communityField.id];
@@ -48,7 +61,11 @@ function convertToLocalSample({ authorId, values }: PostSample, fieldPairs: read
 	return { authorId, values: localValues };
 }
 
-function compareColumn(column: Column, samples: readonly PostSample[], ownEntries: readonly Pick<Entry, 'values'>[]): FieldComparison {
+function compareColumn(
+	column: Column,
+	samples: readonly PostSample[],
+	ownEntries: readonly Pick<Entry, 'values'>[],
+): FieldComparison {
 	const results = samples.flatMap(({ authorId, values }) => {
 		const value = getColumnValue(column, values);
 		return typeof value === 'number' ? { authorId, value } : [];
@@ -76,16 +93,27 @@ function compareColumn(column: Column, samples: readonly PostSample[], ownEntrie
  * Evaluates each formula per post, since the median of a ratio is not the ratio of the medians. The
  * user's formula, in their units, replaces the community's of the same name.
  */
-export function compareFormulas(topics: LinkedTopics, samples: readonly PostSample[], ownEntries: readonly Entry[]): FieldComparison[] {
+export function compareFormulas(
+	topics: LinkedTopics,
+	samples: readonly PostSample[],
+	ownEntries: readonly Entry[],
+): FieldComparison[] {
 	const { communityTopic, fieldPairs } = topics;
 	const localColumns = listLocalColumns(topics);
 	const localSamples = samples.map((sample) => convertToLocalSample(sample, fieldPairs));
-	const localComparisons = localColumns.map((column) => compareColumn(column, localSamples, ownEntries));
+	const localComparisons = localColumns.map((column) =>
+		compareColumn(column, localSamples, ownEntries),
+	);
 
 	const communityColumns = getFormulaColumns(communityTopic.snapshot).filter(
 		(column) => !localColumns.some(({ name }) => isSameName(name, column.name)),
 	);
 	if (communityColumns.length === 0) return localComparisons;
-	const convertedEntries = ownEntries.map(({ values }) => ({ values: convertPairedValues(fieldPairs, values) }));
-	return [...localComparisons, ...communityColumns.map((column) => compareColumn(column, samples, convertedEntries))];
+	const convertedEntries = ownEntries.map(({ values }) => ({
+		values: convertPairedValues(fieldPairs, values),
+	}));
+	return [
+		...localComparisons,
+		...communityColumns.map((column) => compareColumn(column, samples, convertedEntries)),
+	];
 }

@@ -23,9 +23,7 @@ function computeTag(publicKey: string, groupCount: number): string {
 /** A name that is shared, or that imitates a tagged one, gets digits derived from the key. */
 export function createMemberNameLookup(members: readonly Member[]): MemberNameLookup {
 	const nameByKey = new Map(members.map((member) => [member.publicKey, member.displayName]));
-	const membersByName = group(members, ({ displayName }) =>
-		getNameKey(displayName),
-	);
+	const membersByName = group(members, ({ displayName }) => getNameKey(displayName));
 
 	for (const [name, namesakes] of membersByName) {
 		if (namesakes.length === 1 && !name.includes(TAG_SEPARATOR)) continue;

@@ -25,7 +25,10 @@ export interface CommunityReply extends RecordRow<'reply'> {
 }
 
 /** Returns false for a post of the user's own that stays cached beyond the loaded pages. */
-export function isInLoadedHistory({ historyCursor = 0 }: Community, { sequence = Infinity }: CommunityPost): boolean {
+export function isInLoadedHistory(
+	{ historyCursor = 0 }: Community,
+	{ sequence = Infinity }: CommunityPost,
+): boolean {
 	return sequence >= historyCursor;
 }
 

@@ -47,10 +47,12 @@ export function useStatisticsQuery(
 		queryKey: ['statistics', scopeKey, posts.length, max(posts, ({ sequence }) => sequence)],
 		queryFn: () =>
 			communities.runTask(communityId, async (session) => {
- const [statistics, samples] = await Promise.all([fetchTopicStatistics(session, recordId, from), hasFormulas ? fetchPostSamples(session, recordId, from) : []]);
- return { statistics, samples };
-},
-			),
+				const [statistics, samples] = await Promise.all([
+					fetchTopicStatistics(session, recordId, from),
+					hasFormulas ? fetchPostSamples(session, recordId, from) : [],
+				]);
+				return { statistics, samples };
+			}),
 		placeholderData: (previousData, previousQuery) =>
 			previousQuery?.queryKey.includes(scopeKey) ? previousData : undefined,
 		enabled: useIsConnected(communityId),

@@ -2,7 +2,11 @@ import { group } from 'd3-array';
 
 import { type Community, getRowId, listCommunityRows } from '@/domain/community/community';
 import type { CommunityTopic } from '@/domain/community/community-topic';
-import { type CommunityPost, type CommunityReply, isInLoadedHistory } from '@/domain/community/post';
+import {
+	type CommunityPost,
+	type CommunityReply,
+	isInLoadedHistory,
+} from '@/domain/community/post';
 import type { Entry } from '@/domain/entry';
 import { isSameDestination } from '@/domain/sharing/destination';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
@@ -41,7 +45,9 @@ export function usePostedCommunityIds({ id, grants }: Entry): readonly string[] 
 	const grantedIds = grants.flatMap(({ destination, sentAt }) =>
 		destination.kind === 'community' && sentAt !== undefined ? destination.communityId : [],
 	);
-	const cachedIds = [...posts.values()].flatMap((post) => (post.entryId === id ? post.communityId : []));
+	const cachedIds = [...posts.values()].flatMap((post) =>
+		post.entryId === id ? post.communityId : [],
+	);
 	return [...new Set([...grantedIds, ...cachedIds])];
 }
 
@@ -108,7 +114,8 @@ export function usePostListRows(community: Community): readonly PostListRow[] {
 		.filter((row) => row.unreadReplyCount > 0 || isInLoadedHistory(community, row.post))
 		.sort(
 			(left, right) =>
-				Math.sign(right.unreadReplyCount) - Math.sign(left.unreadReplyCount) || right.post.receivedAt - left.post.receivedAt,
+				Math.sign(right.unreadReplyCount) - Math.sign(left.unreadReplyCount) ||
+				right.post.receivedAt - left.post.receivedAt,
 		);
 	return [...unsentRows, ...postRows];
 }

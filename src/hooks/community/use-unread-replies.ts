@@ -13,7 +13,8 @@ export function useUnreadReplies(): readonly CommunityReply[] {
 	const replies = useJournal((state) => state.communityReplies);
 	const blockedMembers = useJournal((state) => state.blockedMembers);
 	return [...replies.values()].filter(
-		({ isUnread, communityId, authorKey }) => isUnread && !blockedMembers.has(getRowId(communityId, authorKey)),
+		({ isUnread, communityId, authorKey }) =>
+			isUnread && !blockedMembers.has(getRowId(communityId, authorKey)),
 	);
 }
 

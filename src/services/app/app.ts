@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Adapters } from '@/adapters/adapters';
 import { DatabaseClosedError, UnreadableDatabaseError, type UnreadableReason } from '@/db/errors';
 import { classifyFailure } from '@/services/classify-failure';
-import { retryQuarantinedPages } from '@/services/recovery/quarantine-service';
 import { loadMemberSigners, sendFinalDepartures } from '@/services/community/departures';
+import { retryQuarantinedPages } from '@/services/recovery/quarantine-service';
 import { createDialogStore, type DialogStore } from '@/stores/dialog-store';
 import { openJournal } from '@/stores/journal';
 

@@ -16,13 +16,22 @@ import { verifyNewRecords } from './verify-records';
 function markReplyUnread(transaction: Transaction, replyId: string): void {
 	const ownKey = getIdentity(transaction.state).id;
 	const reply = transaction.getRow('communityReplies', replyId);
-	const post = transaction.findRow('communityPosts', getRowId(reply.communityId, reply.payload.postId));
+	const post = transaction.findRow(
+		'communityPosts',
+		getRowId(reply.communityId, reply.payload.postId),
+	);
 	if (post?.authorKey !== ownKey || reply.authorKey === ownKey) return;
 	transaction.putRow('communityReplies', { ...reply, isUnread: true });
 }
 
-function applyFailure(transaction: Transaction, communityId: string, { recipientKey, id, code }: EnvelopeFailure): void {
-	failSentItem(transaction, { kind: 'member', communityId, publicKey: recipientKey }, id, { code });
+function applyFailure(
+	transaction: Transaction,
+	communityId: string,
+	{ recipientKey, id, code }: EnvelopeFailure,
+): void {
+	failSentItem(transaction, { kind: 'member', communityId, publicKey: recipientKey }, id, {
+		code,
+	});
 }
 
 /** `changes` must hold each item once, so that only the order of its records matters. */
@@ -50,7 +59,8 @@ export async function applyChanges(
 		reconcilePostEntries(transaction, communityId);
 	});
 	for (const { type, data } of changes) {
-		if (type === 'envelope' || type === 'envelope-notice') await receiveOrDeferEnvelope(session, data);
+		if (type === 'envelope' || type === 'envelope-notice')
+			await receiveOrDeferEnvelope(session, data);
 	}
 	// A member's refusal of a message must be applied before the receipt of that message.
 	await runSessionTransaction(session, (transaction) => {

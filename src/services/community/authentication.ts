@@ -23,7 +23,11 @@ export async function fetchSignedChallenge(
 }
 
 /** Authorises the later requests of `http` with a bearer token, which is never stored. */
-export async function authenticateClient(http: AxiosInstance, signer: Signer, checkpoint?: string): Promise<Session> {
+export async function authenticateClient(
+	http: AxiosInstance,
+	signer: Signer,
+	checkpoint?: string,
+): Promise<Session> {
 	const signedChallenge = await fetchSignedChallenge(http, signer);
 	const response = await http.post('/sessions', { ...signedChallenge, checkpoint });
 	const session = sessionSchema.parse(response.data);

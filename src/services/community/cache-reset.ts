@@ -22,7 +22,8 @@ export function resetCache(transaction: Transaction, communityId: string): void 
 	evictPosts(transaction, communityId, posts);
 	transaction.removeMatchingRows(
 		'communityTopics',
-		(topic) => topic.communityId === communityId && !transaction.findRow('topicLinks', topic.id),
+		(topic) =>
+			topic.communityId === communityId && !transaction.findRow('topicLinks', topic.id),
 	);
 	transaction.removeMatchingRows(
 		'dataRequests',

@@ -137,12 +137,17 @@ test('keeps the newest 500 posts across launches and loads older ones on demand'
 test('numbers a topic whose name an earlier one has', async () => {
 	const { community, reader, communityTopic } = await startTopicWithTwoMembers();
 	const recordId = randomUUID();
-	await reader.putRows('communityTopics', [{ ...communityTopic, recordId, id: getRowId(community.url, recordId) }]);
+	await reader.putRows('communityTopics', [
+		{ ...communityTopic, recordId, id: getRowId(community.url, recordId) },
+	]);
 
 	await reader.restartApp();
 	await reader.waitForState('connected');
 
-	expect(reader.listRows('communityTopics').map(({ snapshot }) => snapshot.name)).toEqual(['Coffee', 'Coffee (2)']);
+	expect(reader.listRows('communityTopics').map(({ snapshot }) => snapshot.name)).toEqual([
+		'Coffee',
+		'Coffee (2)',
+	]);
 });
 
 describe('a phone that is 1,500 posts behind', () => {

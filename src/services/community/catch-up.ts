@@ -9,7 +9,9 @@ import { type CommunitySession, runSessionTransaction } from './session';
 
 async function fetchChangePage(session: CommunitySession): Promise<ChangePage> {
 	const { http, cursor, checkpoint } = session;
-	const response = await http.get('/changes', { params: { cursor, checkpoint, apiVersion: API_VERSION } });
+	const response = await http.get('/changes', {
+		params: { cursor, checkpoint, apiVersion: API_VERSION },
+	});
 	return changePageSchema.parse(response.data);
 }
 
@@ -40,7 +42,9 @@ export async function applyPendingChanges(session: CommunitySession): Promise<vo
 	while (hasMore) {
 		const page = await fetchChangePageOrRecover(session);
 		if (page.isHistorySkipped) {
-			await runSessionTransaction(session, (transaction, { id }) => restartHistory(transaction, id));
+			await runSessionTransaction(session, (transaction, { id }) =>
+				restartHistory(transaction, id),
+			);
 		}
 		await applyChanges(session, page.changes);
 		session.cursor = page.cursor;

@@ -40,23 +40,24 @@ export function startCommunityConnections(
 ): CommunityConnections {
 	const { journal } = context;
 	const { appLifecycle, network } = context.adapters;
-	const store = createStore<CommunityState>(() => ({ statusByCommunityId: {}, downloadByCommunityId: {} }));
+	const store = createStore<CommunityState>(() => ({
+		statusByCommunityId: {},
+		downloadByCommunityId: {},
+	}));
 	const departures = createDepartureSender(context);
 	const connectionById = new Map<string, CommunityConnection>();
 
 	function addConnection(communityId: string): void {
-		const connection = createCommunityConnection(
-			context,
-			communityId,
-			transferStore,
-			{
-onStatusChange: (status) =>
+		const connection = createCommunityConnection(context, communityId, transferStore, {
+			onStatusChange: (status) =>
 				store.setState(({ statusByCommunityId }) => ({
 					statusByCommunityId: { ...statusByCommunityId, [communityId]: status },
 				})),
-onDownloadChange: (progress) => store.setState(({ downloadByCommunityId }) => ({
-downloadByCommunityId: { ...downloadByCommunityId, [communityId]: progress } })) },
-		);
+			onDownloadChange: (progress) =>
+				store.setState(({ downloadByCommunityId }) => ({
+					downloadByCommunityId: { ...downloadByCommunityId, [communityId]: progress },
+				})),
+		});
 		connectionById.set(communityId, connection);
 		if (appLifecycle.isForeground()) connection.connect();
 	}
@@ -105,7 +106,10 @@ downloadByCommunityId: { ...downloadByCommunityId, [communityId]: progress } }))
 		for (const unsubscribe of unsubscribes) unsubscribe();
 		const connections = [...connectionById.values()];
 		connectionById.clear();
-		await Promise.all([departures.pause(), ...connections.map((connection) => connection.disconnect())]);
+		await Promise.all([
+			departures.pause(),
+			...connections.map((connection) => connection.disconnect()),
+		]);
 	}
 
 	return { store, departures, reconnect: applyForegroundState, runTask, stop: stopConnections };

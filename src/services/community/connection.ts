@@ -10,8 +10,8 @@ import { computeRetryDelayMs } from '@/services/retry-delay';
 import type { ServiceContext } from '@/services/service-context';
 
 import { createDownloadTracker, type DownloadProgress } from './download-tracker';
-import { trimPosts } from './post-cache';
 import { numberNamesakeTopics } from './namesake-topics';
+import { trimPosts } from './post-cache';
 import { pruneExpiredRequests } from './request-service';
 import { recoverFromRestore } from './restore-recovery';
 import { sendCommunityItem } from './send-item';
@@ -49,7 +49,8 @@ interface Attempt {
 }
 
 function getStatusAfterFailure(error: unknown, failureCount: number): ConnectionStatus {
-	if (error instanceof DatabaseWriteError || error instanceof PhotoWriteError) return { state: 'write-failed' };
+	if (error instanceof DatabaseWriteError || error instanceof PhotoWriteError)
+		return { state: 'write-failed' };
 	const refusal = findRefusal(error);
 	if (refusal && hasRefusalCode(error, 'member-removed', 'not-a-member')) {
 		return { state: 'refused', reason: refusal.reason };
@@ -87,9 +88,14 @@ export function createCommunityConnection(
 		return isInCommunity(item.destination, communityId);
 	}
 
-	async function sendItem(item: OutboxItem, reportProgress: ProgressListener): Promise<SendResult> {
+	async function sendItem(
+		item: OutboxItem,
+		reportProgress: ProgressListener,
+	): Promise<SendResult> {
 		if (refusalReason !== undefined) return { code: 'refused', reason: refusalReason };
-		const send = ensureAttempt().openedSession.then((session) => sendCommunityItem(session, item, reportProgress));
+		const send = ensureAttempt().openedSession.then((session) =>
+			sendCommunityItem(session, item, reportProgress),
+		);
 		activeSends.add(send);
 		return send.finally(() => activeSends.delete(send));
 	}

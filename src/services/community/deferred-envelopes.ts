@@ -1,7 +1,11 @@
 import type { Mutex } from 'async-mutex';
 
 import { decryptEnvelope } from '@tare/protocol/community/encryption';
-import { type Envelope, type EnvelopeReference, storedEnvelopeSchema } from '@tare/protocol/community/envelope';
+import {
+	type Envelope,
+	type EnvelopeReference,
+	storedEnvelopeSchema,
+} from '@tare/protocol/community/envelope';
 import { decodeDirectPayload } from '@tare/protocol/direct-payload';
 
 import { receiveEnvelope } from './receive-envelope';
@@ -9,7 +13,10 @@ import { hasRefusalCode } from './service-error';
 import type { CommunitySession } from './session';
 
 /** A text or an attachment stands alone. Any other record may refer to an earlier one. */
-function dependsOnDeferredEnvelope({ deferredEnvelopes, signer }: CommunitySession, envelope: Envelope): boolean {
+function dependsOnDeferredEnvelope(
+	{ deferredEnvelopes, signer }: CommunitySession,
+	envelope: Envelope,
+): boolean {
 	if (!deferredEnvelopes.some(({ senderKey }) => senderKey === envelope.senderKey)) return false;
 	const plaintext = decryptEnvelope(envelope, signer);
 	const recordKind = plaintext && decodeDirectPayload(plaintext)?.record.kind;
@@ -22,7 +29,8 @@ export async function receiveOrDeferEnvelope(
 	envelope: Envelope | EnvelopeReference,
 ): Promise<void> {
 	const isDeferred = session.deferredEnvelopes.some(
-		({ kind, senderKey, id }) => kind === envelope.kind && senderKey === envelope.senderKey && id === envelope.id,
+		({ kind, senderKey, id }) =>
+			kind === envelope.kind && senderKey === envelope.senderKey && id === envelope.id,
 	);
 	if (isDeferred) return;
 	if ('ciphertext' in envelope && !dependsOnDeferredEnvelope(session, envelope)) {
@@ -33,7 +41,10 @@ export async function receiveOrDeferEnvelope(
 }
 
 /** Resolves to undefined if the envelope has expired or has been delivered in the meantime. */
-async function fetchEnvelope({ http }: CommunitySession, { kind, senderKey, id }: EnvelopeReference): Promise<Envelope | undefined> {
+async function fetchEnvelope(
+	{ http }: CommunitySession,
+	{ kind, senderKey, id }: EnvelopeReference,
+): Promise<Envelope | undefined> {
 	try {
 		const response = await http.get(`/envelopes/${kind}/${senderKey}/${id}`);
 		return storedEnvelopeSchema.parse(response.data);
@@ -44,7 +55,10 @@ async function fetchEnvelope({ http }: CommunitySession, { kind, senderKey, id }
 }
 
 /** Receives the deferred envelopes in order. It holds `mutex` only while it stores one. */
-export async function receiveDeferredEnvelopes(session: CommunitySession, mutex: Mutex): Promise<void> {
+export async function receiveDeferredEnvelopes(
+	session: CommunitySession,
+	mutex: Mutex,
+): Promise<void> {
 	const { deferredEnvelopes } = session;
 	for (let next = deferredEnvelopes[0]; next; next = deferredEnvelopes[0]) {
 		const envelope = 'ciphertext' in next ? next : await fetchEnvelope(session, next);

@@ -38,11 +38,17 @@ async function requestDeparture(signer: Signer, signal: AbortSignal): Promise<De
 		await http.delete('/members/me');
 		return 'left';
 	} catch (error) {
-		return hasRefusalCode(error, 'not-a-member', 'member-removed') ? 'not-a-member' : 'unreachable';
+		return hasRefusalCode(error, 'not-a-member', 'member-removed')
+			? 'not-a-member'
+			: 'unreachable';
 	}
 }
 
-function isSettled({ createdAt, isJoinUnconfirmed }: PendingDeparture, result: DepartureResult, currentTime: number): boolean {
+function isSettled(
+	{ createdAt, isJoinUnconfirmed }: PendingDeparture,
+	result: DepartureResult,
+	currentTime: number,
+): boolean {
 	const ageMs = currentTime - createdAt;
 	if (result === 'unreachable') return ageMs >= DEPARTURE_LIFETIME_MS;
 	// An aborted join can still reach the service for as long as its challenge is valid.
@@ -66,14 +72,20 @@ export function createDepartureSender(context: ServiceContext): DepartureSender 
 	async function sendDeparture(departure: PendingDeparture, signal: AbortSignal): Promise<void> {
 		const result = await requestDeparture(await loadSigner(context, departure.id), signal);
 		if (!isSettled(departure, result, adapters.clock.getTime())) return;
-		await runTransaction(context, (transaction) => transaction.removeRow('pendingDepartures', departure.id));
+		await runTransaction(context, (transaction) =>
+			transaction.removeRow('pendingDepartures', departure.id),
+		);
 	}
 
 	async function attemptDepartures(): Promise<void> {
 		if (!abortController) return;
 		const { signal } = abortController;
 		clearTimeout(retryTimeout);
-		await Promise.all(listDueDepartures().map((departure) => sendDeparture(departure, signal).catch(adapters.errorLog.logError)));
+		await Promise.all(
+			listDueDepartures().map((departure) =>
+				sendDeparture(departure, signal).catch(adapters.errorLog.logError),
+			),
+		);
 		if (signal.aborted || listDueDepartures().length === 0) return;
 		failureCount += 1;
 		retryTimeout = setTimeout(() => void sendDepartures(), computeRetryDelayMs(failureCount));

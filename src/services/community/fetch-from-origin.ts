@@ -31,7 +31,9 @@ async function readBody(
 		chunks.push(chunk);
 		byteLength += chunk.length;
 		if (byteLength > MAX_RESPONSE_BYTE_LENGTH) {
-			throw new RangeError(`a response must be at most ${MAX_RESPONSE_BYTE_LENGTH} bytes, received ${byteLength}`);
+			throw new RangeError(
+				`a response must be at most ${MAX_RESPONSE_BYTE_LENGTH} bytes, received ${byteLength}`,
+			);
 		}
 	}
 }

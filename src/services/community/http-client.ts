@@ -22,7 +22,11 @@ function convertErrorResponse(error: unknown): never {
 }
 
 /** Returns a client that contacts only `origin`, and nothing once `signal` is aborted. */
-export function createHttpClient(origin: string, signal: AbortSignal, downloads?: DownloadTracker): AxiosInstance {
+export function createHttpClient(
+	origin: string,
+	signal: AbortSignal,
+	downloads?: DownloadTracker,
+): AxiosInstance {
 	const client = createAxios({
 		baseURL: origin,
 		allowAbsoluteUrls: false,

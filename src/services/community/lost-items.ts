@@ -31,9 +31,17 @@ function listKnownPosts(state: JournalState, communityId: string): KnownRecord[]
 		const recordId = deriveRecordId('post', ownKey, id);
 		postByRecordId.set(recordId, { kind: 'post', recordId, ownEntryId: id });
 	}
-	for (const { recordId, authorKey, payload } of listCommunityRows(state.communityPosts, communityId)) {
+	for (const { recordId, authorKey, payload } of listCommunityRows(
+		state.communityPosts,
+		communityId,
+	)) {
 		const ownEntryId = authorKey === ownKey ? payload.id : undefined;
-		postByRecordId.set(recordId, { kind: 'post', recordId, revision: payload.revision, ownEntryId });
+		postByRecordId.set(recordId, {
+			kind: 'post',
+			recordId,
+			revision: payload.revision,
+			ownEntryId,
+		});
 	}
 	return [...postByRecordId.values()];
 }
@@ -41,7 +49,10 @@ function listKnownPosts(state: JournalState, communityId: string): KnownRecord[]
 /** Omits the user's replies and requests that are not sent yet. */
 export function listKnownRecords(state: JournalState, communityId: string): KnownRecord[] {
 	const unsentIds = new Set([...state.outbox.values()].map(({ recordId }) => recordId));
-	const listRecords = (kind: RecordKind, name: 'communityTopics' | 'communityReplies' | 'dataRequests'): KnownRecord[] =>
+	const listRecords = (
+		kind: RecordKind,
+		name: 'communityTopics' | 'communityReplies' | 'dataRequests',
+	): KnownRecord[] =>
 		[...state[name].values()]
 			.filter((row) => row.communityId === communityId && !unsentIds.has(row.id))
 			.map(({ recordId }) => ({ kind, recordId }));
@@ -55,7 +66,9 @@ export function listKnownRecords(state: JournalState, communityId: string): Know
 
 /** Returns the messages, updates and answers that the service accepted and has not delivered. */
 export function listUndeliveredItems(transaction: Transaction, communityId: string): SentItem[] {
-	return listSentItems(transaction).filter(({ destination }) => isInCommunity(destination, communityId));
+	return listSentItems(transaction).filter(({ destination }) =>
+		isInCommunity(destination, communityId),
+	);
 }
 
 export function failLostEnvelope(transaction: Transaction, { id, destination }: SentItem): void {
@@ -65,7 +78,11 @@ export function failLostEnvelope(transaction: Transaction, { id, destination }: 
 }
 
 /** The service has an earlier revision of `post`. */
-export function applyLostRevision(transaction: Transaction, communityId: string, post: KnownRecord): void {
+export function applyLostRevision(
+	transaction: Transaction,
+	communityId: string,
+	post: KnownRecord,
+): void {
 	evictPost(transaction, getRowId(communityId, post.recordId));
 	const destination = { kind: 'community', communityId } as const;
 	const entry = transaction.findRow('entries', post.ownEntryId ?? '');
@@ -77,7 +94,11 @@ export function applyLostRevision(transaction: Transaction, communityId: string,
 }
 
 /** Discards another member's record. One of the user's own fails, so that they can send it again. */
-export function applyLostRecord(transaction: Transaction, communityId: string, record: KnownRecord): void {
+export function applyLostRecord(
+	transaction: Transaction,
+	communityId: string,
+	record: KnownRecord,
+): void {
 	const ownKey = getIdentity(transaction.state).id;
 	const destination = { kind: 'community', communityId } as const;
 	const id = getRowId(communityId, record.recordId);

@@ -51,13 +51,21 @@ async function runInForeground<Result>(
 }
 
 /** Stores a departure before the key is sent, so that a join that never completes here is undone. */
-async function requestMembership(context: ServiceContext, http: AxiosInstance, { origin, token }: Invitation): Promise<void> {
+async function requestMembership(
+	context: ServiceContext,
+	http: AxiosInstance,
+	{ origin, token }: Invitation,
+): Promise<void> {
 	const signedChallenge = await fetchSignedChallenge(http, await loadSigner(context, origin));
 	const state = context.journal.store.getState();
 	if (!state.communities.has(origin)) {
 		await runTransaction(context, (transaction) => {
 			const createdAt = transaction.currentTime;
-			transaction.putRow('pendingDepartures', { id: origin, createdAt, isJoinUnconfirmed: true });
+			transaction.putRow('pendingDepartures', {
+				id: origin,
+				createdAt,
+				isJoinUnconfirmed: true,
+			});
 		});
 	}
 
@@ -66,7 +74,9 @@ async function requestMembership(context: ServiceContext, http: AxiosInstance, {
 		await http.post('/members', { ...signedChallenge, displayName, invitationToken: token });
 	} catch (error) {
 		if (findFinalRefusal(error) && !state.pendingDepartures.has(origin)) {
-			await runTransaction(context, (transaction) => transaction.removeRow('pendingDepartures', origin));
+			await runTransaction(context, (transaction) =>
+				transaction.removeRow('pendingDepartures', origin),
+			);
 		}
 		throw error;
 	}
@@ -130,7 +140,10 @@ export async function leaveCommunity(
 			transaction.removeMatchingRows(name, (row) => row.communityId === communityId);
 		}
 		transaction.removeRow('communities', communityId);
-		transaction.putRow('pendingDepartures', { id: communityId, createdAt: transaction.currentTime });
+		transaction.putRow('pendingDepartures', {
+			id: communityId,
+			createdAt: transaction.currentTime,
+		});
 	});
 
 	await context.communities.departures.sendDepartures();

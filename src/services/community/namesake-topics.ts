@@ -6,7 +6,9 @@ import { MAX_NAME_LENGTH } from '@tare/protocol/limits';
 function findFreeName(name: string, takenKeys: ReadonlySet<string>, number = 2): string {
 	const suffix = ` (${number})`;
 	const numberedName = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
-	return takenKeys.has(getNameKey(numberedName)) ? findFreeName(name, takenKeys, number + 1) : numberedName;
+	return takenKeys.has(getNameKey(numberedName))
+		? findFreeName(name, takenKeys, number + 1)
+		: numberedName;
 }
 
 /** Calls a second "Coffee" "Coffee (2)". Only a service with API version 1 accepted such a topic. */
@@ -16,7 +18,10 @@ export function numberNamesakeTopics(transaction: Transaction, communityId: stri
 		let { name } = topic.snapshot;
 		if (takenKeys.has(getNameKey(name))) {
 			name = findFreeName(name, takenKeys);
-			transaction.putRow('communityTopics', { ...topic, snapshot: { ...topic.snapshot, name } });
+			transaction.putRow('communityTopics', {
+				...topic,
+				snapshot: { ...topic.snapshot, name },
+			});
 		}
 		takenKeys.add(getNameKey(name));
 	}

@@ -10,7 +10,11 @@ import { deriveRecordId, type PayloadByKind } from '@tare/protocol/community/rec
 import { removePostEntry } from './post-entries';
 
 /** Lists a post that the service has just accepted, until the service's own copy arrives. */
-export function putSentPost(transaction: Transaction, communityId: string, payload: PayloadByKind['post']): void {
+export function putSentPost(
+	transaction: Transaction,
+	communityId: string,
+	payload: PayloadByKind['post'],
+): void {
 	const authorKey = getIdentity(transaction.state).id;
 	const recordId = deriveRecordId('post', authorKey, payload.id);
 	const id = getRowId(communityId, recordId);
@@ -37,7 +41,11 @@ export function evictPost(transaction: Transaction, postId: string): void {
 }
 
 /** Also discards the published replies that are left without a cached post. */
-export function evictPosts(transaction: Transaction, communityId: string, posts: readonly CommunityPost[]): void {
+export function evictPosts(
+	transaction: Transaction,
+	communityId: string,
+	posts: readonly CommunityPost[],
+): void {
 	for (const { id } of posts) evictPost(transaction, id);
 	transaction.removeMatchingRows(
 		'communityReplies',
@@ -61,8 +69,15 @@ export function trimPosts(transaction: Transaction, communityId: string): void {
 
 	const posts = listCommunityRows(transaction.getRows('communityPosts'), communityId)
 		.filter((post) => isInLoadedHistory(community, post))
-		.sort((left, right) => right.receivedAt - left.receivedAt || (right.sequence ?? 0) - (left.sequence ?? 0));
-	evictPosts(transaction, communityId, excludeOwnPosts(transaction, posts.slice(CACHED_POST_COUNT)));
+		.sort(
+			(left, right) =>
+				right.receivedAt - left.receivedAt || (right.sequence ?? 0) - (left.sequence ?? 0),
+		);
+	evictPosts(
+		transaction,
+		communityId,
+		excludeOwnPosts(transaction, posts.slice(CACHED_POST_COUNT)),
+	);
 	if (posts.length <= CACHED_POST_COUNT) return;
 
 	// An edit only raises a post's sequence, so the next page can overlap the cache but leaves no gap.

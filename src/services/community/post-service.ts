@@ -57,12 +57,17 @@ export function withdrawRecord(session: CommunitySession, record: OwnRecord): Pr
 			removeRecord(transaction, communityId, record);
 			const destination = { kind: 'community', communityId } as const;
 			const entry = transaction.findRow('entries', record.entryId ?? '');
-			if (entry && findGrant(entry.grants, destination)) revokeGrant(transaction, entry, destination);
+			if (entry && findGrant(entry.grants, destination))
+				revokeGrant(transaction, entry, destination);
 		});
 	});
 }
 
-export async function markRepliesRead(context: ServiceContext, communityId: string, postId: string): Promise<void> {
+export async function markRepliesRead(
+	context: ServiceContext,
+	communityId: string,
+	postId: string,
+): Promise<void> {
 	await runTransaction(context, (transaction) => {
 		for (const reply of listCommunityRows(transaction.state.communityReplies, communityId)) {
 			if (!reply.isUnread || reply.payload.postId !== postId) continue;

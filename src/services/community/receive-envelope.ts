@@ -82,7 +82,9 @@ export async function receiveEnvelope(
 
 	if (plaintext && requestId) await storeAnswer(session, senderKey, requestId, plaintext);
 	else if (plaintext) await storeMessage(session, envelope, plaintext);
-	await emitWrite(session, 'message:delivered', { kind, senderKey, id }).catch(ignoreFinalRefusal);
+	await emitWrite(session, 'message:delivered', { kind, senderKey, id }).catch(
+		ignoreFinalRefusal,
+	);
 }
 
 export function applyReceipt(
@@ -91,9 +93,13 @@ export function applyReceipt(
 	receipt: Receipt,
 ): void {
 	const recipient = { kind: 'member', communityId, publicKey: receipt.recipientKey } as const;
+	// The envelope of a response has no item, and asks for no response.
+	const item =
+		transaction.findRow('sentItems', receipt.id) ?? transaction.findRow('outbox', receipt.id);
+	const hasAskedForResponse = receipt.kind === 'message' && item !== undefined;
 	deliverSentItem(transaction, recipient, receipt.id, receipt.deliveredAt);
 	// A later release would have announced its capabilities before it acknowledged the message.
-	if (receipt.kind === 'message' && !findCapabilities(transaction.state, recipient)) {
+	if (hasAskedForResponse && !findCapabilities(transaction.state, recipient)) {
 		putCapabilities(transaction, recipient, []);
 	}
 }

@@ -4,17 +4,31 @@ import { MAX_LOOKUP_ID_COUNT } from '@tare/protocol/community/limits';
 import { type LookupRequest, lookupSchema } from '@tare/protocol/community/routes';
 
 import { resetCache, restartCatchUp } from './cache-reset';
-import { applyLostRecord, applyLostRevision, failLostEnvelope, type KnownRecord, listKnownRecords, listUndeliveredItems } from './lost-items';
+import {
+	applyLostRecord,
+	applyLostRevision,
+	failLostEnvelope,
+	type KnownRecord,
+	listKnownRecords,
+	listUndeliveredItems,
+} from './lost-items';
 import { removeRecord } from './record-cache';
 import { type CommunitySession, runSessionTransaction } from './session';
 
 /** The revision of each id that the service knows. */
 type RevisionMap = ReadonlyMap<string, number | 'removed'>;
 
-async function fetchRevisions({ http }: CommunitySession, kind: LookupRequest['kind'], ids: readonly string[]): Promise<RevisionMap> {
+async function fetchRevisions(
+	{ http }: CommunitySession,
+	kind: LookupRequest['kind'],
+	ids: readonly string[],
+): Promise<RevisionMap> {
 	const revisions = new Map<string, number | 'removed'>();
 	for (let index = 0; index < ids.length; index += MAX_LOOKUP_ID_COUNT) {
-		const response = await http.post('/lookups', { kind, ids: ids.slice(index, index + MAX_LOOKUP_ID_COUNT) });
+		const response = await http.post('/lookups', {
+			kind,
+			ids: ids.slice(index, index + MAX_LOOKUP_ID_COUNT),
+		});
 		const { revisionById, removedIds } = lookupSchema.parse(response.data);
 		for (const [id, revision] of Object.entries(revisionById)) revisions.set(id, revision);
 		for (const id of removedIds) revisions.set(id, 'removed');
@@ -23,7 +37,9 @@ async function fetchRevisions({ http }: CommunitySession, kind: LookupRequest['k
 }
 
 async function fetchLostEnvelopes(session: CommunitySession): Promise<SentItem[]> {
-	const items = await runSessionTransaction(session, (transaction, { id }) => listUndeliveredItems(transaction, id));
+	const items = await runSessionTransaction(session, (transaction, { id }) =>
+		listUndeliveredItems(transaction, id),
+	);
 	const answerIds = items.filter(({ kind }) => kind === 'answer').map(({ id }) => id);
 	const messageIds = items.filter(({ kind }) => kind !== 'answer').map(({ id }) => id);
 	const answers = await fetchRevisions(session, 'answer', answerIds);
@@ -31,10 +47,16 @@ async function fetchLostEnvelopes(session: CommunitySession): Promise<SentItem[]
 	return items.filter(({ id }) => !answers.has(id) && !messages.has(id));
 }
 
-function reconcileRecords(transaction: Transaction, communityId: string, records: readonly KnownRecord[], revisions: RevisionMap): void {
+function reconcileRecords(
+	transaction: Transaction,
+	communityId: string,
+	records: readonly KnownRecord[],
+	revisions: RevisionMap,
+): void {
 	// Removals come first: the service deleted their dependents, which are therefore not lost.
 	for (const record of records) {
-		if (revisions.get(record.recordId) === 'removed') removeRecord(transaction, communityId, record);
+		if (revisions.get(record.recordId) === 'removed')
+			removeRecord(transaction, communityId, record);
 	}
 	for (const record of records) {
 		const revision = revisions.get(record.recordId);
@@ -70,7 +92,11 @@ export async function recoverFromRestore(session: CommunitySession): Promise<voi
 
 	const lostEnvelopes = await fetchLostEnvelopes(session);
 	const records = listKnownRecords(journal.store.getState(), communityId);
-	const revisions = await fetchRevisions(session, 'record', records.map(({ recordId }) => recordId));
+	const revisions = await fetchRevisions(
+		session,
+		'record',
+		records.map(({ recordId }) => recordId),
+	);
 	await runSessionTransaction(session, (transaction) => {
 		for (const item of lostEnvelopes) failLostEnvelope(transaction, item);
 		reconcileRecords(transaction, communityId, records, revisions);

@@ -23,9 +23,14 @@ async function sendRequest(session: CommunitySession, requestId: string): Promis
 	return 'sent';
 }
 
-function dispatchItem(session: CommunitySession, item: OutboxItem, onProgress: ProgressListener): Promise<SendResult> {
+function dispatchItem(
+	session: CommunitySession,
+	item: OutboxItem,
+	onProgress: ProgressListener,
+): Promise<SendResult> {
 	const { kind, recordId, destination } = item;
-	if (destination.kind === 'member') return sendMessage(session, item, destination.publicKey, onProgress);
+	if (destination.kind === 'member')
+		return sendMessage(session, item, destination.publicKey, onProgress);
 	if (kind === 'reply') return sendReply(session, recordId);
 	if (kind === 'request') return sendRequest(session, recordId);
 	if (kind === 'answer') return sendAnswer(session, item, onProgress);

@@ -36,19 +36,30 @@ function publishCurrentPost(
 		if (sharedEntry.revision !== payload.revision) return false;
 
 		await http.post('/posts', signRecord('post', payload, signer));
-		await runSessionTransaction(session, (transaction) => putSentPost(transaction, communityId, payload));
+		await runSessionTransaction(session, (transaction) =>
+			putSentPost(transaction, communityId, payload),
+		);
 		return true;
 	});
 }
 
 /** Publishes the granted part of an entry, in the units of the community topic. */
-export async function sendPost(session: CommunitySession, item: OutboxItem, onProgress: ProgressListener): Promise<SendResult> {
+export async function sendPost(
+	session: CommunitySession,
+	item: OutboxItem,
+	onProgress: ProgressListener,
+): Promise<SendResult> {
 	const { recordId: entryId, destination } = item;
 	const joinedTopic = findPostTopic(session, entryId);
 	if (!joinedTopic) return NO_JOINED_TOPIC;
 
-	const { sharedEntry, photo: bytes, photoFileName: fileName } = await loadOutgoingEntry(session, entryId, destination);
-	const mediaId = bytes && fileName && (await uploadPhoto(session, { entryId, fileName, bytes }, onProgress));
+	const {
+		sharedEntry,
+		photo: bytes,
+		photoFileName: fileName,
+	} = await loadOutgoingEntry(session, entryId, destination);
+	const mediaId =
+		bytes && fileName && (await uploadPhoto(session, { entryId, fileName, bytes }, onProgress));
 
 	const { revision, measuredAt, values, note } = sharedEntry;
 	const isPublished = await publishCurrentPost(session, item, {

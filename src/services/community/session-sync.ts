@@ -38,7 +38,8 @@ function coalesceRuns(task: () => Promise<void>, onError: ErrorHandler): () => v
 async function updateDetails(session: CommunitySession): Promise<void> {
 	const details = communityDetailsSchema.parse((await session.http.get('/info')).data);
 	await runSessionTransaction(session, (transaction, community) => {
-		if (!hasSameDetails(community, details)) transaction.putRow('communities', { ...community, ...details });
+		if (!hasSameDetails(community, details))
+			transaction.putRow('communities', { ...community, ...details });
 	});
 }
 

@@ -42,7 +42,10 @@ export interface CommunitySession extends ServiceContext {
 	checkpoint: string | undefined;
 }
 
-function isLaterCheckpoint(checkpoint: string | undefined, otherCheckpoint: string | undefined): boolean {
+function isLaterCheckpoint(
+	checkpoint: string | undefined,
+	otherCheckpoint: string | undefined,
+): boolean {
 	return getCheckpointSequence(checkpoint ?? '0') > getCheckpointSequence(otherCheckpoint ?? '0');
 }
 

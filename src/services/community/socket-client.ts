@@ -26,10 +26,7 @@ export function openSocket(origin: string, token: string, signal: AbortSignal): 
 
 		// The library's own timeout covers the transport, but not the authentication that follows.
 		const timeout = setTimeout(
-			() =>
-				closeSocket(
-					new Error(`the socket did not connect within ${IDLE_TIMEOUT_MS} ms`),
-				),
+			() => closeSocket(new Error(`the socket did not connect within ${IDLE_TIMEOUT_MS} ms`)),
 			IDLE_TIMEOUT_MS,
 		);
 		signal.addEventListener('abort', () => closeSocket(new SocketClosedError('aborted')));

@@ -1,6 +1,10 @@
 import { listCommunityRows } from '@/domain/community/community';
 import type { PostSample } from '@/domain/community/formula-comparison';
-import { topicSamplesSchema, type TopicStatistics, topicStatisticsSchema } from '@tare/protocol/community/routes';
+import {
+	topicSamplesSchema,
+	type TopicStatistics,
+	topicStatisticsSchema,
+} from '@tare/protocol/community/routes';
 
 import type { CommunitySession } from './session';
 
@@ -15,7 +19,11 @@ export async function fetchTopicStatistics(
 	return topicStatisticsSchema.parse(response.data);
 }
 
-function listCachedSamples({ journal, communityId }: CommunitySession, topicRecordId: string, from = -Infinity): PostSample[] {
+function listCachedSamples(
+	{ journal, communityId }: CommunitySession,
+	topicRecordId: string,
+	from = -Infinity,
+): PostSample[] {
 	return listCommunityRows(journal.store.getState().communityPosts, communityId)
 		.filter(({ payload }) => payload.topicId === topicRecordId && payload.measuredAt >= from)
 		.map(({ authorKey, payload }) => ({ authorId: authorKey, values: payload.values }));
@@ -29,7 +37,9 @@ export async function fetchPostSamples(
 ): Promise<PostSample[]> {
 	if (session.apiVersion < 2) return listCachedSamples(session, topicRecordId, from);
 
-	const response = await session.http.get(`/topics/${topicRecordId}/samples`, { params: { from } });
+	const response = await session.http.get(`/topics/${topicRecordId}/samples`, {
+		params: { from },
+	});
 	const { fieldIds, samples } = topicSamplesSchema.parse(response.data);
 	return samples.map(([authorId, sampleValues]) => {
 		const values: Record<string, number> = {};

@@ -48,7 +48,9 @@ async function uploadInParts(
 		});
 		const { byteLength } = uploadStateSchema.parse(response.data);
 		if (byteLength <= offset || byteLength > bytes.length) {
-			throw new RangeError(`byteLength must be above ${offset} and at most ${bytes.length}, received ${byteLength}`);
+			throw new RangeError(
+				`byteLength must be above ${offset} and at most ${bytes.length}, received ${byteLength}`,
+			);
 		}
 		offset = byteLength;
 		partLength = adaptPartLength(partLength, performance.now() - startTime);

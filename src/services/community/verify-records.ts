@@ -21,7 +21,8 @@ function isCached({ journal, communityId }: CommunitySession, record: VerifiedRe
 			return state.communityTopics.has(id);
 		case 'post': {
 			const post = state.communityPosts.get(id);
-			if (post?.payload.revision === record.payload.revision) return post.sequence !== undefined;
+			if (post?.payload.revision === record.payload.revision)
+				return post.sequence !== undefined;
 			return (post?.payload.revision ?? 0) > record.payload.revision;
 		}
 		case 'reply':

@@ -36,9 +36,11 @@ export async function storePhoto(adapters: Adapters, temporaryUri: string): Prom
 /** Stores a received JPEG and returns its file name. */
 export async function storePhotoBytes(adapters: Adapters, jpegBytes: Uint8Array): Promise<string> {
 	const photoFileName = createPhotoFileName(adapters);
-	await adapters.fileSystem.writeFile(getPhotoUri(adapters, photoFileName), jpegBytes).catch((error: unknown) => {
-		throw new PhotoWriteError(error);
-	});
+	await adapters.fileSystem
+		.writeFile(getPhotoUri(adapters, photoFileName), jpegBytes)
+		.catch((error: unknown) => {
+			throw new PhotoWriteError(error);
+		});
 	return photoFileName;
 }
 

@@ -9,7 +9,10 @@ import { useJournal } from '@/hooks/use-journal';
 export default function OwnPostScreen(): ReactNode {
 	const { postId = '' } = useLocalSearchParams<{ postId?: string }>();
 	const post = useJournal((state) => state.communityPosts.get(postId));
-	const topic = useJournal((state) => post && state.communityTopics.get(getRowId(post.communityId, post.payload.topicId)));
+	const topic = useJournal(
+		(state) =>
+			post && state.communityTopics.get(getRowId(post.communityId, post.payload.topicId)),
+	);
 	const isOwn = useJournal((state) => state.identities.has(post?.authorKey ?? ''));
 	if (!post || !topic || !isOwn) {
 		return <NotFoundScreen title="Post not found" description="It may have been removed." />;

@@ -67,7 +67,10 @@ export function TopicComparison({
 
 	const ownEntries = entryList.getSince(startTime ?? -Infinity);
 	const { statistics, samples } = figures;
-	const comparisons = [...compareFields(communityTopic.snapshot, statistics, fieldPairs, ownEntries), ...compareFormulas(joinedTopic, samples, ownEntries)];
+	const comparisons = [
+		...compareFields(communityTopic.snapshot, statistics, fieldPairs, ownEntries),
+		...compareFormulas(joinedTopic, samples, ownEntries),
+	];
 	if (comparisons.length === 0) {
 		return (
 			<StateMessage

@@ -36,7 +36,13 @@ export function OwnPost({ post, topic }: OwnPostProps): ReactNode {
 			<ScrollBody>
 				<PageTitle title="Your post" />
 				<Card className="gap-3 p-4">
-					<PostHeading authorKey={post.authorKey} authorName={displayName} topic={topic} measuredAt={measuredAt} currentTime={currentTime} />
+					<PostHeading
+						authorKey={post.authorKey}
+						authorName={displayName}
+						topic={topic}
+						measuredAt={measuredAt}
+						currentTime={currentTime}
+					/>
 					<EntryFigures topic={topic} values={values} />
 					{note !== undefined && (
 						<Text selectable variant="smallNote" tone="muted">
@@ -44,8 +50,15 @@ export function OwnPost({ post, topic }: OwnPostProps): ReactNode {
 						</Text>
 					)}
 				</Card>
-				<Notice icon={Info}>Members still see this copy. Changes in your journal no longer reach it.</Notice>
-				<ReplyThread communityId={post.communityId} postId={post.recordId} ownEntryId={post.entryId} onPostRemoved={navigateBack} />
+				<Notice icon={Info}>
+					Members still see this copy. Changes in your journal no longer reach it.
+				</Notice>
+				<ReplyThread
+					communityId={post.communityId}
+					postId={post.recordId}
+					ownEntryId={post.entryId}
+					onPostRemoved={navigateBack}
+				/>
 			</ScrollBody>
 		</Screen>
 	);

@@ -77,16 +77,18 @@ export function PostCard({
 						{isOwn && (
 							<DeliveryStatus
 								state="sent"
-								timeText={
-									entry ? undefined : 'No longer updated'
-								}
+								timeText={entry ? undefined : 'No longer updated'}
 							/>
 						)}
 						{unreadReplyCount > 0 && (
 							<View className="flex-row items-center gap-1 rounded-full bg-accent px-2 py-0.5">
 								<Icon icon={MessageCircle} size={13} tone="inverse" />
 								<Text variant="caption" tone="inverse">
-									{formatter.formatCount(unreadReplyCount, 'new reply', 'new replies')}
+									{formatter.formatCount(
+										unreadReplyCount,
+										'new reply',
+										'new replies',
+									)}
 								</Text>
 							</View>
 						)}

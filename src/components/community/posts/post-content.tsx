@@ -38,7 +38,13 @@ export function PostContent({
 
 	return (
 		<Touchable className="gap-3 p-4" onPress={() => onPress()}>
-			<PostHeading authorKey={authorKey} authorName={authorName} topic={topic} measuredAt={measuredAt} currentTime={currentTime} />
+			<PostHeading
+				authorKey={authorKey}
+				authorName={authorName}
+				topic={topic}
+				measuredAt={measuredAt}
+				currentTime={currentTime}
+			/>
 			<EntryFigures topic={topic} values={values} />
 			{summaryNote !== undefined && (
 				<Text variant="smallNote" tone="muted" numberOfLines={2}>

@@ -17,7 +17,13 @@ interface PostHeadingProps {
 	readonly currentTime: number;
 }
 
-export function PostHeading({ authorKey, authorName, topic, measuredAt, currentTime }: PostHeadingProps): ReactNode {
+export function PostHeading({
+	authorKey,
+	authorName,
+	topic,
+	measuredAt,
+	currentTime,
+}: PostHeadingProps): ReactNode {
 	const isOwn = authorKey === useOwnKey();
 	const timeText = formatTimeOrDay(useFormatter(), measuredAt, currentTime);
 

@@ -27,7 +27,12 @@ interface ReplyThreadProps {
 	readonly onPostRemoved?: () => void;
 }
 
-export function ReplyThread({ communityId, postId, ownEntryId, onPostRemoved }: ReplyThreadProps): ReactNode {
+export function ReplyThread({
+	communityId,
+	postId,
+	ownEntryId,
+	onPostRemoved,
+}: ReplyThreadProps): ReactNode {
 	const community = useCommunity(communityId);
 	const { state } = useConnectionStatus(communityId);
 	const query = useRepliesQuery(communityId, postId);
@@ -82,7 +87,10 @@ export function ReplyThread({ communityId, postId, ownEntryId, onPostRemoved }: 
 					accessibilityLabel={`Remove post from ${community.name}`}
 					isPending={isPending}
 					onPress={() =>
-						confirmWithdrawal({ kind: 'post', recordId: postId, entryId: ownEntryId }, onPostRemoved)
+						confirmWithdrawal(
+							{ kind: 'post', recordId: postId, entryId: ownEntryId },
+							onPostRemoved,
+						)
 					}
 				/>
 			)}

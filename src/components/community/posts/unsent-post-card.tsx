@@ -30,12 +30,17 @@ export function UnsentPostCard({ communityId, item, currentTime }: UnsentPostCar
 	const entry = useJournal((state) => state.entries.get(item.recordId));
 	const joinedTopic = findJoinedTopic(useTopicLinkState(), communityId, entry?.topicId ?? '');
 	const localTopic = useJournal((state) => state.topics.get(entry?.topicId ?? ''));
-	if (!entry || !localTopic || !findGrant(entry.grants, item.destination))
-		return null;
+	if (!entry || !localTopic || !findGrant(entry.grants, item.destination)) return null;
 
 	const { sharedEntry, photoFileName } = createSharedEntry(entry, localTopic, item.destination);
 	// A restore of the community can lose the topic of a post.
-	const content = joinedTopic ? convertSharedEntry(sharedEntry, joinedTopic.communityTopic.snapshot, joinedTopic.fieldPairs) : sharedEntry;
+	const content = joinedTopic
+		? convertSharedEntry(
+				sharedEntry,
+				joinedTopic.communityTopic.snapshot,
+				joinedTopic.fieldPairs,
+			)
+		: sharedEntry;
 
 	return (
 		<Card>

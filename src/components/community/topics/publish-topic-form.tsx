@@ -28,9 +28,14 @@ export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps)
 	const mutation = usePublishTopicMutation(communityId);
 	const [topicId, setTopicId] = useState<string>();
 	const selectedTopic = topics.find(({ id }) => id === topicId);
-	const takenNameKeys = useCommunityTopics(communityId).map(({ snapshot }) => getNameKey(snapshot.name));
+	const takenNameKeys = useCommunityTopics(communityId).map(({ snapshot }) =>
+		getNameKey(snapshot.name),
+	);
 	// The added topic can arrive before the service's response does.
-	const isNameTaken = selectedTopic !== undefined && !mutation.isPending && takenNameKeys.includes(getNameKey(selectedTopic.name));
+	const isNameTaken =
+		selectedTopic !== undefined &&
+		!mutation.isPending &&
+		takenNameKeys.includes(getNameKey(selectedTopic.name));
 
 	function openTopicEditor(): void {
 		onDone();
@@ -68,7 +73,14 @@ export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps)
 			</View>
 			<Notice icon={Lock}>The community’s copy of the topic can’t be changed later.</Notice>
 			<SheetFooter>
-				{isNameTaken ? (<Notice icon={CircleAlert} isError>{`This community already has “${selectedTopic.name}”. Join that topic, or rename yours first.`}</Notice>) : (<CallErrorNotice error={mutation.error} />)}
+				{isNameTaken ? (
+					<Notice
+						icon={CircleAlert}
+						isError
+					>{`This community already has “${selectedTopic.name}”. Join that topic, or rename yours first.`}</Notice>
+				) : (
+					<CallErrorNotice error={mutation.error} />
+				)}
 				<Button
 					label="Add to community"
 					isDisabled={!selectedTopic || isNameTaken}
