@@ -4,7 +4,7 @@ import type { CommunityTopic, TopicLink } from '@/domain/community/community-top
 import type { DataAnswer, DataRequest, RequestResponse } from '@/domain/community/data-request';
 import type { CommunityMember } from '@/domain/community/member';
 import type { CommunityPost, CommunityReply } from '@/domain/community/post';
-import type { DeletedEntry, Entry } from '@/domain/entry';
+import type { Entry, Tombstone } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
 import type { Helper } from '@/domain/helper';
 import type { Identity } from '@/domain/identity';
@@ -32,9 +32,9 @@ export interface Rows {
 	automaticBackups: AutomaticBackup;
 	topics: Topic;
 	entries: Entry;
-	deletedEntries: DeletedEntry;
+	deletedEntries: Tombstone;
 	/** The topics, helpers, reminders and own messages that the user deleted. */
-	deletedRecords: DeletedEntry;
+	deletedRecords: Tombstone;
 	drafts: EntryDraft;
 	helpers: Helper;
 	reminders: Reminder;

@@ -44,8 +44,8 @@ export interface Entry extends EntryInput, RecordVersion {
 	readonly source?: EntrySource;
 }
 
-/** All that remains of a deleted entry. */
-export interface DeletedEntry {
+/** All that remains of a deleted record. */
+export interface Tombstone {
 	readonly id: string;
 	readonly deletedAt: number;
 }

@@ -26,7 +26,7 @@ test('a page whose read always rejects is offered a salvage, with its size', asy
 
 	await pressButton(/^Keep what is readable/);
 
-	expect(await screen.findByText('2')).toBeOnTheScreen();
+	expect(await screen.findByText('2 entries')).toBeOnTheScreen();
 });
 
 test.each(['/alerts', '/topic'])(

@@ -14,34 +14,29 @@ interface AffectedPartListProps {
 }
 
 export function AffectedPartList({ pages, photoCount }: AffectedPartListProps): ReactNode {
-	const { formatNumber } = useFormatter();
+	const { formatCount } = useFormatter();
 
-	function formatRowCount({
-		isCounted,
-		isUpperBound,
-		rowCount,
-	}: AffectedPart): string | undefined {
-		if (!isCounted) return undefined;
-		return isUpperBound ? `Up to ${formatNumber(rowCount)}` : formatNumber(rowCount);
+	function formatTitle({ title, isUpperBound, rowCount }: AffectedPart): string {
+		if (typeof title === 'string') return title;
+		const countText = formatCount(rowCount, title.singular, title.plural);
+		return isUpperBound ? `Up to ${countText}` : countText;
 	}
 
 	return (
 		<ListGroup>
 			{listAffectedParts(pages).map((part) => (
 				<ListRow
-					key={part.title}
+					key={part.description}
 					icon={part.icon}
-					title={part.title}
+					title={formatTitle(part)}
 					description={part.description}
-					valueText={formatRowCount(part)}
 				/>
 			))}
 			{photoCount > 0 && (
 				<ListRow
 					icon={Image}
-					title="Photos"
-					description="They return with their entries."
-					valueText={formatNumber(photoCount)}
+					title={formatCount(photoCount, 'photo', 'photos')}
+					description="A photo returns with its entry."
 				/>
 			)}
 		</ListGroup>

@@ -21,10 +21,9 @@ import type { CollectionName } from '@/db/schema';
 /** Collections as the user knows them, with what it means to continue without their rows. */
 interface JournalPart {
 	readonly icon: LucideIcon;
-	readonly title: string;
+	/** A noun to count, where the number of rows means something to the user. */
+	readonly title: string | { readonly singular: string; readonly plural: string };
 	readonly description: string;
-	/** Its number of rows means something to the user. */
-	readonly isCounted?: boolean;
 }
 
 export interface AffectedPart extends JournalPart {
@@ -47,34 +46,33 @@ const OTHER_RECORDS: JournalPart = {
 const PARTS: Partial<Record<CollectionName, JournalPart>> = {
 	entries: {
 		icon: NotebookText,
-		title: 'Entries',
+		title: { singular: 'entry', plural: 'entries' },
 		description: 'Missing from lists, charts and totals.',
-		isCounted: true,
 	},
 	topics: {
 		icon: LayoutGrid,
-		title: 'Topics',
+		title: { singular: 'topic', plural: 'topics' },
 		description: 'Their entries stay, without names or units.',
-		isCounted: true,
 	},
 	drafts: {
 		icon: Pencil,
-		title: 'Drafts',
+		title: { singular: 'draft', plural: 'drafts' },
 		description: 'Entries that you hadn’t saved yet.',
-		isCounted: true,
 	},
 	helpers: {
 		icon: Bell,
-		title: 'Helpers and alerts',
+		title: { singular: 'helper or alert', plural: 'helpers and alerts' },
 		description: 'They won’t show or warn you.',
-		isCounted: true,
 	},
-	reminders: { icon: Bell, title: 'Reminders', description: 'They won’t ring.', isCounted: true },
+	reminders: {
+		icon: Bell,
+		title: { singular: 'reminder', plural: 'reminders' },
+		description: 'They won’t ring.',
+	},
 	messages: {
 		icon: MessageCircle,
-		title: 'Messages',
+		title: { singular: 'message', plural: 'messages' },
 		description: 'Missing from your conversations.',
-		isCounted: true,
 	},
 	conversations: {
 		icon: MessageCircle,
@@ -83,15 +81,13 @@ const PARTS: Partial<Record<CollectionName, JournalPart>> = {
 	},
 	outbox: {
 		icon: Send,
-		title: 'Waiting to be sent',
+		title: { singular: 'unsent item', plural: 'unsent items' },
 		description: 'Marked as not sent, for you to send again.',
-		isCounted: true,
 	},
 	peers: {
 		icon: Smartphone,
-		title: 'Paired phones',
+		title: { singular: 'paired phone', plural: 'paired phones' },
 		description: 'Pair with them again.',
-		isCounted: true,
 	},
 	identities: { icon: UserRound, title: 'Your name', description: 'Check it in Settings.' },
 	settings: {
@@ -111,21 +107,18 @@ const PARTS: Partial<Record<CollectionName, JournalPart>> = {
 	},
 	topicLinks: {
 		icon: UsersRound,
-		title: 'Joined community topics',
+		title: { singular: 'joined community topic', plural: 'joined community topics' },
 		description: 'Join them again.',
-		isCounted: true,
 	},
 	blockedMembers: {
 		icon: Ban,
-		title: 'Blocked members',
+		title: { singular: 'blocked member', plural: 'blocked members' },
 		description: 'They can reach you until you block them again.',
-		isCounted: true,
 	},
 	dataAnswers: {
 		icon: UsersRound,
-		title: 'Answers to your requests',
+		title: { singular: 'answer to your requests', plural: 'answers to your requests' },
 		description: 'Missing from their results.',
-		isCounted: true,
 	},
 	communityMembers: COMMUNITY_CACHE,
 	communityTopics: COMMUNITY_CACHE,

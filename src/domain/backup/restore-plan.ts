@@ -1,4 +1,5 @@
-import type { DeletedEntry, Entry } from '@/domain/entry';
+import type { Entry, Tombstone } from '@/domain/entry';
+import { isNewerVersion } from '@/domain/record-version';
 import { SECOND_MS } from '@/domain/time';
 
 import type { BackupEntry } from './backup-format';
@@ -13,9 +14,12 @@ export function restoresDeletedRecords({ mode, includesDeleted = false }: Restor
 	return mode === 'replace' || includesDeleted;
 }
 
-interface SavedEntries {
-	readonly entries: ReadonlyMap<string, Entry>;
-	readonly deletedEntries: ReadonlyMap<string, DeletedEntry>;
+interface MergeTarget {
+	readonly state: {
+		readonly entries: ReadonlyMap<string, Entry>;
+		readonly deletedEntries: ReadonlyMap<string, Tombstone>;
+	};
+	readonly currentTime: number;
 }
 
 /** How a backup's entry relates to the journal. `current` means that the journal's copy is as new. */
@@ -23,27 +27,27 @@ type EntryRelation = 'absent' | 'deleted' | 'outdated' | 'current' | 'received';
 
 function getEntryRelation(
 	entry: BackupEntry,
-	{ entries, deletedEntries }: SavedEntries,
+	{ state: { entries, deletedEntries }, currentTime }: MergeTarget,
 ): EntryRelation {
 	const savedEntry = entries.get(entry.id);
 	if (!savedEntry) return deletedEntries.has(entry.id) ? 'deleted' : 'absent';
 	if (savedEntry.origin !== 'own') return 'received';
-	return entry.updatedAt > savedEntry.updatedAt ? 'outdated' : 'current';
+	return isNewerVersion(entry, savedEntry, currentTime) ? 'outdated' : 'current';
 }
 
 export function countEntryRelations(
 	entries: readonly BackupEntry[],
-	savedEntries: SavedEntries,
+	target: MergeTarget,
 ): Record<EntryRelation, number> {
 	const counts = { absent: 0, deleted: 0, outdated: 0, current: 0, received: 0 };
-	for (const entry of entries) counts[getEntryRelation(entry, savedEntries)] += 1;
+	for (const entry of entries) counts[getEntryRelation(entry, target)] += 1;
 	return counts;
 }
 
 /** Returns the entries that a restore writes. */
 export function selectRestoredEntries(
 	entries: readonly BackupEntry[],
-	savedEntries: SavedEntries,
+	target: MergeTarget,
 	options: RestoreOptions,
 ): BackupEntry[] {
 	const isRestored: Record<EntryRelation, boolean> = {
@@ -53,7 +57,7 @@ export function selectRestoredEntries(
 		current: options.mode === 'replace',
 		received: false,
 	};
-	return entries.filter((entry) => isRestored[getEntryRelation(entry, savedEntries)]);
+	return entries.filter((entry) => isRestored[getEntryRelation(entry, target)]);
 }
 
 /**

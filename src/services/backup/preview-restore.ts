@@ -23,16 +23,20 @@ export function previewRestore(
 	state: JournalState,
 	backup: Backup,
 ): RestorePreview {
+	const target = { state, currentTime: adapters.clock.getTime() };
+
 	function countMergedRecords(includesDeleted: boolean): RecordCounts {
 		const options = { mode: 'merge', includesDeleted } as const;
-		const entries = selectRestoredEntries(backup.entries, state, options);
+		const entries = selectRestoredEntries(backup.entries, target, options);
 		return putRecords(createTransaction(adapters, state), { backup, options, entries }).counts;
 	}
 
-	const { current, outdated } = countEntryRelations(backup.entries, state);
+	const { current, outdated, deleted } = countEntryRelations(backup.entries, target);
+	const hasTombstones = deleted > 0 || state.deletedRecords.size > 0;
+	const mergeCounts = countMergedRecords(false);
 	return {
-		mergeCounts: countMergedRecords(false),
-		mergeCountsWithDeleted: countMergedRecords(true),
+		mergeCounts,
+		mergeCountsWithDeleted: hasTombstones ? countMergedRecords(true) : mergeCounts,
 		updatedEntryCount: outdated,
 		erasedEntryCount: countOwnEntries(state) - current - outdated,
 	};

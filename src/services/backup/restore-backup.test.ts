@@ -1,12 +1,14 @@
 import { openEditDraft, storeDraft } from '@/services/entry/draft-service';
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
-import { sendTextMessage } from '@/services/message/message-service';
+import { deleteHelper, saveHelper } from '@/services/helper/helper-service';
+import { deleteConversation, sendTextMessage } from '@/services/message/message-service';
 import { deleteReminder, saveReminder } from '@/services/reminder/reminder-service';
 import { deleteTopic, updateTopic } from '@/services/topic/topic-service';
 import { getIdentity, getTopicEntryList } from '@/stores/selectors';
 import {
 	exportArchive,
 	MERGE,
+	openArchive,
 	readJournalContent,
 	receiveEntry,
 	receiveText,
@@ -14,8 +16,11 @@ import {
 	restoreArchive,
 } from '@test/support/backup';
 import { buildField, buildGrant } from '@test/support/builders';
+import { buildAlertInput, buildReminderInput } from '@test/support/helper-builders';
 import { addAbsentPeer } from '@test/support/sharing';
 import { createTestDevice } from '@test/support/test-device';
+
+import { previewRestore } from './preview-restore';
 
 const MERGE_WITH_DELETED = { ...MERGE, includesDeleted: true };
 
@@ -80,7 +85,70 @@ describe('a restore before onboarding', () => {
 	});
 });
 
+test('a restore onto a journal that the user emptied brings everything back', async () => {
+	const expectedContent = readJournalContent(device);
+	await deleteTopic(device.services, topic.id);
+
+	await restoreArchive(device, archive);
+
+	expect(readJournalContent(device)).toEqual(expectedContent);
+});
+
+describe('a merge after an alert, a reminder, a message and an empty topic were deleted', () => {
+	const NO_RECORDS = { entry: 0, topic: 0, helper: 0, reminder: 0, message: 0 };
+	const DELETED_RECORDS = { entry: 0, topic: 1, helper: 1, reminder: 1, message: 1 };
+	const countRows = () =>
+		['topics', 'helpers', 'reminders', 'messages'].map((name) => device.state[name].size);
+
+	beforeEach(async () => {
+		const { services } = device;
+		const emptyTopic = await device.addTopic({ name: 'Tea' });
+		const alert = await saveHelper(services, buildAlertInput(topic));
+		const reminder = await saveReminder(services, buildReminderInput(topic));
+		await sendTextMessage(services, coach, 'Hello');
+		archive = await exportArchive(device);
+		await deleteTopic(services, emptyTopic.id);
+		await deleteHelper(services, alert.id);
+		await deleteReminder(services, reminder.id);
+		await deleteConversation(services, listRows(device, 'conversations')[0].id);
+	});
+
+	test('leaves them deleted', async () => {
+		await restoreArchive(device, archive);
+
+		expect(countRows()).toEqual([1, 0, 0, 0]);
+	});
+
+	test('brings them back on request', async () => {
+		await restoreArchive(device, archive, MERGE_WITH_DELETED);
+
+		expect(countRows()).toEqual([2, 1, 1, 1]);
+	});
+
+	test('counts them beforehand', async () => {
+		const backup = await openArchive(device, archive);
+
+		expect(previewRestore(device.adapters, device.state, backup)).toMatchObject({
+			mergeCounts: NO_RECORDS,
+			mergeCountsWithDeleted: DELETED_RECORDS,
+		});
+	});
+});
+
 describe('a merge', () => {
+	test('numbers a topic whose name is taken, once however often it is repeated', async () => {
+		const otherDevice = await createTestDevice();
+		await otherDevice.addTopic({ name: 'coffee' });
+
+		await restoreArchive(otherDevice, archive);
+		await restoreArchive(otherDevice, archive);
+
+		expect(listRows(otherDevice, 'topics').map(({ name }) => name)).toEqual([
+			'coffee',
+			'Coffee 2',
+		]);
+	});
+
 	test('keeps an entry that is newer on the phone', async () => {
 		await editEntry(device, { rawText: 'Edited' });
 
@@ -187,6 +255,16 @@ describe('a merge', () => {
 });
 
 describe('a replace', () => {
+	test('with the wrong backup does not keep a merge from adding the erased entries', async () => {
+		const otherDevice = await createTestDevice();
+		await otherDevice.addTopic({ name: 'Tea' });
+		await restoreArchive(device, await exportArchive(otherDevice), REPLACE);
+
+		await restoreArchive(device, archive);
+
+		expect(listRows(device, 'entries')).toMatchObject([{ id: entry.id }]);
+	});
+
 	test('removes own records that the backup lacks', async () => {
 		const expectedContent = readJournalContent(device);
 		await device.addEntry(await device.addTopic({ name: 'Tea' }), { Dose: 3 });

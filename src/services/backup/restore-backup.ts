@@ -29,7 +29,11 @@ export async function restoreBackup(
 	const options = hasOwnRecords(state)
 		? chosenOptions
 		: { ...chosenOptions, includesDeleted: true };
-	const candidates = selectRestoredEntries(backup.entries, state, options);
+	const candidates = selectRestoredEntries(
+		backup.entries,
+		{ state, currentTime: adapters.clock.getTime() },
+		options,
+	);
 
 	return commitWithPhotos(
 		adapters,
@@ -41,7 +45,7 @@ export async function restoreBackup(
 				const entries =
 					transaction.state.entryList === state.entryList
 						? candidates
-						: selectRestoredEntries(candidates, transaction.state, options);
+						: selectRestoredEntries(candidates, transaction, options);
 				return putBackup(transaction, {
 					backup,
 					options,

@@ -36,29 +36,19 @@ interface WriteOptions {
 }
 
 function convertEntry(entry: Entry, hasPhoto: boolean): BackupEntry {
-	const {
-		id,
-		topicId,
-		measuredAt,
-		values,
-		replacedMeterIds,
-		rawText: note,
-		revision,
-		createdAt,
-		updatedAt,
-	} = entry;
 	return {
-		id,
-		topicId,
-		measuredAt,
-		values,
-		replacedMeterIds,
-		note,
+		id: entry.id,
+		topicId: entry.topicId,
+		measuredAt: entry.measuredAt,
+		values: entry.values,
+		replacedMeterIds: entry.replacedMeterIds,
+		note: entry.rawText,
 		hasPhoto,
-		revision,
-		createdAt,
-		updatedAt,
-	};
+		revision: entry.revision,
+		createdAt: entry.createdAt,
+		updatedAt: entry.updatedAt,
+		editCount: entry.editCount,
+	} satisfies Record<keyof BackupEntry, unknown>;
 }
 
 function convertMessage(message: Message): BackupMessage {

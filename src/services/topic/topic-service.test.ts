@@ -81,3 +81,32 @@ describe('once a topic has entries', () => {
 		expect(device.state.entryList.getAll()).toEqual([otherEntry]);
 	});
 });
+
+describe('a name that another topic has', () => {
+	test('gets a number in a new topic', async () => {
+		const { name } = await createTopic(device.services, buildTopic({ name: 'coffee' }));
+
+		expect(name).toBe('coffee 2');
+	});
+
+	test('is rejected in a rename', async () => {
+		await device.addTopic({ name: 'Tea' });
+
+		await expect(
+			updateTopic(device.services, topic.id, { ...topic, name: 'tea ' }),
+		).rejects.toMatchObject({
+			errors: [{ code: 'topic-name-used' }],
+		});
+	});
+
+	test('does not prevent an edit of a topic that already has it', async () => {
+		await device.addTopic({ name: topic.name });
+
+		const { color } = await updateTopic(device.services, topic.id, {
+			...topic,
+			color: 'slate',
+		});
+
+		expect(color).toBe('slate');
+	});
+});

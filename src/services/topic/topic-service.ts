@@ -1,26 +1,30 @@
 import { InvalidInputError } from '@/domain/errors';
+import { getNextVersion } from '@/domain/record-version';
 import { findLockedFieldErrors, renewRedefinedFieldIds } from '@/domain/revise-topic';
 import type { Topic, TopicInput } from '@/domain/topic';
+import { isNameUsed } from '@/domain/unique-name';
 import { validateTopic } from '@/domain/validate-topic';
+import { deleteRecord } from '@/services/delete-record';
 import { removeEntry } from '@/services/entry/entry-service';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { getTopicEntryList } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 
+import { createTopicName } from './topic-names';
+
 function assertNoErrors(errors: readonly { readonly code: string }[]): void {
 	if (errors.length > 0) throw new InvalidInputError('topic', errors);
 }
 
-/** Adds a topic as part of a larger change. */
+/** Adds a topic as part of a larger change. A name that is taken gets a number. */
 export function insertTopic(transaction: Transaction, input: TopicInput): Topic {
 	assertNoErrors(validateTopic(input));
-	const { currentTime } = transaction;
 	const topic = {
 		...input,
 		id: transaction.createUuid(),
-		createdAt: currentTime,
-		updatedAt: currentTime,
+		name: createTopicName(transaction, input.name),
+		...getNextVersion(undefined, transaction.currentTime),
 	};
 	transaction.putRow('topics', topic);
 	return topic;
@@ -39,6 +43,12 @@ export function updateTopic(
 	return runTransaction(context, (transaction) => {
 		const savedTopic = transaction.getRow('topics', topicId);
 		assertNoErrors(validateTopic(input));
+		const otherNames = transaction
+			.getRows('topics')
+			.flatMap(({ id, name }) => (id === topicId ? [] : name));
+		if (input.name !== savedTopic.name && isNameUsed(input.name, otherNames)) {
+			assertNoErrors([{ code: 'topic-name-used' }]);
+		}
 		if (getTopicEntryList(transaction.state, topicId).entryCount > 0) {
 			assertNoErrors(findLockedFieldErrors(input.fields, savedTopic.fields));
 		}
@@ -48,8 +58,7 @@ export function updateTopic(
 			id: topicId,
 			sortIndex: savedTopic.sortIndex,
 			archivedAt: savedTopic.archivedAt,
-			createdAt: savedTopic.createdAt,
-			updatedAt: Math.max(transaction.currentTime, savedTopic.updatedAt),
+			...getNextVersion(savedTopic, transaction.currentTime),
 		};
 		const fieldIds = new Set([...topic.fields, ...topic.formulas].map(({ id }) => id));
 		transaction.putRow('topics', topic);
@@ -70,7 +79,7 @@ export function removeTopic(transaction: Transaction, topicId: string): void {
 		transaction.removeMatchingRows(name, (row) => row.topicId === topicId);
 	}
 	transaction.removeMatchingRows('importLayouts', (row) => row.topicId === topicId);
-	transaction.removeRow('topics', topicId);
+	deleteRecord(transaction, 'topics', topicId);
 }
 
 export function deleteTopic(context: ServiceContext, topicId: string): Promise<void> {
