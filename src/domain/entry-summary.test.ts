@@ -44,3 +44,15 @@ describe('getSummaryNote', () => {
 		expect(getSummaryNote(ESPRESSO, {}, '18 40')).toBe('18 40');
 	});
 });
+
+describe('the values that the user picked for cards', () => {
+	const topic = { ...ESPRESSO, cardFieldIds: ['Ratio', 'Grind'] };
+
+	test('come in the order of picking', () => {
+		expect(listSummaryNames(topic, ESPRESSO_VALUES)).toEqual(['Ratio', 'Grind']);
+	});
+
+	test('give way to other values, but not to the name, in an entry that has none of them', () => {
+		expect(listSummaryNames(topic, { Time: 27, Bean: 'Guji' })).toEqual(['Time']);
+	});
+});

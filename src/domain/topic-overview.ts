@@ -1,8 +1,9 @@
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import { type ColumnValue, getColumnValue, getColumnValues, getHeadlineColumns } from './columns';
+import { type ColumnValue, getHeadlineColumns } from './columns';
 import type { Entry } from './entry';
 import { getSummaryValues } from './entry-summary';
+import { createValueLookup } from './value-reader';
 
 const BANNER_VALUE_COUNT = 16;
 /** Exceeds `BANNER_VALUE_COUNT`, because an entry may lack the headline value. */
@@ -18,13 +19,18 @@ interface TopicOverview {
 /** `entries` is newest first. */
 export function getTopicOverview(topic: TopicSnapshot, entries: readonly Entry[]): TopicOverview {
 	const columns = getHeadlineColumns(topic);
-	const headlineEntry = entries.find(({ values }) => getColumnValues(columns, values).length > 0);
+	const lookups = columns.map((column) => ({ column, getValue: createValueLookup(topic, column, entries) }));
+	const headlineEntry = entries.find((entry) => lookups.some(({ getValue }) => getValue(entry) !== undefined));
 	const lastValues = headlineEntry
-		? getColumnValues(columns, headlineEntry.values)
+		? lookups.flatMap(({ column, getValue }) => {
+			const value = getValue(headlineEntry);
+			return value === undefined ? [] : { column, value };
+		})
 		: getSummaryValues(topic, entries[0]?.values ?? {}).slice(0, 1);
 	const bannerColumn = lastValues[0]?.column;
+	if (!bannerColumn) return { lastValues, bannerValues: [] };
 	const numbers = entries
-		.map(({ values }) => bannerColumn && getColumnValue(bannerColumn, values))
+		.map(createValueLookup(topic, bannerColumn, entries))
 		.filter((value) => typeof value === 'number');
 	return {
 		lastValues,

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { Entry } from '@/domain/entry';
 import { formatValueText } from '@/domain/format/value-format';
 import { findMatchingAlerts } from '@/domain/helpers/alert';
+import { useEntryValues } from '@/hooks/use-entry-values';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 
@@ -20,7 +21,8 @@ export function EntryAlerts({ entry }: EntryAlertsProps): ReactNode {
 	const formatter = useFormatter();
 	const topics = useJournal((state) => state.topics);
 	const helpers = useJournal((state) => state.helpers);
-	const alerts = findMatchingAlerts({ topics, helpers }, entry);
+	const values = useEntryValues(entry);
+	const alerts = findMatchingAlerts({ topics, helpers }, { ...entry, values });
 	if (alerts.length === 0) return null;
 	return (
 		<ListGroup>

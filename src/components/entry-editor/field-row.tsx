@@ -44,17 +44,17 @@ interface FieldRowProps {
 }
 
 /** Hints at the field's last value in an entry of the same name. */
-function getPlaceholder(
+function getLastValueHint(
 	{ topic, draft, resolvedDraft, history }: EntryForm,
 	field: FieldDef,
-): string {
+): string | undefined {
 	const hasSameName = createSameNameFilter(topic, resolvedDraft.values);
 	const lastEntry = draft.isNew
 		? history.find((entry) => field.id in entry.values && hasSameName(entry))
 		: undefined;
 	const lastValue = lastEntry?.values[field.id];
 	const hint = lastValue === undefined ? '' : formatFieldInput(field, lastValue, draft.locale);
-	return hint && hint.length <= MAX_HINT_LENGTH ? `Last ${hint}` : '–';
+	return hint && hint.length <= MAX_HINT_LENGTH ? `Last ${hint}` : undefined;
 }
 
 /** A value between or outside the steps of a scale, such as 8.5 from the note, needs an input. */
@@ -83,6 +83,7 @@ export function FieldRow({ form, state }: FieldRowProps): ReactNode {
 		: describeValueSource(formatter, state);
 	const hasSuggestions =
 		controlKind === 'text' && (isActive || (field.isEntryName === true && inputText === ''));
+	const lastValueHint = getLastValueHint(form, field);
 	const lowerReading = form.lowerReadings.find((reading) => reading.field.id === field.id);
 
 	function changeText(text: string): void {
@@ -101,12 +102,15 @@ export function FieldRow({ form, state }: FieldRowProps): ReactNode {
 					{field.required && inputText === '' && !error && (
 						<Text tone="muted"> · required</Text>
 					)}
+					{controlKind === 'scale' && inputText === '' && lastValueHint !== undefined && (
+						<Text tone="muted"> · {lastValueHint}</Text>
+					)}
 				</Text>
 				<Control
 					state={state}
 					color={form.topic.color}
 					history={history}
-					placeholder={getPlaceholder(form, field)}
+					placeholder={lastValueHint ?? '–'}
 					isInvalid={error !== undefined}
 					isStacked={isStacked}
 					onChangeText={changeText}

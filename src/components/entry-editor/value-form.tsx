@@ -25,12 +25,15 @@ export function ValueForm({ form }: ValueFormProps): ReactNode {
 		{ values, measuredAt, replacedMeterIds },
 		form.earlierEntries,
 	);
+	// The name comes first, since the other fields' hints and kept values follow it.
+	const nameStates = fieldStates.filter(({ field }) => field.isEntryName);
+	const otherStates = fieldStates.filter(({ field }) => !field.isEntryName);
 	if (fieldStates.length === 0) return null;
 
 	return (
 		<Section title="Values">
 			<ListGroup>
-				{fieldStates.map((state) => (
+				{[...nameStates, ...otherStates].map((state) => (
 					<FieldRow key={state.field.id} form={form} state={state} />
 				))}
 				{getFormulaColumns(form.topic).map((column) => {

@@ -31,12 +31,14 @@ export function CardSection({ topic, onChange }: CardSectionProps): ReactNode {
 		>
 			<View role="group" aria-label={TITLE} className="flex-row flex-wrap gap-x-2">
 				{columns.map((column) => {
-					const isSelected = selectedIds.includes(column.id);
+					const title = getFieldTitle(column);
+const position = selectedIds.indexOf(column.id) + 1;
+const isSelected = position > 0;
 					return (
 						<Pill
 							key={column.id}
 							role="checkbox"
-							label={getFieldTitle(column)}
+							label={isSelected ? `${position}. ${title}` : title}
 							isSelected={isSelected}
 							isDisabled={!isSelected && selectedIds.length === MAX_CARD_VALUE_COUNT}
 							onPress={() => onChange(toggleItem(selectedIds, column.id))}

@@ -38,7 +38,7 @@ export function FormulaTokens({
 				key={index}
 				aria-label={isBeforeCursor ? `Move before ${label}` : `Move after ${label}`}
 				onPress={() => onMoveCursor(isBeforeCursor ? index : index + 1)}
-				className="min-h-11 max-w-full min-w-7 items-center justify-center px-0.5"
+				className="min-h-11 max-w-full min-w-7 items-center justify-center p-0.5"
 			>
 				<View
 					className={cn('max-w-full', isOperand && 'rounded-lg px-2 py-1')}

@@ -73,7 +73,7 @@ function deriveProductUnit(product: Product): ResultUnit | undefined {
 
 	// A rate times n is the rate per n units, as in "l/100 km". Other coefficients have no notation.
 	const coefficient = getCoefficient(product);
-	if (!Number.isInteger(coefficient)) return NO_UNIT;
+	if (!Number.isInteger(coefficient)) return { type: numerator.type };
 	const prefix = coefficient === 1 ? '' : `${coefficient} `;
 	const unit = `${numerator.unit ?? ''}/${prefix}${denominatorSymbols.join('/')}`;
 	return { type: numerator.type, unit };

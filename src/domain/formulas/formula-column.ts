@@ -56,7 +56,7 @@ function isAmount(expression: Expression): boolean {
 			return variableTerms.length > 0 && variableTerms.every(isAmount);
 		}
 		case 'product':
-			return expression.multipliers.some(isAmount) && !expression.divisors.some(isAmount);
+			return expression.multipliers.some(isAmount) && expression.divisors.every(isConstantExpression);
 	}
 }
 

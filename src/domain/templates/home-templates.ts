@@ -148,7 +148,7 @@ export function createFuelTemplate(localeSettings: LocaleSettings): TopicTemplat
 				min: 0,
 				max: 1000,
 			}),
-			defineField('Cost', 'number', {
+			defineField('Cost', 'number', { unit: { metric: undefined, uk: '£', us: '$' }[measurementSystem],
 				meaning: 'amount',
 				aliases: ['paid', 'total'],
 				min: 0,

@@ -3,9 +3,11 @@ import { createTopicTemplates } from '@/domain/templates/topic-templates';
 import { buildTopic } from '@test/support/builders';
 
 import {
+	createBlankField,
 	createBlankTopic,
 	createTopicDraft,
 	resolveTopicDraft,
+	updateFieldDraft,
 	validateTopicDraft,
 } from './topic-draft';
 
@@ -93,6 +95,9 @@ test.each([
 	['min-unreadable', { minText: 'heavy' }],
 	['max-unreadable', { unitText: 'kg', maxText: '5 km' }],
 	['min-above-max', { minText: '-1', maxText: '-2' }],
+	['invalid-scale', { isScale: true, minText: '0', maxText: '11' }],
+	['invalid-scale', { isScale: true, minText: '0.5', maxText: '5' }],
+	['choice-too-long', { type: 'text', choiceText: 'a'.repeat(41) }],
 ])('reports %s', (code, fieldChanges) => {
 	expect(validateTopicDraft(buildDraft(fieldChanges), OPTIONS)).toEqual([
 		{ code, fieldId: 'Weight' },
@@ -101,4 +106,57 @@ test.each([
 
 test('a blank topic takes a colour that is not in use', () => {
 	expect(createBlankTopic('field', [buildTopic({ color: 'orange' })]).color).toBe('rose');
+});
+
+test.each([
+	['Drunk', 'ml', 'amount'],
+	['Odometer', 'km', 'meter'],
+	['Weight', 'kg', undefined],
+])('a new field %p in %p gets the meaning %p', (name, unitText, expectedMeaning) => {
+	expect(resolveField({ name, unitText }, createBlankField('field')).meaning).toBe(expectedMeaning);
+});
+
+test('a saved level stays one, whatever its name suggests', () => {
+	expect(resolveField({}, defineField('Distance', 'number')).meaning).toBeUndefined();
+});
+
+test('a duration cannot be a meter', () => {
+	expect(resolveField({ type: 'duration', meaning: 'meter' }).meaning).toBeUndefined();
+});
+
+test('reads one choice per line, without blanks or repeats', () => {
+	const field = resolveField({ type: 'text', choiceText: ' Kenya, AA\n\nGuji\nguji' });
+
+	expect(field.choices).toEqual(['Kenya, AA', 'Guji']);
+});
+
+test('a field that starts to name the entry replaces the one that did', () => {
+	const fields = [{ id: 'bean', isEntryName: true }, { id: 'roaster' }];
+
+	expect(updateFieldDraft(fields, 'roaster', { isEntryName: true })).toMatchObject([
+		{ isEntryName: false },
+		{ isEntryName: true },
+	]);
+});
+
+describe('the one-tap entry', () => {
+	function buildOneTapDraft(fieldChanges) {
+		return { ...buildDraft(fieldChanges), hasOneTapEntry: true };
+	}
+
+	test('is stored in the unit of its field', () => {
+		const draft = buildOneTapDraft({ unitText: 'l', oneTapInput: '250 ml' });
+
+		expect(resolveTopicDraft(draft, OPTIONS).oneTapValues).toEqual({ Weight: 0.25 });
+	});
+
+	test.each([
+		['lacks a required value', { required: true }],
+		['has an unreadable value', { oneTapInput: 'some' }],
+		['exceeds a limit', { oneTapInput: '6', maxText: '5' }],
+	])('is invalid if it %s', (_description, fieldChanges) => {
+		expect(validateTopicDraft(buildOneTapDraft(fieldChanges), OPTIONS)).toEqual([
+			{ code: 'invalid-one-tap-entry' },
+		]);
+	});
 });

@@ -3,6 +3,7 @@ import type { Entry } from '@/domain/entry';
 import { type Alert, findDueAlerts, findMatchingAlerts } from '@/domain/helpers/alert';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
+import { getEntryValues } from '@/stores/selectors';
 
 /** Sets `lastFiredAt` on the alerts that are due, and returns them even if that write fails. */
 async function recordDueAlerts(context: ServiceContext, entry: Entry): Promise<Alert[]> {
@@ -45,7 +46,8 @@ async function showNotification(notifications: Notifications, entryId: string): 
  * the matching alerts that no notification reported, rate-limited ones included, which the caller
  * must show. Never rejects.
  */
-export async function fireEntryAlerts(context: ServiceContext, entry: Entry): Promise<Alert[]> {
+export async function fireEntryAlerts(context: ServiceContext, savedEntry: Entry): Promise<Alert[]> {
+	const entry = { ...savedEntry, values: getEntryValues(context.journal.store.getState(), savedEntry) };
 	const dueAlerts = await recordDueAlerts(context, entry);
 	const isNotified =
 		dueAlerts.length > 0 && (await showNotification(context.adapters.notifications, entry.id));

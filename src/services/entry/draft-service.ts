@@ -1,4 +1,4 @@
-import { getVisibleFields } from '@/domain/columns';
+import { getFormulaColumns, getVisibleFields } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
 import { buildEntryInput } from '@/domain/entry-editor/build-entry-input';
@@ -44,11 +44,12 @@ export function hasLoadedKeptValues(state: JournalState, topic: Topic): boolean 
 	const entries = getContiguousEntries(state, topic.id, HISTORY_ENTRY_COUNT);
 	if (entries.length === HISTORY_ENTRY_COUNT) return true;
 	const keptValues = getKeptValues(entries, topic.fields);
-	return getVisibleFields(topic).every((field) =>
-		field.shouldPrefill
-			? field.id in keptValues
-			: field.meaning !== 'meter' || findLastValue(entries, field) !== undefined,
-	);
+	const changedFields = getFormulaColumns(topic).flatMap(({ calculation }) => calculation?.changedFields ?? []);
+	return getVisibleFields(topic).every((field) => {
+		if (field.shouldPrefill) return field.id in keptValues;
+		const needsLastValue = field.meaning === 'meter' || changedFields.includes(field);
+		return !needsLastValue || findLastValue(entries, field) !== undefined;
+	});
 }
 
 /** The kept values come from `sourceEntry`, and by default from the topic's newest entries. */
