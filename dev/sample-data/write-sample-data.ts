@@ -136,7 +136,9 @@ export async function writeSampleData(
 					...buildEntry(transaction, topic, sampleEntry),
 					id: getSampleId(getTopicKey(sampleTopic), entryIndex),
 					photoFileName: photoFileNameByEntry.get(sampleEntry),
-replacedMeterIds: sampleEntry.replacedMeterNames?.map((fieldName) => getSampleId(getTopicKey(sampleTopic), fieldName)),
+					replacedMeterIds: sampleEntry.replacedMeterNames?.map((fieldName) =>
+						getSampleId(getTopicKey(sampleTopic), fieldName),
+					),
 				});
 			});
 		});

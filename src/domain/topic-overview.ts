@@ -19,13 +19,18 @@ interface TopicOverview {
 /** `entries` is newest first. */
 export function getTopicOverview(topic: TopicSnapshot, entries: readonly Entry[]): TopicOverview {
 	const columns = getHeadlineColumns(topic);
-	const lookups = columns.map((column) => ({ column, getValue: createValueLookup(topic, column, entries) }));
-	const headlineEntry = entries.find((entry) => lookups.some(({ getValue }) => getValue(entry) !== undefined));
+	const lookups = columns.map((column) => ({
+		column,
+		getValue: createValueLookup(topic, column, entries),
+	}));
+	const headlineEntry = entries.find((entry) =>
+		lookups.some(({ getValue }) => getValue(entry) !== undefined),
+	);
 	const lastValues = headlineEntry
 		? lookups.flatMap(({ column, getValue }) => {
-			const value = getValue(headlineEntry);
-			return value === undefined ? [] : { column, value };
-		})
+				const value = getValue(headlineEntry);
+				return value === undefined ? [] : { column, value };
+			})
 		: getSummaryValues(topic, entries[0]?.values ?? {}).slice(0, 1);
 	const bannerColumn = lastValues[0]?.column;
 	if (!bannerColumn) return { lastValues, bannerValues: [] };

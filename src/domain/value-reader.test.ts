@@ -31,11 +31,20 @@ function getLastConsumption(rows) {
 
 describe('a meter', () => {
 	test('leaves out lower readings, so that they invent no use', () => {
-		expect(listChanges([14_000, 1431, 1462, 14_900])).toEqual([undefined, undefined, undefined, 900]);
+		expect(listChanges([14_000, 1431, 1462, 14_900])).toEqual([
+			undefined,
+			undefined,
+			undefined,
+			900,
+		]);
 	});
 
 	test('counts from the first reading of its replacement', () => {
-		expect(listChanges([14_000, { Odometer: 5, isReplaced: true }, 65])).toEqual([undefined, undefined, 60]);
+		expect(listChanges([14_000, { Odometer: 5, isReplaced: true }, 65])).toEqual([
+			undefined,
+			undefined,
+			60,
+		]);
 	});
 
 	test('counts again after ten lower readings in a row', () => {
@@ -49,30 +58,48 @@ describe('a meter', () => {
 	});
 
 	test('compares only entries of the same name, ignoring case', () => {
-		const rows = [{ Car: 'Van', Odometer: 100 }, { Car: 'Estate', Odometer: 9000 }, { Car: 'van', Odometer: 130 }];
+		const rows = [
+			{ Car: 'Van', Odometer: 100 },
+			{ Car: 'Estate', Odometer: 9000 },
+			{ Car: 'van', Odometer: 130 },
+		];
 
 		expect(listChanges(rows)).toEqual([undefined, undefined, 30]);
 	});
 });
 
 test('the change of a level can be negative', () => {
-	expect(listChanges([80, 78, 79], { ...ODOMETER, meaning: undefined })).toEqual([undefined, -2, 1]);
+	expect(listChanges([80, 78, 79], { ...ODOMETER, meaning: undefined })).toEqual([
+		undefined,
+		-2,
+		1,
+	]);
 });
 
 describe('a formula that relates an amount to a change', () => {
 	test('uses the previous reading', () => {
-		expect(getLastConsumption([{ Odometer: 48_286 }, { Odometer: 48_912, Litres: 38.2 }])).toBeCloseTo(6.102, 3);
+		expect(
+			getLastConsumption([{ Odometer: 48_286 }, { Odometer: 48_912, Litres: 38.2 }]),
+		).toBeCloseTo(6.102, 3);
 	});
 
 	test.each([
 		['missing', { Litres: 40 }],
 		['lower', { Litres: 40, Odometer: 4860 }],
 	])('has no value after an amount whose reading is %s', (_description, row) => {
-		expect(getLastConsumption([{ Odometer: 48_000 }, row, { Odometer: 49_200, Litres: 36 }])).toBeUndefined();
+		expect(
+			getLastConsumption([{ Odometer: 48_000 }, row, { Odometer: 49_200, Litres: 36 }]),
+		).toBeUndefined();
 	});
 
 	test('ignores an entry that has none of its fields', () => {
-		expect(getLastConsumption([{ Odometer: 48_000 }, { Cost: 12 }, { Odometer: 48_600, Litres: 36 }])).toBe(6);
+		expect(
+			getLastConsumption([
+				{ Odometer: 48_000 },
+				{ Cost: 12 },
+				{ Odometer: 48_600, Litres: 36 },
+			]),
+		).toBe(6);
 	});
 });
 
@@ -92,7 +119,8 @@ test('one entry resolves to the value that reading every entry gives it', () => 
 			const entries = buildMeasurements(rows);
 
 			const values = entries.map(
-				(entry, index) => resolveEntryValues(FUEL, entry, entries.slice(0, index).reverse()).Consumption,
+				(entry, index) =>
+					resolveEntryValues(FUEL, entry, entries.slice(0, index).reverse()).Consumption,
 			);
 
 			expect(values).toEqual(entries.map(createValueReader(FUEL, CONSUMPTION)));

@@ -32,8 +32,8 @@ export function CardSection({ topic, onChange }: CardSectionProps): ReactNode {
 			<View role="group" aria-label={TITLE} className="flex-row flex-wrap gap-x-2">
 				{columns.map((column) => {
 					const title = getFieldTitle(column);
-const position = selectedIds.indexOf(column.id) + 1;
-const isSelected = position > 0;
+					const position = selectedIds.indexOf(column.id) + 1;
+					const isSelected = position > 0;
 					return (
 						<Pill
 							key={column.id}

@@ -25,7 +25,11 @@ test('extends the choices by each new one', () => {
 test.each([
 	['a field without choices', buildField({ type: 'text' }), 'Thin'],
 	['text that is too long for a choice', SINGLE, 'a'.repeat(41)],
-	['a full list', { ...SINGLE, choices: Array.from({ length: 100 }, (_, index) => `${index}`) }, 'Thin'],
+	[
+		'a full list',
+		{ ...SINGLE, choices: Array.from({ length: 100 }, (_, index) => `${index}`) },
+		'Thin',
+	],
 ])('adds no choice for %s', (_description, field, value) => {
 	expect(extendChoices(field, value)).toBe(field);
 });

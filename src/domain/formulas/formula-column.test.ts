@@ -79,7 +79,10 @@ test.each([
 ])('%s is summarised as %p, with a total: %p', (text, expectedKind, expectedHasTotal) => {
 	const column = createColumn(text);
 
-	expect([getAggregation(column).kind, hasTotal(column)]).toEqual([expectedKind, expectedHasTotal]);
+	expect([getAggregation(column).kind, hasTotal(column)]).toEqual([
+		expectedKind,
+		expectedHasTotal,
+	]);
 });
 
 test.each([
@@ -88,5 +91,7 @@ test.each([
 ])('the numerator of %s includes every factor but the divisor', (text, expectedSides) => {
 	const { numerator, denominator } = getAggregation(createColumn(text));
 
-	expect([numerator, denominator].map((side) => side.calculation.computeValue(VALUES))).toEqual(expectedSides);
+	expect([numerator, denominator].map((side) => side.calculation.computeValue(VALUES))).toEqual(
+		expectedSides,
+	);
 });

@@ -56,7 +56,10 @@ function isAmount(expression: Expression): boolean {
 			return variableTerms.length > 0 && variableTerms.every(isAmount);
 		}
 		case 'product':
-			return expression.multipliers.some(isAmount) && expression.divisors.every(isConstantExpression);
+			return (
+				expression.multipliers.some(isAmount) &&
+				expression.divisors.every(isConstantExpression)
+			);
 	}
 }
 

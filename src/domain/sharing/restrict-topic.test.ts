@@ -37,7 +37,10 @@ const version1TopicSchema = z.strictObject({
 });
 
 function shareAllFields(topic) {
-	return restrictTopic(topic, topic.fields.map(({ id }) => id));
+	return restrictTopic(
+		topic,
+		topic.fields.map(({ id }) => id),
+	);
 }
 
 function shareFormula(formula) {
@@ -45,15 +48,24 @@ function shareFormula(formula) {
 	return shareAllFields(topic).calculatedFields;
 }
 
-test.each(createTopicTemplates(TEST_LOCALE_SETTINGS))('$name travels in the shape of version 1', (template) => {
-	const sharedTopic = shareAllFields(copyTopicSnapshot(template, randomUUID));
+test.each(createTopicTemplates(TEST_LOCALE_SETTINGS))(
+	'$name travels in the shape of version 1',
+	(template) => {
+		const sharedTopic = shareAllFields(copyTopicSnapshot(template, randomUUID));
 
-	expect(version1TopicSchema.safeParse(sharedTopic).error).toBeUndefined();
-});
+		expect(version1TopicSchema.safeParse(sharedTopic).error).toBeUndefined();
+	},
+);
 
 test('a formula of two fields travels as a calculated field', () => {
 	expect(shareFormula(defineFormula('Ratio', ['Yield', '÷', 'Dose']))).toEqual([
-		{ id: 'Ratio', name: 'Ratio', leftFieldId: 'Yield', operator: 'divide', rightFieldId: 'Dose' },
+		{
+			id: 'Ratio',
+			name: 'Ratio',
+			leftFieldId: 'Yield',
+			operator: 'divide',
+			rightFieldId: 'Dose',
+		},
 	]);
 });
 

@@ -148,7 +148,8 @@ export function createFuelTemplate(localeSettings: LocaleSettings): TopicTemplat
 				min: 0,
 				max: 1000,
 			}),
-			defineField('Cost', 'number', { unit: { metric: undefined, uk: '£', us: '$' }[measurementSystem],
+			defineField('Cost', 'number', {
+				unit: { metric: undefined, uk: '£', us: '$' }[measurementSystem],
 				meaning: 'amount',
 				aliases: ['paid', 'total'],
 				min: 0,

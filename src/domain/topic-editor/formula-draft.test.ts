@@ -14,7 +14,9 @@ test.each([
 	['1.2.3', '1.23'],
 	['12345678901', '123456789'],
 ])('the keys %p give the constant %p', (keys, expectedText) => {
-	expect([...keys].map(createConstant).reduce(appendToken, [])).toEqual([createConstant(expectedText)]);
+	expect([...keys].map(createConstant).reduce(appendToken, [])).toEqual([
+		createConstant(expectedText),
+	]);
 });
 
 test('an operator replaces the one before it', () => {
@@ -32,5 +34,7 @@ test('keeps the tokens after the cursor', () => {
 test('adds no token beyond the limit', () => {
 	const tokens = Array(60).fill(DOSE);
 
-	expect(editBeforeCursor(tokens, 60, (leadingTokens) => appendToken(leadingTokens, PLUS))).toBe(tokens);
+	expect(editBeforeCursor(tokens, 60, (leadingTokens) => appendToken(leadingTokens, PLUS))).toBe(
+		tokens,
+	);
 });

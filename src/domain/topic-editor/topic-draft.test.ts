@@ -113,7 +113,9 @@ test.each([
 	['Odometer', 'km', 'meter'],
 	['Weight', 'kg', undefined],
 ])('a new field %p in %p gets the meaning %p', (name, unitText, expectedMeaning) => {
-	expect(resolveField({ name, unitText }, createBlankField('field')).meaning).toBe(expectedMeaning);
+	expect(resolveField({ name, unitText }, createBlankField('field')).meaning).toBe(
+		expectedMeaning,
+	);
 });
 
 test('a saved level stays one, whatever its name suggests', () => {

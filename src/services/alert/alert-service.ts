@@ -46,8 +46,14 @@ async function showNotification(notifications: Notifications, entryId: string): 
  * the matching alerts that no notification reported, rate-limited ones included, which the caller
  * must show. Never rejects.
  */
-export async function fireEntryAlerts(context: ServiceContext, savedEntry: Entry): Promise<Alert[]> {
-	const entry = { ...savedEntry, values: getEntryValues(context.journal.store.getState(), savedEntry) };
+export async function fireEntryAlerts(
+	context: ServiceContext,
+	savedEntry: Entry,
+): Promise<Alert[]> {
+	const entry = {
+		...savedEntry,
+		values: getEntryValues(context.journal.store.getState(), savedEntry),
+	};
 	const dueAlerts = await recordDueAlerts(context, entry);
 	const isNotified =
 		dueAlerts.length > 0 && (await showNotification(context.adapters.notifications, entry.id));

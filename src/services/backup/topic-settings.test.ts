@@ -23,7 +23,9 @@ test('a backup keeps every setting of every template', async () => {
 	);
 	await device.putRows('topics', topics);
 
-	expect(readJournalContent(await restoreOnNewDevice(device))).toEqual(readJournalContent(device));
+	expect(readJournalContent(await restoreOnNewDevice(device))).toEqual(
+		readJournalContent(device),
+	);
 });
 
 test('a backup keeps the order of the topics', async () => {
@@ -34,7 +36,11 @@ test('a backup keeps the order of the topics', async () => {
 
 	const { topics } = (await restoreOnNewDevice(device)).state;
 
-	expect(sortTopics(topics.values()).map(({ name }) => name)).toEqual(['First', 'Second', 'Third']);
+	expect(sortTopics(topics.values()).map(({ name }) => name)).toEqual([
+		'First',
+		'Second',
+		'Third',
+	]);
 });
 
 test('a backup and a restart keep the mark of a replaced meter', async () => {
@@ -54,7 +60,9 @@ test('a merge of versions that are named by different fields gives a valid topic
 	const buildNameField = (name) => buildField({ name, type: 'text', isEntryName: true });
 	const topic = await device.addTopic({ fields: [buildNameField('Bean')] });
 	const archive = await exportArchive(device);
-	await device.putRows('topics', [{ ...topic, fields: [buildNameField('Roaster')], updatedAt: topic.updatedAt + 1 }]);
+	await device.putRows('topics', [
+		{ ...topic, fields: [buildNameField('Roaster')], updatedAt: topic.updatedAt + 1 },
+	]);
 
 	await restoreArchive(device, archive);
 

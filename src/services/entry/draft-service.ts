@@ -44,7 +44,9 @@ export function hasLoadedKeptValues(state: JournalState, topic: Topic): boolean 
 	const entries = getContiguousEntries(state, topic.id, HISTORY_ENTRY_COUNT);
 	if (entries.length === HISTORY_ENTRY_COUNT) return true;
 	const keptValues = getKeptValues(entries, topic.fields);
-	const changedFields = getFormulaColumns(topic).flatMap(({ calculation }) => calculation?.changedFields ?? []);
+	const changedFields = getFormulaColumns(topic).flatMap(
+		({ calculation }) => calculation?.changedFields ?? [],
+	);
 	return getVisibleFields(topic).every((field) => {
 		if (field.shouldPrefill) return field.id in keptValues;
 		const needsLastValue = field.meaning === 'meter' || changedFields.includes(field);
