@@ -48,7 +48,7 @@ export function findEntryTopic(
 }
 
 /** Ends `entries`, which are newest first, where an entry that is still loading could be missing. */
-export function iterateContiguous(state: JournalState, entries: Iterable<Entry>): Iterable<Entry> {
+function iterateContiguous(state: JournalState, entries: Iterable<Entry>): Iterable<Entry> {
 	const { newestUnloadedTimestamp } = state;
 	if (newestUnloadedTimestamp === undefined) return entries;
 	return {

@@ -1,7 +1,13 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { enterText, pressButton, pressControl, renderApp, settleApp } from '@test/support/render-app';
+import {
+	enterText,
+	pressButton,
+	pressControl,
+	renderApp,
+	settleApp,
+} from '@test/support/render-app';
 import { createTestDevice } from '@test/support/test-device';
 
 async function openTopicScreen(device, getPath) {

@@ -85,7 +85,10 @@ describe('a lower meter reading', () => {
 		await enterText('Reading', '14120');
 		await pressButton('Save entry');
 
-		expect(getNewestEntry(device)).toMatchObject({ values: { Reading: 14_120 }, replacedMeterIds: undefined });
+		expect(getNewestEntry(device)).toMatchObject({
+			values: { Reading: 14_120 },
+			replacedMeterIds: undefined,
+		});
 	});
 
 	test('can be marked later, in Edit', async () => {

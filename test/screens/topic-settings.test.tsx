@@ -12,7 +12,18 @@ async function openEditor(templateKey, rows = []) {
 describe('the topic editor', () => {
 	test('previews a tapped formula on the newest entry', async () => {
 		await openEditor('lifting', [['2027-01-05T08:00', { Reps: 6, Weight: 85 }]]);
-		const keys = ['Insert Weight', 'Times', 'Open bracket', '1', 'Plus', 'Insert Reps', 'Divided by', '3', '0', 'Close bracket'];
+		const keys = [
+			'Insert Weight',
+			'Times',
+			'Open bracket',
+			'1',
+			'Plus',
+			'Insert Reps',
+			'Divided by',
+			'3',
+			'0',
+			'Close bracket',
+		];
 
 		await pressButton('Add formula');
 		for (const key of keys) await pressButton(key);
@@ -37,7 +48,9 @@ describe('the topic editor', () => {
 		await enterText('Min', '600');
 		await pressButton('Save topic');
 
-		expect(screen.getByText('Check “Reps”. The minimum is above the maximum.')).toBeOnTheScreen();
+		expect(
+			screen.getByText('Check “Reps”. The minimum is above the maximum.'),
+		).toBeOnTheScreen();
 	});
 
 	test('saves a one-tap entry', async () => {

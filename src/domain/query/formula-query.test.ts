@@ -19,11 +19,15 @@ async function queryLitres(query) {
 }
 
 test('sorts by a formula that uses a change', async () => {
-	expect(await queryLitres({ sortOrder: { field, direction: 'ascending' } })).toEqual([30, 9, 40]);
+	expect(await queryLitres({ sortOrder: { field, direction: 'ascending' } })).toEqual([
+		30, 9, 40,
+	]);
 });
 
 test('a change counts from a previous entry that the search left out', async () => {
 	const conditions = [{ ...field, operator: '<', operand: 7 }];
 
-	expect(await queryLitres({ searchText: 'motorway', topicIds: [topic.id], conditions })).toEqual([30]);
+	expect(await queryLitres({ searchText: 'motorway', topicIds: [topic.id], conditions })).toEqual(
+		[30],
+	);
 });
