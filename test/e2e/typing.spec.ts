@@ -85,3 +85,15 @@ test('the member search keeps its focus while its results change', async ({
 
 	await expect(page.getByRole('button', { name: /Joined/ })).toHaveText([/Baker/]);
 });
+
+test('scrolling the Library by hand ends typing in its search', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: '1000-entries', path: '/library' });
+	const searchInput = page.getByPlaceholder('Search entries');
+	await expect(page.getByRole('button', { name: 'Export results as CSV' })).toBeVisible();
+	await searchInput.click();
+
+	await page.mouse.move(200, 600);
+	await page.mouse.wheel(0, 200);
+
+	await expect(searchInput).not.toBeFocused();
+});

@@ -8,12 +8,13 @@ import { closeBackup, openBackup } from '@/services/backup/open-backup';
 import { restoreBackup } from '@/services/backup/restore-backup';
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
 import { storePhotoBytes } from '@/services/entry/photo-service';
-import { updateTopic } from '@/services/topic/topic-service';
+import { deleteTopic, updateTopic } from '@/services/topic/topic-service';
 import { enableBackup, getExternalFiles } from '@test/support/automatic-backup';
 import { exportArchive, readJournalContent, REPLACE, restoreArchive } from '@test/support/backup';
 import { buildEntry } from '@test/support/builders';
 import { quarantineValues } from '@test/support/recovery';
 import { createTestDevice } from '@test/support/test-device';
+import { waitUntil } from '@test/support/wait-until';
 
 import { createPreviewZipArchive } from '../../dev/stand-ins/zip-archive';
 
@@ -162,6 +163,39 @@ describe('the schedule', () => {
 		expect(listCopyDates(device)).toEqual(['01-09']);
 	});
 
+	describe('when the app leaves the foreground before a copy is ready', () => {
+		async function startPausedBackup() {
+			const { device, logDays } = await createBackedUpPhone();
+			const { appLifecycle, zipArchive } = device.adapters;
+			const { createArchive } = zipArchive;
+			zipArchive.createArchive = (...parameters) => {
+				appLifecycle.setForeground(false);
+				return createArchive(...parameters);
+			};
+			const subscribeToForeground = jest.spyOn(appLifecycle, 'subscribeToForeground');
+			const backupRun = logDays(1);
+			await waitUntil(() => subscribeToForeground.mock.calls.length > 0);
+			return { device, backupRun };
+		}
+
+		test('writes it on the return', async () => {
+			const { device, backupRun } = await startPausedBackup();
+
+			device.adapters.appLifecycle.setForeground(true);
+			await backupRun;
+
+			expect(listCopyDates(device)).toEqual(['01-09', '01-10']);
+		});
+
+		test('abandons it if the app stops', async () => {
+			const { device } = await startPausedBackup();
+
+			await stopApp(device.app);
+
+			expect(listCopyDates(device)).toEqual(['01-09']);
+		});
+	});
+
 	describe('with entries that load after start-up', () => {
 		async function createLargeJournal() {
 			const { device, topic } = await createBackedUpPhone();
@@ -235,6 +269,7 @@ describe('retention', () => {
 			async ({ device }) =>
 				restoreArchive(device, await exportArchive(await createPhone()), REPLACE),
 		],
+		['a bulk deletion', ({ device, topic }) => deleteTopic(device.services, topic.id)],
 	])('keeps the last copy before %s', async (_description, loseEntries) => {
 		const fixture = await createBackedUpPhone();
 		await fixture.logDays(2);

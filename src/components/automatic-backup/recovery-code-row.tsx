@@ -38,8 +38,8 @@ export function RecoveryCodeRow({ recoveryCode }: RecoveryCodeRowProps): ReactNo
 			>
 				<RecoveryCodeView recoveryCode={recoveryCode} />
 				<Notice icon={Info}>
-					It also opens a copy in 7-Zip. Type it there in capitals, with hyphens between
-					the groups.
+					7-Zip can open a copy with it too. Type it there in capitals, with hyphens
+					between the groups.
 				</Notice>
 			</Sheet>
 		</>

@@ -45,7 +45,9 @@ export function RecoveryCodeView({ recoveryCode }: RecoveryCodeViewProps): React
 						<Text
 							variant="heading"
 							maxFontSizeMultiplier={1.6}
-							className="tracking-wider tabular-nums"
+							numberOfLines={1}
+							adjustsFontSizeToFit
+							className="tabular-nums"
 						>
 							{group}
 						</Text>

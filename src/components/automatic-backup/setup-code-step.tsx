@@ -1,12 +1,12 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { PageTitle } from '@/components/layout/page-title';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ListGroup } from '@/components/ui/list-group';
 import { ChoiceRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { useServices } from '@/hooks/use-app';
@@ -31,12 +31,22 @@ export function SetupCodeStep({ target }: SetupCodeStepProps): ReactNode {
 	);
 
 	const footer = (
-		<Button
-			label="Turn on"
-			isDisabled={!isCodeKept}
-			isPending={enableAction.isPending}
-			onPress={enableAction.run}
-		/>
+		<>
+			<View className="px-1">
+				<ChoiceRow
+					role="checkbox"
+					title="I’ve kept this code"
+					isSelected={isCodeKept}
+					onPress={() => setIsCodeKept(!isCodeKept)}
+				/>
+			</View>
+			<Button
+				label="Turn on"
+				isDisabled={!isCodeKept}
+				isPending={enableAction.isPending}
+				onPress={enableAction.run}
+			/>
+		</>
 	);
 	return (
 		<ScrollBody footer={footer}>
@@ -54,14 +64,6 @@ export function SetupCodeStep({ target }: SetupCodeStepProps): ReactNode {
 			<Notice icon={KeyRound}>
 				Without it nobody can open your copies, and it can’t be reset.
 			</Notice>
-			<ListGroup>
-				<ChoiceRow
-					role="checkbox"
-					title="I’ve kept this code"
-					isSelected={isCodeKept}
-					onPress={() => setIsCodeKept(!isCodeKept)}
-				/>
-			</ListGroup>
 		</ScrollBody>
 	);
 }

@@ -4,6 +4,7 @@ import { findLockedFieldErrors, renewRedefinedFieldIds } from '@/domain/revise-t
 import type { Topic, TopicInput } from '@/domain/topic';
 import { isNameUsed } from '@/domain/unique-name';
 import { validateTopic } from '@/domain/validate-topic';
+import { keepLastBackupCopy } from '@/services/automatic-backup/keep-last-backup-copy';
 import { deleteRecord } from '@/services/delete-record';
 import { removeEntry } from '@/services/entry/entry-service';
 import { runTransaction } from '@/services/run-transaction';
@@ -72,9 +73,9 @@ export function updateTopic(
 
 /** Removes a topic with its entries, drafts, helpers and reminders. */
 export function removeTopic(transaction: Transaction, topicId: string): void {
-	for (const entry of getTopicEntryList(transaction.state, topicId).getAll()) {
-		removeEntry(transaction, entry);
-	}
+	const entries = getTopicEntryList(transaction.state, topicId).getAll();
+	if (entries.length > 0) keepLastBackupCopy(transaction, 'bulk-deletion');
+	for (const entry of entries) removeEntry(transaction, entry);
 	for (const name of ['drafts', 'helpers', 'reminders'] as const) {
 		transaction.removeMatchingRows(name, (row) => row.topicId === topicId);
 	}
