@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import type { Adapters } from '@/adapters/adapters';
 import type { Entry } from '@/domain/entry';
 import { mapFieldIds } from '@/domain/revise-topic';
+import { INITIAL_SETTINGS } from '@/domain/settings';
 import { HOUR_MS } from '@/domain/time';
 import type { Topic } from '@/domain/topic';
 import { storePhotoBytes } from '@/services/entry/photo-service';
@@ -127,6 +128,8 @@ export async function writeSampleData(
 	const photoFileNameByEntry = await storeSamplePhotos(adapters, sampleTopics);
 
 	await runTransaction(context, (transaction) => {
+		if (sampleTopics.length > 0)
+			transaction.putRow('settings', { ...INITIAL_SETTINGS, isBackupOfferAnswered: true });
 		sampleTopics.forEach((sampleTopic, topicIndex) => {
 			const topic = buildTopic(sampleTopic, TOPIC_CREATION_TIME + topicIndex);
 			transaction.putRow('topics', topic);
