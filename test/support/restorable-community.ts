@@ -1,21 +1,5 @@
 import { startTopicWithTwoMembers } from './community';
-import { createMemoryStore } from '../../dev/community/memory-store';
-import { MemoryTables } from '../../dev/community/memory-tables';
-
-/** Rows are immutable, so the copy shares them. */
-function copyTables(tables) {
-	return Object.fromEntries(
-		Object.entries(tables).map(([name, table]) => [
-			name,
-			Array.isArray(table) ? [...table] : new Map(table),
-		]),
-	);
-}
-
-function openMemoryDatabase(dump = new MemoryTables()) {
-	const tables = copyTables(dump);
-	return { store: createMemoryStore(tables), createDump: () => copyTables(tables) };
-}
+import { openMemoryDatabase } from './memory-database';
 
 // Loaded on demand: drizzle's hundreds of modules would slow the in-memory run.
 const openDatabase =

@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/icon';
 import { SlidingIndicator } from '@/components/ui/sliding-indicator';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useUnreadReplies } from '@/hooks/community/use-unread-replies';
 import { useFailedMessageCount } from '@/hooks/sharing/use-unsent-item';
 import { useJournal } from '@/hooks/use-journal';
 import { getUnreadCount } from '@/stores/selectors';
@@ -25,7 +26,7 @@ const TABS = [
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-	const unreadCount = useJournal(getUnreadCount);
+	const unreadCount = useJournal(getUnreadCount) + useUnreadReplies().length;
 	const failedCount = useFailedMessageCount();
 	const selectedIndex = TABS.findIndex(
 		({ routeName }) => routeName === state.routes[state.index]?.name,

@@ -27,7 +27,7 @@ function DeleteAccountForm(): ReactNode {
 		<>
 			<Notice icon={UsersRound}>
 				Copies that other people or a community already hold remain, and so do backups you
-				exported.
+				exported. Tare tries once to tell your communities that you left.
 			</Notice>
 			{hasAutomaticCopies && (
 				<Notice icon={FolderLock}>

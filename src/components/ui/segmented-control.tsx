@@ -14,6 +14,8 @@ export interface Segment<Value> {
 	readonly value: Value;
 	readonly label: string;
 	readonly icon?: LucideIcon;
+	/** Shows a dot, where the label leaves no room for a count. */
+	readonly hasUnread?: boolean;
 }
 
 interface SegmentedControlProps<Value> {
@@ -42,13 +44,13 @@ export function SegmentedControl<Value>({
 					<View className="m-[3px] flex-1 rounded-full bg-segment shadow-surface" />
 				</SlidingIndicator>
 			)}
-			{segments.map(({ value, label, icon }, index) => {
+			{segments.map(({ value, label, icon, hasUnread }, index) => {
 				const tone = index === selectedIndex ? 'foreground' : 'muted';
 				return (
 					<Touchable
 						key={index}
 						role="radio"
-						aria-label={label}
+						aria-label={hasUnread ? `${label}, unread` : label}
 						aria-checked={index === selectedIndex}
 						onPress={() => onSelect(value)}
 						className="min-h-11 flex-1 flex-row items-center justify-center gap-2 px-1"
@@ -64,6 +66,9 @@ export function SegmentedControl<Value>({
 						>
 							{label}
 						</Text>
+						{hasUnread && (
+							<View className="absolute top-1.5 right-3 size-2 rounded-full bg-accent" />
+						)}
 					</Touchable>
 				);
 			})}

@@ -1,10 +1,9 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import { getRowId } from '@/domain/community/community';
 import type { CommunityReply } from '@/domain/community/post';
 import { useServices } from '@/hooks/use-app';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useJournal } from '@/hooks/use-journal';
 import { markRepliesRead } from '@/services/community/post-service';
 
@@ -21,14 +20,13 @@ export function useUnreadReplies(): readonly CommunityReply[] {
 /** Marks the replies to a post as read while the user can see its screen. */
 export function useMarkRepliesRead(communityId: string, postId: string): void {
 	const services = useServices();
-	const isFocused = useIsFocused();
-	const isLocked = useStore(services.appLock.store, (state) => state.isLocked);
+	const isVisible = useIsScreenVisible();
 	const unreadCount = useUnreadReplies().filter(
 		(reply) => reply.communityId === communityId && reply.payload.postId === postId,
 	).length;
 
 	useEffect(() => {
-		if (!isFocused || isLocked || unreadCount === 0) return;
+		if (!isVisible || unreadCount === 0) return;
 		markRepliesRead(services, communityId, postId).catch(services.adapters.errorLog.logError);
-	}, [services, communityId, postId, isFocused, isLocked, unreadCount]);
+	}, [services, communityId, postId, isVisible, unreadCount]);
 }

@@ -1,16 +1,14 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useActiveLock } from '@/hooks/settings/use-active-lock';
 import { useServices } from '@/hooks/use-app';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useJournal } from '@/hooks/use-journal';
 import { markConversationRead } from '@/services/message/message-service';
 
 /** Keeps a conversation's unread count at zero while its screen is focused and the app is unlocked. */
 export function useMarkRead(conversationId: string): void {
 	const services = useServices();
-	const isFocused = useIsFocused();
-	const isVisible = useActiveLock() === undefined && isFocused;
+	const isVisible = useIsScreenVisible();
 	const unreadCount = useJournal(
 		(state) => state.conversations.get(conversationId)?.unreadCount ?? 0,
 	);

@@ -12,6 +12,7 @@ import { ConversationList } from '@/components/messages/conversation-list';
 import { NearbySection } from '@/components/nearby/nearby-section';
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useUnreadReplies } from '@/hooks/community/use-unread-replies';
 import { useJournal } from '@/hooks/use-journal';
 import { getUnreadCount } from '@/stores/selectors';
 
@@ -20,6 +21,7 @@ const sectionSchema = z.enum(['nearby', 'messages', 'communities']).catch('nearb
 export default function PeopleScreen(): ReactNode {
 	const section = sectionSchema.parse(useLocalSearchParams().section);
 	const unreadCount = useJournal(getUnreadCount);
+	const hasUnreadReplies = useUnreadReplies().length > 0;
 	return (
 		<Screen>
 			<ScrollBody>
@@ -33,7 +35,11 @@ export default function PeopleScreen(): ReactNode {
 								value: 'messages',
 								label: unreadCount > 0 ? `Messages (${unreadCount})` : 'Messages',
 							},
-							{ value: 'communities', label: 'Communities' },
+							{
+								value: 'communities',
+								label: 'Communities',
+								hasUnread: hasUnreadReplies,
+							},
 						]}
 						selectedValue={section}
 						onSelect={(selectedSection) =>
