@@ -77,3 +77,13 @@ test.each([
 ])('%s', (_title, view, expectedMode) => {
 	expect(resolveSettings({ view }).mode).toBe(expectedMode);
 });
+
+test.each([
+	['is split by the name', { Bean: 'Kenya' }, 'Bean'],
+	['is not split until an entry has a name', {}, undefined],
+])('a topic with a naming field %s', (_title, values, expectedId) => {
+	const namedTopic = buildTopic({ fields: [defineField('Bean', 'text', { isEntryName: true })] });
+	const source = buildSource(namedTopic, [[currentTime, values]]);
+
+	expect(resolveChartSettings(source, {}, currentTime, 1).split?.id).toBe(expectedId);
+});

@@ -1,6 +1,6 @@
 import { hasTotal } from '@/domain/aggregation';
 import type { Column } from '@/domain/columns';
-import { findEntryNameField, getEntryNameKey } from '@/domain/fields/entry-name';
+import { findEntryNameField, getEntryName, getEntryNameKey } from '@/domain/fields/entry-name';
 import { createSeries } from '@/domain/series/create-series';
 import type { Weekday } from '@/domain/series/period';
 import {
@@ -116,7 +116,8 @@ export function resolveChartSettings(
 	const splits = listSplits(topic).filter(
 		({ id, kind }) => id !== column.id && !(isMeter && kind === 'time-of-day'),
 	);
-	const splitId = view.splitId ?? findEntryNameField(topic)?.id;
+	const hasNames = samplePoints.some(({ entry }) => getEntryName(topic, entry.values));
+	const splitId = view.splitId ?? (hasNames ? findEntryNameField(topic)?.id : undefined);
 	const split = splits.find(({ id }) => id === splitId);
 	const groupStats = showsReadings ? (['max'] as const) : listGroupStats(field.columns);
 

@@ -1,5 +1,3 @@
-import { startOfDay } from 'date-fns/startOfDay';
-import { subDays } from 'date-fns/subDays';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Scale from 'lucide-react-native/icons/scale';
@@ -11,6 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
 import { compareFields, MIN_MEMBER_COUNT, MIN_POST_COUNT } from '@/domain/community/comparison';
 import { compareFormulas } from '@/domain/community/formula-comparison';
+import { getWindowInterval } from '@/domain/series/period';
 import { useConnectionStatus } from '@/hooks/community/use-community';
 import { useStatisticsQuery } from '@/hooks/community/use-community-calls';
 import { useServices } from '@/hooks/use-app';
@@ -36,7 +35,7 @@ export function TopicComparison({
 	const { communityTopic, localTopic, fieldPairs } = joinedTopic;
 	const { communities } = useServices();
 	const currentTime = useCurrentTime();
-	const startTime = windowDays && startOfDay(subDays(currentTime, windowDays - 1)).getTime();
+	const startTime = windowDays && getWindowInterval(windowDays, currentTime).start;
 	const status = useConnectionStatus(communityTopic.communityId);
 	const {
 		data: figures,
