@@ -50,10 +50,13 @@ export function createFuelTopic(): SampleTopic {
 		};
 	});
 	return {
-		template: createFuelTemplate({
-			...getLocaleSettings('en-GB'),
-			measurementSystem: 'metric',
-		}),
+		template: {
+			...createFuelTemplate({
+				...getLocaleSettings('en-GB'),
+				measurementSystem: 'metric',
+			}),
+			color: 'green',
+		},
 		entries: entries.reverse(),
 	};
 }

@@ -7,6 +7,7 @@ import { TopicBanner } from '@/components/topic/topic-banner';
 import { useTopicPalette } from '@/components/topic/topic-palette';
 import type { Entry } from '@/domain/entry';
 import { getTopicOverview, OVERVIEW_ENTRY_COUNT } from '@/domain/topic-overview';
+import { useEntryValues } from '@/hooks/use-entry-values';
 import { useNewestEntries } from '@/hooks/use-newest-entries';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -23,6 +24,7 @@ interface EntryBannerProps {
 export function EntryBanner({ entry, topic }: EntryBannerProps): ReactNode {
 	const insets = useSafeAreaInsets();
 	const { tint, dark } = useTopicPalette(topic.color);
+	const values = useEntryValues(entry);
 	const topicEntries = useNewestEntries(OVERVIEW_ENTRY_COUNT, entry.topicId);
 	const { bannerValues } = getTopicOverview(topic, entry.origin === 'own' ? topicEntries : []);
 	return (
@@ -34,7 +36,7 @@ export function EntryBanner({ entry, topic }: EntryBannerProps): ReactNode {
 				backgroundColor="transparent"
 			/>
 			<View className="-mt-px px-5 pb-5" style={{ backgroundColor: dark }}>
-				<EntryFigures topic={topic} values={entry.values} tone="white" />
+				<EntryFigures topic={topic} values={values} tone="white" />
 			</View>
 		</View>
 	);

@@ -53,12 +53,14 @@ export function ImageSection({ form, actions }: ImageSectionProps): ReactNode {
 					isDisabled={actions.isPending}
 					onPress={() => setIsMenuOpen(true)}
 				/>
-				<Pill
-					icon={ScanText}
-					label="Read from screenshot"
-					isDisabled={actions.isPending}
-					onPress={pickScreenshot}
-				/>
+				{form.resolvedDraft.fieldStates.length > 0 && (
+					<Pill
+						icon={ScanText}
+						label="Read from screenshot"
+						isDisabled={actions.isPending}
+						onPress={pickScreenshot}
+					/>
+				)}
 			</PillRow>
 			<ImageStatus form={form} actions={actions} />
 			{photoFileName !== undefined && (

@@ -18,11 +18,13 @@ import { FieldOrderList } from './field-order-list';
 import { describeField, FIELD_TYPE_ICONS, getFieldTitle } from './field-types';
 
 const ORDER_FOOTNOTE = 'Numbers in a note are matched by unit, then by name, then in this order.';
+const BLANK_FOOTNOTE = 'To count how often something happens, remove this field.';
 const COUNT_FOOTNOTE = 'Without fields, Tare counts this topic’s entries.';
 const LIMIT_FOOTNOTE = `This topic has ${MAX_FIELD_COUNT} fields, which is the limit.`;
 
 function getFootnote(draft: TopicDraft): string {
 	if (draft.fields.every(({ isHidden }) => isHidden)) return COUNT_FOOTNOTE;
+	if (draft.fields.length === 1 && draft.fields[0]?.name === '') return BLANK_FOOTNOTE;
 	return canAddField(draft) ? ORDER_FOOTNOTE : LIMIT_FOOTNOTE;
 }
 

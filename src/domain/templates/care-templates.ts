@@ -41,7 +41,7 @@ export function createMedicationTemplate(): TopicTemplate {
 		],
 		formulas: [],
 		headlineFieldIds: ['Dose'],
-		exampleNote: 'Medicine: Ibuprofen, 200 mg',
+		exampleNote: 'Ibuprofen 200 mg',
 	};
 }
 

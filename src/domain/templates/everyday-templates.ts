@@ -74,6 +74,6 @@ export function createMoodTemplate(): TopicTemplate {
 		],
 		formulas: [],
 		headlineFieldIds: ['Mood'],
-		exampleNote: 'Mood 4, energy 3',
+		exampleNote: 'Mood 4, energy 3, calm',
 	};
 }

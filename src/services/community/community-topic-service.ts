@@ -83,6 +83,10 @@ export async function publishTopic(session: CommunitySession, localTopic: Topic)
 		localTopic,
 		localTopic.fields.map(({ id }) => id),
 	);
+	// Members link their topics by field, and version 1.0 ignores a topic that has none.
+	if (snapshot.fields.length === 0) {
+		throw new InvalidInputError('localTopic', [{ code: 'no-visible-field' }]);
+	}
 	// The id depends on the content, so a retry after a lost response creates no second topic.
 	const payloadId = deriveRecordId('topic', localTopic.id, JSON.stringify(snapshot));
 	await http.post('/topics', signRecord('topic', { id: payloadId, snapshot }, signer));

@@ -12,6 +12,7 @@ import { ChoiceRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
+import { getVisibleFields } from '@/domain/columns';
 import { usePublishTopicMutation } from '@/hooks/community/use-community-calls';
 import { useCommunityTopics, useUnlinkedTopics } from '@/hooks/community/use-joined-topics';
 import { getNameKey } from '@tare/protocol/community/name-key';
@@ -24,7 +25,9 @@ interface PublishTopicFormProps {
 }
 
 export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps): ReactNode {
-	const topics = useUnlinkedTopics(communityId);
+	const topics = useUnlinkedTopics(communityId).filter(
+		(topic) => getVisibleFields(topic).length > 0,
+	);
 	const mutation = usePublishTopicMutation(communityId);
 	const [topicId, setTopicId] = useState<string>();
 	const selectedTopic = topics.find(({ id }) => id === topicId);
@@ -49,7 +52,7 @@ export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps)
 	if (topics.length === 0 && mutation.isIdle) {
 		return (
 			<>
-				<Text>You have no topic to add yet. Make one in your journal first.</Text>
+				<Text>You have no topic to add yet. Make one with at least one field first.</Text>
 				<Button label="New topic" onPress={openTopicEditor} />
 			</>
 		);
