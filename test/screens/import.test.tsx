@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { importFile } from '@test/support/import-file';
 import { enterText, pressButton, pressControl, renderApp } from '@test/support/render-app';
 import { buildNamedField, buildWorkbook } from '@test/support/spreadsheets';
 import { createTestDevice } from '@test/support/test-device';
@@ -15,6 +16,17 @@ async function openFile(content = CSV_TEXT, topicOverrides = {}) {
 	return device;
 }
 
+/** Opens `content` on a phone that has only what `earlierContent` imported. */
+async function openNextFile(content, earlierContent = undefined) {
+	const device = await createTestDevice();
+	if (earlierContent) await importFile(device, earlierContent);
+	device.adapters.documentPicker.nextDocument = { name: 'log.csv', content };
+	await renderApp(device, '/import');
+	await pressButton('Choose a file');
+	await screen.findByText(/^Step \d/);
+	return device;
+}
+
 async function pressButtons(...names) {
 	for (const name of names) await pressButton(name);
 }
@@ -26,13 +38,9 @@ test('explains why a file cannot be imported', async () => {
 });
 
 test('starts at the columns if there is no topic or sheet to choose', async () => {
-	const device = await createTestDevice();
-	device.adapters.documentPicker.nextDocument = { name: 'shots.csv', content: CSV_TEXT };
-	await renderApp(device, '/import');
+	await openNextFile(CSV_TEXT);
 
-	await pressButton('Choose a file');
-
-	expect(await screen.findByText('Match the columns')).toBeOnTheScreen();
+	expect(screen.getByText('Match the columns')).toBeOnTheScreen();
 });
 
 test('applies the chosen date order to the whole column', async () => {
@@ -114,4 +122,66 @@ test.each([
 	await pressButtons('Undo import', 'Undo');
 
 	expect(device.state.entries.size).toBe(expectedCount);
+});
+
+test('adds the new rows of a later export in two taps', async () => {
+	const device = await openNextFile(`${CSV_TEXT}\n06/04/2025,20,40`, CSV_TEXT);
+
+	await pressButtons('Continue', 'Import 1 row');
+
+	expect([device.state.topics.size, device.state.entries.size]).toEqual([1, 3]);
+});
+
+test('warns of other values at the same time, and can leave those rows out', async () => {
+	await openNextFile(`${CSV_TEXT.replace('18', '17')}\n06/04/2025,20,40`, CSV_TEXT);
+	await pressButton('Continue');
+
+	await pressControl('switch', 'Leave out 1 row');
+
+	expect(screen.getByRole('button', { name: 'Import 1 row' })).toBeOnTheScreen();
+});
+
+test('previews a number without the separator that the file has', async () => {
+	await openNextFile('Date,Steps\n2026-01-13,"1,025"');
+
+	await pressButton('Preview rows');
+
+	expect(await screen.findByText('1025')).toBeOnTheScreen();
+});
+
+test('applies the chosen year to dates that have none', async () => {
+	const device = await openNextFile('Date,Weight\n2 Jan,80');
+
+	await pressButton(/Which year/);
+	await pressControl('radio', '2024');
+	await pressButtons('Preview rows', 'Import 1 row');
+
+	expect(device.state.entryList.getAll()).toMatchObject([
+		{ measuredAt: Date.parse('2024-01-02T12:00') },
+	]);
+});
+
+test('makes a topic of each name that is switched on', async () => {
+	const device = await openNextFile(
+		'Date,Metric,Value\n2026-01-13,Mass,72\n2026-01-13,Steps,8412\n2026-01-13,Pulse,58',
+	);
+	await pressButton('Continue');
+
+	await pressControl('switch', 'Steps');
+	await pressButton(/^Mass/);
+	await enterText('Topic name', 'Weight');
+	await pressButtons('Done', 'Preview rows', 'Import 2 rows');
+
+	expect([...device.state.topics.values()].map(({ name }) => name)).toEqual(['Weight', 'Pulse']);
+});
+
+test('lets the user pick among more than 50 columns', async () => {
+	const numbers = Array.from({ length: 52 }, (_, index) => index + 1);
+	await openNextFile(`Date,${numbers.map((number) => `Probe ${number}`)}\n2026-01-13,${numbers}`);
+	expect(screen.getByText(/has 52 columns of values, and a topic holds 50/)).toBeOnTheScreen();
+
+	await pressButton('Switch all off');
+	await pressControl('switch', 'Import Probe 52');
+
+	expect(screen.getByText('1 of 52 switched on')).toBeOnTheScreen();
 });

@@ -57,11 +57,71 @@ test('creating a topic from a workbook', async ({ openPhone }) => {
 
 	await phone.restartApp('/import');
 	await chooseFile(phone, workbookPath);
+	await captureScreen(page, 'import-remembered');
 	await pressButton(page, 'Continue');
-	await pressButton(page, 'Preview rows');
 	await captureScreen(page, 'import-preview-duplicates');
 	await pressButton(page, 'Finish');
 	await captureScreen(page, 'import-report-nothing-new');
+});
+
+test('one row per value', async ({ openPhone }) => {
+	const phone = await openPhone({ path: '/import' });
+	const { page } = phone;
+	const rows = [13, 14, 15, 16, 17, 18].flatMap((day) => [
+		`BodyMass,kg,2026-01-${day} 07:10,72.${(day * 7) % 9}`,
+		`HeartRate,bpm,2026-01-${day} 07:15,${55 + (day % 4)}`,
+		`StepCount,,2026-01-${day} 21:00,${6000 + ((day * 917) % 4000)}`,
+	]);
+	const lines = ['type,unit,startDate,value', ...rows];
+	await chooseFile(phone, buildCsvFile('health.csv', lines));
+	await captureScreen(page, 'import-topic-per-name');
+	await pressButton(page, 'Continue');
+	await page.getByRole('switch', { name: 'Heart rate' }).click();
+	await captureScreen(page, 'import-parts');
+	await pressButton(page, /^Body mass/);
+	await captureScreen(page, 'import-part');
+	await pressButton(page, 'Done');
+	await pressButton(page, 'Preview rows');
+	await captureScreen(page, 'import-preview-parts');
+	await pressButton(page, 'Import 12 rows');
+	await expect(page.getByText('Import finished')).toBeVisible();
+	await captureScreen(page, 'import-report-parts');
+
+	await phone.restartApp('/import');
+	await chooseFile(
+		phone,
+		buildCsvFile('health.csv', lines.with(1, 'BodyMass,kg,2026-01-13 07:10,71.9')),
+	);
+	await pressButton(page, 'Continue');
+	await expect(page.getByText('Same time, other values')).toBeVisible();
+	await captureScreen(page, 'import-preview-conflict');
+});
+
+test('questions and too many columns', async ({ openPhone }) => {
+	const phone = await openPhone({ path: '/import' });
+	const { page } = phone;
+	const probeNumbers = Array.from({ length: 55 }, (_, index) => index + 1);
+	const files = {
+		questions: ['Timestamp;Day;Time;Density', '20.06.2026 21:14;17.06.2026;23:41;1,025'],
+		year: [
+			'Lab results 2025',
+			'Test,Unit,4 Mar,12 Sep',
+			'Ferritin,µg/l,41,55',
+			'CRP,mg/l,<0.6,2.1',
+		],
+		wide: [
+			`Date,${probeNumbers.map((number) => `Probe ${number}`)}`,
+			`2026-01-13,${probeNumbers}`,
+		],
+	};
+	for (const [name, lines] of Object.entries(files)) {
+		await phone.pickFile(buildCsvFile(`${name}.csv`, lines), () =>
+			pressButton(page, 'Choose a file'),
+		);
+		await expect(page.getByText('Match the columns')).toBeVisible();
+		await captureScreen(page, `import-mapping-${name}`);
+		await phone.restartApp('/import');
+	}
 });
 
 test('long content and progress', async ({ openPhone }) => {

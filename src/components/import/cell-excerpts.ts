@@ -1,5 +1,9 @@
 import type { Option } from '@/components/ui/option-sheet';
+import type { Formatter } from '@/domain/format/formatter';
+import { formatValueText, joinValueAndUnit } from '@/domain/format/value-format';
 import { type Cell, getSamples, type Sheet } from '@/domain/import/sheet';
+import { formatFieldInput } from '@/domain/parser/field-input';
+import type { FieldDef, FieldValue } from '@tare/protocol/field';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 
 export type ColumnOption = Option<number | undefined>;
@@ -13,6 +17,15 @@ export function formatExcerpt(cell: Cell): string {
 	const characters = Array.from(String(cell).slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' '));
 	const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
 	return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis;
+}
+
+/** Numbers have no group separator and durations have units, so a misread cell never looks like the file's. */
+export function formatPlainValue(formatter: Formatter, field: FieldDef, value: FieldValue): string {
+	if (typeof value !== 'number') return formatValueText(formatter, field, value);
+	return joinValueAndUnit({
+		text: formatFieldInput(field, value, formatter.locale),
+		unit: field.unit,
+	});
 }
 
 /** Returns excerpts of as many of the first cells as fit one line. */

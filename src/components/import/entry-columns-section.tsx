@@ -6,12 +6,13 @@ import type { ReactNode } from 'react';
 import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
 import { probeDateTime } from '@/domain/import/cells/parse-date-time';
-import type { ImportPlan } from '@/domain/import/import-plan';
-import type { ColumnMapping } from '@/domain/import/mapping/column-mapping';
+import { setTimestampColumns } from '@/domain/import/plan/edit-plan';
 import { getSamples, type Sheet } from '@/domain/import/sheet';
+import { useFormatter } from '@/hooks/use-formatter';
 
-import type { ColumnOption } from './cell-excerpts';
+import { listColumnOptions } from './cell-excerpts';
 import { ColumnRow } from './column-row';
+import type { PlanEditorProps } from './plan-editor-props';
 
 const NO_DATE_FOOTNOTE = 'Without a date column, every row gets the time of the import.';
 
@@ -21,25 +22,21 @@ function describeDefaultTime(sheet: Sheet, dateColumnIndex: number): string {
 		: 'Noon';
 }
 
-interface EntryColumnsSectionProps {
-	readonly plan: ImportPlan;
-	readonly options: readonly ColumnOption[];
-	readonly onChange: (mapping: ColumnMapping) => void;
-}
-
-export function EntryColumnsSection({
-	plan: { sheet, mapping },
-	options,
-	onChange,
-}: EntryColumnsSectionProps): ReactNode {
+export function EntryColumnsSection({ plan, onChange }: PlanEditorProps): ReactNode {
+	const { sheet, mapping } = plan;
+	const { locale } = useFormatter();
+	const options = listColumnOptions(sheet);
 	const [dateIndex, timeIndex] = mapping.timestampColumnIndexes;
 
-	function setTimestampColumns(newDateIndex?: number, newTimeIndex?: number): void {
+	function selectColumns(newDateIndex?: number, newTimeIndex?: number): void {
 		const indexes = newDateIndex === undefined ? [] : [newDateIndex, newTimeIndex];
-		onChange({
-			...mapping,
-			timestampColumnIndexes: indexes.filter((index) => index !== undefined),
-		});
+		onChange(
+			setTimestampColumns(
+				plan,
+				indexes.filter((index) => index !== undefined),
+				locale,
+			),
+		);
 	}
 
 	return (
@@ -53,7 +50,7 @@ export function EntryColumnsSection({
 					icon={Calendar}
 					options={options}
 					columnIndex={dateIndex}
-					onSelect={(columnIndex) => setTimestampColumns(columnIndex, timeIndex)}
+					onSelect={(columnIndex) => selectColumns(columnIndex, timeIndex)}
 				/>
 				{dateIndex !== undefined && (
 					<ColumnRow
@@ -66,7 +63,7 @@ export function EntryColumnsSection({
 								? describeDefaultTime(sheet, dateIndex)
 								: undefined
 						}
-						onSelect={(columnIndex) => setTimestampColumns(dateIndex, columnIndex)}
+						onSelect={(columnIndex) => selectColumns(dateIndex, columnIndex)}
 					/>
 				)}
 				<ColumnRow
@@ -74,7 +71,9 @@ export function EntryColumnsSection({
 					icon={PenLine}
 					options={options}
 					columnIndex={mapping.noteColumnIndex}
-					onSelect={(noteColumnIndex) => onChange({ ...mapping, noteColumnIndex })}
+					onSelect={(noteColumnIndex) =>
+						onChange({ ...plan, mapping: { ...mapping, noteColumnIndex } })
+					}
 				/>
 			</ListGroup>
 		</Section>

@@ -3,38 +3,32 @@ import type { ReactNode } from 'react';
 import { Section } from '@/components/layout/section';
 import { FIELD_TYPE_ICONS } from '@/components/topic-editor/field-types';
 import { ListGroup } from '@/components/ui/list-group';
-import type { ImportPlan } from '@/domain/import/import-plan';
-import {
-	type ColumnMapping,
-	listUnusedHeaders,
-	setFieldColumn,
-} from '@/domain/import/mapping/column-mapping';
+import { findUnitColumn } from '@/domain/import/header';
+import { listUsedColumns, setFieldColumn } from '@/domain/import/mapping/column-mapping';
 import { resolveColumnFormat } from '@/domain/import/mapping/resolve-column-format';
 import { convertValue } from '@/domain/units/convert-value';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { FieldDef } from '@tare/protocol/field';
 
-import type { ColumnOption } from './cell-excerpts';
+import { listColumnOptions } from './cell-excerpts';
 import { ColumnRow } from './column-row';
-
-interface FieldColumnsSectionProps {
-	readonly plan: ImportPlan;
-	readonly options: readonly ColumnOption[];
-	readonly onChange: (mapping: ColumnMapping) => void;
-}
+import type { PlanEditorProps } from './plan-editor-props';
 
 /** Maps a column to each field of a saved topic. */
-export function FieldColumnsSection({
-	plan: { sheet, topic, mapping },
-	options,
-	onChange,
-}: FieldColumnsSectionProps): ReactNode {
+export function FieldColumnsSection({ plan, onChange }: PlanEditorProps): ReactNode {
+	const { sheet, topic, mapping } = plan;
+	const options = listColumnOptions(sheet);
 	const { locale } = useFormatter();
 	const { columnIndexByFieldId } = mapping;
 	const fields = topic.fields.filter(
 		({ id, isHidden }) => !isHidden || id in columnIndexByFieldId,
 	);
-	const unusedHeaders = listUnusedHeaders(sheet.headers, mapping);
+	const usedIndexes = listUsedColumns(mapping).flatMap((index) => [
+		index,
+		findUnitColumn(sheet, index),
+	]);
+	const unusedHeaders = sheet.headers.filter((_, index) => !usedIndexes.includes(index));
+	if (fields.length === 0) return null;
 
 	function describeMatch(field: FieldDef): string | undefined {
 		const columnIndex = columnIndexByFieldId[field.id];
@@ -63,7 +57,10 @@ export function FieldColumnsSection({
 						columnIndex={columnIndexByFieldId[field.id]}
 						description={describeMatch(field)}
 						onSelect={(columnIndex) =>
-							onChange(setFieldColumn(mapping, field.id, columnIndex))
+							onChange({
+								...plan,
+								mapping: setFieldColumn(mapping, field.id, columnIndex),
+							})
 						}
 					/>
 				))}

@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
 
+import type { Formatter } from '@/domain/format/formatter';
+import {
+	type ImportPlan,
+	listIncludedPlans,
+	validateMapping,
+} from '@/domain/import/plan/import-plan';
 import type { Spreadsheet } from '@/domain/import/sheet';
-import { useImportPlan } from '@/hooks/import/use-import-plan';
+import { useImportPlans } from '@/hooks/import/use-import-plans';
 import { useImportSteps } from '@/hooks/import/use-import-steps';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 
 import { MappingStep } from './mapping-step';
+import { PartsStep } from './parts-step';
 import { PreviewStep } from './preview-step';
 import { ProgressScreen } from './progress-screen';
 import { ReportScreen } from './report-screen';
@@ -18,37 +26,61 @@ interface ImportWizardProps {
 	readonly onPickFile: () => void;
 }
 
+function describeDestination({ formatCount }: Formatter, plans: readonly ImportPlan[]): string {
+	const topics = [...new Set(plans.map(({ topic }) => topic))];
+	if (topics.length !== 1) return formatCount(topics.length, 'topic', 'topics');
+	return topics.map(({ name }) => name.trim()).join() || 'New topic';
+}
+
 export function ImportWizard({ spreadsheet, topicId, onPickFile }: ImportWizardProps): ReactNode {
-	const { plan, setPlan, resetPlan } = useImportPlan(spreadsheet, topicId);
-	const hasTopics = useJournal(({ topics }) => topics.size > 0);
-	const hasSourceChoice = hasTopics || spreadsheet.sheets.length > 1;
-	const { step, showSource, showMapping, showPreview, startImport } = useImportSteps(
-		plan,
-		hasSourceChoice ? 'source' : 'mapping',
+	const formatter = useFormatter();
+	const { sheet, plans, updatePlan, resetPlans, resetPart } = useImportPlans(
+		spreadsheet,
+		topicId,
 	);
+	const includedPlans = listIncludedPlans(plans);
+	const isRemembered =
+		includedPlans.length > 0 &&
+		includedPlans.every((plan) => plan.isRemembered && !validateMapping(plan));
+	const hasTopics = useJournal(({ topics }) => topics.size > 0);
+	const hasSourceChoice = hasTopics || spreadsheet.sheets.length > 1 || sheet.parts.length > 0;
+	const { step, showSource, showMapping, showPreview, setOmitsConflicts, startImport } =
+		useImportSteps(plans, hasSourceChoice ? 'source' : 'mapping');
 	useDiscardGuard({
 		hasUnsavedChanges: step.name === 'mapping' || step.name === 'preview',
 		title: 'Discard this import?',
 	});
-	const subtitle = `${spreadsheet.fileName} → ${plan.topic.name.trim() || 'New topic'}`;
+	const subtitle = `${spreadsheet.fileName} → ${describeDestination(formatter, includedPlans)}`;
 
 	switch (step.name) {
 		case 'source':
 			return (
 				<SourceStep
 					spreadsheet={spreadsheet}
-					plan={plan}
-					onSelect={resetPlan}
+					sheet={sheet}
+					plans={plans}
+					isRemembered={isRemembered}
+					onSelect={resetPlans}
+					onReviewColumns={showMapping}
 					onPickFile={onPickFile}
-					onContinue={showMapping}
+					onContinue={isRemembered ? showPreview : showMapping}
 				/>
 			);
 		case 'mapping':
-			return (
+			return plans[0].sheet !== sheet ? (
+				<PartsStep
+					subtitle={subtitle}
+					plans={plans}
+					onChange={updatePlan}
+					onSelectDestination={resetPart}
+					onBack={showSource}
+					onContinue={showPreview}
+				/>
+			) : (
 				<MappingStep
 					subtitle={subtitle}
-					plan={plan}
-					onChange={setPlan}
+					plan={plans[0]}
+					onChange={updatePlan}
 					onBack={showSource}
 					onContinue={showPreview}
 				/>
@@ -65,10 +97,11 @@ export function ImportWizard({ spreadsheet, topicId, onPickFile }: ImportWizardP
 			return (
 				<PreviewStep
 					subtitle={subtitle}
-					plan={plan}
 					preview={step.preview}
+					omitsConflicts={step.omitsConflicts}
+					onChangeOmitsConflicts={setOmitsConflicts}
 					onBack={showMapping}
-					onImport={() => startImport(step.preview)}
+					onImport={() => startImport(step)}
 				/>
 			);
 		case 'saving':
@@ -81,7 +114,7 @@ export function ImportWizard({ spreadsheet, topicId, onPickFile }: ImportWizardP
 			);
 		case 'report':
 			return (
-				<ReportScreen subtitle={subtitle} result={step.result} conversion={step.preview} />
+				<ReportScreen subtitle={subtitle} results={step.results} preview={step.preview} />
 			);
 	}
 }

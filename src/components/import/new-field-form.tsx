@@ -26,10 +26,11 @@ export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): Reac
 
 	function saveField(): void {
 		const hasUnit = type === 'number' && unitText.trim() !== '';
+		// What was inferred for one type, such as a scale's limits, does not hold for another.
+		const { id, required, aliases } = field;
 		onSave({
-			...field,
+			...(type === field.type ? field : { id, required, aliases, type }),
 			name: name.trim(),
-			type,
 			unit: hasUnit ? toStoredUnit(unitText, locale) : undefined,
 		});
 	}

@@ -1,23 +1,25 @@
 import { Switch } from 'heroui-native/switch';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { Section } from '@/components/layout/section';
 import { describeField, FIELD_TYPE_ICONS } from '@/components/topic-editor/field-types';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { Pill } from '@/components/ui/pill';
 import { Sheet } from '@/components/ui/sheet';
-import { type ImportPlan, setColumnIncluded } from '@/domain/import/import-plan';
+import { Text } from '@/components/ui/text';
+import { listMappedFields } from '@/domain/import/mapping/column-mapping';
+import { setColumnIncluded } from '@/domain/import/plan/edit-plan';
+import { listFieldChoices } from '@/domain/import/plan/import-plan';
 import type { FieldDef } from '@tare/protocol/field';
+import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
 import { describeSamples } from './cell-excerpts';
 import { NewFieldForm } from './new-field-form';
+import type { PlanEditorProps } from './plan-editor-props';
 
-interface NewFieldsSectionProps {
-	readonly plan: ImportPlan;
-	readonly onChange: (plan: ImportPlan) => void;
-}
-
-interface NewFieldRowProps extends NewFieldsSectionProps {
+interface NewFieldRowProps extends PlanEditorProps {
 	readonly field: FieldDef;
 	readonly columnIndex: number;
 }
@@ -63,29 +65,42 @@ function NewFieldRow({ plan, field, columnIndex, onChange }: NewFieldRowProps): 
 }
 
 /** Lists the fields that were inferred for a new topic, apart from the date, time and note columns. */
-export function NewFieldsSection({ plan, onChange }: NewFieldsSectionProps): ReactNode {
-	const { columnIndexByFieldId, timestampColumnIndexes, noteColumnIndex } = plan.mapping;
-	const entryColumnIndexes = [...timestampColumnIndexes, noteColumnIndex];
+export function NewFieldsSection({ plan, onChange }: PlanEditorProps): ReactNode {
+	const { topic, mapping } = plan;
+	const listedFields = listFieldChoices(plan);
+	const includedCount = listMappedFields(topic.fields, mapping).length;
+	if (listedFields.length === 0) return null;
+
 	return (
 		<Section
 			title="Fields"
-			footnote="Tap a field to change its name, type or unit. Types and units are fixed after the import."
+			footnote="Tap a field to change its name, type or unit. Its type is fixed after the import."
 		>
+			{listedFields.length > MAX_FIELD_COUNT && (
+				<View className="flex-row flex-wrap items-center justify-between gap-x-3 pl-1">
+					<Text
+						variant="small"
+						tone="muted"
+					>{`${includedCount} of ${listedFields.length} switched on`}</Text>
+					<Pill
+						label="Switch all off"
+						isDisabled={includedCount === 0}
+						onPress={() =>
+							onChange({ ...plan, mapping: { ...mapping, columnIndexByFieldId: {} } })
+						}
+					/>
+				</View>
+			)}
 			<ListGroup>
-				{plan.topic.fields.map((field, fieldIndex) => {
-					const columnIndex = plan.sourceColumnIndexes?.[fieldIndex] ?? fieldIndex;
-					const isMapped = columnIndexByFieldId[field.id] !== undefined;
-					if (!isMapped && entryColumnIndexes.includes(columnIndex)) return null;
-					return (
-						<NewFieldRow
-							key={field.id}
-							plan={plan}
-							field={field}
-							columnIndex={columnIndex}
-							onChange={onChange}
-						/>
-					);
-				})}
+				{listedFields.map(({ field, columnIndex }) => (
+					<NewFieldRow
+						key={field.id}
+						plan={plan}
+						field={field}
+						columnIndex={columnIndex}
+						onChange={onChange}
+					/>
+				))}
 			</ListGroup>
 		</Section>
 	);

@@ -1,13 +1,13 @@
 import { estimateColumnWidth } from '@/components/table/estimate-column-width';
 import { isNumericField } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
-import { formatValueText } from '@/domain/format/value-format';
-import type { ImportPlan } from '@/domain/import/import-plan';
 import { listMappedFields } from '@/domain/import/mapping/column-mapping';
+import type { ImportPlan } from '@/domain/import/plan/import-plan';
+import { getColumnLetters } from '@/domain/import/sheet';
 import type { PreviewRow } from '@/services/import/preview-import';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { formatExcerpt } from './cell-excerpts';
+import { formatExcerpt, formatPlainValue } from './cell-excerpts';
 
 interface PreviewCell {
 	readonly text: string;
@@ -55,7 +55,7 @@ function createValueCell(
 ): PreviewCell {
 	const value = values[field.id];
 	if (value !== undefined)
-		return { text: formatExcerpt(formatValueText(formatter, field, value)) };
+		return { text: formatExcerpt(formatPlainValue(formatter, field, value)) };
 	const error = errors
 		.filter((other) => 'field' in other)
 		.find((other) => other.field.id === field.id);
@@ -65,13 +65,15 @@ function createValueCell(
 /** Shows each valid cell as it will be stored, and each invalid one as the file has it. */
 export function createPreviewColumns(
 	formatter: Formatter,
-	{ topic, mapping }: ImportPlan,
+	{ sheet, topic, mapping }: ImportPlan,
 	rows: readonly PreviewRow[],
 ): PreviewColumn[] {
 	const columns = [
 		createColumn(
-			'Row',
-			rows.map(({ rowNumber }) => ({ text: String(rowNumber) })),
+			sheet.isTransposed ? 'Column' : 'Row',
+			rows.map(({ rowNumber }) => ({
+				text: sheet.isTransposed ? getColumnLetters(rowNumber - 1) : String(rowNumber),
+			})),
 		),
 		createColumn(
 			'Date',
@@ -85,7 +87,7 @@ export function createPreviewColumns(
 			),
 		),
 	];
-	if (mapping.noteColumnIndex === undefined) return columns;
+	if (!rows.some(({ note }) => note)) return columns;
 	return [
 		...columns,
 		createColumn(

@@ -3,11 +3,18 @@ import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { Text } from '@/components/ui/text';
+import type { RowStatus } from '@/domain/import/compare-rows';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { PreviewRow } from '@/services/import/preview-import';
 
 import type { PreviewColumn } from './preview-columns';
 import { describeRowErrors } from './row-error-message';
+
+const STATUS_MESSAGES: Readonly<Record<RowStatus, string>> = {
+	new: '',
+	duplicate: 'Already in this topic.',
+	conflict: 'This topic has other values at this time.',
+};
 
 interface TableCellProps {
 	readonly column: PreviewColumn;
@@ -36,8 +43,8 @@ interface TableRowProps {
 export function TableRow({ row, rowIndex, columns, viewportWidth }: TableRowProps): ReactNode {
 	const formatter = useFormatter();
 	const isSkipped = row.errors.length > 0;
-	const message = row.isDuplicate
-		? 'Already in this topic.'
+	const message = row.status
+		? STATUS_MESSAGES[row.status]
 		: describeRowErrors(formatter, row.errors);
 	const cellLabels = columns.flatMap(({ title, cells }) => {
 		const { text = '', detail = '' } = cells[rowIndex] ?? {};
@@ -56,7 +63,8 @@ export function TableRow({ row, rowIndex, columns, viewportWidth }: TableRowProp
 			<View className="flex-row items-center px-2.5">
 				{columns.map((column, columnIndex) => {
 					const { text, detail, isInvalid } = column.cells[rowIndex] ?? {};
-					const validTone = columnIndex === 0 || row.isDuplicate ? 'muted' : 'foreground';
+					const validTone =
+						columnIndex === 0 || row.status === 'duplicate' ? 'muted' : 'foreground';
 					return (
 						<TableCell key={columnIndex} column={column}>
 							<Text

@@ -6,7 +6,7 @@ import { cn } from 'tailwind-variants';
 import { SectionTitle } from '@/components/layout/section';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import type { ImportPlan } from '@/domain/import/import-plan';
+import type { ImportPlan } from '@/domain/import/plan/import-plan';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { PreviewRow } from '@/services/import/preview-import';
 

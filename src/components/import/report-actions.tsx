@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,12 +13,26 @@ import { useConfirmOwner } from '@/hooks/use-confirm-owner';
 import { useFormatter } from '@/hooks/use-formatter';
 import { type ImportResult, undoImport } from '@/services/import/import-service';
 
-interface ReportActionsProps {
-	readonly result: ImportResult;
+function describeUndo(
+	[result, ...otherResults]: readonly ImportResult[],
+	entriesText: string,
+): string {
+	if (!result || otherResults.length > 0) {
+		return `This deletes the ${entriesText} just added, and any topics made for them. Your file stays as it is.`;
+	}
+	return result.isNewTopic
+		? `This deletes ${result.topic.name} and its ${entriesText}. Your file stays as it is.`
+		: `This deletes the ${entriesText} just added to ${result.topic.name}. Your file stays as it is.`;
 }
 
-export function ReportActions({ result }: ReportActionsProps): ReactNode {
-	const { topic, entryIds, isNewTopic } = result;
+interface ReportActionsProps {
+	readonly results: readonly ImportResult[];
+}
+
+export function ReportActions({ results }: ReportActionsProps): ReactNode {
+	const addedCount = sum(results, ({ entryIds }) => entryIds.length);
+	const [topicId = '', ...otherTopicIds] = new Set(results.map(({ topic }) => topic.id));
+	const hasOneTopic = otherTopicIds.length === 0;
 	const services = useServices();
 	const insets = useSafeAreaInsets();
 	const { formatCount } = useFormatter();
@@ -25,17 +40,15 @@ export function ReportActions({ result }: ReportActionsProps): ReactNode {
 	const showBanner = useBanner();
 
 	const undoAction = useAsyncAction(async () => {
-		const entriesText = formatCount(entryIds.length, 'entry', 'entries');
+		const entriesText = formatCount(addedCount, 'entry', 'entries');
 		const isConfirmed = await confirmOwner({
 			title: 'Undo this import?',
-			description: isNewTopic
-				? `This deletes ${topic.name} and its ${entriesText}. Your file stays as it is.`
-				: `This deletes the ${entriesText} just added to ${topic.name}. Your file stays as it is.`,
+			description: describeUndo(results, entriesText),
 			confirmLabel: 'Undo',
 			isDestructive: true,
 		});
 		if (!isConfirmed) return;
-		await undoImport(services, result);
+		await undoImport(services, results);
 		showBanner({ title: 'Import undone' });
 		navigateBack();
 	}, 'Couldn’t undo the import');
@@ -44,11 +57,11 @@ export function ReportActions({ result }: ReportActionsProps): ReactNode {
 		<View style={{ paddingBottom: insets.bottom }}>
 			<View className="gap-1 px-4 py-2">
 				<Button
-					label="View topic"
+					label={hasOneTopic ? 'View topic' : 'View topics'}
 					isDisabled={undoAction.isPending}
-					onPress={() => router.dismissTo(`/topic/${topic.id}`)}
+					onPress={() => router.dismissTo(hasOneTopic ? `/topic/${topicId}` : '/topics')}
 				/>
-				{entryIds.length > 0 && (
+				{addedCount > 0 && (
 					<Button
 						label="Undo import"
 						variant="ghost"

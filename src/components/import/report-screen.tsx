@@ -1,4 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
+import { groups, sum } from 'd3-array';
+import CopyX from 'lucide-react-native/icons/copy-x';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,9 +13,11 @@ import { TopBar } from '@/components/layout/top-bar';
 import { ListCell } from '@/components/ui/list-cell';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
-import type { Conversion, SkippedRow } from '@/domain/import/converted-row';
+import type { SkippedRow } from '@/domain/import/converted-row';
+import { getColumnLetters } from '@/domain/import/sheet';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ImportResult } from '@/services/import/import-service';
+import type { ImportPreview } from '@/services/import/preview-import';
 
 import { ImportedTopicCard } from './imported-topic-card';
 import { ReportActions } from './report-actions';
@@ -22,11 +26,12 @@ import { describeRowErrors } from './row-error-message';
 
 interface SkippedRowItemProps {
 	readonly row: SkippedRow;
+	readonly isTransposed: boolean;
 	readonly isFirst: boolean;
 	readonly isLast: boolean;
 }
 
-function SkippedRowItem({ row, isFirst, isLast }: SkippedRowItemProps): ReactNode {
+function SkippedRowItem({ row, isTransposed, isFirst, isLast }: SkippedRowItemProps): ReactNode {
 	const formatter = useFormatter();
 	return (
 		<View
@@ -38,7 +43,11 @@ function SkippedRowItem({ row, isFirst, isLast }: SkippedRowItemProps): ReactNod
 		>
 			{!isFirst && <View className="h-px bg-separator" />}
 			<ListRow
-				title={`Row ${row.rowNumber}`}
+				title={
+					isTransposed
+						? `Column ${getColumnLetters(row.rowNumber - 1)}`
+						: `Row ${row.rowNumber}`
+				}
 				description={describeRowErrors(formatter, row.errors)}
 			/>
 		</View>
@@ -47,16 +56,19 @@ function SkippedRowItem({ row, isFirst, isLast }: SkippedRowItemProps): ReactNod
 
 interface ReportScreenProps {
 	readonly subtitle: string;
-	readonly result: ImportResult;
-	readonly conversion: Conversion;
+	readonly results: readonly ImportResult[];
+	readonly preview: ImportPreview;
 }
 
 export function ReportScreen({
 	subtitle,
-	result,
-	conversion: { rows, skippedRows },
+	results,
+	preview: { parts, skippedRows },
 }: ReportScreenProps): ReactNode {
-	const addedCount = result.entryIds.length;
+	const { formatCount } = useFormatter();
+	const addedCount = sum(results, ({ entryIds }) => entryIds.length);
+	const omittedCount = sum(results, (result) => result.omittedCount);
+	const isTransposed = parts.some(({ plan }) => plan.sheet.isTransposed);
 	const header = (
 		<View className="gap-4 px-4 pb-2">
 			<PageTitle
@@ -67,9 +79,20 @@ export function ReportScreen({
 				isImported
 				addedCount={addedCount}
 				skippedCount={skippedRows.length}
-				duplicateCount={result.duplicateCount}
+				duplicateCount={sum(results, ({ duplicateCount }) => duplicateCount)}
 			/>
-			{rows.length > 0 && <ImportedTopicCard topic={result.topic} rows={rows} />}
+			{omittedCount > 0 && (
+				<Notice
+					icon={CopyX}
+				>{`You left out ${formatCount(omittedCount, 'row', 'rows')} with other values at the same time.`}</Notice>
+			)}
+			{groups(results, ({ topic }) => topic).map(([topic, topicResults]) => (
+				<ImportedTopicCard
+					key={topic.id}
+					topic={topic}
+					rows={topicResults.flatMap(({ rows }) => rows)}
+				/>
+			))}
 			{addedCount > 0 && <Notice icon={Lock}>The new entries are Only me.</Notice>}
 			{skippedRows.length > 0 && <SectionTitle title="Skipped rows" />}
 		</View>
@@ -85,12 +108,13 @@ export function ReportScreen({
 				renderItem={({ item, index }) => (
 					<SkippedRowItem
 						row={item}
+						isTransposed={isTransposed}
 						isFirst={index === 0}
 						isLast={index === skippedRows.length - 1}
 					/>
 				)}
 			/>
-			<ReportActions result={result} />
+			<ReportActions results={results} />
 		</Screen>
 	);
 }

@@ -46,6 +46,8 @@ function describeRowError(formatter: Formatter, error: RowError): string {
 			return error.cellText
 				? `“${formatExcerpt(error.cellText)}” isn’t a date Tare can read.`
 				: 'This row has no date.';
+		case 'future-date':
+			return `“${formatExcerpt(error.cellText)}” is after today.`;
 		case 'invalid-time':
 			return `“${formatExcerpt(error.cellText)}” isn’t a time of day.`;
 		case 'note-too-long':
@@ -54,6 +56,10 @@ function describeRowError(formatter: Formatter, error: RowError): string {
 			return 'This row has no values in the matched columns.';
 		case 'summary-row':
 			return 'This row is a total or an average.';
+		case 'remark':
+			return 'This row is a heading or a remark.';
+		case 'no-name':
+			return 'This row doesn’t say what was measured.';
 		case 'second-table':
 			return 'This row belongs to another table below the first.';
 		case 'extra-cells':

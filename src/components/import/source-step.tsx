@@ -1,6 +1,9 @@
+import { sort } from 'd3-array';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import Split from 'lucide-react-native/icons/split';
 import Table from 'lucide-react-native/icons/table';
 import { type ReactNode, useState } from 'react';
 
@@ -12,9 +15,10 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ChoiceRow, ListRow } from '@/components/ui/list-row';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { getVisibleFields } from '@/domain/columns';
-import { type ImportPlan, isSavedTopic } from '@/domain/import/import-plan';
+import { formatName } from '@/domain/import/infer/format-name';
+import { type ImportPlans, isSavedTopic } from '@/domain/import/plan/import-plan';
+import type { Destination } from '@/domain/import/plan/plan-import';
 import type { Sheet, Spreadsheet } from '@/domain/import/sheet';
-import type { Topic } from '@/domain/topic';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTopics } from '@/hooks/use-topics';
 
@@ -22,39 +26,59 @@ import { takeExcerpts } from './cell-excerpts';
 import { StepScreen } from './step-screen';
 
 /** Returns, for example, "Dose, Yield, Time +4". */
-function describeFields(topic: Topic): string {
-	const names = getVisibleFields(topic).map(({ name }) => name);
+function describeNames(names: readonly string[]): string {
 	const listedNames = takeExcerpts(names);
 	const otherCount = names.length - listedNames.length;
 	return listedNames.join(', ') + (otherCount > 0 ? ` +${otherCount}` : '');
 }
 
+function getDestination([{ topic, sheet }, ...otherPlans]: ImportPlans): Destination {
+	if (isSavedTopic(topic) && otherPlans.every((plan) => plan.topic === topic)) return topic;
+	return sheet.partName === undefined ? 'new-topic' : 'topic-per-name';
+}
+
 interface SourceStepProps {
 	readonly spreadsheet: Spreadsheet;
-	readonly plan: ImportPlan;
-	readonly onSelect: (sheet: Sheet, topic: Topic | undefined) => void;
+	readonly sheet: Sheet;
+	readonly plans: ImportPlans;
+	readonly isRemembered: boolean;
+	/** Without a destination, the suggested one is selected. */
+	readonly onSelect: (sheet: Sheet, destination?: Destination) => void;
+	readonly onReviewColumns: () => void;
 	readonly onPickFile: () => void;
 	readonly onContinue: () => void;
 }
 
 export function SourceStep({
 	spreadsheet: { fileName, sheets },
-	plan,
+	sheet: selectedSheet,
+	plans,
+	isRemembered,
 	onSelect,
+	onReviewColumns,
 	onPickFile,
 	onContinue,
 }: SourceStepProps): ReactNode {
 	const { formatCount } = useFormatter();
-	const topics = useTopics();
 	const [isSheetListOpen, setIsSheetListOpen] = useState(false);
-	const selectedTopic = isSavedTopic(plan.topic) ? plan.topic : undefined;
+	const destination = getDestination(plans);
+	const selectedTopic = typeof destination === 'object' ? destination : undefined;
+	// The suggested topic comes first, so that it is visible without scrolling.
+	const [suggestedTopicId] = useState(selectedTopic?.id);
+	const topics = sort(useTopics(), ({ id }) => id !== suggestedTopicId);
 
-	function describeSheet({ rows, headers }: Sheet): string {
+	function describeSheet({ rows, headers, isTransposed }: Sheet): string {
+		if (isTransposed) return `${formatCount(rows.length, 'date', 'dates')} across the top`;
 		return `${formatCount(rows.length, 'row', 'rows')} · ${formatCount(headers.length, 'column', 'columns')}`;
 	}
 
-	function handleSelect(sheet: Sheet, topic: Topic | undefined): void {
-		if (sheet !== plan.sheet || topic?.id !== selectedTopic?.id) onSelect(sheet, topic);
+	function selectDestination(newDestination: Destination): void {
+		if (newDestination !== destination) onSelect(selectedSheet, newDestination);
+	}
+
+	function selectSheet(sheetIndex: number): void {
+		const sheet = sheets[sheetIndex];
+		if (sheet && sheet !== selectedSheet) onSelect(sheet, selectedTopic);
 	}
 
 	return (
@@ -68,7 +92,7 @@ export function SourceStep({
 				<ListRow
 					icon={FileSpreadsheet}
 					title={fileName}
-					description={describeSheet(plan.sheet)}
+					description={describeSheet(selectedSheet)}
 					trailing={
 						<IconButton
 							icon={FolderOpen}
@@ -82,20 +106,42 @@ export function SourceStep({
 					<ListRow
 						icon={Table}
 						title="Sheet"
-						valueText={plan.sheet.name}
+						valueText={selectedSheet.name}
 						onPress={() => setIsSheetListOpen(true)}
+					/>
+				)}
+				{isRemembered && (
+					<ListRow
+						icon={ListChecks}
+						title="Columns"
+						description="Matched as last time"
+						onPress={onReviewColumns}
 					/>
 				)}
 			</ListGroup>
 			<Section title="Add to">
 				<ListGroup>
+					{selectedSheet.parts.length > 0 && (
+						<ChoiceRow
+							role="radio"
+							icon={Split}
+							title="A topic for each name"
+							description={describeNames(
+								selectedSheet.parts.map(({ partName = '' }) =>
+									formatName(partName),
+								),
+							)}
+							isSelected={destination === 'topic-per-name'}
+							onPress={() => selectDestination('topic-per-name')}
+						/>
+					)}
 					<ChoiceRow
 						role="radio"
 						icon={Plus}
 						title="New topic"
 						description="With a field for each column"
-						isSelected={!selectedTopic}
-						onPress={() => handleSelect(plan.sheet, undefined)}
+						isSelected={destination === 'new-topic'}
+						onPress={() => selectDestination('new-topic')}
 					/>
 					{topics.map((topic) => (
 						<ChoiceRow
@@ -103,9 +149,12 @@ export function SourceStep({
 							role="radio"
 							leading={<TopicIcon topic={topic} />}
 							title={topic.name}
-							description={describeFields(topic)}
+							description={
+								describeNames(getVisibleFields(topic).map(({ name }) => name)) ||
+								'Counts entries'
+							}
 							isSelected={topic.id === selectedTopic?.id}
-							onPress={() => handleSelect(plan.sheet, topic)}
+							onPress={() => selectDestination(topic)}
 						/>
 					))}
 				</ListGroup>
@@ -119,10 +168,8 @@ export function SourceStep({
 					title: sheet.name,
 					description: describeSheet(sheet),
 				}))}
-				selectedValue={sheets.indexOf(plan.sheet)}
-				onSelect={(sheetIndex) =>
-					handleSelect(sheets[sheetIndex] ?? plan.sheet, selectedTopic)
-				}
+				selectedValue={sheets.indexOf(selectedSheet)}
+				onSelect={selectSheet}
 			/>
 		</StepScreen>
 	);

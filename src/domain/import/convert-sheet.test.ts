@@ -3,17 +3,20 @@ import {
 	buildColumnCsv,
 	buildNamedField,
 	convertContent,
+	importContent,
+	planContent,
 	readFirstSheet,
 } from '@test/support/spreadsheets';
 
 import { convertSheet } from './convert-sheet';
-import { planTopicImport } from './import-plan';
 
 async function convertColumn(header, cells, fieldOverrides, locale) {
 	const field = buildNamedField('Value', fieldOverrides);
 	const { rows } = await convertContent(buildColumnCsv(header, cells), [field], locale);
 	return rows.map(({ values }) => values.Value);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('values', () => {
 	test.each([
@@ -44,7 +47,6 @@ describe('values', () => {
 
 	test.each([
 		['Value', '3-4', {}],
-		['Value', '<0.1', {}],
 		['Value', '1e999', {}],
 		['Value', '5 ml', { unit: 'g' }],
 		['Value (mg/dL)', '99', { unit: 'mmol/L' }],
@@ -69,8 +71,7 @@ describe('values', () => {
 			buildNamedField(name, { unit: 'mmHg' }),
 		);
 		const topic = buildTopic({ fields, headlineFieldIds: ['Systolic', 'Diastolic'] });
-		const sheet = await readFirstSheet(buildColumnCsv('BP', ['120/80']));
-		const { mapping } = planTopicImport(sheet, topic, 'en-GB');
+		const { sheet, mapping } = await planContent(buildColumnCsv('BP', ['120/80']), topic);
 
 		const { rows } = await convertSheet(sheet, { ...mapping, fields, locale: 'en-GB' });
 
@@ -100,6 +101,33 @@ describe('values', () => {
 	});
 });
 
+test.each([
+	['<0.03', 0.03],
+	['> 500', 500],
+	['~5', 5],
+	['≤0,5', 0.5],
+	['ca. 12', 12],
+	['500+', 500],
+])('stores the number of %p and keeps the cell in the note', async (cell, expectedValue) => {
+	const [{ entries }] = await importContent(`Date;PO4 (ppm);Note\n2025-01-31;${cell};cloudy`);
+
+	expect(entries).toMatchObject([{ PO4: expectedValue, note: `cloudy\nPO4: ${cell}` }]);
+});
+
+test('skips a date after today, but not a later time today', async () => {
+	const [{ skippedRows }] = await importContent(
+		'Date,Dose\n2027-01-09 23:59,18\n2027-01-10 00:00,19',
+	);
+
+	expect(skippedRows).toMatchObject([{ rowNumber: 3, errors: [{ code: 'future-date' }] }]);
+});
+
+test('counts the rows of a file that has only dates', async () => {
+	const [{ fields, entries }] = await importContent('Date\n2025-01-31 07:40\n2025-01-31 14:05');
+
+	expect([fields.length, entries.length]).toEqual([0, 2]);
+});
+
 describe('a CSV file that Tare exported', () => {
 	const fields = [
 		buildNamedField('Gravity'),
@@ -126,6 +154,8 @@ test('yields to the event loop while it converts a long sheet', async () => {
 	const sheet = await readFirstSheet(buildColumnCsv('Value', Array(2000).fill('1')));
 	const onTimeout = jest.fn();
 	setTimeout(onTimeout, 0);
+	let currentTime = 0;
+	jest.spyOn(Date, 'now').mockImplementation(() => (currentTime += 1));
 
 	await convertSheet(sheet, {
 		fields: [buildNamedField('Value')],

@@ -1,10 +1,13 @@
+import { isNumericField } from '@/domain/columns';
 import type { ProgressListener } from '@/domain/progress-listener';
+import { TimeSlicer } from '@/domain/time-slicer';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 
+import { hasQualifier } from './cells/qualifier';
 import type { Conversion, ConvertedRow, RowError, SkippedRow } from './converted-row';
-import { mapInBatches } from './map-in-batches';
-import type { ColumnMapping } from './mapping/column-mapping';
+import { parseHeader } from './header';
+import { type ColumnMapping, listMappedFields } from './mapping/column-mapping';
 import { getCell, type Sheet, type SheetRow } from './sheet';
 import { createTimestampReader } from './timestamp-reader';
 import { createValueReader, isEmptyText } from './value-reader';
@@ -12,19 +15,41 @@ import { createValueReader, isEmptyText } from './value-reader';
 interface ConversionOptions extends ColumnMapping {
 	readonly fields: readonly FieldDef[];
 	readonly locale: string;
-	/** Resolves dates without a year. Defaults to the current time. */
+	/** Resolves dates without a year, and ends the valid dates. Defaults to the current time. */
 	readonly referenceTime?: Date;
 	readonly onProgress?: ProgressListener;
 }
 
 type ResolvedOptions = ConversionOptions & { readonly referenceTime: Date };
 
+/** A field stores only the number of a cell such as "<0.03", so the note gains a line with the whole cell. */
+function createNoteReader(
+	sheet: Sheet,
+	options: ResolvedOptions,
+): (row: SheetRow) => string | undefined {
+	const numericColumns = listMappedFields(options.fields.filter(isNumericField), options).map(
+		({ columnIndex }) => ({
+			columnIndex,
+			name: parseHeader(sheet.headers[columnIndex] ?? '').name,
+		}),
+	);
+	return (row) => {
+		const noteCell = getCell(row, options.noteColumnIndex);
+		const lines = isEmptyText(sheet, noteCell) ? [] : [String(noteCell)];
+		for (const { columnIndex, name } of numericColumns) {
+			const cell = getCell(row, columnIndex);
+			if (hasQualifier(cell)) lines.push(`${name}: ${cell}`);
+		}
+		return lines.join('\n') || undefined;
+	};
+}
+
 function createRowConverter(
 	sheet: Sheet,
 	options: ResolvedOptions,
 ): (row: SheetRow) => ConvertedRow | SkippedRow {
 	const readTimestamp = createTimestampReader(sheet, options);
-	const isUndated = options.timestampColumnIndexes.length === 0 ? true : undefined;
+	const readNote = createNoteReader(sheet, options);
 	const valueReaders = options.fields.map((field) => ({
 		fieldId: field.id,
 		readValue: createValueReader(sheet, field, options),
@@ -42,36 +67,24 @@ function createRowConverter(
 			else if (result !== undefined) values[fieldId] = result;
 		}
 
-		const noteCell = getCell(row, options.noteColumnIndex);
-		const note = isEmptyText(sheet, noteCell) ? undefined : String(noteCell);
+		const note = readNote(row);
 		if (note && note.length > MAX_TEXT_LENGTH) errors.push({ code: 'note-too-long' });
 
-		const timestamp = readTimestamp(row);
-		if (typeof timestamp === 'object') {
-			return { rowNumber, values, note, errors: [timestamp, ...errors] };
-		}
-		if (errors.length === 0 && !note && Object.keys(values).length === 0) {
-			errors.push({ code: 'no-values' });
-		}
-		const convertedRow: ConvertedRow = {
-			rowNumber,
-			measuredAt: timestamp,
-			isUndated,
-			values,
-			note,
-		};
+		const time = readTimestamp(row);
+		if ('code' in time) return { rowNumber, values, note, errors: [time, ...errors] };
+		const isEmpty = errors.length === 0 && !note && Object.keys(values).length === 0;
+		// A topic without fields counts its entries.
+		if (isEmpty && options.fields.length > 0) errors.push({ code: 'no-values' });
+		const convertedRow: ConvertedRow = { rowNumber, ...time, values, note };
 		return errors.length > 0 ? { ...convertedRow, errors } : convertedRow;
 	};
 }
 
 /** Converts each row of `sheet` to valid values of `options.fields`, or lists it as skipped. */
 export async function convertSheet(sheet: Sheet, options: ConversionOptions): Promise<Conversion> {
-	const { fields, referenceTime = new Date(), onProgress } = options;
+	const { referenceTime = new Date(), onProgress } = options;
 	const convertRow = createRowConverter(sheet, { ...options, referenceTime });
-	const results = await mapInBatches(sheet.rows, convertRow, {
-		cellCountPerItem: fields.length + options.timestampColumnIndexes.length,
-		onProgress,
-	});
+	const results = await new TimeSlicer().mapItems(sheet.rows, convertRow, onProgress);
 	return {
 		rows: results.filter((row): row is ConvertedRow => !('errors' in row)),
 		skippedRows: results.filter((row) => 'errors' in row),

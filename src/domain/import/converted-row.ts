@@ -1,21 +1,24 @@
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 import type { ValueError } from '@tare/protocol/validate-values';
 
+import type { LayoutError } from './sheet';
+
 export interface ConvertedRow {
 	readonly rowNumber: number;
 	readonly measuredAt: number;
 	/** Present if no date column is mapped. `measuredAt` is then the reference time. */
 	readonly isUndated?: true;
+	/** For a local time, the date and clock reading as if they were UTC. It is the same in every zone. */
+	readonly wallTime?: number;
 	readonly values: FieldValues;
 	readonly note?: string;
 }
 
 export type RowError =
 	| {
-			readonly code:
-				'second-table' | 'extra-cells' | 'summary-row' | 'no-values' | 'note-too-long';
+			readonly code: LayoutError | 'no-values' | 'note-too-long';
 	  }
-	| { readonly code: 'invalid-date' | 'invalid-time'; readonly cellText: string }
+	| { readonly code: 'invalid-date' | 'future-date' | 'invalid-time'; readonly cellText: string }
 	| {
 			readonly code: 'invalid-value';
 			readonly cellText: string;

@@ -4,7 +4,9 @@ import path from 'node:path';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import cases from '@test/fixtures/import/cases.json';
+import defaultCases from '@test/fixtures/import/defaults/cases.json';
 import { buildField } from '@test/support/builders';
+import { importWithDefaults } from '@test/support/import-with-defaults';
 
 import { convertSheet } from './convert-sheet';
 import { suggestMapping } from './mapping/suggest-mapping';
@@ -47,6 +49,17 @@ async function convertFixture(testCase) {
 	});
 }
 
+/** Returns each entry's time as in UTC, then its values of the fields whose names match `patterns`. */
+function listEntries({ fields, entries }, patterns) {
+	const fieldIds = patterns.map(
+		(pattern) => fields.find(({ name }) => new RegExp(pattern, 'i').test(name))?.id,
+	);
+	return entries.map(({ wallTime, measuredAt, values }) => [
+		wallTime ?? measuredAt,
+		...fieldIds.map((id) => values[id]),
+	]);
+}
+
 describe.each(cases)('$file', (testCase) => {
 	const { id, expected, locale, timestampColumns } = testCase;
 
@@ -74,3 +87,41 @@ describe.each(cases)('$file', (testCase) => {
 		);
 	});
 });
+
+describe.each(defaultCases)(
+	'$file with every default',
+	({ file, locale, templateName, expected }) => {
+		function importFixture() {
+			const bytes = new Uint8Array(
+				readFileSync(path.join(FIXTURE_DIRECTORY, 'defaults', file)),
+			);
+			return importWithDefaults(bytes, {
+				fileName: file,
+				locale,
+				templateName,
+				referenceTime: new Date(2027, 0, 9),
+			});
+		}
+
+		test('fills the expected number of topics and entries', async () => {
+			const topics = await importFixture();
+
+			expect(topics).toHaveLength(expected.topicCount ?? 1);
+			expect(topics.flatMap(({ entries }) => entries)).toHaveLength(expected.entryCount);
+		});
+
+		test.each(expected.entries)(
+			'has $values at $measuredAt',
+			async ({ measuredAt, values }) => {
+				const entries = (await importFixture()).flatMap((topic) =>
+					listEntries(topic, Object.keys(values)),
+				);
+
+				expect(entries).toContainEqual([
+					Date.parse(`${measuredAt}Z`),
+					...Object.values(values),
+				]);
+			},
+		);
+	},
+);

@@ -1,9 +1,9 @@
 import { foldText } from '@/domain/fold-text';
-import { createWordSet } from '@/domain/parser/readers/word-set';
 import { findUnit } from '@/domain/units/find-unit';
 import type { FieldDef } from '@tare/protocol/field';
 
 import type { Sheet } from './sheet';
+import { CLOCK_WORDS, DATE_WORDS, TIME_WORDS } from './vocabulary';
 
 interface ParsedHeader {
 	/** The header without `bracketText`. */
@@ -15,26 +15,37 @@ interface ParsedHeader {
 }
 
 const BRACKET_PATTERN = /^(.*?)\s*[([（［]((?:[^()]|\([^()]*\))+)[)\]）］]$/;
-const WORD_SEPARATOR_PATTERN = /[\s_,.:;()[\]-]+/;
+const WORD_SEPARATOR_PATTERN = /[\s_,.:;'’()[\]-]+/;
 const MAX_HEADER_LENGTH = 200;
-const DATE_WORDS = createWordSet(
-	'date datetime timestamp epoch unix datum zeitpunkt zeitstempel fecha dato tarih paivamaara дата 日時 日付 日期',
-);
-const END_WORDS = createWordSet('end ended stop finish finished until to modified updated');
 const DATE_NAME_PATTERN = /^(?:when|(?:measured|recorded|created|logged) (?:at|on))$/;
 /** These name a date only if their cells agree: "Day" can be a count, and "Data" is English too. */
-const DAY_NAME_PATTERN = /^(?:day|data|tag|jour|dia|dag|giorno)$/;
-const TIME_NAME_PATTERN =
-	/^(?:(?:start |clock |local |measurement |log |entry |test |sample )?time(?: of (?:day|reading|measurement|test)| measured| recorded| logged| utc)?|start|uhrzeit|zeit|heure|hora|ora|tijd|tid|時刻|时间)$/;
-const UNIT_NAME_PATTERN = /^(?:(.+) )?(?:unit|einheit|unite|unidad)$/;
+const DAY_NAME_PATTERN = /^(?:day|data|tag|jour|dia|dag|giorno|日)$/;
+const MOMENT_NAME_PATTERN =
+	/^(?:end|stop|to|until|ende|bis|fin|in|out|am|pm|morning|evening|morgens|mittags|abends|(?:went )?(?:to )?bed|lights out|fell asleep|(?:wake|woke|got)(?: ?up)?) ?(?:time|zeit)?$| at$|^time (?:of day|in|out)$/;
+const UNIT_NAME_PATTERN = /^(?:(.+) )?(?:units?|uom|einheit|unite|unidad|unita|eenheid)$/;
 const NOTE_NAME_PATTERN =
 	/^(?:notes?|comments?|remarks?|memo|notiz(?:en)?|kommentar|bemerkung(?:en)?|notas?|commentaires?|remarques?|comentarios?|observacoes|opmerking(?:en)?|メモ|备注)$/;
 
 /** Returns the lowercase words of "Avg HR", "avg_hr" or "avgHr", without accents. */
 export function splitWords(text: string): string[] {
-	return foldText(text.slice(0, MAX_HEADER_LENGTH).replace(/([a-z]{3})([A-Z])/g, '$1 $2'))
+	return foldText(text.slice(0, MAX_HEADER_LENGTH).replace(/([A-Za-z][a-z]{2})([A-Z])/g, '$1 $2'))
 		.split(WORD_SEPARATOR_PATTERN)
 		.filter((word) => word !== '');
+}
+
+export function hasWord(text: string, words: ReadonlySet<string>): boolean {
+	return splitWords(text).some((word) => words.has(word));
+}
+
+/** Returns a key for each column that survives reordering. Repeated headers are numbered. */
+export function listColumnKeys(headers: readonly string[]): string[] {
+	const countByName = new Map<string, number>();
+	return headers.map((header) => {
+		const name = header.slice(0, MAX_HEADER_LENGTH).toLowerCase();
+		const count = (countByName.get(name) ?? 0) + 1;
+		countByName.set(name, count);
+		return count === 1 ? name : `${name}\n${count}`;
+	});
 }
 
 /** Returns whether `text` is in the unit table or is a ratio such as "mg/dL". */
@@ -60,7 +71,7 @@ function normalizeName(header: string): string {
 }
 
 export function isDateHeader(header: string): boolean {
-	const words = splitWords(header);
+	const words = splitWords(header.replace('/', ' '));
 	return words.some((word) => DATE_WORDS.has(word)) || DATE_NAME_PATTERN.test(words.join(' '));
 }
 
@@ -68,12 +79,18 @@ export function isDayHeader(header: string): boolean {
 	return DAY_NAME_PATTERN.test(normalizeName(header));
 }
 
-export function isEndHeader(header: string): boolean {
-	return splitWords(header).some((word) => END_WORDS.has(word));
+/** Returns whether `header` can name a time of day. Its cells and the other columns decide. */
+export function isTimeHeader(header: string): boolean {
+	return hasWord(header, TIME_WORDS) || hasWord(header, CLOCK_WORDS);
 }
 
-export function isTimeHeader(header: string): boolean {
-	return TIME_NAME_PATTERN.test(normalizeName(header));
+/** Returns whether `header` names a moment, such as "Start", "End time" or "Woke up". */
+export function isClockHeader(header: string): boolean {
+	return hasWord(header, CLOCK_WORDS) || MOMENT_NAME_PATTERN.test(normalizeName(header));
+}
+
+export function isUnitHeader(header: string): boolean {
+	return UNIT_NAME_PATTERN.test(normalizeName(header));
 }
 
 /** Returns the next column if it holds the unit of each value: "Distance", then "Distance Unit". */

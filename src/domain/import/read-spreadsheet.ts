@@ -1,13 +1,10 @@
-import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
+import { TimeSlicer } from '@/domain/time-slicer';
 
-import { addDateColumn } from './file/add-date-column';
-import { locateTable } from './file/locate-table';
-import { profileColumn } from './file/profile-column';
 import { readCsv } from './file/read-csv';
 import { readWorkbook } from './file/read-workbook';
-import { MAX_COLUMN_COUNT, MAX_FILE_BYTE_LENGTH, MAX_ROW_COUNT } from './limits';
-import { mapInBatches } from './map-in-batches';
-import type { Grid, Sheet } from './sheet';
+import { createSheet } from './layout/create-sheet';
+import { MAX_FILE_BYTE_LENGTH } from './limits';
+import type { Sheet } from './sheet';
 import { assertWithinLimit, SpreadsheetError } from './spreadsheet-error';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -36,35 +33,21 @@ function assertNotCompoundFile(bytes: Uint8Array): void {
 	throw new SpreadsheetError('unsupported', 'bytes is a compound file such as XLS');
 }
 
-async function createSheet(grid: Grid): Promise<Sheet> {
-	const table = locateTable(grid);
-	assertWithinLimit('too-many-rows', 'rowCount', table.rows.length, MAX_ROW_COUNT);
-	assertWithinLimit('too-many-columns', 'columnCount', table.headers.length, MAX_COLUMN_COUNT);
-
-	const { headers, rows } = addDateColumn(table);
-	const tableRows = rows.filter((row) => !row.layoutError);
-	const profiles = await mapInBatches(
-		[...headers.keys()],
-		(columnIndex) => profileColumn(tableRows, columnIndex, grid.source),
-		{ cellCountPerItem: tableRows.length },
-	);
-	return { ...grid, headers, rows, profiles };
-}
-
 /**
  * Returns the sheets of a CSV or XLSX file that have data rows, or rejects with `SpreadsheetError`.
- * The caller checks the unzipped size of a ZIP file first.
+ * The caller checks the unzipped size of a ZIP file first. `fileName` can supply a missing year.
  */
-export async function readSpreadsheet(bytes: Uint8Array): Promise<[Sheet, ...Sheet[]]> {
+export async function readSpreadsheet(
+	bytes: Uint8Array,
+	fileName = '',
+): Promise<[Sheet, ...Sheet[]]> {
 	assertFileSize(bytes.length);
 	assertNotCompoundFile(bytes);
-	const grids = isZipFile(bytes) ? await readWorkbook(bytes) : [await readCsv(bytes)];
+	const slicer = new TimeSlicer();
+	const grids = isZipFile(bytes) ? await readWorkbook(bytes, slicer) : [readCsv(bytes)];
 
 	const sheets: Sheet[] = [];
-	for (const grid of grids) {
-		await yieldToEventLoop();
-		sheets.push(await createSheet(grid));
-	}
+	for (const grid of grids) sheets.push(await createSheet(grid, fileName, slicer));
 	const [firstSheet, ...otherSheets] = sheets.filter(({ rows }) => rows.length > 0);
 	if (!firstSheet) throw new SpreadsheetError('empty', 'bytes contains no data row');
 	return [firstSheet, ...otherSheets];

@@ -8,11 +8,13 @@ import { isPlaceholder, isTextPlaceholder } from './cells/placeholders';
 import { hasPairs, splitPair } from './cells/split-pair';
 import type { RowError } from './converted-row';
 import { findUnitColumn } from './header';
-import type { ColumnMapping, MappedField } from './mapping/column-mapping';
+import { type ColumnMapping, listMappedFields, type MappedField } from './mapping/column-mapping';
 import { resolveColumnFormat } from './mapping/resolve-column-format';
 import { type Cell, getCell, type Sheet, type SheetRow } from './sheet';
 
 type ReaderOptions = ColumnMapping & ParseOptions & { readonly fields: readonly FieldDef[] };
+
+type ValueReader = (row: SheetRow) => FieldValue | RowError | undefined;
 
 export function isEmptyText({ source }: Sheet, cell: Cell): boolean {
 	return source === 'tare-csv' ? cell === '' : isTextPlaceholder(cell);
@@ -62,12 +64,7 @@ function createParserLookup(
 	};
 }
 
-/** Creates a reader that returns a row's value of `field`, if any, or the reason why it is invalid. */
-export function createValueReader(
-	sheet: Sheet,
-	field: FieldDef,
-	options: ReaderOptions,
-): (row: SheetRow) => FieldValue | RowError | undefined {
+function createFieldReader(sheet: Sheet, field: FieldDef, options: ReaderOptions): ValueReader {
 	const columnIndex = options.columnIndexByFieldId[field.id];
 	const getParser =
 		columnIndex === undefined
@@ -84,5 +81,35 @@ export function createValueReader(
 			!isEmpty && value === undefined ? typeError : validateValue(field, value);
 		if (!valueError) return value;
 		return { code: 'invalid-value', cellText: String(cell), field, valueError };
+	};
+}
+
+/**
+ * Creates a reader that returns a row's value of `field`, if any, or the reason why it is invalid.
+ * A text field that shares its column with a typed field takes just the cells of another type.
+ */
+export function createValueReader(
+	sheet: Sheet,
+	field: FieldDef,
+	options: ReaderOptions,
+): ValueReader {
+	const readValue = createFieldReader(sheet, field, options);
+	const isText = field.type === 'text';
+	const partner = listMappedFields(options.fields, options).find(
+		(other) =>
+			other.columnIndex === options.columnIndexByFieldId[field.id] &&
+			(other.field.type === 'text') !== isText,
+	);
+	if (!partner || field.required || partner.field.required) return readValue;
+
+	const readTypedValue = isText ? createFieldReader(sheet, partner.field, options) : readValue;
+	return (row) => {
+		const result = readTypedValue(row);
+		const isOtherType =
+			typeof result === 'object' &&
+			'valueError' in result &&
+			result.valueError.code === 'invalid-type';
+		if (isText) return isOtherType ? readValue(row) : undefined;
+		return isOtherType ? undefined : result;
 	};
 }

@@ -1,29 +1,40 @@
 import { useState } from 'react';
 
-import { getTargetTopic, type ImportPlan } from '@/domain/import/import-plan';
+import type { ImportPlans } from '@/domain/import/plan/import-plan';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useFormatter } from '@/hooks/use-formatter';
-import { type ImportResult, importRows } from '@/services/import/import-service';
+import { commitImport, type ImportResult } from '@/services/import/import-service';
 import { type ImportPreview, previewImport } from '@/services/import/preview-import';
+
+interface PreviewStep {
+	readonly name: 'preview';
+	readonly preview: ImportPreview;
+	readonly omitsConflicts: boolean;
+}
 
 type ImportStep =
 	| { readonly name: 'source' | 'mapping' }
 	| { readonly name: 'converting' | 'saving'; readonly fraction: number }
-	| { readonly name: 'preview'; readonly preview: ImportPreview }
-	| { readonly name: 'report'; readonly preview: ImportPreview; readonly result: ImportResult };
+	| PreviewStep
+	| {
+			readonly name: 'report';
+			readonly preview: ImportPreview;
+			readonly results: readonly ImportResult[];
+	  };
 
 interface ImportSteps {
 	readonly step: ImportStep;
 	readonly showSource: () => void;
 	readonly showMapping: () => void;
 	readonly showPreview: () => void;
-	readonly startImport: (preview: ImportPreview) => void;
+	readonly setOmitsConflicts: (omitsConflicts: boolean) => void;
+	readonly startImport: (previewStep: PreviewStep) => void;
 }
 
 /** A step that fails returns to the one before it, with the user's choices intact. */
 export function useImportSteps(
-	plan: ImportPlan,
+	plans: ImportPlans,
 	initialStepName: 'source' | 'mapping',
 ): ImportSteps {
 	const services = useServices();
@@ -38,23 +49,22 @@ export function useImportSteps(
 	const previewAction = useAsyncAction(async () => {
 		const showProgress = (fraction: number): void => setStep({ name: 'converting', fraction });
 		showProgress(0);
-		const preview = await previewImport(services, plan, locale, showProgress).catch(
+		const preview = await previewImport(services, plans, locale, showProgress).catch(
 			(error: unknown) => restoreStep({ name: 'mapping' }, error),
 		);
-		setStep({ name: 'preview', preview });
+		setStep({ name: 'preview', preview, omitsConflicts: false });
 	}, 'Couldn’t check your rows');
 
-	const importAction = useAsyncAction(async (preview: ImportPreview) => {
+	const importAction = useAsyncAction(async (previewStep: PreviewStep) => {
+		const { preview, omitsConflicts } = previewStep;
 		const showProgress = (fraction: number): void => setStep({ name: 'saving', fraction });
 		showProgress(0);
-		const result = await importRows(
-			services,
-			getTargetTopic(plan),
-			preview.rows,
-			showProgress,
-		).catch((error: unknown) => restoreStep({ name: 'preview', preview }, error));
+		const results = await commitImport(services, preview, {
+			omitsConflicts,
+			onProgress: showProgress,
+		}).catch((error: unknown) => restoreStep(previewStep, error));
 		services.adapters.haptics.playEffect('success');
-		setStep({ name: 'report', preview, result });
+		setStep({ name: 'report', preview, results });
 	}, 'Couldn’t import your rows');
 
 	return {
@@ -62,6 +72,8 @@ export function useImportSteps(
 		showSource: () => setStep({ name: 'source' }),
 		showMapping: () => setStep({ name: 'mapping' }),
 		showPreview: previewAction.run,
+		setOmitsConflicts: (omitsConflicts) =>
+			setStep(step.name === 'preview' ? { ...step, omitsConflicts } : step),
 		startImport: importAction.run,
 	};
 }

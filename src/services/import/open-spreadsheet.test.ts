@@ -43,7 +43,7 @@ test.each([
 		() => zipSync({ sheet: new Uint8Array(MAX_UNZIPPED_BYTE_LENGTH + 1) }, { level: 1 }),
 	],
 	['too-many-rows', () => buildWorkbook({ Log: buildLongSheet([18, 'sweet']) })],
-	['too-many-columns', () => buildWorkbook({ Log: [Array(201).fill(1)] })],
+	['too-many-columns', () => buildWorkbook({ Log: [[...Array(16_383), 1]] })],
 	['damaged', () => buildWorkbook({ Log: LOG_ROWS }).slice(0, 2000)],
 ])('rejects a file as %s before parsing it', async (expectedCode, createContent) => {
 	const device = await createTestDevice();

@@ -16,7 +16,7 @@ export async function openSpreadsheet(
 		assertFileSize((await fileSystem.getByteLength(uri)) ?? 0);
 		const bytes = await fileSystem.readBytes(uri);
 		if (isZipFile(bytes)) await assertWorkbookLimits(adapters, uri);
-		return { fileName: name, sheets: await readSpreadsheet(bytes) };
+		return { fileName: name, sheets: await readSpreadsheet(bytes, name) };
 	} finally {
 		await deleteTemporaryPath(adapters, uri);
 	}

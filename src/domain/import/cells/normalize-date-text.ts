@@ -1,4 +1,5 @@
 import { foldText } from '@/domain/fold-text';
+import { MONTH_INDEXES } from '@/domain/parser/readers/date-words';
 
 /** Each pattern matches one spelling, and its replacement is one that the note parser reads. */
 const REWRITES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
@@ -19,7 +20,11 @@ const REWRITES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
 	// "2025-Jan-31".
 	[/^(\d{4})[-/ ]([a-z]{3,})[-/ ](\d\d?)\b/i, '$3 $2 $1'],
 	// "31 de enero de 2025".
-	[/(\d) de (\S+) del? /i, '$1 $2 '],
+	[/ del? /gi, ' '],
+	// "5.1." or "05.01", without a year.
+	[/^(\D{2,10} )?(\d)\.(?=\d\d?\.?(?: |$))/, '0$2.'],
+	[/^(\D{2,10} )?(\d\d)\.(\d)\.(?= |$)/, '$2.0$3.'],
+	[/^(\d\d\.\d\d)(?= |$)/, '$1.'],
 ];
 
 /** The English abbreviation, then the Western European spellings that notes do not have. */
@@ -42,6 +47,12 @@ const WORD_PATTERN = /[a-zà-ÿ]{3,}/gi;
 function translateMonth(word: string): string {
 	const foldedWord = foldText(word);
 	return MONTH_SPELLINGS.find((spellings) => spellings.includes(foldedWord))?.[0] ?? word;
+}
+
+/** January is 1. */
+export function findMonthNumber(word: string): number | undefined {
+	const monthIndex = MONTH_INDEXES.get(foldText(translateMonth(word)));
+	return monthIndex === undefined ? undefined : monthIndex + 1;
 }
 
 /** Rewrites the date spellings that only exports use. */

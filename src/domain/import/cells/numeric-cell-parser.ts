@@ -9,6 +9,7 @@ import type { Unit } from '@/domain/units/unit-table';
 import type { FieldDef } from '@tare/protocol/field';
 
 import type { ColumnFormat } from './column-format';
+import { removeQualifier } from './qualifier';
 
 const UNITLESS_FIELD: FieldDef = { id: '', name: '', type: 'number', required: false, aliases: [] };
 const EXPONENT_PATTERN = /^[-+]?\d+(?:[.,]\d+)?e[-+]?\d+$/i;
@@ -54,7 +55,8 @@ export function createNumericCellParser(
 		return fitQuantity(createUnitQuantity([value], [columnUnit]), numericField)?.value;
 	}
 
-	return (cell) => {
+	return (rawCell) => {
+		const cell = typeof rawCell === 'number' ? rawCell : removeQualifier(rawCell);
 		const plainNumber = parsePlainNumber(cell, decimalSeparator);
 		if (plainNumber !== undefined) return convertToFieldUnit(plainNumber);
 

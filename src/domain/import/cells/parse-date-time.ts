@@ -1,21 +1,27 @@
 import { foldText } from '@/domain/fold-text';
 import type { Cell } from '@/domain/import/sheet';
 import { MONTH_INDEXES } from '@/domain/parser/readers/date-words';
+import type { DateOrder } from '@/domain/parser/readers/locale-conventions';
 import { type DateOptions, readDate } from '@/domain/parser/readers/read-date';
 import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { normalizeDateText } from './normalize-date-text';
 import { parseTimeText, type TimeOfDay } from './parse-time';
 import { formatSerialDate, parseSerial } from './serial-date';
 
-interface DateTime {
+export interface DateTime {
 	/** 12:00 local time on the day that the cell names. */
 	readonly day: Date;
 	readonly time?: TimeOfDay;
 }
 
 const MAX_DATE_TIME_LENGTH = 80;
+const PROBE_YEAR = 2024;
+/** "05.01" is a number too. */
+const DAY_DOT_MONTH_PATTERN = /^\d\d?\.\d\d$/;
+/** A digit with a month's name, or the final dot of "5.1.". */
+const SPELLED_DAY_PATTERN = /\d.*[a-z]{3}|[a-z]{3}.*\d|\d\.\d\d?\.(?: |$)/;
 const NUMBER_PATTERN = /^\d+(?:[.,]\d+)?$/;
 /** "20250131", "202501310740" or "20250131T074000Z". */
 const COMPACT_PATTERN = /^((?:19|20)\d\d)([01]\d)([0-3]\d)(?:[T_ ]?(\d{4}(?:\d\d)?Z?))?$/;
@@ -90,7 +96,7 @@ export function parseDateTime(cell: Cell, options: DateOptions): DateTime | unde
 	const compactMatch = COMPACT_PATTERN.exec(text);
 	if (compactMatch)
 		return parseParts(compactMatch.slice(1, 4).join('-'), compactMatch[4], options);
-	if (!NUMBER_PATTERN.test(text)) {
+	if (!NUMBER_PATTERN.test(text) || DAY_DOT_MONTH_PATTERN.test(text)) {
 		return (
 			parseDateTimeText(text, options) ?? parseDateTimeText(normalizeDateText(text), options)
 		);
@@ -101,26 +107,26 @@ export function parseDateTime(cell: Cell, options: DateOptions): DateTime | unde
 	return parseDateTimeText(formatSerialDate(serial) ?? '', options);
 }
 
-/** A date without a time is 12:00 local time. */
-export function convertToTimestamp({ day, time }: DateTime): number {
-	if (!time) return day.getTime();
-	const parts = [
-		day.getFullYear(),
-		day.getMonth(),
-		day.getDate(),
-		0,
-		0,
-		0,
-		time.clockMs,
-	] as const;
-	return time.utcOffsetMs === undefined
-		? new Date(...parts).getTime()
-		: Date.UTC(...parts) - time.utcOffsetMs;
+/** Returns the date and clock reading as if they were UTC. A date without a time is 12:00. */
+export function getWallTime({ day, time }: DateTime): number {
+	return (
+		Date.UTC(day.getFullYear(), day.getMonth(), day.getDate()) + (time?.clockMs ?? 12 * HOUR_MS)
+	);
 }
 
-/** Parses `cell` only to learn whether it is a date, which depends on no option. */
-export function probeDateTime(cell: Cell): DateTime | undefined {
-	return parseDateTime(cell, { dateOrder: 'day-first', referenceTime: new Date(0) });
+export function convertToTimestamp(dateTime: DateTime): number {
+	const { day, time } = dateTime;
+	if (!time) return day.getTime();
+	if (time.utcOffsetMs !== undefined) return getWallTime(dateTime) - time.utcOffsetMs;
+	return new Date(day).setHours(0, 0, 0, time.clockMs);
+}
+
+/** Parses `cell` to learn about it. A date without a year falls in a leap year. */
+export function probeDateTime(
+	cell: Cell,
+	dateOrder: DateOrder = 'day-first',
+): DateTime | undefined {
+	return parseDateTime(cell, { dateOrder, referenceTime: new Date(PROBE_YEAR, 11, 31) });
 }
 
 /** Returns whether a date states its year, as every serial date and Unix time does. */
@@ -132,4 +138,12 @@ export function hasYear(dateCell: Cell): boolean {
 export function isFullDate(cell: Cell): boolean {
 	const text = String(cell);
 	return !NUMBER_PATTERN.test(text) && hasYear(text) && probeDateTime(text) !== undefined;
+}
+
+/** Returns whether `cell` can only be a date: a full one, or a day such as "2 Jan" or "5.1.". */
+export function isSpelledDate(cell: Cell): boolean {
+	if (typeof cell === 'number' || cell.length > MAX_DATE_TIME_LENGTH || !/\d/.test(cell))
+		return false;
+	if (hasYear(cell)) return isFullDate(cell);
+	return SPELLED_DAY_PATTERN.test(foldText(cell)) && probeDateTime(cell) !== undefined;
 }

@@ -12,6 +12,9 @@ export interface TimeOfDay {
 	readonly utcOffsetMs?: number;
 }
 
+export const MERIDIEM_PATTERN = /\d\s?(?:[ap]\.?\s?m\.?|uhr)$/i;
+/** People pad the hour of a morning, but rarely the minutes of a result. */
+export const PADDED_MORNING_PATTERN = /^0[5-9]/;
 const SECOND_FRACTION_PATTERN = /(:\d\d:\d\d)[.,](\d+)/;
 /** "7.40", "7h40", "0740" or "07.40.15". */
 const COLONLESS_PATTERN = /^(\d\d?)[.h]?(\d\d)(?:\.?(\d\d))?$/;

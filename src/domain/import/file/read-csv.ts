@@ -3,10 +3,12 @@ import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 
 import { unescapeFormula } from '@/domain/import/formula-escape';
-import type { Grid } from '@/domain/import/sheet';
-import { SpreadsheetError } from '@/domain/import/spreadsheet-error';
+import { MAX_COLUMN_COUNT, MAX_LINE_COUNT } from '@/domain/import/limits';
+import type { Grid, SheetRow } from '@/domain/import/sheet';
+import { assertWithinLimit, SpreadsheetError } from '@/domain/import/spreadsheet-error';
 
-import { normalizeCellText, readGridRows } from './read-grid-rows';
+import { createGridCounter } from './grid-counter';
+import { normalizeCellText } from './normalize-cell-text';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 16_384;
@@ -17,7 +19,7 @@ const CONTROL_CHARACTER_PATTERN = /[\x01-\x08\x0e-\x1a]/g;
 /** PDF, RTF, JSON, XML and HTML. */
 const OTHER_FORMAT_PATTERN = /^\s*(?:%PDF|\{\s*["\\]|\[\s*[{[]|<[?!]|<html|<table)/i;
 /** Excel's delimiter declaration, which it does not show as a row. */
-const DELIMITER_LINE_PATTERN = /^"?sep=(.)"?\n/i;
+const DELIMITER_LINE_PATTERN = /^"?sep=(.)"?\r?\n/i;
 const TARE_EXPORT_PATTERN = /^"?Measured at"?,[^]*?Note"?(\r?\n)"?[\d-]{10}T[\d:]{8}\.\d{3}[Z+-]/;
 /** A cell with a digit, and no delimiter other than one decimal comma. */
 const SINGLE_VALUE_PATTERN = /^[^,;\t|]*\d(?:,\d+)?[^,;\t|]*$/;
@@ -31,6 +33,14 @@ function assertCsvText(sample: string): void {
 	const isBinary = controlCount > sample.length * MAX_CONTROL_CHARACTER_SHARE;
 	if (isBinary || OTHER_FORMAT_PATTERN.test(sample)) {
 		throw new SpreadsheetError('unsupported', 'bytes is neither CSV text nor a workbook');
+	}
+}
+
+/** Runs before the replacements, which allocate for each line of the whole text. */
+function assertLineCount(text: string): void {
+	const lineEndPattern = /\r\n?|\n/g;
+	for (let lineCount = 1; lineEndPattern.test(text); lineCount += 1) {
+		assertWithinLimit('too-many-rows', 'lineCount', lineCount, MAX_LINE_COUNT);
 	}
 }
 
@@ -57,7 +67,7 @@ function detectDelimiter(sample: string): string {
 /** Papa Parse recognises an opening quote only directly after the delimiter. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 	if (!text.includes(' "')) return text;
-	const boundary = `[${delimiter}\n]`;
+	const boundary = `[${delimiter}\r\n]`;
 	const quotedCell = new RegExp(`(^|${boundary}) *((?:"[^"]*")+)(?= *(?:${boundary}|$))`, 'g');
 	return text.replace(quotedCell, '$1$2');
 }
@@ -67,40 +77,59 @@ function readCellText(cellText: string): string {
 	return text.startsWith('=') ? text.replace(TEXT_FORMULA_PATTERN, '$1') : unescapeFormula(text);
 }
 
-async function parseRows(
+/** Returns the non-blank rows, and stops at the first that exceeds a limit. */
+function parseRows(
 	text: string,
 	config: Pick<Papa.ParseConfig, 'delimiter' | 'newline'>,
 	readCell: (cellText: string) => string,
-): Promise<Grid['rows']> {
-	const { data: records, errors } = Papa.parse<string[]>(text, config);
-	// An unbalanced quote merges the following rows into one cell.
-	const quoteError = errors.find(({ type }) => type === 'Quotes');
-	if (quoteError) {
-		const rowNumber = (quoteError.row ?? 0) + 1;
-		const message = `row ${rowNumber} is invalid CSV: ${quoteError.message}`;
-		throw new SpreadsheetError('unbalanced-quotes', message, rowNumber);
+): SheetRow[] {
+	const countRow = createGridCounter();
+	const rows: SheetRow[] = [];
+	let rowNumber = 0;
+
+	function addRow({ data: record, errors }: Papa.ParseStepResult<string[]>): void {
+		rowNumber += 1;
+		// An unbalanced quote merges the following rows into one cell.
+		const quoteError = errors.find(({ type }) => type === 'Quotes');
+		if (quoteError) {
+			const message = `row ${rowNumber} is invalid CSV: ${quoteError.message}`;
+			throw new SpreadsheetError('unbalanced-quotes', message, rowNumber);
+		}
+		const columnCount = record.findLastIndex((cell) => cell && readCell(cell)) + 1;
+		if (columnCount === 0) return;
+		countRow(columnCount);
+		// Trailing empty cells reveal an unquoted delimiter, so some are kept.
+		rows.push({
+			rowNumber,
+			cells: record.slice(0, columnCount + MAX_COLUMN_COUNT).map(readCell),
+		});
 	}
-	return readGridRows(records, readCell);
+
+	// The fast mode splits the whole text into lines before the first step.
+	Papa.parse<string[]>(text, { ...config, fastMode: false, step: addRow });
+	return rows;
 }
 
-export async function readCsv(bytes: Uint8Array): Promise<Grid> {
+export function readCsv(bytes: Uint8Array): Grid {
 	const fileText = ensureString(bytes);
 	const sample = fileText.slice(0, SAMPLE_LENGTH);
 	const exportMatch = TARE_EXPORT_PATTERN.exec(sample);
 	if (exportMatch) {
 		const newline = exportMatch[1] === '\n' ? '\n' : '\r\n';
-		const rows = await parseRows(fileText, { delimiter: ',', newline }, unescapeFormula);
+		const rows = parseRows(fileText, { delimiter: ',', newline }, unescapeFormula);
 		return { name: '', source: 'tare-csv', rows };
 	}
 
 	assertCsvText(sample);
-	const text = fileText.replace(/\r\n?/g, '\n').trimEnd();
+	assertLineCount(fileText);
+	// The carriage return of a CRLF line end is trimmed with the last cell.
+	const text = fileText.replace(/\r(?!\r?\n)/g, '\n').trimEnd();
 	const delimiter =
-		DELIMITER_LINE_PATTERN.exec(text)?.[1] ?? detectDelimiter(text.slice(0, SAMPLE_LENGTH));
-	const rows = await parseRows(
+		DELIMITER_LINE_PATTERN.exec(text)?.[1] ?? detectDelimiter(sample.replace(/\r\n?/g, '\n'));
+	const rows = parseRows(
 		removeSpacesBeforeQuotes(text.replace(DELIMITER_LINE_PATTERN, ''), delimiter),
 		{ delimiter, newline: '\n' },
 		readCellText,
 	);
-	return { name: '', source: 'csv', rows };
+	return { name: '', source: 'csv', rows, delimiter };
 }

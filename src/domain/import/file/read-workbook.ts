@@ -1,11 +1,15 @@
 // Metro evaluates xlsx on first use. `require` would select a build with 800 KB of code pages.
 import { type CellObject, read, type WorkBook, type WorkSheet } from 'xlsx';
 
-import type { Cell, Grid } from '@/domain/import/sheet';
+import { type Cell, type Grid, isFilled, type SheetRow } from '@/domain/import/sheet';
 import { SpreadsheetError, type SpreadsheetErrorCode } from '@/domain/import/spreadsheet-error';
+import type { TimeSlicer } from '@/domain/time-slicer';
 
+import { fillMergedCells } from './fill-merged-cells';
+import { createGridCounter } from './grid-counter';
+import { normalizeCellText } from './normalize-cell-text';
 import { classifyNumberFormat, formatNumberCell, type NumberFormatKind } from './number-formats';
-import { normalizeCellText, readGridRows } from './read-grid-rows';
+import { removeHyperlinks } from './remove-hyperlinks';
 
 const ERROR_TEXT_BY_CODE: Readonly<Record<number, string>> = {
 	0x00: '#NULL!',
@@ -27,7 +31,7 @@ function classifyParseError(message: string): SpreadsheetErrorCode {
 
 function parseWorkbook(bytes: Uint8Array): WorkBook {
 	try {
-		return read(bytes, {
+		return read(removeHyperlinks(bytes), {
 			type: 'array',
 			dense: true,
 			cellNF: true,
@@ -41,26 +45,55 @@ function parseWorkbook(bytes: Uint8Array): WorkBook {
 	}
 }
 
-async function readWorksheet(name: string, worksheet: WorkSheet, is1904: boolean): Promise<Grid> {
+async function readWorksheet(
+	name: string,
+	worksheet: WorkSheet,
+	is1904: boolean,
+	slicer: TimeSlicer,
+): Promise<Grid> {
 	const kindByFormat = new Map<CellObject['z'], NumberFormatKind>();
-	const hourColumnIndexes = new Set<number>();
+	const hourCells = new Set<Cell>();
+	const countRow = createGridCounter();
+	const rows: SheetRow[] = [];
 
-	function readCell({ t: type, v: value, z: format }: CellObject, columnIndex: number): Cell {
+	function readCell({ t: type, v: value, z: format }: CellObject): Cell {
 		if (type === 'e') return ERROR_TEXT_BY_CODE[Number(value)] ?? '#ERROR!';
 		if (typeof value !== 'number') return normalizeCellText(String(value ?? ''));
 
 		const kind = kindByFormat.get(format) ?? classifyNumberFormat(String(format ?? ''));
 		kindByFormat.set(format, kind);
-		if (kind === 'hours-minutes') hourColumnIndexes.add(columnIndex);
-		return formatNumberCell(value, kind, is1904);
+		const cell = formatNumberCell(value, kind, is1904);
+		if (kind === 'hours-minutes') hourCells.add(cell);
+		return cell;
 	}
 
-	const rows = await readGridRows<CellObject>(worksheet['!data'] ?? [], readCell);
-	return { name, source: 'workbook', rows, hourColumnIndexes, is1904 };
+	// Both levels of the array are sparse, so only their keys are visited.
+	await slicer.visitItems(
+		Object.entries<CellObject[]>(worksheet['!data'] ?? []),
+		([rowKey, record]) => {
+			const cells: Cell[] = [];
+			for (const [columnKey, sourceCell] of Object.entries(record)) {
+				const cell = readCell(sourceCell);
+				if (!isFilled(cell)) continue;
+				while (cells.length < Number(columnKey)) cells.push('');
+				cells.push(cell);
+			}
+			if (cells.length === 0) return;
+			countRow(cells.length);
+			rows.push({ rowNumber: Number(rowKey) + 1, cells });
+		},
+	);
+	return {
+		name,
+		source: 'workbook',
+		rows: fillMergedCells(rows, worksheet['!merges'] ?? []),
+		hourCells,
+		is1904,
+	};
 }
 
 /** Returns the visible worksheets. A formula cell has the result that was saved with it. */
-export async function readWorkbook(bytes: Uint8Array): Promise<Grid[]> {
+export async function readWorkbook(bytes: Uint8Array, slicer: TimeSlicer): Promise<Grid[]> {
 	const { SheetNames: names, Sheets: worksheets, Workbook: metadata } = parseWorkbook(bytes);
 	const is1904 = Boolean(metadata?.WBProps?.date1904);
 	const grids: Grid[] = [];
@@ -69,7 +102,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Grid[]> {
 		// xlsx omits a worksheet that it cannot parse.
 		const worksheet = worksheets[name];
 		if (!worksheet) throw new SpreadsheetError('damaged', `worksheet "${name}" is unreadable`);
-		grids.push(await readWorksheet(name, worksheet, is1904));
+		grids.push(await readWorksheet(name, worksheet, is1904, slicer));
 	}
 	return grids;
 }

@@ -9,6 +9,8 @@ export interface ColumnMapping {
 	readonly noteColumnIndex?: number;
 	/** The user's answers to ambiguities. */
 	readonly formatByColumnIndex?: Readonly<Record<number, Partial<ColumnFormat> | undefined>>;
+	/** The user's year for the earliest date that has none. */
+	readonly firstYear?: number;
 }
 
 export interface MappedField {
@@ -35,13 +37,31 @@ export function listMappedFields(
 	});
 }
 
-export function listUnusedHeaders(headers: readonly string[], mapping: ColumnMapping): string[] {
-	const usedIndexes = new Set([
+/** Lists the date column, then the mapped fields. */
+export function listReadColumns(
+	fields: readonly FieldDef[],
+	mapping: ColumnMapping,
+): MappedField[] {
+	const dateColumns = mapping.timestampColumnIndexes
+		.slice(0, 1)
+		.map((columnIndex) => ({ field: TIMESTAMP_FIELD, columnIndex }));
+	return [...dateColumns, ...listMappedFields(fields, mapping)];
+}
+
+export function indexColumnsByFieldId(
+	mappedFields: readonly MappedField[],
+): Record<string, number> {
+	return Object.fromEntries(
+		mappedFields.map(({ field, columnIndex }) => [field.id, columnIndex]),
+	);
+}
+
+export function listUsedColumns(mapping: ColumnMapping): number[] {
+	return [
 		...Object.values(mapping.columnIndexByFieldId),
 		...mapping.timestampColumnIndexes,
 		mapping.noteColumnIndex,
-	]);
-	return headers.filter((_, columnIndex) => !usedIndexes.has(columnIndex));
+	].filter((columnIndex) => columnIndex !== undefined);
 }
 
 export function setColumnFormat(

@@ -5,16 +5,11 @@ import type { Cell, Evidence, Sheet } from '@/domain/import/sheet';
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 
-import {
-	type ColumnMapping,
-	listMappedFields,
-	type MappedField,
-	TIMESTAMP_FIELD,
-} from './column-mapping';
+import { type ColumnMapping, listReadColumns, type MappedField } from './column-mapping';
 import { listColumnUnits } from './list-column-units';
-import { findStatedColonFormat, resolveColumnFormat } from './resolve-column-format';
+import { findCertainColonFormat, resolveColumnFormat } from './resolve-column-format';
 
-export interface Interpretation {
+interface Interpretation {
 	/** Pass it to `setColumnFormat` to select this interpretation. */
 	readonly format: Partial<ColumnFormat>;
 	/** The value of the ambiguous cell; undefined if it is then a type error. */
@@ -23,7 +18,7 @@ export interface Interpretation {
 }
 
 /** A property of a column's format that its cells leave open. */
-export interface Ambiguity extends MappedField {
+interface Ambiguity extends MappedField {
 	readonly property: keyof ColumnFormat;
 	readonly cell: Cell;
 	readonly interpretations: readonly Interpretation[];
@@ -39,7 +34,12 @@ function findUndecidedCell({ notations, ambiguousCell }: Evidence<string>): Cell
 	return notations.length === 1 ? undefined : ambiguousCell;
 }
 
-function listCandidates(sheet: Sheet, mappedField: MappedField, locale: string): Candidate[] {
+function listCandidates(
+	sheet: Sheet,
+	mappedField: MappedField,
+	mapping: ColumnMapping,
+	locale: string,
+): Candidate[] {
 	const { field, columnIndex } = mappedField;
 	const profile = sheet.profiles[columnIndex];
 	if (profile && field.type === 'date') {
@@ -48,7 +48,10 @@ function listCandidates(sheet: Sheet, mappedField: MappedField, locale: string):
 	}
 	if (!profile || !isNumericField(field)) return [];
 
-	const statedColonFormat = findStatedColonFormat(sheet.headers[columnIndex] ?? '');
+	// A remembered unit can be the one that the field had before.
+	const chosenUnit = mapping.formatByColumnIndex?.[columnIndex]?.unit;
+	const units = listColumnUnits(sheet, mappedField, locale);
+	const isOtherUnit = units.length === 0 && chosenUnit !== undefined && field.unit !== undefined;
 	return [
 		{
 			property: 'decimalSeparator',
@@ -57,13 +60,13 @@ function listCandidates(sheet: Sheet, mappedField: MappedField, locale: string):
 		},
 		{
 			property: 'colonFormat',
-			cell: statedColonFormat ? undefined : profile.colonCell,
+			cell: findCertainColonFormat(sheet, columnIndex) ? undefined : profile.colonCell,
 			notations: ['minutes-seconds', 'hours-minutes'],
 		},
 		{
 			property: 'unit',
 			cell: profile.bareNumberCell,
-			notations: listColumnUnits(sheet, mappedField, locale),
+			notations: isOtherUnit ? [chosenUnit, field.unit] : units,
 		},
 	];
 }
@@ -75,13 +78,9 @@ export function listAmbiguities(
 	mapping: ColumnMapping,
 	options: ParseOptions,
 ): Ambiguity[] {
-	const dateColumns = mapping.timestampColumnIndexes
-		.slice(0, 1)
-		.map((columnIndex) => ({ field: TIMESTAMP_FIELD, columnIndex }));
-
-	return [...dateColumns, ...listMappedFields(fields, mapping)].flatMap((mappedField) => {
+	return listReadColumns(fields, mapping).flatMap((mappedField) => {
 		const selectedFormat = resolveColumnFormat(sheet, mappedField, mapping, options.locale);
-		const candidates = listCandidates(sheet, mappedField, options.locale);
+		const candidates = listCandidates(sheet, mappedField, mapping, options.locale);
 		return candidates.flatMap(({ property, cell, notations }) => {
 			if (cell === undefined) return [];
 			const interpretations = notations.map((notation) => {

@@ -5,6 +5,7 @@ import { createNumericField, fitQuantity, type NumericField } from '@/domain/par
 import { createBareQuantity } from '@/domain/parser/readers/quantity';
 
 import type { MappedField } from './column-mapping';
+import { findIntervalUnit } from './duration-evidence';
 
 const DURATION_UNITS = ['s', 'min', 'h'];
 
@@ -38,7 +39,8 @@ export function listColumnUnits(
 
 	const impliedUnit = findSymbol(splitWords(bracketText).at(-1) ?? '') ?? findSymbol(unitWord);
 	if (isDuration) {
-		if (impliedUnit) return [impliedUnit];
+		const certainUnit = impliedUnit ?? findIntervalUnit(sheet, columnIndex);
+		if (certainUnit) return [certainUnit];
 		const sampleValue = parseFloat(String(sheet.profiles[columnIndex]?.bareNumberCell));
 		return [...new Set([guessDurationUnit(numericField, sampleValue || 1), ...DURATION_UNITS])];
 	}

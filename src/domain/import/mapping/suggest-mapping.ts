@@ -1,95 +1,71 @@
+import { greatest, sum } from 'd3-array';
+
 import { isNoteHeader } from '@/domain/import/header';
-import { getSamples, type Sheet } from '@/domain/import/sheet';
+import type { Sheet } from '@/domain/import/sheet';
 import type { FieldDef } from '@tare/protocol/field';
 
-import type { ColumnMapping } from './column-mapping';
-import { createMatchScorer, MATCH_SCORES, summarizeColumn } from './score-match';
-import { suggestDateColumn, suggestTimeColumn } from './suggest-timestamp-columns';
+import { type ColumnMapping, indexColumnsByFieldId } from './column-mapping';
+import type { ScoredColumn } from './column-score';
+import { assignColumns, listFieldMatches } from './match-fields';
+import { hasTimes, scoreDateColumns } from './score-date-columns';
+import { scoreTimeOfDay } from './score-time-of-day';
 
-/** Assigns the best matches first. A unit alone counts only if it leaves a single choice. */
-function matchFields(
-	sheet: Sheet,
-	fields: readonly FieldDef[],
-	columnIndexes: readonly number[],
-	locale: string,
-): Record<string, number> {
-	if (fields.length === 0) return {};
-	const columns = columnIndexes.map((columnIndex) => summarizeColumn(sheet, columnIndex));
-	let matches = fields
-		.flatMap((field) => {
-			const scoreColumn = createMatchScorer(field, locale);
-			return columns.map((column) => ({ field, column, score: scoreColumn(column) }));
-		})
-		.filter(({ score }) => score > MATCH_SCORES.none)
-		.sort((left, right) => right.score - left.score);
-
-	const columnIndexByFieldId: Record<string, number> = {};
-	for (let [match] = matches; match && match.score > MATCH_SCORES.unit; [match] = matches) {
-		const { field, column } = match;
-		columnIndexByFieldId[field.id] = column.columnIndex;
-		matches = matches.filter((other) => other.field !== field && other.column !== column);
-	}
-	for (const match of matches) {
-		const { field, column } = match;
-		const hasConflict = matches.some(
-			(other) => other !== match && (other.field === field || other.column === column),
-		);
-		if (!hasConflict) columnIndexByFieldId[field.id] = column.columnIndex;
-	}
-	return columnIndexByFieldId;
+interface TimestampChoice {
+	readonly columnIndexes: readonly number[];
+	readonly score: number;
 }
 
-function listOtherColumns(sheet: Sheet, usedIndexes: readonly (number | undefined)[]): number[] {
-	return [...sheet.headers.keys()].filter((columnIndex) => !usedIndexes.includes(columnIndex));
+const MAX_DATE_CHOICE_COUNT = 3;
+/** Scales a time of day to `MATCH_SCORES`: a doubtful one yields to a field named "Time". */
+const TIME_OF_DAY_WEIGHT = 12;
+
+/** Scores each column as the time of day of `dateIndex`, unless those dates have their own. */
+export function scoreTimeColumns(sheet: Sheet, dateIndex: number): ScoredColumn[] {
+	if (hasTimes(sheet, dateIndex)) return [];
+	return sheet.headers.map((_, columnIndex) => ({
+		columnIndex,
+		score: scoreTimeOfDay(sheet, columnIndex, dateIndex),
+	}));
 }
 
-/** Prefers a column that no date field matches, so "Roast date" is not taken for the entry's date. */
-function selectDateColumn(
-	sheet: Sheet,
-	fields: readonly FieldDef[],
-	locale: string,
-): number | undefined {
-	if (sheet.source === 'tare-csv') return 0;
-	const allIndexes = [...sheet.headers.keys()];
-	const dateFields = fields.filter(({ type }) => type === 'date');
-	const matchedIndexes = Object.values(matchFields(sheet, dateFields, allIndexes, locale));
-	return (
-		suggestDateColumn(sheet, listOtherColumns(sheet, matchedIndexes)) ??
-		suggestDateColumn(sheet, allIndexes)
-	);
+function listTimestampChoices(sheet: Sheet, locale: string): TimestampChoice[] {
+	if (sheet.source === 'tare-csv') return [{ columnIndexes: [0], score: 0 }];
+	return scoreDateColumns(sheet, locale)
+		.slice(0, MAX_DATE_CHOICE_COUNT)
+		.flatMap((date) => [
+			{ columnIndexes: [date.columnIndex], score: date.score },
+			...scoreTimeColumns(sheet, date.columnIndex)
+				.filter(({ score }) => score > 0)
+				.map((time) => ({
+					columnIndexes: [date.columnIndex, time.columnIndex],
+					score: date.score + time.score * TIME_OF_DAY_WEIGHT,
+				})),
+		]);
 }
 
-/** Suggests the date, time and note columns, and a column for each field by name, alias and unit. */
+/** Suggests the date, time of day and field columns that score highest together, and the note column. */
 export function suggestMapping(
 	sheet: Sheet,
 	fields: readonly FieldDef[],
 	locale: string,
 ): ColumnMapping {
-	const dateIndex = selectDateColumn(sheet, fields, locale);
 	const exportedNoteIndex = sheet.source === 'tare-csv' ? sheet.headers.length - 1 : undefined;
-	// "7:40 am" is a time of day even if a duration field is named "Time".
-	const clockIndexes = [...sheet.headers.keys()].filter((columnIndex) =>
-		getSamples(sheet, columnIndex).some((cell) => /\d\s?[ap]\.?m\.?$/i.test(String(cell))),
-	);
-	const clockIndex = suggestTimeColumn(sheet, clockIndexes, dateIndex);
-	const reservedIndexes = [dateIndex, clockIndex, exportedNoteIndex];
+	const allMatches = listFieldMatches(sheet, fields, locale);
+	const bestChoice = greatest(listTimestampChoices(sheet, locale), ({ columnIndexes, score }) => {
+		const matches = assignColumns(allMatches, [...columnIndexes, exportedNoteIndex]);
+		return score + sum(matches, (match) => match.score);
+	});
 
-	const columnIndexByFieldId = matchFields(
-		sheet,
-		fields,
-		listOtherColumns(sheet, reservedIndexes),
-		locale,
+	const timestampColumnIndexes = bestChoice?.columnIndexes ?? [];
+	const matches = assignColumns(allMatches, [...timestampColumnIndexes, exportedNoteIndex]);
+	const noteIndex = [...sheet.headers.keys()].find(
+		(index) =>
+			isNoteHeader(sheet.headers[index] ?? '') &&
+			!matches.some(({ columnIndex }) => columnIndex === index),
 	);
-	const unusedIndexes = listOtherColumns(sheet, [
-		...reservedIndexes,
-		...Object.values(columnIndexByFieldId),
-	]);
-	const timeIndex = clockIndex ?? suggestTimeColumn(sheet, unusedIndexes, dateIndex);
 	return {
-		columnIndexByFieldId,
-		timestampColumnIndexes: [dateIndex, timeIndex].filter((index) => index !== undefined),
-		noteColumnIndex:
-			exportedNoteIndex ??
-			unusedIndexes.find((index) => isNoteHeader(sheet.headers[index] ?? '')),
+		columnIndexByFieldId: indexColumnsByFieldId(matches),
+		timestampColumnIndexes,
+		noteColumnIndex: exportedNoteIndex ?? noteIndex,
 	};
 }

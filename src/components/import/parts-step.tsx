@@ -1,0 +1,105 @@
+import { type ReactNode, useState } from 'react';
+
+import { Section } from '@/components/layout/section';
+import { TopicIcon } from '@/components/topic/topic-icon';
+import { ListGroup } from '@/components/ui/list-group';
+import { SwitchRow } from '@/components/ui/list-row';
+import {
+	type ImportPlan,
+	type ImportPlans,
+	isSavedTopic,
+	listIncludedPlans,
+} from '@/domain/import/plan/import-plan';
+import type { Destination } from '@/domain/import/plan/plan-import';
+import { listEntryRows, type Sheet } from '@/domain/import/sheet';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { formatExcerpt } from './cell-excerpts';
+import { EntryColumnsSection } from './entry-columns-section';
+import { MappingFooter } from './mapping-footer';
+import { PartStep } from './part-step';
+import type { PlanEditorProps } from './plan-editor-props';
+import { QuestionSection } from './question-section';
+import { StepScreen } from './step-screen';
+
+interface PartRowProps extends PlanEditorProps {
+	readonly onPress: () => void;
+}
+
+function PartRow({ plan, onChange, onPress }: PartRowProps): ReactNode {
+	const { sheet, topic, isExcluded } = plan;
+	const rowsText = useFormatter().formatCount(listEntryRows(sheet).length, 'row', 'rows');
+	const isNewTopic = !isSavedTopic(plan.topic);
+	const partName = formatExcerpt(sheet.partName ?? '');
+	const description = isNewTopic ? `${rowsText} → New topic` : `${rowsText} → ${topic.name}`;
+	return (
+		<SwitchRow
+			leading={<TopicIcon topic={topic} />}
+			title={(isNewTopic && topic.name.trim()) || partName}
+			description={isExcluded ? `${rowsText} left out` : description}
+			isOn={!isExcluded}
+			onChange={(isOn) => onChange({ ...plan, isExcluded: !isOn })}
+			onPress={onPress}
+		/>
+	);
+}
+
+interface PartsStepProps {
+	readonly subtitle: string;
+	readonly plans: ImportPlans;
+	readonly onChange: (plan: ImportPlan) => void;
+	readonly onSelectDestination: (plan: ImportPlan, destination: Destination) => void;
+	readonly onBack: () => void;
+	readonly onContinue: () => void;
+}
+
+/** The mapping step of a sheet that has one row per value. */
+export function PartsStep({
+	subtitle,
+	plans,
+	onChange,
+	onSelectDestination,
+	onBack,
+	onContinue,
+}: PartsStepProps): ReactNode {
+	const [editedPart, setEditedPart] = useState<Sheet>();
+	const editedPlan = plans.find(({ sheet }) => sheet === editedPart);
+	const includedPlans = listIncludedPlans(plans);
+
+	if (editedPlan) {
+		return (
+			<PartStep
+				plan={editedPlan}
+				onChange={onChange}
+				onSelectDestination={(destination) => onSelectDestination(editedPlan, destination)}
+				onClose={() => setEditedPart(undefined)}
+			/>
+		);
+	}
+	return (
+		<StepScreen
+			stepNumber={2}
+			title="Pick what to import"
+			subtitle={subtitle}
+			onBack={onBack}
+			footer={
+				<MappingFooter label="Preview rows" plans={includedPlans} onContinue={onContinue} />
+			}
+		>
+			<QuestionSection plans={includedPlans} onChange={onChange} />
+			<Section title="In this file" footnote="Tap one to change its topic, name or unit.">
+				<ListGroup>
+					{plans.map((plan, planIndex) => (
+						<PartRow
+							key={planIndex}
+							plan={plan}
+							onChange={onChange}
+							onPress={() => setEditedPart(plan.sheet)}
+						/>
+					))}
+				</ListGroup>
+			</Section>
+			<EntryColumnsSection plan={plans[0]} onChange={onChange} />
+		</StepScreen>
+	);
+}
