@@ -42,7 +42,7 @@ test('two coffees count as 2 in a topic without fields', async () => {
 	await pressButton('Save entry');
 	await openOverview(device);
 
-	expect(screen.getByLabelText(/Count per day: 2\./)).toBeOnTheScreen();
+	expect(screen.getByLabelText(/Entry count per day: 2\./)).toBeOnTheScreen();
 });
 
 test('a field in millilitres is added up without being told to', async () => {

@@ -44,7 +44,7 @@ describe('the note', () => {
 
 		await enterText('Note', '6 lb');
 
-		expect(screen.getByRole('button', { name: 'Weight 6 lb → 2.72 kg' })).toBeOnTheScreen();
+		expect(screen.getByRole('button', { name: 'Weight 6 lb → 2.722 kg' })).toBeOnTheScreen();
 	});
 
 	test('removes a value through its chip', async () => {
