@@ -16,6 +16,7 @@ const LAYERS = [
 	'stores',
 	'db',
 	'adapters',
+	'i18n',
 	'domain',
 ];
 
@@ -99,7 +100,14 @@ function createLayerConfig(layer, layerIndex) {
 }
 
 module.exports = defineConfig(
-	globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'src/uniwind-types.d.ts']),
+	globalIgnores([
+		'**/dist/',
+		'**/.expo/',
+		'ios/',
+		'android/',
+		'src/i18n/locales/',
+		'src/uniwind-types.d.ts',
+	]),
 	expoConfig,
 	{
 		files: ['**/*.{ts,tsx}'],

@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, which Lingui needs.
+import 'intl-pluralrules';
+
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { getRandomValues } from 'expo-crypto';
 

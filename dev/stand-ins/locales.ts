@@ -18,6 +18,7 @@ const SETTINGS_BY_LOCALE = {
 		firstWeekday: 0,
 	},
 	'de-DE': EUROPEAN_SETTINGS,
+	'es-ES': EUROPEAN_SETTINGS,
 	'fr-FR': EUROPEAN_SETTINGS,
 } satisfies Record<string, RegionalSettings>;
 

@@ -1,8 +1,7 @@
-import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
 import { buildField, buildTopic } from '@test/support/builders';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { getColumns, getColumnValue, getHeadlineColumns } from './columns';
-import { createFormatter } from './format/formatter';
 import { formatValueText } from './format/value-format';
 import { defineFormula } from './templates/template-fields';
 
@@ -29,11 +28,7 @@ test.each([
 	const column = findCalculatedColumn(leftField, operator, rightField);
 
 	expect(
-		formatValueText(
-			createFormatter(TEST_LOCALE_SETTINGS),
-			column,
-			getColumnValue(column, { left, right }),
-		),
+		formatValueText(createTestFormatter(), column, getColumnValue(column, { left, right })),
 	).toBe(expected);
 });
 

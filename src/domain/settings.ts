@@ -1,8 +1,11 @@
+import type { Language } from './language';
 import type { TopicView } from './topic-view';
 
 export interface Settings {
 	readonly id: 'settings';
 	readonly theme: 'system' | 'light' | 'dark';
+	/** Absent while the app follows the phone's language. */
+	readonly language?: Language;
 	readonly isAppLockEnabled: boolean;
 	readonly isNearbyEnabled: boolean;
 	readonly libraryView: 'cards' | 'table' | 'timeline';

@@ -90,9 +90,7 @@ describe('a screen that throws', () => {
 test('shows the error screen when the root layout throws', async () => {
 	const device = await createTestDevice();
 	jest.spyOn(console, 'error').mockImplementation(() => undefined);
-	device.adapters.system.getLocaleSettings = () => {
-		throw new RangeError('locale is invalid');
-	};
+	device.adapters.system.getLocaleSettings = () => ({ locale: 'not a language tag' });
 
 	await renderApp(device);
 

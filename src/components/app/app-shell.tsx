@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { LockGate } from '@/components/lock/lock-gate';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { Underlay } from '@/components/ui/underlay';
+import { useChosenLanguage } from '@/hooks/settings/use-chosen-language';
 import { useApp } from '@/hooks/use-app';
 import { useColorScheme } from '@/hooks/use-color-scheme';
 import { FormatterProvider } from '@/providers/formatter-provider';
@@ -24,6 +25,7 @@ export function AppShell({ children }: AppShellProps): ReactNode {
 	const { adapters, dialogStore } = useApp();
 	const isDialogOpen = useStore(dialogStore, (state) => state.isOpen);
 	const heroUiConfig = useHeroUiConfig();
+	const chosenLanguage = useChosenLanguage();
 	const colorScheme = useColorScheme();
 	const backgroundColor = useThemeColor('background');
 
@@ -35,14 +37,14 @@ export function AppShell({ children }: AppShellProps): ReactNode {
 		<GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
 			<StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
 			<KeyboardProvider>
-				<LockGate>
-					<HeroUINativeProvider config={heroUiConfig}>
-						<Underlay isCovered={isDialogOpen}>
-							<FormatterProvider adapters={adapters}>{children}</FormatterProvider>
-						</Underlay>
-						<DialogHost />
-					</HeroUINativeProvider>
-				</LockGate>
+				<FormatterProvider adapters={adapters} chosenLanguage={chosenLanguage}>
+					<LockGate>
+						<HeroUINativeProvider config={heroUiConfig}>
+							<Underlay isCovered={isDialogOpen}>{children}</Underlay>
+							<DialogHost />
+						</HeroUINativeProvider>
+					</LockGate>
+				</FormatterProvider>
 			</KeyboardProvider>
 		</GestureHandlerRootView>
 	);

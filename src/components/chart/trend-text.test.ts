@@ -1,12 +1,11 @@
-import { createFormatter } from '@/domain/format/formatter';
 import { computeTrend } from '@/domain/series/trend';
-import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
 import { buildField } from '@test/support/builders';
 import { buildPoints } from '@test/support/helper-builders';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { describeChange, describeSlope } from './trend-text';
 
-const formatter = createFormatter(TEST_LOCALE_SETTINGS);
+const formatter = createTestFormatter();
 const column = buildField({ unit: 'kg' });
 
 test.each([

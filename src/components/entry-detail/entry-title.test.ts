@@ -1,6 +1,5 @@
-import { createFormatter } from '@/domain/format/formatter';
 import { TEST_START_TIME } from '@test/fakes/fake-clock';
-import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { getEntryTitle } from './entry-title';
 
@@ -11,7 +10,7 @@ test.each([
 	['2027-01-02T18:00', '2 Jan'],
 	['2027-01-10T08:00', '10 Jan'],
 ])('titles an entry measured at %s as %p', (localTime, expectedTitle) => {
-	const formatter = createFormatter(TEST_LOCALE_SETTINGS);
+	const formatter = createTestFormatter();
 
 	expect(getEntryTitle(formatter, Date.parse(localTime), TEST_START_TIME)).toBe(expectedTitle);
 });

@@ -1,3 +1,4 @@
+import { I18nProvider } from '@lingui/react';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { HeroUINativeProvider } from 'heroui-native/provider';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,7 +11,9 @@ import { ScrollBody } from '@/components/layout/scroll-body';
 import { TopBar } from '@/components/layout/top-bar';
 import { Button } from '@/components/ui/button';
 import { StateMessage } from '@/components/ui/state-message';
+import { resolveLanguage } from '@/domain/language';
 import { useAdapters } from '@/hooks/use-app';
+import { createI18n } from '@/i18n/create-i18n';
 
 import { CopyErrorLogButton } from './copy-error-log-button';
 
@@ -43,12 +46,15 @@ export function ScreenErrorFallback(props: Readonly<ErrorBoundaryProps>): ReactN
 
 /** Replaces the root layout, so it brings the providers that it needs. It shows no journal data. */
 export function RootErrorFallback(props: Readonly<ErrorBoundaryProps>): ReactNode {
+	const { locale } = useAdapters().system.getLocaleSettings();
 	return (
 		<GestureHandlerRootView style={{ flex: 1 }}>
 			<HeroUINativeProvider config={useHeroUiConfig()}>
-				<Screen>
-					<ErrorMessage {...props} />
-				</Screen>
+				<I18nProvider i18n={createI18n(resolveLanguage(undefined, locale))}>
+					<Screen>
+						<ErrorMessage {...props} />
+					</Screen>
+				</I18nProvider>
 			</HeroUINativeProvider>
 		</GestureHandlerRootView>
 	);

@@ -1,9 +1,9 @@
-import { createFormatter } from '@/domain/format/formatter';
 import { createBloodPressureTemplate } from '@/domain/templates/body-templates';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { describeValues } from './entry-text';
 
-const formatter = createFormatter({ locale: 'en-GB', uses24HourClock: true });
+const formatter = createTestFormatter({ locale: 'en-GB', uses24HourClock: true });
 
 test.each([
 	['121/78 mmHg · 64 bpm', { Systolic: 121, Diastolic: 78, Pulse: 64 }],

@@ -1,16 +1,15 @@
-import { createFormatter } from '@/domain/format/formatter';
 import { listSplits } from '@/domain/series/split';
 import { formatSeriesStat } from '@/domain/series/summary-format';
 import { defineField } from '@/domain/templates/template-fields';
 import { HOUR_MS } from '@/domain/time';
 import { TimeSlicer } from '@/domain/time-slicer';
-import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
 import { buildTopic } from '@test/support/builders';
 import { buildInterval, buildSource, getColumn } from '@test/support/series';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { prepareChart } from './prepare-chart';
 
-const formatter = createFormatter(TEST_LOCALE_SETTINGS);
+const formatter = createTestFormatter();
 const topic = buildTopic({
 	fields: [
 		defineField('Distance', 'number', { unit: 'km', meaning: 'amount' }),

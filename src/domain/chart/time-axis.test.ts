@@ -1,9 +1,9 @@
-import { createFormatter } from '@/domain/format/formatter';
 import { createDayInterval } from '@/domain/series/period';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { createTimeTicks } from './time-axis';
 
-const formatter = createFormatter({ locale: 'en-US', uses24HourClock: true });
+const formatter = createTestFormatter({ locale: 'en-US', uses24HourClock: true });
 const LAST_DAY = new Date(2027, 0, 9);
 
 test.each([

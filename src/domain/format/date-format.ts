@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
+import { replaceLanguage, type Translator } from '@/domain/language';
 import type { LocaleSettings } from '@/domain/locale-settings';
 
 const DATE_STYLES = {
@@ -31,7 +32,11 @@ export interface DateFormatter {
 	readonly formatRelativeDay: (timestamp: number, currentTime: number) => string;
 }
 
-export function createDateFormatter({ locale, uses24HourClock }: LocaleSettings): DateFormatter {
+export function createDateFormatter(
+	{ locale: phoneLocale, uses24HourClock }: LocaleSettings,
+	{ language, translate }: Translator,
+): DateFormatter {
+	const locale = replaceLanguage(phoneLocale, language);
 	const timeFormat = new Intl.DateTimeFormat(locale, {
 		hour: 'numeric',
 		minute: '2-digit',
@@ -63,8 +68,8 @@ export function createDateFormatter({ locale, uses24HourClock }: LocaleSettings)
 
 	function formatRelativeDay(timestamp: number, currentTime: number): string {
 		const elapsedDayCount = differenceInCalendarDays(currentTime, timestamp);
-		if (elapsedDayCount === 0) return 'Today';
-		if (elapsedDayCount === 1) return 'Yesterday';
+		if (elapsedDayCount === 0) return translate(/* i18n */ { id: 'Today' });
+		if (elapsedDayCount === 1) return translate(/* i18n */ { id: 'Yesterday' });
 		if (elapsedDayCount > 1 && elapsedDayCount < 7) return formatDate(timestamp, 'weekday');
 		return formatShortDate(timestamp, currentTime);
 	}

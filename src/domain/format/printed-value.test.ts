@@ -1,12 +1,11 @@
 import { parseFieldInput } from '@/domain/parser/field-input';
-import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
 import { buildField } from '@test/support/builders';
+import { createTestFormatter } from '@test/support/test-formatter';
 
-import { createFormatter } from './formatter';
 import { formatValueText } from './value-format';
 
 describe.each(['en-GB', 'de-DE', 'fr-FR', 'sv-SE'])('in %s', (locale) => {
-	const formatter = createFormatter({ ...TEST_LOCALE_SETTINGS, locale });
+	const formatter = createTestFormatter({ locale });
 
 	test.each([
 		[{ type: 'duration', unit: '/km' }, 330],

@@ -1,7 +1,6 @@
-import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
 import { buildField } from '@test/support/builders';
+import { createTestFormatter } from '@test/support/test-formatter';
 
-import { createFormatter } from './formatter';
 import {
 	formatDerivedValue,
 	formatValueText,
@@ -9,7 +8,7 @@ import {
 	joinValueAndUnit,
 } from './value-format';
 
-const formatter = createFormatter(TEST_LOCALE_SETTINGS);
+const formatter = createTestFormatter();
 
 test.each([
 	[{ type: 'number', unit: 'g' }, 1234.5678, '1,234.5678 g'],
@@ -36,7 +35,7 @@ test.each([
 	['de-DE', '€', 1234.5, '1.234,50\u00a0€'],
 	['ja-JP', '¥', 1200, '¥1,200'],
 ])('writes money as %s does: %s %d', (locale, unit, value, expected) => {
-	const localFormatter = createFormatter({ ...TEST_LOCALE_SETTINGS, locale });
+	const localFormatter = createTestFormatter({ locale });
 
 	expect(formatValueText(localFormatter, buildField({ unit }), value)).toBe(expected);
 });
@@ -65,7 +64,7 @@ test('keeps the decimals of a median', () => {
 });
 
 test('uses the separators of the locale', () => {
-	const germanFormatter = createFormatter({ ...TEST_LOCALE_SETTINGS, locale: 'de-DE' });
+	const germanFormatter = createTestFormatter({ locale: 'de-DE' });
 
 	expect(formatValueText(germanFormatter, buildField(), 1234.5)).toBe('1.234,5');
 });

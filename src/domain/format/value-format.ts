@@ -76,7 +76,10 @@ export function formatValue(
 	column: Column,
 	value: FieldValue,
 ): FormattedValue {
-	if (typeof value === 'boolean') return { text: value ? 'Yes' : 'No' };
+	if (typeof value === 'boolean') {
+		const message = value ? /* i18n */ { id: 'Yes' } : /* i18n */ { id: 'No' };
+		return { text: formatter.translate(message) };
+	}
 	if (typeof value === 'number') {
 		return formatQuantity(formatter, column, getShownValue(column, value));
 	}

@@ -1,10 +1,9 @@
-import { createFormatter } from '@/domain/format/formatter';
-import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
 import { buildField } from '@test/support/builders';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { formatDifferenceFromMean, formatThreshold } from './helper-format';
 
-const formatter = createFormatter(TEST_LOCALE_SETTINGS);
+const formatter = createTestFormatter();
 const column = buildField({ unit: 's' });
 
 test('does not round the threshold of a calculated field', () => {

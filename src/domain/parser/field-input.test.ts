@@ -1,9 +1,9 @@
 import { assert, constantFrom, double, integer, oneof, property } from 'fast-check';
 
-import { createFormatter } from '@/domain/format/formatter';
 import { formatValueText } from '@/domain/format/value-format';
 import { UNIT_CHOICE_GROUPS } from '@/domain/units/unit-choices';
 import { buildField } from '@test/support/builders';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { formatFieldInput, parseFieldInput } from './field-input';
 import { parseNote } from './parse-note';
@@ -98,7 +98,9 @@ describe('"1.028" under a locale with a decimal comma', () => {
 describe('round trips', () => {
 	const propertyOptions = { seed: 3, numRuns: 500 };
 	const locales = ['en-US', 'en-GB', 'en-IN', 'de-DE', 'de-CH', 'fr-FR', 'sv-SE', 'ar-EG'];
-	const formatters = locales.map((locale) => createFormatter({ locale, uses24HourClock: true }));
+	const formatters = locales.map((locale) =>
+		createTestFormatter({ locale, uses24HourClock: true }),
+	);
 	const unitSymbols = UNIT_CHOICE_GROUPS.flatMap(({ units }) =>
 		units.map(({ symbol }) => symbol),
 	);

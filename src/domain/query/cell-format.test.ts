@@ -1,11 +1,11 @@
 import { getColumns } from '@/domain/columns';
-import { createFormatter } from '@/domain/format/formatter';
 import { buildField } from '@test/support/builders';
 import { buildQueryTopic } from '@test/support/library';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { createCellFormat } from './cell-format';
 
-const formatter = createFormatter({ locale: 'en-GB', uses24HourClock: true });
+const formatter = createTestFormatter({ locale: 'en-GB', uses24HourClock: true });
 
 function formatCells(column, values, sampleValues = values) {
 	return values.map(createCellFormat(formatter, column, sampleValues));

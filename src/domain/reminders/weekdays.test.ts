@@ -1,4 +1,4 @@
-import { createFormatter } from '@/domain/format/formatter';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { describeWeekdays } from './weekdays';
 
@@ -12,7 +12,7 @@ test.each([
 ])(
 	'describes $weekdays as $expectedText if firstWeekday is $firstWeekday',
 	({ weekdays, firstWeekday, expectedText }) => {
-		const formatter = createFormatter({ locale: 'en-GB', firstWeekday });
+		const formatter = createTestFormatter({ locale: 'en-GB', firstWeekday });
 
 		expect(describeWeekdays(formatter, { weekdays })).toBe(expectedText);
 	},

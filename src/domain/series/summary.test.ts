@@ -1,8 +1,7 @@
-import { createFormatter } from '@/domain/format/formatter';
 import { joinValueAndUnit } from '@/domain/format/value-format';
-import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
 import { buildField } from '@test/support/builders';
 import { buildPoints } from '@test/support/helper-builders';
+import { createTestFormatter } from '@test/support/test-formatter';
 
 import { summarizePoints } from './summary';
 import { formatStat } from './summary-format';
@@ -50,7 +49,7 @@ test.each([
 	['mean', [72.4567], {}, '72.4567'],
 	['max', [72.4567, 70], {}, '72.4567'],
 ])('formats the %s of %j in %j as %s', (stat, values, field, expected) => {
-	const formatter = createFormatter(TEST_LOCALE_SETTINGS);
+	const formatter = createTestFormatter();
 	const summary = summarizePoints(buildPoints(values));
 
 	expect(joinValueAndUnit(formatStat(formatter, buildField(field), stat, summary))).toBe(

@@ -13,6 +13,7 @@ import { ScrollBody } from '@/components/layout/scroll-body';
 import { Section } from '@/components/layout/section';
 import { AppLockRow } from '@/components/settings/app-lock-row';
 import { DeleteAccountRow } from '@/components/settings/delete-account-row';
+import { LanguageRow } from '@/components/settings/language-row';
 import { ProfileCard } from '@/components/settings/profile-card';
 import { ThemeSection } from '@/components/settings/theme-section';
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
@@ -47,6 +48,7 @@ export default function SettingsScreen(): ReactNode {
 					<BackupSection />
 					<Section title="Tare">
 						<ListGroup>
+							<LanguageRow />
 							<ListRow
 								icon={Info}
 								title="About"
