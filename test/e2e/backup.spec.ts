@@ -19,6 +19,6 @@ test('a backup moves a journal to a new phone', async ({ openPhone }) => {
 
 	await phone.navigateTo('/restore');
 	await pickBackupFile(phone, backupPath);
-	await expect(page.getByText('There are no new entries to add.')).toBeVisible();
+	await expect(page.getByText('There is nothing to add.')).toBeVisible();
 	await expectAccessible(page);
 });

@@ -9,12 +9,14 @@ import { deleteEntry } from '@/services/entry/entry-service';
 import { readPhotoBytes, storePhotoBytes } from '@/services/entry/photo-service';
 import { saveHelper } from '@/services/helper/helper-service';
 import { sendTextMessage } from '@/services/message/message-service';
+import { unpairPeer } from '@/services/nearby/peer-service';
 import { eraseQuarantine } from '@/services/recovery/quarantine-service';
 import { inspectStore, salvageStore } from '@/services/recovery/salvage-store';
 import { updateSettings } from '@/services/settings-service';
+import { deleteTopic } from '@/services/topic/topic-service';
 import { JPEG_BYTES } from '@test/fakes/fake-images';
 import { exportArchive, openArchive, receiveText, restoreArchive } from '@test/support/backup';
-import { buildEntry, getFieldId } from '@test/support/builders';
+import { buildEntry, buildGrant, getFieldId } from '@test/support/builders';
 import { startTopicWithTwoMembers } from '@test/support/community';
 import { buildAlertInput } from '@test/support/helper-builders';
 import { damageValues, quarantineValues, salvageDevice } from '@test/support/recovery';
@@ -113,6 +115,27 @@ describe('a journal with 300 entries', () => {
 			await recoverPages();
 
 			expect(device.state.entries.size).toBe(299);
+		});
+
+		test('does not regain the entries of a topic that was deleted since', async () => {
+			const recoverPages = await quarantineValues(device, 'entries');
+			await deleteTopic(device.services, topic.id);
+
+			await recoverPages();
+
+			expect([device.state.topics.size, device.state.entries.size]).toEqual([0, 0]);
+		});
+
+		test('does not regain a grant for a phone that was unpaired since', async () => {
+			const { person } = await addAbsentPeer(device, 'Coach');
+			const grants = [buildGrant(topic, person)];
+			await device.putRows('entries', [{ ...photoEntry, visibility: 'public', grants }]);
+			const recoverPages = await quarantineValues(device, 'entries');
+			await unpairPeer(device.services, person.publicKey);
+
+			await recoverPages();
+
+			expect(device.state.entries.get(photoEntry.id).grants).toEqual([]);
 		});
 
 		test.each([

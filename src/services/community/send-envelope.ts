@@ -87,9 +87,10 @@ export async function sendAnswer(
 	onProgress: ProgressListener,
 ): Promise<SendResult> {
 	const state = session.journal.store.getState();
-	const request = state.dataRequests.get(recordId);
 	const answer = state.requestResponses.get(recordId)?.answer;
-	if (!request || !answer) throw new RecordNotFoundError('requestResponses', recordId);
+	if (!answer || destination.kind !== 'requester') {
+		throw new RecordNotFoundError('requestResponses', recordId);
+	}
 
 	const entryIds = answer.entryIds.filter((entryId) =>
 		findGrant(state.entries.get(entryId)?.grants ?? [], destination),
@@ -110,8 +111,8 @@ export async function sendAnswer(
 		{
 			kind: 'answer',
 			id,
-			recipientKey: request.authorKey,
-			requestId: request.recordId,
+			recipientKey: destination.publicKey,
+			requestId: destination.requestId,
 			plaintext: encodeAnswer(points),
 		},
 		session.signer,
