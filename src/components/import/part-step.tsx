@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { SelectRow } from '@/components/ui/select-row';
+import { formatName } from '@/domain/import/infer/format-name';
 import { isSavedTopic } from '@/domain/import/plan/import-plan';
 import type { Destination } from '@/domain/import/plan/plan-import';
 import { useTopics } from '@/hooks/use-topics';
 
-import { formatExcerpt } from './cell-excerpts';
 import { FieldsSection } from './fields-section';
 import { MappingFooter } from './mapping-footer';
 import type { PlanEditorProps } from './plan-editor-props';
@@ -36,7 +36,7 @@ export function PartStep({
 	return (
 		<StepScreen
 			stepNumber={2}
-			title={formatExcerpt(plan.sheet.partName ?? '')}
+			title={formatName(plan.sheet.partName ?? '')}
 			subtitle="Choose where these rows go."
 			onBack={onClose}
 			footer={<MappingFooter label="Done" plans={[plan]} onContinue={onClose} />}

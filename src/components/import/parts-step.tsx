@@ -4,6 +4,7 @@ import { Section } from '@/components/layout/section';
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { SwitchRow } from '@/components/ui/list-row';
+import { formatName } from '@/domain/import/infer/format-name';
 import {
 	type ImportPlan,
 	type ImportPlans,
@@ -14,7 +15,6 @@ import type { Destination } from '@/domain/import/plan/plan-import';
 import { listEntryRows, type Sheet } from '@/domain/import/sheet';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { formatExcerpt } from './cell-excerpts';
 import { EntryColumnsSection } from './entry-columns-section';
 import { MappingFooter } from './mapping-footer';
 import { PartStep } from './part-step';
@@ -30,7 +30,7 @@ function PartRow({ plan, onChange, onPress }: PartRowProps): ReactNode {
 	const { sheet, topic, isExcluded } = plan;
 	const rowsText = useFormatter().formatCount(listEntryRows(sheet).length, 'row', 'rows');
 	const isNewTopic = !isSavedTopic(plan.topic);
-	const partName = formatExcerpt(sheet.partName ?? '');
+	const partName = formatName(sheet.partName ?? '');
 	const description = isNewTopic ? `${rowsText} → New topic` : `${rowsText} → ${topic.name}`;
 	return (
 		<SwitchRow

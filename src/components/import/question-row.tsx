@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ChoiceRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import type { Formatter } from '@/domain/format/formatter';
@@ -20,20 +19,27 @@ function describeQuestion({ kind, field, cell }: Question): string {
 			return `Is “${formatExcerpt(cell)}” when, or how long?`;
 		case 'column':
 			return field === TIMESTAMP_FIELD
-				? 'Which date is the entry’s?'
+				? 'When was it measured?'
 				: `Which column is ${field.name}?`;
 	}
 }
 
-function describeResult(
+function describeAnswer(
 	formatter: Formatter,
 	{ kind }: Question,
 	{ field, value }: Answer,
+	header = '',
 ): string {
 	if (value === undefined) return 'Something else: skip';
-	const text = formatPlainValue(formatter, field, value);
-	if (kind !== 'role') return text;
-	return field.type === 'duration' ? `Took ${text}` : `At ${text}`;
+	const text = formatExcerpt(formatPlainValue(formatter, field, value));
+	switch (kind) {
+		case 'format':
+			return text;
+		case 'role':
+			return field.type === 'duration' ? `Took ${text}` : `At ${text}`;
+		case 'column':
+			return `${text} · ${header}`;
+	}
 }
 
 interface QuestionRowProps {
@@ -45,36 +51,25 @@ interface QuestionRowProps {
 /** Shows the result of each answer. */
 export function QuestionRow({ question, headers, onChange }: QuestionRowProps): ReactNode {
 	const formatter = useFormatter();
+	const { field, columnIndex } = question;
 	const title = describeQuestion(question);
 
-	if (question.kind === 'column') {
-		return (
-			<View role="radiogroup" aria-label={title} className="pt-3">
-				<Text variant="label">{title}</Text>
-				{question.answers.map((answer) => (
-					<ChoiceRow
-						key={answer.columnIndex}
-						role="radio"
-						title={formatExcerpt(describeResult(formatter, question, answer))}
-						description={headers[answer.columnIndex]}
-						isSelected={answer.isSelected}
-						onPress={() => onChange(answer.applyAnswer())}
-					/>
-				))}
-			</View>
-		);
-	}
 	return (
 		<View className="py-3">
 			<Text variant="small" tone="muted">
-				{headers[question.columnIndex]}
+				{question.kind === 'column' ? field.name : headers[columnIndex]}
 			</Text>
 			<Text variant="label">{title}</Text>
 			<View role="radiogroup" aria-label={title} className="mt-1 flex-row flex-wrap gap-x-2">
 				{question.answers.map((answer, answerIndex) => (
 					<Pill
 						key={answerIndex}
-						label={describeResult(formatter, question, answer)}
+						label={describeAnswer(
+							formatter,
+							question,
+							answer,
+							headers[answer.columnIndex],
+						)}
 						isSelected={answer.isSelected}
 						onPress={() => onChange(answer.applyAnswer())}
 					/>

@@ -55,7 +55,7 @@ export function QuestionSection({ plans, onChange }: QuestionSectionProps): Reac
 			<SelectRow
 				key={planIndex}
 				title={`Which year is “${dateText}”?`}
-				description={sheet.partName ?? 'Later dates follow on from it.'}
+				description={sheet.partName ?? 'Later dates follow it.'}
 				options={yearChoices.map((year) => ({ value: year, title: String(year) }))}
 				selectedValue={years.firstYear}
 				onSelect={(firstYear) => onChange({ ...plan, mapping: { ...mapping, firstYear } })}
@@ -67,7 +67,7 @@ export function QuestionSection({ plans, onChange }: QuestionSectionProps): Reac
 	return (
 		<Section
 			title="Please check"
-			footnote="Each answer applies to the whole column. Tare remembers it for next time."
+			footnote="Answers apply to the whole column, and are remembered."
 		>
 			<ListGroup>
 				{questionRows}

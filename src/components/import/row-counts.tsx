@@ -37,8 +37,8 @@ export function RowCounts({
 }: RowCountsProps): ReactNode {
 	const { formatCount } = useFormatter();
 	const duplicateText = isImported
-		? `${formatCount(duplicateCount, 'row was', 'rows were')} already in this topic.`
-		: `${formatCount(duplicateCount, 'row is', 'rows are')} already in this topic and won’t be added again.`;
+		? `${formatCount(duplicateCount, 'row was', 'rows were')} already in your journal.`
+		: `${formatCount(duplicateCount, 'row is', 'rows are')} already in your journal and won’t be added again.`;
 	return (
 		<>
 			<View className="flex-row gap-3">

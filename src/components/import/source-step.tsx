@@ -85,7 +85,11 @@ export function SourceStep({
 		<StepScreen
 			stepNumber={1}
 			title="Choose a topic"
-			subtitle="Each row becomes an entry in it."
+			subtitle={
+				isRemembered && selectedTopic
+					? `New rows go to ${selectedTopic.name}, as last time.`
+					: 'Each row becomes an entry.'
+			}
 			footer={<Button label="Continue" onPress={onContinue} />}
 		>
 			<ListGroup>

@@ -60,7 +60,7 @@ export function formatHeader({ name, unit }: FieldDef): string {
 
 export function parseHeader(header: string): ParsedHeader {
 	const match = BRACKET_PATTERN.exec(header.slice(0, MAX_HEADER_LENGTH).replace(/\s+/g, ' '));
-	const name = match?.[1] ?? header;
+	const name = match?.[1] ?? header.slice(0, MAX_HEADER_LENGTH);
 	const words = splitWords(name);
 	const unitWord = [words.at(-1), words[0]].find((word) => word && findUnit(word, 'en-US'));
 	return { name, bracketText: match?.[2]?.trim(), unitWord };

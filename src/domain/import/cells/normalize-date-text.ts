@@ -21,6 +21,9 @@ const REWRITES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
 	[/^(\d{4})[-/ ]([a-z]{3,})[-/ ](\d\d?)\b/i, '$3 $2 $1'],
 	// "31 de enero de 2025".
 	[/ del? /gi, ' '],
+	// "lun. 14 juil.".
+	[/^(?:lun|mar|mer|mié|jeu|jue|ven|vie|sam|sáb|dim|dom)\.?,? (?=\d+(?:[-/]|\w* [a-z]))/i, ''],
+	[/([a-zà-ÿ]{3})\.$/i, '$1'],
 	// "5.1." or "05.01", without a year.
 	[/^(\D{2,10} )?(\d)\.(?=\d\d?\.?(?: |$))/, '0$2.'],
 	[/^(\D{2,10} )?(\d\d)\.(\d)\.(?= |$)/, '$2.0$3.'],
@@ -29,18 +32,18 @@ const REWRITES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
 
 /** The English abbreviation, then the Western European spellings that notes do not have. */
 const MONTH_SPELLINGS = [
-	'jan ene gen gennaio janeiro januari janner',
-	'feb fev febbraio fevereiro februari',
-	'mar mrz mrt maart marco marts',
-	'apr abr avr aprile',
+	'jan gen gennaio janeiro januari',
+	'feb febbraio fevereiro februari',
+	'mar mrt maart marco marts',
+	'apr aprile',
 	'may mag maggio maio mei maj',
 	'jun giu giugno junho',
-	'jul juil lug luglio julho',
+	'jul lug luglio julho',
 	'aug ago augustus augusti',
 	'sep set settembre setembro',
 	'oct ott ottobre out outubro',
 	'nov novembro',
-	'dec dic dicembre dezembro des desember',
+	'dec dicembre dezembro des desember',
 ].map((spellings) => spellings.split(' '));
 const WORD_PATTERN = /[a-zà-ÿ]{3,}/gi;
 

@@ -4,7 +4,7 @@ import { isPlaceholder } from '@/domain/import/cells/placeholders';
 import { isDateHeader, isDayHeader } from '@/domain/import/header';
 import { getCell, isFilled, type SheetRow } from '@/domain/import/sheet';
 
-import { countFilledCells, isDateUnderHeader } from './cell-kinds';
+import { countFilledCells, isDateUnderHeader, isValueCell } from './cell-kinds';
 import { isGroupRow, isUnitRow, mergeHeaderRows } from './merge-header-rows';
 
 /** A header on several rows has the `rowNumber` of the lowest. */
@@ -30,6 +30,19 @@ function findWidestRow(rows: readonly SheetRow[]): SheetRow | undefined {
 	return greatest(rows.slice(startIndex), ({ cells }) => new Set(cells.filter(isFilled)).size);
 }
 
+/** Returns whether `row` holds units, is indented, or names values that `header` leaves unnamed. */
+function continuesHeader(header: SheetRow, row: SheetRow, dataRow: SheetRow): boolean {
+	if (isUnitRow(row) || isPlaceholder(getCell(row, header.cells.findIndex(isFilled))))
+		return true;
+	return row.cells.some(
+		(cell, index) =>
+			index > 0 &&
+			isFilled(cell) &&
+			!isFilled(getCell(header, index)) &&
+			isValueCell(getCell(dataRow, index)),
+	);
+}
+
 function createTwoRowHeader(upperRow: SheetRow, lowerRow: SheetRow): HeaderRow {
 	const cells = mergeHeaderRows(upperRow, lowerRow);
 	return { firstRowNumber: upperRow.rowNumber, rowNumber: lowerRow.rowNumber, cells };
@@ -53,9 +66,7 @@ export function findHeader(
 	const findRow = (offset: number): SheetRow | undefined =>
 		textRows.find(({ rowNumber }) => rowNumber === header.rowNumber + offset);
 	const [upperRow, lowerRow] = [findRow(-1), findRow(1)];
-	const hasLowerRow =
-		lowerRow &&
-		(isUnitRow(lowerRow) || isPlaceholder(getCell(lowerRow, header.cells.findIndex(isFilled))));
+	const hasLowerRow = lowerRow && continuesHeader(header, lowerRow, dataRow);
 	const namesRow = hasLowerRow
 		? createTwoRowHeader(header, lowerRow)
 		: { ...header, firstRowNumber: header.rowNumber };

@@ -71,6 +71,12 @@ test.each([
 	expect(headers).toEqual(['Date', ...expectedNames]);
 });
 
+test('joins two header rows that leave the dates unnamed', async () => {
+	const { headers } = await readFirstSheet(',Left,,Right,\n,AM,PM,AM,PM\n2026-02-14,17,15,18,16');
+
+	expect(headers.slice(1)).toEqual(['Left AM', 'Left PM', 'Right AM', 'Right PM']);
+});
+
 test('aligns the columns below a repeated header by name', async () => {
 	const content =
 		'Date,Gas,Power\n2026-01-04,44,182\n\nFebruary\nDate,Power,Gas,Water\n2026-02-01,184,45,7';
@@ -135,6 +141,7 @@ test.each([
 	['Log 2025', ['5 Jan', '12 Oct'], ['2025-01-05', '2025-10-12']],
 	['Log 2025', ['9 Mar', '8 Mar', '2 May'], ['2025-03-09', '2025-03-08', '2025-05-02']],
 	['Log 2025', ['28 Feb', '29 Feb'], ['2025-02-28']],
+	['Récolte 2025', ['lun. 14 juil.', '3 sept.'], ['2025-07-14', '2025-09-03']],
 	['Log 2027', ['28 Dec', '2 Jan'], ['2026-12-28', '2027-01-02']],
 	['Printed 5 Jan 2024', ['28 Dec', '2 Jan'], ['2023-12-28', '2024-01-02']],
 	['Goal 2000 kcal', ['2 Jan', '2 Jun'], ['2026-01-02', '2026-06-02']],

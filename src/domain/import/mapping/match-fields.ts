@@ -4,7 +4,8 @@ import type { Sheet } from '@/domain/import/sheet';
 import type { FieldDef } from '@tare/protocol/field';
 
 import type { MappedField } from './column-mapping';
-import { createMatchScorer, MATCH_SCORES, summarizeColumn } from './score-match';
+import { createMatchScorer, MATCH_SCORES } from './score-match';
+import { summarizeColumn } from './summarize-column';
 
 export interface FieldMatch extends MappedField {
 	readonly score: number;

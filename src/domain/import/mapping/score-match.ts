@@ -1,25 +1,13 @@
 import { findConvertibleUnit } from '@/domain/import/cells/numeric-cell-parser';
-import {
-	formatHeader,
-	hasWord,
-	isClockHeader,
-	parseHeader,
-	splitWords,
-} from '@/domain/import/header';
-import { inferCellUnit, inferColumnType } from '@/domain/import/infer/infer-column-type';
-import { estimateNumber, getSamples, isMajority, type Sheet } from '@/domain/import/sheet';
-import {
-	AVERAGE_WORDS,
-	DURATION_WORDS,
-	EXTREME_WORDS,
-	RATE_WORDS,
-	TIME_WORDS,
-} from '@/domain/import/vocabulary';
+import { formatHeader, splitWords } from '@/domain/import/header';
+import { isMajority } from '@/domain/import/sheet';
+import { AVERAGE_WORDS } from '@/domain/import/vocabulary';
 import { createNumericField, isWithinLimits } from '@/domain/parser/numeric-field';
 import { convertValue } from '@/domain/units/convert-value';
-import type { FieldDef, FieldType } from '@tare/protocol/field';
+import type { FieldDef } from '@tare/protocol/field';
 
 import { isWithinFactor, sumSignals } from './column-score';
+import type { ColumnSummary } from './summarize-column';
 
 /** The kinds of match between a field and a column, the strongest first. */
 export const MATCH_SCORES = {
@@ -38,55 +26,6 @@ export const MATCH_SCORES = {
 const MAX_UNIT_FACTOR = 4;
 const STOP_WORDS: ReadonlySet<string> = new Set(['', 'in', 'out', 'at', 'to', 'for', 'of', 'on']);
 
-interface ColumnSummary {
-	readonly header: string;
-	readonly words: readonly string[];
-	/** The header's words joined, with and without its unit. */
-	readonly keys: readonly string[];
-	readonly unitText: string | undefined;
-	/** Undefined for an empty column. */
-	readonly type: FieldType | 'clock' | undefined;
-	readonly numbers: readonly number[];
-	/** Words such as "max" or "pace", which name another quantity than the rest of the header. */
-	readonly qualifiers: readonly string[];
-}
-
-function getColumnType(sheet: Sheet, columnIndex: number): ColumnSummary['type'] {
-	if (getSamples(sheet, columnIndex).length === 0) return undefined;
-	const type = inferColumnType(sheet, columnIndex);
-	return type === 'duration' && isClockHeader(sheet.headers[columnIndex] ?? '') ? 'clock' : type;
-}
-
-export function summarizeColumn(sheet: Sheet, columnIndex: number): ColumnSummary {
-	const header = sheet.headers[columnIndex] ?? '';
-	const { name, bracketText, unitWord } = parseHeader(header);
-	const headerWords = splitWords(header);
-	const words = splitWords(name);
-	const copyNumber = sheet.headers
-		.slice(0, columnIndex + 1)
-		.filter((other) => other === header).length;
-	const wordLists = [
-		headerWords,
-		words,
-		words.filter((word) => word !== unitWord),
-		words.filter((word) => !AVERAGE_WORDS.has(word)),
-		// A new topic numbers the fields of a repeated header.
-		[...words, String(copyNumber)],
-	];
-	const type = getColumnType(sheet, columnIndex);
-	const isDuration =
-		type === 'duration' && (hasWord(header, DURATION_WORDS) || hasWord(header, TIME_WORDS));
-	return {
-		header,
-		words: headerWords,
-		keys: wordLists.map((wordList) => wordList.join('')).filter((key) => key !== ''),
-		unitText: isDuration ? 's' : (bracketText ?? unitWord ?? inferCellUnit(sheet, columnIndex)),
-		type,
-		numbers: getSamples(sheet, columnIndex).map(estimateNumber).filter(Number.isFinite),
-		qualifiers: headerWords.filter((word) => EXTREME_WORDS.has(word) || RATE_WORDS.has(word)),
-	};
-}
-
 /** Creates a function that scores how well a column suits `field`, from its name, type, unit and values. */
 export function createMatchScorer(
 	field: FieldDef,
@@ -95,28 +34,35 @@ export function createMatchScorer(
 	const exportedHeader = formatHeader(field);
 	const nameWords = splitWords(field.name);
 	const aliasWordLists = field.aliases.map(splitWords);
-	const fieldWords = [nameWords, ...aliasWordLists].flat();
+	const labels = [nameWords, ...aliasWordLists];
+	const fieldWords = [...labels.flat(), ...splitWords(exportedHeader)];
 	const numericField = createNumericField(field);
 	const { unit } = numericField;
 	const acceptedTypes = unit?.dimension === 'time' ? ['number', 'duration'] : [field.type];
 	const isFieldUnit = (text = ''): boolean =>
 		Boolean(unit && text && findConvertibleUnit(text, unit, locale));
 
-	function scoreName({ header, words, keys }: ColumnSummary, hasType: boolean): number {
+	function scoreName(
+		{ header, words, keys, translations }: ColumnSummary,
+		hasType: boolean,
+	): number {
 		const isEqual = (labelWords: readonly string[]): boolean =>
 			keys.includes(labelWords.join(''));
 		// An alias such as "in" or "to" occurs in unrelated headers.
 		const isContained = (labelWords: readonly string[]): boolean =>
 			!STOP_WORDS.has(labelWords.join('')) &&
-			labelWords.every((word) => words.includes(word));
+			[words, ...translations].some((wordList) =>
+				labelWords.every((word) => wordList.includes(word)),
+			);
+		const isTranslation = (labelWords: readonly string[]): boolean =>
+			labelWords.length > 0 &&
+			translations.some((wordList) => wordList.join() === labelWords.join());
 
 		if (header === exportedHeader) return MATCH_SCORES.exact;
 		if (isEqual(nameWords)) return MATCH_SCORES.name;
 		if (!hasType) return MATCH_SCORES.none;
-		if (aliasWordLists.some(isEqual)) return MATCH_SCORES.alias;
-		return [nameWords, ...aliasWordLists].some(isContained)
-			? MATCH_SCORES.word
-			: MATCH_SCORES.none;
+		if (aliasWordLists.some(isEqual) || labels.some(isTranslation)) return MATCH_SCORES.alias;
+		return labels.some(isContained) ? MATCH_SCORES.word : MATCH_SCORES.none;
 	}
 
 	return (column) => {

@@ -110,6 +110,10 @@ test.each([
 	['Date,Time\n2026-12-01,23:41', { Time: 1421 }],
 	['Date,Min HR,Max HR,Avg HR\n2026-12-01,90,171,150', { 'Heart rate': 150 }],
 	['Date,Min Elevation,Elev Loss,Elev Gain\n2026-12-01,80,61,64', { Elevation: 64 }],
+	[
+		'Datum,Uhrzeit,Strecke,Zeit\n2026-12-01,18:30,5,27:45',
+		{ time: '2026-12-01 18:30', Distance: 5, Time: 1665 },
+	],
 	['Date,HF max (bpm),HF Ø (bpm)\n2026-12-01,171,150', { 'Heart rate': 150 }],
 	['Date,Tur (km),Stigning (m)\n2026-12-01,8,120', { Distance: 8, Elevation: 120 }],
 ])('reads %j into Running as %j', async (content, expectedEntry) => {
