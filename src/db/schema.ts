@@ -13,6 +13,7 @@ import type { Conversation, Message } from '@/domain/message';
 import type { Peer } from '@/domain/peer';
 import type { Reminder } from '@/domain/reminder';
 import type { Settings } from '@/domain/settings';
+import type { PartnerLink, TopicInvitation } from '@/domain/shared-topic/partner-link';
 import type { Announcement } from '@/domain/sharing/announcement';
 import type { OutboxItem, SentItem } from '@/domain/sharing/outbox-item';
 import type { Topic } from '@/domain/topic';
@@ -45,6 +46,8 @@ export interface Rows {
 	outbox: OutboxItem;
 	sentItems: SentItem;
 	announcements: Announcement;
+	partnerLinks: PartnerLink;
+	topicInvitations: TopicInvitation;
 	communities: Community;
 	pendingDepartures: PendingDeparture;
 	communityMembers: CommunityMember;
@@ -82,6 +85,8 @@ export const LOAD_PHASES: Readonly<Record<CollectionName, 'start-up' | 'backgrou
 	outbox: 'background',
 	sentItems: 'background',
 	announcements: 'background',
+	partnerLinks: 'start-up',
+	topicInvitations: 'start-up',
 	communities: 'start-up',
 	pendingDepartures: 'start-up',
 	communityMembers: 'background',

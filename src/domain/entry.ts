@@ -5,7 +5,7 @@ import type { RecordVersion } from './record-version';
 import type { Grant } from './sharing/grant';
 import type { Visibility } from './topic';
 
-/** The `topicId` of every received entry, so that none counts in one of the user's topics. */
+/** The stored `topicId` of every received entry, so that none is taken for one of the user's. */
 export const RECEIVED_TOPIC_ID = 'received';
 
 export type EntryOrigin = 'own' | 'nearby' | 'community';
@@ -15,6 +15,12 @@ export interface EntrySource {
 	readonly topic: TopicSnapshot;
 	/** Present if the entry arrived through a community, as a post or in a message. */
 	readonly communityId?: string;
+	/** Present, with `remoteId`, if the entry arrived through a `PartnerLink`. */
+	readonly linkId?: string;
+	/** The entry's id on its author's phone. */
+	readonly remoteId?: string;
+	/** The partner has deleted the entry or stopped sharing it. */
+	readonly isWithdrawn?: boolean;
 }
 
 /** What the user chooses in the entry editor. */
@@ -40,6 +46,8 @@ export interface Entry extends EntryInput, RecordVersion {
 	readonly revision: number;
 	/** The last grant of each destination that has lost one. Nothing is sent under these. */
 	readonly formerGrants?: readonly Grant[];
+	/** The user chose to keep the entry from someone, so it is never shared in bulk. */
+	readonly isWithheld?: boolean;
 	/** Present unless `origin` is own. */
 	readonly source?: EntrySource;
 }

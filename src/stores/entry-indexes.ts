@@ -1,5 +1,10 @@
 import type { RowChanges } from '@/db/change-set';
-import type { Entry } from '@/domain/entry';
+import { type Entry, RECEIVED_TOPIC_ID } from '@/domain/entry';
+import {
+	createEntryProjection,
+	type EntryProjection,
+	type ProjectionState,
+} from '@/domain/shared-topic/entry-projection';
 
 import { EMPTY_ENTRY_LIST, type EntryList } from './entry-list';
 
@@ -9,9 +14,13 @@ export interface EntryIndexes {
 	 * `entryList` to notice that any has changed.
 	 */
 	readonly entries: Map<string, Entry>;
-	/** Own and received entries. */
+	/** Own and received entries, after `entryProjection`. */
 	readonly entryList: EntryList;
+	/** Entries as they are stored, so a topic's list has only the user's own. */
 	readonly entryListByTopicId: ReadonlyMap<string, EntryList>;
+	/** For each shared topic, the user's entries and those of its partners that count. */
+	readonly sharedEntryListByTopicId: ReadonlyMap<string, EntryList>;
+	readonly entryProjection: EntryProjection;
 }
 
 interface ListChanges {
@@ -20,7 +29,13 @@ interface ListChanges {
 }
 
 export function createEntryIndexes(): EntryIndexes {
-	return { entries: new Map(), entryList: EMPTY_ENTRY_LIST, entryListByTopicId: new Map() };
+	return {
+		entries: new Map(),
+		entryList: EMPTY_ENTRY_LIST,
+		entryListByTopicId: new Map(),
+		sharedEntryListByTopicId: new Map(),
+		entryProjection: createEntryProjection({ topics: new Map(), partnerLinks: new Map() }),
+	};
 }
 
 function groupByTopicId({ removedEntries, addedEntries }: ListChanges): Map<string, ListChanges> {
@@ -40,11 +55,23 @@ function groupByTopicId({ removedEntries, addedEntries }: ListChanges): Map<stri
 	return changesByTopicId;
 }
 
+function updateTopicLists(
+	listByTopicId: ReadonlyMap<string, EntryList>,
+	changes: ListChanges,
+): Map<string, EntryList> {
+	const updatedListByTopicId = new Map(listByTopicId);
+	for (const [topicId, { removedEntries, addedEntries }] of groupByTopicId(changes)) {
+		const topicList = listByTopicId.get(topicId) ?? EMPTY_ENTRY_LIST;
+		updatedListByTopicId.set(topicId, topicList.applyChanges(removedEntries, addedEntries));
+	}
+	return updatedListByTopicId;
+}
+
 export function updateEntryIndexes(
 	indexes: EntryIndexes,
 	changes: RowChanges<Entry>,
 ): EntryIndexes {
-	const { entries } = indexes;
+	const { entries, entryProjection } = indexes;
 	const removedEntries: Entry[] = [];
 	const addedEntries: Entry[] = [];
 	changes.forEach((entry, entryId) => {
@@ -58,17 +85,47 @@ export function updateEntryIndexes(
 		}
 	});
 
-	const entryListByTopicId = new Map(indexes.entryListByTopicId);
-	for (const [topicId, topicChanges] of groupByTopicId({ removedEntries, addedEntries })) {
-		const topicList = entryListByTopicId.get(topicId) ?? EMPTY_ENTRY_LIST;
-		entryListByTopicId.set(
-			topicId,
-			topicList.applyChanges(topicChanges.removedEntries, topicChanges.addedEntries),
-		);
-	}
+	const { projectEntry, sharedTopicIds } = entryProjection;
+	const isShared = ({ topicId }: Entry): boolean => sharedTopicIds.has(topicId);
+	const removedProjections = removedEntries.map(projectEntry);
+	const addedProjections = addedEntries.map(projectEntry);
 	return {
 		entries,
-		entryList: indexes.entryList.applyChanges(removedEntries, addedEntries),
-		entryListByTopicId,
+		entryList: indexes.entryList.applyChanges(removedProjections, addedProjections),
+		entryListByTopicId: updateTopicLists(indexes.entryListByTopicId, {
+			removedEntries,
+			addedEntries,
+		}),
+		sharedEntryListByTopicId: updateTopicLists(indexes.sharedEntryListByTopicId, {
+			removedEntries: removedProjections.filter(isShared),
+			addedEntries: addedProjections.filter(isShared),
+		}),
+		entryProjection,
+	};
+}
+
+/** Projects the partners' entries again if a change of topics or links affects them. */
+export function updateEntryProjection<State extends EntryIndexes & ProjectionState>(
+	state: State,
+): State {
+	const entryProjection = createEntryProjection(state);
+	if (entryProjection.key === state.entryProjection.key) return state;
+
+	const getStoredList = (topicId: string): EntryList =>
+		state.entryListByTopicId.get(topicId) ?? EMPTY_ENTRY_LIST;
+	const { projectEntry, sharedTopicIds } = entryProjection;
+	const partnerEntries = getStoredList(RECEIVED_TOPIC_ID)
+		.getAll()
+		.filter(({ source }) => source?.linkId !== undefined);
+	const projections = partnerEntries.map(projectEntry);
+	const ownListByTopicId = new Map([...sharedTopicIds].map((id) => [id, getStoredList(id)]));
+	return {
+		...state,
+		entryList: state.entryList.applyChanges(partnerEntries, projections),
+		sharedEntryListByTopicId: updateTopicLists(ownListByTopicId, {
+			removedEntries: [],
+			addedEntries: projections.filter(({ topicId }) => sharedTopicIds.has(topicId)),
+		}),
+		entryProjection,
 	};
 }

@@ -2,7 +2,12 @@ import type { ChangeSet, RowChanges } from '@/db/change-set';
 import { COLLECTION_NAMES, type CollectionName, type Rows } from '@/db/schema';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
-import { createEntryIndexes, type EntryIndexes, updateEntryIndexes } from './entry-indexes';
+import {
+	createEntryIndexes,
+	type EntryIndexes,
+	updateEntryIndexes,
+	updateEntryProjection,
+} from './entry-indexes';
 
 /** Indexing this many entries fits in about one frame. */
 const INDEX_BATCH_ENTRY_COUNT = 1000;
@@ -55,7 +60,8 @@ export function applyChangeSet(
 				: { [name]: updateRowMap<unknown>(state[name], changeSet.getChanges(name)) };
 		nextState = { ...nextState, ...update };
 	}
-	return nextState;
+	const affectsProjection = names.includes('topics') || names.includes('partnerLinks');
+	return affectsProjection ? updateEntryProjection(nextState) : nextState;
 }
 
 export function isLargeChangeSet(changeSet: ChangeSet): boolean {

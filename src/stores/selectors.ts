@@ -23,8 +23,14 @@ export function getSettings(state: JournalState): Settings {
 	return state.settings.get(INITIAL_SETTINGS.id) ?? INITIAL_SETTINGS;
 }
 
+/** Returns the user's own entries of a topic. */
 export function getTopicEntryList(state: JournalState, topicId: string): EntryList {
 	return state.entryListByTopicId.get(topicId) ?? EMPTY_ENTRY_LIST;
+}
+
+/** Adds the entries of the topic's partners, for reading only. */
+export function getCountedEntryList(state: JournalState, topicId: string): EntryList {
+	return state.sharedEntryListByTopicId.get(topicId) ?? getTopicEntryList(state, topicId);
 }
 
 /** Returns a topic's newest entries without a gap, so fewer while older ones are still loading. */
@@ -39,12 +45,12 @@ export function getContiguousEntries(
 		.filter(({ measuredAt }) => measuredAt > newestUnloadedTimestamp);
 }
 
-/** Returns the user's topic for an own entry, and the sender's snapshot for a received one. */
+/** Returns the user's topic if `entry` counts in one, and otherwise the sender's snapshot. */
 export function findEntryTopic(
 	{ topics }: Pick<JournalState, 'topics'>,
 	entry: Entry,
 ): TopicSnapshot | undefined {
-	return entry.source?.topic ?? topics.get(entry.topicId);
+	return topics.get(entry.topicId) ?? entry.source?.topic;
 }
 
 /** Ends `entries`, which are newest first, where an entry that is still loading could be missing. */
@@ -65,7 +71,7 @@ function iterateContiguous(state: JournalState, entries: Iterable<Entry>): Itera
 export function getEntryValues(state: JournalState, entry: Entry): FieldValues {
 	const topic = state.topics.get(entry.topicId);
 	if (!topic) return entry.values;
-	const olderEntries = getTopicEntryList(state, topic.id).iterateOlder(entry);
+	const olderEntries = getCountedEntryList(state, topic.id).iterateOlder(entry);
 	return resolveEntryValues(topic, entry, iterateContiguous(state, olderEntries));
 }
 

@@ -2,12 +2,14 @@ import type { SeriesSource } from '@/domain/series/series';
 import type { Topic } from '@/domain/topic';
 
 import type { JournalState } from './journal-state';
-import { getTopicEntryList } from './selectors';
+import { getCountedEntryList } from './selectors';
 
 /** Returns the entries that count in a topic's charts, helpers and other figures. */
 export function getSeriesSource(state: JournalState, topic: Topic): SeriesSource {
 	const { newestUnloadedTimestamp } = state;
-	return { topic, entryList: getTopicEntryList(state, topic.id), newestUnloadedTimestamp };
+	const entryList = getCountedEntryList(state, topic.id);
+	const isShared = state.sharedEntryListByTopicId.has(topic.id);
+	return { topic, entryList, isShared, newestUnloadedTimestamp };
 }
 
 /**

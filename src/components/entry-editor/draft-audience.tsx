@@ -4,9 +4,9 @@ import { AudienceSection } from '@/components/sharing/audience-section';
 import type { Entry } from '@/domain/entry';
 import type { Audience } from '@/domain/entry-draft';
 import { buildEntryInput } from '@/domain/entry-editor/build-entry-input';
-import { getBaseAudience } from '@/domain/entry-editor/draft-audience';
 import type { Topic } from '@/domain/topic';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
+import { useStartingAudience } from '@/hooks/shared-topic/use-starting-audience';
 
 interface DraftAudienceProps {
 	readonly form: EntryForm;
@@ -17,14 +17,16 @@ interface DraftAudienceProps {
 /** Connects "Who can see it" to the form's draft. */
 export function DraftAudience({ form, topic, savedEntry }: DraftAudienceProps): ReactNode {
 	const { session, draft, resolvedDraft } = form;
+	const startingAudience = useStartingAudience(topic);
+	const { visibility, grants } = savedEntry ?? startingAudience;
+	const baseAudience = { visibility, grants };
 	const input = buildEntryInput(draft, resolvedDraft, {
-		topic,
-		savedEntry,
+		baseAudience,
 		currentTime: draft.writtenAt,
 	});
 
 	function changeAudience(chosen: Audience): void {
-		const audienceEdit = { base: getBaseAudience(topic, savedEntry), chosen };
+		const audienceEdit = { base: baseAudience, chosen };
 		session.updateDraft((currentDraft) => ({ ...currentDraft, audienceEdit }));
 	}
 

@@ -21,6 +21,7 @@ import {
 	restrictGrant,
 } from '@/domain/sharing/grant';
 import type { Topic, Visibility } from '@/domain/topic';
+import { useStartingAudience } from '@/hooks/shared-topic/use-starting-audience';
 
 import { DestinationAvatar } from './destination-avatar';
 import { ShareSheet } from './share-sheet';
@@ -44,6 +45,7 @@ export function AudienceSection({
 	onChange,
 }: AudienceSectionProps): ReactNode {
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	const startingAudience = useStartingAudience(topic);
 	const { visibility, grants } = entry;
 	const note = entry.rawText?.trim();
 	// A recipient who is removed and added again starts with the parts that they had.
@@ -58,12 +60,12 @@ export function AudienceSection({
 
 	function changeVisibility(nextVisibility: Visibility): void {
 		// Switching back to Public before saving undoes the switch to Only me.
-		const savedGrants = savedEntry?.grants ?? [];
+		const baseGrants = (savedEntry ?? startingAudience).grants;
 		onChange({
 			visibility: nextVisibility,
-			grants: nextVisibility === 'public' ? savedGrants : [],
+			grants: nextVisibility === 'public' ? baseGrants : [],
 		});
-		setIsSheetOpen(nextVisibility === 'public' && savedGrants.length === 0);
+		setIsSheetOpen(nextVisibility === 'public' && baseGrants.length === 0);
 	}
 
 	function addGrants(previewedGrants: readonly Grant[]): void {

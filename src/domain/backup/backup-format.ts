@@ -103,6 +103,7 @@ export const entryFileSchema = z.array(
 		values: fieldValuesSchema,
 		note: textSchema.optional(),
 		hasPhoto: z.boolean(),
+		isWithheld: z.boolean().optional(),
 		replacedMeterIds: z.array(idSchema).max(MAX_FIELD_COUNT).readonly().optional(),
 		revision: z.int32().positive(),
 	}),

@@ -35,7 +35,7 @@ export function groupIntoTables(
 	const tableByKey = new Map<string, MutableTable>();
 	for (const entry of entries) {
 		const { topicId, authorKey, source } = entry;
-		const tableKey = source ? `${authorKey}:${source.topic.name}` : topicId;
+		const tableKey = source ? `${topicId}:${authorKey}:${source.topic.name}` : topicId;
 		const table = tableByKey.get(tableKey) ?? createTable(entry, topicById);
 		tableByKey.set(tableKey, table);
 		table.entries.push(entry);
@@ -44,7 +44,8 @@ export function groupIntoTables(
 		// Each received entry carries only the fields that its author shared.
 		const isNewField = (field: FieldDef): boolean =>
 			table.fields.every(({ id }) => id !== field.id);
-		table.fields.push(...source.topic.fields.filter(isNewField));
+		const { fields } = topicById.get(topicId) ?? source.topic;
+		table.fields.push(...fields.filter(isNewField));
 	}
 	return [...tableByKey.values()];
 }

@@ -113,7 +113,7 @@ export function resolveChartSettings(
 	const showsReadings = isMeter && mode === 'values';
 
 	// A meter's use is spread over whole days, so it has no time of day.
-	const splits = listSplits(topic).filter(
+	const splits = listSplits(topic, source.isShared).filter(
 		({ id, kind }) => id !== column.id && !(isMeter && kind === 'time-of-day'),
 	);
 	const hasNames = samplePoints.some(({ entry }) => getEntryName(topic, entry.values));

@@ -17,7 +17,7 @@ function getFieldUnit({ type, unit = '' }: FieldDef): Unit {
 	return resolveStoredUnit(type === 'duration' ? 's' : unit);
 }
 
-function isConvertible(localField: FieldDef, communityField: FieldDef): boolean {
+export function isConvertible(localField: FieldDef, communityField: FieldDef): boolean {
 	if (isNumericField(localField) && isNumericField(communityField)) {
 		return getFieldUnit(localField).dimension === getFieldUnit(communityField).dimension;
 	}
@@ -76,14 +76,23 @@ export function convertBetweenFields(
 	return convertBetweenUnits(value, getFieldUnit(fromField), getFieldUnit(toField));
 }
 
-/** Converts a local value to the community's unit, keeping its precision: 5.2 mi is 8.37 km. */
+/** Converts a value to the unit of `toField`, keeping its precision: 5.2 mi is 8.37 km. */
+export function convertFieldValue(
+	value: FieldValue,
+	fromField: FieldDef,
+	toField: FieldDef,
+): FieldValue {
+	if (typeof value !== 'number') return value;
+	const exactValue = convertBetweenFields(value, fromField, toField);
+	return roundConversion(exactValue, value, MIN_CONVERSION_DIGIT_COUNT);
+}
+
+/** Converts a local value to the community's unit. */
 export function convertPairedValue(
 	{ localField, communityField }: FieldPair,
 	value: FieldValue,
 ): FieldValue {
-	if (typeof value !== 'number') return value;
-	const exactValue = convertBetweenFields(value, localField, communityField);
-	return roundConversion(exactValue, value, MIN_CONVERSION_DIGIT_COUNT);
+	return convertFieldValue(value, localField, communityField);
 }
 
 /** Returns the paired `localValues` by community field id, in the community's units. */

@@ -1,14 +1,13 @@
-import type { Entry, EntryInput } from '@/domain/entry';
-import type { EntryDraft } from '@/domain/entry-draft';
-import type { Topic } from '@/domain/topic';
+import type { EntryInput } from '@/domain/entry';
+import type { Audience, EntryDraft } from '@/domain/entry-draft';
 
-import { getBaseAudience, mergeAudience } from './draft-audience';
+import { mergeAudience } from './draft-audience';
 import type { LowerReading } from './lower-readings';
 import type { ResolvedDraft } from './resolve-draft';
 
 interface EntryInputContext {
-	readonly topic: Topic;
-	readonly savedEntry?: Entry;
+	/** The audience of the saved entry, or the starting audience of a new one. */
+	readonly baseAudience: Audience;
 	readonly currentTime: number;
 	/** Only these can be marked as a new meter's first reading. */
 	readonly lowerReadings?: readonly LowerReading[];
@@ -18,11 +17,12 @@ interface EntryInputContext {
 export function buildEntryInput(
 	draft: EntryDraft,
 	{ values }: ResolvedDraft,
-	{ topic, savedEntry, currentTime, lowerReadings = [] }: EntryInputContext,
+	{ baseAudience, currentTime, lowerReadings = [] }: EntryInputContext,
 ): EntryInput {
 	const replacedMeterIds = lowerReadings
 		.map(({ field }) => field.id)
 		.filter((fieldId) => draft.replacedMeterIds?.includes(fieldId));
+	const { visibility, grants } = mergeAudience(baseAudience, draft.audienceEdit);
 	return {
 		id: draft.id,
 		topicId: draft.topicId,
@@ -31,6 +31,7 @@ export function buildEntryInput(
 		photoFileName: draft.photoFileName,
 		measuredAt: draft.measuredAt ?? currentTime,
 		replacedMeterIds: replacedMeterIds.length > 0 ? replacedMeterIds : undefined,
-		...mergeAudience(getBaseAudience(topic, savedEntry), draft.audienceEdit),
+		visibility,
+		grants,
 	};
 }

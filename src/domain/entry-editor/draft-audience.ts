@@ -1,15 +1,5 @@
-import type { Entry } from '@/domain/entry';
 import type { Audience, AudienceEdit } from '@/domain/entry-draft';
 import { findGrant } from '@/domain/sharing/grant';
-import type { Topic } from '@/domain/topic';
-
-/** Returns the audience that an entry has unless the user changes it in the editor. */
-export function getBaseAudience(topic: Topic, savedEntry?: Entry): Audience {
-	return {
-		visibility: savedEntry?.visibility ?? topic.defaultVisibility,
-		grants: savedEntry?.grants ?? [],
-	};
-}
 
 /**
  * Applies only what the user changed in `edit` to `current`, so a grant that was added, changed or

@@ -13,7 +13,7 @@ interface SearchIndex extends QuerySource {
 }
 
 function createEntryText(entry: Entry, topics: TopicMap): string {
-	const topic = entry.source?.topic ?? topics.get(entry.topicId);
+	const topic = topics.get(entry.topicId) ?? entry.source?.topic;
 	let text = `${topic?.name ?? ''} ${entry.rawText ?? ''}`;
 	for (const { id, type, isHidden } of topic?.fields ?? []) {
 		if (getTypeTraits(type).isText && !isHidden) text += ` ${String(entry.values[id] ?? '')}`;

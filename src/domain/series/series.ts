@@ -44,6 +44,8 @@ interface EntryReader {
 export interface SeriesSource {
 	readonly topic: Topic;
 	readonly entryList: EntryReader;
+	/** `entryList` may have other people's entries, which have a `source`. */
+	readonly isShared?: boolean;
 	/** Entries measured up to this time may be missing. Absent once all are loaded. */
 	readonly newestUnloadedTimestamp?: number;
 }

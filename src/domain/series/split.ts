@@ -10,14 +10,17 @@ import type { SeriesPoint } from './series';
 export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening', 'night'] as const;
 export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
 
+/** The value of the user's own entries in a split by person. A partner's name is never empty. */
+export const OWN_GROUP_VALUE = '';
+
 export type Split =
 	| { readonly kind: 'field'; readonly id: string; readonly field: FieldDef }
-	| { readonly kind: 'time-of-day' | 'weekday'; readonly id: string };
+	| { readonly kind: 'person' | 'time-of-day' | 'weekday'; readonly id: string };
 
 export interface GroupName {
 	/** Equal for text that differs only in case. Empty for the points without a value. */
 	readonly key: string;
-	/** A text, a boolean, a `TimeOfDay` or a weekday's number. Absent for no value. */
+	/** A text, a boolean, a name, a `TimeOfDay` or a weekday's number. Absent for no value. */
 	readonly value?: FieldValue;
 }
 
@@ -26,12 +29,14 @@ export interface PointGroup extends GroupName {
 	readonly points: SeriesPoint[];
 }
 
-/** Returns the text and yes/no fields, then the time of day and the weekday. */
-export function listSplits(topic: TopicSnapshot): Split[] {
+/** Returns the person if `isShared`, the text and yes/no fields, the time of day and the weekday. */
+export function listSplits(topic: TopicSnapshot, isShared = false): Split[] {
+	const personSplits: Split[] = isShared ? [{ kind: 'person', id: 'person' }] : [];
 	const fieldSplits = getVisibleFields(topic)
 		.filter(({ type }) => type === 'text' || type === 'bool')
 		.map((field): Split => ({ kind: 'field', id: field.id, field }));
 	return [
+		...personSplits,
 		...fieldSplits,
 		{ kind: 'time-of-day', id: 'time-of-day' },
 		{ kind: 'weekday', id: 'weekday' },
@@ -48,6 +53,8 @@ function createSplitReader(split: Split): (point: SeriesPoint) => FieldValue | u
 	switch (split.kind) {
 		case 'field':
 			return ({ entry }) => entry.values[split.id];
+		case 'person':
+			return ({ entry }) => entry.source?.authorName ?? OWN_GROUP_VALUE;
 		case 'time-of-day':
 			return ({ timestamp }) => getTimeOfDay(timestamp);
 		case 'weekday':

@@ -33,13 +33,15 @@ export function summarizeSeries(series: readonly Series[]): SeriesFigures {
 	return { series, summaries, entryCount };
 }
 
-/** Texts are ordered by their number of entries, the others naturally, and "no value" is last. */
+/** Texts and people are ordered by their entry count, the others naturally; "no value" is last. */
 function getSortKey(split: Split, group: GroupFigures, firstWeekday: Weekday): number {
 	const { value, entryCount } = group;
 	if (value === undefined) return Number.MAX_SAFE_INTEGER;
 	switch (split.kind) {
 		case 'field':
 			return typeof value === 'boolean' ? -Number(value) : -entryCount;
+		case 'person':
+			return -entryCount;
 		case 'time-of-day':
 			return TIMES_OF_DAY.findIndex((timeOfDay) => timeOfDay === value);
 		case 'weekday':

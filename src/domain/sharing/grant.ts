@@ -16,6 +16,12 @@ export interface Grant {
 	readonly frozenReading?: { readonly measuredAt: number; readonly values: FieldValues };
 	/** When the destination first acknowledged the entry. */
 	readonly sentAt?: number;
+	/** The `PartnerLink` in whose shared topic the entry counts. */
+	readonly linkId?: string;
+	/** Made from the link's terms rather than a preview of the entry, so it covers a later note or photo. */
+	readonly isStanding?: boolean;
+	/** A send through the link has begun, so the partner may have a copy even without `sentAt`. */
+	readonly isDispatched?: boolean;
 }
 
 export function findGrant(grants: readonly Grant[], destination: Destination): Grant | undefined {
@@ -49,6 +55,7 @@ export function restrictGrant(
 	content: GrantedContent,
 	savedContent = content,
 ): Grant {
+	if (grant.isStanding) return grant;
 	const { rawText, photoFileName } = content;
 	const isPhotoPreviewed = photoFileName === (grant.photoFileName ?? savedContent.photoFileName);
 	return {

@@ -116,6 +116,7 @@ function putEntries(
 			photoFileName: photoFileNames.get(entry.id),
 			visibility: 'private',
 			grants: [],
+			isWithheld: savedEntry?.isWithheld ?? entry.isWithheld,
 			measuredAt: entry.measuredAt,
 			origin: 'own',
 			authorKey: publicKey,

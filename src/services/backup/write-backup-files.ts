@@ -44,6 +44,7 @@ function convertEntry(entry: Entry, hasPhoto: boolean): BackupEntry {
 		replacedMeterIds: entry.replacedMeterIds,
 		note: entry.rawText,
 		hasPhoto,
+		isWithheld: entry.isWithheld,
 		revision: entry.revision,
 		createdAt: entry.createdAt,
 		updatedAt: entry.updatedAt,

@@ -12,6 +12,7 @@ import {
 import { findLowerReadings } from '@/domain/entry-editor/lower-readings';
 import { resolveDraft } from '@/domain/entry-editor/resolve-draft';
 import { RecordNotFoundError } from '@/domain/errors';
+import { getStartingAudience } from '@/domain/shared-topic/starting-audience';
 import type { Topic } from '@/domain/topic';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
@@ -141,8 +142,7 @@ export async function saveDraftAsEntry(
 		savedEntry,
 	);
 	const input = buildEntryInput(draft, resolvedDraft, {
-		topic,
-		savedEntry,
+		baseAudience: savedEntry ?? getStartingAudience(state, topic),
 		lowerReadings: findLowerReadings(topic, resolvedDraft.values, earlierEntries),
 		currentTime: context.adapters.clock.getTime(),
 	});

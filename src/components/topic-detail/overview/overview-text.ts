@@ -6,7 +6,7 @@ import { getSampleDay } from '@/domain/format/sample-day';
 import { formatValueText } from '@/domain/format/value-format';
 import { getPeriodInterval, type TimeInterval } from '@/domain/series/period';
 import { ENTRY_COUNT_COLUMN, getSeriesKind } from '@/domain/series/series';
-import type { GroupName, Split, TimeOfDay } from '@/domain/series/split';
+import { type GroupName, OWN_GROUP_VALUE, type Split, type TimeOfDay } from '@/domain/series/split';
 
 export const SPAN_LABELS: Readonly<Record<ChartSpan['kind'], string>> = {
 	'7-days': '7 days',
@@ -54,6 +54,8 @@ export function describeSplit(split: Split): string {
 	switch (split.kind) {
 		case 'field':
 			return split.field.name;
+		case 'person':
+			return 'Person';
 		case 'time-of-day':
 			return 'Time of day';
 		case 'weekday':
@@ -66,6 +68,8 @@ export function describeGroup(formatter: Formatter, split: Split, { value }: Gro
 	switch (split.kind) {
 		case 'field':
 			return formatValueText(formatter, split.field, value);
+		case 'person':
+			return value === OWN_GROUP_VALUE ? 'You' : String(value);
 		case 'time-of-day':
 			return TIME_LABELS[value as TimeOfDay];
 		case 'weekday':

@@ -21,7 +21,7 @@ export function SplitSection(overview: Overview): ReactNode {
 	const [sheetName, setSheetName] = useState<'split' | 'stat'>();
 	const isUseful =
 		request.source.entryList.entryCount > MAX_SMALL_ENTRY_COUNT ||
-		splits.some(({ kind }) => kind === 'field');
+		splits.some(({ kind }) => kind === 'field' || kind === 'person');
 	if (!split && !isUseful) return null;
 
 	const splitOptions = splits.map((option) => ({
