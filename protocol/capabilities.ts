@@ -12,6 +12,8 @@ export const CAPABILITIES = [
 	'interleaving',
 	/** Takes a new display name during a Nearby session. */
 	'renaming',
+	/** Takes the records of partner-records.ts. */
+	'shared-topics',
 ] as const;
 
 export type Capability = (typeof CAPABILITIES)[number];

@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { capabilitiesSchema } from './capabilities';
 import { parseJson } from './json';
 import { MAX_PHOTO_BYTE_LENGTH } from './limits';
+import { acceptanceShape, batchShape, invitationShape, stopShape } from './partner-records';
 import { idSchema, textSchema, timestampSchema } from './primitives';
-import { sharedEntrySchema } from './shared-entry';
+import { type SharedEntry, sharedEntrySchema } from './shared-entry';
 
 /** Separates the record from the photo. `JSON.stringify` never emits it. */
 const SEPARATOR_BYTE = 0;
@@ -32,6 +33,10 @@ const directRecordSchema = z.discriminatedUnion('kind', [
 		entry: sharedEntrySchema,
 	}),
 	recordSchema.extend({ kind: z.literal('entry-update'), entry: sharedEntrySchema }),
+	recordSchema.extend(invitationShape),
+	recordSchema.extend(acceptanceShape),
+	recordSchema.extend(batchShape),
+	recordSchema.extend(stopShape),
 ]);
 
 const memberResponseSchema = z.object({
@@ -44,11 +49,26 @@ const memberResponseSchema = z.object({
 /** What a member's app sends back for a record. It is never answered, and 1.0 drops it. */
 export type MemberResponse = Readonly<z.infer<typeof memberResponseSchema>>;
 
+export type DirectRecord = z.infer<typeof directRecordSchema>;
+
+/** A record of a shared topic. */
+export type LinkRecord = Extract<DirectRecord, { kind: `topic-${string}` }>;
+
 /** What one person sends another, inside a Nearby session or a community's encrypted message. */
 export interface DirectPayload {
-	readonly record: z.infer<typeof directRecordSchema>;
-	/** The JPEG photo of `record.entry`. */
+	readonly record: DirectRecord;
+	/** The JPEG photo of `findPhotoEntry(record)`. */
 	readonly photo?: Uint8Array;
+}
+
+export function isLinkRecord(record: DirectRecord): record is LinkRecord {
+	return record.kind.startsWith('topic-');
+}
+
+/** Returns the entry to which a photo beside `record` belongs. */
+export function findPhotoEntry(record: DirectRecord): SharedEntry | undefined {
+	if (record.kind === 'topic-entries') return record.entries[0];
+	return 'entry' in record ? record.entry : undefined;
 }
 
 export function isJpeg(bytes: Uint8Array): boolean {

@@ -7,13 +7,15 @@ import { topicSnapshotSchema } from './topic-snapshot';
 /** Applies to the entries of one record, and to its withdrawals. */
 export const MAX_BATCH_LENGTH = 50;
 
-/** One person's side of a shared topic. */
+/** Which way entries go, as the sender of the record sees it. */
+const directionSchema = z.enum(['both', 'send', 'receive']);
+
+/** The inviter's side of a shared topic. */
 const linkOfferSchema = z
 	.object({
 		/** The id of the sender's link. */
 		linkId: idSchema,
-		/** As the sender sees it. */
-		direction: z.enum(['both', 'send', 'receive']),
+		direction: directionSchema,
 		topic: topicSnapshotSchema,
 		includesNote: z.boolean(),
 		includesPhoto: z.boolean(),
@@ -34,7 +36,10 @@ export const acceptanceShape = {
 	sentAt: timestampSchema,
 	/** The id of the recipient's link. */
 	linkId: idSchema,
-	offer: linkOfferSchema,
+	senderLinkId: idSchema,
+	direction: directionSchema,
+	/** The fields that the sender's entries will have. */
+	fields: topicSnapshotSchema.shape.fields,
 	recipientFieldIdByFieldId: z.record(idSchema, idSchema).readonly(),
 };
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { fieldValuesSchema } from './field';
+import { MAX_FIELD_COUNT } from './limits';
 import { idSchema, textSchema, timestampSchema } from './primitives';
 import { topicSnapshotSchema } from './topic-snapshot';
 import { validateValues } from './validate-values';
@@ -15,6 +16,8 @@ export const sharedEntrySchema = z
 		topic: topicSnapshotSchema,
 		values: fieldValuesSchema,
 		note: textSchema.optional(),
+		/** In a shared topic, the meter fields whose reading is the first of a new meter. */
+		replacedMeterIds: z.array(idSchema).max(MAX_FIELD_COUNT).readonly().optional(),
 	})
 	.refine(
 		({ topic, values }) => validateValues(topic.fields, values).length === 0,

@@ -33,10 +33,12 @@ export interface PartnerLink {
 	readonly partnerFields: readonly FieldDef[];
 	readonly localFieldIdByFieldId: FieldMapping;
 	readonly createdAt: number;
-	/** When the partner's phone last sent or collected a record of this link. */
+	/** When the partner last sent or collected a record. Absent if they have never accepted. */
 	readonly lastContactAt?: number;
-	/** Whether the partner's entries count after the end. They do until the user has answered. */
-	readonly isCounted?: boolean;
+	/** Whether the partner's entries count in the topic. The user decides when the link ends. */
+	readonly isCounted: boolean;
+	/** The link ended without the user being asked about `isCounted`. */
+	readonly needsAnswer?: boolean;
 	/** The later link with the same person, whose phone may have another key. */
 	readonly successorId?: string;
 }

@@ -14,9 +14,9 @@ export interface AudienceChanges {
 }
 
 function serializeContent({ sharedEntry, photoFileName }: OutgoingEntry): string {
-	const { measuredAt, note, values } = sharedEntry;
+	const { measuredAt, note, values, replacedMeterIds } = sharedEntry;
 	const orderedValues = sharedEntry.topic.fields.map(({ id }) => [id, values[id]]);
-	return JSON.stringify({ measuredAt, note, orderedValues, photoFileName });
+	return JSON.stringify({ measuredAt, note, orderedValues, replacedMeterIds, photoFileName });
 }
 
 export function hasSameContent(left: OutgoingEntry, right: OutgoingEntry): boolean {

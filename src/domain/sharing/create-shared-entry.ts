@@ -90,6 +90,7 @@ export function createSharedEntry(
 	// Hiding a field must not erase a value that the destination was granted.
 	const fields = topic.fields.map((field) => ({ ...field, isHidden: false }));
 	const grantedTopic = restrictTopic({ ...topic, fields }, grant.fieldIds);
+	const replacedMeterIds = entry.replacedMeterIds?.filter((id) => grant.fieldIds.includes(id));
 	return {
 		sharedEntry: {
 			id: entry.id,
@@ -98,6 +99,8 @@ export function createSharedEntry(
 			topic: grantedTopic,
 			values: restrictValues(values, grantedTopic),
 			note: grant.includesNote ? entry.rawText : undefined,
+			replacedMeterIds:
+				grant.linkId && replacedMeterIds?.length ? replacedMeterIds : undefined,
 		},
 		photoFileName: grant.includesPhoto ? entry.photoFileName : undefined,
 	};

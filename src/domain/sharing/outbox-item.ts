@@ -1,4 +1,5 @@
 import type { Message } from '@/domain/message';
+import type { Withdrawal } from '@tare/protocol/partner-records';
 
 import type { OutgoingEntry } from './create-shared-entry';
 import type { Destination } from './destination';
@@ -24,13 +25,25 @@ export type OutboxFailure =
 	/** `reason` comes from the community service, in words fit to show the user. */
 	| { readonly code: 'refused'; readonly reason: string };
 
+/** What one record of a shared topic carries. An entry that is no longer granted is left out. */
+export interface EntryBatch {
+	readonly entryIds: readonly string[];
+	readonly withdrawals: readonly Withdrawal[];
+}
+
+/** A `link-entry` is a batch of one entry, which can have a photo. */
+type LinkItemKind = 'link-offer' | 'link-batch' | 'link-entry' | 'link-stop';
+
 export interface OutboxRecord {
 	/** An `entry` is a post if `destination` is a community, and otherwise an update. */
-	readonly kind: 'message' | 'entry' | 'reply' | 'request' | 'answer';
+	readonly kind: 'message' | 'entry' | 'reply' | 'request' | 'answer' | LinkItemKind;
 	readonly recordId: string;
 	readonly destination: Destination;
 	/** The version of the entry that a person holds until this update or attachment arrives. */
 	readonly heldEntry?: OutgoingEntry;
+	/** Present for every `LinkItemKind`. */
+	readonly linkId?: string;
+	readonly batch?: EntryBatch;
 }
 
 /** A reference to a record that awaits sending. Its payload is built at send time. */

@@ -8,6 +8,7 @@ export function useUnsentItem(entryId: string, destination: Destination): Outbox
 	const messages = useJournal((state) => state.messages);
 
 	function includesEntry(item: OutboxItem): boolean {
+		if (item.batch) return item.batch.entryIds.includes(entryId);
 		return (
 			item.kind === 'answer' || findItemEntryId(item, messages.get(item.recordId)) === entryId
 		);
@@ -36,7 +37,8 @@ export function useUnsentCounts(destination: Destination): UnsentCounts {
 	const queuedIds = new Set<string>();
 	const failedIds = new Set<string>();
 	for (const item of outbox.values()) {
-		if (!isSameDestination(item.destination, destination)) continue;
+		// A shared topic shows the state of its own items.
+		if (item.linkId || !isSameDestination(item.destination, destination)) continue;
 		const id = findItemEntryId(item, messages.get(item.recordId)) ?? item.recordId;
 		(item.failure ? failedIds : queuedIds).add(id);
 	}

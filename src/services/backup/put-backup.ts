@@ -7,6 +7,7 @@ import {
 import { INITIAL_SETTINGS } from '@/domain/settings';
 import { TimeSlicer } from '@/domain/time-slicer';
 import { RECORD_COLLECTION_NAMES, type RecordCollectionName } from '@/services/delete-record';
+import { stopOrphanedLinks } from '@/services/shared-topic/end-link';
 import { cancelEntrySends } from '@/services/sharing/entry-sends';
 import { findIdentity } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
@@ -128,7 +129,7 @@ function putEntries(
 	});
 }
 
-/** Puts every change of a restore into `transaction`. It queues no send. */
+/** Puts every change of a restore into `transaction`. It shares nothing. */
 export async function putBackup(
 	transaction: Transaction,
 	restoration: Restoration,
@@ -153,5 +154,6 @@ export async function putBackup(
 	const { counts, getTopicId } = putRecords(transaction, restoration);
 	await putEntries(transaction, restoration, getTopicId);
 	if (mode === 'replace') await removeUnrestoredEntries(transaction);
+	stopOrphanedLinks(transaction);
 	return { ...counts, photo: photoFileNames.size };
 }

@@ -1,7 +1,7 @@
 import { getRowId, listCommunityRows } from '@/domain/community/community';
 import { mergeAnswerPoints } from '@/domain/community/data-request';
 import { createMemberNameLookup } from '@/domain/community/member';
-import { deliverSentItem } from '@/services/outbox/item-results';
+import { deliverSentItem, failSentItem } from '@/services/outbox/item-results';
 import { findCapabilities, putCapabilities } from '@/services/sharing/announcements';
 import { receiveMemberPayload } from '@/services/sharing/member-payloads';
 import type { Transaction } from '@/stores/transaction';
@@ -97,9 +97,14 @@ export function applyReceipt(
 	const item =
 		transaction.findRow('sentItems', receipt.id) ?? transaction.findRow('outbox', receipt.id);
 	const hasAskedForResponse = receipt.kind === 'message' && item !== undefined;
-	deliverSentItem(transaction, recipient, receipt.id, receipt.deliveredAt);
 	// A later release would have announced its capabilities before it acknowledged the message.
-	if (hasAskedForResponse && !findCapabilities(transaction.state, recipient)) {
-		putCapabilities(transaction, recipient, []);
+	const capabilities = findCapabilities(transaction.state, recipient);
+	if (hasAskedForResponse && !capabilities) putCapabilities(transaction, recipient, []);
+
+	// Version 1.0 acknowledges the records that it drops.
+	if (item?.linkId && !capabilities?.includes('shared-topics')) {
+		failSentItem(transaction, recipient, receipt.id, { code: 'unsupported' });
+	} else {
+		deliverSentItem(transaction, recipient, receipt.id, receipt.deliveredAt);
 	}
 }

@@ -11,7 +11,7 @@ import { getOutgoingEntry } from '@/services/sharing/outgoing-entry';
 import { getTemporaryRootUri } from '@/services/temporary-files';
 import { encodeAnswer } from '@tare/protocol/community/answer';
 import { encryptEnvelope } from '@tare/protocol/community/encryption';
-import { encodeDirectPayload } from '@tare/protocol/direct-payload';
+import { encodeDirectPayload, findPhotoEntry } from '@tare/protocol/direct-payload';
 
 import { removeUnsentAnswer } from './answer-service';
 import { type CommunitySession, runSessionTransaction } from './session';
@@ -42,21 +42,22 @@ async function buildMessagePlaintext(
 	const { record: bareRecord, photo } = await buildDirectPayload(session, item);
 	const record = addAnnouncement(session.journal.store.getState(), recipient, bareRecord);
 	const plaintext = encodeDirectPayload({ record, photo });
-	if (fitsInEnvelope(plaintext) || !photo || record.kind === 'text') return plaintext;
+	const entry = findPhotoEntry(record);
+	if (fitsInEnvelope(plaintext) || !photo || !entry) return plaintext;
 
 	const reducedPhoto = await reducePhoto(session, photo);
 	// The user may have edited the entry, or made it private, during the re-encoding.
 	const { sharedEntry } = getOutgoingEntry(
 		session.journal.store.getState(),
-		record.entry.id,
+		entry.id,
 		item.destination,
 	);
-	if (sharedEntry.revision !== record.entry.revision)
+	if (sharedEntry.revision !== entry.revision)
 		return buildMessagePlaintext(session, item, recipient);
 	return encodeDirectPayload({ record, photo: reducedPhoto });
 }
 
-/** Sends a text, an attached entry or an entry update to one member. */
+/** Sends a text, an attached entry, an entry update or a shared topic's record to one member. */
 export async function sendMessage(
 	session: CommunitySession,
 	item: OutboxItem,

@@ -6,6 +6,7 @@ import type { Topic } from '@/domain/topic';
 import { validateEntryValues } from '@/domain/validate-entry';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
+import { enqueueWithdrawals } from '@/services/shared-topic/link-items';
 import { cancelEntrySends, putOwnEntry } from '@/services/sharing/entry-sends';
 import { getIdentity } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
@@ -87,9 +88,10 @@ export function saveEntry(
 	});
 }
 
-/** Replaces an own or received entry with its id and deletion time, and cancels its queued sends. */
+/** Replaces an own or received entry with a tombstone, cancels its sends and withdraws it. */
 export function removeEntry(transaction: Transaction, entry: Entry): void {
 	cancelEntrySends(transaction, entry.id, entry.grants);
+	enqueueWithdrawals(transaction, entry, entry.grants);
 	transaction.removeRow('entries', entry.id);
 	transaction.removeRow('drafts', entry.id);
 	transaction.putRow('deletedEntries', { id: entry.id, deletedAt: transaction.currentTime });

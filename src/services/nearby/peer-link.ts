@@ -10,6 +10,7 @@ import { encodeDirectPayload } from '@tare/protocol/direct-payload';
 
 import { type NearbyStore, setPeerProblem } from './nearby-state';
 import { markPeerSeen, saveGreeting } from './peer-service';
+import { MAX_PAYLOAD_LENGTH } from './protocol/limits';
 import { NearbyError } from './protocol/nearby-error';
 import type { Session } from './protocol/session';
 import { openRecordChannel, type RecordChannel } from './record-channel';
@@ -70,6 +71,8 @@ export function createPeerLink(
 		const record = encodeDirectPayload(await buildDirectPayload(context, item));
 		const channel = channels.at(-1);
 		if (!channel) throw new NearbyError('disconnected');
+		if (item.linkId && !channel.hasCapability('shared-topics')) return { code: 'unsupported' };
+		if (record.length >= MAX_PAYLOAD_LENGTH) return { code: 'too-large' };
 
 		const result = await channel.sendRecord(record, reportProgress);
 		if (result === 'storage-failed') throw new PeerStorageError();

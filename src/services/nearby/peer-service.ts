@@ -52,6 +52,10 @@ export async function markPeerSeen(
 function replaceNameCopies(transaction: Transaction, person: Person, name: string): void {
 	const conversation = transaction.findRow('conversations', getDestinationKey(person));
 	if (conversation) transaction.putRow('conversations', { ...conversation, name });
+	for (const link of transaction.getRows('partnerLinks')) {
+		if (isSameDestination(link.person, person))
+			transaction.putRow('partnerLinks', { ...link, name });
+	}
 
 	for (const entry of transaction.state.entries.values()) {
 		const { origin, authorKey, source } = entry;

@@ -34,6 +34,7 @@ export interface RecordChannel {
 		onProgress: (fraction: number) => void,
 	) => Promise<RecordResult>;
 	readonly sendDisplayName: (displayName: string) => void;
+	readonly hasCapability: (capability: Capability) => boolean;
 	/** Resolves once the session has ended and nothing more will be stored. */
 	readonly closed: Promise<void>;
 	readonly close: () => void;
@@ -133,5 +134,5 @@ export function openRecordChannel(session: Session, options: RecordChannelOption
 
 	if (options.ownAddress) queuePayload({ kind: 'address', address: options.ownAddress });
 	const closed = receivePayloads().catch(endChannel);
-	return { sendRecord, sendDisplayName, closed, close: session.close };
+	return { sendRecord, sendDisplayName, hasCapability, closed, close: session.close };
 }

@@ -12,6 +12,8 @@ import {
 	type OutboxRecord,
 	type SentItem,
 } from '@/domain/sharing/outbox-item';
+import { recoverLinkItem } from '@/services/shared-topic/link-items';
+import { markContact } from '@/services/shared-topic/link-rows';
 import { suspendAnswer } from '@/services/sharing/answer-grants';
 import type { Transaction } from '@/stores/transaction';
 
@@ -20,7 +22,8 @@ import { enqueueItem, setMessageState } from './outbox-items';
 
 /** Returns the entries that `record` gives its destination. An update gives it none. */
 function listIntroducedEntryIds(transaction: Transaction, record: OutboxRecord): readonly string[] {
-	const { kind, recordId, destination } = record;
+	const { kind, recordId, destination, batch } = record;
+	if (batch) return batch.entryIds;
 	if (kind === 'answer') {
 		return transaction.findRow('requestResponses', recordId)?.answer?.entryIds ?? [];
 	}
@@ -66,6 +69,7 @@ export function failItem(transaction: Transaction, item: OutboxItem, failure: Ou
 	// The item may have been cancelled or replaced while it was being sent.
 	const queuedItem = transaction.findRow('outbox', item.id);
 	if (!queuedItem || queuedItem.failure) return;
+	if (item.linkId !== undefined && recoverLinkItem(transaction, item, failure)) return;
 	transaction.putRow('outbox', { ...item, failure });
 	setMessageState(transaction, item, 'failed');
 	if (item.kind === 'answer') suspendAnswer(transaction, item.destination);
@@ -148,6 +152,8 @@ export function deliverSentItem(
 	if (!item) return;
 	setEntriesSent(transaction, item, true);
 	setMessageState(transaction, item, 'delivered', deliveredAt);
+	if (item.linkId !== undefined)
+		markContact(transaction, item.linkId, deliveredAt ?? item.queuedAt);
 	if (transaction.findRow('outbox', envelopeId)) transaction.removeRow('outbox', envelopeId);
 }
 

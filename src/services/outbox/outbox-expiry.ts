@@ -8,8 +8,9 @@ import { failItem } from './item-results';
 const NEARBY_QUEUE_TIMEOUT_MS = 7 * DAY_MS;
 const EXPIRY_INTERVAL_MS = MINUTE_MS;
 
-/** Only items for a nearby peer expire; those for a community wait until it is reachable. */
+/** Only items for a nearby peer expire. Those of a community or a shared topic wait indefinitely. */
 export function isItemExpired(item: OutboxItem, currentTime: number): boolean {
+	if (item.linkId !== undefined) return false;
 	return (
 		item.destination.kind === 'peer' && currentTime - item.queuedAt >= NEARBY_QUEUE_TIMEOUT_MS
 	);

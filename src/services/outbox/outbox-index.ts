@@ -5,6 +5,7 @@ import type { Transaction } from '@/stores/transaction';
 /** Lets one transaction queue or cancel any number of items with a single pass over the outbox. */
 class OutboxIndex {
 	private readonly itemIdsByKey = new Map<string, Set<string>>();
+	private readonly lastBatchItemByLinkId = new Map<string | undefined, OutboxItem>();
 	private lastSequence = 0;
 
 	constructor(private readonly transaction: Transaction) {
@@ -23,6 +24,11 @@ class OutboxIndex {
 		);
 	}
 
+	findLastBatchItem(linkId: string): OutboxItem | undefined {
+		const item = this.lastBatchItemByLinkId.get(linkId);
+		return item && this.transaction.findRow('outbox', item.id);
+	}
+
 	getNextSequence(): number {
 		return this.lastSequence + 1;
 	}
@@ -37,6 +43,11 @@ class OutboxIndex {
 		const key = getKey(this.getSubjectId(item), item.destination);
 		this.itemIdsByKey.set(key, (this.itemIdsByKey.get(key) ?? new Set<string>()).add(item.id));
 		this.lastSequence = Math.max(this.lastSequence, item.sequence);
+
+		const lastBatchSequence = this.lastBatchItemByLinkId.get(item.linkId)?.sequence ?? 0;
+		if (item.kind === 'link-batch' && item.sequence >= lastBatchSequence) {
+			this.lastBatchItemByLinkId.set(item.linkId, item);
+		}
 	}
 
 	private getSubjectId(record: OutboxRecord): string {

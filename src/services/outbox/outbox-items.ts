@@ -43,6 +43,8 @@ export function enqueueItem(
 		recordId: record.recordId,
 		destination: record.destination,
 		heldEntry: replacedItem?.heldEntry ?? record.heldEntry,
+		linkId: record.linkId,
+		batch: record.batch,
 		queueKey: replacedItem?.queueKey ?? queueKey,
 		sequence: replacedItem?.sequence ?? index.getNextSequence(),
 		queuedAt: transaction.currentTime,

@@ -6,7 +6,7 @@ import type { JournalState } from '@/stores/journal-state';
 
 export interface Transfer {
 	readonly item: OutboxItem;
-	/** The payload holds a photo or a data answer. */
+	/** The payload holds a photo, a data answer or a shared topic's entries. */
 	readonly isLarge: boolean;
 	/** Equal for the versions of one entry, and for a post and its replies. These never overtake. */
 	readonly dependencyKey: string;
@@ -26,7 +26,7 @@ function describeTransfer({ messages, entries }: JournalState, item: OutboxItem)
 	const grant = findGrant(entries.get(subjectId)?.grants ?? [], destination);
 	return {
 		item,
-		isLarge: kind === 'answer' || grant?.includesPhoto === true,
+		isLarge: kind === 'answer' || item.batch !== undefined || grant?.includesPhoto === true,
 		dependencyKey: destination.kind === 'community' ? queueKey : `${queueKey}:${subjectId}`,
 	};
 }

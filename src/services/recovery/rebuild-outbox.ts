@@ -1,9 +1,11 @@
 import { getRowId } from '@/domain/community/community';
+import { isOpenLink } from '@/domain/shared-topic/partner-link';
 import type { Grant } from '@/domain/sharing/grant';
 import type { OutboxFailure, OutboxRecord } from '@/domain/sharing/outbox-item';
-import { failRecord } from '@/services/outbox/item-results';
+import { failItem, failRecord } from '@/services/outbox/item-results';
 import { getOutboxIndex } from '@/services/outbox/outbox-index';
 import { getQueueKey } from '@/services/outbox/outbox-items';
+import { enqueueLinkedEntry, enqueueOffer } from '@/services/shared-topic/link-items';
 import type { Transaction } from '@/stores/transaction';
 
 const INTERRUPTED: OutboxFailure = { code: 'interrupted' };
@@ -20,6 +22,19 @@ function findUnsentRecord(
 	return { kind: 'answer', recordId, destination };
 }
 
+/** Covers everything that each link may have lost, since a partner ignores what they already have. */
+function rebuildLinkItems(transaction: Transaction): void {
+	const links = transaction.getRows('partnerLinks').filter(isOpenLink);
+	if (links.length === 0) return;
+	for (const link of links) enqueueOffer(transaction, link);
+	for (const { id, grants } of transaction.getRows('entries')) {
+		for (const grant of grants) enqueueLinkedEntry(transaction, id, grant);
+	}
+	for (const item of transaction.getRows('outbox')) {
+		if (item.linkId !== undefined) failItem(transaction, item, INTERRUPTED);
+	}
+}
+
 /**
  * Gives a failed item to each unsent record that has none, which would otherwise appear to be sent
  * or wait forever. Only the user queues it again.
@@ -30,6 +45,7 @@ export function rebuildOutbox(transaction: Transaction): void {
 		failRecord(transaction, record, INTERRUPTED, queueKey);
 	}
 
+	rebuildLinkItems(transaction);
 	for (const { id, state, conversationId } of transaction.getRows('messages')) {
 		if (state !== 'queued') continue;
 		const destination = transaction.getRow('conversations', conversationId).person;

@@ -1,4 +1,5 @@
 import { getDestinationKey, type Person } from '@/domain/sharing/destination';
+import { requeueLinkItems } from '@/services/shared-topic/link-items';
 import type { JournalState } from '@/stores/journal-state';
 import type { Transaction } from '@/stores/transaction';
 
@@ -19,4 +20,6 @@ export function putCapabilities(
 	if (transaction.findRow('announcements', id)?.capabilities.join() === capabilities.join())
 		return;
 	transaction.putRow('announcements', { id, person, capabilities });
+	if (capabilities.includes('shared-topics'))
+		requeueLinkItems(transaction, person, ['unsupported']);
 }

@@ -1,6 +1,13 @@
 import type { Entry } from '@/domain/entry';
+import { isWithheldAudience } from '@/domain/shared-topic/earlier-entries';
+import { resolveLinkGrants } from '@/domain/shared-topic/resolve-link-grants';
+import { getStartingAudience } from '@/domain/shared-topic/starting-audience';
 import { getAudienceChanges, hasSameContent } from '@/domain/sharing/audience-changes';
-import { createSharedEntry, type OutgoingEntry } from '@/domain/sharing/create-shared-entry';
+import {
+	createSharedEntry,
+	type OutgoingEntry,
+	SharingForbiddenError,
+} from '@/domain/sharing/create-shared-entry';
 import { type Destination, isPerson, isSameDestination } from '@/domain/sharing/destination';
 import {
 	addFormerGrants,
@@ -14,6 +21,8 @@ import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { enqueueMessage } from '@/services/message/append-message';
 import { getOutboxIndex } from '@/services/outbox/outbox-index';
 import { enqueueItem } from '@/services/outbox/outbox-items';
+import { enqueueLinkedEntry, enqueueWithdrawals } from '@/services/shared-topic/link-items';
+import { getLinkState } from '@/services/shared-topic/link-rows';
 import type { Transaction } from '@/stores/transaction';
 
 /** Returns the unsent posts, updates and attachments of an entry for `destination`. */
@@ -77,12 +86,18 @@ function enqueueEntry(
 	);
 }
 
+/** Returns false unless a link carries the entry, now or once it is accepted. */
+function enqueueThroughLink(transaction: Transaction, entryId: string, grant: Grant): boolean {
+	return enqueueLinkedEntry(transaction, entryId, grant) || grant.isStanding === true;
+}
+
 function enqueueUpdate(
 	transaction: Transaction,
 	entryId: string,
 	grant: Grant,
 	heldEntry: OutgoingEntry | undefined,
 ): void {
+	if (enqueueThroughLink(transaction, entryId, grant)) return;
 	const { destination, sentAt } = grant;
 	// Only the user retries a failed first send, which then carries the current revision.
 	const hasFirstSendFailed =
@@ -95,8 +110,8 @@ function enqueueUpdate(
 /**
  * Stores the next revision of one of the user's entries and brings the outbox in line with its
  * grants: a new destination gets the entry, an existing one gets an update if its part changed, and
- * a removed one gets nothing more. A private entry keeps no grants. The destinations of
- * `resentGrants` get the entry even if they already have it.
+ * a removed one gets nothing more but, if it is a partner, a withdrawal. A private entry keeps no
+ * grants. The destinations of `resentGrants` get the entry even if they already have it.
  */
 export function putOwnEntry(
 	transaction: Transaction,
@@ -104,26 +119,44 @@ export function putOwnEntry(
 	resentGrants: readonly Grant[] = [],
 ): Entry {
 	const savedEntry = transaction.findRow('entries', content.id);
-	const grants = (content.visibility === 'public' ? content.grants : []).map((grant) => ({
+	if (savedEntry && savedEntry.origin !== 'own') {
+		throw new SharingForbiddenError(
+			`entry "${content.id}" is read-only: its origin is "${savedEntry.origin}"`,
+		);
+	}
+	const topic = transaction.getRow('topics', content.topicId);
+	const startingAudience = getStartingAudience(getLinkState(transaction), topic);
+	const savedGrants = savedEntry?.grants ?? [];
+	const chosenGrants = resolveLinkGrants(content.visibility === 'public' ? content.grants : [], {
+		startingAudience,
+		savedGrants,
+		resentGrants,
+	});
+	const grants = chosenGrants.map((grant) => ({
 		...restrictGrant(grant, content, savedEntry),
-		sentAt: findGrant(savedEntry?.grants ?? [], grant.destination)?.sentAt,
+		sentAt: findGrant(savedGrants, grant.destination)?.sentAt,
 	}));
 	const revisedEntry = { ...content, grants, revision: (savedEntry?.revision ?? 0) + 1 };
-	const topic = transaction.getRow('topics', content.topicId);
 	const { addedGrants, updatedGrants, removedGrants } = getAudienceChanges(
 		topic,
 		revisedEntry,
 		savedEntry,
 	);
 	const formerGrants = addFormerGrants(savedEntry?.formerGrants, removedGrants);
-	const entry = { ...revisedEntry, formerGrants };
+	const isWithheld = isWithheldAudience(revisedEntry, startingAudience, savedEntry) || undefined;
+	const entry = { ...revisedEntry, formerGrants, isWithheld };
 	transaction.putRow('entries', entry);
 
 	cancelEntrySends(transaction, entry.id, removedGrants);
-	for (const grant of mergeGrants(addedGrants, resentGrants)) {
-		const { destination } = grant;
-		const heldEntry = findHeldEntry(transaction, savedEntry, destination);
-		enqueueEntry(transaction, entry.id, findGrant(grants, destination) ?? grant, heldEntry);
+	enqueueWithdrawals(transaction, entry, removedGrants);
+	for (const grant of excludeGrants(addedGrants, resentGrants)) {
+		if (enqueueThroughLink(transaction, entry.id, grant)) continue;
+		enqueueEntry(transaction, entry.id, grant, undefined);
+	}
+	for (const grant of grants.filter(({ destination }) => findGrant(resentGrants, destination))) {
+		const heldEntry = findHeldEntry(transaction, savedEntry, grant.destination);
+		enqueueEntry(transaction, entry.id, grant, heldEntry);
+		enqueueLinkedEntry(transaction, entry.id, grant);
 	}
 	for (const grant of excludeGrants(updatedGrants, resentGrants)) {
 		const heldEntry = findHeldEntry(transaction, savedEntry, grant.destination);

@@ -27,8 +27,12 @@ export function getOutgoingEntry(
 }
 
 /** A peer closes the session on an invalid entry, so retrying one would block its conversation. */
+export function isValidSharedEntry(sharedEntry: SharedEntry): boolean {
+	return sharedEntrySchema.safeParse(sharedEntry).success;
+}
+
 function assertValidSharedEntry(sharedEntry: SharedEntry): void {
-	if (sharedEntrySchema.safeParse(sharedEntry).success) return;
+	if (isValidSharedEntry(sharedEntry)) return;
 	throw new SharingForbiddenError(`entry "${sharedEntry.id}" violates sharedEntrySchema`);
 }
 

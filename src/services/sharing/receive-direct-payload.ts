@@ -1,19 +1,20 @@
-import { RECEIVED_TOPIC_ID } from '@/domain/entry';
-import { deriveLocalId } from '@/domain/sharing/derive-local-id';
 import { DAY_MS } from '@/domain/time';
 import { deletePhotos, storePhotoBytes } from '@/services/entry/photo-service';
 import { appendMessage, type Correspondent } from '@/services/message/append-message';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
+import { receiveLinkRecord } from '@/services/shared-topic/receive-link-record';
 import type { Transaction } from '@/stores/transaction';
-import type { DirectPayload } from '@tare/protocol/direct-payload';
+import {
+	type DirectPayload,
+	type DirectRecord,
+	findPhotoEntry,
+	isLinkRecord,
+	type LinkRecord,
+} from '@tare/protocol/direct-payload';
 import type { SharedEntry } from '@tare/protocol/shared-entry';
 
-type DirectRecord = DirectPayload['record'];
-
-function getLocalId({ person }: Correspondent, remoteId: string): string {
-	return deriveLocalId(person, person.publicKey, remoteId);
-}
+import { createReceivedEntry, getLocalId } from './received-entry';
 
 /** Stores `sharedEntry` unless the same or a later revision is stored. */
 function putReceivedEntry(
@@ -22,32 +23,16 @@ function putReceivedEntry(
 	sharedEntry: SharedEntry,
 	photoFileName?: string,
 ): void {
-	const { person, name } = sender;
 	const id = getLocalId(sender, sharedEntry.id);
 	const savedEntry = transaction.findRow('entries', id);
 	if (savedEntry && savedEntry.revision >= sharedEntry.revision) return;
 
 	if (transaction.findRow('deletedEntries', id)) transaction.removeRow('deletedEntries', id);
-	transaction.putRow('entries', {
-		id,
-		topicId: RECEIVED_TOPIC_ID,
-		values: sharedEntry.values,
-		rawText: sharedEntry.note,
-		photoFileName,
-		visibility: 'public',
-		grants: [],
-		measuredAt: sharedEntry.measuredAt,
-		origin: person.kind === 'peer' ? 'nearby' : 'community',
-		authorKey: person.publicKey,
-		revision: sharedEntry.revision,
-		createdAt: savedEntry?.createdAt ?? transaction.currentTime,
-		updatedAt: transaction.currentTime,
-		source: {
-			authorName: name,
-			topic: sharedEntry.topic,
-			communityId: person.kind === 'member' ? person.communityId : undefined,
-		},
-	});
+	const entry = createReceivedEntry(transaction, sender, id, sharedEntry);
+	// A copy that counts in a shared topic stays in it.
+	const { linkId, remoteId, isWithdrawn } = savedEntry?.source ?? {};
+	const source = isWithdrawn ? entry.source : { ...entry.source, linkId, remoteId };
+	transaction.putRow('entries', { ...entry, photoFileName, source });
 }
 
 /** An update brings back no entry that the user removed, and adds none that never arrived. */
@@ -64,7 +49,7 @@ function updateReceivedEntry(
 function putRecord(
 	transaction: Transaction,
 	sender: Correspondent,
-	record: DirectRecord,
+	record: Exclude<DirectRecord, LinkRecord>,
 	photoFileName?: string,
 ): void {
 	if (record.kind === 'entry-update') {
@@ -105,22 +90,19 @@ export async function receiveDirectPayload(
 	sender: Correspondent,
 	{ record, photo }: DirectPayload,
 ): Promise<void> {
-	if (!photo || record.kind === 'text') {
-		await runTransaction(context, (transaction) => putRecord(transaction, sender, record));
-		return;
-	}
-
-	const photoFileName = await storePhotoBytes(context.adapters, photo);
+	const photoFileName =
+		photo && findPhotoEntry(record) && (await storePhotoBytes(context.adapters, photo));
+	let isPhotoUsed = false;
 	try {
-		await runTransaction(context, (transaction) =>
-			putRecord(transaction, sender, record, photoFileName),
-		);
+		isPhotoUsed = await runTransaction(context, async (transaction) => {
+			if (isLinkRecord(record))
+				await receiveLinkRecord(transaction, sender, record, photoFileName);
+			else putRecord(transaction, sender, record, photoFileName);
+			const changedEntries = [...transaction.getChanges('entries').values()];
+			return changedEntries.some((entry) => entry?.photoFileName === photoFileName);
+		});
 	} finally {
-		const entry = context.journal.store
-			.getState()
-			.entries.get(getLocalId(sender, record.entry.id));
-		if (entry?.photoFileName !== photoFileName)
-			await deletePhotos(context.adapters, [photoFileName]);
+		if (photoFileName && !isPhotoUsed) await deletePhotos(context.adapters, [photoFileName]);
 	}
 }
 

@@ -6,6 +6,7 @@ import type { Visibility } from '@/domain/topic';
 import { abandonItems } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
+import { closePersonLinks } from '@/services/shared-topic/end-link';
 import type { Transaction } from '@/stores/transaction';
 
 import { revokeAnswerGrants } from './answer-grants';
@@ -74,11 +75,12 @@ export async function stopSharingEntry(
 	});
 }
 
-/** Erases every grant and queued item for the matching destinations, on unpairing or leaving. */
+/** Ends every link, grant and queued item for the matching destinations, on unpairing or leaving. */
 export function removeDestinations(
 	transaction: Transaction,
 	isMatch: (destination: Destination) => boolean,
 ): void {
+	closePersonLinks(transaction, isMatch);
 	for (const { id, grants } of transaction.state.entryList.getAll()) {
 		const entry = grants.length > 0 ? transaction.findRow('entries', id) : undefined;
 		if (!entry?.grants.some(({ destination }) => isMatch(destination))) continue;

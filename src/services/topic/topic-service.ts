@@ -9,6 +9,7 @@ import { deleteRecord } from '@/services/delete-record';
 import { removeEntry } from '@/services/entry/entry-service';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
+import { removeTopicLinks } from '@/services/shared-topic/end-link';
 import { getTopicEntryList } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 
@@ -71,10 +72,12 @@ export function updateTopic(
 	});
 }
 
-/** Removes a topic with its entries, drafts, helpers and reminders. */
+/** Removes a topic with its entries, links, drafts, helpers and reminders. */
 export function removeTopic(transaction: Transaction, topicId: string): void {
 	const entries = getTopicEntryList(transaction.state, topicId).getAll();
 	if (entries.length > 0) keepLastBackupCopy(transaction, 'bulk-deletion');
+	// Partners get a stop instead of withdrawals, and decide whether their copies count.
+	removeTopicLinks(transaction, topicId);
 	for (const entry of entries) removeEntry(transaction, entry);
 	for (const name of ['drafts', 'helpers', 'reminders'] as const) {
 		transaction.removeMatchingRows(name, (row) => row.topicId === topicId);
