@@ -22,6 +22,7 @@ const PROBE_YEAR = 2024;
 const DAY_DOT_MONTH_PATTERN = /^\d\d?\.\d\d$/;
 /** A digit with a month's name, or the final dot of "5.1.". */
 const SPELLED_DAY_PATTERN = /\d.*[a-z]{3}|[a-z]{3}.*\d|\d\.\d\d?\.(?: |$)/;
+const ISO_DAY_PATTERN = /^((?:19|20)\d\d)-(0[1-9]|1[0-2])-(\d\d)$/;
 const NUMBER_PATTERN = /^\d+(?:[.,]\d+)?$/;
 /** "20250131", "202501310740" or "20250131T074000Z". */
 const COMPACT_PATTERN = /^((?:19|20)\d\d)([01]\d)([0-3]\d)(?:[T_ ]?(\d{4}(?:\d\d)?Z?))?$/;
@@ -39,6 +40,14 @@ const WEEKDAY_PREFIX_PATTERN = /^(?:sat|sun|mo|di|mi|do|fr|sa|so)\.?,? /i;
 const MIN_UNIX_SECONDS = 1e8;
 const MAX_UNIX_SECONDS = 4e9;
 const UNIX_TICKS_PER_SECOND = [1, 1e3, 1e6, 1e9];
+
+/** Parses the spelling of every workbook date without tokenising it. */
+function parseIsoDay(text: string): Date | undefined {
+	const match = ISO_DAY_PATTERN.exec(text);
+	if (!match) return undefined;
+	const date = new Date(Number(match[1]), Number(match[2]) - 1, Number(match[3]), 12);
+	return date.getDate() === Number(match[3]) ? date : undefined;
+}
 
 function parseDay(text: string, options: DateOptions): Date | undefined {
 	const [, day, monthName, year] = SHORT_YEAR_PATTERN.exec(text) ?? [];
@@ -69,7 +78,7 @@ function parseParts(
 	timeText: string | undefined,
 	options: DateOptions,
 ): DateTime | undefined {
-	const day = parseDay(dayText, options);
+	const day = parseIsoDay(dayText) ?? parseDay(dayText, options);
 	if (!day || timeText === undefined) return day && { day };
 	const time = parseTimeText(timeText);
 	return time && { day, time };

@@ -15,6 +15,7 @@ export interface TimeOfDay {
 export const MERIDIEM_PATTERN = /\d\s?(?:[ap]\.?\s?m\.?|uhr)$/i;
 /** People pad the hour of a morning, but rarely the minutes of a result. */
 export const PADDED_MORNING_PATTERN = /^0[5-9]/;
+const ISO_TIME_PATTERN = /^([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d(?:\.\d{3})?))?(Z)?$/;
 const SECOND_FRACTION_PATTERN = /(:\d\d:\d\d)[.,](\d+)/;
 /** "7.40", "7h40", "0740" or "07.40.15". */
 const COLONLESS_PATTERN = /^(\d\d?)[.h]?(\d\d)(?:\.?(\d\d))?$/;
@@ -31,8 +32,20 @@ function normalizeClockText(clockText: string): string {
 	return COLONLESS_PATTERN.exec(text)?.slice(1).filter(Boolean).join(':') ?? text;
 }
 
+/** Parses the most common times without tokenising them. */
+function parseIsoTime(text: string): TimeOfDay | undefined {
+	const match = ISO_TIME_PATTERN.exec(text);
+	if (!match) return undefined;
+	const secondsMs = Math.round(Number(match[3] ?? 0) * SECOND_MS);
+	const clockMs = Number(match[1]) * HOUR_MS + Number(match[2]) * MINUTE_MS + secondsMs;
+	return { clockMs, utcOffsetMs: match[4] ? 0 : undefined };
+}
+
 /** Parses "9:40 pm" or "07:31:04.250+01:00". */
 export function parseTimeText(text: string): TimeOfDay | undefined {
+	const isoTime = parseIsoTime(text);
+	if (isoTime) return isoTime;
+
 	const { clockText, utcOffsetMs } = splitTimeZone(text);
 	const tokens = tokenizeText(normalizeClockText(clockText));
 	const clockTime = readClockTime(tokens, 0);

@@ -27,12 +27,15 @@ export function isRepeatedHeader(
  */
 export function joinTables(tables: readonly Table[]): Table {
 	const keyLists = tables.map(({ headers }) => listColumnKeys(headers));
-	const isUniform = new Set(keyLists.map(String)).size === 1;
+	if (new Set(keyLists.map(String)).size === 1) {
+		return { headers: tables[0]?.headers ?? [], rows: tables.flatMap(({ rows }) => rows) };
+	}
+
 	const allColumns = tables.flatMap(({ headers }, tableIndex) =>
 		headers.flatMap((header, columnIndex) => {
 			const isSeries = !isTextCell(header) || header === headers[columnIndex - 1];
 			const key = keyLists[tableIndex]?.[columnIndex] ?? '';
-			return isSeries && !isUniform ? [] : { header, key };
+			return isSeries ? [] : { header, key };
 		}),
 	);
 	const columns = [...group(allColumns, ({ key }) => key).values()].flatMap((occurrences) =>
