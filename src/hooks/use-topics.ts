@@ -1,23 +1,28 @@
-import { useShallow } from 'zustand/react/shallow';
+import { greatest } from 'd3-array';
 
-import type { Topic } from '@/domain/topic';
+import { sortTopics, type Topic } from '@/domain/topic';
 import type { JournalState } from '@/stores/journal-state';
 import { getTopicEntryList } from '@/stores/selectors';
 
 import { useJournal } from './use-journal';
+
+/** Returns all topics, archived ones included, in the user's order. */
+export function useTopics(): readonly Topic[] {
+	return sortTopics(useJournal((state) => state.topics).values());
+}
+
+/** Returns the topics that are not archived, in the user's order. */
+export function useActiveTopics(): readonly Topic[] {
+	return useTopics().filter(({ archivedAt }) => archivedAt === undefined);
+}
 
 function getLastUsedAt(state: JournalState, topic: Topic): number {
 	const [newestEntry] = getTopicEntryList(state, topic.id).getNewest(1);
 	return Math.max(topic.createdAt, newestEntry?.measuredAt ?? 0);
 }
 
-function selectTopics(state: JournalState): Topic[] {
-	return [...state.topics.values()].sort(
-		(left, right) => getLastUsedAt(state, right) - getLastUsedAt(state, left),
-	);
-}
-
-/** Returns the user's topics, most recently used first. */
-export function useTopics(): readonly Topic[] {
-	return useJournal(useShallow(selectTopics));
+/** Returns the active topic that was logged or created last. */
+export function useLastLoggedTopic(): Topic | undefined {
+	const topics = useActiveTopics();
+	return useJournal((state) => greatest(topics, (topic) => getLastUsedAt(state, topic)));
 }

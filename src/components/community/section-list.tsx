@@ -1,11 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollBody } from '@/components/layout/scroll-body';
-import { ACTION_BUTTON_CLEARANCE, ActionButton } from '@/components/ui/action-button';
 import { Button } from '@/components/ui/button';
 import { ListCell } from '@/components/ui/list-cell';
 import { LoadingMessage } from '@/components/ui/state-message';
@@ -53,7 +53,7 @@ export function SectionList<Row>({
 		);
 	}
 	return (
-		<View className="flex-1">
+		<View className="flex-1" style={{ paddingBottom: insets.bottom }}>
 			<FlashList
 				CellRendererComponent={ListCell}
 				{...listProps}
@@ -66,7 +66,7 @@ export function SectionList<Row>({
 				ListHeaderComponent={<ConnectionNotice communityId={communityId} />}
 				contentContainerStyle={{
 					paddingHorizontal: 16,
-					paddingBottom: ACTION_BUTTON_CLEARANCE + insets.bottom,
+					paddingBottom: 8,
 				}}
 			/>
 			{deferredRowCount > 0 && (
@@ -80,11 +80,7 @@ export function SectionList<Row>({
 				</View>
 			)}
 			{state !== 'refused' && (
-				<ActionButton
-					accessibilityLabel={actionLabel}
-					bottomInset={insets.bottom}
-					onPress={onAction}
-				/>
+				<Button icon={Plus} label={actionLabel} className="mx-4 my-2" onPress={onAction} />
 			)}
 		</View>
 	);

@@ -1,14 +1,22 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { ActionButton } from '@/components/ui/action-button';
-import { useJournal } from '@/hooks/use-journal';
+import { useActiveTopics } from '@/hooks/use-topics';
 
-/** A tab's action button. It appears once there is a topic to log. */
-export function NewEntryButton(): ReactNode {
-	const hasTopics = useJournal((state) => state.topics.size > 0);
-	if (!hasTopics) return null;
+interface NewEntryButtonProps {
+	readonly scrollOffset: SharedValue<number>;
+}
+
+/** The action button of the Feed and the Library. It appears once there is a topic to log. */
+export function NewEntryButton({ scrollOffset }: NewEntryButtonProps): ReactNode {
+	if (useActiveTopics().length === 0) return null;
 	return (
-		<ActionButton accessibilityLabel="New entry" onPress={() => router.push('/entry/new')} />
+		<ActionButton
+			accessibilityLabel="New entry"
+			scrollOffset={scrollOffset}
+			onPress={() => router.push('/entry/new')}
+		/>
 	);
 }

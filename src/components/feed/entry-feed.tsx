@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { EntryCard } from '@/components/entry/entry-card';
 import { SectionTitle } from '@/components/layout/section';
@@ -20,10 +21,12 @@ const PAGE_ENTRY_COUNT = 100;
 
 interface EntryFeedProps {
 	readonly header: ReactElement;
+	/** Receives the list's offset. */
+	readonly scrollOffset: SharedValue<number>;
 }
 
 /** Entries grouped by day, newest first. It reads only as many as the user has scrolled to. */
-export function EntryFeed({ header }: EntryFeedProps): ReactNode {
+export function EntryFeed({ header, scrollOffset }: EntryFeedProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
@@ -56,6 +59,7 @@ export function EntryFeed({ header }: EntryFeedProps): ReactNode {
 			keyExtractor={(row) => row.key}
 			getItemType={(row) => row.kind}
 			maintainVisibleContentPosition={{ disabled: true }}
+			onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.y)}
 			onEndReached={() => setEntryLimit(entries.length + PAGE_ENTRY_COUNT)}
 			onEndReachedThreshold={3}
 			ListHeaderComponent={header}

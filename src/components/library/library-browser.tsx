@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { NewEntryButton } from '@/components/entry/new-entry-button';
 import { PageTitle } from '@/components/layout/page-title';
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
 import type { Settings } from '@/domain/settings';
@@ -79,6 +80,7 @@ export function LibraryBrowser(): ReactNode {
 				</View>
 			</CollapsingHeader>
 			<LibraryResults library={library} view={view} headerLayout={headerLayout} />
+			<NewEntryButton scrollOffset={headerLayout.scrollOffset} />
 			<QuerySheets library={library} sheetName={sheetName} onChangeSheet={setSheetName} />
 		</View>
 	);

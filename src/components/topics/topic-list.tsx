@@ -5,7 +5,7 @@ import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { PageTitle } from '@/components/layout/page-title';
-import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
+import { Button } from '@/components/ui/button';
 import { ListCell } from '@/components/ui/list-cell';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -46,7 +46,16 @@ export function TopicList({ topics }: TopicListProps): ReactNode {
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={
 					<View className="pt-4 pb-2">
-						<PageTitle title="Topics" />
+						<PageTitle
+							title="Topics"
+							trailing={
+								<Button
+									isCompact
+									label="New topic"
+									onPress={() => router.push('/topic/new')}
+								/>
+							}
+						/>
 					</View>
 				}
 				ListFooterComponent={
@@ -61,7 +70,7 @@ export function TopicList({ topics }: TopicListProps): ReactNode {
 				}
 				contentContainerStyle={{
 					paddingHorizontal: 16,
-					paddingBottom: ACTION_BUTTON_CLEARANCE,
+					paddingBottom: 24,
 				}}
 			/>
 			{menuTopic && <TopicMenu topic={menuTopic} {...sheetProps} />}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { NewEntryButton } from '@/components/entry/new-entry-button';
 import { EmptyFeed } from '@/components/feed/empty-feed';
@@ -10,17 +11,18 @@ import { useJournal } from '@/hooks/use-journal';
 
 export default function FeedScreen(): ReactNode {
 	const hasEntries = useJournal((state) => state.entryList.entryCount > 0);
+	const scrollOffset = useSharedValue(0);
 	return (
 		<Screen>
 			{hasEntries ? (
-				<EntryFeed header={<FeedHeader />} />
+				<EntryFeed header={<FeedHeader />} scrollOffset={scrollOffset} />
 			) : (
 				<ScrollBody>
 					<FeedHeader />
 					<EmptyFeed />
 				</ScrollBody>
 			)}
-			<NewEntryButton />
+			<NewEntryButton scrollOffset={scrollOffset} />
 		</Screen>
 	);
 }

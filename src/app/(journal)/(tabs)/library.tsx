@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { NewEntryButton } from '@/components/entry/new-entry-button';
 import { Screen } from '@/components/layout/screen';
 import { EmptyLibrary } from '@/components/library/empty-library';
 import { LibraryBrowser } from '@/components/library/library-browser';
@@ -18,7 +17,6 @@ export default function LibraryScreen(): ReactNode {
 	return (
 		<Screen>
 			<LibraryBrowser />
-			<NewEntryButton />
 		</Screen>
 	);
 }

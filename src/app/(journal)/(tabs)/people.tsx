@@ -4,13 +4,11 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { CommunityList } from '@/components/community/community-list';
-import { NewEntryButton } from '@/components/entry/new-entry-button';
 import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { ConversationList } from '@/components/messages/conversation-list';
 import { NearbySection } from '@/components/nearby/nearby-section';
-import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useUnreadReplies } from '@/hooks/community/use-unread-replies';
 import { useJournal } from '@/hooks/use-journal';
@@ -47,13 +45,12 @@ export default function PeopleScreen(): ReactNode {
 						}
 					/>
 				</View>
-				<View className="grow gap-4" style={{ paddingBottom: ACTION_BUTTON_CLEARANCE }}>
+				<View className="grow gap-4">
 					{section === 'nearby' && <NearbySection />}
 					{section === 'messages' && <ConversationList />}
 					{section === 'communities' && <CommunityList />}
 				</View>
 			</ScrollBody>
-			<NewEntryButton />
 		</Screen>
 	);
 }

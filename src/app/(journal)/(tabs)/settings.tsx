@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BackupSection } from '@/components/backup/backup-section';
-import { NewEntryButton } from '@/components/entry/new-entry-button';
 import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
@@ -16,7 +15,6 @@ import { DeleteAccountRow } from '@/components/settings/delete-account-row';
 import { LanguageRow } from '@/components/settings/language-row';
 import { ProfileCard } from '@/components/settings/profile-card';
 import { ThemeSection } from '@/components/settings/theme-section';
-import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 
@@ -24,7 +22,7 @@ export default function SettingsScreen(): ReactNode {
 	return (
 		<Screen>
 			<ScrollBody>
-				<View className="gap-4 pt-4" style={{ paddingBottom: ACTION_BUTTON_CLEARANCE }}>
+				<View className="gap-4 pt-4">
 					<View className="gap-2">
 						<PageTitle title="Settings" />
 						<ProfileCard />
@@ -60,7 +58,6 @@ export default function SettingsScreen(): ReactNode {
 					</Section>
 				</View>
 			</ScrollBody>
-			<NewEntryButton />
 		</Screen>
 	);
 }

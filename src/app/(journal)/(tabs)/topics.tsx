@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/screen';
 import { EmptyTopics } from '@/components/topics/empty-topics';
 import { TopicList } from '@/components/topics/topic-list';
-import { ActionButton } from '@/components/ui/action-button';
 import { useTopics } from '@/hooks/use-topics';
 
 export default function TopicsScreen(): ReactNode {
@@ -19,10 +17,6 @@ export default function TopicsScreen(): ReactNode {
 	return (
 		<Screen>
 			<TopicList topics={topics} />
-			<ActionButton
-				accessibilityLabel="New topic"
-				onPress={() => router.push('/topic/new')}
-			/>
 		</Screen>
 	);
 }

@@ -7,7 +7,7 @@ import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import { AfterUnlock } from '@/components/lock/after-unlock';
 import { findLinkedTopic } from '@/domain/entry-link';
 import { useJournal } from '@/hooks/use-journal';
-import { useTopics } from '@/hooks/use-topics';
+import { useLastLoggedTopic, useTopics } from '@/hooks/use-topics';
 import { getLastUsedTopic, hasLoadedKeptValues } from '@/services/entry/draft-service';
 
 export default function NewEntryScreen(): ReactNode {
@@ -23,7 +23,7 @@ export default function NewEntryScreen(): ReactNode {
 		note?: string;
 	}>();
 	const topics = useTopics();
-	const [lastLoggedTopic] = topics;
+	const lastLoggedTopic = useLastLoggedTopic() ?? topics[0];
 	const linkedTopic = topicName ? findLinkedTopic(topics, topicName) : undefined;
 	const sourceEntry = useJournal(({ entries }) => entries.get(copyEntryId ?? ''));
 	const requestedTopicId = sourceEntry?.topicId ?? linkedTopic?.id ?? topicId;
