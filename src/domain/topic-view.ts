@@ -10,7 +10,7 @@ export type GroupStat = 'mean' | 'sum' | 'max';
 /** What the user last chose on a topic's screen. An absent or outdated choice has a default. */
 export interface TopicView {
 	readonly tab?: TopicTab;
-	readonly entryView?: 'cards' | 'table';
+	readonly entryView?: 'log' | 'cards' | 'table';
 	/** The id of a `ChartField`. */
 	readonly fieldId?: string;
 	readonly span?: ChartSpan;

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import type { ReactNode } from 'react';
 
-import { BackupCard } from '@/components/backup/backup-card';
 import { Button } from '@/components/ui/button';
+import { PromptCard } from '@/components/ui/prompt-card';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { updateSettings } from '@/services/settings-service';
@@ -17,7 +17,7 @@ export function OfferCard(): ReactNode {
 	}, 'Couldn’t hide the suggestion');
 
 	return (
-		<BackupCard
+		<PromptCard
 			icon={FolderLock}
 			title="Back up automatically?"
 			description="Your journal is only on this phone. Tare can keep an encrypted copy in a folder you choose."
@@ -29,6 +29,6 @@ export function OfferCard(): ReactNode {
 				onPress={() => answerAction.run(false)}
 			/>
 			<Button isCompact label="Set up" onPress={() => answerAction.run(true)} />
-		</BackupCard>
+		</PromptCard>
 	);
 }

@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import { BackupCard } from '@/components/backup/backup-card';
 import { Button } from '@/components/ui/button';
+import { PromptCard } from '@/components/ui/prompt-card';
 import type { AutomaticBackupStatus } from '@/hooks/backup/use-automatic-backup';
 import { useServices } from '@/hooks/use-app';
 
@@ -14,26 +14,26 @@ export function StatusCard({ isRunning, failureCode, copies }: AutomaticBackupSt
 
 	if (failureCode && !isRunning) {
 		return (
-			<BackupCard
+			<PromptCard
 				icon={CircleAlert}
 				isWarning
 				title="The last backup failed"
 				description={FAILURE_MESSAGES[failureCode]}
 			>
 				<Button isCompact label="Try again" onPress={() => void backups.runBackup()} />
-			</BackupCard>
+			</PromptCard>
 		);
 	}
 	if (isRunning || copies.length === 0) {
 		return (
-			<BackupCard
+			<PromptCard
 				title="Backing up…"
 				description="Keep Tare open. You can carry on logging."
 			/>
 		);
 	}
 	return (
-		<BackupCard
+		<PromptCard
 			icon={ShieldCheck}
 			title="Backup is on"
 			description="Tare makes one copy a day while it’s open, if something has changed."

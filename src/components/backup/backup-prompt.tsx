@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { FAILURE_MESSAGES } from '@/components/automatic-backup/failure-messages';
 import { OfferCard } from '@/components/automatic-backup/offer-card';
 import { Button } from '@/components/ui/button';
+import { PromptCard } from '@/components/ui/prompt-card';
 import { hasLastingFailure } from '@/domain/backup/automatic-backup';
 import { useAutomaticBackup } from '@/hooks/backup/use-automatic-backup';
 import { useIsBackupDue } from '@/hooks/backup/use-is-backup-due';
@@ -13,7 +14,6 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useJournal } from '@/hooks/use-journal';
 import { isBackupOfferDue } from '@/services/automatic-backup/automatic-backup-settings';
 
-import { BackupCard } from './backup-card';
 import { BackupReminderCard } from './backup-reminder-card';
 
 /** The Feed's one card about backups, if any is needed. */
@@ -28,7 +28,7 @@ export function BackupPrompt(): ReactNode {
 		if (!backup) return isExportDue && <BackupReminderCard />;
 		if (!backup.failureCode || !hasLastingFailure(backup, currentTime)) return null;
 		return (
-			<BackupCard
+			<PromptCard
 				icon={CircleAlert}
 				isWarning
 				title="Automatic backup isn’t working"
@@ -39,7 +39,7 @@ export function BackupPrompt(): ReactNode {
 					label="Check backup"
 					onPress={() => router.push('/automatic-backup')}
 				/>
-			</BackupCard>
+			</PromptCard>
 		);
 	}
 

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { PromptCard } from '@/components/ui/prompt-card';
 import { BACKUP_INTERVAL_DAYS } from '@/domain/backup/backup-reminder';
 import { useBackupExport } from '@/hooks/backup/use-backup-export';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { updateSettings } from '@/services/settings-service';
 
-import { BackupCard } from './backup-card';
 import { ExportProgress } from './export-progress';
 
 export function BackupReminderCard(): ReactNode {
@@ -24,7 +24,7 @@ export function BackupReminderCard(): ReactNode {
 	);
 
 	return (
-		<BackupCard
+		<PromptCard
 			icon={Archive}
 			title="Time for a backup"
 			description={`Some entries have gone ${BACKUP_INTERVAL_DAYS} days without one. If this phone is lost, so are they.`}
@@ -39,6 +39,6 @@ export function BackupReminderCard(): ReactNode {
 					<ExportProgress fraction={fraction} />
 				</View>
 			)}
-		</BackupCard>
+		</PromptCard>
 	);
 }

@@ -1,4 +1,4 @@
-import { SENT_COPIES_NOTICE } from '@/components/sharing/sharing-text';
+import { joinGrantNames, SENT_COPIES_NOTICE } from '@/components/sharing/sharing-text';
 import type { Entry } from '@/domain/entry';
 import type { DialogRequest } from '@/stores/dialog-store';
 
@@ -6,6 +6,7 @@ import type { DialogRequest } from '@/stores/dialog-store';
 export function getDeletionRequest({
 	source,
 	visibility,
+	grants,
 	formerGrants = [],
 }: Entry): DialogRequest {
 	if (source) {
@@ -18,9 +19,14 @@ export function getDeletionRequest({
 	}
 	const wasSent = formerGrants.some(({ sentAt }) => sentAt !== undefined);
 	const copyNotice = visibility === 'public' || wasSent ? ` ${SENT_COPIES_NOTICE}` : '';
+	const partnerGrants = grants.filter(({ isDispatched }) => isDispatched);
+	const withdrawalNotice =
+		partnerGrants.length > 0
+			? ` It will no longer count for ${joinGrantNames(partnerGrants)}.`
+			: '';
 	return {
 		title: 'Delete this entry?',
-		description: `It will be erased from this phone, and you can’t get it back.${copyNotice}`,
+		description: `It will be erased from this phone, and you can’t get it back.${copyNotice}${withdrawalNotice}`,
 		confirmLabel: 'Delete',
 		isDestructive: true,
 	};

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { ShareEntryButton } from '@/components/sharing/share-entry-button';
 import { Button } from '@/components/ui/button';
 import type { Entry } from '@/domain/entry';
+import { useJournal } from '@/hooks/use-journal';
 
 interface EntryActionsProps {
 	readonly entry: Entry;
@@ -14,6 +15,19 @@ interface EntryActionsProps {
 
 /** The main buttons of Entry detail. A received entry cannot be edited or shared. */
 export function EntryActions({ entry }: EntryActionsProps): ReactNode {
+	const linkedTopicId = useJournal(
+		(state) => state.partnerLinks.get(entry.source?.linkId ?? '')?.topicId,
+	);
+	if (linkedTopicId !== undefined) {
+		return (
+			<Button
+				variant="secondary"
+				icon={Layers}
+				label="Open topic"
+				onPress={() => router.navigate(`/topic/${linkedTopicId}`)}
+			/>
+		);
+	}
 	if (entry.origin !== 'own') {
 		return (
 			<Button

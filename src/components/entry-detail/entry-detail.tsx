@@ -5,6 +5,7 @@ import { EntryReplies } from '@/components/community/entry-replies';
 import { EntryHeading, getEntryCaption } from '@/components/entry/entry-heading';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
+import { PartnerEntrySection } from '@/components/shared-topic/partner-entry-section';
 import { EntrySharingSection } from '@/components/sharing/entry-sharing-section';
 import { Text } from '@/components/ui/text';
 import type { Entry } from '@/domain/entry';
@@ -105,6 +106,7 @@ export function EntryDetail({
 					</Text>
 				)}
 				<EntryValues entry={entry} topic={topic} />
+				<PartnerEntrySection entry={entry} />
 				<EntrySharingSection entry={entry} />
 				<EntryReplies entry={entry} />
 			</ScrollBody>

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
@@ -23,6 +24,7 @@ export interface EntryCaption {
 
 /** Names the author of a received entry, or the visibility of an own one. */
 export function getEntryCaption({ origin, source, visibility }: Entry): EntryCaption {
+	if (source?.isWithdrawn) return { icon: Undo2, text: `Withdrawn by ${source.authorName}` };
 	if (source) return { icon: origin === 'nearby' ? Wifi : Globe, text: source.authorName };
 	return visibility === 'public'
 		? { icon: UsersRound, text: 'Public' }

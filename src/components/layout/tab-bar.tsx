@@ -26,7 +26,8 @@ const TABS = [
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-	const unreadCount = useJournal(getUnreadCount) + useUnreadReplies().length;
+	const invitationCount = useJournal(({ topicInvitations }) => topicInvitations.size);
+	const unreadCount = useJournal(getUnreadCount) + useUnreadReplies().length + invitationCount;
 	const failedCount = useFailedMessageCount();
 	const selectedIndex = TABS.findIndex(
 		({ routeName }) => routeName === state.routes[state.index]?.name,

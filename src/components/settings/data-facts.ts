@@ -15,6 +15,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash from 'lucide-react-native/icons/trash';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
@@ -62,6 +63,12 @@ export const DATA_FACTS_BY_SECTION: Readonly<Record<string, readonly DataFact[]>
 			title: 'Only me or Public',
 			description:
 				'An Only me entry stays on this phone. A Public one goes only to the people you pick.',
+		},
+		{
+			icon: UsersRound,
+			title: 'A topic can be kept together',
+			description:
+				'Once you both agree, its new entries start as Public for that person. Theirs count in your topic, but are never passed on, posted or put in your backup.',
 		},
 		{
 			icon: Wifi,

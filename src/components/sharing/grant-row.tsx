@@ -13,6 +13,7 @@ import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { retryItem } from '@/services/outbox/outbox-service';
 import { retryEntrySends, stopSharingEntry } from '@/services/sharing/sharing-service';
@@ -51,6 +52,7 @@ export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
 	const currentTime = useCurrentTime();
 	const unsentItem = useUnsentItem(entryId, destination);
 	const isSent = sentAt !== undefined;
+	const linkState = useJournal((state) => state.partnerLinks.get(grant.linkId ?? '')?.state);
 
 	const retryAction = useAsyncAction(
 		({ id, kind }: OutboxItem) =>
@@ -78,6 +80,12 @@ export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
 					<DeliveryStatus
 						state={destination.kind === 'peer' ? 'delivered' : 'sent'}
 						timeText={formatDayAndTime(formatter, sentAt, currentTime)}
+					/>
+				)}
+				{linkState === 'invited' && !isSent && (
+					<DeliveryStatus
+						state="queued"
+						queuedText="Goes once they accept your invitation"
 					/>
 				)}
 				{unsentItem && <UnsentStatus item={unsentItem} isUpdate={isSent} />}

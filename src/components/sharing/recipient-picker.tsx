@@ -9,14 +9,11 @@ import { SheetFooter } from '@/components/ui/sheet-footer';
 import { StateMessage } from '@/components/ui/state-message';
 import { getDestinationKey } from '@/domain/sharing/destination';
 import { findGrant, type Grant } from '@/domain/sharing/grant';
-import { useNearby } from '@/hooks/nearby/use-nearby';
 import type { RecipientOption } from '@/hooks/sharing/use-recipient-options';
-import { useCurrentTime } from '@/hooks/use-current-time';
-import { useFormatter } from '@/hooks/use-formatter';
 
 import { DestinationAvatar } from './destination-avatar';
 import { FindPeopleButtons } from './find-people-buttons';
-import { describeLastSeen } from './sharing-text';
+import { useRouteText } from './use-route-text';
 
 interface RecipientPickerProps {
 	readonly options: readonly RecipientOption[];
@@ -36,19 +33,7 @@ export function RecipientPicker({
 	onContinue,
 	onNavigate,
 }: RecipientPickerProps): ReactNode {
-	const formatter = useFormatter();
-	const currentTime = useCurrentTime();
-	const presentPeerKeys = useNearby((state) => state.presentPeerKeys);
-
-	function describeRoute(option: RecipientOption): string {
-		const { destination, post, communityName = '', joinedAt = 0, lastSeenAt = 0 } = option;
-		if (post) return `Post in ${post.topicName}`;
-		if (destination.kind !== 'peer') {
-			return `${communityName} · Joined ${formatter.formatShortDate(joinedAt, currentTime)}`;
-		}
-		if (presentPeerKeys.has(destination.publicKey)) return 'Nearby · Here now';
-		return `Nearby · ${describeLastSeen(formatter, lastSeenAt, currentTime)}`;
-	}
+	const describeRoute = useRouteText();
 
 	function describeOption(option: RecipientOption): string {
 		if (option.joinTopicHref) return 'Join a matching topic to post here';

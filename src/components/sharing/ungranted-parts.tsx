@@ -100,7 +100,7 @@ export function UngrantedParts({
 		<>
 			{fieldRecipients.length > 0 && (
 				<Offer
-					text={`${joinRecipientNames(fieldRecipients)} won’t get ${joinNames(fieldNames)}, which you added after sharing.`}
+					text={`${joinRecipientNames(fieldRecipients)} won’t get ${joinNames(fieldNames)}.`}
 					label="Preview and include"
 					onPress={() => openPreview(fieldRecipients)}
 				/>

@@ -6,9 +6,12 @@ import { LibraryResults } from '@/components/library/library-results';
 import { ResultSummary } from '@/components/library/result-summary';
 import { SearchField } from '@/components/library/search-bar';
 import type { HeaderLayout } from '@/components/library/use-header-layout';
+import { SharedLog } from '@/components/shared-topic/log/shared-log';
 import { Pill } from '@/components/ui/pill';
+import type { Topic } from '@/domain/topic';
 import { useLibrary } from '@/hooks/library/use-library';
 import type { TopicViewControls } from '@/hooks/topics/use-topic-view';
+import { useJournal } from '@/hooks/use-journal';
 
 /** The height at the default text size, used until the first layout. */
 const INITIAL_CONTROLS_HEIGHT = 104;
@@ -17,22 +20,21 @@ const VIEW_OPTIONS = [
 	{ value: 'cards', label: 'Cards' },
 	{ value: 'table', label: 'Table' },
 ] as const;
+const SHARED_VIEW_OPTIONS = [{ value: 'log', label: 'Log' }, ...VIEW_OPTIONS] as const;
 
 interface EntriesTabProps extends TopicViewControls {
-	readonly topicId: string;
+	readonly topic: Topic;
 	/** The layout of the screen's header, which the tab's own controls extend. */
 	readonly headerLayout: HeaderLayout;
 }
 
-export function EntriesTab({
-	topicId,
-	headerLayout,
-	view,
-	updateView,
-}: EntriesTabProps): ReactNode {
-	const library = useLibrary(topicId);
+export function EntriesTab({ topic, headerLayout, view, updateView }: EntriesTabProps): ReactNode {
+	const library = useLibrary(topic.id);
 	const { query, updateQuery, prepareSearch } = library;
-	const { entryView = 'cards' } = view;
+	const isShared = useJournal((state) => state.sharedEntryListByTopicId.has(topic.id));
+	const viewOptions = isShared ? SHARED_VIEW_OPTIONS : VIEW_OPTIONS;
+	const entryView = (viewOptions.find(({ value }) => value === view.entryView) ?? viewOptions[0])
+		.value;
 	const [controlsHeight, setControlsHeight] = useState(INITIAL_CONTROLS_HEIGHT);
 	const layout = {
 		...headerLayout,
@@ -46,10 +48,9 @@ export function EntriesTab({
 					className="gap-1 bg-background px-4 pb-2"
 					onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
 				>
-					<SearchField query={query} updateQuery={updateQuery} onFocus={prepareSearch} />
 					<View className="flex-row flex-wrap items-center justify-between">
 						<View role="radiogroup" aria-label="View" className="flex-row gap-2">
-							{VIEW_OPTIONS.map(({ value, label }) => (
+							{viewOptions.map(({ value, label }) => (
 								<Pill
 									key={value}
 									label={label}
@@ -58,11 +59,22 @@ export function EntriesTab({
 								/>
 							))}
 						</View>
-						<ResultSummary {...library} />
+						{entryView !== 'log' && <ResultSummary {...library} />}
 					</View>
+					{entryView !== 'log' && (
+						<SearchField
+							query={query}
+							updateQuery={updateQuery}
+							onFocus={prepareSearch}
+						/>
+					)}
 				</View>
 			</CollapsingHeader>
-			<LibraryResults library={library} view={entryView} headerLayout={layout} />
+			{entryView === 'log' ? (
+				<SharedLog topic={topic} headerLayout={layout} />
+			) : (
+				<LibraryResults library={library} view={entryView} headerLayout={layout} />
+			)}
 		</>
 	);
 }

@@ -5,6 +5,7 @@ import { HelperSection } from '@/components/helpers/helper-section';
 import { Screen } from '@/components/layout/screen';
 import { useHeaderLayout } from '@/components/library/use-header-layout';
 import { ReminderSection } from '@/components/reminders/reminder-section';
+import { TopicLinkNotices } from '@/components/shared-topic/topic-link-notices';
 import type { Topic } from '@/domain/topic';
 import { useTopicView } from '@/hooks/topics/use-topic-view';
 import { useJournal } from '@/hooks/use-journal';
@@ -56,9 +57,10 @@ export function TopicDetail({ topic }: TopicDetailProps): ReactNode {
 					onSelectTab={(nextTab) => viewControls.updateView({ tab: nextTab })}
 				/>
 				{tab === 'entries' && !isEmpty ? (
-					<EntriesTab topicId={topic.id} headerLayout={headerLayout} {...viewControls} />
+					<EntriesTab topic={topic} headerLayout={headerLayout} {...viewControls} />
 				) : (
 					<TabScrollView key={tab} headerLayout={headerLayout}>
+						<TopicLinkNotices topicId={topic.id} />
 						{renderSections()}
 					</TabScrollView>
 				)}

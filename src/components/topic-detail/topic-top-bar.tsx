@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { TopBar } from '@/components/layout/top-bar';
 import type { HeaderLayout } from '@/components/library/use-header-layout';
+import { PartnersButton } from '@/components/shared-topic/partners-button';
 import { TopicMenu } from '@/components/topics/topic-menu';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -33,6 +34,7 @@ export function TopicTopBar({ topic, headerLayout }: TopicTopBarProps): ReactNod
 	);
 	const actions = (
 		<>
+			<PartnersButton topicId={topic.id} isCompact={isTitleHidden} />
 			<Button
 				isCompact
 				icon={Plus}

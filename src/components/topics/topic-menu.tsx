@@ -3,11 +3,13 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import type { SheetControlProps } from '@/components/ui/sheet';
 import type { Topic } from '@/domain/topic';
+import { getPartnersHref } from '@/hooks/shared-topic/link-hrefs';
 
 import { useTopicDeletion } from './use-topic-deletion';
 
@@ -28,6 +30,11 @@ export function TopicMenu({ topic, onConfirmDeletion, ...sheetProps }: TopicMenu
 			title: 'Edit topic',
 			icon: Pencil,
 			onPress: () => router.push(`/topic/${topic.id}/edit`),
+		},
+		{
+			title: 'Keep together with…',
+			icon: UsersRound,
+			onPress: () => router.push(getPartnersHref(topic.id)),
 		},
 		{
 			title: 'Import entries',

@@ -1,4 +1,6 @@
+import { joinNames } from '@/components/sharing/sharing-text';
 import type { Formatter } from '@/domain/format/formatter';
+import { listTopicLinks } from '@/domain/shared-topic/partner-link';
 import type { Topic } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -26,10 +28,18 @@ export function useTopicDeletion(): (topic: Topic, onConfirm?: () => void) => vo
 	const showBanner = useBanner();
 
 	async function requestDeletion(topic: Topic, onConfirm?: () => void): Promise<void> {
-		const { entryCount } = getTopicEntryList(await services.journal.getLoadedState(), topic.id);
+		const state = await services.journal.getLoadedState();
+		const { entryCount } = getTopicEntryList(state, topic.id);
+		const partnerNames = listTopicLinks(state, topic.id).map(({ name }) => name);
+		const sentences = [describeDeletion(formatter, entryCount)];
+		if (partnerNames.length > 0) {
+			sentences.push(
+				`You stop keeping it with ${joinNames(partnerNames)}, and their entries are erased from this phone too.`,
+			);
+		}
 		const isConfirmed = await confirmOwner({
 			title: `Delete ${topic.name}?`,
-			description: describeDeletion(formatter, entryCount),
+			description: sentences.join(' '),
 			confirmLabel: 'Delete',
 			isDestructive: true,
 		});

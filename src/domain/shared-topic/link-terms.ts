@@ -1,9 +1,10 @@
 import { getVisibleFields } from '@/domain/columns';
 import type { Grant } from '@/domain/sharing/grant';
 import type { FieldDef } from '@tare/protocol/field';
-import type { LinkDirection } from '@tare/protocol/partner-records';
+import type { LinkDirection, LinkOffer } from '@tare/protocol/partner-records';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
+import { pairPartnerFields } from './partner-fields';
 import { type LinkTerms, reverseDirection } from './partner-link';
 
 type GrantedParts = Omit<LinkTerms, 'direction'>;
@@ -12,6 +13,12 @@ type GrantedParts = Omit<LinkTerms, 'direction'>;
 export function createDefaultTerms(topic: TopicSnapshot, direction: LinkDirection): LinkTerms {
 	const fieldIds = getVisibleFields(topic).map(({ id }) => id);
 	return { direction, fieldIds, includesNote: false, includesPhoto: false };
+}
+
+/** Starts with only the fields that the invitation has too. */
+export function createAcceptanceTerms(topic: TopicSnapshot, offer: LinkOffer): LinkTerms {
+	const fields = pairPartnerFields(topic, offer.topic.fields, {}).map((pair) => pair.localField);
+	return createDefaultTerms({ ...topic, fields }, reverseDirection(offer.direction));
 }
 
 /** Returns the part of `direction` that the partner's allows. A partner can never widen it. */

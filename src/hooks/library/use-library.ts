@@ -15,7 +15,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useJournal } from '@/hooks/use-journal';
 import { EMPTY_ENTRY_LIST } from '@/stores/entry-list';
 import type { JournalState } from '@/stores/journal-state';
-import { getTopicEntryList } from '@/stores/selectors';
+import { getCountedEntryList } from '@/stores/selectors';
 
 export interface QueryControls {
 	readonly query: LibraryQuery;
@@ -35,7 +35,7 @@ type JournalSnapshot = Pick<JournalState, 'entryList' | 'topics' | 'isFullyLoade
 /** Omits the entries during the background load, whose every batch would render the screen. */
 function selectSnapshot(state: JournalState, topicId?: string): JournalSnapshot {
 	const { topics, isFullyLoaded } = state;
-	const entryList = topicId === undefined ? state.entryList : getTopicEntryList(state, topicId);
+	const entryList = topicId === undefined ? state.entryList : getCountedEntryList(state, topicId);
 	return { entryList: isFullyLoaded ? entryList : EMPTY_ENTRY_LIST, topics, isFullyLoaded };
 }
 

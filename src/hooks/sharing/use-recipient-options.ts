@@ -2,12 +2,14 @@ import type { Href } from 'expo-router';
 
 import type { Community } from '@/domain/community/community';
 import { compareNames } from '@/domain/compare-names';
-import { getDestinationKey } from '@/domain/sharing/destination';
+import { getDestinationKey, type Person } from '@/domain/sharing/destination';
+import { findGrant } from '@/domain/sharing/grant';
 import type { Recipient } from '@/domain/sharing/recipient';
 import type { Topic } from '@/domain/topic';
 import { getCommunityHref } from '@/hooks/community/community-hrefs';
 import { useTopicLinkState } from '@/hooks/community/use-joined-topics';
 import { useCommunityMembers } from '@/hooks/community/use-member-details';
+import { useStartingAudience } from '@/hooks/shared-topic/use-starting-audience';
 import { useJournal } from '@/hooks/use-journal';
 import {
 	findJoinedTopic,
@@ -28,6 +30,10 @@ export interface RecipientOption extends Recipient {
 	readonly joinTopicHref?: Href;
 }
 
+export interface PersonOption extends RecipientOption {
+	readonly destination: Person;
+}
+
 export function createCommunityOption(
 	linkState: TopicLinkState,
 	{ id: communityId, name, mediaNotice }: Community,
@@ -43,27 +49,38 @@ export function createCommunityOption(
 	return { destination, name, joinedTopic, post: { topicName, fieldIds, mediaNotice } };
 }
 
-/** Returns paired people and members with a conversation, by name, followed by communities. */
-export function useRecipientOptions(topic: Topic): readonly RecipientOption[] {
+/** Returns every paired phone and every member whom the user can reach. */
+export function usePersonOptions(): PersonOption[] {
 	const peers = useJournal((state) => state.peers);
-	const conversations = useJournal((state) => state.conversations);
 	const members = useCommunityMembers();
-	const communities = useJournal((state) => state.communities);
-	const linkState = useTopicLinkState();
-
 	const peerOptions = [...peers.values()].map(
-		({ id, displayName, lastSeenAt }): RecipientOption => ({
+		({ id, displayName, lastSeenAt }): PersonOption => ({
 			destination: { kind: 'peer', publicKey: id },
 			name: displayName,
 			lastSeenAt,
 		}),
 	);
-	const memberOptions = members
-		.filter(({ person }) => conversations.has(getDestinationKey(person)))
-		.map(({ person, ...member }) => ({ ...member, destination: person }));
-	const personOptions = [...peerOptions, ...memberOptions].sort((left, right) =>
-		compareNames(left.name, right.name),
-	);
+	const memberOptions = members.map(({ person, ...member }) => ({
+		...member,
+		destination: person,
+	}));
+	return [...peerOptions, ...memberOptions];
+}
+
+/** Returns paired people, members with a conversation or a link, by name, and then communities. */
+export function useRecipientOptions(topic: Topic): readonly RecipientOption[] {
+	const conversations = useJournal((state) => state.conversations);
+	const communities = useJournal((state) => state.communities);
+	const linkState = useTopicLinkState();
+	const partnerGrants = useStartingAudience(topic).grants;
+
+	const isKnown = ({ destination }: PersonOption): boolean =>
+		destination.kind === 'peer' ||
+		conversations.has(getDestinationKey(destination)) ||
+		findGrant(partnerGrants, destination) !== undefined;
+	const personOptions = usePersonOptions()
+		.filter(isKnown)
+		.sort((left, right) => compareNames(left.name, right.name));
 	const communityOptions = [...communities.values()].map((community) =>
 		createCommunityOption(linkState, community, topic),
 	);

@@ -45,6 +45,11 @@ export interface TableColumn extends ColumnContent {
 
 export type TableColumns = readonly [dateColumn: TableColumn, ...valueColumns: TableColumn[]];
 
+const PERSON_COLUMN: ColumnContent = {
+	title: 'Person',
+	getText: ({ source }) => source?.authorName ?? 'You',
+};
+
 function createFieldColumns(
 	formatter: Formatter,
 	topic: Topic,
@@ -118,8 +123,12 @@ export function createTableColumns(
 		getDetail: ({ measuredAt }) => formatter.formatTime(measuredAt),
 		summary: topic && describeResultCount(formatter, result.entryCount),
 	};
+	const hasPartnerEntries = topic && result.getAllNewestFirst().some(({ source }) => source);
 	const valueColumns = topic
-		? createFieldColumns(formatter, topic, sampleEntries, summaries)
+		? [
+				...(hasPartnerEntries ? [PERSON_COLUMN] : []),
+				...createFieldColumns(formatter, topic, sampleEntries, summaries),
+			]
 		: createSummaryColumns(formatter, topics);
 	const sizedColumns = valueColumns.map((column) => ({
 		...column,

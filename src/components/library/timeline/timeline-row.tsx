@@ -100,7 +100,7 @@ export function TimelineRow({
 								<Text variant="smallLabel" numberOfLines={3}>
 									{describeValues(formatter, topic, { ...entry, values })}
 								</Text>
-								{isTopicShown && (
+								{(isTopicShown || entry.origin !== 'own') && (
 									<Text variant="caption" tone="muted" numberOfLines={1}>
 										{describeTopic(topic, entry)}
 									</Text>

@@ -6,6 +6,7 @@ import { EntryDetail } from '@/components/entry-detail/entry-detail';
 import { navigateBack } from '@/components/layout/navigate-back';
 import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import type { Entry } from '@/domain/entry';
+import { useProjectedEntry } from '@/hooks/shared-topic/use-projected-entry';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirmOwner } from '@/hooks/use-confirm-owner';
@@ -19,7 +20,7 @@ export default function EntryDetailScreen(): ReactNode {
 	const confirmOwner = useConfirmOwner();
 	// Stays on screen while the screen animates out.
 	const [deletedEntry, setDeletedEntry] = useState<Entry>();
-	const entry = useJournal(({ entries }) => entries.get(entryId)) ?? deletedEntry;
+	const entry = useProjectedEntry(entryId) ?? deletedEntry;
 	const topic = useJournal((state) => entry && findEntryTopic(state, entry));
 
 	const deleteAction = useAsyncAction(async (target: Entry) => {

@@ -2,12 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
-interface BackupCardProps {
+import { Card } from './card';
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface PromptCardProps {
 	/** Without one, a spinner shows. */
 	readonly icon?: LucideIcon;
 	readonly isWarning?: boolean;
@@ -17,13 +18,13 @@ interface BackupCardProps {
 	readonly children?: ReactNode;
 }
 
-export function BackupCard({
+export function PromptCard({
 	icon,
 	isWarning,
 	title,
 	description,
 	children,
-}: BackupCardProps): ReactNode {
+}: PromptCardProps): ReactNode {
 	const hasLargeText = useHasLargeText();
 	return (
 		<Card className="gap-3 p-4">

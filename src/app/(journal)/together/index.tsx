@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '@/components/layout/not-found-screen';
+import { PartnersScreen } from '@/components/shared-topic/partners-screen';
+import { useJournal } from '@/hooks/use-journal';
+
+export default function PartnersRoute(): ReactNode {
+	const { topicId } = useLocalSearchParams<{ topicId: string }>();
+	const topic = useJournal(({ topics }) => topics.get(topicId));
+
+	if (!topic) return <NotFoundScreen title="Topic not found" />;
+	return <PartnersScreen topic={topic} />;
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { isSameName } from '@/domain/community/field-mapping';
+import type { Entry } from '@/domain/entry';
+import { listEarlierEntries } from '@/domain/shared-topic/earlier-entries';
+import type { LinkTerms, PartnerLink } from '@/domain/shared-topic/partner-link';
+import { findGrant } from '@/domain/sharing/grant';
+import { useJournal } from '@/hooks/use-journal';
+import type { Correspondent } from '@/services/message/append-message';
+import type { LinkChoices } from '@/services/shared-topic/link-service';
+import { EMPTY_ENTRY_LIST } from '@/stores/entry-list';
+import { getTopicEntryList } from '@/stores/selectors';
+
+import { useReplaceableLinks } from './use-topic-links';
+
+export interface EarlierEntryCounts {
+	readonly entryCount: number;
+	/** Of `entryCount`, those that are private now. */
+	readonly privateCount: number;
+	/** Not part of `entryCount`. */
+	readonly withheldCount: number;
+}
+
+export interface LinkForm {
+	readonly choices: LinkChoices;
+	readonly updateChoices: (changes: Partial<LinkChoices>) => void;
+	readonly updateTerms: (changes: Partial<LinkTerms>) => void;
+	/** The user's own entries of the topic. */
+	readonly entries: readonly Entry[];
+	readonly earlierCounts: EarlierEntryCounts;
+	readonly replaceableLinks: readonly PartnerLink[];
+	/** A partner has this person's name, and the user has not said whether it is their new phone. */
+	readonly needsPhoneAnswer: boolean;
+}
+
+/** Holds the preview of a link between the topic `topicId` and a person. */
+export function useLinkForm(
+	topicId: string,
+	{ person, name }: Correspondent,
+	initialTerms: LinkTerms,
+): LinkForm {
+	const [choices, setChoices] = useState<LinkChoices>({ terms: initialTerms });
+	const replaceableLinks = useReplaceableLinks(topicId, person);
+	const entries = useJournal((state) =>
+		state.isFullyLoaded ? getTopicEntryList(state, topicId) : EMPTY_ENTRY_LIST,
+	).getAll();
+	const earlierEntries = listEarlierEntries(entries, person);
+	const earlierCounts = {
+		entryCount: earlierEntries.length,
+		privateCount: earlierEntries.filter(({ visibility }) => visibility === 'private').length,
+		withheldCount: entries.filter(
+			({ isWithheld, grants }) => isWithheld && !findGrant(grants, person),
+		).length,
+	};
+	const hasNamesake = replaceableLinks.some((link) => isSameName(link.name, name));
+
+	return {
+		choices,
+		updateChoices: (changes) => setChoices((current) => ({ ...current, ...changes })),
+		updateTerms: (changes) =>
+			setChoices((current) => ({ ...current, terms: { ...current.terms, ...changes } })),
+		entries,
+		earlierCounts,
+		replaceableLinks,
+		needsPhoneAnswer: hasNamesake && choices.formerLinkId === undefined,
+	};
+}
