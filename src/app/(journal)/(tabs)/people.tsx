@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { ConversationList } from '@/components/messages/conversation-list';
 import { NearbySection } from '@/components/nearby/nearby-section';
+import { InvitationList } from '@/components/shared-topic/invitation-list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useUnreadReplies } from '@/hooks/community/use-unread-replies';
 import { useJournal } from '@/hooks/use-journal';
@@ -46,6 +47,7 @@ export default function PeopleScreen(): ReactNode {
 					/>
 				</View>
 				<View className="grow gap-4">
+					<InvitationList />
 					{section === 'nearby' && <NearbySection />}
 					{section === 'messages' && <ConversationList />}
 					{section === 'communities' && <CommunityList />}
