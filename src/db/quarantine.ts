@@ -1,3 +1,5 @@
+import type { UnitConversion } from '@/domain/repair/unit-change';
+
 import type { PageAddress } from './storage-keys';
 
 /** A page that could not be read. Its stored value is kept, outside the manifest, while this row exists. */
@@ -6,6 +8,8 @@ export interface QuarantinedPage extends PageAddress {
 	readonly id: string;
 	/** Absent if no readable manifest recorded it. */
 	readonly rowCount?: number;
+	/** The changes of unit since the page was quarantined, which its rows get if they return. */
+	readonly missedConversions?: readonly UnitConversion[];
 }
 
 /** A photo that no readable row refers to, and that a quarantined page may. */

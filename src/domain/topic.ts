@@ -3,6 +3,7 @@ import { ascending } from 'd3-array';
 import type { TopicDefinition } from '@tare/protocol/topic-snapshot';
 
 import type { RecordVersion } from './record-version';
+import type { UnitChange } from './repair/unit-change';
 
 export type Visibility = 'private' | 'public';
 
@@ -16,6 +17,8 @@ export interface Topic extends TopicInput, RecordVersion {
 	/** The topic's index in the user's order. Absent until the user reorders the topics. */
 	readonly sortIndex?: number;
 	readonly archivedAt?: number;
+	/** Oldest first. A merge converts a backup's rows by the changes that its topic lacks. */
+	readonly unitChanges?: readonly UnitChange[];
 }
 
 /** Returns `topics` in the user's order. Those without a `sortIndex` come last, oldest first. */

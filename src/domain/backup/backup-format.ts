@@ -28,6 +28,15 @@ const storedFieldSchema = fieldDefSchema.unwrap().extend({
 	aliases: z.array(labelSchema).max(MAX_ALIAS_COUNT).readonly(),
 });
 
+const unitChangeSchema = z.object({
+	fieldIds: z.array(idSchema).max(MAX_FIELD_COUNT).readonly(),
+	fromUnit: labelSchema,
+	toUnit: labelSchema,
+	method: z.enum(['convert', 'relabel']),
+	factor: z.number().positive().optional(),
+	isReversal: z.boolean().optional(),
+});
+
 const topicSchema = topicDefinitionSchema.extend({
 	...recordShape,
 	fields: z.array(storedFieldSchema).max(MAX_FIELD_COUNT).readonly(),
@@ -35,6 +44,7 @@ const topicSchema = topicDefinitionSchema.extend({
 	defaultVisibility: z.enum(['private', 'public']),
 	sortIndex: z.number().optional(),
 	archivedAt: timestampSchema.optional(),
+	unitChanges: z.array(unitChangeSchema).readonly().optional(),
 });
 
 const helperBaseSchema = z.object({

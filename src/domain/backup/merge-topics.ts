@@ -98,6 +98,7 @@ export function mergeTopics(
 		fields,
 		oneTapValues: isOneTapValid ? union.oneTapValues : undefined,
 		formulas: union.formulas.filter((formula) => !validateFormula(formula, fields)),
+		unitChanges: versions[0]?.unitChanges,
 		createdAt: Math.max(savedTopic.createdAt, backupTopic.createdAt),
 	};
 }

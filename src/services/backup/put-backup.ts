@@ -7,6 +7,7 @@ import {
 import { INITIAL_SETTINGS } from '@/domain/settings';
 import { TimeSlicer } from '@/domain/time-slicer';
 import { RECORD_COLLECTION_NAMES, type RecordCollectionName } from '@/services/delete-record';
+import { alignBackupUnits, alignQuarantineUnits } from '@/services/repair/align-backup-units';
 import { stopOrphanedLinks } from '@/services/shared-topic/end-link';
 import { cancelEntrySends } from '@/services/sharing/entry-sends';
 import { findIdentity } from '@/stores/selectors';
@@ -149,10 +150,17 @@ export async function putBackup(
 		const [settings = INITIAL_SETTINGS] = transaction.getRows('settings');
 		transaction.putRow('settings', { ...settings, lastExportAt: backup.exportedAt });
 	}
-	if (mode === 'replace') removeOwnRecords(transaction);
+	if (mode === 'replace') {
+		removeOwnRecords(transaction);
+		alignQuarantineUnits(transaction, backup);
+	}
 
-	const { counts, getTopicId } = putRecords(transaction, restoration);
-	await putEntries(transaction, restoration, getTopicId);
+	const alignedRestoration =
+		mode === 'merge'
+			? { ...restoration, ...(await alignBackupUnits(state, restoration)) }
+			: restoration;
+	const { counts, getTopicId } = putRecords(transaction, alignedRestoration);
+	await putEntries(transaction, alignedRestoration, getTopicId);
 	if (mode === 'replace') await removeUnrestoredEntries(transaction);
 	stopOrphanedLinks(transaction);
 	return { ...counts, photo: photoFileNames.size };

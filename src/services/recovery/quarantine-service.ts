@@ -3,6 +3,7 @@ import { openStorage } from '@/db/open-storage';
 import { readPage } from '@/db/page-codec';
 import { canReferToPhotos, type QuarantinedPage } from '@/db/quarantine';
 import { deletePhotos } from '@/services/entry/photo-service';
+import { convertRow } from '@/services/repair/convert-rows';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { renameDuplicateTopics } from '@/services/topic/topic-names';
@@ -53,12 +54,12 @@ export async function retryQuarantinedPages(context: ServiceContext): Promise<nu
 	await runTransaction(context, (transaction) => {
 		for (const { id, collectionName: name, formatVersion, rows } of pages) {
 			// The user may have erased the page while it was being read.
-			if (!transaction.findRow('quarantinedPages', id)) continue;
-			putRecoveredRows(
-				transaction,
-				name,
-				migrateRows(name, rows, formatVersion, transaction),
+			const page = transaction.findRow('quarantinedPages', id);
+			if (!page) continue;
+			const currentRows = migrateRows(name, rows, formatVersion, transaction).map((row) =>
+				convertRow(name, row, page.missedConversions ?? []),
 			);
+			putRecoveredRows(transaction, name, currentRows);
 			transaction.removeRow('quarantinedPages', id);
 		}
 		rebuildParents(transaction);

@@ -27,6 +27,7 @@ function resolveRecurrences(
 	currentTime: number,
 ): TopicRecurrence[] {
 	const { topicId } = reminder;
+	if (state.topics.get(topicId)?.archivedAt !== undefined) return [];
 	const entryList = getTopicEntryList(state, topicId);
 	return listRecurrences(reminder).map((recurrence) => {
 		const nextOccurrence = getNextOccurrence(recurrence, currentTime);

@@ -107,6 +107,18 @@ function enqueueUpdate(
 	enqueueItem(transaction, { kind: 'entry', recordId: entryId, destination, heldEntry });
 }
 
+/** Queues an update under each of `grants`. `savedEntry` is the entry before its change. */
+export function enqueueEntryUpdates(
+	transaction: Transaction,
+	savedEntry: Entry,
+	grants: readonly Grant[],
+): void {
+	for (const grant of grants) {
+		const heldEntry = findHeldEntry(transaction, savedEntry, grant.destination);
+		enqueueUpdate(transaction, savedEntry.id, grant, heldEntry);
+	}
+}
+
 /**
  * Stores the next revision of one of the user's entries and brings the outbox in line with its
  * grants: a new destination gets the entry, an existing one gets an update if its part changed, and
@@ -158,9 +170,8 @@ export function putOwnEntry(
 		enqueueEntry(transaction, entry.id, grant, heldEntry);
 		enqueueLinkedEntry(transaction, entry.id, grant);
 	}
-	for (const grant of excludeGrants(updatedGrants, resentGrants)) {
-		const heldEntry = findHeldEntry(transaction, savedEntry, grant.destination);
-		enqueueUpdate(transaction, entry.id, grant, heldEntry);
+	if (savedEntry) {
+		enqueueEntryUpdates(transaction, savedEntry, excludeGrants(updatedGrants, resentGrants));
 	}
 	return entry;
 }

@@ -60,6 +60,7 @@ export function updateTopic(
 			id: topicId,
 			sortIndex: savedTopic.sortIndex,
 			archivedAt: savedTopic.archivedAt,
+			unitChanges: savedTopic.unitChanges,
 			...getNextVersion(savedTopic, transaction.currentTime),
 		};
 		const fieldIds = new Set([...topic.fields, ...topic.formulas].map(({ id }) => id));

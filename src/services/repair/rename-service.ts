@@ -1,0 +1,45 @@
+import { InvalidInputError } from '@/domain/errors';
+import { getNextVersion } from '@/domain/record-version';
+import { mapDraftValues } from '@/domain/repair/map-draft-values';
+import {
+	renameInTopic,
+	renameValues,
+	type TextRename,
+	validateRename,
+} from '@/domain/repair/rename-text';
+import { TimeSlicer } from '@/domain/time-slicer';
+import { runTransaction } from '@/services/run-transaction';
+import type { ServiceContext } from '@/services/service-context';
+import { getTopicEntryList } from '@/stores/selectors';
+
+import { putEntryValues } from './put-entry-values';
+
+/** Renames or merges a text value in every own row of a topic that holds it, or changes nothing. */
+export function renameTextValue(
+	context: ServiceContext,
+	topicId: string,
+	rename: TextRename,
+): Promise<void> {
+	return runTransaction(context, async (transaction) => {
+		const { state, currentTime } = transaction;
+		const error = validateRename(rename);
+		if (error) throw new InvalidInputError('rename', [error]);
+
+		const topic = transaction.getRow('topics', topicId);
+		transaction.putRow('topics', {
+			...renameInTopic(rename, topic),
+			...getNextVersion(topic, currentTime),
+		});
+		for (const draft of transaction.getRows('drafts')) {
+			if (draft.topicId !== topicId) continue;
+			transaction.putRow(
+				'drafts',
+				mapDraftValues(draft, topic.fields, (values) => renameValues(rename, values)),
+			);
+		}
+		await new TimeSlicer().visitItems(getTopicEntryList(state, topicId).getAll(), (entry) => {
+			const values = renameValues(rename, entry.values);
+			if (values !== entry.values) putEntryValues(transaction, entry, values);
+		});
+	});
+}
