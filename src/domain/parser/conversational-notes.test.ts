@@ -89,3 +89,12 @@ test.each([
 ])('keeps the value of "%s" despite the other occasion', (text) => {
 	expect(parseText(text, runFields).values).toEqual({ distance: 6 });
 });
+
+test.each(['36', 'thirty-six', 'back up to 36'])(
+	'gives the lone number of "%s" to the first field',
+	(text) => {
+		expect(parseText(text, buildFields({ eggs: {}, feed: { unit: 'kg' } })).values).toEqual({
+			eggs: 36,
+		});
+	},
+);

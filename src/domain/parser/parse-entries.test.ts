@@ -1,3 +1,5 @@
+import { array, assert, constantFrom, property } from 'fast-check';
+
 import { getTemplateFields, PARSE_OPTIONS, parseText } from '@test/support/parser-topics';
 
 import { parseEntries } from './parse-entries';
@@ -90,4 +92,27 @@ test.each([
 	expect(parseTemplateEntries(templateKey, text)).toEqual([
 		{ ...parseText(text, getTemplateFields(templateKey)), text, start: 0, end: text.length },
 	]);
+});
+
+test('gives every entry of a split note a value and a part of the text', () => {
+	const fragments = "5 8 60 81.4 120/80 7:30 x / , ; - @ kg h mon gestern d' à bench zweiund rpe";
+	const notes = array(constantFrom(...fragments.split(' '), ' ', ' ', '\n'), {
+		maxLength: 24,
+		size: 'max',
+	}).map((parts) => parts.join(''));
+	const topics = constantFrom('lifting', 'blood-pressure', 'body-weight', 'sleep').map(
+		getTemplateFields,
+	);
+
+	assert(
+		property(notes, topics, constantFrom('en-GB', 'de-DE', 'fr-FR'), (note, fields, locale) => {
+			const entries = parseEntries(note, fields, { ...PARSE_OPTIONS, locale });
+			const emptyEntries = entries.filter(
+				({ text, matchRanges }) => text === '' || matchRanges.length === 0,
+			);
+
+			expect(entries.length > 1 ? emptyEntries : []).toEqual([]);
+		}),
+		{ seed: 5, numRuns: 1000 },
+	);
 });

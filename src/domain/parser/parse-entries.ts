@@ -1,6 +1,6 @@
 import type { FieldDef } from '@tare/protocol/field';
 
-import { expandRepetitionList, findRepetitionLists } from './entries/repetition-lists';
+import { expandSetList, findSetLists } from './entries/set-lists';
 import { splitTerms } from './entries/split-terms';
 import type { Match } from './note/findings';
 import { type Interpretation, interpretTerms, toParsedNote } from './note/interpret-terms';
@@ -21,9 +21,9 @@ import { createWordSet } from './readers/word-set';
 /** Bullets and separators, which belong to no entry's text. */
 const PART_DELIMITERS = createWordSet(', ; | - * • / + & and then', ['\n']);
 
-/** Each count of a list of repetitions is one set, so a number of sets describes none of them. */
+/** Each number of a list is one set, so a number of sets describes none of them. */
 function interpretPart(terms: readonly Term[], note: Note, context: NoteContext): Interpretation[] {
-	const interpretations = expandRepetitionList(terms, context).map((setTerms) =>
+	const interpretations = expandSetList(terms, context).map((setTerms) =>
 		interpretTerms(setTerms, note, context),
 	);
 	const setFieldId =
@@ -126,13 +126,14 @@ export function parseEntries(
 	if (
 		whole.unassignedCount > 0 ||
 		whole.candidates.some(isUnusual) ||
-		findRepetitionLists(terms, context).length > 0
+		findSetLists(terms, context).length > 0
 	) {
 		const parts = splitTerms(terms, note, context).flatMap((part) =>
 			interpretPart(part, note, context),
 		);
 		const entries = listEntries(parts, note, context);
-		if (entries.length > 1 && !isComparison(parts, entries)) return entries;
+		const areFilled = parts.every(({ candidates }) => candidates.length > 0);
+		if (entries.length > 1 && areFilled && !isComparison(parts, entries)) return entries;
 	}
 	return [
 		{ ...toParsedNote(whole, note, options.referenceTime), start: 0, end: text.length, text },

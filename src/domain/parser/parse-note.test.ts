@@ -13,6 +13,7 @@ import {
 describe('labels', () => {
 	test.each([
 		['18 g in, 40 g out in 27 s', { dose: 18, yield: 40, time: 27 }],
+		['18 g, 27 s', { dose: 18, time: 27 }],
 		['yield 40 dose 18', { dose: 18, yield: 40 }],
 		['40 yield 18 dose', { dose: 18, yield: 40 }],
 		['yield/dose 40/18', { dose: 18, yield: 40 }],

@@ -2,10 +2,10 @@ import { RUN_OPERATORS } from '@/domain/parser/languages/english';
 import { isCorrection } from '@/domain/parser/note/mentions/link-restatements';
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import { isTimeTerm } from '@/domain/parser/note/suggest-time';
-import type { Term } from '@/domain/parser/note/term';
+import { repeatsNumber, type Term } from '@/domain/parser/note/term';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 
-import { findRepetitionLists } from './repetition-lists';
+import { findSetLists } from './set-lists';
 
 /** From the strongest separators to the weakest. */
 const SEPARATOR_CLASSES = [['\n'], [';', '|'], ['.', '!'], [',', 'then', 'and', '&', '+', '•']];
@@ -44,7 +44,7 @@ export function listCutIndexes(terms: readonly Term[], context: NoteContext): nu
 	const firstOperator = quantityIndexes
 		.map((index) => getText(terms, index + 1))
 		.find((text) => RUN_OPERATORS.has(text));
-	const lists = findRepetitionLists(terms, context);
+	const lists = findSetLists(terms, context);
 
 	return quantityIndexes.slice(1).flatMap((index, previousPosition) => {
 		if (lists.some(({ startIndex, endIndex }) => index > startIndex && index < endIndex))
@@ -64,6 +64,9 @@ export function listCutIndexes(terms: readonly Term[], context: NoteContext): nu
 		const repeatsNotation =
 			getText(terms, index + 1) === firstOperator &&
 			getText(terms, index - 1) !== firstOperator;
-		return repeatsNotation ? gapIndex : [];
+		return repeatsNotation ||
+			(gap.length === 0 && repeatsNumber(terms[gapIndex - 1], terms[index]))
+			? gapIndex
+			: [];
 	});
 }

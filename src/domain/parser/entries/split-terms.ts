@@ -8,10 +8,12 @@ import type { Term } from '@/domain/parser/note/term';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 
 import { isHeading, listCutIndexes } from './list-cut-indexes';
-import { expandRepetitionList } from './repetition-lists';
+import { expandSetList } from './set-lists';
 
 /** Two parts are two entries only if they score this much more than they do as one. */
 const MIN_SPLIT_GAIN = 5;
+/** A note with more pieces is a table, which Import reads without a cost per keystroke. */
+const MAX_PIECE_COUNT = 100;
 /** Bounds the work per keystroke, since each further piece reads the whole part again. */
 const MAX_PART_PIECE_COUNT = 12;
 
@@ -93,6 +95,7 @@ function selectCompetingCuts(
 	context: NoteContext,
 ): number[] {
 	const cutIndexes = listCutIndexes(terms, context);
+	if (cutIndexes.length >= MAX_PIECE_COUNT) return [];
 	const selectedIndexes: number[] = [];
 	let part = interpretRange(0, cutIndexes[0]);
 	let pieceCount = 1;
@@ -116,12 +119,15 @@ export function splitTerms(
 	note: Note,
 	context: NoteContext,
 ): (readonly Term[])[] {
-	const interpretRange = (start: number, end?: number): Interpretation =>
-		interpretTerms(
-			expandRepetitionList(terms.slice(start, end), context)[0] ?? [],
-			note,
-			context,
-		);
+	const interpretationByRange = new Map<string, Interpretation>();
+	const interpretRange = (start: number, end = terms.length): Interpretation => {
+		const key = `${start}-${end}`;
+		const interpretation =
+			interpretationByRange.get(key) ??
+			interpretTerms(expandSetList(terms.slice(start, end), context)[0] ?? [], note, context);
+		interpretationByRange.set(key, interpretation);
+		return interpretation;
+	};
 	const cutIndexes = selectCompetingCuts(terms, interpretRange, context);
 	const startIndexes = [0];
 	cutIndexes.forEach((cutIndex, position) => {

@@ -156,7 +156,7 @@ export const CLOCK_PREFIXES = createWordSet(
 	'at @ by until till til from to since before around bed bedtime woke wake up alarm start started',
 );
 /** "At" and "a" stand for the translated connector of "23h à 7h". */
-export const RANGE_CONNECTORS = createWordSet('to until till til - — → at a');
+export const RANGE_CONNECTORS = createWordSet('to until till til - — → awake at a');
 
 const PERIODS = 'week wk weekend month year season summer winter time session batch visit';
 
@@ -184,7 +184,12 @@ export const INTENTION_WORDS = createWordSet(`
 `);
 /** Words before a value that the measurement is compared with. */
 export const COMPARISON_WORDS = createWordSet(
-	'vs versus instead compared than beats beating previous previously from not',
+	'vs versus instead_of compared_to compared_with than beats beating previous previously from not',
+);
+/** Words before the time of something other than the entry. */
+export const OTHER_TIME_PREFIXES = createWordSet(
+	'since until till to by before after as like',
+	COMPARISON_WORDS,
 );
 /** Words that date a value before the entry's own. */
 export const PAST_WORDS = createWordSet(
@@ -213,24 +218,27 @@ export const CORRECTION_WORDS = createWordSet(`
 	sorry correction oops whoops typo misread miscounted recounted i_mean i_meant tell_a_lie my_bad
 	scratch_that make_that make_it hang_on actually wait rather nope no now more_like *
 `);
-export const BOUND_PREFIXES = createWordSet('below above under least sub between');
-/** Words before an amount of change: "down 2 kg". */
+/** Words before an amount of change or a bound: "down 2 kg", "below 50%". */
 export const CHANGE_PREFIXES = createWordSet(
-	'up down lost gained grew grown dropped rose risen fell fallen increased decreased by extra every +',
+	'up down lost gained grew grown dropped rose risen fell fallen increased decreased by extra every + below above under least sub between',
 );
+export const TIME_OFFSET_SUFFIXES = createWordSet('ago later late early old');
 /** Words after an amount of change or an offset: "2 kg lighter", "10 min late". */
-export const CHANGE_SUFFIXES = createWordSet(`
-	ago later earlier late early more less fewer extra heavier lighter faster slower quicker longer
+export const CHANGE_SUFFIXES = createWordSet(
+	`
+	earlier more less fewer extra heavier lighter faster slower quicker longer
 	shorter taller higher lower warmer colder cooler hotter bigger smaller finer coarser short old
-	chance away apart ahead remaining each
-`);
+	chance away apart ahead remaining each new
+`,
+	TIME_OFFSET_SUFFIXES,
+);
 /** Statistics and rates that differ from the field whose label they accompany: "max hr". */
 export const QUALIFIERS = createWordSet(
 	'max maximum min minimum peak lowest highest pace split splits ratio',
 );
 /** Activities whose duration a note on any topic mentions in passing. */
 export const OTHER_ACTIVITY_WORDS = createWordSet(
-	'slept awake drove waited queued delayed warmup bloom bloomed',
+	'drove waited queued delayed warmup bloom bloomed',
 );
 /** Words that make a label describe the surroundings: "room temp". */
 export const AMBIENT_WORDS = createWordSet('air room ambient outside outdoor');
@@ -238,14 +246,14 @@ export const AMBIENT_WORDS = createWordSet('air room ambient outside outdoor');
 export const VERB_NEGATIONS = createWordSet('never didnt dont havent hasnt hadnt couldnt cant');
 export const NEGATIONS = createWordSet(
 	`no not non none nothing un without w/o wasnt werent isnt forgot forgotten skipped skip skipping
-	missed neither nor avoided ran_out run_out ❌ 🚫`,
+	missed neither nor avoided ran_out run_out stopped_taking stopped_my stopped_the ❌ 🚫`,
 	VERB_NEGATIONS,
 );
 /** Words that negate only the next word: "off leash", "nearly capsized". */
-export const ADJACENT_NEGATIONS = createWordSet('zero off nearly almost');
+export const ADJACENT_NEGATIONS = createWordSet('zero off nearly almost stopped quit paused');
 /** Negations that can follow a label: "meds skipped". */
 export const TRAILING_NEGATIONS = createWordSet(
-	'not skipped missed forgotten forgot cancelled canceled off free gone',
+	'not skipped missed forgotten forgot cancelled canceled stopped paused off free gone',
 );
 /** Words that turn a negation into a degree: "swelling not too bad". */
 export const DEGREE_WORDS = createWordSet('too so as very much bad up down');

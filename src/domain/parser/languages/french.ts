@@ -116,6 +116,7 @@ export const FRENCH: Language = {
 		nor: 'ni',
 		without: 'sans',
 		forgot: 'oublié, oubliée, oubliés, oubli',
+		skipped: 'arrêté, sauté',
 		taken: 'pris, prise, mesuré',
 
 		today: "aujourd'hui",
@@ -149,6 +150,7 @@ export const FRENCH: Language = {
 		'heart rate': 'fréquence cardiaque, fc',
 		elevation: 'dénivelé, d+',
 		average: 'moyenne, moyen, moy',
+		watered: 'arrosé, arrosée',
 		water: 'eau',
 		sets: 'séries',
 		rating: 'évaluation',

@@ -7,16 +7,10 @@ import { createUnitLookup } from '@/domain/parser/readers/read-unit';
 import { findTemplateHints } from '@/domain/parser/template-hints/template-hints';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { indexLabels, type LabelIndex } from './labels/index-labels';
+import { indexLabels, type LabelIndex, splitLabels } from './labels/index-labels';
 import { indexNames, type NameIndex } from './labels/index-names';
 import { stemWord } from './labels/word-variants';
-import {
-	createNoteField,
-	type FieldRole,
-	hasRole,
-	type NoteField,
-	type TopicKnowledge,
-} from './note-field';
+import { createNoteField, type FieldRole, type NoteField, type TopicKnowledge } from './note-field';
 import { isContentWord, type Term } from './term';
 
 /** What the stages know about the topic and the locale. */
@@ -29,10 +23,19 @@ export interface NoteContext extends QuantityOptions, DateOptions, TopicKnowledg
 	readonly nameIndexes: readonly NameIndex[];
 	/** The stems of the template's words for the topic's own subject. */
 	readonly keywordStems: ReadonlySet<string>;
+	/** The stems of all keywords, labels, units and names. */
+	readonly vocabularyStems: ReadonlySet<string>;
 }
 
 /** A context is needed on every keystroke, and costs more than reading a note does. */
 const contextByFields = new WeakMap<readonly FieldDef[], NoteContext>();
+
+function listStems(words: string): string[] {
+	return words
+		.toLowerCase()
+		.split(' ')
+		.map((word) => stemWord(word).stem);
+}
 
 function createNoteContext(allFields: readonly FieldDef[], options: NoteOptions): NoteContext {
 	const { locale, language = locale, profile, referenceTime } = options;
@@ -41,16 +44,25 @@ function createNoteContext(allFields: readonly FieldDef[], options: NoteOptions)
 	const numericFields = fields
 		.filter(isNumericField)
 		.map((field, index) => createNoteField(field, index, knowledge));
+	const nameIndexes = indexNames(fields, knowledge);
+	const keywords = knowledge.hints?.keywords ?? '';
+	const labels = fields.flatMap((field) =>
+		splitLabels(field, language)
+			.flat()
+			.concat(field.unit ?? []),
+	);
 	return {
 		...knowledge,
 		locale,
 		fields,
 		numericFields,
 		labelIndex: indexLabels(fields, language),
-		nameIndexes: indexNames(fields, knowledge),
-		keywordStems: new Set(
-			knowledge.hints?.keywords.split(' ').map((word) => stemWord(word).stem),
-		),
+		nameIndexes,
+		keywordStems: new Set(listStems(keywords)),
+		vocabularyStems: new Set([
+			...listStems(`${keywords} ${labels.join(' ')}`),
+			...nameIndexes.flatMap(({ root }) => [...root.children.keys()]),
+		]),
 		findUnits: createUnitLookup(
 			numericFields.flatMap(({ unit }) => unit ?? []),
 			locale,
@@ -69,7 +81,9 @@ export function getNoteContext(fields: readonly FieldDef[], options: NoteOptions
 		cachedContext.language === language &&
 		cachedContext.profile === profile
 	)
-		return { ...cachedContext, referenceTime };
+		return Number(cachedContext.referenceTime) === Number(referenceTime)
+			? cachedContext
+			: { ...cachedContext, referenceTime };
 
 	const context = createNoteContext(fields, options);
 	contextByFields.set(fields, context);
@@ -80,7 +94,7 @@ export function findFieldByRole(
 	{ numericFields }: NoteContext,
 	role: FieldRole,
 ): NoteField | undefined {
-	return numericFields.find((field) => hasRole(field, role));
+	return numericFields.find((field) => field.roles.includes(role));
 }
 
 /** Returns whether `term` names something other than the topic's own subject. */

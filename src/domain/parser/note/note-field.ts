@@ -14,8 +14,7 @@ export type FieldRole = keyof typeof FIELD_LABELS;
 export interface NoteField extends NumericField {
 	/** The index among the topic's numeric fields. */
 	readonly index: number;
-	/** The name and the aliases in lowercase, translated to English where possible. */
-	readonly labels: readonly string[];
+	readonly roles: readonly FieldRole[];
 	readonly usualRange: ValueRange | undefined;
 	/** The number of values that support `usualRange`. */
 	readonly sampleCount: number;
@@ -31,14 +30,28 @@ export interface TopicKnowledge {
 
 /** A template's range counts as this many values, and is dropped once the field has as many. */
 const TEMPLATE_SAMPLE_COUNT = 30;
+const USUAL_FILL_RATE = 0.6;
 const MIN_FILL_RATE_ENTRY_COUNT = 4;
 
-export function listEnglishLabels(field: FieldDef, language: string): string[] {
+function listEnglishLabels(field: FieldDef, language: string): string[] {
 	return splitLabels(field, language).map((words) => words.join(' '));
 }
 
-export function hasRole({ labels }: Pick<NoteField, 'labels'>, role: FieldRole): boolean {
-	return labels.some((label) => FIELD_LABELS[role].has(label));
+/** Returns the roles that the field's name or one of its aliases gives it. */
+export function listRoles(field: FieldDef, language: string): FieldRole[] {
+	const labels = listEnglishLabels(field, language);
+	return (Object.keys(FIELD_LABELS) as FieldRole[]).filter((role) =>
+		labels.some((label) => FIELD_LABELS[role].has(label)),
+	);
+}
+
+/** A value within a narrow range is stronger evidence than one within a wide range. */
+export function hasNarrowRange({ usualRange }: NoteField): boolean {
+	return usualRange !== undefined && usualRange[1] < 3 * usualRange[0];
+}
+
+export function isUsuallyFilled({ fillRate = 0, definition }: NoteField): boolean {
+	return definition.required || fillRate >= USUAL_FILL_RATE;
 }
 
 function findTemplateRange(
@@ -70,7 +83,7 @@ export function createNoteField(
 	return {
 		...field,
 		index,
-		labels,
+		roles: listRoles(definition, language),
 		usualRange: bounds.length > 0 ? [Math.min(...bounds), Math.max(...bounds)] : undefined,
 		sampleCount: templateRange ? TEMPLATE_SAMPLE_COUNT : valueCount,
 		fillRate: entryCount >= MIN_FILL_RATE_ENTRY_COUNT ? valueCount / entryCount : undefined,

@@ -1,4 +1,4 @@
-import { COMPARISON_WORDS, HOUR_BY_PART_OF_DAY } from '@/domain/parser/languages/english';
+import { HOUR_BY_PART_OF_DAY, OTHER_TIME_PREFIXES } from '@/domain/parser/languages/english';
 import type { TimeSuggestion } from '@/domain/parser/parse-result';
 import type { ClockTime } from '@/domain/parser/readers/read-clock-time';
 import { getText } from '@/domain/parser/readers/tokenize-text';
@@ -7,11 +7,6 @@ import { createWordSet } from '@/domain/parser/readers/word-set';
 import { skipTerms, type Term } from './term';
 
 const CONNECTORS = createWordSet(', at @ on am in the around about');
-/** Words before the time of something other than the entry. */
-const OTHER_TIME_PREFIXES = createWordSet(
-	'since until till to by before after as like',
-	COMPARISON_WORDS,
-);
 const NOON_HOUR = 12;
 /** An earlier hour of a night belongs to the next calendar day. */
 const NIGHT_END_HOUR = 6;

@@ -13,6 +13,8 @@ export interface NoteQuantity extends Quantity {
 	readonly scale?: number;
 	/** A denominator follows that no field's unit has: "8:45/mi". */
 	readonly isRate?: boolean;
+	/** "Twice" or "3 times". */
+	readonly isFrequency?: boolean;
 	/** Set where a list has already decided what the number counts. */
 	readonly role?: FieldRole;
 }
@@ -56,8 +58,14 @@ export type Term =
 	| ValueTerm<'ignored', undefined>
 	| Token;
 
+const MAX_REPEAT_DIFFERENCE = 0.1;
+
 export function toIgnoredTerm({ start, end, isAttached }: Term): Term {
 	return { kind: 'ignored', value: undefined, text: '', start, end, isAttached };
+}
+
+export function isQuantity(term: Term | undefined): term is QuantityTerm {
+	return term?.kind === 'quantity';
 }
 
 export function isBareNumber(term: Term | undefined): boolean {
@@ -67,6 +75,15 @@ export function isBareNumber(term: Term | undefined): boolean {
 /** Returns the number of the likeliest reading. */
 export function getTypedNumber({ value }: QuantityTerm): number {
 	return value.readings[0]?.value ?? NaN;
+}
+
+/** Returns whether two quantities differ by so little that both are readings of one thing. */
+export function repeatsNumber(first: Term | undefined, second: Term | undefined): boolean {
+	return (
+		isQuantity(first) &&
+		isQuantity(second) &&
+		Math.abs(getTypedNumber(second) / getTypedNumber(first) - 1) < MAX_REPEAT_DIFFERENCE
+	);
 }
 
 export function getLabelledField(term: Term | undefined): NoteField | undefined {

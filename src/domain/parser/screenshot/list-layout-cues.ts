@@ -20,19 +20,13 @@ function compareStatements(first: Statement, second: Statement): number {
 /** Returns what a statement's caption, size and position tell about whether it is the screen's result. */
 export function listLayoutCues(statement: Statement, statements: readonly Statement[]): Feature[] {
 	const { frame, label, dimension, unknownWordCount } = statement;
-	const similarStatements = statements.filter(
-		(other) => dimension !== undefined && other.dimension === dimension,
-	);
-	const isLargest = !statements.some((other) => isMuchTaller(other.frame, frame));
-	const isDominant = statements.every(
-		(other) => other === statement || isMuchTaller(frame, other.frame),
-	);
 	return listActiveFeatures({
-		onlyValueOfUnit:
-			label === undefined && similarStatements.length === 1 && statements.length > 2,
-		smallerText: similarStatements.some((other) => isMuchTaller(other.frame, frame)),
-		largestText: isLargest,
-		dominantText: isDominant,
+		smallerText: statements.some(
+			(other) =>
+				dimension !== undefined &&
+				other.dimension === dimension &&
+				isMuchTaller(other.frame, frame),
+		),
 		repeatedCaption: statements.some(
 			(other) => other.kind === statement.kind && compareStatements(other, statement) < 0,
 		),

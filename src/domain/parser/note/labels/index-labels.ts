@@ -31,10 +31,6 @@ interface LabelNode {
 export type LabelIndex = Map<string, LabelNode[]>;
 
 const KEY_LENGTH = 2;
-const OPPOSITE_PARTICLES = [
-	['in', 'out'],
-	['up', 'down'],
-];
 
 export function getIndexKey(word: string): string {
 	return (BASE_FORM_BY_WORD.get(word) ?? word).slice(0, KEY_LENGTH);
@@ -89,19 +85,6 @@ function listInputOutputLabels([input, output]: readonly FieldDef[]): Label[] {
 	];
 }
 
-/** "21 in, 5 out" names the fields "Inside" and "Outside". */
-function listParticleLabels(fields: readonly FieldDef[]): Label[] {
-	const names = fields.map(({ name }) => name.toLowerCase());
-	return OPPOSITE_PARTICLES.flatMap((particles) => {
-		const labels = particles.flatMap((particle) => {
-			const field = fields[names.findIndex((name) => name.startsWith(particle))];
-			return field ? { field, words: [particle], isPartial: true } : [];
-		});
-		const [first, second] = labels;
-		return second && first?.field.unit === second.field.unit ? labels : [];
-	});
-}
-
 function findOrAddNode(labelIndex: LabelIndex, text: string): LabelNode {
 	const key = getIndexKey(text);
 	const existingNode = labelIndex.get(key)?.find(({ word }) => word.text === text);
@@ -121,7 +104,7 @@ export function indexLabels(fields: readonly FieldDef[], language: string): Labe
 	const labelIndex: LabelIndex = new Map();
 	const labels = fields
 		.flatMap((field) => listLabels(field, language))
-		.concat(listInputOutputLabels(fields), listParticleLabels(fields));
+		.concat(listInputOutputLabels(fields));
 	for (const label of labels) {
 		let node: LabelNode | undefined;
 		for (const word of label.words) node = findOrAddNode(node?.children ?? labelIndex, word);

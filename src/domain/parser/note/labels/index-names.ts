@@ -1,6 +1,6 @@
 import { splitChoices } from '@/domain/fields/choices';
 import { FUNCTION_WORDS } from '@/domain/parser/languages/english';
-import { hasRole, listEnglishLabels, type TopicKnowledge } from '@/domain/parser/note/note-field';
+import { listRoles, type TopicKnowledge } from '@/domain/parser/note/note-field';
 import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
 import { findFieldHint } from '@/domain/parser/template-hints/template-hints';
 import type { FieldDef } from '@tare/protocol/field';
@@ -78,9 +78,7 @@ export function indexNames(
 ): NameIndex[] {
 	return fields
 		.filter(
-			(field) =>
-				field.type === 'text' &&
-				!hasRole({ labels: listEnglishLabels(field, language) }, 'freeText'),
+			(field) => field.type === 'text' && !listRoles(field, language).includes('freeText'),
 		)
 		.map((field) => {
 			const root = createNode();

@@ -5,12 +5,12 @@ import {
 	LABEL_SEPARATORS,
 	QUALIFIERS,
 } from '@/domain/parser/languages/english';
-import { hasRole } from '@/domain/parser/note/note-field';
 import type { Feature } from '@/domain/parser/note/score/feature-weights';
 import {
 	getLabelledField,
 	isClauseBoundary,
 	isContentWord,
+	isQuantity,
 	skipTerms,
 	type Term,
 } from '@/domain/parser/note/term';
@@ -25,10 +25,6 @@ const SUFFIX_CONNECTORS = createWordSet('of x times -', DETERMINERS);
 /** In terms. */
 const MAX_LABEL_DISTANCE = 14;
 
-function isQuantity(term: Term | undefined): boolean {
-	return term?.kind === 'quantity';
-}
-
 /** Returns whether `term` is a quantity whose unit allows it to be the value of `label`. */
 function canBeValueOf(label: Term | undefined, term: Term | undefined): boolean {
 	const field = getLabelledField(label);
@@ -37,7 +33,7 @@ function canBeValueOf(label: Term | undefined, term: Term | undefined): boolean 
 		field !== undefined &&
 		(term.value.notation === 'bare' ||
 			listFits(term.value, field).length > 0 ||
-			hasRole(field, 'water'))
+			field.roles.includes('water'))
 	);
 }
 

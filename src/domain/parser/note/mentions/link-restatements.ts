@@ -31,6 +31,7 @@ function haveSimilarMagnitude(first: Mention, second: Mention): boolean {
 	return factor >= 1 / MAX_CHANGE_FACTOR && factor <= MAX_CHANGE_FACTOR;
 }
 
+/** Returns whether `gap`, the terms between two values, has a correction word and no other subject. */
 export function isCorrection(gap: readonly Term[]): boolean {
 	const isCorrectionWord = ({ text, isAttached }: Term): boolean =>
 		CORRECTION_WORDS.has(text) && !(text === '*' && isAttached && gap.length === 1);
@@ -76,38 +77,48 @@ function markCorrected(mentions: readonly Mention[], index: number): void {
 	}
 }
 
+function linkRestatement(
+	mentions: readonly Mention[],
+	index: number,
+	terms: readonly Term[],
+): void {
+	const mention = mentions[index];
+	const previous = mention?.previous;
+	if (!mention || !previous || !canRestate(previous, mention)) return;
+	const gap = terms.slice(previous.index + 1, mention.index);
+	const connector = gap.map(({ text }) => text).join(' ');
+	const isSimilar = haveSimilarMagnitude(previous, mention);
+	const nextJoint = mentions[index + 1]?.joint;
+
+	// An arrow after a labelled value updates it: "grind 12 → 11".
+	const isUpdate =
+		connector === '→' &&
+		isSimilar &&
+		getOwnField(previous) !== undefined &&
+		mention.links.length === 0;
+	const isCorrected =
+		isUpdate || (isCorrection(gap) && (isSimilar || !connector.includes('now')));
+	if (isCorrected) markCorrected(mentions, index);
+
+	// A change and its result differ in magnitude: "down 2 to 81".
+	const replacesExcluded =
+		isExcluded(previous) && mention.joint !== 'operator' && (isSimilar || connector === 'to');
+	const isRange = connector === 'to' && isBareNumber(previous.term) && !nextJoint;
+	if (isCorrected || replacesExcluded) {
+		if (nextJoint !== 'operator') inheritSubject(mention, previous);
+	} else if (isSimilar && (connector === 'or' || isRange)) {
+		for (const { cues } of [previous, mention]) cues.push('indefinite');
+	} else if (
+		connector === 'from' &&
+		terms[previous.index - 1]?.text !== 'to' &&
+		!isBareNumber(previous.term)
+	) {
+		// "38g from 18g" is either a change or two fields in reverse order.
+		previous.unlabelledCues.push('indefinite');
+	}
+}
+
 /** Relates each value to the one before it, which it may correct, replace or make indefinite. */
 export function linkRestatements(mentions: readonly Mention[], terms: readonly Term[]): void {
-	mentions.forEach((mention, index) => {
-		const previous = mentions[index - 1];
-		if (!previous || previous.index === mention.index || !canRestate(previous, mention)) return;
-		const gap = terms.slice(previous.index + 1, mention.index);
-		const connector = gap.length === 1 ? gap[0]?.text : undefined;
-		const isSimilar = haveSimilarMagnitude(previous, mention);
-		const isUpdated =
-			connector === '→' &&
-			isSimilar &&
-			previous.links.some(({ isExclusive }) => isExclusive) &&
-			mention.links.length === 0;
-		const isCorrected =
-			isUpdated ||
-			(isCorrection(gap) && (isSimilar || !gap.some(({ text }) => text === 'now')));
-		const isResultOfChange =
-			previous.cues.includes('change') && gap.length <= 2 && gap.at(-1)?.text === 'to';
-		if (isCorrected) markCorrected(mentions, index);
-
-		const startsNotation = mentions[index + 1]?.joint === 'operator';
-		const replacesPrevious =
-			isCorrected ||
-			isResultOfChange ||
-			(isExcluded(previous) && isSimilar && mention.joint !== 'operator');
-		if (replacesPrevious && !startsNotation) inheritSubject(mention, previous);
-		else if (
-			isSimilar &&
-			(connector === 'or' || (connector === 'to' && isBareNumber(previous.term)))
-		) {
-			previous.cues.push('indefinite');
-			mention.cues.push('indefinite');
-		}
-	});
+	for (const index of mentions.keys()) linkRestatement(mentions, index, terms);
 }

@@ -1,3 +1,5 @@
+import { group } from 'd3-array';
+
 import * as english from '@/domain/parser/languages/english';
 import { isUnknownWord, type NoteContext } from '@/domain/parser/note/note-context';
 import { type Feature, listActiveFeatures } from '@/domain/parser/note/score/feature-weights';
@@ -7,167 +9,156 @@ import {
 	isBareNumber,
 	isClauseBoundary,
 	isContentWord,
+	isQuantity,
 	skipTerms,
 	type Term,
 } from '@/domain/parser/note/term';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 
-/** The terms around a quantity, each list ordered from the nearest term to the farthest. */
-interface Surroundings {
-	/** Back to the start of the clause, or to a word that marks the present. */
-	readonly before: readonly Term[];
-	/** Up to the end of the clause; empty if another quantity follows in it. */
-	readonly after: readonly Term[];
-}
+/** The parts of a sentence around a value. */
+type Scope =
+	'sentenceStart' | 'clause' | 'subject' | 'before' | 'verb' | 'prefix' | 'suffix' | 'after';
 
-/** In terms. Bounds the work for each quantity of a long clause. */
-const MAX_CUE_DISTANCE = 12;
+/** A cue holds if one of its words is in one of its scopes. */
+const CUE_RULES: readonly (readonly [Feature, ReadonlySet<string>, ...Scope[]])[] = [
+	['plan', english.PLAN_WORDS, 'clause', 'suffix'],
+	['plan', english.FUTURE_WORDS, 'sentenceStart'],
+	['intention', english.INTENTION_WORDS, 'clause'],
+	['adjacentIntention', english.INTENTION_WORDS, 'verb'],
+	['negation', english.VERB_NEGATIONS, 'before'],
+	['comparison', english.COMPARISON_WORDS, 'prefix'],
+	['pastTime', english.PAST_WORDS, 'after'],
+	['periodTotal', english.PERIOD_TOTAL_WORDS, 'before', 'after'],
+	['otherPerson', english.OTHER_PERSON_WORDS, 'subject'],
+	['change', english.CHANGE_PREFIXES, 'prefix'],
+	['change', english.CHANGE_SUFFIXES, 'suffix'],
+	['otherStatistic', english.QUALIFIERS, 'prefix', 'suffix'],
+	['presentTime', english.PRESENT_WORDS, 'before', 'after'],
+	['total', english.TOTAL_WORDS, 'before', 'after'],
+];
+const RULES_BY_WORD = group(
+	CUE_RULES.flatMap(([cue, words, ...scopes]) =>
+		[...words].map((word) => ({ word, cue, scopes })),
+	),
+	({ word }) => word,
+);
+/** In terms. Bounds the work for each quantity of a long sentence. */
+const MAX_CUE_DISTANCE = 14;
 const MAX_UNKNOWN_UNIT_LENGTH = 4;
 
-function hasWord(terms: readonly Term[], words: ReadonlySet<string>): boolean {
-	return terms.some(({ kind, text }) => kind !== 'label' && words.has(text));
-}
-
-function takeUntil(terms: readonly Term[], isEnd: (term: Term) => boolean): readonly Term[] {
+function takeUntil(
+	terms: readonly Term[],
+	isEnd: (term: Term, index: number) => boolean,
+): readonly Term[] {
 	const endIndex = terms.findIndex(isEnd);
 	return endIndex < 0 ? terms : terms.slice(0, endIndex);
 }
 
-function isQuantity({ kind }: Term): boolean {
-	return kind === 'quantity';
-}
-
-function isPastTime(term: Term, { referenceTime }: NoteContext): boolean {
-	if (term.kind !== 'date') return english.PAST_WORDS.has(term.text);
-	return term.text !== 'last_night' && term.value.getDate() !== referenceTime.getDate();
-}
-
-/** `firstIndex` and `lastIndex` bound a notation such as "120/80", whose values share their cues. */
-function getSurroundings(
-	terms: readonly Term[],
-	firstIndex: number,
-	lastIndex: number,
-): Surroundings {
-	const before = takeUntil(
-		terms.slice(Math.max(firstIndex - MAX_CUE_DISTANCE, 0), firstIndex).reverse(),
-		isClauseBoundary,
+/** `earlier` and `later` are the terms on each side of a value, the nearest first. */
+function getScopes(
+	earlier: readonly Term[],
+	later: readonly Term[],
+): Record<Scope, readonly Term[]> {
+	// "Got" ends the scope of "target" in "target 36, got 38".
+	const clause = takeUntil(
+		earlier,
+		(term, index) =>
+			isClauseBoundary(term) ||
+			(isQuantity(term) && english.PRESENT_WORDS.has(getText(earlier, index - 1))),
 	);
-	const after = takeUntil(
-		terms.slice(lastIndex + 1, lastIndex + 1 + MAX_CUE_DISTANCE),
-		isClauseBoundary,
-	);
-	const presentIndex = before.findIndex(({ text }) => english.PRESENT_WORDS.has(text));
-	const endsEarlierValue = presentIndex >= 0 && before.slice(presentIndex).some(isQuantity);
+	const before = takeUntil(clause, isQuantity);
+	const rest = takeUntil(later, isClauseBoundary);
+	const [suffix, afterSuffix] = rest.slice(getLabelledField(rest[0]) ? 1 : 0);
+	const isModifier =
+		rest.some(isQuantity) ||
+		isContentWord(afterSuffix) ||
+		afterSuffix?.kind === 'name' ||
+		(afterSuffix?.kind === 'label' && !getLabelledField(afterSuffix)) ||
+		english.HOUR_BY_PART_OF_DAY.has(afterSuffix?.text ?? '');
+	// The "up" of "warm up 2 km" belongs to the word before it.
+	const isParticle =
+		['up', 'down', '+'].includes(getText(before, 0)) &&
+		(isContentWord(before[1]) || before[1]?.kind === 'name');
+	const verbIndex = before.findIndex(isContentWord);
 	return {
-		before: endsEarlierValue ? before.slice(0, presentIndex + 1) : before,
-		after: after.some(isQuantity) ? [] : after,
+		sentenceStart: takeUntil(
+			earlier,
+			({ text }) => english.SENTENCE_SEPARATORS.has(text) || english.COPULAS.has(text),
+		).slice(-1),
+		clause,
+		subject: clause.some(({ text }) => text === 'with')
+			? []
+			: takeUntil(clause, ({ text }) => english.FIRST_PERSON_WORDS.has(text)),
+		before,
+		verb: later.slice(0, 3).some(isQuantity)
+			? []
+			: takeUntil(
+					before,
+					(term, index) =>
+						(index > verbIndex && isContentWord(term)) ||
+						(term.kind === 'label' && !term.value.numericField),
+				),
+		prefix: isParticle ? [] : before.slice(0, getText(before, 0) === ':' ? 2 : 1),
+		// After a run, "faster than" compares the whole entry.
+		suffix: suffix && !isModifier && !isQuantity(earlier[0]) ? [suffix] : [],
+		after: rest.some(isQuantity)
+			? []
+			: takeUntil(
+					rest,
+					(term) => isContentWord(term) || english.OTHER_TIME_PREFIXES.has(term.text),
+				),
 	};
 }
 
-function isInFutureSentence(terms: readonly Term[], index: number): boolean {
-	const startIndex =
-		1 + skipTerms(terms, index, -1, ({ text }) => !english.SENTENCE_SEPARATORS.has(text));
-	return (
-		english.FUTURE_WORDS.has(getText(terms, startIndex)) &&
-		!english.COPULAS.has(getText(terms, startIndex + 1))
-	);
-}
-
-/** Returns what the words around a quantity tell about whether it was measured for this entry. */
+/**
+ * Returns what the words around a value tell about whether it was measured for this entry.
+ * `firstIndex` and `lastIndex` bound a notation such as "120/80", whose values share their cues.
+ */
 export function listCues(
 	terms: readonly Term[],
 	firstIndex: number,
 	lastIndex: number,
-	context: NoteContext,
+	{ referenceTime }: NoteContext,
 ): Feature[] {
-	const { before, after } = getSurroundings(terms, firstIndex, lastIndex);
-	const ownBefore = takeUntil(before, isQuantity);
-	const previous = ownBefore.slice(0, 1);
-	const suffixIndex = lastIndex + (getLabelledField(terms[lastIndex + 1]) ? 2 : 1);
-	const suffix =
-		terms[suffixIndex + 1]?.kind === 'quantity'
-			? []
-			: terms.slice(suffixIndex, suffixIndex + 1);
-	const suffixEndsPhrase =
-		!isContentWord(terms[suffixIndex + 1]) &&
-		!english.HOUR_BY_PART_OF_DAY.has(getText(terms, suffixIndex + 1));
-	const intentionScope = takeUntil(ownBefore, (term) => hasWord([term], english.INTENTION_WORDS));
-	const followsValue = terms.findIndex(isQuantity) < firstIndex;
-	const precedesValue = terms.findLastIndex(isQuantity) > lastIndex;
-	const hasPastPrefix = ownBefore.some((term) => isPastTime(term, context));
-	const nearAfter = takeUntil(
-		after,
-		(term) =>
-			isContentWord(term) ||
-			english.COMPARISON_WORDS.has(term.text) ||
-			['as', 'since', 'after'].includes(term.text),
-	);
-	return listActiveFeatures({
-		plan:
-			hasWord(before, english.PLAN_WORDS) ||
-			(after.length <= 2 &&
-				hasWord(after, english.PLAN_WORDS) &&
-				hasWord(suffix, english.PLAN_WORDS)) ||
-			isInFutureSentence(terms, firstIndex),
-		intention: hasWord(before, english.INTENTION_WORDS),
-		adjacentIntention:
-			intentionScope.length < ownBefore.length &&
-			intentionScope.filter(isContentWord).length <= 1 &&
-			firstIndex === lastIndex &&
-			!terms.slice(lastIndex + 1, lastIndex + 4).some(isQuantity),
-		negation: hasWord(ownBefore, english.VERB_NEGATIONS),
-		comparison: hasWord(
-			ownBefore
-				.filter(
-					({ text }) =>
-						!english.DETERMINERS.has(text) &&
-						text !== 'of' &&
-						text !== 'with' &&
-						text !== 'to',
-				)
-				.slice(0, 1),
-			english.COMPARISON_WORDS,
-		),
-		pastTime: nearAfter.some((term) => english.PAST_WORDS.has(term.text)),
-		otherDay:
-			(followsValue || precedesValue) &&
-			(nearAfter.some((term) => isPastTime(term, context)) ||
-				(hasPastPrefix && followsValue) ||
-				(ownBefore.length === before.length && before.at(-1)?.text === 'was')),
-		periodTotal:
-			hasWord(ownBefore, english.PERIOD_TOTAL_WORDS) ||
-			hasWord(nearAfter, english.PERIOD_TOTAL_WORDS),
-		otherPerson:
-			hasWord(before, english.OTHER_PERSON_WORDS) &&
-			!before.some(({ text }) => text === 'with') &&
-			!hasWord(
-				takeUntil(before, ({ text }) => english.OTHER_PERSON_WORDS.has(text)),
-				english.FIRST_PERSON_WORDS,
-			),
-		change:
-			(hasWord(previous, english.CHANGE_PREFIXES) &&
-				!isContentWord(ownBefore[1]) &&
-				ownBefore[1]?.kind !== 'name') ||
-			hasWord(previous, english.BOUND_PREFIXES) ||
-			(hasWord(suffix, english.CHANGE_SUFFIXES) && suffixEndsPhrase),
-		otherStatistic:
-			hasWord(
-				ownBefore.filter(({ kind }) => kind !== 'symbol').slice(0, 1),
-				english.QUALIFIERS,
-			) ||
-			(hasWord(suffix, english.QUALIFIERS) && terms[suffixIndex + 1]?.kind !== 'label'),
-		presentTime:
-			hasWord(ownBefore, english.PRESENT_WORDS) || hasWord(nearAfter, english.PRESENT_WORDS),
-		total: hasWord(ownBefore, english.TOTAL_WORDS) || hasWord(nearAfter, english.TOTAL_WORDS),
+	const earlier = terms.slice(Math.max(firstIndex - MAX_CUE_DISTANCE, 0), firstIndex).reverse();
+	const later = terms.slice(lastIndex + 1, lastIndex + 1 + MAX_CUE_DISTANCE);
+	const value = terms[lastIndex];
+	const isDuration = isQuantity(value) && value.value.readings[0]?.unit?.dimension === 'time';
+	const cueTerms = earlier.concat(later).filter(({ kind, text }) => {
+		if (kind === 'label' || (english.TIME_OFFSET_SUFFIXES.has(text) && !isDuration))
+			return false;
+		return kind === 'date' || text === 'was' || RULES_BY_WORD.has(text);
 	});
+	if (cueTerms.length === 0) return [];
+
+	const termsByScope = getScopes(earlier, later);
+	const cues = cueTerms.flatMap((term) =>
+		(RULES_BY_WORD.get(term.text) ?? [])
+			.filter(({ scopes }) => scopes.some((scope) => termsByScope[scope].includes(term)))
+			.map(({ cue }) => cue),
+	);
+	// A past time before the note's first value dates the entry; elsewhere it sets a value apart.
+	const { before, after } = termsByScope;
+	const isPast = (term: Term): boolean =>
+		term.kind === 'date'
+			? term.text !== 'last_night' && term.value.getDate() !== referenceTime.getDate()
+			: english.PAST_WORDS.has(term.text);
+	const hasOtherValue = earlier.some(isQuantity) || later.some(isQuantity);
+	if (
+		(earlier.some(isQuantity) && before.some(isPast)) ||
+		(hasOtherValue && (after.some(isPast) || before.at(-1)?.text === 'was'))
+	)
+		cues.push('otherDay');
+	// "Up 3 times" is no change.
+	const isFrequency = isQuantity(value) && value.value.isFrequency;
+	return [...new Set(cues)].filter((cue) => cue !== 'change' || !isFrequency);
 }
 
 /** Returns whether the word after a bare number looks like a unit: "150mA", "2 mmol/l". */
 export function hasUnknownUnit(terms: readonly Term[], index: number): boolean {
 	const next = terms[index + 1];
 	if (!isBareNumber(terms[index]) || !next || !isContentWord(next)) return false;
-	const isSymbol =
-		next.isAttached || (next.text.length <= 2 && terms[index + 2]?.kind !== 'quantity');
+	const isSymbol = next.isAttached || (next.text.length <= 2 && !isQuantity(terms[index + 2]));
 	return (
 		next.text.length <= MAX_UNKNOWN_UNIT_LENGTH &&
 		(isSymbol || getText(terms, index + 2) === '/')
@@ -182,21 +173,24 @@ export function listUnlabelledCues(
 	context: NoteContext,
 ): Feature[] {
 	const term = terms[index];
-	if (term?.kind !== 'quantity') return [];
-	const before = takeUntil(getSurroundings(terms, index, index).before, isQuantity);
-	const previousText = getText(before, 0);
+	if (!isQuantity(term)) return [];
+	const isNeutral = (other: Term): boolean =>
+		!isClauseBoundary(other) && !isQuantity(other) && !isUnknownWord(other, context);
+	const subjectIndex = skipTerms(terms, index - 1, -1, isNeutral);
+	const hasSubject = isUnknownWord(terms[subjectIndex], context);
+	const previousText = getText(terms, index - 1);
+	const followsWord =
+		hasSubject && subjectIndex === index - (english.LABEL_SEPARATORS.has(previousText) ? 2 : 1);
 	const nounIndex = index + (getText(terms, index + 1) === 'of' ? 2 : 1);
-	const precedesNoun =
-		(isUnknownWord(terms[nounIndex], context) ||
-			(terms[nounIndex]?.kind === 'name' && term.value.notation === 'unit')) &&
-		!isBareNumber(terms[nounIndex + 1]);
-	const followsWord = isUnknownWord(
-		before[english.LABEL_SEPARATORS.has(previousText) ? 1 : 0],
-		context,
-	);
-	const hasUnknownWord = before.some((word) => isUnknownWord(word, context));
 	const isBare = isBareNumber(term);
-	const number = getTypedNumber(term);
+	// A name is a noun for a count before it ("2 eggs") and for a mass beside it ("salmon 150g").
+	const noun = terms[nounIndex];
+	const isMass = term.value.readings[0]?.unit?.dimension === 'mass';
+	const isNoun =
+		isUnknownWord(noun, context) ||
+		(noun?.kind === 'name' && (isMass || (isBare && !noun.value.field.choices)));
+	const precedesNoun = isNoun && !isBareNumber(terms[nounIndex + 1]);
+	const isInteger = isBare && Number.isInteger(getTypedNumber(term));
 	return listActiveFeatures({
 		identifier:
 			isBare &&
@@ -204,41 +198,22 @@ export function listUnlabelledCues(
 				(term.isAttached && followsWord) ||
 				term.text === 'one'),
 		hourOfDay:
-			isBare &&
-			english.CLOCK_PREFIXES.has(previousText) &&
-			Number.isInteger(number) &&
-			number <= 12,
+			isInteger && english.CLOCK_PREFIXES.has(previousText) && getTypedNumber(term) <= 12,
 		factor: previousText === 'x' || getText(terms, index + 1) === 'x',
-		countOfOtherNoun: isBare && precedesNoun && Number.isInteger(number),
-		amountOfOtherNoun: !isBare && precedesNoun,
-		numberAfterOtherWord: isBare && followsWord,
-
-		unknownLabel: usesLabels && ((followsWord && before.length <= 3) || precedesNoun),
-		otherSubject: hasWord(before, english.COPULAS) && hasUnknownWord,
-		otherActivity:
-			hasWord(before, english.OTHER_ACTIVITY_WORDS) ||
-			hasWord(terms.slice(index + 1, index + 2), english.OTHER_ACTIVITY_WORDS),
-
+		countOfOtherNoun: isInteger && precedesNoun,
+		amountOfOtherNoun:
+			!isBare && (precedesNoun || (isMass && terms[index - 1]?.kind === 'name')),
+		unknownLabel: usesLabels && (followsWord || precedesNoun),
+		otherSubject:
+			hasSubject &&
+			(english.OTHER_ACTIVITY_WORDS.has(getText(terms, subjectIndex)) ||
+				english.COPULAS.has(getText(terms, subjectIndex + 1))),
 		itemSize:
 			precedesNoun &&
-			(english.DETERMINERS.has(previousText) ||
-				english.SMALL_NUMBERS.has(getText(terms, index - 1))),
+			(english.DETERMINERS.has(previousText) || english.SMALL_NUMBERS.has(previousText)),
 		wholeClause:
-			!hasUnknownWord &&
+			!hasSubject &&
 			!precedesNoun &&
-			isClauseBoundary(terms[index - 1 - before.length]) &&
-			isClauseBoundary(
-				terms[
-					skipTerms(
-						terms,
-						index + 1,
-						1,
-						(next) =>
-							!isClauseBoundary(next) &&
-							!isQuantity(next) &&
-							!isUnknownWord(next, context),
-					)
-				],
-			),
+			isClauseBoundary(terms[skipTerms(terms, index + 1, 1, isNeutral)]),
 	});
 }

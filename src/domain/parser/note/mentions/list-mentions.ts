@@ -1,13 +1,15 @@
 import { RUN_OPERATORS } from '@/domain/parser/languages/english';
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import { type QuantityTerm, skipTerms, type Term } from '@/domain/parser/note/term';
+import type { Feature } from '@/domain/parser/note/score/feature-weights';
+import type { Term } from '@/domain/parser/note/term';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
+import { linkLabelLists } from './link-label-lists';
 import { isDistinctLabel, linkLabels } from './link-labels';
-import { linkLabelLists, linkSetNotations } from './link-notations';
 import { linkRestatements } from './link-restatements';
+import { linkSetNotations } from './link-set-notations';
 import { hasUnknownUnit, listCues, listUnlabelledCues } from './list-cues';
 import type { Mention } from './mention';
 
@@ -25,49 +27,32 @@ function getJoint(terms: readonly Term[], index: number): Mention['joint'] {
 	return isEmoji || LIST_CONNECTORS.has(getText(terms, index - 1)) ? 'list' : undefined;
 }
 
-function createMention(
-	terms: readonly Term[],
-	index: number,
-	term: QuantityTerm,
-	usesLabels: boolean,
-	context: NoteContext,
-): Mention {
-	let firstIndex = index;
-	let lastIndex = index;
-	while (getJoint(terms, firstIndex) === 'operator') firstIndex -= 2;
-	while (getJoint(terms, lastIndex + 2) === 'operator') lastIndex += 2;
-	// A second notation starts a run of its own: "18/36/25, 18/37/29".
-	const startsNotation = firstIndex === index && lastIndex > index;
-	const cues = listCues(terms, firstIndex, lastIndex, context);
-	if (hasUnknownUnit(terms, index)) cues.push('unknownUnit');
-	return {
-		term,
-		index,
-		quantity: term.value,
-		neighbor: terms
-			.slice(Math.max(index - 3, 0), index)
-			.findLast(({ kind }) => kind === 'quantity'),
-		joint:
-			startsNotation &&
-			getJoint(
-				terms,
-				skipTerms(terms, index - 1, -1, ({ kind }) => kind !== 'quantity'),
-			) === 'operator'
-				? undefined
-				: getJoint(terms, index),
-		links: linkLabels(terms, index),
-		cues,
-		unlabelledCues: listUnlabelledCues(terms, index, usesLabels, context),
-	};
-}
-
 /** Describes each quantity of `terms` by its labels and cues, in text order. */
 export function listMentions(terms: readonly Term[], context: NoteContext): Mention[] {
 	const usesLabels = terms.some(isDistinctLabel);
 	const mentions: Mention[] = [];
+	let notationCues: Feature[] = [];
 	terms.forEach((term, index) => {
-		if (term.kind === 'quantity' && mentions.length < MAX_MENTION_COUNT)
-			mentions.push(createMention(terms, index, term, usesLabels, context));
+		if (term.kind !== 'quantity' || mentions.length >= MAX_MENTION_COUNT) return;
+		const previous = mentions[mentions.length - 1];
+		let joint = getJoint(terms, index);
+		if (joint !== 'operator') {
+			let lastIndex = index;
+			while (getJoint(terms, lastIndex + 2) === 'operator') lastIndex += 2;
+			notationCues = listCues(terms, index, lastIndex, context);
+			// A second notation starts a run of its own: "18/36/25, 18/37/29".
+			if (lastIndex > index && previous?.joint === 'operator') joint = undefined;
+		}
+		mentions.push({
+			term,
+			index,
+			previous,
+			joint,
+			quantity: term.value,
+			links: linkLabels(terms, index),
+			cues: notationCues.concat(hasUnknownUnit(terms, index) ? 'unknownUnit' : []),
+			unlabelledCues: listUnlabelledCues(terms, index, usesLabels, context),
+		});
 	});
 	linkSetNotations(mentions, terms, context);
 	linkRestatements(mentions, terms);

@@ -1,6 +1,6 @@
 import type { NoteField } from '@/domain/parser/note/note-field';
 import type { Feature } from '@/domain/parser/note/score/feature-weights';
-import type { NoteQuantity, QuantityTerm, Term } from '@/domain/parser/note/term';
+import type { NoteQuantity, QuantityTerm } from '@/domain/parser/note/term';
 
 /** Evidence that a mention is a value of `field`. */
 export interface FieldLink {
@@ -19,8 +19,7 @@ export interface Mention {
 	quantity: NoteQuantity;
 	/** The index of `term` in the note's terms. */
 	readonly index: number;
-	/** The quantity before this one, if at most two terms lie between them. */
-	readonly neighbor: Term | undefined;
+	readonly previous: Mention | undefined;
 	/** How the mention continues a run of values: "120/80" or "120 80". */
 	readonly joint: 'operator' | 'list' | undefined;
 	links: FieldLink[];
@@ -44,4 +43,8 @@ const EXCLUDING_CUES: readonly Feature[] = [
 /** Returns whether a cue marks the value as not the entry's own, so that the next may replace it. */
 export function isExcluded({ cues }: Mention): boolean {
 	return cues.some((cue) => EXCLUDING_CUES.includes(cue));
+}
+
+export function createNotationLink(field: NoteField): FieldLink {
+	return { field, features: ['impliedLabel'], isDirect: true, isExclusive: true };
 }

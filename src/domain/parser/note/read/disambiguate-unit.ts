@@ -4,12 +4,7 @@ import type { NoteContext } from '@/domain/parser/note/note-context';
 import { fitQuantity, type NumericField } from '@/domain/parser/numeric-field';
 import { HOUR, type Quantity } from '@/domain/parser/readers/quantity';
 import { readQuantity } from '@/domain/parser/readers/read-quantity';
-import {
-	getAttachedText,
-	getText,
-	type ReadResult,
-	type Token,
-} from '@/domain/parser/readers/tokenize-text';
+import { getText, type ReadResult, type Token } from '@/domain/parser/readers/tokenize-text';
 
 /** Returns whether the "in" at `index` is a preposition, as in "3 in the morning" or "5 in 27:30". */
 export function isPreposition(
@@ -28,12 +23,6 @@ export function isPreposition(
 	}
 	if (DETERMINERS.has(nextToken.text)) return true;
 	return !FUNCTION_WORDS.has(nextToken.text) && !readLabel(tokens, index + 1, context.labelIndex);
-}
-
-/** The letter at `index` starts a code in "1/250 f/8" and "2 C6 motors", and is no temperature unit. */
-export function startsCode(tokens: readonly Token[], index: number): boolean {
-	if (!['c', 'f'].includes(getText(tokens, index)) || tokens[index]?.isAttached) return false;
-	return /^\/?\d/.test(getAttachedText(tokens, index + 1) + getAttachedText(tokens, index + 2));
 }
 
 /** Returns whether the unit at `unitIndex` is a field's label instead: "150 hr", "60C" for carbs. */

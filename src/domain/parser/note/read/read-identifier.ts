@@ -38,11 +38,12 @@ function isItemNumber(tokens: readonly Token[], index: number): boolean {
 	);
 }
 
-/** A range has two ascending parts, so "126-79" and "18-36-28" are runs of values. */
+/** A range has two ascending parts, so "126-79" and "18-36-28" are runs of values, unlike the score "3-1". */
 function isHyphenatedRun(tokens: readonly Token[], index: number): boolean {
 	const upperBound =
 		getAttachedText(tokens, index + 1) === '-' ? getAttachedText(tokens, index + 2) : '';
-	if (upperBound.length < 2 || tokens[index + 2]?.kind !== 'number') return false;
+	const isScore = upperBound.length === 1 && getText(tokens, index - 1) !== '-';
+	if (upperBound === '' || isScore) return false;
 	return (
 		Number(upperBound) < Number(getText(tokens, index)) ||
 		(getAttachedText(tokens, index + 3) === '-' &&
@@ -73,7 +74,8 @@ export function readLabelledOrdinal(
 }
 
 /**
- * Returns the index after digits that are no single value: "#2", "3rd", the ratio "1:2", or the
+ * Returns the index after digits that are no single value: "#2", "shot 2:", "3rd",
+ * the ratio "1:2", or the
  * range "8-10". Returns undefined for any other token.
  */
 export function findIdentifierEnd(
@@ -87,7 +89,13 @@ export function findIdentifierEnd(
 	const isIndex =
 		INDEX_WORDS.has(getText(tokens, index - 1)) &&
 		(INDEX_WORDS.has(getText(tokens, index + 1)) || /^\d{3}$/.test(getText(tokens, index + 1)));
-	if (!isLabelled && (isIndex || getText(tokens, index - 1) === '#')) return index + 1;
+	const isHeading =
+		tokens[index - 1]?.kind === 'word' &&
+		getText(tokens, index).length === 1 &&
+		getAttachedText(tokens, index + 1) === ':' &&
+		!tokens[index + 2]?.isAttached;
+	if (!isLabelled && (isIndex || isHeading || getText(tokens, index - 1) === '#'))
+		return index + 1;
 	if (isOrdinal(tokens, index)) return index + 2;
 	if (isItemNumber(tokens, index)) return index + 2;
 	if (isHyphenatedRun(tokens, index)) return undefined;

@@ -15,8 +15,7 @@ import {
 } from '@/domain/parser/readers/tokenize-text';
 import { createWordSet } from '@/domain/parser/readers/word-set';
 
-import type { Position } from './disambiguate-token';
-import { isLabelInsteadOfUnit, isPreposition, startsCode } from './disambiguate-unit';
+import { isLabelInsteadOfUnit, isPreposition } from './disambiguate-unit';
 
 const COMMON_SCALES = [5, 10, 100];
 const STAR_SCALE = 5;
@@ -113,32 +112,6 @@ function findRateEnd(
 		: undefined;
 }
 
-/** Reads the 18 of "18:36", if both numbers are usual for the first two fields, which share a unit. */
-export function readColonPairPart(
-	{ tokens, index }: Position,
-	{ numericFields }: NoteContext,
-): ReadResult<Quantity> | undefined {
-	const unit = numericFields[0]?.unit;
-	if (
-		getAttachedText(tokens, index + 1) !== ':' ||
-		unit?.dimension !== 'mass' ||
-		unit !== numericFields[1]?.unit
-	)
-		return undefined;
-	const numbers = [index, index + 2].map((numberIndex) => Number(getText(tokens, numberIndex)));
-	const areUsual = numbers.every((number, fieldIndex) => {
-		const [min = NaN, max = NaN] = numericFields[fieldIndex]?.usualRange ?? [];
-		return number >= min && number <= max;
-	});
-	// With further values, "18:30" is rather the time of the entry.
-	const precedesValues =
-		tokens[index + 3]?.kind === 'number' ||
-		tokens.slice(index + 4).some(({ text }) => text === unit.symbol || text === 'out');
-	return areUsual && !precedesValues
-		? { value: createBareQuantity(numbers.slice(0, 1)), nextIndex: index + 1 }
-		: undefined;
-}
-
 /**
  * Reads a quantity, using the topic's fields to decide whether the word after the number is its
  * unit. `precedingField` is the field whose label comes directly before `index`.
@@ -151,7 +124,10 @@ export function readNoteQuantity(
 ): ReadResult<NoteQuantity> | undefined {
 	const frequency = FREQUENCY_WORDS.get(getText(tokens, index));
 	if (frequency !== undefined)
-		return { value: createBareQuantity([frequency]), nextIndex: index + 1 };
+		return {
+			value: { ...createBareQuantity([frequency]), isFrequency: true },
+			nextIndex: index + 1,
+		};
 
 	const stars = readStars(tokens, index);
 	if (stars) return stars;
@@ -183,7 +159,6 @@ export function readNoteQuantity(
 			quantity.nextIndex === number.nextIndex + 1;
 		const isBare =
 			(endsWithIn && isPreposition(tokens, number.nextIndex, context)) ||
-			startsCode(tokens, number.nextIndex) ||
 			isLabelInsteadOfUnit(tokens, number.nextIndex, quantity, precedingField, context);
 		if (isBare)
 			quantity = { value: createBareQuantity(number.value), nextIndex: number.nextIndex };
@@ -205,6 +180,8 @@ export function readNoteQuantity(
 	) {
 		return { value: { ...quantity.value, scale: scale.value }, nextIndex: scale.nextIndex };
 	}
+	if (quantity.value.notation === 'bare' && getText(tokens, quantity.nextIndex) === 'times')
+		return { ...quantity, value: { ...quantity.value, isFrequency: true } };
 	const totalEnd = findTotalEnd(tokens, quantity, context);
 	if (totalEnd !== undefined) return { value: quantity.value, nextIndex: totalEnd };
 	const rateEnd = findRateEnd(tokens, quantity, context);

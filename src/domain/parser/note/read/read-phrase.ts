@@ -1,27 +1,9 @@
-import {
-	CORRECTION_WORDS,
-	FILLER_WORDS,
-	INTENTION_WORDS,
-	NEGATIONS,
-	PAST_WORDS,
-	PERIOD_TOTAL_WORDS,
-	PLAN_WORDS,
-	PRESENT_WORDS,
-	TOTAL_WORDS,
-} from '@/domain/parser/languages/english';
+import * as english from '@/domain/parser/languages/english';
 import type { ReadResult, Token } from '@/domain/parser/readers/tokenize-text';
 
-const PHRASES = [
-	CORRECTION_WORDS,
-	FILLER_WORDS,
-	INTENTION_WORDS,
-	NEGATIONS,
-	PAST_WORDS,
-	PERIOD_TOTAL_WORDS,
-	PLAN_WORDS,
-	PRESENT_WORDS,
-	TOTAL_WORDS,
-].flatMap((words) => [...words].filter((word) => word.includes('_')));
+const PHRASES = Object.values(english)
+	.flatMap((words) => (words instanceof Set ? [...(words as ReadonlySet<string>)] : []))
+	.filter((word) => word.includes('_'));
 
 /** Maps each phrase to true, and each incomplete start of a phrase to false. */
 const IS_COMPLETE_BY_PREFIX: ReadonlyMap<string, boolean> = new Map([

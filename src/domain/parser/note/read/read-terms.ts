@@ -29,7 +29,7 @@ import {
 	type Position,
 } from './disambiguate-token';
 import { canHoldOrdinal, findIdentifierEnd, readLabelledOrdinal } from './read-identifier';
-import { canStartQuantity, readColonPairPart, readNoteQuantity } from './read-note-quantity';
+import { canStartQuantity, readNoteQuantity } from './read-note-quantity';
 import { readPhrase } from './read-phrase';
 import { readTimeOfDay } from './read-time-of-day';
 
@@ -92,8 +92,6 @@ function readTerm(position: Position, context: NoteContext): ReadResult<Term> | 
 	const phrase = readPhrase(tokens, index, token);
 	if (phrase && phrase.nextIndex > (label?.nextIndex ?? 0)) return phrase;
 	if (label) return label;
-	const pairPart = readColonPairPart(position, context);
-	if (pairPart) return createTerm('quantity', position, pairPart);
 	const time = readTimeOfDay(position, context);
 	if (time) return createTerm('clock', position, time);
 	return canStartQuantity(token, tokens[index + 1])

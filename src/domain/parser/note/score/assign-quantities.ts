@@ -35,10 +35,13 @@ export function assignQuantities(
 	});
 	return {
 		score: best.score,
-		matches: certainCandidates.map(({ mention: { term }, field, value, isConverted }) => ({
+		matches: certainCandidates.map(({ mention: { term }, field, value, typedUnit }) => ({
 			fieldId: field.definition.id,
 			value,
-			isConverted,
+			isConverted:
+				field.definition.unit !== undefined &&
+				typedUnit !== undefined &&
+				typedUnit.symbol !== field.unit?.symbol,
 			start: term.start,
 			end: term.end,
 		})),

@@ -1,8 +1,11 @@
+import { bisector } from 'd3-array';
+
 import { isExcluded, type Mention } from '@/domain/parser/note/mentions/mention';
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import { hasRole, type NoteField } from '@/domain/parser/note/note-field';
+import { isUsuallyFilled, type NoteField } from '@/domain/parser/note/note-field';
 import type { Token } from '@/domain/parser/readers/tokenize-text';
 import { listNeighborKeys } from '@/domain/parser/topic-profile';
+import type { Unit } from '@/domain/units/unit-table';
 
 import { type Feature, sumWeights } from './feature-weights';
 import { listConversions } from './list-conversions';
@@ -14,21 +17,17 @@ export interface Candidate {
 	readonly field: NoteField;
 	/** In the field's unit. */
 	readonly value: number;
-	readonly isConverted: boolean;
+	readonly typedUnit: Unit | undefined;
 	readonly isLabelled: boolean;
 	readonly features: readonly Feature[];
 	readonly score: number;
 }
 
-const USUAL_FILL_RATE = 0.6;
-
 /** Units that differ by a larger factor rarely measure the same thing: kilometres and metres. */
 const MAX_UNIT_FACTOR = 20;
+const TOKEN_BISECTOR = bisector((token: Token) => token.start);
+const UNKNOWN_WORD_CUES: readonly Feature[] = ['countOfOtherNoun', 'unknownLabel', 'wholeClause'];
 const OTHER_SUBJECT_CUES: readonly Feature[] = ['amountOfOtherNoun', 'otherSubject'];
-
-export function isUsuallyFilled({ fillRate, definition }: NoteField): boolean {
-	return definition.required || (fillRate ?? 0) >= USUAL_FILL_RATE;
-}
 
 function listLearnedFieldIds(
 	{ term }: Mention,
@@ -36,8 +35,8 @@ function listLearnedFieldIds(
 	{ profile }: NoteContext,
 ): (string | undefined)[] {
 	if (!profile) return [];
-	const startIndex = tokens.findIndex(({ start }) => start >= term.start);
-	const endIndex = tokens.findIndex(({ end }) => end >= term.end) + 1;
+	const startIndex = TOKEN_BISECTOR.left(tokens, term.start);
+	const endIndex = TOKEN_BISECTOR.left(tokens, term.end);
 	return listNeighborKeys(tokens, startIndex, endIndex).map((key) =>
 		profile.fieldIdByNeighborKey.get(key),
 	);
@@ -48,9 +47,15 @@ function listUnlabelledFeatures(
 	mention: Mention,
 	field: NoteField,
 	fittingFields: readonly NoteField[],
+	isLearned: boolean,
 ): Feature[] {
-	const features = [...mention.unlabelledCues];
-	if (isUsuallyFilled(field)) features.push('usuallyFilled');
+	// Beside a lone bare number, a learned word acts as a label, and so is no unknown word.
+	const actsAsLabel = isLearned && mention.quantity.notation === 'bare' && !mention.joint;
+	const features = mention.unlabelledCues.filter(
+		(cue) => !actsAsLabel || !UNKNOWN_WORD_CUES.includes(cue),
+	);
+	if (isLearned) features.push(actsAsLabel ? 'learnedLabel' : 'learnedWord');
+
 	const typedFactor = mention.quantity.readings[0]?.unit?.factor ?? 0;
 	const isTooSmall = ({ unit }: NoteField): boolean =>
 		unit?.dimension === field.unit?.dimension &&
@@ -61,7 +66,8 @@ function listUnlabelledFeatures(
 		features.push('otherFieldLabel');
 	if (
 		features.some((feature) => OTHER_SUBJECT_CUES.includes(feature)) &&
-		!hasRole(field, 'dimension')
+		field.index > 0 &&
+		!field.roles.includes('dimension')
 	)
 		features.push('specificField');
 	return features;
@@ -95,40 +101,25 @@ export function listCandidates(
 			const links = mention.links.filter((link) => link.field === field);
 			const link = links.find(({ isDirect }) => isDirect) ?? links[0];
 			const isLabelled = link?.isDirect ?? false;
+			const isLearned = !link && learnedFieldIds.includes(field.definition.id);
 			const pairFeatures = mention.cues.concat(
 				link?.features ?? [],
-				isLabelled ? [] : listUnlabelledFeatures(mention, field, fittingFields),
+				isLabelled ? [] : listUnlabelledFeatures(mention, field, fittingFields, isLearned),
 			);
 			pairFeatures.push('pair');
-			if (!isLabelled && field.index === 0 && index === firstValueIndex)
+			if (isUsuallyFilled(field)) pairFeatures.push('usuallyFilled');
+			if (!link && field.index === 0 && index === firstValueIndex)
 				pairFeatures.push(quantity.notation === 'bare' ? 'firstBareNumber' : 'firstOfNote');
-			if (!isLabelled && learnedFieldIds.includes(field.definition.id))
-				pairFeatures.push('learnedWord');
 
+			const valueContext = { quantity, isLabelled, canBeSlip, distance };
 			return (conversionLists[field.index] ?? []).map((conversion) => {
 				const { value, typedUnit } = conversion;
 				const features = conversion.features.concat(
 					pairFeatures,
-					listValueFeatures(conversion, field, {
-						quantity,
-						isLabelled,
-						canBeSlip,
-						distance,
-					}),
+					listValueFeatures(conversion, field, valueContext),
 				);
-				const isConverted =
-					field.definition.type === 'number' &&
-					Boolean(typedUnit && field.unit) &&
-					typedUnit?.symbol !== field.unit?.symbol;
-				return {
-					mention,
-					field,
-					value,
-					isConverted,
-					isLabelled,
-					features,
-					score: sumWeights(features),
-				};
+				const score = sumWeights(features);
+				return { mention, field, value, typedUnit, isLabelled, features, score };
 			});
 		});
 	});

@@ -1,9 +1,20 @@
 import { hasAmbiguousDot } from '@/domain/parser/ambiguous-dot';
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import { hasRole, type NoteField } from '@/domain/parser/note/note-field';
+import { type NoteField } from '@/domain/parser/note/note-field';
 import type { NoteQuantity } from '@/domain/parser/note/term';
-import { fitQuantity, type FittedValue, listFits } from '@/domain/parser/numeric-field';
-import { createUnitQuantity, HOUR, MINUTE, SECOND } from '@/domain/parser/readers/quantity';
+import {
+	fitQuantity,
+	type FittedValue,
+	isCountField,
+	listFits,
+} from '@/domain/parser/numeric-field';
+import {
+	createUnitQuantity,
+	HOUR,
+	MINUTE,
+	type Quantity,
+	SECOND,
+} from '@/domain/parser/readers/quantity';
 
 import type { Feature } from './feature-weights';
 
@@ -20,19 +31,30 @@ function convertWater(quantity: NoteQuantity, field: NoteField): NoteQuantity {
 	const { value = 0, unit } = quantity.readings[0] ?? {};
 	const isConvertible =
 		unit && WATER_DIMENSIONS.includes(unit.dimension) && WATER_DIMENSIONS.includes(dimension);
-	if (!isConvertible || !hasRole(field, 'water') || listFits(quantity, field).length > 0)
+	if (!isConvertible || !field.roles.includes('water') || listFits(quantity, field).length > 0)
 		return quantity;
 	return { ...quantity, readings: [{ value, unit: { ...unit, dimension } }] };
 }
 
+/** A bare number can count minutes, hours or seconds, and "26.30" can also stand for 26:30. */
+function toDuration(number: number): Quantity {
+	const { notation, readings } = createUnitQuantity([number], [MINUTE, HOUR, SECOND]);
+	const seconds = Math.round((number % 1) * 100);
+	const colonReading = { value: Math.floor(number) * 60 + seconds, unit: SECOND };
+	return { notation, readings: readings.concat(seconds > 0 && seconds < 60 ? colonReading : []) };
+}
+
 function listUnitFeatures(
-	{ notation, scale }: NoteQuantity,
+	{ notation, scale, isFrequency }: NoteQuantity,
 	{ typedUnit }: FittedValue,
 	field: NoteField,
 ): Feature[] {
 	const { type, max } = field.definition;
 	if (scale !== undefined)
-		return max === scale || (max === undefined && hasRole(field, 'score')) ? ['scale'] : [];
+		return max === scale || (max === undefined && field.roles.includes('score'))
+			? ['scale']
+			: [];
+	if (isFrequency) return isCountField(field.definition) ? ['frequency'] : [];
 	if (notation === 'colon') return ['colonDuration'];
 	if (notation === 'bare' || !typedUnit) return [];
 	return [
@@ -48,16 +70,15 @@ export function listConversions(
 	field: NoteField,
 	{ decimalSeparator, numericFields }: NoteContext,
 ): Conversion[] {
-	const { notation, readings, scale, isRate } = typedQuantity;
-	if (scale !== undefined && field.unit) return [];
+	const { notation, readings, scale, isRate, isFrequency } = typedQuantity;
+	if ((scale !== undefined || isFrequency) && field.unit) return [];
+	const hasOtherDimension =
+		notation === 'unit' &&
+		readings.every(({ unit }) => unit && unit.dimension !== field.unit?.dimension);
+	if (hasOtherDimension && !field.acceptsAnyCurrency && !field.roles.includes('water')) return [];
 	const quantity = convertWater(typedQuantity, field);
 	const isBareDuration = notation === 'bare' && field.definition.type === 'duration';
-	const fits = listFits(
-		isBareDuration
-			? createUnitQuantity([readings[0]?.value ?? NaN], [MINUTE, HOUR, SECOND])
-			: quantity,
-		field,
-	);
+	const fits = listFits(isBareDuration ? toDuration(readings[0]?.value ?? NaN) : quantity, field);
 	if (fits.length === 0) return [];
 
 	const isUndecided = fits.length === 1 || hasAmbiguousDot(quantity, field, decimalSeparator);
@@ -74,7 +95,7 @@ export function listConversions(
 			const features = listUnitFeatures(typedQuantity, fit, field);
 			if (hasOtherMeaning || (likeliestFit && fit.value !== likeliestFit.value))
 				features.push('otherReading');
-			if (isRate) features.push(hasRole(field, 'pace') ? 'impliedLabel' : 'rate');
+			if (isRate) features.push(field.roles.includes('pace') ? 'impliedLabel' : 'rate');
 			return {
 				value: fit.value,
 				typedUnit: fit.typedUnit,

@@ -15,7 +15,7 @@ const MAX_NEGATION_DISTANCE = 6;
 export function findNegation(terms: readonly Term[], wordIndex: number): Term | undefined {
 	for (let index = wordIndex - 1; index >= wordIndex - MAX_NEGATION_DISTANCE; index -= 1) {
 		const term = terms[index];
-		if (!term || isClauseBoundary(term)) return undefined;
+		if (!term || isClauseBoundary(term) || term.kind === 'date') return undefined;
 		if (
 			NEGATIONS.has(term.text) ||
 			(index === wordIndex - 1 && ADJACENT_NEGATIONS.has(term.text))

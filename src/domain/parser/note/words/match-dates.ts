@@ -1,21 +1,17 @@
 import { formatISO } from 'date-fns/formatISO';
 
+import { OTHER_TIME_PREFIXES } from '@/domain/parser/languages/english';
 import type { Match } from '@/domain/parser/note/findings';
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import { hasRole, listEnglishLabels } from '@/domain/parser/note/note-field';
+import { listRoles } from '@/domain/parser/note/note-field';
 import { isClauseBoundary, type Term } from '@/domain/parser/note/term';
 import { getText } from '@/domain/parser/readers/tokenize-text';
-import { createWordSet } from '@/domain/parser/readers/word-set';
 import type { FieldDef } from '@tare/protocol/field';
 
 import { findPlanWord } from './assertion';
 
 /** In terms: "sowed the tomatoes on 3 May". */
 const MAX_LABEL_DISTANCE = 4;
-/** Words before a date on which something else happened or will happen. */
-const OTHER_DATE_PREFIXES = createWordSet(
-	'since until till than from to by before after like for as',
-);
 
 function getDateField(term: Term | undefined): FieldDef | undefined {
 	return term?.kind === 'label' && term.value.field.type === 'date'
@@ -39,9 +35,7 @@ function findLabelledField(terms: readonly Term[], dateIndex: number): FieldDef 
 /** Returns labelled dates first. A date without a label only fills a field that is simply called "Date". */
 export function matchDates(terms: readonly Term[], { fields, language }: NoteContext): Match[] {
 	const entryDateField = fields.find(
-		(field) =>
-			field.type === 'date' &&
-			hasRole({ labels: listEnglishLabels(field, language) }, 'entryDate'),
+		(field) => field.type === 'date' && listRoles(field, language).includes('entryDate'),
 	);
 	const labelledMatches: Match[] = [];
 	const unlabelledMatches: Match[] = [];
@@ -51,7 +45,7 @@ export function matchDates(terms: readonly Term[], { fields, language }: NoteCon
 		const value = formatISO(term.value, { representation: 'date' });
 		const field = findLabelledField(terms, index);
 		if (field) labelledMatches.push({ fieldId: field.id, value, start, end });
-		else if (entryDateField && !OTHER_DATE_PREFIXES.has(getText(terms, index - 1)))
+		else if (entryDateField && !OTHER_TIME_PREFIXES.has(getText(terms, index - 1)))
 			unlabelledMatches.push({ fieldId: entryDateField.id, value, start, end });
 	});
 	return labelledMatches.concat(unlabelledMatches);

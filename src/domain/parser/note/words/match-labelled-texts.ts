@@ -7,7 +7,7 @@ import {
 } from '@/domain/parser/languages/english';
 import type { Match } from '@/domain/parser/note/findings';
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import { hasRole, listEnglishLabels } from '@/domain/parser/note/note-field';
+import { listRoles } from '@/domain/parser/note/note-field';
 import {
 	isBareNumber,
 	isClauseSeparator,
@@ -107,8 +107,7 @@ function findValueTerms(
 		const opensLine =
 			labelIndex === 0 ? note.includes('\n') : getText(terms, labelIndex - 1) === '\n';
 		const isFreeText =
-			opensLine ||
-			hasRole({ labels: listEnglishLabels(label.value.field, context.language) }, 'freeText');
+			opensLine || listRoles(label.value.field, context.language).includes('freeText');
 		return terms.slice(
 			labelIndex + 2,
 			findValueEnd(terms, labelIndex + 2, isFreeText, context),

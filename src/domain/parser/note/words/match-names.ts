@@ -1,6 +1,7 @@
 import { group } from 'd3-array';
 
 import { getTextKey, joinChoices } from '@/domain/fields/choices';
+import { INDEX_WORDS } from '@/domain/parser/languages/english';
 import type { Ambiguity, Findings, Match } from '@/domain/parser/note/findings';
 import { isUnknownWord, type NoteContext } from '@/domain/parser/note/note-context';
 import { type NameTerm, skipTerms, type Term } from '@/domain/parser/note/term';
@@ -66,7 +67,10 @@ function interpretName(
 	};
 }
 
-/** Unknown words that open a note before its values may be a new name for the entry. */
+/**
+ * Unknown words that open a note before its values may be a new name for the entry. A field that
+ * keeps its last value changes rarely, so one word ("sour") is not enough for it.
+ */
 function guessEntryName(
 	terms: readonly Term[],
 	note: string,
@@ -75,33 +79,21 @@ function guessEntryName(
 ): NameReading[] {
 	const field = fields.find(({ isEntryName }) => isEntryName);
 	const wordCount = skipTerms(terms, 0, 1, isNameWord);
-	const start = terms[0]?.start;
-	const end = terms[wordCount - 1]?.end;
-	const precedesValue =
-		terms[skipTerms(terms, wordCount, 1, ({ kind }) => kind === 'symbol')]?.kind === 'quantity';
-	if (
-		!field ||
-		start === undefined ||
-		end === undefined ||
-		wordCount > MAX_NEW_NAME_WORD_COUNT ||
-		!precedesValue ||
-		(terms[wordCount]?.kind === 'quantity' && terms[wordCount].isAttached)
-	)
+	if (!field || wordCount < (field.shouldPrefill ? 2 : 1) || wordCount > MAX_NEW_NAME_WORD_COUNT)
 		return [];
-	return [
-		{
-			field,
-			start,
-			end,
-			certainty: 0,
-			options: [{ fieldId: field.id, value: note.slice(start, end) }],
-		},
-	];
+	const value = terms[skipTerms(terms, wordCount, 1, ({ kind }) => kind === 'symbol')];
+	if (value?.kind !== 'quantity' || value.isAttached) return [];
+
+	const start = terms[0]?.start ?? 0;
+	const end = terms[wordCount - 1]?.end ?? 0;
+	const options = [{ fieldId: field.id, value: note.slice(start, end) }];
+	return [{ field, start, end, options, certainty: 0 }];
 }
 
 /** Fills text fields from their names in the note. Names that contradict each other are ambiguities. */
 export function matchNames(terms: readonly Term[], note: string, context: NoteContext): Findings {
-	const isNameWord = (term: Term): boolean => isUnknownWord(term, context);
+	const isNameWord = (term: Term): boolean =>
+		isUnknownWord(term, context) && !INDEX_WORDS.has(term.text);
 	const readings = terms.flatMap((term, index) => {
 		if (term.kind !== 'name' || findNegation(terms, index)) return [];
 		const isPlanned =
