@@ -38,6 +38,13 @@ async function readBody(
 	}
 }
 
+/** Node's fetch can leave a read pending after an abort, once its Request is garbage-collected. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+	return new Promise((_resolve, reject) => {
+		signal.addEventListener('abort', () => reject(new Error('the download was aborted')));
+	});
+}
+
 function createBufferedResponse({ status, headers }: Response, bytes: Uint8Array): Response {
 	if (bytes.length === 0) return new Response(null, { status, headers });
 	// React Native's Response would decode the bytes as Latin-1.
@@ -70,11 +77,12 @@ export async function fetchFromOrigin(
 			signal: abortController.signal,
 		});
 		const totalByteLength = Number(response.headers.get('content-length'));
-		const bytes = await readBody(response, (receivedByteLength) => {
+		const body = readBody(response, (receivedByteLength) => {
 			clearTimeout(idleTimer);
 			idleTimer = setTimeout(abortRequest, IDLE_TIMEOUT_MS);
 			download?.reportProgress({ receivedByteLength, totalByteLength });
 		});
+		const bytes = await Promise.race([body, rejectOnAbort(abortController.signal)]);
 		return createBufferedResponse(response, bytes);
 	} catch (error) {
 		abortRequest();
