@@ -64,7 +64,7 @@ test('two members post, reply, compare, message and exchange data on PostgreSQL'
 		await taster.page.getByRole('textbox', { name: 'Reply' }).fill('Which basket?');
 		await pressControl(taster.page, 'Send reply');
 
-		await pressControl(roaster.page, /1 reply/);
+		await pressControl(roaster.page, /1 new reply/);
 		await expect(getVisibleText(roaster.page, 'Which basket?')).toBeVisible();
 		await expectAccessible(taster.page);
 		for (const { page } of [roaster, taster]) await pressControl(page, 'Back');

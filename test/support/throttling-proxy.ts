@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
-const TICK_MS = 20;
+const TICK_MS = 5;
 
 /** One direction of a link, whose rate the connections with waiting bytes share equally. */
 function createChannel() {

@@ -51,8 +51,7 @@ export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactN
 		return (
 			<Card className="my-1.5 gap-2 p-3">
 				<Notice icon={HardDrive} isError>
-					This phone couldn’t save what the community sent, so it stays with the community
-					for now. Check that there’s free space.
+					New posts and messages wait with the community. Check this phone’s free space.
 				</Notice>
 				{retryButton}
 			</Card>

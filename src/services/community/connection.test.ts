@@ -140,14 +140,18 @@ test.each(['keyValueStorage', 'fileSystem'])(
 	},
 );
 
-test('takes the community’s new name at the next connection', async () => {
-	const { community, reader } = await startTopicWithTwoMembers();
+test('takes the community’s new name at the next connection, in grants too', async () => {
+	const { community, author, topic } = await startTopicWithTwoMembers();
+	const { id } = await author.addPost(topic, { Dose: 18 });
 	community.context.community.name = 'Harbour Roasters';
 
-	await reader.restartApp();
-	await reader.waitForState('connected');
+	await author.restartApp();
+	await author.waitForState('connected');
 
-	expect(reader.listRows('communities')).toMatchObject([{ name: 'Harbour Roasters' }]);
+	expect(author.listRows('communities')).toMatchObject([{ name: 'Harbour Roasters' }]);
+	expect(author.state.entries.get(id).grants).toMatchObject([
+		{ destinationName: 'Harbour Roasters' },
+	]);
 });
 
 describe('a refusal', () => {

@@ -1,6 +1,7 @@
 import type { Mutex } from 'async-mutex';
 
 import { hasSameDetails } from '@/domain/community/community';
+import { renameDestination } from '@/services/sharing/rename-destination';
 import { communityDetailsSchema } from '@tare/protocol/community/invitation';
 
 import { applyPendingChanges, storeCursor } from './catch-up';
@@ -38,8 +39,13 @@ function coalesceRuns(task: () => Promise<void>, onError: ErrorHandler): () => v
 async function updateDetails(session: CommunitySession): Promise<void> {
 	const details = communityDetailsSchema.parse((await session.http.get('/info')).data);
 	await runSessionTransaction(session, (transaction, community) => {
-		if (!hasSameDetails(community, details))
-			transaction.putRow('communities', { ...community, ...details });
+		if (hasSameDetails(community, details)) return;
+		transaction.putRow('communities', { ...community, ...details });
+		renameDestination(
+			transaction,
+			{ kind: 'community', communityId: community.id },
+			details.name,
+		);
 	});
 }
 

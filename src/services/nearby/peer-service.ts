@@ -2,10 +2,10 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 
 import type { NearbyAddress } from '@/domain/nearby-address';
 import { getDestinationKey, isSameDestination, type Person } from '@/domain/sharing/destination';
-import { findGrant, mergeGrants } from '@/domain/sharing/grant';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { putCapabilities } from '@/services/sharing/announcements';
+import { renameDestination } from '@/services/sharing/rename-destination';
 import { removeDestinations } from '@/services/sharing/sharing-service';
 import type { Transaction } from '@/stores/transaction';
 
@@ -52,6 +52,7 @@ export async function markPeerSeen(
 function replaceNameCopies(transaction: Transaction, person: Person, name: string): void {
 	const conversation = transaction.findRow('conversations', getDestinationKey(person));
 	if (conversation) transaction.putRow('conversations', { ...conversation, name });
+	renameDestination(transaction, person, name);
 	for (const link of transaction.getRows('partnerLinks')) {
 		if (isSameDestination(link.person, person))
 			transaction.putRow('partnerLinks', { ...link, name });
@@ -59,11 +60,7 @@ function replaceNameCopies(transaction: Transaction, person: Person, name: strin
 
 	for (const entry of transaction.state.entries.values()) {
 		const { origin, authorKey, source } = entry;
-		const grant = findGrant(entry.grants, person);
-		if (grant) {
-			const grants = mergeGrants(entry.grants, [{ ...grant, destinationName: name }]);
-			transaction.putRow('entries', { ...entry, grants });
-		} else if (source && origin === 'nearby' && authorKey === person.publicKey) {
+		if (source && origin === 'nearby' && authorKey === person.publicKey) {
 			transaction.putRow('entries', { ...entry, source: { ...source, authorName: name } });
 		}
 	}

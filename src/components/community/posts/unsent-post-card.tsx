@@ -44,6 +44,13 @@ export function UnsentPostCard({ communityId, item, currentTime }: UnsentPostCar
 
 	return (
 		<Card>
+			<View className="mx-4 border-b border-separator pt-3 pb-2">
+				<UnsentItemControls
+					item={item}
+					noun="post"
+					onCancel={() => stopSharingEntry(services, entry.id, item.destination)}
+				/>
+			</View>
 			<PostContent
 				authorKey={identity.id}
 				authorName={identity.displayName}
@@ -52,13 +59,6 @@ export function UnsentPostCard({ communityId, item, currentTime }: UnsentPostCar
 				currentTime={currentTime}
 				onPress={() => router.push(`/entry/${entry.id}`)}
 			/>
-			<View className="mx-4 border-t border-separator py-2">
-				<UnsentItemControls
-					item={item}
-					noun="post"
-					onCancel={() => stopSharingEntry(services, entry.id, item.destination)}
-				/>
-			</View>
 		</Card>
 	);
 }
