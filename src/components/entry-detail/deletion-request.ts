@@ -1,4 +1,4 @@
-import { joinGrantNames, SENT_COPIES_NOTICE } from '@/components/sharing/sharing-text';
+import { describeSentCopies } from '@/components/sharing/sharing-text';
 import type { Entry } from '@/domain/entry';
 import type { DialogRequest } from '@/stores/dialog-store';
 
@@ -18,15 +18,10 @@ export function getDeletionRequest({
 		};
 	}
 	const wasSent = formerGrants.some(({ sentAt }) => sentAt !== undefined);
-	const copyNotice = visibility === 'public' || wasSent ? ` ${SENT_COPIES_NOTICE}` : '';
-	const partnerGrants = grants.filter(({ isDispatched }) => isDispatched);
-	const withdrawalNotice =
-		partnerGrants.length > 0
-			? ` It will no longer count for ${joinGrantNames(partnerGrants)}.`
-			: '';
+	const copyNotice = visibility === 'public' || wasSent ? ` ${describeSentCopies(grants)}` : '';
 	return {
 		title: 'Delete this entry?',
-		description: `It will be erased from this phone, and you can’t get it back.${copyNotice}${withdrawalNotice}`,
+		description: `It will be erased from this phone, and you can’t get it back.${copyNotice}`,
 		confirmLabel: 'Delete',
 		isDestructive: true,
 	};

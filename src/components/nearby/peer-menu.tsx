@@ -29,7 +29,7 @@ export function PeerMenu({ peer, ...sheetProps }: PeerMenuProps): ReactNode {
 		const isConfirmed = await showDialog({
 			title: `Unpair from ${peer.displayName}?`,
 			description:
-				'Sharing stops, and anything waiting to send is cancelled. You both keep the messages and entries you already have.',
+				'Sharing stops, also in topics kept together, and anything waiting to send is cancelled. You both keep the messages and entries you already have.',
 			confirmLabel: 'Unpair',
 			isDestructive: true,
 		});

@@ -110,6 +110,11 @@ const PARTS: Partial<Record<CollectionName, JournalPart>> = {
 		title: { singular: 'joined community topic', plural: 'joined community topics' },
 		description: 'Join them again.',
 	},
+	partnerLinks: {
+		icon: UsersRound,
+		title: 'Topics kept together',
+		description: 'They stop, and other people’s entries no longer count.',
+	},
 	blockedMembers: {
 		icon: Ban,
 		title: { singular: 'blocked member', plural: 'blocked members' },

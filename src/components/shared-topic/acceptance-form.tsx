@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -19,7 +20,7 @@ import { DirectionSection } from './direction-section';
 import { EarlierEntriesRow } from './earlier-entries-row';
 import { FieldMappingSection } from './field-mapping-section';
 import { LinkScreen } from './link-screen';
-import { describeLinkRoute } from './link-text';
+import { describeLinkRoute, PARTNER_LIMIT_NOTICE } from './link-text';
 import { NewPhoneSection } from './new-phone-section';
 import { TermsSection } from './terms-section';
 
@@ -75,7 +76,7 @@ export function AcceptanceForm({
 			<Button
 				label="Accept"
 				className="flex-1"
-				isDisabled={form.needsPhoneAnswer || declineAction.isPending}
+				isDisabled={form.needsPhoneAnswer || form.isFull || declineAction.isPending}
 				isPending={acceptAction.isPending}
 				onPress={acceptAction.run}
 			/>
@@ -89,6 +90,11 @@ export function AcceptanceForm({
 			footer={footer}
 		>
 			{children}
+			{form.isFull && (
+				<Notice isError icon={CircleAlert}>
+					{PARTNER_LIMIT_NOTICE}
+				</Notice>
+			)}
 			<NewPhoneSection form={form} person={person} />
 			{offer.direction === 'both' && (
 				<DirectionSection
@@ -99,7 +105,7 @@ export function AcceptanceForm({
 			{offer.direction === 'send' && <Notice icon={Lock}>None of your entries go.</Notice>}
 			{terms.direction !== 'receive' && (
 				<TermsSection topic={topic} name={name} terms={terms} onChange={form.updateTerms}>
-					{form.earlierCounts.entryCount > 0 && <EarlierEntriesRow form={form} />}
+					{form.earlierSummary.entryCount > 0 && <EarlierEntriesRow form={form} />}
 				</TermsSection>
 			)}
 			{terms.direction !== 'send' && (

@@ -2,20 +2,22 @@ import type { ReactNode } from 'react';
 
 import { SwitchRow } from '@/components/ui/list-row';
 import type { Formatter } from '@/domain/format/formatter';
-import type { EarlierEntryCounts, LinkForm } from '@/hooks/shared-topic/use-link-form';
+import type { EarlierEntrySummary, LinkForm } from '@/hooks/shared-topic/use-link-form';
 import { useFormatter } from '@/hooks/use-formatter';
 
 function describeEarlierEntries(
 	{ formatCount, formatNumber }: Formatter,
-	{ entryCount, privateCount, withheldCount }: EarlierEntryCounts,
+	{ entryCount, hasPrivateEntries, withheldCount }: EarlierEntrySummary,
 	isIncluded: boolean,
 ): string {
 	const countText = formatCount(entryCount, 'entry', 'entries');
 	if (!isIncluded) return `${countText} won’t go.`;
 	const sentences = [
-		`${countText} will go.`,
-		privateCount > 0 && `${formatNumber(privateCount)} will change from Only me to Public.`,
-		withheldCount > 0 && `${formatNumber(withheldCount)} that you chose to keep back won’t go.`,
+		hasPrivateEntries
+			? `${countText} will go, and Only me ones become Public.`
+			: `${countText} will go.`,
+		withheldCount > 0 &&
+			`${formatNumber(withheldCount)} that you set to Only me or unshared yourself won’t go.`,
 	];
 	return sentences.filter(Boolean).join(' ');
 }
@@ -26,7 +28,7 @@ export function EarlierEntriesRow({ form }: { readonly form: LinkForm }): ReactN
 	return (
 		<SwitchRow
 			title="Earlier entries"
-			description={describeEarlierEntries(formatter, form.earlierCounts, isOn)}
+			description={describeEarlierEntries(formatter, form.earlierSummary, isOn)}
 			isOn={isOn}
 			onChange={(includesEarlierEntries) => form.updateChoices({ includesEarlierEntries })}
 		/>

@@ -70,7 +70,7 @@ export function InviteScreen({ topic, invitee }: InviteScreenProps): ReactNode {
 				<Notice icon={Info}>The invitation names this topic and its fields.</Notice>
 			) : (
 				<TermsSection topic={topic} name={name} terms={terms} onChange={form.updateTerms}>
-					{form.earlierCounts.entryCount > 0 && <EarlierEntriesRow form={form} />}
+					{form.earlierSummary.entryCount > 0 && <EarlierEntriesRow form={form} />}
 				</TermsSection>
 			)}
 		</LinkScreen>

@@ -54,7 +54,7 @@ export function InviteeSection({ topicId, linkedKeys }: InviteeSectionProps): Re
 				<StateMessage
 					icon={linkedKeys.length === 0 ? UsersRound : undefined}
 					title={linkedKeys.length === 0 ? 'Nobody to invite yet' : 'Invite someone else'}
-					description="First pair with their phone on the same Wi-Fi, or join a community that they are in."
+					description="First pair with their phone, or join the same community."
 				>
 					<FindPeopleButtons onNavigate={(href) => router.navigate(href)} />
 				</StateMessage>

@@ -42,7 +42,11 @@ export function LinkScreen({
 					<Text role="heading" variant="title">
 						{title}
 					</Text>
-					{description !== undefined && <Text tone="muted">{description}</Text>}
+					{description !== undefined && (
+						<Text variant="small" tone="muted">
+							{description}
+						</Text>
+					)}
 				</View>
 				{isFullyLoaded ? children : <LoadingMessage label="Opening your journal…" />}
 			</ScrollBody>

@@ -19,6 +19,7 @@ import { useTopicLinks } from '@/hooks/shared-topic/use-topic-links';
 import { InviteeSection } from './invitee-section';
 import { LinkScreen } from './link-screen';
 import { useLinkStatusText } from './link-status';
+import { PARTNER_LIMIT_NOTICE } from './link-text';
 
 function PartnerRow({ link }: { readonly link: PartnerLink }): ReactNode {
 	return (
@@ -62,9 +63,7 @@ export function PartnersScreen({ topic }: { readonly topic: Topic }): ReactNode 
 					linkedKeys={openLinks.map(({ person }) => person.publicKey)}
 				/>
 			) : (
-				<Notice icon={Info}>
-					{`A topic can be kept with up to ${MAX_PARTNER_COUNT} people. Stop with one to invite another.`}
-				</Notice>
+				<Notice icon={Info}>{PARTNER_LIMIT_NOTICE}</Notice>
 			)}
 		</LinkScreen>
 	);

@@ -49,8 +49,8 @@ export function SentPartsSection({
 			<ListGroup>
 				{isSending ? (
 					<ListRow
-						title={describeSharedFields(sharedFields)}
-						description={describeSharedParts(terms)}
+						title={describeSharedParts(terms)}
+						description={describeSharedFields(sharedFields)}
 						valueText="Change"
 						onPress={() => router.push(getTermsHref(id))}
 					/>

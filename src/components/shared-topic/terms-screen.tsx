@@ -59,7 +59,7 @@ export function TermsScreen({ topic, link }: TermsScreenProps): ReactNode {
 						onChange={(isOn) => form.updateChoices({ updatesSharedEntries: isOn })}
 					/>
 				)}
-				{form.earlierCounts.entryCount > 0 && <EarlierEntriesRow form={form} />}
+				{form.earlierSummary.entryCount > 0 && <EarlierEntriesRow form={form} />}
 			</TermsSection>
 			{isNarrowed && (
 				<Notice icon={Info}>

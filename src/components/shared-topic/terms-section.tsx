@@ -59,7 +59,7 @@ export function TermsSection({
 				)}
 				<SwitchRow
 					title="Notes"
-					description="As you wrote them, with any values in them"
+					description="Whole, with any values in them"
 					isOn={terms.includesNote}
 					onChange={(includesNote) => onChange({ includesNote })}
 				/>

@@ -77,7 +77,7 @@ export function TopicLinkNotices({ topicId }: { readonly topicId: string }): Rea
 	const links = useTopicLinks(topicId).filter((link) => isOpenLink(link) || link.needsAnswer);
 	if (links.length === 0) return null;
 	return (
-		<View className="gap-1.5">
+		<View className="gap-2">
 			{links.map((link) =>
 				isOpenLink(link) ? (
 					<OpenLinkNotice key={link.id} link={link} />

@@ -13,14 +13,16 @@ import type { DialogRequest } from '@/stores/dialog-store';
 
 import { GrantRow } from './grant-row';
 import { NearbyOffNotice } from './nearby-off-notice';
-import { SENT_COPIES_NOTICE } from './sharing-text';
+import { describeSentCopies } from './sharing-text';
 import { VisibilityControl } from './visibility-control';
 
-const MAKE_PRIVATE_DIALOG: DialogRequest = {
-	title: 'Go back to Only me?',
-	description: `Nothing more will be sent. ${SENT_COPIES_NOTICE}`,
-	confirmLabel: 'Make it Only me',
-};
+function createPrivateDialog({ grants }: Entry): DialogRequest {
+	return {
+		title: 'Go back to Only me?',
+		description: `Nothing more will be sent. ${describeSentCopies(grants)}`,
+		confirmLabel: 'Make it Only me',
+	};
+}
 
 function getFootnote({ visibility, grants }: Entry): string | undefined {
 	if (visibility === 'private')
@@ -43,7 +45,11 @@ export function EntrySharingSection({ entry }: EntrySharingSectionProps): ReactN
 		({ destination, sentAt }) => destination.kind === 'peer' && sentAt === undefined,
 	);
 	const visibilityAction = useAsyncAction(async (visibility: Visibility) => {
-		if (visibility === 'private' && hasGrants && !(await showDialog(MAKE_PRIVATE_DIALOG)))
+		if (
+			visibility === 'private' &&
+			hasGrants &&
+			!(await showDialog(createPrivateDialog(entry)))
+		)
 			return;
 		await setEntryVisibility(services, entry.id, visibility);
 	}, 'Couldn’t change who can see it');

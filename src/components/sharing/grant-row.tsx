@@ -24,16 +24,17 @@ import { DestinationAvatar } from './destination-avatar';
 import {
 	CANCEL_SEND_DIALOG,
 	describeGrant,
+	describeSentCopies,
 	formatDayAndTime,
-	SENT_COPIES_NOTICE,
 } from './sharing-text';
 import { UnsentStatus } from './unsent-status';
 
-function createStopDialog({ destinationName, sentAt }: Grant): DialogRequest {
+function createStopDialog(grant: Grant): DialogRequest {
+	const { destinationName, sentAt } = grant;
 	if (sentAt === undefined) return CANCEL_SEND_DIALOG;
 	return {
 		title: `Stop sharing with ${destinationName}?`,
-		description: `Your later changes won’t be sent. ${SENT_COPIES_NOTICE}`,
+		description: `Your later changes won’t be sent. ${describeSentCopies([grant])}`,
 		confirmLabel: 'Stop sharing',
 	};
 }

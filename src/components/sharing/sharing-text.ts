@@ -30,6 +30,13 @@ export function joinGrantNames(grants: readonly Grant[]): string {
 	return joinNames(grants.map(({ destinationName }) => destinationName));
 }
 
+/** Says what becomes of the copies that were sent under `grants`, which are about to end. */
+export function describeSentCopies(grants: readonly Grant[]): string {
+	const partnerGrants = grants.filter(({ isDispatched }) => isDispatched);
+	if (partnerGrants.length === 0) return SENT_COPIES_NOTICE;
+	return `${SENT_COPIES_NOTICE} The entry will no longer count for ${joinGrantNames(partnerGrants)}.`;
+}
+
 /** Says which parts of an entry `grant` covers. */
 export function describeGrant({ destination, includesNote, includesPhoto }: Grant): string {
 	if (destination.kind === 'requester') return 'One value, for a data request';

@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { isSameName } from '@/domain/community/field-mapping';
 import type { Entry } from '@/domain/entry';
 import { listEarlierEntries } from '@/domain/shared-topic/earlier-entries';
-import type { LinkTerms, PartnerLink } from '@/domain/shared-topic/partner-link';
+import {
+	isOpenLink,
+	type LinkTerms,
+	MAX_PARTNER_COUNT,
+	type PartnerLink,
+} from '@/domain/shared-topic/partner-link';
 import { findGrant } from '@/domain/sharing/grant';
 import { useJournal } from '@/hooks/use-journal';
 import type { Correspondent } from '@/services/message/append-message';
@@ -11,12 +16,11 @@ import type { LinkChoices } from '@/services/shared-topic/link-service';
 import { EMPTY_ENTRY_LIST } from '@/stores/entry-list';
 import { getTopicEntryList } from '@/stores/selectors';
 
-import { useReplaceableLinks } from './use-topic-links';
+import { useReplaceableLinks, useTopicLinks } from './use-topic-links';
 
-export interface EarlierEntryCounts {
+export interface EarlierEntrySummary {
 	readonly entryCount: number;
-	/** Of `entryCount`, those that are private now. */
-	readonly privateCount: number;
+	readonly hasPrivateEntries: boolean;
 	/** Not part of `entryCount`. */
 	readonly withheldCount: number;
 }
@@ -27,10 +31,12 @@ export interface LinkForm {
 	readonly updateTerms: (changes: Partial<LinkTerms>) => void;
 	/** The user's own entries of the topic. */
 	readonly entries: readonly Entry[];
-	readonly earlierCounts: EarlierEntryCounts;
+	readonly earlierSummary: EarlierEntrySummary;
 	readonly replaceableLinks: readonly PartnerLink[];
 	/** A partner has this person's name, and the user has not said whether it is their new phone. */
 	readonly needsPhoneAnswer: boolean;
+	/** The topic has no room for another partner. */
+	readonly isFull: boolean;
 }
 
 /** Holds the preview of a link between the topic `topicId` and a person. */
@@ -45,13 +51,19 @@ export function useLinkForm(
 		state.isFullyLoaded ? getTopicEntryList(state, topicId) : EMPTY_ENTRY_LIST,
 	).getAll();
 	const earlierEntries = listEarlierEntries(entries, person);
-	const earlierCounts = {
+	const earlierSummary = {
 		entryCount: earlierEntries.length,
-		privateCount: earlierEntries.filter(({ visibility }) => visibility === 'private').length,
+		hasPrivateEntries: earlierEntries.some(({ visibility }) => visibility === 'private'),
 		withheldCount: entries.filter(
 			({ isWithheld, grants }) => isWithheld && !findGrant(grants, person),
 		).length,
 	};
+	const otherLinks = useTopicLinks(topicId)
+		.filter(isOpenLink)
+		.filter(
+			(link) =>
+				link.id !== choices.formerLinkId && link.person.publicKey !== person.publicKey,
+		);
 	const hasNamesake = replaceableLinks.some((link) => isSameName(link.name, name));
 
 	return {
@@ -60,8 +72,9 @@ export function useLinkForm(
 		updateTerms: (changes) =>
 			setChoices((current) => ({ ...current, terms: { ...current.terms, ...changes } })),
 		entries,
-		earlierCounts,
+		earlierSummary,
 		replaceableLinks,
 		needsPhoneAnswer: hasNamesake && choices.formerLinkId === undefined,
+		isFull: otherLinks.length >= MAX_PARTNER_COUNT,
 	};
 }
