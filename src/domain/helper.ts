@@ -7,11 +7,21 @@ export interface Threshold {
 	readonly value: number;
 }
 
-interface HelperInputBase {
+interface ColumnReference {
 	readonly topicId: string;
-	/** A number, duration or calculated field. */
+	/** A number, duration or yes/no field, a formula, or `ENTRY_COUNT_COLUMN`. */
 	readonly fieldId: string;
+}
+
+export interface HelperWindow {
 	readonly windowDays: number;
+	/** The current calendar period, which replaces `windowDays`. */
+	readonly calendarWindow?: 'week' | 'month';
+}
+
+interface HelperInputBase extends ColumnReference, HelperWindow {
+	/** Limits the helper to the entries of this name, ignoring case. */
+	readonly entryName?: string;
 	readonly enabled: boolean;
 }
 
@@ -32,12 +42,31 @@ export interface AlertHelperInput extends HelperInputBase {
 /** What the user chooses in the helper editor. */
 export type HelperInput = StatHelperInput | TrendHelperInput | AlertHelperInput;
 
-interface HelperMetadata extends RecordVersion {
-	readonly id: string;
+export const TARGET_PERIODS = ['entry', 'day', 'week', 'month'] as const;
+export type TargetPeriod = (typeof TARGET_PERIODS)[number];
+
+/** Has one bound or both. They are inclusive, and in the column's unit. */
+export interface TargetRange {
+	readonly min?: number;
+	readonly max?: number;
 }
 
-export interface AlertHelper extends AlertHelperInput, HelperMetadata {
+/** What the user chooses for one column in the target editor. A column has at most one target. */
+export interface TargetInput extends ColumnReference, TargetRange {
+	readonly kind: 'target';
+	/** The range of a calendar period applies to its total or, for a level, to its mean. */
+	readonly period: TargetPeriod;
+	readonly hasAlert: boolean;
+}
+
+interface HelperMetadata extends RecordVersion {
+	readonly id: string;
+	/** Only an alert or a target fires. */
 	readonly lastFiredAt?: number;
 }
 
-export type Helper = ((StatHelperInput | TrendHelperInput) & HelperMetadata) | AlertHelper;
+export type WindowHelper = HelperInput & HelperMetadata;
+export type AlertHelper = AlertHelperInput & HelperMetadata;
+export type Target = TargetInput & HelperMetadata;
+
+export type Helper = WindowHelper | Target;

@@ -110,7 +110,7 @@ test('helpers with long content', async ({ openPhone }) => {
 	await openTopicTab(page, 'Helpers');
 	await captureScreen(page, 'helpers-long');
 
-	await page.getByRole('button', { name: 'Not triggered yet' }).click();
+	await page.getByRole('button', { name: /Met by/ }).click();
 	await captureScreen(page, 'helper-editor-long');
 
 	await phone.navigateTo('/alerts');

@@ -1,3 +1,5 @@
+import { getColumns } from '@/domain/columns';
+import { ENTRY_COUNT_COLUMN } from '@/domain/series/series';
 import { DAY_MS } from '@/domain/time';
 import { TEST_START_TIME } from '@test/fakes/fake-clock';
 
@@ -33,6 +35,19 @@ export function buildReminderInput(topic, overrides = {}) {
 		minute: 0,
 		weekdays: [0, 1, 2, 3, 4, 5, 6],
 		enabled: true,
+		...overrides,
+	};
+}
+
+/** `fieldName` names a field or a formula. Without it, the target counts entries. */
+export function buildTargetInput(topic, fieldName, overrides) {
+	const column = getColumns(topic).find(({ name }) => name === fieldName);
+	return {
+		kind: 'target',
+		topicId: topic.id,
+		fieldId: fieldName ? column.id : ENTRY_COUNT_COLUMN.id,
+		period: 'entry',
+		hasAlert: false,
 		...overrides,
 	};
 }

@@ -26,13 +26,17 @@ export function AlertRow({ topic, helper }: AlertRowProps): ReactNode {
 		(enabled: boolean) => saveHelper(services, { ...helper, enabled }, helper.id),
 		'Couldn’t change the alert',
 	);
-	const column = findHelperColumn(topic, helper.fieldId);
+	const column = findHelperColumn(topic, helper);
 	if (!column) return null;
 
 	return (
 		<SwitchRow
-			title={describeCondition(formatter, column, helper.threshold)}
-			description={`${topic.name} · ${describeLastAlert(formatter, helper.lastFiredAt, currentTime)}`}
+			title={describeCondition(formatter, column, helper)}
+			description={
+				helper.lastFiredAt === undefined
+					? topic.name
+					: `${topic.name} · ${describeLastAlert(formatter, helper.lastFiredAt, currentTime)}`
+			}
 			leading={<TopicIcon topic={topic} />}
 			onPress={() => openHelperEditor({ topicId: topic.id, helperId: helper.id })}
 			isOn={helper.enabled}

@@ -33,7 +33,7 @@ export function AllAlertsSection(): ReactNode {
 							: undefined
 					}
 					noTopicsDescription="First create a topic with a number or a duration."
-					topics={topics.filter(findDefaultHelperColumn)}
+					topics={topics.filter((topic) => findDefaultHelperColumn(topic, 'alert'))}
 					onSelect={({ id }) => openHelperEditor({ topicId: id, kind: 'alert' })}
 				/>
 			</ListGroup>

@@ -2,13 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { isAlertEnabled } from '@/domain/helpers/alert';
 import { useJournal } from '@/hooks/use-journal';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import type { JournalState } from '@/stores/journal-state';
 
 function hasEnabledNotifications({ helpers, reminders }: JournalState): boolean {
-	const alerts = [...helpers.values()].filter(({ kind }) => kind === 'alert');
-	return [...alerts, ...reminders.values()].some(({ enabled }) => enabled);
+	return (
+		[...helpers.values()].some(isAlertEnabled) ||
+		[...reminders.values()].some(({ enabled }) => enabled)
+	);
 }
 
 /** Ends a restore. On a new phone, restored alerts and reminders still need the permission. */

@@ -1,16 +1,32 @@
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { describeCondition } from '@/components/helpers/helper-text';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import type { Entry } from '@/domain/entry';
+import type { Formatter } from '@/domain/format/formatter';
 import { formatValueText } from '@/domain/format/value-format';
-import { findMatchingAlerts } from '@/domain/helpers/alert';
-import { useEntryValues } from '@/hooks/use-entry-values';
+import type { Alert } from '@/domain/helpers/alert';
+import { describeAlert } from '@/hooks/helpers/alert-text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
+import { listEntryAlerts } from '@/stores/entry-alerts';
+
+function describeRow(formatter: Formatter, alert: Alert): { title: string; description: string } {
+	const { helper, column, value, threshold } = alert;
+	if (helper.kind === 'target') {
+		return {
+			title: threshold.operator === '<' ? 'Below your range' : 'Above your range',
+			description: describeAlert(formatter, alert),
+		};
+	}
+	return {
+		title: describeCondition(formatter, column, helper),
+		description: `${formatValueText(formatter, column, value)} meets your alert.`,
+	};
+}
 
 interface EntryAlertsProps {
 	readonly entry: Entry;
@@ -19,19 +35,20 @@ interface EntryAlertsProps {
 /** Names the thresholds that `entry` meets, since a notification shows no value. */
 export function EntryAlerts({ entry }: EntryAlertsProps): ReactNode {
 	const formatter = useFormatter();
-	const topics = useJournal((state) => state.topics);
-	const helpers = useJournal((state) => state.helpers);
-	const values = useEntryValues(entry);
-	const alerts = findMatchingAlerts({ topics, helpers }, { ...entry, values });
+	const { firstWeekday } = formatter;
+	const state = useJournal((journalState) => journalState);
+	const alerts = useMemo(
+		() => listEntryAlerts(state, entry, firstWeekday),
+		[state, entry, firstWeekday],
+	);
 	if (alerts.length === 0) return null;
 	return (
 		<ListGroup>
-			{alerts.map(({ helper, column, value }) => (
+			{alerts.map((alert) => (
 				<ListRow
-					key={helper.id}
+					key={alert.helper.id}
 					leading={<Icon icon={Bell} tone="danger" />}
-					title={describeCondition(formatter, column, helper.threshold)}
-					description={`${formatValueText(formatter, column, value)} meets your alert.`}
+					{...describeRow(formatter, alert)}
 				/>
 			))}
 		</ListGroup>

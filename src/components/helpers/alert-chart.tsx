@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { TimeSeriesChart } from '@/components/chart/time-series-chart';
 import type { HelperInput, Threshold } from '@/domain/helper';
 import type { Topic } from '@/domain/topic';
-import { useHelperWindow } from '@/hooks/helpers/use-helper-window';
+import { useHelperResult } from '@/hooks/helpers/use-helper-result';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeThresholdLine } from './helper-text';
@@ -18,10 +18,10 @@ interface AlertChartProps {
 /** The values in an alert's window, which show the user where to put its threshold. */
 export function AlertChart({ topic, helper, threshold }: AlertChartProps): ReactNode {
 	const formatter = useFormatter();
-	const helperWindow = useHelperWindow(topic, helper);
-	if (!helperWindow || helperWindow.points.length === 0) return null;
+	const result = useHelperResult(topic, helper);
+	if (!result || result.points.length === 0) return null;
 
-	const { column, interval, points } = helperWindow;
+	const { column, interval, points } = result;
 	const thresholds = threshold && [
 		{ value: threshold.value, label: describeThresholdLine(formatter, column, threshold) },
 	];

@@ -1,46 +1,65 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { formatValueText } from '@/domain/format/value-format';
 import type { AlertHelperInput } from '@/domain/helper';
 import { meetsThreshold } from '@/domain/helpers/alert';
-import type { HelperWindow } from '@/domain/helpers/helper-window';
+import type { HelperResult } from '@/domain/helpers/helper-result';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeCondition, describeLastAlert, describeWindowPeriod } from './helper-text';
 
-interface AlertOutputProps extends HelperWindow {
-	readonly helper: AlertHelperInput;
+interface AlertOutputProps extends HelperResult<AlertHelperInput> {
 	readonly lastFiredAt: number | undefined;
 }
 
-export function AlertOutput({ helper, lastFiredAt, column, points }: AlertOutputProps): ReactNode {
+export function AlertOutput({
+	helper,
+	lastFiredAt,
+	column,
+	summary,
+	matchCount,
+}: AlertOutputProps): ReactNode {
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
-	const { threshold, windowDays, enabled } = helper;
-	const matchCount = points.filter(({ value }) =>
-		meetsThreshold(column, value, threshold),
-	).length;
-	const matchText =
-		points.length === 0
-			? 'No values'
-			: `Met by ${formatter.formatNumber(matchCount)} of ${formatter.formatCount(points.length, 'entry', 'entries')}`;
+	const { threshold, enabled } = helper;
+	const isMet =
+		enabled && summary !== undefined && meetsThreshold(column, summary.last, threshold);
+	const inactiveIcon = enabled ? Bell : BellOff;
+	const tone = isMet ? 'danger' : 'muted';
+	const periodText = describeWindowPeriod(formatter, helper);
+
+	function describeStatus(): string {
+		if (!enabled) return 'Off';
+		if (!summary) return `No values ${periodText}`;
+		const valueText = formatValueText(formatter, column, summary.last);
+		return isMet ? `The latest, ${valueText}, meets it` : `The latest is ${valueText}`;
+	}
 
 	return (
 		<View className="flex-row items-center gap-3">
-			<Icon icon={enabled ? Bell : BellOff} tone={enabled ? 'danger' : 'muted'} />
+			<Icon icon={isMet ? BellRing : inactiveIcon} tone={tone} />
 			<View className="flex-1">
-				<Text variant="label">{describeCondition(formatter, column, threshold)}</Text>
-				<Text variant="small" tone="muted">
-					{enabled ? describeLastAlert(formatter, lastFiredAt, currentTime) : 'Off'}
+				<Text variant="label">{describeCondition(formatter, column, helper)}</Text>
+				<Text variant="small" tone={tone}>
+					{describeStatus()}
 				</Text>
-				<Text variant="caption" tone="muted" className="mt-1">
-					{`${matchText} ${describeWindowPeriod(formatter, windowDays)}`}
-				</Text>
+				{summary && (
+					<Text variant="caption" tone="muted" className="mt-1">
+						{`Met by ${formatter.formatNumber(matchCount)} of ${formatter.formatCount(summary.count, 'entry', 'entries')} ${periodText}`}
+					</Text>
+				)}
+				{lastFiredAt !== undefined && (
+					<Text variant="caption" tone="muted">
+						{describeLastAlert(formatter, lastFiredAt, currentTime)}
+					</Text>
+				)}
 			</View>
 		</View>
 	);

@@ -14,7 +14,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import type { Helper } from '@/domain/helper';
+import type { WindowHelper } from '@/domain/helper';
+import { findDefaultHelperColumn } from '@/domain/helpers/helper-columns';
 import type { HelperDraft } from '@/domain/helpers/helper-draft';
 import type { Topic } from '@/domain/topic';
 import { type HelperForm, useHelperForm } from '@/hooks/helpers/use-helper-form';
@@ -28,7 +29,7 @@ import { deleteHelper, saveHelper } from '@/services/helper/helper-service';
 import { HelperFields } from './helper-fields';
 import { HelperPreview } from './helper-preview';
 
-const KIND_SEGMENTS: readonly Segment<Helper['kind']>[] = [
+const KIND_SEGMENTS: readonly Segment<WindowHelper['kind']>[] = [
 	{ value: 'stat', label: 'Number', icon: Hash },
 	{ value: 'trend', label: 'Trend', icon: TrendingUp },
 	{ value: 'alert', label: 'Alert', icon: Bell },
@@ -50,7 +51,7 @@ function describeErrorLocation(errorCodes: HelperForm['errorCodes']): string {
 interface HelperEditorProps {
 	readonly topic: Topic;
 	readonly initialDraft: HelperDraft;
-	readonly savedHelper?: Helper;
+	readonly savedHelper?: WindowHelper;
 }
 
 export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorProps): ReactNode {
@@ -127,7 +128,9 @@ export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorP
 			<ScrollBody footer={footer}>
 				<SegmentedControl
 					accessibilityLabel="Kind"
-					segments={KIND_SEGMENTS}
+					segments={KIND_SEGMENTS.filter(({ value }) =>
+						findDefaultHelperColumn(topic, value),
+					)}
 					selectedValue={input.kind}
 					onSelect={(kind) => form.updateDraft({ kind })}
 				/>

@@ -5,18 +5,16 @@ import { ListGroup } from '@/components/ui/list-group';
 import { SwitchRow } from '@/components/ui/list-row';
 import { PillPicker } from '@/components/ui/pill-picker';
 import { SelectRow } from '@/components/ui/select-row';
-import { hasTotal } from '@/domain/aggregation';
-import type { StatKind } from '@/domain/helper';
-import { listHelperColumns } from '@/domain/helpers/helper-columns';
+import { findEntryNameField } from '@/domain/fields/entry-name';
+import { listHelperColumns, listHelperStats } from '@/domain/helpers/helper-columns';
 import type { Topic } from '@/domain/topic';
+import { describeColumn } from '@/hooks/helpers/alert-text';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
 
-import { describeColumn, STAT_LABELS } from './helper-text';
+import { EntryNameRow } from './entry-name-row';
+import { describeStat } from './helper-text';
 import { ThresholdFields } from './threshold-fields';
 import { WindowFields } from './window-fields';
-
-const STAT_KINDS: readonly StatKind[] = ['mean', 'min', 'max', 'sum', 'last'];
-const STAT_OPTIONS = STAT_KINDS.map((value) => ({ value, label: STAT_LABELS[value] }));
 
 interface HelperFieldsProps {
 	readonly topic: Topic;
@@ -26,7 +24,8 @@ interface HelperFieldsProps {
 /** The settings that apply to the draft's kind. */
 export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 	const { draft, updateDraft } = form;
-	const columns = listHelperColumns(topic);
+	const columns = listHelperColumns(topic, draft.kind);
+	const nameField = findEntryNameField(topic);
 
 	function selectField(fieldId: string): void {
 		updateDraft({ column: columns.find(({ id }) => id === fieldId) ?? draft.column });
@@ -43,13 +42,15 @@ export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 				selectedValue={draft.column.id}
 				onSelect={selectField}
 			/>
+			{nameField && <EntryNameRow topic={topic} nameField={nameField} form={form} />}
 			{draft.kind === 'stat' && (
 				<View className="pt-4 pb-3">
 					<PillPicker
 						title="Show"
-						options={STAT_OPTIONS.filter(
-							({ value }) => value !== 'sum' || hasTotal(draft.column),
-						)}
+						options={listHelperStats(draft.column).map((value) => ({
+							value,
+							label: describeStat(draft.column, value),
+						}))}
 						selectedValue={draft.stat}
 						onSelect={(stat) => updateDraft({ stat })}
 					/>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { HelperInput } from '@/domain/helper';
 import { findHelperColumn } from '@/domain/helpers/helper-columns';
 import type { Topic } from '@/domain/topic';
-import { useHelperWindow } from '@/hooks/helpers/use-helper-window';
+import { useHelperResult } from '@/hooks/helpers/use-helper-result';
 
 import { AlertOutput } from './alert-output';
 import { OutputHeader } from './output-header';
@@ -24,17 +24,21 @@ export function HelperOutput({
 	lastFiredAt,
 	isHalfWidth = false,
 }: HelperOutputProps): ReactNode {
-	const helperWindow = useHelperWindow(topic, helper);
-	if (!helperWindow) {
-		const column = findHelperColumn(topic, helper.fieldId);
-		return column && <OutputHeader column={column} caption="Calculating…" />;
+	const result = useHelperResult(topic, helper);
+	if (!result) {
+		const column = findHelperColumn(topic, helper);
+		return (
+			column && (
+				<OutputHeader column={column} entryName={helper.entryName} caption="Calculating…" />
+			)
+		);
 	}
-	switch (helper.kind) {
+	switch (result.helper.kind) {
 		case 'stat':
-			return <StatOutput {...helperWindow} helper={helper} isHalfWidth={isHalfWidth} />;
+			return <StatOutput {...result} helper={result.helper} isHalfWidth={isHalfWidth} />;
 		case 'trend':
-			return <TrendOutput {...helperWindow} helper={helper} color={topic.color} />;
+			return <TrendOutput {...result} helper={result.helper} color={topic.color} />;
 		case 'alert':
-			return <AlertOutput {...helperWindow} helper={helper} lastFiredAt={lastFiredAt} />;
+			return <AlertOutput {...result} helper={result.helper} lastFiredAt={lastFiredAt} />;
 	}
 }

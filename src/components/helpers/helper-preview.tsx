@@ -5,7 +5,7 @@ import { cn } from 'tailwind-variants';
 import { Section } from '@/components/layout/section';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import type { Helper } from '@/domain/helper';
+import type { WindowHelper } from '@/domain/helper';
 import { getRetainedFiredAt } from '@/domain/helpers/alert';
 import type { Topic } from '@/domain/topic';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
@@ -15,7 +15,7 @@ import { AlertChart } from './alert-chart';
 import { HelperOutput } from './helper-output';
 import { SAFETY_NOTICE } from './helper-text';
 
-const FOOTNOTES: Partial<Record<Helper['kind'], string>> = {
+const FOOTNOTES: Partial<Record<WindowHelper['kind'], string>> = {
 	trend: 'The arrow stays level while the change per day is under 1% of the average.',
 	alert: SAFETY_NOTICE,
 };
@@ -23,7 +23,7 @@ const FOOTNOTES: Partial<Record<Helper['kind'], string>> = {
 interface HelperPreviewProps {
 	readonly topic: Topic;
 	readonly form: HelperForm;
-	readonly savedHelper?: Helper;
+	readonly savedHelper?: WindowHelper;
 }
 
 export function HelperPreview({ topic, form, savedHelper }: HelperPreviewProps): ReactNode {

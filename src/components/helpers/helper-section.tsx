@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Touchable } from '@/components/ui/touchable';
-import type { Helper } from '@/domain/helper';
-import { findDefaultHelperColumn } from '@/domain/helpers/helper-columns';
+import type { WindowHelper } from '@/domain/helper';
+import { isAlertEnabled } from '@/domain/helpers/alert';
 import type { Topic } from '@/domain/topic';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useJournal } from '@/hooks/use-journal';
@@ -17,9 +17,9 @@ import { useJournal } from '@/hooks/use-journal';
 import { HelperOutput } from './helper-output';
 import { openHelperEditor } from './open-helper-editor';
 
-const KIND_ORDER: Record<Helper['kind'], number> = { stat: 0, trend: 1, alert: 2 };
+const KIND_ORDER: Record<WindowHelper['kind'], number> = { stat: 0, trend: 1, alert: 2 };
 
-function compareHelpers(left: Helper, right: Helper): number {
+function compareHelpers(left: WindowHelper, right: WindowHelper): number {
 	return KIND_ORDER[left.kind] - KIND_ORDER[right.kind] || left.createdAt - right.createdAt;
 }
 
@@ -28,7 +28,7 @@ interface HelperSectionProps {
 }
 
 interface HelperCardProps extends HelperSectionProps {
-	readonly helper: Helper;
+	readonly helper: WindowHelper;
 	readonly isHalfWidth: boolean;
 }
 
@@ -51,15 +51,12 @@ function HelperCard({ topic, helper, isHalfWidth }: HelperCardProps): ReactNode 
 	);
 }
 
-/** A topic's helpers with their current outputs. A topic without a numeric field has none. */
+/** A topic's helpers with their current outputs. */
 export function HelperSection({ topic }: HelperSectionProps): ReactNode {
 	const helperById = useJournal((state) => state.helpers);
 	const hasLargeText = useHasLargeText();
-	if (!findDefaultHelperColumn(topic)) return null;
-
-	const helpers = [...helperById.values()]
-		.filter(({ topicId }) => topicId === topic.id)
-		.sort(compareHelpers);
+	const topicHelpers = [...helperById.values()].filter(({ topicId }) => topicId === topic.id);
+	const helpers = topicHelpers.filter((helper) => helper.kind !== 'target').sort(compareHelpers);
 	const statCount = helpers.filter(({ kind }) => kind === 'stat').length;
 	const pairedStatCount = hasLargeText ? 0 : statCount - (statCount % 2);
 	return (
@@ -77,7 +74,7 @@ export function HelperSection({ topic }: HelperSectionProps): ReactNode {
 						))}
 					</View>
 				)}
-				{helpers.some(({ kind, enabled }) => kind === 'alert' && enabled) && (
+				{topicHelpers.some(isAlertEnabled) && (
 					<PermissionWarning description="Alerts show only as a banner inside Tare." />
 				)}
 				<ListGroup>

@@ -5,7 +5,7 @@ import { cn } from 'tailwind-variants';
 import { Text } from '@/components/ui/text';
 import type { Column } from '@/domain/columns';
 
-import { describeColumn } from './helper-text';
+import { describeSubject } from './helper-text';
 
 interface OutputPlaceholderProps {
 	readonly text: string;
@@ -22,6 +22,7 @@ export function OutputPlaceholder({ text }: OutputPlaceholderProps): ReactNode {
 
 interface OutputHeaderProps {
 	readonly column: Column;
+	readonly entryName: string | undefined;
 	readonly caption: string;
 	/** Puts the result below the caption rather than beside it. */
 	readonly isStacked?: boolean;
@@ -31,6 +32,7 @@ interface OutputHeaderProps {
 
 export function OutputHeader({
 	column,
+	entryName,
 	caption,
 	isStacked = false,
 	children,
@@ -43,7 +45,7 @@ export function OutputHeader({
 			)}
 		>
 			<View className="max-w-full">
-				<Text variant="label">{describeColumn(column)}</Text>
+				<Text variant="label">{describeSubject(column, entryName)}</Text>
 				<Text variant="caption" tone="muted">
 					{caption}
 				</Text>

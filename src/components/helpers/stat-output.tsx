@@ -3,36 +3,44 @@ import type { ReactNode } from 'react';
 import { Figure } from '@/components/ui/figure';
 import { hasTotal } from '@/domain/aggregation';
 import type { StatHelperInput } from '@/domain/helper';
-import type { HelperWindow } from '@/domain/helpers/helper-window';
-import { summarizePoints } from '@/domain/series/summary';
+import type { HelperResult } from '@/domain/helpers/helper-result';
+import { getSeriesKind } from '@/domain/series/series';
 import { formatStat } from '@/domain/series/summary-format';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeStat, describeWindow } from './helper-text';
 import { OutputHeader, OutputPlaceholder } from './output-header';
 
-interface StatOutputProps extends HelperWindow {
-	readonly helper: StatHelperInput;
+interface StatOutputProps extends HelperResult<StatHelperInput> {
 	readonly isHalfWidth: boolean;
 }
 
-export function StatOutput({ helper, column, points, isHalfWidth }: StatOutputProps): ReactNode {
+export function StatOutput({ helper, column, summary, isHalfWidth }: StatOutputProps): ReactNode {
 	const formatter = useFormatter();
-	const { stat, windowDays, enabled } = helper;
-	const isMeaningful = stat !== 'sum' || hasTotal(column);
-	const summary = enabled && isMeaningful ? summarizePoints(points) : undefined;
-	const emptyText = isMeaningful ? 'No values' : 'A ratio has no total';
-	const caption = `${describeStat(column, stat)} · ${describeWindow(formatter, windowDays)}`;
+	const { stat, entryName, enabled } = helper;
+
+	function renderResult(): ReactNode {
+		if (!enabled) return <OutputPlaceholder text="Off" />;
+		if (stat === 'sum' && !hasTotal(column)) {
+			return <OutputPlaceholder text="A ratio has no total" />;
+		}
+		if (summary) {
+			const value = formatStat(formatter, column, stat, summary);
+			return <Figure value={value} className="max-w-full" />;
+		}
+		const isCount = stat === 'sum' && getSeriesKind(column) === 'count';
+		if (isCount) return <Figure value={{ text: formatter.formatNumber(0) }} />;
+		return <OutputPlaceholder text="No values" />;
+	}
+
 	return (
-		<OutputHeader column={column} caption={caption} isStacked={isHalfWidth}>
-			{summary === undefined ? (
-				<OutputPlaceholder text={enabled ? emptyText : 'Off'} />
-			) : (
-				<Figure
-					value={formatStat(formatter, column, stat, summary)}
-					className="max-w-full"
-				/>
-			)}
+		<OutputHeader
+			column={column}
+			entryName={entryName}
+			caption={`${describeStat(column, stat)} · ${describeWindow(formatter, helper)}`}
+			isStacked={isHalfWidth}
+		>
+			{renderResult()}
 		</OutputHeader>
 	);
 }

@@ -5,16 +5,15 @@ import { TimeSeriesChart } from '@/components/chart/time-series-chart';
 import { TrendBadge } from '@/components/chart/trend-badge';
 import { Text } from '@/components/ui/text';
 import type { TrendHelperInput } from '@/domain/helper';
-import type { HelperWindow } from '@/domain/helpers/helper-window';
-import { computeTrend, MIN_TREND_HOUR_COUNT } from '@/domain/series/trend';
+import type { HelperResult } from '@/domain/helpers/helper-result';
+import { MIN_TREND_HOUR_COUNT } from '@/domain/series/trend';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
 import { describeWindow, describeWindowPeriod } from './helper-text';
 import { OutputHeader, OutputPlaceholder } from './output-header';
 
-interface TrendOutputProps extends HelperWindow {
-	readonly helper: TrendHelperInput;
+interface TrendOutputProps extends HelperResult<TrendHelperInput> {
 	readonly color: TopicColor;
 }
 
@@ -24,21 +23,21 @@ export function TrendOutput({
 	column,
 	interval,
 	points,
+	trend,
 }: TrendOutputProps): ReactNode {
 	const formatter = useFormatter();
-	const { windowDays, enabled } = helper;
-	const trend = enabled ? computeTrend(points) : undefined;
-	const caption = `Trend · ${describeWindow(formatter, windowDays)}`;
+	const { entryName, enabled } = helper;
+	const caption = `Trend · ${describeWindow(formatter, helper)}`;
 
-	if (!trend) {
+	if (!enabled || !trend) {
 		return (
 			<View className="gap-2">
-				<OutputHeader column={column} caption={caption}>
+				<OutputHeader column={column} entryName={entryName} caption={caption}>
 					<OutputPlaceholder text={enabled ? 'No trend yet' : 'Off'} />
 				</OutputHeader>
 				{enabled && (
 					<Text variant="small" tone="muted">
-						{`It needs values at least ${MIN_TREND_HOUR_COUNT} hours apart ${describeWindowPeriod(formatter, windowDays)}.`}
+						{`It needs values at least ${MIN_TREND_HOUR_COUNT} hours apart ${describeWindowPeriod(formatter, helper)}.`}
 					</Text>
 				)}
 			</View>
@@ -47,7 +46,7 @@ export function TrendOutput({
 
 	return (
 		<View className="gap-3">
-			<OutputHeader column={column} caption={caption}>
+			<OutputHeader column={column} entryName={entryName} caption={caption}>
 				<TrendBadge trend={trend} column={column} color={color} />
 			</OutputHeader>
 			<TimeSeriesChart

@@ -11,6 +11,8 @@ import { useFormatter } from '@/hooks/use-formatter';
 const CUSTOM_VALUE = 'custom';
 const WINDOW_OPTIONS = [
 	{ value: '1', label: 'Today' },
+	{ value: 'week', label: 'This week' },
+	{ value: 'month', label: 'This month' },
 	{ value: '7', label: '7 days' },
 	{ value: '30', label: '30 days' },
 	{ value: '90', label: '90 days' },
@@ -26,7 +28,9 @@ export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 	const formatter = useFormatter();
 	const { draft, updateDraft } = form;
 	const [selectedValue, setSelectedValue] = useState(
-		WINDOW_OPTIONS.find(({ value }) => value === draft.windowText)?.value ?? CUSTOM_VALUE,
+		draft.calendarWindow ??
+			WINDOW_OPTIONS.find(({ value }) => value === draft.windowText)?.value ??
+			CUSTOM_VALUE,
 	);
 	const rangeText = `Enter a whole number from 1 to ${formatter.formatNumber(MAX_WINDOW_DAYS)}.`;
 	const hasError = form.areErrorsVisible && form.errorCodes.includes('invalid-window');
@@ -34,7 +38,11 @@ export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 	function selectOption(value: string): void {
 		if (value === selectedValue) return;
 		setSelectedValue(value);
-		updateDraft({ windowText: value === CUSTOM_VALUE ? '' : value });
+		if (value === 'week' || value === 'month') {
+			updateDraft({ calendarWindow: value });
+			return;
+		}
+		updateDraft({ calendarWindow: undefined, windowText: value === CUSTOM_VALUE ? '' : value });
 	}
 
 	return (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { navigateBack } from '@/components/layout/navigate-back';
 import { useTopicDeletion } from '@/components/topics/use-topic-deletion';
+import { findHelperColumn } from '@/domain/helpers/helper-columns';
 import { renewRedefinedFieldIds } from '@/domain/revise-topic';
 import type { Topic, TopicInput } from '@/domain/topic';
 import { useEntryCount } from '@/hooks/topics/use-entry-count';
@@ -33,15 +34,14 @@ export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
 
 	async function confirmHelperRemoval(input: TopicInput): Promise<boolean> {
 		const revision = renewRedefinedFieldIds(input, topic.fields, cryptography.createUuid);
-		const fieldIds = [...revision.fields, ...revision.formulas].map(({ id }) => id);
 		const removedCount = [...helpers.values()].filter(
-			({ topicId, fieldId }) => topicId === topic.id && !fieldIds.includes(fieldId),
+			(helper) => helper.topicId === topic.id && !findHelperColumn(revision, helper),
 		).length;
 		if (removedCount === 0) return true;
 		return showDialog({
 			title: `Remove ${formatter.formatCount(removedCount, 'helper', 'helpers')} too?`,
 			description:
-				'When a field is removed, or its type or unit changes, its numbers, trends and alerts go with it.',
+				'When a field is removed, or its type or unit changes, its target, numbers, trends and alerts go with it.',
 			confirmLabel: 'Save and remove',
 			isDestructive: true,
 		});

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { TARGET_PERIODS } from '@/domain/helper';
+import { ENTRY_COUNT_COLUMN } from '@/domain/series/series';
 import { fieldDefSchema, fieldValuesSchema } from '@tare/protocol/field';
 import { MAX_ALIAS_COUNT, MAX_FIELD_COUNT, MAX_NAME_LENGTH } from '@tare/protocol/limits';
 import {
@@ -47,11 +49,18 @@ const topicSchema = topicDefinitionSchema.extend({
 	unitChanges: z.array(unitChangeSchema).readonly().optional(),
 });
 
-const helperBaseSchema = z.object({
+const helperShape = {
 	...recordShape,
 	topicId: idSchema,
-	fieldId: idSchema,
+	fieldId: idSchema.or(z.literal(ENTRY_COUNT_COLUMN.id)),
+	lastFiredAt: timestampSchema.optional(),
+};
+
+const helperBaseSchema = z.object({
+	...helperShape,
 	windowDays: z.int().positive(),
+	calendarWindow: z.enum(['week', 'month']).optional(),
+	entryName: textSchema.optional(),
 	enabled: z.boolean(),
 });
 
@@ -64,7 +73,14 @@ const helperSchema = z.discriminatedUnion('kind', [
 	helperBaseSchema.extend({
 		kind: z.literal('alert'),
 		threshold: z.object({ operator: z.enum(['<', '>', '≤', '≥']), value: z.number() }),
-		lastFiredAt: timestampSchema.optional(),
+	}),
+	z.object({
+		...helperShape,
+		kind: z.literal('target'),
+		period: z.enum(TARGET_PERIODS),
+		min: z.number().optional(),
+		max: z.number().optional(),
+		hasAlert: z.boolean(),
 	}),
 ]);
 

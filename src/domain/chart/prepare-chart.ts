@@ -1,13 +1,7 @@
 import { max } from 'd3-array';
 
 import { createSeriesInSlices } from '@/domain/series/create-series';
-import {
-	type BarUnit,
-	countDays,
-	listPeriods,
-	type TimeInterval,
-	type Weekday,
-} from '@/domain/series/period';
+import { type BarUnit, countDays, type TimeInterval, type Weekday } from '@/domain/series/period';
 import type { Series, SeriesPoint, SeriesSource } from '@/domain/series/series';
 import type { GroupName, Split } from '@/domain/series/split';
 import {
@@ -16,7 +10,7 @@ import {
 	summarizeGroups,
 	summarizeSeries,
 } from '@/domain/series/summarize-groups';
-import { listPeriodTotals, type PeriodTotal } from '@/domain/series/summarize-periods';
+import { listPeriodTotalsInSlices, type PeriodTotal } from '@/domain/series/summarize-periods';
 import { summarizePoints, type Summary } from '@/domain/series/summary';
 import { computeTrend, type Trend } from '@/domain/series/trend';
 import { DAY_MS } from '@/domain/time';
@@ -89,32 +83,18 @@ async function prepareLines(
 	return { lines, averageWindowDays, trend, bars: [] };
 }
 
-/** Divides the interval of daily bars into years, since a decade of them takes several frames. */
-function listBarBatches(interval: TimeInterval, unit: BarUnit): TimeInterval[] {
-	if (unit !== 'day') return [interval];
-	return listPeriods(interval, 'year', 0).map(({ start, end }) => ({
-		start: Math.max(start, interval.start),
-		end: Math.min(end, interval.end),
-	}));
-}
-
 async function prepareBars(
 	{ series: [series] }: SeriesFigures,
 	unit: BarUnit,
-	{ interval, firstWeekday, currentTime }: ChartRequest,
+	{ firstWeekday, currentTime }: ChartRequest,
 	slicer: TimeSlicer,
 ): Promise<ChartMarks> {
-	const bars: PeriodTotal[] = [];
-	if (!series) return { lines: [], bars };
-	for (const batch of listBarBatches(interval, unit)) {
-		bars.push(
-			...listPeriodTotals(
-				{ ...series, interval: batch },
-				{ unit, firstWeekday, currentTime },
-			),
-		);
-		await slicer.yieldIfDue();
-	}
+	if (!series) return { lines: [], bars: [] };
+	const bars = await listPeriodTotalsInSlices(
+		series,
+		{ unit, firstWeekday, currentTime },
+		slicer,
+	);
 	const summary = summarizePoints(bars.filter(({ isComplete }) => isComplete));
 	const barSummary = summary && {
 		...summary,

@@ -30,3 +30,12 @@ export function createSameNameFilter(
 	const nameKey = getEntryNameKey(nameField, values);
 	return (entry) => getEntryNameKey(nameField, entry.values) === nameKey;
 }
+
+/** Matches the entries called `name`, or none if no field of `topic` names them. */
+export function createNameFilter(
+	topic: TopicFields,
+	name: string,
+): (entry: { readonly values: FieldValues }) => boolean {
+	const nameField = findEntryNameField(topic);
+	return nameField ? createSameNameFilter(topic, { [nameField.id]: name }) : () => false;
+}

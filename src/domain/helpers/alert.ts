@@ -1,24 +1,22 @@
 import { type Column, getColumnValue } from '@/domain/columns';
-import type { Entry } from '@/domain/entry';
+import { createNameFilter } from '@/domain/fields/entry-name';
 import { getShownValue } from '@/domain/format/precision';
-import type { AlertHelper, AlertHelperInput, Helper, Threshold } from '@/domain/helper';
+import type { AlertHelper, AlertHelperInput, Helper, Target, Threshold } from '@/domain/helper';
+import {
+	type AlertContext,
+	matchTargetBound,
+	type ThresholdMatch,
+} from '@/domain/targets/target-alert';
 import { HOUR_MS } from '@/domain/time';
-import type { Topic } from '@/domain/topic';
 
 import { findHelperColumn } from './helper-columns';
 
 export const MIN_ALERT_INTERVAL_MS = HOUR_MS;
 
-/** An alert helper with the value that met its threshold. */
-export interface Alert {
-	readonly helper: AlertHelper;
+/** An alert helper or a target, with the value that met its threshold. */
+export interface Alert extends ThresholdMatch {
+	readonly helper: (AlertHelper | Target) & Pick<ThresholdMatch, 'threshold'>;
 	readonly column: Column;
-	readonly value: number;
-}
-
-interface AlertSource {
-	readonly topics: ReadonlyMap<string, Topic>;
-	readonly helpers: ReadonlyMap<string, Helper>;
 }
 
 /** Compares the value as screens show it, so that a pace shown as 5:24 is "at least 5:24". */
@@ -37,34 +35,41 @@ export function meetsThreshold(column: Column, exactValue: number, threshold: Th
 }
 
 /** A `lastFiredAt` in the future means that the clock was set back, and limits nothing. */
-function isRateLimited({ lastFiredAt }: AlertHelper, currentTime: number): boolean {
+export function isRateLimited({ lastFiredAt }: Helper, currentTime: number): boolean {
 	if (lastFiredAt === undefined || lastFiredAt > currentTime) return false;
 	return currentTime - lastFiredAt < MIN_ALERT_INTERVAL_MS;
 }
 
-/** Returns the enabled alerts whose threshold `entry` meets. */
-export function findMatchingAlerts({ topics, helpers }: AlertSource, entry: Entry): Alert[] {
-	const topic = topics.get(entry.topicId);
-	if (!topic) return [];
+export function isAlertEnabled(helper: Helper): helper is AlertHelper | Target {
+	return helper.kind === 'target' ? helper.hasAlert : helper.kind === 'alert' && helper.enabled;
+}
 
-	return [...helpers.values()].flatMap((helper) => {
-		if (helper.kind !== 'alert' || helper.topicId !== topic.id || !helper.enabled) return [];
+function matchThreshold(
+	{ threshold, entryName }: AlertHelper,
+	column: Column,
+	{ source, entry }: AlertContext,
+): ThresholdMatch | undefined {
+	const hasName = entryName === undefined || createNameFilter(source.topic, entryName)(entry);
+	const value = getColumnValue(column, entry.values);
+	if (!hasName || typeof value !== 'number') return undefined;
+	return meetsThreshold(column, value, threshold) ? { value, threshold } : undefined;
+}
 
-		const column = findHelperColumn(topic, helper.fieldId);
-		const value = column && getColumnValue(column, entry.values);
-		if (!column || typeof value !== 'number') return [];
-		return meetsThreshold(column, value, helper.threshold) ? [{ helper, column, value }] : [];
+/** Returns the enabled alerts among `helpers` that the context's entry meets. */
+export function findMatchingAlerts(helpers: readonly Helper[], context: AlertContext): Alert[] {
+	const { topic } = context.source;
+	return helpers.filter(isAlertEnabled).flatMap((helper) => {
+		const column = helper.topicId === topic.id && findHelperColumn(topic, helper);
+		if (!column) return [];
+		const match =
+			helper.kind === 'target'
+				? matchTargetBound({ target: helper, column }, context)
+				: matchThreshold(helper, column, context);
+		return match ? { ...match, helper: { ...helper, threshold: match.threshold }, column } : [];
 	});
 }
 
-/** Returns the matching alerts that are not rate-limited. */
-export function findDueAlerts(source: AlertSource, entry: Entry, currentTime: number): Alert[] {
-	return findMatchingAlerts(source, entry).filter(
-		({ helper }) => !isRateLimited(helper, currentTime),
-	);
-}
-
-/** Returns the `lastFiredAt` that an edit keeps. A new field or threshold has not fired yet. */
+/** Returns the `lastFiredAt` that an edit keeps. A new condition has not fired yet. */
 export function getRetainedFiredAt(
 	input: AlertHelperInput,
 	savedHelper: Helper | undefined,
@@ -72,6 +77,7 @@ export function getRetainedFiredAt(
 	const hasSameCondition =
 		savedHelper?.kind === 'alert' &&
 		savedHelper.fieldId === input.fieldId &&
+		savedHelper.entryName === input.entryName &&
 		savedHelper.threshold.operator === input.threshold.operator &&
 		savedHelper.threshold.value === input.threshold.value;
 	return hasSameCondition ? savedHelper.lastFiredAt : undefined;

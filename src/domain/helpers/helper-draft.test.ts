@@ -1,8 +1,15 @@
+import { ENTRY_COUNT_COLUMN } from '@/domain/series/series';
 import { defineFormula } from '@/domain/templates/template-fields';
 import { buildField, buildTopic } from '@test/support/builders';
+import { getColumn } from '@test/support/series';
 
 import { listHelperColumns } from './helper-columns';
-import { convertDraftToHelper, convertHelperToDraft, createHelperDraft } from './helper-draft';
+import {
+	convertDraftToHelper,
+	convertHelperToDraft,
+	createHelperDraft,
+	normalizeDraft,
+} from './helper-draft';
 import { validateHelper } from './validate-helper';
 
 const distanceField = buildField({ name: 'Distance', unit: 'km' });
@@ -30,11 +37,16 @@ test.each([
 	expect(parseAlert(columnName, { thresholdText }, locale).threshold.value).toBe(expectedValue);
 });
 
-test.each(listHelperColumns(topic))('an unedited draft keeps a threshold on $name', (column) => {
-	const helper = { ...parseAlert(column.name), threshold: { operator: '≤', value: 330 } };
+test.each(listHelperColumns(topic, 'alert'))(
+	'an unedited draft keeps a threshold on $name',
+	(column) => {
+		const helper = { ...parseAlert(column.name), threshold: { operator: '≤', value: 330 } };
 
-	expect(parseAlert(column.name, convertHelperToDraft(helper, column, 'en-GB'))).toEqual(helper);
-});
+		expect(parseAlert(column.name, convertHelperToDraft(helper, column, 'en-GB'))).toEqual(
+			helper,
+		);
+	},
+);
 
 test.each([
 	[{ thresholdText: '' }, 'invalid-threshold'],
@@ -51,4 +63,16 @@ test('rejects a helper on a text field', () => {
 	const input = { ...parseAlert('Distance'), fieldId: noteField.id };
 
 	expect(validateHelper(input, topic)).toEqual([{ code: 'invalid-field' }]);
+});
+
+test('a total becomes an average when its field changes to a pace', () => {
+	const draft = { ...createHelperDraft('stat', getColumn(topic, 'Pace')), stat: 'sum' };
+
+	expect(normalizeDraft(draft, topic).stat).toBe('mean');
+});
+
+test('a count that becomes an alert moves to a numeric field', () => {
+	const draft = createHelperDraft('alert', ENTRY_COUNT_COLUMN);
+
+	expect(normalizeDraft(draft, topic).column).toBe(distanceField);
 });

@@ -1,6 +1,10 @@
 import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
-import { formatValueText, joinValueAndUnit } from '@/domain/format/value-format';
+import {
+	formatLoneValue,
+	type FormattedValue,
+	joinValueAndUnit,
+} from '@/domain/format/value-format';
 import type { Threshold } from '@/domain/helper';
 import { formatMagnitude } from '@/domain/series/summary-format';
 
@@ -11,14 +15,22 @@ const OPERATOR_WORDS: Record<Threshold['operator'], string> = {
 	'≤': 'at or below',
 };
 
-/** Returns, for example, "above 30 s". The user typed the value, so it is never rounded. */
+/** Formats a value that the user typed or that is already rounded, even if `column` is a formula. */
+export function formatExactValue(
+	formatter: Formatter,
+	column: Column,
+	value: number,
+): FormattedValue {
+	return formatLoneValue(formatter, { ...column, calculation: undefined }, value);
+}
+
+/** Returns, for example, "above 30 s". */
 export function formatThreshold(
 	formatter: Formatter,
 	column: Column,
 	threshold: Threshold,
 ): string {
-	const unroundedColumn = { ...column, calculation: undefined };
-	const valueText = formatValueText(formatter, unroundedColumn, threshold.value);
+	const valueText = joinValueAndUnit(formatExactValue(formatter, column, threshold.value));
 	return `${OPERATOR_WORDS[threshold.operator]} ${valueText}`;
 }
 

@@ -13,7 +13,7 @@ export interface HelperError {
 export function validateHelper(input: HelperInput, topic: TopicSnapshot): HelperError[] {
 	const errors: HelperError[] = [];
 	const { windowDays } = input;
-	if (!findHelperColumn(topic, input.fieldId)) errors.push({ code: 'invalid-field' });
+	if (!findHelperColumn(topic, input)) errors.push({ code: 'invalid-field' });
 	if (!Number.isInteger(windowDays) || windowDays < 1 || windowDays > MAX_WINDOW_DAYS) {
 		errors.push({ code: 'invalid-window' });
 	}

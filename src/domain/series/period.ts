@@ -16,6 +16,12 @@ export type BarUnit = 'day' | 'week' | 'month';
 export type PeriodUnit = BarUnit | 'year';
 export type Weekday = LocaleSettings['firstWeekday'];
 
+/** What determines the current day, week and month. */
+export interface CalendarContext {
+	readonly currentTime: number;
+	readonly firstWeekday: Weekday;
+}
+
 const PERIOD_LENGTHS: Record<PeriodUnit, { monthCount: number; dayCount: number }> = {
 	day: { monthCount: 0, dayCount: 1 },
 	week: { monthCount: 0, dayCount: 7 },

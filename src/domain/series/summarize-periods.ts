@@ -1,6 +1,8 @@
 import { bisector } from 'd3-array';
 
-import { listPeriods, type PeriodUnit, type TimeInterval, type Weekday } from './period';
+import type { TimeSlicer } from '@/domain/time-slicer';
+
+import { type CalendarContext, listPeriods, type PeriodUnit, type TimeInterval } from './period';
 import { type DataPoint, type Series, type SeriesPoint, timestampBisector } from './series';
 import { summarizePoints, type Summary } from './summary';
 
@@ -16,10 +18,8 @@ export interface PeriodTotal extends DataPoint, TimeInterval {
 	readonly isComplete: boolean;
 }
 
-interface PeriodOptions {
+interface PeriodOptions extends CalendarContext {
 	readonly unit: PeriodUnit;
-	readonly firstWeekday: Weekday;
-	readonly currentTime: number;
 }
 
 const periodEndBisector = bisector((period: TimeInterval) => period.end);
@@ -74,4 +74,23 @@ export function listPeriodTotals(
 			isComplete,
 		};
 	});
+}
+
+/** `listPeriodTotals` for an interval of any length. A decade of days takes several frames. */
+export async function listPeriodTotalsInSlices(
+	series: Series,
+	options: PeriodOptions,
+	slicer: TimeSlicer,
+): Promise<PeriodTotal[]> {
+	if (options.unit !== 'day') return listPeriodTotals(series, options);
+	const totals: PeriodTotal[] = [];
+	for (const year of listPeriods(series.interval, 'year', options.firstWeekday)) {
+		const interval = {
+			start: Math.max(year.start, series.interval.start),
+			end: Math.min(year.end, series.interval.end),
+		};
+		totals.push(...listPeriodTotals({ ...series, interval }, options));
+		await slicer.yieldIfDue();
+	}
+	return totals;
 }

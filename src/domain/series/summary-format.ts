@@ -5,6 +5,8 @@ import {
 	findResolution,
 	getShownValue,
 	getSignificantResolution,
+	inferResolution,
+	roundDerivedValue,
 	roundToResolution,
 } from '@/domain/format/precision';
 import {
@@ -37,10 +39,26 @@ function getMeanResolution(column: Column, { sum, min, max, last }: Summary): nu
 	return Math.max(dataResolution, Math.min(spreadResolution, 1));
 }
 
-/** Formats a total with every digit of its values. A meter's interpolated use is rounded. */
-export function formatTotal(formatter: Formatter, column: Column, total: number): FormattedValue {
+/** A total has every digit of its values. A meter's interpolated use is rounded. */
+function getTotalResolution(column: Column, total: number): number {
 	const resolution = getSeriesKind(column) === 'meter' ? undefined : findResolution(total);
-	return formatDerivedValue(formatter, column, total, resolution);
+	return resolution ?? inferResolution(column, total);
+}
+
+/** Returns the number that `formatTotal` shows. */
+export function getShownTotal(column: Column, total: number): number {
+	return roundDerivedValue(column, total, getTotalResolution(column, total));
+}
+
+/** Returns the number that `formatStat` shows for the mean. */
+export function getShownMean(column: Column, summary: Summary): number {
+	return summary.min === summary.max
+		? getShownValue(column, summary.last)
+		: roundDerivedValue(column, summary.mean, getMeanResolution(column, summary));
+}
+
+export function formatTotal(formatter: Formatter, column: Column, total: number): FormattedValue {
+	return formatDerivedValue(formatter, column, total, getTotalResolution(column, total));
 }
 
 /** Formats one figure of `summary` with the precision of the values that it summarises. */

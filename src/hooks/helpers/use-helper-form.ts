@@ -1,8 +1,12 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import type { HelperInput } from '@/domain/helper';
-import { convertDraftToHelper, type HelperDraft } from '@/domain/helpers/helper-draft';
+import {
+	convertDraftToHelper,
+	type HelperDraft,
+	normalizeDraft,
+} from '@/domain/helpers/helper-draft';
 import { type HelperError, validateHelper } from '@/domain/helpers/validate-helper';
 import type { Topic } from '@/domain/topic';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -25,17 +29,22 @@ function areDraftsEqual(left: HelperDraft, right: HelperDraft): boolean {
 
 export function useHelperForm(topic: Topic, initialDraft: HelperDraft): HelperForm {
 	const { locale } = useFormatter();
-	const referenceTime = new Date(useCurrentTime());
+	const currentTime = useCurrentTime();
 	const [draft, setDraft] = useState(initialDraft);
 	const [areErrorsVisible, setAreErrorsVisible] = useState(false);
-	const input = convertDraftToHelper(draft, topic.id, { locale, referenceTime });
+	const input = useMemo(
+		() =>
+			convertDraftToHelper(draft, topic.id, { locale, referenceTime: new Date(currentTime) }),
+		[draft, topic.id, locale, currentTime],
+	);
 	return {
 		draft,
 		input,
 		errorCodes: validateHelper(input, topic).map(({ code }) => code),
 		areErrorsVisible,
 		hasChanges: !areDraftsEqual(draft, initialDraft),
-		updateDraft: (changes) => setDraft((currentDraft) => ({ ...currentDraft, ...changes })),
+		updateDraft: (changes) =>
+			setDraft((currentDraft) => normalizeDraft({ ...currentDraft, ...changes }, topic)),
 		showErrors: () => setAreErrorsVisible(true),
 	};
 }

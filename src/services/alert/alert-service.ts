@@ -1,28 +1,55 @@
 import type { Notifications } from '@/adapters/notifications';
 import type { Entry } from '@/domain/entry';
-import { type Alert, findDueAlerts, findMatchingAlerts } from '@/domain/helpers/alert';
+import { type Alert, isRateLimited } from '@/domain/helpers/alert';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
-import { getEntryValues } from '@/stores/selectors';
+import { listEntryAlerts } from '@/stores/entry-alerts';
+import type { JournalState } from '@/stores/journal-state';
+
+interface AlertCheck {
+	readonly dueAlerts: Alert[];
+	readonly rateLimitedAlerts: Alert[];
+}
+
+/** Such an alert depends on other entries, which may still be loading. */
+function hasPeriodAlert({ helpers }: JournalState, topicId: string): boolean {
+	return [...helpers.values()].some(
+		(helper) =>
+			helper.topicId === topicId &&
+			helper.kind === 'target' &&
+			helper.hasAlert &&
+			helper.period !== 'entry',
+	);
+}
 
 /** Sets `lastFiredAt` on the alerts that are due, and returns them even if that write fails. */
-async function recordDueAlerts(context: ServiceContext, entry: Entry): Promise<Alert[]> {
+async function recordDueAlerts(context: ServiceContext, entry: Entry): Promise<AlertCheck> {
+	const { adapters, journal } = context;
+
+	function checkAlerts(state: JournalState, currentTime: number): AlertCheck {
+		const { firstWeekday } = adapters.system.getLocaleSettings();
+		const alerts = listEntryAlerts(state, entry, firstWeekday);
+		return {
+			dueAlerts: alerts.filter(({ helper }) => !isRateLimited(helper, currentTime)),
+			rateLimitedAlerts: alerts.filter(({ helper }) => isRateLimited(helper, currentTime)),
+		};
+	}
+
 	try {
 		return await runTransaction(
 			context,
 			(transaction) => {
 				const { state, currentTime } = transaction;
-				const alerts = findDueAlerts(state, entry, currentTime);
-				for (const { helper } of alerts) {
+				const check = checkAlerts(state, currentTime);
+				for (const { helper } of check.dueAlerts) {
 					transaction.putRow('helpers', { ...helper, lastFiredAt: currentTime });
 				}
-				return alerts;
+				return check;
 			},
-			{ allowsPartialLoad: true },
+			{ allowsPartialLoad: !hasPeriodAlert(journal.store.getState(), entry.topicId) },
 		);
 	} catch {
-		const { adapters, journal } = context;
-		return findDueAlerts(journal.store.getState(), entry, adapters.clock.getTime());
+		return checkAlerts(journal.store.getState(), adapters.clock.getTime());
 	}
 }
 
@@ -46,19 +73,9 @@ async function showNotification(notifications: Notifications, entryId: string): 
  * the matching alerts that no notification reported, rate-limited ones included, which the caller
  * must show. Never rejects.
  */
-export async function fireEntryAlerts(
-	context: ServiceContext,
-	savedEntry: Entry,
-): Promise<Alert[]> {
-	const entry = {
-		...savedEntry,
-		values: getEntryValues(context.journal.store.getState(), savedEntry),
-	};
-	const dueAlerts = await recordDueAlerts(context, entry);
+export async function fireEntryAlerts(context: ServiceContext, entry: Entry): Promise<Alert[]> {
+	const { dueAlerts, rateLimitedAlerts } = await recordDueAlerts(context, entry);
 	const isNotified =
 		dueAlerts.length > 0 && (await showNotification(context.adapters.notifications, entry.id));
-	const notifiedIds = isNotified ? dueAlerts.map(({ helper }) => helper.id) : [];
-	return findMatchingAlerts(context.journal.store.getState(), entry).filter(
-		({ helper }) => !notifiedIds.includes(helper.id),
-	);
+	return isNotified ? rateLimitedAlerts : [...dueAlerts, ...rateLimitedAlerts];
 }

@@ -6,7 +6,7 @@ import type { Transaction } from '@/stores/transaction';
 function expireFutureRateLimits(transaction: Transaction): void {
 	const { currentTime } = transaction;
 	for (const helper of transaction.getRows('helpers')) {
-		if (helper.kind !== 'alert' || (helper.lastFiredAt ?? 0) <= currentTime) continue;
+		if ((helper.lastFiredAt ?? 0) <= currentTime) continue;
 		transaction.putRow('helpers', {
 			...helper,
 			lastFiredAt: currentTime - MIN_ALERT_INTERVAL_MS,

@@ -3,9 +3,12 @@ import { group } from 'd3-array';
 import type { Rows } from '@/db/schema';
 import type { Backup, BackupEntry } from '@/domain/backup/backup-format';
 import { mergeTopics } from '@/domain/backup/merge-topics';
+import type { Helper } from '@/domain/helper';
 import { validateHelper } from '@/domain/helpers/validate-helper';
 import { isNewerVersion } from '@/domain/record-version';
 import { findReminderError } from '@/domain/reminders/validate-reminder';
+import { findTarget } from '@/domain/targets/topic-targets';
+import { validateTarget } from '@/domain/targets/validate-target';
 import type { Topic } from '@/domain/topic';
 import { renameDuplicateTopics } from '@/services/topic/topic-names';
 import { getTopicEntryList } from '@/stores/selectors';
@@ -69,6 +72,17 @@ function isNewer(
 	return !savedRow || isNewerVersion(row, savedRow, transaction.currentTime);
 }
 
+/** Of two targets that were set separately for one column, the newer remains. */
+function putHelper(transaction: Transaction, helper: Helper): void {
+	const savedTarget =
+		helper.kind === 'target' && findTarget(transaction.getRows('helpers'), helper);
+	if (savedTarget && savedTarget.id !== helper.id) {
+		if (!isNewerVersion(helper, savedTarget, transaction.currentTime)) return;
+		transaction.removeRow('helpers', savedTarget.id);
+	}
+	transaction.putRow('helpers', helper);
+}
+
 export function putHelpers(
 	transaction: Transaction,
 	{ helpers }: Backup,
@@ -76,11 +90,16 @@ export function putHelpers(
 ): void {
 	for (const helper of helpers) {
 		if (!isNewer(transaction, 'helpers', helper)) continue;
-		transaction.putRow('helpers', { ...helper, topicId: getTopicId(helper.topicId) });
+		putHelper(transaction, { ...helper, topicId: getTopicId(helper.topicId) });
 	}
 	transaction.removeMatchingRows('helpers', (helper) => {
 		const topic = transaction.findRow('topics', helper.topicId);
-		return !topic || validateHelper(helper, topic).length > 0;
+		if (!topic) return true;
+		const errors =
+			helper.kind === 'target'
+				? validateTarget(helper, topic)
+				: validateHelper(helper, topic);
+		return errors.length > 0;
 	});
 }
 

@@ -1,5 +1,5 @@
 import { InvalidInputError } from '@/domain/errors';
-import type { Helper, HelperInput } from '@/domain/helper';
+import type { HelperInput, WindowHelper } from '@/domain/helper';
 import { getRetainedFiredAt } from '@/domain/helpers/alert';
 import { validateHelper } from '@/domain/helpers/validate-helper';
 import { getNextVersion } from '@/domain/record-version';
@@ -12,7 +12,7 @@ export function saveHelper(
 	context: ServiceContext,
 	input: HelperInput,
 	helperId?: string,
-): Promise<Helper> {
+): Promise<WindowHelper> {
 	return runTransaction(context, (transaction) => {
 		const errors = validateHelper(input, transaction.getRow('topics', input.topicId));
 		if (errors.length > 0) throw new InvalidInputError('helper', errors);
@@ -22,7 +22,7 @@ export function saveHelper(
 			id: helperId ?? transaction.createUuid(),
 			...getNextVersion(savedHelper, transaction.currentTime),
 		};
-		const helper: Helper =
+		const helper: WindowHelper =
 			input.kind === 'alert'
 				? { ...input, ...metadata, lastFiredAt: getRetainedFiredAt(input, savedHelper) }
 				: { ...input, ...metadata };

@@ -2,6 +2,7 @@ import type { CollectionName, Rows } from '@/db/schema';
 import { mergeTopics } from '@/domain/backup/merge-topics';
 import { getRowId } from '@/domain/community/community';
 import type { Destination } from '@/domain/sharing/destination';
+import { findTarget } from '@/domain/targets/topic-targets';
 import { findIdentity, getTopicEntryList } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 
@@ -62,6 +63,11 @@ const RESOLVERS: { readonly [Name in CollectionName]?: RowResolver<Rows[Name]> }
 		},
 	drafts: (recovered, saved, transaction) =>
 		recovered.isNew && transaction.findRow('entries', recovered.id)
+			? saved
+			: (saved ?? recovered),
+	// The user may have set the column's target again.
+	helpers: (recovered, saved, transaction) =>
+		recovered.kind === 'target' && findTarget(transaction.getRows('helpers'), recovered)
 			? saved
 			: (saved ?? recovered),
 	// `rebuildOutbox` has replaced the items.

@@ -38,9 +38,25 @@ function convertDraft(draft: EntryDraft, conversion: UnitConversion): EntryDraft
 }
 
 function convertHelper(helper: Helper, conversion: UnitConversion): Helper {
-	if (helper.topicId !== conversion.topicId || helper.kind !== 'alert') return helper;
-	const value = convertColumnValue(conversion, helper.fieldId, helper.threshold.value);
-	return { ...helper, threshold: { ...helper.threshold, value } };
+	if (helper.topicId !== conversion.topicId) return helper;
+	const convertValue = (value: number): number =>
+		convertColumnValue(conversion, helper.fieldId, value);
+	switch (helper.kind) {
+		case 'alert':
+			return {
+				...helper,
+				threshold: { ...helper.threshold, value: convertValue(helper.threshold.value) },
+			};
+		case 'target':
+			return {
+				...helper,
+				min: helper.min === undefined ? undefined : convertValue(helper.min),
+				max: helper.max === undefined ? undefined : convertValue(helper.max),
+			};
+		case 'stat':
+		case 'trend':
+			return helper;
+	}
 }
 
 /** A layout remembers the file's units, which only relabelling declares to be wrong. */

@@ -3,6 +3,7 @@ import { getNextVersion } from '@/domain/record-version';
 import { mapDraftValues } from '@/domain/repair/map-draft-values';
 import {
 	renameInTopic,
+	renameText,
 	renameValues,
 	type TextRename,
 	validateRename,
@@ -11,8 +12,19 @@ import { TimeSlicer } from '@/domain/time-slicer';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { getTopicEntryList } from '@/stores/selectors';
+import type { Transaction } from '@/stores/transaction';
 
 import { putEntryValues } from './put-entry-values';
+
+function renameInHelpers(transaction: Transaction, topicId: string, rename: TextRename): void {
+	for (const helper of transaction.getRows('helpers')) {
+		if (helper.topicId !== topicId || helper.kind === 'target' || !helper.entryName) continue;
+		const entryName = renameText(rename, helper.entryName);
+		if (entryName === helper.entryName) continue;
+		const version = getNextVersion(helper, transaction.currentTime);
+		transaction.putRow('helpers', { ...helper, entryName, ...version });
+	}
+}
 
 /** Renames or merges a text value in every own row of a topic that holds it, or changes nothing. */
 export function renameTextValue(
@@ -30,6 +42,7 @@ export function renameTextValue(
 			...renameInTopic(rename, topic),
 			...getNextVersion(topic, currentTime),
 		});
+		if (rename.field.isEntryName) renameInHelpers(transaction, topicId, rename);
 		for (const draft of transaction.getRows('drafts')) {
 			if (draft.topicId !== topicId) continue;
 			transaction.putRow(

@@ -6,7 +6,7 @@ import type { ServiceContext } from '@/services/service-context';
 
 import { insertTopic } from './topic-service';
 
-/** Copies a topic and its helpers under new ids. Entries, reminders and sharing are not copied. */
+/** Copies a topic with its helpers and targets under new ids. Entries, reminders and sharing are not copied. */
 export function duplicateTopic(context: ServiceContext, topicId: string): Promise<Topic> {
 	return runTransaction(context, (transaction) => {
 		const { createUuid, currentTime } = transaction;
@@ -30,7 +30,7 @@ export function duplicateTopic(context: ServiceContext, topicId: string): Promis
 			transaction.putRow('helpers', {
 				...helper,
 				...firstVersion,
-				...(helper.kind === 'alert' && { lastFiredAt: undefined }),
+				lastFiredAt: undefined,
 				id: createUuid(),
 				topicId: copy.id,
 				fieldId: getNewId(helper.fieldId),

@@ -1,4 +1,5 @@
 import { InvalidInputError } from '@/domain/errors';
+import { findHelperColumn } from '@/domain/helpers/helper-columns';
 import { getNextVersion } from '@/domain/record-version';
 import { findLockedFieldErrors, renewRedefinedFieldIds } from '@/domain/revise-topic';
 import type { Topic, TopicInput } from '@/domain/topic';
@@ -63,11 +64,10 @@ export function updateTopic(
 			unitChanges: savedTopic.unitChanges,
 			...getNextVersion(savedTopic, transaction.currentTime),
 		};
-		const fieldIds = new Set([...topic.fields, ...topic.formulas].map(({ id }) => id));
 		transaction.putRow('topics', topic);
 		transaction.removeMatchingRows(
 			'helpers',
-			(helper) => helper.topicId === topicId && !fieldIds.has(helper.fieldId),
+			(helper) => helper.topicId === topicId && !findHelperColumn(topic, helper),
 		);
 		return topic;
 	});

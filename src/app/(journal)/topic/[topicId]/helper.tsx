@@ -20,13 +20,16 @@ export default function HelperScreen(): ReactNode {
 	const [helper] = useState(useJournal((state) => state.helpers.get(helperId ?? '')));
 	if (!topic) return <NotFoundScreen title="Topic not found" />;
 
+	const newKind = kind === 'alert' ? kind : 'stat';
 	const column = helper
-		? findHelperColumn(topic, helper.fieldId)
-		: findDefaultHelperColumn(topic);
-	if (!column || (helperId && !helper)) return <NotFoundScreen title="Helper not found" />;
+		? findHelperColumn(topic, helper)
+		: findDefaultHelperColumn(topic, newKind);
+	if (!column || (helperId && !helper) || helper?.kind === 'target') {
+		return <NotFoundScreen title="Helper not found" />;
+	}
 
 	const initialDraft = helper
 		? convertHelperToDraft(helper, column, locale)
-		: createHelperDraft(kind === 'alert' ? kind : 'stat', column);
+		: createHelperDraft(newKind, column);
 	return <HelperEditor topic={topic} initialDraft={initialDraft} savedHelper={helper} />;
 }
