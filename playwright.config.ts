@@ -1,17 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-function findChromiumPath(): string {
-	const directories = process.env.PATH?.split(path.delimiter) ?? [];
-	const executablePath = directories
-		.map((directory) => path.join(directory, 'chromium'))
-		.find(existsSync);
-	if (!executablePath)
-		throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
-	return executablePath;
-}
+import { findChromiumPath } from './dev/find-chromium-path';
 
 const exportServer = {
 	command: 'npm run export:preview && node dev/serve-export.js',
@@ -47,6 +36,6 @@ export default defineConfig({
 		timezoneId: 'Europe/London',
 		actionTimeout: 20_000,
 		screenshot: 'only-on-failure',
-		launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath() },
+		launchOptions: { executablePath: findChromiumPath() },
 	},
 });

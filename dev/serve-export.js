@@ -4,10 +4,11 @@ const path = require('node:path');
 
 const sirv = require('sirv');
 
+const { addPdfRoute } = require('./pdf-route');
 const { addTesseractRoutes } = require('./tesseract-routes');
 
 const serveFiles = sirv(path.join(__dirname, 'dist'), { single: true, etag: true });
-const server = createServer(addTesseractRoutes(serveFiles));
+const server = createServer(addPdfRoute(addTesseractRoutes(serveFiles)));
 
 server.listen(0, '127.0.0.1', () => {
 	console.log(`Serving the preview at http://127.0.0.1:${server.address().port}`);

@@ -17,6 +17,7 @@ import { createPreviewKeyValueStorage } from './key-value-storage';
 import { createPreviewNearbyTransport } from './nearby/preview-nearby-transport';
 import { createPreviewNetwork } from './network';
 import { createPreviewNotifications, type PreviewNotifications } from './notifications';
+import { createPreviewPrinter } from './printer';
 import { createPreviewSecureStorage } from './secure-storage';
 import { createPreviewSystem } from './system';
 import { createPreviewTextRecognizer } from './text-recognizer';
@@ -70,6 +71,7 @@ export function createPreviewAdapters(
 		}),
 		network: createPreviewNetwork(deviceName, answerStore),
 		notifications: createPreviewNotifications(deviceName, answerStore),
+		printer: createPreviewPrinter(fileSystem),
 		secureStorage: createPreviewSecureStorage(databases.secrets),
 		shareSheet: { shareFile: (fileUri) => downloadFile(fileSystem, fileUri) },
 		system,

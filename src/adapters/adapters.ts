@@ -17,6 +17,7 @@ import type { KeyValueStorage } from './key-value-storage';
 import type { NearbyTransport } from './nearby-transport';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
+import type { Printer } from './printer';
 import type { SecureStorage } from './secure-storage';
 import type { ShareSheet } from './share-sheet';
 import type { System } from './system';
@@ -43,6 +44,7 @@ export interface Adapters {
 	readonly nearbyTransport: NearbyTransport;
 	readonly network: Network;
 	readonly notifications: Notifications;
+	readonly printer: Printer;
 	readonly secureStorage: SecureStorage;
 	readonly shareSheet: ShareSheet;
 	readonly system: System;

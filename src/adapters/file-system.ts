@@ -1,9 +1,10 @@
-/** The subdirectories of the cache directory to which the camera and the pickers write. */
-export const PICKER_DIRECTORY_NAMES = [
+/** The subdirectories of the cache directory to which the camera, pickers and printer write. */
+export const OUTPUT_DIRECTORY_NAMES = [
 	'Camera',
 	'DocumentPicker',
 	'ImageManipulator',
 	'ImagePicker',
+	'Print',
 ];
 
 /** App-private files. A child's URI is `${directoryUri}/${encodeURIComponent(name)}`. */

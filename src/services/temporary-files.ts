@@ -1,5 +1,5 @@
 import type { Adapters } from '@/adapters/adapters';
-import { PICKER_DIRECTORY_NAMES } from '@/adapters/file-system';
+import { OUTPUT_DIRECTORY_NAMES } from '@/adapters/file-system';
 
 /** Start-up empties this directory. */
 export function getTemporaryRootUri({ fileSystem }: Adapters): string {
@@ -28,7 +28,7 @@ export async function listTemporaryUris(adapters: Adapters): Promise<string[]> {
 	const { cacheDirectoryUri } = adapters.fileSystem;
 	const directoryUris = [
 		getTemporaryRootUri(adapters),
-		...PICKER_DIRECTORY_NAMES.map((name) => `${cacheDirectoryUri}/${name}`),
+		...OUTPUT_DIRECTORY_NAMES.map((name) => `${cacheDirectoryUri}/${name}`),
 	];
 	const childUris = await Promise.all(directoryUris.map((uri) => listChildUris(adapters, uri)));
 	return childUris.flat();

@@ -15,6 +15,7 @@ import { createFakeKeyValueStorage } from './fake-key-value-storage';
 import { createFakeNearbyNetwork } from './fake-nearby-network';
 import { createFakeNetwork } from './fake-network';
 import { createFakeNotifications } from './fake-notifications';
+import { createFakePrinter } from './fake-printer';
 import { createFakeSecureStorage } from './fake-secure-storage';
 import { createFakeSystem } from './fake-system';
 import { createFakeZipArchive } from './fake-zip-archive';
@@ -52,6 +53,7 @@ export function createFakeAdapters({
 		nearbyTransport,
 		network: createFakeNetwork(nearbyTransport.host),
 		notifications: createFakeNotifications(),
+		printer: createFakePrinter(fileSystem),
 		secureStorage: createFakeSecureStorage(),
 		shareSheet: { shareFile: jest.fn(async () => undefined) },
 		system,

@@ -16,6 +16,7 @@ import { createNativeHaptics } from './native-haptics';
 import { createNativeImages } from './native-images';
 import { createNativeNetwork } from './native-network';
 import { createNativeNotifications } from './native-notifications';
+import { createNativePrinter } from './native-printer';
 import { createNativeSecureStorage } from './native-secure-storage';
 import { createNativeShareSheet } from './native-share-sheet';
 import { createNativeSystem } from './native-system';
@@ -48,6 +49,7 @@ export function createNativeAdapters(): Adapters {
 		nearbyTransport: createNativeNearbyTransport(),
 		network: createNativeNetwork(),
 		notifications: createNativeNotifications(),
+		printer: createNativePrinter(),
 		secureStorage: createNativeSecureStorage(),
 		shareSheet: createNativeShareSheet(),
 		system,

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { type TextProps, useWindowDimensions, View } from 'react-native';
 
 import { Text, type Tone } from '@/components/ui/text';
+import { formatTick } from '@/domain/chart/format-tick';
 import { createTimeTicks } from '@/domain/chart/time-axis';
 import type { Column } from '@/domain/columns';
-import { formatValueText } from '@/domain/format/value-format';
 import type { BarUnit, TimeInterval } from '@/domain/series/period';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -43,12 +43,6 @@ interface ValueAxisLabelsProps {
 export function ValueAxisLabels({ ticks, column, scales }: ValueAxisLabelsProps): ReactNode {
 	const formatter = useFormatter();
 
-	function formatTick(tick: number): string {
-		return column.type === 'duration' && tick !== 0
-			? formatValueText(formatter, { ...column, unit: undefined }, tick)
-			: formatter.formatNumber(tick);
-	}
-
 	// Each label's margin cancels its height. Unlike absolute ones, they set the column's width.
 	return (
 		<View>
@@ -62,7 +56,7 @@ export function ValueAxisLabels({ ticks, column, scales }: ValueAxisLabelsProps)
 						marginBottom: -LABEL_HEIGHT,
 					}}
 				>
-					<ChartLabel>{formatTick(tick)}</ChartLabel>
+					<ChartLabel>{formatTick(formatter, column, tick)}</ChartLabel>
 				</View>
 			))}
 		</View>
