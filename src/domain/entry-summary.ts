@@ -28,7 +28,7 @@ function getSummaryPriority({ headlineFieldIds }: TopicSnapshot, column: Column)
  * that order. If it has none of them, it prefers the headline, then values calculated from the
  * headline, then numeric ones, in field order.
  */
-export function getSummaryValues(topic: TopicSnapshot, values: FieldValues): ColumnValue[] {
+function selectSummaryValues(topic: TopicSnapshot, values: FieldValues): ColumnValue[] {
 	const columns = getColumns(topic).filter(({ isEntryName }) => !isEntryName);
 	const columnValues = getColumnValues(columns, values);
 	const { cardFieldIds = [] } = 'formulas' in topic ? topic : {};
@@ -43,6 +43,23 @@ export function getSummaryValues(topic: TopicSnapshot, values: FieldValues): Col
 		)
 		.slice(0, MAX_CARD_VALUE_COUNT);
 	return columnValues.filter((columnValue) => selectedValues.includes(columnValue));
+}
+
+/** Returns the values that represent an entry. That of `featuredFieldId` displaces the last one. */
+export function getSummaryValues(
+	topic: TopicSnapshot,
+	values: FieldValues,
+	featuredFieldId?: string,
+): ColumnValue[] {
+	const summaryValues = selectSummaryValues(topic, values);
+	if (!featuredFieldId || summaryValues.some(({ column }) => column.id === featuredFieldId)) {
+		return summaryValues;
+	}
+	const featuredValues = getColumnValues(
+		getColumns(topic).filter(({ id, isEntryName }) => id === featuredFieldId && !isEntryName),
+		values,
+	);
+	return [...summaryValues.slice(0, MAX_CARD_VALUE_COUNT - featuredValues.length), ...featuredValues];
 }
 
 function listWords(text: string): string[] {

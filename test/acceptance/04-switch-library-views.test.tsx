@@ -142,7 +142,7 @@ test('exports only the current results', async () => {
 	await openLibrary();
 	await filterByCoffee();
 
-	await pressButton('Export results as CSV');
+	await pressButton('Select or export');
 	await pressButton('Save as a file');
 
 	expect(await screen.findByText('3 entries exported')).toBeOnTheScreen();

@@ -89,7 +89,7 @@ test('the member search keeps its focus while its results change', async ({
 test('scrolling the Library by hand ends typing in its search', async ({ openPhone }) => {
 	const { page } = await openPhone({ sampleData: '1000-entries', path: '/library' });
 	const searchInput = page.getByPlaceholder('Search entries');
-	await expect(page.getByRole('button', { name: 'Export results as CSV' })).toBeVisible();
+	await expect(page.getByRole('button', { name: 'Select or export' })).toBeVisible();
 	await searchInput.click();
 
 	await page.mouse.move(200, 600);

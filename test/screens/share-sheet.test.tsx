@@ -5,7 +5,7 @@ import { createTestDevice } from '@test/support/test-device';
 
 describe.each([
 	['a backup', '/settings', [/^Share backup/], /tare-backup-2027-01-09\.zip$/],
-	['a CSV file', '/library', ['Export results as CSV', 'Share with another app'], /\.csv$/],
+	['a CSV file', '/library', ['Select or export', 'Share with another app'], /\.csv$/],
 ])('sharing %s', (_description, route, buttonNames, expectedName) => {
 	async function shareExport(confirmResult = 'confirmed') {
 		const device = await createTestDevice();

@@ -78,12 +78,12 @@ describe('the editor', () => {
 		expect(getOnlyTopic(device)).toEqual(topic);
 	});
 
-	test('explains that the type and unit are fixed once there are entries', async () => {
+	test('explains that the type is fixed once there are entries', async () => {
 		await openEditor([18]);
 
 		expandField('Dose');
 
-		expect(screen.getByText(/the type and unit are fixed/)).toBeOnTheScreen();
+		expect(screen.getByText(/the type is fixed/)).toBeOnTheScreen();
 		expect(screen.queryByLabelText('Unit')).toBeNull();
 	});
 

@@ -81,7 +81,7 @@ test('restoring a copy', async ({ openPhone }) => {
 
 test('the export menu, and a link to an unknown topic', async ({ openPhone }) => {
 	const phone = await openPhone({ sampleData: 'year', path: '/library' });
-	await pressButton(phone.page, 'Export results as CSV');
+	await pressButton(phone.page, 'Select or export');
 	await captureScreen(phone.page, 'library-export-menu');
 
 	await phone.restartApp('/entry/new?topic=Tea');

@@ -101,7 +101,7 @@ test('library during the background load', async ({ openPhone }) => {
 
 test('failed search', async ({ openPhone }) => {
 	const { page, evaluateInJournal } = await openPhone({ sampleData: 'year', path: '/library' });
-	await expect(page.getByRole('button', { name: 'Export results as CSV' })).toBeVisible();
+	await expect(page.getByRole('button', { name: 'Select or export' })).toBeVisible();
 	await evaluateInJournal(({ store }) => {
 		store.getState().entryList.getAll = () => {
 			throw new RangeError('out of memory');

@@ -14,12 +14,12 @@ import type { Topic } from '@/domain/topic';
 import { useJournal } from '@/hooks/use-journal';
 import { useReminders } from '@/hooks/use-reminders';
 import { useSheetItem } from '@/hooks/use-sheet-item';
-import { useTopics } from '@/hooks/use-topics';
+import { useActiveTopics } from '@/hooks/use-topics';
 
 import { AddToTopicRow } from './add-to-topic-row';
 
 export function AllRemindersSection(): ReactNode {
-	const topics = useTopics();
+	const topics = useActiveTopics();
 	const topicById = useJournal((state) => state.topics);
 	const reminders = useReminders();
 	const { item: selectedTopic, openSheet, sheetProps } = useSheetItem<Topic>();

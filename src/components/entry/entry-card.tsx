@@ -16,11 +16,12 @@ interface EntryCardProps {
 	readonly entry: Entry;
 	/** The time in a list that is grouped by day, and otherwise the date. */
 	readonly timeText: string;
+	readonly featuredFieldId?: string;
 	readonly onLongPress?: () => void;
 }
 
 /** A stored entry. Pressing it opens Entry detail. */
-export function EntryCard({ entry, timeText, onLongPress }: EntryCardProps): ReactNode {
+export function EntryCard({ entry, timeText, featuredFieldId, onLongPress }: EntryCardProps): ReactNode {
 	const adapters = useAdapters();
 	const topic = useJournal((state) => findEntryTopic(state, entry));
 	const values = useEntryValues(entry);
@@ -32,6 +33,7 @@ export function EntryCard({ entry, timeText, onLongPress }: EntryCardProps): Rea
 		<ReadingCard
 			topic={topic}
 			values={values}
+			featuredFieldId={featuredFieldId}
 			caption={{ ...getEntryCaption(entry), timeText }}
 			note={getSummaryNote(topic, entry.values, entry.rawText)}
 			photoUri={entry.photoFileName ? getPhotoUri(adapters, entry.photoFileName) : undefined}

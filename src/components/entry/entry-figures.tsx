@@ -15,13 +15,15 @@ import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 interface EntryFiguresProps {
 	readonly topic: TopicSnapshot;
 	readonly values: FieldValues;
+	/** A field or formula to show even if it is not among the summary values. */
+	readonly featuredFieldId?: string;
 	readonly tone?: Tone;
 }
 
 /** An entry's summary values, side by side. */
-export function EntryFigures({ topic, values, tone }: EntryFiguresProps): ReactNode {
+export function EntryFigures({ topic, values, featuredFieldId, tone }: EntryFiguresProps): ReactNode {
 	const formatter = useFormatter();
-	const summaryValues = getSummaryValues(topic, values);
+	const summaryValues = getSummaryValues(topic, values, featuredFieldId);
 	if (summaryValues.length === 0) return null;
 
 	return (

@@ -29,6 +29,7 @@ export function ViewDataBadge(): ReactNode {
 interface ReadingCardProps {
 	readonly topic: TopicSnapshot;
 	readonly values: FieldValues;
+	readonly featuredFieldId?: string;
 	readonly caption: EntryCaption;
 	readonly note?: string;
 	readonly photoUri?: string;
@@ -43,6 +44,7 @@ interface ReadingCardProps {
 export function ReadingCard({
 	topic,
 	values,
+	featuredFieldId,
 	caption,
 	note,
 	photoUri,
@@ -65,7 +67,7 @@ export function ReadingCard({
 					entryName={getEntryName(topic, values)}
 					caption={caption}
 				/>
-				<EntryFigures topic={topic} values={values} />
+				<EntryFigures topic={topic} values={values} featuredFieldId={featuredFieldId} />
 				{note !== undefined && (
 					<Text variant="smallNote" tone="muted" numberOfLines={onPress ? 2 : undefined}>
 						{note}

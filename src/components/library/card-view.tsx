@@ -8,7 +8,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import { PAGE_ENTRY_COUNT, ResultList, type ResultViewProps } from './result-list';
 
-export function CardView({ result, headerLayout }: ResultViewProps): ReactNode {
+export function CardView({ result, headerLayout, onLongPress }: ResultViewProps): ReactNode {
 	const { query, currentTime } = result.request;
 	const { formatShortDate, formatTime } = useFormatter();
 	const [entryLimit, setEntryLimit] = useQueryState(query, PAGE_ENTRY_COUNT);
@@ -21,6 +21,8 @@ export function CardView({ result, headerLayout }: ResultViewProps): ReactNode {
 				<EntryCard
 					entry={entry}
 					timeText={`${dateText}, ${formatTime(entry.measuredAt)}`}
+					featuredFieldId={query.sortOrder.field?.fieldId}
+					onLongPress={() => onLongPress(entry)}
 				/>
 			</View>
 		);

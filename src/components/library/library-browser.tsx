@@ -39,6 +39,7 @@ export function LibraryBrowser(): ReactNode {
 		(libraryView: Settings['libraryView']) => updateSettings(services, { libraryView }),
 		'Couldn’t change the view',
 	);
+	const filterPills = <FilterPills query={query} updateQuery={updateQuery} onOpenSheet={setSheetName} />;
 
 	return (
 		<View className="flex-1 overflow-hidden">
@@ -66,11 +67,7 @@ export function LibraryBrowser(): ReactNode {
 						onFocus={library.prepareSearch}
 						onOpenSheet={setSheetName}
 					/>
-					<FilterPills
-						query={query}
-						updateQuery={updateQuery}
-						onOpenSheet={setSheetName}
-					/>
+					{filterPills}
 					<SegmentedControl
 						accessibilityLabel="View"
 						segments={VIEW_SEGMENTS}
@@ -79,7 +76,7 @@ export function LibraryBrowser(): ReactNode {
 					/>
 				</View>
 			</CollapsingHeader>
-			<LibraryResults library={library} view={view} headerLayout={headerLayout} />
+			<LibraryResults library={library} view={view} headerLayout={headerLayout} filterPills={filterPills} />
 			<NewEntryButton scrollOffset={headerLayout.scrollOffset} />
 			<QuerySheets library={library} sheetName={sheetName} onChangeSheet={setSheetName} />
 		</View>

@@ -11,6 +11,7 @@ import type { Library } from '@/hooks/library/use-library';
 import { CardView } from './card-view';
 import { ResultList } from './result-list';
 import { ResultSkeleton } from './result-skeleton';
+import { SelectionScreen } from './selection/selection-screen';
 import { TableView } from './table/table-view';
 import { TimelineView } from './timeline/timeline-view';
 import type { HeaderLayout } from './use-header-layout';
@@ -60,13 +61,13 @@ function ResultMessage({ library, hasIcon }: ResultMessageProps): ReactNode {
 	);
 }
 
-interface LibraryResultsProps {
+interface ResultsProps {
 	readonly library: Library;
 	readonly view: Settings['libraryView'];
 	readonly headerLayout: HeaderLayout;
 }
 
-export function LibraryResults({ library, view, headerLayout }: LibraryResultsProps): ReactNode {
+function Results({ library, view, headerLayout }: ResultsProps): ReactNode {
 	const { query, result, status, updateQuery } = library;
 	if (!result || result.entryCount === 0 || status === 'failed') {
 		return (
@@ -75,18 +76,40 @@ export function LibraryResults({ library, view, headerLayout }: LibraryResultsPr
 			</ResultList>
 		);
 	}
+	const viewProps = { result, headerLayout, onLongPress: library.startSelection };
 	switch (view) {
 		case 'cards':
-			return <CardView result={result} headerLayout={headerLayout} />;
+			return <CardView {...viewProps} />;
 		case 'timeline':
-			return <TimelineView result={result} headerLayout={headerLayout} />;
+			return <TimelineView {...viewProps} />;
 		case 'table':
 			return (
 				<TableView
-					result={result}
-					headerLayout={headerLayout}
+					{...viewProps}
 					onSort={(sortOrder) => updateQuery({ sortOrder })}
 				/>
 			);
 	}
+}
+
+interface LibraryResultsProps extends ResultsProps {
+	/** Shown again above the list while entries are selected. */
+	readonly filterPills?: ReactNode;
+}
+
+export function LibraryResults({ filterPills, ...resultsProps }: LibraryResultsProps): ReactNode {
+	const { result, selectionStart, endSelection } = resultsProps.library;
+	return (
+		<>
+			<Results {...resultsProps} />
+			{result && selectionStart && (
+				<SelectionScreen
+					result={result}
+					firstEntry={selectionStart.firstEntry}
+					filterPills={filterPills}
+					onClose={endSelection}
+				/>
+			)}
+		</>
+	);
 }

@@ -13,6 +13,7 @@ import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/action-button';
 import { ListCell } from '@/components/ui/list-cell';
+import type { Entry } from '@/domain/entry';
 import type { LibraryQuery } from '@/domain/query/library-query';
 import type { QueryResult } from '@/domain/query/run-query';
 
@@ -29,6 +30,7 @@ const AnimatedFlashList = Animated.createAnimatedComponent(FlashList) as typeof 
 export interface ResultViewProps {
 	readonly result: QueryResult;
 	readonly headerLayout: HeaderLayout;
+	readonly onLongPress: (entry: Entry) => void;
 }
 
 export interface ResultListHandle {

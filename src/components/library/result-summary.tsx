@@ -1,5 +1,5 @@
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
@@ -10,11 +10,13 @@ import type { Library } from '@/hooks/library/use-library';
 import { useCsvExport } from '@/hooks/use-csv-export';
 import { useFormatter } from '@/hooks/use-formatter';
 
+import { createExportMenuItems } from './export-menu-items';
+
 /** The width of the page title plus the screen's padding, at the default and the largest size. */
 const RESERVED_WIDTHS = { default: 206, enlarged: 224 };
 
-/** The result count and the export button, which a spinner replaces while the count is stale. */
-export function ResultSummary({ result, status }: Library): ReactNode {
+/** The result count and its menu's button, which a spinner replaces while the count is stale. */
+export function ResultSummary({ result, status, startSelection }: Library): ReactNode {
 	const { formatCount } = useFormatter();
 	const csvExport = useCsvExport();
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -44,29 +46,25 @@ export function ResultSummary({ result, status }: Library): ReactNode {
 				</View>
 			) : (
 				<IconButton
-					icon={Download}
-					accessibilityLabel="Export results as CSV"
+					icon={EllipsisVertical}
+					accessibilityLabel="Select or export"
 					isDisabled={result.entryCount === 0}
 					onPress={() => setIsMenuOpen(true)}
 				/>
 			)}
 			{result && (
 				<MenuSheet
-					title="Export as CSV"
-					description="Anyone who has the file can read it."
+					title={formatCount(result.entryCount, 'entry', 'entries')}
 					isOpen={isMenuOpen}
 					onClose={() => setIsMenuOpen(false)}
 					items={[
 						{
-							icon: Download,
-							title: 'Save as a file',
-							onPress: () => csvExport.run(result.getAll(), 'save'),
+							icon: ListChecks,
+							title: 'Select entries',
+							description: 'Set a value, move or delete',
+							onPress: () => startSelection(),
 						},
-						{
-							icon: Share,
-							title: 'Share with another app',
-							onPress: () => csvExport.run(result.getAll(), 'share'),
-						},
+						...createExportMenuItems((method) => csvExport.run(result.getAll(), method)),
 					]}
 				/>
 			)}

@@ -41,6 +41,8 @@ export function ReminderRow({
 	const timeText = formatter.formatTime(getSampleTime(reminder));
 	const title = isTopicShown ? `${topic.name} at ${timeText}` : timeText;
 	const weekdayText = describeWeekdays(formatter, reminder);
+	const skipText = isSkipped ? 'The next one is skipped' : undefined;
+	const stateText = topic.archivedAt === undefined ? skipText : 'Paused while archived';
 
 	const toggleAction = useAsyncAction(async (enabled: boolean) => {
 		const input = { ...reminder, enabled };
@@ -57,7 +59,7 @@ export function ReminderRow({
 		<>
 			<SwitchRow
 				title={title}
-				description={isSkipped ? `${weekdayText}\nThe next one is skipped` : weekdayText}
+				description={stateText ? `${weekdayText}\n${stateText}` : weekdayText}
 				leading={
 					isTopicShown ? <TopicIcon topic={topic} /> : <Icon icon={Clock} tone="muted" />
 				}

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { FieldRepairButton } from '@/components/repair/field-repair-button';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { PillPicker } from '@/components/ui/pill-picker';
@@ -33,7 +34,7 @@ export function FieldEditor({
 	onRemove,
 	...inputProps
 }: FieldEditorProps): ReactNode {
-	const { draft, errors, onChange } = inputProps;
+	const { draft, field, errors, onChange } = inputProps;
 	const [areOptionsShown, setAreOptionsShown] = useState(isLocked);
 	const hasOptionError = OPTION_INPUT_NAMES.some((inputName) =>
 		findErrorMessage(errors, inputName, draft.id),
@@ -56,10 +57,10 @@ export function FieldEditor({
 				onChangeText={(name) => onChange({ name })}
 			/>
 			{isLocked ? (
-				<Notice icon={Lock}>
-					This topic has entries, so the type and unit are fixed. To use others, hide this
+				<><Notice icon={Lock}>
+					This topic has entries, so the type is fixed. To use another, hide this
 					field and add a new one.
-				</Notice>
+				</Notice><FieldRepairButton field={field} /></>
 			) : (
 				<>
 					<PillPicker
@@ -68,7 +69,7 @@ export function FieldEditor({
 						selectedValue={draft.type}
 						onSelect={selectType}
 					/>
-					{getTypeTraits(draft.type).hasUnit && <UnitField {...inputProps} />}
+					{getTypeTraits(draft.type).hasUnit && (<UnitField isOnCard text={draft.unitText} unit={field.unit} errorMessage={findErrorMessage(errors, 'unit', field.id)} onChangeText={(unitText) => onChange({ unitText })} />)}
 				</>
 			)}
 			{areOptionsShown && <FieldOptions {...inputProps} canBeRequired={canBeRequired} />}

@@ -7,9 +7,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { type Dimension, UNIT_CHOICE_GROUPS } from '@/domain/units/unit-choices';
 
-import type { FieldInputProps } from './field-input-props';
-import { findErrorMessage } from './topic-error-messages';
-
 const DIMENSION_LABELS: Readonly<Record<Dimension, string>> = {
 	mass: 'Weight',
 	volume: 'Volume',
@@ -22,28 +19,34 @@ const DIMENSION_LABELS: Readonly<Record<Dimension, string>> = {
 	power: 'Power',
 };
 
+interface UnitFieldProps {
+	readonly text: string;
+	/** The unit that `text` is saved as. */
+	readonly unit?: string;
+	readonly isOnCard?: boolean;
+	readonly errorMessage?: string;
+	readonly onChangeText: (text: string) => void;
+}
+
 /** A free-text unit, with a picker of the convertible ones. */
-export function UnitField({ draft, field, errors, onChange }: FieldInputProps): ReactNode {
+export function UnitField({ text, unit = '', ...inputProps }: UnitFieldProps): ReactNode {
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
-	const { unit = '' } = field;
 
 	function selectUnit(unitText: string): void {
 		setIsPickerOpen(false);
-		onChange({ unitText });
+		inputProps.onChangeText(unitText);
 	}
 
 	return (
 		<>
 			<TextField
-				isOnCard
+				{...inputProps}
 				label="Unit"
 				placeholder="None"
-				value={draft.unitText}
+				value={text}
 				autoCapitalize="none"
 				autoCorrect={false}
-				hint={unit === draft.unitText.trim() ? undefined : `Saved as ${unit}`}
-				errorMessage={findErrorMessage(errors, 'unit', field.id)}
-				onChangeText={(unitText) => onChange({ unitText })}
+				hint={unit === text.trim() ? undefined : `Saved as ${unit}`}
 				trailing={
 					<IconButton
 						icon={ChevronsUpDown}

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 
+import { useRepairMenuItems } from '@/components/repair/use-repair-menu-items';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import type { SheetControlProps } from '@/components/ui/sheet';
 import type { Topic } from '@/domain/topic';
@@ -20,6 +21,7 @@ interface TopicMenuProps extends SheetControlProps {
 
 export function TopicMenu({ topic, onConfirmDeletion, ...sheetProps }: TopicMenuProps): ReactNode {
 	const requestDeletion = useTopicDeletion();
+	const repairItems = useRepairMenuItems(topic);
 	const items: MenuItem[] = [
 		{
 			title: 'New entry',
@@ -41,6 +43,7 @@ export function TopicMenu({ topic, onConfirmDeletion, ...sheetProps }: TopicMenu
 			icon: FileSpreadsheet,
 			onPress: () => router.push(`/import?topicId=${topic.id}`),
 		},
+		...repairItems,
 		{
 			title: 'Delete topic',
 			icon: Trash,

@@ -29,6 +29,12 @@ export interface PillOption<Value> {
 	readonly accessibilityLabel?: string;
 }
 
+export function listNamedOptions(
+	items: readonly { readonly id: string; readonly name: string }[],
+): PillOption<string>[] {
+	return items.map(({ id, name }) => ({ value: id, label: name }));
+}
+
 interface PillPickerProps<Value> {
 	readonly title: string;
 	readonly options: readonly PillOption<Value>[];

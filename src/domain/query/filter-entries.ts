@@ -14,11 +14,12 @@ import { createValuePredicate } from './value-condition';
 type EntryPredicate = (entry: Entry) => boolean;
 
 /** Returns one predicate per filter, the cheapest first. */
-function createPredicates(
+async function createPredicates(
 	{ topicIds, origins, dateRange, timeRange, conditions }: LibraryQuery,
 	subset: EntrySubset,
 	currentTime: number,
-): EntryPredicate[] {
+	slicer: TimeSlicer,
+): Promise<EntryPredicate[]> {
 	const predicates: EntryPredicate[] = [];
 	if (dateRange) {
 		const { start, end } = getDateInterval(dateRange, currentTime);
@@ -30,7 +31,7 @@ function createPredicates(
 		const column = findColumn(subset.topics, condition);
 		if (!column) continue;
 		const isMatch = createValuePredicate(column, condition);
-		const getValue = createColumnLookup(subset, condition.topicId, column);
+		const getValue = await createColumnLookup(subset, condition.topicId, column, slicer);
 		predicates.push((entry) => entry.topicId !== condition.topicId || isMatch(getValue(entry)));
 	}
 	if (timeRange) predicates.push(({ measuredAt }) => isInTimeRange(measuredAt, timeRange));
@@ -45,7 +46,7 @@ export async function filterEntries(
 	slicer: TimeSlicer,
 ): Promise<readonly Entry[]> {
 	let remainingEntries = subset.entries;
-	for (const isMatch of createPredicates(query, subset, currentTime)) {
+	for (const isMatch of await createPredicates(query, subset, currentTime, slicer)) {
 		const matches: Entry[] = [];
 		await slicer.visitItems(remainingEntries, (entry) => {
 			if (isMatch(entry)) matches.push(entry);

@@ -1,8 +1,9 @@
 import { type Column, getColumns, getColumnValue, needsEarlierEntries } from '@/domain/columns';
 import type { Entry, EntryOrigin } from '@/domain/entry';
 import { getTypeTraits } from '@/domain/fields/field-behavior';
+import type { TimeSlicer } from '@/domain/time-slicer';
 import type { Topic } from '@/domain/topic';
-import { createValueLookup } from '@/domain/value-reader';
+import { createValueReader } from '@/domain/value-reader';
 import type { FieldValue, FieldType } from '@tare/protocol/field';
 
 import type { DateRange } from './date-range';
@@ -90,19 +91,22 @@ export function isTopicIncluded(topicIds: readonly string[], topicId: string): b
 }
 
 /** Returns a function that reads `column` from the entries of the topic `topicId`. */
-export function createColumnLookup(
+export async function createColumnLookup(
 	{ topics, allEntries }: EntrySubset,
 	topicId: string,
 	column: Column,
-): (entry: Entry) => FieldValue | undefined {
+	slicer: TimeSlicer,
+): Promise<(entry: Entry) => FieldValue | undefined> {
 	const topic = topics.get(topicId);
 	if (!topic || !needsEarlierEntries(column))
 		return ({ values }) => getColumnValue(column, values);
-	return createValueLookup(
-		topic,
-		column,
-		allEntries.filter((entry) => entry.topicId === topicId),
-	);
+
+	const readValue = createValueReader(topic, column);
+	const valueByEntry = new Map<Entry, FieldValue | undefined>();
+	await slicer.visitItems(allEntries.slice().reverse(), (entry) => {
+		if (entry.topicId === topicId) valueByEntry.set(entry, readValue(entry));
+	});
+	return (entry) => valueByEntry.get(entry);
 }
 
 export function findColumn(topics: TopicMap, field: FieldReference): Column | undefined {

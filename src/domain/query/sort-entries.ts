@@ -36,7 +36,7 @@ export async function sortEntries(
 		undefined,
 		isAscending ? compareAscending : compareDescending,
 	);
-	const getValue = createColumnLookup(subset, field.topicId, column);
+	const getValue = await createColumnLookup(subset, field.topicId, column, slicer);
 	const entriesWithoutValue: Entry[] = [];
 	await slicer.visitItems(entries, (entry) => {
 		const key = entry.topicId === field.topicId ? getSortKey(getValue(entry)) : undefined;

@@ -7,6 +7,7 @@ import {
 	removeDuplicateTexts,
 	splitChoices,
 } from '@/domain/fields/choices';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { TimeSlicer } from '@/domain/time-slicer';
 import type { Topic } from '@/domain/topic';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
@@ -26,6 +27,10 @@ export type RenameError =
 export interface TextValue {
 	readonly text: string;
 	readonly entries: readonly Entry[];
+}
+
+export function listTextFields({ fields }: Topic): FieldDef[] {
+	return fields.filter(({ type }) => getTypeTraits(type).isText);
 }
 
 export function validateRename({ field, oldText, newText }: TextRename): RenameError | undefined {

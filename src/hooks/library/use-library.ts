@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Entry } from '@/domain/entry';
 import { DEFAULT_QUERY, type LibraryQuery, pruneQuery } from '@/domain/query/library-query';
 import {
 	createDefaultResult,
@@ -28,6 +29,10 @@ export interface Library extends QueryControls {
 	readonly status: 'pending' | 'failed' | 'complete';
 	/** Starts building the search index, ahead of the first keystroke. */
 	readonly prepareSearch: () => void;
+	/** Present while the user selects entries. */
+	readonly selectionStart?: { readonly firstEntry?: Entry };
+	readonly startSelection: (firstEntry?: Entry) => void;
+	readonly endSelection: () => void;
 }
 
 type JournalSnapshot = Pick<JournalState, 'entryList' | 'topics' | 'isFullyLoaded'>;
@@ -70,6 +75,7 @@ export function useLibrary(topicId?: string): Library {
 	const [indexCache] = useState(() => new SearchIndexCache());
 	const [result, setResult] = useState(isFullyLoaded ? createDefaultResult(request) : undefined);
 	const [failedRequest, setFailedRequest] = useState<QueryRequest>();
+	const [selectionStart, setSelectionStart] = useState<Library['selectionStart']>();
 	const isComplete = result?.request === request;
 
 	useEffect(() => {
@@ -103,5 +109,5 @@ export function useLibrary(topicId?: string): Library {
 
 	const incompleteStatus = failedRequest === request ? 'failed' : 'pending';
 	const status = isComplete ? 'complete' : incompleteStatus;
-	return { query, updateQuery, result, status, prepareSearch };
+	return { query, updateQuery, result, status, prepareSearch, selectionStart, startSelection: (firstEntry) => setSelectionStart({ firstEntry }), endSelection: () => setSelectionStart(undefined) };
 }

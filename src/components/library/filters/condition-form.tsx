@@ -1,9 +1,9 @@
-import { formatISO } from 'date-fns/formatISO';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
+import { describeExpectedValue } from '@/components/entry/value-error-message';
 import { Button } from '@/components/ui/button';
-import { PillPicker } from '@/components/ui/pill-picker';
+import { listNamedOptions, PillPicker } from '@/components/ui/pill-picker';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { type Column, getColumns, getHeadlineColumns } from '@/domain/columns';
 import { parseFieldInput } from '@/domain/parser/field-input';
@@ -18,20 +18,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useTopics } from '@/hooks/use-topics';
 
 import { getOperatorLabel } from './filter-text';
-import { OperandInput } from './operand-input';
-
-function getInitialText({ type }: Column, currentTime: number): string {
-	switch (type) {
-		case 'date':
-			return formatISO(currentTime, { representation: 'date' });
-		case 'bool':
-			return 'yes';
-		case 'number':
-		case 'duration':
-		case 'text':
-			return '';
-	}
-}
+import { getInitialOperandText, OperandInput } from './operand-input';
 
 interface ComparisonFieldsProps {
 	readonly column: Column;
@@ -43,7 +30,7 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 	const { locale } = useFormatter();
 	const operators = OPERATORS_BY_TYPE[column.type];
 	const [operator, setOperator] = useState(operators[0]);
-	const [text, setText] = useState(() => getInitialText(column, clock.getTime()));
+	const [text, setText] = useState(() => getInitialOperandText(column, clock.getTime()));
 	const [rejectedText, setRejectedText] = useState<string>();
 	const inputRef = useRef<TextInput>(null);
 
@@ -79,7 +66,7 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 					ref={inputRef}
 					column={column}
 					text={text}
-					isInvalid={text === rejectedText}
+					errorMessage={text === rejectedText ? describeExpectedValue(column) : undefined}
 					onChange={setText}
 					onSubmit={handleSubmit}
 				/>
@@ -111,7 +98,7 @@ export function ConditionForm({ topicIds, onSubmit }: ConditionFormProps): React
 			{topics.length > 1 && (
 				<PillPicker
 					title="Topic"
-					options={topics.map(({ id, name }) => ({ value: id, label: name }))}
+					options={listNamedOptions(topics)}
 					selectedValue={topic.id}
 					onSelect={setTopicId}
 				/>
@@ -120,7 +107,7 @@ export function ConditionForm({ topicIds, onSubmit }: ConditionFormProps): React
 				<>
 					<PillPicker
 						title="Field"
-						options={columns.map(({ id, name }) => ({ value: id, label: name }))}
+						options={listNamedOptions(columns)}
 						selectedValue={column.id}
 						onSelect={setFieldId}
 					/>

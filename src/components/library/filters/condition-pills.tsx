@@ -13,11 +13,12 @@ export function ConditionPills({ query: { conditions }, updateQuery }: QueryCont
 	const topics = useJournal((state) => state.topics);
 	return conditions.map((condition, index) => {
 		const column = findColumn(topics, condition);
-		if (!column) return null;
+		const topic = topics.get(condition.topicId);
+		if (!topic || !column) return null;
 		return (
 			<RemovablePill
 				key={index}
-				label={describeValueCondition(formatter, column, condition)}
+				label={`${topic.name}: ${describeValueCondition(formatter, column, condition)}`}
 				onRemove={() =>
 					updateQuery({ conditions: conditions.filter((other) => other !== condition) })
 				}

@@ -1,7 +1,7 @@
+import { formatISO } from 'date-fns/formatISO';
 import type { ReactNode, Ref } from 'react';
 import type { TextInput } from 'react-native';
 
-import { describeExpectedValue } from '@/components/entry/value-error-message';
 import { ValueField } from '@/components/entry/value-field';
 import { DateRow } from '@/components/ui/date-time-control';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -9,12 +9,25 @@ import type { Column } from '@/domain/columns';
 
 import { listOptions } from './filter-text';
 
+export function getInitialOperandText({ type }: Column, currentTime: number): string {
+	switch (type) {
+		case 'date':
+			return formatISO(currentTime, { representation: 'date' });
+		case 'bool':
+			return 'yes';
+		case 'number':
+		case 'duration':
+		case 'text':
+			return '';
+	}
+}
+
 interface OperandInputProps {
-	readonly ref: Ref<TextInput>;
+	readonly ref?: Ref<TextInput>;
 	readonly column: Column;
 	/** In a form that `parseFieldInput` reads. */
 	readonly text: string;
-	readonly isInvalid: boolean;
+	readonly errorMessage?: string;
 	readonly onChange: (text: string) => void;
 	readonly onSubmit: () => void;
 }
@@ -23,7 +36,7 @@ export function OperandInput({
 	ref,
 	column,
 	text,
-	isInvalid,
+	errorMessage,
 	onChange,
 	onSubmit,
 }: OperandInputProps): ReactNode {
@@ -50,7 +63,7 @@ export function OperandInput({
 					value={text}
 					onChangeText={onChange}
 					onSubmitEditing={onSubmit}
-					errorMessage={isInvalid ? describeExpectedValue(column) : undefined}
+					errorMessage={errorMessage}
 				/>
 			);
 	}

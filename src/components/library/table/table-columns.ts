@@ -19,7 +19,7 @@ const SAMPLE_ENTRY_COUNT = 30;
 const MIN_COLUMN_WIDTH = 60;
 
 const DATE_WIDTH = 100;
-const NOTE_WIDTH = 272;
+const MAX_NOTE_WIDTH = 272;
 
 /** The columns of a table of several topics, which together fit a 320-point screen. */
 const SUMMARY_WIDTHS = { date: 78, topic: 76, values: 114 };
@@ -56,7 +56,7 @@ function createFieldColumns(
 	sampleEntries: readonly Entry[],
 	summaries?: ReadonlyMap<string, Summary>,
 ): ColumnContent[] {
-	const fieldColumns = getColumns(topic).map((column): ColumnContent => {
+	return getColumns(topic).map((column): ColumnContent => {
 		const sampleValues = sampleEntries.map(({ values }) => getColumnValue(column, values));
 		const formatCell = createCellFormat(formatter, column, sampleValues);
 		const summary = summaries?.get(column.id);
@@ -72,10 +72,17 @@ function createFieldColumns(
 			getText: ({ values }) => formatCell(getColumnValue(column, values)),
 		};
 	});
-	return [
-		...fieldColumns,
-		{ title: 'Note', minWidth: NOTE_WIDTH, getText: ({ rawText }) => rawText ?? '' },
-	];
+}
+
+interface TableViewport {
+	/** The width of the columns in view when the table is scrolled to its end. */
+	readonly visibleWidth: number;
+	readonly isDatePinned: boolean;
+}
+
+function createNoteColumn({ visibleWidth, isDatePinned }: TableViewport): ColumnContent {
+	const minWidth = Math.min(visibleWidth - (isDatePinned ? DATE_WIDTH : 0), MAX_NOTE_WIDTH);
+	return { title: 'Note', minWidth, getText: ({ rawText }) => rawText ?? '' };
 }
 
 function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnContent[] {
@@ -110,6 +117,7 @@ function estimateWidth(column: ColumnContent, sampleEntries: readonly Entry[]): 
 export function createTableColumns(
 	formatter: Formatter,
 	result: QueryResult,
+	viewport: TableViewport,
 	summaries?: ReadonlyMap<string, Summary>,
 ): TableColumns {
 	const { topics, currentTime } = result.request;
@@ -128,6 +136,7 @@ export function createTableColumns(
 		? [
 				...(hasPartnerEntries ? [PERSON_COLUMN] : []),
 				...createFieldColumns(formatter, topic, sampleEntries, summaries),
+				createNoteColumn(viewport),
 			]
 		: createSummaryColumns(formatter, topics);
 	const sizedColumns = valueColumns.map((column) => ({

@@ -50,14 +50,16 @@ interface TableRowProps {
 	readonly pinOffset: SharedValue<number>;
 	readonly isFirst: boolean;
 	readonly isLast: boolean;
+	readonly onLongPress: (entry: Entry) => void;
 }
 
-export function TableRow({ entry, columns, pinOffset, isFirst, isLast }: TableRowProps): ReactNode {
+export function TableRow({ entry, columns, pinOffset, isFirst, isLast, onLongPress }: TableRowProps): ReactNode {
 	const [dateColumn, ...valueColumns] = columns;
 	const resolvedEntry = { ...entry, values: useEntryValues(entry) };
 	return (
 		<Touchable
 			onPress={() => router.push(`/entry/${entry.id}`)}
+			onLongPress={() => onLongPress(entry)}
 			className={cn(
 				'min-h-12 flex-row border-t bg-surface',
 				isFirst ? 'border-surface' : 'border-separator',

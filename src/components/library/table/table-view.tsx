@@ -28,18 +28,21 @@ interface TableViewProps extends ResultViewProps {
 	readonly onSort: (sortOrder: SortOrder) => void;
 }
 
-export function TableView({ result, headerLayout, onSort }: TableViewProps): ReactNode {
+export function TableView({ result, headerLayout, onSort, onLongPress }: TableViewProps): ReactNode {
 	const { query } = result.request;
 	const formatter = useFormatter();
 	const { width: windowWidth, fontScale } = useWindowDimensions();
 	const [headerRowHeight, setHeaderRowHeight] = useState(INITIAL_HEADER_ROW_HEIGHT);
 	const [entryLimit, setEntryLimit] = useQueryState(query, PAGE_ENTRY_COUNT);
 	const entries = result.getFirst(entryLimit);
-	const columns = createTableColumns(formatter, result, useResultSummaries(result));
-	const columnsWidth = sum(columns, ({ minWidth }) => minWidth) * Math.max(fontScale, 1);
-	const contentWidth = columnsWidth + 2 * (ROW_PADDING + LIST_PADDING);
+	const widthScale = Math.max(fontScale, 1);
 	// At a large text size, a pinned date would cover half of the window.
 	const isDatePinned = !useHasLargeText();
+	const visibleWidth = (windowWidth - 2 * ROW_PADDING - LIST_PADDING) / widthScale;
+	const summaries = useResultSummaries(result);
+	const columns = createTableColumns(formatter, result, { visibleWidth, isDatePinned }, summaries);
+	const columnsWidth = sum(columns, ({ minWidth }) => minWidth) * widthScale;
+	const contentWidth = columnsWidth + 2 * (ROW_PADDING + LIST_PADDING);
 	const pinOffset = useSharedValue(0);
 	const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
 		pinOffset.set(isDatePinned ? Math.max(contentOffset.x - LIST_PADDING, 0) : 0);
@@ -79,6 +82,7 @@ export function TableView({ result, headerLayout, onSort }: TableViewProps): Rea
 							pinOffset={pinOffset}
 							isFirst={index === 0}
 							isLast={index === result.entryCount - 1}
+							onLongPress={onLongPress}
 						/>
 					)}
 					keyExtractor={(entry) => entry.id}

@@ -50,6 +50,7 @@ interface TimelineRowProps {
 	readonly previousEntry?: Entry;
 	readonly nextEntry?: Entry;
 	readonly isTopicShown: boolean;
+	readonly onLongPress: (entry: Entry) => void;
 }
 
 /** One entry. The rows of a day join into one card, and the first of a month has its heading. */
@@ -58,6 +59,7 @@ export function TimelineRow({
 	previousEntry,
 	nextEntry,
 	isTopicShown,
+	onLongPress,
 }: TimelineRowProps): ReactNode {
 	const formatter = useFormatter();
 	const hasLargeText = useHasLargeText();
@@ -84,6 +86,7 @@ export function TimelineRow({
 				</View>
 				<Touchable
 					onPress={() => router.push(`/entry/${entry.id}`)}
+					onLongPress={() => onLongPress(entry)}
 					className={cn(
 						'flex-1 bg-surface px-4',
 						isFirstOfDay && 'rounded-t-3xl',

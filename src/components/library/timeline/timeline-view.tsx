@@ -18,7 +18,7 @@ import { HeatMap } from './heat-map';
 import { TimelineRow } from './timeline-row';
 
 /** A jump restarts the list at the chosen day, so its cost is independent of the distance. */
-export function TimelineView({ result, headerLayout }: ResultViewProps): ReactNode {
+export function TimelineView({ result, headerLayout, onLongPress }: ResultViewProps): ReactNode {
 	const { query } = result.request;
 	const [firstDay, setFirstDay] = useQueryState<number | undefined>(query, undefined);
 	const [entryLimit, setEntryLimit] = useQueryState(query, PAGE_ENTRY_COUNT);
@@ -30,6 +30,8 @@ export function TimelineView({ result, headerLayout }: ResultViewProps): ReactNo
 		entryLimit,
 		isAscending,
 	});
+	// Every entry from the chosen day onwards has been deleted or moved.
+	if (firstDay !== undefined && entries.length === 0) setFirstDay(undefined);
 
 	function jumpToDay(timestamp: number | undefined): void {
 		setFirstDay(timestamp);
@@ -49,6 +51,7 @@ export function TimelineView({ result, headerLayout }: ResultViewProps): ReactNo
 					previousEntry={entries[index - 1]}
 					nextEntry={entries[index + 1]}
 					isTopicShown={isTopicShown}
+					onLongPress={onLongPress}
 				/>
 			)}
 			keyExtractor={(entry) => entry.id}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { FieldRepairScreen } from '@/components/repair/field-repair-screen';
+import { UnitEditor } from '@/components/repair/unit-editor';
+import { listUnitFields } from '@/domain/repair/plan-unit-change';
+
+export default function ChangeUnitScreen(): ReactNode {
+	return <FieldRepairScreen title="Change a unit" listFields={listUnitFields} editor={UnitEditor} />;
+}

@@ -1,0 +1,28 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
+import type { FieldDef } from '@tare/protocol/field';
+
+interface FieldRepairButtonProps {
+	readonly field: FieldDef;
+}
+
+/** Replaces the topic editor, whose form would be outdated after the repair. */
+export function FieldRepairButton({ field }: FieldRepairButtonProps): ReactNode {
+	const { topicId } = useLocalSearchParams<{ topicId: string }>();
+	const { hasUnit, isText } = getTypeTraits(field.type);
+	if (!hasUnit && !isText) return null;
+	return (
+		<Button
+			isCompact
+			variant="secondary"
+			label={hasUnit ? 'Change the unit' : 'Rename a value'}
+			className="self-start"
+			onPress={() =>
+				router.replace(`/topic/${topicId}/${hasUnit ? 'unit' : 'rename'}?fieldId=${field.id}`)
+			}
+		/>
+	);
+}

@@ -1,0 +1,120 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { navigateBack } from '@/components/layout/navigate-back';
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { UnitField } from '@/components/topic-editor/unit-field';
+import { Button } from '@/components/ui/button';
+import { ListGroup } from '@/components/ui/list-group';
+import { SwitchRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Pill, PillRow } from '@/components/ui/pill';
+import {
+	listSameUnitFields,
+	planUnitChange,
+	type UnitChangeError,
+} from '@/domain/repair/plan-unit-change';
+import { areUnitsConvertible } from '@/domain/repair/unit-change';
+import { toggleItem } from '@/domain/toggle-item';
+import { UNIT_CHOICE_GROUPS } from '@/domain/units/unit-choices';
+import { useRepairFeedback } from '@/hooks/repair/use-repair-feedback';
+import { useUnitForm } from '@/hooks/repair/use-unit-form';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { changeUnit } from '@/services/repair/unit-service';
+import { MAX_NAME_LENGTH } from '@tare/protocol/limits';
+
+import type { FieldRepairProps } from './field-repair-screen';
+import { UnitMethodSection } from './unit-method-section';
+import { UnitPreview } from './unit-preview';
+
+/** Returns undefined for a form that is only incomplete. */
+function describeError(error: UnitChangeError): string | undefined {
+	switch (error.code) {
+		case 'field-mismatch':
+		case 'unit-unchanged':
+		case 'invalid-factor':
+			return undefined;
+		case 'unit-too-long':
+			return `Use ${MAX_NAME_LENGTH} characters or fewer for the unit.`;
+		case 'number-too-large':
+			return 'The numbers would be too large in this unit.';
+		case 'formula-broken':
+			return `The formula ${error.formulaName} would mix units. Change its other fields too, or edit it first.`;
+	}
+}
+
+export function UnitEditor({ topic, field, entryList, header }: FieldRepairProps): ReactNode {
+	const services = useServices();
+	const reportSuccess = useRepairFeedback();
+	const form = useUnitForm(topic, field);
+	const { draft, change, updateDraft } = form;
+	const { fromUnit, toUnit } = change;
+	const plan = planUnitChange(topic, change);
+	const errorMessage = plan.error && describeError(plan.error);
+	const sameUnitFields = listSameUnitFields(topic, field);
+	const suggestedUnits = UNIT_CHOICE_GROUPS.flatMap(({ units }) => units).filter(
+		({ symbol }) => symbol !== fromUnit && areUnitsConvertible(fromUnit, symbol),
+	);
+
+	const saveAction = useAsyncAction(async () => {
+		await changeUnit(services, topic.id, change);
+		reportSuccess('Unit changed');
+		navigateBack();
+	}, 'Couldn’t change the unit');
+
+	const footer = (
+		<>
+			{errorMessage !== undefined && (
+				<Notice isError icon={CircleAlert}>
+					{errorMessage}
+				</Notice>
+			)}
+			<Button
+				label="Change unit"
+				isDisabled={plan.error !== undefined}
+				isPending={saveAction.isPending}
+				onPress={saveAction.run}
+			/>
+		</>
+	);
+	return (
+		<ScrollBody footer={footer}>
+			{header}
+			<View className="gap-1">
+				<UnitField
+					text={draft.unitText}
+					unit={toUnit}
+					onChangeText={(unitText) => updateDraft({ unitText })}
+				/>
+				<PillRow>
+					{suggestedUnits.map(({ symbol, name }) => (
+						<Pill
+							key={symbol}
+							role="button"
+							label={symbol}
+							accessibilityLabel={`${symbol}, ${name}`}
+							isSelected={symbol === toUnit}
+							onPress={() => updateDraft({ unitText: symbol })}
+						/>
+					))}
+				</PillRow>
+			</View>
+			{toUnit !== fromUnit && <UnitMethodSection form={form} />}
+			{toUnit !== fromUnit && sameUnitFields.length > 0 && (
+				<ListGroup>
+					{sameUnitFields.map(({ id, name }) => (
+						<SwitchRow
+							key={id}
+							title={`Change ${name} too`}
+							isOn={draft.otherFieldIds.includes(id)}
+							onChange={() => updateDraft({ otherFieldIds: toggleItem(draft.otherFieldIds, id) })}
+						/>
+					))}
+				</ListGroup>
+			)}
+			{!plan.error && <UnitPreview topic={topic} entryList={entryList} plan={plan} />}
+		</ScrollBody>
+	);
+}

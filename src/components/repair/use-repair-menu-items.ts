@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Copy from 'lucide-react-native/icons/copy';
+import Ruler from 'lucide-react-native/icons/ruler';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+
+import type { MenuItem } from '@/components/ui/menu-sheet';
+import { listUnitFields } from '@/domain/repair/plan-unit-change';
+import { listTextFields } from '@/domain/repair/rename-text';
+import type { Topic } from '@/domain/topic';
+import { useServices } from '@/hooks/use-app';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useBanner } from '@/hooks/use-banner';
+import { setTopicArchived } from '@/services/topic/archive-topic';
+import { duplicateTopic } from '@/services/topic/duplicate-topic';
+
+/** Returns the topic menu's items that change a unit, rename a value, duplicate and archive. */
+export function useRepairMenuItems(topic: Topic): MenuItem[] {
+	const services = useServices();
+	const showBanner = useBanner();
+	const isArchived = topic.archivedAt !== undefined;
+
+	const duplicateAction = useAsyncAction(async () => {
+		const copy = await duplicateTopic(services, topic.id);
+		showBanner({
+			title: `${copy.name} created`,
+			description: 'It has the same fields and helpers, and no entries.',
+		});
+		router.push(`/topic/${copy.id}`);
+	}, 'Couldn’t duplicate the topic');
+
+	const archiveAction = useAsyncAction(async () => {
+		await setTopicArchived(services, topic.id, !isArchived);
+		showBanner(
+			isArchived
+				? { title: `${topic.name} is back in Topics` }
+				: { title: `${topic.name} archived`, description: 'Its entries stay, and its reminders stop.' },
+		);
+	}, 'Couldn’t change the topic');
+
+	const items = [
+		listUnitFields(topic).length > 0 && {
+			title: 'Change a unit',
+			icon: Ruler,
+			onPress: () => router.push(`/topic/${topic.id}/unit`),
+		},
+		listTextFields(topic).length > 0 && {
+			title: 'Rename a value',
+			icon: TextCursorInput,
+			onPress: () => router.push(`/topic/${topic.id}/rename`),
+		},
+		{ title: 'Duplicate', icon: Copy, onPress: duplicateAction.run },
+		{
+			title: isArchived ? 'Unarchive' : 'Archive',
+			icon: isArchived ? ArchiveRestore : Archive,
+			onPress: archiveAction.run,
+		},
+	];
+	return items.filter((item) => item !== false);
+}
