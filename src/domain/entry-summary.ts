@@ -59,7 +59,10 @@ export function getSummaryValues(
 		getColumns(topic).filter(({ id, isEntryName }) => id === featuredFieldId && !isEntryName),
 		values,
 	);
-	return [...summaryValues.slice(0, MAX_CARD_VALUE_COUNT - featuredValues.length), ...featuredValues];
+	return [
+		...summaryValues.slice(0, MAX_CARD_VALUE_COUNT - featuredValues.length),
+		...featuredValues,
+	];
 }
 
 function listWords(text: string): string[] {

@@ -21,6 +21,10 @@ export interface Topic extends TopicInput, RecordVersion {
 	readonly unitChanges?: readonly UnitChange[];
 }
 
+export function isActiveTopic({ archivedAt }: Topic): boolean {
+	return archivedAt === undefined;
+}
+
 /** Returns `topics` in the user's order. Those without a `sortIndex` come last, oldest first. */
 export function sortTopics(topics: Iterable<Topic>): Topic[] {
 	return [...topics].sort(

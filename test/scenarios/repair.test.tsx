@@ -161,7 +161,9 @@ describe('moving entries', () => {
 	});
 
 	test('previews what does not fit, and the copies that remain', () => {
-		expect(screen.getAllByText('No matching field. Kept in the note of 3 entries.')).toHaveLength(2);
+		expect(
+			screen.getAllByText('No matching field. Kept in the note of 3 entries.'),
+		).toHaveLength(2);
 		expect(screen.getByText(/^Sharing with Coach ends. Copies already sent/)).toBeOnTheScreen();
 	});
 
@@ -260,16 +262,17 @@ describe('changing kilograms to pounds', () => {
 		expect([...device.state.helpers.values()][0].threshold.value).toBe(threshold);
 	});
 
-	test.each([
-		[`${NOTE}, felt easy`, 132.3],
-	])('editing the note to "%s" then gives %d lb', async (note, expected) => {
-		await choosePounds();
-		await pressButton('Change unit');
+	test.each([[`${NOTE}, felt easy`, 132.3]])(
+		'editing the note to "%s" then gives %d lb',
+		async (note, expected) => {
+			await choosePounds();
+			await pressButton('Change unit');
 
-		await editNote(note);
+			await editNote(note);
 
-		expect(listValues('Weight')[0]).toBe(expected);
-	});
+			expect(listValues('Weight')[0]).toBe(expected);
+		},
+	);
 });
 
 test('a duplicate has its own copy of the helpers, and no entries', async () => {

@@ -8,7 +8,8 @@ const clickButton = (page, name) => page.getByRole('button', { name }).last().cl
 
 async function openTopicMenu(phone, topicName) {
 	const topicId = await phone.evaluateInJournal(
-		({ store }, name) => [...store.getState().topics.values()].find((row) => row.name === name).id,
+		({ store }, name) =>
+			[...store.getState().topics.values()].find((row) => row.name === name).id,
 		topicName,
 	);
 	await phone.navigateTo(`/topic/${topicId}`);
@@ -20,7 +21,11 @@ test('selecting entries', async ({ openPhone }) => {
 	await filterByTopic(page, 'Lifting');
 	await scrollResults(page, 2000);
 
-	await page.getByTestId('library-results').getByRole('button').last().click({ delay: LONG_PRESS_MS });
+	await page
+		.getByTestId('library-results')
+		.getByRole('button')
+		.last()
+		.click({ delay: LONG_PRESS_MS });
 	await expect(page.getByRole('checkbox', { checked: true })).toBeInViewport();
 	await captureScreen(page, 'repair-selection');
 	await clickButton(page, /^Select all/);
@@ -68,7 +73,10 @@ test('the note column fits beside the pinned date', async ({ openPhone }) => {
 	await noteCell.evaluate((cell) => cell.scrollIntoView({ inline: 'start', block: 'nearest' }));
 
 	await expect(async () => {
-		const dateBox = await page.getByLabel(/^Date /).last().boundingBox();
+		const dateBox = await page
+			.getByLabel(/^Date /)
+			.last()
+			.boundingBox();
 		expect(dateBox.x).toBeGreaterThanOrEqual(0);
 		expect((await noteCell.boundingBox()).x).toBeGreaterThanOrEqual(dateBox.x + dateBox.width);
 	}).toPass({ timeout: 5000 });

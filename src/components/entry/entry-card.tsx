@@ -21,7 +21,12 @@ interface EntryCardProps {
 }
 
 /** A stored entry. Pressing it opens Entry detail. */
-export function EntryCard({ entry, timeText, featuredFieldId, onLongPress }: EntryCardProps): ReactNode {
+export function EntryCard({
+	entry,
+	timeText,
+	featuredFieldId,
+	onLongPress,
+}: EntryCardProps): ReactNode {
 	const adapters = useAdapters();
 	const topic = useJournal((state) => findEntryTopic(state, entry));
 	const values = useEntryValues(entry);

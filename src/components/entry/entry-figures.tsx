@@ -21,7 +21,12 @@ interface EntryFiguresProps {
 }
 
 /** An entry's summary values, side by side. */
-export function EntryFigures({ topic, values, featuredFieldId, tone }: EntryFiguresProps): ReactNode {
+export function EntryFigures({
+	topic,
+	values,
+	featuredFieldId,
+	tone,
+}: EntryFiguresProps): ReactNode {
 	const formatter = useFormatter();
 	const summaryValues = getSummaryValues(topic, values, featuredFieldId);
 	if (summaryValues.length === 0) return null;

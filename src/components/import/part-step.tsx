@@ -7,6 +7,7 @@ import { SelectRow } from '@/components/ui/select-row';
 import { formatName } from '@/domain/import/infer/format-name';
 import { isSavedTopic } from '@/domain/import/plan/import-plan';
 import type { Destination } from '@/domain/import/plan/plan-import';
+import { isActiveTopic } from '@/domain/topic';
 import { useTopics } from '@/hooks/use-topics';
 
 import { FieldsSection } from './fields-section';
@@ -27,7 +28,8 @@ export function PartStep({
 	onSelectDestination,
 	onClose,
 }: PartStepProps): ReactNode {
-	const topics = useTopics();
+	const selectedId = isSavedTopic(plan.topic) ? plan.topic.id : undefined;
+	const topics = useTopics().filter((topic) => isActiveTopic(topic) || topic.id === selectedId);
 	const topicOptions = topics.map((topic) => ({
 		value: topic.id,
 		title: topic.name,
@@ -48,7 +50,7 @@ export function PartStep({
 						{ value: undefined, title: 'New topic', icon: Plus },
 						...topicOptions,
 					]}
-					selectedValue={isSavedTopic(plan.topic) ? plan.topic.id : undefined}
+					selectedValue={selectedId}
 					onSelect={(topicId) =>
 						onSelectDestination(topics.find(({ id }) => id === topicId) ?? 'new-topic')
 					}

@@ -19,6 +19,7 @@ import { formatName } from '@/domain/import/infer/format-name';
 import { type ImportPlans, isSavedTopic } from '@/domain/import/plan/import-plan';
 import type { Destination } from '@/domain/import/plan/plan-import';
 import type { Sheet, Spreadsheet } from '@/domain/import/sheet';
+import { isActiveTopic } from '@/domain/topic';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTopics } from '@/hooks/use-topics';
 
@@ -65,7 +66,10 @@ export function SourceStep({
 	const selectedTopic = typeof destination === 'object' ? destination : undefined;
 	// The suggested topic comes first, so that it is visible without scrolling.
 	const [suggestedTopicId] = useState(selectedTopic?.id);
-	const topics = sort(useTopics(), ({ id }) => id !== suggestedTopicId);
+	const topics = sort(
+		useTopics().filter((topic) => isActiveTopic(topic) || topic.id === suggestedTopicId),
+		({ id }) => id !== suggestedTopicId,
+	);
 
 	function describeSheet({ rows, headers, isTransposed }: Sheet): string {
 		if (isTransposed) return `${formatCount(rows.length, 'date', 'dates')} across the top`;

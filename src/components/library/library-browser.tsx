@@ -39,7 +39,9 @@ export function LibraryBrowser(): ReactNode {
 		(libraryView: Settings['libraryView']) => updateSettings(services, { libraryView }),
 		'Couldn’t change the view',
 	);
-	const filterPills = <FilterPills query={query} updateQuery={updateQuery} onOpenSheet={setSheetName} />;
+	const filterPills = (
+		<FilterPills query={query} updateQuery={updateQuery} onOpenSheet={setSheetName} />
+	);
 
 	return (
 		<View className="flex-1 overflow-hidden">
@@ -76,7 +78,12 @@ export function LibraryBrowser(): ReactNode {
 					/>
 				</View>
 			</CollapsingHeader>
-			<LibraryResults library={library} view={view} headerLayout={headerLayout} filterPills={filterPills} />
+			<LibraryResults
+				library={library}
+				view={view}
+				headerLayout={headerLayout}
+				filterPills={filterPills}
+			/>
 			<NewEntryButton scrollOffset={headerLayout.scrollOffset} />
 			<QuerySheets library={library} sheetName={sheetName} onChangeSheet={setSheetName} />
 		</View>

@@ -83,12 +83,7 @@ function Results({ library, view, headerLayout }: ResultsProps): ReactNode {
 		case 'timeline':
 			return <TimelineView {...viewProps} />;
 		case 'table':
-			return (
-				<TableView
-					{...viewProps}
-					onSort={(sortOrder) => updateQuery({ sortOrder })}
-				/>
-			);
+			return <TableView {...viewProps} onSort={(sortOrder) => updateQuery({ sortOrder })} />;
 	}
 }
 

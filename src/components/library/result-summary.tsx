@@ -64,7 +64,9 @@ export function ResultSummary({ result, status, startSelection }: Library): Reac
 							description: 'Set a value, move or delete',
 							onPress: () => startSelection(),
 						},
-						...createExportMenuItems((method) => csvExport.run(result.getAll(), method)),
+						...createExportMenuItems((method) =>
+							csvExport.run(result.getAll(), method),
+						),
 					]}
 				/>
 			)}

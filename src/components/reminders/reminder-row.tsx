@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { SwitchRow } from '@/components/ui/list-row';
 import type { Reminder } from '@/domain/reminder';
 import { describeWeekdays } from '@/domain/reminders/weekdays';
-import type { Topic } from '@/domain/topic';
+import { isActiveTopic, type Topic } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
@@ -42,7 +42,7 @@ export function ReminderRow({
 	const title = isTopicShown ? `${topic.name} at ${timeText}` : timeText;
 	const weekdayText = describeWeekdays(formatter, reminder);
 	const skipText = isSkipped ? 'The next one is skipped' : undefined;
-	const stateText = topic.archivedAt === undefined ? skipText : 'Paused while archived';
+	const stateText = isActiveTopic(topic) ? skipText : 'Paused while archived';
 
 	const toggleAction = useAsyncAction(async (enabled: boolean) => {
 		const input = { ...reminder, enabled };

@@ -21,7 +21,9 @@ export function FieldRepairButton({ field }: FieldRepairButtonProps): ReactNode 
 			label={hasUnit ? 'Change the unit' : 'Rename a value'}
 			className="self-start"
 			onPress={() =>
-				router.replace(`/topic/${topicId}/${hasUnit ? 'unit' : 'rename'}?fieldId=${field.id}`)
+				router.replace(
+					`/topic/${topicId}/${hasUnit ? 'unit' : 'rename'}?fieldId=${field.id}`,
+				)
 			}
 		/>
 	);

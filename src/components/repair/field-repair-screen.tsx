@@ -35,7 +35,9 @@ export function FieldRepairScreen({
 }: FieldRepairScreenProps): ReactNode {
 	const parameters = useLocalSearchParams<{ topicId: string; fieldId?: string }>();
 	const { topicId } = parameters;
-	const topic = useJournal((state) => (state.isFullyLoaded ? state.topics.get(topicId) : undefined));
+	const topic = useJournal((state) =>
+		state.isFullyLoaded ? state.topics.get(topicId) : undefined,
+	);
 	const entryList = useJournal((state) => getTopicEntryList(state, topicId));
 	const [fieldId = topic?.headlineFieldIds[0], setFieldId] = useState(parameters.fieldId);
 	const fields = topic ? listFields(topic) : [];
@@ -56,7 +58,13 @@ export function FieldRepairScreen({
 	return (
 		<Screen>
 			<TopBar isEditor />
-			<Editor key={field.id} topic={topic} field={field} entryList={entryList} header={header} />
+			<Editor
+				key={field.id}
+				topic={topic}
+				field={field}
+				entryList={entryList}
+				header={header}
+			/>
 		</Screen>
 	);
 }

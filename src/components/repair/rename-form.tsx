@@ -58,7 +58,9 @@ export function RenameForm({ topicId, field, value, values, onDone }: RenameForm
 
 	function describeError(): string | undefined {
 		if (error?.code === 'text-too-long') return describeValueError(formatter, field, error);
-		return error?.code === 'has-comma' ? 'Leave out commas, which separate choices.' : undefined;
+		return error?.code === 'has-comma'
+			? 'Leave out commas, which separate choices.'
+			: undefined;
 	}
 
 	return (
@@ -78,12 +80,17 @@ export function RenameForm({ topicId, field, value, values, onDone }: RenameForm
 			{otherTexts.length > 0 && (
 				<PillPicker
 					title="Or merge into"
-					options={listSuggestions(otherTexts, oldText).map((text) => ({ value: text, label: text }))}
+					options={listSuggestions(otherTexts, oldText).map((text) => ({
+						value: text,
+						label: text,
+					}))}
 					selectedValue={newText}
 					onSelect={setTypedText}
 				/>
 			)}
-			<UpdateNotice grants={entries.flatMap((entry) => listUpdatedGrants(entry, [field.id]))} />
+			<UpdateNotice
+				grants={entries.flatMap((entry) => listUpdatedGrants(entry, [field.id]))}
+			/>
 			<SheetFooter>
 				<Button
 					label={mergedText === undefined ? 'Rename' : 'Merge'}

@@ -109,7 +109,9 @@ export function UnitEditor({ topic, field, entryList, header }: FieldRepairProps
 							key={id}
 							title={`Change ${name} too`}
 							isOn={draft.otherFieldIds.includes(id)}
-							onChange={() => updateDraft({ otherFieldIds: toggleItem(draft.otherFieldIds, id) })}
+							onChange={() =>
+								updateDraft({ otherFieldIds: toggleItem(draft.otherFieldIds, id) })
+							}
 						/>
 					))}
 				</ListGroup>

@@ -12,8 +12,8 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { formatValue, formatValueText } from '@/domain/format/value-format';
 import type { ConvertedTopic } from '@/domain/repair/convert-topic';
-import { listRelabelledGrants } from '@/domain/repair/list-recipients';
 import { listExampleChanges, type ValueChange } from '@/domain/repair/list-example-changes';
+import { listRelabelledGrants } from '@/domain/repair/list-recipients';
 import type { Topic } from '@/domain/topic';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
@@ -54,7 +54,9 @@ interface UnitPreviewProps {
 
 export function UnitPreview({ topic, entryList, plan }: UnitPreviewProps): ReactNode {
 	const { method, fieldIds } = plan.conversion;
-	const unpairedNames = useJournal((state) => joinNames(listUnpairedNames(state, topic, plan.topic)));
+	const unpairedNames = useJournal((state) =>
+		joinNames(listUnpairedNames(state, topic, plan.topic)),
+	);
 	const changes = listExampleChanges(topic, plan, entryList.getNewest(EXAMPLE_ENTRY_COUNT));
 	const updatedEntries = method === 'relabel' ? entryList.getAll() : [];
 	const footnote =

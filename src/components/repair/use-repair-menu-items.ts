@@ -8,7 +8,7 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import type { MenuItem } from '@/components/ui/menu-sheet';
 import { listUnitFields } from '@/domain/repair/plan-unit-change';
 import { listTextFields } from '@/domain/repair/rename-text';
-import type { Topic } from '@/domain/topic';
+import { isActiveTopic, type Topic } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
@@ -19,7 +19,7 @@ import { duplicateTopic } from '@/services/topic/duplicate-topic';
 export function useRepairMenuItems(topic: Topic): MenuItem[] {
 	const services = useServices();
 	const showBanner = useBanner();
-	const isArchived = topic.archivedAt !== undefined;
+	const isArchived = !isActiveTopic(topic);
 
 	const duplicateAction = useAsyncAction(async () => {
 		const copy = await duplicateTopic(services, topic.id);
@@ -35,7 +35,10 @@ export function useRepairMenuItems(topic: Topic): MenuItem[] {
 		showBanner(
 			isArchived
 				? { title: `${topic.name} is back in Topics` }
-				: { title: `${topic.name} archived`, description: 'Its entries stay, and its reminders stop.' },
+				: {
+						title: `${topic.name} archived`,
+						description: 'Its entries stay, and its reminders stop.',
+					},
 		);
 	}, 'Couldn’t change the topic');
 

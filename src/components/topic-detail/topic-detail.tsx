@@ -6,7 +6,7 @@ import { Screen } from '@/components/layout/screen';
 import { useHeaderLayout } from '@/components/library/use-header-layout';
 import { ReminderSection } from '@/components/reminders/reminder-section';
 import { TopicLinkNotices } from '@/components/shared-topic/topic-link-notices';
-import type { Topic } from '@/domain/topic';
+import { isActiveTopic, type Topic } from '@/domain/topic';
 import { useTopicView } from '@/hooks/topics/use-topic-view';
 import { useJournal } from '@/hooks/use-journal';
 import { getSeriesSource } from '@/stores/series-source';
@@ -52,6 +52,7 @@ export function TopicDetail({ topic }: TopicDetailProps): ReactNode {
 			<View className="flex-1 overflow-hidden">
 				<TopicHeader
 					title={topic.name}
+					subtitle={isActiveTopic(topic) ? undefined : 'Archived'}
 					layout={headerLayout}
 					tab={tab}
 					onSelectTab={(nextTab) => viewControls.updateView({ tab: nextTab })}

@@ -18,13 +18,20 @@ export const INITIAL_TABS_HEIGHT = 60;
 
 interface TopicHeaderProps {
 	readonly title: string;
+	readonly subtitle?: string;
 	readonly layout: HeaderLayout;
 	readonly tab: TopicTab;
 	readonly onSelectTab: (tab: TopicTab) => void;
 }
 
 /** The title scrolls away, and the tabs stay. */
-export function TopicHeader({ title, layout, tab, onSelectTab }: TopicHeaderProps): ReactNode {
+export function TopicHeader({
+	title,
+	subtitle,
+	layout,
+	tab,
+	onSelectTab,
+}: TopicHeaderProps): ReactNode {
 	const { setTitleHeight, setControlsHeight } = layout;
 	return (
 		<CollapsingHeader layout={layout}>
@@ -32,7 +39,7 @@ export function TopicHeader({ title, layout, tab, onSelectTab }: TopicHeaderProp
 				className="bg-background px-4 pb-1"
 				onLayout={(event) => setTitleHeight(event.nativeEvent.layout.height)}
 			>
-				<PageTitle title={title} />
+				<PageTitle title={title} subtitle={subtitle} />
 			</View>
 			<View
 				className="bg-background px-4 pt-1 pb-3"

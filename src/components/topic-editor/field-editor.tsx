@@ -57,10 +57,13 @@ export function FieldEditor({
 				onChangeText={(name) => onChange({ name })}
 			/>
 			{isLocked ? (
-				<><Notice icon={Lock}>
-					This topic has entries, so the type is fixed. To use another, hide this
-					field and add a new one.
-				</Notice><FieldRepairButton field={field} /></>
+				<>
+					<Notice icon={Lock}>
+						This topic has entries, so the type is fixed. To use another, hide this
+						field and add a new one.
+					</Notice>
+					<FieldRepairButton field={field} />
+				</>
 			) : (
 				<>
 					<PillPicker
@@ -69,7 +72,15 @@ export function FieldEditor({
 						selectedValue={draft.type}
 						onSelect={selectType}
 					/>
-					{getTypeTraits(draft.type).hasUnit && (<UnitField isOnCard text={draft.unitText} unit={field.unit} errorMessage={findErrorMessage(errors, 'unit', field.id)} onChangeText={(unitText) => onChange({ unitText })} />)}
+					{getTypeTraits(draft.type).hasUnit && (
+						<UnitField
+							isOnCard
+							text={draft.unitText}
+							unit={field.unit}
+							errorMessage={findErrorMessage(errors, 'unit', field.id)}
+							onChangeText={(unitText) => onChange({ unitText })}
+						/>
+					)}
 				</>
 			)}
 			{areOptionsShown && <FieldOptions {...inputProps} canBeRequired={canBeRequired} />}

@@ -35,7 +35,8 @@ export function useEntrySelection(result: QueryResult, firstEntry?: Entry): Entr
 		entryCount: isInverted ? result.entryCount - toggledIds.length : toggledIds.length,
 		isSelected,
 		listEntries: () => result.getAll().filter(isSelected),
-		toggleEntry: ({ id }) => setState({ query, isInverted, toggledIds: toggleItem(toggledIds, id) }),
+		toggleEntry: ({ id }) =>
+			setState({ query, isInverted, toggledIds: toggleItem(toggledIds, id) }),
 		setAllSelected: (areAllSelected) => setState({ ...emptyState, isInverted: areAllSelected }),
 	};
 }

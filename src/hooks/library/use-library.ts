@@ -109,5 +109,14 @@ export function useLibrary(topicId?: string): Library {
 
 	const incompleteStatus = failedRequest === request ? 'failed' : 'pending';
 	const status = isComplete ? 'complete' : incompleteStatus;
-	return { query, updateQuery, result, status, prepareSearch, selectionStart, startSelection: (firstEntry) => setSelectionStart({ firstEntry }), endSelection: () => setSelectionStart(undefined) };
+	return {
+		query,
+		updateQuery,
+		result,
+		status,
+		prepareSearch,
+		selectionStart,
+		startSelection: (firstEntry) => setSelectionStart({ firstEntry }),
+		endSelection: () => setSelectionStart(undefined),
+	};
 }

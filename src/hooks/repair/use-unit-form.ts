@@ -38,7 +38,9 @@ export function useUnitForm(topic: Topic, field: FieldDef): UnitForm {
 	});
 
 	function parseAmount(text: string): number {
-		return Number(parseFieldInput({ ...field, unit: undefined }, text, { locale, referenceTime }));
+		return Number(
+			parseFieldInput({ ...field, unit: undefined }, text, { locale, referenceTime }),
+		);
 	}
 
 	const toUnit = toStoredUnit(draft.unitText, locale);

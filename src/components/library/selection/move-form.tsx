@@ -34,12 +34,15 @@ export function MoveForm({ entries, onDone }: BulkFormProps): ReactNode {
 	const plan = useSlicedResult(request, planMove);
 	const countText = formatCount(plan?.movedEntries.length ?? 0, 'entry', 'entries');
 
-	const moveAction = useAsyncAction(async ({ movedEntries, request: { targetTopic } }: MovePlan) => {
-		const entryIds = movedEntries.map(({ id }) => id);
-		await moveEntries(services, entryIds, targetTopic.id);
-		reportSuccess(`${countText} moved to ${targetTopic.name}`);
-		onDone();
-	}, 'Couldn’t move the entries');
+	const moveAction = useAsyncAction(
+		async ({ movedEntries, request: { targetTopic } }: MovePlan) => {
+			const entryIds = movedEntries.map(({ id }) => id);
+			await moveEntries(services, entryIds, targetTopic.id);
+			reportSuccess(`${countText} moved to ${targetTopic.name}`);
+			onDone();
+		},
+		'Couldn’t move the entries',
+	);
 
 	if (targetTopics.length === 0) {
 		return (

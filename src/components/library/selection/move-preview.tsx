@@ -57,7 +57,10 @@ export function MovePreview({ plan, entries }: MovePreviewProps): ReactNode {
 				</Notice>
 			)}
 			<SeparatedList>
-				<ListRow title={`To ${targetTopic.name}`} leading={<TopicIcon topic={targetTopic} />} />
+				<ListRow
+					title={`To ${targetTopic.name}`}
+					leading={<TopicIcon topic={targetTopic} />}
+				/>
 				{plan.fieldMoves.map((fieldMove, index) => (
 					<ListRow
 						key={index}
@@ -68,7 +71,9 @@ export function MovePreview({ plan, entries }: MovePreviewProps): ReactNode {
 				))}
 			</SeparatedList>
 			{plan.movedEntries.some(({ id }) => drafts.has(id)) && (
-				<Notice icon={CircleAlert}>Your unsaved edits of these entries are discarded.</Notice>
+				<Notice icon={CircleAlert}>
+					Your unsaved edits of these entries are discarded.
+				</Notice>
 			)}
 			<Notice icon={Lock}>{sharingText ?? 'Nothing is sent to anyone.'}</Notice>
 		</>

@@ -18,7 +18,11 @@ interface OwnEntriesGateProps {
 }
 
 /** Gives `form` the user's own entries, and says how many others are left out. */
-export function OwnEntriesGate({ entries = [], form: Form, onDone }: OwnEntriesGateProps): ReactNode {
+export function OwnEntriesGate({
+	entries = [],
+	form: Form,
+	onDone,
+}: OwnEntriesGateProps): ReactNode {
 	const { formatCount } = useFormatter();
 	const ownEntries = entries.filter(({ origin }) => origin === 'own');
 	const otherCount = entries.length - ownEntries.length;

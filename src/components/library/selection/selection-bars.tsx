@@ -23,7 +23,11 @@ interface SelectionTopBarProps {
 	readonly onClose: () => void;
 }
 
-export function SelectionTopBar({ selection, resultCount, onClose }: SelectionTopBarProps): ReactNode {
+export function SelectionTopBar({
+	selection,
+	resultCount,
+	onClose,
+}: SelectionTopBarProps): ReactNode {
 	const { formatNumber } = useFormatter();
 	const areAllSelected = resultCount > 0 && selection.entryCount === resultCount;
 	const selectAllButton = (
@@ -68,7 +72,13 @@ export function SelectionActionBar(props: SelectionActionBarProps): ReactNode {
 		{ label: 'Set value', icon: Pencil, onPress: onSetValue },
 		{ label: 'Move', icon: FolderInput, onPress: onMove },
 		{ label: 'Export', icon: Download, onPress: onExport, isPending: isExporting },
-		{ label: 'Delete', icon: Trash, onPress: onDelete, isPending: isDeleting, isDestructive: true },
+		{
+			label: 'Delete',
+			icon: Trash,
+			onPress: onDelete,
+			isPending: isDeleting,
+			isDestructive: true,
+		},
 	];
 	return (
 		<View
@@ -82,7 +92,10 @@ export function SelectionActionBar(props: SelectionActionBarProps): ReactNode {
 						key={label}
 						disabled={isDisabled}
 						onPress={onPress}
-						className={cn('flex-1 items-center gap-1 pt-2 pb-1', isDisabled && 'opacity-40')}
+						className={cn(
+							'flex-1 items-center gap-1 pt-2 pb-1',
+							isDisabled && 'opacity-40',
+						)}
 					>
 						<View className="h-8 justify-center">
 							{isPending ? (

@@ -47,7 +47,9 @@ export function SelectionList({ result, selection, firstEntry }: SelectionListPr
 			key={queryKey}
 			CellRendererComponent={ListCell}
 			data={entries}
-			initialScrollIndex={queryKey === start.queryKey && start.index > 0 ? start.index : undefined}
+			initialScrollIndex={
+				queryKey === start.queryKey && start.index > 0 ? start.index : undefined
+			}
 			renderItem={({ item: entry, index }) => (
 				<SelectionRow
 					entry={entry}

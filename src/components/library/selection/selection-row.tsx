@@ -70,7 +70,10 @@ export function SelectionRow({
 		...(entry.source ? [entry.source.authorName] : []),
 		...getSummaryValues(topic, values, sortedFieldId)
 			.filter(({ column }) => !figureColumns.includes(column))
-			.map(({ column, value }) => `${column.name} ${formatValueText(formatter, column, value)}`),
+			.map(
+				({ column, value }) =>
+					`${column.name} ${formatValueText(formatter, column, value)}`,
+			),
 	];
 	return (
 		<Touchable
@@ -92,7 +95,11 @@ export function SelectionRow({
 						</Text>
 					</View>
 					{figure && (
-						<Figure isSmall value={figure} className={cn(!hasLargeText && 'max-w-[55%]')} />
+						<Figure
+							isSmall
+							value={figure}
+							className={cn(!hasLargeText && 'max-w-[55%]')}
+						/>
 					)}
 				</View>
 			</View>

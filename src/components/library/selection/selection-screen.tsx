@@ -59,7 +59,9 @@ export function SelectionScreen({
 					/>
 					<View className="gap-1 px-4 pb-2">
 						{filterPills}
-						{searchText !== '' && <Notice icon={Search}>{`Matching “${searchText}”`}</Notice>}
+						{searchText !== '' && (
+							<Notice icon={Search}>{`Matching “${searchText}”`}</Notice>
+						)}
 					</View>
 					<SelectionList result={result} selection={selection} firstEntry={firstEntry} />
 					<SelectionActionBar
@@ -81,7 +83,9 @@ export function SelectionScreen({
 			</Sheet>
 			<MenuSheet
 				title="Export"
-				items={createExportMenuItems((method) => csvExport.run(exportSheet.item ?? [], method))}
+				items={createExportMenuItems((method) =>
+					csvExport.run(exportSheet.item ?? [], method),
+				)}
 				{...exportSheet.sheetProps}
 			/>
 		</>

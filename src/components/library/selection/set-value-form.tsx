@@ -76,7 +76,9 @@ function ValueInputs({ entries, topicId, field, onDone }: ValueInputsProps): Rea
 					column={field}
 					text={text}
 					errorMessage={
-						error && text === rejectedText ? describeValueError(formatter, field, error) : undefined
+						error && text === rejectedText
+							? describeValueError(formatter, field, error)
+							: undefined
 					}
 					onChange={setText}
 					onSubmit={handleSubmit}
@@ -88,14 +90,18 @@ function ValueInputs({ entries, topicId, field, onDone }: ValueInputsProps): Rea
 								key={choice}
 								role="checkbox"
 								label={choice}
-								isSelected={findChoice(splitChoices(field, text), choice) !== undefined}
+								isSelected={
+									findChoice(splitChoices(field, text), choice) !== undefined
+								}
 								onPress={() => setText(toggleChoice(field, text, choice))}
 							/>
 						))}
 					</PillRow>
 				)}
 			</View>
-			<UpdateNotice grants={entries.flatMap((entry) => listUpdatedGrants(entry, [field.id]))} />
+			<UpdateNotice
+				grants={entries.flatMap((entry) => listUpdatedGrants(entry, [field.id]))}
+			/>
 			<SheetFooter className="flex-row flex-wrap">
 				{!field.required && (
 					<Button

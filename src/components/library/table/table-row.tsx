@@ -53,7 +53,14 @@ interface TableRowProps {
 	readonly onLongPress: (entry: Entry) => void;
 }
 
-export function TableRow({ entry, columns, pinOffset, isFirst, isLast, onLongPress }: TableRowProps): ReactNode {
+export function TableRow({
+	entry,
+	columns,
+	pinOffset,
+	isFirst,
+	isLast,
+	onLongPress,
+}: TableRowProps): ReactNode {
 	const [dateColumn, ...valueColumns] = columns;
 	const resolvedEntry = { ...entry, values: useEntryValues(entry) };
 	return (

@@ -28,7 +28,12 @@ interface TableViewProps extends ResultViewProps {
 	readonly onSort: (sortOrder: SortOrder) => void;
 }
 
-export function TableView({ result, headerLayout, onSort, onLongPress }: TableViewProps): ReactNode {
+export function TableView({
+	result,
+	headerLayout,
+	onSort,
+	onLongPress,
+}: TableViewProps): ReactNode {
 	const { query } = result.request;
 	const formatter = useFormatter();
 	const { width: windowWidth, fontScale } = useWindowDimensions();
@@ -40,7 +45,12 @@ export function TableView({ result, headerLayout, onSort, onLongPress }: TableVi
 	const isDatePinned = !useHasLargeText();
 	const visibleWidth = (windowWidth - 2 * ROW_PADDING - LIST_PADDING) / widthScale;
 	const summaries = useResultSummaries(result);
-	const columns = createTableColumns(formatter, result, { visibleWidth, isDatePinned }, summaries);
+	const columns = createTableColumns(
+		formatter,
+		result,
+		{ visibleWidth, isDatePinned },
+		summaries,
+	);
 	const columnsWidth = sum(columns, ({ minWidth }) => minWidth) * widthScale;
 	const contentWidth = columnsWidth + 2 * (ROW_PADDING + LIST_PADDING);
 	const pinOffset = useSharedValue(0);

@@ -15,7 +15,7 @@ import {
 import { suggestMapping } from '@/domain/import/mapping/suggest-mapping';
 import { suggestTopic } from '@/domain/import/mapping/suggest-topic';
 import type { Sheet, Spreadsheet } from '@/domain/import/sheet';
-import type { Topic, TopicInput } from '@/domain/topic';
+import { isActiveTopic, type Topic, type TopicInput } from '@/domain/topic';
 import { chooseTopicAppearance } from '@/domain/topic-appearance';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -123,7 +123,8 @@ function suggestDestination(context: PlanContext, sheet: Sheet): Destination {
 	const splitAt = findLatestPartLayout(context, sheet)?.importedAt ?? -Infinity;
 	if (layout && topic && layout.importedAt > splitAt) return topic;
 	if (sheet.parts.length > 0) return 'topic-per-name';
-	return suggestTopic(sheet, context.topics, context.locale) ?? 'new-topic';
+	// Only a remembered layout leads to an archived topic, so that its log is not imported twice.
+	return suggestTopic(sheet, context.topics.filter(isActiveTopic), context.locale) ?? 'new-topic';
 }
 
 function planTopicPerName(context: PlanContext, sheet: Sheet): ImportPlan[] {

@@ -5,5 +5,11 @@ import { TextValueList } from '@/components/repair/text-value-list';
 import { listTextFields } from '@/domain/repair/rename-text';
 
 export default function RenameValueScreen(): ReactNode {
-	return <FieldRepairScreen title="Rename a value" listFields={listTextFields} editor={TextValueList} />;
+	return (
+		<FieldRepairScreen
+			title="Rename a value"
+			listFields={listTextFields}
+			editor={TextValueList}
+		/>
+	);
 }

@@ -5,5 +5,7 @@ import { UnitEditor } from '@/components/repair/unit-editor';
 import { listUnitFields } from '@/domain/repair/plan-unit-change';
 
 export default function ChangeUnitScreen(): ReactNode {
-	return <FieldRepairScreen title="Change a unit" listFields={listUnitFields} editor={UnitEditor} />;
+	return (
+		<FieldRepairScreen title="Change a unit" listFields={listUnitFields} editor={UnitEditor} />
+	);
 }
