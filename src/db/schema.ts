@@ -33,6 +33,8 @@ export interface Rows {
 	automaticBackups: AutomaticBackup;
 	topics: Topic;
 	entries: Entry;
+	/** One-tap entries that wait for their Undo timeout. */
+	pendingEntries: Entry;
 	deletedEntries: Tombstone;
 	/** The topics, helpers, reminders and own messages that the user deleted. */
 	deletedRecords: Tombstone;
@@ -73,6 +75,7 @@ export const LOAD_PHASES: Readonly<Record<CollectionName, 'start-up' | 'backgrou
 	automaticBackups: 'start-up',
 	topics: 'start-up',
 	entries: 'background',
+	pendingEntries: 'start-up',
 	deletedEntries: 'background',
 	deletedRecords: 'background',
 	drafts: 'start-up',

@@ -8,12 +8,7 @@ import { useServices } from './use-app';
 import { useBanner } from './use-banner';
 import { useFormatter } from './use-formatter';
 
-/**
- * Returns a function that fires the alerts of a newly created entry. It returns at once and never
- * throws, and its banner appears even after the calling screen has closed.
- */
-export function useEntryAlerts(): (entry: Entry) => void {
-	const services = useServices();
+export function useAlertBanner(): (alerts: readonly Alert[]) => void {
 	const formatter = useFormatter();
 	const showBanner = useBanner();
 
@@ -31,5 +26,15 @@ export function useEntryAlerts(): (entry: Entry) => void {
 		});
 	}
 
+	return showAlertBanner;
+}
+
+/**
+ * Returns a function that fires the alerts of a newly created entry. It returns at once and never
+ * throws, and its banner appears even after the calling screen has closed.
+ */
+export function useEntryAlerts(): (entry: Entry) => void {
+	const services = useServices();
+	const showAlertBanner = useAlertBanner();
 	return (entry) => void fireEntryAlerts(services, entry).then(showAlertBanner);
 }

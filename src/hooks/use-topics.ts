@@ -16,6 +16,10 @@ export function useActiveTopics(): readonly Topic[] {
 	return useTopics().filter(({ archivedAt }) => archivedAt === undefined);
 }
 
+export function useArchivedTopics(): readonly Topic[] {
+	return useTopics().filter(({ archivedAt }) => archivedAt !== undefined);
+}
+
 function getLastUsedAt(state: JournalState, topic: Topic): number {
 	const [newestEntry] = getTopicEntryList(state, topic.id).getNewest(1);
 	return Math.max(topic.createdAt, newestEntry?.measuredAt ?? 0);

@@ -1,11 +1,14 @@
 import type { SeriesSource } from '@/domain/series/series';
 import type { Topic } from '@/domain/topic';
 
+import type { EntryList } from './entry-list';
 import type { JournalState } from './journal-state';
 import { getCountedEntryList } from './selectors';
 
+type StoredSource = SeriesSource & { readonly entryList: EntryList };
+
 /** Returns the entries that count in a topic's charts, helpers and other figures. */
-export function getSeriesSource(state: JournalState, topic: Topic): SeriesSource {
+export function getSeriesSource(state: JournalState, topic: Topic): StoredSource {
 	const { newestUnloadedTimestamp } = state;
 	const entryList = getCountedEntryList(state, topic.id);
 	const isShared = state.sharedEntryListByTopicId.has(topic.id);
@@ -16,8 +19,8 @@ export function getSeriesSource(state: JournalState, topic: Topic): SeriesSource
  * Returns a selector of `getSeriesSource` that keeps its result while the entries are the same. It
  * follows the background load only when the journal has doubled, so few of its batches render.
  */
-export function createSeriesSourceSelector(topic: Topic): (state: JournalState) => SeriesSource {
-	let result: SeriesSource | undefined;
+export function createSeriesSourceSelector(topic: Topic): (state: JournalState) => StoredSource {
+	let result: StoredSource | undefined;
 	let resultEntryCount = 0;
 	let previousSource: SeriesSource | undefined;
 

@@ -24,6 +24,25 @@ async function renderEntry(overrides) {
 	return entry;
 }
 
+test('shows each value once, then its rank among earlier ones', async () => {
+	await device.addEntry(topic, { Dose: 17 }, { measuredAt: new Date(2027, 0, 7).getTime() });
+
+	await renderEntry();
+
+	expect(await screen.findByText('Highest so far')).toBeOnTheScreen();
+	expect(screen.getAllByText('18.2 g')).toHaveLength(1);
+});
+
+test('numbers an entry without values within its day', async () => {
+	const countedTopic = await device.addTopic({ name: 'Teas', fields: [] });
+	await device.addEntry(countedTopic, {}, { measuredAt: new Date(2027, 0, 9, 7).getTime() });
+	const entry = await device.addEntry(countedTopic, {});
+
+	await renderApp(device, `/entry/${entry.id}`);
+
+	expect(await screen.findByText('Entry 2 of the day')).toBeOnTheScreen();
+});
+
 test('shows the values over the photo as well as in the list after "View data"', async () => {
 	await renderEntry({ photoFileName: 'photo.jpg' });
 	expect(screen.getAllByText('18.2 g')).toHaveLength(1);
@@ -62,8 +81,7 @@ test('starts "Log again" with the kept values of that entry', async () => {
 	await device.addEntry(topic, { Bean: 'Huila' });
 	await renderEntry({ measuredAt: new Date(2026, 5, 1).getTime() });
 
-	await pressButton('Entry options');
-	await pressButton(/Log again/);
+	await pressButton('Log again');
 
 	expect(screen.getByLabelText('Bean')).toHaveDisplayValue('Guji');
 	expect(screen.getByLabelText('Dose')).toHaveDisplayValue('');
@@ -72,9 +90,8 @@ test('starts "Log again" with the kept values of that entry', async () => {
 test('returns to the Feed in one step after a "Log again"', async () => {
 	await device.addEntry(topic, { Dose: 18.2, Bean: 'Guji' });
 	await renderApp(device);
-	await pressButton(/18.2 g/);
-	await pressButton('Entry options');
-	await pressButton(/Log again/);
+	await pressButton('Dose');
+	await pressButton('Log again');
 	await pressButton('Save entry');
 
 	await pressButton('Back');

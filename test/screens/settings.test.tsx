@@ -94,11 +94,11 @@ describe('recovery', () => {
 
 		await pressButton('Try again');
 
-		expect(screen.getByText('18 g')).toBeOnTheScreen();
+		expect(screen.getByRole('button', { name: 'Dose' })).toHaveTextContent(/18 g/);
 	});
 
 	test.each([
-		['confirmed', '18 g'],
+		['confirmed', 'Dose'],
 		['rejected', 'Keep what is readable'],
 	])('keeping what is readable, when %s, shows %p', async (result, expectedText) => {
 		device.adapters.confirm.result = result;

@@ -1,6 +1,9 @@
 import { captureScreen } from '@test/browser/capture-screen';
-import { expect, test } from '@test/browser/fixtures';
-import { getTextbox, pressButton } from '@test/browser/page-controls';
+import { expect, getSampleId, test } from '@test/browser/fixtures';
+import { getTextbox, pressButton, scrollToTop } from '@test/browser/page-controls';
+import { setFullyLoaded } from '@test/browser/set-fully-loaded';
+
+const LONG_PRESS_MS = 700;
 
 const SCREENS = [
 	{ name: 'onboarding', heading: 'Measure anything.', options: { isOnboarded: false } },
@@ -38,4 +41,69 @@ test('first steps', async ({ openPhone }) => {
 	await pressButton(page, 'Save entry');
 	await expect(page.getByRole('heading', { name: 'This morning' })).toBeVisible();
 	await captureScreen(page, 'entry-detail-first');
+});
+
+test('first tap', async ({ openPhone }) => {
+	const { page } = await openPhone();
+	await pressButton(page, /^Water/);
+	await captureScreen(page, 'feed-template');
+
+	await pressButton(page, 'Start logging');
+	// Undo has to outlast the capture.
+	await page.evaluate((undoTimeoutMs) => {
+		const startTimeout = window.setTimeout;
+		window.setTimeout = (callback, delayMs, ...rest) =>
+			delayMs === undoTimeoutMs ? 0 : startTimeout(callback, delayMs, ...rest);
+	}, 5000);
+	await pressButton(page, /^Add .* to Water/);
+	await pressButton(page, /^Add .* to Water/);
+	await pressButton(page, /^Water 2 entries/);
+	await captureScreen(page, 'feed-undo');
+});
+
+test('tiles', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year' });
+	const { page } = phone;
+	await page.getByRole('button', { name: 'Log Espresso' }).click({ delay: LONG_PRESS_MS });
+	await captureScreen(page, 'feed-tile-menu');
+
+	await pressButton(page, 'Close');
+	await scrollToTop(page.getByRole('button', { name: 'Log Electricity' }));
+	await captureScreen(page, 'feed-second-page');
+
+	await setFullyLoaded(phone, false, Date.UTC(2027, 0, 9, 6));
+	await captureScreen(page, 'feed-loading');
+});
+
+test('ranks in entry detail', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year' });
+	for (const [topicName, name] of [
+		['Lifting', 'entry-detail-record'],
+		['Blood pressure', 'entry-detail-pair'],
+		['Electricity', 'entry-detail-meter'],
+		['Coffee count', 'entry-detail-count'],
+	]) {
+		await phone.navigateTo(`/entry/${getSampleId(topicName, 0)}`);
+		await captureScreen(phone.page, name);
+	}
+});
+
+test('order and archive', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year', path: '/topics' });
+	const { page } = phone;
+	await pressButton(page, 'Reorder topics');
+	await captureScreen(page, 'topics-order');
+
+	await pressButton(page, 'Back');
+	await phone.evaluateInJournal((journal) =>
+		journal.commitTransaction((transaction) => {
+			for (const topic of transaction.getRows('topics').slice(3)) {
+				transaction.putRow('topics', { ...topic, archivedAt: transaction.currentTime });
+			}
+		}),
+	);
+	await captureScreen(page, 'topics-one-column');
+
+	await pressButton(page, /^Archived/);
+	await captureScreen(page, 'topics-archived');
 });

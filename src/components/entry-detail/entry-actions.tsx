@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ShareEntryButton } from '@/components/sharing/share-entry-button';
 import { Button } from '@/components/ui/button';
 import type { Entry } from '@/domain/entry';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useJournal } from '@/hooks/use-journal';
 
 interface EntryActionsProps {
@@ -15,6 +17,7 @@ interface EntryActionsProps {
 
 /** The main buttons of Entry detail. A received entry cannot be edited or shared. */
 export function EntryActions({ entry }: EntryActionsProps): ReactNode {
+	const hasLargeText = useHasLargeText();
 	const linkedTopicId = useJournal(
 		(state) => state.partnerLinks.get(entry.source?.linkId ?? '')?.topicId,
 	);
@@ -39,13 +42,23 @@ export function EntryActions({ entry }: EntryActionsProps): ReactNode {
 		);
 	}
 	return (
-		<View className="flex-row gap-2">
+		<View className="flex-row items-center gap-2">
 			<ShareEntryButton entry={entry} />
 			<Button
-				icon={Pencil}
+				variant="secondary"
+				icon={hasLargeText ? undefined : Pencil}
 				label="Edit"
-				className="flex-1"
+				className="grow px-3"
 				onPress={() => router.push(`/entry/${entry.id}/edit`)}
+			/>
+			<Button
+				icon={hasLargeText ? undefined : Plus}
+				label="Log again"
+				className="shrink grow px-3"
+				// A push would leave one screen to go back through for each entry of a series.
+				onPress={() =>
+					router.replace(`/entry/new?topicId=${entry.topicId}&copyEntryId=${entry.id}`)
+				}
 			/>
 		</View>
 	);

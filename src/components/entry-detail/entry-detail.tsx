@@ -15,6 +15,7 @@ import { useAdapters } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useEntryValues } from '@/hooks/use-entry-values';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
 import { getPhotoUri } from '@/services/entry/photo-service';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -23,6 +24,7 @@ import { EntryAlerts } from './entry-alerts';
 import { EntryBanner } from './entry-banner';
 import { EntryMenu } from './entry-menu';
 import { EntryPhoto } from './entry-photo';
+import { EntryRanks } from './entry-ranks';
 import { getEntryTitle } from './entry-title';
 import { EntryValues } from './entry-values';
 import { FloatingTopBar } from './floating-top-bar';
@@ -68,6 +70,7 @@ export function EntryDetail({
 }: EntryDetailProps): ReactNode {
 	const adapters = useAdapters();
 	const values = useEntryValues(entry);
+	const ownTopic = useJournal(({ topics }) => topics.get(entry.topicId));
 	// A post's topic is joined in its community, and its only action is a reply.
 	const isPost = useReceivedPost(entry) !== undefined;
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -100,19 +103,19 @@ export function EntryDetail({
 			>
 				<EntryHeader entry={entry} topic={topic} />
 				<EntryAlerts entry={entry} />
+				<EntryValues topic={topic} values={values} />
 				{entry.rawText !== undefined && (
 					<Text selectable variant="note" className="px-1">
 						{entry.rawText}
 					</Text>
 				)}
-				<EntryValues entry={entry} topic={topic} />
+				{ownTopic && <EntryRanks key={entry.id} entry={entry} topic={ownTopic} />}
 				<PartnerEntrySection entry={entry} />
 				<EntrySharingSection entry={entry} />
 				<EntryReplies entry={entry} />
 			</ScrollBody>
 			<EntryMenu
 				entry={entry}
-				topic={topic}
 				onViewPhoto={() => setIsPhotoOpen(true)}
 				onDelete={onDelete}
 				isOpen={isMenuOpen}

@@ -1,38 +1,71 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ValueRow } from '@/components/entry/value-row';
+import { Figure } from '@/components/ui/figure';
 import { ListGroup } from '@/components/ui/list-group';
-import { getColumns, getColumnValues } from '@/domain/columns';
-import type { Entry } from '@/domain/entry';
+import { Text } from '@/components/ui/text';
+import { type ColumnValue, getColumns, getColumnValues, isNumericField } from '@/domain/columns';
+import { getSummaryValues } from '@/domain/entry-summary';
 import { formatFigure } from '@/domain/format/figure-format';
-import { useAverageComparisons } from '@/hooks/use-average-comparisons';
-import { useEntryValues } from '@/hooks/use-entry-values';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 interface EntryValuesProps {
-	readonly entry: Entry;
 	readonly topic: TopicSnapshot;
+	readonly values: FieldValues;
 }
 
-/** Every stored and calculated value of an entry, apart from its name. */
-export function EntryValues({ entry, topic }: EntryValuesProps): ReactNode {
+/** Every stored and calculated value of an entry, apart from its name. Its card's numbers lead. */
+export function EntryValues({ topic, values }: EntryValuesProps): ReactNode {
 	const formatter = useFormatter();
-	const comparisonByFieldId = useAverageComparisons(entry, topic);
-	const columns = getColumns(topic).filter(({ isEntryName }) => !isEntryName);
-	const columnValues = getColumnValues(columns, useEntryValues(entry));
+	const hasLargeText = useHasLargeText();
+	const summaryValues = getSummaryValues(topic, values);
+	const summaryIds = summaryValues.map(({ column }) => column.id);
+	const otherColumns = getColumns(topic).filter(
+		({ id, isEntryName }) => !isEntryName && !summaryIds.includes(id),
+	);
+	const columnValues = [...summaryValues, ...getColumnValues(otherColumns, values)];
+	const numericValues = columnValues.filter(({ column }) => isNumericField(column));
 	if (columnValues.length === 0) return null;
+
+	function renderFigure({ column, value }: ColumnValue): ReactNode {
+		return (
+			<View
+				key={column.id}
+				accessible
+				className="max-w-full pr-3"
+				style={{ minWidth: hasLargeText ? '50%' : '33.3%' }}
+			>
+				<Figure
+					isSmall={!summaryIds.includes(column.id)}
+					value={formatFigure(formatter, column, value)}
+				/>
+				<Text variant="caption" tone="muted">
+					{column.name}
+				</Text>
+			</View>
+		);
+	}
 
 	return (
 		<ListGroup>
-			{columnValues.map(({ column, value }) => (
-				<ValueRow
-					key={column.id}
-					label={column.name}
-					caption={comparisonByFieldId.get(column.id)}
-					value={formatFigure(formatter, column, value)}
-				/>
-			))}
+			{numericValues.length > 0 && (
+				<View className="-mr-3 flex-row flex-wrap items-end gap-y-3 py-4">
+					{numericValues.map(renderFigure)}
+				</View>
+			)}
+			{columnValues
+				.filter(({ column }) => !isNumericField(column))
+				.map(({ column, value }) => (
+					<ValueRow
+						key={column.id}
+						label={column.name}
+						value={formatFigure(formatter, column, value)}
+					/>
+				))}
 		</ListGroup>
 	);
 }

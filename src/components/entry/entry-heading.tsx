@@ -18,6 +18,8 @@ import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 export interface EntryCaption {
 	readonly icon?: LucideIcon;
 	readonly text: string;
+	/** Beside a `timeText`, the icon alone stands for `text`. */
+	readonly isTextOptional?: boolean;
 	/** A time or date after `text`, which is never truncated. */
 	readonly timeText?: string;
 }
@@ -28,7 +30,33 @@ export function getEntryCaption({ origin, source, visibility }: Entry): EntryCap
 	if (source) return { icon: origin === 'nearby' ? Wifi : Globe, text: source.authorName };
 	return visibility === 'public'
 		? { icon: UsersRound, text: 'Public' }
-		: { icon: Lock, text: 'Only me' };
+		: { icon: Lock, text: 'Only me', isTextOptional: true };
+}
+
+function CaptionContent({ icon, text, isTextOptional, timeText }: EntryCaption): ReactNode {
+	if (icon && isTextOptional && timeText !== undefined) {
+		return (
+			<>
+				<View role="img" aria-label={text}>
+					<Icon icon={icon} size={12} tone="muted" />
+				</View>
+				<Text variant="caption" tone="muted">
+					{timeText}
+				</Text>
+			</>
+		);
+	}
+	return (
+		<>
+			{icon && <Icon icon={icon} size={12} tone="muted" />}
+			<Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+				{text}
+			</Text>
+			{timeText !== undefined && (
+				<Text variant="caption" tone="muted" className="shrink-0">{`· ${timeText}`}</Text>
+			)}
+		</>
+	);
 }
 
 interface EntryHeadingProps {
@@ -55,17 +83,7 @@ export function EntryHeading({ topic, entryName, caption }: EntryHeadingProps): 
 					hasLargeText ? 'w-full' : 'max-w-[55%]',
 				)}
 			>
-				{caption.icon && <Icon icon={caption.icon} size={12} tone="muted" />}
-				<Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
-					{caption.text}
-				</Text>
-				{caption.timeText !== undefined && (
-					<Text
-						variant="caption"
-						tone="muted"
-						className="shrink-0"
-					>{`· ${caption.timeText}`}</Text>
-				)}
+				<CaptionContent {...caption} />
 			</View>
 		</View>
 	);

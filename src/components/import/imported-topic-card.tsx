@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import type { ConvertedRow } from '@/domain/import/converted-row';
 import type { Topic } from '@/domain/topic';
-import { getTopicOverview, OVERVIEW_ENTRY_COUNT } from '@/domain/topic-overview';
+import { listBannerValues, OVERVIEW_ENTRY_COUNT } from '@/domain/topic-overview';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNewestEntries } from '@/hooks/use-newest-entries';
 
@@ -23,7 +23,7 @@ interface ImportedTopicCardProps {
 export function ImportedTopicCard({ topic, rows }: ImportedTopicCardProps): ReactNode {
 	const { formatDate } = useFormatter();
 	const entries = useNewestEntries(OVERVIEW_ENTRY_COUNT, topic.id);
-	const { bannerValues } = getTopicOverview(topic, entries);
+	const bannerValues = listBannerValues(topic, entries);
 	const dateTexts = extent(rows, ({ measuredAt }) => measuredAt).map((timestamp = 0) =>
 		formatDate(timestamp, 'dayMonthYear'),
 	);

@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
 import type { Entry } from '@/domain/entry';
 import { usePendingPostDestination } from '@/hooks/sharing/use-pending-post-destination';
@@ -49,13 +49,13 @@ export function ShareEntryButton({ entry }: ShareEntryButtonProps): ReactNode {
 	}, 'Couldn’t make it Public');
 
 	if (entry.origin !== 'own' || !topic) return null;
-	// The basis equals a button's padding, so that this is as wide as a `flex-1` button beside it.
 	return (
-		<View className="shrink grow basis-12">
-			<Button
-				variant="secondary"
+		<View>
+			<IconButton
+				isLarge
+				variant="filled"
 				icon={Share}
-				label="Share"
+				accessibilityLabel="Share"
 				isDisabled={isPrivate}
 				onPress={() => setIsSheetOpen(true)}
 			/>

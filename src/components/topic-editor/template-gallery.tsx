@@ -14,15 +14,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { foldText } from '@/domain/fold-text';
-import { copyTopicSnapshot } from '@/domain/revise-topic';
 import {
 	TEMPLATE_GROUPS,
 	type TemplateGroup,
 	type TopicTemplate,
 } from '@/domain/templates/template-fields';
 import { createTopicTemplates } from '@/domain/templates/topic-templates';
-import { chooseTopicColor } from '@/domain/topic-appearance';
 import { createBlankTopic } from '@/domain/topic-editor/topic-draft';
+import { useCopyTemplate } from '@/hooks/topics/use-copy-template';
 import { useAdapters } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSheetItem } from '@/hooks/use-sheet-item';
@@ -74,16 +73,12 @@ interface TemplateGalleryProps {
 export function TemplateGallery({ onCreate, onCustomize }: TemplateGalleryProps): ReactNode {
 	const { createUuid } = useAdapters().cryptography;
 	const topics = useTopics();
+	const copyTemplate = useCopyTemplate();
 	const [searchText, setSearchText] = useState('');
 	const templates = createTopicTemplates(useFormatter()).filter((template) =>
 		matchesSearch(template, searchText),
 	);
 	const { item: selectedTemplate, openSheet, sheetProps } = useSheetItem<TopicTemplate>();
-
-	function copyTemplate(template: TopicTemplate): TopicDefinition {
-		const color = chooseTopicColor(topics, template.color);
-		return { ...copyTopicSnapshot(template, createUuid), color };
-	}
 
 	async function createFromTemplate(template: TopicTemplate): Promise<void> {
 		await onCreate(copyTemplate(template));

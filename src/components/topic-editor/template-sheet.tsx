@@ -78,7 +78,7 @@ function TemplatePreview({ template }: TemplatePreviewProps): ReactNode {
 
 interface TemplateSheetProps extends SheetControlProps, TemplatePreviewProps {
 	readonly onCreate: () => Promise<void>;
-	readonly onCustomize: () => void;
+	readonly onCustomize?: () => void;
 }
 
 export function TemplateSheet({
@@ -103,7 +103,9 @@ export function TemplateSheet({
 					isPending={createAction.isPending}
 					onPress={createAction.run}
 				/>
-				<Button variant="secondary" label="Customise first" onPress={onCustomize} />
+				{onCustomize && (
+					<Button variant="secondary" label="Customise first" onPress={onCustomize} />
+				)}
 			</SheetFooter>
 		</Sheet>
 	);

@@ -1,97 +1,87 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
+import { cn } from 'tailwind-variants';
 
+import { StatusFigure } from '@/components/topic/status-figure';
 import { TopicBanner } from '@/components/topic/topic-banner';
 import { TopicIcon } from '@/components/topic/topic-icon';
+import { useTopicStatusText } from '@/components/topic/use-topic-status-text';
 import { Card } from '@/components/ui/card';
-import { Figure } from '@/components/ui/figure';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { type ColumnValue, isNumericField } from '@/domain/columns';
-import { formatValue, joinHeadlineValues, joinValueAndUnit } from '@/domain/format/value-format';
 import type { Topic } from '@/domain/topic';
-import { getTopicOverview, OVERVIEW_ENTRY_COUNT } from '@/domain/topic-overview';
-import { useLoadedEntryList } from '@/hooks/topics/use-loaded-entry-list';
-import { useCurrentTime } from '@/hooks/use-current-time';
-import { useFormatter } from '@/hooks/use-formatter';
-import { useJournal } from '@/hooks/use-journal';
-import { getContiguousEntries } from '@/stores/selectors';
+import { listBannerValues, listRecentEntries } from '@/domain/topic-overview';
+import { useSeriesSource } from '@/hooks/topics/use-series-source';
 
-const BANNER_HEIGHT = 88;
+import { useEntryCountText } from './use-entry-count-text';
 
-/** A longer or larger figure would break in the middle of a number on the narrowest phone. */
-const MAX_FIGURE_LENGTH = 15;
-const MAX_LONG_NUMBER_FONT_SCALE = 1.3;
-
-interface LastValueProps {
-	readonly columnValues: readonly ColumnValue[];
-}
-
-function LastValue({ columnValues }: LastValueProps): ReactNode {
-	const formatter = useFormatter();
-	const headline = joinHeadlineValues(
-		columnValues.map(({ column, value }) => formatValue(formatter, column, value)),
-	);
-	if (!headline) return null;
-	const isNumeric = columnValues.every(({ column }) => isNumericField(column));
-	if (isNumeric && headline.text.length <= MAX_FIGURE_LENGTH) {
-		return <Figure value={headline} className="max-w-full" />;
-	}
-	return (
-		<Text
-			className="max-w-full"
-			variant={isNumeric ? 'label' : 'smallNote'}
-			numberOfLines={2}
-			maxFontSizeMultiplier={isNumeric ? MAX_LONG_NUMBER_FONT_SCALE : undefined}
-		>
-			{joinValueAndUnit(headline)}
-		</Text>
-	);
-}
+const LAYOUTS = {
+	/** The value is beside the name. */
+	row: { bannerHeight: 88, padding: 16, valueFraction: 0.5 },
+	stacked: { bannerHeight: 64, padding: 12, valueFraction: 1 },
+};
 
 interface TopicCardProps {
 	readonly topic: Topic;
+	readonly width: number;
+	readonly layout: keyof typeof LAYOUTS;
 	readonly onLongPress: () => void;
 }
 
-export function TopicCard({ topic, onLongPress }: TopicCardProps): ReactNode {
-	const formatter = useFormatter();
-	const currentTime = useCurrentTime();
-	const entryCount = useLoadedEntryList(topic.id)?.entryCount;
-	const entries = useJournal(
-		useShallow((state) => getContiguousEntries(state, topic.id, OVERVIEW_ENTRY_COUNT)),
+export function TopicCard({ topic, width, layout, onLongPress }: TopicCardProps): ReactNode {
+	const source = useSeriesSource(topic);
+	const status = useTopicStatusText(source);
+	const entryCountText = useEntryCountText(topic.id);
+	const bannerValues = listBannerValues(topic, listRecentEntries(source));
+	const { bannerHeight, padding, valueFraction } = LAYOUTS[layout];
+	const maxValueWidth = (width - 2 * padding) * valueFraction;
+	const isRow = layout === 'row';
+	const entryCount = (
+		<Text variant="caption" tone="muted">
+			{entryCountText}
+		</Text>
 	);
-	const { lastValues, bannerValues } = getTopicOverview(topic, entries);
-
-	function describeEntries(): string {
-		if (entryCount === undefined) return 'Counting entries…';
-		if (!entries[0]) return 'No entries yet';
-		const countText = formatter.formatCount(entryCount, 'entry', 'entries');
-		return `${countText} · ${formatter.formatRelativeDay(entries[0].measuredAt, currentTime)}`;
-	}
 
 	return (
-		<Card>
+		<Card style={{ width }}>
 			<Touchable
 				accessibilityActions={[{ name: 'longpress', label: 'Show actions' }]}
 				onAccessibilityAction={() => onLongPress()}
 				onPress={() => router.push(`/topic/${topic.id}`)}
 				onLongPress={() => onLongPress()}
+				className="grow"
 			>
-				<TopicBanner color={topic.color} values={bannerValues} height={BANNER_HEIGHT} />
-				<View className="flex-row items-center gap-3 px-4 py-3">
-					<TopicIcon topic={topic} />
-					<View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-						<View className="max-w-full gap-0.5 py-0.5">
-							<Text variant="label">{topic.name}</Text>
-							<Text variant="caption" tone="muted">
-								{describeEntries()}
+				<TopicBanner color={topic.color} values={bannerValues} height={bannerHeight} />
+				<View
+					className={cn('py-3', isRow ? 'flex-row items-end gap-2' : 'gap-0.5')}
+					style={{ paddingHorizontal: padding }}
+				>
+					<View className={cn(isRow && 'flex-1 gap-1')}>
+						<View className="flex-row items-center gap-2">
+							<TopicIcon topic={topic} size={isRow ? 20 : 16} />
+							<Text
+								variant={isRow ? 'label' : 'smallLabel'}
+								numberOfLines={3}
+								className="flex-1"
+							>
+								{topic.name}
 							</Text>
 						</View>
-						<LastValue columnValues={lastValues} />
+						{isRow && entryCount}
 					</View>
+					<View className={cn(isRow && 'items-end')} style={{ maxWidth: maxValueWidth }}>
+						<StatusFigure status={status} maxWidth={maxValueWidth} />
+						<Text
+							variant="caption"
+							tone="muted"
+							numberOfLines={2}
+							className={cn(isRow && 'text-right')}
+						>
+							{status.label}
+						</Text>
+					</View>
+					{!isRow && entryCount}
 				</View>
 			</Touchable>
 		</Card>

@@ -1,34 +1,82 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { type ReactNode, useRef } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
-import { PageTitle } from '@/components/layout/page-title';
-import { Button } from '@/components/ui/button';
 import { ListCell } from '@/components/ui/list-cell';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { chunkItems } from '@/domain/chunk-items';
 import type { Topic } from '@/domain/topic';
 import { useAdapters } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useSheetItem } from '@/hooks/use-sheet-item';
+import { useActiveTopics, useArchivedTopics } from '@/hooks/use-topics';
 
 import { TopicCard } from './topic-card';
 import { TopicMenu } from './topic-menu';
+import { TopicsHeader } from './topics-header';
 
-interface TopicListProps {
-	readonly topics: readonly Topic[];
+const MAX_SINGLE_COLUMN_TOPIC_COUNT = 4;
+const LIST_PADDING = 16;
+const CARD_GAP = 12;
+
+function TopicListFooter(): ReactNode {
+	const formatter = useFormatter();
+	const archivedCount = useArchivedTopics().length;
+	return (
+		<ListGroup>
+			{archivedCount > 0 && (
+				<ListRow
+					icon={Archive}
+					title="Archived"
+					valueText={formatter.formatNumber(archivedCount)}
+					onPress={() => router.push('/topic/archived')}
+				/>
+			)}
+			<ListRow
+				icon={FileSpreadsheet}
+				title="Import a spreadsheet"
+				description="Bring in older records"
+				onPress={() => router.push('/import')}
+			/>
+		</ListGroup>
+	);
 }
 
-export function TopicList({ topics }: TopicListProps): ReactNode {
+export function TopicList(): ReactNode {
 	const { haptics } = useAdapters();
+	const topics = useActiveTopics();
+	const hasLargeText = useHasLargeText();
+	const { width: windowWidth } = useWindowDimensions();
 	const { item: menuTopic, openSheet, sheetProps } = useSheetItem<Topic>();
-	const listRef = useRef<FlashListRef<Topic>>(null);
+	const listRef = useRef<FlashListRef<Topic[]>>(null);
 	useScrollToTop(listRef);
+	const columnCount = topics.length > MAX_SINGLE_COLUMN_TOPIC_COUNT && !hasLargeText ? 2 : 1;
+	const cardWidth = (windowWidth - 2 * LIST_PADDING + CARD_GAP) / columnCount - CARD_GAP;
 
 	function openMenu(topic: Topic): void {
 		haptics.playEffect('selection');
 		openSheet(topic);
+	}
+
+	function renderRow({ item: rowTopics }: { readonly item: readonly Topic[] }): ReactElement {
+		return (
+			<View className="flex-row" style={{ gap: CARD_GAP, paddingBottom: CARD_GAP }}>
+				{rowTopics.map((topic) => (
+					<TopicCard
+						key={topic.id}
+						topic={topic}
+						width={cardWidth}
+						layout={columnCount > 1 || hasLargeText ? 'stacked' : 'row'}
+						onLongPress={() => openMenu(topic)}
+					/>
+				))}
+			</View>
+		);
 	}
 
 	return (
@@ -36,42 +84,16 @@ export function TopicList({ topics }: TopicListProps): ReactNode {
 			<FlashList
 				CellRendererComponent={ListCell}
 				ref={listRef}
-				data={topics}
-				keyExtractor={({ id }) => id}
-				renderItem={({ item: topic }) => (
-					<View className="pb-3">
-						<TopicCard topic={topic} onLongPress={() => openMenu(topic)} />
-					</View>
-				)}
+				data={chunkItems(topics, columnCount)}
+				renderItem={renderRow}
 				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={
 					<View className="pt-4 pb-2">
-						<PageTitle
-							title="Topics"
-							trailing={
-								<Button
-									isCompact
-									label="New topic"
-									onPress={() => router.push('/topic/new')}
-								/>
-							}
-						/>
+						<TopicsHeader canReorder={topics.length > 1} />
 					</View>
 				}
-				ListFooterComponent={
-					<ListGroup>
-						<ListRow
-							icon={FileSpreadsheet}
-							title="Import a spreadsheet"
-							description="Bring in older records"
-							onPress={() => router.push('/import')}
-						/>
-					</ListGroup>
-				}
-				contentContainerStyle={{
-					paddingHorizontal: 16,
-					paddingBottom: 24,
-				}}
+				ListFooterComponent={<TopicListFooter />}
+				contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: 24 }}
 			/>
 			{menuTopic && <TopicMenu topic={menuTopic} {...sheetProps} />}
 		</>

@@ -17,6 +17,8 @@ interface IconButtonProps {
 	readonly accessibilityLabel: string;
 	readonly onPress: () => void;
 	readonly variant?: keyof typeof VARIANTS;
+	/** Matches the height of a `Button`. */
+	readonly isLarge?: boolean;
 	readonly isDisabled?: boolean;
 }
 
@@ -25,6 +27,7 @@ export function IconButton({
 	accessibilityLabel,
 	onPress,
 	variant = 'plain',
+	isLarge = false,
 	isDisabled = false,
 }: IconButtonProps): ReactNode {
 	const { className, tone } = VARIANTS[variant];
@@ -34,7 +37,8 @@ export function IconButton({
 			disabled={isDisabled}
 			onPress={() => onPress()}
 			className={cn(
-				'size-11 items-center justify-center rounded-full',
+				'items-center justify-center rounded-full',
+				isLarge ? 'size-13' : 'size-11',
 				className,
 				isDisabled && 'opacity-40',
 			)}

@@ -7,6 +7,7 @@ import {
 	type CommunityConnections,
 	startCommunityConnections,
 } from '@/services/community/community-connections';
+import { type OneTapService, startOneTapService } from '@/services/entry/one-tap-service';
 import { type NearbyService, startNearbyService } from '@/services/nearby/nearby-service';
 import { startOutboxExpiry } from '@/services/outbox/outbox-expiry';
 import { createTransferStore, type TransferStore } from '@/services/outbox/transfer-store';
@@ -24,6 +25,7 @@ export interface Services extends ServiceContext {
 	readonly backups: BackupScheduler;
 	readonly nearby: NearbyService;
 	readonly communities: CommunityConnections;
+	readonly oneTap: OneTapService;
 	readonly reminders: ReminderScheduler;
 	readonly transferStore: TransferStore;
 	/** Stops the background services, then closes the journal. */
@@ -36,6 +38,7 @@ export function startServices(context: ServiceContext): Services {
 		appLock: startAppLock(context),
 		nearby: startNearbyService(context, transferStore),
 		communities: startCommunityConnections(context, transferStore),
+		oneTap: startOneTapService(context),
 		reminders: startReminderScheduler(context),
 		alertClockCorrection: startAlertClockCorrection(context),
 		outboxExpiry: startOutboxExpiry(context),

@@ -102,6 +102,7 @@ const ROW_CONVERTERS: { readonly [Name in CollectionName]?: RowConverter<Rows[Na
 	topics: (topic, conversion) =>
 		topic.id === conversion.topicId ? convertTopic(topic, conversion).topic : topic,
 	entries: convertEntry,
+	pendingEntries: convertEntry,
 	drafts: convertDraft,
 	helpers: convertHelper,
 	importLayouts: relabelLayout,

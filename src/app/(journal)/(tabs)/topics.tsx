@@ -16,7 +16,7 @@ export default function TopicsScreen(): ReactNode {
 	}
 	return (
 		<Screen>
-			<TopicList topics={topics} />
+			<TopicList />
 		</Screen>
 	);
 }

@@ -1,0 +1,48 @@
+import History from 'lucide-react-native/icons/history';
+import type { ReactNode } from 'react';
+
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import type { Entry } from '@/domain/entry';
+import { createDayInterval } from '@/domain/series/period';
+import type { Topic } from '@/domain/topic';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJournal } from '@/hooks/use-journal';
+import { getCountedEntryList } from '@/stores/selectors';
+
+interface EntrySequenceProps {
+	readonly entry: Entry;
+	readonly topic: Topic;
+}
+
+/** For an entry without a number to compare: its ordinal in its day, and the previous entry's time. */
+export function EntrySequence({ entry, topic }: EntrySequenceProps): ReactNode {
+	const formatter = useFormatter();
+	const currentTime = useCurrentTime();
+	const entryList = useJournal((state) => getCountedEntryList(state, topic.id));
+	const [previousEntry] = entryList.iterateOlder(entry);
+	const dayEntries = entryList.getBetween(createDayInterval(entry.measuredAt)).reverse();
+	const index = dayEntries.findIndex(({ id }) => id === entry.id);
+	if (!previousEntry || index < 0) return null;
+
+	const date = formatter.formatShortDate(previousEntry.measuredAt, currentTime);
+	const time = formatter.formatTime(previousEntry.measuredAt);
+	return (
+		<ListGroup>
+			<ListRow
+				icon={History}
+				title={
+					index === 0
+						? 'First entry of the day'
+						: `Entry ${formatter.formatNumber(index + 1)} of the day`
+				}
+				description={
+					index === 0
+						? `The one before was on ${date} at ${time}.`
+						: `The one before was at ${time}.`
+				}
+			/>
+		</ListGroup>
+	);
+}

@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { StatusFigure } from '@/components/topic/status-figure';
+import { TopicIcon } from '@/components/topic/topic-icon';
+import { useTopicPalette } from '@/components/topic/topic-palette';
+import { useTopicStatusText } from '@/components/topic/use-topic-status-text';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { joinValueAndUnit } from '@/domain/format/value-format';
+import type { Topic } from '@/domain/topic';
+import { useFeedSource } from '@/hooks/feed/use-feed-source';
+import { useStartingAudience } from '@/hooks/shared-topic/use-starting-audience';
+import { useServices } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useReportFailure } from '@/hooks/use-report-failure';
+
+import { formatOneTapIncrement } from './one-tap-text';
+
+/** A narrower tile has less padding and a smaller icon. */
+const MIN_REGULAR_WIDTH = 104;
+
+interface TileIconProps {
+	readonly topic: Topic;
+	readonly size: number;
+}
+
+function TileIcon({ topic, size }: TileIconProps): ReactNode {
+	const { tint } = useTopicPalette(topic.color);
+	return (
+		<View
+			className="items-center justify-center rounded-full"
+			style={{ width: size, height: size, backgroundColor: tint }}
+		>
+			<TopicIcon topic={topic} size={size / 2} />
+		</View>
+	);
+}
+
+interface TopicTileProps {
+	readonly topic: Topic;
+	readonly width: number;
+	readonly onLongPress: () => void;
+}
+
+/** Shows a topic's status. Pressing it saves the topic's one-tap entry, or else opens New entry. */
+export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactNode {
+	const { adapters, oneTap } = useServices();
+	const formatter = useFormatter();
+	const reportFailure = useReportFailure();
+	const audience = useStartingAudience(topic);
+	const source = useFeedSource(topic);
+	const status = useTopicStatusText(source);
+	const increment = topic.oneTapValues && formatOneTapIncrement(formatter, topic);
+	const isNarrow = width < MIN_REGULAR_WIDTH;
+	const padding = isNarrow ? 8 : 12;
+
+	// Not `useAsyncAction`, which would ignore a second tap during the first one's write.
+	function addOneTapEntry(): void {
+		oneTap.addEntry(topic, audience).then(
+			() => adapters.haptics.playEffect('success'),
+			(error: unknown) => reportFailure('Couldn’t save the entry', error),
+		);
+	}
+
+	return (
+		<Card className="rounded-[20px]" style={{ width }}>
+			<Touchable
+				aria-label={
+					increment
+						? `Add ${joinValueAndUnit(increment)} to ${topic.name}`
+						: `Log ${topic.name}`
+				}
+				accessibilityValue={{
+					text: `${joinValueAndUnit(status.value)}, ${status.caption}`,
+				}}
+				accessibilityActions={[{ name: 'longpress', label: 'Show actions' }]}
+				onAccessibilityAction={() => onLongPress()}
+				onPress={
+					increment ? addOneTapEntry : () => router.push(`/entry/new?topicId=${topic.id}`)
+				}
+				onLongPress={() => onLongPress()}
+				className="grow"
+			>
+				<View className="py-3" style={{ paddingHorizontal: padding }}>
+					<View className="mb-1 flex-row flex-wrap items-center justify-between gap-y-1">
+						<TileIcon topic={topic} size={isNarrow ? 28 : 36} />
+						{increment ? (
+							<View
+								className="rounded-full bg-default py-1"
+								style={{ paddingHorizontal: padding - 4 }}
+							>
+								<Text
+									variant="smallLabel"
+									className="text-xs"
+									maxFontSizeMultiplier={1.5}
+								>
+									{increment.text.startsWith('-')
+										? increment.text
+										: `+${increment.text}`}
+								</Text>
+							</View>
+						) : (
+							<Icon icon={Plus} size={18} tone="muted" />
+						)}
+					</View>
+					<StatusFigure status={status} maxWidth={width - 2 * padding} />
+					<Text variant="smallLabel" numberOfLines={2} className="text-xs">
+						{topic.name}
+					</Text>
+					<Text variant="caption" tone="muted" numberOfLines={2}>
+						{status.caption}
+					</Text>
+				</View>
+			</Touchable>
+		</Card>
+	);
+}

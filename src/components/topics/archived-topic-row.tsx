@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactNode } from 'react';
+
+import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import type { Topic } from '@/domain/topic';
+
+import { useEntryCountText } from './use-entry-count-text';
+
+interface ArchivedTopicRowProps {
+	readonly topic: Topic;
+	readonly onOpenMenu: () => void;
+}
+
+export function ArchivedTopicRow({ topic, onOpenMenu }: ArchivedTopicRowProps): ReactNode {
+	return (
+		<ListRow
+			icon={TOPIC_GLYPHS[topic.icon]}
+			title={topic.name}
+			description={useEntryCountText(topic.id)}
+			trailing={
+				<IconButton
+					icon={EllipsisVertical}
+					accessibilityLabel={`Actions for ${topic.name}`}
+					onPress={onOpenMenu}
+				/>
+			}
+			onPress={() => router.push(`/topic/${topic.id}`)}
+			onLongPress={onOpenMenu}
+		/>
+	);
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { PageTitle } from '@/components/layout/page-title';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+
+/** In a narrower window, measured in unscaled text, the labelled button does not fit beside the title. */
+const MIN_LABELLED_BUTTON_WIDTH = 370;
+
+interface TopicsHeaderProps {
+	readonly canReorder: boolean;
+}
+
+export function TopicsHeader({ canReorder }: TopicsHeaderProps): ReactNode {
+	const { width, fontScale } = useWindowDimensions();
+	const openNewTopic = (): void => router.push('/topic/new');
+	const buttons = (
+		<View className="flex-row items-center gap-1">
+			{width / fontScale >= MIN_LABELLED_BUTTON_WIDTH ? (
+				<Button isCompact icon={Plus} label="New topic" onPress={openNewTopic} />
+			) : (
+				<IconButton
+					variant="primary"
+					icon={Plus}
+					accessibilityLabel="New topic"
+					onPress={openNewTopic}
+				/>
+			)}
+			{canReorder && (
+				<IconButton
+					icon={ArrowUpDown}
+					accessibilityLabel="Reorder topics"
+					onPress={() => router.push('/topic/order')}
+				/>
+			)}
+		</View>
+	);
+	return <PageTitle title="Topics" trailing={buttons} />;
+}
