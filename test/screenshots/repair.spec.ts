@@ -46,7 +46,7 @@ test('changing a unit', async ({ openPhone }) => {
 	await clickButton(page, 'Change a unit');
 	await clickButton(page, 'lb, pounds');
 	await captureScreen(page, 'repair-unit');
-	await page.getByRole('textbox', { name: 'Unit' }).fill('plates');
+	await page.getByRole('textbox', { name: 'New unit' }).fill('plates');
 	await page.getByRole('textbox', { name: 'Amount in kg' }).fill('20');
 	await captureScreen(page, 'repair-unit-factor');
 });

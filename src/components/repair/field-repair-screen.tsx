@@ -46,13 +46,15 @@ export function FieldRepairScreen({
 
 	const header = (
 		<>
-			<PageTitle title={title} subtitle={topic.name} />
-			<PillPicker
-				title="Field"
-				options={listNamedOptions(fields)}
-				selectedValue={field.id}
-				onSelect={setFieldId}
-			/>
+			<PageTitle title={title} subtitle={`${topic.name} · ${field.name}`} />
+			{fields.length > 1 && (
+				<PillPicker
+					title="Field"
+					options={listNamedOptions(fields)}
+					selectedValue={field.id}
+					onSelect={setFieldId}
+				/>
+			)}
 		</>
 	);
 	return (

@@ -84,6 +84,7 @@ export function UnitEditor({ topic, field, entryList, header }: FieldRepairProps
 			{header}
 			<View className="gap-1">
 				<UnitField
+					label="New unit"
 					text={draft.unitText}
 					unit={toUnit}
 					onChangeText={(unitText) => updateDraft({ unitText })}

@@ -20,6 +20,7 @@ const DIMENSION_LABELS: Readonly<Record<Dimension, string>> = {
 };
 
 interface UnitFieldProps {
+	readonly label?: string;
 	readonly text: string;
 	/** The unit that `text` is saved as. */
 	readonly unit?: string;
@@ -40,8 +41,8 @@ export function UnitField({ text, unit = '', ...inputProps }: UnitFieldProps): R
 	return (
 		<>
 			<TextField
-				{...inputProps}
 				label="Unit"
+				{...inputProps}
 				placeholder="None"
 				value={text}
 				autoCapitalize="none"

@@ -80,8 +80,9 @@ export function convertNumber(change: UnitChange, value: number): number {
 	if (!change.isReversal) return convertedValue;
 
 	const originalChange = invertUnitChange(change);
-	for (let digitCount = 1; digitCount < String(convertedValue).length; digitCount += 1) {
-		const candidate = Number(convertedValue.toPrecision(digitCount));
+	for (let decimalCount = 0; decimalCount < String(convertedValue).length; decimalCount += 1) {
+		// `|| 0` replaces negative zero.
+		const candidate = Number(convertedValue.toFixed(decimalCount)) || 0;
 		if (convertAndRound(originalChange, candidate) === value) return candidate;
 	}
 	return convertedValue;

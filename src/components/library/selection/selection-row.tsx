@@ -72,7 +72,7 @@ export function SelectionRow({
 			.filter(({ column }) => !figureColumns.includes(column))
 			.map(
 				({ column, value }) =>
-					`${column.name} ${formatValueText(formatter, column, value)}`,
+					`${column.name}\u00a0${formatValueText(formatter, column, value)}`,
 			),
 	];
 	return (
@@ -90,7 +90,7 @@ export function SelectionRow({
 						<Text variant="label" numberOfLines={hasLargeText ? 2 : 1}>
 							{getEntryName(topic, values) ?? topic.name}
 						</Text>
-						<Text variant="small" tone="muted" numberOfLines={hasLargeText ? 2 : 1}>
+						<Text variant="small" tone="muted" numberOfLines={2}>
 							{details.join(' · ')}
 						</Text>
 					</View>
