@@ -1,4 +1,4 @@
-import type { FieldValues } from '@tare/protocol/field';
+import type { FieldValue, FieldValues } from '@tare/protocol/field';
 
 import type { EntryInput } from './entry';
 
@@ -13,16 +13,32 @@ export interface AudienceEdit {
 /** Identifies a value in the note by its text, which typing elsewhere does not change. */
 export interface MatchKey {
 	readonly text: string;
-	/** The number of earlier matches with the same text. */
+	/** The number of earlier matches and questions with the same text. */
 	readonly occurrenceIndex: number;
 }
 
 export interface Reassignment extends MatchKey {
 	/** The field that the user moved the value to. Absent if the user removed the value. */
 	readonly fieldId?: string;
+	/** The value of the option that the user chose, if the text was a question. */
+	readonly value?: FieldValue;
 }
 
-/** The entry editor's unsaved input. `resolveDraft` combines its sources into values. */
+/** Identifies one of the entries of a note, as it was when the user first edited that entry. */
+export interface PartKey {
+	readonly index: number;
+	readonly partCount: number;
+	/** The values that the parser read. */
+	readonly values: FieldValues;
+}
+
+/** What the user changed in one of the entries of a note. */
+export interface PartEdit {
+	readonly key: PartKey;
+	readonly changes: Partial<EntryDraft>;
+}
+
+/** The entry editor's unsaved input. `splitDraft` combines its sources into entries. */
 export interface EntryDraft {
 	/** The id of the entry that saving creates or updates. */
 	readonly id: string;
@@ -30,6 +46,10 @@ export interface EntryDraft {
 	readonly isNew: boolean;
 	readonly note: string;
 	readonly reassignments: readonly Reassignment[];
+	readonly dismissedQuestions?: readonly MatchKey[];
+	/** The user keeps a note that has several entries as one. */
+	readonly isSingleEntry?: boolean;
+	readonly partEdits?: readonly PartEdit[];
 	/** What the user typed into the form, by field id. */
 	readonly inputTexts: Readonly<Record<string, string>>;
 	readonly screenshotValues: FieldValues;
@@ -38,14 +58,18 @@ export interface EntryDraft {
 	/** The fields of a new entry that the user emptied, which no kept value fills again. */
 	readonly clearedFieldIds?: readonly string[];
 	readonly replacedMeterIds?: readonly string[];
-	/** The fields whose saved value did not come from the note, so the note cannot replace it. */
-	readonly pinnedFieldIds: readonly string[];
 	readonly photoFileName?: string;
-	/** Absent while the entry's time is "Now". */
+	/** The saved time, or the one that the user chose. */
 	readonly measuredAt?: number;
+	/** The user declined the time that the note starts with. */
+	readonly ignoresNoteTime?: boolean;
+	/** The note that a new draft was restored with. Until that is rewritten, the draft keeps its time. */
+	readonly restoredNote?: string;
 	readonly audienceEdit?: AudienceEdit;
 	/** The reference time of relative dates such as "yesterday". */
 	readonly writtenAt: number;
 	/** The locale in which the text was typed, so that "1,240" keeps its meaning. */
 	readonly locale: string;
+	/** The app's language when the draft was started. Defaults to that of `locale`. */
+	readonly language?: string;
 }

@@ -84,10 +84,25 @@ test('keeps typing in the note after the time chip is pressed', async ({ openPho
 	await pressButton(page, 'Log Espresso');
 	await getTextbox(page, 'Note').pressSequentially('yesterday 7pm');
 
-	await pressButton(page, 'Set time: Yesterday, 19:00');
+	await pressButton(page, 'Time from your note: Yesterday, 19:00');
 	await page.keyboard.type(' 18 g in');
 
 	await expectFieldValues(page, { Note: 'yesterday 7pm 18 g in', Dose: '18' });
+});
+
+test('keeps typing while the note picks its topic and splits', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year' });
+	await pressButton(page, 'New entry');
+	await expect(getTextbox(page, 'Note')).toBeFocused();
+
+	await page.keyboard.type('squat 5x5 85\nbench 60x8, 62.5x6');
+	await expect(
+		page.getByRole('button', { name: 'Topic: Lifting, from your note' }),
+	).toBeVisible();
+	await expectAccessible(page);
+	await pressButton(page, 'Save 3 entries');
+
+	await expect(page.getByText('Saved 3 entries in Lifting').first()).toBeVisible();
 });
 
 test('continues at the end of the note after a change of topic', async ({ openPhone }) => {

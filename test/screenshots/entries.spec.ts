@@ -27,7 +27,6 @@ test('new entry', async ({ openPhone }) => {
 	await getTextbox(page, 'Time').fill('29');
 	await captureScreen(page, 'entry-new-corrected');
 
-	await page.getByRole('button', { name: 'Set time' }).click();
 	await page.getByRole('button', { name: 'Measured' }).click();
 	await captureScreen(page, 'entry-new-time-sheet');
 

@@ -6,7 +6,7 @@ import { cn } from 'tailwind-variants';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { getDecimalSeparator } from '@/domain/parser/readers/locale-conventions';
-import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
+import type { EditorForm } from '@/hooks/entry-editor/use-entry-form';
 import { useKeyRollover } from '@/hooks/entry-editor/use-key-rollover';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -16,7 +16,9 @@ import { KeyRow, MAX_KEY_FONT_SCALE } from './key-row';
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
 
 interface EditorFooterProps {
-	readonly form: EntryForm;
+	readonly form: EditorForm;
+	/** Shown above the keys and the button. */
+	readonly notice?: ReactNode;
 	readonly onKeyPress: (character: string) => void;
 	readonly saveButtonProps: ButtonProps;
 }
@@ -25,7 +27,12 @@ interface EditorFooterProps {
  * Holds the save button, the reason why saving is blocked, and the note's digits and separators.
  * The digits span the screen, so each is as wide as the system keyboard's key below it.
  */
-export function EditorFooter({ form, onKeyPress, saveButtonProps }: EditorFooterProps): ReactNode {
+export function EditorFooter({
+	form,
+	notice,
+	onKeyPress,
+	saveButtonProps,
+}: EditorFooterProps): ReactNode {
 	const formatter = useFormatter();
 	const rollover = useKeyRollover(onKeyPress);
 	const hasKeys = form.activeInput.kind === 'note';
@@ -38,6 +45,7 @@ export function EditorFooter({ form, onKeyPress, saveButtonProps }: EditorFooter
 					{describeDraftError(formatter, error)}
 				</Notice>
 			)}
+			{notice}
 			<View className={hasKeys ? '-mx-4 -my-1' : undefined}>
 				{hasKeys && <KeyRow characters={DIGITS} rollover={rollover} />}
 				<View className="flex-row items-center">

@@ -24,6 +24,10 @@ export function getNotePlaceholder(formatter: Formatter, topic: TopicSnapshot): 
 		: 'Write a note, and Tare fills in the values';
 }
 
+export function getSaveLabel(formatter: Formatter, entryCount: number): string {
+	return entryCount === 1 ? 'Save entry' : `Save ${formatter.formatNumber(entryCount)} entries`;
+}
+
 export function describeDraftError(formatter: Formatter, error: DraftError): string {
 	switch (error.code) {
 		case 'empty':

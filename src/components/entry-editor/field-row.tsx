@@ -43,18 +43,18 @@ interface FieldRowProps {
 	readonly state: FieldState;
 }
 
-/** Hints at the field's last value in an entry of the same name. */
+/** Hints at the field's saved value or, for a new entry, its last one in an entry of the same name. */
 function getLastValueHint(
-	{ topic, draft, resolvedDraft, history }: EntryForm,
+	{ topic, draft, resolvedDraft, history, savedEntry }: EntryForm,
 	field: FieldDef,
 ): string | undefined {
 	const hasSameName = createSameNameFilter(topic, resolvedDraft.values);
-	const lastEntry = draft.isNew
-		? history.find((entry) => field.id in entry.values && hasSameName(entry))
-		: undefined;
+	const lastEntry =
+		savedEntry ?? history.find((entry) => field.id in entry.values && hasSameName(entry));
 	const lastValue = lastEntry?.values[field.id];
 	const hint = lastValue === undefined ? '' : formatFieldInput(field, lastValue, draft.locale);
-	return hint && hint.length <= MAX_HINT_LENGTH ? `Last ${hint}` : undefined;
+	if (hint === '' || hint.length > MAX_HINT_LENGTH) return undefined;
+	return savedEntry ? `Was ${hint}` : `Last ${hint}`;
 }
 
 /** A value between or outside the steps of a scale, such as 8.5 from the note, needs an input. */
@@ -69,7 +69,7 @@ function selectControlKind(
 
 /** A field's label and input, with its error or the source of its value. */
 export function FieldRow({ form, state }: FieldRowProps): ReactNode {
-	const { session, resolvedDraft, activeInput, history } = form;
+	const { resolvedDraft, activeInput, history } = form;
 	const { field, inputText } = state;
 	const formatter = useFormatter();
 	const isActive = activeInput.kind === 'field' && activeInput.fieldId === field.id;
@@ -87,7 +87,7 @@ export function FieldRow({ form, state }: FieldRowProps): ReactNode {
 	const lowerReading = form.lowerReadings.find((reading) => reading.field.id === field.id);
 
 	function changeText(text: string): void {
-		session.updateDraft((draft) => setInputText(draft, resolvedDraft, field, text));
+		form.updateDraft((draft) => setInputText(draft, resolvedDraft, field, text));
 	}
 
 	return (

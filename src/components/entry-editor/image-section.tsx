@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { Pill, PillRow } from '@/components/ui/pill';
-import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
+import type { EditorForm } from '@/hooks/entry-editor/use-entry-form';
 import type { ImageActions } from '@/hooks/entry-editor/use-image-actions';
 import { useAdapters } from '@/hooks/use-app';
 import { getPhotoUri } from '@/services/entry/photo-service';
@@ -19,7 +19,7 @@ import { getPhotoUri } from '@/services/entry/photo-service';
 import { ImageStatus } from './image-status';
 
 interface ImageSectionProps {
-	readonly form: EntryForm;
+	readonly form: EditorForm;
 	readonly actions: ImageActions;
 }
 
@@ -41,7 +41,7 @@ export function ImageSection({ form, actions }: ImageSectionProps): ReactNode {
 	}
 
 	function removePhoto(): void {
-		form.session.updateDraft((draft) => ({ ...draft, photoFileName: undefined }));
+		form.updateDraft((draft) => ({ ...draft, photoFileName: undefined }));
 	}
 
 	return (

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import type { Formatter } from '@/domain/format/formatter';
-import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
+import type { EditorForm } from '@/hooks/entry-editor/use-entry-form';
 import type { ImageActions } from '@/hooks/entry-editor/use-image-actions';
 import { useAdapters } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -14,22 +14,24 @@ import type { FieldValues } from '@tare/protocol/field';
 import { StatusCard, type StatusCardProps } from './status-card';
 
 interface ImageStatusProps {
-	readonly form: EntryForm;
+	readonly form: EditorForm;
 	readonly actions: ImageActions;
 }
 
 function describeReading(
 	formatter: Formatter,
-	{ resolvedDraft }: EntryForm,
+	{ entryForms: [firstForm] }: EditorForm,
 	readValues: FieldValues,
 ): StatusCardProps {
 	const fieldIds = Object.keys(readValues);
-	const isOverridden = fieldIds.some((id) => resolvedDraft.values[id] !== readValues[id]);
+	const isOverridden = fieldIds.some(
+		(id) => firstForm?.resolvedDraft.values[id] !== readValues[id],
+	);
 	return {
 		icon: ScanText,
 		title: `Found ${formatter.formatCount(fieldIds.length, 'value', 'values')}`,
 		description: isOverridden
-			? 'Check them below. What you entered yourself stays as it is.'
+			? 'Check them below. What your note says, and what you typed, stays as it is.'
 			: 'Check them below. The image isn’t kept unless you attach it.',
 	};
 }
@@ -52,7 +54,11 @@ export function ImageStatus({ form, actions }: ImageStatusProps): ReactNode {
 			return <StatusCard title="Adding the photo…" />;
 		case 'reading':
 			return (
-				<StatusCard title="Reading the screenshot…" description="It stays on this phone." />
+				<StatusCard
+					title="Reading the screenshot…"
+					description="It stays on this phone."
+					action={{ label: 'Cancel', onPress: actions.resetState }}
+				/>
 			);
 		case 'read':
 			return renderOutcome({

@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,26 +7,40 @@ import type { EntryDraft } from '@/domain/entry-draft';
 import { hasDraftChanged, setMeterReplaced } from '@/domain/entry-editor/edit-draft';
 import type { LowerReading } from '@/domain/entry-editor/lower-readings';
 import type { Topic } from '@/domain/topic';
-import { useEntryForm } from '@/hooks/entry-editor/use-entry-form';
+import { useDraftAudience } from '@/hooks/entry-editor/use-draft-audience';
+import { type EntryForm, useEntryForm } from '@/hooks/entry-editor/use-entry-form';
+import type { TopicDetection } from '@/hooks/entry-editor/use-topic-detection';
 import { useAdapters } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useEntryAlerts } from '@/hooks/use-entry-alerts';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useSheetItem } from '@/hooks/use-sheet-item';
 import type { DraftSession } from '@/services/entry/draft-session';
 
-import { DraftAudience } from './draft-audience';
+import { DraftAudience, PartnerNotice } from './draft-audience';
+import { getSaveLabel } from './editor-messages';
 import { EntryEditor } from './entry-editor';
 import { LowerReadingSheet } from './lower-reading';
 import { RestoredDraftNotice } from './restored-draft-notice';
+import { useShowNewEntries } from './use-show-new-entries';
 
 interface JournalEntryEditorProps {
 	readonly session: DraftSession;
 	readonly topic: Topic;
 	readonly savedEntry?: Entry;
+	readonly detection?: TopicDetection;
 	readonly title: ReactNode;
 	/** Returns the draft to continue with after a restored one is discarded. */
 	readonly createDraft: () => EntryDraft;
+}
+
+/** Returns the lower readings that are neither saved already nor marked as a new meter's. */
+function listUnexplainedReadings({ lowerReadings, draft, savedEntry }: EntryForm): LowerReading[] {
+	return lowerReadings.filter(
+		({ field, value }) =>
+			value !== savedEntry?.values[field.id] && !draft.replacedMeterIds?.includes(field.id),
+	);
 }
 
 /** The editor of an entry that is saved to the journal, unlike the example. */
@@ -35,49 +48,53 @@ export function JournalEntryEditor({
 	session,
 	topic,
 	savedEntry,
+	detection,
 	title,
 	createDraft,
 }: JournalEntryEditorProps): ReactNode {
-	// Entry detail previews the saved entry as a post to this community.
-	const { postTo } = useLocalSearchParams<{ postTo?: string }>();
 	const { haptics } = useAdapters();
+	const formatter = useFormatter();
 	const fireAlerts = useEntryAlerts();
-	const form = useEntryForm(session, topic, savedEntry);
+	const showNewEntries = useShowNewEntries(topic);
+	const form = useEntryForm(session, topic, {
+		savedEntry,
+		isTopicProvisional: detection?.isProvisional,
+	});
+	const audience = useDraftAudience(form, topic);
 	const { draft, initialDraft, isRestored } = useStore(session.store);
 	// Keeps the button inactive while the screen animates out.
 	const [isSaved, setIsSaved] = useState(false);
 	const readingSheet = useSheetItem<readonly LowerReading[]>();
 	const allowExit = useDiscardGuard({
 		hasUnsavedChanges: hasDraftChanged(draft, initialDraft),
-		title: draft.isNew ? 'Discard this entry?' : 'Discard your changes?',
-		onDiscard: () => void Promise.allSettled([session.discardDraft()]),
+		title: draft.isNew && !isRestored ? 'Discard this entry?' : 'Discard your changes?',
+		onDiscard: () => void Promise.allSettled([session.discardChanges()]),
 	});
 
-	const saveAction = useAsyncAction(async () => {
-		const { entry, isNew } = await session.saveDraft();
-		setIsSaved(true);
-		haptics.playEffect('success');
-		if (isNew) fireAlerts(entry);
-		allowExit();
-		if (savedEntry) navigateBack();
-		else router.replace({ pathname: `/entry/${entry.id}`, params: { postTo } });
-	}, 'Couldn’t save the entry');
+	const saveAction = useAsyncAction(
+		async () => {
+			const results = await session.saveDraft();
+			setIsSaved(true);
+			haptics.playEffect('success');
+			for (const { entry, isNew } of results) if (isNew) fireAlerts(entry);
+			allowExit();
+			if (savedEntry) navigateBack();
+			else showNewEntries(results.map(({ entry }) => entry.id));
+		},
+		form.entryForms.length > 1 ? 'Couldn’t save the entries' : 'Couldn’t save the entry',
+	);
 
-	function submitEntry(): void {
-		const unexplainedReadings = form.lowerReadings.filter(
-			({ field, value }) =>
-				value !== savedEntry?.values[field.id] &&
-				!draft.replacedMeterIds?.includes(field.id),
-		);
+	function submitEntries(): void {
+		const unexplainedReadings = form.entryForms.flatMap(listUnexplainedReadings);
 		if (unexplainedReadings.length > 0) readingSheet.openSheet(unexplainedReadings);
 		else saveAction.run();
 	}
 
 	function saveLowerReadings(isReplaced: boolean): void {
-		for (const { field } of readingSheet.item ?? []) {
-			session.updateDraft((currentDraft) =>
-				setMeterReplaced(currentDraft, field, isReplaced),
-			);
+		for (const entryForm of form.entryForms) {
+			for (const { field } of listUnexplainedReadings(entryForm)) {
+				entryForm.updateDraft((current) => setMeterReplaced(current, field, isReplaced));
+			}
 		}
 		readingSheet.sheetProps.onClose();
 		saveAction.run();
@@ -90,11 +107,19 @@ export function JournalEntryEditor({
 			notice={
 				isRestored && <RestoredDraftNotice session={session} createDraft={createDraft} />
 			}
-			submitLabel={draft.isNew ? 'Save entry' : 'Save changes'}
+			footerNotice={
+				audience.partnerGrants.length > 0 && <PartnerNotice audience={audience} />
+			}
+			submitLabel={
+				draft.isNew ? getSaveLabel(formatter, form.entryForms.length) : 'Save changes'
+			}
+			isSubmitDisabled={audience.hasUnseenPartners}
 			isSubmitting={saveAction.isPending || isSaved}
-			onSubmit={submitEntry}
+			// A press that comes before the detection only shows the topic, so none is used unseen.
+			onBeforeSubmit={() => !detection?.applyDetection()}
+			onSubmit={submitEntries}
 		>
-			<DraftAudience form={form} topic={topic} savedEntry={savedEntry} />
+			<DraftAudience form={form} topic={topic} audience={audience} />
 			{readingSheet.item && (
 				<LowerReadingSheet
 					readings={readingSheet.item}

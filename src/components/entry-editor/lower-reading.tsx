@@ -38,9 +38,7 @@ export function ReplacedMeterRow({ form, reading }: ReplacedMeterRowProps): Reac
 					: `Otherwise this reading is left out, since it is lower than ${earlierText}.`
 			}
 			isOn={isReplaced}
-			onChange={(isOn) =>
-				form.session.updateDraft((draft) => setMeterReplaced(draft, field, isOn))
-			}
+			onChange={(isOn) => form.updateDraft((draft) => setMeterReplaced(draft, field, isOn))}
 		/>
 	);
 }
@@ -59,8 +57,8 @@ export function LowerReadingSheet({
 	const formatter = useFormatter();
 	return (
 		<Sheet title="Was the meter replaced?" {...sheetProps}>
-			{readings.map((reading) => (
-				<Text key={reading.field.id}>{describeLowerReading(formatter, reading)}</Text>
+			{readings.map((reading, index) => (
+				<Text key={index}>{describeLowerReading(formatter, reading)}</Text>
 			))}
 			<Text variant="small" tone="muted">
 				With a new meter, use counts from this reading on. Otherwise the reading is saved,

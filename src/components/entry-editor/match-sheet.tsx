@@ -14,11 +14,11 @@ import {
 import type { NoteMatch } from '@/domain/entry-editor/note-matches';
 import { isMatchApplied } from '@/domain/entry-editor/resolve-draft';
 import { formatValueText } from '@/domain/format/value-format';
-import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
+import type { DraftForm } from '@/hooks/entry-editor/use-entry-form';
 import { useFormatter } from '@/hooks/use-formatter';
 
 interface MatchSheetProps extends SheetControlProps {
-	readonly form: EntryForm;
+	readonly form: DraftForm;
 	readonly match: NoteMatch;
 }
 
@@ -29,7 +29,7 @@ function getMoveTitle(match: NoteMatch, { target, isSwap }: MoveOption): string 
 }
 
 export function MatchSheet({ form, match, ...sheetProps }: MatchSheetProps): ReactNode {
-	const { session, draft, resolvedDraft } = form;
+	const { draft, resolvedDraft } = form;
 	const formatter = useFormatter();
 
 	function createMoveItem(option: MoveOption): MenuItem {
@@ -39,7 +39,7 @@ export function MatchSheet({ form, match, ...sheetProps }: MatchSheetProps): Rea
 			description:
 				value === undefined ? undefined : `Now ${formatValueText(formatter, field, value)}`,
 			icon: option.isSwap ? ArrowLeftRight : ArrowRight,
-			onPress: () => session.updateDraft((current) => moveMatch(current, match, option)),
+			onPress: () => form.updateDraft((current) => moveMatch(current, match, option)),
 		};
 	}
 
@@ -48,7 +48,7 @@ export function MatchSheet({ form, match, ...sheetProps }: MatchSheetProps): Rea
 		description: 'The words stay in your note.',
 		icon: Eraser,
 		isDestructive: true,
-		onPress: () => session.updateDraft((current) => removeMatch(current, match)),
+		onPress: () => form.updateDraft((current) => removeMatch(current, match)),
 	};
 	return (
 		<MenuSheet

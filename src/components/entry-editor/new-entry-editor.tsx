@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { NotFoundScreen } from '@/components/layout/not-found-screen';
@@ -6,6 +6,7 @@ import type { Entry } from '@/domain/entry';
 import { setNote } from '@/domain/entry-editor/edit-draft';
 import type { Topic } from '@/domain/topic';
 import { useDraftSession } from '@/hooks/entry-editor/use-draft-session';
+import { useTopicDetection } from '@/hooks/entry-editor/use-topic-detection';
 import { useServices } from '@/hooks/use-app';
 import { useJournal } from '@/hooks/use-journal';
 import { createBlankDraft, openNewDraft } from '@/services/entry/draft-service';
@@ -15,6 +16,8 @@ import { TopicSwitcher } from './topic-switcher';
 
 interface NewEntryEditorProps {
 	readonly initialTopic: Topic;
+	/** Whether the user did not ask for `initialTopic`, so that the note may pick another. */
+	readonly isDefaultTopic: boolean;
 	/** The entry whose kept values "Log again" starts with. */
 	readonly sourceEntry?: Entry;
 	/** A link's text. It starts a separate draft, so a stored one stays as it is. */
@@ -23,6 +26,7 @@ interface NewEntryEditorProps {
 
 export function NewEntryEditor({
 	initialTopic,
+	isDefaultTopic,
 	sourceEntry,
 	initialNote,
 }: NewEntryEditorProps): ReactNode {
@@ -32,16 +36,32 @@ export function NewEntryEditor({
 			? setNote(createBlankDraft(services, initialTopic, sourceEntry), initialNote ?? '')
 			: openNewDraft(services, initialTopic),
 	);
+	const detection = useTopicDetection(session, isDefaultTopic);
+	// A choice remounts the editor, which focuses the note. A detection must not interrupt typing.
+	const [choiceCount, setChoiceCount] = useState(0);
 	const topicId = useStore(session.store, ({ draft }) => draft.topicId);
 	const topic = useJournal(({ topics }) => topics.get(topicId));
 	if (!topic) return <NotFoundScreen title="Topic not found" />;
 
+	function chooseTopic(chosenTopic: Topic): void {
+		detection.stopDetection();
+		if (chosenTopic.id !== topicId) session.switchTopic(chosenTopic);
+		setChoiceCount(choiceCount + 1);
+	}
+
 	return (
 		<JournalEntryEditor
-			key={topic.id}
+			key={choiceCount}
 			session={session}
 			topic={topic}
-			title={<TopicSwitcher topic={topic} onSelect={(next) => session.switchTopic(next)} />}
+			detection={detection}
+			title={
+				<TopicSwitcher
+					topic={topic}
+					isFromNote={detection.isFromNote}
+					onSelect={chooseTopic}
+				/>
+			}
 			createDraft={() => createBlankDraft(services, topic)}
 		/>
 	);

@@ -8,7 +8,7 @@ import { setNote } from '@/domain/entry-editor/edit-draft';
 import { isMatchApplied } from '@/domain/entry-editor/resolve-draft';
 import { splitText } from '@/domain/entry-editor/split-text';
 import type { TextRange } from '@/domain/parser/parse-result';
-import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
+import type { DraftForm, EditorForm } from '@/hooks/entry-editor/use-entry-form';
 
 /** The input and the highlight layer must break lines at the same points, so they share these. */
 const TEXT_CLASS_NAME = 'p-0 font-writing text-[20px] leading-[32px]';
@@ -23,17 +23,25 @@ export interface NoteInputHandle {
 }
 
 interface NoteHighlightsProps {
-	readonly form: EntryForm;
+	readonly form: EditorForm;
+	/** The text that the open question is about. */
+	readonly question?: TextRange;
+}
+
+function listUsedRanges({ resolvedDraft }: DraftForm): TextRange[] {
+	const { matches, timeSuggestion, isTimeFromNote } = resolvedDraft;
+	const usedMatches = matches.filter((match) => isMatchApplied(resolvedDraft, match));
+	return isTimeFromNote && timeSuggestion ? [timeSuggestion, ...usedMatches] : usedMatches;
 }
 
 /**
  * Draws a transparent copy of the note behind the input, with a background under each value.
  * Styling the input's own text would make React Native replace it natively on every keystroke.
  */
-function NoteHighlights({ form }: NoteHighlightsProps): ReactNode {
-	const { draft, resolvedDraft, topic } = form;
+function NoteHighlights({ form, question }: NoteHighlightsProps): ReactNode {
+	const { draft, entryForms, topic } = form;
 	const { tint } = useTopicPalette(topic.color);
-	const ranges = resolvedDraft.matches.filter((match) => isMatchApplied(resolvedDraft, match));
+	const ranges = [form, ...entryForms].flatMap(listUsedRanges).concat(question ?? []);
 	return (
 		<View aria-hidden className="absolute inset-x-0 top-0">
 			<NativeText
@@ -42,9 +50,13 @@ function NoteHighlights({ form }: NoteHighlightsProps): ReactNode {
 				className={TEXT_CLASS_NAME}
 				style={{ color: TRANSPARENT_WHITE }}
 			>
-				{splitText(draft.note, ranges).map(({ start, text, isInRange }) =>
-					isInRange ? (
-						<NativeText key={start} style={{ backgroundColor: tint }}>
+				{splitText(draft.note, ranges).map(({ start, text, range }) =>
+					range ? (
+						<NativeText
+							key={start}
+							className={range === question ? 'bg-default' : undefined}
+							style={range === question ? undefined : { backgroundColor: tint }}
+						>
 							{text}
 						</NativeText>
 					) : (
@@ -61,7 +73,7 @@ interface NoteInputProps extends NoteHighlightsProps {
 	readonly placeholder: string;
 }
 
-export function NoteInput({ ref, form, placeholder }: NoteInputProps): ReactNode {
+export function NoteInput({ ref, form, question, placeholder }: NoteInputProps): ReactNode {
 	const { session, draft, setActiveInput } = form;
 	const inputRef = useRef<NativeTextInput>(null);
 	const selectionRef = useRef<TextRange>(undefined);
@@ -90,7 +102,7 @@ export function NoteInput({ ref, form, placeholder }: NoteInputProps): ReactNode
 
 	return (
 		<View className="mx-1 mb-3">
-			<NoteHighlights form={form} />
+			<NoteHighlights form={form} question={question} />
 			<TextInput
 				ref={inputRef}
 				aria-label="Note"

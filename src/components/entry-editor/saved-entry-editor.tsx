@@ -16,15 +16,15 @@ interface SavedEntryEditorProps {
 }
 
 export function SavedEntryEditor({ entry, topic }: SavedEntryEditorProps): ReactNode {
-	const { locale } = useFormatter();
-	const session = useDraftSession((context) => openEditDraft(context, entry, topic));
+	const { locale, language } = useFormatter();
+	const session = useDraftSession((context) => openEditDraft(context, entry));
 	return (
 		<JournalEntryEditor
 			session={session}
 			topic={topic}
 			savedEntry={entry}
 			title={<TopicTitle topic={topic} />}
-			createDraft={() => createEditDraft(entry, topic, locale)}
+			createDraft={() => createEditDraft(entry, { locale, language })}
 		/>
 	);
 }

@@ -6,10 +6,12 @@ import { Button } from '@/components/ui/button';
 import { DateTimeRow } from '@/components/ui/date-time-control';
 import { SeparatedList } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
+import { setTime } from '@/domain/entry-editor/draft-time';
+import type { DraftError } from '@/domain/entry-editor/validate-draft';
+import type { DraftForm } from '@/hooks/entry-editor/use-entry-form';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -19,28 +21,64 @@ import { describeDraftError } from './editor-messages';
 const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface TimeButtonProps {
-	readonly form: EntryForm;
+	readonly form: DraftForm;
+}
+
+function findFutureError({ visibleErrors }: DraftForm): DraftError | undefined {
+	return visibleErrors.find(({ code }) => code === 'time-in-future');
+}
+
+export function TimeSheet({ form, ...sheetProps }: TimeButtonProps & SheetControlProps): ReactNode {
+	const { measuredAt } = form.resolvedDraft;
+	const formatter = useFormatter();
+	const currentTime = useCurrentTime();
+	const timestamp = measuredAt ?? currentTime;
+	const futureError = findFutureError(form);
+
+	function changeTime(date: Date | undefined): void {
+		form.updateDraft((draft) => setTime(draft, date?.getTime()));
+	}
+
+	return (
+		<Sheet title="When was it?" {...sheetProps}>
+			<SeparatedList>
+				<DateTimeRow mode="date" title="Date" timestamp={timestamp} onChange={changeTime} />
+				<DateTimeRow
+					mode="time"
+					title="Time of day"
+					timestamp={timestamp}
+					onChange={changeTime}
+				/>
+			</SeparatedList>
+			{futureError && (
+				<Notice isError icon={CircleAlert}>
+					{describeDraftError(formatter, futureError)}
+				</Notice>
+			)}
+			<Button label="Done" onPress={sheetProps.onClose} />
+			{form.draft.isNew && measuredAt !== undefined && (
+				<Button
+					variant="ghost"
+					label="Use the current time"
+					onPress={() => changeTime(undefined)}
+				/>
+			)}
+		</Sheet>
+	);
 }
 
 /** Shows the entry's date and time, and opens a sheet that changes them. */
-export function TimeButton({
-	form: { session, draft, visibleErrors },
-}: TimeButtonProps): ReactNode {
+export function TimeButton({ form }: TimeButtonProps): ReactNode {
+	const { measuredAt } = form.resolvedDraft;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const [isOpen, setIsOpen] = useState(false);
-	const isNow = draft.measuredAt === undefined;
-	const timestamp = draft.measuredAt ?? currentTime;
-	const label = isNow ? 'Now' : formatDayAndTime(formatter, timestamp, currentTime);
-	const futureError = visibleErrors.find(({ code }) => code === 'time-in-future');
+	const isNow = measuredAt === undefined;
+	const label = isNow ? 'Now' : formatDayAndTime(formatter, measuredAt, currentTime);
 	const validTone = isNow ? 'muted' : 'foreground';
 	const buttonText = isNow
 		? label
-		: `${formatter.formatRelativeDay(timestamp, currentTime)}\n${formatter.formatTime(timestamp)}`;
-
-	function setMeasuredAt(date: Date | undefined): void {
-		session.updateDraft((currentDraft) => ({ ...currentDraft, measuredAt: date?.getTime() }));
-	}
+		: `${formatter.formatRelativeDay(measuredAt, currentTime)}\n${formatter.formatTime(measuredAt)}`;
 
 	return (
 		<>
@@ -51,42 +89,14 @@ export function TimeButton({
 			>
 				<Text
 					variant="small"
-					tone={futureError ? 'danger' : validTone}
+					tone={findFutureError(form) ? 'danger' : validTone}
 					maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
 					className="text-right"
 				>
 					{buttonText}
 				</Text>
 			</Touchable>
-			<Sheet title="When was it?" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-				<SeparatedList>
-					<DateTimeRow
-						mode="date"
-						title="Date"
-						timestamp={timestamp}
-						onChange={setMeasuredAt}
-					/>
-					<DateTimeRow
-						mode="time"
-						title="Time of day"
-						timestamp={timestamp}
-						onChange={setMeasuredAt}
-					/>
-				</SeparatedList>
-				{futureError && (
-					<Notice isError icon={CircleAlert}>
-						{describeDraftError(formatter, futureError)}
-					</Notice>
-				)}
-				<Button label="Done" onPress={() => setIsOpen(false)} />
-				{draft.isNew && !isNow && (
-					<Button
-						variant="ghost"
-						label="Use the current time"
-						onPress={() => setMeasuredAt(undefined)}
-					/>
-				)}
-			</Sheet>
+			<TimeSheet form={form} isOpen={isOpen} onClose={() => setIsOpen(false)} />
 		</>
 	);
 }

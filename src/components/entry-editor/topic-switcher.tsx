@@ -2,42 +2,68 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
-import { useTopicPalette } from '@/components/topic/topic-palette';
+import { TopicIcon } from '@/components/topic/topic-icon';
 import { TopicSheet } from '@/components/topic/topic-sheet';
-import { Pill } from '@/components/ui/pill';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import type { Topic } from '@/domain/topic';
-import { useTopics } from '@/hooks/use-topics';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useActiveTopics } from '@/hooks/use-topics';
+
+/** Keeps the caption on one line in the top bar. */
+const MAX_CAPTION_FONT_SCALE = 1.3;
 
 interface TopicSwitcherProps {
 	readonly topic: Topic;
+	readonly isFromNote: boolean;
+	/** Also called if the user chooses `topic` again. */
 	readonly onSelect: (topic: Topic) => void;
 }
 
-export function TopicSwitcher({ topic, onSelect }: TopicSwitcherProps): ReactNode {
-	const topics = useTopics();
-	const { accent } = useTopicPalette(topic.color);
+export function TopicSwitcher({ topic, isFromNote, onSelect }: TopicSwitcherProps): ReactNode {
+	const topics = useActiveTopics();
 	const [isOpen, setIsOpen] = useState(false);
+	const label = isFromNote ? `Topic: ${topic.name}, from your note` : `Topic: ${topic.name}`;
+	useAnnouncement(isFromNote ? label : undefined);
 
 	return (
-		<View className="max-w-full flex-row">
-			<Pill
-				isSingleLine
-				icon={TOPIC_GLYPHS[topic.icon]}
-				iconColor={accent}
-				label={topic.name}
-				accessibilityLabel={`Topic: ${topic.name}`}
-				trailingIcon={ChevronDown}
+		<>
+			<Touchable
+				aria-label={label}
 				onPress={() => setIsOpen(true)}
-			/>
+				className="max-w-full py-1"
+			>
+				<View className="min-h-9 flex-row items-center gap-1.5 rounded-3xl bg-default px-3 py-1">
+					<TopicIcon topic={topic} size={16} />
+					<View className="shrink flex-row flex-wrap items-baseline gap-x-1.5">
+						<Text variant="smallLabel" numberOfLines={1} className="max-w-full">
+							{topic.name}
+						</Text>
+						{isFromNote && (
+							<Text
+								variant="caption"
+								tone="muted"
+								numberOfLines={1}
+								maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+								className="max-w-full"
+							>
+								from your note
+							</Text>
+						)}
+					</View>
+					<Icon icon={ChevronDown} size={16} tone="foreground" />
+				</View>
+			</Touchable>
 			<TopicSheet
 				title="Topic"
 				topics={topics}
 				selectedTopicId={topic.id}
 				onSelect={onSelect}
+				onReselect={onSelect}
 				isOpen={isOpen}
 				onClose={() => setIsOpen(false)}
 			/>
-		</View>
+		</>
 	);
 }

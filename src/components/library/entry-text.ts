@@ -9,7 +9,7 @@ import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Names the field of a bare number or a boolean, which would mean nothing alone. */
-function describeValue(formatter: Formatter, { column, value }: ColumnValue): string {
+export function describeValue(formatter: Formatter, { column, value }: ColumnValue): string {
 	const { text, unit } = formatValue(formatter, column, value);
 	if (unit) return text + NO_BREAK_SPACE + unit;
 	const isNamed = column.type === 'number' || column.type === 'bool';

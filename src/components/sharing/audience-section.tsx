@@ -33,6 +33,8 @@ interface AudienceSectionProps {
 	readonly topic: Topic;
 	/** The editor's unsaved content. */
 	readonly entry: ShareableEntry;
+	/** The other entries of the same note, which get the same grants. */
+	readonly followingEntries?: readonly ShareableEntry[];
 	readonly savedEntry?: Entry;
 	readonly onChange: (audience: Pick<Entry, 'visibility' | 'grants'>) => void;
 }
@@ -41,6 +43,7 @@ interface AudienceSectionProps {
 export function AudienceSection({
 	topic,
 	entry,
+	followingEntries,
 	savedEntry,
 	onChange,
 }: AudienceSectionProps): ReactNode {
@@ -134,6 +137,7 @@ export function AudienceSection({
 			<ShareSheet
 				topic={topic}
 				entry={content}
+				followingEntries={followingEntries}
 				confirmLabel="Send when I save"
 				isOpen={isSheetOpen}
 				onClose={() => setIsSheetOpen(false)}

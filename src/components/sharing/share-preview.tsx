@@ -11,7 +11,11 @@ import { Notice } from '@/components/ui/notice';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { convertSharedEntry } from '@/domain/community/post';
-import { createSharedEntry, type ShareableEntry } from '@/domain/sharing/create-shared-entry';
+import {
+	createSharedEntry,
+	type OutgoingEntry,
+	type ShareableEntry,
+} from '@/domain/sharing/create-shared-entry';
 import { getDestinationKey } from '@/domain/sharing/destination';
 import type { Grant } from '@/domain/sharing/grant';
 import { createGrants, type GrantOptions } from '@/domain/sharing/recipient';
@@ -28,6 +32,8 @@ export const SHARE_PREVIEW_TITLE = 'What they get';
 interface SharePreviewProps {
 	readonly topic: Topic;
 	readonly entry: ShareableEntry;
+	/** The other entries of the same note, which get the same grants. */
+	readonly followingEntries?: readonly ShareableEntry[];
 	readonly recipients: readonly RecipientOption[];
 	readonly confirmLabel?: string;
 	readonly isPending?: boolean;
@@ -39,6 +45,7 @@ interface SharePreviewProps {
 export function SharePreview({
 	topic,
 	entry,
+	followingEntries = [],
 	recipients,
 	confirmLabel = entry.visibility === 'private' ? 'Make it Public and send' : 'Send',
 	isPending,
@@ -47,26 +54,47 @@ export function SharePreview({
 }: SharePreviewProps): ReactNode {
 	const [choices, setChoices] = useState<Partial<GrantOptions>>({});
 	const grants = createGrants(topic, entry, recipients, choices);
-	const grantedEntry: ShareableEntry = { ...entry, visibility: 'public', grants };
+
+	function createOutgoingEntry(
+		sourceEntry: ShareableEntry,
+		{ destination, joinedTopic }: RecipientOption,
+	): OutgoingEntry {
+		const outgoingEntry = createSharedEntry(
+			{ ...sourceEntry, visibility: 'public', grants },
+			topic,
+			destination,
+		);
+		if (!joinedTopic) return outgoingEntry;
+		const { communityTopic, fieldPairs } = joinedTopic;
+		return {
+			...outgoingEntry,
+			sharedEntry: convertSharedEntry(
+				outgoingEntry.sharedEntry,
+				communityTopic.snapshot,
+				fieldPairs,
+			),
+		};
+	}
+
+	function listOutgoingEntries(recipient: RecipientOption): OutgoingEntry[] {
+		return [entry, ...followingEntries].map((sourceEntry) =>
+			createOutgoingEntry(sourceEntry, recipient),
+		);
+	}
+
 	// People who get the same content share one card.
 	const peopleByContent = group(
 		recipients.filter(({ post }) => !post),
-		({ destination }) => JSON.stringify(createSharedEntry(grantedEntry, topic, destination)),
+		(recipient) => JSON.stringify(listOutgoingEntries(recipient)),
 	);
 	const communities = recipients.filter(({ post }) => post);
 
 	function renderPreview(groupedRecipients: readonly RecipientOption[]): ReactNode {
 		const [recipient] = groupedRecipients;
 		if (!recipient) return null;
-		const { destination, name, post, joinedTopic } = recipient;
-		const { sharedEntry, photoFileName } = createSharedEntry(grantedEntry, topic, destination);
-		const previewedEntry = joinedTopic
-			? convertSharedEntry(
-					sharedEntry,
-					joinedTopic.communityTopic.snapshot,
-					joinedTopic.fieldPairs,
-				)
-			: sharedEntry;
+		const { destination, name, post } = recipient;
+		const outgoingEntries = listOutgoingEntries(recipient);
+		const hasPhoto = outgoingEntries.some(({ photoFileName }) => photoFileName !== undefined);
 		return (
 			<View key={getDestinationKey(destination)} className="gap-2">
 				<View className="flex-row items-center gap-3">
@@ -77,10 +105,12 @@ export function SharePreview({
 							: `To ${joinNames(groupedRecipients.map((person) => person.name))}`}
 					</Text>
 				</View>
-				{post && photoFileName !== undefined && (
+				{post && hasPhoto && (
 					<Notice icon={Link}>{describeMediaNotice(post.mediaNotice)}</Notice>
 				)}
-				<OutgoingEntryCard sharedEntry={previewedEntry} photoFileName={photoFileName} />
+				{outgoingEntries.map((outgoingEntry, index) => (
+					<OutgoingEntryCard key={index} {...outgoingEntry} />
+				))}
 			</View>
 		);
 	}

@@ -14,6 +14,7 @@ import { SHARE_PREVIEW_TITLE, SharePreview } from './share-preview';
 interface ShareSheetProps extends SheetControlProps {
 	readonly topic: Topic;
 	readonly entry: ShareableEntry;
+	readonly followingEntries?: readonly ShareableEntry[];
 	/** If the sheet is open on mount, it starts at the preview for this destination. */
 	readonly initialDestination?: Destination;
 	readonly confirmLabel?: string;

@@ -11,18 +11,23 @@ interface TopicSheetProps extends SheetControlProps {
 	readonly topics: readonly Topic[];
 	readonly selectedTopicId?: string;
 	readonly onSelect: (topic: Topic) => void;
+	/** Called instead of `onSelect` for the topic that is already selected. */
+	readonly onReselect?: (topic: Topic) => void;
 }
 
-/** A choice of one of `topics`. Choosing the selected one again only closes the sheet. */
+/** A choice of one of `topics`. */
 export function TopicSheet({
 	topics,
 	selectedTopicId,
 	onSelect,
+	onReselect,
 	...sheetProps
 }: TopicSheetProps): ReactNode {
 	function selectTopic(topicId: string): void {
 		const topic = topics.find(({ id }) => id === topicId);
-		if (topic && topicId !== selectedTopicId) onSelect(topic);
+		if (!topic) return;
+		if (topicId === selectedTopicId) onReselect?.(topic);
+		else onSelect(topic);
 	}
 
 	return (

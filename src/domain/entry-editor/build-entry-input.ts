@@ -1,23 +1,34 @@
 import type { EntryInput } from '@/domain/entry';
 import type { Audience, EntryDraft } from '@/domain/entry-draft';
+import type { Measurement } from '@/domain/fields/reading-history';
 
 import { mergeAudience } from './draft-audience';
 import type { LowerReading } from './lower-readings';
 import type { ResolvedDraft } from './resolve-draft';
 
-interface EntryInputContext {
-	/** The audience of the saved entry, or the starting audience of a new one. */
-	readonly baseAudience: Audience;
-	readonly currentTime: number;
+/** An entry that saving a draft would store, and its position among the topic's entries. */
+export interface DraftEntry {
+	readonly draft: EntryDraft;
+	readonly resolvedDraft: ResolvedDraft;
+	readonly measurement: Measurement;
+	/** The saved and unsaved entries that precede it, newest first. */
+	readonly earlierEntries: Iterable<Measurement>;
 	/** Only these can be marked as a new meter's first reading. */
-	readonly lowerReadings?: readonly LowerReading[];
+	readonly lowerReadings: readonly LowerReading[];
 }
 
-/** Returns what saving `draft` at `currentTime` would store. */
+/** Returns the entry's part of the note, or undefined if that is blank. */
+export function getEntryText(
+	{ note }: EntryDraft,
+	{ start, end }: ResolvedDraft,
+): string | undefined {
+	return note.slice(start, end).trim() || undefined;
+}
+
+/** `baseAudience` is the audience of the saved entry, or the starting audience of a new one. */
 export function buildEntryInput(
-	draft: EntryDraft,
-	{ values }: ResolvedDraft,
-	{ baseAudience, currentTime, lowerReadings = [] }: EntryInputContext,
+	{ draft, resolvedDraft, measurement, lowerReadings }: DraftEntry,
+	baseAudience: Audience,
 ): EntryInput {
 	const replacedMeterIds = lowerReadings
 		.map(({ field }) => field.id)
@@ -26,10 +37,10 @@ export function buildEntryInput(
 	return {
 		id: draft.id,
 		topicId: draft.topicId,
-		values,
-		rawText: draft.note.trim() || undefined,
+		values: measurement.values,
+		rawText: getEntryText(draft, resolvedDraft),
 		photoFileName: draft.photoFileName,
-		measuredAt: draft.measuredAt ?? currentTime,
+		measuredAt: measurement.measuredAt,
 		replacedMeterIds: replacedMeterIds.length > 0 ? replacedMeterIds : undefined,
 		visibility,
 		grants,

@@ -1,12 +1,10 @@
-import { getVisibleFields } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
-import type { Topic } from '@/domain/topic';
 
 import { removeAddedGrants } from './draft-audience';
-import { readNote } from './note-matches';
 
-type DraftOrigin = Pick<EntryDraft, 'id' | 'topicId' | 'initialValues' | 'writtenAt' | 'locale'>;
+export type DraftLocale = Pick<EntryDraft, 'locale' | 'language'>;
+type DraftOrigin = DraftLocale & Pick<EntryDraft, 'id' | 'topicId' | 'initialValues' | 'writtenAt'>;
 
 export function createNewDraft(origin: DraftOrigin): EntryDraft {
 	return {
@@ -16,31 +14,20 @@ export function createNewDraft(origin: DraftOrigin): EntryDraft {
 		reassignments: [],
 		inputTexts: {},
 		screenshotValues: {},
-		pinnedFieldIds: [],
 	};
 }
 
 /** Returns a draft that resolves to exactly `entry.values`, whatever the entry's note says. */
-export function createEditDraft(entry: Entry, topic: Topic, locale: string): EntryDraft {
+export function createEditDraft(entry: Entry, { locale, language }: DraftLocale): EntryDraft {
 	const { id, topicId, values, rawText = '', photoFileName, measuredAt, createdAt } = entry;
-	const draft = {
-		...createNewDraft({ id, topicId, initialValues: values, writtenAt: createdAt, locale }),
+	const origin = { id, topicId, initialValues: values, writtenAt: createdAt, locale, language };
+	return {
+		...createNewDraft(origin),
 		isNew: false,
 		note: rawText,
 		photoFileName,
 		measuredAt,
 		replacedMeterIds: entry.replacedMeterIds,
-	};
-	const { matches } = readNote(draft, getVisibleFields(topic));
-	return {
-		...draft,
-		pinnedFieldIds: Object.keys(values).filter(
-			(fieldId) =>
-				matches.find(({ field }) => field.id === fieldId)?.value !== values[fieldId],
-		),
-		reassignments: matches
-			.filter(({ field }) => values[field.id] === undefined)
-			.map(({ text, occurrenceIndex }) => ({ text, occurrenceIndex })),
 	};
 }
 
@@ -48,7 +35,7 @@ export function createEditDraft(entry: Entry, topic: Topic, locale: string): Ent
 export function restoreDraft(draft: EntryDraft): EntryDraft {
 	return {
 		...draft,
-		measuredAt: draft.measuredAt ?? draft.writtenAt,
+		restoredNote: draft.isNew ? draft.note : undefined,
 		// The user may since have unpaired a recipient or left a community.
 		audienceEdit: draft.audienceEdit && removeAddedGrants(draft.audienceEdit),
 	};

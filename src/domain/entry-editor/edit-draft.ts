@@ -1,8 +1,9 @@
-import type { EntryDraft } from '@/domain/entry-draft';
+import type { EntryDraft, MatchKey } from '@/domain/entry-draft';
 import { omitKey } from '@/domain/omit-key';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 
-import { convertMatch, isSameMatch, type NoteMatch } from './note-matches';
+import { isNoteRewritten } from './draft-time';
+import { convertMatch, getMatchKey, isSameMatch, type NoteMatch } from './note-matches';
 import type { FieldState, ResolvedDraft } from './resolve-draft';
 
 /** One field that a match can move to. */
@@ -12,13 +13,15 @@ export interface MoveOption {
 	readonly isSwap: boolean;
 }
 
-/** Removes the sources that take precedence over the note. */
-function removeCorrection(draft: EntryDraft, field: FieldDef): EntryDraft {
-	return {
-		...draft,
-		inputTexts: omitKey(draft.inputTexts, field.id),
-		pinnedFieldIds: draft.pinnedFieldIds.filter((id) => id !== field.id),
-	};
+const NO_NOTE_DECISIONS = {
+	reassignments: [],
+	dismissedQuestions: undefined,
+	isSingleEntry: undefined,
+	partEdits: undefined,
+} satisfies Partial<EntryDraft>;
+
+function removeInputText(draft: EntryDraft, field: FieldDef): EntryDraft {
+	return { ...draft, inputTexts: omitKey(draft.inputTexts, field.id) };
 }
 
 /** A new entry's kept values follow its name, so removing the present one would not be enough. */
@@ -69,15 +72,38 @@ export function moveMatch(
 	match: NoteMatch,
 	{ target, isSwap }: MoveOption,
 ): EntryDraft {
-	const movedDraft = reassignMatch(removeCorrection(draft, target.field), match, target.field.id);
+	const movedDraft = reassignMatch(removeInputText(draft, target.field), match, target.field.id);
 	if (!target.match) return movedDraft;
 	return reassignMatch(movedDraft, target.match, isSwap ? match.field.id : undefined);
 }
 
-/** A move or removal ends when its text leaves the note. */
+/** Assigns the text of a question as `option`, one of its options, says. */
+export function answerQuestion(draft: EntryDraft, option: NoteMatch): EntryDraft {
+	const answer = { ...getMatchKey(option), fieldId: option.field.id, value: option.value };
+	return { ...draft, reassignments: [...draft.reassignments, answer] };
+}
+
+export function dismissQuestion(draft: EntryDraft, question: MatchKey): EntryDraft {
+	const { dismissedQuestions = [] } = draft;
+	return { ...draft, dismissedQuestions: [...dismissedQuestions, getMatchKey(question)] };
+}
+
+/**
+ * A decision about a text ends when that text leaves the note, and one about the whole note when
+ * it is emptied. A restored draft whose note is rewritten takes the present time.
+ */
 export function setNote(draft: EntryDraft, note: string): EntryDraft {
-	const reassignments = draft.reassignments.filter(({ text }) => note.includes(text));
-	return { ...draft, note, reassignments };
+	const { restoredNote } = draft;
+	const isInNote = ({ text }: MatchKey): boolean => note.includes(text);
+	const isRewritten = restoredNote !== undefined && isNoteRewritten(restoredNote, note);
+	return {
+		...draft,
+		note,
+		reassignments: draft.reassignments.filter(isInNote),
+		dismissedQuestions: draft.dismissedQuestions?.filter(isInNote),
+		...(note === '' && { ...NO_NOTE_DECISIONS, ignoresNoteTime: undefined }),
+		...(isRewritten && { restoredNote: undefined, measuredAt: undefined }),
+	};
 }
 
 /** An empty `text` clears every source of the field, so that only a new value fills it again. */
@@ -90,7 +116,7 @@ export function setInputText(
 	if (text !== '') return { ...draft, inputTexts: { ...draft.inputTexts, [field.id]: text } };
 
 	const clearedDraft = {
-		...removeInitialValue(removeCorrection(draft, field), field),
+		...removeInitialValue(removeInputText(draft, field), field),
 		screenshotValues: omitKey(draft.screenshotValues, field.id),
 	};
 	return matches.filter((match) => match.field.id === field.id).reduce(removeMatch, clearedDraft);
@@ -100,9 +126,9 @@ export function setInputText(
 export function setTopic(draft: EntryDraft, topicId: string, keptValues: FieldValues): EntryDraft {
 	return {
 		...draft,
+		...NO_NOTE_DECISIONS,
 		topicId,
 		initialValues: keptValues,
-		reassignments: [],
 		audienceEdit: undefined,
 	};
 }
@@ -114,6 +140,17 @@ export function setMeterReplaced(
 ): EntryDraft {
 	const otherIds = (draft.replacedMeterIds ?? []).filter((id) => id !== field.id);
 	return { ...draft, replacedMeterIds: isReplaced ? [...otherIds, field.id] : otherIds };
+}
+
+/** Returns whether the user has made a choice that is tied to the draft's topic. */
+export function hasTopicSpecificInput(draft: EntryDraft): boolean {
+	const { inputTexts, screenshotValues, reassignments, clearedFieldIds, partEdits } = draft;
+	return (
+		Object.keys({ ...inputTexts, ...screenshotValues }).length > 0 ||
+		[reassignments, clearedFieldIds, partEdits].some((list = []) => list.length > 0) ||
+		draft.isSingleEntry === true ||
+		draft.audienceEdit !== undefined
+	);
 }
 
 export function hasDraftChanged(draft: EntryDraft, initialDraft: EntryDraft): boolean {

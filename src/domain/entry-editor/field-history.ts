@@ -12,13 +12,16 @@ import type { FieldDef, FieldValue, FieldValues } from '@tare/protocol/field';
 export const HISTORY_ENTRY_COUNT = 500;
 
 const MAX_SUGGESTION_COUNT = 8;
+const MAX_OTHER_VALUE_COUNT = 4;
 
-/** `entries` is newest first, here and below. */
-export function findLastValue(entries: readonly Entry[], field: FieldDef): FieldValue | undefined {
+/** Newest first. */
+export type ValueHistory = readonly Pick<Entry, 'values'>[];
+
+export function findLastValue(entries: ValueHistory, field: FieldDef): FieldValue | undefined {
 	return entries.find(({ values }) => values[field.id] !== undefined)?.values[field.id];
 }
 
-function getLastValues(entries: readonly Entry[], fields: readonly FieldDef[]): FieldValues {
+function getLastValues(entries: ValueHistory, fields: readonly FieldDef[]): FieldValues {
 	const lastValues: Record<string, FieldValue> = {};
 	for (const field of fields) {
 		const value = field.isHidden ? undefined : findLastValue(entries, field);
@@ -29,7 +32,7 @@ function getLastValues(entries: readonly Entry[], fields: readonly FieldDef[]): 
 
 /** Returns the last value of each field with "Keep last value", among entries with the name in `values`. */
 export function getKeptValuesForName(
-	entries: readonly Entry[],
+	entries: ValueHistory,
 	fields: readonly FieldDef[],
 	values: FieldValues,
 ): FieldValues {
@@ -39,7 +42,7 @@ export function getKeptValuesForName(
 }
 
 /** Returns what a new entry starts with: the last name if that is kept, and that name's kept values. */
-export function getKeptValues(entries: readonly Entry[], fields: readonly FieldDef[]): FieldValues {
+export function getKeptValues(entries: ValueHistory, fields: readonly FieldDef[]): FieldValues {
 	const nameFields = fields.filter(
 		({ isEntryName, shouldPrefill }) => isEntryName && shouldPrefill,
 	);
@@ -47,7 +50,10 @@ export function getKeptValues(entries: readonly Entry[], fields: readonly FieldD
 }
 
 /** Returns what "Log again" starts with: the name and the kept values of `entry`. */
-export function getRepeatedValues(entry: Entry, fields: readonly FieldDef[]): FieldValues {
+export function getRepeatedValues(
+	entry: Pick<Entry, 'values'>,
+	fields: readonly FieldDef[],
+): FieldValues {
 	const repeatedFields = fields.filter(
 		(field) => field.isEntryName === true || field.shouldPrefill,
 	);
@@ -59,7 +65,7 @@ export function getRepeatedValues(entry: Entry, fields: readonly FieldDef[]): Fi
  * ignoring case. The field's choices are left out, since they are always shown.
  */
 export function listTextSuggestions(
-	entries: readonly Entry[],
+	entries: ValueHistory,
 	field: FieldDef,
 	inputText: string,
 ): string[] {
@@ -72,4 +78,15 @@ export function listTextSuggestions(
 		.filter((text) => text !== inputText && getTextKey(text).includes(query))
 		.filter((text) => !findChoice(field.choices ?? [], text))
 		.slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Returns the most recent distinct values of `field` other than `value`. */
+export function listOtherValues(
+	entries: ValueHistory,
+	field: FieldDef,
+	value: FieldValue,
+): FieldValue[] {
+	const values = new Set(entries.flatMap((entry) => entry.values[field.id] ?? []));
+	values.delete(value);
+	return [...values].slice(0, MAX_OTHER_VALUE_COUNT);
 }

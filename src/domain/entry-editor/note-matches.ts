@@ -1,36 +1,43 @@
-import type { EntryDraft, MatchKey } from '@/domain/entry-draft';
+import type { EntryDraft, MatchKey, Reassignment } from '@/domain/entry-draft';
 import { parseFieldInput } from '@/domain/parser/field-input';
-import { parseNote } from '@/domain/parser/parse-note';
 import type {
-	ParsedNote,
-	ParseOptions,
+	ParsedEntry,
+	QuestionOption,
 	TextRange,
 	TimeSuggestion,
 } from '@/domain/parser/parse-result';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
-import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
+
+import { getParseOptions } from './draft-context';
+import { hasOverlap, listUnusedOccurrences } from './text-ranges';
 
 /** A value in the note, and the field that it is assigned to. */
 export interface NoteMatch extends MatchKey, TextRange {
 	readonly field: FieldDef;
 	readonly value: FieldValue;
 	/** Whether `text` has another unit than `field`. */
-	readonly isConverted: boolean;
-	readonly isReassigned: boolean;
+	readonly isConverted?: boolean;
+	readonly isReassigned?: boolean;
 }
 
-export interface NoteReading {
-	/** In text order, without the matches that the user removed. */
+/** A text that the parser left unassigned, with the matches that it could be. */
+export interface NoteQuestion extends MatchKey, TextRange {
+	readonly options: readonly NoteMatch[];
+}
+
+/** What one entry's range of the note says. The lists are in text order. */
+export interface NoteReading extends TextRange {
 	readonly matches: readonly NoteMatch[];
+	readonly questions: readonly NoteQuestion[];
 	readonly timeSuggestion?: TimeSuggestion;
-}
-
-export function getParseOptions({ locale, writtenAt }: EntryDraft): ParseOptions {
-	return { locale, referenceTime: new Date(writtenAt) };
 }
 
 export function isSameMatch(left: MatchKey, right: MatchKey): boolean {
 	return left.text === right.text && left.occurrenceIndex === right.occurrenceIndex;
+}
+
+export function getMatchKey({ text, occurrenceIndex }: MatchKey): MatchKey {
+	return { text, occurrenceIndex };
 }
 
 /** Returns `match` as a value of `field`, or undefined if its type or unit does not fit. */
@@ -49,40 +56,87 @@ export function convertMatch(
 	return { ...movedMatch, value, isConverted };
 }
 
-function listParsedMatches(
+/** Adds the fields and keys to the parser's result for `note`. */
+export function createNoteReading(
 	note: string,
 	fields: readonly FieldDef[],
-	{ values, matchRanges }: ParsedNote,
-): NoteMatch[] {
-	const matches: NoteMatch[] = [];
-	for (const { fieldId, start, end, conversionSource } of matchRanges) {
-		const field = fields.find(({ id }) => id === fieldId);
-		const value = values[fieldId];
-		if (!field || value === undefined) continue;
-		const text = note.slice(start, end);
-		matches.push({
-			text,
-			occurrenceIndex: matches.filter((match) => match.text === text).length,
-			start,
-			end,
-			field,
-			value,
-			isConverted: conversionSource !== undefined,
-			isReassigned: false,
-		});
+	{ start, end, values, matchRanges, questions, timeSuggestion }: ParsedEntry,
+): NoteReading {
+	const getText = (range: TextRange): string => note.slice(range.start, range.end);
+	const ranges = [...matchRanges, ...questions].sort((left, right) => left.start - right.start);
+
+	function addKey(range: (typeof ranges)[number]): MatchKey & TextRange {
+		const text = getText(range);
+		const earlierRanges = ranges.slice(0, ranges.indexOf(range));
+		const occurrenceIndex = earlierRanges.filter((other) => getText(other) === text).length;
+		return { text, occurrenceIndex, start: range.start, end: range.end };
 	}
-	return matches;
+
+	function createMatch(
+		range: (typeof ranges)[number],
+		{ fieldId, value }: Partial<QuestionOption>,
+	): NoteMatch | [] {
+		const field = fields.find(({ id }) => id === fieldId);
+		if (!field || value === undefined) return [];
+		return { ...addKey(range), field, value, isConverted: 'conversionSource' in range };
+	}
+
+	return {
+		start,
+		end,
+		matches: matchRanges.flatMap((range) =>
+			createMatch(range, { fieldId: range.fieldId, value: values[range.fieldId] }),
+		),
+		questions: questions.map((question) => ({
+			...addKey(question),
+			options: question.options.flatMap((option) => createMatch(question, option)),
+		})),
+		timeSuggestion,
+	};
 }
 
-/** Parses the draft's note, then applies the user's moves and removals. */
-export function readNote(draft: EntryDraft, fields: readonly FieldDef[]): NoteReading {
-	const note = draft.note.slice(0, MAX_TEXT_LENGTH);
-	const parsedNote = parseNote(note, fields, getParseOptions(draft));
-	const matches = listParsedMatches(note, fields, parsedNote).flatMap((match) => {
-		const reassignment = draft.reassignments.find((key) => isSameMatch(key, match));
-		if (!reassignment) return match;
+function createReassignedMatch(
+	draft: EntryDraft,
+	reading: NoteReading,
+	reassignment: Reassignment,
+	field: FieldDef,
+): NoteMatch | undefined {
+	const candidates = [...reading.matches, ...reading.questions.flatMap(({ options }) => options)];
+	const source = candidates.find((candidate) => isSameMatch(candidate, reassignment));
+	const { text, occurrenceIndex, value } = reassignment;
+	if (value === undefined) return source && convertMatch(draft, source, field);
+
+	// An answer holds even if further typing makes the parser ignore its text.
+	const range =
+		source ??
+		listUnusedOccurrences(draft.note, text, candidates).find((occurrence) =>
+			hasOverlap(occurrence, reading),
+		);
+	if (!range) return undefined;
+	const { start, end } = range;
+	return { text, occurrenceIndex, start, end, field, value, isReassigned: true };
+}
+
+/** Applies the user's moves, removals, answers and dismissals to `reading`. */
+export function applyReassignments(
+	draft: EntryDraft,
+	fields: readonly FieldDef[],
+	reading: NoteReading,
+): NoteReading {
+	const { reassignments, dismissedQuestions = [] } = draft;
+	const reassignedMatches = reassignments.flatMap((reassignment) => {
 		const field = fields.find(({ id }) => id === reassignment.fieldId);
-		return (field && convertMatch(draft, match, field)) ?? [];
+		return (field && createReassignedMatch(draft, reading, reassignment, field)) ?? [];
 	});
-	return { matches, timeSuggestion: parsedNote.timeSuggestion };
+	const closedKeys = [...reassignments, ...dismissedQuestions];
+	return {
+		...reading,
+		matches: reading.matches
+			.filter((match) => !reassignments.some((key) => isSameMatch(key, match)))
+			.concat(reassignedMatches)
+			.sort((left, right) => left.start - right.start),
+		questions: reading.questions.filter(
+			(question) => !closedKeys.some((key) => isSameMatch(key, question)),
+		),
+	};
 }

@@ -1,26 +1,30 @@
 import type { TextRange } from '@/domain/parser/parse-result';
 
-interface TextSegment {
+interface TextSegment<Range> {
 	readonly start: number;
 	readonly text: string;
-	readonly isInRange: boolean;
+	/** Absent between the ranges. */
+	readonly range?: Range;
 }
 
-/** Splits `text` at the edges of `ranges`, which are ordered by start and may overlap. */
-export function splitText(text: string, ranges: readonly TextRange[]): TextSegment[] {
-	const segments: TextSegment[] = [];
+/** Splits `text` at the edges of `ranges`, which may overlap. */
+export function splitText<Range extends TextRange>(
+	text: string,
+	ranges: readonly Range[],
+): TextSegment<Range>[] {
+	const segments: TextSegment<Range>[] = [];
 	let start = 0;
 
-	function appendSegment(end: number, isInRange: boolean): void {
+	function appendSegment(end: number, range?: Range): void {
 		if (end <= start) return;
-		segments.push({ start, text: text.slice(start, end), isInRange });
+		segments.push({ start, text: text.slice(start, end), range });
 		start = end;
 	}
 
-	for (const range of ranges) {
-		appendSegment(range.start, false);
-		appendSegment(range.end, true);
+	for (const range of [...ranges].sort((left, right) => left.start - right.start)) {
+		appendSegment(range.start);
+		appendSegment(range.end, range);
 	}
-	appendSegment(text.length, false);
+	appendSegment(text.length);
 	return segments;
 }

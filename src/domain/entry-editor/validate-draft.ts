@@ -57,7 +57,8 @@ export function validateDraft(
 	resolvedDraft: ResolvedDraft,
 	{ topic, savedEntry, currentTime }: ValidationContext,
 ): DraftError[] {
-	const { note, photoFileName, measuredAt = draft.writtenAt } = draft;
+	const { note, photoFileName } = draft;
+	const { measuredAt = draft.writtenAt } = resolvedDraft;
 	const errors = listValueErrors(resolvedDraft, savedEntry?.values);
 	if (note.length > MAX_TEXT_LENGTH) errors.push({ code: 'note-too-long' });
 	if (measuredAt < MIN_TIMESTAMP) errors.push({ code: 'time-out-of-range' });

@@ -1,19 +1,18 @@
 import type { EntryDraft } from '@/domain/entry-draft';
+import type { DraftContext } from '@/domain/entry-editor/draft-context';
 import { setInputText } from '@/domain/entry-editor/edit-draft';
-import { resolveDraft } from '@/domain/entry-editor/resolve-draft';
+import type { ResolvedDraft } from '@/domain/entry-editor/resolve-draft';
+import { splitDraft, updatePart } from '@/domain/entry-editor/split-draft';
 import { formatFieldInput } from '@/domain/parser/field-input';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 
-/**
- * Returns a draft that resolves to `mapValues` of what `draft` resolves to with `fields`. The note
- * stays as typed, so each changed value is entered in the form, which takes precedence.
- */
-export function mapDraftValues(
+type ValueMapper = (values: FieldValues) => FieldValues;
+
+function mapEntryValues(
 	draft: EntryDraft,
-	fields: readonly FieldDef[],
-	mapValues: (values: FieldValues) => FieldValues,
+	resolvedDraft: ResolvedDraft,
+	mapValues: ValueMapper,
 ): EntryDraft {
-	const resolvedDraft = resolveDraft(draft, fields);
 	const values = mapValues(resolvedDraft.values);
 	let mappedDraft: EntryDraft = {
 		...draft,
@@ -27,4 +26,25 @@ export function mapDraftValues(
 		mappedDraft = setInputText(mappedDraft, resolvedDraft, field, text);
 	}
 	return mappedDraft;
+}
+
+/**
+ * Returns a draft whose entries have `mapValues` of the values that they have in `context`. The
+ * note stays as typed, so each changed value is entered in the form, which takes precedence.
+ */
+export function mapDraftValues(
+	draft: EntryDraft,
+	fields: readonly FieldDef[],
+	mapValues: ValueMapper,
+): EntryDraft {
+	const context: DraftContext = { topic: { fields }, history: [] };
+	const { resolvedDraft, parts } = splitDraft(draft, context);
+	if (parts.length === 0) return mapEntryValues(draft, resolvedDraft, mapValues);
+	return parts.reduce(
+		(mappedDraft, part) =>
+			updatePart(mappedDraft, part, (partDraft) =>
+				mapEntryValues(partDraft, part.resolvedDraft, mapValues),
+			),
+		draft,
+	);
 }

@@ -4,9 +4,11 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
+import type { DraftEntry } from '@/domain/entry-editor/build-entry-input';
+import type { DraftContext } from '@/domain/entry-editor/draft-context';
 import { HISTORY_ENTRY_COUNT } from '@/domain/entry-editor/field-history';
-import { findLowerReadings, type LowerReading } from '@/domain/entry-editor/lower-readings';
-import { type ResolvedDraft, resolveDraft } from '@/domain/entry-editor/resolve-draft';
+import type { ResolvedDraft } from '@/domain/entry-editor/resolve-draft';
+import { splitDraft, updatePart } from '@/domain/entry-editor/split-draft';
 import {
 	type ActiveInput,
 	type DraftError,
@@ -15,70 +17,102 @@ import {
 } from '@/domain/entry-editor/validate-draft';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useJournal } from '@/hooks/use-journal';
-import { iterateEntriesBeforeDraft } from '@/services/entry/draft-service';
+import { listDraftEntries } from '@/services/entry/draft-entries';
 import type { DraftSession } from '@/services/entry/draft-session';
-import { getContiguousEntries, getTopicEntryList } from '@/stores/selectors';
+import { getContiguousEntries, getCountedEntryList } from '@/stores/selectors';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { useIsKeyboardDismissed } from './use-is-keyboard-dismissed';
 
 const NO_INPUT: ActiveInput = { kind: 'none' };
 
-/** The state that the parts of the entry editor share. */
-export interface EntryForm {
-	readonly session: DraftSession;
+/** The state that the editor's components share, for the whole draft or for one of its entries. */
+export interface DraftForm extends DraftContext {
 	readonly topic: TopicSnapshot;
 	readonly draft: EntryDraft;
 	readonly resolvedDraft: ResolvedDraft;
-	/** The topic's newest entries. */
-	readonly history: readonly Entry[];
-	/** The topic's entries before the draft's time, newest first. */
-	readonly earlierEntries: Iterable<Entry>;
-	readonly lowerReadings: readonly LowerReading[];
 	readonly visibleErrors: readonly DraftError[];
 	readonly activeInput: ActiveInput;
 	readonly setActiveInput: (activeInput: ActiveInput) => void;
+	readonly updateDraft: (update: (draft: EntryDraft) => EntryDraft) => void;
+}
+
+export interface EntryForm extends DraftForm, DraftEntry {
+	readonly isValid: boolean;
+}
+
+export interface EditorForm extends DraftForm {
+	readonly session: DraftSession;
+	/** One for each entry that saving would store. */
+	readonly entryForms: readonly EntryForm[];
+	/** The number of entries in the note, even if the user keeps it as one. */
+	readonly parsedEntryCount: number;
 	/** Makes every error visible, and returns whether there is none. */
 	readonly validateForm: () => boolean;
+}
+
+interface FormOptions {
+	readonly savedEntry?: Entry;
+	/** Hides the errors while the note is being typed, since it may turn out to have another topic. */
+	readonly isTopicProvisional?: boolean;
 }
 
 export function useEntryForm(
 	session: DraftSession,
 	topic: TopicSnapshot,
-	savedEntry?: Entry,
-): EntryForm {
+	{ savedEntry, isTopicProvisional = false }: FormOptions = {},
+): EditorForm {
 	const draft = useStore(session.store, (state) => state.draft);
 	const [focusedInput, setActiveInput] = useState(NO_INPUT);
 	const activeInput = useIsKeyboardDismissed() ? NO_INPUT : focusedInput;
-	const [isSubmitted, setIsSubmitted] = useState(false);
-	const currentTime = useCurrentTime();
-	const entryList = useJournal((state) => getTopicEntryList(state, draft.topicId));
+	const [submittedTopicId, setSubmittedTopicId] = useState<string>();
+	const clockTime = useCurrentTime();
+	const currentTime = draft.isNew ? Math.max(clockTime, draft.writtenAt) : clockTime;
+	const entryList = useJournal((state) => getCountedEntryList(state, draft.topicId));
 	const history = useJournal(
 		useShallow((state) => getContiguousEntries(state, draft.topicId, HISTORY_ENTRY_COUNT)),
 	);
-	const earlierEntries = iterateEntriesBeforeDraft(entryList, draft, savedEntry);
-	const resolvedDraft = resolveDraft(draft, topic.fields, history);
-	const errors = validateDraft(draft, resolvedDraft, { topic, savedEntry, currentTime });
-	const visibleErrors = errors.filter(
-		(error) => isSubmitted || !isProvisionalError(error, draft, activeInput),
-	);
+	const split = splitDraft(draft, { topic, history, savedEntry });
+	const entries = listDraftEntries(draft, split, { topic, entryList, savedEntry, currentTime });
+	const sharedState = { topic, history, savedEntry, activeInput, setActiveInput };
+
+	function isErrorVisible(error: DraftError): boolean {
+		if (submittedTopicId === draft.topicId) return true;
+		if (isTopicProvisional && activeInput.kind === 'note') return false;
+		return !isProvisionalError(error, draft, activeInput);
+	}
+
+	const entryForms = entries.map((entry, index): EntryForm => {
+		const part = split.parts[index];
+		const errors = validateDraft(entry.draft, entry.resolvedDraft, {
+			topic,
+			savedEntry,
+			currentTime,
+		});
+		return {
+			...sharedState,
+			...entry,
+			isValid: errors.length === 0,
+			visibleErrors: errors.filter(isErrorVisible),
+			updateDraft: (update) =>
+				session.updateDraft(part ? (current) => updatePart(current, part, update) : update),
+		};
+	});
 
 	function validateForm(): boolean {
-		setIsSubmitted(true);
-		return errors.length === 0;
+		setSubmittedTopicId(draft.topicId);
+		return entryForms.every(({ isValid }) => isValid);
 	}
 
 	return {
+		...sharedState,
 		session,
-		topic,
 		draft,
-		resolvedDraft,
-		history,
-		earlierEntries,
-		lowerReadings: findLowerReadings(topic, resolvedDraft.values, earlierEntries),
-		visibleErrors,
-		activeInput,
-		setActiveInput,
+		resolvedDraft: split.resolvedDraft,
+		entryForms,
+		parsedEntryCount: split.parsedEntryCount,
+		visibleErrors: entryForms.flatMap(({ visibleErrors }) => visibleErrors),
+		updateDraft: (update) => session.updateDraft(update),
 		validateForm,
 	};
 }

@@ -176,7 +176,7 @@ describe('a merge', () => {
 	});
 
 	test('discards the draft of an entry that it overwrites', async () => {
-		await storeDraft(device.services, openEditDraft(device.services, entry, topic));
+		await storeDraft(device.services, openEditDraft(device.services, entry));
 		const otherDevice = await restoreOnNewDevice(archive);
 		await editEntry(otherDevice, { rawText: 'Edited elsewhere' });
 

@@ -3,7 +3,8 @@ import { openJournal } from '@/stores/journal';
 import { buildEntry, buildField } from '@test/support/builders';
 import { createTestDevice } from '@test/support/test-device';
 
-import { createBlankDraft, hasLoadedKeptValues, saveDraftAsEntry } from './draft-service';
+import { saveDraftAsEntries } from './draft-entries';
+import { createBlankDraft, hasLoadedKeptValues } from './draft-service';
 
 describe('before the full load', () => {
 	let context;
@@ -27,7 +28,7 @@ describe('before the full load', () => {
 	});
 
 	test('a new entry is saved without waiting', async () => {
-		await saveDraftAsEntry(context, setNote(createBlankDraft(context, recentTopic), '18 g'));
+		await saveDraftAsEntries(context, setNote(createBlankDraft(context, recentTopic), '18 g'));
 
 		expect(context.journal.store.getState().isFullyLoaded).toBe(false);
 	});

@@ -1,27 +1,27 @@
 import { getFormulaColumns, getVisibleFields } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entry-draft';
-import { buildEntryInput } from '@/domain/entry-editor/build-entry-input';
-import { createEditDraft, createNewDraft, restoreDraft } from '@/domain/entry-editor/create-draft';
+import {
+	createEditDraft,
+	createNewDraft,
+	type DraftLocale,
+	restoreDraft,
+} from '@/domain/entry-editor/create-draft';
+import type { DraftContext } from '@/domain/entry-editor/draft-context';
 import {
 	findLastValue,
 	getKeptValues,
 	getRepeatedValues,
 	HISTORY_ENTRY_COUNT,
 } from '@/domain/entry-editor/field-history';
-import { findLowerReadings } from '@/domain/entry-editor/lower-readings';
-import { resolveDraft } from '@/domain/entry-editor/resolve-draft';
-import { RecordNotFoundError } from '@/domain/errors';
-import { getStartingAudience } from '@/domain/shared-topic/starting-audience';
 import type { Topic } from '@/domain/topic';
+import { getLanguage } from '@/services/get-language';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
-import type { EntryList } from '@/stores/entry-list';
 import type { JournalState } from '@/stores/journal-state';
 import { getContiguousEntries, getTopicEntryList } from '@/stores/selectors';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import { saveEntry, type SaveEntryResult } from './entry-service';
 import { deletePhotos } from './photo-service';
 
 /** Returns the stored drafts of unsaved entries, newest first. */
@@ -36,7 +36,8 @@ export function getLastUsedTopic(state: JournalState, lastLoggedTopic: Topic): T
 	const [draft] = listNewDrafts(state);
 	const [entry] = getTopicEntryList(state, lastLoggedTopic.id).getNewest(1);
 	if (!draft || draft.writtenAt < (entry ?? lastLoggedTopic).createdAt) return lastLoggedTopic;
-	return state.topics.get(draft.topicId) ?? lastLoggedTopic;
+	const topic = state.topics.get(draft.topicId);
+	return topic && topic.archivedAt === undefined ? topic : lastLoggedTopic;
 }
 
 /** Returns whether enough is loaded to give a new entry in `topic` its kept values and last readings. */
@@ -55,21 +56,40 @@ export function hasLoadedKeptValues(state: JournalState, topic: Topic): boolean 
 	});
 }
 
+/** The history has a fixed maximum length, and holds only entries that are already loaded. */
+export function getDraftContext(
+	state: JournalState,
+	topic: Pick<Topic, 'id' | 'fields'>,
+	savedEntry?: Entry,
+): DraftContext {
+	return {
+		topic,
+		history: getContiguousEntries(state, topic.id, HISTORY_ENTRY_COUNT),
+		savedEntry,
+	};
+}
+
+function getDraftLocale(context: ServiceContext): DraftLocale {
+	const { locale } = context.adapters.system.getLocaleSettings();
+	return { locale, language: getLanguage(context) };
+}
+
 /** The kept values come from `sourceEntry`, and by default from the topic's newest entries. */
 export function createBlankDraft(
-	{ adapters, journal }: ServiceContext,
+	context: ServiceContext,
 	topic: TopicSnapshot & Pick<Topic, 'id'>,
 	sourceEntry?: Entry,
 ): EntryDraft {
-	const entries = getContiguousEntries(journal.store.getState(), topic.id, HISTORY_ENTRY_COUNT);
+	const { adapters, journal } = context;
+	const { history } = getDraftContext(journal.store.getState(), topic);
 	return createNewDraft({
 		id: adapters.cryptography.createUuid(),
 		topicId: topic.id,
 		initialValues: sourceEntry
 			? getRepeatedValues(sourceEntry, topic.fields)
-			: getKeptValues(entries, topic.fields),
+			: getKeptValues(history, topic.fields),
 		writtenAt: adapters.clock.getTime(),
-		locale: adapters.system.getLocaleSettings().locale,
+		...getDraftLocale(context),
 	});
 }
 
@@ -82,10 +102,10 @@ export function openNewDraft(context: ServiceContext, topic: Topic): EntryDraft 
 }
 
 /** Returns the stored draft of `entry`, or an unchanged one. */
-export function openEditDraft(context: ServiceContext, entry: Entry, topic: Topic): EntryDraft {
+export function openEditDraft(context: ServiceContext, entry: Entry): EntryDraft {
 	const storedDraft = context.journal.store.getState().drafts.get(entry.id);
 	if (storedDraft) return restoreDraft(storedDraft);
-	return createEditDraft(entry, topic, context.adapters.system.getLocaleSettings().locale);
+	return createEditDraft(entry, getDraftLocale(context));
 }
 
 /** Does nothing if the draft's topic, or the entry that it edits, has been deleted. */
@@ -109,44 +129,6 @@ export async function deleteDraft(context: ServiceContext, draftId: string): Pro
 		},
 		{ allowsPartialLoad: true },
 	);
-}
-
-/** Returns the entries of the draft's topic that would precede it if it were saved, newest first. */
-export function iterateEntriesBeforeDraft(
-	entryList: EntryList,
-	draft: EntryDraft,
-	savedEntry?: Entry,
-): Iterable<Entry> {
-	const { measuredAt = draft.writtenAt } = draft;
-	return savedEntry
-		? entryList.applyChanges([savedEntry], []).iterateOlder({ ...savedEntry, measuredAt })
-		: entryList.iterateBefore(measuredAt + 1);
-}
-
-/** Saves `draft` as an entry, with the grants that the entry has at this moment. */
-export async function saveDraftAsEntry(
-	context: ServiceContext,
-	draft: EntryDraft,
-): Promise<SaveEntryResult> {
-	const { journal } = context;
-	const state = draft.isNew ? journal.store.getState() : await journal.getLoadedState();
-	const topic = state.topics.get(draft.topicId);
-	if (!topic) throw new RecordNotFoundError('topics', draft.topicId);
-
-	const history = getContiguousEntries(state, topic.id, HISTORY_ENTRY_COUNT);
-	const resolvedDraft = resolveDraft(draft, topic.fields, history);
-	const savedEntry = state.entries.get(draft.id);
-	const earlierEntries = iterateEntriesBeforeDraft(
-		getTopicEntryList(state, topic.id),
-		draft,
-		savedEntry,
-	);
-	const input = buildEntryInput(draft, resolvedDraft, {
-		baseAudience: savedEntry ?? getStartingAudience(state, topic),
-		lowerReadings: findLowerReadings(topic, resolvedDraft.values, earlierEntries),
-		currentTime: context.adapters.clock.getTime(),
-	});
-	return saveEntry(context, input, { hasNewId: draft.isNew });
 }
 
 /** After all pending writes, deletes a photo unless the draft or entry with `draftId` uses it. */

@@ -1,5 +1,6 @@
 import { setNote } from '@/domain/entry-editor/edit-draft';
 import { HOUR_MS } from '@/domain/time';
+import { updateSettings } from '@/services/settings-service';
 import { TEST_START_TIME } from '@test/fakes/fake-clock';
 import { buildGrant, buildPeerDestination } from '@test/support/builders';
 import { createTestDevice } from '@test/support/test-device';
@@ -53,10 +54,45 @@ test('saves a restored draft with the time at which it was written', async () =>
 
 	const { session, writeNote, closeSession } = openSession();
 	writeNote('18 g, 40 g');
-	const { entry } = await session.saveDraft();
+	const [{ entry }] = await session.saveDraft();
 	await closeSession();
 
 	expect(entry.measuredAt).toBe(TEST_START_TIME);
+});
+
+test('saves a restored draft whose note is rewritten with the present time', async () => {
+	await storeNote(topic, '18 g');
+	device.adapters.clock.advanceDays(2);
+
+	const { session, writeNote, closeSession } = openSession();
+	writeNote('19 g');
+	const [{ entry }] = await session.saveDraft();
+	await closeSession();
+
+	expect(entry.measuredAt).toBe(device.adapters.clock.getTime());
+});
+
+test('keeps a restored draft when a change to it is discarded', async () => {
+	await storeNote(topic, '18 g');
+	const { session, writeNote, closeSession } = openSession();
+	writeNote('18 g, 40 g');
+	await waitUntil(() => openNewDraft(device.services, topic).note === '18 g, 40 g');
+
+	await session.discardChanges();
+	await closeSession();
+
+	expect(openNewDraft(device.services, topic).note).toBe('18 g');
+});
+
+test('reads the note in the language of the app', async () => {
+	await updateSettings(device.services, { language: 'de' });
+	const { session, writeNote, closeSession } = openSession();
+
+	writeNote('gestern 18 g');
+	const [{ entry }] = await session.saveDraft();
+	await closeSession();
+
+	expect(entry.measuredAt).toBe(new Date(2027, 0, 8, 12).getTime());
 });
 
 test('saves a new draft with the time of saving', async () => {
@@ -64,7 +100,7 @@ test('saves a new draft with the time of saving', async () => {
 	writeNote('18 g');
 	device.adapters.clock.advanceMs(HOUR_MS);
 
-	const { entry } = await session.saveDraft();
+	const [{ entry }] = await session.saveDraft();
 	await closeSession();
 
 	expect(entry.measuredAt).toBe(TEST_START_TIME + HOUR_MS);
@@ -94,11 +130,11 @@ test('keeps the draft when saving fails', async () => {
 
 test('keeps a grant that was added while the entry was being edited', async () => {
 	const savedEntry = await device.addEntry(topic, { Dose: 18 });
-	const { session } = openSession(openEditDraft(device.services, savedEntry, topic));
+	const { session } = openSession(openEditDraft(device.services, savedEntry));
 	const audience = { visibility: 'public', grants: [buildGrant(topic, buildPeerDestination())] };
 	const shared = await saveEntry(device.services, { ...savedEntry, ...audience });
 
-	const { entry } = await session.saveDraft();
+	const [{ entry }] = await session.saveDraft();
 
 	expect(entry.grants).toEqual([shared.entry.grants[0]]);
 });
@@ -124,13 +160,15 @@ describe('with two topics', () => {
 		]);
 	});
 
-	test('leaves an untouched restored draft with its own topic', async () => {
+	test('takes the note of an untouched restored draft to the other topic', async () => {
 		const { session, closeSession } = openSession(openNewDraft(device.services, otherTopic));
 
 		session.switchTopic(topic);
 		await closeSession();
 
-		expect(openNewDraft(device.services, otherTopic).note).toBe('3 g');
+		expect([...device.state.drafts.values()]).toMatchObject([
+			{ topicId: topic.id, note: '3 g' },
+		]);
 	});
 
 	test('counts the topic of the newest draft as the last used', () => {
@@ -144,7 +182,7 @@ describe('photos', () => {
 		await attachPhoto();
 		await attachPhoto();
 
-		const { entry } = await session.saveDraft();
+		const [{ entry }] = await session.saveDraft();
 		await closeSession();
 
 		expect(listFileUris()).toEqual([getPhotoUri(device.adapters, entry.photoFileName)]);
@@ -164,9 +202,9 @@ describe('photos', () => {
 	test('keeps only the saved photo when its replacement is discarded', async () => {
 		const firstEditor = openSession();
 		await firstEditor.attachPhoto();
-		const { entry } = await firstEditor.session.saveDraft();
+		const [{ entry }] = await firstEditor.session.saveDraft();
 		await firstEditor.closeSession();
-		const secondEditor = openSession(openEditDraft(device.services, entry, topic));
+		const secondEditor = openSession(openEditDraft(device.services, entry));
 		await secondEditor.attachPhoto();
 
 		await secondEditor.session.discardDraft();

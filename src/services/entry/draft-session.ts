@@ -1,18 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EntryDraft } from '@/domain/entry-draft';
+import { type DraftContext, getNoteOptions } from '@/domain/entry-editor/draft-context';
+import { getFixedTime } from '@/domain/entry-editor/draft-time';
 import { hasDraftChanged, setTopic } from '@/domain/entry-editor/edit-draft';
-import { getParseOptions } from '@/domain/entry-editor/note-matches';
 import type { Topic } from '@/domain/topic';
 import type { ServiceContext } from '@/services/service-context';
-import type { FieldDef } from '@tare/protocol/field';
 
+import { saveDraftAsEntries } from './draft-entries';
 import {
 	createBlankDraft,
 	deleteDraft,
 	openNewDraft,
 	releaseDraftPhoto,
-	saveDraftAsEntry,
 	storeDraft,
 } from './draft-service';
 import type { SaveEntryResult } from './entry-service';
@@ -57,7 +57,7 @@ export class DraftSession {
 	updateDraft(update: (draft: EntryDraft) => EntryDraft): void {
 		const draft = update(this.store.getState().draft);
 		const writtenAt =
-			draft.measuredAt === undefined
+			getFixedTime(draft) === undefined
 				? this.context.adapters.clock.getTime()
 				: draft.writtenAt;
 		this.store.setState({ draft: { ...draft, writtenAt } });
@@ -65,16 +65,17 @@ export class DraftSession {
 		this.scheduleAutosave();
 	}
 
-	/** Takes what the user has entered to `topic`. An untouched draft stays with its own topic. */
+	/** Takes the note, the photo and any change to `topic`. Without those, it opens that topic's draft. */
 	switchTopic(topic: Topic): void {
-		const { draft, initialDraft, isRestored } = this.store.getState();
-		const hasUnstoredNote = !isRestored && draft.note !== '';
-		if (!hasUnstoredNote && !hasDraftChanged(draft, initialDraft)) {
-			this.replaceDraft(openNewDraft(this.context, topic));
-			return;
-		}
+		const { draft, initialDraft } = this.store.getState();
+		const hasContent = draft.note !== '' || draft.photoFileName !== undefined;
+		if (hasContent || hasDraftChanged(draft, initialDraft)) this.moveDraft(topic);
+		else this.replaceDraft(openNewDraft(this.context, topic));
+	}
+
+	moveDraft(topic: Topic): void {
 		const { initialValues } = createBlankDraft(this.context, topic);
-		this.updateDraft(() => setTopic(draft, topic.id, initialValues));
+		this.updateDraft((draft) => setTopic(draft, topic.id, initialValues));
 	}
 
 	/** Stores the image as the draft's photo, and deletes the file at `temporaryUri`. */
@@ -84,26 +85,37 @@ export class DraftSession {
 		if (this.isClosed) await this.releaseFiles();
 	}
 
-	/** Fills the draft from an image, and deletes the file at `pickedUri`. */
+	/**
+	 * Replaces the values of any earlier screenshot with those of an image, and deletes the file at
+	 * `pickedUri`. Resolves to undefined, with the draft unchanged, if `signal` aborts first.
+	 */
 	async applyScreenshot(
 		pickedUri: string,
-		fields: readonly FieldDef[],
-	): Promise<ScreenshotReading> {
-		const options = getParseOptions(this.store.getState().draft);
+		draftContext: DraftContext,
+		signal: AbortSignal,
+	): Promise<ScreenshotReading | undefined> {
+		const { fields } = draftContext.topic;
+		const options = getNoteOptions(this.store.getState().draft, draftContext);
 		const reading = await readScreenshot(this.context.adapters, pickedUri, fields, options);
-		if (reading.status !== 'read') return reading;
-
-		this.screenshotUris.push(reading.imageUri);
-		this.updateDraft((draft) => ({
-			...draft,
-			screenshotValues: { ...draft.screenshotValues, ...reading.values },
-		}));
+		if (reading.status === 'read') this.screenshotUris.push(reading.imageUri);
 		if (this.isClosed) await this.releaseFiles();
+		if (signal.aborted) return undefined;
+
+		if (reading.status === 'read') {
+			this.updateDraft((draft) => ({ ...draft, screenshotValues: reading.values }));
+		}
 		return reading;
 	}
 
-	saveDraft(): Promise<SaveEntryResult> {
-		return this.finishDraft((draft) => saveDraftAsEntry(this.context, draft));
+	saveDraft(): Promise<SaveEntryResult[]> {
+		return this.finishDraft((draft) => saveDraftAsEntries(this.context, draft));
+	}
+
+	/** Undoes this session's changes: a restored draft is stored as it was, and any other is deleted. */
+	discardChanges(): Promise<void> {
+		const { initialDraft, isRestored } = this.store.getState();
+		if (!isRestored) return this.discardDraft();
+		return this.finishDraft(() => storeDraft(this.context, initialDraft));
 	}
 
 	discardDraft(): Promise<void> {

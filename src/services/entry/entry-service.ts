@@ -88,6 +88,19 @@ export function saveEntry(
 	});
 }
 
+/** Saves all of `inputs` or none, as `saveEntry` saves one. */
+export function saveEntries(
+	context: ServiceContext,
+	inputs: readonly EntryInput[],
+	{ hasNewId }: { readonly hasNewId: boolean },
+): Promise<SaveEntryResult[]> {
+	return runTransaction(
+		context,
+		(transaction) => inputs.map((input) => putEntry(transaction, input)),
+		{ allowsPartialLoad: hasNewId && inputs.every(({ grants }) => grants.length === 0) },
+	);
+}
+
 /** Replaces an own or received entry with a tombstone, cancels its sends and withdraws it. */
 export function removeEntry(transaction: Transaction, entry: Entry): void {
 	cancelEntrySends(transaction, entry.id, entry.grants);

@@ -1,5 +1,5 @@
 import type { Adapters } from '@/adapters/adapters';
-import type { ParseOptions } from '@/domain/parser/parse-result';
+import type { NoteOptions } from '@/domain/parser/parse-result';
 import { parseScreenshot } from '@/domain/parser/parse-screenshot';
 import { createTemporaryUri, deleteTemporaryPath } from '@/services/temporary-files';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
@@ -21,7 +21,7 @@ export async function readScreenshot(
 	adapters: Adapters,
 	pickedUri: string,
 	fields: readonly FieldDef[],
-	options: ParseOptions,
+	options: NoteOptions,
 ): Promise<ScreenshotReading> {
 	const { fileSystem, textRecognizer } = adapters;
 	try {

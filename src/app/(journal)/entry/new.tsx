@@ -46,7 +46,12 @@ export default function NewEntryScreen(): ReactNode {
 	if (!topic || !hasKeptValues) return <NotFoundScreen title="Topic not found" />;
 	return (
 		<AfterUnlock key={[requestedTopicId, note].join('/')}>
-			<NewEntryEditor initialTopic={topic} sourceEntry={sourceEntry} initialNote={note} />
+			<NewEntryEditor
+				initialTopic={topic}
+				isDefaultTopic={!requestedTopicId}
+				sourceEntry={sourceEntry}
+				initialNote={note}
+			/>
 		</AfterUnlock>
 	);
 }

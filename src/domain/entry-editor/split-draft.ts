@@ -1,0 +1,162 @@
+import { least, range } from 'd3-array';
+
+import type { EntryDraft, PartEdit, PartKey } from '@/domain/entry-draft';
+import { findEntryNameField } from '@/domain/fields/entry-name';
+import { parseEntries } from '@/domain/parser/parse-entries';
+import type { ParsedEntry, TimeSuggestion } from '@/domain/parser/parse-result';
+import type { FieldDef, FieldValues } from '@tare/protocol/field';
+import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
+
+import { type DraftContext, getNoteOptions } from './draft-context';
+import { getKeptValues, getRepeatedValues, type ValueHistory } from './field-history';
+import { type ResolvedDraft, resolveDraft, resolveParsedEntry } from './resolve-draft';
+
+/** One of the entries that a note makes. */
+export interface DraftPart {
+	readonly key: PartKey;
+	/** The draft as it applies to this entry. Change it through `updatePart`. */
+	readonly draft: EntryDraft;
+	readonly resolvedDraft: ResolvedDraft;
+}
+
+export interface SplitDraft {
+	/** The whole note as one entry. If there are `parts`, it holds only the time that they share. */
+	readonly resolvedDraft: ResolvedDraft;
+	/** In text order. Empty if the draft saves as one entry. */
+	readonly parts: readonly DraftPart[];
+	/** The number of entries in the note, even if the user keeps it as one. */
+	readonly parsedEntryCount: number;
+}
+
+function countChangedValues(key: PartKey, { values }: ParsedEntry): number {
+	return Object.entries(key.values).filter(([id, value]) => values[id] !== value).length;
+}
+
+/**
+ * Finds the part of `key` again after the note has changed: at its index if at most one of its
+ * values was edited, and otherwise the nearest one that has all of them.
+ */
+function findPartIndex(key: PartKey, entries: readonly ParsedEntry[]): number | undefined {
+	const changedCounts = entries.map((entry) => countChangedValues(key, entry));
+	if (entries.length === key.partCount && (changedCounts[key.index] ?? Infinity) <= 1) {
+		return key.index;
+	}
+	const intactIndexes = range(entries.length).filter((index) => changedCounts[index] === 0);
+	return least(intactIndexes, (index) => Math.abs(index - key.index));
+}
+
+function findSharedTime([first, ...others]: readonly ParsedEntry[]): TimeSuggestion | undefined {
+	const time = first?.timeSuggestion;
+	return others.every(({ timeSuggestion }) => timeSuggestion?.start === time?.start)
+		? time
+		: undefined;
+}
+
+/** The parser continues the names that it read, so only a typed or kept name is repeated here. */
+function getFollowingValues(
+	entry: ParsedEntry,
+	previousPart: DraftPart,
+	fields: readonly FieldDef[],
+	history: ValueHistory,
+): FieldValues {
+	const nameId = findEntryNameField({ fields })?.id;
+	const isOfNameField = ({ fieldId }: { fieldId: string }): boolean => fieldId === nameId;
+	const repeatsName =
+		nameId !== undefined &&
+		!(nameId in previousPart.key.values) &&
+		!entry.questions.some(({ options }) => options.some(isOfNameField));
+	return repeatsName
+		? getRepeatedValues(previousPart.resolvedDraft, fields)
+		: getKeptValues(history, fields);
+}
+
+/** The photo, the screenshot and whatever was entered before the note split belong to the first part. */
+function createFollowingDraft(draft: EntryDraft, initialValues: FieldValues): EntryDraft {
+	return {
+		...draft,
+		initialValues,
+		reassignments: [],
+		inputTexts: {},
+		screenshotValues: {},
+		replacedMeterIds: undefined,
+		photoFileName: undefined,
+	};
+}
+
+/** Resolves each entry as if the ones before it had just been saved. */
+function resolveParts(
+	draft: EntryDraft,
+	entries: readonly ParsedEntry[],
+	context: DraftContext,
+): DraftPart[] {
+	const { fields } = context.topic;
+	const editByIndex = new Map(
+		draft.partEdits?.map((edit) => [findPartIndex(edit.key, entries), edit]),
+	);
+	const parts: DraftPart[] = [];
+	let history: ValueHistory = context.history;
+	for (const [index, entry] of entries.entries()) {
+		const previousPart = parts.at(-1);
+		const baseDraft = previousPart
+			? createFollowingDraft(draft, getFollowingValues(entry, previousPart, fields, history))
+			: draft;
+		const ownTime = entry.timeSuggestion && { measuredAt: undefined, ignoresNoteTime: false };
+		const edit = editByIndex.get(index);
+		const partDraft = { ...baseDraft, ...ownTime, ...edit?.changes };
+		const resolvedDraft = resolveParsedEntry(partDraft, entry, fields, history);
+		const key = edit?.key ?? { index, partCount: entries.length, values: entry.values };
+		parts.push({ key, draft: partDraft, resolvedDraft });
+		history = [resolvedDraft, ...history];
+	}
+	return parts;
+}
+
+/** Resolves `draft` to the entries that it saves. Only a new entry's note can make several. */
+export function splitDraft(draft: EntryDraft, context: DraftContext): SplitDraft {
+	const { topic, history } = context;
+	const note = draft.note.slice(0, MAX_TEXT_LENGTH);
+	const entries = draft.isNew
+		? parseEntries(note, topic.fields, getNoteOptions(draft, context))
+		: [];
+	const [firstEntry] = entries;
+	const parsedEntryCount = Math.max(entries.length, 1);
+	if (!firstEntry || draft.isSingleEntry) {
+		return { resolvedDraft: resolveDraft(draft, context), parts: [], parsedEntryCount };
+	}
+	if (entries.length === 1) {
+		const resolvedDraft = resolveParsedEntry(draft, firstEntry, topic.fields, history);
+		return { resolvedDraft, parts: [], parsedEntryCount };
+	}
+
+	const timeSuggestion = findSharedTime(entries);
+	const resolvedDraft = resolveParsedEntry(draft, { ...firstEntry, timeSuggestion }, [], []);
+	const partEntries = timeSuggestion
+		? entries.map((entry) => ({ ...entry, timeSuggestion: undefined }))
+		: entries;
+	const datedDraft = { ...draft, measuredAt: resolvedDraft.measuredAt };
+	return {
+		resolvedDraft,
+		parts: resolveParts(datedDraft, partEntries, context),
+		parsedEntryCount,
+	};
+}
+
+/** Applies `update` to one part of `draft`, and records the properties that it changes. */
+export function updatePart(
+	draft: EntryDraft,
+	part: DraftPart,
+	update: (partDraft: EntryDraft) => EntryDraft,
+): EntryDraft {
+	const { partEdits = [] } = draft;
+	const isOfPart = ({ key }: PartEdit): boolean => key === part.key;
+	const earlierChanges = partEdits.find(isOfPart)?.changes;
+	const partDraft = { ...part.draft, ...earlierChanges };
+	const changedProperties = Object.entries(update(partDraft)).filter(
+		([name, value]) => value !== partDraft[name as keyof EntryDraft],
+	);
+	const changes = { ...earlierChanges, ...Object.fromEntries(changedProperties) };
+	return {
+		...draft,
+		partEdits: [...partEdits.filter((edit) => !isOfPart(edit)), { key: part.key, changes }],
+	};
+}
