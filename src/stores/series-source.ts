@@ -25,9 +25,9 @@ export function createSeriesSourceSelector(topic: Topic): (state: JournalState) 
 	let previousSource: SeriesSource | undefined;
 
 	function isOutdated(source: SeriesSource, entryCount: number): boolean {
-		const { newestUnloadedTimestamp, entryList } = source;
+		const { newestUnloadedTimestamp, entryList, isShared } = source;
 		return newestUnloadedTimestamp === previousSource?.newestUnloadedTimestamp
-			? entryList !== previousSource?.entryList
+			? entryList !== previousSource?.entryList || isShared !== previousSource.isShared
 			: newestUnloadedTimestamp === undefined || entryCount >= 2 * resultEntryCount;
 	}
 

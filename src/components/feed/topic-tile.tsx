@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinGrantNames } from '@/components/sharing/sharing-text';
 import { StatusFigure } from '@/components/topic/status-figure';
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { useTopicPalette } from '@/components/topic/topic-palette';
@@ -56,6 +58,8 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 	const source = useFeedSource(topic);
 	const status = useTopicStatusText(source);
 	const increment = topic.oneTapValues && formatOneTapIncrement(formatter, topic);
+	const partnerNames = audience.grants.length > 0 ? joinGrantNames(audience.grants) : undefined;
+	const statusText = `${joinValueAndUnit(status.value)}, ${status.caption}`;
 	const isNarrow = width < MIN_REGULAR_WIDTH;
 	const padding = isNarrow ? 8 : 12;
 
@@ -76,7 +80,7 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 						: `Log ${topic.name}`
 				}
 				accessibilityValue={{
-					text: `${joinValueAndUnit(status.value)}, ${status.caption}`,
+					text: partnerNames ? `${statusText}. Goes to ${partnerNames}` : statusText,
 				}}
 				accessibilityActions={[{ name: 'longpress', label: 'Show actions' }]}
 				onAccessibilityAction={() => onLongPress()}
@@ -115,6 +119,19 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 					<Text variant="caption" tone="muted" numberOfLines={2}>
 						{status.caption}
 					</Text>
+					{partnerNames !== undefined && (
+						<View className="flex-row items-center gap-1">
+							<Icon icon={UsersRound} size={12} tone="muted" />
+							<Text
+								variant="caption"
+								tone="muted"
+								numberOfLines={2}
+								className="shrink"
+							>
+								{`To ${partnerNames}`}
+							</Text>
+						</View>
+					)}
 				</View>
 			</Touchable>
 		</Card>

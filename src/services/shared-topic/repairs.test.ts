@@ -14,7 +14,9 @@ beforeEach(async () => {
 	parent = await createParticipant('Parent');
 	partner = await createParticipant('Partner');
 	await linkParticipants(parent, partner);
-	const entries = await Promise.all([60, 90].map((amount) => parent.addEntry({ Amount: amount })));
+	const entries = await Promise.all(
+		[60, 90].map((amount) => parent.addEntry({ Amount: amount })),
+	);
 	entryIds = entries.map(({ id }) => id);
 	await partner.addEntry({ Amount: 120 });
 	await exchangeRecords(parent, partner);
@@ -28,9 +30,17 @@ test('a bulk deletion withdraws every entry in one record', async () => {
 });
 
 test('a bulk edit cannot change the entry of a partner', async () => {
-	const assignment = { topicId: parent.topic.id, fieldId: getFieldId(parent.topic, 'Amount'), value: 1 };
+	const assignment = {
+		topicId: parent.topic.id,
+		fieldId: getFieldId(parent.topic, 'Amount'),
+		value: 1,
+	};
 
-	const edit = setEntriesValue(parent.device.services, [parent.listPartnerEntries()[0].id], assignment);
+	const edit = setEntriesValue(
+		parent.device.services,
+		[parent.listPartnerEntries()[0].id],
+		assignment,
+	);
 
 	await expect(edit).rejects.toThrow();
 	expect(parent.listPartnerAmounts()).toEqual([120]);
@@ -55,7 +65,12 @@ test('a move into the topic sends nothing', async () => {
 });
 
 test('a partner reads entries from before and after a conversion alike', async () => {
-	await changeUnit(parent.device.services, parent.topic.id, { fieldIds: [getFieldId(parent.topic, 'Amount')], fromUnit: 'ml', toUnit: 'l', method: 'convert' });
+	await changeUnit(parent.device.services, parent.topic.id, {
+		fieldIds: [getFieldId(parent.topic, 'Amount')],
+		fromUnit: 'ml',
+		toUnit: 'l',
+		method: 'convert',
+	});
 	await parent.addEntry({ Amount: 0.15 });
 
 	await deliverRecords(parent, partner);
