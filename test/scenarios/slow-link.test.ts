@@ -149,6 +149,9 @@ test('resumes the upload of a post’s photo after a broken connection', async (
 });
 
 describe('receiving at 16 KB/s', () => {
+	// On a stalled link, the service would wait 30 s for its sockets' closing handshakes.
+	afterEach(() => proxy.dropConnections());
+
 	test('completes a message that takes longer than the timeout', async () => {
 		const entry = await sendPhoto(PHOTO_BYTE_LENGTH * 0.75);
 		const states = recordConnectionStates(reader);
