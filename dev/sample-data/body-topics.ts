@@ -45,6 +45,10 @@ export const BLOOD_PRESSURE: GeneratedTopic = {
 		{ kind: 'stat', stat: 'mean', fieldName: 'Systolic', windowDays: 30 },
 		{ kind: 'stat', stat: 'mean', fieldName: 'Diastolic', windowDays: 30 },
 	],
+	targets: [
+		{ fieldName: 'Systolic', period: 'entry', min: 110, max: 125 },
+		{ fieldName: 'Diastolic', period: 'entry', min: 70, max: 85 },
+	],
 	reminder: { hour: 6, minute: 30, weekdays: [0, 1, 2, 3, 4, 5, 6] },
 };
 
@@ -98,6 +102,7 @@ export const RUNNING: GeneratedTopic = {
 		{ kind: 'stat', stat: 'sum', fieldName: 'Distance', windowDays: 30 },
 		{ kind: 'trend', fieldName: 'Pace', windowDays: 90 },
 	],
+	targets: [{ fieldName: 'Distance', period: 'week', min: 20 }],
 };
 
 function createSleepReading(

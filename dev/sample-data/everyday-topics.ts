@@ -20,6 +20,7 @@ export const WATER: GeneratedTopic = {
 		values: { Amount: sampleBoolean(0.15) ? 500 : 250 },
 	}),
 	entries: [10, 0].map((minute) => ({ ageInDays: 0, hour: 6, minute, values: { Amount: 250 } })),
+	targets: [{ fieldName: 'Amount', period: 'day', min: 1250 }],
 };
 
 /** A topic without fields. */

@@ -109,4 +109,8 @@ export const REEF_TANK: GeneratedTopic = {
 			windowDays: 30,
 		},
 	],
+	targets: [
+		{ fieldName: 'pH', period: 'entry', min: 8.1, max: 8.3 },
+		{ fieldName: 'Nitrate', period: 'entry', max: 10, hasAlert: true },
+	],
 };

@@ -88,6 +88,10 @@ export const LONG_CONTENT_TOPIC: SampleTopic = {
 		headlineFieldIds: [GREEN_WEIGHT, ROASTED_WEIGHT],
 	},
 	entries: range(ENTRY_COUNT).map(createEntry),
+	targets: [
+		{ fieldName: GREEN_WEIGHT, period: 'entry', min: 122_500.25, max: 123_456.78 },
+		{ fieldName: 'Drum rotations', period: 'month', max: 104_000, hasAlert: true },
+	],
 	helpers: [
 		{ kind: 'stat', stat: 'sum', fieldName: GREEN_WEIGHT, windowDays: 365 },
 		{ kind: 'trend', fieldName: 'Drum rotations', windowDays: 30 },

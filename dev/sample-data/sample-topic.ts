@@ -1,4 +1,4 @@
-import type { StatKind, Threshold } from '@/domain/helper';
+import type { StatKind, TargetInput, Threshold } from '@/domain/helper';
 import type { Reminder } from '@/domain/reminder';
 import type { FieldValue } from '@tare/protocol/field';
 import type { TopicDefinition } from '@tare/protocol/topic-snapshot';
@@ -26,6 +26,11 @@ export type SampleHelper = { readonly fieldName: string; readonly windowDays: nu
 	| { readonly kind: 'alert'; readonly threshold: Threshold }
 );
 
+interface SampleTarget extends Pick<TargetInput, 'period' | 'min' | 'max'> {
+	readonly fieldName: string;
+	readonly hasAlert?: boolean;
+}
+
 export interface SampleTopic {
 	/** The first argument of `getSampleId`. Defaults to the topic's name. */
 	readonly key?: string;
@@ -34,6 +39,7 @@ export interface SampleTopic {
 	/** Newest first. */
 	readonly entries: readonly SampleEntry[];
 	readonly helpers?: readonly SampleHelper[];
+	readonly targets?: readonly SampleTarget[];
 	readonly reminder?: Pick<Reminder, 'hour' | 'minute' | 'weekdays'>;
 }
 

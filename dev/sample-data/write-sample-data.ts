@@ -78,7 +78,7 @@ function putHelpersAndReminder(
 	sampleTopic: SampleTopic,
 	topic: Topic,
 ): void {
-	const { helpers = [], reminder } = sampleTopic;
+	const { helpers = [], targets = [], reminder } = sampleTopic;
 	const topicKey = getTopicKey(sampleTopic);
 	const sharedProperties = {
 		topicId: topic.id,
@@ -95,6 +95,18 @@ function putHelpersAndReminder(
 			createdAt: topic.createdAt + index,
 		});
 	});
+	for (const { fieldName, hasAlert = false, ...target } of targets) {
+		transaction.putRow('helpers', {
+			...target,
+			kind: 'target',
+			id: getSampleId(topicKey, 'target', fieldName),
+			topicId: topic.id,
+			fieldId: getSampleId(topicKey, fieldName),
+			hasAlert,
+			createdAt: topic.createdAt,
+			updatedAt: topic.createdAt,
+		});
+	}
 	if (!reminder) return;
 	transaction.putRow('reminders', {
 		...reminder,

@@ -5,6 +5,7 @@ import { openHelperEditor } from '@/components/helpers/open-helper-editor';
 import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
 import { findDefaultHelperColumn } from '@/domain/helpers/helper-columns';
+import { canTargetAlert } from '@/domain/targets/target-alert';
 import { useJournal } from '@/hooks/use-journal';
 import { useTopics } from '@/hooks/use-topics';
 
@@ -14,7 +15,9 @@ import { AlertRow } from './alert-row';
 export function AllAlertsSection(): ReactNode {
 	const topics = useTopics();
 	const helperById = useJournal((state) => state.helpers);
-	const alerts = [...helperById.values()].filter((helper) => helper.kind === 'alert');
+	const alerts = [...helperById.values()]
+		.filter((helper) => helper.kind === 'alert' || helper.kind === 'target')
+		.filter((helper) => helper.kind === 'alert' || canTargetAlert(helper));
 	return (
 		<Section title="Your alerts" footnote={SAFETY_NOTICE}>
 			<ListGroup>

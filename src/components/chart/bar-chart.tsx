@@ -8,7 +8,8 @@ import type { Column } from '@/domain/columns';
 import { joinValueAndUnit } from '@/domain/format/value-format';
 import type { BarUnit, TimeInterval } from '@/domain/series/period';
 import type { PeriodTotal } from '@/domain/series/summarize-periods';
-import { formatTotal } from '@/domain/series/summary-format';
+import { formatTotal, getShownTotal } from '@/domain/series/summary-format';
+import { getRangePosition } from '@/domain/targets/range-position';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
@@ -16,6 +17,7 @@ import { ChartFrame } from './chart-frame';
 import { createBarPath } from './chart-paths';
 import type { ChartScales } from './chart-scales';
 import { describeChartInterval, describeSeries } from './chart-summary';
+import { type ChartTarget, listBounds } from './chart-targets';
 
 interface BarChartProps {
 	/** Names the totals in the summary for screen readers. */
@@ -25,6 +27,8 @@ interface BarChartProps {
 	readonly column: Column;
 	readonly color: TopicColor;
 	readonly interval: TimeInterval;
+	/** A bar outside a target's range is paler. */
+	readonly targets?: readonly ChartTarget[];
 	readonly selectedTotal?: PeriodTotal;
 	readonly onSelectTotal: (total: PeriodTotal) => void;
 }
@@ -36,6 +40,7 @@ export function BarChart({
 	column,
 	color,
 	interval,
+	targets = [],
 	selectedTotal,
 	onSelectTotal,
 }: BarChartProps): ReactNode {
@@ -46,15 +51,21 @@ export function BarChart({
 		joinValueAndUnit(formatTotal(formatter, column, value)),
 	);
 
+	function isOnTarget({ value }: PeriodTotal): boolean {
+		return targets.every(
+			(target) => getRangePosition(target, getShownTotal(column, value)) === 'within',
+		);
+	}
+
 	function renderMarks(scales: ChartScales): ReactNode {
+		const solidTotals = selectedTotal ? [selectedTotal] : drawnTotals.filter(isOnTarget);
+		const paleTotals = drawnTotals.filter((total) => !solidTotals.includes(total));
+		const createPath = (bars: readonly PeriodTotal[]): string =>
+			bars.map((total) => createBarPath(total, scales)).join('');
 		return (
 			<>
-				<Path
-					d={drawnTotals.map((total) => createBarPath(total, scales)).join('')}
-					fill={accent}
-					fillOpacity={selectedTotal ? 0.35 : 1}
-				/>
-				{selectedTotal && <Path d={createBarPath(selectedTotal, scales)} fill={accent} />}
+				<Path d={createPath(paleTotals)} fill={accent} fillOpacity={0.35} />
+				<Path d={createPath(solidTotals)} fill={accent} />
 			</>
 		);
 	}
@@ -64,7 +75,8 @@ export function BarChart({
 			summary={`${describeChartInterval(formatter, interval)} ${seriesSummary}`}
 			column={column}
 			interval={interval}
-			values={[0, ...drawnTotals.map(({ value }) => value)]}
+			values={[0, ...listBounds(targets), ...drawnTotals.map(({ value }) => value)]}
+			targets={targets}
 			selectablePoints={drawnTotals}
 			barUnit={unit}
 			onSelectPoint={onSelectTotal}

@@ -17,6 +17,14 @@ import {
 	measureDistance,
 	type PlotPosition,
 } from './chart-scales';
+import {
+	type ChartTarget,
+	listBounds,
+	listLabelledValues,
+	TargetBandLabel,
+	TargetBands,
+	TargetLines,
+} from './chart-targets';
 import { type ChartThreshold, ThresholdLabels, ThresholdLines } from './chart-thresholds';
 
 const PLOT_HEIGHT = 168;
@@ -42,19 +50,21 @@ interface ChartFrameProps<Point extends DataPoint> {
 	/** The values that the value axis must cover. */
 	readonly values: readonly number[];
 	readonly thresholds?: readonly ChartThreshold[];
+	readonly targets?: readonly ChartTarget[];
 	readonly isCompact?: boolean;
 	readonly selectablePoints: readonly Point[];
 	readonly onSelectPoint?: (point: Point) => void;
 	readonly renderMarks: (scales: ChartScales) => ReactNode;
 }
 
-/** The axes, grid, thresholds and touch handling around a chart's marks. */
+/** The axes, grid, thresholds, targets and touch handling around a chart's marks. */
 export function ChartFrame<Point extends DataPoint>({
 	summary,
 	column,
 	interval,
 	values,
 	thresholds = [],
+	targets = [],
 	isCompact = false,
 	selectablePoints,
 	barUnit,
@@ -68,7 +78,7 @@ export function ChartFrame<Point extends DataPoint>({
 		isCompact,
 		isCount: getSeriesKind(column) === 'count',
 		isDuration: column.type === 'duration',
-		thresholdValues: thresholds.map(({ value }) => value),
+		thresholdValues: [...thresholds.map(({ value }) => value), ...listBounds(targets)],
 	});
 	const scales = createChartScales(interval, valueAxis, { width, height });
 
@@ -93,7 +103,13 @@ export function ChartFrame<Point extends DataPoint>({
 		.onStart((event) => selectNearestPoint(event, TAP_VERTICAL_WEIGHT));
 
 	return (
-		<View accessible role="img" aria-label={summary}>
+		<View
+			accessible
+			role="img"
+			aria-label={[summary, ...targets.map(({ label }) => `Your target: ${label}.`)].join(
+				' ',
+			)}
+		>
 			<View className="flex-row gap-2" style={{ height }}>
 				<GestureDetector
 					gesture={Gesture.Race(dragGesture, tapGesture)}
@@ -115,14 +131,21 @@ export function ChartFrame<Point extends DataPoint>({
 										stroke={gridColor}
 									/>
 								))}
+								<TargetBands targets={targets} scales={scales} />
 								<ThresholdLines thresholds={thresholds} scales={scales} />
 								{renderMarks(scales)}
+								<TargetLines targets={targets} scales={scales} />
 							</Svg>
 						)}
+						{!barUnit && <TargetBandLabel targets={targets} scales={scales} />}
 						<ThresholdLabels thresholds={thresholds} scales={scales} />
 					</View>
 				</GestureDetector>
-				<ValueAxisLabels ticks={valueAxis.ticks} column={column} scales={scales} />
+				<ValueAxisLabels
+					ticks={listLabelledValues(valueAxis, { targets, scales })}
+					column={column}
+					scales={scales}
+				/>
 			</View>
 			<View style={{ height: LABEL_HEIGHT }}>
 				{width > 0 && (

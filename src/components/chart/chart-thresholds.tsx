@@ -18,7 +18,7 @@ interface ThresholdsProps {
 }
 
 export function ThresholdLines({ thresholds, scales }: ThresholdsProps): ReactNode {
-	const color = useThemeColor('danger');
+	const color = useThemeColor('muted');
 	return thresholds.map(({ value }, index) => (
 		<Line
 			key={index}
@@ -52,7 +52,7 @@ export function ThresholdLabels({ thresholds, scales }: ThresholdsProps): ReactN
 			style={{ top, height: LABEL_HEIGHT }}
 		>
 			<View className="rounded-sm bg-surface/80 pr-1">
-				<ChartLabel tone="danger">{label}</ChartLabel>
+				<ChartLabel>{label}</ChartLabel>
 			</View>
 		</View>
 	));

@@ -13,6 +13,7 @@ import { ChartFrame } from './chart-frame';
 import { Curve, CurveShade, Dots, SelectionMarks } from './chart-marks';
 import type { ChartScales } from './chart-scales';
 import { describeChartInterval, describeSeries } from './chart-summary';
+import type { ChartTarget } from './chart-targets';
 import type { ChartThreshold } from './chart-thresholds';
 import { useSeriesColors } from './use-series-colors';
 
@@ -25,6 +26,7 @@ interface TimeSeriesChartProps<Point extends DataPoint> {
 	/** Defaults to the days that the points cover. */
 	readonly interval?: TimeInterval;
 	readonly thresholds?: readonly ChartThreshold[];
+	readonly targets?: readonly ChartTarget[];
 	/** The two ends of a straight line. */
 	readonly fittedLine?: readonly DataPoint[];
 	readonly isCompact?: boolean;
@@ -41,6 +43,7 @@ export function TimeSeriesChart<Point extends DataPoint>({
 	color,
 	interval,
 	thresholds = [],
+	targets = [],
 	fittedLine = [],
 	isCompact,
 	selectedPoints = [],
@@ -65,7 +68,7 @@ export function TimeSeriesChart<Point extends DataPoint>({
 	function renderMarks(scales: ChartScales): ReactNode {
 		return (
 			<>
-				{drawnSeries.length === 1 && (
+				{drawnSeries.length === 1 && targets.length === 0 && (
 					<CurveShade points={linePoints} color={getColor(0)} scales={scales} />
 				)}
 				{drawnSeries.map(({ name, points, averagePoints }, index) => (
@@ -98,6 +101,7 @@ export function TimeSeriesChart<Point extends DataPoint>({
 			interval={drawnInterval}
 			values={[...drawnPoints, ...linePoints, ...fittedLine].map(({ value }) => value)}
 			thresholds={thresholds}
+			targets={targets}
 			isCompact={isCompact}
 			selectablePoints={drawnPoints}
 			onSelectPoint={onSelectPoint}

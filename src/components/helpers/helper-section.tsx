@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { PermissionWarning } from '@/components/alerts/permission-card';
 import { Section } from '@/components/layout/section';
+import { TargetListSection } from '@/components/targets/target-list-section';
 import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -51,7 +52,7 @@ function HelperCard({ topic, helper, isHalfWidth }: HelperCardProps): ReactNode 
 	);
 }
 
-/** A topic's helpers with their current outputs. */
+/** A topic's targets, and its other helpers with their current outputs. */
 export function HelperSection({ topic }: HelperSectionProps): ReactNode {
 	const helperById = useJournal((state) => state.helpers);
 	const hasLargeText = useHasLargeText();
@@ -60,37 +61,40 @@ export function HelperSection({ topic }: HelperSectionProps): ReactNode {
 	const statCount = helpers.filter(({ kind }) => kind === 'stat').length;
 	const pairedStatCount = hasLargeText ? 0 : statCount - (statCount % 2);
 	return (
-		<Section title="Helpers">
-			<View className="gap-3">
-				{helpers.length > 0 && (
-					<View className="flex-row flex-wrap gap-3">
-						{helpers.map((helper, index) => (
-							<HelperCard
-								key={helper.id}
-								topic={topic}
-								helper={helper}
-								isHalfWidth={index < pairedStatCount}
-							/>
-						))}
-					</View>
-				)}
-				{topicHelpers.some(isAlertEnabled) && (
-					<PermissionWarning description="Alerts show only as a banner inside Tare." />
-				)}
-				<ListGroup>
-					<ListRow
-						icon={Plus}
-						title="Add helper"
-						description={
-							helpers.length === 0
-								? 'Turn your entries into a number, a trend or an alert.'
-								: undefined
-						}
-						hasChevron={false}
-						onPress={() => openHelperEditor({ topicId: topic.id })}
-					/>
-				</ListGroup>
-			</View>
-		</Section>
+		<>
+			<TargetListSection topicId={topic.id} />
+			<Section title="Helpers">
+				<View className="gap-3">
+					{helpers.length > 0 && (
+						<View className="flex-row flex-wrap gap-3">
+							{helpers.map((helper, index) => (
+								<HelperCard
+									key={helper.id}
+									topic={topic}
+									helper={helper}
+									isHalfWidth={index < pairedStatCount}
+								/>
+							))}
+						</View>
+					)}
+					{topicHelpers.some(isAlertEnabled) && (
+						<PermissionWarning description="Alerts show only as a banner inside Tare." />
+					)}
+					<ListGroup>
+						<ListRow
+							icon={Plus}
+							title="Add helper"
+							description={
+								helpers.length === 0
+									? 'Turn your entries into a number, a trend or an alert.'
+									: undefined
+							}
+							hasChevron={false}
+							onPress={() => openHelperEditor({ topicId: topic.id })}
+						/>
+					</ListGroup>
+				</View>
+			</Section>
+		</>
 	);
 }

@@ -16,12 +16,12 @@ const topic = buildTopic({
 	formulas: [defineFormula('Share', ['Walked', '÷', 'Distance'])],
 });
 
-function resolveSettings({ rows = [], view = {}, headlineFieldIds = [] }) {
+function resolveSettings({ rows = [], view = {}, headlineFieldIds = [], targets }) {
 	return resolveChartSettings(
 		buildSource({ ...topic, headlineFieldIds }, rows),
 		view,
-		currentTime,
-		1,
+		{ currentTime, firstWeekday: 1 },
+		targets,
 	);
 }
 
@@ -85,5 +85,20 @@ test.each([
 	const namedTopic = buildTopic({ fields: [defineField('Bean', 'text', { isEntryName: true })] });
 	const source = buildSource(namedTopic, [[currentTime, values]]);
 
-	expect(resolveChartSettings(source, {}, currentTime, 1).split?.id).toBe(expectedId);
+	expect(resolveChartSettings(source, {}, { currentTime, firstWeekday: 1 }).split?.id).toBe(
+		expectedId,
+	);
+});
+
+test.each([
+	[undefined, 'week'],
+	[{ kind: '12-months' }, 'week'],
+	[{ kind: '7-days' }, 'day'],
+])('with a weekly target, the span %j has a bar for each %s', (span, expectedUnit) => {
+	const targets = [{ target: { fieldId: 'Time', period: 'week' } }];
+	const rows = [['2027-01-08T08:00', { Time: 60 }]];
+
+	expect(resolveSettings({ rows, view: { fieldId: 'Time', span }, targets }).barUnit).toBe(
+		expectedUnit,
+	);
 });

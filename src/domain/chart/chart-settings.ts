@@ -2,7 +2,12 @@ import { hasTotal } from '@/domain/aggregation';
 import type { Column } from '@/domain/columns';
 import { findEntryNameField, getEntryName, getEntryNameKey } from '@/domain/fields/entry-name';
 import { createSeries } from '@/domain/series/create-series';
-import type { Weekday } from '@/domain/series/period';
+import {
+	type BarUnit,
+	type CalendarContext,
+	choosePeriodUnit,
+	type TimeInterval,
+} from '@/domain/series/period';
 import {
 	getReadingColumn,
 	getSeriesKind,
@@ -11,10 +16,18 @@ import {
 	type SeriesSource,
 } from '@/domain/series/series';
 import { type GroupName, listSplits, type Split } from '@/domain/series/split';
+import type { ColumnTarget } from '@/domain/targets/topic-targets';
 import type { ChartMode, GroupStat, TopicView } from '@/domain/topic-view';
 
 import { type ChartField, ENTRY_COUNT_FIELD, listChartFields } from './chart-fields';
-import { type ChartSpan, getSpanInterval, type SpanContext, type SpanPreset } from './chart-span';
+import {
+	type ChartSpan,
+	getSpanInterval,
+	hasLegibleBarCount,
+	type SpanContext,
+	type SpanPreset,
+	widenSpan,
+} from './chart-span';
 
 /** The defaults come from this many of the newest entries. */
 const SAMPLE_ENTRY_COUNT = 100;
@@ -33,6 +46,8 @@ export interface ChartSettings {
 	readonly columns: ChartField['columns'];
 	readonly modes: readonly ChartMode[];
 	readonly mode: ChartMode;
+	/** Absent if `mode` shows each value. */
+	readonly barUnit?: BarUnit;
 	readonly span: ChartSpan;
 	readonly spanContext: SpanContext;
 	readonly splits: readonly Split[];
@@ -90,11 +105,29 @@ function chooseInitialGroup(points: readonly SeriesPoint[], split?: Split): Grou
 	return key !== '' && hasOtherNames ? { key, value: values[split.id] } : undefined;
 }
 
+function findTargetUnit(targets: readonly ColumnTarget[], column: Column): BarUnit | undefined {
+	const period = targets.find(({ target }) => target.fieldId === column.id)?.target.period;
+	return isAdditive(column) && period !== 'entry' ? period : undefined;
+}
+
+/** Unless the user chose a unit, bars cover the target's period wherever the span allows. */
+function chooseBarUnit(
+	mode: ChartMode,
+	interval: TimeInterval,
+	targetUnit?: BarUnit,
+): BarUnit | undefined {
+	if (mode === 'values') return undefined;
+	if (mode !== 'totals') return mode;
+	return targetUnit && hasLegibleBarCount(interval, targetUnit)
+		? targetUnit
+		: choosePeriodUnit(interval);
+}
+
 export function resolveChartSettings(
 	source: SeriesSource,
 	view: TopicView,
-	currentTime: number,
-	firstWeekday: Weekday,
+	{ currentTime, firstWeekday }: CalendarContext,
+	targets: readonly ColumnTarget[] = [],
 ): ChartSettings {
 	const { topic, entryList } = source;
 	const allFields = listChartFields(topic);
@@ -126,13 +159,18 @@ export function resolveChartSettings(
 		end: entryList.getNewest(1)[0]?.measuredAt ?? currentTime,
 	};
 	const spanContext = { currentTime, firstWeekday, entryInterval };
+	const targetUnit = findTargetUnit(targets, column);
+	const fittingSpan = chooseInitialSpan(samplePoints, spanContext);
+	const span =
+		view.span ?? (targetUnit ? widenSpan(fittingSpan, targetUnit, spanContext) : fittingSpan);
 	return {
 		fields,
 		field,
 		columns: showsReadings ? [getReadingColumn(column)] : field.columns,
 		modes,
 		mode,
-		span: view.span ?? chooseInitialSpan(samplePoints, spanContext),
+		barUnit: chooseBarUnit(mode, getSpanInterval(span, spanContext), targetUnit),
+		span,
 		spanContext,
 		splits,
 		split,

@@ -21,6 +21,7 @@ const ROLLING_SPANS = {
 } as const;
 
 const MIN_BAR_COUNT = 5;
+const MAX_BAR_COUNT = 95;
 const MEAN_DAY_COUNTS: Record<BarUnit, number> = { day: 1, week: 7, month: 30.44 };
 
 /** "week", "month" and "year" are calendar periods. */
@@ -82,6 +83,11 @@ export function getSpanInterval(
 			return { start: getBoundary(offset - 1), end: getBoundary(offset) - 1 };
 		}
 	}
+}
+
+export function hasLegibleBarCount(interval: TimeInterval, barUnit: BarUnit): boolean {
+	const barCount = countDays(interval) / MEAN_DAY_COUNTS[barUnit];
+	return barCount >= MIN_BAR_COUNT && barCount <= MAX_BAR_COUNT;
 }
 
 /** Returns `span`, or a longer one if it would hold too few bars of `barUnit`. */

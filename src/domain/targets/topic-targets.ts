@@ -39,7 +39,7 @@ export function listTopicTargets(
 	});
 }
 
-/** Returns the targets whose range applies to a chart's marks: each value, or whole totals. */
+/** Returns the targets on the scale of a chart's marks: single values, or totals of all entries. */
 export function listChartTargets(
 	targets: readonly ColumnTarget[],
 	{ columns, barUnit, group }: ChartContent,
@@ -47,6 +47,8 @@ export function listChartTargets(
 	return targets
 		.filter(({ column }) => columns.some(({ id }) => id === column.id))
 		.filter(({ target: { period }, column }) =>
-			barUnit ? period === barUnit && isAdditive(column) && !group : period === 'entry',
+			barUnit
+				? period === barUnit && isAdditive(column) && !group
+				: period === 'entry' || !isAdditive(column),
 		);
 }

@@ -3,11 +3,12 @@ import { useMemo, useState } from 'react';
 import { type ChartSettings, resolveChartSettings } from '@/domain/chart/chart-settings';
 import { type ChartSpan, getSpanInterval, widenSpan } from '@/domain/chart/chart-span';
 import { type ChartData, type ChartRequest, prepareChart } from '@/domain/chart/prepare-chart';
-import { type BarUnit, choosePeriodUnit, getDayStart } from '@/domain/series/period';
+import { type BarUnit, getDayStart } from '@/domain/series/period';
 import { isSeriesLoaded } from '@/domain/series/series';
 import type { GroupName } from '@/domain/series/split';
 import type { Topic } from '@/domain/topic';
 import type { GroupStat } from '@/domain/topic-view';
+import { useTargets } from '@/hooks/targets/use-targets';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSlicedResult } from '@/hooks/use-sliced-result';
@@ -32,25 +33,20 @@ export interface Overview {
 	readonly selectGroup: (group: GroupName | undefined) => void;
 }
 
-function getBarUnit({ mode, span, spanContext }: ChartSettings): BarUnit | undefined {
-	if (mode === 'values') return undefined;
-	return mode === 'totals' ? choosePeriodUnit(getSpanInterval(span, spanContext)) : mode;
-}
-
 export function useOverview(topic: Topic, { view, updateView }: TopicViewControls): Overview {
 	const { firstWeekday } = useFormatter();
 	// Periods are whole days, so the chart need not be prepared again each minute.
 	const currentTime = getDayStart(useCurrentTime());
 	const source = useSeriesSource(topic);
+	const targets = useTargets(topic.id);
 	const [offset, setOffset] = useState(0);
 	const [selection, setSelection] = useState<{ readonly group?: GroupName }>();
 	const settings = useMemo(
-		() => resolveChartSettings(source, view, currentTime, firstWeekday),
-		[source, view, currentTime, firstWeekday],
+		() => resolveChartSettings(source, view, { currentTime, firstWeekday }, targets),
+		[source, view, currentTime, firstWeekday, targets],
 	);
 	const request = useMemo((): ChartRequest => {
-		const { columns, span, spanContext, split, initialGroup } = settings;
-		const barUnit = getBarUnit(settings);
+		const { columns, barUnit, span, spanContext, split, initialGroup } = settings;
 		const interval = getSpanInterval(span, spanContext, { offset, barUnit });
 		const group = split && (selection ? selection.group : initialGroup);
 		return { source, columns, interval, barUnit, split, group, currentTime, firstWeekday };

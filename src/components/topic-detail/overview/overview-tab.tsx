@@ -7,7 +7,9 @@ import type { TopicViewControls } from '@/hooks/topics/use-topic-view';
 import { ChartSection } from './chart-section';
 import { FieldPills } from './field-pills';
 import { FiguresSection } from './figures-section';
+import { ProgressSection } from './progress-section';
 import { SplitSection } from './split-section';
+import { TargetSection } from './target-section';
 
 interface OverviewTabProps extends TopicViewControls {
 	readonly topic: Topic;
@@ -18,9 +20,11 @@ export function OverviewTab({ topic, ...viewControls }: OverviewTabProps): React
 	const overview = useOverview(topic, viewControls);
 	return (
 		<>
+			<ProgressSection {...overview} />
 			<FieldPills {...overview} />
 			<ChartSection {...overview} />
 			<FiguresSection {...overview} />
+			<TargetSection {...overview} />
 			<SplitSection {...overview} />
 		</>
 	);

@@ -12,6 +12,7 @@ import type { TopicColor } from '@tare/protocol/topic-appearance';
 import { ChartHeader, type ChartReading } from './chart-header';
 import { ChartLegend } from './chart-legend';
 import { describeColumns, describeEntryCount, describeInterval } from './overview-text';
+import { useChartTargets } from './use-chart-targets';
 
 function describeBars(columnName: string, unit: BarUnit): string {
 	switch (unit) {
@@ -35,6 +36,7 @@ export function TotalChartView({ chart, unit, color, summary }: TotalChartViewPr
 	const formatter = useFormatter();
 	const { columns, interval, currentTime } = chart.request;
 	const [column] = columns;
+	const targets = useChartTargets(chart.request);
 	const [selectedStart, selectStart] = useChartSelection<number>();
 	const selectedTotal = chart.bars.find(({ start }) => start === selectedStart);
 	const selection = selectedTotal && {
@@ -62,10 +64,11 @@ export function TotalChartView({ chart, unit, color, summary }: TotalChartViewPr
 				column={column}
 				color={color}
 				interval={interval}
+				targets={targets}
 				selectedTotal={selectedTotal}
 				onSelectTotal={({ start }) => selectStart(start)}
 			/>
-			<ChartLegend color={color} seriesNames={[name]} />
+			<ChartLegend color={color} seriesNames={[name]} targets={targets} />
 		</>
 	);
 }

@@ -14,6 +14,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import { ChartHeader, type ChartReading } from './chart-header';
 import { ChartLegend } from './chart-legend';
+import { useChartTargets } from './use-chart-targets';
 import { useChartThresholds } from './use-chart-thresholds';
 
 /** Returns the entry's point in each column, since thinning can drop one point of a pair. */
@@ -40,6 +41,7 @@ export function ValueChartView({ topic, chart, summary }: ValueChartViewProps): 
 	const { columns, interval, currentTime } = chart.request;
 	const [column] = columns;
 	const thresholds = useChartThresholds(topic.id, columns);
+	const targets = useChartTargets(chart.request);
 	const [selectedEntryId, selectEntryId] = useChartSelection<string>();
 	const selectedPoint = lines
 		.flatMap(({ points }) => points)
@@ -78,12 +80,14 @@ export function ValueChartView({ topic, chart, summary }: ValueChartViewProps): 
 				color={topic.color}
 				interval={interval}
 				thresholds={thresholds}
+				targets={targets}
 				selectedPoints={entryPoints.filter((point) => point !== undefined)}
 				onSelectPoint={({ entry }) => selectEntryId(entry.id)}
 			/>
 			<ChartLegend
 				color={topic.color}
 				seriesNames={lines.map(({ name }) => name)}
+				targets={targets}
 				lineName={
 					averageWindowDays === undefined ? undefined : `${averageWindowDays}-day average`
 				}

@@ -1,0 +1,130 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
+
+import { getKeyboardType } from '@/components/entry/keyboard-type';
+import { describeExpectedValue } from '@/components/entry/value-error-message';
+import { ValueField } from '@/components/entry/value-field';
+import { Card } from '@/components/ui/card';
+import { DropdownButton } from '@/components/ui/dropdown-button';
+import { SwitchRow } from '@/components/ui/list-row';
+import { OptionSheet } from '@/components/ui/option-sheet';
+import { Text } from '@/components/ui/text';
+import type { Column } from '@/domain/columns';
+import { ENTRY_COUNT_COLUMN } from '@/domain/series/series';
+import { canTargetAlert } from '@/domain/targets/target-alert';
+import { getBoundField } from '@/domain/targets/target-draft';
+import { type BoundError, listTargetPeriods } from '@/domain/targets/validate-target';
+import { describeColumn } from '@/hooks/helpers/alert-text';
+import type { TargetFormRow } from '@/hooks/targets/use-target-form';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
+import { describePeriod, describeTargetAlert } from './target-text';
+
+const BOUND_INPUTS = [
+	{ bound: 'min', textKey: 'minText', label: 'At least' },
+	{ bound: 'max', textKey: 'maxText', label: 'At most' },
+] as const;
+
+function describeError(field: Column, { code }: BoundError): string {
+	switch (code) {
+		case 'invalid-bound':
+			return describeExpectedValue(field);
+		case 'bound-too-large':
+			return 'Enter a number with fewer digits.';
+		case 'bounds-reversed':
+			return 'This can’t be lower than “At least”.';
+	}
+}
+
+function PeriodPicker({ draft: { column, period }, updateDraft }: TargetFormRow): ReactNode {
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	return (
+		<>
+			<DropdownButton
+				title={`${describeColumn(column)} target applies to`}
+				valueText={describePeriod(column, period)}
+				onPress={() => setIsSheetOpen(true)}
+			/>
+			<OptionSheet
+				title="Target applies to"
+				options={listTargetPeriods(column).map((value) => ({
+					value,
+					title: describePeriod(column, value),
+				}))}
+				selectedValue={period}
+				onSelect={(value) => updateDraft({ period: value })}
+				isOpen={isSheetOpen}
+				onClose={() => setIsSheetOpen(false)}
+			/>
+		</>
+	);
+}
+
+interface TargetFieldsProps extends TargetFormRow {
+	readonly areErrorsVisible: boolean;
+}
+
+/** One column's card in the target editor. */
+export function TargetFields({ areErrorsVisible, ...row }: TargetFieldsProps): ReactNode {
+	const formatter = useFormatter();
+	const hasLargeText = useHasLargeText();
+	const { draft, input, errors, updateDraft } = row;
+	const { column } = draft;
+	const name = describeColumn(column);
+	const field = getBoundField(column);
+	const countsYeses = column.type === 'bool' && column.id !== ENTRY_COUNT_COLUMN.id;
+
+	return (
+		<Card className="px-4 pt-2 pb-4">
+			<View className="flex-row flex-wrap items-center justify-between gap-x-3">
+				<Text role="heading" variant="label" className="max-w-full py-2">
+					{name}
+					{countsYeses && <Text tone="muted"> · Yes answers</Text>}
+				</Text>
+				<PeriodPicker {...row} />
+			</View>
+			<View className={cn('gap-3', !hasLargeText && 'flex-row')}>
+				{BOUND_INPUTS.map(({ bound, textKey, label }) => {
+					const error = errors.find((boundError) => boundError.bound === bound);
+					return (
+						<View key={bound} className={cn('gap-1', !hasLargeText && 'flex-1')}>
+							<Text aria-hidden variant="caption" tone="muted" className="px-1">
+								{label}
+							</Text>
+							<ValueField
+								isLabelHidden
+								isOnCard
+								label={`${name}: ${label}`}
+								field={field}
+								placeholder="None"
+								keyboardType={getKeyboardType(field)}
+								value={draft[textKey]}
+								onChangeText={(text) => updateDraft({ [textKey]: text })}
+								errorMessage={
+									areErrorsVisible && error
+										? describeError(field, error)
+										: undefined
+								}
+							/>
+						</View>
+					);
+				})}
+			</View>
+			{input && canTargetAlert(input) && (
+				<View className="-mb-3 pt-1">
+					<SwitchRow
+						title={
+							errors.length > 0
+								? 'Alert'
+								: describeTargetAlert(formatter, column, input)
+						}
+						isOn={draft.hasAlert}
+						onChange={(hasAlert) => updateDraft({ hasAlert })}
+					/>
+				</View>
+			)}
+		</Card>
+	);
+}

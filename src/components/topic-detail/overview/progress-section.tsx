@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { openTargetEditor } from '@/components/targets/open-target-editor';
+import { describeProgress, formatProgress } from '@/components/targets/progress-text';
+import { TargetRing } from '@/components/targets/target-ring';
+import { Figure } from '@/components/ui/figure';
+import { ListGroup } from '@/components/ui/list-group';
+import { Touchable } from '@/components/ui/touchable';
+import type { TargetProgress } from '@/domain/targets/target-progress';
+import { describeColumn } from '@/hooks/helpers/alert-text';
+import { useTargetProgress } from '@/hooks/targets/use-target-progress';
+import type { Overview } from '@/hooks/topics/use-overview';
+import { useFormatter } from '@/hooks/use-formatter';
+
+const RING_SIZE = 60;
+
+/** The current day, week or month of each target. */
+export function ProgressSection({ topic, request, settings }: Overview): ReactNode {
+	const formatter = useFormatter();
+	const progresses = useTargetProgress(request.source);
+	if (progresses.length === 0) return null;
+
+	function getLabel(progress: TargetProgress): string {
+		const description = describeProgress(formatter, progress);
+		const isColumnEvident = progresses.length === 1 && progress.column.id === settings.field.id;
+		return isColumnEvident
+			? description
+			: `${describeColumn(progress.column)} · ${description}`;
+	}
+
+	return (
+		<ListGroup>
+			{progresses.map((progress) => (
+				<Touchable
+					key={progress.target.id}
+					accessibilityHint="Edits this target"
+					onPress={() =>
+						openTargetEditor({ topicId: topic.id, fieldId: progress.column.id })
+					}
+					className="flex-row items-center gap-4 py-4"
+				>
+					<TargetRing topic={topic} fraction={progress.fraction} size={RING_SIZE} />
+					<Figure
+						value={formatProgress(formatter, progress)}
+						label={getLabel(progress)}
+						className="flex-1"
+					/>
+				</Touchable>
+			))}
+		</ListGroup>
+	);
+}

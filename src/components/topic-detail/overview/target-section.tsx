@@ -1,0 +1,72 @@
+import TargetIcon from 'lucide-react-native/icons/target';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { openTargetEditor } from '@/components/targets/open-target-editor';
+import { TargetRow } from '@/components/targets/target-row';
+import { listHistoryFigures } from '@/components/targets/target-text';
+import { Figure } from '@/components/ui/figure';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { MAX_SMALL_ENTRY_COUNT } from '@/domain/chart/chart-settings';
+import type { ChartData } from '@/domain/chart/prepare-chart';
+import { computeTargetHistory } from '@/domain/targets/target-history';
+import type { ColumnTarget } from '@/domain/targets/topic-targets';
+import { useTargets } from '@/hooks/targets/use-targets';
+import type { Overview } from '@/hooks/topics/use-overview';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useSlicedResult } from '@/hooks/use-sliced-result';
+
+interface TargetCardProps extends ColumnTarget {
+	readonly chart?: ChartData;
+}
+
+function TargetCard({ target, column, chart }: TargetCardProps): ReactNode {
+	const formatter = useFormatter();
+	const request = useMemo(() => {
+		const series = chart?.series.find((chartSeries) => chartSeries.column.id === column.id);
+		return chart && series && { ...chart.request, target, column, series };
+	}, [chart, target, column]);
+	const history = useSlicedResult(request, computeTargetHistory);
+	const figures = request && history ? listHistoryFigures(formatter, history) : [];
+	return (
+		<ListGroup>
+			{figures.length > 0 && (
+				<View className="flex-row flex-wrap gap-y-2 py-4">
+					{figures.map((figure) => (
+						<Figure
+							key={figure.label}
+							isSmall
+							{...figure}
+							className="max-w-full min-w-[33%] pr-4"
+						/>
+					))}
+				</View>
+			)}
+			<TargetRow target={target} column={column} />
+		</ListGroup>
+	);
+}
+
+/** How the chart's period compares with the targets of its columns, or an offer to set one. */
+export function TargetSection({ topic, request, chart }: Overview): ReactNode {
+	const { columns, source } = request;
+	const targets = useTargets(topic.id).filter(({ column }) =>
+		columns.some(({ id }) => id === column.id),
+	);
+	if (targets.length > 0) {
+		return targets.map((columnTarget) => (
+			<TargetCard key={columnTarget.target.id} {...columnTarget} chart={chart} />
+		));
+	}
+	if (source.entryList.entryCount <= MAX_SMALL_ENTRY_COUNT) return null;
+	return (
+		<ListGroup>
+			<ListRow
+				icon={TargetIcon}
+				title="Set a target…"
+				onPress={() => openTargetEditor({ topicId: topic.id, fieldId: columns[0].id })}
+			/>
+		</ListGroup>
+	);
+}
