@@ -30,11 +30,14 @@ export function useAlertBanner(): (alerts: readonly Alert[]) => void {
 }
 
 /**
- * Returns a function that fires the alerts of a newly created entry. It returns at once and never
- * throws, and its banner appears even after the calling screen has closed.
+ * Returns a function that fires the alerts of newly created entries. It returns at once and never
+ * throws, and its one banner appears even after the calling screen has closed.
  */
-export function useEntryAlerts(): (entry: Entry) => void {
+export function useEntryAlerts(): (entries: readonly Entry[]) => void {
 	const services = useServices();
 	const showAlertBanner = useAlertBanner();
-	return (entry) => void fireEntryAlerts(services, entry).then(showAlertBanner);
+	return (entries) =>
+		void Promise.all(entries.map((entry) => fireEntryAlerts(services, entry))).then(
+			(alertLists) => showAlertBanner(alertLists.flat()),
+		);
 }

@@ -160,7 +160,7 @@ describe('a detected topic with a partner', () => {
 	});
 
 	test('becomes Only me with one tap', async () => {
-		await pressButton('Make it Only me');
+		await pressButton('Don’t send');
 		await pressButton('Save entry');
 
 		expect(listEntries()[0]).toMatchObject({ rawText: 'feeds 120 ml', grants: [] });

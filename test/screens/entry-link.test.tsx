@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 import { updateSettings } from '@/services/settings-service';
+import { buildField } from '@test/support/builders';
 import { enterText, pressButton, renderApp, settleApp } from '@test/support/render-app';
 import { createTestDevice } from '@test/support/test-device';
 
@@ -48,6 +49,17 @@ test('stores nothing by itself', async () => {
 	await settleApp(5000);
 
 	expect(device.state).toBe(stateBefore);
+});
+
+test('stores nothing when its note picks another topic', async () => {
+	await device.addTopic({ name: 'Walk', fields: [buildField({ name: 'Steps' })], createdAt: 0 });
+	await renderApp(device);
+
+	await openLink('tare://entry/new?note=walk%208000%20steps');
+	await settleApp(5000);
+
+	expect(screen.getByRole('button', { name: /^Topic: Walk/ })).toBeOnTheScreen();
+	expect(device.state.drafts.size).toBe(0);
 });
 
 test('passes no other parameter to the editor', () => {

@@ -61,8 +61,7 @@ export function PartnerNotice({ audience }: AudienceProps): ReactNode {
 				isCompact
 				variant="ghost"
 				icon={Lock}
-				label="Only me"
-				accessibilityLabel="Make it Only me"
+				label="Don’t send"
 				maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
 				onPress={() => audience.changeAudience({ visibility: 'private', grants: [] })}
 				className="px-2"

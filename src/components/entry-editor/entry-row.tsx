@@ -41,7 +41,6 @@ function EntrySummary({ form, index, timeText }: EntrySummaryProps): ReactNode {
 	const hasLargeText = useHasLargeText();
 	const { name, isNewName, headline, valueTexts } = describeEntryRow(formatter, form);
 	const detailTexts = name && timeText ? [timeText, ...valueTexts] : valueTexts;
-	const [error] = form.visibleErrors;
 	return (
 		<View className={cn('flex-1', !hasLargeText && 'flex-row items-center gap-3')}>
 			<View className={hasLargeText ? undefined : 'flex-1'}>
@@ -56,11 +55,6 @@ function EntrySummary({ form, index, timeText }: EntrySummaryProps): ReactNode {
 				{detailTexts.length > 0 && (
 					<Text variant="small" tone="muted">
 						{detailTexts.join(' · ')}
-					</Text>
-				)}
-				{error && (
-					<Text variant="small" tone="danger">
-						{describeDraftError(formatter, error)}
 					</Text>
 				)}
 			</View>
@@ -86,6 +80,7 @@ export function EntryRow({
 	const { fieldStates, measuredAt } = form.resolvedDraft;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
+	const [error] = form.visibleErrors;
 	const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
 	const timeText =
 		measuredAt === undefined ? 'Now' : formatDayAndTime(formatter, measuredAt, currentTime);
@@ -105,6 +100,11 @@ export function EntryRow({
 				/>
 				<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} tone="muted" />
 			</Touchable>
+			{error && !isExpanded && (
+				<Text variant="small" tone="danger" className="-mt-2 pb-3">
+					{describeDraftError(formatter, error)}
+				</Text>
+			)}
 			{isExpanded && (
 				<View className="-mx-2 mb-2 rounded-2xl bg-background px-3">
 					<SeparatedList>

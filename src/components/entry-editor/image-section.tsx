@@ -45,7 +45,7 @@ export function ImageSection({ form, actions }: ImageSectionProps): ReactNode {
 	}
 
 	return (
-		<View className="gap-3">
+		<View className="gap-3 pt-2">
 			<PillRow>
 				<Pill
 					icon={Camera}

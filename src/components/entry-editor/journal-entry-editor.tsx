@@ -76,7 +76,7 @@ export function JournalEntryEditor({
 			const results = await session.saveDraft();
 			setIsSaved(true);
 			haptics.playEffect('success');
-			for (const { entry, isNew } of results) if (isNew) fireAlerts(entry);
+			fireAlerts(results.filter(({ isNew }) => isNew).map(({ entry }) => entry));
 			allowExit();
 			if (savedEntry) navigateBack();
 			else showNewEntries(results.map(({ entry }) => entry.id));

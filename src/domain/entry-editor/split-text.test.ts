@@ -9,3 +9,12 @@ test('includes the text of equal ranges once', () => {
 		{ start: 9, text: ' today' },
 	]);
 });
+
+test('leaves no gap between the values of one notation', () => {
+	const ranges = [
+		{ start: 0, end: 3 },
+		{ start: 4, end: 6 },
+	];
+
+	expect(splitText('121/78', ranges).map(({ range }) => range)).toEqual(ranges);
+});

@@ -7,7 +7,10 @@ interface TextSegment<Range> {
 	readonly range?: Range;
 }
 
-/** Splits `text` at the edges of `ranges`, which may overlap. */
+/** The text between two values of one notation, as in "5x5" and "121/78". */
+const CONNECTOR_PATTERN = /^[x×/]$/i;
+
+/** Splits `text` at the edges of `ranges`, which may overlap. A connector joins the range after it. */
 export function splitText<Range extends TextRange>(
 	text: string,
 	ranges: readonly Range[],
@@ -22,7 +25,8 @@ export function splitText<Range extends TextRange>(
 	}
 
 	for (const range of [...ranges].sort((left, right) => left.start - right.start)) {
-		appendSegment(range.start);
+		const isConnected = start > 0 && CONNECTOR_PATTERN.test(text.slice(start, range.start));
+		if (!isConnected) appendSegment(range.start);
 		appendSegment(range.end, range);
 	}
 	appendSegment(text.length);

@@ -8,7 +8,6 @@ import { useActiveTopics } from '@/hooks/use-topics';
 import type { DraftSession } from '@/services/entry/draft-session';
 import { detectDraftTopic, prepareTopicDetection } from '@/services/entry/topic-detection';
 
-/** A word or number that may be unfinished counts only after this pause. */
 const TYPING_PAUSE_MS = 500;
 
 type TopicSource = 'default' | 'note' | 'user';
@@ -33,6 +32,7 @@ export function useTopicDetection(session: DraftSession, isEnabled: boolean): To
 	const { draft, initialDraft, isRestored } = useStore(session.store);
 	const [source, setSource] = useState<TopicSource>(isEnabled ? 'default' : 'user');
 	const { note } = draft;
+	const isEmpty = note.trim() === '';
 	const keepsRestoredTopic =
 		isRestored && source === 'default' && !isNoteRewritten(initialDraft.note, note);
 	const isActive =
@@ -44,7 +44,6 @@ export function useTopicDetection(session: DraftSession, isEnabled: boolean): To
 	function applyDetection(): boolean {
 		if (!isActive) return false;
 		const state = journal.store.getState();
-		const isEmpty = note.trim() === '';
 		const topic = isEmpty
 			? state.topics.get(initialDraft.topicId)
 			: detectDraftTopic(state, draft, topics);
@@ -59,12 +58,16 @@ export function useTopicDetection(session: DraftSession, isEnabled: boolean): To
 	const handlePause = useEffectEvent(applyDetection);
 	const startPreparation = useEffectEvent(() => prepareTopicDetection(journal, draft, topics));
 
+	// Only the first topic is picked while typing continues, and only at the end of a word.
+	const isWordUnfinished = /\S$/.test(note);
+	const delayMs = isWordUnfinished || (source === 'note' && !isEmpty) ? TYPING_PAUSE_MS : 0;
+
 	useEffect(() => (isActive ? startPreparation() : undefined), [isActive]);
 
 	useEffect(() => {
-		const timeout = setTimeout(() => handlePause(), /\S$/.test(note) ? TYPING_PAUSE_MS : 0);
+		const timeout = setTimeout(() => handlePause(), delayMs);
 		return () => clearTimeout(timeout);
-	}, [note]);
+	}, [note, delayMs]);
 
 	return {
 		isFromNote: source === 'note',

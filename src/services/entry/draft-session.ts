@@ -73,9 +73,13 @@ export class DraftSession {
 		else this.replaceDraft(openNewDraft(this.context, topic));
 	}
 
+	/** Moving an untouched new draft, such as a link's, is not a change, so it stores nothing. */
 	moveDraft(topic: Topic): void {
+		const { draft, initialDraft, isRestored } = this.store.getState();
 		const { initialValues } = createBlankDraft(this.context, topic);
-		this.updateDraft((draft) => setTopic(draft, topic.id, initialValues));
+		const movedDraft = setTopic(draft, topic.id, initialValues);
+		if (isRestored || hasDraftChanged(draft, initialDraft)) this.updateDraft(() => movedDraft);
+		else this.replaceDraft(movedDraft);
 	}
 
 	/** Stores the image as the draft's photo, and deletes the file at `temporaryUri`. */
