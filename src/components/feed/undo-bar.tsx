@@ -3,8 +3,10 @@ import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { joinGrantNames } from '@/components/sharing/sharing-text';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import type { Entry } from '@/domain/entry';
 import { joinValueAndUnit } from '@/domain/format/value-format';
 import type { Topic } from '@/domain/topic';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -12,51 +14,84 @@ import { useServices } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { useReportFailure } from '@/hooks/use-report-failure';
+import { makePendingEntryPrivate } from '@/services/entry/pending-entries';
 
 import { formatOneTapIncrement } from './one-tap-text';
 
 const MAX_FONT_SCALE = 1.4;
 
-interface UndoMessageProps {
-	readonly entryId: string;
-	readonly topic: Topic;
+interface BarRowProps {
+	readonly text: string;
+	readonly actionLabel: string;
+	readonly onPress: () => void;
 }
 
-function UndoMessage({ entryId, topic }: UndoMessageProps): ReactNode {
-	const { adapters, oneTap } = useServices();
-	const reportFailure = useReportFailure();
-	const increment = joinValueAndUnit(formatOneTapIncrement(useFormatter(), topic));
-	const message = `Added ${increment} to ${topic.name}`;
-	useAnnouncement(message);
-
-	function undoEntry(): void {
-		oneTap.undoEntry(entryId).then(
-			() => adapters.haptics.playEffect('selection'),
-			(error: unknown) => reportFailure('Couldn’t undo the entry', error),
-		);
-	}
-
+function BarRow({ text, actionLabel, onPress }: BarRowProps): ReactNode {
 	return (
-		<View className="absolute right-23 bottom-5 left-4 min-h-14 flex-row items-center rounded-[28px] bg-accent pl-5 shadow-xl">
+		<View className="min-h-11 flex-row items-center">
 			<Text
 				variant="smallLabel"
 				tone="inverse"
 				numberOfLines={2}
 				maxFontSizeMultiplier={MAX_FONT_SCALE}
-				className="my-2 flex-1"
+				className="my-0.5 flex-1"
 			>
-				{message}
+				{text}
 			</Text>
-			<Touchable onPress={undoEntry} className="justify-center self-stretch pr-5 pl-2">
+			<Touchable onPress={() => onPress()} className="justify-center self-stretch pr-5 pl-2">
 				<Text
 					variant="smallLabel"
 					tone="inverse"
 					maxFontSizeMultiplier={MAX_FONT_SCALE}
 					className="underline"
 				>
-					Undo
+					{actionLabel}
 				</Text>
 			</Touchable>
+		</View>
+	);
+}
+
+interface UndoMessageProps {
+	readonly entry: Entry;
+	readonly topic: Topic;
+}
+
+function UndoMessage({ entry: { id, grants }, topic }: UndoMessageProps): ReactNode {
+	const services = useServices();
+	const reportFailure = useReportFailure();
+	const increment = joinValueAndUnit(formatOneTapIncrement(useFormatter(), topic));
+	const message = `Added ${increment} to ${topic.name}`;
+	useAnnouncement(message);
+
+	function reportOutcome(write: Promise<void>, failureTitle: string): void {
+		write.then(
+			() => services.adapters.haptics.playEffect('selection'),
+			(error: unknown) => reportFailure(failureTitle, error),
+		);
+	}
+
+	return (
+		<View className="absolute right-23 bottom-5 left-4 rounded-[28px] bg-accent py-1.5 pl-5 shadow-xl">
+			{grants.length > 0 && (
+				<BarRow
+					text={`Goes to ${joinGrantNames(grants)}`}
+					actionLabel="Only me"
+					onPress={() =>
+						reportOutcome(
+							makePendingEntryPrivate(services, id),
+							'Couldn’t make it Only me',
+						)
+					}
+				/>
+			)}
+			<BarRow
+				text={message}
+				actionLabel="Undo"
+				onPress={() =>
+					reportOutcome(services.oneTap.undoEntry(id), 'Couldn’t undo the entry')
+				}
+			/>
 		</View>
 	);
 }
@@ -65,10 +100,9 @@ function UndoMessage({ entryId, topic }: UndoMessageProps): ReactNode {
 export function UndoBar(): ReactNode {
 	const { oneTap } = useServices();
 	const entryId = useStore(oneTap.store, ({ undoableIds }) => undoableIds.at(-1) ?? '');
-	const topic = useJournal(({ topics, pendingEntries }) =>
-		topics.get(pendingEntries.get(entryId)?.topicId ?? ''),
-	);
+	const entry = useJournal(({ pendingEntries }) => pendingEntries.get(entryId));
+	const topic = useJournal(({ topics }) => topics.get(entry?.topicId ?? ''));
 	// Other screens do not show pending entries, and have no Undo.
 	useFocusEffect(useCallback(() => () => void oneTap.commitEntries(), [oneTap]));
-	return topic && <UndoMessage key={entryId} entryId={entryId} topic={topic} />;
+	return entry && topic && <UndoMessage key={entryId} entry={entry} topic={topic} />;
 }

@@ -1,5 +1,8 @@
-import { buildField, buildTopic } from '@test/support/builders';
+import { buildField, buildGrant, buildPeerDestination, buildTopic } from '@test/support/builders';
 import { createDraftEditor } from '@test/support/draft-editor';
+
+import { mergeAudience } from './draft-audience';
+import { setTopic } from './edit-draft';
 
 const topic = buildTopic();
 
@@ -119,4 +122,20 @@ describe('removing a match', () => {
 
 		expect(editor.values).toEqual({ Dose: 18 });
 	});
+});
+
+test('a draft that was made private stays so in a shared topic', () => {
+	const privateAudience = { visibility: 'private', grants: [] };
+	const sharedAudience = {
+		visibility: 'public',
+		grants: [buildGrant(topic, buildPeerDestination())],
+	};
+
+	const draft = setTopic(
+		{ audienceEdit: { base: privateAudience, chosen: privateAudience } },
+		topic.id,
+		{},
+	);
+
+	expect(mergeAudience(sharedAudience, draft.audienceEdit)).toEqual(privateAudience);
 });

@@ -1,10 +1,15 @@
-import type { EntryDraft, MatchKey } from '@/domain/entry-draft';
+import type { AudienceEdit, EntryDraft, MatchKey } from '@/domain/entry-draft';
 import { omitKey } from '@/domain/omit-key';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 
 import { isNoteRewritten } from './draft-time';
 import { convertMatch, getMatchKey, isSameMatch, type NoteMatch } from './note-matches';
 import type { FieldState, ResolvedDraft } from './resolve-draft';
+
+const PRIVATE_EDIT: AudienceEdit = {
+	base: { visibility: 'public', grants: [] },
+	chosen: { visibility: 'private', grants: [] },
+};
 
 /** One field that a match can move to. */
 export interface MoveOption {
@@ -129,7 +134,9 @@ export function setTopic(draft: EntryDraft, topicId: string, keptValues: FieldVa
 		...NO_NOTE_DECISIONS,
 		topicId,
 		initialValues: keptValues,
-		audienceEdit: undefined,
+		// Only me must hold even if the new topic's entries start as public.
+		audienceEdit:
+			draft.audienceEdit?.chosen.visibility === 'private' ? PRIVATE_EDIT : undefined,
 	};
 }
 

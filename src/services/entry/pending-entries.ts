@@ -33,6 +33,18 @@ export function deletePendingEntry(context: ServiceContext, entryId: string): Pr
 	);
 }
 
+/** Rejects if the entry is no longer pending. */
+export function makePendingEntryPrivate(context: ServiceContext, entryId: string): Promise<void> {
+	return runTransaction(
+		context,
+		(transaction) => {
+			const entry = transaction.getRow('pendingEntries', entryId);
+			transaction.putRow('pendingEntries', { ...entry, visibility: 'private', grants: [] });
+		},
+		{ allowsPartialLoad: true },
+	);
+}
+
 /**
  * Moves a pending entry to `entries` and queues its sends. Resolves to undefined if it is no longer
  * pending, or if its topic has been deleted.
