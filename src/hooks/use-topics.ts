@@ -1,6 +1,6 @@
 import { greatest } from 'd3-array';
 
-import { sortTopics, type Topic } from '@/domain/topic';
+import { isActiveTopic, sortTopics, type Topic } from '@/domain/topic';
 import type { JournalState } from '@/stores/journal-state';
 import { getTopicEntryList } from '@/stores/selectors';
 
@@ -13,11 +13,11 @@ export function useTopics(): readonly Topic[] {
 
 /** Returns the topics that are not archived, in the user's order. */
 export function useActiveTopics(): readonly Topic[] {
-	return useTopics().filter(({ archivedAt }) => archivedAt === undefined);
+	return useTopics().filter(isActiveTopic);
 }
 
 export function useArchivedTopics(): readonly Topic[] {
-	return useTopics().filter(({ archivedAt }) => archivedAt !== undefined);
+	return useTopics().filter((topic) => !isActiveTopic(topic));
 }
 
 function getLastUsedAt(state: JournalState, topic: Topic): number {

@@ -241,6 +241,15 @@ describe('changing kilograms to pounds', () => {
 		await renderApp(device, `/topic/${topic.id}`);
 	});
 
+	test('is offered by the field’s editor', async () => {
+		await chooseTopicAction('Edit topic');
+		fireEvent.press(screen.getAllByRole('button', { name: /^Weight/ })[0]);
+
+		await pressButton('Change the unit');
+
+		expect(screen.getByText('Lifting · Weight')).toBeOnTheScreen();
+	});
+
 	test('previews the field and its formula', async () => {
 		await choosePounds();
 
@@ -262,17 +271,17 @@ describe('changing kilograms to pounds', () => {
 		expect([...device.state.helpers.values()][0].threshold.value).toBe(threshold);
 	});
 
-	test.each([[`${NOTE}, felt easy`, 132.3]])(
-		'editing the note to "%s" then gives %d lb',
-		async (note, expected) => {
-			await choosePounds();
-			await pressButton('Change unit');
+	test.each([
+		[`${NOTE}, felt easy`, 132.3],
+		['Bench press 3x8 @ 140', 140],
+	])('editing the note to "%s" then gives %d lb', async (note, expected) => {
+		await choosePounds();
+		await pressButton('Change unit');
 
-			await editNote(note);
+		await editNote(note);
 
-			expect(listValues('Weight')[0]).toBe(expected);
-		},
-	);
+		expect(listValues('Weight')[0]).toBe(expected);
+	});
 });
 
 test('a duplicate has its own copy of the helpers, and no entries', async () => {

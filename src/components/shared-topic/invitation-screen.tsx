@@ -12,7 +12,7 @@ import type { TopicInvitation } from '@/domain/shared-topic/partner-link';
 import { createTopicTemplates } from '@/domain/templates/topic-templates';
 import { useAdapters } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useTopics } from '@/hooks/use-topics';
+import { useActiveTopics } from '@/hooks/use-topics';
 
 import { AcceptanceForm } from './acceptance-form';
 import { describeSharedFields, describeSharedParts } from './link-text';
@@ -47,7 +47,7 @@ export function InvitationScreen({ invitation, onAnswer }: InvitationScreenProps
 	const offeredTopic = invitation.offer.topic;
 	const { cryptography } = useAdapters();
 	const formatter = useFormatter();
-	const topics = useTopics();
+	const topics = useActiveTopics();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const [newTopic] = useState(() =>
 		createTopicFromOffer(

@@ -4,7 +4,7 @@ import { setInputText } from '@/domain/entry-editor/edit-draft';
 import type { ResolvedDraft } from '@/domain/entry-editor/resolve-draft';
 import { splitDraft, updatePart } from '@/domain/entry-editor/split-draft';
 import { formatFieldInput } from '@/domain/parser/field-input';
-import type { FieldDef, FieldValues } from '@tare/protocol/field';
+import type { FieldValues } from '@tare/protocol/field';
 
 type ValueMapper = (values: FieldValues) => FieldValues;
 
@@ -34,10 +34,9 @@ function mapEntryValues(
  */
 export function mapDraftValues(
 	draft: EntryDraft,
-	fields: readonly FieldDef[],
+	context: DraftContext,
 	mapValues: ValueMapper,
 ): EntryDraft {
-	const context: DraftContext = { topic: { fields }, history: [] };
 	const { resolvedDraft, parts } = splitDraft(draft, context);
 	if (parts.length === 0) return mapEntryValues(draft, resolvedDraft, mapValues);
 	return parts.reduce(

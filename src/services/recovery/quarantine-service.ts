@@ -57,7 +57,7 @@ export async function retryQuarantinedPages(context: ServiceContext): Promise<nu
 			const page = transaction.findRow('quarantinedPages', id);
 			if (!page) continue;
 			const currentRows = migrateRows(name, rows, formatVersion, transaction).map((row) =>
-				convertRow(name, row, page.missedConversions ?? []),
+				convertRow(transaction.state, name, row, page.missedConversions ?? []),
 			);
 			putRecoveredRows(transaction, name, currentRows);
 			transaction.removeRow('quarantinedPages', id);

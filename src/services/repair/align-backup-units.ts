@@ -24,8 +24,8 @@ export async function alignBackupUnits(
 	return {
 		backup: {
 			...backup,
-			topics: backup.topics.map((row) => convertRow('topics', row, conversions)),
-			helpers: backup.helpers.map((row) => convertRow('helpers', row, conversions)),
+			topics: backup.topics.map((row) => convertRow(state, 'topics', row, conversions)),
+			helpers: backup.helpers.map((row) => convertRow(state, 'helpers', row, conversions)),
 		},
 		entries: await new TimeSlicer().mapItems(entries, (entry) =>
 			conversions.reduce(convertEntry, entry),
@@ -39,6 +39,9 @@ export function alignQuarantineUnits(transaction: Transaction, backup: Backup): 
 		listConversionsBetween(transaction.state.topics.get(topic.id) ?? topic, topic),
 	);
 	for (const page of transaction.getRows('quarantinedPages')) {
-		transaction.putRow('quarantinedPages', convertRow('quarantinedPages', page, conversions));
+		transaction.putRow(
+			'quarantinedPages',
+			convertRow(transaction.state, 'quarantinedPages', page, conversions),
+		);
 	}
 }

@@ -60,7 +60,7 @@ describe('a move', () => {
 	test('converts what fits, and keeps the rest in the note', async () => {
 		const target = await addTargetTopic({ name: 'dose', unit: 'kg', max: 0.1 });
 
-		await moveEntries(device.services, entryIds, target.id);
+		await moveEntries(device.services, entryIds, target.id, 'en-GB');
 
 		expect(listEntries().map(({ values, rawText }) => [values, rawText])).toEqual([
 			[buildValues(target, { dose: 0.018 }), 'Yield: 40 g'],
@@ -71,7 +71,7 @@ describe('a move', () => {
 	test('ends the grants and cancels a queued update', async () => {
 		await setDose(20);
 
-		await moveEntries(device.services, entryIds, (await addTargetTopic()).id);
+		await moveEntries(device.services, entryIds, (await addTargetTopic()).id, 'en-GB');
 
 		expect(listEntries()[0]).toMatchObject({ visibility: 'private', grants: [] });
 		expect(device.state.outbox.size).toBe(0);
@@ -80,7 +80,7 @@ describe('a move', () => {
 	test('moves nothing if one entry lacks a required value', async () => {
 		const target = await addTargetTopic({ name: 'Yield', unit: 'g', required: true });
 
-		const move = moveEntries(device.services, entryIds, target.id);
+		const move = moveEntries(device.services, entryIds, target.id, 'en-GB');
 
 		await expect(move).rejects.toThrow(InvalidInputError);
 		expect(listEntries().map(({ topicId }) => topicId)).toEqual([topic.id, topic.id]);

@@ -8,6 +8,7 @@ import { planMove } from '@/domain/repair/plan-move';
 import { TimeSlicer } from '@/domain/time-slicer';
 import type { Topic } from '@/domain/topic';
 import { keepLastBackupCopy } from '@/services/automatic-backup/keep-last-backup-copy';
+import { getDraftContext } from '@/services/entry/draft-service';
 import { removeEntry } from '@/services/entry/entry-service';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
@@ -57,8 +58,9 @@ export function setEntriesValue(
 			if (entry.values[fieldId] === value) return;
 			putEntryValues(transaction, entry, assignValue(entry.values));
 			const draft = transaction.findRow('drafts', entry.id);
-			if (draft)
-				transaction.putRow('drafts', mapDraftValues(draft, topic.fields, assignValue));
+			if (!draft) return;
+			const draftContext = getDraftContext(transaction.state, topic, entry);
+			transaction.putRow('drafts', mapDraftValues(draft, draftContext, assignValue));
 		});
 	});
 }
@@ -68,13 +70,13 @@ export function moveEntries(
 	context: ServiceContext,
 	entryIds: readonly string[],
 	targetTopicId: string,
+	locale: string,
 ): Promise<void> {
 	return runTransaction(context, async (transaction) => {
 		const { state, currentTime } = transaction;
 		const slicer = new TimeSlicer();
 		const targetTopic = transaction.getRow('topics', targetTopicId);
 		const entries = listEntries(transaction, entryIds);
-		const { locale } = context.adapters.system.getLocaleSettings();
 		const plan = await planMove({ entries, topics: state.topics, targetTopic, locale }, slicer);
 		const [error] = plan.errors;
 		if (error) throw new InvalidInputError('entryIds', [{ code: error.code }]);

@@ -14,9 +14,11 @@ import {
 	convertValues,
 	type UnitConversion,
 } from '@/domain/repair/unit-change';
+import { getDraftContext } from '@/services/entry/draft-service';
+import type { JournalState } from '@/stores/journal-state';
 
-/** Returns `row` itself if the conversion does not affect it. */
-type RowConverter<Row> = (row: Row, conversion: UnitConversion) => Row;
+/** Returns `row` itself if the conversion does not affect it. `state` is the committed one. */
+type RowConverter<Row> = (row: Row, conversion: UnitConversion, state: JournalState) => Row;
 
 /** Keeps `updatedAt`, so that a merge still prefers a later edit that was made in the old unit. */
 export function convertEntry<Row extends Pick<Entry, 'topicId' | 'values' | 'revision'>>(
@@ -30,11 +32,15 @@ export function convertEntry<Row extends Pick<Entry, 'topicId' | 'values' | 'rev
 	return { ...entry, values: convertValues(conversion, values), revision: revision + 1 };
 }
 
-function convertDraft(draft: EntryDraft, conversion: UnitConversion): EntryDraft {
+function convertDraft(
+	draft: EntryDraft,
+	conversion: UnitConversion,
+	state: JournalState,
+): EntryDraft {
 	if (draft.topicId !== conversion.topicId) return draft;
-	return mapDraftValues(draft, conversion.previousFields, (values) =>
-		convertValues(conversion, values),
-	);
+	const topic = { id: draft.topicId, fields: conversion.previousFields };
+	const draftContext = getDraftContext(state, topic, state.entries.get(draft.id));
+	return mapDraftValues(draft, draftContext, (values) => convertValues(conversion, values));
 }
 
 function convertHelper(helper: Helper, conversion: UnitConversion): Helper {
@@ -114,10 +120,15 @@ export const CONVERTED_COLLECTION_NAMES = Object.keys(ROW_CONVERTERS) as Collect
 
 /** Applies `conversions` in order. Returns `row` itself if none affects it. */
 export function convertRow<Name extends CollectionName>(
+	state: JournalState,
 	name: Name,
 	row: Rows[Name],
 	conversions: readonly UnitConversion[],
 ): Rows[Name] {
 	const applyConversion: RowConverter<Rows[Name]> | undefined = ROW_CONVERTERS[name];
-	return applyConversion ? conversions.reduce(applyConversion, row) : row;
+	if (!applyConversion) return row;
+	return conversions.reduce(
+		(result, conversion) => applyConversion(result, conversion, state),
+		row,
+	);
 }

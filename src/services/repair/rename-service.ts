@@ -9,6 +9,7 @@ import {
 	validateRename,
 } from '@/domain/repair/rename-text';
 import { TimeSlicer } from '@/domain/time-slicer';
+import { getDraftContext } from '@/services/entry/draft-service';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { getTopicEntryList } from '@/stores/selectors';
@@ -45,9 +46,10 @@ export function renameTextValue(
 		if (rename.field.isEntryName) renameInHelpers(transaction, topicId, rename);
 		for (const draft of transaction.getRows('drafts')) {
 			if (draft.topicId !== topicId) continue;
+			const draftContext = getDraftContext(state, topic, state.entries.get(draft.id));
 			transaction.putRow(
 				'drafts',
-				mapDraftValues(draft, topic.fields, (values) => renameValues(rename, values)),
+				mapDraftValues(draft, draftContext, (values) => renameValues(rename, values)),
 			);
 		}
 		await new TimeSlicer().visitItems(getTopicEntryList(state, topicId).getAll(), (entry) => {

@@ -24,7 +24,7 @@ function convertCollection<Name extends CollectionName>(
 	conversion: UnitConversion,
 ): void {
 	for (const row of transaction.getRows(name)) {
-		const convertedRow: Rows[Name] = convertRow(name, row, [conversion]);
+		const convertedRow: Rows[Name] = convertRow(transaction.state, name, row, [conversion]);
 		if (convertedRow !== row) transaction.putRow(name, convertedRow);
 	}
 }

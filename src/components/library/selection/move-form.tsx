@@ -37,7 +37,7 @@ export function MoveForm({ entries, onDone }: BulkFormProps): ReactNode {
 	const moveAction = useAsyncAction(
 		async ({ movedEntries, request: { targetTopic } }: MovePlan) => {
 			const entryIds = movedEntries.map(({ id }) => id);
-			await moveEntries(services, entryIds, targetTopic.id);
+			await moveEntries(services, entryIds, targetTopic.id, locale);
 			reportSuccess(`${countText} moved to ${targetTopic.name}`);
 			onDone();
 		},
