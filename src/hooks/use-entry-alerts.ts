@@ -1,9 +1,8 @@
 import type { Entry } from '@/domain/entry';
-import { formatValueText } from '@/domain/format/value-format';
 import type { Alert } from '@/domain/helpers/alert';
-import { formatThreshold } from '@/domain/helpers/helper-format';
 import { fireEntryAlerts } from '@/services/alert/alert-service';
 
+import { describeAlert } from './helpers/alert-text';
 import { useServices } from './use-app';
 import { useBanner } from './use-banner';
 import { useFormatter } from './use-formatter';
@@ -12,16 +11,11 @@ export function useAlertBanner(): (alerts: readonly Alert[]) => void {
 	const formatter = useFormatter();
 	const showBanner = useBanner();
 
-	function describeAlert({ helper, column, value }: Alert): string {
-		const valueText = formatValueText(formatter, column, value);
-		return `${column.name} is ${valueText}, ${formatThreshold(formatter, column, helper.threshold)}.`;
-	}
-
 	function showAlertBanner(alerts: readonly Alert[]): void {
 		if (alerts.length === 0) return;
 		showBanner({
 			title: alerts.length === 1 ? 'Alert' : 'Alerts',
-			description: alerts.map(describeAlert).join('\n'),
+			description: alerts.map((alert) => describeAlert(formatter, alert)).join('\n'),
 			isWarning: true,
 		});
 	}

@@ -123,3 +123,13 @@ test('a run that passes the week’s maximum notifies, and its entry says why', 
 	expect(notifications.shownAlerts).toHaveLength(1);
 	expect(screen.getByText('Distance totals 41 km for the week, above 40 km.')).toBeOnTheScreen();
 });
+
+test('the Feed’s tile shows the week’s progress', async () => {
+	const { device } = await createTargetDevice();
+
+	await renderApp(device);
+
+	expect(screen.getByRole('button', { name: 'Log Running' })).toHaveAccessibilityValue({
+		text: '26 km, of 30 this week',
+	});
+});

@@ -53,6 +53,14 @@ test('the Overview counts the entries in range', async () => {
 	expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
 });
 
+test('the Feed marks only the value outside its range', async () => {
+	const { device } = await createTankDevice();
+
+	await renderApp(device);
+
+	expect(screen.getByLabelText(/your range/)).toHaveAccessibleName('Below your range');
+});
+
 test('the Alerts screen switches a target’s alert', async () => {
 	const { device, listTargets } = await createTankDevice();
 	await renderApp(device, '/alerts');

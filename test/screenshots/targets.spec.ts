@@ -14,6 +14,9 @@ test('weekly target', async ({ openPhone }) => {
 
 	await scrollToTop(page.getByText('Distance per week'));
 	await captureScreen(page, 'target-week-figures');
+
+	await page.getByRole('button', { name: 'Back', exact: true }).click();
+	await captureScreen(page, 'target-tiles');
 });
 
 test('ranges of a pair', async ({ openPhone }) => {
@@ -45,6 +48,29 @@ test('target editor', async ({ openPhone }) => {
 	await page.getByRole('button', { name: 'Save targets' }).click();
 	await expect(page.getByRole('button', { name: /^Calcium/ })).toBeVisible();
 	await captureScreen(page, 'target-list');
+});
+
+test('values outside their range', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year', path: getTopicPath('Reef tank') });
+	await openTopicTab(page, 'Entries');
+	await page.getByRole('radio', { name: 'Table' }).click();
+	await captureScreen(page, 'target-marks-table');
+
+	await page.getByRole('radio', { name: 'Cards' }).click();
+	const card = page.getByRole('button', { name: /your range/ }).first();
+	await card.scrollIntoViewIfNeeded();
+	await captureScreen(page, 'target-marks-cards');
+
+	await card.click();
+	await captureScreen(page, 'target-marks-entry');
+});
+
+test('targets with long content', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'long-content', path: getTopicPath('Long') });
+	await captureScreen(page, 'target-long');
+
+	await page.getByRole('button', { name: /This month’s average/ }).click();
+	await captureScreen(page, 'target-editor-long');
 });
 
 test('helper that counts one name', async ({ openPhone }) => {

@@ -6,6 +6,7 @@ import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
 import { findDefaultHelperColumn } from '@/domain/helpers/helper-columns';
 import { canTargetAlert } from '@/domain/targets/target-alert';
+import { isActiveTopic } from '@/domain/topic';
 import { useJournal } from '@/hooks/use-journal';
 import { useTopics } from '@/hooks/use-topics';
 
@@ -36,7 +37,9 @@ export function AllAlertsSection(): ReactNode {
 							: undefined
 					}
 					noTopicsDescription="First create a topic with a number or a duration."
-					topics={topics.filter((topic) => findDefaultHelperColumn(topic, 'alert'))}
+					topics={topics.filter(
+						(topic) => isActiveTopic(topic) && findDefaultHelperColumn(topic, 'alert'),
+					)}
 					onSelect={({ id }) => openHelperEditor({ topicId: id, kind: 'alert' })}
 				/>
 			</ListGroup>

@@ -21,7 +21,6 @@ import {
 	type ChartTarget,
 	listBounds,
 	listLabelledValues,
-	TargetBandLabel,
 	TargetBands,
 	TargetLines,
 } from './chart-targets';
@@ -137,7 +136,6 @@ export function ChartFrame<Point extends DataPoint>({
 								<TargetLines targets={targets} scales={scales} />
 							</Svg>
 						)}
-						{!barUnit && <TargetBandLabel targets={targets} scales={scales} />}
 						<ThresholdLabels thresholds={thresholds} scales={scales} />
 					</View>
 				</GestureDetector>

@@ -1,12 +1,10 @@
 import { useThemeColor } from 'heroui-native/hooks';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Line, Rect } from 'react-native-svg';
 
 import type { ValueAxis } from '@/domain/chart/value-axis';
 import type { TargetRange } from '@/domain/helper';
 
-import { ChartLabel, LABEL_HEIGHT } from './chart-axes';
 import type { ChartScales } from './chart-scales';
 
 export const BAND_OPACITY = 0.14;
@@ -27,7 +25,7 @@ interface TargetsProps {
 }
 
 export function isBand(target: ChartTarget): target is Required<ChartTarget> {
-	return target.min !== undefined && target.max !== undefined;
+	return target.min !== undefined && target.max !== undefined && target.min < target.max;
 }
 
 export function listBounds(targets: readonly ChartTarget[]): number[] {
@@ -50,43 +48,20 @@ export function listLabelledValues(
 	return [...clearTicks, ...lineValues];
 }
 
-/** Returns the part of each band that is within the plot. */
-function listBands({
-	targets,
-	scales,
-}: TargetsProps): { top: number; bottom: number; color: string }[] {
-	const getClampedY = (value: number): number =>
-		Math.min(Math.max(scales.getY(value), 0), scales.height);
+export function TargetBands({ targets, scales: { getY, width, height } }: TargetsProps): ReactNode {
+	const getClampedY = (value: number): number => Math.min(Math.max(getY(value), 0), height);
 	return targets
 		.filter(isBand)
-		.map(({ min, max, color }) => ({ top: getClampedY(max), bottom: getClampedY(min), color }));
-}
-
-export function TargetBands(props: TargetsProps): ReactNode {
-	return listBands(props).map(({ top, bottom, color }) => (
-		<Rect
-			key={color}
-			y={top}
-			width={props.scales.width}
-			height={bottom - top}
-			fill={color}
-			fillOpacity={BAND_OPACITY}
-		/>
-	));
-}
-
-/** Names the first band that is tall enough for a label. */
-export function TargetBandLabel(props: TargetsProps): ReactNode {
-	const band = listBands(props).find(({ top, bottom }) => bottom - top >= LABEL_HEIGHT);
-	if (!band) return null;
-	return (
-		<View
-			className="absolute left-1.5 justify-center"
-			style={{ top: band.bottom - LABEL_HEIGHT, height: LABEL_HEIGHT }}
-		>
-			<ChartLabel>Your range</ChartLabel>
-		</View>
-	);
+		.map(({ min, max, color }) => (
+			<Rect
+				key={color}
+				y={getClampedY(max)}
+				width={width}
+				height={getClampedY(min) - getClampedY(max)}
+				fill={color}
+				fillOpacity={BAND_OPACITY}
+			/>
+		));
 }
 
 export function TargetLines({ targets, scales }: TargetsProps): ReactNode {

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { type ReactNode, useMemo } from 'react';
 
 import { describeCondition } from '@/components/helpers/helper-text';
+import { POSITION_LABELS } from '@/components/targets/target-text';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -18,7 +19,7 @@ function describeRow(formatter: Formatter, alert: Alert): { title: string; descr
 	const { helper, column, value, threshold } = alert;
 	if (helper.kind === 'target') {
 		return {
-			title: threshold.operator === '<' ? 'Below your range' : 'Above your range',
+			title: threshold.operator === '<' ? POSITION_LABELS.below : POSITION_LABELS.above,
 			description: describeAlert(formatter, alert),
 		};
 	}

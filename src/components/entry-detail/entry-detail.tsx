@@ -103,7 +103,7 @@ export function EntryDetail({
 			>
 				<EntryHeader entry={entry} topic={topic} />
 				<EntryAlerts entry={entry} />
-				<EntryValues topic={topic} values={values} />
+				<EntryValues topicId={entry.topicId} topic={topic} values={values} />
 				{entry.rawText !== undefined && (
 					<Text selectable variant="note" className="px-1">
 						{entry.rawText}

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { Entry } from '@/domain/entry';
 import { getSummaryNote } from '@/domain/entry-summary';
+import { findOutsidePositions } from '@/domain/targets/range-position';
+import { useTargets } from '@/hooks/targets/use-targets';
 import { useAdapters } from '@/hooks/use-app';
 import { useEntryValues } from '@/hooks/use-entry-values';
 import { useJournal } from '@/hooks/use-journal';
@@ -30,6 +32,7 @@ export function EntryCard({
 	const adapters = useAdapters();
 	const topic = useJournal((state) => findEntryTopic(state, entry));
 	const values = useEntryValues(entry);
+	const targets = useTargets(entry.topicId);
 	if (!topic) return null;
 	// The card's photo says "View data", so Entry detail must not ask for that press again.
 	const query = entry.photoFileName ? '?view=data' : '';
@@ -39,6 +42,7 @@ export function EntryCard({
 			topic={topic}
 			values={values}
 			featuredFieldId={featuredFieldId}
+			outsidePositions={findOutsidePositions(targets, values)}
 			caption={{ ...getEntryCaption(entry), timeText }}
 			note={getSummaryNote(topic, entry.values, entry.rawText)}
 			photoUri={entry.photoFileName ? getPhotoUri(adapters, entry.photoFileName) : undefined}

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { RangeMark } from '@/components/targets/range-mark';
 import { Figure } from '@/components/ui/figure';
 import { Text, type Tone } from '@/components/ui/text';
 import { isNumericField } from '@/domain/columns';
 import { getSummaryValues } from '@/domain/entry-summary';
 import { formatFigure } from '@/domain/format/figure-format';
 import { formatValueText } from '@/domain/format/value-format';
+import type { OutsidePositions } from '@/domain/targets/range-position';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
@@ -17,6 +19,7 @@ interface EntryFiguresProps {
 	readonly values: FieldValues;
 	/** A field or formula to show even if it is not among the summary values. */
 	readonly featuredFieldId?: string;
+	readonly outsidePositions?: OutsidePositions;
 	readonly tone?: Tone;
 }
 
@@ -25,6 +28,7 @@ export function EntryFigures({
 	topic,
 	values,
 	featuredFieldId,
+	outsidePositions,
 	tone,
 }: EntryFiguresProps): ReactNode {
 	const formatter = useFormatter();
@@ -42,7 +46,14 @@ export function EntryFigures({
 					)}
 				>
 					{isNumericField(column) ? (
-						<Figure value={formatFigure(formatter, column, value)} tone={tone} />
+						<View className="flex-row items-center gap-1">
+							<Figure
+								value={formatFigure(formatter, column, value)}
+								tone={tone}
+								className="shrink"
+							/>
+							<RangeMark position={outsidePositions?.get(column.id)} />
+						</View>
 					) : (
 						<Text variant="label" tone={tone} numberOfLines={1} className="pb-1">
 							{formatValueText(formatter, column, value)}

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { getEntryName } from '@/domain/fields/entry-name';
+import type { OutsidePositions } from '@/domain/targets/range-position';
 import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -30,6 +31,7 @@ interface ReadingCardProps {
 	readonly topic: TopicSnapshot;
 	readonly values: FieldValues;
 	readonly featuredFieldId?: string;
+	readonly outsidePositions?: OutsidePositions;
 	readonly caption: EntryCaption;
 	readonly note?: string;
 	readonly photoUri?: string;
@@ -45,6 +47,7 @@ export function ReadingCard({
 	topic,
 	values,
 	featuredFieldId,
+	outsidePositions,
 	caption,
 	note,
 	photoUri,
@@ -67,7 +70,12 @@ export function ReadingCard({
 					entryName={getEntryName(topic, values)}
 					caption={caption}
 				/>
-				<EntryFigures topic={topic} values={values} featuredFieldId={featuredFieldId} />
+				<EntryFigures
+					topic={topic}
+					values={values}
+					featuredFieldId={featuredFieldId}
+					outsidePositions={outsidePositions}
+				/>
 				{note !== undefined && (
 					<Text variant="smallNote" tone="muted" numberOfLines={onPress ? 2 : undefined}>
 						{note}

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { joinGrantNames } from '@/components/sharing/sharing-text';
+import { describeTileProgress } from '@/components/targets/progress-text';
+import { TargetRing } from '@/components/targets/target-ring';
 import { StatusFigure } from '@/components/topic/status-figure';
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { useTopicPalette } from '@/components/topic/topic-palette';
@@ -14,9 +16,11 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { joinValueAndUnit } from '@/domain/format/value-format';
+import { chooseTileProgress } from '@/domain/targets/target-progress';
 import type { Topic } from '@/domain/topic';
 import { useFeedSource } from '@/hooks/feed/use-feed-source';
 import { useStartingAudience } from '@/hooks/shared-topic/use-starting-audience';
+import { useTargetProgress } from '@/hooks/targets/use-target-progress';
 import { useServices } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useReportFailure } from '@/hooks/use-report-failure';
@@ -56,11 +60,14 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 	const reportFailure = useReportFailure();
 	const audience = useStartingAudience(topic);
 	const source = useFeedSource(topic);
-	const status = useTopicStatusText(source);
+	const topicStatus = useTopicStatusText(source);
+	const progress = chooseTileProgress(topic, useTargetProgress(source));
+	const status = progress ? describeTileProgress(formatter, progress) : topicStatus;
 	const increment = topic.oneTapValues && formatOneTapIncrement(formatter, topic);
 	const partnerNames = audience.grants.length > 0 ? joinGrantNames(audience.grants) : undefined;
 	const statusText = `${joinValueAndUnit(status.value)}, ${status.caption}`;
 	const isNarrow = width < MIN_REGULAR_WIDTH;
+	const iconSize = isNarrow ? 28 : 36;
 	const padding = isNarrow ? 8 : 12;
 
 	// Not `useAsyncAction`, which would ignore a second tap during the first one's write.
@@ -92,7 +99,15 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 			>
 				<View className="py-3" style={{ paddingHorizontal: padding }}>
 					<View className="mb-1 flex-row flex-wrap items-center justify-between gap-y-1">
-						<TileIcon topic={topic} size={isNarrow ? 28 : 36} />
+						{progress ? (
+							<TargetRing
+								topic={topic}
+								fraction={progress.fraction}
+								size={iconSize}
+							/>
+						) : (
+							<TileIcon topic={topic} size={iconSize} />
+						)}
 						{increment ? (
 							<View
 								className="rounded-full bg-default py-1"

@@ -7,6 +7,7 @@ import { PillPicker } from '@/components/ui/pill-picker';
 import { SelectRow } from '@/components/ui/select-row';
 import { findEntryNameField } from '@/domain/fields/entry-name';
 import { listHelperColumns, listHelperStats } from '@/domain/helpers/helper-columns';
+import { getSeriesKind } from '@/domain/series/series';
 import type { Topic } from '@/domain/topic';
 import { describeColumn } from '@/hooks/helpers/alert-text';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
@@ -28,7 +29,8 @@ export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 	const nameField = findEntryNameField(topic);
 
 	function selectField(fieldId: string): void {
-		updateDraft({ column: columns.find(({ id }) => id === fieldId) ?? draft.column });
+		const column = columns.find(({ id }) => id === fieldId) ?? draft.column;
+		updateDraft({ column, stat: getSeriesKind(column) === 'count' ? 'sum' : draft.stat });
 	}
 
 	return (

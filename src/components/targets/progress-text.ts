@@ -42,3 +42,19 @@ export function describeProgress(formatter: Formatter, progress: TargetProgress)
 		? `${TOTAL_PERIODS[unit]} · ${describeRemainder(formatter, progress)}`
 		: `${MEAN_PERIODS[unit]} · ${POSITION_LABELS[position]}`;
 }
+
+/** Returns a tile's "26 km" with the caption "of 30 this week". */
+export function describeTileProgress(
+	formatter: Formatter,
+	progress: TargetProgress,
+): { value: FormattedValue; caption: string } {
+	const value = formatExactValue(formatter, progress.column, progress.value);
+	const bound = formatExactValue(formatter, progress.column, progress.bound);
+	const boundText = bound.unit === value.unit ? bound.text : joinValueAndUnit(bound);
+	const captionByUnit = {
+		day: `of ${boundText} today`,
+		week: `of ${boundText} this week`,
+		month: `of ${boundText} this month`,
+	};
+	return { value, caption: captionByUnit[progress.unit] };
+}

@@ -85,7 +85,7 @@ export function TargetEditor({ topic, firstFieldId }: TargetEditorProps): ReactN
 				</Text>
 			</TopBar>
 			<ScrollBody footer={footer}>
-				<Text variant="small" tone="muted" className="px-1">
+				<Text variant="small" tone="muted" className="px-1 pt-2">
 					Fill in one box, or both for a range. Leave both empty for no target.
 				</Text>
 				{rows.map((row) => (

@@ -15,7 +15,7 @@ export const MIN_ALERT_INTERVAL_MS = HOUR_MS;
 
 /** An alert helper or a target, with the value that met its threshold. */
 export interface Alert extends ThresholdMatch {
-	readonly helper: (AlertHelper | Target) & Pick<ThresholdMatch, 'threshold'>;
+	readonly helper: AlertHelper | Target;
 	readonly column: Column;
 }
 
@@ -65,7 +65,7 @@ export function findMatchingAlerts(helpers: readonly Helper[], context: AlertCon
 			helper.kind === 'target'
 				? matchTargetBound({ target: helper, column }, context)
 				: matchThreshold(helper, column, context);
-		return match ? { ...match, helper: { ...helper, threshold: match.threshold }, column } : [];
+		return match ? { ...match, helper, column } : [];
 	});
 }
 

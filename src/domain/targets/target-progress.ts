@@ -1,7 +1,9 @@
+import { getHeadlineColumns } from '@/domain/columns';
 import { createSeries } from '@/domain/series/create-series';
 import { type BarUnit, type CalendarContext, getPeriodInterval } from '@/domain/series/period';
 import { isAdditive, isSeriesLoaded, type SeriesSource } from '@/domain/series/series';
 import { summarizePoints } from '@/domain/series/summary';
+import type { Topic } from '@/domain/topic';
 
 import { getPeriodValue, getRangePosition, type RangePosition } from './range-position';
 import type { ColumnTarget } from './topic-targets';
@@ -38,4 +40,14 @@ export function getTargetProgress(
 			? Math.min(Math.max(value / bound, 0), 1)
 			: Number(position === 'within');
 	return { target, column, unit, value, position, bound, fraction };
+}
+
+/** Returns the total to show on a tile: that of the headline if it has a target, or else the first. */
+export function chooseTileProgress(
+	topic: Topic,
+	progresses: readonly TargetProgress[],
+): TargetProgress | undefined {
+	const totals = progresses.filter(({ column }) => isAdditive(column));
+	const [headlineColumn] = getHeadlineColumns(topic);
+	return totals.find(({ column }) => column.id === headlineColumn?.id) ?? totals[0];
 }

@@ -25,6 +25,8 @@ const MAX_NOTE_WIDTH = 272;
 const SUMMARY_WIDTHS = { date: 78, topic: 76, values: 114 };
 
 interface ColumnContent {
+	/** Present for a field or a formula. */
+	readonly fieldId?: string;
 	readonly title: string;
 	readonly unit?: string;
 	readonly isNumeric?: boolean;
@@ -61,6 +63,7 @@ function createFieldColumns(
 		const formatCell = createCellFormat(formatter, column, sampleValues);
 		const summary = summaries?.get(column.id);
 		return {
+			fieldId: column.id,
 			title: column.name,
 			summary: summary && describeColumnSummary(formatter, column, summary),
 			unit: column.unit,

@@ -4,9 +4,12 @@ import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { cn } from 'tailwind-variants';
 
+import { RangeMark } from '@/components/targets/range-mark';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Entry } from '@/domain/entry';
+import { findOutsidePositions, type OutsidePosition } from '@/domain/targets/range-position';
+import { useTargets } from '@/hooks/targets/use-targets';
 import { useEntryValues } from '@/hooks/use-entry-values';
 
 import { getCellStyle, ROW_PADDING } from './cell-style';
@@ -16,9 +19,10 @@ import type { TableColumn, TableColumns } from './table-columns';
 interface TableCellProps {
 	readonly entry: Entry;
 	readonly column: TableColumn;
+	readonly position?: OutsidePosition;
 }
 
-function TableCell({ entry, column }: TableCellProps): ReactNode {
+function TableCell({ entry, column, position }: TableCellProps): ReactNode {
 	const { title, unit = '', isNumeric } = column;
 	const text = column.getText(entry);
 	const detail = column.getDetail?.(entry);
@@ -35,6 +39,16 @@ function TableCell({ entry, column }: TableCellProps): ReactNode {
 			>
 				{isEmpty ? '–' : text}
 			</Text>
+			{position && (
+				<View
+					className={cn(
+						'absolute right-1.5',
+						position === 'above' ? 'top-1' : 'bottom-1',
+					)}
+				>
+					<RangeMark position={position} size={11} />
+				</View>
+			)}
 			{detail !== undefined && (
 				<Text variant="caption" tone="muted">
 					{detail}
@@ -63,6 +77,7 @@ export function TableRow({
 }: TableRowProps): ReactNode {
 	const [dateColumn, ...valueColumns] = columns;
 	const resolvedEntry = { ...entry, values: useEntryValues(entry) };
+	const outsidePositions = findOutsidePositions(useTargets(entry.topicId), resolvedEntry.values);
 	return (
 		<Touchable
 			onPress={() => router.push(`/entry/${entry.id}`)}
@@ -78,7 +93,12 @@ export function TableRow({
 				<TableCell entry={entry} column={dateColumn} />
 			</PinnedCell>
 			{valueColumns.map((column, index) => (
-				<TableCell key={index} entry={resolvedEntry} column={column} />
+				<TableCell
+					key={index}
+					entry={resolvedEntry}
+					column={column}
+					position={outsidePositions.get(column.fieldId ?? '')}
+				/>
 			))}
 		</Touchable>
 	);

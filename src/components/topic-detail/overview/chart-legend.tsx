@@ -42,6 +42,14 @@ function TargetMark(target: ChartTarget): ReactNode {
 	);
 }
 
+/** The bands of a pair share one item, since their colours say which is which. */
+function listLegendTargets(targets: readonly ChartTarget[]): ChartTarget[] {
+	const [band, pairedBand] = targets.filter(isBand);
+	const lines = targets.filter((target) => !isBand(target));
+	if (!band) return lines;
+	return [{ ...band, label: pairedBand ? 'Your ranges' : `Your range: ${band.label}` }, ...lines];
+}
+
 interface ChartLegendProps {
 	readonly color: TopicColor;
 	readonly seriesNames: readonly string[];
@@ -79,7 +87,7 @@ export function ChartLegend({
 						/>
 					</LegendItem>
 				)}
-				{targets.map((target) => (
+				{listLegendTargets(targets).map((target) => (
 					<LegendItem key={target.color} label={target.label}>
 						<TargetMark {...target} />
 					</LegendItem>

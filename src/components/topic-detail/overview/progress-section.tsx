@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { openTargetEditor } from '@/components/targets/open-target-editor';
 import { describeProgress, formatProgress } from '@/components/targets/progress-text';
 import { TargetRing } from '@/components/targets/target-ring';
 import { Figure } from '@/components/ui/figure';
 import { ListGroup } from '@/components/ui/list-group';
+import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { TargetProgress } from '@/domain/targets/target-progress';
 import { describeColumn } from '@/hooks/helpers/alert-text';
@@ -40,11 +42,12 @@ export function ProgressSection({ topic, request, settings }: Overview): ReactNo
 					className="flex-row items-center gap-4 py-4"
 				>
 					<TargetRing topic={topic} fraction={progress.fraction} size={RING_SIZE} />
-					<Figure
-						value={formatProgress(formatter, progress)}
-						label={getLabel(progress)}
-						className="flex-1"
-					/>
+					<View className="flex-1">
+						<Figure value={formatProgress(formatter, progress)} />
+						<Text variant="caption" tone="muted">
+							{getLabel(progress)}
+						</Text>
+					</View>
 				</Touchable>
 			))}
 		</ListGroup>

@@ -31,6 +31,7 @@ function TargetCard({ target, column, chart }: TargetCardProps): ReactNode {
 	const figures = request && history ? listHistoryFigures(formatter, history) : [];
 	return (
 		<ListGroup>
+			<TargetRow target={target} column={column} />
 			{figures.length > 0 && (
 				<View className="flex-row flex-wrap gap-y-2 py-4">
 					{figures.map((figure) => (
@@ -43,7 +44,6 @@ function TargetCard({ target, column, chart }: TargetCardProps): ReactNode {
 					))}
 				</View>
 			)}
-			<TargetRow target={target} column={column} />
 		</ListGroup>
 	);
 }
