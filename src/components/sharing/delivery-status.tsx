@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -5,14 +6,21 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { describeRefusal } from '@/components/community/describe-refusal';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import type { Formatter } from '@/domain/format/formatter';
 import type { MessageState } from '@/domain/message';
 import type { OutboxFailure } from '@/domain/sharing/outbox-item';
+import { useFormatter } from '@/hooks/use-formatter';
 
 const ICONS = { queued: Clock, sent: Check, delivered: CheckCheck, failed: CircleAlert };
 
-function describeFailure(failedText: string, failure: OutboxFailure | undefined): string {
+function describeFailure(
+	formatter: Formatter,
+	failedText: string,
+	failure: OutboxFailure | undefined,
+): string {
 	if (!failure) return failedText;
 	switch (failure.code) {
 		case 'expired':
@@ -31,8 +39,10 @@ function describeFailure(failedText: string, failure: OutboxFailure | undefined)
 			return `${failedText}: the community lost it when it was restored from a backup.`;
 		case 'interrupted':
 			return `${failedText}: sending stopped when your journal was damaged.`;
+		case 'no-joined-topic':
+			return `${failedText}: ${formatter.translate(msg`Join a matching topic in this community, then try again.`)}`;
 		case 'refused':
-			return `${failedText}: ${failure.reason}`;
+			return `${failedText}: ${describeRefusal(formatter, failure)}`;
 	}
 }
 
@@ -55,13 +65,14 @@ export function DeliveryStatus({
 	failedText = 'Not sent',
 	timeText,
 }: DeliveryStatusProps): ReactNode {
+	const formatter = useFormatter();
 	const tone = state === 'failed' ? 'danger' : 'muted';
 	const timeSuffix = timeText === undefined ? '' : ` · ${timeText}`;
 	const textByState = {
 		queued: queuedText,
 		sent: `Sent${timeSuffix}`,
 		delivered: `Delivered${timeSuffix}`,
-		failed: describeFailure(failedText, failure),
+		failed: describeFailure(formatter, failedText, failure),
 	};
 	return (
 		<View className="max-w-full shrink flex-row items-center gap-1">

@@ -2,6 +2,8 @@ import type { Destination } from '@/domain/sharing/destination';
 import type { CommunityDetails } from '@tare/protocol/community/invitation';
 import type { PayloadByKind, RecordKind } from '@tare/protocol/community/records';
 
+import type { RefusalDetails } from './refusal-details';
+
 export interface Community {
 	/** The origin that the user confirmed, such as `https://coffee.example.org`. */
 	readonly id: string;
@@ -32,8 +34,8 @@ export type ConnectionStatus =
 	| { readonly state: 'connecting' | 'connected' | 'unreachable' }
 	/** The service is reachable, but this phone could not store what it sent. */
 	| { readonly state: 'write-failed' }
-	/** The service no longer counts the user as a member. `reason` is fit to show to the user. */
-	| { readonly state: 'refused'; readonly reason: string };
+	/** The service no longer counts the user as a member. */
+	| ({ readonly state: 'refused' } & RefusalDetails);
 
 /** A row that belongs to one community and is erased on leaving it. */
 export interface CommunityRow {

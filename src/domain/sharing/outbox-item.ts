@@ -1,3 +1,4 @@
+import type { RefusalDetails } from '@/domain/community/refusal-details';
 import type { Message } from '@/domain/message';
 import type { Withdrawal } from '@tare/protocol/partner-records';
 
@@ -18,12 +19,12 @@ type OutboxFailureCode =
 	/** The service's database was restored from a backup that lacks the record. */
 	| 'lost'
 	/** Recovery rebuilt the item, because the stored outbox was unreadable. */
-	| 'interrupted';
+	| 'interrupted'
+	/** The entry's topic is linked to none of the community's. */
+	| 'no-joined-topic';
 
 export type OutboxFailure =
-	| { readonly code: OutboxFailureCode }
-	/** `reason` comes from the community service, in words fit to show the user. */
-	| { readonly code: 'refused'; readonly reason: string };
+	{ readonly code: OutboxFailureCode } | ({ readonly code: 'refused' } & RefusalDetails);
 
 /** What one record of a shared topic carries. An entry that is no longer granted is left out. */
 export interface EntryBatch {

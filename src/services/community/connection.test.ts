@@ -157,6 +157,7 @@ test('takes the community’s new name at the next connection, in grants too', a
 describe('a refusal', () => {
 	const failure = {
 		code: 'refused',
+		refusalCode: 'refused',
 		reason: 'This community is not accepting anything at the moment.',
 	};
 
@@ -194,9 +195,11 @@ describe('a refusal', () => {
 
 		await author.addPost(topic, { Dose: 18 });
 
-		expect((await waitForFailure(author)).reason).toBe(
-			'The organiser removed you from this community.',
-		);
+		expect(await waitForFailure(author)).toEqual({
+			code: 'refused',
+			refusalCode: 'member-removed',
+			reason: 'The organiser removed you from this community.',
+		});
 	});
 });
 

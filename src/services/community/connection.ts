@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { type ConnectionStatus, isInCommunity } from '@/domain/community/community';
+import type { RefusalDetails } from '@/domain/community/refusal-details';
 import { DatabaseWriteError, PhotoWriteError } from '@/domain/errors';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { MINUTE_MS } from '@/domain/time';
@@ -53,7 +54,7 @@ function getStatusAfterFailure(error: unknown, failureCount: number): Connection
 		return { state: 'write-failed' };
 	const refusal = findRefusal(error);
 	if (refusal && hasRefusalCode(error, 'member-removed', 'not-a-member')) {
-		return { state: 'refused', reason: refusal.reason };
+		return { state: 'refused', refusalCode: refusal.code, reason: refusal.reason };
 	}
 	// An expired token shows in either way, and the next session renews it.
 	const isRenewal =
@@ -81,7 +82,7 @@ export function createCommunityConnection(
 	let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 	let connectedAt: number | undefined;
 	let failureCount = 0;
-	let refusalReason: string | undefined;
+	let membershipRefusal: RefusalDetails | undefined;
 	let isTrimmed = false;
 
 	function acceptsItem(item: OutboxItem): boolean {
@@ -92,7 +93,7 @@ export function createCommunityConnection(
 		item: OutboxItem,
 		reportProgress: ProgressListener,
 	): Promise<SendResult> {
-		if (refusalReason !== undefined) return { code: 'refused', reason: refusalReason };
+		if (membershipRefusal) return { code: 'refused', ...membershipRefusal };
 		const send = ensureAttempt().openedSession.then((session) =>
 			sendCommunityItem(session, item, reportProgress),
 		);
@@ -115,7 +116,7 @@ export function createCommunityConnection(
 		if (status.state === 'write-failed') errorLog.logError(error);
 
 		if (status.state === 'refused') {
-			refusalReason = status.reason;
+			membershipRefusal = { refusalCode: status.refusalCode, reason: status.reason };
 			sender.resume();
 		} else {
 			const delayMs = computeRetryDelayMs(
@@ -133,7 +134,7 @@ export function createCommunityConnection(
 		if (!session.socket.connected) throw new SocketClosedError('not connected');
 
 		onStatusChange({ state: 'connecting' });
-		refusalReason = undefined;
+		membershipRefusal = undefined;
 		sender.resume();
 		return session;
 	}

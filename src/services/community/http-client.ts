@@ -7,8 +7,6 @@ import { fetchFromOrigin } from './fetch-from-origin';
 import { ServiceRefusalError } from './service-error';
 
 const MIN_ERROR_STATUS = 400;
-/** For an error status that comes from a proxy, without the service's refusal. */
-const DEFAULT_REFUSAL_REASON = 'The community’s service turned this down.';
 
 function convertErrorResponse(error: unknown): never {
 	const response = isAxiosError(error) ? error.response : undefined;
@@ -16,7 +14,8 @@ function convertErrorResponse(error: unknown): never {
 
 	const { data: refusal } = refusalSchema.safeParse(response.data);
 	throw new ServiceRefusalError({
-		...(refusal ?? { code: 'unknown', reason: DEFAULT_REFUSAL_REASON }),
+		// An error status from a proxy has no refusal in its body.
+		...(refusal ?? { code: 'unknown', reason: '' }),
 		status: response.status,
 	});
 }

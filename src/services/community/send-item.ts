@@ -59,6 +59,6 @@ export async function sendCommunityItem(
 	} catch (error) {
 		const refusal = findFinalRefusal(error);
 		if (!refusal) throw error;
-		return { code: 'refused', reason: refusal.reason };
+		return { code: 'refused', refusalCode: refusal.code, reason: refusal.reason };
 	}
 }

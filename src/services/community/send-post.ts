@@ -10,11 +10,6 @@ import { putSentPost } from './post-cache';
 import { type CommunitySession, runSessionTransaction } from './session';
 import { type ProgressListener, uploadPhoto } from './uploads';
 
-const NO_JOINED_TOPIC: SendResult = {
-	code: 'refused',
-	reason: 'Join a matching topic in this community, then try again.',
-};
-
 function findPostTopic(
 	{ journal, communityId }: CommunitySession,
 	entryId: string,
@@ -51,7 +46,7 @@ export async function sendPost(
 ): Promise<SendResult> {
 	const { recordId: entryId, destination } = item;
 	const joinedTopic = findPostTopic(session, entryId);
-	if (!joinedTopic) return NO_JOINED_TOPIC;
+	if (!joinedTopic) return { code: 'no-joined-topic' };
 
 	const {
 		sharedEntry,
