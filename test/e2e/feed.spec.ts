@@ -1,3 +1,4 @@
+import { expectAccessible } from '@test/browser/expect-accessible';
 import { expect, test } from '@test/browser/fixtures';
 import { pressButton } from '@test/browser/page-controls';
 
@@ -10,6 +11,7 @@ test('keeps a tap if the app is killed while Undo is offered', async ({ openPhon
 	await phone.restartApp();
 
 	await expect(tile).toContainText('750 ml');
+	await expectAccessible(phone.page);
 });
 
 test('hides the round button while the Feed scrolls down', async ({ openPhone }) => {
@@ -32,4 +34,5 @@ test('reorders topics by dragging', async ({ openPhone }) => {
 	await handles.nth(3).dragTo(handles.first(), { steps: 20 });
 
 	await expect(page.getByRole('button', { name: /^Move / }).first()).toHaveText('Water');
+	await expectAccessible(page);
 });

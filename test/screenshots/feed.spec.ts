@@ -1,6 +1,6 @@
 import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
-import { getTextbox, pressButton, scrollToTop } from '@test/browser/page-controls';
+import { getTextbox, pressButton } from '@test/browser/page-controls';
 import { setFullyLoaded } from '@test/browser/set-fully-loaded';
 
 const LONG_PRESS_MS = 700;
@@ -64,15 +64,16 @@ test('first tap', async ({ openPhone }) => {
 test('tiles', async ({ openPhone }) => {
 	const phone = await openPhone({ sampleData: 'year' });
 	const { page } = phone;
-	await page.getByRole('button', { name: 'Log Espresso' }).click({ delay: LONG_PRESS_MS });
-	await captureScreen(page, 'feed-tile-menu');
+	await setFullyLoaded(phone, false, Date.UTC(2027, 0, 9, 6));
+	await captureScreen(page, 'feed-tiles-loading');
 
-	await pressButton(page, 'Close');
-	await scrollToTop(page.getByRole('button', { name: 'Log Electricity' }));
+	await setFullyLoaded(phone, true);
+	const tile = page.getByRole('button', { name: 'Log Sleep' });
+	await tile.scrollIntoViewIfNeeded();
 	await captureScreen(page, 'feed-second-page');
 
-	await setFullyLoaded(phone, false, Date.UTC(2027, 0, 9, 6));
-	await captureScreen(page, 'feed-loading');
+	await tile.click({ delay: LONG_PRESS_MS });
+	await captureScreen(page, 'feed-tile-menu');
 });
 
 test('ranks in entry detail', async ({ openPhone }) => {

@@ -27,6 +27,10 @@ export interface TopicStatusText {
 
 type StatusOfKind<Kind> = Extract<TopicStatus, { readonly kind: Kind }>;
 
+function joinParts(...parts: (string | undefined)[]): string {
+	return parts.filter(Boolean).join(' · ');
+}
+
 /** Returns "5 min" or "2 h", or undefined within a minute, by which `currentTime` can lag. */
 function formatElapsedTime(timestamp: number, currentTime: number): string | undefined {
 	const elapsedMs = currentTime - timestamp;
@@ -52,13 +56,13 @@ function describeToday(
 	{ column, total, entryName, measuredAt = Infinity }: StatusOfKind<'today'>,
 	currentTime: number,
 ): TopicStatusText {
-	const label = entryName === undefined ? 'So far today' : `${entryName} today`;
+	const scope = entryName === undefined ? 'So far today' : `${entryName} today`;
 	const elapsedTime =
 		getSeriesKind(column) === 'count' && formatElapsedTime(measuredAt, currentTime);
 	return {
 		value: formatTotal(formatter, column, total),
-		caption: elapsedTime ? `Last ${elapsedTime} ago` : label,
-		label,
+		caption: elapsedTime ? `Last ${elapsedTime} ago` : scope,
+		label: joinParts(column.name, scope),
 	};
 }
 
@@ -67,8 +71,6 @@ function describeLastValue(
 	{ columnValues, entryName, measuredAt }: StatusOfKind<'last-value'>,
 	currentTime: number,
 ): TopicStatusText {
-	const joinParts = (...parts: (string | undefined)[]): string =>
-		parts.filter(Boolean).join(' · ');
 	const day = formatter.formatRelativeDay(measuredAt, currentTime);
 	const age = describeAge(formatter, measuredAt, currentTime);
 	const caption = entryName === undefined ? age : `${entryName}, ${age}`;
