@@ -62,6 +62,11 @@ const config: ExpoConfig = {
 	icon: './assets/images/icon.png',
 	experiments: { reactCompiler: true },
 	updates: { enabled: false },
+	locales: {
+		de: './src/i18n/permission-prompts/de.json',
+		es: './src/i18n/permission-prompts/es.json',
+		fr: './src/i18n/permission-prompts/fr.json',
+	},
 	ios: {
 		bundleIdentifier: APPLICATION_ID,
 		icon: {
@@ -115,7 +120,7 @@ const config: ExpoConfig = {
 			},
 		],
 		['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
-		// The text is English, but Android would mirror the layout on an Arabic or Hebrew phone.
+		// No language of the app is right-to-left, but Android would mirror it on an Arabic phone.
 		['expo-localization', { supportsRTL: false }],
 		[
 			'expo-notifications',

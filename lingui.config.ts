@@ -1,7 +1,15 @@
 import { defineConfig } from '@lingui/cli';
+import { extractor as babelExtractor } from '@lingui/cli/api';
 import { formatter } from '@lingui/format-po';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 
 import { LANGUAGES } from './src/domain/language';
+
+// Lingui's own loader does not resolve the "@/" imports of the templates.
+const { templateExtractor } = requireTypeScript(
+	'./scripts/template-extractor.ts',
+	__filename,
+) as typeof import('./scripts/template-extractor');
 
 export default defineConfig({
 	sourceLocale: 'en',
@@ -13,6 +21,7 @@ export default defineConfig({
 			exclude: ['**/*.test.*', '**/*.d.ts', '**/locales/**'],
 		},
 	],
+	extractors: [templateExtractor, babelExtractor],
 	format: formatter({ lineNumbers: false }),
 	compileNamespace: 'ts',
 });

@@ -1,3 +1,5 @@
+import type { NotificationText } from '@/i18n/notification-text';
+
 import type { Unsubscribe } from './unsubscribe';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
@@ -7,9 +9,7 @@ export type NotificationTarget =
 	| { readonly kind: 'entry'; readonly entryId: string }
 	| { readonly kind: 'new-entry'; readonly topicId: string };
 
-export interface NotificationContent {
-	readonly title: string;
-	readonly body: string;
+export interface NotificationContent extends NotificationText {
 	readonly target: NotificationTarget;
 }
 
@@ -32,7 +32,7 @@ export interface ScheduledReminder extends NotificationContent {
 /** Local notifications only. iOS keeps at most 64 scheduled ones. */
 export interface Notifications {
 	getPermission(): Promise<NotificationPermission>;
-	requestPermission(): Promise<NotificationPermission>;
+	requestPermission(alertChannelName: string): Promise<NotificationPermission>;
 	showAlert(content: NotificationContent): Promise<void>;
 	/** Replaces a reminder with the same id. iOS rejects a `once` trigger in the past. */
 	scheduleReminder(reminder: ScheduledReminder): Promise<void>;

@@ -6,6 +6,7 @@ import { ExampleResultSheet } from '@/components/entry-editor/example-result-she
 import { TopicTitle } from '@/components/entry-editor/topic-title';
 import { Notice } from '@/components/ui/notice';
 import { createEspressoTemplate } from '@/domain/templates/food-templates';
+import { translateTemplate } from '@/domain/templates/translate-template';
 import { useDraftSession } from '@/hooks/entry-editor/use-draft-session';
 import { useEntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -13,7 +14,9 @@ import { createBlankDraft } from '@/services/entry/draft-service';
 
 /** Runs the entry editor on a topic that is never stored. */
 export default function ExampleScreen(): ReactNode {
-	const topic = { ...createEspressoTemplate(useFormatter()), id: 'example' };
+	const formatter = useFormatter();
+	const template = translateTemplate(createEspressoTemplate(formatter), formatter.translate);
+	const topic = { ...template, id: 'example' };
 	const session = useDraftSession(
 		(context) => ({ ...createBlankDraft(context, topic), note: topic.exampleNote }),
 		{ shouldAutosave: false },

@@ -5,6 +5,7 @@ export type Language = (typeof LANGUAGES)[number];
 /** What Lingui's `msg` macro returns. Code that also runs without Babel writes `{ id: text }`. */
 export interface TranslatableMessage {
 	readonly id: string;
+	readonly message?: string;
 	readonly values?: Record<string, unknown>;
 }
 

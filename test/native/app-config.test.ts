@@ -1,6 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { LANGUAGES } from '@/domain/language';
+
 import { PROJECT_DIRECTORY, runAutolinking, runExpoCommand } from './run-expo-command';
 
 const TRANSPORT_PACKAGE = 'com.google.android.datatransport.runtime';
@@ -144,6 +146,12 @@ describe('iOS', () => {
 
 	test.each(usageKeys)('replaces the default text of %s with a sentence about Tare', (key) => {
 		expect(infoPlist[key]).toMatch(/^Tare .+\.$/);
+	});
+
+	test.each(LANGUAGES.slice(1))('translates every permission prompt into "%s"', (language) => {
+		const { ios: prompts } = jest.requireActual(`@/i18n/permission-prompts/${language}.json`);
+
+		expect(Object.keys(prompts).sort()).toEqual(usageKeys);
 	});
 
 	test('has no push, iCloud or other entitlement', () => {

@@ -9,7 +9,8 @@ export async function planFile({ adapters, services }, content, options = {}) {
 	const { fileName = 'log.csv', locale = 'en-GB', topicId } = options;
 	const uri = adapters.fileSystem.addCachedFile(content);
 	const spreadsheet = await openSpreadsheet(adapters, { name: fileName, uri });
-	return planImport(createPlanContext(services, spreadsheet, locale), topicId);
+	const keepEnglish = ({ message }) => message;
+	return planImport(createPlanContext(services, spreadsheet, locale, keepEnglish), topicId);
 }
 
 /** Imports a file as the screens do. `editPlan` stands for the user's changes to each plan. */

@@ -67,7 +67,7 @@ describe('permission', () => {
 
 	describeOnPlatform('android', () => {
 		test('is requested only after a channel exists', async () => {
-			await notifications.requestPermission();
+			await notifications.requestPermission('Alerts');
 
 			const [channelCallOrder] = library.setNotificationChannelAsync.mock.invocationCallOrder;
 			const [requestCallOrder] = library.requestPermissionsAsync.mock.invocationCallOrder;
@@ -114,6 +114,17 @@ describe('scheduling', () => {
 		expect(library.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
 			identifier: 'reminder-id',
 			trigger: { ...expectedTrigger, channelId: 'reminders' },
+		});
+	});
+
+	describeOnPlatform('android', () => {
+		test('gives the channel the name that the notification carries', async () => {
+			await notifications.showAlert({ ...content, channelName: 'Alertes' });
+
+			expect(library.setNotificationChannelAsync).toHaveBeenCalledWith('alerts', {
+				name: 'Alertes',
+				importance: library.AndroidImportance.HIGH,
+			});
 		});
 	});
 

@@ -20,17 +20,12 @@ const targetSchema = z.discriminatedUnion('kind', [
 	z.object({ kind: z.literal('new-entry'), topicId: z.string() }),
 ]);
 
-/** Idempotent. Android 13 and later shows its permission prompt only once a channel exists. */
-async function createChannels(): Promise<void> {
+/** Renames an existing channel. Android 13 and later prompts for permission only once one exists. */
+async function createChannel(channelId: string, name: string): Promise<void> {
 	if (Platform.OS !== 'android') return;
-	await ExpoNotifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
-		name: 'Alerts',
-		importance: ExpoNotifications.AndroidImportance.HIGH,
-	});
-	await ExpoNotifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
-		name: 'Reminders',
-		importance: ExpoNotifications.AndroidImportance.DEFAULT,
-	});
+	const { DEFAULT, HIGH } = ExpoNotifications.AndroidImportance;
+	const importance = channelId === ALERT_CHANNEL_ID ? HIGH : DEFAULT;
+	await ExpoNotifications.setNotificationChannelAsync(channelId, { name, importance });
 }
 
 /** Ignores `status`, which is `denied` on Android 13 and later before the first prompt. */
@@ -40,10 +35,10 @@ async function getPermission(): Promise<NotificationPermission> {
 	return canAskAgain ? 'undetermined' : 'denied';
 }
 
-async function requestPermission(): Promise<NotificationPermission> {
+async function requestPermission(alertChannelName: string): Promise<NotificationPermission> {
 	// Android pauses the activity for any request, which counts as entering the background.
 	if ((await getPermission()) === 'granted') return 'granted';
-	await createChannels();
+	await createChannel(ALERT_CHANNEL_ID, alertChannelName);
 	const { granted } = await ExpoNotifications.requestPermissionsAsync({
 		ios: { allowAlert: true, allowSound: true },
 	});
@@ -95,14 +90,14 @@ export function createNativeNotifications(): Notifications {
 		getPermission,
 		requestPermission,
 		async showAlert(content) {
-			await createChannels();
+			await createChannel(ALERT_CHANNEL_ID, content.channelName);
 			await ExpoNotifications.scheduleNotificationAsync({
 				content: convertContent(content),
 				trigger: { channelId: ALERT_CHANNEL_ID },
 			});
 		},
 		async scheduleReminder(reminder) {
-			await createChannels();
+			await createChannel(REMINDER_CHANNEL_ID, reminder.channelName);
 			await ExpoNotifications.scheduleNotificationAsync({
 				identifier: reminder.id,
 				content: convertContent(reminder),

@@ -10,7 +10,7 @@ import {
 	formatValueText,
 	joinValueAndUnit,
 } from '@/domain/format/value-format';
-import { createTopicTemplates } from '@/domain/templates/topic-templates';
+import { createTranslatedTemplates } from '@/domain/templates/translate-template';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -18,7 +18,7 @@ import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 export function getNotePlaceholder(formatter: Formatter, topic: TopicSnapshot): string {
 	const fieldNames = getVisibleFields(topic).map(({ name }) => name);
 	if (fieldNames.length === 0) return 'Add a note, or just save to count one more';
-	const template = createTopicTemplates(formatter).find(({ name }) => name === topic.name);
+	const template = createTranslatedTemplates(formatter).find(({ name }) => name === topic.name);
 	return template?.fields.every(({ name }) => fieldNames.includes(name))
 		? `Write a note, like “${template.exampleNote}”`
 		: 'Write a note, and Tare fills in the values';

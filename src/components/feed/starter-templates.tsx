@@ -6,7 +6,7 @@ import { Section } from '@/components/layout/section';
 import { TemplateSheet } from '@/components/topic-editor/template-sheet';
 import { TemplateTile } from '@/components/topic-editor/template-tile';
 import type { TopicTemplate } from '@/domain/templates/template-fields';
-import { createTopicTemplates } from '@/domain/templates/topic-templates';
+import { createTranslatedTemplates } from '@/domain/templates/translate-template';
 import { useCopyTemplate } from '@/hooks/topics/use-copy-template';
 import { useServices } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -24,7 +24,7 @@ export function StarterTemplates(): ReactNode {
 	const copyTemplate = useCopyTemplate();
 	const { item: selectedTemplate, openSheet, sheetProps } = useSheetItem<TopicTemplate>();
 	const topicNames = useTopics().map(({ name }) => name);
-	const unusedTemplates = createTopicTemplates(useFormatter()).filter(
+	const unusedTemplates = createTranslatedTemplates(useFormatter()).filter(
 		({ name }) => !topicNames.includes(name),
 	);
 	const templates = TEMPLATE_KEYS.flatMap((templateKey) =>

@@ -9,7 +9,7 @@ import { OptionSheet } from '@/components/ui/option-sheet';
 import { isSameName } from '@/domain/community/field-mapping';
 import { createTopicFromOffer } from '@/domain/shared-topic/offered-topic';
 import type { TopicInvitation } from '@/domain/shared-topic/partner-link';
-import { createTopicTemplates } from '@/domain/templates/topic-templates';
+import { createTranslatedTemplates } from '@/domain/templates/translate-template';
 import { useAdapters } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useActiveTopics } from '@/hooks/use-topics';
@@ -52,7 +52,7 @@ export function InvitationScreen({ invitation, onAnswer }: InvitationScreenProps
 	const [newTopic] = useState(() =>
 		createTopicFromOffer(
 			offeredTopic,
-			createTopicTemplates(formatter),
+			createTranslatedTemplates(formatter),
 			cryptography.createUuid,
 		),
 	);

@@ -19,7 +19,7 @@ import {
 	type TemplateGroup,
 	type TopicTemplate,
 } from '@/domain/templates/template-fields';
-import { createTopicTemplates } from '@/domain/templates/topic-templates';
+import { createTranslatedTemplates } from '@/domain/templates/translate-template';
 import { createBlankTopic } from '@/domain/topic-editor/topic-draft';
 import { useCopyTemplate } from '@/hooks/topics/use-copy-template';
 import { useAdapters } from '@/hooks/use-app';
@@ -75,7 +75,7 @@ export function TemplateGallery({ onCreate, onCustomize }: TemplateGalleryProps)
 	const topics = useTopics();
 	const copyTemplate = useCopyTemplate();
 	const [searchText, setSearchText] = useState('');
-	const templates = createTopicTemplates(useFormatter()).filter((template) =>
+	const templates = createTranslatedTemplates(useFormatter()).filter((template) =>
 		matchesSearch(template, searchText),
 	);
 	const { item: selectedTemplate, openSheet, sheetProps } = useSheetItem<TopicTemplate>();

@@ -11,7 +11,7 @@ export function listLocaleWeekdays(firstWeekday: number): number[] {
 
 /** Returns "Every day" or, for example, "Mon – Fri" or "Mon, Wed, Fri". */
 export function describeWeekdays(formatter: Formatter, reminder: ReminderInput): string {
-	if (isDailyReminder(reminder)) return 'Every day';
+	if (isDailyReminder(reminder)) return formatter.translate(/* i18n */ { id: 'Every day' });
 
 	const localeWeekdays = listLocaleWeekdays(formatter.firstWeekday);
 	const isSelected = (weekday: number): boolean => reminder.weekdays.includes(weekday);

@@ -94,7 +94,7 @@ export function createLiftingTemplate({ measurementSystem }: LocaleSettings): To
 		color: 'slate',
 		fields: [
 			defineField('Sets', 'number', { meaning: 'amount', min: 1, max: 50 }),
-			defineField('Reps', 'number', { min: 1, max: 500 }),
+			defineField('Reps', 'number', { aliases: ['repetitions'], min: 1, max: 500 }),
 			defineField('Weight', 'number', {
 				unit: massUnit,
 				aliases: ['load'],

@@ -24,8 +24,8 @@ export function useImportPlans(
 	topicId: string | undefined,
 ): ImportPlansEditor {
 	const services = useServices();
-	const { locale } = useFormatter();
-	const context = createPlanContext(services, spreadsheet, locale);
+	const { locale, translate } = useFormatter();
+	const context = createPlanContext(services, spreadsheet, locale, translate);
 	const [plans, setPlans] = useState(() => planImport(context, topicId));
 	const plannedSheet = plans[0].sheet;
 

@@ -1,6 +1,7 @@
-import type { Notifications } from '@/adapters/notifications';
 import type { Entry } from '@/domain/entry';
 import { type Alert, isRateLimited } from '@/domain/helpers/alert';
+import { getNotificationText } from '@/i18n/notification-text';
+import { getLanguage } from '@/services/get-language';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { listEntryAlerts } from '@/stores/entry-alerts';
@@ -48,22 +49,24 @@ async function recordDueAlerts(context: ServiceContext, entry: Entry): Promise<A
 			},
 			{ allowsPartialLoad: !hasPeriodAlert(journal.store.getState(), entry.topicId) },
 		);
-	} catch {
+	} catch (error) {
+		adapters.errorLog.logError(error);
 		return checkAlerts(journal.store.getState(), adapters.clock.getTime());
 	}
 }
 
-/** Resolves to whether it was shown. A lock screen displays it, so it names no topic or value. */
-async function showNotification(notifications: Notifications, entryId: string): Promise<boolean> {
+/** Resolves to whether it was shown. */
+async function showNotification(context: ServiceContext, entryId: string): Promise<boolean> {
+	const { errorLog, notifications } = context.adapters;
 	try {
 		if ((await notifications.getPermission()) !== 'granted') return false;
 		await notifications.showAlert({
-			title: 'An entry set off an alert',
-			body: 'Tap to see it in Tare.',
+			...getNotificationText('alert', getLanguage(context)),
 			target: { kind: 'entry', entryId },
 		});
 		return true;
-	} catch {
+	} catch (error) {
+		errorLog.logError(error);
 		return false;
 	}
 }
@@ -75,7 +78,6 @@ async function showNotification(notifications: Notifications, entryId: string): 
  */
 export async function fireEntryAlerts(context: ServiceContext, entry: Entry): Promise<Alert[]> {
 	const { dueAlerts, rateLimitedAlerts } = await recordDueAlerts(context, entry);
-	const isNotified =
-		dueAlerts.length > 0 && (await showNotification(context.adapters.notifications, entry.id));
+	const isNotified = dueAlerts.length > 0 && (await showNotification(context, entry.id));
 	return isNotified ? rateLimitedAlerts : [...dueAlerts, ...rateLimitedAlerts];
 }

@@ -9,6 +9,7 @@ import {
 	listRecurrences,
 	type Recurrence,
 } from '@/domain/reminders/occurrences';
+import type { NotificationText } from '@/i18n/notification-text';
 import type { JournalState } from '@/stores/journal-state';
 import { getSettings, getTopicEntryList } from '@/stores/selectors';
 
@@ -102,21 +103,26 @@ function createScheduledReminder(
 	state: JournalState,
 	topicId: string,
 	trigger: ReminderTrigger,
+	text: NotificationText,
 ): ScheduledReminder {
 	const topic = state.topics.get(topicId);
-	const title = topic && !getSettings(state).isAppLockEnabled ? topic.name : 'Reminder';
+	const title = topic && !getSettings(state).isAppLockEnabled ? topic.name : text.title;
 	return {
 		// The id covers the whole content, so that equal ids mean an up-to-date notification.
-		id: [topicId, ...Object.values(trigger), title].join('/'),
+		id: [topicId, ...Object.values(trigger), title, text.body].join('/'),
+		...text,
 		title,
-		body: 'Time to add an entry.',
 		target: { kind: 'new-entry', topicId },
 		trigger,
 	};
 }
 
 /** Returns the notifications that should be scheduled. Reads only each topic's newest entries. */
-export function planSchedule(state: JournalState, currentTime: number): ScheduledReminder[] {
+export function planSchedule(
+	state: JournalState,
+	currentTime: number,
+	text: NotificationText,
+): ScheduledReminder[] {
 	// Merging a backup can add more reminders than `saveReminder` accepts.
 	const recurrences = [...state.reminders.values()]
 		.flatMap((reminder) => resolveRecurrences(state, reminder, currentTime))
@@ -129,7 +135,7 @@ export function planSchedule(state: JournalState, currentTime: number): Schedule
 			? createReplacementTriggers(recurrence, Math.floor(availableCount / skippedCount))
 			: [createRepeatingTrigger(recurrence)];
 		return triggers.map((trigger) =>
-			createScheduledReminder(state, recurrence.topicId, trigger),
+			createScheduledReminder(state, recurrence.topicId, trigger, text),
 		);
 	});
 }

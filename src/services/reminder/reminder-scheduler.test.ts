@@ -214,6 +214,14 @@ describe('reconciliation', () => {
 		expect(await getSchedule()).toHaveLength(2);
 	});
 
+	test('replaces a scheduled reminder when the language changes', async () => {
+		const { device, getSchedule } = await createSchedulerFixture();
+
+		await updateSettings(device.services, { language: 'de' });
+
+		expect(await getSchedule()).toMatchObject([{ body: 'Zeit für einen Eintrag.' }]);
+	});
+
 	test('does not run for an entry in a topic without reminders', async () => {
 		const { device, getSchedule } = await createSchedulerFixture();
 		const otherTopic = await device.addTopic({ name: 'Filter' });

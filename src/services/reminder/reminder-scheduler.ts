@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getNotificationText } from '@/i18n/notification-text';
+import { getLanguage } from '@/services/get-language';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
 import type { JournalState } from '@/stores/journal-state';
 import { getSettings, getTopicEntryList } from '@/stores/selectors';
@@ -18,6 +20,7 @@ function hasReminderEdits(state: JournalState, previousState: JournalState): boo
 	return (
 		state.reminders !== previousState.reminders ||
 		state.topics !== previousState.topics ||
+		getSettings(state).language !== getSettings(previousState).language ||
 		getSettings(state).isAppLockEnabled !== getSettings(previousState).isAppLockEnabled
 	);
 }
@@ -33,7 +36,8 @@ function affectsSchedule(state: JournalState, previousState: JournalState): bool
 }
 
 /** Reconciles now, on entering or leaving the foreground, and after each relevant change. */
-export function startReminderScheduler({ adapters, journal }: ServiceContext): ReminderScheduler {
+export function startReminderScheduler(context: ServiceContext): ReminderScheduler {
+	const { adapters, journal } = context;
 	const { appLifecycle, clock, errorLog, notifications } = adapters;
 	const statusStore = createStore(() => ({ hasFailed: false }));
 	const mutex = new Mutex();
@@ -59,7 +63,8 @@ export function startReminderScheduler({ adapters, journal }: ServiceContext): R
 		if (isStopped) return;
 		const scheduledIds = await notifications.getScheduledIds();
 		const state = journal.store.getState();
-		const plan = planSchedule(state, clock.getTime());
+		const text = getNotificationText('reminder', getLanguage(context));
+		const plan = planSchedule(state, clock.getTime(), text);
 		const deferredTopicIds = listDeferredTopicIds(state, scheduledIds);
 		const isDeferred = (id: string): boolean =>
 			deferredTopicIds.some((topicId) => isScheduledForTopic(id, topicId));
