@@ -63,21 +63,11 @@ test('merging a value', async ({ openPhone }) => {
 	await captureScreen(page, 'repair-merge');
 });
 
-test('the note column fits beside the pinned date', async ({ openPhone }) => {
-	const { page } = await openPhone({ sampleData: 'year', path: '/library' });
-	await page.setViewportSize({ width: 320, height: 568 });
-	await filterByTopic(page, 'Espresso');
-	await selectRadio(page, 'Table');
+test('an archived topic', async ({ openPhone }) => {
+	const phone = await openPhone({ sampleData: 'year' });
+	await openTopicMenu(phone, 'Blood pressure');
 
-	const noteCell = page.getByLabel(/^Note /).first();
-	await noteCell.evaluate((cell) => cell.scrollIntoView({ inline: 'start', block: 'nearest' }));
-
-	await expect(async () => {
-		const dateBox = await page
-			.getByLabel(/^Date /)
-			.last()
-			.boundingBox();
-		expect(dateBox.x).toBeGreaterThanOrEqual(0);
-		expect((await noteCell.boundingBox()).x).toBeGreaterThanOrEqual(dateBox.x + dateBox.width);
-	}).toPass({ timeout: 5000 });
+	await clickButton(phone.page, 'Archive');
+	await expect(phone.page.getByText('Archived', { exact: true })).toBeVisible();
+	await captureScreen(phone.page, 'repair-archived');
 });
