@@ -26,7 +26,14 @@ test('an untidy lifting log is merged, corrected and converted', async ({ openPh
 	await expectAccessible(page);
 	await clickButtons(page, 'Set value');
 	await page.getByRole('textbox', { name: 'Value' }).fill('135 lb');
-	await clickButtons(page, 'Set in 1 entry', 'Topic actions', 'Change a unit', 'lb, pounds', 'Change unit');
+	await clickButtons(
+		page,
+		'Set in 1 entry',
+		'Topic actions',
+		'Change a unit',
+		'lb, pounds',
+		'Change unit',
+	);
 	await selectRadio(page, 'Table');
 
 	// 24 × 132.3 lb + 15 × 134.99 lb.
