@@ -103,6 +103,15 @@ export function formatCompactStat(
 	return figures.series.length > 1 ? { text: value.text } : value;
 }
 
+/** Formats a mean of daily values, or another figure that has no digits of its own. */
+export function formatEstimate(
+	formatter: Formatter,
+	column: Column,
+	value: number,
+): FormattedValue {
+	return formatDerivedValue(formatter, column, value, NO_RESOLUTION);
+}
+
 /** A difference under 10 keeps two significant digits, as it is less precise than its operands. */
 export function formatMagnitude(
 	formatter: Formatter,
@@ -112,24 +121,32 @@ export function formatMagnitude(
 	const magnitude = Math.abs(difference);
 	const isShortened = magnitude < 10 && !parseMoneyUnit(column.unit);
 	const roundedMagnitude = isShortened ? Number(magnitude.toPrecision(2)) : magnitude;
-	return formatDerivedValue(formatter, column, roundedMagnitude, NO_RESOLUTION);
+	return formatEstimate(formatter, column, roundedMagnitude);
 }
 
 /**
- * Formats the size of a trend's change. One under both 1 and 1% of the values keeps one significant
+ * Formats the size of a change from `baseValue`. One under both 1 and 1% of it keeps one significant
  * digit: 0.1 on 38.6, not 0.096. Durations of hours change by whole minutes.
  */
-export function formatTrendChange(
+export function formatChange(
 	formatter: Formatter,
 	column: Column,
-	{ change, fittedLine: [startPoint] }: Trend,
+	change: number,
+	baseValue: number,
 ): FormattedValue {
 	const minuteCount = Math.round(Math.abs(change) / SECONDS_PER_MINUTE);
-	const isInHours =
-		column.type === 'duration' && !column.unit && startPoint.value >= SECONDS_PER_HOUR;
+	const isInHours = column.type === 'duration' && !column.unit && baseValue >= SECONDS_PER_HOUR;
 	if (isInHours && minuteCount > 0 && minuteCount < 60) {
 		return { text: formatter.formatNumber(minuteCount), unit: 'min' };
 	}
-	const isSmall = Math.abs(change) < Math.min(1, Math.abs(startPoint.value) / 100);
+	const isSmall = Math.abs(change) < Math.min(1, Math.abs(baseValue) / 100);
 	return formatMagnitude(formatter, column, isSmall ? Number(change.toPrecision(1)) : change);
+}
+
+export function formatTrendChange(
+	formatter: Formatter,
+	column: Column,
+	trend: Trend,
+): FormattedValue {
+	return formatChange(formatter, column, trend.change, trend.fittedLine[0].value);
 }

@@ -7,6 +7,7 @@ import type { TopicViewControls } from '@/hooks/topics/use-topic-view';
 import { ChartSection } from './chart-section';
 import { FieldPills } from './field-pills';
 import { FiguresSection } from './figures-section';
+import { LinksSection } from './links-section';
 import { ProgressSection } from './progress-section';
 import { SplitSection } from './split-section';
 import { TargetSection } from './target-section';
@@ -26,6 +27,7 @@ export function OverviewTab({ topic, ...viewControls }: OverviewTabProps): React
 			<FiguresSection {...overview} />
 			<TargetSection {...overview} />
 			<SplitSection {...overview} />
+			<LinksSection {...overview} />
 		</>
 	);
 }

@@ -4,7 +4,7 @@ import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
 import { getSampleDay } from '@/domain/format/sample-day';
 import { formatValueText } from '@/domain/format/value-format';
-import { getPeriodInterval, type TimeInterval } from '@/domain/series/period';
+import { type BarUnit, getPeriodInterval, type TimeInterval } from '@/domain/series/period';
 import { ENTRY_COUNT_COLUMN, getSeriesKind } from '@/domain/series/series';
 import { type GroupName, OWN_GROUP_VALUE, type Split, type TimeOfDay } from '@/domain/series/split';
 
@@ -26,6 +26,19 @@ export function describeColumns(columns: readonly Column[]): string {
 	return columns
 		.map(({ id, name }) => (id === ENTRY_COUNT_COLUMN.id ? 'Entry count' : name))
 		.join(' / ');
+}
+
+export function describeBars(columns: readonly Column[], unit: BarUnit): string {
+	const isMeter = columns.some((column) => getSeriesKind(column) === 'meter');
+	const name = isMeter ? 'Use' : describeColumns(columns);
+	switch (unit) {
+		case 'day':
+			return `${name} per day`;
+		case 'week':
+			return `${name} per week`;
+		case 'month':
+			return `${name} per month`;
+	}
 }
 
 export function describeEntryCount(formatter: Formatter, column: Column, count: number): string {

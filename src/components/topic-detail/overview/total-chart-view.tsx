@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { BarChart } from '@/components/chart/bar-chart';
 import type { ChartData } from '@/domain/chart/prepare-chart';
 import type { BarUnit } from '@/domain/series/period';
-import { getSeriesKind } from '@/domain/series/series';
 import { formatTotal } from '@/domain/series/summary-format';
 import { useChartSelection } from '@/hooks/topics/use-chart-selection';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -11,19 +10,8 @@ import type { TopicColor } from '@tare/protocol/topic-appearance';
 
 import { ChartHeader, type ChartReading } from './chart-header';
 import { ChartLegend } from './chart-legend';
-import { describeColumns, describeEntryCount, describeInterval } from './overview-text';
+import { describeBars, describeEntryCount, describeInterval } from './overview-text';
 import { useChartTargets } from './use-chart-targets';
-
-function describeBars(columnName: string, unit: BarUnit): string {
-	switch (unit) {
-		case 'day':
-			return `${columnName} per day`;
-		case 'week':
-			return `${columnName} per week`;
-		case 'month':
-			return `${columnName} per month`;
-	}
-}
 
 interface TotalChartViewProps {
 	readonly chart: ChartData;
@@ -46,10 +34,7 @@ export function TotalChartView({ chart, unit, color, summary }: TotalChartViewPr
 			describeEntryCount(formatter, column, selectedTotal.entryCount),
 		].join(' · '),
 	};
-	const name = describeBars(
-		getSeriesKind(column) === 'meter' ? 'Use' : describeColumns(columns),
-		unit,
-	);
+	const name = describeBars(columns, unit);
 	return (
 		<>
 			<ChartHeader

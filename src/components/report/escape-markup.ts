@@ -1,0 +1,4 @@
+/** Escapes `text` for the content or a quoted attribute of an HTML or SVG element. */
+export function escapeMarkup(text: string): string {
+	return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { describeColumns } from '@/components/topic-detail/overview/overview-text';
+import { Button } from '@/components/ui/button';
+import { SeparatedList } from '@/components/ui/list-group';
+import { ChoiceRow } from '@/components/ui/list-row';
+import { PillPicker } from '@/components/ui/pill-picker';
+import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
+import { getColumns } from '@/domain/columns';
+import { toggleItem } from '@/domain/toggle-item';
+import type { ReportControls } from '@/hooks/report/use-report-settings';
+
+export function FieldsSheet({
+	choices: { excludedColumnIds },
+	settings,
+	updateChoices,
+	...sheetProps
+}: ReportControls & SheetControlProps): ReactNode {
+	const { source, chartFields, chartField } = settings;
+	return (
+		<Sheet
+			title="Fields"
+			description="A field without values in the period is left out."
+			{...sheetProps}
+		>
+			<SeparatedList>
+				{getColumns(source.topic).map(({ id, name }) => (
+					<ChoiceRow
+						key={id}
+						role="checkbox"
+						title={name}
+						isSelected={!excludedColumnIds.includes(id)}
+						onPress={() =>
+							updateChoices({ excludedColumnIds: toggleItem(excludedColumnIds, id) })
+						}
+					/>
+				))}
+			</SeparatedList>
+			<PillPicker
+				title="Chart"
+				options={chartFields.map(({ id, columns }) => ({
+					value: id,
+					label: describeColumns(columns),
+				}))}
+				selectedValue={chartField.id}
+				onSelect={(fieldId) => updateChoices({ fieldId, mode: undefined })}
+			/>
+			<SheetFooter>
+				<Button label="Done" onPress={sheetProps.onClose} />
+			</SheetFooter>
+		</Sheet>
+	);
+}

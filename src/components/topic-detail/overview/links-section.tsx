@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import ChartScatter from 'lucide-react-native/icons/chart-scatter';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { getMainColumn, isEntryCount, listComparableColumns } from '@/domain/compare/variable';
+import { createCustomRange } from '@/domain/query/date-range';
+import type { Overview } from '@/hooks/topics/use-overview';
+import { useJournal } from '@/hooks/use-journal';
+
+/** Opens a comparison or a report of what the chart shows. */
+export function LinksSection({ topic, settings, request }: Overview): ReactNode {
+	const {
+		columns: [column],
+		split,
+		group,
+		interval,
+	} = request;
+	const hasOtherTopics = useJournal(({ topics }) => topics.size > 1);
+	const columnCount = listComparableColumns(topic).filter(
+		(option) => !isEntryCount(option),
+	).length;
+
+	function openComparison(): void {
+		const isSplitByName = split?.kind === 'field' && split.field.isEntryName;
+		const params = {
+			columnId: column.id === getMainColumn(topic).id ? undefined : column.id,
+			entryName: isSplitByName ? group?.value?.toString() : undefined,
+		};
+		router.push({ pathname: `/topic/${topic.id}/compare`, params });
+	}
+
+	function openReport(): void {
+		const { from, to } = createCustomRange(interval);
+		const params = settings.span.kind === 'all' ? {} : { from, to };
+		router.push({ pathname: `/topic/${topic.id}/report`, params });
+	}
+
+	return (
+		<ListGroup>
+			{(hasOtherTopics || columnCount > 1) && (
+				<ListRow icon={ChartScatter} title="Compare with…" onPress={openComparison} />
+			)}
+			<ListRow icon={FileText} title="Print or share a report" onPress={openReport} />
+		</ListGroup>
+	);
+}
