@@ -118,7 +118,7 @@ describe('in a shared topic', () => {
 		await renderApp(parent.device, `/entry/new?topicId=${parent.topic.id}`);
 		await enterText(/^Amount/, '90');
 
-		await pressButton('Make it Only me');
+		await pressButton('Don’t send');
 		await pressButton('Save entry');
 
 		expect(findOwnEntry()).toMatchObject({ visibility: 'private', grants: [] });

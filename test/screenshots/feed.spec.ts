@@ -2,6 +2,7 @@ import { captureScreen } from '@test/browser/capture-screen';
 import { expect, getSampleId, test } from '@test/browser/fixtures';
 import { getTextbox, pressButton } from '@test/browser/page-controls';
 import { setFullyLoaded } from '@test/browser/set-fully-loaded';
+import { suspendUndoTimeout } from '@test/browser/suspend-undo-timeout';
 
 const LONG_PRESS_MS = 700;
 
@@ -49,12 +50,7 @@ test('first tap', async ({ openPhone }) => {
 	await captureScreen(page, 'feed-template');
 
 	await pressButton(page, 'Start logging');
-	// Undo has to outlast the capture.
-	await page.evaluate((undoTimeoutMs) => {
-		const startTimeout = window.setTimeout;
-		window.setTimeout = (callback, delayMs, ...rest) =>
-			delayMs === undoTimeoutMs ? 0 : startTimeout(callback, delayMs, ...rest);
-	}, 5000);
+	await suspendUndoTimeout(page);
 	await pressButton(page, /^Add .* to Water/);
 	await pressButton(page, /^Add .* to Water/);
 	await pressButton(page, /^Water 2 entries/);

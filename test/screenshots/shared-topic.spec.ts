@@ -5,6 +5,7 @@ import { pairPhones } from '@test/browser/pair-phones';
 import type { Phone } from '@test/browser/phone';
 import { seedConversation } from '@test/browser/seed-conversation';
 import { openPartners, openPersonRow } from '@test/browser/shared-topic-steps';
+import { suspendUndoTimeout } from '@test/browser/suspend-undo-timeout';
 import { chooseOption, openTemplateTopic, openTopicTab } from '@test/browser/topic-steps';
 
 const LONG_NAME = 'Strength and conditioning coach, Tuesday';
@@ -104,10 +105,22 @@ test('two parents keep one log', async ({ openPhone }) => {
 	await captureScreen(page, 'together-log');
 	await page.getByRole('button', { name: /withdrawn/ }).click();
 	await captureScreen(page, 'together-withdrawn');
-	await parent.navigateTo(`/entry/new?topicId=${topicId}`);
+});
+
+test('who gets a new entry', async ({ openPhone }) => {
+	const topicId = getSampleId('Water');
+	const phone = await openPhone({ sampleData: 'year' });
+	const { page } = phone;
+	await seedLinks(phone, topicId, [
+		{ name: 'Partner', state: 'active' },
+		{ name: 'Coach', state: 'active' },
+	]);
+	await suspendUndoTimeout(page);
+	await pressButton(page, /^Add .* to Water/);
+	await captureScreen(page, 'together-tile');
+
+	await phone.navigateTo(`/entry/new?topicId=${topicId}`);
 	await captureScreen(page, 'together-editor');
-	await parent.restartApp();
-	await captureScreen(page, 'together-feed');
 });
 
 test('nobody to invite', async ({ openPhone }) => {

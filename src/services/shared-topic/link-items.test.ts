@@ -1,0 +1,53 @@
+import { failItem } from '@/services/outbox/item-results';
+import { rebuildOutbox } from '@/services/recovery/rebuild-outbox';
+import { runTransaction } from '@/services/run-transaction';
+import { buildDirectPayload } from '@/services/sharing/build-direct-payload';
+import { receiveDirectPayload } from '@/services/sharing/receive-direct-payload';
+import { buildPeerDestination } from '@test/support/builders';
+import { createParticipant, deliverRecords, linkParticipants } from '@test/support/shared-topic';
+
+import { retryLinkSends } from './link-service';
+
+let parent, partner, item;
+
+beforeEach(async () => {
+	parent = await createParticipant('Parent');
+	partner = await createParticipant('Partner');
+	await linkParticipants(parent, partner);
+	for (const amount of [60, 90]) await parent.addEntry({ Amount: amount });
+	[item] = parent.device.state.outbox.values();
+});
+
+test('a batch that is too large goes as single entries', async () => {
+	await runTransaction(parent.device.services, (transaction) =>
+		failItem(transaction, item, { code: 'too-large' }),
+	);
+
+	const records = await deliverRecords(parent, partner);
+
+	expect(records.map(({ entries }) => entries.length)).toEqual([1, 1]);
+});
+
+test('a batch from anyone but the partner is not stored', async () => {
+	const sender = { person: buildPeerDestination(), name: 'Parent' };
+
+	await receiveDirectPayload(
+		partner.device.services,
+		sender,
+		await buildDirectPayload(parent.device.services, item),
+	);
+
+	expect(partner.device.state.entries.size).toBe(0);
+});
+
+test('after the outbox is lost, the entries go once the user sends them again', async () => {
+	const { services } = parent.device;
+	await runTransaction(services, (transaction) => transaction.removeRow('outbox', item.id));
+	await runTransaction(services, rebuildOutbox);
+	expect(await deliverRecords(parent, partner)).toEqual([]);
+
+	await retryLinkSends(services, item.linkId);
+	await deliverRecords(parent, partner);
+
+	expect(partner.listPartnerAmounts()).toEqual([60, 90]);
+});
