@@ -1,5 +1,6 @@
 import { greatest } from 'd3-array';
 
+import { isOneTapEntry } from '@/domain/one-tap';
 import { isActiveTopic, sortTopics, type Topic } from '@/domain/topic';
 import type { JournalState } from '@/stores/journal-state';
 import { getTopicEntryList } from '@/stores/selectors';
@@ -22,10 +23,11 @@ export function useArchivedTopics(): readonly Topic[] {
 
 function getLastUsedAt(state: JournalState, topic: Topic): number {
 	const [newestEntry] = getTopicEntryList(state, topic.id).getNewest(1);
-	return Math.max(topic.createdAt, newestEntry?.measuredAt ?? 0);
+	if (!newestEntry || isOneTapEntry(topic, newestEntry)) return topic.createdAt;
+	return Math.max(topic.createdAt, newestEntry.measuredAt);
 }
 
-/** Returns the active topic that was logged or created last. */
+/** Returns the active topic that was last created, or logged other than by one tap. */
 export function useLastLoggedTopic(): Topic | undefined {
 	const topics = useActiveTopics();
 	return useJournal((state) => greatest(topics, (topic) => getLastUsedAt(state, topic)));

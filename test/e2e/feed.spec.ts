@@ -4,13 +4,12 @@ import { pressButton } from '@test/browser/page-controls';
 
 test('keeps a tap if the app is killed while Undo is offered', async ({ openPhone }) => {
 	const phone = await openPhone({ sampleData: 'year' });
-	const tile = phone.page.getByRole('button', { name: 'Add 250 ml to Water' });
-	await tile.click();
+	await pressButton(phone.page, 'Add 250 ml to Water');
 	await expect(phone.page.getByRole('button', { name: 'Undo' })).toBeVisible();
 
 	await phone.restartApp();
 
-	await expect(tile).toContainText('750 ml');
+	await expect(phone.page.getByRole('button', { name: 'Water 3 entries 750 ml' })).toBeVisible();
 	await expectAccessible(phone.page);
 });
 

@@ -13,8 +13,7 @@ test('lists entries newest first, under their day', async () => {
 
 	await renderApp(device);
 
-	// The first match is the topic's tile.
-	const rows = screen.getAllByText(/^(Today|Yesterday|1\d g)$/).slice(1);
+	const rows = screen.getAllByText(/^(Today|Yesterday|1\d g)$/);
 	['Today', '18 g', 'Yesterday', '17 g'].forEach((text, index) =>
 		expect(rows[index]).toHaveTextContent(text),
 	);

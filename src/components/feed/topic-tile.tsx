@@ -80,6 +80,49 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 
 	return (
 		<Card className="rounded-[20px]" style={{ width }}>
+			<View aria-hidden className="py-3" style={{ paddingHorizontal: padding }}>
+				<View className="mb-1 flex-row flex-wrap items-center justify-between gap-y-1">
+					{progress ? (
+						<TargetRing topic={topic} fraction={progress.fraction} size={iconSize} />
+					) : (
+						<TileIcon topic={topic} size={iconSize} />
+					)}
+					{increment ? (
+						<View
+							className="rounded-full bg-default py-1"
+							style={{ paddingHorizontal: padding - 4 }}
+						>
+							<Text
+								variant="smallLabel"
+								className="text-xs"
+								maxFontSizeMultiplier={1.5}
+							>
+								{increment.text.startsWith('-')
+									? increment.text
+									: `+${increment.text}`}
+							</Text>
+						</View>
+					) : (
+						<Icon icon={Plus} size={18} tone="muted" />
+					)}
+				</View>
+				<StatusFigure status={status} maxWidth={width - 2 * padding} />
+				<Text variant="smallLabel" numberOfLines={2} className="text-xs">
+					{topic.name}
+				</Text>
+				<Text variant="caption" tone="muted" numberOfLines={2}>
+					{status.caption}
+				</Text>
+				{partnerNames !== undefined && (
+					<View className="flex-row items-center gap-1">
+						<Icon icon={UsersRound} size={12} tone="muted" />
+						<Text variant="caption" tone="muted" numberOfLines={2} className="shrink">
+							{`To ${partnerNames}`}
+						</Text>
+					</View>
+				)}
+			</View>
+			{/* Covers the content, which a screen reader gets as its label and value. */}
 			<Touchable
 				aria-label={
 					increment
@@ -95,60 +138,8 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 					increment ? addOneTapEntry : () => router.push(`/entry/new?topicId=${topic.id}`)
 				}
 				onLongPress={() => onLongPress()}
-				className="grow"
-			>
-				<View className="py-3" style={{ paddingHorizontal: padding }}>
-					<View className="mb-1 flex-row flex-wrap items-center justify-between gap-y-1">
-						{progress ? (
-							<TargetRing
-								topic={topic}
-								fraction={progress.fraction}
-								size={iconSize}
-							/>
-						) : (
-							<TileIcon topic={topic} size={iconSize} />
-						)}
-						{increment ? (
-							<View
-								className="rounded-full bg-default py-1"
-								style={{ paddingHorizontal: padding - 4 }}
-							>
-								<Text
-									variant="smallLabel"
-									className="text-xs"
-									maxFontSizeMultiplier={1.5}
-								>
-									{increment.text.startsWith('-')
-										? increment.text
-										: `+${increment.text}`}
-								</Text>
-							</View>
-						) : (
-							<Icon icon={Plus} size={18} tone="muted" />
-						)}
-					</View>
-					<StatusFigure status={status} maxWidth={width - 2 * padding} />
-					<Text variant="smallLabel" numberOfLines={2} className="text-xs">
-						{topic.name}
-					</Text>
-					<Text variant="caption" tone="muted" numberOfLines={2}>
-						{status.caption}
-					</Text>
-					{partnerNames !== undefined && (
-						<View className="flex-row items-center gap-1">
-							<Icon icon={UsersRound} size={12} tone="muted" />
-							<Text
-								variant="caption"
-								tone="muted"
-								numberOfLines={2}
-								className="shrink"
-							>
-								{`To ${partnerNames}`}
-							</Text>
-						</View>
-					)}
-				</View>
-			</Touchable>
+				className="absolute inset-0 active:bg-default"
+			/>
 		</Card>
 	);
 }

@@ -59,6 +59,8 @@ export function commitPendingEntry(
 			const entry = transaction.findRow('pendingEntries', id);
 			if (!entry) return undefined;
 			transaction.removeRow('pendingEntries', id);
+			// A salvage can bring back the pending row of a committed entry.
+			if (transaction.findRow('entries', id)) return undefined;
 			return transaction.findRow('topics', entry.topicId) && putOwnEntry(transaction, entry);
 		},
 		{ allowsPartialLoad: grants.length === 0 },
