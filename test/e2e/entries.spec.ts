@@ -134,6 +134,7 @@ for (const { behavior, fieldName, typedText, expectedText } of [
 		await page
 			.getByText(fieldName, { exact: true })
 			.filter({ visible: true })
+			.last()
 			.locator('..')
 			.click();
 		await page.keyboard.type(typedText);

@@ -15,6 +15,11 @@ test('several entries from one note', async ({ openPhone }) => {
 
 	await pressButton(page, 'Keep as one entry');
 	await captureScreen(page, 'write-kept-as-one');
+
+	await page.getByRole('button', { name: /^Split into/ }).click();
+	await page.getByRole('button', { name: /^Save \d entries/ }).click();
+	await expect(page.getByRole('button', { name: 'View', exact: true })).toBeVisible();
+	await captureScreen(page, 'write-saved-entries');
 });
 
 test('dated entries with a slip', async ({ openPhone }) => {
@@ -33,6 +38,9 @@ test('a question, a time and kept values', async ({ openPhone }) => {
 
 	await expect(page.getByText('What is 9?')).toBeVisible();
 	await captureScreen(page, 'write-question');
+
+	await page.getByRole('button', { name: /^Bean .*kept from last time/ }).click();
+	await captureScreen(page, 'write-kept-value');
 });
 
 test('a detected topic with a partner', async ({ openPhone }) => {
