@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -7,6 +8,7 @@ import { getDestinationKey, type Person } from '@/domain/sharing/destination';
 import { useContact } from '@/hooks/messages/use-contact';
 
 export default function ConversationRoute(): ReactNode {
+const { t } = useLingui();
 	const { publicKey = '', communityId } = useLocalSearchParams<{
 		publicKey?: string;
 		communityId?: string;
@@ -16,6 +18,6 @@ export default function ConversationRoute(): ReactNode {
 		: { kind: 'peer', publicKey };
 	const contact = useContact(person);
 
-	if (!contact) return <NotFoundScreen title="Conversation not found" />;
+	if (!contact) return <NotFoundScreen title={t`Conversation not found`} />;
 	return <ConversationScreen key={getDestinationKey(person)} contact={contact} />;
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
@@ -12,20 +13,21 @@ import { formatErrorStack } from '@/domain/error-record';
 import { useErrorRecords } from '@/hooks/use-error-records';
 
 export default function ErrorLogScreen(): ReactNode {
+const { t } = useLingui();
 	const records = useErrorRecords();
 	return (
 		<Screen>
 			<TopBar />
 			<ScrollBody footer={Boolean(records?.length) && <CopyErrorLogButton />}>
 				<PageTitle
-					title="Error log"
-					subtitle="What went wrong inside Tare, without your notes, values or names. It stays on this phone unless you copy it."
+					title={t`Error log`}
+					subtitle={t`What went wrong inside Tare, without your notes, values or names. It stays on this phone unless you copy it.`}
 				/>
 				{records?.length === 0 && (
 					<StateMessage
 						icon={CircleCheck}
-						title="No errors"
-						description="If something goes wrong, you can copy the details from here."
+						title={t`No errors`}
+						description={t`If something goes wrong, you can copy the details from here.`}
 					/>
 				)}
 				{records?.map((record) => (

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -16,7 +17,8 @@ interface ViewfinderProps {
 }
 
 function Viewfinder({ onCapture, onError }: ViewfinderProps): ReactNode {
-	const { PhotoCamera } = useAdapters().camera;
+const { t } = useLingui();
+	const { camera, errorLog } = useAdapters(); const { PhotoCamera } = camera;
 	const cameraRef = useRef<PhotoCameraHandle>(null);
 	const [isReady, setIsReady] = useState(false);
 	const [isCapturing, setIsCapturing] = useState(false);
@@ -24,7 +26,7 @@ function Viewfinder({ onCapture, onError }: ViewfinderProps): ReactNode {
 
 	function takePhoto(): void {
 		setIsCapturing(true);
-		cameraRef.current?.takePhoto().then(onCapture, onError);
+		cameraRef.current?.takePhoto().then(onCapture, (error: unknown) => { errorLog.logError(error); onError(); });
 	}
 
 	return (
@@ -33,7 +35,7 @@ function Viewfinder({ onCapture, onError }: ViewfinderProps): ReactNode {
 				<PhotoCamera ref={cameraRef} onReady={() => setIsReady(true)} onError={onError} />
 			</View>
 			<Touchable
-				aria-label="Take photo"
+				aria-label={t`Take photo`}
 				disabled={isDisabled}
 				onPress={takePhoto}
 				className={cn(
@@ -53,9 +55,10 @@ interface PhotoCaptureProps extends Pick<ViewfinderProps, 'onCapture'> {
 
 /** Covers the current screen with the camera for as long as it is mounted. */
 export function PhotoCapture({ onCapture, onClose }: PhotoCaptureProps): ReactNode {
+const { t } = useLingui();
 	return (
-		<ModalScreen title="Camera" onClose={onClose}>
-			<CameraGate purpose="take a photo">
+		<ModalScreen title={t`Camera`} onClose={onClose}>
+			<CameraGate deniedDescription={t`Allow camera access in your phone’s settings to take a photo.`}>
 				{(onError) => <Viewfinder onCapture={onCapture} onError={onError} />}
 			</CameraGate>
 		</ModalScreen>

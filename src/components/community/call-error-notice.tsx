@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/notice';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeCallError } from './describe-call-error';
 
@@ -10,10 +11,11 @@ interface CallErrorNoticeProps {
 }
 
 export function CallErrorNotice({ error }: CallErrorNoticeProps): ReactNode {
+const formatter = useFormatter();
 	if (!error) return null;
 	return (
 		<Notice icon={CircleAlert} isError>
-			{describeCallError(error)}
+			{describeCallError(formatter, error)}
 		</Notice>
 	);
 }

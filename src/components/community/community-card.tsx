@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -17,6 +19,7 @@ import { useUnreadReplies } from '@/hooks/community/use-unread-replies';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { ConnectionSummary } from './connection-summary';
+import { describeNewReplyCount } from './count-text';
 import { MemberAvatars } from './members/member-avatars';
 
 interface CommunityCardProps {
@@ -24,12 +27,13 @@ interface CommunityCardProps {
 }
 
 export function CommunityCard({ community }: CommunityCardProps): ReactNode {
+const { t } = useLingui();
 	const { id: communityId, name, description } = community;
 	const formatter = useFormatter();
 	const requestCount = useDataRequests(communityId).filter(
 		({ state, isOwn }) => state === 'open' && !isOwn,
 	).length;
-	const replyCount = listCommunityRows(useUnreadReplies(), communityId).length;
+	const count = formatter.formatNumber(requestCount); const replyCount = listCommunityRows(useUnreadReplies(), communityId).length;
 
 	return (
 		<ListGroup>
@@ -56,14 +60,16 @@ export function CommunityCard({ community }: CommunityCardProps): ReactNode {
 			{replyCount > 0 && (
 				<ListRow
 					icon={MessageCircle}
-					title={formatter.formatCount(replyCount, 'new reply', 'new replies')}
+					title={describeNewReplyCount(formatter, replyCount)}
 					onPress={() => router.push(getCommunityHref(communityId, 'posts'))}
 				/>
 			)}
 			{requestCount > 0 && (
 				<ListRow
 					icon={Inbox}
-					title={formatter.formatCount(requestCount, 'open request', 'open requests')}
+					title={t`${plural(requestCount, {
+ one: `${count} open request`,
+ other: `${count} open requests` })}`}
 					onPress={() => router.push(getCommunityHref(communityId, 'requests'))}
 				/>
 			)}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Image from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
 import Server from 'lucide-react-native/icons/server';
@@ -21,6 +22,7 @@ interface CommunityFactsProps {
 
 /** A service's host, description and notices, below the title of a sheet. */
 export function CommunityFacts({ origin, details, children }: CommunityFactsProps): ReactNode {
+const { t } = useLingui();
 	return (
 		<>
 			<View className="-mx-1 -mt-3">
@@ -32,13 +34,13 @@ export function CommunityFacts({ origin, details, children }: CommunityFactsProp
 			<SeparatedList>
 				<ListRow
 					icon={Image}
-					title="Photos travel by link"
+					title={t`Photos travel by link`}
 					description={describeMediaNotice(details.mediaNotice)}
 				/>
 				<ListRow
 					icon={Server}
-					title="Run by its organiser"
-					description="It keeps your name and what you post there."
+					title={t`Run by its organiser`}
+					description={t`It keeps your name and what you post there.`}
 				/>
 				{children}
 			</SeparatedList>

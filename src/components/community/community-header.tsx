@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { type ReactNode, useState } from 'react';
@@ -24,6 +25,7 @@ interface CommunityHeaderProps {
 
 /** It does not scroll, so its text grows less than the content's with the phone's text size. */
 export function CommunityHeader({ community }: CommunityHeaderProps): ReactNode {
+const { t } = useLingui();
 	const { id: communityId, name } = community;
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const isNameLong = name.length > MAX_LARGE_NAME_LENGTH;
@@ -33,14 +35,12 @@ export function CommunityHeader({ community }: CommunityHeaderProps): ReactNode 
 			<Touchable className="py-0.5" onPress={() => router.push(getMembersHref(communityId))}>
 				<View className="min-h-10 flex-row items-center gap-1.5 rounded-full bg-surface pr-3 pl-1.5 shadow-surface">
 					<MemberAvatars communityId={communityId} />
-					<Text variant="smallLabel" maxFontSizeMultiplier={1.3}>
-						Members
-					</Text>
+					<Text variant="smallLabel" maxFontSizeMultiplier={1.3}>{t`Members`}</Text>
 				</View>
 			</Touchable>
 			<IconButton
 				icon={EllipsisVertical}
-				accessibilityLabel="Community options"
+				accessibilityLabel={t`Community options`}
 				onPress={() => setIsMenuOpen(true)}
 			/>
 		</>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,12 +14,6 @@ import { PostsSection } from './posts/posts-section';
 import { RequestsSection } from './requests/requests-section';
 import { TopicsSection } from './topics/topics-section';
 
-const SEGMENTS: readonly Segment<CommunitySection>[] = [
-	{ value: 'posts', label: 'Posts' },
-	{ value: 'topics', label: 'Topics' },
-	{ value: 'compare', label: 'Compare' },
-	{ value: 'requests', label: 'Requests' },
-];
 
 function showSection(section: CommunitySection): void {
 	router.setParams({ section });
@@ -35,16 +30,23 @@ interface CommunityHomeProps {
 }
 
 export function CommunityHome({ community, sectionName }: CommunityHomeProps): ReactNode {
+const { t } = useLingui();
 	const { id: communityId } = community;
-	const section = SEGMENTS.find(({ value }) => value === sectionName)?.value ?? 'posts';
+const segments: readonly Segment<CommunitySection>[] = [
+	{ value: 'posts', label: t`Posts` },
+	{ value: 'topics', label: t`Topics` },
+	{ value: 'compare', label: t`Compare` },
+	{ value: 'requests', label: t`Requests` },
+];
+	const section = segments.find(({ value }) => value === sectionName)?.value ?? 'posts';
 
 	return (
 		<Screen>
 			<CommunityHeader community={community} />
 			<View className="px-4 pt-3 pb-2">
 				<SegmentedControl
-					accessibilityLabel="Section"
-					segments={SEGMENTS}
+					accessibilityLabel={t`Section`}
+					segments={segments}
 					selectedValue={section}
 					onSelect={showSection}
 				/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -15,16 +16,17 @@ function openJoinScreen(): void {
 
 /** The joined communities. Its parent is a padded scroll view. */
 export function CommunityList(): ReactNode {
+const { t } = useLingui();
 	const communities = useCommunities();
 
 	if (communities.length === 0) {
 		return (
 			<StateMessage
 				icon={Globe}
-				title="No communities yet"
-				description="Each community runs its own small service. Ask its organiser for an invitation."
+				title={t`No communities yet`}
+				description={t`Each community runs its own small service. Ask its organiser for an invitation.`}
 			>
-				<Button isCompact label="Join a community" onPress={openJoinScreen} />
+				<Button isCompact label={t`Join a community`} onPress={openJoinScreen} />
 			</StateMessage>
 		);
 	}
@@ -36,7 +38,7 @@ export function CommunityList(): ReactNode {
 			<Button
 				variant="secondary"
 				icon={QrCode}
-				label="Join a community"
+				label={t`Join a community`}
 				onPress={openJoinScreen}
 			/>
 		</>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -17,40 +18,42 @@ import { leaveCommunity } from '@/services/community/membership-service';
 
 import { CommunityFacts } from './community-facts';
 
-const LEAVE_DESCRIPTION =
-	'Its posts, requests and answers leave this phone, and anything waiting to send is cancelled. Copies you already sent remain with the community. You’ll need an invitation to come back.';
-const DELAYED_LEAVE_NOTE =
-	'Its service can’t be reached now. Tare keeps trying to tell it that you left, and sends it nothing else.';
 
 interface CommunityMenuProps extends SheetControlProps {
 	readonly community: Community;
 }
 
 export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps): ReactNode {
+const { t } = useLingui();
 	const services = useServices();
 	const showDialog = useShowDialog();
 	const showBanner = useBanner();
 	const { state } = useConnectionStatus(community.id);
 	const isOffline = state === 'unreachable' || state === 'connecting';
 	const [isAboutOpen, setIsAboutOpen] = useState(false);
+const leaveDescription =
+	t`Its posts, requests and answers leave this phone, and anything waiting to send is cancelled. Copies you already sent remain with the community. You’ll need an invitation to come back.`;
+const delayedLeaveNote =
+	t`Its service can’t be reached now. Tare keeps trying to tell it that you left, and sends it nothing else.`;
 
 	const leaveAction = useAsyncAction(async () => {
 		const isConfirmed = await showDialog({
-			title: 'Leave this community?',
+			title: t`Leave this community?`,
 			description: isOffline
-				? `${LEAVE_DESCRIPTION}\n\n${DELAYED_LEAVE_NOTE}`
-				: LEAVE_DESCRIPTION,
-			confirmLabel: 'Leave',
+				? `${leaveDescription}\n\n${delayedLeaveNote}`
+				: leaveDescription,
+			confirmLabel: t`Leave`,
 			isDestructive: true,
 		});
 		if (!isConfirmed) return;
 		navigateBack();
 		const isServiceNotified = await leaveCommunity(services, community.id);
+const communityName = community.name;
 		showBanner({
-			title: `You left ${community.name}`,
-			description: isServiceNotified ? undefined : DELAYED_LEAVE_NOTE,
+			title: t`You left ${communityName}`,
+			description: isServiceNotified ? undefined : delayedLeaveNote,
 		});
-	}, 'Couldn’t leave the community');
+	}, t`Couldn’t leave the community`);
 
 	return (
 		<>
@@ -59,12 +62,12 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 				title={community.name}
 				items={[
 					{
-						title: 'About this service',
+						title: t`About this service`,
 						icon: Info,
 						onPress: () => setIsAboutOpen(true),
 					},
 					{
-						title: 'Leave community',
+						title: t`Leave community`,
 						icon: LogOut,
 						isDestructive: true,
 						onPress: leaveAction.run,
@@ -79,8 +82,8 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 				<CommunityFacts origin={community.id} details={community}>
 					<ListRow
 						icon={ShieldCheck}
-						title="Messages and answers are private"
-						description="The service sees who wrote to whom, never what."
+						title={t`Messages and answers are private`}
+						description={t`The service sees who wrote to whom, never what.`}
 					/>
 				</CommunityFacts>
 			</Sheet>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -12,10 +13,11 @@ interface CommunityRouteProps {
 
 /** Renders `children` for the route's `communityId` parameter, after the full load. */
 export function CommunityRoute({ children }: CommunityRouteProps): ReactNode {
+const { t } = useLingui();
 	const community = useCommunity(useLocalSearchParams<{ communityId?: string }>().communityId);
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	if (!community || !isFullyLoaded) {
-		return <NotFoundScreen title="Community not found" description="You may have left it." />;
+		return <NotFoundScreen title={t`Community not found`} description={t`You may have left it.`} />;
 	}
 	return children(community);
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
@@ -11,7 +12,10 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { useConnectionStatus } from '@/hooks/community/use-community';
 import { useServices } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+
+import { describeRefusal } from './describe-refusal';
 
 interface ConnectionNoticeProps {
 	readonly communityId: string;
@@ -19,20 +23,22 @@ interface ConnectionNoticeProps {
 
 /** Says what a lost connection means, and offers the next step. Renders nothing otherwise. */
 export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactNode {
+const { t } = useLingui();
+const formatter = useFormatter();
 	const { communities } = useServices();
 	const status = useConnectionStatus(communityId);
 	const hasLargeText = useHasLargeText();
 
-	if (status.state === 'refused') {
+	if (status.state === 'refused') { const refusalSentence = describeRefusal(formatter, status);
 		return (
 			<Card className="my-1.5 gap-2 p-3">
 				<Notice icon={UserRoundX} isError>
-					{`${status.reason} What’s saved here stays. To join again, ask for a new invitation.`}
+					{t`${refusalSentence} What’s saved here stays. To join again, ask for a new invitation.`}
 				</Notice>
 				<Button
 					variant="secondary"
 					isCompact
-					label="Use an invitation"
+					label={t`Use an invitation`}
 					onPress={() => router.push('/join')}
 				/>
 			</Card>
@@ -42,17 +48,15 @@ export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactN
 		<Button
 			variant="secondary"
 			isCompact
-			label="Try again"
-			accessibilityLabel="Try again to connect"
+			label={t`Try again`}
+			accessibilityLabel={t`Try again to connect`}
 			onPress={() => communities.reconnect()}
 		/>
 	);
 	if (status.state === 'write-failed') {
 		return (
 			<Card className="my-1.5 gap-2 p-3">
-				<Notice icon={HardDrive} isError>
-					New posts and messages wait with the community. Check this phone’s free space.
-				</Notice>
+				<Notice icon={HardDrive} isError>{t`New posts and messages wait with the community. The error log, under About, has the details.`}</Notice>
 				{retryButton}
 			</Card>
 		);
@@ -61,7 +65,7 @@ export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactN
 	return (
 		<Card className={cn('my-1.5 gap-2 p-3', !hasLargeText && 'flex-row items-center')}>
 			<View className={cn(!hasLargeText && 'flex-1')}>
-				<Notice icon={CloudOff}>Anything you send waits on this phone.</Notice>
+				<Notice icon={CloudOff}>{t`Anything you send waits on this phone.`}</Notice>
 			</View>
 			{retryButton}
 		</Card>

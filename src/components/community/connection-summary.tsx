@@ -1,9 +1,13 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { Text } from '@/components/ui/text';
 import type { ConnectionStatus } from '@/domain/community/community';
+import type { Formatter } from '@/domain/format/formatter';
 import {
 	useActiveMembers,
 	useConnectionStatus,
@@ -12,16 +16,18 @@ import {
 import { useFormatter } from '@/hooks/use-formatter';
 import type { DownloadProgress } from '@/services/community/download-tracker';
 
-const STATE_LABELS: Readonly<Record<ConnectionStatus['state'], string>> = {
-	connecting: 'Connecting…',
-	connected: 'Connected',
-	unreachable: 'Unreachable',
-	'write-failed': 'Can’t save on this phone',
-	refused: 'No longer a member',
+import { describeMemberCount } from './count-text';
+
+const STATE_LABELS: Readonly<Record<ConnectionStatus['state'], MessageDescriptor>> = {
+	connecting: msg`Connecting…`,
+	connected: msg`Connected`,
+	unreachable: msg`Unreachable`,
+	'write-failed': msg`Can’t save on this phone`,
+	refused: msg`No longer a member`,
 };
 
-function describeDownload({ fraction }: DownloadProgress): string {
-	return fraction === undefined ? 'Receiving…' : `Receiving… ${Math.floor(fraction * 100)}%`;
+function describeDownload({ translate }: Formatter, { fraction }: DownloadProgress): string {
+	if (fraction === undefined) return translate(msg`Receiving…`); const percentage = Math.floor(fraction * 100); return translate(msg`Receiving… ${percentage}%`);
 }
 
 interface ConnectionSummaryProps {
@@ -30,12 +36,14 @@ interface ConnectionSummaryProps {
 
 /** Shows, for example, "Connected · 48 members". */
 export function ConnectionSummary({ communityId }: ConnectionSummaryProps): ReactNode {
+const { t } = useLingui();
+const formatter = useFormatter();
 	const { state } = useConnectionStatus(communityId);
 	const memberCount = useActiveMembers(communityId).length;
-	const countText = useFormatter().formatCount(memberCount, 'member', 'members');
+	const countText = describeMemberCount(formatter, memberCount);
 	const hasCount = memberCount > 0 && state !== 'refused' && state !== 'write-failed';
 	const download = useDownloadProgress(communityId);
-	const stateText = hasCount ? `${STATE_LABELS[state]} · ${countText}` : STATE_LABELS[state];
+	const stateLabel = t(STATE_LABELS[state]); const stateText = hasCount ? `${stateLabel} · ${countText}` : stateLabel;
 
 	return (
 		<View className="shrink flex-row items-center gap-1.5">
@@ -52,7 +60,7 @@ export function ConnectionSummary({ communityId }: ConnectionSummaryProps): Reac
 				accessibilityLiveRegion={download ? 'none' : 'polite'}
 				className="shrink"
 			>
-				{download ? describeDownload(download) : stateText}
+				{download ? describeDownload(formatter, download) : stateText}
 			</Text>
 		</View>
 	);

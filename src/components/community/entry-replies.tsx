@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/section';
@@ -16,6 +17,7 @@ interface EntryRepliesProps {
 
 /** One thread per community that has `entry` as a post; nothing for any other entry. */
 export function EntryReplies({ entry }: EntryRepliesProps): ReactNode {
+const { t } = useLingui();
 	const post = useReceivedPost(entry);
 	const communityIds = usePostedCommunityIds(entry);
 	const ownKey = useOwnKey();
@@ -23,7 +25,7 @@ export function EntryReplies({ entry }: EntryRepliesProps): ReactNode {
 	if (post) {
 		return (
 			<>
-				<Section title="Posted by">
+				<Section title={t`Posted by`}>
 					<ListGroup>
 						<AuthorRow record={post} />
 					</ListGroup>

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { ListCell } from '@/components/ui/list-cell';
 import { LoadingMessage } from '@/components/ui/state-message';
 import { useConnectionStatus } from '@/hooks/community/use-community';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { ConnectionNotice } from './connection-notice';
 import { useDeferredRows } from './use-deferred-rows';
@@ -39,16 +42,17 @@ export function SectionList<Row>({
 	onAction,
 	...listProps
 }: SectionListProps<Row>): ReactNode {
+const { t } = useLingui();
 	const insets = useSafeAreaInsets();
 	const { state } = useConnectionStatus(communityId);
 	const listRef = useRef<FlashListRef<Row>>(null);
-	const { shownRows, deferredRowCount, handleScroll } = useDeferredRows(rows, getKey);
+	const { shownRows, deferredRowCount, handleScroll } = useDeferredRows(rows, getKey); const count = useFormatter().formatNumber(deferredRowCount);
 
 	if (rows.length === 0) {
 		return (
 			<ScrollBody>
 				<ConnectionNotice communityId={communityId} />
-				{state === 'connecting' ? <LoadingMessage label="Loading…" /> : emptyState}
+				{state === 'connecting' ? <LoadingMessage label={t`Loading…`} /> : emptyState}
 			</ScrollBody>
 		);
 	}
@@ -74,7 +78,9 @@ export function SectionList<Row>({
 					<Button
 						isCompact
 						icon={ArrowUp}
-						label={`${deferredRowCount} new`}
+						label={t`${plural(deferredRowCount, {
+ one: `${count} new`,
+ other: `${count} new` })}`}
 						onPress={() => listRef.current?.scrollToTop({ animated: true })}
 					/>
 				</View>

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,24 +13,27 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { retryItem } from '@/services/outbox/outbox-service';
 
+const LABELS_BY_KIND = {
+ post: { retry: msg`Send post again`, cancel: msg`Cancel post`, cancelFailure: msg`Couldn’t cancel the post` }, reply: { retry: msg`Send reply again`, cancel: msg`Cancel reply`, cancelFailure: msg`Couldn’t cancel the reply` }, request: { retry: msg`Send request again`, cancel: msg`Cancel request`, cancelFailure: msg`Couldn’t cancel the request` }, answer: { retry: msg`Send answer again`, cancel: msg`Cancel answer`, cancelFailure: msg`Couldn’t cancel the answer` } };
+
 interface UnsentItemControlsProps {
 	readonly item: OutboxItem;
-	/** Completes the buttons' accessibility labels, such as "reply". */
-	readonly noun: string;
+	readonly kind: keyof typeof LABELS_BY_KIND;
 	readonly onCancel: () => Promise<void>;
 }
 
 /** The state of a queued or failed record, with Cancel, and "Send again" after a failure. */
-export function UnsentItemControls({ item, noun, onCancel }: UnsentItemControlsProps): ReactNode {
+export function UnsentItemControls({ item, kind, onCancel }: UnsentItemControlsProps): ReactNode {
+const { t } = useLingui();
 	const services = useServices();
 	const showDialog = useShowDialog();
-	const retryAction = useAsyncAction(
+	const labels = LABELS_BY_KIND[kind]; const retryAction = useAsyncAction(
 		() => retryItem(services, item.id),
-		'Couldn’t send it again',
+		t`Couldn’t send it again`,
 	);
 	const cancelAction = useAsyncAction(async () => {
 		if (await showDialog(CANCEL_SEND_DIALOG)) await onCancel();
-	}, `Couldn’t cancel the ${noun}`);
+	}, t(labels.cancelFailure));
 	return (
 		<View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
 			<UnsentStatus item={item} />
@@ -36,14 +41,14 @@ export function UnsentItemControls({ item, noun, onCancel }: UnsentItemControlsP
 				{item.failure && (
 					<Pill
 						icon={RotateCw}
-						label="Send again"
-						accessibilityLabel={`Send ${noun} again`}
+						label={t`Send again`}
+						accessibilityLabel={t(labels.retry)}
 						onPress={retryAction.run}
 					/>
 				)}
 				<Pill
-					label="Cancel"
-					accessibilityLabel={`Cancel ${noun}`}
+					label={t`Cancel`}
+					accessibilityLabel={t(labels.cancel)}
 					onPress={cancelAction.run}
 				/>
 			</View>

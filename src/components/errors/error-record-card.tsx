@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
@@ -10,15 +12,18 @@ interface ErrorRecordCardProps {
 }
 
 export function ErrorRecordCard({ record }: ErrorRecordCardProps): ReactNode {
+const { t } = useLingui();
 	const formatter = useFormatter();
 	const { loggedAt, occurrenceCount, errors } = record;
 	const date = formatter.formatDate(loggedAt, 'dayMonthYear');
-	const time = formatter.formatTime(loggedAt);
+	const time = formatter.formatTime(loggedAt); const count = formatter.formatNumber(occurrenceCount);
 	return (
 		<Card className="gap-1 p-4">
-			<Text variant="label">{`${date} at ${time}`}</Text>
+			<Text variant="label">{t`${date} at ${time}`}</Text>
 			{occurrenceCount > 1 && (
-				<Text variant="small">{`This has happened ${occurrenceCount} times.`}</Text>
+				<Text variant="small">{t`${plural(occurrenceCount, {
+ one: `This has happened ${count} time.`,
+ other: `This has happened ${count} times.` })}`}</Text>
 			)}
 			<Text selectable variant="caption" tone="muted">
 				{formatErrorStack(errors)}

@@ -1,4 +1,5 @@
 import { I18nProvider } from '@lingui/react';
+import { useLingui } from '@lingui/react/macro';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { HeroUINativeProvider } from 'heroui-native/provider';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -18,16 +19,17 @@ import { createI18n } from '@/i18n/create-i18n';
 import { CopyErrorLogButton } from './copy-error-log-button';
 
 function ErrorMessage({ error, retry }: Readonly<ErrorBoundaryProps>): ReactNode {
+const { t } = useLingui();
 	const { errorLog } = useAdapters();
 	useEffect(() => errorLog.logError(error), [errorLog, error]);
 	return (
 		<ScrollBody>
 			<StateMessage
 				icon={TriangleAlert}
-				title="This screen stopped working"
-				description="What you’ve saved is safe. If it happens again, the error log helps to find out why."
+				title={t`This screen stopped working`}
+				description={t`What you’ve saved is safe. If it happens again, the error log helps to find out why.`}
 			>
-				<Button label="Try again" onPress={() => void retry()} />
+				<Button label={t`Try again`} onPress={() => void retry()} />
 				<CopyErrorLogButton variant="secondary" />
 			</StateMessage>
 		</ScrollBody>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/text';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import type { AppLock } from '@/services/app/app-lock';
 
-const UNLOCK_PROMPT = 'Unlock Tare';
 const BANNER_HEIGHT_FRACTION = 0.4;
 
 interface LockScreenProps {
@@ -19,13 +19,15 @@ interface LockScreenProps {
 }
 
 export function LockScreen({ appLock }: LockScreenProps): ReactNode {
+const { t } = useLingui();
 	const { height: windowHeight } = useWindowDimensions();
 	const shouldPrompt = useStore(appLock.store, (state) => state.shouldPrompt);
 	useHardwareBack(() => BackHandler.exitApp());
+const unlockPrompt = t`Unlock Tare`;
 
 	useEffect(() => {
-		if (shouldPrompt) void appLock.requestUnlock(UNLOCK_PROMPT);
-	}, [appLock, shouldPrompt]);
+		if (shouldPrompt) void appLock.requestUnlock(unlockPrompt);
+	}, [appLock, shouldPrompt, unlockPrompt]);
 
 	// A reminder can open the entry editor, which focuses its note, behind this screen.
 	useEffect(() => {
@@ -43,18 +45,14 @@ export function LockScreen({ appLock }: LockScreenProps): ReactNode {
 				footer={
 					<Button
 						icon={LockKeyholeOpen}
-						label="Unlock"
-						onPress={() => void appLock.requestUnlock(UNLOCK_PROMPT)}
+						label={t`Unlock`}
+						onPress={() => void appLock.requestUnlock(unlockPrompt)}
 					/>
 				}
 			>
 				<View className="grow justify-center gap-2 px-1 pt-6">
-					<Text role="heading" variant="pageTitle">
-						Tare is locked
-					</Text>
-					<Text tone="muted">
-						Use your fingerprint, face or PIN to open your journal.
-					</Text>
+					<Text role="heading" variant="pageTitle">{t`Tare is locked`}</Text>
+					<Text tone="muted">{t`Use your fingerprint, face or PIN to open your journal.`}</Text>
 				</View>
 			</ScrollBody>
 		</Screen>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
@@ -33,6 +34,7 @@ export function AttachedEntry({
 	person,
 	currentTime,
 }: AttachedEntryProps): ReactNode {
+const { t } = useLingui();
 	const formatter = useFormatter();
 	const entry = useJournal((state) => state.entries.get(entryId));
 	const topic = useJournal((state) => entry && findEntryTopic(state, entry));
@@ -40,7 +42,7 @@ export function AttachedEntry({
 	if (!entry || !topic) {
 		return (
 			<View className="rounded-[20px] border border-border p-3">
-				<Notice icon={FileX}>This entry is no longer on this phone.</Notice>
+				<Notice icon={FileX}>{t`This entry is no longer on this phone.`}</Notice>
 			</View>
 		);
 	}
@@ -53,7 +55,7 @@ export function AttachedEntry({
 				<ListRow
 					leading={<TopicIcon topic={topic} />}
 					title={`${topic.name} · ${dateText}`}
-					description="No longer shared"
+					description={t`No longer shared`}
 					onPress={() => router.push(`/entry/${entryId}`)}
 				/>
 			</ListGroup>

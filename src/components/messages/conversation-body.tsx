@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
@@ -11,8 +13,8 @@ import { useJournal } from '@/hooks/use-journal';
 import { MessageList } from './message-list';
 
 const PRIVACY_TEXTS = {
-	peer: 'What you send goes straight to their phone when you’re on the same Wi-Fi.',
-	member: 'Only the two of you can read what you send. The community’s service sees who wrote to whom, never what.',
+	peer: msg`What you send goes straight to their phone when you’re on the same Wi-Fi.`,
+	member: msg`Only the two of you can read what you send. The community’s service sees who wrote to whom, never what.`,
 };
 
 interface ConversationBodyProps {
@@ -20,17 +22,18 @@ interface ConversationBodyProps {
 }
 
 export function ConversationBody({ contact }: ConversationBodyProps): ReactNode {
+const { t } = useLingui();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	const messages = useMessages(getDestinationKey(contact.person));
 
-	if (!isFullyLoaded) return <LoadingMessage label="Loading messages…" />;
+	if (!isFullyLoaded) return <LoadingMessage label={t`Loading messages…`} />;
 	if (messages.length > 0) return <MessageList contact={contact} messages={messages} />;
 	return (
 		<ScrollView className="flex-1" contentContainerClassName="grow">
 			<StateMessage
 				icon={MessageCircle}
-				title="No messages yet"
-				description={PRIVACY_TEXTS[contact.person.kind]}
+				title={t`No messages yet`}
+				description={t(PRIVACY_TEXTS[contact.person.kind])}
 			/>
 		</ScrollView>
 	);

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -23,24 +24,25 @@ interface ConversationHeaderProps {
 }
 
 export function ConversationHeader({ contact }: ConversationHeaderProps): ReactNode {
+const { t } = useLingui();
 	const { person, name, detailsHref } = contact;
 	const services = useServices();
 	const confirmOwner = useConfirmOwner();
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const deleteAction = useAsyncAction(async () => {
 		const isConfirmed = await confirmOwner({
-			title: 'Delete this conversation?',
-			description: `Its messages are erased from this phone, and unsent messages and entries are cancelled. Entries stay in your Feed. ${name} keeps what has arrived, and still gets your edits to it.`,
-			confirmLabel: 'Delete',
+			title: t`Delete this conversation?`,
+			description: t`Its messages are erased from this phone, and unsent messages and entries are cancelled. Entries stay in your Feed. ${name} keeps what has arrived, and still gets your edits to it.`,
+			confirmLabel: t`Delete`,
 			isDestructive: true,
 		});
 		if (!isConfirmed) return;
 		await deleteConversation(services, getDestinationKey(person));
 		navigateBack();
-	}, 'Couldn’t delete the conversation');
+	}, t`Couldn’t delete the conversation`);
 
 	const deleteItem: MenuItem = {
-		title: 'Delete conversation',
+		title: t`Delete conversation`,
 		icon: Trash,
 		isDestructive: true,
 		onPress: deleteAction.run,
@@ -48,7 +50,7 @@ export function ConversationHeader({ contact }: ConversationHeaderProps): ReactN
 	const memberItems: MenuItem[] = detailsHref
 		? [
 				{
-					title: 'Safety number and blocking',
+					title: t`Safety number and blocking`,
 					icon: ShieldCheck,
 					onPress: () => router.push(detailsHref),
 				},
@@ -61,7 +63,7 @@ export function ConversationHeader({ contact }: ConversationHeaderProps): ReactN
 				trailing={
 					<IconButton
 						icon={EllipsisVertical}
-						accessibilityLabel="Conversation options"
+						accessibilityLabel={t`Conversation options`}
 						onPress={() => setIsMenuOpen(true)}
 					/>
 				}

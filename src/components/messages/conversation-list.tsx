@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
@@ -14,18 +15,19 @@ import { NewMessageButton } from './new-message-button';
 
 /** Its parent scrolls, and has the screen's padding. */
 export function ConversationList(): ReactNode {
+const { t } = useLingui();
 	const currentTime = useCurrentTime();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	const summaries = useConversationSummaries();
 	const hasContacts = useJournal((state) => state.peers.size + state.communities.size > 0);
 
-	if (!isFullyLoaded) return <LoadingMessage label="Loading messages…" />;
+	if (!isFullyLoaded) return <LoadingMessage label={t`Loading messages…`} />;
 	if (summaries.length === 0) {
 		return (
 			<StateMessage
 				icon={MessageCircle}
-				title="No messages yet"
-				description="Write to someone you’ve paired with in Nearby, or to a member of a community."
+				title={t`No messages yet`}
+				description={t`Write to someone you’ve paired with in Nearby, or to a member of a community.`}
 			>
 				{hasContacts ? (
 					<NewMessageButton variant="primary" />

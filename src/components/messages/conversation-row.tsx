@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -7,6 +9,7 @@ import { formatTimeOrDay } from '@/components/sharing/sharing-text';
 import { CountBadge } from '@/components/ui/count-badge';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import type { Formatter } from '@/domain/format/formatter';
 import { isUnsent, type Message } from '@/domain/message';
 import { getMessageTime } from '@/domain/message';
 import { useContact } from '@/hooks/messages/use-contact';
@@ -21,16 +24,14 @@ import { findEntryTopic } from '@/stores/selectors';
 import { Avatar } from './avatar';
 import { openConversation } from './open-conversation';
 
-function summarizeMessage(
+function describeAttachment({ translate }: Formatter, state: JournalState, entryId: string): string { const entry = state.entries.get(entryId); const topicName = entry && findEntryTopic(state, entry)?.name; return topicName === undefined ? translate(msg`An entry`) : translate(msg`${topicName} entry`); }
+
+function summarizeMessage(formatter: Formatter,
 	state: JournalState,
 	{ direction, text, entryId, isUnreadable }: Message,
 ): string {
-	if (isUnreadable) return 'Update Tare to get what they sent';
-	const prefix = direction === 'outgoing' ? 'You: ' : '';
-	if (entryId === undefined) return prefix + text;
-	const entry = state.entries.get(entryId);
-	const topic = entry && findEntryTopic(state, entry);
-	return prefix + (topic ? `${topic.name} entry` : 'An entry');
+	if (isUnreadable) return formatter.translate(msg`Update Tare to get what they sent`);
+	const summary = entryId === undefined ? text : describeAttachment(formatter, state, entryId); return direction === 'outgoing' ? formatter.translate(msg`You: ${summary}`) : summary;
 }
 
 interface ConversationRowProps extends ConversationSummary {
@@ -42,6 +43,7 @@ export function ConversationRow({
 	lastMessage,
 	currentTime,
 }: ConversationRowProps): ReactNode {
+const { t } = useLingui();
 	const { person, unreadCount, draftText } = conversation;
 	const { state: messageState } = lastMessage;
 	const { failedCount } = useUnsentCounts(person);
@@ -49,8 +51,8 @@ export function ConversationRow({
 	const hasLargeText = useHasLargeText();
 	const lineCount = hasLargeText ? 2 : 1;
 	const { name = conversation.name, communityName } = useContact(person) ?? {};
-	const summaryText = useJournal((state) => summarizeMessage(state, lastMessage));
-	const timeText = formatTimeOrDay(formatter, getMessageTime(lastMessage), currentTime);
+	const summaryText = useJournal((state) => summarizeMessage(formatter, state, lastMessage));
+	const timeText = formatTimeOrDay(formatter, getMessageTime(lastMessage), currentTime); const unreadCountText = formatter.formatNumber(unreadCount); const failedCountText = formatter.formatNumber(failedCount);
 
 	return (
 		<Touchable
@@ -80,11 +82,13 @@ export function ConversationRow({
 						className="flex-1"
 					>
 						{draftText !== undefined && unreadCount === 0
-							? `Draft: ${draftText}`
+							? t`Draft: ${draftText}`
 							: summaryText}
 					</Text>
 					{unreadCount > 0 && (
-						<View role="img" aria-label={`${unreadCount} unread`}>
+						<View role="img" aria-label={t`${plural(unreadCount, {
+ one: `${unreadCountText} unread`,
+ other: `${unreadCountText} unread` })}`}>
 							<CountBadge count={unreadCount} />
 						</View>
 					)}
@@ -94,7 +98,9 @@ export function ConversationRow({
 						{failedCount > 0 ? (
 							<DeliveryStatus
 								state="failed"
-								failedText={`${formatter.formatNumber(failedCount)} not sent`}
+								failedText={t`${plural(failedCount, {
+ one: `${failedCountText} not sent`,
+ other: `${failedCountText} not sent` })}`}
 							/>
 						) : (
 							<DeliveryStatus state={messageState} />

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,9 +18,11 @@ interface ConversationTitleProps {
 }
 
 export function ConversationTitle({ contact }: ConversationTitleProps): ReactNode {
-	const { person, name, communityName = 'Community' } = contact;
+const { t } = useLingui();
+	const { person, name, communityName } = contact;
 	const isPresent = useIsPeerPresent(person.publicKey) && person.kind === 'peer';
-	const routeText = person.kind === 'peer' ? 'Nearby' : communityName;
+	const routeText = person.kind === 'peer' ? t`Nearby` : (communityName ?? t`Community`);
+const statusText = isPresent ? t`Here now` : routeText;
 
 	return (
 		<View className="w-full flex-row items-center gap-3 py-1">
@@ -42,7 +45,7 @@ export function ConversationTitle({ contact }: ConversationTitleProps): ReactNod
 						maxFontSizeMultiplier={MAX_FONT_SCALE}
 						className="shrink"
 					>
-						{`${isPresent ? 'Here now' : routeText} · encrypted`}
+						{t`${statusText} · encrypted`}
 					</Text>
 				</View>
 			</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { type ReactNode, useState } from 'react';
@@ -21,6 +22,7 @@ interface MessageComposerProps {
 }
 
 export function MessageComposer({ contact }: MessageComposerProps): ReactNode {
+const { t } = useLingui();
 	const services = useServices();
 	const [isAttaching, setIsAttaching] = useState(false);
 	const storedDraft = useMessageDraft(contact);
@@ -46,14 +48,14 @@ export function MessageComposer({ contact }: MessageComposerProps): ReactNode {
 			<View className="flex-row items-end">
 				<IconButton
 					icon={Paperclip}
-					accessibilityLabel="Attach an entry"
+					accessibilityLabel={t`Attach an entry`}
 					onPress={() => setIsAttaching(true)}
 				/>
 				<View className="mr-2 min-h-11 flex-1 justify-center rounded-[22px] bg-surface shadow-surface">
 					<TextInput
 						{...inputProps}
-						aria-label="Message"
-						placeholder="Message"
+						aria-label={t`Message`}
+						placeholder={t`Message`}
 
 						className="max-h-32 px-4 py-3 font-normal"
 					/>
@@ -61,13 +63,13 @@ export function MessageComposer({ contact }: MessageComposerProps): ReactNode {
 				<IconButton
 					variant="primary"
 					icon={ArrowUp}
-					accessibilityLabel="Send message"
+					accessibilityLabel={t`Send message`}
 					isDisabled={!canSend}
 					onPress={sendDraft}
 				/>
 			</View>
 			<SendEntrySheet
-				title="Attach an entry"
+				title={t`Attach an entry`}
 				getRecipient={() => ({ destination: contact.person, name: contact.name })}
 				isOpen={isAttaching}
 				onClose={() => setIsAttaching(false)}

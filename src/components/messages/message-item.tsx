@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { isSameDay } from 'date-fns/isSameDay';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
@@ -22,6 +23,7 @@ interface MessageItemProps extends MessageRow {
 }
 
 function TextBubble({ message, contact }: MessageItemProps): ReactNode {
+const { t } = useLingui();
 	const isOutgoing = message.direction === 'outgoing';
 	return (
 		<View
@@ -32,7 +34,7 @@ function TextBubble({ message, contact }: MessageItemProps): ReactNode {
 		>
 			<Text
 				selectable
-				aria-label={`${isOutgoing ? 'You' : contact.name}: ${message.text}`}
+				aria-label={`${isOutgoing ? t`You` : contact.name}: ${message.text}`}
 				tone={isOutgoing ? 'inverse' : 'foreground'}
 			>
 				{message.text}
@@ -42,12 +44,14 @@ function TextBubble({ message, contact }: MessageItemProps): ReactNode {
 }
 
 function MessageContent(props: MessageItemProps): ReactNode {
+const { t } = useLingui();
 	const { message, contact, currentTime } = props;
 	if (message.isUnreadable) {
+const senderName = contact.name;
 		return (
 			<View className="w-80 max-w-full rounded-[20px] border border-border p-3">
 				<Notice icon={CircleArrowUp}>
-					{`${contact.name} sent something that needs a newer Tare. Update the app, then ask them to send it again.`}
+					{t`${senderName} sent something that needs a newer Tare. Update the app, then ask them to send it again.`}
 				</Notice>
 			</View>
 		);
@@ -66,6 +70,7 @@ function MessageContent(props: MessageItemProps): ReactNode {
 }
 
 function MessageFooter({ message, contact, currentTime }: MessageItemProps): ReactNode {
+const { t } = useLingui();
 	const formatter = useFormatter();
 	const { id, direction, state, sentAt, acknowledgedAt } = message;
 	if (isUnsent(message))
@@ -77,7 +82,7 @@ function MessageFooter({ message, contact, currentTime }: MessageItemProps): Rea
 		? formatter.formatTime(time)
 		: formatDayAndTime(formatter, time, currentTime);
 	if (direction === 'outgoing') {
-		const stateTimeText = acknowledgedAt === undefined ? `written at ${timeText}` : timeText;
+		const stateTimeText = acknowledgedAt === undefined ? t({ message: `written at ${timeText}`, comment: 'Follows "Sent · "' }) : timeText;
 		return <DeliveryStatus state={state} timeText={stateTimeText} />;
 	}
 	return (

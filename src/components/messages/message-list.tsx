@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
@@ -25,6 +26,7 @@ interface MessageListProps {
 
 /** Opens at the newest message, and stays there until the user scrolls back. */
 export function MessageList({ contact, messages }: MessageListProps): ReactNode {
+const { t } = useLingui();
 	const currentTime = useCurrentTime();
 	const listRef = useRef<FlashListRef<MessageRow>>(null);
 	const isAtEndRef = useRef(true);
@@ -78,7 +80,7 @@ export function MessageList({ contact, messages }: MessageListProps): ReactNode 
 					<IconButton
 						variant="filled"
 						icon={ChevronDown}
-						accessibilityLabel="Go to the newest message"
+						accessibilityLabel={t`Go to the newest message`}
 						onPress={scrollToEnd}
 					/>
 				</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
@@ -20,6 +21,7 @@ interface NewMessageButtonProps {
 
 /** Offers each paired person, and the member list of each community. */
 export function NewMessageButton({ variant }: NewMessageButtonProps): ReactNode {
+const { t } = useLingui();
 	const peers = usePeers();
 	const communities = useCommunities();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -39,16 +41,16 @@ export function NewMessageButton({ variant }: NewMessageButtonProps): ReactNode 
 			<Button
 				variant={variant}
 				icon={Pencil}
-				label="New message"
+				label={t`New message`}
 				onPress={() => setIsSheetOpen(true)}
 			/>
-			<Sheet title="Write to" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+			<Sheet title={t`Write to`} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
 				<SeparatedList>
 					{peers.map(({ id, displayName }) => (
 						<ListRow
 							key={id}
 							title={displayName}
-							description="Nearby"
+							description={t`Nearby`}
 							leading={<Avatar name={displayName} colorKey={id} />}
 							onPress={() => selectPeer(id)}
 						/>
@@ -57,7 +59,7 @@ export function NewMessageButton({ variant }: NewMessageButtonProps): ReactNode 
 						<ListRow
 							key={communityId}
 							title={name}
-							description="Pick a member"
+							description={t`Pick a member`}
 							leading={
 								<DestinationAvatar
 									destination={{ kind: 'community', communityId }}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -18,21 +19,22 @@ interface PendingUpdateProps {
 
 /** The state of the changes that `person` does not yet have of an attached entry. */
 export function PendingUpdate({ entryId, person }: PendingUpdateProps): ReactNode {
+const { t } = useLingui();
 	const services = useServices();
 	const item = useUnsentItem(entryId, person);
 	const retryAction = useAsyncAction(
 		() => retryEntrySends(services, entryId, person),
-		'Couldn’t send it again',
+		t`Couldn’t send it again`,
 	);
 	return (
 		<View className="items-end pt-1.5">
 			{item ? (
 				<UnsentStatus item={item} isUpdate />
 			) : (
-				<DeliveryStatus state="queued" queuedText="Update sent, not yet delivered" />
+				<DeliveryStatus state="queued" queuedText={t`Update sent, not yet delivered`} />
 			)}
 			{item?.failure && (
-				<Pill icon={RotateCw} label="Send the update again" onPress={retryAction.run} />
+				<Pill icon={RotateCw} label={t`Send the update again`} onPress={retryAction.run} />
 			)}
 		</View>
 	);

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,10 +20,7 @@ import { useJournal } from '@/hooks/use-journal';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { cancelMessage, resendMessage } from '@/services/message/message-service';
 
-const CANCEL_ATTACHMENT_DIALOG = {
-	...CANCEL_SEND_DIALOG,
-	description: `This stops sharing the entry with them. ${CANCEL_SEND_DIALOG.description}`,
-};
+
 
 interface UnsentMessageFooterProps {
 	readonly message: Message;
@@ -31,6 +29,7 @@ interface UnsentMessageFooterProps {
 
 /** The state of a queued or failed message, with the controls to cancel it or send it again. */
 export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterProps): ReactNode {
+const { t } = useLingui();
 	const { id, entryId, state } = message;
 	const services = useServices();
 	const showBanner = useBanner();
@@ -43,33 +42,30 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 
 	const resendAction = useAsyncAction(
 		() => resendMessage(services, id),
-		'Couldn’t send it again',
+		t`Couldn’t send it again`,
 	);
 	const cancelAction = useAsyncAction(async () => {
 		const stopsSharing = entryId && item && !item.heldEntry;
-		if (!(await showDialog(stopsSharing ? CANCEL_ATTACHMENT_DIALOG : CANCEL_SEND_DIALOG)))
-			return;
-		if (!(await cancelMessage(services, id))) showBanner({ title: 'It had already been sent' });
-	}, 'Couldn’t cancel the message');
+		const description = [stopsSharing && t`This stops sharing the entry with them.`, CANCEL_SEND_DIALOG.description].filter(Boolean).join(' '); if (!(await showDialog({ ...CANCEL_SEND_DIALOG, description }))) return;
+		if (!(await cancelMessage(services, id))) showBanner({ title: t`It had already been sent` });
+	}, t`Couldn’t cancel the message`);
 
 	// Unpairing, leaving and restoring a backup remove the item of an unsent message.
 	const status = item ? (
 		<UnsentStatus item={item} />
 	) : (
-		<DeliveryStatus state={state} failedText="Not sent: you were no longer connected." />
+		<DeliveryStatus state={state} failedText={t`Not sent: you were no longer connected.`} />
 	);
 	if (state === 'queued') {
 		return (
 			<View className="max-w-full flex-row items-center gap-2">
 				{status}
 				<Touchable
-					aria-label="Cancel sending"
+					aria-label={t`Cancel sending`}
 					onPress={() => cancelAction.run()}
 					className="-my-3 min-h-11 min-w-11 items-end justify-center"
 				>
-					<Text variant="smallLabel" className="text-xs">
-						Cancel
-					</Text>
+					<Text variant="smallLabel" className="text-xs">{t`Cancel`}</Text>
 				</Touchable>
 			</View>
 		);
@@ -78,9 +74,9 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 		<>
 			<View className="max-w-[88%]">{status}</View>
 			<View className="max-w-full flex-row flex-wrap justify-end gap-x-2">
-				<Pill label="Remove" onPress={cancelAction.run} />
+				<Pill label={t`Remove`} onPress={cancelAction.run} />
 				{contact.reachability === 'reachable' && isGranted && (
-					<Pill icon={RotateCw} label="Send again" onPress={resendAction.run} />
+					<Pill icon={RotateCw} label={t`Send again`} onPress={resendAction.run} />
 				)}
 			</View>
 		</>

@@ -1,12 +1,17 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useRef, useState } from 'react';
 
 import { describeLengthError } from '@/components/sharing/sharing-text';
 import type { TextInputProps } from '@/components/ui/text-input';
 import type { MessageDraft } from '@/hooks/messages/use-message-draft';
 import { useAdapters } from '@/hooks/use-app';
-import { useBanner } from '@/hooks/use-banner';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useReportFailure } from '@/hooks/use-report-failure';
+
+const TITLES_BY_KIND = {
+ message: { discard: msg`Discard this message?`, failure: msg`Couldn’t send the message` }, reply: { discard: msg`Discard this reply?`, failure: msg`Couldn’t send the reply` } };
 
 interface Composer {
 	readonly inputProps: TextInputProps;
@@ -21,18 +26,19 @@ interface Composer {
  * `storedDraft`, closing the screen asks before it discards the text.
  */
 export function useComposer(
-	noun: 'message' | 'reply',
+	kind: 'message' | 'reply',
 	queueText: (text: string) => Promise<void>,
 	storedDraft?: MessageDraft,
 ): Composer {
+const { t } = useLingui();
 	const { haptics } = useAdapters();
-	const showBanner = useBanner();
+	const reportFailure = useReportFailure(); const titles = TITLES_BY_KIND[kind];
 	const [text, setText] = useState(storedDraft?.initialText ?? '');
 	// `text` is stale in the second of two events in one frame, and after a write.
 	const latestTextRef = useRef(text);
 	const hasText = text.trim() !== '';
 	const errorMessage = describeLengthError(useFormatter(), text);
-	useDiscardGuard({ hasUnsavedChanges: hasText && !storedDraft, title: `Discard this ${noun}?` });
+	useDiscardGuard({ hasUnsavedChanges: hasText && !storedDraft, title: t(titles.discard) });
 
 	function changeText(changedText: string): void {
 		latestTextRef.current = changedText;
@@ -40,14 +46,9 @@ export function useComposer(
 		storedDraft?.setText(changedText);
 	}
 
-	function restoreText(unsentText: string): void {
+	function handleSendFailure(unsentText: string, error: unknown): Promise<void> {
 		changeText(`${unsentText}\n${latestTextRef.current}`.trim());
-		haptics.playEffect('error');
-		showBanner({
-			title: `Couldn’t send the ${noun}`,
-			description: 'Your text is kept. Free some space on your phone, then send it again.',
-			isWarning: true,
-		});
+		return reportFailure(t(titles.failure), error);
 	}
 
 	function sendDraft(): void {
@@ -55,7 +56,7 @@ export function useComposer(
 		if (draftText.trim() === '') return;
 		changeText('');
 		haptics.playEffect('selection');
-		queueText(draftText).catch(() => restoreText(draftText));
+		queueText(draftText).catch((error: unknown) => handleSendFailure(draftText, error));
 		storedDraft?.savePendingText();
 	}
 

@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -5,10 +8,10 @@ import { TextField } from '@/components/ui/text-field';
 import type { AddressErrorCode } from '@/domain/nearby-address';
 import { useAddressEntry } from '@/hooks/nearby/use-address-entry';
 
-export const TYPED_ERROR_MESSAGES: Record<AddressErrorCode, string> = {
-	malformed: 'Enter the address as the other phone shows it, such as 192.168.1.20.',
-	'not-local': 'That address isn’t on a local network, so Tare won’t connect to it.',
-	'own-address': 'That’s this phone’s address. Use the other phone’s.',
+export const TYPED_ERROR_MESSAGES: Record<AddressErrorCode, MessageDescriptor> = {
+	malformed: msg`Enter the address as the other phone shows it, such as 192.168.1.20.`,
+	'not-local': msg`That address isn’t on a local network, so Tare won’t connect to it.`,
+	'own-address': msg`That’s this phone’s address. Use the other phone’s.`,
 };
 
 export interface AddressFormProps {
@@ -17,6 +20,7 @@ export interface AddressFormProps {
 }
 
 export function AddressForm({ initialText, onChangeText }: AddressFormProps): ReactNode {
+const { t } = useLingui();
 	const { errorCode, submitAddress, clearError } = useAddressEntry();
 	const [text, setText] = useState(initialText);
 
@@ -29,10 +33,10 @@ export function AddressForm({ initialText, onChangeText }: AddressFormProps): Re
 	return (
 		<>
 			<TextField
-				label="Their address"
+				label={t`Their address`}
 				placeholder="192.168.1.20"
-				hint="It’s under the QR code on the other phone."
-				errorMessage={errorCode && TYPED_ERROR_MESSAGES[errorCode]}
+				hint={t`It’s under the QR code on the other phone.`}
+				errorMessage={errorCode && t(TYPED_ERROR_MESSAGES[errorCode])}
 				// A decimal pad has no colon, and no full stop in many locales.
 				keyboardType="numbers-and-punctuation"
 				autoCapitalize="none"
@@ -42,7 +46,7 @@ export function AddressForm({ initialText, onChangeText }: AddressFormProps): Re
 				onChangeText={handleChangeText}
 				onSubmitEditing={() => submitAddress(text)}
 			/>
-			<Button label="Connect" onPress={() => submitAddress(text)} />
+			<Button label={t`Connect`} onPress={() => submitAddress(text)} />
 		</>
 	);
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
@@ -9,19 +10,20 @@ import { OwnAddress } from './own-address';
 
 type AddressMode = 'show' | 'scan' | 'type';
 
-const MODE_SEGMENTS: readonly Segment<AddressMode>[] = [
-	{ value: 'show', label: 'Show' },
-	{ value: 'scan', label: 'Scan' },
-	{ value: 'type', label: 'Type' },
-];
 
 function AddressSheetContent(formProps: AddressFormProps): ReactNode {
+const { t } = useLingui();
 	const [mode, setMode] = useState<AddressMode>('show');
+const segments: readonly Segment<AddressMode>[] = [
+	{ value: 'show', label: t`Show` },
+	{ value: 'scan', label: t`Scan` },
+	{ value: 'type', label: t({ message: 'Type', context: 'Verb: enter an address with the keyboard' }) },
+];
 	return (
 		<>
 			<SegmentedControl
-				accessibilityLabel="How to connect"
-				segments={MODE_SEGMENTS}
+				accessibilityLabel={t`How to connect`}
+				segments={segments}
 				selectedValue={mode}
 				onSelect={setMode}
 			/>
@@ -34,13 +36,14 @@ function AddressSheetContent(formProps: AddressFormProps): ReactNode {
 
 /** Connects two phones on a network that blocks discovery. */
 export function AddressSheet(sheetProps: SheetControlProps): ReactNode {
+const { t } = useLingui();
 	// Outlives the sheet's content, so that a mistyped address can be corrected.
 	const [typedText, setTypedText] = useState('');
 	return (
 		<Sheet
 			{...sheetProps}
-			title="Connect directly"
-			description="Show the address on one phone, then scan or type it on the other."
+			title={t`Connect directly`}
+			description={t`Show the address on one phone, then scan or type it on the other.`}
 		>
 			<AddressSheetContent initialText={typedText} onChangeText={setTypedText} />
 		</Sheet>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 
@@ -19,36 +20,37 @@ export interface DiscoveredListProps {
 }
 
 export function DiscoveredList({ onConnectByAddress }: DiscoveredListProps): ReactNode {
+const { t } = useLingui();
 	const { nearby } = useServices();
 	const phones = useUnpairedPhones();
 	const ownName = useJournal((state) => getIdentity(state).displayName);
 
 	return (
 		<Section
-			title="On this Wi-Fi"
-			footnote={`You appear as “${ownName}” while this screen is open.`}
+			title={t`On this Wi-Fi`}
+			footnote={t`You appear as “${ownName}” while this screen is open.`}
 		>
 			<ListGroup>
 				{phones.length === 0 && <SearchStatus />}
-				{phones.map((phone) => (
+				{phones.map((phone) => { const { displayName } = phone; return (
 					<ListRow
 						key={formatAddress(phone.address)}
 						title={phone.displayName}
-						description="Not paired"
+						description={t`Not paired`}
 						leading={<Avatar name={phone.displayName} colorKey={phone.displayName} />}
 						trailing={
 							<Button
 								isCompact
-								label="Pair"
-								accessibilityLabel={`Pair with ${phone.displayName}`}
+								label={t({ message: 'Pair', comment: 'Verb: pair with another phone' })}
+								accessibilityLabel={t`Pair with ${displayName}`}
 								onPress={() => nearby.startPairing(phone)}
 							/>
 						}
 					/>
-				))}
+				); })}
 				<ListRow
 					icon={QrCode}
-					title="Can’t see the other phone?"
+					title={t`Can’t see the other phone?`}
 					onPress={onConnectByAddress}
 				/>
 			</ListGroup>

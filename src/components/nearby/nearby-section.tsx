@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { type ReactNode, useState } from 'react';
 
@@ -18,6 +19,7 @@ import { PeerList } from './peer-list';
 
 /** Its parent is a padded scroll view. */
 export function NearbySection(): ReactNode {
+const { t } = useLingui();
 	const services = useServices();
 	const isEnabled = useJournal((state) => getSettings(state).isNearbyEnabled);
 	const isPairing = useNearby((state) => state.pairing !== undefined);
@@ -27,7 +29,7 @@ export function NearbySection(): ReactNode {
 
 	const switchAction = useAsyncAction(
 		(isNearbyEnabled: boolean) => updateSettings(services, { isNearbyEnabled }),
-		isEnabled ? 'Couldn’t turn off Nearby' : 'Couldn’t turn on Nearby',
+		isEnabled ? t`Couldn’t turn off Nearby` : t`Couldn’t turn on Nearby`,
 	);
 
 	return (
@@ -35,8 +37,8 @@ export function NearbySection(): ReactNode {
 			<ListGroup>
 				<SwitchRow
 					icon={Wifi}
-					title="Visible on this Wi-Fi"
-					description="Only while Tare is open"
+					title={t`Visible on this Wi-Fi`}
+					description={t`Only while Tare is open`}
 					isOn={isEnabled}
 					onChange={switchAction.run}
 				/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Radio from 'lucide-react-native/icons/radio';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -7,8 +8,10 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { StateMessage } from '@/components/ui/state-message';
+import { translateTitledMessage } from '@/components/ui/titled-message';
 import { useNearby } from '@/hooks/nearby/use-nearby';
 import { useServices } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { DiscoveredList, type DiscoveredListProps } from './discovered-list';
 import { SUSPENSION_TEXT } from './pairing-text';
@@ -18,19 +21,22 @@ interface NearbyOffMessageProps {
 }
 
 export function NearbyOffMessage({ onTurnOn }: NearbyOffMessageProps): ReactNode {
+const { t } = useLingui();
 	return (
 		<StateMessage
 			icon={Radio}
-			title="Nearby is off"
-			description="Send entries and messages straight to a phone on the same Wi-Fi, encrypted and with no server."
+			title={t`Nearby is off`}
+			description={t`Send entries and messages straight to a phone on the same Wi-Fi, encrypted and with no server.`}
 		>
-			<Button label="Turn on Nearby" onPress={onTurnOn} />
+			<Button label={t`Turn on Nearby`} onPress={onTurnOn} />
 		</StateMessage>
 	);
 }
 
 /** Shows the phones on this Wi-Fi, or what prevents pairing with them. */
 export function NetworkStatus(listProps: DiscoveredListProps): ReactNode {
+const { t } = useLingui();
+const formatter = useFormatter();
 	const { nearby, adapters } = useServices();
 	const status = useNearby((state) => state.status);
 	const isDenied = useNearby((state) => state.discoveryErrorCode === 'permission-denied');
@@ -40,11 +46,11 @@ export function NetworkStatus(listProps: DiscoveredListProps): ReactNode {
 		return (
 			<StateMessage
 				icon={WifiOff}
-				title="No Wi-Fi"
-				description="Join the same Wi-Fi as the other phone, or let it join your hotspot. You don’t need internet."
+				title={t`No Wi-Fi`}
+				description={t`Join the same Wi-Fi as the other phone, or let it join your hotspot. You don’t need internet.`}
 			>
 				{/* Neither system reports a new hotspot, nor Android a Wi-Fi without internet. */}
-				<Button variant="secondary" label="Check again" onPress={nearby.restartSearch} />
+				<Button variant="secondary" label={t`Check again`} onPress={nearby.restartSearch} />
 			</StateMessage>
 		);
 	}
@@ -52,10 +58,10 @@ export function NetworkStatus(listProps: DiscoveredListProps): ReactNode {
 		return (
 			<StateMessage
 				icon={CircleAlert}
-				title="Nearby couldn’t start"
-				description="Turn Wi-Fi off and on, then try again. Anything waiting to send is kept."
+				title={t`Nearby couldn’t start`}
+				description={t`Turn Wi-Fi off and on, then try again. Anything waiting to send is kept.`}
 			>
-				<Button label="Try again" onPress={nearby.restartSearch} />
+				<Button label={t`Try again`} onPress={nearby.restartSearch} />
 			</StateMessage>
 		);
 	}
@@ -63,18 +69,18 @@ export function NetworkStatus(listProps: DiscoveredListProps): ReactNode {
 		return (
 			<StateMessage
 				icon={ShieldOff}
-				title="Local network access is off"
-				description="Turn on Local Network for Tare in Settings to reach phones on this Wi-Fi."
+				title={t`Local network access is off`}
+				description={t`Turn on Local Network for Tare in Settings to reach phones on this Wi-Fi.`}
 			>
-				<Button label="Open Settings" onPress={() => void adapters.system.openSettings()} />
-				<Button variant="secondary" label="Try again" onPress={nearby.restartSearch} />
+				<Button label={t`Open Settings`} onPress={() => void adapters.system.openSettings()} />
+				<Button variant="secondary" label={t`Try again`} onPress={nearby.restartSearch} />
 			</StateMessage>
 		);
 	}
 	if (isPairingSuspended) {
 		return (
-			<StateMessage icon={ShieldAlert} {...SUSPENSION_TEXT}>
-				<Button label="Allow pairing again" onPress={nearby.resumePairing} />
+			<StateMessage icon={ShieldAlert} {...translateTitledMessage(formatter, SUSPENSION_TEXT)}>
+				<Button label={t`Allow pairing again`} onPress={nearby.resumePairing} />
 			</StateMessage>
 		);
 	}

@@ -1,8 +1,10 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { Sheet } from '@/components/ui/sheet';
+import { translateTitledMessage } from '@/components/ui/titled-message';
 import { useNearby } from '@/hooks/nearby/use-nearby';
 import { useServices } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import type { PairingState } from '@/services/nearby/nearby-state';
 
@@ -15,6 +17,7 @@ interface PairingStepSheetProps {
 }
 
 function PairingStepSheet({ pairing, isOpen }: PairingStepSheetProps): ReactNode {
+const formatter = useFormatter();
 	const { nearby, adapters } = useServices();
 	const { phase, target } = pairing;
 	const peer = useJournal((state) =>
@@ -27,7 +30,7 @@ function PairingStepSheet({ pairing, isOpen }: PairingStepSheetProps): ReactNode
 	}, [adapters, phase]);
 
 	return (
-		<Sheet {...describePairing(pairing)} isOpen={isOpen} onClose={nearby.dismissPairing}>
+		<Sheet {...translateTitledMessage(formatter, describePairing(pairing))} isOpen={isOpen} onClose={nearby.dismissPairing}>
 			{phase === 'connecting' && <ConnectingStep />}
 			{'code' in pairing && (
 				<CodeStep code={pairing.code} isConfirmed={phase === 'confirmed'} />

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -16,14 +17,14 @@ import type { PairingTarget } from '@/services/nearby/nearby-state';
 import { DoubleTapGuard } from './double-tap-guard';
 
 const DIGIT_GROUP_LENGTH = 3;
-const WAITING_TEXT = 'Waiting for them to confirm…';
 
 export function ConnectingStep(): ReactNode {
+const { t } = useLingui();
 	const { nearby } = useServices();
 	return (
 		<>
-			<LoadingMessage label="Waiting for an answer" />
-			<Button variant="ghost" label="Cancel" onPress={nearby.dismissPairing} />
+			<LoadingMessage label={t`Waiting for an answer`} />
+			<Button variant="ghost" label={t`Cancel`} onPress={nearby.dismissPairing} />
 		</>
 	);
 }
@@ -34,13 +35,16 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ code, isConfirmed }: CodeStepProps): ReactNode {
+const { t } = useLingui();
 	const { nearby } = useServices();
-	useAnnouncement(isConfirmed ? WAITING_TEXT : undefined);
+const waitingText = t`Waiting for them to confirm…`;
+	useAnnouncement(isConfirmed ? waitingText : undefined);
+const spelledCode = code.split('').join(' ');
 	return (
 		<>
 			<Text
 				role="heading"
-				aria-label={`Code ${code.split('').join(' ')}`}
+				aria-label={t`Code ${spelledCode}`}
 				variant="pageTitle"
 				numberOfLines={1}
 				adjustsFontSizeToFit
@@ -53,17 +57,17 @@ export function CodeStep({ code, isConfirmed }: CodeStepProps): ReactNode {
 					<View className="min-h-13 flex-row items-center justify-center gap-2">
 						<ActivityIndicator aria-hidden colorClassName="accent-muted" />
 						<Text tone="muted" className="shrink">
-							{WAITING_TEXT}
+							{waitingText}
 						</Text>
 					</View>
-					<Button variant="ghost" label="Cancel" onPress={nearby.dismissPairing} />
+					<Button variant="ghost" label={t`Cancel`} onPress={nearby.dismissPairing} />
 				</View>
 			) : (
 				<View className="gap-2">
-					<Button label="They match" onPress={nearby.confirmCode} />
+					<Button label={t`They match`} onPress={nearby.confirmCode} />
 					<Button
 						variant="ghost"
-						label="They’re different"
+						label={t`They’re different`}
 						onPress={nearby.reportMismatch}
 					/>
 				</View>
@@ -77,6 +81,7 @@ interface SuccessStepProps {
 }
 
 export function SuccessStep({ peer: { id, displayName } }: SuccessStepProps): ReactNode {
+const { t } = useLingui();
 	const { nearby } = useServices();
 
 	function startConversation(): void {
@@ -89,13 +94,13 @@ export function SuccessStep({ peer: { id, displayName } }: SuccessStepProps): Re
 			<View className="rounded-3xl bg-default px-4 py-1">
 				<ListRow
 					title={displayName}
-					description="Nearby · encrypted"
+					description={t`Nearby · encrypted`}
 					leading={<Avatar name={displayName} colorKey={id} />}
 				/>
 			</View>
 			<DoubleTapGuard>
-				<Button label="Send a message" onPress={startConversation} />
-				<Button variant="ghost" label="Done" onPress={nearby.dismissPairing} />
+				<Button label={t`Send a message`} onPress={startConversation} />
+				<Button variant="ghost" label={t`Done`} onPress={nearby.dismissPairing} />
 			</DoubleTapGuard>
 		</>
 	);
@@ -107,6 +112,7 @@ interface FailureStepProps {
 }
 
 export function FailureStep({ target }: FailureStepProps): ReactNode {
+const { t } = useLingui();
 	const { nearby } = useServices();
 	const isSuspended = useNearby((state) => state.isPairingSuspended);
 	const canRetry = target !== undefined && !isSuspended;
@@ -114,11 +120,11 @@ export function FailureStep({ target }: FailureStepProps): ReactNode {
 		<View className="pt-2">
 			<DoubleTapGuard>
 				{canRetry && (
-					<Button label="Try again" onPress={() => nearby.startPairing(target)} />
+					<Button label={t`Try again`} onPress={() => nearby.startPairing(target)} />
 				)}
 				<Button
 					variant={canRetry ? 'ghost' : 'primary'}
-					label={canRetry ? 'Not now' : 'OK'}
+					label={canRetry ? t`Not now` : t`OK`}
 					onPress={nearby.dismissPairing}
 				/>
 			</DoubleTapGuard>

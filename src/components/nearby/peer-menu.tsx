@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -20,6 +21,7 @@ interface PeerMenuProps extends SheetControlProps {
 }
 
 export function PeerMenu({ peer, ...sheetProps }: PeerMenuProps): ReactNode {
+const { t } = useLingui();
 	const services = useServices();
 	const showDialog = useShowDialog();
 	const [isSharing, setIsSharing] = useState(false);
@@ -27,14 +29,14 @@ export function PeerMenu({ peer, ...sheetProps }: PeerMenuProps): ReactNode {
 
 	const unpairAction = useAsyncAction(async () => {
 		const isConfirmed = await showDialog({
-			title: `Unpair from ${peer.displayName}?`,
+			title: t`Unpair from ${peer.displayName}?`,
 			description:
-				'Sharing stops, also in topics kept together, and anything waiting to send is cancelled. You both keep the messages and entries you already have.',
-			confirmLabel: 'Unpair',
+				t`Sharing stops, also in topics kept together, and anything waiting to send is cancelled. You both keep the messages and entries you already have.`,
+			confirmLabel: t`Unpair`,
 			isDestructive: true,
 		});
 		if (isConfirmed) await unpairPeer(services, peer.id);
-	}, 'Couldn’t unpair');
+	}, t`Couldn’t unpair`);
 
 	return (
 		<>
@@ -43,13 +45,13 @@ export function PeerMenu({ peer, ...sheetProps }: PeerMenuProps): ReactNode {
 				title={peer.displayName}
 				items={[
 					{
-						title: 'Send a message',
+						title: t`Send a message`,
 						icon: MessageCircle,
 						onPress: () => openConversation(person),
 					},
-					{ title: 'Share an entry', icon: Send, onPress: () => setIsSharing(true) },
+					{ title: t`Share an entry`, icon: Send, onPress: () => setIsSharing(true) },
 					{
-						title: 'Unpair',
+						title: t`Unpair`,
 						icon: Unlink,
 						isDestructive: true,
 						onPress: unpairAction.run,
@@ -57,7 +59,7 @@ export function PeerMenu({ peer, ...sheetProps }: PeerMenuProps): ReactNode {
 				]}
 			/>
 			<SendEntrySheet
-				title="Share an entry"
+				title={t`Share an entry`}
 				getRecipient={() => ({ destination: person, name: peer.displayName })}
 				onSent={() => openConversation(person)}
 				isOpen={isSharing}

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useState } from 'react';
 
@@ -19,6 +21,7 @@ interface PeerRowProps {
 }
 
 export function PeerRow({ peer, currentTime }: PeerRowProps): ReactNode {
+const { t } = useLingui();
 	const { id, displayName, lastSeenAt } = peer;
 	const formatter = useFormatter();
 	const isPresent = useIsPeerPresent(id);
@@ -26,12 +29,16 @@ export function PeerRow({ peer, currentTime }: PeerRowProps): ReactNode {
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 
 	const presenceText = isPresent
-		? 'Here now'
+		? t`Here now`
 		: describeLastSeen(formatter, lastSeenAt, currentTime);
-	const description = [
+	const queuedCountText = formatter.formatNumber(queuedCount); const failedCountText = formatter.formatNumber(failedCount); const description = [
 		presenceText,
-		queuedCount > 0 && `${formatter.formatNumber(queuedCount)}\u00a0waiting to send`,
-		failedCount > 0 && `${formatter.formatNumber(failedCount)}\u00a0not sent`,
+		queuedCount > 0 && t`${plural(queuedCount, {
+ one: `${queuedCountText}\u00a0waiting to send`,
+ other: `${queuedCountText}\u00a0waiting to send` })}`,
+		failedCount > 0 && t`${plural(failedCount, {
+ one: `${failedCountText}\u00a0not sent`,
+ other: `${failedCountText}\u00a0not sent` })}`,
 	]
 		.filter(Boolean)
 		.join(' · ');
@@ -46,7 +53,7 @@ export function PeerRow({ peer, currentTime }: PeerRowProps): ReactNode {
 				trailing={
 					<IconButton
 						icon={MessageCircle}
-						accessibilityLabel={`Message ${displayName}`}
+						accessibilityLabel={t`Message ${displayName}`}
 						onPress={() => openConversation({ kind: 'peer', publicKey: id })}
 					/>
 				}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
@@ -15,6 +16,7 @@ const SEARCH_INDICATOR_DURATION_MS = 6 * SECOND_MS;
 
 /** Replaces the list of discovered phones while it is empty. */
 export function SearchStatus(): ReactNode {
+const { t } = useLingui();
 	const { nearby } = useServices();
 	const hasFailed = useNearby((state) => state.discoveryErrorCode === 'failed');
 	const hasPresentPeer = useNearby((state) => state.presentPeerKeys.size > 0);
@@ -33,9 +35,9 @@ export function SearchStatus(): ReactNode {
 	}
 
 	function getTitle(): string {
-		if (isSearching) return 'Looking for phones…';
-		if (hasFailed) return 'Couldn’t search this Wi-Fi';
-		return hasPresentPeer ? 'Nobody else found' : 'Nobody found';
+		if (isSearching) return t`Looking for phones…`;
+		if (hasFailed) return t`Couldn’t search this Wi-Fi`;
+		return hasPresentPeer ? t`Nobody else found` : t`Nobody found`;
 	}
 
 	useAnnouncement(getTitle());
@@ -47,15 +49,13 @@ export function SearchStatus(): ReactNode {
 				<Text variant="label" className="text-center">
 					{getTitle()}
 				</Text>
-				<Text variant="small" tone="muted" className="text-center">
-					To pair, open this screen on both phones, on the same Wi-Fi.
-				</Text>
+				<Text variant="small" tone="muted" className="text-center">{t`To pair, open this screen on both phones, on the same Wi-Fi.`}</Text>
 			</View>
 			{!isSearching && (
 				<Button
 					isCompact
 					variant="secondary"
-					label="Search again"
+					label={t`Search again`}
 					onPress={restartSearch}
 				/>
 			)}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +12,7 @@ interface QrScannerViewProps {
 
 /** A square viewfinder as wide as its parent, or the reason why the camera is unavailable. */
 export function QrScannerView({ onScan }: QrScannerViewProps): ReactNode {
+const { t } = useLingui();
 	const { QrScanner } = useAdapters().camera;
 	const lastTextRef = useRef<string>(undefined);
 
@@ -21,12 +23,12 @@ export function QrScannerView({ onScan }: QrScannerViewProps): ReactNode {
 	}
 
 	return (
-		<CameraGate purpose="scan a QR code">
+		<CameraGate deniedDescription={t`Allow camera access in your phone’s settings to scan a QR code.`}>
 			{(onError) => (
 				<View
 					accessible
 					role="img"
-					aria-label="Camera view for scanning a QR code"
+					aria-label={t`Camera view for scanning a QR code`}
 					className="aspect-square w-full overflow-hidden rounded-3xl bg-black"
 				>
 					<QrScanner onScan={handleScan} onError={onError} />

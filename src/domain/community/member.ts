@@ -11,7 +11,7 @@ export type CommunityMember = CommunityRow & Member;
 /** Returns a name that no other member of the community has. */
 export type MemberNameLookup = (publicKey: string) => string;
 
-/** Catch-up can deliver a record before its author. */
+/** Catch-up can deliver a record before its author. Stored rows get this untranslated name. */
 const UNKNOWN_MEMBER_NAME = 'Member';
 const TAG_SEPARATOR = '·';
 const LONG_TAG_GROUP_COUNT = 4;
@@ -21,7 +21,7 @@ function computeTag(publicKey: string, groupCount: number): string {
 }
 
 /** A name that is shared, or that imitates a tagged one, gets digits derived from the key. */
-export function createMemberNameLookup(members: readonly Member[]): MemberNameLookup {
+export function createMemberNameLookup(members: readonly Member[], unknownMemberName = UNKNOWN_MEMBER_NAME): MemberNameLookup {
 	const nameByKey = new Map(members.map((member) => [member.publicKey, member.displayName]));
 	const membersByName = group(members, ({ displayName }) => getNameKey(displayName));
 
@@ -34,5 +34,5 @@ export function createMemberNameLookup(members: readonly Member[]): MemberNameLo
 			nameByKey.set(publicKey, `${displayName} ${TAG_SEPARATOR} ${tag}`);
 		}
 	}
-	return (publicKey) => nameByKey.get(publicKey) ?? UNKNOWN_MEMBER_NAME;
+	return (publicKey) => nameByKey.get(publicKey) ?? unknownMemberName;
 }

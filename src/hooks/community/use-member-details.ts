@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { Href } from 'expo-router';
 
 import { getRowId, listCommunityRows } from '@/domain/community/community';
@@ -32,8 +33,9 @@ export function useOwnKey(): string | undefined {
 }
 
 export function useMemberNameLookup(communityId: string): MemberNameLookup {
+const { t } = useLingui();
 	const members = useJournal((state) => state.communityMembers);
-	return createMemberNameLookup(listCommunityRows(members, communityId));
+	return createMemberNameLookup(listCommunityRows(members, communityId), t`Member`);
 }
 
 function getReachability(

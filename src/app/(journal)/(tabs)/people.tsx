@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -18,6 +19,7 @@ import { getUnreadCount } from '@/stores/selectors';
 const sectionSchema = z.enum(['nearby', 'messages', 'communities']).catch('nearby');
 
 export default function PeopleScreen(): ReactNode {
+const { t } = useLingui();
 	const section = sectionSchema.parse(useLocalSearchParams().section);
 	const unreadCount = useJournal(getUnreadCount);
 	const hasUnreadReplies = useUnreadReplies().length > 0;
@@ -25,18 +27,18 @@ export default function PeopleScreen(): ReactNode {
 		<Screen>
 			<ScrollBody>
 				<View className="gap-1 pt-4">
-					<PageTitle title="People" />
+					<PageTitle title={t`People`} />
 					<SegmentedControl
-						accessibilityLabel="Section"
+						accessibilityLabel={t`Section`}
 						segments={[
-							{ value: 'nearby', label: 'Nearby' },
+							{ value: 'nearby', label: t`Nearby` },
 							{
 								value: 'messages',
-								label: unreadCount > 0 ? `Messages (${unreadCount})` : 'Messages',
+								label: unreadCount > 0 ? t`Messages (${unreadCount})` : t`Messages`,
 							},
 							{
 								value: 'communities',
-								label: 'Communities',
+								label: t`Communities`,
 								hasUnread: hasUnreadReplies,
 							},
 						]}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,13 +7,14 @@ import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function MemberScreen(): ReactNode {
+const { t } = useLingui();
 	const { memberId = '' } = useLocalSearchParams<{ memberId?: string }>();
 	const member = useJournal((state) => state.communityMembers.get(memberId));
 	if (!member)
 		return (
 			<NotFoundScreen
-				title="Member not found"
-				description="You may have left their community."
+				title={t`Member not found`}
+				description={t`You may have left their community.`}
 			/>
 		);
 	return <MemberProfile member={member} />;

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -7,6 +8,7 @@ import { getRowId } from '@/domain/community/community';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function OwnPostScreen(): ReactNode {
+const { t } = useLingui();
 	const { postId = '' } = useLocalSearchParams<{ postId?: string }>();
 	const post = useJournal((state) => state.communityPosts.get(postId));
 	const topic = useJournal(
@@ -15,7 +17,7 @@ export default function OwnPostScreen(): ReactNode {
 	);
 	const isOwn = useJournal((state) => state.identities.has(post?.authorKey ?? ''));
 	if (!post || !topic || !isOwn) {
-		return <NotFoundScreen title="Post not found" description="It may have been removed." />;
+		return <NotFoundScreen title={t`Post not found`} description={t`It may have been removed.`} />;
 	}
 	return <OwnPost post={post} topic={topic.snapshot} />;
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useState } from 'react';
@@ -13,14 +14,7 @@ import { useJoinedTopics } from '@/hooks/community/use-joined-topics';
 
 import { TopicComparison } from './topic-comparison';
 
-const DEFAULT_WINDOW = { value: 30, title: '30 days' };
-const WINDOW_OPTIONS: readonly Option<number | undefined>[] = [
-	{ value: 7, title: '7 days' },
-	DEFAULT_WINDOW,
-	{ value: 90, title: '90 days' },
-	{ value: 365, title: '1 year' },
-	{ value: undefined, title: 'All time' },
-];
+const DEFAULT_WINDOW_DAYS = 30;
 
 interface CompareSectionProps {
 	readonly communityId: string;
@@ -28,14 +22,22 @@ interface CompareSectionProps {
 }
 
 export function CompareSection({ communityId, onShowTopics }: CompareSectionProps): ReactNode {
+const { t } = useLingui();
 	const joinedTopics = useJoinedTopics(communityId);
 	const [topicId, setTopicId] = useState<string>();
-	const [windowDays, setWindowDays] = useState<number | undefined>(DEFAULT_WINDOW.value);
+	const [windowDays, setWindowDays] = useState<number | undefined>(DEFAULT_WINDOW_DAYS);
 	const [isChoosingWindow, setIsChoosingWindow] = useState(false);
 	const selectedTopic =
 		joinedTopics.find(({ communityTopic }) => communityTopic.id === topicId) ?? joinedTopics[0];
+const defaultWindow = { value: DEFAULT_WINDOW_DAYS, title: t`30 days` }; const windowOptions: readonly Option<number | undefined>[] = [
+	{ value: 7, title: t`7 days` },
+	defaultWindow,
+	{ value: 90, title: t`90 days` },
+	{ value: 365, title: t`1 year` },
+	{ value: undefined, title: t`All time` },
+];
 	const selectedWindow =
-		WINDOW_OPTIONS.find(({ value }) => value === windowDays) ?? DEFAULT_WINDOW;
+		windowOptions.find(({ value }) => value === windowDays) ?? defaultWindow;
 
 	if (!selectedTopic) {
 		return (
@@ -43,21 +45,22 @@ export function CompareSection({ communityId, onShowTopics }: CompareSectionProp
 				<ConnectionNotice communityId={communityId} />
 				<StateMessage
 					icon={Scale}
-					title="Nothing to compare yet"
-					description="Join a topic to see your values beside the community’s."
+					title={t`Nothing to compare yet`}
+					description={t`Join a topic to see your values beside the community’s.`}
 				>
-					<Button label="Join a topic" onPress={onShowTopics} />
+					<Button label={t`Join a topic`} onPress={onShowTopics} />
 				</StateMessage>
 			</ScrollBody>
 		);
 	}
+const periodName = selectedWindow.title;
 	return (
 		<ScrollBody>
 			<View className="-mb-2">
 				<PillRow>
 					<Pill
 						label={selectedWindow.title}
-						accessibilityLabel={`Period: ${selectedWindow.title}`}
+						accessibilityLabel={t`Period: ${periodName}`}
 						trailingIcon={ChevronDown}
 						onPress={() => setIsChoosingWindow(true)}
 					/>
@@ -77,10 +80,10 @@ export function CompareSection({ communityId, onShowTopics }: CompareSectionProp
 				onShowAllTime={() => setWindowDays(undefined)}
 			/>
 			<OptionSheet
-				title="Period"
+				title={t`Period`}
 				isOpen={isChoosingWindow}
 				onClose={() => setIsChoosingWindow(false)}
-				options={WINDOW_OPTIONS}
+				options={windowOptions}
 				selectedValue={windowDays}
 				onSelect={setWindowDays}
 			/>

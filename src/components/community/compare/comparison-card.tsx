@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -18,14 +20,15 @@ interface LegendProps {
 }
 
 function ComparisonLegend({ palette }: LegendProps): ReactNode {
+const { t } = useLingui();
 	const items = [
-		{ label: 'You', mark: <View className="size-2.5 rounded-full bg-foreground" /> },
+		{ id: 'own', label: t`You`, mark: <View className="size-2.5 rounded-full bg-foreground" /> },
 		{
-			label: 'Median',
+			id: 'median', label: t`Median`,
 			mark: <View className="h-3.5 w-0.5" style={{ backgroundColor: palette.medium }} />,
 		},
 		{
-			label: 'Middle half',
+			id: 'interquartile-range', label: t({ message: 'Middle half', comment: 'The interquartile range, in everyday words' }),
 			mark: (
 				<View className="h-2 w-5 rounded-full" style={{ backgroundColor: palette.light }} />
 			),
@@ -33,8 +36,8 @@ function ComparisonLegend({ palette }: LegendProps): ReactNode {
 	];
 	return (
 		<View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1">
-			{items.map(({ label, mark }) => (
-				<View key={label} className="flex-row items-center gap-1.5">
+			{items.map(({ id, label, mark }) => (
+				<View key={id} className="flex-row items-center gap-1.5">
 					{mark}
 					<Text variant="caption" tone="muted">
 						{label}
@@ -52,11 +55,11 @@ interface ComparisonCardProps {
 }
 
 export function ComparisonCard({ color, comparisons, statistics }: ComparisonCardProps): ReactNode {
+const { t } = useLingui();
 	const formatter = useFormatter();
 	const palette = useTopicPalette(color);
 	const headline = comparisons.find(({ community }) => community);
-	const postCountText = formatter.formatCount(statistics.postCount, 'post', 'posts');
-	const memberCountText = formatter.formatCount(statistics.memberCount, 'member', 'members');
+	const fieldName = headline?.field.name ?? ''; const { postCount, memberCount } = statistics; const postCountText = formatter.formatNumber(postCount); const memberCountText = formatter.formatNumber(memberCount);
 
 	return (
 		<Card className="gap-4 p-4">
@@ -65,7 +68,7 @@ export function ComparisonCard({ color, comparisons, statistics }: ComparisonCar
 					<Figure
 						isLarge
 						className="max-w-full"
-						label={`Your median · ${headline.field.name}`}
+						label={t`Your median · ${fieldName}`}
 						value={
 							headline.own
 								? formatDerivedValue(formatter, headline.field, headline.own.median)
@@ -75,7 +78,7 @@ export function ComparisonCard({ color, comparisons, statistics }: ComparisonCar
 					<Figure
 						isLarge
 						className="max-w-full"
-						label="Community median"
+						label={t`Community median`}
 						value={formatDerivedValue(
 							formatter,
 							headline.field,
@@ -94,7 +97,11 @@ export function ComparisonCard({ color, comparisons, statistics }: ComparisonCar
 			<View className="gap-2 border-t border-separator pt-3">
 				<ComparisonLegend palette={palette} />
 				<Text variant="caption" tone="muted">
-					{`From ${postCountText} by ${memberCountText}.`}
+					{t`From ${plural(postCount, {
+ one: `${postCountText} post`,
+ other: `${postCountText} posts` })} by ${plural(memberCount, {
+ one: `${memberCountText} member`,
+ other: `${memberCountText} members` })}.`}
 				</Text>
 			</View>
 		</Card>

@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { Trans, useLingui } from '@lingui/react/macro';
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,6 +7,7 @@ import { View } from 'react-native';
 import type { TopicPalette } from '@/components/topic/topic-palette';
 import { Text } from '@/components/ui/text';
 import { computeBandDomain, type FieldComparison } from '@/domain/community/comparison';
+import type { Formatter } from '@/domain/format/formatter';
 import { formatDerivedValue, joinValueAndUnit } from '@/domain/format/value-format';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { FieldStatistics } from '@tare/protocol/community/routes';
@@ -46,19 +49,26 @@ function QuartileBand({ statistics, ownMedian, palette }: QuartileBandProps): Re
 	);
 }
 
+function describeSampleSizes({ formatNumber, translate }: Formatter, entryCount: number, postCount: number): string { const entryCountText = formatNumber(entryCount); const postCountText = formatNumber(postCount); const ownMessage = entryCount === 0 ? msg({ message: 'None of yours', comment: 'None of your entries' }) : msg`${plural(entryCount, {
+ one: `${entryCountText} of yours`,
+ other: `${entryCountText} of yours` })}`; const postMessage = msg`${plural(postCount, {
+ one: `${postCountText} post`,
+ other: `${postCountText} posts` })}`; return `${translate(ownMessage)} · ${translate(postMessage)}`; }
+
 interface ComparisonRowProps {
 	readonly comparison: FieldComparison;
 	readonly palette: TopicPalette;
 }
 
 export function ComparisonRow({ comparison, palette }: ComparisonRowProps): ReactNode {
+const { t } = useLingui();
 	const { field, own, community } = comparison;
 	const formatter = useFormatter();
 	const formatQuantity = (value: number): string =>
 		joinValueAndUnit(formatDerivedValue(formatter, field, value));
-	const ownCountText = own
-		? `${formatter.formatNumber(own.entryCount)} of yours`
-		: 'None of yours';
+	const ownMedian = own && formatQuantity(own.median); const median = community && formatQuantity(community.median);
+
+function describeQuartiles(statistics: FieldStatistics): string { const lowerQuartile = formatQuantity(statistics.lowerQuartile); const upperQuartile = formatQuantity(statistics.upperQuartile); return t`Middle half ${lowerQuartile} to ${upperQuartile}`; }
 
 	return (
 		<View accessible className="gap-0.5">
@@ -67,10 +77,9 @@ export function ComparisonRow({ comparison, palette }: ComparisonRowProps): Reac
 					{field.name}
 				</Text>
 				<Text variant="small" tone="muted" className="shrink">
-					{own && 'You '}
-					{own && <Text variant="smallLabel">{formatQuantity(own.median)}</Text>}
+					{own && <Trans>You <Text variant="smallLabel">{ownMedian}</Text></Trans>}
 					{own && ' · '}
-					{community ? `Median ${formatQuantity(community.median)}` : 'Too few posts'}
+					{median ? t`Median ${median}` : t`Too few posts`}
 				</Text>
 			</View>
 			{community && (
@@ -82,10 +91,10 @@ export function ComparisonRow({ comparison, palette }: ComparisonRowProps): Reac
 					/>
 					<View className="flex-row flex-wrap justify-between gap-x-3">
 						<Text variant="caption" tone="muted" className="shrink">
-							{`Middle half ${formatQuantity(community.lowerQuartile)} to ${formatQuantity(community.upperQuartile)}`}
+							{describeQuartiles(community)}
 						</Text>
 						<Text variant="caption" tone="muted" className="shrink">
-							{`${ownCountText} · ${formatter.formatCount(community.postCount, 'post', 'posts')}`}
+							{describeSampleSizes(formatter, own?.entryCount ?? 0, community.postCount)}
 						</Text>
 					</View>
 				</>

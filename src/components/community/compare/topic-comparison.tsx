@@ -1,9 +1,11 @@
+import { useLingui } from '@lingui/react/macro';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 
 import { describeCallError } from '@/components/community/describe-call-error';
+import { describeRefusal } from '@/components/community/describe-refusal';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
@@ -14,6 +16,7 @@ import { useConnectionStatus } from '@/hooks/community/use-community';
 import { useStatisticsQuery } from '@/hooks/community/use-community-calls';
 import { useServices } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import type { JoinedTopic } from '@/services/community/joined-topics';
 import { getTopicEntryList } from '@/stores/selectors';
@@ -32,6 +35,8 @@ export function TopicComparison({
 	windowDays,
 	onShowAllTime,
 }: TopicComparisonProps): ReactNode {
+const { t } = useLingui();
+const formatter = useFormatter();
 	const { communityTopic, localTopic, fieldPairs } = joinedTopic;
 	const { communities } = useServices();
 	const currentTime = useCurrentTime();
@@ -52,14 +57,14 @@ export function TopicComparison({
 
 	if (!figures) {
 		if (isFetching || status.state === 'connecting')
-			return <LoadingMessage label="Loading the community’s figures…" />;
+			return <LoadingMessage label={t`Loading the community’s figures…`} />;
 		return (
 			<StateMessage
 				icon={CloudOff}
-				title="Can’t compare right now"
-				description={status.state === 'refused' ? status.reason : describeCallError(error)}
+				title={t`Can’t compare right now`}
+				description={status.state === 'refused' ? describeRefusal(formatter, status) : describeCallError(formatter, error)}
 			>
-				<Button label="Try again" onPress={retryQuery} />
+				<Button label={t`Try again`} onPress={retryQuery} />
 			</StateMessage>
 		);
 	}
@@ -74,8 +79,8 @@ export function TopicComparison({
 		return (
 			<StateMessage
 				icon={Scale}
-				title="No numbers to compare"
-				description="This topic has no number or duration field."
+				title={t`No numbers to compare`}
+				description={t`This topic has no number or duration field.`}
 			/>
 		);
 	}
@@ -83,11 +88,11 @@ export function TopicComparison({
 		return (
 			<StateMessage
 				icon={Scale}
-				title="Too few posts to compare"
-				description={`A comparison needs ${MIN_POST_COUNT} posts from at least ${MIN_MEMBER_COUNT} members in this period.`}
+				title={t`Too few posts to compare`}
+				description={t`A comparison needs ${MIN_POST_COUNT} posts from at least ${MIN_MEMBER_COUNT} members in this period.`}
 			>
 				{windowDays !== undefined && (
-					<Button variant="secondary" label="Show all time" onPress={onShowAllTime} />
+					<Button variant="secondary" label={t`Show all time`} onPress={onShowAllTime} />
 				)}
 			</StateMessage>
 		);
@@ -99,7 +104,7 @@ export function TopicComparison({
 				comparisons={comparisons}
 				statistics={statistics}
 			/>
-			<Notice icon={Lock}>Compared on this phone. No values were sent.</Notice>
+			<Notice icon={Lock}>{t`Compared on this phone. No values were sent.`}</Notice>
 		</>
 	);
 }

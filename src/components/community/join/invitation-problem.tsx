@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -12,14 +15,13 @@ import type { InvitationErrorCode } from '@tare/protocol/community/invitation';
 
 import { openCommunity } from './open-community';
 
-const ERROR_MESSAGES: Readonly<Record<InvitationErrorCode, string>> = {
-	malformed: 'That isn’t a Tare invitation. Check that you have the whole link.',
-	expired: 'This invitation has expired. Ask the organiser for a new one.',
+const ERROR_MESSAGES: Readonly<Record<InvitationErrorCode, MessageDescriptor>> = {
+	malformed: msg`That isn’t a Tare invitation. Check that you have the whole link.`,
+	expired: msg`This invitation has expired. Ask the organiser for a new one.`,
 	'insecure-origin':
-		'This service has no secure connection, so Tare won’t use it. Tell its organiser.',
+		msg`This service has no secure connection, so Tare won’t use it. Tell its organiser.`,
 };
 
-const ALREADY_JOINED_TEXT = 'You’ve already joined';
 
 interface InvitationProblemProps {
 	readonly reading: InvitationReading;
@@ -27,13 +29,15 @@ interface InvitationProblemProps {
 
 /** Says why an invitation has no preview. */
 export function InvitationProblem({ reading }: InvitationProblemProps): ReactNode {
-	useAnnouncement(reading.status === 'already-joined' ? ALREADY_JOINED_TEXT : undefined);
+const { t } = useLingui();
+const alreadyJoinedText = t`You’ve already joined`;
+	useAnnouncement(reading.status === 'already-joined' ? alreadyJoinedText : undefined);
 
 	if (reading.status === 'valid') return null;
 	if (reading.status !== 'already-joined') {
 		return (
 			<Notice icon={CircleAlert} isError>
-				{ERROR_MESSAGES[reading.status]}
+				{t(ERROR_MESSAGES[reading.status])}
 			</Notice>
 		);
 	}
@@ -42,7 +46,7 @@ export function InvitationProblem({ reading }: InvitationProblemProps): ReactNod
 			<ListGroup>
 				<ListRow
 					icon={CircleCheck}
-					title={ALREADY_JOINED_TEXT}
+					title={alreadyJoinedText}
 					description={reading.community.name}
 					onPress={() => openCommunity(reading.community.id)}
 				/>

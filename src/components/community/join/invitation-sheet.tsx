@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
@@ -18,31 +19,30 @@ interface InvitationSheetProps {
 }
 
 export function InvitationSheet({ invitation, flow }: InvitationSheetProps): ReactNode {
+const { t } = useLingui();
 	return (
 		<Sheet title={invitation.name} isOpen={flow.isPreviewOpen} onClose={flow.cancelPreview}>
 			<CommunityFacts origin={invitation.origin} details={invitation}>
 				{!flow.hasChangedDetails && (
 					<ListRow
 						icon={Unplug}
-						title="Not connected yet"
-						description="These details come from the invitation."
+						title={t`Not connected yet`}
+						description={t`These details come from the invitation.`}
 					/>
 				)}
 			</CommunityFacts>
 			<SheetFooter>
 				{flow.hasChangedDetails && (
-					<Notice icon={RefreshCw} isError>
-						These details have changed since the invitation. Your name hasn’t been sent.
-					</Notice>
+					<Notice icon={RefreshCw} isError>{t`These details have changed since the invitation. Your name hasn’t been sent.`}</Notice>
 				)}
 				<CallErrorNotice error={flow.joinError} />
 
 				<Button
-					label="Use this service"
+					label={t`Use this service`}
 					isPending={flow.isJoining}
 					onPress={() => flow.confirmInvitation(invitation)}
 				/>
-				<Button variant="ghost" label="Cancel" onPress={flow.cancelPreview} />
+				<Button variant="ghost" label={t`Cancel`} onPress={flow.cancelPreview} />
 			</SheetFooter>
 		</Sheet>
 	);

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -52,6 +53,7 @@ interface JoinFormProps {
 }
 
 export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
+const { t } = useLingui();
 	const { clipboard } = useAdapters();
 	const flow = useJoinFlow(linkedInvitation, openCommunity);
 	const [text, setText] = useState('');
@@ -61,7 +63,7 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 		const pastedText = await clipboard.readText();
 		setText(pastedText);
 		flow.previewInvitation(pastedText);
-	}, 'Couldn’t paste');
+	}, t`Couldn’t paste`);
 
 	function handleScan(scannedText: string): void {
 		setIsScanning(false);
@@ -69,10 +71,10 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 	}
 
 	const footer = isScanning ? (
-		<Button variant="secondary" label="Stop scanning" onPress={() => setIsScanning(false)} />
+		<Button variant="secondary" label={t`Stop scanning`} onPress={() => setIsScanning(false)} />
 	) : (
 		text.trim() !== '' && (
-			<Button label="Continue" onPress={() => flow.previewInvitation(text)} />
+			<Button label={t`Continue`} onPress={() => flow.previewInvitation(text)} />
 		)
 	);
 	return (
@@ -80,8 +82,8 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 			<TopBar isEditor />
 			<ScrollBody footer={footer}>
 				<PageTitle
-					title="Join"
-					subtitle="Use the invitation from the community’s organiser."
+					title={t({ message: 'Join', context: 'Title of the screen for joining a community' })}
+					subtitle={t`Use the invitation from the community’s organiser.`}
 				/>
 				{isScanning ? (
 					<QrScannerView onScan={handleScan} />
@@ -90,18 +92,18 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 						<View className="flex-row flex-wrap gap-3">
 							<SourceTile
 								icon={QrCode}
-								label="Scan a QR code"
+								label={t`Scan a QR code`}
 								onPress={() => setIsScanning(true)}
 							/>
 							<SourceTile
 								icon={ClipboardPaste}
-								label="Paste an invitation"
+								label={t`Paste an invitation`}
 								onPress={pasteAction.run}
 							/>
 						</View>
 						{flow.reading && <InvitationProblem reading={flow.reading} />}
 						<TextField
-							label="Invitation link"
+							label={t`Invitation link`}
 							placeholder="tare://join?…"
 							autoCapitalize="none"
 							autoCorrect={false}
@@ -111,10 +113,7 @@ export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
 							onChangeText={setText}
 							onSubmitEditing={() => flow.previewInvitation(text)}
 						/>
-						<Notice icon={Unplug}>
-							You’ll see the service’s details first. Tare connects only when you
-							confirm.
-						</Notice>
+						<Notice icon={Unplug}>{t`You’ll see the service’s details first. Tare connects only when you confirm.`}</Notice>
 					</View>
 				)}
 			</ScrollBody>

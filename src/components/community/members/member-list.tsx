@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -26,6 +27,7 @@ interface MemberListProps {
 }
 
 export function MemberList({ community }: MemberListProps): ReactNode {
+const { t } = useLingui();
 	const formatter = useFormatter();
 	const ownKey = useOwnKey();
 	const getMemberName = useMemberNameLookup(community.id);
@@ -40,16 +42,17 @@ export function MemberList({ community }: MemberListProps): ReactNode {
 
 	function renderMember({ id, publicKey, joinedAt }: CommunityMember): ReactNode {
 		const name = getMemberName(publicKey);
+const monthAndYear = formatter.formatDate(joinedAt, 'monthYear');
 		return (
 			<ListRow
 				leading={<Avatar name={name} colorKey={publicKey} />}
 				title={name}
 				description={
 					blockedMembers.has(id)
-						? 'Blocked'
-						: `Joined ${formatter.formatDate(joinedAt, 'monthYear')}`
+						? t`Blocked`
+						: t`Joined ${monthAndYear}`
 				}
-				valueText={publicKey === ownKey ? 'You' : undefined}
+				valueText={publicKey === ownKey ? t`You` : undefined}
 				onPress={() => router.push(getMemberHref(id))}
 			/>
 		);
@@ -59,12 +62,12 @@ export function MemberList({ community }: MemberListProps): ReactNode {
 		<Screen>
 			<TopBar />
 			<GroupedList rows={members} renderRow={renderMember}>
-				<PageTitle title="Members" subtitle={community.name} />
+				<PageTitle title={t`Members`} subtitle={community.name} />
 				<TextField
-					label="Search members"
+					label={t`Search members`}
 					isLabelHidden
 					icon={Search}
-					placeholder="Search"
+					placeholder={t`Search`}
 					autoCorrect={false}
 					returnKeyType="search"
 					value={searchText}
@@ -73,11 +76,11 @@ export function MemberList({ community }: MemberListProps): ReactNode {
 				{members.length === 0 && (
 					<StateMessage
 						icon={SearchX}
-						title="No members found"
+						title={t`No members found`}
 						description={
 							searchText
-								? 'Try a different name.'
-								: 'They appear once the community is connected.'
+								? t`Try a different name.`
+								: t`They appear once the community is connected.`
 						}
 					/>
 				)}

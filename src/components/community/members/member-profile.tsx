@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
@@ -31,6 +32,7 @@ interface MemberProfileProps {
 }
 
 export function MemberProfile({ member }: MemberProfileProps): ReactNode {
+const { t } = useLingui();
 	const { id, communityId, publicKey, status, topicIds } = member;
 	const services = useServices();
 	const showDialog = useShowDialog();
@@ -44,22 +46,22 @@ export function MemberProfile({ member }: MemberProfileProps): ReactNode {
 	const isOtherMember = ownKey !== undefined && publicKey !== ownKey;
 	const isActive = status === 'active';
 
-	const unblockAction = useAsyncAction(() => unblockMember(services, id), 'Couldn’t unblock');
+	const unblockAction = useAsyncAction(() => unblockMember(services, id), t`Couldn’t unblock`);
 	const blockAction = useAsyncAction(async () => {
 		const isConfirmed = await showDialog({
-			title: `Block ${name}?`,
+			title: t`Block ${name}?`,
 			description:
-				'Their posts, replies and requests are hidden on this phone, and their messages are discarded. They aren’t told, and can still see your posts.',
-			confirmLabel: 'Block',
+				t`Their posts, replies and requests are hidden on this phone, and their messages are discarded. They aren’t told, and can still see your posts.`,
+			confirmLabel: t`Block`,
 			isDestructive: true,
 		});
 		if (isConfirmed) await blockMember(services, id);
-	}, 'Couldn’t block');
+	}, t`Couldn’t block`);
 
 	const footer = isOtherMember && isActive && !isBlocked && (
 		<Button
 			icon={MessageCircle}
-			label="Message"
+			label={t({ message: 'Message', context: 'Verb: write to this member' })}
 			onPress={() => openConversation({ kind: 'member', communityId, publicKey })}
 		/>
 	);
@@ -76,10 +78,10 @@ export function MemberProfile({ member }: MemberProfileProps): ReactNode {
 						variant="small"
 						tone="muted"
 						className="text-center"
-					>{`${isActive ? 'Member' : 'No longer a member'} of ${communityName}`}</Text>
+					>{isActive ? t`Member of ${communityName}` : t`No longer a member of ${communityName}`}</Text>
 				</View>
 				{topics.length > 0 && (
-					<Section title="Topics">
+					<Section title={t`Topics`}>
 						<ListGroup>
 							{topics.map(({ recordId, snapshot }) => (
 								<ListRow
@@ -97,9 +99,9 @@ export function MemberProfile({ member }: MemberProfileProps): ReactNode {
 						<ListGroup>
 							<ListRow
 								icon={Ban}
-								title={isBlocked ? 'Unblock member' : 'Block member'}
+								title={isBlocked ? t`Unblock member` : t`Block member`}
 								description={
-									isBlocked ? 'You don’t see their posts or messages.' : undefined
+									isBlocked ? t`You don’t see their posts or messages.` : undefined
 								}
 								isDestructive={!isBlocked}
 								hasChevron={false}

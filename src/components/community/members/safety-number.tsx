@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/section';
@@ -11,10 +12,11 @@ interface SafetyNumberProps {
 }
 
 export function SafetyNumber({ ownKey, memberKey }: SafetyNumberProps): ReactNode {
+const { t } = useLingui();
 	return (
 		<Section
-			title="Safety number"
-			footnote="If their phone shows the same number, only the two of you can read your messages."
+			title={t`Safety number`}
+			footnote={t`If their phone shows the same number, only the two of you can read your messages.`}
 		>
 			<Card className="flex-row flex-wrap gap-y-2 px-2 py-4">
 				{computeSafetyNumber(ownKey, memberKey).map((digits, groupIndex) => (

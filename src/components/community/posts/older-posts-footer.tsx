@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,13 +11,14 @@ interface OlderPostsFooterProps {
 }
 
 export function OlderPostsFooter({ communityId }: OlderPostsFooterProps): ReactNode {
+const { t } = useLingui();
 	const mutation = useOlderPostsMutation(communityId);
 	return (
 		<View className="gap-3 pt-2">
 			<CallErrorNotice error={mutation.error} />
 			<Button
 				variant="secondary"
-				label="Load older posts"
+				label={t`Load older posts`}
 				isPending={mutation.isPending}
 				onPress={() => mutation.mutate()}
 			/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
@@ -26,6 +27,7 @@ interface OwnPostProps {
 
 /** A post of the user's whose entry is deleted or no longer shared, with its replies. */
 export function OwnPost({ post, topic }: OwnPostProps): ReactNode {
+const { t } = useLingui();
 	const { measuredAt, values, note } = post.payload;
 	const { displayName } = useJournal(getIdentity);
 	const currentTime = useCurrentTime();
@@ -34,7 +36,7 @@ export function OwnPost({ post, topic }: OwnPostProps): ReactNode {
 		<Screen>
 			<TopBar />
 			<ScrollBody>
-				<PageTitle title="Your post" />
+				<PageTitle title={t`Your post`} />
 				<Card className="gap-3 p-4">
 					<PostHeading
 						authorKey={post.authorKey}
@@ -50,9 +52,7 @@ export function OwnPost({ post, topic }: OwnPostProps): ReactNode {
 						</Text>
 					)}
 				</Card>
-				<Notice icon={Info}>
-					Members still see this copy. Changes in your journal no longer reach it.
-				</Notice>
+				<Notice icon={Info}>{t`Members still see this copy. Changes in your journal no longer reach it.`}</Notice>
 				<ReplyThread
 					communityId={post.communityId}
 					postId={post.recordId}

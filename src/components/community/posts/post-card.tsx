@@ -1,8 +1,11 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { describeNewReplyCount } from '@/components/community/count-text';
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -47,6 +50,7 @@ export function PostCard({
 	currentTime,
 	onOpenTopic,
 }: PostCardProps): ReactNode {
+const { t } = useLingui();
 	const { payload } = post;
 
 	const formatter = useFormatter();
@@ -54,7 +58,7 @@ export function PostCard({
 	const topic = useJournal((state) => state.communityTopics.get(topicId));
 	const entry = useJournal((state) => findPostEntry(state, post));
 	const isOwn = post.authorKey === useOwnKey();
-	if (!topic) return null;
+	const count = formatter.formatNumber(replyCount); if (!topic) return null;
 
 	function handlePress(): void {
 		if (entry) router.push(`/entry/${entry.id}`);
@@ -77,18 +81,14 @@ export function PostCard({
 						{isOwn && (
 							<DeliveryStatus
 								state="sent"
-								timeText={entry ? undefined : 'No longer updated'}
+								timeText={entry ? undefined : t`No longer updated`}
 							/>
 						)}
 						{unreadReplyCount > 0 && (
 							<View className="flex-row items-center gap-1 rounded-full bg-accent px-2 py-0.5">
 								<Icon icon={MessageCircle} size={13} tone="inverse" />
 								<Text variant="caption" tone="inverse">
-									{formatter.formatCount(
-										unreadReplyCount,
-										'new reply',
-										'new replies',
-									)}
+									{describeNewReplyCount(formatter, unreadReplyCount)}
 								</Text>
 							</View>
 						)}
@@ -96,7 +96,9 @@ export function PostCard({
 							<View className="flex-row items-center gap-1">
 								<Icon icon={MessageCircle} size={13} tone="muted" />
 								<Text variant="caption" tone="muted">
-									{formatter.formatCount(replyCount, 'reply', 'replies')}
+									{t`${plural(replyCount, {
+ one: `${count} reply`,
+ other: `${count} replies` })}`}
 								</Text>
 							</View>
 						)}

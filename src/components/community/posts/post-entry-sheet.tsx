@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -14,6 +15,7 @@ interface PostEntrySheetProps extends SheetControlProps {
 }
 
 export function PostEntrySheet({ community, ...sheetProps }: PostEntrySheetProps): ReactNode {
+const { t } = useLingui();
 	const linkState = useTopicLinkState();
 
 	function openNewEntry(topicId: string): void {
@@ -24,7 +26,7 @@ export function PostEntrySheet({ community, ...sheetProps }: PostEntrySheetProps
 	return (
 		<SendEntrySheet
 			{...sheetProps}
-			title="Post an entry"
+			title={t`Post an entry`}
 			getRecipient={(topic) => createCommunityOption(linkState, community, topic)}
 			onCreate={openNewEntry}
 		/>

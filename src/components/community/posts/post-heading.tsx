@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -24,6 +25,7 @@ export function PostHeading({
 	measuredAt,
 	currentTime,
 }: PostHeadingProps): ReactNode {
+const { t } = useLingui();
 	const isOwn = authorKey === useOwnKey();
 	const timeText = formatTimeOrDay(useFormatter(), measuredAt, currentTime);
 
@@ -31,7 +33,7 @@ export function PostHeading({
 		<View className="flex-row items-center gap-3">
 			<Avatar name={authorName} colorKey={authorKey} />
 			<View className="flex-1">
-				<Text variant="label">{isOwn ? 'You' : authorName}</Text>
+				<Text variant="label">{isOwn ? t`You` : authorName}</Text>
 				<View className="flex-row items-center gap-1">
 					<TopicIcon topic={topic} size={14} />
 					<Text variant="caption" tone="muted" className="shrink">

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { type ReactNode, useState } from 'react';
 
@@ -23,6 +24,7 @@ interface PostsSectionProps {
 }
 
 export function PostsSection({ community, onShowTopics }: PostsSectionProps): ReactNode {
+const { t } = useLingui();
 	const { id: communityId, isHistoryComplete } = community;
 	const rows = usePostListRows(community);
 	const isConnected = useConnectionStatus(communityId).state === 'connected';
@@ -33,8 +35,8 @@ export function PostsSection({ community, onShowTopics }: PostsSectionProps): Re
 	const [isPosting, setIsPosting] = useState(false);
 	const action =
 		topicIds.length > 0
-			? { label: 'Post an entry', onPress: () => setIsPosting(true) }
-			: { label: 'Join a topic', onPress: onShowTopics };
+			? { label: t`Post an entry`, onPress: () => setIsPosting(true) }
+			: { label: t`Join a topic`, onPress: onShowTopics };
 
 	function renderRow(row: PostListRow): ReactNode {
 		if (row.kind === 'unsent')
@@ -59,12 +61,12 @@ export function PostsSection({ community, onShowTopics }: PostsSectionProps): Re
 
 	const emptyState =
 		isConnected && !isHistoryComplete ? (
-			<LoadingMessage label="Loading posts…" />
+			<LoadingMessage label={t`Loading posts…`} />
 		) : (
 			<StateMessage
 				icon={Newspaper}
-				title="No posts yet"
-				description="Members post their entries here, in the topics they have joined."
+				title={t`No posts yet`}
+				description={t`Members post their entries here, in the topics they have joined.`}
 			>
 				<Button {...action} />
 			</StateMessage>

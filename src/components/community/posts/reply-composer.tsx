@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,6 +15,7 @@ interface ReplyComposerProps {
 }
 
 export function ReplyComposer({ communityId, postId }: ReplyComposerProps): ReactNode {
+const { t } = useLingui();
 	const services = useServices();
 	const { inputProps, errorMessage, canSend, sendDraft } = useComposer('reply', (text) =>
 		createReply(services, communityId, postId, text),
@@ -22,10 +24,10 @@ export function ReplyComposer({ communityId, postId }: ReplyComposerProps): Reac
 	return (
 		<TextField
 			{...inputProps}
-			label="Reply"
+			label={t({ message: 'Reply', context: 'Noun: a comment on a post' })}
 			isLabelHidden
-			placeholder="Write a reply"
-			hint="Every member can read it."
+			placeholder={t`Write a reply`}
+			hint={t`Every member can read it.`}
 			errorMessage={errorMessage}
 
 			trailing={
@@ -33,7 +35,7 @@ export function ReplyComposer({ communityId, postId }: ReplyComposerProps): Reac
 					<IconButton
 						variant="primary"
 						icon={ArrowUp}
-						accessibilityLabel="Send reply"
+						accessibilityLabel={t`Send reply`}
 						isDisabled={!canSend}
 						onPress={sendDraft}
 					/>

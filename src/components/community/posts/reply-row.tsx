@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -27,6 +28,7 @@ interface ReplyRowProps {
 }
 
 export function ReplyRow({ reply, authorName }: ReplyRowProps): ReactNode {
+const { t } = useLingui();
 	const { id, communityId, recordId, authorKey } = reply;
 	const services = useServices();
 	const item = useOutboxItem(id);
@@ -38,7 +40,7 @@ export function ReplyRow({ reply, authorName }: ReplyRowProps): ReactNode {
 	return (
 		<View className="flex-row items-start gap-2 py-3">
 			<Touchable
-				aria-label={`About ${authorName}`}
+				aria-label={t`About ${authorName}`}
 				className="size-11"
 				onPress={() => router.push(getMemberHref(getRowId(communityId, authorKey)))}
 			>
@@ -46,14 +48,14 @@ export function ReplyRow({ reply, authorName }: ReplyRowProps): ReactNode {
 			</Touchable>
 			<View className="flex-1 gap-0.5">
 				<Text variant="smallLabel">
-					{isOwn ? 'You' : authorName}
+					{isOwn ? t`You` : authorName}
 					<Text variant="small" tone="muted">{` · ${timeText}`}</Text>
 				</Text>
 				<Text selectable>{reply.payload.text}</Text>
 				{item && (
 					<UnsentItemControls
 						item={item}
-						noun="reply"
+						kind="reply"
 						onCancel={() => cancelReply(services, id)}
 					/>
 				)}
@@ -63,7 +65,7 @@ export function ReplyRow({ reply, authorName }: ReplyRowProps): ReactNode {
 				<View className="-mr-3">
 					<IconButton
 						icon={Trash2}
-						accessibilityLabel="Remove reply"
+						accessibilityLabel={t`Remove reply`}
 						isDisabled={isPending}
 						onPress={() => confirmWithdrawal({ kind: 'reply', recordId })}
 					/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 
@@ -33,6 +34,7 @@ export function ReplyThread({
 	ownEntryId,
 	onPostRemoved,
 }: ReplyThreadProps): ReactNode {
+const { t } = useLingui();
 	const community = useCommunity(communityId);
 	const { state } = useConnectionStatus(communityId);
 	const query = useRepliesQuery(communityId, postId);
@@ -42,15 +44,15 @@ export function ReplyThread({
 	useMarkRepliesRead(communityId, postId);
 	if (!community) return null;
 
-	const canReply = state !== 'refused' && !hasRefusalCode(query.error, 'post-not-found');
+	const communityName = community.name; const canReply = state !== 'refused' && !hasRefusalCode(query.error, 'post-not-found');
 	const isLoading = query.isLoading || (query.isPending && state === 'connecting');
 	return (
-		<Section title={ownEntryId === undefined ? 'Replies' : `Replies · ${community.name}`}>
+		<Section title={ownEntryId === undefined ? t`Replies` : t`Replies · ${communityName}`}>
 			{query.hasNextPage && (
 				<Button
 					variant="ghost"
 					isCompact
-					label="Show earlier replies"
+					label={t`Show earlier replies`}
 					isPending={query.isFetchingNextPage}
 					onPress={() => void query.fetchNextPage()}
 				/>
@@ -68,13 +70,11 @@ export function ReplyThread({
 			)}
 			{replies.length === 0 && (isLoading || query.isSuccess) && (
 				<Text variant="small" tone="muted" className="px-1">
-					{isLoading ? 'Loading replies…' : 'No replies yet.'}
+					{isLoading ? t`Loading replies…` : t`No replies yet.`}
 				</Text>
 			)}
 			{state === 'unreachable' ? (
-				<Notice icon={CloudOff}>
-					This community is unreachable, so some replies may be missing.
-				</Notice>
+				<Notice icon={CloudOff}>{t`This community is unreachable, so some replies may be missing.`}</Notice>
 			) : (
 				<CallErrorNotice error={query.error} />
 			)}
@@ -83,8 +83,8 @@ export function ReplyThread({
 				<Button
 					variant="dangerGhost"
 					isCompact
-					label="Remove post"
-					accessibilityLabel={`Remove post from ${community.name}`}
+					label={t`Remove post`}
+					accessibilityLabel={t`Remove post from ${communityName}`}
 					isPending={isPending}
 					onPress={() =>
 						confirmWithdrawal(

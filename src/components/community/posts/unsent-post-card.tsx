@@ -47,7 +47,7 @@ export function UnsentPostCard({ communityId, item, currentTime }: UnsentPostCar
 			<View className="mx-4 border-b border-separator pt-3 pb-2">
 				<UnsentItemControls
 					item={item}
-					noun="post"
+					kind="post"
 					onCancel={() => stopSharingEntry(services, entry.id, item.destination)}
 				/>
 			</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -21,6 +22,7 @@ export function AnswerChart({
 	subject: { topic, field },
 	answerPoints,
 }: AnswerChartProps): ReactNode {
+const { t } = useLingui();
 	const formatter = useFormatter();
 	const points = answerPoints
 		.flatMap(({ measuredAt, value }) =>
@@ -33,8 +35,8 @@ export function AnswerChart({
 	return (
 		<Card className="gap-3 p-4">
 			<View className="flex-row flex-wrap gap-x-8 gap-y-2">
-				<Figure label="Median" value={formatDerivedValue(formatter, field, median)} />
-				<Figure label="Values" value={{ text: formatter.formatNumber(points.length) }} />
+				<Figure label={t`Median`} value={formatDerivedValue(formatter, field, median)} />
+				<Figure label={t`Values`} value={{ text: formatter.formatNumber(points.length) }} />
 			</View>
 			<TimeSeriesChart
 				series={[{ name: field.name, points }]}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Layers from 'lucide-react-native/icons/layers';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -24,6 +25,7 @@ interface AnswerFlowProps {
 
 /** Shows the picker, or why the user has nothing to answer with. */
 export function AnswerFlow({ details }: AnswerFlowProps): ReactNode {
+const { t } = useLingui();
 	const { request, topic, field, isExpired } = details;
 	const { topicSheet, openTopic } = useTopicSheet();
 	const { localTopic, fieldPairs = [] } =
@@ -35,34 +37,37 @@ export function AnswerFlow({ details }: AnswerFlowProps): ReactNode {
 	const entries = fieldPair ? findMatchingEntries(entryList.getAll(), request, fieldPair) : [];
 
 	function renderEmptyState(): ReactNode {
-		const backButton = <Button label="Go back" onPress={navigateBack} />;
+		const backButton = <Button label={t`Go back`} onPress={navigateBack} />;
 		if (isExpired) {
 			return (
 				<StateMessage
 					icon={CalendarX}
-					title="This request has expired"
-					description="Requests close after 14 days."
+					title={t`This request has expired`}
+					description={t`Requests close after 14 days.`}
 				>
 					{backButton}
 				</StateMessage>
 			);
 		}
 		if (!localTopic) {
+const communityTopicName = topic.snapshot.name;
 			return (
 				<StateMessage
 					icon={Layers}
-					title="Join the topic first"
-					description={`Link ${topic.snapshot.name} to one of your topics to pick entries from it.`}
+					title={t`Join the topic first`}
+					description={t`Link ${communityTopicName} to one of your topics to pick entries from it.`}
 				>
-					<Button label="Choose a topic" onPress={() => openTopic(topic.id)} />
+					<Button label={t`Choose a topic`} onPress={() => openTopic(topic.id)} />
 				</StateMessage>
 			);
 		}
+const topicName = localTopic.name;
+const fieldName = field.name;
 		return (
 			<StateMessage
 				icon={SearchX}
-				title="No matching entries"
-				description={`None of your ${localTopic.name} entries from those days has ${field.name}.`}
+				title={t`No matching entries`}
+				description={t`None of your ${topicName} entries from those days has ${fieldName}.`}
 			>
 				{backButton}
 			</StateMessage>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -28,6 +29,7 @@ interface AnswerPickerProps {
 }
 
 export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps): ReactNode {
+const { t } = useLingui();
 	const { localField } = fieldPair;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
@@ -35,7 +37,7 @@ export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps)
 	const [isPreviewing, setIsPreviewing] = useState(false);
 	const markSaved = useDiscardGuard({
 		hasUnsavedChanges: selectedIds.size > 0,
-		title: 'Discard this answer?',
+		title: t`Discard this answer?`,
 	});
 	const selectedEntries = entries.filter(({ id }) => selectedIds.has(id));
 	const areAllSelected = selectedEntries.length === entries.length;
@@ -56,7 +58,7 @@ export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps)
 			<ChoiceRow
 				role="checkbox"
 				title={formatValueText(formatter, localField, values[localField.id] ?? '')}
-				description={`${formatReadingTime(formatter, measuredAt, currentTime)} · ${visibility === 'private' ? 'Only me' : 'Public'}`}
+				description={`${formatReadingTime(formatter, measuredAt, currentTime)} · ${visibility === 'private' ? t`Only me` : t`Public`}`}
 				isSelected={selectedIds.has(id)}
 				onPress={() => toggleEntry(id)}
 			/>
@@ -74,6 +76,10 @@ export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps)
 			/>
 		);
 	}
+const fieldName = localField.name;
+const { authorName } = details;
+const selectedCount = formatter.formatNumber(selectedEntries.length);
+const entryCount = formatter.formatNumber(entries.length);
 	return (
 		<>
 			<TopBar isEditor />
@@ -82,22 +88,22 @@ export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps)
 				renderRow={renderEntry}
 				footer={
 					<Button
-						label="Preview"
+						label={t`Preview`}
 						isDisabled={selectedEntries.length === 0}
 						onPress={() => setIsPreviewing(true)}
 					/>
 				}
 			>
 				<PageTitle
-					title="Pick entries"
-					subtitle={`${localField.name}, for ${details.authorName}`}
+					title={t`Pick entries`}
+					subtitle={t`${fieldName}, for ${authorName}`}
 				/>
 				<View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
 					<Text variant="smallLabel" accessibilityLiveRegion="polite">
-						{`${formatter.formatNumber(selectedEntries.length)} of ${formatter.formatNumber(entries.length)} picked`}
+						{t`${selectedCount} of ${entryCount} picked`}
 					</Text>
 					<Pill
-						label={areAllSelected ? 'Clear' : 'Select all'}
+						label={areAllSelected ? t({ message: 'Clear', context: 'Deselect every entry' }) : t`Select all`}
 						onPress={() =>
 							setSelectedIds(
 								new Set(areAllSelected ? [] : entries.map(({ id }) => id)),

@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -28,13 +30,14 @@ import { MAX_ANSWER_POINT_COUNT } from '@tare/protocol/community/limits';
 import { AnswerPointRow } from './answer-point-row';
 
 function describeAnswerError(formatter: Formatter, code: AnswerError): string {
+const maxValueCount = formatter.formatNumber(MAX_ANSWER_POINT_COUNT);
 	switch (code) {
 		case 'no-values':
-			return 'Pick at least one entry.';
+			return formatter.translate(msg`Pick at least one entry.`);
 		case 'too-many-values':
-			return `An answer holds up to ${formatter.formatNumber(MAX_ANSWER_POINT_COUNT)} values. Pick fewer entries.`;
+			return formatter.translate(msg`An answer holds up to ${maxValueCount} values. Pick fewer entries.`);
 		case 'too-large':
-			return 'An answer holds up to 1 MB. Pick fewer entries.';
+			return formatter.translate(msg`An answer holds up to 1 MB. Pick fewer entries.`);
 	}
 }
 
@@ -54,6 +57,7 @@ export function AnswerPreview({
 	onBack,
 	onSent,
 }: AnswerPreviewProps): ReactNode {
+const { t } = useLingui();
 	const { request, field, authorName } = details;
 	const services = useServices();
 	const formatter = useFormatter();
@@ -69,11 +73,12 @@ export function AnswerPreview({
 		});
 		services.adapters.haptics.playEffect('success');
 		onSent();
-	}, 'Couldn’t save your answer');
+	}, t`Couldn’t save your answer`);
 
 	const points = createAnswerPoints(entries, fieldPair);
 	const errorCode = validateAnswer(points);
-	const privateCount = entries.filter(({ visibility }) => visibility === 'private').length;
+	const privateCount = entries.filter(({ visibility }) => visibility === 'private').length; const privateCountText = formatter.formatNumber(privateCount); const valueCount = points.length; const valueCountText = formatter.formatNumber(valueCount);
+const fieldName = field.name;
 	return (
 		<>
 			<TopBar onBack={onBack} />
@@ -84,25 +89,29 @@ export function AnswerPreview({
 				)}
 				footer={
 					<Button
-						label={`Send ${formatter.formatCount(points.length, 'value', 'values')}`}
+						label={t`${plural(valueCount, {
+ one: `Send ${valueCountText} value`,
+ other: `Send ${valueCountText} values` })}`}
 						isDisabled={errorCode !== undefined || !details.isAnswerable}
 						isPending={sendAction.isPending}
 						onPress={sendAction.run}
 					/>
 				}
 			>
-				<PageTitle title="This is what goes" subtitle={`Only to ${authorName}`} />
+				<PageTitle title={t`This is what goes`} subtitle={t`Only to ${authorName}`} />
 				{errorCode && (
 					<Notice icon={CircleAlert} isError>
 						{describeAnswerError(formatter, errorCode)}
 					</Notice>
 				)}
 				<Notice icon={Lock}>
-					{`Only ${field.name} and each date and time. Other values, notes, photos and later edits are never sent.`}
+					{t`Only ${fieldName} and each date and time. Other values, notes, photos and later edits are never sent.`}
 				</Notice>
 				{privateCount > 0 && (
 					<Notice icon={UsersRound}>
-						{`${formatter.formatCount(privateCount, 'entry is', 'entries are')} Only me. Sending makes ${privateCount === 1 ? 'it' : 'them'} Public for ${authorName} alone.`}
+						{t`${plural(privateCount, {
+ one: `${privateCountText} entry is Only me. Sending makes it Public for ${authorName} alone.`,
+ other: `${privateCountText} entries are Only me. Sending makes them Public for ${authorName} alone.` })}`}
 					</Notice>
 				)}
 			</GroupedList>

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
@@ -12,11 +14,13 @@ import { TopBar } from '@/components/layout/top-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pill, PillRow } from '@/components/ui/pill';
 import { StateMessage } from '@/components/ui/state-message';
+import { translateTitledMessage } from '@/components/ui/titled-message';
 import type { RequestDetails } from '@/hooks/community/use-data-requests';
 import { useMemberNameLookup } from '@/hooks/community/use-member-details';
 import { useOutboxItem } from '@/hooks/sharing/use-unsent-item';
 import { useServices } from '@/hooks/use-app';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFormatter } from '@/hooks/use-formatter';
 import { cancelRequest } from '@/services/community/request-service';
 
 import { AnswerChart } from './answer-chart';
@@ -24,12 +28,12 @@ import { AnswerPointRow } from './answer-point-row';
 import { RequestSummary } from './request-summary';
 
 const WAITING_TEXT = {
-	title: 'No answers yet',
-	description: 'They appear here as members send them. Only you see them.',
+	title: msg`No answers yet`,
+	description: msg`They appear here as members send them. Only you see them.`,
 };
 const UNANSWERED_TEXT = {
-	title: 'No one answered',
-	description: 'Requests close after 14 days. You can ask again from Requests.',
+	title: msg`No one answered`,
+	description: msg`Requests close after 14 days. You can ask again from Requests.`,
 };
 
 interface OwnRequestProps {
@@ -38,6 +42,8 @@ interface OwnRequestProps {
 
 /** One of the user's requests, with its answers as a chart and a table. */
 export function OwnRequest({ details }: OwnRequestProps): ReactNode {
+const { t } = useLingui();
+const formatter = useFormatter();
 	const { request, field, answers } = details;
 	const services = useServices();
 	const currentTime = useCurrentTime();
@@ -61,7 +67,7 @@ export function OwnRequest({ details }: OwnRequestProps): ReactNode {
 		return (
 			<Pill
 				key={String(senderKey)}
-				label={senderKey ? getMemberName(senderKey) : 'Everyone'}
+				label={senderKey ? getMemberName(senderKey) : t`Everyone`}
 				isSelected={senderKey === selectedKey}
 				onPress={() => setSelectedKey(senderKey)}
 			/>
@@ -71,7 +77,7 @@ export function OwnRequest({ details }: OwnRequestProps): ReactNode {
 	const removeButton = (
 		<IconButton
 			icon={Trash2}
-			accessibilityLabel="Remove request"
+			accessibilityLabel={t`Remove request`}
 			isDisabled={isPending}
 			onPress={() =>
 				confirmWithdrawal({ kind: 'request', recordId: request.recordId }, navigateBack)
@@ -94,16 +100,16 @@ export function OwnRequest({ details }: OwnRequestProps): ReactNode {
 			>
 				<RequestSummary details={details} />
 				{item && (
-					<UnsentItemControls item={item} noun="request" onCancel={cancelAndClose} />
+					<UnsentItemControls item={item} kind="request" onCancel={cancelAndClose} />
 				)}
 				{!item && answers.length === 0 && (
 					<StateMessage
 						icon={Inbox}
-						{...(details.isExpired ? UNANSWERED_TEXT : WAITING_TEXT)}
+						{...translateTitledMessage(formatter, details.isExpired ? UNANSWERED_TEXT : WAITING_TEXT)}
 					/>
 				)}
 				{answers.length > 0 && (
-					<Section title="Answers">
+					<Section title={t`Answers`}>
 						{answers.length > 1 && (
 							<PillRow>
 								{[undefined, ...answers.map(({ senderKey }) => senderKey)].map(

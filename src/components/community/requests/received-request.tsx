@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
@@ -19,16 +22,16 @@ import { declineRequest } from '@/services/community/request-service';
 
 import { RequestSummary } from './request-summary';
 
-function describeNextStep({ state, authorName }: RequestDetails): string {
+function describeNextStep({ state, authorName }: RequestDetails): MessageDescriptor {
 	switch (state) {
 		case 'open':
-			return 'You pick the entries and see exactly what goes before anything is sent.';
+			return msg`You pick the entries and see exactly what goes before anything is sent.`;
 		case 'answered':
-			return `Your answer was sent. Only ${authorName} can read it.`;
+			return msg`Your answer was sent. Only ${authorName} can read it.`;
 		case 'declined':
-			return `You declined. Nothing was sent, and ${authorName} isn’t told.`;
+			return msg`You declined. Nothing was sent, and ${authorName} isn’t told.`;
 		case 'expired':
-			return 'Requests close after 14 days, so this one can’t be answered.';
+			return msg`Requests close after 14 days, so this one can’t be answered.`;
 	}
 }
 
@@ -38,12 +41,13 @@ interface ReceivedRequestProps {
 
 /** Another member's request, with Decline and Answer. */
 export function ReceivedRequest({ details }: ReceivedRequestProps): ReactNode {
+const { t } = useLingui();
 	const { id: requestId } = details.request;
 	const services = useServices();
 	const item = useOutboxItem(requestId);
 	const declineAction = useAsyncAction(
 		() => declineRequest(services, requestId),
-		'Couldn’t decline the request',
+		t`Couldn’t decline the request`,
 	);
 	const isOpen = details.state === 'open';
 
@@ -55,14 +59,14 @@ export function ReceivedRequest({ details }: ReceivedRequestProps): ReactNode {
 		<View className="flex-row flex-wrap gap-2">
 			<Button
 				variant="secondary"
-				label="Decline"
+				label={t`Decline`}
 				className="grow"
 				onPress={declineAction.run}
 			/>
-			<Button label="Answer" className="grow" onPress={openAnswerFlow} />
+			<Button label={t({ message: 'Answer', context: 'Verb: answer a data request' })} className="grow" onPress={openAnswerFlow} />
 		</View>
 	) : (
-		<Button variant="secondary" label="Answer instead" onPress={openAnswerFlow} />
+		<Button variant="secondary" label={t`Answer instead`} onPress={openAnswerFlow} />
 	);
 	return (
 		<Screen>
@@ -72,17 +76,14 @@ export function ReceivedRequest({ details }: ReceivedRequestProps): ReactNode {
 				{item ? (
 					<UnsentItemControls
 						item={item}
-						noun="answer"
+						kind="answer"
 						onCancel={() => cancelAnswer(services, requestId)}
 					/>
 				) : (
-					<Notice icon={isOpen ? Lock : Info}>{describeNextStep(details)}</Notice>
+					<Notice icon={isOpen ? Lock : Info}>{t(describeNextStep(details))}</Notice>
 				)}
 				{item?.failure && (
-					<Notice icon={Lock}>
-						Entries that were Only me before this answer are Only me until you send it
-						again.
-					</Notice>
+					<Notice icon={Lock}>{t`Entries that were Only me before this answer are Only me until you send it again.`}</Notice>
 				)}
 			</ScrollBody>
 		</Screen>

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -20,9 +22,10 @@ interface RequestCardProps {
 }
 
 export function RequestCard({ details, onPress }: RequestCardProps): ReactNode {
+const { t } = useLingui();
 	const { request, topic, field, state, authorName, isOwn, answers } = details;
 	const formatter = useFormatter();
-	const item = useOutboxItem(request.id);
+	const item = useOutboxItem(request.id); const answerCount = answers.length; const count = formatter.formatNumber(answerCount);
 	return (
 		<Touchable onPress={onPress} className="active:opacity-80">
 			<Card className="gap-3 p-4">
@@ -45,8 +48,10 @@ export function RequestCard({ details, onPress }: RequestCardProps): ReactNode {
 						<Avatar size="small" name={authorName} colorKey={request.authorKey} />
 						<Text variant="caption" tone="muted" className="shrink">
 							{isOwn
-								? `You asked · ${formatter.formatCount(answers.length, 'answer', 'answers')}`
-								: `From ${authorName}`}
+								? t`${plural(answerCount, {
+ one: `You asked · ${count} answer`,
+ other: `You asked · ${count} answers` })}`
+								: t`From ${authorName}`}
 						</Text>
 					</View>
 					{item ? (

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { formatISO } from 'date-fns/formatISO';
 import { subDays } from 'date-fns/subDays';
 import { router } from 'expo-router';
@@ -44,6 +45,7 @@ interface RequestFormProps {
 }
 
 export function RequestForm({ community }: RequestFormProps): ReactNode {
+const { t } = useLingui();
 	const services = useServices();
 	const topics = useCommunityTopics(community.id);
 	const defaultTopic = useJoinedTopics(community.id)[0]?.communityTopic ?? topics[0];
@@ -53,7 +55,7 @@ export function RequestForm({ community }: RequestFormProps): ReactNode {
 	const [input, setInput] = useState(initialInput);
 	const markSaved = useDiscardGuard({
 		hasUnsavedChanges: input !== initialInput,
-		title: 'Discard this request?',
+		title: t`Discard this request?`,
 	});
 	const noteError = describeLengthError(useFormatter(), input.note);
 	const isRangeReversed = input.from > input.to;
@@ -71,7 +73,7 @@ export function RequestForm({ community }: RequestFormProps): ReactNode {
 		services.adapters.haptics.playEffect('success');
 		markSaved();
 		router.replace(getRequestHref(requestId));
-	}, 'Couldn’t save your request');
+	}, t`Couldn’t save your request`);
 
 	if (!topic || !field) {
 		return (
@@ -80,11 +82,11 @@ export function RequestForm({ community }: RequestFormProps): ReactNode {
 				<ScrollBody>
 					<StateMessage
 						icon={Layers}
-						title="No topics to ask about"
-						description="A request names one of the community’s topics."
+						title={t`No topics to ask about`}
+						description={t`A request names one of the community’s topics.`}
 					>
 						<Button
-							label="Add a topic"
+							label={t`Add a topic`}
 							onPress={() =>
 								router.dismissTo(getCommunityHref(community.id, 'topics'))
 							}
@@ -100,7 +102,7 @@ export function RequestForm({ community }: RequestFormProps): ReactNode {
 			<ScrollBody
 				footer={
 					<Button
-						label="Send request"
+						label={t`Send request`}
 						isDisabled={isRangeReversed || noteError !== undefined}
 						isPending={sendAction.isPending}
 						onPress={() => sendAction.run(topic.recordId, field.id)}
@@ -108,12 +110,12 @@ export function RequestForm({ community }: RequestFormProps): ReactNode {
 				}
 			>
 				<PageTitle
-					title="Ask for data"
-					subtitle="Every member sees the request for 14 days. Only you see the answers."
+					title={t`Ask for data`}
+					subtitle={t`Every member sees the request for 14 days. Only you see the answers.`}
 				/>
 				<ListGroup>
 					<SelectRow
-						title="Topic"
+						title={t`Topic`}
 						options={topics.map(({ recordId, snapshot }) => ({
 							value: recordId,
 							title: snapshot.name,
@@ -122,30 +124,28 @@ export function RequestForm({ community }: RequestFormProps): ReactNode {
 						onSelect={(topicId) => setInput({ ...input, topicId })}
 					/>
 					<SelectRow
-						title="Field"
+						title={t`Field`}
 						options={fields.map(({ id, name }) => ({ value: id, title: name }))}
 						selectedValue={field.id}
 						onSelect={(fieldId) => setInput({ ...input, fieldId })}
 					/>
 					<DateRow
-						title="From"
+						title={t({ message: 'From', context: 'First day of a date range' })}
 						date={input.from}
 						onChange={(from) => setInput({ ...input, from })}
 					/>
 					<DateRow
-						title="To"
+						title={t({ message: 'To', context: 'Last day of a date range' })}
 						date={input.to}
 						onChange={(to) => setInput({ ...input, to })}
 					/>
 				</ListGroup>
 				{isRangeReversed && (
-					<Notice icon={CircleAlert} isError>
-						The first day can’t be after the last.
-					</Notice>
+					<Notice icon={CircleAlert} isError>{t`The first day can’t be after the last.`}</Notice>
 				)}
 				<TextField
-					label="Note"
-					placeholder="What is it for? (optional)"
+					label={t`Note`}
+					placeholder={t`What is it for? (optional)`}
 					multiline
 					errorMessage={noteError}
 					value={input.note}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -10,8 +11,9 @@ interface RequestRouteProps {
 
 /** Renders `children` for the route's `requestId` parameter, after the full load. */
 export function RequestRoute({ children }: RequestRouteProps): ReactNode {
+const { t } = useLingui();
 	const details = useDataRequest(useLocalSearchParams<{ requestId?: string }>().requestId);
 	if (!details)
-		return <NotFoundScreen title="Request not found" description="It may have been removed." />;
+		return <NotFoundScreen title={t`Request not found`} description={t`It may have been removed.`} />;
 	return children(details);
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,13 +21,14 @@ interface RequestSummaryProps {
 }
 
 export function RequestSummary({ details }: RequestSummaryProps): ReactNode {
+const { t } = useLingui();
 	const { request, topic, field, isOwn } = details;
 	const formatter = useFormatter();
 
 	return (
 		<>
 			<PageTitle
-				title={isOwn ? 'Your request' : 'Data request'}
+				title={isOwn ? t`Your request` : t`Data request`}
 				subtitle={describeRequestState(formatter, details)}
 			/>
 			<ListGroup>

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { parseISO } from 'date-fns/parseISO';
 
 import {
@@ -8,10 +10,10 @@ import {
 import type { Formatter } from '@/domain/format/formatter';
 import type { RequestDetails } from '@/hooks/community/use-data-requests';
 
-const CLOSED_STATE_LABELS: Readonly<Record<Exclude<RequestState, 'open'>, string>> = {
-	answered: 'Answered',
-	declined: 'Declined',
-	expired: 'Expired',
+const CLOSED_STATE_LABELS: Readonly<Record<Exclude<RequestState, 'open'>, MessageDescriptor>> = {
+	answered: msg({ message: 'Answered', context: 'State of a data request' }),
+	declined: msg({ message: 'Declined', context: 'State of a data request' }),
+	expired: msg({ message: 'Expired', context: 'State of a data request' }),
 };
 
 /** Returns, for example, "8 Dec 2026 to 7 Jan 2027". A line never breaks within a date. */
@@ -21,17 +23,18 @@ export function describeDateRange(
 ): string {
 	const formatDay = (date: string): string =>
 		formatter.formatDate(parseISO(date).getTime(), 'dayMonthYear').replaceAll(' ', '\u00a0');
-	return from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
+	const firstDate = formatDay(from); const lastDate = formatDay(to); return from === to ? firstDate : formatter.translate(msg`${firstDate} to ${lastDate}`);
 }
 
 export function describeRequestState(
 	formatter: Formatter,
 	{ request, state }: RequestDetails,
 ): string {
-	if (state !== 'open') return CLOSED_STATE_LABELS[state];
+	if (state !== 'open') return formatter.translate(CLOSED_STATE_LABELS[state]);
+const expiryDate = formatter.formatDate(getExpiryTime(request), 'dayMonth');
 	return request.isPublished
-		? `Open until ${formatter.formatDate(getExpiryTime(request), 'dayMonth')}`
-		: 'Open';
+		? formatter.translate(msg`Open until ${expiryDate}`)
+		: formatter.translate(msg({ message: 'Open', context: 'State of a data request' }));
 }
 
 /** Returns, for example, "9 Jan, 7:42". */

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ interface RequestsSectionProps {
 }
 
 export function RequestsSection({ communityId }: RequestsSectionProps): ReactNode {
+const { t } = useLingui();
 	const requests = useDataRequests(communityId);
 
 	function openRequestForm(): void {
@@ -35,13 +37,13 @@ export function RequestsSection({ communityId }: RequestsSectionProps): ReactNod
 			emptyState={
 				<StateMessage
 					icon={Inbox}
-					title="No requests"
-					description="Need a measurement? Ask the members. Each of them chooses what to send you."
+					title={t`No requests`}
+					description={t`Need a measurement? Ask the members. Each of them chooses what to send you.`}
 				>
-					<Button label="Ask for data" onPress={openRequestForm} />
+					<Button label={t`Ask for data`} onPress={openRequestForm} />
 				</StateMessage>
 			}
-			actionLabel="Ask for data"
+			actionLabel={t`Ask for data`}
 			onAction={openRequestForm}
 		/>
 	);

@@ -1,9 +1,11 @@
+import { useLingui } from '@lingui/react/macro';
 import { sort } from 'd3-array';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { describeMemberCount } from '@/components/community/count-text';
 import { TopicBanner } from '@/components/topic/topic-banner';
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { Card } from '@/components/ui/card';
@@ -42,6 +44,7 @@ interface CommunityTopicCardProps {
 }
 
 export function CommunityTopicCard({ topic, onPress }: CommunityTopicCardProps): ReactNode {
+const { t } = useLingui();
 	const formatter = useFormatter();
 	const ownKey = useOwnKey();
 	const isJoined = useJournal((state) => state.topicLinks.has(topic.id));
@@ -66,11 +69,7 @@ export function CommunityTopicCard({ topic, onPress }: CommunityTopicCardProps):
 						<View className="flex-1">
 							<Text variant="label">{topic.snapshot.name}</Text>
 							<Text variant="small" tone="muted">
-								{formatter.formatCount(
-									otherMembers.length + Number(isJoined),
-									'member',
-									'members',
-								)}
+								{describeMemberCount(formatter, otherMembers.length + Number(isJoined))}
 							</Text>
 						</View>
 						<View
@@ -85,7 +84,7 @@ export function CommunityTopicCard({ topic, onPress }: CommunityTopicCardProps):
 								tone={isJoined ? 'foreground' : 'inverse'}
 								maxFontSizeMultiplier={1.3}
 							>
-								{isJoined ? 'Joined' : 'Join'}
+								{isJoined ? t({ message: 'Joined', comment: 'The user has joined this community topic' }) : t`Join`}
 							</Text>
 						</View>
 					</View>

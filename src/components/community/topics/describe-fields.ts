@@ -1,6 +1,9 @@
-import { joinNames } from '@/components/sharing/sharing-text';
+import { msg } from '@lingui/core/macro';
+
+import { formatList } from '@/components/ui/common-text';
 import { getVisibleFields } from '@/domain/columns';
 import { type FieldPair, isSameName } from '@/domain/community/field-mapping';
+import type { Formatter } from '@/domain/format/formatter';
 import type { FieldDef } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -13,23 +16,23 @@ export function describeFields(topic: TopicSnapshot): string {
 	return getVisibleFields(topic).map(describeField).join(', ');
 }
 
-function describeDifference({ localField, communityField }: FieldPair): string[] {
-	const localText = describeField(localField);
-	const communityText = describeField(communityField);
-	return isSameName(localText, communityText)
+function describeDifference({ translate }: Formatter,{ localField, communityField }: FieldPair): string[] {
+	const localFieldName = describeField(localField);
+	const communityFieldName = describeField(communityField);
+	return isSameName(localFieldName, communityFieldName)
 		? []
-		: [`${localText} is posted as ${communityText}`];
+		: [translate(msg`${localFieldName} is posted as ${communityFieldName}`)];
 }
 
 /** Says which fields of `communityTopic` the user's topic has too, and which of them differ. */
-export function describeFieldPairs(
+export function describeFieldPairs(formatter: Formatter,
 	pairs: readonly FieldPair[],
 	communityTopic: TopicSnapshot,
 ): string {
-	if (pairs.length === 0) return 'Has none of these fields';
-	const summary =
+	if (pairs.length === 0) return formatter.translate(msg`Has none of these fields`);
+	const fieldNames = formatList(formatter, pairs.map(({ communityField }) => communityField.name)); const summary =
 		pairs.length === getVisibleFields(communityTopic).length
-			? 'Has all these fields'
-			: `Has only ${joinNames(pairs.map(({ communityField }) => communityField.name))}`;
-	return [summary, ...pairs.flatMap(describeDifference)].join('\n');
+			? formatter.translate(msg`Has all these fields`)
+			: formatter.translate(msg`Has only ${fieldNames}`);
+	return [summary, ...pairs.flatMap((pair) => describeDifference(formatter, pair))].join('\n');
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -15,6 +16,7 @@ import { findLinkCandidates } from '@/domain/community/link-candidates';
 import { useUnlinkedTopics } from '@/hooks/community/use-joined-topics';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useFormatter } from '@/hooks/use-formatter';
 import { joinCommunityTopic } from '@/services/community/community-topic-service';
 
 import { describeFieldPairs } from './describe-fields';
@@ -27,6 +29,8 @@ interface LinkTopicFormProps {
 
 /** Lets the user choose the topic of their own that holds their entries for a community topic. */
 export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps): ReactNode {
+const { t } = useLingui();
+const formatter = useFormatter();
 	const services = useServices();
 	const candidates = findLinkCandidates(useUnlinkedTopics(topic.communityId), topic.snapshot);
 	const [localTopicId, setLocalTopicId] = useState(
@@ -37,12 +41,12 @@ export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps
 		await joinCommunityTopic(services, topic.id, localTopicId);
 		services.adapters.haptics.playEffect('success');
 		onDone();
-	}, 'Couldn’t join the topic');
+	}, t`Couldn’t join the topic`);
 
 	return (
 		<>
-			<View role="radiogroup" aria-label="Keep your entries in">
-				<SectionTitle title="Keep your entries in" />
+			<View role="radiogroup" aria-label={t`Keep your entries in`}>
+				<SectionTitle title={t`Keep your entries in`} />
 				<SeparatedList>
 					{candidates.map(({ localTopic, fieldPairs }) => (
 						<ChoiceRow
@@ -50,7 +54,7 @@ export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps
 							role="radio"
 							leading={<TopicIcon topic={localTopic} />}
 							title={localTopic.name}
-							description={describeFieldPairs(fieldPairs, topic.snapshot)}
+							description={describeFieldPairs(formatter, fieldPairs, topic.snapshot)}
 							isSelected={localTopic.id === localTopicId}
 							onPress={() => setLocalTopicId(localTopic.id)}
 						/>
@@ -58,17 +62,14 @@ export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps
 					<ChoiceRow
 						role="radio"
 						icon={Plus}
-						title="A new topic"
-						description="Made with these fields"
+						title={t`A new topic`}
+						description={t`Made with these fields`}
 						isSelected={localTopicId === undefined}
 						onPress={() => setLocalTopicId(undefined)}
 					/>
 				</SeparatedList>
 			</View>
-			<Notice icon={Lock}>
-				Joining lets you open its posts, reply and compare, and adds them to your Feed. Your
-				own entries stay on this phone until you post one.
-			</Notice>
+			<Notice icon={Lock}>{t`Joining lets you open its posts, reply and compare, and adds them to your Feed. Your own entries stay on this phone until you post one.`}</Notice>
 			<SheetFooter>
 				<Button
 					label={submitLabel}

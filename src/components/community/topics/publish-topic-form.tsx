@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
@@ -25,20 +26,21 @@ interface PublishTopicFormProps {
 }
 
 export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps): ReactNode {
+const { t } = useLingui();
 	const topics = useUnlinkedTopics(communityId).filter(
 		(topic) => getVisibleFields(topic).length > 0,
 	);
 	const mutation = usePublishTopicMutation(communityId);
 	const [topicId, setTopicId] = useState<string>();
 	const selectedTopic = topics.find(({ id }) => id === topicId);
-	const takenNameKeys = useCommunityTopics(communityId).map(({ snapshot }) =>
+	const topicName = selectedTopic?.name ?? ''; const takenNameKeys = useCommunityTopics(communityId).map(({ snapshot }) =>
 		getNameKey(snapshot.name),
 	);
 	// The added topic can arrive before the service's response does.
 	const isNameTaken =
 		selectedTopic !== undefined &&
 		!mutation.isPending &&
-		takenNameKeys.includes(getNameKey(selectedTopic.name));
+		takenNameKeys.includes(getNameKey(topicName));
 
 	function openTopicEditor(): void {
 		onDone();
@@ -52,14 +54,14 @@ export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps)
 	if (topics.length === 0 && mutation.isIdle) {
 		return (
 			<>
-				<Text>You have no topic to add yet. Make one with at least one field first.</Text>
-				<Button label="New topic" onPress={openTopicEditor} />
+				<Text>{t`You have no topic to add yet. Make one with at least one field first.`}</Text>
+				<Button label={t`New topic`} onPress={openTopicEditor} />
 			</>
 		);
 	}
 	return (
 		<>
-			<View role="radiogroup" aria-label="Your topics">
+			<View role="radiogroup" aria-label={t`Your topics`}>
 				<SeparatedList>
 					{topics.map((topic) => (
 						<ChoiceRow
@@ -74,18 +76,18 @@ export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps)
 					))}
 				</SeparatedList>
 			</View>
-			<Notice icon={Lock}>The community’s copy of the topic can’t be changed later.</Notice>
+			<Notice icon={Lock}>{t`The community’s copy of the topic can’t be changed later.`}</Notice>
 			<SheetFooter>
 				{isNameTaken ? (
 					<Notice
 						icon={CircleAlert}
 						isError
-					>{`This community already has “${selectedTopic.name}”. Join that topic, or rename yours first.`}</Notice>
+					>{t`This community already has “${topicName}”. Join that topic, or rename yours first.`}</Notice>
 				) : (
 					<CallErrorNotice error={mutation.error} />
 				)}
 				<Button
-					label="Add to community"
+					label={t`Add to community`}
 					isDisabled={!selectedTopic || isNameTaken}
 					isPending={mutation.isPending}
 					onPress={submitTopic}

@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -5,10 +7,12 @@ import { TopicIcon } from '@/components/topic/topic-icon';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import type { CommunityTopic } from '@/domain/community/community-topic';
+import type { Formatter } from '@/domain/format/formatter';
 import { isSameDestination } from '@/domain/sharing/destination';
 import { useJoinedTopics } from '@/hooks/community/use-joined-topics';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { leaveCommunityTopic } from '@/services/community/community-topic-service';
@@ -17,8 +21,7 @@ import type { JournalState } from '@/stores/journal-state';
 import { describeFieldPairs } from './describe-fields';
 import { LinkTopicForm } from './link-topic-form';
 
-const LEAVE_TEXT =
-	'The topic’s posts leave your Feed. Your own entries stay, and so do the copies you already posted.';
+
 
 function countUnsentPosts(state: JournalState, communityId: string, localTopicId?: string): number {
 	return [...state.outbox.values()].filter(
@@ -29,11 +32,9 @@ function countUnsentPosts(state: JournalState, communityId: string, localTopicId
 	).length;
 }
 
-function describeLeaving(unsentPostCount: number): string {
-	if (unsentPostCount === 0) return LEAVE_TEXT;
-	return unsentPostCount === 1
-		? `Your post that hasn’t been sent yet is cancelled.\n\n${LEAVE_TEXT}`
-		: `Your ${unsentPostCount} posts that haven’t been sent yet are cancelled.\n\n${LEAVE_TEXT}`;
+function describeLeaving({ formatNumber, translate }: Formatter, unsentPostCount: number): string { const consequences = translate(msg`The topic’s posts leave your Feed. Your own entries stay, and so do the copies you already posted.`); if (unsentPostCount === 0) return consequences; const count = formatNumber(unsentPostCount); const cancellation = translate(msg`${plural(unsentPostCount, {
+ one: `Your post that hasn’t been sent yet is cancelled.`,
+ other: `Your ${count} posts that haven’t been sent yet are cancelled.` })}`); return `${cancellation}\n\n${consequences}`;
 }
 
 interface TopicMembershipProps {
@@ -42,6 +43,8 @@ interface TopicMembershipProps {
 }
 
 export function TopicMembership({ topic, onDone }: TopicMembershipProps): ReactNode {
+const { t } = useLingui();
+const formatter = useFormatter();
 	const services = useServices();
 	const showDialog = useShowDialog();
 	const joinedTopic = useJoinedTopics(topic.communityId).find(
@@ -54,13 +57,13 @@ export function TopicMembership({ topic, onDone }: TopicMembershipProps): ReactN
 	const leaveAction = useAsyncAction(async () => {
 		onDone();
 		const isConfirmed = await showDialog({
-			title: 'Leave this topic?',
-			description: describeLeaving(unsentPostCount),
-			confirmLabel: 'Leave',
+			title: t`Leave this topic?`,
+			description: describeLeaving(formatter, unsentPostCount),
+			confirmLabel: t`Leave`,
 			isDestructive: true,
 		});
 		if (isConfirmed) await leaveCommunityTopic(services, topic.id);
-	}, 'Couldn’t leave the topic');
+	}, t`Couldn’t leave the topic`);
 
 	function openLocalTopic(topicId: string): void {
 		onDone();
@@ -68,22 +71,22 @@ export function TopicMembership({ topic, onDone }: TopicMembershipProps): ReactN
 	}
 
 	if (!joinedTopic)
-		return <LinkTopicForm topic={topic} submitLabel="Join topic" onDone={onDone} />;
+		return <LinkTopicForm topic={topic} submitLabel={t`Join topic`} onDone={onDone} />;
 
-	const { localTopic, fieldPairs } = joinedTopic;
+	const { localTopic, fieldPairs } = joinedTopic; const topicName = localTopic?.name ?? '';
 	return (
 		<>
 			{localTopic ? (
 				<ListRow
 					leading={<TopicIcon topic={localTopic} />}
-					title={`Linked to your ${localTopic.name}`}
-					description={describeFieldPairs(fieldPairs, topic.snapshot)}
+					title={t`Linked to your ${topicName}`}
+					description={describeFieldPairs(formatter, fieldPairs, topic.snapshot)}
 					onPress={() => openLocalTopic(localTopic.id)}
 				/>
 			) : (
-				<LinkTopicForm topic={topic} submitLabel="Link topic" onDone={onDone} />
+				<LinkTopicForm topic={topic} submitLabel={t`Link topic`} onDone={onDone} />
 			)}
-			<Button variant="dangerGhost" label="Leave topic" onPress={leaveAction.run} />
+			<Button variant="dangerGhost" label={t`Leave topic`} onPress={leaveAction.run} />
 		</>
 	);
 }

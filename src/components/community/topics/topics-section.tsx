@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Layers from 'lucide-react-native/icons/layers';
 import { type ReactNode, useState } from 'react';
 
@@ -16,6 +17,7 @@ interface TopicsSectionProps {
 }
 
 export function TopicsSection({ communityId }: TopicsSectionProps): ReactNode {
+const { t } = useLingui();
 	const topics = useCommunityTopics(communityId);
 	const { topicSheet, openTopic } = useTopicSheet();
 	const [isAdding, setIsAdding] = useState(false);
@@ -32,18 +34,18 @@ export function TopicsSection({ communityId }: TopicsSectionProps): ReactNode {
 				emptyState={
 					<StateMessage
 						icon={Layers}
-						title="No topics yet"
-						description="Add one of yours, so that members measure the same things."
+						title={t`No topics yet`}
+						description={t`Add one of yours, so that members measure the same things.`}
 					>
-						<Button label="Add a topic" onPress={() => setIsAdding(true)} />
+						<Button label={t`Add a topic`} onPress={() => setIsAdding(true)} />
 					</StateMessage>
 				}
-				actionLabel="Add a topic"
+				actionLabel={t`Add a topic`}
 				onAction={() => setIsAdding(true)}
 			/>
 			<Sheet
-				title="Add a topic"
-				description="Pick one of yours. Members see its name and fields, and none of your entries."
+				title={t`Add a topic`}
+				description={t`Pick one of yours. Members see its name and fields, and none of your entries.`}
 				isOpen={isAdding}
 				onClose={() => setIsAdding(false)}
 			>
