@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { NotFoundScreen } from '@/components/layout/not-found-screen';
 
 export default function UnknownLinkScreen(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	return (
 		<NotFoundScreen
 			title={t`Nothing at this link`}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 import { type TextInput, useWindowDimensions, View } from 'react-native';
@@ -21,6 +22,7 @@ const FORM_HEIGHT = 610;
 const MIN_BANNER_HEIGHT_FRACTION = 0.16;
 
 export default function OnboardingScreen(): ReactNode {
+	const { t } = useLingui();
 	const isFocused = useIsFocused();
 	const services = useServices();
 	const { height: windowHeight } = useWindowDimensions();
@@ -31,7 +33,7 @@ export default function OnboardingScreen(): ReactNode {
 	const [isSubmitted, setIsSubmitted] = useState(false);
 	const startAction = useAsyncAction(
 		() => createIdentity(services, displayName),
-		'Couldn’t start your journal',
+		t`Couldn’t start your journal`,
 	);
 
 	function handleStart(): void {
@@ -55,13 +57,13 @@ export default function OnboardingScreen(): ReactNode {
 				footer={
 					<>
 						<Button
-							label="Start my journal"
+							label={t`Start my journal`}
 							isPending={startAction.isPending}
 							onPress={handleStart}
 						/>
 						<Button
 							variant="ghost"
-							label="Try an example post"
+							label={t`Try an example post`}
 							onPress={() => router.push('/example')}
 						/>
 					</>
@@ -73,12 +75,9 @@ export default function OnboardingScreen(): ReactNode {
 						variant="pageTitle"
 						className={isCompact ? 'text-3xl leading-9' : 'text-[44px] leading-13'}
 					>
-						{'Measure anything.\nKeep it yours.'}
+						{t`Measure anything.\nKeep it yours.`}
 					</Text>
-					<Text tone="muted">
-						Write a note and Tare turns it into numbers. No account, no cloud. It all
-						stays on this phone.
-					</Text>
+					<Text tone="muted">{t`Write a note and Tare turns it into numbers. No account, no cloud. It all stays on this phone.`}</Text>
 				</View>
 				<DisplayNameField
 					ref={nameInputRef}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 
@@ -12,6 +13,7 @@ import { useRestoreAction } from '@/hooks/backup/use-restore-action';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function RestoreScreen(): ReactNode {
+	const { t } = useLingui();
 	const loadedState = useJournal((state) => (state.isFullyLoaded ? state : undefined));
 	const restoreAction = useRestoreAction();
 	// The progress screen unmounts the choices, which must survive a failed restore.
@@ -34,7 +36,7 @@ export default function RestoreScreen(): ReactNode {
 							onRestore={restoreAction.startRestore}
 						/>
 					) : (
-						<LoadingMessage label="Opening your journal…" />
+						<LoadingMessage label={t`Opening your journal…`} />
 					)
 				}
 				resultFooter={<OpenJournalButton />}

@@ -5,6 +5,8 @@ export interface Conversation {
 	readonly id: string;
 	readonly person: Person;
 	readonly name: string;
+	/** Set by recovery. While `name` equals it, a recovered name replaces it. */
+	readonly placeholderName?: string;
 	/** The `createdAt` of the newest message. */
 	readonly lastMessageAt: number;
 	readonly unreadCount: number;

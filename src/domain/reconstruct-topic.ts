@@ -1,6 +1,7 @@
 import type { FieldDef, FieldType, FieldValue } from '@tare/protocol/field';
 
 import type { Entry } from './entry';
+import type { Translator } from './language';
 import type { Topic } from './topic';
 
 function getFieldType(value: FieldValue): FieldType {
@@ -12,13 +13,19 @@ function getFieldType(value: FieldValue): FieldType {
  * Builds a topic for entries whose own topic is unreadable. Names and units are lost, but the ids
  * are kept and `updatedAt` is 0, so merging a backup brings the original back.
  */
-export function reconstructTopic(id: string, name: string, entries: readonly Entry[]): Topic {
+export function reconstructTopic(
+	{ translate }: Translator,
+	id: string,
+	name: string,
+	entries: readonly Entry[],
+): Topic {
 	const fieldById = new Map<string, FieldDef>();
 	for (const [fieldId, value] of entries.flatMap(({ values }) => Object.entries(values))) {
 		if (fieldById.has(fieldId)) continue;
+		const fieldNumber = fieldById.size + 1;
 		fieldById.set(fieldId, {
 			id: fieldId,
-			name: `Value ${fieldById.size + 1}`,
+			name: translate(/* i18n */ { id: 'Value {fieldNumber}', values: { fieldNumber } }),
 			type: getFieldType(value),
 			required: false,
 			aliases: [],

@@ -231,6 +231,17 @@ describe('a journal with 300 entries', () => {
 			expect(listRows('topics')).toMatchObject([{ id: topic.id, name: 'Recovered topic' }]);
 		});
 
+		test('replaces a placeholder name that was given in another language', async () => {
+			const expectedRows = listRows('identities');
+			await updateSettings(device.services, { language: 'de' });
+			const recoverPages = await quarantineValues(device, 'identities');
+			await updateSettings(device.services, { language: 'fr' });
+
+			await recoverPages();
+
+			expect(listRows('identities')).toEqual(expectedRows);
+		});
+
 		test.each(['topics', 'identities'])(
 			'replaces the placeholder in %s with the original once it is readable',
 			async (name) => {

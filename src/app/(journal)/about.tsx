@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Bug from 'lucide-react-native/icons/bug';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -9,22 +10,28 @@ import { ScrollBody } from '@/components/layout/scroll-body';
 import { Section } from '@/components/layout/section';
 import { TopBar } from '@/components/layout/top-bar';
 import { AppCard } from '@/components/settings/app-card';
-import { DATA_FACTS_BY_SECTION } from '@/components/settings/data-facts';
+import { DATA_FACT_SECTIONS } from '@/components/settings/data-facts';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 
 export default function AboutScreen(): ReactNode {
+	const { t } = useLingui();
 	return (
 		<Screen>
 			<TopBar />
 			<ScrollBody>
-				<PageTitle title="About" />
+				<PageTitle title={t`About`} />
 				<AppCard />
-				{Object.entries(DATA_FACTS_BY_SECTION).map(([sectionTitle, facts]) => (
-					<Section key={sectionTitle} title={sectionTitle}>
+				{DATA_FACT_SECTIONS.map(({ title, facts }) => (
+					<Section key={title.id} title={t(title)}>
 						<ListGroup>
 							{facts.map((fact) => (
-								<ListRow key={fact.title} {...fact} />
+								<ListRow
+									key={fact.title.id}
+									icon={fact.icon}
+									title={t(fact.title)}
+									description={t(fact.description)}
+								/>
 							))}
 						</ListGroup>
 					</Section>
@@ -32,13 +39,13 @@ export default function AboutScreen(): ReactNode {
 				<ListGroup>
 					<ListRow
 						icon={Bug}
-						title="Error log"
-						description="It stays on this phone. Nothing sends it."
+						title={t`Error log`}
+						description={t`It stays on this phone. Nothing sends it.`}
 						onPress={() => router.push('/error-log')}
 					/>
 					<ListRow
 						icon={ScrollText}
-						title="Open-source licences"
+						title={t`Open-source licences`}
 						onPress={() => router.push('/licenses')}
 					/>
 				</ListGroup>

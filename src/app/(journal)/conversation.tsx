@@ -8,7 +8,7 @@ import { getDestinationKey, type Person } from '@/domain/sharing/destination';
 import { useContact } from '@/hooks/messages/use-contact';
 
 export default function ConversationRoute(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { publicKey = '', communityId } = useLocalSearchParams<{
 		publicKey?: string;
 		communityId?: string;

@@ -13,7 +13,7 @@ import { formatErrorStack } from '@/domain/error-record';
 import { useErrorRecords } from '@/hooks/use-error-records';
 
 export default function ErrorLogScreen(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const records = useErrorRecords();
 	return (
 		<Screen>

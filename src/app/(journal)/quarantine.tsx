@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
@@ -11,6 +12,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function QuarantineScreen(): ReactNode {
+	const { t } = useLingui();
 	const hasPages = useJournal((state) => state.quarantinedPages.size > 0);
 	return (
 		<Screen>
@@ -21,10 +23,10 @@ export default function QuarantineScreen(): ReactNode {
 				<ScrollBody>
 					<StateMessage
 						icon={CircleCheck}
-						title="Nothing is set aside"
-						description="Tare can read all of your journal."
+						title={t`Nothing is set aside`}
+						description={t`Tare can read all of your journal.`}
 					>
-						<Button label="Done" onPress={navigateBack} />
+						<Button label={t`Done`} onPress={navigateBack} />
 					</StateMessage>
 				</ScrollBody>
 			)}

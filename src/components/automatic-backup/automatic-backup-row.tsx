@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
@@ -8,23 +9,25 @@ import { useAutomaticBackup } from '@/hooks/backup/use-automatic-backup';
 import { useFormatter } from '@/hooks/use-formatter';
 
 export function AutomaticBackupRow(): ReactNode {
+	const { t } = useLingui();
 	const { formatDate } = useFormatter();
 	const backup = useAutomaticBackup();
 	const hasFailed = backup?.failureCode !== undefined;
 
 	function getDescription(): string {
-		if (!backup) return 'Off';
-		if (hasFailed) return 'The last backup failed';
+		if (!backup) return t({ message: 'Off', context: 'State of automatic backup' });
+		if (hasFailed) return t`The last backup failed`;
 		const lastCopy = backup.copies.at(-1);
-		if (backup.isRunning || !lastCopy) return 'Backing up…';
-		return `Last copy ${formatDate(lastCopy.createdAt, 'dayMonthYear')}`;
+		if (backup.isRunning || !lastCopy) return t`Backing up…`;
+		const date = formatDate(lastCopy.createdAt, 'dayMonthYear');
+		return t`Last copy ${date}`;
 	}
 
 	return (
 		<ListRow
 			icon={hasFailed ? CircleAlert : FolderLock}
 			isDestructive={hasFailed}
-			title="Automatic backup"
+			title={t`Automatic backup`}
 			description={getDescription()}
 			onPress={() => router.push('/automatic-backup')}
 		/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactNode } from 'react';
@@ -25,28 +26,31 @@ interface BackupOverviewProps {
 }
 
 export function BackupOverview({ backup }: BackupOverviewProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const showDialog = useShowDialog();
 	const moveAction = usePickBackupTarget((target) => enableAutomaticBackup(services, target));
-	const disableAction = useAsyncAction(async () => {
-		const isConfirmed = await showDialog({
-			title: 'Turn off automatic backup?',
-			description:
-				'Your copies stay in their folder, and your recovery code still opens them.',
-			confirmLabel: 'Turn off',
-			isDestructive: true,
-		});
-		if (isConfirmed) await disableAutomaticBackup(services);
-	}, 'Couldn’t turn off automatic backup');
+	const disableAction = useAsyncAction(
+		async () => {
+			const isConfirmed = await showDialog({
+				title: t`Turn off automatic backup?`,
+				description: t`Your copies stay in their folder, and your recovery code still opens them.`,
+				confirmLabel: t`Turn off`,
+				isDestructive: true,
+			});
+			if (isConfirmed) await disableAutomaticBackup(services);
+		},
+		t`Couldn’t turn off automatic backup`,
+	);
 
 	return (
 		<ScrollBody>
-			<PageTitle title="Automatic backup" />
+			<PageTitle title={t`Automatic backup`} />
 			<StatusCard {...backup} />
 			<ListGroup>
 				<ListRow
 					icon={Folder}
-					title="Folder"
+					title={t`Folder`}
 					valueText={backup.directory.name}
 					onPress={moveAction.run}
 				/>
@@ -58,7 +62,7 @@ export function BackupOverview({ backup }: BackupOverviewProps): ReactNode {
 					icon={CircleOff}
 					isDestructive
 					hasChevron={false}
-					title="Turn off automatic backup"
+					title={t`Turn off automatic backup`}
 					onPress={disableAction.run}
 				/>
 			</ListGroup>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useState } from 'react';
@@ -15,32 +16,32 @@ interface RecoveryCodeRowProps {
 }
 
 export function RecoveryCodeRow({ recoveryCode }: RecoveryCodeRowProps): ReactNode {
+	const { t } = useLingui();
 	const confirmOwner = useConfirmOwner();
 	const [isOwnerConfirmed, setIsOwnerConfirmed] = useState(false);
 	const confirmAction = useAsyncAction(
 		() =>
 			confirmOwner({
-				title: 'Show your recovery code?',
-				description: 'Anyone who has it and a copy can read your journal.',
-				confirmLabel: 'Show',
+				title: t`Show your recovery code?`,
+				description: t`Anyone who has it and a copy can read your journal.`,
+				confirmLabel: t`Show`,
 			}).then(setIsOwnerConfirmed),
-		'Couldn’t check that it’s you',
+		t`Couldn’t check that it’s you`,
 	);
 
 	return (
 		<>
-			<ListRow icon={KeyRound} title="Recovery code" onPress={confirmAction.run} />
+			<ListRow icon={KeyRound} title={t`Recovery code`} onPress={confirmAction.run} />
 			<Sheet
-				title="Recovery code"
-				description="Keep it away from this phone and the backup folder."
+				title={t`Recovery code`}
+				description={t`Keep it away from this phone and the backup folder.`}
 				isOpen={isOwnerConfirmed}
 				onClose={() => setIsOwnerConfirmed(false)}
 			>
 				<RecoveryCodeView recoveryCode={recoveryCode} />
-				<Notice icon={Info}>
-					7-Zip can open a copy with it too. Type it there in capitals, with hyphens
-					between the groups.
-				</Notice>
+				<Notice
+					icon={Info}
+				>{t`7-Zip can open a copy with it too. Type it there in capitals, with hyphens between the groups.`}</Notice>
 			</Sheet>
 		</>
 	);

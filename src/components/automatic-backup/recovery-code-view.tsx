@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,22 +17,26 @@ interface RecoveryCodeViewProps {
 }
 
 export function RecoveryCodeView({ recoveryCode }: RecoveryCodeViewProps): ReactNode {
+	const { t } = useLingui();
 	const { clipboard } = useAdapters();
 	const showBanner = useBanner();
 	const hasLargeText = useHasLargeText();
 	const groups = splitRecoveryCode(recoveryCode);
 	const spelledCode = groups.map((group) => group.split('').join(' ')).join(', ');
-	const copyAction = useAsyncAction(async () => {
-		await clipboard.writeText(recoveryCode);
-		showBanner({ title: 'Code copied' });
-	}, 'Couldn’t copy the code');
+	const copyAction = useAsyncAction(
+		async () => {
+			await clipboard.writeText(recoveryCode);
+			showBanner({ title: t`Code copied` });
+		},
+		t`Couldn’t copy the code`,
+	);
 
 	return (
 		<View className="gap-2">
 			<View
 				accessible
 				role="img"
-				aria-label={`Recovery code ${spelledCode}`}
+				aria-label={t`Recovery code ${spelledCode}`}
 				className="flex-row flex-wrap gap-2"
 			>
 				{groups.map((group, index) => (
@@ -58,7 +63,7 @@ export function RecoveryCodeView({ recoveryCode }: RecoveryCodeViewProps): React
 				isCompact
 				variant="ghost"
 				icon={Copy}
-				label="Copy code"
+				label={t`Copy code`}
 				onPress={copyAction.run}
 			/>
 		</View>

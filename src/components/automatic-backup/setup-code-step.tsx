@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useState } from 'react';
@@ -23,11 +24,12 @@ interface SetupCodeStepProps {
 }
 
 export function SetupCodeStep({ target }: SetupCodeStepProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const [isCodeKept, setIsCodeKept] = useState(false);
 	const enableAction = useAsyncAction(
 		() => enableAutomaticBackup(services, target),
-		'Couldn’t turn on automatic backup',
+		t`Couldn’t turn on automatic backup`,
 	);
 
 	const footer = (
@@ -35,13 +37,13 @@ export function SetupCodeStep({ target }: SetupCodeStepProps): ReactNode {
 			<View className="px-1">
 				<ChoiceRow
 					role="checkbox"
-					title="I’ve kept this code"
+					title={t`I’ve kept this code`}
 					isSelected={isCodeKept}
 					onPress={() => setIsCodeKept(!isCodeKept)}
 				/>
 			</View>
 			<Button
-				label="Turn on"
+				label={t`Turn on`}
 				isDisabled={!isCodeKept}
 				isPending={enableAction.isPending}
 				onPress={enableAction.run}
@@ -51,19 +53,18 @@ export function SetupCodeStep({ target }: SetupCodeStepProps): ReactNode {
 	return (
 		<ScrollBody footer={footer}>
 			<PageTitle
-				title="Your recovery code"
-				subtitle="You’ll need it to restore on a new phone."
+				title={t`Your recovery code`}
+				subtitle={t`You’ll need it to restore on a new phone.`}
 			/>
 			<Card className="px-3 pt-3 pb-1">
 				<RecoveryCodeView recoveryCode={target.recoveryCode} />
 			</Card>
-			<Notice icon={NotebookPen}>
-				Write it down or put it in a password manager, away from this phone and the backup
-				folder.
-			</Notice>
-			<Notice icon={KeyRound}>
-				Without it nobody can open your copies, and it can’t be reset.
-			</Notice>
+			<Notice
+				icon={NotebookPen}
+			>{t`Write it down or put it in a password manager, away from this phone and the backup folder.`}</Notice>
+			<Notice
+				icon={KeyRound}
+			>{t`Without it nobody can open your copies, and it can’t be reset.`}</Notice>
 		</ScrollBody>
 	);
 }

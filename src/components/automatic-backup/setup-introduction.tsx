@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
@@ -20,38 +21,44 @@ interface SetupIntroductionProps {
 }
 
 export function SetupIntroduction({ pickAction }: SetupIntroductionProps): ReactNode {
+	const { t } = useLingui();
 	const footer = (
-		<Button label="Choose a folder" isPending={pickAction.isPending} onPress={pickAction.run} />
+		<Button
+			label={t`Choose a folder`}
+			isPending={pickAction.isPending}
+			onPress={pickAction.run}
+		/>
 	);
 	return (
 		<ScrollBody footer={footer}>
 			<PageTitle
-				title="Automatic backup"
-				subtitle="Keep your journal if you lose this phone."
+				title={t`Automatic backup`}
+				subtitle={t`Keep your journal if you lose this phone.`}
 			/>
 			<FileIllustration color="green">
 				<View className="items-center gap-2 p-4">
 					<Icon icon={FolderLock} size={28} />
-					<Text variant="smallLabel" maxFontSizeMultiplier={1}>
-						Your folder, your code
-					</Text>
+					<Text
+						variant="smallLabel"
+						maxFontSizeMultiplier={1}
+					>{t`Your folder, your code`}</Text>
 				</View>
 			</FileIllustration>
 			<ListGroup>
 				<ListRow
 					icon={Folder}
-					title="You choose the folder"
-					description="Best on your cloud drive or an SD card. Tare uploads nothing itself."
+					title={t`You choose the folder`}
+					description={t`Best on your cloud drive or an SD card. Tare uploads nothing itself.`}
 				/>
 				<ListRow
 					icon={CalendarCheck}
-					title="One copy a day"
-					description="While Tare is open, if something has changed."
+					title={t`One copy a day`}
+					description={t`While Tare is open, if something has changed.`}
 				/>
 				<ListRow
 					icon={KeyRound}
-					title="Only you can open it"
-					description="Each copy is encrypted with your recovery code."
+					title={t`Only you can open it`}
+					description={t`Each copy is encrypted with your recovery code.`}
 				/>
 			</ListGroup>
 		</ScrollBody>

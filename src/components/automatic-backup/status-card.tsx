@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { useServices } from '@/hooks/use-app';
 import { FAILURE_MESSAGES } from './failure-messages';
 
 export function StatusCard({ isRunning, failureCode, copies }: AutomaticBackupStatus): ReactNode {
+	const { t } = useLingui();
 	const { backups } = useServices();
 
 	if (failureCode && !isRunning) {
@@ -17,26 +19,26 @@ export function StatusCard({ isRunning, failureCode, copies }: AutomaticBackupSt
 			<PromptCard
 				icon={CircleAlert}
 				isWarning
-				title="The last backup failed"
-				description={FAILURE_MESSAGES[failureCode]}
+				title={t`The last backup failed`}
+				description={t(FAILURE_MESSAGES[failureCode])}
 			>
-				<Button isCompact label="Try again" onPress={() => void backups.runBackup()} />
+				<Button isCompact label={t`Try again`} onPress={() => void backups.runBackup()} />
 			</PromptCard>
 		);
 	}
 	if (isRunning || copies.length === 0) {
 		return (
 			<PromptCard
-				title="Backing up…"
-				description="Keep Tare open. You can carry on logging."
+				title={t`Backing up…`}
+				description={t`Keep Tare open. You can carry on logging.`}
 			/>
 		);
 	}
 	return (
 		<PromptCard
 			icon={ShieldCheck}
-			title="Backup is on"
-			description="Tare makes one copy a day while it’s open, if something has changed."
+			title={t`Backup is on`}
+			description={t`Tare makes one copy a day while it’s open, if something has changed.`}
 		/>
 	);
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
@@ -18,6 +19,7 @@ import { BackupReminderCard } from './backup-reminder-card';
 
 /** The Feed's one card about backups, if any is needed. */
 export function BackupPrompt(): ReactNode {
+	const { t } = useLingui();
 	const backup = useAutomaticBackup();
 	const currentTime = useCurrentTime();
 	const isOfferDue = useJournal(isBackupOfferDue);
@@ -31,12 +33,12 @@ export function BackupPrompt(): ReactNode {
 			<PromptCard
 				icon={CircleAlert}
 				isWarning
-				title="Automatic backup isn’t working"
-				description={FAILURE_MESSAGES[backup.failureCode]}
+				title={t`Automatic backup isn’t working`}
+				description={t(FAILURE_MESSAGES[backup.failureCode])}
 			>
 				<Button
 					isCompact
-					label="Check backup"
+					label={t`Check backup`}
 					onPress={() => router.push('/automatic-backup')}
 				/>
 			</PromptCard>

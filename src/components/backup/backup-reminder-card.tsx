@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +14,7 @@ import { updateSettings } from '@/services/settings-service';
 import { ExportProgress } from './export-progress';
 
 export function BackupReminderCard(): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const { startExport, fraction } = useBackupExport();
 	const dismissAction = useAsyncAction(
@@ -20,19 +22,24 @@ export function BackupReminderCard(): ReactNode {
 			updateSettings(services, {
 				backupReminderDismissedAt: services.adapters.clock.getTime(),
 			}),
-		'Couldn’t hide the reminder',
+		t`Couldn’t hide the reminder`,
 	);
 
 	return (
 		<PromptCard
 			icon={Archive}
-			title="Time for a backup"
-			description={`Some entries have gone ${BACKUP_INTERVAL_DAYS} days without one. If this phone is lost, so are they.`}
+			title={t`Time for a backup`}
+			description={t`Some entries have gone ${BACKUP_INTERVAL_DAYS} days without one. If this phone is lost, so are they.`}
 		>
 			{fraction === undefined ? (
 				<>
-					<Button isCompact variant="ghost" label="Not now" onPress={dismissAction.run} />
-					<Button isCompact label="Export backup" onPress={startExport} />
+					<Button
+						isCompact
+						variant="ghost"
+						label={t`Not now`}
+						onPress={dismissAction.run}
+					/>
+					<Button isCompact label={t`Export backup`} onPress={startExport} />
 				</>
 			) : (
 				<View className="flex-1">

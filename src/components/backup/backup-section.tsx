@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -16,43 +17,46 @@ import { getSettings } from '@/stores/selectors';
 import { ExportRow } from './export-row';
 
 export function BackupSection(): ReactNode {
+	const { t } = useLingui();
 	const { formatDate } = useFormatter();
 	const lastExportAt = useJournal((state) => getSettings(state).lastExportAt);
+	const lastExportDate =
+		lastExportAt === undefined ? undefined : formatDate(lastExportAt, 'dayMonthYear');
 	const hasQuarantinedPages = useJournal((state) => state.quarantinedPages.size > 0);
 
 	return (
 		<Section
-			title="Backup"
-			footnote="Tare is left out of your phone’s cloud backup. Anyone who has an exported or shared file can read it, so keep it somewhere private."
+			title={t`Backup`}
+			footnote={t`Tare is left out of your phone’s cloud backup. Anyone who has an exported or shared file can read it, so keep it somewhere private.`}
 		>
 			<ListGroup>
 				<AutomaticBackupRow />
 				<ExportRow
 					method="save"
 					icon={Archive}
-					title="Export backup"
+					title={t`Export backup`}
 					description={
-						lastExportAt === undefined
-							? 'Not exported yet'
-							: `Last exported ${formatDate(lastExportAt, 'dayMonthYear')}`
+						lastExportDate === undefined
+							? t`Not exported yet`
+							: t`Last exported ${lastExportDate}`
 					}
 				/>
 				<ExportRow
 					method="share"
 					icon={Share}
-					title="Share backup"
-					description="Send the file to another app"
+					title={t`Share backup`}
+					description={t`Send the file to another app`}
 				/>
 				<ListRow
 					icon={ArchiveRestore}
-					title="Restore backup"
+					title={t`Restore backup`}
 					onPress={() => router.push('/restore')}
 				/>
 				{hasQuarantinedPages && (
 					<ListRow
 						icon={LifeBuoy}
-						title="Set aside"
-						description="Part of your journal can’t be read"
+						title={t`Set aside`}
+						description={t`Part of your journal can’t be read`}
 						onPress={() => router.push('/quarantine')}
 					/>
 				)}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
@@ -18,14 +19,15 @@ interface BackupSummaryProps {
 }
 
 export function BackupSummary({ backup, footer, children }: BackupSummaryProps): ReactNode {
+	const { t } = useLingui();
 	const { formatDate, formatTime } = useFormatter();
 	const { displayName, exportedAt } = backup;
+	const date = formatDate(exportedAt, 'dayMonthYear');
+	const time = formatTime(exportedAt);
+	const exportText = t`Exported ${date}, ${time}`;
 	return (
 		<ScrollBody footer={footer}>
-			<PageTitle
-				title="Check your backup"
-				subtitle={`${displayName}\nExported ${formatDate(exportedAt, 'dayMonthYear')}, ${formatTime(exportedAt)}`}
-			/>
+			<PageTitle title={t`Check your backup`} subtitle={`${displayName}\n${exportText}`} />
 			<CountGrid
 				counts={{
 					entry: backup.entries.length,
@@ -37,10 +39,9 @@ export function BackupSummary({ backup, footer, children }: BackupSummaryProps):
 				}}
 			/>
 			{children}
-			<Notice icon={Lock}>
-				Restored entries are Only me. A backup doesn’t bring back paired phones or
-				communities.
-			</Notice>
+			<Notice
+				icon={Lock}
+			>{t`Restored entries are Only me. A backup doesn’t bring back paired phones or communities.`}</Notice>
 			<BackupTopicsSection backup={backup} />
 		</ScrollBody>
 	);

@@ -1,8 +1,11 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { rollup } from 'd3-array';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/section';
 import { TopicIcon } from '@/components/topic/topic-icon';
+import { describeEntryCount } from '@/components/ui/common-text';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import type { Backup } from '@/domain/backup/backup-format';
@@ -17,7 +20,8 @@ interface BackupTopicsSectionProps {
 export function BackupTopicsSection({
 	backup: { topics, entries },
 }: BackupTopicsSectionProps): ReactNode {
-	const { formatCount } = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	if (topics.length === 0) return null;
 
 	const entryCountByTopicId = rollup(
@@ -26,12 +30,16 @@ export function BackupTopicsSection({
 		({ topicId }) => topicId,
 	);
 	const unlistedCount = topics.length - MAX_LISTED_TOPIC_COUNT;
+	const count = formatter.formatNumber(unlistedCount);
 	return (
 		<Section
-			title="In this backup"
+			title={t`In this backup`}
 			footnote={
 				unlistedCount > 0
-					? `And ${formatCount(unlistedCount, 'more topic', 'more topics')}.`
+					? t`${plural(unlistedCount, {
+							one: `And ${count} more topic.`,
+							other: `And ${count} more topics.`,
+						})}`
 					: undefined
 			}
 		>
@@ -41,10 +49,9 @@ export function BackupTopicsSection({
 						key={topic.id}
 						leading={<TopicIcon topic={topic} />}
 						title={topic.name}
-						valueText={formatCount(
+						valueText={describeEntryCount(
+							formatter,
 							entryCountByTopicId.get(topic.id) ?? 0,
-							'entry',
-							'entries',
 						)}
 					/>
 				))}

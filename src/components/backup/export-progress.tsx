@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -7,9 +8,10 @@ interface ExportProgressProps {
 }
 
 export function ExportProgress({ fraction }: ExportProgressProps): ReactNode {
+	const { t } = useLingui();
 	return (
 		<ProgressBar
-			label={fraction < 1 ? 'Preparing your backup…' : 'Finishing your backup…'}
+			label={fraction < 1 ? t`Preparing your backup…` : t`Finishing your backup…`}
 			fraction={fraction}
 		/>
 	);

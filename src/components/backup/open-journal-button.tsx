@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -16,6 +17,7 @@ function hasEnabledNotifications({ helpers, reminders }: JournalState): boolean 
 
 /** Ends a restore. On a new phone, restored alerts and reminders still need the permission. */
 export function OpenJournalButton(): ReactNode {
+	const { t } = useLingui();
 	const needsPermission = useJournal(hasEnabledNotifications);
 	const { requestPermission } = useNotificationPermission();
 
@@ -24,5 +26,5 @@ export function OpenJournalButton(): ReactNode {
 		router.dismissTo('/');
 	}
 
-	return <Button label="Open my journal" onPress={handlePress} />;
+	return <Button label={t`Open my journal`} onPress={handlePress} />;
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useState } from 'react';
 
@@ -20,14 +21,15 @@ export function RecoveryCodeForm({
 	rejectedCode,
 	onSubmit,
 }: RecoveryCodeFormProps): ReactNode {
+	const { t } = useLingui();
 	const [text, setText] = useState(rejectedCode ?? '');
 	const [malformedText, setMalformedText] = useState<string>();
 
 	function getErrorMessage(): string | undefined {
 		if (text === malformedText)
-			return `A recovery code has ${RECOVERY_CODE_LENGTH} letters and digits.`;
+			return t`A recovery code has ${RECOVERY_CODE_LENGTH} letters and digits.`;
 		if (text === rejectedCode)
-			return 'That code doesn’t open this backup. Check each character.';
+			return t`That code doesn’t open this backup. Check each character.`;
 		return undefined;
 	}
 
@@ -38,11 +40,11 @@ export function RecoveryCodeForm({
 	}
 
 	return (
-		<ScrollBody footer={<Button label="Open backup" onPress={submitCode} />}>
-			<PageTitle title="This backup is locked" subtitle={fileName} />
+		<ScrollBody footer={<Button label={t`Open backup`} onPress={submitCode} />}>
+			<PageTitle title={t`This backup is locked`} subtitle={fileName} />
 			<TextField
-				label="Recovery code"
-				hint="Capitals and hyphens are optional."
+				label={t`Recovery code`}
+				hint={t`Capitals and hyphens are optional.`}
 				value={text}
 				errorMessage={getErrorMessage()}
 				autoFocus
@@ -54,10 +56,9 @@ export function RecoveryCodeForm({
 				onChangeText={setText}
 				onSubmitEditing={submitCode}
 			/>
-			<Notice icon={KeyRound}>
-				Tare showed you the code when you turned on automatic backup. If you still have that
-				phone, find it in Settings under Automatic backup.
-			</Notice>
+			<Notice
+				icon={KeyRound}
+			>{t`Tare showed you the code when you turned on automatic backup. If you still have that phone, find it in Settings under Automatic backup.`}</Notice>
 		</ScrollBody>
 	);
 }

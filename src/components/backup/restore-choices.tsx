@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { sum } from 'd3-array';
 import { type ReactNode, useMemo } from 'react';
 
@@ -35,6 +37,7 @@ export function RestoreChoices({
 	onChangeOptions,
 	onRestore,
 }: RestoreChoicesProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const formatter = useFormatter();
 	const { mergeCounts, mergeCountsWithDeleted, updatedEntryCount, erasedEntryCount } = useMemo(
@@ -43,6 +46,7 @@ export function RestoreChoices({
 	);
 	const deletedCount =
 		sum(Object.values(mergeCountsWithDeleted)) - sum(Object.values(mergeCounts));
+	const count = formatter.formatNumber(deletedCount);
 	const areAllDeletedEntries = deletedCount === mergeCountsWithDeleted.entry - mergeCounts.entry;
 	const isJournalEmpty = !hasOwnRecords(state);
 	const isReplacing = options.mode === 'replace';
@@ -57,21 +61,21 @@ export function RestoreChoices({
 	}
 
 	const footer = isReplacing ? (
-		<Button variant="danger" label="Replace my journal" onPress={handleRestore} />
+		<Button variant="danger" label={t`Replace my journal`} onPress={handleRestore} />
 	) : (
 		<Button
-			label={isJournalEmpty ? 'Restore my journal' : 'Merge into my journal'}
+			label={isJournalEmpty ? t`Restore my journal` : t`Merge into my journal`}
 			onPress={handleRestore}
 		/>
 	);
 	return (
 		<BackupSummary backup={backup} footer={footer}>
 			{!isJournalEmpty && (
-				<Section title="Merge or replace?">
+				<Section title={t`Merge or replace?`}>
 					<ListGroup>
 						<ChoiceRow
 							role="radio"
-							title="Merge"
+							title={t`Merge`}
 							description={describeMerge(
 								formatter,
 								options.includesDeleted ? mergeCountsWithDeleted : mergeCounts,
@@ -82,7 +86,7 @@ export function RestoreChoices({
 						/>
 						<ChoiceRow
 							role="radio"
-							title="Replace"
+							title={t`Replace`}
 							description={describeReplace(formatter, erasedEntryCount)}
 							isSelected={isReplacing}
 							onPress={() => onChangeOptions({ ...options, mode: 'replace' })}
@@ -95,13 +99,19 @@ export function RestoreChoices({
 					<SwitchRow
 						title={
 							areAllDeletedEntries
-								? 'Bring back deleted entries'
-								: 'Bring back what you deleted'
+								? t`Bring back deleted entries`
+								: t`Bring back what you deleted`
 						}
 						description={
 							areAllDeletedEntries
-								? `You deleted ${formatter.formatCount(deletedCount, 'entry', 'entries')} since this backup.`
-								: `You deleted ${formatter.formatCount(deletedCount, 'item', 'items')} since this backup.`
+								? t`${plural(deletedCount, {
+										one: `You deleted ${count} entry since this backup.`,
+										other: `You deleted ${count} entries since this backup.`,
+									})}`
+								: t`${plural(deletedCount, {
+										one: `You deleted ${count} item since this backup.`,
+										other: `You deleted ${count} items since this backup.`,
+									})}`
 						}
 						isOn={options.includesDeleted ?? false}
 						onChange={(includesDeleted) =>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
@@ -6,8 +7,10 @@ import { TopBar } from '@/components/layout/top-bar';
 import { Button } from '@/components/ui/button';
 import { ProgressMessage } from '@/components/ui/progress-message';
 import { StateMessage } from '@/components/ui/state-message';
+import { translateTitledMessage } from '@/components/ui/titled-message';
 import { useBackupPicker } from '@/hooks/backup/use-backup-picker';
 import type { RestoreAction } from '@/hooks/backup/use-restore-action';
+import { useFormatter } from '@/hooks/use-formatter';
 import type { OpenedBackup } from '@/services/backup/open-backup';
 
 import { describeBackupError } from './backup-error-message';
@@ -29,6 +32,8 @@ export function RestoreFlow({
 	resultFooter,
 	onBack,
 }: RestoreFlowProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { fileState, pickFile, unlockFile } = useBackupPicker();
 	const { fraction, report } = restoreAction;
 
@@ -38,8 +43,8 @@ export function RestoreFlow({
 	if (fraction !== undefined) {
 		return (
 			<ProgressMessage
-				title="Restoring…"
-				label="Keep Tare open until this finishes."
+				title={t`Restoring…`}
+				label={t`Keep Tare open until this finishes.`}
 				fraction={fraction}
 			/>
 		);
@@ -50,14 +55,19 @@ export function RestoreFlow({
 				onBack={onBack}
 				trailing={
 					['locked', 'opened'].includes(fileState.status) && (
-						<Button isCompact variant="ghost" label="Change file" onPress={pickFile} />
+						<Button
+							isCompact
+							variant="ghost"
+							label={t`Change file`}
+							onPress={pickFile}
+						/>
 					)
 				}
 			/>
 			{fileState.status === 'idle' && <RestoreIntroduction onPickFile={pickFile} />}
 			{fileState.status === 'reading' && (
 				<ProgressMessage
-					title="Checking…"
+					title={t`Checking…`}
 					label={fileState.fileName}
 					fraction={fileState.fraction}
 				/>
@@ -72,8 +82,11 @@ export function RestoreFlow({
 			)}
 			{fileState.status === 'failed' && (
 				<ScrollBody>
-					<StateMessage icon={FileX} {...describeBackupError(fileState.error)}>
-						<Button label="Choose a backup" onPress={pickFile} />
+					<StateMessage
+						icon={FileX}
+						{...translateTitledMessage(formatter, describeBackupError(fileState.error))}
+					>
+						<Button label={t`Choose a backup`} onPress={pickFile} />
 					</StateMessage>
 				</ScrollBody>
 			)}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
@@ -22,10 +23,11 @@ interface RestoreIntroductionProps {
 }
 
 export function RestoreIntroduction({ onPickFile }: RestoreIntroductionProps): ReactNode {
+	const { t } = useLingui();
 	const currentTime = useCurrentTime();
 	return (
-		<ScrollBody footer={<Button label="Choose a backup" onPress={onPickFile} />}>
-			<PageTitle title="Restore" subtitle="Bring your journal back from a backup." />
+		<ScrollBody footer={<Button label={t`Choose a backup`} onPress={onPickFile} />}>
+			<PageTitle title={t`Restore`} subtitle={t`Bring your journal back from a backup.`} />
 			<FileIllustration color="blue">
 				<View className="items-center gap-2 p-4">
 					<Icon icon={FileArchive} size={28} />
@@ -37,23 +39,23 @@ export function RestoreIntroduction({ onPickFile }: RestoreIntroductionProps): R
 			<ListGroup>
 				<ListRow
 					icon={FileArchive}
-					title="Pick your backup"
-					description="A ZIP file that you exported, or an automatic copy."
+					title={t`Pick your backup`}
+					description={t`A ZIP file that you exported, or an automatic copy.`}
 				/>
 				<ListRow
 					icon={ListChecks}
-					title="See what is in it"
-					description="Nothing changes until you say so."
+					title={t`See what is in it`}
+					description={t`Nothing changes until you say so.`}
 				/>
 				<ListRow
 					icon={NotebookText}
-					title="Carry on logging"
-					description="Topics, entries, photos, helpers, reminders and the messages you wrote come back."
+					title={t`Carry on logging`}
+					description={t`Topics, entries, photos, helpers, reminders and the messages you wrote come back.`}
 				/>
 			</ListGroup>
-			<Notice icon={Lock}>
-				The file is read on this phone, and nothing is sent to anyone.
-			</Notice>
+			<Notice
+				icon={Lock}
+			>{t`The file is read on this phone, and nothing is sent to anyone.`}</Notice>
 		</ScrollBody>
 	);
 }

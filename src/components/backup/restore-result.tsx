@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,16 +17,17 @@ interface RestoreResultProps {
 }
 
 export function RestoreResult({ backup, report, footer }: RestoreResultProps): ReactNode {
+	const { t } = useLingui();
 	const hasRecords = Object.values(report).some((count) => count > 0);
 	return (
 		<ScrollBody footer={footer}>
 			<View className="pt-12">
 				<PageTitle
-					title={hasRecords ? 'Backup restored' : 'Nothing to add'}
+					title={hasRecords ? t`Backup restored` : t`Nothing to add`}
 					subtitle={
 						hasRecords
-							? 'This is what came back.'
-							: 'Your journal has everything in this backup, apart from anything you deleted.'
+							? t`This is what came back.`
+							: t`Your journal has everything in this backup, apart from anything you deleted.`
 					}
 				/>
 			</View>

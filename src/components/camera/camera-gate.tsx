@@ -10,21 +10,24 @@ type CameraStatus = 'requesting' | 'granted' | 'denied' | 'failed';
 
 interface CameraGateProps {
 	/** Says where to allow camera access, and what for. */
-readonly deniedDescription: string;
+	readonly deniedDescription: string;
 	/** Renders the camera view, which reports its failure to `onError`. */
 	readonly children: (onError: () => void) => ReactNode;
 }
 
 /** Requests the camera permission on mounting, and shows the camera or why it is unavailable. */
 export function CameraGate({ deniedDescription, children }: CameraGateProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { camera, errorLog, system } = useAdapters();
 	const [status, setStatus] = useState<CameraStatus>('requesting');
 
 	// Retrying on each return to the foreground would loop: Android's permission dialog causes one.
 	useEffect(() => {
 		if (status !== 'requesting') return;
-		camera.requestPermission().then(setStatus, (error: unknown) => { errorLog.logError(error); setStatus('failed'); });
+		camera.requestPermission().then(setStatus, (error: unknown) => {
+			errorLog.logError(error);
+			setStatus('failed');
+		});
 	}, [camera, errorLog, status]);
 
 	if (status === 'requesting') return <LoadingMessage label={t`Starting the camera…`} />;

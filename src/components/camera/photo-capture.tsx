@@ -17,8 +17,9 @@ interface ViewfinderProps {
 }
 
 function Viewfinder({ onCapture, onError }: ViewfinderProps): ReactNode {
-const { t } = useLingui();
-	const { camera, errorLog } = useAdapters(); const { PhotoCamera } = camera;
+	const { t } = useLingui();
+	const { camera, errorLog } = useAdapters();
+	const { PhotoCamera } = camera;
 	const cameraRef = useRef<PhotoCameraHandle>(null);
 	const [isReady, setIsReady] = useState(false);
 	const [isCapturing, setIsCapturing] = useState(false);
@@ -26,7 +27,10 @@ const { t } = useLingui();
 
 	function takePhoto(): void {
 		setIsCapturing(true);
-		cameraRef.current?.takePhoto().then(onCapture, (error: unknown) => { errorLog.logError(error); onError(); });
+		cameraRef.current?.takePhoto().then(onCapture, (error: unknown) => {
+			errorLog.logError(error);
+			onError();
+		});
 	}
 
 	return (
@@ -55,10 +59,12 @@ interface PhotoCaptureProps extends Pick<ViewfinderProps, 'onCapture'> {
 
 /** Covers the current screen with the camera for as long as it is mounted. */
 export function PhotoCapture({ onCapture, onClose }: PhotoCaptureProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	return (
 		<ModalScreen title={t`Camera`} onClose={onClose}>
-			<CameraGate deniedDescription={t`Allow camera access in your phone’s settings to take a photo.`}>
+			<CameraGate
+				deniedDescription={t`Allow camera access in your phone’s settings to take a photo.`}
+			>
 				{(onError) => <Viewfinder onCapture={onCapture} onError={onError} />}
 			</CameraGate>
 		</ModalScreen>

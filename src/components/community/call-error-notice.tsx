@@ -11,7 +11,7 @@ interface CallErrorNoticeProps {
 }
 
 export function CallErrorNotice({ error }: CallErrorNoticeProps): ReactNode {
-const formatter = useFormatter();
+	const formatter = useFormatter();
 	if (!error) return null;
 	return (
 		<Notice icon={CircleAlert} isError>

@@ -27,13 +27,14 @@ interface CommunityCardProps {
 }
 
 export function CommunityCard({ community }: CommunityCardProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { id: communityId, name, description } = community;
 	const formatter = useFormatter();
 	const requestCount = useDataRequests(communityId).filter(
 		({ state, isOwn }) => state === 'open' && !isOwn,
 	).length;
-	const count = formatter.formatNumber(requestCount); const replyCount = listCommunityRows(useUnreadReplies(), communityId).length;
+	const count = formatter.formatNumber(requestCount);
+	const replyCount = listCommunityRows(useUnreadReplies(), communityId).length;
 
 	return (
 		<ListGroup>
@@ -68,8 +69,9 @@ const { t } = useLingui();
 				<ListRow
 					icon={Inbox}
 					title={t`${plural(requestCount, {
- one: `${count} open request`,
- other: `${count} open requests` })}`}
+						one: `${count} open request`,
+						other: `${count} open requests`,
+					})}`}
 					onPress={() => router.push(getCommunityHref(communityId, 'requests'))}
 				/>
 			)}

@@ -22,7 +22,7 @@ interface CommunityFactsProps {
 
 /** A service's host, description and notices, below the title of a sheet. */
 export function CommunityFacts({ origin, details, children }: CommunityFactsProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	return (
 		<>
 			<View className="-mx-1 -mt-3">

@@ -25,7 +25,7 @@ interface CommunityHeaderProps {
 
 /** It does not scroll, so its text grows less than the content's with the phone's text size. */
 export function CommunityHeader({ community }: CommunityHeaderProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { id: communityId, name } = community;
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const isNameLong = name.length > MAX_LARGE_NAME_LENGTH;

@@ -14,7 +14,6 @@ import { PostsSection } from './posts/posts-section';
 import { RequestsSection } from './requests/requests-section';
 import { TopicsSection } from './topics/topics-section';
 
-
 function showSection(section: CommunitySection): void {
 	router.setParams({ section });
 }
@@ -30,14 +29,14 @@ interface CommunityHomeProps {
 }
 
 export function CommunityHome({ community, sectionName }: CommunityHomeProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { id: communityId } = community;
-const segments: readonly Segment<CommunitySection>[] = [
-	{ value: 'posts', label: t`Posts` },
-	{ value: 'topics', label: t`Topics` },
-	{ value: 'compare', label: t`Compare` },
-	{ value: 'requests', label: t`Requests` },
-];
+	const segments: readonly Segment<CommunitySection>[] = [
+		{ value: 'posts', label: t`Posts` },
+		{ value: 'topics', label: t`Topics` },
+		{ value: 'compare', label: t`Compare` },
+		{ value: 'requests', label: t`Requests` },
+	];
 	const section = segments.find(({ value }) => value === sectionName)?.value ?? 'posts';
 
 	return (

@@ -16,7 +16,7 @@ function openJoinScreen(): void {
 
 /** The joined communities. Its parent is a padded scroll view. */
 export function CommunityList(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const communities = useCommunities();
 
 	if (communities.length === 0) {

@@ -18,42 +18,42 @@ import { leaveCommunity } from '@/services/community/membership-service';
 
 import { CommunityFacts } from './community-facts';
 
-
 interface CommunityMenuProps extends SheetControlProps {
 	readonly community: Community;
 }
 
 export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const services = useServices();
 	const showDialog = useShowDialog();
 	const showBanner = useBanner();
 	const { state } = useConnectionStatus(community.id);
 	const isOffline = state === 'unreachable' || state === 'connecting';
 	const [isAboutOpen, setIsAboutOpen] = useState(false);
-const leaveDescription =
-	t`Its posts, requests and answers leave this phone, and anything waiting to send is cancelled. Copies you already sent remain with the community. You’ll need an invitation to come back.`;
-const delayedLeaveNote =
-	t`Its service can’t be reached now. Tare keeps trying to tell it that you left, and sends it nothing else.`;
+	const leaveDescription = t`Its posts, requests and answers leave this phone, and anything waiting to send is cancelled. Copies you already sent remain with the community. You’ll need an invitation to come back.`;
+	const delayedLeaveNote = t`Its service can’t be reached now. Tare keeps trying to tell it that you left, and sends it nothing else.`;
 
-	const leaveAction = useAsyncAction(async () => {
-		const isConfirmed = await showDialog({
-			title: t`Leave this community?`,
-			description: isOffline
-				? `${leaveDescription}\n\n${delayedLeaveNote}`
-				: leaveDescription,
-			confirmLabel: t`Leave`,
-			isDestructive: true,
-		});
-		if (!isConfirmed) return;
-		navigateBack();
-		const isServiceNotified = await leaveCommunity(services, community.id);
-const communityName = community.name;
-		showBanner({
-			title: t`You left ${communityName}`,
-			description: isServiceNotified ? undefined : delayedLeaveNote,
-		});
-	}, t`Couldn’t leave the community`);
+	const leaveAction = useAsyncAction(
+		async () => {
+			const isConfirmed = await showDialog({
+				title: t`Leave this community?`,
+				description: isOffline
+					? `${leaveDescription}\n\n${delayedLeaveNote}`
+					: leaveDescription,
+				confirmLabel: t`Leave`,
+				isDestructive: true,
+			});
+			if (!isConfirmed) return;
+			navigateBack();
+			const isServiceNotified = await leaveCommunity(services, community.id);
+			const communityName = community.name;
+			showBanner({
+				title: t`You left ${communityName}`,
+				description: isServiceNotified ? undefined : delayedLeaveNote,
+			});
+		},
+		t`Couldn’t leave the community`,
+	);
 
 	return (
 		<>

@@ -13,11 +13,13 @@ interface CommunityRouteProps {
 
 /** Renders `children` for the route's `communityId` parameter, after the full load. */
 export function CommunityRoute({ children }: CommunityRouteProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const community = useCommunity(useLocalSearchParams<{ communityId?: string }>().communityId);
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	if (!community || !isFullyLoaded) {
-		return <NotFoundScreen title={t`Community not found`} description={t`You may have left it.`} />;
+		return (
+			<NotFoundScreen title={t`Community not found`} description={t`You may have left it.`} />
+		);
 	}
 	return children(community);
 }

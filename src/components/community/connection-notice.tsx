@@ -23,13 +23,14 @@ interface ConnectionNoticeProps {
 
 /** Says what a lost connection means, and offers the next step. Renders nothing otherwise. */
 export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactNode {
-const { t } = useLingui();
-const formatter = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { communities } = useServices();
 	const status = useConnectionStatus(communityId);
 	const hasLargeText = useHasLargeText();
 
-	if (status.state === 'refused') { const refusalSentence = describeRefusal(formatter, status);
+	if (status.state === 'refused') {
+		const refusalSentence = describeRefusal(formatter, status);
 		return (
 			<Card className="my-1.5 gap-2 p-3">
 				<Notice icon={UserRoundX} isError>
@@ -56,7 +57,10 @@ const formatter = useFormatter();
 	if (status.state === 'write-failed') {
 		return (
 			<Card className="my-1.5 gap-2 p-3">
-				<Notice icon={HardDrive} isError>{t`New posts and messages wait with the community. The error log, under About, has the details.`}</Notice>
+				<Notice
+					icon={HardDrive}
+					isError
+				>{t`New posts and messages wait with the community. The error log, under About, has the details.`}</Notice>
 				{retryButton}
 			</Card>
 		);

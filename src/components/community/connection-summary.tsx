@@ -27,7 +27,9 @@ const STATE_LABELS: Readonly<Record<ConnectionStatus['state'], MessageDescriptor
 };
 
 function describeDownload({ translate }: Formatter, { fraction }: DownloadProgress): string {
-	if (fraction === undefined) return translate(msg`Receiving…`); const percentage = Math.floor(fraction * 100); return translate(msg`Receiving… ${percentage}%`);
+	if (fraction === undefined) return translate(msg`Receiving…`);
+	const percentage = Math.floor(fraction * 100);
+	return translate(msg`Receiving… ${percentage}%`);
 }
 
 interface ConnectionSummaryProps {
@@ -36,14 +38,15 @@ interface ConnectionSummaryProps {
 
 /** Shows, for example, "Connected · 48 members". */
 export function ConnectionSummary({ communityId }: ConnectionSummaryProps): ReactNode {
-const { t } = useLingui();
-const formatter = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { state } = useConnectionStatus(communityId);
 	const memberCount = useActiveMembers(communityId).length;
 	const countText = describeMemberCount(formatter, memberCount);
 	const hasCount = memberCount > 0 && state !== 'refused' && state !== 'write-failed';
 	const download = useDownloadProgress(communityId);
-	const stateLabel = t(STATE_LABELS[state]); const stateText = hasCount ? `${stateLabel} · ${countText}` : stateLabel;
+	const stateLabel = t(STATE_LABELS[state]);
+	const stateText = hasCount ? `${stateLabel} · ${countText}` : stateLabel;
 
 	return (
 		<View className="shrink flex-row items-center gap-1.5">

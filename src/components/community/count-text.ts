@@ -2,12 +2,22 @@ import { msg, plural } from '@lingui/core/macro';
 
 import type { Formatter } from '@/domain/format/formatter';
 
-export function describeMemberCount({ formatNumber, translate }: Formatter, memberCount: number): string {
+export function describeMemberCount(
+	{ formatNumber, translate }: Formatter,
+	memberCount: number,
+): string {
 	const count = formatNumber(memberCount);
-	return translate(msg`${plural(memberCount, { one: `${count} member`, other: `${count} members` })}`);
+	return translate(
+		msg`${plural(memberCount, { one: `${count} member`, other: `${count} members` })}`,
+	);
 }
 
-export function describeNewReplyCount({ formatNumber, translate }: Formatter, replyCount: number): string {
+export function describeNewReplyCount(
+	{ formatNumber, translate }: Formatter,
+	replyCount: number,
+): string {
 	const count = formatNumber(replyCount);
-	return translate(msg`${plural(replyCount, { one: `${count} new reply`, other: `${count} new replies` })}`);
+	return translate(
+		msg`${plural(replyCount, { one: `${count} new reply`, other: `${count} new replies` })}`,
+	);
 }

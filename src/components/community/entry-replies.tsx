@@ -17,7 +17,7 @@ interface EntryRepliesProps {
 
 /** One thread per community that has `entry` as a post; nothing for any other entry. */
 export function EntryReplies({ entry }: EntryRepliesProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const post = useReceivedPost(entry);
 	const communityIds = usePostedCommunityIds(entry);
 	const ownKey = useOwnKey();

@@ -42,11 +42,12 @@ export function SectionList<Row>({
 	onAction,
 	...listProps
 }: SectionListProps<Row>): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const insets = useSafeAreaInsets();
 	const { state } = useConnectionStatus(communityId);
 	const listRef = useRef<FlashListRef<Row>>(null);
-	const { shownRows, deferredRowCount, handleScroll } = useDeferredRows(rows, getKey); const count = useFormatter().formatNumber(deferredRowCount);
+	const { shownRows, deferredRowCount, handleScroll } = useDeferredRows(rows, getKey);
+	const count = useFormatter().formatNumber(deferredRowCount);
 
 	if (rows.length === 0) {
 		return (
@@ -79,8 +80,9 @@ const { t } = useLingui();
 						isCompact
 						icon={ArrowUp}
 						label={t`${plural(deferredRowCount, {
- one: `${count} new`,
- other: `${count} new` })}`}
+							one: `${count} new`,
+							other: `${count} new`,
+						})}`}
 						onPress={() => listRef.current?.scrollToTop({ animated: true })}
 					/>
 				</View>

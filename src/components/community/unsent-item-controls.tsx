@@ -14,7 +14,27 @@ import { useShowDialog } from '@/hooks/use-show-dialog';
 import { retryItem } from '@/services/outbox/outbox-service';
 
 const LABELS_BY_KIND = {
- post: { retry: msg`Send post again`, cancel: msg`Cancel post`, cancelFailure: msg`Couldn’t cancel the post` }, reply: { retry: msg`Send reply again`, cancel: msg`Cancel reply`, cancelFailure: msg`Couldn’t cancel the reply` }, request: { retry: msg`Send request again`, cancel: msg`Cancel request`, cancelFailure: msg`Couldn’t cancel the request` }, answer: { retry: msg`Send answer again`, cancel: msg`Cancel answer`, cancelFailure: msg`Couldn’t cancel the answer` } };
+	post: {
+		retry: msg`Send post again`,
+		cancel: msg`Cancel post`,
+		cancelFailure: msg`Couldn’t cancel the post`,
+	},
+	reply: {
+		retry: msg`Send reply again`,
+		cancel: msg`Cancel reply`,
+		cancelFailure: msg`Couldn’t cancel the reply`,
+	},
+	request: {
+		retry: msg`Send request again`,
+		cancel: msg`Cancel request`,
+		cancelFailure: msg`Couldn’t cancel the request`,
+	},
+	answer: {
+		retry: msg`Send answer again`,
+		cancel: msg`Cancel answer`,
+		cancelFailure: msg`Couldn’t cancel the answer`,
+	},
+};
 
 interface UnsentItemControlsProps {
 	readonly item: OutboxItem;
@@ -24,10 +44,11 @@ interface UnsentItemControlsProps {
 
 /** The state of a queued or failed record, with Cancel, and "Send again" after a failure. */
 export function UnsentItemControls({ item, kind, onCancel }: UnsentItemControlsProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const services = useServices();
 	const showDialog = useShowDialog();
-	const labels = LABELS_BY_KIND[kind]; const retryAction = useAsyncAction(
+	const labels = LABELS_BY_KIND[kind];
+	const retryAction = useAsyncAction(
 		() => retryItem(services, item.id),
 		t`Couldn’t send it again`,
 	);

@@ -9,13 +9,18 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
 
 export function CopyErrorLogButton({ variant }: Pick<ButtonProps, 'variant'>): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { clipboard, errorLog } = useAdapters();
 	const showBanner = useBanner();
-	const copyAction = useAsyncAction(async () => {
-		await clipboard.writeText(formatErrorRecords(await errorLog.readRecords()));
-		showBanner({ title: t`Error log copied` });
-	}, t`Couldn’t copy the error log`);
+	const copyAction = useAsyncAction(
+		async () => {
+			await clipboard.writeText(formatErrorRecords(await errorLog.readRecords()));
+			showBanner({ title: t`Error log copied` });
+		},
+		t`Couldn’t copy the error log`,
+	);
 
-	return <Button variant={variant} icon={Copy} label={t`Copy error log`} onPress={copyAction.run} />;
+	return (
+		<Button variant={variant} icon={Copy} label={t`Copy error log`} onPress={copyAction.run} />
+	);
 }

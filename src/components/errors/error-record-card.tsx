@@ -12,18 +12,20 @@ interface ErrorRecordCardProps {
 }
 
 export function ErrorRecordCard({ record }: ErrorRecordCardProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { loggedAt, occurrenceCount, errors } = record;
 	const date = formatter.formatDate(loggedAt, 'dayMonthYear');
-	const time = formatter.formatTime(loggedAt); const count = formatter.formatNumber(occurrenceCount);
+	const time = formatter.formatTime(loggedAt);
+	const count = formatter.formatNumber(occurrenceCount);
 	return (
 		<Card className="gap-1 p-4">
 			<Text variant="label">{t`${date} at ${time}`}</Text>
 			{occurrenceCount > 1 && (
 				<Text variant="small">{t`${plural(occurrenceCount, {
- one: `This has happened ${count} time.`,
- other: `This has happened ${count} times.` })}`}</Text>
+					one: `This has happened ${count} time.`,
+					other: `This has happened ${count} times.`,
+				})}`}</Text>
 			)}
 			<Text selectable variant="caption" tone="muted">
 				{formatErrorStack(errors)}

@@ -19,7 +19,7 @@ import { createI18n } from '@/i18n/create-i18n';
 import { CopyErrorLogButton } from './copy-error-log-button';
 
 function ErrorMessage({ error, retry }: Readonly<ErrorBoundaryProps>): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { errorLog } = useAdapters();
 	useEffect(() => errorLog.logError(error), [errorLog, error]);
 	return (

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import type { Option } from '@/components/ui/option-sheet';
 import type { Formatter } from '@/domain/format/formatter';
 import { formatValueText, joinValueAndUnit } from '@/domain/format/value-format';
@@ -35,15 +37,22 @@ export function takeExcerpts(cells: readonly Cell[]): string[] {
 	return texts;
 }
 
-export function describeSamples(sheet: Sheet, columnIndex: number): string {
-	return takeExcerpts(getSamples(sheet, columnIndex)).join(' · ') || 'Empty';
+export function describeSamples(
+	{ translate }: Formatter,
+	sheet: Sheet,
+	columnIndex: number,
+): string {
+	return (
+		takeExcerpts(getSamples(sheet, columnIndex)).join(' · ') ||
+		translate(msg({ message: 'Empty', comment: 'A cell or a column without a value' }))
+	);
 }
 
-export function listColumnOptions(sheet: Sheet): ColumnOption[] {
+export function listColumnOptions(formatter: Formatter, sheet: Sheet): ColumnOption[] {
 	const options = sheet.headers.map((header, columnIndex) => ({
 		value: columnIndex,
 		title: header,
-		description: describeSamples(sheet, columnIndex),
+		description: describeSamples(formatter, sheet, columnIndex),
 	}));
-	return [{ value: undefined, title: 'No column' }, ...options];
+	return [{ value: undefined, title: formatter.translate(msg`No column`) }, ...options];
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
@@ -24,13 +25,14 @@ export function ColumnRow({
 	description,
 	onSelect,
 }: ColumnRowProps): ReactNode {
+	const { t } = useLingui();
 	const selectedOption = options.find(({ value }) => value === columnIndex);
 	return (
 		<SelectRow
 			icon={icon}
 			title={title}
 			description={description ?? selectedOption?.description}
-			sheetDescription="Choose the column to read it from."
+			sheetDescription={t`Choose the column to read it from.`}
 			options={options}
 			selectedValue={columnIndex}
 			onSelect={onSelect}

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
@@ -16,15 +18,26 @@ export function ConflictWarning({
 	isOmitted,
 	onChange,
 }: ConflictWarningProps): ReactNode {
-	const rowsText = useFormatter().formatCount(conflictCount, 'row', 'rows');
+	const { t } = useLingui();
+	const count = useFormatter().formatNumber(conflictCount);
 	return (
 		<ListGroup>
 			<ListRow
 				icon={TriangleAlert}
-				title="Same time, other values"
-				description={`You already have other values at the exact time of ${rowsText}. Importing keeps both.`}
+				title={t`Same time, other values`}
+				description={t`${plural(conflictCount, {
+					one: `You already have other values at the exact time of ${count} row. Importing keeps both.`,
+					other: `You already have other values at the exact time of ${count} rows. Importing keeps both.`,
+				})}`}
 			/>
-			<SwitchRow title={`Leave out ${rowsText}`} isOn={isOmitted} onChange={onChange} />
+			<SwitchRow
+				title={t`${plural(conflictCount, {
+					one: `Leave out ${count} row`,
+					other: `Leave out ${count} rows`,
+				})}`}
+				isOn={isOmitted}
+				onChange={onChange}
+			/>
 		</ListGroup>
 	);
 }

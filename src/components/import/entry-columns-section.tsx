@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -14,18 +17,19 @@ import { listColumnOptions } from './cell-excerpts';
 import { ColumnRow } from './column-row';
 import type { PlanEditorProps } from './plan-editor-props';
 
-const NO_DATE_FOOTNOTE = 'Without a date column, every row gets the time of the import.';
+const NO_DATE_FOOTNOTE = msg`Without a date column, every row gets the time of the import.`;
 
-function describeDefaultTime(sheet: Sheet, dateColumnIndex: number): string {
+function describeDefaultTime(sheet: Sheet, dateColumnIndex: number): MessageDescriptor {
 	return getSamples(sheet, dateColumnIndex).some((cell) => probeDateTime(cell)?.time)
-		? 'From the date'
-		: 'Noon';
+		? msg({ message: 'From the date', comment: 'The time of day is read from the date column' })
+		: msg`Noon`;
 }
 
 export function EntryColumnsSection({ plan, onChange }: PlanEditorProps): ReactNode {
+	const { t } = useLingui();
 	const { sheet, mapping } = plan;
-	const { locale } = useFormatter();
-	const options = listColumnOptions(sheet);
+	const formatter = useFormatter();
+	const options = listColumnOptions(formatter, sheet);
 	const [dateIndex, timeIndex] = mapping.timestampColumnIndexes;
 
 	function selectColumns(newDateIndex?: number, newTimeIndex?: number): void {
@@ -34,19 +38,19 @@ export function EntryColumnsSection({ plan, onChange }: PlanEditorProps): ReactN
 			setTimestampColumns(
 				plan,
 				indexes.filter((index) => index !== undefined),
-				locale,
+				formatter.locale,
 			),
 		);
 	}
 
 	return (
 		<Section
-			title="Date and note"
-			footnote={dateIndex === undefined ? NO_DATE_FOOTNOTE : undefined}
+			title={t`Date and note`}
+			footnote={dateIndex === undefined ? t(NO_DATE_FOOTNOTE) : undefined}
 		>
 			<ListGroup>
 				<ColumnRow
-					title="Date"
+					title={t`Date`}
 					icon={Calendar}
 					options={options}
 					columnIndex={dateIndex}
@@ -54,20 +58,20 @@ export function EntryColumnsSection({ plan, onChange }: PlanEditorProps): ReactN
 				/>
 				{dateIndex !== undefined && (
 					<ColumnRow
-						title="Time of day"
+						title={t`Time of day`}
 						icon={Clock}
 						options={options}
 						columnIndex={timeIndex}
 						description={
 							timeIndex === undefined
-								? describeDefaultTime(sheet, dateIndex)
+								? t(describeDefaultTime(sheet, dateIndex))
 								: undefined
 						}
 						onSelect={(columnIndex) => selectColumns(dateIndex, columnIndex)}
 					/>
 				)}
 				<ColumnRow
-					title="Note"
+					title={t`Note`}
 					icon={PenLine}
 					options={options}
 					columnIndex={mapping.noteColumnIndex}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/section';
@@ -16,9 +17,11 @@ import type { PlanEditorProps } from './plan-editor-props';
 
 /** Maps a column to each field of a saved topic. */
 export function FieldColumnsSection({ plan, onChange }: PlanEditorProps): ReactNode {
+	const { t } = useLingui();
 	const { sheet, topic, mapping } = plan;
-	const options = listColumnOptions(sheet);
-	const { locale } = useFormatter();
+	const formatter = useFormatter();
+	const { locale } = formatter;
+	const options = listColumnOptions(formatter, sheet);
 	const { columnIndexByFieldId } = mapping;
 	const fields = topic.fields.filter(
 		({ id, isHidden }) => !isHidden || id in columnIndexByFieldId,
@@ -32,20 +35,25 @@ export function FieldColumnsSection({ plan, onChange }: PlanEditorProps): ReactN
 
 	function describeMatch(field: FieldDef): string | undefined {
 		const columnIndex = columnIndexByFieldId[field.id];
-		if (columnIndex === undefined) return field.required ? 'Required' : undefined;
-		const { unit } = resolveColumnFormat(sheet, { field, columnIndex }, mapping, locale);
-		if (!unit || !field.unit) return undefined;
-		const factor = convertValue(1, unit, field.unit, locale);
-		if (factor === undefined) return `Can’t convert ${unit} to ${field.unit}`;
-		return factor === 1 ? undefined : `Converts ${unit} to ${field.unit}`;
+		if (columnIndex === undefined) return field.required ? t`Required` : undefined;
+		const { unit: fieldUnit } = field;
+		const { unit: columnUnit } = resolveColumnFormat(
+			sheet,
+			{ field, columnIndex },
+			mapping,
+			locale,
+		);
+		if (!columnUnit || !fieldUnit) return undefined;
+		const factor = convertValue(1, columnUnit, fieldUnit, locale);
+		if (factor === undefined) return t`Can’t convert ${columnUnit} to ${fieldUnit}`;
+		return factor === 1 ? undefined : t`Converts ${columnUnit} to ${fieldUnit}`;
 	}
+	const columnNames = unusedHeaders.join(', ');
 
 	return (
 		<Section
-			title="Fields"
-			footnote={
-				unusedHeaders.length > 0 ? `Not imported: ${unusedHeaders.join(', ')}` : undefined
-			}
+			title={t`Fields`}
+			footnote={unusedHeaders.length > 0 ? t`Not imported: ${columnNames}` : undefined}
 		>
 			<ListGroup>
 				{fields.map((field) => (

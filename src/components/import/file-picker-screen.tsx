@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
@@ -6,6 +7,7 @@ import { ScrollBody } from '@/components/layout/scroll-body';
 import { TopBar } from '@/components/layout/top-bar';
 import { Button } from '@/components/ui/button';
 import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
+import { translateTitledMessage } from '@/components/ui/titled-message';
 import type { FileState } from '@/hooks/import/use-spreadsheet-picker';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -18,20 +20,26 @@ interface FilePickerScreenProps {
 }
 
 export function FilePickerScreen({ fileState, onPickFile }: FilePickerScreenProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { status } = fileState;
-	const footer = status === 'idle' && <Button label="Choose a file" onPress={onPickFile} />;
+	const fileName = status === 'reading' ? fileState.fileName : '';
+	const footer = status === 'idle' && <Button label={t`Choose a file`} onPress={onPickFile} />;
 	return (
 		<Screen>
 			<TopBar />
 			<ScrollBody footer={footer}>
 				{status === 'idle' && <ImportIntroduction />}
-				{status === 'reading' && (
-					<LoadingMessage label={`Reading ${fileState.fileName}…`} />
-				)}
+				{status === 'reading' && <LoadingMessage label={t`Reading ${fileName}…`} />}
 				{status === 'failed' && (
-					<StateMessage icon={FileX} {...describeFileError(formatter, fileState.error)}>
-						<Button label="Choose another file" onPress={onPickFile} />
+					<StateMessage
+						icon={FileX}
+						{...translateTitledMessage(
+							formatter,
+							describeFileError(formatter, fileState.error),
+						)}
+					>
+						<Button label={t`Choose another file`} onPress={onPickFile} />
 					</StateMessage>
 				)}
 			</ScrollBody>

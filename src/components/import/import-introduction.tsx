@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -16,22 +17,26 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import { FileIllustration } from './file-illustration';
 
-const EXAMPLE_ROWS = [
-	['Date', 'Distance', 'Time'],
-	['2 Mar', '5 km', '28:40'],
-	['5 Mar', '8 km', '45:10'],
-	['9 Mar', '10 km', '55:30'],
-];
-
 function ExampleSheet(): ReactNode {
-	return EXAMPLE_ROWS.map((cells, rowIndex) => (
+	const { t } = useLingui();
+	const rows = [
+		[
+			t`Date`,
+			t`Distance`,
+			t({ message: 'Time', context: 'Column header: the duration of a run' }),
+		],
+		[t`2 Mar`, t`5 km`, '28:40'],
+		[t`5 Mar`, t`8 km`, '45:10'],
+		[t`9 Mar`, t`10 km`, '55:30'],
+	];
+	return rows.map((cells, rowIndex) => (
 		<View
 			key={rowIndex}
 			className={cn('flex-row px-4 py-1.5', rowIndex > 0 && 'border-t border-separator')}
 		>
 			{cells.map((cell, columnIndex) => (
 				<Text
-					key={cell}
+					key={columnIndex}
 					variant="caption"
 					tone={rowIndex === 0 ? 'muted' : 'foreground'}
 					maxFontSizeMultiplier={1}
@@ -45,33 +50,35 @@ function ExampleSheet(): ReactNode {
 }
 
 export function ImportIntroduction(): ReactNode {
+	const { t } = useLingui();
 	const { formatNumber } = useFormatter();
+	const maxRowCount = formatNumber(MAX_ROW_COUNT);
 	return (
 		<>
-			<PageTitle title="Import" subtitle="Bring in older records from a spreadsheet." />
+			<PageTitle title={t`Import`} subtitle={t`Bring in older records from a spreadsheet.`} />
 			<FileIllustration color="green">
 				<ExampleSheet />
 			</FileIllustration>
 			<ListGroup>
 				<ListRow
 					icon={FileSpreadsheet}
-					title="Pick a file and a topic"
-					description={`CSV or XLSX, up to ${formatNumber(MAX_ROW_COUNT)} rows.`}
+					title={t`Pick a file and a topic`}
+					description={t`CSV or XLSX, up to ${maxRowCount} rows.`}
 				/>
 				<ListRow
 					icon={Columns3}
-					title="Match the columns"
-					description="Tare suggests a match and converts units."
+					title={t`Match the columns`}
+					description={t`Tare suggests a match and converts units.`}
 				/>
 				<ListRow
 					icon={ListChecks}
-					title="Check your rows"
-					description="Nothing is added until you say so."
+					title={t`Check your rows`}
+					description={t`Nothing is added until you say so.`}
 				/>
 			</ListGroup>
-			<Notice icon={Lock}>
-				The file is read on this phone. Imported entries are Only me.
-			</Notice>
+			<Notice
+				icon={Lock}
+			>{t`The file is read on this phone. Imported entries are Only me.`}</Notice>
 		</>
 	);
 }

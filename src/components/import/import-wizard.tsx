@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import type { Formatter } from '@/domain/format/formatter';
@@ -26,13 +28,22 @@ interface ImportWizardProps {
 	readonly onPickFile: () => void;
 }
 
-function describeDestination({ formatCount }: Formatter, plans: readonly ImportPlan[]): string {
+function describeDestination(
+	{ formatNumber, translate }: Formatter,
+	plans: readonly ImportPlan[],
+): string {
 	const topics = [...new Set(plans.map(({ topic }) => topic))];
-	if (topics.length !== 1) return formatCount(topics.length, 'topic', 'topics');
-	return topics.map(({ name }) => name.trim()).join() || 'New topic';
+	const topicCount = topics.length;
+	if (topicCount === 1)
+		return topics.map(({ name }) => name.trim()).join() || translate(msg`New topic`);
+	const count = formatNumber(topicCount);
+	return translate(
+		msg`${plural(topicCount, { one: `${count} topic`, other: `${count} topics` })}`,
+	);
 }
 
 export function ImportWizard({ spreadsheet, topicId, onPickFile }: ImportWizardProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { sheet, plans, updatePlan, resetPlans, resetPart } = useImportPlans(
 		spreadsheet,
@@ -48,7 +59,7 @@ export function ImportWizard({ spreadsheet, topicId, onPickFile }: ImportWizardP
 		useImportSteps(plans, hasSourceChoice ? 'source' : 'mapping');
 	useDiscardGuard({
 		hasUnsavedChanges: step.name === 'mapping' || step.name === 'preview',
-		title: 'Discard this import?',
+		title: t`Discard this import?`,
 	});
 	const subtitle = `${spreadsheet.fileName} → ${describeDestination(formatter, includedPlans)}`;
 
@@ -88,7 +99,7 @@ export function ImportWizard({ spreadsheet, topicId, onPickFile }: ImportWizardP
 		case 'converting':
 			return (
 				<ProgressScreen
-					title="Checking your rows"
+					title={t`Checking your rows`}
 					subtitle={subtitle}
 					fraction={step.fraction}
 				/>
@@ -107,7 +118,7 @@ export function ImportWizard({ spreadsheet, topicId, onPickFile }: ImportWizardP
 		case 'saving':
 			return (
 				<ProgressScreen
-					title="Adding your rows"
+					title={t`Adding your rows`}
 					subtitle={subtitle}
 					fraction={step.fraction}
 				/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { extent } from 'd3-array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -21,11 +22,12 @@ interface ImportedTopicCardProps {
 
 /** Shows the topic after an import, with the dates that the file's valid rows span. */
 export function ImportedTopicCard({ topic, rows }: ImportedTopicCardProps): ReactNode {
+	const { t } = useLingui();
 	const { formatDate } = useFormatter();
 	const entries = useNewestEntries(OVERVIEW_ENTRY_COUNT, topic.id);
 	const bannerValues = listBannerValues(topic, entries);
-	const dateTexts = extent(rows, ({ measuredAt }) => measuredAt).map((timestamp = 0) =>
-		formatDate(timestamp, 'dayMonthYear'),
+	const [firstDate = '', lastDate = ''] = extent(rows, ({ measuredAt }) => measuredAt).map(
+		(timestamp = 0) => formatDate(timestamp, 'dayMonthYear'),
 	);
 	return (
 		<Card>
@@ -34,7 +36,9 @@ export function ImportedTopicCard({ topic, rows }: ImportedTopicCardProps): Reac
 				<ListRow
 					leading={<TopicIcon topic={topic} />}
 					title={topic.name}
-					description={[...new Set(dateTexts)].join(' to ')}
+					description={
+						firstDate === lastDate ? firstDate : t`${firstDate} to ${lastDate}`
+					}
 				/>
 			</View>
 		</Card>

@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
@@ -11,26 +14,28 @@ import {
 import { validateName } from '@/domain/validate-topic';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
-function describeMappingError(error: MappingError): string {
+function describeMappingError(error: MappingError): MessageDescriptor {
 	switch (error.code) {
 		case 'no-fields':
-			return 'Choose at least one column to import into a field.';
+			return msg`Choose at least one column to import into a field.`;
 		case 'too-many-fields':
-			return `A topic holds up to ${MAX_FIELD_COUNT} fields. Switch some off.`;
-		case 'required-field-unmapped':
-			return `${error.field.name} is required. Choose a column for it.`;
+			return msg`A topic holds up to ${MAX_FIELD_COUNT} fields. Switch some off.`;
+		case 'required-field-unmapped': {
+			const fieldName = error.field.name;
+			return msg`${fieldName} is required. Choose a column for it.`;
+		}
 	}
 }
 
 function describeProblem(
 	plans: readonly ImportPlan[],
 	invalidPlan: ImportPlan | undefined,
-): string | undefined {
-	if (plans.length === 0) return 'Switch on at least one topic.';
+): MessageDescriptor | undefined {
+	if (plans.length === 0) return msg`Switch on at least one topic.`;
 	const mappingError = invalidPlan && validateMapping(invalidPlan);
 	if (mappingError && plans.length === 1) return describeMappingError(mappingError);
 	const partName = invalidPlan?.sheet.partName;
-	return partName && `Check the name and fields of ${partName}.`;
+	return partName ? msg`Check the name and fields of ${partName}.` : undefined;
 }
 
 interface MappingFooterProps {
@@ -40,6 +45,7 @@ interface MappingFooterProps {
 }
 
 export function MappingFooter({ label, plans, onContinue }: MappingFooterProps): ReactNode {
+	const { t } = useLingui();
 	const invalidPlan = plans.find(
 		(plan) => validateName(plan.topic.name) ?? validateMapping(plan),
 	);
@@ -48,7 +54,7 @@ export function MappingFooter({ label, plans, onContinue }: MappingFooterProps):
 		<>
 			{problem !== undefined && (
 				<Notice isError icon={CircleAlert}>
-					{problem}
+					{t(problem)}
 				</Notice>
 			)}
 			<Button

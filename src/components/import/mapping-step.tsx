@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
@@ -27,19 +28,22 @@ export function MappingStep({
 	onBack,
 	onContinue,
 }: MappingStepProps): ReactNode {
+	const { t } = useLingui();
 	const choiceCount = listFieldChoices(plan).length;
 	return (
 		<StepScreen
 			stepNumber={2}
-			title="Match the columns"
+			title={t`Match the columns`}
 			subtitle={subtitle}
 			onBack={onBack}
-			footer={<MappingFooter label="Preview rows" plans={[plan]} onContinue={onContinue} />}
+			footer={
+				<MappingFooter label={t`Preview rows`} plans={[plan]} onContinue={onContinue} />
+			}
 		>
 			<TopicNameField plan={plan} onChange={onChange} />
 			{choiceCount > MAX_FIELD_COUNT && (
 				<Notice icon={Info}>
-					{`This file has ${choiceCount} columns of values, and a topic holds ${MAX_FIELD_COUNT}. Pick the ones you want under Fields.`}
+					{t`This file has ${choiceCount} columns of values, and a topic holds ${MAX_FIELD_COUNT}. Pick the ones you want under Fields.`}
 				</Notice>
 			)}
 			<QuestionSection plans={[plan]} onChange={onChange} />

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
 import { FIELD_TYPE_OPTIONS } from '@/components/topic-editor/field-types';
@@ -18,6 +19,7 @@ interface NewFieldFormProps {
 }
 
 export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): ReactNode {
+	const { t } = useLingui();
 	const { locale } = useFormatter();
 	const [name, setName] = useState(field.name);
 	const [type, setType] = useState(field.type);
@@ -38,7 +40,7 @@ export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): Reac
 	return (
 		<>
 			<TextField
-				label="Field name"
+				label={t`Field name`}
 				value={name}
 				errorMessage={
 					nameError &&
@@ -47,24 +49,24 @@ export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): Reac
 				onChangeText={setName}
 			/>
 			<PillPicker
-				title="Type"
+				title={t`Type`}
 				options={FIELD_TYPE_OPTIONS}
 				selectedValue={type}
 				onSelect={setType}
 			/>
 			{type === 'number' && (
 				<TextField
-					label="Unit"
+					label={t`Unit`}
 					value={unitText}
-					placeholder="None"
+					placeholder={t({ message: 'None', context: 'No unit' })}
 					autoCapitalize="none"
 					autoCorrect={false}
 					maxLength={MAX_NAME_LENGTH}
-					hint="If the file names another unit, its values are converted."
+					hint={t`If the file names another unit, its values are converted.`}
 					onChangeText={setUnitText}
 				/>
 			)}
-			<Button label="Done" isDisabled={nameError !== undefined} onPress={saveField} />
+			<Button label={t`Done`} isDisabled={nameError !== undefined} onPress={saveField} />
 		</>
 	);
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { Switch } from 'heroui-native/switch';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { listMappedFields } from '@/domain/import/mapping/column-mapping';
 import { setColumnIncluded } from '@/domain/import/plan/edit-plan';
 import { listFieldChoices } from '@/domain/import/plan/import-plan';
+import { useFormatter } from '@/hooks/use-formatter';
 import type { FieldDef } from '@tare/protocol/field';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
@@ -25,6 +27,8 @@ interface NewFieldRowProps extends PlanEditorProps {
 }
 
 function NewFieldRow({ plan, field, columnIndex, onChange }: NewFieldRowProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { sheet, topic, mapping } = plan;
 	const [isEditing, setIsEditing] = useState(false);
 
@@ -33,6 +37,7 @@ function NewFieldRow({ plan, field, columnIndex, onChange }: NewFieldRowProps): 
 		const fields = topic.fields.map((other) => (other === field ? editedField : other));
 		onChange(setColumnIncluded({ ...plan, topic: { ...topic, fields } }, columnIndex, true));
 	}
+	const fieldName = field.name;
 
 	return (
 		<>
@@ -43,7 +48,7 @@ function NewFieldRow({ plan, field, columnIndex, onChange }: NewFieldRowProps): 
 				onPress={() => setIsEditing(true)}
 				trailing={
 					<Switch
-						aria-label={`Import ${field.name}`}
+						aria-label={t`Import ${fieldName}`}
 						isSelected={mapping.columnIndexByFieldId[field.id] !== undefined}
 						onSelectedChange={(isIncluded) =>
 							onChange(setColumnIncluded(plan, columnIndex, isIncluded))
@@ -53,8 +58,8 @@ function NewFieldRow({ plan, field, columnIndex, onChange }: NewFieldRowProps): 
 				}
 			/>
 			<Sheet
-				title="Edit field"
-				description={`${sheet.headers[columnIndex] ?? ''}: ${describeSamples(sheet, columnIndex)}`}
+				title={t`Edit field`}
+				description={`${sheet.headers[columnIndex] ?? ''}: ${describeSamples(formatter, sheet, columnIndex)}`}
 				isOpen={isEditing}
 				onClose={() => setIsEditing(false)}
 			>
@@ -66,24 +71,26 @@ function NewFieldRow({ plan, field, columnIndex, onChange }: NewFieldRowProps): 
 
 /** Lists the fields that were inferred for a new topic, apart from the date, time and note columns. */
 export function NewFieldsSection({ plan, onChange }: PlanEditorProps): ReactNode {
+	const { t } = useLingui();
 	const { topic, mapping } = plan;
 	const listedFields = listFieldChoices(plan);
 	const includedCount = listMappedFields(topic.fields, mapping).length;
 	if (listedFields.length === 0) return null;
+	const fieldCount = listedFields.length;
 
 	return (
 		<Section
-			title="Fields"
-			footnote="Tap a field to change its name, type or unit. Its type is fixed after the import."
+			title={t`Fields`}
+			footnote={t`Tap a field to change its name, type or unit. Its type is fixed after the import.`}
 		>
 			{listedFields.length > MAX_FIELD_COUNT && (
 				<View className="flex-row flex-wrap items-center justify-between gap-x-3 pl-1">
 					<Text
 						variant="small"
 						tone="muted"
-					>{`${includedCount} of ${listedFields.length} switched on`}</Text>
+					>{t`${includedCount} of ${fieldCount} switched on`}</Text>
 					<Pill
-						label="Switch all off"
+						label={t`Switch all off`}
 						isDisabled={includedCount === 0}
 						onPress={() =>
 							onChange({ ...plan, mapping: { ...mapping, columnIndexByFieldId: {} } })

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
@@ -28,6 +29,7 @@ export function PartStep({
 	onSelectDestination,
 	onClose,
 }: PartStepProps): ReactNode {
+	const { t } = useLingui();
 	const selectedId = isSavedTopic(plan.topic) ? plan.topic.id : undefined;
 	const topics = useTopics().filter((topic) => isActiveTopic(topic) || topic.id === selectedId);
 	const topicOptions = topics.map((topic) => ({
@@ -39,15 +41,15 @@ export function PartStep({
 		<StepScreen
 			stepNumber={2}
 			title={formatName(plan.sheet.partName ?? '')}
-			subtitle="Choose where these rows go."
+			subtitle={t`Choose where these rows go.`}
 			onBack={onClose}
-			footer={<MappingFooter label="Done" plans={[plan]} onContinue={onClose} />}
+			footer={<MappingFooter label={t`Done`} plans={[plan]} onContinue={onClose} />}
 		>
 			<ListGroup>
 				<SelectRow
-					title="Add to"
+					title={t`Add to`}
 					options={[
-						{ value: undefined, title: 'New topic', icon: Plus },
+						{ value: undefined, title: t`New topic`, icon: Plus },
 						...topicOptions,
 					]}
 					selectedValue={selectedId}

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
 import { Section } from '@/components/layout/section';
@@ -15,6 +17,7 @@ import type { Destination } from '@/domain/import/plan/plan-import';
 import { listEntryRows, type Sheet } from '@/domain/import/sheet';
 import { useFormatter } from '@/hooks/use-formatter';
 
+import { describeRowCount } from './describe-row-count';
 import { EntryColumnsSection } from './entry-columns-section';
 import { MappingFooter } from './mapping-footer';
 import { PartStep } from './part-step';
@@ -27,16 +30,25 @@ interface PartRowProps extends PlanEditorProps {
 }
 
 function PartRow({ plan, onChange, onPress }: PartRowProps): ReactNode {
+	const { t } = useLingui();
 	const { sheet, topic, isExcluded } = plan;
-	const rowsText = useFormatter().formatCount(listEntryRows(sheet).length, 'row', 'rows');
+	const formatter = useFormatter();
+	const rowCount = listEntryRows(sheet).length;
+	const count = formatter.formatNumber(rowCount);
 	const isNewTopic = !isSavedTopic(plan.topic);
 	const partName = formatName(sheet.partName ?? '');
-	const description = isNewTopic ? `${rowsText} → New topic` : `${rowsText} → ${topic.name}`;
+	const destinationName = isNewTopic ? t`New topic` : topic.name;
+	const description = isExcluded
+		? t`${plural(rowCount, {
+				one: `${count} row left out`,
+				other: `${count} rows left out`,
+			})}`
+		: `${describeRowCount(formatter, rowCount)} → ${destinationName}`;
 	return (
 		<SwitchRow
 			leading={<TopicIcon topic={topic} />}
 			title={(isNewTopic && topic.name.trim()) || partName}
-			description={isExcluded ? `${rowsText} left out` : description}
+			description={description}
 			isOn={!isExcluded}
 			onChange={(isOn) => onChange({ ...plan, isExcluded: !isOn })}
 			onPress={onPress}
@@ -62,6 +74,7 @@ export function PartsStep({
 	onBack,
 	onContinue,
 }: PartsStepProps): ReactNode {
+	const { t } = useLingui();
 	const [editedPart, setEditedPart] = useState<Sheet>();
 	const editedPlan = plans.find(({ sheet }) => sheet === editedPart);
 	const includedPlans = listIncludedPlans(plans);
@@ -79,15 +92,22 @@ export function PartsStep({
 	return (
 		<StepScreen
 			stepNumber={2}
-			title="Pick what to import"
+			title={t`Pick what to import`}
 			subtitle={subtitle}
 			onBack={onBack}
 			footer={
-				<MappingFooter label="Preview rows" plans={includedPlans} onContinue={onContinue} />
+				<MappingFooter
+					label={t`Preview rows`}
+					plans={includedPlans}
+					onContinue={onContinue}
+				/>
 			}
 		>
 			<QuestionSection plans={includedPlans} onChange={onChange} />
-			<Section title="In this file" footnote="Tap one to change its topic, name or unit.">
+			<Section
+				title={t`In this file`}
+				footnote={t`Tap one to change its topic, name or unit.`}
+			>
 				<ListGroup>
 					{plans.map((plan, planIndex) => (
 						<PartRow

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { estimateColumnWidth } from '@/components/table/estimate-column-width';
 import { isNumericField } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
@@ -33,8 +35,8 @@ function createColumn(
 	return { title, isNumeric, cells, minWidth: estimateColumnWidth(title.length, cellTexts) };
 }
 
-function createInvalidCell(cellText: string): PreviewCell {
-	return { text: formatExcerpt(cellText) || 'Empty', isInvalid: true };
+function createInvalidCell({ translate }: Formatter, cellText: string): PreviewCell {
+	return { text: formatExcerpt(cellText) || translate(msg`Empty`), isInvalid: true };
 }
 
 function createDateCell(formatter: Formatter, { measuredAt, errors }: PreviewRow): PreviewCell {
@@ -45,7 +47,9 @@ function createDateCell(formatter: Formatter, { measuredAt, errors }: PreviewRow
 		};
 	}
 	const [error] = errors;
-	return error && 'cellText' in error ? createInvalidCell(error.cellText) : { text: '' };
+	return error && 'cellText' in error
+		? createInvalidCell(formatter, error.cellText)
+		: { text: '' };
 }
 
 function createValueCell(
@@ -59,7 +63,7 @@ function createValueCell(
 	const error = errors
 		.filter((other) => 'field' in other)
 		.find((other) => other.field.id === field.id);
-	return error ? createInvalidCell(error.cellText) : { text: '' };
+	return error ? createInvalidCell(formatter, error.cellText) : { text: '' };
 }
 
 /** Shows each valid cell as it will be stored, and each invalid one as the file has it. */
@@ -70,13 +74,13 @@ export function createPreviewColumns(
 ): PreviewColumn[] {
 	const columns = [
 		createColumn(
-			sheet.isTransposed ? 'Column' : 'Row',
+			sheet.isTransposed ? formatter.translate(msg`Column`) : formatter.translate(msg`Row`),
 			rows.map(({ rowNumber }) => ({
 				text: sheet.isTransposed ? getColumnLetters(rowNumber - 1) : String(rowNumber),
 			})),
 		),
 		createColumn(
-			'Date',
+			formatter.translate(msg`Date`),
 			rows.map((row) => createDateCell(formatter, row)),
 		),
 		...listMappedFields(topic.fields, mapping).map(({ field }) =>
@@ -91,7 +95,7 @@ export function createPreviewColumns(
 	return [
 		...columns,
 		createColumn(
-			'Note',
+			formatter.translate(msg`Note`),
 			rows.map(({ note = '' }) => ({ text: formatExcerpt(note) })),
 		),
 	];

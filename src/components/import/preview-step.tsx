@@ -1,6 +1,9 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import type { Formatter } from '@/domain/format/formatter';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ImportPreview, PlanPreview } from '@/services/import/preview-import';
 
@@ -9,9 +12,15 @@ import { PreviewTable } from './preview-table';
 import { RowCounts } from './row-counts';
 import { StepScreen } from './step-screen';
 
-function getTableTitle({ plan: { sheet, topic }, firstRows }: PlanPreview): string {
+function getTableTitle(
+	{ formatNumber, translate }: Formatter,
+	{ plan: { sheet, topic }, firstRows }: PlanPreview,
+): string {
 	if (sheet.partName !== undefined) return topic.name;
-	return firstRows.length < sheet.rows.length ? `First ${firstRows.length} rows` : 'All rows';
+	const rowCount = firstRows.length;
+	if (rowCount >= sheet.rows.length) return translate(msg`All rows`);
+	const count = formatNumber(rowCount);
+	return translate(msg`${plural(rowCount, { one: `First row`, other: `First ${count} rows` })}`);
 }
 
 interface PreviewStepProps {
@@ -31,21 +40,28 @@ export function PreviewStep({
 	onBack,
 	onImport,
 }: PreviewStepProps): ReactNode {
-	const { formatCount } = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { parts, skippedRows, countByStatus } = preview;
 	const addedCount = countByStatus.new + (omitsConflicts ? 0 : countByStatus.conflict);
+	const count = formatter.formatNumber(addedCount);
 	const importLabel =
-		addedCount > 0 ? `Import ${formatCount(addedCount, 'row', 'rows')}` : 'Finish';
+		addedCount > 0
+			? t`${plural(addedCount, {
+					one: `Import ${count} row`,
+					other: `Import ${count} rows`,
+				})}`
+			: t`Finish`;
 	const footer = parts.some(({ rows }) => rows.length > 0) ? (
 		<Button label={importLabel} onPress={onImport} />
 	) : (
-		<Button label="Change the columns" onPress={onBack} />
+		<Button label={t`Change the columns`} onPress={onBack} />
 	);
 
 	return (
 		<StepScreen
 			stepNumber={3}
-			title="Check your rows"
+			title={t`Check your rows`}
 			subtitle={subtitle}
 			onBack={onBack}
 			footer={footer}
@@ -66,7 +82,7 @@ export function PreviewStep({
 			{parts.map((part, partIndex) => (
 				<PreviewTable
 					key={partIndex}
-					title={getTableTitle(part)}
+					title={getTableTitle(formatter, part)}
 					plan={part.plan}
 					rows={part.firstRows}
 				/>

@@ -1,8 +1,11 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { Text } from '@/components/ui/text';
+import type { Formatter } from '@/domain/format/formatter';
 import type { RowStatus } from '@/domain/import/compare-rows';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { PreviewRow } from '@/services/import/preview-import';
@@ -10,11 +13,17 @@ import type { PreviewRow } from '@/services/import/preview-import';
 import type { PreviewColumn } from './preview-columns';
 import { describeRowErrors } from './row-error-message';
 
-const STATUS_MESSAGES: Readonly<Record<RowStatus, string>> = {
-	new: '',
-	duplicate: 'Already in this topic.',
-	conflict: 'This topic has other values at this time.',
+const STATUS_MESSAGES: Readonly<Partial<Record<RowStatus, MessageDescriptor>>> = {
+	duplicate: msg`Already in this topic.`,
+	conflict: msg`This topic has other values at this time.`,
 };
+
+/** Returns an empty string for a valid new row. */
+function describeRow(formatter: Formatter, { status, errors }: PreviewRow): string {
+	if (!status) return describeRowErrors(formatter, errors);
+	const message = STATUS_MESSAGES[status];
+	return message ? formatter.translate(message) : '';
+}
 
 interface TableCellProps {
 	readonly column: PreviewColumn;
@@ -43,9 +52,7 @@ interface TableRowProps {
 export function TableRow({ row, rowIndex, columns, viewportWidth }: TableRowProps): ReactNode {
 	const formatter = useFormatter();
 	const isSkipped = row.errors.length > 0;
-	const message = row.status
-		? STATUS_MESSAGES[row.status]
-		: describeRowErrors(formatter, row.errors);
+	const message = describeRow(formatter, row);
 	const cellLabels = columns.flatMap(({ title, cells }) => {
 		const { text = '', detail = '' } = cells[rowIndex] ?? {};
 		return text ? `${title} ${text} ${detail}`.trim() : [];

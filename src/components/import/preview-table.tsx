@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { sum } from 'd3-array';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -23,6 +24,7 @@ interface PreviewTableProps {
 }
 
 export function PreviewTable({ title, plan, rows }: PreviewTableProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { width: windowWidth, fontScale } = useWindowDimensions();
 	const viewportWidth = windowWidth - 2 * SCREEN_PADDING;
@@ -33,9 +35,12 @@ export function PreviewTable({ title, plan, rows }: PreviewTableProps): ReactNod
 			<View className="flex-row flex-wrap items-center justify-between gap-x-3">
 				<SectionTitle title={title} />
 				{contentWidth > viewportWidth && (
-					<Text aria-hidden variant="caption" tone="muted" className="px-1">
-						Swipe for more →
-					</Text>
+					<Text
+						aria-hidden
+						variant="caption"
+						tone="muted"
+						className="px-1"
+					>{t`Swipe for more →`}</Text>
 				)}
 			</View>
 			<Card>

@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,16 +14,18 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import { formatExcerpt, formatPlainValue } from './cell-excerpts';
 
-function describeQuestion({ kind, field, cell }: Question): string {
+function describeQuestion({ kind, field, cell }: Question): MessageDescriptor {
+	const excerpt = formatExcerpt(cell);
+	const fieldName = field.name;
 	switch (kind) {
 		case 'format':
-			return `What does “${formatExcerpt(cell)}” mean?`;
+			return msg`What does “${excerpt}” mean?`;
 		case 'role':
-			return `Is “${formatExcerpt(cell)}” when, or how long?`;
+			return msg`Is “${excerpt}” when, or how long?`;
 		case 'column':
 			return field === TIMESTAMP_FIELD
-				? 'When was it measured?'
-				: `Which column is ${field.name}?`;
+				? msg`When was it measured?`
+				: msg`Which column is ${fieldName}?`;
 	}
 }
 
@@ -30,15 +35,19 @@ function describeAnswer(
 	{ field, value }: Answer,
 	header = '',
 ): string {
-	if (value === undefined) return 'Something else: skip';
-	const text = formatExcerpt(formatPlainValue(formatter, field, value));
+	if (value === undefined) return formatter.translate(msg`Something else: skip`);
+	const valueText = formatExcerpt(formatPlainValue(formatter, field, value));
 	switch (kind) {
 		case 'format':
-			return text;
+			return valueText;
 		case 'role':
-			return field.type === 'duration' ? `Took ${text}` : `At ${text}`;
+			return formatter.translate(
+				field.type === 'duration'
+					? msg({ message: `Took ${valueText}`, comment: 'A duration' })
+					: msg({ message: `At ${valueText}`, comment: 'A time of day' }),
+			);
 		case 'column':
-			return `${text} · ${header}`;
+			return `${valueText} · ${header}`;
 	}
 }
 
@@ -50,14 +59,16 @@ interface QuestionRowProps {
 
 /** Shows the result of each answer. */
 export function QuestionRow({ question, headers, onChange }: QuestionRowProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { field, columnIndex } = question;
-	const title = describeQuestion(question);
+	const title = t(describeQuestion(question));
+	const fieldName = field === TIMESTAMP_FIELD ? t`Date` : field.name;
 
 	return (
 		<View className="py-3">
 			<Text variant="small" tone="muted">
-				{question.kind === 'column' ? field.name : headers[columnIndex]}
+				{question.kind === 'column' ? fieldName : headers[columnIndex]}
 			</Text>
 			<Text variant="label">{title}</Text>
 			<View role="radiogroup" aria-label={title} className="mt-1 flex-row flex-wrap gap-x-2">

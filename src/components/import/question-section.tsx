@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { range } from 'd3-array';
 import type { ReactNode } from 'react';
 
@@ -23,6 +24,7 @@ interface QuestionSectionProps {
 }
 
 export function QuestionSection({ plans, onChange }: QuestionSectionProps): ReactNode {
+	const { t } = useLingui();
 	const { locale } = useFormatter();
 	const options = { locale, referenceTime: new Date(useCurrentTime()) };
 
@@ -54,8 +56,8 @@ export function QuestionSection({ plans, onChange }: QuestionSectionProps): Reac
 		return (
 			<SelectRow
 				key={planIndex}
-				title={`Which year is “${dateText}”?`}
-				description={sheet.partName ?? 'Later dates follow it.'}
+				title={t`Which year is “${dateText}”?`}
+				description={sheet.partName ?? t`Later dates follow it.`}
 				options={yearChoices.map((year) => ({ value: year, title: String(year) }))}
 				selectedValue={years.firstYear}
 				onSelect={(firstYear) => onChange({ ...plan, mapping: { ...mapping, firstYear } })}
@@ -66,8 +68,8 @@ export function QuestionSection({ plans, onChange }: QuestionSectionProps): Reac
 
 	return (
 		<Section
-			title="Please check"
-			footnote="Answers apply to the whole column, and are remembered."
+			title={t`Please check`}
+			footnote={t`Answers apply to the whole column, and are remembered.`}
 		>
 			<ListGroup>
 				{questionRows}

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import { groups, sum } from 'd3-array';
 import CopyX from 'lucide-react-native/icons/copy-x';
@@ -32,7 +34,10 @@ interface SkippedRowItemProps {
 }
 
 function SkippedRowItem({ row, isTransposed, isFirst, isLast }: SkippedRowItemProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
+	const { rowNumber } = row;
+	const columnLetters = getColumnLetters(rowNumber - 1);
 	return (
 		<View
 			className={cn(
@@ -43,11 +48,7 @@ function SkippedRowItem({ row, isTransposed, isFirst, isLast }: SkippedRowItemPr
 		>
 			{!isFirst && <View className="h-px bg-separator" />}
 			<ListRow
-				title={
-					isTransposed
-						? `Column ${getColumnLetters(row.rowNumber - 1)}`
-						: `Row ${row.rowNumber}`
-				}
+				title={isTransposed ? t`Column ${columnLetters}` : t`Row ${rowNumber}`}
 				description={describeRowErrors(formatter, row.errors)}
 			/>
 		</View>
@@ -65,14 +66,16 @@ export function ReportScreen({
 	results,
 	preview: { parts, skippedRows },
 }: ReportScreenProps): ReactNode {
-	const { formatCount } = useFormatter();
+	const { t } = useLingui();
+	const { formatNumber } = useFormatter();
 	const addedCount = sum(results, ({ entryIds }) => entryIds.length);
 	const omittedCount = sum(results, (result) => result.omittedCount);
+	const count = formatNumber(omittedCount);
 	const isTransposed = parts.some(({ plan }) => plan.sheet.isTransposed);
 	const header = (
 		<View className="gap-4 px-4 pb-2">
 			<PageTitle
-				title={addedCount > 0 ? 'Import finished' : 'Nothing new to add'}
+				title={addedCount > 0 ? t`Import finished` : t`Nothing new to add`}
 				subtitle={subtitle}
 			/>
 			<RowCounts
@@ -82,9 +85,10 @@ export function ReportScreen({
 				duplicateCount={sum(results, ({ duplicateCount }) => duplicateCount)}
 			/>
 			{omittedCount > 0 && (
-				<Notice
-					icon={CopyX}
-				>{`You left out ${formatCount(omittedCount, 'row', 'rows')} with other values at the same time.`}</Notice>
+				<Notice icon={CopyX}>{t`${plural(omittedCount, {
+					one: `You left out ${count} row with other values at the same time.`,
+					other: `You left out ${count} rows with other values at the same time.`,
+				})}`}</Notice>
 			)}
 			{groups(results, ({ topic }) => topic).map(([topic, topicResults]) => (
 				<ImportedTopicCard
@@ -93,8 +97,8 @@ export function ReportScreen({
 					rows={topicResults.flatMap(({ rows }) => rows)}
 				/>
 			))}
-			{addedCount > 0 && <Notice icon={Lock}>The new entries are Only me.</Notice>}
-			{skippedRows.length > 0 && <SectionTitle title="Skipped rows" />}
+			{addedCount > 0 && <Notice icon={Lock}>{t`The new entries are Only me.`}</Notice>}
+			{skippedRows.length > 0 && <SectionTitle title={t`Skipped rows`} />}
 		</View>
 	);
 	return (

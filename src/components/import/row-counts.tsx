@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -35,17 +37,38 @@ export function RowCounts({
 	skippedCount,
 	duplicateCount,
 }: RowCountsProps): ReactNode {
-	const { formatCount } = useFormatter();
+	const { t } = useLingui();
+	const count = useFormatter().formatNumber(duplicateCount);
 	const duplicateText = isImported
-		? `${formatCount(duplicateCount, 'row was', 'rows were')} already in your journal.`
-		: `${formatCount(duplicateCount, 'row is', 'rows are')} already in your journal and won’t be added again.`;
+		? t`${plural(duplicateCount, {
+				one: `${count} row was already in your journal.`,
+				other: `${count} rows were already in your journal.`,
+			})}`
+		: t`${plural(duplicateCount, {
+				one: `${count} row is already in your journal and won’t be added again.`,
+				other: `${count} rows are already in your journal and won’t be added again.`,
+			})}`;
 	return (
 		<>
 			<View className="flex-row gap-3">
-				<CountCard count={addedCount} label={isImported ? 'Added' : 'Ready to add'} />
+				<CountCard
+					count={addedCount}
+					label={
+						isImported
+							? t({ message: 'Added', context: 'Label of a count of imported rows' })
+							: t`Ready to add`
+					}
+				/>
 				<CountCard
 					count={skippedCount}
-					label={isImported ? 'Skipped' : 'Will be skipped'}
+					label={
+						isImported
+							? t({
+									message: 'Skipped',
+									context: 'Label of a count of imported rows',
+								})
+							: t`Will be skipped`
+					}
 					isError={skippedCount > 0}
 				/>
 			</View>

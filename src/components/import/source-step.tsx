@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { sort } from 'd3-array';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -15,6 +17,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ChoiceRow, ListRow } from '@/components/ui/list-row';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { getVisibleFields } from '@/domain/columns';
+import type { Formatter } from '@/domain/format/formatter';
 import { formatName } from '@/domain/import/infer/format-name';
 import { type ImportPlans, isSavedTopic } from '@/domain/import/plan/import-plan';
 import type { Destination } from '@/domain/import/plan/plan-import';
@@ -24,6 +27,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useTopics } from '@/hooks/use-topics';
 
 import { takeExcerpts } from './cell-excerpts';
+import { describeRowCount } from './describe-row-count';
 import { StepScreen } from './step-screen';
 
 /** Returns, for example, "Dose, Yield, Time +4". */
@@ -31,6 +35,25 @@ function describeNames(names: readonly string[]): string {
 	const listedNames = takeExcerpts(names);
 	const otherCount = names.length - listedNames.length;
 	return listedNames.join(', ') + (otherCount > 0 ? ` +${otherCount}` : '');
+}
+
+function describeSheet(formatter: Formatter, { rows, headers, isTransposed }: Sheet): string {
+	if (isTransposed) {
+		const dateCount = rows.length;
+		const count = formatter.formatNumber(dateCount);
+		return formatter.translate(
+			msg`${plural(dateCount, {
+				one: `${count} date across the top`,
+				other: `${count} dates across the top`,
+			})}`,
+		);
+	}
+	const columnCount = headers.length;
+	const count = formatter.formatNumber(columnCount);
+	const columnsText = formatter.translate(
+		msg`${plural(columnCount, { one: `${count} column`, other: `${count} columns` })}`,
+	);
+	return `${describeRowCount(formatter, rows.length)} · ${columnsText}`;
 }
 
 function getDestination([{ topic, sheet }, ...otherPlans]: ImportPlans): Destination {
@@ -60,21 +83,18 @@ export function SourceStep({
 	onPickFile,
 	onContinue,
 }: SourceStepProps): ReactNode {
-	const { formatCount } = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const [isSheetListOpen, setIsSheetListOpen] = useState(false);
 	const destination = getDestination(plans);
 	const selectedTopic = typeof destination === 'object' ? destination : undefined;
+	const topicName = selectedTopic?.name;
 	// The suggested topic comes first, so that it is visible without scrolling.
 	const [suggestedTopicId] = useState(selectedTopic?.id);
 	const topics = sort(
 		useTopics().filter((topic) => isActiveTopic(topic) || topic.id === suggestedTopicId),
 		({ id }) => id !== suggestedTopicId,
 	);
-
-	function describeSheet({ rows, headers, isTransposed }: Sheet): string {
-		if (isTransposed) return `${formatCount(rows.length, 'date', 'dates')} across the top`;
-		return `${formatCount(rows.length, 'row', 'rows')} · ${formatCount(headers.length, 'column', 'columns')}`;
-	}
 
 	function selectDestination(newDestination: Destination): void {
 		if (newDestination !== destination) onSelect(selectedSheet, newDestination);
@@ -88,24 +108,24 @@ export function SourceStep({
 	return (
 		<StepScreen
 			stepNumber={1}
-			title="Choose a topic"
+			title={t`Choose a topic`}
 			subtitle={
-				isRemembered && selectedTopic
-					? `New rows go to ${selectedTopic.name}, as last time.`
-					: 'Each row becomes an entry.'
+				isRemembered && topicName
+					? t`New rows go to ${topicName}, as last time.`
+					: t`Each row becomes an entry.`
 			}
-			footer={<Button label="Continue" onPress={onContinue} />}
+			footer={<Button label={t`Continue`} onPress={onContinue} />}
 		>
 			<ListGroup>
 				<ListRow
 					icon={FileSpreadsheet}
 					title={fileName}
-					description={describeSheet(selectedSheet)}
+					description={describeSheet(formatter, selectedSheet)}
 					trailing={
 						<IconButton
 							icon={FolderOpen}
 							variant="filled"
-							accessibilityLabel="Change file"
+							accessibilityLabel={t`Change file`}
 							onPress={onPickFile}
 						/>
 					}
@@ -113,7 +133,7 @@ export function SourceStep({
 				{sheets.length > 1 && (
 					<ListRow
 						icon={Table}
-						title="Sheet"
+						title={t({ message: 'Sheet', comment: 'A sheet of a spreadsheet file' })}
 						valueText={selectedSheet.name}
 						onPress={() => setIsSheetListOpen(true)}
 					/>
@@ -121,19 +141,19 @@ export function SourceStep({
 				{isRemembered && (
 					<ListRow
 						icon={ListChecks}
-						title="Columns"
-						description="Matched as last time"
+						title={t`Columns`}
+						description={t`Matched as last time`}
 						onPress={onReviewColumns}
 					/>
 				)}
 			</ListGroup>
-			<Section title="Add to">
+			<Section title={t`Add to`}>
 				<ListGroup>
 					{selectedSheet.parts.length > 0 && (
 						<ChoiceRow
 							role="radio"
 							icon={Split}
-							title="A topic for each name"
+							title={t`A topic for each name`}
 							description={describeNames(
 								selectedSheet.parts.map(({ partName = '' }) =>
 									formatName(partName),
@@ -146,8 +166,8 @@ export function SourceStep({
 					<ChoiceRow
 						role="radio"
 						icon={Plus}
-						title="New topic"
-						description="With a field for each column"
+						title={t`New topic`}
+						description={t`With a field for each column`}
 						isSelected={destination === 'new-topic'}
 						onPress={() => selectDestination('new-topic')}
 					/>
@@ -159,7 +179,7 @@ export function SourceStep({
 							title={topic.name}
 							description={
 								describeNames(getVisibleFields(topic).map(({ name }) => name)) ||
-								'Counts entries'
+								t`Counts entries`
 							}
 							isSelected={topic.id === selectedTopic?.id}
 							onPress={() => selectDestination(topic)}
@@ -168,13 +188,13 @@ export function SourceStep({
 				</ListGroup>
 			</Section>
 			<OptionSheet
-				title="Choose a sheet"
+				title={t`Choose a sheet`}
 				isOpen={isSheetListOpen}
 				onClose={() => setIsSheetListOpen(false)}
 				options={sheets.map((sheet, sheetIndex) => ({
 					value: sheetIndex,
 					title: sheet.name,
-					description: describeSheet(sheet),
+					description: describeSheet(formatter, sheet),
 				}))}
 				selectedValue={sheets.indexOf(selectedSheet)}
 				onSelect={selectSheet}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -33,6 +34,7 @@ export function StepScreen({
 	footer,
 	children,
 }: StepScreenProps): ReactNode {
+	const { t } = useLingui();
 	const isFocused = useIsFocused();
 	return (
 		<Screen>
@@ -41,7 +43,7 @@ export function StepScreen({
 				onBack={onBack}
 				trailing={
 					<Text variant="small" tone="muted" className="pr-3">
-						Step {stepNumber} of {STEP_COUNT}
+						{t`Step ${stepNumber} of ${STEP_COUNT}`}
 					</Text>
 				}
 			/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { NAME_ERROR_MESSAGES } from '@/components/onboarding/display-name-field';
@@ -9,15 +10,16 @@ import type { PlanEditorProps } from './plan-editor-props';
 
 /** Shows nothing for a saved topic. */
 export function TopicNameField({ plan, onChange }: PlanEditorProps): ReactNode {
+	const { t } = useLingui();
 	const { topic } = plan;
 	if (isSavedTopic(plan.topic)) return null;
 	const nameError = validateName(topic.name);
 	return (
 		<TextField
-			label="Topic name"
+			label={t`Topic name`}
 			value={topic.name}
 			returnKeyType="done"
-			errorMessage={nameError && NAME_ERROR_MESSAGES[nameError]}
+			errorMessage={nameError && t(NAME_ERROR_MESSAGES[nameError])}
 			onChangeText={(name) => onChange({ ...plan, topic: { ...topic, name } })}
 		/>
 	);

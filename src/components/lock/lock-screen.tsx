@@ -19,11 +19,11 @@ interface LockScreenProps {
 }
 
 export function LockScreen({ appLock }: LockScreenProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { height: windowHeight } = useWindowDimensions();
 	const shouldPrompt = useStore(appLock.store, (state) => state.shouldPrompt);
 	useHardwareBack(() => BackHandler.exitApp());
-const unlockPrompt = t`Unlock Tare`;
+	const unlockPrompt = t`Unlock Tare`;
 
 	useEffect(() => {
 		if (shouldPrompt) void appLock.requestUnlock(unlockPrompt);

@@ -34,7 +34,7 @@ export function AttachedEntry({
 	person,
 	currentTime,
 }: AttachedEntryProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const entry = useJournal((state) => state.entries.get(entryId));
 	const topic = useJournal((state) => entry && findEntryTopic(state, entry));

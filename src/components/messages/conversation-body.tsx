@@ -22,7 +22,7 @@ interface ConversationBodyProps {
 }
 
 export function ConversationBody({ contact }: ConversationBodyProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	const messages = useMessages(getDestinationKey(contact.person));
 

@@ -24,22 +24,25 @@ interface ConversationHeaderProps {
 }
 
 export function ConversationHeader({ contact }: ConversationHeaderProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { person, name, detailsHref } = contact;
 	const services = useServices();
 	const confirmOwner = useConfirmOwner();
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
-	const deleteAction = useAsyncAction(async () => {
-		const isConfirmed = await confirmOwner({
-			title: t`Delete this conversation?`,
-			description: t`Its messages are erased from this phone, and unsent messages and entries are cancelled. Entries stay in your Feed. ${name} keeps what has arrived, and still gets your edits to it.`,
-			confirmLabel: t`Delete`,
-			isDestructive: true,
-		});
-		if (!isConfirmed) return;
-		await deleteConversation(services, getDestinationKey(person));
-		navigateBack();
-	}, t`Couldn’t delete the conversation`);
+	const deleteAction = useAsyncAction(
+		async () => {
+			const isConfirmed = await confirmOwner({
+				title: t`Delete this conversation?`,
+				description: t`Its messages are erased from this phone, and unsent messages and entries are cancelled. Entries stay in your Feed. ${name} keeps what has arrived, and still gets your edits to it.`,
+				confirmLabel: t`Delete`,
+				isDestructive: true,
+			});
+			if (!isConfirmed) return;
+			await deleteConversation(services, getDestinationKey(person));
+			navigateBack();
+		},
+		t`Couldn’t delete the conversation`,
+	);
 
 	const deleteItem: MenuItem = {
 		title: t`Delete conversation`,

@@ -15,7 +15,7 @@ import { NewMessageButton } from './new-message-button';
 
 /** Its parent scrolls, and has the screen's padding. */
 export function ConversationList(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const currentTime = useCurrentTime();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	const summaries = useConversationSummaries();

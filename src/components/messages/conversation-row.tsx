@@ -24,14 +24,24 @@ import { findEntryTopic } from '@/stores/selectors';
 import { Avatar } from './avatar';
 import { openConversation } from './open-conversation';
 
-function describeAttachment({ translate }: Formatter, state: JournalState, entryId: string): string { const entry = state.entries.get(entryId); const topicName = entry && findEntryTopic(state, entry)?.name; return topicName === undefined ? translate(msg`An entry`) : translate(msg`${topicName} entry`); }
+function describeAttachment(
+	{ translate }: Formatter,
+	state: JournalState,
+	entryId: string,
+): string {
+	const entry = state.entries.get(entryId);
+	const topicName = entry && findEntryTopic(state, entry)?.name;
+	return topicName === undefined ? translate(msg`An entry`) : translate(msg`${topicName} entry`);
+}
 
-function summarizeMessage(formatter: Formatter,
+function summarizeMessage(
+	formatter: Formatter,
 	state: JournalState,
 	{ direction, text, entryId, isUnreadable }: Message,
 ): string {
 	if (isUnreadable) return formatter.translate(msg`Update Tare to get what they sent`);
-	const summary = entryId === undefined ? text : describeAttachment(formatter, state, entryId); return direction === 'outgoing' ? formatter.translate(msg`You: ${summary}`) : summary;
+	const summary = entryId === undefined ? text : describeAttachment(formatter, state, entryId);
+	return direction === 'outgoing' ? formatter.translate(msg`You: ${summary}`) : summary;
 }
 
 interface ConversationRowProps extends ConversationSummary {
@@ -43,7 +53,7 @@ export function ConversationRow({
 	lastMessage,
 	currentTime,
 }: ConversationRowProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { person, unreadCount, draftText } = conversation;
 	const { state: messageState } = lastMessage;
 	const { failedCount } = useUnsentCounts(person);
@@ -52,7 +62,9 @@ const { t } = useLingui();
 	const lineCount = hasLargeText ? 2 : 1;
 	const { name = conversation.name, communityName } = useContact(person) ?? {};
 	const summaryText = useJournal((state) => summarizeMessage(formatter, state, lastMessage));
-	const timeText = formatTimeOrDay(formatter, getMessageTime(lastMessage), currentTime); const unreadCountText = formatter.formatNumber(unreadCount); const failedCountText = formatter.formatNumber(failedCount);
+	const timeText = formatTimeOrDay(formatter, getMessageTime(lastMessage), currentTime);
+	const unreadCountText = formatter.formatNumber(unreadCount);
+	const failedCountText = formatter.formatNumber(failedCount);
 
 	return (
 		<Touchable
@@ -86,9 +98,13 @@ const { t } = useLingui();
 							: summaryText}
 					</Text>
 					{unreadCount > 0 && (
-						<View role="img" aria-label={t`${plural(unreadCount, {
- one: `${unreadCountText} unread`,
- other: `${unreadCountText} unread` })}`}>
+						<View
+							role="img"
+							aria-label={t`${plural(unreadCount, {
+								one: `${unreadCountText} unread`,
+								other: `${unreadCountText} unread`,
+							})}`}
+						>
 							<CountBadge count={unreadCount} />
 						</View>
 					)}
@@ -99,8 +115,9 @@ const { t } = useLingui();
 							<DeliveryStatus
 								state="failed"
 								failedText={t`${plural(failedCount, {
- one: `${failedCountText} not sent`,
- other: `${failedCountText} not sent` })}`}
+									one: `${failedCountText} not sent`,
+									other: `${failedCountText} not sent`,
+								})}`}
 							/>
 						) : (
 							<DeliveryStatus state={messageState} />

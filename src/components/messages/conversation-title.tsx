@@ -18,11 +18,11 @@ interface ConversationTitleProps {
 }
 
 export function ConversationTitle({ contact }: ConversationTitleProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { person, name, communityName } = contact;
 	const isPresent = useIsPeerPresent(person.publicKey) && person.kind === 'peer';
 	const routeText = person.kind === 'peer' ? t`Nearby` : (communityName ?? t`Community`);
-const statusText = isPresent ? t`Here now` : routeText;
+	const statusText = isPresent ? t`Here now` : routeText;
 
 	return (
 		<View className="w-full flex-row items-center gap-3 py-1">

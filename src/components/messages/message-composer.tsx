@@ -22,7 +22,7 @@ interface MessageComposerProps {
 }
 
 export function MessageComposer({ contact }: MessageComposerProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const services = useServices();
 	const [isAttaching, setIsAttaching] = useState(false);
 	const storedDraft = useMessageDraft(contact);

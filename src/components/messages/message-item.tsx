@@ -23,7 +23,7 @@ interface MessageItemProps extends MessageRow {
 }
 
 function TextBubble({ message, contact }: MessageItemProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const isOutgoing = message.direction === 'outgoing';
 	return (
 		<View
@@ -44,10 +44,10 @@ const { t } = useLingui();
 }
 
 function MessageContent(props: MessageItemProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { message, contact, currentTime } = props;
 	if (message.isUnreadable) {
-const senderName = contact.name;
+		const senderName = contact.name;
 		return (
 			<View className="w-80 max-w-full rounded-[20px] border border-border p-3">
 				<Notice icon={CircleArrowUp}>
@@ -70,7 +70,7 @@ const senderName = contact.name;
 }
 
 function MessageFooter({ message, contact, currentTime }: MessageItemProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { id, direction, state, sentAt, acknowledgedAt } = message;
 	if (isUnsent(message))
@@ -82,7 +82,10 @@ const { t } = useLingui();
 		? formatter.formatTime(time)
 		: formatDayAndTime(formatter, time, currentTime);
 	if (direction === 'outgoing') {
-		const stateTimeText = acknowledgedAt === undefined ? t({ message: `written at ${timeText}`, comment: 'Follows "Sent · "' }) : timeText;
+		const stateTimeText =
+			acknowledgedAt === undefined
+				? t({ message: `written at ${timeText}`, comment: 'Follows "Sent · "' })
+				: timeText;
 		return <DeliveryStatus state={state} timeText={stateTimeText} />;
 	}
 	return (

@@ -26,7 +26,7 @@ interface MessageListProps {
 
 /** Opens at the newest message, and stays there until the user scrolls back. */
 export function MessageList({ contact, messages }: MessageListProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const currentTime = useCurrentTime();
 	const listRef = useRef<FlashListRef<MessageRow>>(null);
 	const isAtEndRef = useRef(true);

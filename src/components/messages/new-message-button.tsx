@@ -21,7 +21,7 @@ interface NewMessageButtonProps {
 
 /** Offers each paired person, and the member list of each community. */
 export function NewMessageButton({ variant }: NewMessageButtonProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const peers = usePeers();
 	const communities = useCommunities();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);

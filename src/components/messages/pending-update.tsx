@@ -19,7 +19,7 @@ interface PendingUpdateProps {
 
 /** The state of the changes that `person` does not yet have of an attached entry. */
 export function PendingUpdate({ entryId, person }: PendingUpdateProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const services = useServices();
 	const item = useUnsentItem(entryId, person);
 	const retryAction = useAsyncAction(

@@ -27,7 +27,7 @@ export function UnreachableNotice({
 	reachability,
 	detailsHref,
 }: UnreachableNoticeProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	return (
 		<Card className="mx-4 my-2 gap-3 p-4">
 			<Notice icon={Info}>{t(REASON_TEXTS[reachability])}</Notice>
@@ -39,7 +39,11 @@ const { t } = useLingui();
 				/>
 			)}
 			{reachability === 'community-left' && (
-				<Button isCompact label={t`Join a community`} onPress={() => router.push('/join')} />
+				<Button
+					isCompact
+					label={t`Join a community`}
+					onPress={() => router.push('/join')}
+				/>
 			)}
 			{reachability === 'blocked' && detailsHref !== undefined && (
 				<Button isCompact label={t`View member`} onPress={() => router.push(detailsHref)} />

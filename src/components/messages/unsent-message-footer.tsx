@@ -20,8 +20,6 @@ import { useJournal } from '@/hooks/use-journal';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { cancelMessage, resendMessage } from '@/services/message/message-service';
 
-
-
 interface UnsentMessageFooterProps {
 	readonly message: Message;
 	readonly contact: Contact;
@@ -29,7 +27,7 @@ interface UnsentMessageFooterProps {
 
 /** The state of a queued or failed message, with the controls to cancel it or send it again. */
 export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { id, entryId, state } = message;
 	const services = useServices();
 	const showBanner = useBanner();
@@ -44,11 +42,21 @@ const { t } = useLingui();
 		() => resendMessage(services, id),
 		t`Couldn’t send it again`,
 	);
-	const cancelAction = useAsyncAction(async () => {
-		const stopsSharing = entryId && item && !item.heldEntry;
-		const description = [stopsSharing && t`This stops sharing the entry with them.`, CANCEL_SEND_DIALOG.description].filter(Boolean).join(' '); if (!(await showDialog({ ...CANCEL_SEND_DIALOG, description }))) return;
-		if (!(await cancelMessage(services, id))) showBanner({ title: t`It had already been sent` });
-	}, t`Couldn’t cancel the message`);
+	const cancelAction = useAsyncAction(
+		async () => {
+			const stopsSharing = entryId && item && !item.heldEntry;
+			const description = [
+				stopsSharing && t`This stops sharing the entry with them.`,
+				CANCEL_SEND_DIALOG.description,
+			]
+				.filter(Boolean)
+				.join(' ');
+			if (!(await showDialog({ ...CANCEL_SEND_DIALOG, description }))) return;
+			if (!(await cancelMessage(services, id)))
+				showBanner({ title: t`It had already been sent` });
+		},
+		t`Couldn’t cancel the message`,
+	);
 
 	// Unpairing, leaving and restoring a backup remove the item of an unsent message.
 	const status = item ? (

@@ -11,7 +11,9 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useReportFailure } from '@/hooks/use-report-failure';
 
 const TITLES_BY_KIND = {
- message: { discard: msg`Discard this message?`, failure: msg`Couldn’t send the message` }, reply: { discard: msg`Discard this reply?`, failure: msg`Couldn’t send the reply` } };
+	message: { discard: msg`Discard this message?`, failure: msg`Couldn’t send the message` },
+	reply: { discard: msg`Discard this reply?`, failure: msg`Couldn’t send the reply` },
+};
 
 interface Composer {
 	readonly inputProps: TextInputProps;
@@ -30,9 +32,10 @@ export function useComposer(
 	queueText: (text: string) => Promise<void>,
 	storedDraft?: MessageDraft,
 ): Composer {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { haptics } = useAdapters();
-	const reportFailure = useReportFailure(); const titles = TITLES_BY_KIND[kind];
+	const reportFailure = useReportFailure();
+	const titles = TITLES_BY_KIND[kind];
 	const [text, setText] = useState(storedDraft?.initialText ?? '');
 	// `text` is stale in the second of two events in one frame, and after a write.
 	const latestTextRef = useRef(text);

@@ -20,7 +20,7 @@ export interface AddressFormProps {
 }
 
 export function AddressForm({ initialText, onChangeText }: AddressFormProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { errorCode, submitAddress, clearError } = useAddressEntry();
 	const [text, setText] = useState(initialText);
 

@@ -17,7 +17,7 @@ const SCANNED_ERROR_MESSAGES: Record<AddressErrorCode, MessageDescriptor> = {
 };
 
 export function AddressScanner(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { errorCode, submitAddress } = useAddressEntry();
 	return (
 		<>

@@ -10,15 +10,17 @@ import { OwnAddress } from './own-address';
 
 type AddressMode = 'show' | 'scan' | 'type';
 
-
 function AddressSheetContent(formProps: AddressFormProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const [mode, setMode] = useState<AddressMode>('show');
-const segments: readonly Segment<AddressMode>[] = [
-	{ value: 'show', label: t`Show` },
-	{ value: 'scan', label: t`Scan` },
-	{ value: 'type', label: t({ message: 'Type', context: 'Verb: enter an address with the keyboard' }) },
-];
+	const segments: readonly Segment<AddressMode>[] = [
+		{ value: 'show', label: t`Show` },
+		{ value: 'scan', label: t`Scan` },
+		{
+			value: 'type',
+			label: t({ message: 'Type', context: 'Verb: enter an address with the keyboard' }),
+		},
+	];
 	return (
 		<>
 			<SegmentedControl
@@ -36,7 +38,7 @@ const segments: readonly Segment<AddressMode>[] = [
 
 /** Connects two phones on a network that blocks discovery. */
 export function AddressSheet(sheetProps: SheetControlProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	// Outlives the sheet's content, so that a mistyped address can be corrected.
 	const [typedText, setTypedText] = useState('');
 	return (

@@ -20,7 +20,7 @@ export interface DiscoveredListProps {
 }
 
 export function DiscoveredList({ onConnectByAddress }: DiscoveredListProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { nearby } = useServices();
 	const phones = useUnpairedPhones();
 	const ownName = useJournal((state) => getIdentity(state).displayName);
@@ -32,22 +32,30 @@ const { t } = useLingui();
 		>
 			<ListGroup>
 				{phones.length === 0 && <SearchStatus />}
-				{phones.map((phone) => { const { displayName } = phone; return (
-					<ListRow
-						key={formatAddress(phone.address)}
-						title={phone.displayName}
-						description={t`Not paired`}
-						leading={<Avatar name={phone.displayName} colorKey={phone.displayName} />}
-						trailing={
-							<Button
-								isCompact
-								label={t({ message: 'Pair', comment: 'Verb: pair with another phone' })}
-								accessibilityLabel={t`Pair with ${displayName}`}
-								onPress={() => nearby.startPairing(phone)}
-							/>
-						}
-					/>
-				); })}
+				{phones.map((phone) => {
+					const { displayName } = phone;
+					return (
+						<ListRow
+							key={formatAddress(phone.address)}
+							title={phone.displayName}
+							description={t`Not paired`}
+							leading={
+								<Avatar name={phone.displayName} colorKey={phone.displayName} />
+							}
+							trailing={
+								<Button
+									isCompact
+									label={t({
+										message: 'Pair',
+										comment: 'Verb: pair with another phone',
+									})}
+									accessibilityLabel={t`Pair with ${displayName}`}
+									onPress={() => nearby.startPairing(phone)}
+								/>
+							}
+						/>
+					);
+				})}
 				<ListRow
 					icon={QrCode}
 					title={t`Can’t see the other phone?`}

@@ -19,7 +19,7 @@ import { PeerList } from './peer-list';
 
 /** Its parent is a padded scroll view. */
 export function NearbySection(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const services = useServices();
 	const isEnabled = useJournal((state) => getSettings(state).isNearbyEnabled);
 	const isPairing = useNearby((state) => state.pairing !== undefined);

@@ -21,7 +21,7 @@ interface NearbyOffMessageProps {
 }
 
 export function NearbyOffMessage({ onTurnOn }: NearbyOffMessageProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	return (
 		<StateMessage
 			icon={Radio}
@@ -35,8 +35,8 @@ const { t } = useLingui();
 
 /** Shows the phones on this Wi-Fi, or what prevents pairing with them. */
 export function NetworkStatus(listProps: DiscoveredListProps): ReactNode {
-const { t } = useLingui();
-const formatter = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { nearby, adapters } = useServices();
 	const status = useNearby((state) => state.status);
 	const isDenied = useNearby((state) => state.discoveryErrorCode === 'permission-denied');
@@ -72,14 +72,20 @@ const formatter = useFormatter();
 				title={t`Local network access is off`}
 				description={t`Turn on Local Network for Tare in Settings to reach phones on this Wi-Fi.`}
 			>
-				<Button label={t`Open Settings`} onPress={() => void adapters.system.openSettings()} />
+				<Button
+					label={t`Open Settings`}
+					onPress={() => void adapters.system.openSettings()}
+				/>
 				<Button variant="secondary" label={t`Try again`} onPress={nearby.restartSearch} />
 			</StateMessage>
 		);
 	}
 	if (isPairingSuspended) {
 		return (
-			<StateMessage icon={ShieldAlert} {...translateTitledMessage(formatter, SUSPENSION_TEXT)}>
+			<StateMessage
+				icon={ShieldAlert}
+				{...translateTitledMessage(formatter, SUSPENSION_TEXT)}
+			>
 				<Button label={t`Allow pairing again`} onPress={nearby.resumePairing} />
 			</StateMessage>
 		);

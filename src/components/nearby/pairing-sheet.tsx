@@ -17,7 +17,7 @@ interface PairingStepSheetProps {
 }
 
 function PairingStepSheet({ pairing, isOpen }: PairingStepSheetProps): ReactNode {
-const formatter = useFormatter();
+	const formatter = useFormatter();
 	const { nearby, adapters } = useServices();
 	const { phase, target } = pairing;
 	const peer = useJournal((state) =>
@@ -30,7 +30,11 @@ const formatter = useFormatter();
 	}, [adapters, phase]);
 
 	return (
-		<Sheet {...translateTitledMessage(formatter, describePairing(pairing))} isOpen={isOpen} onClose={nearby.dismissPairing}>
+		<Sheet
+			{...translateTitledMessage(formatter, describePairing(pairing))}
+			isOpen={isOpen}
+			onClose={nearby.dismissPairing}
+		>
 			{phase === 'connecting' && <ConnectingStep />}
 			{'code' in pairing && (
 				<CodeStep code={pairing.code} isConfirmed={phase === 'confirmed'} />

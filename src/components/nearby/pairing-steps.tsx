@@ -19,7 +19,7 @@ import { DoubleTapGuard } from './double-tap-guard';
 const DIGIT_GROUP_LENGTH = 3;
 
 export function ConnectingStep(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { nearby } = useServices();
 	return (
 		<>
@@ -35,11 +35,11 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ code, isConfirmed }: CodeStepProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { nearby } = useServices();
-const waitingText = t`Waiting for them to confirm…`;
+	const waitingText = t`Waiting for them to confirm…`;
 	useAnnouncement(isConfirmed ? waitingText : undefined);
-const spelledCode = code.split('').join(' ');
+	const spelledCode = code.split('').join(' ');
 	return (
 		<>
 			<Text
@@ -81,7 +81,7 @@ interface SuccessStepProps {
 }
 
 export function SuccessStep({ peer: { id, displayName } }: SuccessStepProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { nearby } = useServices();
 
 	function startConversation(): void {
@@ -112,7 +112,7 @@ interface FailureStepProps {
 }
 
 export function FailureStep({ target }: FailureStepProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { nearby } = useServices();
 	const isSuspended = useNearby((state) => state.isPairingSuspended);
 	const canRetry = target !== undefined && !isSuspended;

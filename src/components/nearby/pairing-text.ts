@@ -3,12 +3,9 @@ import { msg } from '@lingui/core/macro';
 import type { TitledMessage } from '@/components/ui/titled-message';
 import type { PairingFailureCode, PairingState } from '@/services/nearby/nearby-state';
 
-
-
 export const SUSPENSION_TEXT: TitledMessage = {
 	title: msg`Pairing is paused`,
-	description:
-		msg`Five attempts in a row didn’t finish. If they weren’t yours, someone on this Wi-Fi may be interfering.`,
+	description: msg`Five attempts in a row didn’t finish. If they weren’t yours, someone on this Wi-Fi may be interfering.`,
 };
 
 const CANCELLATION_TEXT: TitledMessage = {
@@ -24,8 +21,7 @@ const DISCONNECTION_TEXT: TitledMessage = {
 const FAILURE_TEXTS: Record<PairingFailureCode, TitledMessage> = {
 	mismatch: {
 		title: msg`Not paired`,
-		description:
-			msg`Different codes mean that you reached another phone, or that someone on this Wi-Fi is interfering. Nothing was saved.`,
+		description: msg`Different codes mean that you reached another phone, or that someone on this Wi-Fi is interfering. Nothing was saved.`,
 	},
 	cancelled: CANCELLATION_TEXT,
 	declined: CANCELLATION_TEXT,
@@ -34,13 +30,11 @@ const FAILURE_TEXTS: Record<PairingFailureCode, TitledMessage> = {
 	suspended: SUSPENSION_TEXT,
 	timeout: {
 		title: msg`Time ran out`,
-		description:
-			msg`Both phones need to answer and confirm within two minutes. Nothing was saved.`,
+		description: msg`Both phones need to answer and confirm within two minutes. Nothing was saved.`,
 	},
 	unreachable: {
 		title: msg`No answer`,
-		description:
-			msg`Check that both phones are on the same Wi-Fi with Nearby on. Guest networks often keep phones apart.`,
+		description: msg`Check that both phones are on the same Wi-Fi with Nearby on. Guest networks often keep phones apart.`,
 	},
 	'not-accepting': {
 		title: msg`They’re not ready`,
@@ -73,7 +67,10 @@ export function describePairing(pairing: PairingState): TitledMessage {
 		case 'confirmed':
 			return {
 				title: msg`Same code on both?`,
-				description: peerName === undefined ? msg`Check that the other phone shows these six digits before you confirm.` : msg`Check that ${peerName} shows these six digits before you confirm.`,
+				description:
+					peerName === undefined
+						? msg`Check that the other phone shows these six digits before you confirm.`
+						: msg`Check that ${peerName} shows these six digits before you confirm.`,
 			};
 		case 'paired':
 			return {

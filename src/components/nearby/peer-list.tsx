@@ -9,7 +9,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { PeerRow } from './peer-row';
 
 export function PeerList(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const peers = usePeers();
 	const currentTime = useCurrentTime();
 	if (peers.length === 0) return null;

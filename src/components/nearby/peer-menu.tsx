@@ -21,28 +21,31 @@ interface PeerMenuProps extends SheetControlProps {
 }
 
 export function PeerMenu({ peer, ...sheetProps }: PeerMenuProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const services = useServices();
 	const showDialog = useShowDialog();
 	const [isSharing, setIsSharing] = useState(false);
+	const { displayName } = peer;
 	const person: Person = { kind: 'peer', publicKey: peer.id };
 
-	const unpairAction = useAsyncAction(async () => {
-		const isConfirmed = await showDialog({
-			title: t`Unpair from ${peer.displayName}?`,
-			description:
-				t`Sharing stops, also in topics kept together, and anything waiting to send is cancelled. You both keep the messages and entries you already have.`,
-			confirmLabel: t`Unpair`,
-			isDestructive: true,
-		});
-		if (isConfirmed) await unpairPeer(services, peer.id);
-	}, t`Couldn’t unpair`);
+	const unpairAction = useAsyncAction(
+		async () => {
+			const isConfirmed = await showDialog({
+				title: t`Unpair from ${displayName}?`,
+				description: t`Sharing stops, also in topics kept together, and anything waiting to send is cancelled. You both keep the messages and entries you already have.`,
+				confirmLabel: t`Unpair`,
+				isDestructive: true,
+			});
+			if (isConfirmed) await unpairPeer(services, peer.id);
+		},
+		t`Couldn’t unpair`,
+	);
 
 	return (
 		<>
 			<MenuSheet
 				{...sheetProps}
-				title={peer.displayName}
+				title={displayName}
 				items={[
 					{
 						title: t`Send a message`,
@@ -60,7 +63,7 @@ const { t } = useLingui();
 			/>
 			<SendEntrySheet
 				title={t`Share an entry`}
-				getRecipient={() => ({ destination: person, name: peer.displayName })}
+				getRecipient={() => ({ destination: person, name: displayName })}
 				onSent={() => openConversation(person)}
 				isOpen={isSharing}
 				onClose={() => setIsSharing(false)}

@@ -21,7 +21,7 @@ interface PeerRowProps {
 }
 
 export function PeerRow({ peer, currentTime }: PeerRowProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { id, displayName, lastSeenAt } = peer;
 	const formatter = useFormatter();
 	const isPresent = useIsPeerPresent(id);
@@ -31,14 +31,20 @@ const { t } = useLingui();
 	const presenceText = isPresent
 		? t`Here now`
 		: describeLastSeen(formatter, lastSeenAt, currentTime);
-	const queuedCountText = formatter.formatNumber(queuedCount); const failedCountText = formatter.formatNumber(failedCount); const description = [
+	const queuedCountText = formatter.formatNumber(queuedCount);
+	const failedCountText = formatter.formatNumber(failedCount);
+	const description = [
 		presenceText,
-		queuedCount > 0 && t`${plural(queuedCount, {
- one: `${queuedCountText}\u00a0waiting to send`,
- other: `${queuedCountText}\u00a0waiting to send` })}`,
-		failedCount > 0 && t`${plural(failedCount, {
- one: `${failedCountText}\u00a0not sent`,
- other: `${failedCountText}\u00a0not sent` })}`,
+		queuedCount > 0 &&
+			t`${plural(queuedCount, {
+				one: `${queuedCountText}\u00a0waiting to send`,
+				other: `${queuedCountText}\u00a0waiting to send`,
+			})}`,
+		failedCount > 0 &&
+			t`${plural(failedCount, {
+				one: `${failedCountText}\u00a0not sent`,
+				other: `${failedCountText}\u00a0not sent`,
+			})}`,
 	]
 		.filter(Boolean)
 		.join(' · ');

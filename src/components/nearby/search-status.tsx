@@ -16,7 +16,7 @@ const SEARCH_INDICATOR_DURATION_MS = 6 * SECOND_MS;
 
 /** Replaces the list of discovered phones while it is empty. */
 export function SearchStatus(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { nearby } = useServices();
 	const hasFailed = useNearby((state) => state.discoveryErrorCode === 'failed');
 	const hasPresentPeer = useNearby((state) => state.presentPeerKeys.size > 0);
@@ -49,7 +49,11 @@ const { t } = useLingui();
 				<Text variant="label" className="text-center">
 					{getTitle()}
 				</Text>
-				<Text variant="small" tone="muted" className="text-center">{t`To pair, open this screen on both phones, on the same Wi-Fi.`}</Text>
+				<Text
+					variant="small"
+					tone="muted"
+					className="text-center"
+				>{t`To pair, open this screen on both phones, on the same Wi-Fi.`}</Text>
 			</View>
 			{!isSearching && (
 				<Button

@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode, Ref } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -5,9 +8,9 @@ import { TextField } from '@/components/ui/text-field';
 import { type NameError, validateName } from '@/domain/validate-topic';
 import { MAX_NAME_LENGTH } from '@tare/protocol/limits';
 
-export const NAME_ERROR_MESSAGES: Readonly<Record<NameError, string>> = {
-	'name-missing': 'Enter a name.',
-	'name-too-long': `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+export const NAME_ERROR_MESSAGES: Readonly<Record<NameError, MessageDescriptor>> = {
+	'name-missing': msg`Enter a name.`,
+	'name-too-long': msg`Use ${MAX_NAME_LENGTH} characters or fewer.`,
 };
 
 interface DisplayNameFieldProps {
@@ -26,14 +29,15 @@ export function DisplayNameField({
 	onChangeText,
 	onSubmit,
 }: DisplayNameFieldProps): ReactNode {
+	const { t } = useLingui();
 	const error = isSubmitted || value.trim() !== '' ? validateName(value) : undefined;
 	return (
 		<TextField
 			ref={ref}
-			label="Display name"
-			placeholder="Name or nickname"
-			hint="Shown to nearby phones while you have Nearby open, and to communities you join."
-			errorMessage={error && NAME_ERROR_MESSAGES[error]}
+			label={t`Display name`}
+			placeholder={t`Name or nickname`}
+			hint={t`Shown to nearby phones while you have Nearby open, and to communities you join.`}
+			errorMessage={error && t(NAME_ERROR_MESSAGES[error])}
 			value={value}
 			onChangeText={onChangeText}
 			onSubmitEditing={onSubmit}

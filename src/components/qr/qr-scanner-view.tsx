@@ -12,7 +12,7 @@ interface QrScannerViewProps {
 
 /** A square viewfinder as wide as its parent, or the reason why the camera is unavailable. */
 export function QrScannerView({ onScan }: QrScannerViewProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { QrScanner } = useAdapters().camera;
 	const lastTextRef = useRef<string>(undefined);
 
@@ -23,7 +23,9 @@ const { t } = useLingui();
 	}
 
 	return (
-		<CameraGate deniedDescription={t`Allow camera access in your phone’s settings to scan a QR code.`}>
+		<CameraGate
+			deniedDescription={t`Allow camera access in your phone’s settings to scan a QR code.`}
+		>
 			{(onError) => (
 				<View
 					accessible

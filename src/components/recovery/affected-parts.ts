@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
 import { sum } from 'd3-array';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
@@ -18,12 +20,18 @@ import { MAX_PAGE_ROW_COUNT } from '@/db/page-writer';
 import type { QuarantinedPage } from '@/db/quarantine';
 import type { CollectionName } from '@/db/schema';
 
+/** `count` is `rowCount`, formatted. An upper bound is at least `MAX_PAGE_ROW_COUNT`, never 1. */
+type CountedTitle = (
+	rowCount: number,
+	count: string,
+) => Record<'exact' | 'upperBound', MessageDescriptor>;
+
 /** Collections as the user knows them, with what it means to continue without their rows. */
 interface JournalPart {
 	readonly icon: LucideIcon;
-	/** A noun to count, where the number of rows means something to the user. */
-	readonly title: string | { readonly singular: string; readonly plural: string };
-	readonly description: string;
+	/** Counted where the number of rows means something to the user. */
+	readonly title: MessageDescriptor | CountedTitle;
+	readonly description: MessageDescriptor;
 }
 
 export interface AffectedPart extends JournalPart {
@@ -33,97 +41,148 @@ export interface AffectedPart extends JournalPart {
 
 const COMMUNITY_CACHE: JournalPart = {
 	icon: UsersRound,
-	title: 'Community activity',
-	description: 'It loads again when you connect.',
+	title: msg`Community activity`,
+	description: msg`It loads again when you connect.`,
 };
 
 const OTHER_RECORDS: JournalPart = {
 	icon: FileText,
-	title: 'Other records',
-	description: 'Such as what was delivered, answered or deleted.',
+	title: msg`Other records`,
+	description: msg`Such as what was delivered, answered or deleted.`,
 };
 
 const PARTS: Partial<Record<CollectionName, JournalPart>> = {
 	entries: {
 		icon: NotebookText,
-		title: { singular: 'entry', plural: 'entries' },
-		description: 'Missing from lists, charts and totals.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, { one: `${count} entry`, other: `${count} entries` })}`,
+			upperBound: msg`Up to ${count} entries`,
+		}),
+		description: msg`Missing from lists, charts and totals.`,
 	},
 	topics: {
 		icon: LayoutGrid,
-		title: { singular: 'topic', plural: 'topics' },
-		description: 'Their entries stay, without names or units.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, { one: `${count} topic`, other: `${count} topics` })}`,
+			upperBound: msg`Up to ${count} topics`,
+		}),
+		description: msg`Their entries stay, without names or units.`,
 	},
 	drafts: {
 		icon: Pencil,
-		title: { singular: 'draft', plural: 'drafts' },
-		description: 'Entries that you hadn’t saved yet.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, { one: `${count} draft`, other: `${count} drafts` })}`,
+			upperBound: msg`Up to ${count} drafts`,
+		}),
+		description: msg`Entries that you hadn’t saved yet.`,
 	},
 	helpers: {
 		icon: Bell,
-		title: { singular: 'helper or alert', plural: 'helpers and alerts' },
-		description: 'They won’t show or warn you.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, {
+				one: `${count} helper or alert`,
+				other: `${count} helpers and alerts`,
+			})}`,
+			upperBound: msg`Up to ${count} helpers and alerts`,
+		}),
+		description: msg`They won’t show or warn you.`,
 	},
 	reminders: {
 		icon: Bell,
-		title: { singular: 'reminder', plural: 'reminders' },
-		description: 'They won’t ring.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, { one: `${count} reminder`, other: `${count} reminders` })}`,
+			upperBound: msg`Up to ${count} reminders`,
+		}),
+		description: msg`They won’t ring.`,
 	},
 	messages: {
 		icon: MessageCircle,
-		title: { singular: 'message', plural: 'messages' },
-		description: 'Missing from your conversations.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, { one: `${count} message`, other: `${count} messages` })}`,
+			upperBound: msg`Up to ${count} messages`,
+		}),
+		description: msg`Missing from your conversations.`,
 	},
 	conversations: {
 		icon: MessageCircle,
-		title: 'Conversation list',
-		description: 'Rebuilt from your messages.',
+		title: msg`Conversation list`,
+		description: msg`Rebuilt from your messages.`,
 	},
 	outbox: {
 		icon: Send,
-		title: { singular: 'unsent item', plural: 'unsent items' },
-		description: 'Marked as not sent, for you to send again.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, {
+				one: `${count} unsent item`,
+				other: `${count} unsent items`,
+			})}`,
+			upperBound: msg`Up to ${count} unsent items`,
+		}),
+		description: msg`Marked as not sent, for you to send again.`,
 	},
 	peers: {
 		icon: Smartphone,
-		title: { singular: 'paired phone', plural: 'paired phones' },
-		description: 'Pair with them again.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, {
+				one: `${count} paired phone`,
+				other: `${count} paired phones`,
+			})}`,
+			upperBound: msg`Up to ${count} paired phones`,
+		}),
+		description: msg`Pair with them again.`,
 	},
-	identities: { icon: UserRound, title: 'Your name', description: 'Check it in Settings.' },
+	identities: { icon: UserRound, title: msg`Your name`, description: msg`Check it in Settings.` },
 	settings: {
 		icon: LockKeyhole,
-		title: 'Settings',
-		description: 'Back to their defaults, with App lock on.',
+		title: msg`Settings`,
+		description: msg`Back to their defaults, with App lock on.`,
 	},
 	automaticBackups: {
 		icon: FolderLock,
-		title: 'Automatic backup',
-		description: 'Set it up again. Your copies stay, and need the old recovery code.',
+		title: msg`Automatic backup`,
+		description: msg`Set it up again. Your copies stay, and need the old recovery code.`,
 	},
 	communities: {
 		icon: UsersRound,
-		title: 'Community names',
-		description: 'Each shows its address instead.',
+		title: msg`Community names`,
+		description: msg`Each shows its address instead.`,
 	},
 	topicLinks: {
 		icon: UsersRound,
-		title: { singular: 'joined community topic', plural: 'joined community topics' },
-		description: 'Join them again.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, {
+				one: `${count} joined community topic`,
+				other: `${count} joined community topics`,
+			})}`,
+			upperBound: msg`Up to ${count} joined community topics`,
+		}),
+		description: msg`Join them again.`,
 	},
 	partnerLinks: {
 		icon: UsersRound,
-		title: 'Topics kept together',
-		description: 'They stop, and other people’s entries no longer count.',
+		title: msg`Topics kept together`,
+		description: msg`They stop, and other people’s entries no longer count.`,
 	},
 	blockedMembers: {
 		icon: Ban,
-		title: { singular: 'blocked member', plural: 'blocked members' },
-		description: 'They can reach you until you block them again.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, {
+				one: `${count} blocked member`,
+				other: `${count} blocked members`,
+			})}`,
+			upperBound: msg`Up to ${count} blocked members`,
+		}),
+		description: msg`They can reach you until you block them again.`,
 	},
 	dataAnswers: {
 		icon: UsersRound,
-		title: { singular: 'answer to your requests', plural: 'answers to your requests' },
-		description: 'Missing from their results.',
+		title: (rowCount, count) => ({
+			exact: msg`${plural(rowCount, {
+				one: `${count} answer to your requests`,
+				other: `${count} answers to your requests`,
+			})}`,
+			upperBound: msg`Up to ${count} answers to your requests`,
+		}),
+		description: msg`Missing from their results.`,
 	},
 	communityMembers: COMMUNITY_CACHE,
 	communityTopics: COMMUNITY_CACHE,

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
@@ -20,67 +21,76 @@ import { eraseQuarantine, retryQuarantinedPages } from '@/services/recovery/quar
 import { AffectedPartList } from './affected-part-list';
 
 export function QuarantineDetails(): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const showBanner = useBanner();
 	const confirmOwner = useConfirmOwner();
 	const pages = useJournal((state) => state.quarantinedPages);
 	const photoCount = useJournal((state) => state.quarantinedPhotos.size);
 
-	const retryAction = useAsyncAction(async () => {
-		const pageCount = await retryQuarantinedPages(services);
-		if (pageCount === 0) showBanner({ title: 'It still can’t be read' });
-		else
-			showBanner({
-				title:
-					pageCount < pages.size
-						? 'Part of it is back in your journal'
-						: 'It’s all back in your journal',
-			});
-	}, 'Couldn’t try again');
+	const retryAction = useAsyncAction(
+		async () => {
+			const pageCount = await retryQuarantinedPages(services);
+			if (pageCount === 0) showBanner({ title: t`It still can’t be read` });
+			else
+				showBanner({
+					title:
+						pageCount < pages.size
+							? t`Part of it is back in your journal`
+							: t`It’s all back in your journal`,
+				});
+		},
+		t`Couldn’t try again`,
+	);
 
-	const eraseAction = useAsyncAction(async () => {
-		const isConfirmed = await confirmOwner({
-			title: 'Erase what is set aside?',
-			description:
-				'It can never come back, unless it is in a backup. The rest of your journal stays.',
-			confirmLabel: 'Erase',
-			isDestructive: true,
-		});
-		if (!isConfirmed) return;
-		await eraseQuarantine(services);
-		navigateBack();
-	}, 'Couldn’t erase it');
+	const eraseAction = useAsyncAction(
+		async () => {
+			const isConfirmed = await confirmOwner({
+				title: t`Erase what is set aside?`,
+				description: t`It can never come back, unless it is in a backup. The rest of your journal stays.`,
+				confirmLabel: t`Erase`,
+				isDestructive: true,
+			});
+			if (!isConfirmed) return;
+			await eraseQuarantine(services);
+			navigateBack();
+		},
+		t`Couldn’t erase it`,
+	);
 
 	return (
 		<ScrollBody
 			footer={
 				<Button
-					label="Try to read it now"
+					label={t`Try to read it now`}
 					isPending={retryAction.isPending}
 					onPress={retryAction.run}
 				/>
 			}
 		>
 			<PageTitle
-				title="Set aside"
-				subtitle="Tare couldn’t read this part of your journal. It tries again each time it starts, and puts back whatever it can."
+				title={t({
+					message: 'Set aside',
+					comment: 'Heading: the unreadable data that has been set aside',
+				})}
+				subtitle={t`Tare couldn’t read this part of your journal. It tries again each time it starts, and puts back whatever it can.`}
 			/>
 			<AffectedPartList pages={[...pages.values()]} photoCount={photoCount} />
 			<Section
-				title="If it stays unreadable"
-				footnote="Keep your earlier backups: new ones won’t include this."
+				title={t`If it stays unreadable`}
+				footnote={t`Keep your earlier backups: new ones won’t include this.`}
 			>
 				<ListGroup>
 					<ListRow
 						icon={ArchiveRestore}
-						title="Merge a backup"
-						description="Fill the gap from one you exported"
+						title={t`Merge a backup`}
+						description={t`Fill the gap from one you exported`}
 						onPress={() => router.push('/restore')}
 					/>
 					<ListRow
 						icon={Trash}
 						isDestructive
-						title="Erase what is set aside"
+						title={t`Erase what is set aside`}
 						onPress={eraseAction.run}
 					/>
 				</ListGroup>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import Trash from 'lucide-react-native/icons/trash';
@@ -24,41 +25,41 @@ export function RecoveryOptions({
 	onOpenSalvage,
 	onOpenRestore,
 }: RecoveryOptionsProps): ReactNode {
+	const { t } = useLingui();
 	const app = useApp();
 	const confirmOwner = useConfirmOwner();
 
 	async function confirmStartingOver(): Promise<void> {
 		const isConfirmed = await confirmOwner({
-			title: 'Erase this journal?',
-			description:
-				'Every entry, photo and message on this phone is erased. This can’t be undone.',
-			confirmLabel: 'Erase',
+			title: t`Erase this journal?`,
+			description: t`Every entry, photo and message on this phone is erased. This can’t be undone.`,
+			confirmLabel: t`Erase`,
 			isDestructive: true,
 		});
 		if (isConfirmed) await deleteAccount(app);
 	}
 
 	return (
-		<Section title="If that doesn’t help">
+		<Section title={t`If that doesn’t help`}>
 			<ListGroup>
 				{isPartlyReadable && (
 					<ListRow
 						icon={BookCheck}
-						title="Keep what is readable"
-						description="See what is affected first"
+						title={t`Keep what is readable`}
+						description={t`See what is affected first`}
 						onPress={onOpenSalvage}
 					/>
 				)}
 				<ListRow
 					icon={ArchiveRestore}
-					title="Restore a backup"
-					description="Replace this whole journal"
+					title={t`Restore a backup`}
+					description={t`Replace this whole journal`}
 					onPress={onOpenRestore}
 				/>
 				<ListRow
 					icon={Trash}
 					isDestructive
-					title="Erase and start over"
+					title={t`Erase and start over`}
 					onPress={() => onRunOption(confirmStartingOver)}
 				/>
 			</ListGroup>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -17,14 +18,6 @@ import type { OpenedBackup } from '@/services/backup/open-backup';
 import { recoverFromBackup } from '@/services/backup/restore-backup';
 import type { DialogRequest } from '@/stores/dialog-store';
 
-const CONFIRMATION: DialogRequest = {
-	title: 'Replace this journal?',
-	description:
-		'Everything on this phone that isn’t in the backup is erased. This can’t be undone.',
-	confirmLabel: 'Replace',
-	isDestructive: true,
-};
-
 interface RecoveryRestoreScreenProps {
 	readonly isPartlyReadable: boolean;
 	readonly onClose: () => void;
@@ -35,22 +28,29 @@ export function RecoveryRestoreScreen({
 	isPartlyReadable,
 	onClose,
 }: RecoveryRestoreScreenProps): ReactNode {
+	const { t } = useLingui();
 	const app = useApp();
 	const restoreAction = useRestoreAction();
 	// If the journal still does not open, closing shows the reason.
 	const startAction = useAsyncAction(
 		() => startApp(app).then(onClose),
-		'Couldn’t open your journal',
+		t`Couldn’t open your journal`,
 	);
 
 	useHardwareBack(() => {
 		if (restoreAction.report) startAction.run();
 		else if (restoreAction.fraction === undefined) onClose();
 	});
+	const confirmation: DialogRequest = {
+		title: t`Replace this journal?`,
+		description: t`Everything on this phone that isn’t in the backup is erased. This can’t be undone.`,
+		confirmLabel: t`Replace`,
+		isDestructive: true,
+	};
 
 	function handleRestore(backup: OpenedBackup): void {
 		restoreAction.startRestore({
-			confirmation: CONFIRMATION,
+			confirmation,
 			writeBackup: (onProgress) => recoverFromBackup(app.adapters, backup, onProgress),
 		});
 	}
@@ -66,29 +66,27 @@ export function RecoveryRestoreScreen({
 						footer={
 							<Button
 								variant="danger"
-								label="Replace my journal"
+								label={t`Replace my journal`}
 								onPress={() => handleRestore(backup)}
 							/>
 						}
 					>
-						<Notice icon={TriangleAlert}>
-							The backup replaces the journal that won’t open, including what other
-							people sent you.
-						</Notice>
+						<Notice
+							icon={TriangleAlert}
+						>{t`The backup replaces the journal that won’t open, including what other people sent you.`}</Notice>
 						{isPartlyReadable && (
-							<Notice icon={BookCheck}>
-								To keep your newer entries too, go back, keep what is readable, and
-								then merge this backup.
-							</Notice>
+							<Notice
+								icon={BookCheck}
+							>{t`To keep your newer entries too, go back, keep what is readable, and then merge this backup.`}</Notice>
 						)}
-						<Notice icon={LockKeyhole}>
-							If Tare can’t read your settings, it turns App lock on.
-						</Notice>
+						<Notice
+							icon={LockKeyhole}
+						>{t`If Tare can’t read your settings, it turns App lock on.`}</Notice>
 					</BackupSummary>
 				)}
 				resultFooter={
 					<Button
-						label="Open my journal"
+						label={t`Open my journal`}
 						isPending={startAction.isPending}
 						onPress={startAction.run}
 					/>

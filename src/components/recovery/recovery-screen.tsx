@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ReactNode, useState } from 'react';
 
@@ -6,9 +8,11 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { Button } from '@/components/ui/button';
 import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
+import { type TitledMessage, translateTitledMessage } from '@/components/ui/titled-message';
 import { useApp } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
+import { useFormatter } from '@/hooks/use-formatter';
 import { type RecoveryReason, startApp } from '@/services/app/app';
 import { inspectStore, type StoreInspection } from '@/services/recovery/salvage-store';
 
@@ -16,29 +20,26 @@ import { RecoveryOptions } from './recovery-options';
 import { RecoveryRestoreScreen } from './recovery-restore-screen';
 import { SalvageScreen } from './salvage-screen';
 
-const MESSAGES: Record<RecoveryReason, { readonly title: string; readonly description: string }> = {
+const MESSAGES: Record<RecoveryReason, TitledMessage> = {
 	unavailable: {
-		title: 'Your journal didn’t open',
-		description: 'The phone’s storage reported an error. Restarting the phone may help.',
+		title: msg`Your journal didn’t open`,
+		description: msg`The phone’s storage reported an error. Restarting the phone may help.`,
 	},
 	'storage-full': {
-		title: 'Your phone is out of space',
-		description:
-			'Tare may need a little room to open your journal. Free some up, then try again.',
+		title: msg`Your phone is out of space`,
+		description: msg`Tare may need a little room to open your journal. Free some up, then try again.`,
 	},
 	damaged: {
-		title: 'Part of your journal is damaged',
-		description: 'Tare can’t read some of what it stored. Nothing changes until you decide.',
+		title: msg`Part of your journal is damaged`,
+		description: msg`Tare can’t read some of what it stored. Nothing changes until you decide.`,
 	},
 	'missing-key': {
-		title: 'Your journal can’t be unlocked',
-		description:
-			'The phone’s secure storage didn’t let Tare in. Restarting the phone may help. Nothing has been changed.',
+		title: msg`Your journal can’t be unlocked`,
+		description: msg`The phone’s secure storage didn’t let Tare in. Restarting the phone may help. Nothing has been changed.`,
 	},
 	'newer-version': {
-		title: 'Update Tare to continue',
-		description:
-			'A newer version of Tare saved this journal. It is unchanged, and opens once you update.',
+		title: msg`Update Tare to continue`,
+		description: msg`A newer version of Tare saved this journal. It is unchanged, and opens once you update.`,
 	},
 };
 
@@ -48,6 +49,8 @@ interface RecoveryScreenProps {
 
 /** Replaces the routes while the journal cannot be opened. */
 export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const app = useApp();
 	const showBanner = useBanner();
 	const [isRestoreOpen, setIsRestoreOpen] = useState(false);
@@ -57,13 +60,13 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 	// One action for every option, so that two of them never run at once.
 	const recoveryAction = useAsyncAction(
 		(runOption: () => Promise<void>) => runOption(),
-		'That didn’t work',
+		t`That didn’t work`,
 	);
 
 	async function retryStart(): Promise<void> {
 		await startApp(app);
 		if (app.statusStore.getState().phase === 'recovery')
-			showBanner({ title: 'Your journal still doesn’t open' });
+			showBanner({ title: t`Your journal still doesn’t open` });
 	}
 
 	async function openSalvage(): Promise<void> {
@@ -78,7 +81,7 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 	if (isInspecting) {
 		return (
 			<Screen>
-				<LoadingMessage label="Checking what can be read…" />
+				<LoadingMessage label={t`Checking what can be read…`} />
 			</Screen>
 		);
 	}
@@ -92,9 +95,12 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps): ReactNode {
 	return (
 		<Screen>
 			<ScrollBody>
-				<StateMessage icon={LifeBuoy} {...MESSAGES[reason]}>
+				<StateMessage
+					icon={LifeBuoy}
+					{...translateTitledMessage(formatter, MESSAGES[reason])}
+				>
 					<Button
-						label="Try again"
+						label={t`Try again`}
 						isPending={recoveryAction.isPending}
 						onPress={() => recoveryAction.run(retryStart)}
 					/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 
@@ -25,23 +26,29 @@ interface SalvageScreenProps {
 
 /** Shows what is readable and what is not, before anything changes. */
 export function SalvageScreen({ inspection, onClose }: SalvageScreenProps): ReactNode {
+	const { t } = useLingui();
 	const { readableRows, unreadablePages, orphanedPhotoNames } = inspection;
 	const app = useApp();
 	const confirmOwner = useConfirmOwner();
 	const hasUnreadablePages = unreadablePages.length > 0;
 
-	const salvageAction = useAsyncAction(async () => {
-		const isConfirmed = await confirmOwner({
-			title: 'Keep what is readable?',
-			description:
-				'Your journal opens with everything that Tare can read. Nothing is erased.',
-			confirmLabel: 'Keep it',
-		});
-		if (!isConfirmed) return;
-		await salvageStore(app.adapters, inspection);
-		// If the journal still does not open, closing shows the reason.
-		await startApp(app).then(onClose);
-	}, 'Couldn’t repair your journal');
+	const salvageAction = useAsyncAction(
+		async () => {
+			const isConfirmed = await confirmOwner({
+				title: t`Keep what is readable?`,
+				description: t`Your journal opens with everything that Tare can read. Nothing is erased.`,
+				confirmLabel: t({
+					message: 'Keep it',
+					context: 'Keep the readable part of the journal',
+				}),
+			});
+			if (!isConfirmed) return;
+			await salvageStore(app.adapters, inspection);
+			// If the journal still does not open, closing shows the reason.
+			await startApp(app).then(onClose);
+		},
+		t`Couldn’t repair your journal`,
+	);
 
 	function handleBack(): void {
 		if (!salvageAction.isPending) onClose();
@@ -54,21 +61,21 @@ export function SalvageScreen({ inspection, onClose }: SalvageScreenProps): Reac
 			<ScrollBody
 				footer={
 					<Button
-						label="Continue"
+						label={t`Continue`}
 						isPending={salvageAction.isPending}
 						onPress={salvageAction.run}
 					/>
 				}
 			>
 				<PageTitle
-					title="Keep what is readable"
+					title={t`Keep what is readable`}
 					subtitle={
 						hasUnreadablePages
-							? 'The rest is set aside. Nothing is erased.'
-							: 'Tare can read all of your journal. Nothing is lost.'
+							? t`The rest is set aside. Nothing is erased.`
+							: t`Tare can read all of your journal. Nothing is lost.`
 					}
 				/>
-				<Section title="Readable">
+				<Section title={t`Readable`}>
 					<CountGrid
 						counts={{
 							entry: readableRows.getChanges('entries').size,
@@ -80,17 +87,17 @@ export function SalvageScreen({ inspection, onClose }: SalvageScreenProps): Reac
 				{hasUnreadablePages && (
 					<>
 						<Section
-							title="To set aside"
-							footnote="Tare tries to read this again each time it starts. You’ll find it in Settings, under Backup."
+							title={t`To set aside`}
+							footnote={t`Tare tries to read this again each time it starts. You’ll find it in Settings, under Backup.`}
 						>
 							<AffectedPartList
 								pages={unreadablePages}
 								photoCount={orphanedPhotoNames.length}
 							/>
 						</Section>
-						<Notice icon={ArchiveRestore}>
-							You can merge a backup later to fill the gap.
-						</Notice>
+						<Notice
+							icon={ArchiveRestore}
+						>{t`You can merge a backup later to fill the gap.`}</Notice>
 					</>
 				)}
 			</ScrollBody>

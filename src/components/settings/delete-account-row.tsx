@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -14,29 +15,27 @@ import { useConfirmOwner } from '@/hooks/use-confirm-owner';
 import { useJournal } from '@/hooks/use-journal';
 import { deleteAccount } from '@/services/app/app';
 
+/** The same in every language. */
 const CONFIRMATION_WORD = 'DELETE';
-const CONSEQUENCES =
-	'This erases every topic, entry, photo and message on this phone. It can’t be undone.';
 
 function DeleteAccountForm(): ReactNode {
+	const { t } = useLingui();
 	const app = useApp();
 	const hasAutomaticCopies = useJournal((state) => state.automaticBackups.size > 0);
 	const [typedText, setTypedText] = useState('');
-	const deleteAction = useAsyncAction(() => deleteAccount(app), 'Couldn’t delete your account');
+	const deleteAction = useAsyncAction(() => deleteAccount(app), t`Couldn’t delete your account`);
 	return (
 		<>
-			<Notice icon={UsersRound}>
-				Copies that other people or a community already hold remain, and so do backups you
-				exported. Tare tries once to tell your communities that you left.
-			</Notice>
+			<Notice
+				icon={UsersRound}
+			>{t`Copies that other people or a community already hold remain, and so do backups you exported. Tare tries once to tell your communities that you left.`}</Notice>
 			{hasAutomaticCopies && (
-				<Notice icon={FolderLock}>
-					Your automatic copies remain in their folder. Only the recovery code you kept
-					will open them.
-				</Notice>
+				<Notice
+					icon={FolderLock}
+				>{t`Your automatic copies remain in their folder. Only the recovery code you kept will open them.`}</Notice>
 			)}
 			<TextField
-				label={`Type ${CONFIRMATION_WORD} to confirm`}
+				label={t`Type ${CONFIRMATION_WORD} to confirm`}
 				value={typedText}
 				onChangeText={setTypedText}
 				autoCapitalize="characters"
@@ -44,7 +43,7 @@ function DeleteAccountForm(): ReactNode {
 			/>
 			<Button
 				variant="danger"
-				label="Erase everything"
+				label={t`Erase everything`}
 				isDisabled={typedText.trim() !== CONFIRMATION_WORD}
 				isPending={deleteAction.isPending}
 				onPress={deleteAction.run}
@@ -55,29 +54,34 @@ function DeleteAccountForm(): ReactNode {
 
 /** The last step is a sheet rather than a route, so that no link can skip the confirmation. */
 export function DeleteAccountRow(): ReactNode {
+	const { t } = useLingui();
 	const confirmOwner = useConfirmOwner();
 	const [isOwnerConfirmed, setIsOwnerConfirmed] = useState(false);
-	const confirmAction = useAsyncAction(async () => {
-		setIsOwnerConfirmed(
-			await confirmOwner({
-				title: 'Delete account',
-				description: CONSEQUENCES,
-				confirmLabel: 'Continue',
-			}),
-		);
-	}, 'Couldn’t check that it’s you');
+	const consequences = t`This erases every topic, entry, photo and message on this phone. It can’t be undone.`;
+	const confirmAction = useAsyncAction(
+		async () => {
+			setIsOwnerConfirmed(
+				await confirmOwner({
+					title: t`Delete account`,
+					description: consequences,
+					confirmLabel: t`Continue`,
+				}),
+			);
+		},
+		t`Couldn’t check that it’s you`,
+	);
 
 	return (
 		<>
 			<ListRow
 				icon={Trash}
 				isDestructive
-				title="Delete account"
+				title={t`Delete account`}
 				onPress={confirmAction.run}
 			/>
 			<Sheet
-				title="Delete account"
-				description={CONSEQUENCES}
+				title={t`Delete account`}
+				description={consequences}
 				isOpen={isOwnerConfirmed}
 				onClose={() => setIsOwnerConfirmed(false)}
 			>

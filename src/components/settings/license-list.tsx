@@ -1,21 +1,27 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
 import { GroupedList } from '@/components/community/grouped-list';
 import { PageTitle } from '@/components/layout/page-title';
+import { formatList } from '@/components/ui/common-text';
 import { SeparatedList } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import type { Formatter } from '@/domain/format/formatter';
+import { useFormatter } from '@/hooks/use-formatter';
 
 // Written by `npm run licenses`, which runs after every install.
 import packageLicenses from './licenses.generated.json';
 import type { PackageLicense } from './package-license';
 
-function formatSummary({ version, license }: PackageLicense): string {
-	return `${version} · ${license.replace(' AND ', ' and ')}`;
+function formatSummary(formatter: Formatter, { version, license }: PackageLicense): string {
+	return `${version} · ${formatList(formatter, license.split(/ AND /))}`;
 }
 
 export function LicenseList(): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	// Separate states, so that the sheet keeps its text while it closes.
 	const [selectedLicense, setSelectedLicense] = useState<PackageLicense>();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -32,20 +38,20 @@ export function LicenseList(): ReactNode {
 				renderRow={(packageLicense) => (
 					<ListRow
 						title={packageLicense.name}
-						description={formatSummary(packageLicense)}
+						description={formatSummary(formatter, packageLicense)}
 						onPress={() => openLicense(packageLicense)}
 					/>
 				)}
 			>
 				<PageTitle
-					title="Licences"
-					subtitle="Tare is built on these open-source libraries and fonts."
+					title={t`Licences`}
+					subtitle={t`Tare is built on these open-source libraries and fonts.`}
 				/>
 			</GroupedList>
 			{selectedLicense && (
 				<Sheet
 					title={selectedLicense.name}
-					description={formatSummary(selectedLicense)}
+					description={formatSummary(formatter, selectedLicense)}
 					isOpen={isSheetOpen}
 					onClose={() => setIsSheetOpen(false)}
 				>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
 import { Avatar } from '@/components/messages/avatar';
@@ -19,13 +20,17 @@ interface DisplayNameFormProps {
 }
 
 function DisplayNameForm({ savedName, onSaved }: DisplayNameFormProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const [name, setName] = useState(savedName);
-	const saveAction = useAsyncAction(async () => {
-		if (validateName(name)) return;
-		await setDisplayName(services, name);
-		onSaved();
-	}, 'Couldn’t save your name');
+	const saveAction = useAsyncAction(
+		async () => {
+			if (validateName(name)) return;
+			await setDisplayName(services, name);
+			onSaved();
+		},
+		t`Couldn’t save your name`,
+	);
 
 	return (
 		<>
@@ -35,12 +40,13 @@ function DisplayNameForm({ savedName, onSaved }: DisplayNameFormProps): ReactNod
 				onChangeText={setName}
 				onSubmit={saveAction.run}
 			/>
-			<Button label="Save" isPending={saveAction.isPending} onPress={saveAction.run} />
+			<Button label={t`Save`} isPending={saveAction.isPending} onPress={saveAction.run} />
 		</>
 	);
 }
 
 export function ProfileCard(): ReactNode {
+	const { t } = useLingui();
 	const { id, displayName } = useJournal(getIdentity);
 	const [isEditing, setIsEditing] = useState(false);
 	return (
@@ -49,11 +55,11 @@ export function ProfileCard(): ReactNode {
 				<ListRow
 					leading={<Avatar name={displayName} colorKey={id} />}
 					title={displayName}
-					description="Display name"
+					description={t`Display name`}
 					onPress={() => setIsEditing(true)}
 				/>
 			</ListGroup>
-			<Sheet title="Your name" isOpen={isEditing} onClose={() => setIsEditing(false)}>
+			<Sheet title={t`Your name`} isOpen={isEditing} onClose={() => setIsEditing(false)}>
 				<DisplayNameForm savedName={displayName} onSaved={() => setIsEditing(false)} />
 			</Sheet>
 		</>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
@@ -12,24 +13,24 @@ import { useJournal } from '@/hooks/use-journal';
 import { updateSettings } from '@/services/settings-service';
 import { getSettings } from '@/stores/selectors';
 
-const THEME_SEGMENTS: readonly Segment<Settings['theme']>[] = [
-	{ value: 'system', label: 'System', icon: Smartphone },
-	{ value: 'light', label: 'Light', icon: Sun },
-	{ value: 'dark', label: 'Dark', icon: Moon },
-];
-
 export function ThemeSection(): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const selectedTheme = useJournal((state) => getSettings(state).theme);
 	const themeAction = useAsyncAction(
 		(theme: Settings['theme']) => updateSettings(services, { theme }),
-		'Couldn’t change the theme',
+		t`Couldn’t change the theme`,
 	);
+	const segments: readonly Segment<Settings['theme']>[] = [
+		{ value: 'system', label: t({ message: 'System', context: 'Theme' }), icon: Smartphone },
+		{ value: 'light', label: t({ message: 'Light', context: 'Theme' }), icon: Sun },
+		{ value: 'dark', label: t({ message: 'Dark', context: 'Theme' }), icon: Moon },
+	];
 	return (
-		<Section title="Theme">
+		<Section title={t`Theme`}>
 			<SegmentedControl
-				accessibilityLabel="Theme"
-				segments={THEME_SEGMENTS}
+				accessibilityLabel={t`Theme`}
+				segments={segments}
 				selectedValue={selectedTheme}
 				onSelect={themeAction.run}
 			/>

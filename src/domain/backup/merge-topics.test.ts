@@ -1,5 +1,6 @@
 import { reconstructTopic } from '@/domain/reconstruct-topic';
 import { validateTopic } from '@/domain/validate-topic';
+import { createTranslator } from '@/i18n/create-i18n';
 import { TEST_START_TIME } from '@test/fakes/fake-clock';
 import { buildEntry, buildField, buildTopic } from '@test/support/builders';
 
@@ -69,7 +70,12 @@ describe('a reconstructed topic', () => {
 		],
 	});
 	const entry = buildEntry(original, { Dose: 18, Time: 27, Roasted: '2027-01-02' });
-	const reconstructed = reconstructTopic(original.id, 'Recovered topic 1', [entry]);
+	const reconstructed = reconstructTopic(
+		createTranslator('en'),
+		original.id,
+		'Recovered topic 1',
+		[entry],
+	);
 
 	test('becomes the original again', () => {
 		expect(mergeTopicsNow(reconstructed, original, [entry])).toEqual(original);

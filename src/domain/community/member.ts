@@ -21,7 +21,10 @@ function computeTag(publicKey: string, groupCount: number): string {
 }
 
 /** A name that is shared, or that imitates a tagged one, gets digits derived from the key. */
-export function createMemberNameLookup(members: readonly Member[], unknownMemberName = UNKNOWN_MEMBER_NAME): MemberNameLookup {
+export function createMemberNameLookup(
+	members: readonly Member[],
+	unknownMemberName = UNKNOWN_MEMBER_NAME,
+): MemberNameLookup {
 	const nameByKey = new Map(members.map((member) => [member.publicKey, member.displayName]));
 	const membersByName = group(members, ({ displayName }) => getNameKey(displayName));
 

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState } from 'react';
 
 import type { PickedDocument } from '@/adapters/document-picker';
@@ -25,6 +26,7 @@ interface BackupPicker {
 
 /** Picks and validates a backup. Its extracted files are deleted when the screen closes. */
 export function useBackupPicker(): BackupPicker {
+	const { t } = useLingui();
 	const adapters = useAdapters();
 	const [fileState, setFileState] = useState<BackupFileState>({ status: 'idle' });
 	const [pendingBackup, setPendingBackup] = useState<Promise<OpenedBackup>>();
@@ -61,11 +63,14 @@ export function useBackupPicker(): BackupPicker {
 		);
 	}
 
-	const pickAction = useAsyncAction(async () => {
-		const document = await adapters.documentPicker.pickDocument();
-		if (document) await openDocument(document);
-	}, 'Couldn’t open the file');
-	const unlockAction = useAsyncAction(openDocument, 'Couldn’t open the file');
+	const pickAction = useAsyncAction(
+		async () => {
+			const document = await adapters.documentPicker.pickDocument();
+			if (document) await openDocument(document);
+		},
+		t`Couldn’t open the file`,
+	);
+	const unlockAction = useAsyncAction(openDocument, t`Couldn’t open the file`);
 
 	return { fileState, pickFile: () => pickAction.run(), unlockFile: unlockAction.run };
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 
 import type { ProgressListener } from '@/domain/progress-listener';
@@ -22,21 +23,25 @@ export interface RestoreAction {
 }
 
 export function useRestoreAction(): RestoreAction {
+	const { t } = useLingui();
 	const { haptics } = useAdapters();
 	const confirmOwner = useConfirmOwner();
 	const [fraction, setFraction] = useState<number>();
 	const [report, setReport] = useState<RestoreReport>();
 
-	const restoreAction = useAsyncAction(async ({ confirmation, writeBackup }: RestoreRequest) => {
-		if (confirmation && !(await confirmOwner(confirmation))) return;
-		setFraction(0);
-		// The progress screen must be drawn before the transaction occupies the thread.
-		await yieldToEventLoop();
-		await writeBackup(setFraction)
-			.then(setReport)
-			.finally(() => setFraction(undefined));
-		haptics.playEffect('success');
-	}, 'Couldn’t restore the backup');
+	const restoreAction = useAsyncAction(
+		async ({ confirmation, writeBackup }: RestoreRequest) => {
+			if (confirmation && !(await confirmOwner(confirmation))) return;
+			setFraction(0);
+			// The progress screen must be drawn before the transaction occupies the thread.
+			await yieldToEventLoop();
+			await writeBackup(setFraction)
+				.then(setReport)
+				.finally(() => setFraction(undefined));
+			haptics.playEffect('success');
+		},
+		t`Couldn’t restore the backup`,
+	);
 
 	return { startRestore: restoreAction.run, fraction, report };
 }

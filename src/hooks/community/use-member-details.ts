@@ -33,7 +33,7 @@ export function useOwnKey(): string | undefined {
 }
 
 export function useMemberNameLookup(communityId: string): MemberNameLookup {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const members = useJournal((state) => state.communityMembers);
 	return createMemberNameLookup(listCommunityRows(members, communityId), t`Member`);
 }

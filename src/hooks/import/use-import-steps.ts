@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 
 import type { ImportPlans } from '@/domain/import/plan/import-plan';
@@ -37,6 +38,7 @@ export function useImportSteps(
 	plans: ImportPlans,
 	initialStepName: 'source' | 'mapping',
 ): ImportSteps {
+	const { t } = useLingui();
 	const services = useServices();
 	const { locale } = useFormatter();
 	const [step, setStep] = useState<ImportStep>({ name: initialStepName });
@@ -46,26 +48,33 @@ export function useImportSteps(
 		throw error;
 	}
 
-	const previewAction = useAsyncAction(async () => {
-		const showProgress = (fraction: number): void => setStep({ name: 'converting', fraction });
-		showProgress(0);
-		const preview = await previewImport(services, plans, locale, showProgress).catch(
-			(error: unknown) => restoreStep({ name: 'mapping' }, error),
-		);
-		setStep({ name: 'preview', preview, omitsConflicts: false });
-	}, 'Couldn’t check your rows');
+	const previewAction = useAsyncAction(
+		async () => {
+			const showProgress = (fraction: number): void =>
+				setStep({ name: 'converting', fraction });
+			showProgress(0);
+			const preview = await previewImport(services, plans, locale, showProgress).catch(
+				(error: unknown) => restoreStep({ name: 'mapping' }, error),
+			);
+			setStep({ name: 'preview', preview, omitsConflicts: false });
+		},
+		t`Couldn’t check your rows`,
+	);
 
-	const importAction = useAsyncAction(async (previewStep: PreviewStep) => {
-		const { preview, omitsConflicts } = previewStep;
-		const showProgress = (fraction: number): void => setStep({ name: 'saving', fraction });
-		showProgress(0);
-		const results = await commitImport(services, preview, {
-			omitsConflicts,
-			onProgress: showProgress,
-		}).catch((error: unknown) => restoreStep(previewStep, error));
-		services.adapters.haptics.playEffect('success');
-		setStep({ name: 'report', preview, results });
-	}, 'Couldn’t import your rows');
+	const importAction = useAsyncAction(
+		async (previewStep: PreviewStep) => {
+			const { preview, omitsConflicts } = previewStep;
+			const showProgress = (fraction: number): void => setStep({ name: 'saving', fraction });
+			showProgress(0);
+			const results = await commitImport(services, preview, {
+				omitsConflicts,
+				onProgress: showProgress,
+			}).catch((error: unknown) => restoreStep(previewStep, error));
+			services.adapters.haptics.playEffect('success');
+			setStep({ name: 'report', preview, results });
+		},
+		t`Couldn’t import your rows`,
+	);
 
 	return {
 		step,

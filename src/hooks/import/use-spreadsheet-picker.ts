@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 
 import type { Spreadsheet } from '@/domain/import/sheet';
@@ -19,25 +20,30 @@ interface SpreadsheetPicker {
 }
 
 export function useSpreadsheetPicker(): SpreadsheetPicker {
+	const { t } = useLingui();
 	const adapters = useAdapters();
 	const [fileState, setFileState] = useState<FileState>({ status: 'idle' });
 
-	const pickAction = useAsyncAction(async () => {
-		const document = await adapters.documentPicker.pickDocument();
-		if (!document) return;
-		setFileState({ status: 'reading', fileName: document.name });
-		// Parsing is synchronous, so the spinner has to render first.
-		await yieldToEventLoop();
-		try {
-			setFileState({
-				status: 'ready',
-				spreadsheet: await openSpreadsheet(adapters, document),
-			});
-		} catch (error) {
-			adapters.haptics.playEffect('error');
-			setFileState({ status: 'failed', error });
-		}
-	}, 'Couldn’t open your files');
+	const pickAction = useAsyncAction(
+		async () => {
+			const document = await adapters.documentPicker.pickDocument();
+			if (!document) return;
+			setFileState({ status: 'reading', fileName: document.name });
+			// Parsing is synchronous, so the spinner has to render first.
+			await yieldToEventLoop();
+			try {
+				setFileState({
+					status: 'ready',
+					spreadsheet: await openSpreadsheet(adapters, document),
+				});
+			} catch (error) {
+				adapters.errorLog.logError(error);
+				adapters.haptics.playEffect('error');
+				setFileState({ status: 'failed', error });
+			}
+		},
+		t`Couldn’t open your files`,
+	);
 
 	return { fileState, pickFile: pickAction.run };
 }

@@ -59,6 +59,7 @@ export function createPairingFlow(
 			reportStep(attempt, { phase: 'paired', peerKey: result.publicKey });
 			getEndpoint()?.dialPeers();
 		} catch (error) {
+			if (!(error instanceof NearbyError)) context.adapters.errorLog.logError(error);
 			reportStep(attempt, createFailure(error, 'storage-failed'));
 		}
 	}

@@ -6,7 +6,6 @@ import { findTarget } from '@/domain/targets/topic-targets';
 import { findIdentity, getTopicEntryList } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 
-import { PLACEHOLDER_PERSON_NAME } from './rebuild-parents';
 import { PLACEHOLDER_SETTINGS } from './salvage-settings';
 
 /** Returns the row to store, or undefined if `recovered` is obsolete. `saved` has the same id. */
@@ -32,7 +31,7 @@ function isActiveDestination(transaction: Transaction, destination: Destination)
 const RESOLVERS: { readonly [Name in CollectionName]?: RowResolver<Rows[Name]> } = {
 	identities: (recovered, _saved, { state }) => {
 		const identity = findIdentity(state);
-		return identity?.displayName === PLACEHOLDER_PERSON_NAME
+		return identity && identity.displayName === identity.placeholderName
 			? { ...recovered, id: identity.id }
 			: identity;
 	},
@@ -51,7 +50,7 @@ const RESOLVERS: { readonly [Name in CollectionName]?: RowResolver<Rows[Name]> }
 				)
 			: recovered,
 	conversations: (recovered, saved = recovered) =>
-		saved.name === PLACEHOLDER_PERSON_NAME ? { ...saved, name: recovered.name } : saved,
+		saved.name === saved.placeholderName ? { ...saved, name: recovered.name } : saved,
 	communities: ({ name, description, mediaNotice, joinedAt }, saved) =>
 		saved?.joinedAt === 0 ? { ...saved, name, description, mediaNotice, joinedAt } : saved,
 	entries: (recovered, saved, transaction) =>

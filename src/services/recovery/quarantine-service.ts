@@ -2,7 +2,9 @@ import { migrateRows, MIGRATION_ORDER } from '@/db/migrations/migrate-rows';
 import { openStorage } from '@/db/open-storage';
 import { readPage } from '@/db/page-codec';
 import { canReferToPhotos, type QuarantinedPage } from '@/db/quarantine';
+import { createTranslator } from '@/i18n/create-i18n';
 import { deletePhotos } from '@/services/entry/photo-service';
+import { getLanguage } from '@/services/get-language';
 import { convertRow } from '@/services/repair/convert-rows';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
@@ -62,7 +64,7 @@ export async function retryQuarantinedPages(context: ServiceContext): Promise<nu
 			putRecoveredRows(transaction, name, currentRows);
 			transaction.removeRow('quarantinedPages', id);
 		}
-		rebuildParents(transaction);
+		rebuildParents(transaction, createTranslator(getLanguage(context)));
 		rebuildOutbox(transaction);
 		renameDuplicateTopics(transaction);
 		releaseQuarantinedPhotos(transaction);

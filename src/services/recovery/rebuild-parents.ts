@@ -4,6 +4,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { addMissingFields } from '@/domain/backup/merge-topics';
 import { getRowId } from '@/domain/community/community';
 import type { Identity } from '@/domain/identity';
+import type { Translator } from '@/domain/language';
 import type { Conversation, Message } from '@/domain/message';
 import { reconstructTopic } from '@/domain/reconstruct-topic';
 import { parsePersonKey } from '@/domain/sharing/destination';
@@ -11,11 +12,11 @@ import { ensurePublicKey } from '@/services/identity-service';
 import { createTopicName } from '@/services/topic/topic-names';
 import type { Transaction } from '@/stores/transaction';
 
-export const PLACEHOLDER_PERSON_NAME = 'Tare user';
-const PLACEHOLDER_TOPIC_NAME = 'Recovered topic';
+const PLACEHOLDER_PERSON_NAME = /* i18n */ { id: 'Tare user' };
+const PLACEHOLDER_TOPIC_NAME = /* i18n */ { id: 'Recovered topic' };
 
 /** Gives every own row a topic, and every value a field. */
-function rebuildTopics(transaction: Transaction): void {
+function rebuildTopics(transaction: Transaction, translator: Translator): void {
 	const ownEntries = transaction.getRows('entries').filter(({ origin }) => origin === 'own');
 	const entriesByTopicId = group(ownEntries, ({ topicId }) => topicId);
 	const otherRows = [
@@ -31,8 +32,8 @@ function rebuildTopics(transaction: Transaction): void {
 	for (const topicId of topicIds) {
 		const savedTopic = transaction.findRow('topics', topicId);
 		const entries = entriesByTopicId.get(topicId) ?? [];
-		const name = createTopicName(transaction, PLACEHOLDER_TOPIC_NAME);
-		const placeholder = reconstructTopic(topicId, name, entries);
+		const name = createTopicName(transaction, translator.translate(PLACEHOLDER_TOPIC_NAME));
+		const placeholder = reconstructTopic(translator, topicId, name, entries);
 		transaction.putRow(
 			'topics',
 			savedTopic ? addMissingFields(savedTopic, placeholder) : placeholder,
@@ -40,7 +41,11 @@ function rebuildTopics(transaction: Transaction): void {
 	}
 }
 
-function reconstructConversation(transaction: Transaction, id: string): Conversation {
+function reconstructConversation(
+	transaction: Transaction,
+	id: string,
+	placeholderName: string,
+): Conversation {
 	const person = parsePersonKey(id);
 	const profile =
 		person.kind === 'peer'
@@ -49,8 +54,8 @@ function reconstructConversation(transaction: Transaction, id: string): Conversa
 					'communityMembers',
 					getRowId(person.communityId, person.publicKey),
 				);
-	const name = profile?.displayName ?? PLACEHOLDER_PERSON_NAME;
-	return { id, person, name, lastMessageAt: 0, unreadCount: 0 };
+	const name = profile?.displayName ?? placeholderName;
+	return { id, person, name, placeholderName, lastMessageAt: 0, unreadCount: 0 };
 }
 
 function fitConversation(
@@ -68,7 +73,7 @@ function fitConversation(
 	};
 }
 
-function rebuildConversations(transaction: Transaction): void {
+function rebuildConversations(transaction: Transaction, placeholderName: string): void {
 	const messagesById = group(
 		transaction.getRows('messages'),
 		({ conversationId }) => conversationId,
@@ -76,15 +81,16 @@ function rebuildConversations(transaction: Transaction): void {
 	const savedIds = transaction.getRows('conversations').map(({ id }) => id);
 	for (const id of new Set([...savedIds, ...messagesById.keys()])) {
 		const conversation =
-			transaction.findRow('conversations', id) ?? reconstructConversation(transaction, id);
+			transaction.findRow('conversations', id) ??
+			reconstructConversation(transaction, id, placeholderName);
 		transaction.putRow('conversations', fitConversation(conversation, messagesById.get(id)));
 	}
 }
 
 /** Adds a placeholder for each topic and conversation that a row refers to and the journal lacks. */
-export function rebuildParents(transaction: Transaction): void {
-	rebuildTopics(transaction);
-	rebuildConversations(transaction);
+export function rebuildParents(transaction: Transaction, translator: Translator): void {
+	rebuildTopics(transaction, translator);
+	rebuildConversations(transaction, translator.translate(PLACEHOLDER_PERSON_NAME));
 }
 
 /** Leaving erases a community's rows, so each remaining one has an origin that the user confirmed. */
@@ -107,6 +113,7 @@ export function rebuildCommunities(transaction: Transaction): void {
 export async function salvageIdentity(
 	adapters: Adapters,
 	readableRows: Transaction,
+	{ translate }: Translator,
 ): Promise<Identity> {
 	const [identity] = readableRows.getRows('identities');
 	if (identity) return identity;
@@ -115,5 +122,11 @@ export async function salvageIdentity(
 	const member = readableRows
 		.getRows('communityMembers')
 		.find(({ publicKey }) => publicKey === id);
-	return { id, displayName: member?.displayName ?? PLACEHOLDER_PERSON_NAME, createdAt: 0 };
+	const placeholderName = translate(PLACEHOLDER_PERSON_NAME);
+	return {
+		id,
+		displayName: member?.displayName ?? placeholderName,
+		placeholderName,
+		createdAt: 0,
+	};
 }

@@ -4,6 +4,8 @@ import { openStorage } from '@/db/open-storage';
 import { canReferToPhotos } from '@/db/quarantine';
 import { type DamageReport, putReadableRows, rebuildDatabase } from '@/db/salvage';
 import type { CollectionName } from '@/db/schema';
+import { resolveLanguage } from '@/domain/language';
+import { createTranslator } from '@/i18n/create-i18n';
 import { findUnreferencedPhotos } from '@/services/app/stale-files';
 import { resetCache } from '@/services/community/cache-reset';
 import { getPhotoDirectoryUri } from '@/services/entry/photo-service';
@@ -53,7 +55,10 @@ export async function inspectStore(adapters: Adapters): Promise<StoreInspection>
  */
 export async function salvageStore(adapters: Adapters, inspection: StoreInspection): Promise<void> {
 	const { storage, readableRows, unreadablePages, hasPageList, orphanedPhotoNames } = inspection;
-	const identity = await salvageIdentity(adapters, readableRows);
+	const [settings] = readableRows.getRows('settings');
+	const { locale } = adapters.system.getLocaleSettings();
+	const translator = createTranslator(resolveLanguage(settings?.language, locale));
+	const identity = await salvageIdentity(adapters, readableRows, translator);
 	// Services read the identity from the committed state.
 	const identities = new Map([[identity.id, identity]]);
 	const transaction = createTransaction(adapters, { ...createJournalState(), identities });
@@ -74,7 +79,7 @@ export async function salvageStore(adapters: Adapters, inspection: StoreInspecti
 		'drafts',
 		({ id, isNew }) => isNew && transaction.findRow('entries', id) !== undefined,
 	);
-	rebuildParents(transaction);
+	rebuildParents(transaction, translator);
 
 	const unreadableNames = new Set(unreadablePages.map(({ collectionName }) => collectionName));
 	if (unreadableNames.has('communities')) rebuildCommunities(transaction);

@@ -19,7 +19,7 @@ import { getUnreadCount } from '@/stores/selectors';
 const sectionSchema = z.enum(['nearby', 'messages', 'communities']).catch('nearby');
 
 export default function PeopleScreen(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const section = sectionSchema.parse(useLocalSearchParams().section);
 	const unreadCount = useJournal(getUnreadCount);
 	const hasUnreadReplies = useUnreadReplies().length > 0;

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -19,38 +20,39 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 
 export default function SettingsScreen(): ReactNode {
+	const { t } = useLingui();
 	return (
 		<Screen>
 			<ScrollBody>
 				<View className="gap-4 pt-4">
 					<View className="gap-2">
-						<PageTitle title="Settings" />
+						<PageTitle title={t`Settings`} />
 						<ProfileCard />
 					</View>
 					<ThemeSection />
-					<Section title="Journal">
+					<Section title={t`Journal`}>
 						<ListGroup>
 							<ListRow
 								icon={Bell}
-								title="Alerts and reminders"
+								title={t`Alerts and reminders`}
 								onPress={() => router.push('/alerts')}
 							/>
 							<ListRow
 								icon={FileSpreadsheet}
-								title="Import a spreadsheet"
+								title={t`Import a spreadsheet`}
 								onPress={() => router.push('/import')}
 							/>
 							<AppLockRow />
 						</ListGroup>
 					</Section>
 					<BackupSection />
-					<Section title="Tare">
+					<Section title={t`Tare`}>
 						<ListGroup>
 							<LanguageRow />
 							<ListRow
 								icon={Info}
-								title="About"
-								description="What happens to your data"
+								title={t`About`}
+								description={t`What happens to your data`}
 								onPress={() => router.push('/about')}
 							/>
 							<DeleteAccountRow />

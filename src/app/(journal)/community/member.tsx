@@ -7,7 +7,7 @@ import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function MemberScreen(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { memberId = '' } = useLocalSearchParams<{ memberId?: string }>();
 	const member = useJournal((state) => state.communityMembers.get(memberId));
 	if (!member)

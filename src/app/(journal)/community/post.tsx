@@ -8,7 +8,7 @@ import { getRowId } from '@/domain/community/community';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function OwnPostScreen(): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { postId = '' } = useLocalSearchParams<{ postId?: string }>();
 	const post = useJournal((state) => state.communityPosts.get(postId));
 	const topic = useJournal(
@@ -17,7 +17,9 @@ const { t } = useLingui();
 	);
 	const isOwn = useJournal((state) => state.identities.has(post?.authorKey ?? ''));
 	if (!post || !topic || !isOwn) {
-		return <NotFoundScreen title={t`Post not found`} description={t`It may have been removed.`} />;
+		return (
+			<NotFoundScreen title={t`Post not found`} description={t`It may have been removed.`} />
+		);
 	}
 	return <OwnPost post={post} topic={topic.snapshot} />;
 }

@@ -22,22 +22,22 @@ interface CompareSectionProps {
 }
 
 export function CompareSection({ communityId, onShowTopics }: CompareSectionProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const joinedTopics = useJoinedTopics(communityId);
 	const [topicId, setTopicId] = useState<string>();
 	const [windowDays, setWindowDays] = useState<number | undefined>(DEFAULT_WINDOW_DAYS);
 	const [isChoosingWindow, setIsChoosingWindow] = useState(false);
 	const selectedTopic =
 		joinedTopics.find(({ communityTopic }) => communityTopic.id === topicId) ?? joinedTopics[0];
-const defaultWindow = { value: DEFAULT_WINDOW_DAYS, title: t`30 days` }; const windowOptions: readonly Option<number | undefined>[] = [
-	{ value: 7, title: t`7 days` },
-	defaultWindow,
-	{ value: 90, title: t`90 days` },
-	{ value: 365, title: t`1 year` },
-	{ value: undefined, title: t`All time` },
-];
-	const selectedWindow =
-		windowOptions.find(({ value }) => value === windowDays) ?? defaultWindow;
+	const defaultWindow = { value: DEFAULT_WINDOW_DAYS, title: t`30 days` };
+	const windowOptions: readonly Option<number | undefined>[] = [
+		{ value: 7, title: t`7 days` },
+		defaultWindow,
+		{ value: 90, title: t`90 days` },
+		{ value: 365, title: t`1 year` },
+		{ value: undefined, title: t`All time` },
+	];
+	const selectedWindow = windowOptions.find(({ value }) => value === windowDays) ?? defaultWindow;
 
 	if (!selectedTopic) {
 		return (
@@ -53,7 +53,7 @@ const defaultWindow = { value: DEFAULT_WINDOW_DAYS, title: t`30 days` }; const w
 			</ScrollBody>
 		);
 	}
-const periodName = selectedWindow.title;
+	const periodName = selectedWindow.title;
 	return (
 		<ScrollBody>
 			<View className="-mb-2">

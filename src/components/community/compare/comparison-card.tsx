@@ -20,15 +20,24 @@ interface LegendProps {
 }
 
 function ComparisonLegend({ palette }: LegendProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const items = [
-		{ id: 'own', label: t`You`, mark: <View className="size-2.5 rounded-full bg-foreground" /> },
 		{
-			id: 'median', label: t`Median`,
+			id: 'own',
+			label: t`You`,
+			mark: <View className="size-2.5 rounded-full bg-foreground" />,
+		},
+		{
+			id: 'median',
+			label: t`Median`,
 			mark: <View className="h-3.5 w-0.5" style={{ backgroundColor: palette.medium }} />,
 		},
 		{
-			id: 'interquartile-range', label: t({ message: 'Middle half', comment: 'The interquartile range, in everyday words' }),
+			id: 'interquartile-range',
+			label: t({
+				message: 'Middle half',
+				comment: 'The interquartile range, in everyday words',
+			}),
 			mark: (
 				<View className="h-2 w-5 rounded-full" style={{ backgroundColor: palette.light }} />
 			),
@@ -55,11 +64,14 @@ interface ComparisonCardProps {
 }
 
 export function ComparisonCard({ color, comparisons, statistics }: ComparisonCardProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const palette = useTopicPalette(color);
 	const headline = comparisons.find(({ community }) => community);
-	const fieldName = headline?.field.name ?? ''; const { postCount, memberCount } = statistics; const postCountText = formatter.formatNumber(postCount); const memberCountText = formatter.formatNumber(memberCount);
+	const fieldName = headline?.field.name ?? '';
+	const { postCount, memberCount } = statistics;
+	const postCountText = formatter.formatNumber(postCount);
+	const memberCountText = formatter.formatNumber(memberCount);
 
 	return (
 		<Card className="gap-4 p-4">
@@ -98,10 +110,12 @@ const { t } = useLingui();
 				<ComparisonLegend palette={palette} />
 				<Text variant="caption" tone="muted">
 					{t`From ${plural(postCount, {
- one: `${postCountText} post`,
- other: `${postCountText} posts` })} by ${plural(memberCount, {
- one: `${memberCountText} member`,
- other: `${memberCountText} members` })}.`}
+						one: `${postCountText} post`,
+						other: `${postCountText} posts`,
+					})} by ${plural(memberCount, {
+						one: `${memberCountText} member`,
+						other: `${memberCountText} members`,
+					})}.`}
 				</Text>
 			</View>
 		</Card>

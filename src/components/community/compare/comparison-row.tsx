@@ -49,11 +49,26 @@ function QuartileBand({ statistics, ownMedian, palette }: QuartileBandProps): Re
 	);
 }
 
-function describeSampleSizes({ formatNumber, translate }: Formatter, entryCount: number, postCount: number): string { const entryCountText = formatNumber(entryCount); const postCountText = formatNumber(postCount); const ownMessage = entryCount === 0 ? msg({ message: 'None of yours', comment: 'None of your entries' }) : msg`${plural(entryCount, {
- one: `${entryCountText} of yours`,
- other: `${entryCountText} of yours` })}`; const postMessage = msg`${plural(postCount, {
- one: `${postCountText} post`,
- other: `${postCountText} posts` })}`; return `${translate(ownMessage)} · ${translate(postMessage)}`; }
+function describeSampleSizes(
+	{ formatNumber, translate }: Formatter,
+	entryCount: number,
+	postCount: number,
+): string {
+	const entryCountText = formatNumber(entryCount);
+	const postCountText = formatNumber(postCount);
+	const ownMessage =
+		entryCount === 0
+			? msg({ message: 'None of yours', comment: 'None of your entries' })
+			: msg`${plural(entryCount, {
+					one: `${entryCountText} of yours`,
+					other: `${entryCountText} of yours`,
+				})}`;
+	const postMessage = msg`${plural(postCount, {
+		one: `${postCountText} post`,
+		other: `${postCountText} posts`,
+	})}`;
+	return `${translate(ownMessage)} · ${translate(postMessage)}`;
+}
 
 interface ComparisonRowProps {
 	readonly comparison: FieldComparison;
@@ -61,14 +76,19 @@ interface ComparisonRowProps {
 }
 
 export function ComparisonRow({ comparison, palette }: ComparisonRowProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { field, own, community } = comparison;
 	const formatter = useFormatter();
 	const formatQuantity = (value: number): string =>
 		joinValueAndUnit(formatDerivedValue(formatter, field, value));
-	const ownMedian = own && formatQuantity(own.median); const median = community && formatQuantity(community.median);
+	const ownMedian = own && formatQuantity(own.median);
+	const median = community && formatQuantity(community.median);
 
-function describeQuartiles(statistics: FieldStatistics): string { const lowerQuartile = formatQuantity(statistics.lowerQuartile); const upperQuartile = formatQuantity(statistics.upperQuartile); return t`Middle half ${lowerQuartile} to ${upperQuartile}`; }
+	function describeQuartiles(statistics: FieldStatistics): string {
+		const lowerQuartile = formatQuantity(statistics.lowerQuartile);
+		const upperQuartile = formatQuantity(statistics.upperQuartile);
+		return t`Middle half ${lowerQuartile} to ${upperQuartile}`;
+	}
 
 	return (
 		<View accessible className="gap-0.5">
@@ -77,7 +97,11 @@ function describeQuartiles(statistics: FieldStatistics): string { const lowerQua
 					{field.name}
 				</Text>
 				<Text variant="small" tone="muted" className="shrink">
-					{own && <Trans>You <Text variant="smallLabel">{ownMedian}</Text></Trans>}
+					{own && (
+						<Trans>
+							You <Text variant="smallLabel">{ownMedian}</Text>
+						</Trans>
+					)}
 					{own && ' · '}
 					{median ? t`Median ${median}` : t`Too few posts`}
 				</Text>
@@ -94,7 +118,11 @@ function describeQuartiles(statistics: FieldStatistics): string { const lowerQua
 							{describeQuartiles(community)}
 						</Text>
 						<Text variant="caption" tone="muted" className="shrink">
-							{describeSampleSizes(formatter, own?.entryCount ?? 0, community.postCount)}
+							{describeSampleSizes(
+								formatter,
+								own?.entryCount ?? 0,
+								community.postCount,
+							)}
 						</Text>
 					</View>
 				</>

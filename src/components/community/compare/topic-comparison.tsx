@@ -35,8 +35,8 @@ export function TopicComparison({
 	windowDays,
 	onShowAllTime,
 }: TopicComparisonProps): ReactNode {
-const { t } = useLingui();
-const formatter = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { communityTopic, localTopic, fieldPairs } = joinedTopic;
 	const { communities } = useServices();
 	const currentTime = useCurrentTime();
@@ -62,7 +62,11 @@ const formatter = useFormatter();
 			<StateMessage
 				icon={CloudOff}
 				title={t`Can’t compare right now`}
-				description={status.state === 'refused' ? describeRefusal(formatter, status) : describeCallError(formatter, error)}
+				description={
+					status.state === 'refused'
+						? describeRefusal(formatter, status)
+						: describeCallError(formatter, error)
+				}
 			>
 				<Button label={t`Try again`} onPress={retryQuery} />
 			</StateMessage>

@@ -18,10 +18,8 @@ import { openCommunity } from './open-community';
 const ERROR_MESSAGES: Readonly<Record<InvitationErrorCode, MessageDescriptor>> = {
 	malformed: msg`That isn’t a Tare invitation. Check that you have the whole link.`,
 	expired: msg`This invitation has expired. Ask the organiser for a new one.`,
-	'insecure-origin':
-		msg`This service has no secure connection, so Tare won’t use it. Tell its organiser.`,
+	'insecure-origin': msg`This service has no secure connection, so Tare won’t use it. Tell its organiser.`,
 };
-
 
 interface InvitationProblemProps {
 	readonly reading: InvitationReading;
@@ -29,8 +27,8 @@ interface InvitationProblemProps {
 
 /** Says why an invitation has no preview. */
 export function InvitationProblem({ reading }: InvitationProblemProps): ReactNode {
-const { t } = useLingui();
-const alreadyJoinedText = t`You’ve already joined`;
+	const { t } = useLingui();
+	const alreadyJoinedText = t`You’ve already joined`;
 	useAnnouncement(reading.status === 'already-joined' ? alreadyJoinedText : undefined);
 
 	if (reading.status === 'valid') return null;

@@ -19,7 +19,7 @@ interface InvitationSheetProps {
 }
 
 export function InvitationSheet({ invitation, flow }: InvitationSheetProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	return (
 		<Sheet title={invitation.name} isOpen={flow.isPreviewOpen} onClose={flow.cancelPreview}>
 			<CommunityFacts origin={invitation.origin} details={invitation}>
@@ -33,7 +33,10 @@ const { t } = useLingui();
 			</CommunityFacts>
 			<SheetFooter>
 				{flow.hasChangedDetails && (
-					<Notice icon={RefreshCw} isError>{t`These details have changed since the invitation. Your name hasn’t been sent.`}</Notice>
+					<Notice
+						icon={RefreshCw}
+						isError
+					>{t`These details have changed since the invitation. Your name hasn’t been sent.`}</Notice>
 				)}
 				<CallErrorNotice error={flow.joinError} />
 

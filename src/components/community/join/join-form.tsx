@@ -53,17 +53,20 @@ interface JoinFormProps {
 }
 
 export function JoinForm({ linkedInvitation }: JoinFormProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { clipboard } = useAdapters();
 	const flow = useJoinFlow(linkedInvitation, openCommunity);
 	const [text, setText] = useState('');
 	const [isScanning, setIsScanning] = useState(false);
 
-	const pasteAction = useAsyncAction(async () => {
-		const pastedText = await clipboard.readText();
-		setText(pastedText);
-		flow.previewInvitation(pastedText);
-	}, t`Couldn’t paste`);
+	const pasteAction = useAsyncAction(
+		async () => {
+			const pastedText = await clipboard.readText();
+			setText(pastedText);
+			flow.previewInvitation(pastedText);
+		},
+		t`Couldn’t paste`,
+	);
 
 	function handleScan(scannedText: string): void {
 		setIsScanning(false);
@@ -82,7 +85,10 @@ const { t } = useLingui();
 			<TopBar isEditor />
 			<ScrollBody footer={footer}>
 				<PageTitle
-					title={t({ message: 'Join', context: 'Title of the screen for joining a community' })}
+					title={t({
+						message: 'Join',
+						context: 'Title of the screen for joining a community',
+					})}
 					subtitle={t`Use the invitation from the community’s organiser.`}
 				/>
 				{isScanning ? (
@@ -113,7 +119,9 @@ const { t } = useLingui();
 							onChangeText={setText}
 							onSubmitEditing={() => flow.previewInvitation(text)}
 						/>
-						<Notice icon={Unplug}>{t`You’ll see the service’s details first. Tare connects only when you confirm.`}</Notice>
+						<Notice
+							icon={Unplug}
+						>{t`You’ll see the service’s details first. Tare connects only when you confirm.`}</Notice>
 					</View>
 				)}
 			</ScrollBody>

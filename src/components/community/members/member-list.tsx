@@ -27,7 +27,7 @@ interface MemberListProps {
 }
 
 export function MemberList({ community }: MemberListProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const ownKey = useOwnKey();
 	const getMemberName = useMemberNameLookup(community.id);
@@ -42,16 +42,12 @@ const { t } = useLingui();
 
 	function renderMember({ id, publicKey, joinedAt }: CommunityMember): ReactNode {
 		const name = getMemberName(publicKey);
-const monthAndYear = formatter.formatDate(joinedAt, 'monthYear');
+		const monthAndYear = formatter.formatDate(joinedAt, 'monthYear');
 		return (
 			<ListRow
 				leading={<Avatar name={name} colorKey={publicKey} />}
 				title={name}
-				description={
-					blockedMembers.has(id)
-						? t`Blocked`
-						: t`Joined ${monthAndYear}`
-				}
+				description={blockedMembers.has(id) ? t`Blocked` : t`Joined ${monthAndYear}`}
 				valueText={publicKey === ownKey ? t`You` : undefined}
 				onPress={() => router.push(getMemberHref(id))}
 			/>

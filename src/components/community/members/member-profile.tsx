@@ -32,7 +32,7 @@ interface MemberProfileProps {
 }
 
 export function MemberProfile({ member }: MemberProfileProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { id, communityId, publicKey, status, topicIds } = member;
 	const services = useServices();
 	const showDialog = useShowDialog();
@@ -47,16 +47,18 @@ const { t } = useLingui();
 	const isActive = status === 'active';
 
 	const unblockAction = useAsyncAction(() => unblockMember(services, id), t`Couldn’t unblock`);
-	const blockAction = useAsyncAction(async () => {
-		const isConfirmed = await showDialog({
-			title: t`Block ${name}?`,
-			description:
-				t`Their posts, replies and requests are hidden on this phone, and their messages are discarded. They aren’t told, and can still see your posts.`,
-			confirmLabel: t`Block`,
-			isDestructive: true,
-		});
-		if (isConfirmed) await blockMember(services, id);
-	}, t`Couldn’t block`);
+	const blockAction = useAsyncAction(
+		async () => {
+			const isConfirmed = await showDialog({
+				title: t`Block ${name}?`,
+				description: t`Their posts, replies and requests are hidden on this phone, and their messages are discarded. They aren’t told, and can still see your posts.`,
+				confirmLabel: t`Block`,
+				isDestructive: true,
+			});
+			if (isConfirmed) await blockMember(services, id);
+		},
+		t`Couldn’t block`,
+	);
 
 	const footer = isOtherMember && isActive && !isBlocked && (
 		<Button
@@ -74,11 +76,11 @@ const { t } = useLingui();
 					<Text role="heading" variant="title" className="mt-3 text-center">
 						{name}
 					</Text>
-					<Text
-						variant="small"
-						tone="muted"
-						className="text-center"
-					>{isActive ? t`Member of ${communityName}` : t`No longer a member of ${communityName}`}</Text>
+					<Text variant="small" tone="muted" className="text-center">
+						{isActive
+							? t`Member of ${communityName}`
+							: t`No longer a member of ${communityName}`}
+					</Text>
 				</View>
 				{topics.length > 0 && (
 					<Section title={t`Topics`}>
@@ -101,7 +103,9 @@ const { t } = useLingui();
 								icon={Ban}
 								title={isBlocked ? t`Unblock member` : t`Block member`}
 								description={
-									isBlocked ? t`You don’t see their posts or messages.` : undefined
+									isBlocked
+										? t`You don’t see their posts or messages.`
+										: undefined
 								}
 								isDestructive={!isBlocked}
 								hasChevron={false}

@@ -12,7 +12,7 @@ interface SafetyNumberProps {
 }
 
 export function SafetyNumber({ ownKey, memberKey }: SafetyNumberProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	return (
 		<Section
 			title={t`Safety number`}

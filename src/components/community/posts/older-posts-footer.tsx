@@ -11,7 +11,7 @@ interface OlderPostsFooterProps {
 }
 
 export function OlderPostsFooter({ communityId }: OlderPostsFooterProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const mutation = useOlderPostsMutation(communityId);
 	return (
 		<View className="gap-3 pt-2">

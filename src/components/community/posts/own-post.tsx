@@ -27,7 +27,7 @@ interface OwnPostProps {
 
 /** A post of the user's whose entry is deleted or no longer shared, with its replies. */
 export function OwnPost({ post, topic }: OwnPostProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { measuredAt, values, note } = post.payload;
 	const { displayName } = useJournal(getIdentity);
 	const currentTime = useCurrentTime();
@@ -52,7 +52,9 @@ const { t } = useLingui();
 						</Text>
 					)}
 				</Card>
-				<Notice icon={Info}>{t`Members still see this copy. Changes in your journal no longer reach it.`}</Notice>
+				<Notice
+					icon={Info}
+				>{t`Members still see this copy. Changes in your journal no longer reach it.`}</Notice>
 				<ReplyThread
 					communityId={post.communityId}
 					postId={post.recordId}

@@ -50,7 +50,7 @@ export function PostCard({
 	currentTime,
 	onOpenTopic,
 }: PostCardProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { payload } = post;
 
 	const formatter = useFormatter();
@@ -58,7 +58,8 @@ const { t } = useLingui();
 	const topic = useJournal((state) => state.communityTopics.get(topicId));
 	const entry = useJournal((state) => findPostEntry(state, post));
 	const isOwn = post.authorKey === useOwnKey();
-	const count = formatter.formatNumber(replyCount); if (!topic) return null;
+	const count = formatter.formatNumber(replyCount);
+	if (!topic) return null;
 
 	function handlePress(): void {
 		if (entry) router.push(`/entry/${entry.id}`);
@@ -97,8 +98,9 @@ const { t } = useLingui();
 								<Icon icon={MessageCircle} size={13} tone="muted" />
 								<Text variant="caption" tone="muted">
 									{t`${plural(replyCount, {
- one: `${count} reply`,
- other: `${count} replies` })}`}
+										one: `${count} reply`,
+										other: `${count} replies`,
+									})}`}
 								</Text>
 							</View>
 						)}

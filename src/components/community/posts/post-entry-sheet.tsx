@@ -15,7 +15,7 @@ interface PostEntrySheetProps extends SheetControlProps {
 }
 
 export function PostEntrySheet({ community, ...sheetProps }: PostEntrySheetProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const linkState = useTopicLinkState();
 
 	function openNewEntry(topicId: string): void {

@@ -25,7 +25,7 @@ export function PostHeading({
 	measuredAt,
 	currentTime,
 }: PostHeadingProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const isOwn = authorKey === useOwnKey();
 	const timeText = formatTimeOrDay(useFormatter(), measuredAt, currentTime);
 

@@ -24,7 +24,7 @@ interface PostsSectionProps {
 }
 
 export function PostsSection({ community, onShowTopics }: PostsSectionProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { id: communityId, isHistoryComplete } = community;
 	const rows = usePostListRows(community);
 	const isConnected = useConnectionStatus(communityId).state === 'connected';

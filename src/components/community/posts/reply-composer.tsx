@@ -15,7 +15,7 @@ interface ReplyComposerProps {
 }
 
 export function ReplyComposer({ communityId, postId }: ReplyComposerProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const services = useServices();
 	const { inputProps, errorMessage, canSend, sendDraft } = useComposer('reply', (text) =>
 		createReply(services, communityId, postId, text),

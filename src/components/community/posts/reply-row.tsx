@@ -28,7 +28,7 @@ interface ReplyRowProps {
 }
 
 export function ReplyRow({ reply, authorName }: ReplyRowProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { id, communityId, recordId, authorKey } = reply;
 	const services = useServices();
 	const item = useOutboxItem(id);

@@ -34,7 +34,7 @@ export function ReplyThread({
 	ownEntryId,
 	onPostRemoved,
 }: ReplyThreadProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const community = useCommunity(communityId);
 	const { state } = useConnectionStatus(communityId);
 	const query = useRepliesQuery(communityId, postId);
@@ -44,7 +44,8 @@ const { t } = useLingui();
 	useMarkRepliesRead(communityId, postId);
 	if (!community) return null;
 
-	const communityName = community.name; const canReply = state !== 'refused' && !hasRefusalCode(query.error, 'post-not-found');
+	const communityName = community.name;
+	const canReply = state !== 'refused' && !hasRefusalCode(query.error, 'post-not-found');
 	const isLoading = query.isLoading || (query.isPending && state === 'connecting');
 	return (
 		<Section title={ownEntryId === undefined ? t`Replies` : t`Replies · ${communityName}`}>
@@ -74,7 +75,9 @@ const { t } = useLingui();
 				</Text>
 			)}
 			{state === 'unreachable' ? (
-				<Notice icon={CloudOff}>{t`This community is unreachable, so some replies may be missing.`}</Notice>
+				<Notice
+					icon={CloudOff}
+				>{t`This community is unreachable, so some replies may be missing.`}</Notice>
 			) : (
 				<CallErrorNotice error={query.error} />
 			)}

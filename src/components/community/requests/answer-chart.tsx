@@ -22,7 +22,7 @@ export function AnswerChart({
 	subject: { topic, field },
 	answerPoints,
 }: AnswerChartProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const points = answerPoints
 		.flatMap(({ measuredAt, value }) =>

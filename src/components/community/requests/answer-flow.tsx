@@ -25,7 +25,7 @@ interface AnswerFlowProps {
 
 /** Shows the picker, or why the user has nothing to answer with. */
 export function AnswerFlow({ details }: AnswerFlowProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { request, topic, field, isExpired } = details;
 	const { topicSheet, openTopic } = useTopicSheet();
 	const { localTopic, fieldPairs = [] } =
@@ -50,7 +50,7 @@ const { t } = useLingui();
 			);
 		}
 		if (!localTopic) {
-const communityTopicName = topic.snapshot.name;
+			const communityTopicName = topic.snapshot.name;
 			return (
 				<StateMessage
 					icon={Layers}
@@ -61,8 +61,8 @@ const communityTopicName = topic.snapshot.name;
 				</StateMessage>
 			);
 		}
-const topicName = localTopic.name;
-const fieldName = field.name;
+		const topicName = localTopic.name;
+		const fieldName = field.name;
 		return (
 			<StateMessage
 				icon={SearchX}

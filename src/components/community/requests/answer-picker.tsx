@@ -29,7 +29,7 @@ interface AnswerPickerProps {
 }
 
 export function AnswerPicker({ details, fieldPair, entries }: AnswerPickerProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { localField } = fieldPair;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
@@ -76,10 +76,10 @@ const { t } = useLingui();
 			/>
 		);
 	}
-const fieldName = localField.name;
-const { authorName } = details;
-const selectedCount = formatter.formatNumber(selectedEntries.length);
-const entryCount = formatter.formatNumber(entries.length);
+	const fieldName = localField.name;
+	const { authorName } = details;
+	const selectedCount = formatter.formatNumber(selectedEntries.length);
+	const entryCount = formatter.formatNumber(entries.length);
 	return (
 		<>
 			<TopBar isEditor />
@@ -94,16 +94,17 @@ const entryCount = formatter.formatNumber(entries.length);
 					/>
 				}
 			>
-				<PageTitle
-					title={t`Pick entries`}
-					subtitle={t`${fieldName}, for ${authorName}`}
-				/>
+				<PageTitle title={t`Pick entries`} subtitle={t`${fieldName}, for ${authorName}`} />
 				<View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
 					<Text variant="smallLabel" accessibilityLiveRegion="polite">
 						{t`${selectedCount} of ${entryCount} picked`}
 					</Text>
 					<Pill
-						label={areAllSelected ? t({ message: 'Clear', context: 'Deselect every entry' }) : t`Select all`}
+						label={
+							areAllSelected
+								? t({ message: 'Clear', context: 'Deselect every entry' })
+								: t`Select all`
+						}
 						onPress={() =>
 							setSelectedIds(
 								new Set(areAllSelected ? [] : entries.map(({ id }) => id)),

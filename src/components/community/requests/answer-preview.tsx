@@ -30,12 +30,14 @@ import { MAX_ANSWER_POINT_COUNT } from '@tare/protocol/community/limits';
 import { AnswerPointRow } from './answer-point-row';
 
 function describeAnswerError(formatter: Formatter, code: AnswerError): string {
-const maxValueCount = formatter.formatNumber(MAX_ANSWER_POINT_COUNT);
+	const maxValueCount = formatter.formatNumber(MAX_ANSWER_POINT_COUNT);
 	switch (code) {
 		case 'no-values':
 			return formatter.translate(msg`Pick at least one entry.`);
 		case 'too-many-values':
-			return formatter.translate(msg`An answer holds up to ${maxValueCount} values. Pick fewer entries.`);
+			return formatter.translate(
+				msg`An answer holds up to ${maxValueCount} values. Pick fewer entries.`,
+			);
 		case 'too-large':
 			return formatter.translate(msg`An answer holds up to 1 MB. Pick fewer entries.`);
 	}
@@ -57,28 +59,34 @@ export function AnswerPreview({
 	onBack,
 	onSent,
 }: AnswerPreviewProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { request, field, authorName } = details;
 	const services = useServices();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	useHardwareBack(onBack);
 
-	const sendAction = useAsyncAction(async () => {
-		await answerRequest(services, {
-			requestId: request.id,
-			requesterName: authorName,
-			fieldPair,
-			entries,
-		});
-		services.adapters.haptics.playEffect('success');
-		onSent();
-	}, t`Couldn’t save your answer`);
+	const sendAction = useAsyncAction(
+		async () => {
+			await answerRequest(services, {
+				requestId: request.id,
+				requesterName: authorName,
+				fieldPair,
+				entries,
+			});
+			services.adapters.haptics.playEffect('success');
+			onSent();
+		},
+		t`Couldn’t save your answer`,
+	);
 
 	const points = createAnswerPoints(entries, fieldPair);
 	const errorCode = validateAnswer(points);
-	const privateCount = entries.filter(({ visibility }) => visibility === 'private').length; const privateCountText = formatter.formatNumber(privateCount); const valueCount = points.length; const valueCountText = formatter.formatNumber(valueCount);
-const fieldName = field.name;
+	const privateCount = entries.filter(({ visibility }) => visibility === 'private').length;
+	const privateCountText = formatter.formatNumber(privateCount);
+	const valueCount = points.length;
+	const valueCountText = formatter.formatNumber(valueCount);
+	const fieldName = field.name;
 	return (
 		<>
 			<TopBar onBack={onBack} />
@@ -90,8 +98,9 @@ const fieldName = field.name;
 				footer={
 					<Button
 						label={t`${plural(valueCount, {
- one: `Send ${valueCountText} value`,
- other: `Send ${valueCountText} values` })}`}
+							one: `Send ${valueCountText} value`,
+							other: `Send ${valueCountText} values`,
+						})}`}
 						isDisabled={errorCode !== undefined || !details.isAnswerable}
 						isPending={sendAction.isPending}
 						onPress={sendAction.run}
@@ -110,8 +119,9 @@ const fieldName = field.name;
 				{privateCount > 0 && (
 					<Notice icon={UsersRound}>
 						{t`${plural(privateCount, {
- one: `${privateCountText} entry is Only me. Sending makes it Public for ${authorName} alone.`,
- other: `${privateCountText} entries are Only me. Sending makes them Public for ${authorName} alone.` })}`}
+							one: `${privateCountText} entry is Only me. Sending makes it Public for ${authorName} alone.`,
+							other: `${privateCountText} entries are Only me. Sending makes them Public for ${authorName} alone.`,
+						})}`}
 					</Notice>
 				)}
 			</GroupedList>

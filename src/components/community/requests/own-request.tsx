@@ -42,8 +42,8 @@ interface OwnRequestProps {
 
 /** One of the user's requests, with its answers as a chart and a table. */
 export function OwnRequest({ details }: OwnRequestProps): ReactNode {
-const { t } = useLingui();
-const formatter = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { request, field, answers } = details;
 	const services = useServices();
 	const currentTime = useCurrentTime();
@@ -105,7 +105,10 @@ const formatter = useFormatter();
 				{!item && answers.length === 0 && (
 					<StateMessage
 						icon={Inbox}
-						{...translateTitledMessage(formatter, details.isExpired ? UNANSWERED_TEXT : WAITING_TEXT)}
+						{...translateTitledMessage(
+							formatter,
+							details.isExpired ? UNANSWERED_TEXT : WAITING_TEXT,
+						)}
 					/>
 				)}
 				{answers.length > 0 && (

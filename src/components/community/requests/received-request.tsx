@@ -41,7 +41,7 @@ interface ReceivedRequestProps {
 
 /** Another member's request, with Decline and Answer. */
 export function ReceivedRequest({ details }: ReceivedRequestProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { id: requestId } = details.request;
 	const services = useServices();
 	const item = useOutboxItem(requestId);
@@ -63,7 +63,11 @@ const { t } = useLingui();
 				className="grow"
 				onPress={declineAction.run}
 			/>
-			<Button label={t({ message: 'Answer', context: 'Verb: answer a data request' })} className="grow" onPress={openAnswerFlow} />
+			<Button
+				label={t({ message: 'Answer', context: 'Verb: answer a data request' })}
+				className="grow"
+				onPress={openAnswerFlow}
+			/>
 		</View>
 	) : (
 		<Button variant="secondary" label={t`Answer instead`} onPress={openAnswerFlow} />
@@ -83,7 +87,9 @@ const { t } = useLingui();
 					<Notice icon={isOpen ? Lock : Info}>{t(describeNextStep(details))}</Notice>
 				)}
 				{item?.failure && (
-					<Notice icon={Lock}>{t`Entries that were Only me before this answer are Only me until you send it again.`}</Notice>
+					<Notice
+						icon={Lock}
+					>{t`Entries that were Only me before this answer are Only me until you send it again.`}</Notice>
 				)}
 			</ScrollBody>
 		</Screen>

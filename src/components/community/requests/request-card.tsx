@@ -22,10 +22,12 @@ interface RequestCardProps {
 }
 
 export function RequestCard({ details, onPress }: RequestCardProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { request, topic, field, state, authorName, isOwn, answers } = details;
 	const formatter = useFormatter();
-	const item = useOutboxItem(request.id); const answerCount = answers.length; const count = formatter.formatNumber(answerCount);
+	const item = useOutboxItem(request.id);
+	const answerCount = answers.length;
+	const count = formatter.formatNumber(answerCount);
 	return (
 		<Touchable onPress={onPress} className="active:opacity-80">
 			<Card className="gap-3 p-4">
@@ -49,8 +51,9 @@ const { t } = useLingui();
 						<Text variant="caption" tone="muted" className="shrink">
 							{isOwn
 								? t`${plural(answerCount, {
- one: `You asked · ${count} answer`,
- other: `You asked · ${count} answers` })}`
+										one: `You asked · ${count} answer`,
+										other: `You asked · ${count} answers`,
+									})}`
 								: t`From ${authorName}`}
 						</Text>
 					</View>

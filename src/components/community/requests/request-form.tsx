@@ -45,7 +45,7 @@ interface RequestFormProps {
 }
 
 export function RequestForm({ community }: RequestFormProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const services = useServices();
 	const topics = useCommunityTopics(community.id);
 	const defaultTopic = useJoinedTopics(community.id)[0]?.communityTopic ?? topics[0];
@@ -64,16 +64,19 @@ const { t } = useLingui();
 	const fields = topic ? getVisibleFields(topic.snapshot) : [];
 	const field = fields.find(({ id }) => id === input.fieldId) ?? fields[0];
 
-	const sendAction = useAsyncAction(async (topicId: string, fieldId: string) => {
-		const requestId = await createRequest(services, community.id, {
-			...input,
-			topicId,
-			fieldId,
-		});
-		services.adapters.haptics.playEffect('success');
-		markSaved();
-		router.replace(getRequestHref(requestId));
-	}, t`Couldn’t save your request`);
+	const sendAction = useAsyncAction(
+		async (topicId: string, fieldId: string) => {
+			const requestId = await createRequest(services, community.id, {
+				...input,
+				topicId,
+				fieldId,
+			});
+			services.adapters.haptics.playEffect('success');
+			markSaved();
+			router.replace(getRequestHref(requestId));
+		},
+		t`Couldn’t save your request`,
+	);
 
 	if (!topic || !field) {
 		return (
@@ -141,7 +144,10 @@ const { t } = useLingui();
 					/>
 				</ListGroup>
 				{isRangeReversed && (
-					<Notice icon={CircleAlert} isError>{t`The first day can’t be after the last.`}</Notice>
+					<Notice
+						icon={CircleAlert}
+						isError
+					>{t`The first day can’t be after the last.`}</Notice>
 				)}
 				<TextField
 					label={t`Note`}

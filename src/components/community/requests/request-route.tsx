@@ -11,9 +11,14 @@ interface RequestRouteProps {
 
 /** Renders `children` for the route's `requestId` parameter, after the full load. */
 export function RequestRoute({ children }: RequestRouteProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const details = useDataRequest(useLocalSearchParams<{ requestId?: string }>().requestId);
 	if (!details)
-		return <NotFoundScreen title={t`Request not found`} description={t`It may have been removed.`} />;
+		return (
+			<NotFoundScreen
+				title={t`Request not found`}
+				description={t`It may have been removed.`}
+			/>
+		);
 	return children(details);
 }

@@ -21,7 +21,7 @@ interface RequestSummaryProps {
 }
 
 export function RequestSummary({ details }: RequestSummaryProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const { request, topic, field, isOwn } = details;
 	const formatter = useFormatter();
 

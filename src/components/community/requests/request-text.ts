@@ -23,7 +23,9 @@ export function describeDateRange(
 ): string {
 	const formatDay = (date: string): string =>
 		formatter.formatDate(parseISO(date).getTime(), 'dayMonthYear').replaceAll(' ', '\u00a0');
-	const firstDate = formatDay(from); const lastDate = formatDay(to); return from === to ? firstDate : formatter.translate(msg`${firstDate} to ${lastDate}`);
+	const firstDate = formatDay(from);
+	const lastDate = formatDay(to);
+	return from === to ? firstDate : formatter.translate(msg`${firstDate} to ${lastDate}`);
 }
 
 export function describeRequestState(
@@ -31,7 +33,7 @@ export function describeRequestState(
 	{ request, state }: RequestDetails,
 ): string {
 	if (state !== 'open') return formatter.translate(CLOSED_STATE_LABELS[state]);
-const expiryDate = formatter.formatDate(getExpiryTime(request), 'dayMonth');
+	const expiryDate = formatter.formatDate(getExpiryTime(request), 'dayMonth');
 	return request.isPublished
 		? formatter.translate(msg`Open until ${expiryDate}`)
 		: formatter.translate(msg({ message: 'Open', context: 'State of a data request' }));

@@ -16,7 +16,7 @@ interface RequestsSectionProps {
 }
 
 export function RequestsSection({ communityId }: RequestsSectionProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const requests = useDataRequests(communityId);
 
 	function openRequestForm(): void {

@@ -44,7 +44,7 @@ interface CommunityTopicCardProps {
 }
 
 export function CommunityTopicCard({ topic, onPress }: CommunityTopicCardProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const ownKey = useOwnKey();
 	const isJoined = useJournal((state) => state.topicLinks.has(topic.id));
@@ -69,7 +69,10 @@ const { t } = useLingui();
 						<View className="flex-1">
 							<Text variant="label">{topic.snapshot.name}</Text>
 							<Text variant="small" tone="muted">
-								{describeMemberCount(formatter, otherMembers.length + Number(isJoined))}
+								{describeMemberCount(
+									formatter,
+									otherMembers.length + Number(isJoined),
+								)}
 							</Text>
 						</View>
 						<View
@@ -84,7 +87,12 @@ const { t } = useLingui();
 								tone={isJoined ? 'foreground' : 'inverse'}
 								maxFontSizeMultiplier={1.3}
 							>
-								{isJoined ? t({ message: 'Joined', comment: 'The user has joined this community topic' }) : t`Join`}
+								{isJoined
+									? t({
+											message: 'Joined',
+											comment: 'The user has joined this community topic',
+										})
+									: t`Join`}
 							</Text>
 						</View>
 					</View>

@@ -16,7 +16,10 @@ export function describeFields(topic: TopicSnapshot): string {
 	return getVisibleFields(topic).map(describeField).join(', ');
 }
 
-function describeDifference({ translate }: Formatter,{ localField, communityField }: FieldPair): string[] {
+function describeDifference(
+	{ translate }: Formatter,
+	{ localField, communityField }: FieldPair,
+): string[] {
 	const localFieldName = describeField(localField);
 	const communityFieldName = describeField(communityField);
 	return isSameName(localFieldName, communityFieldName)
@@ -25,12 +28,17 @@ function describeDifference({ translate }: Formatter,{ localField, communityFiel
 }
 
 /** Says which fields of `communityTopic` the user's topic has too, and which of them differ. */
-export function describeFieldPairs(formatter: Formatter,
+export function describeFieldPairs(
+	formatter: Formatter,
 	pairs: readonly FieldPair[],
 	communityTopic: TopicSnapshot,
 ): string {
 	if (pairs.length === 0) return formatter.translate(msg`Has none of these fields`);
-	const fieldNames = formatList(formatter, pairs.map(({ communityField }) => communityField.name)); const summary =
+	const fieldNames = formatList(
+		formatter,
+		pairs.map(({ communityField }) => communityField.name),
+	);
+	const summary =
 		pairs.length === getVisibleFields(communityTopic).length
 			? formatter.translate(msg`Has all these fields`)
 			: formatter.translate(msg`Has only ${fieldNames}`);

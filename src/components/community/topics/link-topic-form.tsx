@@ -29,19 +29,22 @@ interface LinkTopicFormProps {
 
 /** Lets the user choose the topic of their own that holds their entries for a community topic. */
 export function LinkTopicForm({ topic, submitLabel, onDone }: LinkTopicFormProps): ReactNode {
-const { t } = useLingui();
-const formatter = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const services = useServices();
 	const candidates = findLinkCandidates(useUnlinkedTopics(topic.communityId), topic.snapshot);
 	const [localTopicId, setLocalTopicId] = useState(
 		candidates.find(({ hasSameName }) => hasSameName)?.localTopic.id,
 	);
 
-	const joinAction = useAsyncAction(async () => {
-		await joinCommunityTopic(services, topic.id, localTopicId);
-		services.adapters.haptics.playEffect('success');
-		onDone();
-	}, t`Couldn’t join the topic`);
+	const joinAction = useAsyncAction(
+		async () => {
+			await joinCommunityTopic(services, topic.id, localTopicId);
+			services.adapters.haptics.playEffect('success');
+			onDone();
+		},
+		t`Couldn’t join the topic`,
+	);
 
 	return (
 		<>
@@ -69,7 +72,9 @@ const formatter = useFormatter();
 					/>
 				</SeparatedList>
 			</View>
-			<Notice icon={Lock}>{t`Joining lets you open its posts, reply and compare, and adds them to your Feed. Your own entries stay on this phone until you post one.`}</Notice>
+			<Notice
+				icon={Lock}
+			>{t`Joining lets you open its posts, reply and compare, and adds them to your Feed. Your own entries stay on this phone until you post one.`}</Notice>
 			<SheetFooter>
 				<Button
 					label={submitLabel}

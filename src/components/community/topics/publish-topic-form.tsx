@@ -26,14 +26,15 @@ interface PublishTopicFormProps {
 }
 
 export function PublishTopicForm({ communityId, onDone }: PublishTopicFormProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const topics = useUnlinkedTopics(communityId).filter(
 		(topic) => getVisibleFields(topic).length > 0,
 	);
 	const mutation = usePublishTopicMutation(communityId);
 	const [topicId, setTopicId] = useState<string>();
 	const selectedTopic = topics.find(({ id }) => id === topicId);
-	const topicName = selectedTopic?.name ?? ''; const takenNameKeys = useCommunityTopics(communityId).map(({ snapshot }) =>
+	const topicName = selectedTopic?.name ?? '';
+	const takenNameKeys = useCommunityTopics(communityId).map(({ snapshot }) =>
 		getNameKey(snapshot.name),
 	);
 	// The added topic can arrive before the service's response does.
@@ -76,7 +77,9 @@ const { t } = useLingui();
 					))}
 				</SeparatedList>
 			</View>
-			<Notice icon={Lock}>{t`The community’s copy of the topic can’t be changed later.`}</Notice>
+			<Notice
+				icon={Lock}
+			>{t`The community’s copy of the topic can’t be changed later.`}</Notice>
 			<SheetFooter>
 				{isNameTaken ? (
 					<Notice

@@ -21,8 +21,6 @@ import type { JournalState } from '@/stores/journal-state';
 import { describeFieldPairs } from './describe-fields';
 import { LinkTopicForm } from './link-topic-form';
 
-
-
 function countUnsentPosts(state: JournalState, communityId: string, localTopicId?: string): number {
 	return [...state.outbox.values()].filter(
 		({ kind, recordId, destination }) =>
@@ -32,9 +30,19 @@ function countUnsentPosts(state: JournalState, communityId: string, localTopicId
 	).length;
 }
 
-function describeLeaving({ formatNumber, translate }: Formatter, unsentPostCount: number): string { const consequences = translate(msg`The topic’s posts leave your Feed. Your own entries stay, and so do the copies you already posted.`); if (unsentPostCount === 0) return consequences; const count = formatNumber(unsentPostCount); const cancellation = translate(msg`${plural(unsentPostCount, {
- one: `Your post that hasn’t been sent yet is cancelled.`,
- other: `Your ${count} posts that haven’t been sent yet are cancelled.` })}`); return `${cancellation}\n\n${consequences}`;
+function describeLeaving({ formatNumber, translate }: Formatter, unsentPostCount: number): string {
+	const consequences = translate(
+		msg`The topic’s posts leave your Feed. Your own entries stay, and so do the copies you already posted.`,
+	);
+	if (unsentPostCount === 0) return consequences;
+	const count = formatNumber(unsentPostCount);
+	const cancellation = translate(
+		msg`${plural(unsentPostCount, {
+			one: `Your post that hasn’t been sent yet is cancelled.`,
+			other: `Your ${count} posts that haven’t been sent yet are cancelled.`,
+		})}`,
+	);
+	return `${cancellation}\n\n${consequences}`;
 }
 
 interface TopicMembershipProps {
@@ -43,8 +51,8 @@ interface TopicMembershipProps {
 }
 
 export function TopicMembership({ topic, onDone }: TopicMembershipProps): ReactNode {
-const { t } = useLingui();
-const formatter = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const services = useServices();
 	const showDialog = useShowDialog();
 	const joinedTopic = useJoinedTopics(topic.communityId).find(
@@ -54,16 +62,19 @@ const formatter = useFormatter();
 		countUnsentPosts(state, topic.communityId, joinedTopic?.localTopic?.id),
 	);
 
-	const leaveAction = useAsyncAction(async () => {
-		onDone();
-		const isConfirmed = await showDialog({
-			title: t`Leave this topic?`,
-			description: describeLeaving(formatter, unsentPostCount),
-			confirmLabel: t`Leave`,
-			isDestructive: true,
-		});
-		if (isConfirmed) await leaveCommunityTopic(services, topic.id);
-	}, t`Couldn’t leave the topic`);
+	const leaveAction = useAsyncAction(
+		async () => {
+			onDone();
+			const isConfirmed = await showDialog({
+				title: t`Leave this topic?`,
+				description: describeLeaving(formatter, unsentPostCount),
+				confirmLabel: t`Leave`,
+				isDestructive: true,
+			});
+			if (isConfirmed) await leaveCommunityTopic(services, topic.id);
+		},
+		t`Couldn’t leave the topic`,
+	);
 
 	function openLocalTopic(topicId: string): void {
 		onDone();
@@ -73,7 +84,8 @@ const formatter = useFormatter();
 	if (!joinedTopic)
 		return <LinkTopicForm topic={topic} submitLabel={t`Join topic`} onDone={onDone} />;
 
-	const { localTopic, fieldPairs } = joinedTopic; const topicName = localTopic?.name ?? '';
+	const { localTopic, fieldPairs } = joinedTopic;
+	const topicName = localTopic?.name ?? '';
 	return (
 		<>
 			{localTopic ? (

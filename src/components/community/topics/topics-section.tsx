@@ -17,7 +17,7 @@ interface TopicsSectionProps {
 }
 
 export function TopicsSection({ communityId }: TopicsSectionProps): ReactNode {
-const { t } = useLingui();
+	const { t } = useLingui();
 	const topics = useCommunityTopics(communityId);
 	const { topicSheet, openTopic } = useTopicSheet();
 	const [isAdding, setIsAdding] = useState(false);
