@@ -1,4 +1,4 @@
-import type { CollectionName, Rows } from '@/db/schema';
+import type { CollectionName } from '@/db/schema';
 import { pairFields } from '@/domain/community/field-mapping';
 import { InvalidInputError } from '@/domain/errors';
 import { getNextVersion } from '@/domain/record-version';
@@ -18,13 +18,13 @@ import type { Transaction } from '@/stores/transaction';
 
 import { CONVERTED_COLLECTION_NAMES, convertEntry, convertRow } from './convert-rows';
 
-function convertCollection<Name extends CollectionName>(
+function convertCollection(
 	transaction: Transaction,
-	name: Name,
+	name: CollectionName,
 	conversion: UnitConversion,
 ): void {
 	for (const row of transaction.getRows(name)) {
-		const convertedRow: Rows[Name] = convertRow(transaction.state, name, row, [conversion]);
+		const convertedRow = convertRow(transaction.state, name, row, [conversion]);
 		if (convertedRow !== row) transaction.putRow(name, convertedRow);
 	}
 }
