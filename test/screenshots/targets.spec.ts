@@ -50,13 +50,17 @@ test('target editor', async ({ openPhone }) => {
 	await captureScreen(page, 'target-list');
 });
 
-test('values outside their range', async ({ openPhone }) => {
+test('table with values outside their range', async ({ openPhone }) => {
 	const { page } = await openPhone({ sampleData: 'year', path: getTopicPath('Reef tank') });
 	await openTopicTab(page, 'Entries');
 	await page.getByRole('radio', { name: 'Table' }).click();
+	await page.getByRole('img', { name: 'Below your range' }).first().scrollIntoViewIfNeeded();
 	await captureScreen(page, 'target-marks-table');
+});
 
-	await page.getByRole('radio', { name: 'Cards' }).click();
+test('cards with values outside their range', async ({ openPhone }) => {
+	const { page } = await openPhone({ sampleData: 'year', path: getTopicPath('Reef tank') });
+	await openTopicTab(page, 'Entries');
 	const card = page.getByRole('button', { name: /your range/ }).first();
 	await card.scrollIntoViewIfNeeded();
 	await captureScreen(page, 'target-marks-cards');

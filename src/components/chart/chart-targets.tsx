@@ -1,6 +1,6 @@
 import { useThemeColor } from 'heroui-native/hooks';
 import type { ReactNode } from 'react';
-import { Line, Rect } from 'react-native-svg';
+import { Line, Path } from 'react-native-svg';
 
 import type { ValueAxis } from '@/domain/chart/value-axis';
 import type { TargetRange } from '@/domain/helper';
@@ -53,11 +53,9 @@ export function TargetBands({ targets, scales: { getY, width, height } }: Target
 	return targets
 		.filter(isBand)
 		.map(({ min, max, color }) => (
-			<Rect
+			<Path
 				key={color}
-				y={getClampedY(max)}
-				width={width}
-				height={getClampedY(min) - getClampedY(max)}
+				d={`M0,${getClampedY(max)}H${width}V${getClampedY(min)}H0Z`}
 				fill={color}
 				fillOpacity={BAND_OPACITY}
 			/>

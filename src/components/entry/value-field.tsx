@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -25,9 +26,11 @@ export function ValueField({
 	const referenceTime = new Date(useCurrentTime());
 	const value = parseFieldInput(field, inputText, { locale, referenceTime });
 	const unitLabel = field.unit !== undefined && !hasTypedUnit(inputText) && (
-		<Text tone="muted" numberOfLines={1} className="max-w-[50%] pr-4">
-			{field.unit}
-		</Text>
+		<View className="max-w-[60%] pr-4">
+			<Text tone="muted" numberOfLines={1}>
+				{field.unit}
+			</Text>
+		</View>
 	);
 	return (
 		<TextField

@@ -22,6 +22,9 @@ import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { describePeriod, describeTargetAlert } from './target-text';
 
+/** A longer unit leaves no room for digits in half of the narrowest phone. */
+const MAX_INLINE_UNIT_LENGTH = 4;
+
 const BOUND_INPUTS = [
 	{ bound: 'min', textKey: 'minText', label: 'At least' },
 	{ bound: 'max', textKey: 'maxText', label: 'At most' },
@@ -74,6 +77,7 @@ export function TargetFields({ areErrorsVisible, ...row }: TargetFieldsProps): R
 	const { column } = draft;
 	const name = describeColumn(column);
 	const field = getBoundField(column);
+	const isStacked = hasLargeText || (column.unit?.length ?? 0) > MAX_INLINE_UNIT_LENGTH;
 	const countsYeses = column.type === 'bool' && column.id !== ENTRY_COUNT_COLUMN.id;
 
 	return (
@@ -85,11 +89,11 @@ export function TargetFields({ areErrorsVisible, ...row }: TargetFieldsProps): R
 				</Text>
 				<PeriodPicker {...row} />
 			</View>
-			<View className={cn('gap-3', !hasLargeText && 'flex-row')}>
+			<View className={cn('gap-3', !isStacked && 'flex-row')}>
 				{BOUND_INPUTS.map(({ bound, textKey, label }) => {
 					const error = errors.find((boundError) => boundError.bound === bound);
 					return (
-						<View key={bound} className={cn('gap-1', !hasLargeText && 'flex-1')}>
+						<View key={bound} className={cn('gap-1', !isStacked && 'flex-1')}>
 							<Text aria-hidden variant="caption" tone="muted" className="px-1">
 								{label}
 							</Text>

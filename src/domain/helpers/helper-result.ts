@@ -96,9 +96,10 @@ export async function computeHelperResult(
 			if (meetsThreshold(column, value, helper.threshold)) matchCount += 1;
 		});
 	}
+	await slicer.yieldIfDue();
 	const summary = summarizePoints(points);
 	await slicer.yieldIfDue();
-	const trend = helper.kind === 'trend' ? computeTrend(points) : undefined;
+	const trend = helper.kind === 'trend' ? computeTrend(points, summary) : undefined;
 	await slicer.yieldIfDue();
 	const drawnPoints = thinPoints(points, MAX_DRAWN_POINT_COUNT);
 	return { helper, column, interval, points: drawnPoints, summary, trend, matchCount };

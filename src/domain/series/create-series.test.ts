@@ -1,8 +1,9 @@
 import { defineField, defineFormula } from '@/domain/templates/template-fields';
+import { TimeSlicer } from '@/domain/time-slicer';
 import { buildTopic } from '@test/support/builders';
 import { buildInterval, buildSource, getColumn } from '@test/support/series';
 
-import { createSeries } from './create-series';
+import { createSeries, createSeriesInSlices } from './create-series';
 import { computeDifferenceFromMean } from './difference-from-mean';
 import { ENTRY_COUNT_COLUMN, isSeriesLoaded } from './series';
 import { listPeriodTotals } from './summarize-periods';
@@ -181,4 +182,22 @@ describe('the difference from the mean', () => {
 	test('is undefined for a lone entry', () => {
 		expect(computeNewestDifference({ Distance: 27 })).toBeUndefined();
 	});
+});
+
+test('a series read in batches has every entry once, in order', async () => {
+	const levelTopic = buildTopic();
+	const doses = Array.from({ length: 4001 }, (_value, index) => index);
+	const source = buildSource(
+		levelTopic,
+		doses.map((Dose) => [Dose, { Dose }]),
+	);
+
+	const { points } = await createSeriesInSlices(
+		source,
+		getColumn(levelTopic, 'Dose'),
+		{ start: -Infinity, end: Infinity },
+		new TimeSlicer(),
+	);
+
+	expect(points.map(({ value }) => value)).toEqual(doses);
 });

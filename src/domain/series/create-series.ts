@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import { getAggregation } from '@/domain/aggregation';
 import type { Column } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
@@ -15,10 +17,12 @@ import {
 } from './series';
 import { extendCoverage, spreadUse } from './spread-use';
 
-/** Call `addEntry` with each of `entries`, oldest first, then `getSeries`. */
+/** The average number of entries that one step of `createSeriesInSlices` reads from the index. */
+const BATCH_ENTRY_COUNT = 2000;
+
+/** Call `addEntry` with each entry in `entryInterval`, oldest first, then `getSeries`. */
 interface SeriesBuilder {
-	/** Newest first. */
-	readonly entries: Entry[];
+	readonly entryInterval: TimeInterval;
 	readonly addEntry: (entry: Entry) => void;
 	readonly getSeries: () => Series;
 }
@@ -42,7 +46,7 @@ function createValueBuilder(
 		: [];
 	const points: SeriesPoint[] = [];
 	return {
-		entries: entryList.getBetween(interval),
+		entryInterval: interval,
 		addEntry(entry) {
 			// Both readers remember the previous entry, so each must see every one.
 			const storedValue = readValue(entry);
@@ -65,7 +69,7 @@ function createMeterBuilder(
 	const coverage: TimeInterval[] = [];
 	return {
 		// A later reading reveals the use up to the end of `interval`.
-		entries: entryList.getBetween({ start: interval.start, end: Infinity }),
+		entryInterval: { start: interval.start, end: Infinity },
 		addEntry(entry) {
 			const { measuredAt } = entry;
 			const change = readChange(entry);
@@ -97,9 +101,22 @@ function createBuilder(
 
 /** Returns the values of `column` within `interval`, as its meaning defines them. */
 export function createSeries(source: SeriesSource, column: Column, interval: TimeInterval): Series {
-	const { entries, addEntry, getSeries } = createBuilder(source, column, interval);
-	entries.reverse().forEach(addEntry);
+	const { entryInterval, addEntry, getSeries } = createBuilder(source, column, interval);
+	source.entryList.getBetween(entryInterval).reverse().forEach(addEntry);
 	return getSeries();
+}
+
+/** Divides the part of `interval` that has entries into equal parts, oldest first. */
+function listBatches({ entryList }: SeriesSource, interval: TimeInterval): TimeInterval[] {
+	const start = Math.max(interval.start, entryList.getOldest()?.measuredAt ?? Infinity);
+	const end = Math.min(interval.end, entryList.getNewest(1)[0]?.measuredAt ?? -Infinity);
+	if (start > end) return [];
+	const batchCount = Math.ceil(entryList.entryCount / BATCH_ENTRY_COUNT);
+	const durationMs = Math.ceil((end + 1 - start) / batchCount);
+	return range(start, end + 1, durationMs).map((batchStart) => ({
+		start: batchStart,
+		end: Math.min(batchStart + durationMs - 1, end),
+	}));
 }
 
 /** `createSeries` for an interval of any length. */
@@ -110,8 +127,9 @@ export async function createSeriesInSlices(
 	slicer: TimeSlicer,
 ): Promise<Series> {
 	await slicer.yieldIfDue();
-	const { entries, addEntry, getSeries } = createBuilder(source, column, interval);
-	await slicer.yieldIfDue();
-	await slicer.visitItems(entries.reverse(), addEntry);
+	const { entryInterval, addEntry, getSeries } = createBuilder(source, column, interval);
+	for (const batch of listBatches(source, entryInterval)) {
+		await slicer.visitItems(source.entryList.getBetween(batch).reverse(), addEntry);
+	}
 	return getSeries();
 }

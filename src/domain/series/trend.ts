@@ -25,10 +25,12 @@ function getDirection(slopePerDay: number, mean: number): Trend['direction'] {
 }
 
 /** Returns undefined unless `points`, oldest first, spans `MIN_TREND_HOUR_COUNT` hours. */
-export function computeTrend(points: readonly DataPoint[]): Trend | undefined {
+export function computeTrend(
+	points: readonly DataPoint[],
+	summary = summarizePoints(points),
+): Trend | undefined {
 	const startTime = points[0]?.timestamp ?? 0;
 	const endTime = points[points.length - 1]?.timestamp ?? 0;
-	const summary = summarizePoints(points);
 	if (!summary || endTime - startTime < MIN_TREND_HOUR_COUNT * HOUR_MS) return undefined;
 
 	// Squares of epoch milliseconds would lose precision, so times are days since the first point.
