@@ -9,7 +9,7 @@ import type { WindowHelper } from '@/domain/helper';
 import { getRetainedFiredAt } from '@/domain/helpers/alert';
 import type { Topic } from '@/domain/topic';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
-import { useEntryCount } from '@/hooks/topics/use-entry-count';
+import { useSeriesSource } from '@/hooks/topics/use-series-source';
 
 import { AlertChart } from './alert-chart';
 import { HelperOutput } from './helper-output';
@@ -34,7 +34,7 @@ export function HelperPreview({ topic, form, savedHelper }: HelperPreviewProps):
 	const lastFiredAt = input.kind === 'alert' ? getRetainedFiredAt(input, savedHelper) : undefined;
 	// The card keeps a chart's height, so that an invalid keystroke does not move the focused input.
 	const hasChart =
-		useEntryCount(topic.id) > 0 &&
+		useSeriesSource(topic).entryList.entryCount > 0 &&
 		(input.kind === 'alert' || (input.kind === 'trend' && input.enabled));
 	return (
 		<Section title="Preview" footnote={FOOTNOTES[input.kind]}>

@@ -56,7 +56,7 @@ function listLinkProjections(state: ProjectionState): LinkProjection[] {
 			topic,
 			authorKey: latestLink.person.publicKey,
 			authorName: getDistinctName(state, latestLink),
-			isCounted: latestLink.isCounted !== false,
+			isCounted: latestLink.isCounted,
 			pairsByFieldsKey: new Map(),
 		};
 	});

@@ -104,8 +104,14 @@ export async function receiveLinkRecord(
 	record: LinkRecord,
 	photoFileName?: string,
 ): Promise<void> {
-	if (record.kind === 'topic-invitation') return receiveInvitation(transaction, sender, record);
-	if (record.kind === 'topic-stop') return receiveStop(transaction, sender, record.linkId);
+	if (record.kind === 'topic-invitation') {
+		receiveInvitation(transaction, sender, record);
+		return;
+	}
+	if (record.kind === 'topic-stop') {
+		receiveStop(transaction, sender, record.linkId);
+		return;
+	}
 
 	const savedLink = listSenderLinks(transaction, sender).find(
 		({ id, topicId }) => id === record.linkId && transaction.findRow('topics', topicId),
