@@ -24,6 +24,7 @@ interface CommunityMenuProps extends SheetControlProps {
 
 export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps): ReactNode {
 	const { t } = useLingui();
+	const { name: communityName } = community;
 	const services = useServices();
 	const showDialog = useShowDialog();
 	const showBanner = useBanner();
@@ -46,7 +47,7 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 			if (!isConfirmed) return;
 			navigateBack();
 			const isServiceNotified = await leaveCommunity(services, community.id);
-			const communityName = community.name;
+
 			showBanner({
 				title: t`You left ${communityName}`,
 				description: isServiceNotified ? undefined : delayedLeaveNote,
@@ -59,7 +60,7 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 		<>
 			<MenuSheet
 				{...sheetProps}
-				title={community.name}
+				title={communityName}
 				items={[
 					{
 						title: t`About this service`,
@@ -74,11 +75,7 @@ export function CommunityMenu({ community, ...sheetProps }: CommunityMenuProps):
 					},
 				]}
 			/>
-			<Sheet
-				title={community.name}
-				isOpen={isAboutOpen}
-				onClose={() => setIsAboutOpen(false)}
-			>
+			<Sheet title={communityName} isOpen={isAboutOpen} onClose={() => setIsAboutOpen(false)}>
 				<CommunityFacts origin={community.id} details={community}>
 					<ListRow
 						icon={ShieldCheck}

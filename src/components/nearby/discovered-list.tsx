@@ -37,11 +37,9 @@ export function DiscoveredList({ onConnectByAddress }: DiscoveredListProps): Rea
 					return (
 						<ListRow
 							key={formatAddress(phone.address)}
-							title={phone.displayName}
+							title={displayName}
 							description={t`Not paired`}
-							leading={
-								<Avatar name={phone.displayName} colorKey={phone.displayName} />
-							}
+							leading={<Avatar name={displayName} colorKey={displayName} />}
 							trailing={
 								<Button
 									isCompact

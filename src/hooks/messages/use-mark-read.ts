@@ -15,7 +15,6 @@ export function useMarkRead(conversationId: string): void {
 
 	useEffect(() => {
 		if (!isVisible || unreadCount === 0) return;
-		// A failed write only leaves the badge until the next visit.
 		markConversationRead(services, conversationId).catch(services.adapters.errorLog.logError);
 	}, [services, conversationId, isVisible, unreadCount]);
 }

@@ -37,7 +37,8 @@ export function CompareSection({ communityId, onShowTopics }: CompareSectionProp
 		{ value: 365, title: t`1 year` },
 		{ value: undefined, title: t`All time` },
 	];
-	const selectedWindow = windowOptions.find(({ value }) => value === windowDays) ?? defaultWindow;
+	const { title: periodName } =
+		windowOptions.find(({ value }) => value === windowDays) ?? defaultWindow;
 
 	if (!selectedTopic) {
 		return (
@@ -53,13 +54,13 @@ export function CompareSection({ communityId, onShowTopics }: CompareSectionProp
 			</ScrollBody>
 		);
 	}
-	const periodName = selectedWindow.title;
+
 	return (
 		<ScrollBody>
 			<View className="-mb-2">
 				<PillRow>
 					<Pill
-						label={selectedWindow.title}
+						label={periodName}
 						accessibilityLabel={t`Period: ${periodName}`}
 						trailingIcon={ChevronDown}
 						onPress={() => setIsChoosingWindow(true)}
