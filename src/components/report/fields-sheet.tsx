@@ -12,12 +12,12 @@ import { toggleItem } from '@/domain/toggle-item';
 import type { ReportControls } from '@/hooks/report/use-report-settings';
 
 export function FieldsSheet({
-	choices: { excludedColumnIds },
 	settings,
 	updateChoices,
 	...sheetProps
 }: ReportControls & SheetControlProps): ReactNode {
 	const { source, chartFields, chartField } = settings;
+	const { excludedColumnIds } = settings.choices;
 	return (
 		<Sheet
 			title="Fields"

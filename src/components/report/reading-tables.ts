@@ -46,7 +46,7 @@ export async function createReadingTables(
 	report: Report,
 	slicer: TimeSlicer,
 ): Promise<ReportTable[]> {
-	const { formatter, interval, source, ownName, includesNotes } = request;
+	const { formatter, interval, source, ownName, choices } = request;
 	const { entries, fields } = report;
 	const dateStyle = countDays(interval) > MAX_YEARLESS_DAY_COUNT ? 'dayMonthYear' : 'dayMonth';
 
@@ -81,7 +81,7 @@ export async function createReadingTables(
 		columns,
 		rows: entries.map(({ rawText }, index) => ({
 			index,
-			note: includesNotes && tableIndex === 0 && rawText ? rawText : undefined,
+			note: choices.includesNotes && tableIndex === 0 && rawText ? rawText : undefined,
 		})),
 	}));
 }

@@ -27,7 +27,7 @@ export function ReportPills(controls: ReportControls): ReactNode {
 		value: option.id,
 		title: describeSplit(option),
 	}));
-	const noteOption = NOTE_OPTIONS[settings.includesNotes ? 1 : 0];
+	const noteOption = NOTE_OPTIONS[settings.choices.includesNotes ? 1 : 0];
 	return (
 		<DropdownPillRow>
 			<DropdownPill

@@ -36,6 +36,7 @@ export function ReportScreen({ topic, initialSpan }: ReportScreenProps): ReactNo
 	);
 	const isLoaded = isReportLoaded(request);
 	const result = useSlicedResult(isLoaded ? request : undefined, createReportDocument);
+	const isPreviewCurrent = isLoaded && result?.request.choices === request.choices;
 
 	function renderContent(): ReactNode {
 		if (!isLoaded || !result) return <LoadingMessage label="Preparing the report…" />;
@@ -65,9 +66,7 @@ export function ReportScreen({ topic, initialSpan }: ReportScreenProps): ReactNo
 					Report
 				</Text>
 			</TopBar>
-			<ScrollBody
-				footer={<ReportActions result={result?.request === request ? result : undefined} />}
-			>
+			<ScrollBody footer={<ReportActions result={isPreviewCurrent ? result : undefined} />}>
 				<ReportPills {...controls} />
 				{renderContent()}
 			</ScrollBody>

@@ -26,7 +26,7 @@ export interface ReportChoices extends TopicView {
 	readonly includesNotes: boolean;
 }
 
-/** An excluded column appears in none of these, so its values cannot reach the report. */
+/** No column, chart field, split or target here is one that the user excluded. */
 export interface ReportSettings extends CalendarContext {
 	readonly source: SeriesSource;
 	readonly span: ChartSpan;
@@ -38,7 +38,7 @@ export interface ReportSettings extends CalendarContext {
 	readonly splits: readonly Split[];
 	readonly split?: Split;
 	readonly targets: readonly ColumnTarget[];
-	readonly includesNotes: boolean;
+	readonly choices: ReportChoices;
 }
 
 export function parseCustomRange(from?: string, to?: string): CustomDateRange | undefined {
@@ -79,6 +79,6 @@ export function resolveReportSettings(
 		splits,
 		split: splits.find(({ id }) => id === (choices.splitId ?? view.split?.id)),
 		targets: targets.filter(({ column }) => isIncluded(column)),
-		includesNotes: choices.includesNotes,
+		choices,
 	};
 }

@@ -15,7 +15,6 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 
 export interface ReportControls {
-	readonly choices: ReportChoices;
 	readonly settings: ReportSettings;
 	readonly updateChoices: (changes: Partial<ReportChoices>) => void;
 }
@@ -38,7 +37,6 @@ export function useReportSettings(topic: Topic, initialSpan?: ChartSpan): Report
 		[source, choices, currentTime, firstWeekday, targets],
 	);
 	return {
-		choices,
 		settings,
 		updateChoices: (changes) =>
 			setChoices((currentChoices) => ({ ...currentChoices, ...changes })),
