@@ -27,7 +27,7 @@ import type { TimeSlicer } from '@/domain/time-slicer';
 import { meetsThreshold } from './alert';
 import { findHelperColumn } from './helper-columns';
 
-export interface HelperRequest extends CalendarContext {
+interface HelperRequest extends CalendarContext {
 	readonly source: SeriesSource;
 	readonly helper: HelperInput;
 }

@@ -29,7 +29,7 @@ import type { ColumnTarget } from './topic-targets';
 /** Periods are read backwards in batches of this size, so that the cost follows the streak. */
 const BATCH_PERIOD_COUNTS: Record<BarUnit, number> = { day: 120, week: 16, month: 4 };
 
-export interface HistoryRequest extends ColumnTarget, CalendarContext {
+interface HistoryRequest extends ColumnTarget, CalendarContext {
 	readonly source: SeriesSource;
 	/** The chart's series of the column. A period's target uses only its interval. */
 	readonly series: Series;
