@@ -3,7 +3,7 @@ import './stand-ins.css';
 import type { Adapters } from '@/adapters/adapters';
 import { createFileErrorLog } from '@/adapters/file-error-log';
 
-import { type AnswerStore, subscribeToAnswer } from './answers';
+import type { AnswerStore } from './answers';
 import { downloadFile } from './browser-files';
 import { createPreviewCamera } from './camera';
 import { createPreviewCryptography } from './cryptography';
@@ -40,8 +40,15 @@ export function createPreviewAdapters(
 	return {
 		appLifecycle: {
 			isForeground: () => getAnswers().isForeground,
+			// On a phone, a change of locale ends with the user's return from the system settings.
 			subscribeToForeground: (listener) =>
-				subscribeToAnswer(answerStore, 'isForeground', listener),
+				answerStore.subscribe(({ isForeground, locale }, previousAnswers) => {
+					if (
+						isForeground !== previousAnswers.isForeground ||
+						locale !== previousAnswers.locale
+					)
+						listener(isForeground);
+				}),
 		},
 		camera: createPreviewCamera(fileSystem, answerStore),
 		clipboard: {
