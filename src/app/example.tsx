@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 
@@ -14,6 +15,7 @@ import { createBlankDraft } from '@/services/entry/draft-service';
 
 /** Runs the entry editor on a topic that is never stored. */
 export default function ExampleScreen(): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const template = translateTemplate(createEspressoTemplate(formatter), formatter.translate);
 	const topic = { ...template, id: 'example' };
@@ -30,10 +32,15 @@ export default function ExampleScreen(): ReactNode {
 			title={<TopicTitle topic={topic} />}
 			notice={
 				<Notice icon={Sparkles}>
-					This is an example, and nothing is saved. Change a number, or add “rating 8”.
+					{t({
+						message:
+							'This is an example, and nothing is saved. Change a number, or add “rating 8”.',
+						comment:
+							'For “rating”, use the name of that field in the espresso template',
+					})}
 				</Notice>
 			}
-			submitLabel="See the result"
+			submitLabel={t`See the result`}
 			onSubmit={() => setIsResultOpen(true)}
 		>
 			<ExampleResultSheet

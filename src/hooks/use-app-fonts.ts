@@ -4,9 +4,13 @@ import { GoogleSansFlex_500Medium } from '@expo-google-fonts/google-sans-flex/50
 import { GoogleSansFlex_600SemiBold } from '@expo-google-fonts/google-sans-flex/600SemiBold';
 import { LibreBaskerville_400Regular } from '@expo-google-fonts/libre-baskerville/400Regular';
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
+
+import { useAdapters } from './use-app';
 
 /** Returns true once the bundled fonts have loaded, or have failed and the system font applies. */
 export function useAppFonts(): boolean {
+	const { errorLog } = useAdapters();
 	const [areLoaded, error] = useFonts({
 		DMSerifDisplay_400Regular,
 		GoogleSansFlex_400Regular,
@@ -14,5 +18,10 @@ export function useAppFonts(): boolean {
 		GoogleSansFlex_600SemiBold,
 		LibreBaskerville_400Regular,
 	});
+
+	useEffect(() => {
+		if (error) errorLog.logError(error);
+	}, [error, errorLog]);
+
 	return areLoaded || error !== null;
 }

@@ -1,9 +1,12 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import type { DialogRequest } from '@/stores/dialog-store';
 
 import { useAdapters } from './use-app';
 import { useShowDialog } from './use-show-dialog';
 
-const NO_SCREEN_LOCK_NOTICE = 'This phone has no screen lock, so Tare can’t check that it’s you.';
+const NO_SCREEN_LOCK_NOTICE = msg`This phone has no screen lock, so Tare can’t check that it’s you.`;
 
 /**
  * Returns a function that confirms an export or a deletion by fingerprint, face or PIN. A
@@ -11,6 +14,7 @@ const NO_SCREEN_LOCK_NOTICE = 'This phone has no screen lock, so Tare can’t ch
  * screen lock, the dialog is the confirmation.
  */
 export function useConfirmOwner(): (request: DialogRequest) => Promise<boolean> {
+	const { t } = useLingui();
 	const { confirm } = useAdapters();
 	const showDialog = useShowDialog();
 
@@ -18,7 +22,7 @@ export function useConfirmOwner(): (request: DialogRequest) => Promise<boolean> 
 		if (!(await confirm.hasScreenLock())) {
 			return showDialog({
 				...request,
-				description: `${request.description}\n\n${NO_SCREEN_LOCK_NOTICE}`,
+				description: `${request.description}\n\n${t(NO_SCREEN_LOCK_NOTICE)}`,
 			});
 		}
 		if (request.isDestructive && !(await showDialog(request))) return false;

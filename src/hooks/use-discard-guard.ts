@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
@@ -19,6 +20,7 @@ export function useDiscardGuard({
 	title,
 	onDiscard,
 }: DiscardGuardOptions): () => void {
+	const { t } = useLingui();
 	const navigation = useNavigation();
 	const showDialog = useShowDialog();
 	const isSavedRef = useRef(false);
@@ -26,9 +28,9 @@ export function useDiscardGuard({
 	async function confirmDiscard(): Promise<boolean> {
 		const isConfirmed = await showDialog({
 			title,
-			description: 'What you changed here won’t be saved.',
-			confirmLabel: 'Discard',
-			cancelLabel: 'Keep editing',
+			description: t`What you changed here won’t be saved.`,
+			confirmLabel: t`Discard`,
+			cancelLabel: t`Keep editing`,
 			isDestructive: true,
 		});
 		if (isConfirmed) onDiscard?.();

@@ -1,3 +1,6 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import type { Entry } from '@/domain/entry';
 import type { Alert } from '@/domain/helpers/alert';
 import { fireEntryAlerts } from '@/services/alert/alert-service';
@@ -8,13 +11,15 @@ import { useBanner } from './use-banner';
 import { useFormatter } from './use-formatter';
 
 export function useAlertBanner(): (alerts: readonly Alert[]) => void {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const showBanner = useBanner();
 
 	function showAlertBanner(alerts: readonly Alert[]): void {
-		if (alerts.length === 0) return;
+		const alertCount = alerts.length;
+		if (alertCount === 0) return;
 		showBanner({
-			title: alerts.length === 1 ? 'Alert' : 'Alerts',
+			title: t`${plural(alertCount, { one: 'Alert', other: 'Alerts' })}`,
 			description: alerts.map((alert) => describeAlert(formatter, alert)).join('\n'),
 			isWarning: true,
 		});

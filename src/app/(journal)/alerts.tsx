@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { AllAlertsSection } from '@/components/alerts/all-alerts-section';
@@ -9,11 +10,12 @@ import { ScrollBody } from '@/components/layout/scroll-body';
 import { TopBar } from '@/components/layout/top-bar';
 
 export default function AlertsScreen(): ReactNode {
+	const { t } = useLingui();
 	return (
 		<Screen>
 			<TopBar />
 			<ScrollBody>
-				<PageTitle title="Alerts" />
+				<PageTitle title={t`Alerts`} />
 				<PermissionCard />
 				<AllAlertsSection />
 				<AllRemindersSection />

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -23,6 +24,7 @@ export function AddToTopicRow({
 	topics,
 	onSelect,
 }: AddToTopicRowProps): ReactNode {
+	const { t } = useLingui();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const [firstTopic] = topics;
 
@@ -42,7 +44,7 @@ export function AddToTopicRow({
 				onPress={handlePress}
 			/>
 			<TopicSheet
-				title="For which topic?"
+				title={t`For which topic?`}
 				topics={topics}
 				onSelect={onSelect}
 				isOpen={isSheetOpen}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { describeCondition, describeLastAlert } from '@/components/helpers/helper-text';
@@ -24,6 +25,7 @@ interface AlertRowProps {
 }
 
 export function AlertRow({ topic, helper }: AlertRowProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
@@ -34,7 +36,7 @@ export function AlertRow({ topic, helper }: AlertRowProps): ReactNode {
 			isTarget
 				? saveTarget(services, { ...helper, hasAlert: isOn })
 				: saveHelper(services, { ...helper, enabled: isOn }, id),
-		'Couldn’t change the alert',
+		t`Couldn’t change the alert`,
 	);
 	const column = findHelperColumn(topic, helper);
 	if (!column) return null;

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { SAFETY_NOTICE } from '@/components/helpers/helper-text';
@@ -14,13 +15,14 @@ import { AddToTopicRow } from './add-to-topic-row';
 import { AlertRow } from './alert-row';
 
 export function AllAlertsSection(): ReactNode {
+	const { t } = useLingui();
 	const topics = useTopics();
 	const helperById = useJournal((state) => state.helpers);
 	const alerts = [...helperById.values()]
 		.filter((helper) => helper.kind === 'alert' || helper.kind === 'target')
 		.filter((helper) => helper.kind === 'alert' || canTargetAlert(helper));
 	return (
-		<Section title="Your alerts" footnote={SAFETY_NOTICE}>
+		<Section title={t`Your alerts`} footnote={SAFETY_NOTICE}>
 			<ListGroup>
 				{topics.flatMap((topic) =>
 					alerts
@@ -30,13 +32,13 @@ export function AllAlertsSection(): ReactNode {
 						)),
 				)}
 				<AddToTopicRow
-					title="Add alert"
+					title={t`Add alert`}
 					description={
 						alerts.length === 0
-							? 'Find out when a new value crosses a threshold.'
+							? t`Find out when a new value crosses a threshold.`
 							: undefined
 					}
-					noTopicsDescription="First create a topic with a number or a duration."
+					noTopicsDescription={t`First create a topic with a number or a duration.`}
 					topics={topics.filter(
 						(topic) => isActiveTopic(topic) && findDefaultHelperColumn(topic, 'alert'),
 					)}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
@@ -19,10 +20,12 @@ import { useActiveTopics } from '@/hooks/use-topics';
 import { AddToTopicRow } from './add-to-topic-row';
 
 export function AllRemindersSection(): ReactNode {
+	const { t } = useLingui();
 	const topics = useActiveTopics();
 	const topicById = useJournal((state) => state.topics);
 	const reminders = useReminders();
 	const { item: selectedTopic, openSheet, sheetProps } = useSheetItem<Topic>();
+	const limitNotice = t(REMINDER_ERROR_MESSAGES['limit-exceeded']);
 
 	function renderRow(reminder: Reminder): ReactNode {
 		const topic = topicById.get(reminder.topicId);
@@ -34,21 +37,21 @@ export function AllRemindersSection(): ReactNode {
 	}
 
 	return (
-		<Section title="Your reminders" footnote={SKIP_NOTICE}>
+		<Section title={t`Your reminders`} footnote={t(SKIP_NOTICE)}>
 			{exceedsReminderLimit(reminders) && (
 				<Notice isError icon={CircleAlert}>
-					{`Some reminders may not arrive. ${REMINDER_ERROR_MESSAGES['limit-exceeded']}`}
+					{t`Some reminders may not arrive. ${limitNotice}`}
 				</Notice>
 			)}
 			<ScheduleWarning />
 			<ListGroup>
 				{reminders.map(renderRow)}
 				<AddToTopicRow
-					title="Add reminder"
+					title={t`Add reminder`}
 					description={
-						reminders.length === 0 ? 'Choose a topic, a time and the days.' : undefined
+						reminders.length === 0 ? t`Choose a topic, a time and the days.` : undefined
 					}
-					noTopicsDescription="First create a topic."
+					noTopicsDescription={t`First create a topic.`}
 					topics={topics}
 					onSelect={openSheet}
 				/>

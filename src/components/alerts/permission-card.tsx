@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -11,14 +14,15 @@ import { ListRow } from '@/components/ui/list-row';
 import { useAdapters } from '@/hooks/use-app';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 
-const TITLES: Record<NotificationPermission, string> = {
-	granted: 'Notifications are on',
-	denied: 'Notifications are off',
-	undetermined: 'Notifications aren’t allowed yet',
+const TITLES: Record<NotificationPermission, MessageDescriptor> = {
+	granted: msg`Notifications are on`,
+	denied: msg`Notifications are off`,
+	undetermined: msg`Notifications aren’t allowed yet`,
 };
 
 /** The notification permission, with the way to change it. */
 export function PermissionCard(): ReactNode {
+	const { t } = useLingui();
 	const { system } = useAdapters();
 	const { permission, requestPermission } = useNotificationPermission();
 	const openSettings = (): void => void system.openSettings();
@@ -29,8 +33,8 @@ export function PermissionCard(): ReactNode {
 			<ListGroup>
 				<ListRow
 					icon={BellRing}
-					title={TITLES.granted}
-					description="They never show a value. Change them in your phone’s settings."
+					title={t(TITLES.granted)}
+					description={t`They never show a value. Change them in your phone’s settings.`}
 					onPress={openSettings}
 				/>
 			</ListGroup>
@@ -40,13 +44,13 @@ export function PermissionCard(): ReactNode {
 		<Card className="px-4 pb-4">
 			<ListRow
 				icon={BellOff}
-				title={TITLES[permission]}
-				description="Alerts show only as a banner inside Tare, and reminders can’t reach you."
+				title={t(TITLES[permission])}
+				description={t`Alerts show only as a banner inside Tare, and reminders can’t reach you.`}
 			/>
 			{permission === 'denied' ? (
-				<Button isCompact label="Open Settings" onPress={openSettings} />
+				<Button isCompact label={t`Open Settings`} onPress={openSettings} />
 			) : (
-				<Button isCompact label="Allow notifications" onPress={requestPermission} />
+				<Button isCompact label={t`Allow notifications`} onPress={requestPermission} />
 			)}
 		</Card>
 	);
@@ -59,13 +63,14 @@ interface PermissionWarningProps {
 
 /** Links to the Alerts screen while notifications are not allowed. */
 export function PermissionWarning({ description }: PermissionWarningProps): ReactNode {
+	const { t } = useLingui();
 	const { permission } = useNotificationPermission();
 	if (!permission || permission === 'granted') return null;
 	return (
 		<ListGroup>
 			<ListRow
 				icon={BellOff}
-				title={TITLES[permission]}
+				title={t(TITLES[permission])}
 				description={description}
 				onPress={() => router.push('/alerts')}
 			/>

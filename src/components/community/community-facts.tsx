@@ -10,6 +10,7 @@ import { SeparatedList } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { useFormatter } from '@/hooks/use-formatter';
 import type { CommunityDetails } from '@tare/protocol/community/invitation';
 import { getOriginHost } from '@tare/protocol/community/origin';
 
@@ -22,6 +23,7 @@ interface CommunityFactsProps {
 
 /** A service's host, description and notices, below the title of a sheet. */
 export function CommunityFacts({ origin, details, children }: CommunityFactsProps): ReactNode {
+	const formatter = useFormatter();
 	const { t } = useLingui();
 	return (
 		<>
@@ -35,7 +37,7 @@ export function CommunityFacts({ origin, details, children }: CommunityFactsProp
 				<ListRow
 					icon={Image}
 					title={t`Photos travel by link`}
-					description={describeMediaNotice(details.mediaNotice)}
+					description={describeMediaNotice(formatter, details.mediaNotice)}
 				/>
 				<ListRow
 					icon={Server}

@@ -4,12 +4,13 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CANCEL_SEND_DIALOG } from '@/components/sharing/sharing-text';
+import { createCancelSendDialog } from '@/components/sharing/sharing-text';
 import { UnsentStatus } from '@/components/sharing/unsent-status';
 import { Pill } from '@/components/ui/pill';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { retryItem } from '@/services/outbox/outbox-service';
 
@@ -44,6 +45,7 @@ interface UnsentItemControlsProps {
 
 /** The state of a queued or failed record, with Cancel, and "Send again" after a failure. */
 export function UnsentItemControls({ item, kind, onCancel }: UnsentItemControlsProps): ReactNode {
+	const formatter = useFormatter();
 	const { t } = useLingui();
 	const services = useServices();
 	const showDialog = useShowDialog();
@@ -53,7 +55,7 @@ export function UnsentItemControls({ item, kind, onCancel }: UnsentItemControlsP
 		t`Couldn’t send it again`,
 	);
 	const cancelAction = useAsyncAction(async () => {
-		if (await showDialog(CANCEL_SEND_DIALOG)) await onCancel();
+		if (await showDialog(createCancelSendDialog(formatter))) await onCancel();
 	}, t(labels.cancelFailure));
 	return (
 		<View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

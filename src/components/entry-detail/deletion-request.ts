@@ -1,14 +1,13 @@
 import { describeSentCopies } from '@/components/sharing/sharing-text';
 import type { Entry } from '@/domain/entry';
+import type { Formatter } from '@/domain/format/formatter';
 import type { DialogRequest } from '@/stores/dialog-store';
 
 /** Returns the question to ask before `entry` is deleted. */
-export function getDeletionRequest({
-	source,
-	visibility,
-	grants,
-	formerGrants = [],
-}: Entry): DialogRequest {
+export function getDeletionRequest(
+	formatter: Formatter,
+	{ source, visibility, grants, formerGrants = [] }: Entry,
+): DialogRequest {
 	if (source) {
 		return {
 			title: 'Remove this entry?',
@@ -18,7 +17,8 @@ export function getDeletionRequest({
 		};
 	}
 	const wasSent = formerGrants.some(({ sentAt }) => sentAt !== undefined);
-	const copyNotice = visibility === 'public' || wasSent ? ` ${describeSentCopies(grants)}` : '';
+	const copyNotice =
+		visibility === 'public' || wasSent ? ` ${describeSentCopies(formatter, grants)}` : '';
 	return {
 		title: 'Delete this entry?',
 		description: `It will be erased from this phone, and you can’t get it back.${copyNotice}`,

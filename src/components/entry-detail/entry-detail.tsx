@@ -44,7 +44,7 @@ function EntryHeader({ entry, topic }: EntryProps): ReactNode {
 	const currentTime = useCurrentTime();
 	return (
 		<View className="px-1 pt-4">
-			<EntryHeading topic={topic} caption={getEntryCaption(entry)} />
+			<EntryHeading topic={topic} caption={getEntryCaption(formatter, entry)} />
 			<Text role="heading" variant="title" className="mt-2">
 				{getEntryName(topic, entry.values) ??
 					getEntryTitle(formatter, measuredAt, currentTime)}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -28,7 +29,9 @@ interface NewChoice {
 
 /** A pill per choice, and one that adds another. */
 export function ChoiceControl({ state, history, onChangeText }: FieldControlProps): ReactNode {
+	const { t } = useLingui();
 	const { field, inputText } = state;
+	const fieldName = field.name;
 	const [newChoice, setNewChoice] = useState<NewChoice>();
 	const selectedChoices = splitChoices(field, inputText);
 	const shownChoices = removeDuplicateTexts([
@@ -48,8 +51,8 @@ export function ChoiceControl({ state, history, onChangeText }: FieldControlProp
 					isOnCard
 					isLabelHidden
 					autoFocus
-					label={`New choice for ${field.name}`}
-					placeholder="New choice"
+					label={t`New choice for ${fieldName}`}
+					placeholder={t`New choice`}
 					value={text}
 					maxLength={MAX_NAME_LENGTH}
 					returnKeyType="done"
@@ -73,7 +76,7 @@ export function ChoiceControl({ state, history, onChangeText }: FieldControlProp
 		<View className="w-full pb-3">
 			<View
 				role="group"
-				aria-label={field.name}
+				aria-label={fieldName}
 				className="flex-row flex-wrap items-center gap-x-2"
 			>
 				{shownChoices.map((choice) => (
@@ -87,7 +90,7 @@ export function ChoiceControl({ state, history, onChangeText }: FieldControlProp
 				))}
 				{!newChoice && (
 					<Touchable
-						aria-label={`Add a choice to ${field.name}`}
+						aria-label={t`Add a choice to ${fieldName}`}
 						onPress={() => setNewChoice({ text: '', baseValue: inputText })}
 						className="py-1"
 					>

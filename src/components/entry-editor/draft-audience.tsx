@@ -1,10 +1,11 @@
+import { useLingui } from '@lingui/react/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AudienceSection } from '@/components/sharing/audience-section';
-import { joinGrantNames } from '@/components/sharing/sharing-text';
+import { formatGrantNames } from '@/components/sharing/sharing-text';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { buildEntryInput } from '@/domain/entry-editor/build-entry-input';
@@ -13,6 +14,7 @@ import type { Topic } from '@/domain/topic';
 import type { DraftAudienceState } from '@/hooks/entry-editor/use-draft-audience';
 import type { EditorForm } from '@/hooks/entry-editor/use-entry-form';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { MAX_KEY_FONT_SCALE } from './key-row';
 
@@ -48,7 +50,10 @@ export function DraftAudience({ form, topic, audience }: DraftAudienceProps): Re
 
 /** Names the partners who get a new entry. It is beside Save, since "Who can see it" may be out of view. */
 export function PartnerNotice({ audience }: AudienceProps): ReactNode {
-	const text = `Goes to ${joinGrantNames(audience.partnerGrants)}`;
+	const { t } = useLingui();
+	const formatter = useFormatter();
+	const names = formatGrantNames(formatter, audience.partnerGrants);
+	const text = t`Goes to ${names}`;
 	useAnnouncement(text);
 	return (
 		<View className="-my-1 flex-row items-center">
@@ -61,7 +66,7 @@ export function PartnerNotice({ audience }: AudienceProps): ReactNode {
 				isCompact
 				variant="ghost"
 				icon={Lock}
-				label="Don’t send"
+				label={t`Don’t send`}
 				maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
 				onPress={() => audience.changeAudience({ visibility: 'private', grants: [] })}
 				className="px-2"

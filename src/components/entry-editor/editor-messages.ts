@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+
 import { describeParsedValue, formatParsedValue } from '@/components/entry/parsed-value-text';
 import { describeValueError } from '@/components/entry/value-error-message';
 import { getVisibleFields } from '@/domain/columns';
@@ -17,31 +19,42 @@ import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 /** Shows a sample note if `topic` has the name and the fields of a starter template. */
 export function getNotePlaceholder(formatter: Formatter, topic: TopicSnapshot): string {
 	const fieldNames = getVisibleFields(topic).map(({ name }) => name);
-	if (fieldNames.length === 0) return 'Add a note, or just save to count one more';
+	if (fieldNames.length === 0)
+		return formatter.translate(msg`Add a note, or just save to count one more`);
 	const template = createTranslatedTemplates(formatter).find(({ name }) => name === topic.name);
-	return template?.fields.every(({ name }) => fieldNames.includes(name))
-		? `Write a note, like “${template.exampleNote}”`
-		: 'Write a note, and Tare fills in the values';
+	if (!template?.fields.every(({ name }) => fieldNames.includes(name))) {
+		return formatter.translate(msg`Write a note, and Tare fills in the values`);
+	}
+	const { exampleNote } = template;
+	return formatter.translate(msg`Write a note, like “${exampleNote}”`);
 }
 
 export function getSaveLabel(formatter: Formatter, entryCount: number): string {
-	return entryCount === 1 ? 'Save entry' : `Save ${formatter.formatNumber(entryCount)} entries`;
+	const count = formatter.formatNumber(entryCount);
+	return formatter.translate(
+		msg`${plural(entryCount, { one: 'Save entry', other: `Save ${count} entries` })}`,
+	);
 }
 
 export function describeDraftError(formatter: Formatter, error: DraftError): string {
 	switch (error.code) {
 		case 'empty':
-			return 'Write a note, enter a value or add a photo.';
-		case 'note-too-long':
-			return `Shorten the note to ${formatter.formatNumber(MAX_TEXT_LENGTH)} characters or fewer.`;
+			return formatter.translate(msg`Write a note, enter a value or add a photo.`);
+		case 'note-too-long': {
+			const maxLength = formatter.formatNumber(MAX_TEXT_LENGTH);
+			return formatter.translate(msg`Shorten the note to ${maxLength} characters or fewer.`);
+		}
 		case 'time-out-of-range':
-			return 'Choose a date from 1900 on.';
+			return formatter.translate(msg`Choose a date from 1900 on.`);
 		case 'time-in-future':
-			return 'This time is in the future. Choose an earlier one.';
+			return formatter.translate(msg`This time is in the future. Choose an earlier one.`);
 		case 'invalid-value': {
 			const { field } = error.state;
-			if (error.cause.code === 'required') return `${field.name} is required.`;
-			return `${field.name}: ${describeValueError(formatter, field, error.cause)}`;
+			const fieldName = field.name;
+			if (error.cause.code === 'required')
+				return formatter.translate(msg`${fieldName} is required.`);
+			const errorMessage = describeValueError(formatter, field, error.cause);
+			return formatter.translate(msg`${fieldName}: ${errorMessage}`);
 		}
 	}
 }
@@ -59,10 +72,12 @@ export function describeMatchValue(formatter: Formatter, match: NoteMatch): stri
 
 /** Says where a field's value came from, if the user did not write exactly that value. */
 export function describeValueSource(formatter: Formatter, state: FieldState): string | undefined {
-	if (state.source === 'screenshot') return 'From the screenshot';
-	if (state.source === 'kept') return 'Kept from last time';
+	if (state.source === 'screenshot') return formatter.translate(msg`From the screenshot`);
+	if (state.source === 'kept') return formatter.translate(msg`Kept from last time`);
 	if (state.source === 'input') {
-		return describeParsedValue(state.field, state.inputText, state.value, formatter.locale);
+		return describeParsedValue(formatter, state.field, state.inputText, state.value);
 	}
-	return state.match?.isConverted ? `Converted from ${state.match.text}` : undefined;
+	if (!state.match?.isConverted) return undefined;
+	const valueText = state.match.text;
+	return formatter.translate(msg`Converted from ${valueText}`);
 }

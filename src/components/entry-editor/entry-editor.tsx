@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
@@ -55,11 +57,14 @@ export function EntryEditor({
 	onSubmit,
 	children,
 }: EntryEditorProps): ReactNode {
+	const { t } = useLingui();
 	const { haptics } = useAdapters();
 	const imageActions = useImageActions(form);
 	const formatter = useFormatter();
 	const openQuestion = useOpenQuestion(form);
 	const noteRef = useRef<NoteInputHandle>(null);
+	const { parsedEntryCount } = form;
+	const count = formatter.formatNumber(parsedEntryCount);
 	const singleForm = form.entryForms.length === 1 ? form.entryForms[0] : undefined;
 	const isTimeUsed = form.entryForms.some(
 		({ resolvedDraft }) => resolvedDraft.measuredAt === form.resolvedDraft.measuredAt,
@@ -103,10 +108,10 @@ export function EntryEditor({
 						<TimeChip form={form} />
 						{singleForm && <MatchChips form={singleForm} />}
 						{singleForm && <KeptChips form={singleForm} />}
-						{singleForm && form.parsedEntryCount > 1 && (
+						{singleForm && parsedEntryCount > 1 && (
 							<Pill
 								icon={Rows3}
-								label={`Split into ${formatter.formatNumber(form.parsedEntryCount)} entries`}
+								label={t`${plural(parsedEntryCount, { one: `Split into ${count} entry`, other: `Split into ${count} entries` })}`}
 								onPress={() =>
 									form.updateDraft((draft) => ({
 										...draft,

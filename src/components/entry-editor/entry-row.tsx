@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
@@ -37,18 +38,24 @@ interface EntrySummaryProps {
 }
 
 function EntrySummary({ form, index, timeText }: EntrySummaryProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const hasLargeText = useHasLargeText();
 	const { name, isNewName, headline, valueTexts } = describeEntryRow(formatter, form);
 	const detailTexts = name && timeText ? [timeText, ...valueTexts] : valueTexts;
+	const entryNumber = formatter.formatNumber(index + 1);
 	return (
 		<View className={cn('flex-1', !hasLargeText && 'flex-row items-center gap-3')}>
 			<View className={hasLargeText ? undefined : 'flex-1'}>
 				<Text variant="label">
-					{name ?? timeText ?? `Entry ${formatter.formatNumber(index + 1)}`}
+					{name ?? timeText ?? t`Entry ${entryNumber}`}
 					{isNewName && (
 						<Text variant="unit" tone="muted">
-							{' · new'}
+							{' · '}
+							{t({
+								message: 'new',
+								comment: 'Follows a name that no earlier entry has',
+							})}
 						</Text>
 					)}
 				</Text>
@@ -77,19 +84,20 @@ export function EntryRow({
 	isExpanded,
 	onToggle,
 }: EntryRowProps): ReactNode {
+	const { t } = useLingui();
 	const { fieldStates, measuredAt } = form.resolvedDraft;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const [error] = form.visibleErrors;
 	const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
 	const timeText =
-		measuredAt === undefined ? 'Now' : formatDayAndTime(formatter, measuredAt, currentTime);
+		measuredAt === undefined ? t`Now` : formatDayAndTime(formatter, measuredAt, currentTime);
 
 	return (
 		<View>
 			<Touchable
 				aria-expanded={isExpanded}
-				accessibilityHint="Shows or hides this entry’s values"
+				accessibilityHint={t`Shows or hides this entry’s values`}
 				onPress={() => onToggle()}
 				className="min-h-14 flex-row items-center gap-2 py-3"
 			>
@@ -112,11 +120,11 @@ export function EntryRow({
 							<FieldRow key={state.field.id} form={form} state={state} />
 						))}
 						<Touchable
-							aria-label={`When: ${timeText}`}
+							aria-label={t`When: ${timeText}`}
 							onPress={() => setIsTimeSheetOpen(true)}
 							className="min-h-13 flex-row flex-wrap items-center justify-between gap-x-3 py-3.5"
 						>
-							<Text>When</Text>
+							<Text>{t`When`}</Text>
 							<Text variant="label">{timeText}</Text>
 						</Touchable>
 					</SeparatedList>

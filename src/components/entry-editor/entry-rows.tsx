@@ -1,8 +1,10 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Section } from '@/components/layout/section';
 import { Button } from '@/components/ui/button';
+import { describeEntryCount } from '@/components/ui/common-text';
 import { ListGroup } from '@/components/ui/list-group';
 import type { EditorForm } from '@/hooks/entry-editor/use-entry-form';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -15,6 +17,7 @@ interface EntryRowsProps {
 
 /** The entries of a note that makes several. One at a time expands to its form. */
 export function EntryRows({ form }: EntryRowsProps): ReactNode {
+	const { t } = useLingui();
 	const { entryForms, resolvedDraft } = form;
 	const formatter = useFormatter();
 	const [expandedIndex, setExpandedIndex] = useState<number>();
@@ -28,8 +31,8 @@ export function EntryRows({ form }: EntryRowsProps): ReactNode {
 	return (
 		<View className="gap-1 pt-1">
 			<Section
-				title={formatter.formatCount(entryForms.length, 'entry', 'entries')}
-				footnote={form.draft.photoFileName && 'The photo goes with the first entry.'}
+				title={describeEntryCount(formatter, entryForms.length)}
+				footnote={form.draft.photoFileName && t`The photo goes with the first entry.`}
 			>
 				<ListGroup>
 					{entryForms.map((entryForm, index) => (
@@ -49,7 +52,7 @@ export function EntryRows({ form }: EntryRowsProps): ReactNode {
 			<Button
 				isCompact
 				variant="ghost"
-				label="Keep as one entry"
+				label={t`Keep as one entry`}
 				onPress={() => form.updateDraft((draft) => ({ ...draft, isSingleEntry: true }))}
 			/>
 		</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { ReadingCard } from '@/components/entry/reading-card';
@@ -15,25 +16,26 @@ interface ExampleResultSheetProps extends SheetControlProps {
 
 /** Shows the example as the card that it would be in the Feed. */
 export function ExampleResultSheet({ form, ...sheetProps }: ExampleResultSheetProps): ReactNode {
+	const { t } = useLingui();
 	const adapters = useAdapters();
 	return (
 		<Sheet
 			{...sheetProps}
-			title="That’s an entry"
-			description="Real ones go to your Feed, ready to chart, search and compare. This one isn’t saved."
+			title={t`That’s an entry`}
+			description={t`Real ones go to your Feed, ready to chart, search and compare. This one isn’t saved.`}
 		>
 			{form.entryForms.map(({ draft, resolvedDraft }, index) => (
 				<ReadingCard
 					key={index}
 					topic={form.topic}
 					values={resolvedDraft.values}
-					caption={{ text: 'Example' }}
+					caption={{ text: t`Example` }}
 					note={getEntryText(draft, resolvedDraft)}
 					photoUri={draft.photoFileName && getPhotoUri(adapters, draft.photoFileName)}
 					className="border border-border"
 				/>
 			))}
-			<Button label="Close the example" onPress={navigateBack} />
+			<Button label={t`Close the example`} onPress={navigateBack} />
 		</Sheet>
 	);
 }

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -28,21 +30,22 @@ export interface FieldControlProps {
 }
 
 const BOOLEAN_OPTIONS = [
-	{ label: 'Yes', value: true },
-	{ label: 'No', value: false },
+	{ label: msg`Yes`, value: true, inputText: 'yes' },
+	{ label: msg`No`, value: false, inputText: 'no' },
 ];
 
 /** Pressing the selected answer clears it, since an unanswered field differs from "No". */
 export function BooleanControl({ state, onChangeText }: FieldControlProps): ReactNode {
+	const { t } = useLingui();
 	return (
 		<View role="radiogroup" aria-label={state.field.name} className="flex-row gap-2 py-1">
-			{BOOLEAN_OPTIONS.map(({ label, value }) => (
+			{BOOLEAN_OPTIONS.map(({ label, value, inputText }) => (
 				<Pill
-					key={label}
-					label={label}
-					accessibilityLabel={`${state.field.name}: ${label}`}
+					key={inputText}
+					label={t(label)}
+					accessibilityLabel={`${state.field.name}: ${t(label)}`}
 					isSelected={state.value === value}
-					onPress={() => onChangeText(state.value === value ? '' : label)}
+					onPress={() => onChangeText(state.value === value ? '' : inputText)}
 				/>
 			))}
 		</View>
@@ -50,7 +53,9 @@ export function BooleanControl({ state, onChangeText }: FieldControlProps): Reac
 }
 
 export function DateControl({ state, onChangeText }: FieldControlProps): ReactNode {
+	const { t } = useLingui();
 	const { field, value } = state;
+	const fieldName = field.name;
 	const { clock } = useAdapters();
 
 	function setDate(date: Date | number): void {
@@ -61,8 +66,8 @@ export function DateControl({ state, onChangeText }: FieldControlProps): ReactNo
 		return (
 			<Pill
 				icon={CalendarPlus}
-				label="Add date"
-				accessibilityLabel={`${field.name}: Add date`}
+				label={t`Add date`}
+				accessibilityLabel={t`${fieldName}: Add date`}
 				onPress={() => setDate(clock.getTime())}
 			/>
 		);
@@ -71,13 +76,13 @@ export function DateControl({ state, onChangeText }: FieldControlProps): ReactNo
 		<View className="-mr-3 flex-row items-center py-1">
 			<DateTimeControl
 				mode="date"
-				accessibilityLabel={field.name}
+				accessibilityLabel={fieldName}
 				timestamp={parseISO(value).getTime()}
 				onChange={setDate}
 			/>
 			<IconButton
 				icon={X}
-				accessibilityLabel={`Clear ${field.name}`}
+				accessibilityLabel={t`Clear ${fieldName}`}
 				onPress={() => onChangeText('')}
 			/>
 		</View>

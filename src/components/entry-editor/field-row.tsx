@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -10,6 +12,7 @@ import type { FieldState } from '@/domain/entry-editor/resolve-draft';
 import { findValueError } from '@/domain/entry-editor/validate-draft';
 import { createSameNameFilter } from '@/domain/fields/entry-name';
 import { type ControlKind, getControlKind, listScaleValues } from '@/domain/fields/field-behavior';
+import type { Formatter } from '@/domain/format/formatter';
 import { formatFieldInput } from '@/domain/parser/field-input';
 import type { EntryForm } from '@/hooks/entry-editor/use-entry-form';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -45,6 +48,7 @@ interface FieldRowProps {
 
 /** Hints at the field's saved value or, for a new entry, its last one in an entry of the same name. */
 function getLastValueHint(
+	{ translate }: Formatter,
 	{ topic, draft, resolvedDraft, history, savedEntry }: EntryForm,
 	field: FieldDef,
 ): string | undefined {
@@ -52,9 +56,20 @@ function getLastValueHint(
 	const lastEntry =
 		savedEntry ?? history.find((entry) => field.id in entry.values && hasSameName(entry));
 	const lastValue = lastEntry?.values[field.id];
-	const hint = lastValue === undefined ? '' : formatFieldInput(field, lastValue, draft.locale);
-	if (hint === '' || hint.length > MAX_HINT_LENGTH) return undefined;
-	return savedEntry ? `Was ${hint}` : `Last ${hint}`;
+	const valueText =
+		lastValue === undefined ? '' : formatFieldInput(field, lastValue, draft.locale);
+	if (valueText === '' || valueText.length > MAX_HINT_LENGTH) return undefined;
+	return translate(
+		savedEntry
+			? msg({
+					message: `Was ${valueText}`,
+					comment: 'Short hint: the value before this edit',
+				})
+			: msg({
+					message: `Last ${valueText}`,
+					comment: 'Short hint: the previous entry’s value',
+				}),
+	);
 }
 
 /** A value between or outside the steps of a scale, such as 8.5 from the note, needs an input. */
@@ -69,6 +84,7 @@ function selectControlKind(
 
 /** A field's label and input, with its error or the source of its value. */
 export function FieldRow({ form, state }: FieldRowProps): ReactNode {
+	const { t } = useLingui();
 	const { resolvedDraft, activeInput, history } = form;
 	const { field, inputText } = state;
 	const formatter = useFormatter();
@@ -83,7 +99,7 @@ export function FieldRow({ form, state }: FieldRowProps): ReactNode {
 		: describeValueSource(formatter, state);
 	const hasSuggestions =
 		controlKind === 'text' && (isActive || (field.isEntryName === true && inputText === ''));
-	const lastValueHint = getLastValueHint(form, field);
+	const lastValueHint = getLastValueHint(formatter, form, field);
 	const lowerReading = form.lowerReadings.find((reading) => reading.field.id === field.id);
 
 	function changeText(text: string): void {
@@ -100,7 +116,10 @@ export function FieldRow({ form, state }: FieldRowProps): ReactNode {
 					{field.name}
 					{hasUnitInLabel(field, isStacked) && <Text tone="muted"> ({field.unit})</Text>}
 					{field.required && inputText === '' && !error && (
-						<Text tone="muted"> · required</Text>
+						<Text tone="muted">
+							{' '}
+							· {t({ message: 'required', comment: 'Follows the name of a field' })}
+						</Text>
 					)}
 					{controlKind === 'scale' && inputText === '' && lastValueHint !== undefined && (
 						<Text tone="muted"> · {lastValueHint}</Text>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import ScanText from 'lucide-react-native/icons/scan-text';
@@ -25,6 +26,7 @@ interface ImageSectionProps {
 
 /** The entry's photo and "Read from screenshot". */
 export function ImageSection({ form, actions }: ImageSectionProps): ReactNode {
+	const { t } = useLingui();
 	const { photoFileName } = form.draft;
 	const adapters = useAdapters();
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -49,14 +51,14 @@ export function ImageSection({ form, actions }: ImageSectionProps): ReactNode {
 			<PillRow>
 				<Pill
 					icon={Camera}
-					label="Photo"
+					label={t`Photo`}
 					isDisabled={actions.isPending}
 					onPress={() => setIsMenuOpen(true)}
 				/>
 				{form.resolvedDraft.fieldStates.length > 0 && (
 					<Pill
 						icon={ScanText}
-						label="Read from screenshot"
+						label={t`Read from screenshot`}
 						isDisabled={actions.isPending}
 						onPress={pickScreenshot}
 					/>
@@ -69,17 +71,17 @@ export function ImageSection({ form, actions }: ImageSectionProps): ReactNode {
 					<IconButton
 						icon={X}
 						variant="overPhoto"
-						accessibilityLabel="Remove photo"
+						accessibilityLabel={t`Remove photo`}
 						onPress={removePhoto}
 					/>
 				</Card>
 			)}
 			<MenuSheet
-				title={photoFileName ? 'Replace the photo' : 'Add a photo'}
-				description="Its location and other hidden details are removed."
+				title={photoFileName ? t`Replace the photo` : t`Add a photo`}
+				description={t`Its location and other hidden details are removed.`}
 				items={[
-					{ title: 'Take a photo', icon: Camera, onPress: () => setIsCameraOpen(true) },
-					{ title: 'Choose a photo', icon: Images, onPress: actions.pickPhoto },
+					{ title: t`Take a photo`, icon: Camera, onPress: () => setIsCameraOpen(true) },
+					{ title: t`Choose a photo`, icon: Images, onPress: actions.pickPhoto },
 				]}
 				isOpen={isMenuOpen}
 				onClose={() => setIsMenuOpen(false)}

@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Lock from 'lucide-react-native/icons/lock';
 import ScanText from 'lucide-react-native/icons/scan-text';
@@ -27,21 +29,30 @@ function describeReading(
 	const isOverridden = fieldIds.some(
 		(id) => firstForm?.resolvedDraft.values[id] !== readValues[id],
 	);
+	const valueCount = fieldIds.length;
+	const count = formatter.formatNumber(valueCount);
 	return {
 		icon: ScanText,
-		title: `Found ${formatter.formatCount(fieldIds.length, 'value', 'values')}`,
+		title: formatter.translate(
+			msg`${plural(valueCount, { one: `Found ${count} value`, other: `Found ${count} values` })}`,
+		),
 		description: isOverridden
-			? 'Check them below. What your note says, and what you typed, stays as it is.'
-			: 'Check them below. The image isn’t kept unless you attach it.',
+			? formatter.translate(
+					msg`Check them below. What your note says, and what you typed, stays as it is.`,
+				)
+			: formatter.translate(
+					msg`Check them below. The image isn’t kept unless you attach it.`,
+				),
 	};
 }
 
 /** The progress or outcome of reading a screenshot or attaching a photo. */
 export function ImageStatus({ form, actions }: ImageStatusProps): ReactNode {
+	const { t } = useLingui();
 	const { state } = actions;
 	const { system } = useAdapters();
 	const formatter = useFormatter();
-	const retryAction = { label: 'Try another image', onPress: actions.pickScreenshot };
+	const retryAction = { label: t`Try another image`, onPress: actions.pickScreenshot };
 
 	function renderOutcome(cardProps: StatusCardProps): ReactNode {
 		return <StatusCard {...cardProps} onDismiss={actions.resetState} />;
@@ -51,49 +62,49 @@ export function ImageStatus({ form, actions }: ImageStatusProps): ReactNode {
 		case 'idle':
 			return null;
 		case 'attaching':
-			return <StatusCard title="Adding the photo…" />;
+			return <StatusCard title={t`Adding the photo…`} />;
 		case 'reading':
 			return (
 				<StatusCard
-					title="Reading the screenshot…"
-					description="It stays on this phone."
-					action={{ label: 'Cancel', onPress: actions.resetState }}
+					title={t`Reading the screenshot…`}
+					description={t`It stays on this phone.`}
+					action={{ label: t`Cancel`, onPress: actions.resetState }}
 				/>
 			);
 		case 'read':
 			return renderOutcome({
 				...describeReading(formatter, form, state.values),
 				action: {
-					label: form.draft.photoFileName ? 'Replace the photo' : 'Attach as photo',
+					label: form.draft.photoFileName ? t`Replace the photo` : t`Attach as photo`,
 					onPress: () => actions.attachPhoto(state.imageUri),
 				},
 			});
 		case 'nothing-found':
 			return renderOutcome({
 				icon: SearchX,
-				title: 'No values found',
-				description: 'Nothing in that image matches this topic’s fields.',
+				title: t`No values found`,
+				description: t`Nothing in that image matches this topic’s fields.`,
 				action: retryAction,
 			});
 		case 'unreadable':
 			return renderOutcome({
 				icon: ImageOff,
-				title: 'Couldn’t read that image',
-				description: 'It may be damaged, or in a format that Tare can’t open.',
+				title: t`Couldn’t read that image`,
+				description: t`It may be damaged, or in a format that Tare can’t open.`,
 				action: retryAction,
 			});
 		case 'attach-failed':
 			return renderOutcome({
 				icon: ImageOff,
-				title: 'Couldn’t add that photo',
-				description: 'Try again, or try another photo.',
+				title: t`Couldn’t add that photo`,
+				description: t`Try again, or try another photo.`,
 			});
 		case 'permission-denied':
 			return renderOutcome({
 				icon: Lock,
-				title: 'Photo access is off',
-				description: 'In your phone’s settings, allow Tare to use your photos.',
-				action: { label: 'Open Settings', onPress: () => void system.openSettings() },
+				title: t`Photo access is off`,
+				description: t`In your phone’s settings, allow Tare to use your photos.`,
+				action: { label: t`Open Settings`, onPress: () => void system.openSettings() },
 			});
 	}
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -52,7 +53,8 @@ export function JournalEntryEditor({
 	title,
 	createDraft,
 }: JournalEntryEditorProps): ReactNode {
-	const { haptics } = useAdapters();
+	const { t } = useLingui();
+	const { errorLog, haptics } = useAdapters();
 	const formatter = useFormatter();
 	const fireAlerts = useEntryAlerts();
 	const showNewEntries = useShowNewEntries(topic);
@@ -67,8 +69,8 @@ export function JournalEntryEditor({
 	const readingSheet = useSheetItem<readonly LowerReading[]>();
 	const allowExit = useDiscardGuard({
 		hasUnsavedChanges: hasDraftChanged(draft, initialDraft),
-		title: draft.isNew && !isRestored ? 'Discard this entry?' : 'Discard your changes?',
-		onDiscard: () => void Promise.allSettled([session.discardChanges()]),
+		title: draft.isNew && !isRestored ? t`Discard this entry?` : t`Discard your changes?`,
+		onDiscard: () => void session.discardChanges().catch(errorLog.logError),
 	});
 
 	const saveAction = useAsyncAction(
@@ -81,7 +83,7 @@ export function JournalEntryEditor({
 			if (savedEntry) navigateBack();
 			else showNewEntries(results.map(({ entry }) => entry.id));
 		},
-		form.entryForms.length > 1 ? 'Couldn’t save the entries' : 'Couldn’t save the entry',
+		form.entryForms.length > 1 ? t`Couldn’t save the entries` : t`Couldn’t save the entry`,
 	);
 
 	function submitEntries(): void {
@@ -111,7 +113,7 @@ export function JournalEntryEditor({
 				audience.partnerGrants.length > 0 && <PartnerNotice audience={audience} />
 			}
 			submitLabel={
-				draft.isNew ? getSaveLabel(formatter, form.entryForms.length) : 'Save changes'
+				draft.isNew ? getSaveLabel(formatter, form.entryForms.length) : t`Save changes`
 			}
 			isSubmitDisabled={audience.hasUnseenPartners}
 			isSubmitting={saveAction.isPending || isSaved}

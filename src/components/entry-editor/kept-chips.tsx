@@ -1,9 +1,10 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Eraser from 'lucide-react-native/icons/eraser';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
 
-import { MenuSheet } from '@/components/ui/menu-sheet';
+import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import type { SheetControlProps } from '@/components/ui/sheet';
 import { setInputText } from '@/domain/entry-editor/edit-draft';
 import { listOtherValues } from '@/domain/entry-editor/field-history';
@@ -30,28 +31,35 @@ interface KeptChipsProps {
 type KeptValueSheetProps = KeptChipsProps & KeptValue & SheetControlProps;
 
 function KeptValueSheet({ form, field, value, ...sheetProps }: KeptValueSheetProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 
 	function changeText(text: string): void {
 		form.updateDraft((draft) => setInputText(draft, form.resolvedDraft, field, text));
 	}
 
-	const replaceItems = listOtherValues(form.history, field, value).map((otherValue) => ({
-		title: `Use ${formatValueText(formatter, field, otherValue)}`,
-		icon: ArrowRight,
-		onPress: () => changeText(formatFieldInput(field, otherValue, form.draft.locale)),
-	}));
+	function createReplaceItem(otherValue: FieldValue): MenuItem {
+		const valueText = formatValueText(formatter, field, otherValue);
+		return {
+			title: t`Use ${valueText}`,
+			icon: ArrowRight,
+			onPress: () => changeText(formatFieldInput(field, otherValue, form.draft.locale)),
+		};
+	}
+
+	const replaceItems = listOtherValues(form.history, field, value).map(createReplaceItem);
 	const removeItem = {
-		title: 'Remove value',
+		title: t`Remove value`,
 		icon: Eraser,
 		isDestructive: true,
 		onPress: () => changeText(''),
 	};
+	const fieldName = field.name;
 	return (
 		<MenuSheet
 			{...sheetProps}
 			title={formatValueText(formatter, field, value)}
-			description={`${field.name} is kept from last time. For a new value, write it in your note.`}
+			description={t`${fieldName} is kept from last time. For a new value, write it in your note.`}
 			items={[...replaceItems, removeItem]}
 		/>
 	);
@@ -59,6 +67,7 @@ function KeptValueSheet({ form, field, value, ...sheetProps }: KeptValueSheetPro
 
 /** One chip per value that is kept from an earlier entry. Pressing a chip replaces or removes it. */
 export function KeptChips({ form }: KeptChipsProps): ReactNode {
+	const { t } = useLingui();
 	const { fieldStates } = form.resolvedDraft;
 	const formatter = useFormatter();
 	const { item: selectedValue, openSheet, sheetProps } = useSheetItem<KeptValue>();
@@ -74,6 +83,7 @@ export function KeptChips({ form }: KeptChipsProps): ReactNode {
 
 	function renderChip({ field, value }: KeptValue): ReactNode {
 		const valueText = formatValueText(formatter, field, value);
+		const fieldName = field.name;
 		return (
 			<ValueChip
 				key={field.id}
@@ -82,8 +92,8 @@ export function KeptChips({ form }: KeptChipsProps): ReactNode {
 				icon={History}
 				label={needsLabel(field) ? field.name : undefined}
 				valueText={valueText}
-				accessibilityLabel={`${field.name} ${valueText}, kept from last time`}
-				accessibilityHint="Replaces or removes this value"
+				accessibilityLabel={t`${fieldName} ${valueText}, kept from last time`}
+				accessibilityHint={t`Replaces or removes this value`}
 				onPress={() => openSheet({ field, value })}
 			/>
 		);

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -16,7 +18,10 @@ function describeLowerReading(formatter: Formatter, reading: LowerReading): stri
 	const { field } = reading;
 	const valueText = formatValueText(formatter, field, reading.value);
 	const earlierText = formatValueText(formatter, field, reading.earlierValue);
-	return `${field.name} is ${valueText}, which is lower than the earlier ${earlierText}.`;
+	const fieldName = field.name;
+	return formatter.translate(
+		msg`${fieldName} is ${valueText}, which is lower than the earlier ${earlierText}.`,
+	);
 }
 
 interface ReplacedMeterRowProps {
@@ -26,16 +31,20 @@ interface ReplacedMeterRowProps {
 
 /** Marks a lower reading as a new meter's first, or removes the mark. */
 export function ReplacedMeterRow({ form, reading }: ReplacedMeterRowProps): ReactNode {
+	const { t } = useLingui();
 	const { field, earlierValue } = reading;
 	const earlierText = formatValueText(useFormatter(), field, earlierValue);
 	const isReplaced = form.draft.replacedMeterIds?.includes(field.id) ?? false;
 	return (
 		<SwitchRow
-			title="The meter was replaced"
+			title={t`The meter was replaced`}
 			description={
 				isReplaced
-					? 'Use counts from this reading on.'
-					: `Otherwise this reading is left out, since it is lower than ${earlierText}.`
+					? t({
+							message: 'Use counts from this reading on.',
+							comment: '“Use” is a noun: consumption',
+						})
+					: t`Otherwise this reading is left out, since it is lower than ${earlierText}.`
 			}
 			isOn={isReplaced}
 			onChange={(isOn) => form.updateDraft((draft) => setMeterReplaced(draft, field, isOn))}
@@ -54,24 +63,29 @@ export function LowerReadingSheet({
 	onAnswer,
 	...sheetProps
 }: LowerReadingSheetProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	return (
-		<Sheet title="Was the meter replaced?" {...sheetProps}>
+		<Sheet title={t`Was the meter replaced?`} {...sheetProps}>
 			{readings.map((reading, index) => (
 				<Text key={index}>{describeLowerReading(formatter, reading)}</Text>
 			))}
-			<Text variant="small" tone="muted">
-				With a new meter, use counts from this reading on. Otherwise the reading is saved,
-				but left out of your totals.
-			</Text>
+			<Text
+				variant="small"
+				tone="muted"
+			>{t`With a new meter, use counts from this reading on. Otherwise the reading is saved, but left out of your totals.`}</Text>
 			<SheetFooter>
-				<Button label="Yes, it was replaced" onPress={() => onAnswer(true)} />
+				<Button label={t`Yes, it was replaced`} onPress={() => onAnswer(true)} />
 				<Button
 					variant="secondary"
-					label="No, save it anyway"
+					label={t`No, save it anyway`}
 					onPress={() => onAnswer(false)}
 				/>
-				<Button variant="ghost" label="Correct the reading" onPress={sheetProps.onClose} />
+				<Button
+					variant="ghost"
+					label={t`Correct the reading`}
+					onPress={sheetProps.onClose}
+				/>
 			</SheetFooter>
 		</Sheet>
 	);

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { isSameMinute } from 'date-fns/isSameMinute';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
@@ -24,6 +25,7 @@ interface FormProps {
 
 /** Shows the time that dates the entry from its note, or offers one that does not. */
 export function TimeChip({ form }: FormProps): ReactNode {
+	const { t } = useLingui();
 	const { timeSuggestion, measuredAt, isTimeFromNote } = form.resolvedDraft;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
@@ -38,8 +40,8 @@ export function TimeChip({ form }: FormProps): ReactNode {
 				icon={Clock}
 				trailingIcon={X}
 				valueText={timeText}
-				accessibilityLabel={`Time from your note: ${timeText}`}
-				accessibilityHint="Uses the current time instead"
+				accessibilityLabel={t`Time from your note: ${timeText}`}
+				accessibilityHint={t`Uses the current time instead`}
 				onPress={() => form.updateDraft((draft) => setTime(draft, undefined))}
 			/>
 		);
@@ -48,7 +50,7 @@ export function TimeChip({ form }: FormProps): ReactNode {
 	return (
 		<Pill
 			icon={Clock}
-			label={`Set time: ${timeText}`}
+			label={t`Set time: ${timeText}`}
 			onPress={() => form.updateDraft((draft) => setTime(draft, timeSuggestion.timestamp))}
 		/>
 	);
@@ -56,11 +58,12 @@ export function TimeChip({ form }: FormProps): ReactNode {
 
 /** One chip per value in the note. Pressing a chip moves or removes its value. */
 export function MatchChips({ form }: FormProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { item: selectedMatch, openSheet, sheetProps } = useSheetItem<NoteMatch>();
 
 	function renderChip(match: NoteMatch): ReactNode {
-		const { id, name } = match.field;
+		const { id, name: fieldName } = match.field;
 		const valueText = describeMatchValue(formatter, match);
 		const isApplied = isMatchApplied(form.resolvedDraft, match);
 		const appliedVariant = findValueError(form.visibleErrors, id) ? 'invalid' : 'note';
@@ -69,12 +72,12 @@ export function MatchChips({ form }: FormProps): ReactNode {
 				key={`${match.start}:${id}`}
 				variant={isApplied ? appliedVariant : 'unused'}
 				color={form.topic.color}
-				label={name}
+				label={fieldName}
 				valueText={valueText}
 				accessibilityLabel={
-					isApplied ? `${name} ${valueText}` : `${name} ${valueText}, not used`
+					isApplied ? `${fieldName} ${valueText}` : t`${fieldName} ${valueText}, not used`
 				}
-				accessibilityHint="Moves or removes this value"
+				accessibilityHint={t`Moves or removes this value`}
 				onPress={() => openSheet(match)}
 			/>
 		);

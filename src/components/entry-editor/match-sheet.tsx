@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -22,42 +25,47 @@ interface MatchSheetProps extends SheetControlProps {
 	readonly match: NoteMatch;
 }
 
-function getMoveTitle(match: NoteMatch, { target, isSwap }: MoveOption): string {
-	const { id, name } = target.field;
-	if (id === match.field.id) return `Use for ${name}`;
-	return isSwap ? `Swap with ${name}` : `Move to ${name}`;
+function getMoveTitle(match: NoteMatch, { target, isSwap }: MoveOption): MessageDescriptor {
+	const { id, name: fieldName } = target.field;
+	if (id === match.field.id) return msg`Use for ${fieldName}`;
+	return isSwap ? msg`Swap with ${fieldName}` : msg`Move to ${fieldName}`;
 }
 
 export function MatchSheet({ form, match, ...sheetProps }: MatchSheetProps): ReactNode {
+	const { t } = useLingui();
 	const { draft, resolvedDraft } = form;
 	const formatter = useFormatter();
 
 	function createMoveItem(option: MoveOption): MenuItem {
 		const { field, value } = option.target;
+		const valueText =
+			value === undefined ? undefined : formatValueText(formatter, field, value);
 		return {
-			title: getMoveTitle(match, option),
+			title: t(getMoveTitle(match, option)),
 			description:
-				value === undefined ? undefined : `Now ${formatValueText(formatter, field, value)}`,
+				valueText &&
+				t({ message: `Now ${valueText}`, comment: 'The current value of a field' }),
 			icon: option.isSwap ? ArrowLeftRight : ArrowRight,
 			onPress: () => form.updateDraft((current) => moveMatch(current, match, option)),
 		};
 	}
 
 	const removeItem = {
-		title: 'Remove value',
-		description: 'The words stay in your note.',
+		title: t`Remove value`,
+		description: t`The words stay in your note.`,
 		icon: Eraser,
 		isDestructive: true,
 		onPress: () => form.updateDraft((current) => removeMatch(current, match)),
 	};
+	const fieldName = match.field.name;
 	return (
 		<MenuSheet
 			{...sheetProps}
 			title={match.text}
 			description={
 				isMatchApplied(resolvedDraft, match)
-					? `Read as ${match.field.name}.`
-					: `Not used, because you gave ${match.field.name} another value.`
+					? t`Read as ${fieldName}.`
+					: t`Not used, because you gave ${fieldName} another value.`
 			}
 			items={[
 				...listMoveOptions(draft, resolvedDraft, match).map(createMoveItem),

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -30,6 +31,7 @@ export function NewEntryEditor({
 	sourceEntry,
 	initialNote,
 }: NewEntryEditorProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const session = useDraftSession(() =>
 		sourceEntry || initialNote
@@ -41,7 +43,7 @@ export function NewEntryEditor({
 	const [choiceCount, setChoiceCount] = useState(0);
 	const topicId = useStore(session.store, ({ draft }) => draft.topicId);
 	const topic = useJournal(({ topics }) => topics.get(topicId));
-	if (!topic) return <NotFoundScreen title="Topic not found" />;
+	if (!topic) return <NotFoundScreen title={t`Topic not found`} />;
 
 	function chooseTopic(chosenTopic: Topic): void {
 		detection.stopDetection();

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { type TextInput as NativeTextInput, Text as NativeText, View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -74,6 +75,7 @@ interface NoteInputProps extends NoteHighlightsProps {
 }
 
 export function NoteInput({ ref, form, question, placeholder }: NoteInputProps): ReactNode {
+	const { t } = useLingui();
 	const { session, draft, setActiveInput } = form;
 	const inputRef = useRef<NativeTextInput>(null);
 	const selectionRef = useRef<TextRange>(undefined);
@@ -105,7 +107,7 @@ export function NoteInput({ ref, form, question, placeholder }: NoteInputProps):
 			<NoteHighlights form={form} question={question} />
 			<TextInput
 				ref={inputRef}
-				aria-label="Note"
+				aria-label={t`Note`}
 				placeholder={placeholder}
 				value={draft.note}
 				selection={forcedSelection}

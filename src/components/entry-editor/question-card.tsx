@@ -1,3 +1,4 @@
+import { Trans, useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,21 +17,22 @@ import { describeMatchValue } from './editor-messages';
 
 /** Asks which field a text in the note belongs to. Saving needs no answer. */
 export function QuestionCard({ question, form }: OpenQuestion): ReactNode {
-	const { text, options } = question;
+	const { t } = useLingui();
+	const { text: valueText, options } = question;
 	const formatter = useFormatter();
-	useAnnouncement(`What is ${text}?`);
+	useAnnouncement(t`What is ${valueText}?`);
 
 	function renderOption(option: NoteMatch): ReactNode {
 		const { field } = option;
 		const isFieldRepeated = options.some((other) => other !== option && other.field === field);
-		const label = isFieldRepeated
+		const fieldLabel = isFieldRepeated
 			? `${field.name} ${describeMatchValue(formatter, option)}`
 			: field.name;
 		return (
 			<Pill
-				key={label}
-				label={label}
-				accessibilityLabel={`${text} is ${label}`}
+				key={fieldLabel}
+				label={fieldLabel}
+				accessibilityLabel={t`${valueText} is ${fieldLabel}`}
 				onPress={() => form.updateDraft((draft) => answerQuestion(draft, option))}
 			/>
 		);
@@ -40,11 +42,13 @@ export function QuestionCard({ question, form }: OpenQuestion): ReactNode {
 		<Card className="my-1 flex-row items-start py-1 pl-4">
 			<View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
 				<Text variant="small" className="max-w-full py-3">
-					What is{' '}
-					<Text variant="smallLabel" className="font-semibold">
-						{text}
-					</Text>
-					?
+					<Trans>
+						What is{' '}
+						<Text variant="smallLabel" className="font-semibold">
+							{valueText}
+						</Text>
+						?
+					</Trans>
 				</Text>
 				<View className="max-w-full flex-row flex-wrap gap-x-2">
 					{options.map(renderOption)}
@@ -52,7 +56,7 @@ export function QuestionCard({ question, form }: OpenQuestion): ReactNode {
 			</View>
 			<IconButton
 				icon={X}
-				accessibilityLabel="Skip this question"
+				accessibilityLabel={t`Skip this question`}
 				onPress={() => form.updateDraft((draft) => dismissQuestion(draft, question))}
 			/>
 		</Card>

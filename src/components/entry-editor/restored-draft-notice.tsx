@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactNode } from 'react';
 
@@ -16,31 +17,29 @@ interface RestoredDraftNoticeProps {
 }
 
 export function RestoredDraftNotice({ session, createDraft }: RestoredDraftNoticeProps): ReactNode {
+	const { t } = useLingui();
 	const showDialog = useShowDialog();
-	const discardAction = useAsyncAction(async () => {
-		const isConfirmed = await showDialog({
-			title: 'Discard this draft?',
-			description: 'You can’t get it back.',
-			confirmLabel: 'Discard',
-			isDestructive: true,
-		});
-		if (!isConfirmed) return;
-		await session.discardDraft();
-		session.replaceDraft(createDraft());
-	}, 'Couldn’t discard the draft');
+	const discardAction = useAsyncAction(
+		async () => {
+			const isConfirmed = await showDialog({
+				title: t`Discard this draft?`,
+				description: t`You can’t get it back.`,
+				confirmLabel: t`Discard`,
+				isDestructive: true,
+			});
+			if (!isConfirmed) return;
+			await session.discardDraft();
+			session.replaceDraft(createDraft());
+		},
+		t`Couldn’t discard the draft`,
+	);
 
 	return (
 		<ListGroup>
 			<ListRow
 				icon={FileClock}
-				title="Draft restored"
-				trailing={
-					<Pill
-						label="Start over"
-
-						onPress={discardAction.run}
-					/>
-				}
+				title={t`Draft restored`}
+				trailing={<Pill label={t`Start over`} onPress={discardAction.run} />}
 			/>
 		</ListGroup>
 	);

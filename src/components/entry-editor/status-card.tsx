@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -29,6 +30,7 @@ export function StatusCard({
 	action,
 	onDismiss,
 }: StatusCardProps): ReactNode {
+	const { t } = useLingui();
 	const bodyClassName = cn('pr-3 pb-2', !useHasLargeText() && 'pl-8');
 	useAnnouncement(title);
 	return (
@@ -43,7 +45,7 @@ export function StatusCard({
 					{title}
 				</Text>
 				{onDismiss && (
-					<IconButton icon={X} accessibilityLabel="Dismiss" onPress={onDismiss} />
+					<IconButton icon={X} accessibilityLabel={t`Dismiss`} onPress={onDismiss} />
 				)}
 			</View>
 			{description !== undefined && (

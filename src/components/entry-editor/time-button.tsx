@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
 
@@ -29,6 +30,7 @@ function findFutureError({ visibleErrors }: DraftForm): DraftError | undefined {
 }
 
 export function TimeSheet({ form, ...sheetProps }: TimeButtonProps & SheetControlProps): ReactNode {
+	const { t } = useLingui();
 	const { measuredAt } = form.resolvedDraft;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
@@ -40,12 +42,17 @@ export function TimeSheet({ form, ...sheetProps }: TimeButtonProps & SheetContro
 	}
 
 	return (
-		<Sheet title="When was it?" {...sheetProps}>
+		<Sheet title={t`When was it?`} {...sheetProps}>
 			<SeparatedList>
-				<DateTimeRow mode="date" title="Date" timestamp={timestamp} onChange={changeTime} />
+				<DateTimeRow
+					mode="date"
+					title={t`Date`}
+					timestamp={timestamp}
+					onChange={changeTime}
+				/>
 				<DateTimeRow
 					mode="time"
-					title="Time of day"
+					title={t`Time of day`}
 					timestamp={timestamp}
 					onChange={changeTime}
 				/>
@@ -55,11 +62,11 @@ export function TimeSheet({ form, ...sheetProps }: TimeButtonProps & SheetContro
 					{describeDraftError(formatter, futureError)}
 				</Notice>
 			)}
-			<Button label="Done" onPress={sheetProps.onClose} />
+			<Button label={t`Done`} onPress={sheetProps.onClose} />
 			{form.draft.isNew && measuredAt !== undefined && (
 				<Button
 					variant="ghost"
-					label="Use the current time"
+					label={t`Use the current time`}
 					onPress={() => changeTime(undefined)}
 				/>
 			)}
@@ -69,21 +76,22 @@ export function TimeSheet({ form, ...sheetProps }: TimeButtonProps & SheetContro
 
 /** Shows the entry's date and time, and opens a sheet that changes them. */
 export function TimeButton({ form }: TimeButtonProps): ReactNode {
+	const { t } = useLingui();
 	const { measuredAt } = form.resolvedDraft;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const [isOpen, setIsOpen] = useState(false);
 	const isNow = measuredAt === undefined;
-	const label = isNow ? 'Now' : formatDayAndTime(formatter, measuredAt, currentTime);
+	const timeText = isNow ? t`Now` : formatDayAndTime(formatter, measuredAt, currentTime);
 	const validTone = isNow ? 'muted' : 'foreground';
 	const buttonText = isNow
-		? label
+		? timeText
 		: `${formatter.formatRelativeDay(measuredAt, currentTime)}\n${formatter.formatTime(measuredAt)}`;
 
 	return (
 		<>
 			<Touchable
-				aria-label={`Measured: ${label}`}
+				aria-label={t`Measured: ${timeText}`}
 				onPress={() => setIsOpen(true)}
 				className="min-h-11 max-w-28 min-w-11 justify-center pr-3"
 			>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -22,9 +23,11 @@ interface TopicSwitcherProps {
 }
 
 export function TopicSwitcher({ topic, isFromNote, onSelect }: TopicSwitcherProps): ReactNode {
+	const { t } = useLingui();
 	const topics = useActiveTopics();
 	const [isOpen, setIsOpen] = useState(false);
-	const label = isFromNote ? `Topic: ${topic.name}, from your note` : `Topic: ${topic.name}`;
+	const topicName = topic.name;
+	const label = isFromNote ? t`Topic: ${topicName}, from your note` : t`Topic: ${topicName}`;
 	useAnnouncement(isFromNote ? label : undefined);
 
 	return (
@@ -48,7 +51,10 @@ export function TopicSwitcher({ topic, isFromNote, onSelect }: TopicSwitcherProp
 								maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
 								className="max-w-full"
 							>
-								from your note
+								{t({
+									message: 'from your note',
+									comment: 'Follows the name of the topic that Tare detected',
+								})}
 							</Text>
 						)}
 					</View>
@@ -56,7 +62,7 @@ export function TopicSwitcher({ topic, isFromNote, onSelect }: TopicSwitcherProp
 				</View>
 			</Touchable>
 			<TopicSheet
-				title="Topic"
+				title={t`Topic`}
 				topics={topics}
 				selectedTopicId={topic.id}
 				onSelect={onSelect}

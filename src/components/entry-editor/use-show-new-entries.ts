@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { navigateBack } from '@/components/layout/navigate-back';
@@ -12,6 +14,7 @@ import { updateTopicView } from '@/services/topic/topic-view-service';
  * to the previous screen, with a banner that leads to the topic's entries.
  */
 export function useShowNewEntries(topic: Topic): (entryIds: readonly string[]) => void {
+	const { t } = useLingui();
 	// Entry detail previews the first saved entry as a post to this community.
 	const { postTo } = useLocalSearchParams<{ postTo?: string }>();
 	const services = useServices();
@@ -31,9 +34,18 @@ export function useShowNewEntries(topic: Topic): (entryIds: readonly string[]) =
 			return;
 		}
 		navigateBack();
+		const entryCount = entryIds.length;
+		const count = formatter.formatNumber(entryCount);
+		const topicName = topic.name;
 		showBanner({
-			title: `Saved ${formatter.formatNumber(entryIds.length)} entries in ${topic.name}`,
-			action: { label: 'View', onPress: openTopicEntries },
+			title: t`${plural(entryCount, {
+				one: `Saved ${count} entry in ${topicName}`,
+				other: `Saved ${count} entries in ${topicName}`,
+			})}`,
+			action: {
+				label: t({ message: 'View', context: 'Verb: show the saved entries' }),
+				onPress: openTopicEntries,
+			},
 		});
 	};
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { ValueRow } from '@/components/entry/value-row';
@@ -18,24 +19,26 @@ interface ValueFormProps {
 
 /** An input per visible field, followed by the calculated values. */
 export function ValueForm({ form }: ValueFormProps): ReactNode {
+	const { t } = useLingui();
 	const { fieldStates } = form.resolvedDraft;
 	const formatter = useFormatter();
 	const entryValues = resolveEntryValues(form.topic, form.measurement, form.earlierEntries);
 	if (fieldStates.length === 0) return null;
 
 	return (
-		<Section title="Values">
+		<Section title={t`Values`}>
 			<ListGroup>
 				{sortNameFirst(fieldStates).map((state) => (
 					<FieldRow key={state.field.id} form={form} state={state} />
 				))}
 				{getFormulaColumns(form.topic).map((column) => {
 					const value = getColumnValue(column, entryValues);
+					const formulaName = column.name;
 					return (
 						<ValueRow
 							key={column.id}
 							isMuted
-							label={`${column.name} · calculated`}
+							label={t`${formulaName} · calculated`}
 							value={
 								value === undefined
 									? undefined

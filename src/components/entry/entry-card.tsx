@@ -7,6 +7,7 @@ import { findOutsidePositions } from '@/domain/targets/range-position';
 import { useTargets } from '@/hooks/targets/use-targets';
 import { useAdapters } from '@/hooks/use-app';
 import { useEntryValues } from '@/hooks/use-entry-values';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { getPhotoUri } from '@/services/entry/photo-service';
 import { findEntryTopic } from '@/stores/selectors';
@@ -29,6 +30,7 @@ export function EntryCard({
 	featuredFieldId,
 	onLongPress,
 }: EntryCardProps): ReactNode {
+	const formatter = useFormatter();
 	const adapters = useAdapters();
 	const topic = useJournal((state) => findEntryTopic(state, entry));
 	const values = useEntryValues(entry);
@@ -43,7 +45,7 @@ export function EntryCard({
 			values={values}
 			featuredFieldId={featuredFieldId}
 			outsidePositions={findOutsidePositions(targets, values)}
-			caption={{ ...getEntryCaption(entry), timeText }}
+			caption={{ ...getEntryCaption(formatter, entry), timeText }}
 			note={getSummaryNote(topic, entry.values, entry.rawText)}
 			photoUri={entry.photoFileName ? getPhotoUri(adapters, entry.photoFileName) : undefined}
 			onPress={() => router.push(`/entry/${entry.id}${query}`)}

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
@@ -12,6 +13,7 @@ import { TopicIcon } from '@/components/topic/topic-icon';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Entry } from '@/domain/entry';
+import type { Formatter } from '@/domain/format/formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -25,12 +27,18 @@ export interface EntryCaption {
 }
 
 /** Names the author of a received entry, or the visibility of an own one. */
-export function getEntryCaption({ origin, source, visibility }: Entry): EntryCaption {
-	if (source?.isWithdrawn) return { icon: Undo2, text: `Withdrawn by ${source.authorName}` };
+export function getEntryCaption(
+	{ translate }: Formatter,
+	{ origin, source, visibility }: Entry,
+): EntryCaption {
+	if (source?.isWithdrawn) {
+		const { authorName } = source;
+		return { icon: Undo2, text: translate(msg`Withdrawn by ${authorName}`) };
+	}
 	if (source) return { icon: origin === 'nearby' ? Wifi : Globe, text: source.authorName };
 	return visibility === 'public'
-		? { icon: UsersRound, text: 'Public' }
-		: { icon: Lock, text: 'Only me', isTextOptional: true };
+		? { icon: UsersRound, text: translate(msg`Public`) }
+		: { icon: Lock, text: translate(msg`Only me`), isTextOptional: true };
 }
 
 function CaptionContent({ icon, text, isTextOptional, timeText }: EntryCaption): ReactNode {

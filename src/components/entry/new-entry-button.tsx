@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
@@ -11,10 +12,11 @@ interface NewEntryButtonProps {
 
 /** The action button of the Feed and the Library. It appears once there is a topic to log. */
 export function NewEntryButton({ scrollOffset }: NewEntryButtonProps): ReactNode {
+	const { t } = useLingui();
 	if (useActiveTopics().length === 0) return null;
 	return (
 		<ActionButton
-			accessibilityLabel="New entry"
+			accessibilityLabel={t`New entry`}
 			scrollOffset={scrollOffset}
 			onPress={() => router.push('/entry/new')}
 		/>

@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+
+import type { Formatter } from '@/domain/format/formatter';
 import { joinValueAndUnit } from '@/domain/format/value-format';
 import { formatFieldInput } from '@/domain/parser/field-input';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
@@ -9,10 +12,10 @@ export function formatParsedValue(field: FieldDef, value: number, locale: string
 
 /** Returns, for example, "Read as 7m 30s", or undefined if `inputText` states `value` plainly. */
 export function describeParsedValue(
+	{ locale, translate }: Formatter,
 	field: FieldDef,
 	inputText: string,
 	value: FieldValue | undefined,
-	locale: string,
 ): string | undefined {
 	if (typeof value !== 'number') return undefined;
 	const valueText = formatParsedValue(field, value, locale);
@@ -20,7 +23,7 @@ export function describeParsedValue(
 	const isVerbatim = [valueText, formatFieldInput(field, value, locale)].includes(
 		inputText.trim(),
 	);
-	return isPlainNumber || isVerbatim ? undefined : `Read as ${valueText}`;
+	return isPlainNumber || isVerbatim ? undefined : translate(msg`Read as ${valueText}`);
 }
 
 export function hasTypedUnit(inputText: string): boolean {

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ interface PhotoProps {
 
 /** Fills its parent with a photo, or says that the photo cannot be shown. */
 export function Photo({ uri, contentFit = 'cover' }: PhotoProps): ReactNode {
+	const { t } = useLingui();
 	const { ImageView } = useAdapters().images;
 	// A URI rather than a flag, because lists recycle this component for other photos.
 	const [failedUri, setFailedUri] = useState<string>();
@@ -23,9 +25,7 @@ export function Photo({ uri, contentFit = 'cover' }: PhotoProps): ReactNode {
 		return (
 			<View className="absolute inset-0 items-center justify-center gap-1 bg-default">
 				<Icon icon={ImageOff} size={24} tone="muted" />
-				<Text variant="caption" tone="muted">
-					Photo unavailable
-				</Text>
+				<Text variant="caption" tone="muted">{t`Photo unavailable`}</Text>
 			</View>
 		);
 	}
@@ -34,7 +34,7 @@ export function Photo({ uri, contentFit = 'cover' }: PhotoProps): ReactNode {
 			<ImageView
 				uri={uri}
 				contentFit={contentFit}
-				accessibilityLabel="Photo"
+				accessibilityLabel={t`Photo`}
 				onError={() => setFailedUri(uri)}
 			/>
 		</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,12 +18,11 @@ import { Photo } from './photo';
 
 /** Marks a photo that reveals its values when pressed. */
 export function ViewDataBadge(): ReactNode {
+	const { t } = useLingui();
 	return (
 		<View className="absolute right-3 bottom-3 min-h-9 flex-row items-center gap-2 rounded-full bg-black/70 px-3 py-1">
 			<Icon icon={Eye} size={16} tone="white" />
-			<Text variant="smallLabel" tone="white">
-				View data
-			</Text>
+			<Text variant="smallLabel" tone="white">{t`View data`}</Text>
 		</View>
 	);
 }

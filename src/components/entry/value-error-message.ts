@@ -1,21 +1,25 @@
+import { msg } from '@lingui/core/macro';
+
 import type { Formatter } from '@/domain/format/formatter';
 import { formatValueText } from '@/domain/format/value-format';
 import type { FieldDef } from '@tare/protocol/field';
 import type { ValueError } from '@tare/protocol/validate-values';
 
 /** Returns the sentence for text that is not a value of the field's type. */
-export function describeExpectedValue({ type, unit }: FieldDef): string {
+export function describeExpectedValue({ translate }: Formatter, { type, unit }: FieldDef): string {
 	switch (type) {
 		case 'number':
-			return unit ? `Enter a number, such as 12 ${unit}.` : 'Enter a number.';
+			return unit
+				? translate(msg`Enter a number, such as 12 ${unit}.`)
+				: translate(msg`Enter a number.`);
 		case 'duration':
-			return 'Add a unit, such as 45 min, or write 43:10.';
+			return translate(msg`Add a unit, such as 45 min, or write 43:10.`);
 		case 'bool':
-			return 'Enter yes or no.';
+			return translate(msg`Enter yes or no.`);
 		case 'date':
-			return 'Enter a date.';
+			return translate(msg`Enter a date.`);
 		case 'text':
-			return 'Enter some text.';
+			return translate(msg`Enter some text.`);
 	}
 }
 
@@ -27,16 +31,22 @@ export function describeValueError(
 ): string {
 	switch (error.code) {
 		case 'required':
-			return 'This value is required.';
+			return formatter.translate(msg`This value is required.`);
 		case 'invalid-type':
-			return describeExpectedValue(field);
-		case 'below-min':
-			return `Enter ${formatValueText(formatter, field, error.min)} or more.`;
-		case 'above-max':
-			return `Enter ${formatValueText(formatter, field, error.max)} or less.`;
-		case 'text-too-long':
-			return `Use ${formatter.formatNumber(error.maxLength)} characters or fewer.`;
+			return describeExpectedValue(formatter, field);
+		case 'below-min': {
+			const minText = formatValueText(formatter, field, error.min);
+			return formatter.translate(msg`Enter ${minText} or more.`);
+		}
+		case 'above-max': {
+			const maxText = formatValueText(formatter, field, error.max);
+			return formatter.translate(msg`Enter ${maxText} or less.`);
+		}
+		case 'text-too-long': {
+			const maxLength = formatter.formatNumber(error.maxLength);
+			return formatter.translate(msg`Use ${maxLength} characters or fewer.`);
+		}
 		case 'unknown-field':
-			return 'This topic no longer has this field.';
+			return formatter.translate(msg`This topic no longer has this field.`);
 	}
 }

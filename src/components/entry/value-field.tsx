@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -22,9 +23,10 @@ export function ValueField({
 	value: inputText,
 	...textFieldProps
 }: ValueFieldProps): ReactNode {
-	const { locale } = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const referenceTime = new Date(useCurrentTime());
-	const value = parseFieldInput(field, inputText, { locale, referenceTime });
+	const value = parseFieldInput(field, inputText, { locale: formatter.locale, referenceTime });
 	const unitLabel = field.unit !== undefined && !hasTypedUnit(inputText) && (
 		<View className="max-w-[60%] pr-4">
 			<Text tone="muted" numberOfLines={1}>
@@ -35,13 +37,13 @@ export function ValueField({
 	return (
 		<TextField
 			value={inputText}
-			placeholder={field.type === 'duration' ? 'Such as 30 s or 45 min' : 'Value'}
+			placeholder={field.type === 'duration' ? t`Such as 30 s or 45 min` : t`Value`}
 			// A limit or a threshold can lie below the field's minimum, so it may need a minus sign.
 			keyboardType={getKeyboardType({ ...field, min: undefined })}
 			autoCapitalize="none"
 			autoCorrect={false}
 			returnKeyType="done"
-			hint={describeParsedValue(field, inputText, value, locale)}
+			hint={describeParsedValue(formatter, field, inputText, value)}
 			trailing={unitLabel}
 			{...textFieldProps}
 		/>

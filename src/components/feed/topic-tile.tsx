@@ -4,7 +4,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { joinGrantNames } from '@/components/sharing/sharing-text';
+import { formatGrantNames } from '@/components/sharing/sharing-text';
 import { describeTileProgress } from '@/components/targets/progress-text';
 import { TargetRing } from '@/components/targets/target-ring';
 import { StatusFigure } from '@/components/topic/status-figure';
@@ -64,7 +64,8 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 	const progress = chooseTileProgress(topic, useTargetProgress(source));
 	const status = progress ? describeTileProgress(formatter, progress) : topicStatus;
 	const increment = topic.oneTapValues && formatOneTapIncrement(formatter, topic);
-	const partnerNames = audience.grants.length > 0 ? joinGrantNames(audience.grants) : undefined;
+	const partnerNames =
+		audience.grants.length > 0 ? formatGrantNames(formatter, audience.grants) : undefined;
 	const statusText = `${joinValueAndUnit(status.value)}, ${status.caption}`;
 	const isNarrow = width < MIN_REGULAR_WIDTH;
 	const iconSize = isNarrow ? 28 : 36;

@@ -3,7 +3,7 @@ import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { joinGrantNames } from '@/components/sharing/sharing-text';
+import { formatGrantNames } from '@/components/sharing/sharing-text';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Entry } from '@/domain/entry';
@@ -58,9 +58,10 @@ interface UndoMessageProps {
 }
 
 function UndoMessage({ entry: { id, grants }, topic }: UndoMessageProps): ReactNode {
+	const formatter = useFormatter();
 	const services = useServices();
 	const reportFailure = useReportFailure();
-	const increment = joinValueAndUnit(formatOneTapIncrement(useFormatter(), topic));
+	const increment = joinValueAndUnit(formatOneTapIncrement(formatter, topic));
 	const message = `Added ${increment} to ${topic.name}`;
 	useAnnouncement(message);
 
@@ -75,7 +76,7 @@ function UndoMessage({ entry: { id, grants }, topic }: UndoMessageProps): ReactN
 		<View className="absolute right-23 bottom-5 left-4 rounded-[28px] bg-accent py-1.5 pl-5 shadow-xl">
 			{grants.length > 0 && (
 				<BarRow
-					text={`Goes to ${joinGrantNames(grants)}`}
+					text={`Goes to ${formatGrantNames(formatter, grants)}`}
 					actionLabel="Only me"
 					onPress={() =>
 						reportOutcome(

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { describeExpectedValue } from '@/components/entry/value-error-message';
 import { ValueField } from '@/components/entry/value-field';
 import { PillPicker } from '@/components/ui/pill-picker';
+import type { Formatter } from '@/domain/format/formatter';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
+import { useFormatter } from '@/hooks/use-formatter';
 
 const OPERATOR_OPTIONS = [
 	{ value: '>', label: 'Above' },
@@ -13,10 +15,13 @@ const OPERATOR_OPTIONS = [
 	{ value: '≤', label: 'At or below' },
 ] as const;
 
-function describeError({ draft, errorCodes }: HelperForm): string | undefined {
+function describeError(
+	formatter: Formatter,
+	{ draft, errorCodes }: HelperForm,
+): string | undefined {
 	if (errorCodes.includes('threshold-too-large')) return 'Enter a number with fewer digits.';
 	return errorCodes.includes('invalid-threshold')
-		? describeExpectedValue(draft.column)
+		? describeExpectedValue(formatter, draft.column)
 		: undefined;
 }
 
@@ -25,6 +30,7 @@ interface ThresholdFieldsProps {
 }
 
 export function ThresholdFields({ form }: ThresholdFieldsProps): ReactNode {
+	const formatter = useFormatter();
 	const { draft, updateDraft } = form;
 	return (
 		<View className="gap-2 py-4">
@@ -41,7 +47,7 @@ export function ThresholdFields({ form }: ThresholdFieldsProps): ReactNode {
 				field={draft.column}
 				value={draft.thresholdText}
 				onChangeText={(thresholdText) => updateDraft({ thresholdText })}
-				errorMessage={form.areErrorsVisible ? describeError(form) : undefined}
+				errorMessage={form.areErrorsVisible ? describeError(formatter, form) : undefined}
 			/>
 		</View>
 	);

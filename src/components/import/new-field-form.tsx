@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
-import { FIELD_TYPE_OPTIONS } from '@/components/topic-editor/field-types';
-import { findErrorMessage } from '@/components/topic-editor/topic-error-messages';
+import { listFieldTypeOptions } from '@/components/topic-editor/field-types';
+import { getErrorMessage } from '@/components/topic-editor/topic-error-messages';
 import { Button } from '@/components/ui/button';
 import { PillPicker } from '@/components/ui/pill-picker';
 import { TextField } from '@/components/ui/text-field';
@@ -20,7 +20,7 @@ interface NewFieldFormProps {
 
 export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): ReactNode {
 	const { t } = useLingui();
-	const { locale } = useFormatter();
+	const formatter = useFormatter();
 	const [name, setName] = useState(field.name);
 	const [type, setType] = useState(field.type);
 	const [unitText, setUnitText] = useState(field.unit ?? '');
@@ -33,7 +33,7 @@ export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): Reac
 		onSave({
 			...(type === field.type ? field : { id, required, aliases, type }),
 			name: name.trim(),
-			unit: hasUnit ? toStoredUnit(unitText, locale) : undefined,
+			unit: hasUnit ? toStoredUnit(unitText, formatter.locale) : undefined,
 		});
 	}
 
@@ -42,15 +42,12 @@ export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): Reac
 			<TextField
 				label={t`Field name`}
 				value={name}
-				errorMessage={
-					nameError &&
-					findErrorMessage([{ code: nameError, fieldId: field.id }], 'name', field.id)
-				}
+				errorMessage={nameError && t(getErrorMessage(nameError))}
 				onChangeText={setName}
 			/>
 			<PillPicker
 				title={t`Type`}
-				options={FIELD_TYPE_OPTIONS}
+				options={listFieldTypeOptions(formatter)}
 				selectedValue={type}
 				onSelect={setType}
 			/>

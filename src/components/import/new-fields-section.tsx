@@ -44,7 +44,7 @@ function NewFieldRow({ plan, field, columnIndex, onChange }: NewFieldRowProps): 
 			<ListRow
 				icon={FIELD_TYPE_ICONS[field.type]}
 				title={field.name}
-				description={describeField(field)}
+				description={describeField(formatter, field)}
 				onPress={() => setIsEditing(true)}
 				trailing={
 					<Switch

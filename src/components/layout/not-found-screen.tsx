@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
@@ -16,21 +17,23 @@ interface NotFoundScreenProps {
 }
 
 /** Stands in for a screen whose record is absent. It shows a spinner until the full load ends. */
-export function NotFoundScreen({
-	title,
-	description = 'It may have been deleted.',
-}: NotFoundScreenProps): ReactNode {
+export function NotFoundScreen({ title, description }: NotFoundScreenProps): ReactNode {
+	const { t } = useLingui();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	return (
 		<Screen>
 			<TopBar />
 			<ScrollBody>
 				{isFullyLoaded ? (
-					<StateMessage icon={SearchX} title={title} description={description}>
-						<Button label="Go back" onPress={navigateBack} />
+					<StateMessage
+						icon={SearchX}
+						title={title}
+						description={description ?? t`It may have been deleted.`}
+					>
+						<Button label={t`Go back`} onPress={navigateBack} />
 					</StateMessage>
 				) : (
-					<LoadingMessage label="Opening your journal…" />
+					<LoadingMessage label={t`Opening your journal…`} />
 				)}
 			</ScrollBody>
 		</Screen>

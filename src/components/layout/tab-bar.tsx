@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
@@ -14,24 +16,35 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useUnreadReplies } from '@/hooks/community/use-unread-replies';
 import { useFailedMessageCount } from '@/hooks/sharing/use-unsent-item';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { getUnreadCount } from '@/stores/selectors';
 
 const TABS = [
-	{ routeName: 'index', label: 'Feed', icon: House },
-	{ routeName: 'topics', label: 'Topics', icon: Layers },
-	{ routeName: 'library', label: 'Library', icon: LibraryBig },
-	{ routeName: 'people', label: 'People', icon: UsersRound },
-	{ routeName: 'settings', label: 'Settings', icon: Settings },
+	{ routeName: 'index', label: msg`Feed`, icon: House },
+	{ routeName: 'topics', label: msg`Topics`, icon: Layers },
+	{ routeName: 'library', label: msg`Library`, icon: LibraryBig },
+	{ routeName: 'people', label: msg`People`, icon: UsersRound },
+	{ routeName: 'settings', label: msg`Settings`, icon: Settings },
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const invitationCount = useJournal(({ topicInvitations }) => topicInvitations.size);
 	const unreadCount = useJournal(getUnreadCount) + useUnreadReplies().length + invitationCount;
 	const failedCount = useFailedMessageCount();
 	const selectedIndex = TABS.findIndex(
 		({ routeName }) => routeName === state.routes[state.index]?.name,
 	);
+
+	function describeBadges(): string[] {
+		const unreadCountText = formatter.formatNumber(unreadCount);
+		const failedCountText = formatter.formatNumber(failedCount);
+		const unreadText = t`${plural(unreadCount, { one: `${unreadCountText} unread`, other: `${unreadCountText} unread` })}`;
+		const failedText = t`${plural(failedCount, { one: `${failedCountText} not sent`, other: `${failedCountText} not sent` })}`;
+		return [unreadCount > 0 ? unreadText : [], failedCount > 0 ? failedText : []].flat();
+	}
 
 	function selectTab(routeName: string): void {
 		// `useScrollToTop` listens for this event.
@@ -51,18 +64,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 				</SlidingIndicator>
 				{TABS.map(({ routeName, label, icon }, index) => {
 					const tone = index === selectedIndex ? 'foreground' : 'muted';
-					const badgeCount = routeName === 'people' ? unreadCount : 0;
-					const hasFailure = routeName === 'people' && failedCount > 0;
-					const labelParts = [
-						label,
-						badgeCount > 0 && `${badgeCount} unread`,
-						hasFailure && `${failedCount} not sent`,
-					];
+					const hasBadges = routeName === 'people';
+					const labelParts = hasBadges ? [t(label), ...describeBadges()] : [t(label)];
 					return (
 						<Touchable
 							key={routeName}
 							role="tab"
-							aria-label={labelParts.filter(Boolean).join(', ')}
+							aria-label={labelParts.join(', ')}
 							aria-selected={index === selectedIndex}
 							onPress={() => selectTab(routeName)}
 							className="flex-1 items-center gap-1 pt-2 pb-1"
@@ -77,11 +85,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 								maxFontSizeMultiplier={1.3}
 								className="text-[11px] leading-4"
 							>
-								{label}
+								{t(label)}
 							</Text>
 							<View className="absolute top-1 left-1/2 ml-1 flex-row gap-0.5">
-								<CountBadge count={badgeCount} />
-								{hasFailure && <FailureBadge />}
+								{hasBadges && <CountBadge count={unreadCount} />}
+								{hasBadges && failedCount > 0 && <FailureBadge />}
 							</View>
 						</Touchable>
 					);

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -25,11 +26,12 @@ export function TopBar({
 	trailing,
 	children,
 }: TopBarProps): ReactNode {
+	const { t } = useLingui();
 	return (
 		<View className="flex-row items-center gap-1 px-1" style={{ minHeight: TOP_BAR_HEIGHT }}>
 			<IconButton
 				icon={isEditor ? X : ChevronLeft}
-				accessibilityLabel={isEditor ? 'Close' : 'Back'}
+				accessibilityLabel={isEditor ? t`Close` : t`Back`}
 				onPress={onBack}
 			/>
 			<View className="flex-1 items-center">{children}</View>

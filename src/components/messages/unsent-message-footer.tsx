@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DeliveryStatus } from '@/components/sharing/delivery-status';
-import { CANCEL_SEND_DIALOG } from '@/components/sharing/sharing-text';
+import { createCancelSendDialog } from '@/components/sharing/sharing-text';
 import { UnsentStatus } from '@/components/sharing/unsent-status';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
@@ -16,6 +16,7 @@ import { useOutboxItem } from '@/hooks/sharing/use-unsent-item';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { cancelMessage, resendMessage } from '@/services/message/message-service';
@@ -27,6 +28,7 @@ interface UnsentMessageFooterProps {
 
 /** The state of a queued or failed message, with the controls to cancel it or send it again. */
 export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterProps): ReactNode {
+	const formatter = useFormatter();
 	const { t } = useLingui();
 	const { id, entryId, state } = message;
 	const services = useServices();
@@ -44,14 +46,15 @@ export function UnsentMessageFooter({ message, contact }: UnsentMessageFooterPro
 	);
 	const cancelAction = useAsyncAction(
 		async () => {
+			const dialog = createCancelSendDialog(formatter);
 			const stopsSharing = entryId && item && !item.heldEntry;
 			const description = [
 				stopsSharing && t`This stops sharing the entry with them.`,
-				CANCEL_SEND_DIALOG.description,
+				dialog.description,
 			]
 				.filter(Boolean)
 				.join(' ');
-			if (!(await showDialog({ ...CANCEL_SEND_DIALOG, description }))) return;
+			if (!(await showDialog({ ...dialog, description }))) return;
 			if (!(await cancelMessage(services, id)))
 				showBanner({ title: t`It had already been sent` });
 		},

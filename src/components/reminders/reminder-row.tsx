@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 
@@ -31,6 +32,7 @@ export function ReminderRow({
 	reminder,
 	isTopicShown = false,
 }: ReminderRowProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const formatter = useFormatter();
 	const showBanner = useBanner();
@@ -39,21 +41,29 @@ export function ReminderRow({
 	const isSkipped = useJournal((state) => hasSkippedOccurrence(state, reminder, currentTime));
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const timeText = formatter.formatTime(getSampleTime(reminder));
-	const title = isTopicShown ? `${topic.name} at ${timeText}` : timeText;
+	const topicName = topic.name;
+	const title = isTopicShown ? t`${topicName} at ${timeText}` : timeText;
 	const weekdayText = describeWeekdays(formatter, reminder);
-	const skipText = isSkipped ? 'The next one is skipped' : undefined;
-	const stateText = isActiveTopic(topic) ? skipText : 'Paused while archived';
+	const skipText = isSkipped ? t`The next one is skipped` : undefined;
+	const stateText = isActiveTopic(topic) ? skipText : t`Paused while archived`;
 
-	const toggleAction = useAsyncAction(async (enabled: boolean) => {
-		const input = { ...reminder, enabled };
-		const error = validateReminder(reminderById, input, reminder.id);
-		if (error) {
-			const description = REMINDER_ERROR_MESSAGES[error.code];
-			showBanner({ title: 'Couldn’t turn the reminder on', description, isWarning: true });
-			return;
-		}
-		await saveReminder(services, input, reminder.id);
-	}, 'Couldn’t change the reminder');
+	const toggleAction = useAsyncAction(
+		async (enabled: boolean) => {
+			const input = { ...reminder, enabled };
+			const error = validateReminder(reminderById, input, reminder.id);
+			if (error) {
+				const description = t(REMINDER_ERROR_MESSAGES[error.code]);
+				showBanner({
+					title: t`Couldn’t turn the reminder on`,
+					description,
+					isWarning: true,
+				});
+				return;
+			}
+			await saveReminder(services, input, reminder.id);
+		},
+		t`Couldn’t change the reminder`,
+	);
 
 	return (
 		<>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
@@ -18,13 +19,14 @@ interface ReminderSectionProps {
 }
 
 export function ReminderSection({ topic }: ReminderSectionProps): ReactNode {
+	const { t } = useLingui();
 	const reminders = useReminders().filter(({ topicId }) => topicId === topic.id);
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const isEmpty = reminders.length === 0;
 	return (
-		<Section title="Reminders" footnote={isEmpty ? undefined : SKIP_NOTICE}>
+		<Section title={t`Reminders`} footnote={isEmpty ? undefined : t(SKIP_NOTICE)}>
 			{reminders.some(({ enabled }) => enabled) && (
-				<PermissionWarning description="Reminders can’t reach you." />
+				<PermissionWarning description={t`Reminders can’t reach you.`} />
 			)}
 			<ScheduleWarning />
 			<ListGroup>
@@ -33,9 +35,9 @@ export function ReminderSection({ topic }: ReminderSectionProps): ReactNode {
 				))}
 				<ListRow
 					icon={Plus}
-					title="Add reminder"
+					title={t`Add reminder`}
 					description={
-						isEmpty ? 'Get a notification when it’s time to measure.' : undefined
+						isEmpty ? t`Get a notification when it’s time to measure.` : undefined
 					}
 					hasChevron={false}
 					onPress={() => setIsSheetOpen(true)}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
@@ -32,6 +33,7 @@ interface ReminderSheetProps extends SheetControlProps {
 }
 
 function ReminderForm({ topic, reminder, onClose }: Omit<ReminderSheetProps, 'isOpen'>): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const { haptics } = services.adapters;
 	const reminderById = useJournal((state) => state.reminders);
@@ -46,17 +48,23 @@ function ReminderForm({ topic, reminder, onClose }: Omit<ReminderSheetProps, 'is
 		setError(undefined);
 	}
 
-	const saveAction = useAsyncAction(async () => {
-		await saveReminder(services, input, reminder?.id);
-		haptics.playEffect('success');
-		if (input.enabled) requestPermission();
-		onClose();
-	}, 'Couldn’t save the reminder');
+	const saveAction = useAsyncAction(
+		async () => {
+			await saveReminder(services, input, reminder?.id);
+			haptics.playEffect('success');
+			if (input.enabled) requestPermission();
+			onClose();
+		},
+		t`Couldn’t save the reminder`,
+	);
 
-	const deleteAction = useAsyncAction(async (reminderId: string) => {
-		onClose();
-		await deleteReminder(services, reminderId);
-	}, 'Couldn’t delete the reminder');
+	const deleteAction = useAsyncAction(
+		async (reminderId: string) => {
+			onClose();
+			await deleteReminder(services, reminderId);
+		},
+		t`Couldn’t delete the reminder`,
+	);
 
 	function handleSave(): void {
 		const inputError = validateReminder(reminderById, input, reminder?.id);
@@ -70,7 +78,7 @@ function ReminderForm({ topic, reminder, onClose }: Omit<ReminderSheetProps, 'is
 			<View className="gap-2">
 				<DateTimeRow
 					mode="time"
-					title="Reminder time"
+					title={t`Reminder time`}
 					timestamp={getSampleTime(input)}
 					onChange={(date) =>
 						updateInput({ hour: date.getHours(), minute: date.getMinutes() })
@@ -83,24 +91,23 @@ function ReminderForm({ topic, reminder, onClose }: Omit<ReminderSheetProps, 'is
 			</View>
 			{error ? (
 				<Notice isError icon={CircleAlert}>
-					{REMINDER_ERROR_MESSAGES[error.code]}
+					{t(REMINDER_ERROR_MESSAGES[error.code])}
 				</Notice>
 			) : (
-				<Notice icon={Info}>
-					It shows the topic’s name unless app lock is on. Your phone may deliver it a
-					little late.
-				</Notice>
+				<Notice
+					icon={Info}
+				>{t`It shows the topic’s name unless app lock is on. Your phone may deliver it a little late.`}</Notice>
 			)}
 			<SheetFooter>
 				<Button
-					label="Save reminder"
+					label={t`Save reminder`}
 					isPending={saveAction.isPending}
 					onPress={handleSave}
 				/>
 				{reminder && (
 					<Button
 						variant="dangerGhost"
-						label="Delete reminder"
+						label={t`Delete reminder`}
 						onPress={() => deleteAction.run(reminder.id)}
 					/>
 				)}
@@ -110,10 +117,11 @@ function ReminderForm({ topic, reminder, onClose }: Omit<ReminderSheetProps, 'is
 }
 
 export function ReminderSheet({ isOpen, ...formProps }: ReminderSheetProps): ReactNode {
+	const { t } = useLingui();
 	const { topic, reminder, onClose } = formProps;
 	return (
 		<Sheet
-			title={reminder ? 'Edit reminder' : 'New reminder'}
+			title={reminder ? t`Edit reminder` : t`New reminder`}
 			description={topic.name}
 			isOpen={isOpen}
 			onClose={onClose}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -17,12 +18,13 @@ interface WeekdayPickerProps {
 
 /** The minimum width keeps seven targets 44 points wide on the narrowest phone. */
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const hasLargeText = useHasLargeText();
 	return (
 		<View
 			role="group"
-			aria-label="Days"
+			aria-label={t`Days`}
 			className={cn(
 				'w-full min-w-77 flex-row self-center',
 				hasLargeText && 'flex-wrap gap-y-2',

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Section } from '@/components/layout/section';
-import { joinNames } from '@/components/sharing/sharing-text';
+import { formatList } from '@/components/ui/common-text';
 import { Figure } from '@/components/ui/figure';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
@@ -53,9 +53,10 @@ interface UnitPreviewProps {
 }
 
 export function UnitPreview({ topic, entryList, plan }: UnitPreviewProps): ReactNode {
+	const formatter = useFormatter();
 	const { method, fieldIds } = plan.conversion;
 	const unpairedNames = useJournal((state) =>
-		joinNames(listUnpairedNames(state, topic, plan.topic)),
+		formatList(formatter, listUnpairedNames(state, topic, plan.topic)),
 	);
 	const changes = listExampleChanges(topic, plan, entryList.getNewest(EXAMPLE_ENTRY_COUNT));
 	const updatedEntries = method === 'relabel' ? entryList.getAll() : [];

@@ -2,10 +2,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 
-import { joinGrantNames } from '@/components/sharing/sharing-text';
+import { formatGrantNames } from '@/components/sharing/sharing-text';
 import { Notice } from '@/components/ui/notice';
 import { listDistinctGrants } from '@/domain/repair/list-recipients';
 import type { Grant } from '@/domain/sharing/grant';
+import { useFormatter } from '@/hooks/use-formatter';
 
 interface UpdateNoticeProps {
 	/** The grants under which a change is sent. A destination can have several. */
@@ -13,10 +14,11 @@ interface UpdateNoticeProps {
 }
 
 export function UpdateNotice({ grants }: UpdateNoticeProps): ReactNode {
+	const formatter = useFormatter();
 	if (grants.length === 0) return <Notice icon={Lock}>Nothing is sent to anyone.</Notice>;
 	return (
 		<Notice icon={UsersRound}>
-			{`Updates go to ${joinGrantNames(listDistinctGrants(grants))}, for the entries you shared with them.`}
+			{`Updates go to ${formatGrantNames(formatter, listDistinctGrants(grants))}, for the entries you shared with them.`}
 		</Notice>
 	);
 }

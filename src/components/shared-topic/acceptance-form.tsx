@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
@@ -41,6 +42,7 @@ export function AcceptanceForm({
 	onAnswer,
 	children,
 }: AcceptanceFormProps): ReactNode {
+	const { t } = useLingui();
 	const { id, person, name, offer } = invitation;
 	const services = useServices();
 	const communityName = useMemberDetails(person)?.communityName;
@@ -48,33 +50,39 @@ export function AcceptanceForm({
 	const [mapping, setMapping] = useState<FieldMapping>({});
 	const { terms } = form.choices;
 
-	const acceptAction = useAsyncAction(async () => {
-		onAnswer();
-		const link = await acceptInvitation(services, id, {
-			...form.choices,
-			topic: topicId ?? topic,
-			localFieldIdByFieldId: mapping,
-		});
-		services.adapters.haptics.playEffect('success');
-		router.replace(`/topic/${link.topicId}`);
-	}, 'Couldn’t accept the invitation');
-	const declineAction = useAsyncAction(async () => {
-		onAnswer();
-		await declineInvitation(services, id);
-		navigateBack();
-	}, 'Couldn’t decline the invitation');
+	const acceptAction = useAsyncAction(
+		async () => {
+			onAnswer();
+			const link = await acceptInvitation(services, id, {
+				...form.choices,
+				topic: topicId ?? topic,
+				localFieldIdByFieldId: mapping,
+			});
+			services.adapters.haptics.playEffect('success');
+			router.replace(`/topic/${link.topicId}`);
+		},
+		t`Couldn’t accept the invitation`,
+	);
+	const declineAction = useAsyncAction(
+		async () => {
+			onAnswer();
+			await declineInvitation(services, id);
+			navigateBack();
+		},
+		t`Couldn’t decline the invitation`,
+	);
 
 	const footer = (
 		<View className="flex-row gap-2">
 			<Button
 				variant="secondary"
-				label="Decline"
+				label={t`Decline`}
 				className="flex-1"
 				isDisabled={acceptAction.isPending}
 				onPress={declineAction.run}
 			/>
 			<Button
-				label="Accept"
+				label={t`Accept`}
 				className="flex-1"
 				isDisabled={form.needsPhoneAnswer || form.isFull || declineAction.isPending}
 				isPending={acceptAction.isPending}
@@ -85,14 +93,14 @@ export function AcceptanceForm({
 	return (
 		<LinkScreen
 			topic={offer.topic}
-			title={`${name} invites you`}
-			description={describeLinkRoute(communityName)}
+			title={t`${name} invites you`}
+			description={t(describeLinkRoute(communityName))}
 			footer={footer}
 		>
 			{children}
 			{form.isFull && (
 				<Notice isError icon={CircleAlert}>
-					{PARTNER_LIMIT_NOTICE}
+					{t(PARTNER_LIMIT_NOTICE)}
 				</Notice>
 			)}
 			<NewPhoneSection form={form} person={person} />
@@ -102,7 +110,9 @@ export function AcceptanceForm({
 					onChange={(direction) => form.updateTerms({ direction })}
 				/>
 			)}
-			{offer.direction === 'send' && <Notice icon={Lock}>None of your entries go.</Notice>}
+			{offer.direction === 'send' && (
+				<Notice icon={Lock}>{t`None of your entries go.`}</Notice>
+			)}
 			{terms.direction !== 'receive' && (
 				<TermsSection topic={topic} name={name} terms={terms} onChange={form.updateTerms}>
 					{form.earlierSummary.entryCount > 0 && <EarlierEntriesRow form={form} />}

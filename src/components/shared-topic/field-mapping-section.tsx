@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { describeField } from '@/components/community/topics/describe-fields';
@@ -9,8 +10,6 @@ import { assignField, completeFieldMapping } from '@/domain/shared-topic/partner
 import { type FieldMapping, UNPAIRED_FIELD_ID } from '@/domain/shared-topic/partner-link';
 import type { FieldDef } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
-
-const UNPAIRED_OPTION = { value: UNPAIRED_FIELD_ID, title: 'Not counted' };
 
 interface FieldMappingSectionProps {
 	readonly topic: TopicSnapshot;
@@ -26,6 +25,7 @@ export function FieldMappingSection({
 	mapping,
 	onChange,
 }: FieldMappingSectionProps): ReactNode {
+	const { t } = useLingui();
 	if (partnerFields.length === 0) return null;
 	const completeMapping = completeFieldMapping(topic, partnerFields, mapping);
 
@@ -40,9 +40,9 @@ export function FieldMappingSection({
 			<SelectRow
 				key={partnerField.id}
 				title={describeField(partnerField)}
-				sheetDescription="Which of your fields does it count as?"
-				options={[...options, UNPAIRED_OPTION]}
-				selectedValue={(selectedOption ?? UNPAIRED_OPTION).value}
+				sheetDescription={t`Which of your fields does it count as?`}
+				options={[...options, { value: UNPAIRED_FIELD_ID, title: t`Not counted` }]}
+				selectedValue={selectedOption?.value ?? UNPAIRED_FIELD_ID}
 				onSelect={(fieldId) =>
 					onChange(assignField(completeMapping, partnerFields, partnerField.id, fieldId))
 				}
@@ -51,7 +51,10 @@ export function FieldMappingSection({
 	}
 
 	return (
-		<Section title="Their fields count as" footnote="Their values are converted to your units.">
+		<Section
+			title={t`Their fields count as`}
+			footnote={t`Their values are converted to your units.`}
+		>
 			<ListGroup>{partnerFields.map(renderField)}</ListGroup>
 		</Section>
 	);

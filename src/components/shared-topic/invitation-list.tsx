@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -9,19 +10,23 @@ import { useJournal } from '@/hooks/use-journal';
 
 /** The invitations that await the user's answer. Renders nothing without one. */
 export function InvitationList(): ReactNode {
+	const { t } = useLingui();
 	const invitations = useJournal((state) => state.topicInvitations);
 	if (invitations.size === 0) return null;
 	return (
 		<ListGroup>
-			{[...invitations.values()].map(({ id, person, name, offer }) => (
-				<ListRow
-					key={id}
-					leading={<Avatar name={name} colorKey={person.publicKey} />}
-					title={`Keep ${offer.topic.name} together?`}
-					description={`An invitation from ${name}`}
-					onPress={() => router.push(getInvitationHref(id))}
-				/>
-			))}
+			{[...invitations.values()].map(({ id, person, name, offer }) => {
+				const topicName = offer.topic.name;
+				return (
+					<ListRow
+						key={id}
+						leading={<Avatar name={name} colorKey={person.publicKey} />}
+						title={t`Keep ${topicName} together?`}
+						description={t`An invitation from ${name}`}
+						onPress={() => router.push(getInvitationHref(id))}
+					/>
+				);
+			})}
 		</ListGroup>
 	);
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
@@ -17,21 +18,21 @@ import { useActiveTopics } from '@/hooks/use-topics';
 import { AcceptanceForm } from './acceptance-form';
 import { describeSharedFields, describeSharedParts } from './link-text';
 
-const NEW_TOPIC_OPTION = { value: undefined, title: 'A new topic', icon: Plus };
-
 function OfferRow({ invitation }: { readonly invitation: TopicInvitation }): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { person, name, offer } = invitation;
 	const isReceiving = offer.direction !== 'receive';
 	return (
 		<ListRow
 			leading={<Avatar name={name} colorKey={person.publicKey} />}
 			title={
-				isReceiving ? `You get ${name}’s entries` : `${name} asks to follow your entries`
+				isReceiving ? t`You get ${name}’s entries` : t`${name} asks to follow your entries`
 			}
 			description={
 				isReceiving
-					? `${describeSharedFields(offer.topic.fields)}\n${describeSharedParts(offer)}`
-					: 'They send none of theirs.'
+					? `${describeSharedFields(formatter, offer.topic.fields)}\n${t(describeSharedParts(offer))}`
+					: t`They send none of theirs.`
 			}
 		/>
 	);
@@ -44,6 +45,7 @@ interface InvitationScreenProps {
 }
 
 export function InvitationScreen({ invitation, onAnswer }: InvitationScreenProps): ReactNode {
+	const { t } = useLingui();
 	const offeredTopic = invitation.offer.topic;
 	const { cryptography } = useAdapters();
 	const formatter = useFormatter();
@@ -60,6 +62,7 @@ export function InvitationScreen({ invitation, onAnswer }: InvitationScreenProps
 		topics.find(({ name }) => isSameName(name, offeredTopic.name))?.id,
 	);
 	const savedTopic = topics.find(({ id }) => id === topicId);
+	const newTopicOption = { value: undefined, title: t`A new topic`, icon: Plus };
 	const topicOptions = topics.map((topic) => ({
 		value: topic.id,
 		title: topic.name,
@@ -79,15 +82,15 @@ export function InvitationScreen({ invitation, onAnswer }: InvitationScreenProps
 				<ListGroup>
 					<OfferRow invitation={invitation} />
 					<ListRow
-						title="Keep it in"
-						valueText={savedTopic?.name ?? NEW_TOPIC_OPTION.title}
+						title={t`Keep it in`}
+						valueText={savedTopic?.name ?? newTopicOption.title}
 						onPress={() => setIsSheetOpen(true)}
 					/>
 				</ListGroup>
 			</AcceptanceForm>
 			<OptionSheet
-				title="Keep it in"
-				options={[NEW_TOPIC_OPTION, ...topicOptions]}
+				title={t`Keep it in`}
+				options={[newTopicOption, ...topicOptions]}
 				selectedValue={savedTopic?.id}
 				onSelect={setTopicId}
 				isOpen={isSheetOpen}

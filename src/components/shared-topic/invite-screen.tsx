@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
@@ -28,6 +29,7 @@ interface InviteScreenProps {
 }
 
 export function InviteScreen({ topic, invitee }: InviteScreenProps): ReactNode {
+	const { t } = useLingui();
 	const { person, name } = invitee;
 	const services = useServices();
 	const form = useLinkForm(topic.id, invitee, createDefaultTerms(topic, 'both'));
@@ -35,20 +37,23 @@ export function InviteScreen({ topic, invitee }: InviteScreenProps): ReactNode {
 	const needsUpdate = useJournal(
 		(state) => findCapabilities(state, person)?.includes('shared-topics') === false,
 	);
-	const inviteAction = useAsyncAction(async () => {
-		await invitePartner(services, topic.id, invitee, form.choices);
-		services.adapters.haptics.playEffect('success');
-		navigateBack();
-	}, 'Couldn’t send the invitation');
+	const inviteAction = useAsyncAction(
+		async () => {
+			await invitePartner(services, topic.id, invitee, form.choices);
+			services.adapters.haptics.playEffect('success');
+			navigateBack();
+		},
+		t`Couldn’t send the invitation`,
+	);
 
 	return (
 		<LinkScreen
 			topic={topic}
-			title={`Invite ${name}`}
-			description="No entry goes until they accept."
+			title={t`Invite ${name}`}
+			description={t`No entry goes until they accept.`}
 			footer={
 				<Button
-					label="Send invitation"
+					label={t`Send invitation`}
 					isDisabled={form.needsPhoneAnswer}
 					isPending={inviteAction.isPending}
 					onPress={inviteAction.run}
@@ -57,7 +62,7 @@ export function InviteScreen({ topic, invitee }: InviteScreenProps): ReactNode {
 		>
 			{needsUpdate && (
 				<Notice isError icon={CircleAlert}>
-					{`${name} needs to update Tare first. The invitation will wait until then.`}
+					{t`${name} needs to update Tare first. The invitation will wait until then.`}
 				</Notice>
 			)}
 			{person.kind === 'peer' && <NearbyOffNotice />}
@@ -67,7 +72,7 @@ export function InviteScreen({ topic, invitee }: InviteScreenProps): ReactNode {
 				onChange={(direction) => form.updateTerms({ direction })}
 			/>
 			{terms.direction === 'receive' ? (
-				<Notice icon={Info}>The invitation names this topic and its fields.</Notice>
+				<Notice icon={Info}>{t`The invitation names this topic and its fields.`}</Notice>
 			) : (
 				<TermsSection topic={topic} name={name} terms={terms} onChange={form.updateTerms}>
 					{form.earlierSummary.entryCount > 0 && <EarlierEntriesRow form={form} />}

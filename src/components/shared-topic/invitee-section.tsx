@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
@@ -26,10 +29,10 @@ function compareOptions(left: PersonOption, right: PersonOption): number {
 	return getRank(left) - getRank(right) || compareNames(left.name, right.name);
 }
 
-function getFootnote(matchCount: number): string {
-	if (matchCount === 0) return 'Nobody has that name.';
-	if (matchCount > MAX_ROW_COUNT) return 'Type a name to find the others.';
-	return 'Entries go straight to a paired phone, or end to end encrypted to a community member.';
+function getFootnote(matchCount: number): MessageDescriptor {
+	if (matchCount === 0) return msg`Nobody has that name.`;
+	if (matchCount > MAX_ROW_COUNT) return msg`Type a name to find the others.`;
+	return msg`Entries go straight to a paired phone, or end to end encrypted to a community member.`;
 }
 
 interface InviteeSectionProps {
@@ -39,6 +42,7 @@ interface InviteeSectionProps {
 }
 
 export function InviteeSection({ topicId, linkedKeys }: InviteeSectionProps): ReactNode {
+	const { t } = useLingui();
 	const describeRoute = useRouteText();
 	const [searchText, setSearchText] = useState('');
 	const options = usePersonOptions()
@@ -53,8 +57,10 @@ export function InviteeSection({ topicId, linkedKeys }: InviteeSectionProps): Re
 			<Card className="px-4">
 				<StateMessage
 					icon={linkedKeys.length === 0 ? UsersRound : undefined}
-					title={linkedKeys.length === 0 ? 'Nobody to invite yet' : 'Invite someone else'}
-					description="First pair with their phone, or join the same community."
+					title={
+						linkedKeys.length === 0 ? t`Nobody to invite yet` : t`Invite someone else`
+					}
+					description={t`First pair with their phone, or join the same community.`}
 				>
 					<FindPeopleButtons onNavigate={(href) => router.navigate(href)} />
 				</StateMessage>
@@ -62,9 +68,9 @@ export function InviteeSection({ topicId, linkedKeys }: InviteeSectionProps): Re
 		);
 	}
 	return (
-		<Section title="Invite" footnote={getFootnote(matches.length)}>
+		<Section title={t`Invite`} footnote={t(getFootnote(matches.length))}>
 			{options.length > MAX_ROW_COUNT && (
-				<TextField label="Name" value={searchText} onChangeText={setSearchText} />
+				<TextField label={t`Name`} value={searchText} onChangeText={setSearchText} />
 			)}
 			<ListGroup>
 				{matches.slice(0, MAX_ROW_COUNT).map((option) => (

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -26,6 +27,7 @@ export function LinkScreen({
 	footer,
 	children,
 }: LinkScreenProps): ReactNode {
+	const { t } = useLingui();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
 	return (
 		<Screen>
@@ -48,7 +50,7 @@ export function LinkScreen({
 						</Text>
 					)}
 				</View>
-				{isFullyLoaded ? children : <LoadingMessage label="Opening your journal…" />}
+				{isFullyLoaded ? children : <LoadingMessage label={t`Opening your journal…`} />}
 			</ScrollBody>
 		</Screen>
 	);

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { isSameDay } from 'date-fns/isSameDay';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -17,35 +18,41 @@ import { useJournal } from '@/hooks/use-journal';
 const STATE_ICONS = { invited: Clock, active: RefreshCw, ended: Unlink };
 
 function useContactText({ person, name, lastContactAt = 0 }: PartnerLink): string {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const peerKey = person.kind === 'peer' ? person.publicKey : '';
 	const isPresent = useIsPeerPresent(peerKey);
 	const lastSeenAt = useJournal((state) => state.peers.get(peerKey)?.lastSeenAt ?? 0);
-	if (isPresent) return `In touch with ${name} now`;
+	if (isPresent) return t`In touch with ${name} now`;
 
 	const timestamp = Math.max(lastContactAt, lastSeenAt);
+	const timeText = formatter.formatTime(timestamp);
+	const dayAndTime = formatDayAndTime(formatter, timestamp, currentTime);
 	return isSameDay(timestamp, currentTime)
-		? `Last in touch with ${name} at ${formatter.formatTime(timestamp)}`
-		: `Last in touch with ${name}: ${formatDayAndTime(formatter, timestamp, currentTime)}`;
+		? t`Last in touch with ${name} at ${timeText}`
+		: t`Last in touch with ${name}: ${dayAndTime}`;
 }
 
 /** Says how current the partner's entries are, or why there are none. */
 export function useLinkStatusText(link: PartnerLink): string {
+	const { t } = useLingui();
 	const { name, state, isCounted, lastContactAt } = link;
 	const item = useUnsentLinkItem(link.id);
 	const contactText = useContactText(link);
 
 	if (state === 'active') return contactText;
 	if (state === 'ended') {
-		if (lastContactAt === undefined) return 'The invitation wasn’t accepted';
+		if (lastContactAt === undefined) return t`The invitation wasn’t accepted`;
 		return isCounted
-			? 'Stopped. Their entries still count.'
-			: 'Stopped. Their entries don’t count.';
+			? t`Stopped. Their entries still count.`
+			: t`Stopped. Their entries don’t count.`;
 	}
-	if (item?.failure?.code === 'unsupported') return `${name} needs to update Tare to join`;
-	if (item?.failure) return `The invitation to ${name} wasn’t sent`;
-	return item ? `The invitation to ${name} is waiting to send` : `Waiting for ${name} to accept`;
+	if (item?.failure?.code === 'unsupported') return t`${name} needs to update Tare to join`;
+	if (item?.failure) return t`The invitation to ${name} wasn’t sent`;
+	return item
+		? t`The invitation to ${name} is waiting to send`
+		: t`Waiting for ${name} to accept`;
 }
 
 export function LinkStatus({ link }: { readonly link: PartnerLink }): ReactNode {

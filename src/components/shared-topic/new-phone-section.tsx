@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
@@ -24,13 +26,21 @@ export function describeReplacement(
 	formerLink: PartnerLink,
 	{ person, terms }: Pick<PartnerLink, 'person' | 'terms'>,
 ): string {
-	const effectText = 'The old phone gets nothing more, and no entry is counted twice.';
+	const effectText = formatter.translate(
+		msg`The old phone gets nothing more, and no entry is counted twice.`,
+	);
 	const entryCount = entries.filter((entry) =>
 		findInheritedGrant(entry, formerLink, person),
 	).length;
 	if (entryCount === 0 || terms.direction === 'receive') return effectText;
-	const countText = formatter.formatCount(entryCount, 'entry', 'entries');
-	return `${effectText} The new one gets the ${countText} that you shared with the old.`;
+	const count = formatter.formatNumber(entryCount);
+	const transferText = formatter.translate(
+		msg`${plural(entryCount, {
+			one: `The new one gets the ${count} entry that you shared with the old.`,
+			other: `The new one gets the ${count} entries that you shared with the old.`,
+		})}`,
+	);
+	return `${effectText} ${transferText}`;
 }
 
 interface NewPhoneSectionProps {
@@ -40,6 +50,7 @@ interface NewPhoneSectionProps {
 
 /** Asks whether `person` replaces one of the topic's partners. Renders nothing if it has none. */
 export function NewPhoneSection({ form, person }: NewPhoneSectionProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { choices, updateChoices, entries, replaceableLinks, needsPhoneAnswer } = form;
 	if (replaceableLinks.length === 0) return null;
@@ -50,17 +61,17 @@ export function NewPhoneSection({ form, person }: NewPhoneSectionProps): ReactNo
 		describeReplacement(formatter, entries, formerLink, { person, terms: choices.terms });
 	return (
 		<Section
-			title="Who is this?"
+			title={t`Who is this?`}
 			footnote={
-				needsPhoneAnswer ? 'Choose one, so that no entry is counted twice.' : footnote
+				needsPhoneAnswer ? t`Choose one, so that no entry is counted twice.` : footnote
 			}
 		>
-			<View role="radiogroup" aria-label="Who is this?">
+			<View role="radiogroup" aria-label={t`Who is this?`}>
 				<ListGroup>
 					<ChoiceRow
 						role="radio"
 						icon={UserRoundPlus}
-						title="Someone new"
+						title={t`Someone new`}
 						isSelected={!formerLink && !needsPhoneAnswer}
 						onPress={() => updateChoices({ formerLinkId: NO_LINK_ID })}
 					/>
@@ -69,7 +80,7 @@ export function NewPhoneSection({ form, person }: NewPhoneSectionProps): ReactNo
 							key={id}
 							role="radio"
 							icon={Smartphone}
-							title={`${name}, on a new phone`}
+							title={t`${name}, on a new phone`}
 							isSelected={id === formerLink?.id}
 							onPress={() => updateChoices({ formerLinkId: id })}
 						/>

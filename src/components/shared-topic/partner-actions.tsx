@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';
@@ -24,6 +25,7 @@ interface PartnerActionsProps {
 }
 
 export function PartnerActions({ link, onEnd }: PartnerActionsProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const formatter = useFormatter();
 	const showDialog = useShowDialog();
@@ -34,15 +36,22 @@ export function PartnerActions({ link, onEnd }: PartnerActionsProps): ReactNode 
 	const isInvited = link.state === 'invited';
 	const closeSheet = (): void => setSheetName(undefined);
 
-	const replaceAction = useAsyncAction(async (formerLink: PartnerLink) => {
-		const entries = getTopicEntryList(services.journal.store.getState(), link.topicId).getAll();
-		const isConfirmed = await showDialog({
-			title: `Is this ${formerLink.name}’s new phone?`,
-			description: describeReplacement(formatter, entries, formerLink, link),
-			confirmLabel: 'Replace the old one',
-		});
-		if (isConfirmed) await confirmNewPhone(services, link.id, formerLink.id);
-	}, 'Couldn’t replace the phone');
+	const replaceAction = useAsyncAction(
+		async (formerLink: PartnerLink) => {
+			const { name } = formerLink;
+			const entries = getTopicEntryList(
+				services.journal.store.getState(),
+				link.topicId,
+			).getAll();
+			const isConfirmed = await showDialog({
+				title: t`Is this ${name}’s new phone?`,
+				description: describeReplacement(formatter, entries, formerLink, link),
+				confirmLabel: t`Replace the old one`,
+			});
+			if (isConfirmed) await confirmNewPhone(services, link.id, formerLink.id);
+		},
+		t`Couldn’t replace the phone`,
+	);
 
 	function confirmStop(isCounted: boolean): void {
 		closeSheet();
@@ -55,20 +64,20 @@ export function PartnerActions({ link, onEnd }: PartnerActionsProps): ReactNode 
 				{formerLinks.length > 0 && (
 					<ListRow
 						icon={Smartphone}
-						title="This is someone’s new phone"
+						title={t`This is someone’s new phone`}
 						onPress={() => setSheetName('new-phone')}
 					/>
 				)}
 				<ListRow
 					isDestructive
 					icon={Unlink}
-					title={isInvited ? 'Cancel the invitation' : 'Stop keeping it together'}
+					title={isInvited ? t`Cancel the invitation` : t`Stop keeping it together`}
 					hasChevron={false}
 					onPress={() => (isInvited ? onEnd(link.isCounted) : setSheetName('stop'))}
 				/>
 			</ListGroup>
 			<MenuSheet
-				title="Whose phone does it replace?"
+				title={t`Whose phone does it replace?`}
 				items={formerLinks.map((formerLink) => ({
 					title: formerLink.name,
 					icon: Smartphone,

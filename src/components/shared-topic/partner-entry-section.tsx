@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
@@ -14,15 +15,17 @@ import { useJournal } from '@/hooks/use-journal';
 
 /** For a partner's entry, says that it is withdrawn, or shows the values that have no field here. */
 export function PartnerEntrySection({ entry }: { readonly entry: Entry }): ReactNode {
+	const { t } = useLingui();
 	const { source } = entry;
 	const formatter = useFormatter();
 	const link = useJournal((state) => state.partnerLinks.get(source?.linkId ?? ''));
 	const topic = useJournal((state) => state.topics.get(entry.topicId));
 	const storedValues = useJournal((state) => state.entries.get(entry.id)?.values);
 	if (source?.isWithdrawn) {
+		const { authorName } = source;
 		return (
 			<Notice icon={Info}>
-				{`${source.authorName} deleted this entry or stopped sharing it, so it no longer counts.`}
+				{t`${authorName} deleted this entry or stopped sharing it, so it no longer counts.`}
 			</Notice>
 		);
 	}
@@ -36,7 +39,7 @@ export function PartnerEntrySection({ entry }: { readonly entry: Entry }): React
 	const columnValues = getColumnValues(unpairedFields, storedValues);
 	if (columnValues.length === 0) return null;
 	return (
-		<Section title="Not counted" footnote="These match none of your topic’s fields.">
+		<Section title={t`Not counted`} footnote={t`These match none of your topic’s fields.`}>
 			<ListGroup>
 				{columnValues.map(({ column, value }) => (
 					<ValueRow

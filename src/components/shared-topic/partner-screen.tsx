@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { NearbyOffNotice } from '@/components/sharing/nearby-off-notice';
@@ -28,23 +29,24 @@ interface PartnerScreenProps {
 }
 
 export function PartnerScreen({ topic, link, onEnd }: PartnerScreenProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const communityName = useMemberDetails(link.person)?.communityName;
 	const isOpen = isOpenLink(link);
 	const mappingAction = useAsyncAction(
 		(mapping: FieldMapping) => setFieldMapping(services, link.id, mapping),
-		'Couldn’t save the change',
+		t`Couldn’t save the change`,
 	);
 	const countAction = useAsyncAction(
 		(isCounted: boolean) => endLink(services, link.id, isCounted),
-		'Couldn’t save the change',
+		t`Couldn’t save the change`,
 	);
 
 	return (
 		<LinkScreen
 			topic={topic}
 			title={link.name}
-			description={isOpen ? describeLinkRoute(communityName) : undefined}
+			description={isOpen ? t(describeLinkRoute(communityName)) : undefined}
 		>
 			<LinkStatus link={link} />
 			{isOpen && link.person.kind === 'peer' && <NearbyOffNotice />}
@@ -53,8 +55,8 @@ export function PartnerScreen({ topic, link, onEnd }: PartnerScreenProps): React
 			) : (
 				<ListGroup>
 					<SwitchRow
-						title="Count their entries"
-						description="In this topic’s totals and charts"
+						title={t`Count their entries`}
+						description={t`In this topic’s totals and charts`}
 						isOn={link.isCounted}
 						onChange={countAction.run}
 					/>

@@ -1,14 +1,17 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { joinNames } from '@/components/sharing/sharing-text';
+import { formatList } from '@/components/ui/common-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pill } from '@/components/ui/pill';
 import { isOpenLink } from '@/domain/shared-topic/partner-link';
 import { getPartnersHref } from '@/hooks/shared-topic/link-hrefs';
 import { useTopicLinks } from '@/hooks/shared-topic/use-topic-links';
+import { useFormatter } from '@/hooks/use-formatter';
 
 /** In a narrower window, at the default text size, the top bar has no room for a name. */
 const MIN_LABEL_WINDOW_WIDTH = 360;
@@ -20,15 +23,20 @@ interface PartnersButtonProps {
 
 /** Names, in a topic's top bar, the people with whom it is kept. */
 export function PartnersButton({ topicId, isCompact }: PartnersButtonProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { width, fontScale } = useWindowDimensions();
-	const names = useTopicLinks(topicId)
+	const partnerNames = useTopicLinks(topicId)
 		.filter(isOpenLink)
 		.map(({ name }) => name);
-	if (names.length === 0) return null;
+	const partnerCount = partnerNames.length;
+	if (partnerCount === 0) return null;
 
+	const names = formatList(formatter, partnerNames);
+	const count = formatter.formatNumber(partnerCount);
 	const buttonProps = {
 		icon: UsersRound,
-		accessibilityLabel: `Kept together with ${joinNames(names)}`,
+		accessibilityLabel: t`Kept together with ${names}`,
 		onPress: () => router.push(getPartnersHref(topicId)),
 	};
 	if (isCompact || width / fontScale < MIN_LABEL_WINDOW_WIDTH)
@@ -37,7 +45,11 @@ export function PartnersButton({ topicId, isCompact }: PartnersButtonProps): Rea
 		<View className="mr-2 max-w-32">
 			<Pill
 				isSingleLine
-				label={names.length > 1 ? `${names.length} people` : joinNames(names)}
+				label={
+					partnerCount > 1
+						? t`${plural(partnerCount, { one: `${count} person`, other: `${count} people` })}`
+						: names
+				}
 				{...buttonProps}
 			/>
 		</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
@@ -33,20 +34,24 @@ function PartnerRow({ link }: { readonly link: PartnerLink }): ReactNode {
 }
 
 export function PartnersScreen({ topic }: { readonly topic: Topic }): ReactNode {
+	const { t } = useLingui();
 	const links = useTopicLinks(topic.id);
 	const openLinks = links.filter(isOpenLink);
 	return (
 		<LinkScreen
 			topic={topic}
-			title="Keep together"
-			description="One log on more than one phone. You each choose what goes, and nothing does until you both agree."
+			title={t({
+				message: 'Keep together',
+				comment: 'Title: several people write one topic, as in keeping a log',
+			})}
+			description={t`One log on more than one phone. You each choose what goes, and nothing does until you both agree.`}
 		>
 			{links.length > 0 && (
 				<Section
-					title="People"
+					title={t`People`}
 					footnote={
 						openLinks.length > 1
-							? 'Entries are never passed on. To see each other’s, they invite each other.'
+							? t`Entries are never passed on. To see each other’s, they invite each other.`
 							: undefined
 					}
 				>
@@ -63,7 +68,7 @@ export function PartnersScreen({ topic }: { readonly topic: Topic }): ReactNode 
 					linkedKeys={openLinks.map(({ person }) => person.publicKey)}
 				/>
 			) : (
-				<Notice icon={Info}>{PARTNER_LIMIT_NOTICE}</Notice>
+				<Notice icon={Info}>{t(PARTNER_LIMIT_NOTICE)}</Notice>
 			)}
 		</LinkScreen>
 	);

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,33 +14,38 @@ interface StopSheetProps extends SheetControlProps {
 }
 
 export function StopSheet({ name, onConfirm, ...sheetProps }: StopSheetProps): ReactNode {
+	const { t } = useLingui();
 	const [isCounted, setIsCounted] = useState(true);
 	return (
 		<Sheet
-			title={`Stop with ${name}?`}
-			description="Nothing more goes either way. Copies already sent remain on both phones."
+			title={t`Stop with ${name}?`}
+			description={t`Nothing more goes either way. Copies already sent remain on both phones.`}
 			{...sheetProps}
 		>
-			<View role="radiogroup" aria-label="Their entries">
+			<View role="radiogroup" aria-label={t`Their entries`}>
 				<SeparatedList>
 					<ChoiceRow
 						role="radio"
-						title="Keep counting their entries"
-						description="They stay in this topic’s totals and charts."
+						title={t`Keep counting their entries`}
+						description={t`They stay in this topic’s totals and charts.`}
 						isSelected={isCounted}
 						onPress={() => setIsCounted(true)}
 					/>
 					<ChoiceRow
 						role="radio"
-						title="Don’t count their entries"
-						description="They stay in your Feed and Library."
+						title={t`Don’t count their entries`}
+						description={t`They stay in your Feed and Library.`}
 						isSelected={!isCounted}
 						onPress={() => setIsCounted(false)}
 					/>
 				</SeparatedList>
 			</View>
 			<SheetFooter>
-				<Button variant="danger" label="Stop" onPress={() => onConfirm(isCounted)} />
+				<Button
+					variant="danger"
+					label={t({ message: 'Stop', context: 'Stop keeping a topic together' })}
+					onPress={() => onConfirm(isCounted)}
+				/>
 			</SheetFooter>
 		</Sheet>
 	);

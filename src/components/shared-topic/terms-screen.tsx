@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
@@ -25,8 +27,10 @@ interface TermsScreenProps {
 }
 
 export function TermsScreen({ topic, link }: TermsScreenProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
-	const { formatCount } = useFormatter();
+	const { formatNumber } = useFormatter();
+	const { name } = link;
 	const form = useLinkForm(topic.id, link, link.terms);
 	const { terms } = form.choices;
 	const sharedCount = form.entries.filter(
@@ -36,25 +40,32 @@ export function TermsScreen({ topic, link }: TermsScreenProps): ReactNode {
 	const isNarrowed = sharedCount > 0 && hasExtraParts(link.terms, terms);
 	const updatesSharedEntries = isWidened && form.choices.updatesSharedEntries === true;
 
-	const saveAction = useAsyncAction(async () => {
-		await changeLinkTerms(services, link.id, { ...form.choices, updatesSharedEntries });
-		navigateBack();
-	}, 'Couldn’t save the change');
+	const saveAction = useAsyncAction(
+		async () => {
+			await changeLinkTerms(services, link.id, { ...form.choices, updatesSharedEntries });
+			navigateBack();
+		},
+		t`Couldn’t save the change`,
+	);
 
+	const count = formatNumber(sharedCount);
 	return (
 		<LinkScreen
 			topic={topic}
-			title={`What ${link.name} gets`}
-			description="A field that you add to the topic goes only once you pick it here."
+			title={t`What ${name} gets`}
+			description={t`A field that you add to the topic goes only once you pick it here.`}
 			footer={
-				<Button label="Save" isPending={saveAction.isPending} onPress={saveAction.run} />
+				<Button label={t`Save`} isPending={saveAction.isPending} onPress={saveAction.run} />
 			}
 		>
-			<TermsSection topic={topic} name={link.name} terms={terms} onChange={form.updateTerms}>
+			<TermsSection topic={topic} name={name} terms={terms} onChange={form.updateTerms}>
 				{isWidened && (
 					<SwitchRow
-						title="Entries they already have"
-						description={`Also send the added parts of ${formatCount(sharedCount, 'entry', 'entries')}`}
+						title={t`Entries they already have`}
+						description={t`${plural(sharedCount, {
+							one: `Also send the added parts of ${count} entry`,
+							other: `Also send the added parts of ${count} entries`,
+						})}`}
 						isOn={updatesSharedEntries}
 						onChange={(isOn) => form.updateChoices({ updatesSharedEntries: isOn })}
 					/>
@@ -62,10 +73,9 @@ export function TermsScreen({ topic, link }: TermsScreenProps): ReactNode {
 				{form.earlierSummary.entryCount > 0 && <EarlierEntriesRow form={form} />}
 			</TermsSection>
 			{isNarrowed && (
-				<Notice icon={Info}>
-					What you turned off also leaves the entries they have, once you are next in
-					touch.
-				</Notice>
+				<Notice
+					icon={Info}
+				>{t`What you turned off also leaves the entries they have, once you are next in touch.`}</Notice>
 			)}
 		</LinkScreen>
 	);

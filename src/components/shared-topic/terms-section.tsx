@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -29,18 +30,19 @@ export function TermsSection({
 	onChange,
 	children,
 }: TermsSectionProps): ReactNode {
+	const { t } = useLingui();
 	const { fieldIds } = terms;
 	const fields = topic.fields.filter(({ id, isHidden }) => !isHidden || fieldIds.includes(id));
 	return (
 		<Section
-			title="What you send"
-			footnote={`New entries will start as Public for ${name}, with their time and these parts. Only me is always one tap away.`}
+			title={t`What you send`}
+			footnote={t`New entries will start as Public for ${name}, with their time and these parts. Only me is always one tap away.`}
 		>
 			<ListGroup>
 				{fields.length > 0 && (
 					<View
 						role="group"
-						aria-label="Fields"
+						aria-label={t`Fields`}
 						className="flex-row flex-wrap gap-x-2 py-3"
 					>
 						{fields.map((field) => (
@@ -58,13 +60,13 @@ export function TermsSection({
 					</View>
 				)}
 				<SwitchRow
-					title="Notes"
-					description="Whole, with any values in them"
+					title={t`Notes`}
+					description={t`Whole, with any values in them`}
 					isOn={terms.includesNote}
 					onChange={(includesNote) => onChange({ includesNote })}
 				/>
 				<SwitchRow
-					title="Photos"
+					title={t`Photos`}
 					isOn={terms.includesPhoto}
 					onChange={(includesPhoto) => onChange({ includesPhoto })}
 				/>

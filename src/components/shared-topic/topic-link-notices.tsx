@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
@@ -19,22 +20,23 @@ interface LinkProps {
 }
 
 function EndedLinkCard({ link: { id, name, lastContactAt } }: LinkProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const answerAction = useAsyncAction(
 		(isCounted: boolean) => endLink(services, id, isCounted),
-		'Couldn’t save your answer',
+		t`Couldn’t save your answer`,
 	);
 	if (lastContactAt === undefined) {
 		return (
 			<PromptCard
 				icon={Unlink}
-				title={`${name} didn’t join`}
-				description="None of your entries were sent."
+				title={t`${name} didn’t join`}
+				description={t`None of your entries were sent.`}
 			>
 				<Button
 					isCompact
 					variant="secondary"
-					label="OK"
+					label={t`OK`}
 					onPress={() => answerAction.run(true)}
 				/>
 			</PromptCard>
@@ -43,30 +45,29 @@ function EndedLinkCard({ link: { id, name, lastContactAt } }: LinkProps): ReactN
 	return (
 		<PromptCard
 			icon={Unlink}
-			title={`No longer kept with ${name}`}
-			description="Nothing more is sent, and copies remain on both phones. Should their entries keep counting here?"
+			title={t`No longer kept with ${name}`}
+			description={t`Nothing more is sent, and copies remain on both phones. Should their entries keep counting here?`}
 		>
 			<Button
 				isCompact
 				variant="secondary"
-				label="Don’t count"
+				label={t`Don’t count`}
 				onPress={() => answerAction.run(false)}
 			/>
-			<Button isCompact label="Keep counting" onPress={() => answerAction.run(true)} />
+			<Button isCompact label={t`Keep counting`} onPress={() => answerAction.run(true)} />
 		</PromptCard>
 	);
 }
 
 function OpenLinkNotice({ link }: LinkProps): ReactNode {
+	const { t } = useLingui();
+	const { name } = link;
 	const hasFailure = useUnsentLinkItem(link.id)?.failure !== undefined;
 	return (
 		<>
 			<LinkStatus link={link} />
 			{hasFailure && link.state === 'active' && (
-				<Notice
-					isError
-					icon={CircleAlert}
-				>{`Not everything was sent to ${link.name}.`}</Notice>
+				<Notice isError icon={CircleAlert}>{t`Not everything was sent to ${name}.`}</Notice>
 			)}
 		</>
 	);

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Info from 'lucide-react-native/icons/info';
 import Send from 'lucide-react-native/icons/send';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -22,10 +23,11 @@ import {
 } from '@/domain/sharing/grant';
 import type { Topic, Visibility } from '@/domain/topic';
 import { useStartingAudience } from '@/hooks/shared-topic/use-starting-audience';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { DestinationAvatar } from './destination-avatar';
 import { ShareSheet } from './share-sheet';
-import { describeGrant, joinGrantNames, SENT_COPIES_NOTICE } from './sharing-text';
+import { describeGrant, formatGrantNames, SENT_COPIES_NOTICE } from './sharing-text';
 import { UngrantedParts } from './ungranted-parts';
 import { VisibilityControl } from './visibility-control';
 
@@ -47,6 +49,8 @@ export function AudienceSection({
 	savedEntry,
 	onChange,
 }: AudienceSectionProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const startingAudience = useStartingAudience(topic);
 	const { visibility, grants } = entry;
@@ -76,18 +80,23 @@ export function AudienceSection({
 		onChange({ visibility, grants: mergeGrants(grants, previewedGrants) });
 	}
 
+	function describeRemoval(): string {
+		const names = formatGrantNames(formatter, removedGrants);
+		return [t`Saving stops sharing with ${names}.`, t(SENT_COPIES_NOTICE)].join(' ');
+	}
+
 	function renderGrant(grant: Grant): ReactNode {
 		const { destination, destinationName } = grant;
 		return (
 			<ListRow
 				key={getDestinationKey(destination)}
 				title={destinationName}
-				description={describeGrant(grant)}
+				description={t(describeGrant(grant))}
 				leading={<DestinationAvatar destination={destination} name={destinationName} />}
 				trailing={
 					<IconButton
 						icon={X}
-						accessibilityLabel={`Remove ${destinationName}`}
+						accessibilityLabel={t`Remove ${destinationName}`}
 						onPress={() =>
 							onChange({ visibility, grants: excludeGrants(grants, [grant]) })
 						}
@@ -97,35 +106,31 @@ export function AudienceSection({
 		);
 	}
 
+	const addedNames = formatGrantNames(formatter, addedGrants);
+	const updatedNames = formatGrantNames(formatter, updatedGrants);
 	return (
-		<Section title="Who can see it">
+		<Section title={t`Who can see it`}>
 			<VisibilityControl visibility={visibility} onChange={changeVisibility} />
 			{visibility === 'public' && (
 				<ListGroup>
 					{effectiveGrants.map(renderGrant)}
 					<ListRow
 						icon={UserRoundPlus}
-						title={grants.length === 0 ? 'Choose who gets it' : 'Add or change'}
+						title={grants.length === 0 ? t`Choose who gets it` : t`Add or change`}
 						description={
-							grants.length === 0 ? 'It goes only to those you pick.' : undefined
+							grants.length === 0 ? t`It goes only to those you pick.` : undefined
 						}
 						onPress={() => setIsSheetOpen(true)}
 					/>
 				</ListGroup>
 			)}
 			{addedGrants.length > 0 && (
-				<Notice icon={Send}>{`Saving sends it to ${joinGrantNames(addedGrants)}.`}</Notice>
+				<Notice icon={Send}>{t`Saving sends it to ${addedNames}.`}</Notice>
 			)}
 			{updatedGrants.length > 0 && (
-				<Notice
-					icon={Send}
-				>{`Saving sends the update to ${joinGrantNames(updatedGrants)}.`}</Notice>
+				<Notice icon={Send}>{t`Saving sends the update to ${updatedNames}.`}</Notice>
 			)}
-			{removedGrants.length > 0 && (
-				<Notice icon={Info}>
-					{`Saving stops sharing with ${joinGrantNames(removedGrants)}. ${SENT_COPIES_NOTICE}`}
-				</Notice>
-			)}
+			{removedGrants.length > 0 && <Notice icon={Info}>{describeRemoval()}</Notice>}
 			{grants.length > 0 && (
 				<UngrantedParts
 					topic={topic}
@@ -138,7 +143,7 @@ export function AudienceSection({
 				topic={topic}
 				entry={content}
 				followingEntries={followingEntries}
-				confirmLabel="Send when I save"
+				confirmLabel={t`Send when I save`}
 				isOpen={isSheetOpen}
 				onClose={() => setIsSheetOpen(false)}
 				onConfirm={addGrants}

@@ -1,4 +1,5 @@
 import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -16,33 +17,40 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 const ICONS = { queued: Clock, sent: Check, delivered: CheckCheck, failed: CircleAlert };
 
-function describeFailure(
-	formatter: Formatter,
-	failedText: string,
-	failure: OutboxFailure | undefined,
-): string {
-	if (!failure) return failedText;
+function describeFailure(formatter: Formatter, failure: OutboxFailure, isUpdate: boolean): string {
+	const { translate } = formatter;
+	const notSentLabel = translate(isUpdate ? msg`Update not sent` : msg`Not sent`);
 	switch (failure.code) {
 		case 'expired':
-			return `${failedText} after 7 days`;
+			return translate(
+				isUpdate ? msg`Update not sent after 7 days` : msg`Not sent after 7 days`,
+			);
 		case 'too-large':
-			return `${failedText}: too large. Try it without a photo.`;
+			return translate(msg`${notSentLabel}: too large. Try it without a photo.`);
 		case 'unsupported':
-			return `${failedText}: they need to update Tare to open it.`;
+			return translate(msg`${notSentLabel}: they need to update Tare to open it.`);
 		case 'not-accepted':
-			return `${failedText}: their phone didn’t take it. They may need to update Tare or free some space.`;
+			return translate(
+				msg`${notSentLabel}: their phone didn’t take it. They may need to update Tare or free some space.`,
+			);
 		case 'recipient-left':
-			return `${failedText}: they left the community before it arrived.`;
+			return translate(msg`${notSentLabel}: they left the community before it arrived.`);
 		case 'uncollected':
-			return `${failedText}: their phone didn’t collect it within 30 days.`;
+			return translate(msg`${notSentLabel}: their phone didn’t collect it within 30 days.`);
 		case 'lost':
-			return `${failedText}: the community lost it when it was restored from a backup.`;
+			return translate(
+				msg`${notSentLabel}: the community lost it when it was restored from a backup.`,
+			);
 		case 'interrupted':
-			return `${failedText}: sending stopped when your journal was damaged.`;
+			return translate(msg`${notSentLabel}: sending stopped when your journal was damaged.`);
 		case 'no-joined-topic':
-			return `${failedText}: ${formatter.translate(msg`Join a matching topic in this community, then try again.`)}`;
-		case 'refused':
-			return `${failedText}: ${describeRefusal(formatter, failure)}`;
+			return translate(
+				msg`${notSentLabel}: Join a matching topic in this community, then try again.`,
+			);
+		case 'refused': {
+			const reason = describeRefusal(formatter, failure);
+			return translate(msg`${notSentLabel}: ${reason}`);
+		}
 	}
 }
 
@@ -51,7 +59,9 @@ interface DeliveryStatusProps {
 	readonly failure?: OutboxFailure;
 	/** Says what a queued record is waiting for. */
 	readonly queuedText?: string;
-	/** Precedes the reason for `failure`. */
+	/** The destination already has an earlier version. */
+	readonly isUpdate?: boolean;
+	/** Describes a failed record that has no `failure`. */
 	readonly failedText?: string;
 	/** Shown once the record is sent or delivered. */
 	readonly timeText?: string;
@@ -61,18 +71,22 @@ interface DeliveryStatusProps {
 export function DeliveryStatus({
 	state,
 	failure,
-	queuedText = 'Waiting to send',
-	failedText = 'Not sent',
+	queuedText,
+	isUpdate = false,
+	failedText,
 	timeText,
 }: DeliveryStatusProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const tone = state === 'failed' ? 'danger' : 'muted';
 	const timeSuffix = timeText === undefined ? '' : ` · ${timeText}`;
 	const textByState = {
-		queued: queuedText,
-		sent: `Sent${timeSuffix}`,
-		delivered: `Delivered${timeSuffix}`,
-		failed: describeFailure(formatter, failedText, failure),
+		queued: queuedText ?? t`Waiting to send`,
+		sent: t`Sent` + timeSuffix,
+		delivered: t`Delivered` + timeSuffix,
+		failed: failure
+			? describeFailure(formatter, failure, isUpdate)
+			: (failedText ?? t`Not sent`),
 	};
 	return (
 		<View className="max-w-full shrink flex-row items-center gap-1">

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -43,6 +44,7 @@ export interface EntryPickerProps {
 
 /** The user's own entries, by topic, newest first. */
 export function EntryPicker({ topicIds, onCreate, onSelect }: EntryPickerProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
@@ -56,13 +58,13 @@ export function EntryPicker({ topicIds, onCreate, onSelect }: EntryPickerProps):
 	// One more than is shown tells whether there are older entries.
 	const entries = useNewestEntries(entryLimit + 1, topic?.id);
 
-	if (!isFullyLoaded) return <LoadingMessage label="Loading entries…" />;
+	if (!isFullyLoaded) return <LoadingMessage label={t`Loading entries…`} />;
 	if (!topic) {
 		return (
 			<StateMessage
 				icon={NotebookPen}
-				title="No entries yet"
-				description="Save an entry from the Feed, then send it here."
+				title={t`No entries yet`}
+				description={t`Save an entry from the Feed, then send it here.`}
 			/>
 		);
 	}
@@ -81,10 +83,10 @@ export function EntryPicker({ topicIds, onCreate, onSelect }: EntryPickerProps):
 			</PillRow>
 			<SeparatedList>
 				{onCreate && (
-					<ListRow icon={Plus} title="New entry" onPress={() => onCreate(topic.id)} />
+					<ListRow icon={Plus} title={t`New entry`} onPress={() => onCreate(topic.id)} />
 				)}
 				{entries.slice(0, entryLimit).map((entry) => {
-					const caption = getEntryCaption(entry);
+					const caption = getEntryCaption(formatter, entry);
 					return (
 						<ListRow
 							key={entry.id}
@@ -99,7 +101,7 @@ export function EntryPicker({ topicIds, onCreate, onSelect }: EntryPickerProps):
 			{entries.length > entryLimit && (
 				<Button
 					variant="secondary"
-					label="Show older entries"
+					label={t`Show older entries`}
 					onPress={() => setEntryLimit(entryLimit + PAGE_ENTRY_COUNT)}
 				/>
 			)}

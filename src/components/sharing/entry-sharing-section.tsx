@@ -1,12 +1,16 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
 import type { Entry } from '@/domain/entry';
+import type { Formatter } from '@/domain/format/formatter';
 import { getDestinationKey } from '@/domain/sharing/destination';
 import type { Visibility } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { setEntryVisibility } from '@/services/sharing/sharing-service';
 import type { DialogRequest } from '@/stores/dialog-store';
@@ -16,19 +20,20 @@ import { NearbyOffNotice } from './nearby-off-notice';
 import { describeSentCopies } from './sharing-text';
 import { VisibilityControl } from './visibility-control';
 
-function createPrivateDialog({ grants }: Entry): DialogRequest {
+function createPrivateDialog(formatter: Formatter, { grants }: Entry): DialogRequest {
+	const copiesNotice = describeSentCopies(formatter, grants);
 	return {
-		title: 'Go back to Only me?',
-		description: `Nothing more will be sent. ${describeSentCopies(grants)}`,
-		confirmLabel: 'Make it Only me',
+		title: formatter.translate(msg`Go back to Only me?`),
+		description: formatter.translate(msg`Nothing more will be sent. ${copiesNotice}`),
+		confirmLabel: formatter.translate(msg`Make it Only me`),
 	};
 }
 
-function getFootnote({ visibility, grants }: Entry): string | undefined {
+function getFootnote({ translate }: Formatter, { visibility, grants }: Entry): string | undefined {
 	if (visibility === 'private')
-		return 'This entry stays on your phone. Make it Public to share it.';
+		return translate(msg`This entry stays on your phone. Make it Public to share it.`);
 	return grants.length === 0
-		? 'Not shared with anyone now. Tap Share to pick who gets it.'
+		? translate(msg`Not shared with anyone now. Tap Share to pick who gets it.`)
 		: undefined;
 }
 
@@ -38,25 +43,30 @@ interface EntrySharingSectionProps {
 
 /** The visibility and recipients of a saved entry. Changes apply at once. */
 export function EntrySharingSection({ entry }: EntrySharingSectionProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const services = useServices();
 	const showDialog = useShowDialog();
 	const hasGrants = entry.grants.length > 0;
 	const isAwaitingPeer = entry.grants.some(
 		({ destination, sentAt }) => destination.kind === 'peer' && sentAt === undefined,
 	);
-	const visibilityAction = useAsyncAction(async (visibility: Visibility) => {
-		if (
-			visibility === 'private' &&
-			hasGrants &&
-			!(await showDialog(createPrivateDialog(entry)))
-		)
-			return;
-		await setEntryVisibility(services, entry.id, visibility);
-	}, 'Couldn’t change who can see it');
+	const visibilityAction = useAsyncAction(
+		async (visibility: Visibility) => {
+			if (
+				visibility === 'private' &&
+				hasGrants &&
+				!(await showDialog(createPrivateDialog(formatter, entry)))
+			)
+				return;
+			await setEntryVisibility(services, entry.id, visibility);
+		},
+		t`Couldn’t change who can see it`,
+	);
 
 	if (entry.origin !== 'own') return null;
 	return (
-		<Section title="Who can see it" footnote={getFootnote(entry)}>
+		<Section title={t`Who can see it`} footnote={getFootnote(formatter, entry)}>
 			<VisibilityControl visibility={entry.visibility} onChange={visibilityAction.run} />
 			{hasGrants && (
 				<ListGroup>

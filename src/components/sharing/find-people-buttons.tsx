@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -9,17 +10,18 @@ interface FindPeopleButtonsProps {
 
 /** The next steps for a user who has nobody to write to or share with. */
 export function FindPeopleButtons({ onNavigate }: FindPeopleButtonsProps): ReactNode {
+	const { t } = useLingui();
 	return (
 		<>
 			<Button
 				isCompact
-				label="Pair a phone"
+				label={t`Pair a phone`}
 				onPress={() => onNavigate('/people?section=nearby')}
 			/>
 			<Button
 				isCompact
 				variant="secondary"
-				label="Join a community"
+				label={t`Join a community`}
 				onPress={() => onNavigate('/join')}
 			/>
 		</>

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -6,6 +8,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
+import type { Formatter } from '@/domain/format/formatter';
 import type { Grant } from '@/domain/sharing/grant';
 import type { OutboxItem } from '@/domain/sharing/outbox-item';
 import { useUnsentItem } from '@/hooks/sharing/use-unsent-item';
@@ -22,20 +25,21 @@ import type { DialogRequest } from '@/stores/dialog-store';
 import { DeliveryStatus } from './delivery-status';
 import { DestinationAvatar } from './destination-avatar';
 import {
-	CANCEL_SEND_DIALOG,
+	createCancelSendDialog,
 	describeGrant,
 	describeSentCopies,
 	formatDayAndTime,
 } from './sharing-text';
 import { UnsentStatus } from './unsent-status';
 
-function createStopDialog(grant: Grant): DialogRequest {
+function createStopDialog(formatter: Formatter, grant: Grant): DialogRequest {
 	const { destinationName, sentAt } = grant;
-	if (sentAt === undefined) return CANCEL_SEND_DIALOG;
+	if (sentAt === undefined) return createCancelSendDialog(formatter);
+	const copiesNotice = describeSentCopies(formatter, [grant]);
 	return {
-		title: `Stop sharing with ${destinationName}?`,
-		description: `Your later changes won’t be sent. ${describeSentCopies([grant])}`,
-		confirmLabel: 'Stop sharing',
+		title: formatter.translate(msg`Stop sharing with ${destinationName}?`),
+		description: formatter.translate(msg`Your later changes won’t be sent. ${copiesNotice}`),
+		confirmLabel: formatter.translate(msg`Stop sharing`),
 	};
 }
 
@@ -46,6 +50,7 @@ interface GrantRowProps {
 
 /** One recipient of an entry: what they get, when they got it, and what is still unsent. */
 export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
+	const { t } = useLingui();
 	const { destination, destinationName, sentAt } = grant;
 	const services = useServices();
 	const showDialog = useShowDialog();
@@ -60,12 +65,15 @@ export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
 			kind === 'answer'
 				? retryItem(services, id)
 				: retryEntrySends(services, entryId, destination),
-		'Couldn’t send it again',
+		t`Couldn’t send it again`,
 	);
-	const stopAction = useAsyncAction(async () => {
-		if (await showDialog(createStopDialog(grant)))
-			await stopSharingEntry(services, entryId, destination);
-	}, 'Couldn’t stop sharing');
+	const stopAction = useAsyncAction(
+		async () => {
+			if (await showDialog(createStopDialog(formatter, grant)))
+				await stopSharingEntry(services, entryId, destination);
+		},
+		t`Couldn’t stop sharing`,
+	);
 
 	return (
 		<View className="flex-row items-start gap-3 py-3">
@@ -75,7 +83,7 @@ export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
 					{destinationName}
 				</Text>
 				<Text variant="small" tone="muted">
-					{describeGrant(grant)}
+					{t(describeGrant(grant))}
 				</Text>
 				{isSent && (
 					<DeliveryStatus
@@ -86,22 +94,26 @@ export function GrantRow({ entryId, grant }: GrantRowProps): ReactNode {
 				{linkState === 'invited' && !isSent && (
 					<DeliveryStatus
 						state="queued"
-						queuedText="Goes once they accept your invitation"
+						queuedText={t`Goes once they accept your invitation`}
 					/>
 				)}
 				{unsentItem && <UnsentStatus item={unsentItem} isUpdate={isSent} />}
 				{unsentItem?.failure && (
 					<Pill
 						icon={RotateCw}
-						label="Send again"
-						accessibilityLabel={`Send again to ${destinationName}`}
+						label={t`Send again`}
+						accessibilityLabel={t`Send again to ${destinationName}`}
 						onPress={() => retryAction.run(unsentItem)}
 					/>
 				)}
 			</View>
 			<IconButton
 				icon={X}
-				accessibilityLabel={`${isSent ? 'Stop sharing with' : 'Cancel sending to'} ${destinationName}`}
+				accessibilityLabel={
+					isSent
+						? t`Stop sharing with ${destinationName}`
+						: t`Cancel sending to ${destinationName}`
+				}
 				onPress={stopAction.run}
 			/>
 		</View>

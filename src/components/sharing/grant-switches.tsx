@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { SeparatedList } from '@/components/ui/list-group';
@@ -5,8 +6,9 @@ import { SwitchRow } from '@/components/ui/list-row';
 import type { ShareableEntry } from '@/domain/sharing/create-shared-entry';
 import type { Grant } from '@/domain/sharing/grant';
 import { findLastGrant, type GrantOptions } from '@/domain/sharing/recipient';
+import { useFormatter } from '@/hooks/use-formatter';
 
-import { joinGrantNames } from './sharing-text';
+import { formatGrantNames } from './sharing-text';
 
 interface GrantSwitchesProps {
 	readonly entry: ShareableEntry;
@@ -17,17 +19,26 @@ interface GrantSwitchesProps {
 
 /** The note's and the photo's switch. Each says who differs, or who would lose that part. */
 export function GrantSwitches({ entry, grants, onChange }: GrantSwitchesProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	function describePart(part: keyof GrantOptions): string | undefined {
 		const includingGrants = grants.filter((grant) => grant[part]);
 		if (includingGrants.length === grants.length) return undefined;
-		if (includingGrants.length > 0) return `Only for ${joinGrantNames(includingGrants)}.`;
+		if (includingGrants.length > 0) {
+			const names = formatGrantNames(formatter, includingGrants);
+			return t`Only for ${names}.`;
+		}
 
 		const narrowedGrants = grants.filter(({ destination }) => {
 			const lastGrant = findLastGrant(entry, destination);
 			return lastGrant?.[part] && lastGrant.sentAt !== undefined;
 		});
 		if (narrowedGrants.length === 0) return undefined;
-		return `Sending removes it for ${joinGrantNames(narrowedGrants)}.`;
+		const names = formatGrantNames(formatter, narrowedGrants);
+		return t({
+			message: `Sending removes it for ${names}.`,
+			comment: '“It” is the note or the photo',
+		});
 	}
 
 	function renderSwitch(part: keyof GrantOptions, title: string): ReactNode {
@@ -44,9 +55,9 @@ export function GrantSwitches({ entry, grants, onChange }: GrantSwitchesProps): 
 	if ((entry.rawText ?? entry.photoFileName) === undefined) return null;
 	return (
 		<SeparatedList>
-			{entry.rawText !== undefined && renderSwitch('includesNote', 'Include the note')}
+			{entry.rawText !== undefined && renderSwitch('includesNote', t`Include the note`)}
 			{entry.photoFileName !== undefined &&
-				renderSwitch('includesPhoto', 'Include the photo')}
+				renderSwitch('includesPhoto', t`Include the photo`)}
 		</SeparatedList>
 	);
 }

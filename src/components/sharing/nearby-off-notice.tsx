@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,20 +13,25 @@ import { getSettings } from '@/stores/selectors';
 
 /** Offers to turn Nearby on, where a send depends on it. Renders nothing while it is on. */
 export function NearbyOffNotice(): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const isEnabled = useJournal((state) => getSettings(state).isNearbyEnabled);
 	const enableAction = useAsyncAction(
 		() => updateSettings(services, { isNearbyEnabled: true }),
-		'Couldn’t turn on Nearby',
+		t`Couldn’t turn on Nearby`,
 	);
 
 	if (isEnabled) return null;
 	return (
 		<View className="flex-row items-center gap-2">
 			<View className="flex-1">
-				<Notice icon={WifiOff}>Nearby is off.</Notice>
+				<Notice icon={WifiOff}>{t`Nearby is off.`}</Notice>
 			</View>
-			<Pill label="Turn on" accessibilityLabel="Turn on Nearby" onPress={enableAction.run} />
+			<Pill
+				label={t`Turn on`}
+				accessibilityLabel={t`Turn on Nearby`}
+				onPress={enableAction.run}
+			/>
 		</View>
 	);
 }

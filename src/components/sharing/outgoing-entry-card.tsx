@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,6 +15,7 @@ import { getPhotoUri } from '@/services/entry/photo-service';
 
 /** Shows all that a destination receives: every field, the whole note and the uncropped photo. */
 export function OutgoingEntryCard({ sharedEntry, photoFileName }: OutgoingEntry): ReactNode {
+	const { t } = useLingui();
 	const adapters = useAdapters();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
@@ -31,7 +33,7 @@ export function OutgoingEntryCard({ sharedEntry, photoFileName }: OutgoingEntry)
 					<ImageView
 						uri={getPhotoUri(adapters, photoFileName)}
 						contentFit="contain"
-						accessibilityLabel="The photo that is sent"
+						accessibilityLabel={t`The photo that is sent`}
 					/>
 				</View>
 			)}
@@ -62,7 +64,7 @@ export function OutgoingEntryCard({ sharedEntry, photoFileName }: OutgoingEntry)
 										className="max-w-full"
 									>
 										{value === undefined
-											? 'Empty'
+											? t`Empty`
 											: formatValueText(formatter, column, value)}
 									</Text>
 								</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { Href } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
@@ -33,12 +34,15 @@ export function RecipientPicker({
 	onContinue,
 	onNavigate,
 }: RecipientPickerProps): ReactNode {
+	const { t } = useLingui();
 	const describeRoute = useRouteText();
 
 	function describeOption(option: RecipientOption): string {
-		if (option.joinTopicHref) return 'Join a matching topic to post here';
+		if (option.joinTopicHref) return t`Join a matching topic to post here`;
 		const hasEntry = findGrant(grants, option.destination)?.sentAt !== undefined;
-		return hasEntry ? `${describeRoute(option)}\nAlready has it` : describeRoute(option);
+		return hasEntry
+			? [describeRoute(option), t`Already has it`].join('\n')
+			: describeRoute(option);
 	}
 
 	function renderOption(option: RecipientOption): ReactNode {
@@ -67,8 +71,8 @@ export function RecipientPicker({
 		return (
 			<StateMessage
 				icon={UsersRound}
-				title="Nobody to share with yet"
-				description="Pair with a phone on the same Wi-Fi, or join a community with an invitation from its organiser."
+				title={t`Nobody to share with yet`}
+				description={t`Pair with a phone on the same Wi-Fi, or join a community with an invitation from its organiser.`}
 			>
 				<FindPeopleButtons onNavigate={onNavigate} />
 			</StateMessage>
@@ -79,7 +83,7 @@ export function RecipientPicker({
 			<SeparatedList>{options.map(renderOption)}</SeparatedList>
 			<SheetFooter>
 				<Button
-					label="Preview"
+					label={t`Preview`}
 					isDisabled={selectedKeys.length === 0}
 					onPress={onContinue}
 				/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
@@ -24,6 +25,7 @@ export function SendEntrySheet({
 	onClose,
 	...pickerProps
 }: SendEntrySheetProps): ReactNode {
+	const { t } = useLingui();
 	const [selectedEntryId, setSelectedEntryId] = useState<string>();
 	const [isPreviewing, setIsPreviewing] = useState(false);
 	const entry = useJournal((state) =>
@@ -52,7 +54,7 @@ export function SendEntrySheet({
 				<EntryPicker {...pickerProps} onSelect={selectEntry} />
 			</Sheet>
 			<Sheet
-				title={SHARE_PREVIEW_TITLE}
+				title={t(SHARE_PREVIEW_TITLE)}
 				isOpen={isOpen && isPreviewing}
 				onClose={closePreview}
 			>
@@ -62,7 +64,6 @@ export function SendEntrySheet({
 						topic={topic}
 						entry={entry}
 						recipients={[getRecipient(topic)]}
-
 						isPending={shareAction.isPending}
 						onConfirm={(grants) => shareAction.run(entry, grants)}
 						onBack={() => setIsPreviewing(false)}

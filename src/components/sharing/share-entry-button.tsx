@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -10,18 +11,13 @@ import { useShareAction } from '@/hooks/sharing/use-share-action';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBanner } from '@/hooks/use-banner';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { setEntryVisibility } from '@/services/sharing/sharing-service';
 
 import { ShareSheet } from './share-sheet';
-import { joinGrantNames } from './sharing-text';
-
-const MAKE_PUBLIC_DIALOG = {
-	title: 'This entry is Only me',
-	description: 'It stays on your phone. Once it’s Public, it goes only to the people you pick.',
-	confirmLabel: 'Make it Public',
-};
+import { formatGrantNames } from './sharing-text';
 
 interface ShareEntryButtonProps {
 	readonly entry: Entry;
@@ -29,6 +25,8 @@ interface ShareEntryButtonProps {
 
 /** Disabled on a private entry, for which `EntrySharingSection` gives the reason. */
 export function ShareEntryButton({ entry }: ShareEntryButtonProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const services = useServices();
 	const showBanner = useBanner();
 	const showDialog = useShowDialog();
@@ -39,14 +37,23 @@ export function ShareEntryButton({ entry }: ShareEntryButtonProps): ReactNode {
 
 	const shareAction = useShareAction((grants) => {
 		setIsSheetOpen(false);
-		showBanner({ title: `Sharing with ${joinGrantNames(grants)}` });
+		const names = formatGrantNames(formatter, grants);
+		showBanner({ title: t`Sharing with ${names}` });
 	});
 
-	const makePublicAction = useAsyncAction(async () => {
-		if (!(await showDialog(MAKE_PUBLIC_DIALOG))) return;
-		await setEntryVisibility(services, entry.id, 'public');
-		setIsSheetOpen(true);
-	}, 'Couldn’t make it Public');
+	const makePublicAction = useAsyncAction(
+		async () => {
+			const isConfirmed = await showDialog({
+				title: t`This entry is Only me`,
+				description: t`It stays on your phone. Once it’s Public, it goes only to the people you pick.`,
+				confirmLabel: t`Make it Public`,
+			});
+			if (!isConfirmed) return;
+			await setEntryVisibility(services, entry.id, 'public');
+			setIsSheetOpen(true);
+		},
+		t`Couldn’t make it Public`,
+	);
 
 	if (entry.origin !== 'own' || !topic) return null;
 	return (
@@ -55,14 +62,14 @@ export function ShareEntryButton({ entry }: ShareEntryButtonProps): ReactNode {
 				isLarge
 				variant="filled"
 				icon={Share}
-				accessibilityLabel="Share"
+				accessibilityLabel={t`Share`}
 				isDisabled={isPrivate}
 				onPress={() => setIsSheetOpen(true)}
 			/>
 			{/* The reason is often scrolled out of view, so a tap on the disabled button repeats it. */}
 			{isPrivate && (
 				<Touchable
-					aria-label="Why sharing is off"
+					aria-label={t`Why sharing is off`}
 					className="absolute inset-0"
 					onPress={() => makePublicAction.run()}
 				/>

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { group } from 'd3-array';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Link from 'lucide-react-native/icons/link';
@@ -6,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { formatList } from '@/components/ui/common-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { SheetFooter } from '@/components/ui/sheet-footer';
@@ -21,13 +24,14 @@ import type { Grant } from '@/domain/sharing/grant';
 import { createGrants, type GrantOptions } from '@/domain/sharing/recipient';
 import type { Topic } from '@/domain/topic';
 import type { RecipientOption } from '@/hooks/sharing/use-recipient-options';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { DestinationAvatar } from './destination-avatar';
 import { GrantSwitches } from './grant-switches';
 import { OutgoingEntryCard } from './outgoing-entry-card';
-import { describeMediaNotice, joinNames } from './sharing-text';
+import { describeMediaNotice } from './sharing-text';
 
-export const SHARE_PREVIEW_TITLE = 'What they get';
+export const SHARE_PREVIEW_TITLE = msg`What they get`;
 
 interface SharePreviewProps {
 	readonly topic: Topic;
@@ -47,12 +51,16 @@ export function SharePreview({
 	entry,
 	followingEntries = [],
 	recipients,
-	confirmLabel = entry.visibility === 'private' ? 'Make it Public and send' : 'Send',
+	confirmLabel,
 	isPending,
 	onConfirm,
 	onBack,
 }: SharePreviewProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const [choices, setChoices] = useState<Partial<GrantOptions>>({});
+	const defaultConfirmLabel =
+		entry.visibility === 'private' ? t`Make it Public and send` : t`Send`;
 	const grants = createGrants(topic, entry, recipients, choices);
 
 	function createOutgoingEntry(
@@ -95,18 +103,20 @@ export function SharePreview({
 		const { destination, name, post } = recipient;
 		const outgoingEntries = listOutgoingEntries(recipient);
 		const hasPhoto = outgoingEntries.some(({ photoFileName }) => photoFileName !== undefined);
+		const names = formatList(
+			formatter,
+			groupedRecipients.map((person) => person.name),
+		);
 		return (
 			<View key={getDestinationKey(destination)} className="gap-2">
 				<View className="flex-row items-center gap-3">
 					<DestinationAvatar destination={destination} name={name} />
 					<Text variant="label" className="flex-1">
-						{post
-							? `To everyone in ${name}`
-							: `To ${joinNames(groupedRecipients.map((person) => person.name))}`}
+						{post ? t`To everyone in ${name}` : t`To ${names}`}
 					</Text>
 				</View>
 				{post && hasPhoto && (
-					<Notice icon={Link}>{describeMediaNotice(post.mediaNotice)}</Notice>
+					<Notice icon={Link}>{describeMediaNotice(formatter, post.mediaNotice)}</Notice>
 				)}
 				{outgoingEntries.map((outgoingEntry, index) => (
 					<OutgoingEntryCard key={index} {...outgoingEntry} />
@@ -127,19 +137,19 @@ export function SharePreview({
 			{communities.map((community) => renderPreview([community]))}
 			{[...peopleByContent.values()].map(renderPreview)}
 			{entry.visibility === 'private' && (
-				<Notice icon={LockOpen}>
-					This entry is Only me. Once it’s Public, it goes only to the people you pick.
-				</Notice>
+				<Notice
+					icon={LockOpen}
+				>{t`This entry is Only me. Once it’s Public, it goes only to the people you pick.`}</Notice>
 			)}
 			<SheetFooter className="flex-row items-center">
 				<IconButton
 					variant="filled"
 					icon={ChevronLeft}
-					accessibilityLabel="Go back"
+					accessibilityLabel={t`Go back`}
 					onPress={onBack}
 				/>
 				<Button
-					label={confirmLabel}
+					label={confirmLabel ?? defaultConfirmLabel}
 					isPending={isPending}
 					onPress={() => onConfirm(grants)}
 					className="flex-1"

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type Href, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -5,6 +6,7 @@ import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import type { ShareableEntry } from '@/domain/sharing/create-shared-entry';
 import { type Destination, getDestinationKey } from '@/domain/sharing/destination';
 import type { Grant } from '@/domain/sharing/grant';
+import { toggleItem } from '@/domain/toggle-item';
 import type { Topic } from '@/domain/topic';
 import { useRecipientOptions } from '@/hooks/sharing/use-recipient-options';
 
@@ -30,6 +32,7 @@ export function ShareSheet({
 	onClose,
 	...previewProps
 }: ShareSheetProps): ReactNode {
+	const { t } = useLingui();
 	const options = useRecipientOptions(previewProps.topic);
 	const [selectedKeys, setSelectedKeys] = useState<readonly string[]>(
 		initialDestination ? [getDestinationKey(initialDestination)] : [],
@@ -45,11 +48,7 @@ export function ShareSheet({
 	}
 
 	function toggleRecipient(destinationKey: string): void {
-		setSelectedKeys((keys) =>
-			keys.includes(destinationKey)
-				? keys.filter((key) => key !== destinationKey)
-				: [...keys, destinationKey],
-		);
+		setSelectedKeys((keys) => toggleItem(keys, destinationKey));
 	}
 
 	function handleNavigate(href: Href): void {
@@ -59,7 +58,7 @@ export function ShareSheet({
 
 	return (
 		<>
-			<Sheet title="Share with" isOpen={isOpen && !isPreviewing} onClose={onClose}>
+			<Sheet title={t`Share with`} isOpen={isOpen && !isPreviewing} onClose={onClose}>
 				<RecipientPicker
 					options={options}
 					grants={previewProps.entry.grants}
@@ -69,7 +68,7 @@ export function ShareSheet({
 					onNavigate={handleNavigate}
 				/>
 			</Sheet>
-			<Sheet title={SHARE_PREVIEW_TITLE} isOpen={isOpen && isPreviewing} onClose={onClose}>
+			<Sheet title={t(SHARE_PREVIEW_TITLE)} isOpen={isOpen && isPreviewing} onClose={onClose}>
 				<SharePreview
 					{...previewProps}
 					recipients={options.filter(({ destination }) =>

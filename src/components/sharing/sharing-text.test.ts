@@ -1,3 +1,5 @@
+import { createTestFormatter } from '@test/support/test-formatter';
+
 import { describeMediaNotice } from './sharing-text';
 
 const MEDIA_FACT = 'Anyone holding a photo’s link can fetch it.';
@@ -7,5 +9,5 @@ test.each([
 	[MEDIA_FACT, MEDIA_FACT],
 	['Photos are kept for a year.', `${MEDIA_FACT} Photos are kept for a year.`],
 ])('the media notice %p is shown with the fact that photos are public', (notice, expectedText) => {
-	expect(describeMediaNotice(notice)).toBe(expectedText);
+	expect(describeMediaNotice(createTestFormatter(), notice)).toBe(expectedText);
 });

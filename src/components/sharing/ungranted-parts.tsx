@@ -1,20 +1,24 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Eye from 'lucide-react-native/icons/eye';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { formatList } from '@/components/ui/common-text';
 import { Notice } from '@/components/ui/notice';
 import { Pill } from '@/components/ui/pill';
 import { Sheet } from '@/components/ui/sheet';
+import type { Formatter } from '@/domain/format/formatter';
 import type { ShareableEntry } from '@/domain/sharing/create-shared-entry';
 import { isPerson, isSameDestination } from '@/domain/sharing/destination';
 import { findGrant, type Grant } from '@/domain/sharing/grant';
 import { listUngrantedFields, type Recipient } from '@/domain/sharing/recipient';
 import type { Topic } from '@/domain/topic';
 import { type RecipientOption, useRecipientOptions } from '@/hooks/sharing/use-recipient-options';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { SHARE_PREVIEW_TITLE, SharePreview } from './share-preview';
-import { joinNames } from './sharing-text';
 
 function findRecipient(
 	options: readonly RecipientOption[],
@@ -26,8 +30,37 @@ function findRecipient(
 	);
 }
 
-function joinRecipientNames(recipients: readonly Recipient[]): string {
-	return joinNames(recipients.map(({ name }) => name));
+function describeUngrantedFields(
+	formatter: Formatter,
+	recipients: readonly Recipient[],
+	fieldNames: readonly string[],
+): string {
+	const recipientCount = recipients.length;
+	const names = formatList(
+		formatter,
+		recipients.map(({ name }) => name),
+	);
+	const fieldList = formatList(formatter, fieldNames);
+	return formatter.translate(
+		msg`${plural(recipientCount, {
+			one: `${names} won’t get ${fieldList}.`,
+			other: `${names} won’t get ${fieldList}.`,
+		})}`,
+	);
+}
+
+function describeUngrantedPhoto(formatter: Formatter, recipients: readonly Recipient[]): string {
+	const recipientCount = recipients.length;
+	const names = formatList(
+		formatter,
+		recipients.map(({ name }) => name),
+	);
+	return formatter.translate(
+		msg`${plural(recipientCount, {
+			one: `${names} will have no photo unless you preview the new one.`,
+			other: `${names} will have no photo unless you preview the new one.`,
+		})}`,
+	);
 }
 
 interface OfferProps {
@@ -63,6 +96,8 @@ export function UngrantedParts({
 	effectiveGrants,
 	onGrant,
 }: UngrantedPartsProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const options = useRecipientOptions(topic);
 	const [isPreviewOpen, setIsPreviewOpen] = useState(false);
 	const [previewedRecipients, setPreviewedRecipients] = useState<readonly RecipientOption[]>([]);
@@ -100,20 +135,20 @@ export function UngrantedParts({
 		<>
 			{fieldRecipients.length > 0 && (
 				<Offer
-					text={`${joinRecipientNames(fieldRecipients)} won’t get ${joinNames(fieldNames)}.`}
-					label="Preview and include"
+					text={describeUngrantedFields(formatter, fieldRecipients, fieldNames)}
+					label={t`Preview and include`}
 					onPress={() => openPreview(fieldRecipients)}
 				/>
 			)}
 			{photoRecipients.length > 0 && (
 				<Offer
-					text={`${joinRecipientNames(photoRecipients)} will have no photo unless you preview the new one.`}
-					label="Preview the new photo"
+					text={describeUngrantedPhoto(formatter, photoRecipients)}
+					label={t`Preview the new photo`}
 					onPress={() => openPreview(photoRecipients)}
 				/>
 			)}
 			<Sheet
-				title={SHARE_PREVIEW_TITLE}
+				title={t(SHARE_PREVIEW_TITLE)}
 				isOpen={isPreviewOpen}
 				onClose={() => setIsPreviewOpen(false)}
 			>
@@ -121,7 +156,7 @@ export function UngrantedParts({
 					topic={topic}
 					entry={entry}
 					recipients={previewedRecipients}
-					confirmLabel="Send when I save"
+					confirmLabel={t`Send when I save`}
 					onConfirm={confirmGrants}
 					onBack={() => setIsPreviewOpen(false)}
 				/>

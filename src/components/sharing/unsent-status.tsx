@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -16,14 +17,15 @@ interface UnsentStatusProps {
 
 /** Says what an item is waiting for, how far its transfer is, or why it failed. */
 export function UnsentStatus({ item, isUpdate = false }: UnsentStatusProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const fraction = useStore(useServices().transferStore, (fractions) => fractions.get(item.id));
 	const waitingText = useQueuedText(item.destination);
 
 	function describeQueuedItem(): string | undefined {
-		if (fraction === undefined) return isUpdate ? 'Update waiting to send' : waitingText;
+		if (fraction === undefined) return isUpdate ? t`Update waiting to send` : waitingText;
 		const percentage = formatter.formatNumber(Math.floor(fraction * 100));
-		return isUpdate ? `Sending the update… ${percentage}%` : `Sending… ${percentage}%`;
+		return isUpdate ? t`Sending the update… ${percentage}%` : t`Sending… ${percentage}%`;
 	}
 
 	return (
@@ -31,7 +33,7 @@ export function UnsentStatus({ item, isUpdate = false }: UnsentStatusProps): Rea
 			state={getItemState(item)}
 			failure={item.failure}
 			queuedText={describeQueuedItem()}
-			failedText={isUpdate ? 'Update not sent' : undefined}
+			isUpdate={isUpdate}
 		/>
 	);
 }

@@ -11,6 +11,7 @@ import { SwitchRow } from '@/components/ui/list-row';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { Text } from '@/components/ui/text';
 import type { Column } from '@/domain/columns';
+import type { Formatter } from '@/domain/format/formatter';
 import { ENTRY_COUNT_COLUMN } from '@/domain/series/series';
 import { canTargetAlert } from '@/domain/targets/target-alert';
 import { getBoundField } from '@/domain/targets/target-draft';
@@ -30,10 +31,10 @@ const BOUND_INPUTS = [
 	{ bound: 'max', textKey: 'maxText', label: 'At most' },
 ] as const;
 
-function describeError(field: Column, { code }: BoundError): string {
+function describeError(formatter: Formatter, field: Column, { code }: BoundError): string {
 	switch (code) {
 		case 'invalid-bound':
-			return describeExpectedValue(field);
+			return describeExpectedValue(formatter, field);
 		case 'bound-too-large':
 			return 'Enter a number with fewer digits.';
 		case 'bounds-reversed':
@@ -108,7 +109,7 @@ export function TargetFields({ areErrorsVisible, ...row }: TargetFieldsProps): R
 								onChangeText={(text) => updateDraft({ [textKey]: text })}
 								errorMessage={
 									areErrorsVisible && error
-										? describeError(field, error)
+										? describeError(formatter, field, error)
 										: undefined
 								}
 							/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -18,6 +19,7 @@ interface AppearanceCardProps {
 }
 
 export function AppearanceCard({ appearance, onChange }: AppearanceCardProps): ReactNode {
+	const { t } = useLingui();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	return (
 		<>
@@ -27,7 +29,7 @@ export function AppearanceCard({ appearance, onChange }: AppearanceCardProps): R
 					<View className="px-4">
 						<ListRow
 							leading={<TopicIcon topic={appearance} />}
-							title="Icon and colour"
+							title={t`Icon and colour`}
 							trailing={<Icon icon={ChevronRight} size={18} tone="muted" />}
 						/>
 					</View>

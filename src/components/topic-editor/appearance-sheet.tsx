@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -11,18 +12,10 @@ import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Touchable } from '@/components/ui/touchable';
 import type { TopicAppearance } from '@/domain/topic-appearance';
-import { TOPIC_ICONS, type TopicIconName } from '@tare/protocol/topic-appearance';
+import { TOPIC_ICONS } from '@tare/protocol/topic-appearance';
 
+import { ICON_LABELS } from './appearance-labels';
 import { ColorPicker } from './color-picker';
-
-/** The other icons' names are ordinary words. */
-const ICON_LABELS: Partial<Record<TopicIconName, string>> = {
-	'heart-pulse': 'heart',
-	'cloud-rain': 'rain',
-	zap: 'lightning',
-	'glass-water': 'glass',
-	check: 'tick',
-};
 
 interface AppearanceSheetProps extends SheetControlProps {
 	readonly appearance: TopicAppearance;
@@ -34,21 +27,22 @@ export function AppearanceSheet({
 	onChange,
 	...sheetProps
 }: AppearanceSheetProps): ReactNode {
+	const { t } = useLingui();
 	const { accent, tint } = useTopicPalette(appearance.color);
 	return (
-		<Sheet title="Icon and colour" {...sheetProps}>
-			<Section title="Colour">
+		<Sheet title={t`Icon and colour`} {...sheetProps}>
+			<Section title={t`Colour`}>
 				<ColorPicker appearance={appearance} onSelect={(color) => onChange({ color })} />
 			</Section>
-			<Section title="Icon">
-				<View role="radiogroup" aria-label="Icon" className="flex-row flex-wrap gap-y-3">
+			<Section title={t`Icon`}>
+				<View role="radiogroup" aria-label={t`Icon`} className="flex-row flex-wrap gap-y-3">
 					{TOPIC_ICONS.map((icon) => {
 						const isSelected = icon === appearance.icon;
 						return (
 							<View key={icon} className="w-[16.6%] items-center">
 								<Touchable
 									role="radio"
-									aria-label={ICON_LABELS[icon] ?? icon}
+									aria-label={t(ICON_LABELS[icon])}
 									aria-checked={isSelected}
 									onPress={() => onChange({ icon })}
 									className={cn(
@@ -67,7 +61,7 @@ export function AppearanceSheet({
 				</View>
 			</Section>
 			<SheetFooter>
-				<Button label="Done" onPress={sheetProps.onClose} />
+				<Button label={t`Done`} onPress={sheetProps.onClose} />
 			</SheetFooter>
 		</Sheet>
 	);

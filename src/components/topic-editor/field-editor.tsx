@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -8,13 +9,14 @@ import { Notice } from '@/components/ui/notice';
 import { PillPicker } from '@/components/ui/pill-picker';
 import { TextField } from '@/components/ui/text-field';
 import { getTypeTraits } from '@/domain/fields/field-behavior';
+import { useFormatter } from '@/hooks/use-formatter';
 import type { FieldType } from '@tare/protocol/field';
 
 import type { FieldInputProps } from './field-input-props';
 import { FieldOptions } from './field-options';
-import { FIELD_TYPE_OPTIONS } from './field-types';
+import { listFieldTypeOptions } from './field-types';
 import { RemoveFieldButton } from './remove-field-button';
-import { findErrorMessage } from './topic-error-messages';
+import { findErrorMessage, hasInputError } from './topic-error-messages';
 import { UnitField } from './unit-field';
 
 const OPTION_INPUT_NAMES = ['min', 'max', 'scale', 'choices', 'aliases'] as const;
@@ -34,10 +36,12 @@ export function FieldEditor({
 	onRemove,
 	...inputProps
 }: FieldEditorProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { draft, field, errors, onChange } = inputProps;
 	const [areOptionsShown, setAreOptionsShown] = useState(isLocked);
 	const hasOptionError = OPTION_INPUT_NAMES.some((inputName) =>
-		findErrorMessage(errors, inputName, draft.id),
+		hasInputError(errors, inputName, draft.id),
 	);
 	if (hasOptionError && !areOptionsShown) setAreOptionsShown(true);
 
@@ -49,26 +53,25 @@ export function FieldEditor({
 		<>
 			<TextField
 				isOnCard
-				label="Field name"
-				placeholder="Such as Weight"
+				label={t`Field name`}
+				placeholder={t`Such as Weight`}
 				value={draft.name}
 				autoFocus={shouldFocusName}
-				errorMessage={findErrorMessage(errors, 'name', draft.id)}
+				errorMessage={findErrorMessage(formatter, errors, 'name', draft.id)}
 				onChangeText={(name) => onChange({ name })}
 			/>
 			{isLocked ? (
 				<>
-					<Notice icon={Lock}>
-						This topic has entries, so the type is fixed. To use another, hide this
-						field and add a new one.
-					</Notice>
+					<Notice
+						icon={Lock}
+					>{t`This topic has entries, so the type is fixed. To use another, hide this field and add a new one.`}</Notice>
 					<FieldRepairButton field={field} />
 				</>
 			) : (
 				<>
 					<PillPicker
-						title="Type"
-						options={FIELD_TYPE_OPTIONS}
+						title={t`Type`}
+						options={listFieldTypeOptions(formatter)}
 						selectedValue={draft.type}
 						onSelect={selectType}
 					/>
@@ -77,7 +80,7 @@ export function FieldEditor({
 							isOnCard
 							text={draft.unitText}
 							unit={field.unit}
-							errorMessage={findErrorMessage(errors, 'unit', field.id)}
+							errorMessage={findErrorMessage(formatter, errors, 'unit', field.id)}
 							onChangeText={(unitText) => onChange({ unitText })}
 						/>
 					)}
@@ -90,8 +93,8 @@ export function FieldEditor({
 						<Button
 							isCompact
 							variant="ghost"
-							label="More"
-							accessibilityLabel="More options"
+							label={t`More`}
+							accessibilityLabel={t`More options`}
 							onPress={() => setAreOptionsShown(true)}
 						/>
 					)}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { FieldDraft } from '@/domain/topic-editor/field-draft';
 import { moveField } from '@/domain/topic-editor/topic-draft';
 import { useAdapters } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { FIELD_TYPE_ICONS, getFieldTitle } from './field-types';
 
@@ -19,16 +21,20 @@ interface FieldOrderListProps {
 
 /** Reorders with buttons, which a screen reader can use as well as a finger. */
 export function FieldOrderList({ fields, onChange }: FieldOrderListProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { haptics } = useAdapters();
 
 	function renderRow(field: FieldDraft, index: number): ReactNode {
-		const title = getFieldTitle(field);
+		const fieldName = getFieldTitle(formatter, field);
 
 		function moveToIndex(toIndex: number): void {
 			onChange(moveField(fields, index, toIndex));
 			haptics.playEffect('selection');
+			const position = toIndex + 1;
+			const fieldCount = fields.length;
 			AccessibilityInfo.announceForAccessibility(
-				`${title} is now ${toIndex + 1} of ${fields.length}`,
+				t`${fieldName} is now ${position} of ${fieldCount}`,
 			);
 		}
 
@@ -37,14 +43,14 @@ export function FieldOrderList({ fields, onChange }: FieldOrderListProps): React
 				<IconButton
 					variant="filled"
 					icon={ArrowUp}
-					accessibilityLabel={`Move ${title} up`}
+					accessibilityLabel={t`Move ${fieldName} up`}
 					isDisabled={index === 0}
 					onPress={() => moveToIndex(index - 1)}
 				/>
 				<IconButton
 					variant="filled"
 					icon={ArrowDown}
-					accessibilityLabel={`Move ${title} down`}
+					accessibilityLabel={t`Move ${fieldName} down`}
 					isDisabled={index === fields.length - 1}
 					onPress={() => moveToIndex(index + 1)}
 				/>
@@ -54,7 +60,7 @@ export function FieldOrderList({ fields, onChange }: FieldOrderListProps): React
 			<ListRow
 				key={field.id}
 				icon={FIELD_TYPE_ICONS[field.type]}
-				title={title}
+				title={fieldName}
 				trailing={buttons}
 			/>
 		);

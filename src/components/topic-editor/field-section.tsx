@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,6 +13,7 @@ import { Pill } from '@/components/ui/pill';
 import type { FieldDraft } from '@/domain/topic-editor/field-draft';
 import { canAddField, type TopicDraft, updateFieldDraft } from '@/domain/topic-editor/topic-draft';
 import type { TopicForm } from '@/hooks/topics/use-topic-form';
+import { useFormatter } from '@/hooks/use-formatter';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';
 
 import { ExpandableRow } from './expandable-row';
@@ -17,12 +21,12 @@ import { FieldEditor } from './field-editor';
 import { FieldOrderList } from './field-order-list';
 import { describeField, FIELD_TYPE_ICONS, getFieldTitle } from './field-types';
 
-const ORDER_FOOTNOTE = 'Numbers in a note are matched by unit, then by name, then in this order.';
-const BLANK_FOOTNOTE = 'To count how often something happens, remove this field.';
-const COUNT_FOOTNOTE = 'Without fields, Tare counts this topic’s entries.';
-const LIMIT_FOOTNOTE = `This topic has ${MAX_FIELD_COUNT} fields, which is the limit.`;
+const ORDER_FOOTNOTE = msg`Numbers in a note are matched by unit, then by name, then in this order.`;
+const BLANK_FOOTNOTE = msg`To count how often something happens, remove this field.`;
+const COUNT_FOOTNOTE = msg`Without fields, Tare counts this topic’s entries.`;
+const LIMIT_FOOTNOTE = msg`This topic has ${MAX_FIELD_COUNT} fields, which is the limit.`;
 
-function getFootnote(draft: TopicDraft): string {
+function getFootnote(draft: TopicDraft): MessageDescriptor {
 	if (draft.fields.every(({ isHidden }) => isHidden)) return COUNT_FOOTNOTE;
 	if (draft.fields.length === 1 && draft.fields[0]?.name === '') return BLANK_FOOTNOTE;
 	return canAddField(draft) ? ORDER_FOOTNOTE : LIMIT_FOOTNOTE;
@@ -35,6 +39,8 @@ interface FieldSectionProps {
 }
 
 export function FieldSection({ form, errorRowRef, lockedFieldIds }: FieldSectionProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const [isReordering, setIsReordering] = useState(false);
 	const { fields } = form.draft;
 
@@ -62,8 +68,8 @@ export function FieldSection({ form, errorRowRef, lockedFieldIds }: FieldSection
 				key={field.id}
 				ref={form.errors[0]?.fieldId === field.id ? errorRowRef : undefined}
 				icon={FIELD_TYPE_ICONS[field.type]}
-				title={getFieldTitle(field)}
-				description={describeField(field)}
+				title={getFieldTitle(formatter, field)}
+				description={describeField(formatter, field)}
 				isExpanded={form.expandedFieldIds.includes(field.id)}
 				onToggle={() => form.toggleField(field.id)}
 			>
@@ -82,13 +88,13 @@ export function FieldSection({ form, errorRowRef, lockedFieldIds }: FieldSection
 	}
 
 	return (
-		<Section title="Fields" footnote={getFootnote(form.draft)}>
+		<Section title={t`Fields`} footnote={t(getFootnote(form.draft))}>
 			{isReordering && <FieldOrderList fields={fields} onChange={setFields} />}
 			{!isReordering && fields.length > 0 && <ListGroup>{fields.map(renderField)}</ListGroup>}
 			<View className="flex-row flex-wrap justify-between gap-x-2">
 				<Pill
 					icon={Plus}
-					label="Add field"
+					label={t`Add field`}
 					isDisabled={!canAddField(form.draft)}
 					onPress={addField}
 				/>
@@ -96,7 +102,7 @@ export function FieldSection({ form, errorRowRef, lockedFieldIds }: FieldSection
 					<Pill
 						role="button"
 						icon={isReordering ? Check : ArrowUpDown}
-						label={isReordering ? 'Done' : 'Reorder'}
+						label={isReordering ? t`Done` : t`Reorder`}
 						isSelected={isReordering}
 						onPress={() => setIsReordering(!isReordering)}
 					/>

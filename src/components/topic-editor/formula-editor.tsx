@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -17,13 +18,14 @@ import {
 	resolveFormulaDraft,
 } from '@/domain/topic-editor/formula-draft';
 import type { TopicForm } from '@/hooks/topics/use-topic-form';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { FormulaKeypad } from './formula-keypad';
 import { FormulaResult } from './formula-result';
 import type { TokenText } from './formula-text';
 import { FormulaTokens } from './formula-tokens';
 import { RemoveFieldButton } from './remove-field-button';
-import { findErrorMessage, getErrorMessage } from './topic-error-messages';
+import { findErrorMessage, getErrorMessage, hasInputError } from './topic-error-messages';
 
 interface FormulaEditorProps {
 	readonly form: TopicForm;
@@ -42,6 +44,8 @@ export function FormulaEditor({
 	onChange,
 	onRemove,
 }: FormulaEditorProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { id, tokens } = draft;
 	// Counted from the end, which no edit at the cursor changes.
 	const [trailingTokenCount, setTrailingTokenCount] = useState(0);
@@ -49,7 +53,7 @@ export function FormulaEditor({
 	const formula = resolveFormulaDraft(draft);
 	const column = createFormulaColumn(formula, topic.fields);
 	const errorCode = validateFormula(formula, topic.fields);
-	const isErrorShown = findErrorMessage(errors, 'formula', id) !== undefined;
+	const isErrorShown = hasInputError(errors, 'formula', id);
 	const numericFields = getVisibleFields(topic).filter(isNumericField);
 
 	function editFormula(
@@ -68,12 +72,12 @@ export function FormulaEditor({
 			<PillRow>
 				{numericFields.map((field) => {
 					const token = { kind, fieldId: field.id };
-					const { text } = getTokenText(token);
+					const { text: operandName } = getTokenText(token);
 					return (
 						<Pill
 							key={field.id}
-							label={text}
-							accessibilityLabel={`Insert ${text}`}
+							label={operandName}
+							accessibilityLabel={t`Insert ${operandName}`}
 							onPress={() => insertToken(token)}
 						/>
 					);
@@ -86,11 +90,11 @@ export function FormulaEditor({
 		<>
 			<TextField
 				isOnCard
-				label="Formula name"
-				placeholder="Such as Ratio"
+				label={t`Formula name`}
+				placeholder={t`Such as Ratio`}
 				value={draft.name}
 				autoFocus={draft.name === ''}
-				errorMessage={findErrorMessage(errors, 'name', id)}
+				errorMessage={findErrorMessage(formatter, errors, 'name', id)}
 				onChangeText={(name) => onChange({ name })}
 			/>
 			<View
@@ -119,8 +123,8 @@ export function FormulaEditor({
 					{errorCode && (
 						<Text variant="small" tone={isErrorShown ? 'danger' : 'muted'}>
 							{errorCode === 'formula-incomplete' && !isErrorShown
-								? 'The result appears here.'
-								: getErrorMessage(errorCode)}
+								? t`The result appears here.`
+								: t(getErrorMessage(errorCode))}
 						</Text>
 					)}
 				</View>
@@ -136,13 +140,13 @@ export function FormulaEditor({
 			/>
 			<TextField
 				isOnCard
-				label="Result’s unit"
-				placeholder={column?.unit ?? 'Automatic'}
-				hint="Your own unit changes the label, not the number. Durations count in seconds."
+				label={t`Result’s unit`}
+				placeholder={column?.unit ?? t`Automatic`}
+				hint={t`Your own unit changes the label, not the number. Durations count in seconds.`}
 				value={draft.unitText}
 				autoCapitalize="none"
 				autoCorrect={false}
-				errorMessage={findErrorMessage(errors, 'unit', id)}
+				errorMessage={findErrorMessage(formatter, errors, 'unit', id)}
 				onChangeText={(unitText) => onChange({ unitText })}
 			/>
 			<RemoveFieldButton field={draft} onPress={onRemove} />

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -62,8 +63,9 @@ interface FormulaKeypadProps {
 }
 
 export function FormulaKeypad({ getTokenText, onInsert, onDelete }: FormulaKeypadProps): ReactNode {
+	const { t } = useLingui();
 	return (
-		<View role="group" aria-label="Numbers and signs" className="-m-0.5 flex-row flex-wrap">
+		<View role="group" aria-label={t`Numbers and signs`} className="-m-0.5 flex-row flex-wrap">
 			{KEY_TOKENS.map((token) => {
 				const { text, label = text } = getTokenText(token);
 				return (
@@ -78,7 +80,7 @@ export function FormulaKeypad({ getTokenText, onInsert, onDelete }: FormulaKeypa
 					</KeypadKey>
 				);
 			})}
-			<KeypadKey isWide label="Backspace" onPress={onDelete}>
+			<KeypadKey isWide label={t`Backspace`} onPress={onDelete}>
 				<Icon icon={Delete} />
 			</KeypadKey>
 		</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -34,6 +35,7 @@ export function FormulaResult({
 	recentEntries,
 	getTokenText,
 }: FormulaResultProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { values, changes, result, entry } = previewFormula(
 		topic,
@@ -53,12 +55,12 @@ export function FormulaResult({
 	return (
 		<View aria-live="polite">
 			{result === undefined ? (
-				<Text variant="label">No result, because it divides by zero</Text>
+				<Text variant="label">{t`No result, because it divides by zero`}</Text>
 			) : (
 				<Figure value={formatValue(formatter, column, result)} />
 			)}
 			<Text variant="caption" tone="muted">
-				{entry ? `From a recent entry: ${operandText}` : `For example: ${operandText}`}
+				{entry ? t`From a recent entry: ${operandText}` : t`For example: ${operandText}`}
 			</Text>
 		</View>
 	);

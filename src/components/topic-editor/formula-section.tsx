@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode, Ref } from 'react';
@@ -29,15 +30,16 @@ export function FormulaSection({
 	errorRowRef,
 	recentEntries,
 }: FormulaSectionProps): ReactNode {
-	const decimalSeparator = useFormatter().formatNumber(0.5).charAt(1);
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { formulas } = form.draft;
 	const hasOperands = getVisibleFields(form.topic).some(isNumericField);
 	const footnote = hasOperands
-		? 'Worked out for every entry, like a ratio or a pace. A change is the difference from the previous entry.'
-		: 'With a number or duration field, Tare can work out a ratio, a pace or a change.';
+		? t`Worked out for every entry, like a ratio or a pace. A change is the difference from the previous entry.`
+		: t`With a number or duration field, Tare can work out a ratio, a pace or a change.`;
 
 	function getTokenText(token: DraftToken): TokenText {
-		return describeToken(token, form.topic.fields, decimalSeparator);
+		return describeToken(formatter, token, form.topic.fields);
 	}
 
 	function renderFormula(draft: FormulaDraft): ReactNode {
@@ -48,7 +50,7 @@ export function FormulaSection({
 				key={draft.id}
 				ref={form.errors[0]?.fieldId === draft.id ? errorRowRef : undefined}
 				icon={Calculator}
-				title={getFieldTitle(draft)}
+				title={getFieldTitle(formatter, draft)}
 				description={isExpanded || formulaText === '' ? undefined : formulaText}
 				isExpanded={isExpanded}
 				onToggle={() => form.toggleField(draft.id)}
@@ -70,12 +72,12 @@ export function FormulaSection({
 	}
 
 	return (
-		<Section title="Formulas" footnote={footnote}>
+		<Section title={t`Formulas`} footnote={footnote}>
 			{formulas.length > 0 && <ListGroup>{formulas.map(renderFormula)}</ListGroup>}
 			<View className="flex-row">
 				<Pill
 					icon={Plus}
-					label="Add formula"
+					label={t`Add formula`}
 					isDisabled={!hasOperands || !canAddField(form.draft)}
 					onPress={form.addFormula}
 				/>

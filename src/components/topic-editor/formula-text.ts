@@ -1,16 +1,26 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import type { Formatter } from '@/domain/format/formatter';
+import { getDecimalSeparator } from '@/domain/parser/readers/locale-conventions';
 import type { DraftToken } from '@/domain/topic-editor/formula-draft';
 import type { FieldDef } from '@tare/protocol/field';
 import type { Operator } from '@tare/protocol/formula';
 
 import { getFieldTitle } from './field-types';
 
-const SYMBOLS: Readonly<Record<Operator | 'open' | 'close', { text: string; label: string }>> = {
-	add: { text: '+', label: 'Plus' },
-	subtract: { text: '−', label: 'Minus' },
-	multiply: { text: '×', label: 'Times' },
-	divide: { text: '÷', label: 'Divided by' },
-	open: { text: '(', label: 'Open bracket' },
-	close: { text: ')', label: 'Close bracket' },
+interface FormulaSymbol {
+	readonly text: string;
+	readonly label: MessageDescriptor;
+}
+
+const SYMBOLS: Readonly<Record<Operator | 'open' | 'close', FormulaSymbol>> = {
+	add: { text: '+', label: msg`Plus` },
+	subtract: { text: '−', label: msg`Minus` },
+	multiply: { text: '×', label: msg({ message: 'Times', context: 'The multiplication sign' }) },
+	divide: { text: '÷', label: msg`Divided by` },
+	open: { text: '(', label: msg`Open bracket` },
+	close: { text: ')', label: msg`Close bracket` },
 };
 
 export interface TokenText {
@@ -20,27 +30,36 @@ export interface TokenText {
 }
 
 export function describeToken(
+	formatter: Formatter,
 	token: DraftToken,
 	fields: readonly FieldDef[],
-	decimalSeparator: string,
 ): TokenText {
 	switch (token.kind) {
 		case 'field':
 		case 'change': {
 			const field = fields.find(({ id }) => id === token.fieldId);
-			const title = field ? getFieldTitle(field) : 'Removed field';
-			return { text: token.kind === 'change' ? `Change in ${title}` : title };
+			const fieldName = field
+				? getFieldTitle(formatter, field)
+				: formatter.translate(msg`Removed field`);
+			return {
+				text:
+					token.kind === 'change'
+						? formatter.translate(msg`Change in ${fieldName}`)
+						: fieldName,
+			};
 		}
 		case 'constant':
 			return {
-				text: token.text.replace('.', decimalSeparator),
-				label: token.text === '.' ? 'Decimal point' : undefined,
+				text: token.text.replace('.', getDecimalSeparator(formatter.locale)),
+				label: token.text === '.' ? formatter.translate(msg`Decimal point`) : undefined,
 			};
 		case 'operator':
-			return SYMBOLS[token.operator];
 		case 'open':
-		case 'close':
-			return SYMBOLS[token.kind];
+		case 'close': {
+			const { text, label } =
+				SYMBOLS[token.kind === 'operator' ? token.operator : token.kind];
+			return { text, label: formatter.translate(label) };
+		}
 	}
 }
 

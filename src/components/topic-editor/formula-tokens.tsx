@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -27,6 +28,7 @@ export function FormulaTokens({
 	getTokenText,
 	onMoveCursor,
 }: FormulaTokensProps): ReactNode {
+	const { t } = useLingui();
 	const { tint } = useTopicPalette(color);
 
 	function renderToken(token: DraftToken, index: number): ReactNode {
@@ -36,7 +38,17 @@ export function FormulaTokens({
 		return (
 			<Touchable
 				key={index}
-				aria-label={isBeforeCursor ? `Move before ${label}` : `Move after ${label}`}
+				aria-label={
+					isBeforeCursor
+						? t({
+								message: `Move before ${label}`,
+								comment: 'Moves the cursor in a formula',
+							})
+						: t({
+								message: `Move after ${label}`,
+								comment: 'Moves the cursor in a formula',
+							})
+				}
 				onPress={() => onMoveCursor(isBeforeCursor ? index : index + 1)}
 				className="min-h-11 max-w-full min-w-7 items-center justify-center p-0.5"
 			>
@@ -54,16 +66,14 @@ export function FormulaTokens({
 	return (
 		<View
 			role="group"
-			aria-label="Formula"
+			aria-label={t`Formula`}
 			className="min-h-11 flex-row flex-wrap items-center"
 		>
 			{tokenElements.slice(0, cursorIndex)}
 			<View className="h-6 w-0.5 rounded-full bg-foreground" />
 			{tokenElements.slice(cursorIndex)}
 			{tokens.length === 0 && (
-				<Text tone="muted" className="flex-1 pl-1">
-					Tap a field to start
-				</Text>
+				<Text tone="muted" className="flex-1 pl-1">{t`Tap a field to start`}</Text>
 			)}
 		</View>
 	);

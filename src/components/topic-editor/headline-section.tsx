@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/section';
@@ -5,6 +6,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import type { Option } from '@/components/ui/option-sheet';
 import { SelectRow } from '@/components/ui/select-row';
 import { type Column, getColumns, getHeadlineColumns, isNumericField } from '@/domain/columns';
+import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { getFieldTitle } from './field-types';
@@ -14,14 +16,16 @@ interface HeadlineSectionProps {
 	readonly onChange: (headlineFieldIds: readonly string[]) => void;
 }
 
-function createOption(column: Column): Option<string> {
-	return { value: column.id, title: getFieldTitle(column) };
-}
-
 export function HeadlineSection({ topic, onChange }: HeadlineSectionProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const columns = getColumns(topic);
 	const [mainColumn, pairedColumn] = getHeadlineColumns(topic);
 	if (!mainColumn) return null;
+
+	function createOption(column: Column): Option<string> {
+		return { value: column.id, title: getFieldTitle(formatter, column) };
+	}
 
 	const pairableColumns = columns.filter(
 		(column) => column.id !== mainColumn.id && isNumericField(column),
@@ -29,12 +33,12 @@ export function HeadlineSection({ topic, onChange }: HeadlineSectionProps): Reac
 	const canPair = isNumericField(mainColumn) && pairableColumns.length > 0;
 	return (
 		<Section
-			title="Headline"
-			footnote="Shown on the topic’s card and first on its chart. A pair reads like 121/78."
+			title={t({ message: 'Headline', comment: 'The main value of a topic' })}
+			footnote={t`Shown on the topic’s card and first on its chart. A pair reads like 121/78.`}
 		>
 			<ListGroup>
 				<SelectRow
-					title="Main value"
+					title={t`Main value`}
 					options={columns.map(createOption)}
 					selectedValue={mainColumn.id}
 					onSelect={(fieldId) => {
@@ -43,9 +47,12 @@ export function HeadlineSection({ topic, onChange }: HeadlineSectionProps): Reac
 				/>
 				{(canPair || pairedColumn) && (
 					<SelectRow<string | undefined>
-						title="Paired with"
+						title={t({
+							message: 'Paired with',
+							context: 'The second value of a pair such as 121/78',
+						})}
 						options={[
-							{ value: undefined, title: 'Nothing' },
+							{ value: undefined, title: t`Nothing` },
 							...pairableColumns.map(createOption),
 						]}
 						selectedValue={pairedColumn?.id}

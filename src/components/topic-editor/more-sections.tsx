@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, type Ref, useState } from 'react';
@@ -23,6 +24,7 @@ interface MoreSectionsProps {
 
 /** The settings that most topics leave alone, behind one row until the topic uses them. */
 export function MoreSections({ form, errorRowRef, recentEntries }: MoreSectionsProps): ReactNode {
+	const { t } = useLingui();
 	const [isExpanded, setIsExpanded] = useState(false);
 	const isUsed = form.draft.formulas.length > 0 || form.draft.hasOneTapEntry;
 	if (isUsed && !isExpanded) setIsExpanded(true);
@@ -33,8 +35,8 @@ export function MoreSections({ form, errorRowRef, recentEntries }: MoreSectionsP
 				<Touchable aria-expanded={false} onPress={() => setIsExpanded(true)}>
 					<ListRow
 						icon={SlidersHorizontal}
-						title="More"
-						description="Formulas, one-tap entry and cards"
+						title={t`More`}
+						description={t`Formulas, one-tap entry and cards`}
 						trailing={<Icon icon={ChevronDown} size={18} tone="muted" />}
 					/>
 				</Touchable>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -21,6 +22,7 @@ function createPrivateInput(snapshot: TopicDefinition): TopicInput {
 
 /** Leads from the gallery, or through the editor, to the new topic's first entry. */
 export function NewTopicFlow({ sourceTopic }: NewTopicFlowProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const { cryptography, haptics } = services.adapters;
 	const [editedSnapshot, setEditedSnapshot] = useState(
@@ -44,8 +46,8 @@ export function NewTopicFlow({ sourceTopic }: NewTopicFlowProps): ReactNode {
 	}
 	return (
 		<TopicEditor
-			title="New topic"
-			saveLabel="Create topic"
+			title={t`New topic`}
+			saveLabel={t`Create topic`}
 			initialTopic={createPrivateInput(editedSnapshot)}
 			onSave={saveTopic}
 		/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,7 +20,7 @@ import type { FieldDef } from '@tare/protocol/field';
 import { validateValue } from '@tare/protocol/validate-values';
 
 import { getFieldTitle } from './field-types';
-import { findErrorMessage } from './topic-error-messages';
+import { hasInputError } from './topic-error-messages';
 
 interface OneTapSectionProps {
 	readonly form: TopicForm;
@@ -30,11 +31,12 @@ interface OneTapInputProps extends OneTapSectionProps {
 }
 
 function OneTapInput({ form, field }: OneTapInputProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { draft, topic, errors } = form;
 	const input = draft.fields.find(({ id }) => id === field.id)?.oneTapInput ?? '';
-	const title = getFieldTitle(field);
-	const error = findErrorMessage(errors, 'one-tap')
+	const fieldName = getFieldTitle(formatter, field);
+	const error = hasInputError(errors, 'one-tap')
 		? validateValue(field, topic.oneTapValues?.[field.id])
 		: undefined;
 	const errorMessage = error && describeValueError(formatter, field, error);
@@ -45,8 +47,8 @@ function OneTapInput({ form, field }: OneTapInputProps): ReactNode {
 
 	const textProps = {
 		isOnCard: true,
-		label: title,
-		placeholder: field.required ? 'Required' : 'Leave empty',
+		label: fieldName,
+		placeholder: field.required ? t`Required` : t`Leave empty`,
 		value: String(input),
 		errorMessage,
 		onChangeText: setInput,
@@ -60,11 +62,11 @@ function OneTapInput({ form, field }: OneTapInputProps): ReactNode {
 		case 'bool':
 			return (
 				<View>
-					<PillGroup title={title} role="radiogroup">
+					<PillGroup title={fieldName} role="radiogroup">
 						{[true, false].map((value) => (
 							<Pill
 								key={String(value)}
-								label={value ? 'Yes' : 'No'}
+								label={value ? t`Yes` : t`No`}
 								isSelected={input === value}
 								onPress={() => setInput(input === value ? '' : value)}
 							/>
@@ -80,21 +82,22 @@ function OneTapInput({ form, field }: OneTapInputProps): ReactNode {
 		case 'date':
 			return (
 				<Notice isError={error !== undefined} icon={CircleAlert}>
-					{`One tap can’t pick a date, so “${title}” has to be optional.`}
+					{t`One tap can’t pick a date, so “${fieldName}” has to be optional.`}
 				</Notice>
 			);
 	}
 }
 
 export function OneTapSection({ form }: OneTapSectionProps): ReactNode {
+	const { t } = useLingui();
 	const { hasOneTapEntry } = form.draft;
 	const fields = getVisibleFields(form.topic);
 	return (
-		<Section title="One tap">
+		<Section title={t`One tap`}>
 			<ListGroup>
 				<SwitchRow
-					title="One-tap entry"
-					description="The topic’s tile on the Feed saves an entry at once."
+					title={t`One-tap entry`}
+					description={t`The topic’s tile on the Feed saves an entry at once.`}
 					isOn={hasOneTapEntry}
 					onChange={(isOn) => form.updateDraft({ hasOneTapEntry: isOn })}
 				/>

@@ -1,6 +1,8 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { getFieldTitle } from './field-types';
 
@@ -10,12 +12,15 @@ interface RemoveFieldButtonProps {
 }
 
 export function RemoveFieldButton({ field, onPress }: RemoveFieldButtonProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
+	const fieldName = getFieldTitle(formatter, field);
 	return (
 		<Button
 			isCompact
 			variant="dangerGhost"
-			label="Remove"
-			accessibilityLabel={`Remove ${getFieldTitle(field)}`}
+			label={t`Remove`}
+			accessibilityLabel={t`Remove ${fieldName}`}
 			onPress={onPress}
 			className="-mr-3 ml-auto"
 		/>

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -23,6 +25,7 @@ interface SavedTopicEditorProps {
 }
 
 export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const { cryptography, haptics } = services.adapters;
 	const formatter = useFormatter();
@@ -38,11 +41,11 @@ export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
 			(helper) => helper.topicId === topic.id && !findHelperColumn(revision, helper),
 		).length;
 		if (removedCount === 0) return true;
+		const count = formatter.formatNumber(removedCount);
 		return showDialog({
-			title: `Remove ${formatter.formatCount(removedCount, 'helper', 'helpers')} too?`,
-			description:
-				'When a field is removed, or its type or unit changes, its target, numbers, trends and alerts go with it.',
-			confirmLabel: 'Save and remove',
+			title: t`${plural(removedCount, { one: `Remove ${count} helper too?`, other: `Remove ${count} helpers too?` })}`,
+			description: t`When a field is removed, or its type or unit changes, its target, numbers, trends and alerts go with it.`,
+			confirmLabel: t`Save and remove`,
 			isDestructive: true,
 		});
 	}
@@ -64,8 +67,8 @@ export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
 
 	return (
 		<TopicEditor
-			title="Edit topic"
-			saveLabel="Save topic"
+			title={t`Edit topic`}
+			saveLabel={t`Save topic`}
 			initialTopic={topic}
 			topicId={topic.id}
 			lockedFieldIds={hasEntries ? topic.fields.map(({ id }) => id) : []}

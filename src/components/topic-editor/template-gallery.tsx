@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -13,7 +14,6 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
-import { foldText } from '@/domain/fold-text';
 import {
 	TEMPLATE_GROUPS,
 	type TemplateGroup,
@@ -28,42 +28,9 @@ import { useSheetItem } from '@/hooks/use-sheet-item';
 import { useTopics } from '@/hooks/use-topics';
 import type { TopicDefinition } from '@tare/protocol/topic-snapshot';
 
+import { GROUP_TITLES, matchesSearch } from './template-search';
 import { TemplateSheet } from './template-sheet';
 import { TemplateTile } from './template-tile';
-
-const GROUP_TITLES: Readonly<Record<TemplateGroup, string>> = {
-	everyday: 'Every day',
-	food: 'Food and drink',
-	exercise: 'Exercise',
-	health: 'Body and care',
-	home: 'Home and car',
-};
-
-/** What users may call a template, by its key, besides the words that it contains. */
-const SEARCH_KEYWORDS: Readonly<Record<string, string>> = {
-	espresso: 'coffee',
-	'coffee-count': 'tea cups counter',
-	lifting: 'gym workout strength',
-	meals: 'diet nutrition',
-	glucose: 'diabetes',
-	medication: 'pills supplements',
-	aquarium: 'fish tank',
-	'reef-tank': 'aquarium coral',
-	plants: 'garden',
-	meter: 'electricity gas water energy',
-	fuel: 'petrol diesel gas mpg',
-};
-
-function matchesSearch(template: TopicTemplate, searchText: string): boolean {
-	const { key, name, group, fields } = template;
-	const fieldWords = fields.flatMap((field) => [field.name, ...(field.choices ?? [])]);
-	const text = foldText(
-		[name, GROUP_TITLES[group], SEARCH_KEYWORDS[key], ...fieldWords].join(' '),
-	);
-	return foldText(searchText)
-		.split(/\s+/)
-		.every((word) => text.includes(word));
-}
 
 interface TemplateGalleryProps {
 	readonly onCreate: (snapshot: TopicDefinition) => Promise<void>;
@@ -71,12 +38,14 @@ interface TemplateGalleryProps {
 }
 
 export function TemplateGallery({ onCreate, onCustomize }: TemplateGalleryProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { createUuid } = useAdapters().cryptography;
 	const topics = useTopics();
 	const copyTemplate = useCopyTemplate();
 	const [searchText, setSearchText] = useState('');
-	const templates = createTranslatedTemplates(useFormatter()).filter((template) =>
-		matchesSearch(template, searchText),
+	const templates = createTranslatedTemplates(formatter).filter((template) =>
+		matchesSearch(formatter, template, searchText),
 	);
 	const { item: selectedTemplate, openSheet, sheetProps } = useSheetItem<TopicTemplate>();
 
@@ -89,7 +58,7 @@ export function TemplateGallery({ onCreate, onCustomize }: TemplateGalleryProps)
 		const groupTemplates = templates.filter((template) => template.group === group);
 		if (groupTemplates.length === 0) return null;
 		return (
-			<Section key={group} title={GROUP_TITLES[group]}>
+			<Section key={group} title={t(GROUP_TITLES[group])}>
 				<View className="-m-1.5 flex-row flex-wrap">
 					{groupTemplates.map((template) => (
 						<TemplateTile
@@ -107,12 +76,12 @@ export function TemplateGallery({ onCreate, onCustomize }: TemplateGalleryProps)
 		<Screen>
 			<TopBar isEditor />
 			<ScrollBody>
-				<PageTitle title="New topic" subtitle="What do you measure?" />
+				<PageTitle title={t`New topic`} subtitle={t`What do you measure?`} />
 				<TextField
 					isLabelHidden
 					icon={Search}
-					label="Search templates"
-					placeholder="Search templates"
+					label={t`Search templates`}
+					placeholder={t`Search templates`}
 					value={searchText}
 					autoCapitalize="none"
 					autoCorrect={false}
@@ -122,16 +91,16 @@ export function TemplateGallery({ onCreate, onCustomize }: TemplateGalleryProps)
 				<ListGroup>
 					<ListRow
 						icon={PencilRuler}
-						title="Start from scratch"
-						description="Choose your own fields"
+						title={t`Start from scratch`}
+						description={t`Choose your own fields`}
 						onPress={() => onCustomize(createBlankTopic(createUuid(), topics))}
 					/>
 				</ListGroup>
 				{TEMPLATE_GROUPS.map(renderGroup)}
 				{templates.length === 0 && (
-					<Notice icon={SearchX}>
-						No template matches. Try another word, or start from scratch.
-					</Notice>
+					<Notice
+						icon={SearchX}
+					>{t`No template matches. Try another word, or start from scratch.`}</Notice>
 				)}
 			</ScrollBody>
 			{selectedTemplate && (

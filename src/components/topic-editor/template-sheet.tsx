@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Info from 'lucide-react-native/icons/info';
 import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
@@ -26,10 +27,12 @@ interface TemplatePreviewProps {
 
 /** Shows the values that the parser reads from the template's example note. */
 function TemplatePreview({ template }: TemplatePreviewProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { tint } = useTopicPalette(template.color);
 	const { values } = parseNote(template.exampleNote, template.fields, {
 		locale: formatter.locale,
+		language: formatter.language,
 		referenceTime: new Date(useCurrentTime()),
 	});
 	const columns = getColumns(template);
@@ -39,18 +42,23 @@ function TemplatePreview({ template }: TemplatePreviewProps): ReactNode {
 
 	return (
 		<>
-			<Section title="You write">
+			<Section title={t`You write`}>
 				<Text variant="note" className="px-1">
 					{template.exampleNote}
 				</Text>
 			</Section>
-			<Section title="Tare records">
+			<Section
+				title={t({
+					message: 'Tare records',
+					comment: '“Records” is a verb. Follows the heading “You write”',
+				})}
+			>
 				<View
 					className="flex-row flex-wrap gap-x-6 gap-y-3 rounded-3xl p-4"
 					style={{ backgroundColor: tint }}
 				>
 					{columns.length === 0 && (
-						<Figure value={{ text: '+1' }} label="Today’s count" />
+						<Figure value={{ text: '+1' }} label={t`Today’s count`} />
 					)}
 					{getColumnValues(columns, values).map(({ column, value }) => (
 						<Figure
@@ -63,14 +71,14 @@ function TemplatePreview({ template }: TemplatePreviewProps): ReactNode {
 				</View>
 			</Section>
 			{otherFieldNames.length > 0 && (
-				<Section title="More fields">
+				<Section title={t`More fields`}>
 					<Text className="px-1">{otherFieldNames.join(', ')}</Text>
 				</Section>
 			)}
 			{template.oneTapValues && (
-				<Notice icon={Pointer}>
-					Or write nothing: one tap on the Feed saves an entry.
-				</Notice>
+				<Notice
+					icon={Pointer}
+				>{t`Or write nothing: one tap on the Feed saves an entry.`}</Notice>
 			)}
 		</>
 	);
@@ -87,24 +95,25 @@ export function TemplateSheet({
 	onCustomize,
 	...sheetProps
 }: TemplateSheetProps): ReactNode {
-	const createAction = useAsyncAction(onCreate, 'Couldn’t create the topic');
+	const { t } = useLingui();
+	const createAction = useAsyncAction(onCreate, t`Couldn’t create the topic`);
 	const isNameUsed = useTopics().some(({ name }) => name === template.name);
 	return (
 		<Sheet title={template.name} {...sheetProps}>
 			<TemplatePreview template={template} />
 			{isNameUsed && sheetProps.isOpen && !createAction.isPending && (
-				<Notice icon={Info}>
-					You already have a topic with this name. This adds another.
-				</Notice>
+				<Notice
+					icon={Info}
+				>{t`You already have a topic with this name. This adds another.`}</Notice>
 			)}
 			<SheetFooter>
 				<Button
-					label="Start logging"
+					label={t`Start logging`}
 					isPending={createAction.isPending}
 					onPress={createAction.run}
 				/>
 				{onCustomize && (
-					<Button variant="secondary" label="Customise first" onPress={onCustomize} />
+					<Button variant="secondary" label={t`Customise first`} onPress={onCustomize} />
 				)}
 			</SheetFooter>
 		</Sheet>

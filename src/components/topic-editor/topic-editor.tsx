@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useRef } from 'react';
@@ -19,11 +20,12 @@ import { useTopicForm } from '@/hooks/topics/use-topic-form';
 import { useAdapters } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { AppearanceCard } from './appearance-card';
 import { FieldSection } from './field-section';
 import { MoreSections } from './more-sections';
-import { describeError, findErrorMessage } from './topic-error-messages';
+import { describeError, findErrorMessage, hasInputError } from './topic-error-messages';
 import { useErrorReveal } from './use-error-reveal';
 
 /** `allowExit` lets the screen close without the question about unsaved changes. */
@@ -51,6 +53,8 @@ export function TopicEditor({
 	onSave,
 	onDelete,
 }: TopicEditorProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { haptics } = useAdapters();
 	const form = useTopicForm(initialTopic, topicId);
 	const { draft, topic, errors, updateDraft } = form;
@@ -59,9 +63,9 @@ export function TopicEditor({
 	const { bodyRef, errorRowRef, revealError } = useErrorReveal();
 	const allowExit = useDiscardGuard({
 		hasUnsavedChanges: form.hasChanges,
-		title: 'Discard your changes?',
+		title: t`Discard your changes?`,
 	});
-	const saveAction = useAsyncAction(onSave, 'Couldn’t save the topic');
+	const saveAction = useAsyncAction(onSave, t`Couldn’t save the topic`);
 
 	function changeName(name: string): void {
 		// A blank topic's icon follows its name until the user picks another.
@@ -73,7 +77,7 @@ export function TopicEditor({
 	function handleSave(): void {
 		const formErrors = form.validateForm();
 		// Focusing the name also scrolls it into view.
-		if (findErrorMessage(formErrors, 'name')) nameInputRef.current?.focus();
+		if (hasInputError(formErrors, 'name')) nameInputRef.current?.focus();
 		else Keyboard.dismiss();
 		revealError();
 
@@ -85,7 +89,7 @@ export function TopicEditor({
 		<>
 			{firstError && (
 				<Notice isError icon={CircleAlert}>
-					{describeError(firstError, topic)}
+					{describeError(formatter, firstError, topic)}
 				</Notice>
 			)}
 			<Button label={saveLabel} isPending={saveAction.isPending} onPress={handleSave} />
@@ -99,11 +103,11 @@ export function TopicEditor({
 				<PageTitle title={title} />
 				<TextField
 					ref={nameInputRef}
-					label="Topic name"
-					placeholder="What do you measure?"
+					label={t`Topic name`}
+					placeholder={t`What do you measure?`}
 					value={draft.name}
 					autoFocus={initialTopic.name === ''}
-					errorMessage={findErrorMessage(errors, 'name')}
+					errorMessage={findErrorMessage(formatter, errors, 'name')}
 					onChangeText={changeName}
 				/>
 				<AppearanceCard appearance={draft} onChange={updateDraft} />
@@ -114,8 +118,8 @@ export function TopicEditor({
 				/>
 				<MoreSections form={form} errorRowRef={errorRowRef} recentEntries={recentEntries} />
 				<Section
-					title="Default visibility"
-					footnote="A new entry starts with this choice. Nothing is sent until you pick who receives it."
+					title={t`Default visibility`}
+					footnote={t`A new entry starts with this choice. Nothing is sent until you pick who receives it.`}
 				>
 					<VisibilityControl
 						visibility={draft.defaultVisibility}
@@ -126,7 +130,7 @@ export function TopicEditor({
 					<Button
 						variant="dangerGhost"
 						icon={Trash}
-						label="Delete topic"
+						label={t`Delete topic`}
 						onPress={() => onDelete(allowExit)}
 					/>
 				)}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type ReactNode, useState } from 'react';
 
@@ -5,19 +6,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { PillPicker } from '@/components/ui/pill-picker';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { type Dimension, UNIT_CHOICE_GROUPS } from '@/domain/units/unit-choices';
+import { UNIT_CHOICE_GROUPS } from '@/domain/units/unit-choices';
+import { useFormatter } from '@/hooks/use-formatter';
 
-const DIMENSION_LABELS: Readonly<Record<Dimension, string>> = {
-	mass: 'Weight',
-	volume: 'Volume',
-	length: 'Length',
-	time: 'Time',
-	temperature: 'Temperature',
-	energy: 'Energy',
-	speed: 'Speed',
-	pressure: 'Pressure',
-	power: 'Power',
-};
+import { describeUnit, DIMENSION_LABELS } from './unit-labels';
 
 interface UnitFieldProps {
 	readonly label?: string;
@@ -31,6 +23,8 @@ interface UnitFieldProps {
 
 /** A free-text unit, with a picker of the convertible ones. */
 export function UnitField({ text, unit = '', ...inputProps }: UnitFieldProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 
 	function selectUnit(unitText: string): void {
@@ -41,35 +35,35 @@ export function UnitField({ text, unit = '', ...inputProps }: UnitFieldProps): R
 	return (
 		<>
 			<TextField
-				label="Unit"
+				label={t`Unit`}
 				{...inputProps}
-				placeholder="None"
+				placeholder={t({ message: 'None', context: 'No unit' })}
 				value={text}
 				autoCapitalize="none"
 				autoCorrect={false}
-				hint={unit === text.trim() ? undefined : `Saved as ${unit}`}
+				hint={unit === text.trim() ? undefined : t`Saved as ${unit}`}
 				trailing={
 					<IconButton
 						icon={ChevronsUpDown}
-						accessibilityLabel="Choose a unit"
+						accessibilityLabel={t`Choose a unit`}
 						onPress={() => setIsPickerOpen(true)}
 					/>
 				}
 			/>
 			<Sheet
-				title="Units"
-				description="Tare converts between the units in a group. You can also type any other unit, such as % or reps."
+				title={t`Units`}
+				description={t`Tare converts between the units in a group. You can also type any other unit, such as % or reps.`}
 				isOpen={isPickerOpen}
 				onClose={() => setIsPickerOpen(false)}
 			>
 				{UNIT_CHOICE_GROUPS.map(({ dimension, units }) => (
 					<PillPicker
 						key={dimension}
-						title={DIMENSION_LABELS[dimension]}
-						options={units.map(({ symbol, name }) => ({
-							value: symbol,
-							label: symbol,
-							accessibilityLabel: `${symbol}, ${name}`,
+						title={t(DIMENSION_LABELS[dimension])}
+						options={units.map((choice) => ({
+							value: choice.symbol,
+							label: choice.symbol,
+							accessibilityLabel: describeUnit(formatter, choice),
 						}))}
 						selectedValue={unit}
 						onSelect={selectUnit}

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { isNumericField } from '@/domain/columns';
 import { formatFigure } from '@/domain/format/figure-format';
 import type { Formatter } from '@/domain/format/formatter';
@@ -32,12 +34,16 @@ function joinParts(...parts: (string | undefined)[]): string {
 }
 
 /** Returns "5 min" or "2 h", or undefined within a minute, by which `currentTime` can lag. */
-function formatElapsedTime(timestamp: number, currentTime: number): string | undefined {
+function formatElapsedTime(
+	{ formatNumber, translate }: Formatter,
+	timestamp: number,
+	currentTime: number,
+): string | undefined {
 	const elapsedMs = currentTime - timestamp;
 	if (elapsedMs < MINUTE_MS) return undefined;
-	return elapsedMs < HOUR_MS
-		? `${Math.floor(elapsedMs / MINUTE_MS)}\u00a0min`
-		: `${Math.floor(elapsedMs / HOUR_MS)}\u00a0h`;
+	const minutes = formatNumber(Math.floor(elapsedMs / MINUTE_MS));
+	const hours = formatNumber(Math.floor(elapsedMs / HOUR_MS));
+	return translate(elapsedMs < HOUR_MS ? msg`${minutes}\u00a0min` : msg`${hours}\u00a0h`);
 }
 
 function describeAge(formatter: Formatter, timestamp: number, currentTime: number): string {
@@ -47,8 +53,10 @@ function describeAge(formatter: Formatter, timestamp: number, currentTime: numbe
 	) {
 		return formatter.formatRelativeDay(timestamp, currentTime);
 	}
-	const elapsedTime = formatElapsedTime(timestamp, currentTime);
-	return elapsedTime ? `${elapsedTime}\u00a0ago` : 'Just now';
+	const elapsedTime = formatElapsedTime(formatter, timestamp, currentTime);
+	return elapsedTime
+		? formatter.translate(msg`${elapsedTime}\u00a0ago`)
+		: formatter.translate(msg`Just now`);
 }
 
 function describeToday(
@@ -56,12 +64,22 @@ function describeToday(
 	{ column, total, entryName, measuredAt = Infinity }: StatusOfKind<'today'>,
 	currentTime: number,
 ): TopicStatusText {
-	const scope = entryName === undefined ? 'So far today' : `${entryName} today`;
+	const scope =
+		entryName === undefined
+			? formatter.translate(msg`So far today`)
+			: formatter.translate(msg`${entryName} today`);
 	const elapsedTime =
-		getSeriesKind(column) === 'count' && formatElapsedTime(measuredAt, currentTime);
+		getSeriesKind(column) === 'count' && formatElapsedTime(formatter, measuredAt, currentTime);
 	return {
 		value: formatTotal(formatter, column, total),
-		caption: elapsedTime ? `Last ${elapsedTime} ago` : scope,
+		caption: elapsedTime
+			? formatter.translate(
+					msg({
+						message: `Last ${elapsedTime} ago`,
+						comment: 'The age of the last entry, such as “5 min”',
+					}),
+				)
+			: scope,
 		label: joinParts(column.name, scope),
 	};
 }
@@ -103,11 +121,20 @@ export function describeTopicStatus(
 	status: TopicStatus,
 	currentTime: number,
 ): TopicStatusText {
+	const { translate } = formatter;
 	switch (status.kind) {
 		case 'loading':
-			return { value: NO_VALUE, caption: 'Loading…', label: 'Loading…' };
+			return {
+				value: NO_VALUE,
+				caption: translate(msg`Loading…`),
+				label: translate(msg`Loading…`),
+			};
 		case 'empty':
-			return { value: NO_VALUE, caption: 'Tap to log', label: 'No value yet' };
+			return {
+				value: NO_VALUE,
+				caption: translate(msg`Tap to log`),
+				label: translate(msg`No value yet`),
+			};
 		case 'today':
 			return describeToday(formatter, status, currentTime);
 		case 'last-value':

@@ -1,4 +1,4 @@
-import { joinNames } from '@/components/sharing/sharing-text';
+import { formatList } from '@/components/ui/common-text';
 import type { Formatter } from '@/domain/format/formatter';
 import { listTopicLinks } from '@/domain/shared-topic/partner-link';
 import type { Topic } from '@/domain/topic';
@@ -34,7 +34,7 @@ export function useTopicDeletion(): (topic: Topic, onConfirm?: () => void) => vo
 		const sentences = [describeDeletion(formatter, entryCount)];
 		if (partnerNames.length > 0) {
 			sentences.push(
-				`You stop keeping it with ${joinNames(partnerNames)}, and their entries are erased from this phone too.`,
+				`You stop keeping it with ${formatList(formatter, partnerNames)}, and their entries are erased from this phone too.`,
 			);
 		}
 		const isConfirmed = await confirmOwner({

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import type { CustomDateRange } from '@/domain/query/date-range';
@@ -12,17 +13,18 @@ interface DateRangeRowsProps {
 
 /** Moving one end past the other moves both, so the range is never reversed. */
 export function DateRangeRows({ range, onChange }: DateRangeRowsProps): ReactNode {
+	const { t } = useLingui();
 	return (
 		<SeparatedList>
 			<DateRow
-				title="First day"
+				title={t`First day`}
 				date={range.from}
 				onChange={(from) =>
 					onChange({ ...range, from, to: from > range.to ? from : range.to })
 				}
 			/>
 			<DateRow
-				title="Last day"
+				title={t`Last day`}
 				date={range.to}
 				onChange={(to) =>
 					onChange({ ...range, from: to < range.from ? to : range.from, to })

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { Dialog } from 'heroui-native/dialog';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -13,6 +14,7 @@ const MAX_TITLE_FONT_SCALE = 1.6;
 
 /** Renders the dialog that `useShowDialog` requests. */
 export function DialogHost(): ReactNode {
+	const { t } = useLingui();
 	const { request, isOpen, closeDialog } = useStore(useApp().dialogStore);
 	const { height: windowHeight } = useWindowDimensions();
 	useAnnouncement(isOpen ? request?.title : undefined);
@@ -22,7 +24,7 @@ export function DialogHost(): ReactNode {
 	}, [isOpen]);
 
 	if (!request) return null;
-	const { title, description, confirmLabel, cancelLabel = 'Cancel', isDestructive } = request;
+	const { title, description, confirmLabel, cancelLabel = t`Cancel`, isDestructive } = request;
 	return (
 		<Dialog isOpen={isOpen} onOpenChange={() => closeDialog(false)}>
 			{/* A separate iOS window would stay visible above the app switcher cover. */}

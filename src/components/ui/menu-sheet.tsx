@@ -29,9 +29,9 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactNode {
 	return (
 		<Sheet {...sheetProps}>
 			<SeparatedList>
-				{items.map((item) => (
+				{items.map((item, index) => (
 					<ListRow
-						key={item.title}
+						key={index}
 						{...item}
 						hasChevron={false}
 						onPress={() => handlePress(item)}

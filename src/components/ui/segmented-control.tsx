@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -31,6 +32,7 @@ export function SegmentedControl<Value>({
 	selectedValue,
 	onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
+	const { t } = useLingui();
 	const selectedIndex = segments.findIndex(({ value }) => value === selectedValue);
 	const maxFontScale = segments.length > 2 ? MAX_NARROW_FONT_SCALE : undefined;
 	return (
@@ -50,7 +52,7 @@ export function SegmentedControl<Value>({
 					<Touchable
 						key={index}
 						role="radio"
-						aria-label={hasUnread ? `${label}, unread` : label}
+						aria-label={hasUnread ? t`${label}, unread` : label}
 						aria-checked={index === selectedIndex}
 						onPress={() => onSelect(value)}
 						className="min-h-11 flex-1 flex-row items-center justify-center gap-2 px-1"

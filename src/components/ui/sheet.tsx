@@ -5,6 +5,7 @@ import BottomSheet, {
 	useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { PortalHost } from '@gorhom/portal';
+import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import { useThemeColor } from 'heroui-native/hooks';
 import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
@@ -50,9 +51,10 @@ function SheetBackdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
 }
 
 function SheetHandle(): ReactNode {
+	const { t } = useLingui();
 	const { close } = useBottomSheet();
 	return (
-		<Touchable aria-label="Close" onPress={() => close()} className="items-center py-3">
+		<Touchable aria-label={t`Close`} onPress={() => close()} className="items-center py-3">
 			<View className="h-1 w-9 rounded-full bg-muted" />
 		</Touchable>
 	);

@@ -1,3 +1,5 @@
+import { useLingui } from '@lingui/react/macro';
+
 import type { Entry } from '@/domain/entry';
 import type { Grant } from '@/domain/sharing/grant';
 import { useServices } from '@/hooks/use-app';
@@ -8,11 +10,16 @@ import { setEntryVisibility, shareEntry } from '@/services/sharing/sharing-servi
 export function useShareAction(
 	onShared: (grants: readonly Grant[]) => void,
 ): AsyncAction<[entry: Entry, grants: readonly Grant[]]> {
+	const { t } = useLingui();
 	const services = useServices();
-	return useAsyncAction(async (entry: Entry, grants: readonly Grant[]) => {
-		if (entry.visibility === 'private') await setEntryVisibility(services, entry.id, 'public');
-		await shareEntry(services, entry.id, grants);
-		services.adapters.haptics.playEffect('success');
-		onShared(grants);
-	}, 'Couldn’t share the entry');
+	return useAsyncAction(
+		async (entry: Entry, grants: readonly Grant[]) => {
+			if (entry.visibility === 'private')
+				await setEntryVisibility(services, entry.id, 'public');
+			await shareEntry(services, entry.id, grants);
+			services.adapters.haptics.playEffect('success');
+			onShared(grants);
+		},
+		t`Couldn’t share the entry`,
+	);
 }

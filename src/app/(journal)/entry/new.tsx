@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -11,6 +12,7 @@ import { useLastLoggedTopic, useTopics } from '@/hooks/use-topics';
 import { getLastUsedTopic, hasLoadedKeptValues } from '@/services/entry/draft-service';
 
 export default function NewEntryScreen(): ReactNode {
+	const { t } = useLingui();
 	const {
 		topicId,
 		copyEntryId,
@@ -38,12 +40,12 @@ export default function NewEntryScreen(): ReactNode {
 	if (topicName && !linkedTopic) {
 		return (
 			<NotFoundScreen
-				title="Topic not found"
-				description={`You have no topic called “${topicName}”. Check the name in your link.`}
+				title={t`Topic not found`}
+				description={t`You have no topic called “${topicName}”. Check the name in your link.`}
 			/>
 		);
 	}
-	if (!topic || !hasKeptValues) return <NotFoundScreen title="Topic not found" />;
+	if (!topic || !hasKeptValues) return <NotFoundScreen title={t`Topic not found`} />;
 	return (
 		<AfterUnlock key={[requestedTopicId, note].join('/')}>
 			<NewEntryEditor

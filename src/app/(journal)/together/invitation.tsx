@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -7,6 +8,7 @@ import type { TopicInvitation } from '@/domain/shared-topic/partner-link';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function InvitationRoute(): ReactNode {
+	const { t } = useLingui();
 	const { invitationId } = useLocalSearchParams<{ invitationId: string }>();
 	// Stays on screen while the screen animates out.
 	const [answeredInvitation, setAnsweredInvitation] = useState<TopicInvitation>();
@@ -16,8 +18,8 @@ export default function InvitationRoute(): ReactNode {
 	if (!invitation) {
 		return (
 			<NotFoundScreen
-				title="Invitation not found"
-				description="It may have been cancelled."
+				title={t`Invitation not found`}
+				description={t`It may have been cancelled.`}
 			/>
 		);
 	}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -8,6 +9,7 @@ import { useContact } from '@/hooks/messages/use-contact';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function InviteRoute(): ReactNode {
+	const { t } = useLingui();
 	const { topicId, personKey = '' } = useLocalSearchParams<{
 		topicId: string;
 		personKey?: string;
@@ -15,12 +17,12 @@ export default function InviteRoute(): ReactNode {
 	const topic = useJournal(({ topics }) => topics.get(topicId));
 	const contact = useContact(parsePersonKey(personKey));
 
-	if (!topic) return <NotFoundScreen title="Topic not found" />;
+	if (!topic) return <NotFoundScreen title={t`Topic not found`} />;
 	if (contact?.reachability !== 'reachable') {
 		return (
 			<NotFoundScreen
-				title="Person not found"
-				description="They may have unpaired or left."
+				title={t`Person not found`}
+				description={t`They may have unpaired or left.`}
 			/>
 		);
 	}

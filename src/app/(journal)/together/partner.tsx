@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -11,6 +12,7 @@ import { useJournal } from '@/hooks/use-journal';
 import { endLink } from '@/services/shared-topic/link-service';
 
 export default function PartnerRoute(): ReactNode {
+	const { t } = useLingui();
 	const { linkId } = useLocalSearchParams<{ linkId: string }>();
 	const services = useServices();
 	// A cancelled invitation has no row, and stays on screen while the screen animates out.
@@ -18,12 +20,15 @@ export default function PartnerRoute(): ReactNode {
 	const link = useJournal((state) => state.partnerLinks.get(linkId)) ?? endedLink;
 	const topic = useJournal((state) => state.topics.get(link?.topicId ?? ''));
 
-	const endAction = useAsyncAction(async (isCounted: boolean) => {
-		setEndedLink(link);
-		await endLink(services, linkId, isCounted);
-		navigateBack();
-	}, 'Couldn’t stop');
+	const endAction = useAsyncAction(
+		async (isCounted: boolean) => {
+			setEndedLink(link);
+			await endLink(services, linkId, isCounted);
+			navigateBack();
+		},
+		t`Couldn’t stop`,
+	);
 
-	if (!link || !topic) return <NotFoundScreen title="Topic not found" />;
+	if (!link || !topic) return <NotFoundScreen title={t`Topic not found`} />;
 	return <PartnerScreen topic={topic} link={link} onEnd={endAction.run} />;
 }

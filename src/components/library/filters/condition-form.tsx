@@ -27,7 +27,8 @@ interface ComparisonFieldsProps {
 
 function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNode {
 	const { clock, haptics } = useAdapters();
-	const { locale } = useFormatter();
+	const formatter = useFormatter();
+	const { locale } = formatter;
 	const operators = OPERATORS_BY_TYPE[column.type];
 	const [operator, setOperator] = useState(operators[0]);
 	const [text, setText] = useState(() => getInitialOperandText(column, clock.getTime()));
@@ -66,7 +67,9 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 					ref={inputRef}
 					column={column}
 					text={text}
-					errorMessage={text === rejectedText ? describeExpectedValue(column) : undefined}
+					errorMessage={
+						text === rejectedText ? describeExpectedValue(formatter, column) : undefined
+					}
 					onChange={setText}
 					onSubmit={handleSubmit}
 				/>

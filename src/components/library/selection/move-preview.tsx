@@ -47,6 +47,7 @@ export function MovePreview({ plan, entries }: MovePreviewProps): ReactNode {
 	const { targetTopic } = plan.request;
 	const drafts = useJournal((state) => state.drafts);
 	const sharingText = describeEndedSharing(
+		formatter,
 		entries.filter(({ topicId }) => topicId !== targetTopic.id),
 	);
 	return (

@@ -12,14 +12,14 @@ export function useBulkDeletion(onDone: () => void): AsyncAction<[entries: reado
 	const services = useServices();
 	const confirmOwner = useConfirmOwner();
 	const reportSuccess = useRepairFeedback();
-	const { formatCount } = useFormatter();
+	const formatter = useFormatter();
 
 	return useAsyncAction(async (entries: readonly Entry[]) => {
-		const countText = formatCount(entries.length, 'entry', 'entries');
+		const countText = formatter.formatCount(entries.length, 'entry', 'entries');
 		const sentences = [
 			`This erases ${countText} from this phone, and can’t be undone.`,
 			entries.some(({ origin }) => origin !== 'own') && 'Other people keep their originals.',
-			describeEndedSharing(entries),
+			describeEndedSharing(formatter, entries),
 		];
 		const isConfirmed = await confirmOwner({
 			title: `Delete ${countText}?`,

@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
@@ -16,17 +18,24 @@ import { useSeriesSource } from '@/hooks/topics/use-series-source';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 
-function formatElapsedTime({ formatNumber }: Formatter, elapsedMs: number): FormattedValue {
-	if (elapsedMs >= 2 * DAY_MS)
-		return { text: formatNumber(Math.floor(elapsedMs / DAY_MS)), unit: 'days' };
+function formatElapsedTime(
+	{ formatNumber, translate }: Formatter,
+	elapsedMs: number,
+): FormattedValue {
+	if (elapsedMs >= 2 * DAY_MS) {
+		const dayCount = Math.floor(elapsedMs / DAY_MS);
+		const unit = translate(msg`${plural(dayCount, { one: 'day', other: 'days' })}`);
+		return { text: formatNumber(dayCount), unit };
+	}
 	const minuteText = formatNumber(Math.floor((elapsedMs % HOUR_MS) / MINUTE_MS));
 	if (elapsedMs < HOUR_MS) return { text: minuteText, unit: 'min' };
 	const hourText = formatNumber(Math.floor(elapsedMs / HOUR_MS));
 	return { text: `${hourText}:${minuteText.padStart(2, formatNumber(0))}`, unit: 'h' };
 }
 
-/** What whoever takes over wants to know first. Every entry of `topic` must be loaded. */
+/** The time since the last entry, and today's totals. Every entry of `topic` must be loaded. */
 export function LogFigures({ topic }: { readonly topic: Topic }): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const source = useSeriesSource(topic);
@@ -45,19 +54,22 @@ export function LogFigures({ topic }: { readonly topic: Topic }): ReactNode {
 			<Figure
 				className="grow"
 				value={formatElapsedTime(formatter, elapsedMs)}
-				label="Since the last"
+				label={t({
+					message: 'Since the last',
+					comment: 'Caption of the time since the last entry',
+				})}
 			/>
 			{column && (
 				<Figure
 					className="grow"
 					value={formatTotal(formatter, column, summary?.sum ?? 0)}
-					label="Today"
+					label={t`Today`}
 				/>
 			)}
 			<Figure
 				className="grow"
 				value={{ text: formatter.formatNumber(entryCount) }}
-				label="Entries today"
+				label={t`Entries today`}
 			/>
 		</Card>
 	);

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -14,6 +16,7 @@ import { getColumnValues, getHeadlineColumns, isNumericField } from '@/domain/co
 import type { Entry } from '@/domain/entry';
 import { getEntryName } from '@/domain/fields/entry-name';
 import { formatFigure } from '@/domain/format/figure-format';
+import type { Formatter } from '@/domain/format/formatter';
 import { joinHeadlineValues } from '@/domain/format/value-format';
 import type { Topic } from '@/domain/topic';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -21,13 +24,20 @@ import { useEntryValues } from '@/hooks/use-entry-values';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
-function describeAuthor({ source, visibility, grants }: Entry, isUndelivered: boolean): string {
-	if (source) return source.isWithdrawn ? `${source.authorName} · withdrawn` : source.authorName;
-	if (visibility === 'private') return 'You · Only me';
+function describeAuthor(
+	{ translate }: Formatter,
+	{ source, visibility, grants }: Entry,
+	isUndelivered: boolean,
+): string {
+	if (source) {
+		const { authorName } = source;
+		return source.isWithdrawn ? translate(msg`${authorName} · withdrawn`) : authorName;
+	}
+	if (visibility === 'private') return translate(msg`You · Only me`);
 	const linkGrants = grants.filter(({ linkId }) => linkId !== undefined);
-	if (linkGrants.length === 0) return 'You';
+	if (linkGrants.length === 0) return translate(msg`You`);
 	const isWaiting = isUndelivered || linkGrants.some(({ sentAt }) => sentAt === undefined);
-	return isWaiting ? 'You · waiting' : 'You · delivered';
+	return isWaiting ? translate(msg`You · waiting`) : translate(msg`You · delivered`);
 }
 
 interface LogValueProps {
@@ -72,6 +82,7 @@ export function LogRow({
 	nextEntry,
 	isUndelivered,
 }: LogRowProps): ReactNode {
+	const { t } = useLingui();
 	const { measuredAt } = entry;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
@@ -97,14 +108,14 @@ export function LogRow({
 			>
 				{!isFirstOfDay && <View className="h-px bg-separator" />}
 				<View className="flex-row items-center gap-3 py-3">
-					<Avatar name={entry.source?.authorName ?? 'You'} colorKey={entry.authorKey} />
+					<Avatar name={entry.source?.authorName ?? t`You`} colorKey={entry.authorKey} />
 					<View className={cn('flex-1', !hasLargeText && 'flex-row items-center gap-3')}>
 						<View className={cn(!hasLargeText && 'flex-1')}>
 							<Text variant="label" numberOfLines={2}>
 								{entryName === undefined ? timeText : `${timeText} · ${entryName}`}
 							</Text>
 							<Text variant="small" tone="muted">
-								{describeAuthor(entry, isUndelivered)}
+								{describeAuthor(formatter, entry, isUndelivered)}
 							</Text>
 						</View>
 						<View className={cn(!hasLargeText && 'max-w-[55%]')}>

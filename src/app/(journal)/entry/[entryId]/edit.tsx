@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,11 +7,12 @@ import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function EditEntryScreen(): ReactNode {
+	const { t } = useLingui();
 	const { entryId } = useLocalSearchParams<{ entryId: string }>();
 	const entry = useJournal(({ entries }) => entries.get(entryId));
 	const topic = useJournal(({ topics }) => entry && topics.get(entry.topicId));
 
 	if (entry && entry.origin !== 'own') return <Redirect href={`/entry/${entryId}`} />;
-	if (!entry || !topic) return <NotFoundScreen title="Entry not found" />;
+	if (!entry || !topic) return <NotFoundScreen title={t`Entry not found`} />;
 	return <SavedEntryEditor key={entryId} entry={entry} topic={topic} />;
 }

@@ -10,11 +10,13 @@ import { useProjectedEntry } from '@/hooks/shared-topic/use-projected-entry';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirmOwner } from '@/hooks/use-confirm-owner';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { deleteEntry } from '@/services/entry/entry-service';
 import { findEntryTopic } from '@/stores/selectors';
 
 export default function EntryDetailScreen(): ReactNode {
+	const formatter = useFormatter();
 	const { entryId, view } = useLocalSearchParams<{ entryId: string; view?: 'data' }>();
 	const services = useServices();
 	const confirmOwner = useConfirmOwner();
@@ -24,7 +26,7 @@ export default function EntryDetailScreen(): ReactNode {
 	const topic = useJournal((state) => entry && findEntryTopic(state, entry));
 
 	const deleteAction = useAsyncAction(async (target: Entry) => {
-		if (!(await confirmOwner(getDeletionRequest(target)))) return;
+		if (!(await confirmOwner(getDeletionRequest(formatter, target)))) return;
 		setDeletedEntry(target);
 		await deleteEntry(services, target.id);
 		navigateBack();

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -7,6 +8,7 @@ import { useEntryCount } from '@/hooks/topics/use-entry-count';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function EditTopicScreen(): ReactNode {
+	const { t } = useLingui();
 	const { topicId } = useLocalSearchParams<{ topicId: string }>();
 	const topic = useJournal(({ topics }) => topics.get(topicId));
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
@@ -14,6 +16,6 @@ export default function EditTopicScreen(): ReactNode {
 	// One entry locks the topic's fields, so only an empty topic waits for the background load.
 	const isLockStateKnown = hasEntries || isFullyLoaded;
 
-	if (!isLockStateKnown || !topic) return <NotFoundScreen title="Topic not found" />;
+	if (!isLockStateKnown || !topic) return <NotFoundScreen title={t`Topic not found`} />;
 	return <SavedTopicEditor topic={topic} />;
 }
