@@ -58,9 +58,12 @@ test('first tap', async ({ openPhone }) => {
 });
 
 test('tiles', async ({ openPhone }) => {
-	const phone = await openPhone({ sampleData: 'year' });
+	const phone = await openPhone({ sampleData: 'year', path: '/topics' });
 	const { page } = phone;
+	await expect(page.getByText('420 entries')).toBeVisible();
 	await setFullyLoaded(phone, false, Date.UTC(2027, 0, 9, 6));
+	await page.getByRole('tab', { name: 'Feed' }).click();
+	await expect(page.getByText('Loading…').first()).toBeVisible();
 	await captureScreen(page, 'feed-tiles-loading');
 
 	await setFullyLoaded(phone, true);
