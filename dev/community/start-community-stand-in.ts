@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { encodeInvitation, type Invitation } from '@tare/protocol/community/invitation';
+import { DEFAULT_MEDIA_NOTICE } from '@tare/protocol/community/media-notice';
 import { isLoopbackOrigin } from '@tare/protocol/community/origin';
 
 import { applyHttpSwitches, applySocketSwitches } from './apply-switches';
@@ -8,14 +9,14 @@ import { createMemoryStore } from './memory-store';
 import { seedSampleCommunity } from './seed-sample-community';
 import { type StandInState, type Switches, switchesSchema } from './switches';
 import { createServer } from '../../server/src/create-server';
-import { MEDIA_NOTICE, type ServiceContext } from '../../server/src/services/context';
+import type { ServiceContext } from '../../server/src/services/context';
 import { createInvitation } from '../../server/src/services/invitation-service';
 import type { Store } from '../../server/src/store/store';
 
 const COMMUNITY_DETAILS = {
 	name: 'Harbour Coffee Club',
 	description: 'Home baristas comparing shots on the same beans each month.',
-	mediaNotice: MEDIA_NOTICE,
+	mediaNotice: DEFAULT_MEDIA_NOTICE,
 };
 
 interface StandInOptions {

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { communityDetailsSchema } from '@tare/protocol/community/invitation';
 import { MAX_DESCRIPTION_LENGTH } from '@tare/protocol/community/limits';
+import { DEFAULT_MEDIA_NOTICE } from '@tare/protocol/community/media-notice';
 import { isSecureOrigin, originSchema } from '@tare/protocol/community/origin';
 import { MAX_NAME_LENGTH } from '@tare/protocol/limits';
 
 import { UsageError } from './errors';
-import { type Community, MEDIA_NOTICE } from './services/context';
+import type { Community } from './services/context';
 
 const publicUrlSchema = z
 	.url()
@@ -80,7 +81,7 @@ export function readSettings(environment: Readonly<Record<string, string | undef
 			origin: data.PUBLIC_URL,
 			name: data.COMMUNITY_NAME,
 			description: data.COMMUNITY_DESCRIPTION,
-			mediaNotice: MEDIA_NOTICE,
+			mediaNotice: DEFAULT_MEDIA_NOTICE,
 		},
 		host: data.HOST,
 		port: data.PORT,

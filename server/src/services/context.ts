@@ -4,8 +4,6 @@ import type { CommunityDetails } from '@tare/protocol/community/invitation';
 import { encodeLatestCheckpoint } from './checkpoint';
 import type { Store, StoreTransaction } from '../store/store';
 
-export const MEDIA_NOTICE = 'Anyone holding a photo’s link can fetch it.';
-
 export interface Community extends CommunityDetails {
 	readonly origin: string;
 }

@@ -1,17 +1,18 @@
+import { DEFAULT_MEDIA_NOTICE } from '@tare/protocol/community/media-notice';
+
 import { buildTopic } from './builders';
 import { registerCleanup } from './cleanup';
 import { PUBLIC_URL } from './processes';
 import { TestClient } from './test-client';
 import { createMemoryStore } from '../../../dev/community/memory-store';
 import { createServer } from '../../src/create-server';
-import { MEDIA_NOTICE } from '../../src/services/context';
 import { createInvitation } from '../../src/services/invitation-service';
 
 const COMMUNITY = {
 	origin: PUBLIC_URL,
 	name: 'Test Club',
 	description: 'A community for tests.',
-	mediaNotice: MEDIA_NOTICE,
+	mediaNotice: DEFAULT_MEDIA_NOTICE,
 };
 
 function createTestStore() {

@@ -1,4 +1,3 @@
-import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -8,40 +7,14 @@ import { View } from 'react-native';
 import { Section } from '@/components/layout/section';
 import { ListGroup } from '@/components/ui/list-group';
 import { ChoiceRow } from '@/components/ui/list-row';
-import type { Entry } from '@/domain/entry';
-import type { Formatter } from '@/domain/format/formatter';
-import { findInheritedGrant } from '@/domain/shared-topic/earlier-entries';
-import type { PartnerLink } from '@/domain/shared-topic/partner-link';
 import type { Person } from '@/domain/sharing/destination';
 import type { LinkForm } from '@/hooks/shared-topic/use-link-form';
 import { useFormatter } from '@/hooks/use-formatter';
 
+import { describeReplacement } from './link-text';
+
 /** Matches no link. */
 const NO_LINK_ID = '';
-
-/** Says what happens if the phone of `link` replaces that of `formerLink`. */
-export function describeReplacement(
-	formatter: Formatter,
-	entries: readonly Entry[],
-	formerLink: PartnerLink,
-	{ person, terms }: Pick<PartnerLink, 'person' | 'terms'>,
-): string {
-	const effectText = formatter.translate(
-		msg`The old phone gets nothing more, and no entry is counted twice.`,
-	);
-	const entryCount = entries.filter((entry) =>
-		findInheritedGrant(entry, formerLink, person),
-	).length;
-	if (entryCount === 0 || terms.direction === 'receive') return effectText;
-	const count = formatter.formatNumber(entryCount);
-	const transferText = formatter.translate(
-		msg`${plural(entryCount, {
-			one: `The new one gets the ${count} entry that you shared with the old.`,
-			other: `The new one gets the ${count} entries that you shared with the old.`,
-		})}`,
-	);
-	return `${effectText} ${transferText}`;
-}
 
 interface NewPhoneSectionProps {
 	readonly form: LinkForm;

@@ -15,7 +15,7 @@ import { useShowDialog } from '@/hooks/use-show-dialog';
 import { confirmNewPhone } from '@/services/shared-topic/link-service';
 import { getTopicEntryList } from '@/stores/selectors';
 
-import { describeReplacement } from './new-phone-section';
+import { describeReplacement } from './link-text';
 import { StopSheet } from './stop-sheet';
 
 interface PartnerActionsProps {
