@@ -1,5 +1,7 @@
 import type { CollectionName, Rows } from './schema';
 
+export type RowLists = { readonly [Name in CollectionName]?: readonly Rows[Name][] };
+
 /** The new version of each changed row by id; undefined for a removed row. */
 export type RowChanges<Row> = ReadonlyMap<string, Row | undefined>;
 

@@ -1,25 +1,15 @@
 import type { Entry } from '@/domain/entry';
+import { TimeSlicer } from '@/domain/time-slicer';
 
-import { ChangeSet } from './change-set';
+import type { ChangeSet, RowLists } from './change-set';
 import type { EncryptedStorage } from './encrypted-storage';
-import { listPageAddresses, type Manifest } from './manifest';
+import { listPageAddresses, type Manifest, type PageSummary } from './manifest';
 import { readPage } from './page-codec';
 import { PageIndex } from './page-index';
 import { PageWriter } from './page-writer';
 import { type CollectionName, LOAD_PHASES, type Rows } from './schema';
-import {
-	findManifestKeys,
-	findPageAddresses,
-	getPageKey,
-	MANIFEST_KEY,
-	type PageAddress,
-} from './storage-keys';
+import { findManifestKeys, findPageAddresses, getPageKey, MANIFEST_KEY } from './storage-keys';
 import { type CollectionUpdate, writeCollection } from './write-collection';
-
-interface UnloadedPage extends PageAddress {
-	/** The latest `measuredAt`, for a page of entries. */
-	readonly newestTimestamp?: number;
-}
 
 /**
  * Paged collections in encrypted storage. Pages are never overwritten: a change writes new pages
@@ -28,45 +18,59 @@ interface UnloadedPage extends PageAddress {
  */
 export class Database {
 	private readonly pageIndexes = new Map<CollectionName, PageIndex>();
+	private readonly unloadedEntryPages: PageSummary[];
 
 	constructor(
 		private readonly storage: EncryptedStorage,
 		private manifest: Manifest,
-	) {}
+	) {
+		this.unloadedEntryPages = manifest.pages.entries?.slice() ?? [];
+	}
 
 	/** Loads the small collections, and enough pages to include the newest `entryCount` entries. */
-	async loadStartUpRows(entryCount: number): Promise<ChangeSet> {
-		const addresses = listPageAddresses(this.manifest).filter(
-			({ collectionName }) => LOAD_PHASES[collectionName] === 'start-up',
-		);
-		const [loadedRows, entries] = await Promise.all([
-			this.loadPages(addresses),
+	async loadStartUpRows(entryCount: number): Promise<RowLists> {
+		const storedNames = Object.keys(this.manifest.pages) as CollectionName[];
+		const names = storedNames.filter((name) => LOAD_PHASES[name] === 'start-up');
+		const [entries, collections] = await Promise.all([
 			this.loadNewestEntries(entryCount),
+			Promise.all(
+				names.map(async (name) => [name, await this.loadCollection(name)] as const),
+			),
 		]);
-		loadedRows.putRows('entries', entries);
-		return loadedRows;
+		return { ...Object.fromEntries(collections), entries };
 	}
 
-	/** The pages with the newest entries come first. Other collections follow, in their own order. */
-	listUnloadedPages(): UnloadedPage[] {
-		const otherPages = listPageAddresses(this.manifest).filter(
-			({ collectionName, pageNumber }) =>
-				collectionName !== 'entries' &&
-				!this.getPageIndex(collectionName).hasPage(pageNumber),
-		);
-		return [...this.listUnloadedEntryPages(), ...otherPages];
+	/** Returns the latest `measuredAt` among the entries that `loadNextEntries` has yet to load. */
+	getNewestUnloadedTimestamp(): number | undefined {
+		return this.findNewestUnloadedPage()?.[1];
 	}
 
-	async loadPages(addresses: readonly PageAddress[]): Promise<ChangeSet> {
+	/** Loads the page with the newest unloaded entry, if there is one. */
+	async loadNextEntries(): Promise<Entry[]> {
+		const summary = this.findNewestUnloadedPage();
+		if (!summary) return [];
+		this.unloadedEntryPages.splice(this.unloadedEntryPages.lastIndexOf(summary), 1);
+		return this.loadPage('entries', summary[0]);
+	}
+
+	listPageNumbers(name: CollectionName): number[] {
+		return (this.manifest.pages[name] ?? []).map(([pageNumber]) => pageNumber);
+	}
+
+	async loadPage<Name extends CollectionName>(
+		name: Name,
+		pageNumber: number,
+	): Promise<Rows[Name][]> {
+		const { rows } = await readPage(this.storage, name, pageNumber);
+		this.getPageIndex(name).addPage(pageNumber, rows);
+		return rows;
+	}
+
+	async loadCollection<Name extends CollectionName>(name: Name): Promise<Rows[Name][]> {
 		const pages = await Promise.all(
-			addresses.map(async ({ collectionName, pageNumber }) => ({
-				collectionName,
-				rows: await this.loadPage(collectionName, pageNumber),
-			})),
+			this.listPageNumbers(name).map((pageNumber) => this.loadPage(name, pageNumber)),
 		);
-		const loadedRows = new ChangeSet();
-		for (const { collectionName, rows } of pages) loadedRows.putRows(collectionName, rows);
-		return loadedRows;
+		return pages.flat();
 	}
 
 	/** Stores all of `changeSet` or, if it rejects, none. */
@@ -86,7 +90,7 @@ export class Database {
 		}
 		this.manifest = await writer.commitManifest(pages);
 
-		for (const update of updates) this.updatePageIndex(update);
+		for (const update of updates) await this.updatePageIndex(update);
 		const replacedKeys = updates.flatMap(({ collectionName, replacedPageNumbers }) =>
 			replacedPageNumbers.map((pageNumber) => getPageKey({ collectionName, pageNumber })),
 		);
@@ -105,54 +109,46 @@ export class Database {
 			...this.getPageIndex('quarantinedPages').listRowIds(),
 		]);
 		const storageKeys = await this.storage.getAllKeys();
-		const databaseKeys = [
-			...findManifestKeys(storageKeys),
-			...findPageAddresses(storageKeys).map(getPageKey),
-		];
-		await this.storage.removeKeys(
-			databaseKeys.filter((storageKey) => !referencedKeys.has(storageKey)),
-		);
+		const otherKeys = storageKeys.filter((storageKey) => !referencedKeys.has(storageKey));
+		await this.storage.removeKeys([
+			...findManifestKeys(otherKeys),
+			...findPageAddresses(otherKeys).map(getPageKey),
+		]);
 	}
 
-	private listUnloadedEntryPages(): Required<UnloadedPage>[] {
-		const pageIndex = this.getPageIndex('entries');
-		return (this.manifest.pages.entries ?? [])
-			.map(([pageNumber, newestTimestamp]) => ({
-				collectionName: 'entries' as const,
-				pageNumber,
-				newestTimestamp,
-			}))
-			.filter(({ pageNumber }) => !pageIndex.hasPage(pageNumber))
-			.sort((left, right) => right.newestTimestamp - left.newestTimestamp);
+	private findNewestUnloadedPage(): PageSummary | undefined {
+		if (this.unloadedEntryPages.length === 0) return undefined;
+		return this.unloadedEntryPages.reduce((newest, other) =>
+			other[1] > newest[1] ? other : newest,
+		);
 	}
 
 	private async loadNewestEntries(entryCount: number): Promise<Entry[]> {
 		const entries: Entry[] = [];
-		for (const { pageNumber, newestTimestamp } of this.listUnloadedEntryPages()) {
-			const newerEntries = entries.filter(({ measuredAt }) => measuredAt >= newestTimestamp);
-			if (newerEntries.length >= entryCount) break;
-			entries.push(...(await this.loadPage('entries', pageNumber)));
+		let contiguousCount = 0;
+		while (contiguousCount < entryCount && this.unloadedEntryPages.length > 0) {
+			entries.push(...(await this.loadNextEntries()));
+			const timestamp = this.getNewestUnloadedTimestamp() ?? -Infinity;
+			contiguousCount = entries.filter(({ measuredAt }) => measuredAt >= timestamp).length;
 		}
 		return entries;
 	}
 
-	private async loadPage<Name extends CollectionName>(
-		name: Name,
-		pageNumber: number,
-	): Promise<Rows[Name][]> {
-		const { rows } = await readPage(this.storage, name, pageNumber);
-		this.getPageIndex(name).addPage(pageNumber, rows);
-		return rows;
-	}
-
-	private updatePageIndex({
+	private async updatePageIndex({
 		collectionName,
 		replacedPageNumbers,
 		addedPages,
-	}: CollectionUpdate): void {
+	}: CollectionUpdate): Promise<void> {
 		const pageIndex = this.getPageIndex(collectionName);
-		for (const pageNumber of replacedPageNumbers) pageIndex.removePage(pageNumber);
-		for (const { summary, rows } of addedPages) pageIndex.addPage(summary[0], rows);
+		const slicer = new TimeSlicer();
+		for (const pageNumber of replacedPageNumbers) {
+			await slicer.yieldIfDue();
+			pageIndex.removePage(pageNumber);
+		}
+		for (const { summary, rows } of addedPages) {
+			await slicer.yieldIfDue();
+			pageIndex.addPage(summary[0], rows);
+		}
 	}
 
 	private getPageIndex(name: CollectionName): PageIndex {

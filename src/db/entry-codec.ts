@@ -1,7 +1,7 @@
 import type { Entry } from '@/domain/entry';
-import type { FieldValue, FieldValues } from '@tare/protocol/field';
+import type { FieldValue } from '@tare/protocol/field';
 
-/** The properties that have their own position in an `EntryRow`. */
+/** The properties that have their own array in an `EntryPage`. */
 type ColumnName =
 	| 'id'
 	| 'topicId'
@@ -13,26 +13,28 @@ type ColumnName =
 	| 'values'
 	| 'rawText';
 
-/** Every other property. A row stores those that differ from `DEFAULT_PROPERTIES`. */
+/** Every other property. A page stores those that differ from `DEFAULT_PROPERTIES`. */
 type SparseProperties = Omit<Entry, ColumnName>;
 
-type EntryRow = readonly [
-	id: string,
-	topicIdIndex: number,
-	authorKeyIndex: number,
-	measuredAt: number,
-	createdAfterMs: number,
-	updatedAfterMs: number,
-	revision: number,
-	fieldIdIndexesAndValues: readonly FieldValue[],
-	rawText: string | null,
-	sparseProperties: Partial<SparseProperties> | null,
-];
-
-/** Rows refer to topic ids, author keys and field ids by their index in `strings`. */
+/**
+ * One array per property, which parses twice as fast on Hermes as one per entry. Topic ids, author
+ * keys and field ids are indexes into `strings`.
+ */
 interface EntryPage {
-	readonly strings: readonly string[];
-	readonly rows: readonly EntryRow[];
+	readonly strings: string[];
+	readonly ids: string[];
+	readonly topicIdIndexes: number[];
+	readonly authorKeyIndexes: number[];
+	readonly measuredAt: number[];
+	readonly createdAfterMs: number[];
+	readonly updatedAfterMs: number[];
+	readonly revisions: number[];
+	/** How many consecutive elements of `fieldIdIndexes` and `fieldValues` each entry has. */
+	readonly valueCounts: number[];
+	readonly fieldIdIndexes: number[];
+	readonly fieldValues: FieldValue[];
+	readonly sparsePropertiesByIndex: Record<number, Partial<SparseProperties>>;
+	readonly rawTexts: (string | null)[];
 }
 
 /** `satisfies` makes a new property of `Entry` a compile error here and in `decodeEntries`. */
@@ -67,105 +69,93 @@ function encodeSparseProperties(entry: Entry): Partial<SparseProperties> | null 
 }
 
 export function encodeEntries(entries: readonly Entry[]): EntryPage {
+	// Users' text comes last, because UTF-8 decoding is faster up to the first non-ASCII byte.
+	const page: EntryPage = {
+		strings: [],
+		ids: [],
+		topicIdIndexes: [],
+		authorKeyIndexes: [],
+		measuredAt: [],
+		createdAfterMs: [],
+		updatedAfterMs: [],
+		revisions: [],
+		valueCounts: [],
+		fieldIdIndexes: [],
+		fieldValues: [],
+		sparsePropertiesByIndex: {},
+		rawTexts: [],
+	};
 	const indexByString = new Map<string, number>();
 
 	function getStringIndex(text: string): number {
-		const index = indexByString.get(text) ?? indexByString.size;
-		if (index === indexByString.size) indexByString.set(text, index);
-		return index;
+		const index = indexByString.get(text);
+		if (index !== undefined) return index;
+		indexByString.set(text, page.strings.length);
+		return page.strings.push(text) - 1;
 	}
 
-	function encodeValues(values: FieldValues): FieldValue[] {
-		const encodedValues: FieldValue[] = [];
-		for (const fieldId in values) {
-			const value = values[fieldId];
-			if (value !== undefined) encodedValues.push(getStringIndex(fieldId), value);
+	entries.forEach((entry, index) => {
+		page.ids.push(entry.id);
+		page.topicIdIndexes.push(getStringIndex(entry.topicId));
+		page.authorKeyIndexes.push(getStringIndex(entry.authorKey));
+		page.measuredAt.push(entry.measuredAt);
+		page.createdAfterMs.push(entry.createdAt - entry.measuredAt);
+		page.updatedAfterMs.push(entry.updatedAt - entry.createdAt);
+		page.revisions.push(entry.revision);
+		page.rawTexts.push(entry.rawText ?? null);
+
+		const valueStartIndex = page.fieldValues.length;
+		for (const fieldId in entry.values) {
+			const value = entry.values[fieldId];
+			if (value === undefined) continue;
+			page.fieldIdIndexes.push(getStringIndex(fieldId));
+			page.fieldValues.push(value);
 		}
-		return encodedValues;
-	}
+		page.valueCounts.push(page.fieldValues.length - valueStartIndex);
 
-	const rows = entries.map((entry): EntryRow => [
-		entry.id,
-		getStringIndex(entry.topicId),
-		getStringIndex(entry.authorKey),
-		entry.measuredAt,
-		entry.createdAt - entry.measuredAt,
-		entry.updatedAt - entry.createdAt,
-		entry.revision,
-		encodeValues(entry.values),
-		entry.rawText ?? null,
-		encodeSparseProperties(entry),
-	]);
-	return { strings: [...indexByString.keys()], rows };
+		const sparseProperties = encodeSparseProperties(entry);
+		if (sparseProperties) page.sparsePropertiesByIndex[index] = sparseProperties;
+	});
+	return page;
 }
 
-function getElement<Element>(elements: readonly Element[], index: number): Element {
-	const element = elements[index];
-	if (element === undefined) {
-		throw new RangeError(`index must be below ${elements.length}, received ${index}`);
-	}
-	return element;
-}
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- The page is authenticated, so every index is in range. */
+export function decodeEntries(content: unknown): Entry[] {
+	const page = content as EntryPage;
+	const { strings, fieldIdIndexes, fieldValues } = page;
+	let valueIndex = 0;
 
-function decodeValues(
-	encodedValues: readonly FieldValue[],
-	strings: readonly string[],
-): FieldValues {
-	const values: Record<string, FieldValue> = {};
-	for (let index = 0; index < encodedValues.length; index += 2) {
-		values[getElement(strings, encodedValues[index] as number)] = getElement(
-			encodedValues,
-			index + 1,
-		);
-	}
-	return values;
-}
-
-export function decodeEntries(page: unknown): Entry[] {
-	const { strings, rows } = page as EntryPage;
-	return rows.map((row) => {
-		const [
-			id,
-			topicIdIndex,
-			authorKeyIndex,
-			measuredAt,
-			createdAfterMs,
-			updatedAfterMs,
-			revision,
-			encodedValues,
-			rawText,
-			sparseProperties,
-		] = row;
-		const {
-			editCount,
-			photoFileName,
-			visibility,
-			grants,
-			formerGrants,
-			isWithheld,
-			origin,
-			source,
-			replacedMeterIds,
-		} = sparseProperties ? { ...DEFAULT_PROPERTIES, ...sparseProperties } : DEFAULT_PROPERTIES;
+	return page.ids.map((id, index) => {
+		const values: Record<string, FieldValue> = {};
+		const valueEndIndex = valueIndex + page.valueCounts[index]!;
+		for (; valueIndex < valueEndIndex; valueIndex += 1) {
+			values[strings[fieldIdIndexes[valueIndex]!]!] = fieldValues[valueIndex]!;
+		}
+		const sparseProperties = page.sparsePropertiesByIndex[index];
+		const properties = sparseProperties
+			? { ...DEFAULT_PROPERTIES, ...sparseProperties }
+			: DEFAULT_PROPERTIES;
+		const measuredAt = page.measuredAt[index]!;
+		const createdAt = measuredAt + page.createdAfterMs[index]!;
 		return {
 			id,
-			topicId: getElement(strings, topicIdIndex),
-			values: decodeValues(encodedValues, strings),
-			rawText: rawText ?? undefined,
-			photoFileName,
-			visibility,
-			grants,
-			formerGrants,
-			isWithheld,
+			topicId: strings[page.topicIdIndexes[index]!]!,
+			values,
 			measuredAt,
-			origin,
-			authorKey: getElement(strings, authorKeyIndex),
-			revision,
-			createdAt: measuredAt + createdAfterMs,
-			updatedAt: measuredAt + createdAfterMs + updatedAfterMs,
-			editCount,
-			source,
-			replacedMeterIds,
+			createdAt,
+			updatedAt: createdAt + page.updatedAfterMs[index]!,
+			revision: page.revisions[index]!,
+			authorKey: strings[page.authorKeyIndexes[index]!]!,
+			rawText: page.rawTexts[index] ?? undefined,
+			photoFileName: properties.photoFileName,
+			visibility: properties.visibility,
+			grants: properties.grants,
+			formerGrants: properties.formerGrants,
+			isWithheld: properties.isWithheld,
+			origin: properties.origin,
+			editCount: properties.editCount,
+			source: properties.source,
+			replacedMeterIds: properties.replacedMeterIds,
 		} satisfies Record<keyof Entry, unknown>;
 	});
 }

@@ -1,5 +1,6 @@
 import type { EncryptedStorage } from './encrypted-storage';
 import { decodeEntries, encodeEntries } from './entry-codec';
+import { decodeVersion1Entries } from './migrations/version-1-entries';
 import { type CollectionName, FORMAT_VERSION, type Rows } from './schema';
 import { getPageKey } from './storage-keys';
 
@@ -12,14 +13,15 @@ interface StoredPage {
 /** Converts between a page's rows and its content. Authenticated pages need no validation. */
 interface PageCodec<Row> {
 	readonly encodeRows: (rows: readonly Row[]) => unknown;
-	readonly decodeRows: (page: unknown) => Row[];
+	readonly decodeRows: (content: unknown, formatVersion: number) => Row[];
 	readonly getNewestTimestamp: (rows: readonly Row[]) => number;
 }
 
 const COMPACT_CODECS: { readonly [Name in CollectionName]?: PageCodec<Rows[Name]> } = {
 	entries: {
 		encodeRows: encodeEntries,
-		decodeRows: decodeEntries,
+		decodeRows: (content, formatVersion) =>
+			formatVersion === 1 ? decodeVersion1Entries(content) : decodeEntries(content),
 		getNewestTimestamp: (entries) => Math.max(...entries.map((entry) => entry.measuredAt)),
 	},
 };
@@ -30,7 +32,7 @@ export function getPageCodec<Name extends CollectionName>(
 	return (
 		COMPACT_CODECS[collectionName] ?? {
 			encodeRows: (rows) => rows,
-			decodeRows: (page) => page as Rows[Name][],
+			decodeRows: (content) => content as Rows[Name][],
 			getNewestTimestamp: () => 0,
 		}
 	);
@@ -55,5 +57,5 @@ export async function readPage<Name extends CollectionName>(
 	const page = await storage.readJson(getPageKey({ collectionName, pageNumber }));
 	// Version 1 stored the content alone.
 	const { formatVersion = 1, content = page } = page as Partial<StoredPage>;
-	return { formatVersion, rows: getPageCodec(collectionName).decodeRows(content) };
+	return { formatVersion, rows: getPageCodec(collectionName).decodeRows(content, formatVersion) };
 }

@@ -1,13 +1,4 @@
-import type { RowChanges } from './change-set';
 import type { AnyRow } from './page-writer';
-
-/** How the pages of one collection change. */
-export interface PagePlan {
-	/** The new rows of each changed page. */
-	readonly rowsByPageNumber: ReadonlyMap<number, readonly AnyRow[]>;
-	/** Rows that are in no page yet. */
-	readonly addedRows: readonly AnyRow[];
-}
 
 /** Tracks which loaded page of a collection holds each row. */
 export class PageIndex {
@@ -16,7 +7,7 @@ export class PageIndex {
 
 	addPage(pageNumber: number, rows: readonly AnyRow[]): void {
 		this.rowsByPageNumber.set(pageNumber, rows);
-		for (const row of rows) this.pageNumberByRowId.set(row.id, pageNumber);
+		rows.forEach((row) => this.pageNumberByRowId.set(row.id, pageNumber));
 	}
 
 	removePage(pageNumber: number): void {
@@ -38,26 +29,7 @@ export class PageIndex {
 		return rows;
 	}
 
-	planChanges(changes: RowChanges<AnyRow>): PagePlan {
-		const rowsByPageNumber = new Map<number, readonly AnyRow[]>();
-		const addedRows: AnyRow[] = [];
-		changes.forEach((row, rowId) => {
-			const pageNumber = this.pageNumberByRowId.get(rowId);
-			if (pageNumber === undefined) {
-				if (row) addedRows.push(row);
-			} else if (!rowsByPageNumber.has(pageNumber)) {
-				rowsByPageNumber.set(
-					pageNumber,
-					applyRowChanges(this.getRows(pageNumber), changes),
-				);
-			}
-		});
-		return { rowsByPageNumber, addedRows };
+	findPageNumber(rowId: string): number | undefined {
+		return this.pageNumberByRowId.get(rowId);
 	}
-}
-
-function applyRowChanges(rows: readonly AnyRow[], changes: RowChanges<AnyRow>): AnyRow[] {
-	return rows
-		.map((row) => (changes.has(row.id) ? changes.get(row.id) : row))
-		.filter((row) => row !== undefined);
 }

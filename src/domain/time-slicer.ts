@@ -14,16 +14,31 @@ export class TimeSlicer {
 	constructor(private readonly signal?: AbortSignal) {}
 
 	/** Calls `onProgress` at each yield, and rejects there once `signal` is aborted. */
-	async visitItems<Item>(
+	visitItems<Item>(
 		items: readonly Item[],
 		visitItem: (item: Item, index: number) => void,
 		onProgress?: ProgressListener,
 	): Promise<void> {
-		let nextIndex = this.runSlice(items, visitItem, 0);
-		while (nextIndex < items.length) {
-			onProgress?.(nextIndex / items.length);
-			await this.startNextSlice();
-			nextIndex = this.runSlice(items, visitItem, nextIndex);
+		function visitBatch(startIndex: number, endIndex: number): void {
+			for (let index = startIndex; index < endIndex; index += 1) {
+				visitItem(items[index] as Item, index);
+			}
+		}
+		return this.visitBatches(items.length, visitBatch, onProgress);
+	}
+
+	/** Like `visitItems`, for work with a fixed cost per call. `endIndex` is exclusive. */
+	async visitBatches(
+		itemCount: number,
+		visitBatch: (startIndex: number, endIndex: number) => void,
+		onProgress?: ProgressListener,
+	): Promise<void> {
+		for (let startIndex = 0; startIndex < itemCount; startIndex += BATCH_LENGTH) {
+			if (this.isSliceSpent()) {
+				onProgress?.(startIndex / itemCount);
+				await this.startNextSlice();
+			}
+			visitBatch(startIndex, Math.min(startIndex + BATCH_LENGTH, itemCount));
 		}
 	}
 
@@ -39,7 +54,7 @@ export class TimeSlicer {
 
 	/** For a loop over a few long steps: yields only if the current slice is spent. */
 	async yieldIfDue(): Promise<void> {
-		if (Date.now() - this.sliceStartTime >= SLICE_DURATION_MS) await this.startNextSlice();
+		if (this.isSliceSpent()) await this.startNextSlice();
 	}
 
 	async startNextSlice(): Promise<void> {
@@ -48,17 +63,7 @@ export class TimeSlicer {
 		this.sliceStartTime = Date.now();
 	}
 
-	/** Returns the index of the first item that did not fit in the current slice. */
-	private runSlice<Item>(
-		items: readonly Item[],
-		visitItem: (item: Item, index: number) => void,
-		startIndex: number,
-	): number {
-		let index = startIndex;
-		while (index < items.length && Date.now() - this.sliceStartTime < SLICE_DURATION_MS) {
-			const endIndex = Math.min(index + BATCH_LENGTH, items.length);
-			for (; index < endIndex; index += 1) visitItem(items[index] as Item, index);
-		}
-		return index;
+	private isSliceSpent(): boolean {
+		return Date.now() - this.sliceStartTime >= SLICE_DURATION_MS;
 	}
 }

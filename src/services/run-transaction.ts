@@ -1,3 +1,4 @@
+import { TimeSlicer } from '@/domain/time-slicer';
 import type { ChangePreparer, TransactionOptions } from '@/stores/journal';
 import type { Transaction } from '@/stores/transaction';
 
@@ -5,17 +6,16 @@ import { deletePhotos } from './entry/photo-service';
 import type { ServiceContext } from './service-context';
 
 /** Returns the photos that an entry referred to before `transaction`, and none does after it. */
-function findReleasedPhotos(transaction: Transaction): string[] {
+async function findReleasedPhotos(transaction: Transaction): Promise<string[]> {
 	const changes = transaction.getChanges('entries');
-	const photoFileNames = new Set<string>();
-	for (const entryId of changes.keys()) {
-		const photoFileName = transaction.state.entries.get(entryId)?.photoFileName;
-		if (photoFileName) photoFileNames.add(photoFileName);
-	}
-	for (const entry of changes.values()) {
-		if (entry?.photoFileName) photoFileNames.delete(entry.photoFileName);
-	}
-	return [...photoFileNames];
+	const previousNames = new Set<string>();
+	const currentNames = new Set<string | undefined>();
+	await new TimeSlicer().visitItems([...changes.keys()], (entryId) => {
+		const previousName = transaction.state.entries.get(entryId)?.photoFileName;
+		if (previousName) previousNames.add(previousName);
+		currentNames.add(changes.get(entryId)?.photoFileName);
+	});
+	return [...previousNames].filter((photoFileName) => !currentNames.has(photoFileName));
 }
 
 /**
@@ -30,7 +30,7 @@ export async function runTransaction<Result>(
 	const { result, releasedPhotos } = await context.journal.commitTransaction(
 		async (transaction) => ({
 			result: await prepareChanges(transaction),
-			releasedPhotos: findReleasedPhotos(transaction),
+			releasedPhotos: await findReleasedPhotos(transaction),
 		}),
 		options,
 	);

@@ -5,27 +5,31 @@ import {
 	type EntryProjection,
 	type ProjectionState,
 } from '@/domain/shared-topic/entry-projection';
+import { TimeSlicer } from '@/domain/time-slicer';
 
 import { EMPTY_ENTRY_LIST, type EntryList } from './entry-list';
 
-export interface EntryIndexes {
-	/**
-	 * Updated in place, because a copy per save would cost O(n). Select one entry from it, and watch
-	 * `entryList` to notice that any has changed.
-	 */
-	readonly entries: Map<string, Entry>;
+export interface EntryLists {
 	/** Own and received entries, after `entryProjection`. */
 	readonly entryList: EntryList;
 	/** Entries as they are stored, so a topic's list has only the user's own. */
 	readonly entryListByTopicId: ReadonlyMap<string, EntryList>;
 	/** For each shared topic, the user's entries and those of its partners that count. */
 	readonly sharedEntryListByTopicId: ReadonlyMap<string, EntryList>;
+}
+
+export interface EntryIndexes extends EntryLists {
+	/**
+	 * Updated in place, because a copy per save would cost O(n). Select one entry from it, and watch
+	 * `entryList` to notice that any has changed.
+	 */
+	readonly entries: Map<string, Entry>;
 	readonly entryProjection: EntryProjection;
 }
 
 interface ListChanges {
-	readonly removedEntries: Entry[];
-	readonly addedEntries: Entry[];
+	readonly removedEntries: readonly Entry[];
+	readonly addedEntries: readonly Entry[];
 }
 
 export function createEntryIndexes(): EntryIndexes {
@@ -38,70 +42,88 @@ export function createEntryIndexes(): EntryIndexes {
 	};
 }
 
-function groupByTopicId({ removedEntries, addedEntries }: ListChanges): Map<string, ListChanges> {
-	const changesByTopicId = new Map<string, ListChanges>();
-
-	function getTopicChanges({ topicId }: Entry): ListChanges {
-		let changes = changesByTopicId.get(topicId);
-		if (!changes) {
-			changes = { removedEntries: [], addedEntries: [] };
-			changesByTopicId.set(topicId, changes);
-		}
-		return changes;
-	}
-
-	for (const entry of removedEntries) getTopicChanges(entry).removedEntries.push(entry);
-	for (const entry of addedEntries) getTopicChanges(entry).addedEntries.push(entry);
-	return changesByTopicId;
+function groupByTopicId(entries: readonly Entry[]): Map<string, Entry[]> {
+	const entriesByTopicId = new Map<string, Entry[]>();
+	entries.forEach((entry) => {
+		const topicEntries = entriesByTopicId.get(entry.topicId);
+		if (topicEntries) topicEntries.push(entry);
+		else entriesByTopicId.set(entry.topicId, [entry]);
+	});
+	return entriesByTopicId;
 }
 
 function updateTopicLists(
 	listByTopicId: ReadonlyMap<string, EntryList>,
-	changes: ListChanges,
+	{ removedEntries, addedEntries }: ListChanges,
 ): Map<string, EntryList> {
+	const removedByTopicId = groupByTopicId(removedEntries);
+	const addedByTopicId = groupByTopicId(addedEntries);
 	const updatedListByTopicId = new Map(listByTopicId);
-	for (const [topicId, { removedEntries, addedEntries }] of groupByTopicId(changes)) {
-		const topicList = listByTopicId.get(topicId) ?? EMPTY_ENTRY_LIST;
-		updatedListByTopicId.set(topicId, topicList.applyChanges(removedEntries, addedEntries));
+	for (const topicId of new Set([...removedByTopicId.keys(), ...addedByTopicId.keys()])) {
+		const updatedList = (listByTopicId.get(topicId) ?? EMPTY_ENTRY_LIST).applyChanges(
+			removedByTopicId.get(topicId) ?? [],
+			addedByTopicId.get(topicId) ?? [],
+		);
+		updatedListByTopicId.set(topicId, updatedList);
 	}
 	return updatedListByTopicId;
 }
 
-export function updateEntryIndexes(
-	indexes: EntryIndexes,
-	changes: RowChanges<Entry>,
-): EntryIndexes {
-	const { entries, entryProjection } = indexes;
-	const removedEntries: Entry[] = [];
-	const addedEntries: Entry[] = [];
-	changes.forEach((entry, entryId) => {
-		const previousEntry = entries.get(entryId);
-		if (previousEntry) removedEntries.push(previousEntry);
-		if (entry) {
-			addedEntries.push(entry);
-			entries.set(entryId, entry);
-		} else {
-			entries.delete(entryId);
-		}
-	});
-
-	const { projectEntry, sharedTopicIds } = entryProjection;
+function updateEntryLists(
+	lists: EntryLists,
+	{ projectEntry, sharedTopicIds }: EntryProjection,
+	changes: ListChanges,
+): EntryLists {
 	const isShared = ({ topicId }: Entry): boolean => sharedTopicIds.has(topicId);
-	const removedProjections = removedEntries.map(projectEntry);
-	const addedProjections = addedEntries.map(projectEntry);
+	const removedProjections = changes.removedEntries.map(projectEntry);
+	const addedProjections = changes.addedEntries.map(projectEntry);
 	return {
-		entries,
-		entryList: indexes.entryList.applyChanges(removedProjections, addedProjections),
-		entryListByTopicId: updateTopicLists(indexes.entryListByTopicId, {
-			removedEntries,
-			addedEntries,
-		}),
-		sharedEntryListByTopicId: updateTopicLists(indexes.sharedEntryListByTopicId, {
+		entryList: lists.entryList.applyChanges(removedProjections, addedProjections),
+		entryListByTopicId: updateTopicLists(lists.entryListByTopicId, changes),
+		sharedEntryListByTopicId: updateTopicLists(lists.sharedEntryListByTopicId, {
 			removedEntries: removedProjections.filter(isShared),
 			addedEntries: addedProjections.filter(isShared),
 		}),
-		entryProjection,
 	};
+}
+
+/** Adds `loadedEntries` to `indexes.entries`, and returns the lists that include them. */
+export function addLoadedEntries(
+	indexes: EntryIndexes,
+	loadedEntries: readonly Entry[],
+): EntryLists {
+	const { entries, entryProjection } = indexes;
+	const removedEntries: Entry[] = [];
+	loadedEntries.forEach((entry) => {
+		const previousEntry = entries.get(entry.id);
+		if (previousEntry) removedEntries.push(previousEntry);
+		entries.set(entry.id, entry);
+	});
+	return updateEntryLists(indexes, entryProjection, {
+		removedEntries,
+		addedEntries: loadedEntries,
+	});
+}
+
+/** Returns the lists after `changes`. It may yield, and leaves `indexes.entries` as it is. */
+export async function prepareEntryLists(
+	indexes: EntryIndexes,
+	changes: RowChanges<Entry>,
+): Promise<EntryLists> {
+	const { entries, entryProjection, entryList, entryListByTopicId, sharedEntryListByTopicId } =
+		indexes;
+	const entryIds = [...changes.keys()];
+	let lists: EntryLists = { entryList, entryListByTopicId, sharedEntryListByTopicId };
+	await new TimeSlicer().visitBatches(entryIds.length, (startIndex, endIndex) => {
+		const batchIds = entryIds.slice(startIndex, endIndex);
+		const findEntries = (entryById: RowChanges<Entry>): Entry[] =>
+			batchIds.map((id) => entryById.get(id)).filter((entry) => entry !== undefined);
+		lists = updateEntryLists(lists, entryProjection, {
+			removedEntries: findEntries(entries),
+			addedEntries: findEntries(changes),
+		});
+	});
+	return lists;
 }
 
 /** Projects the partners' entries again if a change of topics or links affects them. */

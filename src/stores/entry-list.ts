@@ -77,8 +77,8 @@ export class EntryList {
 
 	applyChanges(removedEntries: readonly Entry[], addedEntries: readonly Entry[]): EntryList {
 		const tree = this.tree.clone();
-		for (const entry of removedEntries) tree.delete(entry);
-		for (const entry of addedEntries) tree.set(entry, undefined);
+		removedEntries.forEach((entry) => tree.delete(entry));
+		addedEntries.forEach((entry) => tree.set(entry, undefined));
 		return new EntryList(tree);
 	}
 

@@ -1,16 +1,13 @@
-import type { ChangeSet, RowChanges } from '@/db/change-set';
+import type { ChangeSet, RowChanges, RowLists } from '@/db/change-set';
 import { COLLECTION_NAMES, type CollectionName, type Rows } from '@/db/schema';
-import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
 import {
+	addLoadedEntries,
 	createEntryIndexes,
 	type EntryIndexes,
-	updateEntryIndexes,
+	type EntryLists,
 	updateEntryProjection,
 } from './entry-indexes';
-
-/** Indexing this many entries fits in about one frame. */
-const INDEX_BATCH_ENTRY_COUNT = 1000;
 
 export type RowMaps = { readonly [Name in CollectionName]: ReadonlyMap<string, Rows[Name]> };
 
@@ -47,45 +44,34 @@ export function updateRowMap<Row>(
 	return updatedRowById;
 }
 
+/** Adds `entries` to those already loaded. Any other collection is loaded whole. */
+export function addLoadedRows(
+	state: JournalState,
+	{ entries, ...collections }: RowLists,
+): JournalState {
+	const nextState = { ...state, ...(entries && addLoadedEntries(state, entries)) };
+	for (const [name, rows] of Object.entries(collections)) {
+		Object.assign(nextState, { [name]: new Map(rows.map((row) => [row.id, row])) });
+	}
+	return collections.partnerLinks ? updateEntryProjection(nextState) : nextState;
+}
+
+/** `entryLists` is the result of `prepareEntryLists` for the same `state` and changes. */
 export function applyChangeSet(
 	state: JournalState,
 	changeSet: ChangeSet,
-	names = changeSet.getChangedNames(),
+	entryLists: EntryLists,
 ): JournalState {
-	let nextState = state;
+	changeSet.getChanges('entries').forEach((entry, entryId) => {
+		if (entry) state.entries.set(entryId, entry);
+		else state.entries.delete(entryId);
+	});
+	const nextState = { ...state, ...entryLists };
+	const names = changeSet.getChangedNames().filter((name) => name !== 'entries');
 	for (const name of names) {
-		const update =
-			name === 'entries'
-				? updateEntryIndexes(state, changeSet.getChanges(name))
-				: { [name]: updateRowMap<unknown>(state[name], changeSet.getChanges(name)) };
-		nextState = { ...nextState, ...update };
+		const rowById = updateRowMap<unknown>(state[name], changeSet.getChanges(name));
+		Object.assign(nextState, { [name]: rowById });
 	}
 	const affectsProjection = names.includes('topics') || names.includes('partnerLinks');
 	return affectsProjection ? updateEntryProjection(nextState) : nextState;
-}
-
-export function isLargeChangeSet(changeSet: ChangeSet): boolean {
-	return changeSet.getChanges('entries').size > INDEX_BATCH_ENTRY_COUNT;
-}
-
-/** Yields between batches of entries. It updates a copy, so readers never see part of the change. */
-export async function applyLargeChangeSet(
-	state: JournalState,
-	changeSet: ChangeSet,
-): Promise<JournalState> {
-	let indexes: EntryIndexes = { ...state, entries: new Map(state.entries) };
-	const batch = new Map<string, Rows['entries'] | undefined>();
-	for (const [entryId, entry] of changeSet.getChanges('entries')) {
-		batch.set(entryId, entry);
-		if (batch.size < INDEX_BATCH_ENTRY_COUNT) continue;
-		await yieldToEventLoop();
-		indexes = updateEntryIndexes(indexes, batch);
-		batch.clear();
-	}
-	const otherNames = changeSet.getChangedNames().filter((name) => name !== 'entries');
-	return applyChangeSet(
-		{ ...state, ...updateEntryIndexes(indexes, batch) },
-		changeSet,
-		otherNames,
-	);
 }

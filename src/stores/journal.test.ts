@@ -1,6 +1,7 @@
 import { createDecipheriv, randomBytes } from 'node:crypto';
 
 import { MAX_PAGE_BYTE_LENGTH, MAX_PAGE_ROW_COUNT } from '@/db/page-writer';
+import { LAST_PAGE_ROW_COUNT } from '@/db/write-collection';
 import { createFakeAdapters } from '@test/fakes/create-fake-adapters';
 import { buildEntry, buildTopic } from '@test/support/builders';
 
@@ -133,6 +134,35 @@ describe('writing', () => {
 		await journal.close();
 
 		await expect(putEntries(journal, buildEntries(1))).rejects.toThrow('closed');
+	});
+});
+
+describe('after many single saves', () => {
+	const entries = buildEntries(MAX_PAGE_ROW_COUNT + LAST_PAGE_ROW_COUNT + 1);
+	let adapters;
+
+	beforeAll(async () => {
+		adapters = createFakeAdapters();
+		const journal = await openJournal(adapters);
+		for (const entry of entries) await putEntries(journal, [entry]);
+	});
+
+	test('every entry is stored', async () => {
+		const { entryList } = await (await openJournal(adapters)).getLoadedState();
+
+		expect(entryList.getAll()).toEqual(entries.toReversed());
+	});
+
+	test('all but the last two pages are joined', () => {
+		const storageKeys = [...adapters.keyValueStorage.values.keys()];
+
+		expect(storageKeys.filter((key) => key.startsWith('entries/'))).toHaveLength(3);
+	});
+
+	test('start-up reads only the two small pages', async () => {
+		const { store } = await openJournal(adapters);
+
+		expect(store.getState().entries.size).toBe(LAST_PAGE_ROW_COUNT + 1);
 	});
 });
 

@@ -2,17 +2,18 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '@/adapters/adapters';
-import type { ChangeSet } from '@/db/change-set';
+import type { RowLists } from '@/db/change-set';
 import { DatabaseClosedError } from '@/db/errors';
 import { openDatabase } from '@/db/open-storage';
+import { COLLECTION_NAMES, type CollectionName, LOAD_PHASES, type Rows } from '@/db/schema';
 import { DatabaseWriteError } from '@/domain/errors';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
+import { prepareEntryLists } from './entry-indexes';
 import {
+	addLoadedRows,
 	applyChangeSet,
-	applyLargeChangeSet,
 	createJournalState,
-	isLargeChangeSet,
 	type JournalState,
 } from './journal-state';
 import { createTransaction, type Transaction } from './transaction';
@@ -34,6 +35,8 @@ export interface TransactionOptions {
 	 * and add an entry with a new id, but nothing else: an unloaded row would seem to be absent.
 	 */
 	readonly allowsPartialLoad?: boolean;
+	/** With `allowsPartialLoad`, a background collection that is loaded first and may be used too. */
+	readonly requiredCollection?: Exclude<CollectionName, 'entries'>;
 }
 
 /** May be async in order to yield to the event loop. Awaiting another transaction deadlocks. */
@@ -60,16 +63,16 @@ export interface Journal {
 export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
 	const database = await openDatabase(adapters);
 	const startUpRows = await database.loadStartUpRows(START_UP_ENTRY_COUNT);
-	const unloadedPages = database.listUnloadedPages();
-	const store = createStore(() => addLoadedRows(createJournalState(), startUpRows));
+	const store = createStore(() => addRows(createJournalState(), startUpRows));
 	const mutex = new Mutex();
+	const loadByCollectionName = new Map<CollectionName, Promise<void>>();
 	let fullLoad: Promise<void> | undefined;
 	let isClosed = false;
 
-	function addLoadedRows(state: JournalState, loadedRows: ChangeSet): JournalState {
+	function addRows(state: JournalState, loadedRows: RowLists): JournalState {
 		return {
-			...applyChangeSet(state, loadedRows),
-			newestUnloadedTimestamp: unloadedPages[0]?.newestTimestamp,
+			...addLoadedRows(state, loadedRows),
+			newestUnloadedTimestamp: database.getNewestUnloadedTimestamp(),
 		};
 	}
 
@@ -80,15 +83,36 @@ export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
 		});
 	}
 
-	async function loadNextBatch(): Promise<void> {
-		const loadedRows = await database.loadPages(unloadedPages.splice(0, LOAD_BATCH_PAGE_COUNT));
-		store.setState((state) => addLoadedRows(state, loadedRows));
+	async function loadEntryBatch(): Promise<void> {
+		const pages = await Promise.all(
+			Array.from({ length: LOAD_BATCH_PAGE_COUNT }, () => database.loadNextEntries()),
+		);
+		store.setState((state) => addRows(state, { entries: pages.flat() }));
+	}
+
+	async function loadCollection(name: CollectionName): Promise<void> {
+		const rows: Rows[CollectionName][] = [];
+		for (const pageNumber of database.listPageNumbers(name)) {
+			await yieldToEventLoop();
+			rows.push(...(await runExclusive(() => database.loadPage(name, pageNumber))));
+		}
+		if (rows.length > 0) store.setState((state) => addLoadedRows(state, { [name]: rows }));
+	}
+
+	function loadCollectionOnce(name: CollectionName): Promise<void> {
+		const load = loadByCollectionName.get(name) ?? loadCollection(name);
+		loadByCollectionName.set(name, load);
+		return load;
 	}
 
 	async function loadRemainingPages(): Promise<void> {
-		while (unloadedPages.length > 0) {
+		while (store.getState().newestUnloadedTimestamp !== undefined) {
 			await yieldToEventLoop();
-			await runExclusive(loadNextBatch);
+			await runExclusive(loadEntryBatch);
+		}
+		for (const name of COLLECTION_NAMES) {
+			if (name !== 'entries' && LOAD_PHASES[name] === 'background')
+				await loadCollectionOnce(name);
 		}
 		// A failed clean-up only wastes space until the next start-up.
 		await runExclusive(() => Promise.allSettled([database.removeUnreferencedPages()]));
@@ -101,19 +125,20 @@ export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
 		return store.getState();
 	}
 
+	/** Readers see all of a change or none, even if it takes several slices to index. */
 	async function publishChanges(transaction: Transaction): Promise<void> {
-		if (isLargeChangeSet(transaction)) {
-			store.setState(await applyLargeChangeSet(store.getState(), transaction));
-		} else {
-			store.setState((state) => applyChangeSet(state, transaction));
-		}
+		const lists = await prepareEntryLists(store.getState(), transaction.getChanges('entries'));
+		store.setState((state) => applyChangeSet(state, transaction, lists));
 	}
 
 	async function commitTransaction<Result>(
 		prepareChanges: ChangePreparer<Result>,
-		{ allowsPartialLoad = false }: TransactionOptions = {},
+		{ allowsPartialLoad = false, requiredCollection }: TransactionOptions = {},
 	): Promise<Result> {
-		if (!allowsPartialLoad && !store.getState().isFullyLoaded) await getLoadedState();
+		if (!store.getState().isFullyLoaded) {
+			if (!allowsPartialLoad) await getLoadedState();
+			else if (requiredCollection) await loadCollectionOnce(requiredCollection);
+		}
 		return runExclusive(async () => {
 			const transaction = createTransaction(adapters, store.getState());
 			const result = await prepareChanges(transaction);

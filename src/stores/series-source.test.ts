@@ -1,18 +1,13 @@
-import { ChangeSet } from '@/db/change-set';
 import { buildEntry, buildTopic } from '@test/support/builders';
 
-import { applyChangeSet, createJournalState } from './journal-state';
+import { addLoadedRows, createJournalState } from './journal-state';
 import { createSeriesSourceSelector } from './series-source';
 
 const topic = buildTopic();
 
 function addEntries(state, entryCount, newestUnloadedTimestamp, entryTopic = topic) {
-	const changeSet = new ChangeSet();
-	changeSet.putRows(
-		'entries',
-		Array.from({ length: entryCount }, () => buildEntry(entryTopic)),
-	);
-	return { ...applyChangeSet(state, changeSet), newestUnloadedTimestamp };
+	const entries = Array.from({ length: entryCount }, () => buildEntry(entryTopic));
+	return { ...addLoadedRows(state, { entries }), newestUnloadedTimestamp };
 }
 
 test.each([

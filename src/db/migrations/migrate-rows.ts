@@ -1,3 +1,4 @@
+import type { RowLists } from '@/db/change-set';
 import { COLLECTION_NAMES, type CollectionName, LOAD_PHASES, type Rows } from '@/db/schema';
 
 import type { Migration, MigrationContext } from './migration';
@@ -10,8 +11,6 @@ export const MIGRATION_ORDER: readonly CollectionName[] = [
 	...COLLECTION_NAMES.filter((name) => LOAD_PHASES[name] === 'start-up'),
 	...COLLECTION_NAMES.filter((name) => LOAD_PHASES[name] === 'background'),
 ];
-
-type RowLists = { [Name in CollectionName]?: readonly Rows[Name][] };
 
 export function createMigrationContext(rowsByName: RowLists): MigrationContext {
 	return { getRows: (name) => rowsByName[name] ?? [] };

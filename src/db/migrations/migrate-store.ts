@@ -1,7 +1,7 @@
 import { ChangeSet } from '@/db/change-set';
 import { Database } from '@/db/database';
 import type { EncryptedStorage } from '@/db/encrypted-storage';
-import { listPageAddresses, readManifest } from '@/db/manifest';
+import { readManifest } from '@/db/manifest';
 import { LOAD_PHASES } from '@/db/schema';
 
 import {
@@ -19,9 +19,7 @@ export async function migrateStore(
 	storage: EncryptedStorage,
 	formatVersion: number,
 ): Promise<void> {
-	const manifest = await readManifest(storage, formatVersion);
-	const addresses = listPageAddresses(manifest);
-	const database = new Database(storage, manifest);
+	const database = new Database(storage, await readManifest(storage, formatVersion));
 	const changeSet = new ChangeSet();
 	const rowsByName = {};
 	const context = createMigrationContext(rowsByName);
@@ -29,11 +27,9 @@ export async function migrateStore(
 	for (const name of MIGRATION_ORDER) {
 		if (LOAD_PHASES[name] === 'background' && !hasMigrationStep(name, formatVersion)) continue;
 
-		const loadedRows = await database.loadPages(
-			addresses.filter(({ collectionName }) => collectionName === name),
-		);
-		const oldRowById = new Map(loadedRows.getChanges(name));
-		const rows = migrateRows(name, [...oldRowById.values()], formatVersion, context);
+		const oldRows = await database.loadCollection(name);
+		const oldRowById = new Map(oldRows.map((row) => [row.id, row]));
+		const rows = migrateRows(name, oldRows, formatVersion, context);
 		for (const row of rows) {
 			if (row !== oldRowById.get(row.id)) changeSet.putRow(name, row);
 			oldRowById.delete(row.id);

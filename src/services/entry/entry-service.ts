@@ -7,7 +7,7 @@ import { validateEntryValues } from '@/domain/validate-entry';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { enqueueWithdrawals } from '@/services/shared-topic/link-items';
-import { cancelEntrySends, putOwnEntry } from '@/services/sharing/entry-sends';
+import { cancelEntrySends, getNewEntryOptions, putOwnEntry } from '@/services/sharing/entry-sends';
 import { getIdentity } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 import { MAX_TEXT_LENGTH, MAX_TIMESTAMP, MIN_TIMESTAMP } from '@tare/protocol/limits';
@@ -76,16 +76,15 @@ function putEntry(transaction: Transaction, input: EntryInput): SaveEntryResult 
 /**
  * Creates the entry with `input.id`, or updates it, so saving twice makes one entry. The same
  * transaction removes its draft and queues its sends. With `hasNewId`, the caller guarantees that no
- * earlier run stored that id, so an entry without recipients need not wait for the full load.
+ * earlier run stored that id, so a private entry, or one for partners, need not wait for the full load.
  */
 export function saveEntry(
 	context: ServiceContext,
 	input: EntryInput,
 	{ hasNewId } = { hasNewId: false },
 ): Promise<SaveEntryResult> {
-	return runTransaction(context, (transaction) => putEntry(transaction, input), {
-		allowsPartialLoad: hasNewId && input.grants.length === 0,
-	});
+	const options = hasNewId ? getNewEntryOptions(input.grants) : undefined;
+	return runTransaction(context, (transaction) => putEntry(transaction, input), options);
 }
 
 /** Saves all of `inputs` or none, as `saveEntry` saves one. */
@@ -97,7 +96,7 @@ export function saveEntries(
 	return runTransaction(
 		context,
 		(transaction) => inputs.map((input) => putEntry(transaction, input)),
-		{ allowsPartialLoad: hasNewId && inputs.every(({ grants }) => grants.length === 0) },
+		hasNewId ? getNewEntryOptions(inputs.flatMap(({ grants }) => grants)) : undefined,
 	);
 }
 

@@ -2,7 +2,7 @@ import type { Entry, EntryInput } from '@/domain/entry';
 import { getNextVersion } from '@/domain/record-version';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
-import { putOwnEntry } from '@/services/sharing/entry-sends';
+import { getNewEntryOptions, putOwnEntry } from '@/services/sharing/entry-sends';
 import { getIdentity } from '@/stores/selectors';
 
 // A pending entry is stored, so it survives a closed app, but outside `entries`, so that no send,
@@ -63,6 +63,6 @@ export function commitPendingEntry(
 			if (transaction.findRow('entries', id)) return undefined;
 			return transaction.findRow('topics', entry.topicId) && putOwnEntry(transaction, entry);
 		},
-		{ allowsPartialLoad: grants.length === 0 },
+		getNewEntryOptions(grants),
 	);
 }

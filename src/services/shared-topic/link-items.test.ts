@@ -1,9 +1,13 @@
+import { getStartingAudience } from '@/domain/shared-topic/starting-audience';
+import { stopApp } from '@/services/app/app';
+import { saveEntry } from '@/services/entry/entry-service';
 import { failItem } from '@/services/outbox/item-results';
 import { rebuildOutbox } from '@/services/recovery/rebuild-outbox';
 import { runTransaction } from '@/services/run-transaction';
 import { buildDirectPayload } from '@/services/sharing/build-direct-payload';
 import { receiveDirectPayload } from '@/services/sharing/receive-direct-payload';
-import { buildPeerDestination } from '@test/support/builders';
+import { openJournal } from '@/stores/journal';
+import { buildEntry, buildPeerDestination } from '@test/support/builders';
 import { createParticipant, deliverRecords, linkParticipants } from '@test/support/shared-topic';
 
 import { retryLinkSends } from './link-service';
@@ -16,6 +20,30 @@ beforeEach(async () => {
 	await linkParticipants(parent, partner);
 	for (const amount of [60, 90]) await parent.addEntry({ Amount: amount });
 	[item] = parent.device.state.outbox.values();
+});
+
+describe('an entry for a partner that is saved straight after launch', () => {
+	let journal, input;
+
+	beforeEach(async () => {
+		const { app, adapters, state } = parent.device;
+		input = buildEntry(parent.topic, { Amount: 120 }, getStartingAudience(state, parent.topic));
+		await stopApp(app);
+		journal = await openJournal(adapters);
+		await saveEntry({ adapters, journal }, input, { hasNewId: true });
+	});
+
+	test('does not wait for the full load', () => {
+		expect(journal.store.getState().isFullyLoaded).toBe(false);
+	});
+
+	test('joins the batch that was already queued', async () => {
+		const { outbox } = await journal.getLoadedState();
+
+		expect([...outbox.values()].map(({ batch }) => batch.entryIds)).toEqual([
+			[...item.batch.entryIds, input.id],
+		]);
+	});
 });
 
 test('a batch that is too large goes as single entries', async () => {

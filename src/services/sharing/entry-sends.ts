@@ -23,6 +23,7 @@ import { getOutboxIndex } from '@/services/outbox/outbox-index';
 import { enqueueItem } from '@/services/outbox/outbox-items';
 import { enqueueLinkedEntry, enqueueWithdrawals } from '@/services/shared-topic/link-items';
 import { getLinkState } from '@/services/shared-topic/link-rows';
+import type { TransactionOptions } from '@/stores/journal';
 import type { Transaction } from '@/stores/transaction';
 
 /** Returns the unsent posts, updates and attachments of an entry for `destination`. */
@@ -174,6 +175,14 @@ export function putOwnEntry(
 		enqueueEntryUpdates(transaction, savedEntry, excludeGrants(updatedGrants, resentGrants));
 	}
 	return entry;
+}
+
+/** Returns what `putOwnEntry` needs loaded for a new entry. A standing grant reads only the outbox. */
+export function getNewEntryOptions(grants: readonly Grant[]): TransactionOptions {
+	return {
+		allowsPartialLoad: grants.every(({ isStanding }) => isStanding),
+		requiredCollection: grants.length > 0 ? 'outbox' : undefined,
+	};
 }
 
 /** Queues again whatever failed of an entry for `destination`. */
