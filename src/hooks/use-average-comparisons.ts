@@ -2,13 +2,13 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { getHeadlineColumns, isNumericField } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
-import { formatDifferenceFromMean } from '@/domain/helpers/helper-format';
 import { computeDifferenceFromMean } from '@/domain/series/difference-from-mean';
 import { getWindowInterval } from '@/domain/series/period';
 import type { JournalState } from '@/stores/journal-state';
 import { getSeriesSource } from '@/stores/series-source';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
+import { describeDifferenceFromMean } from './helpers/average-text';
 import { useCurrentTime } from './use-current-time';
 import { useFormatter } from './use-formatter';
 import { useJournal } from './use-journal';
@@ -37,7 +37,7 @@ export function useAverageComparisons(
 	for (const column of getHeadlineColumns(snapshot).filter(isNumericField)) {
 		const difference = computeDifferenceFromMean(source, column, entry, interval);
 		if (difference === undefined) continue;
-		textByFieldId.set(column.id, formatDifferenceFromMean(formatter, column, difference));
+		textByFieldId.set(column.id, describeDifferenceFromMean(formatter, column, difference));
 	}
 	return textByFieldId;
 }

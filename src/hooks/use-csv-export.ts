@@ -1,3 +1,6 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import type { Entry } from '@/domain/entry';
 import { exportCsv } from '@/services/backup/export-csv';
 import type { ExportMethod } from '@/services/backup/save-export';
@@ -10,21 +13,33 @@ import { useFormatter } from './use-formatter';
 
 /** Exports own or received entries as CSV after the owner's confirmation, and reports the result. */
 export function useCsvExport(): AsyncAction<[entries: readonly Entry[], method: ExportMethod]> {
+	const { t } = useLingui();
 	const services = useServices();
 	const confirmOwner = useConfirmOwner();
 	const showBanner = useBanner();
-	const { formatCount } = useFormatter();
+	const { formatNumber } = useFormatter();
 
-	return useAsyncAction(async (entries: readonly Entry[], method: ExportMethod) => {
-		const countText = formatCount(entries.length, 'entry', 'entries');
-		const isConfirmed = await confirmOwner({
-			title: `Export ${countText}?`,
-			description:
-				'Each topic becomes a CSV file, for a spreadsheet. Anyone who has a file can read it.',
-			confirmLabel: 'Export',
-		});
-		if (!isConfirmed || (await exportCsv(services, entries, method)) !== 'saved') return;
-		services.adapters.haptics.playEffect('success');
-		showBanner({ title: `${countText} exported` });
-	}, 'Couldn’t export the entries');
+	return useAsyncAction(
+		async (entries: readonly Entry[], method: ExportMethod) => {
+			const entryCount = entries.length;
+			const count = formatNumber(entryCount);
+			const isConfirmed = await confirmOwner({
+				title: t`${plural(entryCount, {
+					one: `Export ${count} entry?`,
+					other: `Export ${count} entries?`,
+				})}`,
+				description: t`Each topic becomes a CSV file, for a spreadsheet. Anyone who has a file can read it.`,
+				confirmLabel: t`Export`,
+			});
+			if (!isConfirmed || (await exportCsv(services, entries, method)) !== 'saved') return;
+			services.adapters.haptics.playEffect('success');
+			showBanner({
+				title: t`${plural(entryCount, {
+					one: `${count} entry exported`,
+					other: `${count} entries exported`,
+				})}`,
+			});
+		},
+		t`Couldn’t export the entries`,
+	);
 }

@@ -42,7 +42,7 @@ export function AlertRow({ topic, helper }: AlertRowProps): ReactNode {
 	if (!column) return null;
 
 	const title = isTarget
-		? `${describeColumn(column)} · ${describeTargetAlert(formatter, column, helper)}`
+		? `${describeColumn(formatter, column)} · ${describeTargetAlert(formatter, column, helper)}`
 		: describeCondition(formatter, column, helper);
 	const description =
 		lastFiredAt === undefined

@@ -22,7 +22,7 @@ export function AllAlertsSection(): ReactNode {
 		.filter((helper) => helper.kind === 'alert' || helper.kind === 'target')
 		.filter((helper) => helper.kind === 'alert' || canTargetAlert(helper));
 	return (
-		<Section title={t`Your alerts`} footnote={SAFETY_NOTICE}>
+		<Section title={t`Your alerts`} footnote={t(SAFETY_NOTICE)}>
 			<ListGroup>
 				{topics.flatMap((topic) =>
 					alerts

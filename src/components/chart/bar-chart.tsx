@@ -47,7 +47,7 @@ export function BarChart({
 	const formatter = useFormatter();
 	const { accent } = useTopicPalette(color);
 	const drawnTotals = thinPoints(totals, MAX_DRAWN_POINT_COUNT);
-	const seriesSummary = describeSeries(name, drawnTotals, (value) =>
+	const seriesSummary = describeSeries(formatter, name, drawnTotals, (value) =>
 		joinValueAndUnit(formatTotal(formatter, column, value)),
 	);
 

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { least } from 'd3-array';
 import { useThemeColor } from 'heroui-native/hooks';
 import { type ReactNode, useState } from 'react';
@@ -70,6 +71,7 @@ export function ChartFrame<Point extends DataPoint>({
 	onSelectPoint,
 	renderMarks,
 }: ChartFrameProps<Point>): ReactNode {
+	const { t } = useLingui();
 	const gridColor = useThemeColor('separator');
 	const [width, setWidth] = useState(0);
 	const height = isCompact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
@@ -105,9 +107,10 @@ export function ChartFrame<Point extends DataPoint>({
 		<View
 			accessible
 			role="img"
-			aria-label={[summary, ...targets.map(({ label }) => `Your target: ${label}.`)].join(
-				' ',
-			)}
+			aria-label={[
+				summary,
+				...targets.map(({ label: range }) => t`Your target: ${range}.`),
+			].join(' ')}
 		>
 			<View className="flex-row gap-2" style={{ height }}>
 				<GestureDetector

@@ -60,7 +60,9 @@ export function TimeSeriesChart<Point extends DataPoint>({
 	const summary = [
 		describeChartInterval(formatter, drawnInterval),
 		...drawnSeries.map(({ name, points }) =>
-			describeSeries(name, points, (value) => formatValueText(formatter, column, value)),
+			describeSeries(formatter, name, points, (value) =>
+				formatValueText(formatter, column, value),
+			),
 		),
 		...thresholds.map(({ label }) => `${label}.`),
 	].join(' ');

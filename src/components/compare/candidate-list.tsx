@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/section';
@@ -16,6 +17,7 @@ import {
 import type { Topic } from '@/domain/topic';
 import type { SecondChoice } from '@/hooks/compare/use-comparison';
 import { useSeriesSource } from '@/hooks/topics/use-series-source';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useTopics } from '@/hooks/use-topics';
 
 import { describeDailyValue } from './variable-text';
@@ -26,13 +28,16 @@ interface TopicRowProps {
 }
 
 function TopicRow({ topic, onSelect }: TopicRowProps): ReactNode {
+	const formatter = useFormatter();
 	const source = useSeriesSource(topic);
 	const column = chooseDailyColumn(source);
 	return (
 		<ListRow
 			leading={<TopicIcon topic={topic} />}
 			title={topic.name}
-			description={[column.name, describeDailyValue(column)].filter(Boolean).join(' · ')}
+			description={[column.name, describeDailyValue(formatter, column)]
+				.filter(Boolean)
+				.join(' · ')}
 			onPress={() => onSelect({ ...createTopicChoice(source), topicId: topic.id })}
 		/>
 	);
@@ -46,6 +51,7 @@ interface CandidateListProps {
 
 /** The topic's other fields, and the other topics. */
 export function CandidateList({ ownVariable, second, onSelect }: CandidateListProps): ReactNode {
+	const { t } = useLingui();
 	const { topic } = ownVariable.source;
 	const columns = listComparableColumns(topic, ownVariable).filter(
 		(column) => !isEntryCount(column),
@@ -56,7 +62,7 @@ export function CandidateList({ ownVariable, second, onSelect }: CandidateListPr
 	return (
 		<>
 			{columns.length > 0 && (
-				<PillGroup title="With another field" role="radiogroup">
+				<PillGroup title={t`With another field`} role="radiogroup">
 					{columns.map(({ id, name }) => (
 						<Pill
 							key={id}
@@ -70,7 +76,7 @@ export function CandidateList({ ownVariable, second, onSelect }: CandidateListPr
 				</PillGroup>
 			)}
 			{otherTopics.length > 0 && (
-				<Section title="With another topic">
+				<Section title={t`With another topic`}>
 					<ListGroup>
 						{otherTopics.map((otherTopic) => (
 							<TopicRow key={otherTopic.id} topic={otherTopic} onSelect={onSelect} />

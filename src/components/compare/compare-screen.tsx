@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -5,11 +6,13 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollBody, type ScrollBodyHandle } from '@/components/layout/scroll-body';
 import { TopBar } from '@/components/layout/top-bar';
 import { Card } from '@/components/ui/card';
+import { formatList } from '@/components/ui/common-text';
 import { LoadingMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import type { VariableChoice } from '@/domain/compare/resolve-variables';
 import type { Topic } from '@/domain/topic';
 import { type SecondChoice, useComparison } from '@/hooks/compare/use-comparison';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { CandidateList } from './candidate-list';
 import { ComparisonCard } from './comparison-card';
@@ -22,6 +25,8 @@ interface CompareScreenProps {
 }
 
 export function CompareScreen({ topic, initialChoice }: CompareScreenProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const controls = useComparison(topic, initialChoice);
 	const { first, second, ownVariable, comparison, span, selectSecond, selectSpan } = controls;
 	const bodyRef = useRef<ScrollBodyHandle>(null);
@@ -32,6 +37,7 @@ export function CompareScreen({ topic, initialChoice }: CompareScreenProps): Rea
 		if (titleRef.current) bodyRef.current?.scrollToView(titleRef.current);
 	}
 
+	const topicName = topic.name;
 	return (
 		<Screen>
 			<TopBar />
@@ -39,8 +45,11 @@ export function CompareScreen({ topic, initialChoice }: CompareScreenProps): Rea
 				<View ref={titleRef} collapsable={false} className="pl-1">
 					<Text role="heading" variant="title">
 						{second
-							? `${describeVariable(first, second)} and ${describeVariable(second, first)}`
-							: `Compare ${topic.name}`}
+							? formatList(formatter, [
+									describeVariable(first, second),
+									describeVariable(second, first),
+								])
+							: t`Compare ${topicName}`}
 					</Text>
 				</View>
 				<ComparisonPills {...controls} />
@@ -54,7 +63,7 @@ export function CompareScreen({ topic, initialChoice }: CompareScreenProps): Rea
 				)}
 				{second && !comparison && (
 					<Card className="min-h-80">
-						<LoadingMessage label="Loading your entries…" />
+						<LoadingMessage label={t`Loading your entries…`} />
 					</Card>
 				)}
 				<CandidateList ownVariable={ownVariable} second={second} onSelect={handleSelect} />

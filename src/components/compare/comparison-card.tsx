@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -11,14 +12,9 @@ import { MAX_CHOICE_GROUP_COUNT } from '@/domain/compare/list-partitions';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import {
-	describeCondition,
-	describeFinding,
-	describePairCount,
-	formatGroupMean,
-	isPairedByEntry,
-} from './comparison-text';
+import { describeMatchingGroup, describeOtherGroup, formatGroupMean } from './comparison-text';
 import { DaySheet } from './day-sheet';
+import { describeFinding } from './finding-text';
 import { GroupPlot } from './group-plot';
 import { ScatterPlot } from './scatter-plot';
 
@@ -27,26 +23,16 @@ interface ContrastProps {
 	readonly contrast: Contrast;
 }
 
-function ContrastFigures({
-	comparison,
-	contrast: { condition, matching, other },
-}: ContrastProps): ReactNode {
+function ContrastFigures({ comparison, contrast }: ContrastProps): ReactNode {
 	const formatter = useFormatter();
-	const countText = describePairCount(formatter, comparison, matching.pairCount);
-	const otherLabel = isPairedByEntry(comparison)
-		? formatter.formatCount(other.pairCount, 'other entry', 'other entries')
-		: formatter.formatCount(other.pairCount, 'other day', 'other days');
 	const figures = [
-		{
-			group: matching,
-			label: `${countText} with ${describeCondition(formatter, comparison, condition)}`,
-		},
-		{ group: other, label: otherLabel },
+		{ group: contrast.matching, label: describeMatchingGroup(formatter, comparison, contrast) },
+		{ group: contrast.other, label: describeOtherGroup(formatter, comparison, contrast) },
 	];
 	return (
 		<View className="flex-row gap-3">
-			{figures.map(({ group, label }) => (
-				<View key={label} className="flex-1">
+			{figures.map(({ group, label }, index) => (
+				<View key={index} className="flex-1">
 					<Figure value={formatGroupMean(formatter, comparison, group)} />
 					<Text variant="caption" tone="muted">
 						{label}
@@ -101,6 +87,7 @@ interface ComparisonCardProps {
 }
 
 export function ComparisonCard({ comparison, onWidenPeriod }: ComparisonCardProps): ReactNode {
+	const { t } = useLingui();
 	const { verdict, mainContrast, contrasts, factor, outcome } = comparison;
 	const { headline, detail } = describeFinding(useFormatter(), comparison);
 	const isTested = verdict.kind !== 'too-few' && verdict.kind !== 'constant-factor';
@@ -117,7 +104,7 @@ export function ComparisonCard({ comparison, onWidenPeriod }: ComparisonCardProp
 				)}
 				{!isTested && onWidenPeriod && (
 					<View className="flex-row pt-1">
-						<Pill label="Try all time" onPress={onWidenPeriod} />
+						<Pill label={t`Try all time`} onPress={onWidenPeriod} />
 					</View>
 				)}
 			</View>
@@ -129,18 +116,17 @@ export function ComparisonCard({ comparison, onWidenPeriod }: ComparisonCardProp
 					<ComparisonPlot comparison={comparison} contrast={mainContrast} />
 					<View>
 						{contrasts.length === MAX_CHOICE_GROUP_COUNT && (
-							<Text
-								variant="caption"
-								tone="muted"
-							>{`These are the ${MAX_CHOICE_GROUP_COUNT} most frequent values.`}</Text>
+							<Text variant="caption" tone="muted">
+								{t`These are the ${MAX_CHOICE_GROUP_COUNT} most frequent values.`}
+							</Text>
 						)}
 						{hasDots && (
 							<Text variant="caption" tone="muted">
-								Tap a dot to see what you logged.
+								{t`Tap a dot to see what you logged.`}
 							</Text>
 						)}
 						<Text variant="caption" tone="muted">
-							This shows what was logged together, not a cause.
+							{t`This shows what was logged together, not a cause.`}
 						</Text>
 					</View>
 				</>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
@@ -9,6 +10,7 @@ import { OptionSheet } from '@/components/ui/option-sheet';
 import type { SheetControlProps } from '@/components/ui/sheet';
 import { isEntryCount, type Variable } from '@/domain/compare/variable';
 import type { ComparisonControls } from '@/hooks/compare/use-comparison';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { VariableSheet } from './variable-sheet';
 import { describePairing } from './variable-text';
@@ -23,8 +25,10 @@ function VariablePill({
 	variable: { source, column, entryName },
 	...pillProps
 }: VariablePillProps): ReactNode {
+	const formatter = useFormatter();
 	const { accent } = useTopicPalette(source.topic.color);
-	const columnName = isEntryCount(column) && entryName ? undefined : describeColumns([column]);
+	const columnName =
+		isEntryCount(column) && entryName ? undefined : describeColumns(formatter, [column]);
 	return (
 		<DropdownPill
 			icon={TOPIC_GLYPHS[source.topic.icon]}
@@ -36,12 +40,14 @@ function VariablePill({
 }
 
 export function ComparisonPills(controls: ComparisonControls): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { first, second, pairing, pairings, span, interval } = controls;
 	const isDaily = second !== undefined && pairing !== 'same-entry';
 	return (
 		<DropdownPillRow>
 			<VariablePill
-				title="Compare"
+				title={t`Compare`}
 				variable={first}
 				renderSheet={(sheetProps) => (
 					<VariableSheet
@@ -57,7 +63,10 @@ export function ComparisonPills(controls: ComparisonControls): ReactNode {
 			{second && (
 				<>
 					<VariablePill
-						title="With"
+						title={t({
+							message: 'With',
+							comment: 'Label of the second side of a comparison',
+						})}
 						variable={second}
 						renderSheet={(sheetProps) => (
 							<VariableSheet
@@ -76,14 +85,17 @@ export function ComparisonPills(controls: ComparisonControls): ReactNode {
 						)}
 					/>
 					<DropdownPill
-						title="Match by"
-						valueText={describePairing(pairing, first, second)}
+						title={t({
+							message: 'Match by',
+							comment: 'How the values of a comparison are paired',
+						})}
+						valueText={describePairing(formatter, pairing, first, second)}
 						renderSheet={(sheetProps) => (
 							<OptionSheet
-								title="Match by"
+								title={t`Match by`}
 								options={pairings.map((value) => ({
 									value,
-									title: describePairing(value, first, second),
+									title: describePairing(formatter, value, first, second),
 								}))}
 								selectedValue={pairing}
 								onSelect={controls.selectPairing}
@@ -92,8 +104,8 @@ export function ComparisonPills(controls: ComparisonControls): ReactNode {
 						)}
 					/>
 					<DropdownPill
-						title="Period"
-						valueText={SPAN_LABELS[span.kind]}
+						title={t`Period`}
+						valueText={t(SPAN_LABELS[span.kind])}
 						renderSheet={(sheetProps) => (
 							<SpanSheet
 								span={span}

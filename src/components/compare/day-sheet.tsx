@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -25,16 +27,21 @@ interface DayEntriesProps {
 }
 
 function DayEntries({ title, variable, observation }: DayEntriesProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { topic } = variable.source;
 	const entries = listObservedEntries(variable, observation);
 	const hiddenCount = entries.length - MAX_ROW_COUNT;
+	const count = formatter.formatNumber(hiddenCount);
 	const footnote =
 		hiddenCount > 0
-			? `The topic’s Entries tab has ${formatter.formatNumber(hiddenCount)} more.`
+			? t`${plural(hiddenCount, {
+					one: `The topic’s Entries tab has ${count} more.`,
+					other: `The topic’s Entries tab has ${count} more.`,
+				})}`
 			: undefined;
 	return (
-		<Section title={title} footnote={entries.length === 0 ? 'No entries that day.' : footnote}>
+		<Section title={title} footnote={entries.length === 0 ? t`No entries that day.` : footnote}>
 			<SeparatedList>
 				{entries.slice(0, MAX_ROW_COUNT).map((entry) => (
 					<ListRow
@@ -68,7 +75,7 @@ export function DaySheet({ comparison, pair, ...sheetProps }: DaySheetProps): Re
 			kind === 'event'
 				? formatValue(formatter, column, value > 0)
 				: formatDerivedValue(formatter, column, value);
-		return `${describeRole(comparison, role)}: ${joinValueAndUnit(formatted)}`;
+		return `${describeRole(formatter, comparison, role)}: ${joinValueAndUnit(formatted)}`;
 	});
 	return (
 		<Sheet
@@ -79,7 +86,7 @@ export function DaySheet({ comparison, pair, ...sheetProps }: DaySheetProps): Re
 			{ROLES.map((role) => (
 				<DayEntries
 					key={role}
-					title={describeRole(comparison, role)}
+					title={describeRole(formatter, comparison, role)}
 					variable={comparison[role]}
 					observation={pair[role]}
 				/>

@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -36,13 +38,19 @@ interface TitledGroup extends PairGroup {
 function listGroups(formatter: Formatter, comparison: Comparison): TitledGroup[] {
 	return comparison.contrasts.flatMap((contrast) => {
 		const { condition, matching, other } = contrast;
-		const text = describeCondition(formatter, comparison, condition);
+		const conditionText = describeCondition(formatter, comparison, condition);
 		if (condition.kind === 'choice') {
-			return { ...matching, title: text, isMain: contrast === comparison.mainContrast };
+			return {
+				...matching,
+				title: conditionText,
+				isMain: contrast === comparison.mainContrast,
+			};
 		}
-		const otherTitle = isPairedByEntry(comparison) ? 'Other entries' : 'Other days';
+		const otherTitle = formatter.translate(
+			isPairedByEntry(comparison) ? msg`Other entries` : msg`Other days`,
+		);
 		return [
-			{ ...matching, title: `With ${text}`, isMain: true },
+			{ ...matching, title: formatter.translate(msg`With ${conditionText}`), isMain: true },
 			{ ...other, title: otherTitle, isMain: false },
 		];
 	});
@@ -55,6 +63,7 @@ interface GroupPlotProps {
 
 /** Groups side by side: a strip of each one's values, or a bar of how often an event occurred. */
 export function GroupPlot({ comparison, onSelectPair }: GroupPlotProps): ReactNode {
+	const { t } = useLingui();
 	const { factor, outcome } = comparison;
 	const formatter = useFormatter();
 	const mainColor = useTopicPalette(factor.source.topic.color).accent;
@@ -98,26 +107,32 @@ export function GroupPlot({ comparison, onSelectPair }: GroupPlotProps): ReactNo
 		);
 	}
 
+	const outcomeName = describeRole(formatter, comparison, 'outcome');
 	return (
 		<View className="gap-2" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-			{groups.map((group) => {
+			{groups.map((group, index) => {
+				const { title, pairCount } = group;
 				const meanText = joinValueAndUnit(formatGroupMean(formatter, comparison, group));
-				const countText = describePairCount(formatter, comparison, group.pairCount);
+				const countText = describePairCount(formatter, comparison, pairCount);
+				const count = formatter.formatNumber(pairCount);
+				const summary = isPairedByEntry(comparison)
+					? t`${plural(pairCount, {
+							one: `${title}: ${meanText} over ${count} entry`,
+							other: `${title}: ${meanText} over ${count} entries`,
+						})}`
+					: t`${plural(pairCount, {
+							one: `${title}: ${meanText} over ${count} day`,
+							other: `${title}: ${meanText} over ${count} days`,
+						})}`;
 				return (
-					<View
-						key={group.title}
-						accessible
-						role="img"
-						aria-label={`${group.title}: ${meanText} over ${countText}`}
-						className="gap-1"
-					>
+					<View key={index} accessible role="img" aria-label={summary} className="gap-1">
 						<View className="flex-row flex-wrap justify-between gap-x-3">
 							<Text
 								variant="caption"
 								numberOfLines={2}
 								className="shrink font-medium"
 							>
-								{group.title}
+								{title}
 							</Text>
 							{factor.kind === 'choice' && (
 								<Text
@@ -136,8 +151,12 @@ export function GroupPlot({ comparison, onSelectPair }: GroupPlotProps): ReactNo
 				)}
 				<Text variant="caption" className="text-center font-medium">
 					{outcome.kind === 'event'
-						? `Share with ${describeRole(comparison, 'outcome')}`
-						: describeAxis(comparison, 'outcome')}
+						? t({
+								message: `Share with ${outcomeName}`,
+								comment:
+									'Noun: the percentage of days or entries that had this event',
+							})
+						: describeAxis(formatter, comparison, 'outcome')}
 				</Text>
 			</View>
 		</View>

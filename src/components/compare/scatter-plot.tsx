@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { Comparison, Contrast, Pair } from '@/domain/compare/comparison';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { describeAxis, describePairCount, describeRole } from './comparison-text';
+import { describeAxis, describeRole, isPairedByEntry } from './comparison-text';
 import { HorizontalAxis } from './horizontal-axis';
 import { PairPlot } from './pair-plot';
 import { createPlotScales, createRoleAxis } from './plot-scales';
@@ -28,6 +30,7 @@ export function ScatterPlot({
 	threshold,
 	onSelectPair,
 }: ScatterPlotProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { accent } = useTopicPalette(comparison.outcome.source.topic.color);
 	const [width, setWidth] = useState(0);
@@ -41,13 +44,24 @@ export function ScatterPlot({
 			? `M${getX(factorAxis.min)},${getY(other.summary.mean)}H${getX(threshold)}` +
 				`M${getX(threshold)},${getY(matching.summary.mean)}H${getX(factorAxis.max)}`
 			: undefined;
-	const countText = describePairCount(formatter, comparison, comparison.pairCount);
-	const summary = `Scatter plot of ${describeRole(comparison, 'outcome')} against ${describeRole(comparison, 'factor')}, for ${countText}.`;
+	const { pairCount } = comparison;
+	const outcomeName = describeRole(formatter, comparison, 'outcome');
+	const factorName = describeRole(formatter, comparison, 'factor');
+	const count = formatter.formatNumber(pairCount);
+	const summary = isPairedByEntry(comparison)
+		? t`${plural(pairCount, {
+				one: `Scatter plot of ${outcomeName} against ${factorName}, for ${count} entry.`,
+				other: `Scatter plot of ${outcomeName} against ${factorName}, for ${count} entries.`,
+			})}`
+		: t`${plural(pairCount, {
+				one: `Scatter plot of ${outcomeName} against ${factorName}, for ${count} day.`,
+				other: `Scatter plot of ${outcomeName} against ${factorName}, for ${count} days.`,
+			})}`;
 
 	return (
 		<View accessible role="img" aria-label={summary}>
 			<Text variant="caption" className="text-right font-medium">
-				{describeAxis(comparison, 'outcome')}
+				{describeAxis(formatter, comparison, 'outcome')}
 			</Text>
 			<View className="flex-row gap-2">
 				<View
@@ -70,7 +84,7 @@ export function ScatterPlot({
 					/>
 					<HorizontalAxis ticks={factorAxis.ticks} column={comparison.factor.column} />
 					<Text variant="caption" className="text-center font-medium">
-						{describeAxis(comparison, 'factor')}
+						{describeAxis(formatter, comparison, 'factor')}
 					</Text>
 				</View>
 				<ValueAxisLabels

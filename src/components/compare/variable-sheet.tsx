@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { describeColumns } from '@/components/topic-detail/overview/overview-text';
@@ -8,6 +9,7 @@ import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import type { VariableChoice } from '@/domain/compare/resolve-variables';
 import { listComparableColumns, listEntryNames, type Variable } from '@/domain/compare/variable';
 import { getTextKey } from '@/domain/fields/choices';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeDailyValue } from './variable-text';
 
@@ -28,6 +30,8 @@ function VariableOptions({
 	onChange,
 	onClose,
 }: VariableOptionsProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { source, column, entryName } = variable;
 	const entryNames = canLimitName && !column.isEntryName ? listEntryNames(source) : [];
 
@@ -43,7 +47,7 @@ function VariableOptions({
 					{[undefined, ...entryNames].map((name) => (
 						<Pill
 							key={name ?? ''}
-							label={name ?? 'All entries'}
+							label={name ?? t`All entries`}
 							isSelected={getTextKey(name ?? '') === getTextKey(entryName ?? '')}
 							onPress={() => applyChange({ entryName: name })}
 						/>
@@ -55,8 +59,8 @@ function VariableOptions({
 					<ChoiceRow
 						key={option.id}
 						role="radio"
-						title={describeColumns([option])}
-						description={isDaily ? describeDailyValue(option) : undefined}
+						title={describeColumns(formatter, [option])}
+						description={isDaily ? describeDailyValue(formatter, option) : undefined}
 						isSelected={option.id === column.id}
 						onPress={() => applyChange({ columnId: option.id })}
 					/>

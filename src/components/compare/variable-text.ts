@@ -1,6 +1,9 @@
+import { msg } from '@lingui/core/macro';
+
 import { type Column, getHeadlineColumns } from '@/domain/columns';
 import type { Pairing } from '@/domain/compare/comparison';
 import { isEntryCount, isSameTopic, type Variable } from '@/domain/compare/variable';
+import type { Formatter } from '@/domain/format/formatter';
 import { getSeriesKind } from '@/domain/series/series';
 
 /** "Sleep" says more than "Duration", but a bare number or a text needs its field's name. */
@@ -26,29 +29,45 @@ export function describeVariable(variable: Variable, other?: Variable): string {
 	return isAmbiguous ? `${name} (${variable.source.topic.name})` : name;
 }
 
-export function describePairing(pairing: Pairing, first: Variable, second: Variable): string {
+export function describeDayBefore({ translate }: Formatter, name: string): string {
+	return translate(
+		msg({
+			message: `${name} the day before`,
+			comment: 'A field or topic in a comparison, alone or as a name in a sentence',
+		}),
+	);
+}
+
+export function describePairing(
+	formatter: Formatter,
+	pairing: Pairing,
+	first: Variable,
+	second: Variable,
+): string {
 	switch (pairing) {
 		case 'same-entry':
-			return 'Same entry';
+			return formatter.translate(msg`Same entry`);
 		case 'same-day':
-			return 'Same day';
+			return formatter.translate(msg`Same day`);
 		case 'first-earlier':
-			return `${describeVariable(first, second)} the day before`;
+			return describeDayBefore(formatter, describeVariable(first, second));
 		case 'second-earlier':
-			return `${describeVariable(second, first)} the day before`;
+			return describeDayBefore(formatter, describeVariable(second, first));
 	}
 }
 
 const DAILY_VALUE_LABELS = {
-	level: 'Daily average',
-	quotient: 'Daily average',
-	amount: 'Daily total',
-	meter: 'Daily use',
-	count: 'Days with a yes',
-	none: 'A group for each value',
+	level: msg`Daily average`,
+	quotient: msg`Daily average`,
+	amount: msg`Daily total`,
+	meter: msg({ message: 'Daily use', comment: 'Consumption that a meter measured' }),
+	count: msg`Days with a yes`,
+	none: msg`A group for each value`,
 };
 
 /** Says what stands for a column on one day. */
-export function describeDailyValue(column: Column): string {
-	return isEntryCount(column) ? 'Entries a day' : DAILY_VALUE_LABELS[getSeriesKind(column)];
+export function describeDailyValue({ translate }: Formatter, column: Column): string {
+	return translate(
+		isEntryCount(column) ? msg`Entries a day` : DAILY_VALUE_LABELS[getSeriesKind(column)],
+	);
 }

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { describeSentCopies } from '@/components/sharing/sharing-text';
 import type { Entry } from '@/domain/entry';
 import type { Formatter } from '@/domain/format/formatter';
@@ -8,21 +10,27 @@ export function getDeletionRequest(
 	formatter: Formatter,
 	{ source, visibility, grants, formerGrants = [] }: Entry,
 ): DialogRequest {
+	const { translate } = formatter;
 	if (source) {
+		const { authorName } = source;
 		return {
-			title: 'Remove this entry?',
-			description: `It will be erased from this phone. ${source.authorName} keeps the original.`,
-			confirmLabel: 'Remove',
+			title: translate(msg`Remove this entry?`),
+			description: translate(
+				msg`It will be erased from this phone. ${authorName} keeps the original.`,
+			),
+			confirmLabel: translate(msg`Remove`),
 			isDestructive: true,
 		};
 	}
 	const wasSent = formerGrants.some(({ sentAt }) => sentAt !== undefined);
-	const copyNotice =
-		visibility === 'public' || wasSent ? ` ${describeSentCopies(formatter, grants)}` : '';
+	const sentences = [
+		translate(msg`It will be erased from this phone, and you can’t get it back.`),
+	];
+	if (visibility === 'public' || wasSent) sentences.push(describeSentCopies(formatter, grants));
 	return {
-		title: 'Delete this entry?',
-		description: `It will be erased from this phone, and you can’t get it back.${copyNotice}`,
-		confirmLabel: 'Delete',
+		title: translate(msg`Delete this entry?`),
+		description: sentences.join(' '),
+		confirmLabel: translate(msg`Delete`),
 		isDestructive: true,
 	};
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -17,6 +18,7 @@ interface EntryActionsProps {
 
 /** The main buttons of Entry detail. A received entry cannot be edited or shared. */
 export function EntryActions({ entry }: EntryActionsProps): ReactNode {
+	const { t } = useLingui();
 	const hasLargeText = useHasLargeText();
 	const linkedTopicId = useJournal(
 		(state) => state.partnerLinks.get(entry.source?.linkId ?? '')?.topicId,
@@ -26,7 +28,7 @@ export function EntryActions({ entry }: EntryActionsProps): ReactNode {
 			<Button
 				variant="secondary"
 				icon={Layers}
-				label="Open topic"
+				label={t`Open topic`}
 				onPress={() => router.navigate(`/topic/${linkedTopicId}`)}
 			/>
 		);
@@ -36,7 +38,7 @@ export function EntryActions({ entry }: EntryActionsProps): ReactNode {
 			<Button
 				variant="secondary"
 				icon={Layers}
-				label="Create a topic like this"
+				label={t`Create a topic like this`}
 				onPress={() => router.push(`/topic/new?sourceEntryId=${entry.id}`)}
 			/>
 		);
@@ -47,13 +49,13 @@ export function EntryActions({ entry }: EntryActionsProps): ReactNode {
 			<Button
 				variant="secondary"
 				icon={hasLargeText ? undefined : Pencil}
-				label="Edit"
+				label={t`Edit`}
 				className="grow px-3"
 				onPress={() => router.push(`/entry/${entry.id}/edit`)}
 			/>
 			<Button
 				icon={hasLargeText ? undefined : Plus}
-				label="Log again"
+				label={t`Log again`}
 				className="shrink grow px-3"
 				// A push would leave one screen to go back through for each entry of a series.
 				onPress={() =>

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import { type ReactNode, useMemo } from 'react';
 
@@ -19,13 +20,16 @@ function describeRow(formatter: Formatter, alert: Alert): { title: string; descr
 	const { helper, column, value, threshold } = alert;
 	if (helper.kind === 'target') {
 		return {
-			title: threshold.operator === '<' ? POSITION_LABELS.below : POSITION_LABELS.above,
+			title: formatter.translate(
+				threshold.operator === '<' ? POSITION_LABELS.below : POSITION_LABELS.above,
+			),
 			description: describeAlert(formatter, alert),
 		};
 	}
+	const valueText = formatValueText(formatter, column, value);
 	return {
 		title: describeCondition(formatter, column, helper),
-		description: `${formatValueText(formatter, column, value)} meets your alert.`,
+		description: formatter.translate(msg`${valueText} meets your alert.`),
 	};
 }
 

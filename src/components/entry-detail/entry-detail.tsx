@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -39,9 +40,12 @@ interface EntryProps {
 }
 
 function EntryHeader({ entry, topic }: EntryProps): ReactNode {
+	const { t } = useLingui();
 	const { measuredAt } = entry;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
+	const date = formatter.formatLongDate(measuredAt, currentTime);
+	const time = formatter.formatTime(measuredAt);
 	return (
 		<View className="px-1 pt-4">
 			<EntryHeading topic={topic} caption={getEntryCaption(formatter, entry)} />
@@ -50,7 +54,7 @@ function EntryHeader({ entry, topic }: EntryProps): ReactNode {
 					getEntryTitle(formatter, measuredAt, currentTime)}
 			</Text>
 			<Text variant="small" tone="muted">
-				{`${formatter.formatLongDate(measuredAt, currentTime)} at ${formatter.formatTime(measuredAt)}`}
+				{t`${date} at ${time}`}
 			</Text>
 		</View>
 	);

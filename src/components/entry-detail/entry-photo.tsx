@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +29,7 @@ export function EntryPhoto({
 	values,
 	isDataInitiallyVisible,
 }: EntryPhotoProps): ReactNode {
+	const { t } = useLingui();
 	const insets = useSafeAreaInsets();
 	const { height: windowHeight } = useWindowDimensions();
 	const [isDataVisible, setIsDataVisible] = useState(isDataInitiallyVisible);
@@ -50,7 +52,7 @@ export function EntryPhoto({
 			)}
 			{hasValues && (
 				<Touchable
-					aria-label={isDataVisible ? 'Hide data' : 'View data'}
+					aria-label={isDataVisible ? t`Hide data` : t`View data`}
 					onPress={() => setIsDataVisible(!isDataVisible)}
 					className="absolute inset-0"
 				>

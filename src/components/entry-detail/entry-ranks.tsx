@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -27,6 +28,7 @@ interface EntryRanksProps {
 
 /** Compares an entry with the earlier ones of its name, once all of them are loaded. */
 export function EntryRanks({ entry, topic }: EntryRanksProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const { accent } = useTopicPalette(topic.color);
@@ -43,17 +45,19 @@ export function EntryRanks({ entry, topic }: EntryRanksProps): ReactNode {
 
 	function renderRank(rank: EntryRank): ReactNode {
 		const { column, value, recentValues } = rank;
-		const dailyUse =
-			getSeriesKind(column) === 'meter' &&
-			`${formatValueText(formatter, column, value)} a day since the reading before`;
+		const isMeter = getSeriesKind(column) === 'meter';
+		const amount = formatValueText(formatter, column, value);
 		const [title, ...details] = [
 			describeRank(formatter, rank),
-			dailyUse || describeChange(formatter, rank, currentTime),
+			isMeter
+				? t`${amount} a day since the reading before`
+				: describeChange(formatter, rank, currentTime),
 			rank.earlierCount > 1 && comparisonByFieldId.get(column.id),
 		].filter((line) => typeof line === 'string');
 		if (title === undefined) return null;
 
-		const subject = dailyUse ? `${column.name}, daily use` : column.name;
+		const fieldName = column.name;
+		const subject = isMeter ? t`${fieldName}, daily use` : fieldName;
 		return (
 			<View key={column.id} accessible className="py-4">
 				<Text variant="caption" tone="muted">
@@ -62,8 +66,8 @@ export function EntryRanks({ entry, topic }: EntryRanksProps): ReactNode {
 				<Text variant="label" className="my-0.5">
 					{title}
 				</Text>
-				{details.map((detail) => (
-					<Text key={detail} variant="small" tone="muted">
+				{details.map((detail, index) => (
+					<Text key={index} variant="small" tone="muted">
 						{detail}
 					</Text>
 				))}

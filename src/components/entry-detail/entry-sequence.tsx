@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
@@ -18,6 +19,7 @@ interface EntrySequenceProps {
 
 /** For an entry without a number to compare: its ordinal in its day, and the previous entry's time. */
 export function EntrySequence({ entry, topic }: EntrySequenceProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const entryList = useJournal((state) => getCountedEntryList(state, topic.id));
@@ -28,19 +30,16 @@ export function EntrySequence({ entry, topic }: EntrySequenceProps): ReactNode {
 
 	const date = formatter.formatShortDate(previousEntry.measuredAt, currentTime);
 	const time = formatter.formatTime(previousEntry.measuredAt);
+	const entryNumber = formatter.formatNumber(index + 1);
 	return (
 		<ListGroup>
 			<ListRow
 				icon={History}
-				title={
-					index === 0
-						? 'First entry of the day'
-						: `Entry ${formatter.formatNumber(index + 1)} of the day`
-				}
+				title={index === 0 ? t`First entry of the day` : t`Entry ${entryNumber} of the day`}
 				description={
 					index === 0
-						? `The one before was on ${date} at ${time}.`
-						: `The one before was at ${time}.`
+						? t`The one before was on ${date} at ${time}.`
+						: t`The one before was at ${time}.`
 				}
 			/>
 		</ListGroup>

@@ -1,10 +1,23 @@
+import { msg } from '@lingui/core/macro';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { Formatter } from '@/domain/format/formatter';
 
 const NAMED_DAY_COUNT = 7;
 
-function getPartOfDay(timestamp: number): string {
+const TODAY_TITLES = {
+	morning: msg`This morning`,
+	afternoon: msg`This afternoon`,
+	evening: msg`This evening`,
+};
+
+const YESTERDAY_TITLES = {
+	morning: msg`Yesterday morning`,
+	afternoon: msg`Yesterday afternoon`,
+	evening: msg`Yesterday evening`,
+};
+
+function getPartOfDay(timestamp: number): 'morning' | 'afternoon' | 'evening' {
 	const hour = new Date(timestamp).getHours();
 	if (hour < 12) return 'morning';
 	return hour < 18 ? 'afternoon' : 'evening';
@@ -16,8 +29,20 @@ export function getEntryTitle(
 	measuredAt: number,
 	currentTime: number,
 ): string {
+	const { translate } = formatter;
 	const elapsedDayCount = differenceInCalendarDays(currentTime, measuredAt);
-	const day = formatter.formatRelativeDay(measuredAt, currentTime);
-	if (elapsedDayCount < 0 || elapsedDayCount >= NAMED_DAY_COUNT) return day;
-	return `${elapsedDayCount === 0 ? 'This' : day} ${getPartOfDay(measuredAt)}`;
+	if (elapsedDayCount < 0 || elapsedDayCount >= NAMED_DAY_COUNT) {
+		return formatter.formatShortDate(measuredAt, currentTime);
+	}
+
+	const partOfDay = getPartOfDay(measuredAt);
+	if (elapsedDayCount === 0) return translate(TODAY_TITLES[partOfDay]);
+	if (elapsedDayCount === 1) return translate(YESTERDAY_TITLES[partOfDay]);
+	const weekday = formatter.formatRelativeDay(measuredAt, currentTime);
+	const weekdayTitles = {
+		morning: msg`${weekday} morning`,
+		afternoon: msg`${weekday} afternoon`,
+		evening: msg`${weekday} evening`,
+	};
+	return translate(weekdayTitles[partOfDay]);
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
@@ -20,6 +21,7 @@ interface FloatingTopBarProps {
 
 /** The back and menu buttons, over an entry's photo or banner. */
 export function FloatingTopBar({ topic, isOpaque, onOpenMenu }: FloatingTopBarProps): ReactNode {
+	const { t } = useLingui();
 	const insets = useSafeAreaInsets();
 	const variant = isOpaque ? 'plain' : 'overPhoto';
 	return (
@@ -33,14 +35,14 @@ export function FloatingTopBar({ topic, isOpaque, onOpenMenu }: FloatingTopBarPr
 			<IconButton
 				icon={ChevronLeft}
 				variant={variant}
-				accessibilityLabel="Back"
+				accessibilityLabel={t`Back`}
 				onPress={navigateBack}
 			/>
 			<View className="flex-1 items-center">{isOpaque && <TopicTitle topic={topic} />}</View>
 			<IconButton
 				icon={EllipsisVertical}
 				variant={variant}
-				accessibilityLabel="Entry options"
+				accessibilityLabel={t`Entry options`}
 				onPress={onOpenMenu}
 			/>
 		</View>

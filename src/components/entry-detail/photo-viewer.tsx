@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,8 +12,9 @@ interface PhotoViewerProps {
 
 /** Shows a photo without cropping it. */
 export function PhotoViewer({ uri, onClose }: PhotoViewerProps): ReactNode {
+	const { t } = useLingui();
 	return (
-		<ModalScreen title="Photo" onClose={onClose}>
+		<ModalScreen title={t`Photo`} onClose={onClose}>
 			<View className="-mx-4 grow">
 				<Photo uri={uri} contentFit="contain" />
 			</View>

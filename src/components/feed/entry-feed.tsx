@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
@@ -29,6 +30,7 @@ interface EntryFeedProps {
 
 /** Entries grouped by day, newest first. It reads only as many as the user has scrolled to. */
 export function EntryFeed({ header, scrollOffset }: EntryFeedProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
@@ -91,7 +93,7 @@ export function EntryFeed({ header, scrollOffset }: EntryFeedProps): ReactNode {
 			ListEmptyComponent={<EmptyFeed />}
 			ListFooterComponent={
 				isFullyLoaded || entries.length === 0 ? null : (
-					<LoadingMessage label="Loading older entries…" />
+					<LoadingMessage label={t`Loading older entries…`} />
 				)
 			}
 			contentContainerStyle={{

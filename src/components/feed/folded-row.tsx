@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { Button } from '@/components/ui/button';
+import { describeEntryCount } from '@/components/ui/common-text';
 import { Figure } from '@/components/ui/figure';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
@@ -42,6 +44,7 @@ export function FoldedRow({
 	entryLimit,
 	onChangeEntryLimit,
 }: FoldedRowProps): ReactNode {
+	const { t } = useLingui();
 	const { oneTap } = useServices();
 	const formatter = useFormatter();
 	const source = useFeedSource(topic);
@@ -64,7 +67,7 @@ export function FoldedRow({
 			<ListRow
 				key={entry.id}
 				title={formatter.formatTime(entry.measuredAt)}
-				description={entry.visibility === 'public' ? 'Public' : undefined}
+				description={entry.visibility === 'public' ? t`Public` : undefined}
 				valueText={
 					isAmount ? joinValueAndUnit(formatTotal(formatter, column, value)) : undefined
 				}
@@ -86,9 +89,7 @@ export function FoldedRow({
 						{topic.name}
 					</Text>
 					<Text variant="small" tone="muted" className="grow">
-						{summary
-							? formatter.formatCount(summary.count, 'entry', 'entries')
-							: 'Loading…'}
+						{summary ? describeEntryCount(formatter, summary.count) : t`Loading…`}
 					</Text>
 					{summary && isAmount && (
 						<Figure isSmall value={formatTotal(formatter, column, summary.sum)} />
@@ -100,7 +101,7 @@ export function FoldedRow({
 			{isExpanded && points.length > entryLimit && (
 				<Button
 					variant="ghost"
-					label="Show more"
+					label={t`Show more`}
 					onPress={() => onChangeEntryLimit(entryLimit + PAGE_ENTRY_COUNT)}
 				/>
 			)}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,6 +21,7 @@ const TEMPLATE_COUNT = 4;
 
 /** A few templates, each of which leads straight to its first entry. */
 export function StarterTemplates(): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const copyTemplate = useCopyTemplate();
 	const { item: selectedTemplate, openSheet, sheetProps } = useSheetItem<TopicTemplate>();
@@ -44,7 +46,7 @@ export function StarterTemplates(): ReactNode {
 	return (
 		<>
 			{templates.length > 0 && (
-				<Section title="Start from a template">
+				<Section title={t`Start from a template`}>
 					<View className="-m-1.5 flex-row flex-wrap">
 						{templates.map((template) => (
 							<TemplateTile

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -14,19 +15,20 @@ interface TileMenuProps extends SheetControlProps {
 }
 
 export function TileMenu({ topic, ...sheetProps }: TileMenuProps): ReactNode {
+	const { t } = useLingui();
 	const items: MenuItem[] = [
 		{
-			title: 'New entry',
+			title: t`New entry`,
 			icon: Plus,
 			onPress: () => router.push(`/entry/new?topicId=${topic.id}`),
 		},
-		{ title: 'Open topic', icon: ChartLine, onPress: () => router.push(`/topic/${topic.id}`) },
+		{ title: t`Open topic`, icon: ChartLine, onPress: () => router.push(`/topic/${topic.id}`) },
 		{
-			title: 'Edit topic',
+			title: t`Edit topic`,
 			icon: Pencil,
 			onPress: () => router.push(`/topic/${topic.id}/edit`),
 		},
-		{ title: 'Reorder topics', icon: ArrowUpDown, onPress: () => router.push('/topic/order') },
+		{ title: t`Reorder topics`, icon: ArrowUpDown, onPress: () => router.push('/topic/order') },
 	];
 	return <MenuSheet title={topic.name} items={items} {...sheetProps} />;
 }

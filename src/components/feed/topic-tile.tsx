@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -55,6 +56,7 @@ interface TopicTileProps {
 
 /** Shows a topic's status. Pressing it saves the topic's one-tap entry, or else opens New entry. */
 export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactNode {
+	const { t } = useLingui();
 	const { adapters, oneTap } = useServices();
 	const formatter = useFormatter();
 	const reportFailure = useReportFailure();
@@ -67,6 +69,8 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 	const partnerNames =
 		audience.grants.length > 0 ? formatGrantNames(formatter, audience.grants) : undefined;
 	const statusText = `${joinValueAndUnit(status.value)}, ${status.caption}`;
+	const topicName = topic.name;
+	const amount = increment && joinValueAndUnit(increment);
 	const isNarrow = width < MIN_REGULAR_WIDTH;
 	const iconSize = isNarrow ? 28 : 36;
 	const padding = isNarrow ? 8 : 12;
@@ -75,7 +79,7 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 	function addOneTapEntry(): void {
 		oneTap.addEntry(topic, audience).then(
 			() => adapters.haptics.playEffect('success'),
-			(error: unknown) => reportFailure('Couldn’t save the entry', error),
+			(error: unknown) => reportFailure(t`Couldn’t save the entry`, error),
 		);
 	}
 
@@ -118,7 +122,10 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 					<View className="flex-row items-center gap-1">
 						<Icon icon={UsersRound} size={12} tone="muted" />
 						<Text variant="caption" tone="muted" numberOfLines={2} className="shrink">
-							{`To ${partnerNames}`}
+							{t({
+								message: `To ${partnerNames}`,
+								comment: 'The people who receive an entry',
+							})}
 						</Text>
 					</View>
 				)}
@@ -126,14 +133,16 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 			{/* Covers the content, which a screen reader gets as its label and value. */}
 			<Touchable
 				aria-label={
-					increment
-						? `Add ${joinValueAndUnit(increment)} to ${topic.name}`
-						: `Log ${topic.name}`
+					amount
+						? t`Add ${amount} to ${topicName}`
+						: t({ message: `Log ${topicName}`, comment: 'Verb: write an entry' })
 				}
 				accessibilityValue={{
-					text: partnerNames ? `${statusText}. Goes to ${partnerNames}` : statusText,
+					text: partnerNames
+						? [statusText, t`Goes to ${partnerNames}`].join('. ')
+						: statusText,
 				}}
-				accessibilityActions={[{ name: 'longpress', label: 'Show actions' }]}
+				accessibilityActions={[{ name: 'longpress', label: t`Show actions` }]}
 				onAccessibilityAction={() => onLongPress()}
 				onPress={
 					increment ? addOneTapEntry : () => router.push(`/entry/new?topicId=${topic.id}`)

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
@@ -58,11 +59,13 @@ interface UndoMessageProps {
 }
 
 function UndoMessage({ entry: { id, grants }, topic }: UndoMessageProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const services = useServices();
 	const reportFailure = useReportFailure();
-	const increment = joinValueAndUnit(formatOneTapIncrement(formatter, topic));
-	const message = `Added ${increment} to ${topic.name}`;
+	const amount = joinValueAndUnit(formatOneTapIncrement(formatter, topic));
+	const topicName = topic.name;
+	const message = t`Added ${amount} to ${topicName}`;
 	useAnnouncement(message);
 
 	function reportOutcome(write: Promise<void>, failureTitle: string): void {
@@ -72,25 +75,26 @@ function UndoMessage({ entry: { id, grants }, topic }: UndoMessageProps): ReactN
 		);
 	}
 
+	const partnerNames = formatGrantNames(formatter, grants);
 	return (
 		<View className="absolute right-23 bottom-5 left-4 rounded-[28px] bg-accent py-1.5 pl-5 shadow-xl">
 			{grants.length > 0 && (
 				<BarRow
-					text={`Goes to ${formatGrantNames(formatter, grants)}`}
-					actionLabel="Only me"
+					text={t`Goes to ${partnerNames}`}
+					actionLabel={t`Only me`}
 					onPress={() =>
 						reportOutcome(
 							makePendingEntryPrivate(services, id),
-							'Couldn’t make it Only me',
+							t`Couldn’t make it Only me`,
 						)
 					}
 				/>
 			)}
 			<BarRow
 				text={message}
-				actionLabel="Undo"
+				actionLabel={t`Undo`}
 				onPress={() =>
-					reportOutcome(services.oneTap.undoEntry(id), 'Couldn’t undo the entry')
+					reportOutcome(services.oneTap.undoEntry(id), t`Couldn’t undo the entry`)
 				}
 			/>
 		</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -13,7 +14,8 @@ import type { HelperResult } from '@/domain/helpers/helper-result';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { describeCondition, describeLastAlert, describeWindowPeriod } from './helper-text';
+import { describeCondition, describeLastAlert } from './helper-text';
+import { describeAlertMatches, describeEmptyWindow } from './window-text';
 
 interface AlertOutputProps extends HelperResult<AlertHelperInput> {
 	readonly lastFiredAt: number | undefined;
@@ -26,6 +28,7 @@ export function AlertOutput({
 	summary,
 	matchCount,
 }: AlertOutputProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
 	const { threshold, enabled } = helper;
@@ -33,13 +36,17 @@ export function AlertOutput({
 		enabled && summary !== undefined && meetsThreshold(column, summary.last, threshold);
 	const inactiveIcon = enabled ? Bell : BellOff;
 	const tone = isMet ? 'danger' : 'muted';
-	const periodText = describeWindowPeriod(formatter, helper);
 
 	function describeStatus(): string {
-		if (!enabled) return 'Off';
-		if (!summary) return `No values ${periodText}`;
+		if (!enabled) return t({ message: 'Off', context: 'State of a helper' });
+		if (!summary) return describeEmptyWindow(formatter, helper);
 		const valueText = formatValueText(formatter, column, summary.last);
-		return isMet ? `The latest, ${valueText}, meets it` : `The latest is ${valueText}`;
+		return isMet
+			? t({
+					message: `The latest, ${valueText}, meets it`,
+					comment: 'The latest value meets the alert’s condition',
+				})
+			: t`The latest is ${valueText}`;
 	}
 
 	return (
@@ -52,7 +59,7 @@ export function AlertOutput({
 				</Text>
 				{summary && (
 					<Text variant="caption" tone="muted" className="mt-1">
-						{`Met by ${formatter.formatNumber(matchCount)} of ${formatter.formatCount(summary.count, 'entry', 'entries')} ${periodText}`}
+						{describeAlertMatches(formatter, helper, matchCount, summary.count)}
 					</Text>
 				)}
 				{lastFiredAt !== undefined && (

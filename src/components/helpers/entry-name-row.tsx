@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useMemo } from 'react';
 
 import { SelectRow } from '@/components/ui/select-row';
@@ -19,6 +20,7 @@ interface EntryNameRowProps {
 
 /** Limits a helper to the entries of one name. */
 export function EntryNameRow({ topic, nameField, form }: EntryNameRowProps): ReactNode {
+	const { t } = useLingui();
 	const { entryList } = useSeriesSource(topic);
 	const { entryName } = form.draft;
 	const names = useMemo(() => {
@@ -35,7 +37,7 @@ export function EntryNameRow({ topic, nameField, form }: EntryNameRowProps): Rea
 		<SelectRow
 			title={nameField.name}
 			options={[
-				{ value: undefined, title: 'All entries' },
+				{ value: undefined, title: t`All entries` },
 				...names.map((name) => ({ value: name, title: name })),
 			]}
 			selectedValue={entryName}

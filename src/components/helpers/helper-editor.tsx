@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hash from 'lucide-react-native/icons/hash';
@@ -29,23 +32,10 @@ import { deleteHelper, saveHelper } from '@/services/helper/helper-service';
 import { HelperFields } from './helper-fields';
 import { HelperPreview } from './helper-preview';
 
-const KIND_SEGMENTS: readonly Segment<WindowHelper['kind']>[] = [
-	{ value: 'stat', label: 'Number', icon: Hash },
-	{ value: 'trend', label: 'Trend', icon: TrendingUp },
-	{ value: 'alert', label: 'Alert', icon: Bell },
-];
-
-const DELETION_REQUEST = {
-	title: 'Delete this helper?',
-	description: 'Your entries stay as they are.',
-	confirmLabel: 'Delete',
-	isDestructive: true,
-};
-
 /** Names the topmost input with an error, since it may be scrolled out of view. */
-function describeErrorLocation(errorCodes: HelperForm['errorCodes']): string {
+function describeErrorLocation(errorCodes: HelperForm['errorCodes']): MessageDescriptor {
 	const isOnlyWindowInvalid = errorCodes.every((code) => code === 'invalid-window');
-	return isOnlyWindowInvalid ? 'Check the window.' : 'Check the threshold.';
+	return isOnlyWindowInvalid ? msg`Check the window.` : msg`Check the threshold.`;
 }
 
 interface HelperEditorProps {
@@ -55,6 +45,7 @@ interface HelperEditorProps {
 }
 
 export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const { haptics } = services.adapters;
 	const showDialog = useShowDialog();
@@ -65,7 +56,7 @@ export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorP
 	const [isClosing, setIsClosing] = useState(false);
 	const allowExit = useDiscardGuard({
 		hasUnsavedChanges: form.hasChanges,
-		title: savedHelper ? 'Discard your changes?' : 'Discard this helper?',
+		title: savedHelper ? t`Discard your changes?` : t`Discard this helper?`,
 	});
 
 	function closeEditor(): void {
@@ -75,17 +66,29 @@ export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorP
 		navigateBack();
 	}
 
-	const saveAction = useAsyncAction(async () => {
-		await saveHelper(services, input, savedHelper?.id);
-		if (input.kind === 'alert' && input.enabled) requestPermission();
-		closeEditor();
-	}, 'Couldn’t save the helper');
+	const saveAction = useAsyncAction(
+		async () => {
+			await saveHelper(services, input, savedHelper?.id);
+			if (input.kind === 'alert' && input.enabled) requestPermission();
+			closeEditor();
+		},
+		t`Couldn’t save the helper`,
+	);
+	const deletionRequest = {
+		title: t`Delete this helper?`,
+		description: t`Your entries stay as they are.`,
+		confirmLabel: t`Delete`,
+		isDestructive: true,
+	};
 
-	const deleteAction = useAsyncAction(async (helperId: string) => {
-		if (!(await showDialog(DELETION_REQUEST))) return;
-		await deleteHelper(services, helperId);
-		closeEditor();
-	}, 'Couldn’t delete the helper');
+	const deleteAction = useAsyncAction(
+		async (helperId: string) => {
+			if (!(await showDialog(deletionRequest))) return;
+			await deleteHelper(services, helperId);
+			closeEditor();
+		},
+		t`Couldn’t delete the helper`,
+	);
 
 	function handleSave(): void {
 		form.showErrors();
@@ -96,7 +99,7 @@ export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorP
 	const deleteButton = savedHelper && (
 		<IconButton
 			icon={Trash}
-			accessibilityLabel="Delete helper"
+			accessibilityLabel={t`Delete helper`}
 			onPress={() => deleteAction.run(savedHelper.id)}
 		/>
 	);
@@ -104,22 +107,31 @@ export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorP
 		<>
 			{form.areErrorsVisible && errorCodes.length > 0 && (
 				<Notice isError icon={CircleAlert}>
-					{describeErrorLocation(errorCodes)}
+					{t(describeErrorLocation(errorCodes))}
 				</Notice>
 			)}
 			<Button
-				label="Save helper"
+				label={t`Save helper`}
 				isPending={saveAction.isPending || isClosing}
 				onPress={handleSave}
 			/>
 		</>
 	);
+	const kindSegments: readonly Segment<WindowHelper['kind']>[] = [
+		{
+			value: 'stat',
+			label: t({ message: 'Number', context: 'Kind of helper: one figure' }),
+			icon: Hash,
+		},
+		{ value: 'trend', label: t`Trend`, icon: TrendingUp },
+		{ value: 'alert', label: t`Alert`, icon: Bell },
+	];
 
 	return (
 		<Screen>
 			<TopBar isEditor trailing={deleteButton}>
 				<Text role="heading" variant="label">
-					{savedHelper ? 'Edit helper' : 'New helper'}
+					{savedHelper ? t`Edit helper` : t`New helper`}
 				</Text>
 				<Text variant="caption" tone="muted" numberOfLines={1} className="max-w-full">
 					{topic.name}
@@ -127,8 +139,8 @@ export function HelperEditor({ topic, initialDraft, savedHelper }: HelperEditorP
 			</TopBar>
 			<ScrollBody footer={footer}>
 				<SegmentedControl
-					accessibilityLabel="Kind"
-					segments={KIND_SEGMENTS.filter(({ value }) =>
+					accessibilityLabel={t`Kind`}
+					segments={kindSegments.filter(({ value }) =>
 						findDefaultHelperColumn(topic, value),
 					)}
 					selectedValue={input.kind}

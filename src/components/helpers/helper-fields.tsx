@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { getSeriesKind } from '@/domain/series/series';
 import type { Topic } from '@/domain/topic';
 import { describeColumn } from '@/hooks/helpers/alert-text';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { EntryNameRow } from './entry-name-row';
 import { describeStat } from './helper-text';
@@ -24,6 +26,8 @@ interface HelperFieldsProps {
 
 /** The settings that apply to the draft's kind. */
 export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { draft, updateDraft } = form;
 	const columns = listHelperColumns(topic, draft.kind);
 	const nameField = findEntryNameField(topic);
@@ -36,10 +40,10 @@ export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 	return (
 		<ListGroup>
 			<SelectRow
-				title="Field"
+				title={t`Field`}
 				options={columns.map((column) => ({
 					value: column.id,
-					title: describeColumn(column),
+					title: describeColumn(formatter, column),
 				}))}
 				selectedValue={draft.column.id}
 				onSelect={selectField}
@@ -48,10 +52,13 @@ export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 			{draft.kind === 'stat' && (
 				<View className="pt-4 pb-3">
 					<PillPicker
-						title="Show"
+						title={t({
+							message: 'Show',
+							context: 'Heading: what a chart or a helper shows',
+						})}
 						options={listHelperStats(draft.column).map((value) => ({
 							value,
-							label: describeStat(draft.column, value),
+							label: describeStat(formatter, draft.column, value),
 						}))}
 						selectedValue={draft.stat}
 						onSelect={(stat) => updateDraft({ stat })}
@@ -61,7 +68,7 @@ export function HelperFields({ topic, form }: HelperFieldsProps): ReactNode {
 			{draft.kind === 'alert' && <ThresholdFields form={form} />}
 			<WindowFields form={form} />
 			<SwitchRow
-				title="Enabled"
+				title={t`Enabled`}
 				isOn={draft.enabled}
 				onChange={(enabled) => updateDraft({ enabled })}
 			/>

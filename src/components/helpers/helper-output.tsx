@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import type { HelperInput } from '@/domain/helper';
@@ -24,12 +25,17 @@ export function HelperOutput({
 	lastFiredAt,
 	isHalfWidth = false,
 }: HelperOutputProps): ReactNode {
+	const { t } = useLingui();
 	const result = useHelperResult(topic, helper);
 	if (!result) {
 		const column = findHelperColumn(topic, helper);
 		return (
 			column && (
-				<OutputHeader column={column} entryName={helper.entryName} caption="Calculating…" />
+				<OutputHeader
+					column={column}
+					entryName={helper.entryName}
+					caption={t`Calculating…`}
+				/>
 			)
 		);
 	}

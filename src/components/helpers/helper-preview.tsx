@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -15,8 +18,8 @@ import { AlertChart } from './alert-chart';
 import { HelperOutput } from './helper-output';
 import { SAFETY_NOTICE } from './helper-text';
 
-const FOOTNOTES: Partial<Record<WindowHelper['kind'], string>> = {
-	trend: 'The arrow stays level while the change per day is under 1% of the average.',
+const FOOTNOTES: Partial<Record<WindowHelper['kind'], MessageDescriptor>> = {
+	trend: msg`The arrow stays level while the change per day is under 1% of the average.`,
 	alert: SAFETY_NOTICE,
 };
 
@@ -27,24 +30,27 @@ interface HelperPreviewProps {
 }
 
 export function HelperPreview({ topic, form, savedHelper }: HelperPreviewProps): ReactNode {
+	const { t } = useLingui();
 	const { input, errorCodes } = form;
 	const isValid = errorCodes.length === 0;
 	const hasWindow = !errorCodes.includes('invalid-window');
-	const missingInput = hasWindow ? 'a threshold' : 'a number of days';
+	const footnote = FOOTNOTES[input.kind];
 	const lastFiredAt = input.kind === 'alert' ? getRetainedFiredAt(input, savedHelper) : undefined;
 	// The card keeps a chart's height, so that an invalid keystroke does not move the focused input.
 	const hasChart =
 		useSeriesSource(topic).entryList.entryCount > 0 &&
 		(input.kind === 'alert' || (input.kind === 'trend' && input.enabled));
 	return (
-		<Section title="Preview" footnote={FOOTNOTES[input.kind]}>
+		<Section title={t`Preview`} footnote={footnote && t(footnote)}>
 			<Card className={cn('justify-center gap-3 p-4', hasChart && 'min-h-58')}>
 				<View className="min-h-16 justify-center">
 					{isValid ? (
 						<HelperOutput topic={topic} helper={input} lastFiredAt={lastFiredAt} />
 					) : (
 						<Text variant="small" tone="muted" className="text-center">
-							{`Enter ${missingInput} to see the result.`}
+							{hasWindow
+								? t`Enter a threshold to see the result.`
+								: t`Enter a number of days to see the result.`}
 						</Text>
 					)}
 				</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -34,10 +35,11 @@ interface HelperCardProps extends HelperSectionProps {
 }
 
 function HelperCard({ topic, helper, isHalfWidth }: HelperCardProps): ReactNode {
+	const { t } = useLingui();
 	return (
 		<Card className={isHalfWidth ? 'grow basis-[40%]' : 'w-full'}>
 			<Touchable
-				accessibilityHint="Edits this helper"
+				accessibilityHint={t`Edits this helper`}
 				onPress={() => openHelperEditor({ topicId: topic.id, helperId: helper.id })}
 				className="grow p-4"
 			>
@@ -54,6 +56,7 @@ function HelperCard({ topic, helper, isHalfWidth }: HelperCardProps): ReactNode 
 
 /** A topic's targets, and its other helpers with their current outputs. */
 export function HelperSection({ topic }: HelperSectionProps): ReactNode {
+	const { t } = useLingui();
 	const helperById = useJournal((state) => state.helpers);
 	const hasLargeText = useHasLargeText();
 	const topicHelpers = [...helperById.values()].filter(({ topicId }) => topicId === topic.id);
@@ -63,7 +66,7 @@ export function HelperSection({ topic }: HelperSectionProps): ReactNode {
 	return (
 		<>
 			<TargetListSection topicId={topic.id} />
-			<Section title="Helpers">
+			<Section title={t`Helpers`}>
 				<View className="gap-3">
 					{helpers.length > 0 && (
 						<View className="flex-row flex-wrap gap-3">
@@ -78,15 +81,17 @@ export function HelperSection({ topic }: HelperSectionProps): ReactNode {
 						</View>
 					)}
 					{topicHelpers.some(isAlertEnabled) && (
-						<PermissionWarning description="Alerts show only as a banner inside Tare." />
+						<PermissionWarning
+							description={t`Alerts show only as a banner inside Tare.`}
+						/>
 					)}
 					<ListGroup>
 						<ListRow
 							icon={Plus}
-							title="Add helper"
+							title={t`Add helper`}
 							description={
 								helpers.length === 0
-									? 'Turn your entries into a number, a trend or an alert.'
+									? t`Turn your entries into a number, a trend or an alert.`
 									: undefined
 							}
 							hasChevron={false}

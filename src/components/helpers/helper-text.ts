@@ -1,55 +1,46 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
 import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
-import type { AlertHelperInput, HelperWindow, StatKind, Threshold } from '@/domain/helper';
+import type { AlertHelperInput, StatKind, Threshold } from '@/domain/helper';
 import { formatThreshold } from '@/domain/helpers/helper-format';
 import { ENTRY_COUNT_COLUMN, getSeriesKind } from '@/domain/series/series';
 import { describeColumn } from '@/hooks/helpers/alert-text';
 
-export const STAT_LABELS: Readonly<Record<StatKind, string>> = {
-	mean: 'Average',
-	min: 'Lowest',
-	max: 'Highest',
-	sum: 'Total',
-	last: 'Latest',
+export const STAT_LABELS: Readonly<Record<StatKind, MessageDescriptor>> = {
+	mean: msg`Average`,
+	min: msg({ message: 'Lowest', comment: 'Label of the minimum' }),
+	max: msg({ message: 'Highest', comment: 'Label of the maximum' }),
+	sum: msg`Total`,
+	last: msg({ message: 'Latest', comment: 'Label of the newest value' }),
 };
 
 const METER_LABELS = {
 	...STAT_LABELS,
-	mean: 'Daily average',
-	min: 'Lowest day',
-	max: 'Highest day',
-	sum: 'Used',
+	mean: msg`Daily average`,
+	min: msg`Lowest day`,
+	max: msg`Highest day`,
+	sum: msg({ message: 'Used', context: 'Consumption that a meter measured' }),
 };
 
-export function describeStat(column: Column, stat: StatKind): string {
+export function describeStat({ translate }: Formatter, column: Column, stat: StatKind): string {
 	const kind = getSeriesKind(column);
-	if (kind === 'count' && stat === 'mean') return 'Daily average';
-	if (kind === 'count' && stat === 'sum' && column.id !== ENTRY_COUNT_COLUMN.id) return 'Yes';
-	return kind === 'meter' ? METER_LABELS[stat] : STAT_LABELS[stat];
+	if (kind === 'count' && stat === 'mean') return translate(msg`Daily average`);
+	if (kind === 'count' && stat === 'sum' && column.id !== ENTRY_COUNT_COLUMN.id)
+		return translate(msg`Yes`);
+	return translate(kind === 'meter' ? METER_LABELS[stat] : STAT_LABELS[stat]);
 }
 
-export const SAFETY_NOTICE =
-	'Tare checks a value only when you save a new entry. It is not a safety device or an alarm, and gives no medical advice.';
-
-/** Returns, for example, "today", "this week" or "30 days". */
-export function describeWindow(
-	formatter: Formatter,
-	{ windowDays, calendarWindow }: HelperWindow,
-): string {
-	if (calendarWindow) return calendarWindow === 'week' ? 'this week' : 'this month';
-	return windowDays === 1 ? 'today' : `${formatter.formatNumber(windowDays)} days`;
-}
-
-/** Returns, for example, "this week" or "in the last 30 days", to end a sentence. */
-export function describeWindowPeriod(formatter: Formatter, helperWindow: HelperWindow): string {
-	const { windowDays, calendarWindow } = helperWindow;
-	if (calendarWindow || windowDays === 1) return describeWindow(formatter, helperWindow);
-	return `in the last ${formatter.formatNumber(windowDays)} days`;
-}
+export const SAFETY_NOTICE = msg`Tare checks a value only when you save a new entry. It is not a safety device or an alarm, and gives no medical advice.`;
 
 /** Returns, for example, "Weight" or "Squat · Weight". */
-export function describeSubject(column: Column, entryName: string | undefined): string {
-	return [entryName, describeColumn(column)].filter(Boolean).join(' · ');
+export function describeSubject(
+	formatter: Formatter,
+	column: Column,
+	entryName: string | undefined,
+): string {
+	return [entryName, describeColumn(formatter, column)].filter(Boolean).join(' · ');
 }
 
 /** Returns, for example, "Time above 30 s". */
@@ -59,11 +50,15 @@ export function describeCondition(
 	{ threshold, entryName }: AlertHelperInput,
 ): string {
 	// A no-break space keeps the unit on the line of its number.
-	const thresholdText = formatThreshold(formatter, column, threshold).replace(
-		/(\d) /,
-		'$1\u00a0',
-	);
-	return `${describeSubject(column, entryName)} ${thresholdText}`;
+	const limit = formatThreshold(formatter, column, threshold).replace(/(\d) /, '$1\u00a0');
+	const fieldName = describeSubject(formatter, column, entryName);
+	const messageByOperator = {
+		'>': msg`${fieldName} above ${limit}`,
+		'≥': msg`${fieldName} at or above ${limit}`,
+		'<': msg`${fieldName} below ${limit}`,
+		'≤': msg`${fieldName} at or below ${limit}`,
+	};
+	return formatter.translate(messageByOperator[threshold.operator]);
 }
 
 /** Returns, for example, "Alert above 30 s". */
@@ -72,7 +67,14 @@ export function describeThresholdLine(
 	column: Column,
 	threshold: Threshold,
 ): string {
-	return `Alert ${formatThreshold(formatter, column, threshold)}`;
+	const limit = formatThreshold(formatter, column, threshold);
+	const messageByOperator = {
+		'>': msg`Alert above ${limit}`,
+		'≥': msg`Alert at or above ${limit}`,
+		'<': msg`Alert below ${limit}`,
+		'≤': msg`Alert at or below ${limit}`,
+	};
+	return formatter.translate(messageByOperator[threshold.operator]);
 }
 
 export function describeLastAlert(
@@ -81,5 +83,6 @@ export function describeLastAlert(
 	currentTime: number,
 ): string {
 	const day = formatter.formatRelativeDay(lastFiredAt, currentTime);
-	return `Last alert: ${day}, ${formatter.formatTime(lastFiredAt)}`;
+	const time = formatter.formatTime(lastFiredAt);
+	return formatter.translate(msg`Last alert: ${day}, ${time}`);
 }

@@ -4,6 +4,7 @@ import { cn } from 'tailwind-variants';
 
 import { Text } from '@/components/ui/text';
 import type { Column } from '@/domain/columns';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeSubject } from './helper-text';
 
@@ -37,6 +38,7 @@ export function OutputHeader({
 	isStacked = false,
 	children,
 }: OutputHeaderProps): ReactNode {
+	const formatter = useFormatter();
 	return (
 		<View
 			className={cn(
@@ -45,7 +47,7 @@ export function OutputHeader({
 			)}
 		>
 			<View className="max-w-full">
-				<Text variant="label">{describeSubject(column, entryName)}</Text>
+				<Text variant="label">{describeSubject(formatter, column, entryName)}</Text>
 				<Text variant="caption" tone="muted">
 					{caption}
 				</Text>

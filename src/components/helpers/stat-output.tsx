@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Figure } from '@/components/ui/figure';
@@ -8,21 +9,24 @@ import { getSeriesKind } from '@/domain/series/series';
 import { formatStat } from '@/domain/series/summary-format';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { describeStat, describeWindow } from './helper-text';
+import { describeStat } from './helper-text';
 import { OutputHeader, OutputPlaceholder } from './output-header';
+import { describeWindow } from './window-text';
 
 interface StatOutputProps extends HelperResult<StatHelperInput> {
 	readonly isHalfWidth: boolean;
 }
 
 export function StatOutput({ helper, column, summary, isHalfWidth }: StatOutputProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { stat, entryName, enabled } = helper;
 
 	function renderResult(): ReactNode {
-		if (!enabled) return <OutputPlaceholder text="Off" />;
+		if (!enabled)
+			return <OutputPlaceholder text={t({ message: 'Off', context: 'State of a helper' })} />;
 		if (stat === 'sum' && !hasTotal(column)) {
-			return <OutputPlaceholder text="A ratio has no total" />;
+			return <OutputPlaceholder text={t`A ratio has no total`} />;
 		}
 		if (summary) {
 			const value = formatStat(formatter, column, stat, summary);
@@ -30,14 +34,14 @@ export function StatOutput({ helper, column, summary, isHalfWidth }: StatOutputP
 		}
 		const isCount = stat === 'sum' && getSeriesKind(column) === 'count';
 		if (isCount) return <Figure value={{ text: formatter.formatNumber(0) }} />;
-		return <OutputPlaceholder text="No values" />;
+		return <OutputPlaceholder text={t`No values`} />;
 	}
 
 	return (
 		<OutputHeader
 			column={column}
 			entryName={entryName}
-			caption={`${describeStat(column, stat)} · ${describeWindow(formatter, helper)}`}
+			caption={`${describeStat(formatter, column, stat)} · ${describeWindow(formatter, helper)}`}
 			isStacked={isHalfWidth}
 		>
 			{renderResult()}

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,18 +10,12 @@ import type { Formatter } from '@/domain/format/formatter';
 import type { HelperForm } from '@/hooks/helpers/use-helper-form';
 import { useFormatter } from '@/hooks/use-formatter';
 
-const OPERATOR_OPTIONS = [
-	{ value: '>', label: 'Above' },
-	{ value: '<', label: 'Below' },
-	{ value: '≥', label: 'At or above' },
-	{ value: '≤', label: 'At or below' },
-] as const;
-
 function describeError(
 	formatter: Formatter,
 	{ draft, errorCodes }: HelperForm,
 ): string | undefined {
-	if (errorCodes.includes('threshold-too-large')) return 'Enter a number with fewer digits.';
+	if (errorCodes.includes('threshold-too-large'))
+		return formatter.translate(msg`Enter a number with fewer digits.`);
 	return errorCodes.includes('invalid-threshold')
 		? describeExpectedValue(formatter, draft.column)
 		: undefined;
@@ -30,20 +26,27 @@ interface ThresholdFieldsProps {
 }
 
 export function ThresholdFields({ form }: ThresholdFieldsProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { draft, updateDraft } = form;
+	const operatorOptions = [
+		{ value: '>', label: t({ message: 'Above', context: 'Operator before a value' }) },
+		{ value: '<', label: t({ message: 'Below', context: 'Operator before a value' }) },
+		{ value: '≥', label: t`At or above` },
+		{ value: '≤', label: t`At or below` },
+	] as const;
 	return (
 		<View className="gap-2 py-4">
 			<PillPicker
-				title="Threshold"
-				options={OPERATOR_OPTIONS}
+				title={t`Threshold`}
+				options={operatorOptions}
 				selectedValue={draft.operator}
 				onSelect={(operator) => updateDraft({ operator })}
 			/>
 			<ValueField
 				isLabelHidden
 				isOnCard
-				label="Threshold value"
+				label={t`Threshold value`}
 				field={draft.column}
 				value={draft.thresholdText}
 				onChangeText={(thresholdText) => updateDraft({ thresholdText })}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,12 +7,11 @@ import { TrendBadge } from '@/components/chart/trend-badge';
 import { Text } from '@/components/ui/text';
 import type { TrendHelperInput } from '@/domain/helper';
 import type { HelperResult } from '@/domain/helpers/helper-result';
-import { MIN_TREND_HOUR_COUNT } from '@/domain/series/trend';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
-import { describeWindow, describeWindowPeriod } from './helper-text';
 import { OutputHeader, OutputPlaceholder } from './output-header';
+import { describeTrendRequirement, describeWindow } from './window-text';
 
 interface TrendOutputProps extends HelperResult<TrendHelperInput> {
 	readonly color: TopicColor;
@@ -25,19 +25,26 @@ export function TrendOutput({
 	points,
 	trend,
 }: TrendOutputProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { entryName, enabled } = helper;
-	const caption = `Trend · ${describeWindow(formatter, helper)}`;
+	const caption = [t`Trend`, describeWindow(formatter, helper)].join(' · ');
 
 	if (!enabled || !trend) {
 		return (
 			<View className="gap-2">
 				<OutputHeader column={column} entryName={entryName} caption={caption}>
-					<OutputPlaceholder text={enabled ? 'No trend yet' : 'Off'} />
+					<OutputPlaceholder
+						text={
+							enabled
+								? t`No trend yet`
+								: t({ message: 'Off', context: 'State of a helper' })
+						}
+					/>
 				</OutputHeader>
 				{enabled && (
 					<Text variant="small" tone="muted">
-						{`It needs values at least ${MIN_TREND_HOUR_COUNT} hours apart ${describeWindowPeriod(formatter, helper)}.`}
+						{describeTrendRequirement(formatter, helper)}
 					</Text>
 				)}
 			</View>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,30 +10,32 @@ import type { HelperForm } from '@/hooks/helpers/use-helper-form';
 import { useFormatter } from '@/hooks/use-formatter';
 
 const CUSTOM_VALUE = 'custom';
-const WINDOW_OPTIONS = [
-	{ value: '1', label: 'Today' },
-	{ value: 'week', label: 'This week' },
-	{ value: 'month', label: 'This month' },
-	{ value: '7', label: '7 days' },
-	{ value: '30', label: '30 days' },
-	{ value: '90', label: '90 days' },
-	{ value: '365', label: '365 days' },
-	{ value: CUSTOM_VALUE, label: 'Other' },
-];
 
 interface WindowFieldsProps {
 	readonly form: HelperForm;
 }
 
 export function WindowFields({ form }: WindowFieldsProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { draft, updateDraft } = form;
+	const windowOptions = [
+		{ value: '1', label: t`Today` },
+		{ value: 'week', label: t`This week` },
+		{ value: 'month', label: t`This month` },
+		{ value: '7', label: t`7 days` },
+		{ value: '30', label: t`30 days` },
+		{ value: '90', label: t`90 days` },
+		{ value: '365', label: t`365 days` },
+		{ value: CUSTOM_VALUE, label: t({ message: 'Other', context: 'Another number of days' }) },
+	];
 	const [selectedValue, setSelectedValue] = useState(
 		draft.calendarWindow ??
-			WINDOW_OPTIONS.find(({ value }) => value === draft.windowText)?.value ??
+			windowOptions.find(({ value }) => value === draft.windowText)?.value ??
 			CUSTOM_VALUE,
 	);
-	const rangeText = `Enter a whole number from 1 to ${formatter.formatNumber(MAX_WINDOW_DAYS)}.`;
+	const maxDayCount = formatter.formatNumber(MAX_WINDOW_DAYS);
+	const rangeText = t`Enter a whole number from 1 to ${maxDayCount}.`;
 	const hasError = form.areErrorsVisible && form.errorCodes.includes('invalid-window');
 
 	function selectOption(value: string): void {
@@ -48,8 +51,8 @@ export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 	return (
 		<View className="gap-2 py-4">
 			<PillPicker
-				title="Window"
-				options={WINDOW_OPTIONS}
+				title={t({ message: 'Window', context: 'The days that a helper covers' })}
+				options={windowOptions}
 				selectedValue={selectedValue}
 				onSelect={selectOption}
 			/>
@@ -57,8 +60,8 @@ export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 				<TextField
 					isLabelHidden
 					isOnCard
-					label="Number of days"
-					placeholder="Such as 14"
+					label={t`Number of days`}
+					placeholder={t`Such as 14`}
 					autoFocus={draft.windowText === ''}
 					keyboardType="number-pad"
 					returnKeyType="done"
@@ -67,15 +70,15 @@ export function WindowFields({ form }: WindowFieldsProps): ReactNode {
 					errorMessage={hasError ? rangeText : undefined}
 					trailing={
 						<Text tone="muted" className="pr-4">
-							days
+							{t({ message: 'days', comment: 'Unit beside an input' })}
 						</Text>
 					}
 				/>
 			)}
 			<Text variant="caption" tone="muted" className="px-1">
 				{draft.kind === 'alert'
-					? 'The days in which matching entries are counted. Every new entry is checked.'
-					: 'The days that count, up to and including today.'}
+					? t`The days in which matching entries are counted. Every new entry is checked.`
+					: t`The days that count, up to and including today.`}
 			</Text>
 		</View>
 	);

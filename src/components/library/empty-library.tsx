@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import type { ReactNode } from 'react';
@@ -10,23 +11,28 @@ import { StateMessage } from '@/components/ui/state-message';
 import { useJournal } from '@/hooks/use-journal';
 
 export function EmptyLibrary(): ReactNode {
+	const { t } = useLingui();
 	const hasTopics = useJournal((state) => state.topics.size > 0);
 	return (
 		<ScrollBody>
 			<View className="pt-4">
-				<PageTitle title="Library" />
+				<PageTitle title={t`Library`} />
 			</View>
 			<StateMessage
 				icon={LibraryBig}
-				title="No entries yet"
-				description="Everything you log or receive collects here, ready to search, filter and sort."
+				title={t`No entries yet`}
+				description={t`Everything you log or receive collects here, ready to search, filter and sort.`}
 			>
 				{hasTopics ? (
-					<Button label="New entry" onPress={() => router.push('/entry/new')} />
+					<Button label={t`New entry`} onPress={() => router.push('/entry/new')} />
 				) : (
-					<Button label="New topic" onPress={() => router.push('/topic/new')} />
+					<Button label={t`New topic`} onPress={() => router.push('/topic/new')} />
 				)}
-				<Button variant="secondary" label="Import" onPress={() => router.push('/import')} />
+				<Button
+					variant="secondary"
+					label={t`Import`}
+					onPress={() => router.push('/import')}
+				/>
 			</StateMessage>
 		</ScrollBody>
 	);

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { type ColumnValue, getColumnValues, getHeadlineColumns } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import { getSummaryValues } from '@/domain/entry-summary';
@@ -36,7 +38,7 @@ export function describeValues(formatter: Formatter, topic: TopicSnapshot, entry
 	if (pairText) valueTexts.unshift(pairText);
 	const entryName = getEntryName(topic, entry.values);
 	if (entryName) valueTexts.unshift(entryName);
-	const emptyText = topic.fields.length === 0 ? '+1' : 'No values';
+	const emptyText = topic.fields.length === 0 ? '+1' : formatter.translate(msg`No values`);
 	return valueTexts.length > 0
 		? valueTexts.join(`${NO_BREAK_SPACE}· `)
 		: (entry.rawText ?? emptyText);

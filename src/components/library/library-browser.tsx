@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -20,14 +21,9 @@ import { ResultSummary } from './result-summary';
 import { SearchBar } from './search-bar';
 import { useHeaderLayout } from './use-header-layout';
 
-const VIEW_SEGMENTS: readonly Segment<Settings['libraryView']>[] = [
-	{ value: 'cards', label: 'Cards' },
-	{ value: 'table', label: 'Table' },
-	{ value: 'timeline', label: 'Timeline' },
-];
-
 /** The Library of a journal that has entries. */
 export function LibraryBrowser(): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const library = useLibrary();
 	const { query, updateQuery } = library;
@@ -37,11 +33,16 @@ export function LibraryBrowser(): ReactNode {
 	const view = useJournal((state) => getSettings(state).libraryView);
 	const viewAction = useAsyncAction(
 		(libraryView: Settings['libraryView']) => updateSettings(services, { libraryView }),
-		'Couldn’t change the view',
+		t`Couldn’t change the view`,
 	);
 	const filterPills = (
 		<FilterPills query={query} updateQuery={updateQuery} onOpenSheet={setSheetName} />
 	);
+	const viewSegments: readonly Segment<Settings['libraryView']>[] = [
+		{ value: 'cards', label: t`Cards` },
+		{ value: 'table', label: t`Table` },
+		{ value: 'timeline', label: t`Timeline` },
+	];
 
 	return (
 		<View className="flex-1 overflow-hidden">
@@ -51,7 +52,7 @@ export function LibraryBrowser(): ReactNode {
 					onLayout={(event) => setTitleHeight(event.nativeEvent.layout.height)}
 				>
 					<PageTitle
-						title="Library"
+						title={t`Library`}
 						trailing={
 							<View className="pt-3">
 								<ResultSummary {...library} />
@@ -71,8 +72,11 @@ export function LibraryBrowser(): ReactNode {
 					/>
 					{filterPills}
 					<SegmentedControl
-						accessibilityLabel="View"
-						segments={VIEW_SEGMENTS}
+						accessibilityLabel={t({
+							message: 'View',
+							context: 'Noun: how entries are shown',
+						})}
+						segments={viewSegments}
 						selectedValue={view}
 						onSelect={viewAction.run}
 					/>

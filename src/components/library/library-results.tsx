@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -22,15 +23,16 @@ interface ResultMessageProps {
 }
 
 function ResultMessage({ library, hasIcon }: ResultMessageProps): ReactNode {
+	const { t } = useLingui();
 	const { result, status, updateQuery } = library;
 	if (status === 'failed') {
 		return (
 			<StateMessage
 				icon={hasIcon ? CircleAlert : undefined}
-				title="Couldn’t search your entries"
-				description="Nothing was lost. Start again with all entries."
+				title={t`Couldn’t search your entries`}
+				description={t`Nothing was lost. Start again with all entries.`}
 			>
-				<Button label="Show all entries" onPress={() => updateQuery(DEFAULT_QUERY)} />
+				<Button label={t`Show all entries`} onPress={() => updateQuery(DEFAULT_QUERY)} />
 			</StateMessage>
 		);
 	}
@@ -40,20 +42,20 @@ function ResultMessage({ library, hasIcon }: ResultMessageProps): ReactNode {
 	return (
 		<StateMessage
 			icon={hasIcon ? SearchX : undefined}
-			title="No entries match"
+			title={t`No entries match`}
 			description={
 				hasFilters(query)
-					? 'Remove a filter to see more.'
-					: 'Search looks in notes, text values and topic names.'
+					? t`Remove a filter to see more.`
+					: t`Search looks in notes, text values and topic names.`
 			}
 		>
 			{hasFilters(query) && (
-				<Button label="Clear filters" onPress={() => updateQuery(NO_FILTERS)} />
+				<Button label={t`Clear filters`} onPress={() => updateQuery(NO_FILTERS)} />
 			)}
 			{query.searchText !== '' && (
 				<Button
 					variant="secondary"
-					label="Show all entries"
+					label={t`Show all entries`}
 					onPress={() => updateQuery(DEFAULT_QUERY)}
 				/>
 			)}

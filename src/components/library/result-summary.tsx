@@ -1,8 +1,10 @@
+import { useLingui } from '@lingui/react/macro';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
+import { describeEntryCount } from '@/components/ui/common-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { Text } from '@/components/ui/text';
@@ -17,7 +19,8 @@ const RESERVED_WIDTHS = { default: 206, enlarged: 224 };
 
 /** The result count and its menu's button, which a spinner replaces while the count is stale. */
 export function ResultSummary({ result, status, startSelection }: Library): ReactNode {
-	const { formatCount } = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const csvExport = useCsvExport();
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const { width, fontScale } = useWindowDimensions();
@@ -35,36 +38,36 @@ export function ResultSummary({ result, status, startSelection }: Library): Reac
 				adjustsFontSizeToFit
 				className="shrink text-right"
 			>
-				{result ? formatCount(result.entryCount, 'entry', 'entries') : 'Loading…'}
+				{result ? describeEntryCount(formatter, result.entryCount) : t`Loading…`}
 			</Text>
 			{!result || status === 'pending' || csvExport.isPending ? (
 				<View className="size-11 items-center justify-center">
 					<ActivityIndicator
-						aria-label={csvExport.isPending ? 'Exporting' : 'Searching'}
+						aria-label={csvExport.isPending ? t`Exporting` : t`Searching`}
 						colorClassName="accent-muted"
 					/>
 				</View>
 			) : (
 				<IconButton
 					icon={EllipsisVertical}
-					accessibilityLabel="Select or export"
+					accessibilityLabel={t`Select or export`}
 					isDisabled={result.entryCount === 0}
 					onPress={() => setIsMenuOpen(true)}
 				/>
 			)}
 			{result && (
 				<MenuSheet
-					title={formatCount(result.entryCount, 'entry', 'entries')}
+					title={describeEntryCount(formatter, result.entryCount)}
 					isOpen={isMenuOpen}
 					onClose={() => setIsMenuOpen(false)}
 					items={[
 						{
 							icon: ListChecks,
-							title: 'Select entries',
-							description: 'Set a value, move or delete',
+							title: t`Select entries`,
+							description: t`Set a value, move or delete`,
 							onPress: () => startSelection(),
 						},
-						...createExportMenuItems((method) =>
+						...createExportMenuItems(formatter, (method) =>
 							csvExport.run(result.getAll(), method),
 						),
 					]}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
@@ -17,6 +18,7 @@ interface SearchFieldProps extends QueryControls {
 }
 
 export function SearchField({ query, updateQuery, onFocus }: SearchFieldProps): ReactNode {
+	const { t } = useLingui();
 	const hasLargeText = useHasLargeText();
 	const inputRef = useRef<TextInput>(null);
 
@@ -29,8 +31,8 @@ export function SearchField({ query, updateQuery, onFocus }: SearchFieldProps): 
 		<TextField
 			ref={inputRef}
 			isLabelHidden
-			label="Search entries"
-			placeholder={hasLargeText ? 'Search' : 'Search entries'}
+			label={t`Search entries`}
+			placeholder={hasLargeText ? t`Search` : t`Search entries`}
 			icon={Search}
 			autoCapitalize="none"
 			autoCorrect={false}
@@ -40,7 +42,11 @@ export function SearchField({ query, updateQuery, onFocus }: SearchFieldProps): 
 			onChangeText={(searchText) => updateQuery({ searchText })}
 			trailing={
 				query.searchText !== '' && (
-					<IconButton icon={X} accessibilityLabel="Clear search" onPress={clearSearch} />
+					<IconButton
+						icon={X}
+						accessibilityLabel={t`Clear search`}
+						onPress={clearSearch}
+					/>
 				)
 			}
 		/>
@@ -52,6 +58,7 @@ interface SearchBarProps extends SearchFieldProps {
 }
 
 export function SearchBar({ onOpenSheet, ...fieldProps }: SearchBarProps): ReactNode {
+	const { t } = useLingui();
 	return (
 		<View className="flex-row items-center">
 			<View className="mr-1 flex-1">
@@ -59,12 +66,12 @@ export function SearchBar({ onOpenSheet, ...fieldProps }: SearchBarProps): React
 			</View>
 			<IconButton
 				icon={ListFilter}
-				accessibilityLabel="Filters"
+				accessibilityLabel={t`Filters`}
 				onPress={() => onOpenSheet('filters')}
 			/>
 			<IconButton
 				icon={ArrowUpDown}
-				accessibilityLabel="Sort"
+				accessibilityLabel={t`Sort`}
 				onPress={() => onOpenSheet('sort')}
 			/>
 		</View>

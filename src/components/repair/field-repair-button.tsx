@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -11,6 +12,7 @@ interface FieldRepairButtonProps {
 
 /** Replaces the topic editor, whose form would be outdated after the repair. */
 export function FieldRepairButton({ field }: FieldRepairButtonProps): ReactNode {
+	const { t } = useLingui();
 	const { topicId } = useLocalSearchParams<{ topicId: string }>();
 	const { hasUnit, isText } = getTypeTraits(field.type);
 	if (!hasUnit && !isText) return null;
@@ -18,7 +20,7 @@ export function FieldRepairButton({ field }: FieldRepairButtonProps): ReactNode 
 		<Button
 			isCompact
 			variant="secondary"
-			label={hasUnit ? 'Change the unit' : 'Rename a value'}
+			label={hasUnit ? t`Change the unit` : t`Rename a value`}
 			className="self-start"
 			onPress={() =>
 				router.replace(

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactNode, useState } from 'react';
 
@@ -33,6 +34,7 @@ export function FieldRepairScreen({
 	listFields,
 	editor: Editor,
 }: FieldRepairScreenProps): ReactNode {
+	const { t } = useLingui();
 	const parameters = useLocalSearchParams<{ topicId: string; fieldId?: string }>();
 	const { topicId } = parameters;
 	const topic = useJournal((state) =>
@@ -42,14 +44,14 @@ export function FieldRepairScreen({
 	const [fieldId = topic?.headlineFieldIds[0], setFieldId] = useState(parameters.fieldId);
 	const fields = topic ? listFields(topic) : [];
 	const field = fields.find(({ id }) => id === fieldId) ?? fields[0];
-	if (!topic || !field) return <NotFoundScreen title="Field not found" />;
+	if (!topic || !field) return <NotFoundScreen title={t`Field not found`} />;
 
 	const header = (
 		<>
 			<PageTitle title={title} subtitle={`${topic.name} · ${field.name}`} />
 			{fields.length > 1 && (
 				<PillPicker
-					title="Field"
+					title={t`Field`}
 					options={listNamedOptions(fields)}
 					selectedValue={field.id}
 					onSelect={setFieldId}

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { formatGrantNames, SENT_COPIES_NOTICE } from '@/components/sharing/sharing-text';
 import type { Entry } from '@/domain/entry';
 import type { Formatter } from '@/domain/format/formatter';
@@ -8,19 +10,21 @@ export function describeEndedSharing(
 	formatter: Formatter,
 	entries: readonly Entry[],
 ): string | undefined {
+	const { translate } = formatter;
 	const grants = entries.flatMap((entry) => entry.grants);
 	if (grants.length === 0) {
 		const wasSent = entries.some(({ formerGrants }) =>
 			formerGrants?.some(({ sentAt }) => sentAt !== undefined),
 		);
-		return wasSent ? formatter.translate(SENT_COPIES_NOTICE) : undefined;
+		return wasSent ? translate(SENT_COPIES_NOTICE) : undefined;
 	}
 	const partnerGrants = listDistinctGrants(grants.filter(({ linkId }) => linkId !== undefined));
+	const recipientNames = formatGrantNames(formatter, listDistinctGrants(grants));
+	const partnerNames = formatGrantNames(formatter, partnerGrants);
 	const sentences = [
-		`Sharing with ${formatGrantNames(formatter, listDistinctGrants(grants))} ends.`,
-		formatter.translate(SENT_COPIES_NOTICE),
-		partnerGrants.length > 0 &&
-			`They no longer count for ${formatGrantNames(formatter, partnerGrants)}.`,
+		translate(msg`Sharing with ${recipientNames} ends.`),
+		translate(SENT_COPIES_NOTICE),
+		partnerGrants.length > 0 && translate(msg`They no longer count for ${partnerNames}.`),
 	];
 	return sentences.filter(Boolean).join(' ');
 }

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { sort } from 'd3-array';
 import { type ReactNode, useState } from 'react';
 
@@ -37,6 +39,7 @@ interface RenameFormProps {
 }
 
 export function RenameForm({ topicId, field, value, values, onDone }: RenameFormProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const formatter = useFormatter();
 	const reportSuccess = useRepairFeedback();
@@ -47,39 +50,49 @@ export function RenameForm({ topicId, field, value, values, onDone }: RenameForm
 	const newText = mergedText ?? typedText.trim();
 	const rename = { field, oldText, newText };
 	const error = validateRename(rename);
-	const countText = formatter.formatCount(entries.length, 'entry', 'entries');
+	const entryCount = entries.length;
+	const count = formatter.formatNumber(entryCount);
 	const isReady = !error && newText !== oldText;
 
-	const renameAction = useAsyncAction(async () => {
-		await renameTextValue(services, topicId, rename);
-		reportSuccess(mergedText === undefined ? 'Value renamed' : 'Values merged');
-		onDone();
-	}, 'Couldn’t rename the value');
+	const renameAction = useAsyncAction(
+		async () => {
+			await renameTextValue(services, topicId, rename);
+			reportSuccess(mergedText === undefined ? t`Value renamed` : t`Values merged`);
+			onDone();
+		},
+		t`Couldn’t rename the value`,
+	);
 
 	function describeError(): string | undefined {
 		if (error?.code === 'text-too-long') return describeValueError(formatter, field, error);
 		return error?.code === 'has-comma'
-			? 'Leave out commas, which separate choices.'
+			? t`Leave out commas, which separate choices.`
 			: undefined;
 	}
 
 	return (
 		<>
 			<TextField
-				label="New name"
+				label={t`New name`}
 				value={typedText}
 				returnKeyType="done"
 				hint={
 					isReady
-						? `“${oldText}” becomes “${newText}” in ${countText}.`
-						: `“${oldText}” is in ${countText}.`
+						? t`${plural(entryCount, {
+								one: `“${oldText}” becomes “${newText}” in ${count} entry.`,
+								other: `“${oldText}” becomes “${newText}” in ${count} entries.`,
+							})}`
+						: t`${plural(entryCount, {
+								one: `“${oldText}” is in ${count} entry.`,
+								other: `“${oldText}” is in ${count} entries.`,
+							})}`
 				}
 				errorMessage={describeError()}
 				onChangeText={setTypedText}
 			/>
 			{otherTexts.length > 0 && (
 				<PillPicker
-					title="Or merge into"
+					title={t`Or merge into`}
 					options={listSuggestions(otherTexts, oldText).map((text) => ({
 						value: text,
 						label: text,
@@ -93,7 +106,7 @@ export function RenameForm({ topicId, field, value, values, onDone }: RenameForm
 			/>
 			<SheetFooter>
 				<Button
-					label={mergedText === undefined ? 'Rename' : 'Merge'}
+					label={mergedText === undefined ? t`Rename` : t`Merge`}
 					isDisabled={!isReady}
 					isPending={renameAction.isPending}
 					onPress={renameAction.run}

@@ -1,9 +1,11 @@
+import { useLingui } from '@lingui/react/macro';
 import Search from 'lucide-react-native/icons/search';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { Section } from '@/components/layout/section';
+import { describeEntryCount } from '@/components/ui/common-text';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -27,31 +29,35 @@ interface ValueRowsProps {
 }
 
 function ValueRows({ values, onSelect }: ValueRowsProps): ReactNode {
-	const { formatCount, formatNumber } = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
+	const { formatNumber } = formatter;
 	const [searchText, setSearchText] = useState('');
 	if (values.length === 0) {
 		return (
 			<StateMessage
 				icon={TextCursorInput}
-				title="Nothing to rename"
-				description="None of your entries has a value in this field yet."
+				title={t`Nothing to rename`}
+				description={t`None of your entries has a value in this field yet.`}
 			/>
 		);
 	}
 
 	const searchKey = normalizeSearchText(searchText.trim());
 	const matches = values.filter(({ text }) => normalizeSearchText(text).includes(searchKey));
+	const shownCount = formatNumber(MAX_ROW_COUNT);
+	const totalCount = formatNumber(matches.length);
 	const footnote =
 		matches.length > MAX_ROW_COUNT
-			? `Showing ${MAX_ROW_COUNT} of ${formatNumber(matches.length)}. Search to find the others.`
-			: 'To merge two values, give one the other’s name.';
+			? t`Showing ${shownCount} of ${totalCount}. Search to find the others.`
+			: t`To merge two values, give one the other’s name.`;
 	return (
-		<Section title="Values" footnote={matches.length > 0 ? footnote : 'No value matches.'}>
+		<Section title={t`Values`} footnote={matches.length > 0 ? footnote : t`No value matches.`}>
 			{(values.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
 				<TextField
 					isLabelHidden
-					label="Search values"
-					placeholder="Search"
+					label={t`Search values`}
+					placeholder={t`Search`}
 					icon={Search}
 					autoCapitalize="none"
 					autoCorrect={false}
@@ -64,7 +70,7 @@ function ValueRows({ values, onSelect }: ValueRowsProps): ReactNode {
 					<ListRow
 						key={value.text}
 						title={value.text}
-						valueText={formatCount(value.entries.length, 'entry', 'entries')}
+						valueText={describeEntryCount(formatter, value.entries.length)}
 						onPress={() => onSelect(value)}
 					/>
 				))}
@@ -75,6 +81,7 @@ function ValueRows({ values, onSelect }: ValueRowsProps): ReactNode {
 
 /** The values of a text field. Each opens the sheet that renames it. */
 export function TextValueList({ topic, field, entryList, header }: FieldRepairProps): ReactNode {
+	const { t } = useLingui();
 	const request = useMemo(() => ({ field, entries: entryList.getAll() }), [field, entryList]);
 	const values = useSlicedResult(request, listTextValues);
 	const { item: selectedValue, openSheet, sheetProps } = useSheetItem<TextValue>();
@@ -84,10 +91,10 @@ export function TextValueList({ topic, field, entryList, header }: FieldRepairPr
 			{values ? (
 				<ValueRows values={values} onSelect={openSheet} />
 			) : (
-				<LoadingMessage label="Collecting values…" />
+				<LoadingMessage label={t`Collecting values…`} />
 			)}
 			{values && selectedValue && (
-				<Sheet title="Rename or merge" {...sheetProps}>
+				<Sheet title={t`Rename or merge`} {...sheetProps}>
 					<RenameForm
 						topicId={topic.id}
 						field={field}

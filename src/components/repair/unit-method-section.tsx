@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -13,13 +14,14 @@ interface UnitMethodSectionProps {
 }
 
 function FactorInputs({ form: { draft, change, updateDraft } }: UnitMethodSectionProps): ReactNode {
+	const { t } = useLingui();
 	function renderInput(name: 'fromAmountText' | 'toAmountText', unit: string): ReactNode {
 		return (
 			<TextField
 				isOnCard
 				isLabelHidden
-				label={`Amount in ${unit}`}
-				placeholder="Amount"
+				label={t`Amount in ${unit}`}
+				placeholder={t`Amount`}
 				keyboardType="decimal-pad"
 				value={draft[name]}
 				onChangeText={(text) => updateDraft({ [name]: text })}
@@ -35,11 +37,14 @@ function FactorInputs({ form: { draft, change, updateDraft } }: UnitMethodSectio
 	return (
 		<View className="gap-2 py-4">
 			<Text variant="small" tone="muted">
-				Tare doesn’t know how these units relate. Enter two equal amounts above zero.
+				{t`Tare doesn’t know how these units relate. Enter two equal amounts above zero.`}
 			</Text>
 			{renderInput('fromAmountText', change.fromUnit)}
 			<Text variant="smallLabel" className="px-1">
-				is the same as
+				{t({
+					message: 'is the same as',
+					comment: 'Between two inputs, as in “1 cup is the same as 240 ml”',
+				})}
 			</Text>
 			{renderInput('toAmountText', change.toUnit)}
 		</View>
@@ -48,22 +53,23 @@ function FactorInputs({ form: { draft, change, updateDraft } }: UnitMethodSectio
 
 /** The choice between converting and relabelling. A missing unit can only be relabelled. */
 export function UnitMethodSection({ form }: UnitMethodSectionProps): ReactNode {
+	const { t } = useLingui();
 	const { fromUnit, toUnit, method, factor } = form.change;
 	if (fromUnit === '' || toUnit === '') return null;
 	return (
-		<Section title="Your values">
+		<Section title={t`Your values`}>
 			<ListGroup>
 				<ChoiceRow
 					role="radio"
-					title="Convert them"
-					description={`They were measured in ${fromUnit}.`}
+					title={t`Convert them`}
+					description={t`They were measured in ${fromUnit}.`}
 					isSelected={method === 'convert'}
 					onPress={() => form.updateDraft({ method: 'convert' })}
 				/>
 				<ChoiceRow
 					role="radio"
-					title="Keep the numbers"
-					description={`They were in ${toUnit} all along.`}
+					title={t`Keep the numbers`}
+					description={t`They were in ${toUnit} all along.`}
 					isSelected={method === 'relabel'}
 					onPress={() => form.updateDraft({ method: 'relabel' })}
 				/>

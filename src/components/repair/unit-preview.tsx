@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
@@ -25,20 +26,21 @@ import { UpdateNotice } from './update-notice';
 const EXAMPLE_ENTRY_COUNT = 50;
 
 function ValueChangeRow({ before, after }: ValueChange): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
-	const { name } = before.column;
-	const beforeText = formatValueText(formatter, before.column, before.value);
-	const afterText = formatValueText(formatter, after.column, after.value);
+	const fieldName = before.column.name;
+	const oldValue = formatValueText(formatter, before.column, before.value);
+	const newValue = formatValueText(formatter, after.column, after.value);
 	return (
 		<View
 			accessible
 			role="group"
-			aria-label={`${name}: ${beforeText} becomes ${afterText}`}
+			aria-label={t`${fieldName}: ${oldValue} becomes ${newValue}`}
 			className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 py-3"
 		>
-			<Text variant="label">{name}</Text>
+			<Text variant="label">{fieldName}</Text>
 			<View className="max-w-full flex-row flex-wrap items-center gap-x-2">
-				<Text tone="muted">{beforeText}</Text>
+				<Text tone="muted">{oldValue}</Text>
 				<Icon icon={ArrowRight} size={16} tone="muted" />
 				<Figure isSmall value={formatValue(formatter, after.column, after.value)} />
 			</View>
@@ -53,6 +55,7 @@ interface UnitPreviewProps {
 }
 
 export function UnitPreview({ topic, entryList, plan }: UnitPreviewProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { method, fieldIds } = plan.conversion;
 	const unpairedNames = useJournal((state) =>
@@ -62,17 +65,17 @@ export function UnitPreview({ topic, entryList, plan }: UnitPreviewProps): React
 	const updatedEntries = method === 'relabel' ? entryList.getAll() : [];
 	const footnote =
 		method === 'convert'
-			? 'Limits, targets, alerts and the one-tap entry are converted too. Notes stay as you wrote them.'
-			: 'Limits, targets, alerts and the one-tap entry keep their numbers too.';
+			? t`Limits, targets, alerts and the one-tap entry are converted too. Notes stay as you wrote them.`
+			: t`Limits, targets, alerts and the one-tap entry keep their numbers too.`;
 	return (
 		<>
 			{unpairedNames !== '' && (
 				<Notice isError icon={CircleAlert}>
-					{`Tare can’t convert this unit for ${unpairedNames}, so your values and theirs will no longer be counted or compared together.`}
+					{t`Tare can’t convert this unit for ${unpairedNames}, so your values and theirs will no longer be counted or compared together.`}
 				</Notice>
 			)}
 			{changes.length > 0 && (
-				<Section title="Latest values" footnote={footnote}>
+				<Section title={t`Latest values`} footnote={footnote}>
 					<ListGroup>
 						{changes.map((change) => (
 							<ValueChangeRow key={change.before.column.id} {...change} />

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
@@ -14,11 +15,13 @@ interface UpdateNoticeProps {
 }
 
 export function UpdateNotice({ grants }: UpdateNoticeProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
-	if (grants.length === 0) return <Notice icon={Lock}>Nothing is sent to anyone.</Notice>;
+	if (grants.length === 0) return <Notice icon={Lock}>{t`Nothing is sent to anyone.`}</Notice>;
+	const recipientNames = formatGrantNames(formatter, listDistinctGrants(grants));
 	return (
 		<Notice icon={UsersRound}>
-			{`Updates go to ${formatGrantNames(formatter, listDistinctGrants(grants))}, for the entries you shared with them.`}
+			{t`Updates go to ${recipientNames}, for the entries you shared with them.`}
 		</Notice>
 	);
 }

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { max } from 'd3-array';
 
 import { createBarPath, createCurvePath, createDotsPath } from '@/components/chart/chart-paths';
@@ -6,6 +7,7 @@ import {
 	createChartScales,
 	type PlotSize,
 } from '@/components/chart/chart-scales';
+import type { ChartTarget } from '@/components/chart/chart-targets';
 import { TOPIC_TONES } from '@/components/topic/topic-palette';
 import type { ChartLine } from '@/domain/chart/chart-line';
 import { formatTick } from '@/domain/chart/format-tick';
@@ -65,8 +67,7 @@ function listBounds(range: TargetRange): number[] {
 
 /** A dashed line at each bound within the axis, and a band between two bounds. */
 function renderTarget(
-	range: TargetRange,
-	color: string,
+	{ color, label, ...range }: ChartTarget,
 	axis: ValueAxis,
 	{ getY, width }: ChartScales,
 ): string {
@@ -80,8 +81,8 @@ function renderTarget(
 	const top = getY(Math.min(range.max, axis.max));
 	const height = getY(Math.max(range.min, axis.min)) - top;
 	if (height <= 0) return lines;
-	const label = height > FONT_SIZE + 4 ? renderLabel('Your range', 4, top + height - 4) : '';
-	return `<rect y="${top}" width="${width}" height="${height}" fill="${color}" fill-opacity="0.12"/>${lines}${label}`;
+	const caption = height > FONT_SIZE + 4 ? renderLabel(label, 4, top + height - 4) : '';
+	return `<rect y="${top}" width="${width}" height="${height}" fill="${color}" fill-opacity="0.12"/>${lines}${caption}`;
 }
 
 /** Returns the chart as an SVG element, for the preview and the page alike. */
@@ -127,7 +128,13 @@ export function renderChartSvg(
 		),
 		barUnit &&
 			`<path d="${bars.map((bar) => createBarPath(bar, scales)).join('')}" fill="${color}"/>`,
-		...targets.map(({ target }) => renderTarget(target, color, axis, scales)),
+		...targets.map(({ target }) =>
+			renderTarget(
+				{ ...target, color, label: formatter.translate(msg`Your range`) },
+				axis,
+				scales,
+			),
+		),
 		...lines.map((line, index) => renderLine(line, index > 0, color, scales)),
 		...ticks.map(({ value, label }) =>
 			renderLabel(label, plotWidth + LABEL_GAP, scales.getY(value) + FONT_SIZE / 3),

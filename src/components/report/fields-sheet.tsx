@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { describeColumns } from '@/components/topic-detail/overview/overview-text';
@@ -10,18 +11,21 @@ import { SheetFooter } from '@/components/ui/sheet-footer';
 import { getColumns } from '@/domain/columns';
 import { toggleItem } from '@/domain/toggle-item';
 import type { ReportControls } from '@/hooks/report/use-report-settings';
+import { useFormatter } from '@/hooks/use-formatter';
 
 export function FieldsSheet({
 	settings,
 	updateChoices,
 	...sheetProps
 }: ReportControls & SheetControlProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { source, chartFields, chartField } = settings;
 	const { excludedColumnIds } = settings.choices;
 	return (
 		<Sheet
-			title="Fields"
-			description="A field without values in the period is left out."
+			title={t`Fields`}
+			description={t`A field without values in the period is left out.`}
 			{...sheetProps}
 		>
 			<SeparatedList>
@@ -38,16 +42,16 @@ export function FieldsSheet({
 				))}
 			</SeparatedList>
 			<PillPicker
-				title="Chart"
+				title={t`Chart`}
 				options={chartFields.map(({ id, columns }) => ({
 					value: id,
-					label: describeColumns(columns),
+					label: describeColumns(formatter, columns),
 				}))}
 				selectedValue={chartField.id}
 				onSelect={(fieldId) => updateChoices({ fieldId, mode: undefined })}
 			/>
 			<SheetFooter>
-				<Button label="Done" onPress={sheetProps.onClose} />
+				<Button label={t`Done`} onPress={sheetProps.onClose} />
 			</SheetFooter>
 		</Sheet>
 	);

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import type { ChartField } from '@/domain/chart/chart-fields';
 import type { Entry } from '@/domain/entry';
 import type { Formatter } from '@/domain/format/formatter';
@@ -35,7 +37,7 @@ async function createFieldColumn(
 		return texts.some(Boolean) ? texts.map((text) => text || '–').join('/') : '';
 	});
 	return createTableColumn(
-		{ title: describeField(columns), isNumeric: columns[0].type !== 'text' },
+		{ title: describeField(formatter, columns), isNumeric: columns[0].type !== 'text' },
 		cells,
 	);
 }
@@ -47,6 +49,7 @@ export async function createReadingTables(
 	slicer: TimeSlicer,
 ): Promise<ReportTable[]> {
 	const { formatter, interval, source, ownName, choices } = request;
+	const { translate } = formatter;
 	const { entries, fields } = report;
 	const dateStyle = countDays(interval) > MAX_YEARLESS_DAY_COUNT ? 'dayMonthYear' : 'dayMonth';
 
@@ -58,17 +61,23 @@ export async function createReadingTables(
 	}
 
 	const keyColumns = [
-		await createEntryColumn({ title: 'Date' }, ({ measuredAt }) =>
+		await createEntryColumn({ title: translate(msg`Date`) }, ({ measuredAt }) =>
 			formatter.formatDate(measuredAt, dateStyle),
 		),
-		await createEntryColumn({ title: 'Time', isNumeric: true }, ({ measuredAt }) =>
-			formatter.formatTime(measuredAt),
+		await createEntryColumn(
+			{
+				title: translate(
+					msg({ message: 'Time', context: 'Column header: the time of day' }),
+				),
+				isNumeric: true,
+			},
+			({ measuredAt }) => formatter.formatTime(measuredAt),
 		),
 	];
 	if (source.isShared) {
 		keyColumns.push(
 			await createEntryColumn(
-				{ title: 'Person' },
+				{ title: translate(msg`Person`) },
 				(entry) => entry.source?.authorName ?? ownName,
 			),
 		);

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
@@ -17,50 +18,53 @@ import { renderReportHtml } from './report-html';
 
 type ReportMethod = 'print' | 'share';
 
-const CONFIRMATIONS = {
-	print: {
-		title: 'Print this report?',
-		description: 'Anyone who has the pages can read them.',
-		confirmLabel: 'Print',
-	},
-	share: {
-		title: 'Share this report?',
-		description: 'Anyone who has the file can read it.',
-		confirmLabel: 'Share',
-	},
-};
-
 interface ReportActionsProps {
 	/** Absent until the preview shows the current choices. */
 	readonly result?: DocumentResult;
 }
 
 export function ReportActions({ result }: ReportActionsProps): ReactNode {
+	const { t } = useLingui();
 	const adapters = useAdapters();
 	const confirmOwner = useConfirmOwner();
 	const hasLargeText = useHasLargeText();
 	const [lastMethod, setLastMethod] = useState<ReportMethod>();
+	const confirmations = {
+		print: {
+			title: t`Print this report?`,
+			description: t`Anyone who has the pages can read them.`,
+			confirmLabel: t`Print`,
+		},
+		share: {
+			title: t`Share this report?`,
+			description: t`Anyone who has the file can read it.`,
+			confirmLabel: t`Share`,
+		},
+	};
 
-	const { run, isPending } = useAsyncAction(async (method: ReportMethod) => {
-		setLastMethod(method);
-		if (!result?.document || !(await confirmOwner(CONFIRMATIONS[method]))) return;
-		const { formatter, interval } = result.request;
-		const paper = choosePaper(formatter.locale);
-		const { repeatsTableHeaders } = adapters.printer;
-		const html = await renderReportHtml(result.document, {
-			formatter,
-			paper,
-			repeatsTableHeaders,
-		});
-		const job = { html, width: paper.width, height: paper.height, margin: paper.margin };
-		if (method === 'print') await adapters.printer.openPrintDialog(job);
-		else
-			await sharePdf(
-				adapters,
-				job,
-				`${result.document.title} ${createCustomRange(interval).to}`,
-			);
-	}, 'Couldn’t create the report');
+	const { run, isPending } = useAsyncAction(
+		async (method: ReportMethod) => {
+			setLastMethod(method);
+			if (!result?.document || !(await confirmOwner(confirmations[method]))) return;
+			const { formatter, interval } = result.request;
+			const paper = choosePaper(formatter.locale);
+			const { repeatsTableHeaders } = adapters.printer;
+			const html = await renderReportHtml(result.document, {
+				formatter,
+				paper,
+				repeatsTableHeaders,
+			});
+			const job = { html, width: paper.width, height: paper.height, margin: paper.margin };
+			if (method === 'print') await adapters.printer.openPrintDialog(job);
+			else
+				await sharePdf(
+					adapters,
+					job,
+					`${result.document.title} ${createCustomRange(interval).to}`,
+				);
+		},
+		t`Couldn’t create the report`,
+	);
 
 	function getButtonProps(method: ReportMethod): Omit<ButtonProps, 'label'> {
 		return {
@@ -76,12 +80,12 @@ export function ReportActions({ result }: ReportActionsProps): ReactNode {
 			<Button
 				variant="secondary"
 				icon={hasLargeText ? undefined : Printer}
-				label="Print"
+				label={t`Print`}
 				{...getButtonProps('print')}
 			/>
 			<Button
 				icon={hasLargeText ? undefined : Share}
-				label="Share PDF"
+				label={t`Share PDF`}
 				{...getButtonProps('share')}
 			/>
 		</View>

@@ -1,3 +1,4 @@
+import { describeEntryCount } from '@/components/ui/common-text';
 import {
 	MAX_REPORT_ENTRY_COUNT,
 	prepareReport,
@@ -46,7 +47,7 @@ export async function createReportDocument(
 	);
 	const document = {
 		title: source.topic.name,
-		subtitle: `${[...new Set(dateTexts)].join(' – ')} · ${formatter.formatCount(entryCount, 'entry', 'entries')}`,
+		subtitle: `${[...new Set(dateTexts)].join(' – ')} · ${describeEntryCount(formatter, entryCount)}`,
 		figures: report.charts.map((chart) => ({
 			chart,
 			caption: describeChart(request, chart),

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { describeInterval, describeSplit } from '@/components/topic-detail/overview/overview-text';
@@ -10,28 +12,30 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import { FieldsSheet } from './fields-sheet';
 
-const NOTE_OPTIONS = [
-	{ value: 'excluded', title: 'No notes' },
-	{
-		value: 'included',
-		title: 'With notes',
-		description: 'Each note appears whole, even if it mentions a field that you left out.',
-	},
-] as const;
-
 export function ReportPills(controls: ReportControls): ReactNode {
+	const { t } = useLingui();
 	const { settings, updateChoices } = controls;
 	const { source, span, interval, columns, splits, split, currentTime } = settings;
 	const formatter = useFormatter();
 	const splitOptions = splits.map((option) => ({
 		value: option.id,
-		title: describeSplit(option),
+		title: describeSplit(formatter, option),
 	}));
-	const noteOption = NOTE_OPTIONS[settings.choices.includesNotes ? 1 : 0];
+	const noteOptions = [
+		{ value: 'excluded', title: t`No notes` },
+		{
+			value: 'included',
+			title: t`With notes`,
+			description: t`Each note appears whole, even if it mentions a field that you left out.`,
+		},
+	] as const;
+	const noteOption = noteOptions[settings.choices.includesNotes ? 1 : 0];
+	const fieldCount = columns.length;
+	const count = formatter.formatNumber(fieldCount);
 	return (
 		<DropdownPillRow>
 			<DropdownPill
-				title="Dates"
+				title={t`Dates`}
 				valueText={describeInterval(formatter, interval, currentTime)}
 				renderSheet={(sheetProps) => (
 					<SpanSheet
@@ -44,18 +48,18 @@ export function ReportPills(controls: ReportControls): ReactNode {
 			/>
 			{source.topic.fields.length > 0 && (
 				<DropdownPill
-					title="Fields"
-					valueText={formatter.formatCount(columns.length, 'field', 'fields')}
+					title={t`Fields`}
+					valueText={t`${plural(fieldCount, { one: `${count} field`, other: `${count} fields` })}`}
 					renderSheet={(sheetProps) => <FieldsSheet {...controls} {...sheetProps} />}
 				/>
 			)}
 			<DropdownPill
-				title="Split by"
-				valueText={split ? describeSplit(split) : 'No split'}
+				title={t({ message: 'Split by', comment: 'Groups a chart’s entries by a field' })}
+				valueText={split ? describeSplit(formatter, split) : t`No split`}
 				renderSheet={(sheetProps) => (
 					<OptionSheet
-						title="Split by"
-						options={[...splitOptions, { value: NO_SPLIT_ID, title: 'Don’t split' }]}
+						title={t`Split by`}
+						options={[...splitOptions, { value: NO_SPLIT_ID, title: t`Don’t split` }]}
 						selectedValue={split?.id ?? NO_SPLIT_ID}
 						onSelect={(splitId) => updateChoices({ splitId })}
 						{...sheetProps}
@@ -63,12 +67,12 @@ export function ReportPills(controls: ReportControls): ReactNode {
 				)}
 			/>
 			<DropdownPill
-				title="Notes"
+				title={t`Notes`}
 				valueText={noteOption.title}
 				renderSheet={(sheetProps) => (
 					<OptionSheet
-						title="Notes"
-						options={NOTE_OPTIONS}
+						title={t`Notes`}
+						options={noteOptions}
 						selectedValue={noteOption.value}
 						onSelect={(value) => updateChoices({ includesNotes: value === 'included' })}
 						{...sheetProps}

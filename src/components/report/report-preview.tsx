@@ -40,8 +40,8 @@ export function ReportPreview({
 							{subtitle}
 						</Text>
 					</View>
-					{figures.map(({ chart, caption, targetLines }) => (
-						<View key={caption} className="gap-1">
+					{figures.map(({ chart, caption, targetLines }, figureIndex) => (
+						<View key={figureIndex} className="gap-1">
 							<Text variant="caption">{caption}</Text>
 							<View
 								accessible
@@ -65,8 +65,8 @@ export function ReportPreview({
 									/>
 								)}
 							</View>
-							{targetLines.map((line) => (
-								<Text key={line} variant="caption" tone="muted">
+							{targetLines.map((line, index) => (
+								<Text key={index} variant="caption" tone="muted">
 									{line}
 								</Text>
 							))}

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Files from 'lucide-react-native/icons/files';
 import { type ReactNode, useMemo } from 'react';
@@ -27,6 +29,7 @@ interface ReportScreenProps {
 }
 
 export function ReportScreen({ topic, initialSpan }: ReportScreenProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const ownName = useJournal((state) => findIdentity(state)?.displayName ?? '');
 	const controls = useReportSettings(topic, initialSpan);
@@ -39,22 +42,28 @@ export function ReportScreen({ topic, initialSpan }: ReportScreenProps): ReactNo
 	const isPreviewCurrent = isLoaded && result?.request.choices === request.choices;
 
 	function renderContent(): ReactNode {
-		if (!isLoaded || !result) return <LoadingMessage label="Preparing the report…" />;
+		if (!isLoaded || !result) return <LoadingMessage label={t`Preparing the report…`} />;
 		if (result.document) return <ReportPreview document={result.document} />;
 		if (result.entryCount === 0) {
 			return (
 				<StateMessage
 					icon={CalendarX}
-					title="No entries in this period"
-					description="Choose other dates for the report."
+					title={t`No entries in this period`}
+					description={t`Choose other dates for the report.`}
 				/>
 			);
 		}
+		const { entryCount } = result;
+		const maxCount = formatter.formatNumber(MAX_REPORT_ENTRY_COUNT);
+		const count = formatter.formatNumber(entryCount);
 		return (
 			<StateMessage
 				icon={Files}
-				title="Too many entries"
-				description={`This period has ${formatter.formatNumber(result.entryCount)} entries, and a report holds up to ${formatter.formatNumber(MAX_REPORT_ENTRY_COUNT)}. Choose a shorter period, or export a CSV file from Entries.`}
+				title={t`Too many entries`}
+				description={t`${plural(entryCount, {
+					one: `This period has ${count} entry, and a report holds up to ${maxCount}. Choose a shorter period, or export a CSV file from Entries.`,
+					other: `This period has ${count} entries, and a report holds up to ${maxCount}. Choose a shorter period, or export a CSV file from Entries.`,
+				})}`}
 			/>
 		);
 	}
@@ -63,7 +72,7 @@ export function ReportScreen({ topic, initialSpan }: ReportScreenProps): ReactNo
 		<Screen>
 			<TopBar isEditor>
 				<Text role="heading" variant="label">
-					Report
+					{t({ message: 'Report', context: 'Noun: a printable summary' })}
 				</Text>
 			</TopBar>
 			<ScrollBody footer={<ReportActions result={isPreviewCurrent ? result : undefined} />}>

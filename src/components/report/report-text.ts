@@ -1,4 +1,7 @@
-import { describeRange, listHistoryFigures } from '@/components/targets/target-text';
+import { msg } from '@lingui/core/macro';
+
+import { listHistoryFigures } from '@/components/targets/history-figures';
+import { describeRange } from '@/components/targets/target-text';
 import {
 	describeBars,
 	describeColumns,
@@ -26,16 +29,20 @@ function appendUnit(name: string, unit: string | undefined): string {
 }
 
 /** Returns, for example, "Systolic / Diastolic (mmHg)". */
-export function describeField(columns: ChartField['columns']): string {
-	return appendUnit(describeColumns(columns), columns[0].unit);
+export function describeField(formatter: Formatter, columns: ChartField['columns']): string {
+	return appendUnit(describeColumns(formatter, columns), columns[0].unit);
 }
 
 /** A meter's series holds its use, not its readings. */
-export function describeSummarizedField(columns: ChartField['columns']): string {
+export function describeSummarizedField(
+	formatter: Formatter,
+	columns: ChartField['columns'],
+): string {
 	const [column] = columns;
-	return getSeriesKind(column) === 'meter'
-		? appendUnit(`${column.name}: use`, column.unit)
-		: describeField(columns);
+	if (getSeriesKind(column) !== 'meter') return describeField(formatter, columns);
+	const fieldName = column.name;
+	const title = msg({ message: `${fieldName}: use`, comment: 'Noun: what a meter measured' });
+	return appendUnit(formatter.translate(title), column.unit);
 }
 
 export function describeReportGroup(
@@ -50,6 +57,8 @@ export function describeReportGroup(
 
 /** Returns, for example, "● Systolic  ○ Diastolic (mmHg) · Line: 7-day average". */
 export function describeChart(request: DocumentRequest, chart: ReportChart): string {
+	const { formatter } = request;
+	const { averageWindowDays } = chart;
 	const { columns, barUnit, group } = chart.request;
 	const [column, pairedColumn] = columns;
 	const lineNames = pairedColumn
@@ -61,11 +70,11 @@ export function describeChart(request: DocumentRequest, chart: ReportChart): str
 	return [
 		group && describeReportGroup(request, group),
 		appendUnit(
-			barUnit ? describeBars(columns, barUnit) : lineNames.join('\u2003'),
+			barUnit ? describeBars(formatter, columns, barUnit) : lineNames.join('\u2003'),
 			column.unit,
 		),
-		chart.averageWindowDays && `Line: ${chart.averageWindowDays}-day average`,
-		isThinned && 'Dots: highs and lows',
+		averageWindowDays && formatter.translate(msg`Line: ${averageWindowDays}-day average`),
+		isThinned && formatter.translate(msg`Dots: highs and lows`),
 	]
 		.filter(Boolean)
 		.join(' · ');
@@ -75,7 +84,7 @@ export function describeChart(request: DocumentRequest, chart: ReportChart): str
 export function describeChartTargets(formatter: Formatter, { targets }: ReportChart): string[] {
 	return targets.map(({ target, column, history }) =>
 		[
-			`${describeColumns([column])}: ${describeRange(formatter, column, target)}`,
+			`${describeColumns(formatter, [column])}: ${describeRange(formatter, column, target)}`,
 			...(history ? listHistoryFigures(formatter, history) : []).map(
 				({ label, value }) => `${label}: ${joinValueAndUnit(value)}`,
 			),

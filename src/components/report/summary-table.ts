@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { STAT_LABELS } from '@/components/helpers/helper-text';
 import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
@@ -31,15 +33,26 @@ function formatCell(
 	if (column.id === ENTRY_COUNT_COLUMN.id || !STATS_BY_KIND[getSeriesKind(column)].includes(stat))
 		return '';
 	const value = formatSeriesStat(formatter, figures, stat);
-	if (column.type === 'bool') return `${value.text} yes`;
+	if (column.type === 'bool') {
+		const count = value.text;
+		return formatter.translate(
+			msg({ message: `${count} yes`, comment: 'How many entries answered yes' }),
+		);
+	}
 	return value.unit === column.unit ? value.text : joinValueAndUnit(value);
 }
 
 /** A row for each field, followed by one for each of its groups. */
 export function createSummaryTable(request: DocumentRequest, { summaries }: Report): ReportTable {
 	const { formatter } = request;
+	const { translate } = formatter;
 	const rows = summaries.flatMap(({ columns, groups, ...figures }) => [
-		{ title: describeSummarizedField(columns), column: columns[0], figures, isNested: false },
+		{
+			title: describeSummarizedField(formatter, columns),
+			column: columns[0],
+			figures,
+			isNested: false,
+		},
 		...groups.map((group) => ({
 			title: describeReportGroup(request, group),
 			column: columns[0],
@@ -49,16 +62,16 @@ export function createSummaryTable(request: DocumentRequest, { summaries }: Repo
 	]);
 	const columns = [
 		createTableColumn(
-			{ title: 'Summary' },
+			{ title: translate(msg`Summary`) },
 			rows.map(({ title }) => title),
 		),
 		createTableColumn(
-			{ title: 'Entries', isNumeric: true },
+			{ title: translate(msg`Entries`), isNumeric: true },
 			rows.map(({ figures }) => formatter.formatNumber(figures.entryCount)),
 		),
 		...STATS.map((stat) =>
 			createTableColumn(
-				{ title: STAT_LABELS[stat], isNumeric: true },
+				{ title: translate(STAT_LABELS[stat]), isNumeric: true },
 				rows.map(({ column, figures }) => formatCell(formatter, column, figures, stat)),
 			),
 		),

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -56,8 +58,11 @@ export function TablePreview({
 	table: { columns, rows },
 	availableWidth,
 }: TablePreviewProps): ReactNode {
-	const { formatCount } = useFormatter();
+	const { t } = useLingui();
+	const { formatNumber } = useFormatter();
 	const { fontScale } = useWindowDimensions();
+	const hiddenCount = rows.length - MAX_ROW_COUNT;
+	const count = formatNumber(hiddenCount);
 	return (
 		<View className="gap-2">
 			<ScrollView horizontal>
@@ -77,9 +82,12 @@ export function TablePreview({
 					))}
 				</View>
 			</ScrollView>
-			{rows.length > MAX_ROW_COUNT && (
+			{hiddenCount > 0 && (
 				<Text variant="caption" tone="muted" className="text-center">
-					{`The report continues with ${formatCount(rows.length - MAX_ROW_COUNT, 'more row', 'more rows')}.`}
+					{t`${plural(hiddenCount, {
+						one: `The report continues with ${count} more row.`,
+						other: `The report continues with ${count} more rows.`,
+					})}`}
 				</Text>
 			)}
 		</View>

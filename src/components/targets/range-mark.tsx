@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowDownFromLine from 'lucide-react-native/icons/arrow-down-from-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import type { ReactNode } from 'react';
@@ -17,9 +18,10 @@ interface RangeMarkProps {
 
 /** Marks a value outside its range. It has no colour, since it passes no judgement. */
 export function RangeMark({ position, size = 14 }: RangeMarkProps): ReactNode {
+	const { t } = useLingui();
 	if (!position) return null;
 	return (
-		<View accessible role="img" aria-label={POSITION_LABELS[position]}>
+		<View accessible role="img" aria-label={t(POSITION_LABELS[position])}>
 			<Icon icon={ICONS[position]} size={size} tone="muted" />
 		</View>
 	);

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,9 +15,13 @@ function describePosition(
 	{ target: { min = 0, max = 0 }, column }: ColumnTarget,
 	position: OutsidePosition,
 ): string {
-	return position === 'below'
-		? `${column.name} is below your range, which starts at ${formatBound(formatter, column, min)}.`
-		: `${column.name} is above your range, which ends at ${formatBound(formatter, column, max)}.`;
+	const limit = formatBound(formatter, column, position === 'below' ? min : max);
+	const fieldName = column.name;
+	return formatter.translate(
+		position === 'below'
+			? msg`${fieldName} is below your range, which starts at ${limit}.`
+			: msg`${fieldName} is above your range, which ends at ${limit}.`,
+	);
 }
 
 interface RangeNotesProps {

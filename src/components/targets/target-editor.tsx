@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { sort } from 'd3-array';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
@@ -16,6 +17,7 @@ import { useTargetForm } from '@/hooks/targets/use-target-form';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { replaceTargets } from '@/services/helper/target-service';
 
@@ -28,6 +30,8 @@ interface TargetEditorProps {
 
 /** Edits the targets of all of a topic's columns at once. */
 export function TargetEditor({ topic, firstFieldId }: TargetEditorProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const services = useServices();
 	const { haptics } = services.adapters;
 	const { requestPermission } = useNotificationPermission();
@@ -40,18 +44,21 @@ export function TargetEditor({ topic, firstFieldId }: TargetEditorProps): ReactN
 	const [isClosing, setIsClosing] = useState(false);
 	const allowExit = useDiscardGuard({
 		hasUnsavedChanges: form.hasChanges,
-		title: 'Discard your changes?',
+		title: t`Discard your changes?`,
 	});
 
-	const saveAction = useAsyncAction(async () => {
-		const inputs = rows.flatMap(({ input }) => input ?? []);
-		await replaceTargets(services, topic.id, inputs);
-		if (inputs.some(({ hasAlert }) => hasAlert)) requestPermission();
-		setIsClosing(true);
-		haptics.playEffect('success');
-		allowExit();
-		navigateBack();
-	}, 'Couldn’t save the targets');
+	const saveAction = useAsyncAction(
+		async () => {
+			const inputs = rows.flatMap(({ input }) => input ?? []);
+			await replaceTargets(services, topic.id, inputs);
+			if (inputs.some(({ hasAlert }) => hasAlert)) requestPermission();
+			setIsClosing(true);
+			haptics.playEffect('success');
+			allowExit();
+			navigateBack();
+		},
+		t`Couldn’t save the targets`,
+	);
 
 	function handleSave(): void {
 		setAreErrorsVisible(true);
@@ -59,15 +66,16 @@ export function TargetEditor({ topic, firstFieldId }: TargetEditorProps): ReactN
 		else saveAction.run();
 	}
 
+	const invalidFieldName = invalidRow && describeColumn(formatter, invalidRow.draft.column);
 	const footer = (
 		<>
-			{areErrorsVisible && invalidRow && (
+			{areErrorsVisible && invalidFieldName !== undefined && (
 				<Notice isError icon={CircleAlert}>
-					{`Check the target for ${describeColumn(invalidRow.draft.column)}.`}
+					{t`Check the target for ${invalidFieldName}.`}
 				</Notice>
 			)}
 			<Button
-				label="Save targets"
+				label={t`Save targets`}
 				isPending={saveAction.isPending || isClosing}
 				onPress={handleSave}
 			/>
@@ -77,16 +85,14 @@ export function TargetEditor({ topic, firstFieldId }: TargetEditorProps): ReactN
 	return (
 		<Screen>
 			<TopBar isEditor>
-				<Text role="heading" variant="label">
-					Targets
-				</Text>
+				<Text role="heading" variant="label">{t`Targets`}</Text>
 				<Text variant="caption" tone="muted" numberOfLines={1} className="max-w-full">
 					{topic.name}
 				</Text>
 			</TopBar>
 			<ScrollBody footer={footer}>
 				<Text variant="small" tone="muted" className="px-1 pt-2">
-					Fill in one box, or both for a range. Leave both empty for no target.
+					{t`Fill in one box, or both for a range. Leave both empty for no target.`}
 				</Text>
 				{rows.map((row) => (
 					<TargetFields
@@ -96,7 +102,7 @@ export function TargetEditor({ topic, firstFieldId }: TargetEditorProps): ReactN
 					/>
 				))}
 				<Text variant="caption" tone="muted" className="px-1">
-					{SAFETY_NOTICE}
+					{t(SAFETY_NOTICE)}
 				</Text>
 			</ScrollBody>
 		</Screen>

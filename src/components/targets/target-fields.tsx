@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -26,36 +28,34 @@ import { describePeriod, describeTargetAlert } from './target-text';
 /** A longer unit leaves no room for digits in half of the narrowest phone. */
 const MAX_INLINE_UNIT_LENGTH = 4;
 
-const BOUND_INPUTS = [
-	{ bound: 'min', textKey: 'minText', label: 'At least' },
-	{ bound: 'max', textKey: 'maxText', label: 'At most' },
-] as const;
-
 function describeError(formatter: Formatter, field: Column, { code }: BoundError): string {
 	switch (code) {
 		case 'invalid-bound':
 			return describeExpectedValue(formatter, field);
 		case 'bound-too-large':
-			return 'Enter a number with fewer digits.';
+			return formatter.translate(msg`Enter a number with fewer digits.`);
 		case 'bounds-reversed':
-			return 'This can’t be lower than “At least”.';
+			return formatter.translate(msg`This can’t be lower than “At least”.`);
 	}
 }
 
 function PeriodPicker({ draft: { column, period }, updateDraft }: TargetFormRow): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	const fieldName = describeColumn(formatter, column);
 	return (
 		<>
 			<DropdownButton
-				title={`${describeColumn(column)} target applies to`}
-				valueText={describePeriod(column, period)}
+				title={t`${fieldName} target applies to`}
+				valueText={describePeriod(formatter, column, period)}
 				onPress={() => setIsSheetOpen(true)}
 			/>
 			<OptionSheet
-				title="Target applies to"
+				title={t`Target applies to`}
 				options={listTargetPeriods(column).map((value) => ({
 					value,
-					title: describePeriod(column, value),
+					title: describePeriod(formatter, column, value),
 				}))}
 				selectedValue={period}
 				onSelect={(value) => updateDraft({ period: value })}
@@ -72,26 +72,31 @@ interface TargetFieldsProps extends TargetFormRow {
 
 /** One column's card in the target editor. */
 export function TargetFields({ areErrorsVisible, ...row }: TargetFieldsProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const hasLargeText = useHasLargeText();
 	const { draft, input, errors, updateDraft } = row;
 	const { column } = draft;
-	const name = describeColumn(column);
+	const name = describeColumn(formatter, column);
 	const field = getBoundField(column);
 	const isStacked = hasLargeText || (column.unit?.length ?? 0) > MAX_INLINE_UNIT_LENGTH;
 	const countsYeses = column.type === 'bool' && column.id !== ENTRY_COUNT_COLUMN.id;
+	const boundInputs = [
+		{ bound: 'min', textKey: 'minText', label: t`At least` },
+		{ bound: 'max', textKey: 'maxText', label: t`At most` },
+	] as const;
 
 	return (
 		<Card className="px-4 pt-2 pb-4">
 			<View className="flex-row flex-wrap items-center justify-between gap-x-3">
 				<Text role="heading" variant="label" className="max-w-full py-2">
 					{name}
-					{countsYeses && <Text tone="muted"> · Yes answers</Text>}
+					{countsYeses && <Text tone="muted"> · {t`Yes answers`}</Text>}
 				</Text>
 				<PeriodPicker {...row} />
 			</View>
 			<View className={cn('gap-3', !isStacked && 'flex-row')}>
-				{BOUND_INPUTS.map(({ bound, textKey, label }) => {
+				{boundInputs.map(({ bound, textKey, label }) => {
 					const error = errors.find((boundError) => boundError.bound === bound);
 					return (
 						<View key={bound} className={cn('gap-1', !isStacked && 'flex-1')}>
@@ -103,7 +108,10 @@ export function TargetFields({ areErrorsVisible, ...row }: TargetFieldsProps): R
 								isOnCard
 								label={`${name}: ${label}`}
 								field={field}
-								placeholder="None"
+								placeholder={t({
+									message: 'None',
+									context: 'No bound of a target',
+								})}
 								keyboardType={getKeyboardType(field)}
 								value={draft[textKey]}
 								onChangeText={(text) => updateDraft({ [textKey]: text })}
@@ -122,7 +130,7 @@ export function TargetFields({ areErrorsVisible, ...row }: TargetFieldsProps): R
 					<SwitchRow
 						title={
 							errors.length > 0
-								? 'Alert'
+								? t`Alert`
 								: describeTargetAlert(formatter, column, input)
 						}
 						isOn={draft.hasAlert}

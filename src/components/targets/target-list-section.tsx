@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
@@ -14,19 +15,20 @@ interface TargetListSectionProps {
 }
 
 export function TargetListSection({ topicId }: TargetListSectionProps): ReactNode {
+	const { t } = useLingui();
 	const targets = useTargets(topicId);
 	return (
-		<Section title="Targets">
+		<Section title={t`Targets`}>
 			<ListGroup>
 				{targets.map((columnTarget) => (
 					<TargetRow key={columnTarget.target.id} {...columnTarget} />
 				))}
 				<ListRow
 					icon={Plus}
-					title="Set targets"
+					title={t`Set targets`}
 					description={
 						targets.length === 0
-							? 'At least, at most or between, for each entry, day, week or month.'
+							? t`At least, at most or between, for each entry, day, week or month.`
 							: undefined
 					}
 					hasChevron={false}

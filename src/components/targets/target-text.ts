@@ -1,25 +1,24 @@
+import { msg } from '@lingui/core/macro';
+
 import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
-import { type FormattedValue, joinValueAndUnit } from '@/domain/format/value-format';
+import { joinValueAndUnit } from '@/domain/format/value-format';
 import type { TargetInput, TargetPeriod, TargetRange } from '@/domain/helper';
 import { formatExactValue } from '@/domain/helpers/helper-format';
 import { isAdditive } from '@/domain/series/series';
-import type { TargetHistory } from '@/domain/targets/target-history';
 import type { ColumnTarget } from '@/domain/targets/topic-targets';
 
-const TOTAL_LABELS = { day: 'Daily total', week: 'Weekly total', month: 'Monthly total' };
-const MEAN_LABELS = { day: 'Daily average', week: 'Weekly average', month: 'Monthly average' };
-
-const HISTORY_WORDS = {
-	day: { label: 'Days on target', singular: 'day', plural: 'days' },
-	week: { label: 'Weeks on target', singular: 'week', plural: 'weeks' },
-	month: { label: 'Months on target', singular: 'month', plural: 'months' },
+const TOTAL_LABELS = { day: msg`Daily total`, week: msg`Weekly total`, month: msg`Monthly total` };
+const MEAN_LABELS = {
+	day: msg`Daily average`,
+	week: msg`Weekly average`,
+	month: msg`Monthly average`,
 };
 
 export const POSITION_LABELS = {
-	below: 'Below your range',
-	within: 'In your range',
-	above: 'Above your range',
+	below: msg`Below your range`,
+	within: msg`In your range`,
+	above: msg`Above your range`,
 };
 
 export function formatBound(formatter: Formatter, column: Column, bound: number): string {
@@ -32,24 +31,32 @@ export function describeRange(
 	column: Column,
 	{ min, max }: TargetRange,
 ): string {
-	if (min === undefined) return `At most ${formatBound(formatter, column, max ?? 0)}`;
-	if (max === undefined) return `At least ${formatBound(formatter, column, min)}`;
+	if (min === undefined || max === undefined) {
+		const limit = formatBound(formatter, column, min ?? max ?? 0);
+		return formatter.translate(
+			min === undefined ? msg`At most ${limit}` : msg`At least ${limit}`,
+		);
+	}
 
 	const minValue = formatExactValue(formatter, column, min);
 	const maxValue = formatExactValue(formatter, column, max);
 	const minText = minValue.unit === maxValue.unit ? minValue.text : joinValueAndUnit(minValue);
 	const maxText = joinValueAndUnit(maxValue);
-	return min < 0 ? `${minText} to ${maxText}` : `${minText}–${maxText}`;
+	return min < 0 ? formatter.translate(msg`${minText} to ${maxText}`) : `${minText}–${maxText}`;
 }
 
-export function describePeriod(column: Column, period: TargetPeriod): string {
-	if (period === 'entry') return 'Each entry';
-	return isAdditive(column) ? TOTAL_LABELS[period] : MEAN_LABELS[period];
+export function describePeriod(
+	{ translate }: Formatter,
+	column: Column,
+	period: TargetPeriod,
+): string {
+	if (period === 'entry') return translate(msg`Each entry`);
+	return translate(isAdditive(column) ? TOTAL_LABELS[period] : MEAN_LABELS[period]);
 }
 
 /** Returns, for example, "At least 30 km · Weekly total". */
 export function describeTarget(formatter: Formatter, { target, column }: ColumnTarget): string {
-	return `${describeRange(formatter, column, target)} · ${describePeriod(column, target.period)}`;
+	return `${describeRange(formatter, column, target)} · ${describePeriod(formatter, column, target.period)}`;
 }
 
 /** Names the bounds that alert, which exclude a period's minimum. */
@@ -58,42 +65,11 @@ export function describeTargetAlert(
 	column: Column,
 	target: TargetInput,
 ): string {
+	const { translate } = formatter;
 	const { period, min, max } = target;
-	if (max === undefined) return `Alert below ${formatBound(formatter, column, min ?? 0)}`;
-	return period === 'entry' && min !== undefined
-		? `Alert outside ${describeRange(formatter, column, target)}`
-		: `Alert above ${formatBound(formatter, column, max)}`;
-}
-
-interface HistoryFigure {
-	readonly value: FormattedValue;
-	readonly label: string;
-}
-
-/** Returns no figures while nothing has an outcome. */
-export function listHistoryFigures(
-	{ formatNumber }: Formatter,
-	history: TargetHistory,
-): HistoryFigure[] {
-	function formatShare(count: number, totalCount: number): FormattedValue {
-		return { text: formatNumber(count), unit: `of ${formatNumber(totalCount)}` };
-	}
-
-	if (history.unit === 'entry') {
-		const { below, within, above } = history.counts;
-		const entryCount = below + within + above;
-		if (entryCount === 0) return [];
-		return [
-			{ value: formatShare(within, entryCount), label: POSITION_LABELS.within },
-			...(below > 0 ? [{ value: { text: formatNumber(below) }, label: 'Below' }] : []),
-			...(above > 0 ? [{ value: { text: formatNumber(above) }, label: 'Above' }] : []),
-		];
-	}
-
-	const { periodCount, metCount, streakLength } = history;
-	const { label, singular, plural } = HISTORY_WORDS[history.unit];
-	const figures = periodCount > 0 ? [{ value: formatShare(metCount, periodCount), label }] : [];
-	if (streakLength === undefined || periodCount + streakLength === 0) return figures;
-	const unit = streakLength === 1 ? singular : plural;
-	return [...figures, { value: { text: formatNumber(streakLength), unit }, label: 'In a row' }];
+	const limit = formatBound(formatter, column, max ?? min ?? 0);
+	if (max === undefined) return translate(msg`Alert below ${limit}`);
+	if (period !== 'entry' || min === undefined) return translate(msg`Alert above ${limit}`);
+	const range = describeRange(formatter, column, target);
+	return translate(msg`Alert outside ${range}`);
 }

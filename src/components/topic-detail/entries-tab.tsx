@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -16,12 +17,6 @@ import { useJournal } from '@/hooks/use-journal';
 /** The height at the default text size, used until the first layout. */
 const INITIAL_CONTROLS_HEIGHT = 104;
 
-const VIEW_OPTIONS = [
-	{ value: 'cards', label: 'Cards' },
-	{ value: 'table', label: 'Table' },
-] as const;
-const SHARED_VIEW_OPTIONS = [{ value: 'log', label: 'Log' }, ...VIEW_OPTIONS] as const;
-
 interface EntriesTabProps extends TopicViewControls {
 	readonly topic: Topic;
 	/** The layout of the screen's header, which the tab's own controls extend. */
@@ -29,10 +24,17 @@ interface EntriesTabProps extends TopicViewControls {
 }
 
 export function EntriesTab({ topic, headerLayout, view, updateView }: EntriesTabProps): ReactNode {
+	const { t } = useLingui();
 	const library = useLibrary(topic.id);
 	const { query, updateQuery, prepareSearch } = library;
 	const isShared = useJournal((state) => state.sharedEntryListByTopicId.has(topic.id));
-	const viewOptions = isShared ? SHARED_VIEW_OPTIONS : VIEW_OPTIONS;
+	const libraryViewOptions = [
+		{ value: 'cards', label: t`Cards` },
+		{ value: 'table', label: t`Table` },
+	] as const;
+	const logLabel = t({ message: 'Log', context: 'Noun: the list of a shared topic’s entries' });
+	const sharedViewOptions = [{ value: 'log', label: logLabel }, ...libraryViewOptions] as const;
+	const viewOptions = isShared ? sharedViewOptions : libraryViewOptions;
 	const entryView = (viewOptions.find(({ value }) => value === view.entryView) ?? viewOptions[0])
 		.value;
 	const [controlsHeight, setControlsHeight] = useState(INITIAL_CONTROLS_HEIGHT);
@@ -49,7 +51,14 @@ export function EntriesTab({ topic, headerLayout, view, updateView }: EntriesTab
 					onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
 				>
 					<View className="flex-row flex-wrap items-center justify-between">
-						<View role="radiogroup" aria-label="View" className="flex-row gap-2">
+						<View
+							role="radiogroup"
+							aria-label={t({
+								message: 'View',
+								context: 'Noun: how entries are shown',
+							})}
+							className="flex-row gap-2"
+						>
 							{viewOptions.map(({ value, label }) => (
 								<Pill
 									key={value}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,21 +14,22 @@ interface NoEntriesCardProps {
 }
 
 export function NoEntriesCard({ topic }: NoEntriesCardProps): ReactNode {
+	const { t } = useLingui();
 	return (
 		<Card>
 			<StateMessage
 				icon={TOPIC_GLYPHS[topic.icon]}
-				title="No entries yet"
-				description="Write the first one, or import older records."
+				title={t`No entries yet`}
+				description={t`Write the first one, or import older records.`}
 			>
 				<View className="max-w-full gap-2">
 					<Button
-						label="Write an entry"
+						label={t`Write an entry`}
 						onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
 					/>
 					<Button
 						variant="secondary"
-						label="Import a spreadsheet"
+						label={t`Import a spreadsheet`}
 						onPress={() => router.push(`/import?topicId=${topic.id}`)}
 					/>
 				</View>

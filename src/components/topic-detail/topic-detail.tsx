@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -23,6 +24,7 @@ interface TopicDetailProps {
 }
 
 export function TopicDetail({ topic }: TopicDetailProps): ReactNode {
+	const { t } = useLingui();
 	const headerLayout = useHeaderLayout(INITIAL_TABS_HEIGHT);
 	const viewControls = useTopicView(topic.id);
 	const { tab = 'overview' } = viewControls.view;
@@ -52,7 +54,15 @@ export function TopicDetail({ topic }: TopicDetailProps): ReactNode {
 			<View className="flex-1 overflow-hidden">
 				<TopicHeader
 					title={topic.name}
-					subtitle={isActiveTopic(topic) ? undefined : 'Archived'}
+					subtitle={
+						isActiveTopic(topic)
+							? undefined
+							: t({
+									message: 'Archived',
+									comment:
+										'State of one topic, and title of the list of such topics',
+								})
+					}
 					layout={headerLayout}
 					tab={tab}
 					onSelectTab={(nextTab) => viewControls.updateView({ tab: nextTab })}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,12 +7,6 @@ import { CollapsingHeader } from '@/components/library/collapsing-header';
 import type { HeaderLayout } from '@/components/library/use-header-layout';
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
 import type { TopicTab } from '@/domain/topic-view';
-
-const TAB_SEGMENTS: readonly Segment<TopicTab>[] = [
-	{ value: 'overview', label: 'Overview' },
-	{ value: 'entries', label: 'Entries' },
-	{ value: 'helpers', label: 'Helpers' },
-];
 
 /** The height of the tabs with their margins, used until the first layout. */
 export const INITIAL_TABS_HEIGHT = 60;
@@ -32,7 +27,13 @@ export function TopicHeader({
 	tab,
 	onSelectTab,
 }: TopicHeaderProps): ReactNode {
+	const { t } = useLingui();
 	const { setTitleHeight, setControlsHeight } = layout;
+	const tabSegments: readonly Segment<TopicTab>[] = [
+		{ value: 'overview', label: t`Overview` },
+		{ value: 'entries', label: t`Entries` },
+		{ value: 'helpers', label: t`Helpers` },
+	];
 	return (
 		<CollapsingHeader layout={layout}>
 			<View
@@ -46,8 +47,8 @@ export function TopicHeader({
 				onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
 			>
 				<SegmentedControl
-					accessibilityLabel="Section"
-					segments={TAB_SEGMENTS}
+					accessibilityLabel={t`Section`}
+					segments={tabSegments}
 					selectedValue={tab}
 					onSelect={onSelectTab}
 				/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
@@ -23,6 +24,7 @@ interface TopicTopBarProps {
 
 /** Names the topic once the page title has scrolled away. */
 export function TopicTopBar({ topic, headerLayout }: TopicTopBarProps): ReactNode {
+	const { t } = useLingui();
 	const { scrollOffset, collapseDistance } = headerLayout;
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const [isTitleHidden, setIsTitleHidden] = useState(false);
@@ -38,13 +40,13 @@ export function TopicTopBar({ topic, headerLayout }: TopicTopBarProps): ReactNod
 			<Button
 				isCompact
 				icon={Plus}
-				label="New entry"
+				label={t`New entry`}
 				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
 			/>
 			<IconButton
 				icon={EllipsisVertical}
-				accessibilityLabel="Topic actions"
+				accessibilityLabel={t`Topic actions`}
 				onPress={() => setIsMenuOpen(true)}
 			/>
 		</>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
@@ -15,6 +16,8 @@ interface ArchivedTopicRowProps {
 }
 
 export function ArchivedTopicRow({ topic, onOpenMenu }: ArchivedTopicRowProps): ReactNode {
+	const { t } = useLingui();
+	const topicName = topic.name;
 	return (
 		<ListRow
 			icon={TOPIC_GLYPHS[topic.icon]}
@@ -23,7 +26,7 @@ export function ArchivedTopicRow({ topic, onOpenMenu }: ArchivedTopicRowProps): 
 			trailing={
 				<IconButton
 					icon={EllipsisVertical}
-					accessibilityLabel={`Actions for ${topic.name}`}
+					accessibilityLabel={t`Actions for ${topicName}`}
 					onPress={onOpenMenu}
 				/>
 			}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -30,6 +31,7 @@ interface TopicCardProps {
 }
 
 export function TopicCard({ topic, width, layout, onLongPress }: TopicCardProps): ReactNode {
+	const { t } = useLingui();
 	const source = useSeriesSource(topic);
 	const status = useTopicStatusText(source);
 	const entryCountText = useEntryCountText(topic.id);
@@ -46,7 +48,7 @@ export function TopicCard({ topic, width, layout, onLongPress }: TopicCardProps)
 	return (
 		<Card style={{ width }}>
 			<Touchable
-				accessibilityActions={[{ name: 'longpress', label: 'Show actions' }]}
+				accessibilityActions={[{ name: 'longpress', label: t`Show actions` }]}
 				onAccessibilityAction={() => onLongPress()}
 				onPress={() => router.push(`/topic/${topic.id}`)}
 				onLongPress={() => onLongPress()}

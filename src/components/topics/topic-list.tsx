@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
@@ -25,6 +26,7 @@ const LIST_PADDING = 16;
 const CARD_GAP = 12;
 
 function TopicListFooter(): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const archivedCount = useArchivedTopics().length;
 	return (
@@ -32,15 +34,15 @@ function TopicListFooter(): ReactNode {
 			{archivedCount > 0 && (
 				<ListRow
 					icon={Archive}
-					title="Archived"
+					title={t`Archived`}
 					valueText={formatter.formatNumber(archivedCount)}
 					onPress={() => router.push('/topic/archived')}
 				/>
 			)}
 			<ListRow
 				icon={FileSpreadsheet}
-				title="Import a spreadsheet"
-				description="Bring in older records"
+				title={t`Import a spreadsheet`}
+				description={t`Bring in older records`}
 				onPress={() => router.push('/import')}
 			/>
 		</ListGroup>

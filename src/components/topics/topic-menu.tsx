@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -20,32 +21,33 @@ interface TopicMenuProps extends SheetControlProps {
 }
 
 export function TopicMenu({ topic, onConfirmDeletion, ...sheetProps }: TopicMenuProps): ReactNode {
+	const { t } = useLingui();
 	const requestDeletion = useTopicDeletion();
 	const repairItems = useRepairMenuItems(topic);
 	const items: MenuItem[] = [
 		{
-			title: 'New entry',
+			title: t`New entry`,
 			icon: Plus,
 			onPress: () => router.push(`/entry/new?topicId=${topic.id}`),
 		},
 		{
-			title: 'Edit topic',
+			title: t`Edit topic`,
 			icon: Pencil,
 			onPress: () => router.push(`/topic/${topic.id}/edit`),
 		},
 		{
-			title: 'Keep together with…',
+			title: t`Keep together with…`,
 			icon: UsersRound,
 			onPress: () => router.push(getPartnersHref(topic.id)),
 		},
 		{
-			title: 'Import entries',
+			title: t`Import entries`,
 			icon: FileSpreadsheet,
 			onPress: () => router.push(`/import?topicId=${topic.id}`),
 		},
 		...repairItems,
 		{
-			title: 'Delete topic',
+			title: t`Delete topic`,
 			icon: Trash,
 			isDestructive: true,
 			onPress: () => requestDeletion(topic, onConfirmDeletion),

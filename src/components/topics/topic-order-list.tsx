@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -24,6 +25,7 @@ interface TopicOrderListProps {
 
 /** Reorders topics by dragging, or through a menu that a screen reader can use. Each move is saved. */
 export function TopicOrderList({ topics }: TopicOrderListProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const reportFailure = useReportFailure();
 	const rowHeight = ROW_LINE_HEIGHT * useWindowDimensions().fontScale + ROW_SPACING;
@@ -36,17 +38,17 @@ export function TopicOrderList({ topics }: TopicOrderListProps): ReactNode {
 		services.adapters.haptics.playEffect('selection');
 		reorderTopics(services, topicIds).catch((error: unknown) => {
 			shownIds.set(savedIds);
-			return reportFailure('Couldn’t save the order', error);
+			return reportFailure(t`Couldn’t save the order`, error);
 		});
 	}
 
 	function listMoves({ id }: Topic): MenuItem[] {
 		const index = savedIds.indexOf(id);
 		return [
-			{ title: 'Move to the top', icon: ArrowUpToLine, toIndex: 0 },
-			{ title: 'Move up', icon: ArrowUp, toIndex: index - 1 },
-			{ title: 'Move down', icon: ArrowDown, toIndex: index + 1 },
-			{ title: 'Move to the bottom', icon: ArrowDownToLine, toIndex: topics.length - 1 },
+			{ title: t`Move to the top`, icon: ArrowUpToLine, toIndex: 0 },
+			{ title: t`Move up`, icon: ArrowUp, toIndex: index - 1 },
+			{ title: t`Move down`, icon: ArrowDown, toIndex: index + 1 },
+			{ title: t`Move to the bottom`, icon: ArrowDownToLine, toIndex: topics.length - 1 },
 		]
 			.filter(({ toIndex }) => toIndex !== index && topics[toIndex] !== undefined)
 			.map(({ toIndex, ...item }) => ({

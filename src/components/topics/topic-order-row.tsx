@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -44,7 +45,8 @@ export function TopicOrderRow({
 	onPress,
 	onDrop,
 }: TopicOrderRowProps): ReactNode {
-	const { id } = topic;
+	const { t } = useLingui();
+	const { id, name: topicName } = topic;
 	const startTop = useSharedValue(0);
 	const draggedTop = useSharedValue<number | undefined>(undefined);
 	const dragGesture = Gesture.Pan()
@@ -76,7 +78,7 @@ export function TopicOrderRow({
 		<Animated.View style={[{ position: 'absolute', left: 0, right: 0, height }, animatedStyle]}>
 			<Card className="mb-2 flex-1 flex-row rounded-2xl">
 				<Touchable
-					aria-label={`Move ${topic.name}`}
+					aria-label={t`Move ${topicName}`}
 					onPress={() => onPress()}
 					className="flex-1 flex-row items-center gap-3 pl-4"
 				>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,28 +17,29 @@ interface TopicsHeaderProps {
 }
 
 export function TopicsHeader({ canReorder }: TopicsHeaderProps): ReactNode {
+	const { t } = useLingui();
 	const { width, fontScale } = useWindowDimensions();
 	const openNewTopic = (): void => router.push('/topic/new');
 	const buttons = (
 		<View className="flex-row items-center gap-1">
 			{width / fontScale >= MIN_LABELLED_BUTTON_WIDTH ? (
-				<Button isCompact icon={Plus} label="New topic" onPress={openNewTopic} />
+				<Button isCompact icon={Plus} label={t`New topic`} onPress={openNewTopic} />
 			) : (
 				<IconButton
 					variant="primary"
 					icon={Plus}
-					accessibilityLabel="New topic"
+					accessibilityLabel={t`New topic`}
 					onPress={openNewTopic}
 				/>
 			)}
 			{canReorder && (
 				<IconButton
 					icon={ArrowUpDown}
-					accessibilityLabel="Reorder topics"
+					accessibilityLabel={t`Reorder topics`}
 					onPress={() => router.push('/topic/order')}
 				/>
 			)}
 		</View>
 	);
-	return <PageTitle title="Topics" trailing={buttons} />;
+	return <PageTitle title={t`Topics`} trailing={buttons} />;
 }

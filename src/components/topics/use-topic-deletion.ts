@@ -1,3 +1,6 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import { formatList } from '@/components/ui/common-text';
 import type { Formatter } from '@/domain/format/formatter';
 import { listTopicLinks } from '@/domain/shared-topic/partner-link';
@@ -12,9 +15,16 @@ import { getTopicEntryList } from '@/stores/selectors';
 
 function describeDeletion(formatter: Formatter, entryCount: number): string {
 	if (entryCount === 0)
-		return 'It has no entries. Its helpers and reminders are deleted with it.';
-	const countText = formatter.formatCount(entryCount, 'entry', 'entries');
-	return `This erases its ${countText} from this phone, with its photos, helpers and reminders. It can’t be undone. Copies you already shared remain.`;
+		return formatter.translate(
+			msg`It has no entries. Its helpers and reminders are deleted with it.`,
+		);
+	const count = formatter.formatNumber(entryCount);
+	return formatter.translate(
+		msg`${plural(entryCount, {
+			one: `This erases its ${count} entry from this phone, with its photos, helpers and reminders. It can’t be undone. Copies you already shared remain.`,
+			other: `This erases its ${count} entries from this phone, with its photos, helpers and reminders. It can’t be undone. Copies you already shared remain.`,
+		})}`,
+	);
 }
 
 /**
@@ -22,6 +32,7 @@ function describeDeletion(formatter: Formatter, entryCount: number): string {
  * deletion, so that the topic's screens close while they still have their content.
  */
 export function useTopicDeletion(): (topic: Topic, onConfirm?: () => void) => void {
+	const { t } = useLingui();
 	const services = useServices();
 	const formatter = useFormatter();
 	const confirmOwner = useConfirmOwner();
@@ -33,21 +44,23 @@ export function useTopicDeletion(): (topic: Topic, onConfirm?: () => void) => vo
 		const partnerNames = listTopicLinks(state, topic.id).map(({ name }) => name);
 		const sentences = [describeDeletion(formatter, entryCount)];
 		if (partnerNames.length > 0) {
+			const names = formatList(formatter, partnerNames);
 			sentences.push(
-				`You stop keeping it with ${formatList(formatter, partnerNames)}, and their entries are erased from this phone too.`,
+				t`You stop keeping it with ${names}, and their entries are erased from this phone too.`,
 			);
 		}
+		const topicName = topic.name;
 		const isConfirmed = await confirmOwner({
-			title: `Delete ${topic.name}?`,
+			title: t`Delete ${topicName}?`,
 			description: sentences.join(' '),
-			confirmLabel: 'Delete',
+			confirmLabel: t`Delete`,
 			isDestructive: true,
 		});
 		if (!isConfirmed) return;
 		onConfirm?.();
 		await deleteTopic(services, topic.id);
-		showBanner({ title: 'Topic deleted' });
+		showBanner({ title: t`Topic deleted` });
 	}
 
-	return useAsyncAction(requestDeletion, 'Couldn’t delete the topic').run;
+	return useAsyncAction(requestDeletion, t`Couldn’t delete the topic`).run;
 }

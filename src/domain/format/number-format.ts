@@ -1,8 +1,6 @@
 export interface NumberFormatter {
 	/** Shows every digit of a stored value, with the locale's separators. */
 	readonly formatNumber: (value: number) => string;
-	/** Returns, for example, "1 entry" or "1,204 entries". */
-	readonly formatCount: (count: number, singular: string, plural: string) => string;
 }
 
 export function createNumberFormatter(locale: string): NumberFormatter {
@@ -11,7 +9,5 @@ export function createNumberFormatter(locale: string): NumberFormatter {
 	const formatNumber = (value: number): string => numberFormat.format(value + 0);
 	return {
 		formatNumber,
-		formatCount: (count, singular, plural) =>
-			`${formatNumber(count)} ${count === 1 ? singular : plural}`,
 	};
 }

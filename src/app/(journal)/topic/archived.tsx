@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 
@@ -14,6 +15,7 @@ import { useSheetItem } from '@/hooks/use-sheet-item';
 import { useArchivedTopics } from '@/hooks/use-topics';
 
 export default function ArchivedTopicsScreen(): ReactNode {
+	const { t } = useLingui();
 	const topics = useArchivedTopics();
 	const { item: menuTopic, openSheet, sheetProps } = useSheetItem<Topic>();
 	return (
@@ -21,8 +23,11 @@ export default function ArchivedTopicsScreen(): ReactNode {
 			<TopBar />
 			<ScrollBody>
 				<PageTitle
-					title="Archived"
-					subtitle="These topics keep their entries, and send no reminders."
+					title={t({
+						message: 'Archived',
+						comment: 'State of one topic, and title of the list of such topics',
+					})}
+					subtitle={t`These topics keep their entries, and send no reminders.`}
 				/>
 				{topics.length > 0 ? (
 					<ListGroup>
@@ -37,8 +42,8 @@ export default function ArchivedTopicsScreen(): ReactNode {
 				) : (
 					<StateMessage
 						icon={Archive}
-						title="Nothing is archived"
-						description="To put a topic away, hold its card in Topics."
+						title={t`Nothing is archived`}
+						description={t`To put a topic away, hold its card in Topics.`}
 					/>
 				)}
 			</ScrollBody>

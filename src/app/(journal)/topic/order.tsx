@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
 
@@ -10,22 +11,26 @@ import { StateMessage } from '@/components/ui/state-message';
 import { useActiveTopics } from '@/hooks/use-topics';
 
 export default function TopicOrderScreen(): ReactNode {
+	const { t } = useLingui();
 	const topics = useActiveTopics();
 	return (
 		<Screen>
 			<TopBar />
 			<ScrollBody>
 				<PageTitle
-					title="Reorder"
-					subtitle="Drag a topic by its handle, or tap it. Your Feed follows this order."
+					title={t({
+						message: 'Reorder',
+						comment: 'Title of the screen that orders topics',
+					})}
+					subtitle={t`Drag a topic by its handle, or tap it. Your Feed follows this order.`}
 				/>
 				{topics.length > 1 ? (
 					<TopicOrderList topics={topics} />
 				) : (
 					<StateMessage
 						icon={ArrowUpDown}
-						title="Nothing to reorder"
-						description="Come back once you have two topics or more."
+						title={t`Nothing to reorder`}
+						description={t`Come back once you have two topics or more.`}
 					/>
 				)}
 			</ScrollBody>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { TOPIC_GLYPHS } from '@/components/topic/topic-glyphs';
@@ -7,6 +8,7 @@ import { PillGroup } from '@/components/ui/pill-picker';
 import { toggleItem } from '@/domain/toggle-item';
 import type { Topic } from '@/domain/topic';
 import type { QueryControls } from '@/hooks/library/use-library';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useTopics } from '@/hooks/use-topics';
 
 import { listOptions, ORIGIN_LABELS } from './filter-text';
@@ -30,9 +32,10 @@ function TopicPill({ topic, query: { topicIds }, updateQuery }: TopicPillProps):
 }
 
 export function TopicFilter(controls: QueryControls): ReactNode {
+	const { t } = useLingui();
 	const topics = useTopics();
 	return (
-		<PillGroup title="Your topics">
+		<PillGroup title={t`Your topics`}>
 			{topics.map((topic) => (
 				<TopicPill key={topic.id} topic={topic} {...controls} />
 			))}
@@ -41,9 +44,11 @@ export function TopicFilter(controls: QueryControls): ReactNode {
 }
 
 export function SourceFilter({ query: { origins }, updateQuery }: QueryControls): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	return (
-		<PillGroup title="Source">
-			{listOptions(ORIGIN_LABELS).map(({ value, label }) => (
+		<PillGroup title={t`Source`}>
+			{listOptions(formatter, ORIGIN_LABELS).map(({ value, label }) => (
 				<Pill
 					key={value}
 					role="checkbox"

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -26,6 +27,7 @@ interface ComparisonFieldsProps {
 }
 
 function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNode {
+	const { t } = useLingui();
 	const { clock, haptics } = useAdapters();
 	const formatter = useFormatter();
 	const { locale } = formatter;
@@ -54,10 +56,10 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 	return (
 		<>
 			<PillPicker
-				title="Condition"
+				title={t`Condition`}
 				options={operators.map((value) => ({
 					value,
-					label: getOperatorLabel(column, value),
+					label: t(getOperatorLabel(column, value)),
 				}))}
 				selectedValue={operator}
 				onSelect={setOperator}
@@ -75,7 +77,7 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 				/>
 			)}
 			<SheetFooter>
-				<Button label="Add filter" onPress={handleSubmit} />
+				<Button label={t`Add filter`} onPress={handleSubmit} />
 			</SheetFooter>
 		</>
 	);
@@ -88,6 +90,7 @@ interface ConditionFormProps {
 }
 
 export function ConditionForm({ topicIds, onSubmit }: ConditionFormProps): ReactNode {
+	const { t } = useLingui();
 	const topics = useTopics().filter(({ id }) => isTopicIncluded(topicIds, id));
 	const [topicId, setTopicId] = useState<string>();
 	const [fieldId, setFieldId] = useState<string>();
@@ -100,7 +103,7 @@ export function ConditionForm({ topicIds, onSubmit }: ConditionFormProps): React
 		<>
 			{topics.length > 1 && (
 				<PillPicker
-					title="Topic"
+					title={t`Topic`}
 					options={listNamedOptions(topics)}
 					selectedValue={topic.id}
 					onSelect={setTopicId}
@@ -109,7 +112,7 @@ export function ConditionForm({ topicIds, onSubmit }: ConditionFormProps): React
 			{column && (
 				<>
 					<PillPicker
-						title="Field"
+						title={t`Field`}
 						options={listNamedOptions(columns)}
 						selectedValue={column.id}
 						onSelect={setFieldId}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,10 +7,13 @@ import { PillPicker } from '@/components/ui/pill-picker';
 import { createCustomRange, type DateRange, getDateInterval } from '@/domain/query/date-range';
 import type { QueryControls } from '@/hooks/library/use-library';
 import { useAdapters } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { DATE_LABELS, listOptions } from './filter-text';
 
 export function DateFilter({ query: { dateRange }, updateQuery }: QueryControls): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { clock } = useAdapters();
 
 	function selectKind(kind: DateRange['kind'] | 'any'): void {
@@ -24,8 +28,8 @@ export function DateFilter({ query: { dateRange }, updateQuery }: QueryControls)
 	return (
 		<View>
 			<PillPicker
-				title="Date"
-				options={listOptions(DATE_LABELS)}
+				title={t`Date`}
+				options={listOptions(formatter, DATE_LABELS)}
 				selectedValue={dateRange?.kind ?? 'any'}
 				onSelect={selectKind}
 			/>

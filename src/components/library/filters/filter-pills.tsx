@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { Pill, PillRow } from '@/components/ui/pill';
@@ -21,11 +22,12 @@ import { RemovablePill } from './removable-pill';
 
 /** Renders nothing for the default order. */
 function SortPill({ query: { sortOrder }, updateQuery }: QueryControls): ReactNode {
+	const { t } = useLingui();
 	const topics = useJournal((state) => state.topics);
 	const column = sortOrder.field && findColumn(topics, sortOrder.field);
 	if (!column && !isOldestFirst(sortOrder)) return null;
 
-	const directionLabel = DIRECTION_LABELS[column?.type ?? 'date'][sortOrder.direction];
+	const directionLabel = t(DIRECTION_LABELS[column?.type ?? 'date'][sortOrder.direction]);
 	return (
 		<RemovablePill
 			label={column ? `${column.name}: ${directionLabel}` : directionLabel}
@@ -40,6 +42,7 @@ interface FilterPillsProps extends QueryControls {
 
 /** A removable pill for each active filter, then shortcuts to the common unused ones. */
 export function FilterPills({ query, updateQuery, onOpenSheet }: FilterPillsProps): ReactNode {
+	const { t } = useLingui();
 	const { topicIds, origins, dateRange, timeRange } = query;
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
@@ -70,16 +73,18 @@ export function FilterPills({ query, updateQuery, onOpenSheet }: FilterPillsProp
 			{origins.map((origin) => (
 				<RemovablePill
 					key={origin}
-					label={ORIGIN_LABELS[origin]}
+					label={t(ORIGIN_LABELS[origin])}
 					onRemove={() => updateQuery({ origins: toggleItem(origins, origin) })}
 				/>
 			))}
 			<SortPill query={query} updateQuery={updateQuery} />
 			{hasTopics && topicIds.length === 0 && (
-				<Pill label="All topics" onPress={() => onOpenSheet('topics')} />
+				<Pill label={t`All topics`} onPress={() => onOpenSheet('topics')} />
 			)}
-			{!dateRange && <Pill label={DATE_LABELS.any} onPress={() => onOpenSheet('date')} />}
-			{hasTopics && <Pill label="Filter by value" onPress={() => onOpenSheet('condition')} />}
+			{!dateRange && <Pill label={t(DATE_LABELS.any)} onPress={() => onOpenSheet('date')} />}
+			{hasTopics && (
+				<Pill label={t`Filter by value`} onPress={() => onOpenSheet('condition')} />
+			)}
 		</PillRow>
 	);
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { formatISO } from 'date-fns/formatISO';
 import type { ReactNode, Ref } from 'react';
 import type { TextInput } from 'react-native';
@@ -6,8 +7,6 @@ import { ValueField } from '@/components/entry/value-field';
 import { DateRow } from '@/components/ui/date-time-control';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { Column } from '@/domain/columns';
-
-import { listOptions } from './filter-text';
 
 export function getInitialOperandText({ type }: Column, currentTime: number): string {
 	switch (type) {
@@ -40,14 +39,18 @@ export function OperandInput({
 	onChange,
 	onSubmit,
 }: OperandInputProps): ReactNode {
+	const { t } = useLingui();
 	switch (column.type) {
 		case 'date':
-			return <DateRow title="Date" date={text} onChange={onChange} />;
+			return <DateRow title={t`Date`} date={text} onChange={onChange} />;
 		case 'bool':
 			return (
 				<SegmentedControl
-					accessibilityLabel="Value"
-					segments={listOptions<string>({ yes: 'Yes', no: 'No' })}
+					accessibilityLabel={t`Value`}
+					segments={[
+						{ value: 'yes', label: t`Yes` },
+						{ value: 'no', label: t`No` },
+					]}
 					selectedValue={text}
 					onSelect={onChange}
 				/>
@@ -58,7 +61,7 @@ export function OperandInput({
 			return (
 				<ValueField
 					ref={ref}
-					label="Value"
+					label={t`Value`}
 					field={column}
 					value={text}
 					onChangeText={onChange}

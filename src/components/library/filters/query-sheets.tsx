@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
@@ -34,9 +36,10 @@ interface QuerySheetsProps {
 
 /** The sheets that edit the query. Each choice applies at once. */
 export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsProps): ReactNode {
+	const { t } = useLingui();
 	const { query, updateQuery, result, status } = library;
 	const controls = { query, updateQuery };
-	const { formatCount } = useFormatter();
+	const { formatNumber } = useFormatter();
 	const hasTopics = useJournal((state) => state.topics.size > 0);
 
 	function closeSheet(): void {
@@ -52,22 +55,27 @@ export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsPr
 		closeSheet();
 	}
 
-	const countText =
+	const entryCount = result?.entryCount ?? 0;
+	const count = formatNumber(entryCount);
+	const showLabel =
 		result && status !== 'failed'
-			? formatCount(result.entryCount, 'entry', 'entries')
-			: 'entries';
-	const showButton = <Button label={`Show ${countText}`} className="grow" onPress={closeSheet} />;
+			? t`${plural(entryCount, {
+					one: `Show ${count} entry`,
+					other: `Show ${count} entries`,
+				})}`
+			: t`Show entries`;
+	const showButton = <Button label={showLabel} className="grow" onPress={closeSheet} />;
 	return (
 		<>
-			<Sheet title="Filters" {...getSheetProps('filters')}>
+			<Sheet title={t`Filters`} {...getSheetProps('filters')}>
 				{hasTopics && (
 					<>
 						<TopicFilter {...controls} />
-						<PillGroup title="Values">
+						<PillGroup title={t`Values`}>
 							<ConditionPills {...controls} />
 							<Pill
 								icon={Plus}
-								label="Add a condition"
+								label={t`Add a condition`}
 								onPress={() => onChangeSheet('condition')}
 							/>
 						</PillGroup>
@@ -79,7 +87,7 @@ export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsPr
 				<SheetFooter className="flex-row flex-wrap">
 					<Button
 						variant="secondary"
-						label="Clear"
+						label={t({ message: 'Clear', context: 'Remove every filter' })}
 						className="grow"
 						isDisabled={!hasFilters(query)}
 						onPress={() => updateQuery(NO_FILTERS)}
@@ -87,21 +95,24 @@ export function QuerySheets({ library, sheetName, onChangeSheet }: QuerySheetsPr
 					{showButton}
 				</SheetFooter>
 			</Sheet>
-			<Sheet title="Topics" {...getSheetProps('topics')}>
+			<Sheet title={t`Topics`} {...getSheetProps('topics')}>
 				<TopicFilter {...controls} />
 				<SheetFooter>{showButton}</SheetFooter>
 			</Sheet>
-			<Sheet title="When" {...getSheetProps('date')}>
+			<Sheet
+				title={t({ message: 'When', comment: 'Title of the date and time filters' })}
+				{...getSheetProps('date')}
+			>
 				<DateFilter {...controls} />
 				<TimeFilter {...controls} />
 				<SheetFooter>{showButton}</SheetFooter>
 			</Sheet>
-			<Sheet title="Filter by value" {...getSheetProps('condition')}>
+			<Sheet title={t`Filter by value`} {...getSheetProps('condition')}>
 				<ConditionForm topicIds={query.topicIds} onSubmit={submitCondition} />
 			</Sheet>
 			<Sheet
-				title="Sort"
-				description="Entries without the value come last. The timeline always goes by date."
+				title={t`Sort`}
+				description={t`Entries without the value come last. The timeline always goes by date.`}
 				{...getSheetProps('sort')}
 			>
 				<SortForm {...controls} />

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
@@ -9,12 +10,16 @@ interface RemovablePillProps {
 }
 
 export function RemovablePill({ label, onRemove }: RemovablePillProps): ReactNode {
+	const { t } = useLingui();
 	return (
 		<Pill
 			isSelected
 			role="button"
 			label={label}
-			accessibilityLabel={`Remove ${label}`}
+			accessibilityLabel={t({
+				message: `Remove ${label}`,
+				comment: 'Removes the filter with this label',
+			})}
 			trailingIcon={X}
 			onPress={onRemove}
 		/>

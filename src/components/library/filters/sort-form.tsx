@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { PillPicker } from '@/components/ui/pill-picker';
@@ -10,6 +11,7 @@ import {
 	isTopicIncluded,
 } from '@/domain/query/library-query';
 import type { QueryControls } from '@/hooks/library/use-library';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 import { useTopics } from '@/hooks/use-topics';
 import type { FieldType } from '@tare/protocol/field';
@@ -17,6 +19,8 @@ import type { FieldType } from '@tare/protocol/field';
 import { DIRECTION_LABELS, listOptions } from './filter-text';
 
 export function SortForm({ query, updateQuery }: QueryControls): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { topicIds, sortOrder } = query;
 	const topicById = useJournal((state) => state.topics);
 	const topics = useTopics().filter(({ id }) => isTopicIncluded(topicIds, id));
@@ -35,14 +39,14 @@ export function SortForm({ query, updateQuery }: QueryControls): ReactNode {
 	return (
 		<>
 			<SegmentedControl
-				accessibilityLabel="Order"
-				segments={listOptions(DIRECTION_LABELS[getSortType(sortOrder.field)])}
+				accessibilityLabel={t({ message: 'Order', context: 'Sort order' })}
+				segments={listOptions(formatter, DIRECTION_LABELS[getSortType(sortOrder.field)])}
 				selectedValue={sortOrder.direction}
 				onSelect={(direction) => updateQuery({ sortOrder: { ...sortOrder, direction } })}
 			/>
 			<PillPicker
-				title="All entries"
-				options={[{ value: 'date', label: 'Date' }]}
+				title={t`All entries`}
+				options={[{ value: 'date', label: t`Date` }]}
 				selectedValue={sortOrder.field ? '' : 'date'}
 				onSelect={() => selectField(undefined)}
 			/>

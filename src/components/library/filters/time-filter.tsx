@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,6 +13,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { describeClockTimes, getClockTime, listOptions, TIME_LABELS } from './filter-text';
 
 export function TimeFilter({ query: { timeRange }, updateQuery }: QueryControls): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 
 	function setCustomRange(changes?: Partial<TimeRange>): void {
@@ -28,8 +30,8 @@ export function TimeFilter({ query: { timeRange }, updateQuery }: QueryControls)
 	return (
 		<View>
 			<PillPicker
-				title="Time of day"
-				options={listOptions(TIME_LABELS)}
+				title={t`Time of day`}
+				options={listOptions(formatter, TIME_LABELS)}
 				selectedValue={timeRange?.kind ?? 'any'}
 				onSelect={selectKind}
 			/>
@@ -42,13 +44,13 @@ export function TimeFilter({ query: { timeRange }, updateQuery }: QueryControls)
 				<SeparatedList>
 					<DateTimeRow
 						mode="time"
-						title="From"
+						title={t({ message: 'From', context: 'Start of a range of times' })}
 						timestamp={getClockTime(timeRange.startMinute)}
 						onChange={(date) => setCustomRange({ startMinute: getMinuteOfDay(date) })}
 					/>
 					<DateTimeRow
 						mode="time"
-						title="Until"
+						title={t({ message: 'Until', context: 'End of a range of times' })}
 						timestamp={getClockTime(timeRange.endMinute)}
 						onChange={(date) => setCustomRange({ endMinute: getMinuteOfDay(date) })}
 					/>

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -23,8 +25,9 @@ import type { BulkFormProps } from './own-entries-gate';
 
 /** Asks for the target topic, then previews the move. */
 export function MoveForm({ entries, onDone }: BulkFormProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
-	const { locale, formatCount } = useFormatter();
+	const { locale, formatNumber } = useFormatter();
 	const reportSuccess = useRepairFeedback();
 	const topics = useJournal((state) => state.topics);
 	const targetTopics = useActiveTopics().filter(({ id }) =>
@@ -32,23 +35,30 @@ export function MoveForm({ entries, onDone }: BulkFormProps): ReactNode {
 	);
 	const [request, setRequest] = useState<MoveRequest>();
 	const plan = useSlicedResult(request, planMove);
-	const countText = formatCount(plan?.movedEntries.length ?? 0, 'entry', 'entries');
+	const entryCount = plan?.movedEntries.length ?? 0;
+	const count = formatNumber(entryCount);
 
 	const moveAction = useAsyncAction(
 		async ({ movedEntries, request: { targetTopic } }: MovePlan) => {
 			const entryIds = movedEntries.map(({ id }) => id);
 			await moveEntries(services, entryIds, targetTopic.id, locale);
-			reportSuccess(`${countText} moved to ${targetTopic.name}`);
+			const topicName = targetTopic.name;
+			reportSuccess(
+				t`${plural(entryCount, {
+					one: `${count} entry moved to ${topicName}`,
+					other: `${count} entries moved to ${topicName}`,
+				})}`,
+			);
 			onDone();
 		},
-		'Couldn’t move the entries',
+		t`Couldn’t move the entries`,
 	);
 
 	if (targetTopics.length === 0) {
 		return (
 			<>
-				<Text tone="muted">There is no other topic to move to.</Text>
-				<Button label="New topic" onPress={() => router.push('/topic/new')} />
+				<Text tone="muted">{t`There is no other topic to move to.`}</Text>
+				<Button label={t`New topic`} onPress={() => router.push('/topic/new')} />
 			</>
 		);
 	}
@@ -66,7 +76,7 @@ export function MoveForm({ entries, onDone }: BulkFormProps): ReactNode {
 			</SeparatedList>
 		);
 	}
-	if (plan?.request !== request) return <LoadingMessage label="Checking what fits…" />;
+	if (plan?.request !== request) return <LoadingMessage label={t`Checking what fits…`} />;
 
 	return (
 		<>
@@ -74,13 +84,16 @@ export function MoveForm({ entries, onDone }: BulkFormProps): ReactNode {
 			<SheetFooter className="flex-row flex-wrap">
 				<Button
 					variant="secondary"
-					label="Back"
+					label={t`Back`}
 					className="grow"
 					isDisabled={moveAction.isPending}
 					onPress={() => setRequest(undefined)}
 				/>
 				<Button
-					label={`Move ${countText}`}
+					label={t`${plural(entryCount, {
+						one: `Move ${count} entry`,
+						other: `Move ${count} entries`,
+					})}`}
 					className="grow"
 					isDisabled={plan.errors.length > 0}
 					isPending={moveAction.isPending}

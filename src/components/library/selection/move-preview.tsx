@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
@@ -16,24 +18,53 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 
 function describeFieldMove(formatter: Formatter, fieldMove: FieldMove): string {
-	const { sourceField, targetField, notedCount } = fieldMove;
-	const countText = formatter.formatCount(notedCount, 'entry', 'entries');
-	if (!targetField) return `No matching field. Kept in the note of ${countText}.`;
-	if (notedCount > 0) {
-		return `Outside the limits of ${targetField.name} in ${countText}, and kept in the note there.`;
+	const { translate } = formatter;
+	const { sourceField, targetField, notedCount: entryCount } = fieldMove;
+	const count = formatter.formatNumber(entryCount);
+	if (!targetField) {
+		return translate(
+			msg`${plural(entryCount, {
+				one: `No matching field. Kept in the note of ${count} entry.`,
+				other: `No matching field. Kept in the note of ${count} entries.`,
+			})}`,
+		);
 	}
-	return targetField.unit && targetField.unit !== sourceField.unit
-		? `Goes into ${targetField.name}, converted to ${targetField.unit}.`
-		: `Goes into ${targetField.name}.`;
+	const { name: fieldName, unit } = targetField;
+	if (entryCount > 0) {
+		return translate(
+			msg`${plural(entryCount, {
+				one: `Outside the limits of ${fieldName} in ${count} entry, and kept in the note there.`,
+				other: `Outside the limits of ${fieldName} in ${count} entries, and kept in the note there.`,
+			})}`,
+		);
+	}
+	return translate(
+		unit && unit !== sourceField.unit
+			? msg`Goes into ${fieldName}, converted to ${unit}.`
+			: msg`Goes into ${fieldName}.`,
+	);
 }
 
 function describeFirstError(formatter: Formatter, { errors, request }: MovePlan): string {
 	const field = errors[0]?.field;
 	const entryCount = errors.filter((error) => error.field === field).length;
-	const countText = formatter.formatCount(entryCount, 'entry', 'entries');
-	return field
-		? `${request.targetTopic.name} requires ${field.name}, which ${countText} would lack. Make that field optional first.`
-		: `The values that don’t fit would make the note of ${countText} too long. Shorten it first.`;
+	const count = formatter.formatNumber(entryCount);
+	if (!field) {
+		return formatter.translate(
+			msg`${plural(entryCount, {
+				one: `The values that don’t fit would make the note of ${count} entry too long. Shorten it first.`,
+				other: `The values that don’t fit would make the note of ${count} entries too long. Shorten it first.`,
+			})}`,
+		);
+	}
+	const topicName = request.targetTopic.name;
+	const fieldName = field.name;
+	return formatter.translate(
+		msg`${plural(entryCount, {
+			one: `${topicName} requires ${fieldName}, which ${count} entry would lack. Make that field optional first.`,
+			other: `${topicName} requires ${fieldName}, which ${count} entries would lack. Make that field optional first.`,
+		})}`,
+	);
 }
 
 interface MovePreviewProps {
@@ -43,6 +74,7 @@ interface MovePreviewProps {
 }
 
 export function MovePreview({ plan, entries }: MovePreviewProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { targetTopic } = plan.request;
 	const drafts = useJournal((state) => state.drafts);
@@ -50,6 +82,7 @@ export function MovePreview({ plan, entries }: MovePreviewProps): ReactNode {
 		formatter,
 		entries.filter(({ topicId }) => topicId !== targetTopic.id),
 	);
+	const topicName = targetTopic.name;
 	return (
 		<>
 			{plan.errors.length > 0 && (
@@ -59,7 +92,10 @@ export function MovePreview({ plan, entries }: MovePreviewProps): ReactNode {
 			)}
 			<SeparatedList>
 				<ListRow
-					title={`To ${targetTopic.name}`}
+					title={t({
+						message: `To ${topicName}`,
+						comment: 'The topic to which entries move',
+					})}
 					leading={<TopicIcon topic={targetTopic} />}
 				/>
 				{plan.fieldMoves.map((fieldMove, index) => (
@@ -73,10 +109,10 @@ export function MovePreview({ plan, entries }: MovePreviewProps): ReactNode {
 			</SeparatedList>
 			{plan.movedEntries.some(({ id }) => drafts.has(id)) && (
 				<Notice icon={CircleAlert}>
-					Your unsaved edits of these entries are discarded.
+					{t`Your unsaved edits of these entries are discarded.`}
 				</Notice>
 			)}
-			<Notice icon={Lock}>{sharingText ?? 'Nothing is sent to anyone.'}</Notice>
+			<Notice icon={Lock}>{sharingText ?? t`Nothing is sent to anyone.`}</Notice>
 		</>
 	);
 }

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ComponentType, ReactNode } from 'react';
 
@@ -23,14 +25,19 @@ export function OwnEntriesGate({
 	form: Form,
 	onDone,
 }: OwnEntriesGateProps): ReactNode {
-	const { formatCount } = useFormatter();
+	const { t } = useLingui();
+	const { formatNumber } = useFormatter();
 	const ownEntries = entries.filter(({ origin }) => origin === 'own');
 	const otherCount = entries.length - ownEntries.length;
+	const count = formatNumber(otherCount);
 	return (
 		<>
 			{otherCount > 0 && (
 				<Notice icon={Lock}>
-					{`Other people’s entries are read-only, so this leaves out ${formatCount(otherCount, 'entry', 'entries')}.`}
+					{t`${plural(otherCount, {
+						one: `Other people’s entries are read-only, so this leaves out ${count} entry.`,
+						other: `Other people’s entries are read-only, so this leaves out ${count} entries.`,
+					})}`}
 				</Notice>
 			)}
 			{ownEntries.length > 0 && <Form entries={ownEntries} onDone={onDone} />}

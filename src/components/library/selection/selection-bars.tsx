@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Download from 'lucide-react-native/icons/download';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -28,17 +30,21 @@ export function SelectionTopBar({
 	resultCount,
 	onClose,
 }: SelectionTopBarProps): ReactNode {
+	const { t } = useLingui();
 	const { formatNumber } = useFormatter();
 	const areAllSelected = resultCount > 0 && selection.entryCount === resultCount;
+	const totalCount = formatNumber(resultCount);
 	const selectAllButton = (
 		<Button
 			isCompact
 			variant="ghost"
-			label={areAllSelected ? 'Select none' : `Select all ${formatNumber(resultCount)}`}
+			label={areAllSelected ? t`Select none` : t`Select all ${totalCount}`}
 			maxFontSizeMultiplier={MAX_FONT_SCALE}
 			onPress={() => selection.setAllSelected(!areAllSelected)}
 		/>
 	);
+	const { entryCount } = selection;
+	const count = formatNumber(entryCount);
 	return (
 		<TopBar isEditor onBack={onClose} trailing={resultCount > 0 && selectAllButton}>
 			<Text
@@ -48,7 +54,10 @@ export function SelectionTopBar({
 				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				className="self-start"
 			>
-				{`${formatNumber(selection.entryCount)} selected`}
+				{t`${plural(entryCount, {
+					one: `${count} selected`,
+					other: `${count} selected`,
+				})}`}
 			</Text>
 		</TopBar>
 	);
@@ -65,15 +74,20 @@ interface SelectionActionBarProps {
 }
 
 export function SelectionActionBar(props: SelectionActionBarProps): ReactNode {
+	const { t } = useLingui();
 	const { isExporting, isDeleting, onSetValue, onMove, onExport, onDelete } = props;
 	const insets = useSafeAreaInsets();
 	const isDisabled = props.isDisabled || isExporting || isDeleting;
 	const actions = [
-		{ label: 'Set value', icon: Pencil, onPress: onSetValue },
-		{ label: 'Move', icon: FolderInput, onPress: onMove },
-		{ label: 'Export', icon: Download, onPress: onExport, isPending: isExporting },
+		{ label: t`Set value`, icon: Pencil, onPress: onSetValue },
 		{
-			label: 'Delete',
+			label: t({ message: 'Move', comment: 'Verb: move entries to another topic' }),
+			icon: FolderInput,
+			onPress: onMove,
+		},
+		{ label: t`Export`, icon: Download, onPress: onExport, isPending: isExporting },
+		{
+			label: t`Delete`,
 			icon: Trash,
 			onPress: onDelete,
 			isPending: isDeleting,
@@ -85,11 +99,11 @@ export function SelectionActionBar(props: SelectionActionBarProps): ReactNode {
 			className="flex-row border-t border-border bg-surface px-2"
 			style={{ paddingBottom: insets.bottom }}
 		>
-			{actions.map(({ label, icon, onPress, isPending, isDestructive }) => {
+			{actions.map(({ label, icon, onPress, isPending, isDestructive }, index) => {
 				const tone = isDestructive ? 'danger' : 'foreground';
 				return (
 					<Touchable
-						key={label}
+						key={index}
 						disabled={isDisabled}
 						onPress={onPress}
 						className={cn(

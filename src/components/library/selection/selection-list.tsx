@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
@@ -27,6 +28,7 @@ interface SelectionListProps {
 }
 
 export function SelectionList({ result, selection, firstEntry }: SelectionListProps): ReactNode {
+	const { t } = useLingui();
 	const { query } = result.request;
 	const queryKey = JSON.stringify(query);
 	const [start] = useState(() => ({ queryKey, index: getInitialIndex(result, firstEntry) }));
@@ -36,8 +38,8 @@ export function SelectionList({ result, selection, firstEntry }: SelectionListPr
 		return (
 			<StateMessage
 				icon={SearchX}
-				title="No entries match"
-				description="Remove a filter to see more."
+				title={t`No entries match`}
+				description={t`Remove a filter to see more.`}
 			/>
 		);
 	}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useEffect } from 'react';
@@ -13,6 +14,7 @@ import type { Entry } from '@/domain/entry';
 import type { QueryResult } from '@/domain/query/run-query';
 import { useEntrySelection } from '@/hooks/library/use-entry-selection';
 import { useCsvExport } from '@/hooks/use-csv-export';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useSheetItem } from '@/hooks/use-sheet-item';
 
 import { MoveForm } from './move-form';
@@ -37,6 +39,8 @@ export function SelectionScreen({
 	filterPills,
 	onClose,
 }: SelectionScreenProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const selection = useEntrySelection(result, firstEntry);
 	const valueSheet = useSheetItem<Entry[]>();
 	const moveSheet = useSheetItem<Entry[]>();
@@ -50,7 +54,7 @@ export function SelectionScreen({
 
 	return (
 		<>
-			<Overlay accessibilityLabel="Select entries" onClose={onClose}>
+			<Overlay accessibilityLabel={t`Select entries`} onClose={onClose}>
 				<Screen>
 					<SelectionTopBar
 						selection={selection}
@@ -60,7 +64,7 @@ export function SelectionScreen({
 					<View className="gap-1 px-4 pb-2">
 						{filterPills}
 						{searchText !== '' && (
-							<Notice icon={Search}>{`Matching “${searchText}”`}</Notice>
+							<Notice icon={Search}>{t`Matching “${searchText}”`}</Notice>
 						)}
 					</View>
 					<SelectionList result={result} selection={selection} firstEntry={firstEntry} />
@@ -75,15 +79,15 @@ export function SelectionScreen({
 					/>
 				</Screen>
 			</Overlay>
-			<Sheet title="Set value" {...valueSheet.sheetProps}>
+			<Sheet title={t`Set value`} {...valueSheet.sheetProps}>
 				<OwnEntriesGate entries={valueSheet.item} form={SetValueForm} onDone={onClose} />
 			</Sheet>
-			<Sheet title="Move" {...moveSheet.sheetProps}>
+			<Sheet title={t`Move`} {...moveSheet.sheetProps}>
 				<OwnEntriesGate entries={moveSheet.item} form={MoveForm} onDone={onClose} />
 			</Sheet>
 			<MenuSheet
-				title="Export"
-				items={createExportMenuItems((method) =>
+				title={t`Export`}
+				items={createExportMenuItems(formatter, (method) =>
 					csvExport.run(exportSheet.item ?? [], method),
 				)}
 				{...exportSheet.sheetProps}

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -32,6 +34,7 @@ interface ValueInputsProps extends BulkFormProps {
 }
 
 function ValueInputs({ entries, topicId, field, onDone }: ValueInputsProps): ReactNode {
+	const { t } = useLingui();
 	const services = useServices();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
@@ -39,7 +42,9 @@ function ValueInputs({ entries, topicId, field, onDone }: ValueInputsProps): Rea
 	const reportSuccess = useRepairFeedback();
 	const [text, setText] = useState(getInitialOperandText(field, currentTime));
 	const [rejectedText, setRejectedText] = useState<string>();
-	const countText = formatter.formatCount(entries.length, 'entry', 'entries');
+	const fieldName = field.name;
+	const entryCount = entries.length;
+	const count = formatter.formatNumber(entryCount);
 	const referenceTime = new Date(currentTime);
 	const typedValue = parseFieldInput(field, text, { locale: formatter.locale, referenceTime });
 	const error: ValueError | undefined =
@@ -49,20 +54,31 @@ function ValueInputs({ entries, topicId, field, onDone }: ValueInputsProps): Rea
 
 	function confirmClearing(): Promise<boolean> {
 		return showDialog({
-			title: `Clear ${field.name}?`,
-			description: `This removes its value from ${countText}, and can’t be undone.`,
-			confirmLabel: 'Clear',
+			title: t`Clear ${fieldName}?`,
+			description: t`${plural(entryCount, {
+				one: `This removes its value from ${count} entry, and can’t be undone.`,
+				other: `This removes its value from ${count} entries, and can’t be undone.`,
+			})}`,
+			confirmLabel: t({ message: 'Clear', context: 'Remove a field’s value' }),
 			isDestructive: true,
 		});
 	}
 
-	const saveAction = useAsyncAction(async (value: FieldValue | undefined) => {
-		if (value === undefined && !(await confirmClearing())) return;
-		const entryIds = entries.map(({ id }) => id);
-		await setEntriesValue(services, entryIds, { topicId, fieldId: field.id, value });
-		reportSuccess(`${countText} updated`);
-		onDone();
-	}, 'Couldn’t change the entries');
+	const saveAction = useAsyncAction(
+		async (value: FieldValue | undefined) => {
+			if (value === undefined && !(await confirmClearing())) return;
+			const entryIds = entries.map(({ id }) => id);
+			await setEntriesValue(services, entryIds, { topicId, fieldId: field.id, value });
+			reportSuccess(
+				t`${plural(entryCount, {
+					one: `${count} entry updated`,
+					other: `${count} entries updated`,
+				})}`,
+			);
+			onDone();
+		},
+		t`Couldn’t change the entries`,
+	);
 
 	function handleSubmit(): void {
 		if (error) setRejectedText(text);
@@ -106,14 +122,17 @@ function ValueInputs({ entries, topicId, field, onDone }: ValueInputsProps): Rea
 				{!field.required && (
 					<Button
 						variant="secondary"
-						label="Clear"
+						label={t({ message: 'Clear', context: 'Remove a field’s value' })}
 						className="grow"
 						isDisabled={saveAction.isPending}
 						onPress={() => saveAction.run(undefined)}
 					/>
 				)}
 				<Button
-					label={`Set in ${countText}`}
+					label={t`${plural(entryCount, {
+						one: `Set in ${count} entry`,
+						other: `Set in ${count} entries`,
+					})}`}
 					className="grow"
 					isPending={saveAction.isPending}
 					onPress={handleSubmit}
@@ -125,6 +144,7 @@ function ValueInputs({ entries, topicId, field, onDone }: ValueInputsProps): Rea
 
 /** Sets or clears one field, in the selected entries of one topic. */
 export function SetValueForm({ entries, onDone }: BulkFormProps): ReactNode {
+	const { t } = useLingui();
 	const topicIds = new Set(entries.map((entry) => entry.topicId));
 	const topics = useTopics().filter(
 		(candidate) => topicIds.has(candidate.id) && getVisibleFields(candidate).length > 0,
@@ -135,20 +155,21 @@ export function SetValueForm({ entries, onDone }: BulkFormProps): ReactNode {
 	const fields = topic ? getVisibleFields(topic) : [];
 	const field =
 		fields.find(({ id }) => id === (fieldId ?? topic?.headlineFieldIds[0])) ?? fields[0];
-	if (!topic || !field) return <Text tone="muted">These entries have no fields to set.</Text>;
+	if (!topic || !field)
+		return <Text tone="muted">{t`These entries have no fields to set.`}</Text>;
 
 	return (
 		<>
 			{topicIds.size > 1 && (
 				<PillPicker
-					title="In the entries of"
+					title={t`In the entries of`}
 					options={listNamedOptions(topics)}
 					selectedValue={topic.id}
 					onSelect={setTopicId}
 				/>
 			)}
 			<PillPicker
-				title="Field"
+				title={t`Field`}
 				options={listNamedOptions(fields)}
 				selectedValue={field.id}
 				onSelect={setFieldId}

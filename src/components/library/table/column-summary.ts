@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+
 import { describeStat } from '@/components/helpers/helper-text';
 import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
@@ -20,7 +22,7 @@ export function describeColumnSummary(
 ): ColumnSummary {
 	const stat = isAdditive(column) ? 'sum' : 'mean';
 	const value = formatStat(formatter, column, stat, summary);
-	const caption = describeStat(column, stat);
+	const caption = describeStat(formatter, column, stat);
 	return {
 		text: value.unit === column.unit ? value.text : joinValueAndUnit(value),
 		caption,
@@ -29,9 +31,20 @@ export function describeColumnSummary(
 }
 
 export function describeResultCount(formatter: Formatter, entryCount: number): ColumnSummary {
+	const count = formatter.formatNumber(entryCount);
 	return {
-		text: formatter.formatNumber(entryCount),
-		caption: entryCount === 1 ? 'Entry' : 'Entries',
-		accessibilityLabel: `Summary of ${formatter.formatCount(entryCount, 'entry', 'entries')}`,
+		text: count,
+		caption: formatter.translate(
+			msg({
+				message: plural(entryCount, { one: 'Entry', other: 'Entries' }),
+				comment: 'Caption below the count',
+			}),
+		),
+		accessibilityLabel: formatter.translate(
+			msg`${plural(entryCount, {
+				one: `Summary of ${count} entry`,
+				other: `Summary of ${count} entries`,
+			})}`,
+		),
 	};
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
@@ -22,6 +23,7 @@ interface HeaderCellProps {
 
 /** Pressing it sorts by its column; pressing it again reverses the order. */
 export function HeaderCell({ column, currentOrder, onSort }: HeaderCellProps): ReactNode {
+	const { t } = useLingui();
 	const { title, unit, isNumeric, sortOrder } = column;
 	const isSorted = sortOrder !== undefined && isSameField(sortOrder.field, currentOrder.field);
 	const isAscending = currentOrder.direction === 'ascending';
@@ -58,11 +60,14 @@ export function HeaderCell({ column, currentOrder, onSort }: HeaderCellProps): R
 		);
 	}
 
-	const label = `Sort by ${title} ${unit ?? ''}`.trim();
+	const columnName = unit ? `${title} ${unit}` : title;
+	const sortedLabel = isAscending
+		? t`Sort by ${columnName}, now ascending`
+		: t`Sort by ${columnName}, now descending`;
 	const reversedDirection = isAscending ? 'descending' : 'ascending';
 	return (
 		<Touchable
-			aria-label={isSorted ? `${label}, now ${currentOrder.direction}` : label}
+			aria-label={isSorted ? sortedLabel : t`Sort by ${columnName}`}
 			onPress={() =>
 				onSort(isSorted ? { ...sortOrder, direction: reversedDirection } : sortOrder)
 			}

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { describeTopic, describeValues } from '@/components/library/entry-text';
 import { estimateColumnWidth } from '@/components/table/estimate-column-width';
 import { getColumns, getColumnValue, isNumericField } from '@/domain/columns';
@@ -47,10 +49,12 @@ export interface TableColumn extends ColumnContent {
 
 export type TableColumns = readonly [dateColumn: TableColumn, ...valueColumns: TableColumn[]];
 
-const PERSON_COLUMN: ColumnContent = {
-	title: 'Person',
-	getText: ({ source }) => source?.authorName ?? 'You',
-};
+function createPersonColumn({ translate }: Formatter): ColumnContent {
+	return {
+		title: translate(msg`Person`),
+		getText: ({ source }) => source?.authorName ?? translate(msg`You`),
+	};
+}
 
 function createFieldColumns(
 	formatter: Formatter,
@@ -83,15 +87,18 @@ interface TableViewport {
 	readonly isDatePinned: boolean;
 }
 
-function createNoteColumn({ visibleWidth, isDatePinned }: TableViewport): ColumnContent {
+function createNoteColumn(
+	{ translate }: Formatter,
+	{ visibleWidth, isDatePinned }: TableViewport,
+): ColumnContent {
 	const minWidth = Math.min(visibleWidth - (isDatePinned ? DATE_WIDTH : 0), MAX_NOTE_WIDTH);
-	return { title: 'Note', minWidth, getText: ({ rawText }) => rawText ?? '' };
+	return { title: translate(msg`Note`), minWidth, getText: ({ rawText }) => rawText ?? '' };
 }
 
 function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnContent[] {
 	return [
 		{
-			title: 'Topic',
+			title: formatter.translate(msg`Topic`),
 			minWidth: SUMMARY_WIDTHS.topic,
 			getText(entry) {
 				const topic = findEntryTopic({ topics }, entry);
@@ -99,7 +106,7 @@ function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnCon
 			},
 		},
 		{
-			title: 'Values',
+			title: formatter.translate(msg`Values`),
 			minWidth: SUMMARY_WIDTHS.values,
 			getText(entry) {
 				const topic = findEntryTopic({ topics }, entry);
@@ -127,7 +134,7 @@ export function createTableColumns(
 	const sampleEntries = result.getFirst(SAMPLE_ENTRY_COUNT);
 	const topic = findSingleTopic(result);
 	const dateColumn: TableColumn = {
-		title: 'Date',
+		title: formatter.translate(msg`Date`),
 		minWidth: topic ? DATE_WIDTH : SUMMARY_WIDTHS.date,
 		sortOrder: { direction: 'descending' },
 		getText: ({ measuredAt }) => formatter.formatShortDate(measuredAt, currentTime),
@@ -137,9 +144,9 @@ export function createTableColumns(
 	const hasPartnerEntries = topic && result.getAllNewestFirst().some(({ source }) => source);
 	const valueColumns = topic
 		? [
-				...(hasPartnerEntries ? [PERSON_COLUMN] : []),
+				...(hasPartnerEntries ? [createPersonColumn(formatter)] : []),
 				...createFieldColumns(formatter, topic, sampleEntries, summaries),
-				createNoteColumn(viewport),
+				createNoteColumn(formatter, viewport),
 			]
 		: createSummaryColumns(formatter, topics);
 	const sizedColumns = valueColumns.map((column) => ({

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -23,6 +24,7 @@ interface TableCellProps {
 }
 
 function TableCell({ entry, column, position }: TableCellProps): ReactNode {
+	const { t } = useLingui();
 	const { title, unit = '', isNumeric } = column;
 	const text = column.getText(entry);
 	const detail = column.getDetail?.(entry);
@@ -30,7 +32,14 @@ function TableCell({ entry, column, position }: TableCellProps): ReactNode {
 	return (
 		<View className="justify-center p-1.5" style={getCellStyle(column)}>
 			<Text
-				aria-label={isEmpty ? `${title} empty` : `${title} ${text} ${unit}`.trim()}
+				aria-label={
+					isEmpty
+						? t({
+								message: `${title} empty`,
+								comment: 'A table cell without a value, after its column’s title',
+							})
+						: `${title} ${text} ${unit}`.trim()
+				}
 				variant="small"
 				tone={isEmpty ? 'muted' : 'foreground'}
 				numberOfLines={isNumeric ? 1 : 3}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { describeEntryCount } from '@/components/ui/common-text';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { CalendarDay } from '@/domain/query/calendar';
@@ -27,7 +28,8 @@ interface CalendarCellProps {
 export function CalendarCell({ heatMap, day, isSelected, onPress }: CalendarCellProps): ReactNode {
 	const { currentTime, color, getIntensity } = heatMap;
 	const { dayStart, entryCount } = day;
-	const { formatCount, formatLongDate, formatNumber } = useFormatter();
+	const formatter = useFormatter();
+	const { formatLongDate, formatNumber } = formatter;
 	const hasEntries = entryCount > 0;
 	const unselectedTone = hasEntries ? 'foreground' : 'muted';
 	const textProps = {
@@ -60,7 +62,7 @@ export function CalendarCell({ heatMap, day, isSelected, onPress }: CalendarCell
 				{hasEntries && (
 					<Text
 						{...textProps}
-						aria-label={formatCount(entryCount, 'entry', 'entries')}
+						aria-label={describeEntryCount(formatter, entryCount)}
 						variant="caption"
 						className="text-[11px] leading-3.5"
 					>

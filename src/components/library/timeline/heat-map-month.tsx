@@ -1,8 +1,10 @@
+import { useLingui } from '@lingui/react/macro';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { describeEntryCount } from '@/components/ui/common-text';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { type CalendarDay, createCalendarMonth, DAYS_PER_WEEK } from '@/domain/query/calendar';
@@ -29,8 +31,10 @@ export function HeatMapMonth({
 	selectedDay,
 	onPress,
 }: HeatMapMonthProps): ReactNode {
+	const { t } = useLingui();
 	const { entries, currentTime, firstMonth, color, getIntensity } = heatMap;
-	const { firstWeekday, formatCount, formatDate } = useFormatter();
+	const formatter = useFormatter();
+	const { firstWeekday, formatDate } = formatter;
 	const { weeks, entryCount } = createCalendarMonth(entries, monthStart, firstWeekday);
 	const titleStyle = isSameYear(monthStart, currentTime) ? 'shortMonth' : 'shortMonthYear';
 	const title = formatDate(monthStart, titleStyle);
@@ -53,8 +57,8 @@ export function HeatMapMonth({
 
 	return (
 		<Touchable
-			aria-label={`${title}, ${formatCount(entryCount, 'entry', 'entries')}`}
-			accessibilityHint="Shows its days"
+			aria-label={`${title}, ${describeEntryCount(formatter, entryCount)}`}
+			accessibilityHint={t`Shows its days`}
 			disabled={monthStart < firstMonth}
 			onPress={() => onPress()}
 			style={{ width: MONTH_WIDTH, paddingHorizontal: MONTH_PADDING }}

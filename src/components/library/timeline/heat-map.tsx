@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { subMonths } from 'date-fns/subMonths';
 import { type ReactNode, useEffect, useRef } from 'react';
@@ -23,6 +24,7 @@ interface HeatMapProps {
 
 /** Entries per day, by month, scrolling back to the oldest result. A month opens at full size. */
 export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): ReactNode {
+	const { t } = useLingui();
 	const heatMap = useHeatMapData(result);
 	const { firstMonth, lastMonth } = heatMap;
 	const { item: openedMonth, openSheet, sheetProps } = useSheetItem<Date>();
@@ -72,10 +74,10 @@ export function HeatMap({ result, selectedDay, onSelectDay }: HeatMapProps): Rea
 				)}
 			/>
 			<Text variant="caption" tone="muted" className="px-4">
-				Entries per day. Tap a month to jump to a day.
+				{t`Entries per day. Tap a month to jump to a day.`}
 			</Text>
 			{openedMonth && (
-				<Sheet title="Jump to a day" {...sheetProps}>
+				<Sheet title={t`Jump to a day`} {...sheetProps}>
 					<MonthCalendar
 						key={openedMonth.getTime()}
 						heatMap={heatMap}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { addMonths } from 'date-fns/addMonths';
 import { clamp } from 'date-fns/clamp';
 import { isSameMonth } from 'date-fns/isSameMonth';
@@ -9,6 +10,7 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { describeEntryCount } from '@/components/ui/common-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import type { TimeInterval } from '@/domain/series/period';
@@ -32,7 +34,9 @@ export function MonthStepper({
 	interval,
 	onChange,
 }: MonthStepperProps): ReactNode {
-	const { formatCount, formatDate } = useFormatter();
+	const { t } = useLingui();
+	const formatter = useFormatter();
+	const { formatDate } = formatter;
 	const title = formatDate(monthStart, 'monthYear');
 	useAnnouncement(title);
 
@@ -50,8 +54,8 @@ export function MonthStepper({
 
 	return (
 		<View className="flex-row items-center">
-			{renderButton(ChevronsLeft, 'Previous year', -12)}
-			{renderButton(ChevronLeft, 'Previous month', -1)}
+			{renderButton(ChevronsLeft, t`Previous year`, -12)}
+			{renderButton(ChevronLeft, t`Previous month`, -1)}
 			<View className="flex-1">
 				<Text
 					role="heading"
@@ -69,11 +73,11 @@ export function MonthStepper({
 					maxFontSizeMultiplier={MAX_FONT_SCALE}
 					className="text-center"
 				>
-					{formatCount(entryCount, 'entry', 'entries')}
+					{describeEntryCount(formatter, entryCount)}
 				</Text>
 			</View>
-			{renderButton(ChevronRight, 'Next month', 1)}
-			{renderButton(ChevronsRight, 'Next year', 12)}
+			{renderButton(ChevronRight, t`Next month`, 1)}
+			{renderButton(ChevronsRight, t`Next year`, 12)}
 		</View>
 	);
 }

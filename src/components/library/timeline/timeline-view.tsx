@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
@@ -19,6 +20,7 @@ import { TimelineRow } from './timeline-row';
 
 /** A jump restarts the list at the chosen day, so its cost is independent of the distance. */
 export function TimelineView({ result, headerLayout, onLongPress }: ResultViewProps): ReactNode {
+	const { t } = useLingui();
 	const { query } = result.request;
 	const [firstDay, setFirstDay] = useQueryState<number | undefined>(query, undefined);
 	const [entryLimit, setEntryLimit] = useQueryState(query, PAGE_ENTRY_COUNT);
@@ -63,7 +65,7 @@ export function TimelineView({ result, headerLayout, onLongPress }: ResultViewPr
 					<View className="items-center">
 						<Pill
 							icon={ArrowUpToLine}
-							label={isAscending ? 'Back to oldest' : 'Back to newest'}
+							label={isAscending ? t`Back to oldest` : t`Back to newest`}
 							onPress={() => jumpToDay(undefined)}
 						/>
 					</View>

@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
 import { describeStat, STAT_LABELS } from '@/components/helpers/helper-text';
 import type { ChartData } from '@/domain/chart/prepare-chart';
 import type { Formatter } from '@/domain/format/formatter';
@@ -9,7 +12,7 @@ import type { Summary } from '@/domain/series/summary';
 import { formatCompactStat, formatSeriesStat, formatStat } from '@/domain/series/summary-format';
 import type { GroupStat } from '@/domain/topic-view';
 
-import { describeEntryCount, describeGroup } from './overview-text';
+import { describeSeriesCount, describeGroup } from './overview-text';
 
 export interface ChartFigure {
 	readonly value: FormattedValue;
@@ -18,10 +21,10 @@ export interface ChartFigure {
 
 const PERIOD_STATS = ['mean', 'min', 'max'] as const;
 
-const PERIOD_LABELS: Record<BarUnit, Record<(typeof PERIOD_STATS)[number], string>> = {
-	day: { mean: 'Daily average', min: 'Lowest day', max: 'Highest day' },
-	week: { mean: 'Weekly average', min: 'Lowest week', max: 'Highest week' },
-	month: { mean: 'Monthly average', min: 'Lowest month', max: 'Highest month' },
+const PERIOD_LABELS: Record<BarUnit, Record<(typeof PERIOD_STATS)[number], MessageDescriptor>> = {
+	day: { mean: msg`Daily average`, min: msg`Lowest day`, max: msg`Highest day` },
+	week: { mean: msg`Weekly average`, min: msg`Lowest week`, max: msg`Highest week` },
+	month: { mean: msg`Monthly average`, min: msg`Lowest month`, max: msg`Highest month` },
 };
 
 /** Bars lead with their total. A line leads with its average, or its highest if the groups do. */
@@ -30,8 +33,14 @@ function getMainStat({ request }: ChartData, groupStat: GroupStat): StatKind {
 	return groupStat === 'max' ? 'max' : 'mean';
 }
 
-function describeMainStat({ request, entryCount }: ChartData, stat: StatKind): string | undefined {
-	return entryCount === 1 && stat !== 'sum' ? undefined : describeStat(request.columns[0], stat);
+function describeMainStat(
+	formatter: Formatter,
+	{ request, entryCount }: ChartData,
+	stat: StatKind,
+): string | undefined {
+	return entryCount === 1 && stat !== 'sum'
+		? undefined
+		: describeStat(formatter, request.columns[0], stat);
 }
 
 /** Returns the figure above the chart, such as "85 kg" with "Squat · Highest · 18 entries". */
@@ -45,10 +54,10 @@ export function getMainFigure(
 	const groupText = split && group && describeGroup(formatter, split, group);
 	const statTexts =
 		columns[0].id === ENTRY_COUNT_COLUMN.id
-			? ['Entries in total']
+			? [formatter.translate(msg`Entries in total`)]
 			: [
-					describeMainStat(chart, stat),
-					describeEntryCount(formatter, columns[0], chart.entryCount),
+					describeMainStat(formatter, chart, stat),
+					describeSeriesCount(formatter, columns[0], chart.entryCount),
 				];
 	return {
 		value: formatSeriesStat(formatter, chart, stat),
@@ -56,13 +65,14 @@ export function getMainFigure(
 	};
 }
 
-function listAnswerFigures(
-	{ formatNumber }: Formatter,
-	{ sum, count, mean }: Summary,
-): ChartFigure[] {
+function listAnswerFigures(formatter: Formatter, { sum, count, mean }: Summary): ChartFigure[] {
+	const { formatNumber } = formatter;
 	return [
-		{ value: { text: formatNumber(count - sum) }, label: 'No' },
-		{ value: { text: formatNumber(Math.round(100 * mean)), unit: '%' }, label: 'Answered yes' },
+		{ value: { text: formatNumber(count - sum) }, label: formatter.translate(msg`No`) },
+		{
+			value: { text: formatNumber(Math.round(100 * mean)), unit: '%' },
+			label: formatter.translate(msg`Answered yes`),
+		},
 	];
 }
 
@@ -80,7 +90,7 @@ export function listOtherFigures(
 	if (barUnit && barSummary && summary) {
 		return PERIOD_STATS.map((stat) => ({
 			value: formatStat(formatter, columns[0], stat, barSummary),
-			label: PERIOD_LABELS[barUnit][stat],
+			label: formatter.translate(PERIOD_LABELS[barUnit][stat]),
 		}));
 	}
 
@@ -90,6 +100,6 @@ export function listOtherFigures(
 		getMainStat(chart, groupStat) === 'mean' ? ['min', 'max', 'last'] : PERIOD_STATS;
 	return stats.map((stat) => ({
 		value: formatCompactStat(formatter, chart, stat),
-		label: STAT_LABELS[stat],
+		label: formatter.translate(STAT_LABELS[stat]),
 	}));
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -28,6 +29,7 @@ interface ChartHeaderProps {
 }
 
 export function ChartHeader({ summary, selection, onClearSelection }: ChartHeaderProps): ReactNode {
+	const { t } = useLingui();
 	// A shorter header would move the chart under the user's finger.
 	const [summaryHeight, setSummaryHeight] = useState(0);
 	useAnnouncement(selection && `${joinValueAndUnit(selection.value)}, ${selection.label}`);
@@ -56,7 +58,7 @@ export function ChartHeader({ summary, selection, onClearSelection }: ChartHeade
 						<View className="-mr-3">
 							<IconButton
 								icon={X}
-								accessibilityLabel="Clear selection"
+								accessibilityLabel={t`Clear selection`}
 								onPress={onClearSelection}
 							/>
 						</View>

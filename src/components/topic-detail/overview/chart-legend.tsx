@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { range } from 'd3-array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,6 +6,8 @@ import { View } from 'react-native';
 import { BAND_OPACITY, type ChartTarget, isBand } from '@/components/chart/chart-targets';
 import { useSeriesColors } from '@/components/chart/use-series-colors';
 import { Text } from '@/components/ui/text';
+import type { Formatter } from '@/domain/format/formatter';
+import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
 interface LegendItemProps {
@@ -43,11 +46,21 @@ function TargetMark(target: ChartTarget): ReactNode {
 }
 
 /** The bands of a pair share one item, since their colours say which is which. */
-function listLegendTargets(targets: readonly ChartTarget[]): ChartTarget[] {
+function listLegendTargets(
+	{ translate }: Formatter,
+	targets: readonly ChartTarget[],
+): ChartTarget[] {
 	const [band, pairedBand] = targets.filter(isBand);
 	const lines = targets.filter((target) => !isBand(target));
 	if (!band) return lines;
-	return [{ ...band, label: pairedBand ? 'Your ranges' : `Your range: ${band.label}` }, ...lines];
+	const rangeText = band.label;
+	return [
+		{
+			...band,
+			label: translate(pairedBand ? msg`Your ranges` : msg`Your range: ${rangeText}`),
+		},
+		...lines,
+	];
 }
 
 interface ChartLegendProps {
@@ -67,12 +80,13 @@ export function ChartLegend({
 	lineName,
 	note,
 }: ChartLegendProps): ReactNode {
+	const formatter = useFormatter();
 	const getColor = useSeriesColors(color);
 	return (
 		<View className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 py-1">
 			<View aria-hidden className="max-w-full flex-row flex-wrap gap-x-3 gap-y-1">
 				{seriesNames.map((name, index) => (
-					<LegendItem key={name} label={name}>
+					<LegendItem key={index} label={name}>
 						<View
 							className="size-2 rounded-full"
 							style={{ backgroundColor: getColor(index) }}
@@ -87,7 +101,7 @@ export function ChartLegend({
 						/>
 					</LegendItem>
 				)}
-				{listLegendTargets(targets).map((target) => (
+				{listLegendTargets(formatter, targets).map((target) => (
 					<LegendItem key={target.color} label={target.label}>
 						<TargetMark {...target} />
 					</LegendItem>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { range } from 'd3-array';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -43,11 +44,12 @@ function ChartPlaceholder({
 }
 
 export function LoadingChart({ periodButton }: PlaceholderProps): ReactNode {
+	const { t } = useLingui();
 	return (
 		<ChartPlaceholder periodButton={periodButton}>
 			<ActivityIndicator aria-hidden colorClassName="accent-muted" />
 			<Text variant="small" tone="muted" className="pt-2 text-center">
-				Loading your entries…
+				{t`Loading your entries…`}
 			</Text>
 		</ChartPlaceholder>
 	);
@@ -58,28 +60,30 @@ interface EmptyChartProps extends PlaceholderProps {
 }
 
 export function EmptyChart({ overview, periodButton }: EmptyChartProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { split, group } = overview.request;
 	const isAllTime = overview.settings.span.kind === 'all';
 	if (split && group) {
+		const groupName = describeGroup(formatter, split, group);
 		return (
 			<ChartPlaceholder periodButton={periodButton}>
 				<Text variant="label" className="text-center">
-					{`No values for ${describeGroup(formatter, split, group)} in this period`}
+					{t`No values for ${groupName} in this period`}
 				</Text>
-				<Pill label="Show all entries" onPress={() => overview.selectGroup(undefined)} />
+				<Pill label={t`Show all entries`} onPress={() => overview.selectGroup(undefined)} />
 			</ChartPlaceholder>
 		);
 	}
 	return (
 		<ChartPlaceholder periodButton={periodButton}>
 			<Text variant="label" className="text-center">
-				{isAllTime ? 'No values yet' : 'No values in this period'}
+				{isAllTime ? t`No values yet` : t`No values in this period`}
 			</Text>
 			<Text variant="small" tone="muted" className="text-center">
 				{isAllTime
-					? 'Fill in this field in an entry to see it here.'
-					: 'Choose another period, or add an entry.'}
+					? t`Fill in this field in an entry to see it here.`
+					: t`Choose another period, or add an entry.`}
 			</Text>
 		</ChartPlaceholder>
 	);

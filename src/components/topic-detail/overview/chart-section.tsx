@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
 import { Card } from '@/components/ui/card';
@@ -14,13 +15,14 @@ import { TotalChartView } from './total-chart-view';
 import { ValueChartView } from './value-chart-view';
 
 export function ChartSection(overview: Overview): ReactNode {
+	const { t } = useLingui();
 	const { topic, settings, chart } = overview;
 	const formatter = useFormatter();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const periodButton = (
 		<DropdownButton
-			title="Period"
-			valueText={SPAN_LABELS[settings.span.kind]}
+			title={t`Period`}
+			valueText={t(SPAN_LABELS[settings.span.kind])}
 			onPress={() => setIsSheetOpen(true)}
 		/>
 	);

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 
 import { Pill, PillRow } from '@/components/ui/pill';
 import type { Overview } from '@/hooks/topics/use-overview';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeColumns } from './overview-text';
 
 export function FieldPills({ settings: { fields, field }, selectField }: Overview): ReactNode {
+	const formatter = useFormatter();
 	if (fields.length < 2) return null;
 	return (
 		<View className="-my-1">
@@ -14,7 +16,7 @@ export function FieldPills({ settings: { fields, field }, selectField }: Overvie
 				{fields.map(({ id, columns }) => (
 					<Pill
 						key={id}
-						label={describeColumns(columns)}
+						label={describeColumns(formatter, columns)}
 						isSelected={id === field.id}
 						onPress={() => selectField(id)}
 					/>

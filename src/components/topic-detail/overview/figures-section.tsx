@@ -13,8 +13,8 @@ export function FiguresSection({ chart, settings }: Overview): ReactNode {
 	if (figures.length === 0) return null;
 	return (
 		<Card className="flex-row flex-wrap gap-x-3 gap-y-2 p-4">
-			{figures.map((figure) => (
-				<Figure key={figure.label} isSmall {...figure} className="max-w-full grow" />
+			{figures.map((figure, index) => (
+				<Figure key={index} isSmall {...figure} className="max-w-full grow" />
 			))}
 		</Card>
 	);

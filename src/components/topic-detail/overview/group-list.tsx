@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -12,15 +15,16 @@ import { describeGroup } from './overview-text';
 
 const PAGE_GROUP_COUNT = 12;
 
-function describeSelection({ chart, request: { split, group } }: Overview): string {
-	if (chart?.groups.length === 0) return 'There is nothing to split in this period.';
-	if (group) return 'Tap the ticked group again to chart all entries.';
+function describeSelection({ chart, request: { split, group } }: Overview): MessageDescriptor {
+	if (chart?.groups.length === 0) return msg`There is nothing to split in this period.`;
+	if (group) return msg`Tap the ticked group again to chart all entries.`;
 	return split?.kind === 'field' && split.field.allowsMultipleChoices
-		? 'Tap a group to chart it alone. An entry with several choices counts in each.'
-		: 'Tap a group to chart it alone.';
+		? msg`Tap a group to chart it alone. An entry with several choices counts in each.`
+		: msg`Tap a group to chart it alone.`;
 }
 
 export function GroupList(overview: Overview): ReactNode {
+	const { t } = useLingui();
 	const { topic, settings, request, chart, selectGroup } = overview;
 	const formatter = useFormatter();
 	const [groupLimit, setGroupLimit] = useState(PAGE_GROUP_COUNT);
@@ -51,7 +55,7 @@ export function GroupList(overview: Overview): ReactNode {
 					))}
 					{shownGroups.length < chart.groups.length && (
 						<ListRow
-							title="Show more"
+							title={t`Show more`}
 							hasChevron={false}
 							onPress={() => setGroupLimit(groupLimit + PAGE_GROUP_COUNT)}
 						/>
@@ -59,7 +63,7 @@ export function GroupList(overview: Overview): ReactNode {
 				</ListGroup>
 			)}
 			<Text variant="caption" tone="muted" className="px-1">
-				{describeSelection(overview)}
+				{t(describeSelection(overview))}
 			</Text>
 		</View>
 	);

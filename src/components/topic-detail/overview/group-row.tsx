@@ -16,7 +16,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
 
-import { describeEntryCount } from './overview-text';
+import { describeSeriesCount } from './overview-text';
 
 const MIN_WIDE_WINDOW_WIDTH = 360;
 const LINE_WIDTHS = { narrow: 36, wide: 56 };
@@ -44,7 +44,7 @@ export function GroupRow({
 	const hasLargeText = useHasLargeText();
 	const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
 	const { accent } = useTopicPalette(color);
-	const countText = describeEntryCount(formatter, column, group.entryCount);
+	const countText = describeSeriesCount(formatter, column, group.entryCount);
 	const value = formatCompactStat(formatter, group, stat);
 	const linePoints = group.periodSummaries.map(({ period, summary }) => ({
 		timestamp: period.start,

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -12,6 +13,7 @@ import { useJournal } from '@/hooks/use-journal';
 
 /** Opens a comparison or a report of what the chart shows. */
 export function LinksSection({ topic, settings, request }: Overview): ReactNode {
+	const { t } = useLingui();
 	const {
 		columns: [column],
 		split,
@@ -41,9 +43,9 @@ export function LinksSection({ topic, settings, request }: Overview): ReactNode 
 	return (
 		<ListGroup>
 			{(hasOtherTopics || columnCount > 1) && (
-				<ListRow icon={ChartScatter} title="Compare with…" onPress={openComparison} />
+				<ListRow icon={ChartScatter} title={t`Compare with…`} onPress={openComparison} />
 			)}
-			<ListRow icon={FileText} title="Print or share a report" onPress={openReport} />
+			<ListRow icon={FileText} title={t`Print or share a report`} onPress={openReport} />
 		</ListGroup>
 	);
 }

@@ -1,4 +1,8 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
+
 import { TIME_LABELS } from '@/components/library/filters/filter-text';
+import { describeEntryCount } from '@/components/ui/common-text';
 import type { ChartSpan } from '@/domain/chart/chart-span';
 import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
@@ -8,43 +12,62 @@ import { type BarUnit, getPeriodInterval, type TimeInterval } from '@/domain/ser
 import { ENTRY_COUNT_COLUMN, getSeriesKind } from '@/domain/series/series';
 import { type GroupName, OWN_GROUP_VALUE, type Split, type TimeOfDay } from '@/domain/series/split';
 
-export const SPAN_LABELS: Readonly<Record<ChartSpan['kind'], string>> = {
-	'7-days': '7 days',
-	'14-days': '2 weeks',
-	'30-days': '30 days',
-	'3-months': '3 months',
-	'12-months': '12 months',
-	all: 'All time',
-	week: 'Week',
-	month: 'Month',
-	year: 'Year',
-	custom: 'Your dates',
+export const SPAN_LABELS: Readonly<Record<ChartSpan['kind'], MessageDescriptor>> = {
+	'7-days': msg`7 days`,
+	'14-days': msg`2 weeks`,
+	'30-days': msg`30 days`,
+	'3-months': msg`3 months`,
+	'12-months': msg`12 months`,
+	all: msg`All time`,
+	week: msg`Week`,
+	month: msg`Month`,
+	year: msg`Year`,
+	custom: msg`Your dates`,
 };
 
 /** Returns, for example, "Weight" or "Systolic / Diastolic". */
-export function describeColumns(columns: readonly Column[]): string {
+export function describeColumns({ translate }: Formatter, columns: readonly Column[]): string {
 	return columns
-		.map(({ id, name }) => (id === ENTRY_COUNT_COLUMN.id ? 'Entry count' : name))
+		.map(({ id, name }) => (id === ENTRY_COUNT_COLUMN.id ? translate(msg`Entry count`) : name))
 		.join(' / ');
 }
 
-export function describeBars(columns: readonly Column[], unit: BarUnit): string {
+const METER_BAR_LABELS = {
+	day: msg`Use per day`,
+	week: msg`Use per week`,
+	month: msg`Use per month`,
+};
+
+export function describeBars(
+	formatter: Formatter,
+	columns: readonly Column[],
+	unit: BarUnit,
+): string {
 	const isMeter = columns.some((column) => getSeriesKind(column) === 'meter');
-	const name = isMeter ? 'Use' : describeColumns(columns);
-	switch (unit) {
-		case 'day':
-			return `${name} per day`;
-		case 'week':
-			return `${name} per week`;
-		case 'month':
-			return `${name} per month`;
-	}
+	if (isMeter) return formatter.translate(METER_BAR_LABELS[unit]);
+	const fieldName = describeColumns(formatter, columns);
+	const messageByUnit = {
+		day: msg`${fieldName} per day`,
+		week: msg`${fieldName} per week`,
+		month: msg`${fieldName} per month`,
+	};
+	return formatter.translate(messageByUnit[unit]);
 }
 
-export function describeEntryCount(formatter: Formatter, column: Column, count: number): string {
-	return getSeriesKind(column) === 'meter'
-		? formatter.formatCount(count, 'reading', 'readings')
-		: formatter.formatCount(count, 'entry', 'entries');
+/** Returns, for example, "3 entries", or "3 readings" for a meter. */
+export function describeSeriesCount(
+	formatter: Formatter,
+	column: Column,
+	entryCount: number,
+): string {
+	if (getSeriesKind(column) !== 'meter') return describeEntryCount(formatter, entryCount);
+	const count = formatter.formatNumber(entryCount);
+	return formatter.translate(
+		msg({
+			message: plural(entryCount, { one: `${count} reading`, other: `${count} readings` }),
+			comment: 'Readings of a meter',
+		}),
+	);
 }
 
 /** Returns, for example, "27 Dec 2026 – 9 Jan", "January 2027" or "2026". */
@@ -63,28 +86,29 @@ export function describeInterval(
 	return unit === 'day' ? endText : `${formatter.formatShortDate(start, end)} – ${endText}`;
 }
 
-export function describeSplit(split: Split): string {
+export function describeSplit({ translate }: Formatter, split: Split): string {
 	switch (split.kind) {
 		case 'field':
 			return split.field.name;
 		case 'person':
-			return 'Person';
+			return translate(msg`Person`);
 		case 'time-of-day':
-			return 'Time of day';
+			return translate(msg`Time of day`);
 		case 'weekday':
-			return 'Weekday';
+			return translate(msg`Weekday`);
 	}
 }
 
 export function describeGroup(formatter: Formatter, split: Split, { value }: GroupName): string {
-	if (value === undefined) return 'Not set';
+	const { translate } = formatter;
+	if (value === undefined) return translate(msg`Not set`);
 	switch (split.kind) {
 		case 'field':
 			return formatValueText(formatter, split.field, value);
 		case 'person':
-			return value === OWN_GROUP_VALUE ? 'You' : String(value);
+			return value === OWN_GROUP_VALUE ? translate(msg`You`) : String(value);
 		case 'time-of-day':
-			return TIME_LABELS[value as TimeOfDay];
+			return translate(TIME_LABELS[value as TimeOfDay]);
 		case 'weekday':
 			return formatter.formatDate(getSampleDay(Number(value)), 'weekday');
 	}

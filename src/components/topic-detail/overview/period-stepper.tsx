@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { describeInterval } from './overview-text';
 
 /** Names the chart's period, and steps from the topic's oldest entry to today. */
 export function PeriodStepper({ request, settings, stepPeriod }: Overview): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { interval, source, currentTime } = request;
 	const { entryInterval } = settings.spanContext;
@@ -22,7 +24,7 @@ export function PeriodStepper({ request, settings, stepPeriod }: Overview): Reac
 		<View className="-mx-3 flex-row items-center">
 			<IconButton
 				icon={ChevronLeft}
-				accessibilityLabel="Previous period"
+				accessibilityLabel={t`Previous period`}
 				isDisabled={!canStep || !mayHaveOlderEntries}
 				onPress={() => stepPeriod(-1)}
 			/>
@@ -31,7 +33,7 @@ export function PeriodStepper({ request, settings, stepPeriod }: Overview): Reac
 			</Text>
 			<IconButton
 				icon={ChevronRight}
-				accessibilityLabel="Next period"
+				accessibilityLabel={t`Next period`}
 				isDisabled={!canStep || interval.end >= Math.max(currentTime, entryInterval.end)}
 				onPress={() => stepPeriod(1)}
 			/>

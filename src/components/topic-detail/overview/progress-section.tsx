@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -18,6 +19,7 @@ const RING_SIZE = 60;
 
 /** The current day, week or month of each target. */
 export function ProgressSection({ topic, request, settings }: Overview): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const progresses = useTargetProgress(request.source);
 	if (progresses.length === 0) return null;
@@ -27,7 +29,7 @@ export function ProgressSection({ topic, request, settings }: Overview): ReactNo
 		const isColumnEvident = progresses.length === 1 && progress.column.id === settings.field.id;
 		return isColumnEvident
 			? description
-			: `${describeColumn(progress.column)} · ${description}`;
+			: `${describeColumn(formatter, progress.column)} · ${description}`;
 	}
 
 	return (
@@ -35,7 +37,7 @@ export function ProgressSection({ topic, request, settings }: Overview): ReactNo
 			{progresses.map((progress) => (
 				<Touchable
 					key={progress.target.id}
-					accessibilityHint="Edits this target"
+					accessibilityHint={t`Edits this target`}
 					onPress={() =>
 						openTargetEditor({ topicId: topic.id, fieldId: progress.column.id })
 					}

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,29 +8,27 @@ import { DateRangeRows } from '@/components/ui/date-range-rows';
 import { type PillOption, PillPicker } from '@/components/ui/pill-picker';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import type { ChartSpan } from '@/domain/chart/chart-span';
+import type { Formatter } from '@/domain/format/formatter';
 import { createCustomRange } from '@/domain/query/date-range';
 import type { TimeInterval } from '@/domain/series/period';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { SPAN_LABELS } from './overview-text';
 
 type SpanKind = ChartSpan['kind'];
 
-function listSpanOptions(...kinds: SpanKind[]): PillOption<SpanKind>[] {
+function listSpanOptions(
+	{ translate }: Formatter,
+	kinds: readonly SpanKind[],
+): PillOption<SpanKind>[] {
 	return kinds.map((value) => ({
 		value,
-		label: value === 'custom' ? 'Choose dates' : SPAN_LABELS[value],
+		label: translate(value === 'custom' ? msg`Choose dates` : SPAN_LABELS[value]),
 	}));
 }
 
-const ROLLING_OPTIONS = listSpanOptions(
-	'7-days',
-	'14-days',
-	'30-days',
-	'3-months',
-	'12-months',
-	'all',
-);
-const CALENDAR_OPTIONS = listSpanOptions('week', 'month', 'year', 'custom');
+const ROLLING_KINDS = ['7-days', '14-days', '30-days', '3-months', '12-months', 'all'] as const;
+const CALENDAR_KINDS = ['week', 'month', 'year', 'custom'] as const;
 
 interface SpanSheetProps extends SheetControlProps {
 	readonly span: ChartSpan;
@@ -48,6 +48,8 @@ export function SpanSheet({
 	onClose,
 	children,
 }: SpanSheetProps): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	function handleSelectKind(kind: SpanKind): void {
 		onSelect(kind === 'custom' ? createCustomRange(interval) : { kind });
 		if (kind !== 'custom') onClose();
@@ -55,15 +57,23 @@ export function SpanSheet({
 
 	const spanProps = { selectedValue: span.kind, onSelect: handleSelectKind };
 	return (
-		<Sheet title="Period" isOpen={isOpen} onClose={onClose}>
+		<Sheet title={t`Period`} isOpen={isOpen} onClose={onClose}>
 			<View className="gap-4">
-				<PillPicker title="Up to today" options={ROLLING_OPTIONS} {...spanProps} />
+				<PillPicker
+					title={t`Up to today`}
+					options={listSpanOptions(formatter, ROLLING_KINDS)}
+					{...spanProps}
+				/>
 				<View>
-					<PillPicker title="Calendar" options={CALENDAR_OPTIONS} {...spanProps} />
+					<PillPicker
+						title={t`Calendar`}
+						options={listSpanOptions(formatter, CALENDAR_KINDS)}
+						{...spanProps}
+					/>
 					{span.kind === 'custom' && <DateRangeRows range={span} onChange={onSelect} />}
 				</View>
 				{children}
-				{span.kind === 'custom' && <Button label="Done" onPress={onClose} />}
+				{span.kind === 'custom' && <Button label={t`Done`} onPress={onClose} />}
 			</View>
 		</Sheet>
 	);

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import SplitIcon from 'lucide-react-native/icons/split';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -11,11 +12,14 @@ import { OptionSheet } from '@/components/ui/option-sheet';
 import { MAX_SMALL_ENTRY_COUNT } from '@/domain/chart/chart-settings';
 import { NO_SPLIT_ID } from '@/domain/topic-view';
 import type { Overview } from '@/hooks/topics/use-overview';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { GroupList } from './group-list';
 import { describeSplit } from './overview-text';
 
 export function SplitSection(overview: Overview): ReactNode {
+	const { t } = useLingui();
+	const formatter = useFormatter();
 	const { settings, request, selectSplit, selectGroupStat } = overview;
 	const { splits, split, groupStats, groupStat } = settings;
 	const [sheetName, setSheetName] = useState<'split' | 'stat'>();
@@ -26,7 +30,7 @@ export function SplitSection(overview: Overview): ReactNode {
 
 	const splitOptions = splits.map((option) => ({
 		value: option.id,
-		title: describeSplit(option),
+		title: describeSplit(formatter, option),
 	}));
 	return (
 		<View>
@@ -34,17 +38,17 @@ export function SplitSection(overview: Overview): ReactNode {
 				<>
 					<View className="-mt-1 flex-row flex-wrap items-center justify-end gap-x-4 pr-1">
 						<View className="grow">
-							<SectionTitle title="Split by" />
+							<SectionTitle title={t`Split by`} />
 						</View>
 						<DropdownButton
-							title="Split by"
-							valueText={describeSplit(split)}
+							title={t`Split by`}
+							valueText={describeSplit(formatter, split)}
 							onPress={() => setSheetName('split')}
 						/>
 						{groupStats.length > 1 && (
 							<DropdownButton
-								title="Each group shows"
-								valueText={STAT_LABELS[groupStat]}
+								title={t`Each group shows`}
+								valueText={t(STAT_LABELS[groupStat])}
 								onPress={() => setSheetName('stat')}
 							/>
 						)}
@@ -55,24 +59,24 @@ export function SplitSection(overview: Overview): ReactNode {
 				<ListGroup>
 					<ListRow
 						icon={SplitIcon}
-						title="Split by…"
+						title={t`Split by…`}
 						onPress={() => setSheetName('split')}
 					/>
 				</ListGroup>
 			)}
 			<OptionSheet
-				title="Split by"
+				title={t`Split by`}
 				isOpen={sheetName === 'split'}
 				onClose={() => setSheetName(undefined)}
-				options={[...splitOptions, { value: NO_SPLIT_ID, title: 'Don’t split' }]}
+				options={[...splitOptions, { value: NO_SPLIT_ID, title: t`Don’t split` }]}
 				selectedValue={split?.id ?? NO_SPLIT_ID}
 				onSelect={selectSplit}
 			/>
 			<OptionSheet
-				title="Each group shows"
+				title={t`Each group shows`}
 				isOpen={sheetName === 'stat'}
 				onClose={() => setSheetName(undefined)}
-				options={groupStats.map((value) => ({ value, title: STAT_LABELS[value] }))}
+				options={groupStats.map((value) => ({ value, title: t(STAT_LABELS[value]) }))}
 				selectedValue={groupStat}
 				onSelect={selectGroupStat}
 			/>

@@ -1,10 +1,11 @@
+import { useLingui } from '@lingui/react/macro';
 import TargetIcon from 'lucide-react-native/icons/target';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { listHistoryFigures } from '@/components/targets/history-figures';
 import { openTargetEditor } from '@/components/targets/open-target-editor';
 import { TargetRow } from '@/components/targets/target-row';
-import { listHistoryFigures } from '@/components/targets/target-text';
 import { Figure } from '@/components/ui/figure';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -34,9 +35,9 @@ function TargetCard({ target, column, chart }: TargetCardProps): ReactNode {
 			<TargetRow target={target} column={column} />
 			{figures.length > 0 && (
 				<View className="flex-row flex-wrap gap-y-2 py-4">
-					{figures.map((figure) => (
+					{figures.map((figure, index) => (
 						<Figure
-							key={figure.label}
+							key={index}
 							isSmall
 							{...figure}
 							className="max-w-full min-w-[33%] pr-4"
@@ -50,6 +51,7 @@ function TargetCard({ target, column, chart }: TargetCardProps): ReactNode {
 
 /** How the chart's period compares with the targets of its columns, or an offer to set one. */
 export function TargetSection({ topic, request, chart }: Overview): ReactNode {
+	const { t } = useLingui();
 	const { columns, source } = request;
 	const targets = useTargets(topic.id).filter(({ column }) =>
 		columns.some(({ id }) => id === column.id),
@@ -64,7 +66,7 @@ export function TargetSection({ topic, request, chart }: Overview): ReactNode {
 		<ListGroup>
 			<ListRow
 				icon={TargetIcon}
-				title="Set a target…"
+				title={t`Set a target…`}
 				onPress={() => openTargetEditor({ topicId: topic.id, fieldId: columns[0].id })}
 			/>
 		</ListGroup>

@@ -10,7 +10,7 @@ import type { TopicColor } from '@tare/protocol/topic-appearance';
 
 import { ChartHeader, type ChartReading } from './chart-header';
 import { ChartLegend } from './chart-legend';
-import { describeBars, describeEntryCount, describeInterval } from './overview-text';
+import { describeBars, describeSeriesCount, describeInterval } from './overview-text';
 import { useChartTargets } from './use-chart-targets';
 
 interface TotalChartViewProps {
@@ -31,10 +31,10 @@ export function TotalChartView({ chart, unit, color, summary }: TotalChartViewPr
 		value: formatTotal(formatter, column, selectedTotal.value),
 		label: [
 			describeInterval(formatter, selectedTotal, currentTime),
-			describeEntryCount(formatter, column, selectedTotal.entryCount),
+			describeSeriesCount(formatter, column, selectedTotal.entryCount),
 		].join(' · '),
 	};
-	const name = describeBars(columns, unit);
+	const name = describeBars(formatter, columns, unit);
 	return (
 		<>
 			<ChartHeader

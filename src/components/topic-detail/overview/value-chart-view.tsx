@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -36,6 +37,7 @@ interface ValueChartViewProps {
 }
 
 export function ValueChartView({ topic, chart, summary }: ValueChartViewProps): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { lines, trend, averageWindowDays } = chart;
 	const { columns, interval, currentTime } = chart.request;
@@ -59,8 +61,8 @@ export function ValueChartView({ topic, chart, summary }: ValueChartViewProps): 
 			label: `${formatter.formatShortDate(timestamp, currentTime)} · ${formatter.formatTime(timestamp)}`,
 			trailing: (
 				<Pill
-					label="Open"
-					accessibilityLabel="Open entry"
+					label={t({ message: 'Open', context: 'Verb: open an entry' })}
+					accessibilityLabel={t`Open entry`}
 					onPress={() => router.push(`/entry/${entry.id}`)}
 				/>
 			),
@@ -89,7 +91,9 @@ export function ValueChartView({ topic, chart, summary }: ValueChartViewProps): 
 				seriesNames={lines.map(({ name }) => name)}
 				targets={targets}
 				lineName={
-					averageWindowDays === undefined ? undefined : `${averageWindowDays}-day average`
+					averageWindowDays === undefined
+						? undefined
+						: t`${averageWindowDays}-day average`
 				}
 				note={trend && describeTrend(formatter, column, trend)}
 			/>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -16,6 +17,7 @@ import { deleteEntry } from '@/services/entry/entry-service';
 import { findEntryTopic } from '@/stores/selectors';
 
 export default function EntryDetailScreen(): ReactNode {
+	const { t } = useLingui();
 	const formatter = useFormatter();
 	const { entryId, view } = useLocalSearchParams<{ entryId: string; view?: 'data' }>();
 	const services = useServices();
@@ -25,14 +27,17 @@ export default function EntryDetailScreen(): ReactNode {
 	const entry = useProjectedEntry(entryId) ?? deletedEntry;
 	const topic = useJournal((state) => entry && findEntryTopic(state, entry));
 
-	const deleteAction = useAsyncAction(async (target: Entry) => {
-		if (!(await confirmOwner(getDeletionRequest(formatter, target)))) return;
-		setDeletedEntry(target);
-		await deleteEntry(services, target.id);
-		navigateBack();
-	}, 'Couldn’t delete the entry');
+	const deleteAction = useAsyncAction(
+		async (target: Entry) => {
+			if (!(await confirmOwner(getDeletionRequest(formatter, target)))) return;
+			setDeletedEntry(target);
+			await deleteEntry(services, target.id);
+			navigateBack();
+		},
+		t`Couldn’t delete the entry`,
+	);
 
-	if (!entry || !topic) return <NotFoundScreen title="Entry not found" />;
+	if (!entry || !topic) return <NotFoundScreen title={t`Entry not found`} />;
 	return (
 		<EntryDetail
 			entry={entry}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,6 +7,7 @@ import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function CompareTopicScreen(): ReactNode {
+	const { t } = useLingui();
 	const { topicId, columnId, entryName } = useLocalSearchParams<{
 		topicId: string;
 		columnId?: string;
@@ -13,6 +15,6 @@ export default function CompareTopicScreen(): ReactNode {
 	}>();
 	const topic = useJournal(({ topics }) => topics.get(topicId));
 
-	if (!topic) return <NotFoundScreen title="Topic not found" />;
+	if (!topic) return <NotFoundScreen title={t`Topic not found`} />;
 	return <CompareScreen topic={topic} initialChoice={{ columnId, entryName }} />;
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -9,6 +10,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function HelperScreen(): ReactNode {
+	const { t } = useLingui();
 	const { topicId, helperId, kind } = useLocalSearchParams<{
 		topicId: string;
 		helperId?: string;
@@ -18,14 +20,14 @@ export default function HelperScreen(): ReactNode {
 	const topic = useJournal((state) => state.topics.get(topicId));
 	// The helper as it was on opening, so that the editor stays while it closes after a deletion.
 	const [helper] = useState(useJournal((state) => state.helpers.get(helperId ?? '')));
-	if (!topic) return <NotFoundScreen title="Topic not found" />;
+	if (!topic) return <NotFoundScreen title={t`Topic not found`} />;
 
 	const newKind = kind === 'alert' ? kind : 'stat';
 	const column = helper
 		? findHelperColumn(topic, helper)
 		: findDefaultHelperColumn(topic, newKind);
 	if (!column || (helperId && !helper) || helper?.kind === 'target') {
-		return <NotFoundScreen title="Helper not found" />;
+		return <NotFoundScreen title={t`Helper not found`} />;
 	}
 
 	const initialDraft = helper

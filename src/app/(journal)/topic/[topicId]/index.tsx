@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,9 +7,10 @@ import { TopicDetail } from '@/components/topic-detail/topic-detail';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function TopicScreen(): ReactNode {
+	const { t } = useLingui();
 	const { topicId } = useLocalSearchParams<{ topicId: string }>();
 	const topic = useJournal(({ topics }) => topics.get(topicId));
 
-	if (!topic) return <NotFoundScreen title="Topic not found" />;
+	if (!topic) return <NotFoundScreen title={t`Topic not found`} />;
 	return <TopicDetail topic={topic} />;
 }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -7,6 +8,7 @@ import { parseCustomRange } from '@/domain/report/report-settings';
 import { useJournal } from '@/hooks/use-journal';
 
 export default function TopicReportScreen(): ReactNode {
+	const { t } = useLingui();
 	const { topicId, from, to } = useLocalSearchParams<{
 		topicId: string;
 		from?: string;
@@ -14,6 +16,6 @@ export default function TopicReportScreen(): ReactNode {
 	}>();
 	const topic = useJournal(({ topics }) => topics.get(topicId));
 
-	if (!topic) return <NotFoundScreen title="Topic not found" />;
+	if (!topic) return <NotFoundScreen title={t`Topic not found`} />;
 	return <ReportScreen topic={topic} initialSpan={parseCustomRange(from, to)} />;
 }

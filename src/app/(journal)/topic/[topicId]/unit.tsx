@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { FieldRepairScreen } from '@/components/repair/field-repair-screen';
@@ -5,7 +6,12 @@ import { UnitEditor } from '@/components/repair/unit-editor';
 import { listUnitFields } from '@/domain/repair/plan-unit-change';
 
 export default function ChangeUnitScreen(): ReactNode {
+	const { t } = useLingui();
 	return (
-		<FieldRepairScreen title="Change a unit" listFields={listUnitFields} editor={UnitEditor} />
+		<FieldRepairScreen
+			title={t`Change a unit`}
+			listFields={listUnitFields}
+			editor={UnitEditor}
+		/>
 	);
 }
