@@ -27,6 +27,15 @@ function buildXlsWorkbook() {
 	return write(workbook, { type: 'buffer', bookType: 'xls' });
 }
 
+test.each([999, 1000, 2500])('reads each of %i CSV rows once across pauses', async (rowCount) => {
+	const notes = Array.from({ length: rowCount }, (_, index) => `late,\nday ${index}`);
+	const lines = notes.map((note) => `2025-01-30,70.5,"${note}"`);
+
+	const { rows } = await readFirstSheet([HEADER, ...lines].join('\n'));
+
+	expect(rows.map(({ cells }) => cells[2])).toEqual(notes);
+});
+
 describe('layout', () => {
 	test.each([
 		['commas', CLEAN_CSV],

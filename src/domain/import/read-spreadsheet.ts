@@ -44,7 +44,7 @@ export async function readSpreadsheet(
 	assertFileSize(bytes.length);
 	assertNotCompoundFile(bytes);
 	const slicer = new TimeSlicer();
-	const grids = isZipFile(bytes) ? await readWorkbook(bytes, slicer) : [readCsv(bytes)];
+	const grids = isZipFile(bytes) ? await readWorkbook(bytes, slicer) : [await readCsv(bytes)];
 
 	const sheets: Sheet[] = [];
 	for (const grid of grids) sheets.push(await createSheet(grid, fileName, slicer));

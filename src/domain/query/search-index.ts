@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Entry } from '@/domain/entry';
 import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { TimeSlicer } from '@/domain/time-slicer';
+import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import type { QuerySource, TopicMap } from './library-query';
 import { normalizeSearchText } from './search-text';
@@ -12,12 +13,24 @@ interface SearchIndex extends QuerySource {
 	readonly texts: readonly string[];
 }
 
-function createEntryText(entry: Entry, topics: TopicMap): string {
-	const topic = topics.get(entry.topicId) ?? entry.source?.topic;
-	let text = `${topic?.name ?? ''} ${entry.rawText ?? ''}`;
-	for (const { id, type, isHidden } of topic?.fields ?? []) {
-		if (getTypeTraits(type).isText && !isHidden) text += ` ${String(entry.values[id] ?? '')}`;
-	}
+/** The parts of a topic that a search reads. */
+interface SearchedTopic {
+	readonly name: string;
+	readonly textFieldIds: readonly string[];
+}
+
+function createSearchedTopic(topic: TopicSnapshot | undefined): SearchedTopic {
+	const { name = '', fields = [] } = topic ?? {};
+	const textFields = fields.filter(({ type, isHidden }) => getTypeTraits(type).isText && !isHidden);
+	return { name, textFieldIds: textFields.map(({ id }) => id) };
+}
+
+function createEntryText(entry: Entry, topicById: ReadonlyMap<string, SearchedTopic>): string {
+	const topic = topicById.get(entry.topicId) ?? createSearchedTopic(entry.source?.topic);
+	const text = topic.textFieldIds.reduce(
+		(joinedText, fieldId) => `${joinedText} ${String(entry.values[fieldId] ?? '')}`,
+		`${topic.name} ${entry.rawText ?? ''}`,
+	);
 	return normalizeSearchText(text);
 }
 
@@ -27,12 +40,13 @@ async function updateSearchIndex(previous: SearchIndex, source: QuerySource): Pr
 	const reusableEntries = previous.topics === topics ? previous.entries : [];
 	if (reusableEntries === entries) return previous;
 
+	const topicById = new Map([...topics].map(([id, topic]) => [id, createSearchedTopic(topic)]));
 	const texts: string[] = [];
 	let cursor = 0;
 	await new TimeSlicer().visitItems(entries, (entry) => {
 		while ((reusableEntries[cursor]?.measuredAt ?? -Infinity) > entry.measuredAt) cursor += 1;
 		const reusedText = reusableEntries[cursor] === entry ? previous.texts[cursor++] : undefined;
-		texts.push(reusedText ?? createEntryText(entry, topics));
+		texts.push(reusedText ?? createEntryText(entry, topicById));
 	});
 	return { entries, topics, texts };
 }

@@ -6,12 +6,15 @@ import { unescapeFormula } from '@/domain/import/formula-escape';
 import { MAX_COLUMN_COUNT, MAX_LINE_COUNT } from '@/domain/import/limits';
 import type { Grid, SheetRow } from '@/domain/import/sheet';
 import { assertWithinLimit, SpreadsheetError } from '@/domain/import/spreadsheet-error';
+import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 
 import { createGridCounter } from './grid-counter';
 import { normalizeCellText } from './normalize-cell-text';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 16_384;
+/** Papa Parse copies the remaining text at each pause, so the number of pauses must be bounded. */
+const PAUSE_ROW_COUNT = 1000;
 const MAX_VALUE_LENGTH = 40;
 const MAX_CONTROL_CHARACTER_SHARE = 0.02;
 /** Without NUL and ESC, which fixed-width exports and terminal output leave in text. */
@@ -78,16 +81,17 @@ function readCellText(cellText: string): string {
 }
 
 /** Returns the non-blank rows, and stops at the first that exceeds a limit. */
-function parseRows(
+async function parseRows(
 	text: string,
 	config: Pick<Papa.ParseConfig, 'delimiter' | 'newline'>,
 	readCell: (cellText: string) => string,
-): SheetRow[] {
+): Promise<SheetRow[]> {
 	const countRow = createGridCounter();
 	const rows: SheetRow[] = [];
 	let rowNumber = 0;
+	let pausedParser: Papa.Parser | undefined;
 
-	function addRow({ data: record, errors }: Papa.ParseStepResult<string[]>): void {
+	function addRow({ data: record, errors }: Papa.ParseStepResult<string[]>, parser: Papa.Parser): void {
 		rowNumber += 1;
 		// An unbalanced quote merges the following rows into one cell.
 		const quoteError = errors.find(({ type }) => type === 'Quotes');
@@ -103,20 +107,29 @@ function parseRows(
 			rowNumber,
 			cells: record.slice(0, columnCount + MAX_COLUMN_COUNT).map(readCell),
 		});
+		if (rows.length % PAUSE_ROW_COUNT !== 0) return;
+		parser.pause();
+		pausedParser = parser;
 	}
 
 	// The fast mode splits the whole text into lines before the first step.
 	Papa.parse<string[]>(text, { ...config, fastMode: false, step: addRow });
+	while (pausedParser) {
+		const parser = pausedParser;
+		pausedParser = undefined;
+		await yieldToEventLoop();
+		parser.resume();
+	}
 	return rows;
 }
 
-export function readCsv(bytes: Uint8Array): Grid {
+export async function readCsv(bytes: Uint8Array): Promise<Grid> {
 	const fileText = ensureString(bytes);
 	const sample = fileText.slice(0, SAMPLE_LENGTH);
 	const exportMatch = TARE_EXPORT_PATTERN.exec(sample);
 	if (exportMatch) {
 		const newline = exportMatch[1] === '\n' ? '\n' : '\r\n';
-		const rows = parseRows(fileText, { delimiter: ',', newline }, unescapeFormula);
+		const rows = await parseRows(fileText, { delimiter: ',', newline }, unescapeFormula);
 		return { name: '', source: 'tare-csv', rows };
 	}
 
@@ -126,7 +139,7 @@ export function readCsv(bytes: Uint8Array): Grid {
 	const text = fileText.replace(/\r(?!\r?\n)/g, '\n').trimEnd();
 	const delimiter =
 		DELIMITER_LINE_PATTERN.exec(text)?.[1] ?? detectDelimiter(sample.replace(/\r\n?/g, '\n'));
-	const rows = parseRows(
+	const rows = await parseRows(
 		removeSpacesBeforeQuotes(text.replace(DELIMITER_LINE_PATTERN, ''), delimiter),
 		{ delimiter, newline: '\n' },
 		readCellText,

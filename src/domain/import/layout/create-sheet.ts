@@ -19,10 +19,11 @@ import { findDatedTitle, joinCells } from './titles';
 import { transposeTable } from './transpose-table';
 
 /** Brings any layout into one shape: a header, then a row for each entry, with its date. */
-function normalizeLayout(
+async function normalizeLayout(
 	grid: Grid,
 	fileName: string,
-): Table & Pick<Sheet, 'captions' | 'title' | 'isTransposed'> {
+	slicer: TimeSlicer,
+): Promise<Table & Pick<Sheet, 'captions' | 'title' | 'isTransposed'>> {
 	const isExport = grid.source === 'tare-csv';
 	const transposedTable = isExport ? undefined : transposeTable(grid);
 	const { titleRows, ...table } = transposedTable ?? locateTable(grid);
@@ -33,7 +34,9 @@ function normalizeLayout(
 	const captions = [...titleRows.map(joinCells), grid.name, fileName];
 	const title = findDatedTitle(captions, fileName);
 	if (transposedTable) return { ...table, captions, title, isTransposed: true };
+	await slicer.yieldIfDue();
 	const markedTable = markNonEntryRows(table);
+	await slicer.yieldIfDue();
 	return {
 		...(addDateColumn(markedTable, title) ?? fillDatesDown(markedTable)),
 		captions,
@@ -61,7 +64,7 @@ export async function createSheet(
 	slicer: TimeSlicer,
 ): Promise<Sheet> {
 	await slicer.yieldIfDue();
-	const table = normalizeLayout(grid, fileName);
+	const table = await normalizeLayout(grid, fileName, slicer);
 	const sheet = { ...grid, ...table, ...(await profileTable(table, grid, slicer)), parts: [] };
 	if (grid.source === 'tare-csv') return sheet;
 
