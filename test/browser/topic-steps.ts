@@ -37,6 +37,7 @@ export async function openTemplateTopic(
 					(row) => row.name === name,
 				);
 				const [authorKey] = transaction.state.identities.keys();
+				if (!topic || !authorKey) throw new Error(`topic "${name}" was not created`);
 				for (const [localTime, valueByFieldName] of entryRows) {
 					const measuredAt = Date.parse(localTime);
 					const values = topic.fields

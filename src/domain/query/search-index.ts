@@ -5,7 +5,7 @@ import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { TimeSlicer } from '@/domain/time-slicer';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
-import type { QuerySource, TopicMap } from './library-query';
+import type { QuerySource } from './library-query';
 import { normalizeSearchText } from './search-text';
 
 interface SearchIndex extends QuerySource {
@@ -21,7 +21,9 @@ interface SearchedTopic {
 
 function createSearchedTopic(topic: TopicSnapshot | undefined): SearchedTopic {
 	const { name = '', fields = [] } = topic ?? {};
-	const textFields = fields.filter(({ type, isHidden }) => getTypeTraits(type).isText && !isHidden);
+	const textFields = fields.filter(
+		({ type, isHidden }) => getTypeTraits(type).isText && !isHidden,
+	);
 	return { name, textFieldIds: textFields.map(({ id }) => id) };
 }
 

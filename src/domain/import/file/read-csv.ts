@@ -91,7 +91,10 @@ async function parseRows(
 	let rowNumber = 0;
 	let pausedParser: Papa.Parser | undefined;
 
-	function addRow({ data: record, errors }: Papa.ParseStepResult<string[]>, parser: Papa.Parser): void {
+	function addRow(
+		{ data: record, errors }: Papa.ParseStepResult<string[]>,
+		parser: Papa.Parser,
+	): void {
 		rowNumber += 1;
 		// An unbalanced quote merges the following rows into one cell.
 		const quoteError = errors.find(({ type }) => type === 'Quotes');
