@@ -22,6 +22,7 @@ test.each([
 	'the start was 10 min late',
 
 	'class was 6:15',
+	'8 km, 120 km total',
 ])('reads no value of the entry from "%s"', (text) => {
 	expect(parseText(text, runFields).values).toEqual({});
 });
@@ -115,6 +116,10 @@ test.each([
 	['espresso', 'trying new beans 18 g in 40 g out in 27 s', { Dose: 18, Yield: 40, Time: 27 }],
 ])('lets a unit or label outweigh the weak cue in %s, "%s"', (templateKey, text, expected) => {
 	expect(parseText(text, getTemplateFields(templateKey)).values).toEqual(expected);
+});
+
+test("does not take a word of the topic's subject for an unknown unit", () => {
+	expect(parseText('5x5 87.5 PR!', getTemplateFields('lifting')).values.Weight).toBe(87.5);
 });
 
 test('converts millilitres to grams for water only', () => {

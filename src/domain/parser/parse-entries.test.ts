@@ -3,6 +3,7 @@ import { array, assert, constantFrom, property } from 'fast-check';
 import { getTemplateFields, PARSE_OPTIONS, parseText } from '@test/support/parser-topics';
 
 import { parseEntries } from './parse-entries';
+import { buildTopicProfile } from './topic-profile';
 
 function parseTemplateEntries(templateKey, text) {
 	return parseEntries(text, getTemplateFields(templateKey), PARSE_OPTIONS);
@@ -72,6 +73,31 @@ test('puts a time without a day on the previous day', () => {
 	const entries = parseTemplateEntries('blood-pressure', 'monday 7am 131/84, 8am 122/78');
 
 	expect(listTimes(entries)).toEqual([new Date(2027, 0, 4, 7), new Date(2027, 0, 4, 8)]);
+});
+
+test('reads "am" and "pm" before readings as parts of the day', () => {
+	const entries = parseTemplateEntries('blood-pressure', 'yesterday am 131/84, pm 124/80');
+
+	expect(listTimes(entries)).toEqual([new Date(2027, 0, 8, 8), new Date(2027, 0, 8, 19)]);
+});
+
+test('starts an entry at a new name whose values are unusual', () => {
+	const fields = getTemplateFields('lifting');
+	const profile = buildTopicProfile(
+		fields,
+		Array(40).fill({ values: { Sets: 5, Reps: 5, Weight: 60 } }),
+	);
+
+	const entries = parseEntries('62.5x6\nface pulls 3x15 20', fields, {
+		...PARSE_OPTIONS,
+		profile,
+	});
+
+	expect(entries.map(({ values }) => values.Weight)).toEqual([62.5, 20]);
+});
+
+test('does not split a list that is too long to read to its end', () => {
+	expect(parseTemplateEntries('blood-pressure', '120/80 64\n'.repeat(70))).toHaveLength(1);
 });
 
 test('applies a heading day to every entry', () => {

@@ -1,7 +1,7 @@
 import type { FieldDef } from '@tare/protocol/field';
 
 import { expandSetList, findSetLists } from './entries/set-lists';
-import { splitTerms } from './entries/split-terms';
+import { type Part, splitTerms } from './entries/split-terms';
 import type { Match } from './note/findings';
 import { type Interpretation, interpretTerms, toParsedNote } from './note/interpret-terms';
 import {
@@ -12,9 +12,8 @@ import {
 } from './note/note-context';
 import { readTerms } from './note/read/read-terms';
 import { type Note, readNote } from './note/read-note';
-import { isUnusual } from './note/score/value-features';
+import { isUnusual } from './note/score/measure-likelihood';
 import { isTimeTerm } from './note/suggest-time';
-import type { Term } from './note/term';
 import type { NoteOptions, ParsedEntry } from './parse-result';
 import { createWordSet } from './readers/word-set';
 
@@ -22,9 +21,9 @@ import { createWordSet } from './readers/word-set';
 const PART_DELIMITERS = createWordSet(', ; | - * • / + & and then', ['\n']);
 
 /** Each number of a list is one set, so a number of sets describes none of them. */
-function interpretPart(terms: readonly Term[], note: Note, context: NoteContext): Interpretation[] {
-	const interpretations = expandSetList(terms, context).map((setTerms) =>
-		interpretTerms(setTerms, note, context),
+function interpretPart(part: Part, note: Note, context: NoteContext): Interpretation[] {
+	const interpretations = expandSetList(part.terms, context).map((setTerms, index) =>
+		index === 0 ? part.interpretation : interpretTerms(setTerms, note, context),
 	);
 	const setFieldId =
 		interpretations.length > 1 && findFieldByRole(context, 'sets')?.definition.id;
@@ -80,9 +79,9 @@ function listEntries(
 	for (const part of parts) {
 		previous = inheritNames(part, previous, context);
 		const parsedNote = toParsedNote(previous, note, context.referenceTime, day);
-		const time = part.terms.some(isTimeTerm)
-			? parsedNote.timeSuggestion
-			: entries.at(-1)?.timeSuggestion;
+		const time =
+			parsedNote.timeSuggestion ??
+			(part.terms.some(isTimeTerm) ? undefined : entries.at(-1)?.timeSuggestion);
 		const words = part.terms.filter(({ text }) => !PART_DELIMITERS.has(text));
 		const start = words[0]?.start ?? 0;
 		const end = words.at(-1)?.end ?? 0;
@@ -123,12 +122,13 @@ export function parseEntries(
 	const terms = readTerms(note, context);
 	const whole = interpretTerms(terms, note, context);
 
-	if (
+	const isFullyRead = terms.at(-1)?.end === note.tokens.at(-1)?.end;
+	const hasSurplusValues =
 		whole.unassignedCount > 0 ||
 		whole.candidates.some(isUnusual) ||
-		findSetLists(terms, context).length > 0
-	) {
-		const parts = splitTerms(terms, note, context).flatMap((part) =>
+		findSetLists(terms, context).length > 0;
+	if (isFullyRead && hasSurplusValues) {
+		const parts = splitTerms({ terms, interpretation: whole }, note, context).flatMap((part) =>
 			interpretPart(part, note, context),
 		);
 		const entries = listEntries(parts, note, context);

@@ -18,6 +18,9 @@ describe('labels', () => {
 		['40 yield 18 dose', { dose: 18, yield: 40 }],
 		['yield/dose 40/18', { dose: 18, yield: 40 }],
 		['temp dropped to 91', { temperature: 91 }],
+		['17g gave me 44g in only 19s', { dose: 17, yield: 44, time: 19 }],
+		['forgot the time, grind 12, 18g', { grind: 12, dose: 18 }],
+		['bean Santos 17.5 in 36 out', { bean: 'Santos', dose: 17.5, yield: 36 }],
 		['temp. 91', { temperature: 91 }],
 		['temprature 91', { temperature: 91 }],
 		['rated 7', { rating: 7 }],
@@ -105,6 +108,8 @@ describe('ambiguous text', () => {
 		['2 hr', { time: 7200 }],
 		['150 hr', { pulse: 150 }],
 		['10k in 52m', { distance: 10, time: 3120 }],
+		['12km 1h05 hr 145', { distance: 12, time: 3900, pulse: 145 }],
+		['9 km, just under 52 minutes', { distance: 9, time: 3120 }],
 		['10k, 520m', { distance: 10, climb: 520 }],
 		['distance 5 in 27:30', { distance: 5, time: 1650 }],
 		['18:30 5k 27:10', { distance: 5, time: 1630 }],
@@ -114,6 +119,11 @@ describe('ambiguous text', () => {
 		['sunrise 7:42, 5k', { distance: 5 }],
 	])('lets the fields and the context decide "%s"', (text, expected) => {
 		expect(parseText(text, runFields).values).toEqual(expected);
+	});
+
+	test('reads a unit that contains a number', () => {
+		const fields = buildFields({ fuel: { unit: 'l' }, consumption: { unit: 'L/100km' } });
+		expect(parseText('6.2 l/100km', fields).values).toEqual({ consumption: 6.2 });
 	});
 
 	test('lets the limits decide a colon duration', () => {
@@ -177,8 +187,8 @@ describe('ambiguous text', () => {
 		expect(parseText('2 hr after lunch', fields).values).toEqual({});
 	});
 
-	test('stops reading after 100 values', () => {
-		const text = `${'day 1, '.repeat(99)}dose 18, yield 40`;
+	test('stops reading 20 values after one for each numeric field', () => {
+		const text = `${'day 1, '.repeat(25)}dose 18, yield 40`;
 		expect(parseText(text, brewFields).values).toEqual({ dose: 18 });
 	});
 });

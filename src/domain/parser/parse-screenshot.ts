@@ -9,7 +9,8 @@ import { getNoteContext } from './note/note-context';
 import { readTerms } from './note/read/read-terms';
 import { readNote } from './note/read-note';
 import { assignQuantities } from './note/score/assign-quantities';
-import { type Candidate, listCandidates } from './note/score/list-candidates';
+import { listCandidates } from './note/score/list-candidates';
+import { findDistance } from './note/score/list-conversions';
 import { getTypedNumber } from './note/term';
 import type { NoteOptions } from './parse-result';
 import { classifyLines } from './screenshot/classify-lines';
@@ -31,7 +32,7 @@ function isMeasuredValue(
 	const previous = mentions[index - 1];
 	return (
 		joint !== 'operator' ||
-		!previous?.links.length ||
+		!previous?.links.some(({ isDirect }) => isDirect) ||
 		getTypedNumber(term) < getTypedNumber(previous.term)
 	);
 }
@@ -51,8 +52,7 @@ export function parseScreenshot(
 		context,
 	);
 	const wordMatches: Match[] = [];
-	const candidateLists: Candidate[][] = [];
-	for (const statement of statements) {
+	const readings = statements.map((statement) => {
 		const note = readNote(statement.text, context.language);
 		const { terms, matches } = interpretWords(readTerms(note, context), note, context);
 		const layoutCues = listLayoutCues(statement, statements);
@@ -63,10 +63,14 @@ export function parseScreenshot(
 				cues: mention.cues.concat(layoutCues),
 				unlabelledCues: [],
 			}));
-		candidateLists.push(...listCandidates(mentions, note.tokens, context));
 		if (statement.label !== undefined || statement.unknownWordCount === 0)
 			wordMatches.push(...matches);
-	}
+		return { mentions, tokens: note.tokens };
+	});
+	const distance = findDistance(readings.flatMap(({ mentions }) => mentions));
+	const candidateLists = readings.flatMap(({ mentions, tokens }) =>
+		listCandidates(mentions, tokens, context, distance),
+	);
 
 	const values: Record<string, FieldValue> = {};
 	for (const { fieldId, value } of wordMatches.concat(assignQuantities(candidateLists).matches))

@@ -44,6 +44,27 @@ describe('numbers', () => {
 		).toBe(8);
 	});
 
+	test('an unusual value still fills the only field of its unit', () => {
+		const entries = buildEntries('Weight', Array(40).fill(100));
+
+		expect(parseWithHistory('curls 12kg 3x12', liftingFields, entries).values.Weight).toBe(12);
+	});
+
+	test('a small integer fills no field by its magnitude alone', () => {
+		const entries = buildEntries('Rating', Array(40).fill(9));
+
+		expect(parseWithHistory('18 in, on 9', espressoFields, entries).values).toEqual({
+			Dose: 18,
+		});
+	});
+
+	test.each([
+		['18:40 in 29s', { Dose: 18, Yield: 40, Time: 29 }],
+		['18:40 17g 36g 29s', { Dose: 17, Yield: 36, Time: 29 }],
+	])('the usual ranges tell a pair from a time of day in "%s"', (text, expected) => {
+		expect(parseText(text, espressoFields).values).toEqual(expected);
+	});
+
 	test('an outlier does not widen the usual range', () => {
 		const entries = buildEntries('Dose', [1, ...Array(48).fill(18), 50]);
 

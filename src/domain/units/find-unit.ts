@@ -9,7 +9,7 @@ import {
 } from './unit-table';
 
 const DEGREE_WORDS = new Set(['deg', 'degs', 'degree', 'degrees', 'grad', 'degres', 'grados']);
-const UNIT_PART_PATTERN = /\p{L}+|[^\s.]/gu;
+const UNIT_PART_PATTERN = /\p{L}+|\d+|[^\s.]/gu;
 const IMPERIAL_LOCALE_PATTERN = /-GB\b/i;
 
 /** Appends one folded word or symbol to the lookup key of a unit. */

@@ -59,7 +59,7 @@ export const PHYSICAL_UNIT_ROWS = {
 		['in', 'inches', 0.0254, 'inch, "'],
 		['ft', 'feet', 0.3048, "foot, '"],
 		['yd', 'yards', 0.9144],
-		['mi', 'miles', 1609.344],
+		['mi', 'miles', 1609.344, 'miler'],
 		['nmi', 'nautical miles', 1852],
 	],
 	time: [
@@ -134,8 +134,8 @@ export const CUSTOM_UNIT_SYNONYMS: readonly string[] = [
 	'A, amps, amperes',
 	'V, volts',
 	'dB, decibels',
-	'ppm, parts per million',
-	'bpm, beats per minute',
+	'ppm, parts per million, mg/l',
+	'bpm, beats per minute, /min, ppm',
 	'rpm, revs',
 	'mpg, miles per gallon',
 ];

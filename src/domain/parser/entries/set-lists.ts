@@ -20,7 +20,7 @@ interface SetList {
 	readonly role: FieldRole;
 }
 
-const SEPARATORS = ['/', ',', '-', 'x'];
+const SEPARATORS = ['', '/', ',', '-', 'x', ',x'];
 const MAX_SET_COUNT = 20;
 /** A pair that starts with a smaller number is rather sets and repetitions: "5, 5". */
 const MIN_PAIR_REPETITION_COUNT = 6;
@@ -36,20 +36,25 @@ function areRepetitions(numbers: readonly number[], separator: string): boolean 
 	return isLongEnough && Math.max(...numbers) <= 1.5 * first;
 }
 
+/** Returns the texts of the at most two terms between `index` and the next quantity. */
+function listGapTexts(terms: readonly Term[], index: number): string[] | undefined {
+	const nextTerms = terms.slice(index + 1, index + 4);
+	const gapLength = nextTerms.findIndex(isQuantity);
+	return gapLength < 0 ? undefined : nextTerms.slice(0, gapLength).map(({ text }) => text || '?');
+}
+
 function readSetList(terms: readonly Term[], startIndex: number): SetList | undefined {
-	const separator = getText(terms, startIndex + 1);
+	const gapTexts = listGapTexts(terms, startIndex) ?? ['?'];
+	const separator = gapTexts.join('');
 	// "x5 x5 x4" is a list, while "5x5x4" is a product.
-	if (separator === 'x' && getText(terms, startIndex - 1) !== 'x') return undefined;
-	const step = SEPARATORS.includes(separator) ? 2 : 1;
+	const isProduct = separator === 'x' && getText(terms, startIndex - 1) !== 'x';
+	if (isProduct || !SEPARATORS.includes(separator)) return undefined;
+	const step = gapTexts.length + 1;
 	const numberTerms: QuantityTerm[] = [];
 	for (let index = startIndex; numberTerms.length <= MAX_SET_COUNT; index += step) {
 		const term = terms[index];
-		if (
-			!isQuantity(term) ||
-			(step === 2 && index > startIndex && getText(terms, index - 1) !== separator)
-		)
-			break;
-		numberTerms.push(term);
+		if (isQuantity(term)) numberTerms.push(term);
+		if (listGapTexts(terms, index)?.join('') !== separator) break;
 	}
 	const getEndIndex = (itemCount: number): number => startIndex + step * (itemCount - 1) + 1;
 	const endsInProduct = getText(terms, getEndIndex(numberTerms.length)) === 'x';

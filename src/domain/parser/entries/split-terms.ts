@@ -1,19 +1,25 @@
-import { COPULAS, PAST_WORDS, TOTAL_WORDS } from '@/domain/parser/languages/english';
+import { COPULAS, PART_WORDS, PAST_WORDS, TOTAL_WORDS } from '@/domain/parser/languages/english';
 import { type Interpretation, interpretTerms } from '@/domain/parser/note/interpret-terms';
 import { isUnknownWord, type NoteContext } from '@/domain/parser/note/note-context';
 import type { Note } from '@/domain/parser/note/read-note';
 import type { Candidate } from '@/domain/parser/note/score/list-candidates';
-import { isUnusual } from '@/domain/parser/note/score/value-features';
+import { isUnusual } from '@/domain/parser/note/score/measure-likelihood';
 import type { Term } from '@/domain/parser/note/term';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 
 import { isHeading, listCutIndexes } from './list-cut-indexes';
-import { expandSetList } from './set-lists';
+import { expandSetList, findSetLists } from './set-lists';
+
+export interface Part {
+	readonly terms: readonly Term[];
+	/** That of the first set, if `terms` list several. */
+	readonly interpretation: Interpretation;
+}
 
 /** Two parts are two entries only if they score this much more than they do as one. */
 const MIN_SPLIT_GAIN = 5;
-/** A note with more pieces is a table, which Import reads without a cost per keystroke. */
-const MAX_PIECE_COUNT = 100;
+/** Bounds the product of pieces and numeric fields. A longer list is a table, which Import reads. */
+const MAX_PIECE_FIELD_COUNT = 300;
 /** Bounds the work per keystroke, since each further piece reads the whole part again. */
 const MAX_PART_PIECE_COUNT = 12;
 
@@ -48,7 +54,7 @@ function repeatsNotation(previous: Candidate, next: Candidate, isTerse: boolean)
 
 /**
  * Returns whether `next` repeats the fields of `previous`. Without a heading it must repeat at
- * least half of them in the same notation, and a single value must stand without other words.
+ * least half of them in the same notation, and a single value must be usual and have no other words.
  */
 function isParallel(
 	previous: Interpretation,
@@ -57,7 +63,9 @@ function isParallel(
 	context: NoteContext,
 ): boolean {
 	if ([previous, next].some(isComment)) return false;
-	// So does a single value after a verb: "was 140", "his was 67".
+	if (PART_WORDS.has(getOpeningTerms(next).at(-1)?.text ?? '') && next.candidates[0]?.typedUnit)
+		return false;
+	// A single value after a verb is a comment too: "was 140", "his was 67".
 	const copulaIndex = getOpeningTerms(next).findIndex(({ text }) => COPULAS.has(text));
 	if (
 		copulaIndex === 0 ||
@@ -71,8 +79,19 @@ function isParallel(
 			previous.candidates.some((other) => other.field === field),
 		);
 
+	if (
+		[previous, next].some(
+			({ candidates }) => candidates.length === 1 && candidates.some(isUnusual),
+		)
+	)
+		return false;
 	const isTerse = [previous, next].every(
-		({ terms }) => !terms.some((term) => isUnknownWord(term, context)),
+		({ terms }) =>
+			!terms.some(
+				(term) =>
+					isUnknownWord(term, context) ||
+					(term.kind === 'label' && term.value.field.type === 'bool'),
+			),
 	);
 	const sharedCount = next.candidates.filter((candidate) =>
 		previous.candidates.some((other) => repeatsNotation(other, candidate, isTerse)),
@@ -88,6 +107,15 @@ function countPlausibleValues({ candidates }: Interpretation): number {
 	return candidates.filter((candidate) => !isUnusual(candidate)).length;
 }
 
+/** Returns whether two pieces evidently compete: for two fields, or for one after a new name. */
+function repeatsFields(first: Interpretation, second: Interpretation): boolean {
+	const shared = second.candidates.filter(({ field }) =>
+		first.candidates.some((other) => other.field === field),
+	);
+	if (getOpeningTerms(second).some(({ kind }) => kind === 'name')) return shared.length > 0;
+	return shared.filter((candidate) => candidate.isLabelled || !isUnusual(candidate)).length > 1;
+}
+
 /** Returns the cut indexes after which a piece competes with the terms before it for a field. */
 function selectCompetingCuts(
 	terms: readonly Term[],
@@ -95,17 +123,21 @@ function selectCompetingCuts(
 	context: NoteContext,
 ): number[] {
 	const cutIndexes = listCutIndexes(terms, context);
-	if (cutIndexes.length >= MAX_PIECE_COUNT) return [];
+	if (cutIndexes.length * context.numericFields.length > MAX_PIECE_FIELD_COUNT) return [];
 	const selectedIndexes: number[] = [];
 	let part = interpretRange(0, cutIndexes[0]);
 	let pieceCount = 1;
 	for (const [position, cutIndex] of cutIndexes.entries()) {
 		if (pieceCount > MAX_PART_PIECE_COUNT) break;
 		const piece = interpretRange(cutIndex, cutIndexes[position + 1]);
-		const merged = interpretRange(selectedIndexes.at(-1) ?? 0, cutIndexes[position + 1]);
+		const merged = repeatsFields(part, piece)
+			? undefined
+			: interpretRange(selectedIndexes.at(-1) ?? 0, cutIndexes[position + 1]);
 		const isCompeting =
-			part.score + piece.score - merged.score >= MIN_SPLIT_GAIN &&
-			countPlausibleValues(merged) < countPlausibleValues(part) + countPlausibleValues(piece);
+			!merged ||
+			(part.score + piece.score - merged.score >= MIN_SPLIT_GAIN &&
+				countPlausibleValues(merged) <
+					countPlausibleValues(part) + countPlausibleValues(piece));
 		if (isCompeting) selectedIndexes.push(cutIndex);
 		part = isCompeting ? piece : merged;
 		pieceCount = isCompeting ? 1 : pieceCount + 1;
@@ -113,13 +145,15 @@ function selectCompetingCuts(
 	return selectedIndexes;
 }
 
-/** Splits `terms` into one part for each entry. */
+/** Splits `terms` into one part for each entry or list of sets. */
 export function splitTerms(
-	terms: readonly Term[],
+	{ terms, interpretation: whole }: Part,
 	note: Note,
 	context: NoteContext,
-): (readonly Term[])[] {
+): Part[] {
 	const interpretationByRange = new Map<string, Interpretation>();
+	if (findSetLists(terms, context).length === 0)
+		interpretationByRange.set(`0-${terms.length}`, whole);
 	const interpretRange = (start: number, end = terms.length): Interpretation => {
 		const key = `${start}-${end}`;
 		const interpretation =
@@ -136,7 +170,8 @@ export function splitTerms(
 		if (isParallel(previous, next, getText(terms, cutIndex - 1) === '\n', context))
 			startIndexes.push(cutIndex);
 	});
-	return startIndexes.map((startIndex, position) =>
-		terms.slice(startIndex, startIndexes[position + 1]),
-	);
+	return startIndexes.map((startIndex, position) => ({
+		terms: terms.slice(startIndex, startIndexes[position + 1]),
+		interpretation: interpretRange(startIndex, startIndexes[position + 1]),
+	}));
 }

@@ -79,11 +79,13 @@ export const CONJUNCTIONS = createWordSet(
 export const LABEL_SEPARATORS = createWordSet(': = - —');
 /** These join values into one notation: "120/80", "18 → 36". */
 export const RUN_OPERATORS = createWordSet('/ → > x * over');
-export const DETERMINERS = createWordSet('a an the my our your his her their its each every');
+export const DEFINITE_DETERMINERS = createWordSet('the my our your his her their its each every');
+export const DETERMINERS = createWordSet('a an', DEFINITE_DETERMINERS);
 export const COPULAS = createWordSet('is was are were');
 /** Words before a value that do not change what it measures. */
 export const APPROXIMATORS = createWordSet(
 	'~ about approx approximately roughly nearly almost maybe probably exactly ca circa',
+	combineWords('just slightly a_little a_bit', 'under over'),
 );
 /** Words between a label and its value: "pH reads 6.4". */
 export const LINKING_WORDS = createWordSet(
@@ -112,7 +114,7 @@ export const AMBIGUOUS_WEEKDAYS = createWordSet('sat sun');
 /** Words that never name the subject of a measurement. */
 export const FUNCTION_WORDS = createWordSet(
 	`i im ive we he she it they you me them that there here one in out on off into from with w/
-	without by over under up down along through across during until since when as if or not no be am
+	without by over under up down along through across despite against during until since when as if or not no be am
 	pm has have had did do done got get gave took used went came made all both very really quite
 	pretty bit too also already ish times flat overall altogether straight long vs versus than
 	instead wasnt didnt please ok okay overnight after before again this`,
@@ -131,7 +133,7 @@ export const FILLER_WORDS = createWordSet(
 	perhaps barely finally basically literally honestly definitely easily apparently eventually
 	slightly totally mostly hardly fairly nicely a_bit a_touch a_little a_lot at_all at_last so_far
 	kind_of sort_of or_so bang_on spot_on close_to as_usual id_say call_it think guess reckon say
-	that_one last_one other_one next_to next_day next_morning have_to_say could_only
+	first_time that_one last_one other_one next_to next_day next_morning have_to_say could_only
 	gets getting give given giving go goes gone come comes coming make makes take taken doing being
 	put lasted managed ended finished stopped settled stayed staying stuck sits held hovering landed
 	clocked counted logged recorded showing tested checked seems looks looking felt feels feeling
@@ -155,6 +157,9 @@ export const INDEX_WORDS = createWordSet(
 export const CLOCK_PREFIXES = createWordSet(
 	'at @ by until till til from to since before around bed bedtime woke wake up alarm start started',
 );
+/** An hour after one of these and "at" is a time of day: "woke at 3". */
+export const WAKING_WORDS = createWordSet('up woke wake awake alarm');
+export const BEDTIME_WORDS = createWordSet('bed bedtime asleep sleep', WAKING_WORDS);
 /** "At" and "a" stand for the translated connector of "23h à 7h". */
 export const RANGE_CONNECTORS = createWordSet('to until till til - — → awake at a');
 
@@ -168,7 +173,7 @@ export const FUTURE_WORDS = createWordSet(
 /** Words that state that a value is intended or expected, not measured. */
 export const PLAN_WORDS = createWordSet(
 	`goal target aim aiming aimed shooting_for going_for planned planning wanted due supposed meant
-	expected expecting recommended recommends advertised limit ideal ideally predicted forecast 
+	expected expecting recommended recommends advertised limit ideal ideally predicted forecast gw
 	asked_for paying_for calls_for calling_for quoted`,
 	FUTURE_WORDS,
 	combineWords(
@@ -180,21 +185,25 @@ export const PLAN_WORDS = createWordSet(
 export const INTENTION_WORDS = createWordSet(`
 	if unless should would could might will ill itll wont gonna going_to must need needs want wants
 	wanna hoping hope hoped hopefully wish try trying next remember remind dont_forget ordered order
-	buy bought booked thinking thought promised have_to has_to id_like prescribed suggested takes lasts
+	buy bought booked thinking thought promised have_to has_to id_like prescribed suggested ought missed failed
 `);
 /** Words before a value that the measurement is compared with. */
 export const COMPARISON_WORDS = createWordSet(
-	'vs versus instead_of compared_to compared_with than beats beating previous previously from not',
+	'vs versus instead_of compared_to compared_with than beats beating previous previously not',
+	combineWords('up down', 'from'),
 );
+/** These precede an earlier value ("from 82 kg"), or a value of the entry ("8 tops from 15 attempts"). */
+export const ORIGIN_PREFIXES = createWordSet('from');
 /** Words before the time of something other than the entry. */
 export const OTHER_TIME_PREFIXES = createWordSet(
-	'since until till to by before after as like',
+	'since until till to from by before after as like',
 	COMPARISON_WORDS,
 );
 /** Words that date a value before the entry's own. */
 export const PAST_WORDS = createWordSet(
-	'earlier initially originally at_first started_at starting reckoned usually normally typically used_to',
+	'earlier initially originally at_first started_at starting reckoned usually normally typically used_to sw',
 	combineWords('last', PERIODS),
+	combineWords(PERIODS, 'ago'),
 );
 /** Words that make a value the sum of several entries. */
 export const PERIOD_TOTAL_WORDS = createWordSet(
@@ -202,11 +211,17 @@ export const PERIOD_TOTAL_WORDS = createWordSet(
 	combineWords('this for_the', 'month season year'),
 	combineWords('weekly monthly yearly running', 'total'),
 );
+export const PRESENT_TIME_WORDS = createWordSet(
+	'now current currently today todays tonight this_morning this_evening this_week this_time',
+);
 /** Words that mark the entry's own value among others. */
 export const PRESENT_WORDS = createWordSet(
-	'now current currently today todays tonight this_morning this_evening this_week this_time this_one actual actually mine got managed',
+	'this_one actual actually mine got managed cw',
+	PRESENT_TIME_WORDS,
 );
 export const TOTAL_WORDS = createWordSet('total altogether overall in_the_end all_in all_up');
+/** Words before a part of the previous values: "10 km 50:30, first 5k in 26:00". */
+export const PART_WORDS = createWordSet('first last final fastest including incl');
 /** As a clause's subject, these make its values someone else's. A child or parent can be a journal's subject. */
 export const OTHER_PERSON_WORDS = createWordSet(`
 	mate friend buddy neighbour neighbor colleague coworker boss bloke guy lady someone somebody
@@ -218,11 +233,24 @@ export const CORRECTION_WORDS = createWordSet(`
 	sorry correction oops whoops typo misread miscounted recounted i_mean i_meant tell_a_lie my_bad
 	scratch_that make_that make_it hang_on actually wait rather nope no now more_like *
 `);
+const CHANGE_VERBS =
+	'up down lost gained grew grown dropped rose risen fell fallen increased decreased';
 /** Words before an amount of change or a bound: "down 2 kg", "below 50%". */
 export const CHANGE_PREFIXES = createWordSet(
-	'up down lost gained grew grown dropped rose risen fell fallen increased decreased by extra every + below above under least sub between',
+	`${CHANGE_VERBS} extra every + < below above under sub between`,
+	combineWords(CHANGE_VERBS, 'by another'),
 );
-export const TIME_OFFSET_SUFFIXES = createWordSet('ago later late early old');
+/** These can also precede a measurement: "drained by 3:10". */
+export const WEAK_CHANGE_PREFIXES = createWordSet('by least');
+const TIME_OFFSET_SUFFIXES = createWordSet('ago later late early old');
+/** Beside these, a duration tends to be that of something else: "after a 10 min warm-up". */
+export const SEQUENCE_PREPOSITIONS = createWordSet('after before');
+/** Cues that apply only to a duration. */
+export const DURATION_CUE_WORDS = createWordSet(
+	'pace split splits',
+	TIME_OFFSET_SUFFIXES,
+	SEQUENCE_PREPOSITIONS,
+);
 /** Words after an amount of change or an offset: "2 kg lighter", "10 min late". */
 export const CHANGE_SUFFIXES = createWordSet(
 	`
@@ -269,7 +297,7 @@ export const OTHER_STATISTIC_WORDS = createWordSet(
 );
 export const CURRENT_CAPTION_WORDS = createWordSet('today todays now current latest day daily');
 export const NEUTRAL_CAPTION_WORDS = createWordSet(
-	'result measurement time duration',
+	'result measurement time duration workout activity summary volume rate hours',
 	CURRENT_CAPTION_WORDS,
 );
 
@@ -304,11 +332,22 @@ export const IMPLIED_ALIASES: ReadonlyMap<string, readonly string[]> = new Map(
 		cost: ['paid', 'spent', 'price'],
 		price: ['paid', 'cost'],
 		min: ['minimum'],
-		max: ['maximum'],
+		max: ['maximum', 'top'],
+		top: ['max'],
+		average: ['avg'],
+		original: ['starting', 'initial'],
+		final: ['finished', 'ended'],
 		medication: ['pill', 'tablet', 'medicine'],
 		odometer: ['mileage'],
 		pressure: ['barometer'],
-		pulse: ['hr'],
+		pulse: ['hr', 'heart rate'],
 		'heart rate': ['hr', 'pulse'],
+		systolic: ['top', 'upper'],
+		diastolic: ['bottom'],
+		glucose: ['sugar', 'bg'],
+		elevation: ['climb', 'ascent', 'gain', 'vert', 'uphill'],
+		'wake ups': ['awake', 'awakenings'],
+		reps: ['rm'],
+		rating: ['give it', 'gave it'],
 	}),
 );

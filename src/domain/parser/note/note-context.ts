@@ -7,10 +7,16 @@ import { createUnitLookup } from '@/domain/parser/readers/read-unit';
 import { findTemplateHints } from '@/domain/parser/template-hints/template-hints';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { indexLabels, type LabelIndex, splitLabels } from './labels/index-labels';
+import { indexLabels, type LabelIndex } from './labels/index-labels';
 import { indexNames, type NameIndex } from './labels/index-names';
 import { stemWord } from './labels/word-variants';
-import { createNoteField, type FieldRole, type NoteField, type TopicKnowledge } from './note-field';
+import {
+	createNoteField,
+	type FieldRole,
+	listEnglishLabels,
+	type NoteField,
+	type TopicKnowledge,
+} from './note-field';
 import { isContentWord, type Term } from './term';
 
 /** What the stages know about the topic and the locale. */
@@ -40,17 +46,14 @@ function listStems(words: string): string[] {
 function createNoteContext(allFields: readonly FieldDef[], options: NoteOptions): NoteContext {
 	const { locale, language = locale, profile, referenceTime } = options;
 	const fields = allFields.filter(({ isHidden }) => !isHidden);
-	const knowledge = { language, profile, hints: findTemplateHints(allFields) };
+	const labels = allFields.flatMap((field) => listEnglishLabels(field, language));
+	const knowledge = { language, profile, hints: findTemplateHints(new Set(labels)) };
 	const numericFields = fields
 		.filter(isNumericField)
 		.map((field, index) => createNoteField(field, index, knowledge));
 	const nameIndexes = indexNames(fields, knowledge);
 	const keywords = knowledge.hints?.keywords ?? '';
-	const labels = fields.flatMap((field) =>
-		splitLabels(field, language)
-			.flat()
-			.concat(field.unit ?? []),
-	);
+	const units = fields.flatMap(({ unit }) => unit ?? []);
 	return {
 		...knowledge,
 		locale,
@@ -60,7 +63,7 @@ function createNoteContext(allFields: readonly FieldDef[], options: NoteOptions)
 		nameIndexes,
 		keywordStems: new Set(listStems(keywords)),
 		vocabularyStems: new Set([
-			...listStems(`${keywords} ${labels.join(' ')}`),
+			...listStems([keywords, ...labels, ...units].join(' ')),
 			...nameIndexes.flatMap(({ root }) => [...root.children.keys()]),
 		]),
 		findUnits: createUnitLookup(

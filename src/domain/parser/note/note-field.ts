@@ -1,5 +1,5 @@
 import { FIELD_LABELS } from '@/domain/parser/languages/english';
-import { createNumericField, type NumericField } from '@/domain/parser/numeric-field';
+import { createNumericField, isCountField, type NumericField } from '@/domain/parser/numeric-field';
 import { findFieldHint, type TemplateHints } from '@/domain/parser/template-hints/template-hints';
 import type { TopicProfile, ValueRange } from '@/domain/parser/topic-profile';
 import { convertBetweenUnits } from '@/domain/units/convert-value';
@@ -18,8 +18,8 @@ export interface NoteField extends NumericField {
 	readonly usualRange: ValueRange | undefined;
 	/** The number of values that support `usualRange`. */
 	readonly sampleCount: number;
-	/** The fraction of entries that fill the field, if there are enough to tell. */
-	readonly fillRate: number | undefined;
+	readonly isUsuallyFilled: boolean;
+	readonly isCount: boolean;
 }
 
 export interface TopicKnowledge {
@@ -32,8 +32,10 @@ export interface TopicKnowledge {
 const TEMPLATE_SAMPLE_COUNT = 30;
 const USUAL_FILL_RATE = 0.6;
 const MIN_FILL_RATE_ENTRY_COUNT = 4;
+/** In a field whose values are all longer, "7:40" is hours and minutes. */
+const MIN_HOUR_SCALE_SECONDS = 2 * 3600;
 
-function listEnglishLabels(field: FieldDef, language: string): string[] {
+export function listEnglishLabels(field: FieldDef, language: string): string[] {
 	return splitLabels(field, language).map((words) => words.join(' '));
 }
 
@@ -45,20 +47,12 @@ export function listRoles(field: FieldDef, language: string): FieldRole[] {
 	);
 }
 
-/** A value within a narrow range is stronger evidence than one within a wide range. */
-export function hasNarrowRange({ usualRange }: NoteField): boolean {
-	return usualRange !== undefined && usualRange[1] < 3 * usualRange[0];
-}
-
-export function isUsuallyFilled({ fillRate = 0, definition }: NoteField): boolean {
-	return definition.required || fillRate >= USUAL_FILL_RATE;
-}
-
 function findTemplateRange(
-	{ definition, unit }: NumericField,
+	{ unit }: NumericField,
+	labels: readonly string[],
 	hints: TemplateHints | undefined,
 ): ValueRange | undefined {
-	const hint = findFieldHint(definition, hints?.ranges);
+	const hint = findFieldHint(labels, hints?.ranges);
 	if (!hint) return undefined;
 	const [min, max, symbol] = hint;
 	const hintUnit = symbol === undefined ? undefined : resolveStoredUnit(symbol);
@@ -76,16 +70,24 @@ export function createNoteField(
 	const field = { ...createNumericField({ ...definition, aliases: labels }), definition };
 	const { valueCount = 0, usualRange = [] } = profile?.fieldProfiles.get(definition.id) ?? {};
 	const templateRange =
-		valueCount < TEMPLATE_SAMPLE_COUNT ? findTemplateRange(field, hints) : undefined;
+		valueCount < TEMPLATE_SAMPLE_COUNT ? findTemplateRange(field, labels, hints) : undefined;
 	const scaleRange = definition.isScale ? [definition.min ?? 0, definition.max ?? 0] : [];
 	const bounds = [...usualRange, ...(templateRange ?? scaleRange)];
+	const isHourScale =
+		definition.type === 'duration' &&
+		bounds.length > 1 &&
+		Math.min(...bounds) >= MIN_HOUR_SCALE_SECONDS;
 	const entryCount = profile?.entryCount ?? 0;
 	return {
 		...field,
+		colonFormat: isHourScale ? 'hours-minutes' : field.colonFormat,
 		index,
 		roles: listRoles(definition, language),
 		usualRange: bounds.length > 0 ? [Math.min(...bounds), Math.max(...bounds)] : undefined,
-		sampleCount: templateRange ? TEMPLATE_SAMPLE_COUNT : valueCount,
-		fillRate: entryCount >= MIN_FILL_RATE_ENTRY_COUNT ? valueCount / entryCount : undefined,
+		sampleCount: templateRange || definition.isScale ? TEMPLATE_SAMPLE_COUNT : valueCount,
+		isUsuallyFilled:
+			definition.required ||
+			(entryCount >= MIN_FILL_RATE_ENTRY_COUNT && valueCount >= USUAL_FILL_RATE * entryCount),
+		isCount: isCountField(definition),
 	};
 }

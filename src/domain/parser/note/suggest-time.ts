@@ -24,6 +24,14 @@ export function isTimeTerm(term: Term): boolean {
 	return term.kind === 'date' || term.kind === 'clock' || getUsualHour(term) !== undefined;
 }
 
+/** "Am" and "pm" are parts of the day where they head a value: "am 131/84, pm 124/80". */
+function expandMeridiem(term: Term, index: number, terms: readonly Term[]): Term {
+	const nextTerm = terms[index + 1];
+	const isHeading = nextTerm?.kind === 'ignored' || nextTerm?.text === ':';
+	if (!isHeading || (term.text !== 'am' && term.text !== 'pm')) return term;
+	return { ...term, text: term.text === 'am' ? 'morning' : 'evening' };
+}
+
 /** Returns the day, part of the day and time of day that start at `startIndex`, at most one of each. */
 function listTimeTerms(terms: readonly Term[], startIndex: number): Term[] {
 	const timeTerms: Term[] = [];
@@ -68,14 +76,15 @@ function resolveTime(
 }
 
 /**
- * Returns the first time in `terms`, if it is past. A time without a day is on `defaultDay`, or else
+ * Returns the first time in `noteTerms`, if it is past. A time without a day is on `defaultDay`, or else
  * its latest occurrence, and a day without a time is 12:00. "Today" alone suggests nothing.
  */
 export function suggestTime(
-	terms: readonly Term[],
+	noteTerms: readonly Term[],
 	referenceTime: Date,
 	defaultDay?: Date,
 ): TimeSuggestion | undefined {
+	const terms = noteTerms.map(expandMeridiem);
 	const firstIndex = skipTerms(
 		terms,
 		0,

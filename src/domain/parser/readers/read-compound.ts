@@ -28,7 +28,7 @@ const REMAINDER_PATTERNS: Readonly<Record<string, RegExp>> = {
 	min: /^ ?\d\d$/,
 	st: /^ ?\d\d?(?:\.\d)?$/,
 	lb: /^\d\d?$/,
-	kg: /^\d{3}$/,
+	kg: /^(?:\d{3}| [1-9][05]0)$/,
 	ft: /^ ?\d\d?(?:\.\d)?$/,
 	m: /^\d\d$/,
 };
@@ -36,7 +36,7 @@ const OPERATORS = createWordSet('/ : x');
 const WORDS_AFTER_REMAINDER = createWordSet(
 	`
 	today yesterday tonight overnight this last total in on at and with but of to for from after before
-	then so while when until because which straight ish tall long now again exactly
+	then so while when until because which straight ish tall long now again exactly no not
 `,
 );
 
@@ -71,14 +71,20 @@ function readNextPart(
 	const value = number?.value[0];
 	if (!number || value === undefined || value < 0) return undefined;
 
-	const typedUnit = readUnit(tokens, number.nextIndex, options.findUnits);
+	const isAttached = tokens[index]?.isAttached === true;
+	const nextUnit = readUnit(tokens, number.nextIndex, options.findUnits);
+	// The "hr" of "1h05 hr 145" starts the next value.
+	const isOtherWord =
+		isAttached &&
+		!tokens[number.nextIndex]?.isAttached &&
+		!subunits.some((subunit) => nextUnit?.value.includes(subunit));
+	const typedUnit = isOtherWord ? undefined : nextUnit;
 	const unit = typedUnit
 		? subunits.find((subunit) => typedUnit.value.includes(subunit))
 		: subunits[0];
 	if (!unit || value >= Math.round(part.unit.factor / unit.factor)) return undefined;
 	if (typedUnit) return { value, unit, nextIndex: typedUnit.nextIndex };
 
-	const isAttached = tokens[index]?.isAttached === true;
 	const digits = tokens[index]?.kind === 'word' ? String(value) : getText(tokens, index);
 	const isRemainder =
 		!hasConjunction &&

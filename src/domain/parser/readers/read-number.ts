@@ -74,7 +74,7 @@ function readSpaceGroups(
 	const isInList =
 		tokens[nextIndex]?.kind === 'number' ||
 		tokens[index - 1]?.kind === 'number' ||
-		['/', 'x'].includes(getText(tokens, index - 1)) ||
+		['/', 'x', 'h'].includes(getText(tokens, index - 1)) ||
 		getText(tokens, nextIndex) === '/';
 	return isInList ? undefined : { value: [Number(digits.replace(',', '.'))], nextIndex };
 }

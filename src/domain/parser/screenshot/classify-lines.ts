@@ -1,3 +1,5 @@
+import { cross } from 'd3-array';
+
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import { readTerms } from '@/domain/parser/note/read/read-terms';
 import { readNote } from '@/domain/parser/note/read-note';
@@ -18,6 +20,8 @@ export interface ScreenLine extends RecognizedLine {
 const MAX_UNKNOWN_UNIT_LENGTH = 4;
 /** In multiples of the value's height. */
 const MAX_UNIT_DISTANCE = 2;
+/** In a line of its own, "3 hr, 42 min" is one quantity. */
+const COMPOUND_COMMA_PATTERN = /^(\d+ ?[a-z]+),(?= \d+ ?[a-z]+$)/;
 
 /** The digits of "SpO2" and "Pace /500m" are part of a caption, and so are "Today" and "Last night". */
 function isValueTerm(term: Term, index: number, terms: readonly Term[]): boolean {
@@ -44,7 +48,7 @@ function classifyLine({ text, frame }: RecognizedLine, context: NoteContext): Sc
 	const terms = readTerms(note, context);
 	const isUnit =
 		text.startsWith('/') || readUnit(tokens, 0, context.findUnits)?.nextIndex === tokens.length;
-	const isLabel = terms.length === 1 && terms[0]?.kind === 'label';
+	const isLabel = terms.length === 1 && terms[0]?.kind === 'label' && !terms[0].value.isPartial;
 	return { text, frame, terms, role: isUnit && !isLabel ? 'unit' : getRole(terms) };
 }
 
@@ -93,15 +97,40 @@ function isHeadingOf(unit: ScreenLine, value: ScreenLine, values: readonly Scree
 	);
 }
 
+/** Joins neighbouring values of a row that are the parts of one quantity: "7 hr" and "18 min". */
+function joinCompounds(lines: readonly ScreenLine[], context: NoteContext): ScreenLine[] {
+	const joinedLines = new Set(lines);
+	const values = lines.filter(({ role, text }) => role === 'value' && !/\d$/.test(text));
+	for (const [head, tail] of cross(values, values)) {
+		if (
+			!isSameRow(head.frame, tail.frame) ||
+			measureUnitDistance(head, tail) > MAX_UNIT_DISTANCE
+		)
+			continue;
+		const frame = {
+			...head.frame,
+			width: tail.frame.left + tail.frame.width - head.frame.left,
+		};
+		const compound = classifyLine({ text: `${head.text} ${tail.text}`, frame }, context);
+		if (compound.terms.length > 1 && !head.text.endsWith('/')) continue;
+		joinedLines.delete(head);
+		joinedLines.delete(tail);
+		joinedLines.add(compound);
+	}
+	return [...joinedLines];
+}
+
 /** Classifies each line, and appends a unit that is a separate line to its number. */
 export function classifyLines(
 	recognizedLines: readonly RecognizedLine[],
 	context: NoteContext,
 ): ScreenLine[] {
-	const lines = recognizedLines.map((line) => classifyLine(line, context));
+	const lines = recognizedLines.map(({ text, frame }) =>
+		classifyLine({ text: text.replace(COMPOUND_COMMA_PATTERN, '$1'), frame }, context),
+	);
 	const values = lines.filter(({ role }) => role === 'value');
 	const units = lines.filter(({ role }) => role === 'unit');
-	return lines
+	const linesWithUnits = lines
 		.filter(({ role, terms }) => role !== 'unit' && terms.some(({ kind }) => kind !== 'symbol'))
 		.map((line) => {
 			const lacksUnit = line.role === 'value' && /\d$/.test(line.text);
@@ -117,4 +146,5 @@ export function classifyLines(
 				line.text.includes(':') && joinedLine?.terms.length !== line.terms.length;
 			return joinedLine && !isRejected ? joinedLine : line;
 		});
+	return joinCompounds(linesWithUnits, context);
 }

@@ -1,6 +1,6 @@
 import { FIELD_LABELS, NEUTRAL_CAPTION_WORDS, QUALIFIERS } from '@/domain/parser/languages/english';
 import { isUnknownWord, type NoteContext } from '@/domain/parser/note/note-context';
-import type { Term } from '@/domain/parser/note/term';
+import { isQuantity, type Term } from '@/domain/parser/note/term';
 import type { TextFrame } from '@/domain/recognized-line';
 import { findUnit } from '@/domain/units/find-unit';
 
@@ -15,6 +15,8 @@ export interface Statement {
 	readonly frame: TextFrame;
 	/** The name or alias of a field, if the statement has one. */
 	readonly label: string | undefined;
+	/** The label is only a part or a synonym of a name or alias. */
+	readonly isPartial: boolean;
 	/** Equal for statements that compete for one field: its id, or else the unit. */
 	readonly kind: string;
 	/** That of the value's unit, if it has one. */
@@ -61,16 +63,20 @@ function createStatement(
 	// "Body" alone can stand for "Body fat", but not in "Body water".
 	const partialLabel = unknownWordCount === 0 ? labels.at(-1) : undefined;
 	const label = labels.findLast(({ value }) => !value.isPartial) ?? partialLabel;
-	const labelText = label && (caption ?? line).text.slice(label.start, label.end);
+	// "SYS / DIA" labels both values of "137 / 89".
+	const firstLabel = captionTerms[1]?.text === '/' ? labels[0] : label;
+	const labelText = label && (caption ?? line).text.slice(firstLabel?.start, label.end);
 	const valueText = /\d$/.test(line.text) ? `${line.text} ${unit}`.trim() : line.text;
 	const ownLabel = line.terms.find(({ kind, text }) => kind === 'label' && text.length !== 1);
 	return {
 		text: caption && labelText ? `${labelText}: ${valueText}` : valueText,
 		frame: line.frame,
 		label: labelText ?? ownLabel?.text,
+		isPartial: label?.value.isPartial ?? false,
 		kind: label?.value.field.id ?? getUnitText(valueText),
-		dimension: line.terms.findLast((term) => term.kind === 'quantity')?.value.readings[0]?.unit
-			?.dimension,
+		dimension: line.terms.some(({ kind }) => kind === 'clock')
+			? 'time'
+			: line.terms.findLast(isQuantity)?.value.readings[0]?.unit?.dimension,
 		unknownWordCount,
 		isCurrent: namesCurrentMeasurement(captionTerms),
 	};
@@ -106,6 +112,22 @@ function isInSeries(
 	);
 }
 
+/** Returns whether `line` is in a table whose rows are numbered, as splits and laps are. */
+function isInNumberedRow(line: ScreenLine, lines: readonly ScreenLine[]): boolean {
+	const rowNumber = lines.find(
+		({ text, frame }) =>
+			/^\d$/.test(text) && frame.left < line.frame.left && isSameRow(frame, line.frame),
+	);
+	return (
+		rowNumber !== undefined &&
+		['1', '2'].every((number) =>
+			lines.some(
+				({ text, frame }) => text === number && isSameColumn(frame, rowNumber.frame),
+			),
+		)
+	);
+}
+
 /** Returns the statements of a screen from its top to its bottom. */
 export function listStatements(lines: readonly ScreenLine[], context: NoteContext): Statement[] {
 	const captionByValue = pairCaptions(lines);
@@ -116,6 +138,7 @@ export function listStatements(lines: readonly ScreenLine[], context: NoteContex
 				line.role === 'sentence' ||
 				(line.role === 'value' && !isInSeries(line, lines, captionByValue)),
 		)
+		.filter((line) => !isInNumberedRow(line, lines))
 		.flatMap((line) => createStatement(line, captionByValue.get(line), context) ?? [])
 		.sort((first, second) => first.frame.top - second.frame.top);
 }

@@ -1,7 +1,5 @@
 import { greatest } from 'd3-array';
 
-import type { FieldDef } from '@tare/protocol/field';
-
 import {
 	BEAN_NAMES,
 	DISH_NAMES,
@@ -19,6 +17,8 @@ export interface TemplateHints {
 	/** Words for the topic's own subject. */
 	readonly keywords: string;
 }
+
+const NO_NAMES: NameWords = { nouns: '', modifiers: '' };
 
 const TEMPLATE_HINTS: readonly TemplateHints[] = [
 	{
@@ -45,12 +45,12 @@ const TEMPLATE_HINTS: readonly TemplateHints[] = [
 	},
 	{
 		ranges: {
-			distance: [2, 30, 'km'],
+			distance: [2, 42, 'km'],
 			time: [12, 200, 'min'],
 			'heart rate': [110, 185, 'bpm'],
 			elevation: [20, 700, 'm'],
 		},
-		names: { shoes: { nouns: '', modifiers: '' } },
+		names: { shoes: NO_NAMES },
 		keywords: 'run jog parkrun treadmill trail tempo marathon race loop track',
 	},
 	{
@@ -59,9 +59,10 @@ const TEMPLATE_HINTS: readonly TemplateHints[] = [
 			time: [20, 400, 'min'],
 			'heart rate': [100, 175, 'bpm'],
 			elevation: [50, 2500, 'm'],
+			'average speed': [15, 38, 'km/h'],
 			power: [90, 350, 'W'],
 		},
-		names: { bike: { nouns: '', modifiers: '' } },
+		names: { bike: NO_NAMES },
 		keywords: 'ride bike cycle commute gravel spin turbo loop',
 	},
 	{
@@ -98,7 +99,7 @@ const TEMPLATE_HINTS: readonly TemplateHints[] = [
 		keywords: 'breakfast lunch dinner supper snack meal eat',
 	},
 	{
-		ranges: { duration: [3.5, 11, 'h'], 'wake-ups': [0, 5], quality: [2, 10] },
+		ranges: { duration: [3.5, 11, 'h'], 'wake ups': [0, 5], quality: [2, 10] },
 		keywords: 'nap bed night',
 	},
 	{
@@ -138,27 +139,42 @@ const TEMPLATE_HINTS: readonly TemplateHints[] = [
 		names: { medicine: MEDICINE_NAMES },
 		keywords: 'tablet pill',
 	},
+	{ ranges: { drank: [150, 2000, 'ml'] }, keywords: 'glass bottle mug' },
+	{
+		ranges: { amount: [30, 240, 'ml'], duration: [5, 40, 'min'] },
+		names: { side: NO_NAMES },
+		keywords: 'feed bottle formula milk breast nursed',
+	},
+	{
+		ranges: { severity: [1, 10], duration: [0.2, 24, 'h'] },
+		names: { symptom: NO_NAMES },
+		keywords: 'pain ache attack',
+	},
+	{
+		ranges: {
+			odometer: [5000, 250_000, 'km'],
+			distance: [200, 1000, 'km'],
+			fuel: [15, 75, 'l'],
+			cost: [25, 130],
+		},
+		keywords: 'tank fill petrol diesel gas pump trip',
+	},
+	{ ranges: { meter: [1000, 99_999, 'kWh'] }, keywords: 'electricity electric' },
 ];
 
 /** The fraction of a template's fields that a topic must still have to count as its copy. */
-const MIN_SHARED_FIELD_FRACTION = 0.6;
+const MIN_SHARED_FIELD_FRACTION = 0.55;
 
-/** Returns the entry of `hintsByLabel` for the field's name or one of its aliases. */
+/** Returns the entry of `hintsByLabel` for one of a field's lowercase English `labels`. */
 export function findFieldHint<Hint>(
-	{ name, aliases }: FieldDef,
+	labels: readonly string[],
 	hintsByLabel: Readonly<Record<string, Hint>> = {},
 ): Hint | undefined {
-	const labels = [name, ...aliases].map((label) => label.toLowerCase());
 	return Object.entries(hintsByLabel).find(([label]) => labels.includes(label))?.[1];
 }
 
-/** Returns the hints of the template that `fields` resemble most. A topic does not store its origin. */
-export function findTemplateHints(fields: readonly FieldDef[]): TemplateHints | undefined {
-	const labels = new Set(
-		fields
-			.flatMap(({ name, aliases }) => [name, ...aliases])
-			.map((label) => label.toLowerCase()),
-	);
+/** Returns the hints of the template that has most of a topic's `labels`. A topic does not store its origin. */
+export function findTemplateHints(labels: ReadonlySet<string>): TemplateHints | undefined {
 	const matches = TEMPLATE_HINTS.flatMap((hints) => {
 		const templateLabels = Object.keys({ ...hints.ranges, ...hints.names });
 		const sharedCount = templateLabels.filter((label) => labels.has(label)).length;

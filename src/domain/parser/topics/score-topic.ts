@@ -1,28 +1,29 @@
+import { sum } from 'd3-array';
+
 import { interpretTerms } from '@/domain/parser/note/interpret-terms';
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import { hasNarrowRange, isUsuallyFilled } from '@/domain/parser/note/note-field';
 import { readTerms } from '@/domain/parser/note/read/read-terms';
 import type { Note } from '@/domain/parser/note/read-note';
 import type { Feature } from '@/domain/parser/note/score/feature-weights';
-import { isUnusual } from '@/domain/parser/note/score/value-features';
+import { isUnusual, measureLikelihood } from '@/domain/parser/note/score/measure-likelihood';
 import { isContentWord } from '@/domain/parser/note/term';
 
 /** Points for each occurrence in the note, as read for one topic. */
 const TOPIC_WEIGHTS = {
-	value: 15,
-	valueWithUnit: 10,
-	usualValue: 15,
-	valueInNarrowRange: 20,
-	unusualValue: -35,
+	value: 30,
+	valueWithUnit: 25,
+	/** Per unit of the values' log-likelihood. */
+	usualValue: 30,
+	unusualValue: -50,
 	/** A value in a notation such as "3x8". */
-	impliedLabel: 20,
-	usualField: 10,
-	missingUsualField: -10,
-	label: 35,
-	name: 45,
-	topicName: 35,
-	keyword: 25,
-	earlierNoteWord: 10,
+	impliedLabel: 25,
+	usualField: 15,
+	missingUsualField: -25,
+	label: 60,
+	name: 75,
+	topicName: 25,
+	keyword: 30,
+	earlierNoteWord: 20,
 };
 
 type TopicFeature = keyof typeof TOPIC_WEIGHTS;
@@ -36,22 +37,20 @@ export function scoreTopic(
 ): number {
 	const { numericFields, nameIndexes, keywordStems, profile } = context;
 	const { terms, candidates, matches } = interpretTerms(readTerms(note, context), note, context);
-	const countValues = (...features: readonly Feature[]): number =>
-		candidates.filter((candidate) =>
-			features.some((feature) => candidate.features.includes(feature)),
-		).length;
-	const usualFieldCount = candidates.filter(({ field }) => isUsuallyFilled(field)).length;
+	const countValues = (feature: Feature): number =>
+		candidates.filter(({ features }) => features.includes(feature)).length;
+	const usualFieldCount = candidates.filter(({ field }) => field.isUsuallyFilled).length;
 	const counts: Record<TopicFeature, number> = {
 		value: candidates.length,
-		valueWithUnit: countValues('sameUnit', 'convertedUnit', 'colonDuration', 'scale'),
-		usualValue: countValues('usualValue'),
-		valueInNarrowRange: candidates.filter(
-			({ field, features }) => features.includes('usualValue') && hasNarrowRange(field),
-		).length,
+		valueWithUnit: countValues('unit'),
+		usualValue: sum(candidates, ({ value, field }) =>
+			Math.max(measureLikelihood(value, field), 0),
+		),
 		unusualValue: candidates.filter(isUnusual).length,
 		impliedLabel: countValues('impliedLabel'),
 		usualField: usualFieldCount,
-		missingUsualField: numericFields.filter(isUsuallyFilled).length - usualFieldCount,
+		missingUsualField:
+			numericFields.filter((field) => field.isUsuallyFilled).length - usualFieldCount,
 		label: terms.filter(
 			(term) => term.kind === 'label' && !term.value.isPartial && !term.value.isFunctionWord,
 		).length,

@@ -1,5 +1,5 @@
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import { hasNarrowRange, isUsuallyFilled, type NoteField } from '@/domain/parser/note/note-field';
+import type { NoteField } from '@/domain/parser/note/note-field';
 import type { Note } from '@/domain/parser/note/read-note';
 import type { QuantityOptions, Reading } from '@/domain/parser/readers/quantity';
 import { readQuantity } from '@/domain/parser/readers/read-quantity';
@@ -15,6 +15,8 @@ interface TopicContext {
 const SHORTLIST_LENGTH = 4;
 /** A value up to this factor outside the usual range still counts. */
 const RANGE_FACTOR = 1.3;
+/** A value counts twice in a range whose bounds differ by less than this factor. */
+const NARROW_RANGE_FACTOR = 3;
 
 /** Returns the readings of each quantity, read without any topic's labels. */
 function listReadings(
@@ -39,9 +41,11 @@ function scoreReading({ value, unit }: Reading, field: NoteField): number {
 		usualRange !== undefined &&
 		fieldValue >= usualRange[0] / RANGE_FACTOR &&
 		fieldValue <= usualRange[1] * RANGE_FACTOR;
-	const rangeScore = isUsual ? 1 + Number(hasNarrowRange(field)) : 0;
+	const rangeScore = isUsual
+		? 1 + Number(usualRange[1] < NARROW_RANGE_FACTOR * usualRange[0])
+		: 0;
 	const fieldScore =
-		isUsual || !usualRange ? Number(field.index === 0) + 2 * Number(isUsuallyFilled(field)) : 0;
+		isUsual || !usualRange ? Number(field.index === 0) + 2 * Number(field.isUsuallyFilled) : 0;
 	return (unit ? 1 : 0) + rangeScore + fieldScore;
 }
 
@@ -54,7 +58,7 @@ function estimateScore(
 	let score =
 		4 * stems.filter((stem) => context.vocabularyStems.has(stem)).length +
 		5 * nameFraction -
-		context.numericFields.filter(isUsuallyFilled).length;
+		context.numericFields.filter((field) => field.isUsuallyFilled).length;
 	const filledFields: NoteField[] = [];
 	for (const readings of readingLists) {
 		let best: { field?: NoteField; score: number } = { score: 0 };

@@ -53,20 +53,24 @@ function listLabels(field: FieldDef, language: string): Label[] {
 		if (words.length === 2 && words.some((word) => QUALIFIERS.has(word)))
 			labels.push({ field, words: [...words].reverse(), isPartial: false });
 		for (const alias of IMPLIED_ALIASES.get(words.join(' ')) ?? []) {
-			labels.push({ field, words: [alias], isPartial: field.type !== 'bool' });
+			labels.push({ field, words: alias.split(' '), isPartial: field.type !== 'bool' });
 		}
 	}
 	// A unit of the field's own can stand for it: "mpg 39".
 	if (
 		field.unit !== undefined &&
 		/^[a-z]{3,}$/i.test(field.unit) &&
-		resolveStoredUnit(field.unit).dimension.startsWith('custom:')
+		resolveStoredUnit(field.unit).dimension !== 'time'
 	)
 		labels.push({ field, words: [field.unit.toLowerCase()], isPartial: true });
 	const nameWords = labels[0]?.words ?? [];
 	const initials = nameWords.map((word) => word[0]).join('');
 	for (const word of nameWords.length > 1
-		? [...nameWords, initials, initials.charAt(0)]
+		? [
+				...nameWords.flatMap((part) => [part, ...(IMPLIED_ALIASES.get(part) ?? [])]),
+				initials,
+				initials.charAt(0),
+			]
 		: [initials]) {
 		const isCommon = SEQUENCE_WORDS.has(word) || FUNCTION_WORDS.has(word);
 		if (/^(?:[a-z]|\D{2,})$/.test(word) && (!isCommon || MEASURE_NOUNS.has(word)))

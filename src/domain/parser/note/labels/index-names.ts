@@ -1,6 +1,6 @@
 import { splitChoices } from '@/domain/fields/choices';
 import { FUNCTION_WORDS } from '@/domain/parser/languages/english';
-import { listRoles, type TopicKnowledge } from '@/domain/parser/note/note-field';
+import { listEnglishLabels, listRoles, type TopicKnowledge } from '@/domain/parser/note/note-field';
 import { tokenizeText } from '@/domain/parser/readers/tokenize-text';
 import { findFieldHint } from '@/domain/parser/template-hints/template-hints';
 import type { FieldDef } from '@tare/protocol/field';
@@ -82,7 +82,8 @@ export function indexNames(
 		)
 		.map((field) => {
 			const root = createNode();
-			const { nouns = '', modifiers = '' } = findFieldHint(field, hints?.names) ?? {};
+			const { nouns = '', modifiers = '' } =
+				findFieldHint(listEnglishLabels(field, language), hints?.names) ?? {};
 			addCommonWords(root, modifiers, 'modifier');
 			addCommonWords(root, nouns, 'noun');
 

@@ -54,6 +54,8 @@ function readFieldName(
 		({ value, nextIndex }) =>
 			value.containingTexts.length > 0 &&
 			isContentWord(tokens[index]) &&
+			// A verb abbreviates no name: "pulled" is not "Face pulls".
+			(value.wordClass !== undefined || !getText(tokens, nextIndex - 1).endsWith('ed')) &&
 			isContentWord(tokens[nextIndex - 1]),
 	);
 	const nextIndex = Math.max(

@@ -51,7 +51,13 @@ export function linkLabelLists(mentions: readonly Mention[], terms: readonly Ter
 		if (fields.length < 2) return mention;
 
 		const values = mentions.slice(mentionIndex, mentionIndex + fields.length);
-		if (values.length === fields.length && values.slice(1).every(({ joint }) => joint)) {
+		// The comma of "forgot the time, grind 12, 18 g" ends a clause.
+		const isPaired = getText(terms, index - 2) !== ',' || fields.length > 2;
+		if (
+			isPaired &&
+			values.length === fields.length &&
+			values.slice(1).every(({ joint }) => joint)
+		) {
 			values.forEach((value, valueIndex) => {
 				value.links = fields.slice(valueIndex, valueIndex + 1).map(createNotationLink);
 			});

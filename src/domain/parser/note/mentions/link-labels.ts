@@ -3,11 +3,13 @@ import {
 	DETERMINERS,
 	FUNCTION_WORDS,
 	LABEL_SEPARATORS,
+	LINKING_WORDS,
 	QUALIFIERS,
 } from '@/domain/parser/languages/english';
 import type { Feature } from '@/domain/parser/note/score/feature-weights';
 import {
 	getLabelledField,
+	isBareNumber,
 	isClauseBoundary,
 	isContentWord,
 	isQuantity,
@@ -28,17 +30,16 @@ const MAX_LABEL_DISTANCE = 14;
 /** Returns whether `term` is a quantity whose unit allows it to be the value of `label`. */
 function canBeValueOf(label: Term | undefined, term: Term | undefined): boolean {
 	const field = getLabelledField(label);
+	if (!field || !isQuantity(term)) return false;
 	return (
-		term?.kind === 'quantity' &&
-		field !== undefined &&
-		(term.value.notation === 'bare' ||
-			listFits(term.value, field).length > 0 ||
-			field.roles.includes('water'))
+		isBareNumber(term) ||
+		field.roles.includes('water') ||
+		listFits(term.value, field).length > 0
 	);
 }
 
 /** A label that is also a function word ("in", "out") counts only directly beside a value. */
-export function isDistinctLabel(term: Term): boolean {
+function isDistinctLabel(term: Term): boolean {
 	return (
 		term.kind === 'label' && term.value.numericField !== undefined && !term.value.isFunctionWord
 	);
@@ -48,23 +49,22 @@ export function isDistinctLabel(term: Term): boolean {
 function createLinks(
 	terms: readonly Term[],
 	labelIndex: number,
-	position: Feature,
+	position: 'before' | 'near' | 'distant',
 	isShared: boolean,
 ): FieldLink[] {
 	const label = terms[labelIndex];
 	if (label?.kind !== 'label' || !label.value.numericField) return [];
 	const { numericField: field, isPartial, isFunctionWord } = label.value;
 	const modifier = terms[labelIndex - 1];
-	const features = [position];
-	if (isPartial) features.push('partialLabel');
+	const isDirect = position !== 'distant';
+	const features: Feature[] = [isDirect ? 'label' : 'distantLabel'];
 
 	if (
 		modifier?.kind === 'word' &&
 		(QUALIFIERS.has(modifier.text) || AMBIENT_WORDS.has(modifier.text))
 	)
 		features.push('otherStatistic');
-	else if (isContentWord(modifier) && position === 'labelBefore') features.push('modifiedLabel');
-	const isDirect = position !== 'labelInClause' && position !== 'labelInEarlierClause';
+	else if (isContentWord(modifier) && position === 'before') features.push('modifiedLabel');
 	return [
 		{
 			field,
@@ -87,18 +87,18 @@ function linkPrecedingLabel(terms: readonly Term[], index: number): FieldLink[] 
 	const isShared = canBeValueOf(terms[labelIndex], terms[labelIndex - 1]) && !hasColon;
 	const isAbbreviated = gap.length === 1 && gap[0]?.text === '.' && !isShared;
 	if (labelIndex === adjacentIndex || isAbbreviated)
-		return createLinks(terms, labelIndex, 'labelBefore', isShared);
+		return createLinks(terms, labelIndex, 'before', isShared);
 	const followsValue =
 		isShared ||
 		(isQuantity(terms[labelIndex - 2]) &&
 			terms[labelIndex - 1]?.kind === 'word' &&
 			!isClauseBoundary(terms[labelIndex - 1]));
 	if (gap.some(isClauseBoundary))
-		return followsValue ? [] : createLinks(terms, labelIndex, 'labelInEarlierClause', false);
+		return followsValue ? [] : createLinks(terms, labelIndex, 'distant', false);
 	return createLinks(
 		terms,
 		labelIndex,
-		gap.some(isContentWord) || followsValue ? 'labelInClause' : 'nearLabel',
+		gap.some(isContentWord) || followsValue ? 'distant' : 'near',
 		isShared,
 	);
 }
@@ -121,17 +121,14 @@ function linkFollowingLabel(terms: readonly Term[], index: number): FieldLink[] 
 	if ([':', '='].includes(getText(terms, labelIndex + 1)) && isQuantity(terms[labelIndex + 2]))
 		return [];
 
-	const isShared = canBeValueOf(terms[labelIndex], terms[labelIndex + 1]);
-	if (labelIndex === adjacentIndex) return createLinks(terms, labelIndex, 'labelAfter', isShared);
+	const nextIndex = skipTerms(terms, labelIndex + 1, 1, ({ text }) => LINKING_WORDS.has(text));
+	const isShared =
+		canBeValueOf(terms[labelIndex], terms[labelIndex + 1]) || isBareNumber(terms[nextIndex]);
+	if (labelIndex === adjacentIndex) return createLinks(terms, labelIndex, 'near', isShared);
 	if (isShared || labelIndex - index > MAX_LABEL_DISTANCE) return [];
 	const followsAdjective =
 		labelIndex === adjacentIndex + 1 && !FUNCTION_WORDS.has(getText(terms, adjacentIndex));
-	return createLinks(
-		terms,
-		labelIndex,
-		followsAdjective ? 'nearLabel' : 'labelInClause',
-		followsAdjective,
-	);
+	return createLinks(terms, labelIndex, followsAdjective ? 'near' : 'distant', followsAdjective);
 }
 
 /** Links the quantity at `index` to the nearest label on each side that no other quantity hides. */

@@ -1,9 +1,9 @@
-import { CORRECTION_WORDS } from '@/domain/parser/languages/english';
+import { CORRECTION_WORDS, TOTAL_WORDS } from '@/domain/parser/languages/english';
 import type { NoteField } from '@/domain/parser/note/note-field';
 import { getTypedNumber, isBareNumber, isContentWord, type Term } from '@/domain/parser/note/term';
 import { createUnitQuantity } from '@/domain/parser/readers/quantity';
 
-import { isExcluded, type Mention } from './mention';
+import { type FieldLink, isExcluded, type Mention } from './mention';
 
 /** A number that differs by a larger factor measures something else. */
 const MAX_CHANGE_FACTOR = 4;
@@ -57,11 +57,12 @@ function inheritSubject(mention: Mention, source: Mention): void {
 	)
 		return;
 
-	mention.links = source.links.map((link) => ({
+	const inheritedLinks = source.links.map((link): FieldLink => ({
 		...link,
-		features: link.isDirect ? ['inheritedLabel'] : link.features,
+		features: link.isDirect ? ['label'] : link.features,
 		isExclusive: false,
 	}));
+	mention.links = inheritedLinks.concat(mention.links);
 
 	const { notation, readings, leadingUnit } = source.quantity;
 	if (!isBareNumber(mention.term) || notation === 'bare' || notation === 'colon') return;
@@ -72,7 +73,7 @@ function inheritSubject(mention: Mention, source: Mention): void {
 /** Marks the values that the notation at `index` corrects: both of "133/86" in "133/86 sorry 133/68". */
 function markCorrected(mentions: readonly Mention[], index: number): void {
 	for (let offset = 1; offset <= index; offset += 1) {
-		mentions[index - offset]?.cues.push('corrected');
+		mentions[index - offset]?.cues.push('otherValue');
 		if (mentions[index + offset]?.joint !== 'operator') return;
 	}
 }
@@ -97,24 +98,40 @@ function linkRestatement(
 		getOwnField(previous) !== undefined &&
 		mention.links.length === 0;
 	const isCorrected =
-		isUpdate || (isCorrection(gap) && (isSimilar || !connector.includes('now')));
+		isUpdate ||
+		(connector === 'to' && isExcluded(previous)) ||
+		(isCorrection(gap) && (isSimilar || !connector.includes('now')));
 	if (isCorrected) markCorrected(mentions, index);
 
 	// A change and its result differ in magnitude: "down 2 to 81".
 	const replacesExcluded =
 		isExcluded(previous) && mention.joint !== 'operator' && (isSimilar || connector === 'to');
-	const isRange = connector === 'to' && isBareNumber(previous.term) && !nextJoint;
-	if (isCorrected || replacesExcluded) {
+	const isContrast =
+		isSimilar &&
+		!mention.joint &&
+		!gap.some(({ text }) => TOTAL_WORDS.has(text)) &&
+		!isExcluded(mention) &&
+		!previous.cues.includes('presentValue') &&
+		(gap.some(({ text }) => text === 'but') || mention.cues.includes('presentValue'));
+	const isRange =
+		connector === 'to' &&
+		!nextJoint &&
+		isBareNumber(previous.term) &&
+		getTypedNumber(previous.term) < getTypedNumber(mention.term);
+	if (isContrast && !isExcluded(previous)) previous.cues.push('weakCue');
+	if (isCorrected || replacesExcluded || isContrast) {
 		if (nextJoint !== 'operator') inheritSubject(mention, previous);
 	} else if (isSimilar && (connector === 'or' || isRange)) {
-		for (const { cues } of [previous, mention]) cues.push('indefinite');
+		for (const { cues } of [previous, mention]) cues.push('otherStatistic');
 	} else if (
 		connector === 'from' &&
-		terms[previous.index - 1]?.text !== 'to' &&
-		!isBareNumber(previous.term)
+		!getOwnField(previous) &&
+		!isBareNumber(previous.term) &&
+		terms[previous.index - 1]?.text !== 'to'
 	) {
-		// "38g from 18g" is either a change or two fields in reverse order.
-		previous.unlabelledCues.push('indefinite');
+		// "38g from 18g" is either a change or two fields in reverse order, which only history can tell.
+		previous.links = [];
+		previous.cues.push('weakCue');
 	}
 }
 

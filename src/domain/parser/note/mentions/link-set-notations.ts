@@ -77,11 +77,16 @@ function inferRole(
 		roles[index - 1] === 'repetitions'
 			? /^(?:|@|at|with|,|-)$/.test(gap)
 			: /^repetitions (?:@|at|with|of)$/.test(gap);
-	// "Four singles".
-	if (number <= MAX_SET_COUNT && nextGap === '' && nextRole === 'repetitions') return 'sets';
+	// "Three sets of five" and "four singles".
+	if (
+		number <= MAX_SET_COUNT &&
+		(nextGap === 'sets of' || (nextGap === '' && nextRole === 'repetitions'))
+	)
+		return 'sets';
 	// The 8 of "3 sets of 8", "140 for 8" and "8 @ 140".
 	if (/^(?:sets (?:of|x|at)|for)$/.test(gap)) return 'repetitions';
 	if (nextGap === '@' && !followsCount && number <= MAX_REPETITION_COUNT) return 'repetitions';
+	if (gap === 'repetitions x' && number <= MAX_SET_COUNT) return 'sets';
 	// "100x5 @ 8", unlike "3x12 @ 8".
 	if (gap === '@' && number <= MAX_EFFORT && roles[index - 2] !== 'sets') return 'effort';
 	// The 60 of "3x8 60", "60 3x8" and "60 for 8".
@@ -103,18 +108,32 @@ export function linkSetNotations(
 	);
 	const roles = assignProductRoles(mentions, gaps);
 
+	let loadIndex = roles.indexOf('load');
 	mentions.forEach((mention, index) => {
-		if (isBareNumber(mention.term) && !mention.links.some(({ isExclusive }) => isExclusive)) {
-			// "50 push-ups" and "chin-ups x 12".
+		const { term, links } = mention;
+		if (isBareNumber(term) && !links.some(({ isExclusive }) => isExclusive)) {
+			const number = getTypedNumber(term);
+			// "50 push-ups" and "chin-ups x 12", unlike "a 225 squat".
+			const previousText = getText(terms, mention.index - 1);
+			const isCount =
+				previousText !== 'a' && mention.unlabelledCues.includes('countOfOtherNoun');
 			const countsExercise =
-				terms[mention.index + 1]?.kind === 'name' ||
-				getText(terms, mention.index - 1) === 'x';
+				(isCount && terms[mention.index + 1]?.kind === 'name') || previousText === 'x';
 			roles[index] ??=
 				mentions.length === 1 && countsExercise
 					? 'repetitions'
-					: inferRole(getTypedNumber(mention.term), index, gaps, roles);
+					: inferRole(number, index, gaps, roles);
+			// Without a notation, the magnitude tells the roles of "185 3".
+			const followsLoad =
+				index === loadIndex + 1 && mention.joint && !mentions[index + 1]?.joint;
+			if (number <= MAX_REPETITION_COUNT) {
+				if (followsLoad && links.length === 0 && !roles.includes('repetitions'))
+					roles[index] ??= 'repetitions';
+			} else if (loadIndex < 0 && !isCount) roles[index] ??= 'load';
 		}
 		const role = roles[index];
+		if (role === 'load' || term.value.readings[0]?.unit?.dimension === 'mass')
+			loadIndex = index;
 		const field = role && findFieldByRole(context, role);
 		if (field) mention.links = [createNotationLink(field)];
 	});

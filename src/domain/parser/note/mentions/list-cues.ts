@@ -1,7 +1,11 @@
 import { group } from 'd3-array';
 
 import * as english from '@/domain/parser/languages/english';
-import { isUnknownWord, type NoteContext } from '@/domain/parser/note/note-context';
+import {
+	findFieldByRole,
+	isUnknownWord,
+	type NoteContext,
+} from '@/domain/parser/note/note-context';
 import { type Feature, listActiveFeatures } from '@/domain/parser/note/score/feature-weights';
 import {
 	getLabelledField,
@@ -23,18 +27,21 @@ type Scope =
 const CUE_RULES: readonly (readonly [Feature, ReadonlySet<string>, ...Scope[]])[] = [
 	['plan', english.PLAN_WORDS, 'clause', 'suffix'],
 	['plan', english.FUTURE_WORDS, 'sentenceStart'],
-	['intention', english.INTENTION_WORDS, 'clause'],
-	['adjacentIntention', english.INTENTION_WORDS, 'verb'],
-	['negation', english.VERB_NEGATIONS, 'before'],
-	['comparison', english.COMPARISON_WORDS, 'prefix'],
-	['pastTime', english.PAST_WORDS, 'after'],
-	['periodTotal', english.PERIOD_TOTAL_WORDS, 'before', 'after'],
-	['otherPerson', english.OTHER_PERSON_WORDS, 'subject'],
+	['weakCue', english.INTENTION_WORDS, 'clause'],
+	['weakCue', english.WEAK_CHANGE_PREFIXES, 'prefix'],
+	['weakCue', english.SEQUENCE_PREPOSITIONS, 'before', 'suffix'],
+	['hypothetical', english.INTENTION_WORDS, 'verb'],
+	['hypothetical', english.VERB_NEGATIONS, 'before'],
+	['otherValue', english.COMPARISON_WORDS, 'prefix'],
+	['otherValue', english.PAST_WORDS, 'after'],
+	['otherValue', english.OTHER_PERSON_WORDS, 'subject'],
+	['otherDay', english.ORIGIN_PREFIXES, 'prefix'],
 	['change', english.CHANGE_PREFIXES, 'prefix'],
 	['change', english.CHANGE_SUFFIXES, 'suffix'],
 	['otherStatistic', english.QUALIFIERS, 'prefix', 'suffix'],
-	['presentTime', english.PRESENT_WORDS, 'before', 'after'],
-	['total', english.TOTAL_WORDS, 'before', 'after'],
+	['otherStatistic', english.PERIOD_TOTAL_WORDS, 'before', 'after'],
+	['presentValue', english.PRESENT_WORDS, 'before', 'after'],
+	['presentValue', english.TOTAL_WORDS, 'before', 'after'],
 ];
 const RULES_BY_WORD = group(
 	CUE_RULES.flatMap(([cue, words, ...scopes]) =>
@@ -98,7 +105,9 @@ function getScopes(
 						(index > verbIndex && isContentWord(term)) ||
 						(term.kind === 'label' && !term.value.numericField),
 				),
-		prefix: isParticle ? [] : before.slice(0, getText(before, 0) === ':' ? 2 : 1),
+		prefix: isParticle
+			? []
+			: before.slice(0, [':', 'of', 'was'].includes(getText(before, 0)) ? 2 : 1),
 		// After a run, "faster than" compares the whole entry.
 		suffix: suffix && !isModifier && !isQuantity(earlier[0]) ? [suffix] : [],
 		after: rest.some(isQuantity)
@@ -125,8 +134,7 @@ export function listCues(
 	const value = terms[lastIndex];
 	const isDuration = isQuantity(value) && value.value.readings[0]?.unit?.dimension === 'time';
 	const cueTerms = earlier.concat(later).filter(({ kind, text }) => {
-		if (kind === 'label' || (english.TIME_OFFSET_SUFFIXES.has(text) && !isDuration))
-			return false;
+		if (kind === 'label' || (english.DURATION_CUE_WORDS.has(text) && !isDuration)) return false;
 		return kind === 'date' || text === 'was' || RULES_BY_WORD.has(text);
 	});
 	if (cueTerms.length === 0) return [];
@@ -138,27 +146,46 @@ export function listCues(
 			.map(({ cue }) => cue),
 	);
 	// A past time before the note's first value dates the entry; elsewhere it sets a value apart.
-	const { before, after } = termsByScope;
+	const { clause, before, after } = termsByScope;
 	const isPast = (term: Term): boolean =>
 		term.kind === 'date'
 			? term.text !== 'last_night' && term.value.getDate() !== referenceTime.getDate()
 			: english.PAST_WORDS.has(term.text);
+	const hasLaterUpdate = later.some(
+		({ text }, index) =>
+			english.PRESENT_TIME_WORDS.has(text) && later.slice(index).some(isQuantity),
+	);
 	const hasOtherValue = earlier.some(isQuantity) || later.some(isQuantity);
 	if (
-		(earlier.some(isQuantity) && before.some(isPast)) ||
-		(hasOtherValue && (after.some(isPast) || before.at(-1)?.text === 'was'))
+		((earlier.some(isQuantity) || hasLaterUpdate) && before.some(isPast)) ||
+		(hasOtherValue &&
+			(after.some(isPast) || (clause.at(-1)?.text === 'was' && before === clause)))
 	)
 		cues.push('otherDay');
-	// "Up 3 times" is no change.
+	// "Up 3 times" is no change, and the plus of "15 km +520 m" rather joins two values.
 	const isFrequency = isQuantity(value) && value.value.isFrequency;
-	return [...new Set(cues)].filter((cue) => cue !== 'change' || !isFrequency);
+	const isAddend =
+		getText(earlier, 0) === '+' && !isBareNumber(value) && earlier.some(isQuantity);
+	return [...new Set(cues)].flatMap((cue) => {
+		if (cue !== 'change') return cue;
+		if (isFrequency) return [];
+		return isAddend ? 'weakCue' : cue;
+	});
 }
 
 /** Returns whether the word after a bare number looks like a unit: "150mA", "2 mmol/l". */
-export function hasUnknownUnit(terms: readonly Term[], index: number): boolean {
+export function hasUnknownUnit(
+	terms: readonly Term[],
+	index: number,
+	context: NoteContext,
+): boolean {
 	const next = terms[index + 1];
-	if (!isBareNumber(terms[index]) || !next || !isContentWord(next)) return false;
-	const isSymbol = next.isAttached || (next.text.length <= 2 && !isQuantity(terms[index + 2]));
+	if (!isBareNumber(terms[index]) || !next || !isUnknownWord(next, context)) return false;
+	const isSymbol =
+		next.isAttached ||
+		(next.text.length <= 2 &&
+			!isQuantity(terms[index + 2]) &&
+			getText(terms, index + 2) !== ':');
 	return (
 		next.text.length <= MAX_UNKNOWN_UNIT_LENGTH &&
 		(isSymbol || getText(terms, index + 2) === '/')
@@ -169,48 +196,48 @@ export function hasUnknownUnit(terms: readonly Term[], index: number): boolean {
 export function listUnlabelledCues(
 	terms: readonly Term[],
 	index: number,
-	usesLabels: boolean,
 	context: NoteContext,
 ): Feature[] {
 	const term = terms[index];
-	if (!isQuantity(term)) return [];
+	if (!isQuantity(term) || term.value.isFrequency) return [];
 	const isNeutral = (other: Term): boolean =>
 		!isClauseBoundary(other) && !isQuantity(other) && !isUnknownWord(other, context);
 	const subjectIndex = skipTerms(terms, index - 1, -1, isNeutral);
 	const hasSubject = isUnknownWord(terms[subjectIndex], context);
 	const previousText = getText(terms, index - 1);
-	const followsWord =
-		hasSubject && subjectIndex === index - (english.LABEL_SEPARATORS.has(previousText) ? 2 : 1);
 	const nounIndex = index + (getText(terms, index + 1) === 'of' ? 2 : 1);
 	const isBare = isBareNumber(term);
 	// A name is a noun for a count before it ("2 eggs") and for a mass beside it ("salmon 150g").
 	const noun = terms[nounIndex];
-	const isMass = term.value.readings[0]?.unit?.dimension === 'mass';
+	const unit = term.value.readings[0]?.unit;
+	const isPortion = unit?.dimension === 'mass' && !findFieldByRole(context, 'load');
+	const isRoute = unit?.symbol === 'km' || unit?.symbol === 'mi';
 	const isNoun =
 		isUnknownWord(noun, context) ||
-		(noun?.kind === 'name' && (isMass || (isBare && !noun.value.field.choices)));
-	const precedesNoun = isNoun && !isBareNumber(terms[nounIndex + 1]);
+		(noun?.kind === 'name' && (isPortion || (isBare && !noun.value.field.choices)));
+	const precedesNoun = isNoun && !term.value.scale && !isBareNumber(terms[nounIndex + 1]);
 	const isInteger = isBare && Number.isInteger(getTypedNumber(term));
 	return listActiveFeatures({
 		identifier:
-			isBare &&
-			(english.INDEX_WORDS.has(previousText) ||
-				(term.isAttached && followsWord) ||
-				term.text === 'one'),
+			[previousText, getText(terms, index + 1)].includes('x') ||
+			(isBare &&
+				((english.INDEX_WORDS.has(previousText) && !term.text.includes('.')) ||
+					(term.isAttached && hasSubject && subjectIndex === index - 1) ||
+					term.text === 'one')),
 		hourOfDay:
 			isInteger && english.CLOCK_PREFIXES.has(previousText) && getTypedNumber(term) <= 12,
-		factor: previousText === 'x' || getText(terms, index + 1) === 'x',
 		countOfOtherNoun: isInteger && precedesNoun,
 		amountOfOtherNoun:
-			!isBare && (precedesNoun || (isMass && terms[index - 1]?.kind === 'name')),
-		unknownLabel: usesLabels && (followsWord || precedesNoun),
+			!isBare && (precedesNoun || (isPortion && terms[index - 1]?.kind === 'name')),
 		otherSubject:
 			hasSubject &&
 			(english.OTHER_ACTIVITY_WORDS.has(getText(terms, subjectIndex)) ||
 				english.COPULAS.has(getText(terms, subjectIndex + 1))),
 		itemSize:
 			precedesNoun &&
-			(english.DETERMINERS.has(previousText) || english.SMALL_NUMBERS.has(previousText)),
+			!isRoute &&
+			(english.DEFINITE_DETERMINERS.has(previousText) ||
+				english.SMALL_NUMBERS.has(previousText)),
 		wholeClause:
 			!hasSubject &&
 			!precedesNoun &&

@@ -31,18 +31,20 @@ export interface Mention {
 
 const EXCLUDING_CUES: readonly Feature[] = [
 	'plan',
-	'adjacentIntention',
-	'comparison',
-	'pastTime',
+	'hypothetical',
+	'otherValue',
 	'otherDay',
-	'otherPerson',
 	'change',
-	'corrected',
 ];
 
 /** Returns whether a cue marks the value as not the entry's own, so that the next may replace it. */
 export function isExcluded({ cues }: Mention): boolean {
 	return cues.some((cue) => EXCLUDING_CUES.includes(cue));
+}
+
+/** Returns the cues that make a number an identifier or a count of something else. */
+export function listNonValueCues({ unlabelledCues }: Mention): Feature[] {
+	return unlabelledCues.filter((cue) => cue === 'identifier' || cue === 'countOfOtherNoun');
 }
 
 export function createNotationLink(field: NoteField): FieldLink {

@@ -3,6 +3,7 @@ import {
 	RANGE_CONNECTORS,
 	REPETITION_COUNT_BY_WORD,
 	VERB_NEGATIONS,
+	WAKING_WORDS,
 } from '@/domain/parser/languages/english';
 import { findFieldByRole, type NoteContext } from '@/domain/parser/note/note-context';
 import {
@@ -17,7 +18,6 @@ import {
 	type Term,
 	toIgnoredTerm,
 } from '@/domain/parser/note/term';
-import { isCountField } from '@/domain/parser/numeric-field';
 import {
 	createBareQuantity,
 	createUnitQuantity,
@@ -43,9 +43,9 @@ function createQuantityTerm(value: NoteQuantity, first: Term, last: Term): Quant
 }
 
 function canBeZero(term: Term | undefined): boolean {
-	const definition = getLabelledField(term)?.definition;
-	if (!definition || (term?.kind === 'label' && term.value.isFunctionWord)) return false;
-	return isCountField(definition) || definition.min === 0;
+	const field = getLabelledField(term);
+	if (!field || (term?.kind === 'label' && term.value.isFunctionWord)) return false;
+	return field.isCount || field.definition.min === 0;
 }
 
 /** Reads the negation of "no eggs", "didn't fall" or "eggs: none" as 0. */
@@ -53,7 +53,7 @@ function deriveZero(term: Term, index: number, terms: readonly Term[]): Term {
 	if (term.kind !== 'word' || !NEGATIONS.has(term.text)) return term;
 	const afterLabel = terms[index + 2];
 	const precedesLabel =
-		(['no', 'without'].includes(term.text) || VERB_NEGATIONS.has(term.text)) &&
+		(['no', 'not', 'without'].includes(term.text) || VERB_NEGATIONS.has(term.text)) &&
 		canBeZero(terms[index + 1]) &&
 		!isContentWord(afterLabel);
 	const followsLabel =
@@ -61,6 +61,15 @@ function deriveZero(term: Term, index: number, terms: readonly Term[]): Term {
 		canBeZero(terms[index - (getText(terms, index - 1) === ':' ? 2 : 1)]);
 	return precedesLabel || followsLabel
 		? createQuantityTerm(createBareQuantity([0]), term, term)
+		: term;
+}
+
+/** Reads the article of "a wake-up" as 1, if the count's label ends the clause. */
+function deriveOne(term: Term, index: number, terms: readonly Term[]): Term {
+	return term.text === 'a' &&
+		getLabelledField(terms[index + 1])?.isCount &&
+		isClauseBoundary(terms[index + 2])
+		? createQuantityTerm(createBareQuantity([1]), term, term)
 		: term;
 }
 
@@ -126,7 +135,9 @@ function deriveDurations(terms: readonly Term[], { numericFields }: NoteContext)
 		const isJoined =
 			startIndex === result.length - 2 &&
 			RANGE_CONNECTORS.has(getText(result, startIndex + 1));
-		if (term.kind === 'clock' && start?.kind === 'clock' && (isJoined || allowsAnyWords)) {
+		const isPeriod =
+			isJoined || (allowsAnyWords && !WAKING_WORDS.has(getText(result, startIndex - 2)));
+		if (term.kind === 'clock' && start?.kind === 'clock' && isPeriod) {
 			const duration = createUnitQuantity([measureMinutes(start, term)], [MINUTE]);
 			result.length = startIndex - (getText(result, startIndex - 1) === 'from' ? 1 : 0);
 			result.push(createQuantityTerm(duration, start, term));
@@ -178,6 +189,6 @@ export function deriveQuantities(terms: readonly Term[], context: NoteContext): 
 		? terms.map(deriveRepetitions)
 		: terms;
 	return mergeEquivalents(
-		deriveDurations(countedTerms.map(deriveZero).map(ignoreRatio), context),
+		deriveDurations(countedTerms.map(deriveZero).map(deriveOne).map(ignoreRatio), context),
 	);
 }

@@ -1,7 +1,12 @@
-import { AMBIGUOUS_WEEKDAYS, DETERMINERS, RUN_OPERATORS } from '@/domain/parser/languages/english';
+import {
+	AMBIGUOUS_WEEKDAYS,
+	APPROXIMATORS,
+	DETERMINERS,
+	RUN_OPERATORS,
+} from '@/domain/parser/languages/english';
 import { readLabel } from '@/domain/parser/note/labels/read-label';
 import { findFieldByRole, type NoteContext } from '@/domain/parser/note/note-context';
-import type { NoteLabel, Term } from '@/domain/parser/note/term';
+import { type NoteLabel, skipTerms, type Term } from '@/domain/parser/note/term';
 import { acceptsNegativeValues } from '@/domain/parser/numeric-field';
 import { MINUTE } from '@/domain/parser/readers/quantity';
 import { readQuantity } from '@/domain/parser/readers/read-quantity';
@@ -30,11 +35,17 @@ export function isPrepositionInsteadOfLabel(
 	const nextWord = getText(tokens, index + 1);
 	if (DETERMINERS.has(nextWord) || nextWord === 'of') return true;
 	if (word === 'out') return false;
+	const valueIndex = skipTerms(
+		tokens,
+		index + 1,
+		1,
+		({ text }) => ['only', 'just', 'around'].includes(text) || APPROXIMATORS.has(text),
+	);
 	const followsPair =
 		RUN_OPERATORS.has(getText(terms, terms.length - 2)) && terms.at(-3)?.kind === 'quantity';
 	return (
 		followsPair ||
-		readQuantity(tokens, index + 1, context)?.value.readings[0]?.unit?.dimension === 'time'
+		readQuantity(tokens, valueIndex, context)?.value.readings[0]?.unit?.dimension === 'time'
 	);
 }
 
@@ -64,7 +75,7 @@ export function isDateExpected(
 	if (parts.some(({ kind, text }) => kind === 'word' || /^(?:\d{4}|0\d)$/.test(text)))
 		return true;
 	if (precedingLabel) return precedingLabel.field.type === 'date';
-	if (['on', 'am', 'the'].includes(getText(tokens, index - 1))) return true;
+	if (['on', 'am', 'the'].includes(getText(terms, terms.length - 1))) return true;
 	const isScore =
 		parts.length === 3 && context.fields.some(({ max }) => String(max) === parts[2]?.text);
 	const isFraction = readUnit(tokens, nextIndex, context.findUnits) !== undefined;

@@ -39,11 +39,9 @@ export function isLabelInsteadOfUnit(
 	const unitText = getText(tokens, unitIndex);
 	// "96 sts" counts stitches, but "30 secs" no sections.
 	const isPlural = unitText.endsWith('s') && reading.unit?.dimension !== 'time';
-	const isInitial =
-		unitText.length === 1 &&
-		!tokens[unitIndex]?.isAttached &&
-		tokens[unitIndex + 1]?.kind === 'number';
-	if (label.value.isPartial && unitText !== 'in' && !isInitial)
+	const precedesNumber =
+		!tokens[unitIndex]?.isAttached && tokens[unitIndex + 1]?.kind === 'number';
+	if (label.value.isPartial && unitText !== 'in' && !precedesNumber)
 		return isPlural && !label.value.field.unit;
 	if (quantity.value.notation === 'unit' && label.nextIndex !== quantity.nextIndex)
 		return label.nextIndex > quantity.nextIndex;

@@ -1,6 +1,7 @@
 import { INDEX_WORDS } from '@/domain/parser/languages/english';
 import { readLabel } from '@/domain/parser/note/labels/read-label';
 import type { NoteContext } from '@/domain/parser/note/note-context';
+import { measureLikelihood } from '@/domain/parser/note/score/measure-likelihood';
 import { isContentWord } from '@/domain/parser/note/term';
 import { isCountField } from '@/domain/parser/numeric-field';
 import { createBareQuantity, type Quantity } from '@/domain/parser/readers/quantity';
@@ -14,6 +15,9 @@ import {
 import type { FieldDef } from '@tare/protocol/field';
 
 import type { Position } from './disambiguate-token';
+
+/** In tokens. */
+const MAX_PAIR_DISTANCE = 20;
 
 function isAttachedNumber(token: Token | undefined): boolean {
 	return token?.kind === 'number' && token.isAttached;
@@ -49,6 +53,30 @@ function isHyphenatedRun(tokens: readonly Token[], index: number): boolean {
 		(getAttachedText(tokens, index + 3) === '-' &&
 			Number(getText(tokens, index + 4)) < Number(upperBound))
 	);
+}
+
+/**
+ * Reads the 18 of "18:36", if both numbers are usual for the topic's first two fields, which have
+ * one unit, and no later pair of numbers is.
+ */
+export function readPairStart(
+	{ tokens, index }: Position,
+	{ numericFields: [input, output] }: NoteContext,
+): ReadResult<Quantity> | undefined {
+	if (getAttachedText(tokens, index + 1) !== ':' || !isAttachedNumber(tokens[index + 2]))
+		return undefined;
+	if (!input?.unit || input.unit !== output?.unit) return undefined;
+	const numbers = tokens
+		.slice(index, index + MAX_PAIR_DISTANCE)
+		.flatMap(({ kind, text }) => (kind === 'number' ? Number(text) : []));
+	const lastPairIndex = numbers.findLastIndex(
+		(number, numberIndex) =>
+			measureLikelihood(number, input) > 0 &&
+			measureLikelihood(numbers[numberIndex + 1] ?? NaN, output) > 0,
+	);
+	return lastPairIndex === 0 && tokens[index]?.kind === 'number'
+		? { value: createBareQuantity(numbers.slice(0, 1)), nextIndex: index + 1 }
+		: undefined;
 }
 
 /** "Position" and "Flush" can number an item, while "Sets" counts items and "Pain" rates one. */

@@ -1,4 +1,4 @@
-import { FREQUENCY_WORDS } from '@/domain/parser/languages/english';
+import { DETERMINERS, FREQUENCY_WORDS } from '@/domain/parser/languages/english';
 import { readLabel } from '@/domain/parser/note/labels/read-label';
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import type { NoteQuantity } from '@/domain/parser/note/term';
@@ -7,6 +7,7 @@ import { parseNumeral } from '@/domain/parser/readers/numeral';
 import { createBareQuantity, type Quantity } from '@/domain/parser/readers/quantity';
 import { readNumber } from '@/domain/parser/readers/read-number';
 import { QUANTITY_FIRST_TEXTS, readQuantity } from '@/domain/parser/readers/read-quantity';
+import { readUnit } from '@/domain/parser/readers/read-unit';
 import {
 	getAttachedText,
 	getText,
@@ -24,6 +25,7 @@ const STAR_SUFFIXES = [...STAR_SYMBOLS, 'star', 'stars'];
 
 const FIRST_TEXTS = new Set([...QUANTITY_FIRST_TEXTS, ...STAR_SYMBOLS, ...FREQUENCY_WORDS.keys()]);
 const RATE_PERIODS = createWordSet('day night week month year');
+const SUBJECT_STARTS = createWordSet('i you he she it we they', DETERMINERS);
 const PREFIXES = createWordSet('a - . ,');
 
 /** A fast test that is true wherever `readNoteQuantity` can succeed. */
@@ -46,7 +48,7 @@ function readStars(tokens: readonly Token[], index: number): ReadResult<NoteQuan
 		: { value: { ...createBareQuantity([starCount]), scale: STAR_SCALE }, nextIndex };
 }
 
-/** Reads the "/10", "out of ten" or "stars" after a score. */
+/** Reads the "/10", "out of ten" or "stars" after a score, or the "of 14" after a count. */
 function readScale(
 	tokens: readonly Token[],
 	index: number,
@@ -67,23 +69,10 @@ function readScale(
 		getAttachedText(tokens, index - 2) === '/';
 	const isScale =
 		isSpelledOut ||
+		(text === 'of' && !readUnit(tokens, scale.nextIndex, context.findUnits)) ||
 		COMMON_SCALES.includes(value) ||
 		context.numericFields.some(({ definition, unit }) => !unit && definition.max === value);
-	const isPartOfTotal = text === 'of' && readLabel(tokens, scale.nextIndex, context.labelIndex);
-	return isScale && !isInList && !isPartOfTotal
-		? { value, nextIndex: scale.nextIndex }
-		: undefined;
-}
-
-/** Returns the index after the "of 14" in "8 of 14 fairways". */
-function findTotalEnd(
-	tokens: readonly Token[],
-	{ value, nextIndex }: ReadResult<Quantity>,
-	context: NoteContext,
-): number | undefined {
-	if (value.notation !== 'bare' || getText(tokens, nextIndex) !== 'of') return undefined;
-	const total = readQuantity(tokens, nextIndex + 1, context);
-	return total?.value.notation === 'bare' ? total.nextIndex : undefined;
+	return isScale && !isInList ? { value, nextIndex: scale.nextIndex } : undefined;
 }
 
 /** Returns the index after a denominator such as "/mi", "per day", "a week" or "/100m", if there is one. */
@@ -123,7 +112,11 @@ export function readNoteQuantity(
 	context: NoteContext,
 ): ReadResult<NoteQuantity> | undefined {
 	const frequency = FREQUENCY_WORDS.get(getText(tokens, index));
-	if (frequency !== undefined)
+	// "Once" is a conjunction before a subject: "once it cooled".
+	if (
+		frequency !== undefined &&
+		!(frequency === 1 && SUBJECT_STARTS.has(getText(tokens, index + 1)))
+	)
 		return {
 			value: { ...createBareQuantity([frequency]), isFrequency: true },
 			nextIndex: index + 1,
@@ -143,12 +136,6 @@ export function readNoteQuantity(
 	let quantity = readQuantity(tokens, index, context);
 	if (!quantity) return undefined;
 	const { notation } = quantity.value;
-	if (
-		notation === 'bare' &&
-		quantity.nextIndex === index + 1 &&
-		['half', 'quarter'].includes(getText(tokens, index))
-	)
-		return undefined;
 	const number =
 		notation === 'unit' || notation === 'compound'
 			? readNumber(tokens, index, context.decimalSeparator)
@@ -163,6 +150,12 @@ export function readNoteQuantity(
 		if (isBare)
 			quantity = { value: createBareQuantity(number.value), nextIndex: number.nextIndex };
 	}
+	if (
+		quantity.value.notation === 'bare' &&
+		quantity.nextIndex === index + 1 &&
+		['half', 'quarter'].includes(getText(tokens, index))
+	)
+		return undefined;
 
 	// "In" selects the minutes of "10k in 52m".
 	const timeReadings = quantity.value.readings.filter(({ unit }) => unit?.dimension === 'time');
@@ -180,10 +173,14 @@ export function readNoteQuantity(
 	) {
 		return { value: { ...quantity.value, scale: scale.value }, nextIndex: scale.nextIndex };
 	}
-	if (quantity.value.notation === 'bare' && getText(tokens, quantity.nextIndex) === 'times')
+	const isTimesSign =
+		getAttachedText(tokens, quantity.nextIndex) === 'x' &&
+		tokens[quantity.nextIndex + 1]?.kind !== 'number';
+	if (
+		quantity.value.notation === 'bare' &&
+		(isTimesSign || getText(tokens, quantity.nextIndex) === 'times')
+	)
 		return { ...quantity, value: { ...quantity.value, isFrequency: true } };
-	const totalEnd = findTotalEnd(tokens, quantity, context);
-	if (totalEnd !== undefined) return { value: quantity.value, nextIndex: totalEnd };
 	const rateEnd = findRateEnd(tokens, quantity, context);
 	return rateEnd === undefined
 		? quantity

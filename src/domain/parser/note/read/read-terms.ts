@@ -12,6 +12,7 @@ import { readName } from '@/domain/parser/note/labels/read-name';
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import type { Note } from '@/domain/parser/note/read-note';
 import {
+	isContentWord,
 	type NameTerm,
 	type NoteLabel,
 	skipTerms,
@@ -28,10 +29,18 @@ import {
 	isPrepositionInsteadOfLabel,
 	type Position,
 } from './disambiguate-token';
-import { canHoldOrdinal, findIdentifierEnd, readLabelledOrdinal } from './read-identifier';
+import {
+	canHoldOrdinal,
+	findIdentifierEnd,
+	readLabelledOrdinal,
+	readPairStart,
+} from './read-identifier';
 import { canStartQuantity, readNoteQuantity } from './read-note-quantity';
 import { readPhrase } from './read-phrase';
 import { readTimeOfDay } from './read-time-of-day';
+
+/** Bounds the work per keystroke. A text with more values and labels is a table, which Import reads. */
+const MAX_READING_COUNT = 200;
 
 function createTerm<Kind extends Term['kind'], Value>(
 	kind: Kind,
@@ -54,7 +63,7 @@ function readLabelTerm(position: Position, context: NoteContext): ReadResult<Ter
 	const { field, isPartial, isNegated } = label.value;
 	const word = label.nextIndex === position.index + 1 ? position.token.text : '';
 	// "Level" continues the word before it in "pain level 7".
-	const followsWord = position.tokens[position.index - 1]?.kind === 'word';
+	const followsWord = isContentWord(position.tokens[position.index - 1]);
 	if (isPartial && followsWord && MEASURE_NOUNS.has(word)) return undefined;
 	if (isPartial && word.length === 1 && !isInitialExpected(position)) return undefined;
 	if (word !== '' && isPrepositionInsteadOfLabel(position, context)) return undefined;
@@ -92,6 +101,8 @@ function readTerm(position: Position, context: NoteContext): ReadResult<Term> | 
 	const phrase = readPhrase(tokens, index, token);
 	if (phrase && phrase.nextIndex > (label?.nextIndex ?? 0)) return phrase;
 	if (label) return label;
+	const pairStart = readPairStart(position, context);
+	if (pairStart) return createTerm('quantity', position, pairStart);
 	const time = readTimeOfDay(position, context);
 	if (time) return createTerm('clock', position, time);
 	return canStartQuantity(token, tokens[index + 1])
@@ -151,7 +162,8 @@ export function readTerms(
 	let isLeading = true;
 	let index = 0;
 	let sourceIndex = 0;
-	for (let token = tokens[0]; token; token = tokens[index]) {
+	let readingCount = 0;
+	for (let token = tokens[0]; token && readingCount < MAX_READING_COUNT; token = tokens[index]) {
 		while ((sourceTokens[sourceIndex]?.start ?? Infinity) < token.start) sourceIndex += 1;
 		const position: Position = { tokens, index, token, terms, precedingLabel, isLeading };
 		const result = chooseReading(
@@ -159,8 +171,14 @@ export function readTerms(
 			readTerm(position, context),
 		);
 		const term: Term = result?.value ?? token;
+		if (result) readingCount += 1;
 
-		if (term.kind === 'quantity' && APPROXIMATORS.has(getText(terms, terms.length - 1)))
+		const lastTerm = terms[terms.length - 1];
+		if (
+			term.kind === 'quantity' &&
+			lastTerm?.kind !== 'label' &&
+			APPROXIMATORS.has(lastTerm?.text ?? '')
+		)
 			terms.pop();
 		terms.push(term);
 		index = result?.nextIndex ?? index + 1;

@@ -1,4 +1,5 @@
 import {
+	BEDTIME_WORDS,
 	CLOCK_PREFIXES,
 	HOUR_BY_PART_OF_DAY,
 	LABEL_SEPARATORS,
@@ -95,19 +96,23 @@ function isHourExpected(position: Position, nextIndex: number, context: NoteCont
 	const { tokens, index, terms } = position;
 	const hasMark = nextIndex > index + 1;
 	const previousText = getText(tokens, index - 1);
-	const isBedtime =
-		hasMark && terms.slice(-2).some(({ text }) => text === 'bed' || text === 'up');
+	const isBedtime = ['at', 'around', 'by'].includes(previousText)
+		? BEDTIME_WORDS.has(getText(tokens, index - 2))
+		: BEDTIME_WORDS.has(previousText) &&
+			['bed', 'up'].every((word) => tokens.some(({ text }) => text === word));
 	const opensNote =
 		previousText === 'at' &&
 		tokens.some(({ kind }, otherIndex) => kind === 'number' && otherIndex >= nextIndex) &&
 		terms
 			.slice(0, -1)
 			.every(({ kind, text }) => kind === 'date' || HOUR_BY_PART_OF_DAY.has(text));
-	if (!isBedtime && !opensNote && !isInPeriod(position, nextIndex)) return false;
+	const continuesList = previousText === 'and' && terms[terms.length - 2]?.kind === 'clock';
+	if (!isBedtime && !opensNote && !continuesList && !isInPeriod(position, nextIndex))
+		return false;
 	if (hasMark) return true;
 	const isQuantity =
 		readUnit(tokens, nextIndex, context.findUnits) ??
-		['/', 'x'].includes(getAttachedText(tokens, nextIndex));
+		['/', 'x', 'times'].includes(getText(tokens, nextIndex));
 	return (
 		!isQuantity &&
 		(opensNote ||

@@ -1,8 +1,9 @@
 import type { Findings } from '@/domain/parser/note/findings';
+import { isWithinLimits } from '@/domain/parser/numeric-field';
 
 import { MIN_MARGIN, MIN_QUESTION_SCORE } from './feature-weights';
 import type { Candidate } from './list-candidates';
-import { searchAssignments } from './search-assignments';
+import { EMPTY_ASSIGNMENT, searchAssignments } from './search-assignments';
 
 export interface QuantityFindings extends Findings {
 	/** The score of the best assignment. */
@@ -20,7 +21,7 @@ export interface QuantityFindings extends Findings {
 export function assignQuantities(
 	candidateLists: readonly (readonly Candidate[])[],
 ): QuantityFindings {
-	const [best = { candidates: [], score: 0 }, ...others] = searchAssignments(candidateLists);
+	const [best = EMPTY_ASSIGNMENT, ...others] = searchAssignments(candidateLists);
 	const closeAssignments = others.filter(({ score }) => best.score - score < MIN_MARGIN);
 	const certainCandidates = best.candidates.filter(({ field, value }) =>
 		closeAssignments.every(({ candidates }) =>
@@ -51,7 +52,9 @@ export function assignQuantities(
 			options: candidates
 				.filter(
 					(candidate) =>
-						candidate.score > MIN_QUESTION_SCORE || best.candidates.includes(candidate),
+						(candidate.score > MIN_QUESTION_SCORE &&
+							isWithinLimits(candidate.value, candidate.field)) ||
+						best.candidates.includes(candidate),
 				)
 				.sort((first, second) => second.score - first.score)
 				.map(({ field, value }) => ({ fieldId: field.definition.id, value })),

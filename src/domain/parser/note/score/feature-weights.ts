@@ -4,129 +4,93 @@
  */
 export const FEATURE_WEIGHTS = {
 	/** Every pair: without evidence, a number fills nothing. */
-	pair: -40,
+	pair: -30,
 
 	// The unit. A pair whose units disagree is never listed.
-	sameUnit: 40,
-	convertedUnit: 40,
-	colonDuration: 45,
-	/** "8/10" for a field that ends at 10. */
-	scale: 65,
-	/** "Twice" for a count. */
-	frequency: 40,
-	/** Kilometres for a field in metres, beside a field in kilometres. */
-	otherFieldUnit: -45,
-	/** The less likely reading: "45m" as minutes, or "1:29" as hours. */
-	otherReading: -45,
-	/** "150mA". */
-	unknownUnit: -75,
+	/** Also "8/10" for a score, and "twice" for a count. */
+	unit: 40,
+	onlyFieldOfUnit: 10,
+	/** "45m" as minutes, "1:29" as hours, or kilometres for a field in metres. */
+	unlikelyReading: -50,
+	/** A number without a unit, for a duration. */
+	bareDuration: -25,
 
 	// Labels.
-	labelBefore: 85,
-	labelAfter: 85,
-	/** "pH dropped to 6.4", "3 big logs". */
-	nearLabel: 80,
-	labelInClause: 60,
-	labelInEarlierClause: 60,
+	label: 80,
+	/** Other words separate the label from the value. */
+	distantLabel: 65,
 	/** The sets and repetitions of "3x8". */
 	impliedLabel: 85,
-	/** The 6 of "mood 5, actually 6". */
-	inheritedLabel: 85,
-	partialLabel: -10,
 	/** "Saturated fat". */
-	modifiedLabel: -20,
-	otherFieldLabel: -55,
+	modifiedLabel: -30,
+	otherFieldLabel: -45,
+	/** A word that stood beside the field's values in earlier notes. */
+	learnedWord: 20,
 
 	// Order.
-	/** The field after that of the previous value, in "120/80", "120 80" and "18g 36g". */
-	nextInRun: 60,
-	nextInList: 50,
-	nextField: 20,
-	/** Only one side of "120/80" has a field. */
-	brokenRun: -15,
-	/** The note's first quantity for the topic's first field. */
-	firstOfNote: 15,
-	/** The same, for a bare number. */
-	firstBareNumber: 45,
-	/** The first empty field that the unit suits, and the only one. */
+	/** The note's first quantity for the topic's first field; the second for a bare number. */
+	firstQuantity: 10,
+	firstNumber: 35,
+	/** The field after that of the previous value, in "18g 36g" and "120/80". */
+	nextQuantity: 30,
+	nextNumber: 55,
+	/** The first empty field that the unit suits. */
 	firstOfUnit: 10,
-	onlyFieldOfUnit: 15,
-	/** The clause has no other words. */
-	wholeClause: 10,
 
-	// The field's limits, history and template.
-	usualValue: 15,
-	/** Neither applies to a labelled value. */
-	unusualValue: -30,
-	implausibleValue: -45,
-	/** Added to either for a number with neither unit nor label. */
-	unusualBareNumber: -20,
+	// History. The first four apply once per unit of the value's log-likelihood.
+	usualQuantity: 9,
+	usualNumber: 14,
+	unusualQuantity: -17,
+	unusualNumber: -15,
 	/** Not for a typing slip, whose label or position implies its field. */
-	outsideLimits: -45,
-	usuallyFilled: 15,
-	/** A word that stood beside the field's values in earlier notes; the second for a bare number. */
-	learnedWord: 20,
-	learnedLabel: 50,
-	/** A colon duration that is impossible for the note's distance. */
-	implausibleSpeed: -65,
-	fractionalCount: -20,
+	outsideLimits: -50,
+	usuallyFilled: 20,
 
 	// Whether the value was measured for this entry.
-	presentTime: 25,
-	total: 20,
+	/** "Today", "in total". */
+	presentValue: 15,
 	/** "Goal", "next time": outweighs a label and a unit together. */
 	plan: -160,
-	/** "Try", "need": earlier in the clause, and with nothing else to govern. */
-	intention: -35,
-	adjacentIntention: -30,
-	negation: -55,
-	comparison: -90,
-	/** "80 kg last week". */
-	pastTime: -110,
+	/** "Try", "need", "by". */
+	weakCue: -25,
+	/** "Has to be 94", "didn't reach 94". */
+	hypothetical: -55,
+	/** "Last week", "my sister", "instead of", or a corrected value. */
+	otherValue: -100,
 	/** "Was 140 yesterday", beside another value. */
-	otherDay: -40,
-	periodTotal: -100,
-	otherPerson: -100,
+	otherDay: -45,
 	/** "Down 2 kg", "below 50%". */
 	change: -85,
-	/** "Max hr", "pace". */
-	otherStatistic: -85,
-	corrected: -80,
-	/** "4 or 5". */
-	indefinite: -80,
-	/** "2 h a day". */
-	rate: -110,
+	/** "Max hr", "4 or 5", "2 h a day", "150mA". */
+	otherStatistic: -95,
 
 	// What a quantity without a label measures.
-	/** "Day 3", "V60". */
-	identifier: -40,
+	/** The clause has no other words. */
+	wholeClause: 5,
+	/** "Day 3", "V60", "2x18g". */
+	identifier: -60,
 	/** "At 8". */
-	hourOfDay: -20,
-	/** "2x18g". */
-	factor: -50,
+	hourOfDay: -5,
 	/** "3 dogs". */
-	countOfOtherNoun: -30,
+	countOfOtherNoun: -35,
 	/** "200g chicken". */
 	amountOfOtherNoun: -15,
-	/** An unknown word beside the value, in a note that labels its other values. */
-	unknownLabel: -15,
 	/** "The flight is 8 hours". */
-	otherSubject: -50,
+	otherSubject: -35,
 	/** "The 20g basket". */
-	itemSize: -45,
+	itemSize: -40,
 	/** Another subject, for a later field that names a substance ("Protein"), unlike "Weight". */
-	specificField: -35,
+	specificField: -25,
 
 	// Screenshots.
 	/** A value of the same dimension is larger. */
 	smallerText: -15,
 	/** Another value has the same caption, and is plainer, larger or higher. */
-	repeatedCaption: -25,
+	repeatedCaption: -20,
 	/** "Deep sleep" for a field called Sleep. */
 	qualifiedCaption: -45,
-	/** The caption names no field; the second is added if others on the screen do. */
-	unknownCaption: -55,
-	otherCaption: -25,
+	/** The caption names no field. */
+	unknownCaption: -50,
 	uncaptionedNumber: -35,
 };
 

@@ -1,13 +1,9 @@
 import { hasAmbiguousDot } from '@/domain/parser/ambiguous-dot';
+import type { Mention } from '@/domain/parser/note/mentions/mention';
 import type { NoteContext } from '@/domain/parser/note/note-context';
 import { type NoteField } from '@/domain/parser/note/note-field';
 import type { NoteQuantity } from '@/domain/parser/note/term';
-import {
-	fitQuantity,
-	type FittedValue,
-	isCountField,
-	listFits,
-} from '@/domain/parser/numeric-field';
+import { fitQuantity, type FittedValue, listFits } from '@/domain/parser/numeric-field';
 import {
 	createUnitQuantity,
 	HOUR,
@@ -20,10 +16,25 @@ import type { Feature } from './feature-weights';
 
 /** One reading of a quantity in a field's unit. */
 export interface Conversion extends FittedValue {
+	readonly field: NoteField;
 	readonly features: readonly Feature[];
 }
 
 const WATER_DIMENSIONS = ['mass', 'volume'];
+/** Units that differ by a larger factor rarely measure the same thing: kilometres and metres. */
+const MAX_UNIT_FACTOR = 20;
+/** In metres per second: a slow swim, a walk and a fast drive. */
+const MIN_SPEED = 0.3;
+const WALKING_SPEED = 1.4;
+const MAX_SPEED = 28;
+
+/** Returns the note's first distance in metres, which tells "1:29" in hours from "4:29" in minutes. */
+export function findDistance(mentions: readonly Mention[]): number | undefined {
+	const reading = mentions
+		.map(({ quantity }) => quantity.readings[0])
+		.find((first) => first?.unit?.symbol === 'km' || first?.unit?.symbol === 'mi');
+	return reading?.unit && reading.value * reading.unit.factor;
+}
 
 /** The base units of mass and volume are the gram and the millilitre, which are equal for water. */
 function convertWater(quantity: NoteQuantity, field: NoteField): NoteQuantity {
@@ -31,8 +42,7 @@ function convertWater(quantity: NoteQuantity, field: NoteField): NoteQuantity {
 	const { value = 0, unit } = quantity.readings[0] ?? {};
 	const isConvertible =
 		unit && WATER_DIMENSIONS.includes(unit.dimension) && WATER_DIMENSIONS.includes(dimension);
-	if (!isConvertible || !field.roles.includes('water') || listFits(quantity, field).length > 0)
-		return quantity;
+	if (!isConvertible || listFits(quantity, field).length > 0) return quantity;
 	return { ...quantity, readings: [{ value, unit: { ...unit, dimension } }] };
 }
 
@@ -44,63 +54,69 @@ function toDuration(number: number): Quantity {
 	return { notation, readings: readings.concat(seconds > 0 && seconds < 60 ? colonReading : []) };
 }
 
-function listUnitFeatures(
+function hasSuitableUnit(
 	{ notation, scale, isFrequency }: NoteQuantity,
-	{ typedUnit }: FittedValue,
 	field: NoteField,
-): Feature[] {
-	const { type, max } = field.definition;
+): boolean {
+	const { max } = field.definition;
 	if (scale !== undefined)
-		return max === scale || (max === undefined && field.roles.includes('score'))
-			? ['scale']
-			: [];
-	if (isFrequency) return isCountField(field.definition) ? ['frequency'] : [];
-	if (notation === 'colon') return ['colonDuration'];
-	if (notation === 'bare' || !typedUnit) return [];
-	return [
-		!field.unit || typedUnit.symbol === field.unit.symbol || type === 'duration'
-			? 'sameUnit'
-			: 'convertedUnit',
-	];
+		return max === scale || (max === undefined && field.roles.includes('score'));
+	return isFrequency ? field.isCount : notation !== 'bare';
 }
 
-/** Returns each value that `typedQuantity` can have in `field`; none if their units disagree. */
+/** Returns whether the usual meaning of the quantity's unit suits another field better, or is days for a duration. */
+function isUnlikelyUnit(
+	{ readings }: Quantity,
+	field: NoteField,
+	fields: readonly NoteField[],
+): boolean {
+	const typedUnit = readings[0]?.unit;
+	if (!typedUnit) return false;
+	if (field.unit === SECOND && typedUnit.factor > HOUR.factor) return true;
+	const isClose = ({ unit }: NoteField): boolean =>
+		unit?.dimension === typedUnit.dimension &&
+		(unit === SECOND || typedUnit.factor <= MAX_UNIT_FACTOR * unit.factor);
+	return !isClose(field) && fields.some(isClose);
+}
+
+/** Returns each value that `typedQuantity` can have in `field`. `distance` is that of `findDistance`. */
 export function listConversions(
 	typedQuantity: NoteQuantity,
 	field: NoteField,
+	distance: number | undefined,
 	{ decimalSeparator, numericFields }: NoteContext,
 ): Conversion[] {
 	const { notation, readings, scale, isRate, isFrequency } = typedQuantity;
 	if ((scale !== undefined || isFrequency) && field.unit) return [];
-	const hasOtherDimension =
-		notation === 'unit' &&
-		readings.every(({ unit }) => unit && unit.dimension !== field.unit?.dimension);
-	if (hasOtherDimension && !field.acceptsAnyCurrency && !field.roles.includes('water')) return [];
-	const quantity = convertWater(typedQuantity, field);
+	const quantity = field.roles.includes('water')
+		? convertWater(typedQuantity, field)
+		: typedQuantity;
 	const isBareDuration = notation === 'bare' && field.definition.type === 'duration';
-	const fits = listFits(isBareDuration ? toDuration(readings[0]?.value ?? NaN) : quantity, field);
-	if (fits.length === 0) return [];
+	const allFits = listFits(
+		isBareDuration ? toDuration(readings[0]?.value ?? NaN) : quantity,
+		field,
+	);
+	if (allFits.length === 0) return [];
 
+	const validFits = allFits.filter(({ isInRange }) => isInRange);
+	const fits = validFits.length > 0 ? validFits : allFits;
+	const isTravelTime = distance && notation === 'colon' && field.roles.includes('dimension');
 	const isUndecided = fits.length === 1 || hasAmbiguousDot(quantity, field, decimalSeparator);
 	const likeliestFit = isUndecided ? undefined : fitQuantity(quantity, field);
-	const usualUnit = quantity.readings[0]?.unit;
-	const hasOtherMeaning =
-		usualUnit !== undefined &&
-		usualUnit.dimension !== field.unit?.dimension &&
-		numericFields.some(({ unit }) => unit?.dimension === usualUnit.dimension);
-	const hasValidFit = fits.some(({ isInRange }) => isInRange);
-	return fits
-		.filter(({ isInRange }) => isInRange || !hasValidFit)
-		.map((fit) => {
-			const features = listUnitFeatures(typedQuantity, fit, field);
-			if (hasOtherMeaning || (likeliestFit && fit.value !== likeliestFit.value))
-				features.push('otherReading');
-			if (isRate) features.push(field.roles.includes('pace') ? 'impliedLabel' : 'rate');
-			return {
-				value: fit.value,
-				typedUnit: fit.typedUnit,
-				isInRange: fit.isInRange,
-				features,
-			};
-		});
+	const isUnlikely = isUnlikelyUnit(quantity, field, numericFields);
+	return fits.map(({ value, typedUnit, isInRange }) => {
+		const features: Feature[] = [];
+		// "5k" has a unit only as kilometres or kilograms.
+		if (hasSuitableUnit(typedQuantity, field) && (notation === 'bare' || typedUnit))
+			features.push('unit');
+		const speed = isTravelTime ? distance / value : NaN;
+		const hasUsualSpeed = speed >= WALKING_SPEED && speed <= MAX_SPEED;
+		if (isUnlikely || (likeliestFit && value !== likeliestFit.value && !hasUsualSpeed))
+			features.push('unlikelyReading');
+		if (isBareDuration) features.push('bareDuration');
+		if (isRate) features.push(field.roles.includes('pace') ? 'impliedLabel' : 'otherStatistic');
+		// A duration that is impossible for the distance is a pace.
+		if (speed < MIN_SPEED || speed > MAX_SPEED) features.push('otherStatistic');
+		return { field, value, typedUnit, isInRange, features };
+	});
 }

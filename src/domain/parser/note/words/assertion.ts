@@ -5,11 +5,12 @@ import {
 	PLAN_WORDS,
 	FUTURE_WORDS,
 } from '@/domain/parser/languages/english';
-import { isClauseBoundary, skipTerms, type Term } from '@/domain/parser/note/term';
+import { isClauseBoundary, type Term } from '@/domain/parser/note/term';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 
 /** In terms: "didn't get round to cleaning the coop". */
 const MAX_NEGATION_DISTANCE = 6;
+const MAX_PLAN_DISTANCE = 10;
 
 /** Returns the negation before the label or name at `wordIndex`. "No milk or sugar" negates both. */
 export function findNegation(terms: readonly Term[], wordIndex: number): Term | undefined {
@@ -33,14 +34,11 @@ export function findNegation(terms: readonly Term[], wordIndex: number): Term | 
 /** Returns the word that makes the term at `index` a plan or a wish: "need milk", "milk tomorrow". */
 export function findPlanWord(terms: readonly Term[], index: number): string | undefined {
 	if (FUTURE_WORDS.has(getText(terms, index + 1))) return getText(terms, index + 1);
-	const startIndex = skipTerms(
-		terms,
-		index - 1,
-		-1,
-		(term) => !isClauseBoundary(term) && term.kind !== 'quantity',
-	);
-	return terms
-		.slice(startIndex + 1, index)
+	const earlier = terms.slice(Math.max(index - MAX_PLAN_DISTANCE, 0), index);
+	return earlier
+		.slice(
+			earlier.findLastIndex((term) => isClauseBoundary(term) || term.kind === 'quantity') + 1,
+		)
 		.find(
 			({ kind, text }) =>
 				kind !== 'label' && (PLAN_WORDS.has(text) || INTENTION_WORDS.has(text)),

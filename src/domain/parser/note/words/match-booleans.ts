@@ -6,14 +6,11 @@ import {
 } from '@/domain/parser/languages/english';
 import type { Match } from '@/domain/parser/note/findings';
 import type { NoteContext } from '@/domain/parser/note/note-context';
-import type { LabelTerm, Term } from '@/domain/parser/note/term';
+import { isContentWord, type LabelTerm, type Term } from '@/domain/parser/note/term';
 import { parseBooleanWord } from '@/domain/parser/readers/boolean-words';
 import { getText } from '@/domain/parser/readers/tokenize-text';
 
 import { findNegation, findPlanWord } from './assertion';
-
-/** In terms: "cleaned all of the panels". */
-const MAX_LABEL_PART_DISTANCE = 6;
 
 interface Answer {
 	readonly value: boolean;
@@ -24,7 +21,8 @@ interface Answer {
 function readAnswer(terms: readonly Term[], labelIndex: number): Answer | undefined {
 	const separator = getText(terms, labelIndex + 1);
 	const hasSeparator =
-		LABEL_SEPARATORS.has(separator) || ['?', 'was', 'is', 'has', 'have'].includes(separator);
+		LABEL_SEPARATORS.has(separator) ||
+		['?', 'was', 'is', 'has', 'have', 'still', 'only'].includes(separator);
 	const answerIndex = labelIndex + (hasSeparator ? 2 : 1);
 	const answer = terms[answerIndex];
 	if (!answer) return undefined;
@@ -47,25 +45,12 @@ function readAnswer(terms: readonly Term[], labelIndex: number): Answer | undefi
 		: { value, end: answer.end };
 }
 
-/** "Cleaned the panels" has both words of the name "Panels cleaned". */
-function completesLabel(terms: readonly Term[], index: number, label: LabelTerm): boolean {
-	return terms
-		.slice(Math.max(index - MAX_LABEL_PART_DISTANCE, 0), index)
-		.some(
-			(term) =>
-				term.kind === 'label' &&
-				term.value.field === label.value.field &&
-				term.text !== label.text,
-		);
-}
-
 function matchLabel(term: LabelTerm, index: number, terms: readonly Term[]): Match | undefined {
 	const { field, isNegated, isPartial } = term.value;
 	const answer = readAnswer(terms, index);
 	if (answer)
 		return { fieldId: field.id, value: answer.value, start: term.start, end: answer.end };
-	if ((isPartial && !completesLabel(terms, index, term)) || getText(terms, index + 1) === '?')
-		return undefined;
+	if (isPartial || getText(terms, index + 1) === '?') return undefined;
 	// "Before meds" says neither yes nor no.
 	if (getText(terms, index - 1) === 'before') return undefined;
 	const negation = findNegation(terms, index);
@@ -85,8 +70,13 @@ function matchFirstField(terms: readonly Term[], { fields: [field] }: NoteContex
 			? terms.find(({ kind }) => kind !== 'date' && kind !== 'clock')
 			: undefined;
 	if (!field || !term || terms[terms.indexOf(term) + 1]?.kind === 'label') return [];
-	const value = TRAILING_NEGATIONS.has(term.text) ? false : parseBooleanWord(term.text);
-	const isAlone = terms[terms.indexOf(term) + 1]?.kind !== 'word';
+	const value =
+		TRAILING_NEGATIONS.has(term.text) || NEGATIONS.has(term.text)
+			? false
+			: parseBooleanWord(term.text);
+	const isAlone =
+		!isContentWord(terms[terms.indexOf(term) + 1]) &&
+		!DEGREE_WORDS.has(getText(terms, terms.indexOf(term) + 1));
 	return value === undefined || !isAlone
 		? []
 		: [{ fieldId: field.id, value, start: term.start, end: term.end }];

@@ -31,7 +31,10 @@ function startsOtherValue(terms: readonly Term[], index: number, context: NoteCo
 	if (term.value.scale !== undefined) return true;
 	if (!isBareNumber(term))
 		return context.numericFields.some((field) => fitQuantity(term.value, field)?.typedUnit);
-	return nextTerm?.kind === 'label' && !startsOtherValue(terms, index + 1, context);
+	return (
+		nextTerm?.kind === 'label' &&
+		(nextTerm.value.isFunctionWord || !startsOtherValue(terms, index + 1, context))
+	);
 }
 
 /** A name ends with its clause. Free text continues to the end of the line or the next value. */
@@ -118,6 +121,8 @@ function findValueTerms(
 	const startIndex = labelIndex + (hasCopula ? 2 : 1);
 	const followingTerms = terms.slice(startIndex, startIndex + MAX_UNMARKED_TERM_COUNT + 2);
 	const valueTerms = followingTerms.slice(0, findValueEnd(followingTerms, 0, false, context));
+	// A verb such as "took" is followed by a name and an amount, and not by a name with a number.
+	if (label.value.isFunctionWord && valueTerms.at(-1)?.kind === 'quantity') valueTerms.pop();
 	// One lowercase word after "was" is a description: "bean was stale".
 	const allowsLowercase = opensClause && (!hasCopula || valueTerms.length > 1);
 	return isName(valueTerms, allowsLowercase, note) ? valueTerms : [];
