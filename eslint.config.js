@@ -1,6 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
+const linguiPlugin = require('eslint-plugin-lingui');
 const globals = require('globals');
 const { configs: typescriptConfigs } = require('typescript-eslint');
 
@@ -76,6 +77,33 @@ const HERMES_PROPERTY_RESTRICTIONS = [
 	{ object: 'Object', property: 'groupBy', message: 'Hermes lacks Object.groupBy.' },
 	{ object: 'Map', property: 'groupBy', message: 'Hermes lacks Map.groupBy.' },
 ];
+
+const TRANSLATION_RULES = {
+	'lingui/no-unlocalized-strings': [
+		'error',
+		{
+			ignore: [
+				// No letters.
+				'^[^A-Za-z]*$',
+				// An identifier, a route or a code.
+				'^[^A-Z\\s]\\S*$',
+				// An SVG path, transform or attribute, markup, and a style sheet.
+				'^([MHVQLZhvz][\\d.,\\s-]*)+$',
+				'^rotate\\(',
+				'^[a-z-]+="',
+				'^\\s*(<|@page)',
+			],
+			ignoreNames: [
+				{ regex: { pattern: '(class_?names?|font_family)$', flags: 'i' } },
+				'CONFIRMATION_WORD',
+			],
+			ignoreFunctions: ['cn', 'tv', 'Error', 'RangeError', 'TypeError'],
+		},
+	],
+	'lingui/no-expression-in-message': 'error',
+	'lingui/no-single-variables-to-translate': 'error',
+	'lingui/t-call-in-function': 'error',
+};
 
 function createImportConfig(files, patterns) {
 	return {
@@ -182,6 +210,12 @@ module.exports = defineConfig(
 				LIST_CELL_RESTRICTION,
 			],
 		},
+	},
+	{
+		files: ['src/{app,components,hooks,providers}/**/*.{ts,tsx}'],
+		ignores: TEST_FILES,
+		plugins: { lingui: linguiPlugin },
+		rules: TRANSLATION_RULES,
 	},
 	LAYERS.map(createLayerConfig),
 	createImportConfig(['index.ts', 'src/*.{ts,tsx}'], RELEASE_IMPORT_PATTERNS),

@@ -53,7 +53,7 @@ export function redactError(error: unknown, maxCauseCount = MAX_CAUSE_COUNT): Re
 		: [redactedError, ...redactError(error.cause, maxCauseCount - 1)];
 }
 
-export function formatErrorType({ name, code }: RedactedError): string {
+function formatErrorType({ name, code }: RedactedError): string {
 	return code ? `${name} (${code})` : name;
 }
 
