@@ -1,5 +1,6 @@
 import { type Column, type ColumnValue, getHeadlineColumns } from './columns';
 import { createSameNameFilter, getEntryName } from './fields/entry-name';
+import { getTypeTraits } from './fields/field-behavior';
 import { parseMoneyUnit } from './format/money-format';
 import { getOneTapIncrement } from './one-tap';
 import { createSeries } from './series/create-series';
@@ -40,7 +41,7 @@ export type TopicStatus = TodayStatus | LastValueStatus | { readonly kind: 'load
 /** The calories of two dishes add up. The milligrams of two medicines do not. */
 function isSummedAcrossNames({ type, unit = '' }: Column): boolean {
 	return (
-		type !== 'number' ||
+		!getTypeTraits(type).hasUnit ||
 		parseMoneyUnit(unit) !== undefined ||
 		NAME_INDEPENDENT_DIMENSIONS.includes(resolveStoredUnit(unit).dimension)
 	);

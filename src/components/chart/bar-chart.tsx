@@ -9,6 +9,7 @@ import { joinValueAndUnit } from '@/domain/format/value-format';
 import type { BarUnit, TimeInterval } from '@/domain/series/period';
 import type { PeriodTotal } from '@/domain/series/summarize-periods';
 import { formatTotal, getShownTotal } from '@/domain/series/summary-format';
+import { listBounds } from '@/domain/targets/list-bounds';
 import { getRangePosition } from '@/domain/targets/range-position';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TopicColor } from '@tare/protocol/topic-appearance';
@@ -17,7 +18,7 @@ import { ChartFrame } from './chart-frame';
 import { createBarPath } from './chart-paths';
 import type { ChartScales } from './chart-scales';
 import { describeChartInterval, describeSeries } from './chart-summary';
-import { type ChartTarget, listBounds } from './chart-targets';
+import type { ChartTarget } from './chart-targets';
 
 interface BarChartProps {
 	/** Names the totals in the summary for screen readers. */

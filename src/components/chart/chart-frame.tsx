@@ -8,9 +8,11 @@ import Svg, { Line } from 'react-native-svg';
 
 import { createValueAxis } from '@/domain/chart/value-axis';
 import type { Column } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { BarUnit, TimeInterval } from '@/domain/series/period';
 import { type DataPoint, getSeriesKind } from '@/domain/series/series';
 
+import { listBounds } from '@/domain/targets/list-bounds';
 import { LABEL_HEIGHT, TimeAxisLabels, ValueAxisLabels } from './chart-axes';
 import {
 	type ChartScales,
@@ -18,13 +20,7 @@ import {
 	measureDistance,
 	type PlotPosition,
 } from './chart-scales';
-import {
-	type ChartTarget,
-	listBounds,
-	listLabelledValues,
-	TargetBands,
-	TargetLines,
-} from './chart-targets';
+import { type ChartTarget, listLabelledValues, TargetBands, TargetLines } from './chart-targets';
 import { type ChartThreshold, ThresholdLabels, ThresholdLines } from './chart-thresholds';
 
 const PLOT_HEIGHT = 168;
@@ -78,7 +74,7 @@ export function ChartFrame<Point extends DataPoint>({
 	const valueAxis = createValueAxis(values, {
 		isCompact,
 		isCount: getSeriesKind(column) === 'count',
-		isDuration: column.type === 'duration',
+		isDuration: getTypeTraits(column.type).isInSeconds,
 		thresholdValues: [...thresholds.map(({ value }) => value), ...listBounds(targets)],
 	});
 	const scales = createChartScales(interval, valueAxis, { width, height });

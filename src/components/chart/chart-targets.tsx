@@ -5,6 +5,7 @@ import { Line, Path } from 'react-native-svg';
 import type { ValueAxis } from '@/domain/chart/value-axis';
 import type { TargetRange } from '@/domain/helper';
 
+import { listBounds } from '@/domain/targets/list-bounds';
 import type { ChartScales } from './chart-scales';
 
 export const BAND_OPACITY = 0.14;
@@ -26,10 +27,6 @@ interface TargetsProps {
 
 export function isBand(target: ChartTarget): target is Required<ChartTarget> {
 	return target.min !== undefined && target.max !== undefined && target.min < target.max;
-}
-
-export function listBounds(targets: readonly ChartTarget[]): number[] {
-	return targets.flatMap(({ min, max }) => [min, max].filter((bound) => bound !== undefined));
 }
 
 function listLineValues(targets: readonly ChartTarget[]): number[] {

@@ -8,12 +8,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
 import { PillGroup } from '@/components/ui/pill-picker';
 import { createTopicChoice } from '@/domain/compare/resolve-variables';
-import {
-	chooseDailyColumn,
-	isEntryCount,
-	listComparableColumns,
-	type Variable,
-} from '@/domain/compare/variable';
+import { chooseDailyColumn, listComparableColumns, type Variable } from '@/domain/compare/variable';
+import { isEntryCount } from '@/domain/series/count-columns';
 import type { Topic } from '@/domain/topic';
 import type { SecondChoice } from '@/hooks/compare/use-comparison';
 import { useSeriesSource } from '@/hooks/topics/use-series-source';

@@ -8,7 +8,8 @@ import { SpanSheet } from '@/components/topic-detail/overview/span-sheet';
 import { DropdownPill, DropdownPillRow } from '@/components/ui/dropdown-pill';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import type { SheetControlProps } from '@/components/ui/sheet';
-import { isEntryCount, type Variable } from '@/domain/compare/variable';
+import type { Variable } from '@/domain/compare/variable';
+import { isEntryCount } from '@/domain/series/count-columns';
 import type { ComparisonControls } from '@/hooks/compare/use-comparison';
 import { useFormatter } from '@/hooks/use-formatter';
 

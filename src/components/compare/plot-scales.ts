@@ -5,6 +5,7 @@ import {
 } from '@/components/chart/chart-scales';
 import { createValueAxis, type ValueAxis } from '@/domain/chart/value-axis';
 import type { Comparison, Pair } from '@/domain/compare/comparison';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 
 export function createRoleAxis(
 	comparison: Comparison,
@@ -12,7 +13,7 @@ export function createRoleAxis(
 	pairs: readonly Pair[],
 ): ValueAxis {
 	const values = pairs.map((pair) => pair[role].value);
-	const isDuration = comparison[role].column.type === 'duration';
+	const isDuration = getTypeTraits(comparison[role].column.type).isInSeconds;
 	return createValueAxis(values, {
 		isDuration,
 		isCount: !isDuration && values.every(Number.isInteger),

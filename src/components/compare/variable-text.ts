@@ -2,14 +2,17 @@ import { msg } from '@lingui/core/macro';
 
 import { type Column, getHeadlineColumns } from '@/domain/columns';
 import type { Pairing } from '@/domain/compare/comparison';
-import { isEntryCount, isSameTopic, type Variable } from '@/domain/compare/variable';
+import { isSameTopic, type Variable } from '@/domain/compare/variable';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
+import { isEntryCount } from '@/domain/series/count-columns';
 import { getSeriesKind } from '@/domain/series/series';
 
 /** "Sleep" says more than "Duration", but a bare number or a text needs its field's name. */
 function isNamedByTopic({ source, column }: Variable): boolean {
 	const [headlineColumn, pairedColumn] = getHeadlineColumns(source.topic);
-	const isBare = column.type === 'text' || (column.type === 'number' && !column.unit);
+	const { isText, hasUnit } = getTypeTraits(column.type);
+	const isBare = isText || (hasUnit && !column.unit);
 	return headlineColumn?.id === column.id && !pairedColumn && !isBare;
 }
 

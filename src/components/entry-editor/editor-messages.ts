@@ -6,6 +6,7 @@ import { getVisibleFields } from '@/domain/columns';
 import type { NoteMatch } from '@/domain/entry-editor/note-matches';
 import type { FieldState } from '@/domain/entry-editor/resolve-draft';
 import type { DraftError } from '@/domain/entry-editor/validate-draft';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
 import {
 	formatDerivedValue,
@@ -62,7 +63,7 @@ export function describeDraftError(formatter: Formatter, error: DraftError): str
 /** Returns "18 g", or "6 lb → 2.72 kg" for a converted value. */
 export function describeMatchValue(formatter: Formatter, match: NoteMatch): string {
 	const { text, field, value, isConverted } = match;
-	if (field.type !== 'number' || typeof value !== 'number') {
+	if (!getTypeTraits(field.type).hasUnit || typeof value !== 'number') {
 		return formatValueText(formatter, field, value);
 	}
 	return isConverted

@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
 import { joinValueAndUnit } from '@/domain/format/value-format';
 import { formatFieldInput } from '@/domain/parser/field-input';
@@ -19,7 +20,8 @@ export function describeParsedValue(
 ): string | undefined {
 	if (typeof value !== 'number') return undefined;
 	const valueText = formatParsedValue(field, value, locale);
-	const isPlainNumber = field.type === 'number' && Number(inputText.replace(',', '.')) === value;
+	const isPlainNumber =
+		getTypeTraits(field.type).hasUnit && Number(inputText.replace(',', '.')) === value;
 	const isVerbatim = [valueText, formatFieldInput(field, value, locale)].includes(
 		inputText.trim(),
 	);

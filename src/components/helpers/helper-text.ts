@@ -5,7 +5,8 @@ import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
 import type { AlertHelperInput, StatKind, Threshold } from '@/domain/helper';
 import { formatThreshold } from '@/domain/helpers/helper-format';
-import { ENTRY_COUNT_COLUMN, getSeriesKind } from '@/domain/series/series';
+import { isEntryCount } from '@/domain/series/count-columns';
+import { getSeriesKind } from '@/domain/series/series';
 import { describeColumn } from '@/hooks/helpers/alert-text';
 
 export const STAT_LABELS: Readonly<Record<StatKind, MessageDescriptor>> = {
@@ -27,8 +28,7 @@ const METER_LABELS = {
 export function describeStat({ translate }: Formatter, column: Column, stat: StatKind): string {
 	const kind = getSeriesKind(column);
 	if (kind === 'count' && stat === 'mean') return translate(msg`Daily average`);
-	if (kind === 'count' && stat === 'sum' && column.id !== ENTRY_COUNT_COLUMN.id)
-		return translate(msg`Yes`);
+	if (kind === 'count' && stat === 'sum' && !isEntryCount(column)) return translate(msg`Yes`);
 	return translate(kind === 'meter' ? METER_LABELS[stat] : STAT_LABELS[stat]);
 }
 

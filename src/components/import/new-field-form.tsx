@@ -6,6 +6,7 @@ import { getErrorMessage } from '@/components/topic-editor/topic-error-messages'
 import { Button } from '@/components/ui/button';
 import { PillPicker } from '@/components/ui/pill-picker';
 import { TextField } from '@/components/ui/text-field';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { toStoredUnit } from '@/domain/units/find-unit';
 import { validateFieldName } from '@/domain/validate-topic';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -27,7 +28,7 @@ export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): Reac
 	const nameError = validateFieldName({ id: field.id, name }, fields);
 
 	function saveField(): void {
-		const hasUnit = type === 'number' && unitText.trim() !== '';
+		const hasUnit = getTypeTraits(type).hasUnit && unitText.trim() !== '';
 		// What was inferred for one type, such as a scale's limits, does not hold for another.
 		const { id, required, aliases } = field;
 		onSave({
@@ -51,7 +52,7 @@ export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): Reac
 				selectedValue={type}
 				onSelect={setType}
 			/>
-			{type === 'number' && (
+			{getTypeTraits(type).hasUnit && (
 				<TextField
 					label={t`Unit`}
 					value={unitText}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
 import { TIMESTAMP_FIELD } from '@/domain/import/mapping/column-mapping';
 import type { ImportPlan } from '@/domain/import/plan/import-plan';
@@ -42,7 +43,7 @@ function describeAnswer(
 			return valueText;
 		case 'role':
 			return formatter.translate(
-				field.type === 'duration'
+				getTypeTraits(field.type).isInSeconds
 					? msg({ message: `Took ${valueText}`, comment: 'A duration' })
 					: msg({ message: `At ${valueText}`, comment: 'A time of day' }),
 			);

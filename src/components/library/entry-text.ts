@@ -4,6 +4,7 @@ import { type ColumnValue, getColumnValues, getHeadlineColumns } from '@/domain/
 import type { Entry } from '@/domain/entry';
 import { getSummaryValues } from '@/domain/entry-summary';
 import { getEntryName } from '@/domain/fields/entry-name';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
 import { formatValue, joinHeadlineValues } from '@/domain/format/value-format';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
@@ -14,8 +15,8 @@ const NO_BREAK_SPACE = '\u00a0';
 export function describeValue(formatter: Formatter, { column, value }: ColumnValue): string {
 	const { text, unit } = formatValue(formatter, column, value);
 	if (unit) return text + NO_BREAK_SPACE + unit;
-	const isNamed = column.type === 'number' || column.type === 'bool';
-	return isNamed ? column.name + NO_BREAK_SPACE + text : text;
+	const { isSelfDescribing } = getTypeTraits(column.type);
+	return isSelfDescribing ? text : column.name + NO_BREAK_SPACE + text;
 }
 
 /** Returns "121/78 mmHg" for a headline pair with one unit, and otherwise undefined. */

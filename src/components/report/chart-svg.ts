@@ -13,11 +13,13 @@ import type { ChartLine } from '@/domain/chart/chart-line';
 import { formatTick } from '@/domain/chart/format-tick';
 import { createTimeTicks } from '@/domain/chart/time-axis';
 import { createValueAxis, type ValueAxis } from '@/domain/chart/value-axis';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
 import type { TargetRange } from '@/domain/helper';
 import type { ReportChart } from '@/domain/report/prepare-report';
 import { getSeriesKind } from '@/domain/series/series';
 
+import { listBounds } from '@/domain/targets/list-bounds';
 import { escapeMarkup } from './escape-markup';
 
 /** Paper is white in both themes. */
@@ -61,17 +63,13 @@ function renderLine(
 	return averagePoints ? dots + curve : curve + dots;
 }
 
-function listBounds(range: TargetRange): number[] {
-	return [range.min, range.max].filter((bound) => bound !== undefined);
-}
-
 /** A dashed line at each bound within the axis, and a band between two bounds. */
 function renderTarget(
 	{ color, label, ...range }: ChartTarget,
 	axis: ValueAxis,
 	{ getY, width }: ChartScales,
 ): string {
-	const linePath = listBounds(range)
+	const linePath = listBounds([range])
 		.filter((bound) => bound >= axis.min && bound <= axis.max)
 		.map((bound) => `M0,${getY(bound)}H${width}`)
 		.join('');
@@ -106,8 +104,8 @@ export function renderChartSvg(
 		: points.map(({ value }) => value);
 	const axis = createValueAxis(values, {
 		isCount: getSeriesKind(column) === 'count',
-		isDuration: column.type === 'duration',
-		thresholdValues: targets.flatMap(({ target }) => listBounds(target)),
+		isDuration: getTypeTraits(column.type).isInSeconds,
+		thresholdValues: listBounds(targets.map(({ target }) => target)),
 	});
 	const ticks = axis.ticks.map((value) => ({
 		value,

@@ -2,6 +2,7 @@ import { msg } from '@lingui/core/macro';
 
 import type { ChartField } from '@/domain/chart/chart-fields';
 import type { Entry } from '@/domain/entry';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
 import { createCellFormat } from '@/domain/query/cell-format';
 import type { Report } from '@/domain/report/prepare-report';
@@ -37,7 +38,10 @@ async function createFieldColumn(
 		return texts.some(Boolean) ? texts.map((text) => text || '–').join('/') : '';
 	});
 	return createTableColumn(
-		{ title: describeField(formatter, columns), isNumeric: columns[0].type !== 'text' },
+		{
+			title: describeField(formatter, columns),
+			isNumeric: !getTypeTraits(columns[0].type).isText,
+		},
 		cells,
 	);
 }

@@ -5,7 +5,8 @@ import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
 import { joinValueAndUnit } from '@/domain/format/value-format';
 import type { Report } from '@/domain/report/prepare-report';
-import { ENTRY_COUNT_COLUMN, getSeriesKind } from '@/domain/series/series';
+import { isBooleanCount, isEntryCount } from '@/domain/series/count-columns';
+import { getSeriesKind } from '@/domain/series/series';
 import type { SeriesFigures } from '@/domain/series/summarize-groups';
 import { formatSeriesStat } from '@/domain/series/summary-format';
 
@@ -30,10 +31,9 @@ function formatCell(
 	figures: SeriesFigures,
 	stat: Stat,
 ): string {
-	if (column.id === ENTRY_COUNT_COLUMN.id || !STATS_BY_KIND[getSeriesKind(column)].includes(stat))
-		return '';
+	if (isEntryCount(column) || !STATS_BY_KIND[getSeriesKind(column)].includes(stat)) return '';
 	const value = formatSeriesStat(formatter, figures, stat);
-	if (column.type === 'bool') {
+	if (isBooleanCount(column)) {
 		const count = value.text;
 		return formatter.translate(
 			msg({ message: `${count} yes`, comment: 'How many entries answered yes' }),

@@ -13,6 +13,7 @@ import { Pill, PillRow } from '@/components/ui/pill';
 import { LoadingMessage, StateMessage } from '@/components/ui/state-message';
 import type { Entry } from '@/domain/entry';
 import { getSummaryValues } from '@/domain/entry-summary';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
 import { formatValueText } from '@/domain/format/value-format';
 import type { Topic } from '@/domain/topic';
@@ -29,7 +30,7 @@ const PAGE_ENTRY_COUNT = 20;
 
 function summarizeEntry(formatter: Formatter, topic: Topic, { values }: Entry): string {
 	const valueTexts = getSummaryValues(topic, values)
-		.filter(({ column }) => column.type !== 'text')
+		.filter(({ column }) => !getTypeTraits(column.type).isText)
 		.map(({ column, value }) => formatValueText(formatter, column, value));
 	return valueTexts.length > 0 ? valueTexts.join(' · ') : topic.name;
 }

@@ -6,6 +6,7 @@ import { ReadingCard } from '@/components/entry/reading-card';
 import { Text } from '@/components/ui/text';
 import { getColumns, getColumnValue } from '@/domain/columns';
 import { getSummaryValues } from '@/domain/entry-summary';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { formatValueText } from '@/domain/format/value-format';
 import type { OutgoingEntry } from '@/domain/sharing/create-shared-entry';
 import { useAdapters } from '@/hooks/use-app';
@@ -22,7 +23,7 @@ export function OutgoingEntryCard({ sharedEntry, photoFileName }: OutgoingEntry)
 	const { ImageView } = adapters.images;
 	const { topic, values, note, measuredAt } = sharedEntry;
 	const summaryIds = getSummaryValues(topic, values)
-		.filter(({ column }) => column.type !== 'text')
+		.filter(({ column }) => !getTypeTraits(column.type).isText)
 		.map(({ column }) => column.id);
 	const otherColumns = getColumns(topic).filter(({ id }) => !summaryIds.includes(id));
 

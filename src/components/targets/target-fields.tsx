@@ -14,7 +14,7 @@ import { OptionSheet } from '@/components/ui/option-sheet';
 import { Text } from '@/components/ui/text';
 import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
-import { ENTRY_COUNT_COLUMN } from '@/domain/series/series';
+import { isBooleanCount } from '@/domain/series/count-columns';
 import { canTargetAlert } from '@/domain/targets/target-alert';
 import { getBoundField } from '@/domain/targets/target-draft';
 import { type BoundError, listTargetPeriods } from '@/domain/targets/validate-target';
@@ -80,7 +80,7 @@ export function TargetFields({ areErrorsVisible, ...row }: TargetFieldsProps): R
 	const name = describeColumn(formatter, column);
 	const field = getBoundField(column);
 	const isStacked = hasLargeText || (column.unit?.length ?? 0) > MAX_INLINE_UNIT_LENGTH;
-	const countsYeses = column.type === 'bool' && column.id !== ENTRY_COUNT_COLUMN.id;
+	const countsTrueValues = isBooleanCount(column);
 	const boundInputs = [
 		{ bound: 'min', textKey: 'minText', label: t`At least` },
 		{ bound: 'max', textKey: 'maxText', label: t`At most` },
@@ -91,7 +91,7 @@ export function TargetFields({ areErrorsVisible, ...row }: TargetFieldsProps): R
 			<View className="flex-row flex-wrap items-center justify-between gap-x-3">
 				<Text role="heading" variant="label" className="max-w-full py-2">
 					{name}
-					{countsYeses && <Text tone="muted"> · {t`Yes answers`}</Text>}
+					{countsTrueValues && <Text tone="muted"> · {t`Yes answers`}</Text>}
 				</Text>
 				<PeriodPicker {...row} />
 			</View>

@@ -1,4 +1,5 @@
 import type { Entry } from '@/domain/entry';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { escapeFormula } from '@/domain/import/formula-escape';
 import { formatHeader } from '@/domain/import/header';
 import { MINUTE_MS } from '@/domain/time';
@@ -40,7 +41,8 @@ function formatText(text: string): string {
 function formatCell(field: FieldDef, value: FieldValue | undefined): string {
 	if (value === undefined) return '';
 	if (typeof value === 'string') return formatText(value);
-	if (typeof value === 'number' && field.type === 'duration') return formatDuration(value);
+	if (typeof value === 'number' && getTypeTraits(field.type).isInSeconds)
+		return formatDuration(value);
 	return String(value);
 }
 

@@ -1,4 +1,5 @@
 import { getVisibleFields, isNumericField } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { foldText } from '@/domain/fold-text';
 import { convertBetweenUnits, roundConversion } from '@/domain/units/convert-value';
 import { resolveStoredUnit } from '@/domain/units/find-unit';
@@ -14,7 +15,7 @@ export interface FieldPair {
 }
 
 function getFieldUnit({ type, unit = '' }: FieldDef): Unit {
-	return resolveStoredUnit(type === 'duration' ? 's' : unit);
+	return resolveStoredUnit(getTypeTraits(type).isInSeconds ? 's' : unit);
 }
 
 export function isConvertible(localField: FieldDef, communityField: FieldDef): boolean {

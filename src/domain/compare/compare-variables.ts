@@ -1,5 +1,7 @@
 import { greatest } from 'd3-array';
 
+import { getTypeTraits } from '@/domain/fields/field-behavior';
+import { isEntryCount } from '@/domain/series/count-columns';
 import { countDays, getDayStart, type TimeInterval } from '@/domain/series/period';
 import { getReadingColumn, isAdditive, isSeriesLoaded, type Series } from '@/domain/series/series';
 import type { TimeSlicer } from '@/domain/time-slicer';
@@ -8,7 +10,7 @@ import { type Assessment, assessPartition, NO_PAIRS_VERDICT } from './assess-par
 import type { ComparedVariable, Comparison, ComparisonRequest, VariableKind } from './comparison';
 import { listPartitions } from './list-partitions';
 import { createVariableSeries, pairDays, pairEntries } from './pairs';
-import { getLoggedInterval, isEntryCount, type Variable } from './variable';
+import { getLoggedInterval, type Variable } from './variable';
 
 /** The variable of higher priority is the factor; between equals, the second is. */
 const FACTOR_PRIORITIES: Record<VariableKind, number> = { number: 0, event: 1, choice: 2 };
@@ -41,9 +43,10 @@ function findSharedInterval({
 
 /** An entry count that averages more than one a day is a number, and otherwise an event. */
 function getVariableKind({ column }: Variable, { points, interval }: Series): VariableKind {
-	if (column.type === 'text') return 'choice';
+	const { isText, isNumeric } = getTypeTraits(column.type);
+	if (isText) return 'choice';
 	if (isEntryCount(column) && points.length > countDays(interval)) return 'number';
-	return column.type === 'bool' ? 'event' : 'number';
+	return isNumeric ? 'number' : 'event';
 }
 
 /** Whether every entry that the comparison depends on is loaded. */

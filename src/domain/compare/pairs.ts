@@ -1,4 +1,5 @@
 import type { Entry } from '@/domain/entry';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { createSeriesInSlices } from '@/domain/series/create-series';
 import { getDayStart, listPeriods, type TimeInterval } from '@/domain/series/period';
 import {
@@ -21,7 +22,7 @@ export async function createVariableSeries(
 	slicer: TimeSlicer,
 ): Promise<Series> {
 	const { source, column } = variable;
-	const isText = column.type === 'text';
+	const { isText } = getTypeTraits(column.type);
 	const series = await createSeriesInSlices(
 		source,
 		isText ? ENTRY_COUNT_COLUMN : column,

@@ -1,11 +1,11 @@
 import { findEntryNameField } from '@/domain/fields/entry-name';
+import { isEntryCount } from '@/domain/series/count-columns';
 import { getSeriesKind, type SeriesSource } from '@/domain/series/series';
 
 import type { Pairing } from './comparison';
 import {
 	chooseDailyColumn,
 	getMainColumn,
-	isEntryCount,
 	isSameTopic,
 	listComparableColumns,
 	listEntryNames,

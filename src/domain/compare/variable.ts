@@ -3,6 +3,7 @@ import { type Column, getColumns } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import { removeDuplicateTexts } from '@/domain/fields/choices';
 import { createSameNameFilter, findEntryNameField, getEntryName } from '@/domain/fields/entry-name';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { countDays, createDayInterval, type TimeInterval } from '@/domain/series/period';
 import { ENTRY_COUNT_COLUMN, type SeriesSource } from '@/domain/series/series';
 import type { Topic } from '@/domain/topic';
@@ -19,10 +20,6 @@ export interface Variable {
 	readonly entryName?: string;
 }
 
-export function isEntryCount({ id }: Column): boolean {
-	return id === ENTRY_COUNT_COLUMN.id;
-}
-
 export function isSameTopic(first: Variable, second: Variable): boolean {
 	return first.source.topic.id === second.source.topic.id;
 }
@@ -30,10 +27,11 @@ export function isSameTopic(first: Variable, second: Variable): boolean {
 /** Returns the columns of `topic` that can be compared with `other`. Two texts cannot. */
 export function listComparableColumns(topic: Topic, other?: Variable): Column[] {
 	const excludedId = other?.source.topic.id === topic.id ? other.column.id : undefined;
-	const excludedTypes = other?.column.type === 'text' ? ['date', 'text'] : ['date'];
-	return [...getColumns(topic), ENTRY_COUNT_COLUMN].filter(
-		({ id, type }) => id !== excludedId && !excludedTypes.includes(type),
-	);
+	const isOtherText = other !== undefined && getTypeTraits(other.column.type).isText;
+	return [...getColumns(topic), ENTRY_COUNT_COLUMN].filter(({ id, type }) => {
+		const { isNumeric, isCategorical, isText } = getTypeTraits(type);
+		return id !== excludedId && (isNumeric || isCategorical) && !(isText && isOtherText);
+	});
 }
 
 export function getMainColumn(topic: Topic): Column {

@@ -1,4 +1,5 @@
 import type { EntryDraft, MatchKey, Reassignment } from '@/domain/entry-draft';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { parseFieldInput } from '@/domain/parser/field-input';
 import type {
 	ParsedEntry,
@@ -48,11 +49,11 @@ export function convertMatch(
 ): NoteMatch | undefined {
 	const movedMatch = { ...match, field, isReassigned: true };
 	if (field.type === match.field.type && field.unit === match.field.unit) return movedMatch;
-	if (field.type === 'text') return undefined;
+	if (getTypeTraits(field.type).isText) return undefined;
 
 	const value = parseFieldInput(field, match.text, getParseOptions(draft));
 	if (value === undefined) return undefined;
-	const isConverted = field.type === 'number' && value !== match.value;
+	const isConverted = getTypeTraits(field.type).hasUnit && value !== match.value;
 	return { ...movedMatch, value, isConverted };
 }
 

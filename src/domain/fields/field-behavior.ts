@@ -7,13 +7,23 @@ export type Meaning = NonNullable<FieldDef['meaning']>;
 /** Fits 0 to 10. */
 export const MAX_SCALE_VALUE_COUNT = 11;
 
+/** What code outside this module asks about a type, instead of comparing `type` itself. */
 interface TypeTraits {
 	/** Its values are numbers, so it can have limits and be part of a formula. */
 	readonly isNumeric: boolean;
+	/** Its values are in the field's `unit`, and can be converted from other units. */
 	readonly hasUnit: boolean;
+	/** Its values are seconds, which are formatted as hours, minutes and seconds. */
+	readonly isInSeconds: boolean;
+	/** Its values are `YYYY-MM-DD`. */
+	readonly isCalendarDate: boolean;
 	readonly canBeScale: boolean;
-	/** It can have choices and can name the entry. */
+	/** Any text is a valid value. It can have choices and can name the entry. */
 	readonly isText: boolean;
+	/** Entries can be grouped by its values. */
+	readonly isCategorical: boolean;
+	/** A formatted value, such as "43:10", is meaningful without a unit or the field's name. */
+	readonly isSelfDescribing: boolean;
 	/** How its values are summarised unless the field has one of `meanings`. */
 	readonly defaultAggregation: 'level' | 'count' | 'none';
 	readonly meanings: readonly Meaning[];
@@ -22,25 +32,36 @@ interface TypeTraits {
 const NO_TRAITS: TypeTraits = {
 	isNumeric: false,
 	hasUnit: false,
+	isInSeconds: false,
+	isCalendarDate: false,
 	canBeScale: false,
 	isText: false,
+	isCategorical: false,
+	isSelfDescribing: false,
 	defaultAggregation: 'none',
 	meanings: [],
 };
-const DURATION_TRAITS: TypeTraits = {
-	...NO_TRAITS,
-	isNumeric: true,
-	defaultAggregation: 'level',
-	meanings: ['level', 'amount'],
-};
+const NUMERIC_TRAITS: TypeTraits = { ...NO_TRAITS, isNumeric: true, defaultAggregation: 'level' };
 const NUMBER_TRAITS: TypeTraits = {
-	...DURATION_TRAITS,
+	...NUMERIC_TRAITS,
 	hasUnit: true,
 	canBeScale: true,
 	meanings: ['level', 'amount', 'meter'],
 };
-const TEXT_TRAITS: TypeTraits = { ...NO_TRAITS, isText: true };
-const BOOL_TRAITS: TypeTraits = { ...NO_TRAITS, defaultAggregation: 'count' };
+const DURATION_TRAITS: TypeTraits = {
+	...NUMERIC_TRAITS,
+	isInSeconds: true,
+	isSelfDescribing: true,
+	meanings: ['level', 'amount'],
+};
+const TEXT_TRAITS: TypeTraits = {
+	...NO_TRAITS,
+	isText: true,
+	isCategorical: true,
+	isSelfDescribing: true,
+};
+const BOOL_TRAITS: TypeTraits = { ...NO_TRAITS, isCategorical: true, defaultAggregation: 'count' };
+const DATE_TRAITS: TypeTraits = { ...NO_TRAITS, isCalendarDate: true, isSelfDescribing: true };
 
 export function getTypeTraits(type: FieldType): TypeTraits {
 	switch (type) {
@@ -53,7 +74,7 @@ export function getTypeTraits(type: FieldType): TypeTraits {
 		case 'bool':
 			return BOOL_TRAITS;
 		case 'date':
-			return NO_TRAITS;
+			return DATE_TRAITS;
 	}
 }
 

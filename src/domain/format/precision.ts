@@ -1,4 +1,5 @@
 import type { Column } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/domain/time';
 
 import { parseMoneyUnit } from './money-format';
@@ -37,8 +38,9 @@ export function getSignificantResolution(value: number, digitCount: number): num
 
 function getReadableResolution(column: Column, value: number): number {
 	const magnitude = Math.abs(value);
-	if (column.type === 'duration' && magnitude >= SECONDS_PER_HOUR) return SECONDS_PER_MINUTE;
-	if (column.type === 'duration' && magnitude >= SECONDS_PER_MINUTE) return 1;
+	const { isInSeconds } = getTypeTraits(column.type);
+	if (isInSeconds && magnitude >= SECONDS_PER_HOUR) return SECONDS_PER_MINUTE;
+	if (isInSeconds && magnitude >= SECONDS_PER_MINUTE) return 1;
 
 	const money = parseMoneyUnit(column.unit);
 	if (money && (!money.rateUnit || magnitude >= 1)) return 10 ** -money.decimalCount;
@@ -58,7 +60,7 @@ export function roundDerivedValue(column: Column, value: number, dataResolution:
 
 /** Infers the resolution of a result whose operands are unknown from its own digits. */
 export function inferResolution(column: Column, value: number): number {
-	const isPace = column.type === 'duration' && column.unit !== undefined;
+	const isPace = getTypeTraits(column.type).isInSeconds && column.unit !== undefined;
 	const resolution = findResolution(value) ?? 0;
 	return isPace || resolution < MIN_CALCULATED_RESOLUTION ? 1 : resolution;
 }

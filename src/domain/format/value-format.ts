@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Column } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { SECONDS_PER_HOUR } from '@/domain/time';
 import type { FieldValue } from '@tare/protocol/field';
 
@@ -42,7 +43,8 @@ function formatDuration(
 }
 
 function formatQuantity(formatter: Formatter, column: Column, value: number): FormattedValue {
-	if (column.type === 'duration') return formatDuration(formatter, value, column.unit);
+	if (getTypeTraits(column.type).isInSeconds)
+		return formatDuration(formatter, value, column.unit);
 	const money = parseMoneyUnit(column.unit);
 	return money
 		? { text: formatter.formatMoney(value, money), unit: money.rateUnit }
@@ -55,7 +57,8 @@ function addMinuteUnit(
 	value: FieldValue,
 	formatted: FormattedValue,
 ): FormattedValue {
-	const isUnderAnHour = column.type === 'duration' && Math.abs(Number(value)) < SECONDS_PER_HOUR;
+	const isUnderAnHour =
+		getTypeTraits(column.type).isInSeconds && Math.abs(Number(value)) < SECONDS_PER_HOUR;
 	return isUnderAnHour ? { ...formatted, unit: formatted.unit ?? 'min' } : formatted;
 }
 
@@ -83,7 +86,7 @@ export function formatValue(
 	if (typeof value === 'number') {
 		return formatQuantity(formatter, column, getShownValue(column, value));
 	}
-	if (column.type !== 'date') return { text: value };
+	if (!getTypeTraits(column.type).isCalendarDate) return { text: value };
 	return { text: formatter.formatDate(parseISO(value).getTime(), 'dayMonthYear') };
 }
 

@@ -1,3 +1,4 @@
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { SECONDS_PER_HOUR } from '@/domain/time';
 
 import { compileExpression } from './compile-expression';
@@ -87,7 +88,9 @@ export function deriveUnit(expression: Expression): ResultUnit | undefined {
 		case 'field':
 		case 'change': {
 			const { type, unit } = expression.field;
-			return type === 'duration' ? { type } : { type: 'number', unit };
+			return getTypeTraits(type).isInSeconds
+				? { type: 'duration' }
+				: { type: 'number', unit };
 		}
 		case 'sum':
 			return deriveSumUnit(expression);

@@ -1,6 +1,7 @@
 import { max } from 'd3-array';
 
 import type { Column } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
 import { parseMoneyUnit } from '@/domain/format/money-format';
 import { getShownValue } from '@/domain/format/precision';
@@ -11,7 +12,7 @@ const PADDED_DECIMAL_COUNTS = [0, 1, 2, 3];
 
 /** Returns the number of decimals that screens show, or undefined if it is more than 3. */
 function countDecimals(column: Column, value: FieldValue | undefined): number | undefined {
-	if (column.type !== 'number' || typeof value !== 'number') return undefined;
+	if (typeof value !== 'number' || getTypeTraits(column.type).isInSeconds) return undefined;
 	const shownValue = getShownValue(column, value);
 	return PADDED_DECIMAL_COUNTS.find((count) => Number(shownValue.toFixed(count)) === shownValue);
 }

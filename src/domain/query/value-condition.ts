@@ -1,4 +1,5 @@
 import type { Column } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { getShownValue } from '@/domain/format/precision';
 import type { Threshold } from '@/domain/helper';
 import { meetsThreshold } from '@/domain/helpers/alert';
@@ -30,7 +31,7 @@ export function requiresOperand(operator: Operator): boolean {
 }
 
 function createEqualityPredicate(column: Column, operand?: FieldValue): ValuePredicate {
-	if (column.type === 'text') {
+	if (getTypeTraits(column.type).isText) {
 		const text = normalizeSearchText(String(operand));
 		return (value) => typeof value === 'string' && normalizeSearchText(value) === text;
 	}

@@ -1,5 +1,6 @@
 import { getVisibleFields } from '@/domain/columns';
 import { getTextKey, splitChoices } from '@/domain/fields/choices';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { containsMinute, getMinuteOfDay, TIME_PRESETS } from '@/domain/query/time-range';
 import type { TimeSlicer } from '@/domain/time-slicer';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
@@ -33,7 +34,7 @@ export interface PointGroup extends GroupName {
 export function listSplits(topic: TopicSnapshot, isShared = false): Split[] {
 	const personSplits: Split[] = isShared ? [{ kind: 'person', id: 'person' }] : [];
 	const fieldSplits = getVisibleFields(topic)
-		.filter(({ type }) => type === 'text' || type === 'bool')
+		.filter(({ type }) => getTypeTraits(type).isCategorical)
 		.map((field): Split => ({ kind: 'field', id: field.id, field }));
 	return [
 		...personSplits,

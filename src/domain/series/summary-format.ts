@@ -1,4 +1,5 @@
 import type { Column } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
 import { parseMoneyUnit } from '@/domain/format/money-format';
 import {
@@ -135,7 +136,8 @@ export function formatChange(
 	baseValue: number,
 ): FormattedValue {
 	const minuteCount = Math.round(Math.abs(change) / SECONDS_PER_MINUTE);
-	const isInHours = column.type === 'duration' && !column.unit && baseValue >= SECONDS_PER_HOUR;
+	const isInHours =
+		getTypeTraits(column.type).isInSeconds && !column.unit && baseValue >= SECONDS_PER_HOUR;
 	if (isInHours && minuteCount > 0 && minuteCount < 60) {
 		return { text: formatter.formatNumber(minuteCount), unit: 'min' };
 	}

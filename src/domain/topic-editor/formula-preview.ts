@@ -1,4 +1,5 @@
 import type { Entry } from '@/domain/entry';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { FieldChanges } from '@/domain/formulas/compile-expression';
 import type { Calculation } from '@/domain/formulas/formula-column';
 import { SECONDS_PER_MINUTE } from '@/domain/time';
@@ -22,7 +23,7 @@ function previewExample({ operandFields, computeValue }: Calculation): FormulaPr
 	const values = Object.fromEntries(
 		operandFields.map(({ id, type }, index) => {
 			const value = EXAMPLE_VALUES[index] ?? 1;
-			return [id, type === 'duration' ? value * SECONDS_PER_MINUTE : value];
+			return [id, getTypeTraits(type).isInSeconds ? value * SECONDS_PER_MINUTE : value];
 		}),
 	);
 	return { values, changes: values, result: computeValue(values, values) };

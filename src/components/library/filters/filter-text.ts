@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { type Column, isNumericField } from '@/domain/columns';
 import type { EntryOrigin } from '@/domain/entry';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
 import { getSampleDay } from '@/domain/format/sample-day';
 import { formatValueText } from '@/domain/format/value-format';
@@ -79,7 +80,7 @@ export function listOptions<Value extends string>(
 }
 
 export function getOperatorLabel({ type }: Column, operator: Operator): MessageDescriptor {
-	return (type === 'date' ? DATE_OPERATOR_LABELS : OPERATOR_LABELS)[operator];
+	return (getTypeTraits(type).isCalendarDate ? DATE_OPERATOR_LABELS : OPERATOR_LABELS)[operator];
 }
 
 function describeDateCondition(
@@ -106,7 +107,8 @@ export function describeValueCondition(
 	}
 	const value = formatValueText(formatter, { ...column, calculation: undefined }, operand);
 	if (isNumericField(column)) return `${fieldName} ${operator} ${value}`;
-	if (column.type === 'date') return translate(describeDateCondition(fieldName, operator, value));
+	if (getTypeTraits(column.type).isCalendarDate)
+		return translate(describeDateCondition(fieldName, operator, value));
 	return translate(
 		operator === 'contains'
 			? msg`${fieldName} contains ${value}`

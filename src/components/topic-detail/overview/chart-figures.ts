@@ -6,8 +6,9 @@ import type { ChartData } from '@/domain/chart/prepare-chart';
 import type { Formatter } from '@/domain/format/formatter';
 import type { FormattedValue } from '@/domain/format/value-format';
 import type { StatKind } from '@/domain/helper';
+import { isBooleanCount, isEntryCount } from '@/domain/series/count-columns';
 import type { BarUnit } from '@/domain/series/period';
-import { ENTRY_COUNT_COLUMN, getSeriesKind } from '@/domain/series/series';
+import { getSeriesKind } from '@/domain/series/series';
 import type { Summary } from '@/domain/series/summary';
 import { formatCompactStat, formatSeriesStat, formatStat } from '@/domain/series/summary-format';
 import type { GroupStat } from '@/domain/topic-view';
@@ -52,13 +53,12 @@ export function getMainFigure(
 	const { columns, split, group } = chart.request;
 	const stat = getMainStat(chart, groupStat);
 	const groupText = split && group && describeGroup(formatter, split, group);
-	const statTexts =
-		columns[0].id === ENTRY_COUNT_COLUMN.id
-			? [formatter.translate(msg`Entries in total`)]
-			: [
-					describeMainStat(formatter, chart, stat),
-					describeSeriesCount(formatter, columns[0], chart.entryCount),
-				];
+	const statTexts = isEntryCount(columns[0])
+		? [formatter.translate(msg`Entries in total`)]
+		: [
+				describeMainStat(formatter, chart, stat),
+				describeSeriesCount(formatter, columns[0], chart.entryCount),
+			];
 	return {
 		value: formatSeriesStat(formatter, chart, stat),
 		label: [groupText, ...statTexts].filter(Boolean).join(' · '),
@@ -85,8 +85,7 @@ export function listOtherFigures(
 	const { request, barSummary, entryCount } = chart;
 	const { barUnit, columns } = request;
 	const [summary] = chart.summaries;
-	const isYesNo = columns[0].type === 'bool' && columns[0].id !== ENTRY_COUNT_COLUMN.id;
-	if (isYesNo && summary) return listAnswerFigures(formatter, summary);
+	if (isBooleanCount(columns[0]) && summary) return listAnswerFigures(formatter, summary);
 	if (barUnit && barSummary && summary) {
 		return PERIOD_STATS.map((stat) => ({
 			value: formatStat(formatter, columns[0], stat, barSummary),

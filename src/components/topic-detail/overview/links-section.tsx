@@ -6,8 +6,9 @@ import type { ReactNode } from 'react';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { getMainColumn, isEntryCount, listComparableColumns } from '@/domain/compare/variable';
+import { getMainColumn, listComparableColumns } from '@/domain/compare/variable';
 import { createCustomRange } from '@/domain/query/date-range';
+import { isEntryCount } from '@/domain/series/count-columns';
 import type { Overview } from '@/hooks/topics/use-overview';
 import { useJournal } from '@/hooks/use-journal';
 

@@ -1,5 +1,6 @@
 import { sort, sum } from 'd3-array';
 
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { createCellParser } from '@/domain/import/cells/cell-parser';
 import { hasPairs, splitPair } from '@/domain/import/cells/split-pair';
 import type { MappedField } from '@/domain/import/mapping/column-mapping';
@@ -40,7 +41,8 @@ export function findIrregularColumns(
 	const columns = mappedFields
 		.filter(
 			({ field, columnIndex }, index) =>
-				field.type !== 'text' && columnIndex !== mappedFields[index - 1]?.columnIndex,
+				!getTypeTraits(field.type).isText &&
+				columnIndex !== mappedFields[index - 1]?.columnIndex,
 		)
 		.map((mappedField) => ({
 			...mappedField,

@@ -1,3 +1,4 @@
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { hasYear } from '@/domain/import/cells/parse-date-time';
 import { hasPairs } from '@/domain/import/cells/split-pair';
 import { isClockHeader, parseHeader, splitWords } from '@/domain/import/header';
@@ -67,7 +68,7 @@ function inferLiteralField(sheet: Sheet, columnIndex: number, locale: string): C
 	const { name, unit } = inferNameAndUnit(sheet, columnIndex, locale);
 	const isEmpty = getSamples(sheet, columnIndex).length === 0;
 	const type = isEmpty && unit ? 'number' : inferColumnType(sheet, columnIndex);
-	return type === 'number'
+	return getTypeTraits(type).hasUnit
 		? { name, type, unit }
 		: { name: sheet.headers[columnIndex] ?? '', type };
 }

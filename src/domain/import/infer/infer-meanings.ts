@@ -1,7 +1,7 @@
 import { extent, pairs, sum } from 'd3-array';
 
 import { removeDuplicateTexts, splitChoices } from '@/domain/fields/choices';
-import { normalizeField } from '@/domain/fields/field-behavior';
+import { getTypeTraits, normalizeField } from '@/domain/fields/field-behavior';
 import { suggestMeaning } from '@/domain/fields/suggest-meaning';
 import { hasWord, parseHeader } from '@/domain/import/header';
 import { isValueCell } from '@/domain/import/layout/cell-kinds';
@@ -123,7 +123,7 @@ function inferMeaning(sheet: Sheet, mappedField: MappedField): Partial<FieldDef>
 export function inferMeanings(sheet: Sheet, mappedFields: readonly MappedField[]): FieldDef[] {
 	const nameField = mappedFields.find(
 		({ field, columnIndex }) =>
-			field.type === 'text' &&
+			getTypeTraits(field.type).isText &&
 			hasWord(field.name, NAME_WORDS) &&
 			getSamples(sheet, columnIndex).length > 0,
 	);

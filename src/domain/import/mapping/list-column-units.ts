@@ -1,3 +1,4 @@
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { findConvertibleUnit } from '@/domain/import/cells/numeric-cell-parser';
 import { isUnitText, parseHeader, splitWords } from '@/domain/import/header';
 import type { Sheet } from '@/domain/import/sheet';
@@ -32,7 +33,7 @@ export function listColumnUnits(
 	const { bracketText = '', unitWord = '' } = parseHeader(header);
 	const findSymbol = (text: string): string | undefined =>
 		findConvertibleUnit(text, fieldUnit, locale)?.symbol;
-	const isDuration = field.type === 'duration';
+	const isDuration = getTypeTraits(field.type).isInSeconds;
 	// A pace in "min/km" is a duration in minutes.
 	const statedUnit = findSymbol(isDuration ? bracketText.replace(/\/.*/, '') : bracketText);
 	if (statedUnit) return [statedUnit];

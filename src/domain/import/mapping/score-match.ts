@@ -1,3 +1,4 @@
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { findConvertibleUnit } from '@/domain/import/cells/numeric-cell-parser';
 import { formatHeader, splitWords } from '@/domain/import/header';
 import { isMajority } from '@/domain/import/sheet';
@@ -88,7 +89,7 @@ export function createMatchScorer(
 				[hasType, 1],
 				[hasUnit, 1],
 				[words.some((word) => AVERAGE_WORDS.has(word)), 3],
-				[isOutOfRange && field.type === 'number', -2],
+				[isOutOfRange && getTypeTraits(field.type).hasUnit, -2],
 				[
 					nameScore === MATCH_SCORES.word &&
 						words.every((word) => fieldWords.includes(word)),
