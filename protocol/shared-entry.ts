@@ -24,5 +24,5 @@ export const sharedEntrySchema = z
 		'values must satisfy topic.fields',
 	);
 
-/** The part of an entry that its author granted to one destination. The photo travels beside it. */
+/** The part of an entry that its author granted to one destination. The photo is sent separately. */
 export type SharedEntry = Readonly<z.infer<typeof sharedEntrySchema>>;

@@ -6,7 +6,7 @@ import { MAX_CARD_VALUE_COUNT, MAX_FIELD_COUNT } from './limits';
 import { idSchema, nameSchema } from './primitives';
 import { TOPIC_COLORS, TOPIC_ICONS } from './topic-appearance';
 
-/** The only kind of formula that travels. */
+/** The only kind of formula that is transmitted. */
 const calculatedFieldSchema = z
 	.object({
 		id: idSchema,
@@ -45,7 +45,7 @@ export const topicDefinitionSchema = topicSnapshotSchema.omit({ calculatedFields
 
 export type CalculatedField = z.infer<typeof calculatedFieldSchema>;
 
-/** What travels of a topic, with a shared entry or to a community. */
+/** The part of a topic that is sent with a shared entry or to a community. */
 export type SharedTopic = Readonly<z.infer<typeof topicSnapshotSchema>>;
 
 /** One of the user's own topics or a template, with the settings that stay on the phone. */

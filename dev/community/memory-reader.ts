@@ -101,7 +101,7 @@ export function createMemoryReader(tables: MemoryTables): StoreReader {
 			return selectRange(rows, range);
 		},
 		countChangedHistory: async (range) => selectRange(selectHistory(), range).length,
-		async listAbandonedRequests(limit) {
+		async listOrphanedRequests(limit) {
 			const requests = selectRows(records, (row) => row.kind === 'request' && !row.removedBy);
 			return requests.filter(({ authorKey }) => !isActive(authorKey)).slice(0, limit);
 		},

@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 const MIN_DELAY_MS = SECOND_MS;
 const MAX_DELAY_MS = MINUTE_MS;
 const MAX_RETRY_AFTER_MS = 10 * MINUTE_MS;
-/** Spreads out the phones that lost the service at the same moment. */
+/** Staggers the retries of clients that were disconnected at the same time. */
 const MAX_JITTER_FRACTION = 0.25;
 
 /** Returns a delay that doubles with each consecutive failure, and respects `Retry-After`. */

@@ -18,7 +18,7 @@ import { createTestDevice } from '@test/support/test-device';
 import { LOOPBACK_HOST } from './loopback-tcp';
 import { createLoopbackTransport } from './stream-pairs';
 
-/** Streams use the phone's socket adapter on a free loopback port. Discovery finds nobody. */
+/** Streams use the phone's socket adapter on a free loopback port. Discovery finds no device. */
 function createLoopbackDevice(displayName) {
 	return createTestDevice({
 		displayName,

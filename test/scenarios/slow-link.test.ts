@@ -217,7 +217,7 @@ describe('receiving at 16 KB/s', () => {
 		expect(reader.getConnectionStatus().state).toBe('connecting');
 	});
 
-	test('gives up after 10 s without progress', async () => {
+	test('times out after 10 s without progress', async () => {
 		await sendPhoto(LARGE_PHOTO_BYTE_LENGTH);
 		await connectReaderSlowly();
 		await waitForDownloadFraction();

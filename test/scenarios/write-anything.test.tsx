@@ -85,7 +85,7 @@ describe('the topic', () => {
 		expect(input).toBeOnTheScreen();
 	});
 
-	test('stays when the note leaves it in doubt', async () => {
+	test('stays when the note is ambiguous', async () => {
 		await startEntry('121/78 64');
 
 		await writeNote('felt fine');
@@ -305,7 +305,7 @@ describe('a note with several entries', () => {
 	});
 });
 
-describe('a doubtful number', () => {
+describe('an ambiguous number', () => {
 	const NOTE = '18 in 38 out 30s, on 9';
 
 	test('is saved unfilled without an answer', async () => {

@@ -165,7 +165,7 @@ describe('in a shared topic', () => {
 		expect(parent.listPartnerAmounts()).toEqual([]);
 	});
 
-	test('a namesake’s invitation cannot be accepted until the user says whose phone it is', async () => {
+	test('an invitation with a partner’s name cannot be accepted until the user says whose phone it is', async () => {
 		const newPhone = await createParticipant('Partner');
 		await inviteParticipant(newPhone, parent);
 		await deliverRecords(newPhone, parent);

@@ -132,10 +132,10 @@ export function createPostgresReader(db: Database): StoreReader {
 			const ids = db.select({ id: records.id }).from(records);
 			return db.$count(ids.where(matchChangedHistory(range)).limit(range.limit).as('ids'));
 		},
-		listAbandonedRequests(limit) {
+		listOrphanedRequests(limit) {
 			const isRequest = and(eq(records.kind, 'request'), isNull(records.removedBy));
-			const isAbandoned = and(isRequest, inArray(records.authorKey, formerMemberKeys));
-			return db.select().from(records).where(isAbandoned).limit(limit);
+			const isOrphaned = and(isRequest, inArray(records.authorKey, formerMemberKeys));
+			return db.select().from(records).where(isOrphaned).limit(limit);
 		},
 		countTopics(authorKey) {
 			const isTopic = and(eq(records.kind, 'topic'), isNull(records.removedBy));

@@ -17,7 +17,7 @@ import { joinCommunity } from '../services/member-service';
 import { createChallenge, createSession, redeemChallenge } from '../services/session-service';
 import { HANDSHAKE_PATH } from '../socket/handshake-limit';
 
-// Per client address, with room for a whole club joining on one Wi-Fi network.
+// Per client address, and high enough for many members joining on one Wi-Fi network.
 const MAX_REQUESTS_PER_MINUTE = 300;
 const MAX_MEDIA_REQUESTS_PER_MINUTE = 1200;
 const MAX_HANDSHAKES_PER_MINUTE = 1200;

@@ -20,14 +20,14 @@ async function closeBatch(transaction: StoreTransaction, currentTime: number): P
 			await settleEnvelope(transaction, row, { failureCode, settledAt: currentTime }),
 		);
 	}
-	for (const row of await transaction.listAbandonedRequests(BATCH_SIZE)) {
+	for (const row of await transaction.listOrphanedRequests(BATCH_SIZE)) {
 		changes.push(await eraseRecord(transaction, row, 'author'));
 	}
 	return changes;
 }
 
-/** Fails the envelopes that nobody will collect, and withdraws the requests of former members. */
-export async function closeAbandonedItems(context: ServiceContext): Promise<void> {
+/** Fails the undeliverable envelopes, and withdraws the requests of former members. */
+export async function closeOrphanedItems(context: ServiceContext): Promise<void> {
 	let changeCount = 0;
 	do {
 		await commitChange(context, async (transaction) => {
@@ -44,5 +44,5 @@ export async function deleteExpiredData(context: ServiceContext): Promise<void> 
 	await store.deleteExpiredRows(currentTime);
 	// In a transaction, so that no post is accepted while its photo is being deleted.
 	await store.runTransaction((transaction) => transaction.deleteExpiredMedia(currentTime));
-	await closeAbandonedItems(context);
+	await closeOrphanedItems(context);
 }

@@ -5,7 +5,7 @@ import type { JoinRequest } from '@tare/protocol/community/routes';
 
 import { RefusalError, UsageError } from '../errors';
 import { requireMember } from './access-service';
-import { closeAbandonedItems } from './cleanup-service';
+import { closeOrphanedItems } from './cleanup-service';
 import { commitChange, type ServiceContext } from './context';
 import { isIssuedAfterRemoval, redeemInvitation } from './invitation-service';
 import { enforceStorageQuota } from './quota-service';
@@ -102,7 +102,7 @@ export async function leaveCommunity(context: ServiceContext, memberKey: string)
 		const member = await requireMember(transaction, memberKey);
 		return saveMemberChange(transaction, { ...member, status: 'left', topicIds: [] });
 	});
-	await closeAbandonedItems(context);
+	await closeOrphanedItems(context);
 }
 
 /** The organiser's action. Only an invitation that is created afterwards admits the key again. */
@@ -114,5 +114,5 @@ export async function removeMember(context: ServiceContext, publicKey: string): 
 		await transaction.saveMemberRemoval({ memberKey: publicKey, removedAt });
 		return saveMemberChange(transaction, { ...member, status: 'removed', topicIds: [] });
 	});
-	await closeAbandonedItems(context);
+	await closeOrphanedItems(context);
 }

@@ -62,7 +62,7 @@ export interface StoreReader {
 	/** Counts posts and replies, up to `range.limit`. */
 	countChangedHistory(range: SequenceRange): Promise<number>;
 	/** Lists unremoved data requests whose authors are no longer active. */
-	listAbandonedRequests(limit: number): Promise<RecordRow[]>;
+	listOrphanedRequests(limit: number): Promise<RecordRow[]>;
 	countTopics(authorKey: string): Promise<number>;
 	countReplies(postIds: readonly string[]): Promise<Record<string, number>>;
 	computeStatistics(filter: StatisticsFilter): Promise<TopicStatistics>;

@@ -7,7 +7,7 @@ interface InterfaceAddress {
 	readonly host: string;
 }
 
-/** Implemented in modules/local-network. expo-network knows no hotspot, and reports one address. */
+/** Implemented in modules/local-network. expo-network ignores a hotspot, and reports one address. */
 interface LocalNetworkModule {
 	/** Lists the IPv4 addresses of the interfaces that are up. */
 	listAddresses(): Promise<InterfaceAddress[]>;

@@ -6,7 +6,7 @@ const MIME_TYPE_BY_EXTENSION: Readonly<Record<string, string>> = {
 	'.zip': 'application/zip',
 };
 
-/** Android's content resolver knows no type for a `file://` URI. */
+/** Android's content resolver returns no type for a `file://` URI. */
 export function getMimeType(fileUri: string): string {
 	return MIME_TYPE_BY_EXTENSION[Paths.extname(fileUri)] ?? 'application/octet-stream';
 }

@@ -16,7 +16,7 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.f
 jest.mock('expo-localization');
 
 /** Models Hermes, which reads the system's time zone once per runtime. */
-async function createTravellingDevice() {
+async function createDeviceWithTimeZone() {
 	const { getTimeZone, reloadApp } = createNativeSystem();
 	getCalendars.mockReturnValue([{ timeZone: 'Europe/London' }]);
 	const device = await createTestDevice({
@@ -40,7 +40,7 @@ async function createTravellingDevice() {
 }
 
 test('starts a new runtime in the new time zone', async () => {
-	const { reloadedTimeZone, reopenInTimeZone } = await createTravellingDevice();
+	const { reloadedTimeZone, reopenInTimeZone } = await createDeviceWithTimeZone();
 
 	reopenInTimeZone('Europe/Paris');
 
@@ -48,7 +48,7 @@ test('starts a new runtime in the new time zone', async () => {
 });
 
 test('keeps running in an unchanged time zone', async () => {
-	const { device, reopenInTimeZone } = await createTravellingDevice();
+	const { device, reopenInTimeZone } = await createDeviceWithTimeZone();
 
 	reopenInTimeZone('Europe/London');
 
@@ -56,7 +56,7 @@ test('keeps running in an unchanged time zone', async () => {
 });
 
 test('keeps a draft that was not stored yet', async () => {
-	const { device, reloadedTimeZone, reopenInTimeZone } = await createTravellingDevice();
+	const { device, reloadedTimeZone, reopenInTimeZone } = await createDeviceWithTimeZone();
 	const topic = await device.addTopic();
 	const session = new DraftSession(device.services, openNewDraft(device.services, topic), {
 		shouldAutosave: true,
@@ -71,7 +71,7 @@ test('keeps a draft that was not stored yet', async () => {
 });
 
 test('sets each alarm again, since Android fixes its instant when it is set', async () => {
-	const { device, reloadedTimeZone, reopenInTimeZone } = await createTravellingDevice();
+	const { device, reloadedTimeZone, reopenInTimeZone } = await createDeviceWithTimeZone();
 	await saveReminder(device.services, buildReminderInput(await device.addTopic()));
 	await device.services.reminders.reconcileSchedule();
 	const scheduleReminder = jest.spyOn(device.adapters.notifications, 'scheduleReminder');

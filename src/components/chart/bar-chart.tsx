@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { useTopicPalette } from '@/components/topic/topic-palette';
 import { MAX_DRAWN_POINT_COUNT } from '@/domain/chart/chart-line';
-import { thinPoints } from '@/domain/chart/thin-points';
+import { downsamplePoints } from '@/domain/chart/downsample-points';
 import type { Column } from '@/domain/columns';
 import { joinValueAndUnit } from '@/domain/format/value-format';
 import type { BarUnit, TimeInterval } from '@/domain/series/period';
@@ -47,7 +47,7 @@ export function BarChart({
 }: BarChartProps): ReactNode {
 	const formatter = useFormatter();
 	const { accent } = useTopicPalette(color);
-	const drawnTotals = thinPoints(totals, MAX_DRAWN_POINT_COUNT);
+	const drawnTotals = downsamplePoints(totals, MAX_DRAWN_POINT_COUNT);
 	const seriesSummary = describeSeries(formatter, name, drawnTotals, (value) =>
 		joinValueAndUnit(formatTotal(formatter, column, value)),
 	);

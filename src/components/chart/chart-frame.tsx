@@ -11,8 +11,8 @@ import type { Column } from '@/domain/columns';
 import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { BarUnit, TimeInterval } from '@/domain/series/period';
 import { type DataPoint, getSeriesKind } from '@/domain/series/series';
-
 import { listBounds } from '@/domain/targets/list-bounds';
+
 import { LABEL_HEIGHT, TimeAxisLabels, ValueAxisLabels } from './chart-axes';
 import {
 	type ChartScales,

@@ -4,8 +4,8 @@ import { Line, Path } from 'react-native-svg';
 
 import type { ValueAxis } from '@/domain/chart/value-axis';
 import type { TargetRange } from '@/domain/helper';
-
 import { listBounds } from '@/domain/targets/list-bounds';
+
 import type { ChartScales } from './chart-scales';
 
 export const BAND_OPACITY = 0.14;
@@ -33,7 +33,7 @@ function listLineValues(targets: readonly ChartTarget[]): number[] {
 	return [...new Set(listBounds(targets.filter((target) => !isBand(target))))];
 }
 
-/** Returns the values to label on the axis: each target line, and the ticks that leave it room. */
+/** Returns the values to label on the axis: each target line, and the ticks that do not overlap it. */
 export function listLabelledValues(
 	{ min, max, ticks }: ValueAxis,
 	{ targets, scales: { getY } }: TargetsProps,

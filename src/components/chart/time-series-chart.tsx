@@ -1,7 +1,7 @@
 import { extent } from 'd3-array';
 import { Fragment, type ReactNode, useMemo } from 'react';
 
-import { type ChartLine, thinLine } from '@/domain/chart/chart-line';
+import { type ChartLine, downsampleLine } from '@/domain/chart/chart-line';
 import type { Column } from '@/domain/columns';
 import { formatValueText } from '@/domain/format/value-format';
 import { createDayInterval, type TimeInterval } from '@/domain/series/period';
@@ -18,7 +18,7 @@ import type { ChartThreshold } from './chart-thresholds';
 import { useSeriesColors } from './use-series-colors';
 
 interface TimeSeriesChartProps<Point extends DataPoint> {
-	/** One or two series in the same unit. The chart thins long ones. */
+	/** One or two series in the same unit. The chart downsamples long ones. */
 	readonly series: readonly ChartLine<Point>[];
 	/** Gives the type and unit of the values. */
 	readonly column: Column;
@@ -51,7 +51,7 @@ export function TimeSeriesChart<Point extends DataPoint>({
 }: TimeSeriesChartProps<Point>): ReactNode {
 	const formatter = useFormatter();
 	const getColor = useSeriesColors(color);
-	const drawnSeries = useMemo(() => series.map(thinLine), [series]);
+	const drawnSeries = useMemo(() => series.map(downsampleLine), [series]);
 	const drawnPoints = drawnSeries.flatMap(({ points }) => points);
 	const linePoints = drawnSeries.flatMap(({ averagePoints = [] }) => averagePoints);
 	const [firstTime = 0, lastTime = 0] = extent(drawnPoints, ({ timestamp }) => timestamp);

@@ -88,9 +88,9 @@ interface ComparisonCardProps {
 
 export function ComparisonCard({ comparison, onWidenPeriod }: ComparisonCardProps): ReactNode {
 	const { t } = useLingui();
-	const { verdict, mainContrast, contrasts, factor, outcome } = comparison;
+	const { conclusion, mainContrast, contrasts, factor, outcome } = comparison;
 	const { headline, detail } = describeFinding(useFormatter(), comparison);
-	const isTested = verdict.kind !== 'too-few' && verdict.kind !== 'constant-factor';
+	const isTested = conclusion.kind !== 'too-few' && conclusion.kind !== 'constant-factor';
 	const hasDots = outcome.kind !== 'event';
 	useAnnouncement(headline);
 	return (

@@ -1,6 +1,6 @@
 import { msg, plural } from '@lingui/core/macro';
 
-import type { Comparison, Contrast, Verdict } from '@/domain/compare/comparison';
+import type { Comparison, Contrast, Conclusion } from '@/domain/compare/comparison';
 import type { Formatter } from '@/domain/format/formatter';
 import { joinValueAndUnit } from '@/domain/format/value-format';
 import { formatChange } from '@/domain/series/summary-format';
@@ -88,10 +88,10 @@ function describeLink(
 	);
 }
 
-function describeShortfall(
+function describeMissingPairs(
 	formatter: Formatter,
 	comparison: Comparison,
-	{ missingCount, groupName }: Extract<Verdict, { kind: 'too-few' }>,
+	{ missingCount, groupName }: Extract<Conclusion, { kind: 'too-few' }>,
 ): string {
 	const { translate } = formatter;
 	const { mainContrast } = comparison;
@@ -139,10 +139,10 @@ function describeShortfall(
 
 function describeMissingLink(formatter: Formatter, comparison: Comparison): string {
 	const { translate } = formatter;
-	const { verdict, pairCount } = comparison;
+	const { conclusion, pairCount } = comparison;
 	const isByEntry = isPairedByEntry(comparison);
 	const count = formatter.formatNumber(pairCount);
-	if (verdict.kind === 'constant-factor') {
+	if (conclusion.kind === 'constant-factor') {
 		const factorName = describeRole(formatter, comparison, 'factor');
 		return translate(
 			isByEntry
@@ -156,7 +156,7 @@ function describeMissingLink(formatter: Formatter, comparison: Comparison): stri
 					})}`,
 		);
 	}
-	if (verdict.kind === 'shared-trend') {
+	if (conclusion.kind === 'shared-trend') {
 		return translate(
 			isByEntry
 				? msg`${plural(pairCount, {
@@ -183,14 +183,16 @@ function describeMissingLink(formatter: Formatter, comparison: Comparison): stri
 }
 
 export function describeFinding(formatter: Formatter, comparison: Comparison): Finding {
-	const { verdict, mainContrast } = comparison;
-	if (verdict.kind === 'link' && mainContrast) {
-		return { headline: describeLink(formatter, comparison, mainContrast, verdict.difference) };
+	const { conclusion, mainContrast } = comparison;
+	if (conclusion.kind === 'link' && mainContrast) {
+		return {
+			headline: describeLink(formatter, comparison, mainContrast, conclusion.difference),
+		};
 	}
-	if (verdict.kind === 'too-few') {
+	if (conclusion.kind === 'too-few') {
 		return {
 			headline: formatter.translate(msg`Too early to tell`),
-			detail: describeShortfall(formatter, comparison, verdict),
+			detail: describeMissingPairs(formatter, comparison, conclusion),
 		};
 	}
 	return {

@@ -19,7 +19,7 @@ interface HorizontalAxisProps {
 export function HorizontalAxis({ ticks, column }: HorizontalAxisProps): ReactNode {
 	const formatter = useFormatter();
 	const labels = ticks.map((tick) => formatTick(formatter, column, tick));
-	const isCrowded = labels.join('').length > MAX_CHARACTER_COUNT;
+	const exceedsWidth = labels.join('').length > MAX_CHARACTER_COUNT;
 	return (
 		<View className="h-6 flex-row justify-between px-2">
 			{labels.map((label, index) => {
@@ -34,7 +34,9 @@ export function HorizontalAxis({ ticks, column }: HorizontalAxisProps): ReactNod
 								isLast && '-left-30 items-end',
 							)}
 						>
-							{(isFirst || isLast || !isCrowded) && <ChartLabel>{label}</ChartLabel>}
+							{(isFirst || isLast || !exceedsWidth) && (
+								<ChartLabel>{label}</ChartLabel>
+							)}
 						</View>
 					</View>
 				);

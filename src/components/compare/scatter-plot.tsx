@@ -40,7 +40,7 @@ export function ScatterPlot({
 	const scales = createPlotScales(factorAxis, outcomeAxis, { width, height: PLOT_HEIGHT });
 	const { getX, getY } = scales;
 	const meanPath =
-		comparison.verdict.kind === 'link' && matching.summary && other.summary
+		comparison.conclusion.kind === 'link' && matching.summary && other.summary
 			? `M${getX(factorAxis.min)},${getY(other.summary.mean)}H${getX(threshold)}` +
 				`M${getX(threshold)},${getY(matching.summary.mean)}H${getX(factorAxis.max)}`
 			: undefined;

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { MINUTE_MS } from '@/domain/time';
 import type { KeyRollover } from '@/hooks/entry-editor/use-key-rollover';
 
-/** Leaves the note room above the keyboard. */
+/** Leaves space for the note above the keyboard. */
 export const MAX_KEY_FONT_SCALE = 1.4;
 
 interface CharacterKeyProps {

@@ -18,7 +18,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeDraftError } from './editor-messages';
 
-/** Leaves the top bar room for the topic's name. */
+/** Leaves space in the top bar for the topic's name. */
 const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface TimeButtonProps {

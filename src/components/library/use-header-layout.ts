@@ -12,7 +12,7 @@ const MAX_PINNED_FRACTION = 0.26;
 /** The geometry that the header shares with the list that scrolls under it. */
 export interface HeaderLayout {
 	readonly height: number;
-	/** The controls leave little room for results, so they scroll away with the title. */
+	/** The controls leave little space for results, so they scroll away with the title. */
 	readonly isWindowShort: boolean;
 	/** How far the header moves up before it stays in place. */
 	readonly collapseDistance: number;

@@ -10,7 +10,7 @@ import { useIsPeerPresent } from '@/hooks/nearby/use-nearby';
 
 import { Avatar } from './avatar';
 
-/** The top bar does not scroll, so it must leave room for the messages and the keyboard. */
+/** The top bar does not scroll, so it must leave space for the messages and the keyboard. */
 const MAX_FONT_SCALE = 1.3;
 
 interface ConversationTitleProps {

@@ -15,11 +15,10 @@ import { createTimeTicks } from '@/domain/chart/time-axis';
 import { createValueAxis, type ValueAxis } from '@/domain/chart/value-axis';
 import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
-import type { TargetRange } from '@/domain/helper';
 import type { ReportChart } from '@/domain/report/prepare-report';
 import { getSeriesKind } from '@/domain/series/series';
-
 import { listBounds } from '@/domain/targets/list-bounds';
+
 import { escapeMarkup } from './escape-markup';
 
 /** Paper is white in both themes. */

@@ -13,7 +13,7 @@ import { getPartnersHref } from '@/hooks/shared-topic/link-hrefs';
 import { useTopicLinks } from '@/hooks/shared-topic/use-topic-links';
 import { useFormatter } from '@/hooks/use-formatter';
 
-/** In a narrower window, at the default text size, the top bar has no room for a name. */
+/** In a narrower window, at the default text size, the top bar has no space for a name. */
 const MIN_LABEL_WINDOW_WIDTH = 360;
 
 interface PartnersButtonProps {

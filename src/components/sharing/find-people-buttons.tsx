@@ -8,7 +8,7 @@ interface FindPeopleButtonsProps {
 	readonly onNavigate: (href: Href) => void;
 }
 
-/** The next steps for a user who has nobody to write to or share with. */
+/** The next steps for a user who has no peer and no community member to send to. */
 export function FindPeopleButtons({ onNavigate }: FindPeopleButtonsProps): ReactNode {
 	const { t } = useLingui();
 	return (

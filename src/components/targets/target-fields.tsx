@@ -25,7 +25,7 @@ import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { describePeriod, describeTargetAlert } from './target-text';
 
-/** A longer unit leaves no room for digits in half of the narrowest phone. */
+/** A longer unit leaves no space for digits in half of the narrowest phone. */
 const MAX_INLINE_UNIT_LENGTH = 4;
 
 function describeError(formatter: Formatter, field: Column, { code }: BoundError): string {

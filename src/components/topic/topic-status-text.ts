@@ -4,7 +4,7 @@ import { isNumericField } from '@/domain/columns';
 import { formatFigure } from '@/domain/format/figure-format';
 import type { Formatter } from '@/domain/format/formatter';
 import {
-	formatLoneValue,
+	formatStandaloneValue,
 	type FormattedValue,
 	formatValue,
 	joinHeadlineValues,
@@ -109,7 +109,7 @@ function describeLastValue(
 	const { column, value } = first;
 	const { text, unit } = formatFigure(formatter, column, value);
 	return {
-		value: { text, unit: unit ?? formatLoneValue(formatter, column, value).unit },
+		value: { text, unit: unit ?? formatStandaloneValue(formatter, column, value).unit },
 		isText: !isNumericField(column),
 		caption,
 		label: joinParts(entryName, column.name, day),

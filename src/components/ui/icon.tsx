@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from './text';
 
-/** An icon grows with the text beside it, as far as a 44-point button has room. */
+/** An icon grows with the text beside it, up to what fits a 44-point button. */
 const MAX_SCALE = 1.4;
 
 interface IconProps {

@@ -15,7 +15,7 @@ export interface Segment<Value> {
 	readonly value: Value;
 	readonly label: string;
 	readonly icon?: LucideIcon;
-	/** Shows a dot, where the label leaves no room for a count. */
+	/** Shows a dot, where the label leaves no space for a count. */
 	readonly hasUnread?: boolean;
 }
 

@@ -12,7 +12,7 @@ import { Text } from './text';
 const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 interface StateMessageProps {
-	/** Omit it where the keyboard leaves little room. */
+	/** Omit it where the keyboard leaves little space. */
 	readonly icon?: LucideIcon;
 	readonly title: string;
 	readonly description: string;

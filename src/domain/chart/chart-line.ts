@@ -1,6 +1,6 @@
 import type { DataPoint } from '@/domain/series/series';
 
-import { thinPoints } from './thin-points';
+import { downsamplePoints } from './downsample-points';
 
 /** A year of daily values is drawn in full. */
 export const MAX_DRAWN_POINT_COUNT = 400;
@@ -13,6 +13,6 @@ export interface ChartLine<Point extends DataPoint = DataPoint> {
 	readonly averagePoints?: readonly DataPoint[];
 }
 
-export function thinLine<Point extends DataPoint>(line: ChartLine<Point>): ChartLine<Point> {
-	return { ...line, points: thinPoints(line.points, MAX_DRAWN_POINT_COUNT) };
+export function downsampleLine<Point extends DataPoint>(line: ChartLine<Point>): ChartLine<Point> {
+	return { ...line, points: downsamplePoints(line.points, MAX_DRAWN_POINT_COUNT) };
 }

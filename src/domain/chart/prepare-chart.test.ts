@@ -39,7 +39,7 @@ function listGroupTotals({ groups }) {
 	return groups.map(({ value, summaries }) => [value, summaries[0].sum]);
 }
 
-test('a thinned line keeps its extremes', async () => {
+test('a downsampled line keeps its extremes', async () => {
 	const rows = Array.from({ length: 700 }, (_value, index) => [
 		NOVEMBER.start + index * HOUR_MS,
 		{ Distance: { 301: 42, 302: 1 }[index] ?? 5 },

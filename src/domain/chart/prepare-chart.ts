@@ -17,7 +17,7 @@ import { DAY_MS } from '@/domain/time';
 import type { TimeSlicer } from '@/domain/time-slicer';
 
 import type { ChartField } from './chart-fields';
-import { type ChartLine, thinLine } from './chart-line';
+import { type ChartLine, downsampleLine } from './chart-line';
 import { computeMovingAverage } from './moving-average';
 
 /** A line through more points is a scribble, so it follows their moving average instead. */
@@ -75,7 +75,7 @@ async function prepareLines(
 				})
 			: undefined;
 		await slicer.yieldIfDue();
-		lines.push(thinLine({ name: column.name, points, averagePoints }));
+		lines.push(downsampleLine({ name: column.name, points, averagePoints }));
 		await slicer.yieldIfDue();
 	}
 	const [first, second] = series;

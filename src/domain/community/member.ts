@@ -28,11 +28,11 @@ export function createMemberNameLookup(
 	const nameByKey = new Map(members.map((member) => [member.publicKey, member.displayName]));
 	const membersByName = group(members, ({ displayName }) => getNameKey(displayName));
 
-	for (const [name, namesakes] of membersByName) {
-		if (namesakes.length === 1 && !name.includes(TAG_SEPARATOR)) continue;
-		const shortTags = new Set(namesakes.map(({ publicKey }) => computeTag(publicKey, 1)));
-		const groupCount = shortTags.size === namesakes.length ? 1 : LONG_TAG_GROUP_COUNT;
-		for (const { publicKey, displayName } of namesakes) {
+	for (const [name, sameNameMembers] of membersByName) {
+		if (sameNameMembers.length === 1 && !name.includes(TAG_SEPARATOR)) continue;
+		const shortTags = new Set(sameNameMembers.map(({ publicKey }) => computeTag(publicKey, 1)));
+		const groupCount = shortTags.size === sameNameMembers.length ? 1 : LONG_TAG_GROUP_COUNT;
+		for (const { publicKey, displayName } of sameNameMembers) {
 			const tag = computeTag(publicKey, groupCount);
 			nameByKey.set(publicKey, `${displayName} ${TAG_SEPARATOR} ${tag}`);
 		}

@@ -2,7 +2,7 @@ import { MAX_DRAWN_POINT_COUNT } from '@/domain/chart/chart-line';
 import { removeCancellationError, summarizePoints } from '@/domain/series/summary';
 import type { TimeSlicer } from '@/domain/time-slicer';
 
-import type { Contrast, Pair, PairGroup, Verdict } from './comparison';
+import type { Contrast, Pair, PairGroup, Conclusion } from './comparison';
 import { computeLinkScores, isSignificant, type LinkScores } from './link-statistics';
 import type { Partition } from './list-partitions';
 import { samplePairs, thinPairs } from './sample-pairs';
@@ -13,7 +13,7 @@ const MIN_PAIR_COUNT = 2 * MIN_GROUP_PAIR_COUNT;
 /** Bounds the one step that cannot be sliced. This many pairs detect a correlation of 0.1. */
 const MAX_TESTED_PAIR_COUNT = 1000;
 
-export const NO_PAIRS_VERDICT: Verdict = {
+export const NO_PAIRS_CONCLUSION: Conclusion = {
 	kind: 'too-few',
 	missingCount: MIN_PAIR_COUNT,
 	groupName: 'any',
@@ -21,7 +21,7 @@ export const NO_PAIRS_VERDICT: Verdict = {
 
 export interface Assessment {
 	readonly contrast: Contrast;
-	readonly verdict: Verdict;
+	readonly conclusion: Conclusion;
 	/** Orders assessments: the magnitude of the z-score, or minus the number of missing pairs. */
 	readonly strength: number;
 }
@@ -50,7 +50,7 @@ async function createContrast(
 }
 
 /** Returns why the groups cannot be tested, if they cannot. */
-function checkGroupSizes({ condition, matching, other }: Contrast): Verdict | undefined {
+function checkGroupSizes({ condition, matching, other }: Contrast): Conclusion | undefined {
 	const pairCount = matching.pairCount + other.pairCount;
 	const smallerCount = Math.min(matching.pairCount, other.pairCount);
 	if (smallerCount >= MIN_GROUP_PAIR_COUNT) return undefined;
@@ -68,11 +68,11 @@ function checkGroupSizes({ condition, matching, other }: Contrast): Verdict | un
 	};
 }
 
-function decideVerdict(
+function classifyContrast(
 	{ matching, other }: Contrast,
 	scores: LinkScores,
 	testCount: number,
-): Verdict {
+): Conclusion {
 	const difference =
 		matching.summary && other.summary
 			? removeCancellationError(matching.summary.mean - other.summary.mean, other.summary)
@@ -93,10 +93,10 @@ export async function assessPartition(
 	slicer: TimeSlicer,
 ): Promise<Assessment> {
 	const contrast = await createContrast(pairs, partition, slicer);
-	const sizeVerdict = checkGroupSizes(contrast);
-	if (sizeVerdict) {
-		const strength = sizeVerdict.kind === 'too-few' ? -sizeVerdict.missingCount : 0;
-		return { contrast, verdict: sizeVerdict, strength };
+	const sizeConclusion = checkGroupSizes(contrast);
+	if (sizeConclusion) {
+		const strength = sizeConclusion.kind === 'too-few' ? -sizeConclusion.missingCount : 0;
+		return { contrast, conclusion: sizeConclusion, strength };
 	}
 
 	await slicer.yieldIfDue();
@@ -106,6 +106,6 @@ export async function assessPartition(
 		sample.map((pair) => (isNumber ? pair.factor.value : Number(partition.isMatching(pair)))),
 		sample.map(({ outcome }) => outcome.value),
 	);
-	const verdict = decideVerdict(contrast, scores, testCount);
-	return { contrast, verdict, strength: Math.abs(scores.zScore) };
+	const conclusion = classifyContrast(contrast, scores, testCount);
+	return { contrast, conclusion, strength: Math.abs(scores.zScore) };
 }

@@ -148,7 +148,7 @@ describe.each(['America/New_York', 'America/Santiago', 'Australia/Lord_Howe'])(
 	},
 );
 
-describe('verdict', () => {
+describe('conclusion', () => {
 	test.each([
 		['an empty topic', buildVariable([]), 10, 'any'],
 		['seven numbers', buildVariable([3, 1, 4, 1, 5, 9, 2]), 3, 'any'],
@@ -157,34 +157,34 @@ describe('verdict', () => {
 	])(
 		'says how many pairs are missing with %s',
 		async (_description, second, missingCount, groupName) => {
-			const { verdict } = await runComparison(buildVariable(range(20)), second);
+			const { conclusion } = await runComparison(buildVariable(range(20)), second);
 
-			expect(verdict).toEqual({ kind: 'too-few', missingCount, groupName });
+			expect(conclusion).toEqual({ kind: 'too-few', missingCount, groupName });
 		},
 	);
 
 	test('a constant factor is reported', async () => {
-		const { verdict } = await runComparison(
+		const { conclusion } = await runComparison(
 			buildVariable(range(20)),
 			buildVariable(Array(20).fill(18)),
 		);
 
-		expect(verdict.kind).toBe('constant-factor');
+		expect(conclusion.kind).toBe('constant-factor');
 	});
 
 	test('a constant outcome is no link', async () => {
-		const { verdict } = await runComparison(
+		const { conclusion } = await runComparison(
 			buildVariable(Array(20).fill(0.1)),
 			buildVariable(range(20)),
 		);
 
-		expect(verdict.kind).toBe('no-link');
+		expect(conclusion.kind).toBe('no-link');
 	});
 
 	test('two steady trends are no link', async () => {
 		const falling = buildVariable(range(90).map((index) => 80 - index / 10));
 
-		expect((await runComparison(falling, buildVariable(range(90)))).verdict.kind).toBe(
+		expect((await runComparison(falling, buildVariable(range(90)))).conclusion.kind).toBe(
 			'shared-trend',
 		);
 	});
@@ -193,14 +193,14 @@ describe('verdict', () => {
 		const first = buildVariable([...range(30).map((index) => index % 2), 500]);
 		const second = buildVariable([...range(30).map((index) => index % 5), 500]);
 
-		expect((await runComparison(first, second)).verdict.kind).toBe('no-link');
+		expect((await runComparison(first, second)).conclusion.kind).toBe('no-link');
 	});
 
 	test('one coincidence of two rare events is no link', async () => {
 		const first = buildEvent([10, 80, 150, 220, 290], 365);
 		const second = buildEvent([10, 50, 120, 190, 260], 365);
 
-		expect((await runComparison(first, second)).verdict.kind).toBe('no-link');
+		expect((await runComparison(first, second)).conclusion.kind).toBe('no-link');
 	});
 
 	test('an alternating link survives the sampling of a long series', async () => {
@@ -209,7 +209,7 @@ describe('verdict', () => {
 			range(2000).map((index) => (index % 2 ? 0 : 6) + (index ** 2 % 25)),
 		);
 
-		expect((await runComparison(values, evenDays)).verdict).toEqual({
+		expect((await runComparison(values, evenDays)).conclusion).toEqual({
 			kind: 'link',
 			difference: 6,
 		});

@@ -6,7 +6,7 @@ import { countDays, getDayStart, type TimeInterval } from '@/domain/series/perio
 import { getReadingColumn, isAdditive, isSeriesLoaded, type Series } from '@/domain/series/series';
 import type { TimeSlicer } from '@/domain/time-slicer';
 
-import { type Assessment, assessPartition, NO_PAIRS_VERDICT } from './assess-partition';
+import { type Assessment, assessPartition, NO_PAIRS_CONCLUSION } from './assess-partition';
 import type { ComparedVariable, Comparison, ComparisonRequest, VariableKind } from './comparison';
 import { listPartitions } from './list-partitions';
 import { createVariableSeries, pairDays, pairEntries } from './pairs';
@@ -101,6 +101,6 @@ export async function compareVariables(
 		pairCount: pairs.length,
 		contrasts: assessments.map(({ contrast }) => contrast),
 		mainContrast: strongest?.contrast,
-		verdict: strongest?.verdict ?? NO_PAIRS_VERDICT,
+		conclusion: strongest?.conclusion ?? NO_PAIRS_CONCLUSION,
 	};
 }

@@ -52,7 +52,7 @@ export interface PairGroup {
 }
 
 /** A link that is significant only if each pair is taken as independent is a `shared-trend`. */
-export type Verdict =
+export type Conclusion =
 	| { readonly kind: 'link'; readonly difference: number }
 	| { readonly kind: 'no-link' | 'shared-trend' | 'constant-factor' }
 	| {
@@ -75,7 +75,7 @@ export interface Comparison {
 	readonly pairCount: number;
 	/** One for each frequent value of a choice, and otherwise at most one. */
 	readonly contrasts: readonly Contrast[];
-	/** The element of `contrasts` that `verdict` is about. Absent without pairs. */
+	/** The element of `contrasts` that `conclusion` is about. Absent without pairs. */
 	readonly mainContrast?: Contrast;
-	readonly verdict: Verdict;
+	readonly conclusion: Conclusion;
 }

@@ -62,8 +62,8 @@ async function measureLinkRate(generatePair) {
 	for (const index of range(TRIAL_COUNT)) {
 		const [first, second] = generatePair(index).map(buildVariable);
 		const request = { first, second, pairing: 'same-day', interval: INTERVAL };
-		const { verdict } = await compareVariables(request, new TimeSlicer());
-		if (verdict.kind === 'link') linkCount += 1;
+		const { conclusion } = await compareVariables(request, new TimeSlicer());
+		if (conclusion.kind === 'link') linkCount += 1;
 	}
 	return linkCount / TRIAL_COUNT;
 }

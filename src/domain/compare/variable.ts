@@ -54,8 +54,8 @@ export function getLoggedInterval({ entryList }: SeriesSource): TimeInterval | u
 export function chooseDailyColumn(source: SeriesSource): Column {
 	const column = getMainColumn(source.topic);
 	const interval = getLoggedInterval(source);
-	const isOccasional = interval && source.entryList.entryCount < countDays(interval) / 2;
-	return column.isScale && isOccasional ? ENTRY_COUNT_COLUMN : column;
+	const isSparse = interval && source.entryList.entryCount < countDays(interval) / 2;
+	return column.isScale && isSparse ? ENTRY_COUNT_COLUMN : column;
 }
 
 /** Returns the names of the topic's recent entries, newest first. */

@@ -96,7 +96,7 @@ export function joinValueAndUnit({ text, unit }: FormattedValue): string {
 }
 
 /** Formats a value that stands without other values of its field beside it. */
-export function formatLoneValue(
+export function formatStandaloneValue(
 	formatter: Formatter,
 	column: Column,
 	value: FieldValue,
@@ -106,7 +106,7 @@ export function formatLoneValue(
 
 /** Formats a value for use in a sentence. */
 export function formatValueText(formatter: Formatter, column: Column, value: FieldValue): string {
-	return joinValueAndUnit(formatLoneValue(formatter, column, value));
+	return joinValueAndUnit(formatStandaloneValue(formatter, column, value));
 }
 
 /** Joins a headline pair as "121/78 mmHg", or as "8.2 km · 43:10" if the units differ. */

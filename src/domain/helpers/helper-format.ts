@@ -1,7 +1,7 @@
 import type { Column } from '@/domain/columns';
 import type { Formatter } from '@/domain/format/formatter';
 import {
-	formatLoneValue,
+	formatStandaloneValue,
 	type FormattedValue,
 	joinValueAndUnit,
 } from '@/domain/format/value-format';
@@ -13,7 +13,7 @@ export function formatExactValue(
 	column: Column,
 	value: number,
 ): FormattedValue {
-	return formatLoneValue(formatter, { ...column, calculation: undefined }, value);
+	return formatStandaloneValue(formatter, { ...column, calculation: undefined }, value);
 }
 
 /** Returns the value of `threshold` with its unit, such as "30 s". */

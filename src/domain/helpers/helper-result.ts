@@ -1,5 +1,5 @@
 import { MAX_DRAWN_POINT_COUNT } from '@/domain/chart/chart-line';
-import { thinPoints } from '@/domain/chart/thin-points';
+import { downsamplePoints } from '@/domain/chart/downsample-points';
 import type { Column } from '@/domain/columns';
 import { createNameFilter } from '@/domain/fields/entry-name';
 import type { HelperInput } from '@/domain/helper';
@@ -101,6 +101,6 @@ export async function computeHelperResult(
 	await slicer.yieldIfDue();
 	const trend = helper.kind === 'trend' ? computeTrend(points, summary) : undefined;
 	await slicer.yieldIfDue();
-	const drawnPoints = thinPoints(points, MAX_DRAWN_POINT_COUNT);
+	const drawnPoints = downsamplePoints(points, MAX_DRAWN_POINT_COUNT);
 	return { helper, column, interval, points: drawnPoints, summary, trend, matchCount };
 }

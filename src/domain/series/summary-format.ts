@@ -12,7 +12,7 @@ import {
 } from '@/domain/format/precision';
 import {
 	formatDerivedValue,
-	formatLoneValue,
+	formatStandaloneValue,
 	type FormattedValue,
 	joinPairValues,
 } from '@/domain/format/value-format';
@@ -72,9 +72,9 @@ export function formatStat(
 	if (stat === 'sum' || getSeriesKind(column) === 'meter') {
 		return formatTotal(formatter, column, summary[stat]);
 	}
-	if (stat !== 'mean') return formatLoneValue(formatter, column, summary[stat]);
+	if (stat !== 'mean') return formatStandaloneValue(formatter, column, summary[stat]);
 	return summary.min === summary.max
-		? formatLoneValue(formatter, column, summary.last)
+		? formatStandaloneValue(formatter, column, summary.last)
 		: formatDerivedValue(formatter, column, summary.mean, getMeanResolution(column, summary));
 }
 

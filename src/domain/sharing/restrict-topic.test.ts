@@ -50,7 +50,7 @@ function shareFormula(formula) {
 }
 
 test.each(createTopicTemplates(TEST_LOCALE_SETTINGS))(
-	'$name travels in the shape of version 1',
+	'$name is sent in the shape of version 1',
 	(template) => {
 		const sharedTopic = shareAllFields(copyTopicSnapshot(template, randomUUID));
 
@@ -58,7 +58,7 @@ test.each(createTopicTemplates(TEST_LOCALE_SETTINGS))(
 	},
 );
 
-test('a formula of two fields travels as a calculated field', () => {
+test('a formula of two fields is sent as a calculated field', () => {
 	expect(shareFormula(defineFormula('Ratio', ['Yield', '÷', 'Dose']))).toEqual([
 		{
 			id: 'Ratio',

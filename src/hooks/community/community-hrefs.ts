@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 export type CommunitySection = 'posts' | 'topics' | 'compare' | 'requests';
 
-// Ids contain the community's origin, so they travel as query parameters, not as path segments.
+// Ids contain the community's origin, so they are query parameters, not path segments.
 
 export function getCommunityHref(communityId: string, section?: CommunitySection): Href {
 	return { pathname: '/community', params: { communityId, section: section ?? 'posts' } };

@@ -3,7 +3,7 @@ import type { NoteQuestion } from '@/domain/entry-editor/note-matches';
 import type { EditorForm, EntryForm } from './use-entry-form';
 import { useIsSettled } from './use-is-settled';
 
-/** Most numbers are in doubt until their unit or label is typed, and that should raise no question. */
+/** Most numbers are ambiguous until their unit or label is typed, and that should raise no question. */
 const TYPING_DELAY_MS = 900;
 
 export interface OpenQuestion {

@@ -7,7 +7,7 @@ import type { Correspondent } from '@/services/message/append-message';
 
 export type Reachability = MemberReachability | 'unpaired';
 
-/** What this phone knows of the other side of a conversation. */
+/** The stored details of a conversation's other participant. */
 export interface Contact extends Correspondent {
 	readonly reachability: Reachability;
 	readonly communityName?: string;

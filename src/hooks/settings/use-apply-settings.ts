@@ -5,7 +5,7 @@ import { useAdapters } from '@/hooks/use-app';
 import { useJournal } from '@/hooks/use-journal';
 import { getSettings } from '@/stores/selectors';
 
-/** Applies the settings that live outside React: the theme and the app switcher cover. */
+/** Applies the settings that take effect outside React: the theme and the app switcher cover. */
 export function useApplySettings(): void {
 	const { system } = useAdapters();
 	const theme = useJournal((state) => getSettings(state).theme);

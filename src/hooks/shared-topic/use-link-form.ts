@@ -35,7 +35,7 @@ export interface LinkForm {
 	readonly replaceableLinks: readonly PartnerLink[];
 	/** A partner has this person's name, and the user has not said whether it is their new phone. */
 	readonly needsPhoneAnswer: boolean;
-	/** The topic has no room for another partner. */
+	/** The topic has the maximum number of partners. */
 	readonly isFull: boolean;
 }
 
@@ -64,7 +64,7 @@ export function useLinkForm(
 			(link) =>
 				link.id !== choices.formerLinkId && link.person.publicKey !== person.publicKey,
 		);
-	const hasNamesake = replaceableLinks.some((link) => isSameName(link.name, name));
+	const hasSameNameLink = replaceableLinks.some((link) => isSameName(link.name, name));
 
 	return {
 		choices,
@@ -74,7 +74,7 @@ export function useLinkForm(
 		entries,
 		earlierSummary,
 		replaceableLinks,
-		needsPhoneAnswer: hasNamesake && choices.formerLinkId === undefined,
+		needsPhoneAnswer: hasSameNameLink && choices.formerLinkId === undefined,
 		isFull: otherLinks.length >= MAX_PARTNER_COUNT,
 	};
 }

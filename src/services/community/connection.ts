@@ -10,8 +10,8 @@ import type { TransferStore } from '@/services/outbox/transfer-store';
 import { computeRetryDelayMs } from '@/services/retry-delay';
 import type { ServiceContext } from '@/services/service-context';
 
+import { deduplicateTopicNames } from './deduplicate-topic-names';
 import { createDownloadTracker, type DownloadProgress } from './download-tracker';
-import { numberNamesakeTopics } from './namesake-topics';
 import { trimPosts } from './post-cache';
 import { pruneExpiredRequests } from './request-service';
 import { recoverFromRestore } from './restore-recovery';
@@ -147,7 +147,7 @@ export function createCommunityConnection(
 			await runSessionTransaction(session, (transaction) => {
 				trimPosts(transaction, communityId);
 				pruneExpiredRequests(transaction, communityId);
-				numberNamesakeTopics(transaction, communityId);
+				deduplicateTopicNames(transaction, communityId);
 			});
 			isTrimmed = true;
 		}

@@ -86,7 +86,7 @@ async function requestMembership(
  * Makes the first connection to a service. Call it only after the user has confirmed `invitation`.
  * Joining a saved community again keeps its topic links, grants, blocks and outbox items.
  *
- * Abort `signal` when the user gives up: an unfinished join is undone then, or at the next launch.
+ * Abort `signal` when the user cancels: an unfinished join is undone then, or at the next launch.
  * Until then a retry needs no further use of the invitation.
  */
 export async function joinCommunity(

@@ -8,7 +8,7 @@ import type { Removal } from '@tare/protocol/community/records';
 import { validateValues } from '@tare/protocol/validate-values';
 
 import { unlinkTopic } from './community-topic-service';
-import { numberNamesakeTopics } from './namesake-topics';
+import { deduplicateTopicNames } from './deduplicate-topic-names';
 import { evictPost } from './post-cache';
 import { removePostEntry } from './post-entries';
 import { removeRequest } from './request-service';
@@ -29,7 +29,7 @@ function putTopic(
 		recordId,
 		snapshot,
 	});
-	numberNamesakeTopics(transaction, communityId);
+	deduplicateTopicNames(transaction, communityId);
 }
 
 function putPost(

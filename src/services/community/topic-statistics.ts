@@ -29,7 +29,7 @@ function listCachedSamples(
 		.map(({ authorKey, payload }) => ({ authorId: authorKey, values: payload.values }));
 }
 
-/** API version 1 has no samples, so the cached posts take their place. */
+/** API version 1 has no samples, so the cached posts replace them. */
 export async function fetchPostSamples(
 	session: CommunitySession,
 	topicRecordId: string,

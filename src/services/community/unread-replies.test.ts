@@ -29,7 +29,7 @@ test('another member’s reply is unread only for the author of the post', async
 	expect([author, reader].map(countUnreadReplies)).toEqual([1, 0]);
 });
 
-test('the author’s own reply is unread for nobody', async () => {
+test('the author’s own reply is never unread', async () => {
 	await sendReply(author);
 
 	expect([author, reader].map(countUnreadReplies)).toEqual([0, 0]);

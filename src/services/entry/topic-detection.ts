@@ -9,7 +9,7 @@ import { getDraftContext } from './draft-service';
 
 const PREPARATION_INTERVAL_MS = 40;
 
-/** Returns the one of `topics` that the draft's note is about, or undefined if that is in doubt. */
+/** Returns the one of `topics` that the draft's note is about, or undefined if that is ambiguous. */
 export function detectDraftTopic(
 	state: JournalState,
 	draft: EntryDraft,

@@ -118,7 +118,7 @@ export function createNearbyEndpoint(
 
 	async function startEndpoint(): Promise<void> {
 		const listener = {
-			// A refused or failed handshake has closed its stream, and concerns nobody on this phone.
+			// A refused or failed handshake has closed its stream, and needs no further handling.
 			onConnection: (stream: ByteStream) =>
 				void Promise.allSettled([answerConnection(stream)]),
 			onError: options.onServerError,

@@ -78,7 +78,7 @@ describe('sockets', () => {
 			({ adapters }) => adapters.network.setState({ isConnected: true, isWifi: false }),
 		],
 		['the account is deleted', ({ app }) => deleteAccount(app)],
-	])('holds no socket and dials nobody once %s', async (_, stopNearby) => {
+	])('holds no socket and dials no peer once %s', async (_, stopNearby) => {
 		const { nearbyNetwork, barista, coach } = await setUpDevices();
 		const openStream = jest.spyOn(barista.adapters.nearbyTransport, 'openStream');
 
@@ -201,11 +201,11 @@ describe('reconnection', () => {
 	test.each([
 		['has no peer', createNearbyDevices],
 		['has a session with every peer', createPairedDevices],
-	])('dials nobody while it %s', async (_, createDevices) => {
+	])('dials no peer while it %s', async (_, createDevices) => {
 		const { nearbyNetwork, barista } = await setUpDevices(createDevices);
 		const openStream = jest.spyOn(barista.adapters.nearbyTransport, 'openStream');
 
-		nearbyNetwork.createTransport().startAdvertising({ instanceName: 'stranger', port: 1 });
+		nearbyNetwork.createTransport().startAdvertising({ instanceName: 'unpaired', port: 1 });
 		await advanceTime(MINUTE_MS);
 
 		expect(openStream).not.toHaveBeenCalled();

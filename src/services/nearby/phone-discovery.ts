@@ -15,7 +15,7 @@ import { createRetryTimer } from './retry-timer';
 interface PhoneDiscoveryOptions {
 	readonly store: NearbyStore;
 	readonly port: number;
-	/** A phone is listed once this resolves, so that a paired one never appears as a stranger. */
+	/** A phone is listed once this resolves, so that a paired one never appears as unpaired. */
 	readonly identifyPhone: (address: NearbyAddress) => Promise<void>;
 }
 

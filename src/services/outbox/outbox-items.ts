@@ -56,7 +56,7 @@ export function enqueueItem(
 }
 
 /** Cancels the matching items, as unpairing or leaving does. Their messages stay, as failed. */
-export function abandonItems(
+export function cancelMatchingItems(
 	transaction: Transaction,
 	isMatch: (item: OutboxItem) => boolean,
 ): void {

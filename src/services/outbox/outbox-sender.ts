@@ -10,7 +10,7 @@ import type { Transaction } from '@/stores/transaction';
 import { completeItem, failItem } from './item-results';
 import { isItemExpired } from './outbox-expiry';
 import { getOutboxIndex } from './outbox-index';
-import { abandonItems } from './outbox-items';
+import { cancelMatchingItems } from './outbox-items';
 import { findNextTransfer, type Transfer } from './send-order';
 import { setTransferFraction, type TransferStore } from './transfer-store';
 
@@ -97,7 +97,7 @@ export function createOutboxSender(
 		const result = await attemptSend(item);
 		await runTransaction(context, (transaction) => {
 			if (result === undefined) {
-				abandonItems(transaction, ({ id }) => id === item.id);
+				cancelMatchingItems(transaction, ({ id }) => id === item.id);
 			} else if (typeof result === 'string') {
 				completeItem(transaction, item, result);
 				removeIncludedUpdates(transaction, item, initialState);

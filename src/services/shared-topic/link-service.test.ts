@@ -94,16 +94,16 @@ describe('before both agree', () => {
 	});
 
 	test('a sixth person cannot be invited', async () => {
-		const inviteStranger = () =>
+		const inviteNewPeer = () =>
 			invitePartner(
 				parent.device.services,
 				parent.topic.id,
 				{ person: buildPeerDestination(), name: 'Coach' },
 				parent.buildChoices(),
 			);
-		await Promise.all(Array.from({ length: 5 }, inviteStranger));
+		await Promise.all(Array.from({ length: 5 }, inviteNewPeer));
 
-		await expect(inviteStranger()).rejects.toThrow('too-many-partners');
+		await expect(inviteNewPeer()).rejects.toThrow('too-many-partners');
 	});
 });
 

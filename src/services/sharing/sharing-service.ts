@@ -3,7 +3,7 @@ import { SharingForbiddenError } from '@/domain/sharing/create-shared-entry';
 import type { Destination } from '@/domain/sharing/destination';
 import { type Grant, mergeGrants } from '@/domain/sharing/grant';
 import type { Visibility } from '@/domain/topic';
-import { abandonItems } from '@/services/outbox/outbox-items';
+import { cancelMatchingItems } from '@/services/outbox/outbox-items';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { closePersonLinks } from '@/services/shared-topic/end-link';
@@ -89,7 +89,7 @@ export function removeDestinations(
 			grants: entry.grants.filter(({ destination }) => !isMatch(destination)),
 		});
 	}
-	abandonItems(transaction, ({ destination }) => isMatch(destination));
+	cancelMatchingItems(transaction, ({ destination }) => isMatch(destination));
 	transaction.removeMatchingRows('announcements', ({ person }) => isMatch(person));
 	// A message's receipt can still arrive, after the user joins again or while a member is blocked.
 	transaction.removeMatchingRows(

@@ -17,7 +17,7 @@ import { type ColumnSummary, describeColumnSummary, describeResultCount } from '
 /** Widths and decimals come from this many entries, so that they stay fixed while scrolling. */
 const SAMPLE_ENTRY_COUNT = 30;
 
-/** Leaves room for the summary's caption, and for values that are longer than the sampled ones. */
+/** Leaves space for the summary's caption, and for values that are longer than the sampled ones. */
 const MIN_COLUMN_WIDTH = 60;
 
 const DATE_WIDTH = 100;
@@ -117,7 +117,7 @@ function createSummaryColumns(formatter: Formatter, topics: TopicMap): ColumnCon
 }
 
 function estimateWidth(column: ColumnContent, sampleEntries: readonly Entry[]): number {
-	// One more character leaves room for the sort arrow.
+	// One more character leaves space for the sort arrow.
 	const titleLength = Math.max(column.title.length + 1, column.unit?.length ?? 0);
 	const cellTexts = [...sampleEntries.map(column.getText), column.summary?.text ?? ''];
 	return Math.max(MIN_COLUMN_WIDTH, estimateColumnWidth(titleLength, cellTexts));

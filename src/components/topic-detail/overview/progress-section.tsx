@@ -26,8 +26,8 @@ export function ProgressSection({ topic, request, settings }: Overview): ReactNo
 
 	function getLabel(progress: TargetProgress): string {
 		const description = describeProgress(formatter, progress);
-		const isColumnEvident = progresses.length === 1 && progress.column.id === settings.field.id;
-		return isColumnEvident
+		const isColumnImplied = progresses.length === 1 && progress.column.id === settings.field.id;
+		return isColumnImplied
 			? description
 			: `${describeColumn(formatter, progress.column)} · ${description}`;
 	}

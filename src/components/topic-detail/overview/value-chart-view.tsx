@@ -7,7 +7,7 @@ import { describeTrend } from '@/components/chart/trend-text';
 import { Pill } from '@/components/ui/pill';
 import type { ChartData } from '@/domain/chart/prepare-chart';
 import { type Column, getColumnValue } from '@/domain/columns';
-import { formatLoneValue, joinPairValues } from '@/domain/format/value-format';
+import { formatStandaloneValue, joinPairValues } from '@/domain/format/value-format';
 import type { DataPoint, SeriesPoint } from '@/domain/series/series';
 import type { Topic } from '@/domain/topic';
 import { useChartSelection } from '@/hooks/topics/use-chart-selection';
@@ -18,7 +18,7 @@ import { ChartLegend } from './chart-legend';
 import { useChartTargets } from './use-chart-targets';
 import { useChartThresholds } from './use-chart-thresholds';
 
-/** Returns the entry's point in each column, since thinning can drop one point of a pair. */
+/** Returns the entry's point in each column, since downsampling can drop one point of a pair. */
 function listEntryPoints(
 	columns: readonly Column[],
 	point: SeriesPoint,
@@ -55,7 +55,8 @@ export function ValueChartView({ topic, chart, summary }: ValueChartViewProps): 
 			value: joinPairValues(
 				entryPoints.map(
 					(point, index) =>
-						point && formatLoneValue(formatter, columns[index] ?? column, point.value),
+						point &&
+						formatStandaloneValue(formatter, columns[index] ?? column, point.value),
 				),
 			),
 			label: `${formatter.formatShortDate(timestamp, currentTime)} · ${formatter.formatTime(timestamp)}`,

@@ -10,7 +10,7 @@ import type { ParseOptions } from '@/domain/parser/parse-result';
 import { validateValue } from '@tare/protocol/validate-values';
 
 /** "split" keeps the typed field, and adds a text field for the cells that it cannot read. */
-type Remedy = 'split' | 'text';
+type TextFallback = 'split' | 'text';
 
 const MAX_SPLIT_SHARE = 1 / 3;
 
@@ -37,7 +37,7 @@ export function findIrregularColumns(
 	sheet: Sheet,
 	mappedFields: readonly MappedField[],
 	options: ParseOptions,
-): Map<number, Remedy> {
+): Map<number, TextFallback> {
 	const columns = mappedFields
 		.filter(
 			({ field, columnIndex }, index) =>
@@ -50,16 +50,16 @@ export function findIrregularColumns(
 		}));
 	const allowedCount = Math.round(Math.sqrt(listEntryRows(sheet).length) / 2);
 
-	const remedyByColumnIndex = new Map<number, Remedy>();
+	const fallbackByColumnIndex = new Map<number, TextFallback>();
 	let skippedCount = sum(columns, ({ invalidCount }) => invalidCount);
 	for (const { columnIndex, invalidCount } of sort(columns, (column) => -column.invalidCount)) {
 		if (skippedCount <= allowedCount) break;
 		const cellCount = sum(sheet.profiles[columnIndex]?.countByCell.values() ?? []);
-		remedyByColumnIndex.set(
+		fallbackByColumnIndex.set(
 			columnIndex,
 			invalidCount < cellCount * MAX_SPLIT_SHARE ? 'split' : 'text',
 		);
 		skippedCount -= invalidCount;
 	}
-	return remedyByColumnIndex;
+	return fallbackByColumnIndex;
 }

@@ -86,18 +86,18 @@ export function inferFields(sheet: Sheet, options: InferenceOptions): InferredFi
 	const isIncluded = ({ columnIndex }: MappedField): boolean =>
 		valueIndexes.includes(columnIndex);
 
-	const remedyByColumnIndex = findIrregularColumns(
+	const fallbackByColumnIndex = findIrregularColumns(
 		sheet,
 		typedFields.filter(isIncluded),
 		options,
 	);
 	const losslessFields = typedFields.flatMap((mappedField, index): MappedField[] => {
 		const { field, columnIndex } = mappedField;
-		const remedy = remedyByColumnIndex.get(columnIndex);
-		const keptFields = remedy === 'text' ? [] : [mappedField];
-		if (!remedy || typedFields[index + 1]?.columnIndex === columnIndex) return keptFields;
+		const fallback = fallbackByColumnIndex.get(columnIndex);
+		const keptFields = fallback === 'text' ? [] : [mappedField];
+		if (!fallback || typedFields[index + 1]?.columnIndex === columnIndex) return keptFields;
 		const name =
-			remedy === 'text' ? (sheet.headers[columnIndex] ?? '') : `${field.name} (text)`;
+			fallback === 'text' ? (sheet.headers[columnIndex] ?? '') : `${field.name} (text)`;
 		return [
 			...keptFields,
 			{

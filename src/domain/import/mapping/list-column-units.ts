@@ -11,7 +11,7 @@ import { findIntervalUnit } from './duration-evidence';
 const DURATION_UNITS = ['s', 'min', 'h'];
 
 /** The field's name and limits decide, as they do for a note. */
-function guessDurationUnit(field: NumericField, sampleValue: number): string {
+function inferDurationUnit(field: NumericField, sampleValue: number): string {
 	const unit = fitQuantity(createBareQuantity([sampleValue]), field)?.typedUnit;
 	return unit?.symbol ?? (field.colonFormat === 'hours-minutes' ? 'min' : 's');
 }
@@ -43,7 +43,7 @@ export function listColumnUnits(
 		const certainUnit = impliedUnit ?? findIntervalUnit(sheet, columnIndex);
 		if (certainUnit) return [certainUnit];
 		const sampleValue = parseFloat(String(sheet.profiles[columnIndex]?.bareNumberCell));
-		return [...new Set([guessDurationUnit(numericField, sampleValue || 1), ...DURATION_UNITS])];
+		return [...new Set([inferDurationUnit(numericField, sampleValue || 1), ...DURATION_UNITS])];
 	}
 	const columnUnit = isUnitText(bracketText) ? bracketText : impliedUnit;
 	return columnUnit ? [...new Set([columnUnit, fieldUnit.symbol])] : [];

@@ -46,7 +46,7 @@ export function assignColumns(
 	const isOpen = (match: FieldMatch): boolean =>
 		!reservedIndexes.includes(match.columnIndex) &&
 		!assignedMatches.some((other) => isConflict(match, other));
-	const hasRival = (match: FieldMatch): boolean =>
+	const hasCompetingMatch = (match: FieldMatch): boolean =>
 		matches.some(
 			(other) =>
 				other !== match &&
@@ -55,7 +55,7 @@ export function assignColumns(
 				isOpen(other),
 		);
 	for (const match of matches) {
-		if (isOpen(match) && (match.score > MATCH_SCORES.unit || !hasRival(match)))
+		if (isOpen(match) && (match.score > MATCH_SCORES.unit || !hasCompetingMatch(match)))
 			assignedMatches.push(match);
 	}
 	return assignedMatches;

@@ -151,7 +151,7 @@ function scoreContext(
 
 /**
  * Scores a column as the time of day of the dates in `dateIndex`. A negative score is evidence for a
- * duration, and a score near 0 is doubt.
+ * duration, and a score near 0 is ambiguous.
  */
 export function scoreTimeOfDay(sheet: Sheet, columnIndex: number, dateIndex: number): number {
 	const header = sheet.headers[columnIndex] ?? '';

@@ -16,7 +16,7 @@ interface TimestampChoice {
 }
 
 const MAX_DATE_CHOICE_COUNT = 3;
-/** Scales a time of day to `MATCH_SCORES`: a doubtful one yields to a field named "Time". */
+/** Scales a time of day to `MATCH_SCORES`: an ambiguous one ranks below a field named "Time". */
 const TIME_OF_DAY_WEIGHT = 12;
 
 /** Scores each column as the time of day of `dateIndex`, unless those dates have their own. */

@@ -23,7 +23,7 @@ async function abortAttempts(responder, attemptCount) {
 			},
 		});
 		await getErrorCodes(
-			initiatePairing(relay.client, createEndpoint('Stranger')),
+			initiatePairing(relay.client, createEndpoint('Unpaired')),
 			acceptConnection(relay.server, responder),
 		);
 	}

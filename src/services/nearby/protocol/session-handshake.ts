@@ -159,7 +159,7 @@ export async function acceptSession(
 	const peer = listCandidates(options, 'responder').find((candidate) =>
 		tags.has(computeOfferTag(candidate, initiatorKey)),
 	);
-	// X25519 blocks the JavaScript thread, so a stranger is refused before it runs.
+	// X25519 blocks the JavaScript thread, so an unpaired device is refused before it runs.
 	if (!peer) return refuseHandshake(connection, 'not-paired');
 
 	const { secretKey, publicKey } = generateEphemeralKeyPair(options.getRandomBytes);

@@ -12,7 +12,7 @@ function findFreeName(name: string, takenKeys: ReadonlySet<string>, number = 2):
 }
 
 /** Calls a second "Coffee" "Coffee (2)". Only a service with API version 1 accepted such a topic. */
-export function numberNamesakeTopics(transaction: Transaction, communityId: string): void {
+export function deduplicateTopicNames(transaction: Transaction, communityId: string): void {
 	const takenKeys = new Set<string>();
 	for (const topic of listCommunityRows(transaction.getRows('communityTopics'), communityId)) {
 		let { name } = topic.snapshot;

@@ -10,7 +10,7 @@ interface Bucket<Point> {
  * Returns at most `maxPointCount` of `points`, which are oldest first: the first, the last, and the
  * lowest and highest of each equal interval of time. `maxPointCount` is at least 4.
  */
-export function thinPoints<Point extends DataPoint>(
+export function downsamplePoints<Point extends DataPoint>(
 	points: readonly Point[],
 	maxPointCount: number,
 ): readonly Point[] {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { thinPoints } from './thin-points';
+import { downsamplePoints } from './downsample-points';
 
 const MAX_POINT_COUNT = 20;
 const pointsArbitrary = fc
@@ -11,10 +11,10 @@ const pointsArbitrary = fc
 	})
 	.map((points) => points.sort((left, right) => left.timestamp - right.timestamp));
 
-function checkThinning(assertResult) {
+function checkDownsampling(assertResult) {
 	fc.assert(
 		fc.property(pointsArbitrary, (points) =>
-			assertResult(points, thinPoints(points, MAX_POINT_COUNT)),
+			assertResult(points, downsamplePoints(points, MAX_POINT_COUNT)),
 		),
 		{ seed: 1 },
 	);
@@ -26,24 +26,26 @@ function getExtremes(points) {
 }
 
 test('returns no more points than the limit', () => {
-	checkThinning((_points, thinned) =>
-		expect(thinned.length).toBeLessThanOrEqual(MAX_POINT_COUNT),
+	checkDownsampling((_points, downsampled) =>
+		expect(downsampled.length).toBeLessThanOrEqual(MAX_POINT_COUNT),
 	);
 });
 
 test('keeps the lowest and the highest value', () => {
-	checkThinning((points, thinned) => expect(getExtremes(thinned)).toEqual(getExtremes(points)));
+	checkDownsampling((points, downsampled) =>
+		expect(getExtremes(downsampled)).toEqual(getExtremes(points)),
+	);
 });
 
 test('keeps the latest point last among equal timestamps', () => {
 	const points = [5, 9, 6, 7, 1].map((value) => ({ timestamp: 0, value }));
 
-	expect(thinPoints(points, 4).at(-1)).toBe(points.at(-1));
+	expect(downsamplePoints(points, 4).at(-1)).toBe(points.at(-1));
 });
 
 test('keeps a local spike that is not the overall maximum', () => {
 	const points = Array.from({ length: 1000 }, (_, index) => ({ timestamp: index, value: index }));
 	points[150] = { timestamp: 150, value: 600 };
 
-	expect(thinPoints(points, MAX_POINT_COUNT)).toContain(points[150]);
+	expect(downsamplePoints(points, MAX_POINT_COUNT)).toContain(points[150]);
 });
