@@ -44,7 +44,7 @@ function getMergedPermissions() {
 /** Returns the identifiers in the first column of the checklist's tables that match `pattern`. */
 function readDocumentedPermissions(pattern) {
 	const checklist = readFileSync(
-		path.join(PROJECT_DIRECTORY, 'docs/device-checklist.md'),
+		path.join(PROJECT_DIRECTORY, 'docs/reference/device-checklist.md'),
 		'utf8',
 	);
 	const identifiers = [...checklist.matchAll(/^\| `(\w+)` +\| \w/gm)].map((match) => match[1]);

@@ -1,4 +1,4 @@
-// The key schedule of docs/nearby-protocol.md on node:crypto. It shares no code with the app.
+// The key schedule of docs/reference/nearby-protocol.md on node:crypto. It shares no code with the app.
 import {
 	createCipheriv,
 	createDecipheriv,

@@ -6,7 +6,7 @@ import { readTerms } from './note/read/read-terms';
 import { readNote } from './note/read-note';
 import type { NoteOptions, ParsedNote } from './parse-result';
 
-/** Reads one entry's values of the visible `fields` from free text. docs/notations.md lists the notations. */
+/** Reads one entry's values of the visible `fields` from free text. docs/manual/notations.md lists the notations. */
 export function parseNote(
 	text: string,
 	fields: readonly FieldDef[],

@@ -1,6 +1,6 @@
 /**
  * The points that each feature adds to a pair of a quantity and a field. Ten points multiply the
- * odds of the pair by about 2.7. docs/notations.md tells how the weights were set.
+ * odds of the pair by about 2.7. docs/reference/parser.md tells how the weights were set.
  */
 export const FEATURE_WEIGHTS = {
 	/** Every pair: without evidence, a number fills nothing. */
