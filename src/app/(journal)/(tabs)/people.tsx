@@ -34,7 +34,10 @@ export default function PeopleScreen(): ReactNode {
 							{ value: 'nearby', label: t`Nearby` },
 							{
 								value: 'messages',
-								label: unreadCount > 0 ? t`Messages (${unreadCount})` : t`Messages`,
+								label:
+									unreadCount > 0
+										? t`Messages (${unreadCount})`
+										: t({ message: 'Messages', context: 'Section of People' }),
 							},
 							{
 								value: 'communities',
