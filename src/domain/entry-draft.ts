@@ -24,11 +24,14 @@ export interface Reassignment extends MatchKey {
 	readonly value?: FieldValue;
 }
 
-/** Identifies one of the entries of a note, as it was when the user first edited that entry. */
+/** Identifies one of the entries of a note by the range of its text, which moves as the note changes. */
 export interface PartKey {
+	readonly start: number;
+	readonly end: number;
+	/** The index among the `partCount` entries of that text. A list such as "5/4/4" has several. */
 	readonly index: number;
 	readonly partCount: number;
-	/** The values that the parser read. */
+	/** The values that the parser had read when the user first edited the entry. */
 	readonly values: FieldValues;
 }
 

@@ -1,10 +1,11 @@
-import type { AudienceEdit, EntryDraft, MatchKey } from '@/domain/entry-draft';
+import type { AudienceEdit, EntryDraft, MatchKey, PartEdit } from '@/domain/entry-draft';
 import { omitKey } from '@/domain/omit-key';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 
 import { isNoteRewritten } from './draft-time';
 import { convertMatch, getMatchKey, isSameMatch, type NoteMatch } from './note-matches';
 import type { FieldState, ResolvedDraft } from './resolve-draft';
+import { moveRange } from './text-ranges';
 
 const PRIVATE_EDIT: AudienceEdit = {
 	base: { visibility: 'public', grants: [] },
@@ -93,6 +94,13 @@ export function dismissQuestion(draft: EntryDraft, question: MatchKey): EntryDra
 	return { ...draft, dismissedQuestions: [...dismissedQuestions, getMatchKey(question)] };
 }
 
+function movePartEdits(draft: EntryDraft, note: string): PartEdit[] | undefined {
+	return draft.partEdits?.flatMap(({ key, changes }) => {
+		const range = moveRange(key, draft.note, note);
+		return range ? { key: { ...key, ...range }, changes } : [];
+	});
+}
+
 /**
  * A decision about a text ends when that text leaves the note, and one about the whole note when
  * it is emptied. A restored draft whose note is rewritten takes the present time.
@@ -106,6 +114,7 @@ export function setNote(draft: EntryDraft, note: string): EntryDraft {
 		note,
 		reassignments: draft.reassignments.filter(isInNote),
 		dismissedQuestions: draft.dismissedQuestions?.filter(isInNote),
+		partEdits: movePartEdits(draft, note),
 		...(note === '' && { ...NO_NOTE_DECISIONS, ignoresNoteTime: undefined }),
 		...(isRewritten && { restoredNote: undefined, measuredAt: undefined }),
 	};

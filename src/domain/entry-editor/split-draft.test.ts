@@ -13,10 +13,50 @@ test.each([
 	['words are added to it', 'squat 5x5 85\nbench 3x8 60 grindy', [undefined, 9]],
 	['one of its numbers changes', 'squat 5x5 85\nbench 3x8 62.5', [undefined, 9]],
 	['a line is inserted', 'row 4x10 50\nsquat 5x5 85\nbench 3x8 60', [undefined, undefined, 9]],
+	['two of its numbers change', 'squat 5x5 85\nbench 4x6 62.5', [undefined, 9]],
+	[
+		'lines are added around it',
+		'row 4x10 50\nsquat 5x5 85\nbench 3x8 60\ndeadlift 1x5 120',
+		[undefined, undefined, 9, undefined],
+	],
 	['its line is replaced', 'squat 5x5 85\nrow 4x10 50', [undefined, undefined]],
 ])('a correction applies only to its own entry when %s', (_change, note, expectedValues) => {
 	const editor = createDraftEditor(lifting);
 	editor.setNote('squat 5x5 85\nbench 3x8 60');
+	editor.setPartInputText(1, 'RPE', '9');
+
+	editor.setNote(note);
+
+	expect(listValues(editor, 'RPE')).toEqual(expectedValues);
+});
+
+test('a correction survives a changed number together with an added line', () => {
+	const editor = createDraftEditor(lifting);
+	editor.setNote('squat 5x5 85\nbench 3x8 60');
+	editor.setPartInputText(1, 'RPE', '9');
+
+	editor.setNote('squat 5x5 85\nbench 3x8 65');
+	editor.setNote('bench 3x8 60\nsquat 5x5 85\nbench 3x8 65');
+
+	expect(listValues(editor, 'RPE')).toEqual([undefined, undefined, 9]);
+});
+
+test('the correction of a deleted line does not pass to a similar line', () => {
+	const editor = createDraftEditor(lifting);
+	editor.setNote('squat 5x5 80\nbench 3x8 60\nbench 3x8 65');
+	editor.setPartInputText(1, 'RPE', '9');
+
+	editor.setNote('squat 5x5 80\nbench 3x8 65');
+
+	expect(listValues(editor, 'RPE')).toEqual([undefined, undefined]);
+});
+
+test.each([
+	['squat 85kg 5/4/3', [undefined, 9, undefined]],
+	['squat 80kg 6/5/4/3', [undefined, undefined, 9, undefined]],
+])('a correction stays with its set of a list that becomes "%s"', (note, expectedValues) => {
+	const editor = createDraftEditor(lifting);
+	editor.setNote('squat 80kg 5/4/3');
 	editor.setPartInputText(1, 'RPE', '9');
 
 	editor.setNote(note);

@@ -1,4 +1,4 @@
-import { least, range } from 'd3-array';
+import { least } from 'd3-array';
 
 import type { EntryDraft, PartEdit, PartKey } from '@/domain/entry-draft';
 import { findEntryNameField } from '@/domain/fields/entry-name';
@@ -10,6 +10,7 @@ import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 import { type DraftContext, getNoteOptions } from './draft-context';
 import { getKeptValues, getRepeatedValues, type ValueHistory } from './field-history';
 import { type ResolvedDraft, resolveDraft, resolveParsedEntry } from './resolve-draft';
+import { hasOverlap } from './text-ranges';
 
 /** One of the entries that a note makes. */
 export interface DraftPart {
@@ -28,21 +29,28 @@ export interface SplitDraft {
 	readonly parsedEntryCount: number;
 }
 
-function countChangedValues(key: PartKey, { values }: ParsedEntry): number {
-	return Object.entries(key.values).filter(([id, value]) => values[id] !== value).length;
+function hasKeyValues({ values }: ParsedEntry, key: PartKey): boolean {
+	return Object.entries(key.values).every(([id, value]) => values[id] === value);
 }
 
 /**
- * Finds the part of `key` again after the note has changed: at its index if at most one of its
- * values was edited, and otherwise the nearest one that has all of them.
+ * Finds the entry of `key` after the note has changed. If its text is a list that has gained or lost
+ * items, the nearest item with the same values takes precedence over the one at its index.
  */
-function findPartIndex(key: PartKey, entries: readonly ParsedEntry[]): number | undefined {
-	const changedCounts = entries.map((entry) => countChangedValues(key, entry));
-	if (entries.length === key.partCount && (changedCounts[key.index] ?? Infinity) <= 1) {
-		return key.index;
-	}
-	const intactIndexes = range(entries.length).filter((index) => changedCounts[index] === 0);
-	return least(intactIndexes, (index) => Math.abs(index - key.index));
+function findPartEntry(key: PartKey, entries: readonly ParsedEntry[]): ParsedEntry | undefined {
+	const candidates = entries.filter((entry) => hasOverlap(entry, key));
+	if (candidates.length === key.partCount) return candidates[key.index];
+	const nearestEntry = least(
+		candidates.filter((entry) => hasKeyValues(entry, key)),
+		(entry) => Math.abs(candidates.indexOf(entry) - key.index),
+	);
+	return nearestEntry ?? candidates[key.index];
+}
+
+function createPartKey(entry: ParsedEntry, entries: readonly ParsedEntry[]): PartKey {
+	const { start, end, values } = entry;
+	const candidates = entries.filter((candidate) => hasOverlap(candidate, entry));
+	return { start, end, index: candidates.indexOf(entry), partCount: candidates.length, values };
 }
 
 function findSharedTime([first, ...others]: readonly ParsedEntry[]): TimeSuggestion | undefined {
@@ -90,21 +98,21 @@ function resolveParts(
 	context: DraftContext,
 ): DraftPart[] {
 	const { fields } = context.topic;
-	const editByIndex = new Map(
-		draft.partEdits?.map((edit) => [findPartIndex(edit.key, entries), edit]),
+	const editByEntry = new Map(
+		draft.partEdits?.map((edit) => [findPartEntry(edit.key, entries), edit]),
 	);
 	const parts: DraftPart[] = [];
 	let history: ValueHistory = context.history;
-	for (const [index, entry] of entries.entries()) {
+	for (const entry of entries) {
 		const previousPart = parts.at(-1);
 		const baseDraft = previousPart
 			? createFollowingDraft(draft, getFollowingValues(entry, previousPart, fields, history))
 			: draft;
 		const ownTime = entry.timeSuggestion && { measuredAt: undefined, ignoresNoteTime: false };
-		const edit = editByIndex.get(index);
+		const edit = editByEntry.get(entry);
 		const partDraft = { ...baseDraft, ...ownTime, ...edit?.changes };
 		const resolvedDraft = resolveParsedEntry(partDraft, entry, fields, history);
-		const key = edit?.key ?? { index, partCount: entries.length, values: entry.values };
+		const key = edit?.key ?? createPartKey(entry, entries);
 		parts.push({ key, draft: partDraft, resolvedDraft });
 		history = [resolvedDraft, ...history];
 	}
