@@ -65,6 +65,15 @@ export class EntryList {
 		return { [Symbol.iterator]: () => this.tree.keys(key) };
 	}
 
+	/** Returns the entries measured after `timestamp`, lazily and oldest first. */
+	*iterateAfter(timestamp: number): Iterable<Entry> {
+		let entry = this.tree.nextLowerKey({ measuredAt: timestamp, createdAt: Infinity } as Entry);
+		while (entry) {
+			yield entry;
+			entry = this.tree.nextLowerKey(entry);
+		}
+	}
+
 	/** Returns the entries that follow `entry` in the list, lazily. It can be iterated many times. */
 	iterateOlder(entry: Entry): Iterable<Entry> {
 		return {

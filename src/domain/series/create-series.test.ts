@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import { defineField, defineFormula } from '@/domain/templates/template-fields';
 import { TimeSlicer } from '@/domain/time-slicer';
 import { buildTopic } from '@test/support/builders';
@@ -5,7 +7,7 @@ import { buildInterval, buildSource, getColumn } from '@test/support/series';
 
 import { createSeries, createSeriesInSlices } from './create-series';
 import { computeDifferenceFromMean } from './difference-from-mean';
-import { ENTRY_COUNT_COLUMN, isSeriesLoaded } from './series';
+import { ENTRY_COUNT_COLUMN, getReadingInterval, isSeriesLoaded } from './series';
 import { listPeriodTotals } from './summarize-periods';
 import { summarizePoints } from './summary';
 
@@ -17,7 +19,7 @@ const topic = buildTopic({
 		defineField('Time', 'duration', { meaning: 'amount' }),
 		defineField('Done', 'bool'),
 	],
-	formulas: [defineFormula('Pace', ['Time', '÷', 'Distance'])],
+	formulas: [defineFormula('Pace', ['Time', '÷', 'Distance']), defineFormula('Gain', [{ changeOf: 'Distance' }])],
 });
 const JANUARY = buildInterval('2027-01-01', '2027-01-31');
 const DAY_OPTIONS = { unit: 'day', firstWeekday: 1, currentTime: Date.parse('2027-03-01T00:00') };
@@ -90,6 +92,41 @@ test.each([
 	const source = { ...buildSource(topic, []), newestUnloadedTimestamp: timestamp };
 
 	expect(isSeriesLoaded(source, getColumn(topic, 'Distance'), JANUARY)).toBe(expected);
+});
+
+test.each([
+	['Reading', 'Car', '2026-12-10T00:00', true],
+	['Reading', 'Car', '2026-12-11T00:00', false],
+	['Reading', 'Van', '2026-12-10T00:00', false],
+	['Gain', 'Car', '2026-12-19T00:00', true],
+	['Gain', 'Car', '2026-12-20T00:00', false],
+])('%s of %s, with entries unloaded up to %s, is loaded: %s', (columnName, Name, time, expected) => {
+	const earlierRows = range(10, 20).map((day) => [
+		`2026-12-${day}T08:00`,
+		{ Name: 'Car', Reading: day, Distance: day },
+	]);
+	const rows = [...earlierRows, ['2027-01-05T08:00', { Name, Reading: 50, Distance: 50 }]];
+	const source = { ...buildSource(topic, rows), newestUnloadedTimestamp: Date.parse(time) };
+
+	expect(isSeriesLoaded(source, getColumn(topic, columnName), JANUARY)).toBe(expected);
+});
+
+describe('a past period of a meter without names', () => {
+	const column = getColumn(topic, 'Reading');
+	const source = buildSource(buildTopic({ fields: [column] }), [
+		['2027-01-01T00:00', { Reading: 1000 }],
+		['2027-02-05T00:00', { Reading: 135 }],
+		['2027-02-10T00:00', { Reading: 1400 }],
+		['2027-02-20T00:00', { Reading: 1900 }],
+	]);
+
+	test('reads no entry after the next accepted reading', () => {
+		expect(getReadingInterval(source, column, JANUARY).end).toBe(Date.parse('2027-02-10T00:00'));
+	});
+
+	test('has its share of the use up to that reading', () => {
+		expect(summarizePoints(createSeries(source, column, JANUARY).points).sum).toBe(310);
+	});
 });
 
 describe('a meter', () => {

@@ -9,6 +9,7 @@ import { createChangeReader, createValueReader } from '@/domain/value-reader';
 import { getDayStart, type TimeInterval } from './period';
 import {
 	ENTRY_COUNT_COLUMN,
+	getReadingInterval,
 	getSeriesKind,
 	type Series,
 	type SeriesPoint,
@@ -60,16 +61,16 @@ function createValueBuilder(
 }
 
 function createMeterBuilder(
-	{ topic, entryList }: SeriesSource,
+	source: SeriesSource,
 	column: Column,
 	interval: TimeInterval,
 ): SeriesBuilder {
+	const { topic, entryList } = source;
 	const readChange = createChangeReader(topic, column, entryList.iterateBefore(interval.start));
 	const points: SeriesPoint[] = [];
 	const coverage: TimeInterval[] = [];
 	return {
-		// A later reading reveals the use up to the end of `interval`.
-		entryInterval: { start: interval.start, end: Infinity },
+		entryInterval: getReadingInterval(source, column, interval),
 		addEntry(entry) {
 			const { measuredAt } = entry;
 			const change = readChange(entry);

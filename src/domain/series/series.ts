@@ -3,7 +3,9 @@ import { bisector } from 'd3-array';
 import { type Aggregation, getAggregation } from '@/domain/aggregation';
 import { type Column, needsEarlierEntries } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
+import { findEntryNameField } from '@/domain/fields/entry-name';
 import type { Topic } from '@/domain/topic';
+import { createChangeReader, createValueReader } from '@/domain/value-reader';
 
 import type { TimeInterval } from './period';
 
@@ -37,6 +39,8 @@ interface EntryReader {
 	getBetween(interval: TimeInterval): Entry[];
 	/** Newest first. */
 	iterateBefore(timestamp: number): Iterable<Entry>;
+	/** Oldest first. */
+	iterateAfter(timestamp: number): Iterable<Entry>;
 	getOldest(): Entry | undefined;
 }
 
@@ -76,14 +80,57 @@ export function getReadingColumn(column: Column): Column {
 	return getSeriesKind(column) === 'meter' ? { ...column, meaning: 'level' } : column;
 }
 
+/** Extends `interval` to the next accepted reading, which reveals a meter's use up to its end. */
+export function getReadingInterval(
+	{ topic, entryList }: SeriesSource,
+	column: Column,
+	interval: TimeInterval,
+): TimeInterval {
+	// Any later entry can be the next reading of another name.
+	if (findEntryNameField(topic)) return { ...interval, end: Infinity };
+	const readChange = createChangeReader(topic, column, entryList.iterateBefore(interval.end + 1));
+	for (const entry of entryList.iterateAfter(interval.end)) {
+		if (readChange(entry)) return { ...interval, end: entry.measuredAt };
+	}
+	return interval;
+}
+
+/** Whether the earlier readings that the changes in `interval` count from are loaded. */
+function areBaselinesLoaded(source: SeriesSource, column: Column, interval: TimeInterval): boolean {
+	const { topic, entryList, newestUnloadedTimestamp = -Infinity } = source;
+	let needsUnloadedEntry = false;
+	// A reader stops iterating once it has enough readings, so only one that lacks some gets to the end.
+	const loadedEntries = {
+		*[Symbol.iterator](): Iterator<Entry> {
+			for (const entry of entryList.iterateBefore(interval.start)) {
+				if (entry.measuredAt <= newestUnloadedTimestamp) break;
+				yield entry;
+			}
+			needsUnloadedEntry = true;
+		},
+	};
+	const isMeter = getSeriesKind(column) === 'meter';
+	const createReader = isMeter ? createChangeReader : createValueReader;
+	const readEntry = createReader(topic, column, loadedEntries);
+	const entryInterval = isMeter ? getReadingInterval(source, column, interval) : interval;
+	return entryList
+		.getBetween(entryInterval)
+		.reverse()
+		.every((entry) => {
+			readEntry(entry);
+			return !needsUnloadedEntry;
+		});
+}
+
 /** Whether every entry that the series depends on is loaded. */
 export function isSeriesLoaded(
-	{ newestUnloadedTimestamp }: SeriesSource,
+	source: SeriesSource,
 	column: Column,
 	interval: TimeInterval,
 ): boolean {
+	const { newestUnloadedTimestamp } = source;
 	if (newestUnloadedTimestamp === undefined) return true;
-	// The previous entry of the same name can be of any age.
-	if (getSeriesKind(column) === 'meter' || needsEarlierEntries(column)) return false;
-	return interval.start > newestUnloadedTimestamp;
+	if (interval.start <= newestUnloadedTimestamp) return false;
+	const hasChanges = getSeriesKind(column) === 'meter' || needsEarlierEntries(column);
+	return !hasChanges || areBaselinesLoaded(source, column, interval);
 }
