@@ -1,14 +1,27 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { postponeReload } from '@/services/app/time-zone-reload';
+
+import { useApp } from './use-app';
 import { useShowDialog } from './use-show-dialog';
 
 interface DiscardGuardOptions {
 	readonly hasUnsavedChanges: boolean;
+	/** The changes are stored as a draft, so they survive a reload of the app. */
+	readonly hasStoredDraft?: boolean;
 	readonly title: string;
 	readonly onDiscard?: () => void;
+}
+
+/** Postpones a reload from the first edit until the screen closes, so that saving completes too. */
+function usePostponedReload(isEdited: boolean): void {
+	const app = useApp();
+	const [wasEdited, setWasEdited] = useState(false);
+	if (isEdited && !wasEdited) setWasEdited(true);
+	useEffect(() => (wasEdited ? postponeReload(app) : undefined), [app, wasEdited]);
 }
 
 /**
@@ -17,6 +30,7 @@ interface DiscardGuardOptions {
  */
 export function useDiscardGuard({
 	hasUnsavedChanges,
+	hasStoredDraft = false,
 	title,
 	onDiscard,
 }: DiscardGuardOptions): () => void {
@@ -24,6 +38,7 @@ export function useDiscardGuard({
 	const navigation = useNavigation();
 	const showDialog = useShowDialog();
 	const isSavedRef = useRef(false);
+	usePostponedReload(hasUnsavedChanges && !hasStoredDraft);
 
 	async function confirmDiscard(): Promise<boolean> {
 		const isConfirmed = await showDialog({

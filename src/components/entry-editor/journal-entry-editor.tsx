@@ -69,6 +69,7 @@ export function JournalEntryEditor({
 	const readingSheet = useSheetItem<readonly LowerReading[]>();
 	const allowExit = useDiscardGuard({
 		hasUnsavedChanges: hasDraftChanged(draft, initialDraft),
+		hasStoredDraft: true,
 		title: draft.isNew && !isRestored ? t`Discard this entry?` : t`Discard your changes?`,
 		onDiscard: () => void session.discardChanges().catch(errorLog.logError),
 	});

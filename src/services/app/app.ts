@@ -25,6 +25,8 @@ export interface App {
 	readonly adapters: Adapters;
 	readonly statusStore: StoreApi<AppStatus>;
 	readonly dialogStore: DialogStore;
+	/** The number of open forms whose input a reload would discard. */
+	readonly editedFormCountStore: StoreApi<number>;
 }
 
 export function createApp(adapters: Adapters): App {
@@ -32,6 +34,7 @@ export function createApp(adapters: Adapters): App {
 		adapters,
 		statusStore: createStore<AppStatus>(() => ({ phase: 'stopped' })),
 		dialogStore: createDialogStore(),
+		editedFormCountStore: createStore(() => 0),
 	};
 }
 
