@@ -1,3 +1,6 @@
+import { inferSharedMeanings } from '@/domain/fields/infer-shared-meanings';
+import { createTranslatedTemplates } from '@/domain/templates/translate-template';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -25,9 +28,12 @@ export function NewTopicFlow({ sourceTopic }: NewTopicFlowProps): ReactNode {
 	const { t } = useLingui();
 	const services = useServices();
 	const { cryptography, haptics } = services.adapters;
-	const [editedSnapshot, setEditedSnapshot] = useState(
-		() => sourceTopic && copyTopicSnapshot(sourceTopic, cryptography.createUuid),
-	);
+	const formatter = useFormatter();
+	const [editedSnapshot, setEditedSnapshot] = useState(() => {
+		if (!sourceTopic) return undefined;
+		const topic = inferSharedMeanings(sourceTopic, createTranslatedTemplates(formatter));
+		return copyTopicSnapshot(topic, cryptography.createUuid);
+	});
 
 	async function saveTopic(input: TopicInput, allowExit?: () => void): Promise<void> {
 		const topic = await createTopic(services, input);

@@ -1,3 +1,7 @@
+import { inferSharedMeanings } from '@/domain/fields/infer-shared-meanings';
+import { createTranslatedTemplates } from '@/domain/templates/translate-template';
+import { createTranslator } from '@/i18n/create-i18n';
+import { getLanguage } from '@/services/get-language';
 import { getRowId } from '@/domain/community/community';
 import { pairFields } from '@/domain/community/field-mapping';
 import { InvalidInputError } from '@/domain/errors';
@@ -48,12 +52,16 @@ export async function joinCommunityTopic(
 	topicId: string,
 	localTopicId?: string,
 ): Promise<void> {
+	const templates = createTranslatedTemplates({
+		...context.adapters.system.getLocaleSettings(),
+		...createTranslator(getLanguage(context)),
+	});
 	await runTransaction(context, (transaction) => {
 		const { snapshot } = transaction.getRow('communityTopics', topicId);
 		const localTopic = localTopicId
 			? transaction.getRow('topics', localTopicId)
 			: insertTopic(transaction, {
-					...copyTopicSnapshot(snapshot, transaction.createUuid),
+					...copyTopicSnapshot(inferSharedMeanings(snapshot, templates), transaction.createUuid),
 					defaultVisibility: 'private',
 				});
 		linkTopic(transaction, topicId, localTopic);
