@@ -3,6 +3,7 @@ import { publishTopic } from '@/services/community/community-topic-service';
 import { findJoinedTopic } from '@/services/community/joined-topics';
 import { joinCommunity } from '@/services/community/membership-service';
 import { createReply } from '@/services/community/post-service';
+import { findRequestSubject } from '@/services/community/request-service';
 import { saveEntry } from '@/services/entry/entry-service';
 import { sendTextMessage } from '@/services/message/message-service';
 import { retryItem } from '@/services/outbox/outbox-service';
@@ -197,6 +198,27 @@ test('a post in a lost topic fails, and can be sent once the topic is added agai
 	await author.runTask((session) => publishTopic(session, lostTopic));
 	await sendFailedItemsAgain(author);
 	expect(await community.listPosts()).toMatchObject([{ id: entry.id }]);
+});
+
+test('a reply and a request in a lost topic fail, and can be sent once the topic is added again', async () => {
+	const dump = scenario.createDump();
+	const lostTopic = await author.addTopic({ name: 'Filter' });
+	await author.runTask((session) => publishTopic(session, lostTopic));
+	const { communityTopic } = findJoinedTopic(author.state, community.url, lostTopic.id);
+	await author.addPost(lostTopic, { Dose: 15 });
+	const post = await author.waitForRow('communityPosts');
+	await createReply(author.services, community.url, post.recordId, 'Too sour');
+	await requestDoses({ community, topic: lostTopic, communityTopic }, author);
+	await restoreDump(dump);
+
+	await reopenApp(author);
+
+	expect(author.listFailures()).toEqual([LOST, LOST, LOST]);
+	expect(findRequestSubject(author.state, author.listRows('dataRequests')[0]).field.name).toBe('Dose');
+	await author.runTask((session) => publishTopic(session, lostTopic));
+	await sendFailedItemsAgain(author);
+	await reopenApp(reader);
+	await reader.waitForRow('dataRequests');
 });
 
 test('a member whom the restore lost sees their message fail once they join again', async () => {

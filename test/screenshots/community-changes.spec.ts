@@ -94,6 +94,26 @@ test('a post that a restore lost', async () => {
 	await expect(page.getByRole('button', { name: /^You.*Sent/ })).toHaveCount(2);
 });
 
+test('a reply that a restore lost with its post', async () => {
+	const dump = database.createDump();
+	await postEntry(phone, getSampleId('Running', 1));
+	const ownPosts = page.getByRole('button', { name: /^You.*Sent/ });
+	await expect(ownPosts).toHaveCount(2);
+	await ownPosts.first().click();
+	await page.getByRole('textbox', { name: 'Reply' }).fill('The last kilometre was uphill.');
+	await pressControl(page, 'Send reply');
+	await expect(page.getByRole('button', { name: 'Remove reply' })).toBeVisible();
+	await pressControl(page, 'Back');
+
+	community.setSwitches({ isOffline: true });
+	Object.assign(database.store, openMemoryDatabase(dump).store);
+	community.setSwitches({ isOffline: false });
+
+	await expect(getVisibleText(page, 'Your reply to a post that is no longer listed')).toBeVisible();
+	await getVisibleText(page, 'The last kilometre was uphill.').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'community-reply-lost');
+});
+
 test('a formula in Compare, a taken topic name and leaving offline', async () => {
 	await pressControl(page, 'Compare', 'radio');
 	await getVisibleText(page, /^Pace$/).scrollIntoViewIfNeeded();

@@ -19,6 +19,8 @@ export interface Community {
 	readonly historyCursor?: number;
 	/** Whether the cache reaches back to the community's first post. */
 	readonly isHistoryComplete?: boolean;
+	/** Whether `discardTruncatedPhotos` has run. */
+	readonly arePhotosVerified?: boolean;
 }
 
 /** A service that has yet to be told that the user is not a member. */

@@ -7,10 +7,14 @@ import { type AnswerPoint, encodeAnswer } from '@tare/protocol/community/answer'
 import { MAX_ANSWER_POINT_COUNT, REQUEST_LIFETIME_MS } from '@tare/protocol/community/limits';
 
 import type { CommunityRow, RecordRow } from './community';
+import type { CommunityTopic } from './community-topic';
 import { fitsInEnvelope } from './envelope-size';
 import { convertPairedValue, type FieldPair } from './field-mapping';
 
-export type DataRequest = RecordRow<'request'>;
+export interface DataRequest extends RecordRow<'request'> {
+	/** The request's topic, if a restore of the community has lost it. */
+	readonly lostTopic?: CommunityTopic;
+}
 
 /** What the user did about the data request with the same `id`. */
 export interface RequestResponse extends CommunityRow {

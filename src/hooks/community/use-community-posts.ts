@@ -16,6 +16,7 @@ import { useOwnKey } from './use-member-details';
 
 export type PostListRow =
 	| { readonly kind: 'unsent'; readonly key: string; readonly item: OutboxItem }
+	| { readonly kind: 'reply'; readonly key: string; readonly reply: CommunityReply }
 	| {
 			readonly kind: 'post';
 			readonly key: string;
@@ -75,7 +76,10 @@ export function usePostReplies(communityId: string, postId: string): readonly Co
 		);
 }
 
-/** Returns the user's unsent posts, those with unread replies, and then the rest, newest first. */
+/**
+ * Returns the user's unsent posts, their unsent replies to missing posts, the posts with unread
+ * replies, and then the rest, newest first.
+ */
 export function usePostListRows(community: Community): readonly PostListRow[] {
 	const { id: communityId } = community;
 	const posts = useJournal((state) => state.communityPosts);
@@ -83,10 +87,8 @@ export function usePostListRows(community: Community): readonly PostListRow[] {
 	const deletedEntries = useJournal((state) => state.deletedEntries);
 	const ownKey = useOwnKey();
 	const isUnblocked = useUnblockedFilter(communityId);
-	const repliesByPostId = group(
-		useCommunityReplies(communityId),
-		({ payload }) => payload.postId,
-	);
+	const communityReplies = useCommunityReplies(communityId);
+	const repliesByPostId = group(communityReplies, ({ payload }) => payload.postId);
 
 	const unsentRows = [...outbox.values()]
 		.filter(
@@ -97,6 +99,10 @@ export function usePostListRows(community: Community): readonly PostListRow[] {
 		.sort((left, right) => right.sequence - left.sequence)
 		.map((item): PostListRow => ({ kind: 'unsent', key: item.recordId, item }));
 	const unsentEntryIds = new Set(unsentRows.map(({ key }) => key));
+	const unsentRecordIds = new Set([...outbox.values()].map(({ recordId }) => recordId));
+	const replyRows = communityReplies
+		.filter(({ id, payload }) => unsentRecordIds.has(id) && !posts.has(getRowId(communityId, payload.postId)))
+		.map((reply): PostListRow => ({ kind: 'reply', key: reply.id, reply }));
 	const postRows = listCommunityRows(posts, communityId)
 		.filter((post) => isUnblocked(post) && !unsentEntryIds.has(post.entryId))
 		// An own post stays listed after its entry is deleted, because the community still has it.
@@ -117,5 +123,5 @@ export function usePostListRows(community: Community): readonly PostListRow[] {
 				Math.sign(right.unreadReplyCount) - Math.sign(left.unreadReplyCount) ||
 				right.post.receivedAt - left.post.receivedAt,
 		);
-	return [...unsentRows, ...postRows];
+	return [...unsentRows, ...replyRows, ...postRows];
 }

@@ -1,4 +1,5 @@
 import { getRowId, isInCommunity, listCommunityRows } from '@/domain/community/community';
+import type { CommunityTopic } from '@/domain/community/community-topic';
 import { findGrant } from '@/domain/sharing/grant';
 import type { SentItem } from '@/domain/sharing/outbox-item';
 import { failItem, failRecord, failSentItem, listSentItems } from '@/services/outbox/item-results';
@@ -93,6 +94,17 @@ export function applyLostRevision(
 	failItem(transaction, enqueueItem(transaction, update), LOST);
 }
 
+/** Keeps the topic's grants, posts, replies and requests, each of which is lost in its own right. */
+function removeLostTopic(transaction: Transaction, lostTopic: CommunityTopic): void {
+	const { id, communityId, recordId } = lostTopic;
+	for (const request of listCommunityRows(transaction.getRows('dataRequests'), communityId)) {
+		if (request.payload.topicId !== recordId) continue;
+		transaction.putRow('dataRequests', { ...request, lostTopic });
+	}
+	transaction.removeRow('topicLinks', id);
+	transaction.removeRow('communityTopics', id);
+}
+
 /** Discards another member's record. One of the user's own fails, so that they can send it again. */
 export function applyLostRecord(
 	transaction: Transaction,
@@ -102,6 +114,7 @@ export function applyLostRecord(
 	const ownKey = getIdentity(transaction.state).id;
 	const destination = { kind: 'community', communityId } as const;
 	const id = getRowId(communityId, record.recordId);
+	const topic = transaction.findRow('communityTopics', id);
 	const reply = transaction.findRow('communityReplies', id);
 	const request = transaction.findRow('dataRequests', id);
 
@@ -116,9 +129,9 @@ export function applyLostRecord(
 	} else if (request?.authorKey === ownKey) {
 		transaction.putRow('dataRequests', { ...request, isPublished: false });
 		failRecord(transaction, { kind: 'request', recordId: id, destination }, LOST);
+	} else if (topic) {
+		removeLostTopic(transaction, topic);
 	} else {
-		// Unlike leaving a topic, this keeps the grants, so that the posts in a lost one show as failed.
-		if (record.kind === 'topic') transaction.removeRow('topicLinks', id);
 		removeRecord(transaction, communityId, record);
 	}
 }

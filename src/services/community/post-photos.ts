@@ -1,6 +1,6 @@
 import { listCommunityRows } from '@/domain/community/community';
 import type { CommunityPost } from '@/domain/community/post';
-import { deletePhotos, storePhotoBytes } from '@/services/entry/photo-service';
+import { deletePhotos, readPhotoBytes, storePhotoBytes } from '@/services/entry/photo-service';
 import { runTransaction } from '@/services/run-transaction';
 import { isJpeg } from '@tare/protocol/direct-payload';
 
@@ -27,11 +27,41 @@ export function listMissingPhotos({ journal, communityId }: CommunitySession): M
 		.sort((left, right) => right.post.receivedAt - left.post.receivedAt);
 }
 
-/** On Android, Expo's fetch can end a broken download as a success (expo/expo#50213). */
-function isComplete(jpegBytes: Uint8Array, contentLength: number): boolean {
-	if (contentLength > 0) return jpegBytes.length >= contentLength;
+function hasEndMarker(jpegBytes: Uint8Array): boolean {
 	const finalBytes = jpegBytes.subarray(-JPEG_END_MARKER.length);
 	return JPEG_END_MARKER.every((byte, index) => finalBytes[index] === byte);
+}
+
+/** On Android, Expo's fetch can end a broken download as a success (expo/expo#50213). */
+function isComplete(jpegBytes: Uint8Array, contentLength: number): boolean {
+	return contentLength > 0 ? jpegBytes.length >= contentLength : hasEndMarker(jpegBytes);
+}
+
+/** Version 1.0 stored broken downloads. Once per community, this makes those photos missing again. */
+export async function discardTruncatedPhotos(session: CommunitySession): Promise<void> {
+	const { adapters, journal, communityId } = session;
+	const { communities, communityPosts, entries } = journal.store.getState();
+	if (communities.get(communityId)?.arePhotosVerified) return;
+	const photos = listCommunityRows(communityPosts, communityId).flatMap(({ entryId }) => {
+		const { origin, photoFileName } = entries.get(entryId) ?? {};
+		return origin === 'community' && photoFileName ? { entryId, photoFileName } : [];
+	});
+	if (photos.length === 0) return;
+
+	const truncatedPhotos: typeof photos = [];
+	for (const photo of photos) {
+		const bytes = await readPhotoBytes(adapters, photo.photoFileName).catch(() => undefined);
+		if (!bytes || !hasEndMarker(bytes)) truncatedPhotos.push(photo);
+	}
+	await runTransaction(session, (transaction) => {
+		for (const { entryId, photoFileName } of truncatedPhotos) {
+			const entry = transaction.findRow('entries', entryId);
+			if (entry?.photoFileName !== photoFileName) continue;
+			transaction.putRow('entries', { ...entry, photoFileName: undefined });
+		}
+		const community = transaction.findRow('communities', communityId);
+		if (community) transaction.putRow('communities', { ...community, arePhotosVerified: true });
+	});
 }
 
 /** Resolves to undefined unless the community's own origin returns a whole JPEG within the limit. */

@@ -43,6 +43,21 @@ describe('publishing', () => {
 		expect(await readPhotoBytes(reader.adapters, entry.photoFileName)).toEqual(JPEG_BYTES);
 	});
 
+	test('fetches a photo again that version 1.0 stored truncated', async () => {
+		const { author, reader, topic } = await startTopicWithTwoMembers();
+		const photoFileName = await storePhotoBytes(author.adapters, JPEG_BYTES);
+		await author.addPost(topic, { Dose: 18 }, { photoFileName });
+		const findEntry = () => reader.listReceivedEntries().find((each) => each.photoFileName);
+		const entry = await waitUntil(findEntry);
+		const truncatedName = await storePhotoBytes(reader.adapters, JPEG_BYTES.slice(0, -3));
+		await reader.putRows('entries', [{ ...entry, photoFileName: truncatedName }]);
+
+		await reader.restartApp();
+
+		await waitUntil(() => findEntry() && findEntry().photoFileName !== truncatedName);
+		expect(await readPhotoBytes(reader.adapters, findEntry().photoFileName)).toEqual(JPEG_BYTES);
+	});
+
 	test('keeps one entry for the author’s own post', async () => {
 		const { author, topic } = await startTopicWithTwoMembers();
 

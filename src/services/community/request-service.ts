@@ -26,9 +26,9 @@ export interface RequestSubject {
 /** Returns the topic and the field that `request` asks for. */
 export function findRequestSubject(
 	{ communityTopics }: Pick<JournalState, 'communityTopics'>,
-	{ communityId, payload }: DataRequest,
+	{ communityId, payload, lostTopic }: DataRequest,
 ): RequestSubject | undefined {
-	const topic = communityTopics.get(getRowId(communityId, payload.topicId));
+	const topic = communityTopics.get(getRowId(communityId, payload.topicId)) ?? lostTopic;
 	const field = topic?.snapshot.fields.find(({ id }) => id === payload.fieldId);
 	return topic && field && { topic, field };
 }

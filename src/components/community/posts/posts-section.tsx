@@ -17,6 +17,7 @@ import { OlderPostsFooter } from './older-posts-footer';
 import { PostCard } from './post-card';
 import { PostEntrySheet } from './post-entry-sheet';
 import { UnsentPostCard } from './unsent-post-card';
+import { UnsentReplyCard } from './unsent-reply-card';
 
 interface PostsSectionProps {
 	readonly community: Community;
@@ -39,6 +40,7 @@ export function PostsSection({ community, onShowTopics }: PostsSectionProps): Re
 			: { label: t`Join a topic`, onPress: onShowTopics };
 
 	function renderRow(row: PostListRow): ReactNode {
+		if (row.kind === 'reply') return <UnsentReplyCard reply={row.reply} />;
 		if (row.kind === 'unsent')
 			return (
 				<UnsentPostCard
