@@ -36,8 +36,8 @@ export interface TopicForm {
 
 export function useTopicForm(initialTopic: TopicInput, topicId?: string): TopicForm {
 	const { createUuid } = useAdapters().cryptography;
-	const { locale } = useFormatter();
-	const parseOptions = { locale, referenceTime: new Date(useCurrentTime()) };
+	const { locale, language } = useFormatter();
+	const parseOptions = { locale, language, referenceTime: new Date(useCurrentTime()) };
 	const [initialDraft] = useState(() => createTopicDraft(initialTopic, parseOptions));
 	const [draft, setDraft] = useState(initialDraft);
 	const [areErrorsVisible, setAreErrorsVisible] = useState(false);

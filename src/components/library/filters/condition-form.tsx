@@ -30,7 +30,7 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 	const { t } = useLingui();
 	const { clock, haptics } = useAdapters();
 	const formatter = useFormatter();
-	const { locale } = formatter;
+	const { locale, language } = formatter;
 	const operators = OPERATORS_BY_TYPE[column.type];
 	const [operator, setOperator] = useState(operators[0]);
 	const [text, setText] = useState(() => getInitialOperandText(column, clock.getTime()));
@@ -43,7 +43,7 @@ function ComparisonFields({ column, onSubmit }: ComparisonFieldsProps): ReactNod
 			return;
 		}
 		const referenceTime = new Date(clock.getTime());
-		const operand = parseFieldInput(column, text, { locale, referenceTime });
+		const operand = parseFieldInput(column, text, { locale, language, referenceTime });
 		if (operand === undefined) {
 			haptics.playEffect('error');
 			setRejectedText(text);
