@@ -8,6 +8,7 @@ import { closeBackup, openBackup } from '@/services/backup/open-backup';
 import { restoreBackup } from '@/services/backup/restore-backup';
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
 import { storePhotoBytes } from '@/services/entry/photo-service';
+import { deleteEntries } from '@/services/repair/bulk-service';
 import { deleteTopic, updateTopic } from '@/services/topic/topic-service';
 import { enableBackup, getExternalFiles } from '@test/support/automatic-backup';
 import { exportArchive, readJournalContent, REPLACE, restoreArchive } from '@test/support/backup';
@@ -269,7 +270,8 @@ describe('retention', () => {
 			async ({ device }) =>
 				restoreArchive(device, await exportArchive(await createPhone()), REPLACE),
 		],
-		['a bulk deletion', ({ device, topic }) => deleteTopic(device.services, topic.id)],
+		['a bulk deletion', ({ device }) => deleteEntries(device.services, [...device.state.entries.keys()])],
+		['the deletion of a topic', ({ device, topic }) => deleteTopic(device.services, topic.id)],
 	])('keeps the last copy before %s', async (_description, loseEntries) => {
 		const fixture = await createBackedUpPhone();
 		await fixture.logDays(2);

@@ -5,10 +5,12 @@ import fc from 'fast-check';
 import { getStartingAudience } from '@/domain/shared-topic/starting-audience';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
+import { readPhotoBytes, storePhotoBytes } from '@/services/entry/photo-service';
 import { sendTextMessage } from '@/services/message/message-service';
 import { encodeGreeting } from '@/services/nearby/greeting';
 import { receiveMemberPayload } from '@/services/sharing/member-payloads';
 import { encodeDirectPayload } from '@tare/protocol/direct-payload';
+import { JPEG_BYTES } from '@test/fakes/fake-images';
 import { buildValues, getFieldId } from '@test/support/builders';
 import { startTestCommunity } from '@test/support/community';
 import {
@@ -106,13 +108,13 @@ async function reconnectDevices(transport) {
 	await waitForDelivery(transport);
 }
 
-/** Gives both devices a new topic, in which each shares only the amount. */
-async function shareNewTopic(transport) {
+/** Gives both devices a new topic, in which each shares the amount and what `terms` adds. */
+async function shareNewTopic(transport, terms) {
 	const participants = await Promise.all(
 		transport.devices.map((device) => addFeedsTopic(device)),
 	);
 	const [inviterChoices, inviteeChoices] = participants.map(({ topic }) => ({
-		terms: { fieldIds: [getFieldId(topic, 'Amount')] },
+		terms: { fieldIds: [getFieldId(topic, 'Amount')], ...terms },
 	}));
 	await inviteParticipant(...participants, inviterChoices);
 	await acceptFirstInvitation(participants[1], inviteeChoices);
@@ -257,6 +259,23 @@ describe.each([
 		await reconnectDevices(transport);
 
 		expect(listSentRecords()).toEqual([]);
+	});
+
+	test.each([true, false])('with includesPhoto %p, a photo goes only if that is true', async (includesPhoto) => {
+		const transport = await startTransport();
+		const [author, partner] = await shareNewTopic(transport, { includesPhoto });
+		// A community downloads an envelope of this size separately.
+		const photo = new Uint8Array(40_000);
+		photo.set(JPEG_BYTES);
+		const photoFileName = await storePhotoBytes(author.device.adapters, photo);
+
+		await author.addEntry({ Amount: 120 }, { photoFileName });
+		await waitForDelivery(transport);
+
+		const [copy] = partner.listPartnerEntries();
+		const receivedPhoto =
+			copy.photoFileName && (await readPhotoBytes(partner.device.adapters, copy.photoFileName));
+		expect(receivedPhoto).toEqual(includesPhoto ? photo : undefined);
 	});
 
 	test('an entry arrives after two months apart', async () => {

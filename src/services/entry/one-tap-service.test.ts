@@ -7,6 +7,9 @@ import { createParticipant, deliverRecords, linkParticipants } from '@test/suppo
 import { createTestDevice } from '@test/support/test-device';
 import { waitUntil } from '@test/support/wait-until';
 
+import { UNDO_TIMEOUT_MS } from './one-tap-service';
+import { makePendingEntryPrivate } from './pending-entries';
+
 async function tapTopic({ device, topic }, valueByFieldName) {
 	const { oneTap } = device.services;
 	const oneTapValues = buildValues(topic, valueByFieldName);
@@ -98,22 +101,42 @@ describe('a private topic with an alert', () => {
 describe('a shared topic', () => {
 	let sender;
 	let partner;
+	let entryId;
 
 	beforeEach(async () => {
 		sender = await createParticipant('Sender');
 		partner = await createParticipant('Partner');
 		await linkParticipants(sender, partner);
-		await tapTopic(sender, { Amount: 120 });
+		jest.useFakeTimers();
+		entryId = await tapTopic(sender, { Amount: 120 });
 	});
+
+	async function deliverAfter(durationMs) {
+		await jest.advanceTimersByTimeAsync(durationMs);
+		jest.useRealTimers();
+		return deliverRecords(sender, partner);
+	}
 
 	test('sends nothing while a tap can be undone', async () => {
-		expect(await deliverRecords(sender, partner)).toEqual([]);
+		expect(await deliverAfter(UNDO_TIMEOUT_MS - 1)).toEqual([]);
 	});
 
-	test('sends a committed tap', async () => {
-		await sender.device.services.oneTap.commitEntries();
-		await deliverRecords(sender, partner);
+	test('sends a tap once its timeout has passed', async () => {
+		await deliverAfter(UNDO_TIMEOUT_MS);
 
 		expect(partner.listPartnerAmounts()).toEqual([120]);
+	});
+
+	test('never sends an undone tap', async () => {
+		await sender.device.services.oneTap.undoEntry(entryId);
+
+		expect(await deliverAfter(UNDO_TIMEOUT_MS)).toEqual([]);
+	});
+
+	test('never sends a tap that was made private before its timeout', async () => {
+		await makePendingEntryPrivate(sender.device.services, entryId);
+
+		expect(await deliverAfter(UNDO_TIMEOUT_MS)).toEqual([]);
+		expect(sender.device.state.entries.get(entryId).visibility).toBe('private');
 	});
 });
