@@ -1,3 +1,6 @@
+import Users from 'lucide-react-native/icons/users';
+import { Notice } from '@/components/ui/notice';
+import { isSendingLink } from '@/domain/shared-topic/partner-link';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { sum } from 'd3-array';
@@ -50,6 +53,8 @@ export function RestoreChoices({
 	const areAllDeletedEntries = deletedCount === mergeCountsWithDeleted.entry - mergeCounts.entry;
 	const isJournalEmpty = !hasOwnRecords(state);
 	const isReplacing = options.mode === 'replace';
+	const affectsPartners =
+		(isReplacing || updatedEntryCount > 0) && [...state.partnerLinks.values()].some(isSendingLink);
 
 	function handleRestore(): void {
 		onRestore({
@@ -119,6 +124,11 @@ export function RestoreChoices({
 						}
 					/>
 				</ListGroup>
+			)}
+			{affectsPartners && (
+				<Notice icon={Users}>
+					{t`In a topic you keep together, entries that this replaces or erases stop counting for the others. You can share earlier entries again afterwards.`}
+				</Notice>
 			)}
 		</BackupSummary>
 	);

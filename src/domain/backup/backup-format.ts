@@ -13,6 +13,8 @@ import {
 } from '@tare/protocol/primitives';
 import { topicDefinitionSchema } from '@tare/protocol/topic-snapshot';
 
+import { importLayoutSchema } from './import-layout-format';
+
 export const BACKUP_FORMAT = 'tare-backup';
 
 const recordShape = {
@@ -118,6 +120,8 @@ export const manifestSchema = manifestHeaderSchema.extend({
 	topics: z.array(topicSchema),
 	helpers: z.array(helperSchema),
 	reminders: z.array(reminderSchema),
+	/** Version 1 has none, and an invalid layout must not prevent a restore. */
+	importLayouts: z.array(importLayoutSchema).catch([]),
 	conversations: z.array(conversationSchema),
 });
 

@@ -1,9 +1,11 @@
 import { isNumericField } from '@/domain/columns';
 import type { ProgressListener } from '@/domain/progress-listener';
+import { renameValues } from '@/domain/repair/rename-text';
 import { TimeSlicer } from '@/domain/time-slicer';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 import { MAX_TEXT_LENGTH } from '@tare/protocol/limits';
 
+import type { CellOptions } from './cells/cell-parser';
 import { hasQualifier } from './cells/qualifier';
 import type { Conversion, ConvertedRow, RowError, SkippedRow } from './converted-row';
 import { parseHeader } from './header';
@@ -12,7 +14,7 @@ import { getCell, type Sheet, type SheetRow } from './sheet';
 import { createTimestampReader } from './timestamp-reader';
 import { createValueReader, isEmptyText } from './value-reader';
 
-interface ConversionOptions extends ColumnMapping {
+interface ConversionOptions extends ColumnMapping, Pick<CellOptions, 'unitChanges'> {
 	readonly fields: readonly FieldDef[];
 	readonly locale: string;
 	/** Resolves dates without a year, and ends the valid dates. Defaults to the current time. */
@@ -54,6 +56,10 @@ function createRowConverter(
 		fieldId: field.id,
 		readValue: createValueReader(sheet, field, options),
 	}));
+	const renames = (options.textRenames ?? []).flatMap((rename) => {
+		const field = options.fields.find(({ id }) => id === rename.fieldId);
+		return field ? { ...rename, field } : [];
+	});
 
 	return (row) => {
 		const { rowNumber, layoutError } = row;
@@ -66,6 +72,7 @@ function createRowConverter(
 			if (typeof result === 'object') errors.push(result);
 			else if (result !== undefined) values[fieldId] = result;
 		}
+		for (const rename of renames) Object.assign(values, renameValues(rename, values));
 
 		const note = readNote(row);
 		if (note && note.length > MAX_TEXT_LENGTH) errors.push({ code: 'note-too-long' });

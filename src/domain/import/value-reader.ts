@@ -1,8 +1,7 @@
-import type { ParseOptions } from '@/domain/parser/parse-result';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 import { validateValue, type ValueError } from '@tare/protocol/validate-values';
 
-import { type CellParser, createCellParser } from './cells/cell-parser';
+import { type CellOptions, type CellParser, createCellParser } from './cells/cell-parser';
 import { createDateCellGetter } from './cells/date-cell-getter';
 import { isPlaceholder, isTextPlaceholder } from './cells/placeholders';
 import { hasPairs, splitPair } from './cells/split-pair';
@@ -12,7 +11,7 @@ import { type ColumnMapping, listMappedFields, type MappedField } from './mappin
 import { resolveColumnFormat } from './mapping/resolve-column-format';
 import { type Cell, getCell, type Sheet, type SheetRow } from './sheet';
 
-type ReaderOptions = ColumnMapping & ParseOptions & { readonly fields: readonly FieldDef[] };
+type ReaderOptions = ColumnMapping & CellOptions & { readonly fields: readonly FieldDef[] };
 
 type ValueReader = (row: SheetRow) => FieldValue | RowError | undefined;
 

@@ -130,18 +130,26 @@ test.each([
 	expect(planUnitChange(topic, change).error).toEqual({ code });
 });
 
-test('converting back restores a whole number', () => {
-	const unitPairs = fc.constantFrom(['lb', 'kg'], ['km', 'mi'], ['°F', '°C'], ['ml', 'US fl oz']);
-	const property = fc.property(
-		unitPairs,
-		fc.integer({ min: 0, max: 99_999 }),
-		(units, integer) => {
-			const change = buildChange(...units);
+test.each([
+	[135, 61.23],
+	[4623, 2097],
+	[4623.1, 2097.003],
+])('%d lb keeps only the digits that converting back needs', (value, expected) => {
+	expect(convertNumber(buildChange('lb', 'kg'), value)).toBe(expected);
+});
 
-			const value = convertNumber(invertUnitChange(change), convertNumber(change, integer));
+test.each([
+	['lb', 'kg', 3, undefined],
+	['km', 'mi', 3, undefined],
+	['°F', '°C', 1, undefined],
+	['ml', 'US fl oz', 3, undefined],
+	['mg/dL', 'mmol/L', 2, 0.0555],
+])('converting %s to %s and back restores a number of up to %i decimals', (fromUnit, toUnit, maxDecimalCount, factor) => {
+	const change = buildChange(fromUnit, toUnit, { factor });
+	const property = fc.property(fc.nat(99_999), fc.nat(maxDecimalCount), (integer, decimalCount) => {
+		const value = integer / 10 ** decimalCount;
 
-			expect(value).toBe(integer);
-		},
-	);
+		expect(convertNumber(invertUnitChange(change), convertNumber(change, value))).toBe(value);
+	});
 	fc.assert(property, { seed: 1, numRuns: 1000 });
 });

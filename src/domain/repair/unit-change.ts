@@ -3,11 +3,11 @@ import {
 	removeRoundingError,
 	roundConversion,
 } from '@/domain/units/convert-value';
-import { resolveStoredUnit } from '@/domain/units/find-unit';
+import { createUnitKey, resolveStoredUnit } from '@/domain/units/find-unit';
 import type { FieldDef, FieldValues } from '@tare/protocol/field';
 
-/** Equals the parser's count, so that a row that is imported again matches its converted entry. */
 const MIN_DIGIT_COUNT = 4;
+const MAX_DIGIT_COUNT = 12;
 
 /** One change of the unit that some number fields share. An empty string means no unit. */
 export interface UnitChange {
@@ -58,34 +58,71 @@ export function getLinearTerms(change: UnitChange): { factor: number; offset: nu
 	};
 }
 
-export function scaleNumber(value: number, factor: number): number {
+export function scaleNumber(value: number, factor: number, minDigitCount = MIN_DIGIT_COUNT): number {
 	if (factor === 1) return value;
-	return roundConversion(removeRoundingError(value * factor), value, MIN_DIGIT_COUNT);
+	return roundConversion(removeRoundingError(value * factor), value, minDigitCount);
 }
 
-function convertAndRound({ fromUnit, toUnit, factor }: UnitChange, value: number): number {
-	if (factor !== undefined) return scaleNumber(value, factor);
+function convertAndRound(
+	{ fromUnit, toUnit, factor }: UnitChange,
+	value: number,
+	minDigitCount = MIN_DIGIT_COUNT,
+): number {
+	if (factor !== undefined) return scaleNumber(value, factor, minDigitCount);
 	const exactValue = convertBetweenUnits(
 		value,
 		resolveStoredUnit(fromUnit),
 		resolveStoredUnit(toUnit),
 	);
-	return roundConversion(exactValue, value, MIN_DIGIT_COUNT);
+	return roundConversion(exactValue, value, minDigitCount);
 }
 
-/** A reversal gives the shortest number that converts to `value`: 61.23 kg is 135 lb, not 134.99. */
+function countSignificantDigits(value: number): number {
+	return value.toExponential().replace(/e.*|\D/g, '').length;
+}
+
+/** Returns the shortest number that `change` converts to `value`: 61.23 kg was 135 lb, not 134.99. */
+function findSourceNumber(change: UnitChange, value: number): number | undefined {
+	const estimate = convertAndRound(invertUnitChange(change), value);
+	const digitCount = Math.max(MIN_DIGIT_COUNT, countSignificantDigits(value));
+	for (let decimalCount = 0; decimalCount < String(estimate).length; decimalCount += 1) {
+		// `|| 0` replaces negative zero.
+		const candidate = Number(estimate.toFixed(decimalCount)) || 0;
+		if (convertAndRound(change, candidate, digitCount) === value) return candidate;
+	}
+	return undefined;
+}
+
+/** Keeps the digits that a reversal needs: 4,623.1 lb is 2,097.003 kg, since 2,097 kg was 4,623 lb. */
+function convertReversibly(change: UnitChange, value: number): number {
+	for (let digitCount = MIN_DIGIT_COUNT; digitCount <= MAX_DIGIT_COUNT; digitCount += 1) {
+		const convertedValue = convertAndRound(change, value, digitCount);
+		if (findSourceNumber(change, convertedValue) === value) return convertedValue;
+	}
+	return convertAndRound(change, value);
+}
+
 export function convertNumber(change: UnitChange, value: number): number {
 	if (change.method === 'relabel') return value;
-	const convertedValue = convertAndRound(change, value);
-	if (!change.isReversal) return convertedValue;
+	const sourceValue = change.isReversal
+		? findSourceNumber(invertUnitChange(change), value)
+		: undefined;
+	return sourceValue ?? convertReversibly(change, value);
+}
 
-	const originalChange = invertUnitChange(change);
-	for (let decimalCount = 0; decimalCount < String(convertedValue).length; decimalCount += 1) {
-		// `|| 0` replaces negative zero.
-		const candidate = Number(convertedValue.toFixed(decimalCount)) || 0;
-		if (convertAndRound(originalChange, candidate) === value) return candidate;
-	}
-	return convertedValue;
+/** Returns the changes of a field since it was last converted from `unit`, or none if it never was. */
+export function listChangesSinceUnit(
+	changes: readonly UnitChange[],
+	fieldId: string,
+	unit: string,
+): UnitChange[] {
+	const getUnitKey = (text: string): string => createUnitKey(resolveStoredUnit(text).symbol);
+	const fieldChanges = changes.filter(({ fieldIds }) => fieldIds.includes(fieldId));
+	const index = fieldChanges.findLastIndex(
+		({ fromUnit }) => getUnitKey(fromUnit) === getUnitKey(unit),
+	);
+	const isCurrentUnit = getUnitKey(fieldChanges.at(-1)?.toUnit ?? unit) === getUnitKey(unit);
+	return !isCurrentUnit && fieldChanges[index]?.method === 'convert' ? fieldChanges.slice(index) : [];
 }
 
 /** Converts a value, limit or threshold of the field or formula `columnId`, if that is affected. */

@@ -1,3 +1,6 @@
+import type { Entry } from '@/domain/entry';
+import { addFormerGrants } from '@/domain/sharing/grant';
+import { enqueueWithdrawals } from '@/services/shared-topic/link-items';
 import type { Backup, BackupEntry } from '@/domain/backup/backup-format';
 import {
 	getRestoredRevision,
@@ -15,7 +18,7 @@ import type { Transaction } from '@/stores/transaction';
 
 import { hasOwnRecords, listOwnEntries } from './own-records';
 import { putMessages } from './put-messages';
-import { putHelpers, putReminders, putTopics, type TopicIdLookup } from './put-topics';
+import { putHelpers, putImportLayouts, putReminders, putTopics, type TopicIdLookup } from './put-topics';
 import type { PhotoFileNames } from './restore-photos';
 
 export type RecordCounts = Readonly<
@@ -37,20 +40,28 @@ interface Restoration {
 
 /** Leaves the entries, most of which the backup overwrites. */
 function removeOwnRecords(transaction: Transaction): void {
-	for (const name of ['topics', 'drafts', 'helpers', 'reminders'] as const) {
+	for (const name of ['topics', 'drafts', 'helpers', 'reminders', 'importLayouts'] as const) {
 		transaction.removeMatchingRows(name, () => true);
 	}
 	transaction.removeMatchingRows('outbox', ({ kind }) => kind === 'message');
 	transaction.removeMatchingRows('messages', ({ direction }) => direction === 'outgoing');
 }
 
+/** The partners of a removed topic get a stop instead of withdrawals, as after its deletion. */
+function endEntrySharing(transaction: Transaction, entry: Entry): void {
+	cancelEntrySends(transaction, entry.id, entry.grants);
+	if (transaction.findRow('topics', entry.topicId)) {
+		enqueueWithdrawals(transaction, entry, entry.grants);
+	}
+}
+
 /** Leaves no tombstones: the user chose a backup, not these entries, and a later merge adds them. */
 function removeUnrestoredEntries(transaction: Transaction): Promise<void> {
 	const restoredEntryById = transaction.getChanges('entries');
-	return new TimeSlicer().visitItems(listOwnEntries(transaction.state), ({ id, grants }) => {
-		if (restoredEntryById.has(id)) return;
-		cancelEntrySends(transaction, id, grants);
-		transaction.removeRow('entries', id);
+	return new TimeSlicer().visitItems(listOwnEntries(transaction.state), (entry) => {
+		if (restoredEntryById.has(entry.id)) return;
+		endEntrySharing(transaction, entry);
+		transaction.removeRow('entries', entry.id);
 	});
 }
 
@@ -80,6 +91,7 @@ export function putRecords(
 	const getTopicId = putTopics(transaction, records, entries);
 	putHelpers(transaction, records, getTopicId);
 	putReminders(transaction, records, getTopicId);
+	putImportLayouts(transaction, records, getTopicId);
 	putMessages(transaction, records);
 
 	const listPutIds = (name: RecordCollectionName): string[] =>
@@ -105,7 +117,7 @@ function putEntries(
 	const { state, currentTime } = transaction;
 	return new TimeSlicer().visitItems(entries, (entry) => {
 		const savedEntry = state.entries.get(entry.id);
-		if (savedEntry) cancelEntrySends(transaction, entry.id, savedEntry.grants);
+		if (savedEntry) endEntrySharing(transaction, savedEntry);
 		if (state.deletedEntries.has(entry.id)) transaction.removeRow('deletedEntries', entry.id);
 		// The draft holds the replaced version's values, and refers to a photo that is now deleted.
 		if (state.drafts.has(entry.id)) transaction.removeRow('drafts', entry.id);
@@ -118,6 +130,7 @@ function putEntries(
 			photoFileName: photoFileNames.get(entry.id),
 			visibility: 'private',
 			grants: [],
+			formerGrants: savedEntry && addFormerGrants(savedEntry.formerGrants, savedEntry.grants),
 			isWithheld: savedEntry?.isWithheld ?? entry.isWithheld,
 			measuredAt: entry.measuredAt,
 			origin: 'own',

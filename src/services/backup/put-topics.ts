@@ -119,3 +119,18 @@ export function putReminders(
 		transaction.putRow('reminders', error ? { ...reminder, enabled: false } : reminder);
 	}
 }
+
+/** Of two versions of a layout, that of the later import remains. */
+export function putImportLayouts(
+	transaction: Transaction,
+	{ importLayouts }: Backup,
+	getTopicId: TopicIdLookup,
+): void {
+	for (const layout of importLayouts) {
+		const topicId = getTopicId(layout.topicId);
+		const savedTime = transaction.findRow('importLayouts', layout.id)?.importedAt ?? -Infinity;
+		if (layout.importedAt > savedTime && transaction.findRow('topics', topicId)) {
+			transaction.putRow('importLayouts', { ...layout, topicId });
+		}
+	}
+}

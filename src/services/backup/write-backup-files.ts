@@ -81,6 +81,7 @@ export function createManifest(
 		topics: [...state.topics.values()],
 		helpers: [...state.helpers.values()],
 		reminders: [...state.reminders.values()],
+		importLayouts: [...state.importLayouts.values()],
 		conversations: [...state.conversations.values()]
 			.filter(({ id }) => conversationIds.has(id))
 			.map(({ person, name }) => ({ person, name })),

@@ -1,3 +1,8 @@
+import { renameTextValue } from '@/services/repair/rename-service';
+import { pairs } from 'd3-array';
+import { changeUnit } from '@/services/repair/unit-service';
+import { exportArchive, restoreArchive } from '@test/support/backup';
+import { buildField } from '@test/support/builders';
 import fc from 'fast-check';
 
 import { listQuestions } from '@/domain/import/plan/list-questions';
@@ -20,6 +25,12 @@ async function renameFields({ services, state }) {
 		const fields = topic.fields.map((field, index) => ({ ...field, name: `Renamed ${index}` }));
 		await updateTopic(services, topic.id, { ...topic, fields });
 	}
+}
+
+async function restoreOnNewDevice(device) {
+	const newDevice = await createTestDevice();
+	await restoreArchive(newDevice, await exportArchive(device));
+	return newDevice;
 }
 
 function countRecords({ state }) {
@@ -64,11 +75,12 @@ const fileArbitrary = fc
 			.map((rows) => [header, ...rows].map((cells) => cells.join(';')).join('\n'));
 	});
 
-test('any accepted file adds nothing the second time, after answers, renames, a year and another locale', async () => {
+test('any accepted file adds nothing the second time, after answers, renames, a year, another locale and a new phone', async () => {
 	const property = fc.asyncProperty(
 		fileArbitrary,
 		fc.boolean(),
-		async (content, changesAnswers) => {
+		fc.boolean(),
+		async (content, changesAnswers, changesPhone) => {
 			const device = await createTestDevice();
 			const results = await importFile(device, content, {
 				editPlan: changesAnswers ? selectOtherAnswers : undefined,
@@ -76,11 +88,12 @@ test('any accepted file adds nothing the second time, after answers, renames, a 
 			fc.pre(results.length > 0);
 			const expectedCounts = countRecords(device);
 			await renameFields(device);
-			device.adapters.clock.advanceDays(400);
+			const laterDevice = changesPhone ? await restoreOnNewDevice(device) : device;
+			laterDevice.adapters.clock.advanceDays(400);
 
-			await importFile(device, content, { locale: 'en-US' });
+			await importFile(laterDevice, content, { locale: 'en-US' });
 
-			expect(countRecords(device)).toEqual(expectedCounts);
+			expect(countRecords(laterDevice)).toEqual(expectedCounts);
 		},
 	);
 
@@ -125,6 +138,46 @@ test('bare numbers keep the unit that their field had', async () => {
 	const [{ rows }] = await importFile(device, 'Date,Dose\n2026-02-13,19');
 
 	expect(Object.values(rows[0].values)).toEqual([0.019]);
+});
+
+test.each([
+	['by a custom factor', ['mg/dL', 'mmol/L'], 1 / 18, [5.5, 7]],
+	['from no unit', ['', 'ml'], 250, [24_750, 31_500]],
+	['to no unit', ['ml', ''], 0.5, [49.5, 63]],
+	['twice', ['lb', 'kg', 'g'], undefined, [44_910, 57_150]],
+])(
+	'after converting a field %s, the next export in the old unit adds only its new row',
+	async (_description, units, factor, expectedValues) => {
+		const device = await createTestDevice();
+		const field = buildField({ name: 'Level', unit: units[0] || undefined });
+		const { id: topicId } = await device.addTopic({ fields: [field] });
+		const content = 'Date,Level\n2026-01-13,99';
+		await importFile(device, content, { topicId });
+		for (const [fromUnit, toUnit] of pairs(units)) {
+			const change = { fieldIds: [field.id], fromUnit, toUnit, method: 'convert', factor };
+			await changeUnit(device.services, topicId, change);
+		}
+
+		await importFile(device, `${content}\n2026-01-14,126`);
+
+		const entries = [...device.state.entries.values()];
+		expect(entries.map(({ values }) => values[field.id]).sort()).toEqual(expectedValues);
+	},
+);
+
+test('a renamed text value is renamed in the next export, also on a new phone', async () => {
+	const device = await createTestDevice();
+	const field = buildField({ name: 'Exercise', type: 'text', unit: undefined });
+	const { id: topicId } = await device.addTopic({ fields: [field] });
+	const content = 'Date,Exercise\n2026-01-13,bench';
+	await importFile(device, content, { topicId });
+	await renameTextValue(device.services, topicId, { field, oldText: 'bench', newText: 'Press' });
+	const newDevice = await restoreOnNewDevice(device);
+
+	await importFile(newDevice, `${content}\n2026-01-14,bench`);
+
+	const entries = [...newDevice.state.entries.values()];
+	expect(entries.map(({ values }) => values[field.id])).toEqual(['Press', 'Press']);
 });
 
 test('files with the same headers return to their own topics', async () => {

@@ -1,6 +1,7 @@
 import { InvalidInputError } from '@/domain/errors';
 import type { ConvertedRow } from '@/domain/import/converted-row';
 import { getEntryTimes } from '@/domain/import/entry-times';
+import { findReplacedMeters } from '@/domain/import/find-replaced-meters';
 import type { ImportLayout } from '@/domain/import/import-layout';
 import { getTargetTopic, isSavedTopic } from '@/domain/import/plan/import-plan';
 import { getLayoutChoices } from '@/domain/import/plan/remember-layout';
@@ -45,7 +46,7 @@ interface EntryRow extends ConvertedRow {
 	readonly id: string;
 }
 
-function insertEntries(transaction: Transaction, topic: Topic, rows: readonly EntryRow[]): void {
+function insertEntries(transaction: Transaction, topic: Topic, rows: readonly EntryRow[], meterIdsByRow: ReadonlyMap<ConvertedRow, readonly string[]>): void {
 	const { state, currentTime } = transaction;
 	const authorKey = getIdentity(state).id;
 	rows.forEach((row, rowIndex) => {
@@ -58,6 +59,7 @@ function insertEntries(transaction: Transaction, topic: Topic, rows: readonly En
 			id,
 			topicId: topic.id,
 			values,
+			replacedMeterIds: meterIdsByRow.get(row),
 			rawText: note,
 			visibility: 'private',
 			grants: [],
@@ -137,7 +139,7 @@ export async function commitImport(
 					addedStatuses.includes(statuses[index] ?? ''),
 				);
 				const duplicateCount = statuses.filter((status) => status === 'duplicate').length;
-				insertEntries(transaction, topic, addedRows);
+				insertEntries(transaction, topic, addedRows, findReplacedMeters(topic.fields, rows));
 				return {
 					topic,
 					isNewTopic,

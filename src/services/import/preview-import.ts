@@ -4,6 +4,7 @@ import type { RowStatus } from '@/domain/import/compare-rows';
 import { convertSheet } from '@/domain/import/convert-sheet';
 import type { Conversion, SkippedRow } from '@/domain/import/converted-row';
 import {
+	getCellOptions,
 	getTargetTopic,
 	type ImportPlan,
 	listIncludedPlans,
@@ -71,7 +72,7 @@ export async function previewImport(
 		const topic = getTargetTopic(plan);
 		const conversion = await convertSheet(plan.sheet, {
 			...plan.mapping,
-			...options,
+			...getCellOptions(topic, options),
 			fields: topic.fields,
 			onProgress: (fraction) =>
 				onProgress?.((parts.length + fraction) / includedPlans.length),

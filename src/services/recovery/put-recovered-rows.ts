@@ -1,3 +1,6 @@
+import { narrowGrant } from '@/domain/shared-topic/link-terms';
+import { isOpenLink } from '@/domain/shared-topic/partner-link';
+import type { Grant } from '@/domain/sharing/grant';
 import type { CollectionName, Rows } from '@/db/schema';
 import { mergeTopics } from '@/domain/backup/merge-topics';
 import { getRowId } from '@/domain/community/community';
@@ -25,6 +28,14 @@ function isActiveDestination(transaction: Transaction, destination: Destination)
 		destination.kind === 'community' ||
 		!transaction.findRow('blockedMembers', getRowId(communityId, destination.publicKey))
 	);
+}
+
+/** Applies to a recovered grant what the user has since stopped sharing through its link. */
+function restrictToLink(transaction: Transaction, grant: Grant): Grant | undefined {
+	if (grant.linkId === undefined) return grant;
+	const link = transaction.findRow('partnerLinks', grant.linkId);
+	if (!link || !isOpenLink(link) || link.terms.direction === 'receive') return undefined;
+	return grant.isStanding ? narrowGrant(grant, link.terms) : grant;
 }
 
 /** Without a resolver, the saved row wins. Most of these replace a placeholder. */
@@ -56,9 +67,9 @@ const RESOLVERS: { readonly [Name in CollectionName]?: RowResolver<Rows[Name]> }
 	entries: (recovered, saved, transaction) =>
 		saved ?? {
 			...recovered,
-			grants: recovered.grants.filter(({ destination }) =>
-				isActiveDestination(transaction, destination),
-			),
+			grants: recovered.grants
+				.filter(({ destination }) => isActiveDestination(transaction, destination))
+				.flatMap((grant) => restrictToLink(transaction, grant) ?? []),
 		},
 	drafts: (recovered, saved, transaction) =>
 		recovered.isNew && transaction.findRow('entries', recovered.id)

@@ -27,6 +27,20 @@ function renameInHelpers(transaction: Transaction, topicId: string, rename: Text
 	}
 }
 
+/** An imported file still has the old text, so its rows must be renamed to match their entries. */
+function addRenameToLayouts(
+	transaction: Transaction,
+	topicId: string,
+	{ field, oldText, newText }: TextRename,
+): void {
+	for (const layout of transaction.getRows('importLayouts')) {
+		const { mapping } = layout;
+		if (layout.topicId !== topicId || mapping.columnIndexByFieldId[field.id] === undefined) continue;
+		const textRenames = [...(mapping.textRenames ?? []), { fieldId: field.id, oldText, newText }];
+		transaction.putRow('importLayouts', { ...layout, mapping: { ...mapping, textRenames } });
+	}
+}
+
 /** Renames or merges a text value in every own row of a topic that holds it, or changes nothing. */
 export function renameTextValue(
 	context: ServiceContext,
@@ -44,6 +58,7 @@ export function renameTextValue(
 			...getNextVersion(topic, currentTime),
 		});
 		if (rename.field.isEntryName) renameInHelpers(transaction, topicId, rename);
+		addRenameToLayouts(transaction, topicId, rename);
 		for (const draft of transaction.getRows('drafts')) {
 			if (draft.topicId !== topicId) continue;
 			const draftContext = getDraftContext(state, topic, state.entries.get(draft.id));

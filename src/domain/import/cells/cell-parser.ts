@@ -1,3 +1,4 @@
+import { convertNumber, listChangesSinceUnit, type UnitChange } from '@/domain/repair/unit-change';
 import { formatISO } from 'date-fns/formatISO';
 
 import { foldText } from '@/domain/fold-text';
@@ -13,6 +14,11 @@ import { parseDateTime } from './parse-date-time';
 
 /** Returns undefined if the cell is not a value of the field's type. */
 export type CellParser = (cell: Cell) => FieldValue | undefined;
+
+export interface CellOptions extends ParseOptions {
+	/** The unit changes of the topic that receives the cells. */
+	readonly unitChanges?: readonly UnitChange[];
+}
 
 /** Spellings that denote a boolean in a cell, but not in a note. */
 const TRUE_SPELLINGS = createWordSet(
@@ -43,15 +49,35 @@ function memoizeParser(parseCell: CellParser): CellParser {
 	};
 }
 
+/** Reads a column in a former unit of `field` through the same changes that its entries had. */
+function createQuantityParser(
+	field: FieldDef,
+	format: ColumnFormat,
+	{ locale, unitChanges = [] }: CellOptions,
+): CellParser {
+	const parseCell = createNumericCellParser(field, format, locale);
+	const changes = listChangesSinceUnit(unitChanges, field.id, format.unit ?? field.unit ?? '');
+	const [firstChange] = changes;
+	if (!firstChange) return parseCell;
+
+	const formerField = { ...field, unit: firstChange.fromUnit || undefined };
+	const parseFormerCell = createNumericCellParser(formerField, format, locale);
+	return (cell) => {
+		const formerValue = parseFormerCell(cell);
+		if (formerValue === undefined) return parseCell(cell);
+		return changes.reduce((value, change) => convertNumber(change, value), formerValue);
+	};
+}
+
 export function createCellParser(
 	field: FieldDef,
 	format: ColumnFormat,
-	{ locale, referenceTime }: ParseOptions,
+	options: CellOptions,
 ): CellParser {
 	switch (field.type) {
 		case 'number':
 		case 'duration':
-			return memoizeParser(createNumericCellParser(field, format, locale));
+			return memoizeParser(createQuantityParser(field, format, options));
 		case 'text':
 			return String;
 		case 'bool':
@@ -60,7 +86,7 @@ export function createCellParser(
 			return memoizeParser((cell) => {
 				const dateTime = parseDateTime(cell, {
 					dateOrder: format.dateOrder,
-					referenceTime,
+					referenceTime: options.referenceTime,
 				});
 				return dateTime && formatISO(dateTime.day, { representation: 'date' });
 			});

@@ -7,6 +7,6 @@ export interface ColumnFormat {
 	readonly decimalSeparator: DecimalSeparator;
 	readonly dateOrder: DateOrder;
 	readonly colonFormat: ColonFormat;
-	/** The unit of a number that states none. Defaults to the field's unit. */
+	/** The unit of a number that states none. Defaults to the field's unit; empty if the field had none. */
 	readonly unit: string | undefined;
 }

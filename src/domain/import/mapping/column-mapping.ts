@@ -1,6 +1,12 @@
 import type { ColumnFormat } from '@/domain/import/cells/column-format';
 import type { FieldDef } from '@tare/protocol/field';
 
+interface RememberedRename {
+	readonly fieldId: string;
+	readonly oldText: string;
+	readonly newText: string;
+}
+
 export interface ColumnMapping {
 	/** A field without a column gets no values. */
 	readonly columnIndexByFieldId: Readonly<Record<string, number | undefined>>;
@@ -11,6 +17,8 @@ export interface ColumnMapping {
 	readonly formatByColumnIndex?: Readonly<Record<number, Partial<ColumnFormat> | undefined>>;
 	/** The user's year for the earliest date that has none. */
 	readonly firstYear?: number;
+	/** The text values that the user has renamed since the first import, oldest first. */
+	readonly textRenames?: readonly RememberedRename[];
 }
 
 export interface MappedField {

@@ -1,8 +1,7 @@
 import { isNumericField } from '@/domain/columns';
-import { createCellParser } from '@/domain/import/cells/cell-parser';
+import { type CellOptions, createCellParser } from '@/domain/import/cells/cell-parser';
 import type { ColumnFormat } from '@/domain/import/cells/column-format';
 import type { Cell, Evidence, Sheet } from '@/domain/import/sheet';
-import type { ParseOptions } from '@/domain/parser/parse-result';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 
 import { type ColumnMapping, listReadColumns, type MappedField } from './column-mapping';
@@ -76,7 +75,7 @@ export function listAmbiguities(
 	sheet: Sheet,
 	fields: readonly FieldDef[],
 	mapping: ColumnMapping,
-	options: ParseOptions,
+	options: CellOptions,
 ): Ambiguity[] {
 	return listReadColumns(fields, mapping).flatMap((mappedField) => {
 		const selectedFormat = resolveColumnFormat(sheet, mappedField, mapping, options.locale);

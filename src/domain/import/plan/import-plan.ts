@@ -1,3 +1,5 @@
+import type { CellOptions } from '@/domain/import/cells/cell-parser';
+import type { ParseOptions } from '@/domain/parser/parse-result';
 import { getVisibleFields } from '@/domain/columns';
 import {
 	type ColumnMapping,
@@ -34,6 +36,10 @@ export type MappingError =
 
 export function isSavedTopic(topic: Topic | TopicInput): topic is Topic {
 	return 'id' in topic;
+}
+
+export function getCellOptions(topic: Topic | TopicInput, options: ParseOptions): CellOptions {
+	return isSavedTopic(topic) ? { ...options, unitChanges: topic.unitChanges } : options;
 }
 
 export function listIncludedPlans(plans: readonly ImportPlan[]): ImportPlan[] {

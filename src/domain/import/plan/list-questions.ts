@@ -19,7 +19,7 @@ import type { ParseOptions } from '@/domain/parser/parse-result';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 
 import { setTimestampColumns } from './edit-plan';
-import { type ImportPlan, isSavedTopic } from './import-plan';
+import { getCellOptions, type ImportPlan, isSavedTopic } from './import-plan';
 
 /** Reads the question's cell from `columnIndex` as a value of `field`. */
 export interface Answer extends MappedField {
@@ -45,20 +45,20 @@ const CLOCK_FIELD: FieldDef = { ...TIMESTAMP_FIELD, type: 'text' };
 const DURATION_FIELD: FieldDef = { ...TIMESTAMP_FIELD, type: 'duration' };
 
 function createParser(
-	{ sheet, mapping }: ImportPlan,
+	{ sheet, topic, mapping }: ImportPlan,
 	mappedField: MappedField,
 	options: ParseOptions,
 ): (cell: Cell) => FieldValue | undefined {
 	return createCellParser(
 		mappedField.field,
 		resolveColumnFormat(sheet, mappedField, mapping, options.locale),
-		options,
+		getCellOptions(topic, options),
 	);
 }
 
 function listFormatQuestions(plan: ImportPlan, options: ParseOptions): Question[] {
 	const { sheet, topic, mapping } = plan;
-	return listAmbiguities(sheet, topic.fields, mapping, options).map(
+	return listAmbiguities(sheet, topic.fields, mapping, getCellOptions(topic, options)).map(
 		({ field, columnIndex, cell, interpretations }) => ({
 			kind: 'format',
 			field,

@@ -20,7 +20,7 @@ import type { ParseOptions } from '@/domain/parser/parse-result';
 import type { Topic } from '@/domain/topic';
 import type { FieldDef } from '@tare/protocol/field';
 
-import { type ImportPlan, validateMapping } from './import-plan';
+import { getCellOptions, type ImportPlan, validateMapping } from './import-plan';
 
 type ImportSource = Pick<ImportPlan, 'sheet' | 'sourceName'>;
 type LayoutChoices = Pick<
@@ -131,6 +131,7 @@ function moveColumns(
 		formatByColumnIndex: Object.fromEntries(
 			formats.map(([index, format]) => [moveIndex(Number(index)), format]),
 		),
+		textRenames: mapping.textRenames,
 	};
 }
 
@@ -157,13 +158,14 @@ export function recallPlan(
 			setColumnFormat(result, columnIndex, {
 				unit:
 					result.formatByColumnIndex?.[columnIndex]?.unit ??
-					layout.unitByFieldId[field.id],
+					layout.unitByFieldId[field.id] ??
+					'',
 			}),
 		movedMapping,
 	);
 
 	const hasSameYears = hasSameFirstRow(layout, sheet, options);
-	const hasNewQuestion = listAmbiguities(sheet, topic.fields, mapping, options).some(
+	const hasNewQuestion = listAmbiguities(sheet, topic.fields, mapping, getCellOptions(topic, options)).some(
 		({ columnIndex, property }) =>
 			mapping.formatByColumnIndex?.[columnIndex]?.[property] === undefined,
 	);
