@@ -1,23 +1,23 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 
-import { AppContext } from './app-context';
 import { QueryProvider } from './query-provider';
 
 test.each([
-	['query', (client, queryFn) => client.fetchQuery({ queryKey: ['key'], queryFn, gcTime: Infinity })],
+	[
+		'query',
+		(client, queryFn) => client.fetchQuery({ queryKey: ['key'], queryFn, gcTime: Infinity }),
+	],
 	[
 		'mutation',
-		(client, mutationFn) => client.getMutationCache().build(client, { mutationFn, gcTime: Infinity }).execute(),
+		(client, mutationFn) =>
+			client.getMutationCache().build(client, { mutationFn, gcTime: Infinity }).execute(),
 	],
-])('logs a failed %s', async (_kind, runCall) => {
+])('reports a failed %s', async (_kind, runCall) => {
 	const loggedErrors = [];
-	const app = { adapters: { errorLog: { logError: (error) => loggedErrors.push(error) } } };
 	const { result } = renderHook(useQueryClient, {
 		wrapper: ({ children }) => (
-			<AppContext value={app}>
-				<QueryProvider>{children}</QueryProvider>
-			</AppContext>
+			<QueryProvider onError={(error) => loggedErrors.push(error)}>{children}</QueryProvider>
 		),
 	});
 	const error = new TypeError('call failed');

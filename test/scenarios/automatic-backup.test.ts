@@ -270,7 +270,10 @@ describe('retention', () => {
 			async ({ device }) =>
 				restoreArchive(device, await exportArchive(await createPhone()), REPLACE),
 		],
-		['a bulk deletion', ({ device }) => deleteEntries(device.services, [...device.state.entries.keys()])],
+		[
+			'a bulk deletion',
+			({ device }) => deleteEntries(device.services, [...device.state.entries.keys()]),
+		],
 		['the deletion of a topic', ({ device, topic }) => deleteTopic(device.services, topic.id)],
 	])('keeps the last copy before %s', async (_description, loseEntries) => {
 		const fixture = await createBackedUpPhone();

@@ -214,7 +214,9 @@ test('a reply and a request in a lost topic fail, and can be sent once the topic
 	await reopenApp(author);
 
 	expect(author.listFailures()).toEqual([LOST, LOST, LOST]);
-	expect(findRequestSubject(author.state, author.listRows('dataRequests')[0]).field.name).toBe('Dose');
+	expect(findRequestSubject(author.state, author.listRows('dataRequests')[0]).field.name).toBe(
+		'Dose',
+	);
 	await author.runTask((session) => publishTopic(session, lostTopic));
 	await sendFailedItemsAgain(author);
 	await reopenApp(reader);

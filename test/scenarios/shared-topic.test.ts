@@ -261,22 +261,26 @@ describe.each([
 		expect(listSentRecords()).toEqual([]);
 	});
 
-	test.each([true, false])('with includesPhoto %p, a photo goes only if that is true', async (includesPhoto) => {
-		const transport = await startTransport();
-		const [author, partner] = await shareNewTopic(transport, { includesPhoto });
-		// A community downloads an envelope of this size separately.
-		const photo = new Uint8Array(40_000);
-		photo.set(JPEG_BYTES);
-		const photoFileName = await storePhotoBytes(author.device.adapters, photo);
+	test.each([true, false])(
+		'with includesPhoto %p, a photo goes only if that is true',
+		async (includesPhoto) => {
+			const transport = await startTransport();
+			const [author, partner] = await shareNewTopic(transport, { includesPhoto });
+			// A community downloads an envelope of this size separately.
+			const photo = new Uint8Array(40_000);
+			photo.set(JPEG_BYTES);
+			const photoFileName = await storePhotoBytes(author.device.adapters, photo);
 
-		await author.addEntry({ Amount: 120 }, { photoFileName });
-		await waitForDelivery(transport);
+			await author.addEntry({ Amount: 120 }, { photoFileName });
+			await waitForDelivery(transport);
 
-		const [copy] = partner.listPartnerEntries();
-		const receivedPhoto =
-			copy.photoFileName && (await readPhotoBytes(partner.device.adapters, copy.photoFileName));
-		expect(receivedPhoto).toEqual(includesPhoto ? photo : undefined);
-	});
+			const [copy] = partner.listPartnerEntries();
+			const receivedPhoto =
+				copy.photoFileName &&
+				(await readPhotoBytes(partner.device.adapters, copy.photoFileName));
+			expect(receivedPhoto).toEqual(includesPhoto ? photo : undefined);
+		},
+	);
 
 	test('an entry arrives after two months apart', async () => {
 		const transport = await startTransport();

@@ -109,7 +109,9 @@ test('a reply that a restore lost with its post', async () => {
 	Object.assign(database.store, openMemoryDatabase(dump).store);
 	community.setSwitches({ isOffline: false });
 
-	await expect(getVisibleText(page, 'Your reply to a post that is no longer listed')).toBeVisible();
+	await expect(
+		getVisibleText(page, 'Your reply to a post that is no longer listed'),
+	).toBeVisible();
 	await getVisibleText(page, 'The last kilometre was uphill.').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'community-reply-lost');
 });

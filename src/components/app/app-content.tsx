@@ -24,7 +24,7 @@ export function AppContent(): ReactNode {
 	if (status.phase === 'recovery') return <RecoveryScreen reason={status.reason} />;
 	return (
 		<ServicesContext value={status.services}>
-			<QueryProvider>
+			<QueryProvider onError={status.services.adapters.errorLog.logError}>
 				<OverlayProvider>
 					<RootStack />
 				</OverlayProvider>

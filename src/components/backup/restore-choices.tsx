@@ -1,16 +1,16 @@
-import Users from 'lucide-react-native/icons/users';
-import { Notice } from '@/components/ui/notice';
-import { isSendingLink } from '@/domain/shared-topic/partner-link';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { sum } from 'd3-array';
+import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useMemo } from 'react';
 
 import { Section } from '@/components/layout/section';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ChoiceRow, SwitchRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import type { RestoreOptions } from '@/domain/backup/restore-plan';
+import { isSendingLink } from '@/domain/shared-topic/partner-link';
 import type { RestoreAction } from '@/hooks/backup/use-restore-action';
 import { useServices } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -54,7 +54,8 @@ export function RestoreChoices({
 	const isJournalEmpty = !hasOwnRecords(state);
 	const isReplacing = options.mode === 'replace';
 	const affectsPartners =
-		(isReplacing || updatedEntryCount > 0) && [...state.partnerLinks.values()].some(isSendingLink);
+		(isReplacing || updatedEntryCount > 0) &&
+		[...state.partnerLinks.values()].some(isSendingLink);
 
 	function handleRestore(): void {
 		onRestore({

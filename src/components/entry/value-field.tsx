@@ -26,7 +26,11 @@ export function ValueField({
 	const { t } = useLingui();
 	const formatter = useFormatter();
 	const referenceTime = new Date(useCurrentTime());
-	const value = parseFieldInput(field, inputText, { locale: formatter.locale, language: formatter.language, referenceTime });
+	const value = parseFieldInput(field, inputText, {
+		locale: formatter.locale,
+		language: formatter.language,
+		referenceTime,
+	});
 	const unitLabel = field.unit !== undefined && !hasTypedUnit(inputText) && (
 		<View className="max-w-[60%] pr-4">
 			<Text tone="muted" numberOfLines={1}>

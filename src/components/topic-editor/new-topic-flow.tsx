@@ -1,13 +1,13 @@
-import { inferSharedMeanings } from '@/domain/fields/infer-shared-meanings';
-import { createTranslatedTemplates } from '@/domain/templates/translate-template';
-import { useFormatter } from '@/hooks/use-formatter';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { inferSharedMeanings } from '@/domain/fields/infer-shared-meanings';
 import { copyTopicSnapshot } from '@/domain/revise-topic';
+import { createTranslatedTemplates } from '@/domain/templates/translate-template';
 import type { TopicInput } from '@/domain/topic';
 import { useServices } from '@/hooks/use-app';
+import { useFormatter } from '@/hooks/use-formatter';
 import { createTopic } from '@/services/topic/topic-service';
 import type { TopicDefinition, TopicSnapshot } from '@tare/protocol/topic-snapshot';
 

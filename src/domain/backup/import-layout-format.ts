@@ -18,7 +18,9 @@ const columnMappingSchema = z.object({
 	noteColumnIndex: columnIndexSchema.optional(),
 	formatByColumnIndex: z.record(z.string(), columnFormatSchema.partial()).optional(),
 	firstYear: z.int().optional(),
-	textRenames: z.array(z.object({ fieldId: idSchema, oldText: textSchema, newText: textSchema })).optional(),
+	textRenames: z
+		.array(z.object({ fieldId: idSchema, oldText: textSchema, newText: textSchema }))
+		.optional(),
 });
 
 export const importLayoutSchema: z.ZodType<ImportLayout> = z.object({

@@ -45,7 +45,8 @@ export function listUnusedOccurrences(
 function measureCommonEnds(left: string, right: string): [number, number] {
 	const maxLength = Math.min(left.length, right.length);
 	let prefixLength = 0;
-	while (prefixLength < maxLength && left[prefixLength] === right[prefixLength]) prefixLength += 1;
+	while (prefixLength < maxLength && left[prefixLength] === right[prefixLength])
+		prefixLength += 1;
 	let suffixLength = 0;
 	while (suffixLength < maxLength && left.at(-1 - suffixLength) === right.at(-1 - suffixLength)) {
 		suffixLength += 1;

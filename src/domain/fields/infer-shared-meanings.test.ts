@@ -34,5 +34,9 @@ test('any other field gets the meaning that its name and unit suggest', () => {
 		defineField('Outside', 'number', { unit: '°C' }),
 	];
 
-	expect(listMeanings(receiveTopic(buildTopic({ fields })))).toEqual(['meter', 'amount', 'level']);
+	expect(listMeanings(receiveTopic(buildTopic({ fields })))).toEqual([
+		'meter',
+		'amount',
+		'level',
+	]);
 });

@@ -12,7 +12,9 @@ function findTemplate(
 	const fieldCount = topic.fields.length;
 	return (
 		templates.find(({ name }) => isSameName(name, topic.name)) ??
-		templates.find((template) => fieldCount > 1 && pairFields(template, topic).length === fieldCount)
+		templates.find(
+			(template) => fieldCount > 1 && pairFields(template, topic).length === fieldCount,
+		)
 	);
 }
 
@@ -27,7 +29,9 @@ export function inferSharedMeanings(
 	const template = findTemplate(topic, templates);
 	const pairs = template ? pairFields(template, topic) : [];
 	const fields = topic.fields.map((field) => {
-		const templateField = pairs.find(({ communityField }) => communityField === field)?.localField;
+		const templateField = pairs.find(
+			({ communityField }) => communityField === field,
+		)?.localField;
 		const meaning = templateField ? templateField.meaning : suggestMeaning(field);
 		return normalizeField({ ...field, meaning, isEntryName: templateField?.isEntryName });
 	});

@@ -208,6 +208,12 @@ describe('limits and invalid files', () => {
 			'too-many-rows',
 			`${CLEAN_CSV}${'\n'.repeat(2 ** 20)}1`,
 		],
+		['a line of two million commas', 'too-many-columns', `${CLEAN_CSV}${','.repeat(2e6)}`],
+		[
+			'a row of two million commas around a quoted line break',
+			'too-many-columns',
+			CLEAN_CSV + `${','.repeat(1e6)}"\n"`.repeat(2),
+		],
 		['no bytes', 'empty', ''],
 		['only a header', 'empty', HEADER],
 		['a PDF file', 'unsupported', '%PDF-1.7\n1 0 obj'],

@@ -144,12 +144,21 @@ test.each([
 	['°F', '°C', 1, undefined],
 	['ml', 'US fl oz', 3, undefined],
 	['mg/dL', 'mmol/L', 2, 0.0555],
-])('converting %s to %s and back restores a number of up to %i decimals', (fromUnit, toUnit, maxDecimalCount, factor) => {
-	const change = buildChange(fromUnit, toUnit, { factor });
-	const property = fc.property(fc.nat(99_999), fc.nat(maxDecimalCount), (integer, decimalCount) => {
-		const value = integer / 10 ** decimalCount;
+])(
+	'converting %s to %s and back restores a number of up to %i decimals',
+	(fromUnit, toUnit, maxDecimalCount, factor) => {
+		const change = buildChange(fromUnit, toUnit, { factor });
+		const property = fc.property(
+			fc.nat(99_999),
+			fc.nat(maxDecimalCount),
+			(integer, decimalCount) => {
+				const value = integer / 10 ** decimalCount;
 
-		expect(convertNumber(invertUnitChange(change), convertNumber(change, value))).toBe(value);
-	});
-	fc.assert(property, { seed: 1, numRuns: 1000 });
-});
+				expect(convertNumber(invertUnitChange(change), convertNumber(change, value))).toBe(
+					value,
+				);
+			},
+		);
+		fc.assert(property, { seed: 1, numRuns: 1000 });
+	},
+);

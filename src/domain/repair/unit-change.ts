@@ -58,7 +58,11 @@ export function getLinearTerms(change: UnitChange): { factor: number; offset: nu
 	};
 }
 
-export function scaleNumber(value: number, factor: number, minDigitCount = MIN_DIGIT_COUNT): number {
+export function scaleNumber(
+	value: number,
+	factor: number,
+	minDigitCount = MIN_DIGIT_COUNT,
+): number {
 	if (factor === 1) return value;
 	return roundConversion(removeRoundingError(value * factor), value, minDigitCount);
 }
@@ -122,7 +126,9 @@ export function listChangesSinceUnit(
 		({ fromUnit }) => getUnitKey(fromUnit) === getUnitKey(unit),
 	);
 	const isCurrentUnit = getUnitKey(fieldChanges.at(-1)?.toUnit ?? unit) === getUnitKey(unit);
-	return !isCurrentUnit && fieldChanges[index]?.method === 'convert' ? fieldChanges.slice(index) : [];
+	return !isCurrentUnit && fieldChanges[index]?.method === 'convert'
+		? fieldChanges.slice(index)
+		: [];
 }
 
 /** Converts a value, limit or threshold of the field or formula `columnId`, if that is affected. */

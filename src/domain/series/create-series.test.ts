@@ -19,7 +19,10 @@ const topic = buildTopic({
 		defineField('Time', 'duration', { meaning: 'amount' }),
 		defineField('Done', 'bool'),
 	],
-	formulas: [defineFormula('Pace', ['Time', '÷', 'Distance']), defineFormula('Gain', [{ changeOf: 'Distance' }])],
+	formulas: [
+		defineFormula('Pace', ['Time', '÷', 'Distance']),
+		defineFormula('Gain', [{ changeOf: 'Distance' }]),
+	],
 });
 const JANUARY = buildInterval('2027-01-01', '2027-01-31');
 const DAY_OPTIONS = { unit: 'day', firstWeekday: 1, currentTime: Date.parse('2027-03-01T00:00') };
@@ -100,16 +103,19 @@ test.each([
 	['Reading', 'Van', '2026-12-10T00:00', false],
 	['Gain', 'Car', '2026-12-19T00:00', true],
 	['Gain', 'Car', '2026-12-20T00:00', false],
-])('%s of %s, with entries unloaded up to %s, is loaded: %s', (columnName, Name, time, expected) => {
-	const earlierRows = range(10, 20).map((day) => [
-		`2026-12-${day}T08:00`,
-		{ Name: 'Car', Reading: day, Distance: day },
-	]);
-	const rows = [...earlierRows, ['2027-01-05T08:00', { Name, Reading: 50, Distance: 50 }]];
-	const source = { ...buildSource(topic, rows), newestUnloadedTimestamp: Date.parse(time) };
+])(
+	'%s of %s, with entries unloaded up to %s, is loaded: %s',
+	(columnName, Name, time, expected) => {
+		const earlierRows = range(10, 20).map((day) => [
+			`2026-12-${day}T08:00`,
+			{ Name: 'Car', Reading: day, Distance: day },
+		]);
+		const rows = [...earlierRows, ['2027-01-05T08:00', { Name, Reading: 50, Distance: 50 }]];
+		const source = { ...buildSource(topic, rows), newestUnloadedTimestamp: Date.parse(time) };
 
-	expect(isSeriesLoaded(source, getColumn(topic, columnName), JANUARY)).toBe(expected);
-});
+		expect(isSeriesLoaded(source, getColumn(topic, columnName), JANUARY)).toBe(expected);
+	},
+);
 
 describe('a past period of a meter without names', () => {
 	const column = getColumn(topic, 'Reading');
@@ -121,7 +127,9 @@ describe('a past period of a meter without names', () => {
 	]);
 
 	test('reads no entry after the next accepted reading', () => {
-		expect(getReadingInterval(source, column, JANUARY).end).toBe(Date.parse('2027-02-10T00:00'));
+		expect(getReadingInterval(source, column, JANUARY).end).toBe(
+			Date.parse('2027-02-10T00:00'),
+		);
 	});
 
 	test('has its share of the use up to that reading', () => {

@@ -101,7 +101,10 @@ export function usePostListRows(community: Community): readonly PostListRow[] {
 	const unsentEntryIds = new Set(unsentRows.map(({ key }) => key));
 	const unsentRecordIds = new Set([...outbox.values()].map(({ recordId }) => recordId));
 	const replyRows = communityReplies
-		.filter(({ id, payload }) => unsentRecordIds.has(id) && !posts.has(getRowId(communityId, payload.postId)))
+		.filter(
+			({ id, payload }) =>
+				unsentRecordIds.has(id) && !posts.has(getRowId(communityId, payload.postId)),
+		)
 		.map((reply): PostListRow => ({ kind: 'reply', key: reply.id, reply }));
 	const postRows = listCommunityRows(posts, communityId)
 		.filter((post) => isUnblocked(post) && !unsentEntryIds.has(post.entryId))

@@ -1,24 +1,30 @@
-import type { Entry } from '@/domain/entry';
-import { addFormerGrants } from '@/domain/sharing/grant';
-import { enqueueWithdrawals } from '@/services/shared-topic/link-items';
 import type { Backup, BackupEntry } from '@/domain/backup/backup-format';
 import {
 	getRestoredRevision,
 	type RestoreOptions,
 	restoresDeletedRecords,
 } from '@/domain/backup/restore-plan';
+import type { Entry } from '@/domain/entry';
 import { INITIAL_SETTINGS } from '@/domain/settings';
+import { addFormerGrants } from '@/domain/sharing/grant';
 import { TimeSlicer } from '@/domain/time-slicer';
 import { RECORD_COLLECTION_NAMES, type RecordCollectionName } from '@/services/delete-record';
 import { alignBackupUnits, alignQuarantineUnits } from '@/services/repair/align-backup-units';
 import { stopOrphanedLinks } from '@/services/shared-topic/end-link';
+import { enqueueWithdrawals } from '@/services/shared-topic/link-items';
 import { cancelEntrySends } from '@/services/sharing/entry-sends';
 import { findIdentity } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';
 
 import { hasOwnRecords, listOwnEntries } from './own-records';
 import { putMessages } from './put-messages';
-import { putHelpers, putImportLayouts, putReminders, putTopics, type TopicIdLookup } from './put-topics';
+import {
+	putHelpers,
+	putImportLayouts,
+	putReminders,
+	putTopics,
+	type TopicIdLookup,
+} from './put-topics';
 import type { PhotoFileNames } from './restore-photos';
 
 export type RecordCounts = Readonly<

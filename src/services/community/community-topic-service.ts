@@ -1,14 +1,14 @@
-import { inferSharedMeanings } from '@/domain/fields/infer-shared-meanings';
-import { createTranslatedTemplates } from '@/domain/templates/translate-template';
-import { createTranslator } from '@/i18n/create-i18n';
-import { getLanguage } from '@/services/get-language';
 import { getRowId } from '@/domain/community/community';
 import { pairFields } from '@/domain/community/field-mapping';
 import { InvalidInputError } from '@/domain/errors';
+import { inferSharedMeanings } from '@/domain/fields/infer-shared-meanings';
 import { copyTopicSnapshot } from '@/domain/revise-topic';
 import { restrictTopic } from '@/domain/sharing/create-shared-entry';
 import { findGrant } from '@/domain/sharing/grant';
+import { createTranslatedTemplates } from '@/domain/templates/translate-template';
 import type { Topic } from '@/domain/topic';
+import { createTranslator } from '@/i18n/create-i18n';
+import { getLanguage } from '@/services/get-language';
 import { runTransaction } from '@/services/run-transaction';
 import type { ServiceContext } from '@/services/service-context';
 import { revokeGrant } from '@/services/sharing/entry-sends';
@@ -61,7 +61,10 @@ export async function joinCommunityTopic(
 		const localTopic = localTopicId
 			? transaction.getRow('topics', localTopicId)
 			: insertTopic(transaction, {
-					...copyTopicSnapshot(inferSharedMeanings(snapshot, templates), transaction.createUuid),
+					...copyTopicSnapshot(
+						inferSharedMeanings(snapshot, templates),
+						transaction.createUuid,
+					),
 					defaultVisibility: 'private',
 				});
 		linkTopic(transaction, topicId, localTopic);

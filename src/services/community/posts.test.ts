@@ -55,7 +55,9 @@ describe('publishing', () => {
 		await reader.restartApp();
 
 		await waitUntil(() => findEntry() && findEntry().photoFileName !== truncatedName);
-		expect(await readPhotoBytes(reader.adapters, findEntry().photoFileName)).toEqual(JPEG_BYTES);
+		expect(await readPhotoBytes(reader.adapters, findEntry().photoFileName)).toEqual(
+			JPEG_BYTES,
+		);
 	});
 
 	test('keeps one entry for the author’s own post', async () => {

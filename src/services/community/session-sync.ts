@@ -8,7 +8,13 @@ import { applyPendingChanges, storeCursor } from './catch-up';
 import { receiveDeferredEnvelopes } from './deferred-envelopes';
 import { listenForLiveChanges } from './live-changes';
 import { isBackfillNeeded, loadOlderPosts } from './post-history';
-import { attachPhoto, discardTruncatedPhotos, fetchPhoto, listMissingPhotos, type MissingPhoto } from './post-photos';
+import {
+	attachPhoto,
+	discardTruncatedPhotos,
+	fetchPhoto,
+	listMissingPhotos,
+	type MissingPhoto,
+} from './post-photos';
 import { publishProfile } from './publish-profile';
 import { SocketClosedError } from './service-error';
 import { type CommunitySession, runSessionTransaction } from './session';

@@ -1,12 +1,12 @@
-import { renameTextValue } from '@/services/repair/rename-service';
 import { pairs } from 'd3-array';
-import { changeUnit } from '@/services/repair/unit-service';
-import { exportArchive, restoreArchive } from '@test/support/backup';
-import { buildField } from '@test/support/builders';
 import fc from 'fast-check';
 
 import { listQuestions } from '@/domain/import/plan/list-questions';
+import { renameTextValue } from '@/services/repair/rename-service';
+import { changeUnit } from '@/services/repair/unit-service';
 import { updateTopic } from '@/services/topic/topic-service';
+import { exportArchive, restoreArchive } from '@test/support/backup';
+import { buildField } from '@test/support/builders';
 import { importFile, planFile } from '@test/support/import-file';
 import { IMPORT_OPTIONS } from '@test/support/spreadsheets';
 import { createTestDevice } from '@test/support/test-device';

@@ -46,7 +46,12 @@ interface EntryRow extends ConvertedRow {
 	readonly id: string;
 }
 
-function insertEntries(transaction: Transaction, topic: Topic, rows: readonly EntryRow[], meterIdsByRow: ReadonlyMap<ConvertedRow, readonly string[]>): void {
+function insertEntries(
+	transaction: Transaction,
+	topic: Topic,
+	rows: readonly EntryRow[],
+	meterIdsByRow: ReadonlyMap<ConvertedRow, readonly string[]>,
+): void {
 	const { state, currentTime } = transaction;
 	const authorKey = getIdentity(state).id;
 	rows.forEach((row, rowIndex) => {
@@ -139,7 +144,12 @@ export async function commitImport(
 					addedStatuses.includes(statuses[index] ?? ''),
 				);
 				const duplicateCount = statuses.filter((status) => status === 'duplicate').length;
-				insertEntries(transaction, topic, addedRows, findReplacedMeters(topic.fields, rows));
+				insertEntries(
+					transaction,
+					topic,
+					addedRows,
+					findReplacedMeters(topic.fields, rows),
+				);
 				return {
 					topic,
 					isNewTopic,

@@ -1,10 +1,10 @@
-import { narrowGrant } from '@/domain/shared-topic/link-terms';
-import { isOpenLink } from '@/domain/shared-topic/partner-link';
-import type { Grant } from '@/domain/sharing/grant';
 import type { CollectionName, Rows } from '@/db/schema';
 import { mergeTopics } from '@/domain/backup/merge-topics';
 import { getRowId } from '@/domain/community/community';
+import { narrowGrant } from '@/domain/shared-topic/link-terms';
+import { isOpenLink } from '@/domain/shared-topic/partner-link';
 import type { Destination } from '@/domain/sharing/destination';
+import type { Grant } from '@/domain/sharing/grant';
 import { findTarget } from '@/domain/targets/topic-targets';
 import { findIdentity, getTopicEntryList } from '@/stores/selectors';
 import type { Transaction } from '@/stores/transaction';

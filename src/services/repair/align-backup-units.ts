@@ -26,7 +26,9 @@ export async function alignBackupUnits(
 			...backup,
 			topics: backup.topics.map((row) => convertRow(state, 'topics', row, conversions)),
 			helpers: backup.helpers.map((row) => convertRow(state, 'helpers', row, conversions)),
-			importLayouts: backup.importLayouts.map((row) => convertRow(state, 'importLayouts', row, conversions)),
+			importLayouts: backup.importLayouts.map((row) =>
+				convertRow(state, 'importLayouts', row, conversions),
+			),
 		},
 		entries: await new TimeSlicer().mapItems(entries, (entry) =>
 			conversions.reduce(convertEntry, entry),

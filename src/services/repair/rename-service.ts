@@ -35,8 +35,12 @@ function addRenameToLayouts(
 ): void {
 	for (const layout of transaction.getRows('importLayouts')) {
 		const { mapping } = layout;
-		if (layout.topicId !== topicId || mapping.columnIndexByFieldId[field.id] === undefined) continue;
-		const textRenames = [...(mapping.textRenames ?? []), { fieldId: field.id, oldText, newText }];
+		if (layout.topicId !== topicId || mapping.columnIndexByFieldId[field.id] === undefined)
+			continue;
+		const textRenames = [
+			...(mapping.textRenames ?? []),
+			{ fieldId: field.id, oldText, newText },
+		];
 		transaction.putRow('importLayouts', { ...layout, mapping: { ...mapping, textRenames } });
 	}
 }

@@ -24,10 +24,17 @@ export function UnsentReplyCard({ reply }: UnsentReplyCardProps): ReactNode {
 	return (
 		<Card>
 			<View className="mx-4 border-b border-separator pt-3 pb-2">
-				<UnsentItemControls item={item} kind="reply" onCancel={() => cancelReply(services, reply.id)} />
+				<UnsentItemControls
+					item={item}
+					kind="reply"
+					onCancel={() => cancelReply(services, reply.id)}
+				/>
 			</View>
 			<View className="gap-1 p-4">
-				<Text variant="small" tone="muted">{t`Your reply to a post that is no longer listed`}</Text>
+				<Text
+					variant="small"
+					tone="muted"
+				>{t`Your reply to a post that is no longer listed`}</Text>
 				<Text selectable>{reply.payload.text}</Text>
 			</View>
 		</Card>

@@ -46,7 +46,11 @@ function ValueInputs({ entries, topicId, field, onDone }: ValueInputsProps): Rea
 	const entryCount = entries.length;
 	const count = formatter.formatNumber(entryCount);
 	const referenceTime = new Date(currentTime);
-	const typedValue = parseFieldInput(field, text, { locale: formatter.locale, language: formatter.language, referenceTime });
+	const typedValue = parseFieldInput(field, text, {
+		locale: formatter.locale,
+		language: formatter.language,
+		referenceTime,
+	});
 	const error: ValueError | undefined =
 		typedValue === undefined
 			? { code: 'invalid-type', expectedType: field.type }

@@ -1,4 +1,3 @@
-import { convertNumber, listChangesSinceUnit, type UnitChange } from '@/domain/repair/unit-change';
 import { formatISO } from 'date-fns/formatISO';
 
 import { foldText } from '@/domain/fold-text';
@@ -6,6 +5,7 @@ import type { Cell } from '@/domain/import/sheet';
 import type { ParseOptions } from '@/domain/parser/parse-result';
 import { parseBooleanWord } from '@/domain/parser/readers/boolean-words';
 import { createWordSet } from '@/domain/parser/readers/word-set';
+import { convertNumber, listChangesSinceUnit, type UnitChange } from '@/domain/repair/unit-change';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 
 import type { ColumnFormat } from './column-format';

@@ -3,7 +3,7 @@ import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 
 import { unescapeFormula } from '@/domain/import/formula-escape';
-import { MAX_COLUMN_COUNT, MAX_LINE_COUNT } from '@/domain/import/limits';
+import { MAX_COLUMN_COUNT, MAX_LINE_COUNT, MAX_UNQUOTED_ROW_LENGTH } from '@/domain/import/limits';
 import type { Grid, SheetRow } from '@/domain/import/sheet';
 import { assertWithinLimit, SpreadsheetError } from '@/domain/import/spreadsheet-error';
 import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
@@ -47,6 +47,19 @@ function assertLineCount(text: string): void {
 	}
 }
 
+/** Runs before Papa Parse, which allocates every cell of a row before it reports that row. */
+function assertRowLengths(text: string): void {
+	const boundaryPattern = /(?<![^,;\t|\n])(?:"[^"]*")+|\n|$/g;
+	let rowLength = 0;
+	let offset = 0;
+	for (const { 0: boundary, index } of text.matchAll(boundaryPattern)) {
+		rowLength += index - offset;
+		assertWithinLimit('too-many-columns', 'rowLength', rowLength, MAX_UNQUOTED_ROW_LENGTH);
+		if (boundary === '\n') rowLength = 0;
+		offset = index + boundary.length;
+	}
+}
+
 /**
  * Returns the delimiter that isolates the most numbers and dates. Papa Parse's own guess compares
  * row lengths, which title rows and decimal commas distort.
@@ -86,6 +99,7 @@ async function parseRows(
 	config: Pick<Papa.ParseConfig, 'delimiter' | 'newline'>,
 	readCell: (cellText: string) => string,
 ): Promise<SheetRow[]> {
+	if (text.length > MAX_UNQUOTED_ROW_LENGTH) assertRowLengths(text);
 	const countRow = createGridCounter();
 	const rows: SheetRow[] = [];
 	let rowNumber = 0;

@@ -1,12 +1,12 @@
-import type { CellOptions } from '@/domain/import/cells/cell-parser';
-import type { ParseOptions } from '@/domain/parser/parse-result';
 import { getVisibleFields } from '@/domain/columns';
+import type { CellOptions } from '@/domain/import/cells/cell-parser';
 import {
 	type ColumnMapping,
 	listMappedFields,
 	type MappedField,
 } from '@/domain/import/mapping/column-mapping';
 import type { Sheet } from '@/domain/import/sheet';
+import type { ParseOptions } from '@/domain/parser/parse-result';
 import type { Topic, TopicInput } from '@/domain/topic';
 import type { FieldDef } from '@tare/protocol/field';
 import { MAX_FIELD_COUNT } from '@tare/protocol/limits';

@@ -165,7 +165,12 @@ export function recallPlan(
 	);
 
 	const hasSameYears = hasSameFirstRow(layout, sheet, options);
-	const hasNewQuestion = listAmbiguities(sheet, topic.fields, mapping, getCellOptions(topic, options)).some(
+	const hasNewQuestion = listAmbiguities(
+		sheet,
+		topic.fields,
+		mapping,
+		getCellOptions(topic, options),
+	).some(
 		({ columnIndex, property }) =>
 			mapping.formatByColumnIndex?.[columnIndex]?.[property] === undefined,
 	);
