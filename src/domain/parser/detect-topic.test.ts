@@ -16,6 +16,7 @@ test.each([
 	['bench 3x8 60', 'lifting'],
 	['18 g in, 40 g out in 27 s', 'espresso'],
 	['15g 250g 3:05', 'pour-over'],
+	['squat 5x5 85\nbench 60x8, 62.5x6 grindy\nface pulls 3x15 20', 'lifting'],
 	['slept 7h', 'sleep'],
 	['rode 42 km', 'cycling'],
 	['headache 6/10', 'symptoms'],

@@ -36,7 +36,12 @@ export function scoreTopic(
 	context: NoteContext,
 ): number {
 	const { numericFields, nameIndexes, keywordStems, profile } = context;
-	const { terms, candidates, matches } = interpretTerms(readTerms(note, context), note, context);
+	// The values and names of several entries contradict each other, and still tell the topic.
+	const {
+		terms,
+		bestCandidates: candidates,
+		matches,
+	} = interpretTerms(readTerms(note, context), note, context);
 	const countValues = (feature: Feature): number =>
 		candidates.filter(({ features }) => features.includes(feature)).length;
 	const usualFieldCount = candidates.filter(({ field }) => field.isUsuallyFilled).length;
@@ -54,8 +59,11 @@ export function scoreTopic(
 		label: terms.filter(
 			(term) => term.kind === 'label' && !term.value.isPartial && !term.value.isFunctionWord,
 		).length,
-		name: nameIndexes.filter(({ field }) => matches.some(({ fieldId }) => fieldId === field.id))
-			.length,
+		name: Math.max(
+			nameIndexes.filter(({ field }) => matches.some(({ fieldId }) => fieldId === field.id))
+				.length,
+			terms.filter(({ kind }) => kind === 'name').length,
+		),
 		topicName: nameFraction,
 		keyword: Number(stems.some((stem) => keywordStems.has(stem))),
 		earlierNoteWord: note.tokens.filter(

@@ -10,6 +10,8 @@ export interface QuantityFindings extends Findings {
 	readonly score: number;
 	/** The pairs that filled a field. */
 	readonly candidates: readonly Candidate[];
+	/** The pairs of the best assignment, including those that the margin left unfilled. */
+	readonly bestCandidates: readonly Candidate[];
 	/** The number of quantities that filled no field, although their unit suits one. */
 	readonly unassignedCount: number;
 }
@@ -60,6 +62,7 @@ export function assignQuantities(
 				.map(({ field, value }) => ({ fieldId: field.definition.id, value })),
 		})),
 		candidates: certainCandidates,
+		bestCandidates: best.candidates,
 		unassignedCount: unassigned.length,
 	};
 }
