@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Notice } from '@/components/ui/notice';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 interface CountCardProps {
 	readonly count: number;
@@ -17,8 +18,14 @@ interface CountCardProps {
 
 function CountCard({ count, label, isError = false }: CountCardProps): ReactNode {
 	const text = useFormatter().formatNumber(count);
+	const hasLargeText = useHasLargeText();
 	return (
-		<Card accessible role="group" aria-label={`${label}: ${text}`} className="flex-1 p-4">
+		<Card
+			accessible
+			role="group"
+			aria-label={`${label}: ${text}`}
+			className={hasLargeText ? 'grow p-4' : 'flex-1 p-4'}
+		>
 			<Figure value={{ text }} label={label} tone={isError ? 'danger' : 'foreground'} />
 		</Card>
 	);
@@ -50,7 +57,7 @@ export function RowCounts({
 			})}`;
 	return (
 		<>
-			<View className="flex-row gap-3">
+			<View className="flex-row flex-wrap gap-3">
 				<CountCard
 					count={addedCount}
 					label={

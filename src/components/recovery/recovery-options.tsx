@@ -32,7 +32,7 @@ export function RecoveryOptions({
 	async function confirmStartingOver(): Promise<void> {
 		const isConfirmed = await confirmOwner({
 			title: t`Erase this journal?`,
-			description: t`Every entry, photo and message on this phone is erased. This can’t be undone.`,
+			description: t`Every entry, photo and message in Tare is erased from this phone. This can’t be undone.`,
 			confirmLabel: t`Erase`,
 			isDestructive: true,
 		});

@@ -43,7 +43,7 @@ export function RecoveryRestoreScreen({
 	});
 	const confirmation: DialogRequest = {
 		title: t`Replace this journal?`,
-		description: t`Everything on this phone that isn’t in the backup is erased. This can’t be undone.`,
+		description: t`Everything in Tare that isn’t in the backup is erased from this phone. This can’t be undone.`,
 		confirmLabel: t`Replace`,
 		isDestructive: true,
 	};

@@ -57,7 +57,7 @@ export function DeleteAccountRow(): ReactNode {
 	const { t } = useLingui();
 	const confirmOwner = useConfirmOwner();
 	const [isOwnerConfirmed, setIsOwnerConfirmed] = useState(false);
-	const consequences = t`This erases every topic, entry, photo and message on this phone. It can’t be undone.`;
+	const consequences = t`This erases every topic, entry, photo and message in Tare from this phone. It can’t be undone.`;
 	const confirmAction = useAsyncAction(
 		async () => {
 			setIsOwnerConfirmed(

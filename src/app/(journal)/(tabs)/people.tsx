@@ -21,7 +21,7 @@ const sectionSchema = z.enum(['nearby', 'messages', 'communities']).catch('nearb
 export default function PeopleScreen(): ReactNode {
 	const { t } = useLingui();
 	const section = sectionSchema.parse(useLocalSearchParams().section);
-	const unreadCount = useJournal(getUnreadCount);
+	const hasUnreadMessages = useJournal(getUnreadCount) > 0;
 	const hasUnreadReplies = useUnreadReplies().length > 0;
 	return (
 		<Screen>
@@ -34,10 +34,8 @@ export default function PeopleScreen(): ReactNode {
 							{ value: 'nearby', label: t`Nearby` },
 							{
 								value: 'messages',
-								label:
-									unreadCount > 0
-										? t`Messages (${unreadCount})`
-										: t({ message: 'Messages', context: 'Section of People' }),
+								label: t({ message: 'Messages', context: 'Section of People' }),
+								hasUnread: hasUnreadMessages,
 							},
 							{
 								value: 'communities',
