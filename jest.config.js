@@ -26,6 +26,8 @@ const sharedConfig = {
 		'/node_modules/@react-native/babel-preset/',
 		'/node_modules/react-native-(reanimated|worklets)/plugin/',
 	],
+	// Reading a global from Jest's sandbox is slow, so these are passed to each module as locals.
+	sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String'],
 	moduleNameMapper: {
 		'\\.css$': '<rootDir>/test/setup/empty-module.js',
 		'^@/(.*)$': '<rootDir>/src/$1',
@@ -49,6 +51,8 @@ const nativeAdapterTests = '<rootDir>/src/adapters/native/**/*.test.{ts,tsx}';
 module.exports = {
 	// With a cold cache, the first route test also transforms every module of the app.
 	testTimeout: 300_000,
+	// The default reserves a core for the idle parent process, which leaves one worker on two cores.
+	maxWorkers: '100%',
 	workerIdleMemoryLimit: '2GB',
 	projects: [
 		{
