@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildTargetInput } from '@test/support/helper-builders';
-import { pressButton, pressControl, renderApp } from '@test/support/render-app';
+import { chooseOption, pressButton, pressControl, renderApp } from '@test/support/render-app';
 import { listTableRows } from '@test/support/report';
 import { createTemplateDevice } from '@test/support/template-device';
 
@@ -26,11 +26,6 @@ async function openReport() {
 	await renderApp(device, `/topic/${topic.id}`);
 	await pressButton('Print or share a report');
 	return device.adapters;
-}
-
-async function chooseOption(buttonName, optionName) {
-	await pressButton(buttonName);
-	await pressControl('radio', optionName);
 }
 
 async function printReport({ printer }) {

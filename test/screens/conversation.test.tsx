@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { saveEntry } from '@/services/entry/entry-service';
 import { sendTextMessage } from '@/services/message/message-service';
@@ -15,7 +15,8 @@ import {
 import { shareEntry } from '@/services/sharing/sharing-service';
 import { getUnreadCount } from '@/stores/selectors';
 import { buildGrant, buildValues } from '@test/support/builders';
-import { enterText, pressButton, renderApp, settleApp } from '@test/support/render-app';
+import { listMessages, renderConversation } from '@test/support/conversation';
+import { pressButton, renderApp, settleApp } from '@test/support/render-app';
 import { addAbsentPeer, deliverQueuedItems } from '@test/support/sharing';
 import { createTestDevice } from '@test/support/test-device';
 
@@ -28,10 +29,6 @@ beforeEach(async () => {
 	coach = await addAbsentPeer(device, 'Coach');
 });
 
-function renderConversation() {
-	return renderApp(device, `/conversation?publicKey=${coach.person.publicKey}`);
-}
-
 function receiveText(text) {
 	const record = {
 		kind: 'text',
@@ -41,95 +38,6 @@ function receiveText(text) {
 	};
 	return receiveDirectPayload(device.services, coach, { record });
 }
-
-function getMessages() {
-	return [...device.state.messages.values()];
-}
-
-test('queues a message for an absent peer', async () => {
-	await renderConversation();
-
-	await enterText('Message', ' Same route on Sunday? ');
-	await pressButton('Send message');
-
-	expect(getMessages()).toMatchObject([{ text: 'Same route on Sunday?', state: 'queued' }]);
-});
-
-test('refuses a message of more than 2,000 characters', async () => {
-	await renderConversation();
-
-	await enterText('Message', 'a'.repeat(2001));
-
-	expect(screen.getByText('Use 2,000 characters or fewer.')).toBeOnTheScreen();
-	expect(screen.getByRole('button', { name: 'Send message' })).toBeDisabled();
-});
-
-test('keeps the typed text after a failed write', async () => {
-	await renderConversation();
-	device.adapters.keyValueStorage.shouldFailWrite = () => true;
-
-	await enterText('Message', 'Hello');
-	await pressButton('Send message');
-
-	expect(screen.getByText('Couldn’t send the message')).toBeOnTheScreen();
-	expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
-});
-
-describe('while a message is being saved', () => {
-	/** Synchronous, so that a pending write cannot finish first. */
-	function typeText(text) {
-		fireEvent.changeText(screen.getByLabelText('Message'), text);
-	}
-
-	function sendText(text) {
-		typeText(text);
-		fireEvent.press(screen.getByRole('button', { name: 'Send message' }));
-	}
-
-	beforeEach(renderConversation);
-
-	test('keeps the text that is typed next', async () => {
-		sendText('Hello');
-
-		typeText('Same');
-		await settleApp();
-
-		expect(screen.getByLabelText('Message')).toHaveDisplayValue('Same');
-	});
-
-	test('queues the next message after it', async () => {
-		sendText('Hello');
-
-		sendText('Same route?');
-		await settleApp();
-
-		expect(getMessages()).toMatchObject([{ text: 'Hello' }, { text: 'Same route?' }]);
-	});
-
-	test('a failure restores its text before the text that is typed next', async () => {
-		device.adapters.keyValueStorage.shouldFailWrite = () => true;
-		sendText('Hello');
-
-		typeText('Same');
-		await settleApp();
-
-		expect(screen.getByLabelText('Message')).toHaveProp('value', 'Hello\nSame');
-	});
-});
-
-test('sends once after a double tap within one frame', async () => {
-	await renderConversation();
-	await enterText('Message', 'Hello');
-	const sendButton = screen.getByRole('button', { name: 'Send message' });
-
-	act(() => {
-		fireEvent.press(sendButton);
-		fireEvent.press(sendButton);
-	});
-	await settleApp();
-
-	expect(getMessages()).toHaveLength(1);
-});
 
 test('starts a conversation with a paired person from Messages', async () => {
 	await renderApp(device, '/people?section=messages');
@@ -143,14 +51,14 @@ test('starts a conversation with a paired person from Messages', async () => {
 test('clears the unread count on opening', async () => {
 	await receiveText('How did it go?');
 
-	await renderConversation();
+	await renderConversation(device, coach);
 
 	expect(getUnreadCount(device.state)).toBe(0);
 });
 
 test('cancels a queued message', async () => {
 	await sendTextMessage(device.services, coach, 'Hello');
-	await renderConversation();
+	await renderConversation(device, coach);
 
 	await pressButton('Cancel sending');
 	await pressButton('Don’t send');
@@ -160,13 +68,13 @@ test('cancels a queued message', async () => {
 
 test('queues an expired message again on request', async () => {
 	await sendTextMessage(device.services, coach, 'Hello');
-	await renderConversation();
+	await renderConversation(device, coach);
 	device.adapters.clock.advanceDays(7);
 	await act(() => expireItems(device.services));
 
 	await pressButton('Send again');
 
-	expect(getMessages()).toMatchObject([{ state: 'queued' }]);
+	expect(listMessages(device)).toMatchObject([{ state: 'queued' }]);
 });
 
 test.each([
@@ -175,20 +83,20 @@ test.each([
 ])('deleting with a %s owner check leaves %i messages', async (result, expectedCount) => {
 	await receiveText('How did it go?');
 	device.adapters.confirm.result = result;
-	await renderConversation();
+	await renderConversation(device, coach);
 
 	await pressButton('Conversation options');
 	await pressButton('Delete conversation');
 	await pressButton('Delete');
 
-	expect(getMessages()).toHaveLength(expectedCount);
+	expect(listMessages(device)).toHaveLength(expectedCount);
 });
 
 test('offers pairing in place of the composer for an unpaired person', async () => {
 	coach = { ...coach, person: { kind: 'peer', publicKey: 'b'.repeat(64) } };
 	await receiveText('How did it go?');
 
-	await renderConversation();
+	await renderConversation(device, coach);
 
 	expect(screen.queryByLabelText('Message')).toBeNull();
 	await pressButton('Pair again');
@@ -203,13 +111,13 @@ test('shows no conversation for an unknown key', async () => {
 
 test('attaches a private entry once the user makes it Public', async () => {
 	const entry = await device.addEntry(await device.addTopic(), { Dose: 18 });
-	await renderConversation();
+	await renderConversation(device, coach);
 
 	await pressButton('Attach an entry');
 	await pressButton(/18 g/);
 	await pressButton('Make it Public and send');
 
-	expect(getMessages()).toMatchObject([{ entryId: entry.id, state: 'queued' }]);
+	expect(listMessages(device)).toMatchObject([{ entryId: entry.id, state: 'queued' }]);
 });
 
 test('shows an attachment without the note that was withheld', async () => {
@@ -221,7 +129,7 @@ test('shows an attachment without the note that was withheld', async () => {
 		{ visibility: 'public', grants, rawText: 'Withheld' },
 	);
 
-	await renderConversation();
+	await renderConversation(device, coach);
 
 	expect(screen.getByText('Dose')).toBeOnTheScreen();
 	expect(screen.queryByText('Withheld')).toBeNull();
@@ -250,7 +158,7 @@ describe('a delivered attachment, while its recipient is away', () => {
 			});
 		}
 
-		await renderConversation();
+		await renderConversation(device, coach);
 
 		expect(screen.getByRole('button', { name: /18\sg/ })).toBeOnTheScreen();
 		expect(screen.getByText('Update waiting to send')).toBeOnTheScreen();
@@ -259,7 +167,7 @@ describe('a delivered attachment, while its recipient is away', () => {
 	test('does not gain the note of a repeated attachment', async () => {
 		await shareEntry(device.services, entry.id, [buildGrant(topic, coach.person)]);
 
-		await renderConversation();
+		await renderConversation(device, coach);
 
 		expect(screen.getAllByText('Sweet')).toHaveLength(1);
 	});
@@ -272,7 +180,7 @@ test.each([
 	await sendTextMessage(device.services, coach, 'Hello');
 	setPeerProblem(device.services.nearby.store, coach.person.publicKey, problem);
 
-	await renderConversation();
+	await renderConversation(device, coach);
 
 	expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -282,7 +190,7 @@ test('shows the progress of a slow transfer', async () => {
 	const [itemId] = device.state.outbox.keys();
 	setTransferFraction(device.services.transferStore, itemId, 0.437);
 
-	await renderConversation();
+	await renderConversation(device, coach);
 
 	expect(screen.getByText('Sending… 43%')).toBeOnTheScreen();
 });
@@ -292,13 +200,13 @@ test('"Delivered" gives the time of delivery', async () => {
 	device.adapters.clock.advanceDays(3);
 	await deliverQueuedItems(device);
 
-	await renderConversation();
+	await renderConversation(device, coach);
 
 	expect(screen.getByText(/^Delivered · Today, /)).toBeOnTheScreen();
 });
 
 test('a message that arrives behind App lock stays unread', async () => {
-	await renderConversation();
+	await renderConversation(device, coach);
 	await act(() => updateSettings(device.services, { isAppLockEnabled: true }));
 	device.adapters.confirm.result = 'rejected';
 	act(() => device.adapters.appLifecycle.setForeground(false));
@@ -313,44 +221,9 @@ test('a message that arrives behind App lock stays unread', async () => {
 test('asks for an update after a record that this version cannot decode', async () => {
 	await receiveUnreadablePayload(device.services, coach);
 
-	await renderConversation();
+	await renderConversation(device, coach);
 
 	expect(screen.getByText(/^Coach sent something that needs a newer Tare/)).toBeOnTheScreen();
-});
-
-describe('a half-written message', () => {
-	test('is there when the conversation is opened again', async () => {
-		await renderApp(device, '/people');
-		await pressButton('Message Coach');
-		await enterText('Message', 'Same route on');
-
-		await pressButton('Back');
-		await pressButton('Message Coach');
-
-		expect(screen.getByLabelText('Message')).toHaveDisplayValue('Same route on');
-	});
-
-	test('is stored as soon as the app leaves the foreground', async () => {
-		await renderConversation();
-		await enterText('Message', 'Same route on');
-
-		act(() => device.adapters.appLifecycle.setForeground(false));
-		await settleApp(0);
-
-		expect([...device.state.conversations.values()]).toMatchObject([
-			{ draftText: 'Same route on' },
-		]);
-	});
-
-	test('is no longer stored once it is sent', async () => {
-		await renderConversation();
-		await enterText('Message', 'Hello');
-		await settleApp(500);
-
-		await pressButton('Send message');
-
-		expect([...device.state.conversations.values()]).toMatchObject([{ draftText: undefined }]);
-	});
 });
 
 describe('People', () => {

@@ -33,3 +33,13 @@ export async function enterText(label, text) {
 	fireEvent.changeText(await screen.findByLabelText(label), text);
 	await settleApp();
 }
+
+export function getButton(name) {
+	return screen.getByRole('button', { name });
+}
+
+/** Opens a picker with its button, and selects one of its options. */
+export async function chooseOption(buttonName, optionName) {
+	await pressButton(buttonName);
+	await pressControl('radio', optionName);
+}

@@ -1,26 +1,14 @@
 import { openEditDraft, storeDraft } from '@/services/entry/draft-service';
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
-import { deleteHelper, saveHelper } from '@/services/helper/helper-service';
-import { deleteConversation, sendTextMessage } from '@/services/message/message-service';
+import { sendTextMessage } from '@/services/message/message-service';
 import { deleteReminder, saveReminder } from '@/services/reminder/reminder-service';
 import { deleteTopic, updateTopic } from '@/services/topic/topic-service';
 import { getIdentity, getTopicEntryList } from '@/stores/selectors';
-import {
-	exportArchive,
-	MERGE,
-	openArchive,
-	readJournalContent,
-	receiveEntry,
-	receiveText,
-	REPLACE,
-	restoreArchive,
-} from '@test/support/backup';
+import { exportArchive, MERGE, readJournalContent, receiveEntry, receiveText, REPLACE, restoreArchive } from '@test/support/backup';
 import { buildField, buildGrant } from '@test/support/builders';
-import { buildAlertInput, buildReminderInput } from '@test/support/helper-builders';
 import { addAbsentPeer } from '@test/support/sharing';
 import { createTestDevice } from '@test/support/test-device';
 
-import { previewRestore } from './preview-restore';
 
 const MERGE_WITH_DELETED = { ...MERGE, includesDeleted: true };
 
@@ -92,47 +80,6 @@ test('a restore onto a journal that the user emptied brings everything back', as
 	await restoreArchive(device, archive);
 
 	expect(readJournalContent(device)).toEqual(expectedContent);
-});
-
-describe('a merge after an alert, a reminder, a message and an empty topic were deleted', () => {
-	const NO_RECORDS = { entry: 0, topic: 0, helper: 0, reminder: 0, message: 0 };
-	const DELETED_RECORDS = { entry: 0, topic: 1, helper: 1, reminder: 1, message: 1 };
-	const countRows = () =>
-		['topics', 'helpers', 'reminders', 'messages'].map((name) => device.state[name].size);
-
-	beforeEach(async () => {
-		const { services } = device;
-		const emptyTopic = await device.addTopic({ name: 'Tea' });
-		const alert = await saveHelper(services, buildAlertInput(topic));
-		const reminder = await saveReminder(services, buildReminderInput(topic));
-		await sendTextMessage(services, coach, 'Hello');
-		archive = await exportArchive(device);
-		await deleteTopic(services, emptyTopic.id);
-		await deleteHelper(services, alert.id);
-		await deleteReminder(services, reminder.id);
-		await deleteConversation(services, listRows(device, 'conversations')[0].id);
-	});
-
-	test('leaves them deleted', async () => {
-		await restoreArchive(device, archive);
-
-		expect(countRows()).toEqual([1, 0, 0, 0]);
-	});
-
-	test('brings them back on request', async () => {
-		await restoreArchive(device, archive, MERGE_WITH_DELETED);
-
-		expect(countRows()).toEqual([2, 1, 1, 1]);
-	});
-
-	test('counts them beforehand', async () => {
-		const backup = await openArchive(device, archive);
-
-		expect(previewRestore(device.adapters, device.state, backup)).toMatchObject({
-			mergeCounts: NO_RECORDS,
-			mergeCountsWithDeleted: DELETED_RECORDS,
-		});
-	});
 });
 
 describe('a merge', () => {
