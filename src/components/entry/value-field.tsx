@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { parseFieldInput } from '@/domain/parser/field-input';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -41,7 +42,7 @@ export function ValueField({
 	return (
 		<TextField
 			value={inputText}
-			placeholder={field.type === 'duration' ? t`Such as 30 s or 45 min` : t`Value`}
+			placeholder={getTypeTraits(field.type).isInSeconds ? t`Such as 30 s or 45 min` : t`Value`}
 			// A limit or a threshold can lie below the field's minimum, so it may need a minus sign.
 			keyboardType={getKeyboardType({ ...field, min: undefined })}
 			autoCapitalize="none"

@@ -1,11 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Section } from '@/components/layout/section';
+import { TemplateGrid } from '@/components/topic-editor/template-grid';
 import { TemplateSheet } from '@/components/topic-editor/template-sheet';
-import { TemplateTile } from '@/components/topic-editor/template-tile';
 import type { TopicTemplate } from '@/domain/templates/template-fields';
 import { createTranslatedTemplates } from '@/domain/templates/translate-template';
 import { useCopyTemplate } from '@/hooks/topics/use-copy-template';
@@ -47,15 +46,7 @@ export function StarterTemplates(): ReactNode {
 		<>
 			{templates.length > 0 && (
 				<Section title={t`Start from a template`}>
-					<View className="-m-1.5 flex-row flex-wrap">
-						{templates.map((template) => (
-							<TemplateTile
-								key={template.key}
-								template={template}
-								onPress={() => openSheet(template)}
-							/>
-						))}
-					</View>
+					<TemplateGrid templates={templates} onSelect={openSheet} />
 				</Section>
 			)}
 			{selectedTemplate && (

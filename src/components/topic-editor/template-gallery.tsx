@@ -3,7 +3,6 @@ import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';
@@ -28,9 +27,9 @@ import { useSheetItem } from '@/hooks/use-sheet-item';
 import { useTopics } from '@/hooks/use-topics';
 import type { TopicDefinition } from '@tare/protocol/topic-snapshot';
 
+import { TemplateGrid } from './template-grid';
 import { GROUP_TITLES, matchesSearch } from './template-search';
 import { TemplateSheet } from './template-sheet';
-import { TemplateTile } from './template-tile';
 
 interface TemplateGalleryProps {
 	readonly onCreate: (snapshot: TopicDefinition) => Promise<void>;
@@ -59,15 +58,7 @@ export function TemplateGallery({ onCreate, onCustomize }: TemplateGalleryProps)
 		if (groupTemplates.length === 0) return null;
 		return (
 			<Section key={group} title={t(GROUP_TITLES[group])}>
-				<View className="-m-1.5 flex-row flex-wrap">
-					{groupTemplates.map((template) => (
-						<TemplateTile
-							key={template.key}
-							template={template}
-							onPress={() => openSheet(template)}
-						/>
-					))}
-				</View>
+				<TemplateGrid templates={groupTemplates} onSelect={openSheet} />
 			</Section>
 		);
 	}

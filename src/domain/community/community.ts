@@ -77,7 +77,7 @@ export function listCommunityRows<Row extends CommunityRow>(
 	return [...rows.values()].filter((row) => row.communityId === communityId);
 }
 
-/** Returns whether items for `destination` travel through the community's service. */
+/** Returns whether items for `destination` are sent through the community's service. */
 export function isInCommunity(destination: Destination, communityId: string): boolean {
 	return destination.kind !== 'peer' && destination.communityId === communityId;
 }

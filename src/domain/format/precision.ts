@@ -13,7 +13,7 @@ const RESOLUTIONS = [SECONDS_PER_MINUTE, 1, 0.1, 0.01, 0.001, 0.0001, 0.00001, 0
 const MIN_CALCULATED_RESOLUTION = 0.001;
 
 /** The floating-point error that a short calculation leaves, relative to its result. */
-const RELATIVE_TOLERANCE = 1e-13;
+export const RELATIVE_TOLERANCE = 1e-13;
 
 export function roundToResolution(value: number, resolution: number): number {
 	const magnitude = Math.abs(value);

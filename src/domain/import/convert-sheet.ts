@@ -12,7 +12,7 @@ import { parseHeader } from './header';
 import { type ColumnMapping, listMappedFields } from './mapping/column-mapping';
 import { getCell, type Sheet, type SheetRow } from './sheet';
 import { createTimestampReader } from './timestamp-reader';
-import { createValueReader, isEmptyText } from './value-reader';
+import { createRowValueReader, isEmptyText } from './value-reader';
 
 interface ConversionOptions extends ColumnMapping, Pick<CellOptions, 'unitChanges'> {
 	readonly fields: readonly FieldDef[];
@@ -54,7 +54,7 @@ function createRowConverter(
 	const readNote = createNoteReader(sheet, options);
 	const valueReaders = options.fields.map((field) => ({
 		fieldId: field.id,
-		readValue: createValueReader(sheet, field, options),
+		readValue: createRowValueReader(sheet, field, options),
 	}));
 	const renames = (options.textRenames ?? []).flatMap((rename) => {
 		const field = options.fields.find(({ id }) => id === rename.fieldId);

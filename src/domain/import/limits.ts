@@ -1,8 +1,8 @@
 export const MAX_ROW_COUNT = 10_000;
 export const MAX_COLUMN_COUNT = 200;
-/** Leaves room for titles and headers, which do not count towards `MAX_ROW_COUNT`. */
+/** Allows for titles and headers, which do not count towards `MAX_ROW_COUNT`. */
 export const MAX_GRID_ROW_COUNT = MAX_ROW_COUNT + 1000;
-/** Leaves room for ten years of dates across the top, which become rows. */
+/** Allows for ten years of dates across the top, which become rows. */
 export const MAX_GRID_COLUMN_COUNT = 4000;
 export const MAX_GRID_CELL_COUNT = MAX_GRID_ROW_COUNT * MAX_COLUMN_COUNT;
 /** The rows of a worksheet. A CSV file may have as many lines, blank ones included. */

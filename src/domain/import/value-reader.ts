@@ -1,3 +1,4 @@
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { FieldDef, FieldValue } from '@tare/protocol/field';
 import { validateValue, type ValueError } from '@tare/protocol/validate-values';
 
@@ -28,10 +29,10 @@ function createCellGetter(
 	const { fields, columnIndexByFieldId } = options;
 	const columnIndex = columnIndexByFieldId[field.id];
 	if (columnIndex === undefined) return () => '';
-	if (field.type === 'date') return createDateCellGetter(sheet, columnIndex);
+	if (getTypeTraits(field.type).isCalendarDate) return createDateCellGetter(sheet, columnIndex);
 
 	const pairedFields = fields.filter(
-		({ id, type }) => type === 'number' && columnIndexByFieldId[id] === columnIndex,
+		({ id, type }) => getTypeTraits(type).hasUnit && columnIndexByFieldId[id] === columnIndex,
 	);
 	const sideIndex = pairedFields.length === 2 ? pairedFields.indexOf(field) : -1;
 	if (sideIndex < 0 || !hasPairs(sheet, columnIndex)) {
@@ -74,7 +75,7 @@ function createFieldReader(sheet: Sheet, field: FieldDef, options: ReaderOptions
 
 	return (row) => {
 		const cell = getFieldCell(row);
-		const isEmpty = field.type === 'text' ? isEmptyText(sheet, cell) : isPlaceholder(cell);
+		const isEmpty = getTypeTraits(field.type).isText ? isEmptyText(sheet, cell) : isPlaceholder(cell);
 		const value = isEmpty ? undefined : getParser?.(row)(cell);
 		const valueError =
 			!isEmpty && value === undefined ? typeError : validateValue(field, value);
@@ -87,17 +88,17 @@ function createFieldReader(sheet: Sheet, field: FieldDef, options: ReaderOptions
  * Creates a reader that returns a row's value of `field`, if any, or the reason why it is invalid.
  * A text field that shares its column with a typed field takes just the cells of another type.
  */
-export function createValueReader(
+export function createRowValueReader(
 	sheet: Sheet,
 	field: FieldDef,
 	options: ReaderOptions,
 ): ValueReader {
 	const readValue = createFieldReader(sheet, field, options);
-	const isText = field.type === 'text';
+	const { isText } = getTypeTraits(field.type);
 	const partner = listMappedFields(options.fields, options).find(
 		(other) =>
 			other.columnIndex === options.columnIndexByFieldId[field.id] &&
-			(other.field.type === 'text') !== isText,
+			(getTypeTraits(other.field.type).isText) !== isText,
 	);
 	if (!partner || field.required || partner.field.required) return readValue;
 

@@ -1,6 +1,5 @@
+import { RELATIVE_TOLERANCE } from '@/domain/format/precision';
 import type { DataPoint, SeriesPoint } from './series';
-
-const RELATIVE_TOLERANCE = 1e-13;
 
 export interface Summary {
 	/** The number of entries. */

@@ -1,4 +1,5 @@
 import { getVisibleFields } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { CellOptions } from '@/domain/import/cells/cell-parser';
 import {
 	type ColumnMapping,
@@ -65,7 +66,7 @@ export function listFieldChoices({
 function suggestHeadlineFieldIds(fields: readonly FieldDef[]): string[] {
 	const fieldIds = [/\bsys(?:tol\w+)?$/i, /\bdia(?:stol\w+)?$/i].flatMap(
 		(pattern) =>
-			fields.find(({ name, type }) => type === 'number' && pattern.test(name))?.id ?? [],
+			fields.find(({ name, type }) => getTypeTraits(type).hasUnit && pattern.test(name))?.id ?? [],
 	);
 	return fieldIds.length === 2 ? fieldIds : [];
 }

@@ -37,7 +37,7 @@ export interface Question extends MappedField {
 	readonly answers: readonly Answer[];
 }
 
-/** The largest differences in score that leave a choice in doubt. */
+/** The largest differences in score that leave a choice ambiguous. */
 const DATE_MARGIN = 14;
 const FIELD_MARGIN = 1;
 const TIME_OF_DAY_MARGIN = 3;
@@ -176,7 +176,7 @@ function listFieldQuestions(plan: ImportPlan, options: ParseOptions): Question[]
 	});
 }
 
-/** Lists what the file leaves in doubt, with the answer that `plan` selects and the result of each. */
+/** Lists the file's ambiguities, with the answer that `plan` selects and the result of each. */
 export function listQuestions(plan: ImportPlan, options: ParseOptions): Question[] {
 	const formatQuestions = listFormatQuestions(plan, options);
 	if (plan.sheet.source === 'tare-csv') return formatQuestions;

@@ -21,7 +21,7 @@ import { chooseTopicAppearance } from '@/domain/topic-appearance';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { type ImportPlan, type ImportPlans, isSavedTopic, listIncludedPlans } from './import-plan';
-import { findLayout, recallPlan } from './remember-layout';
+import { findLayout, createPlanFromLayout } from './remember-layout';
 
 export interface PlanContext extends InferenceOptions {
 	readonly spreadsheet: Spreadsheet;
@@ -67,7 +67,7 @@ function mapHeadlinePair(sheet: Sheet, topic: Topic, mapping: ColumnMapping): Co
 function planSavedTopic(context: PlanContext, sheet: Sheet, topic: Topic): ImportPlan {
 	const source = { sheet, sourceName: getSourceName(context, sheet) };
 	const layout = findSheetLayout(context, sheet, [topic]);
-	if (layout) return recallPlan(layout, source, topic, context);
+	if (layout) return createPlanFromLayout(layout, source, topic, context);
 
 	// Only Tare's own export restores the values of hidden fields.
 	const fields = sheet.source === 'tare-csv' ? topic.fields : getVisibleFields(topic);

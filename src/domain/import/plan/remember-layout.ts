@@ -2,6 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { sort } from 'd3-array';
 
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { findDateParts } from '@/domain/import/cells/date-parts';
 import { listColumnKeys } from '@/domain/import/header';
 import type { ImportLayout } from '@/domain/import/import-layout';
@@ -43,7 +44,7 @@ function isRelevant(evidence: Evidence<string> | undefined): boolean {
 /** Fixes each format that this file made use of. One that it did not is still to be asked. */
 function resolveFormats({ sheet, topic, mapping }: ImportPlan, locale: string): ColumnMapping {
 	return listReadColumns(topic.fields, mapping)
-		.filter(({ field }) => field.type !== 'text')
+		.filter(({ field }) => !getTypeTraits(field.type).isText)
 		.reduce((result, column) => {
 			const profile = sheet.profiles[column.columnIndex];
 			const { decimalSeparator, dateOrder, colonFormat, unit } = resolveColumnFormat(
@@ -142,7 +143,7 @@ function hasSameFirstRow(layout: ImportLayout, sheet: Sheet, options: ParseOptio
 }
 
 /** Plans `sheet` as `layout` was imported. */
-export function recallPlan(
+export function createPlanFromLayout(
 	layout: ImportLayout,
 	{ sheet, sourceName }: ImportSource,
 	topic: Topic,
