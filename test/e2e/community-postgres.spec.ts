@@ -32,13 +32,23 @@ const test = baseTest.extend<Fixtures>({
 			await Promise.all(context.pages().map((page) => page.close()));
 		}),
 	members: async ({ community, openPhone }, provideFixture) => {
-		const roaster = await openPhone({ device: 'roaster', displayName: 'Roaster', sampleData: 'year' });
-		const taster = await openPhone({ device: 'taster', displayName: 'Taster', sampleData: 'year' });
+		const roaster = await openPhone({
+			device: 'roaster',
+			displayName: 'Roaster',
+			sampleData: 'year',
+		});
+		const taster = await openPhone({
+			device: 'taster',
+			displayName: 'Taster',
+			sampleData: 'year',
+		});
 		await joinCommunity(roaster, community.invitationLink);
 		await joinCommunity(taster, community.invitationLink);
 		await addTopic(roaster, 'Espresso');
 		await joinTopic(taster, 'Espresso');
-		await expect(roaster.page.getByRole('button', { name: /Espresso.*2 members/ })).toBeVisible();
+		await expect(
+			roaster.page.getByRole('button', { name: /Espresso.*2 members/ }),
+		).toBeVisible();
 		await provideFixture({ roaster, taster });
 	},
 });
@@ -110,7 +120,8 @@ test('Compare starts at five posts', async ({ members: { roaster, taster } }) =>
 	await expect(getVisibleText(taster.page, 'Too few posts to compare')).toBeVisible();
 
 	for (const phone of [roaster, taster]) {
-		for (const entryIndex of [1, 2]) await postEntry(phone, getSampleId('Espresso', entryIndex));
+		for (const entryIndex of [1, 2])
+			await postEntry(phone, getSampleId('Espresso', entryIndex));
 	}
 
 	await expect(getVisibleText(taster.page, 'From 5 posts by 2 members.')).toBeVisible();

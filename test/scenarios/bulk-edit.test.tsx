@@ -10,7 +10,7 @@ import {
 	renderApp,
 	settleApp,
 } from '@test/support/render-app';
-import {  createLiftingFixture, editNote, listValues, NOTE,  } from '@test/support/repair';
+import { createLiftingFixture, editNote, listValues, NOTE } from '@test/support/repair';
 import { addAbsentPeer, deliverQueuedItems } from '@test/support/sharing';
 
 let device, topic, notedEntry;

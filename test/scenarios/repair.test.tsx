@@ -40,7 +40,12 @@ test('merges "bench", in any case, into "Bench press"', async () => {
 	await pressControl('radio', 'Bench press');
 	await pressButton('Merge');
 
-	expect(listValues(device, topic, 'Exercise')).toEqual(['Bench press', 'Bench press', 'Bench press', 'Squat']);
+	expect(listValues(device, topic, 'Exercise')).toEqual([
+		'Bench press',
+		'Bench press',
+		'Bench press',
+		'Squat',
+	]);
 	expect(screen.getByText('3 entries')).toBeOnTheScreen();
 });
 

@@ -1,9 +1,9 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
 import { getStartingAudience } from '@/domain/shared-topic/starting-audience';
-import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS } from '@/domain/time';
 import { deleteEntry, saveEntry } from '@/services/entry/entry-service';
 import { readPhotoBytes, storePhotoBytes } from '@/services/entry/photo-service';
 import { sendTextMessage } from '@/services/message/message-service';
@@ -12,21 +12,20 @@ import { receiveMemberPayload } from '@/services/sharing/member-payloads';
 import { encodeDirectPayload } from '@tare/protocol/direct-payload';
 import { JPEG_BYTES } from '@test/fakes/fake-images';
 import { buildValues, getFieldId } from '@test/support/builders';
-import { startTestCommunity } from '@test/support/community';
 import {
-	createPairedDevices,
-	getCorrespondent,
-	listReceivedTexts,
-	waitForSession,
-} from '@test/support/nearby';
+	reconnectDevices,
+	setForeground,
+	startCommunity,
+	startNearby,
+	waitForDelivery,
+} from '@test/support/link-transports';
+import { getCorrespondent, listReceivedTexts } from '@test/support/nearby';
 import {
 	acceptFirstInvitation,
 	addFeedsTopic,
 	inviteParticipant,
 } from '@test/support/shared-topic';
 import { waitUntil } from '@test/support/wait-until';
-
-import { deleteExpiredData } from '../../server/src/services/cleanup-service';
 
 function mockSpyOnExport(moduleName, exportName) {
 	const actualModule = jest.requireActual(moduleName);
@@ -47,36 +46,6 @@ const PROPERTY_OPTIONS = { seed: 19, numRuns: 8, endOnFailure: true };
 const PRIVATE_AUDIENCE = { visibility: 'private', grants: [] };
 const UNGRANTED_TEXT = 'not granted';
 
-async function startNearby() {
-	const { nearbyNetwork, barista, coach } = await createPairedDevices();
-	return {
-		devices: [barista, coach],
-		dropConnections: () => nearbyNetwork.dropConnections(),
-		waitForConnection: () => waitForSession(barista, coach),
-		async advanceDays(dayCount) {
-			for (const { adapters } of [barista, coach]) adapters.clock.advanceDays(dayCount);
-		},
-	};
-}
-
-async function startCommunity() {
-	const community = await startTestCommunity();
-	const devices = [await community.addMember('Athlete'), await community.addMember('Coach')];
-	return {
-		devices,
-		dropConnections() {
-			community.setSwitches({ isOffline: true });
-			community.setSwitches({ isOffline: false });
-		},
-		waitForConnection: () =>
-			Promise.all(devices.map((device) => device.waitForState('connected'))),
-		async advanceDays(dayCount) {
-			community.clock.advanceMs(dayCount * DAY_MS);
-			await deleteExpiredData(community.context);
-		},
-	};
-}
-
 /** Version 1.0 has an empty greeting, and acknowledges without a response the records that it drops. */
 function runAsVersion1(task) {
 	return encodeGreeting.withImplementation(
@@ -85,27 +54,8 @@ function runAsVersion1(task) {
 	);
 }
 
-function setForeground({ adapters }, isForeground) {
-	adapters.appLifecycle.setForeground(isForeground);
-	return setImmediate();
-}
-
 function listSentRecords() {
 	return encodeDirectPayload.mock.calls.map(([{ record }]) => record);
-}
-
-function waitForDelivery({ devices }) {
-	return waitUntil(() =>
-		devices.every(({ state }) => state.outbox.size + state.sentItems.size === 0),
-	);
-}
-
-/** Returning to the foreground connects at once, without the retry delay. */
-async function reconnectDevices(transport) {
-	for (const device of transport.devices) await setForeground(device, false);
-	for (const device of transport.devices) await setForeground(device, true);
-	await transport.waitForConnection();
-	await waitForDelivery(transport);
 }
 
 /** Gives both devices a new topic, in which each shares the amount and what `terms` adds. */

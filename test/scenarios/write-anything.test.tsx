@@ -1,8 +1,21 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { TEST_START_TIME } from '@test/fakes/fake-clock';
-import { addHistory, createMultiTopicDevice, listEntries, startEntry, writeNote } from '@test/support/note-editor';
-import { enterText, getButton, pressButton, pressControl, renderApp, settleApp } from '@test/support/render-app';
+import {
+	addHistory,
+	createMultiTopicDevice,
+	listEntries,
+	startEntry,
+	writeNote,
+} from '@test/support/note-editor';
+import {
+	enterText,
+	getButton,
+	pressButton,
+	pressControl,
+	renderApp,
+	settleApp,
+} from '@test/support/render-app';
 import { addFeedsTopic, createParticipant, linkParticipants } from '@test/support/shared-topic';
 
 // It is 09:41 on Saturday 9 January 2027.
@@ -196,7 +209,10 @@ describe('kept values', () => {
 		await pressButton('Use Brazil Santos');
 		await pressButton('Save entry');
 
-		expect(listEntries(device).at(-1).values).toMatchObject({ Bean: 'Brazil Santos', Grind: 9 });
+		expect(listEntries(device).at(-1).values).toMatchObject({
+			Bean: 'Brazil Santos',
+			Grind: 9,
+		});
 	});
 });
 

@@ -20,7 +20,9 @@ test('queues a message for an absent peer', async () => {
 	await enterText('Message', ' Same route on Sunday? ');
 	await pressButton('Send message');
 
-	expect(listMessages(device)).toMatchObject([{ text: 'Same route on Sunday?', state: 'queued' }]);
+	expect(listMessages(device)).toMatchObject([
+		{ text: 'Same route on Sunday?', state: 'queued' },
+	]);
 });
 
 test('refuses a message of more than 2,000 characters', async () => {

@@ -1,6 +1,7 @@
 import { createTopicTemplates } from '@/domain/templates/topic-templates';
 import { TEST_START_TIME } from '@test/fakes/fake-clock';
 import { TEST_LOCALE_SETTINGS } from '@test/fakes/fake-system';
+
 import { enterText, renderApp, settleApp } from './render-app';
 import { buildDatedEntries } from './series';
 import { createTestDevice } from './test-device';

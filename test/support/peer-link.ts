@@ -1,11 +1,11 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 
 import { loadKeyPair } from '@/services/identity-service';
-import { encodeDirectPayload } from '@tare/protocol/direct-payload';
-import { createNearbyDevices, getPublicKey, pairDevices } from './nearby';
-
 import { initiateSession } from '@/services/nearby/protocol/session-handshake';
 import { decodeSessionPayload, encodeSessionPayload } from '@/services/nearby/session-payload';
+import { encodeDirectPayload } from '@tare/protocol/direct-payload';
+
+import { createNearbyDevices, getPublicKey, pairDevices } from './nearby';
 
 export async function setUpDevices() {
 	const devices = await createNearbyDevices();

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { act } from 'expo-router/testing-library';
 
 import { getTopicEntryList } from '@/stores/selectors';
+
 import { getFieldId } from './builders';
 import { enterText, pressButton, settleApp } from './render-app';
 import { createTemplateDevice } from './template-device';

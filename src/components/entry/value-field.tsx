@@ -42,7 +42,9 @@ export function ValueField({
 	return (
 		<TextField
 			value={inputText}
-			placeholder={getTypeTraits(field.type).isInSeconds ? t`Such as 30 s or 45 min` : t`Value`}
+			placeholder={
+				getTypeTraits(field.type).isInSeconds ? t`Such as 30 s or 45 min` : t`Value`
+			}
 			// A limit or a threshold can lie below the field's minimum, so it may need a minus sign.
 			keyboardType={getKeyboardType({ ...field, min: undefined })}
 			autoCapitalize="none"

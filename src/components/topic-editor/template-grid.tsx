@@ -14,7 +14,11 @@ export function TemplateGrid({ templates, onSelect }: TemplateGridProps): ReactN
 	return (
 		<View className="-m-1.5 flex-row flex-wrap">
 			{templates.map((template) => (
-				<TemplateTile key={template.key} template={template} onPress={() => onSelect(template)} />
+				<TemplateTile
+					key={template.key}
+					template={template}
+					onPress={() => onSelect(template)}
+				/>
 			))}
 		</View>
 	);

@@ -75,7 +75,9 @@ function createFieldReader(sheet: Sheet, field: FieldDef, options: ReaderOptions
 
 	return (row) => {
 		const cell = getFieldCell(row);
-		const isEmpty = getTypeTraits(field.type).isText ? isEmptyText(sheet, cell) : isPlaceholder(cell);
+		const isEmpty = getTypeTraits(field.type).isText
+			? isEmptyText(sheet, cell)
+			: isPlaceholder(cell);
 		const value = isEmpty ? undefined : getParser?.(row)(cell);
 		const valueError =
 			!isEmpty && value === undefined ? typeError : validateValue(field, value);
@@ -98,7 +100,7 @@ export function createRowValueReader(
 	const partner = listMappedFields(options.fields, options).find(
 		(other) =>
 			other.columnIndex === options.columnIndexByFieldId[field.id] &&
-			(getTypeTraits(other.field.type).isText) !== isText,
+			getTypeTraits(other.field.type).isText !== isText,
 	);
 	if (!partner || field.required || partner.field.required) return readValue;
 

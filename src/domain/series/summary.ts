@@ -1,4 +1,5 @@
 import { RELATIVE_TOLERANCE } from '@/domain/format/precision';
+
 import type { DataPoint, SeriesPoint } from './series';
 
 export interface Summary {

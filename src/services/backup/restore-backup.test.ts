@@ -4,11 +4,18 @@ import { sendTextMessage } from '@/services/message/message-service';
 import { deleteReminder, saveReminder } from '@/services/reminder/reminder-service';
 import { deleteTopic, updateTopic } from '@/services/topic/topic-service';
 import { getIdentity, getTopicEntryList } from '@/stores/selectors';
-import { exportArchive, MERGE, readJournalContent, receiveEntry, receiveText, REPLACE, restoreArchive } from '@test/support/backup';
+import {
+	exportArchive,
+	MERGE,
+	readJournalContent,
+	receiveEntry,
+	receiveText,
+	REPLACE,
+	restoreArchive,
+} from '@test/support/backup';
 import { buildField, buildGrant } from '@test/support/builders';
 import { addAbsentPeer } from '@test/support/sharing';
 import { createTestDevice } from '@test/support/test-device';
-
 
 const MERGE_WITH_DELETED = { ...MERGE, includesDeleted: true };
 

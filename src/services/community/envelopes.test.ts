@@ -10,7 +10,6 @@ import { buildGrant, buildValues } from '@test/support/builders';
 import { startTopicWithTwoMembers } from '@test/support/community';
 import { waitUntil } from '@test/support/wait-until';
 
-
 describe('messages', () => {
 	test('are sent while the recipient is away, and delivered once they return', async () => {
 		const { author, reader } = await startTopicWithTwoMembers();

@@ -14,7 +14,12 @@ import {
 	sendText,
 	waitForEmptyOutbox,
 } from '@test/support/nearby';
-import { encodeTextRecord, listMessageStates, openManualConnection, setUpDevices } from '@test/support/peer-link';
+import {
+	encodeTextRecord,
+	listMessageStates,
+	openManualConnection,
+	setUpDevices,
+} from '@test/support/peer-link';
 import { createTestDevice } from '@test/support/test-device';
 
 import { unpairPeer } from './peer-service';

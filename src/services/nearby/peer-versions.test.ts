@@ -3,7 +3,13 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { findCapabilities } from '@/services/sharing/announcements';
 import { CAPABILITIES } from '@tare/protocol/capabilities';
 import { getCorrespondent, sendText } from '@test/support/nearby';
-import { encodeTextRecord, listMessageStates, openManualConnection, receivePayload, setUpDevices } from '@test/support/peer-link';
+import {
+	encodeTextRecord,
+	listMessageStates,
+	openManualConnection,
+	receivePayload,
+	setUpDevices,
+} from '@test/support/peer-link';
 
 import { encodeGreeting } from './greeting';
 import { encodeSessionPayload } from './session-payload';
