@@ -1,6 +1,6 @@
 import type { FieldValues } from '@tare/protocol/field';
 
-import type { Expression } from './parse-expression';
+import { type Expression, isConstantExpression } from './parse-expression';
 
 /** Each field's difference from the previous entry, by field id. */
 export type FieldChanges = Readonly<Record<string, number | undefined>>;
@@ -27,6 +27,28 @@ function divideByFactor(left: Evaluator, right: Evaluator): Evaluator {
 	};
 }
 
+/** Whether `expression` is an amount without a unit whose minimum is 1, such as Sets. */
+function isRepeatCount(expression: Expression): boolean {
+	if (expression.kind !== 'field') return false;
+	const { type, meaning, unit, min } = expression.field;
+	return type === 'number' && meaning === 'amount' && !unit && min === 1;
+}
+
+/** A missing repeat count is 1 where it multiplies another field: "60 kg × 8" is one set. */
+function compileMultipliers(multipliers: readonly Expression[]): Evaluator[] {
+	const hasOtherField = multipliers.some(
+		(multiplier) => !isRepeatCount(multiplier) && !isConstantExpression(multiplier),
+	);
+	return multipliers.map((multiplier) => {
+		const evaluateMultiplier = compileExpression(multiplier);
+		if (!hasOtherField || !isRepeatCount(multiplier)) return evaluateMultiplier;
+		return (values) => {
+			const repeatCount = evaluateMultiplier(values);
+			return Number.isNaN(repeatCount) ? 1 : repeatCount;
+		};
+	});
+}
+
 /** Builds closures once, so that evaluating an entry walks no tree and allocates nothing. */
 export function compileExpression(expression: Expression): Evaluator {
 	switch (expression.kind) {
@@ -47,7 +69,7 @@ export function compileExpression(expression: Expression): Evaluator {
 			return expression.subtrahends.map(compileExpression).reduce(subtractTerm, minuend);
 		}
 		case 'product': {
-			const [first = () => 1, ...others] = expression.multipliers.map(compileExpression);
+			const [first = () => 1, ...others] = compileMultipliers(expression.multipliers);
 			const dividend = others.reduce(multiplyByFactor, first);
 			return expression.divisors.map(compileExpression).reduce(divideByFactor, dividend);
 		}

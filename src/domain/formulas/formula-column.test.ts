@@ -4,7 +4,7 @@ import { defineField, defineFormula } from '@/domain/templates/template-fields';
 import { createFormulaColumn, validateFormula } from './formula-column';
 
 const FIELDS = [
-	defineField('Sets', 'number', { meaning: 'amount' }),
+	defineField('Sets', 'number', { meaning: 'amount', min: 1 }),
 	defineField('Reps', 'number'),
 	defineField('Weight', 'number', { unit: 'kg' }),
 	defineField('Collars', 'number', { unit: 'g' }),
@@ -42,6 +42,17 @@ test.each([
 	const { calculation, unit } = createColumn(text);
 
 	expect([calculation.computeValue(VALUES), unit]).toEqual([expectedValue, expectedUnit]);
+});
+
+test.each([
+	['Sets × Reps × Weight', 480],
+	['Sets × 10', undefined],
+	['Weight ÷ Sets', undefined],
+	['Litres × Reps', undefined],
+])('with only Reps and Weight, %s is %p', (text, expectedValue) => {
+	const { calculation } = createColumn(text);
+
+	expect(calculation.computeValue({ Reps: 8, Weight: 60 })).toBe(expectedValue);
 });
 
 test('a division by zero inside a formula leaves it without a value', () => {
