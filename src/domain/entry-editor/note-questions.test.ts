@@ -18,6 +18,20 @@ test('an answer replaces a kept value', () => {
 	expect(editor.values.Grind).toBe(9);
 });
 
+test('a kept value is withheld while a question offers its field', () => {
+	const editor = openQuestion({ kept: { Grind: 12 } });
+
+	expect(editor.values.Grind).toBeUndefined();
+});
+
+test('dismissing the question restores the kept value', () => {
+	const editor = openQuestion({ kept: { Grind: 12 } });
+
+	editor.dismissQuestion();
+
+	expect(editor.values.Grind).toBe(12);
+});
+
 test.each([
 	['holds while words are added', '18 in 38 out 30s, on 9 notches as usual', 9],
 	['ends when its number changes', '18 in 38 out 30s, on 9.5', undefined],

@@ -42,6 +42,13 @@ export interface ResolvedDraft extends NoteReading, DraftTime {
 /** The sources of a value that the answer to a question may replace. */
 const REPLACEABLE_SOURCES: readonly SourcedValue['source'][] = ['none', 'kept', 'saved'];
 
+/** Whether an open question may hold a new value of `field`, which outdates its kept one. */
+function isKeptValueUncertain(field: FieldDef, { questions }: NoteReading): boolean {
+	// A required field keeps its value, because a question never blocks saving.
+	if (field.required) return false;
+	return questions.some(({ options }) => options.some((option) => option.field.id === field.id));
+}
+
 function selectValue(draft: EntryDraft, field: FieldDef, sources: ValueSources): SourcedValue {
 	const inputText = draft.inputTexts[field.id];
 	if (inputText !== undefined) {
@@ -61,6 +68,7 @@ function selectValue(draft: EntryDraft, field: FieldDef, sources: ValueSources):
 	const initialValue = sources.initialValues[field.id];
 	if (initialValue === undefined || draft.clearedFieldIds?.includes(field.id))
 		return { source: 'none' };
+	if (draft.isNew && isKeptValueUncertain(field, sources.reading)) return { source: 'none' };
 	return { source: draft.isNew ? 'kept' : 'saved', value: initialValue };
 }
 
