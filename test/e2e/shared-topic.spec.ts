@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from '@test/browser/expect-accessible';
 import { expect, test } from '@test/browser/fixtures';
 import { getTextbox, pressButton } from '@test/browser/page-controls';
-import { pairPhones } from '@test/browser/pair-phones';
+import { pairPhones, turnOnNearby } from '@test/browser/pair-phones';
 import { openPartners, openPersonRow } from '@test/browser/shared-topic-steps';
 import { openTemplateTopic, openTopicTab } from '@test/browser/topic-steps';
 
@@ -44,4 +44,25 @@ test('two paired phones keep one log', async ({ openPhone }) => {
 	await expectAccessible(page);
 	await openTopicTab(partner.page, 'Entries');
 	await expect(partner.page.getByText('250 ml').filter({ visible: true })).toBeVisible();
+});
+
+test('pairing from Keep together leads to the invitation', async ({ openPhone }) => {
+	const partner = await openPhone({ device: 'partner', displayName: 'Partner' });
+	const parent = await openPhone({ displayName: 'Parent' });
+	const { page } = parent;
+	await turnOnNearby(partner);
+	await openTemplateTopic(parent, 'Baby feeds', []);
+	await openPartners(page);
+
+	await pressButton(page, 'Pair a phone');
+	await pressButton(page, 'Turn on Nearby');
+	await page.getByRole('button', { name: /^Pair with/ }).click();
+	await pressButton(page, 'They match');
+	await pressButton(partner.page, 'They match');
+	await pressButton(page, 'Invite Partner');
+	await pressButton(page, 'Send invitation');
+
+	await expect(
+		partner.page.getByRole('button', { name: /^Keep Baby feeds together/ }),
+	).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { Sheet } from '@/components/ui/sheet';
@@ -23,6 +24,8 @@ function PairingStepSheet({ pairing, isOpen }: PairingStepSheetProps): ReactNode
 	const peer = useJournal((state) =>
 		'peerKey' in pairing ? state.peers.get(pairing.peerKey) : undefined,
 	);
+	const { invitationTopicId = '' } = useLocalSearchParams<{ invitationTopicId?: string }>();
+	const invitationTopic = useJournal(({ topics }) => topics.get(invitationTopicId));
 
 	useEffect(() => {
 		if (phase === 'failed') adapters.haptics.playEffect('error');
@@ -39,7 +42,7 @@ function PairingStepSheet({ pairing, isOpen }: PairingStepSheetProps): ReactNode
 			{'code' in pairing && (
 				<CodeStep code={pairing.code} isConfirmed={phase === 'confirmed'} />
 			)}
-			{peer && <SuccessStep peer={peer} />}
+			{peer && <SuccessStep peer={peer} invitationTopic={invitationTopic} />}
 			{phase === 'failed' && <FailureStep target={target} />}
 		</Sheet>
 	);

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -9,7 +10,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { LoadingMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import type { Peer } from '@/domain/peer';
+import type { Topic } from '@/domain/topic';
 import { useNearby } from '@/hooks/nearby/use-nearby';
+import { getInviteHref, getPartnersHref } from '@/hooks/shared-topic/link-hrefs';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/hooks/use-app';
 import type { PairingTarget } from '@/services/nearby/nearby-state';
@@ -78,9 +81,14 @@ export function CodeStep({ code, isConfirmed }: CodeStepProps): ReactNode {
 
 interface SuccessStepProps {
 	readonly peer: Peer;
+	/** Present if the user started pairing in order to keep this topic together. */
+	readonly invitationTopic?: Topic;
 }
 
-export function SuccessStep({ peer: { id, displayName } }: SuccessStepProps): ReactNode {
+export function SuccessStep({
+	peer: { id, displayName: name },
+	invitationTopic,
+}: SuccessStepProps): ReactNode {
 	const { t } = useLingui();
 	const { nearby } = useServices();
 
@@ -89,17 +97,32 @@ export function SuccessStep({ peer: { id, displayName } }: SuccessStepProps): Re
 		openConversation({ kind: 'peer', publicKey: id });
 	}
 
+	function startInvitation(topic: Topic): void {
+		nearby.dismissPairing();
+		router.setParams({ invitationTopicId: undefined });
+		// Sending navigates back, to the screen that shows the invitation's status.
+		router.push(getPartnersHref(topic.id));
+		router.push(getInviteHref(topic.id, { kind: 'peer', publicKey: id }));
+	}
+
 	return (
 		<>
 			<View className="rounded-3xl bg-default px-4 py-1">
 				<ListRow
-					title={displayName}
+					title={name}
 					description={t`Nearby · encrypted`}
-					leading={<Avatar name={displayName} colorKey={id} />}
+					leading={<Avatar name={name} colorKey={id} />}
 				/>
 			</View>
 			<DoubleTapGuard>
-				<Button label={t`Send a message`} onPress={startConversation} />
+				{invitationTopic ? (
+					<Button
+						label={t`Invite ${name}`}
+						onPress={() => startInvitation(invitationTopic)}
+					/>
+				) : (
+					<Button label={t`Send a message`} onPress={startConversation} />
+				)}
 				<Button variant="ghost" label={t`Done`} onPress={nearby.dismissPairing} />
 			</DoubleTapGuard>
 		</>

@@ -118,7 +118,7 @@ export function AcceptanceForm({
 					{form.earlierSummary.entryCount > 0 && <EarlierEntriesRow form={form} />}
 				</TermsSection>
 			)}
-			{terms.direction !== 'send' && (
+			{topicId !== undefined && terms.direction !== 'send' && (
 				<FieldMappingSection
 					topic={topic}
 					partnerFields={offer.topic.fields}

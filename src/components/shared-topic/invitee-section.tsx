@@ -62,7 +62,10 @@ export function InviteeSection({ topicId, linkedKeys }: InviteeSectionProps): Re
 					}
 					description={t`First pair with their phone, or join the same community.`}
 				>
-					<FindPeopleButtons onNavigate={(href) => router.navigate(href)} />
+					<FindPeopleButtons
+						invitationTopicId={topicId}
+						onNavigate={(href) => router.navigate(href)}
+					/>
 				</StateMessage>
 			</Card>
 		);

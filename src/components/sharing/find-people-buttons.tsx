@@ -5,18 +5,28 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 
 interface FindPeopleButtonsProps {
+	/** The topic to which a newly paired phone is then invited. */
+	readonly invitationTopicId?: string;
 	readonly onNavigate: (href: Href) => void;
 }
 
 /** The next steps for a user who has no peer and no community member to send to. */
-export function FindPeopleButtons({ onNavigate }: FindPeopleButtonsProps): ReactNode {
+export function FindPeopleButtons({
+	invitationTopicId,
+	onNavigate,
+}: FindPeopleButtonsProps): ReactNode {
 	const { t } = useLingui();
 	return (
 		<>
 			<Button
 				isCompact
 				label={t`Pair a phone`}
-				onPress={() => onNavigate('/people?section=nearby')}
+				onPress={() =>
+					onNavigate({
+						pathname: '/people',
+						params: { section: 'nearby', invitationTopicId },
+					})
+				}
 			/>
 			<Button
 				isCompact
