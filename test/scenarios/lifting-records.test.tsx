@@ -14,8 +14,8 @@ const SESSIONS = [
 	['2027-01-07T18:00', { Exercise: 'Squat', Sets: 5, Reps: 5, Weight: 85 }],
 ];
 
-async function openLifting() {
-	const { device, topic } = await createTemplateDevice('lifting', SESSIONS);
+async function openLifting(sessions = SESSIONS) {
+	const { device, topic } = await createTemplateDevice('lifting', sessions);
 	await renderApp(device, `/topic/${topic.id}`);
 	return { device, topic };
 }
@@ -32,19 +32,26 @@ function getGroup(name) {
 test('opens split by exercise, on the one logged last', async () => {
 	await openLifting();
 
-	expect(getGroup('Squat, 3 entries, 80 kg')).toBeChecked();
-	expect(screen.getByText('Up 10 kg in 24 days')).toBeOnTheScreen();
+	expect(getGroup('Squat, 3 entries, 85 kg')).toBeChecked();
+	expect(screen.getByText('Trend · Up 10 kg in 24 days')).toBeOnTheScreen();
 });
 
 test('lists the record of each exercise', async () => {
 	await openLifting();
 
-	await chooseOption(/^Each group shows/, 'Highest');
 	await chooseOption(/^Period/, 'All time');
 
 	expect(getGroup('Squat, 4 entries, 100 kg')).toBeOnTheScreen();
 	expect(getGroup('Bench press, 2 entries, 62.5 kg')).toBeOnTheScreen();
 	expect(getGroup('Deadlift, 1 entry, 115 kg')).toBeOnTheScreen();
+});
+
+test('lists the average of each exercise', async () => {
+	await openLifting();
+
+	await chooseOption(/^Each group shows/, 'Average');
+
+	expect(getGroup('Squat, 3 entries, 80 kg')).toBeOnTheScreen();
 });
 
 test('tapping an exercise narrows the chart to it', async () => {
@@ -60,7 +67,7 @@ test('tapping the ticked exercise charts every entry', async () => {
 
 	await pressControl('checkbox', /^Squat/);
 
-	expect(screen.getByText('Average · 6 entries')).toBeOnTheScreen();
+	expect(screen.getByText('Highest · 6 entries')).toBeOnTheScreen();
 });
 
 test('totals the volume of each exercise', async () => {
@@ -71,6 +78,27 @@ test('totals the volume of each exercise', async () => {
 	// 25 × (75 + 80 + 85) and 24 × (60 + 62.5).
 	expect(getGroup('Squat, 3 entries, 6,000 kg')).toBeOnTheScreen();
 	expect(getGroup('Bench press, 2 entries, 2,940 kg')).toBeOnTheScreen();
+});
+
+test('an entry without sets adds one set to the volume', async () => {
+	await openLifting([
+		...SESSIONS,
+		['2027-01-08T18:00', { Exercise: 'Deadlift', Reps: 3, Weight: 120 }],
+	]);
+
+	await pressControl('radio', 'Volume');
+
+	// 5 × 115 + 3 × 120.
+	expect(getGroup('Deadlift, 2 entries, 935 kg')).toBeOnTheScreen();
+});
+
+test('the report charts only the exercises with several entries', async () => {
+	await openLifting();
+
+	await pressButton('Print or share a report');
+
+	expect(screen.getByText('Bench press · Weight (kg)')).toBeOnTheScreen();
+	expect(screen.queryByText('Deadlift · Weight (kg)')).toBeNull();
 });
 
 test('steps back to the 30 days before', async () => {
@@ -84,7 +112,6 @@ test('steps back to the 30 days before', async () => {
 
 test('a new record shows on returning to the topic', async () => {
 	await openLifting();
-	await chooseOption(/^Each group shows/, 'Highest');
 
 	await pressButton('New entry');
 	await enterText('Exercise', 'Squat');

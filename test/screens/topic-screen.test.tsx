@@ -5,6 +5,7 @@ import { TEST_START_TIME } from '@test/fakes/fake-clock';
 import { buildField } from '@test/support/builders';
 import { buildDoseAlert, createCoffeeDevice } from '@test/support/coffee-topic';
 import { pressControl, renderApp } from '@test/support/render-app';
+import { createTemplateDevice } from '@test/support/template-device';
 import { createTestDevice } from '@test/support/test-device';
 
 describe('the topic screen', () => {
@@ -21,7 +22,7 @@ describe('the topic screen', () => {
 
 		await renderApp(device, `/topic/${topic.id}`);
 
-		expect(screen.getByText('Up 4 g in 2 days')).toBeOnTheScreen();
+		expect(screen.getByText('Trend · Up 4 g in 2 days')).toBeOnTheScreen();
 	});
 
 	test('summarises the values and the enabled alerts for screen readers', async () => {
@@ -40,13 +41,11 @@ describe('the topic screen', () => {
 		).toBeOnTheScreen();
 	});
 
-	test('says that a field has no values instead of showing zero', async () => {
+	test('offers no chart of a field without values', async () => {
 		const { device, topic } = await createCoffeeDevice([18]);
 		await renderApp(device, `/topic/${topic.id}`);
 
-		await pressControl('radio', 'Yield');
-
-		expect(screen.getByText('No values yet')).toBeOnTheScreen();
+		expect(screen.queryByRole('radio', { name: 'Yield' })).toBeNull();
 	});
 
 	test('counts the entries of a topic without numbers', async () => {
@@ -59,6 +58,21 @@ describe('the topic screen', () => {
 		await renderApp(device, `/topic/${topic.id}`);
 
 		expect(screen.getByLabelText(/Entry count per day: 1\./)).toBeOnTheScreen();
+	});
+
+	test('counts the logged days instead of a lowest day of zero', async () => {
+		const times = [
+			'2027-01-04T08:00',
+			'2027-01-04T09:00',
+			'2027-01-04T10:00',
+			'2027-01-07T08:00',
+		];
+		const rows = times.map((time) => [time, {}]);
+		const { device, topic } = await createTemplateDevice('coffee-count', rows);
+
+		await renderApp(device, `/topic/${topic.id}`);
+
+		expect(screen.root).toHaveTextContent(/Daily average2Days logged/);
 	});
 
 	test('shows only a chart and three figures for one field with five entries', async () => {

@@ -68,6 +68,7 @@ export function TopicTopBar({ topic, headerLayout }: TopicTopBarProps): ReactNod
 			</TopBar>
 			<TopicMenu
 				topic={topic}
+				offersNewEntry={false}
 				isOpen={isMenuOpen}
 				onClose={() => setIsMenuOpen(false)}
 				onConfirmDeletion={() => router.dismissAll()}

@@ -17,19 +17,27 @@ import { useTopicDeletion } from './use-topic-deletion';
 
 interface TopicMenuProps extends SheetControlProps {
 	readonly topic: Topic;
+	/** False on a screen that has its own New entry button. */
+	readonly offersNewEntry?: boolean;
 	readonly onConfirmDeletion?: () => void;
 }
 
-export function TopicMenu({ topic, onConfirmDeletion, ...sheetProps }: TopicMenuProps): ReactNode {
+export function TopicMenu({
+	topic,
+	offersNewEntry = true,
+	onConfirmDeletion,
+	...sheetProps
+}: TopicMenuProps): ReactNode {
 	const { t } = useLingui();
 	const requestDeletion = useTopicDeletion();
 	const repairItems = useRepairMenuItems(topic);
+	const newEntryItem: MenuItem = {
+		title: t`New entry`,
+		icon: Plus,
+		onPress: () => router.push(`/entry/new?topicId=${topic.id}`),
+	};
 	const items: MenuItem[] = [
-		{
-			title: t`New entry`,
-			icon: Plus,
-			onPress: () => router.push(`/entry/new?topicId=${topic.id}`),
-		},
+		...(offersNewEntry ? [newEntryItem] : []),
 		{
 			title: t`Edit topic`,
 			icon: Pencil,

@@ -102,3 +102,23 @@ test.each([
 		expectedUnit,
 	);
 });
+
+test('offers no field that every entry lacks', () => {
+	const { fields } = resolveSettings({ rows: [[currentTime, { Distance: 5, Time: 1500 }]] });
+
+	expect(fields.map(({ id }) => id)).toEqual(['Distance', 'Time', 'entry-count']);
+});
+
+test('offers a field that only an entry before the newest 100 has', () => {
+	const newerRows = Array.from({ length: 100 }, () => [currentTime, { Distance: 5 }]);
+
+	const { fields } = resolveSettings({
+		rows: [['2025-01-01T08:00', { Walked: 1 }], ...newerRows],
+	});
+
+	expect(fields.map(({ id }) => id)).toContain('Walked');
+});
+
+test('the statistic chosen for groups has no effect without a split', () => {
+	expect(resolveSettings({ view: { groupStat: 'max' } }).groupStat).toBe('mean');
+});

@@ -1,5 +1,5 @@
 import { hasTotal } from '@/domain/aggregation';
-import type { Column } from '@/domain/columns';
+import { type Column, getFormulaColumns } from '@/domain/columns';
 import { findEntryNameField, getEntryName, getEntryNameKey } from '@/domain/fields/entry-name';
 import { createSeries } from '@/domain/series/create-series';
 import {
@@ -82,6 +82,34 @@ function listSamplePoints(source: SeriesSource, column: Column): readonly Series
 	return createSeries(source, getReadingColumn(column), { start, end: Infinity }).points;
 }
 
+/** Leaves out the fields that no entry has, except the headline and `selectedFieldId`. */
+function listOfferedFields(source: SeriesSource, selectedFieldId?: string): ChartField[] {
+	const { entryCount } = source.entryList;
+	const fields = listChartFields(source.topic);
+	if (entryCount <= MAX_SMALL_ENTRY_COUNT && fields.length === 2) return fields.slice(0, 1);
+
+	const isSampleComplete =
+		entryCount <= SAMPLE_ENTRY_COUNT && source.newestUnloadedTimestamp === undefined;
+	if (!isSampleComplete) return fields;
+	return fields.filter(
+		({ id, columns }, index) =>
+			index === 0 ||
+			id === selectedFieldId ||
+			listSamplePoints(source, columns[0]).length > 0,
+	);
+}
+
+/** A level that a formula multiplies into an amount, as Weight is in Volume, leads with its record. */
+function chooseInitialGroupStat({ topic }: SeriesSource, column: Column): GroupStat | undefined {
+	const isAmountOperand = getFormulaColumns(topic).some(
+		({ meaning, calculation }) =>
+			meaning === 'amount' &&
+			calculation?.changedFields.length === 0 &&
+			calculation.operandFields.some(({ id }) => id === column.id),
+	);
+	return isAmountOperand && getSeriesKind(column) === 'level' ? 'max' : undefined;
+}
+
 function chooseInitialSpan(points: readonly SeriesPoint[], context: SpanContext): ChartSpan {
 	const newestPoints = points.slice(-MIN_SHOWN_VALUE_COUNT);
 	const weekStart = getSpanInterval({ kind: '7-days' }, context).start;
@@ -130,9 +158,7 @@ export function resolveChartSettings(
 	targets: readonly ColumnTarget[] = [],
 ): ChartSettings {
 	const { topic, entryList } = source;
-	const allFields = listChartFields(topic);
-	const isSmall = entryList.entryCount <= MAX_SMALL_ENTRY_COUNT;
-	const fields = isSmall && allFields.length === 2 ? allFields.slice(0, 1) : allFields;
+	const fields = listOfferedFields(source, view.fieldId);
 	const field =
 		fields.find(({ id }) => id === view.fieldId) ??
 		fields.find(({ columns }) => listSamplePoints(source, columns[0]).length > 0) ??
@@ -153,6 +179,7 @@ export function resolveChartSettings(
 	const splitId = view.splitId ?? (hasNames ? findEntryNameField(topic)?.id : undefined);
 	const split = splits.find(({ id }) => id === splitId);
 	const groupStats = showsReadings ? (['max'] as const) : listGroupStats(field.columns);
+	const groupStat = split && (view.groupStat ?? chooseInitialGroupStat(source, column));
 
 	const entryInterval = {
 		start: entryList.getOldest()?.measuredAt ?? currentTime,
@@ -175,7 +202,7 @@ export function resolveChartSettings(
 		splits,
 		split,
 		groupStats,
-		groupStat: chooseOption<GroupStat>(groupStats, view.groupStat),
+		groupStat: chooseOption<GroupStat>(groupStats, groupStat),
 		initialGroup: mode === 'values' ? chooseInitialGroup(samplePoints, split) : undefined,
 	};
 }

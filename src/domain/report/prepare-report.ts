@@ -98,8 +98,9 @@ async function prepareCharts(settings: ReportSettings, slicer: TimeSlicer): Prom
 	if (!wholeChart.summaries.some(Boolean)) return [];
 	if (wholeChart.groups.length < 2) return [await addTargets(wholeChart, settings, slicer)];
 
+	const chartedGroups = wholeChart.groups.filter(({ entryCount }) => entryCount > 1);
 	const charts: ReportChart[] = [];
-	for (const group of wholeChart.groups.slice(0, MAX_CHART_COUNT)) {
+	for (const group of chartedGroups.slice(0, MAX_CHART_COUNT)) {
 		charts.push(
 			await addTargets(
 				await prepareChart({ ...chartRequest, group }, slicer),

@@ -6,6 +6,7 @@ import { type ChartData, type ChartRequest, prepareChart } from '@/domain/chart/
 import { type BarUnit, getDayStart } from '@/domain/series/period';
 import { isSeriesLoaded } from '@/domain/series/series';
 import type { GroupName } from '@/domain/series/split';
+import type { ColumnTarget } from '@/domain/targets/topic-targets';
 import type { Topic } from '@/domain/topic';
 import type { GroupStat } from '@/domain/topic-view';
 import { useTargets } from '@/hooks/targets/use-targets';
@@ -23,6 +24,8 @@ export interface Overview {
 	readonly request: ChartRequest;
 	/** Absent while the period's entries are loading. It can lag `request`, so read its own. */
 	readonly chart?: ChartData;
+	/** The targets of `request.columns`. */
+	readonly targets: readonly ColumnTarget[];
 	readonly selectField: (fieldId: string) => void;
 	readonly selectSpan: (span: ChartSpan) => void;
 	readonly selectMode: (mode: 'values' | BarUnit) => void;
@@ -59,6 +62,7 @@ export function useOverview(topic: Topic, { view, updateView }: TopicViewControl
 		settings,
 		request,
 		chart: isLoaded ? chart : undefined,
+		targets: targets.filter(({ column }) => request.columns.some(({ id }) => id === column.id)),
 		selectField: (fieldId) => updateView({ fieldId, mode: undefined, groupStat: undefined }),
 		selectSpan(span) {
 			setOffset(0);

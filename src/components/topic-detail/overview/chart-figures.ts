@@ -20,9 +20,9 @@ export interface ChartFigure {
 	readonly label: string;
 }
 
-const PERIOD_STATS = ['mean', 'min', 'max'] as const;
+type PeriodStat = 'mean' | 'min' | 'max';
 
-const PERIOD_LABELS: Record<BarUnit, Record<(typeof PERIOD_STATS)[number], MessageDescriptor>> = {
+const PERIOD_LABELS: Record<BarUnit, Record<PeriodStat, MessageDescriptor>> = {
 	day: { mean: msg`Daily average`, min: msg`Lowest day`, max: msg`Highest day` },
 	week: { mean: msg`Weekly average`, min: msg`Lowest week`, max: msg`Highest week` },
 	month: { mean: msg`Monthly average`, min: msg`Lowest month`, max: msg`Highest month` },
@@ -76,6 +76,34 @@ function listAnswerFigures(formatter: Formatter, { sum, count, mean }: Summary):
 	];
 }
 
+/** If a day has no entry, the lowest day is always zero, so the count of logged days replaces it. */
+function listBarFigures(
+	formatter: Formatter,
+	{ request, bars }: ChartData,
+	unit: BarUnit,
+	barSummary: Summary,
+): ChartFigure[] {
+	const [column] = request.columns;
+	const hasEmptyDay =
+		unit === 'day' &&
+		getSeriesKind(column) !== 'meter' &&
+		bars.some(({ isComplete, entryCount }) => isComplete && entryCount === 0);
+	const loggedDayCount = bars.filter(({ entryCount }) => entryCount > 0).length;
+	const loggedDaysFigure = {
+		value: { text: formatter.formatNumber(loggedDayCount) },
+		label: formatter.translate(msg`Days logged`),
+	};
+	const getStatFigure = (stat: PeriodStat): ChartFigure => ({
+		value: formatStat(formatter, column, stat, barSummary),
+		label: formatter.translate(PERIOD_LABELS[unit][stat]),
+	});
+	return [
+		getStatFigure('mean'),
+		hasEmptyDay ? loggedDaysFigure : getStatFigure('min'),
+		getStatFigure('max'),
+	];
+}
+
 /** Returns the figures under the chart: those of its bars if one is complete, or of its values. */
 export function listOtherFigures(
 	formatter: Formatter,
@@ -87,16 +115,13 @@ export function listOtherFigures(
 	const [summary] = chart.summaries;
 	if (isBooleanCount(columns[0]) && summary) return listAnswerFigures(formatter, summary);
 	if (barUnit && barSummary && summary) {
-		return PERIOD_STATS.map((stat) => ({
-			value: formatStat(formatter, columns[0], stat, barSummary),
-			label: formatter.translate(PERIOD_LABELS[barUnit][stat]),
-		}));
+		return listBarFigures(formatter, chart, barUnit, barSummary);
 	}
 
 	const kind = getSeriesKind(columns[0]);
 	if (entryCount < 2 || kind === 'meter' || kind === 'count') return [];
 	const stats: readonly StatKind[] =
-		getMainStat(chart, groupStat) === 'mean' ? ['min', 'max', 'last'] : PERIOD_STATS;
+		getMainStat(chart, groupStat) === 'mean' ? ['min', 'max', 'last'] : ['min', 'mean', 'last'];
 	return stats.map((stat) => ({
 		value: formatCompactStat(formatter, chart, stat),
 		label: formatter.translate(STAT_LABELS[stat]),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { Topic } from '@/domain/topic';
 import { useOverview } from '@/hooks/topics/use-overview';
@@ -10,6 +10,7 @@ import { FiguresSection } from './figures-section';
 import { LinksSection } from './links-section';
 import { ProgressSection } from './progress-section';
 import { SplitSection } from './split-section';
+import { SplitSheet } from './split-sheet';
 import { TargetSection } from './target-section';
 
 interface OverviewTabProps extends TopicViewControls {
@@ -19,6 +20,8 @@ interface OverviewTabProps extends TopicViewControls {
 /** A list of sections, each of which renders nothing unless the topic's data makes it useful. */
 export function OverviewTab({ topic, ...viewControls }: OverviewTabProps): ReactNode {
 	const overview = useOverview(topic, viewControls);
+	const [isSplitSheetOpen, setIsSplitSheetOpen] = useState(false);
+	const openSplitSheet = (): void => setIsSplitSheetOpen(true);
 	return (
 		<>
 			<ProgressSection {...overview} />
@@ -26,8 +29,13 @@ export function OverviewTab({ topic, ...viewControls }: OverviewTabProps): React
 			<ChartSection {...overview} />
 			<FiguresSection {...overview} />
 			<TargetSection {...overview} />
-			<SplitSection {...overview} />
-			<LinksSection {...overview} />
+			<SplitSection {...overview} onChooseSplit={openSplitSheet} />
+			<LinksSection {...overview} onChooseSplit={openSplitSheet} />
+			<SplitSheet
+				overview={overview}
+				isOpen={isSplitSheetOpen}
+				onClose={() => setIsSplitSheetOpen(false)}
+			/>
 		</>
 	);
 }

@@ -1,19 +1,13 @@
-import { useLingui } from '@lingui/react/macro';
-import TargetIcon from 'lucide-react-native/icons/target';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { listHistoryFigures } from '@/components/targets/history-figures';
-import { openTargetEditor } from '@/components/targets/open-target-editor';
 import { TargetRow } from '@/components/targets/target-row';
 import { Figure } from '@/components/ui/figure';
 import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
-import { MAX_SMALL_ENTRY_COUNT } from '@/domain/chart/chart-settings';
 import type { ChartData } from '@/domain/chart/prepare-chart';
 import { computeTargetHistory } from '@/domain/targets/target-history';
 import type { ColumnTarget } from '@/domain/targets/topic-targets';
-import { useTargets } from '@/hooks/targets/use-targets';
 import type { Overview } from '@/hooks/topics/use-overview';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSlicedResult } from '@/hooks/use-sliced-result';
@@ -49,26 +43,9 @@ function TargetCard({ target, column, chart }: TargetCardProps): ReactNode {
 	);
 }
 
-/** How the chart's period compares with the targets of its columns, or an offer to set one. */
-export function TargetSection({ topic, request, chart }: Overview): ReactNode {
-	const { t } = useLingui();
-	const { columns, source } = request;
-	const targets = useTargets(topic.id).filter(({ column }) =>
-		columns.some(({ id }) => id === column.id),
-	);
-	if (targets.length > 0) {
-		return targets.map((columnTarget) => (
-			<TargetCard key={columnTarget.target.id} {...columnTarget} chart={chart} />
-		));
-	}
-	if (source.entryList.entryCount <= MAX_SMALL_ENTRY_COUNT) return null;
-	return (
-		<ListGroup>
-			<ListRow
-				icon={TargetIcon}
-				title={t`Set a target…`}
-				onPress={() => openTargetEditor({ topicId: topic.id, fieldId: columns[0].id })}
-			/>
-		</ListGroup>
-	);
+/** How the chart's period compares with the targets of its columns. */
+export function TargetSection({ targets, chart }: Overview): ReactNode {
+	return targets.map((columnTarget) => (
+		<TargetCard key={columnTarget.target.id} {...columnTarget} chart={chart} />
+	));
 }

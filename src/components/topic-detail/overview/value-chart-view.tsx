@@ -96,7 +96,7 @@ export function ValueChartView({ topic, chart, summary }: ValueChartViewProps): 
 						? undefined
 						: t`${averageWindowDays}-day average`
 				}
-				note={trend && describeTrend(formatter, column, trend)}
+				note={trend && [t`Trend`, describeTrend(formatter, column, trend)].join(' · ')}
 			/>
 		</>
 	);
