@@ -112,6 +112,12 @@ test('says how many more headaches it needs', async () => {
 	expect(screen.getByText('This needs 3 more days with Headache.')).toBeOnTheScreen();
 });
 
+test('offers no longer period if the period holds every entry', async () => {
+	await compareSymptom('Headache', 'Sleep');
+
+	expect(screen.queryByText('Try all time')).toBeNull();
+});
+
 describe('sleep and coffee', () => {
 	beforeEach(async () => {
 		await openTopic('Sleep');

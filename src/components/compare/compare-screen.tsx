@@ -29,6 +29,7 @@ export function CompareScreen({ topic, initialChoice }: CompareScreenProps): Rea
 	const formatter = useFormatter();
 	const controls = useComparison(topic, initialChoice);
 	const { first, second, ownVariable, comparison, span, selectSecond, selectSpan } = controls;
+	const canWidenPeriod = span.kind !== 'all' && controls.hasEarlierEntries;
 	const bodyRef = useRef<ScrollBodyHandle>(null);
 	const titleRef = useRef<View>(null);
 
@@ -57,7 +58,7 @@ export function CompareScreen({ topic, initialChoice }: CompareScreenProps): Rea
 					<ComparisonCard
 						comparison={comparison}
 						onWidenPeriod={
-							span.kind === 'all' ? undefined : () => selectSpan({ kind: 'all' })
+							canWidenPeriod ? () => selectSpan({ kind: 'all' }) : undefined
 						}
 					/>
 				)}

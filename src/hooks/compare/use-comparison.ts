@@ -25,6 +25,8 @@ export interface SecondChoice extends VariableChoice {
 export interface ComparisonControls extends ResolvedVariables {
 	readonly span: ChartSpan;
 	readonly interval: TimeInterval;
+	/** Whether the first topic may have entries before `interval`. */
+	readonly hasEarlierEntries: boolean;
 	/** Absent while the entries are loading. It can lag the choices, so read its own request. */
 	readonly comparison?: Comparison;
 	readonly selectFirst: (choice: VariableChoice) => void;
@@ -80,6 +82,9 @@ export function useComparison(topic: Topic, initialChoice: VariableChoice): Comp
 		...variables,
 		span,
 		interval,
+		hasEarlierEntries:
+			firstSource.newestUnloadedTimestamp !== undefined ||
+			(getLoggedInterval(firstSource)?.start ?? Infinity) < interval.start,
 		comparison: isLoaded ? comparison : undefined,
 		selectFirst,
 		selectSecond(choice) {
