@@ -1,4 +1,5 @@
 import { createBloodPressureTemplate } from '@/domain/templates/body-templates';
+import { createBabyFeedsTemplate } from '@/domain/templates/care-templates';
 import { createTestFormatter } from '@test/support/test-formatter';
 
 import { describeValues } from './entry-text';
@@ -12,4 +13,12 @@ test.each([
 	const text = describeValues(formatter, createBloodPressureTemplate(), { values });
 
 	expect(text.replaceAll('\u00a0', ' ')).toBe(expectedText);
+});
+
+test('gives a duration under an hour its unit, so that it does not read as a time of day', () => {
+	const topic = createBabyFeedsTemplate({ measurementSystem: 'metric' });
+
+	const text = describeValues(createTestFormatter(), topic, { values: { Duration: 720 } });
+
+	expect(text).toBe('12:00\u00a0min');
 });

@@ -6,14 +6,18 @@ import { getSummaryValues } from '@/domain/entry-summary';
 import { getEntryName } from '@/domain/fields/entry-name';
 import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { Formatter } from '@/domain/format/formatter';
-import { formatValue, joinHeadlineValues } from '@/domain/format/value-format';
+import {
+	formatStandaloneValue,
+	formatValue,
+	joinHeadlineValues,
+} from '@/domain/format/value-format';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Names the field of a bare number or a boolean, which would mean nothing alone. */
 export function describeValue(formatter: Formatter, { column, value }: ColumnValue): string {
-	const { text, unit } = formatValue(formatter, column, value);
+	const { text, unit } = formatStandaloneValue(formatter, column, value);
 	if (unit) return text + NO_BREAK_SPACE + unit;
 	const { isSelfDescribing } = getTypeTraits(column.type);
 	return isSelfDescribing ? text : column.name + NO_BREAK_SPACE + text;

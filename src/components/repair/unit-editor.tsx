@@ -14,14 +14,13 @@ import { ListGroup } from '@/components/ui/list-group';
 import { SwitchRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Pill, PillRow } from '@/components/ui/pill';
+import { listConvertibleUnits } from '@/domain/repair/list-convertible-units';
 import {
 	listSameUnitFields,
 	planUnitChange,
 	type UnitChangeError,
 } from '@/domain/repair/plan-unit-change';
-import { areUnitsConvertible } from '@/domain/repair/unit-change';
 import { toggleItem } from '@/domain/toggle-item';
-import { UNIT_CHOICE_GROUPS } from '@/domain/units/unit-choices';
 import { useRepairFeedback } from '@/hooks/repair/use-repair-feedback';
 import { useUnitForm } from '@/hooks/repair/use-unit-form';
 import { useServices } from '@/hooks/use-app';
@@ -63,9 +62,7 @@ export function UnitEditor({ topic, field, entryList, header }: FieldRepairProps
 	const plan = planUnitChange(topic, change);
 	const errorMessage = plan.error && describeError(plan.error);
 	const sameUnitFields = listSameUnitFields(topic, field);
-	const suggestedUnits = UNIT_CHOICE_GROUPS.flatMap(({ units }) => units).filter(
-		({ symbol }) => symbol !== fromUnit && areUnitsConvertible(fromUnit, symbol),
-	);
+	const suggestedUnits = listConvertibleUnits(fromUnit);
 
 	const saveAction = useAsyncAction(
 		async () => {

@@ -91,7 +91,7 @@ export function NumericOptions(inputProps: FieldInputProps): ReactNode {
 				</View>
 				<Text variant="caption" tone={scaleMessage ? 'danger' : 'muted'} className="px-1">
 					{scaleMessage ??
-						t`Min and max catch typing mistakes: a value outside them can’t be saved. To watch a range, add an alert to the topic.`}
+						t`Min and max catch typing mistakes: a value outside them can’t be saved. To watch a range, set a target.`}
 				</Text>
 			</View>
 		</>
