@@ -77,6 +77,14 @@ describe('a lower meter reading', () => {
 		expect(getNewestEntry(device)).toMatchObject({ values: { Reading: 12 }, replacedMeterIds });
 	});
 
+	test('leads to the earlier reading, which may be the slip', async () => {
+		const device = await submitLowerReading();
+
+		await pressButton('Check the earlier reading');
+
+		expect(screen).toHavePathname(`/entry/${getNewestEntry(device).id}`);
+	});
+
 	test('loses its mark once it is corrected to a higher one', async () => {
 		const device = await submitLowerReading();
 		await pressButton('Correct the reading');

@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -65,6 +66,13 @@ export function LowerReadingSheet({
 }: LowerReadingSheetProps): ReactNode {
 	const { t } = useLingui();
 	const formatter = useFormatter();
+	const earlierEntryId = readings[0]?.earlierEntryId;
+
+	function openEarlierEntry(entryId: string): void {
+		sheetProps.onClose();
+		router.push(`/entry/${entryId}`);
+	}
+
 	return (
 		<Sheet title={t`Was the meter replaced?`} {...sheetProps}>
 			{readings.map((reading, index) => (
@@ -86,6 +94,13 @@ export function LowerReadingSheet({
 					label={t`Correct the reading`}
 					onPress={sheetProps.onClose}
 				/>
+				{earlierEntryId !== undefined && (
+					<Button
+						variant="ghost"
+						label={t`Check the earlier reading`}
+						onPress={() => openEarlierEntry(earlierEntryId)}
+					/>
+				)}
 			</SheetFooter>
 		</Sheet>
 	);

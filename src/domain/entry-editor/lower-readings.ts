@@ -9,6 +9,7 @@ export interface LowerReading {
 	readonly field: FieldDef;
 	readonly value: number;
 	readonly earlierValue: number;
+	readonly earlierEntryId?: string;
 }
 
 /** `earlierEntries` precede the entry that has `values`, newest first. */
@@ -26,7 +27,7 @@ export function findLowerReadings(
 			hasSameName,
 		);
 		return baseline && value < baseline.value
-			? { field, value, earlierValue: baseline.value }
+			? { field, value, earlierValue: baseline.value, earlierEntryId: baseline.entryId }
 			: [];
 	});
 }

@@ -2,11 +2,14 @@ import type { Entry } from '@/domain/entry';
 import type { FieldDef } from '@tare/protocol/field';
 
 /** The part of a saved or unsaved entry that a change depends on. */
-export type Measurement = Pick<Entry, 'values' | 'measuredAt' | 'replacedMeterIds'>;
+export type Measurement = Pick<Entry, 'values' | 'measuredAt' | 'replacedMeterIds'> & {
+	readonly id?: string;
+};
 
 export interface Reading {
 	readonly value: number;
 	readonly measuredAt: number;
+	readonly entryId?: string;
 }
 
 export interface FieldChange {
@@ -56,10 +59,15 @@ export class ReadingHistory {
 	}
 
 	/** Adds the next entry. A first, missing or replaced reading has no change, nor has a meter's lower one. */
-	addEntry({ values, measuredAt, replacedMeterIds }: Measurement): FieldChange | undefined {
+	addEntry({
+		id: entryId,
+		values,
+		measuredAt,
+		replacedMeterIds,
+	}: Measurement): FieldChange | undefined {
 		const value = values[this.field.id];
 		const isMeter = this.field.meaning === 'meter';
-		const reading = typeof value === 'number' ? { value, measuredAt } : undefined;
+		const reading = typeof value === 'number' ? { value, measuredAt, entryId } : undefined;
 		const isReplaced = isMeter && replacedMeterIds?.includes(this.field.id) === true;
 		const start = isReplaced || this.hasUnpairedAmount ? undefined : this.baseline;
 

@@ -16,6 +16,9 @@ export const EXERCISE_NAMES: NameWords = {
 		front back overhead incline decline romanian sumo bulgarian split goblet hack box pause military
 		barbell dumbbell db bb kettlebell kb cable machine smith seated standing bent_over close_grip trap_bar
 		hammer preacher bicep tricep lateral lat leg calf chest shoulder hip push clean upright pendlay
+		zercher jefferson cossack pistol sissy arnold larsen spoto meadows zottman landmine safety_bar
+		deficit stiff_leg single_leg single_arm one_arm wide_grip snatch_grip reverse walking floor pin
+		paused tempo banded weighted assisted jump concentration nordic hamstring rear_delt
 	`,
 };
 
