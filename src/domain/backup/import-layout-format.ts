@@ -7,7 +7,7 @@ const columnIndexSchema = z.int().nonnegative();
 
 const columnFormatSchema = z.object({
 	decimalSeparator: z.enum(['.', ',']),
-	dateOrder: z.enum(['day-first', 'month-first']),
+	dateOrder: z.enum(['day-first', 'month-first', 'year-first']),
 	colonFormat: z.enum(['minutes-seconds', 'hours-minutes']),
 	unit: z.string(),
 });

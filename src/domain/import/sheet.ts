@@ -37,13 +37,18 @@ export interface Evidence<Notation> {
 	readonly ambiguousCell?: string;
 }
 
+export interface DateOrderEvidence extends Evidence<DateOrder> {
+	/** Present if the choice is between the day and a two-digit year coming first. */
+	readonly likelyOrder?: 'day-first' | 'year-first';
+}
+
 export interface ColumnProfile {
 	/** How often each cell occurs, without placeholders. */
 	readonly countByCell: ReadonlyMap<Cell, number>;
 	/** Cells from the whole column, in order, without placeholders. */
 	readonly samples: readonly Cell[];
 	readonly decimalSeparator: Evidence<DecimalSeparator>;
-	readonly dateOrder: Evidence<DateOrder>;
+	readonly dateOrder: DateOrderEvidence;
 	/** The first cell such as "7:40". */
 	readonly colonCell?: Cell;
 	/** The first non-zero number without a unit. */

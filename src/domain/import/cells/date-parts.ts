@@ -1,9 +1,8 @@
 import { foldText } from '@/domain/fold-text';
 import { isUnitText } from '@/domain/import/header';
-import type { DateOrder } from '@/domain/parser/readers/locale-conventions';
 
 import { findMonthNumber } from './normalize-date-text';
-import { probeDateTime } from './parse-date-time';
+import { probeDateTime, type ColumnDateOrder } from './parse-date-time';
 
 /** As much of a date as a text states. A part that it does not state has no key. */
 export interface DateParts {
@@ -35,7 +34,7 @@ export function listFullDates(title: string): string[] {
 }
 
 /** Finds the first date, month or year in a title such as "Rainfall, March 2025". */
-export function findDateParts(title: string, dateOrder?: DateOrder): DateParts {
+export function findDateParts(title: string, dateOrder?: ColumnDateOrder): DateParts {
 	const date = probeDateTime(listFullDates(title)[0] ?? '', dateOrder)?.day;
 	if (date) return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() };
 

@@ -16,6 +16,16 @@ export interface DateTime {
 	readonly time?: TimeOfDay;
 }
 
+/** `year-first` concerns two-digit years, as in "25/04/01". A four-digit year is read in any order. */
+export type ColumnDateOrder = DateOrder | 'year-first';
+
+export interface ColumnDateOptions extends Omit<DateOptions, 'dateOrder'> {
+	readonly dateOrder: ColumnDateOrder;
+}
+
+/** A date of three two-digit parts that is valid with a year from 2013 to 2039 first. */
+export const YEAR_FIRST_PATTERN = /^(1[3-9]|[23]\d)[-/.](0[1-9]|1[0-2])[-/.](0[1-9]|[12]\d|3[01])(?!\d)/;
+
 const MAX_DATE_TIME_LENGTH = 80;
 const PROBE_YEAR = 2024;
 /** "05.01" is a number too. */
@@ -99,8 +109,14 @@ function parseUnixTime(value: number): DateTime | undefined {
 }
 
 /** Parses a date with an optional time, a spreadsheet's serial date or a Unix time. */
-export function parseDateTime(cell: Cell, options: DateOptions): DateTime | undefined {
+export function parseDateTime(cell: Cell, { dateOrder, referenceTime }: ColumnDateOptions): DateTime | undefined {
 	const text = String(cell);
+	if (dateOrder === 'year-first') {
+		const isoText = text.replace(YEAR_FIRST_PATTERN, '20$1-$2-$3');
+		return parseDateTime(isoText, { dateOrder: 'month-first', referenceTime });
+	}
+
+	const options = { dateOrder, referenceTime };
 	if (text.length > MAX_DATE_TIME_LENGTH) return undefined;
 	const compactMatch = COMPACT_PATTERN.exec(text);
 	if (compactMatch)
@@ -133,7 +149,7 @@ export function convertToTimestamp(dateTime: DateTime): number {
 /** Parses `cell` to learn about it. A date without a year falls in a leap year. */
 export function probeDateTime(
 	cell: Cell,
-	dateOrder: DateOrder = 'day-first',
+	dateOrder: ColumnDateOrder = 'day-first',
 ): DateTime | undefined {
 	return parseDateTime(cell, { dateOrder, referenceTime: new Date(PROBE_YEAR, 11, 31) });
 }

@@ -1,7 +1,9 @@
+import { YEAR_FIRST_PATTERN } from '@/domain/import/cells/parse-date-time';
 import { isPlaceholder } from '@/domain/import/cells/placeholders';
 import {
 	type Cell,
 	type ColumnProfile,
+	type DateOrderEvidence,
 	type Evidence,
 	getCell,
 	type Grid,
@@ -57,6 +59,29 @@ function collectEvidence<Notation>(
 	return { notations: [...notations], ambiguousCell };
 }
 
+/**
+ * A log has fewer years than days of the month, so a first part that varies less than the last can
+ * be the year. That is the likelier order if the other would start the log before 2010.
+ */
+function findYearFirstEvidence(texts: readonly string[]): DateOrderEvidence | undefined {
+	const matches: RegExpExecArray[] = [];
+	for (const text of texts) {
+		const match = YEAR_FIRST_PATTERN.exec(text);
+		if (match) matches.push(match);
+		else if (/^\d/.test(text)) return undefined;
+	}
+	const firstParts = new Set(matches.map((match) => match[1]));
+	const lastParts = new Set(matches.map((match) => match[3]));
+	if (firstParts.size >= lastParts.size) return undefined;
+
+	const isYearFirstLikely = [...lastParts].some((part) => part?.startsWith('0'));
+	return {
+		notations: [],
+		ambiguousCell: matches.find((match) => match[1] !== match[3])?.input,
+		likelyOrder: isYearFirstLikely ? 'year-first' : 'day-first',
+	};
+}
+
 function findMatchingCell(cells: readonly Cell[], pattern: RegExp): Cell | undefined {
 	return cells.find((cell) => pattern.test(String(cell)));
 }
@@ -82,7 +107,7 @@ export function profileColumn(
 		decimalSeparator: hasOnlyDecimalPoints
 			? { notations: ['.'] }
 			: collectEvidence(texts, classifyDecimalSeparator),
-		dateOrder: collectEvidence(texts, classifyDateOrder),
+		dateOrder: findYearFirstEvidence(texts) ?? collectEvidence(texts, classifyDateOrder),
 		colonCell: findMatchingCell(texts, COLON_PATTERN),
 		bareNumberCell: findMatchingCell(cells, BARE_NUMBER_PATTERN),
 	};

@@ -1,12 +1,10 @@
 import { greatest, least, pairs, sum } from 'd3-array';
 
 import { findDateParts, listFullDates, parseYearHeading } from '@/domain/import/cells/date-parts';
-import { hasYear, probeDateTime } from '@/domain/import/cells/parse-date-time';
+import { type ColumnDateOptions, type ColumnDateOrder, hasYear, probeDateTime } from '@/domain/import/cells/parse-date-time';
 import { joinCells } from '@/domain/import/layout/titles';
 import { getCell, listDistinctCells, type Sheet, type SheetRow } from '@/domain/import/sheet';
 import type { ParseOptions } from '@/domain/parser/parse-result';
-import type { DateOrder } from '@/domain/parser/readers/locale-conventions';
-import type { DateOptions } from '@/domain/parser/readers/read-date';
 
 import { type ColumnMapping, TIMESTAMP_FIELD } from './column-mapping';
 import { resolveColumnFormat } from './resolve-column-format';
@@ -43,7 +41,7 @@ function getYearFraction(date: Date): number {
 	return (date.getMonth() + (date.getDate() - 1) / 31) / 12;
 }
 
-function listDatedRows(sheet: Sheet, columnIndex: number, dateOrder: DateOrder): DatedRow[] {
+function listDatedRows(sheet: Sheet, columnIndex: number, dateOrder: ColumnDateOrder): DatedRow[] {
 	const cells = listDistinctCells(sheet, columnIndex);
 	if (!cells.some((cell) => !hasYear(cell) && probeDateTime(cell))) return [];
 	const dayByCell = new Map(cells.map((cell) => [cell, probeDateTime(cell, dateOrder)?.day]));
@@ -100,7 +98,7 @@ function chooseFirstYear(
 	{ title }: Sheet,
 	first: RowWithYear,
 	last: RowWithYear,
-	{ dateOrder, referenceTime }: DateOptions,
+	{ dateOrder, referenceTime }: ColumnDateOptions,
 ): number {
 	const [exportDateText = ''] = title?.isExportDate ? listFullDates(title.text) : [];
 	const latestDay = probeDateTime(exportDateText, dateOrder)?.day ?? referenceTime;

@@ -43,7 +43,8 @@ function listCandidates(
 	const profile = sheet.profiles[columnIndex];
 	if (profile && field.type === 'date') {
 		const cell = findUndecidedCell(profile.dateOrder);
-		return [{ property: 'dateOrder', cell, notations: ['day-first', 'month-first'] }];
+		const otherOrder = profile.dateOrder.likelyOrder ? 'year-first' : 'month-first';
+		return [{ property: 'dateOrder', cell, notations: ['day-first', otherOrder] }];
 	}
 	if (!profile || !isNumericField(field)) return [];
 

@@ -1,5 +1,5 @@
 import type { ColumnFormat } from '@/domain/import/cells/column-format';
-import { isFullDate, isSpelledDate } from '@/domain/import/cells/parse-date-time';
+import { type ColumnDateOrder, isFullDate, isSpelledDate } from '@/domain/import/cells/parse-date-time';
 import {
 	hasWord,
 	isDateHeader,
@@ -11,7 +11,6 @@ import { type Evidence, getSamples, isMajority, type Sheet } from '@/domain/impo
 import { DURATION_WORDS, RATE_WORDS, TIME_WORDS } from '@/domain/import/vocabulary';
 import { type ColonFormat, createNumericField } from '@/domain/parser/numeric-field';
 import {
-	type DateOrder,
 	getDateOrder,
 	getDecimalSeparator,
 } from '@/domain/parser/readers/locale-conventions';
@@ -70,9 +69,9 @@ function inferDecimalSeparator(
 	);
 }
 
-export function inferDateOrder(sheet: Sheet, columnIndex: number, locale: string): DateOrder {
+export function inferDateOrder(sheet: Sheet, columnIndex: number, locale: string): ColumnDateOrder {
 	const evidence = sheet.profiles[columnIndex]?.dateOrder;
-	const ownOrder = findSoleNotation([evidence]);
+	const ownOrder = evidence?.likelyOrder ?? findSoleNotation([evidence]);
 	if (ownOrder || !evidence?.ambiguousCell) return ownOrder ?? getDateOrder(locale);
 
 	const dateProfiles = sheet.profiles.filter(({ samples }) => isFullDate(samples[0] ?? ''));
@@ -129,13 +128,15 @@ export function resolveColumnFormat(
 	const { columnIndex } = mappedField;
 	const profile = sheet.profiles[columnIndex];
 	const answers = formatByColumnIndex?.[columnIndex] ?? {};
+	// A first part over 12 proves only that it is not the month.
+	const certainDateOrder = answers.dateOrder === 'year-first' ? undefined : findSoleNotation([profile?.dateOrder]);
 	return {
 		decimalSeparator:
 			findSoleNotation([profile?.decimalSeparator]) ??
 			answers.decimalSeparator ??
 			inferDecimalSeparator(sheet, columnIndex, locale),
 		dateOrder:
-			findSoleNotation([profile?.dateOrder]) ??
+			certainDateOrder ??
 			answers.dateOrder ??
 			inferDateOrder(sheet, columnIndex, locale),
 		colonFormat:
