@@ -99,7 +99,7 @@ test('a reply that a restore lost with its post', async () => {
 	await postEntry(phone, getSampleId('Running', 1));
 	const ownPosts = page.getByRole('button', { name: /^You.*Sent/ });
 	await expect(ownPosts).toHaveCount(2);
-	await ownPosts.first().click();
+	await ownPosts.filter({ hasText: 'ridge at sunrise' }).click();
 	await page.getByRole('textbox', { name: 'Reply' }).fill('The last kilometre was uphill.');
 	await pressControl(page, 'Send reply');
 	await expect(page.getByRole('button', { name: 'Remove reply' })).toBeVisible();

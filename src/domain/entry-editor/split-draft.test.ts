@@ -19,6 +19,7 @@ test.each([
 		'row 4x10 50\nsquat 5x5 85\nbench 3x8 60\ndeadlift 1x5 120',
 		[undefined, undefined, 9, undefined],
 	],
+	['the other line is deleted', 'bench 3x8 60', [9]],
 	['its line is replaced', 'squat 5x5 85\nrow 4x10 50', [undefined, undefined]],
 ])('a correction applies only to its own entry when %s', (_change, note, expectedValues) => {
 	const editor = createDraftEditor(lifting);

@@ -23,7 +23,7 @@ export interface DraftPart {
 export interface SplitDraft {
 	/** The whole note as one entry. If there are `parts`, it holds only the time that they share. */
 	readonly resolvedDraft: ResolvedDraft;
-	/** In text order. Empty if the draft saves as one entry. */
+	/** In text order. Empty if the draft saves as one entry, unless that was corrected as one of several. */
 	readonly parts: readonly DraftPart[];
 	/** The number of entries in the note, even if the user keeps it as one. */
 	readonly parsedEntryCount: number;
@@ -110,7 +110,9 @@ function resolveParts(
 			: draft;
 		const ownTime = entry.timeSuggestion && { measuredAt: undefined, ignoresNoteTime: false };
 		const edit = editByEntry.get(entry);
-		const partDraft = { ...baseDraft, ...ownTime, ...edit?.changes };
+		// The last remaining entry has no row, so its time is the draft's.
+		const draftTime = entries.length === 1 && { measuredAt: draft.measuredAt };
+		const partDraft = { ...baseDraft, ...ownTime, ...edit?.changes, ...draftTime };
 		const resolvedDraft = resolveParsedEntry(partDraft, entry, fields, history);
 		const key = edit?.key ?? createPartKey(entry, entries);
 		parts.push({ key, draft: partDraft, resolvedDraft });
@@ -131,7 +133,7 @@ export function splitDraft(draft: EntryDraft, context: DraftContext): SplitDraft
 	if (!firstEntry || draft.isSingleEntry) {
 		return { resolvedDraft: resolveDraft(draft, context), parts: [], parsedEntryCount };
 	}
-	if (entries.length === 1) {
+	if (entries.length === 1 && !draft.partEdits?.length) {
 		const resolvedDraft = resolveParsedEntry(draft, firstEntry, topic.fields, history);
 		return { resolvedDraft, parts: [], parsedEntryCount };
 	}

@@ -24,7 +24,8 @@ export interface ColumnDateOptions extends Omit<DateOptions, 'dateOrder'> {
 }
 
 /** A date of three two-digit parts that is valid with a year from 2013 to 2039 first. */
-export const YEAR_FIRST_PATTERN = /^(1[3-9]|[23]\d)[-/.](0[1-9]|1[0-2])[-/.](0[1-9]|[12]\d|3[01])(?!\d)/;
+export const YEAR_FIRST_PATTERN =
+	/^(1[3-9]|[23]\d)[-/.](0[1-9]|1[0-2])[-/.](0[1-9]|[12]\d|3[01])(?!\d)/;
 
 const MAX_DATE_TIME_LENGTH = 80;
 const PROBE_YEAR = 2024;
@@ -109,7 +110,10 @@ function parseUnixTime(value: number): DateTime | undefined {
 }
 
 /** Parses a date with an optional time, a spreadsheet's serial date or a Unix time. */
-export function parseDateTime(cell: Cell, { dateOrder, referenceTime }: ColumnDateOptions): DateTime | undefined {
+export function parseDateTime(
+	cell: Cell,
+	{ dateOrder, referenceTime }: ColumnDateOptions,
+): DateTime | undefined {
 	const text = String(cell);
 	if (dateOrder === 'year-first') {
 		const isoText = text.replace(YEAR_FIRST_PATTERN, '20$1-$2-$3');

@@ -1,7 +1,12 @@
 import { greatest, least, pairs, sum } from 'd3-array';
 
 import { findDateParts, listFullDates, parseYearHeading } from '@/domain/import/cells/date-parts';
-import { type ColumnDateOptions, type ColumnDateOrder, hasYear, probeDateTime } from '@/domain/import/cells/parse-date-time';
+import {
+	type ColumnDateOptions,
+	type ColumnDateOrder,
+	hasYear,
+	probeDateTime,
+} from '@/domain/import/cells/parse-date-time';
 import { joinCells } from '@/domain/import/layout/titles';
 import { getCell, listDistinctCells, type Sheet, type SheetRow } from '@/domain/import/sheet';
 import type { ParseOptions } from '@/domain/parser/parse-result';

@@ -1,5 +1,9 @@
 import type { ColumnFormat } from '@/domain/import/cells/column-format';
-import { type ColumnDateOrder, isFullDate, isSpelledDate } from '@/domain/import/cells/parse-date-time';
+import {
+	type ColumnDateOrder,
+	isFullDate,
+	isSpelledDate,
+} from '@/domain/import/cells/parse-date-time';
 import {
 	hasWord,
 	isDateHeader,
@@ -10,10 +14,7 @@ import {
 import { type Evidence, getSamples, isMajority, type Sheet } from '@/domain/import/sheet';
 import { DURATION_WORDS, RATE_WORDS, TIME_WORDS } from '@/domain/import/vocabulary';
 import { type ColonFormat, createNumericField } from '@/domain/parser/numeric-field';
-import {
-	getDateOrder,
-	getDecimalSeparator,
-} from '@/domain/parser/readers/locale-conventions';
+import { getDateOrder, getDecimalSeparator } from '@/domain/parser/readers/locale-conventions';
 import type { DecimalSeparator } from '@/domain/parser/readers/numeral';
 
 import type { ColumnMapping, MappedField } from './column-mapping';
@@ -129,16 +130,15 @@ export function resolveColumnFormat(
 	const profile = sheet.profiles[columnIndex];
 	const answers = formatByColumnIndex?.[columnIndex] ?? {};
 	// A first part over 12 proves only that it is not the month.
-	const certainDateOrder = answers.dateOrder === 'year-first' ? undefined : findSoleNotation([profile?.dateOrder]);
+	const certainDateOrder =
+		answers.dateOrder === 'year-first' ? undefined : findSoleNotation([profile?.dateOrder]);
 	return {
 		decimalSeparator:
 			findSoleNotation([profile?.decimalSeparator]) ??
 			answers.decimalSeparator ??
 			inferDecimalSeparator(sheet, columnIndex, locale),
 		dateOrder:
-			certainDateOrder ??
-			answers.dateOrder ??
-			inferDateOrder(sheet, columnIndex, locale),
+			certainDateOrder ?? answers.dateOrder ?? inferDateOrder(sheet, columnIndex, locale),
 		colonFormat:
 			findCertainColonFormat(sheet, columnIndex) ??
 			answers.colonFormat ??
