@@ -33,6 +33,23 @@ export function getCountedEntryList(state: JournalState, topicId: string): Entry
 	return state.sharedEntryListByTopicId.get(topicId) ?? getTopicEntryList(state, topicId);
 }
 
+/**
+ * Returns a selector of `getCountedEntryList`. Once its result has `minEntryCount` entries, it keeps
+ * that result until all are loaded, so that the remaining batches cause no render.
+ */
+export function createEntryListSelector(
+	topicId: string,
+	minEntryCount: number,
+): (state: JournalState) => EntryList {
+	let entryList = EMPTY_ENTRY_LIST;
+	return (state) => {
+		if (state.newestUnloadedTimestamp === undefined || entryList.entryCount < minEntryCount) {
+			entryList = getCountedEntryList(state, topicId);
+		}
+		return entryList;
+	};
+}
+
 /** Returns a topic's newest entries without a gap, so fewer while older ones are still loading. */
 export function getContiguousEntries(
 	state: JournalState,

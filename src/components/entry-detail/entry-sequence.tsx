@@ -22,10 +22,16 @@ export function EntrySequence({ entry, topic }: EntrySequenceProps): ReactNode {
 	const { t } = useLingui();
 	const formatter = useFormatter();
 	const currentTime = useCurrentTime();
-	const entryList = useJournal((state) => getCountedEntryList(state, topic.id));
-	const [previousEntry] = entryList.iterateOlder(entry);
-	const dayEntries = entryList.getBetween(createDayInterval(entry.measuredAt)).reverse();
-	const index = dayEntries.findIndex(({ id }) => id === entry.id);
+	const previousEntry = useJournal((state) => {
+		const [olderEntry] = getCountedEntryList(state, topic.id).iterateOlder(entry);
+		return olderEntry;
+	});
+	const index = useJournal((state) =>
+		getCountedEntryList(state, topic.id)
+			.getBetween(createDayInterval(entry.measuredAt))
+			.reverse()
+			.findIndex(({ id }) => id === entry.id),
+	);
 	if (!previousEntry || index < 0) return null;
 
 	const date = formatter.formatShortDate(previousEntry.measuredAt, currentTime);

@@ -8,13 +8,12 @@ import { useTopicDeletion } from '@/components/topics/use-topic-deletion';
 import { findHelperColumn } from '@/domain/helpers/helper-columns';
 import { renewRedefinedFieldIds } from '@/domain/revise-topic';
 import type { Topic, TopicInput } from '@/domain/topic';
-import { useEntryCount } from '@/hooks/topics/use-entry-count';
 import { useServices } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJournal } from '@/hooks/use-journal';
+import { useNewestEntries } from '@/hooks/use-newest-entries';
 import { useShowDialog } from '@/hooks/use-show-dialog';
 import { updateTopic } from '@/services/topic/topic-service';
-import { getTopicEntryList } from '@/stores/selectors';
 
 import { TopicEditor } from './topic-editor';
 
@@ -32,8 +31,8 @@ export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
 	const showDialog = useShowDialog();
 	const requestDeletion = useTopicDeletion();
 	const helpers = useJournal((state) => state.helpers);
-	const entryList = useJournal((state) => getTopicEntryList(state, topic.id));
-	const hasEntries = useEntryCount(topic.id) > 0;
+	const recentEntries = useNewestEntries(PREVIEW_ENTRY_COUNT, topic.id);
+	const hasEntries = recentEntries.length > 0;
 
 	async function confirmHelperRemoval(input: TopicInput): Promise<boolean> {
 		const revision = renewRedefinedFieldIds(input, topic.fields, cryptography.createUuid);
@@ -72,7 +71,7 @@ export function SavedTopicEditor({ topic }: SavedTopicEditorProps): ReactNode {
 			initialTopic={topic}
 			topicId={topic.id}
 			lockedFieldIds={hasEntries ? topic.fields.map(({ id }) => id) : []}
-			recentEntries={entryList.getNewest(PREVIEW_ENTRY_COUNT)}
+			recentEntries={recentEntries}
 			onSave={saveTopic}
 			onDelete={handleDelete}
 		/>

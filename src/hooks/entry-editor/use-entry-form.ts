@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -19,7 +19,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useJournal } from '@/hooks/use-journal';
 import { listDraftEntries } from '@/services/entry/draft-entries';
 import type { DraftSession } from '@/services/entry/draft-session';
-import { getContiguousEntries, getCountedEntryList } from '@/stores/selectors';
+import { createEntryListSelector, getContiguousEntries } from '@/stores/selectors';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 import { useIsKeyboardDismissed } from './use-is-keyboard-dismissed';
@@ -68,7 +68,9 @@ export function useEntryForm(
 	const [submittedTopicId, setSubmittedTopicId] = useState<string>();
 	const clockTime = useCurrentTime();
 	const currentTime = draft.isNew ? Math.max(clockTime, draft.writtenAt) : clockTime;
-	const entryList = useJournal((state) => getCountedEntryList(state, draft.topicId));
+	const entryList = useJournal(
+		useMemo(() => createEntryListSelector(draft.topicId, HISTORY_ENTRY_COUNT), [draft.topicId]),
+	);
 	const history = useJournal(
 		useShallow((state) => getContiguousEntries(state, draft.topicId, HISTORY_ENTRY_COUNT)),
 	);

@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import { SavedTopicEditor } from '@/components/topic-editor/saved-topic-editor';
-import { useEntryCount } from '@/hooks/topics/use-entry-count';
 import { useJournal } from '@/hooks/use-journal';
+import { useNewestEntries } from '@/hooks/use-newest-entries';
 
 export default function EditTopicScreen(): ReactNode {
 	const { t } = useLingui();
 	const { topicId } = useLocalSearchParams<{ topicId: string }>();
 	const topic = useJournal(({ topics }) => topics.get(topicId));
 	const isFullyLoaded = useJournal((state) => state.isFullyLoaded);
-	const hasEntries = useEntryCount(topicId) > 0;
+	const hasEntries = useNewestEntries(1, topicId).length > 0;
 	// One entry locks the topic's fields, so only an empty topic waits for the background load.
 	const isLockStateKnown = hasEntries || isFullyLoaded;
 
