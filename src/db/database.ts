@@ -19,6 +19,8 @@ import { type CollectionUpdate, writeCollection } from './write-collection';
 export class Database {
 	private readonly pageIndexes = new Map<CollectionName, PageIndex>();
 	private readonly unloadedEntryPages: PageSummary[];
+	/** Entries that have been read, but are older than one that has not. */
+	private bufferedEntries: Entry[] = [];
 
 	constructor(
 		private readonly storage: EncryptedStorage,
@@ -40,17 +42,23 @@ export class Database {
 		return { ...Object.fromEntries(collections), entries };
 	}
 
-	/** Returns the latest `measuredAt` among the entries that `loadNextEntries` has yet to load. */
+	/** Returns the latest `measuredAt` among the entries that `loadNextEntries` has yet to return. */
 	getNewestUnloadedTimestamp(): number | undefined {
 		return this.findNewestUnloadedPage()?.[1];
 	}
 
-	/** Loads the page with the newest unloaded entry, if there is one. */
-	async loadNextEntries(): Promise<Entry[]> {
-		const summary = this.findNewestUnloadedPage();
-		if (!summary) return [];
-		this.unloadedEntryPages.splice(this.unloadedEntryPages.lastIndexOf(summary), 1);
-		return this.loadPage('entries', summary[0]);
+	/**
+	 * Reads the `pageCount` pages with the newest unloaded entries. No later call returns an entry
+	 * that is newer than one of this result, so the results can be appended to a sorted list.
+	 */
+	async loadNextEntries(pageCount: number): Promise<Entry[]> {
+		const pages = await Promise.all(
+			Array.from({ length: pageCount }, () => this.loadNewestPage()),
+		);
+		const entries = this.bufferedEntries.concat(...pages);
+		const timestamp = this.getNewestUnloadedTimestamp() ?? -Infinity;
+		this.bufferedEntries = entries.filter(({ measuredAt }) => measuredAt < timestamp);
+		return entries.filter(({ measuredAt }) => measuredAt >= timestamp);
 	}
 
 	listPageNumbers(name: CollectionName): number[] {
@@ -123,13 +131,17 @@ export class Database {
 		);
 	}
 
+	private async loadNewestPage(): Promise<Entry[]> {
+		const summary = this.findNewestUnloadedPage();
+		if (!summary) return [];
+		this.unloadedEntryPages.splice(this.unloadedEntryPages.lastIndexOf(summary), 1);
+		return this.loadPage('entries', summary[0]);
+	}
+
 	private async loadNewestEntries(entryCount: number): Promise<Entry[]> {
 		const entries: Entry[] = [];
-		let contiguousCount = 0;
-		while (contiguousCount < entryCount && this.unloadedEntryPages.length > 0) {
-			entries.push(...(await this.loadNextEntries()));
-			const timestamp = this.getNewestUnloadedTimestamp() ?? -Infinity;
-			contiguousCount = entries.filter(({ measuredAt }) => measuredAt >= timestamp).length;
+		while (entries.length < entryCount && this.unloadedEntryPages.length > 0) {
+			for (const entry of await this.loadNextEntries(1)) entries.push(entry);
 		}
 		return entries;
 	}

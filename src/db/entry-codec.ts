@@ -17,7 +17,7 @@ type ColumnName =
 type SparseProperties = Omit<Entry, ColumnName>;
 
 /**
- * One array per property, which parses twice as fast on Hermes as one per entry. Topic ids, author
+ * One array per property, which parses faster on Hermes than one per entry. Topic ids, author
  * keys and field ids are indexes into `strings`.
  */
 interface EntryPage {

@@ -1,3 +1,5 @@
+import { TimeSlicer } from '@/domain/time-slicer';
+
 import { encodeJson, type EncryptedStorage } from './encrypted-storage';
 import type { Manifest, PageSummary } from './manifest';
 import { encodePage, getPageCodec } from './page-codec';
@@ -19,6 +21,7 @@ export interface Page {
 
 /** Writes the pages of one change under new numbers, then the manifest that refers to them. */
 export class PageWriter {
+	private readonly slicer = new TimeSlicer();
 	private batch = new Map<string, Uint8Array>();
 
 	constructor(
@@ -30,6 +33,7 @@ export class PageWriter {
 	async writeRows(collectionName: CollectionName, rows: readonly AnyRow[]): Promise<Page[]> {
 		const pages: Page[] = [];
 		for (let start = 0; start < rows.length; start += MAX_PAGE_ROW_COUNT) {
+			await this.slicer.yieldIfDue();
 			const pageRows = rows.slice(start, start + MAX_PAGE_ROW_COUNT);
 			pages.push(...(await this.writeWithinByteLimit(collectionName, pageRows)));
 		}

@@ -7,7 +7,7 @@ import {
 } from '@/domain/shared-topic/entry-projection';
 import { TimeSlicer } from '@/domain/time-slicer';
 
-import { EMPTY_ENTRY_LIST, type EntryList } from './entry-list';
+import { compareNewestFirst, EMPTY_ENTRY_LIST, type EntryList } from './entry-list';
 
 export interface EntryLists {
 	/** Own and received entries, after `entryProjection`. */
@@ -27,10 +27,11 @@ export interface EntryIndexes extends EntryLists {
 	readonly entryProjection: EntryProjection;
 }
 
-interface ListChanges {
-	readonly removedEntries: readonly Entry[];
-	readonly addedEntries: readonly Entry[];
-}
+type ListUpdater = (list: EntryList, entries: Entry[]) => EntryList;
+
+const removeEntries: ListUpdater = (list, entries) => list.applyChanges(entries, []);
+const addEntries: ListUpdater = (list, entries) => list.applyChanges([], entries);
+const addSortedEntries: ListUpdater = (list, entries) => list.addSortedEntries(entries);
 
 export function createEntryIndexes(): EntryIndexes {
 	return {
@@ -54,36 +55,35 @@ function groupByTopicId(entries: readonly Entry[]): Map<string, Entry[]> {
 
 function updateTopicLists(
 	listByTopicId: ReadonlyMap<string, EntryList>,
-	{ removedEntries, addedEntries }: ListChanges,
+	entries: readonly Entry[],
+	updateList: ListUpdater,
 ): Map<string, EntryList> {
-	const removedByTopicId = groupByTopicId(removedEntries);
-	const addedByTopicId = groupByTopicId(addedEntries);
 	const updatedListByTopicId = new Map(listByTopicId);
-	for (const topicId of new Set([...removedByTopicId.keys(), ...addedByTopicId.keys()])) {
-		const updatedList = (listByTopicId.get(topicId) ?? EMPTY_ENTRY_LIST).applyChanges(
-			removedByTopicId.get(topicId) ?? [],
-			addedByTopicId.get(topicId) ?? [],
-		);
-		updatedListByTopicId.set(topicId, updatedList);
-	}
+	groupByTopicId(entries).forEach((topicEntries, topicId) => {
+		const topicList = listByTopicId.get(topicId) ?? EMPTY_ENTRY_LIST;
+		updatedListByTopicId.set(topicId, updateList(topicList, topicEntries));
+	});
 	return updatedListByTopicId;
 }
 
+/** Calls `updateList` for each list with those of `entries` that belong to it. */
 function updateEntryLists(
 	lists: EntryLists,
 	{ projectEntry, sharedTopicIds }: EntryProjection,
-	changes: ListChanges,
+	entries: readonly Entry[],
+	updateList: ListUpdater,
 ): EntryLists {
-	const isShared = ({ topicId }: Entry): boolean => sharedTopicIds.has(topicId);
-	const removedProjections = changes.removedEntries.map(projectEntry);
-	const addedProjections = changes.addedEntries.map(projectEntry);
+	if (entries.length === 0) return lists;
+	const projections = entries.map(projectEntry);
+	const sharedProjections = projections.filter(({ topicId }) => sharedTopicIds.has(topicId));
 	return {
-		entryList: lists.entryList.applyChanges(removedProjections, addedProjections),
-		entryListByTopicId: updateTopicLists(lists.entryListByTopicId, changes),
-		sharedEntryListByTopicId: updateTopicLists(lists.sharedEntryListByTopicId, {
-			removedEntries: removedProjections.filter(isShared),
-			addedEntries: addedProjections.filter(isShared),
-		}),
+		entryList: updateList(lists.entryList, projections),
+		entryListByTopicId: updateTopicLists(lists.entryListByTopicId, entries, updateList),
+		sharedEntryListByTopicId: updateTopicLists(
+			lists.sharedEntryListByTopicId,
+			sharedProjections,
+			updateList,
+		),
 	};
 }
 
@@ -93,16 +93,14 @@ export function addLoadedEntries(
 	loadedEntries: readonly Entry[],
 ): EntryLists {
 	const { entries, entryProjection } = indexes;
-	const removedEntries: Entry[] = [];
+	const addedEntries: Entry[] = [];
 	loadedEntries.forEach((entry) => {
-		const previousEntry = entries.get(entry.id);
-		if (previousEntry) removedEntries.push(previousEntry);
+		if (entries.has(entry.id)) return;
 		entries.set(entry.id, entry);
+		addedEntries.push(entry);
 	});
-	return updateEntryLists(indexes, entryProjection, {
-		removedEntries,
-		addedEntries: loadedEntries,
-	});
+	addedEntries.sort(compareNewestFirst);
+	return updateEntryLists(indexes, entryProjection, addedEntries, addSortedEntries);
 }
 
 /** Returns the lists after `changes`. It may yield, and leaves `indexes.entries` as it is. */
@@ -118,10 +116,8 @@ export async function prepareEntryLists(
 		const batchIds = entryIds.slice(startIndex, endIndex);
 		const findEntries = (entryById: RowChanges<Entry>): Entry[] =>
 			batchIds.map((id) => entryById.get(id)).filter((entry) => entry !== undefined);
-		lists = updateEntryLists(lists, entryProjection, {
-			removedEntries: findEntries(entries),
-			addedEntries: findEntries(changes),
-		});
+		lists = updateEntryLists(lists, entryProjection, findEntries(entries), removeEntries);
+		lists = updateEntryLists(lists, entryProjection, findEntries(changes), addEntries);
 	});
 	return lists;
 }
@@ -144,10 +140,11 @@ export function updateEntryProjection<State extends EntryIndexes & ProjectionSta
 	return {
 		...state,
 		entryList: state.entryList.applyChanges(partnerEntries, projections),
-		sharedEntryListByTopicId: updateTopicLists(ownListByTopicId, {
-			removedEntries: [],
-			addedEntries: projections.filter(({ topicId }) => sharedTopicIds.has(topicId)),
-		}),
+		sharedEntryListByTopicId: updateTopicLists(
+			ownListByTopicId,
+			projections.filter(({ topicId }) => sharedTopicIds.has(topicId)),
+			addEntries,
+		),
 		entryProjection,
 	};
 }

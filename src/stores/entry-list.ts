@@ -1,9 +1,11 @@
 import BTree from 'sorted-btree';
+import { bulkLoad } from 'sorted-btree/extended/bulkLoad';
+import union from 'sorted-btree/extended/union';
 
 import type { Entry } from '@/domain/entry';
 import type { TimeInterval } from '@/domain/series/period';
 
-function compareNewestFirst(left: Entry, right: Entry): number {
+export function compareNewestFirst(left: Entry, right: Entry): number {
 	const timeDifference = right.measuredAt - left.measuredAt || right.createdAt - left.createdAt;
 	if (timeDifference !== 0 || left.id === right.id) return timeDifference;
 	return left.id < right.id ? -1 : 1;
@@ -89,6 +91,18 @@ export class EntryList {
 		removedEntries.forEach((entry) => tree.delete(entry));
 		addedEntries.forEach((entry) => tree.set(entry, undefined));
 		return new EntryList(tree);
+	}
+
+	/**
+	 * `entries` must be newest first, and absent from the list. This is several times as fast as
+	 * `applyChanges` if the list has few entries in their period.
+	 */
+	addSortedEntries(entries: Entry[]): EntryList {
+		const values = new Array<undefined>(entries.length);
+		const addedTree = bulkLoad(entries, values, this.tree.maxNodeSize, compareNewestFirst);
+		return new EntryList(
+			union<BTree<Entry, undefined>, Entry, undefined>(this.tree, addedTree, () => undefined),
+		);
 	}
 
 	private takeWhile(isIncluded: (entry: Entry, index: number) => boolean): Entry[] {

@@ -187,6 +187,36 @@ describe('start-up', () => {
 	});
 });
 
+describe('pages whose periods overlap', () => {
+	// Each page has its own period, except for every third entry, which is dated earlier.
+	const entries = buildEntries(2000, (index) => ({
+		measuredAt: index % 3 === 0 ? Math.floor(index / 7) : index,
+		createdAt: index,
+	}));
+	const sortedEntries = entries
+		.toReversed()
+		.sort((left, right) => right.measuredAt - left.measuredAt);
+	let journal;
+
+	beforeEach(async () => {
+		journal = await openJournal((await createJournalWith(entries)).adapters);
+	});
+
+	test('load into one sorted list', async () => {
+		const { entryList } = await journal.getLoadedState();
+
+		expect(entryList.getAll()).toEqual(sortedEntries);
+	});
+
+	test('stay sorted when every entry is then replaced', async () => {
+		const editedEntries = sortedEntries.map((entry) => ({ ...entry, revision: 2 }));
+
+		await putEntries(journal, editedEntries);
+
+		expect(journal.store.getState().entryList.getAll()).toEqual(editedEntries);
+	});
+});
+
 describe('before the full load', () => {
 	const OLD_ENTRIES = buildEntries(600);
 	const RECENT_ENTRIES = buildEntries(600, (index) => ({ measuredAt: 5000 + index }));

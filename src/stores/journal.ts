@@ -84,10 +84,8 @@ export async function openJournal(adapters: JournalAdapters): Promise<Journal> {
 	}
 
 	async function loadEntryBatch(): Promise<void> {
-		const pages = await Promise.all(
-			Array.from({ length: LOAD_BATCH_PAGE_COUNT }, () => database.loadNextEntries()),
-		);
-		store.setState((state) => addRows(state, { entries: pages.flat() }));
+		const entries = await database.loadNextEntries(LOAD_BATCH_PAGE_COUNT);
+		store.setState((state) => addRows(state, { entries }));
 	}
 
 	async function loadCollection(name: CollectionName): Promise<void> {

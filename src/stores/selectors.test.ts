@@ -13,12 +13,15 @@ test.each([
 	['follows the load while it has too few entries', 2, 90, 2],
 	['skips a batch once it has enough', 1, 90, 1],
 	['follows the last batch', 1, undefined, 2],
-])('the entry list selector %s', (_title, minEntryCount, newestUnloadedTimestamp, expectedCount) => {
-	const selectEntryList = createEntryListSelector(topic.id, minEntryCount);
-	const state = loadEntry(createJournalState(), 100);
-	selectEntryList(state);
+])(
+	'the entry list selector %s',
+	(_title, minEntryCount, newestUnloadedTimestamp, expectedCount) => {
+		const selectEntryList = createEntryListSelector(topic.id, minEntryCount);
+		const state = loadEntry(createJournalState(), 100);
+		selectEntryList(state);
 
-	const entryList = selectEntryList(loadEntry(state, newestUnloadedTimestamp));
+		const entryList = selectEntryList(loadEntry(state, newestUnloadedTimestamp));
 
-	expect(entryList.entryCount).toBe(expectedCount);
-});
+		expect(entryList.entryCount).toBe(expectedCount);
+	},
+);
