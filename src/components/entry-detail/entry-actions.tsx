@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { ShareEntryButton } from '@/components/sharing/share-entry-button';
 import { Button } from '@/components/ui/button';
 import type { Entry } from '@/domain/entry';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useJournal } from '@/hooks/use-journal';
 
 interface EntryActionsProps {
@@ -19,7 +19,7 @@ interface EntryActionsProps {
 /** The main buttons of Entry detail. A received entry cannot be edited or shared. */
 export function EntryActions({ entry }: EntryActionsProps): ReactNode {
 	const { t } = useLingui();
-	const hasLargeText = useHasLargeText();
+	const isNarrowWindow = useIsNarrowWindow();
 	const linkedTopicId = useJournal(
 		(state) => state.partnerLinks.get(entry.source?.linkId ?? '')?.topicId,
 	);
@@ -37,7 +37,7 @@ export function EntryActions({ entry }: EntryActionsProps): ReactNode {
 		return (
 			<Button
 				variant="secondary"
-				icon={Layers}
+				icon={isNarrowWindow ? undefined : Layers}
 				label={t`Create a topic like this`}
 				onPress={() => router.push(`/topic/new?sourceEntryId=${entry.id}`)}
 			/>
@@ -48,13 +48,13 @@ export function EntryActions({ entry }: EntryActionsProps): ReactNode {
 			<ShareEntryButton entry={entry} />
 			<Button
 				variant="secondary"
-				icon={hasLargeText ? undefined : Pencil}
+				icon={isNarrowWindow ? undefined : Pencil}
 				label={t`Edit`}
 				className="grow px-3"
 				onPress={() => router.push(`/entry/${entry.id}/edit`)}
 			/>
 			<Button
-				icon={hasLargeText ? undefined : Plus}
+				icon={isNarrowWindow ? undefined : Plus}
 				label={t`Log again`}
 				className="shrink grow px-3"
 				// A push would leave one screen to go back through for each entry of a series.

@@ -9,6 +9,7 @@ import { getDecimalSeparator } from '@/domain/parser/readers/locale-conventions'
 import type { EditorForm } from '@/hooks/entry-editor/use-entry-form';
 import { useKeyRollover } from '@/hooks/entry-editor/use-key-rollover';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 import { describeDraftError } from './editor-messages';
 import { KeyRow, MAX_KEY_FONT_SCALE } from './key-row';
@@ -34,6 +35,7 @@ export function EditorFooter({
 	saveButtonProps,
 }: EditorFooterProps): ReactNode {
 	const formatter = useFormatter();
+	const isNarrowWindow = useIsNarrowWindow();
 	const rollover = useKeyRollover(onKeyPress);
 	const hasKeys = form.activeInput.kind === 'note';
 	const separators = [getDecimalSeparator(formatter.locale), ':', '/', '-'];
@@ -56,6 +58,7 @@ export function EditorFooter({
 					)}
 					<Button
 						{...saveButtonProps}
+						isCompact={hasKeys && isNarrowWindow}
 						maxFontSizeMultiplier={hasKeys ? MAX_KEY_FONT_SCALE : undefined}
 						className={cn('flex-1', hasKeys && 'm-[3px] min-h-11 px-2 py-1')}
 					/>

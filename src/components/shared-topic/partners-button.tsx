@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatList } from '@/components/ui/common-text';
 import { IconButton } from '@/components/ui/icon-button';
@@ -12,9 +12,7 @@ import { isOpenLink } from '@/domain/shared-topic/partner-link';
 import { getPartnersHref } from '@/hooks/shared-topic/link-hrefs';
 import { useTopicLinks } from '@/hooks/shared-topic/use-topic-links';
 import { useFormatter } from '@/hooks/use-formatter';
-
-/** In a narrower window, at the default text size, the top bar has no space for a name. */
-const MIN_LABEL_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 interface PartnersButtonProps {
 	readonly topicId: string;
@@ -25,7 +23,7 @@ interface PartnersButtonProps {
 export function PartnersButton({ topicId, isCompact }: PartnersButtonProps): ReactNode {
 	const { t } = useLingui();
 	const formatter = useFormatter();
-	const { width, fontScale } = useWindowDimensions();
+	const isNarrowWindow = useIsNarrowWindow();
 	const partnerNames = useTopicLinks(topicId)
 		.filter(isOpenLink)
 		.map(({ name }) => name);
@@ -39,8 +37,7 @@ export function PartnersButton({ topicId, isCompact }: PartnersButtonProps): Rea
 		accessibilityLabel: t`Kept together with ${names}`,
 		onPress: () => router.push(getPartnersHref(topicId)),
 	};
-	if (isCompact || width / fontScale < MIN_LABEL_WINDOW_WIDTH)
-		return <IconButton {...buttonProps} />;
+	if (isCompact || isNarrowWindow) return <IconButton {...buttonProps} />;
 	return (
 		<View className="mr-2 max-w-32">
 			<Pill

@@ -3,6 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+
 import { Icon } from './icon';
 import { SlidingIndicator } from './sliding-indicator';
 import { Text } from './text';
@@ -33,8 +35,11 @@ export function SegmentedControl<Value>({
 	onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
 	const { t } = useLingui();
+	const isNarrowWindow = useIsNarrowWindow();
 	const selectedIndex = segments.findIndex(({ value }) => value === selectedValue);
-	const maxFontScale = segments.length > 2 ? MAX_NARROW_FONT_SCALE : undefined;
+	const hasManySegments = segments.length > 2;
+	const maxFontScale = hasManySegments ? MAX_NARROW_FONT_SCALE : undefined;
+	const areIconsHidden = hasManySegments && isNarrowWindow;
 	return (
 		<View
 			role="radiogroup"
@@ -57,7 +62,7 @@ export function SegmentedControl<Value>({
 						onPress={() => onSelect(value)}
 						className="min-h-11 flex-1 flex-row items-center justify-center gap-2 px-1"
 					>
-						{icon && <Icon icon={icon} size={16} tone={tone} />}
+						{icon && !areIconsHidden && <Icon icon={icon} size={16} tone={tone} />}
 						<Text
 							variant="smallLabel"
 							tone={tone}
