@@ -41,7 +41,7 @@ export type TopicStatus = TodayStatus | LastValueStatus | { readonly kind: 'load
 /** The calories of two dishes add up. The milligrams of two medicines do not. */
 function isSummedAcrossNames({ type, unit = '' }: Column): boolean {
 	return (
-		!getTypeTraits(type).hasUnit ||
+		!getTypeTraits(type).canHaveUnit ||
 		parseMoneyUnit(unit) !== undefined ||
 		NAME_INDEPENDENT_DIMENSIONS.includes(resolveStoredUnit(unit).dimension)
 	);

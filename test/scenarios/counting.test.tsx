@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { UNDO_TIMEOUT_MS } from '@/services/entry/one-tap-service';
 import {
 	enterText,
+	getButton,
 	pressButton,
 	pressControl,
 	renderApp,
@@ -86,10 +87,6 @@ describe('one tap', () => {
 		const { device, topic } = await createTemplateDevice(templateKey, rows);
 		await renderApp(device);
 		return { device, topic };
-	}
-
-	function getButton(name) {
-		return screen.getByRole('button', { name });
 	}
 
 	test('two quick coffees count as 2 at once', async () => {

@@ -1,6 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
-import { enterText, pressButton, pressControl, renderApp } from '@test/support/render-app';
+import {
+	chooseOption,
+	enterText,
+	pressButton,
+	pressControl,
+	renderApp,
+} from '@test/support/render-app';
 import { createTemplateDevice } from '@test/support/template-device';
 
 // Today is Saturday 9 January 2027.
@@ -18,11 +24,6 @@ async function openLifting(sessions = SESSIONS) {
 	const { device, topic } = await createTemplateDevice('lifting', sessions);
 	await renderApp(device, `/topic/${topic.id}`);
 	return { device, topic };
-}
-
-async function chooseOption(buttonName, optionName) {
-	await pressButton(buttonName);
-	await pressControl('radio', optionName);
 }
 
 function getGroup(name) {

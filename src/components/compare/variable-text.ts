@@ -11,8 +11,8 @@ import { getSeriesKind } from '@/domain/series/series';
 /** "Sleep" says more than "Duration", but a bare number or a text needs its field's name. */
 function isNamedByTopic({ source, column }: Variable): boolean {
 	const [headlineColumn, pairedColumn] = getHeadlineColumns(source.topic);
-	const { isText, hasUnit } = getTypeTraits(column.type);
-	const isBare = isText || (hasUnit && !column.unit);
+	const { isText, canHaveUnit } = getTypeTraits(column.type);
+	const isBare = isText || (canHaveUnit && !column.unit);
 	return headlineColumn?.id === column.id && !pairedColumn && !isBare;
 }
 

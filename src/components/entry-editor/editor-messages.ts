@@ -63,7 +63,7 @@ export function describeDraftError(formatter: Formatter, error: DraftError): str
 /** Returns "18 g", or "6 lb → 2.72 kg" for a converted value. */
 export function describeMatchValue(formatter: Formatter, match: NoteMatch): string {
 	const { text, field, value, isConverted } = match;
-	if (!getTypeTraits(field.type).hasUnit || typeof value !== 'number') {
+	if (!getTypeTraits(field.type).canHaveUnit || typeof value !== 'number') {
 		return formatValueText(formatter, field, value);
 	}
 	return isConverted

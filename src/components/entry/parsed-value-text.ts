@@ -21,7 +21,7 @@ export function describeParsedValue(
 	if (typeof value !== 'number') return undefined;
 	const valueText = formatParsedValue(field, value, locale);
 	const isPlainNumber =
-		getTypeTraits(field.type).hasUnit && Number(inputText.replace(',', '.')) === value;
+		getTypeTraits(field.type).canHaveUnit && Number(inputText.replace(',', '.')) === value;
 	const isVerbatim = [valueText, formatFieldInput(field, value, locale)].includes(
 		inputText.trim(),
 	);

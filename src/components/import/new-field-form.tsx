@@ -28,7 +28,7 @@ export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): Reac
 	const nameError = validateFieldName({ id: field.id, name }, fields);
 
 	function saveField(): void {
-		const hasUnit = getTypeTraits(type).hasUnit && unitText.trim() !== '';
+		const hasUnit = getTypeTraits(type).canHaveUnit && unitText.trim() !== '';
 		// What was inferred for one type, such as a scale's limits, does not hold for another.
 		const { id, required, aliases } = field;
 		onSave({
@@ -52,7 +52,7 @@ export function NewFieldForm({ field, fields, onSave }: NewFieldFormProps): Reac
 				selectedValue={type}
 				onSelect={setType}
 			/>
-			{getTypeTraits(type).hasUnit && (
+			{getTypeTraits(type).canHaveUnit && (
 				<TextField
 					label={t`Unit`}
 					value={unitText}

@@ -14,17 +14,17 @@ interface FieldRepairButtonProps {
 export function FieldRepairButton({ field }: FieldRepairButtonProps): ReactNode {
 	const { t } = useLingui();
 	const { topicId } = useLocalSearchParams<{ topicId: string }>();
-	const { hasUnit, isText } = getTypeTraits(field.type);
-	if (!hasUnit && !isText) return null;
+	const { canHaveUnit, isText } = getTypeTraits(field.type);
+	if (!canHaveUnit && !isText) return null;
 	return (
 		<Button
 			isCompact
 			variant="secondary"
-			label={hasUnit ? t`Change the unit` : t`Rename a value`}
+			label={canHaveUnit ? t`Change the unit` : t`Rename a value`}
 			className="self-start"
 			onPress={() =>
 				router.replace(
-					`/topic/${topicId}/${hasUnit ? 'unit' : 'rename'}?fieldId=${field.id}`,
+					`/topic/${topicId}/${canHaveUnit ? 'unit' : 'rename'}?fieldId=${field.id}`,
 				)
 			}
 		/>

@@ -75,7 +75,7 @@ export function FieldEditor({
 						selectedValue={draft.type}
 						onSelect={selectType}
 					/>
-					{getTypeTraits(draft.type).hasUnit && (
+					{getTypeTraits(draft.type).canHaveUnit && (
 						<UnitField
 							isOnCard
 							text={draft.unitText}

@@ -53,7 +53,7 @@ export function convertMatch(
 
 	const value = parseFieldInput(field, match.text, getParseOptions(draft));
 	if (value === undefined) return undefined;
-	const isConverted = getTypeTraits(field.type).hasUnit && value !== match.value;
+	const isConverted = getTypeTraits(field.type).canHaveUnit && value !== match.value;
 	return { ...movedMatch, value, isConverted };
 }
 

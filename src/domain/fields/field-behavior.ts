@@ -12,7 +12,7 @@ interface TypeTraits {
 	/** Its values are numbers, so it can have limits and be part of a formula. */
 	readonly isNumeric: boolean;
 	/** Its values are in the field's `unit`, and can be converted from other units. */
-	readonly hasUnit: boolean;
+	readonly canHaveUnit: boolean;
 	/** Its values are seconds, which are formatted as hours, minutes and seconds. */
 	readonly isInSeconds: boolean;
 	/** Its values are `YYYY-MM-DD`. */
@@ -31,7 +31,7 @@ interface TypeTraits {
 
 const NO_TRAITS: TypeTraits = {
 	isNumeric: false,
-	hasUnit: false,
+	canHaveUnit: false,
 	isInSeconds: false,
 	isCalendarDate: false,
 	canBeScale: false,
@@ -44,7 +44,7 @@ const NO_TRAITS: TypeTraits = {
 const NUMERIC_TRAITS: TypeTraits = { ...NO_TRAITS, isNumeric: true, defaultAggregation: 'level' };
 const NUMBER_TRAITS: TypeTraits = {
 	...NUMERIC_TRAITS,
-	hasUnit: true,
+	canHaveUnit: true,
 	canBeScale: true,
 	meanings: ['level', 'amount', 'meter'],
 };

@@ -1,3 +1,4 @@
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import type { FieldValues } from '@tare/protocol/field';
 
 import { type Expression, isConstantExpression } from './parse-expression';
@@ -31,7 +32,7 @@ function divideByFactor(left: Evaluator, right: Evaluator): Evaluator {
 function isRepeatCount(expression: Expression): boolean {
 	if (expression.kind !== 'field') return false;
 	const { type, meaning, unit, min } = expression.field;
-	return type === 'number' && meaning === 'amount' && !unit && min === 1;
+	return getTypeTraits(type).canHaveUnit && meaning === 'amount' && !unit && min === 1;
 }
 
 /** A missing repeat count is 1 where it multiplies another field: "60 kg × 8" is one set. */

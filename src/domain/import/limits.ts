@@ -9,6 +9,6 @@ export const MAX_GRID_CELL_COUNT = MAX_GRID_ROW_COUNT * MAX_COLUMN_COUNT;
 export const MAX_LINE_COUNT = 1_048_576;
 export const MEGABYTE = 1024 * 1024;
 /** The characters of one CSV row outside its quoted cells. It bounds the row's cell count. */
-export const MAX_UNQUOTED_ROW_LENGTH = MEGABYTE;
+export const MAX_UNQUOTED_ROW_LENGTH = 1024 * 1024;
 export const MAX_FILE_BYTE_LENGTH = 20 * MEGABYTE;
 export const MAX_UNZIPPED_BYTE_LENGTH = 40 * MEGABYTE;

@@ -32,7 +32,8 @@ function createCellGetter(
 	if (getTypeTraits(field.type).isCalendarDate) return createDateCellGetter(sheet, columnIndex);
 
 	const pairedFields = fields.filter(
-		({ id, type }) => getTypeTraits(type).hasUnit && columnIndexByFieldId[id] === columnIndex,
+		({ id, type }) =>
+			getTypeTraits(type).canHaveUnit && columnIndexByFieldId[id] === columnIndex,
 	);
 	const sideIndex = pairedFields.length === 2 ? pairedFields.indexOf(field) : -1;
 	if (sideIndex < 0 || !hasPairs(sheet, columnIndex)) {

@@ -24,7 +24,7 @@ export type UnitChangePlan =
 	(ConvertedTopic & { readonly error?: undefined }) | { readonly error: UnitChangeError };
 
 export function listUnitFields({ fields }: Topic): FieldDef[] {
-	return fields.filter(({ type }) => getTypeTraits(type).hasUnit);
+	return fields.filter(({ type }) => getTypeTraits(type).canHaveUnit);
 }
 
 /** Returns the other fields that have the unit of `field`, and so can change with it. */

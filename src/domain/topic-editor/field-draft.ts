@@ -59,7 +59,7 @@ export function createFieldDraft(
 }
 
 function resolveUnit(draft: FieldDraft, locale: string): string | undefined {
-	if (!getTypeTraits(draft.type).hasUnit || draft.unitText.trim() === '') return undefined;
+	if (!getTypeTraits(draft.type).canHaveUnit || draft.unitText.trim() === '') return undefined;
 	// Normalising a unit that was not edited would redefine the field.
 	if (draft.unitText === draft.initialUnit) return draft.initialUnit;
 	return toStoredUnit(draft.unitText, locale);

@@ -68,7 +68,7 @@ function inferLiteralField(sheet: Sheet, columnIndex: number, locale: string): C
 	const { name, unit } = inferNameAndUnit(sheet, columnIndex, locale);
 	const isEmpty = getSamples(sheet, columnIndex).length === 0;
 	const type = isEmpty && unit ? 'number' : inferColumnType(sheet, columnIndex);
-	return getTypeTraits(type).hasUnit
+	return getTypeTraits(type).canHaveUnit
 		? { name, type, unit }
 		: { name: sheet.headers[columnIndex] ?? '', type };
 }

@@ -1,4 +1,5 @@
 import { isNumericField } from '@/domain/columns';
+import { getTypeTraits } from '@/domain/fields/field-behavior';
 import { type CellOptions, createCellParser } from '@/domain/import/cells/cell-parser';
 import type { ColumnFormat } from '@/domain/import/cells/column-format';
 import type { Cell, Evidence, Sheet } from '@/domain/import/sheet';
@@ -41,7 +42,7 @@ function listCandidates(
 ): Candidate[] {
 	const { field, columnIndex } = mappedField;
 	const profile = sheet.profiles[columnIndex];
-	if (profile && field.type === 'date') {
+	if (profile && getTypeTraits(field.type).isCalendarDate) {
 		const cell = findUndecidedCell(profile.dateOrder);
 		const otherOrder = profile.dateOrder.likelyOrder ? 'year-first' : 'month-first';
 		return [{ property: 'dateOrder', cell, notations: ['day-first', otherOrder] }];

@@ -89,7 +89,7 @@ export function createMatchScorer(
 				[hasType, 1],
 				[hasUnit, 1],
 				[words.some((word) => AVERAGE_WORDS.has(word)), 3],
-				[isOutOfRange && getTypeTraits(field.type).hasUnit, -2],
+				[isOutOfRange && getTypeTraits(field.type).canHaveUnit, -2],
 				[
 					nameScore === MATCH_SCORES.word &&
 						words.every((word) => fieldWords.includes(word)),

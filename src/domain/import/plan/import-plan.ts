@@ -66,7 +66,7 @@ export function listFieldChoices({
 function suggestHeadlineFieldIds(fields: readonly FieldDef[]): string[] {
 	const fieldIds = [/\bsys(?:tol\w+)?$/i, /\bdia(?:stol\w+)?$/i].flatMap(
 		(pattern) =>
-			fields.find(({ name, type }) => getTypeTraits(type).hasUnit && pattern.test(name))
+			fields.find(({ name, type }) => getTypeTraits(type).canHaveUnit && pattern.test(name))
 				?.id ?? [],
 	);
 	return fieldIds.length === 2 ? fieldIds : [];

@@ -53,7 +53,7 @@ function findSheetLayout(
 /** Maps both fields of a headline pair to a column such as "120/80", unless one has its own. */
 function mapHeadlinePair(sheet: Sheet, topic: Topic, mapping: ColumnMapping): ColumnMapping {
 	const [first, second] = topic.fields.filter(
-		({ id, type }) => getTypeTraits(type).hasUnit && topic.headlineFieldIds.includes(id),
+		({ id, type }) => getTypeTraits(type).canHaveUnit && topic.headlineFieldIds.includes(id),
 	);
 	if (!first?.unit || first.unit !== second?.unit) return mapping;
 	if (listMappedFields([first, second], mapping).length > 0) return mapping;
