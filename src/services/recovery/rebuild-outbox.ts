@@ -1,11 +1,15 @@
 import { getRowId } from '@/domain/community/community';
 import { isOpenLink } from '@/domain/shared-topic/partner-link';
-import type { Grant } from '@/domain/sharing/grant';
+import { excludeGrants, type Grant } from '@/domain/sharing/grant';
 import type { OutboxFailure, OutboxRecord } from '@/domain/sharing/outbox-item';
 import { failItem, failRecord } from '@/services/outbox/item-results';
 import { getOutboxIndex } from '@/services/outbox/outbox-index';
 import { getQueueKey } from '@/services/outbox/outbox-items';
-import { enqueueLinkedEntry, enqueueOffer } from '@/services/shared-topic/link-items';
+import {
+	enqueueLinkedEntry,
+	enqueueOffer,
+	enqueueWithdrawals,
+} from '@/services/shared-topic/link-items';
 import type { Transaction } from '@/stores/transaction';
 
 const INTERRUPTED: OutboxFailure = { code: 'interrupted' };
@@ -27,8 +31,9 @@ function rebuildLinkItems(transaction: Transaction): void {
 	const links = transaction.getRows('partnerLinks').filter(isOpenLink);
 	if (links.length === 0) return;
 	for (const link of links) enqueueOffer(transaction, link);
-	for (const { id, grants } of transaction.getRows('entries')) {
+	for (const { id, revision, grants, formerGrants = [] } of transaction.getRows('entries')) {
 		for (const grant of grants) enqueueLinkedEntry(transaction, id, grant);
+		enqueueWithdrawals(transaction, { id, revision }, excludeGrants(formerGrants, grants));
 	}
 	for (const item of transaction.getRows('outbox')) {
 		if (item.linkId !== undefined) failItem(transaction, item, INTERRUPTED);

@@ -74,3 +74,13 @@ describe('an entry that returns from quarantine', () => {
 		expect(parent.device.state.entries.get(entry.id).grants).toEqual([]);
 	});
 });
+
+test('a salvage of the outbox keeps the withdrawal of an entry that was made private', async () => {
+	await saveEntry(parent.device.services, { ...entry, visibility: 'private', grants: [] });
+
+	await quarantineValues(parent.device, 'outbox');
+	await retryLinkSends(parent.device.services, linkId);
+	await deliverRecords(parent, partner);
+
+	expect(partner.listPartnerAmounts()).toEqual([]);
+});
