@@ -1,7 +1,7 @@
 import { buildField, buildTopic } from '@test/support/builders';
 import { createTestFormatter } from '@test/support/test-formatter';
 
-import { getColumns, getColumnValue, getHeadlineColumns } from './columns';
+import { getColumns, getColumnsWithNameFirst, getColumnValue, getHeadlineColumns } from './columns';
 import { formatValueText } from './format/value-format';
 import { defineFormula } from './templates/template-fields';
 
@@ -55,4 +55,16 @@ test('a hidden headline field gives way to the first visible numeric field', () 
 	expect(getHeadlineColumns(buildTopic({ fields, headlineFieldIds: [fields[0].id] }))).toEqual([
 		fields[2],
 	]);
+});
+
+test('getColumnsWithNameFirst moves only the entry name', () => {
+	const fields = [
+		buildField({ name: 'Reps' }),
+		buildField({ name: 'Weight' }),
+		buildField({ name: 'Exercise', type: 'text', isEntryName: true }),
+	];
+
+	const columns = getColumnsWithNameFirst(buildTopic({ fields }));
+
+	expect(columns.map(({ name }) => name)).toEqual(['Exercise', 'Reps', 'Weight']);
 });

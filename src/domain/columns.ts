@@ -37,6 +37,15 @@ export function getColumns(topic: TopicSnapshot): Column[] {
 	return [...getVisibleFields(topic), ...getFormulaColumns(topic)];
 }
 
+/** Returns `getColumns(topic)` with the entry name first, since it identifies a table's row. */
+export function getColumnsWithNameFirst(topic: TopicSnapshot): Column[] {
+	const columns = getColumns(topic);
+	return [
+		...columns.filter(({ isEntryName }) => isEntryName),
+		...columns.filter(({ isEntryName }) => !isEntryName),
+	];
+}
+
 /** Returns the chosen headline column or pair; by default the first numeric column, or the first. */
 export function getHeadlineColumns(topic: TopicSnapshot): Column[] {
 	const columns = getColumns(topic);

@@ -58,7 +58,7 @@ test('chart of named entries', async ({ openPhone }) => {
 	await openTemplateTopic(phone, 'Lifting', rows);
 	await captureScreen(phone.page, 'topic-named');
 
-	await chooseOption(phone.page, /^Each group shows/, 'Highest');
+	await chooseOption(phone.page, /^Each group shows/, 'Average');
 	await scrollToTop(phone.page.getByRole('heading', { name: 'Split by' }));
 	await captureScreen(phone.page, 'topic-named-split');
 });

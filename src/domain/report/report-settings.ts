@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type ChartField, ENTRY_COUNT_FIELD, listChartFields } from '@/domain/chart/chart-fields';
 import { resolveChartSettings } from '@/domain/chart/chart-settings';
 import { type ChartSpan, getSpanInterval } from '@/domain/chart/chart-span';
-import { type Column, getColumns } from '@/domain/columns';
+import { type Column, getColumnsWithNameFirst } from '@/domain/columns';
 import type { CustomDateRange } from '@/domain/query/date-range';
 import {
 	type BarUnit,
@@ -72,7 +72,7 @@ export function resolveReportSettings(
 		source,
 		span: view.span,
 		interval,
-		columns: getColumns(topic).filter(isIncluded),
+		columns: getColumnsWithNameFirst(topic).filter(isIncluded),
 		chartFields,
 		chartField,
 		barUnit: viewBarUnit ?? defaultBarUnit,

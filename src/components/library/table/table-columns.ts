@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 
 import { describeTopic, describeValues } from '@/components/library/entry-text';
 import { estimateColumnWidth } from '@/components/table/estimate-column-width';
-import { getColumns, getColumnValue, isNumericField } from '@/domain/columns';
+import { getColumnsWithNameFirst, getColumnValue, isNumericField } from '@/domain/columns';
 import type { Entry } from '@/domain/entry';
 import type { Formatter } from '@/domain/format/formatter';
 import { createCellFormat } from '@/domain/query/cell-format';
@@ -62,7 +62,7 @@ function createFieldColumns(
 	sampleEntries: readonly Entry[],
 	summaries?: ReadonlyMap<string, Summary>,
 ): ColumnContent[] {
-	return getColumns(topic).map((column): ColumnContent => {
+	return getColumnsWithNameFirst(topic).map((column): ColumnContent => {
 		const sampleValues = sampleEntries.map(({ values }) => getColumnValue(column, values));
 		const formatCell = createCellFormat(formatter, column, sampleValues);
 		const summary = summaries?.get(column.id);
