@@ -11,6 +11,7 @@ import { formatFigure } from '@/domain/format/figure-format';
 import { formatValueText } from '@/domain/format/value-format';
 import type { OutsidePositions } from '@/domain/targets/range-position';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { FieldValues } from '@tare/protocol/field';
 import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
@@ -32,6 +33,7 @@ export function EntryFigures({
 	tone,
 }: EntryFiguresProps): ReactNode {
 	const formatter = useFormatter();
+	const gapClassName = useHasLargeText() ? 'pr-7' : 'pr-3';
 	const summaryValues = getSummaryValues(topic, values, featuredFieldId);
 	if (summaryValues.length === 0) return null;
 
@@ -42,7 +44,7 @@ export function EntryFigures({
 					key={column.id}
 					className={cn(
 						'max-w-full',
-						index < summaryValues.length - 1 && 'min-w-[33%] pr-3',
+						index < summaryValues.length - 1 && ['min-w-[33%]', gapClassName],
 					)}
 				>
 					{isNumericField(column) ? (

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 
 import { CountBadge, FailureBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
-import { SlidingIndicator } from '@/components/ui/sliding-indicator';
+import { SlidingIndicator, useItemLayouts } from '@/components/ui/sliding-indicator';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useUnreadReplies } from '@/hooks/community/use-unread-replies';
@@ -34,9 +34,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 	const invitationCount = useJournal(({ topicInvitations }) => topicInvitations.size);
 	const unreadCount = useJournal(getUnreadCount) + useUnreadReplies().length + invitationCount;
 	const failedCount = useFailedMessageCount();
+	// A second badge would overlap the next tab. The accessibility label has both counts.
+	const badge = failedCount > 0 ? <FailureBadge /> : <CountBadge count={unreadCount} />;
 	const selectedIndex = TABS.findIndex(
 		({ routeName }) => routeName === state.routes[state.index]?.name,
 	);
+	const { selectedLayout, recordLayout } = useItemLayouts(selectedIndex);
 
 	function describeBadges(): string[] {
 		const unreadCountText = formatter.formatNumber(unreadCount);
@@ -59,9 +62,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 			style={{ paddingBottom: insets.bottom }}
 		>
 			<View role="tablist" className="flex-row">
-				<SlidingIndicator selectedIndex={selectedIndex} itemCount={TABS.length}>
-					<View className="mt-2 h-8 w-14 self-center rounded-full bg-default" />
-				</SlidingIndicator>
+				{selectedLayout && (
+					<SlidingIndicator layout={selectedLayout}>
+						<View className="mt-2 h-8 w-14 self-center rounded-full bg-default" />
+					</SlidingIndicator>
+				)}
 				{TABS.map(({ routeName, label, icon }, index) => {
 					const tone = index === selectedIndex ? 'foreground' : 'muted';
 					const hasBadges = routeName === 'people';
@@ -73,6 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 							aria-label={labelParts.join(', ')}
 							aria-selected={index === selectedIndex}
 							onPress={() => selectTab(routeName)}
+							onLayout={(event) => recordLayout(index, event)}
 							className="flex-1 items-center gap-1 pt-2 pb-1"
 						>
 							<View className="h-8 w-14 items-center justify-center">
@@ -87,10 +93,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 							>
 								{t(label)}
 							</Text>
-							<View className="absolute top-1 left-1/2 ml-1 flex-row gap-0.5">
-								{hasBadges && <CountBadge count={unreadCount} />}
-								{hasBadges && failedCount > 0 && <FailureBadge />}
-							</View>
+							{hasBadges && (
+								<View className="absolute top-1 left-1/2 ml-1">{badge}</View>
+							)}
 						</Touchable>
 					);
 				})}

@@ -29,7 +29,7 @@ export function ConversationBody({ contact }: ConversationBodyProps): ReactNode 
 	if (!isFullyLoaded) return <LoadingMessage label={t`Loading messages…`} />;
 	if (messages.length > 0) return <MessageList contact={contact} messages={messages} />;
 	return (
-		<ScrollView className="flex-1" contentContainerClassName="grow">
+		<ScrollView className="flex-1" contentContainerClassName="grow px-4">
 			<StateMessage
 				icon={MessageCircle}
 				title={t`No messages yet`}

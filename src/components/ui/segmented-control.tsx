@@ -2,11 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 import { Icon } from './icon';
-import { SlidingIndicator } from './sliding-indicator';
+import { SlidingIndicator, useItemLayouts } from './sliding-indicator';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -37,17 +38,18 @@ export function SegmentedControl<Value>({
 	const { t } = useLingui();
 	const isNarrowWindow = useIsNarrowWindow();
 	const selectedIndex = segments.findIndex(({ value }) => value === selectedValue);
+	const { selectedLayout, recordLayout } = useItemLayouts(selectedIndex);
 	const hasManySegments = segments.length > 2;
 	const maxFontScale = hasManySegments ? MAX_NARROW_FONT_SCALE : undefined;
-	const areIconsHidden = hasManySegments && isNarrowWindow;
+	const isCompact = hasManySegments && isNarrowWindow;
 	return (
 		<View
 			role="radiogroup"
 			aria-label={accessibilityLabel}
 			className="flex-row rounded-full bg-default"
 		>
-			{selectedIndex >= 0 && (
-				<SlidingIndicator selectedIndex={selectedIndex} itemCount={segments.length}>
+			{selectedLayout && (
+				<SlidingIndicator layout={selectedLayout}>
 					<View className="m-[3px] flex-1 rounded-full bg-segment shadow-surface" />
 				</SlidingIndicator>
 			)}
@@ -60,9 +62,13 @@ export function SegmentedControl<Value>({
 						aria-label={hasUnread ? t`${label}, unread` : label}
 						aria-checked={index === selectedIndex}
 						onPress={() => onSelect(value)}
-						className="min-h-11 flex-1 flex-row items-center justify-center gap-2 px-1"
+						onLayout={(event) => recordLayout(index, event)}
+						className={cn(
+							'min-h-11 flex-row items-center justify-center gap-2 px-1',
+							isCompact ? 'shrink grow' : 'flex-1',
+						)}
 					>
-						{icon && !areIconsHidden && <Icon icon={icon} size={16} tone={tone} />}
+						{icon && !isCompact && <Icon icon={icon} size={16} tone={tone} />}
 						<Text
 							variant="smallLabel"
 							tone={tone}

@@ -10,6 +10,7 @@ import { computeBandDomain, type FieldComparison } from '@/domain/community/comp
 import type { Formatter } from '@/domain/format/formatter';
 import { formatDerivedValue, joinValueAndUnit } from '@/domain/format/value-format';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { FieldStatistics } from '@tare/protocol/community/routes';
 
 interface QuartileBandProps {
@@ -79,6 +80,7 @@ export function ComparisonRow({ comparison, palette }: ComparisonRowProps): Reac
 	const { t } = useLingui();
 	const { field, own, community } = comparison;
 	const formatter = useFormatter();
+	const hasLargeText = useHasLargeText();
 	const formatQuantity = (value: number): string =>
 		joinValueAndUnit(formatDerivedValue(formatter, field, value));
 	const ownMedian = own && formatQuantity(own.median);
@@ -102,7 +104,7 @@ export function ComparisonRow({ comparison, palette }: ComparisonRowProps): Reac
 							You <Text variant="smallLabel">{ownMedian}</Text>
 						</Trans>
 					)}
-					{own && ' · '}
+					{own && (hasLargeText ? '\n' : ' · ')}
 					{median ? t`Median ${median}` : t`Too few posts`}
 				</Text>
 			</View>
