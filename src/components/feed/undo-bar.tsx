@@ -33,7 +33,7 @@ function BarRow({ text, actionLabel, onPress }: BarRowProps): ReactNode {
 			<Text
 				variant="smallLabel"
 				tone="inverse"
-				numberOfLines={2}
+				numberOfLines={3}
 				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				className="my-0.5 flex-1"
 			>

@@ -15,6 +15,14 @@ test.each([
 	expect(text.replaceAll('\u00a0', ' ')).toBe(expectedText);
 });
 
+test('lets a long pair wrap between its two numbers', () => {
+	const values = { Systolic: 122074, Diastolic: 104218 };
+
+	const text = describeValues(formatter, createBloodPressureTemplate(), { values });
+
+	expect(text).toBe('122,074\u00a0/ 104,218\u00a0mmHg');
+});
+
 test('gives a duration under an hour its unit, so that it does not read as a time of day', () => {
 	const topic = createBabyFeedsTemplate({ measurementSystem: 'metric' });
 

@@ -15,6 +15,9 @@ import type { TopicSnapshot } from '@tare/protocol/topic-snapshot';
 
 const NO_BREAK_SPACE = '\u00a0';
 
+/** A longer pair can be wider than a row, so it gets a space at which to wrap. */
+const MAX_UNSPACED_PAIR_LENGTH = 9;
+
 /** Names the field of a bare number or a boolean, which would mean nothing alone. */
 export function describeValue(formatter: Formatter, { column, value }: ColumnValue): string {
 	const { text, unit } = formatStandaloneValue(formatter, column, value);
@@ -28,7 +31,11 @@ function describePair(formatter: Formatter, pair: readonly ColumnValue[]): strin
 	const values = pair.map(({ column, value }) => formatValue(formatter, column, value));
 	const joinedValue =
 		values[0]?.unit === values[1]?.unit ? joinHeadlineValues(values) : undefined;
-	return joinedValue?.unit && joinedValue.text + NO_BREAK_SPACE + joinedValue.unit;
+	if (!joinedValue?.unit) return undefined;
+
+	const { text, unit } = joinedValue;
+	const separator = text.length > MAX_UNSPACED_PAIR_LENGTH ? `${NO_BREAK_SPACE}/ ` : '/';
+	return text.replace('/', separator) + NO_BREAK_SPACE + unit;
 }
 
 /** Returns, for example, "Guji · 18 g · 40 g · 27 s", or the note of an entry without values. */

@@ -29,6 +29,9 @@ import { describeError, findErrorMessage, hasInputError } from './topic-error-me
 import { useErrorReveal } from './use-error-reveal';
 
 /** `allowExit` lets the screen close without the question about unsaved changes. */
+/** Leaves space for the form above the footer's error. */
+const MAX_FOOTER_FONT_SCALE = 1.4;
+
 interface TopicEditorProps {
 	readonly title: string;
 	readonly saveLabel: string;
@@ -88,7 +91,7 @@ export function TopicEditor({
 	const footer = (
 		<>
 			{firstError && (
-				<Notice isError icon={CircleAlert}>
+				<Notice isError icon={CircleAlert} maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
 					{describeError(formatter, firstError, topic)}
 				</Notice>
 			)}

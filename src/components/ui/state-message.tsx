@@ -4,6 +4,7 @@ import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -23,6 +24,7 @@ interface StateMessageProps {
 /** An empty, error, offline or permission-denied state, centred in the available space. */
 export function StateMessage({ icon, title, description, children }: StateMessageProps): ReactNode {
 	const hasLargeText = useHasLargeText();
+	const isNarrowWindow = useIsNarrowWindow();
 	const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT || hasLargeText;
 	return (
 		<View className={cn('grow items-center justify-center', isCompact ? 'py-4' : 'px-4 py-8')}>
@@ -46,7 +48,7 @@ export function StateMessage({ icon, title, description, children }: StateMessag
 				<View
 					className={cn(
 						'mt-6 gap-2',
-						hasLargeText ? 'self-stretch' : 'flex-row flex-wrap justify-center',
+						isNarrowWindow ? 'self-stretch' : 'flex-row flex-wrap justify-center',
 					)}
 				>
 					{children}
