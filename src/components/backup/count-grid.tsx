@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 /** `title` precedes the count in the accessibility label. The caption is shown with the count. */
 const RECORD_LABELS = [
@@ -43,7 +43,7 @@ const RECORD_LABELS = [
 	},
 ] as const;
 
-/** A larger count is wider than a third of the narrowest phone. */
+/** A larger count is wider than a third of the card. */
 const MAX_NARROW_COUNT = 9999;
 
 interface CountGridProps {
@@ -54,8 +54,8 @@ interface CountGridProps {
 export function CountGrid({ counts }: CountGridProps): ReactNode {
 	const { t } = useLingui();
 	const { formatNumber } = useFormatter();
-	const hasLargeText = useHasLargeText();
-	const isWide = hasLargeText || Math.max(...Object.values(counts)) > MAX_NARROW_COUNT;
+	const isNarrowWindow = useIsNarrowWindow();
+	const isWide = isNarrowWindow || Math.max(...Object.values(counts)) > MAX_NARROW_COUNT;
 	return (
 		<Card className="p-4">
 			<View className="flex-row flex-wrap gap-y-3">

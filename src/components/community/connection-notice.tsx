@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/notice';
 import { useConnectionStatus } from '@/hooks/community/use-community';
 import { useServices } from '@/hooks/use-app';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 import { describeRefusal } from './describe-refusal';
 
@@ -27,7 +27,7 @@ export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactN
 	const formatter = useFormatter();
 	const { communities } = useServices();
 	const status = useConnectionStatus(communityId);
-	const hasLargeText = useHasLargeText();
+	const isNarrowWindow = useIsNarrowWindow();
 
 	if (status.state === 'refused') {
 		const refusalSentence = describeRefusal(formatter, status);
@@ -67,8 +67,8 @@ export function ConnectionNotice({ communityId }: ConnectionNoticeProps): ReactN
 	}
 	if (status.state !== 'unreachable') return null;
 	return (
-		<Card className={cn('my-1.5 gap-2 p-3', !hasLargeText && 'flex-row items-center')}>
-			<View className={cn(!hasLargeText && 'flex-1')}>
+		<Card className={cn('my-1.5 gap-2 p-3', !isNarrowWindow && 'flex-row items-center')}>
+			<View className={cn(!isNarrowWindow && 'flex-1')}>
 				<Notice icon={CloudOff}>{t`Anything you send waits on this phone.`}</Notice>
 			</View>
 			{retryButton}

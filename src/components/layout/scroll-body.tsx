@@ -10,11 +10,10 @@ import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EdgeFade } from '@/components/ui/edge-fade';
+import { FooterFade } from '@/components/ui/edge-fade';
 
 /** Keeps a focused input's hint or error visible below it. */
 const FOCUSED_INPUT_MARGIN = 56;
-const FOOTER_FADE_HEIGHT = 16;
 
 export interface ScrollBodyHandle {
 	/** Scrolls `view`, which is among the children, to the top. */
@@ -71,9 +70,7 @@ export function ScrollBody({
 			</KeyboardAwareScrollView>
 			{Boolean(footer) && (
 				<KeyboardStickyView offset={{ opened: insets.bottom }}>
-					<View>
-						<EdgeFade edge="bottom" height={FOOTER_FADE_HEIGHT} />
-					</View>
+					<FooterFade />
 					<View className="bg-background" style={{ paddingBottom: insets.bottom }}>
 						<View
 							className="gap-2 px-4 py-2"

@@ -8,6 +8,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useApp } from '@/hooks/use-app';
 
 import { Button } from './button';
+import { FooterFade } from './edge-fade';
 
 const MAX_HEIGHT_FRACTION = 0.85;
 const MAX_TITLE_FONT_SCALE = 1.6;
@@ -33,10 +34,9 @@ export function DialogHost(): ReactNode {
 				<Dialog.Content
 					isSwipeable={false}
 					onAccessibilityEscape={() => closeDialog(false)}
-					className="gap-5"
 					style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
 				>
-					<ScrollView contentContainerClassName="gap-2" alwaysBounceVertical={false}>
+					<ScrollView contentContainerClassName="gap-2 pb-5" alwaysBounceVertical={false}>
 						<Dialog.Title
 							maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
 							className="font-display text-2xl leading-8"
@@ -45,6 +45,7 @@ export function DialogHost(): ReactNode {
 						</Dialog.Title>
 						<Dialog.Description>{description}</Dialog.Description>
 					</ScrollView>
+					<FooterFade themeColor="overlay" />
 					<View className="flex-row flex-wrap gap-2">
 						{cancelLabel !== null && (
 							<Button

@@ -3,16 +3,23 @@ import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
-interface EdgeFadeProps {
+const FOOTER_FADE_HEIGHT = 16;
+
+interface FadeColorProps {
+	/** `overlay` is the background of sheets and dialogs. */
+	readonly themeColor?: 'background' | 'overlay';
+}
+
+interface EdgeFadeProps extends FadeColorProps {
 	readonly edge: 'top' | 'bottom';
 	readonly height: number;
 	/** The opacity at `edge`. */
 	readonly opacity?: number;
 }
 
-/** Fades one edge of its parent towards the screen's background colour. */
-export function EdgeFade({ edge, height, opacity = 1 }: EdgeFadeProps): ReactNode {
-	const color = useThemeColor('background');
+/** Fades one edge of its parent towards `themeColor`. */
+export function EdgeFade({ edge, height, opacity = 1, themeColor = 'background' }: EdgeFadeProps): ReactNode {
+	const color = useThemeColor(themeColor);
 	const gradientId = useId();
 	const edgeY = edge === 'top' ? 0 : 1;
 	return (
@@ -30,6 +37,15 @@ export function EdgeFade({ edge, height, opacity = 1 }: EdgeFadeProps): ReactNod
 				</Defs>
 				<Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
 			</Svg>
+		</View>
+	);
+}
+
+/** Shows that content scrolls on under a footer. Render it directly above the footer. */
+export function FooterFade({ themeColor }: FadeColorProps): ReactNode {
+	return (
+		<View>
+			<EdgeFade edge="bottom" height={FOOTER_FADE_HEIGHT} themeColor={themeColor} />
 		</View>
 	);
 }

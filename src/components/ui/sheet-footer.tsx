@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 
+import { FooterFade } from './edge-fade';
 import { SheetIdContext } from './sheet-context';
 
 interface SheetFooterProps {
@@ -17,6 +18,7 @@ export function SheetFooter({ className, children }: SheetFooterProps): ReactNod
 	return (
 		<Portal hostName={use(SheetIdContext)}>
 			<View key="footer" className="bg-overlay" style={{ paddingBottom: insets.bottom }}>
+				<FooterFade themeColor="overlay" />
 				<View className={cn('gap-2 px-4 pt-2 pb-4', className)}>{children}</View>
 			</View>
 		</Portal>
