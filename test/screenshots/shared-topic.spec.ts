@@ -101,7 +101,7 @@ test('two parents keep one log', async ({ openPhone }) => {
 	await chooseOption(page, /^Split by/, 'Person');
 	await captureScreen(page, 'together-split');
 	await openTopicTab(page, 'Entries');
-	await expect(page.getByText('470 ml')).toBeVisible();
+	await expect(page.getByTestId('library-results').getByText('470 ml')).toBeVisible();
 	await captureScreen(page, 'together-log');
 	await page.getByRole('button', { name: /withdrawn/ }).click();
 	await captureScreen(page, 'together-withdrawn');

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 
+import { FooterFade } from '@/components/ui/edge-fade';
 import { ListCell } from '@/components/ui/list-cell';
 
 interface GroupedListProps<Row> {
@@ -51,8 +52,9 @@ export function GroupedList<Row extends { readonly id: string }>({
 				}}
 			/>
 			{Boolean(footer) && (
-				<View className="gap-2 px-4 py-2" style={{ marginBottom: insets.bottom }}>
-					{footer}
+				<View style={{ marginBottom: insets.bottom }}>
+					<FooterFade />
+					<View className="gap-2 px-4 py-2">{footer}</View>
 				</View>
 			)}
 		</>

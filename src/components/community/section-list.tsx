@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { Button } from '@/components/ui/button';
+import { FooterFade } from '@/components/ui/edge-fade';
 import { ListCell } from '@/components/ui/list-cell';
 import { LoadingMessage } from '@/components/ui/state-message';
 import { useConnectionStatus } from '@/hooks/community/use-community';
@@ -71,9 +72,10 @@ export function SectionList<Row>({
 				ListHeaderComponent={<ConnectionNotice communityId={communityId} />}
 				contentContainerStyle={{
 					paddingHorizontal: 16,
-					paddingBottom: 8,
+					paddingBottom: 12,
 				}}
 			/>
+			<FooterFade />
 			{deferredRowCount > 0 && (
 				<View className="absolute top-2 self-center rounded-full shadow-xl">
 					<Button

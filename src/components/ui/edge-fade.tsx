@@ -18,7 +18,12 @@ interface EdgeFadeProps extends FadeColorProps {
 }
 
 /** Fades one edge of its parent towards `themeColor`. */
-export function EdgeFade({ edge, height, opacity = 1, themeColor = 'background' }: EdgeFadeProps): ReactNode {
+export function EdgeFade({
+	edge,
+	height,
+	opacity = 1,
+	themeColor = 'background',
+}: EdgeFadeProps): ReactNode {
 	const color = useThemeColor(themeColor);
 	const gradientId = useId();
 	const edgeY = edge === 'top' ? 0 : 1;
