@@ -56,7 +56,7 @@ describe('while a message is being saved', () => {
 		fireEvent.press(screen.getByRole('button', { name: 'Send message' }));
 	}
 
-	beforeEach(renderConversation);
+	beforeEach(() => renderConversation(device, coach));
 
 	test('keeps the text that is typed next', async () => {
 		sendText('Hello');
