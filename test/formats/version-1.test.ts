@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 
 import { defineFormula } from '@/domain/templates/template-fields';
-import { openJournal } from '@/stores/journal';
-import { createFakeAdapters } from '@test/fakes/create-fake-adapters';
 import expectedContent from '@test/fixtures/formats/backup-v1.json';
 import store from '@test/fixtures/formats/store-v1.json';
 import { readJournalContent, restoreArchive } from '@test/support/backup';
 import { createTestDevice } from '@test/support/test-device';
+
+import { loadStoreFixture } from './load-store-fixture';
 
 /** Running is recognised as a starter template, and its Pace becomes a formula. */
 function getMigratedTopic({ calculatedFields, ...topic }) {
@@ -35,15 +35,10 @@ const expectedRows = {
 	),
 };
 
-// Opens the journal alone, because the app's services would dial the stored community.
 test.each(Object.keys(store.expectedRows))(
 	'a version 1 store loads its %s',
 	async (collectionName) => {
-		const adapters = createFakeAdapters();
-		await adapters.keyValueStorage.setMany(store.values);
-		await adapters.secureStorage.setSecret('database-key', store.secrets['database-key']);
-
-		const state = await (await openJournal(adapters)).getLoadedState();
+		const state = await loadStoreFixture(store);
 
 		expect(Object.fromEntries(state[collectionName])).toEqual(expectedRows[collectionName]);
 	},
