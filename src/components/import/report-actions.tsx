@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navigateBack } from '@/components/layout/navigate-back';
 import { Button } from '@/components/ui/button';
+import { FooterFade } from '@/components/ui/edge-fade';
 import type { Formatter } from '@/domain/format/formatter';
 import { useServices } from '@/hooks/use-app';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -74,6 +75,7 @@ export function ReportActions({ results }: ReportActionsProps): ReactNode {
 
 	return (
 		<View style={{ paddingBottom: insets.bottom }}>
+			<FooterFade />
 			<View className="gap-1 px-4 py-2">
 				<Button
 					label={hasOneTopic ? t`View topic` : t`View topics`}
