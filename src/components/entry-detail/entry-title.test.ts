@@ -14,3 +14,11 @@ test.each([
 
 	expect(getEntryTitle(formatter, Date.parse(localTime), TEST_START_TIME)).toBe(expectedTitle);
 });
+
+test('capitalises a title that starts with a lower-case weekday', () => {
+	const formatter = createTestFormatter({ language: 'fr', locale: 'fr-FR' });
+
+	const title = getEntryTitle(formatter, Date.parse('2027-01-07T08:05'), TEST_START_TIME);
+
+	expect(title).toBe('Jeudi matin');
+});

@@ -44,5 +44,7 @@ export function getEntryTitle(
 		afternoon: msg`${weekday} afternoon`,
 		evening: msg`${weekday} evening`,
 	};
-	return translate(weekdayTitles[partOfDay]);
+	const title = translate(weekdayTitles[partOfDay]);
+	// Spanish and French weekday names are in lower case.
+	return title.charAt(0).toUpperCase() + title.slice(1);
 }

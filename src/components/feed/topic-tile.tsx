@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { formatGrantNames } from '@/components/sharing/sharing-text';
 import { describeTileProgress } from '@/components/targets/progress-text';
 import { TargetRing } from '@/components/targets/target-ring';
+import { getNameLineProps } from '@/components/topic/name-line-props';
 import { StatusFigure } from '@/components/topic/status-figure';
 import { TopicIcon } from '@/components/topic/topic-icon';
 import { useTopicPalette } from '@/components/topic/topic-palette';
@@ -112,7 +113,7 @@ export function TopicTile({ topic, width, onLongPress }: TopicTileProps): ReactN
 					)}
 				</View>
 				<StatusFigure status={status} maxWidth={width - 2 * padding} />
-				<Text variant="smallLabel" numberOfLines={2} className="text-xs">
+				<Text variant="smallLabel" {...getNameLineProps(topic.name, 2)} className="text-xs">
 					{topic.name}
 				</Text>
 				<Text variant="caption" tone="muted" numberOfLines={2}>

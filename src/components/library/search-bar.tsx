@@ -9,7 +9,7 @@ import { type TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import type { QueryControls } from '@/hooks/library/use-library';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 import type { SheetName } from './filters/query-sheets';
 
@@ -19,7 +19,7 @@ interface SearchFieldProps extends QueryControls {
 
 export function SearchField({ query, updateQuery, onFocus }: SearchFieldProps): ReactNode {
 	const { t } = useLingui();
-	const hasLargeText = useHasLargeText();
+	const isNarrowWindow = useIsNarrowWindow();
 	const inputRef = useRef<TextInput>(null);
 
 	function clearSearch(): void {
@@ -32,7 +32,7 @@ export function SearchField({ query, updateQuery, onFocus }: SearchFieldProps): 
 			ref={inputRef}
 			isLabelHidden
 			label={t`Search entries`}
-			placeholder={hasLargeText ? t`Search` : t`Search entries`}
+			placeholder={isNarrowWindow ? t`Search` : t`Search entries`}
 			icon={Search}
 			autoCapitalize="none"
 			autoCorrect={false}

@@ -62,7 +62,7 @@ export function describeChart(request: DocumentRequest, chart: ReportChart): str
 	const { columns, barUnit, group } = chart.request;
 	const [column, pairedColumn] = columns;
 	const lineNames = pairedColumn
-		? columns.map(({ name }, index) => `${LINE_SYMBOLS[index] ?? ''} ${name}`)
+		? columns.map(({ name }, index) => `${LINE_SYMBOLS[index] ?? ''}\u00a0${name}`)
 		: [column.name];
 	const isThinned = chart.lines.some(
 		({ points }, index) => points.length !== chart.series[index]?.points.length,

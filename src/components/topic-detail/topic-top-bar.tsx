@@ -14,6 +14,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import type { Topic } from '@/domain/topic';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -26,6 +27,7 @@ interface TopicTopBarProps {
 export function TopicTopBar({ topic, headerLayout }: TopicTopBarProps): ReactNode {
 	const { t } = useLingui();
 	const { scrollOffset, collapseDistance } = headerLayout;
+	const isNarrowWindow = useIsNarrowWindow();
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const [isTitleHidden, setIsTitleHidden] = useState(false);
 	useAnimatedReaction(
@@ -34,16 +36,26 @@ export function TopicTopBar({ topic, headerLayout }: TopicTopBarProps): ReactNod
 			if (isHidden !== Boolean(wasHidden)) scheduleOnRN(setIsTitleHidden, isHidden);
 		},
 	);
+	const openNewEntry = (): void => router.push(`/entry/new?topicId=${topic.id}`);
 	const actions = (
 		<>
 			<PartnersButton topicId={topic.id} isCompact={isTitleHidden} />
-			<Button
-				isCompact
-				icon={Plus}
-				label={t`New entry`}
-				maxFontSizeMultiplier={MAX_FONT_SCALE}
-				onPress={() => router.push(`/entry/new?topicId=${topic.id}`)}
-			/>
+			{isTitleHidden && isNarrowWindow ? (
+				<IconButton
+					variant="primary"
+					icon={Plus}
+					accessibilityLabel={t`New entry`}
+					onPress={openNewEntry}
+				/>
+			) : (
+				<Button
+					isCompact
+					icon={Plus}
+					label={t`New entry`}
+					maxFontSizeMultiplier={MAX_FONT_SCALE}
+					onPress={openNewEntry}
+				/>
+			)}
 			<IconButton
 				icon={EllipsisVertical}
 				accessibilityLabel={t`Topic actions`}

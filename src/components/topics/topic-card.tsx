@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { getNameLineProps } from '@/components/topic/name-line-props';
 import { StatusFigure } from '@/components/topic/status-figure';
 import { TopicBanner } from '@/components/topic/topic-banner';
 import { TopicIcon } from '@/components/topic/topic-icon';
@@ -64,7 +65,7 @@ export function TopicCard({ topic, width, layout, onLongPress }: TopicCardProps)
 							<TopicIcon topic={topic} size={isRow ? 20 : 16} />
 							<Text
 								variant={isRow ? 'label' : 'smallLabel'}
-								numberOfLines={3}
+								{...getNameLineProps(topic.name, 3)}
 								className="flex-1"
 							>
 								{topic.name}

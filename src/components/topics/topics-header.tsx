@@ -11,6 +11,8 @@ import { IconButton } from '@/components/ui/icon-button';
 
 /** In a narrower window, measured in unscaled text, the labelled button does not fit beside the title. */
 const MIN_LABELLED_BUTTON_WIDTH = 370;
+/** A longer translation of the label does not fit beside the title at that width. */
+const MAX_LABEL_LENGTH = 10;
 
 interface TopicsHeaderProps {
 	readonly canReorder: boolean;
@@ -20,15 +22,18 @@ export function TopicsHeader({ canReorder }: TopicsHeaderProps): ReactNode {
 	const { t } = useLingui();
 	const { width, fontScale } = useWindowDimensions();
 	const openNewTopic = (): void => router.push('/topic/new');
+	const label = t`New topic`;
+	const isLabelShown =
+		width / fontScale >= MIN_LABELLED_BUTTON_WIDTH && label.length <= MAX_LABEL_LENGTH;
 	const buttons = (
 		<View className="flex-row items-center gap-1">
-			{width / fontScale >= MIN_LABELLED_BUTTON_WIDTH ? (
-				<Button isCompact icon={Plus} label={t`New topic`} onPress={openNewTopic} />
+			{isLabelShown ? (
+				<Button isCompact icon={Plus} label={label} onPress={openNewTopic} />
 			) : (
 				<IconButton
 					variant="primary"
 					icon={Plus}
-					accessibilityLabel={t`New topic`}
+					accessibilityLabel={label}
 					onPress={openNewTopic}
 				/>
 			)}

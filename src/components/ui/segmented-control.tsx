@@ -11,8 +11,8 @@ import { SlidingIndicator, useItemLayouts } from './sliding-indicator';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-/** Keeps the labels of three or more segments at one size, where each would shrink to its own. */
-const MAX_NARROW_FONT_SCALE = 1.3;
+/** Keeps the labels at one size, where each would shrink to its own. */
+const MAX_FONT_SCALES = { twoSegments: 1.6, manySegments: 1.3 };
 
 export interface Segment<Value> {
 	readonly value: Value;
@@ -40,7 +40,7 @@ export function SegmentedControl<Value>({
 	const selectedIndex = segments.findIndex(({ value }) => value === selectedValue);
 	const { selectedLayout, recordLayout } = useItemLayouts(selectedIndex);
 	const hasManySegments = segments.length > 2;
-	const maxFontScale = hasManySegments ? MAX_NARROW_FONT_SCALE : undefined;
+	const maxFontScale = MAX_FONT_SCALES[hasManySegments ? 'manySegments' : 'twoSegments'];
 	const isCompact = hasManySegments && isNarrowWindow;
 	return (
 		<View

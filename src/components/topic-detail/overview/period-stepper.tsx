@@ -11,6 +11,9 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import { describeInterval } from './overview-text';
 
+/** Keeps two dates on one line between the arrows. */
+const MAX_FONT_SCALE = 1.5;
+
 /** Names the chart's period, and steps from the topic's oldest entry to today. */
 export function PeriodStepper({ request, settings, stepPeriod }: Overview): ReactNode {
 	const { t } = useLingui();
@@ -28,7 +31,12 @@ export function PeriodStepper({ request, settings, stepPeriod }: Overview): Reac
 				isDisabled={!canStep || !mayHaveOlderEntries}
 				onPress={() => stepPeriod(-1)}
 			/>
-			<Text aria-live="polite" variant="smallLabel" className="flex-1 text-center">
+			<Text
+				aria-live="polite"
+				variant="smallLabel"
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
+				className="flex-1 text-center"
+			>
 				{describeInterval(formatter, interval, currentTime)}
 			</Text>
 			<IconButton
