@@ -57,7 +57,12 @@ function CaptionContent({ icon, text, isTextOptional, timeText }: EntryCaption):
 	return (
 		<>
 			{icon && <Icon icon={icon} size={12} tone="muted" />}
-			<Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+			<Text
+				variant="caption"
+				tone="muted"
+				numberOfLines={timeText === undefined ? 2 : 1}
+				className="shrink"
+			>
 				{text}
 			</Text>
 			{timeText !== undefined && (

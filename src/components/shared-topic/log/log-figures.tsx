@@ -50,7 +50,7 @@ export function LogFigures({ topic }: { readonly topic: Topic }): ReactNode {
 	);
 	const summary = column && summarizePoints(createSeries(source, column, today).points);
 	return (
-		<Card className="flex-row flex-wrap gap-x-4 gap-y-2 px-4 py-3">
+		<Card className="flex-row flex-wrap gap-x-3 gap-y-2 px-4 py-3">
 			<Figure
 				className="grow"
 				value={formatElapsedTime(formatter, elapsedMs)}
