@@ -16,7 +16,7 @@ interface NoEntriesCardProps {
 export function NoEntriesCard({ topic }: NoEntriesCardProps): ReactNode {
 	const { t } = useLingui();
 	return (
-		<Card>
+		<Card className="px-4">
 			<StateMessage
 				icon={TOPIC_GLYPHS[topic.icon]}
 				title={t`No entries yet`}
