@@ -23,5 +23,6 @@ export default defineConfig({
 	],
 	extractors: [templateExtractor, babelExtractor],
 	format: formatter({ lineNumbers: false }),
-	compileNamespace: 'ts',
+	// The other formats embed one UTF-16 string per language, which takes 330 KB more bytecode.
+	compileNamespace: 'json',
 });

@@ -8,7 +8,14 @@ import { XML } from 'expo/config-plugins';
 
 import { PROJECT_DIRECTORY, runAutolinking, runExpoCommand } from '../native/run-expo-command';
 
-const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'modules', 'package.json', 'plugins'];
+const PREBUILD_INPUTS = [
+	'app.config.ts',
+	'assets',
+	'modules',
+	'package.json',
+	'plugins',
+	'src/i18n/permission-prompts',
+];
 const ANDROID_SOURCE_DIRECTORY = 'android/app/src/main';
 
 describe('generated native projects', () => {
@@ -64,6 +71,12 @@ describe('generated native projects', () => {
 
 	test('the iOS project has no entitlement', () => {
 		assert.doesNotMatch(readGeneratedFile('ios/Tare/Tare.entitlements'), /<key>/);
+	});
+
+	test('the iOS project has translated permission prompts', () => {
+		const prompts = readGeneratedFile('ios/Tare/Supporting/de.lproj/InfoPlist.strings');
+
+		assert.match(prompts, /NSCameraUsageDescription"? = "Tare nutzt die Kamera/);
 	});
 
 	test('the iOS icon has dark and tinted variants', () => {

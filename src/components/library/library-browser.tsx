@@ -27,6 +27,8 @@ export function LibraryBrowser(): ReactNode {
 	const services = useServices();
 	const library = useLibrary();
 	const { query, updateQuery } = library;
+	// The round button would cover the buttons of such a message.
+	const hasMessage = library.status === 'failed' || library.result?.entryCount === 0;
 	const headerLayout = useHeaderLayout();
 	const { setTitleHeight, setControlsHeight } = headerLayout;
 	const [sheetName, setSheetName] = useState<SheetName>();
@@ -88,7 +90,7 @@ export function LibraryBrowser(): ReactNode {
 				headerLayout={headerLayout}
 				filterPills={filterPills}
 			/>
-			<NewEntryButton scrollOffset={headerLayout.scrollOffset} />
+			{!hasMessage && <NewEntryButton scrollOffset={headerLayout.scrollOffset} />}
 			<QuerySheets library={library} sheetName={sheetName} onChangeSheet={setSheetName} />
 		</View>
 	);
