@@ -1,5 +1,7 @@
+import { sum } from 'd3-array';
+
 import type { Entry } from '@/domain/entry';
-import { TimeSlicer } from '@/domain/time-slicer';
+import { createCommitSlicer, type TimeSlicer } from '@/domain/time-slicer';
 
 import type { ChangeSet, RowLists } from './change-set';
 import type { EncryptedStorage } from './encrypted-storage';
@@ -83,10 +85,12 @@ export class Database {
 
 	/** Stores all of `changeSet` or, if it rejects, none. */
 	async commitChanges(changeSet: ChangeSet): Promise<void> {
-		const writer = new PageWriter(this.storage, this.manifest.nextPageNumber);
+		const names = changeSet.getChangedNames();
+		const slicer = createCommitSlicer(sum(names, (name) => changeSet.getChanges(name).size));
+		const writer = new PageWriter(this.storage, this.manifest.nextPageNumber, slicer);
 		const pages = { ...this.manifest.pages };
 		const updates: CollectionUpdate[] = [];
-		for (const name of changeSet.getChangedNames()) {
+		for (const name of names) {
 			const collection = {
 				name,
 				summaries: pages[name] ?? [],
@@ -98,7 +102,7 @@ export class Database {
 		}
 		this.manifest = await writer.commitManifest(pages);
 
-		for (const update of updates) await this.updatePageIndex(update);
+		for (const update of updates) await this.updatePageIndex(update, slicer);
 		const replacedKeys = updates.flatMap(({ collectionName, replacedPageNumbers }) =>
 			replacedPageNumbers.map((pageNumber) => getPageKey({ collectionName, pageNumber })),
 		);
@@ -146,13 +150,11 @@ export class Database {
 		return entries;
 	}
 
-	private async updatePageIndex({
-		collectionName,
-		replacedPageNumbers,
-		addedPages,
-	}: CollectionUpdate): Promise<void> {
+	private async updatePageIndex(
+		{ collectionName, replacedPageNumbers, addedPages }: CollectionUpdate,
+		slicer: TimeSlicer,
+	): Promise<void> {
 		const pageIndex = this.getPageIndex(collectionName);
-		const slicer = new TimeSlicer();
 		for (const pageNumber of replacedPageNumbers) {
 			await slicer.yieldIfDue();
 			pageIndex.removePage(pageNumber);

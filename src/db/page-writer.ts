@@ -1,4 +1,4 @@
-import { TimeSlicer } from '@/domain/time-slicer';
+import type { TimeSlicer } from '@/domain/time-slicer';
 
 import { encodeJson, type EncryptedStorage } from './encrypted-storage';
 import type { Manifest, PageSummary } from './manifest';
@@ -21,12 +21,12 @@ export interface Page {
 
 /** Writes the pages of one change under new numbers, then the manifest that refers to them. */
 export class PageWriter {
-	private readonly slicer = new TimeSlicer();
 	private batch = new Map<string, Uint8Array>();
 
 	constructor(
 		private readonly storage: EncryptedStorage,
 		private nextPageNumber: number,
+		readonly slicer: TimeSlicer,
 	) {}
 
 	/** Splits `rows` into as many pages as the limits require. */

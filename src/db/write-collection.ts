@@ -1,4 +1,4 @@
-import { TimeSlicer } from '@/domain/time-slicer';
+import type { TimeSlicer } from '@/domain/time-slicer';
 
 import type { RowChanges } from './change-set';
 import type { PageSummary } from './manifest';
@@ -30,8 +30,11 @@ interface PagePlan {
 	addedRows: AnyRow[];
 }
 
-async function planChanges(pageIndex: PageIndex, changes: RowChanges<AnyRow>): Promise<PagePlan> {
-	const slicer = new TimeSlicer();
+async function planChanges(
+	pageIndex: PageIndex,
+	changes: RowChanges<AnyRow>,
+	slicer: TimeSlicer,
+): Promise<PagePlan> {
 	const plan: PagePlan = { rowsByPageNumber: new Map(), addedRows: [] };
 	const changedPageNumbers = new Set<number>();
 	await slicer.visitItems([...changes.keys()], (rowId) => {
@@ -95,7 +98,7 @@ export async function writeCollection(
 	collection: Collection,
 	changes: RowChanges<AnyRow>,
 ): Promise<CollectionUpdate> {
-	const plan = await planChanges(collection.pageIndex, changes);
+	const plan = await planChanges(collection.pageIndex, changes, writer.slicer);
 	if (plan.addedRows.length > 0) planLastPages(collection, plan);
 	const summaries = collection.summaries.slice();
 	const addedPages: Page[] = [];

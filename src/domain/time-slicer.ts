@@ -11,7 +11,10 @@ const BATCH_LENGTH = 128;
 export class TimeSlicer {
 	private sliceStartTime = Date.now();
 
-	constructor(private readonly signal?: AbortSignal) {}
+	constructor(
+		private readonly signal?: AbortSignal,
+		private readonly sliceDurationMs = SLICE_DURATION_MS,
+	) {}
 
 	/** Calls `onProgress` at each yield, and rejects there once `signal` is aborted. */
 	visitItems<Item>(
@@ -64,6 +67,14 @@ export class TimeSlicer {
 	}
 
 	private isSliceSpent(): boolean {
-		return Date.now() - this.sliceStartTime >= SLICE_DURATION_MS;
+		return Date.now() - this.sliceStartTime >= this.sliceDurationMs;
 	}
+}
+
+/**
+ * Returns the slicer for a commit of `rowCount` rows. A small commit never yields, however long it
+ * takes: an app that is entering the background runs no timer, and must still store its draft.
+ */
+export function createCommitSlicer(rowCount: number): TimeSlicer {
+	return new TimeSlicer(undefined, rowCount > BATCH_LENGTH ? SLICE_DURATION_MS : Infinity);
 }

@@ -1,4 +1,4 @@
-import { TimeSlicer } from '@/domain/time-slicer';
+import { createCommitSlicer } from '@/domain/time-slicer';
 import type { ChangePreparer, TransactionOptions } from '@/stores/journal';
 import type { Transaction } from '@/stores/transaction';
 
@@ -10,7 +10,7 @@ async function findReleasedPhotos(transaction: Transaction): Promise<string[]> {
 	const changes = transaction.getChanges('entries');
 	const previousNames = new Set<string>();
 	const currentNames = new Set<string | undefined>();
-	await new TimeSlicer().visitItems([...changes.keys()], (entryId) => {
+	await createCommitSlicer(changes.size).visitItems([...changes.keys()], (entryId) => {
 		const previousName = transaction.state.entries.get(entryId)?.photoFileName;
 		if (previousName) previousNames.add(previousName);
 		currentNames.add(changes.get(entryId)?.photoFileName);

@@ -5,7 +5,7 @@ import {
 	type EntryProjection,
 	type ProjectionState,
 } from '@/domain/shared-topic/entry-projection';
-import { TimeSlicer } from '@/domain/time-slicer';
+import { createCommitSlicer } from '@/domain/time-slicer';
 
 import { compareNewestFirst, EMPTY_ENTRY_LIST, type EntryList } from './entry-list';
 
@@ -112,13 +112,16 @@ export async function prepareEntryLists(
 		indexes;
 	const entryIds = [...changes.keys()];
 	let lists: EntryLists = { entryList, entryListByTopicId, sharedEntryListByTopicId };
-	await new TimeSlicer().visitBatches(entryIds.length, (startIndex, endIndex) => {
-		const batchIds = entryIds.slice(startIndex, endIndex);
-		const findEntries = (entryById: RowChanges<Entry>): Entry[] =>
-			batchIds.map((id) => entryById.get(id)).filter((entry) => entry !== undefined);
-		lists = updateEntryLists(lists, entryProjection, findEntries(entries), removeEntries);
-		lists = updateEntryLists(lists, entryProjection, findEntries(changes), addEntries);
-	});
+	await createCommitSlicer(entryIds.length).visitBatches(
+		entryIds.length,
+		(startIndex, endIndex) => {
+			const batchIds = entryIds.slice(startIndex, endIndex);
+			const findEntries = (entryById: RowChanges<Entry>): Entry[] =>
+				batchIds.map((id) => entryById.get(id)).filter((entry) => entry !== undefined);
+			lists = updateEntryLists(lists, entryProjection, findEntries(entries), removeEntries);
+			lists = updateEntryLists(lists, entryProjection, findEntries(changes), addEntries);
+		},
+	);
 	return lists;
 }
 
